@@ -1,0 +1,50 @@
+import { daysBetween } from './dates.js';
+
+// `sign` is how an issued document counts toward its side's figure, `stock` the way that it moves products.
+export const DOCUMENT_TYPES = {
+  salesInvoice: { prefix: 'INV-', area: 'invoices', side: 'sales', sign: 1, stock: -1, returnType: 'salesReturn' },
+  proposal: { prefix: 'PRO-', area: 'proposals', side: 'sales', sign: 0, stock: 0 },
+  purchaseInvoice: {
+    prefix: 'BILL-',
+    area: 'purchases',
+    side: 'purchases',
+    sign: 1,
+    stock: 1,
+    returnType: 'purchaseReturn',
+  },
+  salesReturn: { prefix: 'CN-', area: 'invoices', side: 'sales', sign: -1, stock: 1 },
+  purchaseReturn: { prefix: 'DN-', area: 'purchases', side: 'purchases', sign: -1, stock: -1 },
+};
+
+export const TYPE_NAMES = Object.keys(DOCUMENT_TYPES);
+export const DOCUMENT_AREAS = ['invoices', 'proposals', 'purchases'];
+export const STATUSES = ['draft', 'sent', 'accepted', 'declined', 'partiallyPaid', 'paid', 'void'];
+export const ISSUED_STATUSES = STATUSES.filter((status) => status !== 'draft' && status !== 'void');
+export const AREA_OF_SIDE = { sales: 'invoices', purchases: 'purchases' };
+
+export const areaOf = ({ type }) => DOCUMENT_TYPES[type].area;
+export const sideOf = ({ type }) => DOCUMENT_TYPES[type].side;
+export const isInvoice = ({ type }) => DOCUMENT_TYPES[type].sign === 1;
+export const isReturn = ({ type }) => DOCUMENT_TYPES[type].sign === -1;
+export const isIssued = ({ status }) => ISSUED_STATUSES.includes(status);
+export const isUnpaid = (document) => isInvoice(document) && isIssued(document) && document.balance > 0;
+
+export const balanceOf = ({ total, paidAmount, creditedAmount }) => total - paidAmount - creditedAmount;
+
+// An issued invoice's status follows from its amounts. Every other status is set by an action.
+export function statusOf(document) {
+  if (!isInvoice(document) || !isIssued(document)) return document.status;
+  if (balanceOf(document) === 0) return 'paid';
+  return document.paidAmount > 0 ? 'partiallyPaid' : 'sent';
+}
+
+export const daysOverdue = (document, today) =>
+  isUnpaid(document) ? Math.max(0, daysBetween(document.dueDate, today)) : 0;
+
+export const isExpired = (document, today) =>
+  document.type === 'proposal' && document.status === 'sent' && document.dueDate < today;
+
+export const canVoid = (document) =>
+  document.status !== 'void' && document.paidAmount === 0 && document.creditedAmount === 0;
+
+export const formatNumber = (prefix, serial) => `${prefix}${String(serial).padStart(4, '0')}`;

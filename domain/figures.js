@@ -1,0 +1,24 @@
+import { DOCUMENT_TYPES, isInvoice, isIssued } from './documents.js';
+
+// What one document adds to the stored figures. Imported invoices are owed, but were earned in another tool's books.
+export function figuresOf(document) {
+  const { side, sign } = DOCUMENT_TYPES[document.type];
+  const net = isIssued(document) && !document.imported ? sign * document.subtotal : 0;
+  const open = isIssued(document) && isInvoice(document) ? document.balance : 0;
+  return side === 'sales'
+    ? { revenue: net, expenses: 0, unpaid: open, payable: 0 }
+    : { revenue: 0, expenses: net, unpaid: 0, payable: open };
+}
+
+// Days past the due date, both ends included.
+export const AGEING_BANDS = [
+  { name: 'current', from: null, to: 0 },
+  { name: 'days1to30', from: 1, to: 30 },
+  { name: 'days31to60', from: 31, to: 60 },
+  { name: 'days61to90', from: 61, to: 90 },
+  { name: 'over90', from: 91, to: null },
+];
+
+export const isLowStock = (item) => item.kind === 'product' && item.reorderLevel > 0 && item.stock <= item.reorderLevel;
+
+export const OPEN_TICKET_STATUSES = ['open', 'pending'];

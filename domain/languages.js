@@ -1,0 +1,3 @@
+export const LANGUAGES = ['en', 'es', 'fr', 'de'];
+
+export const LANGUAGE_NAMES = { en: 'English', es: 'Español', fr: 'Français', de: 'Deutsch' };

@@ -1,0 +1,16 @@
+const MB = 1024 * 1024;
+
+export const LIMITS = {
+  // Thirteen digits keep sums of many amounts inside a JavaScript integer.
+  amount: 9_999_999_999_999,
+  quantity: 1_000_000_000,
+  decimalPlaces: 4,
+  name: 200,
+  description: 2000,
+  longText: 20_000,
+  documentLines: 1000,
+  tags: 30,
+  pageSize: 200,
+  bodyBytes: 4 * MB,
+  uploadBytes: 10 * MB,
+};

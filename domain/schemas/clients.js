@@ -1,0 +1,29 @@
+import { LANGUAGES } from '../languages.js';
+import { LIMITS } from '../limits.js';
+import { choice, email, flag, integer, list, longText, object, optionalChoice, text } from './fields.js';
+
+export const CLIENT_KINDS = ['customer', 'supplier', 'both'];
+
+const contactSchema = object({
+  name: text().required(),
+  jobTitle: text(),
+  email: email(),
+  phone: text(50),
+  getsInvoices: flag(),
+});
+
+export const clientSchema = object({
+  name: text().required(),
+  kind: choice(CLIENT_KINDS),
+  company: text(),
+  email: email(),
+  phone: text(50),
+  address: text(1000),
+  taxNumber: text(50),
+  language: optionalChoice(LANGUAGES),
+  paymentTerms: integer(0, 365).nullable(),
+  notes: longText(),
+  tags: list(text(50).required(), LIMITS.tags),
+  contacts: list(contactSchema, 50),
+  archived: flag(),
+});

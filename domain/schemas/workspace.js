@@ -1,0 +1,32 @@
+import { CURRENCIES } from '../currencies.js';
+import { ACTIONS, AREAS, MODULES } from '../permissions.js';
+import { choice, email, flag, id, integer, language, list, object, text, timeZone, uploadUrl } from './fields.js';
+
+export const newWorkspaceSchema = object({
+  name: text().required(),
+  currency: choice(CURRENCIES).required(),
+  defaultLanguage: language().required(),
+  timeZone: timeZone(),
+});
+
+export const workspaceSchema = newWorkspaceSchema.shape({
+  enabledModules: list(choice(MODULES), MODULES.length),
+  legalName: text(),
+  address: text(1000),
+  email: email(),
+  phone: text(50),
+  taxNumber: text(50),
+  logoUrl: uploadUrl(),
+  paymentInstructions: text(2000),
+  paymentTerms: integer(0, 365),
+  defaultNotes: text(2000),
+  paperSize: choice(['A4', 'Letter']),
+});
+
+const each = (names, field) => object(Object.fromEntries(names.map((name) => [name, field])));
+
+export const roleSchema = object({ name: text(80).required(), permissions: each(AREAS, each(ACTIONS, flag())) });
+
+export const inviteSchema = object({ email: email().required(), roleId: id(), clientId: id() });
+
+export const joinSchema = object({ code: text(40).required() });
