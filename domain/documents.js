@@ -45,6 +45,6 @@ export const isExpired = (document, today) =>
   document.type === 'proposal' && document.status === 'sent' && document.dueDate < today;
 
 export const canVoid = (document) =>
-  document.status !== 'void' && document.paidAmount === 0 && document.creditedAmount === 0;
+  document.status !== 'void' && (isReturn(document) || (document.paidAmount === 0 && document.creditedAmount === 0));
 
 export const formatNumber = (prefix, serial) => `${prefix}${String(serial).padStart(4, '0')}`;

@@ -1,0 +1,81 @@
+import js from '@eslint/js';
+import importX from 'eslint-plugin-import-x';
+import globals from 'globals';
+
+// A server module imports only from the layers below it, and only through their index.js.
+const LAYERS = [
+  ['insights', 'assistant', 'portal', 'imports', 'exports', 'overview', 'settings'],
+  ['accounting', 'helpdesk', 'chat'],
+  ['crm', 'inventory', 'hr', 'accounts'],
+  ['workspace'],
+  ['notifications'],
+];
+
+const folderOf = (module) => `./server/src/controllers/${module}`;
+
+const moduleZones = LAYERS.flatMap((layer, depth) =>
+  layer.flatMap((module) =>
+    LAYERS.flatMap((others, otherDepth) =>
+      others
+        .filter((other) => other !== module)
+        .map((other) => ({
+          target: folderOf(module),
+          from: folderOf(other),
+          // The top layer may share its figures and reports, as long as that makes no cycle.
+          except: otherDepth > depth || (depth === 0 && otherDepth === 0) ? ['./index.js'] : [],
+          message: 'Import only from a lower module, through its index.js.',
+        })),
+    ),
+  ),
+);
+
+export default [
+  { ignores: ['client/**', 'data*/**', '.cache/**', 'test-results/**'] },
+  js.configs.recommended,
+  {
+    plugins: { 'import-x': importX },
+    languageOptions: { ecmaVersion: 'latest' },
+    settings: { 'import-x/resolver-next': [importX.createNodeResolver()], 'import-x/ignore': ['node_modules'] },
+    rules: {
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', varsIgnorePattern: '^_' }],
+      'prefer-const': 'error',
+      eqeqeq: ['error', 'smart'],
+      'import-x/no-unresolved': 'error',
+      'import-x/named': 'error',
+      'import-x/namespace': 'error',
+      'import-x/no-duplicates': 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...moduleZones,
+            { target: './server', from: './client' },
+            { target: './domain', from: ['./server', './client'] },
+          ],
+        },
+      ],
+    },
+  },
+  { ignores: ['domain/**'], languageOptions: { globals: globals.node } },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['domain/**'],
+    ignores: ['domain/test/**'],
+    rules: {
+      'import-x/no-nodejs-modules': 'error',
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'NewExpression[callee.name="Date"][arguments.length=0]', message: 'Take the time as an argument.' },
+        {
+          selector: 'MemberExpression[object.name="Date"][property.name="now"]',
+          message: 'Take the time as an argument.',
+        },
+        {
+          selector: 'MemberExpression[property.name=/^(formatToParts|RelativeTimeFormat|PluralRules|toSorted)$/]',
+          message: 'The phone’s JavaScript engine lacks this.',
+        },
+      ],
+    },
+  },
+];

@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import { APP_NAME } from '#domain/brand.js';
+import { buildApp } from './app.js';
+import { openInstallation } from './src/config/open.js';
+
+const SHUTDOWN_GRACE_MS = 10_000;
+
+async function listen(env, options) {
+  const installation = await openInstallation(env);
+  const { config } = installation;
+  const app = await buildApp({ ...installation, ...options });
+  await once(app.httpServer.listen(config.port, config.host), 'listening');
+  if (!env.PUBLIC_URL) config.publicUrl = `http://localhost:${app.httpServer.address().port}`;
+  app.services.jobs.start();
+  return app;
+}
+
+export async function serve(env, options) {
+  const app = await listen(env, options).catch((error) => {
+    const reason = error.code === 'EADDRINUSE' ? `port ${error.port} is taken. Set PORT to another.` : error.message;
+    console.error(`${APP_NAME} could not start: ${reason || error.code}`);
+    process.exit(1);
+  });
+
+  async function shutDown() {
+    // Whatever is cut off here was never acknowledged.
+    setTimeout(() => process.exit(0), SHUTDOWN_GRACE_MS).unref();
+    await app.close();
+    process.exit(0);
+  }
+  process.once('SIGINT', shutDown).once('SIGTERM', shutDown);
+  console.log(`${APP_NAME} is ready at ${app.services.config.publicUrl}`);
+  return app;
+}

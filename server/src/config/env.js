@@ -1,0 +1,39 @@
+import { networkInterfaces } from 'node:os';
+import path from 'node:path';
+import { APP_NAME } from '#domain/brand.js';
+import { loadSecret } from './secret.js';
+
+export const PACKAGE_ROOT = path.resolve(import.meta.dirname, '../../..');
+
+export const networkAddress = () =>
+  Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+
+export const dataDirOf = (env) => path.resolve(env.DATA_DIR || 'data');
+
+export function readConfig(env) {
+  const port = Number(env.PORT || 4000);
+  const dataDir = dataDirOf(env);
+  const publicUrl = (env.PUBLIC_URL || `http://localhost:${port}`).replace(/\/+$/, '');
+  return {
+    port,
+    host: env.HOST || '0.0.0.0',
+    publicUrl,
+    dataDir,
+    databaseUrl: env.DATABASE_URL,
+    secret: env.APP_SECRET || loadSecret(dataDir),
+    trustedProxies: Number(env.TRUST_PROXY || 0),
+    signUpOpen: env.SIGN_UP !== 'closed',
+    rateLimits: env.RATE_LIMITS !== 'off',
+    logLevel: env.LOG_LEVEL || 'info',
+    webRoot: path.join(PACKAGE_ROOT, 'client/dist'),
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM || `${APP_NAME} <no-reply@${new URL(publicUrl).hostname}>`,
+    stripeApiUrl: env.STRIPE_API_URL,
+    paypalApiUrl: env.PAYPAL_API_URL,
+    modelUrl: env.ASSISTANT_MODEL_URL,
+    modelName: env.ASSISTANT_MODEL,
+    modelKey: env.ASSISTANT_MODEL_KEY,
+  };
+}

@@ -1,0 +1,25 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import i18next from 'i18next';
+import { LANGUAGES } from '#domain/languages.js';
+import { memoize } from '#domain/memoize.js';
+import { filesIn } from './discover.js';
+import { PACKAGE_ROOT } from './env.js';
+
+function stringsOf(language) {
+  const folders = ['domain/locales', 'server/src/locales'].map((folder) => path.join(PACKAGE_ROOT, folder, language));
+  const read = (folder, name) => [path.basename(name, '.json'), JSON.parse(readFileSync(path.join(folder, name)))];
+  return Object.fromEntries(folders.flatMap((folder) => filesIn(folder, '.json').map((name) => read(folder, name))));
+}
+
+const translations = i18next.createInstance({
+  resources: Object.fromEntries(LANGUAGES.map((language) => [language, stringsOf(language)])),
+  fallbackLng: 'en',
+  initAsync: false,
+  // Results are plain text. Whatever puts them in a page escapes them there.
+  interpolation: { escapeValue: false },
+});
+translations.init();
+
+// translator('de')('terms:status.paid')
+export const translator = memoize((language) => translations.getFixedT(language));

@@ -1,0 +1,34 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { PostgresCompiler } from './compilers.js';
+
+const { INT8, NUMERIC } = pg.types.builtins;
+const types = { getTypeParser: (oid) => (oid === INT8 || oid === NUMERIC ? Number : pg.types.getTypeParser(oid)) };
+
+class Dialect extends PostgresDialect {
+  createQueryCompiler() {
+    return new PostgresCompiler();
+  }
+}
+
+export function openPostgres(connectionString, log) {
+  const pool = new pg.Pool({ connectionString, types, max: 20, connectionTimeoutMillis: 10_000 });
+  const noteLoss = (error) => log.warn({ reason: error.message }, 'Lost a database connection');
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', noteLoss));
+  const db = new Kysely({ dialect: new Dialect({ pool }) });
+
+  return {
+    dialect: 'postgres',
+    pool,
+    reader: db,
+    longReader: db,
+    // Writers to one workspace take turns, as on SQLite, so no controller has to think about row locks.
+    transaction: (lockName, work) =>
+      db.transaction().execute(async (trx) => {
+        await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(trx);
+        return work(trx);
+      }),
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,64 @@
+import { sql } from 'kysely';
+import { fold } from '#domain/text.js';
+import { invalid } from '../pipeline/errors.js';
+
+const DEFAULT_PAGE_SIZE = 50;
+const MOST_SEARCH_WORDS = 8;
+
+const isKeyValue = (value) => Number.isSafeInteger(value) || (typeof value === 'string' && !value.includes('\0'));
+
+export const encodeCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
+
+export function decodeCursor(cursor, length) {
+  try {
+    const values = JSON.parse(Buffer.from(cursor, 'base64url'));
+    if (values.length === length && values.every(isKeyValue)) return values;
+  } catch {
+    // Answered below, like any other cursor that we did not make.
+  }
+  throw invalid({ cursor: 'invalid' });
+}
+
+// One page by keyset, so page 1,000 costs what page 1 does.
+// The `by` columns must be selected, never null, unique together, and in an index in this order.
+export async function page(query, { limit = DEFAULT_PAGE_SIZE, cursor }, by, direction = 'asc') {
+  let ordered = by.reduce((it, column) => it.orderBy(column, direction), query);
+  if (cursor) {
+    const [columns, values] = [
+      sql.join(by.map((column) => sql.ref(column))),
+      sql.join(decodeCursor(cursor, by.length)),
+    ];
+    ordered = ordered.where(sql`(${columns}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${values})`);
+  }
+  const rows = await ordered.limit(sql.lit(limit + 1)).execute();
+  const items = rows.slice(0, limit);
+  const keyOf = (row) => by.map((column) => row[column.split('.').at(-1)]);
+  return { items, nextCursor: rows.length > limit ? encodeCursor(keyOf(items.at(-1))) : null };
+}
+
+// Keeps rows whose folded column holds every word of `q`.
+export function matching(query, q, column = 'searchText') {
+  const words = q ? fold(q).split(' ').filter(Boolean).slice(0, MOST_SEARCH_WORDS) : [];
+  const holds = (word) => sql`${sql.ref(column)} like ${`%${word.replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
+  return words.reduce((it, word) => it.where(holds(word)), query);
+}
+
+// Keeps rows equal to each filter that was given.
+export const filtered = (query, filters) =>
+  Object.entries(filters).reduce((it, [column, value]) => (value == null ? it : it.where(column, '=', value)), query);
+
+// Both ends are included, and either may be missing.
+export const between = (query, column, from, to) =>
+  query.$if(Boolean(from), (it) => it.where(column, '>=', from)).$if(Boolean(to), (it) => it.where(column, '<=', to));
+
+export const total = (column) => sql`coalesce(sum(${typeof column === 'string' ? sql.ref(column) : column}), 0)`;
+
+export const countOf = async (query) => (await query.select(sql`count(*)`.as('count')).executeTakeFirst()).count;
+
+export const exists = async (query) =>
+  Boolean(
+    await query
+      .select(sql`1`.as('one'))
+      .limit(1)
+      .executeTakeFirst(),
+  );

@@ -1,0 +1,50 @@
+import path from 'node:path';
+import { Kysely, SqliteAdapter, SqliteIntrospector } from 'kysely';
+import { offload } from '../workers/pool.js';
+import { SqliteCompiler } from './compilers.js';
+import { groupCommit } from './groupCommit.js';
+import { connect } from './sqliteConnection.js';
+
+export const sqliteFileIn = (dataDir) => path.join(dataDir, 'suite.sqlite');
+
+function kyselyOver(run) {
+  const connection = { executeQuery: async ({ sql, parameters }) => run(sql, parameters) };
+  const nothing = async () => {};
+  const driver = {
+    init: nothing,
+    destroy: nothing,
+    releaseConnection: nothing,
+    acquireConnection: async () => connection,
+  };
+  return new Kysely({
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteCompiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+  });
+}
+
+export function openSqlite(dataDir) {
+  const file = sqliteFileIn(dataDir);
+  const writing = connect(file);
+  const reading = connect(file, { readonly: true });
+  const readInWorker = offload(new URL('../workers/longReads.js', import.meta.url), { workerData: { file } });
+  const writer = kyselyOver(writing.run);
+  const enqueue = groupCommit(writing);
+
+  return {
+    dialect: 'sqlite',
+    writerHandle: writing.handle,
+    reader: kyselyOver(reading.run),
+    longReader: kyselyOver((sql, parameters) => readInWorker({ sql, parameters })),
+    transaction: (_lockName, work) => enqueue(() => work(writer)),
+    async close() {
+      await enqueue(() => {});
+      await readInWorker.close();
+      reading.handle.close();
+      writing.handle.close();
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import { addSeconds } from '#domain/dates.js';
+import { KEY_LIFETIME_SECONDS } from '../pipeline/idempotency.js';
+
+const KEYS_PER_RUN = 2000;
+
+async function chore({ database, clock }) {
+  const now = clock().toISOString();
+  await database.transaction('housekeeping', async (db) => {
+    const oldKeys = db
+      .selectFrom('idempotencyKeys')
+      .select('at')
+      .where('at', '<', addSeconds(now, -KEY_LIFETIME_SECONDS))
+      .orderBy('at')
+      .limit(KEYS_PER_RUN);
+    await db.deleteFrom('idempotencyKeys').where('at', 'in', oldKeys).execute();
+    await db.deleteFrom('sessions').where('expiresAt', '<', now).execute();
+  });
+}
+
+export default { name: 'forgetExpired', schedule: '*/10 * * * *', chore };

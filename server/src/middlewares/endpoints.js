@@ -1,0 +1,84 @@
+import { pipeline } from 'node:stream/promises';
+import express from 'express';
+import { LANGUAGES } from '#domain/languages.js';
+import { invalid } from '../pipeline/errors.js';
+import { authorize, execute } from '../pipeline/execute.js';
+import { describeFailure } from '../pipeline/failures.js';
+import { NOTHING, RAW } from '../pipeline/shapes.js';
+import { bodyReader, inputOf } from './bodies.js';
+
+export function sendJson(res, status, body) {
+  const text = JSON.stringify(body);
+  res.writeHead(status, {
+    'Content-Type': 'application/json; charset=utf-8',
+    'Content-Length': Buffer.byteLength(text),
+  });
+  res.end(text);
+}
+
+async function sendRaw(res, { redirect, body, type, status = 200, headers = {}, fileName, inline }) {
+  if (redirect) return res.redirect(303, redirect);
+  if (fileName) res.attachment(fileName.replaceAll('/', '-'));
+  if (fileName && inline)
+    res.set('Content-Disposition', res.get('Content-Disposition').replace('attachment', 'inline'));
+  res.status(status).type(type).set(headers);
+  return typeof body === 'string' || body instanceof Uint8Array ? res.end(body) : pipeline(body, res);
+}
+
+const requestOf = (req) => ({
+  token: /^Bearer (.+)$/i.exec(req.headers.authorization ?? '')?.[1],
+  idempotencyKey: req.method === 'GET' ? undefined : req.headers['idempotency-key'],
+  language: (req.headers['accept-language']?.length > 1 && req.acceptsLanguages(LANGUAGES)) || undefined,
+  headers: req.headers,
+  ip: req.ip,
+});
+
+function handlerFor(services, endpoint) {
+  const readBody = bodyReader(endpoint);
+  // A visitor is known by their input. Everyone else is checked before their body is read.
+  const checksFirst = endpoint.access.audience !== 'visitor';
+
+  async function answer(req, res, request) {
+    const caller = checksFirst ? await authorize(services, endpoint, request) : undefined;
+    if (readBody) await readBody(req, res);
+    if (endpoint.upload && !req.file) throw invalid({ file: 'required' });
+    Object.assign(request, { input: inputOf(endpoint, req), file: req.file, rawBody: endpoint.rawBody && req.body });
+    const result = await execute(services, endpoint, request, caller);
+    if (endpoint.output === RAW) return sendRaw(res, result);
+    return endpoint.output === NOTHING ? res.status(204).end() : sendJson(res, endpoint.status ?? 200, result);
+  }
+
+  return async (req, res) => {
+    const request = requestOf(req);
+    res.setHeader('Cache-Control', 'no-store');
+    try {
+      await answer(req, res, request);
+    } catch (error) {
+      if (error.code === 'ERR_STREAM_PREMATURE_CLOSE') return;
+      const { language } = request;
+      const { status, body, retryAfter } = describeFailure(error, { log: services.log, name: endpoint.name, language });
+      if (res.headersSent) return void res.destroy();
+      if (retryAfter) res.setHeader('Retry-After', retryAfter);
+      if (endpoint.page) await sendRaw(res, { ...endpoint.page.onError({ ...body.error, status, language }), status });
+      else sendJson(res, status, body);
+    }
+  };
+}
+
+const parameterCount = ({ path }) => path.split(':').length;
+
+// Express tries routes one by one, so each first path segment gets a router of its own.
+export function endpointRouter(services, endpoints) {
+  const routers = new Map();
+  const groupOf = (path) => path.split('/', 3).join('/');
+  for (const endpoint of endpoints.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
+    const path = endpoint.page ? endpoint.path : `/api${endpoint.path}`;
+    const group = endpoint.page ? '/p' : groupOf(path);
+    if (!routers.has(group)) routers.set(group, express.Router());
+    routers.get(group)[endpoint.method.toLowerCase()](path, handlerFor(services, endpoint));
+  }
+  return (req, res, next) => {
+    const router = routers.get(req.path.startsWith('/p/') ? '/p' : groupOf(req.path));
+    return router ? router(req, res, next) : next();
+  };
+}

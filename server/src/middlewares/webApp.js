@@ -1,0 +1,21 @@
+import path from 'node:path';
+import express from 'express';
+
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+
+// The app's own router handles every path that is not a file.
+export function webApp(webRoot) {
+  const setHeaders = (res, file) =>
+    res.setHeader('Cache-Control', HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache');
+  return express
+    .Router()
+    .use(express.static(webRoot, { setHeaders, index: false }))
+    .get('/{*screen}', (req, res, next) => {
+      if (/^\/(api|p)(\/|$)/.test(req.path) || path.extname(req.path)) return next();
+      res.sendFile(
+        'index.html',
+        { root: webRoot, headers: { 'Cache-Control': 'no-cache' } },
+        (error) => error && next(),
+      );
+    });
+}

@@ -1,0 +1,31 @@
+import { isDeepStrictEqual } from 'node:util';
+import { newId } from '../db/scope.js';
+
+const UNTRACKED = /^(version|searchText|sortName|skuKey|parties|warnings)$|secret|password|digest|token/i;
+
+// { field: [before, after] } for each field that both rows have and that differs.
+function changesBetween(before, after) {
+  const changed = Object.keys(before).filter(
+    (name) => name in after && !UNTRACKED.test(name) && !isDeepStrictEqual(before[name], after[name]),
+  );
+  return Object.fromEntries(changed.map((name) => [name, [before[name], after[name]]]));
+}
+
+const labelOf = (record) => record?.number ?? record?.name ?? record?.subject ?? '';
+
+export function writeAudit(ctx, entries) {
+  const actor = (ctx.user && 'user') ?? (ctx.visit ? 'visitor' : 'system');
+  const rows = entries.map(({ action, recordType, record, module, before, label, changes }) => ({
+    id: newId(),
+    at: ctx.now,
+    userId: ctx.user?.id ?? null,
+    actor,
+    module,
+    action,
+    recordType,
+    recordId: record?.id ?? null,
+    label: label ?? labelOf(record),
+    changes: changes ?? (before ? changesBetween(before, record) : null),
+  }));
+  return ctx.db.insertMany('auditEntries', rows);
+}

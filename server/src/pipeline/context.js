@@ -1,0 +1,125 @@
+import { todayIn } from '#domain/dates.js';
+import { formatMoney } from '#domain/money.js';
+import { can } from '#domain/permissions.js';
+import { translator } from '../config/translate.js';
+import { ScopedDb } from '../db/scope.js';
+import { demand } from './access.js';
+import { writeAudit } from './audit.js';
+
+// What a controller works with: who is calling, their workspace's data, and the effects that it may ask for.
+export class Context {
+  #call;
+  #today;
+  #audits = [];
+  #afterCommit = [];
+
+  constructor(call, db) {
+    const { services, declaration, caller, request, now, warnings } = call;
+    this.#call = call;
+    this.config = services.config;
+    this.providers = services.providers;
+    this.log = services.log;
+    this.request = request;
+    this.now = now;
+    this.warnings = warnings;
+    this.user = caller.user ?? null;
+    this.role = caller.role ?? null;
+    this.workspace = caller.workspace ?? null;
+    this.sessionId = caller.sessionId;
+    this.visit = caller.visit;
+    this.area = declaration.access.area;
+    this.language = this.user?.language ?? request.language ?? this.workspace?.defaultLanguage ?? 'en';
+    this.db = this.workspace && new ScopedDb(db, this.workspace.id, now);
+    if (declaration.unscoped) this.unscoped = db;
+  }
+
+  get t() {
+    return translator(this.language);
+  }
+
+  get today() {
+    return (this.#today ??= todayIn(this.workspace.timeZone, this.now));
+  }
+
+  money(amount) {
+    return formatMoney(amount, this.workspace.currency, this.language);
+  }
+
+  can(area, action = 'view') {
+    return can(this, area, action);
+  }
+
+  // Checks the area that this record belongs to, and files the call's audit entries under it.
+  // Jobs, visitors and portal users have no role: their declaration has already said what they may do.
+  demand(area, action = this.#call.declaration.access.action) {
+    if (this.role) demand(this, [[area, action]]);
+    this.area = area;
+  }
+
+  // For the few unscoped calls that end up inside a workspace, such as joining one.
+  enter(workspace) {
+    this.workspace = workspace;
+    this.db = new ScopedDb(this.unscoped, workspace.id, this.now);
+  }
+
+  warn(key, params) {
+    this.warnings.push({ code: key.split(/[:.]/).at(-1), message: this.t(key, params) });
+  }
+
+  // audit('edit', 'client', after, { before; module, label, changes }). See audit.js for what is stored.
+  audit(action, recordType, record, details) {
+    this.#audits.push({ action, recordType, record, module: this.area, ...details });
+  }
+
+  afterCommit(effect) {
+    if (this.inTransaction) this.#afterCommit.push(effect);
+    else effect();
+  }
+
+  // Rooms are "user:ID", "session:ID", "client:ID" and "staff:WORKSPACE_ID".
+  emit(rooms, event, payload) {
+    this.afterCommit(() => this.#call.services.sockets.emit(rooms, event, payload));
+  }
+
+  disconnect(room) {
+    this.afterCommit(() => this.#call.services.sockets.disconnect(room));
+  }
+
+  // Runs a job soon instead of at its next scheduled time.
+  wake(jobName) {
+    this.afterCommit(() => this.#call.services.jobs.wake(jobName));
+  }
+
+  // Counts against a rate limit that depends on more than the request. Call it outside a transaction.
+  limit(limit, subject, points) {
+    return this.#call.services.limiter.consume(limit, subject, points);
+  }
+
+  // Runs `work` with a context that can write. Its audit entries commit with it; its effects follow the commit.
+  async transact(work) {
+    if (this.inTransaction) return work(this);
+    const { services, caller } = this.#call;
+    let inner;
+    const result = await services.database.transaction(caller.workspace?.id ?? 'accounts', async (db) => {
+      inner = new Context(this.#call, db);
+      inner.inTransaction = true;
+      inner.area = this.area;
+      const outcome = await work(inner, db);
+      await inner.#flushAudit();
+      return outcome;
+    });
+    inner.inTransaction = false;
+    for (const effect of inner.#afterCommit) effect();
+    return result;
+  }
+
+  get hasAudited() {
+    return this.#audits.length > 0;
+  }
+
+  async #flushAudit() {
+    if (!this.hasAudited || !this.workspace) return;
+    await writeAudit(this, this.#audits);
+    this.afterCommit(() => this.#call.services.sockets.announceChange(`staff:${this.workspace.id}`));
+  }
+}

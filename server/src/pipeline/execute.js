@@ -1,0 +1,89 @@
+import { checkInput } from '#domain/validation.js';
+import { admit } from './access.js';
+import { Context } from './context.js';
+import { invalid, notFound, Refusal } from './errors.js';
+import { claimOf, earlierAnswer, rememberAnswer } from './idempotency.js';
+import { callerOf, sessionIdOf } from './identify.js';
+
+const CALLS_PER_USER = { name: 'calls', points: 6000, seconds: 60, perServer: true };
+const CALLS_PER_ADDRESS = { name: 'visits', points: 600, seconds: 60, perServer: true };
+
+const workspaceById = (db, id) => db.selectFrom('workspaces').selectAll().where('id', '=', id).executeTakeFirst();
+
+function validate({ input: schema }, request) {
+  if (!schema) return {};
+  const { value, problems } = checkInput(schema, request.input ?? {});
+  if (problems) throw invalid(problems);
+  return value;
+}
+
+async function identify(services, declaration, request) {
+  const { reader } = services.database;
+  const { audience, locate } = declaration.access;
+  if (audience === 'public') return {};
+  if (audience === 'system') return { workspace: await workspaceById(reader, request.workspaceId) };
+  if (audience !== 'visitor') {
+    const caller = await callerOf(reader, request.sessionId ?? sessionIdOf(services, request.token));
+    if (request.ip) await services.limiter.consume(CALLS_PER_USER, caller.user.id);
+    return caller;
+  }
+  await services.limiter.consume(CALLS_PER_ADDRESS, request.ip);
+  const visit = await locate(reader, validate(declaration, request));
+  const workspace = visit && (await workspaceById(reader, visit.workspaceId));
+  if (!workspace) throw notFound();
+  return { visit, workspace };
+}
+
+// The first half: everything that can refuse a caller without reading an upload.
+export async function authorize(services, declaration, request) {
+  if (!declaration.duringMaintenance && (await services.appSettings()).maintenance) {
+    throw new Refusal(503, 'errors:maintenance');
+  }
+  const caller = await identify(services, declaration, request);
+  request.language = caller.user?.language ?? request.language;
+  admit(declaration.access, caller);
+  return caller;
+}
+
+function answerOf({ declaration, warnings }, result) {
+  const answer = declaration.shape(result);
+  return answer && warnings.length ? { ...answer, warnings } : answer;
+}
+
+async function runInTransaction(call, input, claim, ctx, db) {
+  const { declaration } = call;
+  const earlier = claim && (await earlierAnswer(db, claim));
+  if (earlier) return earlier.answer;
+  const result = await declaration.run(ctx, input);
+  // A write whose controller did not describe itself is still on record.
+  if (!ctx.hasAudited && declaration.audit !== false) {
+    ctx.audit(declaration.access.action ?? 'edit', declaration.name, { id: result?.id ?? input.id });
+  }
+  const answer = answerOf(call, result);
+  if (claim) await rememberAnswer(db, claim, answer);
+  return answer;
+}
+
+// For reads, and for controllers that wait on the network between transactions of their own.
+async function runOutsideTransaction(call, input, claim, ctx) {
+  const earlier = claim && (await earlierAnswer(call.services.database.reader, claim));
+  if (earlier) return earlier.answer;
+  const answer = answerOf(call, await call.declaration.run(ctx, input));
+  if (claim) await ctx.transact((_, db) => rememberAnswer(db, claim, answer));
+  return answer;
+}
+
+// The one way into a controller, for HTTP, sockets, webhooks and jobs alike.
+export async function execute(services, declaration, request, knownCaller) {
+  const caller = knownCaller ?? (await authorize(services, declaration, request));
+  const input = declaration.access.audience === 'system' ? request.input : validate(declaration, request);
+  for (const limit of declaration.limits ?? []) {
+    await services.limiter.consume(limit, limit.by({ ...caller, ip: request.ip, input }));
+  }
+
+  const call = { services, declaration, caller, request, now: services.clock().toISOString(), warnings: [] };
+  const claim = claimOf(call, input);
+  const ctx = new Context(call, services.database[declaration.longRead ? 'longReader' : 'reader']);
+  if (!declaration.transaction) return runOutsideTransaction(call, input, claim, ctx);
+  return ctx.transact((inner, db) => runInTransaction(call, input, claim, inner, db));
+}

@@ -1,0 +1,75 @@
+import { Server } from 'socket.io';
+import { member } from '../pipeline/access.js';
+import { authorize, execute } from '../pipeline/execute.js';
+import { describeFailure } from '../pipeline/failures.js';
+
+const CHANGE_DELAY_MS = 200;
+
+const roomsOf = ({ sessionId, user, workspace }) => [
+  `session:${sessionId}`,
+  `user:${user.id}`,
+  user.kind === 'staff' ? `staff:${workspace.id}` : `client:${user.clientId}`,
+];
+
+// Each event runs through the pipeline, so it sees the sender's role as it is now, and in the order sent.
+function listen(services, socket, events) {
+  let turn = Promise.resolve();
+  for (const declaration of events) {
+    socket.on(declaration.event, (...args) => {
+      const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : () => {};
+      const request = { sessionId: socket.data.sessionId, ip: socket.handshake.address, input: args[0] };
+      turn = turn.then(async () => {
+        try {
+          acknowledge(await execute(services, declaration, request));
+        } catch (error) {
+          const { status, body } = describeFailure(error, { ...services, ...request, name: declaration.name });
+          acknowledge({ ...body, status });
+          if (status === 401) socket.disconnect(true);
+        }
+      });
+    });
+  }
+}
+
+export async function createHub(services, httpServer, events) {
+  const options = { path: '/api/socket', transports: ['websocket'], serveClient: false, maxHttpBufferSize: 64 * 1024 };
+  const io = new Server(httpServer, options);
+  const { pool } = services.database;
+  if (pool) {
+    const { createAdapter } = await import('@socket.io/postgres-adapter');
+    const errorHandler = (error) => services.log.warn({ reason: error.message }, 'Could not reach the other servers');
+    io.adapter(createAdapter(pool, { errorHandler }));
+  }
+
+  io.use(async (socket, next) => {
+    try {
+      const caller = await authorize(services, { access: member }, { token: socket.handshake.auth.token });
+      socket.data = { sessionId: caller.sessionId, rooms: roomsOf(caller) };
+      next();
+    } catch (error) {
+      const { status, body } = describeFailure(error, { ...services, name: 'SOCKET connect' });
+      next(Object.assign(new Error(body.error.code), { data: { ...body, status } }));
+    }
+  });
+  io.on('connection', (socket) => {
+    socket.join(socket.data.rooms);
+    listen(services, socket, events);
+  });
+
+  const announcements = new Map();
+  return {
+    // To socket.io, no rooms means everyone.
+    emit: (rooms, event, payload) => rooms.length && io.to(rooms).emit(event, payload),
+    disconnect: (room) => io.in(room).disconnectSockets(true),
+    // Says only that something changed: each app then fetches what its own user may see.
+    announceChange(room) {
+      if (announcements.has(room)) return;
+      const announce = () => announcements.delete(room) && io.to(room).emit('changed');
+      announcements.set(room, setTimeout(announce, CHANGE_DELAY_MS));
+    },
+    close() {
+      announcements.forEach(clearTimeout);
+      return io.close();
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import { availableParallelism } from 'node:os';
+
+// Runs a file's default export off the main thread. Idle threads end, which gives their memory back.
+export function offload(fileUrl, { threads = Math.min(2, availableParallelism()), ...options } = {}) {
+  let pool;
+  const create = async () => {
+    const { Piscina } = await import('piscina');
+    const resourceLimits = { maxYoungGenerationSizeMb: 8 };
+    const sizing = { minThreads: 0, maxThreads: threads, idleTimeout: 10_000, resourceLimits };
+    return new Piscina({ filename: fileUrl.href, recordTiming: false, ...sizing, ...options });
+  };
+  const run = async (task) => (await (pool ??= create())).run(task);
+  run.close = async () => (await pool)?.destroy();
+  return run;
+}
