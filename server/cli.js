@@ -1,0 +1,17 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import dotenv from 'dotenv';
+import manifest from '../package.json' with { type: 'json' };
+import { importAll } from './src/config/discover.js';
+
+dotenv.config({ quiet: true });
+program.name(manifest.name).description(manifest.description).version(manifest.version);
+
+program
+  .command('start', { isDefault: true })
+  .description('serve the app and the API')
+  .action(async () => void (await (await import('./serve.js')).serve(process.env)));
+
+for (const [, command] of await importAll('commands')) command.default(program);
+
+await program.parseAsync().catch((error) => program.error(error.message || error.code));

@@ -1,0 +1,36 @@
+import { balanceOf, isUnpaid, statusOf } from '#domain/documents.js';
+import { figuresOf } from '#domain/figures.js';
+import { searchTextOf } from '#domain/text.js';
+import { addToClientTotals } from '../../crm/index.js';
+
+export const documentSearchText = ({ number, partyName, orderReference, supplierNumber }) =>
+  searchTextOf(number, partyName, orderReference, supplierNumber);
+
+async function addToStoredTotals(ctx, before, after) {
+  const [old, now] = [figuresOf(before), figuresOf(after)];
+  const change = Object.fromEntries(Object.keys(now).map((name) => [name, now[name] - old[name]]));
+  if (!Object.values(change).some(Boolean)) return;
+  await ctx.db.accumulate('dailyTotals', { date: after.issueDate }, change);
+  await addToClientTotals(ctx, after.partyId, {
+    revenue: change.revenue,
+    balance: change.unpaid,
+    payable: change.payable,
+  });
+}
+
+// The one function that changes a saved document. Its balance, its status and every stored total follow from here.
+// Only a draft, which counts toward nothing, may change its party or its issue date.
+export async function changeDocument(ctx, before, changes, { settledOn = ctx.today } = {}) {
+  const next = { ...before, ...changes };
+  const [balance, status] = [balanceOf(next), statusOf(next)];
+  const derived = {
+    balance,
+    status,
+    unpaid: isUnpaid({ ...next, balance, status }),
+    paidOn: status === 'paid' ? (before.paidOn ?? settledOn) : null,
+    searchText: documentSearchText(next),
+  };
+  const after = await ctx.db.update('documents', before, { ...changes, ...derived });
+  await addToStoredTotals(ctx, before, after);
+  return after;
+}

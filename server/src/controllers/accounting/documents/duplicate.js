@@ -1,0 +1,20 @@
+import { isReturn } from '#domain/documents.js';
+import { conflict } from '#server/pipeline/errors.js';
+import { insertDraft } from './drafts.js';
+import { findDocument, linesOf } from './find.js';
+import { warnOfDuplicates } from './warnings.js';
+
+export async function copyAsDraft(ctx, original, overrides) {
+  const { type, partyId, warehouseId, orderReference, notes } = original;
+  const fields = { type, warehouseId, orderReference, notes, ...overrides };
+  return insertDraft(ctx, await ctx.db.find('clients', partyId), fields, await linesOf(ctx, original.id));
+}
+
+export async function duplicateDocument(ctx, { id }) {
+  const original = await findDocument(ctx, id);
+  ctx.demand(ctx.area, 'view');
+  if (isReturn(original)) throw conflict('validation:returnNeedsInvoice');
+  const draft = await copyAsDraft(ctx, original);
+  await warnOfDuplicates(ctx, draft);
+  return draft;
+}

@@ -1,0 +1,25 @@
+const pickFrom = (record, names) => Object.fromEntries(names.map((name) => [name, record[name]]));
+
+const FIRM_FIELDS = [
+  'name',
+  'legalName',
+  'address',
+  'email',
+  'phone',
+  'taxNumber',
+  'logoUrl',
+  'paymentInstructions',
+  'paperSize',
+];
+const PARTY_FIELDS = ['name', 'company', 'address', 'email', 'phone', 'taxNumber'];
+
+// Both sides as a printout names them: frozen once the document is issued, and current until then.
+export async function partiesOf(ctx, document) {
+  if (document.parties) return document.parties;
+  const party = await ctx.db.find('clients', document.partyId);
+  return {
+    language: party.language ?? ctx.workspace.defaultLanguage,
+    firm: pickFrom(ctx.workspace, FIRM_FIELDS),
+    party: pickFrom(party, PARTY_FIELDS),
+  };
+}

@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import { areaOf, TYPE_NAMES } from '#domain/documents.js';
+import { between, filtered, matching, page } from '#server/db/queries.js';
+import { findDocument, presentDocument, viewableTypes, withDerived } from './find.js';
+import { partiesOf } from './parties.js';
+
+export const SUMMARY_COLUMNS =
+  `id version type number status partyId partyName issueDate dueDate subtotal taxTotal total
+  paidAmount creditedAmount balance sourceDocId warehouseId viewedAt`.split(/\s+/);
+
+// A literal, as SQLite uses the index of unpaid invoices only when it sees the condition itself.
+export const IS_UNPAID = sql`unpaid`;
+
+// The documents that this user may view and that match a list's filters.
+export function searchDocuments(
+  ctx,
+  { q, type, status, partyId, sourceDocId, unpaid, overdue, from, to, dueFrom, dueTo },
+) {
+  if (type) ctx.demand(areaOf({ type }), 'view');
+  const types = viewableTypes(ctx);
+  const query = filtered(ctx.db.selectFrom('documents'), { type, status, partyId, sourceDocId })
+    .$if(!type && types.length < TYPE_NAMES.length, (it) => it.where('type', 'in', types))
+    .$if(Boolean(unpaid || overdue), (it) => it.where(IS_UNPAID))
+    .$if(Boolean(overdue), (it) => it.where('dueDate', '<', ctx.today));
+  return matching(between(between(query, 'issueDate', from, to), 'dueDate', dueFrom, dueTo), q);
+}
+
+// Newest first, except that what is owed is listed by how long it has been due.
+export async function listDocuments(ctx, input) {
+  const [by, direction] = input.unpaid || input.overdue ? ['dueDate', 'asc'] : ['issueDate', 'desc'];
+  const found = await page(searchDocuments(ctx, input).select(SUMMARY_COLUMNS), input, [by, 'id'], direction);
+  found.items.forEach((document) => withDerived(ctx, document));
+  return found;
+}
+
+export async function showDocument(ctx, { id }) {
+  const document = await findDocument(ctx, id);
+  const parties = await partiesOf(ctx, document);
+  return presentDocument(ctx, { ...document, parties, partyName: parties.party.name });
+}

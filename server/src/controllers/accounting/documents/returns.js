@@ -1,0 +1,53 @@
+import { DOCUMENT_TYPES, isInvoice, isIssued } from '#domain/documents.js';
+import { conflict } from '#server/pipeline/errors.js';
+import { postEntry } from '../ledger/postEntry.js';
+import { insertDraft } from './drafts.js';
+import { findDocument } from './find.js';
+import { recordEvent } from './history.js';
+import { checkLineItems, itemsOn } from './lines.js';
+import { priceReturn, returnableLines } from './returnPricing.js';
+
+export async function findIssuedInvoice(ctx, id, field) {
+  const invoice = await findDocument(ctx, id, field);
+  if (!isInvoice(invoice) || !isIssued(invoice))
+    throw conflict('documents:notIssuedInvoice', { number: invoice.number });
+  return invoice;
+}
+
+export async function listReturnableLines(ctx, { id }) {
+  await findIssuedInvoice(ctx, id);
+  return { items: await returnableLines(ctx, id), nextCursor: null };
+}
+
+export async function createReturn(ctx, { id, lines: wanted, issueDate, notes }) {
+  const invoice = await findIssuedInvoice(ctx, id);
+  const lines = await priceReturn(ctx, id, wanted);
+  checkLineItems(lines, await itemsOn(ctx, lines));
+  const date = issueDate ?? ctx.today;
+  const fields = {
+    type: DOCUMENT_TYPES[invoice.type].returnType,
+    sourceDocId: id,
+    warehouseId: invoice.warehouseId,
+    orderReference: invoice.orderReference,
+    issueDate: date,
+    dueDate: date,
+    notes,
+  };
+  return insertDraft(ctx, await ctx.db.find('clients', invoice.partyId), fields, lines);
+}
+
+// A return lowers its invoice's balance. What is beyond the balance becomes the party's credit.
+export async function creditReturn(ctx, issuedReturn) {
+  const invoice = await ctx.db.find('documents', issuedReturn.sourceDocId);
+  const { id, total, issueDate, number } = issuedReturn;
+  const credited = Math.min(total, invoice.balance);
+  await postEntry(ctx, {
+    kind: 'return',
+    document: invoice,
+    returnId: id,
+    date: issueDate,
+    credited,
+    credit: total - credited,
+  });
+  await recordEvent(ctx, invoice, 'returned', { amount: total, relatedId: id, note: number });
+}

@@ -1,0 +1,54 @@
+import { isReturn } from '#domain/documents.js';
+import { findActive } from '../../workspace/index.js';
+import { changeDocument } from './change.js';
+import { findDraft, linesOf, presentDocument } from './find.js';
+import { recordEvent } from './history.js';
+import { replaceLines, totalsOf } from './lines.js';
+import { partiesOf } from './parties.js';
+import { priceReturn } from './returnPricing.js';
+import { creditReturn, findIssuedInvoice } from './returns.js';
+import { moveDocumentStock, planStock } from './stock.js';
+
+// Another return may have been issued, or the invoice voided, since this one was drafted.
+async function finalLinesOf(ctx, draft) {
+  const lines = await linesOf(ctx, draft.id);
+  if (!isReturn(draft)) return lines;
+  await findIssuedInvoice(ctx, draft.sourceDocId);
+  const wanted = lines.map(({ sourceLineId, qty }) => ({ lineId: sourceLineId, qty }));
+  return replaceLines(ctx, draft.id, await priceReturn(ctx, draft.sourceDocId, wanted));
+}
+
+async function draftToSend(ctx, { id, warehouseId }) {
+  const draft = await findDraft(ctx, id);
+  if (warehouseId) await findActive(ctx, 'warehouses', warehouseId, 'warehouseId');
+  return { ...draft, warehouseId: warehouseId ?? draft.warehouseId };
+}
+
+// Answers with the warnings, or the refusal, that sending would bring.
+export async function checkSend(ctx, input) {
+  const draft = await draftToSend(ctx, input);
+  const { warehouseId } = await planStock(ctx, draft, await linesOf(ctx, draft.id));
+  return { warehouseId };
+}
+
+export async function sendDocument(ctx, input) {
+  const draft = await draftToSend(ctx, input);
+  const lines = await finalLinesOf(ctx, draft);
+  const totals = totalsOf(lines);
+  const parties = await partiesOf(ctx, draft);
+  const issued = await changeDocument(ctx, draft, {
+    version: input.version,
+    status: 'sent',
+    sentAt: ctx.now,
+    parties,
+    partyName: parties.party.name,
+    warehouseId: await moveDocumentStock(ctx, draft, lines),
+    ...totals,
+    // A return is used up at once, on its invoice or as credit, and so has no balance of its own.
+    ...(isReturn(draft) && { creditedAmount: totals.total }),
+  });
+  await recordEvent(ctx, issued, 'sent', { amount: issued.total });
+  if (isReturn(issued)) await creditReturn(ctx, issued);
+  ctx.audit('send', 'document', issued, { before: draft });
+  return presentDocument(ctx, issued, lines);
+}

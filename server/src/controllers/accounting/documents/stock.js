@@ -1,0 +1,36 @@
+import { DOCUMENT_TYPES } from '#domain/documents.js';
+import { defaultWarehouseId, moveStock, stockIn } from '../../inventory/index.js';
+import { checkLineItems, itemsOn } from './lines.js';
+
+function productChanges(document, lines, items) {
+  const changes = new Map();
+  for (const { itemId, qty } of lines.filter((line) => items.get(line.itemId)?.kind === 'product')) {
+    changes.set(itemId, (changes.get(itemId) ?? 0) + qty * DOCUMENT_TYPES[document.type].stock);
+  }
+  return [...changes].filter(([, qty]) => qty !== 0).map(([itemId, qty]) => ({ itemId, qty }));
+}
+
+// What issuing the document would do to stock. It warns of any product that would go below zero.
+export async function planStock(ctx, document, lines) {
+  const items = await itemsOn(ctx, lines);
+  checkLineItems(lines, items);
+  const changes = productChanges(document, lines, items);
+  const warehouseId = document.warehouseId ?? (changes.length ? await defaultWarehouseId(ctx) : null);
+  if (!warehouseId || changes.length === 0) return { warehouseId, movements: [] };
+
+  const inStock = await stockIn(
+    ctx,
+    warehouseId,
+    changes.map(({ itemId }) => itemId),
+  );
+  const short = changes.filter(({ itemId, qty }) => qty < 0 && inStock(itemId) + qty < 0);
+  if (short.length)
+    ctx.warn('documents:stockShortage', { names: short.map(({ itemId }) => items.get(itemId).name).join(', ') });
+  return { warehouseId, movements: changes.map((change) => ({ ...change, warehouseId })) };
+}
+
+export async function moveDocumentStock(ctx, document, lines) {
+  const { warehouseId, movements } = await planStock(ctx, document, lines);
+  await moveStock(ctx, movements, { cause: 'document', causeId: document.id });
+  return warehouseId;
+}

@@ -1,0 +1,47 @@
+import { canVoid, isReturn, ISSUED_STATUSES } from '#domain/documents.js';
+import { exists } from '#server/db/queries.js';
+import { conflict } from '#server/pipeline/errors.js';
+import { reverseStock } from '../../inventory/index.js';
+import { reverseEntries } from '../ledger/reverseEntries.js';
+import { changeDocument } from './change.js';
+import { copyAsDraft } from './duplicate.js';
+import { findDocument, presentDocument } from './find.js';
+import { recordEvent } from './history.js';
+import { findIssuedInvoice } from './returns.js';
+
+const hasIssuedReturn = (ctx, { id }) =>
+  exists(
+    ctx.db
+      .selectFrom('documents')
+      .where('sourceDocId', '=', id)
+      .where('type', 'in', ['salesReturn', 'purchaseReturn'])
+      .where('status', 'in', ISSUED_STATUSES),
+  );
+
+export async function voidDocument(ctx, { id }) {
+  const before = await findDocument(ctx, id);
+  if (before.status === 'void') throw conflict('documents:alreadyVoid', { number: before.number });
+  if (!canVoid(before) || (await hasIssuedReturn(ctx, before)))
+    throw conflict('documents:cannotVoid', { number: before.number });
+  if (isReturn(before)) await reverseEntries(ctx, { returnId: id });
+  await reverseStock(ctx, { cause: 'void', causeId: id });
+  const voided = await changeDocument(ctx, before, { status: 'void', creditedAmount: 0 });
+  await recordEvent(ctx, voided, 'voided');
+  ctx.audit('void', 'document', voided, { before });
+  return presentDocument(ctx, voided);
+}
+
+export async function correctDocument(ctx, { id }) {
+  const invoice = await findIssuedInvoice(ctx, id);
+  ctx.demand(ctx.area, 'create');
+  await voidDocument(ctx, { id });
+  const { issueDate, dueDate, supplierNumber, attachmentUrl, privateNotes } = invoice;
+  return copyAsDraft(ctx, invoice, {
+    sourceDocId: id,
+    issueDate,
+    dueDate,
+    supplierNumber,
+    attachmentUrl,
+    privateNotes,
+  });
+}

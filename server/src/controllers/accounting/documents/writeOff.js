@@ -1,0 +1,30 @@
+import { conflict } from '#server/pipeline/errors.js';
+import { postEntry } from '../ledger/postEntry.js';
+import { reverseEntries } from '../ledger/reverseEntries.js';
+import { presentDocument } from './find.js';
+import { recordEvent } from './history.js';
+import { findIssuedInvoice } from './returns.js';
+
+export async function writeOffBalance(ctx, { id, reason }) {
+  const before = await findIssuedInvoice(ctx, id);
+  if (before.balance === 0) throw conflict('documents:nothingDue', { number: before.number });
+  const { document } = await postEntry(ctx, {
+    kind: 'writeOff',
+    document: before,
+    credited: before.balance,
+    note: reason,
+  });
+  await recordEvent(ctx, document, 'writtenOff', { amount: before.balance, note: reason });
+  ctx.audit('writeOff', 'document', document, { before });
+  return presentDocument(ctx, document);
+}
+
+export async function undoWriteOff(ctx, { id }) {
+  const before = await findIssuedInvoice(ctx, id);
+  const reversed = await reverseEntries(ctx, { documentId: id, kind: 'writeOff' });
+  if (reversed.length === 0) throw conflict('documents:notWrittenOff', { number: before.number });
+  const document = await ctx.db.find('documents', id);
+  await recordEvent(ctx, document, 'writeOffUndone', { amount: document.balance - before.balance });
+  ctx.audit('undoWriteOff', 'document', document, { before });
+  return presentDocument(ctx, document);
+}

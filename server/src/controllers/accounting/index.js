@@ -1,0 +1,19 @@
+export { changeDocument } from './documents/change.js';
+export { createDocument, deleteDocument, insertDraft, updateDocument } from './documents/drafts.js';
+export { duplicateDocument } from './documents/duplicate.js';
+export { findDocument, linesOf, presentDocument, viewableTypes } from './documents/find.js';
+export { recordEvent, showHistory } from './documents/history.js';
+export { partiesOf } from './documents/parties.js';
+export { IS_UNPAID, listDocuments, searchDocuments, showDocument, SUMMARY_COLUMNS } from './documents/read.js';
+export { createReturn, listReturnableLines } from './documents/returns.js';
+export { checkSend, sendDocument } from './documents/send.js';
+export { correctDocument, voidDocument } from './documents/void.js';
+export { undoWriteOff, writeOffBalance } from './documents/writeOff.js';
+
+export { dailyTotalsBetween, figuresBetween } from './figures.js';
+
+export { listDocumentPayments } from './payments/read.js';
+export { recordPayment } from './payments/record.js';
+export { reversePayment } from './payments/reverse.js';
+
+export { pickItems, pickParties, showParty } from './pickers/pickers.js';

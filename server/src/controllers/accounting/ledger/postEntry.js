@@ -1,0 +1,46 @@
+import { sideOf } from '#domain/documents.js';
+import { newId } from '#server/db/scope.js';
+import { conflict } from '#server/pipeline/errors.js';
+import { addToClientTotals } from '../../crm/index.js';
+import { changeDocument } from '../documents/change.js';
+
+export const CREDIT_COLUMN = { sales: 'credit', purchases: 'supplierCredit' };
+
+async function settle(ctx, invoice, { paid, credited, date }) {
+  if (paid + credited > invoice.balance) {
+    throw conflict('payments:overpayment', { balance: ctx.money(invoice.balance) }, 'amount');
+  }
+  const amounts = { paidAmount: invoice.paidAmount + paid, creditedAmount: invoice.creditedAmount + credited };
+  return changeDocument(ctx, invoice, amounts, { settledOn: date });
+}
+
+async function changeCredit(ctx, { partyId, side, credit }) {
+  const held = (await ctx.db.find('clients', partyId))[CREDIT_COLUMN[side]];
+  if (held + credit < 0) throw conflict('payments:notEnoughCredit', { credit: ctx.money(held) }, 'amount');
+  await addToClientTotals(ctx, partyId, { [CREDIT_COLUMN[side]]: credit });
+}
+
+async function moveCash(ctx, { side, cash, date, bankAccountId }) {
+  if (side === 'sales') await ctx.db.accumulate('dailyTotals', { date }, { collected: cash });
+  if (bankAccountId)
+    await ctx.db.increment('bankAccounts', bankAccountId, { balance: side === 'sales' ? cash : -cash });
+}
+
+// The one function that settles an invoice, changes a party's credit or moves cash. The amounts are signed changes,
+// described with the ledgerEntries table. Give the invoice, freshly read, as `document`, or else `partyId` and `side`.
+export async function postEntry(ctx, { document, ...details }) {
+  const entry = {
+    id: newId(),
+    createdAt: ctx.now,
+    date: ctx.today,
+    byUserId: ctx.user?.id ?? null,
+    ...(document && { documentId: document.id, partyId: document.partyId, side: sideOf(document) }),
+    ...{ cash: 0, paid: 0, credited: 0, credit: 0 },
+    ...details,
+  };
+  const settled = entry.paid || entry.credited ? await settle(ctx, document, entry) : document;
+  if (entry.credit) await changeCredit(ctx, entry);
+  if (entry.cash) await moveCash(ctx, entry);
+  await ctx.db.insertInto('ledgerEntries', entry).execute();
+  return { entry, document: settled };
+}

@@ -1,0 +1,41 @@
+import { TZDate } from '@date-fns/tz';
+import { todayIn } from '#domain/dates.js';
+import { sideOf } from '#domain/documents.js';
+import { findActive } from '../../workspace/index.js';
+import { recordEvent } from '../documents/history.js';
+import { findIssuedInvoice } from '../documents/returns.js';
+import { postEntry } from '../ledger/postEntry.js';
+
+function timingOf(ctx, { date, at }) {
+  const { timeZone } = ctx.workspace;
+  if (at) return { at, date: todayIn(timeZone, at) };
+  if (!date || date === ctx.today) return { at: ctx.now, date: ctx.today };
+  const [year, month, day] = date.split('-').map(Number);
+  return { at: new Date(new TZDate(year, month - 1, day, 12, timeZone)).toISOString(), date };
+}
+
+export async function recordPayment(ctx, { id, ...input }) {
+  const invoice = await findIssuedInvoice(ctx, id);
+  if (input.bankAccountId) await findActive(ctx, 'bankAccounts', input.bankAccountId, 'bankAccountId');
+  const payment = await ctx.db.create('payments', {
+    ...input,
+    ...timingOf(ctx, input),
+    documentId: id,
+    partyId: invoice.partyId,
+    side: sideOf(invoice),
+    status: 'succeeded',
+  });
+  const { amount, date, at, bankAccountId } = payment;
+  await postEntry(ctx, {
+    kind: 'payment',
+    document: invoice,
+    paymentId: payment.id,
+    date,
+    bankAccountId,
+    cash: amount,
+    paid: amount,
+  });
+  await recordEvent(ctx, invoice, 'payment', { amount, at, relatedId: payment.id });
+  ctx.audit('create', 'payment', payment, { label: invoice.number, changes: { amount: [null, amount] } });
+  return payment;
+}

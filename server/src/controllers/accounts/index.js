@@ -1,0 +1,7 @@
+export { changePassword, showMe, updateProfile } from './me.js';
+export { createWorkspace, joinWorkspace } from './membership.js';
+export { confirmPassword, hashPassword, storePassword } from './passwords.js';
+export { requestPasswordReset, resetPassword } from './resetPassword.js';
+export { refreshSession, signOut } from './sessions.js';
+export { signIn, userByEmail } from './signIn.js';
+export { signUp } from './signUp.js';

@@ -1,0 +1,12 @@
+import { unauthorized } from '#server/pipeline/errors.js';
+import { isPasswordOf } from './passwords.js';
+import { startSession } from './sessions.js';
+
+export const userByEmail = (db, email) =>
+  db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+
+export async function signIn(ctx, { email, password }) {
+  const user = await userByEmail(ctx.unscoped, email);
+  if (!(await isPasswordOf(user, password))) throw unauthorized('accounts:wrongCredentials');
+  return ctx.transact((tx) => startSession(tx, user.id));
+}

@@ -1,0 +1,2 @@
+export { listClients, searchClients, showClient } from './clients/read.js';
+export { addToClientTotals, createClient, deleteClient, updateClient } from './clients/save.js';

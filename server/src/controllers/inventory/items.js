@@ -1,0 +1,67 @@
+import { sql } from 'kysely';
+import { fold, searchTextOf } from '#domain/text.js';
+import { exists, filtered, matching, page } from '#server/db/queries.js';
+import { conflict } from '#server/pipeline/errors.js';
+import { removeOrArchive } from '../workspace/index.js';
+
+// Spelled as in the index that holds these rows.
+const IS_LOW_STOCK = sql`kind = 'product' and "reorderLevel" > 0 and stock <= "reorderLevel"`;
+
+export const itemSearchColumnsOf = ({ name, sku }) => ({
+  sortName: fold(name),
+  skuKey: fold(sku),
+  searchText: searchTextOf(name, sku),
+});
+
+export const skuFromName = (name) =>
+  [...fold(name).replace(/[^\p{L}\p{N}]+/gu, '-')].slice(0, 24).join('').replace(/^-|-$/g, '').toUpperCase() || 'ITEM';
+
+const isSkuTaken = (ctx, sku) => exists(ctx.db.selectFrom('items').where('skuKey', '=', fold(sku)));
+
+async function freeSkuFor(ctx, name) {
+  const base = skuFromName(name);
+  for (let count = 1; ; count += 1) {
+    const sku = count === 1 ? base : `${base}-${count}`;
+    if (!(await isSkuTaken(ctx, sku))) return sku;
+  }
+}
+
+async function demandFreeSku(ctx, sku) {
+  if (await isSkuTaken(ctx, sku)) throw conflict('inventory:skuTaken', {}, 'sku');
+}
+
+export function searchItems(ctx, { q, kind, lowStock, archived = false }) {
+  const query = matching(filtered(ctx.db.selectFrom('items'), { archived, kind }), q);
+  return lowStock ? query.where(IS_LOW_STOCK) : query;
+}
+
+export const listItems = (ctx, input) => page(searchItems(ctx, input).selectAll(), input, ['sortName', 'id']);
+
+export const showItem = (ctx, { id }) => ctx.db.find('items', id);
+
+export async function createItem(ctx, input) {
+  if (input.sku) await demandFreeSku(ctx, input.sku);
+  const values = { ...input, sku: input.sku || (await freeSkuFor(ctx, input.name)) };
+  const item = await ctx.db.create('items', { ...values, ...itemSearchColumnsOf(values) });
+  ctx.audit('create', 'item', item);
+  return item;
+}
+
+export async function updateItem(ctx, changes) {
+  const before = await ctx.db.find('items', changes.id);
+  const sku = changes.sku || before.sku;
+  if (fold(sku) !== before.skuKey) await demandFreeSku(ctx, sku);
+  const becomesService = changes.kind === 'service' && before.kind === 'product';
+  if (becomesService && (await exists(ctx.db.selectFrom('stockMovements').where('itemId', '=', before.id)))) {
+    throw conflict('inventory:kindFixed', {}, 'kind');
+  }
+  const item = await ctx.db.update('items', before, {
+    ...changes,
+    sku,
+    ...itemSearchColumnsOf({ ...before, ...changes, sku }),
+  });
+  ctx.audit('edit', 'item', item, { before });
+  return item;
+}
+
+export const deleteItem = (ctx, { id }) => removeOrArchive(ctx, 'items', 'item', id);

@@ -1,0 +1,51 @@
+import { filtered, page } from '#server/db/queries.js';
+import { newId } from '#server/db/scope.js';
+import { conflict } from '#server/pipeline/errors.js';
+import { findActive } from '../workspace/index.js';
+
+// The one place where stock changes: movement rows, and the level and the item's total that they add up to.
+export async function moveStock(ctx, movements, { cause, causeId = null, reason = '' }) {
+  const details = { createdAt: ctx.now, cause, causeId, reason, byUserId: ctx.user?.id ?? null };
+  const rows = movements.map(({ itemId, warehouseId, qty }) => ({ id: newId(), itemId, warehouseId, qty, ...details }));
+  await ctx.db.insertMany('stockMovements', rows);
+  for (const { itemId, warehouseId, qty } of rows) {
+    await ctx.db.accumulate('stockLevels', { itemId, warehouseId }, { quantity: qty });
+    await ctx.db.increment('items', itemId, { stock: qty });
+  }
+  return rows;
+}
+
+export async function reverseStock(ctx, { cause, causeId }) {
+  const moved = await ctx.db.selectFrom('stockMovements').selectAll().where('causeId', '=', causeId).execute();
+  const back = moved.map((movement) => ({ ...movement, qty: -movement.qty }));
+  await moveStock(ctx, back, { cause, causeId });
+}
+
+export async function stockIn(ctx, warehouseId, itemIds) {
+  const levels = await ctx.db
+    .selectFrom('stockLevels')
+    .select(['itemId', 'quantity'])
+    .where('warehouseId', '=', warehouseId)
+    .where('itemId', 'in', itemIds)
+    .execute();
+  const quantities = new Map(levels.map(({ itemId, quantity }) => [itemId, quantity]));
+  return (itemId) => quantities.get(itemId) ?? 0;
+}
+
+export const listStockLevels = (ctx, { itemId, warehouseId, ...input }) =>
+  page(filtered(ctx.db.selectFrom('stockLevels').selectAll(), { itemId, warehouseId }), input, [
+    'itemId',
+    'warehouseId',
+  ]);
+
+export async function adjustStock(ctx, { itemId, warehouseId, qty, reason }) {
+  const item = await findActive(ctx, 'items', itemId, 'itemId');
+  if (item.kind !== 'product') throw conflict('inventory:serviceHasNoStock', {}, 'itemId');
+  await findActive(ctx, 'warehouses', warehouseId, 'warehouseId');
+  const [movement] = await moveStock(ctx, [{ itemId, warehouseId, qty }], { cause: 'adjustment', reason });
+  ctx.audit('create', 'stockAdjustment', movement, {
+    label: item.name,
+    changes: { stock: [item.stock, item.stock + qty] },
+  });
+  return movement;
+}

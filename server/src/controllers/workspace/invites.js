@@ -1,0 +1,54 @@
+import { randomInt } from 'node:crypto';
+import { addSeconds } from '#domain/dates.js';
+import { isModuleOn } from '#domain/permissions.js';
+import { digest } from '#server/config/secret.js';
+import { exists } from '#server/db/queries.js';
+import { forbidden, invalid, Refusal } from '#server/pipeline/errors.js';
+import { demandHoldsAllOf } from './roles.js';
+
+const LIFETIME_SECONDS = 14 * 24 * 3600;
+// No letters or digits that look alike: people read these codes aloud and type them.
+const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+
+const randomGroup = () => Array.from({ length: 4 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+const digestOf = (code) => digest(code.toUpperCase().replace(/[\s-]/g, ''));
+const openInvites = (ctx) => ctx.unscoped.selectFrom('invites').where('expiresAt', '>', ctx.now);
+
+async function checkInvitee(ctx, { roleId, clientId }) {
+  if (Boolean(roleId) === Boolean(clientId)) throw invalid({ roleId: 'roleOrClient' });
+  if (roleId) {
+    ctx.demand('settings', 'create');
+    return demandHoldsAllOf(ctx, await ctx.db.find('roles', roleId, 'roleId'));
+  }
+  if (!isModuleOn(ctx.workspace, 'portal')) throw forbidden('errors:moduleOff');
+  // The code opens the client's invoices and proposals, so its maker must be able to see both.
+  if (!ctx.role.isOwner) ['invoices', 'proposals'].forEach((area) => ctx.demand(area, 'view'));
+  ctx.area = 'settings';
+  await ctx.db.find('clients', clientId, 'clientId');
+}
+
+export async function createInvite(ctx, input) {
+  await checkInvitee(ctx, input);
+  const code = [randomGroup(), randomGroup(), randomGroup()].join('-');
+  const invite = await ctx.db.create('invites', {
+    ...input,
+    email: input.email.toLowerCase(),
+    codeDigest: digestOf(code),
+    byUserId: ctx.user.id,
+    expiresAt: addSeconds(ctx.now, LIFETIME_SECONDS),
+  });
+  ctx.audit('create', 'invite', invite, { label: invite.email });
+  return { ...invite, code, url: `${ctx.config.publicUrl}/join?code=${code}` };
+}
+
+export const isInvited = (ctx, email) => exists(openInvites(ctx).where('email', '=', email));
+
+export async function redeemInvite(ctx, code) {
+  const invite = await openInvites(ctx).selectAll().where('codeDigest', '=', digestOf(code)).executeTakeFirst();
+  if (!invite) throw new Refusal(404, 'accounts:inviteExpired', { problems: { code: 'accounts:inviteExpired' } });
+  ctx.enter(
+    await ctx.unscoped.selectFrom('workspaces').selectAll().where('id', '=', invite.workspaceId).executeTakeFirst(),
+  );
+  await ctx.db.remove('invites', invite.id);
+  return invite;
+}

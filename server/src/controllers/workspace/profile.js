@@ -1,0 +1,40 @@
+import { MODULES, permissionGrid } from '#domain/permissions.js';
+import { newId } from '#server/db/scope.js';
+import { conflict } from '#server/pipeline/errors.js';
+import { attachUpload } from './uploads.js';
+
+const LETTER_PAPER_CURRENCIES = ['USD', 'CAD', 'MXN'];
+
+export async function foundWorkspace(ctx, input) {
+  const paperSize = LETTER_PAPER_CURRENCIES.includes(input.currency) ? 'Letter' : 'A4';
+  const workspace = await ctx.unscoped
+    .insertInto('workspaces')
+    .values({ id: newId(), createdAt: ctx.now, enabledModules: MODULES, email: ctx.user.email, paperSize, ...input })
+    .returningAll()
+    .executeTakeFirst();
+  ctx.enter(workspace);
+  const permissions = permissionGrid(() => true);
+  const ownerRole = await ctx.db.create('roles', { name: ctx.t('accounts:ownerRole'), isOwner: true, permissions });
+  ctx.audit('create', 'workspace', workspace);
+  return { workspace, ownerRole };
+}
+
+export const showWorkspace = (ctx) => ctx.workspace;
+
+export async function updateWorkspace(ctx, changes) {
+  const before = await ctx.db.find('workspaces', ctx.workspace.id);
+  if (before.currencyFixed && changes.currency && changes.currency !== before.currency) {
+    throw conflict('accounts:currencyFixed', {}, 'currency');
+  }
+  if (changes.logoUrl && changes.logoUrl !== before.logoUrl) {
+    await attachUpload(ctx, changes.logoUrl, { area: 'settings', field: 'logoUrl' });
+  }
+  const enabledModules = MODULES.filter((module) => (changes.enabledModules ?? before.enabledModules).includes(module));
+  const workspace = await ctx.db.update('workspaces', before, { ...changes, enabledModules });
+  ctx.audit('edit', 'workspace', workspace, { before });
+  return workspace;
+}
+
+export async function fixCurrency(ctx) {
+  if (!ctx.workspace.currencyFixed) await ctx.db.updateTable('workspaces').set({ currencyFixed: true }).execute();
+}

@@ -1,0 +1,52 @@
+import { newId } from '#server/db/scope.js';
+import { notFound } from '#server/pipeline/errors.js';
+
+const urlOf = ({ id }) => `/api/uploads/${id}`;
+export const uploadIdOf = (url) => url.split('/').at(-1);
+
+// Browsers run no script from these. Anything else is only ever offered as a download.
+const SHOWN_INLINE = ['image/png', 'image/jpeg', 'image/gif', 'image/webp', 'application/pdf'];
+
+export async function storeUpload(ctx) {
+  const { originalname, mimetype, size, buffer } = ctx.request.file;
+  const id = newId();
+  await ctx.providers.files.save({ workspaceId: ctx.workspace.id, id }, buffer);
+  return ctx.transact(async (tx) => {
+    const name =
+      originalname
+        .replace(/\p{Cc}/gu, '')
+        .slice(-200)
+        .toWellFormed() || 'file';
+    const contentType = SHOWN_INLINE.includes(mimetype) ? mimetype : 'application/octet-stream';
+    const upload = await tx.db.create('uploads', { id, userId: ctx.user.id, name, contentType, size });
+    tx.audit('create', 'upload', upload);
+    return { ...upload, url: urlOf(upload) };
+  });
+}
+
+// Call this when a record takes a URL from a user. From then on the file is as visible as that record.
+export async function attachUpload(ctx, url, { area, clientId = null, field }) {
+  const upload = await ctx.db.find('uploads', uploadIdOf(url), field);
+  const isTakenElsewhere = upload.area && (upload.area !== area || upload.clientId !== clientId);
+  if (upload.userId !== ctx.user.id || isTakenElsewhere) throw notFound(field);
+  return ctx.db.update('uploads', upload, { area, clientId });
+}
+
+function mayDownload(ctx, upload) {
+  if (!upload.area) return upload.userId === ctx.user.id;
+  if (urlOf(upload) === ctx.workspace.logoUrl) return true;
+  if (ctx.user.kind === 'staff') return ctx.can(upload.area);
+  const { enabledModules } = ctx.workspace;
+  return upload.clientId === ctx.user.clientId && ['portal', upload.area].every((it) => enabledModules.includes(it));
+}
+
+export async function downloadUpload(ctx, { id }) {
+  const upload = await ctx.db.find('uploads', id);
+  if (!mayDownload(ctx, upload)) throw notFound();
+  return {
+    body: ctx.providers.files.stream(upload),
+    type: upload.contentType,
+    fileName: upload.name,
+    headers: { 'Content-Security-Policy': "sandbox; default-src 'none'", 'Content-Length': upload.size },
+  };
+}

@@ -1,0 +1,57 @@
+import { DOCUMENT_AREAS, STATUSES, TYPE_NAMES } from '#domain/documents.js';
+import { documentSchema, returnSchema, writeOffSchema } from '#domain/schemas/documents.js';
+import { byId, changesTo, choice, date, flag, id, listOf, object } from '#domain/schemas/fields.js';
+import * as accounting from '#server/controllers/accounting/index.js';
+import { staff } from '#server/pipeline/access.js';
+import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
+import { fields, pageOf } from '#server/pipeline/shapes.js';
+import { DOCUMENT, DOCUMENT_SUMMARY, LINE } from './shapes.js';
+
+const EVENT = { ...fields('string', 'id kind userName relatedId note'), amount: 'integer', at: 'instant' };
+const HISTORY = { events: [EVENT], related: [DOCUMENT_SUMMARY] };
+
+const filters = listOf({
+  type: choice(TYPE_NAMES),
+  status: choice(STATUSES),
+  partyId: id(),
+  sourceDocId: id(),
+  unpaid: flag(),
+  overdue: flag(),
+  from: date(),
+  to: date(),
+  dueFrom: date(),
+  dueTo: date(),
+});
+const sending = changesTo(object({ warehouseId: id() }));
+
+const may = (action) => staff(DOCUMENT_AREAS, action);
+const one = { input: byId, output: DOCUMENT };
+
+export default [
+  get('/documents', may('view'), accounting.listDocuments, { input: filters, output: pageOf(DOCUMENT_SUMMARY) }),
+  create('/documents', may('create'), accounting.createDocument, { input: documentSchema, output: DOCUMENT }),
+  get('/documents/:id', may('view'), accounting.showDocument, one),
+  patch('/documents/:id', may('edit'), accounting.updateDocument, { ...one, input: changesTo(documentSchema) }),
+  remove('/documents/:id', may('delete'), accounting.deleteDocument, { input: byId }),
+  get('/documents/:id/history', may('view'), accounting.showHistory, { ...one, output: HISTORY }),
+
+  get('/documents/:id/send-check', may('edit'), accounting.checkSend, {
+    input: sending,
+    output: { warehouseId: 'string' },
+  }),
+  post('/documents/:id/send', may('edit'), accounting.sendDocument, { ...one, input: sending }),
+  create('/documents/:id/duplicate', may('create'), accounting.duplicateDocument, one),
+
+  post('/documents/:id/void', may('delete'), accounting.voidDocument, one),
+  create('/documents/:id/correct', may('delete'), accounting.correctDocument, one),
+  get('/documents/:id/returnable', may('view'), accounting.listReturnableLines, {
+    ...one,
+    output: pageOf({ ...LINE, qtyLeft: 'number' }),
+  }),
+  create('/documents/:id/return', may('create'), accounting.createReturn, { ...one, input: byId.concat(returnSchema) }),
+  post('/documents/:id/write-off', may('delete'), accounting.writeOffBalance, {
+    ...one,
+    input: byId.concat(writeOffSchema),
+  }),
+  post('/documents/:id/undo-write-off', may('delete'), accounting.undoWriteOff, one),
+];

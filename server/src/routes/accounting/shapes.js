@@ -1,0 +1,32 @@
+import { fields } from '#server/pipeline/shapes.js';
+
+export const LINE = {
+  ...fields('string', 'id itemId description unit sourceLineId'),
+  ...fields('number', 'qty taxRate discount'),
+  ...fields('integer', 'unitPrice amount tax'),
+  ...fields('boolean', 'optional selected'),
+};
+
+export const DOCUMENT_SUMMARY = {
+  ...fields('string', 'id type number status partyId partyName sourceDocId warehouseId'),
+  ...fields('date', 'issueDate dueDate'),
+  ...fields('integer', 'version subtotal taxTotal total paidAmount creditedAmount balance daysOverdue'),
+  expired: 'boolean',
+  viewedAt: 'instant',
+};
+
+export const DOCUMENT = {
+  ...DOCUMENT_SUMMARY,
+  ...fields('string', 'workspaceId orderReference supplierNumber attachmentUrl notes privateNotes'),
+  ...fields('instant', 'createdAt sentAt'),
+  imported: 'boolean',
+  parties: 'json',
+  lines: [LINE],
+};
+
+export const PAYMENT = {
+  ...fields('string', 'id documentId partyId side method providerRef status bankAccountId note'),
+  ...fields('instant', 'at reversedAt'),
+  amount: 'integer',
+  date: 'date',
+};

@@ -1,0 +1,34 @@
+import { byId, changesTo, choice, flag, id, listOf } from '#domain/schemas/fields.js';
+import { adjustmentSchema, ITEM_KINDS, itemSchema, warehouseSchema } from '#domain/schemas/inventory.js';
+import * as inventory from '#server/controllers/inventory/index.js';
+import { staff } from '#server/pipeline/access.js';
+import { create, get, patch, remove } from '#server/pipeline/declare.js';
+import { pageOf } from '#server/pipeline/shapes.js';
+import { ITEM, MOVEMENT, STOCK_LEVEL, WAREHOUSE } from './shapes.js';
+
+const may = (action) => staff('inventory', action);
+const itemFilters = listOf({ kind: choice(ITEM_KINDS), lowStock: flag(), archived: flag() });
+const levelFilters = listOf({ itemId: id(), warehouseId: id() });
+
+export default [
+  get('/items', may('view'), inventory.listItems, { input: itemFilters, output: pageOf(ITEM) }),
+  create('/items', may('create'), inventory.createItem, { input: itemSchema, output: ITEM }),
+  get('/items/:id', may('view'), inventory.showItem, { input: byId, output: ITEM }),
+  patch('/items/:id', may('edit'), inventory.updateItem, { input: changesTo(itemSchema), output: ITEM }),
+  remove('/items/:id', may('delete'), inventory.deleteItem, { input: byId }),
+
+  get('/warehouses', may('view'), inventory.listWarehouses, {
+    input: listOf({ archived: flag() }),
+    output: pageOf(WAREHOUSE),
+  }),
+  create('/warehouses', may('create'), inventory.createWarehouse, { input: warehouseSchema, output: WAREHOUSE }),
+  get('/warehouses/:id', may('view'), inventory.showWarehouse, { input: byId, output: WAREHOUSE }),
+  patch('/warehouses/:id', may('edit'), inventory.updateWarehouse, {
+    input: changesTo(warehouseSchema),
+    output: WAREHOUSE,
+  }),
+  remove('/warehouses/:id', may('delete'), inventory.deleteWarehouse, { input: byId }),
+
+  get('/stock-levels', may('view'), inventory.listStockLevels, { input: levelFilters, output: pageOf(STOCK_LEVEL) }),
+  create('/stock-adjustments', may('edit'), inventory.adjustStock, { input: adjustmentSchema, output: MOVEMENT }),
+];

@@ -1,0 +1,17 @@
+import { fields } from '#server/pipeline/shapes.js';
+
+export const WORKSPACE = {
+  ...fields('string', 'id name currency defaultLanguage timeZone legalName address email phone taxNumber'),
+  ...fields('string', 'logoUrl paymentInstructions defaultNotes paperSize'),
+  ...fields('integer', 'version paymentTerms'),
+  enabledModules: ['string'],
+  currencyFixed: 'boolean',
+  createdAt: 'instant',
+};
+
+export const ROLE = { ...fields('string', 'id name'), isOwner: 'boolean', permissions: 'json', version: 'integer' };
+
+export const USER = fields(
+  'string',
+  'id authSubject workspaceId email displayName language roleId kind clientId status',
+);

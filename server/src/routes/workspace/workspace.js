@@ -1,0 +1,46 @@
+import { LIMITS } from '#domain/limits.js';
+import { byId, changesTo, listOf } from '#domain/schemas/fields.js';
+import { inviteSchema, roleSchema, workspaceSchema } from '#domain/schemas/workspace.js';
+import * as workspace from '#server/controllers/workspace/index.js';
+import { anyone, anyStaff, either, member, staff } from '#server/pipeline/access.js';
+import { create, get, patch, remove } from '#server/pipeline/declare.js';
+import { fields, pageOf, RAW } from '#server/pipeline/shapes.js';
+import { ROLE, WORKSPACE } from './shapes.js';
+
+const APP_SETTINGS = {
+  ...fields('string', 'minVersion maintenanceMessage storeUrl'),
+  ...fields('boolean', 'maintenance signUpOpen'),
+};
+const INVITE = { ...fields('string', 'id email roleId clientId code url'), expiresAt: 'instant' };
+const UPLOAD = { ...fields('string', 'id url name contentType'), size: 'integer' };
+
+const UPLOADS_PER_USER = { name: 'uploads', points: 200, seconds: 3600, by: ({ user }) => user.id };
+const always = { unscoped: true, duringMaintenance: true };
+const may = (action) => staff('settings', action);
+
+export default [
+  get('/health', anyone, workspace.checkHealth, { ...always, output: { status: 'string' } }),
+  get('/settings', anyone, workspace.showAppSettings, { ...always, output: APP_SETTINGS }),
+
+  get('/workspace', anyStaff, workspace.showWorkspace, { output: WORKSPACE }),
+  patch('/workspace', may('edit'), workspace.updateWorkspace, { input: changesTo(workspaceSchema), output: WORKSPACE }),
+
+  get('/roles', may('view'), workspace.listRoles, { input: listOf(), output: pageOf(ROLE) }),
+  create('/roles', may('create'), workspace.createRole, { input: roleSchema, output: ROLE }),
+  get('/roles/:id', may('view'), workspace.showRole, { input: byId, output: ROLE }),
+  patch('/roles/:id', may('edit'), workspace.updateRole, { input: changesTo(roleSchema), output: ROLE }),
+  remove('/roles/:id', may('delete'), workspace.deleteRole, { input: byId }),
+
+  create('/invites', either(['settings', 'create'], ['crm', 'edit']), workspace.createInvite, {
+    input: inviteSchema,
+    output: INVITE,
+  }),
+
+  create('/uploads', member, workspace.storeUpload, {
+    upload: LIMITS.uploadBytes,
+    transaction: false,
+    limits: [UPLOADS_PER_USER],
+    output: UPLOAD,
+  }),
+  get('/uploads/:id', member, workspace.downloadUpload, { input: byId, output: RAW }),
+];
