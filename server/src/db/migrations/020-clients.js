@@ -23,10 +23,17 @@ export async function up({ table, index }) {
       credit: integer(),
       payable: integer(),
       supplierCredit: integer(),
+      // Empty until the first contact, as a list sorts by it.
+      lastContactAt: text(),
+      // The folded tags, each between two line breaks.
+      tagKeys: text(),
       searchText: text(),
       notes: text(),
     },
     { checks: { never_negative: 'balance >= 0 and credit >= 0 and payable >= 0 and "supplierCredit" >= 0' } },
   );
   await index('clients', ['workspaceId', 'archived', 'sortName', 'id', 'searchText'], { name: 'by_name' });
+  await index('clients', ['workspaceId', 'archived', 'balance', 'id']);
+  await index('clients', ['workspaceId', 'archived', 'lastContactAt', 'id']);
+  await index('clients', ['workspaceId', 'archived', 'tagKeys', 'id'], { where: `"tagKeys" <> ''` });
 }
