@@ -44,6 +44,9 @@ export const documentSchema = object({
   attachmentUrl: uploadUrl(),
   notes: longText(),
   privateNotes: longText(),
+  introduction: longText(),
+  terms: longText(),
+  depositPercent: percent().nullable(),
 });
 
 // With no lines, everything that is left is returned.

@@ -20,8 +20,8 @@ export const portal = (module) => ({
   area: module ?? 'portal',
 });
 
-// Someone with a link, or a provider. `locate(db, input)` is the one unscoped read: it answers { workspaceId, ... },
-// which the controller gets as ctx.visit.
+// Someone with a link, or a provider. `locate(db, input, config)` is the one unscoped read: it answers
+// { workspaceId, ... }, which the controller gets as ctx.visit.
 export const visitor = (area, locate, { whileSwitchedOff = false } = {}) => ({
   audience: 'visitor',
   area,

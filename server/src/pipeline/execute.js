@@ -28,7 +28,7 @@ async function identify(services, declaration, request) {
     return caller;
   }
   await services.limiter.consume(CALLS_PER_ADDRESS, request.ip);
-  const visit = await locate(reader, validate(declaration, request));
+  const visit = await locate(reader, validate(declaration, request), services.config);
   const workspace = visit && (await workspaceById(reader, visit.workspaceId));
   if (!workspace) throw notFound();
   return { visit, workspace };

@@ -17,3 +17,6 @@ export { recordPayment } from './payments/record.js';
 export { reversePayment } from './payments/reverse.js';
 
 export { pickItems, pickParties, showParty } from './pickers/pickers.js';
+
+export { CLIENT_DOCUMENT, CLIENT_SUMMARY, isShownToClient } from './sharing/clientShapes.js';
+export { shareUrlOf } from './sharing/links.js';

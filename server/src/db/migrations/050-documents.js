@@ -3,6 +3,7 @@ import {
   flag,
   integer,
   json,
+  optionalDecimal,
   optionalInteger,
   optionalReference,
   optionalText,
@@ -52,6 +53,24 @@ export async function up({ table, index }) {
       searchText: text(),
       notes: text(),
       privateNotes: text(),
+      // A proposal's wording, and the share of its total that is billed when it is accepted.
+      introduction: text(),
+      terms: text(),
+      depositPercent: optionalDecimal(),
+      // A revision's sourceDocId is the proposal that it replaces, which is voided when the revision is sent.
+      revision: integer(1),
+      supersededById: optionalText(),
+      // Who accepted or declined, when, and whether by link, portal or staff.
+      answeredAt: optionalText(),
+      answeredBy: text(),
+      answeredVia: optionalText(),
+      declineReason: text(),
+      // The proposal that an invoice bills: as a deposit, or else as the final invoice.
+      proposalId: optionalReference('documents'),
+      isDeposit: flag(),
+      // Signed into the shared link, so raising it ends every earlier link.
+      shareVersion: integer(),
+      shareRevoked: flag(),
       // Both parties as they stood when the document was issued.
       parties: json(),
     },
@@ -67,6 +86,7 @@ export async function up({ table, index }) {
   await index('documents', ['workspaceId', 'type', 'issueDate', 'id']);
   await index('documents', ['partyId', 'workspaceId', 'issueDate', 'id']);
   await index('documents', ['sourceDocId', 'workspaceId'], { where: '"sourceDocId" is not null' });
+  await index('documents', ['proposalId', 'workspaceId'], { where: '"proposalId" is not null' });
   await index('documents', ['workspaceId', 'type', 'dueDate', 'id', 'partyId', 'balance'], {
     name: 'unpaid',
     where: 'unpaid',

@@ -11,7 +11,9 @@ export const DOCUMENT_SUMMARY = {
   ...fields('string', 'id type number status partyId partyName sourceDocId warehouseId'),
   ...fields('date', 'issueDate dueDate'),
   ...fields('integer', 'version subtotal taxTotal total paidAmount creditedAmount balance daysOverdue'),
-  expired: 'boolean',
+  ...fields('string', 'proposalId supersededById'),
+  ...fields('boolean', 'expired isDeposit'),
+  revision: 'integer',
   viewedAt: 'instant',
 };
 
@@ -19,7 +21,10 @@ export const DOCUMENT = {
   ...DOCUMENT_SUMMARY,
   ...fields('string', 'workspaceId orderReference supplierNumber attachmentUrl notes privateNotes'),
   ...fields('instant', 'createdAt sentAt'),
-  imported: 'boolean',
+  ...fields('string', 'introduction terms answeredBy answeredVia declineReason'),
+  depositPercent: 'number',
+  answeredAt: 'instant',
+  ...fields('boolean', 'imported shareRevoked'),
   parties: 'json',
   lines: [LINE],
 };

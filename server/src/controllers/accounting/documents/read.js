@@ -6,7 +6,8 @@ import { partiesOf } from './parties.js';
 
 export const SUMMARY_COLUMNS =
   `id version type number status partyId partyName issueDate dueDate subtotal taxTotal total
-  paidAmount creditedAmount balance sourceDocId warehouseId viewedAt`.split(/\s+/);
+  paidAmount creditedAmount balance sourceDocId warehouseId viewedAt
+  proposalId supersededById isDeposit revision`.split(/\s+/);
 
 // A literal, as SQLite uses the index of unpaid invoices only when it sees the condition itself.
 export const IS_UNPAID = sql`unpaid`;

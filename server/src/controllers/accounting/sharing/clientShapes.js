@@ -1,0 +1,34 @@
+import { sideOf } from '#domain/documents.js';
+import { fields } from '#server/pipeline/shapes.js';
+
+// A voided draft was never issued, so status alone does not tell. Imported invoices were issued elsewhere.
+export const isShownToClient = (document) =>
+  sideOf(document) === 'sales' && document.status !== 'draft' && Boolean(document.sentAt || document.imported);
+
+// All that a portal user or the holder of a link ever sees of a document.
+export const CLIENT_SUMMARY = {
+  ...fields('string', 'id type number status partyId supersededById'),
+  ...fields('date', 'issueDate dueDate'),
+  ...fields('integer', 'subtotal taxTotal total paidAmount creditedAmount balance daysOverdue revision'),
+  ...fields('boolean', 'expired isDeposit'),
+};
+
+const CLIENT_LINE = {
+  ...fields('string', 'id description unit'),
+  ...fields('number', 'qty taxRate discount'),
+  ...fields('integer', 'unitPrice amount tax'),
+  ...fields('boolean', 'optional selected'),
+};
+
+export const CLIENT_DOCUMENT = {
+  ...CLIENT_SUMMARY,
+  ...fields('string', 'orderReference notes introduction terms answeredBy'),
+  depositPercent: 'number',
+  answeredAt: 'instant',
+  parties: {
+    language: 'string',
+    firm: fields('string', 'name legalName address email phone taxNumber logoUrl paymentInstructions'),
+    party: fields('string', 'name company address taxNumber'),
+  },
+  lines: [CLIENT_LINE],
+};

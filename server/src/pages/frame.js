@@ -1,0 +1,54 @@
+import { readFileSync } from 'node:fs';
+import { translator } from '#server/config/translate.js';
+import { html, trusted } from './html.js';
+
+export const styleSheet = (name) =>
+  trusted(`<style>${readFileSync(new URL(name, import.meta.url), 'utf8').replace(/\n\s*/g, ' ')}</style>`);
+
+const STYLE = styleSheet('page.css');
+
+// A page's address is its secret, so it is neither indexed nor passed on. No script runs on any page.
+export const PRIVATE_HEADERS = { 'X-Robots-Tag': 'noindex, nofollow', 'Referrer-Policy': 'no-referrer' };
+const POLICY =
+  "default-src 'none'; img-src 'self' data:; style-src 'unsafe-inline'; base-uri 'none'; frame-ancestors 'self'";
+
+function masthead({ name, logo }) {
+  const mark = logo
+    ? html`<img src="${logo}" alt="" />`
+    : html`<span class="disc" aria-hidden="true">${[...name][0].toUpperCase()}</span>`;
+  return html`<header>${mark}<span>${name}</span></header>`;
+}
+
+// The answer of a RAW endpoint. `content` is an html`…` result, and `firm` is { name; logo }. page.css has the classes.
+export function renderPage({ language = 'en', title, firm, content, head, wide, status }) {
+  const page = html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="robots" content="noindex, nofollow" />
+        <link rel="icon" href="data:," />
+        <title>${title}</title>
+        ${STYLE}${head}
+      </head>
+      <body class="${wide && 'wide'}">
+        ${firm && masthead(firm)}
+        <main class="groups">${content}</main>
+      </body>
+    </html>`;
+  return { body: page.text, type: 'html', status, headers: { ...PRIVATE_HEADERS, 'Content-Security-Policy': POLICY } };
+}
+
+const REASONS = { 400: 'gone', 403: 'gone', 404: 'gone', 429: 'later', 500: 'later', 503: 'later' };
+
+// The `onError` of a page: `page: { onError: errorPage }`.
+export function errorPage({ status, message, language = 'en' }) {
+  const t = translator(language);
+  const reason = REASONS[status] ?? 'refused';
+  const title = t(`pages:${reason}`);
+  const content = html`<div class="card stack">
+    <h1>${title}</h1>
+    <p>${reason === 'gone' ? t('pages:goneHelp') : message}</p>
+  </div>`;
+  return renderPage({ language, title, content, status });
+}
