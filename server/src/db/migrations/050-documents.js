@@ -42,6 +42,8 @@ export async function up({ table, index }) {
       unpaid: flag(),
       paidOn: optionalText(),
       imported: flag(),
+      // Spares every other invoice the search for checkouts to close.
+      hasCheckout: flag(),
       sourceDocId: optionalReference('documents'),
       warehouseId: optionalReference('warehouses'),
       createdById: user(),

@@ -1,0 +1,26 @@
+// Every kind of ledger entry. Each is named under `ledger` in the `terms` strings.
+export const LEDGER_KINDS = [
+  'payment',
+  'return',
+  'writeOff',
+  // Credit moves onto an invoice, or back off it. No cash moves.
+  'creditApplied',
+  'creditWithdrawn',
+  // Cash goes back to the payer.
+  'refund',
+  'creditRefund',
+  'chargeback',
+  // Cash that had gone back returns.
+  'refundFailed',
+  'chargebackWon',
+];
+
+// Fills each invoice in turn. What does not fit is left out.
+export function spreadOver(invoices, amount) {
+  let left = amount;
+  return invoices.flatMap(({ id, balance }) => {
+    const share = Math.min(left, balance);
+    left -= share;
+    return share > 0 ? [{ documentId: id, amount: share }] : [];
+  });
+}
