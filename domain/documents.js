@@ -20,6 +20,7 @@ export const TYPE_NAMES = Object.keys(DOCUMENT_TYPES);
 export const DOCUMENT_AREAS = ['invoices', 'proposals', 'purchases'];
 export const STATUSES = ['draft', 'sent', 'accepted', 'declined', 'partiallyPaid', 'paid', 'void'];
 export const ISSUED_STATUSES = STATUSES.filter((status) => status !== 'draft' && status !== 'void');
+export const INVOICE_TYPE_OF_SIDE = { sales: 'salesInvoice', purchases: 'purchaseInvoice' };
 export const AREA_OF_SIDE = { sales: 'invoices', purchases: 'purchases' };
 
 export const areaOf = ({ type }) => DOCUMENT_TYPES[type].area;

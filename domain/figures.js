@@ -1,9 +1,13 @@
+import { addDays } from './dates.js';
 import { DOCUMENT_TYPES, isInvoice, isIssued } from './documents.js';
 
-// What one document adds to the stored figures. Imported invoices are owed, but were earned in another tool's books.
+// Counts toward revenue or expenses, and tax. Imported invoices are owed, but were earned in another tool's books.
+export const isBooked = (document) => isIssued(document) && !document.imported && document.type !== 'proposal';
+
+// What one document adds to the stored figures.
 export function figuresOf(document) {
   const { side, sign } = DOCUMENT_TYPES[document.type];
-  const net = isIssued(document) && !document.imported ? sign * document.subtotal : 0;
+  const net = isBooked(document) ? sign * document.subtotal : 0;
   const open = isIssued(document) && isInvoice(document) ? document.balance : 0;
   return side === 'sales'
     ? { revenue: net, expenses: 0, unpaid: open, payable: 0 }
@@ -18,6 +22,11 @@ export const AGEING_BANDS = [
   { name: 'days61to90', from: 61, to: 90 },
   { name: 'over90', from: 91, to: null },
 ];
+
+export const dueDatesOf = ({ from, to }, today) => ({
+  ...(to !== null && { dueFrom: addDays(today, -to) }),
+  ...(from !== null && { dueTo: addDays(today, -from) }),
+});
 
 export const isLowStock = (item) => item.kind === 'product' && item.reorderLevel > 0 && item.stock <= item.reorderLevel;
 

@@ -26,6 +26,11 @@ export class ScopedDb {
     return this.#narrow(this.#db.selectFrom(table), table);
   }
 
+  // Selects from the rows of another query, which was made by this handle and so is scoped already.
+  selectFromQuery(query, alias) {
+    return this.#db.selectFrom(query.as(alias));
+  }
+
   updateTable(table) {
     return this.#narrow(this.#db.updateTable(table), table);
   }

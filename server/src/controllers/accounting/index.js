@@ -11,6 +11,12 @@ export { correctDocument, voidDocument } from './documents/void.js';
 export { undoWriteOff, writeOffBalance } from './documents/writeOff.js';
 
 export { dailyTotalsBetween, figuresBetween } from './figures.js';
+export { ageingOf } from './reports/ageing.js';
+export { figureByMonth } from './reports/monthly.js';
+export { salesByClient, salesByItem } from './reports/sales.js';
+export { statementOf } from './reports/statement.js';
+export { stockValueOf } from './reports/stockValue.js';
+export { taxReport } from './reports/tax.js';
 
 export { listDocumentPayments } from './payments/read.js';
 export { recordPayment } from './payments/record.js';

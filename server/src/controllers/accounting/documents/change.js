@@ -2,6 +2,7 @@ import { balanceOf, isUnpaid, statusOf } from '#domain/documents.js';
 import { figuresOf } from '#domain/figures.js';
 import { searchTextOf } from '#domain/text.js';
 import { addToClientTotals } from '../../crm/index.js';
+import { updateLineTotals } from '../reports/lineTotals.js';
 
 export const documentSearchText = ({ number, partyName, orderReference, supplierNumber }) =>
   searchTextOf(number, partyName, orderReference, supplierNumber);
@@ -32,5 +33,6 @@ export async function changeDocument(ctx, before, changes, { settledOn = ctx.tod
   };
   const after = await ctx.db.update('documents', before, { ...changes, ...derived });
   await addToStoredTotals(ctx, before, after);
+  await updateLineTotals(ctx, before, after);
   return after;
 }
