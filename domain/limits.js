@@ -10,6 +10,8 @@ export const LIMITS = {
   longText: 20_000,
   documentLines: 1000,
   tags: 30,
+  mailRecipients: 10,
+  mailBody: 10_000,
   pageSize: 200,
   bodyBytes: 4 * MB,
   uploadBytes: 10 * MB,

@@ -30,6 +30,8 @@ export function readConfig(env) {
     webRoot: path.join(PACKAGE_ROOT, 'client/dist'),
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM || `${APP_NAME} <no-reply@${new URL(publicUrl).hostname}>`,
+    mailPerDay: Number(env.MAIL_PER_DAY || 500),
+    mailPerDayWhenNew: Number(env.MAIL_PER_DAY_NEW || 25),
     stripeApiUrl: env.STRIPE_API_URL,
     paypalApiUrl: env.PAYPAL_API_URL,
     modelUrl: env.ASSISTANT_MODEL_URL,

@@ -1,5 +1,6 @@
 import { isSameSecret, keyFor, sign } from '#server/config/secret.js';
 import { invalid } from '#server/pipeline/errors.js';
+import { sendMail } from '../notifications/index.js';
 import { replacePassword } from './passwords.js';
 import { userByEmail } from './signIn.js';
 
@@ -16,7 +17,12 @@ export async function requestPasswordReset(ctx, { email }) {
   const user = mailAvailable && (await userByEmail(ctx.unscoped, email));
   if (user) {
     const link = `${ctx.config.publicUrl}/reset-password?code=${codeFor(ctx, user, Date.parse(ctx.now) + LIFETIME_MS)}`;
-    throw new Error(`Not mailed: ${link.length}`);
+    await sendMail(ctx, {
+      to: user.email,
+      event: 'passwordReset',
+      language: user.language,
+      values: { reset: { link } },
+    });
   }
   return { mailAvailable };
 }

@@ -4,6 +4,7 @@ import { isModuleOn } from '#domain/permissions.js';
 import { digest } from '#server/config/secret.js';
 import { exists } from '#server/db/queries.js';
 import { forbidden, invalid, Refusal } from '#server/pipeline/errors.js';
+import { sendMail } from '../notifications/index.js';
 import { demandHoldsAllOf } from './roles.js';
 
 const LIFETIME_SECONDS = 14 * 24 * 3600;
@@ -27,6 +28,18 @@ async function checkInvitee(ctx, { roleId, clientId }) {
   await ctx.db.find('clients', clientId, 'clientId');
 }
 
+async function mailInvite(ctx, { id, email, clientId }, values) {
+  const client = clientId && (await ctx.db.get('clients', clientId));
+  return sendMail(ctx, {
+    to: email,
+    event: client ? 'portalInvite' : 'staffInvite',
+    language: client?.language,
+    values: { sender: { name: ctx.user.displayName }, invite: values },
+    recordId: id,
+    optional: true,
+  });
+}
+
 export async function createInvite(ctx, input) {
   await checkInvitee(ctx, input);
   const code = [randomGroup(), randomGroup(), randomGroup()].join('-');
@@ -38,7 +51,9 @@ export async function createInvite(ctx, input) {
     expiresAt: addSeconds(ctx.now, LIFETIME_SECONDS),
   });
   ctx.audit('create', 'invite', invite, { label: invite.email });
-  return { ...invite, code, url: `${ctx.config.publicUrl}/join?code=${code}` };
+  const url = `${ctx.config.publicUrl}/join?code=${code}`;
+  const mail = await mailInvite(ctx, invite, { code, link: url });
+  return { ...invite, code, url, emailQueued: Boolean(mail?.dueAt) && !mail.problem };
 }
 
 export const isInvited = (ctx, email) => exists(openInvites(ctx).where('email', '=', email));

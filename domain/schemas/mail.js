@@ -1,0 +1,15 @@
+import { LIMITS } from '../limits.js';
+import { EDITABLE_EVENTS } from '../templates.js';
+import { choice, email, language, list, object, text } from './fields.js';
+
+export const TEMPLATE_KINDS = ['email', 'notification'];
+
+export const wordingSchema = object({ subject: text().required(), body: text(LIMITS.mailBody).required() });
+
+export const templateSchema = wordingSchema.shape({
+  kind: choice(TEMPLATE_KINDS),
+  event: choice(EDITABLE_EVENTS).required(),
+  language: language().required(),
+});
+
+export const recipients = () => list(email().required(), LIMITS.mailRecipients).min(1);

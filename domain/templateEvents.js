@@ -1,0 +1,36 @@
+// Every email and notification that the server writes. Each may also use {{workspace.name}}.
+// The default wording is in the server's strings, at `<strings>:templates.<event>.subject` and `.body`.
+// The title in the Templates list is at `.name` beside them.
+const event = (kind) => (strings, placeholders, options) => ({
+  kind,
+  strings,
+  placeholders: [...placeholders.split(/\s+/).filter(Boolean), 'workspace.name'],
+  ...options,
+});
+const email = event('email');
+const notification = event('notification');
+
+// `secret` wording holds a code, and is wiped from the outbox once it has left.
+// `fixed` wording belongs to the server: no workspace may change it.
+export const TEMPLATE_EVENTS = {
+  invoiceSent: email(
+    'mail',
+    'client.name invoice.number invoice.total invoice.balance invoice.issueDate invoice.dueDate invoice.link',
+  ),
+  proposalSent: email('mail', 'client.name proposal.number proposal.total proposal.expiryDate proposal.link'),
+  documentSent: email('mail', 'client.name document.type document.number document.total document.link'),
+  reminderUpcoming: email('mail', 'client.name reminder.invoices reminder.total'),
+  reminderOverdue: email('mail', 'client.name reminder.invoices reminder.total'),
+  staffInvite: email('mail', 'sender.name invite.code invite.link', { secret: true }),
+  portalInvite: email('mail', 'sender.name invite.code invite.link', { secret: true }),
+  passwordReset: email('mail', 'reset.link', { secret: true, fixed: true }),
+  mailFailed: notification('mail', 'mail.to mail.subject'),
+
+  // Payments
+
+  // Proposals
+
+  // Clients and inquiries
+
+  // Helpdesk and chat
+};

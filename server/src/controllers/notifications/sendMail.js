@@ -1,0 +1,52 @@
+import { APP_NAME } from '#domain/brand.js';
+import { LIMITS } from '#domain/limits.js';
+import { oneLine } from '#domain/templates.js';
+import { invalid, unavailable } from '#server/pipeline/errors.js';
+import { bookAllowance, isOnProbation } from './outbox/allowance.js';
+import { enqueue } from './outbox/enqueue.js';
+import { compose } from './templates/wording.js';
+
+export function demandMailServer(ctx) {
+  if (!ctx.config.smtpUrl) throw unavailable('mail:noMailServer');
+}
+
+export const distinctAddresses = (addresses) => [
+  ...new Map(addresses.filter(Boolean).map((address) => [address.toLowerCase(), address])).values(),
+];
+
+function recipientsOf(to, optional) {
+  const recipients = distinctAddresses([to].flat());
+  if (optional) return recipients.slice(0, LIMITS.mailRecipients);
+  if (recipients.length === 0) throw invalid({ to: 'mail:noAddress' });
+  if (recipients.length <= LIMITS.mailRecipients) return recipients;
+  throw invalid({ to: { key: 'tooMany', params: { max: LIMITS.mailRecipients } } });
+}
+
+// Queues a mail in the caller's transaction, and answers its outbox row.
+//   to           an address, or a list of them
+//   event        one of domain/templateEvents.js, whose template `values` fills: { client: { name } }, all as text
+//   wording      { subject, body } as a user typed them, in place of the template
+//   attachments  [{ kind, ...its input }]: jobs/outbox.js lists the kinds, and makes each file at sending
+//   recordId     the record whose screen shows the delivery state; `link` and `area` let a failure be announced
+//   optional     for a side effect that must never fail its call: with no mail server or address, answers null
+export async function sendMail(ctx, mail) {
+  const { event, values, attachments = [], recordId = null, replyTo, link, area, optional = false } = mail;
+  if (!optional) demandMailServer(ctx);
+  const recipients = recipientsOf(mail.to, optional);
+  if (!ctx.config.smtpUrl || recipients.length === 0) return null;
+
+  const { workspace } = ctx;
+  const language = mail.language ?? workspace?.defaultLanguage ?? ctx.language;
+  const { subject, body } = mail.wording ?? (await compose(ctx, { event, language, values }));
+  const details = {
+    senderName: oneLine(workspace?.name ?? APP_NAME),
+    replyTo: replyTo ?? workspace?.email,
+    onProbation: Boolean(workspace) && isOnProbation(ctx),
+    attachments,
+    link,
+    area,
+  };
+  const booking = workspace && (await bookAllowance(ctx, recipients.length, { mayWait: optional || !ctx.user }));
+  const content = { recipients, subject: oneLine(subject), body, details };
+  return enqueue(ctx, { channel: 'mail', event, recordId, ...content, ...booking });
+}
