@@ -1,0 +1,60 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { LIMITS } from '#domain/limits.js';
+import { shareFile } from '@/platform/files';
+import { ApiError } from './errors';
+import { respond } from './http';
+import { post, useWrite } from './writes';
+
+const TRANSFER_TIMEOUT = 300_000;
+
+// The server names its own files with their /api prefix.
+const fetchFile = (url, config) => respond({ url: url.replace(/^\/api\//, '/'), timeout: TRANSFER_TIMEOUT, ...config });
+
+// `run(file, params)` sends a file from platform/pickers. `progress` goes from 0 to 1.
+export function useUpload(url = '/uploads', options) {
+  const [progress, setProgress] = useState(0);
+  const write = useWrite(
+    (file, params) => {
+      const data = new FormData();
+      data.append('file', file.part);
+      return post(url, data, {
+        params,
+        source: file.uri, // Tells one upload from the next, which the form data does not.
+        timeout: TRANSFER_TIMEOUT,
+        headers: { 'Content-Type': 'multipart/form-data' },
+        onUploadProgress: (event) => setProgress(event.progress ?? 0),
+      });
+    },
+    { refresh: url !== '/uploads', ...options },
+  );
+
+  async function run(file, params) {
+    if (file.size > LIMITS.uploadBytes) throw new ApiError({ status: 413, code: 'tooLarge' });
+    setProgress(0);
+    return write.run(file, params);
+  }
+  return { run, busy: write.busy, progress };
+}
+
+// Opens the share sheet on a phone, and downloads in a browser.
+export async function openFile(url, name, params) {
+  const { data, headers } = await fetchFile(url, { params, responseType: 'arraybuffer' });
+  await shareFile({ bytes: data, name, mimeType: headers['content-type']?.split(';')[0] });
+}
+
+const toDataUrl = (blob) =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    Object.assign(reader, { onload: () => resolve(reader.result), onerror: reject }).readAsDataURL(blob);
+  });
+
+// An image tag cannot send the bearer token. Uploads never change, so each is fetched once.
+export const useImageData = (url) =>
+  useQuery({
+    queryKey: [url, 'image'],
+    queryFn: async () => toDataUrl((await fetchFile(url, { responseType: 'blob' })).data),
+    enabled: Boolean(url),
+    staleTime: 'static',
+    gcTime: 60_000,
+  });

@@ -1,0 +1,60 @@
+import { create, isCancel } from 'axios';
+import { i18n } from '@/config/i18n';
+import { SERVER_URL } from '@/platform/serverAddress';
+import { ApiError, toApiError } from './errors';
+import { tokens } from './tokens';
+
+export const transport = create({ baseURL: `${SERVER_URL}/api`, timeout: 30_000, allowAbsoluteUrls: false });
+
+// Set by the modules that act on them, which themselves make requests.
+export const reactions = { sessionEnded() {}, noAnswer() {}, maintenance() {} };
+
+async function send({ anonymous, ...config }) {
+  const token = anonymous ? null : tokens.get()?.accessToken;
+  const headers = { 'Accept-Language': i18n.language, Authorization: token && `Bearer ${token}`, ...config.headers };
+  try {
+    return await transport.request({ ...config, headers });
+  } catch (failure) {
+    if (isCancel(failure)) throw failure;
+    const error = toApiError(failure);
+    if (error.status === 0) reactions.noAnswer();
+    if (error.code === 'maintenance') reactions.maintenance();
+    throw error;
+  }
+}
+
+async function renewTokens() {
+  try {
+    // Another browser tab may have rotated the tokens, or signed out.
+    const stored = await tokens.load();
+    if (!stored) throw new ApiError({ status: 401, code: 'signedOut' });
+    const { data } = await send({
+      method: 'post',
+      url: '/auth/refresh',
+      data: { refreshToken: stored.refreshToken },
+      anonymous: true,
+    });
+    if (tokens.get()?.refreshToken === stored.refreshToken) await tokens.save(data);
+  } catch (error) {
+    // Only a refusal ends the session. A lost connection or a busy server does not.
+    if (error.status === 401) await reactions.sessionEnded();
+    throw error;
+  }
+}
+
+let renewal = null;
+export const refreshTokens = () => (renewal ??= renewTokens().finally(() => (renewal = null)));
+
+export async function respond(config) {
+  const usedTokens = tokens.get();
+  try {
+    return await send(config);
+  } catch (error) {
+    if (error.status !== 401 || config.anonymous || !usedTokens || !tokens.get()) throw error;
+    if (tokens.get().accessToken === usedTokens.accessToken) await refreshTokens();
+    return send(config);
+  }
+}
+
+// Takes an axios config, with `url` relative to /api, and answers the body.
+export const request = async (config) => (await respond(config)).data;

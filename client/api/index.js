@@ -1,0 +1,7 @@
+export { openFile, useUpload } from './files';
+export { request } from './http';
+export { queryClient, refreshAll } from './queryClient';
+export { usePagedList, useRecord } from './reads';
+export { beforeSignOut, endSession, reloadMe, signOut, startSession } from './session';
+export { emitWithAck, socket, useSocketEvent } from './socket';
+export { del, patch, post, put, save, useWrite } from './writes';

@@ -1,0 +1,41 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { request } from './http';
+import { isWithdrawn } from './queryClient';
+
+const SEARCH_KEPT_FOR = 60_000;
+
+const withoutBlanks = (params = {}) =>
+  Object.fromEntries(Object.entries(params).filter(([, value]) => ![undefined, null, ''].includes(value)));
+
+// Answers are saved for offline reading, searches aside.
+function describe(kind, url, allParams, { enabled = true, save = true, ...options } = {}) {
+  const params = withoutBlanks(allParams);
+  return {
+    queryKey: [url, params, kind],
+    queryFn: ({ pageParam, signal }) =>
+      request({ url, params: { ...params, cursor: pageParam ?? params.cursor }, signal }),
+    enabled: Boolean(url) && enabled,
+    meta: { save: save && !params.q },
+    ...(params.q && { gcTime: SEARCH_KEPT_FOR }),
+    ...options,
+  };
+}
+
+// One GET. A null `url` waits.
+export const useRecord = (url, params, options) => useQuery(describe('record', url, params, options));
+
+// A list of { items, nextCursor }. `items` holds every page so far, and is undefined until there is one.
+export function usePagedList(url, params, options) {
+  const query = useInfiniteQuery({
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    // Rows stay in place while the next search is on its way.
+    placeholderData: (previous, before) => (before?.queryKey[0] === url && params?.q ? previous : undefined),
+    ...describe('list', url, params, options),
+  });
+  const isHidden = isWithdrawn(query.error) || (query.isPlaceholderData && query.isPaused);
+  const pages = isHidden ? undefined : query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+  return { ...query, items };
+}

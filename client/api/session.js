@@ -1,0 +1,80 @@
+import { useQuery } from '@tanstack/react-query';
+import { i18n } from '@/config/i18n';
+import { forgetSharedFiles } from '@/platform/files';
+import { storage } from '@/platform/storage';
+import { openAccountStorage, wipeAccountStorage } from '@/store/accountStorage';
+import { useSession } from '@/store/session';
+import { reactions, request } from './http';
+import { queryClient } from './queryClient';
+import { keepQueriesOnDevice } from './savedQueries';
+import { tokens } from './tokens';
+
+const ME = 'session.me';
+const signOutTasks = new Set();
+let stopSaving = () => {};
+
+function setMe(me) {
+  if (JSON.stringify(me) === JSON.stringify(useSession.getState().me)) return;
+  if (me.language && me.language !== i18n.language) i18n.changeLanguage(me.language);
+  useSession.setState({ me });
+  storage.write(ME, me);
+}
+
+async function openAccount(me) {
+  stopSaving();
+  stopSaving = await keepQueriesOnDevice(await openAccountStorage(me.id));
+  setMe(me);
+}
+
+// Forgets the account on this device, without telling the server.
+export async function endSession() {
+  stopSaving();
+  const forgotten = [tokens.clear(), storage.remove(ME), wipeAccountStorage()];
+  useSession.setState({ me: null });
+  queryClient.clear();
+  forgetSharedFiles();
+  await Promise.all(forgotten);
+}
+reactions.sessionEnded = endSession;
+
+// Takes the answer of a sign-in or a sign-up.
+export async function startSession(answer) {
+  if (useSession.getState().me?.id !== answer.user.id) await endSession();
+  await tokens.save(answer);
+  await openAccount(answer.user);
+}
+
+export async function reloadMe() {
+  const me = await request({ url: '/me' });
+  if (!tokens.get()) return null;
+  const shown = useSession.getState().me;
+  // Another browser tab has signed in as someone else.
+  if (shown && shown.id !== me.id) queryClient.clear();
+  if (shown?.id === me.id) setMe(me);
+  else await openAccount(me);
+  return me;
+}
+
+export async function restoreSession() {
+  const [stored, me] = await Promise.all([tokens.load(), storage.read(ME)]);
+  if (stored) await (me ? openAccount(me) : reloadMe());
+}
+
+// As a query, the user is read again whenever everything else is.
+export const useCurrentMe = () => useQuery({ queryKey: ['session'], queryFn: reloadMe });
+
+// The task runs while the tokens are still good. Answers the function that takes it off again.
+export function beforeSignOut(task) {
+  signOutTasks.add(task);
+  return () => signOutTasks.delete(task);
+}
+
+export async function signOut() {
+  const tellServer = async () => {
+    await Promise.allSettled([...signOutTasks].map(async (task) => task()));
+    await request({ method: 'post', url: '/auth/logout', data: { refreshToken: tokens.get().refreshToken } });
+  };
+  // Signing out must work without a connection too.
+  await Promise.race([tellServer().catch(() => {}), new Promise((resolve) => setTimeout(resolve, 2000))]);
+  await endSession();
+}

@@ -1,0 +1,62 @@
+import { useRef, useState } from 'react';
+import { randomId } from '@/platform/ids';
+import { useConnection } from '@/store/connection';
+import { showError, toast } from '@/store/toasts';
+import { ApiError } from './errors';
+import { request } from './http';
+import { refreshAll } from './queryClient';
+
+const DOUBLE_TAP = 600;
+const WAIT_FOR_FRESH_DATA = 500;
+
+const call = (method) => (url, data, config) => ({ method, url, data, ...config });
+export const [post, patch, put, del] = ['post', 'patch', 'put', 'delete'].map(call);
+
+// A PATCH of the record that has an `id`, and a POST of one that has none.
+export const save = (url, { id, ...data }) => (id ? patch(`${url}/${id}`, data) : post(url, data));
+
+async function perform(config, key, { refresh = true, warn = true, onSuccess }) {
+  if (!useConnection.getState().online) throw new ApiError({ code: 'offline' });
+  const answer = await request({ ...config, headers: { 'Idempotency-Key': key, ...config.headers } });
+  if (warn) answer?.warnings?.forEach(({ message }) => toast(message, 'waiting'));
+  await onSuccess?.(answer);
+  const refreshed = refresh && refreshAll();
+  // A deleted record's screen should close before it is read again.
+  if (config.method !== 'delete') {
+    await Promise.race([refreshed, new Promise((resolve) => setTimeout(resolve, WAIT_FOR_FRESH_DATA))]);
+  }
+  return answer;
+}
+
+// `describe` turns the arguments of `run` into post(…), patch(…), put(…) or del(…).
+export function useWrite(describe, options = {}) {
+  const [running, setRunning] = useState(0);
+  const last = useRef(null);
+
+  function run(...input) {
+    const config = describe(...input);
+    const payload = JSON.stringify(config);
+    const repeated = last.current?.payload === payload ? last.current : null;
+    if (repeated && Date.now() < repeated.sharedUntil) return repeated.result;
+
+    // After a lost answer the same key goes out again, so the server does the work once.
+    const attempt = { payload, key: repeated?.isInDoubt ? repeated.key : randomId(), sharedUntil: Infinity };
+    const succeed = () => (attempt.sharedUntil = Date.now() + DOUBLE_TAP);
+    const fail = (error) => {
+      Object.assign(attempt, {
+        sharedUntil: 0,
+        isInDoubt: !error.status || error.status >= 500 || repeated?.isInDoubt,
+      });
+      if (error.status === 409 || error.status === 403) refreshAll();
+      // A form gets the first chance to show it, beside its fields.
+      if (!options.quiet) setTimeout(() => showError(error));
+    };
+    last.current = attempt;
+    setRunning((count) => count + 1);
+    attempt.result = perform(config, attempt.key, options);
+    attempt.result.then(succeed, fail).finally(() => setRunning((count) => count - 1));
+    return attempt.result;
+  }
+
+  return { run, busy: running > 0 };
+}

@@ -1,0 +1,1 @@
+export { GateLayout as default } from '@/features/startup/GateLayout';

@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+import { TONES } from './colors';
+import { Text } from './Text';
+
+export function Badge({ label, tone = 'neutral' }) {
+  const { ground, text } = TONES[tone];
+  return (
+    <View className="shrink flex-row">
+      <View className={`shrink rounded-full px-2.5 py-0.5 ${ground}`}>
+        <Text variant="caption" weight="semibold" tone={text}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}

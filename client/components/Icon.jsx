@@ -1,0 +1,26 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+import { useColors } from './colors';
+
+export function Icon({ name, size = 20, tone = 'muted' }) {
+  const colors = useColors();
+  return <Ionicons name={name} size={size} color={colors[tone]} aria-hidden selectable={false} />;
+}
+
+const SQUARES = {
+  accent: ['bg-accent', 'white'],
+  tint: ['bg-tint', 'accent-icon'],
+  neutral: ['bg-chip', 'body'],
+  good: ['bg-good-tint', 'good'],
+  waiting: ['bg-waiting-tint', 'waiting'],
+  bad: ['bg-bad-tint', 'bad'],
+};
+
+export function IconSquare({ name, tone = 'accent', size = 36 }) {
+  const [ground, color] = SQUARES[tone];
+  return (
+    <View className={`items-center justify-center rounded-md ${ground}`} style={{ width: size, height: size }}>
+      <Icon name={name} size={Math.round(size * 0.55)} tone={color} />
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import { router, useIsFocused, useNavigation } from 'expo-router';
+
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { homePathOf } from '@/config/routes';
+import { Enter } from '@/platform/motion';
+import { useOnline } from '@/store';
+import { useSession } from '@/store/session';
+import { IconButton } from './Button';
+import { Content } from './Card';
+import { Icon } from './Icon';
+import { usePullToRefresh } from './lists/usePullToRefresh';
+import { Text } from './Text';
+
+// After a deep link there is nothing to go back to, so `fallback` or Home takes its place.
+export function goBack(fallback) {
+  if (router.canGoBack()) router.back();
+  else router.replace(typeof fallback === 'string' ? fallback : homePathOf(useSession.getState().me));
+}
+
+export const READABLE = 'w-full max-w-page self-center';
+
+function OfflineBanner() {
+  const { t } = useTranslation();
+  if (useOnline()) return null;
+  return (
+    <View role="status" className="mb-2 flex-row items-center justify-center gap-2 bg-waiting-tint px-4 py-2">
+      <Icon name="cloud-offline-outline" size={18} tone="waiting" />
+      <Text variant="detail" tone="waiting" className="shrink">
+        {t('offlineBanner')}
+      </Text>
+    </View>
+  );
+}
+
+function Header({ title, subtitle, back, actions }) {
+  const { t } = useTranslation();
+  const leave = typeof back === 'function' ? back : () => goBack(back);
+  return (
+    <View className={`min-h-16 flex-row items-center gap-1 py-2 pr-4 ${back ? 'pl-1' : 'pl-4'} ${READABLE}`}>
+      {back ? <IconButton icon="chevron-back" label={t('back')} onPress={leave} /> : null}
+      <View className="flex-1">
+        <Content variant="title" numberOfLines={2}>
+          {title}
+        </Content>
+        <Content variant="detail" numberOfLines={1}>
+          {subtitle}
+        </Content>
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+export function Screen({ title, subtitle, back, actions, footer, scroll = true, onRefresh, children }) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const isTab = useNavigation().getState()?.type === 'tab';
+  const isFocused = useIsFocused();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const edges = { paddingTop: top, paddingBottom: isTab ? 0 : bottom, paddingLeft: left, paddingRight: right };
+  return (
+    <View className={`flex-1 bg-page ${isTab && !isFocused ? 'web:invisible' : ''}`} style={edges}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {title || actions || back ? <Header {...{ title, subtitle, actions }} back={back ?? !isTab} /> : null}
+        <OfflineBanner />
+        <Enter className="flex-1">
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerClassName="grow"
+            >
+              <View className={`grow gap-3 px-4 pb-6 pt-1 ${READABLE}`}>{children}</View>
+            </ScrollView>
+          ) : (
+            <View className={`flex-1 ${READABLE}`}>{children}</View>
+          )}
+        </Enter>
+        {footer ? (
+          <View className="border-t border-line">
+            <View className={`gap-2 px-4 py-3 ${READABLE}`}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

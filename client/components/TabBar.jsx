@@ -1,0 +1,80 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { initialsOf } from './Avatar';
+import { Count } from './Button';
+import { Icon } from './Icon';
+import { READABLE } from './Screen';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const useNoCount = () => 0;
+
+function Tab({ tab: { label, icon, person, useCount = useNoCount }, isActive, onPress }) {
+  const count = useCount();
+  const tone = isActive ? 'on-accent' : 'body';
+  const disc = isActive ? '-mt-1.5 mb-1.5 bg-accent' : '';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={count ? `${label} (${count})` : label}
+      aria-selected={isActive}
+      onPress={onPress}
+      className="flex-1 items-center pb-1.5 pt-2.5"
+    >
+      <View className={`h-10 w-10 items-center justify-center rounded-full ${disc}`}>
+        {person ? (
+          <View className={`h-8 w-8 items-center justify-center rounded-full ${isActive ? '' : 'bg-chip'}`}>
+            <Text variant="label" weight="bold" tone={tone} allowFontScaling={false}>
+              {initialsOf(person)}
+            </Text>
+          </View>
+        ) : (
+          <Icon name={icon} size={24} tone={isActive ? tone : 'muted'} />
+        )}
+        <Count count={count} />
+      </View>
+      <Text
+        variant="caption"
+        weight={isActive ? 'semibold' : 'regular'}
+        tone={isActive ? 'title' : 'muted'}
+        maxFontSizeMultiplier={1.3}
+        className="-mt-1 text-center"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function TabBar({ tabs, state, navigation }) {
+  const { bottom } = useSafeAreaInsets();
+  const present = tabs.filter(({ name, hidden }) => !hidden && state.routeNames.includes(name));
+  return (
+    <View className="border-t border-line bg-page" style={{ paddingBottom: bottom }}>
+      <View role="tablist" className={`flex-row ${READABLE}`}>
+        {present.map((tab) => (
+          <Tab
+            key={tab.name}
+            tab={tab}
+            isActive={state.routes[state.index].name === tab.name}
+            onPress={() => navigation.navigate(tab.name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+// A group's layout. Each tab is { name, label, icon or person, hidden, useCount }, named after its route file.
+export function TabLayout({ tabs }) {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} tabs={tabs} />}>
+      {tabs.map(({ name, hidden }) => (
+        <Tabs.Protected key={name} guard={!hidden}>
+          <Tabs.Screen name={name} />
+        </Tabs.Protected>
+      ))}
+    </Tabs>
+  );
+}

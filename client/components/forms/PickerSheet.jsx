@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../Button';
+import { Content } from '../Card';
+import { Icon } from '../Icon';
+import { PagedList } from '../lists/PagedList';
+import { Sheet } from '../overlays/Sheet';
+import { useSearch } from '../SearchBar';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+export function OptionRow({ label, detail, value, selected, onPress }) {
+  return (
+    <Touchable
+      wide
+      onPress={onPress}
+      className={`min-h-[52px] flex-row items-center gap-3 rounded-xl px-4 py-2 ${selected ? 'bg-tint' : 'bg-card'}`}
+    >
+      <View className="flex-1">
+        <Text tone="title" weight={selected ? 'semibold' : 'regular'}>
+          {label}
+        </Text>
+        <Content variant="detail" tone="body" numberOfLines={1}>
+          {detail}
+        </Content>
+      </View>
+      <Content variant="label" tabular>
+        {value}
+      </Content>
+      {selected ? <Icon name="checkmark" tone="accent-icon" /> : null}
+    </Touchable>
+  );
+}
+
+const byName = (record) => ({ label: record.name });
+
+function OpenPicker({
+  title,
+  onClose,
+  useOptions,
+  describe = byName,
+  selectedId,
+  onPick,
+  noneLabel,
+  addLabel,
+  onAdd,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { search, q } = useSearch();
+  const query = useOptions({ q });
+  const closeAnd = (next, input) => () => {
+    onClose();
+    return next(input);
+  };
+  const add = onAdd ? (
+    <Button
+      writes
+      variant="secondary"
+      icon="add"
+      title={addLabel ?? t('form.addNew')}
+      onPress={closeAnd(onAdd, search.value.trim())}
+    />
+  ) : null;
+  return (
+    <Sheet tall scroll={false} title={title} onClose={onClose} footer={add}>
+      <PagedList
+        query={query}
+        search={search}
+        filters={children}
+        header={
+          noneLabel && !search.value ? (
+            <OptionRow label={noneLabel} selected={!selectedId} onPress={closeAnd(onPick, null)} />
+          ) : null
+        }
+        renderItem={(record) => (
+          <OptionRow {...describe(record)} selected={record.id === selectedId} onPress={closeAnd(onPick, record)} />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+// `useOptions({ q })` is a hook that answers a paged list. It runs only while the sheet is open.
+export const PickerSheet = ({ open = true, ...props }) => (open ? <OpenPicker {...props} /> : null);

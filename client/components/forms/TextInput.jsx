@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput as NativeInput, View } from 'react-native';
+import { IconButton } from '../Button';
+import { Content } from '../Card';
+import { useColors } from '../colors';
+import { Icon } from '../Icon';
+import { boxClass, FieldFrame } from './FieldFrame';
+import { useSubmitOnEnter } from './Form';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+const KINDS = {
+  email: { ...VERBATIM, inputMode: 'email', icon: 'mail-outline' },
+  phone: { inputMode: 'tel', icon: 'call-outline' },
+  url: { ...VERBATIM, inputMode: 'url' },
+  code: VERBATIM,
+};
+
+export function TextInput({ kind, ...given }) {
+  const {
+    label,
+    hideLabel,
+    help,
+    error,
+    className,
+    icon,
+    suffix,
+    value,
+    onChange,
+    disabled,
+    rows = 3,
+    ...props
+  } = { ...KINDS[kind], ...given };
+  const colors = useColors();
+  const submit = useSubmitOnEnter();
+  const [isFocused, setFocused] = useState(false);
+  const track = (focused, handler) => (event) => {
+    setFocused(focused);
+    handler?.(event);
+  };
+  return (
+    <FieldFrame {...{ label, hideLabel, help, error, className }}>
+      <View className={`px-3 ${boxClass({ error, isFocused, disabled })}`}>
+        {icon ? <Icon name={icon} /> : null}
+        <NativeInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          value={value ?? ''}
+          onChangeText={onChange}
+          readOnly={disabled}
+          placeholderTextColor={colors.muted}
+          onSubmitEditing={props.multiline ? undefined : submit}
+          style={props.multiline ? { minHeight: 24 + rows * 22, textAlignVertical: 'top' } : undefined}
+          {...props}
+          onFocus={track(true, props.onFocus)}
+          onBlur={track(false, props.onBlur)}
+          className="w-0 flex-1 py-3 font-regular text-[16px] text-title"
+        />
+        <Content variant="detail" tone="body">
+          {suffix}
+        </Content>
+      </View>
+    </FieldFrame>
+  );
+}
+
+export function PasswordInput({ isNew, ...props }) {
+  const { t } = useTranslation();
+  const [isShown, setShown] = useState(false);
+  const eye = (
+    <IconButton
+      icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+      label={t(isShown ? 'form.hideText' : 'form.showText')}
+      tone="muted"
+      onPress={() => setShown(!isShown)}
+      className="-mr-2"
+    />
+  );
+  return (
+    <TextInput
+      kind="code"
+      icon="lock-closed-outline"
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      secureTextEntry={!isShown}
+      suffix={eye}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { getIn } from 'formik';
+import { memo, useCallback, useEffect, useRef } from 'react';
+import { Checkbox, ChoiceInput, SwitchInput, TagsInput } from './choices';
+import { DateInput, DateTimeInput } from './DateInput';
+import { FieldFrame } from './FieldFrame';
+import { useForm } from './Form';
+import { DecimalInput, MoneyInput } from './NumberInput';
+import { PickerInput, SelectInput } from './pickers';
+import { PasswordInput, TextInput } from './TextInput';
+
+// Binds an input of your own to the form. While it is mounted, the error of `name` is left for it to show.
+export function useField(name) {
+  const { values, errors, setValue, fields } = useForm();
+  const ref = useRef(null);
+  const entry = useRef({ problem: undefined, focus: () => ref.current?.focus?.() });
+  useEffect(() => {
+    const mine = entry.current;
+    fields.set(name, mine);
+    return () => void (fields.get(name) === mine && fields.delete(name));
+  }, [fields, name]);
+  return {
+    ref,
+    value: getIn(values, name),
+    error: errors[name],
+    onChange: useCallback((value) => setValue(name, value), [setValue, name]),
+    onProblem: useCallback((problem) => void (entry.current.problem = problem), []),
+  };
+}
+
+// The input is memoised, so a keystroke in a long form draws one field again.
+function fieldOf(Input, { focuses, parses } = {}) {
+  const Memoised = memo(Input);
+  return function Field({ name, ...props }) {
+    const { ref, onProblem, ...field } = useField(name);
+    return <Memoised {...field} {...(focuses && { ref })} {...(parses && { onProblem })} {...props} />;
+  };
+}
+
+export const TextField = fieldOf(TextInput, { focuses: true });
+export const PasswordField = fieldOf(PasswordInput, { focuses: true });
+export const TagsField = fieldOf(TagsInput, { focuses: true });
+export const MoneyField = fieldOf(MoneyInput, { focuses: true, parses: true });
+export const DecimalField = fieldOf(DecimalInput, { focuses: true, parses: true });
+export const DateField = fieldOf(DateInput);
+export const DateTimeField = fieldOf(DateTimeInput);
+export const SwitchField = fieldOf(SwitchInput);
+export const CheckboxField = fieldOf(Checkbox);
+export const ChoiceField = fieldOf(ChoiceInput);
+export const SelectField = fieldOf(SelectInput);
+export const PickerField = fieldOf(PickerInput);
+
+// The error of a path that has no input of its own, such as a list of lines.
+export function FieldError({ name }) {
+  const { error } = useField(name);
+  return error ? <FieldFrame error={error} /> : null;
+}

@@ -1,0 +1,28 @@
+import { useEffect, useRef } from 'react';
+import { accountStorage } from '@/store';
+
+const SAVE_AFTER = 300;
+const nameOf = (draftKey) => `draft:${draftKey}`;
+
+export const readDraft = (draftKey) => (draftKey ? accountStorage.get(nameOf(draftKey)) : undefined);
+
+export const forgetDraft = (draftKey) => accountStorage.remove(nameOf(draftKey));
+
+// Keeps `values` on the device while they differ from `base`. Answers a function that drops what is kept.
+export function useDraft(draftKey, values, base, isDirty) {
+  const unsaved = useRef(null);
+
+  useEffect(() => {
+    if (!draftKey) return undefined;
+    unsaved.current = () => (isDirty ? accountStorage.set(nameOf(draftKey), { values, base }) : forgetDraft(draftKey));
+    const timer = setTimeout(() => unsaved.current?.(), SAVE_AFTER);
+    return () => clearTimeout(timer);
+  }, [draftKey, values, base, isDirty]);
+
+  useEffect(() => () => void unsaved.current?.(), []);
+
+  return () => {
+    unsaved.current = null;
+    forgetDraft(draftKey);
+  };
+}

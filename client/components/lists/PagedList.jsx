@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../Button';
+import { Pills } from '../Pills';
+import { SearchBar } from '../SearchBar';
+import { EmptyState, NoAnswer, Skeleton } from './states';
+import { usePullToRefresh } from './usePullToRefresh';
+
+const NO_ITEMS = [];
+const CONTENT = { paddingHorizontal: 16, paddingBottom: 24 };
+// New records arrive at the top, and should be seen there.
+const STAY_AT_TOP = { disabled: true };
+const Gap = () => <View className="h-2" />;
+const byId = (item, index) => String(item.id ?? index);
+
+function Nothing({ query, empty, isFiltered }) {
+  const { t } = useTranslation();
+  if (!query.items) return <NoAnswer query={query} rows={6} />;
+  if (isFiltered)
+    return <EmptyState icon="search-outline" title={t('noMatches.title')} message={t('noMatches.message')} />;
+  return <EmptyState title={t('nothingYet')} {...empty} />;
+}
+
+export function LoadMore({ query }) {
+  const { t } = useTranslation();
+  if (!query.hasNextPage || !query.items) return null;
+  return <Button small writes variant="secondary" title={t('loadMore')} onPress={() => query.fetchNextPage()} />;
+}
+
+// Fills a <Screen scroll={false}>. `query` comes from usePagedList.
+export function PagedList({ query, renderItem, search, pills, filters, header, empty, filtered, ...props }) {
+  const refreshControl = usePullToRefresh(query.refetch);
+  const isFiltered = filtered ?? Boolean(search?.value || (pills?.value && pills.value !== pills.options[0].value));
+  const loadMore = () => query.hasNextPage && !query.isError && query.fetchNextPage({ cancelRefetch: false });
+  return (
+    <View className="flex-1">
+      {search || pills || filters ? (
+        <View className="gap-1 px-4 pb-2">
+          {search ? <SearchBar {...search} /> : null}
+          {pills ? <Pills {...pills} /> : null}
+          {filters}
+        </View>
+      ) : null}
+      <FlashList
+        data={query.items ?? NO_ITEMS}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        keyExtractor={byId}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
+        ListEmptyComponent={<Nothing {...{ query, empty, isFiltered }} />}
+        ListFooterComponent={
+          <View className="pt-2">{query.isFetchingNextPage ? <Skeleton rows={1} /> : <LoadMore query={query} />}</View>
+        }
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={STAY_AT_TOP}
+        contentContainerStyle={CONTENT}
+        tabIndex={0}
+        {...props}
+      />
+    </View>
+  );
+}
+
+// The same list as plain rows, for a part of a page that already scrolls.
+export function InlineList({ query, renderItem, empty, filtered, keyExtractor = byId }) {
+  if (!query.items?.length) return <Nothing query={query} empty={empty} isFiltered={filtered} />;
+  return (
+    <View className="gap-2">
+      {query.items.map((item, index) => (
+        <View key={keyExtractor(item, index)}>{renderItem(item, index)}</View>
+      ))}
+      <LoadMore query={query} />
+    </View>
+  );
+}

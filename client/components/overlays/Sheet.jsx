@@ -1,0 +1,47 @@
+import { useIsFocused } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { MenuRow } from '../Menu';
+import { useLayer, useLayers } from './layers';
+import { Overlays } from './Overlays';
+import { MODAL_PAUSE, SheetFrame } from './SheetFrame';
+
+function OpenSheet(props) {
+  const layer = useLayer();
+  const isCovered = useLayers(({ layers }) => layers.slice(0, -1).includes(layer));
+  return <SheetFrame {...props} isCovered={isCovered} above={<Overlays layer={layer} />} />;
+}
+
+// Its content exists only while it is open, and it never covers a screen that was pushed over its own.
+export function Sheet({ open = true, ...props }) {
+  const isFocused = useIsFocused();
+  return open && isFocused ? <OpenSheet {...props} /> : null;
+}
+
+// Spread `props` on a sheet, and open it with `show`. `value` is what `show` was given.
+export function useSheet() {
+  const [shown, setShown] = useState(null);
+  const show = useCallback((value) => setShown({ value }), []);
+  const hide = useCallback(() => setShown(null), []);
+  return { show, hide, value: shown?.value, props: { open: Boolean(shown), onClose: hide } };
+}
+
+// Each action takes the props of a MenuRow. Falsy entries are skipped.
+export function ActionSheet({ actions, children, ...sheet }) {
+  async function choose(onPress) {
+    sheet.onClose();
+    // The action may open a picker or the share sheet, which are modals too.
+    if (MODAL_PAUSE) await new Promise((resolve) => setTimeout(resolve, MODAL_PAUSE));
+    await onPress?.();
+  }
+  return (
+    <Sheet {...sheet}>
+      {children}
+      <View className="gap-2">
+        {actions.filter(Boolean).map((action) => (
+          <MenuRow key={action.label} chevron={false} {...action} onPress={() => choose(action.onPress)} />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import { useEffect, useId } from 'react';
+import { create } from 'zustand';
+
+export const ROOT_LAYER = 'root';
+
+// The open sheets, lowest first. iOS shows a modal only from inside the top one, so confirmations and toasts go there.
+export const useLayers = create(() => ({ layers: [ROOT_LAYER], question: null }));
+
+export function useLayer() {
+  const id = useId();
+  useEffect(() => {
+    useLayers.setState(({ layers }) => ({ layers: [...layers, id] }));
+    return () => useLayers.setState(({ layers }) => ({ layers: layers.filter((other) => other !== id) }));
+  }, [id]);
+  return id;
+}
+
+// Answers true or false. With `onConfirm`, the sheet stays open and busy until that has succeeded.
+export function confirm(options) {
+  useLayers.getState().question?.resolve(false);
+  return new Promise((resolve) => {
+    useLayers.setState({ question: { ...options, resolve } });
+  });
+}
+
+export function answerQuestion(isConfirmed) {
+  useLayers.getState().question?.resolve(isConfirmed);
+  useLayers.setState({ question: null });
+}

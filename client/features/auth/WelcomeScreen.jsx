@@ -1,0 +1,68 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CURRENCIES } from '#domain/money.js';
+import { joinSchema, newWorkspaceSchema } from '#domain/schemas/workspace.js';
+import { Button, CenteredScreen, Form, SegmentedTabs, SelectField, SubmitButton, TextField } from '@/components';
+import { currencyOptions, LANGUAGE_OPTIONS } from '@/config/options';
+import { useInviteCode } from '@/features/startup/usePendingLink';
+import { deviceCurrency, deviceTimeZone } from '@/platform/device';
+import { useFormat, useMe } from '@/store';
+import { signOut, useCreateWorkspace, useJoinWorkspace } from './queries';
+
+function CreateWorkspace() {
+  const { t, i18n } = useTranslation('auth');
+  const { locale } = useFormat();
+  const create = useCreateWorkspace();
+  const currencies = useMemo(() => currencyOptions(locale), [locale]);
+  const currency = CURRENCIES.includes(deviceCurrency()) ? deviceCurrency() : 'USD';
+  const initialValues = { name: '', currency, defaultLanguage: i18n.language, timeZone: deviceTimeZone() };
+  return (
+    <Form schema={newWorkspaceSchema} initialValues={initialValues} onSubmit={(value) => create.run(value)}>
+      <TextField name="name" label={t('welcome.name')} icon="business-outline" />
+      <SelectField
+        name="currency"
+        label={t('welcome.currency')}
+        help={t('welcome.currencyHelp')}
+        icon="cash-outline"
+        options={currencies}
+      />
+      <SelectField
+        name="defaultLanguage"
+        label={t('welcome.language')}
+        icon="language-outline"
+        options={LANGUAGE_OPTIONS}
+      />
+      <SubmitButton title={t('welcome.create')} className="mt-2" />
+    </Form>
+  );
+}
+
+// People paste the whole link as often as the code.
+const withBareCode = ({ code }) => ({ code: /[?&]code=([\w-]+)/.exec(code)?.[1] ?? code });
+
+function JoinWorkspace({ code = '' }) {
+  const { t } = useTranslation('auth');
+  const join = useJoinWorkspace();
+  return (
+    <Form schema={joinSchema} initialValues={{ code }} prepare={withBareCode} onSubmit={(value) => join.run(value)}>
+      <TextField name="code" kind="code" label={t('welcome.code')} help={t('welcome.codeHelp')} icon="key-outline" />
+      <SubmitButton title={t('welcome.join')} className="mt-2" />
+    </Form>
+  );
+}
+
+export function WelcomeScreen() {
+  const { t } = useTranslation('auth');
+  const { email } = useMe();
+  const code = useInviteCode();
+  const [chosen, choose] = useState(null);
+  const way = chosen ?? (code ? 'join' : 'create');
+  const ways = ['create', 'join'].map((value) => ({ value, label: t(`welcome.${value}Tab`) }));
+  return (
+    <CenteredScreen title={t('welcome.title')} message={t('welcome.message', { email })}>
+      <SegmentedTabs options={ways} value={way} onChange={choose} />
+      {way === 'create' ? <CreateWorkspace /> : <JoinWorkspace key={code} code={code} />}
+      <Button variant="link" title={t('signOut')} onPress={signOut} />
+    </CenteredScreen>
+  );
+}

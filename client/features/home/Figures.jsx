@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, IconSquare, Notice, Text } from '@/components';
+import { useCan, useFormat } from '@/store';
+import { useDashboard } from './queries';
+
+const INVOICES = '/documents?type=salesInvoice';
+const FIGURES = [
+  { name: 'revenueThisMonth', area: 'invoices', icon: 'trending-up-outline', format: 'money', href: INVOICES },
+  {
+    name: 'unpaidTotal',
+    area: 'invoices',
+    icon: 'hourglass-outline',
+    format: 'money',
+    href: `${INVOICES}&status=unpaid`,
+  },
+  { name: 'lowStockCount', area: 'inventory', icon: 'cube-outline', format: 'decimal', href: '/items?lowStock=true' },
+  { name: 'openTickets', area: 'helpdesk', icon: 'help-buoy-outline', format: 'decimal', href: '/tickets' },
+];
+// An amount is never cut short or wrapped: a longer one gets the whole row.
+const FITS_HALF_A_ROW = 12;
+
+function Figure({ label, text, icon, href }) {
+  return (
+    <Card href={href} className={`grow gap-1 ${text?.length > FITS_HALF_A_ROW ? 'basis-full' : 'basis-[45%]'}`}>
+      <View className="flex-row items-center gap-2">
+        <IconSquare name={icon} tone="tint" size={28} />
+        <Text variant="detail" tone="body" className="flex-1">
+          {label}
+        </Text>
+      </View>
+      <View className="min-h-8 grow justify-end">
+        {text === undefined ? (
+          <View className="mb-1 h-5 w-2/3 rounded-full bg-line" />
+        ) : (
+          <Text variant="stat" tabular numberOfLines={1} adjustsFontSizeToFit>
+            {text}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+export function Figures() {
+  const { t } = useTranslation('home');
+  const [can, formats] = [useCan(), useFormat()];
+  const { data, error, refetch } = useDashboard();
+  const shown = FIGURES.filter(({ name, area }) => can(area) && data?.[name] !== null);
+  if (!shown.length) return null;
+  if (error && !data)
+    return <Notice tone="bad" message={error.message} action={{ label: t('retry'), onPress: () => refetch() }} />;
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {shown.map(({ name, format, icon, href }) => (
+        <Figure
+          key={name}
+          label={t(`figures.${name}`)}
+          text={data && formats[format](data[name])}
+          {...{ icon, href }}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import { useRecord } from '@/api';
+
+export { refreshAll } from '@/api';
+
+export const useDashboard = () => useRecord('/dashboard');

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
+import { useEffect } from 'react';
+import { Button, Card, CenteredScreen, KeyValue, Notice } from '@/components';
+import { installedVersion } from '@/platform/device';
+import { openLink } from '@/platform/links';
+import { useStartup } from '@/store/startup';
+
+function useIgnoredBackButton() {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => listener.remove();
+  }, []);
+}
+
+export function UpdateScreen() {
+  const { t } = useTranslation('startup');
+  const { minVersion, storeUrl } = useStartup(({ settings }) => settings);
+  useIgnoredBackButton();
+  return (
+    <CenteredScreen title={t('update.title')} message={t('update.message')}>
+      <Card>
+        <KeyValue label={t('update.installed')} value={installedVersion()} />
+        <KeyValue label={t('update.required')} value={minVersion} strong />
+      </Card>
+      <Button
+        title={t('update.action')}
+        icon="download-outline"
+        disabled={!storeUrl}
+        onPress={() => openLink(storeUrl)}
+      />
+      {storeUrl ? null : <Notice message={t('update.noStore')} />}
+    </CenteredScreen>
+  );
+}

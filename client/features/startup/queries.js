@@ -1,0 +1,37 @@
+import { reactions, request } from '@/api/http';
+import { restoreSession } from '@/api/session';
+import { loadFonts } from '@/platform/fonts';
+import { storage } from '@/platform/storage';
+import { useStartup } from '@/store/startup';
+import { lockIfWanted } from './lock';
+
+export { queryClient, signOut } from '@/api';
+export { watchConnection } from '@/api/connection';
+export { useCurrentMe } from '@/api/session';
+export { useLiveUpdates } from '@/api/socket';
+
+const SETTINGS = 'settings';
+export const CHECKS_TIMEOUT = 4000;
+
+export async function fetchSettings() {
+  const settings = await request({ url: '/settings', anonymous: true, timeout: CHECKS_TIMEOUT });
+  // A hotel's sign-in page also answers 200, and must not replace what is known.
+  if (typeof settings?.maintenance !== 'boolean') return;
+  useStartup.setState({ settings });
+  await storage.write(SETTINGS, settings);
+}
+
+export const recheckSettings = () => fetchSettings().catch(() => {});
+reactions.maintenance = recheckSettings;
+
+// The saved settings apply first, so they are what remains when the server is slow or away.
+async function loadSettings() {
+  useStartup.setState({ settings: await storage.read(SETTINGS) });
+  await fetchSettings();
+}
+
+export async function runStartupChecks() {
+  const checks = Promise.allSettled([loadSettings(), restoreSession().then(lockIfWanted), loadFonts()]);
+  await Promise.race([checks, new Promise((resolve) => setTimeout(resolve, CHECKS_TIMEOUT))]);
+  useStartup.setState({ checked: true });
+}

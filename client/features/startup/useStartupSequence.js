@@ -1,0 +1,45 @@
+import { useIsFetching } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { hideSplash, holdSplash } from '@/platform/page';
+import { useStartup } from '@/store/startup';
+import { recheckSettings, runStartupChecks, watchConnection } from './queries';
+
+export const FIRST_PAGE_TIMEOUT = 4000;
+// Lets a redirect settle, and the page it leads to ask for its data.
+const SETTLING = 30;
+const FIRST_LOADS = { predicate: ({ state, queryKey }) => state.data === undefined && queryKey[0] !== 'session' };
+
+holdSplash();
+
+export function useStartupChecks() {
+  useEffect(() => {
+    const stopWatching = watchConnection();
+    const appState = AppState.addEventListener('change', (state) => state === 'active' && recheckSettings());
+    runStartupChecks();
+    return () => {
+      stopWatching();
+      appState?.remove();
+    };
+  }, []);
+  return useStartup(({ checked }) => checked);
+}
+
+// Mounted with the first page, once the checks are done. The splash goes when that page has its data, or time is up.
+export function SplashUntilLoaded() {
+  const isLoading = useIsFetching(FIRST_LOADS) > 0;
+  useEffect(() => {
+    const timer = setTimeout(finishStartup, FIRST_PAGE_TIMEOUT);
+    return () => clearTimeout(timer);
+  }, []);
+  useEffect(() => {
+    const timer = isLoading ? undefined : setTimeout(finishStartup, SETTLING);
+    return () => clearTimeout(timer);
+  }, [isLoading]);
+  return null;
+}
+
+function finishStartup() {
+  useStartup.setState({ started: true });
+  hideSplash();
+}

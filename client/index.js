@@ -1,0 +1,2 @@
+import 'intl-pluralrules';
+import 'expo-router/entry';

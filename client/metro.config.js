@@ -1,0 +1,17 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const domain = path.resolve(__dirname, '../domain');
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [domain];
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (name.startsWith('#domain/')) return context.resolveRequest(context, path.join(domain, name.slice(8)), platform);
+  // The shared rules take their libraries from the app, so the bundle holds one copy of each.
+  const isLibraryOfDomain = context.originModulePath.startsWith(domain + path.sep) && /^[@\w][^:]*$/.test(name);
+  const origin = isLibraryOfDomain ? { ...context, originModulePath: path.join(__dirname, 'index.js') } : context;
+  return context.resolveRequest(origin, name, platform);
+};
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16, disableTypeScriptGeneration: true });

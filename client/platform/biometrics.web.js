@@ -1,0 +1,3 @@
+export const hasBiometrics = async () => false;
+
+export const confirmIdentity = async () => false;

@@ -1,0 +1,35 @@
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+// Push needs an EAS project, and the library throws in Android's Expo Go, so it is loaded only where it can work.
+function loadNotifications() {
+  const isPossible = Constants.expoConfig.extra?.eas?.projectId && !(Platform.OS === 'android' && isRunningInExpoGo());
+  return isPossible ? require('expo-notifications') : null;
+}
+
+// Answers null where push is impossible or the user declines it.
+export async function getPushToken() {
+  const Notifications = loadNotifications();
+  if (!Notifications) return null;
+  if (Platform.OS === 'android') {
+    const channel = { name: Constants.expoConfig.name, importance: Notifications.AndroidImportance.DEFAULT };
+    await Notifications.setNotificationChannelAsync('default', channel);
+  }
+  const { granted } = await Notifications.requestPermissionsAsync();
+  return granted ? (await Notifications.getExpoPushTokenAsync()).data : null;
+}
+
+// Calls back with the data of a tapped notification, the one that launched the app included.
+export function onPushOpened(onOpen) {
+  const Notifications = loadNotifications();
+  if (!Notifications) return () => {};
+  const open = (response) => {
+    Notifications.clearLastNotificationResponse();
+    onOpen(response.notification.request.content.data);
+  };
+  const launchedBy = Notifications.getLastNotificationResponse();
+  if (launchedBy) open(launchedBy);
+  const listener = Notifications.addNotificationResponseReceivedListener(open);
+  return () => listener.remove();
+}

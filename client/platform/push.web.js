@@ -1,0 +1,3 @@
+export const getPushToken = async () => null;
+
+export const onPushOpened = () => () => {};

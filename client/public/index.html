@@ -1,0 +1,16 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <link rel="stylesheet" href="/page.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <div id="splash"><img src="/mark.svg" alt="%WEB_TITLE%" width="96" height="96" /></div>
+  </body>
+</html>

@@ -1,0 +1,62 @@
+/* What only a browser needs: the page frame, the splash, focus rings and motion. */
+html,
+body,
+#root {
+  height: 100%;
+}
+html {
+  color-scheme: light dark;
+}
+body {
+  margin: 0;
+  overflow: hidden;
+  background: rgb(var(--page));
+}
+#root {
+  display: flex;
+}
+#splash {
+  position: fixed;
+  inset: 0;
+  z-index: 10000;
+  display: grid;
+  place-items: center;
+  background: rgb(var(--page));
+}
+body :focus-visible {
+  outline: 2px solid rgb(var(--accent-icon));
+  outline-offset: -2px;
+}
+body :is(input, textarea):not([type='checkbox']):focus-visible {
+  outline: none;
+}
+body :is(input, textarea)::placeholder {
+  color: rgb(var(--muted));
+}
+.press {
+  user-select: none;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .press {
+    transition: transform 160ms cubic-bezier(0.3, 1.6, 0.6, 1);
+  }
+  .press:not([aria-disabled='true']):active {
+    transform: scale(var(--pressed, 0.95));
+  }
+  .press-wide {
+    --pressed: 0.98;
+  }
+  .enter {
+    animation: enter 160ms ease-out;
+  }
+  .enter-far {
+    --rise: 96px;
+  }
+  @keyframes enter {
+    from {
+      opacity: 0;
+      transform: translateY(var(--rise, 8px));
+    }
+  }
+}

@@ -1,0 +1,5 @@
+export { accountStorage } from './accountStorage';
+export { useOnline } from './connection';
+export { useFormat } from './format';
+export { useCan, useMe } from './session';
+export { showError, toast } from './toasts';
