@@ -1,11 +1,14 @@
 import { once } from 'node:events';
 import { APP_NAME } from '#domain/brand.js';
 import { buildApp } from './app.js';
+import { dataDirOf } from './src/config/env.js';
 import { openInstallation } from './src/config/open.js';
+import { claimFolder } from './src/db/folderLock.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 
 async function listen(env, options) {
+  if (!env.DATABASE_URL) claimFolder(dataDirOf(env));
   const installation = await openInstallation(env);
   const { config } = installation;
   const app = await buildApp({ ...installation, ...options });

@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import pino from 'pino';
+import { keepBackup } from '../backup/automatic.js';
 import { migrate } from '../db/migrate.js';
 import { openDatabase } from '../db/open.js';
 import { createProviders } from '../providers/index.js';
@@ -12,7 +13,9 @@ export async function openInstallation(env) {
   const log = pino({ level: config.logLevel, base: undefined, timestamp: pino.stdTimeFunctions.isoTime });
   const database = await openDatabase(config, log);
   try {
-    await migrate(database);
+    await migrate(database, {
+      beforeUpgrade: () => database.dialect === 'sqlite' && keepBackup({ config, database }, 'upgrade'),
+    });
   } catch (error) {
     await database.close();
     throw error;
@@ -21,8 +24,8 @@ export async function openInstallation(env) {
 }
 
 // For a command that does one thing and ends.
-export async function withInstallation(work) {
-  const installation = await openInstallation(process.env);
+export async function withInstallation(work, env = process.env) {
+  const installation = await openInstallation(env);
   try {
     return await work(installation);
   } finally {

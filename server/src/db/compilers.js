@@ -1,4 +1,5 @@
 import { PostgresQueryCompiler, SqliteQueryCompiler } from 'kysely';
+import { candidateRows } from './search.js';
 
 // Objects and arrays are stored as JSON on both databases.
 const withJsonValues = (Compiler) =>
@@ -9,4 +10,23 @@ const withJsonValues = (Compiler) =>
   };
 
 export const PostgresCompiler = withJsonValues(PostgresQueryCompiler);
-export const SqliteCompiler = withJsonValues(SqliteQueryCompiler);
+
+export class SqliteCompiler extends withJsonValues(SqliteQueryCompiler) {
+  #run;
+
+  constructor(run) {
+    super();
+    this.#run = run;
+  }
+
+  // SQLite's planner cannot tell a rare word from a common one, so the search index is asked first.
+  visitRaw(node) {
+    const candidates = node.search && candidateRows(this.#run, node.search);
+    if (candidates) {
+      this.append(`"${node.search.alias}".rowid in (select value from json_each(`);
+      this.appendValue(candidates);
+      this.append(')) and ');
+    }
+    super.visitRaw(node);
+  }
+}

@@ -1,9 +1,10 @@
 import { importAll } from '../config/discover.js';
+import { indexSearchColumns } from './search.js';
+import { describeIndexes } from './sqliteStatistics.js';
 import { schemaBuilder } from './tables.js';
 
 async function appliedMigrations(db) {
-  const tables = await db.introspection.getTables();
-  if (!tables.some(({ name }) => name === 'migrations')) return [];
+  if (!(await db.introspection.getTables()).some(({ name }) => name === 'migrations')) return [];
   return (await db.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
 }
 
@@ -27,5 +28,7 @@ export async function migrate(database, { beforeUpgrade } = {}) {
       await migration.up(schemaBuilder(db, database.dialect));
       await db.insertInto('migrations').values({ name }).execute();
     }
+    await indexSearchColumns(db, database.dialect);
+    if (database.dialect === 'sqlite') await describeIndexes(db);
   });
 }

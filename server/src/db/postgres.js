@@ -29,6 +29,7 @@ export function openPostgres(connectionString, log) {
         await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(trx);
         return work(trx);
       }),
+    snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
     close: () => pool.end(),
   };
 }

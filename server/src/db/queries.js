@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { fold } from '#domain/text.js';
 import { invalid } from '../pipeline/errors.js';
+import { holdsWords } from './search.js';
 
 const DEFAULT_PAGE_SIZE = 50;
 const MOST_SEARCH_WORDS = 8;
@@ -36,11 +37,10 @@ export async function page(query, { limit = DEFAULT_PAGE_SIZE, cursor }, by, dir
   return { items, nextCursor: rows.length > limit ? encodeCursor(keyOf(items.at(-1))) : null };
 }
 
-// Keeps rows whose folded column holds every word of `q`.
+// Keeps rows whose folded column holds every word of `q`. A column named searchText has an index for this.
 export function matching(query, q, column = 'searchText') {
   const words = q ? fold(q).split(' ').filter(Boolean).slice(0, MOST_SEARCH_WORDS) : [];
-  const holds = (word) => sql`${sql.ref(column)} like ${`%${word.replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
-  return words.reduce((it, word) => it.where(holds(word)), query);
+  return words.length ? query.where(holdsWords(query, column, words)) : query;
 }
 
 // Keeps rows equal to each filter that was given.

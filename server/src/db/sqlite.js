@@ -7,7 +7,7 @@ import { connect } from './sqliteConnection.js';
 
 export const sqliteFileIn = (dataDir) => path.join(dataDir, 'suite.sqlite');
 
-function kyselyOver(run) {
+function kyselyOver(run, probe = run) {
   const connection = { executeQuery: async ({ sql, parameters }) => run(sql, parameters) };
   const nothing = async () => {};
   const driver = {
@@ -20,7 +20,7 @@ function kyselyOver(run) {
     dialect: {
       createDriver: () => driver,
       createAdapter: () => new SqliteAdapter(),
-      createQueryCompiler: () => new SqliteCompiler(),
+      createQueryCompiler: () => new SqliteCompiler(probe),
       createIntrospector: (db) => new SqliteIntrospector(db),
     },
   });
@@ -36,10 +36,15 @@ export function openSqlite(dataDir) {
 
   return {
     dialect: 'sqlite',
-    writerHandle: writing.handle,
     reader: kyselyOver(reading.run),
-    longReader: kyselyOver((sql, parameters) => readInWorker({ sql, parameters })),
+    longReader: kyselyOver((sql, parameters) => readInWorker({ sql, parameters }), reading.run),
     transaction: (_lockName, work) => enqueue(() => work(writer)),
+    // Reads that all see the same moment.
+    async snapshot(work) {
+      const { handle, run } = connect(file, { readonly: true });
+      run('begin');
+      return work(kyselyOver(run)).finally(() => handle.close());
+    },
     async close() {
       await enqueue(() => {});
       await readInWorker.close();

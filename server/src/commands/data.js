@@ -1,0 +1,78 @@
+import path from 'node:path';
+import { stampOf } from '../backup/automatic.js';
+import { writeBackup } from '../backup/backup.js';
+import { copyDatabase, holdsData } from '../backup/copyDatabase.js';
+import { restoreBackup } from '../backup/restore.js';
+import { dataDirOf } from '../config/env.js';
+import { withInstallation } from '../config/open.js';
+import { claimFolder } from '../db/folderLock.js';
+import { verify } from '../verify/verify.js';
+
+const MOST_SHOWN = 100;
+
+async function reportDifferences({ database }) {
+  const differences = await verify(database);
+  for (const { workspaceId, table, key, column, stored, recomputed } of differences.slice(0, MOST_SHOWN)) {
+    const place = `${table}.${column} of ${Object.values(key).join(' ')} in workspace ${workspaceId}`;
+    console.log(`${place}: stored ${stored}, recomputed ${recomputed}`);
+  }
+  if (differences.length) throw new Error(`${differences.length} stored figures differ from their rows.`);
+  console.log('Every stored figure agrees with its rows.');
+}
+
+// A mistyped DATA_DIR opens a new, empty installation, whose backup or clean bill would mislead.
+const withData = (work, env) =>
+  withInstallation(async (installation) => {
+    if (!(await holdsData(installation.database)))
+      throw new Error('There is no data here. Check DATA_DIR and DATABASE_URL.');
+    return work(installation);
+  }, env);
+
+async function backup(folder = `backup-${stampOf(new Date())}`) {
+  await withData((installation) => writeBackup(installation, path.resolve(folder)));
+  console.log(`Saved to ${path.resolve(folder)}. It holds the server's secret, so keep it private.`);
+}
+
+async function restore(folder, { replace }) {
+  if (!process.env.DATABASE_URL) claimFolder(dataDirOf(process.env));
+  await withInstallation(async (installation) => {
+    const replaced = await restoreBackup(installation, path.resolve(folder), {
+      replace,
+      fixedSecret: process.env.APP_SECRET,
+    });
+    console.log(replaced ? `Restored. What was here before is in ${replaced}.` : 'Restored.');
+    await reportDifferences(installation);
+  });
+}
+
+async function copyToPostgres(url = process.env.DATABASE_URL) {
+  if (!url) throw new Error('Give the address of an empty PostgreSQL database, or set DATABASE_URL.');
+  const copyFrom = (source) => async (target) => {
+    if (await holdsData(target.database)) throw new Error('That PostgreSQL database already holds data.');
+    await copyDatabase(source.database, target.database);
+    await reportDifferences(target);
+  };
+  const on = (DATABASE_URL) => ({ ...process.env, DATABASE_URL });
+  await withData((source) => withInstallation(copyFrom(source), on(url)), on(''));
+  console.log('Copied, as of the moment this began. Start the server with DATABASE_URL set and the same DATA_DIR.');
+}
+
+export default (program) => {
+  program
+    .command('backup [folder]')
+    .description('copy the database, uploads and secret, while the server runs')
+    .action(backup);
+  program
+    .command('restore <folder>')
+    .description('bring a backup back, with the server stopped')
+    .option('--replace', 'overwrite the data that is here, after backing it up')
+    .action(restore);
+  program
+    .command('copy-to-postgres [url]')
+    .description('copy the SQLite data to an empty PostgreSQL database')
+    .action(copyToPostgres);
+  program
+    .command('verify')
+    .description('recompute every stored balance, stock level and total, and report differences')
+    .action(() => withData(reportDifferences));
+};
