@@ -30,6 +30,7 @@ body :focus-visible {
 body :is(input, textarea):not([type='checkbox']):focus-visible {
   outline: none;
 }
+body :is(input, textarea):placeholder-shown,
 body :is(input, textarea)::placeholder {
   color: rgb(var(--muted));
 }
