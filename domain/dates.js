@@ -49,4 +49,13 @@ const instantFormat = memoize(
 
 export const formatDate = (date, locale) => dateFormat(locale).format(new Date(date));
 
+const monthFormat = memoize(
+  (locale, month, year) => new Intl.DateTimeFormat(locale, { month, year: year || undefined, timeZone: 'UTC' }),
+);
+
+// A month is "YYYY-MM".
+export const formatMonth = (month, locale) => monthFormat(locale, 'long', 'numeric').format(new Date(`${month}-01`));
+
+export const formatShortMonth = (month, locale) => monthFormat(locale, 'short', '').format(new Date(`${month}-01`));
+
 export const formatInstant = (instant, locale, timeZone) => instantFormat(locale, timeZone).format(new Date(instant));

@@ -13,6 +13,9 @@ export const LIMITS = {
   mailRecipients: 10,
   mailBody: 10_000,
   pageSize: 200,
+  // A report's PDF stops here and says so. Its CSV has every row.
+  printedRows: 2000,
+  pdfsInArchive: 10_000,
   bodyBytes: 4 * MB,
   uploadBytes: 10 * MB,
 };

@@ -37,5 +37,5 @@ export function usePagedList(url, params, options) {
   const isHidden = isWithdrawn(query.error) || (query.isPlaceholderData && query.isPaused);
   const pages = isHidden ? undefined : query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
-  return { ...query, items };
+  return { ...query, items, source: { url, params: withoutBlanks(params) } };
 }

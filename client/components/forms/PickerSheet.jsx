@@ -65,6 +65,7 @@ function OpenPicker({
   return (
     <Sheet tall scroll={false} title={title} onClose={onClose} footer={add}>
       <PagedList
+        exportable={false}
         query={query}
         search={search}
         filters={children}

@@ -1,5 +1,6 @@
 import { IconButton } from '../Button';
 import { Screen } from '../Screen';
+import { ExportButton } from './ExportButton';
 import { PagedList } from './PagedList';
 
 // `create` is { label, href or onPress }: the header's plus, and the button of the empty list.
@@ -7,6 +8,7 @@ export function ListScreen({ title, subtitle, back, actions, footer, create, emp
   const plus = create ? <IconButton icon="add" variant="primary" writes {...create} /> : null;
   const buttons = (
     <>
+      {list.search || list.exportable === false ? null : <ExportButton query={list.query} />}
       {actions}
       {plus}
     </>

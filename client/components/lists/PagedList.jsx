@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../Button';
 import { Pills } from '../Pills';
 import { SearchBar } from '../SearchBar';
+import { ExportButton } from './ExportButton';
 import { EmptyState, NoAnswer, Skeleton } from './states';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -29,7 +30,18 @@ export function LoadMore({ query }) {
 }
 
 // Fills a <Screen scroll={false}>. `query` comes from usePagedList.
-export function PagedList({ query, renderItem, search, pills, filters, header, empty, filtered, ...props }) {
+export function PagedList({
+  query,
+  renderItem,
+  search,
+  pills,
+  filters,
+  header,
+  empty,
+  filtered,
+  exportable = true,
+  ...props
+}) {
   const refreshControl = usePullToRefresh(query.refetch);
   const isFiltered = filtered ?? Boolean(search?.value || (pills?.value && pills.value !== pills.options[0].value));
   const loadMore = () => query.hasNextPage && !query.isError && query.fetchNextPage({ cancelRefetch: false });
@@ -37,7 +49,14 @@ export function PagedList({ query, renderItem, search, pills, filters, header, e
     <View className="flex-1">
       {search || pills || filters ? (
         <View className="gap-1 px-4 pb-2">
-          {search ? <SearchBar {...search} /> : null}
+          {search ? (
+            <View className="flex-row items-center gap-2">
+              <View className="flex-1">
+                <SearchBar {...search} />
+              </View>
+              {exportable ? <ExportButton query={query} variant="secondary" /> : null}
+            </View>
+          ) : null}
           {pills ? <Pills {...pills} /> : null}
           {filters}
         </View>

@@ -4,6 +4,7 @@ import { LANGUAGES } from '#domain/languages.js';
 import { invalid } from '../pipeline/errors.js';
 import { authorize, execute } from '../pipeline/execute.js';
 import { describeFailure } from '../pipeline/failures.js';
+import { exportList, isExportable } from '../pipeline/listExport.js';
 import { NOTHING, RAW } from '../pipeline/shapes.js';
 import { bodyReader, inputOf } from './bodies.js';
 
@@ -35,6 +36,7 @@ const requestOf = (req) => ({
 
 function handlerFor(services, endpoint) {
   const readBody = bodyReader(endpoint);
+  const isList = isExportable(endpoint);
   // A visitor is known by their input. Everyone else is checked before their body is read.
   const checksFirst = endpoint.access.audience !== 'visitor';
 
@@ -43,6 +45,8 @@ function handlerFor(services, endpoint) {
     if (readBody) await readBody(req, res);
     if (endpoint.upload && !req.file) throw invalid({ file: 'required' });
     Object.assign(request, { input: inputOf(endpoint, req), file: req.file, rawBody: endpoint.rawBody && req.body });
+    if (isList && req.query.format === 'csv')
+      return sendRaw(res, await exportList(services, endpoint, request, caller, { ...req.query }));
     const result = await execute(services, endpoint, request, caller);
     if (endpoint.output === RAW) return sendRaw(res, result);
     return endpoint.output === NOTHING ? res.status(204).end() : sendJson(res, endpoint.status ?? 200, result);

@@ -10,7 +10,7 @@ const CALLS_PER_ADDRESS = { name: 'visits', points: 600, seconds: 60, perServer:
 
 const workspaceById = (db, id) => db.selectFrom('workspaces').selectAll().where('id', '=', id).executeTakeFirst();
 
-function validate({ input: schema }, request) {
+export function validate({ input: schema }, request) {
   if (!schema) return {};
   const { value, problems } = checkInput(schema, request.input ?? {});
   if (problems) throw invalid(problems);

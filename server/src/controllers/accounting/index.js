@@ -12,6 +12,8 @@ export { undoWriteOff, writeOffBalance } from './documents/writeOff.js';
 
 export { dailyTotalsBetween, figuresBetween } from './figures.js';
 export { ageingOf } from './reports/ageing.js';
+export { showReport } from './reports/catalogue.js';
+export { downloadReportCsv, reportCsv } from './reports/csv.js';
 export { figureByMonth } from './reports/monthly.js';
 export { salesByClient, salesByItem } from './reports/sales.js';
 export { statementOf } from './reports/statement.js';

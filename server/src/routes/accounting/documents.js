@@ -1,6 +1,6 @@
 import { DOCUMENT_AREAS, STATUSES, TYPE_NAMES } from '#domain/documents.js';
 import { documentSchema, returnSchema, writeOffSchema } from '#domain/schemas/documents.js';
-import { byId, changesTo, choice, date, flag, id, listOf, object } from '#domain/schemas/fields.js';
+import { byId, changesTo, choice, date, flag, id, listOf, object, percent } from '#domain/schemas/fields.js';
 import * as accounting from '#server/controllers/accounting/index.js';
 import { staff } from '#server/pipeline/access.js';
 import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
@@ -21,6 +21,10 @@ const filters = listOf({
   to: date(),
   dueFrom: date(),
   dueTo: date(),
+  booked: choice(['sales', 'purchases']),
+  itemId: id(),
+  withoutItem: flag(),
+  taxRate: percent(),
 });
 const sending = changesTo(object({ warehouseId: id() }));
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { areaOf, TYPE_NAMES } from '#domain/documents.js';
 import { between, filtered, matching, page } from '#server/db/queries.js';
+import { behindFigure } from '../reports/drillDown.js';
 import { findDocument, presentDocument, viewableTypes, withDerived } from './find.js';
 import { partiesOf } from './parties.js';
 
@@ -15,7 +16,7 @@ export const IS_UNPAID = sql`unpaid`;
 // The documents that this user may view and that match a list's filters.
 export function searchDocuments(
   ctx,
-  { q, type, status, partyId, sourceDocId, unpaid, overdue, from, to, dueFrom, dueTo },
+  { q, type, status, partyId, sourceDocId, unpaid, overdue, from, to, dueFrom, dueTo, ...figure },
 ) {
   if (type) ctx.demand(areaOf({ type }), 'view');
   const types = viewableTypes(ctx);
@@ -23,7 +24,7 @@ export function searchDocuments(
     .$if(!type && types.length < TYPE_NAMES.length, (it) => it.where('type', 'in', types))
     .$if(Boolean(unpaid || overdue), (it) => it.where(IS_UNPAID))
     .$if(Boolean(overdue), (it) => it.where('dueDate', '<', ctx.today));
-  return matching(between(between(query, 'issueDate', from, to), 'dueDate', dueFrom, dueTo), q);
+  return matching(between(between(behindFigure(query, figure), 'issueDate', from, to), 'dueDate', dueFrom, dueTo), q);
 }
 
 // Newest first, except that what is owed is listed by how long it has been due.

@@ -1,0 +1,73 @@
+import { formatDate, formatMonth } from './dates.js';
+import { formatDecimal, formatMoney } from './money.js';
+import { REPORTS } from './reports.js';
+
+const DISPLAY = {
+  text: (text) => text,
+  date: (date, { locale }) => formatDate(date, locale),
+  month: (month, { locale }) => formatMonth(month, locale),
+  number: (number, { locale }) => formatDecimal(number, locale),
+  percent: (rate, { locale }) => `${formatDecimal(rate, locale)}\u00a0%`,
+  money: (amount, { locale, currency }) => formatMoney(amount, currency, locale),
+};
+
+// `style` is { locale, currency }. `caption` takes the first column's place in the rows that we add, such as totals.
+export function cellText(row, { key, kind }, index, style) {
+  if (index === 0 && row.caption) return row.caption;
+  return row[key] === null || row[key] === undefined ? '' : DISPLAY[kind](row[key], style);
+}
+
+export function entryName({ kind }, side, t) {
+  if (kind === 'return' && side === 'purchases') return t('terms:type.purchaseReturn');
+  return t([`terms:ledger.${kind}`, `terms:type.${kind}`]);
+}
+
+function statementRows({ from, side, opening, closing, rows }, t) {
+  const opened = from ? [{ date: from, entry: t('reports:opening'), balance: opening }] : [];
+  return {
+    rows: [...opened, ...rows.map((row) => ({ ...row, entry: entryName(row, side, t) }))],
+    footer: { entry: t('reports:closing'), balance: closing },
+  };
+}
+
+export const columnLabel = (name, key, t) => t([`reports:${name}.column.${key}`, `reports:column.${key}`]);
+
+// A report as one table, which its CSV, its PDF and its printout all draw.
+export function reportTable(name, report, t) {
+  const columns = Object.entries(REPORTS[name].columns).map(([key, kind]) => ({
+    key,
+    kind,
+    label: columnLabel(name, key, t),
+    align: kind === 'money' || kind === 'number' ? 'right' : 'left',
+  }));
+  if (name === 'statement') return { columns, ...statementRows(report, t) };
+  const { rows, ...sums } = report;
+  return { columns, rows, footer: { ...sums, amount: report.total, caption: t('reports:column.total') } };
+}
+
+export function periodText({ from, to }, locale, t) {
+  const dates = { from: from && formatDate(from, locale), to: to && formatDate(to, locale) };
+  return t(`reports:period.${from ? (to ? 'between' : 'since') : to ? 'until' : 'allTime'}`, dates);
+}
+
+// The same table with every cell as text, under its title and the period or day that it covers.
+export function printedReport(name, report, { from, to, today }, style, t) {
+  const { columns, rows, footer } = reportTable(name, report, t);
+  const cellsOf = (row) => columns.map((column, index) => cellText(row, column, index, style));
+  const count = (number) => formatDecimal(number, style.locale);
+  return {
+    title: t(`reports:${name}.title`),
+    subtitle: REPORTS[name].hasPeriod
+      ? periodText({ from, to }, style.locale, t)
+      : t('reports:period.asOf', { date: formatDate(report.date ?? today, style.locale) }),
+    columns,
+    rows: rows.map(cellsOf),
+    footer: cellsOf(footer),
+    note: report.nextCursor
+      ? t('reports:cutShort', { shown: count(report.rows.length), all: count(report.count) })
+      : '',
+  };
+}
+
+export const reportFileName = (title, { from, to, today }, extension) =>
+  `${[title, from, to ?? today].filter(Boolean).join(' ')}.${extension}`;

@@ -1,0 +1,57 @@
+import { AREA_OF_SIDE } from './documents.js';
+import { AGEING_BANDS } from './figures.js';
+
+const amounts = (...keys) => Object.fromEntries(keys.map((key) => [key, 'money']));
+
+const byMonth = (path, area) => ({
+  path,
+  areas: ['insights', area],
+  hasPeriod: true,
+  columns: { month: 'month', amount: 'money' },
+});
+
+const ageing = (side, path) => ({
+  path,
+  side,
+  areas: [AREA_OF_SIDE[side]],
+  columns: { name: 'text', ...amounts(...AGEING_BANDS.map(({ name }) => name), 'total') },
+});
+
+// Each report's address under /reports, the areas that it needs `view` on (all of them), and its columns by kind.
+export const REPORTS = {
+  revenue: byMonth('revenue', 'invoices'),
+  expenses: byMonth('expenses', 'purchases'),
+  collected: byMonth('collected', 'invoices'),
+  receivables: ageing('sales', 'receivables'),
+  payables: ageing('purchases', 'payables'),
+  salesByClient: {
+    path: 'sales-by-client',
+    areas: ['invoices'],
+    hasPeriod: true,
+    columns: { name: 'text', invoices: 'number', amount: 'money' },
+  },
+  salesByItem: {
+    path: 'sales-by-item',
+    areas: ['invoices'],
+    hasPeriod: true,
+    columns: { name: 'text', sku: 'text', qty: 'number', amount: 'money' },
+  },
+  tax: {
+    path: 'tax',
+    areas: ['invoices', 'purchases'],
+    hasPeriod: true,
+    columns: { taxRate: 'percent', ...amounts('sales', 'salesTax', 'purchases', 'purchasesTax', 'due') },
+  },
+  stockValue: {
+    path: 'stock-value',
+    areas: ['insights', 'inventory'],
+    columns: { name: 'text', sku: 'text', qty: 'number', cost: 'money', amount: 'money' },
+  },
+  // The area of the side that it is asked for is checked when it is read.
+  statement: {
+    path: 'statement',
+    areas: [],
+    hasPeriod: true,
+    columns: { date: 'date', entry: 'text', number: 'text', amount: 'money', balance: 'money' },
+  },
+};

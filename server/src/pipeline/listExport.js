@@ -1,0 +1,28 @@
+import { LIMITS } from '#domain/limits.js';
+import { csvStyleSchema } from '#domain/schemas/reports.js';
+import { translator } from '../config/translate.js';
+import { choiceNamer, columnsOf } from '../files/columns.js';
+import { CSV_TYPE, csvOf, csvStyleOf, everyPage } from '../files/csv.js';
+import { execute, validate } from './execute.js';
+
+export const isExportable = ({ method, access, output }) =>
+  method === 'GET' && Boolean(output.items && output.nextCursor) && !['public', 'visitor'].includes(access.audience);
+
+// Any list as CSV. Every page runs through the list's own declaration, so the file has what the screen could show.
+export async function exportList(services, list, request, caller, options) {
+  const { language } = request;
+  const style = csvStyleOf({ ...caller, language }, validate({ input: csvStyleSchema }, { input: options }));
+  const [t, source] = [translator(language), list.exportsAs ?? list];
+  const nameChoices = choiceNamer(t);
+  async function read(cursor) {
+    const input = { ...request.input, limit: LIMITS.pageSize, cursor };
+    const { items, nextCursor } = await execute(services, source, { ...request, input }, caller);
+    return { items: items.map(nameChoices), nextCursor };
+  }
+  return {
+    // The first page is read before anything is sent, so that a refusal is still an ordinary error.
+    body: csvOf(columnsOf(source.output.items[0], t), everyPage(read, await read()), style),
+    type: CSV_TYPE,
+    fileName: `${list.path.split('/').at(-1)}.csv`,
+  };
+}

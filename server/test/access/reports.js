@@ -1,0 +1,20 @@
+const period = () => ({ from: '2027-01-01', to: '2027-01-31' });
+const day = () => ({ asOf: '2027-01-31' });
+
+// No single permission is enough for those joined by "+". reports.test.js tries the pairs.
+const REPORTS = {
+  revenue: ['insights:view+invoices:view', period],
+  expenses: ['insights:view+purchases:view', period],
+  collected: ['insights:view+invoices:view', period],
+  'stock-value': ['insights:view+inventory:view'],
+  tax: ['invoices:view+purchases:view', period],
+  receivables: ['invoices:view', day],
+  payables: ['purchases:view', day],
+  'sales-by-client': ['invoices:view', period],
+  'sales-by-item': ['invoices:view', period],
+  statement: ['invoices:view purchases:view', (it) => ({ partyId: it.client.id, side: 'sales', ...period() })],
+};
+
+export const routes = Object.fromEntries(
+  Object.entries(REPORTS).flatMap(([path, row]) => ['', '.csv'].map((as) => [`GET /reports/${path}${as}`, row])),
+);
