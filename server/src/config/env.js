@@ -1,14 +1,8 @@
-import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { APP_NAME } from '#domain/brand.js';
 import { loadSecret } from './secret.js';
 
 export const PACKAGE_ROOT = path.resolve(import.meta.dirname, '../../..');
-
-export const networkAddress = () =>
-  Object.values(networkInterfaces())
-    .flat()
-    .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
 
 export const dataDirOf = (env) => path.resolve(env.DATA_DIR || 'data');
 

@@ -11,6 +11,9 @@ export async function signUp(url, details) {
   return { ...callerAt(url, session), ...credentials, user: session.user };
 }
 
+export const signedIn = async (url, { email, password }) =>
+  callerAt(url, await callerAt(url).post('/auth/login', { email, password }));
+
 export async function newOwner(url, details) {
   const owner = await signUp(url);
   owner.workspace = await owner.post('/workspaces', {
