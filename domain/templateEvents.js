@@ -29,6 +29,9 @@ export const TEMPLATE_EVENTS = {
   // Payments
 
   // Proposals
+  documentViewed: notification('proposals', 'client.name document.type document.number document.total'),
+  proposalAccepted: notification('proposals', 'client.name proposal.number proposal.total proposal.answeredBy'),
+  proposalDeclined: notification('proposals', 'client.name proposal.number proposal.answeredBy proposal.reason'),
 
   // Clients and inquiries
 

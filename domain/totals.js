@@ -33,6 +33,9 @@ export const addQuantities = (a, b) => Big(a).plus(b).toNumber();
 
 // Prices everything returned so far and takes off what was credited before, so part returns add up to the sale exactly.
 export function priceReturnedLine(soldLine, qty, returnedBefore = NOTHING_RETURNED) {
-  const soFar = priceLine({ ...soldLine, qty: addQuantities(returnedBefore.qty, qty) });
+  const qtySoFar = addQuantities(returnedBefore.qty, qty);
+  // A deposit's line carries its tax, so the whole of a line is returned as it was sold.
+  const soFar =
+    qtySoFar === soldLine.qty ? { ...priceLine(soldLine), ...soldLine } : priceLine({ ...soldLine, qty: qtySoFar });
   return { amount: soFar.amount - returnedBefore.amount, tax: soFar.tax - returnedBefore.tax };
 }

@@ -27,4 +27,12 @@ export { reversePayment } from './payments/reverse.js';
 export { pickItems, pickParties, showParty } from './pickers/pickers.js';
 
 export { CLIENT_DOCUMENT, CLIENT_SUMMARY, isShownToClient } from './sharing/clientShapes.js';
-export { shareUrlOf } from './sharing/links.js';
+export { locateSharedDocument, revokeShareLink, shareDocument, shareUrlOf } from './sharing/links.js';
+export { markViewed } from './sharing/viewed.js';
+
+export { accept, acceptProposal, decline, declineProposal } from './proposals/answer.js';
+export { convertProposal, showJob } from './proposals/convert.js';
+export { createDeposit } from './proposals/deposits.js';
+export { listProposalsAtStage, showPipeline } from './proposals/pipeline.js';
+export { reviseProposal } from './proposals/revise.js';
+export { deleteSavedProposal, listSavedProposals, saveProposalForReuse, showSavedProposal } from './proposals/saved.js';

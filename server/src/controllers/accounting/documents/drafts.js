@@ -2,6 +2,8 @@ import { addDays } from '#domain/dates.js';
 import { areaOf, isReturn, sideOf } from '#domain/documents.js';
 import { invalid } from '#server/pipeline/errors.js';
 import { attachUpload, findActive, fixCurrency } from '../../workspace/index.js';
+import { settleJob } from '../proposals/job.js';
+import { repriceJobLines } from '../proposals/jobLines.js';
 import { changeDocument, documentSearchText } from './change.js';
 import { findDraft, presentDocument } from './find.js';
 import { insertLines, prepareLines, replaceLines, totalsOf } from './lines.js';
@@ -54,6 +56,7 @@ export async function createDocument(ctx, { lines, ...fields }) {
 }
 
 function repriceLines(ctx, draft, lines) {
+  if (draft.proposalId) return repriceJobLines(ctx, draft, lines);
   if (!isReturn(draft)) return prepareLines(ctx, draft.type, lines);
   return priceReturn(
     ctx,
@@ -66,7 +69,8 @@ export async function updateDocument(ctx, { id, type, lines, ...fields }) {
   const before = await findDraft(ctx, id);
   const changesParty = Boolean(fields.partyId) && fields.partyId !== before.partyId;
   if (type && type !== before.type) throw invalid({ type: 'documents:fixedField' });
-  if (changesParty && isReturn(before)) throw invalid({ partyId: 'documents:fixedField' });
+  if (changesParty && (isReturn(before) || before.proposalId || before.revision > 1))
+    throw invalid({ partyId: 'documents:fixedField' });
   const party = await (changesParty
     ? findActive(ctx, 'clients', fields.partyId, 'partyId')
     : ctx.db.find('clients', before.partyId));
@@ -82,7 +86,9 @@ export async function updateDocument(ctx, { id, type, lines, ...fields }) {
   const draft = await changeDocument(ctx, before, changes);
   ctx.audit('edit', 'document', draft, { before });
   await warnOfDuplicates(ctx, draft);
-  return presentDocument(ctx, draft, pricedLines && (await replaceLines(ctx, id, pricedLines)));
+  const savedLines = pricedLines && (await replaceLines(ctx, id, pricedLines));
+  if (draft.isDeposit) await settleJob(ctx, draft);
+  return presentDocument(ctx, draft, savedLines);
 }
 
 export async function deleteDocument(ctx, { id }) {

@@ -1,13 +1,17 @@
 import { isReturn } from '#domain/documents.js';
 import { conflict } from '#server/pipeline/errors.js';
+import { copyJobLines } from '../proposals/jobLines.js';
 import { insertDraft } from './drafts.js';
 import { findDocument, linesOf } from './find.js';
 import { warnOfDuplicates } from './warnings.js';
 
 export async function copyAsDraft(ctx, original, overrides) {
-  const { type, partyId, warehouseId, orderReference, notes } = original;
-  const fields = { type, warehouseId, orderReference, notes, ...overrides };
-  return insertDraft(ctx, await ctx.db.find('clients', partyId), fields, await linesOf(ctx, original.id));
+  const { type, partyId, warehouseId, orderReference, notes, introduction, terms, depositPercent } = original;
+  const fields = { type, warehouseId, orderReference, notes, introduction, terms, depositPercent, ...overrides };
+  const lines = await (original.proposalId
+    ? copyJobLines(ctx, original, Boolean(fields.proposalId))
+    : linesOf(ctx, original.id));
+  return insertDraft(ctx, await ctx.db.find('clients', partyId), fields, lines);
 }
 
 export async function duplicateDocument(ctx, { id }) {

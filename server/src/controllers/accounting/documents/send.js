@@ -1,5 +1,7 @@
-import { isReturn } from '#domain/documents.js';
+import { areaOf, isReturn } from '#domain/documents.js';
 import { findActive } from '../../workspace/index.js';
+import { settleJob } from '../proposals/job.js';
+import { supersedeEarlier } from '../proposals/supersede.js';
 import { changeDocument } from './change.js';
 import { findDraft, linesOf, presentDocument } from './find.js';
 import { recordEvent } from './history.js';
@@ -31,13 +33,13 @@ export async function checkSend(ctx, input) {
   return { warehouseId };
 }
 
-export async function sendDocument(ctx, input) {
-  const draft = await draftToSend(ctx, input);
+// Checks no permission: a client's acceptance also issues the deposit through here.
+export async function issueDraft(ctx, draft, version) {
   const lines = await finalLinesOf(ctx, draft);
   const totals = totalsOf(lines);
   const parties = await partiesOf(ctx, draft);
   const issued = await changeDocument(ctx, draft, {
-    version: input.version,
+    version,
     status: 'sent',
     sentAt: ctx.now,
     parties,
@@ -49,6 +51,10 @@ export async function sendDocument(ctx, input) {
   });
   await recordEvent(ctx, issued, 'sent', { amount: issued.total });
   if (isReturn(issued)) await creditReturn(ctx, issued);
-  ctx.audit('send', 'document', issued, { before: draft });
+  if (issued.revision > 1) await supersedeEarlier(ctx, issued);
+  await settleJob(ctx, issued);
+  ctx.audit('send', 'document', issued, { before: draft, module: areaOf(issued) });
   return presentDocument(ctx, issued, lines);
 }
+
+export const sendDocument = async (ctx, input) => issueDraft(ctx, await draftToSend(ctx, input), input.version);

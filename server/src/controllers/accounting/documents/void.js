@@ -3,6 +3,7 @@ import { exists } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { reverseStock } from '../../inventory/index.js';
 import { reverseEntries } from '../ledger/reverseEntries.js';
+import { demandNothingBilled, settleJob } from '../proposals/job.js';
 import { changeDocument } from './change.js';
 import { copyAsDraft } from './duplicate.js';
 import { findDocument, presentDocument } from './find.js';
@@ -23,9 +24,11 @@ export async function voidDocument(ctx, { id }) {
   if (before.status === 'void') throw conflict('documents:alreadyVoid', { number: before.number });
   if (!canVoid(before) || (await hasIssuedReturn(ctx, before)))
     throw conflict('documents:cannotVoid', { number: before.number });
+  if (before.status === 'accepted') await demandNothingBilled(ctx, before);
   if (isReturn(before)) await reverseEntries(ctx, { returnId: id });
   await reverseStock(ctx, { cause: 'void', causeId: id });
   const voided = await changeDocument(ctx, before, { status: 'void', creditedAmount: 0 });
+  await settleJob(ctx, voided);
   await recordEvent(ctx, voided, 'voided');
   ctx.audit('void', 'document', voided, { before });
   return presentDocument(ctx, voided);
@@ -35,7 +38,7 @@ export async function correctDocument(ctx, { id }) {
   const invoice = await findIssuedInvoice(ctx, id);
   ctx.demand(ctx.area, 'create');
   await voidDocument(ctx, { id });
-  const { issueDate, dueDate, supplierNumber, attachmentUrl, privateNotes } = invoice;
+  const { issueDate, dueDate, supplierNumber, attachmentUrl, privateNotes, proposalId, isDeposit } = invoice;
   return copyAsDraft(ctx, invoice, {
     sourceDocId: id,
     issueDate,
@@ -43,5 +46,7 @@ export async function correctDocument(ctx, { id }) {
     supplierNumber,
     attachmentUrl,
     privateNotes,
+    proposalId,
+    isDeposit,
   });
 }

@@ -1,4 +1,3 @@
-import { areaOf } from '#domain/documents.js';
 import { isSameSecret, keyFor, sign } from '#server/config/secret.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { findDocument } from '../documents/find.js';
@@ -39,7 +38,7 @@ async function findShareable(ctx, id) {
 export async function shareDocument(ctx, { id }) {
   const before = await findShareable(ctx, id);
   const document = before.shareRevoked ? await ctx.db.update('documents', before, { shareRevoked: false }) : before;
-  ctx.audit('share', 'document', document, { module: areaOf(document) });
+  ctx.audit('share', 'document', document);
   return { url: shareUrlOf(ctx, document) };
 }
 

@@ -1,0 +1,45 @@
+import { areaOf } from '#domain/documents.js';
+import { isCounted } from '#domain/totals.js';
+import { linesOf, withDerived } from '../documents/find.js';
+import { recordEvent } from '../documents/history.js';
+import { markAccepted } from './answer.js';
+import { insertJobInvoice, unconvertedJobOf } from './deposits.js';
+import { findProposal } from './find.js';
+import { deductionsOf, jobOf } from './job.js';
+import { draftRevisionOf } from './revise.js';
+
+// Converting a proposal that is still open records its acceptance. It is billed whole, so no deposit is asked for.
+async function acceptedProposal(ctx, id) {
+  const proposal = await findProposal(ctx, id, 'view');
+  if (proposal.status === 'accepted') return proposal;
+  ctx.demand('proposals', 'edit');
+  return markAccepted(ctx, proposal, {});
+}
+
+export async function convertProposal(ctx, { id }) {
+  const proposal = await acceptedProposal(ctx, id);
+  const job = await unconvertedJobOf(ctx, proposal);
+  const agreed = (await linesOf(ctx, id)).filter(isCounted).map((it) => ({ ...it, optional: false, selected: false }));
+  const { warehouseId, notes, privateNotes } = proposal;
+  const lines = [...agreed, ...(await deductionsOf(ctx, job))];
+  const invoice = await insertJobInvoice(ctx, proposal, { warehouseId, notes, privateNotes }, lines);
+  await recordEvent(ctx, proposal, 'converted', { amount: invoice.total, relatedId: invoice.id });
+  ctx.audit('convert', 'document', proposal, { module: 'proposals' });
+  for (const { number } of job.deposits.filter(({ status }) => status === 'draft')) {
+    ctx.warn('proposals:draftDeposit', { number });
+  }
+  return invoice;
+}
+
+// What has become of a proposal: its invoices, for those who may see invoices, and a revision in the making.
+export async function showJob(ctx, { id }) {
+  const proposal = await findProposal(ctx, id, 'view');
+  const { deposits, invoice, unbilled } = await jobOf(ctx, proposal);
+  const invoices = [...deposits, ...(invoice ? [invoice] : [])].filter((it) => ctx.can(areaOf(it)));
+  return {
+    converted: Boolean(invoice),
+    unbilled: invoice ? 0 : unbilled,
+    invoices: invoices.map((it) => withDerived(ctx, it)),
+    draftRevisionId: (await draftRevisionOf(ctx, proposal))?.id ?? null,
+  };
+}

@@ -1,0 +1,48 @@
+import { formatDecimal, percentOf } from '#domain/money.js';
+import { splitDeposit } from '#domain/proposals.js';
+import { taxByRate } from '#domain/totals.js';
+import { conflict, invalid } from '#server/pipeline/errors.js';
+import { insertDraft } from '../documents/drafts.js';
+import { linesOf } from '../documents/find.js';
+import { recordEvent } from '../documents/history.js';
+import { findProposal } from './find.js';
+import { carriedLine, clientWordsFor, jobOf } from './job.js';
+
+export async function unconvertedJobOf(ctx, proposal) {
+  if (proposal.status !== 'accepted') throw conflict('proposals:notAccepted', { number: proposal.number });
+  const job = await jobOf(ctx, proposal);
+  if (job.invoice)
+    throw conflict('proposals:alreadyConverted', { number: proposal.number, invoice: job.invoice.number });
+  return job;
+}
+
+export async function insertJobInvoice(ctx, proposal, fields, lines) {
+  const { id, partyId, orderReference } = proposal;
+  const link = { type: 'salesInvoice', sourceDocId: id, proposalId: id, orderReference };
+  return insertDraft(ctx, await ctx.db.find('clients', partyId), { ...link, ...fields }, lines);
+}
+
+export async function draftDeposit(ctx, proposal, { percent, amount }) {
+  const { deposits, unbilled } = await unconvertedJobOf(ctx, proposal);
+  const [field, gross] = percent ? ['percent', percentOf(proposal.total, percent)] : ['amount', amount];
+  if (gross > unbilled) throw conflict('proposals:depositTooLarge', { left: ctx.money(unbilled) }, field);
+  if (gross === 0) throw invalid({ [field]: 'positive' });
+
+  const billed = deposits.flatMap(({ lines }) => lines).map((it) => ({ ...it, amount: -it.amount, tax: -it.tax }));
+  const parts = splitDeposit(taxByRate([...(await linesOf(ctx, proposal.id)), ...billed]), gross);
+  const t = await clientWordsFor(ctx, proposal);
+  const description = t(percent ? 'proposals:depositShareLine' : 'proposals:depositLine', {
+    number: proposal.number,
+    percent: formatDecimal(percent ?? 0, t.lng),
+  });
+  const lines = parts.map((part) => carriedLine({ ...part, description }));
+  const draft = await insertJobInvoice(ctx, proposal, { isDeposit: true, notes: ctx.workspace.defaultNotes }, lines);
+  await recordEvent(ctx, proposal, 'deposit', { amount: draft.total, relatedId: draft.id });
+  return draft;
+}
+
+export async function createDeposit(ctx, { id, percent, amount }) {
+  const proposal = await findProposal(ctx, id, 'view');
+  if (Boolean(percent) === Boolean(amount)) throw invalid({ percent: 'proposals:percentOrAmount' });
+  return draftDeposit(ctx, proposal, { percent, amount });
+}

@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+import { STAGES, winRateOf } from '#domain/proposals.js';
+import { page, total } from '#server/db/queries.js';
+import { withDerived } from '../documents/find.js';
+import { searchDocuments, SUMMARY_COLUMNS } from '../documents/read.js';
+
+const IS_INVOICED = sql`exists (select 1 from documents billed where billed."proposalId" = documents.id
+  and billed."workspaceId" = documents."workspaceId" and not billed."isDeposit" and billed.status <> 'void')`;
+
+const stageOn = (today) => sql`case
+  when status = 'accepted' and ${IS_INVOICED} then 'invoiced'
+  when status = 'sent' and "dueDate" < ${today} then 'expired'
+  when status = 'sent' and "viewedAt" is not null then 'viewed'
+  else status end`;
+
+// Each job counts once: a replaced proposal is void, and a revision counts from when it is sent.
+const proposalsIn = (ctx, { from, to, q }) =>
+  searchDocuments(ctx, { type: 'proposal', from, to, q }).where(
+    sql`status <> 'void' and (status <> 'draft' or revision = 1)`,
+  );
+
+export async function showPipeline(ctx, period) {
+  const rows = await proposalsIn(ctx, period)
+    .select([stageOn(ctx.today).as('stage'), sql`count(*)`.as('count'), total('total').as('value')])
+    .groupBy('stage')
+    .execute();
+  const stages = STAGES.map((stage) => rows.find((row) => row.stage === stage) ?? { stage, count: 0, value: 0 });
+  return { stages, winRate: winRateOf(Object.fromEntries(stages.map(({ stage, count }) => [stage, count]))) };
+}
+
+export async function listProposalsAtStage(ctx, input) {
+  const isAtStage = (it) => it.where(stageOn(ctx.today), '=', input.stage);
+  const query = proposalsIn(ctx, input).$if(Boolean(input.stage), isAtStage);
+  const found = await page(query.select(SUMMARY_COLUMNS), input, ['issueDate', 'id'], 'desc');
+  found.items.forEach((proposal) => withDerived(ctx, proposal));
+  return found;
+}
