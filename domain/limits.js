@@ -9,6 +9,8 @@ export const LIMITS = {
   description: 2000,
   longText: 20_000,
   documentLines: 1000,
+  serial: 999_999_999,
+  taxRates: 50,
   tags: 30,
   mailRecipients: 10,
   mailBody: 10_000,

@@ -3,6 +3,8 @@ import { amount, choice, flag, id, integer, object, percent, rule, text } from '
 
 export const ITEM_KINDS = ['product', 'service'];
 
+export const MOVEMENT_CAUSES = ['document', 'void', 'adjustment', 'transfer'];
+
 export const itemSchema = object({
   sku: text(64),
   name: text().required(),
@@ -22,4 +24,11 @@ export const adjustmentSchema = object({
   warehouseId: id().required(),
   qty: rule(integer(-LIMITS.quantity, LIMITS.quantity), 'notZero', (qty) => qty !== 0).required(),
   reason: text(500).required(),
+});
+
+export const transferSchema = object({
+  itemId: id().required(),
+  fromId: id().required(),
+  toId: rule(id(), 'sameWarehouse', (toId, { parent }) => toId !== parent.fromId).required(),
+  qty: integer(1, LIMITS.quantity).required(),
 });

@@ -2,6 +2,8 @@ const item = (it) => ({ id: it.item.id });
 const warehouse = (it) => ({ id: it.warehouse.id });
 const place = (it) => ({ itemId: it.item.id, warehouseId: it.warehouse.id });
 
+export const seed = async (owner) => ({ van: await owner.post('/warehouses', { name: 'Van' }) });
+
 export const routes = {
   'GET /items': ['inventory:view', () => ({ q: 'valve', lowStock: true })],
   'POST /items': [
@@ -17,5 +19,11 @@ export const routes = {
   'PATCH /warehouses/:id': ['inventory:edit', warehouse],
   'DELETE /warehouses/:id': ['inventory:delete', warehouse],
   'GET /stock-levels': ['inventory:view', place],
+  'GET /stock-movements': ['inventory:view', place],
+  'GET /stock-transfers': ['inventory:view', (it) => ({ itemId: it.item.id })],
+  'POST /stock-transfers': [
+    'inventory:create inventory:edit',
+    (it) => ({ itemId: it.item.id, fromId: it.warehouse.id, toId: it.van.id, qty: 1 }),
+  ],
   'POST /stock-adjustments': ['inventory:edit', (it) => ({ ...place(it), qty: 1, reason: 'Count' })],
 };

@@ -3,6 +3,7 @@ export { createDocument, deleteDocument, insertDraft, updateDocument } from './d
 export { duplicateDocument } from './documents/duplicate.js';
 export { findDocument, linesOf, presentDocument, viewableTypes } from './documents/find.js';
 export { recordEvent, showHistory } from './documents/history.js';
+export { changeNumbering, listNumbering } from './documents/numbering.js';
 export { partiesOf } from './documents/parties.js';
 export { IS_UNPAID, listDocuments, searchDocuments, showDocument, SUMMARY_COLUMNS } from './documents/read.js';
 export { createReturn, listReturnableLines } from './documents/returns.js';
@@ -23,6 +24,10 @@ export { taxReport } from './reports/tax.js';
 export { listDocumentPayments } from './payments/read.js';
 export { recordPayment } from './payments/record.js';
 export { reversePayment } from './payments/reverse.js';
+
+export { listRecurring, showRecurring } from './recurring/read.js';
+export { createRecurring, deleteRecurring, updateRecurring } from './recurring/save.js';
+export { createTaxRate, deleteTaxRate, listTaxRates, updateTaxRate } from './taxRates/taxRates.js';
 
 export { pickItems, pickParties, showParty } from './pickers/pickers.js';
 

@@ -1,7 +1,7 @@
-import { filtered, page } from '#server/db/queries.js';
 import { newId } from '#server/db/scope.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { findActive } from '../workspace/index.js';
+import { reopenWarehouse } from './warehouses.js';
 
 // The one place where stock changes: movement rows, and the level and the item's total that they add up to.
 export async function moveStock(ctx, movements, { cause, causeId = null, reason = '' }) {
@@ -19,6 +19,7 @@ export async function reverseStock(ctx, { cause, causeId }) {
   const moved = await ctx.db.selectFrom('stockMovements').selectAll().where('causeId', '=', causeId).execute();
   const back = moved.map((movement) => ({ ...movement, qty: -movement.qty }));
   await moveStock(ctx, back, { cause, causeId });
+  for (const id of new Set(back.map(({ warehouseId }) => warehouseId))) await reopenWarehouse(ctx, id);
 }
 
 export async function stockIn(ctx, warehouseId, itemIds) {
@@ -32,15 +33,14 @@ export async function stockIn(ctx, warehouseId, itemIds) {
   return (itemId) => quantities.get(itemId) ?? 0;
 }
 
-export const listStockLevels = (ctx, { itemId, warehouseId, ...input }) =>
-  page(filtered(ctx.db.selectFrom('stockLevels').selectAll(), { itemId, warehouseId }), input, [
-    'itemId',
-    'warehouseId',
-  ]);
-
-export async function adjustStock(ctx, { itemId, warehouseId, qty, reason }) {
+export async function findProduct(ctx, itemId) {
   const item = await findActive(ctx, 'items', itemId, 'itemId');
   if (item.kind !== 'product') throw conflict('inventory:serviceHasNoStock', {}, 'itemId');
+  return item;
+}
+
+export async function adjustStock(ctx, { itemId, warehouseId, qty, reason }) {
+  const item = await findProduct(ctx, itemId);
   await findActive(ctx, 'warehouses', warehouseId, 'warehouseId');
   const [movement] = await moveStock(ctx, [{ itemId, warehouseId, qty }], { cause: 'adjustment', reason });
   ctx.audit('create', 'stockAdjustment', movement, {

@@ -1,5 +1,5 @@
 import { fold } from '#domain/text.js';
-import { matching, page } from '#server/db/queries.js';
+import { exists, matching, page } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { removeOrArchive } from '../workspace/index.js';
 
@@ -16,17 +16,32 @@ export async function createWarehouse(ctx, input) {
   return warehouse;
 }
 
+// Stock in an archived warehouse would count in every total, and be out of reach.
+async function demandEmpty(ctx, id) {
+  const stocked = ctx.db.selectFrom('stockLevels').where('warehouseId', '=', id).where('quantity', '<>', 0);
+  if (await exists(stocked)) throw conflict('inventory:warehouseHoldsStock');
+}
+
+// For the same reason, one comes back when a voided document returns stock to it.
+export async function reopenWarehouse(ctx, id) {
+  if ((await ctx.db.find('warehouses', id)).archived) await updateWarehouse(ctx, { id, archived: false });
+}
+
 export async function updateWarehouse(ctx, changes) {
   const before = await ctx.db.find('warehouses', changes.id);
+  if (changes.archived) await demandEmpty(ctx, before.id);
   const warehouse = await ctx.db.update('warehouses', before, {
     ...changes,
     sortName: fold(changes.name ?? before.name),
   });
-  ctx.audit('edit', 'warehouse', warehouse, { before });
+  ctx.audit('edit', 'warehouse', warehouse, { before, module: 'inventory' });
   return warehouse;
 }
 
-export const deleteWarehouse = (ctx, { id }) => removeOrArchive(ctx, 'warehouses', 'warehouse', id);
+export async function deleteWarehouse(ctx, { id }) {
+  await demandEmpty(ctx, id);
+  await removeOrArchive(ctx, 'warehouses', 'warehouse', id);
+}
 
 // With none, no stock is kept. With several, the user has to choose.
 export async function defaultWarehouseId(ctx) {

@@ -18,6 +18,7 @@ export async function up({ table, index }) {
     searchText: text(),
   });
   await index('items', ['workspaceId', 'skuKey'], { unique: true });
+  await index('items', ['workspaceId', 'sortName', 'id', 'searchText'], { name: 'all_by_name' });
   await index('items', ['workspaceId', 'archived', 'sortName', 'id', 'searchText'], { name: 'by_name' });
   await index('items', ['workspaceId', 'archived', 'sortName', 'id'], {
     name: 'low_stock',
@@ -44,6 +45,8 @@ export async function up({ table, index }) {
     byUserId: user(),
   });
   await index('stockMovements', ['itemId', 'workspaceId', 'id']);
+  await index('stockMovements', ['warehouseId', 'workspaceId', 'id']);
+  await index('stockMovements', ['workspaceId', 'id']);
   await index('stockMovements', ['causeId']);
 
   await table(
@@ -51,4 +54,5 @@ export async function up({ table, index }) {
     { itemId: reference('items'), warehouseId: reference('warehouses'), quantity: integer() },
     { key: ['workspaceId', 'itemId', 'warehouseId'] },
   );
+  await index('stockLevels', ['warehouseId', 'workspaceId', 'itemId']);
 }

@@ -8,13 +8,14 @@ import { fields, pageOf } from '#server/pipeline/shapes.js';
 import { DOCUMENT, DOCUMENT_SUMMARY, LINE } from './shapes.js';
 
 const EVENT = { ...fields('string', 'id kind userName relatedId note'), amount: 'integer', at: 'instant' };
-const HISTORY = { events: [EVENT], related: [DOCUMENT_SUMMARY] };
+const HISTORY = { events: [EVENT], related: [DOCUMENT_SUMMARY], recurringId: 'string', writtenOff: 'integer' };
 
 const filters = listOf({
   type: choice(TYPE_NAMES),
   status: choice(STATUSES),
   partyId: id(),
   sourceDocId: id(),
+  recurringId: id(),
   unpaid: flag(),
   overdue: flag(),
   from: date(),

@@ -36,7 +36,7 @@ export default [
     input: listOf(),
     output: pageOf({ ...LINE_ITEM, cost: 'integer' }),
   }),
-  create('/pickers/items', writesDocuments, createItem, { input: newItem, output: LINE_ITEM }),
+  create('/pickers/items', writesDocuments, createItem, { input: newItem, output: { ...LINE_ITEM, cost: 'integer' } }),
   get('/pickers/warehouses', writesDocuments, listWarehouses, {
     input: listOf(),
     output: pageOf(pick(WAREHOUSE, 'id name')),

@@ -1,14 +1,23 @@
 import { byId, changesTo, choice, flag, id, listOf } from '#domain/schemas/fields.js';
-import { adjustmentSchema, ITEM_KINDS, itemSchema, warehouseSchema } from '#domain/schemas/inventory.js';
+import {
+  adjustmentSchema,
+  ITEM_KINDS,
+  itemSchema,
+  MOVEMENT_CAUSES,
+  transferSchema,
+  warehouseSchema,
+} from '#domain/schemas/inventory.js';
 import * as inventory from '#server/controllers/inventory/index.js';
-import { staff } from '#server/pipeline/access.js';
+import { either, staff } from '#server/pipeline/access.js';
 import { create, get, patch, remove } from '#server/pipeline/declare.js';
 import { pageOf } from '#server/pipeline/shapes.js';
-import { ITEM, MOVEMENT, STOCK_LEVEL, WAREHOUSE } from './shapes.js';
+import { ITEM, MOVEMENT, STOCK_LEVEL, TRANSFER, WAREHOUSE } from './shapes.js';
 
 const may = (action) => staff('inventory', action);
 const itemFilters = listOf({ kind: choice(ITEM_KINDS), lowStock: flag(), archived: flag() });
 const levelFilters = listOf({ itemId: id(), warehouseId: id() });
+const movementFilters = levelFilters.shape({ cause: choice(MOVEMENT_CAUSES) });
+const transfers = either(['inventory', 'create'], ['inventory', 'edit']);
 
 export default [
   get('/items', may('view'), inventory.listItems, { input: itemFilters, output: pageOf(ITEM) }),
@@ -31,4 +40,10 @@ export default [
 
   get('/stock-levels', may('view'), inventory.listStockLevels, { input: levelFilters, output: pageOf(STOCK_LEVEL) }),
   create('/stock-adjustments', may('edit'), inventory.adjustStock, { input: adjustmentSchema, output: MOVEMENT }),
+  get('/stock-movements', may('view'), inventory.listMovements, { input: movementFilters, output: pageOf(MOVEMENT) }),
+  get('/stock-transfers', may('view'), inventory.listTransfers, {
+    input: listOf({ itemId: id() }),
+    output: pageOf(TRANSFER),
+  }),
+  create('/stock-transfers', transfers, inventory.transferStock, { input: transferSchema, output: TRANSFER }),
 ];

@@ -9,10 +9,19 @@ export const ITEM = {
 
 export const WAREHOUSE = { ...fields('string', 'id name location'), version: 'integer', archived: 'boolean' };
 
-export const STOCK_LEVEL = { ...fields('string', 'itemId warehouseId'), quantity: 'integer' };
+export const STOCK_LEVEL = {
+  ...fields('string', 'itemId itemName sku unit warehouseId warehouseName'),
+  quantity: 'integer',
+};
 
 export const MOVEMENT = {
-  ...fields('string', 'id itemId warehouseId cause causeId reason'),
+  ...fields('string', 'id itemId itemName warehouseId warehouseName cause causeId documentNumber reason'),
   qty: 'integer',
   createdAt: 'instant',
+};
+
+export const TRANSFER = {
+  ...fields('string', 'id itemId itemName fromId fromName toId toName status byUserId'),
+  qty: 'integer',
+  at: 'instant',
 };

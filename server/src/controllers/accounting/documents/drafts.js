@@ -8,7 +8,7 @@ import { changeDocument, documentSearchText } from './change.js';
 import { findDraft, presentDocument } from './find.js';
 import { insertLines, prepareLines, replaceLines, totalsOf } from './lines.js';
 import { takeNumber } from './numbers.js';
-import { priceReturn } from './returnPricing.js';
+import { checkReturnDate, repriceReturn } from './returnPricing.js';
 import { warnOfDuplicates } from './warnings.js';
 
 function datesOf(ctx, party, { issueDate, dueDate }) {
@@ -57,12 +57,7 @@ export async function createDocument(ctx, { lines, ...fields }) {
 
 function repriceLines(ctx, draft, lines) {
   if (draft.proposalId) return repriceJobLines(ctx, draft, lines);
-  if (!isReturn(draft)) return prepareLines(ctx, draft.type, lines);
-  return priceReturn(
-    ctx,
-    draft.sourceDocId,
-    lines.map(({ sourceLineId, qty }) => ({ lineId: sourceLineId, qty })),
-  );
+  return isReturn(draft) ? repriceReturn(ctx, draft, lines) : prepareLines(ctx, draft.type, lines);
 }
 
 export async function updateDocument(ctx, { id, type, lines, ...fields }) {
@@ -82,6 +77,7 @@ export async function updateDocument(ctx, { id, type, lines, ...fields }) {
     ...(isReturn(before) && { dueDate: fields.issueDate ?? before.issueDate }),
     ...fields,
   });
+  if (isReturn(before)) checkReturnDate(await ctx.db.find('documents', before.sourceDocId), dates.issueDate);
   const changes = { ...fields, ...dates, partyName: party.name, ...(pricedLines && totalsOf(pricedLines)) };
   const draft = await changeDocument(ctx, before, changes);
   ctx.audit('edit', 'document', draft, { before });

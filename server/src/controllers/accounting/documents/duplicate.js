@@ -1,5 +1,6 @@
 import { isReturn } from '#domain/documents.js';
 import { conflict } from '#server/pipeline/errors.js';
+import { findActive } from '../../workspace/index.js';
 import { copyJobLines } from '../proposals/jobLines.js';
 import { insertDraft } from './drafts.js';
 import { findDocument, linesOf } from './find.js';
@@ -18,6 +19,7 @@ export async function duplicateDocument(ctx, { id }) {
   const original = await findDocument(ctx, id);
   ctx.demand(ctx.area, 'view');
   if (isReturn(original)) throw conflict('validation:returnNeedsInvoice');
+  await findActive(ctx, 'clients', original.partyId, 'partyId');
   const draft = await copyAsDraft(ctx, original);
   await warnOfDuplicates(ctx, draft);
   return draft;

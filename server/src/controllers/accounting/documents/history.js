@@ -1,5 +1,6 @@
+import { total } from '#server/db/queries.js';
 import { newId } from '#server/db/scope.js';
-import { findDocument, viewableTypes } from './find.js';
+import { findDocument, viewableTypes, withDerived } from './find.js';
 
 // One line of the document's history and of its party's timeline.
 export function recordEvent(ctx, document, kind, details) {
@@ -18,6 +19,11 @@ const eventsOf = (ctx, document) =>
     .orderBy('documentEvents.id', 'desc')
     .execute();
 
+export async function writtenOffOn(ctx, { id }) {
+  const entries = ctx.db.selectFrom('ledgerEntries').where('documentId', '=', id).where('kind', '=', 'writeOff');
+  return (await entries.select(total('credited').as('amount')).executeTakeFirst()).amount;
+}
+
 export async function showHistory(ctx, { id }) {
   const document = await findDocument(ctx, id);
   const author = document.createdById && (await ctx.db.get('users', document.createdById));
@@ -25,5 +31,15 @@ export async function showHistory(ctx, { id }) {
   const source = document.sourceDocId ? [await ctx.db.get('documents', document.sourceDocId)] : [];
   const made = await ctx.db.selectFrom('documents').selectAll().where('sourceDocId', '=', id).execute();
   const related = [...source, ...made].filter(({ type }) => viewableTypes(ctx).includes(type));
-  return { events: [...(await eventsOf(ctx, document)), created], related };
+  const run = await ctx.db
+    .selectFrom('recurringRuns')
+    .select('recurringId')
+    .where('documentId', '=', id)
+    .executeTakeFirst();
+  return {
+    events: [...(await eventsOf(ctx, document)), created],
+    related: related.map((other) => withDerived(ctx, other)),
+    recurringId: run?.recurringId ?? null,
+    writtenOff: await writtenOffOn(ctx, document),
+  };
 }

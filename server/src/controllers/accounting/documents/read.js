@@ -13,15 +13,19 @@ export const SUMMARY_COLUMNS =
 // A literal, as SQLite uses the index of unpaid invoices only when it sees the condition itself.
 export const IS_UNPAID = sql`unpaid`;
 
+const billedBy = (ctx, recurringId) =>
+  ctx.db.selectFrom('recurringRuns').select('documentId').where('recurringId', '=', recurringId);
+
 // The documents that this user may view and that match a list's filters.
 export function searchDocuments(
   ctx,
-  { q, type, status, partyId, sourceDocId, unpaid, overdue, from, to, dueFrom, dueTo, ...figure },
+  { q, type, status, partyId, sourceDocId, recurringId, unpaid, overdue, from, to, dueFrom, dueTo, ...figure },
 ) {
   if (type) ctx.demand(areaOf({ type }), 'view');
   const types = viewableTypes(ctx);
   const query = filtered(ctx.db.selectFrom('documents'), { type, status, partyId, sourceDocId })
     .$if(!type && types.length < TYPE_NAMES.length, (it) => it.where('type', 'in', types))
+    .$if(Boolean(recurringId), (it) => it.where('id', 'in', billedBy(ctx, recurringId)))
     .$if(Boolean(unpaid || overdue), (it) => it.where(IS_UNPAID))
     .$if(Boolean(overdue), (it) => it.where('dueDate', '<', ctx.today));
   return matching(between(between(behindFigure(query, figure), 'issueDate', from, to), 'dueDate', dueFrom, dueTo), q);

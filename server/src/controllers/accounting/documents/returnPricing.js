@@ -2,6 +2,7 @@ import { ISSUED_STATUSES } from '#domain/documents.js';
 import { addQuantities, NOTHING_RETURNED, priceReturnedLine, sumLines } from '#domain/totals.js';
 import { conflict, invalid, notFound } from '#server/pipeline/errors.js';
 import { linesOf } from './find.js';
+import { checkLineItems, itemsOn } from './lines.js';
 
 const together = (a, b) => ({ qty: addQuantities(a.qty, b.qty), amount: a.amount + b.amount, tax: a.tax + b.tax });
 
@@ -46,5 +47,15 @@ export async function priceReturn(ctx, invoiceId, wanted) {
   // Returning goods but not the invoice's negative lines could credit more than was billed.
   const creditable = sumLines(soldLines).total - sumLines(soldLines.map((line) => line.returned)).total;
   if (lines.length === 0 || sumLines(lines).total > creditable) throw conflict('documents:returnExceedsSale');
+  checkLineItems(lines, await itemsOn(ctx, lines));
   return lines;
+}
+
+export function checkReturnDate(invoice, issueDate) {
+  if (issueDate < invoice.issueDate) throw invalid({ issueDate: 'beforeInvoiceDate' });
+}
+
+export function repriceReturn(ctx, draft, lines) {
+  const wanted = lines.map(({ sourceLineId, qty }) => ({ lineId: sourceLineId, qty }));
+  return priceReturn(ctx, draft.sourceDocId, wanted);
 }

@@ -1,11 +1,11 @@
 import { DOCUMENT_TYPES, isInvoice, isIssued } from '#domain/documents.js';
+import { sumLines } from '#domain/totals.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { postEntry } from '../ledger/postEntry.js';
 import { insertDraft } from './drafts.js';
 import { findDocument } from './find.js';
-import { recordEvent } from './history.js';
-import { checkLineItems, itemsOn } from './lines.js';
-import { priceReturn, returnableLines } from './returnPricing.js';
+import { recordEvent, writtenOffOn } from './history.js';
+import { checkReturnDate, priceReturn, returnableLines } from './returnPricing.js';
 
 export async function findIssuedInvoice(ctx, id, field) {
   const invoice = await findDocument(ctx, id, field);
@@ -19,11 +19,19 @@ export async function listReturnableLines(ctx, { id }) {
   return { items: await returnableLines(ctx, id), nextCursor: null };
 }
 
+// The excess would become credit, for money that the party never paid.
+async function refuseIfWrittenOff(ctx, invoice, returnTotal) {
+  if (returnTotal > invoice.balance && (await writtenOffOn(ctx, invoice)) > 0) {
+    throw conflict('documents:undoWriteOffFirst', { number: invoice.number });
+  }
+}
+
 export async function createReturn(ctx, { id, lines: wanted, issueDate, notes }) {
   const invoice = await findIssuedInvoice(ctx, id);
   const lines = await priceReturn(ctx, id, wanted);
-  checkLineItems(lines, await itemsOn(ctx, lines));
-  const date = issueDate ?? ctx.today;
+  await refuseIfWrittenOff(ctx, invoice, sumLines(lines).total);
+  const date = issueDate ?? (invoice.issueDate > ctx.today ? invoice.issueDate : ctx.today);
+  checkReturnDate(invoice, date);
   const fields = {
     type: DOCUMENT_TYPES[invoice.type].returnType,
     sourceDocId: id,
@@ -40,6 +48,7 @@ export async function createReturn(ctx, { id, lines: wanted, issueDate, notes })
 export async function creditReturn(ctx, issuedReturn) {
   const invoice = await ctx.db.find('documents', issuedReturn.sourceDocId);
   const { id, total, issueDate, number } = issuedReturn;
+  await refuseIfWrittenOff(ctx, invoice, total);
   const credited = Math.min(total, invoice.balance);
   await postEntry(ctx, {
     kind: 'return',

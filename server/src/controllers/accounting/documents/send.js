@@ -7,17 +7,17 @@ import { findDraft, linesOf, presentDocument } from './find.js';
 import { recordEvent } from './history.js';
 import { replaceLines, totalsOf } from './lines.js';
 import { partiesOf } from './parties.js';
-import { priceReturn } from './returnPricing.js';
+import { repriceReturn } from './returnPricing.js';
 import { creditReturn, findIssuedInvoice } from './returns.js';
 import { moveDocumentStock, planStock } from './stock.js';
+import { warnOfDuplicates } from './warnings.js';
 
 // Another return may have been issued, or the invoice voided, since this one was drafted.
 async function finalLinesOf(ctx, draft) {
   const lines = await linesOf(ctx, draft.id);
   if (!isReturn(draft)) return lines;
   await findIssuedInvoice(ctx, draft.sourceDocId);
-  const wanted = lines.map(({ sourceLineId, qty }) => ({ lineId: sourceLineId, qty }));
-  return replaceLines(ctx, draft.id, await priceReturn(ctx, draft.sourceDocId, wanted));
+  return replaceLines(ctx, draft.id, await repriceReturn(ctx, draft, lines));
 }
 
 async function draftToSend(ctx, { id, warehouseId }) {
@@ -30,6 +30,7 @@ async function draftToSend(ctx, { id, warehouseId }) {
 export async function checkSend(ctx, input) {
   const draft = await draftToSend(ctx, input);
   const { warehouseId } = await planStock(ctx, draft, await linesOf(ctx, draft.id));
+  await warnOfDuplicates(ctx, draft);
   return { warehouseId };
 }
 

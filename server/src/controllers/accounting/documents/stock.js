@@ -2,20 +2,32 @@ import { DOCUMENT_TYPES } from '#domain/documents.js';
 import { defaultWarehouseId, moveStock, stockIn } from '../../inventory/index.js';
 import { checkLineItems, itemsOn } from './lines.js';
 
-function productChanges(document, lines, items) {
+async function productChanges(ctx, document, lines) {
+  const items = await itemsOn(ctx, lines);
+  checkLineItems(lines, items);
   const changes = new Map();
   for (const { itemId, qty } of lines.filter((line) => items.get(line.itemId)?.kind === 'product')) {
     changes.set(itemId, (changes.get(itemId) ?? 0) + qty * DOCUMENT_TYPES[document.type].stock);
   }
-  return [...changes].filter(([, qty]) => qty !== 0).map(([itemId, qty]) => ({ itemId, qty }));
+  return [...changes]
+    .filter(([, qty]) => qty !== 0)
+    .map(([itemId, qty]) => ({ itemId, qty, name: items.get(itemId).name }));
 }
+
+// A warehouse that was archived after it was chosen counts as not chosen.
+async function placeChanges(ctx, { warehouseId }, changes) {
+  if (changes.length === 0) return warehouseId;
+  const isOpen = warehouseId && !(await ctx.db.find('warehouses', warehouseId)).archived;
+  return isOpen ? warehouseId : defaultWarehouseId(ctx);
+}
+
+export const warehouseFor = async (ctx, document, lines) =>
+  placeChanges(ctx, document, await productChanges(ctx, document, lines));
 
 // What issuing the document would do to stock. It warns of any product that would go below zero.
 export async function planStock(ctx, document, lines) {
-  const items = await itemsOn(ctx, lines);
-  checkLineItems(lines, items);
-  const changes = productChanges(document, lines, items);
-  const warehouseId = document.warehouseId ?? (changes.length ? await defaultWarehouseId(ctx) : null);
+  const changes = await productChanges(ctx, document, lines);
+  const warehouseId = await placeChanges(ctx, document, changes);
   if (!warehouseId || changes.length === 0) return { warehouseId, movements: [] };
 
   const inStock = await stockIn(
@@ -24,8 +36,7 @@ export async function planStock(ctx, document, lines) {
     changes.map(({ itemId }) => itemId),
   );
   const short = changes.filter(({ itemId, qty }) => qty < 0 && inStock(itemId) + qty < 0);
-  if (short.length)
-    ctx.warn('documents:stockShortage', { names: short.map(({ itemId }) => items.get(itemId).name).join(', ') });
+  if (short.length) ctx.warn('documents:stockShortage', { names: short.map(({ name }) => name).join(', ') });
   return { warehouseId, movements: changes.map((change) => ({ ...change, warehouseId })) };
 }
 

@@ -38,7 +38,7 @@ export async function correctDocument(ctx, { id }) {
   const invoice = await findIssuedInvoice(ctx, id);
   ctx.demand(ctx.area, 'create');
   await voidDocument(ctx, { id });
-  const { issueDate, dueDate, supplierNumber, attachmentUrl, privateNotes, proposalId, isDeposit } = invoice;
+  const { issueDate, dueDate, supplierNumber, attachmentUrl, privateNotes, proposalId, isDeposit, imported } = invoice;
   return copyAsDraft(ctx, invoice, {
     sourceDocId: id,
     issueDate,
@@ -48,5 +48,6 @@ export async function correctDocument(ctx, { id }) {
     privateNotes,
     proposalId,
     isDeposit,
+    imported,
   });
 }

@@ -1,0 +1,32 @@
+import { addDays, addMonths } from './dates.js';
+
+export const FREQUENCIES = {
+  weekly: { days: 7 },
+  fortnightly: { days: 14 },
+  monthly: { months: 1 },
+  quarterly: { months: 3 },
+  halfYearly: { months: 6 },
+  yearly: { months: 12 },
+};
+
+export const RECURRING_MODES = ['draft', 'send'];
+export const RECURRING_STATUSES = ['active', 'paused', 'ended'];
+
+const monthNumberOf = (date) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+
+// Months are counted from the anchor, so that the 31st comes back after a short month.
+export function periodAfter({ frequency, anchorDate }, date) {
+  const { days, months } = FREQUENCIES[frequency];
+  return days ? addDays(date, days) : addMonths(anchorDate, monthNumberOf(date) - monthNumberOf(anchorDate) + months);
+}
+
+export function firstPeriodFrom(schedule, earliest) {
+  let date = schedule.nextDate;
+  while (date < earliest) date = periodAfter(schedule, date);
+  return date;
+}
+
+export function recurringStatusOf({ paused, nextDate, endDate }) {
+  if (endDate && nextDate > endDate) return 'ended';
+  return paused ? 'paused' : 'active';
+}

@@ -1,0 +1,28 @@
+import { filtered, matching, page } from '#server/db/queries.js';
+
+export const recurringLinesOf = (ctx, recurringId) =>
+  ctx.db.selectFrom('recurringLines').selectAll().where('recurringId', '=', recurringId).orderBy('position').execute();
+
+const schedules = (ctx) =>
+  ctx.db
+    .selectFrom('recurringInvoices')
+    .innerJoin('clients', 'clients.id', 'recurringInvoices.partyId')
+    .selectAll('recurringInvoices')
+    .select('clients.name as partyName');
+
+const withProblem = (ctx, schedule) => ({
+  ...schedule,
+  problem: schedule.failure && ctx.t(schedule.failure.key, schedule.failure.params),
+});
+
+export async function listRecurring(ctx, { q, status, partyId, ...input }) {
+  const query = filtered(schedules(ctx), { 'recurringInvoices.status': status, partyId });
+  const found = await page(matching(query, q, 'clients.searchText'), input, ['nextDate', 'recurringInvoices.id']);
+  return { ...found, items: found.items.map((schedule) => withProblem(ctx, schedule)) };
+}
+
+export async function showRecurring(ctx, { id }) {
+  const schedule = await ctx.db.find('recurringInvoices', id);
+  const party = await ctx.db.find('clients', schedule.partyId);
+  return withProblem(ctx, { ...schedule, partyName: party.name, lines: await recurringLinesOf(ctx, id) });
+}

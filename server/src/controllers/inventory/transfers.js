@@ -1,0 +1,42 @@
+import { filtered, matching, page } from '#server/db/queries.js';
+import { conflict } from '#server/pipeline/errors.js';
+import { findActive } from '../workspace/index.js';
+import { findProduct, moveStock, stockIn } from './stock.js';
+
+export async function transferStock(ctx, { itemId, fromId, toId, qty }) {
+  const item = await findProduct(ctx, itemId);
+  const from = await findActive(ctx, 'warehouses', fromId, 'fromId');
+  const to = await findActive(ctx, 'warehouses', toId, 'toId');
+  const available = (await stockIn(ctx, fromId, [itemId]))(itemId);
+  if (qty > available) throw conflict('inventory:notEnoughStock', { warehouse: from.name, available }, 'qty');
+
+  const transfer = await ctx.db.create('stockTransfers', {
+    itemId,
+    fromId,
+    toId,
+    qty,
+    byUserId: ctx.user.id,
+    at: ctx.now,
+  });
+  const movements = [
+    { itemId, warehouseId: fromId, qty: -qty },
+    { itemId, warehouseId: toId, qty },
+  ];
+  await moveStock(ctx, movements, { cause: 'transfer', causeId: transfer.id });
+  ctx.audit('create', 'stockTransfer', transfer, {
+    label: item.name,
+    changes: { warehouse: [from.name, to.name], qty: [null, qty] },
+  });
+  return { ...transfer, itemName: item.name, fromName: from.name, toName: to.name };
+}
+
+export function listTransfers(ctx, { q, itemId, ...input }) {
+  const query = ctx.db
+    .selectFrom('stockTransfers')
+    .leftJoin('items', 'items.id', 'stockTransfers.itemId')
+    .leftJoin('warehouses as source', 'source.id', 'stockTransfers.fromId')
+    .leftJoin('warehouses as target', 'target.id', 'stockTransfers.toId')
+    .selectAll('stockTransfers')
+    .select(['items.name as itemName', 'source.name as fromName', 'target.name as toName']);
+  return page(matching(filtered(query, { itemId }), q), input, ['stockTransfers.id'], 'desc');
+}

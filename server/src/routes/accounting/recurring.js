@@ -1,0 +1,38 @@
+import { RECURRING_STATUSES } from '#domain/recurrence.js';
+import { byId, changesTo, choice, id, listOf } from '#domain/schemas/fields.js';
+import { recurringSchema } from '#domain/schemas/recurring.js';
+import * as accounting from '#server/controllers/accounting/index.js';
+import { staff } from '#server/pipeline/access.js';
+import { create, get, patch, remove } from '#server/pipeline/declare.js';
+import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
+import { LINE } from './shapes.js';
+
+const SUMMARY = {
+  ...fields('string', 'id partyId partyName frequency mode status problem'),
+  ...fields('date', 'anchorDate nextDate endDate'),
+  ...fields('integer', 'version total'),
+  paused: 'boolean',
+};
+const SCHEDULE = {
+  ...SUMMARY,
+  ...fields('string', 'warehouseId orderReference notes'),
+  paymentTerms: 'integer',
+  lines: [pick(LINE, 'itemId description qty unit unitPrice discount taxRate')],
+};
+
+const may = (action) => staff('invoices', action);
+const filters = listOf({ status: choice(RECURRING_STATUSES), partyId: id() });
+
+export default [
+  get('/recurring-invoices', may('view'), accounting.listRecurring, { input: filters, output: pageOf(SUMMARY) }),
+  create('/recurring-invoices', may('create'), accounting.createRecurring, {
+    input: recurringSchema,
+    output: SCHEDULE,
+  }),
+  get('/recurring-invoices/:id', may('view'), accounting.showRecurring, { input: byId, output: SCHEDULE }),
+  patch('/recurring-invoices/:id', may('edit'), accounting.updateRecurring, {
+    input: changesTo(recurringSchema),
+    output: SCHEDULE,
+  }),
+  remove('/recurring-invoices/:id', may('delete'), accounting.deleteRecurring, { input: byId }),
+];
