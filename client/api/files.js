@@ -37,10 +37,11 @@ export function useUpload(url = '/uploads', options) {
   return { run, busy: write.busy, progress };
 }
 
-// Opens the share sheet on a phone, and downloads in a browser.
+// Opens the share sheet on a phone, and downloads in a browser. `name` may be a function of the file's type.
 export async function openFile(url, name, params) {
   const { data, headers } = await fetchFile(url, { params, responseType: 'arraybuffer' });
-  await shareFile({ bytes: data, name, mimeType: headers['content-type']?.split(';')[0] });
+  const mimeType = headers['content-type']?.split(';')[0];
+  await shareFile({ bytes: data, name: typeof name === 'function' ? name(mimeType) : name, mimeType });
 }
 
 const toDataUrl = (blob) =>

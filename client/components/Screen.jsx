@@ -1,5 +1,6 @@
 import { router, useIsFocused, useNavigation } from 'expo-router';
 
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -53,6 +54,21 @@ function Header({ title, subtitle, back, actions }) {
   );
 }
 
+// Its parts may all decide to draw nothing, and then the bar goes too.
+function Footer({ children }) {
+  const [isEmpty, setEmpty] = useState(false);
+  return (
+    <View className={isEmpty ? 'border-line' : 'border-t border-line py-3'}>
+      <View
+        onLayout={({ nativeEvent: { layout } }) => layout.width && setEmpty(layout.height === 0)}
+        className={`gap-2 px-4 ${READABLE}`}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
 export function Screen({ title, subtitle, back, actions, footer, scroll = true, onRefresh, children }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isTab = useNavigation().getState()?.type === 'tab';
@@ -78,11 +94,7 @@ export function Screen({ title, subtitle, back, actions, footer, scroll = true, 
             <View className={`flex-1 ${READABLE}`}>{children}</View>
           )}
         </Enter>
-        {footer ? (
-          <View className="border-t border-line">
-            <View className={`gap-2 px-4 py-3 ${READABLE}`}>{footer}</View>
-          </View>
-        ) : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );

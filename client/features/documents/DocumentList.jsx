@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { areaOf, isReturn } from '#domain/documents.js';
+import { InlineList } from '@/components';
+import { useCan } from '@/store';
+import { DocumentRow } from './DocumentRow';
+import { useDocuments } from './queries';
+
+// The prompt of an empty list, with the way to its first document. A return starts from its invoice instead.
+export function useEmptyDocuments({ type, partyId }) {
+  const { t } = useTranslation('documents');
+  const can = useCan();
+  const newType =
+    type || ['salesInvoice', 'proposal', 'purchaseInvoice'].find((it) => can(areaOf({ type: it }), 'create'));
+  const mayCreate = newType && !isReturn({ type: newType }) && can(areaOf({ type: newType }), 'create');
+  const href = `/documents/new?type=${newType}${partyId ? `&partyId=${partyId}` : ''}`;
+  return {
+    icon: 'document-text-outline',
+    title: t(`empty.${type || 'all'}`),
+    action: mayCreate && { label: t(`new.${newType}`), href },
+  };
+}
+
+// Rows for a page that already scrolls. `filters` are those of GET /documents, such as { type, partyId, unpaid }.
+export function DocumentList({ filters, empty }) {
+  return (
+    <InlineList
+      query={useDocuments(filters)}
+      empty={{ ...useEmptyDocuments(filters), ...empty }}
+      renderItem={(document) => <DocumentRow document={document} hideParty={Boolean(filters.partyId)} />}
+    />
+  );
+}

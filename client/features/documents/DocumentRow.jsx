@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { isReturn, isUnpaid } from '#domain/documents.js';
+import { ListRow } from '@/components';
+import { useFormat } from '@/store';
+import { StatusBadge } from './StatusBadge';
+
+// `hideParty` is for lists that belong to one client. Other props go to the ListRow.
+export function DocumentRow({ document, hideParty, ...props }) {
+  const { t } = useTranslation('documents');
+  const { date, money } = useFormat();
+  const { number, partyName, issueDate, total, balance } = document;
+  return (
+    <ListRow
+      title={hideParty ? number : partyName}
+      subtitle={`${hideParty ? t(`terms:type.${document.type}`) : number} · ${date(issueDate)}`}
+      detail={isUnpaid(document) && balance < total ? t('stillDue', { amount: money(balance) }) : null}
+      amount={isReturn(document) ? -total : total}
+      badge={<StatusBadge overdueFirst document={document} />}
+      href={`/documents/${document.id}`}
+      {...props}
+    />
+  );
+}

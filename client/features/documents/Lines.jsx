@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isCounted, sumLines, taxByRate } from '#domain/totals.js';
+import { Amount, Card, Divider, KeyValue, Text } from '@/components';
+import { useFormat } from '@/store';
+
+// What a line says and costs, as the detail, the preview and the editor's closed lines show it.
+export function LineSummary({ line, numberOfLines }) {
+  const { t } = useTranslation('documents');
+  const { decimal, money } = useFormat();
+  const facts = [
+    `${[decimal(line.qty) || '?', line.unit].filter(Boolean).join(' ')} × ${money(line.unitPrice) || '?'}`,
+    line.discount && t('line.discountOf', { percent: decimal(line.discount) }),
+    line.taxRate && t('line.taxOf', { percent: decimal(line.taxRate) }),
+    line.optional && t(line.selected ? 'line.optionalChosen' : 'line.optional'),
+  ];
+  return (
+    <View className="flex-row gap-3">
+      <View className="flex-1 gap-0.5">
+        <Text tone="title" numberOfLines={numberOfLines}>
+          {line.description || t('line.untitled')}
+        </Text>
+        <Text variant="detail">{facts.filter(Boolean).join(' · ')}</Text>
+      </View>
+      <Amount value={line.amount} tone={isCounted(line) ? 'title' : 'muted'} />
+    </View>
+  );
+}
+
+export function Totals({ lines }) {
+  const { t } = useTranslation('documents');
+  const { decimal, money } = useFormat();
+  const { subtotal, total } = sumLines(lines);
+  return (
+    <View>
+      <KeyValue label={t('subtotal')} value={money(subtotal)} />
+      {taxByRate(lines)
+        .filter(({ taxRate }) => taxRate > 0)
+        .map(({ taxRate, tax }) => (
+          <KeyValue key={taxRate} label={t('taxAt', { percent: decimal(taxRate) })} value={money(tax)} />
+        ))}
+      <KeyValue strong testID="total" label={t('total')} value={money(total)} />
+    </View>
+  );
+}
+
+// `lines` are priced. Children follow the total.
+export function LinesCard({ lines, children }) {
+  return (
+    <Card outlined className="gap-3">
+      {lines.map((line, index) => (
+        <LineSummary key={index} line={line} />
+      ))}
+      <Divider />
+      <View>
+        <Totals lines={lines} />
+        {children}
+      </View>
+    </Card>
+  );
+}
+
+export function Note({ label, text }) {
+  if (!text) return null;
+  return (
+    <Card className="gap-1">
+      <Text variant="label">{label}</Text>
+      <Text selectable>{text}</Text>
+    </Card>
+  );
+}

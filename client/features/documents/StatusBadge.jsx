@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { sideOf } from '#domain/documents.js';
+import { Badge } from '@/components';
+
+const TONES = {
+  sent: 'accent',
+  received: 'accent',
+  viewed: 'accent',
+  accepted: 'good',
+  paid: 'good',
+  partiallyPaid: 'waiting',
+  expired: 'waiting',
+  declined: 'bad',
+};
+
+function shownStatusOf(document) {
+  if (document.status !== 'sent') return document.status;
+  if (document.expired) return 'expired';
+  if (document.type === 'purchaseInvoice') return 'received';
+  return document.viewedAt && sideOf(document) === 'sales' ? 'viewed' : 'sent';
+}
+
+// In a list, being overdue says more than the status does.
+export function StatusBadge({ document, overdueFirst }) {
+  const { t } = useTranslation('terms');
+  if (overdueFirst && document.daysOverdue > 0) return <OverdueBadge document={document} />;
+  const status = shownStatusOf(document);
+  return <Badge label={t(`status.${status}`)} tone={TONES[status]} />;
+}
+
+export function OverdueBadge({ document: { daysOverdue: count } }) {
+  const { t } = useTranslation('terms');
+  return count > 0 ? <Badge tone="bad" label={t('daysOverdue', { count })} /> : null;
+}

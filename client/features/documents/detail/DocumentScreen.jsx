@@ -1,0 +1,125 @@
+import { useLocalSearchParams } from 'expo-router';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { areaOf, isInvoice, isIssued } from '#domain/documents.js';
+import {
+  ActionSheet,
+  Button,
+  IconButton,
+  KeyValue,
+  MenuRow,
+  QueryScreen,
+  QueryState,
+  Screen,
+  useSheet,
+} from '@/components';
+import { useCan, useFormat } from '@/store';
+import { LinesCard, Note } from '../Lines';
+import { openAttachment, refreshAll, useDocument, useHistory } from '../queries';
+import { actionHooks, mainButtons, sections, summaryExtras } from '../slots';
+import { History } from './History';
+import { Summary } from './Summary';
+import { useOwnActions } from './useOwnActions';
+import { sendLabelOf, useSending } from './useSending';
+
+const draw = (slot, document) => slot.map((Entry, index) => <Entry key={index} document={document} />);
+
+function Settlement({ document, writtenOff }) {
+  const { t } = useTranslation('documents');
+  const { money } = useFormat();
+  if (!isInvoice(document) || !isIssued(document) || document.balance === document.total) return null;
+  const less = (amount) => (amount > 0 ? money(-amount) : null);
+  return (
+    <>
+      <KeyValue label={t('paid')} value={less(document.paidAmount)} />
+      <KeyValue label={t('credited')} value={less(document.creditedAmount - writtenOff)} />
+      <KeyValue label={t('events.writtenOff')} value={less(writtenOff)} />
+      <KeyValue strong label={t('balanceDue')} value={money(document.balance)} />
+    </>
+  );
+}
+
+function Detail({ document }) {
+  const { t } = useTranslation('documents');
+  const [can, menu, history] = [useCan(), useSheet(), useHistory(document.id)];
+  const writtenOff = history.data?.writtenOff ?? 0;
+  const [sending, own] = [useSending(document), useOwnActions(document, writtenOff)];
+  // The list is fixed at build time, so the hooks run in the same order on every render.
+  const added = actionHooks.map((hook) => hook({ document }));
+  const actions = [...added.flatMap((entry) => entry.actions), ...own.everyday, ...own.corrections].filter(Boolean);
+
+  const footer = (
+    <>
+      {document.status === 'draft' && can(areaOf(document), 'edit') ? (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            writes
+            variant="secondary"
+            icon="create-outline"
+            title={t('edit')}
+            href={`/documents/${document.id}/edit`}
+            disabled={sending.busy}
+            className="grow"
+          />
+          <Button
+            writes
+            icon="paper-plane-outline"
+            title={t(sendLabelOf(document))}
+            busy={sending.busy}
+            onPress={sending.send}
+            className="grow"
+          />
+        </View>
+      ) : null}
+      {draw(mainButtons, document)}
+    </>
+  );
+  return (
+    <Screen
+      title={document.number}
+      subtitle={t(`terms:type.${document.type}`)}
+      back={`/documents?type=${document.type}`}
+      actions={
+        actions.length ? <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} /> : null
+      }
+      footer={footer}
+      onRefresh={refreshAll}
+    >
+      <Summary document={document} />
+      {draw(summaryExtras, document)}
+      <LinesCard lines={document.lines}>
+        <Settlement document={document} writtenOff={writtenOff} />
+      </LinesCard>
+      <Note label={t('notes')} text={document.notes} />
+      <Note label={t('privateNotes')} text={document.privateNotes} />
+      {document.attachmentUrl ? (
+        <MenuRow
+          writes
+          icon="attach-outline"
+          label={t('attachment.open')}
+          onPress={() => openAttachment(document.attachmentUrl, document.number)}
+        />
+      ) : null}
+      {draw(sections, document)}
+      <QueryState query={history} rows={1}>
+        {(data) => <History document={document} history={data} />}
+      </QueryState>
+
+      <ActionSheet {...menu.props} title={document.number} actions={actions} />
+      {[sending, own, ...added].map(({ sheets }, index) => (
+        <Fragment key={index}>{sheets}</Fragment>
+      ))}
+    </Screen>
+  );
+}
+
+export function DocumentScreen() {
+  const { t } = useTranslation('documents');
+  const query = useDocument(useLocalSearchParams().id);
+  return (
+    <QueryScreen query={query} title={t('document')} back="/documents">
+      {(document) => <Detail key={document.id} document={document} />}
+    </QueryScreen>
+  );
+}

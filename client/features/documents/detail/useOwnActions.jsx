@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { areaOf, canVoid, isInvoice, isIssued, isReturn, isUnpaid } from '#domain/documents.js';
+import { writeOffSchema } from '#domain/schemas/documents.js';
+import { confirm, FormSheet, goBack, Text, TextField, useSheet } from '@/components';
+import { toast, useCan, useFormat } from '@/store';
+import { useDeleteDocument, useDocumentAction } from '../queries';
+
+// The everyday actions, and the corrections that go after every other feature's rows.
+export function useOwnActions(document, writtenOff) {
+  const { t } = useTranslation('documents');
+  const [can, { money }] = [useCan(), useFormat()];
+  const [action, remove, writeOffSheet] = [useDocumentAction(), useDeleteDocument(), useSheet()];
+  const { id, type, number } = document;
+  const may = (verb) => can(areaOf(document), verb);
+  const isLiveInvoice = isInvoice(document) && isIssued(document);
+
+  const row = (name, icon, rest) => ({ icon, label: t(`actions.${name}`), writes: true, ...rest });
+  const asking = (name, onConfirm) =>
+    confirm({
+      title: t(`ask.${name}.title`, { number }),
+      message: t(`ask.${name}.message`),
+      confirmLabel: t(`actions.${name}`),
+      danger: true,
+      onConfirm,
+    });
+  const openDraft = async (name) => {
+    const draft = await action.run(id, name);
+    toast(t('draftMade', draft));
+    return `/documents/${draft.id}/edit`;
+  };
+
+  async function correct() {
+    let path;
+    if (await asking('correct', async () => (path = await openDraft('correct')))) router.push(path);
+  }
+  async function askToDelete() {
+    if (await asking('delete', () => remove.run(id))) goBack(`/documents?type=${type}`);
+  }
+
+  const everyday = [
+    !isReturn(document) &&
+      may('create') &&
+      row('duplicate', 'copy-outline', { onPress: async () => router.push(await openDraft('duplicate')) }),
+    type === 'salesInvoice' &&
+      may('create') &&
+      row('makeRecurring', 'repeat-outline', { href: `/recurring/new?documentId=${id}` }),
+  ];
+  const corrections = [
+    isLiveInvoice &&
+      may('create') &&
+      row(`return.${type}`, 'return-down-back-outline', { href: `/documents/${id}/return` }),
+    isLiveInvoice &&
+      canVoid(document) &&
+      may('delete') &&
+      may('create') &&
+      row('correct', 'build-outline', { onPress: correct }),
+    isUnpaid(document) && may('delete') && row('writeOff', 'remove-circle-outline', { onPress: writeOffSheet.show }),
+    writtenOff > 0 &&
+      may('delete') &&
+      row('undoWriteOff', 'arrow-undo-outline', { onPress: () => action.run(id, 'undo-write-off') }),
+    isIssued(document) &&
+      canVoid(document) &&
+      may('delete') &&
+      row('void', 'ban-outline', { danger: true, onPress: () => asking('void', () => action.run(id, 'void')) }),
+    document.status === 'draft' &&
+      may('delete') &&
+      row('delete', 'trash-outline', { danger: true, onPress: askToDelete }),
+  ];
+  const sheets = (
+    <FormSheet
+      {...writeOffSheet.props}
+      danger
+      title={t('writeOff.title', { amount: money(document.balance) })}
+      submitLabel={t('actions.writeOff')}
+      schema={writeOffSchema}
+      initialValues={{ reason: '' }}
+      onSubmit={(value) => action.run(id, 'write-off', value)}
+    >
+      <Text>{t('writeOff.message')}</Text>
+      <TextField name="reason" label={t('writeOff.reason')} />
+    </FormSheet>
+  );
+  return { everyday, corrections, sheets };
+}

@@ -1,0 +1,74 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, confirm, PickerSheet, Sheet, Text, useSheet } from '@/components';
+import { showError, toast } from '@/store';
+import { checkSend, useDocumentAction, useWarehouseChoices } from '../queries';
+import { afterSending } from '../slots';
+
+// The editor's Send saves, then leaves the rest to the detail. It is not in the URL, so that no link can send.
+const handedOver = new Map();
+export const sendOnArrival = ({ id, version }) => handedOver.set(id, version);
+
+export const sendLabelOf = ({ type }) => (type === 'purchaseInvoice' ? 'markReceived' : 'send');
+
+function SentSheet({ document, ...sheet }) {
+  const { t } = useTranslation('documents');
+  return (
+    <Sheet {...sheet} title={t('sending.issued', document)}>
+      <Text>{t('sending.deliver', { name: document.partyName })}</Text>
+      {afterSending.map((Offer, index) => (
+        <Offer key={index} document={document} onClose={sheet.onClose} />
+      ))}
+      <Button variant="link" title={t('sending.later')} onPress={sheet.onClose} />
+    </Sheet>
+  );
+}
+
+// Asks only what is needed: which warehouse, and whether to go on after a warning.
+export function useSending(document) {
+  const { t } = useTranslation('documents');
+  const action = useDocumentAction({ warn: false });
+  const [warehouseSheet, sentSheet] = [useSheet(), useSheet()];
+  const [busy, setBusy] = useState(false);
+
+  async function checkAndSend(choice) {
+    const { warnings = [] } = await checkSend(document.id, choice);
+    const message = warnings.map((warning) => warning.message).join('\n\n');
+    if (message && !(await confirm({ title: t('sending.warningTitle'), message, confirmLabel: t('sending.anyway') })))
+      return;
+    await action.run(document.id, 'send', choice);
+    if (document.type === 'purchaseInvoice') toast(t('sending.received', document));
+    else sentSheet.show();
+  }
+
+  async function send(choice = { version: document.version }) {
+    setBusy(true);
+    try {
+      await checkAndSend(choice);
+    } catch (error) {
+      if (error.code === 'warehouseRequired') warehouseSheet.show(choice);
+      else showError(error);
+    } finally {
+      setBusy(false);
+    }
+  }
+
+  const sendIfHandedOver = useEffectEvent((id) => {
+    const version = handedOver.get(id);
+    if (handedOver.delete(id)) send({ version });
+  });
+  useEffect(() => void sendIfHandedOver(document.id), [document.id, document.version]);
+
+  const sheets = (
+    <>
+      <PickerSheet
+        {...warehouseSheet.props}
+        title={t('sending.whichWarehouse')}
+        useOptions={useWarehouseChoices}
+        onPick={({ id }) => send({ ...warehouseSheet.value, warehouseId: id })}
+      />
+      <SentSheet {...sentSheet.props} document={document} />
+    </>
+  );
+  return { send, busy, sheets };
+}

@@ -1,0 +1,90 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { areaOf, TYPE_NAMES } from '#domain/documents.js';
+import { IconButton, ListScreen, Pills, Sheet, useSearch, useSheet, MenuRow } from '@/components';
+import { useCan } from '@/store';
+import { useEmptyDocuments } from '../DocumentList';
+import { DocumentRow } from '../DocumentRow';
+import { useDocuments } from '../queries';
+import { filtersFrom, queryOf, statusesOf } from './filters';
+import { ActiveFilters, FilterSheet } from './FilterSheet';
+
+const NEW_TYPES = { salesInvoice: 'receipt-outline', proposal: 'ribbon-outline', purchaseInvoice: 'cart-outline' };
+
+function NewDocumentSheet({ types, ...sheet }) {
+  const { t } = useTranslation('documents');
+  return (
+    <Sheet {...sheet} title={t('new.any')}>
+      {types.map((type) => (
+        <MenuRow
+          key={type}
+          icon={NEW_TYPES[type]}
+          label={t(`new.${type}`)}
+          href={`/documents/new?type=${type}`}
+          onPress={sheet.onClose}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+function FilteredDocuments({ params }) {
+  const { t } = useTranslation('documents');
+  const can = useCan();
+  const [filters, setFilters] = useState(() => filtersFrom(params));
+  const { search, q } = useSearch(params.q);
+  const [filterSheet, newSheet] = [useSheet(), useSheet()];
+  const { type, status, narrowing } = filters;
+  const empty = useEmptyDocuments({ type, partyId: narrowing.partyId });
+
+  const all = { value: '', label: t('all') };
+  const types = TYPE_NAMES.filter((it) => can(areaOf({ type: it }))).map((value) => ({
+    value,
+    label: t(`terms:types.${value}`),
+  }));
+  const statuses = [...new Set([...statusesOf(type), status])].filter(Boolean);
+  const newTypes = Object.keys(NEW_TYPES).filter((it) => can(areaOf({ type: it }), 'create'));
+  const count = Object.keys(narrowing).length;
+  const narrow = { value: narrowing, onChange: (next) => setFilters({ ...filters, narrowing: next }) };
+  const chooseType = (next) =>
+    setFilters({ narrowing, type: next, status: statusesOf(next).includes(status) ? status : '' });
+
+  return (
+    <ListScreen
+      title={type ? t(`terms:types.${type}`) : t('title')}
+      query={useDocuments({ ...queryOf(filters), q })}
+      search={{ ...search, placeholder: t('searchHint') }}
+      pills={{ label: t('filters.type'), options: [all, ...types], value: type, onChange: chooseType }}
+      filters={
+        <>
+          <Pills
+            label={t('filters.status')}
+            options={[
+              { value: '', label: t('filters.anyStatus') },
+              ...statuses.map((value) => ({ value, label: t([`terms:status.${value}`, `filters.${value}`]) })),
+            ]}
+            value={status}
+            onChange={(next) => setFilters({ ...filters, status: next })}
+          />
+          {count ? <ActiveFilters {...narrow} /> : null}
+        </>
+      }
+      filtered={Boolean(q || status || count)}
+      actions={
+        <IconButton icon="options-outline" label={t('filters.title')} count={count} onPress={filterSheet.show} />
+      }
+      create={!type && newTypes.length > 1 ? { label: t('new.any'), onPress: newSheet.show } : empty.action}
+      empty={empty}
+      renderItem={(document) => <DocumentRow document={document} />}
+    >
+      <FilterSheet {...filterSheet.props} {...narrow} />
+      <NewDocumentSheet {...newSheet.props} types={newTypes} />
+    </ListScreen>
+  );
+}
+
+export function DocumentListScreen() {
+  const params = useLocalSearchParams();
+  return <FilteredDocuments key={JSON.stringify(params)} params={params} />;
+}

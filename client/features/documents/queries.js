@@ -1,0 +1,31 @@
+import { del, openFile, patch, post, request, save, usePagedList, useRecord, useWrite } from '@/api';
+
+export { refreshAll, useUpload } from '@/api';
+
+export const openAttachment = (url, name) => openFile(url, (mimeType) => `${name}.${mimeType.split('/')[1]}`);
+
+export const useDocuments = (filters, options) => usePagedList('/documents', filters, options);
+export const useDocument = (id) => useRecord(id && `/documents/${id}`);
+export const useHistory = (id) => useRecord(`/documents/${id}/history`);
+export const useReturnableLines = (id) =>
+  useRecord(id && `/documents/${id}/returnable`, {}, { save: false, gcTime: 0 });
+
+// The editor shows the warnings itself, unless sending is about to ask about them.
+export const useSaveDocument = () => useWrite((document) => save('/documents', document), { warn: false });
+export const useDeleteDocument = () => useWrite((id) => del(`/documents/${id}`));
+export const useDocumentAction = (options) =>
+  useWrite((id, action, body) => post(`/documents/${id}/${action}`, body), options);
+export const checkSend = (id, params) => request({ url: `/documents/${id}/send-check`, params });
+
+export const useParties = (filters) => usePagedList('/pickers/parties', filters);
+export const useParty = (id) => useRecord(id && `/pickers/parties/${id}`);
+export const useAddParty = () => useWrite((party) => post('/pickers/parties', party));
+export const useLineItems = (filters) => usePagedList('/pickers/items', filters);
+export const useAddLineItem = () => useWrite((item) => post('/pickers/items', item));
+export const useWarehouseChoices = (filters) => usePagedList('/pickers/warehouses', filters);
+
+export const useTaxRates = () => usePagedList('/tax-rates');
+export const useSaveTaxRate = () => useWrite((taxRate) => save('/tax-rates', taxRate));
+export const useDeleteTaxRate = () => useWrite((id) => del(`/tax-rates/${id}`));
+export const useNumbering = () => usePagedList('/numbering');
+export const useSaveNumbering = () => useWrite((type, changes) => patch(`/numbering/${type}`, changes));
