@@ -20,4 +20,6 @@ export const LIMITS = {
   pdfsInArchive: 10_000,
   bodyBytes: 4 * MB,
   uploadBytes: 10 * MB,
+  logoBytes: 2 * MB,
+  logoPixels: 6_000_000,
 };

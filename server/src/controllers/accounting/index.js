@@ -21,6 +21,8 @@ export { statementOf } from './reports/statement.js';
 export { stockValueOf } from './reports/stockValue.js';
 export { taxReport } from './reports/tax.js';
 
+export { documentPdf, showDocumentPdf } from './printing/documentPdf.js';
+
 export { listDocumentPayments } from './payments/read.js';
 export { recordPayment } from './payments/record.js';
 export { reversePayment } from './payments/reverse.js';

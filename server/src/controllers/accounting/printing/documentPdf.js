@@ -1,0 +1,73 @@
+import { todayIn } from '#domain/dates.js';
+import { isInvoice, isReturn, isUnpaid, sideOf } from '#domain/documents.js';
+import { tablePdf } from '#server/pdf/index.js';
+import { findDocument, linesOf } from '../documents/find.js';
+import { partiesOf } from '../documents/parties.js';
+import { shareUrlOf } from '../sharing/links.js';
+import { lineTable, totalRows } from './figures.js';
+import { formatsIn } from './formats.js';
+
+const BADGE_TONES = { draft: 'plain', void: 'bad', declined: 'bad', paid: 'good', accepted: 'good' };
+const PARTY_LABELS = { salesInvoice: 'billTo', proposal: 'preparedFor', salesReturn: 'to' };
+
+async function factsOf(ctx, document, { t, date, percent }) {
+  const numberOf = async (id) => id && (await ctx.db.get('documents', id)).number;
+  const isProposal = document.type === 'proposal';
+  const acceptedOn = document.status === 'accepted' && document.answeredAt;
+  const facts = {
+    issueDate: date(document.issueDate),
+    dueDate: isInvoice(document) && date(document.dueDate),
+    validUntil: isProposal && date(document.dueDate),
+    orderReference: document.orderReference,
+    supplierNumber: document.supplierNumber,
+    forInvoice: isReturn(document) && (await numberOf(document.sourceDocId)),
+    [document.isDeposit ? 'depositOn' : 'forProposal']: await numberOf(document.proposalId),
+    deposit: isProposal && document.depositPercent && percent(document.depositPercent),
+    accepted:
+      acceptedOn && [date(todayIn(ctx.workspace.timeZone, acceptedOn)), document.answeredBy].filter(Boolean).join(', '),
+  };
+  return Object.entries(facts).flatMap(([name, value]) => (value ? [[t(`pdf:${name}`), value]] : []));
+}
+
+function linkOf(ctx, document, t) {
+  const url = document.status !== 'void' && shareUrlOf(ctx, document);
+  const isOpenProposal = document.type === 'proposal' && document.status === 'sent';
+  return url && { url, label: t(isOpenProposal ? 'pdf:acceptOnline' : 'pdf:viewOnline'), hint: t('pdf:scanHint') };
+}
+
+// Answers { body, type, fileName } for a whole row of `documents`. Call it outside a transaction.
+export async function documentPdf(ctx, document) {
+  const [{ language, firm, party }, lines] = [await partiesOf(ctx, document), await linesOf(ctx, document.id)];
+  const formats = formatsIn(ctx, language);
+  const { t } = formats;
+  const { type, status, number } = document;
+  const statusName = t(`terms:status.${status}`);
+  const asksForPayment = type === 'salesInvoice' && (status === 'draft' || isUnpaid(document));
+  return tablePdf(ctx, {
+    language,
+    firm,
+    party,
+    title: t(`terms:type.${type}`),
+    subtitle: number,
+    fileName: `${number}.pdf`,
+    firmLabel: sideOf(document) === 'purchases' ? t('pdf:buyer') : undefined,
+    partyLabel: t(`pdf:${PARTY_LABELS[type] ?? 'supplier'}`),
+    badge: BADGE_TONES[status] && { text: statusName, tone: BADGE_TONES[status] },
+    watermark: ['draft', 'void'].includes(status) && statusName,
+    facts: await factsOf(ctx, document, formats),
+    introduction: document.introduction,
+    ...lineTable(lines, formats),
+    totals: totalRows(document, lines, formats),
+    link: linkOf(ctx, document, t),
+    sections: [
+      [t('pdf:paymentInstructions'), asksForPayment && firm.paymentInstructions],
+      [t('pdf:notes'), document.notes],
+      [t('pdf:terms'), document.terms],
+    ],
+  });
+}
+
+export const showDocumentPdf = async (ctx, { id }) => ({
+  ...(await documentPdf(ctx, await findDocument(ctx, id))),
+  inline: true,
+});

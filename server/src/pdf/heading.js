@@ -1,0 +1,47 @@
+import { logoIn } from './logo.js';
+import { GAP, STYLE, TONES } from './styles.js';
+import { heightOf, setText, widthOf } from './text.js';
+
+const LOGO_BOX = [180, 60];
+
+function drawBadge(sheet, { text, tone }, top) {
+  const [line] = setText(text.toUpperCase(), { ...STYLE.label, color: TONES[tone].color });
+  sheet.box(sheet.right - line.width - 14, top, line.width + 14, line.height + 6, TONES[tone].tint);
+  return sheet.stack([line], sheet.right - 7, top + 3, 'right') + 3;
+}
+
+export function drawMasthead(sheet, { title, subtitle, badge, firmName }, logo) {
+  const { left, right, width, y: top } = sheet;
+  const titles = [...setText(title, STYLE.title, width * 0.58), ...setText(subtitle, STYLE.subtitle, width * 0.58)];
+  let bottom = sheet.stack(titles, right, top - 6, 'right');
+  if (badge) bottom = drawBadge(sheet, badge, bottom + 4);
+  if (logo) sheet.later((pdf) => pdf.image(logoIn(pdf, logo), left, top, { fit: LOGO_BOX }));
+  const name = logo ? [] : setText(firmName, STYLE.firm, width - widthOf(titles) - GAP);
+  sheet.y = Math.max(bottom, logo ? top + LOGO_BOX[1] : sheet.stack(name, left, top + 2)) + GAP;
+}
+
+// An address typed as hundreds of short lines would run off the page.
+const MOST_ADDRESS_LINES = 16;
+
+function addressBlock({ label, name, lines }, width) {
+  const rows = lines.filter(Boolean).flatMap((text) => text.split(/[\r\n]+/));
+  const text = rows.join(rows.length > MOST_ADDRESS_LINES ? ', ' : '\n');
+  return [...setText(label, STYLE.label), ...setText(name, STYLE.strong, width), ...setText(text, STYLE.body, width)];
+}
+
+const factsBlock = (facts, width) =>
+  facts.flatMap(([label, value], at) => [
+    ...(at ? [{ glyphs: [], style: STYLE.label, width: 0, height: 5 }] : []),
+    ...setText(label, STYLE.label, width),
+    ...setText(value, STYLE.body, width),
+  ]);
+
+// Both addresses side by side, with dates and references at the right.
+export function drawParties(sheet, { addresses, facts = [] }) {
+  const [column, top] = [sheet.width * 0.37, sheet.y];
+  const blocks = addresses.map((address) => addressBlock(address, column - GAP));
+  const factLines = factsBlock(facts, sheet.width - 2 * column);
+  blocks.forEach((lines, at) => sheet.stack(lines, sheet.left + at * column, top));
+  sheet.stack(factLines, sheet.right, top, 'right');
+  sheet.y = top + Math.max(...[...blocks, factLines].map(heightOf)) + GAP;
+}

@@ -1,0 +1,70 @@
+import { LIMITS } from '#domain/limits.js';
+import { translator } from '../config/translate.js';
+import { offload } from '../workers/pool.js';
+
+// One thread keeps up with hundreds of PDFs a second, and a second one would only cost memory.
+const render = offload(new URL('./render.js', import.meta.url), {
+  threads: 1,
+  concurrentTasksPerWorker: 4,
+  idleTimeout: 60_000,
+});
+
+// A logo that has gone missing must not stop an invoice.
+async function readLogo(ctx, logoUrl) {
+  const id = logoUrl?.split('/').at(-1);
+  const bytes = id && (await ctx.providers.files.read({ workspaceId: ctx.workspace.id, id }).catch(() => null));
+  return bytes && bytes.length <= LIMITS.logoBytes ? { id, bytes } : null;
+}
+
+export async function isUsableLogo(ctx, logoUrl) {
+  const logo = await readLogo(ctx, logoUrl);
+  return Boolean(logo) && render({ logo });
+}
+
+function addressOf(t, label, name, { address, email, phone, taxNumber }, otherName) {
+  const lines = [
+    otherName !== name && otherName,
+    address,
+    email,
+    phone,
+    taxNumber && t('pdf:taxNumber', { taxNumber }),
+  ];
+  return { label, name, lines };
+}
+
+// A printout on the firm's letterhead. Answers { body, type, fileName }, which a RAW endpoint or a mail can take.
+// Give everything as text, already formatted in `language`. Only `title` is required. Call it outside a transaction.
+//   title, subtitle     "Statement", and a number or a period
+//   firm                the workspace as it stands, unless given
+//   party, partyLabel   { name; company, address, email, phone, taxNumber }, and the heading above it
+//   facts               [[label, value]], beside the addresses
+//   columns             [{ label; align: 'right', grow: true }]. The growing column, or else the first, wraps its text
+//   rows                [[cell]]. A cell is text, or { text; note, style: 'strong' or 'muted' }
+//   totals              [[label, value; 'strong']]. The last is highlighted
+//   introduction, sections   text above the table, and [[heading, text]] below it
+//   badge, watermark, link   { text, tone: 'good', 'bad' or 'plain' }; a word; { url, label, hint } as a QR code
+export async function tablePdf(ctx, printout) {
+  const { firm = ctx.workspace, party, partyLabel, language = ctx.language, fileName, ...rest } = printout;
+  const t = translator(language);
+  const heading = [rest.title, rest.subtitle].filter(Boolean).join(' ');
+  const legalName = firm.legalName || firm.name;
+  const addresses = [addressOf(t, rest.firmLabel ?? t('pdf:from'), legalName, firm)];
+  if (party) addresses.push(addressOf(t, partyLabel ?? t('pdf:to'), party.company || party.name, party, party.name));
+  const content = {
+    ...rest,
+    language,
+    heading,
+    addresses,
+    firmName: firm.name,
+    paperSize: firm.paperSize,
+    footer: `${heading} · ${legalName}`,
+    pageLabel: t('pdf:page', { skipInterpolation: true }),
+  };
+  const bytes = await render({ content, logo: await readLogo(ctx, firm.logoUrl) });
+  const body = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  return {
+    body,
+    type: 'application/pdf',
+    fileName: (fileName ?? `${heading}.pdf`).replace(/[\p{Cc}/\\:*?"<>|]/gu, '-'),
+  };
+}

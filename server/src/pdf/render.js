@@ -1,0 +1,62 @@
+import { drawLink, drawSection, drawTotals, LINK_HEIGHT, setTotals } from './closing.js';
+import { drawMasthead, drawParties } from './heading.js';
+import { openLogo } from './logo.js';
+import { Sheet } from './sheet.js';
+import { COLOR, GAP, STYLE } from './styles.js';
+import { drawTable } from './table.js';
+import { setText } from './text.js';
+
+const NARROWEST_LINK = 200;
+
+function drawWatermark(sheet, text) {
+  const style = { size: 100, weight: 600, color: COLOR.pale };
+  const size = Math.min(130, Math.floor((100 * sheet.width) / setText(text, style)[0].width));
+  const [line] = setText(text, { ...style, size });
+  const above = sheet.page.operators.splice(0);
+  sheet.raw(`q 0.82 -0.57 0.57 0.82 ${sheet.size[0] / 2} ${sheet.size[1] / 2} cm`);
+  sheet.line(line, -line.width / 2, -line.height / 2);
+  sheet.raw(['Q', ...above].join('\n'));
+}
+
+function finishPages(sheet, { footer, pageLabel, watermark }) {
+  const [name] = setText(footer, STYLE.small, sheet.width * 0.75);
+  sheet.pages.forEach((page, at) => {
+    Object.assign(sheet, { page, y: sheet.bottom + 18 });
+    if (watermark) drawWatermark(sheet, watermark.toUpperCase());
+    sheet.rule(COLOR.line);
+    sheet.line(name, sheet.left, sheet.y + 6);
+    const label = pageLabel.replace('{{page}}', at + 1).replace('{{pages}}', sheet.pages.length);
+    sheet.line(setText(label, STYLE.small)[0], sheet.right, sheet.y + 6, 'right');
+  });
+}
+
+// The link goes beside the totals, or below them where they are very wide or very many.
+function drawFigures(sheet, { columns, rows, totals: totalRows = [], link }) {
+  const totals = setTotals(sheet, totalRows);
+  const height = Math.max(totals.height, link ? LINK_HEIGHT : 0);
+  if (columns) drawTable(sheet, { columns, rows, keepAfter: height });
+  sheet.keep(height);
+  const { y: top, page } = sheet;
+  drawTotals(sheet, totals);
+  const isBeside = page === sheet.page && sheet.width - totals.width >= NARROWEST_LINK;
+  if (link && isBeside) sheet.y = Math.max(sheet.y, drawLink(sheet, link, top, sheet.width - totals.width));
+  else if (link) {
+    sheet.keep(LINK_HEIGHT);
+    sheet.y = drawLink(sheet, link, sheet.y, sheet.width);
+  }
+  sheet.y += GAP;
+}
+
+// Runs on a worker thread. Everything in `content` is already text: index.js describes it.
+export default function render({ content, logo }) {
+  const picture = logo && openLogo(logo);
+  if (!content) return Boolean(picture);
+  const sheet = new Sheet(content.paperSize);
+  drawMasthead(sheet, content, picture);
+  drawParties(sheet, content);
+  if (content.introduction) drawSection(sheet, ['', content.introduction]);
+  drawFigures(sheet, content);
+  content.sections?.filter(([, text]) => text).forEach((section) => drawSection(sheet, section));
+  finishPages(sheet, content);
+  return sheet.toPdf({ title: content.heading, author: content.firmName, language: content.language });
+}

@@ -1,0 +1,81 @@
+import { COLOR, PADDING, STYLE } from './styles.js';
+import { heightOf, setText, widthOf } from './text.js';
+
+const SIZES = [9.5, 8.5, 7.5, 6.5];
+const NARROWEST_TEXT = 130;
+const WIDEST_FIGURE = 140;
+const ROW_PADDING = 6;
+// A taller row may be split between two pages, rather than leave most of one empty.
+const TALLEST_WHOLE_ROW = 180;
+
+const cellOf = (cell) => (typeof cell === 'object' && cell !== null ? cell : { text: cell });
+
+// Figures get the width that they need and the text column gets the rest. Type shrinks before a figure wraps.
+function measure(sheet, columns, rows) {
+  const growing = Math.max(
+    0,
+    columns.findIndex((column) => column.grow),
+  );
+  const needs = columns.map(({ label }, at) => {
+    if (at === growing) return 0;
+    const widest = (most, row) => Math.max(most, widthOf(setText(cellOf(row[at]).text, STYLE.strong)));
+    return Math.min(WIDEST_FIGURE, rows.reduce(widest, widthOf(setText(label, STYLE.label))));
+  });
+  const [room, needed] = [sheet.width - 2 * PADDING * columns.length, needs.reduce((sum, need) => sum + need)];
+  const size = SIZES.find((it) => (needed * it) / SIZES[0] + NARROWEST_TEXT <= room) ?? SIZES.at(-1);
+  const scale = Math.min(size / SIZES[0], (room - NARROWEST_TEXT / 2) / needed);
+  let x = sheet.left + PADDING;
+  const placed = columns.map(({ label, align }, at) => {
+    const width = at === growing ? room - needed * scale : needs[at] * scale;
+    x += width + 2 * PADDING;
+    return { label, align, width, x: x - 2 * PADDING - (align === 'right' ? 0 : width) };
+  });
+  return { columns: placed, scale: size / SIZES[0] };
+}
+
+// A cell is text, or { text; note, style } with a smaller note beneath it and a style's name.
+export function drawTable(sheet, table) {
+  const { columns, scale } = measure(sheet, table.columns, table.rows);
+  const styled = (name) => ({ ...STYLE[name], size: Math.floor(STYLE[name].size * scale * 100) / 100 });
+  const headings = columns.map(({ label, width }) => setText(label, styled('label'), width));
+
+  function drawHeadings() {
+    const height = Math.max(...headings.map(heightOf)) + 2 * ROW_PADDING;
+    sheet.box(sheet.left, sheet.y, sheet.width, height, COLOR.pale);
+    columns.forEach(({ x, align }, at) => sheet.stack(headings[at], x, sheet.y + ROW_PADDING, align));
+    sheet.y += height;
+  }
+
+  function turnPage() {
+    sheet.newPage();
+    drawHeadings();
+  }
+
+  function drawRow(cells, height) {
+    if (!sheet.fits(height)) turnPage();
+    sheet.y += ROW_PADDING;
+    for (let at = 0; cells.some((lines) => lines[at]); at += 1) {
+      const lineHeight = Math.max(...cells.map((lines) => lines[at]?.height ?? 0));
+      if (!sheet.fits(lineHeight)) turnPage();
+      columns.forEach(({ x, align }, column) => cells[column][at] && sheet.line(cells[column][at], x, sheet.y, align));
+      sheet.y += lineHeight;
+    }
+    sheet.y += ROW_PADDING;
+    sheet.rule(COLOR.line);
+  }
+
+  if (table.rows.length === 0) drawHeadings();
+  table.rows.forEach((row, index) => {
+    const cells = columns.map(({ width }, at) => {
+      const { text, note, style = 'body' } = cellOf(row[at]);
+      return [...setText(text, styled(style), width), ...(note ? setText(note, styled('small'), width) : [])];
+    });
+    const height = Math.min(Math.max(...cells.map(heightOf)) + 2 * ROW_PADDING, TALLEST_WHOLE_ROW);
+    if (index === 0) {
+      sheet.keep(height + 40);
+      drawHeadings();
+    }
+    // The last row stays with the totals, so that they never stand alone on a page.
+    drawRow(cells, height + (index === table.rows.length - 1 ? Math.min(table.keepAfter, TALLEST_WHOLE_ROW) : 0));
+  });
+}
