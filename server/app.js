@@ -1,10 +1,10 @@
-import { createServer } from 'node:http';
 import cors from 'cors';
 import express from 'express';
 import { memoize } from '#domain/memoize.js';
 import manifest from '../package.json' with { type: 'json' };
 import { importAll } from './src/config/discover.js';
 import { endpointRouter, sendJson } from './src/middlewares/endpoints.js';
+import { serverFor } from './src/middlewares/httpServer.js';
 import { securityHeaders } from './src/middlewares/securityHeaders.js';
 import { webApp } from './src/middlewares/webApp.js';
 import { appSettingsReader } from './src/pipeline/appSettings.js';
@@ -49,7 +49,7 @@ export async function buildApp({ config, database, providers, log, clock = () =>
   services.limiter = createLimiter(config, database);
   services.jobs = createScheduler(services, await defaultExportsOf('jobs'));
 
-  const httpServer = createServer(
+  const httpServer = serverFor(
     httpApp(
       services,
       declarations.filter(({ method }) => method),

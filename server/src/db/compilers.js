@@ -2,10 +2,12 @@ import { PostgresQueryCompiler, SqliteQueryCompiler } from 'kysely';
 import { candidateRows } from './search.js';
 
 // Objects and arrays are stored as JSON on both databases.
+export const storedForm = (value) => (typeof value === 'object' && value !== null ? JSON.stringify(value) : value);
+
 const withJsonValues = (Compiler) =>
   class extends Compiler {
     addParameter(value) {
-      super.addParameter(typeof value === 'object' && value !== null ? JSON.stringify(value) : value);
+      super.addParameter(storedForm(value));
     }
   };
 

@@ -1,11 +1,15 @@
-import { sql } from 'kysely';
+import { sql, SqliteAdapter } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { conflict, notFound } from '../pipeline/errors.js';
+import { runPrecompiled } from './precompiled.js';
 
 export { newId };
 
 const ROWS_PER_INSERT = 200;
 const FOREIGN_KEY_ERRORS = ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'];
+
+const sums = (table, amounts, values) =>
+  Object.fromEntries(Object.keys(amounts).map((name) => [name, sql`${sql.ref(`${table}.${name}`)} + ${values[name]}`]));
 
 // A database handle that reaches one workspace only. Join by foreign key: those cannot leave the workspace either.
 export class ScopedDb {
@@ -44,25 +48,43 @@ export class ScopedDb {
     return this.#db.insertInto(table).values({ ...values, workspaceId: this.#workspaceId });
   }
 
-  // The rows must all have the same keys.
+  // Runs a query that is built once for each `name` and set of keys. `build(db, values)` is as in precompiled.js.
+  cached(name, values, build) {
+    const keys = Object.keys(values).filter((key) => values[key] !== undefined);
+    const flat = [this.#workspaceId, ...keys.map((key) => values[key])];
+    return runPrecompiled(this.#db, `${name} ${keys}`, flat, ([workspaceId, ...slots]) =>
+      build(new ScopedDb(this.#db, workspaceId), Object.fromEntries(keys.map((key, index) => [key, slots[index]]))),
+    );
+  }
+
+  async insert(table, row) {
+    await this.cached(`insert ${table}`, row, (db, values) => db.insertInto(table, values));
+  }
+
   async insertMany(table, rows) {
+    // SQLite is in this process, so rows one at a time cost no round trips.
+    if (this.#db.getExecutor().adapter instanceof SqliteAdapter) {
+      for (const row of rows) await this.insert(table, row);
+      return;
+    }
     for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-      const chunk = rows
-        .slice(start, start + ROWS_PER_INSERT)
-        .map((row) => ({ ...row, workspaceId: this.#workspaceId }));
-      await this.#db.insertInto(table).values(chunk).execute();
+      const chunk = rows.slice(start, start + ROWS_PER_INSERT);
+      await this.#db
+        .insertInto(table)
+        .values(chunk.map((row) => ({ ...row, workspaceId: this.#workspaceId })))
+        .execute();
     }
   }
 
   // Adds a record, with its id and creation time, and answers with the whole row.
-  create(table, values) {
-    return this.insertInto(table, { id: newId(), createdAt: this.#now, ...values })
-      .returningAll()
-      .executeTakeFirstOrThrow();
+  async create(table, fields) {
+    const row = { id: newId(), createdAt: this.#now, ...fields };
+    return (await this.cached(`create ${table}`, row, (db, values) => db.insertInto(table, values).returningAll()))[0];
   }
 
-  get(table, id) {
-    return this.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+  async get(table, id) {
+    const build = (db, values) => db.selectFrom(table).selectAll().where('id', '=', values.id);
+    return (await this.cached(`get ${table}`, { id: id ?? null }, build))[0];
   }
 
   // `field` names the input that the id came from.
@@ -73,13 +95,16 @@ export class ScopedDb {
   }
 
   // Changes a row that was just read. A `version` among the changes is the one that the caller last saw.
-  update(table, row, { version, id: _id, ...changes }) {
+  async update(table, row, { version, ...changes }) {
     if (version !== undefined && version !== row.version) throw conflict('errors:staleVersion');
-    return this.updateTable(table)
-      .set('version' in row ? { ...changes, version: row.version + 1 } : changes)
-      .where('id', '=', row.id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    const build = (db, { id, ...values }) => db.updateTable(table).set(values).where('id', '=', id).returningAll();
+    const [updated] = await this.cached(
+      `update ${table}`,
+      { ...changes, id: row.id, version: row.version && row.version + 1 },
+      build,
+    );
+    if (!updated) throw notFound();
+    return updated;
   }
 
   remove(table, id) {
@@ -103,14 +128,20 @@ export class ScopedDb {
 
   // Adds `amounts` to the row with this key, making the row if it is new.
   accumulate(table, key, amounts) {
-    const sums = Object.keys(amounts).map((name) => [name, sql`${sql.ref(`${table}.${name}`)} + ${amounts[name]}`]);
-    return this.insertInto(table, { ...key, ...amounts })
-      .onConflict((clash) => clash.columns(['workspaceId', ...Object.keys(key)]).doUpdateSet(Object.fromEntries(sums)))
-      .execute();
+    const keyColumns = ['workspaceId', ...Object.keys(key)];
+    return this.cached(`accumulate ${table}`, { ...key, ...amounts }, (db, values) =>
+      db
+        .insertInto(table, values)
+        .onConflict((clash) => clash.columns(keyColumns).doUpdateSet(sums(table, amounts, values))),
+    );
   }
 
   increment(table, id, amounts) {
-    const sums = Object.keys(amounts).map((name) => [name, sql`${sql.ref(name)} + ${amounts[name]}`]);
-    return this.updateTable(table).set(Object.fromEntries(sums)).where('id', '=', id).execute();
+    return this.cached(`increment ${table}`, { ...amounts, id }, (db, values) =>
+      db
+        .updateTable(table)
+        .set(sums(table, amounts, values))
+        .where('id', '=', values.id),
+    );
   }
 }

@@ -1,32 +1,53 @@
 import Database from 'better-sqlite3';
 
 const MOST_STATEMENTS = 1000;
+const CACHE_KIB = 6000;
 const DECODERS = { boolean: Boolean, json_text: JSON.parse };
 
 const encode = (value) => (typeof value === 'boolean' ? Number(value) : value);
 
+const WRITER_PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  // Each call runs in a savepoint, whose undo log would otherwise be a temporary file.
+  'temp_store = MEMORY',
+  'wal_autocheckpoint = 4000',
+];
+
+// Building rows here from arrays is quicker than having the addon build objects.
+function rowBuilder(columns) {
+  const names = columns.map(({ name }) => name);
+  const decoders = columns.map(({ type }) => DECODERS[type]);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  return (values) => {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index += 1) {
+      const value = values[index];
+      row[names[index]] = value !== null && decoders[index] ? decoders[index](value) : value;
+    }
+    return row;
+  };
+}
+
 // One connection, with cached statements. Declared column types tell it which values are booleans or JSON.
 export function connect(file, { readonly = false } = {}) {
   const handle = new Database(file, { readonly, timeout: 10_000 });
-  if (!readonly) ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON'].forEach((it) => handle.pragma(it));
+  for (const pragma of [`cache_size = -${CACHE_KIB}`, ...(readonly ? [] : WRITER_PRAGMAS)]) handle.pragma(pragma);
   const statements = new Map();
 
   function prepare(sql) {
     const statement = handle.prepare(sql);
-    const columns = statement.reader ? statement.columns() : [];
-    const decoded = columns.map(({ name, type }) => [name, DECODERS[type]]).filter(([, decode]) => decode);
     if (statements.size >= MOST_STATEMENTS) statements.clear();
-    statements.set(sql, { statement, decoded });
+    statements.set(sql, { statement, toRow: statement.reader && rowBuilder(statement.raw().columns()) });
     return statements.get(sql);
   }
 
   function run(sql, parameters = []) {
-    const { statement, decoded } = statements.get(sql) ?? prepare(sql);
+    const { statement, toRow } = statements.get(sql) ?? prepare(sql);
     const values = parameters.map(encode);
-    if (!statement.reader) return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
-    const rows = statement.all(values);
-    for (const [name, decode] of decoded) for (const row of rows) if (row[name] !== null) row[name] = decode(row[name]);
-    return { rows };
+    if (toRow) return { rows: statement.all(...values).map(toRow) };
+    return { rows: [], numAffectedRows: BigInt(statement.run(...values).changes) };
   }
 
   return { handle, run };

@@ -2,7 +2,7 @@ import helmet from 'helmet';
 
 export function securityHeaders({ publicUrl }) {
   const isHttps = publicUrl.startsWith('https:');
-  return helmet({
+  const forPages = helmet({
     strictTransportSecurity: isHttps,
     crossOriginOpenerPolicy: isHttps,
     originAgentCluster: isHttps,
@@ -17,4 +17,7 @@ export function securityHeaders({ publicUrl }) {
       },
     },
   });
+  // The API answers only JSON and downloads, for which the other headers mean nothing.
+  const forApi = helmet.xContentTypeOptions();
+  return (req, res, next) => (req.url.startsWith('/api/') ? forApi : forPages)(req, res, next);
 }

@@ -1,4 +1,5 @@
 import { digest } from '../config/secret.js';
+import { runPrecompiled } from '../db/precompiled.js';
 import { conflict, invalid } from './errors.js';
 
 export const KEY_LIFETIME_SECONDS = 7 * 24 * 3600;
@@ -12,19 +13,23 @@ export function claimOf({ declaration, caller, request, now }, input) {
 
 // Writers to a workspace take turns, so looking first and storing last cannot race.
 export async function earlierAnswer(db, { userId, key, fingerprint }) {
-  const earlier = await db
-    .selectFrom('idempotencyKeys')
-    .select(['fingerprint', 'answer'])
-    .where('userId', '=', userId)
-    .where('key', '=', key)
-    .executeTakeFirst();
+  const [earlier] = await runPrecompiled(db, 'earlier answer', [userId, key], (slots) =>
+    db
+      .selectFrom('idempotencyKeys')
+      .select(['fingerprint', 'answer'])
+      .where('userId', '=', slots[0])
+      .where('key', '=', slots[1]),
+  );
   if (earlier && earlier.fingerprint !== fingerprint) throw conflict('errors:idempotencyKeyReused');
   return earlier;
 }
 
-export const rememberAnswer = (db, claim, answer) =>
-  db
-    .insertInto('idempotencyKeys')
-    .values({ ...claim, answer })
-    .onConflict((clash) => clash.doNothing())
-    .execute();
+export function rememberAnswer(db, claim, answer) {
+  const row = { ...claim, answer: JSON.stringify(answer ?? null) };
+  return runPrecompiled(db, 'remember answer', Object.values(row), (slots) =>
+    db
+      .insertInto('idempotencyKeys')
+      .values(Object.fromEntries(Object.keys(row).map((column, index) => [column, slots[index]])))
+      .onConflict((clash) => clash.doNothing()),
+  );
+}

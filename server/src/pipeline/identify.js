@@ -1,6 +1,7 @@
 import jwt from 'jsonwebtoken';
-import { sql } from 'kysely';
+import { memoize } from '#domain/memoize.js';
 import { keyFor } from '../config/secret.js';
+import { runPrecompiled } from '../db/precompiled.js';
 import { unauthorized } from './errors.js';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
@@ -13,15 +14,22 @@ const secondsOf = (now) => Math.floor(new Date(now) / 1000);
 export const signAccessToken = (config, sessionId, now) =>
   jwt.sign({ sid: sessionId, iat: secondsOf(now) }, accessKey(config), { expiresIn: ACCESS_TOKEN_SECONDS });
 
+// An app sends the same token for a quarter of an hour, so its signature is checked once.
+const claimsOf = memoize((secret, token) =>
+  jwt.verify(token, accessKey({ secret }), { algorithms: ['HS256'], ignoreExpiration: true }),
+);
+
 export function sessionIdOf({ config, clock }, token) {
   try {
-    return jwt.verify(token, accessKey(config), { algorithms: ['HS256'], clockTimestamp: secondsOf(clock()) }).sid;
+    const { sid, exp } = claimsOf(config.secret, token);
+    if (exp > secondsOf(clock())) return sid;
   } catch {
-    throw unauthorized();
+    // A forged token is answered like an expired one.
   }
+  throw unauthorized();
 }
 
-const callerQuery = (db) =>
+const callerQuery = (db, sessionId) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -30,24 +38,26 @@ const callerQuery = (db) =>
     .selectAll('workspaces')
     .select(USER_COLUMNS.map((name) => `users.${name} as user_${name}`))
     .select(ROLE_COLUMNS.map((name) => `roles.${name} as role_${name}`))
-    .where('sessions.id', '=', sql.val(''))
-    .compile();
+    .where('sessions.id', '=', sessionId);
 
-// Every call runs this query, so it is compiled once.
-let compiled;
-
-const part = (row, prefix, names) => Object.fromEntries(names.map((name) => [name, row[`${prefix}_${name}`]]));
+function partOf(prefix, names) {
+  const columns = names.map((name) => [name, `${prefix}_${name}`]);
+  return (row, part = {}) => {
+    for (const [name, column] of columns) part[name] = row[column];
+    return part;
+  };
+}
+const [userOf, roleOf] = [partOf('user', USER_COLUMNS), partOf('role', ROLE_COLUMNS)];
 
 // Read afresh on each call, so a changed role or a disabled user takes effect at once.
 export async function callerOf(db, sessionId) {
-  compiled ??= callerQuery(db);
-  const [row] = (await db.executeQuery({ ...compiled, parameters: [sessionId] })).rows;
+  const [row] = await runPrecompiled(db, 'caller', [sessionId], ([slot]) => callerQuery(db, slot));
   if (!row) throw unauthorized();
   if (row.user_status !== 'active') throw unauthorized('errors:accountDisabled');
   return {
     sessionId,
-    user: part(row, 'user', USER_COLUMNS),
-    role: row.user_roleId && { id: row.user_roleId, ...part(row, 'role', ROLE_COLUMNS) },
+    user: userOf(row),
+    role: row.user_roleId && roleOf(row, { id: row.user_roleId }),
     workspace: row.id && row,
   };
 }
