@@ -11,6 +11,7 @@ export const LIMITS = {
   documentLines: 1000,
   serial: 999_999_999,
   taxRates: 50,
+  receiptInvoices: 100,
   tags: 30,
   mailRecipients: 10,
   mailBody: 10_000,

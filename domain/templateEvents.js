@@ -27,6 +27,14 @@ export const TEMPLATE_EVENTS = {
   mailFailed: notification('mail', 'mail.to mail.subject'),
 
   // Payments
+  paymentReceipt: email('payments', 'client.name payment.amount payment.date payment.method payment.invoices'),
+  paymentReceived: notification('payments', 'client.name invoice.number invoice.balance payment.amount'),
+  paymentFailed: notification('payments', 'client.name invoice.number invoice.balance payment.amount'),
+  overpaid: notification('payments', 'client.name invoice.number invoice.balance payment.amount'),
+  chargedBack: notification('payments', 'client.name invoice.number invoice.balance payment.amount'),
+  refundFailed: notification('payments', 'client.name invoice.number invoice.balance payment.amount'),
+  unrecovered: notification('payments', 'client.name invoice.number invoice.balance payment.amount'),
+  foreignCurrency: notification('payments', 'client.name invoice.number invoice.balance payment.amount'),
 
   // Proposals
   documentViewed: notification('proposals', 'client.name document.type document.number document.total'),

@@ -1,6 +1,12 @@
-import { choice, date, id, instant, object, positiveAmount, text } from './fields.js';
+import { LIMITS } from '../limits.js';
+import { choice, date, flag, id, instant, list, object, positiveAmount, rule, text } from './fields.js';
 
-export const PAYMENT_METHODS = ['bank', 'cash', 'bankDebit', 'stripe', 'paypal'];
+export const HAND_METHODS = ['bank', 'cash', 'bankDebit'];
+export const CONNECTABLE_PROVIDERS = ['stripe', 'paypal'];
+export const PROVIDERS = [...CONNECTABLE_PROVIDERS, 'local'];
+export const PAYMENT_METHODS = [...HAND_METHODS, ...CONNECTABLE_PROVIDERS];
+export const PAYMENT_STATUSES = ['pending', 'succeeded', 'failed'];
+export const SIDES = ['sales', 'purchases'];
 
 // `date` is for people, who know the day; `at` is for programs, which know the moment.
 export const paymentSchema = object({
@@ -11,3 +17,30 @@ export const paymentSchema = object({
   at: instant(),
   note: text(500),
 });
+
+// With no `documentIds`, every unpaid invoice of the party takes part.
+export const receiptSchema = paymentSchema.shape({
+  partyId: id().required(),
+  side: choice(SIDES),
+  documentIds: list(id(), LIMITS.receiptInvoices),
+});
+
+// With no amount: all that is left.
+export const refundSchema = object({ amount: positiveAmount(), bankAccountId: id(), note: text(500) });
+
+// Either back through the provider of `paymentId`, or by hand with a `method`.
+export const creditRefundSchema = refundSchema.shape({
+  side: choice(SIDES),
+  method: choice(HAND_METHODS),
+  paymentId: id(),
+});
+
+export const applyCreditSchema = object({ amount: positiveAmount() });
+
+const key = () => rule(text(500), 'keyCharacters', (value) => /^[!-~]*$/.test(value));
+const isSecretKey = (value) => !/^(pk|whsec)_/.test(value);
+
+export const CONNECTION_SCHEMAS = {
+  stripe: object({ secretKey: rule(key(), 'notSecretKey', isSecretKey).required(), webhookSecret: key() }),
+  paypal: object({ clientId: key().required(), clientSecret: key().required(), webhookId: key(), testMode: flag() }),
+};

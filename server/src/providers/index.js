@@ -1,6 +1,10 @@
 import { createFiles } from './files.js';
+import { createPaypal } from './payments/paypal.js';
+import { createStripe } from './payments/stripe.js';
 
 // Everything outside the process. Large libraries are imported on first use, to keep the start quick.
 export const createProviders = (config) => ({
   files: createFiles(config),
+  stripe: createStripe(config),
+  paypal: createPaypal(config),
 });

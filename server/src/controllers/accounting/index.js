@@ -23,9 +23,40 @@ export { taxReport } from './reports/tax.js';
 
 export { documentPdf, showDocumentPdf } from './printing/documentPdf.js';
 
-export { listDocumentPayments } from './payments/read.js';
+export { emailReceipt } from './payments/announce.js';
+export { applyCredit, showCredit, withdrawCredit } from './payments/credit.js';
+export { showPaymentOptions, showSettlement } from './payments/options.js';
+export { listDocumentPayments, listPayments, showPayment } from './payments/read.js';
+export { listReceiptInvoices, recordReceipt } from './payments/receipt.js';
 export { recordPayment } from './payments/record.js';
-export { reversePayment } from './payments/reverse.js';
+export { refundCredit, refundPayment } from './payments/refund.js';
+export { reversePayment, reverseRefund } from './payments/reverse.js';
+export { countProblems, dismissProblem, listProblems } from './attention/list.js';
+
+export { availableProviders } from './connections/gateway.js';
+export {
+  listConnections,
+  registerWebhook,
+  removeConnection,
+  saveConnection,
+  testConnection,
+  updateConnection,
+} from './connections/manage.js';
+export { finishLocalCheckout, locateCheckout, showCheckoutResult, showLocalCheckout } from './checkouts/pages.js';
+export { dueCheckouts } from './checkouts/schedule.js';
+export { createPaymentLink, payableOnline, startCheckout } from './checkouts/start.js';
+export { checkDueCheckout, checkPayment, settleOpenCheckouts } from './checkouts/sync.js';
+export { locateWebhook, receiveWebhook } from './checkouts/webhooks.js';
+
+export {
+  createBankAccount,
+  deleteBankAccount,
+  listBankAccounts,
+  showBankAccount,
+  updateBankAccount,
+} from './banking/accounts.js';
+export { listMovements } from './banking/movements.js';
+export { createBankTransfer, deleteBankTransfer, listBankTransfers, showBankTransfer } from './banking/transfers.js';
 
 export { listRecurring, showRecurring } from './recurring/read.js';
 export { createRecurring, deleteRecurring, updateRecurring } from './recurring/save.js';

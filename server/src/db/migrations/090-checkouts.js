@@ -22,7 +22,7 @@ export async function up({ table, index }) {
     // The invoice changed after the checkout was opened.
     outdated: flag(),
     testMode: flag(),
-    returnUrl: optionalText(),
+    returnUrl: requiredText(),
     changedAt: requiredText(),
     nextCheckAt: optionalText(),
   });

@@ -1,21 +1,72 @@
-import { byId, listOf } from '#domain/schemas/fields.js';
-import { paymentSchema } from '#domain/schemas/payments.js';
+import { byId, choice, date, email, id, listOf, object } from '#domain/schemas/fields.js';
+import * as schemas from '#domain/schemas/payments.js';
 import * as accounting from '#server/controllers/accounting/index.js';
 import { staff } from '#server/pipeline/access.js';
-import { create, get, post } from '#server/pipeline/declare.js';
-import { pageOf } from '#server/pipeline/shapes.js';
-import { PAYMENT } from './shapes.js';
+import { create, get, post, remove } from '#server/pipeline/declare.js';
+import { fields, NOTHING, pageOf, pick } from '#server/pipeline/shapes.js';
+import { PAYMENT_IN_FULL, PAYMENT_OPTIONS, PROBLEM, REFUND } from './paymentShapes.js';
+import { DOCUMENT, PAYMENT } from './shapes.js';
 
 const may = (action) => staff(['invoices', 'purchases'], action);
+const side = choice(schemas.SIDES);
+
+const filters = listOf({
+  side,
+  partyId: id(),
+  method: choice([...schemas.PAYMENT_METHODS, 'local']),
+  status: choice(schemas.PAYMENT_STATUSES),
+  bankAccountId: id(),
+  from: date(),
+  to: date(),
+});
+const refunding = (schema) => ({ input: byId.concat(schema), output: REFUND, transaction: false });
 
 export default [
   get('/documents/:id/payments', may('view'), accounting.listDocumentPayments, {
     input: byId.concat(listOf()),
-    output: pageOf(PAYMENT),
+    output: pageOf(PAYMENT_IN_FULL),
   }),
   create('/documents/:id/payments', may('edit'), accounting.recordPayment, {
-    input: byId.concat(paymentSchema),
+    input: byId.concat(schemas.paymentSchema),
     output: PAYMENT,
   }),
+  get('/payment-options', may('view'), accounting.showPaymentOptions, { output: PAYMENT_OPTIONS }),
+  get('/payments', may('view'), accounting.listPayments, { input: filters, output: pageOf(PAYMENT_IN_FULL) }),
+  get('/payments/:id', may('view'), accounting.showPayment, { input: byId, output: PAYMENT_IN_FULL }),
   post('/payments/:id/reverse', may('delete'), accounting.reversePayment, { input: byId, output: PAYMENT }),
+  post('/payments/:id/receipt', staff('invoices', 'edit'), accounting.emailReceipt, {
+    input: byId.shape({ to: email() }),
+    output: NOTHING,
+  }),
+
+  get('/receipts/invoices', may('view'), accounting.listReceiptInvoices, {
+    input: object({ partyId: id().required(), side }),
+    output: pageOf(pick(DOCUMENT, 'id number issueDate dueDate balance')),
+  }),
+  create('/receipts', may('edit'), accounting.recordReceipt, {
+    input: schemas.receiptSchema,
+    output: { id: 'string', amount: 'integer', payments: [PAYMENT] },
+  }),
+
+  create('/payments/:id/refunds', may('delete'), accounting.refundPayment, refunding(schemas.refundSchema)),
+  create('/clients/:id/credit/refunds', may('delete'), accounting.refundCredit, refunding(schemas.creditRefundSchema)),
+  post('/refunds/:id/reverse', may('delete'), accounting.reverseRefund, { input: byId, output: REFUND }),
+
+  get('/clients/:id/credit', may('view'), accounting.showCredit, {
+    input: byId.shape({ side }),
+    output: { credit: 'integer', payments: [PAYMENT_IN_FULL], refunds: [REFUND] },
+  }),
+  get('/documents/:id/settlement', may('view'), accounting.showSettlement, {
+    input: byId,
+    output: fields('integer', 'credit creditApplied payableOnline'),
+  }),
+  post('/documents/:id/apply-credit', may('edit'), accounting.applyCredit, {
+    input: byId.concat(schemas.applyCreditSchema),
+    output: DOCUMENT,
+  }),
+  post('/documents/:id/withdraw-credit', may('delete'), accounting.withdrawCredit, { input: byId, output: DOCUMENT }),
+
+  get('/attention', staff('invoices', 'view'), accounting.listProblems, { input: listOf(), output: pageOf(PROBLEM) }),
+  get('/attention/count', staff('invoices', 'view'), accounting.countProblems, { output: { count: 'integer' } }),
+  remove('/attention/:id', staff('invoices', 'edit'), accounting.dismissProblem, { input: byId }),
 ];

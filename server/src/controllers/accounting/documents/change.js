@@ -2,6 +2,7 @@ import { balanceOf, isUnpaid, statusOf } from '#domain/documents.js';
 import { figuresOf } from '#domain/figures.js';
 import { searchTextOf } from '#domain/text.js';
 import { addToClientTotals } from '../../crm/index.js';
+import { followInvoice } from '../checkouts/outdate.js';
 import { updateLineTotals } from '../reports/lineTotals.js';
 
 export const documentSearchText = ({ number, partyName, orderReference, supplierNumber }) =>
@@ -34,5 +35,6 @@ export async function changeDocument(ctx, before, changes, { settledOn = ctx.tod
   const after = await ctx.db.update('documents', before, { ...changes, ...derived });
   await addToStoredTotals(ctx, before, after);
   await updateLineTotals(ctx, before, after);
+  if (before.hasCheckout) await followInvoice(ctx, before, after);
   return after;
 }

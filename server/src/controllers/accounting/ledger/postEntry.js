@@ -2,15 +2,19 @@ import { sideOf } from '#domain/documents.js';
 import { newId } from '#server/db/scope.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { addToClientTotals } from '../../crm/index.js';
+import { trimCreditProblems } from '../attention/problems.js';
 import { changeDocument } from '../documents/change.js';
 
 export const CREDIT_COLUMN = { sales: 'credit', purchases: 'supplierCredit' };
 
 async function settle(ctx, invoice, { paid, credited, date }) {
+  const { number } = invoice;
+  if (invoice.status === 'void') throw conflict('payments:invoiceVoid', { number });
   if (paid + credited > invoice.balance) {
     throw conflict('payments:overpayment', { balance: ctx.money(invoice.balance) }, 'amount');
   }
   const amounts = { paidAmount: invoice.paidAmount + paid, creditedAmount: invoice.creditedAmount + credited };
+  if (amounts.paidAmount < 0) throw conflict('payments:alreadyTakenBack', { number });
   return changeDocument(ctx, invoice, amounts, { settledOn: date });
 }
 
@@ -18,6 +22,7 @@ async function changeCredit(ctx, { partyId, side, credit }) {
   const held = (await ctx.db.find('clients', partyId))[CREDIT_COLUMN[side]];
   if (held + credit < 0) throw conflict('payments:notEnoughCredit', { credit: ctx.money(held) }, 'amount');
   await addToClientTotals(ctx, partyId, { [CREDIT_COLUMN[side]]: credit });
+  if (credit < 0 && side === 'sales') await trimCreditProblems(ctx, partyId);
 }
 
 async function moveCash(ctx, { side, cash, date, bankAccountId }) {

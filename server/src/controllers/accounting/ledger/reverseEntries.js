@@ -1,6 +1,8 @@
 import { filtered } from '#server/db/queries.js';
 import { postEntry } from './postEntry.js';
 
+const AMOUNTS = ['cash', 'paid', 'credited', 'credit', 'unrecovered'];
+
 // The entries that match and still stand: neither a reversal nor reversed.
 export async function standingEntries(ctx, filters) {
   const entries = await filtered(ctx.db.selectFrom('ledgerEntries').selectAll(), filters).orderBy('id').execute();
@@ -12,10 +14,11 @@ export async function standingEntries(ctx, filters) {
 export async function reverseEntries(ctx, filters) {
   const entries = await standingEntries(ctx, filters);
   for (const entry of entries.toReversed()) {
-    const { kind, side, date, partyId, paymentId, returnId, bankAccountId, cash, paid, credited, credit } = entry;
+    const { kind, side, date, partyId, paymentId, refundId, returnId, bankAccountId } = entry;
+    const opposites = AMOUNTS.map((name) => [name, 0 - entry[name]]);
     await postEntry(ctx, {
-      ...{ kind, side, date, partyId, paymentId, returnId, bankAccountId, reversesId: entry.id },
-      ...{ cash: 0 - cash, paid: 0 - paid, credited: 0 - credited, credit: 0 - credit },
+      ...{ kind, side, date, partyId, paymentId, refundId, returnId, bankAccountId, reversesId: entry.id },
+      ...Object.fromEntries(opposites),
       document: entry.documentId && (await ctx.db.find('documents', entry.documentId)),
     });
   }

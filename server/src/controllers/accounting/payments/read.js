@@ -1,7 +1,70 @@
-import { page } from '#server/db/queries.js';
+import { sql } from 'kysely';
+import { AREA_OF_SIDE } from '#domain/documents.js';
+import { sumOf } from '#domain/money.js';
+import { SIDES } from '#domain/schemas/payments.js';
+import { between, filtered, matching, page } from '#server/db/queries.js';
 import { findDocument } from '../documents/find.js';
+
+export async function findPayment(ctx, id) {
+  const payment = await ctx.db.find('payments', id);
+  ctx.demand(AREA_OF_SIDE[payment.side]);
+  return payment;
+}
+
+// Adds each payment's refunds and chargebacks, and how much of it could still be refunded.
+export async function withRefunds(ctx, payments) {
+  const ids = payments.map(({ id }) => id);
+  const all = ids.length ? await ctx.db.selectFrom('refunds').selectAll().where('paymentId', 'in', ids).execute() : [];
+  return payments.map((payment) => {
+    const refunds = all.filter(({ paymentId }) => paymentId === payment.id).sort((a, b) => (a.id < b.id ? -1 : 1));
+    const refunded = sumOf(
+      refunds.filter(({ status }) => status !== 'failed' && status !== 'reversed'),
+      'amount',
+    );
+    const refundable = payment.status === 'succeeded' ? Math.max(0, payment.amount - refunded) : 0;
+    return Object.assign(payment, { refunds, refunded, refundable });
+  });
+}
+
+export const namedPayments = (ctx) =>
+  ctx.db
+    .selectFrom('payments')
+    .innerJoin('documents', 'documents.id', 'payments.documentId')
+    .selectAll('payments')
+    .select(['documents.number', 'documents.partyName']);
+
+async function pageWithRefunds(ctx, ...paging) {
+  const found = await page(...paging);
+  return { ...found, items: await withRefunds(ctx, found.items) };
+}
 
 export async function listDocumentPayments(ctx, { id, ...input }) {
   await findDocument(ctx, id);
-  return page(ctx.db.selectFrom('payments').selectAll().where('documentId', '=', id), input, ['id']);
+  return pageWithRefunds(ctx, namedPayments(ctx).where('documentId', '=', id), input, ['payments.id']);
+}
+
+export function listPayments(ctx, { side, partyId, method, status, bankAccountId, from, to, q, ...input }) {
+  if (side) ctx.demand(AREA_OF_SIDE[side]);
+  const viewable = SIDES.filter((it) => ctx.can(AREA_OF_SIDE[it]));
+  const equal = { side: side ?? (viewable.length === 1 ? viewable[0] : null), partyId, method, status, bankAccountId };
+  const query = filtered(
+    namedPayments(ctx),
+    Object.fromEntries(Object.entries(equal).map(([name, it]) => [`payments.${name}`, it])),
+  )
+    // A literal, so that the small index of pending and failed payments is used.
+    .$if(Boolean(status) && status !== 'succeeded', (it) => it.where(sql`payments.status <> 'succeeded'`));
+  return pageWithRefunds(
+    ctx,
+    matching(between(query, 'date', from, to), q),
+    input,
+    ['payments.date', 'payments.id'],
+    'desc',
+  );
+}
+
+export async function showPayment(ctx, { id }) {
+  await findPayment(ctx, id);
+  const [payment] = await withRefunds(ctx, await namedPayments(ctx).where('payments.id', '=', id).execute());
+  const { email } = await ctx.db.find('clients', payment.partyId);
+  return { ...payment, partyEmail: email };
 }

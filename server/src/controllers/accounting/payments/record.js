@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { todayIn } from '#domain/dates.js';
 import { sideOf } from '#domain/documents.js';
+import { invalid } from '#server/pipeline/errors.js';
 import { findActive } from '../../workspace/index.js';
 import { recordEvent } from '../documents/history.js';
 import { findIssuedInvoice } from '../documents/returns.js';
@@ -10,6 +11,7 @@ function timingOf(ctx, { date, at }) {
   const { timeZone } = ctx.workspace;
   if (at) return { at, date: todayIn(timeZone, at) };
   if (!date || date === ctx.today) return { at: ctx.now, date: ctx.today };
+  if (date > ctx.today) throw invalid({ date: 'futureDate' });
   const [year, month, day] = date.split('-').map(Number);
   return { at: new Date(new TZDate(year, month - 1, day, 12, timeZone)).toISOString(), date };
 }
@@ -37,5 +39,6 @@ export async function recordPayment(ctx, { id, ...input }) {
   });
   await recordEvent(ctx, invoice, 'payment', { amount, at, relatedId: payment.id });
   ctx.audit('create', 'payment', payment, { label: invoice.number, changes: { amount: [null, amount] } });
+  ctx.emit([`client:${invoice.partyId}`], 'changed');
   return payment;
 }

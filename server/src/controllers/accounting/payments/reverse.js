@@ -1,15 +1,32 @@
+import { AREA_OF_SIDE } from '#domain/documents.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { findDocument } from '../documents/find.js';
 import { recordEvent } from '../documents/history.js';
 import { reverseEntries } from '../ledger/reverseEntries.js';
+import { withRefunds } from './read.js';
 
+// A provider's payment is real money, which only a refund undoes. One made in test mode is not.
 export async function reversePayment(ctx, { id }) {
   const before = await ctx.db.find('payments', id);
   const invoice = await findDocument(ctx, before.documentId);
-  if (before.providerRef || before.status !== 'succeeded') throw conflict('payments:notReversible');
+  if ((before.providerRef && !before.testMode) || before.status !== 'succeeded')
+    throw conflict('payments:notReversible');
+  const [{ refunded }] = await withRefunds(ctx, [{ ...before }]);
+  if (refunded > 0 && !before.testMode) throw conflict('payments:hasRefunds');
   await reverseEntries(ctx, { paymentId: id });
+  await ctx.db.updateTable('refunds').set({ status: 'reversed' }).where('paymentId', '=', id).execute();
   const payment = await ctx.db.update('payments', before, { status: 'failed', reversedAt: ctx.now });
   await recordEvent(ctx, invoice, 'paymentReversed', { amount: payment.amount, relatedId: id });
   ctx.audit('reverse', 'payment', payment, { before, label: invoice.number });
   return payment;
+}
+
+export async function reverseRefund(ctx, { id }) {
+  const before = await ctx.db.find('refunds', id);
+  ctx.demand(AREA_OF_SIDE[before.side]);
+  if (before.providerRef || before.status !== 'succeeded') throw conflict('payments:refundNotReversible');
+  await reverseEntries(ctx, { refundId: id });
+  const refund = await ctx.db.update('refunds', before, { status: 'reversed' });
+  ctx.audit('reverse', refund.kind, refund, { before, label: (await ctx.db.find('clients', refund.partyId)).name });
+  return refund;
 }

@@ -1,0 +1,60 @@
+import { formatMoney } from '#domain/money.js';
+import { notify } from '../../notifications/index.js';
+
+// The values of a payment's templates.
+export const paymentValues = (ctx, invoice, amount) => (language) => {
+  const money = (minor) => formatMoney(minor, ctx.workspace.currency, language);
+  return {
+    client: { name: invoice.partyName },
+    invoice: { number: invoice.number, balance: money(invoice.balance) },
+    payment: { amount: money(amount) },
+  };
+};
+
+// A problem's kind is also its notification's event.
+export async function flagProblem(ctx, kind, invoice, details) {
+  await ctx.db.create('moneyProblems', { kind, documentId: invoice.id, ...details });
+  await notify(ctx, {
+    event: kind,
+    area: 'invoices',
+    link: '/attention',
+    values: paymentValues(ctx, invoice, details.amount),
+  });
+}
+
+const problems = (ctx, kinds) => ctx.db.deleteFrom('moneyProblems').where('kind', 'in', kinds);
+
+// The invoice was paid after all, or closed.
+export const clearInvoiceProblems = (ctx, documentId) =>
+  problems(ctx, ['paymentFailed', 'chargedBack']).where('documentId', '=', documentId).execute();
+
+export const clearChargebackProblems = (ctx, refundId) =>
+  problems(ctx, ['chargedBack', 'unrecovered']).where('refundId', '=', refundId).execute();
+
+export const clearRefundProblems = (ctx, paymentId) =>
+  problems(ctx, ['refundFailed']).where('paymentId', '=', paymentId).execute();
+
+// Money waits for a decision only while it is still in the client's credit. The oldest is taken to be spent first.
+export async function trimCreditProblems(ctx, partyId) {
+  const waiting = await ctx.db
+    .selectFrom('moneyProblems')
+    .innerJoin('documents', 'documents.id', 'moneyProblems.documentId')
+    .leftJoin('refunds', 'refunds.id', 'moneyProblems.refundId')
+    .select(['moneyProblems.id', 'moneyProblems.amount'])
+    .where('documents.partyId', '=', partyId)
+    .where((eb) =>
+      eb.or([
+        eb('moneyProblems.kind', '=', 'overpaid'),
+        eb('moneyProblems.kind', '=', 'refundFailed').and('refunds.kind', '=', 'creditRefund'),
+      ]),
+    )
+    .orderBy('moneyProblems.id', 'desc')
+    .execute();
+  let left = waiting.length && (await ctx.db.find('clients', partyId)).credit;
+  for (const problem of waiting) {
+    const amount = Math.min(problem.amount, left);
+    left -= amount;
+    if (amount === 0) await ctx.db.remove('moneyProblems', problem.id);
+    else if (amount < problem.amount) await ctx.db.update('moneyProblems', problem, { amount });
+  }
+}

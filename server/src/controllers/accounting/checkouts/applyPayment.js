@@ -1,0 +1,70 @@
+import { comesAfter } from '#server/providers/payments/reports.js';
+import { flagProblem } from '../attention/problems.js';
+import { connectionTo } from '../connections/gateway.js';
+import { recordEvent } from '../documents/history.js';
+import { placeCash } from '../ledger/placeCash.js';
+import { announcePayment } from '../payments/announce.js';
+import { outdateCheckouts } from './outdate.js';
+
+async function savePayment(ctx, checkout, invoice, { status, paymentRef, amount }) {
+  const values = { status, amount: amount || checkout.amount, at: ctx.now, date: ctx.today };
+  if (checkout.paymentId) {
+    const before = await ctx.db.find('payments', checkout.paymentId);
+    return ctx.db.update('payments', before, { ...values, providerRef: paymentRef ?? before.providerRef });
+  }
+  return ctx.db.create('payments', {
+    ...values,
+    side: 'sales',
+    partyId: invoice.partyId,
+    documentId: invoice.id,
+    method: checkout.provider,
+    providerRef: paymentRef ?? checkout.providerRef,
+    testMode: checkout.testMode,
+    bankAccountId: (await connectionTo(ctx, checkout.provider))?.bankAccountId ?? null,
+  });
+}
+
+const OUTCOMES = {
+  async pending(ctx, invoice, payment) {
+    await outdateCheckouts(ctx, invoice.id);
+    await recordEvent(ctx, invoice, 'paymentPending', { amount: payment.amount, relatedId: payment.id });
+  },
+  async failed(ctx, invoice, { id, amount }) {
+    await recordEvent(ctx, invoice, 'paymentFailed', { amount, relatedId: id });
+    if (invoice.unpaid) await flagProblem(ctx, 'paymentFailed', invoice, { paymentId: id, amount });
+  },
+  async succeeded(ctx, invoice, payment) {
+    const { id, amount, bankAccountId } = payment;
+    const placed = await placeCash(ctx, invoice, amount, { kind: 'payment', paymentId: id, bankAccountId });
+    await recordEvent(ctx, invoice, 'payment', { amount, relatedId: id });
+    await announcePayment(ctx, placed.document, payment);
+    if (placed.entry.credit)
+      await flagProblem(ctx, 'overpaid', invoice, { paymentId: id, amount: placed.entry.credit });
+  },
+};
+
+// The one place where a provider's word becomes a payment, whether it came by webhook, by polling or with the client.
+// A report that is not ahead of what we have changes nothing.
+export async function applyPaymentReport(ctx, checkoutId, report) {
+  const before = await ctx.db.find('checkouts', checkoutId);
+  const isForeign = report.status === 'succeeded' && report.currency && report.currency !== ctx.workspace.currency;
+  const status = isForeign ? 'foreign' : report.status;
+  if (!comesAfter(status, before.status)) return before;
+
+  const invoice = await ctx.db.find('documents', before.documentId);
+  const payment = OUTCOMES[status] && (await savePayment(ctx, before, invoice, report));
+  const changes = { status, paymentId: payment?.id ?? before.paymentId, changedAt: ctx.now, nextCheckAt: ctx.now };
+  const checkout = await ctx.db.update('checkouts', before, changes);
+  if (isForeign) await flagProblem(ctx, 'foreignCurrency', invoice, { amount: before.amount });
+  if (!payment) return checkout;
+
+  await OUTCOMES[status](ctx, invoice, payment);
+  const audited = { status: [before.paymentId && before.status, status], amount: [null, payment.amount] };
+  ctx.audit(before.paymentId ? 'edit' : 'create', 'payment', payment, {
+    module: 'invoices',
+    label: invoice.number,
+    changes: audited,
+  });
+  ctx.emit([`client:${invoice.partyId}`], 'changed');
+  return checkout;
+}

@@ -1,0 +1,30 @@
+import { addSeconds } from '#domain/dates.js';
+
+const [MINUTE, HOUR, DAY] = [60, 3600, 86_400];
+
+// A paid checkout is watched for refunds and chargebacks, most of which come within half a year.
+function longestWait(status, age) {
+  if (status === 'succeeded') return (age < 190 * DAY && DAY) || (age < 550 * DAY && 7 * DAY);
+  if (status === 'pending') return age < 60 * DAY ? HOUR : DAY;
+  if (status === 'open' || status === 'capturing') return age < 3 * DAY ? 5 * MINUTE : age < 90 * DAY && DAY;
+  return null;
+}
+
+// When to ask the provider next, or null for never. The longer nothing has happened, the longer the wait.
+export function nextCheckOf({ status, changedAt }, now) {
+  const age = (Date.parse(now) - Date.parse(changedAt)) / 1000;
+  const longest = longestWait(status, age);
+  return longest ? addSeconds(now, Math.min(longest, Math.max(MINUTE / 2, age / 8))) : null;
+}
+
+const CHECKS_PER_RUN = 500;
+
+// The youngest first, so that a backlog of old payments never delays a client who is paying now.
+export const dueCheckouts = (db, now) =>
+  db
+    .selectFrom('checkouts')
+    .select(['id', 'workspaceId'])
+    .where('nextCheckAt', '<=', now)
+    .orderBy('changedAt', 'desc')
+    .limit(CHECKS_PER_RUN)
+    .execute();

@@ -1,0 +1,112 @@
+import { CONNECTABLE_PROVIDERS } from '#domain/schemas/payments.js';
+import { exists } from '#server/db/queries.js';
+import { conflict } from '#server/pipeline/errors.js';
+import { findActive } from '../../workspace/index.js';
+import { closeCheckoutsOf, UNSETTLED } from '../checkouts/sync.js';
+import { connectionTo, findConnection, gatewayOf, providerName, refusalFor } from './gateway.js';
+import { seal, unseal } from './sealing.js';
+
+const WEBHOOK_FIELD = { stripe: 'webhookSecret', paypal: 'webhookId' };
+const ACCOUNT_FIELD = { stripe: 'secretKey', paypal: 'clientId' };
+
+const webhookUrlOf = (ctx, provider) => `${ctx.config.publicUrl}/api/webhooks/${provider}/${ctx.workspace.id}`;
+
+const present = (ctx, provider, connection) => ({
+  ...connection,
+  provider,
+  connected: Boolean(connection),
+  webhookUrl: webhookUrlOf(ctx, provider),
+  takesCurrency: Boolean(ctx.providers[provider].stepOf(ctx.workspace.currency)),
+});
+
+export async function listConnections(ctx) {
+  const items = [];
+  for (const provider of CONNECTABLE_PROVIDERS) items.push(present(ctx, provider, await connectionTo(ctx, provider)));
+  return { items, nextCursor: null };
+}
+
+async function store(ctx, provider, before, { secrets, ...changes }) {
+  const sealed = secrets && {
+    sealedSecrets: seal(ctx, secrets),
+    hasWebhook: Boolean(secrets[WEBHOOK_FIELD[provider]]),
+  };
+  const values = { ...changes, ...sealed, provider };
+  const connection = await (before
+    ? ctx.db.update('paymentConnections', before, values)
+    : ctx.db.create('paymentConnections', values));
+  ctx.audit(before ? 'edit' : 'create', 'paymentConnection', connection, {
+    before,
+    label: providerName(ctx, provider),
+  });
+  return present(ctx, provider, connection);
+}
+
+const secretsOf = (ctx, connection) => (connection && unseal(ctx, connection.sealedSecrets)) ?? {};
+
+// Saving depends on no answer from the provider: the test and the webhook's registration are calls of their own.
+export const saveConnection =
+  (provider) =>
+  async (ctx, { testMode: chosenMode, ...typed }) => {
+    const testMode = provider === 'stripe' ? typed.secretKey.includes('_test_') : Boolean(chosenMode);
+    const [webhookField, accountField] = [WEBHOOK_FIELD[provider], ACCOUNT_FIELD[provider]];
+    const earlier = await connectionTo(ctx, provider);
+    // The new keys may be another account's, which could neither see nor close what the old ones opened.
+    if (earlier && secretsOf(ctx, earlier)[accountField] !== typed[accountField]) await closeCheckoutsOf(ctx, provider);
+
+    return ctx.transact(async (tx) => {
+      const before = await connectionTo(tx, provider);
+      const kept = before?.testMode === testMode ? secretsOf(tx, before)[webhookField] : undefined;
+      const secrets = { ...typed, [webhookField]: typed[webhookField] || kept };
+      return store(tx, provider, before, { testMode, secrets });
+    });
+  };
+
+// `webhook` is Stripe's signing secret, or PayPal's webhook id.
+export async function updateConnection(ctx, { provider, webhook, ...changes }) {
+  if (changes.bankAccountId) await findActive(ctx, 'bankAccounts', changes.bankAccountId, 'bankAccountId');
+  const before = await findConnection(ctx, provider);
+  const secrets = webhook ? { ...secretsOf(ctx, before), [WEBHOOK_FIELD[provider]]: webhook } : undefined;
+  return store(ctx, provider, before, { ...changes, secrets });
+}
+
+async function outcomeOf(ctx, provider, successKey, work) {
+  const connection = await findConnection(ctx, provider);
+  try {
+    await work(gatewayOf(ctx, connection));
+    return { ok: true, message: ctx.t(successKey, { provider: providerName(ctx, provider) }) };
+  } catch (error) {
+    const { key, params } = refusalFor(ctx, provider, error);
+    return { ok: false, message: ctx.t(key, params) };
+  }
+}
+
+export const testConnection = (ctx, { provider }) =>
+  outcomeOf(ctx, provider, 'payments:connectionWorks', (gateway) => gateway.test());
+
+export async function registerWebhook(ctx, { provider }) {
+  if (!ctx.config.publicUrl.startsWith('https:')) return { ok: false, message: ctx.t('payments:noPublicAddress') };
+  return outcomeOf(ctx, provider, 'payments:webhookRegistered', async (gateway) => {
+    const webhook = await gateway.registerWebhook(webhookUrlOf(ctx, provider));
+    await ctx.transact((tx) => updateConnection(tx, { provider, webhook }));
+  });
+}
+
+// Without the keys we would never learn how a live payment or refund that is under way ends.
+export async function removeConnection(ctx, { provider }) {
+  await findConnection(ctx, provider);
+  await closeCheckoutsOf(ctx, provider);
+  await ctx.transact(async (tx) => {
+    const connection = await findConnection(tx, provider);
+    const checkouts = tx.db.selectFrom('checkouts').where('provider', '=', provider).where('status', 'in', UNSETTLED);
+    const refunds = tx.db
+      .selectFrom('refunds')
+      .where('method', '=', provider)
+      .where('status', 'in', ['requested', 'pending']);
+    const label = providerName(tx, provider);
+    if (!connection.testMode && ((await exists(checkouts)) || (await exists(refunds)))) {
+      throw conflict('payments:connectionInUse', { provider: label });
+    }
+    await tx.db.remove('paymentConnections', connection.id);
+    tx.audit('delete', 'paymentConnection', connection, { label });
+  });
+}

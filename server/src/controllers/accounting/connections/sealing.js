@@ -1,0 +1,27 @@
+import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { keyFor } from '#server/config/secret.js';
+
+const [CIPHER, TAG] = ['aes-256-gcm', { authTagLength: 16 }];
+
+const keyOf = (ctx) => keyFor(ctx.config.secret, 'payment connections');
+
+// The workspace is authenticated too, so sealed keys copied to another workspace's row do not open.
+export function seal(ctx, secrets) {
+  const nonce = randomBytes(12);
+  const cipher = createCipheriv(CIPHER, keyOf(ctx), nonce, TAG).setAAD(Buffer.from(ctx.workspace.id));
+  const sealed = Buffer.concat([cipher.update(JSON.stringify(secrets)), cipher.final()]);
+  return [nonce, cipher.getAuthTag(), sealed].map((part) => part.toString('base64url')).join('.');
+}
+
+// Null when the server's secret is no longer the one that sealed them.
+export function unseal(ctx, text) {
+  const [nonce, tag, sealed] = text.split('.').map((part) => Buffer.from(part, 'base64url'));
+  try {
+    const decipher = createDecipheriv(CIPHER, keyOf(ctx), nonce, TAG)
+      .setAAD(Buffer.from(ctx.workspace.id))
+      .setAuthTag(tag);
+    return JSON.parse(Buffer.concat([decipher.update(sealed), decipher.final()]));
+  } catch {
+    return null;
+  }
+}

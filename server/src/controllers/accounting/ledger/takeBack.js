@@ -1,0 +1,91 @@
+import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
+import { total } from '#server/db/queries.js';
+import { placeCash } from './placeCash.js';
+import { postEntry } from './postEntry.js';
+import { appliedCredit, CREDIT_MOVES, creditOf, entriesWhere, sumOver } from './sums.js';
+
+const detailsOf = ({ id, kind, side, partyId, paymentId, bankAccountId, note }) => ({
+  ...{ kind, side, partyId, paymentId, bankAccountId, note },
+  refundId: id,
+});
+
+// The places where a party's money can be. Each gives up to `most` of what is still wanted.
+function sourcesFor(ctx, refund, invoiceId) {
+  const { partyId, side } = refund;
+  let wanted = refund.amount;
+
+  async function take(column, most, documentId) {
+    const amount = Math.min(wanted, most);
+    if (amount <= 0) return;
+    wanted -= amount;
+    const document = documentId && (await ctx.db.find('documents', documentId));
+    await postEntry(ctx, { ...detailsOf(refund), document, cash: -amount, [column]: -amount });
+  }
+
+  const credit = async (most = Infinity) => take('credit', Math.min(most, await creditOf(ctx, refund)), invoiceId);
+
+  const invoice = async (id, most = Infinity) =>
+    take('paid', Math.min(most, (await ctx.db.find('documents', id)).paidAmount), id);
+
+  async function spentCredit(most = Infinity) {
+    let missing = Math.min(wanted, most) - (await creditOf(ctx, refund));
+    for (const applied of missing > 0 ? await appliedCredit(ctx, { partyId, side }) : []) {
+      const amount = Math.min(missing, applied.amount);
+      if (amount === 0) break;
+      missing -= amount;
+      const document = await ctx.db.find('documents', applied.documentId);
+      await postEntry(ctx, { kind: 'creditWithdrawn', document, credited: -amount, credit: amount });
+    }
+    await credit(most);
+  }
+
+  async function otherInvoices() {
+    if (wanted === 0) return;
+    const paid = ctx.db.selectFrom('documents').select('id').where('partyId', '=', partyId).where('paidAmount', '>', 0);
+    const type = INVOICE_TYPE_OF_SIDE[side];
+    for (const { id } of await paid.where('type', '=', type).orderBy('id', 'desc').execute())
+      if (wanted) await invoice(id);
+  }
+
+  return { credit, invoice, spentCredit, otherInvoices, nowhere: () => take('unrecovered', Infinity, invoiceId) };
+}
+
+// Books money going back to the payer. It never refuses, as the provider has already moved the money.
+// It undoes the payment's own effects first: the credit that its invoice gave rise to, then the invoice, then the
+// invoices on which that credit was spent. If the credit was paid out instead, the client owes it on other invoices.
+export async function takeBack(ctx, refund, payment) {
+  const from = sourcesFor(ctx, refund, payment?.documentId);
+  if (refund.kind === 'creditRefund') await from.credit();
+  if (payment) {
+    const { id: paymentId, documentId } = payment;
+    const creditFromInvoice = () =>
+      sumOver(entriesWhere(ctx, { documentId }).where('kind', 'not in', CREDIT_MOVES), 'credit');
+    await from.credit(await creditFromInvoice());
+    await from.invoice(documentId, await sumOver(entriesWhere(ctx, { documentId, paymentId }), 'paid'));
+    await from.spentCredit(await creditFromInvoice());
+    await from.invoice(documentId);
+  }
+  await from.spentCredit();
+  await from.otherInvoices();
+  await from.nowhere();
+}
+
+// A refund failed or a chargeback was won: the money returns to where it was taken from, as far as there is still room.
+// Answers how much went to the client's credit instead.
+export async function giveBack(ctx, refund) {
+  const details = { ...detailsOf(refund), kind: refund.kind === 'chargeback' ? 'chargebackWon' : 'refundFailed' };
+  const taken = await entriesWhere(ctx, { refundId: refund.id })
+    .select(['documentId', ...['cash', 'credit', 'unrecovered'].map((column) => total(column).as(column))])
+    .groupBy('documentId')
+    .execute();
+  let excess = 0;
+  for (const { documentId, cash, credit, unrecovered } of taken) {
+    const document = await ctx.db.find('documents', documentId);
+    const owed = Math.min(-cash, Math.max(0, -unrecovered));
+    const held = Math.min(-cash - owed, Math.max(0, -credit));
+    if (owed + held) await postEntry(ctx, { ...details, document, cash: owed + held, credit: held, unrecovered: owed });
+    const rest = -cash - owed - held;
+    excess += held + (rest > 0 ? (await placeCash(ctx, document, rest, details)).entry.credit : 0);
+  }
+  return excess;
+}

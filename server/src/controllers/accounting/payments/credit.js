@@ -1,0 +1,51 @@
+import { AREA_OF_SIDE, sideOf } from '#domain/documents.js';
+import { filtered, page } from '#server/db/queries.js';
+import { conflict } from '#server/pipeline/errors.js';
+import { presentDocument } from '../documents/find.js';
+import { recordEvent } from '../documents/history.js';
+import { findIssuedInvoice } from '../documents/returns.js';
+import { postEntry } from '../ledger/postEntry.js';
+import { appliedCredit, creditOf, sumOver } from '../ledger/sums.js';
+import { withRefunds } from './read.js';
+
+const LATEST = 20;
+
+// Credit that is not already on its way back through a provider.
+export async function freeCreditOf(ctx, { partyId, side }) {
+  const leaving = filtered(ctx.db.selectFrom('refunds'), { partyId, side, kind: 'creditRefund', status: 'requested' });
+  return Math.max(0, (await creditOf(ctx, { partyId, side })) - (await sumOver(leaving, 'amount')));
+}
+
+// A party's credit, the online payments that it could go back through, and its latest refunds.
+export async function showCredit(ctx, { id: partyId, side = 'sales' }) {
+  const credit = await freeCreditOf(ctx, { partyId, side });
+  ctx.demand(AREA_OF_SIDE[side]);
+  const latest = async (query) => (await page(query.selectAll(), { limit: LATEST }, ['date', 'id'], 'desc')).items;
+  const online = filtered(ctx.db.selectFrom('payments'), { partyId, side }).where('providerRef', 'is not', null);
+  const payments = credit > 0 ? await withRefunds(ctx, await latest(online)) : [];
+  const refunds = await latest(filtered(ctx.db.selectFrom('refunds'), { partyId, side, kind: 'creditRefund' }));
+  return { credit, payments: payments.filter(({ refundable }) => refundable > 0), refunds };
+}
+
+async function moveCredit(ctx, before, kind, credited) {
+  const { document } = await postEntry(ctx, { kind, document: before, credited, credit: -credited });
+  await recordEvent(ctx, document, kind, { amount: Math.abs(credited) });
+  ctx.audit('edit', 'document', document, { before });
+  return presentDocument(ctx, document);
+}
+
+export async function applyCredit(ctx, { id, amount }) {
+  const invoice = await findIssuedInvoice(ctx, id);
+  if (invoice.balance === 0) throw conflict('documents:nothingDue', { number: invoice.number });
+  const credit = await freeCreditOf(ctx, { partyId: invoice.partyId, side: sideOf(invoice) });
+  if (credit === 0) throw conflict('payments:noCredit');
+  if (amount > credit) throw conflict('payments:notEnoughCredit', { credit: ctx.money(credit) }, 'amount');
+  return moveCredit(ctx, invoice, 'creditApplied', amount ?? Math.min(credit, invoice.balance));
+}
+
+export async function withdrawCredit(ctx, { id }) {
+  const invoice = await findIssuedInvoice(ctx, id);
+  const [applied] = await appliedCredit(ctx, { documentId: id });
+  if (!applied) throw conflict('payments:noCreditApplied', { number: invoice.number });
+  return moveCredit(ctx, invoice, 'creditWithdrawn', -applied.amount);
+}

@@ -1,0 +1,54 @@
+import { AREA_OF_SIDE } from '#domain/documents.js';
+import { clearChargebackProblems, clearRefundProblems, flagProblem } from '../attention/problems.js';
+import { recordEvent } from '../documents/history.js';
+import { entriesWhere, sumOver } from '../ledger/sums.js';
+import { giveBack, takeBack } from '../ledger/takeBack.js';
+
+// A provider takes a refund out of the merchant's balance at once, even while it is pending.
+export const isBooked = ({ status }) => status === 'pending' || status === 'succeeded';
+
+async function book(ctx, refund, payment) {
+  await takeBack(ctx, refund, payment);
+  if (!payment) return;
+  const invoice = await ctx.db.find('documents', payment.documentId);
+  const about = { paymentId: payment.id, refundId: refund.id, amount: refund.amount };
+  const isChargeback = refund.kind === 'chargeback';
+  await recordEvent(ctx, invoice, isChargeback ? 'chargedBack' : 'refunded', {
+    amount: refund.amount,
+    relatedId: payment.id,
+    note: refund.note,
+  });
+  await (isChargeback ? flagProblem(ctx, 'chargedBack', invoice, about) : clearRefundProblems(ctx, payment.id));
+  const lost = -(await sumOver(entriesWhere(ctx, { refundId: refund.id }), 'unrecovered'));
+  if (lost > 0) await flagProblem(ctx, 'unrecovered', invoice, { ...about, amount: lost });
+}
+
+async function undo(ctx, before, payment) {
+  const excess = isBooked(before) ? await giveBack(ctx, before) : 0;
+  const invoice = await ctx.db.find('documents', payment.documentId);
+  const about = { paymentId: payment.id, refundId: before.id, amount: before.amount };
+  const isChargeback = before.kind === 'chargeback';
+  await recordEvent(ctx, invoice, isChargeback ? 'chargebackWon' : 'refundFailed', {
+    amount: before.amount,
+    relatedId: payment.id,
+  });
+  await clearChargebackProblems(ctx, before.id);
+  if (!isChargeback) await flagProblem(ctx, 'refundFailed', invoice, about);
+  else if (excess) await flagProblem(ctx, 'overpaid', invoice, { ...about, amount: excess });
+}
+
+// The one function that changes a refund's status, and the books with it.
+// `quietly` is for a refusal that the person who asked is about to read.
+export async function moveRefund(ctx, before, changes, { quietly = false } = {}) {
+  const refund = await ctx.db.update('refunds', before, changes);
+  if (refund.status === before.status) return refund;
+  const payment = refund.paymentId && (await ctx.db.find('payments', refund.paymentId));
+  if (isBooked(refund) && !isBooked(before)) await book(ctx, refund, payment);
+  if (refund.status === 'failed' && !quietly) await undo(ctx, before, payment);
+
+  const { name } = await ctx.db.find('clients', refund.partyId);
+  const audited = { status: [before.status, refund.status], amount: [null, refund.amount] };
+  ctx.audit('refund', refund.kind, refund, { module: AREA_OF_SIDE[refund.side], label: name, changes: audited });
+  ctx.emit([`client:${refund.partyId}`], 'changed');
+  return refund;
+}

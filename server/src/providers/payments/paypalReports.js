@@ -1,0 +1,65 @@
+import { fromMajorText } from '#domain/money.js';
+import { refundReport } from './reports.js';
+
+const CAPTURE_STATUSES = { PENDING: 'pending', DECLINED: 'failed', DENIED: 'failed', FAILED: 'failed' };
+const ORDER_STATUSES = { APPROVED: 'approved', VOIDED: 'expired' };
+const REFUND_STATUSES = { COMPLETED: 'succeeded', FAILED: 'failed', CANCELLED: 'failed' };
+
+export const paymentsOf = (order) => order.purchase_units?.[0]?.payments ?? {};
+
+// An order reads COMPLETED even when its capture is pending or declined, so only the capture is believed.
+export function orderReport(order, currency) {
+  const capture = paymentsOf(order).captures?.[0];
+  if (!capture) return { checkoutRef: order.id, status: ORDER_STATUSES[order.status] ?? 'open' };
+  return {
+    checkoutRef: order.id,
+    status: CAPTURE_STATUSES[capture.status] ?? 'succeeded',
+    paymentRef: capture.id,
+    amount: capture.amount && fromMajorText(capture.amount.value, currency),
+    currency: capture.amount?.currency_code,
+  };
+}
+
+// A reversal is a refund record too, with its amount below zero.
+export const paypalRefundReport = (refund, currency) =>
+  refundReport({
+    ref: refund.id,
+    ourId: refund.invoice_id,
+    amount: refund.amount && Math.abs(fromMajorText(refund.amount.value, currency)),
+    status: REFUND_STATUSES[refund.status] ?? 'pending',
+  });
+
+export const chargebackReport = ({ ref, amount }, status) => refundReport({ kind: 'chargeback', ref, amount, status });
+
+export const reversalReport = (resource, currency) =>
+  chargebackReport(paypalRefundReport(resource, currency), 'succeeded');
+
+export const captureOfRefund = (refund) =>
+  refund.links
+    ?.find(({ rel }) => rel === 'up')
+    ?.href.split('/')
+    .at(-1);
+
+export const PAYPAL_EVENTS = [
+  'CHECKOUT.ORDER.APPROVED',
+  'CHECKOUT.PAYMENT-APPROVAL.REVERSED',
+  ...['COMPLETED', 'PENDING', 'DECLINED', 'DENIED', 'REFUNDED', 'REVERSED'].map((name) => `PAYMENT.CAPTURE.${name}`),
+  'CUSTOMER.DISPUTE.RESOLVED',
+];
+
+// Most events only say where to look, and the order is then read.
+export function eventNews({ event_type: type, resource }, currency) {
+  if (!resource || !PAYPAL_EVENTS.includes(type)) return null;
+  if (type.startsWith('CHECKOUT.')) return { checkoutRef: resource.order_id ?? resource.id, askProvider: true };
+  if (type.startsWith('CUSTOMER.')) {
+    return { paymentRef: resource.disputed_transactions?.[0]?.seller_transaction_id, askProvider: true };
+  }
+  const paymentRef = captureOfRefund(resource);
+  if (type.endsWith('REFUNDED')) return { paymentRef, refunds: [paypalRefundReport(resource, currency)] };
+  if (type.endsWith('REVERSED')) return { paymentRef, refunds: [reversalReport(resource, currency)] };
+  return {
+    checkoutRef: resource.supplementary_data?.related_ids?.order_id,
+    paymentRef: resource.id,
+    askProvider: true,
+  };
+}

@@ -1,0 +1,90 @@
+import { stripeStep, toStripe } from './currencies.js';
+import { failureFor, ProviderFailure, TIMEOUT_MS, when } from './failure.js';
+import { disputeReports, eventNews, sessionReport, STRIPE_EVENTS, stripeRefundReport } from './stripeReports.js';
+
+const loadSdk = async () => (await import('stripe')).default;
+
+function addressOf(apiUrl) {
+  if (!apiUrl) return {};
+  const { hostname, port, protocol } = new URL(apiUrl);
+  return { host: hostname, port: port || (protocol === 'http:' ? 80 : 443), protocol: protocol.slice(0, -1) };
+}
+
+// The interface that all three providers share is described in docs/payments.md.
+export function createStripe({ stripeApiUrl }, { timeoutMs = TIMEOUT_MS } = {}) {
+  function connect({ secretKey, webhookSecret }, { currency }) {
+    async function call(work) {
+      const Stripe = await loadSdk();
+      // With fetch the time-out covers the whole call. With Node's own client it covers only silence.
+      const options = { httpClient: Stripe.createFetchHttpClient(), timeout: timeoutMs, maxNetworkRetries: 0 };
+      try {
+        return await work(new Stripe(secretKey, { ...addressOf(stripeApiUrl), ...options, telemetry: false }));
+      } catch (error) {
+        throw error instanceof Stripe.errors.StripeError ? failureFor(error.statusCode, error.message) : error;
+      }
+    }
+
+    const readSession = (ref) => call((it) => it.checkout.sessions.retrieve(ref, { expand: ['payment_intent'] }));
+    const inspect = async ({ providerRef }) => sessionReport(await readSession(providerRef), currency);
+
+    return {
+      inspect,
+      test: () => call((it) => it.checkout.sessions.list({ limit: 1 })),
+
+      async start({ id, amount, title, returnUrl }) {
+        const price = { currency: currency.toLowerCase(), unit_amount: toStripe(amount, currency) };
+        const request = {
+          mode: 'payment',
+          line_items: [{ quantity: 1, price_data: { ...price, product_data: { name: title } } }],
+          client_reference_id: id,
+          payment_intent_data: { description: title, metadata: { checkoutId: id } },
+          adaptive_pricing: { enabled: false },
+          success_url: returnUrl,
+          cancel_url: returnUrl,
+        };
+        const session = await call((it) => it.checkout.sessions.create(request, { idempotencyKey: id }));
+        return { ref: session.id, url: session.url };
+      },
+
+      // Stripe refuses to expire a session that has just been paid.
+      close: (checkout) =>
+        call((it) => it.checkout.sessions.expire(checkout.providerRef)).then(
+          () => ({ status: 'expired' }),
+          when(['refused', 'missing'], () => inspect(checkout)),
+        ),
+
+      async refund(payment, { id, amount }) {
+        const request = {
+          payment_intent: payment.providerRef,
+          amount: toStripe(amount, currency),
+          metadata: { refundId: id },
+        };
+        return stripeRefundReport(await call((it) => it.refunds.create(request, { idempotencyKey: id })), currency);
+      },
+
+      async listRefunds({ payment }) {
+        const refunds = await call((it) => it.refunds.list({ payment_intent: payment.providerRef, limit: 100 }));
+        return refunds.data.toReversed().map((refund) => stripeRefundReport(refund, currency));
+      },
+
+      async listChargebacks({ payment }) {
+        const disputes = await call((it) => it.disputes.list({ payment_intent: payment.providerRef, limit: 100 }));
+        return disputes.data.flatMap((dispute) => disputeReports(dispute, currency));
+      },
+
+      async registerWebhook(url) {
+        const request = { url, enabled_events: STRIPE_EVENTS, api_version: (await loadSdk()).API_VERSION };
+        return (await call((it) => it.webhookEndpoints.create(request))).secret;
+      },
+
+      async readWebhook(body, headers) {
+        const { webhooks } = await loadSdk();
+        const verified = webhooks.constructEventAsync(body, headers['stripe-signature'], webhookSecret);
+        const event = await verified.catch(() => Promise.reject(new ProviderFailure('signature')));
+        return eventNews(event, currency);
+      },
+    };
+  }
+
+  return { connect, stepOf: stripeStep };
+}

@@ -1,0 +1,76 @@
+import { fromStripe } from './currencies.js';
+import { refundReport } from './reports.js';
+
+const idOf = (reference) => reference?.id ?? reference;
+
+// A completed session that is unpaid is a bank debit: only its PaymentIntent says whether that is still under way.
+function statusOf({ status, payment_status: paymentStatus, payment_intent: intent }) {
+  if (paymentStatus === 'paid') return 'succeeded';
+  if (status !== 'complete') return status === 'expired' ? 'expired' : 'open';
+  if (intent?.status === 'succeeded') return 'succeeded';
+  return ['requires_payment_method', 'canceled'].includes(intent?.status) ? 'failed' : 'pending';
+}
+
+export const sessionReport = (session, currency, status = statusOf(session)) => ({
+  checkoutRef: session.id,
+  status,
+  paymentRef: idOf(session.payment_intent),
+  amount: session.amount_total && fromStripe(session.amount_total, currency),
+  currency: session.currency?.toUpperCase(),
+});
+
+const REFUND_STATUSES = { succeeded: 'succeeded', failed: 'failed', canceled: 'failed' };
+
+export const stripeRefundReport = (refund, currency) =>
+  refundReport({
+    ref: refund.id,
+    ourId: refund.metadata?.refundId,
+    amount: fromStripe(refund.amount, currency),
+    status: REFUND_STATUSES[refund.status] ?? 'pending',
+  });
+
+// Funds are withdrawn and reinstated in turn, so the number of moves tells where they are. An inquiry moves none.
+function movesOf({ status, balance_transactions: moves }) {
+  const count = Math.max(
+    moves?.length ?? 0,
+    ['needs_response', 'under_review', 'lost', 'won'].includes(status) ? 1 : 0,
+  );
+  return status === 'won' ? count + (count % 2) : count;
+}
+
+export function disputeReports(dispute, currency) {
+  const moves = movesOf(dispute);
+  if (moves === 0) return [];
+  const [ref, amount] = [dispute.id, fromStripe(dispute.amount, currency)];
+  return [
+    refundReport({ kind: 'chargeback', ref, amount, status: moves % 2 ? 'succeeded' : 'failed', step: moves + 1 }),
+  ];
+}
+
+const SESSION_EVENTS = {
+  'checkout.session.completed': (session) => statusOf({ ...session, status: 'complete' }),
+  'checkout.session.async_payment_succeeded': () => 'succeeded',
+  'checkout.session.async_payment_failed': () => 'failed',
+  'checkout.session.expired': () => 'expired',
+};
+
+export const STRIPE_EVENTS = [
+  ...Object.keys(SESSION_EVENTS),
+  ...['created', 'updated', 'failed'].map((name) => `refund.${name}`),
+  ...['created', 'closed', 'funds_withdrawn', 'funds_reinstated'].map((name) => `charge.dispute.${name}`),
+];
+
+// A signed event says all that we need, so money is booked even while Stripe's API is down.
+export function eventNews({ type = '', data }, currency) {
+  const object = data?.object;
+  if (!object) return null;
+  if (Object.hasOwn(SESSION_EVENTS, type)) {
+    return { checkoutRef: object.id, payment: sessionReport(object, currency, SESSION_EVENTS[type](object)) };
+  }
+  const paymentRef = idOf(object.payment_intent);
+  if (/^(charge\.)?refund\./.test(type)) return { paymentRef, refunds: [stripeRefundReport(object, currency)] };
+  if (type.startsWith('charge.dispute.')) return { paymentRef, refunds: disputeReports(object, currency) };
+  if (type !== 'charge.refunded') return null;
+  const refunds = object.refunds?.data?.map((refund) => stripeRefundReport(refund, currency));
+  return { paymentRef, refunds, askProvider: !refunds?.length };
+}
