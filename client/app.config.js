@@ -5,6 +5,10 @@ const { version } = require('./package.json');
 const [, name] = /APP_NAME = '(.+)'/.exec(readFileSync(require.resolve('../domain/brand.js'), 'utf8'));
 const identifier = process.env.APP_IDENTIFIER ?? 'org.example.businesssuite';
 
+if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_API_URL) {
+  throw new Error('Set EXPO_PUBLIC_API_URL to the address of your server.');
+}
+
 module.exports = {
   name,
   slug: 'business-suite',

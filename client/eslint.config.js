@@ -47,4 +47,5 @@ module.exports = [
   imports(under('platform'), FEATURES, COMPONENTS, API),
   imports([...under('test'), '**/*.test.{js,jsx}']),
   { files: ['**/*.config.js', ...under('test')], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['public/sw.js'], languageOptions: { globals: { self: 'readonly', caches: 'readonly' } } },
 ];

@@ -5,6 +5,8 @@ const { withNativeWind } = require('nativewind/metro');
 const domain = path.resolve(__dirname, '../domain');
 const config = getDefaultConfig(__dirname);
 
+// The web build embeds the app's version in a file that Metro caches.
+config.cacheVersion = require('./package.json').version;
 config.watchFolders = [domain];
 config.resolver.resolveRequest = (context, name, platform) => {
   if (name.startsWith('#domain/')) return context.resolveRequest(context, path.join(domain, name.slice(8)), platform);

@@ -60,6 +60,11 @@ export async function restoreSession() {
   if (stored) await (me ? openAccount(me) : reloadMe());
 }
 
+// For a start that found tokens, but could not learn whose they are.
+export async function resumeSession() {
+  if (tokens.get() && !useSession.getState().me) await reloadMe().catch(() => {});
+}
+
 // As a query, the user is read again whenever everything else is.
 export const useCurrentMe = () => useQuery({ queryKey: ['session'], queryFn: reloadMe });
 

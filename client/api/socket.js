@@ -32,7 +32,7 @@ export function useSocketEvent(event, handler) {
 export async function emitWithAck(event, payload) {
   const sent = socket.timeout(10_000).emitWithAck(event, payload);
   const answer = await sent.catch(() => ({ error: { code: 'noAnswer' } }));
-  if (answer?.error) throw new ApiError({ status: answer.error.code === 'noAnswer' ? 0 : 400, ...answer.error });
+  if (answer?.error) throw new ApiError({ ...answer.error, status: answer.status });
   return answer;
 }
 

@@ -3,8 +3,16 @@ import { colorScheme } from 'nativewind';
 // index.html draws the splash.
 export function holdSplash() {}
 
+// Browsers allow this only over HTTPS and on localhost.
+async function keepForOffline() {
+  await navigator.serviceWorker.register('/sw.js');
+  const { active } = await navigator.serviceWorker.ready;
+  active.postMessage(performance.getEntriesByType('resource').map(({ name }) => new URL(name).pathname));
+}
+
 export function hideSplash() {
   document.getElementById('splash')?.remove();
+  if (!__DEV__) keepForOffline().catch(() => {});
 }
 
 export function describePage({ scheme, language }) {

@@ -1,6 +1,4 @@
 import Constants from 'expo-constants';
 
-export const SERVER_URL = (process.env.EXPO_PUBLIC_API_URL ?? Constants.expoConfig.extra?.apiUrl ?? '').replace(
-  /\/$/,
-  '',
-);
+// app.config.js takes it from EXPO_PUBLIC_API_URL.
+export const SERVER_URL = (Constants.expoConfig.extra?.apiUrl ?? '').replace(/\/$/, '');

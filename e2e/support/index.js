@@ -6,6 +6,9 @@ import { startServer } from './server.js';
 
 export { expect };
 
+const named = (role) => (within, name) => within.getByRole(role, { name, exact: true });
+export const [button, field, heading] = ['button', 'textbox', 'heading'].map(named);
+
 export const test = base.extend({
   serverEnv: [{}, { option: true, scope: 'worker' }],
   workspace: [{}, { option: true }],

@@ -1,5 +1,5 @@
 import { reactions, request } from '@/api/http';
-import { restoreSession } from '@/api/session';
+import { restoreSession, resumeSession } from '@/api/session';
 import { loadFonts } from '@/platform/fonts';
 import { storage } from '@/platform/storage';
 import { useStartup } from '@/store/startup';
@@ -17,6 +17,7 @@ export async function fetchSettings() {
   const settings = await request({ url: '/settings', anonymous: true, timeout: CHECKS_TIMEOUT });
   // A hotel's sign-in page also answers 200, and must not replace what is known.
   if (typeof settings?.maintenance !== 'boolean') return;
+  if (useStartup.getState().checked && !settings.maintenance) await resumeSession();
   useStartup.setState({ settings });
   await storage.write(SETTINGS, settings);
 }

@@ -1,0 +1,22 @@
+function projectFor(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    // The shared rules and their libraries come from the app, as they do in Metro.
+    modulePaths: ['<rootDir>/node_modules'],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/mocks/empty.js',
+      '^(yup|big\\.js)$': '<rootDir>/node_modules/$1',
+      '^axios$': '<rootDir>/node_modules/axios/dist/browser/axios.cjs',
+      ...preset.moduleNameMapper,
+    },
+    transformIgnorePatterns: [
+      preset.transformIgnorePatterns[0].replace('(?!(', '(?!(nativewind|@shopify|'),
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };

@@ -1,0 +1,44 @@
+import { beforeEach, jest } from '@jest/globals';
+import { resetPhone } from './phone';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () => require('./phone').netInfo);
+jest.mock('expo-secure-store', () => require('./phone').secureStore);
+jest.mock('expo-splash-screen', () => require('./phone').splashScreen);
+jest.mock('expo-local-authentication', () => require('./phone').localAuthentication);
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  ...jest.requireActual('expo-constants'),
+  default: require('./phone').constants,
+}));
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', regionCode: 'US', currencyCode: 'USD' }],
+  getCalendars: () => [{ timeZone: 'UTC' }],
+}));
+jest.mock('socket.io-client', () => require('./mocks/socket'));
+
+// Nothing is laid out under jest, so the list is told its size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(72),
+  };
+});
+
+// require.context belongs to Metro.
+jest.mock('@/config/localeFiles', () => ({
+  localeFiles: ['../domain/locales', 'locales'].map((folder) => require('./mocks/context').filesIn(folder, /\.json$/)),
+}));
+jest.mock('@/features/home/entryFiles', () => ({
+  entryFiles: require('./mocks/context').filesIn('features', /^\.\/[^/]+\/entries\.jsx?$/),
+}));
+
+beforeEach(resetPhone);
