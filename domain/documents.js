@@ -23,6 +23,12 @@ export const ISSUED_STATUSES = STATUSES.filter((status) => status !== 'draft' &&
 export const INVOICE_TYPE_OF_SIDE = { sales: 'salesInvoice', purchases: 'purchaseInvoice' };
 export const AREA_OF_SIDE = { sales: 'invoices', purchases: 'purchases' };
 
+// A side's invoice and its return.
+export const typesBookedOn = (side) => [
+  INVOICE_TYPE_OF_SIDE[side],
+  DOCUMENT_TYPES[INVOICE_TYPE_OF_SIDE[side]].returnType,
+];
+
 export const areaOf = ({ type }) => DOCUMENT_TYPES[type].area;
 export const sideOf = ({ type }) => DOCUMENT_TYPES[type].side;
 export const isInvoice = ({ type }) => DOCUMENT_TYPES[type].sign === 1;

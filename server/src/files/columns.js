@@ -1,6 +1,7 @@
 // A shape calls both of these "integer". A test fails when a list has an integer that is in neither set.
 const names = (text) => new Set(text.split(/\s+/));
-export const MONEY_FIELDS = names(`amount balance cost credit creditedAmount openingBalance paidAmount payable price
+export const MONEY_FIELDS =
+  names(`amount balance cost credit creditedAmount moneyIn moneyOut openingBalance paidAmount payable price
   revenue subtotal supplierCredit tax taxTotal total unitPrice`);
 export const COUNT_FIELDS = names('daysOverdue paymentTerms qty quantity reorderLevel stock');
 

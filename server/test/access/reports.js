@@ -15,6 +15,18 @@ const REPORTS = {
   statement: ['invoices:view purchases:view', (it) => ({ partyId: it.client.id, side: 'sales', ...period() })],
 };
 
-export const routes = Object.fromEntries(
-  Object.entries(REPORTS).flatMap(([path, row]) => ['', '.csv'].map((as) => [`GET /reports/${path}${as}`, row])),
+const reportRoutes = Object.fromEntries(
+  Object.entries(REPORTS).flatMap(([path, row]) =>
+    ['', '.csv', '.pdf'].map((as) => [`GET /reports/${path}${as}`, row]),
+  ),
 );
+
+export const routes = {
+  ...reportRoutes,
+  'GET /reports/collections': ['invoices:view', period],
+  'GET /insights/charts': ['insights:view'],
+  'GET /insights/calendar': ['insights:view', () => ({ month: '2027-01' })],
+  'GET /insights/calendar/entries': ['insights:view', () => ({ kind: 'invoices', date: '2027-01-31' })],
+  'GET /exports/period.zip': ['invoices:view+purchases:view', period],
+  'GET /exports/workspace.zip': ['settings:view+owner'],
+};

@@ -1,1 +1,3 @@
 export { showDashboard } from './dashboard.js';
+export { CALENDAR_KINDS, listCalendarEntries, showCalendar } from './calendar.js';
+export { showCharts } from './charts.js';

@@ -14,6 +14,8 @@ export async function up({ table, index }) {
     { key: ['workspaceId', 'month', 'itemId'] },
   );
 
+  await index('ledgerEntries', ['workspaceId', 'date', 'id']);
+
   // Totals by client would be nearly as many rows as the invoices, so this index stands in for them.
   await index('documents', ['workspaceId', 'partyId', 'issueDate', 'type', 'subtotal'], {
     name: 'revenue',

@@ -2,12 +2,17 @@ import { AREA_OF_SIDE } from '#domain/documents.js';
 import { AGEING_BANDS } from '#domain/figures.js';
 import { LIMITS } from '#domain/limits.js';
 import { REPORTS } from '#domain/reports.js';
-import { choice, date, id, integer, object, text } from '#domain/schemas/fields.js';
+import { choice, date, id, integer, listOf, object, text } from '#domain/schemas/fields.js';
 import { csvStyleSchema, periodSchema } from '#domain/schemas/reports.js';
-import { downloadReportCsv, showReport } from '#server/controllers/accounting/index.js';
+import {
+  downloadReportCsv,
+  downloadReportPdf,
+  listCollections,
+  showReport,
+} from '#server/controllers/accounting/index.js';
 import { staff } from '#server/pipeline/access.js';
 import { get } from '#server/pipeline/declare.js';
-import { fields, RAW } from '#server/pipeline/shapes.js';
+import { fields, pageOf, RAW } from '#server/pipeline/shapes.js';
 
 const paged = (row, sums) => ({ total: 'integer', ...sums, count: 'integer', rows: [row], nextCursor: 'string' });
 
@@ -24,6 +29,11 @@ const STATEMENT = {
   ...fields('integer', 'opening closing count'),
   rows: [ENTRY],
 };
+const COLLECTION = {
+  date: 'date',
+  ...fields('string', 'id kind partyName number method documentId'),
+  amount: 'integer',
+};
 
 const onDay = object({ asOf: date() });
 const ofParty = periodSchema.shape({ partyId: id().required(), side: choice(Object.keys(AREA_OF_SIDE)) });
@@ -39,6 +49,7 @@ function report(name, input, output) {
   return [
     at('', showReport(name), { input: output.nextCursor ? input.concat(paging) : input, output }),
     at('.csv', downloadReportCsv(name), { input: input.concat(csvStyleSchema), output: RAW }),
+    at('.pdf', downloadReportPdf(name), { input, output: RAW }),
   ];
 }
 
@@ -53,4 +64,8 @@ export default [
   report('tax', periodSchema, { ...TAX, rows: [{ taxRate: 'number', ...TAX }] }),
   report('stockValue', object({}), paged({ ...ITEM, cost: 'integer' })),
   report('statement', ofParty, STATEMENT),
+  get('/reports/collections', staff('invoices', 'view'), listCollections, {
+    input: periodSchema.concat(listOf()),
+    output: pageOf(COLLECTION),
+  }),
 ].flat();

@@ -1,8 +1,6 @@
 import { sql } from 'kysely';
-import { DOCUMENT_TYPES, TYPE_NAMES } from '#domain/documents.js';
+import { typesBookedOn } from '#domain/documents.js';
 import { IS_BOOKED } from './lineTotals.js';
-
-const typesBookedOn = (side) => TYPE_NAMES.filter((it) => DOCUMENT_TYPES[it].side === side && DOCUMENT_TYPES[it].sign);
 
 const hasLine = (condition) =>
   sql`exists (select 1 from "documentLines" as lines where lines."documentId" = documents.id and ${condition})`;

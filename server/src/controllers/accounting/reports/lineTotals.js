@@ -11,10 +11,10 @@ export const QTY_SCALE = 10_000;
 export const IS_BOOKED = sql`type <> 'proposal' and status not in ('draft', 'void') and not imported`;
 export const IS_REVENUE = sql`type in ('salesInvoice', 'salesReturn') and status not in ('draft', 'void') and not imported`;
 
-export const SIDE = sql`case when type in ('salesInvoice', 'salesReturn') then 'sales' else 'purchases' end`;
+const SIDE = sql`case when type in ('salesInvoice', 'salesReturn') then 'sales' else 'purchases' end`;
 export const signed = (value) => sql`case when type in ('salesReturn', 'purchaseReturn') then -1 else 1 end * ${value}`;
 
-export const linesWithDocuments = (ctx) =>
+const linesWithDocuments = (ctx) =>
   ctx.db
     .selectFrom('documents')
     .innerJoin('documentLines as lines', (join) =>
@@ -31,6 +31,19 @@ export const itemSalesFromLines = (ctx) =>
     ])
     .where(IS_REVENUE)
     .groupBy('lines.itemId');
+
+const MONTH = sql`substr("issueDate", 1, 7)`;
+
+// Both stored tables, recomputed for `verify`.
+export const itemSalesByMonth = (db) => itemSalesFromLines({ db }).select(MONTH.as('month')).groupBy(MONTH).execute();
+
+export const taxByDay = (db) =>
+  linesWithDocuments({ db })
+    .select(['issueDate as date', SIDE.as('side'), 'taxRate'])
+    .select(['amount', 'tax'].map((name) => total(signed(sql.ref(name))).as(name)))
+    .where(IS_BOOKED)
+    .groupBy(['issueDate', 'type', 'taxRate'])
+    .execute();
 
 // Keeps the totals behind the tax and item reports, when a document is issued or voided.
 export async function updateLineTotals(ctx, before, after) {

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { INVOICE_TYPE_OF_SIDE, ISSUED_STATUSES } from '#domain/documents.js';
 import { between } from '#server/db/queries.js';
+import { STILL_STANDS } from './cash.js';
 import { cursorAfter, sliced } from './paging.js';
 
 const invoicesOf = (ctx, partyId, side) =>
@@ -12,7 +13,7 @@ const invoicesOf = (ctx, partyId, side) =>
     .where(sql`type || ''`, '=', INVOICE_TYPE_OF_SIDE[side])
     .where('status', 'in', ISSUED_STATUSES);
 
-// An entry and its reversal share a date and cancel out, so neither is shown. Nor is credit put toward an invoice.
+// Credit put toward an invoice changes nothing that is owed, and is left out.
 const settlementsOf = (ctx, partyId, side) =>
   ctx.db
     .selectFrom('ledgerEntries as entries')
@@ -21,8 +22,7 @@ const settlementsOf = (ctx, partyId, side) =>
     .where('partyId', '=', partyId)
     .where('side', '=', side)
     .where(sql`paid + credited + credit <> 0`)
-    .where('reversesId', 'is', null)
-    .where(sql`not exists (select 1 from "ledgerEntries" as undoing where undoing."reversesId" = entries.id)`);
+    .where(STILL_STANDS);
 
 const ORDER = sql`date, turn, id`;
 

@@ -1,0 +1,1 @@
+export { FigureDocumentsScreen as default } from '@/features/reports/FigureScreens';

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { reportFileName } from '#domain/reportTable.js';
+import { Button, Card, IconSquare, Notice, Screen, SwitchInput, Text } from '@/components';
+import { useCan, useFormat, useMe } from '@/store';
+import { PeriodPicker, usePeriod } from '../reports/PeriodPicker';
+import { keepsBooks } from './entries';
+import { openPeriodArchive, openWorkspaceArchive } from './queries';
+
+function ArchiveCard({ name, icon, variant, params = {}, open, children }) {
+  const { t } = useTranslation('exporting');
+  const { locale, today } = useFormat();
+  const title = `${useMe().workspace.name} ${t(`${name}.file`)}`;
+  const download = () => open(reportFileName(title, { ...params, today: today() }, 'zip'), params, locale);
+  return (
+    <Card outlined className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconSquare name={icon} tone="accent" />
+        <Text variant="heading" className="shrink">
+          {t(`${name}.title`)}
+        </Text>
+      </View>
+      <Text variant="detail" tone="body">
+        {t(`${name}.about`)}
+      </Text>
+      {children}
+      <Button title={t(`${name}.button`)} icon="download-outline" variant={variant} writes onPress={download} />
+    </Card>
+  );
+}
+
+function PeriodCard() {
+  const { t } = useTranslation('exporting');
+  const { period, picker } = usePeriod('lastQuarter');
+  const [pdfs, setPdfs] = useState(true);
+  return (
+    <ArchiveCard name="period" icon="briefcase-outline" params={{ ...period, pdfs }} open={openPeriodArchive}>
+      <PeriodPicker {...picker} />
+      <SwitchInput label={t('period.pdfs')} value={pdfs} onChange={setPdfs} />
+    </ArchiveCard>
+  );
+}
+
+export function ExportScreen() {
+  const { t } = useTranslation('exporting');
+  const { role } = useMe();
+  return (
+    <Screen title={t('title')}>
+      {keepsBooks(useCan()) ? <PeriodCard /> : null}
+      {role?.isOwner ? (
+        <ArchiveCard name="workspace" icon="archive-outline" variant="secondary" open={openWorkspaceArchive} />
+      ) : null}
+      <Notice tone="neutral" icon="download-outline" title={t('lists.title')} message={t('lists.about')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+export const keepsBooks = (can) => can('invoices') && can('purchases');
+
+export const menuRows = [
+  {
+    group: 'workspace',
+    label: 'exporting:title',
+    icon: 'download-outline',
+    href: '/settings/export',
+    order: 80,
+    show: (can, me) => me.role?.isOwner || keepsBooks(can),
+  },
+];

@@ -1,0 +1,59 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { isCalendarDate } from '#domain/dates.js';
+import { entryName, periodText } from '#domain/reportTable.js';
+import { ListRow, ListScreen, useSearch } from '@/components';
+import { useFormat } from '@/store';
+import { DocumentRow } from '../documents/DocumentRow';
+import { useDocuments } from '../documents/queries';
+import { useCollections } from './queries';
+
+function usePeriodText({ from, to }) {
+  const { t } = useTranslation('reports');
+  const { locale } = useFormat();
+  return [from, to].some(Boolean) && [from, to].every((date) => !date || isCalendarDate(date))
+    ? periodText({ from, to }, locale, t)
+    : undefined;
+}
+
+// The documents behind one figure. Its filters are fixed, so the list always matches the figure.
+export function FigureDocumentsScreen() {
+  const { t } = useTranslation('reporting');
+  const { title, ...filters } = useLocalSearchParams();
+  const { search, q } = useSearch();
+  return (
+    <ListScreen
+      title={title ?? t('documents:title')}
+      subtitle={usePeriodText(filters)}
+      back="/reports"
+      query={useDocuments({ ...filters, q })}
+      search={search}
+      empty={{ icon: 'document-text-outline', title: t('empty.documents') }}
+      renderItem={(document) => <DocumentRow document={document} />}
+    />
+  );
+}
+
+export function CollectionsScreen() {
+  const { t } = useTranslation('reporting');
+  const { from, to } = useLocalSearchParams();
+  const { date } = useFormat();
+  return (
+    <ListScreen
+      title={t('reports:collected.title')}
+      subtitle={usePeriodText({ from, to })}
+      back="/reports"
+      query={useCollections({ from, to })}
+      empty={{ icon: 'cash-outline', title: t('empty.period') }}
+      renderItem={(entry) => (
+        <ListRow
+          title={entry.partyName}
+          subtitle={[date(entry.date), entry.number].filter(Boolean).join(' · ')}
+          amount={entry.amount}
+          badge={entryName(entry, 'sales', t)}
+          href={entry.documentId && `/documents/${entry.documentId}`}
+        />
+      )}
+    />
+  );
+}

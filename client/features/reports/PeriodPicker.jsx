@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { REPORT_PERIODS } from '#domain/periods.js';
+import { periodText } from '#domain/reportTable.js';
+import { DateInput, SelectInput } from '@/components';
+import { useFormat } from '@/store';
+
+// Spread `picker` on a PeriodPicker. `period` is { from, to }, either of which may be missing.
+export function usePeriod(initial = 'last12Months') {
+  const { today } = useFormat();
+  const [{ choice, custom }, setState] = useState({ choice: initial });
+  const period = custom ?? REPORT_PERIODS[choice](today());
+  function choose(next) {
+    const dates = period.from ? period : REPORT_PERIODS.thisMonth(today());
+    setState({ choice: next, custom: next === 'custom' ? dates : undefined });
+  }
+  const setDates = (dates) => setState({ choice, custom: { ...period, ...dates } });
+  return { period, picker: { choice, period, choose, setDates } };
+}
+
+export function PeriodPicker({ choice, period, choose, setDates }) {
+  const { t } = useTranslation('reporting');
+  const { locale, today } = useFormat();
+  const describe = (dates) => (dates.from ? periodText(dates, locale, t) : undefined);
+  const options = [
+    ...Object.entries(REPORT_PERIODS).map(([value, datesOn]) => ({
+      value,
+      label: t(`periods.${value}`),
+      detail: describe(datesOn(today())),
+    })),
+    { value: 'custom', label: t('periods.custom') },
+  ];
+  return (
+    <View className="gap-3">
+      <SelectInput label={t('period')} options={options} value={choice} onChange={choose} />
+      {choice === 'custom' ? (
+        <View className="flex-row flex-wrap gap-3">
+          {['from', 'to'].map((end) => (
+            <DateInput
+              key={end}
+              label={t(end)}
+              value={period[end]}
+              onChange={(date) => setDates({ [end]: date || undefined })}
+              error={end === 'to' && period.to < period.from ? t('reports:endsBeforeStart') : undefined}
+              className="min-w-40 flex-1"
+            />
+          ))}
+        </View>
+      ) : null}
+    </View>
+  );
+}

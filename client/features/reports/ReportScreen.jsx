@@ -1,0 +1,85 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AREA_OF_SIDE } from '#domain/documents.js';
+import { REPORTS } from '#domain/reports.js';
+import { reportFileName } from '#domain/reportTable.js';
+import { Button, ListScreen, SegmentedTabs } from '@/components';
+import { useCan, useFormat } from '@/store';
+import { REPORT_MENU } from './catalogue';
+import { PeriodPicker, usePeriod } from './PeriodPicker';
+import { openReportFile, useReport } from './queries';
+import { VIEWS } from './views';
+
+const SIDES = Object.keys(AREA_OF_SIDE);
+const FILES = { pdf: 'share-outline', csv: 'download-outline' };
+
+function FileButtons({ name, title, params, disabled }) {
+  const { t } = useTranslation('reporting');
+  const { locale, today } = useFormat();
+  const open = (extension) =>
+    openReportFile(name, extension, reportFileName(title, { ...params, today: today() }, extension), params, locale);
+  return (
+    <View className="flex-row gap-2">
+      {Object.entries(FILES).map(([extension, icon]) => (
+        <View key={extension} className="flex-1">
+          <Button
+            title={t(`file.${extension}`)}
+            variant={extension === 'pdf' ? 'primary' : 'secondary'}
+            onPress={() => open(extension)}
+            {...{ icon, disabled }}
+            writes
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function Report({ name, partyId, firstSide }) {
+  const { t } = useTranslation('reporting');
+  const can = useCan();
+  const { period, picker } = usePeriod(REPORT_MENU[name].opensOn);
+  const [side, setSide] = useState(firstSide);
+  const { hasPeriod } = REPORTS[name];
+  const params = { partyId, side, ...(hasPeriod && period) };
+  const query = useReport(name, params);
+  const { report } = query;
+  const { Summary, Row } = VIEWS[name];
+  const title = t(`reports:${name}.title`);
+  const hasTwoSides = report?.party?.kind === 'both' && SIDES.every((it) => can(AREA_OF_SIDE[it]));
+  const sides = SIDES.map((value) => ({ value, label: t(`side.${value}`) }));
+
+  return (
+    <ListScreen
+      title={title}
+      subtitle={report?.party?.name}
+      back="/reports"
+      query={query}
+      exportable={false}
+      header={
+        <>
+          {hasPeriod ? <PeriodPicker {...picker} /> : null}
+          {hasTwoSides ? <SegmentedTabs label={title} options={sides} value={report.side} onChange={setSide} /> : null}
+          {report ? <Summary {...{ name, report, period }} /> : null}
+        </>
+      }
+      renderItem={(row) => <Row {...{ name, row, report, period }} />}
+      empty={{
+        icon: REPORT_MENU[name].icon,
+        title: t(hasPeriod ? 'empty.period' : `empty.${name}`),
+        message: hasPeriod ? t('empty.tryAnother') : undefined,
+      }}
+      footer={
+        <FileButtons {...{ name, params }} title={`${title} ${report?.party?.name ?? ''}`.trim()} disabled={!report} />
+      }
+    />
+  );
+}
+
+export function ReportScreen() {
+  const { name, partyId, side } = useLocalSearchParams();
+  if (!Object.keys(REPORTS).includes(name) || (name === 'statement' && !partyId)) return <Redirect href="/reports" />;
+  return <Report key={`${name} ${partyId}`} {...{ name, partyId }} firstSide={side} />;
+}

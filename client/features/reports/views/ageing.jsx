@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
+import { AGEING_BANDS, dueDatesOf } from '#domain/figures.js';
+import { REPORTS } from '#domain/reports.js';
+import { BarChart, Card, ListRow, Text } from '@/components';
+import { useFormat } from '@/store';
+import { documentsHref } from '../links';
+import { Headline } from './Headline';
+
+const unpaidHref = (name, title, filters) =>
+  documentsHref(title, { type: INVOICE_TYPE_OF_SIDE[REPORTS[name].side], unpaid: true, ...filters });
+
+function Summary({ name, report }) {
+  const { t } = useTranslation('reports');
+  const { money } = useFormat();
+  const title = t(`${name}.title`);
+  const bars = AGEING_BANDS.map((band) => {
+    const label = t(`column.${band.name}`);
+    return { label, value: report[band.name], href: unpaidHref(name, label, dueDatesOf(band, report.date)) };
+  });
+  return (
+    <>
+      <Headline
+        label={t('column.total')}
+        amount={report.total}
+        about={t(`${name}.about`)}
+        href={unpaidHref(name, title)}
+      />
+      {report.count ? (
+        <Card>
+          <BarChart bars={bars} format={money} label={title} />
+        </Card>
+      ) : null}
+    </>
+  );
+}
+
+function Row({ name, row }) {
+  const { t } = useTranslation('reports');
+  const { money } = useFormat();
+  const bands = AGEING_BANDS.filter((band) => row[band.name]).map((band) => (
+    <Text key={band.name} variant="detail" tabular tone={band.from > 60 ? 'bad' : 'muted'}>
+      {`${t(`column.${band.name}`)} · ${money(row[band.name])}`}
+    </Text>
+  ));
+  const href = unpaidHref(name, row.name, { partyId: row.partyId });
+  return <ListRow title={row.name} subtitle={bands} amount={row.total} href={href} />;
+}
+
+export const ageing = { Summary, Row };

@@ -1,0 +1,19 @@
+import { ageing } from './ageing';
+import { monthly } from './monthly';
+import { salesByClient, salesByItem, stockValue } from './ranking';
+import { statement } from './statement';
+import { tax } from './tax';
+
+// How each report looks on a phone: a Summary above one Row for each of its rows.
+export const VIEWS = {
+  revenue: monthly,
+  expenses: monthly,
+  collected: monthly,
+  receivables: ageing,
+  payables: ageing,
+  salesByClient,
+  salesByItem,
+  stockValue,
+  statement,
+  tax,
+};

@@ -1,0 +1,33 @@
+import { addMonths, endOfMonth, startOfMonth } from './dates.js';
+
+const monthsFrom = (from, count) => ({ from, to: endOfMonth(addMonths(from, count - 1)) });
+
+// The calendar month, quarter or year that is `back` of them before today's.
+const calendar = (months, back) => (today) => {
+  const monthsIntoIt = (Number(today.slice(5, 7)) - 1) % months;
+  return monthsFrom(addMonths(startOfMonth(today), -monthsIntoIt - back * months), months);
+};
+
+// The periods on offer for a report. Each turns today's date into { from, to }.
+export const REPORT_PERIODS = {
+  thisMonth: calendar(1, 0),
+  lastMonth: calendar(1, 1),
+  thisQuarter: calendar(3, 0),
+  lastQuarter: calendar(3, 1),
+  thisYear: calendar(12, 0),
+  lastYear: calendar(12, 1),
+  last12Months: (today) => monthsFrom(addMonths(startOfMonth(today), -11), 12),
+  allTime: () => ({}),
+};
+
+export const periodOfMonth = (month) => monthsFrom(`${month}-01`, 1);
+
+// Every month of the period, with 0 where `rows` has none. An open end is taken from the rows.
+export function everyMonth(rows, { from = rows[0]?.month, to = rows.at(-1)?.month }) {
+  const amounts = new Map(rows.map(({ month, amount }) => [month, amount]));
+  const months = [];
+  for (let day = from && startOfMonth(from); day && to && day <= startOfMonth(to); day = addMonths(day, 1)) {
+    months.push({ month: day.slice(0, 7), amount: amounts.get(day.slice(0, 7)) ?? 0 });
+  }
+  return months;
+}

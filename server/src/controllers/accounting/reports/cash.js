@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+import { between, filtered, page } from '#server/db/queries.js';
+
+// An entry and its reversal share a date and cancel out, so a reader is shown neither.
+export const STILL_STANDS = sql`entries."reversesId" is null
+  and not exists (select 1 from "ledgerEntries" as undoing where undoing."reversesId" = entries.id)`;
+
+const lookUp = (table, column, key) =>
+  sql`(select ${sql.ref(column)} from ${sql.table(table)} as found where found.id = entries.${sql.ref(key)})`;
+
+// Each payment and refund, oldest first. On the sales side they add up to what was collected.
+export function cashMovements(ctx, { side, from, to, ...paging }) {
+  const query = between(filtered(ctx.db.selectFrom('ledgerEntries as entries'), { side }), 'date', from, to)
+    .select(['id', 'date', 'side', 'kind', 'documentId', 'partyId', 'cash as amount'])
+    .select([
+      lookUp('clients', 'name', 'partyId').as('partyName'),
+      lookUp('documents', 'number', 'documentId').as('number'),
+      sql`coalesce(${lookUp('refunds', 'method', 'refundId')}, ${lookUp('payments', 'method', 'paymentId')})`.as(
+        'method',
+      ),
+      lookUp('payments', 'providerRef', 'paymentId').as('providerRef'),
+      lookUp('bankAccounts', 'name', 'bankAccountId').as('bankAccountName'),
+    ])
+    .where('cash', '<>', 0)
+    .where(STILL_STANDS);
+  return page(query, paging, ['date', 'id']);
+}
+
+export const listCollections = (ctx, input) => cashMovements(ctx, { ...input, side: 'sales' });

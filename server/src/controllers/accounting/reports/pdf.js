@@ -1,0 +1,43 @@
+import { LIMITS } from '#domain/limits.js';
+import { printedReport, reportFileName } from '#domain/reportTable.js';
+import { translator } from '#server/config/translate.js';
+import { tablePdf } from '#server/pdf/index.js';
+import { readReport } from './catalogue.js';
+
+// A statement goes to its party, so it is in their language and says how to pay.
+function addressedTo(ctx, { party, side, closing }, t) {
+  const asksForPayment = side === 'sales' && closing > 0;
+  return {
+    party,
+    sections: [[t('pdf:paymentInstructions'), asksForPayment && ctx.workspace.paymentInstructions]],
+  };
+}
+
+// Answers { body, type, fileName } for a report that has been read. Call it outside a transaction.
+export function reportPdf(ctx, name, report, period) {
+  const { currency, defaultLanguage } = ctx.workspace;
+  const language = report.party ? (report.party.language ?? defaultLanguage) : ctx.language;
+  const [t, dates] = [translator(language), { ...period, today: report.date ?? ctx.today }];
+  const { columns, rows, footer, note, ...heading } = printedReport(
+    name,
+    report,
+    dates,
+    { currency, locale: language },
+    t,
+  );
+  return tablePdf(ctx, {
+    ...heading,
+    ...(report.party && addressedTo(ctx, report, t)),
+    language,
+    fileName: reportFileName(heading.title, dates, 'pdf'),
+    introduction: note || (report.party ? '' : t(`reports:${name}.about`)),
+    columns: columns.map((column) => ({ ...column, grow: column.key === 'entry' })),
+    rows: [...rows, footer.map((text) => ({ text, style: 'strong' }))],
+  });
+}
+
+export const downloadReportPdf = (name) =>
+  async function downloadReportPdf(ctx, input) {
+    const report = await readReport(ctx, name, { ...input, limit: LIMITS.printedRows });
+    return { ...(await reportPdf(ctx, name, report, input)), inline: true };
+  };

@@ -1,0 +1,41 @@
+import { sql } from 'kysely';
+import { DOCUMENT_TYPES, typesBookedOn } from '#domain/documents.js';
+import { taxByRate } from '#domain/totals.js';
+import { between, page } from '#server/db/queries.js';
+
+// Every invoice and return that was issued in the period, void ones too, as they explain gaps in the numbers.
+export const issuedIn = (ctx, sides, { from, to }) =>
+  between(ctx.db.selectFrom('documents'), 'issueDate', from, to)
+    .where(sql`type || ''`, 'in', sides.flatMap(typesBookedOn))
+    .where('sentAt', 'is not', null)
+    .where('imported', '=', false);
+
+const COLUMNS = ['id', 'type', 'number', 'status', 'issueDate', 'dueDate', 'partyName', 'supplierNumber', 'parties'];
+
+function rowsOf({ parties, ...document }, lines) {
+  const sign = document.status === 'void' ? 0 : DOCUMENT_TYPES[document.type].sign;
+  return taxByRate(lines).map(({ taxRate, amount, tax }) => ({
+    ...document,
+    taxNumber: parties?.party.taxNumber,
+    taxRate,
+    subtotal: sign * amount + 0,
+    taxTotal: sign * tax + 0,
+    total: sign * (amount + tax) + 0,
+  }));
+}
+
+// One page of a register, with a row for each document and tax rate. Returns are negative and void documents 0,
+// so its columns add up to the period's revenue or expenses, and tax.
+export async function registerOf(ctx, side, { from, to, ...paging }) {
+  const issued = issuedIn(ctx, [side], { from, to }).select(COLUMNS);
+  const { items: documents, nextCursor } = await page(issued, paging, ['issueDate', 'id']);
+  const linesById = new Map(documents.map(({ id }) => [id, []]));
+  if (documents.length === 0) return { items: [], nextCursor };
+  const lines = await ctx.db
+    .selectFrom('documentLines')
+    .select(['documentId', 'taxRate', 'amount', 'tax'])
+    .where('documentId', 'in', [...linesById.keys()])
+    .execute();
+  for (const line of lines) linesById.get(line.documentId).push(line);
+  return { items: documents.flatMap((document) => rowsOf(document, linesById.get(document.id))), nextCursor };
+}

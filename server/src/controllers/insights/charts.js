@@ -1,0 +1,19 @@
+import { everyMonth, REPORT_PERIODS } from '#domain/periods.js';
+import { figureByMonth, stockValueOf } from '../accounting/index.js';
+
+const PRODUCTS_CHARTED = 5;
+
+// The last twelve months. A chart is null for a role that may not view the data behind it.
+export async function showCharts(ctx) {
+  const period = REPORT_PERIODS.last12Months(ctx.today);
+  async function byMonth(figure) {
+    const { total, rows } = await figureByMonth(ctx, figure, period);
+    return { total, rows: everyMonth(rows, period) };
+  }
+  return {
+    revenue: ctx.can('invoices') ? await byMonth('revenue') : null,
+    expenses: ctx.can('purchases') ? await byMonth('expenses') : null,
+    stockValue: ctx.can('inventory') ? await stockValueOf(ctx, { limit: PRODUCTS_CHARTED }) : null,
+    tickets: null,
+  };
+}
