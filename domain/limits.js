@@ -15,6 +15,7 @@ export const LIMITS = {
   tags: 30,
   mailRecipients: 10,
   mailBody: 10_000,
+  contacts: 50,
   pageSize: 200,
   // A report's PDF stops here and says so. Its CSV has every row.
   printedRows: 2000,

@@ -42,6 +42,13 @@ export const TEMPLATE_EVENTS = {
   proposalDeclined: notification('proposals', 'client.name proposal.number proposal.answeredBy proposal.reason'),
 
   // Clients and inquiries
+  inquiryReply: email('crm', 'sender.name inquiry.subject reply.body user.name'),
+  inquiryReceived: notification('crm', 'sender.name inquiry.subject'),
+  inquiryAssigned: notification('crm', 'sender.name inquiry.subject'),
+  inquiryAnswered: notification('crm', 'inquiry.subject reply.body'),
+  followUpAssigned: notification('crm', 'client.name followUp.note followUp.date'),
+  followUpDue: notification('crm', 'client.name followUp.note'),
+  promiseBroken: notification('crm', 'client.name followUp.note'),
 
   // Helpdesk and chat
 };

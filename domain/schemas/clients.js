@@ -1,10 +1,11 @@
 import { LANGUAGES } from '../languages.js';
 import { LIMITS } from '../limits.js';
-import { choice, email, flag, integer, list, longText, object, optionalChoice, text } from './fields.js';
+import { choice, email, flag, id, integer, list, longText, object, optionalChoice, text } from './fields.js';
 
 export const CLIENT_KINDS = ['customer', 'supplier', 'both'];
+export const CLIENT_ORDERS = ['name', 'balance', 'lastContact'];
 
-const contactSchema = object({
+export const contactSchema = object({
   name: text().required(),
   jobTitle: text(),
   email: email(),
@@ -24,6 +25,7 @@ export const clientSchema = object({
   paymentTerms: integer(0, 365).nullable(),
   notes: longText(),
   tags: list(text(50).required(), LIMITS.tags),
-  contacts: list(contactSchema, 50),
+  contacts: list(contactSchema, LIMITS.contacts),
+  ownerId: id(),
   archived: flag(),
 });

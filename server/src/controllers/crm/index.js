@@ -1,6 +1,30 @@
+export { checkColleague, listColleagues, nameOfUser } from './colleagues.js';
+
+export { addClientFile, listClientFiles, removeClientFile } from './clients/files.js';
+export { listLookalikes } from './clients/lookalikes.js';
+export { overdueOf } from './clients/overdue.js';
 export { listClients, searchClients, showClient } from './clients/read.js';
-export { addToClientTotals, createClient, deleteClient, updateClient } from './clients/save.js';
+export {
+  addToClientTotals,
+  CLIENT_TOTALS,
+  clientColumnsOf,
+  createClient,
+  deleteClient,
+  updateClient,
+} from './clients/save.js';
+export { distinctTags, listTags } from './clients/tags.js';
 
-export { hasOpenPromise } from './log/promises.js';
+export { announceFollowUp, closePromise, listFollowUps, updateFollowUp } from './log/followUps.js';
+export { refreshLastContact, repliesToClient } from './log/lastContact.js';
+export { hasOpenPromise, IS_OPEN_PROMISE, openPromiseOf } from './log/promises.js';
+export { listInteractions, showInteraction } from './log/read.js';
+export { deleteInteraction, logInteraction, updateInteraction } from './log/save.js';
 
+export { locateInquiryForm, setUpInquiryForm, showInquiryForm } from './inquiries/formSettings.js';
+export { listOwnInquiries, sendOwnInquiry } from './inquiries/portal.js';
+export { showPublicForm, submitPublicForm } from './inquiries/publicForm.js';
+export { listInquiries, proposalOf, showInquiry, summarizeInquiries, withoutSpam } from './inquiries/read.js';
+export { replyToInquiry } from './inquiries/reply.js';
+export { changeInquiry, createInquiry, deleteInquiry, updateInquiry } from './inquiries/save.js';
+export { clientForInquiry, makeClientFromInquiry } from './inquiries/toClient.js';
 export { markInquiryWon } from './inquiries/won.js';

@@ -84,7 +84,14 @@ export async function up({ table, index }) {
   await index('inquiries', ['clientId', 'workspaceId', 'createdAt', 'id']);
   await index('inquiries', ['proposalId', 'workspaceId'], { where: '"proposalId" is not null' });
 
-  await table('inquiryReplies', { inquiryId: parent('inquiries'), byUserId: user(), sentTo: text(), body: text() });
+  await table('inquiryReplies', {
+    inquiryId: parent('inquiries'),
+    byUserId: user(),
+    // True for a record of an answer given some other way, which the sender never sees.
+    isNote: flag(),
+    sentTo: text(),
+    body: text(),
+  });
   await index('inquiryReplies', ['inquiryId', 'workspaceId', 'createdAt', 'id']);
 
   await table(

@@ -1,18 +1,40 @@
-import { CLIENT_KINDS, clientSchema } from '#domain/schemas/clients.js';
-import { byId, changesTo, choice, flag, listOf } from '#domain/schemas/fields.js';
+import { CLIENT_KINDS, CLIENT_ORDERS, clientSchema } from '#domain/schemas/clients.js';
+import { byId, changesTo, choice, flag, id, listOf, object, text, uploadUrl } from '#domain/schemas/fields.js';
 import * as crm from '#server/controllers/crm/index.js';
-import { staff } from '#server/pipeline/access.js';
+import { anyStaff, staff } from '#server/pipeline/access.js';
 import { create, get, patch, remove } from '#server/pipeline/declare.js';
-import { pageOf } from '#server/pipeline/shapes.js';
-import { CLIENT } from './shapes.js';
+import { fields, pageOf } from '#server/pipeline/shapes.js';
+import { CLIENT, LOOKALIKE } from './shapes.js';
+
+const FILE = { ...fields('string', 'id url name contentType'), size: 'integer', createdAt: 'instant' };
 
 const may = (action) => staff('crm', action);
-const filters = listOf({ kind: choice(CLIENT_KINDS), archived: flag() });
+const filters = listOf({
+  kind: choice(CLIENT_KINDS),
+  archived: flag(),
+  tag: text(50),
+  ownerId: id(),
+  owing: flag(),
+  sort: choice(CLIENT_ORDERS),
+});
+const details = object({ id: id(), name: text(), company: text(), email: text(254), phone: text(50) });
 
+// One client's card, timeline and merging span modules, and are in routes/overview.
 export default [
   get('/clients', may('view'), crm.listClients, { input: filters, output: pageOf(CLIENT) }),
   create('/clients', may('create'), crm.createClient, { input: clientSchema, output: CLIENT }),
-  get('/clients/:id', may('view'), crm.showClient, { input: byId, output: CLIENT }),
   patch('/clients/:id', may('edit'), crm.updateClient, { input: changesTo(clientSchema), output: CLIENT }),
   remove('/clients/:id', may('delete'), crm.deleteClient, { input: byId }),
+
+  get('/client-tags', may('view'), crm.listTags, { output: pageOf({ name: 'string', count: 'integer' }) }),
+  get('/client-lookalikes', may('view'), crm.listLookalikes, { input: details, output: pageOf(LOOKALIKE) }),
+
+  get('/clients/:id/files', may('view'), crm.listClientFiles, { input: listOf().concat(byId), output: pageOf(FILE) }),
+  create('/clients/:id/files', may('edit'), crm.addClientFile, {
+    input: byId.shape({ url: uploadUrl().required() }),
+    output: FILE,
+  }),
+  remove('/client-files/:id', may('delete'), crm.removeClientFile, { input: byId }),
+
+  get('/colleagues', anyStaff, crm.listColleagues, { input: listOf(), output: pageOf(fields('string', 'id name')) }),
 ];

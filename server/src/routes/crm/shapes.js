@@ -1,4 +1,4 @@
-import { fields } from '#server/pipeline/shapes.js';
+import { fields, pick } from '#server/pipeline/shapes.js';
 
 const CONTACT = { ...fields('string', 'name jobTitle email phone'), getsInvoices: 'boolean' };
 
@@ -8,5 +8,32 @@ export const CLIENT = {
   tags: ['string'],
   contacts: [CONTACT],
   archived: 'boolean',
-  createdAt: 'instant',
+  ...fields('instant', 'createdAt lastContactAt'),
+};
+
+export const LOOKALIKE = { ...pick(CLIENT, 'id name company email phone'), sharedField: 'string' };
+
+export const INTERACTION = {
+  ...fields('string', 'id clientId type note byUserId userName followUpAssigneeId followUpAssigneeName promiseStatus'),
+  ...fields('date', 'followUpDate promisedDate'),
+  ...fields('integer', 'version promisedAmount'),
+  followUpDone: 'boolean',
+  at: 'instant',
+};
+
+export const INQUIRY_SUMMARY = {
+  ...fields('string', 'id clientId clientName subject body status outcome lostReason source assigneeId'),
+  ...fields('string', 'senderName senderCompany senderEmail senderPhone'),
+  ...fields('instant', 'createdAt firstReplyAt'),
+  ...fields('integer', 'version secondsToFirstReply'),
+};
+
+export const REPLY = { ...fields('string', 'id body sentTo userName'), isNote: 'boolean', createdAt: 'instant' };
+
+export const INQUIRY = {
+  ...INQUIRY_SUMMARY,
+  ...fields('string', 'assigneeName replyTo'),
+  proposal: fields('string', 'id number status'),
+  replies: [REPLY],
+  matches: [LOOKALIKE],
 };

@@ -1,8 +1,10 @@
+const NO_SALES = { revenue: undefined, balance: undefined, credit: undefined };
+const NO_PURCHASES = { payable: undefined, supplierCredit: undefined };
+
 // Amounts are left out for a role that may not see the documents behind them.
-export function presentClient(ctx, { revenue, balance, credit, payable, supplierCredit, ...client }) {
-  return {
-    ...client,
-    ...(ctx.can('invoices') && { revenue, balance, credit }),
-    ...(ctx.can('purchases') && { payable, supplierCredit }),
-  };
-}
+export const presentClient = (ctx, client) => ({
+  ...client,
+  lastContactAt: client.lastContactAt || null,
+  ...(!ctx.can('invoices') && NO_SALES),
+  ...(!ctx.can('purchases') && NO_PURCHASES),
+});

@@ -1,5 +1,13 @@
-import { matching, page } from '#server/db/queries.js';
+import { filtered, matching, page } from '#server/db/queries.js';
+import { nameOfUser } from '../colleagues.js';
 import { presentClient } from './present.js';
+import { taggedWith } from './tags.js';
+
+const ORDERS = {
+  name: [['sortName', 'id'], 'asc'],
+  balance: [['balance', 'id'], 'desc'],
+  lastContact: [['lastContactAt', 'id'], 'desc'],
+};
 
 export function searchClients(ctx, { q, kind, archived = false }) {
   const query = matching(ctx.db.selectFrom('clients').where('archived', '=', archived), q);
@@ -7,8 +15,17 @@ export function searchClients(ctx, { q, kind, archived = false }) {
 }
 
 export async function listClients(ctx, input) {
-  const { items, nextCursor } = await page(searchClients(ctx, input).selectAll(), input, ['sortName', 'id']);
+  const { tag, ownerId, owing, sort = 'name' } = input;
+  // Who owes, and in what order, tells as much as the amounts would.
+  if (owing || sort === 'balance') ctx.demand('invoices', 'view');
+  let query = filtered(searchClients(ctx, input), { ownerId });
+  if (tag) query = taggedWith(query, tag);
+  if (owing) query = query.where('balance', '>', 0);
+  const { items, nextCursor } = await page(query.selectAll(), input, ...ORDERS[sort]);
   return { items: items.map((client) => presentClient(ctx, client)), nextCursor };
 }
 
-export const showClient = async (ctx, { id }) => presentClient(ctx, await ctx.db.find('clients', id));
+export async function showClient(ctx, { id }) {
+  const client = await ctx.db.find('clients', id);
+  return presentClient(ctx, { ...client, ownerName: await nameOfUser(ctx, client.ownerId) });
+}

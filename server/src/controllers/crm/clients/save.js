@@ -1,21 +1,38 @@
 import { removeOrArchive } from '../../workspace/index.js';
+import { checkColleague } from '../colleagues.js';
+import { warnOfLookalike } from './lookalikes.js';
 import { presentClient } from './present.js';
 import { searchColumnsOf } from './searchColumns.js';
+import { distinctTags } from './tags.js';
+
+const IDENTIFYING_FIELDS = ['name', 'company', 'email', 'phone'];
+
+export function clientColumnsOf(changes, before) {
+  const tidy = changes.tags ? { ...changes, tags: distinctTags(changes.tags) } : changes;
+  return { ...tidy, ...searchColumnsOf({ ...before, ...tidy }) };
+}
 
 export async function createClient(ctx, input) {
-  const client = await ctx.db.create('clients', { ...input, ...searchColumnsOf(input) });
+  await checkColleague(ctx, input, 'ownerId');
+  const client = await ctx.db.create('clients', clientColumnsOf(input));
   ctx.audit('create', 'client', client);
+  // The warning names another client, whom a role that only creates may not see.
+  if (['crm', 'invoices', 'proposals', 'purchases'].some((area) => ctx.can(area))) await warnOfLookalike(ctx, client);
   return presentClient(ctx, client);
 }
 
 export async function updateClient(ctx, changes) {
   const before = await ctx.db.find('clients', changes.id);
-  const client = await ctx.db.update('clients', before, { ...changes, ...searchColumnsOf({ ...before, ...changes }) });
+  await checkColleague(ctx, changes, 'ownerId', before);
+  const client = await ctx.db.update('clients', before, clientColumnsOf(changes, before));
   ctx.audit('edit', 'client', client, { before });
+  if (IDENTIFYING_FIELDS.some((field) => client[field] !== before[field])) await warnOfLookalike(ctx, client);
   return presentClient(ctx, client);
 }
 
 export const deleteClient = (ctx, { id }) => removeOrArchive(ctx, 'clients', 'client', id);
 
-// Accounting keeps these figures: revenue, balance, credit, payable and supplierCredit.
+export const CLIENT_TOTALS = ['revenue', 'balance', 'credit', 'payable', 'supplierCredit'];
+
+// Accounting keeps these figures.
 export const addToClientTotals = (ctx, id, amounts) => ctx.db.increment('clients', id, amounts);

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import { total } from '#server/db/queries.js';
+import { conflict, invalid } from '#server/pipeline/errors.js';
+import { overdueOf } from '../clients/overdue.js';
 
 // A literal, so that SQLite uses the index of open promises.
 export const IS_OPEN_PROMISE = sql`"promiseStatus" = 'open'`;
@@ -37,3 +39,25 @@ export async function openPromiseOf(ctx, clientId) {
 }
 
 export const hasOpenPromise = async (ctx, clientId) => Boolean(await openPromiseOf(ctx, clientId));
+
+const NO_PROMISE = { promisedDate: null, promisedAmount: null, promisedAt: null, promiseStatus: null };
+
+// Without an amount, the client has promised what is overdue, or else all that they owe.
+export async function promiseColumnsOf(ctx, client, input, before = NO_PROMISE) {
+  const { promisedDate, promisedAmount } = { ...before, ...input };
+  if (!promisedDate && input.promisedAmount) throw invalid({ promisedDate: 'required' });
+  if (promisedDate === before.promisedDate && promisedAmount === before.promisedAmount) return {};
+  ctx.demand('invoices', 'view');
+  if (!promisedDate) return NO_PROMISE;
+  if (promisedDate < ctx.today) throw invalid({ promisedDate: 'pastDate' });
+  if (client.balance === 0) throw conflict('crm:nothingOwed', {}, 'promisedDate');
+  if (promisedAmount !== before.promisedAmount && promisedAmount > client.balance) {
+    throw conflict('crm:moreThanOwed', { balance: ctx.money(client.balance) }, 'promisedAmount');
+  }
+  return {
+    promisedDate,
+    promisedAmount: promisedAmount ?? ((await overdueOf(ctx, client.id)) || client.balance),
+    promisedAt: before.promisedAt ?? ctx.now,
+    promiseStatus: 'open',
+  };
+}

@@ -1,0 +1,87 @@
+import { addSeconds } from '#domain/dates.js';
+import { medianOf } from '#domain/median.js';
+import { countOf, filtered, matching, page } from '#server/db/queries.js';
+import { lookalikesOf } from '../clients/lookalikes.js';
+import { nameOfUser } from '../colleagues.js';
+
+const SUMMARY_DAYS = 90;
+const MOST_TIMED_REPLIES = 200;
+const NEWEST_FIRST = [['inquiries.createdAt', 'inquiries.id'], 'desc'];
+
+export const withoutSpam = (query) => query.where((eb) => eb('outcome', 'is', null).or('outcome', '<>', 'spam'));
+
+const secondsToReply = ({ createdAt, firstReplyAt }) =>
+  firstReplyAt && Math.round((Date.parse(firstReplyAt) - Date.parse(createdAt)) / 1000);
+
+const present = (inquiry) => ({ ...inquiry, secondsToFirstReply: secondsToReply(inquiry) });
+
+const inquiries = (ctx) =>
+  ctx.db
+    .selectFrom('inquiries')
+    .leftJoin('clients', 'clients.id', 'inquiries.clientId')
+    .selectAll('inquiries')
+    .select('clients.name as clientName');
+
+// Spam shows only when it is asked for.
+export async function listInquiries(ctx, { q, status, outcome, source, clientId, assigneeId, ...paging }) {
+  const query = filtered(inquiries(ctx), { status, outcome, source, clientId, assigneeId });
+  const found = await page(
+    matching(outcome ? query : withoutSpam(query), q, 'inquiries.searchText'),
+    paging,
+    ...NEWEST_FIRST,
+  );
+  return { ...found, items: found.items.map(present) };
+}
+
+export const repliesTo = (ctx, inquiryIds) =>
+  ctx.db
+    .selectFrom('inquiryReplies')
+    .leftJoin('users', 'users.id', 'inquiryReplies.byUserId')
+    .selectAll('inquiryReplies')
+    .select('users.displayName as userName')
+    .where('inquiryId', 'in', inquiryIds)
+    .orderBy('inquiryReplies.id')
+    .execute();
+
+export const senderOf = ({ senderName, senderCompany, senderEmail, senderPhone }) => ({
+  name: senderName,
+  company: senderCompany,
+  email: senderEmail,
+  phone: senderPhone,
+});
+
+// The latest revision of the proposal that was made from it, unless that has been deleted.
+export async function proposalOf(ctx, { proposalId }) {
+  const proposal = proposalId && (await ctx.db.get('documents', proposalId));
+  return proposal?.supersededById ? proposalOf(ctx, { proposalId: proposal.supersededById }) : (proposal ?? null);
+}
+
+export async function showInquiry(ctx, { id }) {
+  const inquiry = await ctx.db.find('inquiries', id);
+  const client = inquiry.clientId && (await ctx.db.find('clients', inquiry.clientId));
+  return present({
+    ...inquiry,
+    clientName: client?.name ?? null,
+    replyTo: inquiry.senderEmail || (client?.email ?? ''),
+    assigneeName: await nameOfUser(ctx, inquiry.assigneeId),
+    proposal: ctx.can('proposals') ? await proposalOf(ctx, inquiry) : undefined,
+    replies: await repliesTo(ctx, [id]),
+    matches: client ? [] : await lookalikesOf(ctx, senderOf(inquiry)),
+  });
+}
+
+// How many wait, and the median time to a first reply of late.
+export async function summarizeInquiries(ctx) {
+  const answered = await ctx.db
+    .selectFrom('inquiries')
+    .select(['createdAt', 'firstReplyAt'])
+    .where('createdAt', '>=', addSeconds(ctx.now, -SUMMARY_DAYS * 86_400))
+    .where('firstReplyAt', 'is not', null)
+    .orderBy('createdAt', 'desc')
+    .limit(MOST_TIMED_REPLIES)
+    .execute();
+  return {
+    newCount: await countOf(ctx.db.selectFrom('inquiries').where('status', '=', 'new')),
+    usualSecondsToFirstReply: medianOf(answered.map(secondsToReply)),
+  };
+}

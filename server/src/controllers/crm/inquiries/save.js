@@ -1,0 +1,92 @@
+import { searchTextOf } from '#domain/text.js';
+import { invalid } from '#server/pipeline/errors.js';
+import { notify } from '../../notifications/index.js';
+import { lookalikesOf } from '../clients/lookalikes.js';
+import { checkColleague } from '../colleagues.js';
+import { refreshLastContact } from '../log/lastContact.js';
+import { showInquiry } from './read.js';
+
+export const inquirySearchText = ({ subject, senderName, senderCompany, senderEmail, senderPhone, body }) =>
+  searchTextOf(subject, senderName, senderCompany, senderEmail, senderPhone, body);
+
+function tellStaff(ctx, event, inquiry) {
+  const name = inquiry.senderName || inquiry.senderCompany || inquiry.senderEmail;
+  return notify(ctx, {
+    event,
+    values: { sender: { name }, inquiry: { subject: inquiry.subject } },
+    link: `/inquiries/${inquiry.id}`,
+    area: 'crm',
+    ...(inquiry.assigneeId && { userIds: [inquiry.assigneeId] }),
+  });
+}
+
+// Only an email address that one client alone has is trusted. Weaker signs are offered to staff as matches.
+async function clientOf(ctx, { clientId, senderEmail }) {
+  if (clientId) return ctx.db.find('clients', clientId, 'clientId');
+  const matches = await lookalikesOf(ctx, { email: senderEmail });
+  return matches.length === 1 ? matches[0] : null;
+}
+
+// Every inquiry comes in here, from staff, the portal or the public form. A known client's goes to their owner.
+export async function receiveInquiry(ctx, input) {
+  const client = await clientOf(ctx, input);
+  const owner = client?.ownerId && (await ctx.db.get('users', client.ownerId));
+  const values = {
+    ...input,
+    clientId: client?.id ?? null,
+    senderName: input.senderName || (client?.name ?? ''),
+    assigneeId: input.assigneeId ?? (owner?.status === 'active' ? owner.id : null),
+    byUserId: ctx.user?.id ?? null,
+  };
+  const inquiry = await ctx.db.create('inquiries', { ...values, searchText: inquirySearchText(values) });
+  ctx.audit('create', 'inquiry', inquiry, { module: 'crm' });
+  if (ctx.user?.kind !== 'staff') await tellStaff(ctx, 'inquiryReceived', inquiry);
+  else if (inquiry.assigneeId) await tellStaff(ctx, 'inquiryAssigned', inquiry);
+  return inquiry;
+}
+
+export async function createInquiry(ctx, input) {
+  await checkColleague(ctx, input, 'assigneeId');
+  const inquiry = await receiveInquiry(ctx, input);
+  return ctx.can('crm') ? showInquiry(ctx, inquiry) : inquiry;
+}
+
+// An outcome makes an inquiry handled, and making it new again takes its outcome away.
+function stateOf(before, changes) {
+  if (changes.status === 'new' && changes.outcome) throw invalid({ outcome: 'crm:outcomeNeedsHandled' });
+  if (changes.status === 'new') return { outcome: null, lostReason: '' };
+  const { status, outcome, lostReason } = { ...before, ...changes };
+  if (outcome === 'lost' && !lostReason) throw invalid({ lostReason: 'required' });
+  return { status: outcome ? 'handled' : status, lostReason: outcome === 'lost' ? lostReason : '' };
+}
+
+export async function changeInquiry(ctx, before, changes) {
+  const searchText = inquirySearchText({ ...before, ...changes });
+  const inquiry = await ctx.db.update('inquiries', before, { ...changes, ...stateOf(before, changes), searchText });
+  if (inquiry.clientId !== before.clientId) {
+    for (const id of [before.clientId, inquiry.clientId].filter(Boolean)) await refreshLastContact(ctx, id);
+  }
+  ctx.audit('edit', 'inquiry', inquiry, { before, module: 'crm' });
+  return inquiry;
+}
+
+export async function updateInquiry(ctx, changes) {
+  const before = await ctx.db.find('inquiries', changes.id);
+  if (changes.clientId) await ctx.db.find('clients', changes.clientId, 'clientId');
+  // Moving it would show one client's words in another's portal.
+  if (before.source === 'portal' && changes.clientId !== undefined && changes.clientId !== before.clientId) {
+    throw invalid({ clientId: 'crm:portalInquiryStays' });
+  }
+  if (changes.source && ['portal', 'form'].includes(before.source)) throw invalid({ source: 'crm:sourceStays' });
+  await checkColleague(ctx, changes, 'assigneeId', before);
+  const inquiry = await changeInquiry(ctx, before, changes);
+  if (inquiry.assigneeId && inquiry.assigneeId !== before.assigneeId) await tellStaff(ctx, 'inquiryAssigned', inquiry);
+  return showInquiry(ctx, inquiry);
+}
+
+export async function deleteInquiry(ctx, { id }) {
+  const inquiry = await ctx.db.find('inquiries', id);
+  await ctx.db.remove('inquiries', id);
+  if (inquiry.clientId) await refreshLastContact(ctx, inquiry.clientId);
+  ctx.audit('delete', 'inquiry', inquiry);
+}

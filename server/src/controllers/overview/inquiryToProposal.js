@@ -1,0 +1,26 @@
+import { conflict } from '#server/pipeline/errors.js';
+import { createDocument } from '../accounting/index.js';
+import { changeInquiry, clientForInquiry, proposalOf, showInquiry } from '../crm/index.js';
+
+// Makes the client, if the sender is not one yet, and a draft that is ready to be priced.
+export async function makeProposalFromInquiry(ctx, { id }) {
+  const inquiry = await ctx.db.find('inquiries', id);
+  ctx.demand('crm', 'edit');
+  const earlier = await proposalOf(ctx, inquiry);
+  if (earlier && earlier.status !== 'void') throw conflict('crm:hasProposal', { number: earlier.number });
+  const client = await clientForInquiry(ctx, inquiry);
+  const proposal = await createDocument(ctx, {
+    type: 'proposal',
+    partyId: client.id,
+    lines: [{ description: inquiry.subject, qty: 1, unitPrice: 0 }],
+    privateNotes: inquiry.body,
+  });
+  await changeInquiry(ctx, inquiry, {
+    clientId: client.id,
+    proposalId: proposal.id,
+    status: 'handled',
+    outcome: null,
+    assigneeId: inquiry.assigneeId ?? ctx.user.id,
+  });
+  return { ...(await showInquiry(ctx, inquiry)), proposal };
+}

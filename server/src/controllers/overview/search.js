@@ -1,0 +1,55 @@
+import { DOCUMENT_AREAS } from '#domain/documents.js';
+import { listDocuments } from '../accounting/index.js';
+import { listClients, listInquiries } from '../crm/index.js';
+import { listItems } from '../inventory/index.js';
+
+const RESULTS_PER_GROUP = 5;
+
+// What Home's search covers. A module joins it with one more declaration:
+//   areas   the role needs view on one of them
+//   list    the module's own list, so that both find the same records
+//   result  turns a record into { title; subtitle, amount, type, status }
+const SOURCES = {
+  clients: {
+    areas: ['crm'],
+    list: listClients,
+    result: ({ name, company, email, phone }) => ({ title: name, subtitle: company || email || phone }),
+  },
+  documents: {
+    areas: DOCUMENT_AREAS,
+    list: listDocuments,
+    result: ({ number, partyName, total, type, status }) => ({
+      title: number,
+      subtitle: partyName,
+      amount: total,
+      type,
+      status,
+    }),
+  },
+  inquiries: {
+    areas: ['crm'],
+    list: listInquiries,
+    result: ({ subject, clientName, senderName }) => ({ title: subject, subtitle: clientName ?? senderName }),
+  },
+  items: {
+    areas: ['inventory'],
+    list: listItems,
+    result: ({ name, sku, price }) => ({ title: name, subtitle: sku, amount: price }),
+  },
+};
+
+export const SEARCH_GROUPS = Object.keys(SOURCES);
+
+// The first few of each group, or a whole page of one.
+export async function search(ctx, { q, group, limit = group ? 50 : RESULTS_PER_GROUP, cursor }) {
+  const groups = [];
+  for (const [name, { areas, list, result }] of Object.entries(SOURCES)) {
+    if ((group && group !== name) || !areas.some((area) => ctx.can(area))) continue;
+    const { items, nextCursor } = await list(ctx, { q, limit, cursor: group && cursor });
+    groups.push({ nextCursor, items: items.map((record) => ({ group: name, id: record.id, ...result(record) })) });
+  }
+  return {
+    items: groups.flatMap(({ items, nextCursor }) => items.map((item) => ({ ...item, hasMore: Boolean(nextCursor) }))),
+    nextCursor: (group && groups[0]?.nextCursor) ?? null,
+  };
+}

@@ -1,0 +1,46 @@
+import { byId, choice, id, listOf, text } from '#domain/schemas/fields.js';
+import * as overview from '#server/controllers/overview/index.js';
+import { anyStaff, staff } from '#server/pipeline/access.js';
+import { create, get, post } from '#server/pipeline/declare.js';
+import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
+import { CLIENT, INQUIRY, INTERACTION } from '../crm/shapes.js';
+
+const CARD = {
+  ...CLIENT,
+  ...fields('integer', 'overdue usualDaysToPay'),
+  ownerName: 'string',
+  promise: pick(INTERACTION, 'id promisedDate promisedAmount'),
+};
+const ENTRY = {
+  ...INTERACTION,
+  ...fields('string', 'kind recordId event title documentId documentType'),
+  amount: 'integer',
+};
+const MERGE = {
+  client: CLIENT,
+  duplicate: pick(CLIENT, 'id name'),
+  records: [{ name: 'string', count: 'integer' }],
+};
+const RESULT = { ...fields('string', 'group id title subtitle type status'), amount: 'integer', hasMore: 'boolean' };
+
+const twoClients = byId.shape({ duplicateId: id().required() });
+
+export default [
+  get('/clients/:id', staff('crm', 'view'), overview.showClientCard, { input: byId, output: CARD }),
+  get('/clients/:id/timeline', staff('crm', 'view'), overview.showTimeline, {
+    input: listOf({ group: choice(overview.TIMELINE_GROUPS) }).concat(byId),
+    output: pageOf(ENTRY),
+  }),
+  get('/clients/:id/merge', staff('crm', 'delete'), overview.previewMerge, { input: twoClients, output: MERGE }),
+  post('/clients/:id/merge', staff('crm', 'delete'), overview.mergeClients, { input: twoClients, output: CARD }),
+
+  create('/inquiries/:id/proposal', staff('proposals', 'create'), overview.makeProposalFromInquiry, {
+    input: byId,
+    output: INQUIRY,
+  }),
+
+  get('/search', anyStaff, overview.search, {
+    input: listOf({ q: text().required(), group: choice(overview.SEARCH_GROUPS) }),
+    output: pageOf(RESULT),
+  }),
+];
