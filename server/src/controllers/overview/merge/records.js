@@ -14,6 +14,7 @@ export const CLIENT_RECORDS = [
   })),
   { table: 'payments', column: 'partyId', where: { side: 'sales' }, name: 'paymentsIn', area: 'invoices' },
   { table: 'payments', column: 'partyId', where: { side: 'purchases' }, name: 'paymentsOut', area: 'purchases' },
+  { table: 'recurringInvoices', column: 'partyId', name: 'schedules', area: 'invoices' },
   { table: 'refunds', column: 'partyId' },
   { table: 'ledgerEntries', column: 'partyId' },
   { table: 'documentEvents', column: 'partyId' },

@@ -1,0 +1,1 @@
+export { EditInquiryScreen as default } from '@/features/inquiries/InquiryForm';

@@ -1,0 +1,1 @@
+export { InquiryListScreen as default } from '@/features/inquiries/InquiryListScreen';

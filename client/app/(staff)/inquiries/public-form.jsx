@@ -1,0 +1,1 @@
+export { PublicFormScreen as default } from '@/features/inquiries/PublicFormScreen';

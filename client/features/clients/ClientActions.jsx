@@ -1,0 +1,51 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet, confirm, goBack } from '@/components';
+import { toast, useCan } from '@/store';
+import { newDocumentPath } from './ClientDocuments';
+import { useDeleteClient, useSaveClient } from './queries';
+import { actionHooks } from './slots';
+
+export function ClientActions({ client, ...sheet }) {
+  const { t } = useTranslation('clients');
+  const [can, saveClient, remove] = [useCan(), useSaveClient(), useDeleteClient()];
+  const { id, archived, kind } = client;
+  // The list is fixed, so its hooks always run in the same order.
+  const added = actionHooks.map((hook) => hook({ client }));
+
+  async function toggleArchived() {
+    await saveClient.run({ id, archived: !archived });
+    toast(t(archived ? 'action.restored' : 'action.archived'));
+  }
+
+  async function askToDelete() {
+    const question = { title: t('action.deleteIt', { name: client.name }), message: t('action.deleteHelp') };
+    const onConfirm = () => remove.run(id);
+    if (await confirm({ ...question, confirmLabel: t('delete'), danger: true, onConfirm })) goBack('/clients');
+  }
+
+  const write = (icon, label, props) => ({ writes: true, icon, label: t(label), ...props });
+  const starts = (type, area, icon) =>
+    !archived && can(area, 'create') && write(icon, `documents.new.${type}`, { href: newDocumentPath(client, type) });
+  const actions = [
+    can('crm', 'edit') && write('pencil-outline', 'edit', { href: `/clients/${id}/edit` }),
+    kind !== 'supplier' && starts('salesInvoice', 'invoices', 'receipt-outline'),
+    kind !== 'supplier' && starts('proposal', 'proposals', 'document-text-outline'),
+    kind !== 'customer' && starts('purchaseInvoice', 'purchases', 'cart-outline'),
+    ...added.flatMap((slot) => slot.actions),
+    can('crm', 'edit') &&
+      can('crm', 'delete') &&
+      write('git-merge-outline', 'merge.title', { href: `/clients/${id}/merge` }),
+    can('crm', 'edit') &&
+      write('archive-outline', archived ? 'action.restore' : 'action.archive', { onPress: toggleArchived }),
+    can('crm', 'delete') && write('trash-outline', 'delete', { danger: true, onPress: askToDelete }),
+  ];
+  return (
+    <>
+      <ActionSheet {...sheet} title={client.name} actions={actions} />
+      {added.map((slot, index) => (
+        <Fragment key={index}>{slot.sheets}</Fragment>
+      ))}
+    </>
+  );
+}

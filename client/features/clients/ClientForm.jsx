@@ -1,0 +1,94 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { CLIENT_KINDS, clientSchema } from '#domain/schemas/clients.js';
+import {
+  ChoiceField,
+  DecimalField,
+  FormScreen,
+  goBack,
+  QueryScreen,
+  Section,
+  SelectField,
+  TagsField,
+  TextField,
+} from '@/components';
+import { LANGUAGE_OPTIONS } from '@/config/options';
+import { useCan, useMe } from '@/store';
+import { ColleagueField } from './ColleagueField';
+import { ContactFields } from './ContactFields';
+import { LookalikeNotice } from './LookalikeNotice';
+import { useClient, useSaveClient } from './queries';
+
+const TEXTS = { name: '', company: '', email: '', phone: '', address: '', taxNumber: '', notes: '' };
+const BLANK = { ...TEXTS, kind: 'customer', language: null, paymentTerms: null, ownerId: null, tags: [], contacts: [] };
+
+const editablePartOf = (client) => Object.fromEntries(Object.keys(BLANK).map((name) => [name, client[name]]));
+
+function ClientForm({ client }) {
+  const { t } = useTranslation('clients');
+  const [me, can] = [useMe(), useCan()];
+  // The form has already shown who looks alike.
+  const saveClient = useSaveClient({ warn: false });
+
+  async function submit(value) {
+    const saved = await saveClient.run({ ...value, id: client?.id });
+    if (client || !can('crm')) goBack(`/clients/${saved.id}`);
+    else router.replace(`/clients/${saved.id}`);
+  }
+
+  return (
+    <FormScreen
+      title={t(client ? 'editClient' : 'new')}
+      back="/clients"
+      schema={clientSchema}
+      initialValues={client ? editablePartOf(client) : { ...BLANK, ownerId: me.id }}
+      version={client?.version}
+      draftKey={`client:${client?.id ?? 'new'}`}
+      onSubmit={submit}
+    >
+      <TextField name="name" icon="person-outline" label={t('field.name')} autoCapitalize="words" />
+      <TextField name="company" icon="business-outline" label={t('field.company')} autoCapitalize="words" />
+      <TextField name="email" kind="email" label={t('field.email')} autoComplete="off" />
+      <TextField name="phone" kind="phone" label={t('field.phone')} autoComplete="off" />
+      <LookalikeNotice id={client?.id} />
+      <ChoiceField
+        name="kind"
+        label={t('field.kind')}
+        options={CLIENT_KINDS.map((value) => ({ value, label: t(`kind.${value}`) }))}
+      />
+      <ColleagueField name="ownerId" label={t('field.owner')} valueLabel={client?.ownerName} />
+      <TagsField name="tags" label={t('field.tags')} />
+
+      <Section title={t('billing')}>
+        <TextField name="address" multiline rows={3} label={t('field.address')} />
+        <TextField name="taxNumber" kind="code" label={t('field.taxNumber')} />
+        <DecimalField
+          name="paymentTerms"
+          emptyValue={null}
+          label={t('field.paymentTerms')}
+          help={t('field.paymentTermsHelp', { count: me.workspace.paymentTerms })}
+        />
+        <SelectField
+          name="language"
+          icon="language-outline"
+          label={t('field.language')}
+          options={[{ value: null, label: t('field.firmLanguage') }, ...LANGUAGE_OPTIONS]}
+        />
+      </Section>
+      <ContactFields />
+      <TextField name="notes" multiline label={t('field.notes')} help={t('field.notesHelp')} />
+    </FormScreen>
+  );
+}
+
+export const NewClientScreen = () => <ClientForm />;
+
+export function EditClientScreen() {
+  const { t } = useTranslation('clients');
+  const query = useClient(useLocalSearchParams().id);
+  return (
+    <QueryScreen query={query} title={t('editClient')}>
+      {(client) => <ClientForm client={client} />}
+    </QueryScreen>
+  );
+}

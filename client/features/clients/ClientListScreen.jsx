@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, IconButton, ListRow, ListScreen, useSearch, useSheet } from '@/components';
+import { useCan, useFormat } from '@/store';
+import { subtitleOf } from './ClientField';
+import { ChosenFilters, ClientFiltersSheet } from './ClientFilters';
+import { useClients } from './queries';
+
+const VIEWS = {
+  all: {},
+  owing: { owing: true },
+  customers: { kind: 'customer' },
+  suppliers: { kind: 'supplier' },
+  archived: { archived: true },
+};
+
+function ClientRow({ client, showsLastContact }) {
+  const { t } = useTranslation('clients');
+  const { date, dayOf } = useFormat();
+  const lastContact = client.lastContactAt
+    ? t('list.lastContact', { date: date(dayOf(client.lastContactAt)) })
+    : t('list.neverContacted');
+  return (
+    <ListRow
+      avatar={client.name}
+      title={client.name}
+      subtitle={subtitleOf(client)}
+      detail={showsLastContact ? lastContact : client.tags.join(' · ')}
+      amount={client.balance || undefined}
+      badge={client.kind === 'supplier' ? <Badge label={t('kind.supplier')} /> : null}
+      href={`/clients/${client.id}`}
+    />
+  );
+}
+
+export function ClientListScreen() {
+  const { t } = useTranslation('clients');
+  const can = useCan();
+  const { search, q } = useSearch();
+  const [view, setView] = useState('all');
+  const [filters, setFilters] = useState({});
+  const sheet = useSheet();
+  const { sort, tag, owner } = filters;
+  const views = Object.keys(VIEWS).filter((name) => name !== 'owing' || can('invoices'));
+  return (
+    <ListScreen
+      title={t('title')}
+      query={useClients({ q, ...VIEWS[view], sort, tag, ownerId: owner?.id })}
+      search={{ ...search, placeholder: t('list.search') }}
+      pills={{
+        label: t('list.show'),
+        options: views.map((value) => ({ value, label: t(`list.${value}`) })),
+        value: view,
+        onChange: setView,
+      }}
+      filters={<ChosenFilters filters={filters} onChange={setFilters} />}
+      filtered={Boolean(q || view !== 'all' || tag || owner)}
+      actions={<IconButton icon="options-outline" label={t('list.filters')} onPress={sheet.show} />}
+      create={can('crm', 'create') && { label: t('new'), href: '/clients/new' }}
+      empty={{ icon: 'people-outline', title: t('list.empty') }}
+      renderItem={(client) => <ClientRow client={client} showsLastContact={sort === 'lastContact'} />}
+    >
+      <ClientFiltersSheet {...sheet.props} filters={filters} onChange={setFilters} />
+    </ListScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton, QueryScreen, Screen, SegmentedTabs, useSheet } from '@/components';
+import { useCan } from '@/store';
+import { ClientFollowUps } from '../followUps/ClientFollowUps';
+import { ClientInquiries } from '../inquiries/ClientInquiries';
+import { ClientActions } from './ClientActions';
+import { ClientCard } from './ClientCard';
+import { ClientDocuments } from './ClientDocuments';
+import { ClientInfo } from './ClientInfo';
+import { InteractionSheet } from './log/InteractionSheet';
+import { Timeline } from './log/Timeline';
+import { refreshAll, useClient } from './queries';
+import { useReachOut } from './useReachOut';
+
+function tabsOf(client, can) {
+  const [buys, sells] = [client.kind !== 'supplier', client.kind !== 'customer'];
+  return [
+    'info',
+    'log',
+    buys && can('proposals') && 'proposal',
+    (buys || client.balance > 0) && can('invoices') && 'salesInvoice',
+    (sells || client.payable > 0) && can('purchases') && 'purchaseInvoice',
+    'inquiries',
+  ].filter(Boolean);
+}
+
+function TabContent({ tab, client, logging, reachOut }) {
+  if (tab === 'info') return <ClientInfo client={client} reachOut={reachOut} />;
+  if (tab === 'log') return <Timeline client={client} onEdit={logging.show} />;
+  if (tab === 'inquiries') return <ClientInquiries client={client} />;
+  return <ClientDocuments client={client} type={tab} />;
+}
+
+function ClientPage({ client, firstTab }) {
+  const { t } = useTranslation('clients');
+  const can = useCan();
+  const [menu, logging] = [useSheet(), useSheet()];
+  const reachOut = useReachOut(logging.show);
+  const tabs = tabsOf(client, can);
+  const [chosenTab, setTab] = useState(firstTab);
+  const tab = tabs.includes(chosenTab) ? chosenTab : 'log';
+  const logButton = <Button writes icon="create-outline" title={t('log.add')} onPress={() => logging.show()} />;
+  return (
+    <Screen
+      title={t(client.kind === 'supplier' ? 'kind.supplier' : 'client')}
+      back="/clients"
+      onRefresh={refreshAll}
+      actions={<IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} />}
+      footer={can('crm', 'create') ? logButton : null}
+    >
+      <ClientCard client={client} reachOut={reachOut} />
+      <ClientFollowUps client={client} />
+      <SegmentedTabs
+        label={client.name}
+        options={tabs.map((value) => ({ value, label: t(`tab.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      <TabContent {...{ tab, client, logging, reachOut }} />
+      <ClientActions {...menu.props} client={client} />
+      <InteractionSheet {...logging.props} client={client} entry={logging.value} onSaved={() => setTab('log')} />
+    </Screen>
+  );
+}
+
+export function ClientScreen() {
+  const { t } = useTranslation('clients');
+  const { id, tab } = useLocalSearchParams();
+  return (
+    <QueryScreen query={useClient(id)} title={t('client')}>
+      {(client) => <ClientPage client={client} firstTab={tab} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,123 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  confirm,
+  Fact,
+  goBack,
+  KeyValue,
+  ListRow,
+  Notice,
+  PickerInput,
+  ProfileCard,
+  QueryScreen,
+  QueryState,
+  Screen,
+  Section,
+  Text,
+} from '@/components';
+import { toast, useFormat } from '@/store';
+import { describeClient, subtitleOf } from './ClientField';
+import { useClient, useClients, useLookalikes, useMerge, useMergePreview } from './queries';
+
+function Preview({ preview: { client, duplicate, records } }) {
+  const { t } = useTranslation('clients');
+  const { money, decimal } = useFormat();
+  const nameOf = (name) => t([`terms:types.${name}`, `merge.records.${name}`]);
+  return (
+    <>
+      <Section title={t('merge.moves')}>
+        <Card>
+          {records.map(({ name, count }) => (
+            <KeyValue key={name} label={nameOf(name)} value={decimal(count)} />
+          ))}
+          {records.length === 0 ? <Text variant="detail">{t('merge.nothingMoves')}</Text> : null}
+        </Card>
+      </Section>
+      <Section title={t('merge.result')}>
+        <ProfileCard name={client.name} subtitle={client.company}>
+          <Fact icon="wallet-outline" label={t('card.balance')} value={money(client.balance)} />
+          <Fact icon="mail-outline" label={t('field.email')} value={client.email} />
+          <Fact icon="call-outline" label={t('field.phone')} value={client.phone} />
+          <Fact icon="location-outline" label={t('field.address')} value={client.address} />
+          <Fact
+            icon="people-outline"
+            label={t('contacts.title')}
+            value={client.contacts.map(({ name }) => name).join(', ')}
+          />
+          <Fact icon="pricetag-outline" label={t('field.tags')} value={client.tags.join(', ')} />
+        </ProfileCard>
+      </Section>
+      <Notice tone="waiting" message={t('merge.warning', { name: duplicate.name })} />
+    </>
+  );
+}
+
+function Suggestions({ client: { id, name, company, email, phone }, onPick }) {
+  const { t } = useTranslation('clients');
+  const items = useLookalikes({ id, name, company, email, phone }).data?.items;
+  if (!items?.length) return null;
+  return (
+    <Section title={t('merge.likely')}>
+      {items.map((other) => (
+        <ListRow
+          key={other.id}
+          avatar={other.name}
+          title={other.name}
+          subtitle={subtitleOf(other)}
+          onPress={() => onPick(other)}
+        />
+      ))}
+    </Section>
+  );
+}
+
+function MergePage({ client }) {
+  const { t } = useTranslation('clients');
+  const [duplicate, setDuplicate] = useState(null);
+  const [preview, merge] = [useMergePreview(client.id, duplicate?.id), useMerge()];
+
+  function useOthers(filters) {
+    const query = useClients(filters);
+    return { ...query, items: query.items?.filter(({ id }) => id !== client.id) };
+  }
+
+  async function askToMerge() {
+    const title = t('merge.question', { duplicate: duplicate.name, name: client.name });
+    const onConfirm = () => merge.run(client.id, duplicate.id);
+    if (!(await confirm({ title, confirmLabel: t('merge.do'), danger: true, onConfirm }))) return;
+    toast(t('merge.done'));
+    goBack(`/clients/${client.id}`);
+  }
+
+  const button = <Button writes disabled={!preview.isSuccess} title={t('merge.do')} onPress={askToMerge} />;
+  return (
+    <Screen title={t('merge.title')} back={`/clients/${client.id}`} footer={button}>
+      <PickerInput
+        label={t('merge.duplicate')}
+        help={t('merge.help', { name: client.name })}
+        useOptions={useOthers}
+        describe={describeClient}
+        value={duplicate?.id}
+        valueLabel={duplicate?.name}
+        onPick={setDuplicate}
+      />
+      {duplicate ? (
+        <QueryState query={preview}>{(data) => <Preview preview={data} />}</QueryState>
+      ) : (
+        <Suggestions client={client} onPick={setDuplicate} />
+      )}
+    </Screen>
+  );
+}
+
+export function MergeScreen() {
+  const { t } = useTranslation('clients');
+  return (
+    <QueryScreen query={useClient(useLocalSearchParams().id)} title={t('merge.title')}>
+      {(client) => <MergePage client={client} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,4 @@
+const clients = { label: 'clients:title', icon: 'people-outline', href: '/clients', area: 'crm', order: 15 };
+
+export const tiles = [clients];
+export const menuRows = [{ ...clients, group: 'sales' }];

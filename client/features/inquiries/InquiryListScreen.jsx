@@ -1,0 +1,39 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, ListScreen, useSearch } from '@/components';
+import { useCan, useMe } from '@/store';
+import { describeDuration } from './duration';
+import { InquiryRow } from './InquiryRow';
+import { useInquiries, useInquirySummary } from './queries';
+
+export function InquiryListScreen() {
+  const { t } = useTranslation('inquiries');
+  const [me, can] = [useMe(), useCan()];
+  const { search, q } = useSearch();
+  const views = {
+    all: {},
+    new: { status: 'new' },
+    mine: { assigneeId: me.id },
+    handled: { status: 'handled' },
+    won: { outcome: 'won' },
+    lost: { outcome: 'lost' },
+    spam: { outcome: 'spam' },
+  };
+  const [view, setView] = useState(useLocalSearchParams().view === 'new' ? 'new' : 'all');
+  const options = Object.keys(views).map((value) => ({ value, label: t([`state.${value}`, value]) }));
+  const usual = useInquirySummary().data?.usualSecondsToFirstReply;
+  return (
+    <ListScreen
+      title={t('title')}
+      subtitle={typeof usual === 'number' ? t('usualReply', { time: describeDuration(usual, t) }) : null}
+      query={useInquiries({ q, ...views[view] })}
+      search={search}
+      pills={{ label: t('clients:list.show'), options, value: view, onChange: setView }}
+      actions={<IconButton icon="globe-outline" label={t('publicForm.title')} href="/inquiries/public-form" />}
+      create={can('crm', 'create') && { label: t('add'), href: '/inquiries/new' }}
+      empty={{ icon: 'chatbox-ellipses-outline', title: t('empty'), message: t('emptyHelp') }}
+      renderItem={(inquiry) => <InquiryRow inquiry={inquiry} />}
+    />
+  );
+}

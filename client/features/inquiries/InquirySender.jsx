@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { Badge, Fact, Notice, ProfileCard } from '@/components';
+import { useCan } from '@/store';
+import { WaysToReach } from '../clients/ClientInfo';
+import { useReachOut } from '../clients/useReachOut';
+import { senderNameOf } from './InquiryRow';
+import { useSaveInquiry } from './queries';
+
+export function InquirySender({ inquiry, onReached }) {
+  const { t } = useTranslation('inquiries');
+  const [can, saveInquiry, reachOut] = [useCan(), useSaveInquiry(), useReachOut(onReached)];
+  const { id, clientId, clientName, senderCompany, senderPhone, replyTo, matches } = inquiry;
+  const matchTo = (client) => ({
+    label: t('match', { name: client.name }),
+    writes: true,
+    onPress: () => saveInquiry.run({ id, clientId: client.id }),
+  });
+  return (
+    <ProfileCard
+      name={senderNameOf(inquiry) || t('unknownSender')}
+      subtitle={senderCompany}
+      badge={clientId ? null : <Badge label={t('notAClient')} />}
+    >
+      <Fact icon="business-outline" label={t('clients:client')} value={clientName} href={`/clients/${clientId}`} />
+      <WaysToReach person={{ phone: senderPhone, email: replyTo }} reachOut={reachOut} />
+      {matches.map((client) => (
+        <Notice
+          key={client.id}
+          tone="waiting"
+          message={t(`clients:lookalike.${client.sharedField}`, { name: client.name })}
+          action={can('crm', 'edit') && matchTo(client)}
+        />
+      ))}
+    </ProfileCard>
+  );
+}

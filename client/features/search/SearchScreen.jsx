@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ListRow, ListScreen, Section, useSearch } from '@/components';
+import { useCan } from '@/store';
+import { GROUPS, groupsFor } from './groups';
+import { useResults } from './queries';
+
+function Result({ result: { group, id, title, subtitle, amount, type, status } }) {
+  const { t } = useTranslation('terms');
+  return (
+    <ListRow
+      {...{ title, subtitle, amount }}
+      icon={GROUPS[group].icon}
+      badge={type && `${t(`type.${type}`)} · ${t(`status.${status}`)}`}
+      href={`/${group}/${id}`}
+    />
+  );
+}
+
+export function SearchScreen() {
+  const { t } = useTranslation('search');
+  const can = useCan();
+  const { search, q } = useSearch();
+  const [group, setGroup] = useState('');
+  const results = useResults(q, group);
+  const query = q ? results : { items: [], refetch: () => {} };
+  const options = [{ value: '', label: t('all') }, ...groupsFor(can).map((value) => ({ value, label: t(value) }))];
+
+  function renderItem(result, index) {
+    if (group || query.items[index - 1]?.group === result.group) return <Result result={result} />;
+    const seeAll = <Button variant="link" title={t('seeAll')} onPress={() => setGroup(result.group)} />;
+    return (
+      <Section title={t(result.group)} action={result.hasMore ? seeAll : null}>
+        <Result result={result} />
+      </Section>
+    );
+  }
+
+  return (
+    <ListScreen
+      title={t('search')}
+      exportable={false}
+      search={{ ...search, autoFocus: true, placeholder: t('placeholder') }}
+      pills={{ label: t('clients:list.show'), options, value: group, onChange: setGroup }}
+      filtered={Boolean(q)}
+      empty={{ icon: 'search-outline', title: t('prompt'), message: t('promptHelp') }}
+      {...{ query, renderItem }}
+    />
+  );
+}

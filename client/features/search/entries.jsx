@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components';
+import { groupsFor } from './groups';
+
+function SearchButton() {
+  const { t } = useTranslation();
+  return <IconButton icon="search-outline" label={t('search')} href="/search" />;
+}
+
+export const headerButtons = [{ Component: SearchButton, order: 10, show: (can) => groupsFor(can).length > 0 }];
