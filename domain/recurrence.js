@@ -20,6 +20,12 @@ export function periodAfter({ frequency, anchorDate }, date) {
   return days ? addDays(date, days) : addMonths(anchorDate, monthNumberOf(date) - monthNumberOf(anchorDate) + months);
 }
 
+// An earlier anchor holds for as long as the next date is one of its days: 28 February may stand for the 31st.
+export function anchorOf({ anchorDate, nextDate }) {
+  const holds = anchorDate && addMonths(anchorDate, monthNumberOf(nextDate) - monthNumberOf(anchorDate)) === nextDate;
+  return holds ? anchorDate : nextDate;
+}
+
 export function firstPeriodFrom(schedule, earliest) {
   let date = schedule.nextDate;
   while (date < earliest) date = periodAfter(schedule, date);

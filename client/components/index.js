@@ -16,7 +16,7 @@ export { FormScreen, FormSheet } from './forms/FormScreen';
 export { DecimalInput, MoneyInput } from './forms/NumberInput';
 export { PickerInput, SelectInput } from './forms/pickers';
 export { PickerSheet } from './forms/PickerSheet';
-export { SubmitButton } from './forms/SubmitButton';
+export { FormNotice, SubmitButton } from './forms/SubmitButton';
 export { PasswordInput, TextInput } from './forms/TextInput';
 export { Icon, IconSquare } from './Icon';
 export { ExportButton } from './lists/ExportButton';

@@ -7,6 +7,7 @@ export const recurringSchema = documentSchema
   .shape({
     frequency: choice(Object.keys(FREQUENCIES)).required(),
     nextDate: date().required(),
+    anchorDate: date(),
     endDate: date(),
     mode: choice(RECURRING_MODES),
     paymentTerms: integer(0, 365).nullable(),

@@ -18,10 +18,22 @@ const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, it]) => [key, change(it, key)]));
 
 // After someone else's save: their values, except where this user has typed.
-const merged = (mine, before, theirs) =>
-  mapValues({ ...theirs, ...mine }, (_, name) => (isSame(mine[name], before[name]) ? theirs[name] : mine[name]));
+const merged = (mine, before, theirs, mergers) =>
+  mapValues({ ...theirs, ...mine }, (_, name) => {
+    if (isSame(mine[name], before[name])) return theirs[name];
+    return mergers?.[name] ? mergers[name](mine[name], before[name], theirs[name]) : mine[name];
+  });
 
-function useFormState({ schema, initialValues, version, prepare = (values) => values, validate, onSubmit, draftKey }) {
+function useFormState({
+  schema,
+  initialValues,
+  version,
+  prepare = (values) => values,
+  validate,
+  onSubmit,
+  draftKey,
+  mergers,
+}) {
   const { t } = useTranslation('validation');
   const [draft] = useState(() => readDraft(draftKey));
   const [base, setBase] = useState(draft?.base ?? { values: initialValues, version });
@@ -59,9 +71,9 @@ function useFormState({ schema, initialValues, version, prepare = (values) => va
   const mayFollow = version !== base.version && !busy && (!isDirty || notice?.kind === 'stale');
   useEffect(() => {
     if (!mayFollow) return;
-    setValues(merged(values, base.values, initialValues));
+    setValues(merged(values, base.values, initialValues, mergers));
     setBase({ values: initialValues, version }); // eslint-disable-line react-hooks/set-state-in-effect
-  }, [mayFollow, values, base, initialValues, version, setValues]);
+  }, [mayFollow, values, base, initialValues, version, setValues, mergers]);
 
   function refuse(messages) {
     const homeless = Object.keys(messages).find((path) => !fields.has(path));

@@ -3,7 +3,7 @@ import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { useForm } from './Form';
 
-function FormNotice() {
+export function FormNotice() {
   const { t } = useTranslation();
   const { notice, reset } = useForm();
   const discard = (label) => ({ label, onPress: () => reset() });

@@ -4,6 +4,7 @@ const listOf = (type, area, icon) => ({ label: `terms:types.${type}`, href: `/do
 const invoices = listOf('salesInvoice', 'invoices', 'receipt-outline');
 const purchases = { ...listOf('purchaseInvoice', 'purchases', 'cart-outline'), label: 'terms:module.purchases' };
 const keepsBooks = (can) => DOCUMENT_AREAS.some((area) => can(area));
+const setting = { group: 'workspace', area: 'settings', show: keepsBooks };
 
 export const tiles = [
   { ...invoices, order: 10 },
@@ -21,4 +22,6 @@ export const menuRows = [
     show: keepsBooks,
     order: 15,
   },
+  { ...setting, label: 'documents:taxRates.title', icon: 'calculator-outline', href: '/tax-rates' },
+  { ...setting, label: 'documents:numbering.title', icon: 'list-outline', href: '/numbering' },
 ];

@@ -58,7 +58,7 @@ function Detail({ document }) {
             variant="secondary"
             icon="create-outline"
             title={t('edit')}
-            href={`/documents/${document.id}/edit`}
+            href={`/documents/${document.id}/edit?from=detail`}
             disabled={sending.busy}
             className="grow"
           />

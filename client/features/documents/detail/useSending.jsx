@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, PickerSheet, Sheet, Text, useSheet } from '@/components';
@@ -29,6 +30,7 @@ export function useSending(document) {
   const { t } = useTranslation('documents');
   const action = useDocumentAction({ warn: false });
   const [warehouseSheet, sentSheet] = [useSheet(), useSheet()];
+  const isFocused = useIsFocused();
   const [busy, setBusy] = useState(false);
 
   async function checkAndSend(choice) {
@@ -57,7 +59,9 @@ export function useSending(document) {
     const version = handedOver.get(id);
     if (handedOver.delete(id)) send({ version });
   });
-  useEffect(() => void sendIfHandedOver(document.id), [document.id, document.version]);
+  useEffect(() => {
+    if (isFocused) Promise.resolve(document.id).then((id) => sendIfHandedOver(id));
+  }, [document.id, isFocused]);
 
   const sheets = (
     <>

@@ -4,7 +4,7 @@ import { byId, changesTo, choice, date, flag, id, listOf, object, percent } from
 import * as accounting from '#server/controllers/accounting/index.js';
 import { staff } from '#server/pipeline/access.js';
 import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
-import { fields, pageOf } from '#server/pipeline/shapes.js';
+import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
 import { DOCUMENT, DOCUMENT_SUMMARY, LINE } from './shapes.js';
 
 const EVENT = { ...fields('string', 'id kind userName relatedId note'), amount: 'integer', at: 'instant' };
@@ -51,7 +51,7 @@ export default [
   create('/documents/:id/correct', may('delete'), accounting.correctDocument, one),
   get('/documents/:id/returnable', may('view'), accounting.listReturnableLines, {
     ...one,
-    output: pageOf({ ...LINE, qtyLeft: 'number' }),
+    output: pageOf({ ...LINE, qtyLeft: 'number', returned: pick(LINE, 'qty amount tax') }),
   }),
   create('/documents/:id/return', may('create'), accounting.createReturn, { ...one, input: byId.concat(returnSchema) }),
   post('/documents/:id/write-off', may('delete'), accounting.writeOffBalance, {

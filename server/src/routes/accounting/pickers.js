@@ -11,7 +11,7 @@ import { pageOf, pick } from '#server/pipeline/shapes.js';
 import { CLIENT } from '../crm/shapes.js';
 import { ITEM, WAREHOUSE } from '../inventory/shapes.js';
 
-const PARTY = pick(CLIENT, 'id name kind company email paymentTerms');
+const PARTY = pick(CLIENT, 'id name kind company email address taxNumber paymentTerms');
 const LINE_ITEM = pick(ITEM, 'id sku name kind unit price taxRate');
 
 const newParty = clientSchema.pick(['name', 'kind', 'company', 'email', 'phone', 'address', 'taxNumber']);

@@ -1,4 +1,4 @@
-import { firstPeriodFrom, FREQUENCIES, recurringStatusOf } from '#domain/recurrence.js';
+import { anchorOf, firstPeriodFrom, recurringStatusOf } from '#domain/recurrence.js';
 import { invalid } from '#server/pipeline/errors.js';
 import { findActive, fixCurrency } from '../../workspace/index.js';
 import { prepareLines, totalsOf } from '../documents/lines.js';
@@ -11,7 +11,7 @@ function timingOf(ctx, before, next) {
   const isMoved = next.nextDate !== before.nextDate;
   if (isMoved && next.nextDate < ctx.today) throw invalid({ nextDate: 'pastDate' });
   if (isMoved && next.endDate && next.endDate < next.nextDate) throw invalid({ endDate: 'beforeNextDate' });
-  const anchorDate = isMoved || FREQUENCIES[before.frequency].days ? next.nextDate : before.anchorDate;
+  const anchorDate = anchorOf(next);
   // Periods that went by while it was paused or ended are not billed afterwards.
   const restarts = before.status !== 'active' && recurringStatusOf(next) === 'active';
   const nextDate = restarts ? firstPeriodFrom({ ...next, anchorDate }, ctx.today) : next.nextDate;

@@ -1,0 +1,1 @@
+export { NewReturnScreen as default } from '@/features/documents/editor/screens';

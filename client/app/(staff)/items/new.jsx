@@ -1,0 +1,1 @@
+export { ItemForm as default } from '@/features/inventory/ItemForm';

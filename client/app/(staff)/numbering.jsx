@@ -1,0 +1,1 @@
+export { NumberingScreen as default } from '@/features/documents/settings/NumberingScreen';

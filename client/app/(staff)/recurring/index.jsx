@@ -1,0 +1,1 @@
+export { ScheduleListScreen as default } from '@/features/recurring/ScheduleListScreen';

@@ -1,0 +1,1 @@
+export { MovementListScreen as default } from '@/features/inventory/historyScreens';

@@ -1,0 +1,1 @@
+export { TaxRatesScreen as default } from '@/features/documents/settings/TaxRatesScreen';

@@ -1,0 +1,1 @@
+export { WarehouseListScreen as default } from '@/features/inventory/WarehouseListScreen';

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { itemSchema } from '#domain/schemas/inventory.js';
+import { Button, FormSheet, PickerSheet, useSheet } from '@/components';
+import { useFormat } from '@/store';
+import { useAddLineItem, useLineItems } from '../queries';
+import { ItemFields } from './ItemFields';
+import { useDefaultTaxRate } from './TaxRatePills';
+
+// `onAdd` gets the new line's details, and the field to start typing in.
+export function AddLineButtons({ side, lastTaxRate, withItems, onAdd }) {
+  const { t } = useTranslation('documents');
+  const { money } = useFormat();
+  const [picker, newItem, addItem] = [useSheet(), useSheet(), useAddLineItem()];
+  const defaultRate = useDefaultTaxRate();
+  const isPurchase = side === 'purchases';
+  const priceOf = (item) => (isPurchase ? item.cost : item.price);
+
+  function addItemLine(item) {
+    const { id: itemId, name: description, unit, taxRate } = item;
+    onAdd({ itemId, description, unit, unitPrice: priceOf(item), taxRate: taxRate ?? defaultRate ?? 0 });
+  }
+  const addFreeLine = () => onAdd({ taxRate: defaultRate ?? lastTaxRate ?? 0 }, 'description');
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {withItems ? (
+        <Button
+          small
+          variant="secondary"
+          icon="cube-outline"
+          title={t('line.addItem')}
+          onPress={picker.show}
+          className="grow"
+        />
+      ) : null}
+      <Button small variant="secondary" icon="add" title={t('line.addFree')} onPress={addFreeLine} className="grow" />
+      <PickerSheet
+        {...picker.props}
+        title={t('line.addItem')}
+        useOptions={useLineItems}
+        describe={(item) => ({ label: item.name, detail: item.sku, value: money(priceOf(item)) })}
+        onPick={addItemLine}
+        addLabel={t('inventory:newItem')}
+        onAdd={newItem.show}
+      />
+      <FormSheet
+        {...newItem.props}
+        title={t('inventory:newItem')}
+        schema={itemSchema}
+        initialValues={{
+          name: newItem.value,
+          unit: '',
+          ...(isPurchase ? { kind: 'product', price: 0 } : { kind: 'service' }),
+        }}
+        onSubmit={async (item) => addItemLine(await addItem.run(item))}
+      >
+        <ItemFields autoFocus withCost={isPurchase} />
+      </FormSheet>
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addDays, isCalendarDate } from '#domain/dates.js';
+import { areaOf, sideOf } from '#domain/documents.js';
+import { documentSchema } from '#domain/schemas/documents.js';
+import { sumLines } from '#domain/totals.js';
+import { Form, IconButton, Notice, Screen, Section, TextField, useForm, useSheet } from '@/components';
+import { useCan, useFormat, useMe } from '@/store';
+import { useSaveDocument } from '../queries';
+import { editorSections } from '../slots';
+import { AttachmentField } from './AttachmentField';
+import { DateFields, termsOf } from './DateFields';
+import { LinesField } from './LinesField';
+import { LINE_MERGERS, priced } from './lineValues';
+import { PartyField } from './PartyField';
+import { PreviewSheet } from './PreviewSheet';
+import { SaveButtons, useShowSaved } from './saving';
+import { withLineInputs } from './values';
+import { WarehouseField } from './WarehouseField';
+
+// The header's subtitle, which keeps the total in sight while the keyboard covers the rest.
+function useLiveTotal(lines) {
+  const { t } = useTranslation('documents');
+  return t('liveTotal', { amount: useFormat().money(sumLines(lines.map(priced)).total) });
+}
+
+// A party brings its own terms, unless others were chosen by hand.
+function useTermsOfParty() {
+  const [{ values, setValue }, { workspace }] = [useForm(), useMe()];
+  return (party) => {
+    const days = party.paymentTerms ?? workspace.paymentTerms;
+    if (termsOf(values) !== values.usualTerms || !isCalendarDate(values.issueDate)) return;
+    setValue('usualTerms', days);
+    setValue('dueDate', addDays(values.issueDate, days));
+  };
+}
+
+function EditorPage({ document, isClosed }) {
+  const { t } = useTranslation('documents');
+  const [{ values, submit }, can, preview] = [useForm(), useCan(), useSheet()];
+  const [isUploading, setUploading] = useState(false);
+  const { id, type, number } = document;
+  const side = sideOf(document);
+  const saveAsNew = can(areaOf(document), 'create')
+    ? { label: t('saveAsNew'), writes: true, onPress: () => submit('copy') }
+    : undefined;
+  return (
+    <Screen
+      title={number ?? t(`new.${type}`)}
+      subtitle={useLiveTotal(values.lines)}
+      back={id ? `/documents/${id}` : `/documents?type=${type}`}
+      actions={<IconButton icon="eye-outline" label={t('preview.title')} onPress={preview.show} />}
+      footer={
+        isClosed ? (
+          <Notice tone="waiting" message={t('noLongerDraft', { number })} action={saveAsNew} />
+        ) : (
+          <SaveButtons type={type} disabled={isUploading} />
+        )
+      }
+    >
+      <PartyField side={side} onPick={useTermsOfParty()} disabled={Boolean(document.proposalId)} />
+      {side === 'purchases' ? (
+        <>
+          <TextField name="supplierNumber" label={t('supplierNumber')} kind="code" />
+          <AttachmentField onBusy={setUploading} />
+        </>
+      ) : null}
+      <LinesField document={document} />
+      <Section title={t('details')}>
+        <DateFields />
+        {type === 'proposal' ? null : <WarehouseField />}
+        <TextField name="orderReference" label={t(`orderReference.${side}`)} kind="code" />
+      </Section>
+      {editorSections.map(({ Component }, index) => (
+        <Component key={index} document={document} />
+      ))}
+      <TextField name="notes" label={t('notes')} help={t('notesHelp')} multiline rows={2} />
+      <TextField name="privateNotes" label={t('privateNotes')} help={t('privateNotesHelp')} multiline rows={2} />
+      {preview.props.open ? <PreviewSheet number={number} onClose={preview.hide} /> : null}
+    </Screen>
+  );
+}
+
+// `document` is the saved draft, or just { type }. `isClosed` says that someone has sent or deleted it meanwhile.
+export function Editor({ document, initialValues, draftKey, isClosed }) {
+  const [saveDocument, showSaved] = [useSaveDocument(), useShowSaved()];
+
+  async function submit(value, { intent }) {
+    const target = intent === 'copy' ? { attachmentUrl: null } : { id: document.id };
+    showSaved(await saveDocument.run({ ...value, ...target }), intent);
+  }
+  return (
+    <Form
+      schema={documentSchema}
+      prepare={withLineInputs}
+      mergers={LINE_MERGERS}
+      version={document.version}
+      onSubmit={submit}
+      {...{ initialValues, draftKey }}
+    >
+      <EditorPage document={document} isClosed={isClosed} />
+    </Form>
+  );
+}

@@ -1,0 +1,115 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { sideOf } from '#domain/documents.js';
+import { LIMITS } from '#domain/limits.js';
+import { isDeduction } from '#domain/proposals.js';
+import { Card, FieldError, Notice, Section, Text, useForm } from '@/components';
+import { LineSummary, Totals } from '../Lines';
+import { AddLineButtons } from './AddLineButtons';
+import { newLine, priced } from './lineValues';
+import { OpenLine } from './OpenLine';
+
+const ClosedLine = memo(function ClosedLine({ line, error, onOpen }) {
+  return (
+    <Card
+      onPress={onOpen && (() => onOpen({ key: line.key }))}
+      className={`py-3 ${error ? 'border border-danger' : ''}`}
+    >
+      <LineSummary line={line} numberOfLines={2} />
+      {error ? (
+        <Text variant="detail" tone="bad">
+          {error}
+        </Text>
+      ) : null}
+    </Card>
+  );
+});
+
+const problemsIn = (errors) =>
+  Object.entries(errors).flatMap(([path, message]) => {
+    const [, index, field] = /^lines\[(\d+)\]\.(\w+)/.exec(path) ?? [];
+    return field ? [{ index: Number(index), field, message }] : [];
+  });
+
+// One line is open for typing at a time. When a save is refused, the first line at fault opens.
+function useOpenLine(lines, errors) {
+  const [open, setOpen] = useState(null);
+  const [seen, setSeen] = useState(errors);
+  const problems = problemsIn(errors);
+  if (seen !== errors) {
+    setSeen(errors);
+    const isRefusal = Object.keys(errors).length >= Object.keys(seen).length;
+    if (isRefusal && problems.length) setOpen({ key: lines[problems[0].index]?.key, focusOn: problems[0].field });
+  }
+  return { open, setOpen, errorOf: (index) => problems.find((problem) => problem.index === index)?.message };
+}
+
+// `document` is the saved draft, or just { type }.
+export function LinesField({ document }) {
+  const { t } = useTranslation('documents');
+  const {
+    values: { lines },
+    errors,
+    setValue,
+  } = useForm();
+  const { open, setOpen, errorOf } = useOpenLine(lines, errors);
+  const [removed, setRemoved] = useState(null);
+  const pricedLines = lines.map(priced);
+  const insert = (list, index, line) => setValue('lines', [...list.slice(0, index), line, ...list.slice(index)]);
+  const without = (index) => lines.filter((_, at) => at !== index);
+
+  function add(details, focusOn) {
+    const line = newLine(details);
+    insert(lines, lines.filter((it) => !isDeduction(document, it)).length, line);
+    setOpen({ key: line.key, focusOn });
+    setRemoved(null);
+  }
+  function remove(index) {
+    setRemoved(lines[index].description ? { line: lines[index], index } : null);
+    setValue('lines', without(index));
+  }
+  function restore() {
+    insert(lines, removed.index, removed.line);
+    setRemoved(null);
+  }
+
+  return (
+    <Section title={t('lines')}>
+      <View className={lines.length ? 'gap-2' : 'hidden'}>
+        {pricedLines.map((line, index) =>
+          line.key === open?.key ? (
+            <OpenLine
+              key={line.key}
+              {...{ line, index }}
+              isLast={index === lines.length - 1}
+              mayBeOptional={document.type === 'proposal'}
+              focusOn={open.focusOn}
+              onMove={(step) => insert(without(index), index + step, lines[index])}
+              onRemove={() => remove(index)}
+              onClose={() => setOpen(null)}
+            />
+          ) : (
+            <ClosedLine
+              key={line.key}
+              line={line}
+              error={errorOf(index)}
+              onOpen={isDeduction(document, line) ? undefined : setOpen}
+            />
+          ),
+        )}
+      </View>
+      {removed ? <Notice message={t('line.removed')} action={{ label: t('line.undo'), onPress: restore }} /> : null}
+      <FieldError name="lines" />
+      {lines.length < LIMITS.documentLines ? (
+        <AddLineButtons
+          side={sideOf(document)}
+          withItems={!document.isDeposit}
+          lastTaxRate={lines.at(-1)?.taxRate}
+          onAdd={add}
+        />
+      ) : null}
+      {lines.length ? <Totals lines={pricedLines} /> : null}
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Amount, Card, CheckboxField, DecimalField, FieldError, IconButton, MoneyField, TextField } from '@/components';
+import { TaxRatePills } from './TaxRatePills';
+
+// The keypad's Enter finishes the field. It must not save the document.
+const stay = () => {};
+
+export function OpenLine({ line, index, isLast, mayBeOptional, focusOn, onMove, onRemove, onClose }) {
+  const { t } = useTranslation('documents');
+  const pathOf = (name) => `lines[${index}].${name}`;
+  const field = (name, label) => ({
+    name: pathOf(name),
+    label: t(`line.${label}`),
+    autoFocus: focusOn === name,
+    onSubmitEditing: stay,
+  });
+  return (
+    <Card outlined role="group" aria-label={t('line.numbered', { number: index + 1 })} className="gap-3 pb-2">
+      <TextField {...field('description', 'description')} multiline rows={1} />
+      <FieldError name={pathOf('itemId')} />
+      <View className="flex-row gap-2">
+        <DecimalField {...field('qty', 'qty')} className="flex-[2]" />
+        <MoneyField {...field('unitPrice', 'price')} signed className="flex-[3]" />
+      </View>
+      <View className="flex-row gap-2">
+        <TextField {...field('unit', 'unit')} autoCapitalize="none" className="flex-1" />
+        <DecimalField {...field('discount', 'discount')} suffix="%" emptyValue={0} className="flex-1" />
+        <DecimalField {...field('taxRate', 'tax')} suffix="%" emptyValue={0} className="flex-1" />
+      </View>
+      <TaxRatePills name={pathOf('taxRate')} />
+      {mayBeOptional ? <CheckboxField name={pathOf('optional')} label={t('line.makeOptional')} /> : null}
+      <View className="-mx-2 flex-row flex-wrap items-center">
+        <IconButton icon="trash-outline" tone="bad" label={t('line.remove')} onPress={onRemove} />
+        <IconButton icon="arrow-up" label={t('line.moveUp')} disabled={index === 0} onPress={() => onMove(-1)} />
+        <IconButton icon="arrow-down" label={t('line.moveDown')} disabled={isLast} onPress={() => onMove(1)} />
+        <Amount value={line.amount} className="grow px-2 text-right" />
+        <IconButton icon="checkmark" variant="secondary" label={t('line.close')} onPress={onClose} />
+      </View>
+    </Card>
+  );
+}

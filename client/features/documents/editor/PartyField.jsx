@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { clientSchema } from '#domain/schemas/clients.js';
+import { FormSheet, PickerField, TextField, useForm } from '@/components';
+import { useAddParty, useParties } from '../queries';
+
+// A search looks at everyone, so that a customer can also be billed as a supplier.
+const useCustomers = ({ q }) => useParties({ q, kind: q ? '' : 'customer' });
+const useSuppliers = ({ q }) => useParties({ q, kind: q ? '' : 'supplier' });
+const describe = ({ name, company, email }) => ({ label: name, detail: company || email });
+
+function NewPartySheet({ side, text, onClose, onCreated }) {
+  const { t } = useTranslation('documents');
+  const addParty = useAddParty();
+  return (
+    <FormSheet
+      title={t(`party.new.${side}`)}
+      schema={clientSchema}
+      initialValues={{ name: text, email: '', address: '', kind: side === 'sales' ? 'customer' : 'supplier' }}
+      onSubmit={async (party) => onCreated(await addParty.run(party))}
+      onClose={onClose}
+    >
+      <TextField name="name" label={t('name')} icon="person-outline" autoFocus />
+      <TextField name="email" label={t('party.email')} kind="email" />
+      <TextField name="address" label={t('party.address')} multiline rows={2} />
+    </FormSheet>
+  );
+}
+
+export function PartyField({ side, onPick, disabled }) {
+  const { t } = useTranslation('documents');
+  const { values, setValue } = useForm();
+  function pick(party) {
+    setValue('partyName', party.name);
+    onPick?.(party);
+  }
+  return (
+    <PickerField
+      name="partyId"
+      label={t(`party.${side}`)}
+      icon="person-outline"
+      valueLabel={values.partyName}
+      useOptions={side === 'sales' ? useCustomers : useSuppliers}
+      describe={describe}
+      disabled={disabled}
+      onPick={pick}
+      addLabel={t(`party.new.${side}`)}
+      renderAdd={(sheet) => <NewPartySheet side={side} {...sheet} />}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { areaOf, isReturn } from '#domain/documents.js';
+import { QueryScreen, Screen, Skeleton } from '@/components';
+import { useCan, useFormat, useMe } from '@/store';
+import { useDocument, useParty, useTaxRates } from '../queries';
+import { Editor } from './Editor';
+import { ReturnForm } from './ReturnForm';
+import { useDefaultTaxRate } from './TaxRatePills';
+import { newValues, valuesOf } from './values';
+
+const NEW_TYPES = ['salesInvoice', 'proposal', 'purchaseInvoice'];
+
+// Takes `type`, and to start from: `partyId`, `description` and `amount`.
+export function NewDocumentScreen() {
+  const { t } = useTranslation('documents');
+  const params = useLocalSearchParams();
+  const [can, { workspace }, { today }] = [useCan(), useMe(), useFormat()];
+  const [party, rates, taxRate = 0] = [useParty(params.partyId), useTaxRates(), useDefaultTaxRate()];
+  const type = NEW_TYPES.includes(params.type) ? params.type : NEW_TYPES[0];
+  const start = [type, params.partyId, params.description, params.amount].filter(Boolean).join(':');
+
+  if (!can(areaOf({ type }), 'create')) return <Redirect href={`/documents?type=${type}`} />;
+  const isFirstLoad = (query) => query.isLoading && !query.isFetched;
+  if (isFirstLoad(party) || ((params.description || params.amount) && isFirstLoad(rates))) {
+    return (
+      <Screen title={t(`new.${type}`)}>
+        <Skeleton />
+      </Screen>
+    );
+  }
+  const initialValues = newValues({ type, party: party.data, params, workspace, today: today(), taxRate });
+  return <Editor key={start} document={{ type }} initialValues={initialValues} draftKey={`document:new:${start}`} />;
+}
+
+function SavedEditor({ document, isGone }) {
+  const can = useCan();
+  const [wasDraft] = useState(document.status === 'draft');
+  const initialValues = useMemo(() => valuesOf(document), [document]);
+  if (!wasDraft || !can(areaOf(document), 'edit')) return <Redirect href={`/documents/${document.id}`} />;
+  if (isReturn(document)) return <ReturnForm invoiceId={document.sourceDocId} draft={document} />;
+  return (
+    <Editor
+      {...{ document, initialValues }}
+      draftKey={`document:${document.id}`}
+      isClosed={isGone || document.status !== 'draft'}
+    />
+  );
+}
+
+export function EditDocumentScreen() {
+  const { t } = useTranslation('documents');
+  const query = useDocument(useLocalSearchParams().id);
+  // The form outlives a draft that a colleague deletes, so that its typing can still be saved.
+  const isGone = Boolean(query.data) && query.error?.status === 404;
+  return (
+    <QueryScreen query={isGone ? { data: query.data } : query} title={t('document')}>
+      {(document) => <SavedEditor key={document.id} {...{ document, isGone }} />}
+    </QueryScreen>
+  );
+}
+
+export const NewReturnScreen = () => <ReturnForm invoiceId={useLocalSearchParams().id} />;

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RECURRING_STATUSES } from '#domain/recurrence.js';
+import { ListRow, ListScreen, useSearch } from '@/components';
+import { useCan, useFormat } from '@/store';
+import { useSchedules } from './queries';
+import { ScheduleBadge } from './ScheduleBadge';
+
+export function ScheduleListScreen() {
+  const { t } = useTranslation('recurring');
+  const [can, { date }, { search, q }] = [useCan(), useFormat(), useSearch()];
+  const [status, setStatus] = useState('');
+  const options = [
+    { value: '', label: t('all') },
+    ...RECURRING_STATUSES.map((value) => ({ value, label: t(`status.${value}`) })),
+  ];
+  return (
+    <ListScreen
+      title={t('title')}
+      query={useSchedules({ q, status })}
+      search={search}
+      pills={{ options, value: status, onChange: setStatus }}
+      create={can('invoices', 'create') && { label: t('new'), href: '/recurring/new' }}
+      empty={{ icon: 'repeat-outline', title: t('empty'), message: t('emptyHelp') }}
+      renderItem={(schedule) => (
+        <ListRow
+          title={schedule.partyName}
+          subtitle={t(`frequency.${schedule.frequency}`)}
+          detail={schedule.status === 'active' ? t('nextOn', { date: date(schedule.nextDate) }) : null}
+          amount={schedule.total}
+          badge={<ScheduleBadge schedule={schedule} />}
+          href={`/recurring/${schedule.id}`}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { isDeduction } from '#domain/proposals.js';
+import { firstPeriodFrom, periodAfter } from '#domain/recurrence.js';
+import { QueryScreen } from '@/components';
+import { useFormat, useMe } from '@/store';
+import { termsOf } from '../documents/editor/DateFields';
+import { savedLine } from '../documents/editor/lineValues';
+import { useDocument } from '../documents/queries';
+import { useSchedule } from './queries';
+import { ScheduleForm } from './ScheduleForm';
+
+const USUAL = { frequency: 'monthly', mode: 'draft', endDate: null, paymentTerms: null };
+
+const contentOf = ({ partyId, partyName, warehouseId, orderReference, notes }, lines) => ({
+  ...{ partyId, partyName, warehouseId, orderReference, notes },
+  lines: lines.map(savedLine),
+});
+
+// The invoice has billed its own period, so the schedule starts with a later one.
+function valuesFromInvoice(invoice, today) {
+  const rhythm = { ...USUAL, anchorDate: invoice.issueDate };
+  const nextDate = firstPeriodFrom({ ...rhythm, nextDate: periodAfter(rhythm, invoice.issueDate) }, today);
+  const lines = invoice.lines.filter((line) => !isDeduction(invoice, line));
+  return { ...rhythm, ...contentOf(invoice, lines), nextDate, paymentTerms: termsOf(invoice) };
+}
+
+// With `documentId`, it starts as a copy of that invoice.
+export function NewScheduleScreen() {
+  const { t } = useTranslation('recurring');
+  const { documentId } = useLocalSearchParams();
+  const [source, { today }, { workspace }] = [useDocument(documentId), useFormat(), useMe()];
+  if (!documentId) {
+    const blank = { ...USUAL, partyId: null, nextDate: today(), lines: [], notes: workspace.defaultNotes };
+    return <ScheduleForm initialValues={blank} draftKey="recurring:new" />;
+  }
+  return (
+    <QueryScreen query={source} title={t('new')}>
+      {(invoice) => (
+        <ScheduleForm initialValues={valuesFromInvoice(invoice, today())} draftKey={`recurring:from:${documentId}`} />
+      )}
+    </QueryScreen>
+  );
+}
+
+export function EditScheduleScreen() {
+  const { t } = useTranslation('recurring');
+  return (
+    <QueryScreen query={useSchedule(useLocalSearchParams().id)} title={t('one')}>
+      {(schedule) => (
+        <ScheduleForm
+          schedule={schedule}
+          initialValues={{ ...schedule, ...contentOf(schedule, schedule.lines) }}
+          draftKey={`recurring:${schedule.id}`}
+        />
+      )}
+    </QueryScreen>
+  );
+}
