@@ -16,6 +16,7 @@ export const LIMITS = {
   mailRecipients: 10,
   mailBody: 10_000,
   contacts: 50,
+  reminderSteps: 8,
   pageSize: 200,
   // A report's PDF stops here and says so. Its CSV has every row.
   printedRows: 2000,

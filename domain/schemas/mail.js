@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits.js';
 import { EDITABLE_EVENTS } from '../templates.js';
-import { choice, email, language, list, object, text } from './fields.js';
+import { choice, email, flag, integer, language, list, object, text } from './fields.js';
 
 export const TEMPLATE_KINDS = ['email', 'notification'];
 
@@ -13,3 +13,16 @@ export const templateSchema = wordingSchema.shape({
 });
 
 export const recipients = () => list(email().required(), LIMITS.mailRecipients).min(1);
+
+export const documentEmailSchema = object({ to: recipients(), subject: text(), body: text(LIMITS.mailBody) });
+
+export const reminderSettingsSchema = object({
+  enabled: flag(),
+  steps: list(integer(-60, 365), LIMITS.reminderSteps).min(1),
+});
+
+export const pushTokenSchema = object({
+  token: text()
+    .required()
+    .matches(/^Expo(nent)?PushToken\[.+\]$/),
+});

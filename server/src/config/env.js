@@ -26,6 +26,7 @@ export function readConfig(env) {
     mailFrom: env.MAIL_FROM || `${APP_NAME} <no-reply@${new URL(publicUrl).hostname}>`,
     mailPerDay: Number(env.MAIL_PER_DAY || 500),
     mailPerDayWhenNew: Number(env.MAIL_PER_DAY_NEW || 25),
+    expoAccessToken: env.EXPO_ACCESS_TOKEN,
     stripeApiUrl: env.STRIPE_API_URL,
     paypalApiUrl: env.PAYPAL_API_URL,
     modelUrl: env.ASSISTANT_MODEL_URL,

@@ -1,4 +1,25 @@
-// Each kind of attachment, as (ctx, attachment) → { fileName, body }. They are made at sending, outside any transaction.
-const ATTACHMENTS = {};
+import * as accounting from '../controllers/accounting/index.js';
+import { drainOutbox } from '../controllers/notifications/index.js';
 
-export default { name: 'outbox', schedule: '*/15 * * * * *', chore: async () => ATTACHMENTS };
+// Each kind of attachment, as (ctx, attachment) → { fileName, body }. They are made at sending, outside any transaction.
+const ATTACHMENTS = {
+  document: accounting.attachDocument,
+};
+
+// `check(ctx, about)` runs just before sending, and answers changes to the mail, or null to drop it.
+// `sent(ctx, about, mail)` runs in the transaction that marks it sent.
+const EVENT_HOOKS = {
+  invoiceSent: accounting.documentMailHooks,
+  proposalSent: accounting.documentMailHooks,
+  documentSent: accounting.documentMailHooks,
+  reminderUpcoming: accounting.reminderMailHooks,
+  reminderOverdue: accounting.reminderMailHooks,
+};
+
+const hooks = { attachments: ATTACHMENTS, events: EVENT_HOOKS };
+const schedule = '*/15 * * * * *';
+
+export default [
+  { name: 'outbox', schedule, chore: (services) => drainOutbox(services, ['mail'], hooks) },
+  { name: 'push', schedule, chore: (services) => drainOutbox(services, ['push', 'pushReceipt']) },
+];

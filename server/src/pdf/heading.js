@@ -20,13 +20,20 @@ export function drawMasthead(sheet, { title, subtitle, badge, firmName }, logo) 
   sheet.y = Math.max(bottom, logo ? top + LOGO_BOX[1] : sheet.stack(name, left, top + 2)) + GAP;
 }
 
-// An address typed as hundreds of short lines would run off the page.
 const MOST_ADDRESS_LINES = 16;
+const ADDRESS_SIZES = [9.5, 7, 5];
 
-function addressBlock({ label, name, lines }, width) {
+// However it was typed, an address stays on the first page.
+function addressBlock({ label, name, lines }, width, room) {
   const rows = lines.filter(Boolean).flatMap((text) => text.split(/[\r\n]+/));
   const text = rows.join(rows.length > MOST_ADDRESS_LINES ? ', ' : '\n');
-  return [...setText(label, STYLE.label), ...setText(name, STYLE.strong, width), ...setText(text, STYLE.body, width)];
+  let block;
+  for (const size of ADDRESS_SIZES) {
+    const [strong, body] = [STYLE.strong, STYLE.body].map((style) => ({ ...style, size }));
+    block = [...setText(label, STYLE.label), ...setText(name, strong, width), ...setText(text, body, width)];
+    if (heightOf(block) <= room) break;
+  }
+  return block;
 }
 
 const factsBlock = (facts, width) =>
@@ -39,7 +46,7 @@ const factsBlock = (facts, width) =>
 // Both addresses side by side, with dates and references at the right.
 export function drawParties(sheet, { addresses, facts = [] }) {
   const [column, top] = [sheet.width * 0.37, sheet.y];
-  const blocks = addresses.map((address) => addressBlock(address, column - GAP));
+  const blocks = addresses.map((address) => addressBlock(address, column - GAP, sheet.bottom - top));
   const factLines = factsBlock(facts, sheet.width - 2 * column);
   blocks.forEach((lines, at) => sheet.stack(lines, sheet.left + at * column, top));
   sheet.stack(factLines, sheet.right, top, 'right');

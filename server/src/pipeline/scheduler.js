@@ -43,6 +43,7 @@ export function createScheduler(services, jobs) {
 
   return {
     run,
+    isStopping: () => stopped,
     wake: (name) => timers.length && run(name),
     // Every job also runs at the start, to catch up on downtime.
     start() {

@@ -1,10 +1,14 @@
 import { createFiles } from './files.js';
+import { createMail } from './mail.js';
 import { createPaypal } from './payments/paypal.js';
 import { createStripe } from './payments/stripe.js';
+import { createPush } from './push.js';
 
 // Everything outside the process. Large libraries are imported on first use, to keep the start quick.
 export const createProviders = (config) => ({
   files: createFiles(config),
+  mail: createMail(config),
+  push: createPush(config),
   stripe: createStripe(config),
   paypal: createPaypal(config),
 });

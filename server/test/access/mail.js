@@ -1,7 +1,39 @@
 import { anyDocuments } from './documents.js';
 
 const invoice = (it) => ({ id: it.invoice.id });
+const client = (it) => ({ id: it.client.id });
+const template = () => ({ id: 'invoiceSent-en' });
+const wording = { subject: 'Your invoice', body: 'Thank you' };
+
+// The tests of mail and of notifications try these with real ids, which need a mail server or a second user.
+const unknown = () => ({ id: 'unknown' });
 
 export const routes = {
   'GET /documents/:id/pdf': [anyDocuments('view'), invoice],
+  'GET /documents/:id/email-draft': [anyDocuments('edit'), invoice],
+  'POST /documents/:id/email': [anyDocuments('edit'), (it) => ({ ...invoice(it), to: ['a@example.com'], ...wording })],
+  'GET /documents/:id/emails': [anyDocuments('view'), invoice],
+  'POST /emails/:id/retry': ['staff', unknown],
+
+  'GET /reminder-settings': ['settings:view invoices:view'],
+  'PATCH /reminder-settings': ['settings:edit', () => ({ enabled: false, steps: [-3, 7] })],
+  'GET /documents/:id/reminders': ['invoices:view', invoice],
+  'PATCH /documents/:id/reminders': ['invoices:edit', (it) => ({ ...invoice(it), paused: true })],
+  'POST /documents/:id/reminders': ['invoices:edit', invoice],
+  'GET /clients/:id/reminders': ['invoices:view', client],
+  'PATCH /clients/:id/reminders': ['invoices:edit', (it) => ({ ...client(it), paused: true })],
+  'POST /clients/:id/reminders': ['invoices:edit', client],
+
+  'GET /templates': ['templates:view', () => ({ language: 'en', q: 'invoice' })],
+  'POST /templates': ['templates:create', () => ({ kind: 'email', event: 'invoiceSent', language: 'de', ...wording })],
+  'GET /templates/:id': ['templates:view', template],
+  'PATCH /templates/:id': ['templates:edit', () => ({ ...template(), ...wording })],
+  'DELETE /templates/:id': ['templates:delete', template],
+
+  'GET /notifications': ['member'],
+  'GET /notifications/unread': ['member'],
+  'POST /notifications/read': ['member'],
+  'POST /notifications/:id/read': ['member', unknown],
+  'PUT /push-token': ['member', () => ({ token: 'ExponentPushToken[sample]' })],
+  'DELETE /push-token': ['member'],
 };

@@ -26,6 +26,12 @@ export { stockValueOf } from './reports/stockValue.js';
 export { taxReport } from './reports/tax.js';
 
 export { documentPdf, showDocumentPdf } from './printing/documentPdf.js';
+export * from './emailing/emailDocument.js';
+export { billingAddressesOf } from './emailing/recipients.js';
+export * from './reminders/byHand.js';
+export { reminderMailHooks } from './reminders/reminderMail.js';
+export { sendDueReminders, workspacesToRemind } from './reminders/schedule.js';
+export { showReminderSettings, updateReminderSettings } from './reminders/settings.js';
 
 export { emailReceipt } from './payments/announce.js';
 export { applyCredit, showCredit, withdrawCredit } from './payments/credit.js';

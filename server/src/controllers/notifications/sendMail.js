@@ -28,9 +28,20 @@ function recipientsOf(to, optional) {
 //   wording      { subject, body } as a user typed them, in place of the template
 //   attachments  [{ kind, ...its input }]: jobs/outbox.js lists the kinds, and makes each file at sending
 //   recordId     the record whose screen shows the delivery state; `link` and `area` let a failure be announced
+//   about        anything that the event's hooks in jobs/outbox.js need
 //   optional     for a side effect that must never fail its call: with no mail server or address, answers null
 export async function sendMail(ctx, mail) {
-  const { event, values, attachments = [], recordId = null, replyTo, link, area, optional = false } = mail;
+  const {
+    event,
+    values,
+    attachments = [],
+    recordId = null,
+    replyTo,
+    link,
+    area = ctx.area,
+    about,
+    optional = false,
+  } = mail;
   if (!optional) demandMailServer(ctx);
   const recipients = recipientsOf(mail.to, optional);
   if (!ctx.config.smtpUrl || recipients.length === 0) return null;
@@ -45,6 +56,7 @@ export async function sendMail(ctx, mail) {
     attachments,
     link,
     area,
+    about,
   };
   const booking = workspace && (await bookAllowance(ctx, recipients.length, { mayWait: optional || !ctx.user }));
   const content = { recipients, subject: oneLine(subject), body, details };

@@ -1,7 +1,9 @@
+import { LIMITS } from '#domain/limits.js';
 import { MODULES, permissionGrid } from '#domain/permissions.js';
 import { newId } from '#server/db/scope.js';
-import { conflict } from '#server/pipeline/errors.js';
-import { attachUpload } from './uploads.js';
+import { isUsableLogo } from '#server/pdf/index.js';
+import { conflict, invalid, notFound } from '#server/pipeline/errors.js';
+import { attachUpload, uploadIdOf } from './uploads.js';
 
 const LETTER_PAPER_CURRENCIES = ['USD', 'CAD', 'MXN'];
 
@@ -21,7 +23,21 @@ export async function foundWorkspace(ctx, input) {
 
 export const showWorkspace = (ctx) => ctx.workspace;
 
+async function checkLogo(ctx, logoUrl) {
+  const upload = await ctx.db.find('uploads', uploadIdOf(logoUrl), 'logoUrl');
+  if (upload.userId !== ctx.user.id) throw notFound('logoUrl');
+  if (await isUsableLogo(ctx, logoUrl)) return;
+  const params = { megabytes: LIMITS.logoBytes / 2 ** 20, megapixels: LIMITS.logoPixels / 1e6 };
+  throw invalid({ logoUrl: { key: 'mail:badLogo', params } });
+}
+
+// A new logo is read on a worker thread, so the transaction opens afterwards.
 export async function updateWorkspace(ctx, changes) {
+  if (changes.logoUrl && changes.logoUrl !== ctx.workspace.logoUrl) await checkLogo(ctx, changes.logoUrl);
+  return ctx.transact((tx) => saveWorkspace(tx, changes));
+}
+
+async function saveWorkspace(ctx, changes) {
   const before = await ctx.db.find('workspaces', ctx.workspace.id);
   if (before.currencyFixed && changes.currency && changes.currency !== before.currency) {
     throw conflict('accounts:currencyFixed', {}, 'currency');

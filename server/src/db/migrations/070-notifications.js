@@ -1,4 +1,4 @@
-import { integer, json, optionalText, ownedBy, requiredText, text, user } from '../tables.js';
+import { flag, integer, json, optionalText, ownedBy, parent, requiredText, text, user } from '../tables.js';
 
 export async function up({ globalTable, table, index }) {
   // Only wording that differs from the default. The id is the event and the language.
@@ -52,4 +52,13 @@ export async function up({ globalTable, table, index }) {
     { key: ['token'] },
   );
   await index('pushTokens', ['sessionId']);
+
+  // Steps are days from the due date. `lastRunOn` is the workspace's own date.
+  await table('reminderSettings', { enabled: flag(), steps: json([]), lastRunOn: text() }, { key: ['workspaceId'] });
+  await table(
+    'invoiceReminders',
+    { documentId: parent('documents'), paused: flag(), remindedAt: optionalText() },
+    { key: ['documentId', 'workspaceId'] },
+  );
+  await table('clientReminders', { clientId: parent('clients'), paused: flag() }, { key: ['clientId', 'workspaceId'] });
 }

@@ -1,10 +1,52 @@
 import { DOCUMENT_AREAS } from '#domain/documents.js';
-import { byId } from '#domain/schemas/fields.js';
+import { byId, flag } from '#domain/schemas/fields.js';
+import { documentEmailSchema, reminderSettingsSchema } from '#domain/schemas/mail.js';
 import * as accounting from '#server/controllers/accounting/index.js';
-import { staff } from '#server/pipeline/access.js';
-import { get } from '#server/pipeline/declare.js';
-import { RAW } from '#server/pipeline/shapes.js';
+import { either, staff } from '#server/pipeline/access.js';
+import { create, get, patch } from '#server/pipeline/declare.js';
+import { fields, pageOf, RAW } from '#server/pipeline/shapes.js';
+import { EMAIL } from '../notifications/shapes.js';
+
+const DRAFT = { ...fields('string', 'subject body language'), to: ['string'] };
+const SETTINGS = { enabled: 'boolean', steps: ['integer'] };
+const REMINDERS = {
+  paused: 'boolean',
+  hold: 'string',
+  nextOn: 'date',
+  remindedAt: 'instant',
+  to: ['string'],
+  ...fields('integer', 'count amount'),
+};
+
+const documents = (action) => staff(DOCUMENT_AREAS, action);
+const invoices = (action) => staff('invoices', action);
+const standing = { input: byId, output: REMINDERS };
+const pausing = { input: byId.shape({ paused: flag().required() }), output: REMINDERS };
+const mailing = { input: byId, output: EMAIL };
 
 export default [
-  get('/documents/:id/pdf', staff(DOCUMENT_AREAS, 'view'), accounting.showDocumentPdf, { input: byId, output: RAW }),
+  get('/documents/:id/pdf', documents('view'), accounting.showDocumentPdf, { input: byId, output: RAW }),
+  get('/documents/:id/email-draft', documents('edit'), accounting.draftDocumentEmail, { input: byId, output: DRAFT }),
+  create('/documents/:id/email', documents('edit'), accounting.emailDocument, {
+    ...mailing,
+    input: byId.concat(documentEmailSchema),
+  }),
+  get('/documents/:id/emails', documents('view'), accounting.listDocumentEmails, {
+    input: byId,
+    output: pageOf(EMAIL),
+  }),
+
+  get('/reminder-settings', either(['settings', 'view'], ['invoices', 'view']), accounting.showReminderSettings, {
+    output: SETTINGS,
+  }),
+  patch('/reminder-settings', staff('settings', 'edit'), accounting.updateReminderSettings, {
+    input: reminderSettingsSchema,
+    output: SETTINGS,
+  }),
+  get('/documents/:id/reminders', invoices('view'), accounting.showInvoiceReminders, standing),
+  patch('/documents/:id/reminders', invoices('edit'), accounting.pauseInvoiceReminders, pausing),
+  create('/documents/:id/reminders', invoices('edit'), accounting.remindOfInvoice, mailing),
+  get('/clients/:id/reminders', invoices('view'), accounting.showClientReminders, standing),
+  patch('/clients/:id/reminders', invoices('edit'), accounting.pauseClientReminders, pausing),
+  create('/clients/:id/reminders', invoices('edit'), accounting.remindClientNow, mailing),
 ];

@@ -11,7 +11,11 @@ const APP_SETTINGS = {
   ...fields('string', 'minVersion maintenanceMessage storeUrl'),
   ...fields('boolean', 'maintenance signUpOpen'),
 };
-const INVITE = { ...fields('string', 'id email roleId clientId code url'), expiresAt: 'instant' };
+const INVITE = {
+  ...fields('string', 'id email roleId clientId code url'),
+  expiresAt: 'instant',
+  emailQueued: 'boolean',
+};
 const UPLOAD = { ...fields('string', 'id url name contentType'), size: 'integer' };
 
 const UPLOADS_PER_USER = { name: 'uploads', points: 200, seconds: 3600, by: ({ user }) => user.id };
@@ -23,7 +27,11 @@ export default [
   get('/settings', anyone, workspace.showAppSettings, { ...always, output: APP_SETTINGS }),
 
   get('/workspace', anyStaff, workspace.showWorkspace, { output: WORKSPACE }),
-  patch('/workspace', may('edit'), workspace.updateWorkspace, { input: changesTo(workspaceSchema), output: WORKSPACE }),
+  patch('/workspace', may('edit'), workspace.updateWorkspace, {
+    transaction: false,
+    input: changesTo(workspaceSchema),
+    output: WORKSPACE,
+  }),
 
   get('/roles', may('view'), workspace.listRoles, { input: listOf(), output: pageOf(ROLE) }),
   create('/roles', may('create'), workspace.createRole, { input: roleSchema, output: ROLE }),

@@ -1,0 +1,45 @@
+import { addDays, todayIn } from '#domain/dates.js';
+import { memoize } from '#domain/memoize.js';
+import { queueReminder } from './reminderMail.js';
+import { showReminderSettings } from './settings.js';
+import { standingOf, unpaidInvoices } from './standing.js';
+
+// Nobody is dunned at night.
+const [FIRST_HOUR, LAST_HOUR] = [9, 19];
+const hourFormat = memoize(
+  (timeZone) => new Intl.DateTimeFormat('en', { timeZone, hour: 'numeric', hourCycle: 'h23' }),
+);
+
+export async function workspacesToRemind(db, now) {
+  const rows = await db
+    .selectFrom('reminderSettings')
+    .innerJoin('workspaces', 'workspaces.id', 'reminderSettings.workspaceId')
+    .select(['workspaceId', 'lastRunOn', 'timeZone'])
+    .where('enabled', '=', true)
+    .execute();
+  return rows.filter(({ lastRunOn, timeZone }) => {
+    const hour = Number(hourFormat(timeZone).format(new Date(now)));
+    return lastRunOn < todayIn(timeZone, now) && hour >= FIRST_HOUR && hour <= LAST_HOUR;
+  });
+}
+
+// One mail names every invoice whose step has come, and all else of this client's that is overdue.
+async function remindClient(ctx, clientId) {
+  const { client, invoices } = await standingOf(ctx, clientId);
+  if (!invoices.some(({ nextOn }) => nextOn === ctx.today)) return;
+  const named = invoices.filter(({ nextOn, hold, isOverdue }) => nextOn === ctx.today || (isOverdue && !hold));
+  await queueReminder(ctx, client, named, { byHand: false });
+}
+
+// Each client has a transaction of their own, in which a second server finds nothing left to do.
+export async function sendDueReminders(ctx) {
+  if (!ctx.config.smtpUrl) return;
+  const { steps } = await showReminderSettings(ctx);
+  const owing = await unpaidInvoices(ctx)
+    .select('partyId')
+    .distinct()
+    .where('dueDate', '<=', addDays(ctx.today, -steps[0]))
+    .execute();
+  for (const { partyId } of owing) await ctx.transact((tx) => remindClient(tx, partyId));
+  await ctx.transact((tx) => tx.db.updateTable('reminderSettings').set({ lastRunOn: ctx.today }).execute());
+}

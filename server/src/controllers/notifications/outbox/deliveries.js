@@ -1,0 +1,43 @@
+import { TEMPLATE_EVENTS } from '#domain/templateEvents.js';
+import { conflict, notFound } from '#server/pipeline/errors.js';
+import { demandMailServer } from '../sendMail.js';
+import { bookAllowance } from './allowance.js';
+
+const MOST_SHOWN = 50;
+
+const canRetry = (mail) => mail.status === 'failed' && !TEMPLATE_EVENTS[mail.event].secret;
+
+export const presentMail = (mail) => ({
+  ...mail,
+  to: mail.recipients,
+  nextAttemptAt: mail.dueAt,
+  canRetry: canRetry(mail),
+});
+
+// The latest mails about these records, of those that the caller may see.
+export async function mailsAbout(ctx, recordIds) {
+  const mails = await ctx.db
+    .selectFrom('outbox')
+    .selectAll()
+    .where('recordId', 'in', recordIds)
+    .orderBy('id', 'desc')
+    .limit(MOST_SHOWN)
+    .execute();
+  return mails.filter((mail) => ctx.can(mail.details.area)).map(presentMail);
+}
+
+export async function retryMail(ctx, { id }) {
+  const mail = await ctx.db.find('outbox', id);
+  if (mail.channel !== 'mail') throw notFound();
+  ctx.demand(mail.details.area, 'edit');
+  if (!canRetry(mail)) throw conflict('mail:notRetryable');
+  demandMailServer(ctx);
+  // A mail that failed today has already been counted.
+  const isBooked = mail.day === ctx.now.slice(0, 10);
+  const booking = isBooked ? { dueAt: ctx.now } : await bookAllowance(ctx, mail.recipients.length, { mayWait: false });
+  const again = { status: 'queued', attempts: 0, problem: null, problemDetail: '', userId: ctx.user.id };
+  const queued = await ctx.db.update('outbox', mail, { ...again, ...booking });
+  ctx.audit('retry', 'email', queued);
+  ctx.wake('outbox');
+  return presentMail(queued);
+}

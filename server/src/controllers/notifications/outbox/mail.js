@@ -1,0 +1,99 @@
+import { addSeconds } from '#domain/dates.js';
+import { TEMPLATE_EVENTS } from '#domain/templateEvents.js';
+import { task } from '#server/pipeline/declare.js';
+import { execute } from '#server/pipeline/execute.js';
+import { notify } from '../notify.js';
+
+// All new workspaces together send no more than this many of them could, however many someone signs up.
+const NEW_WORKSPACES_AT_FULL_RATE = 20;
+
+const trouble = (error, problem, more) => Object.assign(error, { problem, ...more });
+
+// Maintenance that begins in the middle of a delivery must not lose its outcome.
+const inWorkspace = (services, row, run, options) =>
+  execute(services, task('deliver mail', row.details.area, run, { duringMaintenance: true, ...options }), {
+    workspaceId: row.workspaceId,
+  });
+
+// The last-moment check and the files, both from modules above this one. Null if the mail is no longer wanted.
+async function prepare(ctx, row, { attachments, events }) {
+  const changes = await (events[row.event]?.check ?? (() => ({})))(ctx, row.details.about);
+  if (!changes) return null;
+  const mail = { subject: row.subject, body: row.body, ...row.details, ...changes };
+  const files = [];
+  for (const attachment of mail.attachments) {
+    const { fileName, body } = await attachments[attachment.kind](ctx, attachment);
+    files.push({ filename: fileName, content: body });
+  }
+  return { ...mail, files };
+}
+
+async function secondsUntilRoom({ limiter, config }, row) {
+  if (!row.details.onProbation || row.attempts > 1) return 0;
+  const limit = { name: 'newMail', points: NEW_WORKSPACES_AT_FULL_RATE * config.mailPerDayWhenNew, seconds: 86_400 };
+  return limiter.consume(limit, 'all', row.weight).then(
+    () => 0,
+    (refusal) => refusal.retryAfter ?? Promise.reject(refusal),
+  );
+}
+
+function transmit({ providers }, row, { senderName, replyTo, subject, body, files }) {
+  const mailbox = (address) => ({ name: '', address });
+  const to = row.recipients.map(mailbox);
+  const message = { id: row.id, senderName, to, subject, text: body, attachments: files };
+  return providers.mail.send({ ...message, replyTo: replyTo ? mailbox(replyTo) : undefined }).catch((error) => {
+    // Only an answer about the message is final, and fit to show. Other errors describe the operator's network.
+    const isAboutMessage = ['EENVELOPE', 'EMESSAGE'].includes(error.code);
+    if (!isAboutMessage) throw error;
+    const detail = (error.response ?? '')
+      .replace(/\p{Cc}/gu, ' ')
+      .slice(0, 300)
+      .toWellFormed();
+    throw trouble(error, 'refused', { detail, isFinal: !(error.responseCode < 500) });
+  });
+}
+
+// Answers the changes to the row, or throws.
+export async function attemptMail(services, row, hooks) {
+  if (!services.config.smtpUrl) throw trouble(new Error('No mail server is set'), 'noMailServer', { isFinal: true });
+  const wait = await secondsUntilRoom(services, row);
+  if (wait) return { attempts: 0, problem: 'dailyLimit', dueAt: addSeconds(services.clock().toISOString(), wait) };
+
+  const preparing = row.workspaceId
+    ? inWorkspace(services, row, (ctx) => prepare(ctx, row, hooks), { transaction: false })
+    : prepare(null, row, hooks);
+  const mail = await preparing.catch((error) => Promise.reject(trouble(error, 'notPrepared')));
+  if (!mail) return { status: 'skipped', dueAt: null, problem: null };
+  const rejected = await transmit(services, row, mail);
+  return {
+    status: 'sent',
+    dueAt: null,
+    sentAt: services.clock().toISOString(),
+    subject: mail.subject,
+    body: '',
+    details: { ...row.details, about: mail.about },
+    problem: rejected.length ? 'someRefused' : null,
+    problemDetail: rejected.join(', '),
+  };
+}
+
+function announceFailure(ctx, { userId, details, recipients, subject, problem, problemDetail }) {
+  const to = problem === 'someRefused' ? problemDetail : recipients.join(', ');
+  const audience = { area: details.area, ...(userId && { userIds: [userId] }) };
+  return notify(ctx, { event: 'mailFailed', values: { mail: { to, subject } }, link: details.link, ...audience });
+}
+
+export async function finishMail(services, row, outcome, { events }) {
+  const isOver = outcome.dueAt === null;
+  const changes = isOver && TEMPLATE_EVENTS[row.event].secret ? { ...outcome, subject: '', body: '' } : outcome;
+  const save = (db) => db.updateTable('outbox').set(changes).where('id', '=', row.id).execute();
+  if (!row.workspaceId) return services.database.transaction('outbox', save);
+
+  const finished = { ...row, ...changes };
+  await inWorkspace(services, row, async (ctx) => {
+    await save(ctx.db);
+    if (finished.status === 'sent') await events[row.event]?.sent?.(ctx, finished.details.about, finished);
+    if (isOver && finished.problem) await announceFailure(ctx, { ...finished, subject: finished.subject || '…' });
+  });
+  services.sockets.announceChange(`staff:${row.workspaceId}`);
+}

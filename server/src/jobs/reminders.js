@@ -1,0 +1,9 @@
+import { sendDueReminders, workspacesToRemind } from '../controllers/accounting/index.js';
+import { task } from '../pipeline/declare.js';
+
+export default {
+  name: 'reminders',
+  schedule: '*/15 * * * *',
+  due: workspacesToRemind,
+  task: task('send reminders', 'invoices', sendDueReminders, { transaction: false }),
+};

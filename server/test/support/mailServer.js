@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
+import PostalMime from 'postal-mime';
+import { SMTPServer } from 'smtp-server';
+
+// A real SMTP server on this machine. Put an address in `refusals` with the code that it should get.
+export async function startMailServer(options) {
+  const mailServer = { received: [], refusals: {} };
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    logger: false,
+    onRcptTo({ address }, session, answer) {
+      const responseCode = mailServer.refusals[address];
+      answer(responseCode && Object.assign(new Error('No such mailbox'), { responseCode }));
+    },
+    async onData(stream, { envelope }, answer) {
+      const mail = await PostalMime.parse(await buffer(stream));
+      mailServer.received.push({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address) });
+      answer();
+    },
+    ...options,
+  }).on('error', () => {});
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  smtp.server.unref();
+  return Object.assign(mailServer, {
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    to: (address) => mailServer.received.filter(({ recipients }) => recipients.includes(address)),
+    close: () => new Promise((resolve) => smtp.close(resolve)),
+  });
+}
