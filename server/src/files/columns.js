@@ -1,23 +1,24 @@
 // A shape calls both of these "integer". A test fails when a list has an integer that is in neither set.
 const names = (text) => new Set(text.split(/\s+/));
-export const MONEY_FIELDS =
-  names(`amount balance cost credit creditedAmount moneyIn moneyOut openingBalance paidAmount payable price
-  revenue subtotal supplierCredit tax taxTotal total unitPrice`);
-export const COUNT_FIELDS = names('daysOverdue paymentTerms qty quantity reorderLevel stock');
+export const MONEY_FIELDS = names(`amount balance cost credit creditedAmount moneyIn moneyOut openingBalance paidAmount
+  payable price promisedAmount refundable refunded revenue subtotal supplierCredit tax taxTotal total unitPrice`);
+export const COUNT_FIELDS = names(`count daysOverdue nextSerial paymentTerms qty quantity reorderLevel revision
+  secondsToFirstReply size stock`);
 
 const LEFT_OUT = names('version workspaceId');
 const NAMED_CHOICES = ['type', 'status', 'method'];
 
-const isId = (key) => /^id$|Ids?$/.test(key);
+export const isId = (key) => /^id$|Ids?$/.test(key);
 const spacedOut = (key) => key[0].toUpperCase() + key.slice(1).replace(/[A-Z]/g, (it) => ` ${it.toLowerCase()}`);
 
-// The columns of a list whose rows have this output shape. Ids come last, as few readers want them.
+// The columns of a list whose rows have this output shape. Ids are for programs, so they come last, under
+// their names in the API.
 export function columnsOf(shape, t) {
   const keys = Object.keys(shape).filter((key) => !LEFT_OUT.has(key));
   return [...keys.filter((key) => !isId(key)), ...keys.filter(isId)].map((key) => ({
     key,
     kind: shape[key] === 'integer' && MONEY_FIELDS.has(key) ? 'money' : shape[key],
-    label: t(`exports:column.${key}`, { defaultValue: spacedOut(key) }),
+    label: isId(key) ? key : t(`exports:column.${key}`, { defaultValue: spacedOut(key) }),
   }));
 }
 

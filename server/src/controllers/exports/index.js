@@ -1,0 +1,2 @@
+export { exportPeriod } from './period.js';
+export { exportWorkspace } from './workspace.js';

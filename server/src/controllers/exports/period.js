@@ -1,0 +1,80 @@
+import { AREA_OF_SIDE, sideOf } from '#domain/documents.js';
+import { LIMITS } from '#domain/limits.js';
+import { entryName } from '#domain/reportTable.js';
+import { countOf, page } from '#server/db/queries.js';
+import { choiceNamer, columnsOf } from '#server/files/columns.js';
+import { csvOf, csvStyleOf, everyPage } from '#server/files/csv.js';
+import { safeName } from '#server/files/zip.js';
+import { tooLarge } from '#server/pipeline/errors.js';
+import { fields } from '#server/pipeline/shapes.js';
+import { cashMovements, documentPdf, issuedIn, registerOf, reportCsv } from '../accounting/index.js';
+import { uploadIdOf } from '../workspace/index.js';
+import { sendArchive, uploadEntry } from './archive.js';
+
+const SIDES = Object.keys(AREA_OF_SIDE);
+
+const registerShape = (side) => ({
+  ...fields('string', `issueDate number ${side === 'purchases' ? 'supplierNumber' : ''} type status partyName`),
+  ...fields('string', 'taxNumber taxRate'),
+  ...fields('integer', 'subtotal taxTotal total'),
+  dueDate: 'date',
+});
+
+const PAYMENTS = {
+  ...fields('string', 'date kind partyName number method bankAccountName providerRef'),
+  ...fields('integer', 'moneyIn moneyOut'),
+};
+
+function paymentRow({ amount, ...entry }, t) {
+  const received = entry.side === 'sales' ? amount : -amount;
+  return { ...entry, kind: entryName(entry, entry.side, t), [received > 0 ? 'moneyIn' : 'moneyOut']: Math.abs(amount) };
+}
+
+async function* tables(ctx, { from, to, decimalMark }) {
+  const nameChoices = choiceNamer(ctx.t);
+  function listed(shape, read, rowOf = (row) => row) {
+    const readNamed = async (cursor) => {
+      const { items, nextCursor } = await read({ from, to, cursor, limit: LIMITS.pageSize });
+      return { items: items.map((row) => nameChoices(rowOf(row, ctx.t))), nextCursor };
+    };
+    return csvOf(columnsOf(shape, ctx.t), everyPage(readNamed), csvStyleOf(ctx, { decimalMark }));
+  }
+  const file = (key, content) => ({ name: `${ctx.t(key)}.csv`, content });
+
+  for (const side of SIDES) {
+    const register = listed(registerShape(side), (input) => registerOf(ctx, side, input));
+    yield file(`exports:file.${side}`, register);
+  }
+  const payments = listed(PAYMENTS, (input) => cashMovements(ctx, input), paymentRow);
+  yield file('exports:file.payments', payments);
+  const asOf = to < ctx.today ? to : undefined;
+  for (const name of ['tax', 'receivables', 'payables']) {
+    yield file(`reports:${name}.title`, await reportCsv(ctx, name, { from, to, asOf, decimalMark }));
+  }
+}
+
+// Each document as we print it, and beside it the supplier's own bill where one is attached.
+async function* printouts(ctx, period) {
+  const read = (cursor) => page(issuedIn(ctx, SIDES, period).selectAll(), { cursor }, ['issueDate', 'id']);
+  for await (const documents of everyPage(read)) {
+    for (const document of documents) {
+      const folder = `${ctx.t(`exports:file.${sideOf(document)}`)}/${ctx.t(`terms:types.${document.type}`)}`;
+      const name = `${folder}/${safeName(document.number)}`;
+      yield { name: `${name}.pdf`, content: (await documentPdf(ctx, document)).body, compress: false };
+      const attached = document.attachmentUrl && (await ctx.db.get('uploads', uploadIdOf(document.attachmentUrl)));
+      if (attached) yield uploadEntry(ctx, attached, `${name} ${safeName(attached.name)}`);
+    }
+  }
+}
+
+export async function exportPeriod(ctx, { pdfs = true, ...input }) {
+  ctx.demand('purchases', 'view');
+  if (pdfs && (await countOf(issuedIn(ctx, SIDES, input))) > LIMITS.pdfsInArchive) {
+    throw tooLarge('exports:tooManyPdfs', { most: LIMITS.pdfsInArchive });
+  }
+  async function* entries() {
+    yield* tables(ctx, input);
+    if (pdfs) yield* printouts(ctx, input);
+  }
+  return sendArchive(ctx, { recordType: 'books', module: 'invoices' }, entries(), input);
+}

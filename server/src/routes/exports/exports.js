@@ -1,0 +1,18 @@
+import { flag } from '#domain/schemas/fields.js';
+import { csvStyleSchema, periodSchema } from '#domain/schemas/reports.js';
+import { exportPeriod, exportWorkspace } from '#server/controllers/exports/index.js';
+import { staff } from '#server/pipeline/access.js';
+import { get } from '#server/pipeline/declare.js';
+import { RAW } from '#server/pipeline/shapes.js';
+
+const ARCHIVES = { name: 'archives', points: 30, seconds: 3600, by: ({ user }) => user.id };
+const archive = { output: RAW, longRead: true, limits: [ARCHIVES] };
+
+// Their controllers ask for more: both sides of the books, and the owner's role.
+export default [
+  get('/exports/period.zip', staff('invoices', 'view'), exportPeriod, {
+    ...archive,
+    input: periodSchema.concat(csvStyleSchema).shape({ pdfs: flag() }),
+  }),
+  get('/exports/workspace.zip', staff('settings', 'view'), exportWorkspace, { ...archive, unscoped: true }),
+];
