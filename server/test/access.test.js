@@ -1,22 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ACTIONS, AREAS, moduleOf } from '#domain/permissions.js';
-import { leavesOf, requestFor, ROUTES, seedRecords, withLeaf } from './support/accessTable.js';
+import { answerTo, leavesOf, ROUTES, seedRecords, withLeaf } from './support/accessTable.js';
 import { newPortalUser, newStaff, signUp } from './support/caller.js';
 import { addClient } from './support/records.js';
 import { startServer } from './support/server.js';
-import { connectSocket } from './support/sockets.js';
 
 const server = await startServer();
 const ID = /[0-9a-f]{8}-[0-9a-f-]{27}/;
 const SIGNED_IN_ROUTES = Object.entries(ROUTES).filter(([, [who]]) => who !== 'public' && who !== 'visitor');
-
-async function answerTo(caller, name, input) {
-  if (!name.startsWith('SOCKET')) return caller.call(...requestFor(name, input));
-  caller.socket ??= await connectSocket(caller).catch((error) => ({ emitWithAck: async () => error.data }));
-  const body = await caller.socket.emitWithAck(name.split(' ')[1], input ?? {});
-  return { status: body?.error ? body.status : 200, body };
-}
 
 // With no input, a caller who is let in meets 400 or 404 and changes nothing that matters.
 async function assertAdmitted(caller, label, isExpected) {

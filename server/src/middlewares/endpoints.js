@@ -34,6 +34,12 @@ const requestOf = (req) => ({
   ip: req.ip,
 });
 
+// By the route's pattern, since a real path can hold a link's token.
+function logWhenAnswered(log, { name }, res) {
+  const start = performance.now();
+  res.on('close', () => log.debug({ call: name, status: res.statusCode, ms: Math.round(performance.now() - start) }));
+}
+
 function handlerFor(services, endpoint) {
   const readBody = bodyReader(endpoint);
   const isList = isExportable(endpoint);
@@ -55,6 +61,7 @@ function handlerFor(services, endpoint) {
   return async (req, res) => {
     const request = requestOf(req);
     res.setHeader('Cache-Control', 'no-store');
+    if (services.log.isLevelEnabled('debug')) logWhenAnswered(services.log, endpoint, res);
     try {
       await answer(req, res, request);
     } catch (error) {

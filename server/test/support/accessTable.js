@@ -2,6 +2,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { filesIn } from '#server/config/discover.js';
 import { addClient, addDraft, addIssued, addProduct, line, pay } from './records.js';
+import { connectSocket } from './sockets.js';
 
 const folder = path.join(import.meta.dirname, '../access');
 const files = await Promise.all(filesIn(folder, '.js').map((name) => import(pathToFileURL(path.join(folder, name)))));
@@ -26,7 +27,7 @@ export async function seedRecords(owner) {
 }
 
 // Puts an input's values in the path, and the rest in the query or the body.
-export function requestFor(name, input = {}) {
+function requestFor(name, input = {}) {
   const [method, pattern] = name.split(' ');
   const rest = { ...input };
   const filled = pattern.replace(/:(\w+)/g, (_, key) => {
@@ -34,6 +35,13 @@ export function requestFor(name, input = {}) {
     return encodeURIComponent(input[key] ?? 'unknown');
   });
   return method === 'GET' ? [method, `${filled}?${new URLSearchParams(rest)}`] : [method, filled, rest];
+}
+
+export async function answerTo(caller, name, input) {
+  if (!name.startsWith('SOCKET')) return caller.call(...requestFor(name, input));
+  caller.socket ??= await connectSocket(caller).catch((error) => ({ emitWithAck: async () => error.data }));
+  const body = await caller.socket.emitWithAck(name.split(' ')[1], input ?? {});
+  return { status: body?.error ? body.status : 200, body };
 }
 
 // [path, value] for each plain value inside an input.

@@ -1,7 +1,12 @@
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { after } from 'node:test';
 import { PACKAGE_ROOT } from '#server/config/env.js';
+import { scratchDatabase } from './databases.js';
 
 const QUIET = {
   HOST: '127.0.0.1',
@@ -41,4 +46,29 @@ export async function runCommand(env, ...args) {
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
   const [code] = await once(child, 'close');
   return { code, output };
+}
+
+export async function scratchFolder() {
+  const folder = await mkdtemp(path.join(tmpdir(), 'suite-test-'));
+  after(() => rm(folder, { recursive: true, force: true, maxRetries: 5 }));
+  return folder;
+}
+
+// The settings of an empty installation, on whichever database the tests are using.
+export async function scratchInstallation() {
+  const { env, drop } = await scratchDatabase();
+  after(drop);
+  return { DATA_DIR: await scratchFolder(), ...env };
+}
+
+// A server that is killed when its test ends.
+export async function testServer(env, options) {
+  const server = await spawnServer(env, options);
+  after(() => server.stop('SIGKILL'));
+  return server;
+}
+
+export async function assertVerifies(env) {
+  const { code, output } = await runCommand(env, 'verify');
+  assert.equal(code, 0, output);
 }
