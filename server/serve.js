@@ -7,9 +7,10 @@ import { claimFolder } from './src/db/folderLock.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 
-async function listen(env, options) {
+async function listen(env, { providers, ...options } = {}) {
   if (!env.DATABASE_URL) claimFolder(dataDirOf(env));
   const installation = await openInstallation(env);
+  Object.assign(installation.providers, providers);
   const { config } = installation;
   const app = await buildApp({ ...installation, ...options });
   await once(app.httpServer.listen(config.port, config.host), 'listening');

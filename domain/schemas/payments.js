@@ -25,13 +25,17 @@ export const receiptSchema = paymentSchema.shape({
   documentIds: list(id(), LIMITS.receiptInvoices),
 });
 
-// With no amount: all that is left.
-export const refundSchema = object({ amount: positiveAmount(), bankAccountId: id(), note: text(500) });
+// With no amount: all that is left. With no method: the way that the money came.
+export const refundSchema = object({
+  amount: positiveAmount(),
+  method: choice(HAND_METHODS),
+  bankAccountId: id(),
+  note: text(500),
+});
 
 // Either back through the provider of `paymentId`, or by hand with a `method`.
 export const creditRefundSchema = refundSchema.shape({
   side: choice(SIDES),
-  method: choice(HAND_METHODS),
   paymentId: id(),
 });
 

@@ -19,7 +19,8 @@ async function refundableOf(ctx, payment) {
 async function paymentRefundPlan(ctx, { id, amount, ...input }) {
   const payment = await findPayment(ctx, id);
   const most = await refundableOf(ctx, payment);
-  const { side, partyId, method } = payment;
+  const { side, partyId } = payment;
+  const method = input.method ?? payment.method;
   return { ...input, kind: 'refund', payment, side, partyId, method, most, amount: amount ?? most };
 }
 
@@ -53,7 +54,7 @@ async function openRefund(ctx, planOf, input) {
   if (input.bankAccountId) await findActive(ctx, 'bankAccounts', input.bankAccountId, 'bankAccountId');
   const { payment, most, ...plan } = await planOf(ctx, input);
   if (plan.amount > most) throw conflict('payments:refundTooLarge', { most: ctx.money(most) }, 'amount');
-  const isOnline = Boolean(payment?.providerRef);
+  const isOnline = Boolean(payment?.providerRef) && plan.method === payment.method;
   const connection = isOnline && (await findConnection(ctx, payment.method));
   if (isOnline) checkStep(ctx, payment.method, plan.amount);
   const refund = await ctx.db.create('refunds', {

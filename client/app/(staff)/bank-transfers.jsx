@@ -1,0 +1,1 @@
+export { TransferListScreen as default } from '@/features/banking/TransferListScreen';

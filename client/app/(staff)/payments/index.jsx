@@ -1,0 +1,1 @@
+export { PaymentListScreen as default } from '@/features/payments/PaymentListScreen';

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ListRow, QueryState, Sheet, Text } from '@/components';
+import { toast, useFormat } from '@/store';
+import { useCredit, useInvoiceAction, useUnpaidInvoices } from './queries';
+
+export function ApplyCreditSheet({ partyId, side = 'sales', onClose }) {
+  const { t } = useTranslation('payments');
+  const [{ date, money }, act, invoices] = [useFormat(), useInvoiceAction(), useUnpaidInvoices(partyId, side)];
+  const credit = useCredit(partyId, side).data?.credit;
+
+  async function applyTo({ id, number, balance }) {
+    const invoice = await act.run(id, 'apply-credit');
+    toast(t('credit.applied', { amount: money(balance - invoice.balance), number }));
+    onClose();
+  }
+  const rowOf = (invoice) => (
+    <ListRow
+      key={invoice.id}
+      writes
+      title={invoice.number}
+      subtitle={t('dueOn', { date: date(invoice.dueDate) })}
+      amount={invoice.balance}
+      disabled={act.busy}
+      onPress={() => applyTo(invoice)}
+    />
+  );
+  return (
+    <Sheet title={t('credit.apply')} onClose={onClose}>
+      {credit && invoices.data?.items.length ? <Text>{t('credit.chooseInvoice', { amount: money(credit) })}</Text> : null}
+      <QueryState query={invoices}>
+        {({ items }) => (items.length ? items.map(rowOf) : <EmptyState icon="wallet-outline" title={t('nothingUnpaid')} message={t('credit.waits')} />)}
+      </QueryState>
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PAYMENT_METHODS } from '#domain/schemas/payments.js';
+import { Button, DateInput, IconButton, ListScreen, PickerInput, SelectInput, Sheet, useSearch, useSheet } from '@/components';
+import { useParties, useParty } from '@/features/documents/queries';
+import { useCan } from '@/store';
+import { usePayments } from './queries';
+import { PaymentRow } from './rows';
+
+const VIEWS = { sales: { side: 'sales' }, purchases: { side: 'purchases' }, pending: { status: 'pending' }, failed: { status: 'failed' } };
+
+function FilterSheet({ filters, onChange, partyName, ...sheet }) {
+  const { t } = useTranslation('payments');
+  const bind = (name) => ({
+    label: t(`filters.${name}`),
+    value: filters[name] ?? null,
+    onChange: (value) => onChange({ ...filters, [name]: value }),
+  });
+  const methods = [{ value: null, label: t('all') }, ...PAYMENT_METHODS.map((value) => ({ value, label: t(`terms:method.${value}`) }))];
+  const footer = (
+    <>
+      <Button title={t('done')} onPress={sheet.onClose} />
+      <Button variant="secondary" title={t('clear')} onPress={() => onChange({})} />
+    </>
+  );
+  return (
+    <Sheet {...sheet} title={t('filters.title')} footer={footer}>
+      <PickerInput {...bind('partyId')} valueLabel={partyName} useOptions={useParties} noneLabel={t('all')} />
+      <SelectInput {...bind('method')} options={methods} />
+      <DateInput clearable {...bind('from')} />
+      <DateInput clearable {...bind('to')} />
+    </Sheet>
+  );
+}
+
+export function PaymentListScreen() {
+  const { t } = useTranslation('payments');
+  const { side = '', partyId, from, to } = useLocalSearchParams();
+  const [can, sheet, { search, q }] = [useCan(), useSheet(), useSearch()];
+  const [view, setView] = useState(side);
+  const [filters, setFilters] = useState({ partyId, from, to });
+  const partyName = useParty(filters.partyId).data?.name;
+  const filterCount = Object.values(filters).filter(Boolean).length;
+
+  const sides = can('invoices') && can('purchases') ? ['sales', 'purchases'] : [];
+  const options = [
+    { value: '', label: t('all') },
+    ...sides.map((value) => ({ value, label: t(`side.${value}`) })),
+    ...['pending', 'failed'].map((value) => ({ value, label: t(`state.${value}`) })),
+  ];
+  const href = `/payments/new?side=${VIEWS[view]?.side ?? ''}${filters.partyId ? `&partyId=${filters.partyId}` : ''}`;
+  return (
+    <ListScreen
+      title={t('title')}
+      subtitle={partyName}
+      query={usePayments({ q, ...filters, ...VIEWS[view] })}
+      search={search}
+      pills={{ options, value: view, onChange: setView }}
+      filtered={Boolean(q || view || filterCount)}
+      actions={<IconButton icon="options-outline" label={t('filters.title')} count={filterCount} onPress={sheet.show} />}
+      create={(can('invoices', 'edit') || can('purchases', 'edit')) && { label: t('record.title'), href }}
+      empty={{ icon: 'cash-outline', title: t('empty') }}
+      renderItem={(payment) => <PaymentRow payment={payment} />}
+    >
+      <FilterSheet {...sheet.props} filters={filters} onChange={setFilters} partyName={partyName} />
+    </ListScreen>
+  );
+}

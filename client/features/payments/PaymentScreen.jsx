@@ -1,0 +1,100 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AREA_OF_SIDE } from '#domain/documents.js';
+import { email, object } from '#domain/schemas/fields.js';
+import { Amount, Card, confirm, Divider, FormSheet, KeyValue, MenuGroup, MenuRow, Notice, QueryScreen, Screen, Section, Text, TextField, useSheet } from '@/components';
+import { toast, useCan, useFormat } from '@/store';
+import { refreshAll, usePayment, usePaymentAction, usePaymentOptions } from './queries';
+import { PaymentRefundSheet } from './refundSheets';
+import { PaymentBadge, RefundRow, useMethodName } from './rows';
+
+const receiptSchema = object({ to: email().required() });
+
+function Facts({ payment, bankAccounts }) {
+  const { t } = useTranslation('payments');
+  const [can, { date }, methodName] = [useCan(), useFormat(), useMethodName()];
+  const partyLink = can('crm') && { href: `/clients/${payment.partyId}`, tone: 'accent' };
+  return (
+    <Card className="gap-3">
+      <View className="gap-1">
+        <View className="flex-row items-center justify-between gap-2">
+          <Text variant="detail">{date(payment.date)}</Text>
+          <PaymentBadge payment={payment} />
+        </View>
+        <Amount variant="figure" value={payment.amount} className={payment.status === 'failed' ? 'line-through' : ''} />
+      </View>
+      <Divider />
+      <View>
+        <KeyValue label={t(`party.${payment.side}`)} value={payment.partyName} {...partyLink} />
+        <KeyValue label={t('terms:type.salesInvoice')} value={payment.number} tone="accent" href={`/documents/${payment.documentId}`} />
+        <KeyValue label={t('method')} value={methodName(payment)} />
+        <KeyValue label={t('account')} value={bankAccounts?.find(({ id }) => id === payment.bankAccountId)?.name} />
+        <KeyValue label={t('reference')} value={payment.method === 'local' ? null : payment.providerRef} />
+        <KeyValue label={t('note')} value={payment.note} />
+      </View>
+    </Card>
+  );
+}
+
+function Detail({ payment }) {
+  const { t } = useTranslation('payments');
+  const [can, { money }, act, options] = [useCan(), useFormat(), usePaymentAction(), usePaymentOptions().data];
+  const [refunding, mailing] = [useSheet(), useSheet()];
+  const { id, side, status, providerRef, testMode } = payment;
+  const may = (action) => can(AREA_OF_SIDE[side], action);
+  const stands = status === 'succeeded';
+
+  const reverse = () =>
+    confirm({
+      title: t('reverse.title', { amount: money(payment.amount) }),
+      message: t('reverse.help'),
+      confirmLabel: t('reverse.confirm'),
+      danger: true,
+      onConfirm: () => act.run(id, 'reverse'),
+    });
+  const check = () => act.run(id, 'check').then(() => toast(t('upToDate')));
+  const mail = (receipt) => act.run(id, 'receipt', receipt).then(() => toast(t('mail.done', receipt)));
+
+  const actions = [
+    stands && side === 'sales' && options?.canEmail && may('edit') && { icon: 'mail-outline', label: t('mail.title'), onPress: mailing.show },
+    providerRef && status !== 'failed' && may('edit') && { icon: 'sync-outline', label: t('check', { provider: t(`terms:method.${payment.method}`) }), onPress: check },
+    payment.refundable > 0 && may('delete') && { icon: 'return-down-back-outline', label: t('refund.title'), detail: t(`refund.detail.${side}`), onPress: refunding.show },
+    stands && (testMode || (!providerRef && !payment.refunded)) && may('delete') && { icon: 'arrow-undo-outline', label: t('reverse.action'), detail: t('reverse.detail'), danger: true, onPress: reverse },
+  ].filter(Boolean);
+
+  return (
+    <Screen title={t('terms:ledger.payment')} subtitle={payment.number} back="/payments" onRefresh={refreshAll}>
+      <Facts payment={payment} bankAccounts={options?.bankAccounts} />
+      {status === 'pending' ? <Notice tone="waiting" icon="time-outline" message={t('pendingNotice', { amount: money(payment.amount) })} /> : null}
+      {payment.refunds.length ? (
+        <Section title={t('refund.list')}>
+          {payment.refunds.map((refund) => (
+            <RefundRow key={refund.id} refund={refund} />
+          ))}
+        </Section>
+      ) : null}
+      {actions.length ? (
+        <MenuGroup>
+          {actions.map((action) => (
+            <MenuRow key={action.label} writes chevron={false} {...action} />
+          ))}
+        </MenuGroup>
+      ) : null}
+      {refunding.props.open ? <PaymentRefundSheet paymentId={id} onClose={refunding.hide} /> : null}
+      <FormSheet {...mailing.props} title={t('mail.title')} submitLabel={t('send')} schema={receiptSchema} initialValues={{ to: payment.partyEmail }} onSubmit={mail}>
+        <TextField name="to" kind="email" icon="mail-outline" label={t('mail.to')} />
+      </FormSheet>
+    </Screen>
+  );
+}
+
+export function PaymentScreen() {
+  const { t } = useTranslation('payments');
+  const query = usePayment(useLocalSearchParams().id);
+  return (
+    <QueryScreen query={query} title={t('terms:ledger.payment')} back="/payments">
+      {(payment) => <Detail payment={payment} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { paymentSchema } from '#domain/schemas/payments.js';
+import { FormSheet, MoneyField } from '@/components';
+import { toast, useFormat } from '@/store';
+import { byHand, PaymentDetailFields } from './fields';
+import { useInvoiceAction, usePaymentOptions } from './queries';
+
+// `invoice` is { id, number, balance }.
+export function RecordPaymentSheet({ invoice, open, onClose }) {
+  const { t } = useTranslation('payments');
+  const [{ money, today }, options, act] = [useFormat(), usePaymentOptions(), useInvoiceAction()];
+
+  async function record(payment) {
+    await act.run(invoice.id, 'payments', payment);
+    const left = invoice.balance - payment.amount;
+    toast(left > 0 ? t('record.partly', { left: money(left) }) : t('record.fully', { number: invoice.number }));
+  }
+  return (
+    <FormSheet
+      open={open && !options.isLoading}
+      onClose={onClose}
+      title={t('record.title')}
+      submitLabel={t('record.save')}
+      schema={paymentSchema}
+      initialValues={{ amount: invoice.balance, date: today(), ...byHand(options.data) }}
+      onSubmit={record}
+    >
+      <MoneyField name="amount" label={t('amount')} help={t('record.due', { amount: money(invoice.balance), number: invoice.number })} />
+      <PaymentDetailFields />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { areaOf, isInvoice, isIssued, isUnpaid } from '#domain/documents.js';
+import { sumOf } from '#domain/money.js';
+import { Button, confirm, InlineList, Notice, Section, useSheet } from '@/components';
+import { toast, useCan, useFormat } from '@/store';
+import { PaymentLinkSheet } from './PaymentLinkSheet';
+import { useInvoiceAction, useInvoicePayments, usePaymentOptions, useSettlement } from './queries';
+import { RecordPaymentSheet } from './RecordPaymentSheet';
+import { PaymentRow } from './rows';
+
+// Null, so that nothing is fetched, for a document that takes no payments.
+const invoiceIdOf = (document) => (isInvoice(document) && (isIssued(document) || document.sentAt) ? document.id : null);
+
+export function RecordPaymentButton({ document }) {
+  const { t } = useTranslation('payments');
+  const [can, sheet] = [useCan(), useSheet()];
+  if (!isUnpaid(document) || !can(areaOf(document), 'edit')) return null;
+  return (
+    <>
+      <Button writes icon="cash-outline" title={t('record.title')} onPress={sheet.show} />
+      <RecordPaymentSheet {...sheet.props} invoice={document} />
+    </>
+  );
+}
+
+export function PaymentNotices({ document }) {
+  const { t } = useTranslation('payments');
+  const [can, { money }, act] = [useCan(), useFormat(), useInvoiceAction()];
+  const id = invoiceIdOf(document);
+  const [payments, credit] = [useInvoicePayments(id).items ?? [], useSettlement(id).data?.credit ?? 0];
+  const pending = sumOf(payments.filter(({ status }) => status === 'pending'), 'amount');
+  const usable = isUnpaid(document) ? Math.min(credit, document.balance) : 0;
+
+  async function apply() {
+    await act.run(document.id, 'apply-credit', { amount: usable });
+    toast(t('credit.applied', { amount: money(usable), number: document.number }));
+  }
+  return (
+    <>
+      {pending ? <Notice tone="waiting" icon="time-outline" message={t('pendingNotice', { amount: money(pending) })} /> : null}
+      {usable ? (
+        <Notice
+          tone="good"
+          icon="wallet-outline"
+          message={t('credit.available', { amount: money(credit), name: document.partyName })}
+          action={can(areaOf(document), 'edit') && { label: t('credit.applyAmount', { amount: money(usable) }), writes: true, onPress: apply }}
+        />
+      ) : null}
+    </>
+  );
+}
+
+export function PaymentsSection({ document }) {
+  const { t } = useTranslation('payments');
+  const query = useInvoicePayments(invoiceIdOf(document));
+  if (!query.items?.length) return null;
+  return (
+    <Section title={t('title')}>
+      <InlineList query={query} renderItem={(payment) => <PaymentRow onInvoice payment={payment} />} />
+    </Section>
+  );
+}
+
+export function usePaymentActions({ document }) {
+  const { t } = useTranslation('payments');
+  const [can, { money }, act, link] = [useCan(), useFormat(), useInvoiceAction(), useSheet()];
+  const id = invoiceIdOf(document);
+  const { creditApplied, payableOnline } = useSettlement(id).data ?? {};
+  const providers = usePaymentOptions(Boolean(id)).data?.providers ?? [];
+  const withdraw = () =>
+    confirm({
+      title: t('credit.withdrawTitle', { amount: money(creditApplied) }),
+      message: t('credit.withdrawHelp', { number: document.number }),
+      confirmLabel: t('credit.withdraw'),
+      onConfirm: () => act.run(id, 'withdraw-credit'),
+    });
+  return {
+    actions: [
+      payableOnline > 0 &&
+        can('invoices', 'edit') &&
+        (providers.length > 0 || can('settings', 'edit')) && { icon: 'card-outline', label: t('link.title'), writes: true, onPress: link.show },
+      creditApplied > 0 &&
+        can(areaOf(document), 'delete') && { icon: 'wallet-outline', label: t('credit.withdraw'), writes: true, onPress: withdraw },
+    ],
+    sheets: link.props.open ? <PaymentLinkSheet invoice={document} amount={payableOnline} providers={providers} onClose={link.hide} /> : null,
+  };
+}

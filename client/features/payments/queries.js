@@ -1,0 +1,31 @@
+import { del, patch, post, put, usePagedList, useRecord, useWrite } from '@/api';
+
+export { refreshAll } from '@/api';
+
+export const usePayments = (filters) => usePagedList('/payments', filters);
+export const usePayment = (id) => useRecord(id && `/payments/${id}`);
+export const useInvoicePayments = (id) => usePagedList(id && `/documents/${id}/payments`);
+export const usePaymentOptions = (isAllowed = true) => useRecord(isAllowed ? '/payment-options' : null);
+export const useSettlement = (id) => useRecord(id && `/documents/${id}/settlement`);
+export const useCredit = (partyId, side) => useRecord(partyId && `/clients/${partyId}/credit`, { side });
+export const useUnpaidInvoices = (partyId, side) => useRecord(partyId ? '/receipts/invoices' : null, { partyId, side });
+
+// `action` is payments, payment-link, share-link, apply-credit or withdraw-credit.
+export const useInvoiceAction = () => useWrite((id, action, body) => post(`/documents/${id}/${action}`, body));
+// `action` is refunds, reverse, receipt or check.
+export const usePaymentAction = () => useWrite((id, action, body) => post(`/payments/${id}/${action}`, body));
+export const useRecordReceipt = () => useWrite((receipt) => post('/receipts', receipt));
+export const useRefundCredit = () => useWrite((partyId, refund) => post(`/clients/${partyId}/credit/refunds`, refund));
+export const useReverseRefund = () => useWrite((id) => post(`/refunds/${id}/reverse`));
+
+export const useProblems = () => usePagedList('/attention');
+export const useProblemCount = () => useRecord('/attention/count').data?.count ?? 0;
+export const useDismissProblem = () => useWrite((id) => del(`/attention/${id}`));
+
+const connection = (provider) => `/payment-connections/${provider}`;
+export const useConnections = () => useRecord('/payment-connections');
+export const useSaveKeys = () => useWrite((provider, keys) => put(connection(provider), keys));
+export const useChangeConnection = () => useWrite((provider, changes) => patch(connection(provider), changes));
+export const useDisconnect = () => useWrite((provider) => del(connection(provider)));
+// `trial` is test or webhook. Both answer { ok, message }.
+export const useConnectionTrial = () => useWrite((provider, trial) => post(`${connection(provider)}/${trial}`));

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { creditRefundSchema, HAND_METHODS, refundSchema } from '#domain/schemas/payments.js';
+import { ChoiceField, FormSheet, MoneyField, SelectField, Text, TextField } from '@/components';
+import { toast, useFormat } from '@/store';
+import { byHand, MethodFields } from './fields';
+import { useCredit, usePayment, usePaymentAction, usePaymentOptions, useRefundCredit } from './queries';
+import { useMethodName } from './rows';
+
+const BY_HAND = 'byHand';
+
+// `route` is BY_HAND, or the id of the online payment through which the money goes back.
+const prepare = ({ route, amount, note, ...hand }) => ({ amount, note, ...(route === BY_HAND ? hand : { paymentId: route }) });
+
+function RefundForm({ most, routes, help, send, ...form }) {
+  const { t } = useTranslation('payments');
+  const { money } = useFormat();
+  const options = [...routes, { value: BY_HAND, label: t('refund.byHand') }];
+  const RouteField = options.length > 2 ? SelectField : ChoiceField;
+
+  async function submit(value) {
+    const refund = await send(value);
+    if (!refund.warnings) toast(t('refund.done', { amount: money(refund.amount) }));
+  }
+  return (
+    <FormSheet
+      {...form}
+      danger
+      submitLabel={t('refund.confirm')}
+      prepare={prepare}
+      validate={({ amount }) => ({ amount: amount === undefined && t('validation:required') })}
+      onSubmit={submit}
+    >
+      {({ values }) => (
+        <>
+          <MoneyField name="amount" label={t('amount')} help={t('refund.most', { amount: money(most) })} />
+          {routes.length ? <RouteField name="route" label={t('refund.route')} options={options} /> : null}
+          {values.route === BY_HAND ? <MethodFields /> : null}
+          <TextField name="note" label={t('note')} />
+          <Text variant="detail">{`${t(values.route === BY_HAND ? 'refund.handHelp' : 'refund.onlineHelp')} ${help}`}</Text>
+        </>
+      )}
+    </FormSheet>
+  );
+}
+
+// Both sheets are mounted only while open. `amount` is a suggestion, and `handFirst` is for a refund that failed online.
+export function PaymentRefundSheet({ paymentId, amount = Infinity, handFirst, onClose }) {
+  const { t } = useTranslation('payments');
+  const [payment, options, act, methodName] = [usePayment(paymentId).data, usePaymentOptions(), usePaymentAction(), useMethodName()];
+  if (!payment || options.isLoading) return null;
+  const routes = payment.providerRef ? [{ value: payment.id, label: methodName(payment) }] : [];
+  const { method, bankAccountId } = payment;
+  const hand = { ...byHand(options.data), ...(HAND_METHODS.includes(method) && { method, bankAccountId }) };
+  return (
+    <RefundForm
+      {...{ routes, onClose }}
+      title={t('refund.title')}
+      help={t('refund.reopens', { number: payment.number })}
+      schema={refundSchema}
+      most={payment.refundable}
+      initialValues={{ ...hand, amount: Math.min(amount, payment.refundable), route: (!handFirst && routes[0]?.value) || BY_HAND }}
+      send={(refund) => act.run(payment.id, 'refunds', refund)}
+    />
+  );
+}
+
+export function CreditRefundSheet({ partyId, side = 'sales', paymentId, amount = Infinity, handFirst, onClose }) {
+  const { t } = useTranslation('payments');
+  const [query, options, refundCredit] = [useCredit(partyId, side), usePaymentOptions(), useRefundCredit()];
+  const [{ date, money }, methodName] = [useFormat(), useMethodName()];
+  if (!query.data || options.isLoading) return null;
+  const { credit, payments } = query.data;
+  const routes = payments.map((payment) => ({
+    value: payment.id,
+    label: `${methodName(payment)} · ${payment.number}`,
+    detail: `${date(payment.date)} · ${money(payment.refundable)}`,
+  }));
+  const wanted = Math.min(amount, credit);
+  const through = payments.find(({ id }) => id === paymentId) ?? payments.find(({ refundable }) => refundable >= wanted);
+  return (
+    <RefundForm
+      {...{ routes, onClose }}
+      title={t(`credit.refund.${side}`)}
+      help={t('refund.keepsInvoices')}
+      schema={creditRefundSchema}
+      most={credit}
+      initialValues={{ ...byHand(options.data), amount: wanted, route: (!handFirst && through?.id) || BY_HAND }}
+      send={(refund) => refundCredit.run(partyId, { ...refund, side })}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { AREA_OF_SIDE } from '#domain/documents.js';
+import { Badge, confirm, IconButton, ListRow } from '@/components';
+import { useCan, useFormat } from '@/store';
+import { useReverseRefund } from './queries';
+
+const TONES = { pending: 'waiting', requested: 'waiting', failed: 'bad', chargedBack: 'bad', succeeded: 'good', won: 'good' };
+
+function stateOf({ status, reversedAt, refunded, refundable, refunds }) {
+  if (reversedAt) return 'reversed';
+  if (status !== 'succeeded' || !refunded) return status;
+  if (refunds.some((it) => it.kind === 'chargeback' && it.status === 'succeeded')) return 'chargedBack';
+  return refundable > 0 ? 'partlyRefunded' : 'refunded';
+}
+
+function StateBadge({ state }) {
+  const { t } = useTranslation('payments');
+  return <Badge label={t(`state.${state}`)} tone={TONES[state] ?? 'neutral'} />;
+}
+
+export function PaymentBadge({ payment }) {
+  const state = stateOf(payment);
+  return <StateBadge state={state === 'succeeded' && payment.side === 'purchases' ? 'paidOut' : state} />;
+}
+
+export function useMethodName() {
+  const { t } = useTranslation('payments');
+  return ({ method, testMode }) => {
+    const name = t(`terms:method.${method}`);
+    return testMode && method !== 'local' ? t('inTestMode', { name }) : name;
+  };
+}
+
+export function PaymentRow({ payment, onInvoice }) {
+  const [{ date }, methodName] = [useFormat(), useMethodName()];
+  return (
+    <ListRow
+      title={onInvoice ? methodName(payment) : payment.partyName}
+      subtitle={onInvoice ? date(payment.date) : `${payment.number} · ${date(payment.date)}`}
+      detail={onInvoice ? payment.note : methodName(payment)}
+      amount={payment.side === 'purchases' && !onInvoice ? -payment.amount : payment.amount}
+      badge={<PaymentBadge payment={payment} />}
+      href={`/payments/${payment.id}`}
+    />
+  );
+}
+
+export function RefundRow({ refund }) {
+  const { t } = useTranslation('payments');
+  const [can, { date, money }, methodName, reverse] = [useCan(), useFormat(), useMethodName(), useReverseRefund()];
+  const isReversible = refund.status === 'succeeded' && !refund.providerRef && can(AREA_OF_SIDE[refund.side], 'delete');
+  const askToReverse = () =>
+    confirm({
+      title: t('refund.reverseTitle', { amount: money(refund.amount) }),
+      message: t('reverse.help'),
+      confirmLabel: t('reverse.confirm'),
+      danger: true,
+      onConfirm: () => reverse.run(refund.id),
+    });
+  const state = refund.kind === 'chargeback' && refund.status === 'failed' ? 'won' : refund.status;
+  return (
+    <ListRow
+      title={t(`terms:ledger.${refund.kind}`)}
+      subtitle={`${methodName(refund)} · ${date(refund.date)}`}
+      detail={refund.note}
+      amount={-refund.amount}
+      badge={state === 'succeeded' ? null : <StateBadge state={state} />}
+      trailing={isReversible ? <IconButton writes icon="arrow-undo-outline" label={t('refund.reverse')} onPress={askToReverse} /> : null}
+    />
+  );
+}
