@@ -25,7 +25,7 @@ export async function startServer(extraEnv = {}) {
   const [port, scratch] = [await freePort(), await mkdtemp(join(tmpdir(), 'suite-e2e-'))];
   const url = `http://127.0.0.1:${port}`;
   const env = { ...process.env, ...ISOLATED, PORT: port, PUBLIC_URL: url, DATA_DIR: scratch, ...extraEnv };
-  const child = spawn(process.execPath, ['server/server.js'], { cwd: ROOT, env });
+  const child = spawn(process.execPath, ['e2e/support/serve.js'], { cwd: ROOT, env });
   const exited = once(child, 'exit');
   const kill = () => child.kill('SIGKILL');
   process.once('exit', kill);

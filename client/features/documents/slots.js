@@ -1,18 +1,20 @@
+import { PaymentNotices, PaymentsSection, RecordPaymentButton, usePaymentActions } from '../payments/invoiceSlots';
+
 // What other features add to a document's screens: one import and one entry each.
 // Every entry gets { document }, for every type and status, and itself decides whether it applies and is allowed.
 
 // Components in the detail's footer, below a draft's own Send and Edit.
-export const mainButtons = [];
+export const mainButtons = [RecordPaymentButton];
 
 // Components between the detail's summary and its lines: notices and a row of small buttons.
-export const summaryExtras = [];
+export const summaryExtras = [PaymentNotices];
 
 // Components below the detail's lines, above the history.
-export const sections = [];
+export const sections = [PaymentsSection];
 
 // Hooks for the detail's action sheet. Each answers { actions, sheets }: rows as ActionSheet takes them, and
 // optionally an element with the sheets that those rows open.
-export const actionHooks = [];
+export const actionHooks = [usePaymentActions];
 
 // Components in the sheet that follows sending, which offer ways to deliver it. They also get `onClose`.
 export const afterSending = [];

@@ -1,0 +1,5 @@
+import { createLocalPayments } from '#server/providers/payments/local.js';
+import { serve } from '../../server/serve.js';
+
+// The real server, plus the checkout that moves no money.
+await serve(process.env, { providers: { local: createLocalPayments() } });
