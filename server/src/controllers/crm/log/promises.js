@@ -44,10 +44,11 @@ const NO_PROMISE = { promisedDate: null, promisedAmount: null, promisedAt: null,
 
 // Without an amount, the client has promised what is overdue, or else all that they owe.
 export async function promiseColumnsOf(ctx, client, input, before = NO_PROMISE) {
+  if (input.promisedDate === undefined && input.promisedAmount === undefined) return {};
+  ctx.demand('invoices', 'view');
   const { promisedDate, promisedAmount } = { ...before, ...input };
   if (!promisedDate && input.promisedAmount) throw invalid({ promisedDate: 'required' });
   if (promisedDate === before.promisedDate && promisedAmount === before.promisedAmount) return {};
-  ctx.demand('invoices', 'view');
   if (!promisedDate) return NO_PROMISE;
   if (promisedDate < ctx.today) throw invalid({ promisedDate: 'pastDate' });
   if (client.balance === 0) throw conflict('crm:nothingOwed', {}, 'promisedDate');

@@ -1,0 +1,182 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { newPortalUser, newStaff } from './support/caller.js';
+import { addClient, line, send } from './support/records.js';
+import { startServer } from './support/server.js';
+
+// The outbox job never runs here, so mail stays in its table.
+const MAIL = { SMTP_URL: 'smtp://127.0.0.1:1', MAIL_FROM: 'suite@example.com' };
+const server = await startServer({ env: MAIL });
+
+const MARKUP = '"><script>alert(1)</script></textarea><img src=x onerror=alert(1)>{{workspace.name}}';
+const TYPED = { senderName: 'Sample Sender', senderEmail: 'sender@example.com', subject: 'Shelves', body: 'How much?' };
+
+const inboxOf = async (caller, query = '') => (await caller.get(`/inquiries?${query}`)).items;
+const openForm = async (owner) => (await owner.put('/inquiry-form', { enabled: true })).url;
+const submit = (url, typed) => fetch(url, { method: 'POST', body: new URLSearchParams({ ...TYPED, ...typed }) });
+const mailOf = ({ workspace }) =>
+  server.db
+    .selectFrom('outbox')
+    .selectAll()
+    .where('workspaceId', '=', workspace.id)
+    .where('channel', '=', 'mail')
+    .execute();
+
+test('the public form is off until turned on, and its link can be ended', async () => {
+  const owner = await server.newOwner();
+  assert.deepEqual(await owner.get('/inquiry-form'), { enabled: false, introduction: '', url: null });
+  const url = await openForm(owner);
+  assert.equal((await fetch(url)).status, 200);
+  await owner.put('/inquiry-form', { enabled: false });
+  assert.equal((await submit(url)).status, 404);
+  assert.equal(await openForm(owner), url);
+  const renewed = (await owner.put('/inquiry-form', { renewLink: true })).url;
+  assert.deepEqual([(await fetch(url)).status, (await fetch(renewed)).status], [404, 200]);
+  await owner.patch('/workspace', { enabledModules: [] });
+  assert.equal((await submit(renewed)).status, 403);
+});
+
+test('the form takes an inquiry once, tells staff, ignores robots and mails nobody', async () => {
+  const owner = await server.newOwner();
+  const url = await openForm(owner);
+  for (const typed of [{}, {}, { subject: 'Pills', trap: 'x' }]) {
+    assert.match(await (await submit(url, { body: 'One\r\nTwo', ...typed })).text(), /Thank you/);
+  }
+  const inbox = await inboxOf(owner);
+  assert.deepEqual(
+    inbox.map(({ source, status, body }) => [source, status, body]),
+    [['form', 'new', 'One\nTwo']],
+  );
+  assert.equal((await owner.get('/notifications')).items[0].title, 'New inquiry from Sample Sender');
+  assert.deepEqual(await mailOf(owner), []);
+});
+
+test('markup typed into the form stays text, and a refused form keeps the typing', async () => {
+  const owner = await server.newOwner();
+  const url = await openForm(owner);
+  const hostile = {
+    senderName: MARKUP,
+    senderCompany: MARKUP,
+    subject: `${MARKUP}\r\nBcc: x@example.com`,
+    body: MARKUP,
+  };
+  const refused = await submit(url, { ...hostile, senderEmail: 'nonsense' });
+  const page = await refused.text();
+  assert.equal(refused.status, 400);
+  assert.doesNotMatch(page, /<script|<img/);
+  assert.match(page, /value="nonsense".*Enter an email address.*&lt;script&gt;/s);
+  assert.match(await (await submit(url, { body: 'x'.repeat(20_001) })).text(), /x{20001}.*at most 20000/s);
+
+  await submit(url, hostile);
+  const [inquiry] = await inboxOf(owner);
+  assert.deepEqual([inquiry.senderName, inquiry.body], [MARKUP, MARKUP]);
+  await owner.post(`/inquiries/${inquiry.id}/replies`, { body: 'No' });
+  assert.equal((await mailOf(owner))[0].subject, `Re: ${MARKUP} Bcc: x@example.com`);
+
+  const { proposal } = await owner.post(`/inquiries/${inquiry.id}/proposal`);
+  await send(owner, proposal);
+  const shared = await fetch((await owner.post(`/documents/${proposal.id}/share-link`)).url);
+  assert.doesNotMatch(await shared.text(), /<script|<img src=x/);
+});
+
+test('the form refuses a flood from one address, and keeps what was typed', async () => {
+  const owner = await (await startServer({ env: { RATE_LIMITS: 'on' } })).newOwner();
+  const url = await openForm(owner);
+  for (let count = 0; count < 5; count += 1) assert.equal((await submit(url, { subject: `No. ${count}` })).status, 200);
+  const refused = await submit(url, { body: 'One too many' });
+  assert.equal(refused.status, 429);
+  assert.match(await refused.text(), /One too many/);
+  assert.equal((await inboxOf(owner)).length, 5);
+});
+
+test('a known address finds its client and their owner, and a weaker sign is only offered', async () => {
+  const owner = await server.newOwner();
+  const contacts = [{ name: 'Buyer', email: 'Sender@example.com' }];
+  const client = await addClient(owner, { contacts, ownerId: owner.user.id });
+  const known = await owner.post('/inquiries', TYPED);
+  assert.deepEqual([known.clientId, known.assigneeId], [client.id, owner.user.id]);
+  const alike = await owner.post('/inquiries', { ...TYPED, senderEmail: '', senderCompany: 'Harbour Tools Ltd' });
+  assert.deepEqual([alike.clientId, alike.matches.map(({ id }) => id)], [null, [client.id]]);
+});
+
+test('a reply is mailed, handles the inquiry and times the first answer only', async () => {
+  const timed = await startServer({ now: '2030-01-01T09:00:00Z' });
+  const unmailed = await timed.newOwner();
+  const { id, createdAt } = await unmailed.post('/inquiries', TYPED);
+  await unmailed.refused(503, 'POST', `/inquiries/${id}/replies`, { body: 'Hello' });
+  assert.equal((await unmailed.get(`/inquiries/${id}`)).status, 'new');
+  for (const hours of [2, 30]) {
+    await timed.travelTo(new Date(Date.parse(createdAt) + hours * 3_600_000).toISOString(), unmailed);
+    await unmailed.post(`/inquiries/${id}/replies`, { body: 'Phoned', isNote: true });
+  }
+  const { newCount, usualSecondsToFirstReply } = await unmailed.get('/inquiries/summary');
+  assert.deepEqual([newCount, Math.round(usualSecondsToFirstReply / 3600)], [0, 2]);
+
+  const owner = await server.newOwner();
+  const inquiry = await owner.post('/inquiries', TYPED);
+  const answered = await owner.post(`/inquiries/${inquiry.id}/replies`, { body: 'About 500.' });
+  const [{ recipients, body, details }] = await mailOf(owner);
+  assert.deepEqual([answered.status, recipients, details.replyTo], ['handled', ['sender@example.com'], owner.email]);
+  assert.match(body, /^About 500\./);
+});
+
+test('an outcome handles an inquiry, a loss needs its reason, and spam is out of sight', async () => {
+  const owner = await server.newOwner();
+  const client = await addClient(owner);
+  const path = `/inquiries/${(await owner.post('/inquiries', { ...TYPED, clientId: client.id })).id}`;
+  const stateAfter = async (changes) => {
+    const { status, outcome, lostReason } = await owner.patch(path, changes);
+    return [status, outcome, lostReason];
+  };
+  assert.ok((await owner.refused(400, 'PATCH', path, { outcome: 'lost' })).fields.lostReason);
+  assert.deepEqual(await stateAfter({ outcome: 'lost', lostReason: 'Price' }), ['handled', 'lost', 'Price']);
+  assert.deepEqual(await stateAfter({ status: 'new' }), ['new', null, '']);
+  assert.deepEqual(await stateAfter({ outcome: 'spam' }), ['handled', 'spam', '']);
+  assert.deepEqual([(await inboxOf(owner)).length, (await inboxOf(owner, 'outcome=spam')).length], [0, 1]);
+  assert.deepEqual((await owner.get(`/clients/${client.id}/timeline`)).items, []);
+  await owner.refused(409, 'POST', `${path}/proposal`);
+});
+
+test('one action makes the client and the proposal, once, and acceptance wins the inquiry', async () => {
+  const owner = await server.newOwner();
+  const path = `/inquiries/${(await owner.post('/inquiries', { ...TYPED, senderCompany: 'Juniper Bakery' })).id}`;
+  const quoter = await newStaff(owner, { crm: 'view edit', proposals: 'view create' });
+  await quoter.refused(403, 'POST', `${path}/proposal`);
+
+  const discarded = await owner.post(`${path}/proposal`);
+  assert.equal((await owner.refused(409, 'POST', `${path}/proposal`)).code, 'hasProposal');
+  await owner.remove(`/documents/${discarded.proposal.id}`);
+  const { proposal, clientId } = await quoter.post(`${path}/proposal`);
+  const [client, ...others] = (await owner.get('/clients')).items;
+  assert.deepEqual(
+    [client.id, client.name, client.contacts[0].name, others],
+    [clientId, 'Juniper Bakery', 'Sample Sender', []],
+  );
+
+  await send(owner, await owner.patch(`/documents/${proposal.id}`, { lines: [line(1, 900)] }));
+  const revision = await send(owner, await owner.post(`/documents/${proposal.id}/revise`));
+  await owner.post(`/documents/${revision.id}/accept`);
+  const won = await owner.get(path);
+  assert.deepEqual([won.outcome, won.proposal.id], ['won', revision.id]);
+  assert.equal((await (await newStaff(owner, { crm: 'view' })).get(path)).proposal, undefined);
+});
+
+test('a portal user sees what their client asked there, and the replies that were sent', async () => {
+  const owner = await server.newOwner();
+  const [client, other] = [await addClient(owner), await addClient(owner, { name: 'Other' })];
+  const [asker, outsider] = [await newPortalUser(owner, client), await newPortalUser(owner, other)];
+  await owner.post('/inquiries', { subject: 'Staff only', body: 'Haggles', clientId: client.id });
+  const { id } = await asker.post('/portal/inquiries', { subject: 'Rope', body: 'Any left?', clientId: other.id });
+  await owner.post(`/inquiries/${id}/replies`, { body: 'Yes' });
+  await owner.post(`/inquiries/${id}/replies`, { body: 'Haggles', isNote: true });
+  await owner.patch(`/inquiries/${id}`, { outcome: 'lost', lostReason: 'Haggles' });
+
+  const { items } = await asker.get('/portal/inquiries');
+  assert.deepEqual(
+    items.map(({ subject, replies }) => [subject, replies.map(({ body }) => body)]),
+    [['Rope', ['Yes']]],
+  );
+  assert.doesNotMatch(JSON.stringify(items), /Haggles|lost/);
+  assert.deepEqual((await outsider.get('/portal/inquiries')).items, []);
+  await owner.refused(400, 'PATCH', `/inquiries/${id}`, { clientId: other.id });
+});

@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { CLIENT_RECORDS } from '#server/controllers/overview/merge/records.js';
+import { verify } from '#server/verify/verify.js';
+import { fileForm, newPortalUser, newStaff } from './support/caller.js';
+import { addClient, addDraft, addIssued, line, pay, reread, send } from './support/records.js';
+import { startServer } from './support/server.js';
+
+const server = await startServer();
+const { database } = server.app.services;
+
+const KEYS_TO_CLIENTS = {
+  sqlite: sql`select t.name || '.' || k."from" as name from sqlite_schema t, pragma_foreign_key_list(t.name) k
+    where t.type = 'table' and k."table" = 'clients' and k."to" = 'id'`,
+  postgres: sql`select t.relname || '.' || a.attname as name from pg_constraint k join pg_class t on t.oid = k.conrelid
+    join pg_attribute a on a.attrelid = k.conrelid and a.attnum = k.conkey[1] where k.confrelid = 'clients'::regclass`,
+};
+
+const merge = (caller, client, duplicate) => caller.post(`/clients/${client.id}/merge`, { duplicateId: duplicate.id });
+const tryMerge = (caller, status, client, duplicate) =>
+  caller.refused(status, 'POST', `/clients/${client.id}/merge`, { duplicateId: duplicate.id });
+
+test('every column that points at a client is listed in overview/merge/records.js', async () => {
+  const { rows } = await KEYS_TO_CLIENTS[database.dialect].execute(server.db);
+  const listed = new Set(CLIENT_RECORDS.map(({ table, column }) => `${table}.${column}`));
+  assert.deepEqual([...listed].sort(), rows.map(({ name }) => name).sort());
+});
+
+test('merging moves every record, adds up the totals and leaves issued documents as printed', async () => {
+  const owner = await server.newOwner();
+  const client = await addClient(owner, { name: 'Harbour Tools', address: '1 Quay', tags: ['VIP'], notes: 'Ours' });
+  const duplicate = await addClient(owner, {
+    ...{ name: 'Harbor Tool Co', email: 'old@example.com', address: '9 Dock', kind: 'supplier', tags: ['vip', 'old'] },
+    contacts: [{ name: 'Buyer', email: 'buyer@example.com', getsInvoices: true }],
+  });
+  const theirs = { partyId: duplicate.id };
+  await addIssued(owner, [line(1, 700)], { partyId: client.id });
+  const invoice = await addIssued(owner, [line(2, 500)], theirs);
+  await pay(owner, invoice, 1000);
+  await send(
+    owner,
+    await owner.post(`/documents/${invoice.id}/return`, { lines: [{ lineId: invoice.lines[0].id, qty: 1 }] }),
+  );
+  const open = await addIssued(owner, [line(1, 40)], theirs);
+  await addIssued(owner, [line(1, 300)], { ...theirs, type: 'purchaseInvoice' });
+  const draft = await addDraft(owner, [line(1, 1)], theirs);
+  const call = await owner.post(`/clients/${duplicate.id}/interactions`, {
+    type: 'call',
+    note: 'Hi',
+    followUpDate: '2099-01-01',
+  });
+  await owner.post('/inquiries', { subject: 'Rope', body: '?', clientId: duplicate.id });
+  await owner.post(`/clients/${duplicate.id}/files`, await owner.post('/uploads', fileForm('x', 'a.txt')));
+  const portalUser = await newPortalUser(owner, duplicate);
+  const [printed, dashboard] = [await reread(owner, invoice), await owner.get('/dashboard')];
+
+  const preview = await owner.get(`/clients/${client.id}/merge?duplicateId=${duplicate.id}`);
+  assert.deepEqual(Object.fromEntries(preview.records.map(({ name, count }) => [name, count])), {
+    ...{ salesInvoice: 3, purchaseInvoice: 1, salesReturn: 1, paymentsIn: 1 },
+    ...{ interactions: 1, followUps: 1, inquiries: 1, files: 1, portalUsers: 1 },
+  });
+  const merged = await merge(owner, client, duplicate);
+
+  assert.deepEqual([merged.balance, merged.revenue, merged.credit, merged.payable], [740, 1240, 500, 300]);
+  assert.deepEqual({ ...merged, ...preview.client }, merged);
+  assert.deepEqual([merged.kind, merged.email, merged.tags], ['both', 'old@example.com', ['VIP', 'old']]);
+  assert.equal(merged.notes, 'Ours\n\nHarbor Tool Co\n9 Dock');
+  assert.equal(merged.lastContactAt, call.at);
+  assert.equal((await owner.get('/clients?q=harbor+tool+co')).items[0].id, client.id);
+  assert.deepEqual(await reread(owner, invoice), { ...printed, partyId: client.id });
+  assert.equal((await reread(owner, draft)).partyName, 'Harbour Tools');
+  assert.equal((await portalUser.get('/me')).clientId, client.id);
+  assert.deepEqual(await owner.get('/dashboard'), dashboard);
+  await owner.refused(404, 'GET', `/clients/${duplicate.id}`);
+  await tryMerge(owner, 404, client, duplicate);
+
+  await pay(owner, open, 40);
+  assert.equal((await owner.get(`/clients/${client.id}`)).balance, 700);
+  assert.deepEqual(await verify(database), []);
+});
+
+test('a role cannot merge what it may not edit, or open it to a portal user', async () => {
+  const owner = await server.newOwner();
+  const seller = await newStaff(owner, { crm: 'view create edit delete', invoices: 'view' });
+  const [billed, plain, withPortal] = [await addClient(owner), await addClient(owner), await addClient(owner)];
+  await addIssued(owner, [line(1, 100)], { partyId: billed.id });
+  await newPortalUser(owner, withPortal);
+
+  assert.equal((await tryMerge(seller, 403, plain, billed)).code, 'mergeNeedsMore');
+  await tryMerge(seller, 403, billed, withPortal);
+  await tryMerge(await newStaff(owner, { crm: 'view delete' }), 403, billed, plain);
+  assert.equal((await merge(seller, billed, plain)).balance, 100);
+
+  await owner.patch('/workspace', { enabledModules: ['crm'] });
+  await tryMerge(seller, 403, withPortal, billed);
+  await merge(owner, withPortal, billed);
+});
+
+test('a merge with itself, or one that would lose tags, is refused', async () => {
+  const owner = await server.newOwner();
+  const tagged = (word) => addClient(owner, { tags: Array.from({ length: 20 }, (_, index) => `${word}${index}`) });
+  const [client, duplicate] = [await tagged('a'), await tagged('b')];
+  assert.ok((await tryMerge(owner, 400, client, client)).fields.duplicateId);
+  assert.equal((await tryMerge(owner, 409, client, duplicate)).code, 'tooMuchToMerge');
+});
