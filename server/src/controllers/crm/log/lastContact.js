@@ -4,7 +4,7 @@ export const repliesToClient = (ctx, clientId) =>
   ctx.db
     .selectFrom('inquiries')
     .innerJoin('inquiryReplies', 'inquiryReplies.inquiryId', 'inquiries.id')
-    .where('clientId', '=', clientId);
+    .where('inquiries.clientId', '=', clientId);
 
 // The one writer of a client's lastContactAt: their latest call, meeting, email or reply to an inquiry.
 export async function refreshLastContact(ctx, clientId) {
