@@ -16,14 +16,13 @@ import {
   setNetwork,
   startStandIn,
 } from './app';
-import { screens } from './sampleScreens';
 
 const BANNER = 'You are offline. Changes are paused.';
-const openList = () => launchApp({ url: '/samples', screens });
+const openList = () => launchApp({ url: '/clients' });
 const everythingStored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 async function seeListOnline() {
-  const server = startStandIn({ 'GET /samples': page([{ id: '1', name: 'Harbour Tools' }]) });
+  const server = startStandIn({ 'GET /clients': page([{ id: '1', name: 'Harbour Tools', kind: 'customer', tags: [], balance: 0 }]) });
   keepSignedIn();
   await openList();
   expect(screen.getByText('Harbour Tools')).toBeOnTheScreen();
@@ -31,18 +30,18 @@ async function seeListOnline() {
 }
 
 describe('offline', () => {
-  it('shows a saved list after a restart, with a banner and no way to create', async () => {
+  it('shows the saved clients after a restart, with a banner and no way to create', async () => {
     await seeListOnline();
     phone.isConnected = false;
     await openList();
     expect(screen.getByText('Harbour Tools')).toBeOnTheScreen();
     expect(screen.getByText(BANNER)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'New sample' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'New client' })).toBeDisabled();
     expect(phone.showsSplash).toBe(false);
 
     act(() => setNetwork(true));
     await pass(100);
-    expect(screen.getByRole('button', { name: 'New sample' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'New client' })).toBeEnabled();
   });
 
   it('counts a server that does not answer as offline, until it does', async () => {
@@ -60,7 +59,7 @@ describe('offline', () => {
 
   it('drops a saved list that the role may no longer see', async () => {
     const server = await seeListOnline();
-    server.routes['GET /samples'] = () => Promise.reject(refusal(403, 'forbidden'));
+    server.routes['GET /clients'] = () => Promise.reject(refusal(403, 'forbidden'));
     await openList();
     expect(screen.queryByText('Harbour Tools')).toBeNull();
     expect(await everythingStored()).not.toContain('Harbour Tools');

@@ -16,11 +16,7 @@ import { pickDocument, pickImage } from '@/platform/pickers';
 import { getPushToken } from '@/platform/push';
 import { constants } from './phone';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn(), addEventListener: () => ({ remove() {} }) }));

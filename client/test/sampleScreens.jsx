@@ -1,21 +1,9 @@
 import { amount, object, text } from '#domain/schemas/fields.js';
-import { save, usePagedList, useRecord, useWrite } from '@/api';
-import { FormScreen, ListRow, ListScreen, MoneyField, QueryScreen, TextField } from '@/components';
+import { save, useRecord, useWrite } from '@/api';
+import { FormScreen, MoneyField, QueryScreen, TextField } from '@/components';
 
 // The smallest feature that uses the kit, so that its tests depend on no real one.
 const schema = object({ name: text().required(), company: text(), price: amount() });
-
-function SampleList() {
-  return (
-    <ListScreen
-      title="Samples"
-      query={usePagedList('/samples')}
-      create={{ label: 'New sample', href: '/sample-new' }}
-      empty={{ title: 'No samples yet' }}
-      renderItem={({ name }) => <ListRow title={name} />}
-    />
-  );
-}
 
 function SampleForm({ sample }) {
   const write = useWrite((value) => save('/samples', { ...value, id: sample?.id }));
@@ -40,7 +28,6 @@ const SampleEditor = () => (
 );
 
 export const screens = {
-  '(staff)/samples': SampleList,
   '(staff)/sample-new': SampleForm,
   '(staff)/sample-edit': SampleEditor,
 };

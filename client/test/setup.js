@@ -7,6 +7,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () => require('./phone').netInfo);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
 jest.mock('expo-splash-screen', () => require('./phone').splashScreen);
 jest.mock('expo-local-authentication', () => require('./phone').localAuthentication);
