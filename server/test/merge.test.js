@@ -53,6 +53,7 @@ test('merging moves every record, adds up the totals and leaves issued documents
   await owner.post('/inquiries', { subject: 'Rope', body: '?', clientId: duplicate.id });
   await owner.post(`/clients/${duplicate.id}/files`, await owner.post('/uploads', fileForm('x', 'a.txt')));
   const portalUser = await newPortalUser(owner, duplicate);
+  await owner.put(`/clients/${duplicate.id}/reminders`, { paused: true });
   const [printed, dashboard] = [await reread(owner, invoice), await owner.get('/dashboard')];
 
   const preview = await owner.get(`/clients/${client.id}/merge?duplicateId=${duplicate.id}`);
@@ -71,6 +72,7 @@ test('merging moves every record, adds up the totals and leaves issued documents
   assert.deepEqual(await reread(owner, invoice), { ...printed, partyId: client.id });
   assert.equal((await reread(owner, draft)).partyName, 'Harbour Tools');
   assert.equal((await portalUser.get('/me')).clientId, client.id);
+  assert.equal((await owner.get(`/clients/${client.id}/reminders`)).paused, true);
   assert.deepEqual(await owner.get('/dashboard'), dashboard);
   await owner.refused(404, 'GET', `/clients/${duplicate.id}`);
   await tryMerge(owner, 404, client, duplicate);

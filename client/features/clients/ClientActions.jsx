@@ -2,6 +2,8 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, confirm, goBack } from '@/components';
 import { toast, useCan } from '@/store';
+import { statementHref } from '../reports/links';
+import { statementSideOf } from '../reports/statementSide';
 import { newDocumentPath } from './ClientDocuments';
 import { useDeleteClient, useSaveClient } from './queries';
 import { actionHooks } from './slots';
@@ -32,6 +34,11 @@ export function ClientActions({ client, ...sheet }) {
     kind !== 'supplier' && starts('salesInvoice', 'invoices', 'receipt-outline'),
     kind !== 'supplier' && starts('proposal', 'proposals', 'document-text-outline'),
     kind !== 'customer' && starts('purchaseInvoice', 'purchases', 'cart-outline'),
+    (can('invoices') || can('purchases')) && {
+      icon: 'reader-outline',
+      label: t('action.statement'),
+      href: statementHref(id, statementSideOf(client, can)),
+    },
     ...added.flatMap((slot) => slot.actions),
     can('crm', 'edit') &&
       can('crm', 'delete') &&

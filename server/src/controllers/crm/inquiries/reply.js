@@ -17,7 +17,7 @@ async function deliver(ctx, inquiry, body) {
     user: { name: ctx.user.displayName },
   };
   if (inPortal) {
-    await notify(ctx, { event: 'inquiryAnswered', values, link: '/portal/inquiries', clientId: inquiry.clientId });
+    await notify(ctx, { event: 'inquiryAnswered', values, link: '/my-inquiries', clientId: inquiry.clientId });
   }
   const mail = await sendMail(ctx, {
     to,

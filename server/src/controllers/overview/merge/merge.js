@@ -49,8 +49,9 @@ async function renameDrafts(ctx, client, duplicate) {
 export async function mergeClients(ctx, input) {
   const { client, duplicate, details } = await planMerge(ctx, input);
   await renameDrafts(ctx, client, duplicate);
-  for (const { table, column } of new Map(CLIENT_RECORDS.map((it) => [it.table + it.column, it])).values()) {
-    await ctx.db.updateTable(table).set(column, client.id).where(column, '=', duplicate.id).execute();
+  for (const { table, column, move } of new Map(CLIENT_RECORDS.map((it) => [it.table + it.column, it])).values()) {
+    if (move) await move(ctx, duplicate.id, client.id);
+    else await ctx.db.updateTable(table).set(column, client.id).where(column, '=', duplicate.id).execute();
   }
   const merged = await ctx.db.update('clients', client, clientColumnsOf(details, client));
   await addToClientTotals(ctx, client.id, Object.fromEntries(CLIENT_TOTALS.map((name) => [name, duplicate[name]])));
