@@ -1,3 +1,4 @@
+export { openArchive } from './archives';
 export { openFile, useUpload } from './files';
 export { request } from './http';
 export { queryClient, refreshAll } from './queryClient';

@@ -4,7 +4,7 @@ import * as Sharing from 'expo-sharing';
 
 const sharedFolder = () => new Directory(Paths.cache, 'shared');
 
-function freshFile(name) {
+export function freshFile(name) {
   sharedFolder().create({ idempotent: true });
   const file = new File(sharedFolder(), name.replace(/[\\/:*?"<>|%#]/g, '-'));
   if (file.exists) file.delete();

@@ -72,7 +72,7 @@ test('in any period, sales by item, by client and by rate add up to revenue and 
   const ends = ['', ...dates];
   for (const [from, to] of ends.flatMap((from) => ends.filter((to) => !to || from <= to).map((to) => [from, to]))) {
     const read = (path) => report(owner, path, { from, to });
-    const { items } = await owner.get(`/documents?booked=sales&from=${from}&to=${to}`);
+    const { items } = await owner.get(`/reports/documents?booked=sales&from=${from}&to=${to}`);
     const expected = items.reduce((sum, it) => sum + (it.type === 'salesReturn' ? -it.subtotal : it.subtotal), 0);
     const found = [(await read('revenue')).total, (await read('tax')).sales];
     for (const path of ['sales-by-item', 'sales-by-client']) found.push(sumOf((await read(path)).rows, 'amount'));
@@ -81,7 +81,7 @@ test('in any period, sales by item, by client and by rate add up to revenue and 
   assert.equal((await report(owner, 'sales-by-item')).rows[0].qty, 7.4);
   const counts = { [`itemId=${itemId}`]: 8, 'withoutItem=true': 7, 'taxRate=19': 7, 'taxRate=0': 0 };
   for (const [filter, count] of Object.entries(counts))
-    assert.equal((await owner.get(`/documents?booked=sales&${filter}`)).items.length, count, filter);
+    assert.equal((await owner.get(`/reports/documents?booked=sales&${filter}`)).items.length, count, filter);
   assert.ok((await owner.refused(400, 'GET', '/reports/revenue?from=2027-02-01&to=2027-01-31')).fields.to);
 });
 

@@ -1,3 +1,4 @@
+import { useStatementActions } from '../reports/useStatementActions';
 import { CreditSections, useClientPaymentActions } from '../payments/clientSlots';
 
 // What other features add to a client's page: one import and one entry each.
@@ -5,7 +6,7 @@ import { CreditSections, useClientPaymentActions } from '../payments/clientSlots
 
 // Hooks for the action sheet. Each answers { actions, sheets }: rows as ActionSheet takes them, and optionally an
 // element with the sheets that those rows open.
-export const actionHooks = [useClientPaymentActions];
+export const actionHooks = [useStatementActions, useClientPaymentActions];
 
 // Components in the Info tab, above the files.
 export const sections = [CreditSections];

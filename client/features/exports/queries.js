@@ -1,7 +1,7 @@
 import { decimalMarkOf } from '#domain/numbers.js';
-import { openFile } from '@/api';
+import { openArchive } from '@/api';
 
 export const openPeriodArchive = (fileName, params, locale) =>
-  openFile('/exports/period.zip', fileName, { ...params, decimalMark: decimalMarkOf(locale) });
+  openArchive('/exports/period.zip', fileName, { ...params, decimalMark: decimalMarkOf(locale) });
 
-export const openWorkspaceArchive = (fileName) => openFile('/exports/workspace.zip', fileName);
+export const openWorkspaceArchive = (fileName) => openArchive('/exports/workspace.zip', fileName);

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { isCalendarDate } from '#domain/dates.js';
+import { DOCUMENT_TYPES } from '#domain/documents.js';
 import { entryName, periodText } from '#domain/reportTable.js';
-import { ListRow, ListScreen, useSearch } from '@/components';
+import { ListRow, ListScreen, Text, useSearch } from '@/components';
 import { useFormat } from '@/store';
 import { DocumentRow } from '../documents/DocumentRow';
-import { useDocuments } from '../documents/queries';
-import { useCollections } from './queries';
+import { useCollections, useFigureDocuments } from './queries';
 
 function usePeriodText({ from, to }) {
   const { t } = useTranslation('reports');
@@ -21,15 +21,17 @@ export function FigureDocumentsScreen() {
   const { t } = useTranslation('reporting');
   const { title, ...filters } = useLocalSearchParams();
   const { search, q } = useSearch();
+  const amountOf = ({ type, balance, subtotal }) => (filters.unpaid ? balance : DOCUMENT_TYPES[type].sign * subtotal);
   return (
     <ListScreen
       title={title ?? t('documents:title')}
       subtitle={usePeriodText(filters)}
       back="/reports"
-      query={useDocuments({ ...filters, q })}
+      query={useFigureDocuments({ ...filters, q })}
       search={search}
+      header={<Text variant="detail">{t(filters.unpaid ? 'shownUnpaid' : 'shownBeforeTax')}</Text>}
       empty={{ icon: 'document-text-outline', title: t('empty.documents') }}
-      renderItem={(document) => <DocumentRow document={document} />}
+      renderItem={(document) => <DocumentRow document={document} amount={amountOf(document)} detail={null} />}
     />
   );
 }

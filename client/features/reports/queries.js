@@ -21,3 +21,4 @@ export const openReportFile = (name, extension, fileName, params, locale) =>
   openFile(`${urlOf(name)}.${extension}`, fileName, { ...params, decimalMark: decimalMarkOf(locale) });
 
 export const useCollections = (period) => usePagedList('/reports/collections', period);
+export const useFigureDocuments = (filters) => usePagedList('/reports/documents', filters);

@@ -23,6 +23,10 @@ const reportRoutes = Object.fromEntries(
 
 export const routes = {
   ...reportRoutes,
+  'GET /reports/documents': [
+    'invoices:view proposals:view purchases:view',
+    (it) => ({ booked: 'sales', itemId: it.item.id, taxRate: 20 }),
+  ],
   'GET /reports/collections': ['invoices:view', period],
   'GET /insights/charts': ['insights:view'],
   'GET /insights/calendar': ['insights:view', () => ({ month: '2027-01' })],

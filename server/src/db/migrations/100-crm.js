@@ -13,7 +13,7 @@ import {
 
 export async function up({ table, index }) {
   await index('clients', ['ownerId', 'workspaceId', 'archived', 'sortName', 'id'], { where: '"ownerId" is not null' });
-  await index('documents', ['partyId', 'workspaceId', 'type', 'dueDate', 'id', 'balance'], {
+  await index('documents', ['workspaceId', 'partyId', 'type', 'dueDate', 'id', 'balance'], {
     name: 'unpaid_of_party',
     where: 'unpaid',
   });

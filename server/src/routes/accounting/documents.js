@@ -22,6 +22,8 @@ const filters = listOf({
   to: date(),
   dueFrom: date(),
   dueTo: date(),
+});
+const behindFigure = filters.shape({
   booked: choice(['sales', 'purchases']),
   itemId: id(),
   withoutItem: flag(),
@@ -34,6 +36,12 @@ const one = { input: byId, output: DOCUMENT };
 
 export default [
   get('/documents', may('view'), accounting.listDocuments, { input: filters, output: pageOf(DOCUMENT_SUMMARY) }),
+  // The same list, with filters that may have to read every line.
+  get('/reports/documents', may('view'), accounting.listDocuments, {
+    input: behindFigure,
+    output: pageOf(DOCUMENT_SUMMARY),
+    longRead: true,
+  }),
   create('/documents', may('create'), accounting.createDocument, { input: documentSchema, output: DOCUMENT }),
   get('/documents/:id', may('view'), accounting.showDocument, one),
   patch('/documents/:id', may('edit'), accounting.updateDocument, { ...one, input: changesTo(documentSchema) }),

@@ -8,7 +8,9 @@ const hasLine = (condition) =>
 // Narrows a list of documents to those behind a figure of a report.
 export const behindFigure = (query, { booked, itemId, withoutItem, taxRate }) =>
   query
-    .$if(Boolean(booked), (it) => it.where(IS_BOOKED).where(sql`type || ''`, 'in', typesBookedOn(booked)))
-    .$if(Boolean(itemId), (it) => it.where(hasLine(sql`lines."itemId" = ${itemId}`)))
+    .$if(Boolean(booked), (it) => it.where(IS_BOOKED).where('type', 'in', typesBookedOn(booked)))
+    .$if(Boolean(itemId), (it) =>
+      it.where(sql`id in (select "documentId" from "documentLines" where "itemId" = ${itemId})`),
+    )
     .$if(Boolean(withoutItem), (it) => it.where(hasLine(sql`lines."itemId" is null`)))
     .$if(taxRate !== undefined, (it) => it.where(hasLine(sql`lines."taxRate" = ${taxRate}`)));

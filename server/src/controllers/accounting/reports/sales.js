@@ -4,11 +4,14 @@ import { between, total } from '#server/db/queries.js';
 import { IS_REVENUE, itemSalesFromLines, QTY_SCALE, signed } from './lineTotals.js';
 import { ranked } from './paging.js';
 
+// Not the bare column, so that the index of revenue is read in the order of clients, with nothing to sort or look up.
+const ISSUE_DATE = sql`"issueDate" || ''`;
+
 const withTotal = ({ amount, ...report }) => ({ total: amount, ...report });
 
 // Revenue by client, largest first: { total, count, rows: [{ partyId, name, invoices, amount }], nextCursor }.
 export async function salesByClient(ctx, { from, to, ...paging } = {}) {
-  const grouped = between(ctx.db.selectFrom('documents').where(IS_REVENUE), 'issueDate', from, to)
+  const grouped = between(ctx.db.selectFrom('documents').where(IS_REVENUE), ISSUE_DATE, from, to)
     .select([
       'partyId',
       sql`count(*) filter (where type = 'salesInvoice')`.as('invoices'),

@@ -1,0 +1,20 @@
+import { download } from '@/platform/download';
+import { toApiError } from './errors';
+import { request, transport } from './http';
+import { tokens } from './tokens';
+
+// Like openFile, for a ZIP of any size and with no time limit.
+export async function openArchive(url, name, params) {
+  // An ordinary call first, which renews a token that has expired.
+  await request({ url: '/me' });
+  const headers = { Authorization: `Bearer ${tokens.get().accessToken}` };
+  const response = await download(transport.getUri({ url, params }), {
+    headers,
+    name,
+    mimeType: 'application/zip',
+  }).catch(() => {
+    throw toApiError({});
+  });
+  if (!response.ok)
+    throw toApiError({ response: { status: response.status, data: await response.json().catch(() => null) } });
+}
