@@ -36,6 +36,11 @@ export const TEMPLATE_EVENTS = {
   unrecovered: notification('payments', 'client.name invoice.number invoice.balance payment.amount'),
   foreignCurrency: notification('payments', 'client.name invoice.number invoice.balance payment.amount'),
 
+  // Recurring invoices
+  recurringDrafted: notification('documents', 'client.name invoice.number invoice.total'),
+  recurringNotEmailed: notification('documents', 'client.name invoice.number invoice.total'),
+  recurringFailed: notification('documents', 'client.name schedule.date schedule.problem'),
+
   // Proposals
   documentViewed: notification('proposals', 'client.name document.type document.number document.total'),
   proposalAccepted: notification('proposals', 'client.name proposal.number proposal.total proposal.answeredBy'),

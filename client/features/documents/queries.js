@@ -22,6 +22,7 @@ export const useParty = (id) => useRecord(id && `/pickers/parties/${id}`);
 export const useAddParty = () => useWrite((party) => post('/pickers/parties', party));
 export const useLineItems = (filters) => usePagedList('/pickers/items', filters);
 export const useAddLineItem = () => useWrite((item) => post('/pickers/items', item));
+export const useRecentChoices = (type) => useRecord('/pickers/recent', { type });
 export const useWarehouseChoices = (filters) => usePagedList('/pickers/warehouses', filters);
 
 export const useTaxRates = () => usePagedList('/tax-rates');

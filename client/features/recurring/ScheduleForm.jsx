@@ -88,7 +88,7 @@ export function ScheduleForm({ schedule, initialValues, draftKey }) {
       onSubmit={submit}
       {...{ initialValues, draftKey }}
     >
-      <PartyField side="sales" />
+      <PartyField type={INVOICE.type} />
       <Timing />
       <LinesField document={INVOICE} />
       <WarehouseField />

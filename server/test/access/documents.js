@@ -37,5 +37,6 @@ export const routes = {
   'POST /pickers/parties': [editor, () => ({ name: 'Quick' })],
   'GET /pickers/items': [editor],
   'POST /pickers/items': [editor, () => ({ name: 'Quick', kind: 'service', price: 100 })],
+  'GET /pickers/recent': [editor, () => ({ type: 'salesInvoice' })],
   'GET /pickers/warehouses': [editor],
 };

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, PickerSheet, Sheet, Text, useSheet } from '@/components';
+import { Button, confirm, InlineList, MenuRow, Sheet, Text, useSheet } from '@/components';
 import { showError, toast } from '@/store';
 import { checkSend, useDocumentAction, useWarehouseChoices } from '../queries';
 import { afterSending } from '../slots';
@@ -22,6 +22,15 @@ function SentSheet({ document, ...sheet }) {
       ))}
       <Button variant="link" title={t('sending.later')} onPress={sheet.onClose} />
     </Sheet>
+  );
+}
+
+function Warehouses({ onPick }) {
+  return (
+    <InlineList
+      query={useWarehouseChoices()}
+      renderItem={({ id, name }) => <MenuRow writes icon="business-outline" label={name} onPress={() => onPick(id)} />}
+    />
   );
 }
 
@@ -55,6 +64,11 @@ export function useSending(document) {
     }
   }
 
+  function sendFrom(warehouseId) {
+    warehouseSheet.hide();
+    send({ ...warehouseSheet.value, warehouseId });
+  }
+
   const sendIfHandedOver = useEffectEvent((id) => {
     const version = handedOver.get(id);
     if (handedOver.delete(id)) send({ version });
@@ -65,12 +79,9 @@ export function useSending(document) {
 
   const sheets = (
     <>
-      <PickerSheet
-        {...warehouseSheet.props}
-        title={t('sending.whichWarehouse')}
-        useOptions={useWarehouseChoices}
-        onPick={({ id }) => send({ ...warehouseSheet.value, warehouseId: id })}
-      />
+      <Sheet {...warehouseSheet.props} title={t('sending.whichWarehouse')}>
+        <Warehouses onPick={sendFrom} />
+      </Sheet>
       <SentSheet {...sentSheet.props} document={document} />
     </>
   );

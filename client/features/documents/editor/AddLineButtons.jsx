@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { sideOf } from '#domain/documents.js';
 import { itemSchema } from '#domain/schemas/inventory.js';
 import { Button, FormSheet, PickerSheet, useSheet } from '@/components';
 import { useFormat } from '@/store';
 import { useAddLineItem, useLineItems } from '../queries';
 import { ItemFields } from './ItemFields';
+import { Recent } from './Recent';
 import { useDefaultTaxRate } from './TaxRatePills';
 
 // `onAdd` gets the new line's details, and the field to start typing in.
-export function AddLineButtons({ side, lastTaxRate, withItems, onAdd }) {
+export function AddLineButtons({ type, lastTaxRate, withItems, onAdd }) {
   const { t } = useTranslation('documents');
   const { money } = useFormat();
   const [picker, newItem, addItem] = [useSheet(), useSheet(), useAddLineItem()];
   const defaultRate = useDefaultTaxRate();
-  const isPurchase = side === 'purchases';
+  const isPurchase = sideOf({ type }) === 'purchases';
   const priceOf = (item) => (isPurchase ? item.cost : item.price);
 
   function addItemLine(item) {
@@ -23,18 +25,21 @@ export function AddLineButtons({ side, lastTaxRate, withItems, onAdd }) {
   const addFreeLine = () => onAdd({ taxRate: defaultRate ?? lastTaxRate ?? 0 }, 'description');
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {withItems ? (
-        <Button
-          small
-          variant="secondary"
-          icon="cube-outline"
-          title={t('line.addItem')}
-          onPress={picker.show}
-          className="grow"
-        />
-      ) : null}
-      <Button small variant="secondary" icon="add" title={t('line.addFree')} onPress={addFreeLine} className="grow" />
+    <>
+      <View className="flex-row flex-wrap gap-2">
+        {withItems ? (
+          <Button
+            small
+            variant="secondary"
+            icon="cube-outline"
+            title={t('line.addItem')}
+            onPress={picker.show}
+            className="grow"
+          />
+        ) : null}
+        <Button small variant="secondary" icon="add" title={t('line.addFree')} onPress={addFreeLine} className="grow" />
+      </View>
+      {withItems ? <Recent type={type} kind="items" onPick={addItemLine} /> : null}
       <PickerSheet
         {...picker.props}
         title={t('line.addItem')}
@@ -57,6 +62,6 @@ export function AddLineButtons({ side, lastTaxRate, withItems, onAdd }) {
       >
         <ItemFields autoFocus withCost={isPurchase} />
       </FormSheet>
-    </View>
+    </>
   );
 }

@@ -58,7 +58,7 @@ function EditorPage({ document, isClosed }) {
         )
       }
     >
-      <PartyField side={side} onPick={useTermsOfParty()} disabled={Boolean(document.proposalId)} />
+      <PartyField type={type} onPick={useTermsOfParty()} disabled={Boolean(document.proposalId)} />
       {side === 'purchases' ? (
         <>
           <TextField name="supplierNumber" label={t('supplierNumber')} kind="code" />

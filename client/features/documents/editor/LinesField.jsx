@@ -1,7 +1,6 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { sideOf } from '#domain/documents.js';
 import { LIMITS } from '#domain/limits.js';
 import { isDeduction } from '#domain/proposals.js';
 import { Card, FieldError, Notice, Section, Text, useForm } from '@/components';
@@ -103,7 +102,7 @@ export function LinesField({ document }) {
       <FieldError name="lines" />
       {lines.length < LIMITS.documentLines ? (
         <AddLineButtons
-          side={sideOf(document)}
+          type={document.type}
           withItems={!document.isDeposit}
           lastTaxRate={lines.at(-1)?.taxRate}
           onAdd={add}

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { sideOf } from '#domain/documents.js';
 import { clientSchema } from '#domain/schemas/clients.js';
 import { FormSheet, PickerField, TextField, useForm } from '@/components';
 import { useAddParty, useParties } from '../queries';
+import { Recent } from './Recent';
 
 // A search looks at everyone, so that a customer can also be billed as a supplier.
 const useCustomers = ({ q }) => useParties({ q, kind: q ? '' : 'customer' });
@@ -26,25 +28,30 @@ function NewPartySheet({ side, text, onClose, onCreated }) {
   );
 }
 
-export function PartyField({ side, onPick, disabled }) {
+export function PartyField({ type, onPick, disabled }) {
+  const side = sideOf({ type });
   const { t } = useTranslation('documents');
   const { values, setValue } = useForm();
   function pick(party) {
+    setValue('partyId', party.id);
     setValue('partyName', party.name);
     onPick?.(party);
   }
   return (
-    <PickerField
-      name="partyId"
-      label={t(`party.${side}`)}
-      icon="person-outline"
-      valueLabel={values.partyName}
-      useOptions={side === 'sales' ? useCustomers : useSuppliers}
-      describe={describe}
-      disabled={disabled}
-      onPick={pick}
-      addLabel={t(`party.new.${side}`)}
-      renderAdd={(sheet) => <NewPartySheet side={side} {...sheet} />}
-    />
+    <>
+      <PickerField
+        name="partyId"
+        label={t(`party.${side}`)}
+        icon="person-outline"
+        valueLabel={values.partyName}
+        useOptions={side === 'sales' ? useCustomers : useSuppliers}
+        describe={describe}
+        disabled={disabled}
+        onPick={pick}
+        addLabel={t(`party.new.${side}`)}
+        renderAdd={(sheet) => <NewPartySheet side={side} {...sheet} />}
+      />
+      {values.partyId ? null : <Recent type={type} kind="parties" onPick={pick} />}
+    </>
   );
 }

@@ -68,11 +68,12 @@ export {
 export { listMovements } from './banking/movements.js';
 export { createBankTransfer, deleteBankTransfer, listBankTransfers, showBankTransfer } from './banking/transfers.js';
 
+export { billSchedule, schedulesDue } from './recurring/bill.js';
 export { listRecurring, showRecurring } from './recurring/read.js';
 export { createRecurring, deleteRecurring, updateRecurring } from './recurring/save.js';
 export { createTaxRate, deleteTaxRate, listTaxRates, updateTaxRate } from './taxRates/taxRates.js';
 
-export { pickItems, pickParties, showParty } from './pickers/pickers.js';
+export { pickItems, pickParties, pickRecent, showParty } from './pickers/pickers.js';
 
 export { CLIENT_DOCUMENT, CLIENT_SUMMARY, isShownToClient } from './sharing/clientShapes.js';
 export { locateSharedDocument, revokeShareLink, shareDocument, shareUrlOf } from './sharing/links.js';
