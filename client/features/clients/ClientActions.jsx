@@ -29,15 +29,16 @@ export function ClientActions({ client, ...sheet }) {
   const write = (icon, label, props) => ({ writes: true, icon, label: t(label), ...props });
   const starts = (type, area, icon) =>
     !archived && can(area, 'create') && write(icon, `documents.new.${type}`, { href: newDocumentPath(client, type) });
+  const side = statementSideOf(client, can);
   const actions = [
     can('crm', 'edit') && write('pencil-outline', 'edit', { href: `/clients/${id}/edit` }),
     kind !== 'supplier' && starts('salesInvoice', 'invoices', 'receipt-outline'),
     kind !== 'supplier' && starts('proposal', 'proposals', 'document-text-outline'),
     kind !== 'customer' && starts('purchaseInvoice', 'purchases', 'cart-outline'),
-    (can('invoices') || can('purchases')) && {
+    side && {
       icon: 'reader-outline',
       label: t('action.statement'),
-      href: statementHref(id, statementSideOf(client, can)),
+      href: statementHref(id, side),
     },
     ...added.flatMap((slot) => slot.actions),
     can('crm', 'edit') &&
