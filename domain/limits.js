@@ -17,6 +17,7 @@ export const LIMITS = {
   mailBody: 10_000,
   contacts: 50,
   reminderSteps: 8,
+  reminderDays: 365,
   pageSize: 200,
   // A report's PDF stops here and says so. Its CSV has every row.
   printedRows: 2000,

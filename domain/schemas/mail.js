@@ -18,7 +18,7 @@ export const documentEmailSchema = object({ to: recipients(), subject: text(), b
 
 export const reminderSettingsSchema = object({
   enabled: flag(),
-  steps: list(integer(-60, 365), LIMITS.reminderSteps).min(1),
+  steps: list(integer(-LIMITS.reminderDays, LIMITS.reminderDays), LIMITS.reminderSteps).min(1),
 });
 
 export const pushTokenSchema = object({

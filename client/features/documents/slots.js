@@ -1,3 +1,6 @@
+import { DeliveryButtons, DeliveryOffer } from '../delivery/DeliveryButtons';
+import { Emails } from '../delivery/Emails';
+import { InvoiceReminders } from '../delivery/Reminders';
 import { PaymentNotices, PaymentsSection, RecordPaymentButton, usePaymentActions } from '../payments/invoiceSlots';
 
 // What other features add to a document's screens: one import and one entry each.
@@ -7,17 +10,17 @@ import { PaymentNotices, PaymentsSection, RecordPaymentButton, usePaymentActions
 export const mainButtons = [RecordPaymentButton];
 
 // Components between the detail's summary and its lines: notices and a row of small buttons.
-export const summaryExtras = [PaymentNotices];
+export const summaryExtras = [PaymentNotices, DeliveryButtons];
 
 // Components below the detail's lines, above the history.
-export const sections = [PaymentsSection];
+export const sections = [PaymentsSection, Emails, InvoiceReminders];
 
 // Hooks for the detail's action sheet. Each answers { actions, sheets }: rows as ActionSheet takes them, and
 // optionally an element with the sheets that those rows open.
 export const actionHooks = [usePaymentActions];
 
 // Components in the sheet that follows sending, which offer ways to deliver it. They also get `onClose`.
-export const afterSending = [];
+export const afterSending = [DeliveryOffer];
 
 // Components inside the editor's form, below the totals. There `document` is the saved draft, or just { type }.
 // An entry is { Component, initialValues(document) }, and its fields must be in documentSchema.

@@ -1,0 +1,17 @@
+import { openFile, patch, post, useRecord, useWrite } from '@/api';
+
+export const openPdf = ({ id, number }) => openFile(`/documents/${id}/pdf`, `${number}.pdf`);
+
+// Never from the cache: it quotes the balance.
+export const useEmailDraft = (id) => useRecord(id && `/documents/${id}/email-draft`, {}, { save: false, gcTime: 0 });
+export const useEmailDocument = () => useWrite((id, mail) => post(`/documents/${id}/email`, mail));
+export const useEmails = (id) => useRecord(id && `/documents/${id}/emails`);
+export const useRetryEmail = () => useWrite((id) => post(`/emails/${id}/retry`));
+
+// `record` is the path of an invoice or a client.
+export const useReminders = (record) => useRecord(`${record}/reminders`);
+export const usePauseReminders = (record) => useWrite((paused) => patch(`${record}/reminders`, { paused }));
+export const useRemindNow = (record) => useWrite(() => post(`${record}/reminders`));
+
+export const useReminderSettings = () => useRecord('/reminder-settings');
+export const useSaveReminderSettings = () => useWrite((settings) => patch('/reminder-settings', settings));

@@ -1,0 +1,6 @@
+import { Bell } from './Bell';
+import { Push } from './Push';
+
+export const headerButtons = [{ Component: Bell, order: 90 }];
+
+export const background = [{ Component: Push }];

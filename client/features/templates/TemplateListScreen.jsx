@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LANGUAGE_NAMES, LANGUAGES } from '#domain/languages.js';
+import { TEMPLATE_KINDS } from '#domain/schemas/mail.js';
+import { Badge, ListRow, ListScreen, SegmentedTabs, useSearch } from '@/components';
+import { useMe } from '@/store';
+import { useTemplates } from './queries';
+
+const LANGUAGE_TABS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+const ICONS = { email: 'mail-outline', notification: 'notifications-outline' };
+
+export function TemplateListScreen() {
+  const { t } = useTranslation('templates');
+  const { search, q } = useSearch();
+  const [language, setLanguage] = useState(useMe().workspace.defaultLanguage);
+  const [kind, setKind] = useState('');
+  const kinds = [
+    { value: '', label: t('all') },
+    ...TEMPLATE_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) })),
+  ];
+  return (
+    <ListScreen
+      title={t('terms:module.templates')}
+      query={useTemplates({ q, kind, language })}
+      search={search}
+      exportable={false}
+      pills={{ options: kinds, value: kind, onChange: setKind }}
+      filters={<SegmentedTabs label={t('language')} options={LANGUAGE_TABS} value={language} onChange={setLanguage} />}
+      renderItem={(template) => (
+        <ListRow
+          icon={ICONS[template.kind]}
+          title={template.name}
+          subtitle={template.subject}
+          badge={template.isDefault ? null : <Badge tone="accent" label={t('edited')} />}
+          href={`/templates/${template.id}`}
+        />
+      )}
+    />
+  );
+}
