@@ -1,5 +1,7 @@
-import { newEmail, PASSWORD } from './support/accounts.js';
+import { startMailServer } from '../server/test/support/mailServer.js';
+import { createOwner, newEmail, PASSWORD } from './support/accounts.js';
 import { button, expect, expectAccessible, field, heading, test } from './support/index.js';
+import { startServer } from './support/server.js';
 
 test.use({ signedIn: false });
 
@@ -77,4 +79,41 @@ test('without a mail server, a forgotten password points to the operator', async
   await field(page, 'Email').fill(owner.email);
   await button(page, 'Send the link').click();
   await expect(page.getByText('This server cannot send email.')).toBeVisible();
+});
+
+test('an emailed link sets a new password', async ({ page }) => {
+  const mail = await startMailServer();
+  const server = await startServer({ SMTP_URL: mail.url, MAIL_FROM: 'suite@example.com' });
+  try {
+    const { email } = await createOwner(server);
+    await page.goto(`${server.url}/forgot-password`);
+    await field(page, 'Email').fill(email);
+    await button(page, 'Send the link').click();
+    await expect.poll(() => mail.to(email).length).toBe(1);
+
+    await page.goto(mail.to(email)[0].text.match(/http\S+/)[0]);
+    await field(page, 'New password').fill('another long password');
+    await button(page, 'Change password').click();
+    await enter(page, email, 'another long password');
+    await expect(heading(page, 'Home')).toBeVisible();
+  } finally {
+    await Promise.all([server.stop(), mail.close()]);
+  }
+});
+
+test('a sheet closes by Escape, by its scrim and by a drag down', async ({ pageOf, owner }) => {
+  const page = await pageOf(owner);
+  await page.goto('/more');
+  async function dragDown() {
+    await heading(page, 'Sign out?').hover();
+    await page.mouse.down();
+    await page.mouse.move(100, 840, { steps: 5 });
+    await page.mouse.up();
+  }
+  for (const close of [() => page.keyboard.press('Escape'), () => page.mouse.click(200, 40), dragDown]) {
+    await button(page, 'Sign out').click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await close();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
 });

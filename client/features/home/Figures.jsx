@@ -22,8 +22,8 @@ const FITS_HALF_A_ROW = 12;
 
 function Figure({ label, text, icon, href }) {
   return (
-    <Card href={href} className={`grow gap-1 ${text?.length > FITS_HALF_A_ROW ? 'basis-full' : 'basis-[45%]'}`}>
-      <View className="flex-row items-center gap-2">
+    <Card href={href} className={`grow py-3 ${text?.length > FITS_HALF_A_ROW ? 'basis-full' : 'basis-[45%]'}`}>
+      <View className="min-h-10 flex-row items-center gap-2">
         <IconSquare name={icon} tone="tint" size={28} />
         <Text variant="detail" tone="body" className="flex-1">
           {label}
