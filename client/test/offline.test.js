@@ -22,7 +22,9 @@ const openList = () => launchApp({ url: '/clients' });
 const everythingStored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 async function seeListOnline() {
-  const server = startStandIn({ 'GET /clients': page([{ id: '1', name: 'Harbour Tools', kind: 'customer', tags: [], balance: 0 }]) });
+  const server = startStandIn({
+    'GET /clients': page([{ id: '1', name: 'Harbour Tools', kind: 'customer', tags: [], balance: 0 }]),
+  });
   keepSignedIn();
   await openList();
   expect(screen.getByText('Harbour Tools')).toBeOnTheScreen();

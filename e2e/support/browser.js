@@ -1,11 +1,7 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { chromium } from '@playwright/test';
+import { onPath } from '../../scripts/postgres.js';
 
-const onPath = (name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name));
-
-export const chromiumPath =
-  process.env.CHROMIUM_PATH ?? ['chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath).find(existsSync);
+export const chromiumPath = process.env.CHROMIUM_PATH ?? onPath('chromium', 'chromium-browser', 'google-chrome');
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },

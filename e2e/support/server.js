@@ -1,24 +1,16 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { freePort } from '../../scripts/postgres.js';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 // Blank, so that a developer's own settings cannot point a test at real data or services.
 const ISOLATED = { DATABASE_URL: '', SMTP_URL: '', ASSISTANT_MODEL_URL: '', HOST: '127.0.0.1', RATE_LIMITS: 'off' };
-
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
 
 // The real server, on a free port and an empty data folder.
 export async function startServer(extraEnv = {}) {
