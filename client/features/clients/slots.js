@@ -1,3 +1,4 @@
+import { PortalAccess } from '../portal/PortalAccess';
 import { ClientReminders } from '../delivery/Reminders';
 import { useStatementActions } from '../reports/useStatementActions';
 import { CreditSections, useClientPaymentActions } from '../payments/clientSlots';
@@ -10,7 +11,7 @@ import { CreditSections, useClientPaymentActions } from '../payments/clientSlots
 export const actionHooks = [useStatementActions, useClientPaymentActions];
 
 // Components in the Info tab, above the files.
-export const sections = [CreditSections, ClientReminders];
+export const sections = [CreditSections, ClientReminders, PortalAccess];
 
 // How the timeline draws another module's entries, by their `kind`: (entry, t) → { icon, title; subject, href }.
 export const timelineKinds = {};

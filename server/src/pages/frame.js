@@ -39,7 +39,7 @@ export function renderPage({ language = 'en', title, firm, content, head, wide, 
   return { body: page.text, type: 'html', status, headers: { ...PRIVATE_HEADERS, 'Content-Security-Policy': POLICY } };
 }
 
-const REASONS = { 400: 'gone', 403: 'gone', 404: 'gone', 429: 'later', 500: 'later', 503: 'later' };
+const REASONS = { 403: 'gone', 404: 'gone', 429: 'later', 500: 'later', 503: 'later' };
 
 // The `onError` of a page: `page: { onError: errorPage }`.
 export function errorPage({ status, message, language = 'en' }) {

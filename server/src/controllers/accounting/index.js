@@ -1,7 +1,7 @@
 export { changeDocument } from './documents/change.js';
 export { createDocument, deleteDocument, insertDraft, updateDocument } from './documents/drafts.js';
 export { duplicateDocument } from './documents/duplicate.js';
-export { findDocument, linesOf, presentDocument, viewableTypes } from './documents/find.js';
+export { findDocument, linesOf, presentDocument, viewableTypes, withDerived } from './documents/find.js';
 export { recordEvent, showHistory } from './documents/history.js';
 export { changeNumbering, listNumbering } from './documents/numbering.js';
 export { partiesOf } from './documents/parties.js';
@@ -25,7 +25,9 @@ export { statementOf } from './reports/statement.js';
 export { stockValueOf } from './reports/stockValue.js';
 export { taxReport } from './reports/tax.js';
 
-export { documentPdf, showDocumentPdf } from './printing/documentPdf.js';
+export { documentPdf, factsOf, showDocumentPdf } from './printing/documentPdf.js';
+export { totalRows } from './printing/figures.js';
+export { formatsIn } from './printing/formats.js';
 export * from './emailing/emailDocument.js';
 export { billingAddressesOf } from './emailing/recipients.js';
 export * from './reminders/byHand.js';
@@ -82,6 +84,7 @@ export { markViewed } from './sharing/viewed.js';
 export { accept, acceptProposal, decline, declineProposal } from './proposals/answer.js';
 export { convertProposal, showJob } from './proposals/convert.js';
 export { createDeposit } from './proposals/deposits.js';
+export { demandOpen } from './proposals/find.js';
 export { listProposalsAtStage, showPipeline } from './proposals/pipeline.js';
 export { reviseProposal } from './proposals/revise.js';
 export { deleteSavedProposal, listSavedProposals, saveProposalForReuse, showSavedProposal } from './proposals/saved.js';

@@ -24,3 +24,10 @@ export async function joinWorkspace(ctx, { code }) {
   ctx.audit('create', 'user', ctx.user);
   return showMeAfresh(ctx);
 }
+
+// The account stays, outside any workspace, so its holder can be invited again.
+export async function releaseUser(ctx, user) {
+  await ctx.db.update('users', user, { workspaceId: null, kind: 'staff', roleId: null, clientId: null });
+  ctx.audit('delete', 'user', user, { label: user.displayName });
+  ctx.disconnect(`user:${user.id}`);
+}

@@ -1,5 +1,5 @@
 export { findActive, removeOrArchive } from './archiving.js';
-export { createInvite, isInvited, redeemInvite } from './invites.js';
+export { createInvite, isInvited, redeemInvite, withdrawInvite } from './invites.js';
 export { fixCurrency, foundWorkspace, showWorkspace, updateWorkspace } from './profile.js';
 export { createRole, deleteRole, listRoles, showRole, updateRole } from './roles.js';
 export { checkHealth, showAppSettings } from './service.js';

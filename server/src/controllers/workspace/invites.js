@@ -67,3 +67,8 @@ export async function redeemInvite(ctx, code) {
   await ctx.db.remove('invites', invite.id);
   return invite;
 }
+
+export async function withdrawInvite(ctx, invite) {
+  await ctx.db.remove('invites', invite.id);
+  ctx.audit('delete', 'invite', invite, { label: invite.email });
+}

@@ -7,7 +7,7 @@ import { create, get, post, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
 import { DOCUMENT, DOCUMENT_SUMMARY, LINE } from './shapes.js';
 
-const JOB = { converted: 'boolean', unbilled: 'integer', invoices: [DOCUMENT_SUMMARY], draftRevisionId: 'string' };
+const JOB = { converted: 'boolean', unbilled: 'integer', ...fields('string', 'invoiceId draftRevisionId') };
 const PIPELINE = { stages: [{ stage: 'string', ...fields('integer', 'count value') }], winRate: 'number' };
 const SAVED_SUMMARY = { ...fields('string', 'id name'), total: 'integer' };
 const SAVED = {

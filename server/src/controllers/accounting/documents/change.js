@@ -4,6 +4,7 @@ import { searchTextOf } from '#domain/text.js';
 import { addToClientTotals } from '../../crm/index.js';
 import { followInvoice } from '../checkouts/outdate.js';
 import { updateLineTotals } from '../reports/lineTotals.js';
+import { isShownToClient } from '../sharing/clientShapes.js';
 
 export const documentSearchText = ({ number, partyName, orderReference, supplierNumber }) =>
   searchTextOf(number, partyName, orderReference, supplierNumber);
@@ -36,5 +37,6 @@ export async function changeDocument(ctx, before, changes, { settledOn = ctx.tod
   await addToStoredTotals(ctx, before, after);
   await updateLineTotals(ctx, before, after);
   if (before.hasCheckout) await followInvoice(ctx, before, after);
+  if (after.status !== before.status && isShownToClient(after)) ctx.emit([`client:${after.partyId}`], 'changed');
   return after;
 }

@@ -10,7 +10,7 @@ import { formatsIn } from './formats.js';
 const BADGE_TONES = { draft: 'plain', void: 'bad', declined: 'bad', paid: 'good', accepted: 'good' };
 const PARTY_LABELS = { salesInvoice: 'billTo', proposal: 'preparedFor', salesReturn: 'to' };
 
-async function factsOf(ctx, document, { t, date, percent }) {
+export async function factsOf(ctx, document, { t, date, percent }) {
   const numberOf = async (id) => id && (await ctx.db.get('documents', id)).number;
   const isProposal = document.type === 'proposal';
   const acceptedOn = document.status === 'accepted' && document.answeredAt;

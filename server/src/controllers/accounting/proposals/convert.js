@@ -1,6 +1,5 @@
-import { areaOf } from '#domain/documents.js';
 import { isCounted } from '#domain/totals.js';
-import { linesOf, withDerived } from '../documents/find.js';
+import { linesOf } from '../documents/find.js';
 import { recordEvent } from '../documents/history.js';
 import { markAccepted } from './answer.js';
 import { insertJobInvoice, unconvertedJobOf } from './deposits.js';
@@ -31,15 +30,14 @@ export async function convertProposal(ctx, { id }) {
   return invoice;
 }
 
-// What has become of a proposal: its invoices, for those who may see invoices, and a revision in the making.
+// What has become of a proposal. Only those who may see invoices learn which one it was converted to.
 export async function showJob(ctx, { id }) {
   const proposal = await findProposal(ctx, id, 'view');
-  const { deposits, invoice, unbilled } = await jobOf(ctx, proposal);
-  const invoices = [...deposits, ...(invoice ? [invoice] : [])].filter((it) => ctx.can(areaOf(it)));
+  const { invoice, unbilled } = await jobOf(ctx, proposal);
   return {
     converted: Boolean(invoice),
+    invoiceId: (ctx.can('invoices') && invoice?.id) || null,
     unbilled: invoice ? 0 : unbilled,
-    invoices: invoices.map((it) => withDerived(ctx, it)),
     draftRevisionId: (await draftRevisionOf(ctx, proposal))?.id ?? null,
   };
 }

@@ -13,11 +13,9 @@ const stageOn = (today) => sql`case
   when status = 'sent' and "viewedAt" is not null then 'viewed'
   else status end`;
 
-// Each job counts once: a replaced proposal is void, and a revision counts from when it is sent.
+// A replaced proposal is void, so a job that was revised is won or lost once.
 const proposalsIn = (ctx, { from, to, q }) =>
-  searchDocuments(ctx, { type: 'proposal', from, to, q }).where(
-    sql`status <> 'void' and (status <> 'draft' or revision = 1)`,
-  );
+  searchDocuments(ctx, { type: 'proposal', from, to, q }).where('status', '<>', 'void');
 
 export async function showPipeline(ctx, period) {
   const rows = await proposalsIn(ctx, period)

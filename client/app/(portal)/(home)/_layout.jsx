@@ -1,0 +1,1 @@
+export { PortalTabs as default } from '@/features/portal/PortalTabs';

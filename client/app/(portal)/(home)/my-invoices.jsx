@@ -1,0 +1,1 @@
+export { MyInvoicesScreen as default } from '@/features/portal/DocumentLists';

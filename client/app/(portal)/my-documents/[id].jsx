@@ -1,0 +1,1 @@
+export { MyDocumentScreen as default } from '@/features/portal/MyDocumentScreen';

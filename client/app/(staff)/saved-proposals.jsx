@@ -1,0 +1,1 @@
+export { SavedProposalsScreen as default } from '@/features/proposals/SavedProposalsScreen';

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isUnpaid } from '#domain/documents.js';
+import { whyClosed } from '#domain/proposals.js';
+import { Button, ListScreen, useSearch, useSheet } from '@/components';
+import { useFormat, useMe } from '@/store';
+import { BalanceCard } from './BalanceCard';
+import { MyDocumentRow, pathOf } from './MyDocumentRow';
+import { PaySheet } from './PaySheet';
+import { useMyInvoices, useMyProposals } from './queries';
+
+// `filters` are the pills after "All": { name: what it asks the server for }.
+function MyList({ kind, icon, useDocuments, filters, actionOf, ...screen }) {
+  const { t } = useTranslation('portal');
+  const { search, q } = useSearch();
+  const [filter, setFilter] = useState('');
+  const options = ['', ...Object.keys(filters)].map((value) => ({
+    value,
+    label: t([`terms:status.${value}`, value || 'all']),
+  }));
+  return (
+    <ListScreen
+      title={t(`tabs.${kind}`)}
+      subtitle={useMe().workspace?.name}
+      query={useDocuments({ q, ...filters[filter] })}
+      search={search}
+      pills={{ label: t('documents:filters.status'), options, value: filter, onChange: setFilter }}
+      empty={{ icon, title: t(`empty.${kind}`), message: t('empty.help') }}
+      renderItem={(document) => {
+        const action = actionOf(document);
+        return (
+          <View className="rounded-xl bg-card">
+            <MyDocumentRow document={document} />
+            {action ? <Button small {...action} className="mx-4 mb-3" /> : null}
+          </View>
+        );
+      }}
+      {...screen}
+    />
+  );
+}
+
+export function MyInvoicesScreen() {
+  const { t } = useTranslation('portal');
+  const [{ money }, paying] = [useFormat(), useSheet()];
+  const payButton = (invoice) => ({
+    writes: true,
+    title: t('payAmount', { amount: money(invoice.balance) }),
+    onPress: () => paying.show(invoice),
+  });
+  return (
+    <MyList
+      kind="invoices"
+      icon="receipt-outline"
+      useDocuments={useMyInvoices}
+      filters={{ unpaid: { unpaid: true }, paid: { status: 'paid' } }}
+      header={<BalanceCard />}
+      actionOf={(invoice) => isUnpaid(invoice) && payButton(invoice)}
+    >
+      {paying.props.open ? <PaySheet id={paying.value.id} onClose={paying.hide} /> : null}
+    </MyList>
+  );
+}
+
+export function MyProposalsScreen() {
+  const { t } = useTranslation('portal');
+  const { today } = useFormat();
+  return (
+    <MyList
+      kind="proposals"
+      icon="ribbon-outline"
+      useDocuments={useMyProposals}
+      filters={{ open: { status: 'sent' }, accepted: { status: 'accepted' }, declined: { status: 'declined' } }}
+      actionOf={(proposal) => !whyClosed(proposal, today()) && { title: t('review'), href: pathOf(proposal) }}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { isUnpaid } from '#domain/documents.js';
+import { Badge, ListRow } from '@/components';
+import { StatusBadge } from '@/features/documents/StatusBadge';
+import { useFormat } from '@/store';
+
+export const pathOf = ({ id }) => `/my-documents/${id}`;
+
+// To the one who received it, "sent" says nothing.
+export function MyBadge({ document }) {
+  const { t } = useTranslation('portal');
+  const { status, expired, daysOverdue, type } = document;
+  if (status === 'sent' && type === 'salesReturn') return null;
+  if (status !== 'sent' || expired || daysOverdue > 0) return <StatusBadge overdueFirst document={document} />;
+  return <Badge tone="accent" label={t(type === 'proposal' ? 'open' : 'unpaid')} />;
+}
+
+export function MyDocumentRow({ document }) {
+  const { t } = useTranslation('portal');
+  const { date, money } = useFormat();
+  const { number, issueDate, dueDate, total, balance, isDeposit } = document;
+  const isOwed = isUnpaid(document);
+  return (
+    <ListRow
+      title={number}
+      subtitle={[isDeposit && t('deposit'), isOwed ? t('dueOn', { date: date(dueDate) }) : date(issueDate)]
+        .filter(Boolean)
+        .join(' · ')}
+      detail={isOwed && balance < total ? t('documents:stillDue', { amount: money(balance) }) : null}
+      amount={total}
+      badge={<MyBadge document={document} />}
+      href={pathOf(document)}
+    />
+  );
+}

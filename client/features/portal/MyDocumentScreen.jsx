@@ -1,0 +1,100 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isUnpaid } from '#domain/documents.js';
+import { whyClosed } from '#domain/proposals.js';
+import {
+  Amount,
+  Button,
+  Card,
+  Divider,
+  IconButton,
+  KeyValue,
+  Notice,
+  QueryScreen,
+  Screen,
+  Section,
+  Text,
+  useSheet,
+} from '@/components';
+import { Facts } from '@/features/documents/detail/Summary';
+import { LinesCard, Note } from '@/features/documents/Lines';
+import { Terms } from '@/features/proposals/ProposalStory';
+import { useFormat } from '@/store';
+import { MyAnswer } from './MyAnswer';
+import { MyBadge, MyDocumentRow } from './MyDocumentRow';
+import { Instructions, PaySheet, PendingNotice } from './PaySheet';
+import { openMyPdf, refreshAll, useMyDocument } from './queries';
+import { ReceiptRow } from './ReceiptsScreen';
+
+const CLOSED_TONES = { accepted: 'good', declined: 'bad', expired: 'waiting', superseded: 'waiting' };
+
+function Headline({ document }) {
+  const { t } = useTranslation('documents');
+  const isOwed = isUnpaid(document);
+  return (
+    <Card className="gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="detail">{t(isOwed ? 'balanceDue' : 'total')}</Text>
+        <MyBadge document={document} />
+      </View>
+      <Amount variant="figure" value={isOwed ? document.balance : document.total} />
+      <Divider />
+      <Facts document={document} />
+    </Card>
+  );
+}
+
+function Rows({ title, records, draw }) {
+  return records.length ? <Section title={title}>{records.map(draw)}</Section> : null;
+}
+
+function Detail({ document }) {
+  const { t } = useTranslation('portal');
+  const [{ today, money }, paying] = [useFormat(), useSheet()];
+  const isProposal = document.type === 'proposal';
+  const closed = isProposal && whyClosed(document, today());
+  const less = (amount) => (amount && document.type === 'salesInvoice' ? money(-amount) : null);
+  const payButton = document.payable ? (
+    <Button writes icon="card-outline" title={t('pay.button')} onPress={paying.show} />
+  ) : null;
+  return (
+    <Screen
+      title={document.number}
+      subtitle={t(document.isDeposit ? 'deposit' : `terms:type.${document.type}`)}
+      actions={<IconButton writes icon="download-outline" label={t('pdf')} onPress={() => openMyPdf(document)} />}
+      footer={isProposal && !closed ? <MyAnswer proposal={document} /> : payButton}
+      onRefresh={refreshAll}
+    >
+      <Headline document={document} />
+      {closed ? (
+        <Notice tone={CLOSED_TONES[closed]} message={t(`closed.${closed}`, { name: document.answeredBy })} />
+      ) : null}
+      <PendingNotice invoice={document} />
+      <Rows
+        title={t('documents:related')}
+        records={document.followers}
+        draw={(it) => <MyDocumentRow key={it.id} document={it} />}
+      />
+      <Note label={t('proposals:introduction')} text={document.introduction} />
+      <LinesCard lines={document.lines}>
+        <KeyValue label={t('documents:paid')} value={less(document.paidAmount)} />
+        <KeyValue label={t('documents:credited')} value={less(document.creditedAmount)} />
+      </LinesCard>
+      <Note label={t('documents:notes')} text={document.notes} />
+      {isProposal ? <Terms proposal={document} /> : null}
+      {document.payable ? <Instructions invoice={document} /> : null}
+      <Rows title={t('payments')} records={document.payments} draw={(it) => <ReceiptRow key={it.id} payment={it} />} />
+      {paying.props.open ? <PaySheet id={document.id} onClose={paying.hide} /> : null}
+    </Screen>
+  );
+}
+
+export function MyDocumentScreen() {
+  const { t } = useTranslation('documents');
+  return (
+    <QueryScreen query={useMyDocument(useLocalSearchParams().id)} title={t('document')}>
+      {(document) => <Detail key={document.id} document={document} />}
+    </QueryScreen>
+  );
+}

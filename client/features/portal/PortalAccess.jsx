@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { isModuleOn } from '#domain/permissions.js';
+import { inviteSchema } from '#domain/schemas/workspace.js';
+import {
+  Button,
+  Card,
+  confirm,
+  FormSheet,
+  IconButton,
+  ListRow,
+  Section,
+  shareOrCopy,
+  Sheet,
+  Text,
+  TextField,
+  useSheet,
+} from '@/components';
+import { useCan, useFormat, useMe } from '@/store';
+import { useInviteToPortal, usePortalAccess, useWithdrawAccess } from './queries';
+
+function InvitedSheet({ invite, ...sheet }) {
+  const { t } = useTranslation('portal');
+  if (!invite) return null;
+  return (
+    <Sheet
+      {...sheet}
+      title={t('access.invited')}
+      footer={<Button icon="share-outline" title={t('access.share')} onPress={() => shareOrCopy(invite.url)} />}
+    >
+      <Text>{t(invite.emailQueued ? 'access.emailed' : 'access.passOn', invite)}</Text>
+      <Card className="items-center">
+        <Text selectable variant="stat" testID="invite-code">
+          {invite.code}
+        </Text>
+      </Card>
+    </Sheet>
+  );
+}
+
+function People({ client }) {
+  const { t } = useTranslation('portal');
+  const [can, { date, dayOf }, people] = [useCan(), useFormat(), usePortalAccess(client.id).items];
+  const [invite, withdraw, inviting, invited] = [
+    useInviteToPortal(),
+    useWithdrawAccess(client.id),
+    useSheet(),
+    useSheet(),
+  ];
+  // An invitation opens the client's invoices and proposals, so its maker must be able to see both.
+  const seesAll = useMe().role?.isOwner || (can('invoices') && can('proposals'));
+  const mayInvite = seesAll && (can('crm', 'edit') || can('settings', 'create'));
+  const mayWithdraw = can('crm', 'edit') || can('settings', 'delete');
+  if (!people || (people.length === 0 && !mayInvite)) return null;
+
+  const askToWithdraw = (person) =>
+    confirm({
+      title: t('access.withdrawTitle'),
+      message: t('access.withdrawMessage', person),
+      confirmLabel: t('access.withdraw'),
+      danger: true,
+      onConfirm: () => withdraw.run(person.id),
+    });
+  return (
+    <Section title={t('terms:module.portal')}>
+      {people.map((person) => (
+        <ListRow
+          key={person.id}
+          icon={person.expiresAt ? 'mail-unread-outline' : 'key-outline'}
+          title={person.displayName ?? person.email}
+          subtitle={person.expiresAt ? t('access.invitedUntil', { date: date(dayOf(person.expiresAt)) }) : person.email}
+          trailing={
+            mayWithdraw ? (
+              <IconButton
+                writes
+                icon="close-circle-outline"
+                label={t('access.withdrawFrom', person)}
+                onPress={() => askToWithdraw(person)}
+              />
+            ) : null
+          }
+        />
+      ))}
+      {mayInvite ? (
+        <Button
+          writes
+          variant="secondary"
+          icon="person-add-outline"
+          title={t('access.invite')}
+          onPress={inviting.show}
+        />
+      ) : null}
+      <FormSheet
+        {...inviting.props}
+        title={t('access.invite')}
+        submitLabel={t('access.submit')}
+        schema={inviteSchema}
+        initialValues={{ email: client.email, clientId: client.id }}
+        onSubmit={async (value) => invited.show(await invite.run(value))}
+      >
+        <TextField name="email" kind="email" label={t('access.email')} help={t('access.help', client)} />
+      </FormSheet>
+      <InvitedSheet {...invited.props} invite={invited.value} />
+    </Section>
+  );
+}
+
+// On a client's page: who can sign in to the portal for this client.
+export function PortalAccess({ client }) {
+  const isOn = isModuleOn(useMe().workspace, 'portal');
+  return isOn && client.kind !== 'supplier' ? <People client={client} /> : null;
+}

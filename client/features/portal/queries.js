@@ -1,0 +1,18 @@
+import { del, openFile, patch, post, reloadMe, usePagedList, useRecord, useWrite } from '@/api';
+
+export { refreshAll } from '@/api';
+
+export const useMyInvoices = (filters) => usePagedList('/portal/invoices', filters);
+export const useMyProposals = (filters) => usePagedList('/portal/proposals', filters);
+export const useMyDocument = (id) => useRecord(id && `/portal/documents/${id}`);
+export const useMyDocumentAction = (id) => useWrite((action, body) => post(`/portal/documents/${id}/${action}`, body));
+export const openMyPdf = ({ id, number }) => openFile(`/portal/documents/${id}/pdf`, `${number}.pdf`);
+
+export const useMyAccount = (isOn) => useRecord(isOn ? '/portal/account' : null);
+export const useMyReceipts = () => usePagedList('/portal/receipts');
+export const useMyStatement = (period) => usePagedList('/portal/statement', period);
+export const useChangeLanguage = () => useWrite((language) => patch('/me', { language }), { onSuccess: reloadMe });
+
+export const usePortalAccess = (clientId) => usePagedList(`/clients/${clientId}/portal-access`);
+export const useInviteToPortal = () => useWrite((invite) => post('/invites', invite));
+export const useWithdrawAccess = (clientId) => useWrite((id) => del(`/clients/${clientId}/portal-access/${id}`));

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { addMonths } from '#domain/dates.js';
+import { sumOf } from '#domain/money.js';
+import { STAGES } from '#domain/proposals.js';
+import { Amount, Card, Divider, ListScreen, Pills, ProgressBar, Text, Touchable, useSearch } from '@/components';
+import { useEmptyDocuments } from '@/features/documents/DocumentList';
+import { DocumentRow } from '@/features/documents/DocumentRow';
+import { useFormat } from '@/store';
+import { usePipeline, usePipelineProposals } from './queries';
+
+const MONTHS_BACK = { all: 0, year: 12, quarter: 3 };
+
+function StageBar({ stage, count, value, most, onPress }) {
+  const { t } = useTranslation('proposals');
+  const label = t(`stage.${stage}`);
+  return (
+    <Touchable wide onPress={onPress} className="min-h-11 justify-center gap-1">
+      <View className="flex-row items-baseline gap-3">
+        <Text variant="detail" tone="title" className="flex-1">{`${label} (${count})`}</Text>
+        <Amount variant="label" value={value} />
+      </View>
+      <View aria-hidden>
+        <ProgressBar value={value / most} label={label} />
+      </View>
+    </Touchable>
+  );
+}
+
+function Overview({ pipeline: { stages, winRate }, onPick }) {
+  const { t } = useTranslation('proposals');
+  const waiting = stages.filter(({ stage }) => stage === 'sent' || stage === 'viewed');
+  const most = Math.max(...stages.map(({ value }) => value));
+  const used = stages.filter(({ count }) => count > 0);
+  if (used.length === 0) return null;
+  return (
+    <Card outlined className="gap-2">
+      <View className="flex-row flex-wrap justify-between gap-3">
+        <View>
+          <Text variant="detail">{t('pipeline.waiting')}</Text>
+          <Amount variant="stat" value={sumOf(waiting, 'value')} />
+        </View>
+        <View className="items-end">
+          <Text variant="detail">{t('pipeline.winRate')}</Text>
+          <Text variant="stat" tabular>
+            {winRate === null ? '–' : t('pipeline.percent', { percent: Math.round(winRate * 100) })}
+          </Text>
+        </View>
+      </View>
+      <Divider />
+      {used.map((it) => (
+        <StageBar key={it.stage} {...it} most={most} onPress={() => onPick(it.stage)} />
+      ))}
+    </Card>
+  );
+}
+
+export function PipelineScreen() {
+  const { t } = useTranslation('proposals');
+  const [{ today }, { search, q }, empty] = [useFormat(), useSearch(), useEmptyDocuments({ type: 'proposal' })];
+  const [stage, setStage] = useState('');
+  const [period, setPeriod] = useState('all');
+  const from = MONTHS_BACK[period] ? addMonths(today(), -MONTHS_BACK[period]) : '';
+  const pipeline = usePipeline({ from }).data;
+  const stages = [{ value: '', label: t('all') }, ...STAGES.map((value) => ({ value, label: t(`stage.${value}`) }))];
+  const periods = Object.keys(MONTHS_BACK).map((value) => ({ value, label: t(`pipeline.period.${value}`) }));
+  return (
+    <ListScreen
+      title={t('terms:types.proposal')}
+      query={usePipelineProposals({ q, stage, from })}
+      search={search}
+      pills={{ label: t('pipeline.stage'), options: stages, value: stage, onChange: setStage }}
+      filters={<Pills label={t('pipeline.period.label')} options={periods} value={period} onChange={setPeriod} />}
+      filtered={Boolean(q || stage || from)}
+      header={pipeline && !q && !stage ? <Overview pipeline={pipeline} onPick={setStage} /> : null}
+      create={empty.action}
+      empty={empty}
+      renderItem={(proposal) => <DocumentRow document={proposal} />}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { depositAskedFor } from '#domain/proposals.js';
+import { Card, KeyValue, Notice } from '@/components';
+import { Note } from '@/features/documents/Lines';
+import { useCan, useFormat } from '@/store';
+import { useJob } from './queries';
+
+const opening = (label, id) => ({ label, href: `/documents/${id}` });
+
+function Answer({ proposal }) {
+  const { t } = useTranslation('proposals');
+  const { instant } = useFormat();
+  const { status, answeredBy: name, answeredVia, answeredAt, declineReason } = proposal;
+  if (status !== 'accepted' && status !== 'declined') return null;
+  const how = [instant(answeredAt), answeredVia && t(`via.${answeredVia}`)].filter(Boolean).join(' · ');
+  const message = [how, declineReason].filter(Boolean).join('\n');
+  return (
+    <Notice tone={status === 'accepted' ? 'good' : 'bad'} title={t(`story.${status}`, { name })} message={message} />
+  );
+}
+
+function JobInvoiceNotice({ invoice }) {
+  const { t } = useTranslation('proposals');
+  const action = useCan()('proposals') ? opening(t('story.openProposal'), invoice.proposalId) : undefined;
+  return (
+    <Notice
+      icon="ribbon-outline"
+      message={t(invoice.isDeposit ? 'story.isDeposit' : 'story.isFinal')}
+      action={action}
+    />
+  );
+}
+
+// Above the lines: where a proposal stands, and its introduction.
+export function ProposalStory({ document }) {
+  const { t } = useTranslation('proposals');
+  const draftId = useJob(document).data?.draftRevisionId;
+  if (document.proposalId) return <JobInvoiceNotice invoice={document} />;
+  if (document.type !== 'proposal') return null;
+  const { supersededById, revision, status } = document;
+  const openRevision = (id) => opening(t('story.openRevision'), id);
+  return (
+    <>
+      <Answer proposal={document} />
+      {supersededById ? (
+        <Notice tone="waiting" message={t('story.superseded')} action={openRevision(supersededById)} />
+      ) : null}
+      {draftId ? <Notice tone="waiting" message={t('story.revisionBegun')} action={openRevision(draftId)} /> : null}
+      {revision > 1 && !supersededById ? (
+        <Notice
+          icon="git-branch-outline"
+          message={t(status === 'draft' ? 'story.draftRevision' : 'story.revision', { revision })}
+        />
+      ) : null}
+      <Note label={t('introduction')} text={document.introduction} />
+    </>
+  );
+}
+
+// Below the lines. `unbilled` is given once deposits have billed a part.
+export function Terms({ proposal, unbilled }) {
+  const { t } = useTranslation('proposals');
+  const { money, decimal } = useFormat();
+  const asked = depositAskedFor(proposal);
+  const hasUnbilled = unbilled !== undefined;
+  return (
+    <>
+      {asked || hasUnbilled ? (
+        <Card>
+          <KeyValue
+            label={t('depositOf', { percent: decimal(proposal.depositPercent) })}
+            value={asked ? money(asked) : null}
+          />
+          <KeyValue label={t('deposit.unbilled')} value={hasUnbilled ? money(unbilled) : null} />
+        </Card>
+      ) : null}
+      <Note label={t('terms')} text={proposal.terms} />
+    </>
+  );
+}
+
+export function ProposalTerms({ document }) {
+  const job = useJob(document).data;
+  if (document.type !== 'proposal') return null;
+  const isPartBilled = job && !job.converted && job.unbilled < document.total;
+  return <Terms proposal={document} unbilled={isPartBilled ? job.unbilled : undefined} />;
+}

@@ -1,0 +1,23 @@
+import { page } from '#server/db/queries.js';
+import { statementOf } from '../accounting/index.js';
+import { clientPayments } from './clientView.js';
+
+const ROWS_PER_PAGE = 50;
+
+export const showOwnAccount = (ctx) => ctx.db.find('clients', ctx.user.clientId);
+
+export function listOwnReceipts(ctx, paging) {
+  const received = clientPayments(ctx)
+    .selectAll()
+    .select((eb) =>
+      eb.selectFrom('documents').select('number').whereRef('documents.id', '=', 'documentId').as('number'),
+    )
+    .where('partyId', '=', ctx.user.clientId)
+    .where('status', '<>', 'failed');
+  return page(received, paging, ['date', 'id'], 'desc');
+}
+
+export async function showOwnStatement(ctx, input) {
+  const { rows, ...rest } = await statementOf(ctx, { limit: ROWS_PER_PAGE, ...input, partyId: ctx.user.clientId });
+  return { ...rest, items: rows };
+}

@@ -1,0 +1,62 @@
+import { sumOf } from '#domain/money.js';
+import { fields, shaper } from '#server/pipeline/shapes.js';
+import * as accounting from '../accounting/index.js';
+
+export const CLIENT_PAYMENT = {
+  ...fields('string', 'id documentId number method status'),
+  amount: 'integer',
+  date: 'date',
+};
+
+export const CLIENT_VIEW = {
+  ...accounting.CLIENT_DOCUMENT,
+  ...fields('integer', 'pendingAmount payable'),
+  paymentInstructions: 'string',
+  providers: ['string'],
+  payments: [CLIENT_PAYMENT],
+};
+
+const allowed = shaper(CLIENT_VIEW);
+
+// A reversed payment was the firm's own slip, and is none of the client's business.
+export const clientPayments = (ctx) =>
+  ctx.db.selectFrom('payments').where('side', '=', 'sales').where('reversedAt', 'is', null);
+
+async function paymentStateOf(ctx, invoice) {
+  const payments = await clientPayments(ctx).selectAll().where('documentId', '=', invoice.id).orderBy('id').execute();
+  const pending = payments.filter(({ status }) => status === 'pending');
+  const pendingAmount = sumOf(pending, 'amount');
+  const payable = await accounting.payableOnline(ctx, invoice);
+  return { payments, pendingAmount, payable, providers: payable ? await accounting.availableProviders(ctx) : [] };
+}
+
+// The shared page and the portal both show this, and nothing else of the document.
+export async function clientViewOf(ctx, document) {
+  const parties = await accounting.partiesOf(ctx, document);
+  return allowed({
+    ...(await accounting.presentDocument(ctx, document)),
+    ...(await paymentStateOf(ctx, document)),
+    parties,
+    // Today's, in case the firm has changed banks since.
+    paymentInstructions: ctx.workspace.paymentInstructions,
+  });
+}
+
+async function latestRevisionOf(ctx, proposal) {
+  return proposal.supersededById
+    ? latestRevisionOf(ctx, await ctx.db.find('documents', proposal.supersededById))
+    : proposal;
+}
+
+// Where a proposal leads: to the revision that replaced it, or to the invoices that bill it.
+export async function followersOf(ctx, document) {
+  if (document.supersededById) return [await latestRevisionOf(ctx, document)];
+  if (document.status !== 'accepted') return [];
+  const invoices = await ctx.db
+    .selectFrom('documents')
+    .selectAll()
+    .where('proposalId', '=', document.id)
+    .orderBy('id')
+    .execute();
+  return invoices.filter((it) => it.status !== 'void' && accounting.isShownToClient(it));
+}

@@ -1,0 +1,14 @@
+export { listPortalAccess, withdrawPortalAccess } from './access.js';
+export { listOwnReceipts, showOwnAccount, showOwnStatement } from './account.js';
+export { CLIENT_PAYMENT, CLIENT_VIEW } from './clientView.js';
+export {
+  acceptOwnProposal,
+  declineOwnProposal,
+  listOwnInvoices,
+  listOwnProposals,
+  payOwnInvoice,
+  showOwnDocument,
+  showOwnPdf,
+} from './documents.js';
+export { returnFromCheckout, SHARED_INTENTS, submitSharedForm } from './sharedForms.js';
+export { showSharedLogo, showSharedPage, showSharedPdf } from './sharedPage.js';

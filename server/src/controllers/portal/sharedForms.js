@@ -1,0 +1,61 @@
+import { parseAmount } from '#domain/money.js';
+import { withChoice } from '#domain/proposals.js';
+import { acceptanceSchema, declineSchema } from '#domain/schemas/proposals.js';
+import { checkInput } from '#domain/validation.js';
+import { describeRefusal, invalid, Refusal } from '#server/pipeline/errors.js';
+import * as accounting from '../accounting/index.js';
+import { payOnline } from './pay.js';
+import { renderSharedPage, sharedDocumentOf, sharedPathOf } from './sharedPage.js';
+
+// A visitor has no account to be known by, so an answer needs a name.
+function answerIn(schema, form) {
+  const { value, problems } = checkInput(schema, form);
+  if (problems || !value.name) throw invalid(problems ?? { name: 'required' });
+  return value;
+}
+
+const answering = (ctx, action, { id }, answer) =>
+  ctx.transact(async (tx) => action(tx, await tx.db.find('documents', id), answer));
+
+async function accept(ctx, document, form) {
+  accounting.demandOpen(ctx, document);
+  const answer = { lineIds: [], ...answerIn(acceptanceSchema, form) };
+  const { total } = withChoice({ lines: await accounting.linesOf(ctx, document.id) }, answer.lineIds);
+  if (total !== form.shownTotal) return renderSharedPage(ctx, document, { form: { ...form, isConfirming: true } });
+  const { deposit } = await answering(ctx, accounting.accept, document, answer);
+  return { redirect: deposit ? `${sharedPathOf(ctx, deposit)}?accepted=true` : sharedPathOf(ctx, document) };
+}
+
+async function decline(ctx, document, form) {
+  await answering(ctx, accounting.decline, document, answerIn(declineSchema, form));
+  return { redirect: sharedPathOf(ctx, document) };
+}
+
+async function pay(ctx, document, { provider, amount = '' }) {
+  const { value, error } = parseAmount(amount, ctx.workspace.currency, ctx.language);
+  if (error || value <= 0) throw invalid({ amount: error ?? 'positive' });
+  return { redirect: (await payOnline(ctx, document, { provider, amount: value })).url };
+}
+
+const INTENTS = { accept, decline, pay };
+export const SHARED_INTENTS = Object.keys(INTENTS);
+
+// A refusal comes back on the document's own page, with what was typed.
+export async function submitSharedForm(ctx, form) {
+  try {
+    return await INTENTS[form.intent](ctx, await sharedDocumentOf(ctx), form);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const { message, fields: errors } = describeRefusal(error, ctx.t).error;
+    const isBesideField = ['amount', 'name', 'reason'].some((name) => errors?.[name]);
+    const shown = { ...form, errors, problem: !isBesideField && message };
+    return renderSharedPage(ctx, await sharedDocumentOf(ctx), { form: shown, status: error.status });
+  }
+}
+
+// Where a provider sends the payer back. Asking it now spares them a page that still says "due".
+export async function returnFromCheckout(ctx) {
+  const document = await sharedDocumentOf(ctx);
+  await accounting.settleOpenCheckouts(ctx, document);
+  return { redirect: sharedPathOf(ctx, document) };
+}

@@ -1,0 +1,69 @@
+import { amountToText } from '#domain/money.js';
+import { whyClosed, withChoice } from '#domain/proposals.js';
+import { documentPage } from '#server/pages/document/documentPage.js';
+import { PRIVATE_HEADERS } from '#server/pages/frame.js';
+import { notFound } from '#server/pipeline/errors.js';
+import * as accounting from '../accounting/index.js';
+import { uploadIdOf } from '../workspace/index.js';
+import { clientViewOf, followersOf } from './clientView.js';
+
+// From here on the call speaks the client's language, in its refusals too.
+export async function sharedDocumentOf(ctx) {
+  const document = await ctx.db.find('documents', ctx.visit.documentId);
+  const { language } = await accounting.partiesOf(ctx, document);
+  ctx.language = ctx.request.language = language;
+  return document;
+}
+
+export const sharedPathOf = (ctx, document) => new URL(accounting.shareUrlOf(ctx, document)).pathname;
+
+// A proposal's link also opens its revision and its deposits, but not the final invoice.
+async function onwardLinksOf(ctx, document) {
+  const followers = (await followersOf(ctx, document)).filter((it) => it.type === 'proposal' || it.isDeposit);
+  return followers
+    .filter((it) => accounting.shareUrlOf(ctx, it))
+    .map((it) => ({
+      type: it.type,
+      status: it.status,
+      number: it.number,
+      balance: it.balance,
+      url: sharedPathOf(ctx, it),
+    }));
+}
+
+export async function renderSharedPage(ctx, row, { form = {}, ...extras } = {}) {
+  const closedBecause = row.type === 'proposal' && whyClosed(row, ctx.today);
+  const canChoose = closedBecause === null;
+  const saved = await clientViewOf(ctx, row);
+  const document = canChoose && form.intent === 'accept' ? withChoice(saved, form.lineIds ?? []) : saved;
+  const formats = accounting.formatsIn(ctx, ctx.language);
+  return documentPage({
+    ...{ document, formats, form, closedBecause, canChoose, ...extras },
+    path: sharedPathOf(ctx, row),
+    facts: await accounting.factsOf(ctx, row, formats),
+    totals: accounting.totalRows(document, document.lines, formats),
+    links: await onwardLinksOf(ctx, row),
+    amountText: amountToText(document.payable, ctx.workspace.currency, ctx.language),
+  });
+}
+
+export async function showSharedPage(ctx, { accepted }) {
+  const document = await sharedDocumentOf(ctx);
+  await accounting.markViewed(ctx, document);
+  return renderSharedPage(ctx, document, {
+    greeting: accepted && document.isDeposit && ctx.t('sharing:thanksPayDeposit'),
+  });
+}
+
+export async function showSharedPdf(ctx) {
+  const pdf = await accounting.documentPdf(ctx, await sharedDocumentOf(ctx));
+  return { ...pdf, headers: PRIVATE_HEADERS };
+}
+
+export async function showSharedLogo(ctx) {
+  const { logoUrl } = (await accounting.partiesOf(ctx, await sharedDocumentOf(ctx))).firm;
+  const upload = logoUrl && (await ctx.db.get('uploads', uploadIdOf(logoUrl)));
+  if (!upload?.contentType.startsWith('image/')) throw notFound();
+  const headers = { ...PRIVATE_HEADERS, 'Cache-Control': 'private, max-age=86400' };
+  return { body: ctx.providers.files.stream(upload), type: upload.contentType, headers };
+}

@@ -1,0 +1,65 @@
+import { isInvoice, isUnpaid } from '#domain/documents.js';
+import { renderPage, styleSheet } from '../frame.js';
+import { html } from '../html.js';
+import { notice } from '../parts.js';
+import { answerPanel } from './answerPanel.js';
+import { paper } from './paper.js';
+import { payPanel } from './payPanel.js';
+
+const STYLE = styleSheet('document/document.css');
+const TONES = { paid: 'good', accepted: 'good', partiallyPaid: 'waiting', expired: 'waiting', declined: 'bad' };
+
+function badge({ document, formats: { t } }) {
+  if (document.daysOverdue > 0) return html`<span class="badge bad">${t('terms:status.overdue')}</span>`;
+  const status = document.expired ? 'expired' : document.status;
+  return status !== 'sent' && html`<span class="badge ${TONES[status]}">${t(`terms:status.${status}`)}</span>`;
+}
+
+function headline({ document, formats: { t, money, date }, canChoose }) {
+  const isOwed = isUnpaid(document);
+  const deadline = (isOwed && 'sharing:dueOn') || (canChoose && 'sharing:validUntil');
+  return html`<p class="${document.status}">
+    <small>${t(isOwed ? 'pdf:balance' : 'pdf:total')}</small>
+    <strong class="figure">${money(isOwed ? document.balance : document.total)}</strong>
+    ${deadline && html`<small>${t(deadline, { date: date(document.dueDate) })}</small>`}
+  </p>`;
+}
+
+function panelOf(view) {
+  if (view.document.type === 'proposal') return answerPanel(view);
+  return isInvoice(view.document) ? payPanel(view) : {};
+}
+
+// `view` comes from controllers/portal/sharedPage.js. `form` is what was typed, when it has to be shown again.
+export function documentPage(view) {
+  const { document, formats, path, form, status, canChoose } = view;
+  const { t } = formats;
+  const { language, firm } = document.parties;
+  const title = `${t(document.isDeposit ? 'sharing:depositInvoice' : `terms:type.${document.type}`)} ${document.number}`;
+  const { main, more } = panelOf(view);
+  const side = html`<div class="side groups" id="answer">
+    <div class="stack">
+      <div class="card stack">${headline(view)}${form.problem && notice('bad', form.problem)}${main}</div>
+      <a class="button secondary" href="${path}/pdf">${t('sharing:download')}</a>
+    </div>
+    ${more}
+  </div>`;
+  // On a phone, an open proposal is read before it is answered. Anything else leads with what is due.
+  const columns = canChoose ? [paper(view), side] : [side, paper(view)];
+  const content = html`<div class="row">
+      <h1>${title}</h1>
+      ${badge(view)}
+    </div>
+    ${view.greeting && notice('good', view.greeting)}
+    <div class="columns">${columns}</div>`;
+  const masthead = { name: firm.name, logo: firm.logoUrl && `${path}/logo` };
+  return renderPage({
+    language,
+    title: `${title} · ${firm.name}`,
+    firm: masthead,
+    head: STYLE,
+    wide: true,
+    content,
+    status,
+  });
+}

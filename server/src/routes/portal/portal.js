@@ -1,0 +1,63 @@
+import { ISSUED_STATUSES } from '#domain/documents.js';
+import { byId, choice, date, flag, id, listOf, object, positiveAmount, text } from '#domain/schemas/fields.js';
+import { acceptanceSchema, declineSchema } from '#domain/schemas/proposals.js';
+import { CLIENT_SUMMARY } from '#server/controllers/accounting/index.js';
+import * as portal from '#server/controllers/portal/index.js';
+import { either, portal as portalUser } from '#server/pipeline/access.js';
+import { get, post, remove } from '#server/pipeline/declare.js';
+import { fields, pageOf, RAW } from '#server/pipeline/shapes.js';
+
+const VIEW = { ...portal.CLIENT_VIEW, followers: [CLIENT_SUMMARY] };
+const ACCOUNT = { ...fields('string', 'name company'), ...fields('integer', 'balance credit') };
+const ENTRY = { date: 'date', ...fields('string', 'kind documentId number'), ...fields('integer', 'amount balance') };
+const STATEMENT = { ...pageOf(ENTRY), ...fields('integer', 'opening closing') };
+const ACCESS = { ...fields('string', 'id email displayName status'), expiresAt: 'instant' };
+
+const client = { ...portalUser('accounting'), area: 'invoices' };
+const documents = {
+  input: listOf({ status: choice(ISSUED_STATUSES), unpaid: flag() }),
+  output: pageOf(CLIENT_SUMMARY),
+};
+const CHECKOUTS = { name: 'portalCheckouts', points: 30, seconds: 600, by: ({ user }) => user.id };
+const paying = object({ provider: text(20).required(), amount: positiveAmount() });
+
+export default [
+  get('/portal/invoices', client, portal.listOwnInvoices, documents),
+  get('/portal/proposals', client, portal.listOwnProposals, documents),
+  get('/portal/documents/:id', client, portal.showOwnDocument, { input: byId, output: VIEW }),
+  get('/portal/documents/:id/pdf', client, portal.showOwnPdf, { input: byId, output: RAW }),
+  post('/portal/documents/:id/accept', client, portal.acceptOwnProposal, {
+    input: byId.concat(acceptanceSchema),
+    output: VIEW,
+  }),
+  post('/portal/documents/:id/decline', client, portal.declineOwnProposal, {
+    input: byId.concat(declineSchema),
+    output: VIEW,
+  }),
+  post('/portal/documents/:id/payment-link', client, portal.payOwnInvoice, {
+    input: byId.concat(paying),
+    output: { url: 'string' },
+    transaction: false,
+    limits: [CHECKOUTS],
+  }),
+
+  get('/portal/account', client, portal.showOwnAccount, { output: ACCOUNT }),
+  get('/portal/receipts', client, portal.listOwnReceipts, { input: listOf(), output: pageOf(portal.CLIENT_PAYMENT) }),
+  get('/portal/statement', client, portal.showOwnStatement, {
+    input: listOf({ from: date(), to: date() }),
+    output: STATEMENT,
+  }),
+
+  get('/clients/:id/portal-access', either(['crm', 'view'], ['settings', 'view']), portal.listPortalAccess, {
+    input: byId,
+    output: pageOf(ACCESS),
+  }),
+  remove(
+    '/clients/:id/portal-access/:accessId',
+    either(['settings', 'delete'], ['crm', 'edit']),
+    portal.withdrawPortalAccess,
+    {
+      input: byId.shape({ accessId: id().required() }),
+    },
+  ),
+];
