@@ -13,30 +13,42 @@ export async function startServer({ env, providers, now } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'suite-test-'));
   const scratch = await scratchDatabase();
   const settings = { DATA_DIR: dataDir, RATE_LIMITS: 'off', LOG_LEVEL: 'error', ...scratch.env, ...env };
-  const installation = await openInstallation(settings);
-  Object.assign(installation.providers, providers);
-
   let offset = now ? Date.parse(now) - Date.now() : 0;
-  const app = await buildApp({ ...installation, clock: () => new Date(Date.now() + offset) });
-  await once(app.httpServer.listen(0, '127.0.0.1'), 'listening');
-  const url = `http://127.0.0.1:${app.httpServer.address().port}`;
-  installation.config.publicUrl = env?.PUBLIC_URL ?? url;
+  let app, url;
 
-  after(async () => {
+  async function listen(port) {
+    const installation = await openInstallation(settings);
+    Object.assign(installation.providers, providers);
+    app = await buildApp({ ...installation, clock: () => new Date(Date.now() + offset) });
+    await once(app.httpServer.listen(port, '127.0.0.1'), 'listening');
+    url = `http://127.0.0.1:${app.httpServer.address().port}`;
+    installation.config.publicUrl = env?.PUBLIC_URL ?? url;
+  }
+  function stop() {
     app.httpServer.closeAllConnections();
-    await app.close();
+    return app.close();
+  }
+
+  await listen(0);
+  after(async () => {
+    await stop();
     await scratch.drop();
     await rm(dataDir, { recursive: true, force: true });
   });
 
   return {
     url,
-    app,
+    get app() {
+      return app;
+    },
     settings,
-    db: installation.database.reader,
+    get db() {
+      return app.services.database.reader;
+    },
     stranger: callerAt(url),
     newOwner: (details) => newOwner(url, details),
-    runJob: app.services.jobs.run,
+    runJob: (name) => app.services.jobs.run(name),
+    restart: () => stop().then(() => listen(Number(new URL(url).port))),
     // Access tokens expire as time moves, so name the callers who go on.
     async travelTo(instant, ...callers) {
       offset = Date.parse(instant) - Date.now();

@@ -26,12 +26,17 @@ export async function withRefunds(ctx, payments) {
   });
 }
 
-export const namedPayments = (ctx) =>
-  ctx.db
-    .selectFrom('payments')
-    .innerJoin('documents', 'documents.id', 'payments.documentId')
+// The search index serves only the table that a query starts from, and the words are the invoice's.
+export function namedPayments(ctx, { searching = false } = {}) {
+  const [first, second] = searching ? ['documents', 'payments'] : ['payments', 'documents'];
+  const link = (join) =>
+    join.onRef('documents.id', '=', 'payments.documentId').onRef('documents.workspaceId', '=', 'payments.workspaceId');
+  return ctx.db
+    .selectFrom(first)
+    .innerJoin(second, link)
     .selectAll('payments')
     .select(['documents.number', 'documents.partyName']);
+}
 
 async function pageWithRefunds(ctx, ...paging) {
   const found = await page(...paging);
@@ -48,7 +53,7 @@ export function listPayments(ctx, { side, partyId, method, status, bankAccountId
   const viewable = SIDES.filter((it) => ctx.can(AREA_OF_SIDE[it]));
   const equal = { side: side ?? (viewable.length === 1 ? viewable[0] : null), partyId, method, status, bankAccountId };
   const query = filtered(
-    namedPayments(ctx),
+    namedPayments(ctx, { searching: Boolean(q) }),
     Object.fromEntries(Object.entries(equal).map(([name, it]) => [`payments.${name}`, it])),
   )
     // A literal, so that the small index of pending and failed payments is used.
