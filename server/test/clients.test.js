@@ -132,7 +132,8 @@ test('one search covers what the role may view and whose module is on', async ()
   await invoiceFor(owner, client, 100, { type: 'proposal' });
   await addProduct(owner, { name: 'Harbour rope' });
   await owner.post('/inquiries', { subject: 'Mooring', body: 'In the harbour' });
-  const found = async (caller) => (await caller.get('/search?q=HARBOUR')).items.map((it) => it.type ?? it.group);
+  const found = async (caller) =>
+    (await caller.get('/search?q=HARBOUR')).items.map((it) => it.document?.type ?? it.group);
 
   assert.deepEqual(await found(owner), ['clients', 'proposal', 'salesInvoice', 'inquiries', 'items']);
   assert.deepEqual(await found(await newStaff(owner, { proposals: 'view' })), ['proposal']);

@@ -2,8 +2,6 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, confirm, goBack } from '@/components';
 import { toast, useCan } from '@/store';
-import { statementHref } from '../reports/links';
-import { statementSideOf } from '../reports/statementSide';
 import { newDocumentPath } from './ClientDocuments';
 import { useDeleteClient, useSaveClient } from './queries';
 import { actionHooks } from './slots';
@@ -29,17 +27,11 @@ export function ClientActions({ client, ...sheet }) {
   const write = (icon, label, props) => ({ writes: true, icon, label: t(label), ...props });
   const starts = (type, area, icon) =>
     !archived && can(area, 'create') && write(icon, `documents.new.${type}`, { href: newDocumentPath(client, type) });
-  const side = statementSideOf(client, can);
   const actions = [
     can('crm', 'edit') && write('pencil-outline', 'edit', { href: `/clients/${id}/edit` }),
     kind !== 'supplier' && starts('salesInvoice', 'invoices', 'receipt-outline'),
     kind !== 'supplier' && starts('proposal', 'proposals', 'document-text-outline'),
     kind !== 'customer' && starts('purchaseInvoice', 'purchases', 'cart-outline'),
-    side && {
-      icon: 'reader-outline',
-      label: t('action.statement'),
-      href: statementHref(id, side),
-    },
     ...added.flatMap((slot) => slot.actions),
     can('crm', 'edit') &&
       can('crm', 'delete') &&

@@ -27,8 +27,7 @@ const editablePartOf = (client) => Object.fromEntries(Object.keys(BLANK).map((na
 function ClientForm({ client }) {
   const { t } = useTranslation('clients');
   const [me, can] = [useMe(), useCan()];
-  // The form has already shown who looks alike.
-  const saveClient = useSaveClient({ warn: false });
+  const saveClient = useSaveClient();
 
   async function submit(value) {
     const saved = await saveClient.run({ ...value, id: client?.id });

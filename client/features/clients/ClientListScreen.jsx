@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, IconButton, ListRow, ListScreen, useSearch, useSheet } from '@/components';
+import { Badge, IconButton, ListRow, ListScreen, Text, useSearch, useSheet } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { subtitleOf } from './ClientField';
 import { ChosenFilters, ClientFiltersSheet } from './ClientFilters';
@@ -17,6 +17,7 @@ const VIEWS = {
 function ClientRow({ client, showsLastContact }) {
   const { t } = useTranslation('clients');
   const { date, dayOf } = useFormat();
+  const subtitle = subtitleOf(client);
   const lastContact = client.lastContactAt
     ? t('list.lastContact', { date: date(dayOf(client.lastContactAt)) })
     : t('list.neverContacted');
@@ -24,7 +25,13 @@ function ClientRow({ client, showsLastContact }) {
     <ListRow
       avatar={client.name}
       title={client.name}
-      subtitle={subtitleOf(client)}
+      subtitle={
+        subtitle && (
+          <Text variant="detail" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )
+      }
       detail={showsLastContact ? lastContact : client.tags.join(' · ')}
       amount={client.balance || undefined}
       badge={client.kind === 'supplier' ? <Badge label={t('kind.supplier')} /> : null}

@@ -1,12 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  ChoiceInput,
   confirm,
   Fact,
-  goBack,
   KeyValue,
   ListRow,
   Notice,
@@ -77,7 +77,9 @@ function Suggestions({ client: { id, name, company, email, phone }, onPick }) {
 function MergePage({ client }) {
   const { t } = useTranslation('clients');
   const [duplicate, setDuplicate] = useState(null);
-  const [preview, merge] = [useMergePreview(client.id, duplicate?.id), useMerge()];
+  const [isSwapped, setSwapped] = useState(false);
+  const [kept, removed] = isSwapped && duplicate ? [duplicate, client] : [client, duplicate];
+  const [preview, merge] = [useMergePreview(kept.id, removed?.id), useMerge()];
 
   function useOthers(filters) {
     const query = useClients(filters);
@@ -85,11 +87,13 @@ function MergePage({ client }) {
   }
 
   async function askToMerge() {
-    const title = t('merge.question', { duplicate: duplicate.name, name: client.name });
-    const onConfirm = () => merge.run(client.id, duplicate.id);
+    const title = t('merge.question', { duplicate: removed.name, name: kept.name });
+    const onConfirm = () => merge.run(kept.id, removed.id);
     if (!(await confirm({ title, confirmLabel: t('merge.do'), danger: true, onConfirm }))) return;
     toast(t('merge.done'));
-    goBack(`/clients/${client.id}`);
+    // The page beneath may be that of the client who is now gone.
+    router.dismissTo('/clients');
+    router.push(`/clients/${kept.id}`);
   }
 
   const button = <Button writes disabled={!preview.isSuccess} title={t('merge.do')} onPress={askToMerge} />;
@@ -105,7 +109,15 @@ function MergePage({ client }) {
         onPick={setDuplicate}
       />
       {duplicate ? (
-        <QueryState query={preview}>{(data) => <Preview preview={data} />}</QueryState>
+        <>
+          <ChoiceInput
+            label={t('merge.keep')}
+            options={[client, duplicate].map(({ name }, index) => ({ value: index > 0, label: name }))}
+            value={isSwapped}
+            onChange={setSwapped}
+          />
+          <QueryState query={preview}>{(data) => <Preview preview={data} />}</QueryState>
+        </>
       ) : (
         <Suggestions client={client} onPick={setDuplicate} />
       )}

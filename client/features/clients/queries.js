@@ -4,7 +4,7 @@ export { openFile, refreshAll, useUpload } from '@/api';
 
 export const useClients = (filters) => usePagedList('/clients', filters);
 export const useClient = (id) => useRecord(id && `/clients/${id}`);
-export const useSaveClient = (options) => useWrite((client) => save('/clients', client), options);
+export const useSaveClient = () => useWrite((client) => save('/clients', client));
 export const useDeleteClient = () => useWrite((id) => del(`/clients/${id}`));
 
 export const useTags = () => usePagedList('/client-tags');

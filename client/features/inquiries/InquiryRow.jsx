@@ -17,7 +17,7 @@ export function InquiryRow({ inquiry }) {
   return (
     <ListRow
       title={inquiry.subject}
-      subtitle={inquiry.clientName ?? senderNameOf(inquiry)}
+      subtitle={inquiry.clientName || inquiry.senderCompany || senderNameOf(inquiry)}
       detail={`${instant(inquiry.createdAt)} · ${t(`source.${inquiry.source}`)}`}
       badge={<InquiryBadge inquiry={inquiry} />}
       href={`/inquiries/${inquiry.id}`}

@@ -39,7 +39,7 @@ export function ReplySheet({ inquiry: { id, source, replyTo }, isNote, ...sheet 
       schema={inquiryReplySchema}
       initialValues={{ body: '', isNote: Boolean(isNote || !canSend) }}
       draftKey={`inquiryReply:${id}`}
-      submitLabel={t(canSend && !isNote ? 'send' : 'save')}
+      submitLabel={t(canSend ? 'reply.title' : 'save')}
       onSubmit={(value) => reply.run(id, value)}
     >
       {({ values }) => (

@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, ListScreen, Section, useSearch } from '@/components';
 import { useCan } from '@/store';
+import { StatusBadge } from '../documents/StatusBadge';
 import { GROUPS, groupsFor } from './groups';
 import { useResults } from './queries';
 
-function Result({ result: { group, id, title, subtitle, amount, type, status } }) {
-  const { t } = useTranslation('terms');
+function Result({ result: { group, id, title, subtitle, amount, document } }) {
   return (
     <ListRow
       {...{ title, subtitle, amount }}
       icon={GROUPS[group].icon}
-      badge={type && `${t(`type.${type}`)} · ${t(`status.${status}`)}`}
+      badge={document && <StatusBadge overdueFirst document={document} />}
       href={`/${group}/${id}`}
     />
   );

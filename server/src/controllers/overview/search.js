@@ -8,7 +8,7 @@ const RESULTS_PER_GROUP = 5;
 // What Home's search covers. A module joins it with one more declaration:
 //   areas   the role needs view on one of them
 //   list    the module's own list, so that both find the same records
-//   result  turns a record into { title; subtitle, amount, type, status }
+//   result  turns a record into { title; subtitle, amount }
 const SOURCES = {
   clients: {
     areas: ['crm'],
@@ -18,13 +18,7 @@ const SOURCES = {
   documents: {
     areas: DOCUMENT_AREAS,
     list: listDocuments,
-    result: ({ number, partyName, total, type, status }) => ({
-      title: number,
-      subtitle: partyName,
-      amount: total,
-      type,
-      status,
-    }),
+    result: (document) => ({ title: document.number, subtitle: document.partyName, amount: document.total, document }),
   },
   inquiries: {
     areas: ['crm'],

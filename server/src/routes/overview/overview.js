@@ -3,6 +3,7 @@ import * as overview from '#server/controllers/overview/index.js';
 import { anyStaff, staff } from '#server/pipeline/access.js';
 import { create, get, post } from '#server/pipeline/declare.js';
 import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
+import { DOCUMENT_SUMMARY } from '../accounting/shapes.js';
 import { CLIENT, INQUIRY, INTERACTION } from '../crm/shapes.js';
 
 const CARD = {
@@ -21,7 +22,12 @@ const MERGE = {
   duplicate: pick(CLIENT, 'id name'),
   records: [{ name: 'string', count: 'integer' }],
 };
-const RESULT = { ...fields('string', 'group id title subtitle type status'), amount: 'integer', hasMore: 'boolean' };
+const RESULT = {
+  ...fields('string', 'group id title subtitle'),
+  amount: 'integer',
+  document: DOCUMENT_SUMMARY,
+  hasMore: 'boolean',
+};
 
 const twoClients = byId.shape({ duplicateId: id().required() });
 
