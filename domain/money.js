@@ -36,6 +36,9 @@ export const formatMoney = (minor, currency, locale) =>
 
 export const formatDecimal = (number, locale) => decimalFormat(locale).format(number);
 
+export const formatPercent = (number, locale) =>
+  `${formatDecimal(number, locale)}${locale.startsWith('en') ? '' : '\u00a0'}%`;
+
 export const amountToText = (minor, currency, locale) =>
   toMajorText(minor, currency).replace('.', decimalMarkOf(locale));
 

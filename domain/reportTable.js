@@ -1,5 +1,6 @@
 import { formatDate, formatMonth } from './dates.js';
-import { formatDecimal, formatMoney } from './money.js';
+import { AGEING_BANDS } from './figures.js';
+import { formatDecimal, formatMoney, formatPercent } from './money.js';
 import { REPORTS } from './reports.js';
 
 const DISPLAY = {
@@ -7,13 +8,15 @@ const DISPLAY = {
   date: (date, { locale }) => formatDate(date, locale),
   month: (month, { locale }) => formatMonth(month, locale),
   number: (number, { locale }) => formatDecimal(number, locale),
-  percent: (rate, { locale }) => `${formatDecimal(rate, locale)}\u00a0%`,
+  percent: (rate, { locale }) => formatPercent(rate, locale),
   money: (amount, { locale, currency }) => formatMoney(amount, currency, locale),
 };
 
 // `style` is { locale, currency }. `caption` takes the first column's place in the rows that we add, such as totals.
 export function cellText(row, { key, kind }, index, style) {
   if (index === 0 && row.caption) return row.caption;
+  // Most bands of an ageing report are empty, and the rest are easier to find among dashes.
+  if (row[key] === 0 && AGEING_BANDS.some(({ name }) => name === key)) return '–';
   return row[key] === null || row[key] === undefined ? '' : DISPLAY[kind](row[key], style);
 }
 
@@ -30,7 +33,7 @@ function statementRows({ from, side, opening, closing, rows }, t) {
   };
 }
 
-export const columnLabel = (name, key, t) => t([`reports:${name}.column.${key}`, `reports:column.${key}`]);
+const columnLabel = (name, key, t) => t([`reports:${name}.column.${key}`, `reports:column.${key}`]);
 
 // A report as one table, which its CSV, its PDF and its printout all draw.
 export function reportTable(name, report, t) {

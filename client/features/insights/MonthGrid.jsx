@@ -55,10 +55,10 @@ function Day({ date, marking, onPress }) {
       role="button"
       aria-label={label.join(', ')}
       onPress={() => onPress(date)}
-      className="min-h-12 w-full items-center gap-1"
+      className="min-h-[52px] w-full items-center gap-0.5"
     >
       <View
-        className={`min-h-9 min-w-9 items-center justify-center rounded-full ${marking?.selected ? 'bg-accent' : ''}`}
+        className={`min-h-8 min-w-8 items-center justify-center rounded-full ${marking?.selected ? 'bg-accent' : ''}`}
       >
         <Text
           tabular

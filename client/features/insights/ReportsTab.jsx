@@ -29,7 +29,7 @@ function ReportPicker({ names }) {
       language: i18n.language,
       bars: columns.month && report.rows.map(({ amount }) => amount),
     });
-    await printToPdf({ html, name: reportFileName(printed.title, dates, 'pdf') });
+    await printToPdf({ html, name: reportFileName(printed.title, dates, 'pdf'), paperSize: workspace.paperSize });
   }
 
   const options = names.map((value) => ({ value, label: t(`${value}.title`), detail: t(`${value}.about`) }));

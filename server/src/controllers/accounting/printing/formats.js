@@ -1,5 +1,5 @@
 import { formatDate } from '#domain/dates.js';
-import { formatDecimal, formatMoney } from '#domain/money.js';
+import { formatDecimal, formatMoney, formatPercent } from '#domain/money.js';
 import { translator } from '#server/config/translate.js';
 
 // How figures read in a client's language, which need not be the caller's.
@@ -8,5 +8,5 @@ export const formatsIn = (ctx, language) => ({
   money: (amount) => formatMoney(amount, ctx.workspace.currency, language),
   date: (date) => formatDate(date, language),
   decimal: (number) => formatDecimal(number, language),
-  percent: (number) => `${formatDecimal(number, language)}${language === 'en' ? '' : '\u00a0'}%`,
+  percent: (number) => formatPercent(number, language),
 });

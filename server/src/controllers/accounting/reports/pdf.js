@@ -2,13 +2,19 @@ import { LIMITS } from '#domain/limits.js';
 import { printedReport, reportFileName } from '#domain/reportTable.js';
 import { translator } from '#server/config/translate.js';
 import { tablePdf } from '#server/pdf/index.js';
+import { formatsIn } from '../printing/formats.js';
 import { readReport } from './catalogue.js';
 
 // A statement goes to its party, so it is in their language and says how to pay.
-function addressedTo(ctx, { party, side, closing }, t) {
+function addressedTo(ctx, { party, side, closing }, language) {
+  const { t, date, money } = formatsIn(ctx, language);
   const asksForPayment = side === 'sales' && closing > 0;
   return {
     party,
+    facts: [
+      [t('pdf:issueDate'), date(ctx.today)],
+      [t('reports:closing'), money(closing)],
+    ],
     sections: [[t('pdf:paymentInstructions'), asksForPayment && ctx.workspace.paymentInstructions]],
   };
 }
@@ -27,7 +33,7 @@ export function reportPdf(ctx, name, report, period) {
   );
   return tablePdf(ctx, {
     ...heading,
-    ...(report.party && addressedTo(ctx, report, t)),
+    ...(report.party && addressedTo(ctx, report, language)),
     language,
     fileName: reportFileName(heading.title, dates, 'pdf'),
     introduction: note || (report.party ? '' : t(`reports:${name}.about`)),
