@@ -23,6 +23,7 @@ test('acceptance records who, when and which optional lines, and only those are 
   assert.deepEqual([invoice.type, invoice.status, invoice.total], ['salesInvoice', 'draft', 1560]);
   assert.deepEqual([invoice.sourceDocId, invoice.lines.map(({ amount }) => amount)], [proposal.id, [1000, 300]]);
   assert.deepEqual(await kindsOf(owner, proposal), ['converted', 'accepted', 'sent', 'created']);
+  assert.equal((await act(owner, proposal, 'duplicate')).total, 1200);
 });
 
 test('accepting or converting twice, even at once, changes nothing and says why', async () => {

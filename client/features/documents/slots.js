@@ -1,3 +1,4 @@
+import { proposalFields, savedProposalStart } from '../proposals/editorSections';
 import { ProposalButtons } from '../proposals/ProposalButtons';
 import { ProposalStory, ProposalTerms } from '../proposals/ProposalStory';
 import { ShareLinkButton, useLinkActions } from '../proposals/sharing';
@@ -27,5 +28,5 @@ export const actionHooks = [usePaymentActions, useProposalActions, useLinkAction
 export const afterSending = [DeliveryOffer, ShareLinkButton];
 
 // Components inside the editor's form, below the totals. There `document` is the saved draft, or just { type }.
-// An entry is { Component, initialValues(document) }, and its fields must be in documentSchema.
-export const editorSections = [];
+// An entry is { Component; initialValues(document), aboveLines }, and its fields must be in documentSchema.
+export const editorSections = [savedProposalStart, proposalFields];

@@ -41,6 +41,10 @@ function EditorPage({ document, isClosed }) {
   const [isUploading, setUploading] = useState(false);
   const { id, type, number } = document;
   const side = sideOf(document);
+  const added = (isAbove) =>
+    editorSections.map(({ Component, aboveLines = false }, index) =>
+      aboveLines === isAbove ? <Component key={index} document={document} /> : null,
+    );
   const saveAsNew = can(areaOf(document), 'create')
     ? { label: t('saveAsNew'), writes: true, onPress: () => submit('copy') }
     : undefined;
@@ -58,22 +62,25 @@ function EditorPage({ document, isClosed }) {
         )
       }
     >
-      <PartyField type={type} onPick={useTermsOfParty()} disabled={Boolean(document.proposalId)} />
+      <PartyField
+        type={type}
+        onPick={useTermsOfParty()}
+        disabled={Boolean(document.proposalId) || document.revision > 1}
+      />
       {side === 'purchases' ? (
         <>
           <TextField name="supplierNumber" label={t('supplierNumber')} kind="code" />
           <AttachmentField onBusy={setUploading} />
         </>
       ) : null}
+      {added(true)}
       <LinesField document={document} />
       <Section title={t('details')}>
         <DateFields />
         {type === 'proposal' ? null : <WarehouseField />}
         <TextField name="orderReference" label={t(`orderReference.${side}`)} kind="code" />
       </Section>
-      {editorSections.map(({ Component }, index) => (
-        <Component key={index} document={document} />
-      ))}
+      {added(false)}
       <TextField name="notes" label={t('notes')} help={t('notesHelp')} multiline rows={2} />
       <TextField name="privateNotes" label={t('privateNotes')} help={t('privateNotesHelp')} multiline rows={2} />
       {preview.props.open ? <PreviewSheet number={number} onClose={preview.hide} /> : null}

@@ -12,7 +12,9 @@ export async function copyAsDraft(ctx, original, overrides) {
   const lines = await (original.proposalId
     ? copyJobLines(ctx, original, Boolean(fields.proposalId))
     : linesOf(ctx, original.id));
-  return insertDraft(ctx, await ctx.db.find('clients', partyId), fields, lines);
+  // The ticks on an accepted proposal were that client's choice.
+  const offered = original.status === 'accepted' ? lines.map((line) => ({ ...line, selected: false })) : lines;
+  return insertDraft(ctx, await ctx.db.find('clients', partyId), fields, offered);
 }
 
 export async function duplicateDocument(ctx, { id }) {
