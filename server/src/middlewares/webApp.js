@@ -1,4 +1,5 @@
 import path from 'node:path';
+import compression from 'compression';
 import express from 'express';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
@@ -9,6 +10,7 @@ export function webApp(webRoot) {
     res.setHeader('Cache-Control', HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache');
   return express
     .Router()
+    .use(compression())
     .use(express.static(webRoot, { setHeaders, index: false }))
     .get('/{*screen}', (req, res, next) => {
       if (/^\/(api|p)(\/|$)/.test(req.path) || path.extname(req.path)) return next();
