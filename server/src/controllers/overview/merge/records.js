@@ -25,6 +25,7 @@ export const CLIENT_RECORDS = [
   { table: 'followUps', column: 'clientId', name: 'followUps', area: 'crm' },
   { table: 'inquiries', column: 'clientId', name: 'inquiries', area: 'crm' },
   { table: 'clientFiles', column: 'clientId', name: 'files', area: 'crm' },
+  { table: 'tickets', column: 'clientId', name: 'tickets', area: 'helpdesk' },
   { table: 'users', column: 'clientId', name: 'portalUsers', area: 'crm' },
   { table: 'invites', column: 'clientId', name: 'invites', area: 'crm' },
   { table: 'uploads', column: 'clientId' },
