@@ -19,6 +19,8 @@ export const LIMITS = {
   reminderSteps: 8,
   reminderDays: 365,
   pageSize: 200,
+  assistantQuestion: 500,
+  assistantHistory: 200,
   // A report's PDF stops here and says so. Its CSV has every row.
   printedRows: 2000,
   pdfsInArchive: 10_000,

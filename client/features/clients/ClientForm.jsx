@@ -24,7 +24,7 @@ const BLANK = { ...TEXTS, kind: 'customer', language: null, paymentTerms: null, 
 
 const editablePartOf = (client) => Object.fromEntries(Object.keys(BLANK).map((name) => [name, client[name]]));
 
-function ClientForm({ client }) {
+function ClientForm({ client, start }) {
   const { t } = useTranslation('clients');
   const [me, can] = [useMe(), useCan()];
   const saveClient = useSaveClient();
@@ -40,9 +40,9 @@ function ClientForm({ client }) {
       title={t(client ? 'editClient' : 'new')}
       back="/clients"
       schema={clientSchema}
-      initialValues={client ? editablePartOf(client) : { ...BLANK, ownerId: me.id }}
+      initialValues={client ? editablePartOf(client) : { ...BLANK, ownerId: me.id, ...start }}
       version={client?.version}
-      draftKey={`client:${client?.id ?? 'new'}`}
+      draftKey={`client:${client?.id ?? `new${start?.name ?? ''}`}`}
       onSubmit={submit}
     >
       <TextField name="name" icon="person-outline" label={t('field.name')} autoCapitalize="words" />
@@ -80,7 +80,11 @@ function ClientForm({ client }) {
   );
 }
 
-export const NewClientScreen = () => <ClientForm />;
+// A link may give the `name` and `kind` to start from.
+export function NewClientScreen() {
+  const { name, kind } = useLocalSearchParams();
+  return <ClientForm start={name ? { name, kind: kind === 'supplier' ? kind : BLANK.kind } : undefined} />;
+}
 
 export function EditClientScreen() {
   const { t } = useTranslation('clients');

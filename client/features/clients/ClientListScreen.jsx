@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, IconButton, ListRow, ListScreen, Text, useSearch, useSheet } from '@/components';
@@ -44,7 +45,8 @@ export function ClientListScreen() {
   const { t } = useTranslation('clients');
   const can = useCan();
   const { search, q } = useSearch();
-  const [view, setView] = useState('all');
+  const asked = useLocalSearchParams().view;
+  const [view, setView] = useState(asked === 'customers' || asked === 'suppliers' ? asked : 'all');
   const [filters, setFilters] = useState({});
   const sheet = useSheet();
   const { sort, tag, owner } = filters;

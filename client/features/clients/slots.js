@@ -1,3 +1,4 @@
+import { useAskAboutClient } from '../assistant/askAbout';
 import { PortalAccess } from '../portal/PortalAccess';
 import { ClientReminders } from '../delivery/Reminders';
 import { useStatementActions } from '../reports/useStatementActions';
@@ -8,7 +9,7 @@ import { CreditSections, useClientPaymentActions } from '../payments/clientSlots
 
 // Hooks for the action sheet. Each answers { actions, sheets }: rows as ActionSheet takes them, and optionally an
 // element with the sheets that those rows open.
-export const actionHooks = [useStatementActions, useClientPaymentActions];
+export const actionHooks = [useStatementActions, useClientPaymentActions, useAskAboutClient];
 
 // Components in the Info tab, above the files.
 export const sections = [CreditSections, ClientReminders, PortalAccess];

@@ -1,3 +1,4 @@
+import { useAskAboutDocument } from '../assistant/askAbout';
 import { proposalFields, savedProposalStart } from '../proposals/editorSections';
 import { ProposalButtons } from '../proposals/ProposalButtons';
 import { ProposalStory, ProposalTerms } from '../proposals/ProposalStory';
@@ -22,7 +23,7 @@ export const sections = [ProposalTerms, PaymentsSection, Emails, InvoiceReminder
 
 // Hooks for the detail's action sheet. Each answers { actions, sheets }: rows as ActionSheet takes them, and
 // optionally an element with the sheets that those rows open.
-export const actionHooks = [usePaymentActions, useProposalActions, useLinkActions];
+export const actionHooks = [usePaymentActions, useProposalActions, useLinkActions, useAskAboutDocument];
 
 // Components in the sheet that follows sending, which offer ways to deliver it. They also get `onClose`.
 export const afterSending = [DeliveryOffer, ShareLinkButton];

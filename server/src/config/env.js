@@ -32,5 +32,6 @@ export function readConfig(env) {
     modelUrl: env.ASSISTANT_MODEL_URL,
     modelName: env.ASSISTANT_MODEL,
     modelKey: env.ASSISTANT_MODEL_KEY,
+    modelTimeoutMs: Number(env.ASSISTANT_MODEL_TIMEOUT || 25) * 1000,
   };
 }

@@ -26,12 +26,20 @@ async function sendRaw(res, { redirect, body, type, status = 200, headers = {}, 
   return typeof body === 'string' || body instanceof Uint8Array ? res.end(body) : pipeline(body, res);
 }
 
-const requestOf = (req) => ({
+// Tells a slow controller that nobody is waiting for its answer any more.
+function signalOnClose(res) {
+  const controller = new AbortController();
+  res.once('close', () => controller.abort());
+  return res.closed ? AbortSignal.abort() : controller.signal;
+}
+
+const requestOf = (req, res) => ({
   token: /^Bearer (.+)$/i.exec(req.headers.authorization ?? '')?.[1],
   idempotencyKey: req.method === 'GET' ? undefined : req.headers['idempotency-key'],
   language: (req.headers['accept-language']?.length > 1 && req.acceptsLanguages(LANGUAGES)) || undefined,
   headers: req.headers,
   ip: req.ip,
+  abandoned: () => signalOnClose(res),
 });
 
 // By the route's pattern, since a real path can hold a link's token.
@@ -59,7 +67,7 @@ function handlerFor(services, endpoint) {
   }
 
   return async (req, res) => {
-    const request = requestOf(req);
+    const request = requestOf(req, res);
     res.setHeader('Cache-Control', 'no-store');
     if (services.log.isLevelEnabled('debug')) logWhenAnswered(services.log, endpoint, res);
     try {

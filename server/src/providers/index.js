@@ -1,4 +1,5 @@
 import { createFiles } from './files.js';
+import { createModel } from './model.js';
 import { createMail } from './mail.js';
 import { createPaypal } from './payments/paypal.js';
 import { createStripe } from './payments/stripe.js';
@@ -7,6 +8,7 @@ import { createPush } from './push.js';
 // Everything outside the process. Large libraries are imported on first use, to keep the start quick.
 export const createProviders = (config) => ({
   files: createFiles(config),
+  model: createModel(config),
   mail: createMail(config),
   push: createPush(config),
   stripe: createStripe(config),

@@ -10,3 +10,4 @@ export {
   showWarehouse,
   updateWarehouse,
 } from './warehouses.js';
+export { IS_LOW_STOCK } from './items.js';

@@ -5,7 +5,7 @@ import { conflict } from '#server/pipeline/errors.js';
 import { removeOrArchive } from '../workspace/index.js';
 
 // Spelled as in the index that holds these rows.
-const IS_LOW_STOCK = sql`kind = 'product' and "reorderLevel" > 0 and stock <= "reorderLevel"`;
+export const IS_LOW_STOCK = sql`kind = 'product' and "reorderLevel" > 0 and stock <= "reorderLevel"`;
 
 export const itemSearchColumnsOf = ({ name, sku }) => ({
   sortName: fold(name),

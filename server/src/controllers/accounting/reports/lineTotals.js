@@ -14,7 +14,7 @@ export const IS_REVENUE = sql`type in ('salesInvoice', 'salesReturn') and status
 const SIDE = sql`case when type in ('salesInvoice', 'salesReturn') then 'sales' else 'purchases' end`;
 export const signed = (value) => sql`case when type in ('salesReturn', 'purchaseReturn') then -1 else 1 end * ${value}`;
 
-const linesWithDocuments = (ctx) =>
+export const linesWithDocuments = (ctx) =>
   ctx.db
     .selectFrom('documents')
     .innerJoin('documentLines as lines', (join) =>

@@ -22,7 +22,7 @@ export async function salesByClient(ctx, { from, to, ...paging } = {}) {
 }
 
 // Whole months come from the stored totals, and the days before and after them from the lines.
-function itemSalesBetween(ctx, from, to) {
+export function itemSalesBetween(ctx, from, to) {
   const first = from && (from === startOfMonth(from) ? from : addDays(endOfMonth(from), 1));
   const last = to && (to === endOfMonth(to) ? to : addDays(startOfMonth(to), -1));
   const days = (start, end) => between(itemSalesFromLines(ctx), 'issueDate', start, end);

@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useCan } from '@/store';
+
+// "Ask about this", as a row for a record's action sheet. The name alone asks for a brief on it.
+function useAskAction(question, chosenId) {
+  const { t } = useTranslation('assistant');
+  const onPress = () => router.navigate({ pathname: '/assistant', params: { question, chosenId } });
+  return { actions: useCan()('assistant') ? [{ icon: 'sparkles-outline', label: t('askAbout'), onPress }] : [] };
+}
+
+export const useAskAboutClient = ({ client }) => useAskAction(client.name, client.id);
+export const useAskAboutDocument = ({ document }) => useAskAction(document.number, document.id);

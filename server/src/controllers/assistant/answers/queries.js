@@ -1,0 +1,71 @@
+import { sumOf } from '#domain/money.js';
+import { runPlan } from '../query/run.js';
+import { SUBJECTS } from '../query/subjects/index.js';
+import { figureOf, presentOutcome } from './outcome.js';
+import { formatValue, periodName, refName, say, stateName } from './reading.js';
+
+export const answerPlan = async (ctx, plan, options) => presentOutcome(ctx, await runPlan(ctx, plan, options));
+
+function labelOf(ctx, plan, varies, plans) {
+  const isOwn = (key) => (value) => !plans.every((other) => JSON.stringify(other[key]).includes(JSON.stringify(value)));
+  const states = plan.states.filter(isOwn('states')).map((name) => stateName(ctx, name));
+  if (varies === 'period') return periodName(ctx, plan.periods[0]);
+  if (varies === 'name')
+    return plan.refs
+      .filter(isOwn('refs'))
+      .map((ref) => refName(ctx, ref))
+      .join(', ');
+  return [say(ctx, `subject.${plan.subject}`), ...states].join(', ');
+}
+
+// One line of an answer that has several.
+export function rowOfPart(label, { figure, result: { amount, count, quantity }, seeAll }) {
+  return { label, figure: figure ?? String(count), amount, count, quantity, href: seeAll };
+}
+
+function differenceOf(ctx, [first, second], unit) {
+  const change = first.size - second.size;
+  if (change === 0) return say(ctx, 'compared.same');
+  const share = second.size > 0 && formatValue(ctx, 'percent', (100 * Math.abs(change)) / second.size);
+  const by = formatValue(ctx, unit, Math.abs(change)) + (share ? ` (${share})` : '');
+  return say(ctx, change > 0 ? 'compared.higher' : 'compared.lower', { first: first.label, second: second.label, by });
+}
+
+// The answer to one plan, or to several that are compared, added up or just set side by side.
+export async function answerPlans(ctx, { plans, joined, varies }) {
+  const parts = await Promise.all(plans.map((plan) => answerPlan(ctx, plan)));
+  if (parts.length === 1) return parts[0];
+
+  const fields = parts.map(
+    ({ result }, at) => (plans[at].ask !== 'count' && ['amount', 'quantity'].find((it) => it in result)) || 'count',
+  );
+  const field = fields.every((it) => it === fields[0]) && fields[0];
+  const unit = { amount: 'money', quantity: 'quantity' }[field];
+  const rows = parts.map((part, at) => ({
+    ...rowOfPart(labelOf(ctx, plans[at], varies, plans), part),
+    detail: SUBJECTS[plans[at].subject].isFigure && !plans[at].limit ? undefined : part.headline,
+    size: field ? part.result[field] : undefined,
+  }));
+  const adds =
+    joined === 'added' && field && plans.every(({ ask, limit, groupBy }) => ask !== 'average' && !limit && !groupBy);
+  const whole = (name) => (rows.every((row) => row[name] !== undefined) ? sumOf(rows, name) : undefined);
+  const { amount, count, quantity } = adds
+    ? { amount: whole('amount'), count: whole('count'), quantity: whole('quantity') }
+    : rows[0];
+  const together = adds && figureOf(ctx, unit, whole(field)).figure;
+  const isPair = joined === 'compared' && rows.length === 2 && field && rows.every((row) => row.size !== undefined);
+  return {
+    headline: [
+      ...rows.map((row) => `${row.label}: ${row.detail && plans[0].limit ? row.detail : `${row.figure}.`}`),
+      together && say(ctx, 'together', { figure: together }),
+      isPair && differenceOf(ctx, rows, unit),
+    ]
+      .filter(Boolean)
+      .join(' '),
+    reading: [...new Set(parts.flatMap((part) => part.reading))],
+    figure: together || undefined,
+    view: field ? 'bars' : 'list',
+    links: parts.flatMap((part) => part.result.rows.slice(0, 5)),
+    result: { amount, count, quantity, rows },
+  };
+}

@@ -1,0 +1,87 @@
+import { areaOf } from '#domain/documents.js';
+import { is } from '../planner/clues.js';
+import { DIRECTORIES, mayView } from '../query/directories.js';
+import { areasOf, mayViewAll } from '../query/plan.js';
+import { SUBJECTS } from '../query/subjects/index.js';
+import { answerDocument } from './document.js';
+import { answerOrder } from './forms.js';
+import { answerAttention, answerBrief, answerOverview } from './overviews.js';
+import { answerPlans } from './queries.js';
+import { say } from './reading.js';
+import { suggestionsFor } from './suggestions.js';
+
+const MOST_CHOICES = 8;
+const MOST_WORDS_QUOTED = 4;
+
+const withoutData = (ctx, kind, headline, subject) => ({
+  kind,
+  headline,
+  suggestions: suggestionsFor(ctx, 3, subject),
+  result: null,
+});
+
+// It is the same whatever the workspace holds, and whether or not a name in the question exists.
+export const refusal = (ctx) => withoutData(ctx, 'refused', say(ctx, 'refused'));
+
+export function choice(ctx, typed, matches) {
+  const shown = matches.toSorted((a, b) => a.name.localeCompare(b.name)).slice(0, MOST_CHOICES);
+  const isCut = matches.length > shown.length || matches.some((match) => match.isAmongMany);
+  const names = shown.map(({ name }) => name).join(', ');
+  const opens = ({ kind }) => DIRECTORIES[kind]?.link && mayView(ctx, DIRECTORIES[kind].area);
+  return {
+    kind: 'choice',
+    headline: [say(ctx, 'choose', { typed }), isCut && say(ctx, 'chooseMore')].filter(Boolean).join(' '),
+    summary: `${names}.`,
+    choices: shown.map(({ id, name, detail }) => ({ id, label: name, detail })),
+    links: shown.filter(opens).map(({ kind, id, name }) => ({ type: DIRECTORIES[kind].link, id, label: name })),
+    areas: shown.map(({ area }) => area),
+    result: null,
+  };
+}
+
+function notUnderstood(ctx, { leftover, partial }, question) {
+  const unknown = leftover.filter((clue) => is(clue, 'unknown beyond typed'));
+  const words = [...new Set((unknown.length ? unknown : leftover).map(({ typed }) => typed))].slice(
+    0,
+    MOST_WORDS_QUOTED,
+  );
+  const isQuotable = words.length > 0 && words.every((word) => question.includes(word)) && (partial || unknown.length);
+  const quoted = words.map((word) => say(ctx, 'quoted', { word })).join(', ');
+  return withoutData(
+    ctx,
+    'unclear',
+    say(ctx, isQuotable ? 'unclear.words' : 'unclear.all', { words: quoted }),
+    partial?.subject,
+  );
+}
+
+// The areas that a question is about, as far as it was understood.
+function areasAskedAbout(meaning) {
+  const { intent, plans, partial, document, pending, field, client } = meaning;
+  if (pending) return areasAskedAbout(pending);
+  if (intent === 'document') return [areaOf(document)];
+  if (intent === 'brief') return [field ? 'crm' : client.area];
+  if (plans) return plans.flatMap(areasOf);
+  return partial ? SUBJECTS[partial.subject].areas : [];
+}
+
+const ANSWERS = {
+  query: answerPlans,
+  document: answerDocument,
+  brief: answerBrief,
+  attention: answerAttention,
+  overview: async (ctx, meaning) => (await answerOverview(ctx, meaning)) ?? refusal(ctx),
+  write: async (...request) => ({ kind: 'order', ...(await answerOrder(...request)) }),
+  compose: (ctx) => withoutData(ctx, 'unclear', say(ctx, 'needsModel'), 'invoices'),
+  choose: (ctx, { name, matches }) => choice(ctx, name.typed, matches),
+  help: (ctx) => ({ ...withoutData(ctx, 'help', say(ctx, 'help')), suggestions: suggestionsFor(ctx, 6) }),
+  unclear: notUnderstood,
+};
+
+// The answer to what the planner made of a question, with the areas that it draws on.
+export async function respond(ctx, meaning, question) {
+  const asked = areasAskedAbout(meaning);
+  if (!mayViewAll(ctx, asked)) return { ...refusal(ctx), areas: [] };
+  const answer = await ANSWERS[meaning.intent](ctx, meaning, question);
+  return { kind: 'answer', ...answer, areas: [...(answer.result ? asked : []), ...(answer.areas ?? [])] };
+}

@@ -1,0 +1,52 @@
+import { addSeconds } from '#domain/dates.js';
+import { LIMITS } from '#domain/limits.js';
+import { page } from '#server/db/queries.js';
+import { say } from './answers/reading.js';
+import { mayViewAll } from './query/plan.js';
+
+const FOLLOW_UP_SECONDS = 30 * 60;
+
+const ownMessages = (ctx) => ctx.db.selectFrom('assistantMessages').where('userId', '=', ctx.user.id);
+
+// An answer is shown again only while the role may still view all that it drew on.
+export function presentMessage(ctx, { id, createdAt, question, areas, answer }) {
+  const withheld = {
+    kind: 'withheld',
+    headline: say(ctx, 'withheld'),
+    text: say(ctx, 'withheld'),
+    links: [],
+    result: null,
+  };
+  return { id, at: createdAt, question, ...(mayViewAll(ctx, areas) ? answer : withheld) };
+}
+
+export async function listMessages(ctx, input) {
+  const query = ownMessages(ctx).select(['id', 'createdAt', 'question', 'areas', 'answer']);
+  const { items, nextCursor } = await page(query, input, ['id'], 'desc');
+  return { items: items.map((message) => presentMessage(ctx, message)), nextCursor };
+}
+
+// The last exchange, if it is recent enough for a follow-up to lean on.
+export async function lastExchange(ctx) {
+  const last = await ownMessages(ctx).selectAll().orderBy('id', 'desc').limit(1).executeTakeFirst();
+  return last?.createdAt > addSeconds(ctx.now, -FOLLOW_UP_SECONDS) && mayViewAll(ctx, last.areas) ? last : undefined;
+}
+
+export function saveMessage(ctx, message) {
+  return ctx.transact(async (tx) => {
+    const oldestKept = ownMessages(tx)
+      .select('id')
+      .orderBy('id', 'desc')
+      .limit(1)
+      .offset(LIMITS.assistantHistory - 2);
+    await tx.db
+      .deleteFrom('assistantMessages')
+      .where('userId', '=', ctx.user.id)
+      .where('id', '<', oldestKept)
+      .execute();
+    return tx.db.create('assistantMessages', { ...message, userId: ctx.user.id });
+  });
+}
+
+export const clearMessages = (ctx) =>
+  ctx.db.deleteFrom('assistantMessages').where('userId', '=', ctx.user.id).execute();

@@ -1,0 +1,2 @@
+export { askAssistant, suggestQuestions } from './ask.js';
+export { clearMessages, listMessages } from './history.js';

@@ -1,0 +1,59 @@
+import { flawOf, planOf } from '../query/plan.js';
+import { SUBJECTS } from '../query/subjects/index.js';
+import { Clues, is } from './clues.js';
+import { readGroup, readRank } from './grouping.js';
+import { readAsk, readMeasure, readThresholds } from './measures.js';
+import { sideOf } from './sides.js';
+import { readNames, readStates } from './states.js';
+import { readTimes } from './timing.js';
+import { topicOf } from './topics.js';
+
+// "Clients with no invoices" and "what hasn't sold" ask for those that nothing matches.
+function readWithout(clues, plan, subject) {
+  const hasHead = clues.has('who noun.clients noun.suppliers noun.items') || plan.groupBy;
+  if (!hasHead || subject.lists || plan.subject === 'stockLevels') return;
+  const denied = [plan.anchor, ...clues.list.filter((clue) => is(clue, 'verb'))].find((clue) => {
+    const negation = clue && clues.negationOf(clue);
+    return is(negation, 'no') || (negation && clue === plan.anchor);
+  });
+  plan.without = Boolean(denied && clues.takeNegation(denied)) || clues.has('is.inactive');
+}
+
+// "Has Harbour paid its last invoice?" asks how that invoice stands, not for the last one that was paid.
+function asksHowOneStands(clues, plan) {
+  return clues.has('yesNo') && plan.anchor?.singular && is(clues.before(plan.anchor), 'rank');
+}
+
+// Makes one plan of a question's clues. It stands only if `leftover` is empty.
+export function compose(list, { today, currency }) {
+  const clues = new Clues(list);
+  const side = sideOf(clues);
+  const topic = topicOf(clues, side);
+  if (!topic) return { leftover: clues.leftover() };
+
+  const subject = SUBJECTS[topic.subject];
+  const draft = { states: [], notStates: [], refs: [], periods: [], thresholds: [], ...topic };
+  readWithout(clues, draft, subject);
+  if (asksHowOneStands(clues, draft)) clues.takeAll('is verb.pay');
+  if (is(draft.anchor, 'verb.contact')) draft.states.push('contact');
+  readStates(clues, draft, subject);
+  readNames(clues, draft, subject);
+  readGroup(clues, draft, subject, side);
+  readMeasure(clues, draft, subject);
+  readRank(clues, draft, subject);
+  readTimes(clues, draft, subject, today);
+  readAsk(clues, draft, subject);
+  readThresholds(clues, draft, subject, currency);
+  if (!draft.order && clues.has('when') && is(draft.anchor, 'verb') && draft.refs.length && !draft.groupBy) {
+    draft.order = { by: Object.keys(subject.dates)[0], direction: 'desc' };
+  }
+
+  const { anchor: _anchor, head: _head, isStock: _isStock, ...parts } = draft;
+  // Days past due may have made the invoices unpaid ones, whose figure is their balance.
+  const plan = planOf({
+    ...parts,
+    measure: clues.has('of') || !('unpaid' in subject.states) ? parts.measure : undefined,
+  });
+  const leftover = clues.leftover();
+  return { plan, leftover: leftover.length === 0 && flawOf(plan) ? list : leftover };
+}

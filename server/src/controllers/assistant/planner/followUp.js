@@ -1,0 +1,53 @@
+import { is } from './clues.js';
+
+const TOPIC = 'noun verb we us side who of';
+const PARTIES = 'noun.clients noun.suppliers';
+const has = (list, tags) => list.some((clue) => is(clue, tags));
+const without = (list, tags) => list.filter((clue) => !is(clue, tags));
+
+// What a new clue replaces in the question before it.
+const SLOTS = ['period days ever versus', 'ask', 'rank many', 'number', 'threshold', 'per unit group', 'of'];
+
+// A question leans on the last one only when it says so, or cannot stand alone.
+export function leansOnEarlier(list) {
+  const refersBack = has(list, 'those') || (has(list, 'they') && !has(list, `name who ${PARTIES}`));
+  const isNarrowing = is(list[0], 'only') || (is(list.at(-1), 'only') && !has(list, 'noun verb'));
+  const isWhole = has(list, 'ask who which') && has(list, 'noun verb');
+  const isFragment =
+    list.length > 0 &&
+    !has(without(list, PARTIES), 'noun verb is name of.balance of.tax soft.cash who where') &&
+    has(list, 'period days threshold per group by rank ask of ever');
+  const isShortFragment =
+    isFragment &&
+    !(has(list, PARTIES) && !has(list, 'per by')) &&
+    !(has(list, 'rank.best rank.worst') && has(list, 'unit')) &&
+    !has(list, 'group.age of.winRate of.daysToPay of.credit');
+  return refersBack || isNarrowing || (is(list[0], 'follow and') && !isWhole) || isShortFragment;
+}
+
+// The earlier question's clues, with those of the follow-up put in their places.
+export function merged(earlier, followUp) {
+  const fresh = without(followUp, 'follow only those they').filter((clue, at) => at > 0 || !is(clue, 'and'));
+  const narrows = has(followUp, 'only those');
+  const isGrouping = has(fresh, 'per by') && !has(without(fresh, PARTIES), 'noun');
+  let kept = earlier;
+  for (const slot of SLOTS)
+    if (has(fresh, slot) && !(slot.includes('versus') && has(fresh, 'versus'))) kept = without(kept, slot);
+  if (has(fresh, 'ask.count ask.sum') && !has(fresh, 'rank'))
+    kept = has(followUp, 'they') ? without(kept, 'rank') : kept;
+  if (has(fresh, 'is verb.pay') && !narrows)
+    kept = without(kept, `is not ${has(kept, 'noun') ? 'verb.pay verb.owe' : ''}`);
+  if (has(fresh, 'noun verb') && !narrows && !isGrouping) {
+    const isSameKind = has(fresh, 'noun') && has(kept, 'noun') && !has(fresh, 'verb ask which');
+    const keepsNoun =
+      !has(fresh, 'noun') && has(fresh, 'verb.pay') && has(kept, 'noun.invoices') && !has(fresh, 'ask we');
+    const swapsParty = has(fresh, PARTIES) && !has(without(fresh, PARTIES), 'noun verb');
+    if (swapsParty) kept = [...fresh.filter((it) => is(it, PARTIES)), ...without(kept, `${PARTIES} who we us side`)];
+    else if (!keepsNoun)
+      kept = without(kept, isSameKind ? TOPIC : `${TOPIC} is not no rank number threshold days ask which`);
+    if (swapsParty) return [...kept, ...without(fresh, PARTIES)];
+  }
+  const [name, earlierName] = [fresh, kept].map((list) => list.find((clue) => is(clue, 'name')));
+  if (!name || !earlierName || has(fresh, 'versus except')) return [...kept, ...fresh];
+  return [...kept.map((clue) => (clue === earlierName ? name : clue)), ...fresh.filter((clue) => clue !== name)];
+}

@@ -1,0 +1,135 @@
+import { canGroup } from '../query/plan.js';
+import { is, nameOf } from './clues.js';
+
+const GROUP_OF_NOUN = {
+  clients: 'client',
+  suppliers: 'client',
+  items: 'item',
+  warehouses: 'warehouse',
+  accounts: 'account',
+  employees: 'employee',
+};
+const SIZE_RANKS = {
+  most: 'desc',
+  biggest: 'desc',
+  best: 'desc',
+  sorted: 'desc',
+  least: 'asc',
+  smallest: 'asc',
+  worst: 'asc',
+};
+const USUAL_TOP = 10;
+
+function groupNamedBy(clue, subject) {
+  const name = is(clue, 'noun') ? GROUP_OF_NOUN[nameOf(clue)] : is(clue, 'unit group') && nameOf(clue);
+  const known = name === 'employee' && !canGroup(subject, name) ? 'user' : name;
+  return known && canGroup(subject, known) ? known : undefined;
+}
+
+// Whether "clients" is what the question asks for, as in "clients who owe us" but not "what do clients owe us".
+function isHead(clues, noun, plan) {
+  if (is(clues.before(noun, 'number our is'), 'rank which ask.count') || plan.without) return true;
+  if (noun.singular && is(clues.after(noun), 'noun')) return false;
+  const comesFirst = !plan.anchor || clues.precedes(noun, plan.anchor);
+  return (
+    (comesFirst && !clues.has('ask.sum ask.average')) || is(clues.after(noun), 'that who with') || clues.has('rank')
+  );
+}
+
+// "Who has the biggest invoice" asks for one invoice. "Who has the most invoices" asks for a count by client.
+function ranksRecords(clues, plan, subject) {
+  const rank = clues.find('rank');
+  if (!rank || subject.isFigure) return false;
+  const next = clues.after(rank, 'number is verb');
+  return (
+    (next === plan.anchor && is(next, 'noun') && !is(rank, 'rank.most rank.least')) ||
+    (is(rank, 'rank.newest') && !is(next, 'noun'))
+  );
+}
+
+export function readGroup(clues, plan, subject, side) {
+  const take = (clue) => {
+    plan.groupBy = groupNamedBy(clue, subject);
+    plan.head = clues.use(clue);
+  };
+  for (const link of clues.all('per by')) {
+    const next = clues.after(link, 'our');
+    const isAgent = is(link, 'by') && is(clues.before(link), 'verb') && is(next, 'noun') && !next.singular;
+    if (!plan.head && !isAgent && groupNamedBy(next, subject)) take((clues.use(link), next));
+  }
+  const time = clues.find('group') ?? (clues.has('rank which') && clues.find('unit'));
+  if (!plan.head && time && groupNamedBy(time, subject)) take(time);
+
+  const ownParty =
+    subject.areas.includes('crm') || subject.areas.includes('helpdesk') || side === 'sales' ? 'clients' : 'suppliers';
+  for (const noun of clues.all('noun').filter((it) => groupNamedBy(it, subject))) {
+    if (is(noun, 'noun.clients noun.suppliers') && nameOf(noun) !== ownParty) continue;
+    const isAsked = is(noun, 'noun.warehouses') || isHead(clues, noun, plan);
+    const countsUnits = is(noun, 'noun.items') && clues.has('ask.count') && !plan.without;
+    if (!plan.head && !plan.groupBy && isAsked && !countsUnits && !ranksRecords(clues, plan, subject)) take(noun);
+    else if (
+      !isAsked ||
+      countsUnits ||
+      ranksRecords(clues, plan, subject) ||
+      plan.groupBy === groupNamedBy(noun, subject)
+    )
+      clues.use(noun);
+  }
+  const who = clues.takeAll('who')[0];
+  const whom = subject.who === undefined ? 'client' : subject.who;
+  const isAsked = who && !plan.groupBy && !ranksRecords(clues, plan, subject);
+  if (isAsked && whom && canGroup(subject, whom))
+    plan.groupBy = clues.has('is.assigned') && canGroup(subject, 'user') ? 'user' : whom;
+  else if (isAsked && clues.has('rank.most rank.least'))
+    plan.groupBy = ['employee', 'client'].find((it) => canGroup(subject, it));
+}
+
+function orderOf(clues, plan, subject, rank) {
+  const kind = nameOf(rank);
+  const next = clues.after(rank, 'number is verb ask.count');
+  const dateNames = Object.keys(subject.dates);
+  const isLate = plan.states.includes('overdue');
+  const ranksRecordsByCount =
+    plan.groupBy && next === plan.anchor && is(next, 'noun') && !next.singular && !subject.isFigure;
+  const isMostLate =
+    kind === 'most' &&
+    isLate &&
+    is(clues.after(rank), 'is.overdue') &&
+    !ranksRecordsByCount &&
+    !clues.has('ask.sum money of.balance');
+  if (kind === 'longest' || isMostLate || (kind === 'oldest' && isLate)) {
+    return { by: 'due' in subject.dates && plan.states.length ? 'due' : dateNames[0], direction: 'asc' };
+  }
+  if (kind === 'next') {
+    return { by: dateNames.find((name) => subject.dates[name].looksAhead), direction: 'asc', fromToday: true };
+  }
+  if (kind === 'oldest' || kind === 'newest') {
+    const isByPayment = plan.states.includes('paid') && 'paid' in subject.dates;
+    return { by: isByPayment ? 'paid' : dateNames[0], direction: kind === 'oldest' ? 'asc' : 'desc' };
+  }
+  const counts =
+    (ranksRecordsByCount && ['most', 'least'].includes(kind) && !clues.has('ask.sum of')) ||
+    clues.has('ask.count of.often');
+  const byCount = plan.groupBy && (!plan.measure || (counts && plan.measure !== 'qty'));
+  return { by: byCount ? 'count' : plan.measure, direction: SIZE_RANKS[kind] };
+}
+
+export function readRank(clues, plan, subject) {
+  const rank = clues.find('rank.oldest rank.newest rank.longest') ?? clues.find('rank');
+  if (!rank) return;
+  const order = orderOf(clues, plan, subject, rank);
+  if (!order.by || !order.direction) return;
+  const agrees = (it) => it === rank || is(it, 'rank.best') || SIZE_RANKS[nameOf(it)] === order.direction;
+  const ranks = clues
+    .all('rank')
+    .filter(agrees)
+    .map((it) => clues.use(it));
+  if (order.by === 'count') clues.takeAll('ask.count of.often');
+  const number = clues.all('number').find((it) => !it.isMoney && Number.isInteger(it.value) && it.value > 0);
+  const noun = plan.head ?? plan.anchor;
+  const isSorting = clues.has('many') || ranks.every((it) => is(it, 'rank.sorted'));
+  const isPlural = is(noun, 'noun unit') && !noun.singular && !(plan.groupBy && !plan.head);
+  plan.order = order;
+  plan.limit =
+    clues.use(number)?.value ?? (isSorting ? undefined : isPlural || clues.has('soft.plural') ? USUAL_TOP : 1);
+}

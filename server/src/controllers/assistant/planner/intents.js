@@ -1,0 +1,77 @@
+import { Clues, is, nameOf } from './clues.js';
+
+const DOCUMENT_NOUNS = 'noun.invoices noun.proposals noun.returns noun.documents';
+const TYPES = {
+  invoices: ['salesInvoice', 'purchaseInvoice'],
+  proposals: ['proposal', 'proposal'],
+  returns: ['salesReturn', 'purchaseReturn'],
+};
+const ABOUT_A_DOCUMENT = `${DOCUMENT_NOUNS} noun.clients noun.suppliers noun.items noun.payments verb is of ask who brief group.status not or name.client unit.day rank.longest field`;
+
+export const documentTypeOf = (clues, noun) =>
+  TYPES[nameOf(noun)]?.[Number(clues.has('side.purchases side.usuallyPurchases noun.suppliers'))];
+
+// "Invoice Harbour 500 for repairs" is an order, though it has no verb of its own.
+function isOrderToInvoice(clues) {
+  const [first, second] = clues.list.filter((clue) => !is(clue, 'side'));
+  return is(first, 'noun.invoices noun.proposals') && first.singular && is(second, 'name') && clues.has('number');
+}
+
+function writing(clues) {
+  if (!clues.has('do') && !isOrderToInvoice(clues)) return null;
+  if (clues.has('do.compose')) return { intent: 'compose' };
+  return { intent: 'write', creates: !clues.has('do.change') };
+}
+
+function aboutDocument(clues) {
+  const [document, other] = clues.takeAll('document');
+  if (!document || other) return null;
+  const asks = (tags) => clues.has(tags);
+  const asksBalance =
+    asks('verb.owe is.unpaid of.balance is.overdue is.open is.inStock') || (asks('is.due') && !asks('when'));
+  const asksPaid = asks('verb.pay verb.collect noun.payments') && asks('ask.sum') && !asks('not');
+  const figure =
+    (asksBalance && 'balance') ||
+    (asksPaid && 'paidAmount') ||
+    (asks('of.tax') && 'taxTotal') ||
+    (asks('of.net') && 'subtotal');
+  clues.takeAll(ABOUT_A_DOCUMENT);
+  return { intent: 'document', document, figure: figure || 'total' };
+}
+
+function aboutClient(clues) {
+  const name = clues.take('name.client');
+  const field = clues.take('field');
+  clues.takeAll('brief who field group.status');
+  if (clues.find('noun.clients noun.suppliers')?.singular) clues.take('noun.clients noun.suppliers');
+  // "Harbour's email" is an address. "Emails with Harbour" are in the log.
+  const isAddress = clues.find('noun.interactions')?.singular && clues.has('is.email') && !clues.has('rank when');
+  if (isAddress) clues.takeAll('noun.interactions is.email');
+  return name && { intent: 'brief', client: name.match, field: isAddress ? 'email' : nameOf(field) };
+}
+
+function overview(clues, { today }) {
+  const includesToday = ({ value }) => value.from <= today && today <= value.to && ['day', 'week'].includes(value.unit);
+  if (clues.takeAll('attention').length) {
+    clues
+      .all('period')
+      .filter(includesToday)
+      .forEach((clue) => clues.use(clue));
+    clues.takeAll('brief is.urgent rank.oldest');
+    return { intent: 'attention' };
+  }
+  if (clues.takeAll('brief').length) return { intent: 'overview', period: clues.take('period')?.value };
+  return (clues.takeAll('help').length > 0 || clues.list.length === 0) && { intent: 'help' };
+}
+
+// Questions that are not a plan over one subject. As with a plan, every word must be accounted for.
+export function intentOf(list, setting) {
+  const order = writing(new Clues(list));
+  if (order) return order;
+  for (const read of [aboutDocument, aboutClient, overview]) {
+    const clues = new Clues(list);
+    const found = read(clues, setting);
+    if (found && clues.leftover().length === 0) return found;
+  }
+  return null;
+}

@@ -1,0 +1,75 @@
+import { memoize } from '#domain/memoize.js';
+import { fold } from '#domain/text.js';
+
+const CHOICE = /\{([^{}[\]]*)\}|\[([^{}[\]]*)\]/;
+const ENDING = /\(([^()]*)\)/;
+
+// "[the] {top|best} client(s)" stands for eight phrases. In "inquir(y/ies)" the first ending is the singular.
+function expand(pattern) {
+  const choice = CHOICE.exec(pattern);
+  if (choice) {
+    const options = choice[1]?.split('|') ?? ['', ...choice[2].split('|')];
+    return options.flatMap((option) => expand(pattern.replace(CHOICE, () => option)));
+  }
+  const ending = ENDING.exec(pattern)?.[1];
+  if (ending === undefined) return [{ text: pattern }];
+  const [one, many] = ending.includes('/') ? ending.split('/') : ['', ending];
+  return [{ text: pattern.replace(ENDING, one), singular: true }, { text: pattern.replace(ENDING, many) }];
+}
+
+// A phrase that is listed twice has its later meaning.
+function phrasesOf(tables) {
+  const phrases = new Map();
+  for (const [meaning, patterns] of tables.flatMap(Object.entries)) {
+    const tags = meaning === 'filler' ? [] : meaning.split(' ');
+    for (const { text, singular } of fold(patterns).split(',').flatMap(expand)) {
+      const phrase = text.match(/[^\s'-]+/g)?.join(' ');
+      if (phrase) phrases.set(phrase, { tags, singular });
+    }
+  }
+  return phrases;
+}
+
+// A language's vocabulary, ready for look-up. It is loaded when first needed.
+export const lexiconOf = memoize(async (language) => {
+  const { tables, openers } = await import(`../vocabulary/${language}/index.js`);
+  const phrases = phrasesOf(tables);
+  const split = [...phrases.keys()].map((phrase) => phrase.split(' '));
+  return {
+    language,
+    phrases,
+    openers: phrasesOf([openers]),
+    words: new Set(split.flat()),
+    longest: split.reduce((most, phrase) => Math.max(most, phrase.length), 0),
+  };
+});
+
+export const isFiller = (lexicon, word) => lexicon.phrases.get(word)?.tags.length === 0;
+
+function longestAt(phrases, tokens, at, most) {
+  for (let length = Math.min(most, tokens.length - at); length > 0; length -= 1) {
+    const span = tokens.slice(at, at + length);
+    const entry = span.every((token) => !token.name) && phrases.get(span.map((token) => token.word).join(' '));
+    if (entry) return { ...entry, length };
+  }
+  return null;
+}
+
+// Turns tokens into clues, each { tag, first, last }, taking the longest phrase each time. Filler leaves no clue.
+export function cluesOf(lexicon, tokens) {
+  const clues = [];
+  for (let at = 0; at < tokens.length;) {
+    const { name, type } = tokens[at];
+    const phrase = longestAt(lexicon.phrases, tokens, at, lexicon.longest);
+    // "Send" asks for a change at the start of a sentence, but not in "how many did we send".
+    const opener =
+      clues.every(({ tag }) => tag === 'follow') && longestAt(lexicon.openers, tokens, at, lexicon.longest);
+    const found = opener && opener.length >= (phrase?.length ?? 0) ? opener : phrase;
+    const span = { first: at, last: name?.last ?? at + (found?.length ?? 1) - 1 };
+    if (name) clues.push({ tag: 'name', matches: name.matches, ...span });
+    else if (found) clues.push(...found.tags.map((tag) => ({ tag, singular: found.singular, ...span })));
+    else clues.push({ tag: type === 'word' ? 'unknown' : `typed.${type}`, ...span });
+    at = span.last + 1;
+  }
+  return clues;
+}

@@ -1,0 +1,87 @@
+import Big from 'big.js';
+import { fromMajorText } from '#domain/money.js';
+import { defaultMeasure, TIME_GROUPS } from '../query/plan.js';
+import { is, nameOf } from './clues.js';
+
+// Other words for a measure, in the order in which a subject is asked for them.
+const ALSO = { gross: ['total'], price: ['total'], balance: ['amount'], worth: ['value'], cost: ['total'] };
+
+function stockMeasure(clues, plan) {
+  const isAboutOne = clues.has('name.item');
+  if (clues.take('of.worth') || (clues.has('money') && !clues.has('of')))
+    return isAboutOne && !plan.isStock && !clues.has('is.inStock name.warehouse') ? 'price' : 'value';
+  if (plan.isStock && clues.take('of.cost')) return 'value';
+  if (plan.isStock || clues.has('is.inStock') || (isAboutOne && clues.has('ask.count'))) return 'qty';
+  if (isAboutOne && clues.has('ask.sum')) return 'price';
+  return clues.find('threshold')?.isMoney ? 'price' : undefined;
+}
+
+export function readMeasure(clues, plan, subject) {
+  const isStock = 'value' in subject.measures;
+  if (isStock && plan.isStock && clues.has('of.cost')) plan.measure = stockMeasure(clues, plan);
+  for (const clue of clues.all('of')) {
+    const name = [nameOf(clue), ...(ALSO[nameOf(clue)] ?? [])].find((it) => it in subject.measures);
+    if (!name || (isStock && is(clue, 'of.worth')) || (plan.measure ?? name) !== name) continue;
+    plan.measure = name;
+    clues.use(clue);
+  }
+  if (isStock) plan.measure ??= stockMeasure(clues, plan);
+  if (plan.measure === 'balance' && 'unpaid' in subject.states && plan.states.length === 0) plan.states.push('unpaid');
+  const countsUnits = clues.has('ask.count') && !plan.head;
+  const sellsMost =
+    plan.groupBy === 'item' &&
+    clues.has('rank.most rank.least') &&
+    is(plan.anchor, 'verb.sell verb.buy') &&
+    !clues.has('money ask.sum noun.revenue');
+  if ('qty' in subject.measures && subject.isFigure && (countsUnits || sellsMost)) plan.measure ??= 'qty';
+  plan.measure ??= defaultMeasure(subject, plan.states);
+  if (plan.measure) clues.takeAll('of.worth');
+}
+
+export function readAsk(clues, plan, subject) {
+  const [average, count, sum] = ['ask.average', 'ask.count', 'ask.sum'].map((tag) => clues.find(tag));
+  const isQuantity =
+    subject.measures[plan.measure]?.unit !== 'money' &&
+    plan.measure &&
+    (subject.isFigure || !plan.anchor || (plan.subject === 'shifts' && clues.has('of.hours')));
+  const countsGroups = Boolean(count && plan.head && clues.after(count, 'is our') === plan.head);
+  if (average && (plan.groupBy || (plan.measure && !subject.isFigure))) {
+    plan.ask = (clues.use(average), 'average');
+    plan.averageEach = Boolean(plan.groupBy) && !subject.isFigure && !count && Boolean(plan.anchor?.singular);
+  }
+  if (count && (!subject.isFigure || countsGroups || isQuantity)) {
+    clues.takeAll('ask.count');
+    Object.assign(plan, { countsGroups, countEach: !countsGroups && !isQuantity });
+    plan.ask ??= isQuantity && !countsGroups ? 'sum' : 'count';
+  }
+  if (sum) {
+    clues.takeAll('ask.sum');
+    plan.ask ??= plan.measure ? 'sum' : 'count';
+  }
+}
+
+export function readThresholds(clues, plan, subject, currency) {
+  const exact = clues.all('number').filter((it) => it.isMoney || is(clues.before(it), 'for'));
+  for (const clue of [...clues.all('threshold'), ...exact]) {
+    const limits = clue.limits ?? [['=', clue.value]];
+    const isGrouped = Boolean(plan.groupBy) && !TIME_GROUPS.includes(plan.groupBy) && !plan.without;
+    const counts =
+      !clue.isMoney && is(clues.after(clue, 'is verb.pay'), 'noun soft.times') && isGrouped && !subject.isFigure;
+    const isOfRecords = is(plan.anchor, 'noun') && !subject.isFigure && clues.precedes(plan.anchor, clue);
+    const { unit } = subject.measures[plan.measure] ?? {};
+    if (!counts && (!unit || (clue.isMoney && unit !== 'money'))) continue;
+    if (!counts && !clue.isMoney && unit === 'money' && is(clues.after(clue), 'noun soft.times')) continue;
+    if (plan.groupBy && !isGrouped && !isOfRecords && !plan.without) continue;
+    const valueOf = (value) => (!counts && unit === 'money' ? fromMajorText(Big(value).toFixed(), currency) : value);
+    const perGroup = counts || (isGrouped && !isOfRecords);
+    plan.thresholds.push(
+      ...limits.map(([op, value]) => ({
+        measure: counts ? 'count' : plan.measure,
+        op,
+        value: valueOf(value),
+        perGroup,
+      })),
+    );
+    clues.use(clue);
+  }
+}

@@ -1,0 +1,214 @@
+import { fold } from '#domain/text.js';
+import { nameFinder } from '../query/directories.js';
+import { is } from './clues.js';
+import { cluesOf, isFiller } from './lexicon.js';
+import { correctionOf, isWithinSlips } from './spelling.js';
+import { tokensOf, wordsOf } from './tokens.js';
+
+const LONGEST_NAME = 8;
+const LONGEST_RUN = 4;
+const MOST_SEARCHES = 12;
+const JOINERS = new Set(['&', '+', 'and', 'y', 'et', 'und']);
+
+const stem = (word) => word.replace(/(ves|fe)$/, 'f').replace(/(?<=\p{L}{3})(ies|es|en|s|e|y|x)$/u, '');
+const isSame = (typed, word) => typed === word || (JOINERS.has(typed) && JOINERS.has(word));
+
+function isLike(typed, word) {
+  if (isSame(typed, word) || typed === `${word}s` || stem(typed) === stem(word)) return true;
+  if (typed.length < 4 || /\d/.test(typed)) return false;
+  const slips = typed.length > 7 ? 2 : 1;
+  return word.startsWith(typed) || ((typed.length > 4 || typed[0] === word[0]) && isWithinSlips(typed, word, slips));
+}
+
+// How much of the question a name covers, growing outward from the tokens that it must hold.
+function fitOf(name, { tokens, lexicon }, anchor, alike) {
+  const words = wordsOf(name);
+  const places = tokens
+    .slice(anchor.first, anchor.last + 1)
+    .map(({ word }) => words.findIndex((it) => alike(word, it)));
+  if (places.includes(-1)) return null;
+  const span = { ...anchor };
+  const covered = new Set(places);
+  for (const [edge, step, place] of [
+    ['first', -1, Math.min(...places)],
+    ['last', 1, Math.max(...places)],
+  ]) {
+    for (let at = place + step; words[at] && tokens[span[edge] + step] && !tokens[span[edge] + step].name; at += step) {
+      const { word } = tokens[span[edge] + step];
+      if (JOINERS.has(words[at]) && !JOINERS.has(word)) continue;
+      if (!(lexicon.words.has(word) ? isSame : isLike)(word, words[at])) break;
+      covered.add(at);
+      span[edge] += step;
+    }
+  }
+  const counts = (word) => !isFiller(lexicon, word) && !JOINERS.has(word);
+  const held = words.filter((word, at) => covered.has(at) && counts(word)).length;
+  const isWhole = words.every((word, at) => covered.has(at) || JOINERS.has(word));
+  return { ...span, isWhole, score: 2 * held + Number(isWhole && !covered.has(-1)) };
+}
+
+// The candidates that cover the most. Several are a question for the user, never a guess.
+function bestAmong(candidates, reading, anchor, alike) {
+  const fitted = candidates.flatMap(({ aliases, ...match }) => {
+    const fits = [match.name, ...aliases].map((name) => fitOf(name, reading, anchor, alike)).filter(Boolean);
+    return fits.length ? [{ match, ...fits.reduce((a, b) => (b.score > a.score ? b : a)) }] : [];
+  });
+  const top = Math.max(...fitted.map(({ score }) => score));
+  const best = [...new Map(fitted.filter(({ score }) => score === top).map((it) => [it.match.id, it])).values()];
+  const matches = best.map(({ match, isWhole }) => ({ ...match, isAmongMany: match.isAmongMany && !isWhole }));
+  return best.length ? { first: best[0].first, last: best[0].last, isWhole: best[0].isWhole, matches } : null;
+}
+
+const spansOf = (first, last, longest) =>
+  Array.from(
+    { length: Math.min(longest, last - first + 1) },
+    (_, at) => Math.min(longest, last - first + 1) - at,
+  ).flatMap((length) =>
+    Array.from({ length: last - first + 2 - length }, (_, at) => ({
+      first: first + at,
+      last: first + at + length - 1,
+    })),
+  );
+
+const isFree = (tokens, { first, last }) => tokens.slice(first, last + 1).every((token) => !token.name);
+const claim = (tokens, name) => tokens.slice(name.first, name.last + 1).forEach((token) => (token.name = name));
+
+const unknownIn = ({ tokens, lexicon }) =>
+  new Set(cluesOf(lexicon, tokens).flatMap((clue) => (is(clue, 'unknown') ? [clue.first] : [])));
+
+// Names typed in full, and starts of names, even when they are made of everyday words: "Best Buy", "Client 12".
+async function claimTypedOut(reading) {
+  const { question, tokens, lexicon, finder } = reading;
+  const textOf = ({ first, last }) => fold(question.slice(tokens[first].start, tokens[last].end));
+  const says = ({ first, last }) => tokens.slice(first, last + 1).filter(({ word }) => !isFiller(lexicon, word)).length;
+  const spans = spansOf(0, tokens.length - 1, LONGEST_NAME).filter(says);
+  const unknown = unknownIn(reading);
+  const isOdd = ({ first, last }) => [...unknown].some((at) => at >= first && at <= last);
+  const isPair = (span) => span.last === span.first + 1 && says(span) === 2 && /^[\p{L} ]+$/u.test(textOf(span));
+  const pairs = spans.filter((span) => isPair(span) && !isOdd(span) && !lexicon.phrases.has(textOf(span)));
+  if (spans.length === 0) return;
+  const found = [
+    ...(await finder.named(spans.flatMap((span) => [textOf(span), `${textOf(span)}.`, `${textOf(span)})`]))),
+    ...(pairs.length ? await finder.startingWith(pairs.map((pair) => `${textOf(pair)} `)) : []),
+  ].map((match) => ({ match, words: `${wordsOf(match.name).join(' ')} ` }));
+  for (const span of spans) {
+    const typed = `${tokens
+      .slice(span.first, span.last + 1)
+      .map(({ word }) => word)
+      .join(' ')} `;
+    const fitting = found.filter(({ words }) => (pairs.includes(span) ? words.startsWith(typed) : words === typed));
+    // A word beside the span may belong to a longer name, which the search for unknown words will find.
+    const mayGrow =
+      unknown.has(span.first - 1) || unknown.has(span.last + 1) || (isOdd(span) && span.first === span.last);
+    if (fitting.length === 0 || mayGrow || !isFree(tokens, span)) continue;
+    const name = bestAmong(
+      fitting.map(({ match }) => ({ ...match, aliases: [] })),
+      reading,
+      span,
+      isSame,
+    );
+    const doubt = span.first === span.last ? 'unlikely' : 'likely';
+    claim(tokens, { ...name, doubt: isOdd(span) ? undefined : doubt });
+  }
+}
+
+// An everyday word that stands where a name would: "what does May owe", "invoices for Bill".
+function suspectsIn({ tokens, lexicon }) {
+  const clues = cluesOf(
+    lexicon,
+    tokens.map((token) => ({ ...token, name: undefined })),
+  );
+  const isCapital = (at) => /^\p{Lu}\p{Ll}/u.test(tokens[at].typed);
+  const capitalisesMost =
+    lexicon.language === 'de' || tokens.filter((_, at) => isCapital(at)).length > tokens.length * 0.7;
+  return tokens.flatMap((token, at) => {
+    const own = clues.find(({ first, last }) => first <= at && at <= last);
+    const next = clues.find(({ first }) => first > at);
+    const before = clues.findLast(({ last }) => last < at);
+    const acts =
+      next?.first === at + 1 && is(next, 'verb.owe verb.pay verb.buy verb.spend') && !clues.some((it) => is(it, 'we'));
+    const isAlone = !own || own.first === own.last;
+    const isActor =
+      acts &&
+      isAlone &&
+      is(own, 'month noun rank do ask.sum future beyond') &&
+      (!before || is(before, 'which ask tense yesNo'));
+    const isProper = at > 0 && isCapital(at) && !capitalisesMost && !is(own, 'month weekday we quarter');
+    const isSubject = isActor && (tokens[at + 1].word.match(/^(owes?|pay|buy|spend)$/) || isCapital(at)) && at > 0;
+    return token.word.length > 2 && lexicon.words.has(token.word) && (isProper || isSubject) ? [at] : [];
+  });
+}
+
+async function claimSuspects(reading) {
+  const { tokens, finder } = reading;
+  for (const at of suspectsIn(reading).slice(0, LONGEST_RUN)) {
+    if (tokens[at].name?.doubt === 'unlikely') tokens[at].name.doubt = 'likely';
+    if (tokens[at].name) continue;
+    const starting = (await finder.holding([tokens[at].word])).filter(
+      ({ name }) => wordsOf(name)[0] === tokens[at].word,
+    );
+    const name = bestAmong(starting, reading, { first: at, last: at }, isSame);
+    if (name) claim(tokens, { ...name, doubt: 'likely' });
+  }
+}
+
+// Looks for each run of unknown words, whole and then in parts.
+async function claimUnknown(reading, loosely) {
+  const { tokens, finder } = reading;
+  const unknown = unknownIn(reading);
+  const isUnknown = ({ first, last }) => tokens.slice(first, last + 1).every((_, at) => unknown.has(first + at));
+  for (const span of spansOf(0, tokens.length - 1, LONGEST_RUN)
+    .filter(isUnknown)
+    .slice(0, MOST_SEARCHES)) {
+    if (!isFree(tokens, span)) continue;
+    const words = tokens.slice(span.first, span.last + 1).map(({ word }) => word);
+    if (!words.every((word) => /^[\p{L}\p{M}]+$/u.test(word))) continue;
+    // A number that follows may be part of the name, and narrows a search that would find too many.
+    const number = /^\d+$/.test(tokens[span.last + 1]?.word) && tokens[span.last + 1].word;
+    const candidates = [
+      ...(number ? await finder.holding([...words, number], loosely) : []),
+      ...(await finder.holding(words, loosely)),
+    ];
+    const name = bestAmong(candidates.toReversed(), reading, span, loosely ? isLike : isSame);
+    if (name) claim(tokens, name);
+  }
+}
+
+function corrected({ tokens, lexicon }) {
+  const unknown = unknownIn({ tokens, lexicon });
+  const fixed = tokens.flatMap((token, at) => {
+    const words = (unknown.has(at) && correctionOf(lexicon, token.word)) || [token.word];
+    return words.map((word) => ({ ...token, word }));
+  });
+  // Splitting a word moves the names that follow it.
+  for (const { name } of fixed.filter((token) => token.name)) {
+    Object.assign(name, {
+      first: fixed.findIndex((it) => it.name === name),
+      last: fixed.findLastIndex((it) => it.name === name),
+    });
+  }
+  return fixed;
+}
+
+// The question's tokens with typos corrected, and with `name` set on those that name a record.
+// An exact name wins over a corrected word, and that over a name spelled nearly right.
+export async function withNames(reading) {
+  await claimTypedOut(reading);
+  const doubtful = reading.tokens.map(({ name }) => name?.doubt && name);
+  reading.tokens.forEach((token, at) => doubtful[at] && delete token.name);
+  await claimUnknown(reading, false);
+  for (const name of doubtful) if (name && isFree(reading.tokens, name)) claim(reading.tokens, name);
+  await claimSuspects(reading);
+  const tokens = corrected(reading);
+  await claimUnknown({ ...reading, tokens }, true);
+  return tokens;
+}
+
+// The records that a name on its own may mean.
+export async function recordsNamed(ctx, typed) {
+  const lexicon = { phrases: new Map(), openers: new Map(), words: new Set(), longest: 0 };
+  const tokens = await withNames({ question: typed, tokens: tokensOf(typed), lexicon, finder: nameFinder(ctx) });
+  return tokens.length > 0 && tokens.every(({ name }) => name === tokens[0].name)
+    ? (tokens[0].name?.matches ?? [])
+    : [];
+}

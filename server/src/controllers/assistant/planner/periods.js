@@ -1,0 +1,148 @@
+import { addDays, addMonths, endOfMonth } from '#domain/dates.js';
+import { moved, whole } from '../query/calendar.js';
+import { is, nameOf, rewriteAll } from './clues.js';
+import { dateOf, recurring } from './dates.js';
+import { isSpan } from './numbers.js';
+
+const OFFSETS = { last: -1, this: 0, next: 1 };
+const MONTHS_IN = { month: 1, quarter: 3, half: 6 };
+const DAYS_AWAY = { yesterday: -1, today: 0, tomorrow: 1 };
+const SOON_DAYS = 7;
+const RECENT_DAYS = 30;
+
+const period = (value, more) => value && { tag: 'period', value, ...more };
+const yearOf = (clue) => (is(clue, 'year') ? clue.value : Number(clue.value.from.slice(0, 4)));
+const isYear = (clue) => is(clue, 'year') || clue.value.unit === 'year';
+
+// "March", "Q2" or "first half" in a given year.
+function partOfYear({ tag }) {
+  const [unit, number] = tag.split('.');
+  return (year) => whole(dateOf(year, (number - 1) * MONTHS_IN[unit] + 1), unit);
+}
+
+function relativeRules(today) {
+  const rolling = (direction, count, unit) => {
+    if (is(direction, 'next')) return period({ from: today, to: moved(today, unit, count) });
+    if (unit === 'quarter') return period({ from: whole(today, unit, -count).from, to: whole(today, unit, -1).to });
+    return period({ from: moved(today, unit, -count), to: today }, { rolling: { count, unit } });
+  };
+  const counted = (direction, number, unit) => isSpan(number) && rolling(direction, number.value, nameOf(unit));
+  const ago = (number, unit) =>
+    (!number || isSpan(number)) && period(whole(today, nameOf(unit), -(number?.value ?? 1)));
+  return [
+    [['day'], (day) => period(whole(today, 'day', DAYS_AWAY[nameOf(day)]))],
+    [['soon'], () => period({ from: today, to: addDays(today, SOON_DAYS) })],
+    [['recently'], () => period({ from: addDays(today, -RECENT_DAYS), to: today })],
+    [['last', 'unit.quarter', 'year'], (_, __, year) => period(whole(dateOf(year.value, 12), 'quarter'))],
+    [['last past next', 'number', 'unit'], counted],
+    [['number', 'last past next', 'unit'], (number, direction, unit) => counted(direction, number, unit)],
+    [['past', 'unit'], (past, unit) => rolling(past, 1, nameOf(unit))],
+    [['this last next', 'unit'], (which, unit) => period(whole(today, nameOf(unit), OFFSETS[which.tag]))],
+    [['unit', 'beforeLast'], (unit) => period(whole(today, nameOf(unit), -2))],
+    [['number?', 'unit', 'ago'], ago],
+    [['ago', 'number?', 'unit'], (_, number, unit) => ago(number, unit)],
+    [['unit', 'soFar'], (unit) => period({ from: whole(today, nameOf(unit)).from, to: today })],
+  ];
+}
+
+function namedRules(today) {
+  const shifted = (which, part) => {
+    const [inYear, year] = [partOfYear(part), Number(today.slice(0, 4))];
+    if (is(which, 'this')) return period(inYear(year));
+    if (is(which, 'next')) return period(inYear(inYear(year).from > today ? year : year + 1));
+    return period(inYear(inYear(year).to < today ? year : year - 1));
+  };
+  const inYear = (part, year) => part.inYear && isYear(year) && period(part.inYear(yearOf(year)));
+  return [
+    [['this last next', 'month quarter half'], shifted],
+    [['month quarter half'], (part) => recurring(today, partOfYear(part))],
+    [['period', 'in?', 'year period'], (part, _, year) => inYear(part, year)],
+    [['year period', 'in?', 'period'], (year, _, part) => inYear(part, year)],
+    [['year'], (year) => period(whole(dateOf(year.value, 1), 'year'))],
+  ];
+}
+
+// "From March to June 2025" gives March the year that puts it first.
+function spanning(start, end) {
+  const [startYear, endYear] = [yearOf(start), yearOf(end)];
+  const ends = end.inYear && !start.inYear ? [startYear, startYear + 1].map(end.inYear) : [end.value];
+  const to = ends.find((it) => it?.to >= start.value.from)?.to;
+  const starts = start.inYear ? [endYear, endYear - 1].map(start.inYear) : [start.value];
+  const from = starts.find((it) => it?.from <= to)?.from;
+  return from && period({ from, to });
+}
+
+function rangeRules(today, comparesPeriods) {
+  const isRange = (lead, link) => !comparesPeriods && (is(link, 'to until') || is(lead, 'between'));
+  const sameMonth = (number, { value }) =>
+    value.unit === 'day' &&
+    number.value <= Number(endOfMonth(value.from).slice(8)) &&
+    period(whole(addDays(value.from, number.value - Number(value.from.slice(8))), 'day'));
+  const daysOfMonth = (start, end) => start && end && spanning(start, end);
+  const bounded =
+    (make) =>
+    (_, { value, ahead }) =>
+      period(make(value), { ahead: ahead && make(ahead) });
+  const complete = (clue) => clue.value.from && clue.value.to;
+  return [
+    [['since until', 'unit'], (edge, unit) => ({ ...period(whole(today, nameOf(unit))), edge: edge.tag })],
+    [
+      ['between from since?', 'number', 'ordinal?', 'and to until', 'period'],
+      (lead, day, _, link, end) => isRange(lead, link) && daysOfMonth(sameMonth(day, end), period(end.value)),
+    ],
+    [
+      ['between from since?', 'period', 'and to until', 'number', 'ordinal?', 'period?'],
+      (lead, start, link, day, _, year) => {
+        const first = period(year && start.inYear && isYear(year) ? start.inYear(yearOf(year)) : start.value);
+        return first && isRange(lead, link) && daysOfMonth(first, sameMonth(day, first));
+      },
+    ],
+    [
+      ['between from since?', 'period', 'and to until', 'period'],
+      (lead, start, link, end) => isRange(lead, link) && spanning(start, end),
+    ],
+    [['from since', 'period', 'to until', 'now'], (_, { value }) => period({ from: value.from, to: today })],
+    [['from?', 'period', 'onwards'], (_, { value }) => period({ from: value.from })],
+    [['period', 'soFar'], ({ value }) => value.to > today && period({ from: value.from, to: today })],
+    [['since', 'period'], (_, { value }) => period({ from: value.from, to: today })],
+    [['before', 'period'], (edge, it) => complete(it) && bounded(({ from }) => ({ to: addDays(from, -1) }))(edge, it)],
+    [['after', 'period'], (edge, it) => complete(it) && bounded(({ to }) => ({ from: addDays(to, 1) }))(edge, it)],
+    [['until by', 'period'], bounded(({ to }) => ({ to }))],
+    [
+      ['period'],
+      ({ edge, value }) => edge && period(edge === 'since' ? { from: value.from, to: today } : { to: value.to }),
+    ],
+    [['soFar'], () => ({ tag: 'ever' })],
+  ];
+}
+
+// In "March vs April 2025" both months are of that year.
+function withSharedYear(clues) {
+  const dated = clues.find((clue) => is(clue, 'period') && !clue.inYear && clue.value.unit in MONTHS_IN);
+  const follows = (clue) => dated?.first > clue.first && clue.inYear && clue.value.unit === dated.value.unit;
+  return clues.map((clue) => (follows(clue) ? { ...clue, value: clue.inYear(yearOf(dated)), ahead: undefined } : clue));
+}
+
+// "The same period last year" leans on the question's other period, or on the last question's.
+function withYearBefore(clues, today, earlier) {
+  const other = clues.find((clue) => is(clue, 'period'))?.value ?? earlier;
+  const back = (date) => date && (date === endOfMonth(date) ? endOfMonth(addMonths(date, -12)) : addMonths(date, -12));
+  return clues.map((clue) => {
+    if (!is(clue, 'yearBefore')) return clue;
+    const unit = nameOf(clue);
+    const current = unit in MONTHS_IN ? whole(today, unit) : { from: whole(today, 'year').from, to: today };
+    const base = other ?? current;
+    return {
+      ...clue,
+      ...period({ ...base, from: base.from && addMonths(base.from, -12), to: back(base.to) }),
+      current,
+    };
+  });
+}
+
+// Every way of naming a time becomes a "period" clue whose value is { from, to }, both days included.
+export function withPeriods(clues, { today, earlierPeriod }) {
+  const named = rewriteAll(clues, [...relativeRules(today), ...namedRules(today)]);
+  const comparesPeriods = named.some((it) => is(it, 'versus')) && named.filter((it) => is(it, 'period')).length === 2;
+  return withYearBefore(withSharedYear(rewriteAll(named, rangeRules(today, comparesPeriods))), today, earlierPeriod);
+}

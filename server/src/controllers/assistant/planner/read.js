@@ -1,0 +1,77 @@
+import { LANGUAGES } from '#domain/languages.js';
+import { decimalsOf } from '#domain/money.js';
+import { nameFinder } from '../query/directories.js';
+import { is, rewriteAll } from './clues.js';
+import { withDates } from './dates.js';
+import { withDocuments, withNumberPrefixes } from './documentNumbers.js';
+import { cluesOf, lexiconOf } from './lexicon.js';
+import { withNames } from './names.js';
+import { withNumbers, withThresholds } from './numbers.js';
+import { withPeriods } from './periods.js';
+import { tokensOf } from './tokens.js';
+
+const SEARCHABLE = 'noun.inquiries noun.interactions noun.tickets';
+
+// The user's own language and English are tried first. Another wins only by knowing more of the words.
+async function lexiconFor(tokens, language) {
+  let best;
+  for (const candidate of new Set([language, 'en', ...LANGUAGES])) {
+    const lexicon = await lexiconOf(candidate);
+    const unknown = cluesOf(lexicon, tokens).filter((clue) => is(clue, 'unknown')).length;
+    if (!best || unknown < best.unknown) best = { lexicon, unknown };
+    if (best.unknown * 3 <= tokens.length && (best.unknown === 0 || candidate === 'en')) break;
+  }
+  return best.lexicon;
+}
+
+// "Last" and "next" rank records where they name no period. Words after "about" are text to search for.
+function withLooseEnds(clues, { question, tokens }) {
+  const isSearch = clues.some((clue) => is(clue, SEARCHABLE));
+  const text = (...words) => {
+    const span = words.filter((clue) => clue?.tag);
+    const isText = span.every((clue) => !clue.matches?.some(({ kind }) => kind !== 'item'));
+    return isText && { tag: 'text', value: question.slice(tokens[span[0].first].start, tokens[span.at(-1).last].end) };
+  };
+  return rewriteAll(clues, [
+    [['last past'], () => ({ tag: 'rank.newest' })],
+    [['next'], () => ({ tag: 'rank.next' })],
+    [['this'], () => ({ tag: 'soft' })],
+    [['or', 'not'], (_, __, { after }) => !after && { tag: 'soft' }],
+    [['yesNo'], (_, { before }) => before && { tag: 'soft' }],
+    [['verb.issue'], (verb) => ({ ...verb, isSent: clues.some((it) => is(it, 'soft.sent')) })],
+    [['about', 'unknown name', 'unknown?', 'unknown?'], (_, ...words) => isSearch && text(...words)],
+  ]);
+}
+
+async function cluesIn(tokens, lexicon, base) {
+  const setting = { ...base, tokens, language: lexicon.language };
+  const numbered = withDocuments(withNumbers(cluesOf(lexicon, tokens), setting), setting);
+  const timed = withPeriods(withThresholds(await withDates(numbered, setting), setting), setting);
+  return withLooseEnds(timed, setting).map(({ inYear: _inYear, ...clue }) => ({
+    ...clue,
+    typed: base.question.slice(tokens[clue.first].start, tokens[clue.last].end),
+    start: tokens[clue.first].start,
+  }));
+}
+
+export const settingOf = ({ today, workspace: { currency } }) => ({ today, currency, decimals: decimalsOf(currency) });
+
+// The ways in which a question can be cut into clues, likeliest first. They differ in which everyday words are names.
+export async function readQuestion(ctx, question, earlierPeriod) {
+  const typed = tokensOf(question);
+  const lexicon = await lexiconFor(typed, ctx.language);
+  const tokens = await withNames({
+    question,
+    lexicon,
+    tokens: await withNumberPrefixes(ctx, typed),
+    finder: nameFinder(ctx),
+  });
+  const doubts = new Set(tokens.map(({ name }) => name?.doubt));
+  const dropped = [['unlikely'], doubts.has('likely') && ['likely', 'unlikely'], doubts.has('unlikely') && []].filter(
+    Boolean,
+  );
+  const keeping = (drop) =>
+    tokens.map((token) => (drop.includes(token.name?.doubt) ? { ...token, name: undefined } : token));
+  const setting = { ...settingOf(ctx), question, earlierPeriod };
+  return Promise.all(dropped.map((drop) => cluesIn(keeping(drop), lexicon, setting)));
+}

@@ -1,0 +1,48 @@
+import { is } from './clues.js';
+
+const PAYER_VERBS = 'verb.owe verb.pay verb.spend verb.buy';
+const PARTY = 'name.client noun.clients noun.suppliers they';
+
+// Whether the firm itself does what the verb says. Undefined when the question names nobody who does.
+function weAct(clues, verb) {
+  if (is(clues.earlier(verb, 'we that who'), 'we')) return true;
+  const next = clues.after(verb, 'money noun.invoices period');
+  if (is(next, 'to') && is(clues.after(next, 'our'), PARTY)) return true;
+  if (clues.has('us') || (is(next, 'by from') && is(clues.after(next, 'our'), 'name.client'))) return false;
+  return clues.earlier(verb, `who ${PARTY}`) ? false : undefined;
+}
+
+function sideByVerb(clues, partyKind) {
+  const verb = clues.find(PAYER_VERBS);
+  if (verb) {
+    const we = weAct(clues, verb);
+    if (we) return 'purchases';
+    if (clues.has('us')) return 'sales';
+    const isOurs = is(verb, 'verb.spend verb.buy') && we === undefined && partyKind !== 'customer';
+    return isOurs && !clues.has('noun.clients') ? 'purchases' : undefined;
+  }
+  const seller = clues.find('verb.invoice verb.sell verb.issue');
+  if (clues.has('noun.payments')) {
+    const made = clues.find('verb.earn verb.issue');
+    const to = clues.all('to').some((it) => is(clues.after(it), 'name.client'));
+    return (made && weAct(clues, made)) || (to && partyKind !== 'customer') ? 'purchases' : undefined;
+  }
+  if (seller && is(clues.after(seller, 'to'), 'us')) return 'purchases';
+  if (seller && is(clues.earlier(seller, 'we that'), 'we')) return 'sales';
+  const received = clues.find('verb.collect verb.get');
+  const isOfInvoices = clues.has('noun.invoices') && !clues.has('ask.sum is');
+  return received && isOfInvoices && partyKind !== 'customer' ? 'purchases' : undefined;
+}
+
+// "Sales" or "purchases": who owes whom, and whose invoices are meant.
+export function sideOf(clues) {
+  const partyKind = clues.find('name.client')?.match.partyKind;
+  if (clues.has('side.sales noun.revenue noun.proposals')) return 'sales';
+  if (clues.has('side.purchases noun.expenses noun.suppliers')) return 'purchases';
+  const byVerb = sideByVerb(clues, partyKind);
+  if (byVerb) return byVerb;
+  if (partyKind === 'supplier') return 'purchases';
+  return clues.has('side.usuallyPurchases') && partyKind !== 'customer' && !clues.has('noun.clients')
+    ? 'purchases'
+    : 'sales';
+}

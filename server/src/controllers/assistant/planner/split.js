@@ -1,0 +1,105 @@
+import { whole } from '../query/calendar.js';
+import { SUBJECTS } from '../query/subjects/index.js';
+import { is } from './clues.js';
+import { compose } from './compose.js';
+
+const LINKS = 'and or versus';
+const MOST_PARTS = 6;
+const TOPIC = 'noun verb';
+
+const without = (list, tags) => list.filter((clue) => !is(clue, tags));
+
+// "Compared with last month" leaves this month unsaid.
+function withCurrentPeriod(list, today) {
+  const periods = list.filter((clue) => is(clue, 'period'));
+  if (periods.length !== 1 || !list.some((clue) => is(clue, 'versus'))) return list;
+  const [{ value, current, rolling }] = periods;
+  const unit = value.unit ?? rolling?.unit;
+  const now = current ?? (unit && whole(today, unit));
+  if (!now) return list;
+  const other = now.from === value.from ? whole(today, unit, -1) : now;
+  const pair = [{ ...periods[0], value: other, ahead: undefined }, periods[0]];
+  return list.flatMap((clue) => (clue === periods[0] ? (other === now ? pair : pair.toReversed()) : [clue]));
+}
+
+// One question for each of several periods, names or states, with all else shared.
+function varying(list, tags) {
+  const members = list.filter((clue) => is(clue, tags));
+  if (members.length < 2 || members.length > MOST_PARTS) return null;
+  return members.map((member) => without(list, LINKS).filter((clue) => clue === member || !members.includes(clue)));
+}
+
+// Only the states on both sides of the link vary: "urgent open or pending tickets".
+function varyingStates(list) {
+  const at = list.findIndex((clue) => is(clue, LINKS));
+  const pair = [list.slice(0, at).findLast((it) => !is(it, 'noun')), list.slice(at + 1).find((it) => !is(it, 'noun'))];
+  if (
+    !pair.every((clue) => is(clue, 'is verb.pay verb.issue')) ||
+    list.filter((it) => is(it, TOPIC) && !pair.includes(it)).length > 1
+  )
+    return null;
+  return pair.map((member) => without(list, LINKS).filter((clue) => clue === member || !pair.includes(clue)));
+}
+
+// Two clauses, each of which borrows what it does not say itself.
+function clauses(list) {
+  const has = (part, tags) => part.some((clue) => is(clue, tags));
+  const at = list.findIndex(
+    (clue, index) =>
+      is(clue, `${LINKS} to with`) && has(list.slice(0, index), `${TOPIC} is`) && has(list.slice(index), `${TOPIC} is`),
+  );
+  if (at < 0) return null;
+  const parts = [list.slice(0, at), list.slice(at + 1)].map((part) => without(part, 'versus'));
+  return parts.map((part, index) => {
+    const borrowed = (kinds) =>
+      kinds.filter((tags) => !has(part, tags)).flatMap((tags) => parts[1 - index].filter((clue) => is(clue, tags)));
+    const lead = index === 1 ? borrowed(['ask', 'we us', ...(has(part, 'ask verb') ? [] : ['is'])]) : [];
+    return [
+      ...lead,
+      ...part,
+      ...borrowed(['period', 'name']),
+      ...(has(parts[0], 'per by group') ? [] : borrowed(['per by group unit'])),
+    ];
+  });
+}
+
+// Parts that cannot overlap may be added up.
+function areApart(plans, varies) {
+  if (varies === 'period')
+    return plans.every(({ periods: [a] }, at) =>
+      plans.slice(at + 1).every(({ periods: [b] }) => a.to < b.from || b.to < a.from),
+    );
+  const states = plans.map((plan) =>
+    plan.states.filter((name) => !plans.every((other) => other.states.includes(name))),
+  );
+  const declared = states.flat().map((name) => SUBJECTS[plans[0].subject].states[name]);
+  return (
+    varies === 'name' ||
+    (varies === 'state' &&
+      declared.length === plans.length &&
+      declared.every((it) => it.family && it.family === declared[0].family && !it.within))
+  );
+}
+
+// The plans that answer a question: usually one, and several when it compares or joins things.
+export function plansOf(list, setting) {
+  const single = compose(list, setting);
+  if (single.plan && single.leftover.length === 0) return { plans: [single.plan] };
+  if (list.some((clue) => is(clue, LINKS))) {
+    const compares = list.some((clue) => is(clue, 'versus'));
+    const splits = {
+      state: varyingStates(list),
+      topic: compares && list.filter((clue) => is(clue, 'period')).length > 1 ? null : clauses(list),
+      name: varying(list, 'name'),
+      period: varying(withCurrentPeriod(list, setting.today), 'period'),
+    };
+    for (const [varies, parts] of Object.entries(splits).filter(([, it]) => it)) {
+      const made = parts.map((part) => compose(part, setting));
+      const plans = made.map(({ plan }) => plan);
+      if (made.every(({ plan, leftover }) => plan && leftover.length === 0)) {
+        return { plans, varies, joined: compares ? 'compared' : areApart(plans, varies) ? 'added' : 'listed' };
+      }
+    }
+  }
+  return { leftover: single.leftover, partial: single.plan };
+}

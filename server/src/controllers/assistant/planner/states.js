@@ -1,0 +1,80 @@
+import { is, nameOf } from './clues.js';
+
+// What a verb says about records of a subject that knows that state.
+const STATE_OF_VERB = {
+  owe: 'unpaid',
+  pay: 'paid',
+  collect: 'paid',
+  invoice: 'invoiced',
+  issue: 'sent',
+  contact: 'contact',
+  reply: 'handled',
+};
+
+// Verbs that only say that a record exists: "invoices we raised", "inquiries that came in".
+const EXISTENCE = 'verb.issue verb.add verb.get verb.earn verb.collect';
+const ALSO_EXISTENCE = {
+  invoices: 'verb.invoice verb.sell verb.buy',
+  bills: 'verb.invoice verb.buy verb.spend',
+  proposals: 'verb.quote',
+  payments: 'verb.pay',
+  paymentsOut: 'verb.pay',
+  refunds: 'verb.pay',
+  interactions: 'verb.contact',
+  followUps: 'verb.contact',
+  shifts: 'verb.work',
+  employees: 'verb.work verb.hire',
+};
+
+export const isAdjective = (clues, clue) => is(clues.after(clue, 'is verb.pay and or versus'), 'noun');
+
+function add(plan, subject, name, isNegated) {
+  const opposite = isNegated ? subject.means[`!${name}`] : undefined;
+  const meant = opposite ?? (name in subject.states ? name : subject.means[name]);
+  if (meant === undefined || (meant === '' && isNegated && opposite === undefined)) return false;
+  if (meant === '') return true;
+  if (isNegated && opposite === undefined) return plan.notStates.push(meant);
+  // Two states that exclude each other ask for two answers.
+  const { family, within } = subject.states[meant];
+  const clashes = (other) =>
+    family &&
+    other !== meant &&
+    subject.states[other].family === family &&
+    within !== other &&
+    subject.states[other].within !== meant;
+  return !plan.states.some(clashes) && plan.states.push(meant);
+}
+
+function isExistence(clues, plan, verb) {
+  if (!is(verb, `${EXISTENCE} ${ALSO_EXISTENCE[plan.subject] ?? ''}`) || clues.negationOf(verb)) return false;
+  const isSentStatus = is(verb, 'verb.issue') && verb.isSent && isAdjective(clues, verb) && !clues.has('period');
+  return !isSentStatus && !(plan.subject === 'invoices' && is(verb, 'verb.collect'));
+}
+
+export function readStates(clues, plan, subject) {
+  for (const clue of clues.all('is verb')) {
+    const name = is(clue, 'verb') ? STATE_OF_VERB[nameOf(clue)] : nameOf(clue);
+    const isNew = name === 'new' && is(clues.after(clue), 'noun') && clues.after(clue) === plan.anchor;
+    if (isExistence(clues, plan, clue) || (isNew && clues.has('period days') && !clues.negationOf(clue))) {
+      clues.use(clue);
+    } else if (name && add(plan, subject, name, Boolean(clues.negationOf(clue)) && !plan.without)) {
+      clues.use(clue);
+      if (!plan.without) clues.takeNegation(clue);
+    }
+  }
+}
+
+export function readNames(clues, plan, subject) {
+  for (const clue of clues.all('name')) {
+    const { kind: own, id, name, area } = clue.match;
+    const kind = own === 'employee' && clues.take('managed') ? 'manager' : own;
+    const linked = is(clues.before(clue), 'and or') && plan.refs.at(-1)?.excluded;
+    const excluded = linked || Boolean(clues.negationOf(clue));
+    const isSecond = !excluded && plan.refs.some((ref) => ref.kind === kind && !ref.excluded);
+    if (!(kind in subject.refs) || isSecond) continue;
+    clues.use(clue);
+    clues.takeNegation(clue);
+    plan.refs.push({ kind, id, name, area, excluded });
+  }
+  if (subject.searchable) plan.search = clues.take('text')?.value;
+}

@@ -1,0 +1,109 @@
+import { addDays } from '#domain/dates.js';
+import { whole } from '../query/calendar.js';
+import { is } from './clues.js';
+import { isAdjective } from './states.js';
+
+const DORMANT_AFTER_DAYS = 90;
+
+// The words that say which of a record's dates a period is about.
+const DATES_OF_CUE = [
+  ['is.due is.overdue is.expiring is.expired', ['due', 'expires']],
+  ['verb.pay verb.collect is.paidLate is.paidOnTime', ['paid']],
+  ['is.accepted is.declined is.won is.lost', ['answered']],
+  ['is.resolved is.closed is.done', ['resolved']],
+  ['verb.issue verb.add verb.invoice verb.get verb.quote', []],
+];
+const CUES = DATES_OF_CUE.map(([tags]) => tags).join(' ');
+
+function dateFor(clues, subject, clue) {
+  const isCue = (it) =>
+    is(it, CUES) && !clues.negationOf(it) && (!isAdjective(clues, it) || is(it, 'is.due is.expiring'));
+  const cues = clues.list.filter(isCue);
+  const before = cues.findLast((it) => clues.precedes(it, clue));
+  // "Overdue from March" were issued then, while "overdue in March" fell due then.
+  const isOrigin = is(clues.before(clue), 'from for') && !is(before, 'is.due is.expiring');
+  const cue = isOrigin
+    ? undefined
+    : (before ?? cues.find((it) => clues.after(clue, 'noun ask we') === it && !is(it, 'is.overdue')));
+  const [, names = []] = DATES_OF_CUE.find(([tags]) => is(cue, tags)) ?? [];
+  return { cue, date: names.find((name) => name in subject.dates) ?? Object.keys(subject.dates)[0] };
+}
+
+function periodOfDays(limits, today, direction) {
+  const period = direction > 0 ? { from: today } : { to: today };
+  for (const [op, days] of limits) {
+    const slack = { '>': 1, '<': -1 }[op] ?? 0;
+    const date = addDays(today, direction * (days + slack));
+    if (op === '=') return { from: date, to: date };
+    period[op.startsWith('>') === direction > 0 ? 'from' : 'to'] = date;
+  }
+  return period;
+}
+
+function readDays(clues, plan, subject, today, clue) {
+  const { cue, date } = dateFor(clues, subject, clue);
+  const lengths = (measure) => plan.thresholds.push(...clue.limits.map(([op, value]) => ({ measure, op, value })));
+  const lastDays = { date, ...periodOfDays([['<=', clue.limits[0][1]]], today, -1) };
+  const isOwing = plan.states.some((name) => ['unpaid', 'overdue', 'partiallyPaid'].includes(name));
+  const isOfIssue = is(cue, 'verb') && !is(cue, 'verb.pay') && clue.ago;
+  const looksAhead = subject.dates[date].looksAhead === true && !is(cue, 'is.overdue is.expired');
+
+  if (plan.without) return plan.periods.push(lastDays);
+  if (looksAhead && (clue.within || clue.ahead))
+    return plan.periods.push({ date, ...periodOfDays(clue.limits, today, 1) });
+  if (plan.states.includes('paidLate')) return false;
+  if (date === 'paid' && 'daysToPay' in subject.measures && !clue.ago) return lengths('daysToPay');
+  if (clue.within && isOwing && clues.has('not'))
+    return plan.thresholds.push({ measure: 'daysLate', op: '>', value: clue.limits[0][1] });
+  if ('overdue' in subject.states && 'due' in subject.dates && !isOfIssue) {
+    const isImplied =
+      plan.states.length === 0 && !clues.has('old') && !clue.ago && !clue.within && 'unpaid' in subject.states;
+    if (isImplied) plan.states.push('unpaid');
+    if (isOwing || isImplied) return lengths('daysLate');
+  }
+  const isRecent = clue.bare && plan.states.length === 0 && !clues.has('old');
+  return plan.periods.push(isRecent ? lastDays : { date, ...periodOfDays(clue.limits, today, -1) });
+}
+
+function readPeriod(clues, plan, subject, today, clue) {
+  const { cue, date } = dateFor(clues, subject, clue);
+  const isToday = clue.value.from === today && clue.value.to === today;
+  const isBalance = plan.states.some((name) => ['unpaid', 'overdue'].includes(name)) && !is(cue, 'is.due verb');
+  if (isToday && isBalance && !is(clues.before(clue), 'from')) return true;
+  // What was owed on a past day is not what is still owed from then.
+  if (isBalance && clues.has('tense.past') && clues.has('verb.owe')) return false;
+  if (plan.periods.some((period) => period.date === date)) return false;
+  const { looksAhead } = subject.dates[date];
+  const isFuture = looksAhead === true && !clues.has('tense.past') && !is(cue, 'is.overdue is.expired');
+  // With a period, "due" and "expiring" only say which date is meant.
+  plan.states = plan.states.flatMap(
+    (name) => ({ expiring: [clue.value.to < today ? 'expired' : 'awaiting'], due: [] })[name] ?? [name],
+  );
+  // By month, the last six months are six whole bars.
+  const { count, unit } = clue.rolling ?? {};
+  const bars = plan.groupBy === 'month' && unit === 'month' && { from: whole(today, unit, 1 - count).from, to: today };
+  return plan.periods.push({ date, ...(bars || (isFuture && clue.ahead) || clue.value) });
+}
+
+export function readTimes(clues, plan, subject, today) {
+  const dateNames = Object.keys(subject.dates);
+  const isSnapshot = dateNames.length === 0 || (plan.subject === 'items' && !clues.has('verb.add is.new'));
+  for (const clue of clues.all('period days')) {
+    const isToday = clue.value?.from === today && clue.value.to === today;
+    const read = is(clue, 'days') ? readDays : readPeriod;
+    if (isSnapshot ? isToday : read(clues, plan, subject, today, clue)) clues.use(clue);
+  }
+  const ahead = dateNames.find((name) => subject.dates[name].looksAhead);
+  const imply = (date, period) => plan.periods.length === 0 && plan.periods.push({ date, ...period });
+  if (ahead && (clues.take('upcoming') || plan.order?.fromToday)) {
+    if ('unpaid' in subject.states && plan.states.length === 0) plan.states.push('unpaid');
+    if ('awaiting' in subject.states) plan.states = ['awaiting'];
+    imply(ahead, { from: today });
+  }
+  if (ahead && plan.periods.some(({ date }) => date === ahead)) clues.takeAll('future');
+  if (plan.without && clues.take('is.inactive'))
+    imply(dateNames[0], { from: addDays(today, -DORMANT_AFTER_DAYS), to: today });
+  if (['added', 'hired'].includes(dateNames[0]) && clues.take('is.new')) imply(dateNames[0], whole(today, 'month'));
+  // The last meeting is one that has happened.
+  if (plan.order?.direction === 'desc' && subject.dates[plan.order.by]?.looksAhead) imply(plan.order.by, { to: today });
+}

@@ -1,0 +1,173 @@
+import { SUBJECTS } from '../query/subjects/index.js';
+import { is, nameOf } from './clues.js';
+
+// A noun or verb that means one subject for sales and another for purchases.
+const BY_SIDE = {
+  invoices: ['invoices', 'bills'],
+  returns: ['creditNotes', 'purchaseReturns'],
+  payments: ['payments', 'paymentsOut'],
+  earned: ['revenue', 'expenses'],
+  cash: ['collected', 'paidOut'],
+  lines: ['sold', 'bought'],
+  parties: ['clients', 'suppliers'],
+};
+
+const DIRECTORY_NOUNS = 'noun.clients noun.suppliers noun.items noun.warehouses noun.accounts noun.employees';
+const FIGURE_NOUNS = 'noun.revenue noun.expenses noun.profit noun.cashFlow';
+const TRADE = 'noun.revenue noun.expenses verb.sell verb.buy verb.spend verb.earn verb.invoice';
+const OWING = 'verb.owe is.unpaid is.overdue is.due';
+const ITEM = 'name.item noun.items';
+
+// The noun that names records to list, such as invoices or tickets.
+export const recordNounOf = (clues) =>
+  clues.all('noun').find((clue) => !is(clue, `${DIRECTORY_NOUNS} ${FIGURE_NOUNS} noun.stock`));
+
+const asksOneRecord = (clues) => clues.has('when rank.newest rank.oldest');
+const hasHead = (clues) => clues.has('who noun.clients noun.suppliers');
+
+function byTax(clues, side) {
+  if (!clues.has('of.tax') || clues.has(`noun.invoices noun.proposals noun.returns ${ITEM}`)) return null;
+  const isNet = clues.takeAll('verb.owe is.due of.net').length > 0;
+  clues.takeAll(`${TRADE} verb.pay verb.collect verb.get`);
+  return isNet ? 'profit' : BY_SIDE.earned[side];
+}
+
+function byLines(clues, side) {
+  const asksWhat =
+    clues.has('which') && clues.has('verb.sell verb.buy') && !hasHead(clues) && !clues.has('ask.sum unit');
+  const ranksItems =
+    clues.has('noun.items') && clues.has('rank.best rank.worst') && !clues.has('noun.stock of is.inStock');
+  const tradesItems = clues.has(`${ITEM} of.qty`) && clues.has(TRADE);
+  if (recordNounOf(clues) || !(asksWhat || ranksItems || tradesItems)) return null;
+  const verb = clues.find('verb') ?? clues.find('noun.revenue');
+  clues.takeAll(TRADE);
+  return {
+    subject: BY_SIDE.lines[side],
+    anchor: verb,
+    groupBy: asksWhat && !clues.has('name.item') ? 'item' : undefined,
+  };
+}
+
+function byRecordNoun(clues, side) {
+  const noun = recordNounOf(clues);
+  if (!noun) return null;
+  clues.use(noun);
+  const name = nameOf(noun);
+  const pay = clues.find('verb.pay verb.collect');
+  const asksCash = pay && clues.has('ask.sum') && clues.precedes(pay, noun) && clues.after(pay) !== noun;
+  if (name === 'invoices' && asksCash && !clues.negationOf(pay)) return byVerb(clues, side);
+  if (name === 'payments' && clues.has(OWING)) return { subject: BY_SIDE.invoices[side], anchor: noun };
+  if (
+    name === 'payments' &&
+    clues.has('ask.sum') &&
+    !clues.has('ask.count ask.average rank is.pending is.failed threshold')
+  ) {
+    clues.takeAll('verb.pay verb.collect verb.get verb.earn verb.issue');
+    return { subject: BY_SIDE.cash[side], anchor: noun };
+  }
+  return { subject: BY_SIDE[name]?.[side] ?? name, anchor: noun };
+}
+
+// A figure gives way to its records when the question counts them, ranks them or narrows them by state.
+function figureOrRecords(clues, figure, anchor) {
+  const isGrouped = hasHead(clues) || clues.has('unit group per');
+  const asksRecords =
+    clues.all('is').some((clue) => !(nameOf(clue) in SUBJECTS[figure].states) && !is(clue, 'is.inactive')) ||
+    (clues.has('ask.count') && !hasHead(clues)) ||
+    (!isGrouped &&
+      (clues.has('rank threshold') || asksOneRecord(clues) || (clues.has('ask.average') && is(anchor, 'verb.pay'))));
+  return { subject: (asksRecords && SUBJECTS[figure].records) || figure, anchor };
+}
+
+function byFigureNoun(clues) {
+  const noun = clues.take(FIGURE_NOUNS);
+  if (!noun) return null;
+  const cash = is(noun, 'noun.revenue noun.expenses') && clues.find('verb.collect verb.pay');
+  if (cash && !clues.negationOf(cash)) {
+    return figureOrRecords(clues, BY_SIDE.cash[Number(is(noun, 'noun.expenses'))], clues.use(cash));
+  }
+  clues.takeAll('verb.earn verb.get verb.sell verb.spend verb.invoice verb.buy');
+  return cash ? SUBJECTS[nameOf(noun)].records : figureOrRecords(clues, nameOf(noun), noun);
+}
+
+function byVerb(clues, side) {
+  const verb = clues.find('verb.owe') ?? clues.find('verb.pay verb.collect') ?? clues.find('verb');
+  const invoices = BY_SIDE.invoices[side];
+  if (is(verb, 'verb.owe')) return { subject: invoices, anchor: verb };
+  if (is(verb, 'verb.pay verb.collect')) {
+    const asksWhether = clues.has('yesNo') && clues.has('name.client') && !clues.has('period days rank');
+    if (asksWhether) return { subject: invoices, states: ['unpaid'], anchor: clues.use(verb) };
+    if (is(clues.negationOf(verb), 'not') || clues.has(OWING)) return invoices;
+    clues.takeAll('verb.get verb.earn');
+    return figureOrRecords(clues, BY_SIDE.cash[side], clues.use(verb));
+  }
+  if (is(verb, 'verb.get') && clues.has('ask.sum money') && !clues.has(ITEM)) {
+    return figureOrRecords(clues, 'collected', clues.use(verb));
+  }
+  if (is(verb, TRADE)) return figureOrRecords(clues, BY_SIDE.earned[side], clues.takeAll(TRADE)[0]);
+  const subject = { contact: 'interactions', quote: 'proposals', work: 'shifts', hire: 'employees' }[nameOf(verb)];
+  return subject && { subject, anchor: clues.use(verb) };
+}
+
+function byStock(clues) {
+  if (!clues.has(`${ITEM} noun.stock name.warehouse noun.warehouses`)) return null;
+  if (!clues.has(`${ITEM} noun.stock name.warehouse is of ask.sum rank`))
+    return clues.take('noun.warehouses') && 'warehouses';
+  const anchor = clues.take('noun.items');
+  const isStock = clues.takeAll('noun.stock').length > 0;
+  const subject = clues.has('name.warehouse noun.warehouses where') ? 'stockLevels' : 'items';
+  return { subject, anchor, isStock, groupBy: clues.take('where') && 'warehouse' };
+}
+
+// With no noun, "what is overdue" means the first subject that can be so.
+function byState(clues, side) {
+  const names = clues.all('is').map(nameOf);
+  const knows = (subject) => names.every((name) => name in SUBJECTS[subject].states || name in SUBJECTS[subject].means);
+  if (names.length === 0 || (hasHead(clues) && (knows('clients') || clues.has('is.new')))) return null;
+  if (clues.has('is.inactive')) return hasHead(clues) && BY_SIDE.earned[side];
+  if (names.join() === 'draft') return 'documents';
+  if (clues.has('is.cash is.bank') && !clues.has('period')) return clues.take('is.cash is.bank') && 'accounts';
+  if (
+    names.every((name) => ['new', 'open', 'closed', 'active', 'done', 'mine'].includes(name)) &&
+    !clues.has('ask.sum of.balance')
+  )
+    return null;
+  return [BY_SIDE.invoices[side], 'proposals', 'items', BY_SIDE.payments[side], 'tickets', 'interactions'].find(
+    (subject) => subject in SUBJECTS && knows(subject),
+  );
+}
+
+function byMeasure(clues, side) {
+  if (clues.has('of.daysToPay'))
+    return (clues.take('noun.invoices'), clues.takeAll('verb.pay verb.get'), BY_SIDE.invoices[side]);
+  if (clues.has('of.winRate')) return (clues.take('noun.proposals'), 'proposals');
+  if (clues.has('group.age'))
+    return (clues.take('noun.invoices'), { subject: BY_SIDE.invoices[side], states: ['unpaid'] });
+  return null;
+}
+
+function byDirectory(clues, side) {
+  if (clues.has('of.credit'))
+    return { subject: BY_SIDE.parties[side], anchor: clues.take('noun.clients noun.suppliers') };
+  if (clues.has('of.balance') && (hasHead(clues) || clues.has('name.client'))) return BY_SIDE.invoices[side];
+  if (hasHead(clues) && clues.has('rank.best rank.biggest rank.most rank.smallest rank.worst'))
+    return BY_SIDE.earned[side];
+  const noun = clues.take(DIRECTORY_NOUNS);
+  if (noun) return { subject: nameOf(noun), anchor: noun };
+  if (clues.has('name.account of.balance soft.cash')) return 'accounts';
+  if (clues.has('name.tag')) return 'clients';
+  if (clues.has('name.employee')) return 'employees';
+  return clues.has('rank.best rank.worst') && clues.has('unit') ? 'revenue' : null;
+}
+
+const RULES = [byMeasure, byTax, byLines, byRecordNoun, byFigureNoun, byVerb, byStock, byState, byDirectory];
+
+// What the question is about: { subject; anchor, states, groupBy }, where the anchor is the clue that says so.
+export function topicOf(clues, side) {
+  for (const rule of RULES) {
+    const found = rule(clues, Number(side === 'purchases'));
+    const topic = typeof found === 'string' ? { subject: found } : found;
+    if (topic) return topic.subject in SUBJECTS ? topic : null;
+  }
+  return null;
+}

@@ -1,0 +1,114 @@
+import { sql } from 'kysely';
+import { DOCUMENT_AREAS } from '#domain/documents.js';
+import { fold } from '#domain/text.js';
+import { viewableTypes } from '../../accounting/index.js';
+
+const MOST_CANDIDATES = 40;
+const MOST_SMALL = 500;
+
+const viewableDocuments = (ctx) =>
+  ctx.db
+    .selectFrom('documents')
+    .select('documents.id')
+    .where(sql`type || ''`, 'in', viewableTypes(ctx));
+
+// The records that a question can name. Without their own area, a role knows only the names on its documents.
+export const DIRECTORIES = {
+  client: {
+    table: 'clients',
+    area: 'crm',
+    link: 'client',
+    columns: ['kind', 'company', 'contacts', 'email'],
+    aliases: (row) => [row.company, ...row.contacts.map((contact) => contact.name)],
+    detail: (row) => row.company || row.email,
+    onDocuments: (ctx) => viewableDocuments(ctx).whereRef('partyId', '=', 'clients.id'),
+  },
+  item: {
+    table: 'items',
+    area: 'inventory',
+    link: 'item',
+    columns: ['sku'],
+    aliases: (row) => [row.sku],
+    detail: (row) => row.sku,
+    onDocuments: (ctx) =>
+      viewableDocuments(ctx)
+        .innerJoin('documentLines', 'documentLines.documentId', 'documents.id')
+        .whereRef('itemId', '=', 'items.id'),
+  },
+  warehouse: { table: 'warehouses', area: 'inventory', link: 'warehouse', isSmall: true },
+  account: { table: 'bankAccounts', area: 'banking', link: 'bankAccount', isSmall: true },
+  user: { table: 'users', name: 'displayName', area: ['crm', 'helpdesk'], isSmall: true, where: sql`kind = 'staff'` },
+};
+
+// An area, or a list of which any one will do.
+export const mayView = (ctx, area) => [area].flat().some((it) => ctx.can(it));
+
+export const namedRows = (ctx, { table, name = 'name' }) => ctx.db.selectFrom(table).select(['id', `${name} as name`]);
+
+const like = (column, pattern) => sql`${sql.ref(column)} like ${pattern}`;
+const either = (conditions) => sql`(${sql.join(conditions, sql` or `)})`;
+
+// One slip of the keyboard spares a word's start or its end.
+function holding(word, loosely) {
+  if (!loosely || word.length < 4) return like('searchText', `%${word}%`);
+  const length = Math.max(2, Math.min(4, Math.floor((word.length - 1) / 2)));
+  return either([word.slice(0, length), word.slice(-length)].map((part) => like('searchText', `%${part}%`)));
+}
+
+// Reads the names that a question may mean, a few rows at a time. Words hold only letters and digits.
+export function nameFinder(ctx) {
+  const remembered = new Map();
+
+  async function search(kind, directory, narrow, most) {
+    const mayViewAll = mayView(ctx, directory.area);
+    if (!mayViewAll && !(directory.onDocuments && mayView(ctx, DOCUMENT_AREAS))) return [];
+    const query = namedRows(ctx, directory)
+      .$if(Boolean(directory.where), (it) => it.where(directory.where))
+      .$if(!mayViewAll, (it) => it.where(sql`exists ${directory.onDocuments(ctx)}`))
+      .select(directory.columns ?? []);
+    if (directory.isSmall && !remembered.has(kind)) remembered.set(kind, query.limit(MOST_SMALL).execute());
+    const rows = await (directory.isSmall ? remembered.get(kind) : narrow(query, directory).limit(most).execute());
+    return rows.map((row) => ({
+      ...{ kind, id: row.id, name: row.name, partyKind: kind === 'client' ? row.kind : undefined },
+      area: mayViewAll ? directory.area : DOCUMENT_AREAS.filter((area) => ctx.can(area)),
+      aliases: (mayViewAll && directory.aliases?.(row).filter(Boolean)) || [],
+      detail: mayViewAll ? directory.detail?.(row) : undefined,
+      isAmongMany: !directory.isSmall && rows.length === most,
+    }));
+  }
+
+  async function everywhere(narrow, most = MOST_CANDIDATES) {
+    const found = Object.entries(DIRECTORIES).map(([kind, directory]) => search(kind, directory, narrow, most));
+    return (await Promise.all(found)).flat();
+  }
+
+  async function tagsHolding(word) {
+    if (!ctx.can('crm')) return [];
+    const tagged = ctx.db.selectFrom('clients').where(sql`"tagKeys" <> ''`);
+    const rows = await tagged
+      .select('tags')
+      .where(like('tagKeys', `%${word}%`))
+      .limit(MOST_CANDIDATES)
+      .execute();
+    return rows.flatMap(({ tags }) =>
+      tags.map((name) => ({ kind: 'tag', id: fold(name), name, area: 'crm', aliases: [] })),
+    );
+  }
+
+  // Naming both values of `archived` lets the index of names be searched instead of read through.
+  const byName = (query, { archives = true }) => (archives ? query.where('archived', 'in', [false, true]) : query);
+
+  return {
+    named: (names) => everywhere((query, directory) => byName(query, directory).where('sortName', 'in', names)),
+    startingWith: (starts) =>
+      everywhere((query) => query.where(either(starts.map((start) => like('sortName', `${start}%`))))),
+    holding: async (words, loosely) => [
+      ...(await everywhere(
+        (query) => words.reduce((it, word) => it.where(holding(word, loosely)), query),
+        loosely ? 10 * MOST_CANDIDATES : MOST_CANDIDATES,
+      )),
+      ...(await tagsHolding(words[0].replace(/s$/, ''))),
+    ],
+    withId: async (id) => (await everywhere((query) => query.where('id', '=', id))).find((it) => it.id === id),
+  };
+}

@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import { addDays } from '#domain/dates.js';
+import { matching } from '#server/db/queries.js';
+import { startOfDay } from '#server/db/instants.js';
+import { hasColumnFor, TIME_GROUPS } from './plan.js';
+import { completed, SUBJECTS } from './subjects/index.js';
+
+const MIRRORED = { '>': '<', '>=': '<=', '<': '>', '<=': '>=', '=': '=' };
+
+export const columnOf = (value) => (typeof value === 'string' ? sql.ref(value) : value);
+
+export const compare = (left, op, right) => sql`${left} ${sql.raw(MIRRORED[MIRRORED[op]])} ${right}`;
+
+// A row whose column is empty is not "equal", so it belongs to the opposite.
+const not = (condition) => sql`not coalesce(${condition}, false)`;
+
+function ofPeriod(ctx, { column, isInstant }, { from, to }) {
+  const edge = (date) => (isInstant ? startOfDay(date, ctx.workspace.timeZone) : date);
+  return [from && sql`${sql.ref(column)} >= ${edge(from)}`, to && sql`${sql.ref(column)} < ${edge(addDays(to, 1))}`];
+}
+
+function ofRef(ctx, ref, { id, excluded }) {
+  const condition = typeof ref === 'function' ? ref(ctx, id) : sql`${columnOf(ref)} = ${id}`;
+  return excluded ? not(condition) : condition;
+}
+
+const ofThreshold = (ctx, source, { measure, op, value }) =>
+  measure === 'daysLate'
+    ? compare(sql`"dueDate"`, MIRRORED[op], addDays(ctx.today, -value))
+    : compare(source.measures[measure].of(ctx), op, sql.lit(value));
+
+export const keepsToUsual = (subject, plan) => !plan.states.some((name) => subject.states[name].alone);
+
+// The rows that a plan is about, with nothing selected yet.
+export function rowsOf(ctx, plan, source = SUBJECTS[plan.subject]) {
+  const conditions = [
+    keepsToUsual(source, plan) && source.usual,
+    ...plan.states.map((name) => source.states[name].where(ctx)),
+    ...plan.notStates.map((name) => not(source.states[name].where(ctx))),
+    ...plan.refs.map((ref) => ofRef(ctx, source.refs[ref.kind], ref)),
+    ...(source.readsPeriod ? [] : plan.periods.flatMap((period) => ofPeriod(ctx, source.dates[period.date], period))),
+    ...plan.thresholds.filter((it) => !it.perGroup).map((it) => ofThreshold(ctx, source, it)),
+  ];
+  const query = conditions.filter(Boolean).reduce((it, where) => it.where(sql`(${where})`), source.from(ctx, plan));
+  return matching(query, plan.search);
+}
+
+function covers(source, plan) {
+  const needsRows =
+    plan.states.length + plan.notStates.length > 0 ||
+    (plan.order?.by in SUBJECTS[plan.subject].dates && Boolean(plan.groupBy)) ||
+    plan.order?.by === 'count' ||
+    plan.thresholds.some((it) => !it.perGroup || it.measure === 'count') ||
+    (plan.ask === 'average' && !plan.groupBy) ||
+    plan.without;
+  const hasDates = Object.keys(source.dates).length > 0;
+  return (
+    !needsRows &&
+    plan.measure in source.measures &&
+    plan.refs.every(({ kind }) => kind in source.refs) &&
+    (plan.periods.length === 0 || hasDates || source.readsPeriod) &&
+    (!plan.groupBy || (TIME_GROUPS.includes(plan.groupBy) ? hasDates : hasColumnFor(source, plan.groupBy)))
+  );
+}
+
+// Stored totals that can answer the plan, or else the subject's own rows.
+export function sourceFor(plan) {
+  const subject = SUBJECTS[plan.subject];
+  return subject.stored.map(completed).find((source) => covers(source, plan)) ?? subject;
+}

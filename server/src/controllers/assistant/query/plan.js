@@ -1,0 +1,84 @@
+import { DIRECTORIES, mayView } from './directories.js';
+import { SUBJECTS } from './subjects/index.js';
+
+export const ASKS = ['list', 'count', 'sum', 'average'];
+export const TIME_GROUPS = ['day', 'week', 'month', 'quarter', 'year'];
+export const OPERATORS = ['>', '>=', '<', '<=', '='];
+export const MOST_ROWS = 50;
+
+// Who is listed when a plan asks for those that nothing matches.
+export const subjectListing = ({ groupBy, subject }) => {
+  if (groupBy === 'item') return 'items';
+  return SUBJECTS[subject].areas.join() === 'purchases' ? 'suppliers' : 'clients';
+};
+
+const impliedBy = (subject, states, key) => states.map((name) => subject.states[name]?.[key]).findLast(Boolean);
+
+function defaultOrder(subject, states) {
+  const [date] = Object.keys(subject.dates);
+  return impliedBy(subject, states, 'order') ?? subject.order ?? { by: date, direction: 'desc' };
+}
+
+export const defaultMeasure = (subject, states) =>
+  impliedBy(subject, states, 'measure') ?? (subject.unmeasured ? undefined : Object.keys(subject.measures)[0]);
+
+// A plan with every part that was left out filled in.
+export function planOf(parts) {
+  const subject = SUBJECTS[parts.subject];
+  const plan = { states: [], notStates: [], refs: [], periods: [], thresholds: [], ...parts };
+  plan.measure ??= defaultMeasure(subject, plan.states);
+  const measure = subject.measures[plan.measure];
+  plan.states = [...new Set([...plan.states, measure?.state].filter(Boolean))];
+  plan.ask = measure?.averaged ? 'average' : (plan.ask ?? (subject.isFigure ? 'sum' : 'list'));
+  if (!plan.groupBy) plan.order ??= defaultOrder(subject, plan.states);
+  return plan;
+}
+
+export const hasColumnFor = (subject, kind) => kind in subject.refs && typeof subject.refs[kind] !== 'function';
+
+export function canGroup(subject, name) {
+  if (TIME_GROUPS.includes(name)) return Object.keys(subject.dates).length > 0;
+  if (name === 'age') return 'overdue' in subject.states && 'balance' in subject.measures;
+  return name in subject.groups || (hasColumnFor(subject, name) && name !== subject.lists);
+}
+
+// The name of the first part of a plan that its subject does not have, or undefined when the plan is sound.
+export function flawOf(plan) {
+  const subject = SUBJECTS[plan.subject];
+  const has = (table) => (name) => Object.hasOwn(subject[table], name);
+  const isComparable = ({ measure, perGroup }) =>
+    perGroup
+      ? Boolean(plan.groupBy) && !TIME_GROUPS.includes(plan.groupBy) && ['count', plan.measure].includes(measure)
+      : has('measures')(measure) || (measure === 'daysLate' && has('states')('overdue'));
+  const by = plan.order?.by;
+  const checks = {
+    measure: plan.measure
+      ? has('measures')(plan.measure)
+      : plan.ask !== 'sum' && (plan.ask !== 'average' || plan.groupBy),
+    states: [...plan.states, ...plan.notStates].every(has('states')),
+    refs: plan.refs.every(({ kind }) => has('refs')(kind)),
+    periods: plan.periods.every(({ date }) => has('dates')(date)),
+    thresholds: plan.thresholds.every(isComparable),
+    groupBy: !plan.groupBy || canGroup(subject, plan.groupBy),
+    without: !plan.without || ['client', 'item'].includes(plan.groupBy),
+    order: !by || has('measures')(by) || has('dates')(by) || (by === 'count' && Boolean(plan.groupBy)),
+    search: !plan.search || subject.searchable,
+  };
+  return Object.keys(checks).find((name) => !checks[name]);
+}
+
+// Every area whose data the answer to a plan would show.
+export function areasOf(plan) {
+  const subject = SUBJECTS[plan.subject];
+  const measures = [plan.measure, plan.order?.by, ...plan.thresholds.map((it) => it.measure)];
+  const directory = DIRECTORIES[plan.groupBy];
+  return [
+    ...subject.areas,
+    ...measures.flatMap((name) => subject.measures[name]?.areas ?? []),
+    ...[...plan.states, ...plan.notStates].flatMap((name) => subject.states[name]?.areas ?? []),
+    ...plan.refs.flatMap((ref) => (ref.area ? [ref.area] : [])),
+    ...(directory && (plan.without || !directory.onDocuments) ? [directory.area] : []),
+  ];
+}
+
+export const mayViewAll = (ctx, areas) => areas.every((area) => mayView(ctx, area));

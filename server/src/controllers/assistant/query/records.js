@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+import { columnOf, rowsOf, sourceFor } from './filters.js';
+import { MOST_ROWS, planOf, subjectListing } from './plan.js';
+import { SUBJECTS } from './subjects/index.js';
+
+const ROWS_UNDER_A_FIGURE = 5;
+const MOST_TIED = 5;
+
+// Rows that tie with a single winner are shown with it, as none of them comes first.
+export const limitFor = (plan) => (plan.limit === 1 ? MOST_TIED : Math.min(plan.limit ?? MOST_ROWS, MOST_ROWS));
+export const withoutRunnersUp = (plan, rows, rankOf) =>
+  plan.limit === 1 ? rows.filter((row, at) => at === 0 || rankOf(row) === rankOf(rows[0])) : rows;
+
+async function listed(ctx, plan, query, most = limitFor(plan)) {
+  const subject = SUBJECTS[plan.subject];
+  const { by, column, direction } = plan.order;
+  const ranking = subject.measures[by]?.of(ctx);
+  const rows = await query
+    .select(subject.row.columns)
+    .$if(Boolean(plan.measure), (it) => it.select(subject.measures[plan.measure].of(ctx).as('value')))
+    .$if(Boolean(ranking), (it) => it.select(ranking.as('ranking')))
+    .$if(by in subject.dates, (it) => it.where(subject.dates[by].column, 'is not', null))
+    .orderBy(ranking ?? column ?? subject.dates[by].column, direction)
+    .orderBy(subject.row.columns.find((it) => typeof it === 'string' && /(^|\.)id$/.test(it)) ?? 'id', direction)
+    .limit(sql.lit(most))
+    .execute();
+  const dateName = plan.periods[0]?.date ?? by;
+  return withoutRunnersUp(plan, rows, (row) => row.ranking ?? row).map((row) => ({
+    ...subject.row.present(ctx, row, dateName),
+    value: row.value,
+  }));
+}
+
+export const totalsOf = (ctx, plan, query, source = SUBJECTS[plan.subject]) =>
+  query
+    .select(sql`count(*)`.as('count'))
+    .$if(Boolean(plan.measure), (it) =>
+      it.select(sql`coalesce(sum(${source.measures[plan.measure].of(ctx)}), 0)`.as('sum')),
+    )
+    .executeTakeFirst();
+
+// A figure is shown with the latest records behind it.
+function recordsBehind(ctx, plan) {
+  const subject = SUBJECTS[plan.subject];
+  if (!subject.row && !subject.records) return [];
+  const shown = subject.row ? plan : planOf({ ...plan, subject: subject.records, order: undefined });
+  return listed(ctx, shown, rowsOf(ctx, shown), plan.limit ?? ROWS_UNDER_A_FIGURE);
+}
+
+// Sums and counts are taken over every match, however few rows are listed.
+export async function runRecords(ctx, plan, { query, totalsOnly } = {}) {
+  const { isFigure } = SUBJECTS[plan.subject];
+  const source = sourceFor(plan);
+  const totals = await totalsOf(ctx, plan, query ?? rowsOf(ctx, plan, source), source);
+  const outcome = { plan, sum: totals.sum, count: isFigure ? undefined : totals.count, divisor: totals.count };
+  if (totalsOnly || totals.count === 0) return { ...outcome, rows: [] };
+  return {
+    ...outcome,
+    rows: await (isFigure ? recordsBehind(ctx, plan) : listed(ctx, plan, query ?? rowsOf(ctx, plan))),
+  };
+}
+
+// The clients or items that nothing in the plan matches.
+export async function runWithout(ctx, plan) {
+  const key = columnOf(SUBJECTS[plan.subject].refs[plan.groupBy]);
+  const matched = rowsOf(ctx, plan)
+    .select(key.as('key'))
+    .where(sql`${key} is not null`);
+  const listing = planOf({ subject: subjectListing(plan), states: plan.listedStates ?? [] });
+  const query = rowsOf(ctx, listing).where('id', 'not in', matched);
+  return { ...(await runRecords(ctx, listing, { query })), plan, listing };
+}

@@ -1,0 +1,137 @@
+import { sql } from 'kysely';
+import { formatDate, todayIn } from '#domain/dates.js';
+import { listWith } from './lists.js';
+import { clientRefs, day, details, instant, lookUp, money, state, statesOf } from './parts.js';
+
+const EXCERPT_LENGTH = 160;
+const excerpt = (column) => sql`substr(${column}, 1, ${sql.lit(EXCERPT_LENGTH)})`.as('excerpt');
+
+export const dayOf = (ctx, at) => formatDate(todayIn(ctx.workspace.timeZone, at), ctx.language);
+
+const partiesOf = (kind, area, credit) => ({
+  areas: ['crm'],
+  from: (ctx) => ctx.db.selectFrom('clients').where('kind', 'in', [kind, 'both']),
+  usual: sql`not archived`,
+  measures: { credit: money(credit, { areas: [area], state: 'inCredit' }) },
+  unmeasured: true,
+  dates: { added: instant('createdAt') },
+  states: {
+    archived: state(sql`archived`, { alone: true }),
+    hasEmail: state(sql`email <> ''`),
+    hasPhone: state(sql`phone <> ''`),
+    hasAddress: state(sql`address <> ''`),
+    inCredit: state(sql`${sql.ref(credit)} > 0`, { areas: [area], measure: 'credit' }),
+  },
+  means: { active: '', current: '' },
+  refs: clientRefs('id'),
+  lists: 'client',
+  order: { column: 'sortName', direction: 'asc' },
+  row: {
+    columns: ['id', 'name', 'company', 'email'],
+    present: (_ctx, { id, name, company, email }) => ({
+      type: 'client',
+      id,
+      label: name,
+      detail: details(company !== name && company, email),
+    }),
+  },
+  seeAll: listWith('/clients', { all: { view: `${kind}s` } }),
+});
+
+const inquiries = {
+  areas: ['crm'],
+  from: (ctx) => ctx.db.selectFrom('inquiries'),
+  dates: { received: instant('createdAt') },
+  states: {
+    ...statesOf('status', ['new', 'handled']),
+    ...statesOf('outcome', ['won', 'lost', 'spam']),
+    assigned: state(sql`"assigneeId" is not null`),
+    mine: state((ctx) => sql`"assigneeId" = ${ctx.user.id}`),
+  },
+  means: { open: 'new', pending: 'new', active: 'new', '!handled': 'new', closed: 'handled', done: 'handled' },
+  refs: { ...clientRefs('clientId'), user: 'assigneeId' },
+  groups: { status: { column: 'status', label: (ctx, status) => ctx.t(`assistant:state.${status}`) } },
+  searchable: true,
+  row: {
+    columns: [
+      ...['id', 'subject', 'status', 'createdAt', 'senderName'],
+      lookUp('clients', 'name', 'inquiries.clientId').as('clientName'),
+    ],
+    present: (ctx, row) => ({
+      type: 'inquiry',
+      id: row.id,
+      label: row.subject,
+      detail: details(
+        row.clientName ?? row.senderName,
+        dayOf(ctx, row.createdAt),
+        ctx.t(`assistant:state.${row.status}`),
+      ),
+    }),
+  },
+  seeAll: listWith('/inquiries', { all: {}, new: { view: 'new' } }),
+};
+
+const interactions = {
+  areas: ['crm'],
+  from: (ctx) => ctx.db.selectFrom('interactions'),
+  dates: { dated: instant('at', { looksAhead: 'whenAsked' }) },
+  states: {
+    ...statesOf('type', ['call', 'meeting', 'email', 'note']),
+    contact: state(sql`"isContact"`),
+    promise: state(sql`"promiseStatus" = 'open'`),
+    brokenPromise: state(sql`"promiseStatus" = 'broken'`),
+  },
+  refs: { ...clientRefs('clientId'), user: 'byUserId' },
+  groups: { type: { column: 'type', label: (ctx, type) => ctx.t(`assistant:state.${type}`) } },
+  searchable: true,
+  row: {
+    columns: [
+      ...['clientId', 'type', 'at', excerpt(sql`note`)],
+      lookUp('clients', 'name', 'interactions.clientId').as('clientName'),
+    ],
+    present: (ctx, row) => ({
+      type: 'client',
+      id: row.clientId,
+      label: row.clientName,
+      detail: details(dayOf(ctx, row.at), ctx.t(`assistant:state.${row.type}`), row.excerpt),
+    }),
+  },
+};
+
+const followUps = {
+  areas: ['crm'],
+  from: (ctx) => ctx.db.selectFrom('followUps'),
+  usual: sql`not done`,
+  usualNote: 'notDone',
+  dates: { due: day('dueDate', { looksAhead: true }) },
+  states: {
+    done: state(sql`done`, { alone: true }),
+    due: state((ctx) => sql`"dueDate" <= ${ctx.today}`),
+    overdue: state((ctx) => sql`"dueDate" < ${ctx.today}`),
+    mine: state((ctx) => sql`"assigneeId" = ${ctx.user.id}`),
+  },
+  means: { open: '', pending: '', active: '', '!done': '', closed: 'done' },
+  refs: { ...clientRefs('clientId'), user: 'assigneeId' },
+  order: { by: 'due', direction: 'asc' },
+  seeAll: listWith('/follow-ups', { all: {} }),
+  row: {
+    columns: [
+      ...['clientId', 'dueDate', excerpt(lookUp('interactions', 'note', 'followUps.interactionId'))],
+      lookUp('clients', 'name', 'followUps.clientId').as('clientName'),
+    ],
+    present: (ctx, row) => ({
+      type: 'client',
+      id: row.clientId,
+      label: row.clientName,
+      detail: details(ctx.t('assistant:on.due', { date: formatDate(row.dueDate, ctx.language) }), row.excerpt),
+    }),
+  },
+};
+
+export const CRM_SUBJECTS = {
+  clients: partiesOf('customer', 'invoices', 'credit'),
+  suppliers: partiesOf('supplier', 'purchases', 'supplierCredit'),
+  inquiries,
+  interactions,
+  followUps,
+};

@@ -1,0 +1,136 @@
+import { sql } from 'kysely';
+import { addDays, formatDate } from '#domain/dates.js';
+import { daysOverdue, isExpired } from '#domain/documents.js';
+import { IS_UNPAID, viewableTypes } from '../../../accounting/index.js';
+import { documentList } from './lists.js';
+import { clientRefs, day, days, daysFrom, details, instant, money, percent, state, statesOf } from './parts.js';
+
+const IS_ISSUED = sql`status not in ('draft', 'void')`;
+const EXPIRING_WITHIN_DAYS = 7;
+
+// The word "type" in a sum, which keeps SQLite from preferring the index of types to that of one client.
+export const ofType = (type, plan) =>
+  plan.refs.some((ref) => ref.kind === 'client' && !ref.excluded) ? sql`type || '' = ${type}` : sql`type = ${type}`;
+
+export function standingOf(ctx, document) {
+  const late = daysOverdue(document, ctx.today);
+  if (late) return ctx.t('terms:daysOverdue', { count: late });
+  if (isExpired(document, ctx.today)) return ctx.t('terms:status.expired');
+  const received = document.type === 'purchaseInvoice' && document.status === 'sent';
+  return ctx.t(`terms:status.${received ? 'received' : document.status}`);
+}
+
+export const DOCUMENT_ROW = {
+  columns: ['documents.id', 'type', 'number', 'status', 'partyName', 'issueDate', 'dueDate', 'balance'],
+  present: (ctx, row, dateName) => ({
+    type: 'document',
+    id: row.id,
+    label: `${row.number} · ${row.partyName}`,
+    detail: details(
+      standingOf(ctx, row),
+      dateName === 'due' || dateName === 'expires'
+        ? ctx.t(`assistant:on.${dateName}`, { date: formatDate(row.dueDate, ctx.language) })
+        : formatDate(row.issueDate, ctx.language),
+    ),
+  }),
+};
+
+const UNISSUED = statesOf('status', ['draft', 'void'], { alone: true });
+
+const documentsOf = (type, area, { states, measures, dates, listed = [], ...rest } = {}) => ({
+  areas: [area],
+  documentType: type,
+  from: (ctx, plan) => ctx.db.selectFrom('documents').where(ofType(type, plan)),
+  usual: IS_ISSUED,
+  usualNote: 'issuedOnly',
+  measures: { total: money('total'), net: money('subtotal'), tax: money('taxTotal'), ...measures },
+  dates: { issued: day('issueDate'), ...dates },
+  states: { ...UNISSUED, ...states },
+  refs: {
+    ...clientRefs('partyId'),
+    item: (ctx, id) =>
+      sql`documents.id in ${ctx.db.selectFrom('documentLines').select('documentId').where('itemId', '=', id)}`,
+  },
+  groups: { status: { column: 'status', label: (ctx, status) => ctx.t(`terms:status.${status}`) } },
+  row: DOCUMENT_ROW,
+  seeAll: (plan, ctx) => documentList(type, plan, ['draft', 'void', ...listed], ctx.today),
+  ...rest,
+});
+
+const owed = (where, options) =>
+  state(where, { alone: true, measure: 'balance', order: { by: 'due', direction: 'asc' }, ...options });
+
+const VIEWED = state(sql`"viewedAt" is not null`);
+
+const invoicesOf = (type, area) =>
+  documentsOf(type, area, {
+    measures: {
+      balance: money('balance'),
+      paid: money('paidAmount'),
+      daysToPay: days(daysFrom('issueDate', 'paidOn'), { averaged: true, state: 'paid' }),
+    },
+    dates: { due: day('dueDate', { looksAhead: true }), paid: day('paidOn') },
+    states: {
+      unpaid: owed(IS_UNPAID, { family: 'status' }),
+      overdue: owed((ctx) => sql`${IS_UNPAID} and "dueDate" < ${ctx.today}`, { family: 'status', within: 'unpaid' }),
+      notDue: owed((ctx) => sql`${IS_UNPAID} and "dueDate" >= ${ctx.today}`, { family: 'status', within: 'unpaid' }),
+      partiallyPaid: owed(sql`${IS_UNPAID} and status = 'partiallyPaid'`, { within: 'unpaid' }),
+      ...statesOf('status', ['sent', 'paid'], { alone: true }),
+      paidLate: state(sql`status = 'paid' and "paidOn" > "dueDate"`, { alone: true }),
+      paidOnTime: state(sql`status = 'paid' and "paidOn" <= "dueDate"`, { alone: true }),
+      deposit: state(sql`"isDeposit"`),
+      viewed: VIEWED,
+    },
+    means: {
+      ...{ open: 'unpaid', pending: 'unpaid', due: 'unpaid', active: 'unpaid', '!paid': 'unpaid' },
+      ...{ closed: 'paid', done: 'paid', '!overdue': 'notDue', '!due': 'notDue', '!sent': 'draft' },
+    },
+    listed: ['unpaid', 'overdue', 'paid', 'partiallyPaid', 'sent'],
+  });
+
+const awaiting = (ctx) => sql`status = 'sent' and "dueDate" >= ${ctx.today}`;
+const BY_EXPIRY = { family: 'status', alone: true, order: { by: 'expires', direction: 'asc' } };
+const IS_INVOICED = sql`exists (select 1 from documents as billed
+  where billed."proposalId" = documents.id and not billed."isDeposit" and billed.status <> 'void')`;
+
+const proposals = documentsOf('proposal', 'proposals', {
+  measures: {
+    winRate: percent(sql`case when status = 'accepted' then 100 else 0 end`, { averaged: true, state: 'decided' }),
+  },
+  dates: { expires: day('dueDate', { looksAhead: true }), answered: instant('answeredAt') },
+  states: {
+    ...statesOf('status', ['sent', 'accepted', 'declined'], { alone: true }),
+    awaiting: state(awaiting, BY_EXPIRY),
+    expiring: state((ctx) => sql`${awaiting(ctx)} and "dueDate" <= ${addDays(ctx.today, EXPIRING_WITHIN_DAYS)}`, {
+      ...BY_EXPIRY,
+      within: 'awaiting',
+    }),
+    expired: state((ctx) => sql`status = 'sent' and "dueDate" < ${ctx.today}`, { family: 'status', alone: true }),
+    answered: state(sql`status in ('accepted', 'declined')`, { alone: true }),
+    // As in `winRateOf`, expiry decides too.
+    decided: state((ctx) => sql`not (${awaiting(ctx)})`),
+    invoiced: state(IS_INVOICED, { areas: ['invoices'] }),
+    toInvoice: state(sql`status = 'accepted' and not ${IS_INVOICED}`, { areas: ['invoices'], within: 'accepted' }),
+    viewed: VIEWED,
+  },
+  means: {
+    ...{ open: 'awaiting', pending: 'awaiting', active: 'awaiting', '!handled': 'awaiting', '!expired': 'awaiting' },
+    ...{ won: 'accepted', lost: 'declined', overdue: 'expired', due: 'expiring', handled: 'answered' },
+    ...{ '!sent': 'draft', '!invoiced': 'toInvoice' },
+  },
+  listed: ['accepted', 'declined', 'sent'],
+});
+
+export const DOCUMENT_SUBJECTS = {
+  invoices: invoicesOf('salesInvoice', 'invoices'),
+  bills: invoicesOf('purchaseInvoice', 'purchases'),
+  proposals,
+  creditNotes: documentsOf('salesReturn', 'invoices', { means: { '!sent': 'draft' } }),
+  purchaseReturns: documentsOf('purchaseReturn', 'purchases', { means: { '!sent': 'draft' } }),
+  documents: documentsOf(undefined, undefined, {
+    areas: [['invoices', 'proposals', 'purchases']],
+    from: (ctx) => ctx.db.selectFrom('documents').where('type', 'in', viewableTypes(ctx)),
+    // Invoices, bills and proposals make no meaningful sum.
+    unsummed: true,
+  }),
+};

@@ -1,0 +1,6 @@
+export const routes = {
+  'POST /assistant': ['assistant:view', () => ({ question: 'what does Harbour owe', chosenIds: ['none'] })],
+  'GET /assistant/messages': ['assistant:view', () => ({ limit: 5 })],
+  'DELETE /assistant/messages': ['assistant:view'],
+  'GET /assistant/suggestions': ['assistant:view'],
+};
