@@ -32,6 +32,7 @@ export { ActionSheet, Sheet, useSheet } from './overlays/Sheet';
 export { Pill, Pills, SegmentedTabs } from './Pills';
 export { Fact, ProfileCard } from './ProfileCard';
 export { ProgressBar } from './ProgressBar';
+export { Redraw, useStable } from './redraw';
 export { goBack, Screen } from './Screen';
 export { SearchBar, useDebounced, useSearch } from './SearchBar';
 export { ServerImage } from './ServerImage';

@@ -34,6 +34,11 @@ body :is(input, textarea):placeholder-shown,
 body :is(input, textarea)::placeholder {
   color: rgb(var(--muted));
 }
+/* Rows of a long form, which the browser need not lay out or paint while they are out of sight. */
+.far-rows {
+  content-visibility: auto;
+  contain-intrinsic-size: auto 760px;
+}
 .press {
   user-select: none;
 }

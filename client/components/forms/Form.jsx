@@ -12,7 +12,9 @@ export const useForm = () => use(FormContext);
 const SubmitContext = createContext(undefined);
 export const useSubmitOnEnter = () => use(SubmitContext);
 
-const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+const NO_VALUES = {};
+
+const isSame = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
 const isWithin = (path, name) => path === name || path.startsWith(`${name}[`) || path.startsWith(`${name}.`);
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, it]) => [key, change(it, key)]));
@@ -42,13 +44,16 @@ function useFormState({
   const [busy, setBusy] = useState(false);
   const [fields] = useState(() => new Map());
   const isSubmitting = useRef(false);
-  const formik = useFormik({ initialValues: draft?.values ?? initialValues, validateOnChange: false });
+  // Formik keeps its first initial values, yet copies and compares whichever it is given on every render.
+  const [firstValues, setFirstValues] = useState(draft?.values ?? initialValues);
+  const formik = useFormik({ initialValues: firstValues, validateOnChange: false });
   const { values, setValues, setFormikState } = formik;
   const isDirty = !isSame(values, base.values);
   const dropDraft = useDraft(draftKey, values, base, isDirty);
 
   const setValue = useCallback(
     (name, value) => {
+      setFirstValues(NO_VALUES);
       setFormikState((state) => ({ ...state, values: setIn(state.values, name, value) }));
       setNotice((shown) => (shown?.kind === 'stale' ? shown : null));
       setErrors((shown) => {

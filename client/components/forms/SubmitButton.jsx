@@ -1,7 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+import { useStable } from '../redraw';
 import { useForm } from './Form';
+
+const SteadyButton = memo(Button);
 
 export function FormNotice() {
   const { t } = useTranslation();
@@ -18,14 +22,15 @@ export function FormNotice() {
 export function SubmitButton({ title, intent, notice = true, ...props }) {
   const { t } = useTranslation();
   const { submit, busy } = useForm();
+  const press = useStable(() => submit(intent));
   return (
     <>
       {notice ? <FormNotice /> : null}
-      <Button
+      <SteadyButton
         writes
         title={title ?? t('save')}
         busy={busy && notice}
-        onPress={() => submit(intent)}
+        onPress={press}
         {...props}
         disabled={props.disabled || (busy && !notice)}
       />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isCounted, sumLines, taxByRate } from '#domain/totals.js';
@@ -27,19 +28,23 @@ export function LineSummary({ line, numberOfLines }) {
   );
 }
 
+const Sum = memo(function Sum({ label, amount, ...look }) {
+  return <KeyValue label={label} value={useFormat().money(amount)} {...look} />;
+});
+
 export function Totals({ lines }) {
   const { t } = useTranslation('documents');
-  const { decimal, money } = useFormat();
+  const { decimal } = useFormat();
   const { subtotal, total } = sumLines(lines);
   return (
     <View>
-      <KeyValue label={t('subtotal')} value={money(subtotal)} />
+      <Sum label={t('subtotal')} amount={subtotal} />
       {taxByRate(lines)
         .filter(({ taxRate }) => taxRate > 0)
         .map(({ taxRate, tax }) => (
-          <KeyValue key={taxRate} label={t('taxAt', { percent: decimal(taxRate) })} value={money(tax)} />
+          <Sum key={taxRate} label={t('taxAt', { percent: decimal(taxRate) })} amount={tax} />
         ))}
-      <KeyValue strong testID="total" label={t('total')} value={money(total)} />
+      <Sum strong testID="total" label={t('total')} amount={total} />
     </View>
   );
 }

@@ -62,3 +62,7 @@ export const exists = async (query) =>
       .limit(1)
       .executeTakeFirst(),
   );
+
+// Keeps rows whose `column` points at a record of `table` that matches `q`, found by that table's own search index.
+export const pointingAtMatches = (db, query, column, table, q) =>
+  q ? query.where(column, 'in', matching(db.selectFrom(table).select('id'), q)) : query;

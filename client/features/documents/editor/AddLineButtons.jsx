@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sideOf } from '#domain/documents.js';
@@ -10,7 +11,7 @@ import { Recent } from './Recent';
 import { useDefaultTaxRate } from './TaxRatePills';
 
 // `onAdd` gets the new line's details, and the field to start typing in.
-export function AddLineButtons({ type, lastTaxRate, withItems, onAdd }) {
+export const AddLineButtons = memo(function AddLineButtons({ type, lastTaxRate, withItems, onAdd }) {
   const { t } = useTranslation('documents');
   const { money } = useFormat();
   const [picker, newItem, addItem] = [useSheet(), useSheet(), useAddLineItem()];
@@ -64,4 +65,4 @@ export function AddLineButtons({ type, lastTaxRate, withItems, onAdd }) {
       </FormSheet>
     </>
   );
-}
+});

@@ -4,7 +4,7 @@ import { addDays, isCalendarDate } from '#domain/dates.js';
 import { areaOf, sideOf } from '#domain/documents.js';
 import { documentSchema } from '#domain/schemas/documents.js';
 import { sumLines } from '#domain/totals.js';
-import { Form, IconButton, Notice, Screen, Section, TextField, useForm, useSheet } from '@/components';
+import { Form, IconButton, Notice, Redraw, Screen, Section, Text, TextField, useForm, useSheet } from '@/components';
 import { useCan, useFormat, useMe } from '@/store';
 import { useSaveDocument } from '../queries';
 import { editorSections } from '../slots';
@@ -19,25 +19,48 @@ import { withLineInputs } from './values';
 import { WarehouseField } from './WarehouseField';
 
 // The header's subtitle, which keeps the total in sight while the keyboard covers the rest.
-function useLiveTotal(lines) {
+function LiveTotal() {
   const { t } = useTranslation('documents');
-  return t('liveTotal', { amount: useFormat().money(sumLines(lines.map(priced)).total) });
+  const { money } = useFormat();
+  const { total } = sumLines(useForm().values.lines.map(priced));
+  return (
+    <Redraw on={[total, money]}>
+      {() => (
+        <Text tabular variant="detail" numberOfLines={1}>
+          {t('liveTotal', { amount: money(total) })}
+        </Text>
+      )}
+    </Redraw>
+  );
+}
+
+function ClosedNotice({ document }) {
+  const { t } = useTranslation('documents');
+  const [{ submit }, can] = [useForm(), useCan()];
+  const saveAsNew = can(areaOf(document), 'create') && {
+    label: t('saveAsNew'),
+    writes: true,
+    onPress: () => submit('copy'),
+  };
+  return <Notice tone="waiting" message={t('noLongerDraft', { number: document.number })} action={saveAsNew} />;
 }
 
 // A party brings its own terms, unless others were chosen by hand.
-function useTermsOfParty() {
+function PartyWithTerms(props) {
   const [{ values, setValue }, { workspace }] = [useForm(), useMe()];
-  return (party) => {
+  function takeTerms(party) {
     const days = party.paymentTerms ?? workspace.paymentTerms;
     if (termsOf(values) !== values.usualTerms || !isCalendarDate(values.issueDate)) return;
     setValue('usualTerms', days);
     setValue('dueDate', addDays(values.issueDate, days));
-  };
+  }
+  return <PartyField {...props} onPick={takeTerms} />;
 }
 
+// Only its parts read the form, so that a keystroke does not draw the whole page.
 function EditorPage({ document, isClosed }) {
   const { t } = useTranslation('documents');
-  const [{ values, submit }, can, preview] = [useForm(), useCan(), useSheet()];
+  const preview = useSheet();
   const [isUploading, setUploading] = useState(false);
   const { id, type, number } = document;
   const side = sideOf(document);
@@ -45,28 +68,15 @@ function EditorPage({ document, isClosed }) {
     editorSections.map(({ Component, aboveLines = false }, index) =>
       aboveLines === isAbove ? <Component key={index} document={document} /> : null,
     );
-  const saveAsNew = can(areaOf(document), 'create')
-    ? { label: t('saveAsNew'), writes: true, onPress: () => submit('copy') }
-    : undefined;
   return (
     <Screen
       title={number ?? t(`new.${type}`)}
-      subtitle={useLiveTotal(values.lines)}
+      subtitle={<LiveTotal />}
       back={id ? `/documents/${id}` : `/documents?type=${type}`}
       actions={<IconButton icon="eye-outline" label={t('preview.title')} onPress={preview.show} />}
-      footer={
-        isClosed ? (
-          <Notice tone="waiting" message={t('noLongerDraft', { number })} action={saveAsNew} />
-        ) : (
-          <SaveButtons type={type} disabled={isUploading} />
-        )
-      }
+      footer={isClosed ? <ClosedNotice document={document} /> : <SaveButtons type={type} disabled={isUploading} />}
     >
-      <PartyField
-        type={type}
-        onPick={useTermsOfParty()}
-        disabled={Boolean(document.proposalId) || document.revision > 1}
-      />
+      <PartyWithTerms type={type} disabled={Boolean(document.proposalId) || document.revision > 1} />
       {side === 'purchases' ? (
         <>
           <TextField name="supplierNumber" label={t('supplierNumber')} kind="code" />

@@ -1,12 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Amount, Card, CheckboxField, DecimalField, FieldError, IconButton, MoneyField, TextField } from '@/components';
+import {
+  Amount,
+  Card,
+  CheckboxField,
+  DecimalField,
+  FieldError,
+  IconButton,
+  MoneyField,
+  TextField,
+  Redraw,
+  useForm,
+} from '@/components';
+import { priced } from './lineValues';
 import { TaxRatePills } from './TaxRatePills';
 
 // The keypad's Enter finishes the field. It must not save the document.
 const stay = () => {};
 
-export function OpenLine({ line, index, isLast, mayBeOptional, focusOn, onMove, onRemove, onClose }) {
+function LineAmount({ index }) {
+  const { amount } = priced(useForm().values.lines[index]);
+  return <Redraw on={[amount]}>{() => <Amount value={amount} className="grow px-2 text-right" />}</Redraw>;
+}
+
+export function OpenLine({ index, isLast, mayBeOptional, focusOn, onMove, onRemove, onClose }) {
   const { t } = useTranslation('documents');
   const pathOf = (name) => `lines[${index}].${name}`;
   const field = (name, label) => ({
@@ -31,10 +48,10 @@ export function OpenLine({ line, index, isLast, mayBeOptional, focusOn, onMove, 
       <TaxRatePills name={pathOf('taxRate')} />
       {mayBeOptional ? <CheckboxField name={pathOf('optional')} label={t('line.makeOptional')} /> : null}
       <View className="-mx-2 flex-row flex-wrap items-center">
-        <IconButton icon="trash-outline" tone="bad" label={t('line.remove')} onPress={onRemove} />
-        <IconButton icon="arrow-up" label={t('line.moveUp')} disabled={index === 0} onPress={() => onMove(-1)} />
-        <IconButton icon="arrow-down" label={t('line.moveDown')} disabled={isLast} onPress={() => onMove(1)} />
-        <Amount value={line.amount} className="grow px-2 text-right" />
+        <IconButton icon="trash-outline" tone="bad" label={t('line.remove')} onPress={() => onRemove(index)} />
+        <IconButton icon="arrow-up" label={t('line.moveUp')} disabled={index === 0} onPress={() => onMove(index, -1)} />
+        <IconButton icon="arrow-down" label={t('line.moveDown')} disabled={isLast} onPress={() => onMove(index, 1)} />
+        <LineAmount index={index} />
         <IconButton icon="checkmark" variant="secondary" label={t('line.close')} onPress={onClose} />
       </View>
     </Card>

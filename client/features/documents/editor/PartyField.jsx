@@ -1,7 +1,8 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sideOf } from '#domain/documents.js';
 import { clientSchema } from '#domain/schemas/clients.js';
-import { FormSheet, PickerField, TextField, useForm } from '@/components';
+import { FormSheet, PickerField, TextField, useForm, useStable } from '@/components';
 import { useAddParty, useParties } from '../queries';
 import { Recent } from './Recent';
 
@@ -32,11 +33,12 @@ export function PartyField({ type, onPick, disabled }) {
   const side = sideOf({ type });
   const { t } = useTranslation('documents');
   const { values, setValue } = useForm();
-  function pick(party) {
+  const renderAdd = useCallback((sheet) => <NewPartySheet side={side} {...sheet} />, [side]);
+  const pick = useStable((party) => {
     setValue('partyId', party.id);
     setValue('partyName', party.name);
     onPick?.(party);
-  }
+  });
   return (
     <>
       <PickerField
@@ -49,7 +51,7 @@ export function PartyField({ type, onPick, disabled }) {
         disabled={disabled}
         onPick={pick}
         addLabel={t(`party.new.${side}`)}
-        renderAdd={(sheet) => <NewPartySheet side={side} {...sheet} />}
+        renderAdd={renderAdd}
       />
       {values.partyId ? null : <Recent type={type} kind="parties" onPick={pick} />}
     </>

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pills } from '@/components';
 import { useRecentChoices } from '../queries';
 
 // The `kind` ("parties" or "items") of the latest documents of this type, each one tap away.
-export function Recent({ type, kind, onPick }) {
+export const Recent = memo(function Recent({ type, kind, onPick }) {
   const { t } = useTranslation('documents');
   const records = useRecentChoices(type).data?.[kind] ?? [];
   if (records.length === 0) return null;
@@ -18,4 +19,4 @@ export function Recent({ type, kind, onPick }) {
       onChange={(id) => onPick(records.find((record) => record.id === id))}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getIn } from 'formik';
 import { Pills, useForm } from '@/components';
@@ -6,10 +7,9 @@ import { useTaxRates } from '../queries';
 
 export const useDefaultTaxRate = () => useTaxRates().items?.find(({ isDefault }) => isDefault)?.rate;
 
-// The saved rates, as shortcuts for the percentage field called `name`.
-export function TaxRatePills({ name }) {
+const SavedRates = memo(function SavedRates({ name, current, setValue }) {
   const { t } = useTranslation('documents');
-  const [{ values, setValue }, { decimal }] = [useForm(), useFormat()];
+  const { decimal } = useFormat();
   const rates = useTaxRates().items ?? [];
   if (rates.length === 0) return null;
   return (
@@ -20,8 +20,14 @@ export function TaxRatePills({ name }) {
         value: it.id,
         label: t('taxRates.option', { name: it.name, percent: decimal(it.rate) }),
       }))}
-      value={rates.find(({ rate }) => rate === getIn(values, name))?.id}
+      value={rates.find(({ rate }) => rate === current)?.id}
       onChange={(id) => setValue(name, rates.find((it) => it.id === id).rate)}
     />
   );
+});
+
+// The saved rates, as shortcuts for the percentage field called `name`.
+export function TaxRatePills({ name }) {
+  const { values, setValue } = useForm();
+  return <SavedRates name={name} current={getIn(values, name)} setValue={setValue} />;
 }

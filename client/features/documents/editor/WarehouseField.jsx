@@ -1,14 +1,13 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField, useForm } from '@/components';
 import { useWarehouseChoices } from '../queries';
 
-// There is something to choose only with several warehouses, and an item that may be a product.
-export function WarehouseField() {
+const Choice = memo(function Choice({ warehouseId }) {
   const { t } = useTranslation('inventory');
-  const { values } = useForm();
   const warehouses = useWarehouseChoices({ limit: 200 }).items ?? [];
-  if (warehouses.length < 2 || !values.lines.some((line) => line.itemId)) return null;
-  const chosen = warehouses.find(({ id }) => id === values.warehouseId);
+  if (warehouses.length < 2) return null;
+  const chosen = warehouses.find(({ id }) => id === warehouseId);
   return (
     <PickerField
       name="warehouseId"
@@ -18,4 +17,10 @@ export function WarehouseField() {
       valueLabel={chosen?.name ?? t('archived')}
     />
   );
+});
+
+// There is something to choose only with several warehouses, and an item that may be a product.
+export function WarehouseField() {
+  const { lines, warehouseId } = useForm().values;
+  return lines.some((line) => line.itemId) ? <Choice warehouseId={warehouseId} /> : null;
 }

@@ -1,5 +1,5 @@
 import { areaOf } from '#domain/documents.js';
-import { filtered, matching, page } from '#server/db/queries.js';
+import { filtered, matching, page, pointingAtMatches } from '#server/db/queries.js';
 
 // By item name. Starting from the items lets their index give that order.
 export function listStockLevels(ctx, { q, itemId, warehouseId, ...input }) {
@@ -25,7 +25,12 @@ export async function listMovements(ctx, { q, itemId, warehouseId, cause, ...inp
     .selectAll('stockMovements')
     .select(['items.name as itemName', 'warehouses.name as warehouseName', 'documents.type', 'documents.number']);
   const narrowed = filtered(query, { itemId, 'stockMovements.warehouseId': warehouseId, cause });
-  const found = await page(matching(narrowed, q, 'items.searchText'), input, ['stockMovements.id'], 'desc');
+  const found = await page(
+    pointingAtMatches(ctx.db, narrowed, 'itemId', 'items', q),
+    input,
+    ['stockMovements.id'],
+    'desc',
+  );
   // A document is named only to those who may open it.
   for (const movement of found.items) {
     movement.documentNumber = movement.type && ctx.can(areaOf(movement)) ? movement.number : null;

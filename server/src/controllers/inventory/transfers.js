@@ -1,4 +1,4 @@
-import { filtered, matching, page } from '#server/db/queries.js';
+import { filtered, page, pointingAtMatches } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { findActive } from '../workspace/index.js';
 import { findProduct, moveStock, stockIn } from './stock.js';
@@ -38,5 +38,10 @@ export function listTransfers(ctx, { q, itemId, ...input }) {
     .leftJoin('warehouses as target', 'target.id', 'stockTransfers.toId')
     .selectAll('stockTransfers')
     .select(['items.name as itemName', 'source.name as fromName', 'target.name as toName']);
-  return page(matching(filtered(query, { itemId }), q), input, ['stockTransfers.id'], 'desc');
+  return page(
+    pointingAtMatches(ctx.db, filtered(query, { itemId }), 'itemId', 'items', q),
+    input,
+    ['stockTransfers.id'],
+    'desc',
+  );
 }

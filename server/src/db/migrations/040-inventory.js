@@ -20,6 +20,7 @@ export async function up({ table, index }) {
   await index('items', ['workspaceId', 'skuKey'], { unique: true });
   await index('items', ['workspaceId', 'sortName', 'id', 'searchText'], { name: 'all_by_name' });
   await index('items', ['workspaceId', 'archived', 'sortName', 'id', 'searchText'], { name: 'by_name' });
+  await index('items', ['workspaceId', 'archived', 'kind', 'sortName', 'id']);
   await index('items', ['workspaceId', 'archived', 'sortName', 'id'], {
     name: 'low_stock',
     where: `kind = 'product' and "reorderLevel" > 0 and stock <= "reorderLevel"`,
@@ -47,6 +48,7 @@ export async function up({ table, index }) {
   await index('stockMovements', ['itemId', 'workspaceId', 'id']);
   await index('stockMovements', ['warehouseId', 'workspaceId', 'id']);
   await index('stockMovements', ['workspaceId', 'id']);
+  await index('stockMovements', ['workspaceId', 'cause', 'id']);
   await index('stockMovements', ['causeId']);
 
   await table(

@@ -86,6 +86,8 @@ export async function up({ table, index }) {
   await index('documents', ['workspaceId', 'type', 'number'], { unique: true });
   await index('documents', ['workspaceId', 'issueDate', 'id']);
   await index('documents', ['workspaceId', 'type', 'issueDate', 'id']);
+  await index('documents', ['workspaceId', 'status', 'issueDate', 'id', 'type']);
+  await index('documents', ['workspaceId', 'dueDate', 'id'], { name: 'unpaid_of_any_type', where: 'unpaid' });
   await index('documents', ['partyId', 'workspaceId', 'issueDate', 'id']);
   await index('documents', ['sourceDocId', 'workspaceId'], { where: '"sourceDocId" is not null' });
   await index('documents', ['proposalId', 'workspaceId'], { where: '"proposalId" is not null' });

@@ -56,6 +56,7 @@ export async function up({ table, index }) {
     createdById: user(),
   });
   await index('recurringInvoices', ['workspaceId', 'nextDate', 'id']);
+  await index('recurringInvoices', ['workspaceId', 'status', 'nextDate', 'id']);
   await index('recurringInvoices', ['status', 'nextDate']);
   await index('recurringInvoices', ['partyId', 'workspaceId']);
 

@@ -1,4 +1,4 @@
-import { filtered, matching, page } from '#server/db/queries.js';
+import { filtered, page, pointingAtMatches } from '#server/db/queries.js';
 
 export const recurringLinesOf = (ctx, recurringId) =>
   ctx.db.selectFrom('recurringLines').selectAll().where('recurringId', '=', recurringId).orderBy('position').execute();
@@ -17,7 +17,10 @@ const withProblem = (ctx, schedule) => ({
 
 export async function listRecurring(ctx, { q, status, partyId, ...input }) {
   const query = filtered(schedules(ctx), { 'recurringInvoices.status': status, partyId });
-  const found = await page(matching(query, q, 'clients.searchText'), input, ['nextDate', 'recurringInvoices.id']);
+  const found = await page(pointingAtMatches(ctx.db, query, 'partyId', 'clients', q), input, [
+    'nextDate',
+    'recurringInvoices.id',
+  ]);
   return { ...found, items: found.items.map((schedule) => withProblem(ctx, schedule)) };
 }
 
