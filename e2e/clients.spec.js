@@ -186,3 +186,23 @@ test('an inquiry from the public form stays text on its way to a client and a pr
   await button(sheetOf(page), 'Save').click();
   await expect(page.getByText('Lost', { exact: true })).toBeVisible();
 });
+
+test('a client asks in the portal, and reads the reply there', async ({ page, api, addMember, pageOf }) => {
+  const client = await api.post('/clients', { name: 'Harbour Tools' });
+  const portal = await pageOf(await addMember({ clientId: client.id }));
+  await portal.goto('/my-account');
+  await button(portal, 'My Inquiries').click();
+  await button(portal, 'New inquiry').first().click();
+  await field(portal, 'Subject').fill('More shelves');
+  await field(portal, 'Message').fill('What would three cost?');
+  await button(portal, 'Send').click();
+  await expect(shown(portal, 'No reply yet')).toBeVisible();
+
+  await page.goto(`/clients/${client.id}?tab=inquiries`);
+  await page.getByRole('button', { name: 'More shelves' }).click();
+  await button(page, 'Reply').click();
+  await field(page, 'Your reply').fill('About 900.');
+  await button(sheetOf(page), 'Reply').click();
+  await expect(shown(portal, 'About 900.')).toBeVisible();
+  await expectAccessible(portal);
+});

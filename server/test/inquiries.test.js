@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 import { newPortalUser, newStaff } from './support/caller.js';
+import { startMailServer } from './support/mailServer.js';
 import { addClient, line, send } from './support/records.js';
 import { startServer } from './support/server.js';
 
-// The outbox job never runs here, so mail stays in its table.
-const MAIL = { SMTP_URL: 'smtp://127.0.0.1:1', MAIL_FROM: 'suite@example.com' };
-const server = await startServer({ env: MAIL });
+const mailServer = await startMailServer();
+const server = await startServer({ env: { SMTP_URL: mailServer.url } });
+after(mailServer.close);
 
 const MARKUP = '"><script>alert(1)</script></textarea><img src=x onerror=alert(1)>{{workspace.name}}';
 const TYPED = { senderName: 'Sample Sender', senderEmail: 'sender@example.com', subject: 'Shelves', body: 'How much?' };
@@ -14,13 +15,11 @@ const TYPED = { senderName: 'Sample Sender', senderEmail: 'sender@example.com', 
 const inboxOf = async (caller, query = '') => (await caller.get(`/inquiries?${query}`)).items;
 const openForm = async (owner) => (await owner.put('/inquiry-form', { enabled: true })).url;
 const submit = (url, typed) => fetch(url, { method: 'POST', body: new URLSearchParams({ ...TYPED, ...typed }) });
-const mailOf = ({ workspace }) =>
-  server.db
-    .selectFrom('outbox')
-    .selectAll()
-    .where('workspaceId', '=', workspace.id)
-    .where('channel', '=', 'mail')
-    .execute();
+
+async function mailFrom({ email }) {
+  await server.runJob('outbox');
+  return mailServer.received.filter(({ replyTo }) => replyTo[0].address === email);
+}
 
 test('the public form is off until turned on, and its link can be ended', async () => {
   const owner = await server.newOwner();
@@ -48,7 +47,7 @@ test('the form takes an inquiry once, tells staff, ignores robots and mails nobo
     [['form', 'new', 'One\nTwo']],
   );
   assert.equal((await owner.get('/notifications')).items[0].title, 'New inquiry from Sample Sender');
-  assert.deepEqual(await mailOf(owner), []);
+  assert.deepEqual(await mailFrom(owner), []);
 });
 
 test('markup typed into the form stays text, and a refused form keeps the typing', async () => {
@@ -71,7 +70,9 @@ test('markup typed into the form stays text, and a refused form keeps the typing
   const [inquiry] = await inboxOf(owner);
   assert.deepEqual([inquiry.senderName, inquiry.body], [MARKUP, MARKUP]);
   await owner.post(`/inquiries/${inquiry.id}/replies`, { body: 'No' });
-  assert.equal((await mailOf(owner))[0].subject, `Re: ${MARKUP} Bcc: x@example.com`);
+  const [mail] = await mailFrom(owner);
+  assert.deepEqual([mail.subject, mail.recipients], [`Re: ${MARKUP} Bcc: x@example.com`, ['sender@example.com']]);
+  assert.doesNotMatch(mail.html ?? '', /<script|<img/);
 
   const { proposal } = await owner.post(`/inquiries/${inquiry.id}/proposal`);
   await send(owner, proposal);
@@ -115,9 +116,19 @@ test('a reply is mailed, handles the inquiry and times the first answer only', a
   const owner = await server.newOwner();
   const inquiry = await owner.post('/inquiries', TYPED);
   const answered = await owner.post(`/inquiries/${inquiry.id}/replies`, { body: 'About 500.' });
-  const [{ recipients, body, details }] = await mailOf(owner);
-  assert.deepEqual([answered.status, recipients, details.replyTo], ['handled', ['sender@example.com'], owner.email]);
-  assert.match(body, /^About 500\./);
+  const [{ recipients, text }] = await mailFrom(owner);
+  assert.deepEqual([answered.status, recipients], ['handled', ['sender@example.com']]);
+  assert.match(text, /^About 500\./);
+
+  mailServer.refusals['gone@example.com'] = 550;
+  await owner.patch(`/inquiries/${inquiry.id}`, { senderEmail: 'gone@example.com' });
+  await owner.post(`/inquiries/${inquiry.id}/replies`, { body: 'Still there?' });
+  await server.runJob('outbox');
+  const { troubledEmails } = await owner.get(`/inquiries/${inquiry.id}`);
+  assert.deepEqual(
+    troubledEmails.map(({ status }) => status),
+    ['failed'],
+  );
 });
 
 test('an outcome handles an inquiry, a loss needs its reason, and spam is out of sight', async () => {

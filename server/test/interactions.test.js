@@ -47,6 +47,8 @@ test('the timeline merges its sources, newest first, whatever the page size', as
     );
   }
   assert.deepEqual((await timeline({ q: 'muller' })).items, [items[0]]);
+  assert.deepEqual((await timeline({ q: 'phoned' })).items, [items[2]]);
+  assert.deepEqual((await timeline({ q: 'inv-0001' })).items, [items[1], items[5]]);
   assert.equal((await timeline({ group: 'documents' })).items.length, 2);
 
   const quoter = await newStaff(owner, { crm: 'view', proposals: 'view' });

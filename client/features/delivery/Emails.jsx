@@ -21,7 +21,7 @@ function stateOf({ status, problem }) {
 
 const useEmailsOf = (document) => useEmails(document.status !== 'draft' && document.id).data?.items ?? [];
 
-function EmailCard({ mail, mayRetry }) {
+export function EmailCard({ mail, mayRetry }) {
   const { t } = useTranslation('delivery');
   const [{ instant }, retry] = [useFormat(), useRetryEmail()];
   const state = stateOf(mail);

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Fact, IconButton, Notice, QueryScreen, Screen, Section, Text, useSheet } from '@/components';
 import { useCan, useFormat } from '@/store';
+import { EmailCard } from '../delivery/Emails';
 import { describeDuration } from './duration';
 import { InquiryActions } from './InquiryActions';
 import { InquiryBadge } from './InquiryRow';
@@ -87,6 +88,9 @@ function InquiryPage({ inquiry }) {
         <Text variant="caption">{`${instant(inquiry.createdAt)} · ${t(`source.${inquiry.source}`)}`}</Text>
       </Card>
       {inquiry.lostReason ? <Notice title={t('lostBecause')} message={inquiry.lostReason} /> : null}
+      {inquiry.troubledEmails.map((mail) => (
+        <EmailCard key={mail.id} mail={mail} mayRetry={can('crm', 'edit')} />
+      ))}
       <InquirySender inquiry={inquiry} onReached={() => can('crm', 'edit') && replying.show({ isNote: true })} />
       <Progress inquiry={inquiry} />
       {inquiry.replies.length > 0 ? (

@@ -40,6 +40,7 @@ export function OwnInquiriesScreen() {
   return (
     <ListScreen
       title={t('portal.title')}
+      back="/my-account"
       exportable={false}
       query={useOwnInquiries()}
       create={{ label: t('add'), onPress: sheet.show }}

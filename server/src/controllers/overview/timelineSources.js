@@ -3,9 +3,19 @@ import { matching, page } from '#server/db/queries.js';
 import { viewableTypes } from '../accounting/index.js';
 import { listInteractions, repliesToClient, withoutSpam } from '../crm/index.js';
 
+const FEW_DOCUMENTS = 200;
 const PAYMENT_EVENTS = ['payment', 'paymentReversed'];
 
 const newest = (query, paging, table, column) => page(query, paging, [`${table}.${column}`, `${table}.id`], 'desc');
+
+// Rare words are found sooner through their documents. Null when so many match that reading in order fills a page.
+async function fewMatchingDocuments(ctx, partyId, q) {
+  const documents = ctx.db.selectFrom('documents').select('id').where('partyId', '=', partyId);
+  const found = await matching(documents, q)
+    .limit(FEW_DOCUMENTS + 1)
+    .execute();
+  return found.length > FEW_DOCUMENTS ? null : found.map(({ id }) => id);
+}
 
 // What a client's timeline is made of. A module joins it with one more declaration:
 //   group  the filter that shows it
@@ -36,23 +46,30 @@ export const TIMELINE_SOURCES = [
         .leftJoin('users', 'users.id', 'inquiryReplies.byUserId')
         .select(['inquiryReplies.id', 'inquiryReplies.createdAt', 'inquiryReplies.body as note'])
         .select(['inquiryId', 'subject as title', 'users.displayName as userName']);
-      return newest(matching(withoutSpam(replies), q), paging, 'inquiryReplies', 'createdAt');
+      return newest(
+        matching(withoutSpam(replies), q, 'inquiryReplies.searchText'),
+        paging,
+        'inquiryReplies',
+        'createdAt',
+      );
     },
     entry: (row) => ({ kind: 'inquiry', recordId: row.inquiryId, at: row.createdAt, event: 'replied' }),
   },
   {
     group: 'documents',
     areas: DOCUMENT_AREAS,
-    read(ctx, { id, q, ...paging }) {
+    async read(ctx, { id, q, ...paging }) {
+      const few = q ? await fewMatchingDocuments(ctx, id, q) : null;
+      if (few?.length === 0) return { items: [] };
       const events = ctx.db
         .selectFrom('documentEvents as events')
         .innerJoin('documents', 'documents.id', 'events.documentId')
         .leftJoin('users', 'users.id', 'events.userId')
         .select(['events.id', 'events.at', 'events.kind as event', 'documentId', 'documentType', 'relatedId'])
         .select(['amount', 'note', 'number as title', 'users.displayName as userName'])
-        .where('events.partyId', '=', id)
         .where('documentType', 'in', viewableTypes(ctx));
-      return newest(matching(events, q), paging, 'events', 'at');
+      const found = few ? events.where('documentId', 'in', few) : matching(events.where('events.partyId', '=', id), q);
+      return newest(found, paging, 'events', 'at');
     },
     entry: ({ event, relatedId, documentType, documentId }) =>
       PAYMENT_EVENTS.includes(event) && relatedId

@@ -35,5 +35,5 @@ export async function up({ table, index }) {
   await index('clients', ['workspaceId', 'archived', 'sortName', 'id', 'searchText'], { name: 'by_name' });
   await index('clients', ['workspaceId', 'archived', 'balance', 'id']);
   await index('clients', ['workspaceId', 'archived', 'lastContactAt', 'id']);
-  await index('clients', ['workspaceId', 'archived', 'tagKeys', 'id'], { where: `"tagKeys" <> ''` });
+  await index('clients', ['workspaceId', 'archived', 'sortName', 'id', 'tagKeys'], { where: `"tagKeys" <> ''` });
 }

@@ -13,7 +13,7 @@ import {
 
 export async function up({ table, index }) {
   await index('clients', ['ownerId', 'workspaceId', 'archived', 'sortName', 'id'], { where: '"ownerId" is not null' });
-  await index('documents', ['workspaceId', 'partyId', 'type', 'dueDate', 'id', 'balance'], {
+  await index('documents', ['workspaceId', 'partyId', 'type', 'dueDate', 'id', 'balance', 'unpaid'], {
     name: 'unpaid_of_party',
     where: 'unpaid',
   });
@@ -81,6 +81,7 @@ export async function up({ table, index }) {
   });
   await index('inquiries', ['workspaceId', 'createdAt', 'id']);
   await index('inquiries', ['workspaceId', 'status', 'createdAt', 'id']);
+  await index('inquiries', ['workspaceId', 'outcome', 'createdAt', 'id'], { where: 'outcome is not null' });
   await index('inquiries', ['clientId', 'workspaceId', 'createdAt', 'id']);
   await index('inquiries', ['proposalId', 'workspaceId'], { where: '"proposalId" is not null' });
 
@@ -90,6 +91,7 @@ export async function up({ table, index }) {
     // True for a record of an answer given some other way, which the sender never sees.
     isNote: flag(),
     sentTo: text(),
+    searchText: text(),
     body: text(),
   });
   await index('inquiryReplies', ['inquiryId', 'workspaceId', 'createdAt', 'id']);

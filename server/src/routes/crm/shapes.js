@@ -1,4 +1,5 @@
 import { fields, pick } from '#server/pipeline/shapes.js';
+import { EMAIL } from '../notifications/shapes.js';
 
 const CONTACT = { ...fields('string', 'name jobTitle email phone'), getsInvoices: 'boolean' };
 
@@ -35,5 +36,6 @@ export const INQUIRY = {
   ...fields('string', 'assigneeName replyTo'),
   proposal: fields('string', 'id number status'),
   replies: [REPLY],
+  troubledEmails: [EMAIL],
   matches: [LOOKALIKE],
 };

@@ -1,6 +1,6 @@
 import { filtered, matching, page } from '#server/db/queries.js';
 import { nameOfUser } from '../colleagues.js';
-import { presentClient } from './present.js';
+import { presentClient, presentClients } from './present.js';
 import { taggedWith } from './tags.js';
 
 const ORDERS = {
@@ -22,7 +22,7 @@ export async function listClients(ctx, input) {
   if (tag) query = taggedWith(query, tag);
   if (owing) query = query.where('balance', '>', 0);
   const { items, nextCursor } = await page(query.selectAll(), input, ...ORDERS[sort]);
-  return { items: items.map((client) => presentClient(ctx, client)), nextCursor };
+  return { items: presentClients(ctx, items), nextCursor };
 }
 
 export async function showClient(ctx, { id }) {

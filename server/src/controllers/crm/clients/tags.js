@@ -10,7 +10,8 @@ const HAS_TAGS = sql`"tagKeys" <> ''`;
 // "VIP" and "vip" are one tag, and its first spelling stays.
 export const distinctTags = (tags) => tags.filter((tag, at) => tags.findIndex((it) => fold(it) === fold(tag)) === at);
 
-export const taggedWith = (query, tag) => query.where(sql`replace("tagKeys", ${tagKeysOf([tag])}, '') <> "tagKeys"`);
+export const taggedWith = (query, tag) =>
+  query.where(HAS_TAGS).where(sql`replace("tagKeys", ${tagKeysOf([tag])}, '') <> "tagKeys"`);
 
 // The tags in use, the commonest first. It reads one client for each tag's spelling.
 export async function listTags(ctx) {

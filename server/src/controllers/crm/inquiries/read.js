@@ -1,6 +1,7 @@
 import { addSeconds } from '#domain/dates.js';
 import { medianOf } from '#domain/median.js';
 import { countOf, filtered, matching, page } from '#server/db/queries.js';
+import { mailsAbout } from '../../notifications/index.js';
 import { lookalikesOf } from '../clients/lookalikes.js';
 import { nameOfUser } from '../colleagues.js';
 
@@ -66,6 +67,7 @@ export async function showInquiry(ctx, { id }) {
     assigneeName: await nameOfUser(ctx, inquiry.assigneeId),
     proposal: ctx.can('proposals') ? await proposalOf(ctx, inquiry) : undefined,
     replies: await repliesTo(ctx, [id]),
+    troubledEmails: (await mailsAbout(ctx, [id])).filter(({ problem }) => problem),
     matches: client ? [] : await lookalikesOf(ctx, senderOf(inquiry)),
   });
 }

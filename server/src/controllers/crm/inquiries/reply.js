@@ -1,3 +1,4 @@
+import { searchTextOf } from '#domain/text.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { notify, sendMail } from '../../notifications/index.js';
 import { refreshLastContact } from '../log/lastContact.js';
@@ -36,7 +37,14 @@ async function deliver(ctx, inquiry, body) {
 export async function replyToInquiry(ctx, { id, body, isNote = false }) {
   const inquiry = await ctx.db.find('inquiries', id);
   const sentTo = isNote ? '' : await deliver(ctx, inquiry, body);
-  const reply = await ctx.db.create('inquiryReplies', { inquiryId: id, byUserId: ctx.user.id, body, isNote, sentTo });
+  const reply = await ctx.db.create('inquiryReplies', {
+    inquiryId: id,
+    byUserId: ctx.user.id,
+    body,
+    isNote,
+    sentTo,
+    searchText: searchTextOf(inquiry.subject, body),
+  });
   ctx.audit('create', 'inquiryReply', reply, { label: inquiry.subject });
   await changeInquiry(ctx, inquiry, {
     status: 'handled',

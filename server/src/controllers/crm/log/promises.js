@@ -1,10 +1,14 @@
 import { sql } from 'kysely';
+import { addDays } from '#domain/dates.js';
 import { total } from '#server/db/queries.js';
 import { conflict, invalid } from '#server/pipeline/errors.js';
 import { overdueOf } from '../clients/overdue.js';
 
 // A literal, so that SQLite uses the index of open promises.
 export const IS_OPEN_PROMISE = sql`"promiseStatus" = 'open'`;
+
+// Money that was already on its way counts too, though it is entered with an earlier date.
+const BACKDATING_DAYS = 31;
 
 async function isPaid(ctx, { clientId, promisedAt, promisedAmount }) {
   if ((await ctx.db.find('clients', clientId)).balance === 0) return true;
@@ -13,6 +17,7 @@ async function isPaid(ctx, { clientId, promisedAt, promisedAmount }) {
     .select(total(sql`paid + credited`).as('settled'))
     .where('partyId', '=', clientId)
     .where('side', '=', 'sales')
+    .where('date', '>=', addDays(promisedAt, -BACKDATING_DAYS))
     .where('createdAt', '>=', promisedAt)
     .executeTakeFirst();
   return settled >= promisedAmount;

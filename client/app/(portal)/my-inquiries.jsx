@@ -1,0 +1,1 @@
+export { OwnInquiriesScreen as default } from '@/features/inquiries/OwnInquiriesScreen';
