@@ -53,7 +53,7 @@ export function periodText({ from, to }, locale, t) {
   return t(`reports:period.${from ? (to ? 'between' : 'since') : to ? 'until' : 'allTime'}`, dates);
 }
 
-// The same table with every cell as text, under its title and the period or day that it covers.
+// The same table under its title and the period or day that it covers. `cellsOf` spells one of its rows.
 export function printedReport(name, report, { from, to, today }, style, t) {
   const { columns, rows, footer } = reportTable(name, report, t);
   const cellsOf = (row) => columns.map((column, index) => cellText(row, column, index, style));
@@ -64,7 +64,8 @@ export function printedReport(name, report, { from, to, today }, style, t) {
       ? periodText({ from, to }, style.locale, t)
       : t('reports:period.asOf', { date: formatDate(report.date ?? today, style.locale) }),
     columns,
-    rows: rows.map(cellsOf),
+    rows,
+    cellsOf,
     footer: cellsOf(footer),
     note: report.nextCursor
       ? t('reports:cutShort', { shown: count(report.rows.length), all: count(report.count) })

@@ -197,3 +197,16 @@ test('the calendar has what is still open, on its due date', async () => {
   assert.deepEqual(valuesOf(items, 'number', 'name', 'amount'), [['INV-0001', 'Harbour Tools', 300]]);
   await owner.refused(400, 'GET', '/insights/calendar?month=2027-13');
 });
+
+test('an imported invoice is owed, but is no revenue, tax or sale', async () => {
+  const owner = await server.newOwner();
+  const { id, partyId } = await addDraft(owner, [line(1, 1000, 20)]);
+  await server.app.services.database.transaction(owner.workspace.id, (db) =>
+    db.updateTable('documents').set({ imported: true }).where('id', '=', id).execute(),
+  );
+  await send(owner, { id });
+  assert.equal((await report(owner, 'receivables')).total, 1200);
+  assert.equal((await report(owner, 'statement', { partyId })).closing, 1200);
+  for (const path of ['revenue', 'tax', 'sales-by-client', 'sales-by-item'])
+    assert.deepEqual((await report(owner, path)).rows, [], path);
+});

@@ -31,7 +31,7 @@ function barCells(values) {
 }
 
 // A printed report as a page for expo-print. `bars` adds a bar of that value to each row.
-export function reportHtml({ title, subtitle, columns, rows, footer, note }, { firm, about, language, bars }) {
+export function reportHtml({ title, subtitle, columns, rows, cellsOf, footer, note }, { firm, about, language, bars }) {
   const drawn = bars && barCells(bars);
   function row(cells, tag, bar = bars ? `<${tag}></${tag}>` : '') {
     const [first, ...rest] = cells.map((text, at) => `<${tag} class="${columns[at].align}">${escaped(text)}</${tag}>`);
@@ -48,7 +48,10 @@ export function reportHtml({ title, subtitle, columns, rows, footer, note }, { f
     'th',
   )}</tr></thead>
 <tbody>
-${rows.map((cells, index) => `<tr>${row(cells, 'td', drawn?.[index])}</tr>`).join('\n')}
+${rows
+  .map(cellsOf)
+  .map((cells, index) => `<tr>${row(cells, 'td', drawn?.[index])}</tr>`)
+  .join('\n')}
 <tr class="total">${row(footer, 'td')}</tr>
 </tbody>
 </table>

@@ -1,14 +1,13 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
 import { memoize } from '#domain/memoize.js';
 import { toMajorText } from '#domain/money.js';
 import { decimalMarkOf } from '#domain/numbers.js';
+import { inTurns } from './turns.js';
 
 export const CSV_TYPE = 'text/csv; charset=utf-8';
 
 // Without it Excel reads UTF-8 as its own code page.
 const BYTE_ORDER_MARK = '\ufeff';
-const ROWS_PER_TURN = 250;
 
 // Text that already starts with apostrophes gets one more, so that reading it back is never a guess.
 const STARTS_LIKE_FORMULA = /^'*\s*[=+\-@\t\r＝＋－＠]/;
@@ -54,10 +53,7 @@ export async function* csvOf(columns, batches, style) {
     });
   yield BYTE_ORDER_MARK + stringify([columns.map(({ label }) => guard(label))], options);
   for await (const rows of batches) {
-    for (let start = 0; start < rows.length; start += ROWS_PER_TURN) {
-      yield stringify(rows.slice(start, start + ROWS_PER_TURN).map(cellsOf), options);
-      await letOthersRun();
-    }
+    for await (const some of inTurns(rows)) yield stringify(some.map(cellsOf), options);
   }
 }
 

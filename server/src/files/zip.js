@@ -11,9 +11,11 @@ export const safeName = (text) =>
     .replace(/^\.+|[. ]+$/g, '') || '-';
 
 async function fill(zip, entries, { signal, mtime }) {
+  let source;
   for await (const { name, content, compress = true } of entries) {
-    const source = addAbortSignal(signal, Readable.from(content, { objectMode: false }));
-    zip.addReadStream(source, name, { compress, mtime });
+    source = addAbortSignal(signal, Readable.from(content, { objectMode: false }));
+    // yazl keeps this callback until the archive ends, so it must not keep the content with it.
+    zip.addReadStreamLazy(name, { compress, mtime }, (give) => give(null, source));
     await finished(source);
   }
   zip.end();

@@ -1,7 +1,9 @@
 import { APP_NAME } from '#domain/brand.js';
+import { isExportable } from './listExport.js';
 import { jsonSchemaOf, NOTHING, RAW } from './shapes.js';
 
 const ERROR = { error: { code: 'string', message: 'string', fields: 'json' } };
+const CSV_HINT = ' With `format=csv` it answers every page as a CSV file.';
 const BOUNDS = { string: ['minLength', 'maxLength'], number: ['minimum', 'maximum'], array: ['minItems', 'maxItems'] };
 
 function inputSchemaOf({ type, fields, innerType, oneOf, nullable, meta, tests }) {
@@ -57,7 +59,7 @@ function operationOf(endpoint) {
   const needs = grants.map((grant) => grant.join(':')).join(' or ');
   return {
     summary: endpoint.run.name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`),
-    description: `Audience: ${audience}.${needs && ` Needs ${needs}.`}`,
+    description: `Audience: ${audience}.${needs && ` Needs ${needs}.`}${isExportable(endpoint) ? CSV_HINT : ''}`,
     security: ['public', 'visitor'].includes(audience) ? [] : [{ bearer: [] }],
     ...requestOf(endpoint),
     responses: { ...successOf(endpoint), default: { $ref: '#/components/responses/Error' } },

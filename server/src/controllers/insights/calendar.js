@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
+import { addDays, daysBetween } from '#domain/dates.js';
 import { areaOf } from '#domain/documents.js';
 import { periodOfMonth } from '#domain/periods.js';
 import { page } from '#server/db/queries.js';
 import { searchDocuments } from '../accounting/index.js';
+import { countsByPeriod, onDays } from './zonedCounts.js';
 
 // Documents that are still open, on their due date.
 function dueDatesOf(filters, amount) {
@@ -21,10 +23,32 @@ function dueDatesOf(filters, amount) {
   };
 }
 
+// A shift belongs to the day on which it starts.
+const SHIFTS = {
+  area: 'hr',
+  countsIn(ctx, { from, to }) {
+    const days = Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+    return countsByPeriod(
+      ctx,
+      'shifts',
+      'start',
+      days.map((day) => ({ from: day, to: day })),
+    );
+  },
+  entriesOn(ctx, date, paging) {
+    const shifts = ctx.db
+      .selectFrom('shifts')
+      .innerJoin('employees', 'employees.id', 'shifts.employeeId')
+      .select(['shifts.id', 'name', 'start', 'end']);
+    return page(onDays(ctx, shifts, 'start', { from: date, to: date }), paging, ['start', 'shifts.id']);
+  },
+};
+
 const SOURCES = {
   invoices: dueDatesOf({ type: 'salesInvoice', unpaid: true }, 'balance'),
   bills: dueDatesOf({ type: 'purchaseInvoice', unpaid: true }, 'balance'),
   proposals: dueDatesOf({ type: 'proposal', status: 'sent' }, 'total'),
+  shifts: SHIFTS,
 };
 
 export const CALENDAR_KINDS = Object.keys(SOURCES);

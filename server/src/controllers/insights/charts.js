@@ -1,7 +1,16 @@
-import { everyMonth, REPORT_PERIODS } from '#domain/periods.js';
+import { sumOf } from '#domain/money.js';
+import { everyMonth, periodOfMonth, REPORT_PERIODS } from '#domain/periods.js';
 import { figureByMonth, stockValueOf } from '../accounting/index.js';
+import { countsByPeriod } from './zonedCounts.js';
 
 const PRODUCTS_CHARTED = 5;
+
+async function ticketVolume(ctx, period) {
+  const months = everyMonth([], period).map(({ month }) => periodOfMonth(month));
+  const counts = await countsByPeriod(ctx, 'tickets', 'createdAt', months);
+  const rows = counts.map(({ date, count }) => ({ month: date.slice(0, 7), amount: count }));
+  return { total: sumOf(rows, 'amount'), rows: everyMonth(rows, period) };
+}
 
 // The last twelve months. A chart is null for a role that may not view the data behind it.
 export async function showCharts(ctx) {
@@ -14,6 +23,6 @@ export async function showCharts(ctx) {
     revenue: ctx.can('invoices') ? await byMonth('revenue') : null,
     expenses: ctx.can('purchases') ? await byMonth('expenses') : null,
     stockValue: ctx.can('inventory') ? await stockValueOf(ctx, { limit: PRODUCTS_CHARTED }) : null,
-    tickets: null,
+    tickets: ctx.can('helpdesk') ? await ticketVolume(ctx, period) : null,
   };
 }

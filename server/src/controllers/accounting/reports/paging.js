@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { decodeCursor, encodeCursor } from '#server/db/queries.js';
+import { inTurns } from '#server/files/turns.js';
 import { invalid } from '#server/pipeline/errors.js';
 
 export function offsetOf({ cursor }) {
@@ -35,11 +36,14 @@ export async function ranked(ctx, grouped, { table, key, names = ['name'], by, s
     .select(names.map((name) => `named.${name}`));
   const found = await order(named).execute();
   const own = Object.keys(found[0] ?? {}).filter((name) => !name.startsWith('all_'));
+  const rows = [];
+  for await (const some of inTurns(found))
+    rows.push(...some.map((row) => Object.fromEntries(own.map((name) => [name, row[name]]))));
   const count = found[0]?.all_count ?? 0;
   return {
     ...Object.fromEntries(sums.map((name) => [name, found[0]?.[`all_${name}`] ?? 0])),
     count,
-    rows: found.map((row) => Object.fromEntries(own.map((name) => [name, row[name]]))),
+    rows,
     nextCursor: cursorAfter(found, count, paging),
   };
 }

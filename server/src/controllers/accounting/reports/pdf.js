@@ -1,6 +1,7 @@
 import { LIMITS } from '#domain/limits.js';
 import { printedReport, reportFileName } from '#domain/reportTable.js';
 import { translator } from '#server/config/translate.js';
+import { inTurns } from '#server/files/turns.js';
 import { tablePdf } from '#server/pdf/index.js';
 import { formatsIn } from '../printing/formats.js';
 import { readReport } from './catalogue.js';
@@ -20,17 +21,19 @@ function addressedTo(ctx, { party, side, closing }, language) {
 }
 
 // Answers { body, type, fileName } for a report that has been read. Call it outside a transaction.
-export function reportPdf(ctx, name, report, period) {
+export async function reportPdf(ctx, name, report, period) {
   const { currency, defaultLanguage } = ctx.workspace;
   const language = report.party ? (report.party.language ?? defaultLanguage) : ctx.language;
   const [t, dates] = [translator(language), { ...period, today: report.date ?? ctx.today }];
-  const { columns, rows, footer, note, ...heading } = printedReport(
+  const { columns, rows, cellsOf, footer, note, ...heading } = printedReport(
     name,
     report,
     dates,
     { currency, locale: language },
     t,
   );
+  const spelt = [];
+  for await (const some of inTurns(rows)) spelt.push(...some.map(cellsOf));
   return tablePdf(ctx, {
     ...heading,
     ...(report.party && addressedTo(ctx, report, language)),
@@ -38,7 +41,7 @@ export function reportPdf(ctx, name, report, period) {
     fileName: reportFileName(heading.title, dates, 'pdf'),
     introduction: note || (report.party ? '' : t(`reports:${name}.about`)),
     columns: columns.map((column) => ({ ...column, grow: column.key === 'entry' })),
-    rows: [...rows, footer.map((text) => ({ text, style: 'strong' }))],
+    rows: [...spelt, footer.map((text) => ({ text, style: 'strong' }))],
   });
 }
 

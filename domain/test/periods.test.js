@@ -1,0 +1,28 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { everyMonth, REPORT_PERIODS } from '../periods.js';
+
+test('each period is whole calendar months, across a year’s end and a leap day', () => {
+  const spans = Object.values(REPORT_PERIODS).map((datesOn) => Object.values(datesOn('2028-03-31')).join(' '));
+  assert.deepEqual(spans, [
+    '2028-03-01 2028-03-31',
+    '2028-02-01 2028-02-29',
+    '2028-01-01 2028-03-31',
+    '2027-10-01 2027-12-31',
+    '2028-01-01 2028-12-31',
+    '2027-01-01 2027-12-31',
+    '2027-04-01 2028-03-31',
+    '',
+  ]);
+});
+
+test('a chart has a zero for each month in which nothing moved', () => {
+  const rows = [
+    { month: '2026-12', amount: 5 },
+    { month: '2027-02', amount: -1 },
+  ];
+  const amounts = (period) => everyMonth(rows, period).map(({ amount }) => amount);
+  assert.deepEqual(amounts({}), [5, 0, -1]);
+  assert.deepEqual(amounts({ from: '2026-11-30', to: '2027-03-01' }), [0, 5, 0, -1, 0]);
+  assert.deepEqual(everyMonth([], {}), []);
+});
