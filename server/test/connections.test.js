@@ -54,7 +54,7 @@ test('the test and the webhook’s registration report their own outcome', async
     assert.equal(await provider.deliver(owner, provider.events[0]), 400);
     assert.equal((await owner.post(`${path}/webhook`)).ok, true);
     assert.equal(
-      provider.requests.at(-1).body.url,
+      provider.requests.findLast(({ method }) => method === 'POST').body.url,
       `https://suite.example/api/webhooks/${provider.name}/${owner.workspace.id}`,
     );
     await provider.deliverAll(owner);
@@ -74,6 +74,25 @@ test('a payment in test mode is labelled, and can be reversed; a live one cannot
     assert.equal(payment.testMode, testMode);
     assert.equal((await owner.call('POST', `/payments/${payment.id}/reverse`)).status, status);
   }
+});
+
+test('registering again replaces the earlier endpoint at Stripe', async () => {
+  const { owner } = await connected();
+  for (const _turn of [1, 2]) await owner.post('/payment-connections/stripe/webhook');
+  const [{ webhookUrl }] = (await owner.get('/payment-connections')).items;
+  assert.equal(stripe.endpointsAt(webhookUrl).length, 1);
+});
+
+test('going live ends a test debit, but a live debit holds on to its keys', async () => {
+  const { owner, invoice } = await connected({ secretKey: 'sk_test_standin' });
+  stripe.pay(await linkFor(owner, invoice, 'stripe'), { slowly: true });
+  await owner.put('/payment-connections/stripe', stripe.keys);
+  stripe.pay(await linkFor(owner, invoice, 'stripe'), { slowly: true });
+  await owner.refused(409, 'PUT', '/payment-connections/stripe', { secretKey: 'sk_test_standin' });
+  assert.deepEqual(
+    (await paymentsOf(owner, invoice)).map(({ status }) => status),
+    ['failed', 'pending'],
+  );
 });
 
 test('new keys close what the old ones opened', async () => {

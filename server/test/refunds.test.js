@@ -199,6 +199,7 @@ test('one job from start to finish, with a checkout left open', async () => {
     [['paid', 0, 44_000], [['overpaid', 44_000]]],
   );
   const { payments } = await owner.get(`/clients/${partyId}/credit`);
+  assert.equal(payments[0].number, invoice.number);
   await owner.post(`/clients/${partyId}/credit/refunds`, { paymentId: payments[0].id });
   await stripe.deliverAll(owner);
   assert.deepEqual(

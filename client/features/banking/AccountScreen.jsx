@@ -15,7 +15,7 @@ function Movement({ movement: { kind, name, number, documentId, date, amount, is
       title={name ?? what}
       subtitle={[name && what, number].filter(Boolean).join(' · ')}
       detail={format.date(date)}
-      value={<Amount value={amount} tone={amount > 0 ? 'good' : 'title'} />}
+      amount={amount}
       badge={isReversal ? <Badge label={t('reversal')} /> : null}
       href={documentId ? `/documents/${documentId}` : undefined}
     />

@@ -29,7 +29,7 @@ export function PaymentNotices({ document }) {
   const id = invoiceIdOf(document);
   const [payments, credit] = [useInvoicePayments(id).items ?? [], useSettlement(id).data?.credit ?? 0];
   const pending = sumOf(payments.filter(({ status }) => status === 'pending'), 'amount');
-  const usable = isUnpaid(document) ? Math.min(credit, document.balance) : 0;
+  const usable = isUnpaid(document) ? Math.min(credit, document.balance - pending) : 0;
 
   async function apply() {
     await act.run(document.id, 'apply-credit', { amount: usable });
@@ -38,7 +38,7 @@ export function PaymentNotices({ document }) {
   return (
     <>
       {pending ? <Notice tone="waiting" icon="time-outline" message={t('pendingNotice', { amount: money(pending) })} /> : null}
-      {usable ? (
+      {usable > 0 ? (
         <Notice
           tone="good"
           icon="wallet-outline"

@@ -6,6 +6,7 @@ const KEYS = { secretKey: 'sk_live_standin', webhookSecret: 'whsec_standin' };
 
 function addRoutes(app, stripe) {
   const [sessions, intents, refunds, disputes] = [new Map(), new Map(), [], []];
+  const endpoints = new Map();
   let serial = 0;
   const idFor = (prefix) => `${prefix}_${(serial += 1)}`;
   const emit = (type, object) =>
@@ -80,12 +81,19 @@ function addRoutes(app, stripe) {
       return refuse(res, 400, 'The refund is greater than the unrefunded amount.');
     return res.json(addRefund(intent, Number(body.amount), body.metadata));
   });
-  app.post('/v1/webhook_endpoints', (req, res) => res.json({ id: idFor('we'), secret: KEYS.webhookSecret }));
+  app.get('/v1/webhook_endpoints', (req, res) => res.json({ object: 'list', data: [...endpoints.values()] }));
+  app.delete('/v1/webhook_endpoints/:id', (req, res) => res.json({ deleted: endpoints.delete(req.params.id) }));
+  app.post('/v1/webhook_endpoints', ({ body: { url } }, res) => {
+    const id = idFor('we');
+    endpoints.set(id, { id, url });
+    res.json({ id, secret: KEYS.webhookSecret });
+  });
 
   // What clients, banks and the merchant do at Stripe. Each takes the checkout's address, and answers whether it could.
   Object.assign(stripe, {
     name: 'stripe',
     keys: KEYS,
+    endpointsAt: (url) => [...endpoints.values()].filter((it) => it.url === url),
     checkout: (url) => sessions.get(refOf(url)),
     heldFor: (url) => (intentOf(url) ? heldOf(intentOf(url)) : 0),
     sign: (payload, options) => ({

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Amount, Badge, Button, Card, confirm, ListScreen, shareOrCopy, Text, Touchable, useSheet } from '@/components';
+import { Amount, Badge, Button, Card, confirm, IconButton, ListScreen, shareOrCopy, Text, Touchable, useSheet } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { ApplyCreditSheet } from '../ApplyCreditSheet';
 import { useDismissProblem, useInvoiceAction, useProblems } from '../queries';
@@ -44,7 +44,7 @@ function Problem({ problem, openFix }) {
   return (
     <Card className="gap-3">
       <Touchable wide href={`/documents/${documentId}`} className="gap-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-2 pr-9">
           <Badge label={t(`attention.kind.${kind}`)} tone={kind === 'overpaid' ? 'waiting' : 'bad'} />
           <Amount value={problem.amount} />
         </View>
@@ -60,6 +60,7 @@ function Problem({ problem, openFix }) {
         ))}
         {can('invoices', 'edit') ? <Button writes variant="link" title={t('attention.dismiss')} onPress={askToDismiss} /> : null}
       </View>
+      {can('invoices', 'edit') ? <IconButton writes icon="close" tone="muted" className="absolute right-1 top-1.5" label={t('attention.dismiss')} onPress={askToDismiss} /> : null}
     </Card>
   );
 }

@@ -74,7 +74,13 @@ export function createStripe({ stripeApiUrl }, { timeoutMs = TIMEOUT_MS } = {}) 
 
       async registerWebhook(url) {
         const request = { url, enabled_events: STRIPE_EVENTS, api_version: (await loadSdk()).API_VERSION };
-        return (await call((it) => it.webhookEndpoints.create(request))).secret;
+        const { id, secret } = await call((it) => it.webhookEndpoints.create(request));
+        // An earlier endpoint's secret cannot be read again, so its events would be refused for ever.
+        await call(async (it) => {
+          const { data } = await it.webhookEndpoints.list({ limit: 100 });
+          for (const old of data) if (old.url === url && old.id !== id) await it.webhookEndpoints.del(old.id);
+        }).catch(when(['unreachable', 'keys', 'missing', 'refused'], () => {}));
+        return secret;
       },
 
       async readWebhook(body, headers) {

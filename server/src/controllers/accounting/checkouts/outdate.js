@@ -11,9 +11,8 @@ export async function outdateCheckouts(ctx, documentId) {
   if (numUpdatedRows) ctx.wake('checkPayments');
 }
 
-// What follows from a change to an invoice that has had a checkout.
-export async function followInvoice(ctx, before, after) {
-  if (after.balance === before.balance && after.status === before.status) return;
-  await outdateCheckouts(ctx, after.id);
-  if (!after.unpaid) await clearInvoiceProblems(ctx, after.id);
+// What follows from a new balance or status on an invoice that has had a checkout.
+export async function followInvoice(ctx, invoice) {
+  await outdateCheckouts(ctx, invoice.id);
+  if (!invoice.unpaid) await clearInvoiceProblems(ctx, invoice.id);
 }

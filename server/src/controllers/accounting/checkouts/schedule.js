@@ -17,7 +17,8 @@ export function nextCheckOf({ status, changedAt }, now) {
   return longest ? addSeconds(now, Math.min(longest, Math.max(MINUTE / 2, age / 8))) : null;
 }
 
-const CHECKS_PER_RUN = 500;
+// Few enough that a run against a provider that hangs is over in a minute or two.
+const CHECKS_PER_RUN = 80;
 
 // The youngest first, so that a backlog of old payments never delays a client who is paying now.
 export const dueCheckouts = (db, now) =>

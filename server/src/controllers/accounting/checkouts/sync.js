@@ -28,8 +28,9 @@ async function askProvider(ctx, gateway, checkout) {
   return decided.status === 'capturing' ? gateway.capture(checkout) : { status: decided.status };
 }
 
+// A checkout that we hold to be over is asked about too, in case money moved at the last moment.
 async function syncPayment(ctx, gateway, checkout) {
-  if (!UNSETTLED.includes(checkout.status)) return checkout;
+  if (checkout.status === 'succeeded') return checkout;
   const report = await askProvider(ctx, gateway, checkout).catch(when('missing', () => ({ status: 'expired' })));
   if (!comesAfter(report.status, checkout.status)) return checkout;
   return ctx.transact((tx) => applyPaymentReport(tx, checkout.id, report));

@@ -2,6 +2,7 @@ import { CONNECTABLE_PROVIDERS } from '#domain/schemas/payments.js';
 import { exists } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { findActive } from '../../workspace/index.js';
+import { applyPaymentReport } from '../checkouts/applyPayment.js';
 import { closeCheckoutsOf, UNSETTLED } from '../checkouts/sync.js';
 import { connectionTo, findConnection, gatewayOf, providerName, refusalFor } from './gateway.js';
 import { seal, unseal } from './sealing.js';
@@ -43,6 +44,30 @@ async function store(ctx, provider, before, { secrets, ...changes }) {
 
 const secretsOf = (ctx, connection) => (connection && unseal(ctx, connection.sealedSecrets)) ?? {};
 
+// Without its keys we would never learn how a payment or refund that is under way ends. A live one therefore holds on
+// to them, and a test one is ended here, as it would otherwise block its invoice for good.
+async function letGoOf(ctx, { provider, testMode }) {
+  const unsettled = ctx.db
+    .selectFrom('checkouts')
+    .select(['id', 'status'])
+    .where('provider', '=', provider)
+    .where('testMode', '=', testMode);
+  const checkouts = await unsettled.where('status', 'in', UNSETTLED).execute();
+  if (testMode) {
+    for (const { id, status } of checkouts)
+      await applyPaymentReport(ctx, id, { status: status === 'pending' ? 'failed' : 'expired' });
+    return;
+  }
+  const refunds = ctx.db
+    .selectFrom('refunds')
+    .innerJoin('payments', 'payments.id', 'refunds.paymentId')
+    .where('refunds.method', '=', provider)
+    .where('payments.testMode', '=', false)
+    .where('refunds.status', 'in', ['requested', 'pending']);
+  if (checkouts.length || (await exists(refunds)))
+    throw conflict('payments:connectionInUse', { provider: providerName(ctx, provider) });
+}
+
 // Saving depends on no answer from the provider: the test and the webhook's registration are calls of their own.
 export const saveConnection =
   (provider) =>
@@ -55,6 +80,7 @@ export const saveConnection =
 
     return ctx.transact(async (tx) => {
       const before = await connectionTo(tx, provider);
+      if (before && before.testMode !== testMode) await letGoOf(tx, before);
       const kept = before?.testMode === testMode ? secretsOf(tx, before)[webhookField] : undefined;
       const secrets = { ...typed, [webhookField]: typed[webhookField] || kept };
       return store(tx, provider, before, { testMode, secrets });
@@ -91,22 +117,13 @@ export async function registerWebhook(ctx, { provider }) {
   });
 }
 
-// Without the keys we would never learn how a live payment or refund that is under way ends.
 export async function removeConnection(ctx, { provider }) {
   await findConnection(ctx, provider);
   await closeCheckoutsOf(ctx, provider);
   await ctx.transact(async (tx) => {
     const connection = await findConnection(tx, provider);
-    const checkouts = tx.db.selectFrom('checkouts').where('provider', '=', provider).where('status', 'in', UNSETTLED);
-    const refunds = tx.db
-      .selectFrom('refunds')
-      .where('method', '=', provider)
-      .where('status', 'in', ['requested', 'pending']);
-    const label = providerName(tx, provider);
-    if (!connection.testMode && ((await exists(checkouts)) || (await exists(refunds)))) {
-      throw conflict('payments:connectionInUse', { provider: label });
-    }
+    await letGoOf(tx, connection);
     await tx.db.remove('paymentConnections', connection.id);
-    tx.audit('delete', 'paymentConnection', connection, { label });
+    tx.audit('delete', 'paymentConnection', connection, { label: providerName(tx, provider) });
   });
 }

@@ -36,7 +36,8 @@ export async function changeDocument(ctx, before, changes, { settledOn = ctx.tod
   const after = await ctx.db.update('documents', before, { ...changes, ...derived });
   await addToStoredTotals(ctx, before, after);
   await updateLineTotals(ctx, before, after);
-  if (before.hasCheckout) await followInvoice(ctx, before, after);
-  if (after.status !== before.status && isShownToClient(after)) ctx.emit([`client:${after.partyId}`], 'changed');
+  const hasMoved = after.status !== before.status || after.balance !== before.balance;
+  if (hasMoved && isShownToClient(after)) ctx.emit([`client:${after.partyId}`], 'changed');
+  if (hasMoved && before.hasCheckout) await followInvoice(ctx, after);
   return after;
 }

@@ -1,12 +1,12 @@
 import { AREA_OF_SIDE, sideOf } from '#domain/documents.js';
-import { filtered, page } from '#server/db/queries.js';
+import { filtered } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { presentDocument } from '../documents/find.js';
 import { recordEvent } from '../documents/history.js';
 import { findIssuedInvoice } from '../documents/returns.js';
 import { postEntry } from '../ledger/postEntry.js';
 import { appliedCredit, creditOf, sumOver } from '../ledger/sums.js';
-import { withRefunds } from './read.js';
+import { namedPayments, withRefunds } from './read.js';
 
 const LATEST = 20;
 
@@ -20,10 +20,16 @@ export async function freeCreditOf(ctx, { partyId, side }) {
 export async function showCredit(ctx, { id: partyId, side = 'sales' }) {
   const credit = await freeCreditOf(ctx, { partyId, side });
   ctx.demand(AREA_OF_SIDE[side]);
-  const latest = async (query) => (await page(query.selectAll(), { limit: LATEST }, ['date', 'id'], 'desc')).items;
-  const online = filtered(ctx.db.selectFrom('payments'), { partyId, side }).where('providerRef', 'is not', null);
-  const payments = credit > 0 ? await withRefunds(ctx, await latest(online)) : [];
-  const refunds = await latest(filtered(ctx.db.selectFrom('refunds'), { partyId, side, kind: 'creditRefund' }));
+  const latest = (query, table) =>
+    query.orderBy(`${table}.date`, 'desc').orderBy(`${table}.id`, 'desc').limit(LATEST).execute();
+  const online = filtered(namedPayments(ctx), { 'payments.partyId': partyId, side }).where(
+    'providerRef',
+    'is not',
+    null,
+  );
+  const payments = credit > 0 ? await withRefunds(ctx, await latest(online, 'payments')) : [];
+  const ofCredit = filtered(ctx.db.selectFrom('refunds').selectAll(), { partyId, side, kind: 'creditRefund' });
+  const refunds = await latest(ofCredit, 'refunds');
   return { credit, payments: payments.filter(({ refundable }) => refundable > 0), refunds };
 }
 

@@ -39,6 +39,5 @@ export async function recordPayment(ctx, { id, ...input }) {
   });
   await recordEvent(ctx, invoice, 'payment', { amount, at, relatedId: payment.id });
   ctx.audit('create', 'payment', payment, { label: invoice.number, changes: { amount: [null, amount] } });
-  ctx.emit([`client:${invoice.partyId}`], 'changed');
   return payment;
 }
