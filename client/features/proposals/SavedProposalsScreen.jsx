@@ -20,6 +20,7 @@ export function SavedProposalsScreen() {
       title={t('saved.title')}
       query={useSavedProposals({ q })}
       search={search}
+      exportable={false}
       empty={{ icon: 'bookmarks-outline', title: t('saved.empty'), message: t('saved.emptyHelp'), action }}
       renderItem={(saved) => (
         <ListRow

@@ -187,6 +187,9 @@ small,
   color: var(--title);
   font: inherit;
 }
+.input + p {
+  margin-top: 4px;
+}
 .error {
   color: var(--bad);
   font-size: 0.875rem;

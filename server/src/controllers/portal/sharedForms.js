@@ -7,6 +7,9 @@ import * as accounting from '../accounting/index.js';
 import { payOnline } from './pay.js';
 import { renderSharedPage, sharedDocumentOf, sharedPathOf } from './sharedPage.js';
 
+// Without it, a browser keeps the form's own fragment across the redirect and scrolls past the heading.
+const TOP = '#top';
+
 // A visitor has no account to be known by, so an answer needs a name.
 function answerIn(schema, form) {
   const { value, problems } = checkInput(schema, form);
@@ -23,12 +26,12 @@ async function accept(ctx, document, form) {
   const { total } = withChoice({ lines: await accounting.linesOf(ctx, document.id) }, answer.lineIds);
   if (total !== form.shownTotal) return renderSharedPage(ctx, document, { form: { ...form, isConfirming: true } });
   const { deposit } = await answering(ctx, accounting.accept, document, answer);
-  return { redirect: deposit ? `${sharedPathOf(ctx, deposit)}?accepted=true` : sharedPathOf(ctx, document) };
+  return { redirect: `${sharedPathOf(ctx, deposit ?? document)}${deposit ? '?accepted=true' : ''}${TOP}` };
 }
 
 async function decline(ctx, document, form) {
   await answering(ctx, accounting.decline, document, answerIn(declineSchema, form));
-  return { redirect: sharedPathOf(ctx, document) };
+  return { redirect: `${sharedPathOf(ctx, document)}${TOP}` };
 }
 
 async function pay(ctx, document, { provider, amount = '' }) {

@@ -65,10 +65,6 @@ dl .strong {
   font-size: 1.125rem;
   font-weight: 700;
 }
-details > * + *,
-.card > details[open] > :last-child {
-  margin-top: 4px;
-}
 @media (min-width: 56rem) {
   .columns {
     grid-template-columns: minmax(0, 1fr) 22rem;

@@ -33,7 +33,7 @@ function partyBlock(title, name, details) {
 function lineItem(line, { t, money, decimal, percent }, canChoose) {
   const facts = [
     line.optional && t(canChoose ? 'sharing:optional' : `pdf:optional${isCounted(line) ? 'Included' : 'Excluded'}`),
-    `${`${decimal(line.qty)} ${line.unit}`.trim()} × ${money(line.unitPrice)}`,
+    `${`${decimal(line.qty)} ${line.unit}`.trim()}\u00a0×\u00a0${money(line.unitPrice)}`,
     line.discount && `${t('pdf:column.discount')} ${percent(line.discount)}`,
     line.taxRate && `${t('pdf:column.tax')} ${percent(line.taxRate)}`,
   ];
