@@ -1,9 +1,9 @@
 import Big from 'big.js';
-import { areaOf } from '#domain/documents.js';
+import { areaOf, INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
 import { LIMITS } from '#domain/limits.js';
 import { fromMajorText } from '#domain/money.js';
 import { Clues, is } from '../planner/clues.js';
-import { documentTypeOf } from '../planner/intents.js';
+
 import { documentNumbered } from './document.js';
 import { say } from './reading.js';
 
@@ -27,7 +27,8 @@ function textFrom(question, first, stops) {
 }
 
 function documentForm(ctx, clues, question, party) {
-  const type = documentTypeOf(clues, clues.find('noun.invoices noun.proposals') ?? { tag: 'noun.invoices' });
+  const isPurchase = clues.has('side.purchases') || clues.find('name.client')?.match.partyKind === 'supplier';
+  const type = clues.has('noun.proposals') ? 'proposal' : INVOICE_TYPE_OF_SIDE[isPurchase ? 'purchases' : 'sales'];
   const [name, numbers] = [clues.find('name.client'), clues.all('number year').filter((it) => !it.isHarmless)];
   const price =
     numbers.find((it) => it.isMoney) ??

@@ -35,7 +35,7 @@ export const refName = (ctx, { name, excluded, kind }) =>
 function thresholdName(ctx, subject, { measure, op, value }) {
   const unit = measure === 'daysLate' ? 'days' : subject.measures[measure]?.unit;
   const limit = say(ctx, `limit.${SIGNS[op]}`, { value: formatValue(ctx, unit, value) });
-  return measure === 'daysLate' ? say(ctx, 'pastDue', { limit }) : `${say(ctx, `measure.${measure}`)} ${limit}`;
+  return measure === 'daysLate' ? say(ctx, 'pastDue', { limit }) : `${limit} (${say(ctx, `measure.${measure}`)})`;
 }
 
 function orderName(ctx, subject, { order, limit, measure }) {

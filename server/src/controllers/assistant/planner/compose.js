@@ -33,6 +33,7 @@ export function compose(list, { today, currency }) {
 
   const subject = SUBJECTS[topic.subject];
   const draft = { states: [], notStates: [], refs: [], periods: [], thresholds: [], ...topic };
+  clues.takeAll('brief');
   readWithout(clues, draft, subject);
   if (asksHowOneStands(clues, draft)) clues.takeAll('is verb.pay');
   if (is(draft.anchor, 'verb.contact')) draft.states.push('contact');

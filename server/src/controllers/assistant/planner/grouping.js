@@ -128,7 +128,7 @@ export function readRank(clues, plan, subject) {
   const number = clues.all('number').find((it) => !it.isMoney && Number.isInteger(it.value) && it.value > 0);
   const noun = plan.head ?? plan.anchor;
   const isSorting = clues.has('many') || ranks.every((it) => is(it, 'rank.sorted'));
-  const isPlural = is(noun, 'noun unit') && !noun.singular && !(plan.groupBy && !plan.head);
+  const isPlural = is(noun, 'noun unit') && !noun.singular && !clues.has('soft.one') && !(plan.groupBy && !plan.head);
   plan.order = order;
   plan.limit =
     clues.use(number)?.value ?? (isSorting ? undefined : isPlural || clues.has('soft.plural') ? USUAL_TOP : 1);

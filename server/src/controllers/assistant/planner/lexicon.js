@@ -4,7 +4,8 @@ import { fold } from '#domain/text.js';
 const CHOICE = /\{([^{}[\]]*)\}|\[([^{}[\]]*)\]/;
 const ENDING = /\(([^()]*)\)/;
 
-// "[the] {top|best} client(s)" stands for eight phrases. In "inquir(y/ies)" the first ending is the singular.
+// "[the] {top|best} client(s)" stands for eight phrases. In "inquir(y/ies)" the first ending is the singular,
+// and "sale()" has no plural.
 function expand(pattern) {
   const choice = CHOICE.exec(pattern);
   if (choice) {
@@ -13,6 +14,7 @@ function expand(pattern) {
   }
   const ending = ENDING.exec(pattern)?.[1];
   if (ending === undefined) return [{ text: pattern }];
+  if (ending === '') return [{ text: pattern.replace(ENDING, ''), singular: true }];
   const [one, many] = ending.includes('/') ? ending.split('/') : ['', ending];
   return [{ text: pattern.replace(ENDING, one), singular: true }, { text: pattern.replace(ENDING, many) }];
 }
@@ -55,12 +57,22 @@ function longestAt(phrases, tokens, at, most) {
   return null;
 }
 
+// Filler gives up its last words to a phrase that needs them: "who do I | need to call".
+function yielding(lexicon, tokens, at, filler) {
+  for (let length = 1; length < filler.length; length += 1) {
+    const next = longestAt(lexicon.phrases, tokens, at + length, lexicon.longest);
+    if (next?.tags.length && length + next.length > filler.length) return { ...filler, length };
+  }
+  return filler;
+}
+
 // Turns tokens into clues, each { tag, first, last }, taking the longest phrase each time. Filler leaves no clue.
 export function cluesOf(lexicon, tokens) {
   const clues = [];
   for (let at = 0; at < tokens.length;) {
     const { name, type } = tokens[at];
-    const phrase = longestAt(lexicon.phrases, tokens, at, lexicon.longest);
+    const longest = longestAt(lexicon.phrases, tokens, at, lexicon.longest);
+    const phrase = longest?.tags.length === 0 && clues.length > 0 ? yielding(lexicon, tokens, at, longest) : longest;
     // "Send" asks for a change at the start of a sentence, but not in "how many did we send".
     const opener =
       clues.every(({ tag }) => tag === 'follow') && longestAt(lexicon.openers, tokens, at, lexicon.longest);

@@ -4,7 +4,14 @@ import { defaultMeasure, TIME_GROUPS } from '../query/plan.js';
 import { is, nameOf } from './clues.js';
 
 // Other words for a measure, in the order in which a subject is asked for them.
-const ALSO = { gross: ['total'], price: ['total'], balance: ['amount'], worth: ['value'], cost: ['total'] };
+const ALSO = {
+  gross: ['total'],
+  price: ['total'],
+  balance: ['amount', 'qty'],
+  hours: ['qty'],
+  worth: ['value'],
+  cost: ['total'],
+};
 
 function stockMeasure(clues, plan) {
   const isAboutOne = clues.has('name.item');
@@ -19,6 +26,10 @@ function stockMeasure(clues, plan) {
 export function readMeasure(clues, plan, subject) {
   const isStock = 'value' in subject.measures;
   if (isStock && plan.isStock && clues.has('of.cost')) plan.measure = stockMeasure(clues, plan);
+  // "What does delivery cost" is a customer's question, and "the cost of delivery" the firm's.
+  const cost = isStock && clues.has('soft.orPrice') && clues.find('of.cost');
+  if (cost && clues.earlier(cost, 'name.item noun.items') && !is(clues.before(cost), 'by'))
+    plan.measure = clues.use(cost) && 'price';
   for (const clue of clues.all('of')) {
     const name = [nameOf(clue), ...(ALSO[nameOf(clue)] ?? [])].find((it) => it in subject.measures);
     if (!name || (isStock && is(clue, 'of.worth')) || (plan.measure ?? name) !== name) continue;
@@ -26,6 +37,8 @@ export function readMeasure(clues, plan, subject) {
     clues.use(clue);
   }
   if (isStock) plan.measure ??= stockMeasure(clues, plan);
+  // "Fewer than 5 in stock" includes none at all.
+  if (clues.has('threshold name.item rank')) plan.states = plan.states.filter((name) => name !== 'inStock');
   if (plan.measure === 'balance' && 'unpaid' in subject.states && plan.states.length === 0) plan.states.push('unpaid');
   const countsUnits = clues.has('ask.count') && !plan.head;
   const sellsMost =

@@ -13,8 +13,10 @@ const JOINERS = new Set(['&', '+', 'and', 'y', 'et', 'und']);
 const stem = (word) => word.replace(/(ves|fe)$/, 'f').replace(/(?<=\p{L}{3})(ies|es|en|s|e|y|x)$/u, '');
 const isSame = (typed, word) => typed === word || (JOINERS.has(typed) && JOINERS.has(word));
 
+const isFormOf = (typed, word) => isSame(typed, word) || typed === `${word}s` || stem(typed) === stem(word);
+
 function isLike(typed, word) {
-  if (isSame(typed, word) || typed === `${word}s` || stem(typed) === stem(word)) return true;
+  if (isFormOf(typed, word)) return true;
   if (typed.length < 4 || /\d/.test(typed)) return false;
   const slips = typed.length > 7 ? 2 : 1;
   return word.startsWith(typed) || ((typed.length > 4 || typed[0] === word[0]) && isWithinSlips(typed, word, slips));
@@ -36,7 +38,7 @@ function fitOf(name, { tokens, lexicon }, anchor, alike) {
     for (let at = place + step; words[at] && tokens[span[edge] + step] && !tokens[span[edge] + step].name; at += step) {
       const { word } = tokens[span[edge] + step];
       if (JOINERS.has(words[at]) && !JOINERS.has(word)) continue;
-      if (!(lexicon.words.has(word) ? isSame : isLike)(word, words[at])) break;
+      if (!(lexicon.words.has(word) ? isFormOf : isLike)(word, words[at])) break;
       covered.add(at);
       span[edge] += step;
     }
@@ -161,7 +163,9 @@ async function claimUnknown(reading, loosely) {
     .filter(isUnknown)
     .slice(0, MOST_SEARCHES)) {
     if (!isFree(tokens, span)) continue;
-    const words = tokens.slice(span.first, span.last + 1).map(({ word }) => word);
+    const words = tokens
+      .slice(span.first, span.last + 1)
+      .map(({ word }) => (loosely ? word : stem(word).replace(/f$/, '')));
     if (!words.every((word) => /^[\p{L}\p{M}]+$/u.test(word))) continue;
     // A number that follows may be part of the name, and narrows a search that would find too many.
     const number = /^\d+$/.test(tokens[span.last + 1]?.word) && tokens[span.last + 1].word;
@@ -169,7 +173,7 @@ async function claimUnknown(reading, loosely) {
       ...(number ? await finder.holding([...words, number], loosely) : []),
       ...(await finder.holding(words, loosely)),
     ];
-    const name = bestAmong(candidates.toReversed(), reading, span, loosely ? isLike : isSame);
+    const name = bestAmong(candidates.toReversed(), reading, span, loosely ? isLike : isFormOf);
     if (name) claim(tokens, name);
   }
 }

@@ -38,6 +38,7 @@ function relativeRules(today) {
     [['number', 'last past next', 'unit'], (number, direction, unit) => counted(direction, number, unit)],
     [['past', 'unit'], (past, unit) => rolling(past, 1, nameOf(unit))],
     [['this last next', 'unit'], (which, unit) => period(whole(today, nameOf(unit), OFFSETS[which.tag]))],
+
     [['unit', 'beforeLast'], (unit) => period(whole(today, nameOf(unit), -2))],
     [['number?', 'unit', 'ago'], ago],
     [['ago', 'number?', 'unit'], (_, number, unit) => ago(number, unit)],
@@ -45,7 +46,7 @@ function relativeRules(today) {
   ];
 }
 
-function namedRules(today) {
+function namedRules(today, unit) {
   const shifted = (which, part) => {
     const [inYear, year] = [partOfYear(part), Number(today.slice(0, 4))];
     if (is(which, 'this')) return period(inYear(year));
@@ -59,6 +60,8 @@ function namedRules(today) {
     [['period', 'in?', 'year period'], (part, _, year) => inYear(part, year)],
     [['year period', 'in?', 'period'], (year, _, part) => inYear(part, year)],
     [['year'], (year) => period(whole(dateOf(year.value, 1), 'year'))],
+    // "This month against last" leaves the unit unsaid.
+    [['last'], (_, { before, after }) => !after && is(before, 'versus') && unit && period(whole(today, unit, -1))],
   ];
 }
 
@@ -66,7 +69,7 @@ function namedRules(today) {
 function spanning(start, end) {
   const [startYear, endYear] = [yearOf(start), yearOf(end)];
   const ends = end.inYear && !start.inYear ? [startYear, startYear + 1].map(end.inYear) : [end.value];
-  const to = ends.find((it) => it?.to >= start.value.from)?.to;
+  const to = ends.find((it) => start.inYear || it?.to >= start.value.from)?.to;
   const starts = start.inYear ? [endYear, endYear - 1].map(start.inYear) : [start.value];
   const from = starts.find((it) => it?.from <= to)?.from;
   return from && period({ from, to });
@@ -105,7 +108,10 @@ function rangeRules(today, comparesPeriods) {
     [['from?', 'period', 'onwards'], (_, { value }) => period({ from: value.from })],
     [['period', 'soFar'], ({ value }) => value.to > today && period({ from: value.from, to: today })],
     [['since', 'period'], (_, { value }) => period({ from: value.from, to: today })],
-    [['before', 'period'], (edge, it) => complete(it) && bounded(({ from }) => ({ to: addDays(from, -1) }))(edge, it)],
+    [
+      ['before ago', 'period'],
+      (edge, it) => complete(it) && bounded(({ from }) => ({ to: addDays(from, -1) }))(edge, it),
+    ],
     [['after', 'period'], (edge, it) => complete(it) && bounded(({ to }) => ({ from: addDays(to, 1) }))(edge, it)],
     [['until by', 'period'], bounded(({ to }) => ({ to }))],
     [
@@ -142,7 +148,8 @@ function withYearBefore(clues, today, earlier) {
 
 // Every way of naming a time becomes a "period" clue whose value is { from, to }, both days included.
 export function withPeriods(clues, { today, earlierPeriod }) {
-  const named = rewriteAll(clues, [...relativeRules(today), ...namedRules(today)]);
+  const unit = nameOf(clues.find((clue) => is(clue, 'unit')));
+  const named = rewriteAll(clues, [...relativeRules(today), ...namedRules(today, unit)]);
   const comparesPeriods = named.some((it) => is(it, 'versus')) && named.filter((it) => is(it, 'period')).length === 2;
   return withYearBefore(withSharedYear(rewriteAll(named, rangeRules(today, comparesPeriods))), today, earlierPeriod);
 }

@@ -35,6 +35,7 @@ function withLooseEnds(clues, { question, tokens }) {
   return rewriteAll(clues, [
     [['last past'], () => ({ tag: 'rank.newest' })],
     [['next'], () => ({ tag: 'rank.next' })],
+    [['since'], (_, { after }) => (!after || is(after, 'days')) && { tag: 'soft' }],
     [['this'], () => ({ tag: 'soft' })],
     [['or', 'not'], (_, __, { after }) => !after && { tag: 'soft' }],
     [['yesNo'], (_, { before }) => before && { tag: 'soft' }],

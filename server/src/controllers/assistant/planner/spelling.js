@@ -36,14 +36,15 @@ export function isWithinSlips(typed, meant, most) {
 // The likeliest slips come first. A short word is corrected less freely, or "rent" would be read as "sent".
 const SHORTEST_FOR = { swapped: 3, undoubled: 3, doubled: 4, dropped: 4, near: 5, added: 5, far: 7 };
 const SLIPS = Object.keys(SHORTEST_FOR);
-const SHORTEST_FOR_TWO_SLIPS = 7;
+const SHORTEST_FOR_TWO_SLIPS = 8;
 
 function unlikeliness(typed, meant) {
   if (Math.abs(typed.length - meant.length) > 2) return Infinity;
   const [slip] = slipsAt(typed, meant).find(([, a, b]) => a === b) ?? [];
   const keepsStart = typed[0] === meant[0] || slip === 'swapped' || typed.length > 5;
   if (slip) return keepsStart && typed.length >= SHORTEST_FOR[slip] ? SLIPS.indexOf(slip) : Infinity;
-  const isClose = typed.length >= SHORTEST_FOR_TWO_SLIPS && typed[0] === meant[0] && isWithinSlips(typed, meant, 2);
+  const isClose =
+    typed.length >= SHORTEST_FOR_TWO_SLIPS && commonStart(typed, meant) >= 2 && isWithinSlips(typed, meant, 2);
   return isClose && meant.length >= SHORTEST_FOR_TWO_SLIPS ? SLIPS.length : Infinity;
 }
 

@@ -91,7 +91,10 @@ export function plansOf(list, setting) {
       state: varyingStates(list),
       topic: compares && list.filter((clue) => is(clue, 'period')).length > 1 ? null : clauses(list),
       name: varying(list, 'name'),
-      period: varying(withCurrentPeriod(list, setting.today), 'period'),
+      period: varying(
+        [...withCurrentPeriod(list, setting.today), ...(compares ? [{ tag: 'soft.compared' }] : [])],
+        'period',
+      ),
     };
     for (const [varies, parts] of Object.entries(splits).filter(([, it]) => it)) {
       const made = parts.map((part) => compose(part, setting));

@@ -25,7 +25,8 @@ function dateFor(clues, subject, clue) {
   const cue = isOrigin
     ? undefined
     : (before ?? cues.find((it) => clues.after(clue, 'noun ask we') === it && !is(it, 'is.overdue')));
-  const [, names = []] = DATES_OF_CUE.find(([tags]) => is(cue, tags)) ?? [];
+  const isArrival = is(cue, 'verb.collect') && subject.documentType === 'purchaseInvoice';
+  const [, names = []] = (!isArrival && DATES_OF_CUE.find(([tags]) => is(cue, tags))) || [];
   return { cue, date: names.find((name) => name in subject.dates) ?? Object.keys(subject.dates)[0] };
 }
 

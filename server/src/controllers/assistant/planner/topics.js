@@ -40,12 +40,10 @@ function byLines(clues, side) {
   const tradesItems = clues.has(`${ITEM} of.qty`) && clues.has(TRADE);
   if (recordNounOf(clues) || !(asksWhat || ranksItems || tradesItems)) return null;
   const verb = clues.find('verb') ?? clues.find('noun.revenue');
+  const isCatalogue = clues.has('soft.offered') && clues.has('noun.items') && !clues.has('period rank name per by');
   clues.takeAll(TRADE);
-  return {
-    subject: BY_SIDE.lines[side],
-    anchor: verb,
-    groupBy: asksWhat && !clues.has('name.item') ? 'item' : undefined,
-  };
+  if (isCatalogue) return null;
+  return { subject: BY_SIDE.lines[side], anchor: verb, groupBy: asksWhat && !clues.has(ITEM) ? 'item' : undefined };
 }
 
 function byRecordNoun(clues, side) {
@@ -157,7 +155,8 @@ function byDirectory(clues, side) {
   if (clues.has('name.account of.balance soft.cash')) return 'accounts';
   if (clues.has('name.tag')) return 'clients';
   if (clues.has('name.employee')) return 'employees';
-  return clues.has('rank.best rank.worst') && clues.has('unit') ? 'revenue' : null;
+  const comparesTimes = clues.has('rank.best rank.worst rank.biggest') && clues.has('unit');
+  return comparesTimes || clues.has('soft.compared') ? 'revenue' : null;
 }
 
 const RULES = [byMeasure, byTax, byLines, byRecordNoun, byFigureNoun, byVerb, byStock, byState, byDirectory];

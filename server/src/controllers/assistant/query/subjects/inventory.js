@@ -16,7 +16,7 @@ const stockStates = (amount) => {
 };
 
 const ITEM_ROW = {
-  columns: ['items.id', 'items.name', 'sku', 'kind', 'price', 'stock', 'reorderLevel'],
+  columns: ['items.id', 'items.name', 'sku', 'kind', 'price', 'cost', 'stock', 'reorderLevel'],
   present: (ctx, row) => ({
     type: 'item',
     id: row.id,
@@ -24,6 +24,7 @@ const ITEM_ROW = {
     detail: details(
       row.sku,
       ctx.money(row.price),
+      row.cost > 0 && ctx.t('assistant:costs', { cost: ctx.money(row.cost) }),
       row.kind === 'product' && ctx.t('assistant:inStock', { count: row.stock }),
       row.reorderLevel > 0 && ctx.t('assistant:reorderAt', { count: row.reorderLevel }),
     ),

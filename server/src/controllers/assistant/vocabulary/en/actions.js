@@ -12,7 +12,7 @@ const KIND = {
 // What happens to things, and how they are counted, ranked and grouped.
 export const actions = {
   'verb.owe':
-    'owe, owes, owed, ows, debt(s), in debt, indebted, {has|have|need|needs} [yet|still] to pay, yet to pay, must pay',
+    'owe, owes, owed, ows, ow, owd, ower, debt(s), in debt, indebted, {has|have|need|needs} [yet|still] to pay, yet to pay, must pay',
   'verb.owe us': `{are|am} ${WE} ${STILL} owed, ${WE} {are|am|re|m} ${STILL} owed`,
   'tense.past verb.owe us': `{were|was} ${WE} owed`,
   'we verb.owe': `{is|are} ${STILL} owed money, {is|are} waiting for {our|my} {money|payment}`,
@@ -28,6 +28,7 @@ export const actions = {
   'verb.earn':
     'earn, earned, earnt, earning, earns, make, made, makes, making, generate, generated, generates, {bring|brings|brought|bringing|pull|pulled} [in], turn over, turned over, gain, gained',
   'verb.sell': 'sell, sells, sold, selling',
+  'we verb.sell soft.offered': `do ${WE} sell`,
   'verb.invoice': `invoiced, invoicing, billed, billing, charge, charged, charges`,
   'we verb.invoice': `${WE} [last|ever] {invoice|bill}`,
   'verb.invoice side.purchases': `{invoice|bill|invoiced|billed|charge|charged} {us|me}, {were|was} ${WE} {billed|invoiced|charged}`,
@@ -51,9 +52,9 @@ export const actions = {
   'noun.employees field.manager': 'manager, boss, supervisor',
 
   'ask.count':
-    'how many, howmany, number of, no of, num of, # of, count, [total] number, how many times, total count, amount of {new|open}',
+    '{how|hw} {many|mny|manny}, howmany, number of, no of, num of, # of, count, [total] number, how many times, total count, amount of {new|open}',
   'ask.sum':
-    'how much, howmuch, total(s), totalling, totaling, totalled, sum [up], amount(s), in {total|all}, altogether, combined, {add|adds} up [to], {come|comes} to, figure(s), grand total',
+    '{how|hw} {much|mch|muc|mush}, howmuch, amt, ttl, tot, total(s), totalling, totaling, totalled, sum [up], amount(s), in {total|all}, altogether, combined, {add|adds} up [to], {come|comes} to, figure(s), grand total',
   'ask.average': '[on] average, avg, mean, typical, typically, usually, average {size|amount}',
   'ask.list': 'list [of], listing, {make|create|generate|write} [me] a list [of], names of, report [on|of]',
   which: 'which, what, whats, wat, wht, which {one|ones}, what about which',
@@ -100,11 +101,11 @@ export const actions = {
   'group.category': 'categor(y/ies)',
   'group.user': 'assignee(s), agent(s)',
   'per noun.clients': '{client|customer} wise',
-  versus: `vs, versus, v, {compare|compared|comparing|comparison|compares} [to|with|against|of], against, relative to, {difference|change|changed|growth|grow|grown|grew|growing},
+  versus: `more, less, better, worse, higher, lower, than, vs, versus, v, {compare|compared|comparing|comparison|compares} [to|with|against|of], against, relative to, {difference|change|changed|growth|grow|grown|grew|growing},
     {up|down|better|worse|higher|lower|more|less} or {up|down|better|worse|higher|lower|more|less} [than|on|from], {up|down} {on|from}, {better|worse} than, {increase|increased|decrease|decreased}`,
 
   attention: `{need|needs|needing|require|requires|requiring} [my|our|some|any] attention, attention, {should|must|do} ${WE} [need to|have to] {do|focus on|know|look at|work on|deal with|worry about|prioritise|prioritize},
-    ${WE} {should|must|need to|have to} {do|know|focus on|look at|deal with} [about], [my] {priorities|agenda}, {to do|todo} list, on my plate, {needs|need} {doing|to be done|action}, action items,
+    ${WE} {should|must|need to|have to} {do|know|focus on|look at|deal with|worry|be aware} [about|of], [my] {priorities|agenda}, {to do|todo} list, on my plate, {needs|need} {doing|to be done|action}, action items,
     {daily|morning} {brief|briefing|summary|digest|update}, catch me up, anything {urgent|important}, what s {up|new|urgent}, what is urgent, what did i miss`,
   brief: `brief [me] [on], briefing, summary, summarise, summarize, overview, {tell me|know} [more|all|everything] about, {info|information|details|detail|background} [on|about], profile, snapshot, rundown, recap,
     update [me] on, {going on|happening|the deal|the situation|the story|up} with, {where|how} do {we|things|i} stand, how {are|am} {we|i|things} {doing|going}, how did ${WE} do,

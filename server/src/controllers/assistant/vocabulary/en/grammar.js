@@ -3,7 +3,7 @@ import { numbered } from '../numbered.js';
 const WE = '{we|i}';
 
 export const grammar = {
-  filler: `the, a, an, of, s, ve, re, m, ll, is, are, am, be, been, being, do, does, has, have, had, having, there, theres, here, any, all, some, anything, something, everything,
+  filler: `enough, bucket, range, dose, r, d u, da, ur, wanna, gimme, lemme, the, a, an, of, s, ve, re, m, ll, is, are, am, be, been, being, do, does, has, have, had, having, there, theres, here, any, all, some, anything, something, everything,
     please, pls, plz, kindly, thanks [a lot], thank you, thx, cheers, hi, hello, hey, yo, good {morning|afternoon|evening}, dear, assistant, ok, okay, so, well, um, hmm, oh, sorry, great,
     {show|tell|give|get|find|fetch|bring|pull|list} {me|us} [up], show, display, find [out], fetch, {pull|bring} up, view, see, check, search [for], look {at|for}, calculate, compute, work out, figure out, tell, provide,
     {can|could|would|will} {you|u} [get|give], {can|could|may} ${WE} [get|have], {i|we} {want|need|would like|d like|wanna|wish} [to] [know|see|get], i d like, id like [to], {let|lets} [me|us|s] [know|see], do {you|we} know, i {wonder|was wondering|am wondering},

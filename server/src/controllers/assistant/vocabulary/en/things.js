@@ -2,11 +2,11 @@ const PARTY = '{client|customer}';
 
 // What can be asked about, the states that it can be in, and what can be measured.
 export const things = {
-  'noun.invoices': 'invoice(s), inv(s), order(s), sale, billing document(s)',
+  'noun.invoices': 'invoice(s), inv(s), order(s), sale(), billing document(s)',
   'noun.invoices side.sales': '{sales|sale|outgoing} {invoice|bill}(s), sales order(s)',
   'noun.invoices side.usuallyPurchases': 'bill(s)',
   'noun.invoices side.purchases':
-    '{purchase|purchases|purchasing|incoming|expense|payable} {invoice|bill}(s), purchase, expense, purchase order(s)',
+    '{purchase|purchases|purchasing|incoming|expense|payable} {invoice|bill}(s), purchase(), expense(), purchase order(s)',
   'noun.proposals': 'proposal(s), quote(s), quotation(s), estimate(s), offer(s), bid(s), deal(s), tender(s)',
   'noun.proposals is.open': '[sales|proposal|proposals|quote] pipeline, opportunit(y/ies)',
   'noun.returns':
@@ -14,7 +14,7 @@ export const things = {
   'noun.returns side.sales': 'sales return(s)',
   'noun.returns side.purchases': 'purchase return(s), debit note(s), {we|i} {return|returned|send back|sent back}',
   'noun.documents': 'document(s), doc(s), paperwork',
-  'noun.payments': 'payment(s), receipt(s), remittance(s)',
+  'noun.payments': 'payment(s), pmt(s), pymt(s), receipt(s), remittance(s)',
   'noun.payments side.sales': 'incoming payment(s)',
   'noun.payments side.purchases': '{outgoing|outbound} payment(s), payout(s), payments out, disbursement(s)',
   'noun.payments is.cash': 'cash {payment|receipt}(s)',
@@ -71,7 +71,7 @@ export const things = {
     '[account|accounts] payables, {account|accounts|total|amount} payable, ap, a p, {our|my} [total] debt(s), liabilities',
   'is.unpaid group.age':
     '[debtor|debtors|invoice] {aging|ageing} [report|summary|breakdown|analysis|buckets], aged [analysis], by age',
-  'is.overdue': `overdue, over due, late, {past|passed|beyond|after} [the|their|its] due [date|dates], pastdue, [in] arrears, delinquent, delayed,
+  'is.overdue': `overdue, over due, late, far behind, {past|passed|beyond|after} [the|their|its] due [date|dates], pastdue, [in] arrears, delinquent, delayed,
     behind [on|with|in] [their] [payment|payments|paying], late {paying|to pay|in paying|with payment|with payments|on payment|on payments},
     {need|needs|should|have|must} [i|we] [to|be] {chase|chasing|chased|remind} [up] [for payment|for money], to chase, missed [the|their] due date`,
   'is.due': `due, due date(s), {fall|falls|falling|fell|come|comes|coming|become|becomes|became} due, payable, due {for payment|to be paid},
@@ -149,9 +149,10 @@ export const things = {
   'of.qty': 'quantit(y/ies), qty, units, pieces, pcs, by volume',
   'of.price':
     '[selling|sale|sales|unit|list|retail] price(s), priced, pricing, [hourly|day] rate, {charge|sell} for, sells for, {cost|costs} to buy from us',
-  'of.cost': 'cost, [unit|purchase|buying] cost, {cost|purchase|buying} price(s), {cost|costs} {us|me}',
+  'of.cost soft.orPrice': 'cost',
+  'of.cost': '{unit|purchase|buying|our|my} cost, {cost|purchase|buying} price(s), {cost|costs} {us|me}',
   'of.worth': 'worth, value, valuation, valued, tied up',
-  'of.balance': '[account|remaining] balance(s), remaining, remains, remain, left [over|to go]',
+  'of.balance': '[account|remaining] balance(s), bal, remaining, remains, remain, left [over|to go]',
   'of.credit': '[unused|available|store] credit [balance|balances], in credit, overpaid',
   'of.reorderLevel': '{reorder|re order|minimum stock} {level|point}(s)',
   'of.hours': 'hour(s), hrs',

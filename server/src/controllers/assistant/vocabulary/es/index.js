@@ -1,2 +1,6 @@
-export const tables = [];
-export const openers = {};
+import { SIGNS } from '../numbered.js';
+import { grammar } from './grammar.js';
+import { things } from './things.js';
+
+export const tables = [SIGNS, grammar, things];
+export { openers } from './grammar.js';
