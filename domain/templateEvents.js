@@ -55,5 +55,9 @@ export const TEMPLATE_EVENTS = {
   followUpDue: notification('crm', 'client.name followUp.note'),
   promiseBroken: notification('crm', 'client.name followUp.note'),
 
-  // Helpdesk and chat
+  // Helpdesk
+  ticketOpened: notification('helpdesk', 'client.name ticket.subject'),
+  ticketAssigned: notification('helpdesk', 'ticket.subject'),
+  ticketReplied: notification('helpdesk', 'sender.name ticket.subject reply.body'),
+  ticketAnswered: notification('helpdesk', 'sender.name ticket.subject reply.body'),
 };

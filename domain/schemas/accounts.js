@@ -13,3 +13,4 @@ export const forgotPasswordSchema = object({ email: accountEmail() });
 export const resetPasswordSchema = object({ code: text().required(), password: newPassword() });
 export const changePasswordSchema = object({ currentPassword: secret(200).required(), password: newPassword() });
 export const profileSchema = object({ displayName: text().required(), language: language() }).partial();
+export const deleteAccountSchema = object({ password: secret(200).required() });

@@ -30,3 +30,5 @@ export const roleSchema = object({ name: text(80).required(), permissions: each(
 export const inviteSchema = object({ email: email().required(), roleId: id(), clientId: id() });
 
 export const joinSchema = object({ code: text(40).required() });
+
+export const memberSchema = object({ roleId: id().required(), status: choice(['active', 'disabled']) });

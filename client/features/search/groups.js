@@ -6,6 +6,8 @@ export const GROUPS = {
   documents: { areas: DOCUMENT_AREAS, icon: 'document-text-outline' },
   inquiries: { areas: ['crm'], icon: 'chatbox-ellipses-outline' },
   items: { areas: ['inventory'], icon: 'cube-outline' },
+  tickets: { areas: ['helpdesk'], icon: 'help-buoy-outline' },
+  employees: { areas: ['hr'], icon: 'id-card-outline' },
 };
 
 export const groupsFor = (can) => Object.keys(GROUPS).filter((name) => GROUPS[name].areas.some((area) => can(area)));

@@ -2,7 +2,8 @@
 const names = (text) => new Set(text.split(/\s+/));
 export const MONEY_FIELDS = names(`amount balance cost credit creditedAmount moneyIn moneyOut openingBalance paidAmount
   payable price promisedAmount refundable refunded revenue subtotal supplierCredit tax taxTotal total unitPrice`);
-export const COUNT_FIELDS = names(`attempts count daysOverdue nextSerial paymentTerms qty quantity reorderLevel revision
+export const COUNT_FIELDS = names(`reportCount seq unread
+  attempts count daysOverdue nextSerial paymentTerms qty quantity reorderLevel revision
   secondsToFirstReply size stock`);
 
 const LEFT_OUT = names('version workspaceId');

@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { newId } from '../db/scope.js';
 
-const UNTRACKED = /^(version|searchText|sortName|tagKeys|skuKey|parties|warnings)$|secret|password|digest|token/i;
+const UNTRACKED =
+  /^(version|searchText|sortName|tagKeys|skuKey|parties|rank|updatedAt|warnings)$|secret|password|digest|token/i;
 
 // { field: [before, after] } for each field that both rows have and that differs.
 function changesBetween(before, after) {

@@ -78,7 +78,12 @@ export function Timeline({ client, onEdit }) {
   const [group, setGroup] = useState('');
   const query = useTimeline(client.id, { q, group });
   const isLong = useTimeline(client.id).items?.length >= SEARCH_FROM;
-  const groups = ['log', DOCUMENT_AREAS.some((area) => can(area)) && 'documents', 'inquiries'].filter(Boolean);
+  const groups = [
+    'log',
+    DOCUMENT_AREAS.some((area) => can(area)) && 'documents',
+    'inquiries',
+    can('helpdesk') && 'tickets',
+  ].filter(Boolean);
   const options = [
     { value: '', label: t('all') },
     ...groups.map((value) => ({ value, label: t(`log.groups.${value}`) })),

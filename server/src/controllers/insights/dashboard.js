@@ -1,6 +1,7 @@
 import { endOfMonth, startOfMonth } from '#domain/dates.js';
 import { countOf } from '#server/db/queries.js';
 import { figuresBetween } from '../accounting/index.js';
+import { countOpenTickets } from '../helpdesk/index.js';
 import { searchItems } from '../inventory/index.js';
 
 const thisMonth = ({ today }) => ({ from: startOfMonth(today), to: endOfMonth(today) });
@@ -11,6 +12,6 @@ export async function showDashboard(ctx) {
     revenueThisMonth: ctx.can('invoices') ? (await figuresBetween(ctx, thisMonth(ctx), ['revenue'])).revenue : null,
     unpaidTotal: ctx.can('invoices') ? (await figuresBetween(ctx, {}, ['unpaid'])).unpaid : null,
     lowStockCount: ctx.can('inventory') ? await countOf(searchItems(ctx, { lowStock: true })) : null,
-    openTickets: ctx.can('helpdesk') ? 0 : null,
+    openTickets: ctx.can('helpdesk') ? await countOpenTickets(ctx) : null,
   };
 }

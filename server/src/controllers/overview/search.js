@@ -1,6 +1,8 @@
 import { DOCUMENT_AREAS } from '#domain/documents.js';
 import { listDocuments } from '../accounting/index.js';
 import { listClients, listInquiries } from '../crm/index.js';
+import { listTickets } from '../helpdesk/index.js';
+import { listEmployees } from '../hr/index.js';
 import { listItems } from '../inventory/index.js';
 
 const RESULTS_PER_GROUP = 5;
@@ -29,6 +31,16 @@ const SOURCES = {
     areas: ['inventory'],
     list: listItems,
     result: ({ name, sku, price }) => ({ title: name, subtitle: sku, amount: price }),
+  },
+  tickets: {
+    areas: ['helpdesk'],
+    list: listTickets,
+    result: ({ subject, clientName }) => ({ title: subject, subtitle: clientName }),
+  },
+  employees: {
+    areas: ['hr'],
+    list: listEmployees,
+    result: ({ name, jobTitle }) => ({ title: name, subtitle: jobTitle }),
   },
 };
 

@@ -2,6 +2,7 @@ import { DOCUMENT_AREAS } from '#domain/documents.js';
 import { matching, page } from '#server/db/queries.js';
 import { viewableTypes } from '../accounting/index.js';
 import { listInteractions, repliesToClient, withoutSpam } from '../crm/index.js';
+import { searchTickets } from '../helpdesk/index.js';
 
 const FEW_DOCUMENTS = 200;
 const PAYMENT_EVENTS = ['payment', 'paymentReversed'];
@@ -75,6 +76,15 @@ export const TIMELINE_SOURCES = [
       PAYMENT_EVENTS.includes(event) && relatedId
         ? { kind: 'payment', recordId: relatedId }
         : { kind: documentType, recordId: documentId },
+  },
+  {
+    group: 'tickets',
+    areas: ['helpdesk'],
+    read(ctx, { id, q, ...paging }) {
+      const tickets = searchTickets(ctx, { clientId: id, q }).select(['id', 'createdAt', 'subject']);
+      return newest(tickets, paging, 'tickets', 'createdAt');
+    },
+    entry: (row) => ({ kind: 'ticket', recordId: row.id, at: row.createdAt, event: 'opened', title: row.subject }),
   },
 ];
 

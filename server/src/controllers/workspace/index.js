@@ -3,4 +3,4 @@ export { createInvite, isInvited, redeemInvite, withdrawInvite } from './invites
 export { fixCurrency, foundWorkspace, showWorkspace, updateWorkspace } from './profile.js';
 export { createRole, deleteRole, listRoles, showRole, updateRole } from './roles.js';
 export { checkHealth, showAppSettings } from './service.js';
-export { attachUpload, downloadUpload, storeUpload, uploadIdOf } from './uploads.js';
+export { attachUpload, downloadUpload, moveUploads, removeUploads, storeUpload, uploadIdOf } from './uploads.js';

@@ -32,6 +32,19 @@ export async function attachUpload(ctx, url, { area, clientId = null, field }) {
   return ctx.db.update('uploads', upload, { area, clientId });
 }
 
+// For when their record passes to another client. `ids` is a list, or a query for one.
+export const moveUploads = (ctx, ids, clientId) =>
+  ctx.db.updateTable('uploads').set({ clientId }).where('id', 'in', ids).execute();
+
+// The files go once the rows are gone for good.
+export async function removeUploads(ctx, ids) {
+  for (const id of ids) {
+    await ctx.db.remove('uploads', id);
+    const file = { workspaceId: ctx.workspace.id, id };
+    ctx.afterCommit(() => ctx.providers.files.remove(file).catch((error) => ctx.log.warn(error.message)));
+  }
+}
+
 function mayDownload(ctx, upload) {
   if (!upload.area) return upload.userId === ctx.user.id;
   if (urlOf(upload) === ctx.workspace.logoUrl) return true;

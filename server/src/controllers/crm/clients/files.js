@@ -1,6 +1,6 @@
 import { page } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
-import { attachUpload } from '../../workspace/index.js';
+import { attachUpload, removeUploads } from '../../workspace/index.js';
 
 const withUrl = (file) => ({ ...file, url: `/api/uploads/${file.uploadId}` });
 
@@ -29,7 +29,6 @@ export async function addClientFile(ctx, { id, url }) {
 export async function removeClientFile(ctx, { id }) {
   const file = await ctx.db.find('clientFiles', id);
   const upload = await ctx.db.find('uploads', file.uploadId);
-  await ctx.db.remove('uploads', upload.id);
-  ctx.afterCommit(() => ctx.providers.files.remove(upload).catch((error) => ctx.log.warn(error.message)));
+  await removeUploads(ctx, [upload.id]);
   ctx.audit('delete', 'clientFile', file, { label: upload.name });
 }

@@ -1,0 +1,2 @@
+export { countUnread, createChannel, deleteChannel, listChannels, showChannel, updateChannel } from './channels.js';
+export { listMessages, markRead, MESSAGE, passOnTyping, sendMessage } from './messages.js';

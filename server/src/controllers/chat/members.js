@@ -1,0 +1,52 @@
+import { roleAllows } from '#domain/permissions.js';
+import { notFound } from '#server/pipeline/errors.js';
+
+// To anyone who is not a member, the owner included, a channel does not exist.
+export async function findOwnChannel(ctx, id) {
+  const [channel] = await ctx.db.cached('own channel', { id, userId: ctx.user.id }, (db, values) =>
+    db
+      .selectFrom('channelMembers')
+      .innerJoin('channels', 'channels.id', 'channelMembers.channelId')
+      .selectAll('channels')
+      .select(['unread', 'activeAt'])
+      .where('channelId', '=', values.id)
+      .where('userId', '=', values.userId),
+  );
+  if (!channel) throw notFound();
+  return channel;
+}
+
+export const membersOf = (ctx, channelId) =>
+  ctx.db.cached('channel members', { channelId }, (db, values) =>
+    db
+      .selectFrom('channelMembers')
+      .innerJoin('users', 'users.id', 'channelMembers.userId')
+      .innerJoin('roles', 'roles.id', 'users.roleId')
+      .select(['users.id', 'displayName as name', 'status', 'isOwner', 'permissions'])
+      .where('channelId', '=', values.channelId),
+  );
+
+// The audience is read for each event, so a changed role or membership applies to sockets that are already open.
+export async function tellMembers(ctx, channelId, event, payload) {
+  const members = await membersOf(ctx, channelId);
+  const listeners = members.filter((member) => member.status === 'active' && roleAllows(member, 'chat', 'view'));
+  ctx.emit(
+    listeners.map(({ id }) => `user:${id}`),
+    event,
+    payload,
+  );
+}
+
+export async function setMembers(ctx, channelId, userIds) {
+  const before = (await membersOf(ctx, channelId)).map(({ id }) => id);
+  const added = [...new Set(userIds)].filter((id) => !before.includes(id));
+  for (const userId of added) {
+    if ((await ctx.db.get('users', userId))?.kind !== 'staff') throw notFound('memberIds');
+    await ctx.db.insert('channelMembers', { channelId, userId, activeAt: ctx.now });
+  }
+  await ctx.db
+    .deleteFrom('channelMembers')
+    .where('channelId', '=', channelId)
+    .where('userId', 'not in', userIds)
+    .execute();
+}

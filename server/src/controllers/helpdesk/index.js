@@ -1,0 +1,4 @@
+export { createCategory, deleteCategory, listCategories, showCategory, updateCategory } from './categories.js';
+export { countOpenTickets, listOwnTickets, listTickets, searchTickets, showTicket } from './read.js';
+export { listReplies, replyToTicket } from './replies.js';
+export { createTicket, deleteTicket, openOwnTicket, updateTicket } from './save.js';

@@ -1,0 +1,86 @@
+import { fold, searchTextOf } from '#domain/text.js';
+import { exists, filtered, matching, page } from '#server/db/queries.js';
+import { conflict, notFound } from '#server/pipeline/errors.js';
+
+export const employeeSearchColumnsOf = ({ name, jobTitle, phone }) => ({
+  sortName: fold(name),
+  searchText: searchTextOf(name, jobTitle, phone),
+});
+
+// `top` keeps those who have no manager.
+export function searchEmployees(ctx, { q, id, managerId, top }) {
+  const query = filtered(ctx.db.selectFrom('employees'), { 'employees.id': id, 'employees.managerId': managerId });
+  return matching(top ? query.where('employees.managerId', 'is', null) : query, q, 'employees.searchText');
+}
+
+const countReports = (eb) =>
+  eb
+    .selectFrom('employees as reports')
+    .select(eb.fn.countAll().as('count'))
+    .whereRef('reports.managerId', '=', 'employees.id')
+    .as('reportCount');
+
+// An employee's role is that of the account they sign in with.
+const described = (query) =>
+  query
+    .leftJoin('employees as managers', 'managers.id', 'employees.managerId')
+    .leftJoin('users', 'users.id', 'employees.userId')
+    .leftJoin('roles', 'roles.id', 'users.roleId')
+    .selectAll('employees')
+    .select(['managers.name as managerName', 'users.displayName as userName', 'roleId', 'roles.name as roleName'])
+    .select(countReports);
+
+export const listEmployees = (ctx, input) =>
+  page(described(searchEmployees(ctx, input)), input, ['employees.sortName', 'employees.id']);
+
+export const showEmployee = (ctx, { id }) =>
+  described(searchEmployees(ctx, { id })).executeTakeFirstOrThrow(() => notFound());
+
+// Writers to a workspace take turns, so the chain cannot change between this walk and the save.
+async function checkManager(ctx, managerId, employeeId) {
+  let above = await ctx.db.find('employees', managerId, 'managerId');
+  if (above.id === employeeId) throw conflict('hr:ownManager', {}, 'managerId');
+  while (employeeId && above.managerId) {
+    if (above.managerId === employeeId) throw conflict('hr:managerCycle', {}, 'managerId');
+    above = await ctx.db.find('employees', above.managerId);
+  }
+}
+
+async function checkAccount(ctx, userId) {
+  if ((await ctx.db.get('users', userId))?.kind !== 'staff') throw notFound('userId');
+  const linked = ctx.db.selectFrom('employees').where('userId', '=', userId);
+  if (await exists(linked)) throw conflict('hr:accountTaken', {}, 'userId');
+}
+
+async function checkLinks(ctx, { managerId, userId }, before = {}) {
+  if (managerId && managerId !== before.managerId) await checkManager(ctx, managerId, before.id);
+  if (userId && userId !== before.userId) await checkAccount(ctx, userId);
+}
+
+export async function createEmployee(ctx, input) {
+  await checkLinks(ctx, input);
+  const employee = await ctx.db.create('employees', { ...input, ...employeeSearchColumnsOf(input) });
+  ctx.audit('create', 'employee', employee);
+  return showEmployee(ctx, employee);
+}
+
+export async function updateEmployee(ctx, changes) {
+  const before = await ctx.db.find('employees', changes.id);
+  await checkLinks(ctx, changes, before);
+  const searchable = employeeSearchColumnsOf({ ...before, ...changes });
+  const employee = await ctx.db.update('employees', before, { ...changes, ...searchable });
+  ctx.audit('edit', 'employee', employee, { before });
+  return showEmployee(ctx, employee);
+}
+
+// Their shifts go with them, and their reports move up to their own manager.
+export async function deleteEmployee(ctx, { id }) {
+  const employee = await ctx.db.find('employees', id);
+  await ctx.db
+    .updateTable('employees')
+    .set((eb) => ({ managerId: employee.managerId, version: eb('version', '+', 1) }))
+    .where('managerId', '=', id)
+    .execute();
+  await ctx.db.remove('employees', id);
+  ctx.audit('delete', 'employee', employee);
+}
