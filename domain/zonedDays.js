@@ -4,7 +4,7 @@ const QUARTER_HOUR = 900_000;
 const FURTHEST_OFFSET = 15 * 4;
 
 // The first instant of a date in a zone. It is searched for, as a clock change can skip or repeat midnight.
-export function dayStartIn(timeZone, date) {
+export function startOfDay(date, timeZone) {
   const instantAt = (quarters) => new Date(Date.parse(date) + quarters * QUARTER_HOUR).toISOString();
   let [before, within] = [-FURTHEST_OFFSET, FURTHEST_OFFSET];
   while (within - before > 1) {
@@ -17,6 +17,6 @@ export function dayStartIn(timeZone, date) {
 
 // Dates, both included and either missing, as instants: `since` is inside the period and `until` is just past it.
 export const instantsOf = (timeZone, { from, to }) => ({
-  since: from && dayStartIn(timeZone, from),
-  until: to && dayStartIn(timeZone, addDays(to, 1)),
+  since: from && startOfDay(from, timeZone),
+  until: to && startOfDay(addDays(to, 1), timeZone),
 });

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { fold } from '#domain/text.js';
 import { invalid } from '../pipeline/errors.js';
-import { holdsWords } from './search.js';
+import { holdsWords, likePattern } from './search.js';
 
 const DEFAULT_PAGE_SIZE = 50;
 const MOST_SEARCH_WORDS = 8;
@@ -41,6 +41,13 @@ export async function page(query, { limit = DEFAULT_PAGE_SIZE, cursor }, by, dir
 export function matching(query, q, column = 'searchText') {
   const words = q ? fold(q).split(' ').filter(Boolean).slice(0, MOST_SEARCH_WORDS) : [];
   return words.length ? query.where(holdsWords(query, column, words)) : query;
+}
+
+// Keeps rows in which one of the columns holds `q`. For text with no folded copy: only the case of A to Z is ignored.
+export function containing(query, q, columns) {
+  if (!q) return query;
+  const pattern = likePattern(q.replace(/[A-Z]/g, (letter) => letter.toLowerCase()));
+  return query.where((eb) => eb.or(columns.map((it) => sql`lower(${sql.ref(it)}) like ${pattern} escape '\\'`)));
 }
 
 // Keeps rows equal to each filter that was given.

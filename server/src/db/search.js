@@ -13,9 +13,11 @@ function tableAndAlias(query) {
   return [name, from.alias?.name ?? name];
 }
 
+export const likePattern = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+
 // A condition that each word appears in the column. Its node also carries what SQLite's compiler needs to use the index.
 export function holdsWords(query, column, words) {
-  const holds = (word) => sql`${sql.ref(column)} like ${`%${word.replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
+  const holds = (word) => sql`${sql.ref(column)} like ${likePattern(word)} escape '\\'`;
   const condition = sql`${sql.join(words.map(holds), sql` and `)}`.toOperationNode();
   const [table, alias] = tableAndAlias(query);
   const isIndexed = column === INDEXED_COLUMN || column === `${alias}.${INDEXED_COLUMN}`;

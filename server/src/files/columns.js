@@ -10,7 +10,7 @@ const LEFT_OUT = names('version workspaceId');
 const NAMED_CHOICES = ['type', 'status', 'method'];
 
 export const isId = (key) => /^id$|Ids?$/.test(key);
-const spacedOut = (key) => key[0].toUpperCase() + key.slice(1).replace(/[A-Z]/g, (it) => ` ${it.toLowerCase()}`);
+export const spacedOut = (key) => key[0].toUpperCase() + key.slice(1).replace(/[A-Z]/g, (it) => ` ${it.toLowerCase()}`);
 
 // The columns of a list whose rows have this output shape. Ids are for programs, so they come last, under
 // their names in the API.

@@ -1,7 +1,8 @@
 export { changePassword, showMe, updateProfile } from './me.js';
-export { createWorkspace, joinWorkspace, releaseUser } from './membership.js';
+export { createWorkspace, joinWorkspace, releaseEveryone, releaseUser, removeUser } from './membership.js';
 export { confirmPassword, hashPassword, storePassword } from './passwords.js';
 export { requestPasswordReset, resetPassword } from './resetPassword.js';
 export { refreshSession, signOut } from './sessions.js';
 export { signIn, userByEmail } from './signIn.js';
 export { signUp } from './signUp.js';
+export { hasColleagues, isLastOwner, listUsers, showUser, updateUser } from './people.js';

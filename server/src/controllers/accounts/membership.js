@@ -25,9 +25,24 @@ export async function joinWorkspace(ctx, { code }) {
   return showMeAfresh(ctx);
 }
 
+const OUTSIDE = { workspaceId: null, kind: 'staff', status: 'active', roleId: null, clientId: null };
+
 // The account stays, outside any workspace, so its holder can be invited again.
 export async function releaseUser(ctx, user) {
-  await ctx.db.update('users', user, { workspaceId: null, kind: 'staff', roleId: null, clientId: null });
+  await ctx.db.update('users', user, OUTSIDE);
   ctx.audit('delete', 'user', user, { label: user.displayName });
   ctx.disconnect(`user:${user.id}`);
+}
+
+// Before a workspace closes: the accounts of its portal users and disabled staff are their own, and outlive it.
+export async function releaseEveryone(ctx) {
+  for (const { id } of await ctx.db.updateTable('users').set(OUTSIDE).returning('id').execute()) {
+    ctx.disconnect(`user:${id}`);
+  }
+}
+
+// Their sessions and personal rows go with them, and shared records forget who made them.
+export async function removeUser(ctx, { id }) {
+  await ctx.unscoped.deleteFrom('users').where('id', '=', id).execute();
+  ctx.disconnect(`user:${id}`);
 }

@@ -1,2 +1,3 @@
 export { countUnread, createChannel, deleteChannel, listChannels, showChannel, updateChannel } from './channels.js';
+export { deleteLoneChannels } from './members.js';
 export { listMessages, markRead, MESSAGE, passOnTyping, sendMessage } from './messages.js';

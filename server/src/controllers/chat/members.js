@@ -50,3 +50,19 @@ export async function setMembers(ctx, channelId, userIds) {
     .where('userId', 'not in', userIds)
     .execute();
 }
+
+// For an account that is being deleted. A channel that nobody else could ever open goes with it.
+export function deleteLoneChannels(ctx) {
+  const own = ctx.db.selectFrom('channelMembers').select('channelId').where('userId', '=', ctx.user.id);
+  const others = (eb) =>
+    eb
+      .selectFrom('channelMembers')
+      .select('userId')
+      .whereRef('channelId', '=', 'channels.id')
+      .where('userId', '<>', ctx.user.id);
+  return ctx.db
+    .deleteFrom('channels')
+    .where('id', 'in', own)
+    .where((eb) => eb.not(eb.exists(others(eb))))
+    .execute();
+}

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { addSeconds } from '#domain/dates.js';
 import { isModuleOn } from '#domain/permissions.js';
 import { digest } from '#server/config/secret.js';
-import { exists } from '#server/db/queries.js';
+import { containing, exists, page } from '#server/db/queries.js';
 import { forbidden, invalid, Refusal } from '#server/pipeline/errors.js';
 import { sendMail } from '../notifications/index.js';
 import { demandHoldsAllOf } from './roles.js';
@@ -72,3 +72,19 @@ export async function withdrawInvite(ctx, invite) {
   await ctx.db.remove('invites', invite.id);
   ctx.audit('delete', 'invite', invite, { label: invite.email });
 }
+
+// The open invitations to staff. A code is stored only as a digest, so it cannot be shown again.
+export function listInvites(ctx, input) {
+  const open = ctx.db
+    .selectFrom('invites')
+    .innerJoin('roles', 'roles.id', 'invites.roleId')
+    .selectAll('invites')
+    .select('roles.name as roleName')
+    .where('expiresAt', '>', ctx.now);
+  return page(containing(open, input.q, ['email']), input, ['invites.id'], 'desc');
+}
+
+export const deleteInvite = async (ctx, { id }) => withdrawInvite(ctx, await ctx.db.find('invites', id));
+
+export const withdrawInvitesBy = (ctx, user) =>
+  ctx.db.deleteFrom('invites').where('byUserId', '=', user.id).where('roleId', 'is not', null).execute();

@@ -54,3 +54,9 @@ async function saveWorkspace(ctx, changes) {
 export async function fixCurrency(ctx) {
   if (!ctx.workspace.currencyFixed) await ctx.db.updateTable('workspaces').set({ currencyFixed: true }).execute();
 }
+
+// Every table cascades from the workspace, and every large foreign key has an index, so this takes linear time.
+export async function removeWorkspace(ctx) {
+  await ctx.db.deleteFrom('workspaces').execute();
+  ctx.afterCommit(() => ctx.providers.files.removeWorkspace(ctx.workspace.id).catch((it) => ctx.log.error(it.message)));
+}

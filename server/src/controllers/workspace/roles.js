@@ -1,5 +1,5 @@
 import { holdsAllOf, permissionGrid } from '#domain/permissions.js';
-import { page } from '#server/db/queries.js';
+import { containing, page } from '#server/db/queries.js';
 import { conflict, forbidden } from '#server/pipeline/errors.js';
 
 const fullGrid = (permissions) => permissionGrid((area, action) => permissions?.[area]?.[action]);
@@ -8,7 +8,8 @@ export function demandHoldsAllOf(ctx, role) {
   if (!holdsAllOf(ctx.role, role)) throw forbidden('accounts:moreThanYouHold');
 }
 
-export const listRoles = (ctx, input) => page(ctx.db.selectFrom('roles').selectAll(), input, ['name', 'id']);
+export const listRoles = (ctx, input) =>
+  page(containing(ctx.db.selectFrom('roles').selectAll(), input.q, ['name']), input, ['name', 'id']);
 
 export const showRole = (ctx, { id }) => ctx.db.find('roles', id);
 

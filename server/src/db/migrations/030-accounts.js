@@ -27,7 +27,9 @@ export async function up({ globalTable, table, index, addColumn }) {
     clientId: optionalReference('clients'),
   });
   await index('users', ['email'], { unique: true });
-  await index('users', ['workspaceId', 'id']);
+  await index('users', ['workspaceId', 'kind', 'email']);
+  await index('users', ['workspaceId', 'email']);
+  await index('users', ['clientId', 'workspaceId'], { where: '"clientId" is not null' });
   await addColumn('clients', 'ownerId', user());
 
   await globalTable('sessions', {
@@ -54,6 +56,8 @@ export async function up({ globalTable, table, index, addColumn }) {
     expiresAt: requiredText(),
   });
   await index('invites', ['codeDigest'], { unique: true });
+  await index('invites', ['workspaceId', 'id']);
+  await index('invites', ['clientId', 'workspaceId'], { where: '"clientId" is not null' });
 
   await globalTable(
     'idempotencyKeys',
@@ -91,4 +95,5 @@ export async function up({ globalTable, table, index, addColumn }) {
     area: optionalText(),
     clientId: optionalReference('clients'),
   });
+  await index('uploads', ['clientId', 'workspaceId'], { where: '"clientId" is not null' });
 }

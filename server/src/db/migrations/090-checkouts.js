@@ -41,4 +41,6 @@ export async function up({ table, index }) {
   });
   await index('moneyProblems', ['workspaceId', 'id']);
   await index('moneyProblems', ['documentId', 'workspaceId']);
+  await index('moneyProblems', ['paymentId', 'workspaceId']);
+  await index('moneyProblems', ['refundId', 'workspaceId']);
 }

@@ -1,8 +1,9 @@
 import * as schemas from '#domain/schemas/accounts.js';
 import { joinSchema, newWorkspaceSchema } from '#domain/schemas/workspace.js';
 import * as accounts from '#server/controllers/accounts/index.js';
+import * as settings from '#server/controllers/settings/index.js';
 import { anyone, signedIn } from '#server/pipeline/access.js';
-import { create, get, patch, post } from '#server/pipeline/declare.js';
+import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
 import { NOTHING } from '#server/pipeline/shapes.js';
 import { ROLE, USER, WORKSPACE } from '../workspace/shapes.js';
 
@@ -63,6 +64,8 @@ export default [
     input: schemas.changePasswordSchema,
     output: NOTHING,
   }),
+  get('/me/deletion', signedIn, settings.previewDeletion, { output: { outcome: 'string' } }),
+  remove('/me', signedIn, settings.deleteAccount, { ...withPassword, input: schemas.deleteAccountSchema }),
 
   create('/workspaces', signedIn, accounts.createWorkspace, {
     ...unscoped,

@@ -16,6 +16,7 @@ const INVITE = {
   expiresAt: 'instant',
   emailQueued: 'boolean',
 };
+const OPEN_INVITE = { ...fields('string', 'id email roleId roleName'), expiresAt: 'instant' };
 const UPLOAD = { ...fields('string', 'id url name contentType'), size: 'integer' };
 
 const UPLOADS_PER_USER = { name: 'uploads', points: 200, seconds: 3600, by: ({ user }) => user.id };
@@ -43,6 +44,8 @@ export default [
     input: inviteSchema,
     output: INVITE,
   }),
+  get('/invites', may('view'), workspace.listInvites, { input: listOf(), output: pageOf(OPEN_INVITE) }),
+  remove('/invites/:id', may('delete'), workspace.deleteInvite, { input: byId }),
 
   create('/uploads', member, workspace.storeUpload, {
     upload: LIMITS.uploadBytes,

@@ -1,0 +1,102 @@
+import { formatDate, formatInstant, isCalendarDate } from '#domain/dates.js';
+import { memoize } from '#domain/memoize.js';
+import { formatDecimal } from '#domain/money.js';
+import { ACTIONS, AREAS } from '#domain/permissions.js';
+import { translator } from '#server/config/translate.js';
+import { isId, MONEY_FIELDS, spacedOut } from '#server/files/columns.js';
+
+const USERS = ['users', 'displayName'];
+// Where the name behind an id is. A change of any other id is left out of the wording.
+const NAMED_IDS = {
+  roleId: ['roles', 'name'],
+  managerId: ['employees', 'name'],
+  employeeId: ['employees', 'name'],
+  categoryId: ['ticketCategories', 'name'],
+  clientId: ['clients', 'name'],
+  partyId: ['clients', 'name'],
+  warehouseId: ['warehouses', 'name'],
+  bankAccountId: ['bankAccounts', 'name'],
+  userId: USERS,
+  ownerId: USERS,
+  assigneeId: USERS,
+};
+const INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
+const CHOICES = ['type', 'status', 'method', 'priority'];
+
+// Looking a string up costs more than the rest of an entry, and a page repeats the same few.
+const say = memoize((language, keys, fallback) => translator(language)(keys.split(' '), { defaultValue: fallback }));
+
+async function namesIn(ctx, entries) {
+  const names = new Map();
+  for (const [field, [table, column]] of Object.entries(NAMED_IDS)) {
+    const ids = entries.flatMap(({ changes }) => changes?.[field] ?? []).filter(Boolean);
+    if (ids.length === 0) continue;
+    const rows = await ctx.db.selectFrom(table).select(['id', column]).where('id', 'in', ids).execute();
+    for (const row of rows) names.set(row.id, row[column]);
+  }
+  return names;
+}
+
+function wordingFor(ctx, names) {
+  const { language } = ctx;
+  const word = (keys, fallback = '') => say(language, keys, fallback);
+  const fieldName = (field) => word(`audit:field.${field} exports:column.${field}`, spacedOut(field));
+  const moduleName = (module) => word(`terms:module.${module}`, module);
+
+  function spell(field, value) {
+    if (value === null || value === undefined || value === '') return '';
+    if (field in NAMED_IDS) return names.get(value) ?? word('audit:gone');
+    if (Array.isArray(value))
+      return value.map((it) => spell(field, it)).join(typeof value[0] === 'object' ? '\n' : ', ');
+    if (typeof value === 'object') return spellRecord(value);
+    if (typeof value === 'boolean') return word(`audit:${value}`);
+    if (typeof value === 'number') return MONEY_FIELDS.has(field) ? ctx.money(value) : formatDecimal(value, language);
+    if (CHOICES.includes(field)) return word(`terms:${field}.${value} audit:choice.${value}`, value);
+    if (isCalendarDate(value)) return formatDate(value, language);
+    const isInstant = INSTANT.test(value) && !Number.isNaN(Date.parse(value));
+    return isInstant ? formatInstant(value, language, ctx.workspace.timeZone) : value;
+  }
+
+  const spellRecord = (record) =>
+    Object.entries(record)
+      .filter(([field, value]) => !isId(field) && value)
+      .map(([field, value]) => `${fieldName(field)}: ${spell(field, value)}`)
+      .join(', ');
+
+  const grants = (grid, area) =>
+    ACTIONS.filter((action) => grid?.[area]?.[action])
+      .map((action) => word(`terms:action.${action}`))
+      .join(', ');
+
+  function detailsOf(field, [before, after]) {
+    if (field === 'permissions') {
+      return AREAS.map((area) => ({
+        field: moduleName(area),
+        before: grants(before, area),
+        after: grants(after, area),
+      }));
+    }
+    if (field === 'enabledModules') {
+      const isOn = (modules, module) => spell('enabled', modules.includes(module));
+      const modules = [...new Set([...before, ...after])];
+      return modules.map((it) => ({ field: moduleName(it), before: isOn(before, it), after: isOn(after, it) }));
+    }
+    if (isId(field) && !(field in NAMED_IDS)) return [];
+    return [{ field: fieldName(field), before: spell(field, before), after: spell(field, after) }];
+  }
+
+  return (entry) => ({
+    ...entry,
+    userName: entry.userName ?? word(`audit:actor.${entry.actor}`),
+    summary: [
+      word(`audit:record.${entry.recordType} terms:ledger.${entry.recordType}`, moduleName(entry.module)),
+      word(`audit:action.${entry.action}`, spacedOut(entry.action)),
+    ].join(' · '),
+    details: Object.entries(entry.changes ?? {})
+      .flatMap(([field, change]) => detailsOf(field, change))
+      .filter(({ before, after }) => before !== after),
+  });
+}
+
+// Adds what the viewer reads, in their language: `summary`, and `details` of { field, before, after }.
+export const describeEntries = async (ctx, entries) => entries.map(wordingFor(ctx, await namesIn(ctx, entries)));

@@ -1,0 +1,2 @@
+export { listAuditEntries } from './auditLog.js';
+export { deleteAccount, previewDeletion } from './deleteAccount.js';

@@ -1,0 +1,34 @@
+import { AREAS, MODULES } from '#domain/permissions.js';
+import { byId, changesTo, choice, date, id, listOf } from '#domain/schemas/fields.js';
+import { memberSchema } from '#domain/schemas/workspace.js';
+import * as accounts from '#server/controllers/accounts/index.js';
+import * as settings from '#server/controllers/settings/index.js';
+import { staff } from '#server/pipeline/access.js';
+import { get, patch } from '#server/pipeline/declare.js';
+import { fields, pageOf } from '#server/pipeline/shapes.js';
+import { USER } from '../workspace/shapes.js';
+
+const PERSON = { ...USER, ...fields('string', 'roleName clientName'), version: 'integer' };
+const AUDIT_ENTRY = {
+  at: 'instant',
+  ...fields('string', 'id workspaceId userId userName module action recordType recordId summary label'),
+  details: [fields('string', 'field before after')],
+  changes: 'json',
+  withheld: 'boolean',
+};
+
+const may = (action) => staff('settings', action);
+
+export default [
+  get('/users', may('view'), accounts.listUsers, {
+    input: listOf({ kind: choice(['staff', 'client']), status: memberSchema.fields.status, roleId: id() }),
+    output: pageOf(PERSON),
+  }),
+  get('/users/:id', may('view'), accounts.showUser, { input: byId, output: PERSON }),
+  patch('/users/:id', may('edit'), accounts.updateUser, { input: changesTo(memberSchema), output: PERSON }),
+
+  get('/audit-entries', may('view'), settings.listAuditEntries, {
+    input: listOf({ userId: id(), module: choice([...new Set([...AREAS, ...MODULES])]), from: date(), to: date() }),
+    output: pageOf(AUDIT_ENTRY),
+  }),
+];
