@@ -21,7 +21,7 @@ export async function up({ table, index }) {
   await index('items', ['workspaceId', 'sortName', 'id', 'searchText'], { name: 'all_by_name' });
   await index('items', ['workspaceId', 'archived', 'sortName', 'id', 'searchText'], { name: 'by_name' });
   await index('items', ['workspaceId', 'archived', 'kind', 'sortName', 'id']);
-  await index('items', ['workspaceId', 'archived', 'sortName', 'id'], {
+  await index('items', ['workspaceId', 'archived', 'kind', 'sortName', 'id'], {
     name: 'low_stock',
     where: `kind = 'product' and "reorderLevel" > 0 and stock <= "reorderLevel"`,
   });

@@ -1,0 +1,52 @@
+import { describe, expect, it } from '@jest/globals';
+import { LINE_MERGERS, newLine } from '@/features/documents/editor/lineValues';
+import { keepSignedIn, launchApp, OWNER, page, pass, press, screen, startStandIn, type } from './app';
+
+const CLIENT = { id: 'client-1', name: 'Harbour Tools', paymentTerms: 14 };
+const VALVE = { id: 'item-1', sku: 'VALVE', name: 'Valve', kind: 'product', unit: '', price: 1000, taxRate: 10 };
+const AMOUNTS = { subtotal: 2000, taxTotal: 200, total: 2200, balance: 2200, paidAmount: 0, creditedAmount: 0 };
+
+function startBooks() {
+  const invoice = { id: 'doc-1', number: 'INV-0001', status: 'draft', version: 1, partyName: CLIENT.name, ...AMOUNTS };
+  const priced = (line) => ({ ...line, amount: 2000, tax: 200 });
+  return startStandIn({
+    'GET /me': { ...OWNER, workspace: { ...OWNER.workspace, paymentTerms: 30, defaultNotes: '' } },
+    'GET /pickers/parties': page([CLIENT]),
+    'GET /pickers/items': page([VALVE]),
+    'POST /documents': ({ body }) => ({ ...Object.assign(invoice, body, { lines: body.lines.map(priced) }) }),
+    'GET /documents/doc-1': () => ({ ...invoice }),
+    'GET /documents/doc-1/send-check': {},
+    'POST /documents/doc-1/send': () => ({ ...Object.assign(invoice, { status: 'sent', version: 2 }) }),
+  });
+}
+
+describe('the document editor', () => {
+  it('writes and sends an invoice', async () => {
+    const server = startBooks();
+    keepSignedIn();
+    await launchApp({ url: '/documents/new' });
+    for (const name of [/^Client:/, /Harbour Tools/, 'Add item', /^Valve/]) {
+      await press(name);
+      await pass(200);
+    }
+    type('Quantity', '2');
+    expect(screen.getByText('Total $22.00')).toBeOnTheScreen();
+    await press('Send');
+    for (let step = 0; step < 4; step++) await pass(500);
+    expect(server.sent('POST /documents')[0].body.lines).toMatchObject([{ itemId: VALVE.id, qty: 2, taxRate: 10 }]);
+    expect(server.sent('POST /documents/doc-1/send').map(({ body }) => body)).toEqual([{ version: 1 }]);
+    expect(screen.getByText('INV-0001 is issued')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['different lines', 'a B c', 'a b C', 'a B C'],
+    ['the same line', 'a B c', 'a X c', 'a B c X'],
+    ['the same addition', 'a b c d', 'a b c d', 'a b c d'],
+    ['a line that they removed', 'a B c', 'a c', 'a B c'],
+    ['a repeated line', 'a b', 'a b c a', 'a b a'],
+  ])('merges two people’s changes to %s', (_, mine, theirs, wanted) => {
+    const linesOf = (words) => words.split(' ').map((description) => newLine({ description }));
+    const merged = LINE_MERGERS.lines(linesOf(mine), linesOf('a b c'), linesOf(theirs));
+    expect(merged.map(({ description }) => description).join(' ')).toBe(wanted);
+  });
+});
