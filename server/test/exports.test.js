@@ -12,7 +12,7 @@ import { columnsOf, COUNT_FIELDS, isId, MONEY_FIELDS } from '#server/files/colum
 import { csvOf, unguard } from '#server/files/csv.js';
 import { zipOf } from '#server/files/zip.js';
 import { isExportable } from '#server/pipeline/listExport.js';
-import { requestFor, ROUTES, seedRecords } from './support/accessTable.js';
+import { answerTo, ROUTES, seedRecords } from './support/accessTable.js';
 import { fileForm, newStaff } from './support/caller.js';
 import { filesOfZip, rowsOfCsv } from './support/files.js';
 import { addClient, addDraft, addIssued, addProduct, line, pay, send } from './support/records.js';
@@ -38,8 +38,8 @@ test('every list exports, and has each column named and each integer known as mo
     }
     if (access.audience === 'portal') continue;
     const input = ROUTES[name][1]?.(records);
-    const listed = await owner.call(...requestFor(name, { ...input, limit: 200 }));
-    const exported = await owner.call(...requestFor(name, { ...input, format: 'csv' }));
+    const listed = await answerTo(owner, name, { ...input, limit: 200 });
+    const exported = await answerTo(owner, name, { ...input, format: 'csv' });
     assert.equal(exported.status, listed.status, name);
     if (listed.status === 200) assert.equal(rowsOfCsv(exported.body).length, listed.body.items.length, name);
   }
@@ -157,9 +157,17 @@ test('the owner’s archive has every table and upload, and no secret, neighbour
     owner,
     Array.from({ length: 600 }, () => line(1, 1)),
   );
-  const colleague = await newStaff(owner, { settings: 'view edit', assistant: 'view', chat: 'view create' });
+  const colleague = await newStaff(owner, { settings: 'view edit', assistant: 'view create', chat: 'view create' });
   await colleague.refused(403, 'GET', '/exports/workspace.zip');
   await colleague.post('/uploads', fileForm('private-file', 'unattached.txt'));
+  await colleague.post('/assistant', { question: 'private-question' });
+  for (const [name, memberIds] of [
+    ['private-channel', []],
+    ['shared-channel', [owner.user.id]],
+  ]) {
+    const channel = await colleague.post('/channels', { name, memberIds });
+    await colleague.post(`/channels/${channel.id}/messages`, { text: `${name} message` });
+  }
   const idOf = async (name) => (await owner.post('/uploads', fileForm('kept', name))).url.split('/').at(-1);
   const [kept, lost] = [await idOf('Größe?.txt'), await idOf('lost.txt')];
   await rm(path.join(server.settings.DATA_DIR, 'uploads', owner.workspace.id, lost));
@@ -183,7 +191,7 @@ test('the owner’s archive has every table and upload, and no secret, neighbour
   assert.ok(files[`uploads/${lost}/lost.txt.missing.txt`]);
 
   const everything = Object.entries(files).flat().join('\n');
-  assert.ok(everything.includes(ours.invoice.id) && everything.includes(colleague.email));
+  assert.ok([ours.invoice.id, colleague.email, 'shared-channel message'].every((text) => everything.includes(text)));
   const secrets = {
     users: 'passwordHash',
     invites: 'codeDigest',
@@ -191,7 +199,7 @@ test('the owner’s archive has every table and upload, and no secret, neighbour
     inquiryForms: 'token',
     pushTokens: 'token',
   };
-  const withheld = ['private-file', theirs.invoice.id, neighbour.email, neighbour.workspace.id];
+  const withheld = ['private-', theirs.invoice.id, neighbour.email, neighbour.workspace.id];
   for (const [table, column] of Object.entries(secrets))
     withheld.push(...(await server.db.selectFrom(table).select(column).execute()).map((row) => row[column]));
   for (const text of withheld) assert.ok(!everything.includes(text), text);

@@ -4,7 +4,7 @@ export const MONEY_FIELDS = names(`amount balance cost credit creditedAmount mon
   payable price promisedAmount refundable refunded revenue subtotal supplierCredit tax taxTotal total unitPrice`);
 export const COUNT_FIELDS = names(`reportCount seq unread
   attempts count daysOverdue nextSerial paymentTerms qty quantity reorderLevel revision
-  secondsToFirstReply size stock`);
+  secondsToFirstReply seq size stock unread`);
 
 const LEFT_OUT = names('version workspaceId');
 const NAMED_CHOICES = ['type', 'status', 'method'];
