@@ -42,6 +42,7 @@ export const TEMPLATE_EVENTS = {
   recurringFailed: notification('documents', 'client.name schedule.date schedule.problem'),
 
   // Proposals
+  documentIssued: notification('proposals', 'client.name document.type document.number document.total'),
   documentViewed: notification('proposals', 'client.name document.type document.number document.total'),
   proposalAccepted: notification('proposals', 'client.name proposal.number proposal.total proposal.answeredBy'),
   proposalDeclined: notification('proposals', 'client.name proposal.number proposal.answeredBy proposal.reason'),

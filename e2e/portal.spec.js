@@ -1,8 +1,8 @@
 import { signUp } from './support/accounts.js';
+import { button, shown } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/index.js';
 
-const press = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' }).click();
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
+const press = (page, name) => button(page, name).click();
 const work = (unitPrice, rest) => ({ description: 'Work', qty: 1, unitPrice, taxRate: 0, ...rest });
 
 async function issue(api, document) {
@@ -59,7 +59,7 @@ test('a client accepts a proposal, pays its deposit, declines another and reads 
   await press(portal, 'Decline');
   await portal.getByLabel('Reason').fill('Not this year');
   await press(portal, 'Decline the proposal');
-  await expect(shown(portal, 'Declined by Sample Buyer')).toBeVisible();
+  await expect(shown(portal, 'Declined by Sample Buyer.')).toBeVisible();
   await press(portal, 'Back');
   await expectAccessible(portal);
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createLocalPayments } from '#server/providers/payments/local.js';
 import { newPortalUser, signUp } from './support/caller.js';
+import { NO_PDF_READER, textOf } from './support/pdf.js';
 import { act, addAccepted, addProposal, linkTo, visit } from './support/proposals.js';
 import { addClient, addDraft, addIssued, addProduct, line, pay, reread, send } from './support/records.js';
 import { startServer } from './support/server.js';
@@ -48,6 +49,9 @@ test('no portal answer or shared page holds a draft, a cost, a private note or a
   const paths = [...lists, `invoices?partyId=${stranger.partyId}`, ...shown.map(({ id }) => `documents/${id}`)];
   const answers = await Promise.all(paths.map(async (path) => JSON.stringify(await user.get(`/portal/${path}`))));
   for (const document of shown) answers.push((await visit(await linkTo(owner, document))).text);
+  const pdfs = NO_PDF_READER ? [] : ['statement.pdf', ...shown.map(({ id }) => `documents/${id}/pdf`)];
+  for (const path of pdfs) answers.push(textOf(await user.get(`/portal/${path}`)));
+  answers.push(JSON.stringify(await user.get('/notifications')));
   const everything = answers.join('\n');
   assert.ok(shown.every(({ number }) => everything.includes(number)));
   const secrets = [
@@ -91,7 +95,7 @@ test('acceptance by staff, in the portal and by link comes to the same thing', a
   }
 });
 
-test('staff are told when a client opens, accepts or declines', async () => {
+test('a client is told of a new proposal, and staff when it is opened, accepted or declined', async () => {
   const { owner, own, user } = await newPortal();
   const [first, second] = [await addProposal(owner, undefined, own), await addProposal(owner, undefined, own)];
   await user.get(`/portal/documents/${first.id}`);
@@ -102,6 +106,8 @@ test('staff are told when a client opens, accepts or declines', async () => {
     (await told.execute()).map(({ title }) => title),
     ['Harbour Tools opened PRO-0001', 'Harbour Tools accepted PRO-0001', 'Harbour Tools declined PRO-0002'],
   );
+  const [latest] = (await user.get('/notifications')).items;
+  assert.deepEqual([latest.title, latest.link], ['Proposal PRO-0002 from Test Works', `/my-documents/${second.id}`]);
 });
 
 test('a payment in the portal shows in its lists, receipts and statement', async () => {

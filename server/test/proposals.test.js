@@ -62,6 +62,7 @@ test('a sent revision replaces the proposal before it', async () => {
   assert.equal(await refusalOf(owner, first, 'revise'), 'revisionBegun');
   assert.equal(await refusalOf(owner, second, 'accept'), 'notSent');
 
+  assert.equal((await owner.patch(`/documents/${second.id}`, { terms: 'Net 14' })).warnings, undefined);
   await send(owner, second);
   assert.equal((await reread(owner, first)).supersededById, second.id);
   for (const action of ['accept', 'decline', 'convert', 'revise']) {

@@ -40,7 +40,7 @@ test('opening the page marks it viewed, once, and changes nothing else', async (
 
 test('the longest invoice still makes a page under 50 kB', async () => {
   const lines = Array(1000).fill(line(1, 1235, 7, { description: 'Größe & 修理 '.repeat(10) }));
-  const page = await visit(await linkTo(owner, await addIssued(owner, lines)));
+  const page = await visit(await linkTo(owner, await addIssued(owner, lines, { notes: 'Long. '.repeat(3000) })));
   assert.ok(Buffer.byteLength(page.text) < 50_000);
   assert.match(wordsOf(page), /\d+ more lines are in the PDF/);
 });

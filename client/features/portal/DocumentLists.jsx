@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { isUnpaid } from '#domain/documents.js';
 import { whyClosed } from '#domain/proposals.js';
 import { Button, ListScreen, useSearch, useSheet } from '@/components';
+import { Bell } from '@/features/notifications/Bell';
 import { useFormat, useMe } from '@/store';
 import { BalanceCard } from './BalanceCard';
 import { MyDocumentRow, pathOf } from './MyDocumentRow';
@@ -25,6 +26,8 @@ function MyList({ kind, icon, useDocuments, filters, actionOf, ...screen }) {
       subtitle={useMe().workspace?.name}
       query={useDocuments({ q, ...filters[filter] })}
       search={search}
+      exportable={false}
+      actions={<Bell />}
       pills={{ label: t('documents:filters.status'), options, value: filter, onChange: setFilter }}
       empty={{ icon, title: t(`empty.${kind}`), message: t('empty.help') }}
       renderItem={(document) => {

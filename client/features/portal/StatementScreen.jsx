@@ -1,27 +1,30 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addMonths } from '#domain/dates.js';
-import { Card, KeyValue, ListRow, ListScreen } from '@/components';
+import { Card, IconButton, KeyValue, ListRow, ListScreen } from '@/components';
+import { usePeriod } from '@/features/proposals/usePeriod';
 import { useFormat } from '@/store';
 import { pathOf } from './MyDocumentRow';
-import { useMyStatement } from './queries';
-
-const MONTHS_BACK = { all: 0, year: 12, quarter: 3 };
+import { openMyStatement, useMyStatement } from './queries';
 
 export function StatementScreen() {
   const { t } = useTranslation('portal');
-  const { today, date, money } = useFormat();
-  const [period, setPeriod] = useState('all');
-  const from = MONTHS_BACK[period] ? addMonths(today(), -MONTHS_BACK[period]) : '';
+  const [{ date, money }, { from, pills }] = [useFormat(), usePeriod()];
   const query = useMyStatement({ from });
   const sums = query.data?.pages[0];
-  const options = Object.keys(MONTHS_BACK).map((value) => ({ value, label: t(`proposals:pipeline.period.${value}`) }));
   return (
     <ListScreen
       title={t('statement.title')}
       back="/my-account"
       query={query}
-      pills={{ label: t('proposals:pipeline.period.label'), options, value: period, onChange: setPeriod }}
+      pills={pills}
+      exportable={false}
+      actions={
+        <IconButton
+          writes
+          icon="download-outline"
+          label={t('pdf')}
+          onPress={() => openMyStatement(`${t('statement.title')}.pdf`, from ? { from } : {})}
+        />
+      }
       header={
         sums ? (
           <Card outlined>

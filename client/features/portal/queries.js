@@ -11,6 +11,7 @@ export const openMyPdf = ({ id, number }) => openFile(`/portal/documents/${id}/p
 export const useMyAccount = (isOn) => useRecord(isOn ? '/portal/account' : null);
 export const useMyReceipts = () => usePagedList('/portal/receipts');
 export const useMyStatement = (period) => usePagedList('/portal/statement', period);
+export const openMyStatement = (fileName, period) => openFile('/portal/statement.pdf', fileName, period);
 export const useChangeLanguage = () => useWrite((language) => patch('/me', { language }), { onSuccess: reloadMe });
 
 export const usePortalAccess = (clientId) => usePagedList(`/clients/${clientId}/portal-access`);

@@ -1,16 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { addMonths } from '#domain/dates.js';
 import { sumOf } from '#domain/money.js';
 import { STAGES } from '#domain/proposals.js';
 import { Amount, Card, Divider, ListScreen, Pills, ProgressBar, Text, Touchable, useSearch } from '@/components';
 import { useEmptyDocuments } from '@/features/documents/DocumentList';
 import { DocumentRow } from '@/features/documents/DocumentRow';
-import { useFormat } from '@/store';
 import { usePipeline, usePipelineProposals } from './queries';
-
-const MONTHS_BACK = { all: 0, year: 12, quarter: 3 };
+import { usePeriod } from './usePeriod';
 
 function StageBar({ stage, count, value, most, onPress }) {
   const { t } = useTranslation('proposals');
@@ -58,20 +55,17 @@ function Overview({ pipeline: { stages, winRate }, onPick }) {
 
 export function PipelineScreen() {
   const { t } = useTranslation('proposals');
-  const [{ today }, { search, q }, empty] = [useFormat(), useSearch(), useEmptyDocuments({ type: 'proposal' })];
+  const [{ from, pills }, { search, q }, empty] = [usePeriod(), useSearch(), useEmptyDocuments({ type: 'proposal' })];
   const [stage, setStage] = useState('');
-  const [period, setPeriod] = useState('all');
-  const from = MONTHS_BACK[period] ? addMonths(today(), -MONTHS_BACK[period]) : '';
   const pipeline = usePipeline({ from }).data;
   const stages = [{ value: '', label: t('all') }, ...STAGES.map((value) => ({ value, label: t(`stage.${value}`) }))];
-  const periods = Object.keys(MONTHS_BACK).map((value) => ({ value, label: t(`pipeline.period.${value}`) }));
   return (
     <ListScreen
       title={t('terms:types.proposal')}
       query={usePipelineProposals({ q, stage, from })}
       search={search}
       pills={{ label: t('pipeline.stage'), options: stages, value: stage, onChange: setStage }}
-      filters={<Pills label={t('pipeline.period.label')} options={periods} value={period} onChange={setPeriod} />}
+      filters={<Pills {...pills} />}
       filtered={Boolean(q || stage || from)}
       header={pipeline && !q && !stage ? <Overview pipeline={pipeline} onPick={setStage} /> : null}
       create={empty.action}

@@ -1,5 +1,5 @@
 import { page } from '#server/db/queries.js';
-import { statementOf } from '../accounting/index.js';
+import { downloadReportPdf, statementOf } from '../accounting/index.js';
 import { clientPayments } from './clientView.js';
 
 const ROWS_PER_PAGE = 50;
@@ -21,3 +21,6 @@ export async function showOwnStatement(ctx, input) {
   const { rows, ...rest } = await statementOf(ctx, { limit: ROWS_PER_PAGE, ...input, partyId: ctx.user.clientId });
   return { ...rest, items: rows };
 }
+
+export const showOwnStatementPdf = (ctx, period) =>
+  downloadReportPdf('statement')(ctx, { ...period, partyId: ctx.user.clientId });

@@ -1,5 +1,5 @@
 export { listPortalAccess, withdrawPortalAccess } from './access.js';
-export { listOwnReceipts, showOwnAccount, showOwnStatement } from './account.js';
+export { listOwnReceipts, showOwnAccount, showOwnStatement, showOwnStatementPdf } from './account.js';
 export { CLIENT_PAYMENT, CLIENT_VIEW } from './clientView.js';
 export {
   acceptOwnProposal,

@@ -2,7 +2,8 @@ import { isCounted } from '#domain/totals.js';
 import { html } from '../html.js';
 
 // Keeps a very long document's page light. Its PDF has every line, and a line that can be ticked is always shown.
-const MOST_LINE_BYTES = 30_000;
+const MOST_CONTENT_BYTES = 32_000;
+const FEWEST_LINES = 10;
 
 export const textBlock = (title, text) =>
   text &&
@@ -54,12 +55,12 @@ function lineItem(line, { t, money, decimal, percent }, canChoose) {
   return html`<li><label class="row">${box}${cells}</label></li>`;
 }
 
-function lineList({ lines }, formats, canChoose) {
-  let bytes = 0;
-  const shown = lines.flatMap((line) => {
+function lineList({ lines, introduction, notes, terms }, formats, canChoose) {
+  let bytes = Buffer.byteLength(introduction + notes + terms);
+  const shown = lines.flatMap((line, index) => {
     const item = lineItem(line, formats, canChoose);
     bytes += Buffer.byteLength(item.text);
-    return bytes <= MOST_LINE_BYTES || line.optional ? [item] : [];
+    return bytes <= MOST_CONTENT_BYTES || index < FEWEST_LINES || line.optional ? [item] : [];
   });
   const count = lines.length - shown.length;
   return html`<ul class="lines">

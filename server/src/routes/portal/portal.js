@@ -1,6 +1,7 @@
 import { ISSUED_STATUSES } from '#domain/documents.js';
 import { byId, choice, date, flag, id, listOf, object, positiveAmount, text } from '#domain/schemas/fields.js';
 import { acceptanceSchema, declineSchema } from '#domain/schemas/proposals.js';
+import { periodSchema } from '#domain/schemas/reports.js';
 import { CLIENT_SUMMARY } from '#server/controllers/accounting/index.js';
 import * as portal from '#server/controllers/portal/index.js';
 import { either, portal as portalUser } from '#server/pipeline/access.js';
@@ -47,6 +48,7 @@ export default [
     input: listOf({ from: date(), to: date() }),
     output: STATEMENT,
   }),
+  get('/portal/statement.pdf', client, portal.showOwnStatementPdf, { input: periodSchema, output: RAW }),
 
   get('/clients/:id/portal-access', either(['crm', 'view'], ['settings', 'view']), portal.listPortalAccess, {
     input: byId,

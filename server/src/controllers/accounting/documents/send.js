@@ -2,6 +2,7 @@ import { areaOf, isReturn } from '#domain/documents.js';
 import { findActive } from '../../workspace/index.js';
 import { settleJob } from '../proposals/job.js';
 import { supersedeEarlier } from '../proposals/supersede.js';
+import { tellPortalUsers } from '../sharing/news.js';
 import { changeDocument } from './change.js';
 import { findDraft, linesOf, presentDocument } from './find.js';
 import { recordEvent } from './history.js';
@@ -54,6 +55,7 @@ export async function issueDraft(ctx, draft, version) {
   if (isReturn(issued)) await creditReturn(ctx, issued);
   if (issued.revision > 1) await supersedeEarlier(ctx, issued);
   await settleJob(ctx, issued);
+  await tellPortalUsers(ctx, issued);
   ctx.audit('send', 'document', issued, { before: draft, module: areaOf(issued) });
   return presentDocument(ctx, issued, lines);
 }

@@ -1,11 +1,12 @@
-const otherLiveDocuments = (ctx, { id, type, partyId }) =>
+// A revision is no duplicate of the proposal that it replaces.
+const otherLiveDocuments = (ctx, { id, type, partyId, sourceDocId }) =>
   ctx.db
     .selectFrom('documents')
     .select('number')
     .where('partyId', '=', partyId)
     .where('type', '=', type)
     .where('status', '<>', 'void')
-    .where('id', '<>', id)
+    .where('id', 'not in', [id, sourceDocId ?? id])
     .limit(1);
 
 export async function warnOfDuplicates(ctx, document) {

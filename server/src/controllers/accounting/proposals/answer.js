@@ -6,7 +6,7 @@ import { linesOf, presentDocument } from '../documents/find.js';
 import { recordEvent } from '../documents/history.js';
 import { totalsOf } from '../documents/lines.js';
 import { issueDraft } from '../documents/send.js';
-import { tellStaff } from '../sharing/tellStaff.js';
+import { tellStaff } from '../sharing/news.js';
 import { draftDeposit } from './deposits.js';
 import { demandOpen, findProposal } from './find.js';
 

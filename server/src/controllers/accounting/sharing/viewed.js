@@ -1,6 +1,6 @@
 import { areaOf } from '#domain/documents.js';
 import { recordEvent } from '../documents/history.js';
-import { tellStaff } from './tellStaff.js';
+import { tellStaff } from './news.js';
 
 // Only the first look is recorded. The version stays, so that it makes nobody's open form stale.
 export async function markViewed(ctx, document) {
