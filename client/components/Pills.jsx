@@ -50,30 +50,38 @@ export function Pills({ options, value, onChange, label, wrap, disabled }) {
   );
 }
 
-export function SegmentedTabs({ options, value, onChange, label }) {
+// Tabs that do not fit scroll sideways, unless they may `wrap`.
+export function SegmentedTabs({ options, value, onChange, label, wrap }) {
+  const tabs = (
+    <View role="tablist" aria-label={label} className={`grow flex-row ${wrap ? 'flex-wrap' : ''}`}>
+      {options.map((option) => (
+        <Touchable
+          key={String(option.value)}
+          role="tab"
+          aria-selected={option.value === value}
+          onPress={() => onChange(option.value)}
+          className="min-h-11 grow p-1"
+        >
+          <View
+            className={`grow items-center justify-center rounded-md px-2 ${option.value === value ? 'bg-accent' : ''}`}
+          >
+            <Text variant="label" tone={option.value === value ? 'on-accent' : 'body'}>
+              {option.label}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
   return (
     <View className="overflow-hidden rounded-lg bg-chip">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
-        <View role="tablist" aria-label={label} className="grow flex-row">
-          {options.map((option) => (
-            <Touchable
-              key={String(option.value)}
-              role="tab"
-              aria-selected={option.value === value}
-              onPress={() => onChange(option.value)}
-              className="min-h-11 grow p-1"
-            >
-              <View
-                className={`grow items-center justify-center rounded-md px-2 ${option.value === value ? 'bg-accent' : ''}`}
-              >
-                <Text variant="label" tone={option.value === value ? 'on-accent' : 'body'}>
-                  {option.label}
-                </Text>
-              </View>
-            </Touchable>
-          ))}
-        </View>
-      </ScrollView>
+      {wrap ? (
+        tabs
+      ) : (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
+          {tabs}
+        </ScrollView>
+      )}
     </View>
   );
 }

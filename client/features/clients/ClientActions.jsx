@@ -1,14 +1,16 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, confirm, goBack } from '@/components';
+import { ActionSheet, confirm, goBack, IconButton, useSheet } from '@/components';
 import { toast, useCan } from '@/store';
 import { newDocumentPath } from './ClientDocuments';
 import { useDeleteClient, useSaveClient } from './queries';
 import { actionHooks } from './slots';
 
-export function ClientActions({ client, ...sheet }) {
+// The header's button and its sheet. A role that may do nothing here gets neither.
+export function ClientActions({ client }) {
   const { t } = useTranslation('clients');
   const [can, saveClient, remove] = [useCan(), useSaveClient(), useDeleteClient()];
+  const menu = useSheet();
   const { id, archived, kind } = client;
   // The list is fixed, so its hooks always run in the same order.
   const added = actionHooks.map((hook) => hook({ client }));
@@ -40,9 +42,11 @@ export function ClientActions({ client, ...sheet }) {
       write('archive-outline', archived ? 'action.restore' : 'action.archive', { onPress: toggleArchived }),
     can('crm', 'delete') && write('trash-outline', 'delete', { danger: true, onPress: askToDelete }),
   ];
+  if (!actions.some(Boolean)) return null;
   return (
     <>
-      <ActionSheet {...sheet} title={client.name} actions={actions} />
+      <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} />
+      <ActionSheet {...menu.props} title={client.name} actions={actions} />
       {added.map((slot, index) => (
         <Fragment key={index}>{slot.sheets}</Fragment>
       ))}

@@ -8,7 +8,7 @@ const RECENT_DAYS = 60;
 
 function Figure({ label, value, tone, large }) {
   return (
-    <View accessible className={`grow gap-0.5 ${large ? 'basis-[45%]' : 'basis-[28%]'}`}>
+    <View accessible className={`max-w-full grow gap-0.5 ${large ? 'min-w-[45%]' : 'min-w-[25%]'}`}>
       <Text variant="caption">{label}</Text>
       <Text variant={large ? 'stat' : 'label'} tone={tone ?? 'title'} tabular>
         {value}

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, QueryScreen, Screen, SegmentedTabs, useSheet } from '@/components';
+import { Button, QueryScreen, Screen, SegmentedTabs, useSheet } from '@/components';
 import { useCan } from '@/store';
 import { ClientFollowUps } from '../followUps/ClientFollowUps';
 import { ClientInquiries } from '../inquiries/ClientInquiries';
@@ -36,7 +36,7 @@ function TabContent({ tab, client, logging, reachOut }) {
 function ClientPage({ client, firstTab }) {
   const { t } = useTranslation('clients');
   const can = useCan();
-  const [menu, logging] = [useSheet(), useSheet()];
+  const logging = useSheet();
   const reachOut = useReachOut(logging.show);
   const tabs = tabsOf(client, can);
   const [chosenTab, setTab] = useState(firstTab);
@@ -47,19 +47,19 @@ function ClientPage({ client, firstTab }) {
       title={t(client.kind === 'supplier' ? 'kind.supplier' : 'client')}
       back="/clients"
       onRefresh={refreshAll}
-      actions={<IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} />}
+      actions={<ClientActions client={client} />}
       footer={can('crm', 'create') ? logButton : null}
     >
       <ClientCard client={client} reachOut={reachOut} />
       <ClientFollowUps client={client} />
       <SegmentedTabs
+        wrap
         label={client.name}
         options={tabs.map((value) => ({ value, label: t(`tab.${value}`) }))}
         value={tab}
         onChange={setTab}
       />
       <TabContent {...{ tab, client, logging, reachOut }} />
-      <ClientActions {...menu.props} client={client} />
       <InteractionSheet {...logging.props} client={client} entry={logging.value} onSaved={() => setTab('log')} />
     </Screen>
   );

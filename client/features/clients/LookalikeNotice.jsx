@@ -17,7 +17,7 @@ export function LookalikeNotice({ id }) {
       tone="waiting"
       title={t('lookalike.title')}
       message={t(`lookalike.${other.sharedField}`, { name: other.name })}
-      action={{ label: t('lookalike.open', { name: other.name }), href: `/clients/${other.id}` }}
+      action={{ label: t('lookalike.open'), href: `/clients/${other.id}` }}
     />
   );
 }

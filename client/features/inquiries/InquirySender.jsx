@@ -11,7 +11,7 @@ export function InquirySender({ inquiry, onReached }) {
   const [can, saveInquiry, reachOut] = [useCan(), useSaveInquiry(), useReachOut(onReached)];
   const { id, clientId, clientName, senderCompany, senderPhone, replyTo, matches } = inquiry;
   const matchTo = (client) => ({
-    label: t('match', { name: client.name }),
+    label: t('match'),
     writes: true,
     onPress: () => saveInquiry.run({ id, clientId: client.id }),
   });
