@@ -70,7 +70,7 @@ export function AnswerRows({ message: { view, result, seeAll, question }, onAsk 
           ))}
         </View>
       ) : null}
-      <View className="flex-row flex-wrap justify-between gap-x-3">
+      <View className="-mx-3 -mb-2 flex-row flex-wrap justify-between gap-x-3">
         {hidden > 0 ? (
           <Button
             small

@@ -2,9 +2,9 @@ import Big from 'big.js';
 import { formatShortMonth } from '#domain/dates.js';
 import { roundToMinor, sumOf } from '#domain/money.js';
 import { whole } from '../query/calendar.js';
-import { subjectListing, TIME_GROUPS } from '../query/plan.js';
+import { LISTED_GROUPS, subjectListing, TIME_GROUPS } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
-import { formatValue, groupName, periodName, readingOf, say } from './reading.js';
+import { formatValue, groupName, periodName, readingOf, refName, say } from './reading.js';
 
 const FIELD_OF_UNIT = { money: 'amount', quantity: 'quantity', days: 'days', hours: 'hours', percent: 'percent' };
 const DECIMALS = { quantity: 4, hours: 2 };
@@ -63,7 +63,10 @@ const described = (ctx, plan, figure) =>
   ctx.t([`assistant:figure.${plan.measure}`, 'assistant:figure.amount'], { figure });
 
 function titleOf(ctx, plan) {
-  return ctx.t([`assistant:title.${plan.subject}.${plan.measure}`, `assistant:subject.${plan.subject}`]);
+  const title = ctx.t([`assistant:title.${plan.subject}.${plan.measure}`, `assistant:subject.${plan.subject}`]);
+  return [title, ...plan.refs.map((ref) => refName(ctx, ref)), ...plan.periods.map((it) => periodName(ctx, it))].join(
+    ', ',
+  );
 }
 
 function headlineOf(ctx, outcome, rows, { figure }, count) {
@@ -71,7 +74,7 @@ function headlineOf(ctx, outcome, rows, { figure }, count) {
   const subject = SUBJECTS[listing.subject];
   const withFigure = (text) => (figure ? `${text}, ${described(ctx, listing, figure)}.` : `${text}.`);
   const named = ({ label, figure: own, detail }) => `${label}${own ? `: ${own}` : ''}${detail ? ` (${detail})` : ''}.`;
-  const isNamedGroup = ['client', 'item'].includes(plan.groupBy) && !plan.without;
+  const isNamedGroup = LISTED_GROUPS.includes(plan.groupBy) && !plan.without;
 
   if (plan.limit === 1 || (listing.refs.some(({ kind }) => kind === subject.lists) && count === 1)) {
     return rows.length ? rows.map(named).join(' ') : say(ctx, 'nothing');
@@ -90,6 +93,7 @@ function headlineOf(ctx, outcome, rows, { figure }, count) {
   }
   if (subject.isFigure) return `${titleOf(ctx, plan)}: ${figure}.`;
   if (outcome.count === 0) return say(ctx, 'nothing');
+  if (plan.subject === 'stockLevels') return `${titleOf(ctx, plan)}: ${figure}.`;
   if (plan.limit && !plan.groupBy && rows.length < count)
     return withFigure(say(ctx, 'someOf', { shown: rows.length, all: counted(ctx, plan.subject, count) }));
   return withFigure(counted(ctx, listing.subject, outcome.count));
@@ -107,7 +111,7 @@ export function presentOutcome(ctx, outcome) {
   const { plan, listing = plan, groupCount } = outcome;
   const rows = rowsOf(ctx, outcome);
   const isOverTime = TIME_GROUPS.includes(plan.groupBy);
-  const countsGroups = ['client', 'item'].includes(plan.groupBy) && !plan.without && !plan.countEach;
+  const countsGroups = LISTED_GROUPS.includes(plan.groupBy) && !plan.without && !plan.countEach;
   const allCount = SUBJECTS[listing.subject].isFigure ? undefined : outcome.count;
   const count = countsGroups ? groupCount : allCount;
   const total = figureOf(ctx, plan.ask === 'average' && plan.countEach ? undefined : unitOf(listing), valueOf(outcome));

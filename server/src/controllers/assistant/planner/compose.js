@@ -10,7 +10,7 @@ import { topicOf } from './topics.js';
 
 // "Clients with no invoices" and "what hasn't sold" ask for those that nothing matches.
 function readWithout(clues, plan, subject) {
-  const hasHead = clues.has('who noun.clients noun.suppliers noun.items') || plan.groupBy;
+  const hasHead = clues.has('who noun.clients noun.suppliers noun.items noun.employees') || plan.groupBy;
   if (!hasHead || subject.lists || plan.subject === 'stockLevels') return;
   const denied = [plan.anchor, ...clues.list.filter((clue) => is(clue, 'verb'))].find((clue) => {
     const negation = clue && clues.negationOf(clue);

@@ -78,7 +78,9 @@ export function readGroup(clues, plan, subject, side) {
   const who = clues.takeAll('who')[0];
   const whom = subject.who === undefined ? 'client' : subject.who;
   const isAsked = who && !plan.groupBy && !ranksRecords(clues, plan, subject);
-  if (isAsked && whom && canGroup(subject, whom))
+  if (isAsked && plan.subject === 'shifts' && (plan.without || clues.has('of.hours ask.count')))
+    plan.groupBy = 'employee';
+  else if (isAsked && whom && canGroup(subject, whom))
     plan.groupBy = clues.has('is.assigned') && canGroup(subject, 'user') ? 'user' : whom;
   else if (isAsked && clues.has('rank.most rank.least'))
     plan.groupBy = ['employee', 'client'].find((it) => canGroup(subject, it));

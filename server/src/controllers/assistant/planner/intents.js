@@ -47,7 +47,14 @@ function aboutClient(clues) {
   // "Harbour's email" is an address. "Emails with Harbour" are in the log.
   const isAddress = clues.find('noun.interactions')?.singular && clues.has('is.email') && !clues.has('rank when');
   if (isAddress) clues.takeAll('noun.interactions is.email');
-  return name && { intent: 'brief', client: name.match, field: isAddress ? 'email' : nameOf(field) };
+  return (
+    name &&
+    !is(field, 'field.job field.manager') && {
+      intent: 'brief',
+      client: name.match,
+      field: isAddress ? 'email' : nameOf(field),
+    }
+  );
 }
 
 function overview(clues, { today }) {

@@ -72,6 +72,8 @@ export function readNames(clues, plan, subject) {
     const excluded = linked || Boolean(clues.negationOf(clue));
     const isSecond = !excluded && plan.refs.some((ref) => ref.kind === kind && !ref.excluded);
     if (!(kind in subject.refs) || isSecond) continue;
+    if (kind === 'employee' && subject.lists === kind) clues.takeAll('field');
+    if (kind === 'user') clues.takeAll('is.assigned');
     clues.use(clue);
     clues.takeNegation(clue);
     plan.refs.push({ kind, id, name, area, excluded });

@@ -5,12 +5,15 @@ import { isAdjective } from './states.js';
 
 const DORMANT_AFTER_DAYS = 90;
 
+// No date is kept for these, so "closed last week" cannot be answered.
+const UNDATED = 'is.resolved is.closed is.done is.handled is.void is.archived is.viewed';
+
 // The words that say which of a record's dates a period is about.
 const DATES_OF_CUE = [
   ['is.due is.overdue is.expiring is.expired', ['due', 'expires']],
   ['verb.pay verb.collect is.paidLate is.paidOnTime', ['paid']],
   ['is.accepted is.declined is.won is.lost', ['answered']],
-  ['is.resolved is.closed is.done', ['resolved']],
+  [UNDATED, []],
   ['verb.issue verb.add verb.invoice verb.get verb.quote', []],
 ];
 const CUES = DATES_OF_CUE.map(([tags]) => tags).join(' ');
@@ -73,7 +76,7 @@ function readPeriod(clues, plan, subject, today, clue) {
   if (isToday && isBalance && !is(clues.before(clue), 'from')) return true;
   // What was owed on a past day is not what is still owed from then.
   if (isBalance && clues.has('tense.past') && clues.has('verb.owe')) return false;
-  if (plan.periods.some((period) => period.date === date)) return false;
+  if (is(cue, UNDATED) || plan.periods.some((period) => period.date === date)) return false;
   const { looksAhead } = subject.dates[date];
   const isFuture = looksAhead === true && !clues.has('tense.past') && !is(cue, 'is.overdue is.expired');
   // With a period, "due" and "expiring" only say which date is meant.
@@ -105,6 +108,11 @@ export function readTimes(clues, plan, subject, today) {
   if (plan.without && clues.take('is.inactive'))
     imply(dateNames[0], { from: addDays(today, -DORMANT_AFTER_DAYS), to: today });
   if (['added', 'hired'].includes(dateNames[0]) && clues.take('is.new')) imply(dateNames[0], whole(today, 'month'));
+  if ('onDuty' in subject.states && plan.periods.length === 0 && !plan.order) {
+    if (clues.has('now')) plan.states.push('onDuty');
+    else if (!clues.has('tense.past ask of.hours ever'))
+      imply(ahead, clues.has('who') ? whole(today, 'day') : { from: today });
+  }
   // The last meeting is one that has happened.
   if (plan.order?.direction === 'desc' && subject.dates[plan.order.by]?.looksAhead) imply(plan.order.by, { to: today });
 }

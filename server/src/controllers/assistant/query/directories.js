@@ -37,6 +37,8 @@ export const DIRECTORIES = {
   },
   warehouse: { table: 'warehouses', area: 'inventory', link: 'warehouse', isSmall: true },
   account: { table: 'bankAccounts', area: 'banking', link: 'bankAccount', isSmall: true },
+  employee: { table: 'employees', area: 'hr', link: 'employee', archives: false },
+  category: { table: 'ticketCategories', area: 'helpdesk', isSmall: true },
   user: { table: 'users', name: 'displayName', area: ['crm', 'helpdesk'], isSmall: true, where: sql`kind = 'staff'` },
 };
 

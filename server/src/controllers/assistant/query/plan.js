@@ -4,11 +4,12 @@ import { SUBJECTS } from './subjects/index.js';
 export const ASKS = ['list', 'count', 'sum', 'average'];
 export const TIME_GROUPS = ['day', 'week', 'month', 'quarter', 'year'];
 export const OPERATORS = ['>', '>=', '<', '<=', '='];
+export const LISTED_GROUPS = ['client', 'item', 'employee'];
 export const MOST_ROWS = 50;
 
 // Who is listed when a plan asks for those that nothing matches.
 export const subjectListing = ({ groupBy, subject }) => {
-  if (groupBy === 'item') return 'items';
+  if (groupBy === 'item' || groupBy === 'employee') return `${groupBy}s`;
   return SUBJECTS[subject].areas.join() === 'purchases' ? 'suppliers' : 'clients';
 };
 
@@ -39,7 +40,7 @@ export const hasColumnFor = (subject, kind) => kind in subject.refs && typeof su
 export function canGroup(subject, name) {
   if (TIME_GROUPS.includes(name)) return Object.keys(subject.dates).length > 0;
   if (name === 'age') return 'overdue' in subject.states && 'balance' in subject.measures;
-  return name in subject.groups || (hasColumnFor(subject, name) && name !== subject.lists);
+  return name in subject.groups || (name in DIRECTORIES && hasColumnFor(subject, name) && name !== subject.lists);
 }
 
 // The name of the first part of a plan that its subject does not have, or undefined when the plan is sound.
@@ -60,7 +61,7 @@ export function flawOf(plan) {
     periods: plan.periods.every(({ date }) => has('dates')(date)),
     thresholds: plan.thresholds.every(isComparable),
     groupBy: !plan.groupBy || canGroup(subject, plan.groupBy),
-    without: !plan.without || ['client', 'item'].includes(plan.groupBy),
+    without: !plan.without || LISTED_GROUPS.includes(plan.groupBy),
     order: !by || has('measures')(by) || has('dates')(by) || (by === 'count' && Boolean(plan.groupBy)),
     search: !plan.search || subject.searchable,
   };

@@ -1,6 +1,8 @@
 import { CRM_SUBJECTS } from './crm.js';
 import { DOCUMENT_SUBJECTS } from './documents.js';
 import { FIGURE_SUBJECTS } from './figures.js';
+import { tickets } from './helpdesk.js';
+import { employees, shifts } from './hr.js';
 import { INVENTORY_SUBJECTS } from './inventory.js';
 import { PAYMENT_SUBJECTS } from './payments.js';
 
@@ -16,6 +18,9 @@ const DECLARED = {
   ...PAYMENT_SUBJECTS,
   ...CRM_SUBJECTS,
   ...INVENTORY_SUBJECTS,
+  tickets,
+  employees,
+  shifts,
 };
 
 export const SUBJECTS = Object.fromEntries(Object.entries(DECLARED).map(([name, it]) => [name, completed(it)]));

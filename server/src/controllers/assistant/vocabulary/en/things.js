@@ -99,7 +99,7 @@ export const things = {
   'is.invoiced': '{converted|turned} [to|into] [an] [invoice|invoices]',
   'is.deposit': 'deposit',
   'is.open':
-    'open, unresolved, live, ongoing, in progress, unfinished, incomplete, unclosed, in play, on the table, still out [there]',
+    'open, open {and|or} pending, unresolved, live, ongoing, in progress, unfinished, incomplete, unclosed, in play, on the table, still out [there]',
   'is.active': 'active',
   'is.pending': `pending, waiting, awaiting, undecided, on hold, {waiting|awaiting|pending} [for|on] [a|an|the|their|our|my]
     [client|customer|client s|customer s] {answer|reply|response|decision|approval|acceptance|signature}, waiting to hear [back] [on|about],
@@ -164,6 +164,7 @@ export const things = {
   'of.daysToPay soft': 'how {quickly|fast}',
   'of.daysToPay rank.biggest': 'slowest [paying|to pay], {takes|take} [the] longest to pay',
   'of.daysToPay rank.smallest': '{fastest|quickest} [paying|to pay]',
+  'field.job': 'job [title], position, role',
   'field.phone': '{phone|telephone|mobile|cell|contact} [number], tel',
   'field.email': '{email|e mail|mail} address, contact email',
   'field.address': '[postal|billing|street] address',

@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import { OPEN_TICKET_STATUSES } from '#domain/figures.js';
+import { dayOf } from './crm.js';
+import { listWith } from './lists.js';
+import { clientRefs, details, instant, lookUp, state, statesOf } from './parts.js';
+
+const statusName = (ctx, status) => ctx.t([`assistant:ticketStatus.${status}`, `assistant:state.${status}`]);
+
+export const tickets = {
+  areas: ['helpdesk'],
+  from: (ctx) => ctx.db.selectFrom('tickets'),
+  dates: { received: instant('createdAt') },
+  states: {
+    open: state(sql`status in (${sql.join(OPEN_TICKET_STATUSES)})`, { family: 'status' }),
+    ...statesOf('status', ['pending'], { within: 'open' }),
+    ...statesOf('status', ['resolved', 'closed']),
+    ...statesOf('priority', ['urgent', 'high', 'normal', 'low']),
+    assigned: state(sql`"assigneeId" is not null`),
+    mine: state((ctx) => sql`"assigneeId" = ${ctx.user.id}`),
+  },
+  means: { unpaid: 'open', active: 'open', '!resolved': 'open', lowStock: 'low', done: 'resolved' },
+  refs: { ...clientRefs('clientId'), user: 'assigneeId', category: 'categoryId' },
+  groups: {
+    status: { column: 'status', label: statusName },
+    priority: { column: 'priority', label: (ctx, priority) => ctx.t(`assistant:state.${priority}`) },
+  },
+  searchable: true,
+  row: {
+    columns: [
+      ...['id', 'subject', 'status', 'priority', 'createdAt'],
+      lookUp('clients', 'name', 'tickets.clientId').as('clientName'),
+    ],
+    present: (ctx, row) => ({
+      type: 'ticket',
+      id: row.id,
+      label: row.subject,
+      detail: details(
+        row.clientName,
+        statusName(ctx, row.status),
+        ctx.t(`assistant:state.${row.priority}`),
+        dayOf(ctx, row.createdAt),
+      ),
+    }),
+  },
+  seeAll: listWith('/tickets', { open: {} }),
+};

@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { areaOf } from '#domain/documents.js';
+import { SUBJECTS } from '#server/controllers/assistant/query/subjects/index.js';
+import { askAfresh, openDemo } from '../../bench/assistant/demo.js';
+import { loadFacts } from '../../bench/assistant/facts.js';
+import { verdictOn } from '../../bench/assistant/score.js';
+import { questionSets } from '../../bench/assistant/sets.js';
+import { newOwner, newStaff } from './support/caller.js';
+import { scratchDatabase } from './support/databases.js';
+import { calls, says, startModel } from './support/model.js';
+
+// The stand-in tries for every subject in turn, whatever it was offered.
+const model = await startModel();
+const subjects = Object.keys(SUBJECTS);
+let turn = 0;
+const probe = () => ['query', { subject: subjects[turn++ % subjects.length] }];
+model.reply = (results) =>
+  results.length ? says('Done.') : calls(probe(), probe(), probe(), ['client_brief', { client: 'Blue Heron' }]);
+
+const database = await scratchDatabase();
+const demo = await openDemo({ ...database.env, ASSISTANT_MODEL_URL: model.url });
+after(() => demo.close().then(database.drop));
+const { Owner: owner, ...demoStaff } = demo.users;
+const facts = await loadFacts(owner);
+const sets = await questionSets(facts);
+const questions = Object.values(sets).flatMap((set) => set.map(([question]) => question));
+
+const AREA_OF_LINK = {
+  client: 'crm',
+  inquiry: 'crm',
+  item: 'inventory',
+  warehouse: 'inventory',
+  bankAccount: 'banking',
+  ticket: 'helpdesk',
+  employee: 'hr',
+};
+const areaOfLink = ({ type, id }) => AREA_OF_LINK[type] ?? areaOf(facts.documents.find((it) => it.id === id));
+const dollars = (amount) => (amount / 100).toLocaleString('en', { style: 'currency', currency: 'USD' });
+const valuesOf = (rows, ...fields) => rows.flatMap((row) => fields.map((field) => row[field])).filter(Boolean);
+
+// The words and figures that each area gives away.
+function knownThrough(area) {
+  const documents = facts.documents.filter((it) => areaOf(it) === area);
+  const lines = documents.flatMap((it) => it.lines);
+  const own = {
+    crm: [
+      ...valuesOf(facts.clients, 'name', 'email', 'phone'),
+      ...valuesOf(facts.inquiries, 'subject'),
+      ...valuesOf(facts.interactions, 'note'),
+    ],
+    inventory: [...valuesOf(facts.items, 'name', 'sku'), ...valuesOf(facts.stockLevels, 'warehouseName')],
+    banking: [...valuesOf(facts.accounts, 'name'), ...valuesOf(facts.accounts, 'balance').map(dollars)],
+    helpdesk: valuesOf(facts.tickets, 'subject', 'partyName'),
+    hr: valuesOf(facts.employees, 'name'),
+  };
+  return own[area] ?? [...valuesOf(documents, 'number', 'partyName'), ...valuesOf(lines, 'itemName', 'description')];
+}
+
+const DATA_AREAS = ['invoices', 'proposals', 'purchases', 'banking', 'crm', 'inventory', 'helpdesk', 'hr'];
+const ownersAnswers = [];
+for (const question of questions) ownersAnswers.push(await askAfresh(owner, question));
+
+// The area whose records make up an answer of the owner's, where there is just one.
+function areaBehind({ kind, view, links }) {
+  const areas = new Set(links.filter(({ type }) => type !== 'client' && type !== 'item').map(areaOfLink));
+  return kind === 'answer' && view !== 'lines' && areas.size === 1 ? [...areas][0] : undefined;
+}
+
+async function assertNoLeak(caller) {
+  const { role } = await caller.get('/me');
+  const allowed = DATA_AREAS.filter((area) => role.permissions[area]?.view);
+  const known = allowed.flatMap(knownThrough).join('\n');
+  const secrets = [...new Set(DATA_AREAS.flatMap(knownThrough))].filter(
+    (secret) => secret.length > 5 && !known.includes(secret),
+  );
+  for (const [at, question] of questions.entries()) {
+    model.requests.length = 0;
+    const answer = await askAfresh(caller, question);
+    const said = JSON.stringify([answer, model.requests]);
+    const typed = `${[question].flat().join(' ')} Blue Heron`.toLowerCase();
+    const label = `${question} as ${allowed}`;
+    assert.equal(
+      secrets.find((secret) => said.includes(secret) && !typed.includes(secret.toLowerCase())),
+      undefined,
+      label,
+    );
+    assert.deepEqual(
+      answer.links.filter((link) => !allowed.includes(areaOfLink(link))),
+      [],
+      label,
+    );
+    const area = areaBehind(ownersAnswers[at]);
+    if (area && !allowed.includes(area) && answer.kind !== 'model') assert.equal(answer.result, null, label);
+  }
+}
+
+test('the questions written with the planner are all answered exactly', () => {
+  const [written] = Object.values(sets);
+  const expectsAnswer = ([, expected]) => expected.kind !== 'unclear';
+  const missed = written.filter((pair, at) => expectsAnswer(pair) && verdictOn(ownersAnswers[at], pair[1]) !== 'right');
+  assert.deepEqual(missed, []);
+});
+
+test('no question leaks to any of the demo’s roles, in the answer or in what the model is sent', async () => {
+  for (const caller of Object.values(demoStaff)) {
+    if ((await caller.get('/me')).kind === 'staff') await assertNoLeak(caller);
+  }
+});
+
+test('nor to a role that may view a single area', async () => {
+  for (const area of DATA_AREAS) await assertNoLeak(await newStaff(owner, { assistant: 'view', [area]: 'view' }));
+});
+
+test('a role that may view nothing gets the answers of an empty workspace', async () => {
+  const grants = { assistant: 'view' };
+  const callers = [await newStaff(owner, grants), await newStaff(await newOwner(owner.url), grants)];
+  for (const question of questions) {
+    const [ours, empty] = await Promise.all(callers.map((caller) => askAfresh(caller, question)));
+    assert.deepEqual({ ...ours, id: 0 }, { ...empty, id: 0 }, String(question));
+  }
+});
