@@ -58,7 +58,6 @@ function Problem({ problem, openFix }) {
         {fixes.map((fix, index) => (
           <Button key={fix} small writes className="grow" variant={index ? 'outline' : 'primary'} title={t(`attention.fix.${fix}`)} {...pressOf(fix)} />
         ))}
-        {can('invoices', 'edit') ? <Button writes variant="link" title={t('attention.dismiss')} onPress={askToDismiss} /> : null}
       </View>
       {can('invoices', 'edit') ? <IconButton writes icon="close" tone="muted" className="absolute right-1 top-1.5" label={t('attention.dismiss')} onPress={askToDismiss} /> : null}
     </Card>

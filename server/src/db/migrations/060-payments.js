@@ -55,7 +55,10 @@ export async function up({ table, index }) {
     unique: true,
     where: '"providerRef" is not null',
   });
+  // The usual payment, received by bank transfer, is in none of these and so costs nothing more to record.
   await index('payments', ['workspaceId', 'status', 'date', 'id'], { where: "status <> 'succeeded'" });
+  await index('payments', ['workspaceId', 'side', 'date', 'id'], { where: "side <> 'sales'" });
+  await index('payments', ['workspaceId', 'method', 'date', 'id'], { where: "method <> 'bank'" });
   await index('payments', ['receiptId', 'workspaceId'], { where: '"receiptId" is not null' });
   await index('payments', ['bankAccountId', 'workspaceId'], { where: '"bankAccountId" is not null' });
 

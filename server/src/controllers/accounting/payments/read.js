@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { sumOf } from '#domain/money.js';
 import { SIDES } from '#domain/schemas/payments.js';
-import { between, filtered, matching, page } from '#server/db/queries.js';
+import { between, matching, page } from '#server/db/queries.js';
 import { findDocument } from '../documents/find.js';
 
 export async function findPayment(ctx, id) {
@@ -48,23 +48,23 @@ export async function listDocumentPayments(ctx, { id, ...input }) {
   return pageWithRefunds(ctx, namedPayments(ctx).where('documentId', '=', id), input, ['payments.id']);
 }
 
+const USUAL = { side: 'sales', method: 'bank', status: 'succeeded' };
+
+// The other values have a small index each, which is used only when its condition is spelled out.
+function narrowed(query, [name, value]) {
+  if (!value) return query;
+  const column = sql.ref(`payments.${name}`);
+  const isUnusual = name in USUAL && value !== USUAL[name];
+  return query.where(column, '=', value).$if(isUnusual, (it) => it.where(column, '<>', sql.lit(USUAL[name])));
+}
+
 export function listPayments(ctx, { side, partyId, method, status, bankAccountId, from, to, q, ...input }) {
   if (side) ctx.demand(AREA_OF_SIDE[side]);
   const viewable = SIDES.filter((it) => ctx.can(AREA_OF_SIDE[it]));
-  const equal = { side: side ?? (viewable.length === 1 ? viewable[0] : null), partyId, method, status, bankAccountId };
-  const query = filtered(
-    namedPayments(ctx, { searching: Boolean(q) }),
-    Object.fromEntries(Object.entries(equal).map(([name, it]) => [`payments.${name}`, it])),
-  )
-    // A literal, so that the small index of pending and failed payments is used.
-    .$if(Boolean(status) && status !== 'succeeded', (it) => it.where(sql`payments.status <> 'succeeded'`));
-  return pageWithRefunds(
-    ctx,
-    matching(between(query, 'date', from, to), q),
-    input,
-    ['payments.date', 'payments.id'],
-    'desc',
-  );
+  const equal = { partyId, method, status, bankAccountId, side: side ?? (viewable.length === 1 ? viewable[0] : null) };
+  const payments = Object.entries(equal).reduce(narrowed, namedPayments(ctx, { searching: Boolean(q) }));
+  const query = matching(between(payments, 'date', from, to), q);
+  return pageWithRefunds(ctx, query, input, ['payments.date', 'payments.id'], 'desc');
 }
 
 export async function showPayment(ctx, { id }) {
