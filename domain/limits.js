@@ -29,6 +29,8 @@ export const LIMITS = {
   pdfsInArchive: 10_000,
   bodyBytes: 4 * MB,
   uploadBytes: 10 * MB,
+  // In one PDF, of Arabic, Hebrew, Thai and Devanagari: about fifty pages.
+  shapedCharacters: 200_000,
   logoBytes: 2 * MB,
   logoPixels: 6_000_000,
 };

@@ -209,3 +209,13 @@ test('reset and invite codes arrive, work, and do not stay in the outbox', async
   const stored = JSON.stringify(await server.db.selectFrom('outbox').selectAll().execute());
   assert.ok(!stored.includes(code) && !stored.includes(resetCode));
 });
+
+test('many new workspaces together may mail no more than twenty could', async () => {
+  const on = await startServer({ env: { ...env, RATE_LIMITS: 'on', MAIL_PER_DAY_NEW: '1' } });
+  for (let count = 0; count < 21; count += 1) {
+    const owner = await on.newOwner();
+    await owner.post('/invites', { email: 'target@bulk.example', clientId: (await addClient(owner)).id });
+  }
+  await on.runJob('outbox');
+  assert.equal(inbox.to('target@bulk.example').length, 20);
+});

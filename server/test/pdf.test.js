@@ -152,3 +152,9 @@ test('only a usable picture becomes the logo, and one that goes missing breaks n
   await server.app.services.providers.files.remove({ workspaceId: owner.workspace.id, id: logoUrl.split('/').at(-1) });
   assert.ok(!(await pdfOf(owner, invoice)).includes('/Subtype /Image'));
 });
+
+test('more shaped text than one PDF may take is refused', async () => {
+  const owner = await server.newOwner();
+  const { id } = await addDraft(owner, Array(101).fill(described('ب'.repeat(2000))));
+  assert.equal((await owner.refused(413, 'GET', `/documents/${id}/pdf`)).code, 'tooLong');
+});

@@ -1,18 +1,33 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, IconButton, ListRow, ListScreen } from '@/components';
+import { View } from 'react-native';
+import { Badge, Card, IconButton, ListScreen, Text } from '@/components';
 import { useFormat } from '@/store';
 import { useMarkAllRead, useNotifications, useUnreadCount } from './queries';
 import { useOpenNotification } from './useOpenNotification';
 
+function Row({ notification: { title, body, createdAt, readAt }, onPress }) {
+  const { t } = useTranslation('notifications');
+  const { instant } = useFormat();
+  return (
+    <Card className="gap-1" onPress={onPress}>
+      <View className="flex-row items-start gap-3">
+        <Text variant="strong" className="flex-1">
+          {title}
+        </Text>
+        {readAt ? null : <Badge tone="accent" label={t('new')} />}
+      </View>
+      <Text variant="detail" tone="body">
+        {body}
+      </Text>
+      <Text variant="caption">{instant(createdAt)}</Text>
+    </Card>
+  );
+}
+
 export function NotificationListScreen() {
   const { t } = useTranslation('notifications');
-  const [{ instant }, open, markAll, unreadCount] = [
-    useFormat(),
-    useOpenNotification(),
-    useMarkAllRead(),
-    useUnreadCount(),
-  ];
+  const [open, markAll, unreadCount] = [useOpenNotification(), useMarkAllRead(), useUnreadCount()];
   const [unread, setUnread] = useState('');
   const options = [
     { value: '', label: t('all') },
@@ -31,15 +46,7 @@ export function NotificationListScreen() {
         ) : null
       }
       empty={{ icon: 'notifications-outline', title: t(unread ? 'allRead' : 'empty'), message: t('emptyHelp') }}
-      renderItem={(notification) => (
-        <ListRow
-          title={notification.title}
-          subtitle={notification.body}
-          detail={instant(notification.createdAt)}
-          badge={notification.readAt ? null : <Badge tone="accent" label={t('new')} />}
-          onPress={() => open(notification)}
-        />
-      )}
+      renderItem={(notification) => <Row notification={notification} onPress={() => open(notification)} />}
     />
   );
 }

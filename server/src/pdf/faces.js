@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create } from 'fontkit';
-import { memoize } from '#domain/memoize.js';
 
 const require = createRequire(import.meta.url);
 const open = (file) => create(readFileSync(require.resolve(file)));
@@ -10,7 +9,7 @@ const INTER = { 400: '400Regular', 600: '600SemiBold' };
 
 // For what Inter lacks, in order. Each package is cut into small files, and only those that a text needs are read.
 const FALLBACKS = [
-  ...['arabic', 'hebrew', 'thai', 'devanagari'].map((script) => ({ name: `noto-sans-${script}` })),
+  ...['arabic', 'hebrew', 'thai', 'devanagari'].map((script) => ({ name: `noto-sans-${script}`, joins: true })),
   ...['sc', 'kr'].map((script) => ({ name: `noto-sans-${script}`, variable: true })),
 ];
 
@@ -50,6 +49,7 @@ function fallbackFace({ family, subset }, weight) {
   const style = family.variable ? 'wght-normal.woff2' : `${weight}-normal.woff`;
   const file = `${packageOf(family)}/files/${family.name}-${subset}-${style}`;
   return face(`${file} ${weight}`, () => ({
+    joins: family.joins,
     font: family.variable ? open(file).getVariation({ wght: weight }) : open(file),
   }));
 }
@@ -65,5 +65,13 @@ export function faceFor(codePoint, weight) {
   return null;
 }
 
+const DIGIT_NAMES = 'zero one two three four five six seven eight nine'.split(' ');
+const STANDARD_GLYPH_NAMES = 258;
+
 // Digits of one width, so that a column of amounts lines up.
-export const tabularDigit = memoize((digit, weight) => mainFace(weight).font.layout(digit, ['tnum']).glyphs[0]);
+// They are found by name, as asking for the "tnum" feature loads megabytes of layout tables.
+export function tabularDigit(digit, weight) {
+  const { font } = mainFace(weight);
+  const nameIndex = STANDARD_GLYPH_NAMES + font.post.names.indexOf(`${DIGIT_NAMES[digit]}.tf`);
+  return font.getGlyph(font.post.glyphNameIndex.indexOf(nameIndex), [digit.codePointAt(0)]);
+}

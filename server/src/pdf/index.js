@@ -1,5 +1,6 @@
 import { LIMITS } from '#domain/limits.js';
 import { translator } from '../config/translate.js';
+import { tooLarge } from '../pipeline/errors.js';
 import { offload } from '../workers/pool.js';
 
 // One thread keeps up with hundreds of PDFs a second, and a second one would only cost memory.
@@ -7,6 +8,7 @@ const render = offload(new URL('./render.js', import.meta.url), {
   threads: 1,
   concurrentTasksPerWorker: 4,
   idleTimeout: 60_000,
+  resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 256 },
 });
 
 // A logo that has gone missing must not stop an invoice.
@@ -61,6 +63,7 @@ export async function tablePdf(ctx, printout) {
     pageLabel: t('pdf:page', { skipInterpolation: true }),
   };
   const bytes = await render({ content, logo: await readLogo(ctx, firm.logoUrl) });
+  if (!bytes) throw tooLarge('pdf:tooLong');
   const body = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   return {
     body,

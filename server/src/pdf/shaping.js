@@ -17,7 +17,7 @@ function placed(face, glyph, { xAdvance = glyph.advanceWidth, xOffset = 0, yOffs
 
 const characters = { 400: new Map(), 600: new Map() };
 
-// A character on its own, which is all that Latin, Greek and Cyrillic text needs. Null if nothing is drawn for it.
+// A character on its own, which is all that most scripts need. Null if nothing is drawn for it.
 export function glyphOf(character, weight) {
   let found = characters[weight].get(character);
   if (found !== undefined) return found;
@@ -56,14 +56,26 @@ function inVisualOrder(runs) {
   return runs;
 }
 
+// Wrapping shapes a word several times, and words repeat.
+const MOST_WORDS = 1000;
+const words = new Map();
+
 function glyphsOf({ face, level, text }, weight) {
   const backwards = level % 2 === 1;
-  if (face.isMain && !ATTACHES.test(text)) {
+  if (!face.joins && !ATTACHES.test(text)) {
     const visual = backwards ? [...text].reverse().map((it) => bidi.getMirroredCharacter(it) ?? it) : [...text];
     return visual.map((character) => glyphOf(character, weight)).filter(Boolean);
   }
-  const { glyphs, positions } = face.font.layout(text, [], undefined, undefined, backwards ? 'rtl' : 'ltr');
-  return glyphs.map((glyph, at) => placed(face, glyph, positions[at]));
+  const key = `${face.id} ${backwards} ${text}`;
+  if (!words.has(key)) {
+    if (words.size >= MOST_WORDS) words.clear();
+    const { glyphs, positions } = face.font.layout(text, [], undefined, undefined, backwards ? 'rtl' : 'ltr');
+    words.set(
+      key,
+      glyphs.map((glyph, at) => placed(face, glyph, positions[at])),
+    );
+  }
+  return words.get(key);
 }
 
 export const directionOf = (paragraph) =>
@@ -78,3 +90,6 @@ export function shape(text, weight, direction = 'ltr') {
   const runs = runsOf(text, weight, isMixed ? bidi.getEmbeddingLevels(text, direction).levels : null);
   return inVisualOrder(runs).flatMap((run) => glyphsOf(run, weight));
 }
+
+// The characters that fontkit must shape, which is far slower than looking them up.
+export const countShaped = (text) => text.length - text.replace(/[\u0590-\u0e7f\ufb1d-\ufefc]+|\p{M}+/gu, '').length;

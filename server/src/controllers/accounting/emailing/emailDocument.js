@@ -62,11 +62,10 @@ export async function emailDocument(ctx, { id, ...wording }) {
   return presentMail(mail);
 }
 
-// Its own mails, its payments' receipts, and the reminders that named it.
+// Its own mails, receipts among them, and the reminders that named it.
 export async function listDocumentEmails(ctx, { id }) {
   const { partyId } = await findDocument(ctx, id);
-  const payments = await ctx.db.selectFrom('payments').select('id').where('documentId', '=', id).execute();
-  const mails = await mailsAbout(ctx, [id, partyId, ...payments.map((payment) => payment.id)]);
+  const mails = await mailsAbout(ctx, [id, partyId]);
   const items = mails.filter((mail) => mail.recordId !== partyId || mail.details.about?.documentIds?.includes(id));
   return { items, nextCursor: null };
 }

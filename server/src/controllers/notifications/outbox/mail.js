@@ -87,7 +87,9 @@ export async function finishMail(services, row, outcome, { events }) {
   const isOver = outcome.dueAt === null;
   const changes = isOver && TEMPLATE_EVENTS[row.event].secret ? { ...outcome, subject: '', body: '' } : outcome;
   const save = (db) => db.updateTable('outbox').set(changes).where('id', '=', row.id).execute();
-  if (!row.workspaceId) return services.database.transaction('outbox', save);
+  // No screen shows a mail outside a workspace, and its address must not outlive the account.
+  const forget = (db) => db.deleteFrom('outbox').where('id', '=', row.id).execute();
+  if (!row.workspaceId) return services.database.transaction('outbox', isOver ? forget : save);
 
   const finished = { ...row, ...changes };
   await inWorkspace(services, row, async (ctx) => {

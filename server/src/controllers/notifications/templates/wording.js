@@ -1,9 +1,11 @@
+import { memoize } from '#domain/memoize.js';
 import { TEMPLATE_EVENTS } from '#domain/templateEvents.js';
 import { renderTemplate, templateId } from '#domain/templates.js';
 import { translator } from '#server/config/translate.js';
 
-export const defaultText = (event, part, language) =>
-  translator(language)(`${TEMPLATE_EVENTS[event].strings}:templates.${event}.${part}`, { skipInterpolation: true });
+export const defaultText = memoize((event, part, language) =>
+  translator(language)(`${TEMPLATE_EVENTS[event].strings}:templates.${event}.${part}`, { skipInterpolation: true }),
+);
 
 export const defaultWording = (event, language) => ({
   subject: defaultText(event, 'subject', language),

@@ -1,0 +1,48 @@
+import { beforeEach, expect, it, jest } from '@jest/globals';
+import { act } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { keepSignedIn, launchApp, page, pass, screen, startStandIn } from '@/test/app';
+import { constants } from './phone';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationChannelAsync: async () => {},
+  requestPermissionsAsync: async () => ({ granted: true }),
+  getExpoPushTokenAsync: async () => ({ data: 'ExponentPushToken[sample]' }),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: () => {},
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));
+
+const tapOn = (link) => ({ notification: { request: { content: { data: { id: 'n1', link } } } } });
+const NEWS = { id: 'n1', title: 'Sample news', body: '', createdAt: '2027-01-05T10:00:00.000Z' };
+
+let standIn;
+beforeEach(() => {
+  constants.expoConfig.extra.eas = { projectId: 'sample' };
+  Notifications.getLastNotificationResponse.mockReturnValue(null);
+  standIn = startStandIn({
+    'PUT /push-token': {},
+    'GET /notifications': page([NEWS]),
+    'POST /notifications/n1/read': NEWS,
+  });
+  keepSignedIn();
+});
+
+it('registers the phone, and a tapped push opens its record and marks it read', async () => {
+  await launchApp();
+  expect(standIn.sent('PUT /push-token')).toMatchObject([{ body: { token: 'ExponentPushToken[sample]' } }]);
+  const [onTap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  await act(async () => onTap(tapOn('/notifications')));
+  await pass(1000);
+  expect(screen.getByText('Sample news')).toBeOnTheScreen();
+  expect(standIn.sent('POST /notifications/n1/read')).toHaveLength(1);
+});
+
+it('opens the record of the push that started the app', async () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(tapOn('/notifications'));
+  await launchApp();
+  await pass(1000);
+  expect(screen.getByText('Sample news')).toBeOnTheScreen();
+});
