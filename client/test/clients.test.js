@@ -1,6 +1,6 @@
 import { expect, it, jest } from '@jest/globals';
 import { openLink } from '@/platform/links';
-import { keepSignedIn, launchApp, page, press, screen, startStandIn, type } from './app';
+import { keepSignedIn, launchApp, page, pass, press, screen, startStandIn, type } from './app';
 
 jest.mock('@/platform/links', () => ({ openLink: jest.fn(), watchIncomingLinks: () => () => {} }));
 
@@ -24,6 +24,7 @@ async function openClient() {
 it('dials a client, and has the log entry ready afterwards', async () => {
   const server = await openClient();
   await press('Call');
+  await pass(200);
   expect(openLink).toHaveBeenLastCalledWith('tel:+442079460018');
   type('What was said', 'Wants a price');
   await press('Save');
@@ -33,6 +34,7 @@ it('dials a client, and has the log entry ready afterwards', async () => {
 it('writes to the one address, whatever it holds', async () => {
   await openClient();
   await press('Email');
+  await pass(200);
   expect(openLink).toHaveBeenLastCalledWith('mailto:a%3Fbcc%3Db@example.com');
   expect(screen.getByRole('radio', { name: 'Email' })).toBeChecked();
 });

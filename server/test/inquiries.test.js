@@ -158,7 +158,8 @@ test('one action makes the client and the proposal, once, and acceptance wins th
   assert.equal((await owner.refused(409, 'POST', `${path}/proposal`)).code, 'hasProposal');
   await owner.remove(`/documents/${discarded.proposal.id}`);
   const { proposal, clientId } = await quoter.post(`${path}/proposal`);
-  const [client, ...others] = (await owner.get('/clients')).items;
+  const [first, ...others] = (await owner.get('/clients')).items;
+  const client = await owner.get(`/clients/${first.id}`);
   assert.deepEqual(
     [client.id, client.name, client.contacts[0].name, others],
     [clientId, 'Juniper Bakery', 'Sample Sender', []],

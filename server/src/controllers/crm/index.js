@@ -3,7 +3,7 @@ export { checkColleague, listColleagues, nameOfUser } from './colleagues.js';
 export { addClientFile, listClientFiles, removeClientFile } from './clients/files.js';
 export { listLookalikes } from './clients/lookalikes.js';
 export { overdueOf } from './clients/overdue.js';
-export { listClients, searchClients, showClient } from './clients/read.js';
+export { listClients, listClientsInFull, searchClients, showClient } from './clients/read.js';
 export {
   addToClientTotals,
   CLIENT_TOTALS,

@@ -3,9 +3,10 @@ import { byId, changesTo, choice, flag, id, listOf, object, text, uploadUrl } fr
 import * as crm from '#server/controllers/crm/index.js';
 import { anyStaff, staff } from '#server/pipeline/access.js';
 import { create, get, patch, remove } from '#server/pipeline/declare.js';
-import { fields, pageOf } from '#server/pipeline/shapes.js';
+import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
 import { CLIENT, LOOKALIKE } from './shapes.js';
 
+const SUMMARY = pick(CLIENT, 'id name kind company email phone tags balance lastContactAt');
 const FILE = { ...fields('string', 'id url name contentType'), size: 'integer', createdAt: 'instant' };
 
 const may = (action) => staff('crm', action);
@@ -21,7 +22,11 @@ const details = object({ id: id(), name: text(), company: text(), email: text(25
 
 // One client's card, timeline and merging span modules, and are in routes/overview.
 export default [
-  get('/clients', may('view'), crm.listClients, { input: filters, output: pageOf(CLIENT) }),
+  get('/clients', may('view'), crm.listClients, {
+    input: filters,
+    output: pageOf(SUMMARY),
+    exportsAs: get('/clients', may('view'), crm.listClientsInFull, { input: filters, output: pageOf(CLIENT) }),
+  }),
   create('/clients', may('create'), crm.createClient, { input: clientSchema, output: CLIENT }),
   patch('/clients/:id', may('edit'), crm.updateClient, { input: changesTo(clientSchema), output: CLIENT }),
   remove('/clients/:id', may('delete'), crm.deleteClient, { input: byId }),

@@ -3,6 +3,8 @@ import { nameOfUser } from '../colleagues.js';
 import { presentClient, presentClients } from './present.js';
 import { taggedWith } from './tags.js';
 
+const SUMMARY_COLUMNS = 'id name sortName kind company email phone tags balance lastContactAt'.split(' ');
+
 const ORDERS = {
   name: [['sortName', 'id'], 'asc'],
   balance: [['balance', 'id'], 'desc'],
@@ -14,16 +16,20 @@ export function searchClients(ctx, { q, kind, archived = false }) {
   return kind ? query.where('kind', 'in', [kind, 'both']) : query;
 }
 
-export async function listClients(ctx, input) {
+async function pageOfClients(ctx, input, select) {
   const { tag, ownerId, owing, sort = 'name' } = input;
   // Who owes, and in what order, tells as much as the amounts would.
   if (owing || sort === 'balance') ctx.demand('invoices', 'view');
   let query = filtered(searchClients(ctx, input), { ownerId });
   if (tag) query = taggedWith(query, tag);
   if (owing) query = query.where('balance', '>', 0);
-  const { items, nextCursor } = await page(query.selectAll(), input, ...ORDERS[sort]);
+  const { items, nextCursor } = await page(select(query), input, ...ORDERS[sort]);
   return { items: presentClients(ctx, items), nextCursor };
 }
+
+export const listClients = (ctx, input) => pageOfClients(ctx, input, (query) => query.select(SUMMARY_COLUMNS));
+
+export const listClientsInFull = (ctx, input) => pageOfClients(ctx, input, (query) => query.selectAll());
 
 export async function showClient(ctx, { id }) {
   const client = await ctx.db.find('clients', id);
