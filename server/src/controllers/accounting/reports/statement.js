@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { INVOICE_TYPE_OF_SIDE, ISSUED_STATUSES } from '#domain/documents.js';
 import { between } from '#server/db/queries.js';
 import { STILL_STANDS } from './cash.js';
-import { cursorAfter, sliced } from './paging.js';
+import { cursorAfter, offsetOf, sliced } from './paging.js';
 
 const invoicesOf = (ctx, partyId, side) =>
   ctx.db
@@ -39,10 +39,14 @@ export async function statementOf(ctx, { partyId, side = 'sales', from, to, ...p
       sql`count(*) filter (where date >= ${from ?? ''})`.as('count'),
     ])
     .executeTakeFirst();
-  const running = upToEnd.selectAll().select(sql`sum(amount) over (order by ${ORDER})`.as('balance'));
-  const inPeriod = between(ctx.db.selectFromQuery(running, 'running').selectAll(), 'date', from);
+  // The running balance is worked out only as far as this page.
+  const upToPage = { limit: paging.limit && offsetOf(paging) + paging.limit };
+  const running = ctx.db
+    .selectFromQuery(sliced(between(upToEnd, 'date', from).selectAll().orderBy(ORDER), upToPage), 'listed')
+    .selectAll()
+    .select(sql`${sql.lit(sums.opening)} + sum(amount) over (order by ${ORDER})`.as('balance'));
   const rows = await ctx.db
-    .selectFromQuery(sliced(inPeriod.orderBy(ORDER), paging), 'shown')
+    .selectFromQuery(sliced(running.orderBy(ORDER), paging), 'shown')
     .select(['date', 'kind', 'documentId', 'amount', 'balance'])
     .select(sql`(select number from documents where documents.id = shown."documentId")`.as('number'))
     .orderBy(ORDER)
