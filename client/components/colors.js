@@ -1,7 +1,11 @@
 import { useColorScheme } from 'react-native';
 import { PALETTES } from '@/config/theme';
+import { useAppearance } from '@/store/appearance';
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+export function useScheme() {
+  const [{ appearance }, ofSystem] = [useAppearance(), useColorScheme()];
+  return (appearance === 'system' ? ofSystem : appearance) === 'dark' ? 'dark' : 'light';
+}
 
 // The raw values of the colour roles, for what takes no className: icons, charts, the calendar.
 export const useColors = () => PALETTES[useScheme()];

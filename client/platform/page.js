@@ -1,4 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
+import { Appearance } from 'react-native';
 
 export function holdSplash() {
   SplashScreen.preventAutoHideAsync();
@@ -8,3 +9,6 @@ export const hideSplash = () => SplashScreen.hideAsync();
 
 // A phone applies its own colour scheme, and its pages have no language or title.
 export function describePage() {}
+
+// Null follows the system again. Native controls, such as the date picker, change too.
+export const forceScheme = (scheme) => Appearance.setColorScheme(scheme ?? 'unspecified');

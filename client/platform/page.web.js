@@ -19,3 +19,6 @@ export function describePage({ scheme, language }) {
   colorScheme.set(scheme);
   document.documentElement.lang = language;
 }
+
+// A browser has no such setting: describePage gets the chosen scheme instead.
+export function forceScheme() {}

@@ -4,6 +4,7 @@ import { CURRENCIES } from '#domain/money.js';
 import { joinSchema, newWorkspaceSchema } from '#domain/schemas/workspace.js';
 import { Button, CenteredScreen, Form, SegmentedTabs, SelectField, SubmitButton, TextField } from '@/components';
 import { currencyOptions, LANGUAGE_OPTIONS } from '@/config/options';
+import { DeleteAccountLink } from '@/features/settings/DeleteAccount';
 import { useInviteCode } from '@/features/startup/usePendingLink';
 import { deviceCurrency, deviceTimeZone } from '@/platform/device';
 import { useFormat, useMe } from '@/store';
@@ -63,6 +64,7 @@ export function WelcomeScreen() {
       <SegmentedTabs options={ways} value={way} onChange={choose} />
       {way === 'create' ? <CreateWorkspace /> : <JoinWorkspace key={code} code={code} />}
       <Button variant="link" title={t('signOut')} onPress={signOut} />
+      <DeleteAccountLink />
     </CenteredScreen>
   );
 }

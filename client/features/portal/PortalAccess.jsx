@@ -18,7 +18,7 @@ import {
 import { useCan, useFormat, useMe } from '@/store';
 import { useInviteToPortal, usePortalAccess, useWithdrawAccess } from './queries';
 
-function InvitedSheet({ invite, ...sheet }) {
+export function InvitedSheet({ invite, ...sheet }) {
   const { t } = useTranslation('portal');
   if (!invite) return null;
   return (

@@ -12,6 +12,7 @@ export const routes = {
     'settings:view',
     (it) => ({ q: 'inv', userId: it.user.id, module: 'invoices', from: '2027-01-01', to: '2027-01-31' }),
   ],
+  'GET /time-zones': ['staff', () => ({ q: 'york' })],
   'GET /me/deletion': ['user'],
   'DELETE /me': ['user', () => ({ password: 'wrong' })],
 };

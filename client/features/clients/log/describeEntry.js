@@ -31,6 +31,12 @@ const KINDS = {
     subject: title,
     href: `/inquiries/${recordId}`,
   }),
+  ticket: ({ title, recordId }, t) => ({
+    icon: 'help-buoy-outline',
+    title: t('helpdesk:ticketOpened'),
+    subject: title,
+    href: `/tickets/${recordId}`,
+  }),
 };
 
 // How a timeline entry is drawn: { icon, title; tone, subject, href }.

@@ -7,8 +7,9 @@ import { openAttachment, useUpload } from '../queries';
 
 const BILL_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
 
-export function AttachmentField({ onBusy }) {
+export function AttachmentField({ onBusy, ...props }) {
   const { t } = useTranslation('documents');
+  const { label = t('attachment.label') } = props;
   const { value: url, error, onChange } = useField('attachmentUrl');
   const upload = useUpload('/uploads', { quiet: true });
   const [failed, setFailed] = useState(null);
@@ -35,12 +36,12 @@ export function AttachmentField({ onBusy }) {
     onPress: async () => attach(await pick()),
   });
   return (
-    <FieldFrame label={t('attachment.label')} error={error}>
+    <FieldFrame label={label} error={error}>
       {url ? (
         <ListRow
           icon="attach-outline"
           title={t('attachment.open')}
-          onPress={() => openAttachment(url, t('attachment.label'))}
+          onPress={() => openAttachment(url, label)}
           trailing={<IconButton icon="close" label={t('attachment.remove')} onPress={() => onChange(null)} />}
         />
       ) : (
@@ -49,7 +50,7 @@ export function AttachmentField({ onBusy }) {
           <Button {...picking(() => pickDocument(BILL_TYPES))} icon="document-outline" title={t('attachment.pdf')} />
         </View>
       )}
-      {upload.busy ? <ProgressBar value={upload.progress} label={t('attachment.label')} /> : null}
+      {upload.busy ? <ProgressBar value={upload.progress} label={label} /> : null}
       {failed ? <Notice tone="bad" {...failed} /> : null}
     </FieldFrame>
   );

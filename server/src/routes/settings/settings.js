@@ -3,7 +3,7 @@ import { byId, changesTo, choice, date, id, listOf } from '#domain/schemas/field
 import { memberSchema } from '#domain/schemas/workspace.js';
 import * as accounts from '#server/controllers/accounts/index.js';
 import * as settings from '#server/controllers/settings/index.js';
-import { staff } from '#server/pipeline/access.js';
+import { anyStaff, staff } from '#server/pipeline/access.js';
 import { get, patch } from '#server/pipeline/declare.js';
 import { fields, pageOf } from '#server/pipeline/shapes.js';
 import { USER } from '../workspace/shapes.js';
@@ -26,6 +26,11 @@ export default [
   }),
   get('/users/:id', may('view'), accounts.showUser, { input: byId, output: PERSON }),
   patch('/users/:id', may('edit'), accounts.updateUser, { input: changesTo(memberSchema), output: PERSON }),
+
+  get('/time-zones', anyStaff, settings.listTimeZones, {
+    input: listOf(),
+    output: pageOf(fields('string', 'id name')),
+  }),
 
   get('/audit-entries', may('view'), settings.listAuditEntries, {
     input: listOf({ userId: id(), module: choice([...new Set([...AREAS, ...MODULES])]), from: date(), to: date() }),

@@ -1,0 +1,1 @@
+export { NewOwnTicketScreen as default } from '@/features/helpdesk/TicketForms';

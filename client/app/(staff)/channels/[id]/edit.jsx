@@ -1,0 +1,1 @@
+export { EditChannelScreen as default } from '@/features/chat/ChannelForm';

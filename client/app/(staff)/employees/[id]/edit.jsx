@@ -1,0 +1,1 @@
+export { EditEmployeeScreen as default } from '@/features/hr/EmployeeForm';

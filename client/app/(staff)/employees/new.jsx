@@ -1,0 +1,1 @@
+export { NewEmployeeScreen as default } from '@/features/hr/EmployeeForm';

@@ -1,0 +1,1 @@
+export { HierarchyScreen as default } from '@/features/hr/HierarchyScreen';

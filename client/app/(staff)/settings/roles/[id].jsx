@@ -1,0 +1,1 @@
+export { RoleScreen as default } from '@/features/settings/roles/RoleForm';

@@ -1,0 +1,1 @@
+export { RoleListScreen as default } from '@/features/settings/roles/RoleListScreen';

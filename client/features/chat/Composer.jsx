@@ -1,0 +1,54 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { messageSchema } from '#domain/schemas/chat.js';
+import { checkInput } from '#domain/validation.js';
+import { IconButton, TextInput } from '@/components';
+import { accountStorage, useMe } from '@/store';
+import { enqueue } from './outbox';
+import { tellTyping } from './queries';
+import { TELL_TYPING_EVERY } from './useTyping';
+
+// Unlike other writes, it works offline.
+export function Composer({ channelId, onSend }) {
+  const { t } = useTranslation('chat');
+  const me = useMe();
+  const draftKey = `chat:draft:${channelId}`;
+  const [text, setText] = useState(accountStorage.get(draftKey) ?? '');
+  const toldAt = useRef(0);
+  const { value, problems } = checkInput(messageSchema, { text });
+
+  function type(typed) {
+    setText(typed);
+    if (!typed) return accountStorage.remove(draftKey);
+    accountStorage.set(draftKey, typed);
+    if (Date.now() - toldAt.current < TELL_TYPING_EVERY) return;
+    toldAt.current = Date.now();
+    tellTyping(channelId);
+  }
+  function send() {
+    if (!value) return;
+    enqueue({ channelId, text: value.text, authorId: me.id, authorName: me.displayName });
+    type('');
+    toldAt.current = 0;
+    onSend();
+  }
+  return (
+    <View className="flex-row items-start gap-2">
+      <TextInput
+        hideLabel
+        className="flex-1"
+        label={t('message')}
+        placeholder={t('message')}
+        error={problems && text.trim() ? t(`validation:${problems.text.key}`, problems.text.params) : undefined}
+        enterKeyHint="send"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        value={text}
+        onChange={type}
+        onSubmitEditing={send}
+      />
+      <IconButton variant="primary" icon="send" className="mt-0.5" label={t('send')} disabled={!value} onPress={send} />
+    </View>
+  );
+}

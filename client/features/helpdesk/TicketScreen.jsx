@@ -1,0 +1,105 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  ActionSheet,
+  Card,
+  confirm,
+  goBack,
+  IconButton,
+  KeyValue,
+  QueryScreen,
+  Screen,
+  SelectInput,
+  Text,
+  useSheet,
+} from '@/components';
+import { useCan, useFormat } from '@/store';
+import { ColleagueInput } from '../clients/ColleagueField';
+import { Badges, priorityOptions, statusOptions } from './parts';
+import { useDeleteTicket, useSaveTicket, useTicket } from './queries';
+import { Thread } from './Thread';
+import { EditTicketSheet } from './TicketForms';
+
+export function TicketCard({ ticket, children }) {
+  const { t } = useTranslation('helpdesk');
+  const { instant } = useFormat();
+  return (
+    <Card outlined className="gap-1">
+      <Text selectable variant="heading">
+        {ticket.subject}
+      </Text>
+      <Badges ticket={ticket} className="flex-row pb-1" />
+      {children}
+      <KeyValue label={t('opened')} value={instant(ticket.createdAt)} />
+    </Card>
+  );
+}
+
+// Each choice is saved at once.
+function Triage({ ticket }) {
+  const { t } = useTranslation('helpdesk');
+  const saveTicket = useSaveTicket();
+  const bound = (name) => ({
+    writes: true,
+    disabled: saveTicket.busy,
+    value: ticket[name],
+    onChange: (value) => saveTicket.run({ id: ticket.id, version: ticket.version, [name]: value }),
+  });
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <SelectInput className="flex-1" label={t('status')} options={statusOptions(t)} {...bound('status')} />
+        <SelectInput className="flex-1" label={t('priority')} options={priorityOptions(t)} {...bound('priority')} />
+      </View>
+      <ColleagueInput label={t('assignee')} valueLabel={ticket.assigneeName} {...bound('assigneeId')} />
+    </>
+  );
+}
+
+function Ticket({ ticket }) {
+  const { t } = useTranslation('helpdesk');
+  const [can, menu, editing, remove] = [useCan(), useSheet(), useSheet(), useDeleteTicket()];
+  const mayEdit = can('helpdesk', 'edit');
+  async function askToDelete() {
+    const question = { title: t('deleteTicket'), message: t('deleteTicketHelp'), confirmLabel: t('delete') };
+    if (await confirm({ ...question, danger: true, onConfirm: () => remove.run(ticket.id) })) goBack('/tickets');
+  }
+  const actions = [
+    mayEdit && { icon: 'create-outline', label: t('edit'), writes: true, onPress: editing.show },
+    can('helpdesk', 'delete') && {
+      icon: 'trash-outline',
+      label: t('delete'),
+      danger: true,
+      writes: true,
+      onPress: askToDelete,
+    },
+  ].filter(Boolean);
+  const more = <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} />;
+  return (
+    <Screen title={t('ticket')} back="/tickets" actions={actions.length ? more : null}>
+      <TicketCard ticket={ticket}>
+        <KeyValue
+          label={t('client')}
+          value={ticket.clientName}
+          {...(can('crm') && { tone: 'accent', href: `/clients/${ticket.clientId}` })}
+        />
+        <KeyValue label={t('category')} value={ticket.categoryName} />
+        {mayEdit ? null : <KeyValue label={t('assignee')} value={ticket.assigneeName} />}
+      </TicketCard>
+      {mayEdit ? <Triage ticket={ticket} /> : null}
+      <Thread ticketId={ticket.id} mayReply={mayEdit || can('helpdesk', 'create')} />
+      <ActionSheet {...menu.props} title={ticket.subject} actions={actions} />
+      <EditTicketSheet {...editing.props} ticket={ticket} />
+    </Screen>
+  );
+}
+
+export function TicketScreen() {
+  const { t } = useTranslation('helpdesk');
+  return (
+    <QueryScreen query={useTicket(useLocalSearchParams().id)} title={t('ticket')}>
+      {(ticket) => <Ticket ticket={ticket} />}
+    </QueryScreen>
+  );
+}

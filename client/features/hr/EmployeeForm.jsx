@@ -1,0 +1,82 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { employeeSchema } from '#domain/schemas/hr.js';
+import { DateField, FormScreen, goBack, PickerField, QueryScreen, TextField, useForm } from '@/components';
+import { useCan } from '@/store';
+import { ColleagueField } from '../clients/ColleagueField';
+import { usePerson, useSavePerson } from '../settings/queries';
+import { RoleField } from '../settings/roles/RoleField';
+import { useEmployee, useEmployees, useSaveEmployee } from './queries';
+
+const describe = ({ name, jobTitle }) => ({ label: name, detail: jobTitle });
+
+export const EmployeeField = (props) => (
+  <PickerField icon="person-outline" useOptions={useEmployees} describe={describe} {...props} />
+);
+
+// The role belongs to the account. `newRoleId` is set only once someone picks another.
+function AccountFields({ employee }) {
+  const { t } = useTranslation('hr');
+  const [can, { values, setValue }] = [useCan(), useForm()];
+  const account = usePerson(can('settings') && can('settings', 'edit') ? values.userId : null).data;
+  return (
+    <>
+      <ColleagueField
+        name="userId"
+        icon="key-outline"
+        label={t('account')}
+        help={t('accountHelp')}
+        noneLabel={t('noAccount')}
+        valueLabel={employee?.userName}
+        onPick={() => setValue('newRoleId', null)}
+      />
+      {account ? <RoleField name="newRoleId" placeholder={account.roleName} help={t('roleHelp')} /> : null}
+    </>
+  );
+}
+
+function EmployeeForm({ employee }) {
+  const { t } = useTranslation('hr');
+  const [saveEmployee, savePerson] = [useSaveEmployee(), useSavePerson()];
+  // The role goes first: if the employee is then refused, saving again repeats nothing that matters.
+  async function submit(value, { values: { newRoleId } }) {
+    if (value.userId && newRoleId) await savePerson.run({ id: value.userId, roleId: newRoleId });
+    await saveEmployee.run({ ...value, id: employee?.id });
+    goBack('/employees');
+  }
+  return (
+    <FormScreen
+      title={t(employee ? 'editEmployee' : 'newEmployee')}
+      back="/employees"
+      schema={employeeSchema}
+      initialValues={employee ?? { name: '' }}
+      version={employee?.version}
+      draftKey={`employee:${employee?.id ?? 'new'}`}
+      onSubmit={submit}
+    >
+      <TextField name="name" icon="person-outline" label={t('name')} />
+      <TextField name="jobTitle" icon="briefcase-outline" label={t('jobTitle')} />
+      <EmployeeField
+        name="managerId"
+        icon="git-network-outline"
+        label={t('manager')}
+        noneLabel={t('noManager')}
+        valueLabel={employee?.managerName}
+      />
+      <AccountFields employee={employee} />
+      <DateField clearable name="hireDate" label={t('hireDate')} />
+      <TextField name="phone" kind="phone" label={t('phone')} />
+    </FormScreen>
+  );
+}
+
+export const NewEmployeeScreen = () => <EmployeeForm />;
+
+export function EditEmployeeScreen() {
+  const { t } = useTranslation('hr');
+  return (
+    <QueryScreen query={useEmployee(useLocalSearchParams().id)} title={t('editEmployee')}>
+      {(employee) => <EmployeeForm employee={employee} />}
+    </QueryScreen>
+  );
+}

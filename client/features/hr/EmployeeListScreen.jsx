@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, ListRow, ListScreen, Pill, useSearch } from '@/components';
+import { useCan } from '@/store';
+import { useEmployees } from './queries';
+
+export function EmployeeRow({ employee: { id, name, jobTitle, roleName }, ...props }) {
+  const badge = roleName ? <Badge label={roleName} /> : null;
+  return <ListRow avatar={name} title={name} subtitle={jobTitle} badge={badge} href={`/employees/${id}`} {...props} />;
+}
+
+// The props that make a list of employees offer the first one.
+export function useAddEmployee() {
+  const { t } = useTranslation('hr');
+  return {
+    create: useCan()('hr', 'create') && { label: t('newEmployee'), href: '/employees/new' },
+    empty: { icon: 'id-card-outline', title: t('noEmployees') },
+  };
+}
+
+export function EmployeeListScreen() {
+  const { t } = useTranslation('hr');
+  const { search, q } = useSearch();
+  return (
+    <ListScreen
+      {...useAddEmployee()}
+      title={t('employees')}
+      query={useEmployees({ q })}
+      search={search}
+      filters={
+        <View className="flex-row flex-wrap gap-x-2">
+          <Pill icon="calendar-outline" label={t('schedule')} href="/schedule" />
+          <Pill icon="git-network-outline" label={t('hierarchy')} href="/hierarchy" />
+        </View>
+      }
+      renderItem={(employee) => <EmployeeRow employee={employee} />}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { workspaceSchema } from '#domain/schemas/workspace.js';
+import {
+  Button,
+  ChoiceField,
+  DecimalField,
+  FieldFrame,
+  FormScreen,
+  goBack,
+  PickerField,
+  Section,
+  SelectField,
+  ServerImage,
+  TextField,
+  useField,
+} from '@/components';
+import { currencyOptions, LANGUAGE_OPTIONS } from '@/config/options';
+import { pickImage } from '@/platform/pickers';
+import { toast, useFormat, useMe } from '@/store';
+import { useSaveWorkspace, useTimeZones, useUpload } from './queries';
+
+const profileSchema = workspaceSchema.omit(['enabledModules']);
+const PAPER_SIZES = ['A4', 'Letter'].map((value) => ({ value, label: value }));
+
+function LogoField({ upload }) {
+  const { t } = useTranslation('settings');
+  const { value: url, error, onChange } = useField('logoUrl');
+  async function choose() {
+    const file = await pickImage();
+    if (file) onChange((await upload.run(file)).url);
+  }
+  return (
+    <FieldFrame label={t('workspace.logo')} help={t('workspace.logoHelp')} error={error}>
+      {url ? <ServerImage url={url} label={t('workspace.logo')} className="h-24 w-full" /> : null}
+      <View className="flex-row gap-2">
+        <Button
+          small
+          writes
+          variant="secondary"
+          icon="image-outline"
+          className="grow"
+          title={t('workspace.chooseLogo')}
+          onPress={choose}
+        />
+        {url ? <Button small variant="secondary" title={t('remove')} onPress={() => onChange(null)} /> : null}
+      </View>
+    </FieldFrame>
+  );
+}
+
+export function WorkspaceScreen() {
+  const { t } = useTranslation('settings');
+  const [{ workspace }, { locale }, saveWorkspace, upload] = [useMe(), useFormat(), useSaveWorkspace(), useUpload()];
+  const currencies = useMemo(() => currencyOptions(locale), [locale]);
+  const field = (name) => ({ name, label: t(`workspace.${name}`) });
+  async function submit(value) {
+    await saveWorkspace.run(value);
+    toast(t('saved'));
+    goBack('/more');
+  }
+  return (
+    <FormScreen
+      title={t('workspace.title')}
+      schema={profileSchema}
+      initialValues={workspace}
+      version={workspace.version}
+      draftKey="workspace"
+      validate={() => ({ logoUrl: upload.busy && t('helpdesk:stillUploading') })}
+      onSubmit={submit}
+    >
+      <TextField {...field('name')} icon="business-outline" />
+      <SelectField
+        {...field('currency')}
+        icon="cash-outline"
+        options={currencies}
+        disabled={workspace.currencyFixed}
+        help={t('workspace.currencyHelp')}
+      />
+      <SelectField
+        {...field('defaultLanguage')}
+        icon="language-outline"
+        options={LANGUAGE_OPTIONS}
+        help={t('workspace.languageHelp')}
+      />
+      <PickerField
+        {...field('timeZone')}
+        icon="time-outline"
+        useOptions={useTimeZones}
+        valueLabel={workspace.timeZone}
+      />
+      <Section title={t('workspace.letterhead')}>
+        <LogoField upload={upload} />
+        <TextField {...field('legalName')} />
+        <TextField {...field('address')} multiline />
+        <TextField {...field('email')} kind="email" />
+        <TextField {...field('phone')} kind="phone" />
+        <TextField {...field('taxNumber')} kind="code" />
+      </Section>
+      <Section title={t('workspace.documents')}>
+        <DecimalField {...field('paymentTerms')} suffix={t('workspace.days')} />
+        <TextField {...field('paymentInstructions')} multiline />
+        <TextField {...field('defaultNotes')} multiline />
+        <ChoiceField {...field('paperSize')} options={PAPER_SIZES} />
+      </Section>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import { del, endSession, patch, post, save, usePagedList, useRecord, useWrite } from '@/api';
+
+export { useUpload } from '@/api';
+
+export const useSaveProfile = () => useWrite((changes) => patch('/me', changes));
+export const useChangePassword = () => useWrite((passwords) => post('/me/password', passwords), { refresh: false });
+export const useDeletionOutcome = () => useRecord('/me/deletion', {}, { save: false });
+export const useDeleteAccount = () => useWrite((body) => del('/me', body), { refresh: false, onSuccess: endSession });
+
+export const useSaveWorkspace = () => useWrite((changes) => patch('/workspace', changes));
+export const useTimeZones = (filters) => usePagedList('/time-zones', filters, { save: false });
+
+export const usePeople = (filters) => usePagedList('/users', filters);
+export const usePerson = (id) => useRecord(id && `/users/${id}`);
+export const useSavePerson = () => useWrite((person) => save('/users', person));
+
+export const useInvites = (filters) => usePagedList('/invites', filters);
+export const useInvite = () => useWrite((invite) => post('/invites', invite));
+export const useWithdrawInvite = () => useWrite((id) => del(`/invites/${id}`));
+
+export const useRoles = (filters) => usePagedList('/roles', filters);
+export const useRole = (id) => useRecord(`/roles/${id}`);
+export const useSaveRole = () => useWrite((role) => save('/roles', role));
+export const useDeleteRole = () => useWrite((id) => del(`/roles/${id}`));
+
+export const useAuditEntries = (filters) => usePagedList('/audit-entries', filters);
