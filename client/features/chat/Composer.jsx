@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { messageSchema } from '#domain/schemas/chat.js';
@@ -6,8 +6,7 @@ import { checkInput } from '#domain/validation.js';
 import { IconButton, TextInput } from '@/components';
 import { accountStorage, useMe } from '@/store';
 import { enqueue } from './outbox';
-import { tellTyping } from './queries';
-import { TELL_TYPING_EVERY } from './useTyping';
+import { keepTelling } from './useTyping';
 
 // Unlike other writes, it works offline.
 export function Composer({ channelId, onSend }) {
@@ -15,22 +14,18 @@ export function Composer({ channelId, onSend }) {
   const me = useMe();
   const draftKey = `chat:draft:${channelId}`;
   const [text, setText] = useState(accountStorage.get(draftKey) ?? '');
-  const toldAt = useRef(0);
   const { value, problems } = checkInput(messageSchema, { text });
 
   function type(typed) {
     setText(typed);
     if (!typed) return accountStorage.remove(draftKey);
     accountStorage.set(draftKey, typed);
-    if (Date.now() - toldAt.current < TELL_TYPING_EVERY) return;
-    toldAt.current = Date.now();
-    tellTyping(channelId);
+    keepTelling(channelId);
   }
   function send() {
     if (!value) return;
     enqueue({ channelId, text: value.text, authorId: me.id, authorName: me.displayName });
     type('');
-    toldAt.current = 0;
     onSend();
   }
   return (

@@ -57,13 +57,13 @@ function ChannelMenu({ channel: { id, name, members } }) {
 export function ConversationScreen() {
   const { t } = useTranslation('chat');
   const { id } = useLocalSearchParams();
-  const [can, channel, query, typists, list] = [
+  const [can, channel, query, typists] = [
     useCan(),
     useChannel(id).data,
     useMessages(id),
     useTyping(id),
-    useRef(null),
   ];
+  const list = useRef(null);
   const history = [...(query.items ?? [])].reverse();
   const arrived = new Set(history.map(keyOf));
   const messages = [...history, ...useOutbox().filter((it) => it.channelId === id && !arrived.has(keyOf(it)))];

@@ -1,9 +1,18 @@
 import { useEffect, useState } from 'react';
 import { useMe } from '@/store';
-import { useSocketEvent } from './queries';
+import { tellTyping, useSocketEvent } from './queries';
 
-export const TELL_TYPING_EVERY = 2500;
+const TELL_TYPING_EVERY = 2500;
 const SHOWN_FOR = TELL_TYPING_EVERY + 1500;
+
+let told = { channelId: null, at: 0 };
+
+// Called on each keystroke, of which the server hears one every few seconds.
+export function keepTelling(channelId) {
+  if (told.channelId === channelId && Date.now() - told.at < TELL_TYPING_EVERY) return;
+  told = { channelId, at: Date.now() };
+  tellTyping(channelId);
+}
 
 // The names of those who are typing in a channel. One goes when their message comes, or when they fall silent.
 export function useTyping(channelId) {
