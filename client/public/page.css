@@ -34,10 +34,17 @@ body :is(input, textarea):placeholder-shown,
 body :is(input, textarea)::placeholder {
   color: rgb(var(--muted));
 }
-/* Rows of a long form, which the browser need not lay out or paint while they are out of sight. */
-.far-rows {
+/* Rows of a long form. Blocks lay out faster than flex items, and rows out of sight are not laid out at all. */
+body .many-rows {
+  display: block;
+}
+body .many-rows > * + * {
+  margin-top: 8px;
+}
+body .many-rows > [role='button'] {
+  width: 100%;
   content-visibility: auto;
-  contain-intrinsic-size: auto 760px;
+  contain-intrinsic-size: auto 46px;
 }
 .press {
   user-select: none;

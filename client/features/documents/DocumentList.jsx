@@ -26,7 +26,9 @@ export function DocumentList({ filters, empty }) {
     <InlineList
       query={useDocuments(filters)}
       empty={{ ...useEmptyDocuments(filters), ...empty }}
-      renderItem={(document) => <DocumentRow document={document} hideParty={Boolean(filters.partyId)} />}
+      renderItem={(document) => (
+        <DocumentRow document={document} hideParty={Boolean(filters.partyId || filters.recurringId)} />
+      )}
     />
   );
 }

@@ -16,14 +16,14 @@ export function LineSummary({ line, numberOfLines }) {
     line.optional && t(line.selected ? 'line.optionalChosen' : 'line.optional'),
   ];
   return (
-    <View className="flex-row gap-3">
-      <View className="flex-1 gap-0.5">
-        <Text tone="title" numberOfLines={numberOfLines}>
+    <View className="gap-0.5">
+      <View className="flex-row gap-3">
+        <Text tone="title" numberOfLines={numberOfLines} className="flex-1">
           {line.description || t('line.untitled')}
         </Text>
-        <Text variant="detail">{facts.filter(Boolean).join(' · ')}</Text>
+        <Amount value={line.amount} tone={isCounted(line) ? 'title' : 'muted'} />
       </View>
-      <Amount value={line.amount} tone={isCounted(line) ? 'title' : 'muted'} />
+      <Text variant="detail">{facts.filter(Boolean).join(' · ')}</Text>
     </View>
   );
 }

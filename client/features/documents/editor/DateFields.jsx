@@ -1,8 +1,9 @@
-import { memo } from 'react';
+import { memo, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addDays, daysBetween, isCalendarDate } from '#domain/dates.js';
 import { DateField, SelectInput, useForm } from '@/components';
+import { useFormat } from '@/store';
 import { dueLabelOf } from '../detail/Summary';
 
 const USUAL_TERMS = [0, 7, 14, 30, 45, 60, 90];
@@ -16,7 +17,7 @@ export function useTermsOptions(current) {
   return days.map((count) => ({ value: count, label: count ? t('terms.days', { count }) : t('terms.atOnce') }));
 }
 
-const Dates = memo(function Dates({ type, issueDate, dueDate, usualTerms, setValue }) {
+const Dates = memo(function Dates({ type, issueDate, dueDate, usualTerms, startedOn, setValue }) {
   const { t } = useTranslation('documents');
   const terms = termsOf({ issueDate, dueDate });
   const setDue = (from, days) => isCalendarDate(from) && days != null && setValue('dueDate', addDays(from, days));
@@ -24,6 +25,16 @@ const Dates = memo(function Dates({ type, issueDate, dueDate, usualTerms, setVal
     setValue('issueDate', date);
     setDue(date, terms ?? usualTerms);
   }
+
+  // A new document that was left half-filled on an earlier day is dated today, unless its date was chosen.
+  const today = useFormat().today();
+  const catchUp = useEffectEvent(() => {
+    if (issueDate !== startedOn || startedOn === today) return;
+    moveIssueDate(today);
+    setValue('startedOn', today);
+  });
+  useEffect(() => void catchUp(), []);
+
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
@@ -43,6 +54,6 @@ const Dates = memo(function Dates({ type, issueDate, dueDate, usualTerms, setVal
 // The terms are the days between the two dates, so each of the three follows the others.
 export function DateFields() {
   const { values, setValue } = useForm();
-  const { type, issueDate, dueDate, usualTerms } = values;
-  return <Dates {...{ type, issueDate, dueDate, usualTerms, setValue }} />;
+  const { type, issueDate, dueDate, usualTerms, startedOn } = values;
+  return <Dates {...{ type, issueDate, dueDate, usualTerms, startedOn, setValue }} />;
 }

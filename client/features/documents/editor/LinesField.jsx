@@ -114,7 +114,7 @@ function Lines({ document }) {
       {groups.map((group, at) => (
         <Redraw key={at} on={[errors, lines.length, ...group.map(shownOf)]}>
           {() => (
-            <View className={`gap-2 ${at ? 'far-rows -mt-1' : ''}`}>
+            <View className={`many-rows gap-2 ${at ? '-mt-1' : ''}`}>
               {group.map((line, index) => drawLine(line, at * GROUP + index))}
             </View>
           )}

@@ -36,6 +36,7 @@ export function newValues({ type, party, params, workspace, today, taxRate }) {
     ...(party && { partyId: party.id, partyName: party.name }),
     type,
     usualTerms,
+    startedOn: today,
     issueDate: today,
     dueDate: addDays(today, usualTerms),
     notes: sideOf({ type }) === 'sales' ? workspace.defaultNotes : '',
