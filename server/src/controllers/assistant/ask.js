@@ -3,7 +3,9 @@ import { respond } from './answers/respond.js';
 import { suggestionsFor } from './answers/suggestions.js';
 import { lastExchange, presentMessage, saveMessage } from './history.js';
 import { askModel } from './model/converse.js';
+import { lexiconOf } from './planner/lexicon.js';
 import { understand } from './planner/understand.js';
+import { SUBJECTS } from './query/subjects/index.js';
 
 const SUGGESTED = 6;
 
@@ -23,7 +25,16 @@ function published(ctx, { summary, links, ...answer }) {
 // What the next question may lean on. A question that was not understood leaves the earlier context standing.
 function contextAfter(meaning, answer, earlier) {
   if (answer.kind === 'choice' && meaning.name) return { clues: meaning.clues, isChoice: true };
-  if (answer.kind === 'answer' && meaning.intent === 'query') return { clues: meaning.clues };
+  if (meaning.intent === 'document')
+    return { clues: earlier?.document?.id ? earlier.clues : [], document: meaning.document };
+  if (meaning.intent === 'query') {
+    const [type, rows = []] = [SUBJECTS[meaning.plans[0].subject].documentType, answer.result?.rows];
+    const isOneDocument = type && rows.length === 1 && rows[0].type === 'document';
+    return {
+      clues: meaning.clues,
+      document: isOneDocument ? { tag: 'document', type, id: rows[0].id, typed: rows[0].label } : undefined,
+    };
+  }
   if (answer.kind === 'answer' && meaning.intent === 'brief') return { clues: meaning.clues.filter((it) => it.match) };
   return (answer.kind === 'unclear' && earlier) || {};
 }
@@ -46,4 +57,8 @@ export async function askAssistant(ctx, input) {
   return presentMessage(ctx, message);
 }
 
-export const suggestQuestions = (ctx) => ({ questions: suggestionsFor(ctx, SUGGESTED) });
+// The tab asks for these as it opens, which is the moment to load the vocabulary for the question that follows.
+export async function suggestQuestions(ctx) {
+  await lexiconOf(ctx.language);
+  return { questions: suggestionsFor(ctx, SUGGESTED) };
+}

@@ -7,7 +7,8 @@ import { DOCUMENT_ROW, standingOf } from '../query/subjects/documents.js';
 import { say } from './reading.js';
 
 // "Invoice 12" is looked for under the workspace's own prefix.
-export async function documentNumbered(ctx, { type, prefix, serial }) {
+export async function documentNumbered(ctx, { type, id, prefix, serial }) {
+  if (id) return ctx.db.get('documents', id);
   const counter = await ctx.db
     .selectFrom('documentCounters')
     .select('prefix')

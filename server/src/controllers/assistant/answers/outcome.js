@@ -92,7 +92,7 @@ function headlineOf(ctx, outcome, rows, { figure }, count) {
     return `${withFigure(groups)} ${say(ctx, 'first', { row: named(rows[0]) })}`;
   }
   if (subject.isFigure) return `${titleOf(ctx, plan)}: ${figure}.`;
-  if (outcome.count === 0) return say(ctx, 'nothing');
+  if (outcome.count === 0) return say(ctx, plan.measure === 'balance' ? 'nothingOwed' : 'nothing');
   if (plan.subject === 'stockLevels') return `${titleOf(ctx, plan)}: ${figure}.`;
   if (plan.limit && !plan.groupBy && rows.length < count)
     return withFigure(say(ctx, 'someOf', { shown: rows.length, all: counted(ctx, plan.subject, count) }));

@@ -4,7 +4,7 @@ import { SUBJECTS } from '../query/subjects/index.js';
 import { figureOf, presentOutcome } from './outcome.js';
 import { formatValue, periodName, refName, say, stateName } from './reading.js';
 
-export const answerPlan = async (ctx, plan, options) => presentOutcome(ctx, await runPlan(ctx, plan, options));
+export const answerPlan = async (ctx, plan) => presentOutcome(ctx, await runPlan(ctx, plan));
 
 function labelOf(ctx, plan, varies, plans) {
   const isOwn = (key) => (value) => !plans.every((other) => JSON.stringify(other[key]).includes(JSON.stringify(value)));
@@ -32,7 +32,7 @@ function differenceOf(ctx, [first, second], unit) {
 }
 
 // The answer to one plan, or to several that are compared, added up or just set side by side.
-export async function answerPlans(ctx, { plans, joined, varies }) {
+export async function answerPlans(ctx, { plans, joined, varies, asksDifference }) {
   const parts = await Promise.all(plans.map((plan) => answerPlan(ctx, plan)));
   if (parts.length === 1) return parts[0];
 
@@ -66,6 +66,9 @@ export async function answerPlans(ctx, { plans, joined, varies }) {
     figure: together || undefined,
     view: field ? 'bars' : 'list',
     links: parts.flatMap((part) => part.result.rows.slice(0, 5)),
-    result: { amount, count, quantity, rows },
+    result:
+      isPair && asksDifference
+        ? { [field]: Math.abs(rows[0].size - rows[1].size), rows }
+        : { amount, count, quantity, rows },
   };
 }

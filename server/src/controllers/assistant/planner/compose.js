@@ -16,7 +16,7 @@ function readWithout(clues, plan, subject) {
     const negation = clue && clues.negationOf(clue);
     return is(negation, 'no') || (negation && clue === plan.anchor);
   });
-  plan.without = Boolean(denied && clues.takeNegation(denied)) || clues.has('is.inactive');
+  plan.without ||= Boolean(denied && clues.takeNegation(denied)) || clues.has('is.inactive');
 }
 
 // "Has Harbour paid its last invoice?" asks how that invoice stands, not for the last one that was paid.
@@ -49,7 +49,7 @@ export function compose(list, { today, currency }) {
     draft.order = { by: Object.keys(subject.dates)[0], direction: 'desc' };
   }
 
-  const { anchor: _anchor, head: _head, isStock: _isStock, ...parts } = draft;
+  const { anchor: _anchor, head: _head, isStock: _isStock, dueOnly: _dueOnly, ...parts } = draft;
   // Days past due may have made the invoices unpaid ones, whose figure is their balance.
   const plan = planOf({
     ...parts,

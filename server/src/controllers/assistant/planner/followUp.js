@@ -8,9 +8,24 @@ const without = (list, tags) => list.filter((clue) => !is(clue, tags));
 // What a new clue replaces in the question before it.
 const SLOTS = ['period days ever versus', 'ask', 'rank many', 'number', 'threshold', 'per unit group', 'of'];
 
+export const pointsAtOne = (list) => has(list, 'soft.it') && !has(list, 'noun name of.daysToPay period');
+
 // A question leans on the last one only when it says so, or cannot stand alone.
 export function leansOnEarlier(list) {
-  const refersBack = has(list, 'those') || (has(list, 'they') && !has(list, `name who ${PARTIES}`));
+  const countsSome = has(list, 'ask.count') && has(list, 'is') && !has(list, 'noun name verb');
+  const refersBack =
+    countsSome ||
+    has(list, 'those') ||
+    pointsAtOne(list) ||
+    (has(list, 'they') &&
+      !has(list, `name who ${PARTIES}`) &&
+      !has(
+        list.slice(
+          0,
+          list.findIndex((it) => is(it, 'they')),
+        ),
+        'noun',
+      ));
   const isNarrowing = is(list[0], 'only') || (is(list.at(-1), 'only') && !has(list, 'noun verb'));
   const isWhole = has(list, 'ask who which') && has(list, 'noun verb');
   const isFragment =
@@ -42,7 +57,9 @@ export function merged(earlier, followUp) {
     const keepsNoun =
       !has(fresh, 'noun') && has(fresh, 'verb.pay') && has(kept, 'noun.invoices') && !has(fresh, 'ask we');
     const swapsParty = has(fresh, PARTIES) && !has(without(fresh, PARTIES), 'noun verb');
-    if (swapsParty) kept = [...fresh.filter((it) => is(it, PARTIES)), ...without(kept, `${PARTIES} who we us side`)];
+    if (has(followUp, 'they') && has(kept, 'name')) kept = kept.filter((clue) => is(clue, 'name'));
+    else if (swapsParty)
+      kept = [...fresh.filter((it) => is(it, PARTIES)), ...without(kept, `${PARTIES} who we us side`)];
     else if (!keepsNoun)
       kept = without(kept, isSameKind ? TOPIC : `${TOPIC} is not no rank number threshold days ask which`);
     if (swapsParty) return [...kept, ...without(fresh, PARTIES)];

@@ -28,8 +28,9 @@ function groupNamedBy(clue, subject) {
 
 // Whether "clients" is what the question asks for, as in "clients who owe us" but not "what do clients owe us".
 function isHead(clues, noun, plan) {
+  const next = clues.after(noun);
+  if (noun.singular && is(next, 'noun') && next.first === noun.last + 1) return false;
   if (is(clues.before(noun, 'number our is'), 'rank which ask.count') || plan.without) return true;
-  if (noun.singular && is(clues.after(noun), 'noun')) return false;
   const comesFirst = !plan.anchor || clues.precedes(noun, plan.anchor);
   return (
     (comesFirst && !clues.has('ask.sum ask.average')) || is(clues.after(noun), 'that who with') || clues.has('rank')
@@ -54,9 +55,12 @@ export function readGroup(clues, plan, subject, side) {
   };
   for (const link of clues.all('per by')) {
     const next = clues.after(link, 'our');
+    if (next && next === plan.anchor) clues.use(link);
     const isAgent = is(link, 'by') && is(clues.before(link), 'verb') && is(next, 'noun') && !next.singular;
     if (!plan.head && !isAgent && groupNamedBy(next, subject)) take((clues.use(link), next));
   }
+  // "The status of the quote" is in its row.
+  if (plan.anchor?.singular && !plan.head) clues.take('group.status');
   const time = clues.find('group') ?? (clues.has('rank which') && clues.find('unit'));
   if (!plan.head && time && groupNamedBy(time, subject)) take(time);
 
@@ -118,7 +122,7 @@ function orderOf(clues, plan, subject, rank) {
 
 export function readRank(clues, plan, subject) {
   const rank = clues.find('rank.oldest rank.newest rank.longest') ?? clues.find('rank');
-  if (!rank) return;
+  if (!rank || (subject.isFigure && !plan.groupBy)) return;
   const order = orderOf(clues, plan, subject, rank);
   if (!order.by || !order.direction) return;
   const agrees = (it) => it === rank || is(it, 'rank.best') || SIZE_RANKS[nameOf(it)] === order.direction;

@@ -67,7 +67,8 @@ function overview(clues, { today }) {
     clues.takeAll('brief is.urgent rank.oldest');
     return { intent: 'attention' };
   }
-  if (clues.takeAll('brief').length) return { intent: 'overview', period: clues.take('period')?.value };
+  const isOnlyPeriod = clues.has('period') && clues.leftover().length === 1 && !clues.find('period').isAhead;
+  if (clues.takeAll('brief').length || isOnlyPeriod) return { intent: 'overview', period: clues.take('period')?.value };
   return (clues.takeAll('help').length > 0 || clues.list.length === 0) && { intent: 'help' };
 }
 

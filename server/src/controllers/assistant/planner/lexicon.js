@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { memoize } from '#domain/memoize.js';
 import { fold } from '#domain/text.js';
 
@@ -20,9 +21,11 @@ function expand(pattern) {
 }
 
 // A phrase that is listed twice has its later meaning.
-function phrasesOf(tables) {
+async function phrasesOf(tables) {
   const phrases = new Map();
   for (const [meaning, patterns] of tables.flatMap(Object.entries)) {
+    // Spelling out a whole vocabulary in one go would hold up other calls.
+    await setImmediate();
     const tags = meaning === 'filler' ? [] : meaning.split(' ');
     for (const { text, singular } of fold(patterns).split(',').flatMap(expand)) {
       const phrase = text.match(/[^\s'-]+/g)?.join(' ');
@@ -35,12 +38,12 @@ function phrasesOf(tables) {
 // A language's vocabulary, ready for look-up. It is loaded when first needed.
 export const lexiconOf = memoize(async (language) => {
   const { tables, openers } = await import(`../vocabulary/${language}/index.js`);
-  const phrases = phrasesOf(tables);
+  const phrases = await phrasesOf(tables);
   const split = [...phrases.keys()].map((phrase) => phrase.split(' '));
   return {
     language,
     phrases,
-    openers: phrasesOf([openers]),
+    openers: await phrasesOf([openers]),
     words: new Set(split.flat()),
     longest: split.reduce((most, phrase) => Math.max(most, phrase.length), 0),
   };

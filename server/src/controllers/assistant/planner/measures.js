@@ -18,8 +18,9 @@ function stockMeasure(clues, plan) {
   if (clues.take('of.worth') || (clues.has('money') && !clues.has('of')))
     return isAboutOne && !plan.isStock && !clues.has('is.inStock name.warehouse') ? 'price' : 'value';
   if (plan.isStock && clues.take('of.cost')) return 'value';
-  if (plan.isStock || clues.has('is.inStock') || (isAboutOne && clues.has('ask.count'))) return 'qty';
-  if (isAboutOne && clues.has('ask.sum')) return 'price';
+  if (plan.isStock || clues.has('is.inStock rank.most rank.least') || (isAboutOne && clues.has('ask.count')))
+    return 'qty';
+  if (isAboutOne && clues.has('ask.sum') && !clues.has('name.warehouse')) return 'price';
   return clues.find('threshold')?.isMoney ? 'price' : undefined;
 }
 
@@ -42,7 +43,7 @@ export function readMeasure(clues, plan, subject) {
   if (plan.measure === 'balance' && 'unpaid' in subject.states && plan.states.length === 0) plan.states.push('unpaid');
   const countsUnits = clues.has('ask.count') && !plan.head;
   const sellsMost =
-    plan.groupBy === 'item' &&
+    (plan.groupBy === 'item' || clues.has('name.item')) &&
     clues.has('rank.most rank.least') &&
     is(plan.anchor, 'verb.sell verb.buy') &&
     !clues.has('money ask.sum noun.revenue');
@@ -58,7 +59,8 @@ export function readAsk(clues, plan, subject) {
     plan.measure &&
     (subject.isFigure || !plan.anchor || (plan.subject === 'shifts' && clues.has('of.hours')));
   const countsGroups = Boolean(count && plan.head && clues.after(count, 'is our') === plan.head);
-  if (average && (plan.groupBy || (plan.measure && !subject.isFigure))) {
+  if (clues.has('soft.usually') && !count && !sum) clues.use(average);
+  else if (average && (plan.groupBy || (plan.measure && !subject.isFigure))) {
     plan.ask = (clues.use(average), 'average');
     plan.averageEach = Boolean(plan.groupBy) && !subject.isFigure && !count && Boolean(plan.anchor?.singular);
   }

@@ -2,7 +2,7 @@ import { fold } from '#domain/text.js';
 import { nameFinder } from '../query/directories.js';
 import { is } from './clues.js';
 import { cluesOf, isFiller } from './lexicon.js';
-import { correctionOf, isWithinSlips } from './spelling.js';
+import { correctionOf, isSlipOf, isWithinSlips } from './spelling.js';
 import { tokensOf, wordsOf } from './tokens.js';
 
 const LONGEST_NAME = 8;
@@ -19,7 +19,7 @@ function isLike(typed, word) {
   if (isFormOf(typed, word)) return true;
   if (typed.length < 4 || /\d/.test(typed)) return false;
   const slips = typed.length > 7 ? 2 : 1;
-  return word.startsWith(typed) || ((typed.length > 4 || typed[0] === word[0]) && isWithinSlips(typed, word, slips));
+  return word.startsWith(typed) || (typed.length > 5 ? isWithinSlips(typed, word, slips) : isSlipOf(typed, word));
 }
 
 // How much of the question a name covers, growing outward from the tokens that it must hold.
@@ -28,6 +28,9 @@ function fitOf(name, { tokens, lexicon }, anchor, alike) {
   const places = tokens
     .slice(anchor.first, anchor.last + 1)
     .map(({ word }) => words.findIndex((it) => alike(word, it)));
+  // Two words of the name may have been typed as one.
+  const joinedAt = words.findIndex((word, at) => word + words[at + 1] === tokens[anchor.first].word);
+  if (places[0] === -1 && joinedAt >= 0) places.splice(0, 1, joinedAt, joinedAt + 1);
   if (places.includes(-1)) return null;
   const span = { ...anchor };
   const covered = new Set(places);
@@ -162,7 +165,9 @@ async function claimUnknown(reading, loosely) {
   for (const span of spansOf(0, tokens.length - 1, LONGEST_RUN)
     .filter(isUnknown)
     .slice(0, MOST_SEARCHES)) {
-    if (!isFree(tokens, span)) continue;
+    // A word that is spelled right is no misspelt name.
+    const isRealWord = loosely && span.first === span.last && reading.lexicon.words.has(tokens[span.first].word);
+    if (!isFree(tokens, span) || isRealWord) continue;
     const words = tokens
       .slice(span.first, span.last + 1)
       .map(({ word }) => (loosely ? word : stem(word).replace(/f$/, '')));
@@ -181,7 +186,7 @@ async function claimUnknown(reading, loosely) {
 function corrected({ tokens, lexicon }) {
   const unknown = unknownIn({ tokens, lexicon });
   const fixed = tokens.flatMap((token, at) => {
-    const words = (unknown.has(at) && correctionOf(lexicon, token.word)) || [token.word];
+    const words = (unknown.has(at) && correctionOf(lexicon, token.word, tokens[at + 1]?.word)) || [token.word];
     return words.map((word) => ({ ...token, word }));
   });
   // Splitting a word moves the names that follow it.

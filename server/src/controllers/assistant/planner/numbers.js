@@ -53,6 +53,7 @@ function thresholdRules({ today }) {
   const threshold = (op, { value, isMoney }) => ({ tag: 'threshold', limits: [[op, value]], isMoney });
   const isRelative = ({ before, after }) => is(before, 'last past next ago') || is(after, 'ago');
   return [
+    [['degree'], (more, { after }) => is(after, 'number') && { tag: is(more, 'degree.most') ? 'cmp.>' : 'cmp.<' }],
     [
       ['between from?', 'number', 'and to', 'number', 'unit'],
       (_, low, __, high, unit) => isSpan(low) && isSpan(high) && range('days', length(low, unit), length(high, unit)),
@@ -70,10 +71,15 @@ function thresholdRules({ today }) {
         days(nameOf(cmp), number, unit, { ago: is(lead, 'ago') || Boolean(ago), ahead: is(lead, 'in') }),
     ],
     [['number', 'orBeyond', 'unit'], (number, beyond, unit) => days(nameOf(beyond), number, unit)],
-    [['number', 'unit', 'orBeyond'], (number, unit, beyond) => days(nameOf(beyond), number, unit)],
+    [['number?', 'unit', 'orBeyond'], (number, unit, beyond) => days(nameOf(beyond), number, unit)],
     [['within', 'number?', 'unit'], (_, number, unit) => days('<=', number, unit, { within: true })],
     [['in', 'number', 'unit'], (_, number, unit) => days('<=', number, unit, { within: true })],
     [['number', 'unit'], (number, unit, around) => !isRelative(around) && days('>=', number, unit, { bare: true })],
+    // "500 and over"
+    [
+      ['number', 'and', 'cmp'],
+      (number, _, cmp, { after }) => !is(after, 'number') && threshold(`${nameOf(cmp)[0]}=`, number),
+    ],
     [['cmp', 'number'], (cmp, number) => threshold(nameOf(cmp), number)],
     [['number', 'orBeyond'], (number, beyond) => threshold(nameOf(beyond), number)],
   ];

@@ -42,7 +42,11 @@ function relativeRules(today) {
     [['unit', 'beforeLast'], (unit) => period(whole(today, nameOf(unit), -2))],
     [['number?', 'unit', 'ago'], ago],
     [['ago', 'number?', 'unit'], (_, number, unit) => ago(number, unit)],
-    [['unit', 'soFar'], (unit) => period({ from: whole(today, nameOf(unit)).from, to: today })],
+    [
+      ['unit', 'soFar'],
+      (unit, _, { before }) =>
+        !is(before, 'rank which per by') && period({ from: whole(today, nameOf(unit)).from, to: today }),
+    ],
   ];
 }
 
@@ -56,9 +60,11 @@ function namedRules(today, unit) {
   const inYear = (part, year) => part.inYear && isYear(year) && period(part.inYear(yearOf(year)));
   return [
     [['this last next', 'month quarter half'], shifted],
+    [['month', 'unit.month'], (month) => month],
     [['month quarter half'], (part) => recurring(today, partOfYear(part))],
     [['period', 'in?', 'year period'], (part, _, year) => inYear(part, year)],
     [['year period', 'in?', 'period'], (year, _, part) => inYear(part, year)],
+    [['weekOf', 'period'], (_, { value }) => value.unit === 'day' && period(whole(value.from, 'week'))],
     [['year'], (year) => period(whole(dateOf(year.value, 1), 'year'))],
     // "This month against last" leaves the unit unsaid.
     [['last'], (_, { before, after }) => !after && is(before, 'versus') && unit && period(whole(today, unit, -1))],
@@ -107,6 +113,10 @@ function rangeRules(today, comparesPeriods) {
     [['from since', 'period', 'to until', 'now'], (_, { value }) => period({ from: value.from, to: today })],
     [['from?', 'period', 'onwards'], (_, { value }) => period({ from: value.from })],
     [['period', 'soFar'], ({ value }) => value.to > today && period({ from: value.from, to: today })],
+    [
+      ['soFar', 'period'],
+      (_, { value }) => value.to > today && value.from <= today && period({ from: value.from, to: today }),
+    ],
     [['since', 'period'], (_, { value }) => period({ from: value.from, to: today })],
     [
       ['before ago', 'period'],
@@ -151,5 +161,12 @@ export function withPeriods(clues, { today, earlierPeriod }) {
   const unit = nameOf(clues.find((clue) => is(clue, 'unit')));
   const named = rewriteAll(clues, [...relativeRules(today), ...namedRules(today, unit)]);
   const comparesPeriods = named.some((it) => is(it, 'versus')) && named.filter((it) => is(it, 'period')).length === 2;
-  return withYearBefore(withSharedYear(rewriteAll(named, rangeRules(today, comparesPeriods))), today, earlierPeriod);
+  const periods = withSharedYear(rewriteAll(named, rangeRules(today, comparesPeriods)));
+  return withYearBefore(periods, today, earlierPeriod).map((clue) =>
+    is(clue, 'period') &&
+    clue.value.to > today &&
+    (clue.value.from > today || (!clue.value.unit && clue.value.from === today))
+      ? { ...clue, isAhead: true }
+      : clue,
+  );
 }

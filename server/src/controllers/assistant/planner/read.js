@@ -1,7 +1,7 @@
 import { LANGUAGES } from '#domain/languages.js';
 import { decimalsOf } from '#domain/money.js';
 import { nameFinder } from '../query/directories.js';
-import { is, rewriteAll } from './clues.js';
+import { is, nameOf, rewriteAll } from './clues.js';
 import { withDates } from './dates.js';
 import { withDocuments, withNumberPrefixes } from './documentNumbers.js';
 import { cluesOf, lexiconOf } from './lexicon.js';
@@ -24,7 +24,8 @@ async function lexiconFor(tokens, language) {
   return best.lexicon;
 }
 
-// "Last" and "next" rank records where they name no period. Words after "about" are text to search for.
+// Words whose meaning depends on the rest: "last" ranks records where it names no period, an "account" may be a
+// client's, and what follows "about" is text to search for.
 function withLooseEnds(clues, { question, tokens }) {
   const isSearch = clues.some((clue) => is(clue, SEARCHABLE));
   const text = (...words) => {
@@ -32,22 +33,43 @@ function withLooseEnds(clues, { question, tokens }) {
     const isText = span.every((clue) => !clue.matches?.some(({ kind }) => kind !== 'item'));
     return isText && { tag: 'text', value: question.slice(tokens[span[0].first].start, tokens[span.at(-1).last].end) };
   };
-  return rewriteAll(clues, [
+  const has = (tags) => clues.some((clue) => is(clue, tags));
+  const isOfClients =
+    has('is verb.owe verb.contact verb.buy verb.spend verb.invoice rank.best noun.revenue noun.invoices') ||
+    clues.some((clue) => clue.matches?.every(({ kind }) => kind === 'client'));
+  // Invoices go out to clients, and money to suppliers.
+  const goingOut = has('noun.invoices noun.proposals') ? ['verb.issue'] : ['verb.pay', 'side.purchases'];
+  const plain = clues.flatMap((clue) => (is(clue, 'wentOut') ? goingOut.map((tag) => ({ ...clue, tag })) : [clue]));
+  return rewriteAll(plain, [
+    [['noun.accounts', 'soft.orClient'], (account) => isOfClients && { ...account, tag: 'noun.clients' }],
+    [['degree'], (more) => ({ tag: has('or versus') ? 'versus' : `rank.${nameOf(more)}` })],
+    [
+      ['when', 'soft.day?'],
+      (_, day) => has('rank.most rank.best rank.least') && { tag: day ? 'group.day' : 'group.month' },
+    ],
     [['last past'], () => ({ tag: 'rank.newest' })],
     [['next'], () => ({ tag: 'rank.next' })],
     [['since'], (_, { after }) => (!after || is(after, 'days')) && { tag: 'soft' }],
     [['this'], () => ({ tag: 'soft' })],
     [['or', 'not'], (_, __, { after }) => !after && { tag: 'soft' }],
     [['yesNo'], (_, { before }) => before && { tag: 'soft' }],
-    [['verb.issue'], (verb) => ({ ...verb, isSent: clues.some((it) => is(it, 'soft.sent')) })],
+
     [['about', 'unknown name', 'unknown?', 'unknown?'], (_, ...words) => isSearch && text(...words)],
   ]);
 }
 
+// A dash between two times makes a range: "Jan-Mar".
+const withDashes = (clues, { question, tokens }) =>
+  clues.flatMap((clue, at) => {
+    const joinsTimes = [clues[at - 1], clue].every((it) => is(it, 'month quarter period'));
+    const between = joinsTimes && question.slice(tokens[clues[at - 1].last].end, tokens[clue.first].start).trim();
+    return between === '-' || between === '–' ? [{ ...clue, tag: 'to' }, clue] : [clue];
+  });
+
 async function cluesIn(tokens, lexicon, base) {
   const setting = { ...base, tokens, language: lexicon.language };
   const numbered = withDocuments(withNumbers(cluesOf(lexicon, tokens), setting), setting);
-  const timed = withPeriods(withThresholds(await withDates(numbered, setting), setting), setting);
+  const timed = withPeriods(withThresholds(withDashes(await withDates(numbered, setting), setting), setting), setting);
   return withLooseEnds(timed, setting).map(({ inYear: _inYear, ...clue }) => ({
     ...clue,
     typed: base.question.slice(tokens[clue.first].start, tokens[clue.last].end),

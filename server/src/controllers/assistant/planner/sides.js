@@ -17,7 +17,7 @@ function sideByVerb(clues, partyKind) {
   if (verb) {
     const we = weAct(clues, verb);
     if (we) return 'purchases';
-    if (clues.has('us')) return 'sales';
+    if (clues.has('us') || (we === false && partyKind !== 'supplier')) return 'sales';
     const isOurs = is(verb, 'verb.spend verb.buy') && we === undefined && partyKind !== 'customer';
     return isOurs && !clues.has('noun.clients') ? 'purchases' : undefined;
   }

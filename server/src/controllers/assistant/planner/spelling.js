@@ -48,6 +48,8 @@ function unlikeliness(typed, meant) {
   return isClose && meant.length >= SHORTEST_FOR_TWO_SLIPS ? SLIPS.length : Infinity;
 }
 
+export const isSlipOf = (typed, meant) => unlikeliness(typed, meant) < Infinity;
+
 function runTogether(lexicon, typed) {
   for (let at = 2; at <= typed.length - 2; at += 1) {
     const parts = [typed.slice(0, at), typed.slice(at)];
@@ -58,11 +60,13 @@ function runTogether(lexicon, typed) {
 }
 
 // The words of the vocabulary that a mistyped word stands for, or null when that is not clear.
-export function correctionOf(lexicon, typed) {
+export function correctionOf(lexicon, typed, next) {
   if (lexicon.words.has(typed)) return null;
   const near = [...lexicon.words].map((word) => [word, unlikeliness(typed, word)]).filter(([, it]) => it < Infinity);
   const least = Math.min(...near.map(([, it]) => it));
   const best = near.filter(([, it]) => it === least).map(([word]) => word);
+  const leadingOn = best.filter((word) => lexicon.phrases.get(`${word} ${next}`)?.tags.length);
+  if (leadingOn.length === 1) return leadingOn;
   const joined = least >= SLIPS.length && runTogether(lexicon, typed);
   if (joined) return joined;
   const meaningful = best.filter((word) => lexicon.phrases.has(word) && !isFiller(lexicon, word));

@@ -100,7 +100,12 @@ export function plansOf(list, setting) {
       const made = parts.map((part) => compose(part, setting));
       const plans = made.map(({ plan }) => plan);
       if (made.every(({ plan, leftover }) => plan && leftover.length === 0)) {
-        return { plans, varies, joined: compares ? 'compared' : areApart(plans, varies) ? 'added' : 'listed' };
+        return {
+          plans,
+          varies,
+          asksDifference: list.some((clue) => is(clue, 'soft.difference')),
+          joined: compares ? 'compared' : areApart(plans, varies) ? 'added' : 'listed',
+        };
       }
     }
   }

@@ -47,8 +47,7 @@ function add(plan, subject, name, isNegated) {
 
 function isExistence(clues, plan, verb) {
   if (!is(verb, `${EXISTENCE} ${ALSO_EXISTENCE[plan.subject] ?? ''}`) || clues.negationOf(verb)) return false;
-  const isSentStatus = is(verb, 'verb.issue') && verb.isSent && isAdjective(clues, verb) && !clues.has('period');
-  return !isSentStatus && !(plan.subject === 'invoices' && is(verb, 'verb.collect'));
+  return !(plan.subject === 'invoices' && is(verb, 'verb.collect'));
 }
 
 export function readStates(clues, plan, subject) {

@@ -12,7 +12,7 @@ const UNDATED = 'is.resolved is.closed is.done is.handled is.void is.archived is
 const DATES_OF_CUE = [
   ['is.due is.overdue is.expiring is.expired', ['due', 'expires']],
   ['verb.pay verb.collect is.paidLate is.paidOnTime', ['paid']],
-  ['is.accepted is.declined is.won is.lost', ['answered']],
+  ['is.accepted is.declined is.won is.lost is.closed', ['answered']],
   [UNDATED, []],
   ['verb.issue verb.add verb.invoice verb.get verb.quote', []],
 ];
@@ -70,18 +70,29 @@ function readDays(clues, plan, subject, today, clue) {
 }
 
 function readPeriod(clues, plan, subject, today, clue) {
-  const { cue, date } = dateFor(clues, subject, clue);
+  const { cue, date } = plan.dueOnly ? { cue: { tag: 'is.due' }, date: 'due' } : dateFor(clues, subject, clue);
+  // The future holds due dates and plans, but no figures.
+  if (clue.isAhead && !subject.dates[date].looksAhead) return false;
   const isToday = clue.value.from === today && clue.value.to === today;
   const isBalance = plan.states.some((name) => ['unpaid', 'overdue'].includes(name)) && !is(cue, 'is.due verb');
   if (isToday && isBalance && !is(clues.before(clue), 'from')) return true;
   // What was owed on a past day is not what is still owed from then.
   if (isBalance && clues.has('tense.past') && clues.has('verb.owe')) return false;
-  if (is(cue, UNDATED) || plan.periods.some((period) => period.date === date)) return false;
+  if (
+    (is(cue, `${UNDATED} is.won is.lost`) && date !== 'answered') ||
+    plan.periods.some((period) => period.date === date)
+  )
+    return false;
   const { looksAhead } = subject.dates[date];
   const isFuture = looksAhead === true && !clues.has('tense.past') && !is(cue, 'is.overdue is.expired');
   // With a period, "due" and "expiring" only say which date is meant.
   plan.states = plan.states.flatMap(
-    (name) => ({ expiring: [clue.value.to < today ? 'expired' : 'awaiting'], due: [] })[name] ?? [name],
+    (name) =>
+      ({
+        expiring: [clue.value.to < today ? 'expired' : 'awaiting'],
+        due: [],
+        ...(clue.isAhead && 'unpaid' in subject.states && { overdue: ['unpaid'] }),
+      })[name] ?? [name],
   );
   // By month, the last six months are six whole bars.
   const { count, unit } = clue.rolling ?? {};
@@ -91,7 +102,8 @@ function readPeriod(clues, plan, subject, today, clue) {
 
 export function readTimes(clues, plan, subject, today) {
   const dateNames = Object.keys(subject.dates);
-  const isSnapshot = dateNames.length === 0 || (plan.subject === 'items' && !clues.has('verb.add is.new'));
+  // "Clients in March" could mean new ones or buying ones.
+  const isSnapshot = dateNames.length === 0 || (Boolean(subject.lists) && !clues.has('verb is.new'));
   for (const clue of clues.all('period days')) {
     const isToday = clue.value?.from === today && clue.value.to === today;
     const read = is(clue, 'days') ? readDays : readPeriod;

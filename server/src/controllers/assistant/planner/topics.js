@@ -40,7 +40,9 @@ function byLines(clues, side) {
   const tradesItems = clues.has(`${ITEM} of.qty`) && clues.has(TRADE);
   if (recordNounOf(clues) || !(asksWhat || ranksItems || tradesItems)) return null;
   const verb = clues.find('verb') ?? clues.find('noun.revenue');
-  const isCatalogue = clues.has('soft.offered') && clues.has('noun.items') && !clues.has('period rank name per by');
+  const isCatalogue =
+    (clues.has('soft.offered') && clues.has('noun.items') && !clues.has('period rank name per by')) ||
+    (clues.has('name.item') && is(clues.list.at(-1), 'for'));
   clues.takeAll(TRADE);
   if (isCatalogue) return null;
   return { subject: BY_SIDE.lines[side], anchor: verb, groupBy: asksWhat && !clues.has(ITEM) ? 'item' : undefined };
@@ -50,6 +52,10 @@ function byRecordNoun(clues, side) {
   const noun = recordNounOf(clues);
   if (!noun) return null;
   clues.use(noun);
+  if (clues.has('soft.orFigure') && !clues.has('rank ask.average ask.count is threshold')) {
+    clues.takeAll(TRADE);
+    return { subject: BY_SIDE.earned[side], anchor: noun };
+  }
   const name = nameOf(noun);
   const pay = clues.find('verb.pay verb.collect');
   const asksCash = pay && clues.has('ask.sum') && clues.precedes(pay, noun) && clues.after(pay) !== noun;
@@ -73,7 +79,9 @@ function figureOrRecords(clues, figure, anchor) {
     clues.all('is').some((clue) => !(nameOf(clue) in SUBJECTS[figure].states) && !is(clue, 'is.inactive')) ||
     (clues.has('ask.count') && !hasHead(clues)) ||
     (!isGrouped &&
-      (clues.has('rank threshold') || asksOneRecord(clues) || (clues.has('ask.average') && is(anchor, 'verb.pay'))));
+      (clues.has('rank.biggest rank.smallest rank.best rank.sorted threshold') ||
+        asksOneRecord(clues) ||
+        (clues.has('ask.average') && is(anchor, 'verb.pay'))));
   return { subject: (asksRecords && SUBJECTS[figure].records) || figure, anchor };
 }
 
@@ -93,6 +101,11 @@ function byVerb(clues, side) {
   const invoices = BY_SIDE.invoices[side];
   if (is(verb, 'verb.owe')) return { subject: invoices, anchor: verb };
   if (is(verb, 'verb.pay verb.collect')) {
+    if (clues.has('soft.fully') && hasHead(clues) && !clues.negationOf(verb)) {
+      return { subject: invoices, states: ['unpaid'], without: true, anchor: clues.use(verb) };
+    }
+    const isExpected = clues.has('future') || clues.all('period').some((it) => it.isAhead);
+    if (isExpected) return { subject: invoices, states: ['unpaid'], dueOnly: true, anchor: clues.use(verb) };
     const asksWhether = clues.has('yesNo') && clues.has('name.client') && !clues.has('period days rank');
     if (asksWhether) return { subject: invoices, states: ['unpaid'], anchor: clues.use(verb) };
     if (is(clues.negationOf(verb), 'not') || clues.has(OWING)) return invoices;
@@ -130,7 +143,7 @@ function byState(clues, side) {
     !clues.has('ask.sum of.balance')
   )
     return null;
-  return [BY_SIDE.invoices[side], 'proposals', 'items', BY_SIDE.payments[side], 'tickets', 'interactions'].find(
+  return [BY_SIDE.invoices[side], 'items', 'proposals', BY_SIDE.payments[side], 'tickets', 'interactions'].find(
     (subject) => subject in SUBJECTS && knows(subject),
   );
 }
@@ -140,7 +153,10 @@ function byMeasure(clues, side) {
     return (clues.take('noun.invoices'), clues.takeAll('verb.pay verb.get'), BY_SIDE.invoices[side]);
   if (clues.has('of.winRate')) return (clues.take('noun.proposals'), 'proposals');
   if (clues.has('group.age'))
-    return (clues.take('noun.invoices'), { subject: BY_SIDE.invoices[side], states: ['unpaid'] });
+    return (
+      clues.takeAll('noun.invoices noun.clients noun.suppliers'),
+      { subject: BY_SIDE.invoices[side], states: ['unpaid'] }
+    );
   return null;
 }
 
@@ -150,6 +166,7 @@ function byDirectory(clues, side) {
   if (clues.has('of.balance') && (hasHead(clues) || clues.has('name.client'))) return BY_SIDE.invoices[side];
   if (hasHead(clues) && clues.has('rank.best rank.biggest rank.most rank.smallest rank.worst'))
     return BY_SIDE.earned[side];
+  if (clues.has('name.client') && clues.take('of.worth')) return BY_SIDE.earned[side];
   const noun = clues.take(DIRECTORY_NOUNS);
   if (noun) return { subject: nameOf(noun), anchor: noun };
   if (clues.has('name.account of.balance soft.cash')) return 'accounts';

@@ -1,5 +1,5 @@
 import { is } from './clues.js';
-import { leansOnEarlier, merged } from './followUp.js';
+import { leansOnEarlier, merged, pointsAtOne } from './followUp.js';
 import { intentOf } from './intents.js';
 import { readQuestion, settingOf } from './read.js';
 import { plansOf } from './split.js';
@@ -47,18 +47,21 @@ function withSettledNames(clues, setting, depth = 0) {
 // A bare name, typed after a choice was offered, answers it.
 const answersChoice = (earlier, clues) => earlier.isChoice && clues.length === 1 && is(clues[0], 'name');
 
-// What a question asks for. `earlier` is the context that the last answer left: { clues, isChoice }.
+// What a question asks for. `earlier` is the context that the last answer left: { clues; isChoice, document }.
 export async function understand(ctx, { question, chosenIds = [] }, earlier) {
   const setting = { ...settingOf(ctx), chosenIds };
   const earlierPeriod = earlier?.clues.find((clue) => is(clue, 'period'))?.value;
   const meanings = (await readQuestion(ctx, question, earlierPeriod)).map((clues) => {
-    const isFollowUp = earlier && !clues.some((clue) => is(clue, 'do attention help document'));
+    if (earlier?.document && pointsAtOne(clues)) return withSettledNames([earlier.document, ...clues], setting);
+    const isFollowUp = earlier?.clues.length > 0 && !clues.some((clue) => is(clue, 'do attention help document'));
     if (isFollowUp && (leansOnEarlier(clues) || answersChoice(earlier, clues))) {
       return { ...withSettledNames(merged(earlier.clues, clues), setting), isFollowUp };
     }
     // With nothing before it, "they" stands for nobody.
     const dangling =
-      clues.find((clue) => is(clue, 'they')) && leansOnEarlier(clues) && clues.filter((it) => is(it, 'they'));
+      clues.some((clue) => is(clue, 'they soft.it')) &&
+      leansOnEarlier(clues) &&
+      clues.filter((it) => is(it, 'they soft.it'));
     const meaning = withSettledNames(clues, setting);
     return dangling && meaning.intent === 'query'
       ? { intent: 'unclear', leftover: dangling, clues, partial: meaning.plans[0] }

@@ -47,7 +47,7 @@ export function rowsOf(ctx, plan, source = SUBJECTS[plan.subject]) {
 
 function covers(source, plan) {
   const needsRows =
-    plan.states.length + plan.notStates.length > 0 ||
+    [...plan.states, ...plan.notStates].some((name) => !(name in source.states)) ||
     (plan.order?.by in SUBJECTS[plan.subject].dates && Boolean(plan.groupBy)) ||
     plan.order?.by === 'count' ||
     plan.thresholds.some((it) => !it.perGroup || it.measure === 'count') ||

@@ -130,7 +130,9 @@ export async function runOverTime(ctx, plan) {
   if (!plan.order) return outcomeOf(plan, buckets, buckets.slice(-MOST_ROWS));
   const rankOf = (bucket) => (byCount(plan) ? bucket.count : bucket.sum / (isAveraged(plan) ? bucket.count || 1 : 1));
   const sign = plan.order.direction === 'asc' ? 1 : -1;
-  const ranked = buckets.toSorted((a, b) => sign * (rankOf(a) - rankOf(b))).slice(0, limitFor(plan));
+  // A month that has only begun is not the worst.
+  const finished = buckets.filter(({ period }) => sign < 0 || period.to < ctx.today || buckets.length === 1);
+  const ranked = finished.toSorted((a, b) => sign * (rankOf(a) - rankOf(b))).slice(0, limitFor(plan));
   return outcomeOf(plan, buckets, withoutRunnersUp(plan, ranked, rankOf));
 }
 

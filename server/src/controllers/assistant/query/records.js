@@ -31,7 +31,7 @@ async function listed(ctx, plan, query, most = limitFor(plan)) {
   }));
 }
 
-export const totalsOf = (ctx, plan, query, source = SUBJECTS[plan.subject]) =>
+const totalsOf = (ctx, plan, query, source) =>
   query
     .select(sql`count(*)`.as('count'))
     .$if(Boolean(plan.measure), (it) =>
@@ -48,16 +48,14 @@ function recordsBehind(ctx, plan) {
 }
 
 // Sums and counts are taken over every match, however few rows are listed.
-export async function runRecords(ctx, plan, { query, totalsOnly } = {}) {
+export async function runRecords(ctx, plan, query) {
   const { isFigure } = SUBJECTS[plan.subject];
   const source = sourceFor(plan);
-  const totals = await totalsOf(ctx, plan, query ?? rowsOf(ctx, plan, source), source);
-  const outcome = { plan, sum: totals.sum, count: isFigure ? undefined : totals.count, divisor: totals.count };
-  if (totalsOnly || totals.count === 0) return { ...outcome, rows: [] };
-  return {
-    ...outcome,
-    rows: await (isFigure ? recordsBehind(ctx, plan) : listed(ctx, plan, query ?? rowsOf(ctx, plan))),
-  };
+  const [{ sum, count }, rows] = await Promise.all([
+    totalsOf(ctx, plan, query ?? rowsOf(ctx, plan, source), source),
+    isFigure ? recordsBehind(ctx, plan) : listed(ctx, plan, query ?? rowsOf(ctx, plan)),
+  ]);
+  return { plan, rows, sum, count: isFigure ? undefined : count, divisor: count };
 }
 
 // The clients or items that nothing in the plan matches.
@@ -68,5 +66,5 @@ export async function runWithout(ctx, plan) {
     .where(sql`${key} is not null`);
   const listing = planOf({ subject: subjectListing(plan), states: plan.listedStates ?? [] });
   const query = rowsOf(ctx, listing).where('id', 'not in', matched);
-  return { ...(await runRecords(ctx, listing, { query })), plan, listing };
+  return { ...(await runRecords(ctx, listing, query)), plan, listing };
 }

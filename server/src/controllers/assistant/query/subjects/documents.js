@@ -83,7 +83,7 @@ const invoicesOf = (type, area) =>
     },
     means: {
       ...{ open: 'unpaid', pending: 'unpaid', due: 'unpaid', active: 'unpaid', '!paid': 'unpaid' },
-      ...{ closed: 'paid', done: 'paid', '!overdue': 'notDue', '!due': 'notDue', '!sent': 'draft' },
+      ...{ expired: 'overdue', closed: 'paid', done: 'paid', '!overdue': 'notDue', '!due': 'notDue', '!sent': 'draft' },
     },
     listed: ['unpaid', 'overdue', 'paid', 'partiallyPaid', 'sent'],
   });
@@ -114,9 +114,23 @@ const proposals = documentsOf('proposal', 'proposals', {
     viewed: VIEWED,
   },
   means: {
-    ...{ open: 'awaiting', pending: 'awaiting', active: 'awaiting', '!handled': 'awaiting', '!expired': 'awaiting' },
-    ...{ won: 'accepted', lost: 'declined', overdue: 'expired', due: 'expiring', handled: 'answered' },
-    ...{ '!sent': 'draft', '!invoiced': 'toInvoice' },
+    ...{
+      open: 'awaiting',
+      unpaid: 'awaiting',
+      pending: 'awaiting',
+      active: 'awaiting',
+      '!handled': 'awaiting',
+      '!expired': 'awaiting',
+    },
+    ...{
+      won: 'accepted',
+      closed: 'accepted',
+      lost: 'declined',
+      overdue: 'expired',
+      due: 'expiring',
+      handled: 'answered',
+    },
+    ...{ '!sent': 'draft', '!invoiced': 'toInvoice', lowStock: 'expiring' },
   },
   listed: ['accepted', 'declined', 'sent'],
 });

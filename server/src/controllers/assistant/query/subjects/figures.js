@@ -46,7 +46,15 @@ const revenueOfClients = {
   refs: { client: 'id' },
 };
 
+const ITEM_KINDS = Object.fromEntries(
+  ['product', 'service'].map((kind) => {
+    const where = (ctx) => sql`"itemId" in ${ctx.db.selectFrom('items').select('id').where('kind', '=', kind)}`;
+    return [kind, { where, family: 'kind' }];
+  }),
+);
+
 const itemSales = {
+  states: ITEM_KINDS,
   from: (ctx, { periods: [period] }) => ctx.db.selectFromQuery(itemSalesBetween(ctx, period?.from, period?.to), 'sold'),
   measures: { net: money('amount'), qty: quantity(sql`qty / ${sql.lit(QTY_SCALE)}.0`) },
   readsPeriod: true,
@@ -63,12 +71,7 @@ const linesOf = (where) => ({
     tax: money(signed(sql`tax`)),
   },
   dates: { issued: day('issueDate') },
-  states: Object.fromEntries(
-    ['product', 'service'].map((kind) => {
-      const where = (ctx) => sql`"itemId" in ${ctx.db.selectFrom('items').select('id').where('kind', '=', kind)}`;
-      return [kind, { where, family: 'kind' }];
-    }),
-  ),
+  states: ITEM_KINDS,
   refs: { ...clientRefs('partyId'), item: 'itemId' },
   row: DOCUMENT_ROW,
 });

@@ -13,12 +13,20 @@ export const tickets = {
   states: {
     open: state(sql`status in (${sql.join(OPEN_TICKET_STATUSES)})`, { family: 'status' }),
     ...statesOf('status', ['pending'], { within: 'open' }),
+    waitingOnUs: state(sql`status = 'open'`, { family: 'status', within: 'open' }),
     ...statesOf('status', ['resolved', 'closed']),
     ...statesOf('priority', ['urgent', 'high', 'normal', 'low']),
     assigned: state(sql`"assigneeId" is not null`),
     mine: state((ctx) => sql`"assigneeId" = ${ctx.user.id}`),
   },
-  means: { unpaid: 'open', active: 'open', '!resolved': 'open', lowStock: 'low', done: 'resolved' },
+  means: {
+    '!handled': 'waitingOnUs',
+    unpaid: 'open',
+    active: 'open',
+    '!resolved': 'open',
+    lowStock: 'low',
+    done: 'resolved',
+  },
   refs: { ...clientRefs('clientId'), user: 'assigneeId', category: 'categoryId' },
   groups: {
     status: { column: 'status', label: statusName },
@@ -42,5 +50,5 @@ export const tickets = {
       ),
     }),
   },
-  seeAll: listWith('/tickets', { open: {} }),
+  seeAll: listWith('/tickets', { open: { open: true } }),
 };

@@ -77,6 +77,15 @@ export const PAYMENT_SUBJECTS = {
     areas: ['invoices'],
     row: rowOf('ledgerEntries', 'kind', 'ledger'),
   },
+  writeOffs: {
+    isFigure: true,
+    areas: ['invoices'],
+    from: (ctx) => ctx.db.selectFrom('ledgerEntries').where('side', '=', 'sales').where('kind', '=', 'writeOff'),
+    measures: { amount: money('credited') },
+    dates: { dated: day('date') },
+    refs: clientRefs('partyId'),
+    row: rowOf('ledgerEntries', 'kind', 'ledger'),
+  },
   accounts: {
     areas: ['banking'],
     from: (ctx) => ctx.db.selectFrom('bankAccounts'),

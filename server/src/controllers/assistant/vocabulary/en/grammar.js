@@ -1,17 +1,6 @@
 import { numbered } from '../numbered.js';
 
-const WE = '{we|i}';
-
 export const grammar = {
-  filler: `enough, bucket, range, dose, r, d u, da, ur, wanna, gimme, lemme, the, a, an, of, s, ve, re, m, ll, is, are, am, be, been, being, do, does, has, have, had, having, there, theres, here, any, all, some, anything, something, everything,
-    please, pls, plz, kindly, thanks [a lot], thank you, thx, cheers, hi, hello, hey, yo, good {morning|afternoon|evening}, dear, assistant, ok, okay, so, well, um, hmm, oh, sorry, great,
-    {show|tell|give|get|find|fetch|bring|pull|list} {me|us} [up], show, display, find [out], fetch, {pull|bring} up, view, see, check, search [for], look {at|for}, calculate, compute, work out, figure out, tell, provide,
-    {can|could|would|will} {you|u} [get|give], {can|could|may} ${WE} [get|have], {i|we} {want|need|would like|d like|wanna|wish} [to] [know|see|get], i d like, id like [to], {let|lets} [me|us|s] [know|see], do {you|we} know, i {wonder|was wondering|am wondering},
-    wondering, curious, remind me {of|about}, [a] quick question, question, quick, quickly, how {do|can} {i|we}, help me, you, u, your, if, whether, can, could, would, need, want, know, for {me|us},
-    {do|did|does} ${WE} [still|currently|even] have [got], {have|ve} ${WE} [still] got, ${WE} {have|ve} got, do ${WE} {carry|hold|keep|offer|stock}, {are|am} ${WE} {holding|carrying|sitting on}, exist, exists, sitting,
-    still, yet, already, really, actually, exactly, roughly, approximately, approx, again, also, too, as well, then, even, basically, like, {looks|look|looking} like, as, at, up, out, out there, into, via, using, across, among, during,
-    on {file|record|the books|our books|my books}, in [the|our|my] {system|app|books|database|crm}, whole, entire, full, different, distinct, unique, individual, single, existing, actual, marked [as], {with|in} [a|the] status [of], status is,
-    data, records, entries, numbers, stats, name(s), breakdown, level(s), size, ltd, inc, llc, gmbh, co, mr, mrs, ms, dr, it, its, how, currently at, {became|become|went|gone}, successful, successfully, right, together, in general`,
   we: 'we, i, weve, ive, im',
   us: 'us, me, {the|our|my} {company|business|firm}',
   our: 'our, my, ours',
@@ -22,7 +11,7 @@ export const grammar = {
   only: 'only, just, {filter|narrow|limit} [it|that] [down] [to|by]',
   that: 'that, thats',
   to: 'to, toward(s)',
-  from: 'from',
+  from: '[come|came|comes|coming] from',
   by: 'by, in terms of, based on, according to',
   for: 'for',
   in: 'in',
@@ -39,6 +28,7 @@ export const grammar = {
   'tense.past': 'did, was, were',
   future: 'will, going to, gonna',
   money: 'money, moneys, monies, dough',
+  'soft.it': 'it, that invoice, this invoice, this one',
   'soft.cash': 'cash',
   'soft.times': 'times',
   'soft.tag': 'tag, tags, tagged [as|with], labelled, labeled, named',
@@ -50,9 +40,11 @@ export const grammar = {
   'cmp.<': 'under, below, {less|fewer|smaller|lower|cheaper|newer} than, less then',
   'cmp.<=': 'at most, up to, {no|not} more than, [a] maximum of',
   'cmp.=': 'equal to, equals, {for|of} exactly',
+  'and cmp.>': 'and {more than|over|above}',
+  'and cmp.<': 'and {less than|under|below}',
   'old cmp.>': 'older {than|then}',
-  'orBeyond.>=': '+, plus, {or|and} {more|over|above|up|higher|greater|longer|older}',
-  'orBeyond.<=': '{or|and} {less|under|below|fewer|lower}',
+  'orBeyond.>=': '+, plus, or {more|over|above|higher|greater|longer|older}, and {up|more|higher}',
+  'orBeyond.<=': 'or {less|under|below|fewer|lower}',
   ...numbered(
     'count',
     1,
@@ -66,6 +58,6 @@ export const grammar = {
   'scale.1000000': 'million, mil',
   // Known words that the planner cannot honour. Listing them keeps them from being corrected into others.
   beyond: `why, forecast, predict, prediction, projected, projection, should, margin(s), markup, median, percent, percentage, %, ratio, budget, target, goal, rent, wage(s), salar(y/ies), payroll,
-    loan(s), interest, discount(s), fee(s), commission(s), weather, second, third, 2 nd, 3 rd, as {of|at}, at the end of, end of, after tax, recurring, repeat, written off, write offs, lease, rest, loss, tips, fuel, meals,
+    loan(s), interest, discount(s), fee(s), commission(s), weather, second, third, 2 nd, 3 rd, as {of|at}, at the end of, end of, after tax, recurring, repeat,  lease, rest, loss, tips, fuel, meals,
     weekend(s), holiday(s), sick, leave, likely, risk, churn, region(s), countr(y/ies), cit(y/ies), shipping, shipped, delivered, disputed, duplicate(s), reminder(s), minus, balance sheet, gross {profit|margin}`,
 };

@@ -2,11 +2,13 @@ const PARTY = '{client|customer}';
 
 // What can be asked about, the states that it can be in, and what can be measured.
 export const things = {
-  'noun.invoices': 'invoice(s), inv(s), order(s), sale(), billing document(s)',
+  'noun.invoices': 'invoice(s), inv(s), order(s)',
+  'noun.invoices soft.orFigure': 'sale()',
+  'noun.invoices side.purchases soft.orFigure': 'purchase(), expense()',
   'noun.invoices side.sales': '{sales|sale|outgoing} {invoice|bill}(s), sales order(s)',
   'noun.invoices side.usuallyPurchases': 'bill(s)',
   'noun.invoices side.purchases':
-    '{purchase|purchases|purchasing|incoming|expense|payable} {invoice|bill}(s), purchase(), expense(), purchase order(s)',
+    '{purchase|purchases|purchasing|incoming|expense|payable} {invoice|bill}(s), purchase order(s)',
   'noun.proposals': 'proposal(s), quote(s), quotation(s), estimate(s), offer(s), bid(s), deal(s), tender(s)',
   'noun.proposals is.open': '[sales|proposal|proposals|quote] pipeline, opportunit(y/ies)',
   'noun.returns':
@@ -19,22 +21,25 @@ export const things = {
   'noun.payments side.purchases': '{outgoing|outbound} payment(s), payout(s), payments out, disbursement(s)',
   'noun.payments is.cash': 'cash {payment|receipt}(s)',
   'noun.payments is.bank': 'bank [transfer] payment(s)',
+  'noun.writeOffs': '{write|wrote|written} off, write offs, writeoff(s), bad debt(s)',
   'noun.refunds': 'refund(s), refunded, {paid|pay|gave|give|given} back',
   'noun.transfers':
     '[bank|money|account] transfer(s), {transfers|transferred|moved|move|transfer} between [our|my|the] [bank] accounts, transferred',
-  'noun.accounts': `[bank] account(s), bank(s), cash {on hand|in hand|position|balance|available}, available {cash|funds},
+  'noun.accounts soft.orClient': 'account(s)',
+  'noun.accounts': `bank account(s), bank(s), cash {on hand|in hand|position|balance|available}, available {cash|funds},
     {money|cash} {do|have} {we|i} [still|currently] {have|got}, {money|cash} {we|i} {have|got}, funds, liquidity`,
   'noun.clients': `${PARTY}(s), cust(s), buyer(s), compan(y/ies), businesses, contact(s), people, purchaser(s), payer(s),
     ${PARTY} {base|list}`,
-  'noun.clients verb.owe': 'debtor(s)',
+  'noun.clients soft': '{client|customer|company}() {called|named}',
+  'noun.clients verb.owe': '[trade] debtor(s)',
   'noun.clients verb.spend': 'spender(s)',
   'noun.suppliers': 'supplier(s), vendor(s), provider(s), subcontractor(s)',
-  'noun.suppliers verb.owe': 'creditor(s)',
+  'noun.suppliers verb.owe': '[trade] creditor(s)',
   'noun.items':
-    'item(s), sku(s), article(s), {product|products} {and|or|&} {service|services}, catalog, catalogue, thing(s), stuff, price list',
+    'item(s), sku(s), article(s), {product|products} {and|or|&} {service|services}, catalog, catalogue,  price list',
   'noun.items is.product': 'product(s), goods, merchandise, physical product(s)',
   'noun.items is.service': 'service(s)',
-  'noun.stock': 'stock(s), inventory, {stock|inventory} {level|count|status|position}(s)',
+  'noun.stock': 'stock(s), stk, inventory, {stock|inventory} {level|count|status|position}(s)',
   'noun.warehouses': 'warehouse(s), location(s), depot(s), store room(s), storeroom(s)',
   'noun.inquiries': 'inquir(y/ies), enquir(y/ies), lead(s), request(s), prospect(s), queries',
   'noun.interactions':
@@ -46,10 +51,10 @@ export const things = {
   'noun.interactions is.promise':
     '[payment] promise(s), {promise|promises|promised} to pay, promised [payment|payments]',
   'noun.interactions is.brokenPromise': 'broken [payment] promise(s), {broke|broken} {a|their} promise [to pay]',
-  'noun.followUps': `follow up(s), followup(s), call back(s), callback(s), task(s), todo(s), to dos, chase up(s),
+  'noun.followUps': `follow up(s), followup(s), call back(s), callback(s), task(s), todo(s), to dos, chase up(s), following up, followed up,
     [need|have] to {call|follow up|contact|call back|get back to}, should {i|we} {call|follow up|contact|call back}`,
   'noun.tickets':
-    '[support|helpdesk|help desk] ticket(s), {support|helpdesk} {request|case|issue}(s), helpdesk, help desk, complaint(s)',
+    '[support|helpdesk|help desk] ticket(s), {support|helpdesk} {request|case|issue}(s), helpdesk, help desk, complaint(s), issues, cases',
   'noun.employees': `employee(s), staff [member](s), worker(s), team [member](s), colleague(s), personnel, workforce,
     people {work|working} {here|for us|for me}, people {do|did} {we|i} employ, people on the team, works {here|for us|for me}`,
   'noun.employees ask.count': 'headcount, head count',
@@ -58,7 +63,7 @@ export const things = {
   'noun.revenue': `revenue(s), rev, revs, sales, turnover, income, earnings, takings, billings, top line, gross {sales|revenue},
     sales {revenue|figure|figures|numbers|volume|performance}, lifetime value, business {did|have|has|do} [we|i] {do|done}`,
   'noun.expenses':
-    'expenses, expenditure(s), spending(s), purchases, purchasing, outgoings, outlay(s), costs, overheads',
+    'expenses, exp, exps, expenditure(s), spending(s), purchases, purchasing, outgoings, outlay(s), costs, overheads',
   'noun.profit': `[net] profit(s), net {income|earnings|result}, bottom line, p & l, pnl, profit {and|&} loss, profitable, profitability,
     {revenue|sales|income} {minus|less|after|net of} {expenses|costs|purchases}`,
   'noun.cashFlow': '[net] {cash flow|cashflow}',
@@ -66,7 +71,8 @@ export const things = {
   'is.unpaid': `unpaid, outstanding, unsettled, uncollected, owing, {awaiting|pending|missing} payment, {waiting|wait} {for|on} {payment|payments|money},
     {waiting|yet|still|left|remaining|need|needs|have} to {be paid|be collected|get paid|collect}, to be {paid|collected}, to collect,
     {unpaid|outstanding} {and|or} {partially|partly|part} paid, unpaid or overdue, not [yet] {fully|completely} paid, not paid in full, needs paying, need paying`,
-  'is.unpaid side.sales': '[account|accounts] receivable(s), ar, a r, {are|am} {we|i} [still] waiting {on|for}',
+  'is.unpaid side.sales':
+    '[still|left|yet] to receive, [account|accounts] receivable(s), ar, a r, {are|am} {we|i} [still] waiting {on|for}',
   'is.unpaid side.purchases':
     '[account|accounts] payables, {account|accounts|total|amount} payable, ap, a p, {our|my} [total] debt(s), liabilities',
   'is.unpaid group.age':
@@ -74,16 +80,18 @@ export const things = {
   'is.overdue': `overdue, over due, late, far behind, {past|passed|beyond|after} [the|their|its] due [date|dates], pastdue, [in] arrears, delinquent, delayed,
     behind [on|with|in] [their] [payment|payments|paying], late {paying|to pay|in paying|with payment|with payments|on payment|on payments},
     {need|needs|should|have|must} [i|we] [to|be] {chase|chasing|chased|remind} [up] [for payment|for money], to chase, missed [the|their] due date`,
-  'is.due': `due, due date(s), {fall|falls|falling|fell|come|comes|coming|become|becomes|became} due, payable, due {for payment|to be paid},
+  'is.due': `due, due date(s), {fall|falls|falling|fell|come|comes|coming|become|becomes|became} due, due {for payment|to be paid},
     {expect|expecting|expected} [to] [be paid|get paid|receive|collect|come in|get], should {come|be coming} in`,
+  'is.due side.usuallyPurchases': 'payable',
   'is.notDue': 'within [their|the] [payment] terms, undue',
   'is.partiallyPaid':
     '{partially|partly|part|half|partial} paid, paid {partially|partly|in part}, [a] partial payment(s), part payment(s)',
   'is.paidLate': '{paid|pay|pays|settled} [us|me] late, late paid, paid {after|past} [the|their] due date',
   'is.paidOnTime': '{paid|pay|pays|settled} [us|me] {on time|early or on time}',
-  'noun.clients is.overdue': '{late|overdue|bad} payer(s)',
+  'noun.clients is.overdue': '{late|overdue|bad|worst} payer(s)',
   'is.draft':
     'draft(s), drafted, unsent, unissued, in draft, {waiting|need|needs|yet|still|ready} to be sent, {need|have|yet} to send',
+  'is.sent': 'status [of|is] sent, sent status, marked [as] sent',
   'is.void': 'void, voided, cancelled, canceled, annulled',
   'is.accepted': 'accepted, accept, approved, approve, signed, agreed, confirmed, said yes [to]',
   'is.declined': 'declined, decline, rejected, reject, refused, {turned|turn} down, denied, said no [to]',
@@ -92,7 +100,7 @@ export const things = {
   'is.expired': 'expired, lapsed, {ran|run} out of time, past [the|their] {expiry|expiration} [date], out of date',
   'is.expiring':
     'expire, expires, expiring, {about|due|set|going} to expire, {close to|near|nearing} {expiry|expiring|expiration}, expiry [date]',
-  'is.viewed': 'viewed, {seen|opened|read} by [the] {client|customer}, looked at',
+  'is.viewed': 'viewed, seen, {seen|opened|read} by [the] {client|customer}, looked at',
   'not is.viewed': 'unviewed, unopened, unseen',
   'is.toInvoice': `{ready|need|needs|waiting|yet|still|have} to {invoice|bill|be invoiced|be billed|be converted|convert}, uninvoiced, unbilled,
     {need|needs} {invoicing|billing}, to {be invoiced|invoice}, unconverted`,
@@ -102,11 +110,11 @@ export const things = {
     'open, open {and|or} pending, unresolved, live, ongoing, in progress, unfinished, incomplete, unclosed, in play, on the table, still out [there]',
   'is.active': 'active',
   'is.pending': `pending, waiting, awaiting, undecided, on hold, {waiting|awaiting|pending} [for|on] [a|an|the|their|our|my]
-    [client|customer|client s|customer s] {answer|reply|response|decision|approval|acceptance|signature}, waiting to hear [back] [on|about],
+    [client|customer|client s|customer s] {answer|reply|response|decision|approval|acceptance|signature}, out for {signature|approval}, waiting to hear [back] [on|about],
     {waiting|awaiting} [for|on] [the] {client|customer}, waiting to be {accepted|approved|signed}`,
-  'not is.handled': `unhandled, unanswered, unread, unprocessed, {need|needs|needing|require} [a|an] {reply|response|answer|handling|answering},
+  'not is.handled': `waiting {on|for} {us|me}, unhandled, unanswered, unread, unprocessed, {need|needs|needing|require} [a|an] {reply|response|answer|handling|answering},
     {need|have|waiting|yet} to [be] {answer|answered|handle|handled|reply to|respond to}, {no|without} [a|an] {reply|response|answer}`,
-  'is.handled': '{handled|answered|replied|responded|processed} [to], dealt with, handle, heard back [on|about]',
+  'is.handled': '{handled|answered|replied|responded|processed} [to], dealt with, handle, {hear|heard} back [on|about]',
   'is.closed': 'closed, close',
   'is.resolved': 'resolved, solved, fixed, resolve, solve',
   'is.done': 'done, completed, complete, finished',
@@ -117,7 +125,7 @@ export const things = {
   'is.cash': '{in|by|with|via|as} cash',
   'is.bank': '{by|via|through|with} {bank|bank transfer|bank transfers|transfer|wire}',
   'is.bankDebit': '{bank|direct} debit(s)',
-  'is.lowStock': `low, {low|short} {on|in|of} {stock|inventory}, low {stock|inventory} [level|levels|alert|alerts|warning], {running|run|runs|getting} {low|short} [on|of] [stock],
+  'is.lowStock': `low, finishing, low stk, {low|short} {on|in|of} {stock|inventory}, low {stock|inventory} [level|levels|alert|alerts|warning], {running|run|runs|getting} {low|short} [on|of] [stock],
     {running|about to run|nearly|almost} out [of] [stock], [need|needs|have|due] to [be] {reorder|reordered|re order|restock|restocked|order|ordered|replenish} [more of],
     reorder [list], restock, {need|needs|needing|for} [a] {reorder|reordering|re ordering|restock|restocking|ordering|replenishing}, short {on|of}, understocked,
     should [i|we|be] {reorder|reordered|re order|restock|restocked|order|buy} [more of], [at|at or] {below|under|at} [the|their|its] {reorder|re order|minimum|min} [stock] [level|levels|point|threshold]`,
@@ -153,7 +161,7 @@ export const things = {
   'of.cost': '{unit|purchase|buying|our|my} cost, {cost|purchase|buying} price(s), {cost|costs} {us|me}',
   'of.worth': 'worth, value, valuation, valued, tied up',
   'of.balance': '[account|remaining] balance(s), bal, remaining, remains, remain, left [over|to go]',
-  'of.credit': '[unused|available|store] credit [balance|balances], in credit, overpaid',
+  'of.credit': '[unused|unallocated|unapplied|available|store] credit [balance|balances], in credit, overpaid',
   'of.reorderLevel': '{reorder|re order|minimum stock} {level|point}(s)',
   'of.hours': 'hour(s), hrs',
   'of.often': 'often, frequently, frequent',

@@ -1,0 +1,41 @@
+const WE = '{we|i}';
+
+// Words that change no answer. One that might must never be listed here.
+export const filler = {
+  filler: [
+    // Grammar
+    'the, a, an, of, s, ve, re, m, ll, is, are, am, be, been, being, do, does, has, have, had, having, its, how, as, at',
+    'there, theres, here, any, all, some, anything, something, everything, up, out, into, via, using, across, among',
+    'during, throughout, if, whether, can, could, would, might, you, your, both, either, such, own, per se',
+    'r, u, ur, da, dose, d u, abt, pls, plz, thx, ty, gimme, lemme, wanna, gotta',
+    // Politeness
+    'please, kindly, thanks [a lot|so much|in advance], thank you [very much], cheers, sorry, excuse me, dear, assistant',
+    '{hi|hello|hey} [there], hiya, yo, good {morning|afternoon|evening}, morning, mate, buddy, ok, okay, alright, so',
+    'well, um, uh, hmm, oh, great, cool, nice, asap, [a] quick question, question, [real] quick, quickly, by the way, btw',
+    // Ways of asking
+    '{show|tell|give|get|find|fetch|bring|pull|list|grab} {me|us} [up], show, display, find [out], fetch, grab, dig up',
+    '{pull|bring} up, pull, view, see, check, confirm, search [for], look {at|for|into}, calculate, compute, work out',
+    'figure out, tell, provide, share, identify, review, print, run, break down, breakdown, go {over|through}, walk me through',
+    '{can|could|would|will} {you|u} [get|give], {can|could|may} {we|i} [get|have], {would|do} you mind [telling|showing] [me]',
+    `${WE} [just] {want|wanted|need|needed|would like|d like|would love|d love|wanna|wish} [to] [know|see|get|have], id like [to]`,
+    '{let|lets} [me|us|s] [know|see], do {you|we} [happen to] know, i {wonder|was wondering|am wondering|m wondering|forgot|forget}',
+    '[i m|im|i am] {curious|trying to find|looking for}, wondering, out of {curiosity|interest}, any idea, help me, need, needs, want, know',
+    'remind me [again] {of|about}, is it possible to, {are you|be} able to, how {do|can} {i|we}, for {me|us}, can i ask',
+    'just {show|tell|give|list|want|need|wondering|curious|checking} [me|to], i {have|got} a question',
+    // Having and being
+    `{do|did|does} ${WE} [still|currently|even|actually] have [got], {have|ve} ${WE} [still] got, ${WE} {have|ve} got`,
+    `do ${WE} {carry|hold|keep|offer|stock|use}, {are|am} ${WE} {holding|carrying|sitting on|looking at|at}, exist, exists`,
+    'sitting, sit, sits, stand, stands, standing, lying, held, holding, holds, carrying, stored, kept, located, showing, shows, listed',
+    'appear, appears, seem, seems, became, become, went, gone, {looks|look|looking} like, like, looking, out there, marked [as], flagged [as]',
+    '{belonging|belong|belongs|relating|linked|attached|addressed} to, associated with, involving, in the name of',
+    'on {file|record|the books|our books|my books}, in [the|our|my] {system|app|books|database|crm|catalog|catalogue|records|workspace}',
+    // Emphasis
+    'still, yet, already, really, actually, exactly, exact, precisely, roughly, approximately, approx, ballpark, again, also',
+    'too, as well, then, even, basically, anyway, anymore, right, together, in general, enough, successful, successfully',
+    'whole, entire, full, complete list [of], different, distinct, unique, individual, single, existing, actual, various, separate',
+    // Nouns that add nothing
+    'thing(s), stuff, data, records, entries, numbers, stats, results, name(s), level(s), size, bucket, range, period, table, situation',
+    '{with|in} [a|the] status [of], status is, {net of|after|less} {returns|credit notes|credits}, {sort|kind} of',
+    'ltd, limited, inc, llc, plc, corp, gmbh, co, mr, mrs, ms, dr',
+  ].join(),
+};
