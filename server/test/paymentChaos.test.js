@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { LEDGER_KINDS } from '#domain/ledger.js';
 import { sumOf } from '#domain/money.js';
 import { verify } from '#server/verify/verify.js';
 import { chanceFrom } from '../demo/chance.js';
@@ -109,6 +110,7 @@ for (let run = 1; run <= RUNS; run += 1) {
     const entries = await server.db.selectFrom('ledgerEntries').selectAll().where('partyId', '=', partyId).execute();
     const applied = sumOf(invoices, 'paidAmount') + sumOf(invoices, 'creditedAmount');
     assert.ok(entries.length > 10, 'the run moved money');
+    assert.ok(entries.every(({ kind }) => LEDGER_KINDS.includes(kind)));
     assert.equal(applied + credit + sumOf(entries, 'unrecovered'), held + books.cash);
     assert.deepEqual(await verify(server.app.services.database), []);
   });

@@ -22,7 +22,9 @@ export function AccountListScreen() {
       actions={<IconButton icon="swap-horizontal-outline" label={t('transfers')} href="/bank-transfers" />}
       create={can('banking', 'create') && { label: t('newAccount'), onPress: adding.show }}
       empty={{ icon: 'business-outline', title: t('noAccounts'), message: t('noAccountsHelp') }}
-      renderItem={({ id, name, balance }) => <ListRow icon="business-outline" title={name} amount={balance} href={`/bank-accounts/${id}`} />}
+      renderItem={({ id, name, balance }) => (
+        <ListRow icon="business-outline" title={name} amount={balance} href={`/bank-accounts/${id}`} />
+      )}
     >
       <AccountSheet {...adding.props} />
     </ListScreen>

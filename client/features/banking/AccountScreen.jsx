@@ -1,7 +1,21 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionSheet, Amount, Badge, Card, confirm, goBack, IconButton, KeyValue, ListRow, ListScreen, QueryScreen, Text, useSheet } from '@/components';
+import {
+  ActionSheet,
+  Amount,
+  Badge,
+  Card,
+  confirm,
+  goBack,
+  IconButton,
+  KeyValue,
+  ListRow,
+  ListScreen,
+  QueryScreen,
+  Text,
+  useSheet,
+} from '@/components';
 import { useCan, useFormat } from '@/store';
 import { useAccount, useDeleteAccount, useMovements, useSaveAccount } from './queries';
 import { AccountSheet, TransferSheet } from './sheets';
@@ -43,14 +57,29 @@ function Detail({ account }) {
   const { id, name, archived, version } = account;
 
   async function askToDelete() {
-    const question = { title: t('deleteAccount', { name }), message: t('deleteAccountHelp'), confirmLabel: t('delete') };
+    const question = {
+      title: t('deleteAccount', { name }),
+      message: t('deleteAccountHelp'),
+      confirmLabel: t('delete'),
+    };
     if (await confirm({ ...question, danger: true, onConfirm: () => remove.run(id) })) goBack('/bank-accounts');
   }
   const actions = [
-    !archived && can('banking', 'create') && { icon: 'swap-horizontal-outline', label: t('newTransfer'), onPress: transferring.show },
+    !archived &&
+      can('banking', 'create') && {
+        icon: 'swap-horizontal-outline',
+        label: t('newTransfer'),
+        onPress: transferring.show,
+      },
     can('banking', 'edit') && { icon: 'create-outline', label: t('edit'), onPress: editing.show },
-    archived && can('banking', 'edit') && { icon: 'refresh-outline', label: t('restore'), onPress: () => save.run({ id, version, archived: false }) },
-    !archived && can('banking', 'delete') && { icon: 'trash-outline', label: t('delete'), danger: true, onPress: askToDelete },
+    archived &&
+      can('banking', 'edit') && {
+        icon: 'refresh-outline',
+        label: t('restore'),
+        onPress: () => save.run({ id, version, archived: false }),
+      },
+    !archived &&
+      can('banking', 'delete') && { icon: 'trash-outline', label: t('delete'), danger: true, onPress: askToDelete },
   ].filter(Boolean);
 
   return (
@@ -60,7 +89,9 @@ function Detail({ account }) {
       back="/bank-accounts"
       query={useMovements(id)}
       header={<Balance account={account} />}
-      actions={actions.length ? <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} /> : null}
+      actions={
+        actions.length ? <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} /> : null
+      }
       empty={{ icon: 'swap-vertical-outline', title: t('noMovements'), message: t('noMovementsHelp') }}
       renderItem={(movement) => <Movement movement={movement} />}
     >

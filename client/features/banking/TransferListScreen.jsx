@@ -6,7 +6,13 @@ import { TransferSheet } from './sheets';
 
 export function TransferListScreen() {
   const { t } = useTranslation('banking');
-  const [can, adding, { search, q }, { date, money }, remove] = [useCan(), useSheet(), useSearch(), useFormat(), useDeleteTransfer()];
+  const [can, adding, { search, q }, { date, money }, remove] = [
+    useCan(),
+    useSheet(),
+    useSearch(),
+    useFormat(),
+    useDeleteTransfer(),
+  ];
   const askToDelete = ({ id, amount }) =>
     confirm({
       title: t('deleteTransfer', { amount: money(amount) }),
@@ -29,7 +35,17 @@ export function TransferListScreen() {
           detail={transfer.note}
           amount={transfer.amount}
           badge={date(transfer.date)}
-          trailing={can('banking', 'delete') ? <IconButton writes icon="trash-outline" tone="muted" label={t('delete')} onPress={() => askToDelete(transfer)} /> : null}
+          trailing={
+            can('banking', 'delete') ? (
+              <IconButton
+                writes
+                icon="trash-outline"
+                tone="muted"
+                label={t('delete')}
+                onPress={() => askToDelete(transfer)}
+              />
+            ) : null
+          }
         />
       )}
     >

@@ -26,9 +26,17 @@ export function ApplyCreditSheet({ partyId, side = 'sales', onClose }) {
   );
   return (
     <Sheet title={t('credit.apply')} onClose={onClose}>
-      {credit && invoices.data?.items.length ? <Text>{t('credit.chooseInvoice', { amount: money(credit) })}</Text> : null}
+      {credit && invoices.data?.items.length ? (
+        <Text>{t('credit.chooseInvoice', { amount: money(credit) })}</Text>
+      ) : null}
       <QueryState query={invoices}>
-        {({ items }) => (items.length ? items.map(rowOf) : <EmptyState icon="wallet-outline" title={t('nothingUnpaid')} message={t('credit.waits')} />)}
+        {({ items }) =>
+          items.length ? (
+            items.map(rowOf)
+          ) : (
+            <EmptyState icon="wallet-outline" title={t('nothingUnpaid')} message={t('credit.waits')} />
+          )
+        }
       </QueryState>
     </Sheet>
   );

@@ -11,7 +11,8 @@ export function PaymentLinkSheet({ invoice, amount, providers, onClose }) {
   const create = async (provider) => setUrl((await act.run(invoice.id, 'payment-link', { provider })).url);
 
   function step() {
-    if (providers.length === 0) return ['link.connectFirst', <Button key="connect" title={t('connections.title')} href="/settings/payments" />];
+    if (providers.length === 0)
+      return ['link.connectFirst', <Button key="connect" title={t('connections.title')} href="/settings/payments" />];
     if (!url) {
       const buttonFor = (provider, index) => (
         <Button

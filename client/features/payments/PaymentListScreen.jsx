@@ -2,13 +2,28 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PAYMENT_METHODS } from '#domain/schemas/payments.js';
-import { Button, DateInput, IconButton, ListScreen, PickerInput, SelectInput, Sheet, useSearch, useSheet } from '@/components';
+import {
+  Button,
+  DateInput,
+  IconButton,
+  ListScreen,
+  PickerInput,
+  SelectInput,
+  Sheet,
+  useSearch,
+  useSheet,
+} from '@/components';
 import { useParties, useParty } from '@/features/documents/queries';
 import { useCan } from '@/store';
 import { usePayments } from './queries';
 import { PaymentRow } from './rows';
 
-const VIEWS = { sales: { side: 'sales' }, purchases: { side: 'purchases' }, pending: { status: 'pending' }, failed: { status: 'failed' } };
+const VIEWS = {
+  sales: { side: 'sales' },
+  purchases: { side: 'purchases' },
+  pending: { status: 'pending' },
+  failed: { status: 'failed' },
+};
 
 function FilterSheet({ filters, onChange, partyName, ...sheet }) {
   const { t } = useTranslation('payments');
@@ -17,7 +32,10 @@ function FilterSheet({ filters, onChange, partyName, ...sheet }) {
     value: filters[name] ?? null,
     onChange: (value) => onChange({ ...filters, [name]: value }),
   });
-  const methods = [{ value: null, label: t('all') }, ...PAYMENT_METHODS.map((value) => ({ value, label: t(`terms:method.${value}`) }))];
+  const methods = [
+    { value: null, label: t('all') },
+    ...PAYMENT_METHODS.map((value) => ({ value, label: t(`terms:method.${value}`) })),
+  ];
   const footer = (
     <>
       <Button title={t('done')} onPress={sheet.onClose} />
@@ -58,7 +76,9 @@ export function PaymentListScreen() {
       search={search}
       pills={{ options, value: view, onChange: setView }}
       filtered={Boolean(q || view || filterCount)}
-      actions={<IconButton icon="options-outline" label={t('filters.title')} count={filterCount} onPress={sheet.show} />}
+      actions={
+        <IconButton icon="options-outline" label={t('filters.title')} count={filterCount} onPress={sheet.show} />
+      }
       create={(can('invoices', 'edit') || can('purchases', 'edit')) && { label: t('record.title'), href }}
       empty={{ icon: 'cash-outline', title: t('empty') }}
       renderItem={(payment) => <PaymentRow payment={payment} />}

@@ -3,7 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { email, object } from '#domain/schemas/fields.js';
-import { Amount, Card, confirm, Divider, FormSheet, KeyValue, MenuGroup, MenuRow, Notice, QueryScreen, Screen, Section, Text, TextField, useSheet } from '@/components';
+import {
+  Amount,
+  Card,
+  confirm,
+  Divider,
+  FormSheet,
+  KeyValue,
+  MenuGroup,
+  MenuRow,
+  Notice,
+  QueryScreen,
+  Screen,
+  Section,
+  Text,
+  TextField,
+  useSheet,
+} from '@/components';
 import { toast, useCan, useFormat } from '@/store';
 import { refreshAll, usePayment, usePaymentAction, usePaymentOptions } from './queries';
 import { PaymentRefundSheet } from './refundSheets';
@@ -27,7 +43,12 @@ function Facts({ payment, bankAccounts }) {
       <Divider />
       <View>
         <KeyValue label={t(`party.${payment.side}`)} value={payment.partyName} {...partyLink} />
-        <KeyValue label={t('terms:type.salesInvoice')} value={payment.number} tone="accent" href={`/documents/${payment.documentId}`} />
+        <KeyValue
+          label={t('terms:type.salesInvoice')}
+          value={payment.number}
+          tone="accent"
+          href={`/documents/${payment.documentId}`}
+        />
         <KeyValue label={t('method')} value={methodName(payment)} />
         <KeyValue label={t('account')} value={bankAccounts?.find(({ id }) => id === payment.bankAccountId)?.name} />
         <KeyValue label={t('reference')} value={payment.method === 'local' ? null : payment.providerRef} />
@@ -57,16 +78,41 @@ function Detail({ payment }) {
   const mail = (receipt) => act.run(id, 'receipt', receipt).then(() => toast(t('mail.done', receipt)));
 
   const actions = [
-    stands && side === 'sales' && options?.canEmail && may('edit') && { icon: 'mail-outline', label: t('mail.title'), onPress: mailing.show },
-    providerRef && status !== 'failed' && may('edit') && { icon: 'sync-outline', label: t('check', { provider: t(`terms:method.${payment.method}`) }), onPress: check },
-    payment.refundable > 0 && may('delete') && { icon: 'return-down-back-outline', label: t('refund.title'), detail: t(`refund.detail.${side}`), onPress: refunding.show },
-    stands && (testMode || (!providerRef && !payment.refunded)) && may('delete') && { icon: 'arrow-undo-outline', label: t('reverse.action'), detail: t('reverse.detail'), danger: true, onPress: reverse },
+    stands &&
+      side === 'sales' &&
+      options?.canEmail &&
+      may('edit') && { icon: 'mail-outline', label: t('mail.title'), onPress: mailing.show },
+    providerRef &&
+      status !== 'failed' &&
+      may('edit') && {
+        icon: 'sync-outline',
+        label: t('check', { provider: t(`terms:method.${payment.method}`) }),
+        onPress: check,
+      },
+    payment.refundable > 0 &&
+      may('delete') && {
+        icon: 'return-down-back-outline',
+        label: t('refund.title'),
+        detail: t(`refund.detail.${side}`),
+        onPress: refunding.show,
+      },
+    stands &&
+      (testMode || (!providerRef && !payment.refunded)) &&
+      may('delete') && {
+        icon: 'arrow-undo-outline',
+        label: t('reverse.action'),
+        detail: t('reverse.detail'),
+        danger: true,
+        onPress: reverse,
+      },
   ].filter(Boolean);
 
   return (
     <Screen title={t('terms:ledger.payment')} subtitle={payment.number} back="/payments" onRefresh={refreshAll}>
       <Facts payment={payment} bankAccounts={options?.bankAccounts} />
-      {status === 'pending' ? <Notice tone="waiting" icon="time-outline" message={t('pendingNotice', { amount: money(payment.amount) })} /> : null}
+      {status === 'pending' ? (
+        <Notice tone="waiting" icon="time-outline" message={t('pendingNotice', { amount: money(payment.amount) })} />
+      ) : null}
       {payment.refunds.length ? (
         <Section title={t('refund.list')}>
           {payment.refunds.map((refund) => (
@@ -82,7 +128,14 @@ function Detail({ payment }) {
         </MenuGroup>
       ) : null}
       {refunding.props.open ? <PaymentRefundSheet paymentId={id} onClose={refunding.hide} /> : null}
-      <FormSheet {...mailing.props} title={t('mail.title')} submitLabel={t('send')} schema={receiptSchema} initialValues={{ to: payment.partyEmail }} onSubmit={mail}>
+      <FormSheet
+        {...mailing.props}
+        title={t('mail.title')}
+        submitLabel={t('send')}
+        schema={receiptSchema}
+        initialValues={{ to: payment.partyEmail }}
+        onSubmit={mail}
+      >
         <TextField name="to" kind="email" icon="mail-outline" label={t('mail.to')} />
       </FormSheet>
     </Screen>

@@ -5,7 +5,20 @@ import { AREA_OF_SIDE } from '#domain/documents.js';
 import { spreadOver } from '#domain/ledger.js';
 import { sumOf } from '#domain/money.js';
 import { receiptSchema, SIDES } from '#domain/schemas/payments.js';
-import { Checkbox, ChoiceField, FormScreen, goBack, ListRow, MoneyField, Notice, PickerField, QueryScreen, QueryState, Section, useForm } from '@/components';
+import {
+  Checkbox,
+  ChoiceField,
+  FormScreen,
+  goBack,
+  ListRow,
+  MoneyField,
+  Notice,
+  PickerField,
+  QueryScreen,
+  QueryState,
+  Section,
+  useForm,
+} from '@/components';
 import { useParties, useParty } from '@/features/documents/queries';
 import { toast, useCan, useFormat } from '@/store';
 import { byHand, PaymentDetailFields } from './fields';
@@ -33,13 +46,25 @@ function Spread({ invoices }) {
   }
   return (
     <>
-      <MoneyField name="amount" label={t('amount')} help={t('receipt.help', { amount: money(sumOf(candidates, 'balance')) })} />
+      <MoneyField
+        name="amount"
+        label={t('amount')}
+        help={t('receipt.help', { amount: money(sumOf(candidates, 'balance')) })}
+      />
       <Section title={t('receipt.goesTo')}>
         <View className="gap-2">
           {invoices.map(({ id, number, dueDate, balance }) => (
             <ListRow
               key={id}
-              leading={<Checkbox hideLabel className="-mx-2" label={number} value={values.documentIds.includes(id)} onChange={(isOn) => tick(id, isOn)} />}
+              leading={
+                <Checkbox
+                  hideLabel
+                  className="-mx-2"
+                  label={number}
+                  value={values.documentIds.includes(id)}
+                  onChange={(isOn) => tick(id, isOn)}
+                />
+              }
               title={number}
               subtitle={t('dueOn', { date: date(dueDate) })}
               amount={shares.find(({ documentId }) => documentId === id)?.amount ?? 0}
@@ -64,7 +89,15 @@ function ReceiptFields({ sides }) {
   const options = sides.map((value) => ({ value, label: t(`side.${value}`) }));
   return (
     <>
-      {sides.length > 1 ? <ChoiceField hideLabel name="side" label={t('direction')} options={options} onChange={(it) => startOver({ side: it })} /> : null}
+      {sides.length > 1 ? (
+        <ChoiceField
+          hideLabel
+          name="side"
+          label={t('direction')}
+          options={options}
+          onChange={(it) => startOver({ side: it })}
+        />
+      ) : null}
       <PickerField
         key={side}
         name="partyId"

@@ -25,7 +25,11 @@ export function RecordPaymentSheet({ invoice, open, onClose }) {
       initialValues={{ amount: invoice.balance, date: today(), ...byHand(options.data) }}
       onSubmit={record}
     >
-      <MoneyField name="amount" label={t('amount')} help={t('record.due', { amount: money(invoice.balance), number: invoice.number })} />
+      <MoneyField
+        name="amount"
+        label={t('amount')}
+        help={t('record.due', { amount: money(invoice.balance), number: invoice.number })}
+      />
       <PaymentDetailFields />
     </FormSheet>
   );

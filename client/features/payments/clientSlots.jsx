@@ -24,8 +24,19 @@ function Credit({ client, side }) {
         <Card className="gap-2">
           <KeyValue strong label={t('credit.held')} value={money(credit)} />
           <View className="flex-row flex-wrap gap-2">
-            {may('edit') && owedOn(client, side) > 0 ? <Button small writes className="grow" title={t('credit.apply')} onPress={applying.show} /> : null}
-            {may('delete') ? <Button small writes variant="outline" className="grow" title={t(`credit.refund.${side}`)} onPress={refunding.show} /> : null}
+            {may('edit') && owedOn(client, side) > 0 ? (
+              <Button small writes className="grow" title={t('credit.apply')} onPress={applying.show} />
+            ) : null}
+            {may('delete') ? (
+              <Button
+                small
+                writes
+                variant="outline"
+                className="grow"
+                title={t(`credit.refund.${side}`)}
+                onPress={refunding.show}
+              />
+            ) : null}
           </View>
         </Card>
       ) : null}
@@ -40,7 +51,9 @@ function Credit({ client, side }) {
 
 export function CreditSections({ client }) {
   const can = useCan();
-  return SIDES.filter((side) => can(AREA_OF_SIDE[side])).map((side) => <Credit key={side} client={client} side={side} />);
+  return SIDES.filter((side) => can(AREA_OF_SIDE[side])).map((side) => (
+    <Credit key={side} client={client} side={side} />
+  ));
 }
 
 export function useClientPaymentActions({ client }) {

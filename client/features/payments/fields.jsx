@@ -9,7 +9,11 @@ export const accountOptions = (bankAccounts, noneLabel) => [
 ];
 
 // The first values of a form about money that moves by hand.
-export const byHand = (options, method = 'bank') => ({ method, bankAccountId: options?.usualAccounts[method] ?? null, note: '' });
+export const byHand = (options, method = 'bank') => ({
+  method,
+  bankAccountId: options?.usualAccounts[method] ?? null,
+  note: '',
+});
 
 export function AccountField() {
   const { t } = useTranslation('payments');

@@ -28,7 +28,10 @@ export function PaymentNotices({ document }) {
   const [can, { money }, act] = [useCan(), useFormat(), useInvoiceAction()];
   const id = invoiceIdOf(document);
   const [payments, credit] = [useInvoicePayments(id).items ?? [], useSettlement(id).data?.credit ?? 0];
-  const pending = sumOf(payments.filter(({ status }) => status === 'pending'), 'amount');
+  const pending = sumOf(
+    payments.filter(({ status }) => status === 'pending'),
+    'amount',
+  );
   const usable = isUnpaid(document) ? Math.min(credit, document.balance - pending) : 0;
 
   async function apply() {
@@ -37,13 +40,21 @@ export function PaymentNotices({ document }) {
   }
   return (
     <>
-      {pending ? <Notice tone="waiting" icon="time-outline" message={t('pendingNotice', { amount: money(pending) })} /> : null}
+      {pending ? (
+        <Notice tone="waiting" icon="time-outline" message={t('pendingNotice', { amount: money(pending) })} />
+      ) : null}
       {usable > 0 ? (
         <Notice
           tone="good"
           icon="wallet-outline"
           message={t('credit.available', { amount: money(credit), name: document.partyName })}
-          action={can(areaOf(document), 'edit') && { label: t('credit.applyAmount', { amount: money(usable) }), writes: true, onPress: apply }}
+          action={
+            can(areaOf(document), 'edit') && {
+              label: t('credit.applyAmount', { amount: money(usable) }),
+              writes: true,
+              onPress: apply,
+            }
+          }
         />
       ) : null}
     </>
@@ -78,10 +89,22 @@ export function usePaymentActions({ document }) {
     actions: [
       payableOnline > 0 &&
         can('invoices', 'edit') &&
-        (providers.length > 0 || can('settings', 'edit')) && { icon: 'card-outline', label: t('link.title'), writes: true, onPress: link.show },
+        (providers.length > 0 || can('settings', 'edit')) && {
+          icon: 'card-outline',
+          label: t('link.title'),
+          writes: true,
+          onPress: link.show,
+        },
       creditApplied > 0 &&
-        can(areaOf(document), 'delete') && { icon: 'wallet-outline', label: t('credit.withdraw'), writes: true, onPress: withdraw },
+        can(areaOf(document), 'delete') && {
+          icon: 'wallet-outline',
+          label: t('credit.withdraw'),
+          writes: true,
+          onPress: withdraw,
+        },
     ],
-    sheets: link.props.open ? <PaymentLinkSheet invoice={document} amount={payableOnline} providers={providers} onClose={link.hide} /> : null,
+    sheets: link.props.open ? (
+      <PaymentLinkSheet invoice={document} amount={payableOnline} providers={providers} onClose={link.hide} />
+    ) : null,
   };
 }

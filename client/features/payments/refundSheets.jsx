@@ -9,7 +9,11 @@ import { useMethodName } from './rows';
 const BY_HAND = 'byHand';
 
 // `route` is BY_HAND, or the id of the online payment through which the money goes back.
-const prepare = ({ route, amount, note, ...hand }) => ({ amount, note, ...(route === BY_HAND ? hand : { paymentId: route }) });
+const prepare = ({ route, amount, note, ...hand }) => ({
+  amount,
+  note,
+  ...(route === BY_HAND ? hand : { paymentId: route }),
+});
 
 function RefundForm({ most, routes, help, send, ...form }) {
   const { t } = useTranslation('payments');
@@ -46,7 +50,12 @@ function RefundForm({ most, routes, help, send, ...form }) {
 // Both sheets are mounted only while open. `amount` is a suggestion, and `handFirst` is for a refund that failed online.
 export function PaymentRefundSheet({ paymentId, amount = Infinity, handFirst, onClose }) {
   const { t } = useTranslation('payments');
-  const [payment, options, act, methodName] = [usePayment(paymentId).data, usePaymentOptions(), usePaymentAction(), useMethodName()];
+  const [payment, options, act, methodName] = [
+    usePayment(paymentId).data,
+    usePaymentOptions(),
+    usePaymentAction(),
+    useMethodName(),
+  ];
   if (!payment || options.isLoading) return null;
   const routes = payment.providerRef ? [{ value: payment.id, label: methodName(payment) }] : [];
   const { method, bankAccountId } = payment;
@@ -58,7 +67,11 @@ export function PaymentRefundSheet({ paymentId, amount = Infinity, handFirst, on
       help={t('refund.reopens', { number: payment.number })}
       schema={refundSchema}
       most={payment.refundable}
-      initialValues={{ ...hand, amount: Math.min(amount, payment.refundable), route: (!handFirst && routes[0]?.value) || BY_HAND }}
+      initialValues={{
+        ...hand,
+        amount: Math.min(amount, payment.refundable),
+        route: (!handFirst && routes[0]?.value) || BY_HAND,
+      }}
       send={(refund) => act.run(payment.id, 'refunds', refund)}
     />
   );
@@ -76,7 +89,8 @@ export function CreditRefundSheet({ partyId, side = 'sales', paymentId, amount =
     detail: `${date(payment.date)} · ${money(payment.refundable)}`,
   }));
   const wanted = Math.min(amount, credit);
-  const through = payments.find(({ id }) => id === paymentId) ?? payments.find(({ refundable }) => refundable >= wanted);
+  const through =
+    payments.find(({ id }) => id === paymentId) ?? payments.find(({ refundable }) => refundable >= wanted);
   return (
     <RefundForm
       {...{ routes, onClose }}

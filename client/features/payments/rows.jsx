@@ -4,7 +4,14 @@ import { Badge, confirm, IconButton, ListRow } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { useReverseRefund } from './queries';
 
-const TONES = { pending: 'waiting', requested: 'waiting', failed: 'bad', chargedBack: 'bad', succeeded: 'good', won: 'good' };
+const TONES = {
+  pending: 'waiting',
+  requested: 'waiting',
+  failed: 'bad',
+  chargedBack: 'bad',
+  succeeded: 'good',
+  won: 'good',
+};
 
 function stateOf({ status, reversedAt, refunded, refundable, refunds }) {
   if (reversedAt) return 'reversed';
@@ -65,7 +72,11 @@ export function RefundRow({ refund }) {
       detail={refund.note}
       amount={-refund.amount}
       badge={state === 'succeeded' ? null : <StateBadge state={state} />}
-      trailing={isReversible ? <IconButton writes icon="arrow-undo-outline" label={t('refund.reverse')} onPress={askToReverse} /> : null}
+      trailing={
+        isReversible ? (
+          <IconButton writes icon="arrow-undo-outline" label={t('refund.reverse')} onPress={askToReverse} />
+        ) : null
+      }
     />
   );
 }

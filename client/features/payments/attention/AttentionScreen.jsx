@@ -1,6 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Amount, Badge, Button, Card, confirm, IconButton, ListScreen, shareOrCopy, Text, Touchable, useSheet } from '@/components';
+import {
+  Amount,
+  Badge,
+  Button,
+  Card,
+  confirm,
+  IconButton,
+  ListScreen,
+  shareOrCopy,
+  Text,
+  Touchable,
+  useSheet,
+} from '@/components';
 import { useCan, useFormat } from '@/store';
 import { ApplyCreditSheet } from '../ApplyCreditSheet';
 import { useDismissProblem, useInvoiceAction, useProblems } from '../queries';
@@ -21,9 +33,11 @@ const NEED_A_BALANCE = ['askAgain', 'record'];
 
 function FixSheet({ fix, problem, onClose }) {
   const { partyId, paymentId, amount, documentId, number, balance } = problem;
-  if (fix === 'record') return <RecordPaymentSheet open invoice={{ id: documentId, number, balance }} onClose={onClose} />;
+  if (fix === 'record')
+    return <RecordPaymentSheet open invoice={{ id: documentId, number, balance }} onClose={onClose} />;
   if (fix === 'apply') return <ApplyCreditSheet partyId={partyId} onClose={onClose} />;
-  const RefundSheet = fix === 'refund' || problem.refundKind === 'creditRefund' ? CreditRefundSheet : PaymentRefundSheet;
+  const RefundSheet =
+    fix === 'refund' || problem.refundKind === 'creditRefund' ? CreditRefundSheet : PaymentRefundSheet;
   return <RefundSheet {...{ partyId, paymentId, amount, onClose }} handFirst={fix === 'refundAgain'} />;
 }
 
@@ -31,7 +45,9 @@ function Problem({ problem, openFix }) {
   const { t } = useTranslation('payments');
   const [can, { instant }, act, dismiss] = [useCan(), useFormat(), useInvoiceAction(), useDismissProblem()];
   const { id, kind, number, documentId, partyId } = problem;
-  const fixes = FIXES[kind].filter((fix) => can('invoices', NEEDS[fix] ?? 'edit') && (problem.unpaid || !NEED_A_BALANCE.includes(fix)));
+  const fixes = FIXES[kind].filter(
+    (fix) => can('invoices', NEEDS[fix] ?? 'edit') && (problem.unpaid || !NEED_A_BALANCE.includes(fix)),
+  );
 
   function pressOf(fix) {
     if (fix === 'bill') return { href: `/documents/new?type=salesInvoice&partyId=${partyId}` };
@@ -39,7 +55,12 @@ function Problem({ problem, openFix }) {
     return { onPress: () => openFix({ fix, problem }) };
   }
   const askToDismiss = () =>
-    confirm({ title: t('attention.dismissTitle'), message: t('attention.dismissHelp'), confirmLabel: t('attention.dismiss'), onConfirm: () => dismiss.run(id) });
+    confirm({
+      title: t('attention.dismissTitle'),
+      message: t('attention.dismissHelp'),
+      confirmLabel: t('attention.dismiss'),
+      onConfirm: () => dismiss.run(id),
+    });
 
   return (
     <Card className="gap-3">
@@ -52,14 +73,35 @@ function Problem({ problem, openFix }) {
         <Text variant="detail" tone="body">
           {t(`attention.help.${kind}`, { number })}
         </Text>
-        <Text variant="caption">{[instant(problem.createdAt), problem.method && t(`terms:method.${problem.method}`)].filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">
+          {[instant(problem.createdAt), problem.method && t(`terms:method.${problem.method}`)]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
       </Touchable>
       <View className="flex-row flex-wrap gap-2">
         {fixes.map((fix, index) => (
-          <Button key={fix} small writes className="grow" variant={index ? 'outline' : 'primary'} title={t(`attention.fix.${fix}`)} {...pressOf(fix)} />
+          <Button
+            key={fix}
+            small
+            writes
+            className="grow"
+            variant={index ? 'outline' : 'primary'}
+            title={t(`attention.fix.${fix}`)}
+            {...pressOf(fix)}
+          />
         ))}
       </View>
-      {can('invoices', 'edit') ? <IconButton writes icon="close" tone="muted" className="absolute right-1 top-1.5" label={t('attention.dismiss')} onPress={askToDismiss} /> : null}
+      {can('invoices', 'edit') ? (
+        <IconButton
+          writes
+          icon="close"
+          tone="muted"
+          className="absolute right-1 top-1.5"
+          label={t('attention.dismiss')}
+          onPress={askToDismiss}
+        />
+      ) : null}
     </Card>
   );
 }

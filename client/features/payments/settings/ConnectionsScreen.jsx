@@ -1,7 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Button, Card, confirm, IconSquare, MenuRow, Notice, QueryScreen, Screen, SelectInput, SwitchInput, Text, useSheet } from '@/components';
+import {
+  Badge,
+  Button,
+  Card,
+  confirm,
+  IconSquare,
+  MenuRow,
+  Notice,
+  QueryScreen,
+  Screen,
+  SelectInput,
+  SwitchInput,
+  Text,
+  useSheet,
+} from '@/components';
 import { showError, useCan, useFormat } from '@/store';
 import { accountOptions } from '../fields';
 import { useChangeConnection, useConnections, useConnectionTrial, useDisconnect, usePaymentOptions } from '../queries';
@@ -24,7 +38,12 @@ function Settings({ connection, name, runTrial, openKeys, onDisconnected }) {
     });
   return (
     <>
-      <SwitchInput writes label={t('connections.offer')} value={enabled} onChange={(it) => change.run(provider, { enabled: it })} />
+      <SwitchInput
+        writes
+        label={t('connections.offer')}
+        value={enabled}
+        onChange={(it) => change.run(provider, { enabled: it })}
+      />
       {bankAccounts?.length ? (
         <SelectInput
           writes
@@ -35,10 +54,31 @@ function Settings({ connection, name, runTrial, openKeys, onDisconnected }) {
         />
       ) : null}
       <View className="gap-2">
-        <MenuRow writes chevron={false} icon="pulse-outline" label={t('connections.test')} onPress={() => runTrial('test')} />
-        <MenuRow writes icon="flash-outline" label={t('connections.webhook')} detail={t(hasWebhook ? 'connections.instant' : 'connections.polled')} onPress={webhook.show} />
+        <MenuRow
+          writes
+          chevron={false}
+          icon="pulse-outline"
+          label={t('connections.test')}
+          onPress={() => runTrial('test')}
+        />
+        <MenuRow
+          writes
+          icon="flash-outline"
+          label={t('connections.webhook')}
+          detail={t(hasWebhook ? 'connections.instant' : 'connections.polled')}
+          onPress={webhook.show}
+        />
         <MenuRow writes icon="key-outline" label={t('connections.replace')} onPress={openKeys} />
-        {can('settings', 'delete') ? <MenuRow writes danger chevron={false} icon="unlink-outline" label={t('connections.disconnect')} onPress={askToDisconnect} /> : null}
+        {can('settings', 'delete') ? (
+          <MenuRow
+            writes
+            danger
+            chevron={false}
+            icon="unlink-outline"
+            label={t('connections.disconnect')}
+            onPress={askToDisconnect}
+          />
+        ) : null}
       </View>
       <WebhookSheet {...webhook.props} connection={connection} onRegister={() => runTrial('webhook')} />
     </>
@@ -75,10 +115,17 @@ function Connection({ connection }) {
         <Text variant="heading" className="flex-1">
           {name}
         </Text>
-        {connected ? <Badge label={t(testMode ? 'connections.testMode' : 'connections.live')} tone={testMode ? 'waiting' : 'good'} /> : null}
+        {connected ? (
+          <Badge
+            label={t(testMode ? 'connections.testMode' : 'connections.live')}
+            tone={testMode ? 'waiting' : 'good'}
+          />
+        ) : null}
       </View>
       {connected ? null : <Text variant="detail">{t(`connections.${provider}.about`)}</Text>}
-      {takesCurrency ? null : <Notice tone="waiting" message={t('connections.noCurrency', { provider: name, currency })} />}
+      {takesCurrency ? null : (
+        <Notice tone="waiting" message={t('connections.noCurrency', { provider: name, currency })} />
+      )}
       {testMode ? <Notice tone="waiting" message={t('connections.testHelp')} /> : null}
       {outcome ? <Notice {...outcome} /> : null}
       {can('settings', 'edit') ? settings : null}

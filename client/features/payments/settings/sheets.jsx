@@ -22,11 +22,27 @@ export function KeysSheet({ provider, onSaved, ...sheet }) {
         {t(`connections.${provider}.whereKeys`)}
       </Text>
       {provider === 'stripe' ? (
-        <PasswordField name="secretKey" autoComplete="off" label={t('connections.secretKey')} help={t('connections.keptSafe')} />
+        <PasswordField
+          name="secretKey"
+          autoComplete="off"
+          label={t('connections.secretKey')}
+          help={t('connections.keptSafe')}
+        />
       ) : (
         <>
-          <TextField name="clientId" autoCapitalize="none" autoCorrect={false} autoComplete="off" label={t('connections.clientId')} />
-          <PasswordField name="clientSecret" autoComplete="off" label={t('connections.secretKey')} help={t('connections.keptSafe')} />
+          <TextField
+            name="clientId"
+            autoCapitalize="none"
+            autoCorrect={false}
+            autoComplete="off"
+            label={t('connections.clientId')}
+          />
+          <PasswordField
+            name="clientSecret"
+            autoComplete="off"
+            label={t('connections.secretKey')}
+            help={t('connections.keptSafe')}
+          />
           <SwitchField name="testMode" label={t('connections.sandbox')} />
         </>
       )}
@@ -45,11 +61,23 @@ export function WebhookSheet({ connection: { provider, webhookUrl }, onRegister,
       initialValues={{ webhook: '' }}
       onSubmit={(changes) => change.run(provider, changes)}
     >
-      <Button writes variant="secondary" icon="flash-outline" title={t('connections.register')} onPress={() => onRegister().then(sheet.onClose)} />
+      <Button
+        writes
+        variant="secondary"
+        icon="flash-outline"
+        title={t('connections.register')}
+        onPress={() => onRegister().then(sheet.onClose)}
+      />
       <Text variant="detail" tone="body">
         {t(`connections.${provider}.whereWebhook`)}
       </Text>
-      <Button small variant="outline" icon="copy-outline" title={t('connections.copyAddress')} onPress={() => copy(webhookUrl)} />
+      <Button
+        small
+        variant="outline"
+        icon="copy-outline"
+        title={t('connections.copyAddress')}
+        onPress={() => copy(webhookUrl)}
+      />
       <PasswordField name="webhook" autoComplete="off" label={t(`connections.${provider}.webhookField`)} />
     </FormSheet>
   );
