@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { addDays } from '#domain/dates.js';
 import { filesOfZip, rowsOfCsv } from '../server/test/support/files.js';
-import { button, expect, expectAccessible, heading, test } from './support/index.js';
+import { button, expect, expectAccessible, field, heading, test } from './support/index.js';
 
 const TODAY = new Date().toISOString().slice(0, 10);
 const row = (page, name) => page.getByRole('button', { name });
@@ -104,4 +104,17 @@ test('a figure opens its documents, a statement is shared, and the books are exp
   );
   const everything = filesOfZip(await downloadedBy(page, 'Export everything'));
   expect(rowsOfCsv(everything['tables/clients.csv'])).toMatchObject([{ name: 'Harbour <Tools>', balance: '142000' }]);
+});
+
+test('a statement is chosen by party and by dates', async ({ page, api }) => {
+  await enterBooks(api);
+  await page.goto('/reports');
+  await row(page, /Statement/).click();
+  await row(page, /Harbour <Tools>/).click();
+  await button(page, 'Period: All time').click();
+  await row(page, /Other dates/).click();
+  await field(page, 'From').fill(TODAY);
+  await expect(page.getByText('Opening balance').locator('..')).toContainText('$1,800.00');
+  await expect(row(page, /Balance \$/)).toHaveCount(2);
+  await expectAccessible(page);
 });
