@@ -29,6 +29,7 @@ export async function up({ globalTable, table, index, addColumn }) {
   await index('users', ['email'], { unique: true });
   await index('users', ['workspaceId', 'kind', 'email']);
   await index('users', ['workspaceId', 'email']);
+  await index('users', ['workspaceId', 'status', 'kind']);
   await index('users', ['clientId', 'workspaceId'], { where: '"clientId" is not null' });
   await addColumn('clients', 'ownerId', user());
 
