@@ -124,6 +124,9 @@ test('the pipeline counts each job once, at its stage', async () => {
   assert.equal(winRate, 0.5);
   const { items } = await owner.get('/pipeline/proposals?stage=sent');
   assert.deepEqual([items.length, items[0].id], [1, revised.id]);
+  for (const { stage, count } of stages) {
+    assert.equal((await owner.get(`/pipeline/proposals?stage=${stage}`)).items.length, count, stage);
+  }
   assert.equal((await owner.get('/pipeline?from=2027-03-01')).winRate, 2 / 3);
 });
 

@@ -13,4 +13,9 @@ export async function up({ table, index }) {
     lines: json([]),
   });
   await index('savedProposals', ['workspaceId', 'sortName'], { unique: true });
+
+  await index('documents', ['workspaceId', 'type', 'status', 'issueDate', 'id', 'dueDate', 'viewedAt'], {
+    name: 'unanswered',
+    where: "type = 'proposal' and status = 'sent'",
+  });
 }

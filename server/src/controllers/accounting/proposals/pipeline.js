@@ -7,6 +7,8 @@ import { searchDocuments, SUMMARY_COLUMNS } from '../documents/read.js';
 const IS_INVOICED = sql`exists (select 1 from documents billed where billed."proposalId" = documents.id
   and billed."workspaceId" = documents."workspaceId" and not billed."isDeposit" and billed.status <> 'void')`;
 
+const STATUS_AT = { viewed: 'sent', expired: 'sent', invoiced: 'accepted' };
+
 const stageOn = (today) => sql`case
   when status = 'accepted' and ${IS_INVOICED} then 'invoiced'
   when status = 'sent' and "dueDate" < ${today} then 'expired'
@@ -27,8 +29,13 @@ export async function showPipeline(ctx, period) {
 }
 
 export async function listProposalsAtStage(ctx, input) {
-  const isAtStage = (it) => it.where(stageOn(ctx.today), '=', input.stage);
-  const query = proposalsIn(ctx, input).$if(Boolean(input.stage), isAtStage);
+  const { stage } = input;
+  // Literals, as SQLite uses the index of unanswered proposals only when it sees the condition itself.
+  const isAtStage = (it) =>
+    it.where(
+      sql`type = 'proposal' and status = ${sql.lit(STATUS_AT[stage] ?? stage)} and ${stageOn(ctx.today)} = ${stage}`,
+    );
+  const query = proposalsIn(ctx, input).$if(Boolean(stage), isAtStage);
   const found = await page(query.select(SUMMARY_COLUMNS), input, ['issueDate', 'id'], 'desc');
   found.items.forEach((proposal) => withDerived(ctx, proposal));
   return found;
