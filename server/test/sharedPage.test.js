@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { createLocalPayments } from '#server/providers/payments/local.js';
+import { fileForm } from './support/caller.js';
 import { act, addProposal, linkTo, refusalOf, visit } from './support/proposals.js';
 import { addClient, addDraft, addIssued, line, reread, send } from './support/records.js';
 import { startServer } from './support/server.js';
@@ -151,4 +153,17 @@ test('a proposal’s link takes no payment, and an invoice’s no answer', async
   const pay = await visit(await linkTo(owner, proposal), { intent: 'pay', provider: 'local', amount: '1' });
   const decline = await visit(await linkTo(owner, invoice), { intent: 'decline', name: 'Nobody' });
   assert.deepEqual([pay.status, decline.status, (await reread(owner, invoice)).status], [409, 409, 'sent']);
+});
+
+test('the page shows the logo that the document was issued with', async () => {
+  const firm = await server.newOwner();
+  const before = await linkTo(firm, await addIssued(firm, [line(1, 100)]));
+  const picture = await readFile(new URL('../../client/assets/icon.png', import.meta.url));
+  await firm.patch('/workspace', {
+    logoUrl: (await firm.post('/uploads', fileForm(picture, 'logo.png', 'image/png'))).url,
+  });
+  const url = await linkTo(firm, await addIssued(firm, [line(1, 100)]));
+  assert.match((await visit(url)).text, /<header><img src="[^"]+logo"/);
+  assert.equal((await visit(`${url}/logo`)).headers.get('content-type'), 'image/png');
+  assert.equal((await visit(`${before}/logo`)).status, 404);
 });

@@ -63,3 +63,14 @@ test('one job from start to finish comes out to the cent', async () => {
   assert.equal((await report('tax')).due, 24_000);
   assert.deepEqual(await verify(server.app.services.database), []);
 });
+
+test('coming back from a checkout shows the payment, with no webhook', async () => {
+  const owner = await newMerchant();
+  const invoice = await addIssued(owner, [line(1, 6000)]);
+  const url = await linkTo(owner, invoice);
+  stripe.pay(await openCheckout(owner, invoice, '25'));
+  await visit(url);
+  assert.deepEqual(await standingOf(owner, invoice), ['sent', 6000, 0]);
+  await visit(`${url}/return`);
+  assert.deepEqual(await standingOf(owner, invoice), ['partiallyPaid', 3500, 0]);
+});
