@@ -17,6 +17,7 @@ export function hideSplash() {
 
 export function describePage({ scheme, language }) {
   colorScheme.set(scheme);
+  document.documentElement.style.colorScheme = scheme;
   document.documentElement.lang = language;
 }
 

@@ -7,6 +7,7 @@ import { useEmployees } from './queries';
 
 // Deeper levels stop moving right, so that names keep their room on a phone.
 const INDENTED_LEVELS = 5;
+const OPEN_LEVELS = 2;
 
 function Reports({ managerId, depth, opening }) {
   return (
@@ -49,7 +50,7 @@ export function HierarchyScreen() {
   const { t } = useTranslation('hr');
   const [chosen, choose] = useState({});
   const opening = {
-    isOpen: (id, depth) => chosen[id] ?? depth === 0,
+    isOpen: (id, depth) => chosen[id] ?? depth < OPEN_LEVELS,
     set: (id, isOpen) => choose({ ...chosen, [id]: isOpen }),
   };
   return (

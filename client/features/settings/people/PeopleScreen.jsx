@@ -47,14 +47,13 @@ function InviteRow({ invite: { id, email, roleName, expiresAt } }) {
 function PersonRow({ person, onPress }) {
   const { t } = useTranslation('settings');
   const { displayName, email, status, roleName, clientName } = person;
-  const badge =
-    status === 'disabled' ? <Badge tone="bad" label={t('people.disabled')} /> : roleName && <Badge label={roleName} />;
+  const badge = status === 'disabled' ? <Badge tone="bad" label={t('people.disabled')} /> : null;
   return (
     <ListRow
       avatar={displayName}
       title={displayName}
-      subtitle={email}
-      detail={clientName}
+      subtitle={roleName ?? clientName}
+      detail={email}
       badge={badge}
       onPress={onPress}
     />

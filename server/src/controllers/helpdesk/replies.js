@@ -46,14 +46,15 @@ export async function addReply(ctx, ticket, { body, attachmentUrl }) {
   };
 }
 
-async function announce(ctx, { id, subject, clientId, assigneeId }, reply) {
+async function announce(ctx, { id, subject, clientId, assigneeId, assigneeStatus }, reply) {
   const values = {
     ticket: { subject },
     sender: { name: reply.authorName },
     reply: { body: reply.body || reply.attachmentName },
   };
-  if (reply.fromClient || assigneeId) {
-    const userIds = assigneeId ? [assigneeId] : undefined;
+  // With nobody at work on the ticket, a client's reply goes to the whole helpdesk.
+  const userIds = assigneeStatus === 'active' ? [assigneeId] : undefined;
+  if (reply.fromClient || userIds) {
     await notify(ctx, { event: 'ticketReplied', values, link: `/tickets/${id}`, area: 'helpdesk', userIds });
   }
   if (clientId && !reply.fromClient) {

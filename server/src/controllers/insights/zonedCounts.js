@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { addDays } from '#domain/dates.js';
-import { startOfDay } from '#server/db/instants.js';
+import { startOfDay } from '#domain/zonedDays.js';
 
 // The rows whose instant in `column` falls on these days of the workspace, both included.
 export const onDays = (ctx, query, column, { from, to }) =>

@@ -1,4 +1,5 @@
 import { formatDate, formatInstant, isCalendarDate } from '#domain/dates.js';
+import { LANGUAGE_NAMES } from '#domain/languages.js';
 import { memoize } from '#domain/memoize.js';
 import { formatDecimal } from '#domain/money.js';
 import { ACTIONS, AREAS } from '#domain/permissions.js';
@@ -21,7 +22,7 @@ const NAMED_IDS = {
   assigneeId: USERS,
 };
 const INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
-const CHOICES = ['type', 'status', 'method', 'priority'];
+const CHOICES = ['type', 'status', 'method', 'priority', 'kind', 'outcome', 'answeredVia'];
 
 // Looking a string up costs more than the rest of an entry, and a page repeats the same few.
 const say = memoize((language, keys, fallback) => translator(language)(keys.split(' '), { defaultValue: fallback }));
@@ -51,6 +52,7 @@ function wordingFor(ctx, names) {
     if (typeof value === 'object') return spellRecord(value);
     if (typeof value === 'boolean') return word(`audit:${value}`);
     if (typeof value === 'number') return MONEY_FIELDS.has(field) ? ctx.money(value) : formatDecimal(value, language);
+    if (/language$/i.test(field)) return LANGUAGE_NAMES[value] ?? value;
     if (CHOICES.includes(field)) return word(`terms:${field}.${value} audit:choice.${value}`, value);
     if (isCalendarDate(value)) return formatDate(value, language);
     const isInstant = INSTANT.test(value) && !Number.isNaN(Date.parse(value));

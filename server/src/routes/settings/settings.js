@@ -35,5 +35,7 @@ export default [
   get('/audit-entries', may('view'), settings.listAuditEntries, {
     input: listOf({ userId: id(), module: choice([...new Set([...AREAS, ...MODULES])]), from: date(), to: date() }),
     output: pageOf(AUDIT_ENTRY),
+    // A search for a rare name reads the whole log.
+    longRead: true,
   }),
 ];

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { addDays } from '#domain/dates.js';
 import { matching } from '#server/db/queries.js';
-import { startOfDay } from '#server/db/instants.js';
+import { startOfDay } from '#domain/zonedDays.js';
 import { hasColumnFor, TIME_GROUPS } from './plan.js';
 import { completed, SUBJECTS } from './subjects/index.js';
 
