@@ -87,7 +87,9 @@ test('a client accepts a proposal, pays its deposit, declines another and reads 
     await press(portal, 'Back');
   }
   await expectAccessible(portal);
-  await press(portal, /^Language/);
+  await press(portal, 'Language and appearance');
+  await press(portal, 'Language: English');
   await press(portal, 'Deutsch');
+  await press(portal, 'Zurück');
   await expect(portal.getByRole('tab', { name: 'Rechnungen' })).toBeVisible();
 });

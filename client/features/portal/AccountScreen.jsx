@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { isModuleOn } from '#domain/permissions.js';
-import { Fact, MenuGroup, MenuRow, Notice, ProfileCard, Screen, SelectInput } from '@/components';
-import { LANGUAGE_OPTIONS } from '@/config/options';
+import { Fact, MenuGroup, MenuRow, Notice, ProfileCard, Screen } from '@/components';
 import { SignOutRow } from '@/features/auth/SignOutRow';
 import { useEntries } from '@/features/home/useEntries';
 import { LockSwitch } from '@/features/startup/LockSwitch';
 import { useMe } from '@/store';
 import { portalHas } from './PortalTabs';
-import { useChangeLanguage, useMyAccount } from './queries';
+import { useMyAccount } from './queries';
 
 export function AccountScreen() {
   const { t } = useTranslation('portal');
-  const [me, changeLanguage] = [useMe(), useChangeLanguage()];
+  const me = useMe();
   const account = useMyAccount(portalHas(me, 'accounting')).data;
   const { name, email, phone } = me.workspace ?? {};
   return (
@@ -30,13 +29,6 @@ export function AccountScreen() {
           <MenuRow key={key} icon={icon} label={t(label)} href={href} />
         ))}
       </MenuGroup>
-      <SelectInput
-        writes
-        label={t('account.language')}
-        options={LANGUAGE_OPTIONS}
-        value={me.language}
-        onChange={changeLanguage.run}
-      />
       <MenuGroup>
         <LockSwitch />
         <SignOutRow />

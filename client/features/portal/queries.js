@@ -1,4 +1,4 @@
-import { del, openFile, patch, post, reloadMe, usePagedList, useRecord, useWrite } from '@/api';
+import { del, openFile, post, usePagedList, useRecord, useWrite } from '@/api';
 
 export { refreshAll } from '@/api';
 
@@ -12,7 +12,6 @@ export const useMyAccount = (isOn) => useRecord(isOn ? '/portal/account' : null)
 export const useMyReceipts = () => usePagedList('/portal/receipts');
 export const useMyStatement = (period) => usePagedList('/portal/statement', period);
 export const openMyStatement = (fileName, period) => openFile('/portal/statement.pdf', fileName, period);
-export const useChangeLanguage = () => useWrite((language) => patch('/me', { language }), { onSuccess: reloadMe });
 
 export const usePortalAccess = (clientId) => usePagedList(`/clients/${clientId}/portal-access`);
 export const useInviteToPortal = () => useWrite((invite) => post('/invites', invite));
