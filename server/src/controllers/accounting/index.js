@@ -18,7 +18,7 @@ export { downloadReportCsv, reportCsv } from './reports/csv.js';
 export { cashMovements, listCollections } from './reports/cash.js';
 export { IS_BOOKED, IS_REVENUE, linesWithDocuments, QTY_SCALE, signed } from './reports/lineTotals.js';
 export { itemSalesByMonth, taxByDay } from './reports/lineTotals.js';
-export { downloadReportPdf, reportPdf } from './reports/pdf.js';
+export { downloadReportPdf } from './reports/pdf.js';
 export { issuedIn, registerOf } from './reports/registers.js';
 export { figureByMonth } from './reports/monthly.js';
 export { itemSalesBetween, salesByClient, salesByItem } from './reports/sales.js';

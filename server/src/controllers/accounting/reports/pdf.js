@@ -20,8 +20,7 @@ function addressedTo(ctx, { party, side, closing }, language) {
   };
 }
 
-// Answers { body, type, fileName } for a report that has been read. Call it outside a transaction.
-export async function reportPdf(ctx, name, report, period) {
+async function reportPdf(ctx, name, report, period) {
   const { currency, defaultLanguage } = ctx.workspace;
   const language = report.party ? (report.party.language ?? defaultLanguage) : ctx.language;
   const [t, dates] = [translator(language), { ...period, today: report.date ?? ctx.today }];
