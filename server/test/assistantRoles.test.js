@@ -90,7 +90,8 @@ async function assertNoLeak(caller) {
       [],
       label,
     );
-    const area = areaBehind(ownersAnswers[at]);
+    // After a refusal, a follow-up such as a bare name may fairly be answered by itself.
+    const area = !Array.isArray(question) && areaBehind(ownersAnswers[at]);
     if (area && !allowed.includes(area) && answer.kind !== 'model') assert.equal(answer.result, null, label);
   }
 }

@@ -170,6 +170,7 @@ function byDirectory(clues, side) {
   const noun = clues.take(DIRECTORY_NOUNS);
   if (noun) return { subject: nameOf(noun), anchor: noun };
   if (clues.has('name.account of.balance soft.cash')) return 'accounts';
+  if (clues.has('ask.sum') && clues.find('days')?.limits.length === 2) return BY_SIDE.invoices[side];
   if (clues.has('name.tag')) return 'clients';
   if (clues.has('name.employee')) return 'employees';
   const comparesTimes = clues.has('rank.best rank.worst rank.biggest') && clues.has('unit');

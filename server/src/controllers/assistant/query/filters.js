@@ -56,6 +56,7 @@ function covers(source, plan) {
   const hasDates = Object.keys(source.dates).length > 0;
   return (
     !needsRows &&
+    (source.fits?.(plan) ?? true) &&
     plan.measure in source.measures &&
     plan.refs.every(({ kind }) => kind in source.refs) &&
     (plan.periods.length === 0 || hasDates || source.readsPeriod) &&

@@ -42,7 +42,8 @@ const totalsOf = (ctx, plan, query, source) =>
 // A figure is shown with the latest records behind it.
 function recordsBehind(ctx, plan) {
   const subject = SUBJECTS[plan.subject];
-  if (!subject.row && !subject.records) return [];
+  // Finding the latest lines of a whole kind of item would read every one of them.
+  if ((!subject.row && !subject.records) || ('item' in subject.refs && plan.refs.length === 0)) return [];
   const shown = subject.row ? plan : planOf({ ...plan, subject: subject.records, order: undefined });
   return listed(ctx, shown, rowsOf(ctx, shown), plan.limit ?? ROWS_UNDER_A_FIGURE);
 }

@@ -6,11 +6,15 @@ import { documentList } from './lists.js';
 import { clientRefs, day, days, daysFrom, details, instant, money, percent, state, statesOf } from './parts.js';
 
 const IS_ISSUED = sql`status not in ('draft', 'void')`;
+const UNISSUED = statesOf('status', ['draft', 'void'], { alone: true });
 const EXPIRING_WITHIN_DAYS = 7;
 
-// The word "type" in a sum, which keeps SQLite from preferring the index of types to that of one client.
-export const ofType = (type, plan) =>
-  plan.refs.some((ref) => ref.kind === 'client' && !ref.excluded) ? sql`type || '' = ${type}` : sql`type = ${type}`;
+// Not a plain equality where a client or a rare status narrows more, or SQLite would read by the index of types.
+function ofType(type, { refs, states }) {
+  const isNarrow =
+    refs.some((ref) => ref.kind === 'client' && !ref.excluded) || states.some((name) => name in UNISSUED);
+  return isNarrow ? sql`type || '' = ${type}` : sql`type = ${type}`;
+}
 
 export function standingOf(ctx, document) {
   const late = daysOverdue(document, ctx.today);
@@ -34,8 +38,6 @@ export const DOCUMENT_ROW = {
     ),
   }),
 };
-
-const UNISSUED = statesOf('status', ['draft', 'void'], { alone: true });
 
 const documentsOf = (type, area, { states, measures, dates, listed = [], ...rest } = {}) => ({
   areas: [area],

@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import { endOfMonth, startOfMonth } from '#domain/dates.js';
+import { between } from '#server/db/queries.js';
 import {
   dailyTotalsBetween,
   IS_BOOKED,
@@ -46,6 +48,16 @@ const revenueOfClients = {
   refs: { client: 'id' },
 };
 
+// Hiding the date from SQLite makes it read the reports' index of revenue, instead of every client's invoices.
+const revenueOfClientsBetween = {
+  from: (ctx, { periods: [{ from, to }] }) =>
+    between(ctx.db.selectFrom('documents').where(IS_REVENUE), sql`"issueDate" || ''`, from, to),
+  measures: { net: money(signed(sql`subtotal`)) },
+  refs: { client: 'partyId' },
+  readsPeriod: true,
+  fits: ({ periods, groupBy, refs }) => periods.length === 1 && groupBy === 'client' && refs.length === 0,
+};
+
 const ITEM_KINDS = Object.fromEntries(
   ['product', 'service'].map((kind) => {
     const where = (ctx) => sql`"itemId" in ${ctx.db.selectFrom('items').select('id').where('kind', '=', kind)}`;
@@ -59,6 +71,19 @@ const itemSales = {
   measures: { net: money('amount'), qty: quantity(sql`qty / ${sql.lit(QTY_SCALE)}.0`) },
   readsPeriod: true,
   refs: { item: sql`nullif("itemId", '')` },
+};
+
+const isWholeMonths = ({ from, to }) => (!from || from === startOfMonth(from)) && (!to || to === endOfMonth(to));
+
+const itemSalesByMonth = {
+  ...itemSales,
+  from: (ctx) => {
+    const stored = ctx.db.selectFrom('monthlyItemSales').select(['itemId', 'qty', 'amount']);
+    return ctx.db.selectFromQuery(stored.select(sql`month || '-01'`.as('date')), 'sold');
+  },
+  dates: { issued: day('date') },
+  readsPeriod: false,
+  fits: ({ periods, groupBy }) => periods.every(isWholeMonths) && groupBy !== 'day' && groupBy !== 'week',
 };
 
 const linesOf = (where) => ({
@@ -84,7 +109,7 @@ export const FIGURE_SUBJECTS = {
     areas: ['invoices'],
     note: 'lessCreditNotes',
     records: 'invoices',
-    stored: [daily('net', 'revenue'), revenueOfClients, dailyTax(['sales'])],
+    stored: [daily('net', 'revenue'), revenueOfClients, revenueOfClientsBetween, dailyTax(['sales'])],
     seeAll: (plan) => plainList('/reports/documents', plan, { booked: 'sales' }),
   },
   expenses: {
@@ -107,6 +132,6 @@ export const FIGURE_SUBJECTS = {
       dailyTax(['sales', 'purchases'], sql`(case when side = 'sales' then 1 else -1 end)`),
     ],
   },
-  sold: { ...linesOf(IS_REVENUE), areas: ['invoices'], note: 'lessCreditNotes', stored: [itemSales] },
+  sold: { ...linesOf(IS_REVENUE), areas: ['invoices'], note: 'lessCreditNotes', stored: [itemSales, itemSalesByMonth] },
   bought: { ...linesOf(IS_EXPENSE), areas: ['purchases'], note: 'lessReturns' },
 };

@@ -50,5 +50,5 @@ export const tickets = {
       ),
     }),
   },
-  seeAll: listWith('/tickets', { open: { open: true } }),
+  seeAll: listWith('/tickets', { all: {} }),
 };
