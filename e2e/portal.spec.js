@@ -88,7 +88,7 @@ test('a client accepts a proposal, pays its deposit, declines another and reads 
   }
   await expectAccessible(portal);
   await press(portal, 'Language and appearance');
-  await press(portal, 'Language: English');
+  await press(portal, /^Language:/);
   await press(portal, 'Deutsch');
   await press(portal, 'Zurück');
   await expect(portal.getByRole('tab', { name: 'Rechnungen' })).toBeVisible();

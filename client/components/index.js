@@ -33,6 +33,7 @@ export { Pill, Pills, SegmentedTabs } from './Pills';
 export { Fact, ProfileCard } from './ProfileCard';
 export { ProgressBar } from './ProgressBar';
 export { Redraw, useStable } from './redraw';
+export { RecordMenu } from './RecordMenu';
 export { goBack, Screen } from './Screen';
 export { SearchBar, useDebounced, useSearch } from './SearchBar';
 export { ServerImage } from './ServerImage';

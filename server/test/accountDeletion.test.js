@@ -97,7 +97,7 @@ test('every foreign key to a large table has an index', { skip: Boolean(process.
   const { rows } = await sql`
     select tables.name, keys."from" from sqlite_schema as tables, pragma_foreign_key_list(tables.name) as keys
     where tables.type = 'table' and keys.seq = 0
-      and keys."table" not in ('workspaces', 'users', 'roles', 'warehouses', 'bankAccounts')
+      and keys."table" not in ('workspaces', 'users', 'warehouses', 'bankAccounts')
       and not exists (
         select 1 from pragma_index_list(tables.name) as indexes, pragma_index_info(indexes.name) as columns
         where columns.name = keys."from"

@@ -1,7 +1,7 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, confirm, IconButton, LoadMore, PagedList, Screen, Text, useSheet } from '@/components';
+import { LoadMore, PagedList, RecordMenu, Screen, Text } from '@/components';
 import { useCan, useOnline } from '@/store';
 import { Composer } from './Composer';
 import { Message } from './Message';
@@ -20,49 +20,28 @@ function useMarkingRead(channelId, seq) {
 
 function ChannelMenu({ channel: { id, name, members } }) {
   const { t } = useTranslation('chat');
-  const [can, menu, remove] = [useCan(), useSheet(), useDeleteChannel()];
-  async function askToDelete() {
-    const question = {
-      title: t('deleteChannel', { name }),
-      message: t('deleteChannelHelp'),
-      confirmLabel: t('delete'),
-    };
-    if (await confirm({ ...question, danger: true, onConfirm: () => remove.run(id) })) router.dismissTo('/chat');
-  }
-  const actions = [
-    can('chat', 'edit') && {
-      icon: 'people-outline',
-      label: t('editChannel'),
-      writes: true,
-      href: `/channels/${id}/edit`,
-    },
-    can('chat', 'delete') && {
-      icon: 'trash-outline',
-      label: t('delete'),
-      danger: true,
-      writes: true,
-      onPress: askToDelete,
-    },
-  ];
+  const [can, remove] = [useCan(), useDeleteChannel()];
+  const deletion = {
+    title: t('deleteChannel', { name }),
+    message: t('deleteChannelHelp'),
+    onConfirm: () => remove.run(id),
+  };
   return (
-    <>
-      <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} />
-      <ActionSheet {...menu.props} title={name} actions={actions}>
-        <Text>{members.map((member) => member.name).join(', ')}</Text>
-      </ActionSheet>
-    </>
+    <RecordMenu
+      title={name}
+      edit={can('chat', 'edit') && { label: t('editChannel'), href: `/channels/${id}/edit` }}
+      deletion={can('chat', 'delete') && deletion}
+      onDeleted={() => router.dismissTo('/chat')}
+    >
+      <Text>{members.map((member) => member.name).join(', ')}</Text>
+    </RecordMenu>
   );
 }
 
 export function ConversationScreen() {
   const { t } = useTranslation('chat');
   const { id } = useLocalSearchParams();
-  const [can, channel, query, typists] = [
-    useCan(),
-    useChannel(id).data,
-    useMessages(id),
-    useTyping(id),
-  ];
+  const [can, channel, query, typists] = [useCan(), useChannel(id).data, useMessages(id), useTyping(id)];
   const list = useRef(null);
   const history = [...(query.items ?? [])].reverse();
   const arrived = new Set(history.map(keyOf));

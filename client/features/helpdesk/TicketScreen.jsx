@@ -1,19 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  ActionSheet,
-  Card,
-  confirm,
-  goBack,
-  IconButton,
-  KeyValue,
-  QueryScreen,
-  Screen,
-  SelectInput,
-  Text,
-  useSheet,
-} from '@/components';
+import { Card, goBack, KeyValue, QueryScreen, RecordMenu, Screen, SelectInput, Text, useSheet } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { ColleagueInput } from '../clients/ColleagueField';
 import { Badges, priorityOptions, statusOptions } from './parts';
@@ -59,25 +47,19 @@ function Triage({ ticket }) {
 
 function Ticket({ ticket }) {
   const { t } = useTranslation('helpdesk');
-  const [can, menu, editing, remove] = [useCan(), useSheet(), useSheet(), useDeleteTicket()];
+  const [can, editing, remove] = [useCan(), useSheet(), useDeleteTicket()];
   const mayEdit = can('helpdesk', 'edit');
-  async function askToDelete() {
-    const question = { title: t('deleteTicket'), message: t('deleteTicketHelp'), confirmLabel: t('delete') };
-    if (await confirm({ ...question, danger: true, onConfirm: () => remove.run(ticket.id) })) goBack('/tickets');
-  }
-  const actions = [
-    mayEdit && { icon: 'create-outline', label: t('edit'), writes: true, onPress: editing.show },
-    can('helpdesk', 'delete') && {
-      icon: 'trash-outline',
-      label: t('delete'),
-      danger: true,
-      writes: true,
-      onPress: askToDelete,
-    },
-  ].filter(Boolean);
-  const more = <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} />;
+  const deletion = { title: t('deleteTicket'), message: t('deleteTicketHelp'), onConfirm: () => remove.run(ticket.id) };
+  const menu = (
+    <RecordMenu
+      title={ticket.subject}
+      edit={mayEdit && { onPress: editing.show }}
+      deletion={can('helpdesk', 'delete') && deletion}
+      onDeleted={() => goBack('/tickets')}
+    />
+  );
   return (
-    <Screen title={t('ticket')} back="/tickets" actions={actions.length ? more : null}>
+    <Screen title={t('ticket')} back="/tickets" actions={menu}>
       <TicketCard ticket={ticket}>
         <KeyValue
           label={t('client')}
@@ -89,7 +71,6 @@ function Ticket({ ticket }) {
       </TicketCard>
       {mayEdit ? <Triage ticket={ticket} /> : null}
       <Thread ticketId={ticket.id} mayReply={mayEdit || can('helpdesk', 'create')} />
-      <ActionSheet {...menu.props} title={ticket.subject} actions={actions} />
       <EditTicketSheet {...editing.props} ticket={ticket} />
     </Screen>
   );

@@ -1,19 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionSheet,
-  confirm,
-  Fact,
-  goBack,
-  IconButton,
-  InlineList,
-  MenuRow,
-  ProfileCard,
-  QueryScreen,
-  Screen,
-  Section,
-  useSheet,
-} from '@/components';
+import { Fact, goBack, InlineList, MenuRow, ProfileCard, QueryScreen, RecordMenu, Screen, Section } from '@/components';
 import { openLink } from '@/platform/links';
 import { useCan, useFormat } from '@/store';
 import { EmployeeRow } from './EmployeeListScreen';
@@ -30,29 +17,23 @@ function Reports({ managerId }) {
 
 function Employee({ employee }) {
   const { t } = useTranslation('hr');
-  const [can, { date }, menu, remove] = [useCan(), useFormat(), useSheet(), useDeleteEmployee()];
+  const [can, { date }, remove] = [useCan(), useFormat(), useDeleteEmployee()];
   const { id, name, phone } = employee;
-  async function askToDelete() {
-    const question = {
-      title: t('deleteEmployee', { name }),
-      message: t('deleteEmployeeHelp'),
-      confirmLabel: t('delete'),
-    };
-    if (await confirm({ ...question, danger: true, onConfirm: () => remove.run(id) })) goBack('/employees');
-  }
-  const actions = [
-    can('hr', 'edit') && { icon: 'create-outline', label: t('edit'), writes: true, href: `/employees/${id}/edit` },
-    can('hr', 'delete') && {
-      icon: 'trash-outline',
-      label: t('delete'),
-      danger: true,
-      writes: true,
-      onPress: askToDelete,
-    },
-  ].filter(Boolean);
-  const more = <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} />;
+  const deletion = {
+    title: t('deleteEmployee', { name }),
+    message: t('deleteEmployeeHelp'),
+    onConfirm: () => remove.run(id),
+  };
+  const menu = (
+    <RecordMenu
+      title={name}
+      edit={can('hr', 'edit') && { href: `/employees/${id}/edit` }}
+      deletion={can('hr', 'delete') && deletion}
+      onDeleted={() => goBack('/employees')}
+    />
+  );
   return (
-    <Screen title={t('employee')} back="/employees" actions={actions.length ? more : null}>
+    <Screen title={t('employee')} back="/employees" actions={menu}>
       <ProfileCard name={name} subtitle={employee.jobTitle}>
         <Fact
           icon="git-network-outline"
@@ -72,7 +53,6 @@ function Employee({ employee }) {
       </ProfileCard>
       <MenuRow icon="calendar-outline" label={t('schedule')} href={`/schedule?employeeId=${id}`} />
       {employee.reportCount ? <Reports managerId={id} /> : null}
-      <ActionSheet {...menu.props} title={name} actions={actions} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { holdsAllOf } from '#domain/permissions.js';
+import { PRESET_NAMES, presetGrid } from '#domain/rolePresets.js';
 import { roleSchema } from '#domain/schemas/workspace.js';
 import {
   ChoiceInput,
@@ -19,7 +20,6 @@ import {
 import { useCan, useMe } from '@/store';
 import { useDeleteRole, useRole, useSaveRole } from '../queries';
 import { PermissionGrid } from './PermissionGrid';
-import { PRESET_NAMES, presetGrid } from './presets';
 
 const LIST = '/settings/roles';
 

@@ -29,6 +29,7 @@ export async function up({ globalTable, table, index, addColumn }) {
   await index('users', ['email'], { unique: true });
   await index('users', ['workspaceId', 'kind', 'email']);
   await index('users', ['workspaceId', 'email']);
+  await index('users', ['roleId', 'workspaceId']);
   await index('users', ['workspaceId', 'status', 'kind']);
   await index('users', ['clientId', 'workspaceId'], { where: '"clientId" is not null' });
   await addColumn('clients', 'ownerId', user());
@@ -58,6 +59,7 @@ export async function up({ globalTable, table, index, addColumn }) {
   });
   await index('invites', ['codeDigest'], { unique: true });
   await index('invites', ['workspaceId', 'id']);
+  await index('invites', ['roleId', 'workspaceId']);
   await index('invites', ['clientId', 'workspaceId'], { where: '"clientId" is not null' });
 
   await globalTable(

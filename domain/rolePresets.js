@@ -1,4 +1,4 @@
-import { ACTIONS, permissionGrid, roleAllows } from '#domain/permissions.js';
+import { ACTIONS, permissionGrid, roleAllows } from './permissions.js';
 
 const [READ, WORK, ALL] = [['view'], ['view', 'create', 'edit'], ACTIONS];
 const EVERYONE = { chat: WORK, assistant: WORK };
