@@ -55,3 +55,6 @@ export const canVoid = (document) =>
   document.status !== 'void' && (isReturn(document) || (document.paidAmount === 0 && document.creditedAmount === 0));
 
 export const formatNumber = (prefix, serial) => `${prefix}${String(serial).padStart(4, '0')}`;
+
+// The key of what a document calls itself, on screen and in print.
+export const titleKeyOf = ({ type, isDeposit }) => `terms:type.${isDeposit ? 'depositInvoice' : type}`;

@@ -43,6 +43,18 @@ test('the list filters by tag, owner, kind and debt, and sorts three ways', asyn
   assert.deepEqual(Object.fromEntries(tags), { vip: 2, 'vip club': 2, '100%': 1 });
 });
 
+test('a row has the record’s own fields, and each of them filters the list', async () => {
+  const owner = await server.newOwner();
+  const ash = await addClient(owner, { name: 'Ash', company: 'Étude', email: 'ash@example.com', tags: ['trade'] });
+  await addClient(owner, { name: 'Ashley', company: 'Étude Two', email: 'cash@example.com' });
+  const [row] = (await owner.get('/clients')).items;
+  for (const name of 'id workspaceId name email company tags kind'.split(' ')) assert.deepEqual(row[name], ash[name]);
+  for (const filter of [{ name: 'ash' }, { company: 'Étude' }, { email: 'Ash@example.com' }, { tags: 'trade' }]) {
+    assert.deepEqual(await namesIn(owner, new URLSearchParams(filter)), ['Ash']);
+  }
+  assert.deepEqual(await namesIn(owner, 'email=nobody@example.com'), []);
+});
+
 test('a likely duplicate warns and is saved', async () => {
   const owner = await server.newOwner();
   const contacts = [{ name: 'Buyer', email: 'buyer@harbour.example' }];

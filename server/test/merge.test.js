@@ -4,10 +4,11 @@ import { sql } from 'kysely';
 import { CLIENT_RECORDS } from '#server/controllers/overview/merge/records.js';
 import { verify } from '#server/verify/verify.js';
 import { fileForm, newPortalUser, newStaff } from './support/caller.js';
+import { startMailServer } from './support/mailServer.js';
 import { addClient, addDraft, addIssued, line, pay, reread, send } from './support/records.js';
 import { startServer } from './support/server.js';
 
-const server = await startServer();
+const server = await startServer({ env: { SMTP_URL: (await startMailServer()).url } });
 const { database } = server.app.services;
 
 const KEYS_TO_CLIENTS = {
@@ -80,6 +81,21 @@ test('merging moves every record, adds up the totals and leaves issued documents
   await pay(owner, open, 40);
   assert.equal((await owner.get(`/clients/${client.id}`)).balance, 700);
   assert.deepEqual(await verify(database), []);
+});
+
+test('the duplicate’s reminders stay in the list of emails, and its notifications open the kept client', async () => {
+  const owner = await server.newOwner();
+  const seller = await newStaff(owner, { crm: 'view' });
+  const [client, duplicate] = [await addClient(owner), await addClient(owner, { email: 'old@example.com' })];
+  const invoice = await addIssued(owner, [line(1, 100)], { partyId: duplicate.id });
+  const reminder = await owner.post(`/documents/${invoice.id}/reminders`);
+  const followUp = { followUpDate: '2099-01-01', followUpAssigneeId: (await seller.get('/me')).id };
+  await owner.post(`/clients/${duplicate.id}/interactions`, { type: 'call', note: 'Hi', ...followUp });
+  await merge(owner, client, duplicate);
+
+  assert.equal((await owner.get(`/documents/${invoice.id}/emails`)).items[0]?.id, reminder.id);
+  assert.equal((await owner.refused(409, 'POST', `/documents/${invoice.id}/reminders`)).code, 'alreadyReminded');
+  assert.equal((await seller.get('/notifications')).items[0].link, `/clients/${client.id}`);
 });
 
 test('a role cannot merge what it may not edit, or open it to a portal user', async () => {

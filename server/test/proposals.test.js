@@ -40,6 +40,8 @@ test('accepting or converting twice, even at once, changes nothing and says why'
   assert.deepEqual(await reread(owner, proposal), before);
   const invoices = (await owner.get('/documents?type=salesInvoice')).items;
   assert.deepEqual(invoices.map(({ total, status }) => `${total} ${status}`).sort(), ['600 draft', '600 sent']);
+  const deposit = invoices.find(({ isDeposit }) => isDeposit);
+  assert.equal(deposit.dueDate, deposit.issueDate);
 });
 
 test('a proposal is open through its last day, and then only a revision can be accepted', async () => {

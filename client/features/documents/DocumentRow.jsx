@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isReturn, isUnpaid } from '#domain/documents.js';
+import { isReturn, isUnpaid, titleKeyOf } from '#domain/documents.js';
 import { ListRow } from '@/components';
 import { useFormat } from '@/store';
 import { StatusBadge } from './StatusBadge';
@@ -12,7 +12,7 @@ export function DocumentRow({ document, hideParty, ...props }) {
   return (
     <ListRow
       title={hideParty ? number : partyName}
-      subtitle={`${hideParty ? t(`terms:type.${document.type}`) : number} · ${date(issueDate)}`}
+      subtitle={`${hideParty ? t(titleKeyOf(document)) : number} · ${date(issueDate)}`}
       detail={isUnpaid(document) && balance < total ? t('stillDue', { amount: money(balance) }) : null}
       amount={isReturn(document) ? -total : total}
       badge={<StatusBadge overdueFirst document={document} />}

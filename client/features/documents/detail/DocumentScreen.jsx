@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { areaOf, isInvoice, isIssued } from '#domain/documents.js';
+import { areaOf, isInvoice, isIssued, titleKeyOf } from '#domain/documents.js';
 import {
   ActionSheet,
   Button,
@@ -78,7 +78,7 @@ function Detail({ document }) {
   return (
     <Screen
       title={document.number}
-      subtitle={t(`terms:type.${document.type}`)}
+      subtitle={t(titleKeyOf(document))}
       back={`/documents?type=${document.type}`}
       actions={
         actions.length ? <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} /> : null

@@ -1,4 +1,5 @@
 export { notify } from './notify.js';
+export { repointMessages } from './repoint.js';
 export { demandMailServer, distinctAddresses, sendMail } from './sendMail.js';
 export { compose } from './templates/wording.js';
 

@@ -1,4 +1,4 @@
-import { isInvoice, isUnpaid } from '#domain/documents.js';
+import { isInvoice, isUnpaid, titleKeyOf } from '#domain/documents.js';
 import { renderPage, styleSheet } from '../frame.js';
 import { html } from '../html.js';
 import { notice } from '../parts.js';
@@ -35,7 +35,7 @@ export function documentPage(view) {
   const { document, formats, path, form, status, canChoose } = view;
   const { t } = formats;
   const { language, firm } = document.parties;
-  const title = `${t(document.isDeposit ? 'sharing:depositInvoice' : `terms:type.${document.type}`)} ${document.number}`;
+  const title = `${t(titleKeyOf(document))} ${document.number}`;
   const { main, more } = panelOf(view);
   const side = html`<div class="side groups" id="answer">
     <div class="stack">

@@ -6,19 +6,22 @@ import { create, get, patch, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
 import { CLIENT, LOOKALIKE } from './shapes.js';
 
-const SUMMARY = pick(CLIENT, 'id name kind company email phone tags balance lastContactAt');
+const SUMMARY = pick(CLIENT, 'id workspaceId name kind company email phone tags balance lastContactAt');
 const FILE = { ...fields('string', 'id url name contentType'), size: 'integer', createdAt: 'instant' };
 
 const may = (action) => staff('crm', action);
+const identity = { name: text(), company: text(), email: text(254) };
 const filters = listOf({
   kind: choice(CLIENT_KINDS),
   archived: flag(),
   tag: text(50),
+  tags: text(50),
+  ...identity,
   ownerId: id(),
   owing: flag(),
   sort: choice(CLIENT_ORDERS),
 });
-const details = object({ id: id(), name: text(), company: text(), email: text(254), phone: text(50) });
+const details = object({ id: id(), ...identity, phone: text(50) });
 
 // One client's card, timeline and merging span modules, and are in routes/overview.
 export default [

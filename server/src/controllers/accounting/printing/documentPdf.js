@@ -1,5 +1,5 @@
 import { todayIn } from '#domain/dates.js';
-import { isInvoice, isReturn, isUnpaid, sideOf } from '#domain/documents.js';
+import { isInvoice, isReturn, isUnpaid, sideOf, titleKeyOf } from '#domain/documents.js';
 import { tablePdf } from '#server/pdf/index.js';
 import { findDocument, linesOf } from '../documents/find.js';
 import { partiesOf } from '../documents/parties.js';
@@ -47,7 +47,7 @@ export async function documentPdf(ctx, document) {
     language,
     firm,
     party,
-    title: t(`terms:type.${type}`),
+    title: t(titleKeyOf(document)),
     subtitle: number,
     fileName: `${number}.pdf`,
     firmLabel: sideOf(document) === 'purchases' ? t('pdf:buyer') : undefined,

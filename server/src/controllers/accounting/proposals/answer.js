@@ -48,7 +48,8 @@ export async function markAccepted(ctx, proposal, { name, lineIds }) {
 export async function accept(ctx, proposal, answer) {
   const accepted = await markAccepted(ctx, proposal, answer);
   if (depositAskedFor(accepted) === 0) return { proposal: accepted, deposit: null };
-  const { lines: _lines, ...draft } = await draftDeposit(ctx, accepted, { percent: accepted.depositPercent });
+  const share = { percent: accepted.depositPercent, dueDate: ctx.today };
+  const { lines: _lines, ...draft } = await draftDeposit(ctx, accepted, share);
   return { proposal: accepted, deposit: await issueDraft(ctx, draft) };
 }
 

@@ -22,7 +22,7 @@ export async function insertJobInvoice(ctx, proposal, fields, lines) {
   return insertDraft(ctx, await ctx.db.find('clients', partyId), { ...link, ...fields }, lines);
 }
 
-export async function draftDeposit(ctx, proposal, { percent, amount }) {
+export async function draftDeposit(ctx, proposal, { percent, amount, dueDate }) {
   const { deposits, unbilled } = await unconvertedJobOf(ctx, proposal);
   const [field, gross] = percent ? ['percent', percentOf(proposal.total, percent)] : ['amount', amount];
   if (gross > unbilled) throw conflict('proposals:depositTooLarge', { left: ctx.money(unbilled) }, field);
@@ -36,7 +36,8 @@ export async function draftDeposit(ctx, proposal, { percent, amount }) {
     percent: formatDecimal(percent ?? 0, t.lng),
   });
   const lines = parts.map((part) => carriedLine({ ...part, description }));
-  const draft = await insertJobInvoice(ctx, proposal, { isDeposit: true, notes: ctx.workspace.defaultNotes }, lines);
+  const fields = { isDeposit: true, notes: ctx.workspace.defaultNotes, dueDate };
+  const draft = await insertJobInvoice(ctx, proposal, fields, lines);
   await recordEvent(ctx, proposal, 'deposit', { amount: draft.total, relatedId: draft.id });
   return draft;
 }

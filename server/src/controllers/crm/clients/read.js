@@ -1,9 +1,10 @@
+import { sql } from 'kysely';
 import { filtered, matching, page } from '#server/db/queries.js';
 import { nameOfUser } from '../colleagues.js';
 import { presentClient, presentClients } from './present.js';
 import { taggedWith } from './tags.js';
 
-const SUMMARY_COLUMNS = 'id name sortName kind company email phone tags balance lastContactAt'.split(' ');
+const SUMMARY_COLUMNS = 'id workspaceId name sortName kind company email phone tags balance lastContactAt'.split(' ');
 
 const ORDERS = {
   name: [['sortName', 'id'], 'asc'],
@@ -16,11 +17,21 @@ export function searchClients(ctx, { q, kind, archived = false }) {
   return kind ? query.where('kind', 'in', [kind, 'both']) : query;
 }
 
+// The whole value must match. The search index finds the few rows to compare.
+function identifiedBy(query, { name, company, email }) {
+  return Object.entries({ name, company, email })
+    .filter(([, value]) => value)
+    .reduce(
+      (it, [column, value]) => matching(it, value).where(sql`lower(${sql.ref(column)}) = lower(${value})`),
+      query,
+    );
+}
+
 async function pageOfClients(ctx, input, select) {
-  const { tag, ownerId, owing, sort = 'name' } = input;
+  const { tags, tag = tags, ownerId, owing, sort = 'name' } = input;
   // Who owes, and in what order, tells as much as the amounts would.
   if (owing || sort === 'balance') ctx.demand('invoices', 'view');
-  let query = filtered(searchClients(ctx, input), { ownerId });
+  let query = identifiedBy(filtered(searchClients(ctx, input), { ownerId }), input);
   if (tag) query = taggedWith(query, tag);
   if (owing) query = query.where('balance', '>', 0);
   const { items, nextCursor } = await page(select(query), input, ...ORDERS[sort]);

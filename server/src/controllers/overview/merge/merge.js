@@ -5,6 +5,7 @@ import { countOf, filtered } from '#server/db/queries.js';
 import { conflict, forbidden, invalid } from '#server/pipeline/errors.js';
 import { changeDocument } from '../../accounting/index.js';
 import { addToClientTotals, CLIENT_TOTALS, clientColumnsOf, refreshLastContact } from '../../crm/index.js';
+import { repointMessages } from '../../notifications/index.js';
 import { showClientCard } from '../card.js';
 import { mergedDetails } from './details.js';
 import { CLIENT_RECORDS } from './records.js';
@@ -46,6 +47,8 @@ async function renameDrafts(ctx, client, duplicate) {
   for (const draft of await drafts.execute()) await changeDocument(ctx, draft, { partyName: client.name });
 }
 
+const placeOf = ({ id }) => ({ id, link: `/clients/${id}` });
+
 export async function mergeClients(ctx, input) {
   const { client, duplicate, details } = await planMerge(ctx, input);
   await renameDrafts(ctx, client, duplicate);
@@ -53,6 +56,7 @@ export async function mergeClients(ctx, input) {
     if (move) await move(ctx, duplicate.id, client.id);
     else await ctx.db.updateTable(table).set(column, client.id).where(column, '=', duplicate.id).execute();
   }
+  await repointMessages(ctx, placeOf(duplicate), placeOf(client));
   const merged = await ctx.db.update('clients', client, clientColumnsOf(details, client));
   await addToClientTotals(ctx, client.id, Object.fromEntries(CLIENT_TOTALS.map((name) => [name, duplicate[name]])));
   await refreshLastContact(ctx, client.id);
