@@ -14,7 +14,7 @@ async function listen(env, { providers, ...options } = {}) {
   const { config } = installation;
   const app = await buildApp({ ...installation, ...options });
   await once(app.httpServer.listen(config.port, config.host), 'listening');
-  if (!env.PUBLIC_URL) config.publicUrl = `http://localhost:${app.httpServer.address().port}`;
+  if (!config.hasPublicUrl) config.publicUrl = `http://localhost:${app.httpServer.address().port}`;
   app.services.jobs.start();
   return app;
 }

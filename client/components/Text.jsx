@@ -23,6 +23,7 @@ const COLORS = {
   accent: 'text-accent-text',
   'accent-text': 'text-accent-text',
   'on-accent': 'text-on-accent',
+  info: 'text-info',
   good: 'text-good',
   waiting: 'text-waiting',
   bad: 'text-bad',

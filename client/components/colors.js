@@ -14,6 +14,7 @@ export const useColors = () => PALETTES[useScheme()];
 export const TONES = {
   neutral: { ground: 'bg-chip', text: 'body', icon: 'information-circle-outline' },
   accent: { ground: 'bg-tint', text: 'accent-text', icon: 'information-circle-outline' },
+  info: { ground: 'bg-info-tint', text: 'info', icon: 'information-circle-outline' },
   good: { ground: 'bg-good-tint', text: 'good', icon: 'checkmark-circle-outline' },
   waiting: { ground: 'bg-waiting-tint', text: 'waiting', icon: 'warning-outline' },
   bad: { ground: 'bg-bad-tint', text: 'bad', icon: 'alert-circle-outline' },

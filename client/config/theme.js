@@ -12,6 +12,8 @@ const ROLES = {
   'accent-text': ['#c2410c', '#fdba74'],
   'accent-icon': ['#ea580c', '#fb923c'],
   tint: ['#ffedd5', '#431407'],
+  info: ['#1e40af', '#bfdbfe'],
+  'info-tint': ['#dbeafe', '#172554'],
   good: ['#166534', '#bbf7d0'],
   'good-tint': ['#dcfce7', '#052e16'],
   waiting: ['#92400e', '#fde68a'],

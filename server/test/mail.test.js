@@ -47,8 +47,26 @@ test('an invoice goes to the client and their billing contacts, with its PDF and
   assert.ok(mail.text.includes((await owner.post(`${path}/share-link`)).url));
   assert.equal(mail.attachments[0].filename, 'INV-0001.pdf');
   assert.equal(Buffer.from(mail.attachments[0].content).toString('latin1', 0, 5), '%PDF-');
+  assert.match(Buffer.from(mail.attachments[0].content).toString('latin1'), /\/p\/d\//);
   assert.equal((await state()).status, 'sent');
   assert.match((await emailed())[0].note, /books@one.example/);
+});
+
+test('with no public address, no email or PDF carries a link, and sharing one warns', async () => {
+  const local = await startServer({ env: { ...env, PUBLIC_URL: '' } });
+  const { owner, path, email } = await invoiceFor({ email: 'ann@local.example' }, { on: local });
+  await email();
+  await owner.post(`${path}/reminders`);
+  await local.runJob('outbox');
+
+  const mails = inbox.to('ann@local.example');
+  assert.equal(mails.length, 2);
+  for (const { text, attachments } of mails) {
+    assert.match(text, /INV-0001/);
+    assert.doesNotMatch(text, /http|online/);
+    assert.doesNotMatch(Buffer.from(attachments[0].content).toString('latin1'), /\/p\/d\//);
+  }
+  assert.equal((await owner.post(`${path}/share-link`)).warnings[0].code, 'localLink');
 });
 
 test('typed text stays text, and edited wording keeps the link', async () => {

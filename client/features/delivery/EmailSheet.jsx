@@ -11,7 +11,7 @@ const addressesIn = (text) =>
 
 function EmailForm({ document, draft, onSent, ...sheet }) {
   const { t } = useTranslation('delivery');
-  const email = useEmailDocument();
+  const [email, { hasPublicUrl }] = [useEmailDocument(), useMe()];
 
   function checkAddresses({ to }) {
     const addresses = addressesIn(to);
@@ -36,6 +36,7 @@ function EmailForm({ document, draft, onSent, ...sheet }) {
       <TextField name="to" kind="email" label={t('email.to')} help={t('email.toHelp')} />
       <TextField name="subject" label={t('email.subject')} />
       <TextField name="body" multiline rows={10} label={t('email.body')} help={t('email.attached', document)} />
+      {hasPublicUrl ? null : <Notice icon="unlink-outline" message={t('email.noLink')} />}
     </FormSheet>
   );
 }

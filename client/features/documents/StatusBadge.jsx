@@ -3,9 +3,9 @@ import { sideOf } from '#domain/documents.js';
 import { Badge } from '@/components';
 
 const TONES = {
-  sent: 'accent',
-  received: 'accent',
-  viewed: 'accent',
+  sent: 'info',
+  received: 'info',
+  viewed: 'info',
   accepted: 'good',
   paid: 'good',
   partiallyPaid: 'waiting',

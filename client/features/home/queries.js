@@ -1,5 +1,7 @@
-import { useRecord } from '@/api';
+import { del, useRecord, useWrite } from '@/api';
 
 export { refreshAll } from '@/api';
 
 export const useDashboard = () => useRecord('/dashboard');
+export const useFirstSteps = () => useRecord('/first-steps');
+export const useHideFirstSteps = () => useWrite(() => del('/first-steps'));

@@ -12,7 +12,7 @@ export function MyBadge({ document }) {
   const { status, expired, daysOverdue, type } = document;
   if (status === 'sent' && type === 'salesReturn') return null;
   if (status !== 'sent' || expired || daysOverdue > 0) return <StatusBadge overdueFirst document={document} />;
-  return <Badge tone="accent" label={t(type === 'proposal' ? 'open' : 'unpaid')} />;
+  return <Badge tone="info" label={t(type === 'proposal' ? 'open' : 'unpaid')} />;
 }
 
 export function MyDocumentRow({ document }) {

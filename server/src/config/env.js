@@ -14,6 +14,7 @@ export function readConfig(env) {
     port,
     host: env.HOST || '0.0.0.0',
     publicUrl,
+    hasPublicUrl: Boolean(env.PUBLIC_URL),
     dataDir,
     databaseUrl: env.DATABASE_URL,
     secret: env.APP_SECRET || loadSecret(dataDir),

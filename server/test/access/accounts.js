@@ -32,4 +32,6 @@ export const routes = {
   'POST /uploads': ['member'],
   'GET /uploads/:id': ['member', (it) => ({ id: it.upload.id })],
   'GET /dashboard': ['staff'],
+  'GET /first-steps': ['invoices:create'],
+  'DELETE /first-steps': ['invoices:create'],
 };

@@ -22,7 +22,8 @@ export async function startServer({ env, providers, now } = {}) {
     app = await buildApp({ ...installation, clock: () => new Date(Date.now() + offset) });
     await once(app.httpServer.listen(port, '127.0.0.1'), 'listening');
     url = `http://127.0.0.1:${app.httpServer.address().port}`;
-    installation.config.publicUrl = env?.PUBLIC_URL ?? url;
+    const publicUrl = env?.PUBLIC_URL ?? url;
+    Object.assign(installation.config, publicUrl && { publicUrl, hasPublicUrl: true });
   }
   function stop() {
     app.httpServer.closeAllConnections();

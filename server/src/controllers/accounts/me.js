@@ -8,6 +8,7 @@ export const describeCaller = (ctx, { user, role, workspace }) => ({
   workspace,
   role: role && { ...role, permissions: permissionGrid((area, action) => roleAllows(role, area, action)) },
   mailAvailable: Boolean(ctx.config.smtpUrl),
+  hasPublicUrl: ctx.config.hasPublicUrl,
 });
 
 export const showMe = (ctx) => describeCaller(ctx, ctx);

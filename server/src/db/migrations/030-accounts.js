@@ -25,6 +25,7 @@ export async function up({ globalTable, table, index, addColumn }) {
     status: text('active'),
     roleId: optionalReference('roles'),
     clientId: optionalReference('clients'),
+    firstStepsHiddenAt: optionalText(),
   });
   await index('users', ['email'], { unique: true });
   await index('users', ['workspaceId', 'kind', 'email']);

@@ -6,7 +6,7 @@ import { recordEvent } from '../documents/history.js';
 import { partiesOf } from '../documents/parties.js';
 import { documentPdf } from '../printing/documentPdf.js';
 import { formatsIn } from '../printing/formats.js';
-import { shareUrlOf } from '../sharing/links.js';
+import { publishedUrlOf } from '../sharing/links.js';
 import { billingAddressesOf } from './recipients.js';
 
 const EVENTS = { salesInvoice: 'invoiceSent', proposal: 'proposalSent' };
@@ -14,7 +14,7 @@ const EVENTS = { salesInvoice: 'invoiceSent', proposal: 'proposalSent' };
 async function draftOf(ctx, document) {
   const { language, party } = await partiesOf(ctx, document);
   const { t, money, date } = formatsIn(ctx, language);
-  const link = shareUrlOf(ctx, document);
+  const link = publishedUrlOf(ctx, document);
   const common = { number: document.number, total: money(document.total), link };
   const dueDate = date(document.dueDate);
   const values = {

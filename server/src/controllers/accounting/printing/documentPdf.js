@@ -3,7 +3,7 @@ import { isInvoice, isReturn, isUnpaid, sideOf, titleKeyOf } from '#domain/docum
 import { tablePdf } from '#server/pdf/index.js';
 import { findDocument, linesOf } from '../documents/find.js';
 import { partiesOf } from '../documents/parties.js';
-import { shareUrlOf } from '../sharing/links.js';
+import { publishedUrlOf } from '../sharing/links.js';
 import { lineTable, totalRows } from './figures.js';
 import { formatsIn } from './formats.js';
 
@@ -30,7 +30,7 @@ export async function factsOf(ctx, document, { t, date, percent }) {
 }
 
 function linkOf(ctx, document, t) {
-  const url = document.status !== 'void' && shareUrlOf(ctx, document);
+  const url = document.status !== 'void' && publishedUrlOf(ctx, document);
   const isOpenProposal = document.type === 'proposal' && document.status === 'sent';
   return url && { url, label: t(isOpenProposal ? 'pdf:acceptOnline' : 'pdf:viewOnline'), hint: t('pdf:scanHint') };
 }

@@ -3,7 +3,7 @@ import { compose, sendMail } from '../../notifications/index.js';
 import { recordDelivery } from '../emailing/emailDocument.js';
 import { billingAddressesOf } from '../emailing/recipients.js';
 import { formatsIn } from '../printing/formats.js';
-import { shareUrlOf } from '../sharing/links.js';
+import { publishedUrlOf } from '../sharing/links.js';
 import { upsert } from './settings.js';
 import { standingOf } from './standing.js';
 
@@ -15,7 +15,7 @@ async function contentOf(ctx, client, invoices, byHand) {
   const { t, money, date } = formatsIn(ctx, language);
   const entryOf = (invoice) => {
     const replace = { number: invoice.number, balance: money(invoice.balance), dueDate: date(invoice.dueDate) };
-    return [t('mail:reminderLine', { replace }), shareUrlOf(ctx, invoice)].filter(Boolean).join('\n');
+    return [t('mail:reminderLine', { replace }), publishedUrlOf(ctx, invoice)].filter(Boolean).join('\n');
   };
   const reminder = { invoices: invoices.map(entryOf).join('\n\n'), total: money(sumOf(invoices, 'balance')) };
   const event = invoices.some((invoice) => invoice.isOverdue) ? 'reminderOverdue' : 'reminderUpcoming';

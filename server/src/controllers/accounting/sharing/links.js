@@ -19,6 +19,9 @@ const hasLink = (document) => isShownToClient(document) && !document.shareRevoke
 export const shareUrlOf = (ctx, document) =>
   hasLink(document) ? `${ctx.config.publicUrl}/p/d/${tokenOf(ctx.config, document)}` : null;
 
+// The link for a PDF or an email. One that opens only on the server's own computer is of no use to a client.
+export const publishedUrlOf = (ctx, document) => (ctx.config.hasPublicUrl ? shareUrlOf(ctx, document) : null);
+
 export async function locateSharedDocument(db, { token }, config) {
   const document = await db
     .selectFrom('documents')
@@ -39,6 +42,7 @@ export async function shareDocument(ctx, { id }) {
   const before = await findShareable(ctx, id);
   const document = before.shareRevoked ? await ctx.db.update('documents', before, { shareRevoked: false }) : before;
   ctx.audit('share', 'document', document);
+  if (!ctx.config.hasPublicUrl) ctx.warn('mail:localLink');
   return { url: shareUrlOf(ctx, document) };
 }
 

@@ -1,0 +1,3 @@
+import { FirstSteps } from './FirstSteps';
+
+export const sections = [{ Component: FirstSteps, area: 'invoices', action: 'create', order: -1 }];

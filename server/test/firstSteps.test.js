@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { newStaff, signedIn } from './support/caller.js';
+import { addClient, addDraft, addIssued, line, pay, send } from './support/records.js';
+import { startServer } from './support/server.js';
+
+const server = await startServer();
+const openSteps = async (caller) => (await caller.get('/first-steps')).steps.filter(({ done }) => !done);
+const openNames = async (caller) => (await openSteps(caller)).map(({ name }) => name);
+
+test('the steps follow the records, lead to the invoice at hand, and end with its payment', async () => {
+  const owner = await server.newOwner();
+  await addClient(owner, { kind: 'supplier' });
+  assert.deepEqual(await openNames(owner), ['firm', 'client', 'invoice', 'payment']);
+  await owner.patch('/workspace', { address: '1 Quay Street' });
+  const draft = await addDraft(owner, [line(1, 1000)]);
+  assert.deepEqual((await openSteps(owner))[0], { name: 'invoice', done: false, documentId: draft.id });
+  await send(owner, draft);
+  assert.deepEqual(await openSteps(owner), [{ name: 'payment', done: false, documentId: draft.id }]);
+  await pay(owner, draft, 400);
+  assert.deepEqual(await owner.get('/first-steps'), { steps: [] });
+});
+
+test('a write-off is no payment', async () => {
+  const owner = await server.newOwner();
+  const { id } = await addIssued(owner, [line(1, 1000)]);
+  await owner.post(`/documents/${id}/write-off`, { reason: 'Closed down' });
+  assert.ok((await openNames(owner)).includes('payment'));
+});
+
+test('each user gets the steps that their role may take, and hides them for themselves, for good', async () => {
+  const owner = await server.newOwner();
+  const clerk = await newStaff(owner, { invoices: 'view create edit' });
+  await owner.call('DELETE', '/first-steps');
+  assert.deepEqual(await openNames(await signedIn(server.url, owner)), []);
+  assert.deepEqual(await openNames(clerk), ['invoice', 'payment']);
+});
