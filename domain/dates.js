@@ -2,6 +2,7 @@ import { memoize } from './memoize.js';
 
 // Calendar dates are "YYYY-MM-DD" text. Arithmetic runs in UTC, where no clock change can shift a day.
 const DAY = 86_400_000;
+const MINUTE = 60_000;
 const dateAt = (time) => new Date(time).toISOString().slice(0, 10);
 
 export const isCalendarDate = (text) =>
@@ -27,10 +28,14 @@ const zonedDay = memoize(
   (timeZone) => new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' }),
 );
 
-export function todayIn(timeZone, now) {
-  const [month, day, year] = zonedDay(timeZone).format(new Date(now)).match(/\d+/g);
+const dayAtMinute = memoize((timeZone, minute) => {
+  const [month, day, year] = zonedDay(timeZone)
+    .format(new Date(minute * MINUTE))
+    .match(/\d+/g);
   return `${year}-${month}-${day}`;
-}
+});
+
+export const todayIn = (timeZone, now) => dayAtMinute(timeZone, Math.floor(new Date(now) / MINUTE));
 
 export function isTimeZone(name) {
   try {

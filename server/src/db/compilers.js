@@ -21,6 +21,12 @@ export class SqliteCompiler extends withJsonValues(SqliteQueryCompiler) {
     this.#run = run;
   }
 
+  // SQLite plans a statement again each time that a value is bound to its limit.
+  visitLimit(node) {
+    if (Number.isInteger(node.limit.value)) this.append(`limit ${node.limit.value}`);
+    else super.visitLimit(node);
+  }
+
   // SQLite's planner cannot tell a rare word from a common one, so the search index is asked first.
   visitRaw(node) {
     const candidates = node.search && candidateRows(this.#run, node.search);

@@ -31,7 +31,7 @@ export async function page(query, { limit = DEFAULT_PAGE_SIZE, cursor }, by, dir
     ];
     ordered = ordered.where(sql`(${columns}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${values})`);
   }
-  const rows = await ordered.limit(sql.lit(limit + 1)).execute();
+  const rows = await ordered.limit(limit + 1).execute();
   const items = rows.slice(0, limit);
   const keyOf = (row) => by.map((column) => row[column.split('.').at(-1)]);
   return { items, nextCursor: rows.length > limit ? encodeCursor(keyOf(items.at(-1))) : null };

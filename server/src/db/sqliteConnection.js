@@ -12,7 +12,7 @@ const WRITER_PRAGMAS = [
   'foreign_keys = ON',
   // Each call runs in a savepoint, whose undo log would otherwise be a temporary file.
   'temp_store = MEMORY',
-  'wal_autocheckpoint = 4000',
+  'wal_autocheckpoint = 2500',
 ];
 
 // Building rows here from arrays is quicker than having the addon build objects.

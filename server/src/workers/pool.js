@@ -7,9 +7,10 @@ export function offload(fileUrl, { threads = Math.min(2, availableParallelism())
     const { Piscina } = await import('piscina');
     const resourceLimits = { maxYoungGenerationSizeMb: 8 };
     const sizing = { minThreads: 0, maxThreads: threads, idleTimeout: 10_000, resourceLimits };
-    return new Piscina({ filename: fileUrl.href, recordTiming: false, ...sizing, ...options });
+    return new Piscina({ recordTiming: false, ...sizing, ...options });
   };
-  const run = async (task) => (await (pool ??= create())).run(task);
+  // Named with each task, a file that fails to load fails that task. Named with the pool, it would leave it waiting.
+  const run = async (task) => (await (pool ??= create())).run(task, { filename: fileUrl.href });
   run.close = async () => (await pool)?.destroy();
   return run;
 }

@@ -33,7 +33,9 @@ export async function changeDocument(ctx, before, changes, { settledOn = ctx.tod
     paidOn: status === 'paid' ? (before.paidOn ?? settledOn) : null,
     searchText: documentSearchText(next),
   };
-  const after = await ctx.db.update('documents', before, { ...changes, ...derived });
+  // SQLite rewrites every index on a column that is set, even to the value that it had.
+  const moved = Object.entries(derived).filter(([name, value]) => value !== next[name]);
+  const after = await ctx.db.update('documents', before, { ...changes, ...Object.fromEntries(moved) });
   await addToStoredTotals(ctx, before, after);
   await updateLineTotals(ctx, before, after);
   const hasMoved = after.status !== before.status || after.balance !== before.balance;
