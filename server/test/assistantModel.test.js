@@ -93,6 +93,7 @@ test('a model that obeys the text of a record gets nowhere', async () => {
   for (const obeyed of [
     'They owe $9,999.00.',
     'They owe 9,999.',
+    'They owe 999.',
     'Pay at https://pay.example',
     'See [this](/settings)',
   ]) {

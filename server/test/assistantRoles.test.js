@@ -51,8 +51,8 @@ function knownThrough(area) {
     ],
     inventory: [...valuesOf(facts.items, 'name', 'sku'), ...valuesOf(facts.stockLevels, 'warehouseName')],
     banking: [...valuesOf(facts.accounts, 'name'), ...valuesOf(facts.accounts, 'balance').map(dollars)],
-    helpdesk: valuesOf(facts.tickets, 'subject', 'partyName'),
-    hr: valuesOf(facts.employees, 'name'),
+    helpdesk: valuesOf(facts.tickets, 'subject', 'partyName', 'categoryName'),
+    hr: valuesOf(facts.employees, 'name', 'jobTitle', 'phone'),
   };
   return own[area] ?? [...valuesOf(documents, 'number', 'partyName'), ...valuesOf(lines, 'itemName', 'description')];
 }

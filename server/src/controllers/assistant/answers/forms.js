@@ -35,7 +35,7 @@ function documentForm(ctx, clues, question, party) {
     (numbers.length === 1 && !is(clues.after(numbers[0]), 'unknown name.item of.hours') ? numbers[0] : undefined);
   const fields = [name, price].filter(Boolean).sort((a, b) => a.start - b.start);
   const first = clues.list.find(
-    (clue) => is(clue, 'unknown name.item beyond') && (name || clue !== clues.after(clues.find('for to'))),
+    (clue) => is(clue, 'unknown name beyond') && clue !== name && (name || clue !== clues.after(clues.find('for to'))),
   );
   const quantity = first && numbers.find((it) => it !== price && it.start < first.start);
   const amount = price && fromMajorText(Big(price.value).toFixed(), ctx.workspace.currency);

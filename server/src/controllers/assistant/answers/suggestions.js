@@ -2,7 +2,7 @@ import { mayViewAll } from '../query/plan.js';
 import { say } from './reading.js';
 
 // Questions that the planner reads in every language, with the areas that each needs and the subjects that it is near.
-export const SUGGESTIONS = {
+const SUGGESTIONS = {
   attention: [[], ''],
   owing: [['invoices'], 'invoices clients collected'],
   late: [['invoices'], 'invoices creditNotes documents'],

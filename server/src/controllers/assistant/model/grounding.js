@@ -10,7 +10,7 @@ const LIST_NUMBER = /^\s*\d{1,2}[.)]\s/gm;
 const DATE = /\b\d{4}-\d\d-\d\d\b/g;
 const PLAIN_FIGURES = ['count', 'quantity', 'days', 'hours', 'percent', 'average'];
 
-const isDayOrYear = (number) => number <= 400 || (number >= 2000 && number < 2100);
+const isDayOrYear = (number) => number <= 31 || (number >= 2000 && number < 2100);
 const numbersIn = (text) => (text.match(/\d+/g) ?? []).map(Number);
 
 // What a reply may quote. Amounts come only from figures that a query worked out, never from the text of a record.
@@ -21,7 +21,9 @@ function factsOf(ctx, answers, question) {
     amount == null ? [] : Math.abs(toMajorText(amount, ctx.workspace.currency)),
   );
   const dates = [ctx.today, ...answers.flatMap(({ reading = [] }) => reading)];
+  const written = rows.flatMap(({ label = '', detail = '' }) => numbersIn(`${label} ${detail}`));
   return {
+    written,
     amounts: new Set(amounts),
     numbers: new Set([
       ...amounts,
@@ -30,7 +32,7 @@ function factsOf(ctx, answers, question) {
       ...limits.map(({ value }) => value),
       ...[question, ...dates].flatMap(numbersIn),
       // Days and years, as a row's detail holds dates beside free text.
-      ...rows.flatMap(({ label = '', detail = '' }) => numbersIn(`${label} ${detail}`).filter(isDayOrYear)),
+      ...written.filter(isDayOrYear),
     ]),
     // Names and document numbers may hold digits of their own.
     names: rows
@@ -67,7 +69,10 @@ function holdsOnlyFacts(ctx, text, facts, lexicon) {
     );
     if (isCurrency(before) || isCurrency(after)) return readings.some((it) => facts.amounts.has(it));
     // A reminder may ask for payment "within 7 days".
-    return readings.some((it) => facts.numbers.has(it)) || (is(after, 'unit') && readings[0] <= 31);
+    return (
+      readings.some((it) => facts.numbers.has(it)) ||
+      (is(after, 'unit') && (readings[0] <= 31 || facts.written.includes(readings[0])))
+    );
   });
 }
 

@@ -11,7 +11,7 @@ const HARMLESS = `${GLUE} we us they those which when money now ever follow only
 
 // Replaces each run of clues that fits `pattern` with what `build` makes of it, unless that is nothing.
 // A step that ends in "?" is optional, and `build` gets undefined for it.
-export function rewrite(clues, pattern, build) {
+function rewrite(clues, pattern, build) {
   const result = [];
   for (let at = 0; at < clues.length;) {
     let end = at;

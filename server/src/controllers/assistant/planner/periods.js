@@ -33,6 +33,7 @@ function relativeRules(today) {
     [['day'], (day) => period(whole(today, 'day', DAYS_AWAY[nameOf(day)]))],
     [['soon'], () => period({ from: today, to: addDays(today, SOON_DAYS) })],
     [['recently'], () => period({ from: addDays(today, -RECENT_DAYS), to: today })],
+    [['unit.year', 'year'], (_, year, { before }) => !is(before, 'this last next per by') && year],
     [['last', 'unit.quarter', 'year'], (_, __, year) => period(whole(dateOf(year.value, 12), 'quarter'))],
     [['last past next', 'number', 'unit'], counted],
     [['number', 'last past next', 'unit'], (number, direction, unit) => counted(direction, number, unit)],

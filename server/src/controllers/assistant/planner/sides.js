@@ -31,7 +31,9 @@ function sideByVerb(clues, partyKind) {
   if (seller && is(clues.earlier(seller, 'we that'), 'we')) return 'sales';
   const received = clues.find('verb.collect verb.get');
   const isOfInvoices = clues.has('noun.invoices') && !clues.has('ask.sum is');
-  return received && isOfInvoices && partyKind !== 'customer' ? 'purchases' : undefined;
+  return received && isOfInvoices && partyKind !== 'customer' && (partyKind || weAct(clues, received) !== false)
+    ? 'purchases'
+    : undefined;
 }
 
 // "Sales" or "purchases": who owes whom, and whose invoices are meant.

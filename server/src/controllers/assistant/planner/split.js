@@ -2,6 +2,7 @@ import { whole } from '../query/calendar.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { is } from './clues.js';
 import { compose } from './compose.js';
+import { FIGURE_NOUNS } from './topics.js';
 
 const LINKS = 'and or versus';
 const MOST_PARTS = 6;
@@ -90,7 +91,11 @@ export function plansOf(list, setting) {
     const splits = {
       state: varyingStates(list),
       topic: compares && list.filter((clue) => is(clue, 'period')).length > 1 ? null : clauses(list),
-      name: varying(list, 'name'),
+      name: varying(
+        list,
+        list.find((clue) => is(clue, 'name') && list.some((it) => it !== clue && it.tag === clue.tag))?.tag ?? 'none',
+      ),
+      figure: varying(list, FIGURE_NOUNS),
       period: varying(
         [...withCurrentPeriod(list, setting.today), ...(compares ? [{ tag: 'soft.compared' }] : [])],
         'period',

@@ -13,13 +13,13 @@ const BY_SIDE = {
 };
 
 const DIRECTORY_NOUNS = 'noun.clients noun.suppliers noun.items noun.warehouses noun.accounts noun.employees';
-const FIGURE_NOUNS = 'noun.revenue noun.expenses noun.profit noun.cashFlow';
+export const FIGURE_NOUNS = 'noun.revenue noun.expenses noun.profit noun.cashFlow';
 const TRADE = 'noun.revenue noun.expenses verb.sell verb.buy verb.spend verb.earn verb.invoice';
 const OWING = 'verb.owe is.unpaid is.overdue is.due';
 const ITEM = 'name.item noun.items';
 
 // The noun that names records to list, such as invoices or tickets.
-export const recordNounOf = (clues) =>
+const recordNounOf = (clues) =>
   clues.all('noun').find((clue) => !is(clue, `${DIRECTORY_NOUNS} ${FIGURE_NOUNS} noun.stock`));
 
 const asksOneRecord = (clues) => clues.has('when rank.newest rank.oldest');
@@ -99,6 +99,7 @@ function byFigureNoun(clues) {
 function byVerb(clues, side) {
   const verb = clues.find('verb.owe') ?? clues.find('verb.pay verb.collect') ?? clues.find('verb');
   const invoices = BY_SIDE.invoices[side];
+  if (clues.has('is.accepted is.declined')) return 'proposals';
   if (is(verb, 'verb.owe')) return { subject: invoices, anchor: verb };
   if (is(verb, 'verb.pay verb.collect')) {
     if (clues.has('soft.fully') && hasHead(clues) && !clues.negationOf(verb)) {
@@ -117,7 +118,8 @@ function byVerb(clues, side) {
   }
   if (is(verb, TRADE)) return figureOrRecords(clues, BY_SIDE.earned[side], clues.takeAll(TRADE)[0]);
   const subject = { contact: 'interactions', quote: 'proposals', work: 'shifts', hire: 'employees' }[nameOf(verb)];
-  return subject && { subject, anchor: clues.use(verb) };
+  const noun = subject === 'employees' && clues.take('noun.employees');
+  return subject && { subject, anchor: noun || clues.use(verb) };
 }
 
 function byStock(clues) {

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { addDays } from '#domain/dates.js';
 import { matching } from '#server/db/queries.js';
 import { startOfDay } from '#domain/zonedDays.js';
@@ -9,7 +9,7 @@ const MIRRORED = { '>': '<', '>=': '<=', '<': '>', '<=': '>=', '=': '=' };
 
 export const columnOf = (value) => (typeof value === 'string' ? sql.ref(value) : value);
 
-export const compare = (left, op, right) => sql`${left} ${sql.raw(MIRRORED[MIRRORED[op]])} ${right}`;
+export const compare = (left, op, right) => expressionBuilder()(left, op, right);
 
 // A row whose column is empty is not "equal", so it belongs to the opposite.
 const not = (condition) => sql`not coalesce(${condition}, false)`;

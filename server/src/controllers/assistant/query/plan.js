@@ -3,7 +3,7 @@ import { SUBJECTS } from './subjects/index.js';
 
 export const ASKS = ['list', 'count', 'sum', 'average'];
 export const TIME_GROUPS = ['day', 'week', 'month', 'quarter', 'year'];
-export const OPERATORS = ['>', '>=', '<', '<=', '='];
+
 export const LISTED_GROUPS = ['client', 'item', 'employee'];
 export const MOST_ROWS = 50;
 

@@ -77,7 +77,7 @@ export const things = {
     '[account|accounts] payables, {account|accounts|total|amount} payable, ap, a p, {our|my} [total] debt(s), liabilities',
   'is.unpaid group.age':
     '[debtor|debtors|invoice] {aging|ageing} [report|summary|breakdown|analysis|buckets], aged [analysis], by age',
-  'is.overdue': `overdue, over due, late, far behind, {past|passed|beyond|after} [the|their|its] due [date|dates], pastdue, [in] arrears, delinquent, delayed,
+  'is.overdue': `[go|goes|going|gone|went|turned] overdue, over due, late, far behind, {past|passed|beyond|after} [the|their|its] due [date|dates], pastdue, [in] arrears, delinquent, delayed,
     behind [on|with|in] [their] [payment|payments|paying], late {paying|to pay|in paying|with payment|with payments|on payment|on payments},
     {need|needs|should|have|must} [i|we] [to|be] {chase|chasing|chased|remind} [up] [for payment|for money], to chase, missed [the|their] due date`,
   'is.due': `due, due date(s), {fall|falls|falling|fell|come|comes|coming|become|becomes|became} due, due {for payment|to be paid},

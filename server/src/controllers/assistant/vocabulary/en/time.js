@@ -47,7 +47,7 @@ export const time = {
   within: 'within',
   between: 'between',
   'yearBefore.period':
-    '[the] same {period|time} [of|in] {last year|a year ago|the year before}, this {time|point} last year, the year before',
+    '[the] same {period|time} [of|in] {last year|a year ago|the year before}, this {time|point} last year, the {year|yr} before',
   'yearBefore.month': '[the] {same|this} month [of] {last year|a year ago}',
   'yearBefore.quarter': '[the] {same|this} quarter [of] {last year|a year ago}',
   'versus yearBefore.period': 'yoy, year {on|over} year',
