@@ -58,3 +58,9 @@ export const formatNumber = (prefix, serial) => `${prefix}${String(serial).padSt
 
 // The key of what a document calls itself, on screen and in print.
 export const titleKeyOf = ({ type, isDeposit }) => `terms:type.${isDeposit ? 'depositInvoice' : type}`;
+
+const PROPOSAL_VALID_DAYS = 30;
+
+// Days from issue to the due date, unless another is chosen. A proposal's is its expiry, and no matter of payment terms.
+export const usualTermsOf = (type, party, workspace) =>
+  type === 'proposal' ? PROPOSAL_VALID_DAYS : (party?.paymentTerms ?? workspace.paymentTerms);

@@ -51,6 +51,7 @@ export function Pills({ options, value, onChange, label, wrap, disabled }) {
 }
 
 // Tabs that do not fit scroll sideways, unless they may `wrap`.
+// Five or more that wrap go three to a row on a phone, so that none is left alone on the second.
 export function SegmentedTabs({ options, value, onChange, label, wrap }) {
   const tabs = (
     <View role="tablist" aria-label={label} className={`grow flex-row ${wrap ? 'flex-wrap' : ''}`}>
@@ -60,7 +61,7 @@ export function SegmentedTabs({ options, value, onChange, label, wrap }) {
           role="tab"
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
-          className="min-h-11 grow p-1"
+          className={`min-h-11 grow p-1 ${wrap && options.length > 4 ? 'min-w-[26%] sm:min-w-0' : ''}`}
         >
           <View
             className={`grow items-center justify-center rounded-md px-2 ${option.value === value ? 'bg-accent' : ''}`}

@@ -23,7 +23,7 @@ export const inquirySchema = object({
 export const inquiryStateSchema = object({
   status: choice(INQUIRY_STATUSES),
   outcome: optionalChoice(INQUIRY_OUTCOMES),
-  lostReason: text(500),
+  lostReason: text(1000),
 });
 
 export const portalInquirySchema = inquirySchema.pick(['subject', 'body']);

@@ -55,6 +55,27 @@ test('a row has the record’s own fields, and each of them filters the list', a
   assert.deepEqual(await namesIn(owner, 'email=nobody@example.com'), []);
 });
 
+test('an archived client still shows among those who owe, and in Home’s search', async () => {
+  const owner = await server.newOwner();
+  const [ash, birch] = [await addClient(owner, { name: 'Ash' }), await addClient(owner, { name: 'Birch' })];
+  for (const client of [ash, birch]) await invoiceFor(owner, client, 100);
+  await owner.patch(`/clients/${ash.id}`, { archived: true });
+  assert.deepEqual(await namesIn(owner, ''), ['Birch']);
+  assert.deepEqual(await namesIn(owner, 'owing=true'), ['Ash', 'Birch']);
+  assert.deepEqual(await namesIn(owner, 'owing=true&archived=false'), ['Birch']);
+  assert.equal((await owner.get('/search?q=ash&group=clients')).items[0]?.id, ash.id);
+});
+
+test('work is not given to someone who cannot see it', async () => {
+  const owner = await server.newOwner();
+  const [client, { id }] = [await addClient(owner), await (await newStaff(owner, { inventory: 'view' })).get('/me')];
+  const entry = { type: 'call', note: 'Hi', followUpDate: '2099-01-01', followUpAssigneeId: id };
+  const { fields } = await owner.refused(400, 'POST', `/clients/${client.id}/interactions`, entry);
+  assert.match(fields.followUpAssigneeId, /role/);
+  await owner.refused(400, 'POST', '/inquiries', { subject: 'Rope', body: '?', assigneeId: id });
+  await owner.refused(400, 'PATCH', `/clients/${client.id}`, { ownerId: id });
+});
+
 test('a likely duplicate warns and is saved', async () => {
   const owner = await server.newOwner();
   const contacts = [{ name: 'Buyer', email: 'buyer@harbour.example' }];

@@ -148,7 +148,7 @@ test('an outcome handles an inquiry, a loss needs its reason, and spam is out of
   await owner.refused(409, 'POST', `${path}/proposal`);
 });
 
-test('one action makes the client and the proposal, once, and acceptance wins the inquiry', async () => {
+test('one action makes the client and the proposal, once, and its answer loses or wins the inquiry', async () => {
   const owner = await server.newOwner();
   const path = `/inquiries/${(await owner.post('/inquiries', { ...TYPED, senderCompany: 'Juniper Bakery' })).id}`;
   const quoter = await newStaff(owner, { crm: 'view edit', proposals: 'view create' });
@@ -166,10 +166,13 @@ test('one action makes the client and the proposal, once, and acceptance wins th
   );
 
   await send(owner, await owner.patch(`/documents/${proposal.id}`, { lines: [line(1, 900)] }));
+  await owner.post(`/documents/${proposal.id}/decline`, { reason: 'Too dear' });
+  const lost = await owner.get(path);
+  assert.deepEqual([lost.outcome, lost.lostReason], ['lost', 'Too dear']);
   const revision = await send(owner, await owner.post(`/documents/${proposal.id}/revise`));
   await owner.post(`/documents/${revision.id}/accept`);
   const won = await owner.get(path);
-  assert.deepEqual([won.outcome, won.proposal.id], ['won', revision.id]);
+  assert.deepEqual([won.outcome, won.lostReason, won.proposal.id], ['won', '', revision.id]);
   assert.equal((await (await newStaff(owner, { crm: 'view' })).get(path)).proposal, undefined);
 });
 

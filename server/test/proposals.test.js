@@ -55,6 +55,13 @@ test('a proposal is open through its last day, and then only a revision can be a
   assert.equal((await act(owner, revision, 'accept')).dueDate, '2027-04-15');
 });
 
+test('a proposal is valid for 30 days, even for a client who pays at once', async () => {
+  const owner = await server.newOwner();
+  const { id: partyId } = await owner.post('/clients', { name: 'Cash Buyer', paymentTerms: 0 });
+  const fields = { type: 'proposal', partyId, lines: [line(1, 100)], issueDate: '2030-04-01' };
+  assert.equal((await owner.post('/documents', fields)).dueDate, '2030-05-01');
+});
+
 test('a sent revision replaces the proposal before it', async () => {
   const owner = await server.newOwner();
   const first = await addProposal(owner, undefined, { introduction: 'Hello', terms: 'Net 7', depositPercent: 10 });

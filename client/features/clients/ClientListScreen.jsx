@@ -19,6 +19,7 @@ function ClientRow({ client, showsLastContact }) {
   const { t } = useTranslation('clients');
   const { date, dayOf } = useFormat();
   const subtitle = subtitleOf(client);
+  const standing = client.archived ? 'list.archived' : client.kind === 'supplier' && 'kind.supplier';
   const lastContact = client.lastContactAt
     ? t('list.lastContact', { date: date(dayOf(client.lastContactAt)) })
     : t('list.neverContacted');
@@ -35,7 +36,7 @@ function ClientRow({ client, showsLastContact }) {
       }
       detail={showsLastContact ? lastContact : client.tags.join(' · ')}
       amount={client.balance || undefined}
-      badge={client.kind === 'supplier' ? <Badge label={t('kind.supplier')} /> : null}
+      badge={standing ? <Badge label={t(standing)} /> : null}
       href={`/clients/${client.id}`}
     />
   );

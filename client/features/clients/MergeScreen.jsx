@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { fold } from '#domain/text.js';
 import {
   Button,
   Card,
@@ -74,6 +75,12 @@ function Suggestions({ client: { id, name, company, email, phone }, onPick }) {
   );
 }
 
+// Duplicates often have the very same name, which would leave nothing to choose by.
+const labelsOf = (client, duplicate, t) =>
+  fold(client.name) === fold(duplicate.name)
+    ? [t('merge.thisOne'), t('merge.otherOne')]
+    : [client.name, duplicate.name];
+
 function MergePage({ client }) {
   const { t } = useTranslation('clients');
   const [duplicate, setDuplicate] = useState(null);
@@ -112,7 +119,7 @@ function MergePage({ client }) {
         <>
           <ChoiceInput
             label={t('merge.keep')}
-            options={[client, duplicate].map(({ name }, index) => ({ value: index > 0, label: name }))}
+            options={labelsOf(client, duplicate, t).map((label, index) => ({ value: index > 0, label }))}
             value={isSwapped}
             onChange={setSwapped}
           />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { depositAskedFor } from '#domain/proposals.js';
 import { depositSchema } from '#domain/schemas/proposals.js';
-import { ChoiceField, DecimalField, FormSheet, KeyValue, MoneyField, useForm } from '@/components';
+import { ChoiceField, DecimalField, FormSheet, KeyValue, MoneyField, Notice, useForm } from '@/components';
 import { useFormat } from '@/store';
 
 const USUAL_PERCENT = 30;
@@ -10,9 +10,11 @@ function Share({ proposal, unbilled }) {
   const { t } = useTranslation('proposals');
   const [{ values }, { money }] = [useForm(), useFormat()];
   const options = ['percent', 'amount'].map((value) => ({ value, label: t(`deposit.by.${value}`) }));
+  const billed = proposal.total - unbilled;
   const comesTo = values.percent ? money(depositAskedFor({ ...proposal, depositPercent: values.percent })) : undefined;
   return (
     <>
+      {billed > 0 ? <Notice tone="waiting" message={t('deposit.already', { amount: money(billed) })} /> : null}
       <KeyValue label={t('deposit.unbilled')} value={money(unbilled)} />
       <ChoiceField name="by" label={t('deposit.by.label')} hideLabel options={options} />
       {values.by === 'percent' ? (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays, isCalendarDate } from '#domain/dates.js';
-import { areaOf, sideOf } from '#domain/documents.js';
+import { areaOf, sideOf, usualTermsOf } from '#domain/documents.js';
 import { documentSchema } from '#domain/schemas/documents.js';
 import { sumLines } from '#domain/totals.js';
 import { Form, IconButton, Notice, Redraw, Screen, Section, Text, TextField, useForm, useSheet } from '@/components';
@@ -49,7 +49,7 @@ function ClosedNotice({ document }) {
 function PartyWithTerms(props) {
   const [{ values, setValue }, { workspace }] = [useForm(), useMe()];
   function takeTerms(party) {
-    const days = party.paymentTerms ?? workspace.paymentTerms;
+    const days = usualTermsOf(values.type, party, workspace);
     if (termsOf(values) !== values.usualTerms || !isCalendarDate(values.issueDate)) return;
     setValue('usualTerms', days);
     setValue('dueDate', addDays(values.issueDate, days));

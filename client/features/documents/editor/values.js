@@ -1,5 +1,5 @@
 import { addDays } from '#domain/dates.js';
-import { sideOf } from '#domain/documents.js';
+import { sideOf, usualTermsOf } from '#domain/documents.js';
 import { editorSections } from '../slots';
 import { lineInput, savedLine } from './lineValues';
 
@@ -30,7 +30,7 @@ function linkedLines({ description = '', amount }, taxRate) {
 }
 
 export function newValues({ type, party, params, workspace, today, taxRate }) {
-  const usualTerms = party?.paymentTerms ?? workspace.paymentTerms;
+  const usualTerms = usualTermsOf(type, party, workspace);
   return {
     ...BLANK,
     ...(party && { partyId: party.id, partyName: party.name }),

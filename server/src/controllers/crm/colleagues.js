@@ -1,10 +1,11 @@
+import { roleAllows } from '#domain/permissions.js';
 import { fold } from '#domain/text.js';
-import { notFound } from '#server/pipeline/errors.js';
+import { invalid, notFound } from '#server/pipeline/errors.js';
 
 const activeStaff = (ctx) =>
   ctx.db
     .selectFrom('users')
-    .select(['id', 'displayName as name'])
+    .select(['id', 'displayName as name', 'roleId'])
     .where('kind', '=', 'staff')
     .where('status', '=', 'active');
 
@@ -15,9 +16,13 @@ export async function listColleagues(ctx, { q = '' }) {
 }
 
 // Checks a newly chosen owner or assignee. One who has since been disabled may stay on a record.
-export async function checkColleague(ctx, input, field, before = {}) {
+export async function checkColleague(ctx, input, field, before = {}, area = 'crm') {
   if (!input[field] || input[field] === before[field]) return;
-  if (!(await activeStaff(ctx).where('id', '=', input[field]).executeTakeFirst())) throw notFound(field);
+  const colleague = await activeStaff(ctx).where('id', '=', input[field]).executeTakeFirst();
+  if (!colleague) throw notFound(field);
+  // Work given to someone who cannot open it would be on nobody's list.
+  const maySee = colleague.id === ctx.user.id || roleAllows(await ctx.db.get('roles', colleague.roleId), area, 'view');
+  if (!maySee) throw invalid({ [field]: 'crm:colleagueCannotSee' });
 }
 
 export const nameOfUser = async (ctx, id) => (id && (await ctx.db.get('users', id))?.displayName) ?? null;

@@ -27,4 +27,4 @@ export { listInquiries, proposalOf, showInquiry, summarizeInquiries, withoutSpam
 export { replyToInquiry } from './inquiries/reply.js';
 export { changeInquiry, createInquiry, deleteInquiry, updateInquiry } from './inquiries/save.js';
 export { clientForInquiry, makeClientFromInquiry } from './inquiries/toClient.js';
-export { markInquiryWon } from './inquiries/won.js';
+export { settleInquiry } from './inquiries/outcome.js';

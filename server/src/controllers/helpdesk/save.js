@@ -13,7 +13,7 @@ const uploadIdsOf = (ctx, ticket) => repliesTo(ctx, ticket).select('uploadId').w
 async function checkLinks(ctx, input, before) {
   if (input.clientId) await ctx.db.find('clients', input.clientId, 'clientId');
   if (input.categoryId) await ctx.db.find('ticketCategories', input.categoryId, 'categoryId');
-  await checkColleague(ctx, input, 'assigneeId', before);
+  await checkColleague(ctx, input, 'assigneeId', before, 'helpdesk');
 }
 
 function tellStaff(ctx, event, { id, subject, clientName }, audience) {

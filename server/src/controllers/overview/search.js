@@ -7,6 +7,11 @@ import { listItems } from '../inventory/index.js';
 
 const RESULTS_PER_GROUP = 5;
 
+async function currentOrArchivedClients(ctx, input) {
+  const current = await listClients(ctx, input);
+  return current.items.length > 0 ? current : listClients(ctx, { ...input, archived: true });
+}
+
 // What Home's search covers. A module joins it with one more declaration:
 //   areas   the role needs view on one of them
 //   list    the module's own list, so that both find the same records
@@ -14,7 +19,7 @@ const RESULTS_PER_GROUP = 5;
 const SOURCES = {
   clients: {
     areas: ['crm'],
-    list: listClients,
+    list: currentOrArchivedClients,
     result: ({ name, company, email, phone }) => ({ title: name, subtitle: company || email || phone }),
   },
   documents: {

@@ -6,7 +6,7 @@ import { create, get, patch, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
 import { CLIENT, LOOKALIKE } from './shapes.js';
 
-const SUMMARY = pick(CLIENT, 'id workspaceId name kind company email phone tags balance lastContactAt');
+const SUMMARY = pick(CLIENT, 'id workspaceId name kind company email phone tags archived balance lastContactAt');
 const FILE = { ...fields('string', 'id url name contentType'), size: 'integer', createdAt: 'instant' };
 
 const may = (action) => staff('crm', action);

@@ -1,5 +1,5 @@
 import { addDays } from '#domain/dates.js';
-import { areaOf, isReturn, sideOf } from '#domain/documents.js';
+import { areaOf, isReturn, sideOf, usualTermsOf } from '#domain/documents.js';
 import { invalid } from '#server/pipeline/errors.js';
 import { attachUpload, findActive, fixCurrency } from '../../workspace/index.js';
 import { settleJob } from '../proposals/job.js';
@@ -11,9 +11,9 @@ import { takeNumber } from './numbers.js';
 import { checkReturnDate, repriceReturn } from './returnPricing.js';
 import { warnOfDuplicates } from './warnings.js';
 
-function datesOf(ctx, party, { issueDate, dueDate }) {
+function datesOf(ctx, party, { type, issueDate, dueDate }) {
   const issued = issueDate ?? ctx.today;
-  const due = dueDate ?? addDays(issued, party.paymentTerms ?? ctx.workspace.paymentTerms);
+  const due = dueDate ?? addDays(issued, usualTermsOf(type, party, ctx.workspace));
   if (due < issued) throw invalid({ dueDate: 'beforeIssueDate' });
   return { issueDate: issued, dueDate: due };
 }

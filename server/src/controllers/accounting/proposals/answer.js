@@ -1,6 +1,6 @@
 import { chosenLineIds, depositAskedFor, withChoice } from '#domain/proposals.js';
 import { notFound } from '#server/pipeline/errors.js';
-import { markInquiryWon } from '../../crm/index.js';
+import { settleInquiry } from '../../crm/index.js';
 import { changeDocument } from '../documents/change.js';
 import { linesOf, presentDocument } from '../documents/find.js';
 import { recordEvent } from '../documents/history.js';
@@ -19,6 +19,7 @@ async function saveAnswer(ctx, before, name, changes) {
   const note = [answeredBy, after.declineReason].filter(Boolean).join(': ');
   await recordEvent(ctx, after, after.status, { amount: after.total, note });
   ctx.audit(after.status === 'accepted' ? 'accept' : 'decline', 'document', after, { before, module: 'proposals' });
+  await settleInquiry(ctx, after);
   if (answeredVia !== 'staff') await tellStaff(ctx, after, after.status);
   return after;
 }
@@ -39,7 +40,6 @@ async function saveChoice(ctx, proposal, lineIds) {
 export async function markAccepted(ctx, proposal, { name, lineIds }) {
   demandOpen(ctx, proposal);
   const lines = await saveChoice(ctx, proposal, lineIds);
-  await markInquiryWon(ctx, proposal);
   return saveAnswer(ctx, proposal, name, { status: 'accepted', ...totalsOf(lines) });
 }
 

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
-import { filtered, matching, page } from '#server/db/queries.js';
+import { exists, filtered, matching, page } from '#server/db/queries.js';
 import { nameOfUser } from '../colleagues.js';
 import { presentClient, presentClients } from './present.js';
 import { taggedWith } from './tags.js';
 
-const SUMMARY_COLUMNS = 'id workspaceId name sortName kind company email phone tags balance lastContactAt'.split(' ');
+const SUMMARY_COLUMNS =
+  'id workspaceId name sortName kind company email phone tags archived balance lastContactAt'.split(' ');
 
 const ORDERS = {
   name: [['sortName', 'id'], 'asc'],
@@ -12,8 +13,9 @@ const ORDERS = {
   lastContact: [['lastContactAt', 'id'], 'desc'],
 };
 
+// With `archived` null, it covers both.
 export function searchClients(ctx, { q, kind, archived = false }) {
-  const query = matching(ctx.db.selectFrom('clients').where('archived', '=', archived), q);
+  const query = matching(filtered(ctx.db.selectFrom('clients'), { archived }), q);
   return kind ? query.where('kind', 'in', [kind, 'both']) : query;
 }
 
@@ -27,11 +29,18 @@ function identifiedBy(query, { name, company, email }) {
     );
 }
 
+// Archiving a client does not hide their debt. Such clients are rare, and without any the list keeps to its index.
+async function archivedFilterOf(ctx, { archived, owing }) {
+  if (archived !== undefined || !owing) return archived;
+  return (await exists(searchClients(ctx, { archived: true }).where('balance', '>', 0))) ? null : false;
+}
+
 async function pageOfClients(ctx, input, select) {
   const { tags, tag = tags, ownerId, owing, sort = 'name' } = input;
   // Who owes, and in what order, tells as much as the amounts would.
   if (owing || sort === 'balance') ctx.demand('invoices', 'view');
-  let query = identifiedBy(filtered(searchClients(ctx, input), { ownerId }), input);
+  const archived = await archivedFilterOf(ctx, input);
+  let query = identifiedBy(filtered(searchClients(ctx, { ...input, archived }), { ownerId }), input);
   if (tag) query = taggedWith(query, tag);
   if (owing) query = query.where('balance', '>', 0);
   const { items, nextCursor } = await page(select(query), input, ...ORDERS[sort]);
