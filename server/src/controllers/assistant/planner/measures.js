@@ -15,9 +15,9 @@ const ALSO = {
 
 function stockMeasure(clues, plan) {
   const isAboutOne = clues.has('name.item');
+  if (plan.isStock && clues.take('of.cost')) return 'value';
   if (clues.take('of.worth') || (clues.has('money') && !clues.has('of')))
     return isAboutOne && !plan.isStock && !clues.has('is.inStock name.warehouse') ? 'price' : 'value';
-  if (plan.isStock && clues.take('of.cost')) return 'value';
   if (plan.isStock || clues.has('is.inStock rank.most rank.least') || (isAboutOne && clues.has('ask.count')))
     return 'qty';
   if (isAboutOne && clues.has('ask.sum') && !clues.has('name.warehouse')) return 'price';

@@ -82,7 +82,7 @@ function spanning(start, end) {
   return from && period({ from, to });
 }
 
-function rangeRules(today, comparesPeriods) {
+function rangeRules(today, { comparesPeriods, asksWho }) {
   const isRange = (lead, link) => !comparesPeriods && (is(link, 'to until') || is(lead, 'between'));
   const sameMonth = (number, { value }) =>
     value.unit === 'day' &&
@@ -124,6 +124,8 @@ function rangeRules(today, comparesPeriods) {
       (edge, it) => complete(it) && bounded(({ from }) => ({ to: addDays(from, -1) }))(edge, it),
     ],
     [['after', 'period'], (edge, it) => complete(it) && bounded(({ to }) => ({ from: addDays(to, 1) }))(edge, it)],
+    // In "who were we paid by last week", "by" sets no deadline.
+    [['soft.passive us', 'by'], (passive, _, { after }) => is(after, 'period') && asksWho && passive],
     [['until by', 'period'], bounded(({ to }) => ({ to }))],
     [
       ['period'],
@@ -162,7 +164,8 @@ export function withPeriods(clues, { today, earlierPeriod }) {
   const unit = nameOf(clues.find((clue) => is(clue, 'unit')));
   const named = rewriteAll(clues, [...relativeRules(today), ...namedRules(today, unit)]);
   const comparesPeriods = named.some((it) => is(it, 'versus')) && named.filter((it) => is(it, 'period')).length === 2;
-  const periods = withSharedYear(rewriteAll(named, rangeRules(today, comparesPeriods)));
+  const asksWho = named.some((it) => is(it, 'who'));
+  const periods = withSharedYear(rewriteAll(named, rangeRules(today, { comparesPeriods, asksWho })));
   return withYearBefore(periods, today, earlierPeriod).map((clue) =>
     is(clue, 'period') &&
     clue.value.to > today &&

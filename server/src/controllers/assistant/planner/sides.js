@@ -5,7 +5,9 @@ const PARTY = 'name.client noun.clients noun.suppliers they';
 
 // Whether the firm itself does what the verb says. Undefined when the question names nobody who does.
 function weAct(clues, verb) {
-  if (is(clues.earlier(verb, 'we that who'), 'we')) return true;
+  // In "we have been paid", somebody else pays.
+  const isPassive = clues.list.some((clue) => is(clue, 'soft.passive us') && clue.first === verb.first);
+  if (is(clues.earlier(verb, 'we that who'), 'we')) return !isPassive;
   const next = clues.after(verb, 'money noun.invoices period');
   if (is(next, 'to') && is(clues.after(next, 'our'), PARTY)) return true;
   if (clues.has('us') || (is(next, 'by from') && is(clues.after(next, 'our'), 'name.client'))) return false;

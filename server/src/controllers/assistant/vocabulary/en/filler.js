@@ -5,7 +5,7 @@ export const filler = {
   filler: [
     // Grammar
     'the, a, an, of, s, ve, re, m, ll, is, are, am, be, been, being, do, does, has, have, had, having, its, how, as, at',
-    'there, theres, here, any, all, some, anything, something, everything, up, out, into, via, using, across, among',
+    'there, theres, here, any, all, some, anything, something, everything, up, out of, list out, into, via, using, across, among',
     'during, throughout, if, whether, can, could, would, might, you, your, both, either, such, own, per se',
     'r, u, ur, da, dose, d u, abt, pls, plz, thx, ty, gimme, lemme, wanna, gotta',
     // Politeness

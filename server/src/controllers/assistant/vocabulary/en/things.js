@@ -70,7 +70,7 @@ export const things = {
 
   'is.unpaid': `unpaid, outstanding, unsettled, uncollected, owing, {awaiting|pending|missing} payment, {waiting|wait} {for|on} {payment|payments|money},
     {waiting|yet|still|left|remaining|need|needs|have} to {be paid|be collected|get paid|collect}, to be {paid|collected}, to collect,
-    {unpaid|outstanding} {and|or} {partially|partly|part} paid, unpaid or overdue, not [yet] {fully|completely} paid, not paid in full, needs paying, need paying`,
+    {unpaid|outstanding} {and|or} {partially|partly|part} paid, unpaid or overdue, not [yet] {fully|completely} paid, not paid in full`,
   'is.unpaid side.sales':
     '[still|left|yet] to receive, [account|accounts] receivable(s), ar, a r, {are|am} {we|i} [still] waiting {on|for}',
   'is.unpaid side.purchases':
@@ -83,6 +83,7 @@ export const things = {
   'is.due': `due, due date(s), {fall|falls|falling|fell|come|comes|coming|become|becomes|became} due, due {for payment|to be paid},
     {expect|expecting|expected} [to] [be paid|get paid|receive|collect|come in|get], should {come|be coming} in`,
   'is.due side.usuallyPurchases': 'payable',
+  'is.due soft': '{need|needs|have|has} to be paid, {need|needs} paying, when {do|will} {we|i} get paid',
   'is.notDue': 'within [their|the] [payment] terms, undue',
   'is.partiallyPaid':
     '{partially|partly|part|half|partial} paid, paid {partially|partly|in part}, [a] partial payment(s), part payment(s)',
@@ -107,7 +108,7 @@ export const things = {
   'is.invoiced': '{converted|turned} [to|into] [an] [invoice|invoices]',
   'is.deposit': 'deposit',
   'is.open':
-    'open, open {and|or} pending, unresolved, live, ongoing, in progress, unfinished, incomplete, unclosed, in play, on the table, still out [there]',
+    'open, open {and|or} pending, unresolved, live, ongoing, in progress, unfinished, incomplete, unclosed, in play, on the table, [still] out, still out there',
   'is.active': 'active',
   'is.pending': `pending, waiting, awaiting, undecided, on hold, {waiting|awaiting|pending} [for|on] [a|an|the|their|our|my]
     [client|customer|client s|customer s] {answer|reply|response|decision|approval|acceptance|signature}, out for {signature|approval}, waiting to hear [back] [on|about],
