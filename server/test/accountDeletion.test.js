@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { countOf } from '#server/db/queries.js';
+import { emptyWorkspace } from '#server/db/emptyWorkspace.js';
 import { workspaceTables } from '#server/db/workspaceRows.js';
+import { verify } from '#server/verify/verify.js';
 import { seedRecords } from './support/accessTable.js';
 import { newPortalUser, newStaff, signUp } from './support/caller.js';
 import { addClient } from './support/records.js';
@@ -33,7 +34,7 @@ async function rowsOf({ workspace }) {
 
 test('a colleague leaves their records behind, and no trace in the audit log', async () => {
   const owner = await server.newOwner();
-  const staff = await newStaff(owner, { crm: 'create', chat: 'view create' });
+  const staff = await newStaff(owner, { crm: 'view create', chat: 'view create' });
   for (const displayName of ['Quincy Earlier', 'Quincy Sample']) await staff.patch('/me', { displayName });
   const client = await addClient(staff);
   await owner.patch(`/clients/${client.id}`, { ownerId: staff.user.id });
@@ -85,11 +86,47 @@ test('the last owner cannot leave colleagues behind, and alone closes the worksp
   await leave(owner);
 
   await assertGone(owner);
+  await server.runJob('purgeWorkspaces');
   assert.deepEqual(await rowsOf(owner), {});
   assert.deepEqual(await rowsOf(neighbour), theirs);
   for (const survivor of [staff, guest]) assert.equal((await survivor.get('/me')).workspace, null);
-  for (let tries = 0; hasFiles(owner) && tries < 200; tries += 1) await sleep(25);
   assert.deepEqual([hasFiles(owner), hasFiles(neighbour)], [false, true]);
+});
+
+test('a closed workspace is out of reach at once, and its purge survives a restart', async () => {
+  const [owner, invitee] = [await server.newOwner(), await signUp(server.url)];
+  const client = await addClient(owner);
+  const lines = [{ description: 'Work', qty: 1, unitPrice: 1000, taxRate: 0 }];
+  const invoice = await owner.post('/documents', { type: 'salesInvoice', partyId: client.id, lines });
+  await owner.post(`/documents/${invoice.id}/send`);
+  const { url } = await owner.post(`/documents/${invoice.id}/share-link`);
+  const { code } = await owner.post('/invites', { email: invitee.email, clientId: client.id });
+  // More than a page, with managers on both sides of their reports.
+  const managers = [await owner.post('/employees', { name: 'First' })];
+  for (let count = 0; count < 260; count += 1) {
+    managers.push(await owner.post('/employees', { name: 'Next', managerId: managers[count % 3]?.id }));
+  }
+  const last = await owner.post('/employees', { name: 'Last' });
+  await owner.patch(`/employees/${managers[0].id}`, { managerId: last.id });
+  assert.equal((await fetch(url)).status, 200);
+
+  await leave(owner);
+  await assertGone(owner);
+  assert.equal((await fetch(url)).status, 404);
+  await assert.rejects(invitee.post('/invites/accept', { code }));
+  await server.stranger.post('/auth/signup', { email: owner.email, password: owner.password });
+
+  const pages = emptyWorkspace(server.app.services.database, owner.workspace.id);
+  while ((await rowsOf(owner)).documentLines) await pages.next();
+  assert.ok((await rowsOf(owner)).documents);
+  assert.deepEqual(await verify(server.app.services.database), []);
+
+  await server.restart();
+  const rest = emptyWorkspace(server.app.services.database, owner.workspace.id);
+  while (!(await rest.next()).done);
+  assert.deepEqual(await rowsOf(owner), { users: 1, workspaces: 1 });
+  await server.runJob('purgeWorkspaces');
+  assert.deepEqual(await rowsOf(owner), {});
 });
 
 // Without its index, each deleted parent scans the whole child table. A workspace has few of the parents left out.

@@ -79,3 +79,21 @@ test('the audit log filters by user, module and the workspace’s dates, and say
   assert.ok((await entries('q=inv-0001')).length > 0);
   assert.deepEqual(await entries('q=inv-0001', admin), []);
 });
+
+test('an audit entry with oddly shaped changes is still listed', async () => {
+  const owner = await server.newOwner();
+  const odd = [
+    { amount: 1250, name: null },
+    { roleId: { id: 1 }, clientId: [[1], true], enabledModules: [null, 7], permissions: 'all', lines: [[null], [[]]] },
+    ['a', 'b'],
+    7,
+  ];
+  const rows = odd.map((changes, index) => ({
+    ...{ workspaceId: owner.workspace.id, id: `odd-${index}`, at: '2099-01-01T00:00:00.000Z', actor: 'system' },
+    ...{ module: 'invoices', action: 'edit', recordType: 'payment', changes: JSON.stringify(changes) },
+  }));
+  const { database } = server.app.services;
+  await database.transaction(owner.workspace.id, (db) => db.insertInto('auditEntries').values(rows).execute());
+  const { items } = await owner.get('/audit-entries');
+  assert.deepEqual(items[3].details, [{ field: 'Amount', before: '', after: '$12.50' }]);
+});

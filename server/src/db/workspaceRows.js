@@ -19,12 +19,16 @@ const ownerColumnOf = ({ name, columns }) =>
 export const workspaceTables = async (db) =>
   (await db.introspection.getTables()).filter((it) => !it.isView && !isSearchIndex(it.name) && ownerColumnOf(it));
 
+export const closedWorkspaceIds = async (db) =>
+  (await db.selectFrom('workspaces').select('id').where('closedAt', 'is not', null).execute()).map(({ id }) => id);
+
+// The plus keeps SQLite from using an index of the workspace, and then going through all its rows for every page.
+export const ownedByWorkspace = (dialect, table, workspaceId) =>
+  sql`${sql.raw(dialect === 'sqlite' ? '+' : '')}${sql.ref(ownerColumnOf(table))} = ${workspaceId}`;
+
 // Answers read(cursor), for pages of one workspace's rows of a table. `narrow` chooses the columns and may leave rows out.
 export async function workspaceRows({ db, dialect, workspaceId }, table, narrow) {
-  const isSqlite = dialect === 'sqlite';
-  const key = isSqlite ? ['rowid'] : await primaryKeyOf(db, table.name);
-  // The plus keeps SQLite from using an index of the workspace, and then sorting all its rows for every page.
-  const owner = sql`${sql.raw(isSqlite ? '+' : '')}${sql.ref(ownerColumnOf(table))}`;
-  const query = narrow(db.selectFrom(table.name).where(owner, '=', workspaceId)).select(key);
+  const key = dialect === 'sqlite' ? ['rowid'] : await primaryKeyOf(db, table.name);
+  const query = narrow(db.selectFrom(table.name).where(ownedByWorkspace(dialect, table, workspaceId))).select(key);
   return (cursor) => page(query, { cursor, limit: ROWS_PER_PAGE }, key);
 }

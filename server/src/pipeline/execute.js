@@ -8,7 +8,8 @@ import { callerOf, sessionIdOf } from './identify.js';
 const CALLS_PER_USER = { name: 'calls', points: 6000, seconds: 60, perServer: true };
 const CALLS_PER_ADDRESS = { name: 'visits', points: 600, seconds: 60, perServer: true };
 
-const workspaceById = (db, id) => db.selectFrom('workspaces').selectAll().where('id', '=', id).executeTakeFirst();
+const workspaceById = (db, id) =>
+  db.selectFrom('workspaces').selectAll().where('id', '=', id).where('closedAt', 'is', null).executeTakeFirst();
 
 export function validate({ input: schema }, request) {
   if (!schema) return {};
@@ -21,7 +22,11 @@ async function identify(services, declaration, request) {
   const { reader } = services.database;
   const { audience, locate } = declaration.access;
   if (audience === 'public') return {};
-  if (audience === 'system') return { workspace: await workspaceById(reader, request.workspaceId) };
+  if (audience === 'system') {
+    const workspace = await workspaceById(reader, request.workspaceId);
+    if (request.workspaceId && !workspace) throw notFound();
+    return { workspace };
+  }
   if (audience !== 'visitor') {
     const caller = await callerOf(reader, request.sessionId ?? sessionIdOf(services, request.token));
     if (request.ip) await services.limiter.consume(CALLS_PER_USER, caller.user.id);

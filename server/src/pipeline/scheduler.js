@@ -1,4 +1,5 @@
 import cron from 'node-cron';
+import { closedWorkspaceIds } from '../db/workspaceRows.js';
 import { execute } from './execute.js';
 
 // A job is { name, schedule, due, task }. `due(db, now)` is its one unscoped read and answers rows with a workspaceId;
@@ -17,7 +18,10 @@ export function createScheduler(services, jobs) {
   async function perform(job) {
     if (stopped) return;
     if (job.chore) return job.chore(services);
-    const rows = (await job.due(services.database.reader, services.clock().toISOString())).values();
+    const { reader } = services.database;
+    const due = await job.due(reader, services.clock().toISOString());
+    const closed = due.length ? await closedWorkspaceIds(reader) : [];
+    const rows = due.filter(({ workspaceId }) => !closed.includes(workspaceId)).values();
     const work = async () => {
       for (const row of rows) {
         if (stopped) return;

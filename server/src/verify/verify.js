@@ -36,7 +36,8 @@ export async function verify(database) {
   const checks = (await importAll('verify/checks')).flatMap(([, file]) => file.default);
   return database.snapshot(async (db) => {
     const differences = [];
-    for (const { id: workspaceId } of await db.selectFrom('workspaces').select('id').execute()) {
+    const open = await db.selectFrom('workspaces').select('id').where('closedAt', 'is', null).execute();
+    for (const { id: workspaceId } of open) {
       for (const check of checks) {
         for await (const found of differencesIn(new ScopedDb(db, workspaceId), check))
           differences.push({ workspaceId, ...found });

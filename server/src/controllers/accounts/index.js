@@ -1,5 +1,5 @@
 export { changePassword, showMe, updateProfile } from './me.js';
-export { createWorkspace, joinWorkspace, releaseEveryone, releaseUser, removeUser } from './membership.js';
+export { createWorkspace, joinWorkspace, blankUser, releaseEveryone, releaseUser, removeUser } from './membership.js';
 export { confirmPassword, hashPassword, storePassword } from './passwords.js';
 export { requestPasswordReset, resetPassword } from './resetPassword.js';
 export { refreshSession, signOut } from './sessions.js';

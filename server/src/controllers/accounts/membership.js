@@ -41,6 +41,13 @@ export async function releaseEveryone(ctx) {
   }
 }
 
+// Deleting the owner's row would rewrite every record that names them. It is blanked, and goes with the workspace.
+export async function blankUser(ctx, { id }) {
+  const blank = { email: id, passwordHash: '', displayName: '', status: 'disabled', workspaceId: ctx.workspace.id };
+  await ctx.unscoped.updateTable('users').set(blank).where('id', '=', id).execute();
+  await ctx.unscoped.deleteFrom('sessions').where('userId', '=', id).execute();
+}
+
 // Their sessions and personal rows go with them, and shared records forget who made them.
 export async function removeUser(ctx, { id }) {
   await ctx.unscoped.deleteFrom('users').where('id', '=', id).execute();

@@ -2,7 +2,7 @@ import { formatDate, formatInstant, isCalendarDate } from '#domain/dates.js';
 import { LANGUAGE_NAMES } from '#domain/languages.js';
 import { memoize } from '#domain/memoize.js';
 import { formatDecimal } from '#domain/money.js';
-import { ACTIONS, AREAS } from '#domain/permissions.js';
+import { ACTIONS, AREAS, MODULES } from '#domain/permissions.js';
 import { translator } from '#server/config/translate.js';
 import { isId, MONEY_FIELDS, spacedOut } from '#server/files/columns.js';
 
@@ -27,10 +27,18 @@ const CHOICES = ['type', 'status', 'method', 'priority', 'kind', 'outcome', 'ans
 // Looking a string up costs more than the rest of an entry, and a page repeats the same few.
 const say = memoize((language, keys, fallback) => translator(language)(keys.split(' '), { defaultValue: fallback }));
 
+const isPair = (change) => Array.isArray(change) && change.length === 2;
+
+// The log is never rewritten, so one odd entry must not close it. Anything but [before, after] reads as a new value.
+function pairsOf(changes) {
+  const fields = changes?.constructor === Object ? Object.entries(changes) : [];
+  return fields.map(([field, change]) => [field, isPair(change) ? change : [null, change]]);
+}
+
 async function namesIn(ctx, entries) {
   const names = new Map();
   for (const [field, [table, column]] of Object.entries(NAMED_IDS)) {
-    const ids = entries.flatMap(({ changes }) => changes?.[field] ?? []).filter(Boolean);
+    const ids = entries.flatMap(({ changes }) => changes?.[field]).filter((id) => typeof id === 'string');
     if (ids.length === 0) continue;
     const rows = await ctx.db.selectFrom(table).select(['id', column]).where('id', 'in', ids).execute();
     for (const row of rows) names.set(row.id, row[column]);
@@ -79,9 +87,8 @@ function wordingFor(ctx, names) {
       }));
     }
     if (field === 'enabledModules') {
-      const isOn = (modules, module) => spell('enabled', modules.includes(module));
-      const modules = [...new Set([...before, ...after])];
-      return modules.map((it) => ({ field: moduleName(it), before: isOn(before, it), after: isOn(after, it) }));
+      const isOn = (modules, module) => spell('enabled', [modules].flat().includes(module));
+      return MODULES.map((it) => ({ field: moduleName(it), before: isOn(before, it), after: isOn(after, it) }));
     }
     if (isId(field) && !(field in NAMED_IDS)) return [];
     return [{ field: fieldName(field), before: spell(field, before), after: spell(field, after) }];
@@ -94,7 +101,7 @@ function wordingFor(ctx, names) {
       word(`audit:record.${entry.recordType} terms:ledger.${entry.recordType}`, moduleName(entry.module)),
       word(`audit:action.${entry.action}`, spacedOut(entry.action)),
     ].join(' · '),
-    details: Object.entries(entry.changes ?? {})
+    details: pairsOf(entry.changes)
       .flatMap(([field, change]) => detailsOf(field, change))
       .filter(({ before, after }) => before !== after),
   });

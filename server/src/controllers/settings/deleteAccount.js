@@ -2,9 +2,17 @@ import { ScopedDb } from '#server/db/scope.js';
 import { writeAudit } from '#server/pipeline/audit.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { callerOf } from '#server/pipeline/identify.js';
-import { confirmPassword, hasColleagues, isLastOwner, releaseEveryone, removeUser } from '../accounts/index.js';
+import {
+  blankUser,
+  confirmPassword,
+  hasColleagues,
+  isLastOwner,
+  releaseEveryone,
+  removeUser,
+} from '../accounts/index.js';
 import { deleteLoneChannels } from '../chat/index.js';
-import { removeWorkspace, withdrawInvitesBy } from '../workspace/index.js';
+import { dropUnsent } from '../notifications/index.js';
+import { closeWorkspace, withdrawInvitesBy } from '../workspace/index.js';
 import { anonymiseAuditEntries } from './anonymise.js';
 
 // "leaves", "closesWorkspace", or "needsOwner" for a last owner whose colleagues would be left without one.
@@ -24,11 +32,20 @@ async function leaveWorkspace(ctx) {
 }
 
 // They may have been a portal user of other workspaces before this one.
-async function anonymiseEverywhere(ctx) {
+async function anonymiseEverywhere(ctx, closedId) {
   const entries = ctx.unscoped.selectFrom('auditEntries').where('userId', '=', ctx.user.id);
   for (const { workspaceId } of await entries.select('workspaceId').distinct().execute()) {
+    if (workspaceId === closedId) continue;
     await anonymiseAuditEntries(new ScopedDb(ctx.unscoped, workspaceId, ctx.now), ctx.user);
   }
+}
+
+async function closeAndLeave(ctx) {
+  await closeWorkspace(ctx);
+  await dropUnsent(ctx);
+  await releaseEveryone(ctx);
+  await anonymiseEverywhere(ctx, ctx.workspace.id);
+  await blankUser(ctx, ctx.user);
 }
 
 export async function deleteAccount(ctx, { password }) {
@@ -39,10 +56,8 @@ export async function deleteAccount(ctx, { password }) {
     if (user.workspaceId !== ctx.user.workspaceId) throw conflict('errors:staleVersion');
     const outcome = await outcomeFor(tx, user);
     if (outcome === 'needsOwner') throw conflict('accounts:lastOwner');
-    if (outcome === 'closesWorkspace') {
-      await releaseEveryone(tx);
-      await removeWorkspace(tx);
-    } else if (tx.workspace) await leaveWorkspace(tx);
+    if (outcome === 'closesWorkspace') return closeAndLeave(tx);
+    if (tx.workspace) await leaveWorkspace(tx);
     await anonymiseEverywhere(tx);
     await removeUser(tx, user);
   });

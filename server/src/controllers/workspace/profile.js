@@ -55,8 +55,9 @@ export async function fixCurrency(ctx) {
   if (!ctx.workspace.currencyFixed) await ctx.db.updateTable('workspaces').set({ currencyFixed: true }).execute();
 }
 
-// Every table cascades from the workspace, and every large foreign key has an index, so this takes linear time.
-export async function removeWorkspace(ctx) {
-  await ctx.db.deleteFrom('workspaces').execute();
-  ctx.afterCommit(() => ctx.providers.files.removeWorkspace(ctx.workspace.id).catch((it) => ctx.log.error(it.message)));
+// From here on no invitation, link, webhook or job reaches it. The purgeWorkspaces job deletes its rows and files.
+export async function closeWorkspace(ctx) {
+  await ctx.db.updateTable('workspaces').set({ closedAt: ctx.now }).execute();
+  await ctx.db.deleteFrom('invites').execute();
+  ctx.wake('purgeWorkspaces');
 }

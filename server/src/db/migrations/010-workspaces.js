@@ -30,6 +30,7 @@ export async function up({ db, globalTable, table, index }) {
     paymentTerms: integer(30),
     defaultNotes: text(),
     paperSize: text('A4'),
+    closedAt: optionalText(),
   });
 
   await table('roles', { version: integer(1), name: requiredText(), permissions: json({}), isOwner: flag() });

@@ -6,3 +6,5 @@ export async function enqueue(ctx, message) {
   ctx.wake(message.channel === 'mail' ? 'outbox' : 'push');
   return insert.returningAll().executeTakeFirst();
 }
+
+export const dropUnsent = (ctx) => ctx.db.deleteFrom('outbox').where('dueAt', 'is not', null).execute();
