@@ -29,6 +29,12 @@ export const LIMITS = {
   pdfsInArchive: 10_000,
   bodyBytes: 4 * MB,
   uploadBytes: 10 * MB,
+  importBytes: 20 * MB,
+  importUnpackedBytes: 150 * MB,
+  importRows: 100_000,
+  importColumns: 1000,
+  // An import counts every bad row, and lists this many.
+  importErrors: 10_000,
   // In one PDF, of Arabic, Hebrew, Thai and Devanagari: about fifty pages.
   shapedCharacters: 200_000,
   logoBytes: 2 * MB,

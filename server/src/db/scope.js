@@ -67,6 +67,11 @@ export class ScopedDb {
       for (const row of rows) await this.insert(table, row);
       return;
     }
+    await this.insertTogether(table, rows);
+  }
+
+  // Many rows a statement. SQLite's search index is written out after each statement, so there too this is quicker.
+  async insertTogether(table, rows) {
     for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
       const chunk = rows.slice(start, start + ROWS_PER_INSERT);
       await this.#db
@@ -107,8 +112,11 @@ export class ScopedDb {
     return updated;
   }
 
+  // Takes one id or a list of them, as does removeUnlessUsed.
   remove(table, id) {
-    return this.deleteFrom(table).where('id', '=', id).execute();
+    return this.deleteFrom(table)
+      .where('id', Array.isArray(id) ? 'in' : '=', id)
+      .execute();
   }
 
   // Answers false, and changes nothing, if another record points at this one.

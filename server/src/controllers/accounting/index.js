@@ -89,3 +89,5 @@ export { demandOpen } from './proposals/find.js';
 export { listProposalsAtStage, showPipeline } from './proposals/pipeline.js';
 export { reviseProposal } from './proposals/revise.js';
 export { deleteSavedProposal, listSavedProposals, saveProposalForReuse, showSavedProposal } from './proposals/saved.js';
+
+export { createOpenInvoices, removeUnusedInvoices } from './documents/imported.js';

@@ -1,5 +1,6 @@
 export { checkColleague, listColleagues, nameOfUser } from './colleagues.js';
 
+export { createClients, removeUnusedClients } from './clients/bulk.js';
 export { addClientFile, listClientFiles, removeClientFile } from './clients/files.js';
 export { listLookalikes } from './clients/lookalikes.js';
 export { overdueOf } from './clients/overdue.js';

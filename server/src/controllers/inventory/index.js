@@ -11,3 +11,5 @@ export {
   updateWarehouse,
 } from './warehouses.js';
 export { IS_LOW_STOCK } from './items.js';
+export { createItems, removeUnusedItems, removeUnusedWarehouses } from './bulk.js';
+export { skuFromName } from './items.js';

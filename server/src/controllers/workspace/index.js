@@ -12,3 +12,4 @@ export { fixCurrency, foundWorkspace, closeWorkspace, showWorkspace, updateWorks
 export { createRole, deleteRole, demandHoldsAllOf, listRoles, showRole, updateRole } from './roles.js';
 export { checkHealth, showAppSettings } from './service.js';
 export { attachUpload, downloadUpload, moveUploads, removeUploads, storeUpload, uploadIdOf } from './uploads.js';
+export { removeUnused } from './archiving.js';

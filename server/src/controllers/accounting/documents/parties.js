@@ -16,7 +16,10 @@ const PARTY_FIELDS = ['name', 'company', 'address', 'email', 'phone', 'taxNumber
 // Both sides as a printout names them: frozen once the document is issued, and current until then.
 export async function partiesOf(ctx, document) {
   if (document.parties) return document.parties;
-  const party = await ctx.db.find('clients', document.partyId);
+  return partiesWith(ctx, await ctx.db.find('clients', document.partyId));
+}
+
+export function partiesWith(ctx, party) {
   return {
     language: party.language ?? ctx.workspace.defaultLanguage,
     firm: pickFrom(ctx.workspace, FIRM_FIELDS),

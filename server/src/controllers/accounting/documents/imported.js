@@ -1,0 +1,53 @@
+import { addDays } from '#domain/dates.js';
+import { formatMoney } from '#domain/money.js';
+import { memoize } from '#domain/memoize.js';
+import { translator } from '#server/config/translate.js';
+import { newId } from '#server/db/scope.js';
+import { fixCurrency, removeUnused } from '../../workspace/index.js';
+import { addToStoredTotals, documentSearchText } from './change.js';
+import { partiesWith } from './parties.js';
+
+const wholeInvoice = memoize((language) => translator(language)('imports:line.whole'));
+
+function describe(ctx, language, { balance, originalTotal }) {
+  if (!(originalTotal > balance)) return wholeInvoice(language);
+  const total = formatMoney(originalTotal, ctx.workspace.currency, language);
+  return translator(language)('imports:line.rest', { total });
+}
+
+function documentOf(ctx, type, { party, number, supplierNumber, orderReference, issueDate, dueDate, balance }) {
+  const named = { number, supplierNumber, orderReference, partyName: party.name };
+  return {
+    ...{ id: newId(), createdAt: ctx.now, createdById: ctx.user.id, type, status: 'sent', imported: true },
+    ...{ ...named, searchText: documentSearchText(named), partyId: party.id, parties: partiesWith(ctx, party) },
+    ...{ subtotal: balance, total: balance, balance, unpaid: true, issueDate },
+    dueDate: dueDate ?? addDays(issueDate, party.paymentTerms ?? ctx.workspace.paymentTerms),
+  };
+}
+
+// A draft counts toward nothing.
+const asDraft = (document) => ({ ...document, status: 'draft' });
+
+// Invoices that another tool issued. Each is one untaxed line for what is still owed: the rest is in that tool's books.
+export async function createOpenInvoices(ctx, type, invoices) {
+  const documents = invoices.map((invoice) => documentOf(ctx, type, invoice));
+  const lines = documents.map(({ id, total, parties }, at) => ({
+    ...{ id: newId(), documentId: id, qty: 1, unitPrice: total, amount: total },
+    description: describe(ctx, parties.language, invoices[at]),
+  }));
+  await ctx.db.insertTogether('documents', documents);
+  await ctx.db.insertMany('documentLines', lines);
+  for (const document of documents) await addToStoredTotals(ctx, asDraft(document), document);
+  await fixCurrency(ctx);
+  return documents;
+}
+
+// One that the client has been sent, shown or reminded of has an event in its history.
+export async function removeUnusedInvoices(ctx, ids) {
+  const outcome = await removeUnused(ctx, 'documents', ids, async () => {
+    const events = ctx.db.selectFrom('documentEvents').select('documentId').where('documentId', 'in', ids);
+    return (await events.execute()).map(({ documentId }) => documentId);
+  });
+  for (const document of outcome.removed) await addToStoredTotals(ctx, document, asDraft(document));
+  return outcome;
+}

@@ -1,0 +1,27 @@
+import { newId } from '#server/db/scope.js';
+import { removeUnused } from '../../workspace/index.js';
+import { clientColumnsOf } from './save.js';
+
+const BLANK = {
+  ...Object.fromEntries(['company', 'email', 'phone', 'address', 'taxNumber', 'notes'].map((field) => [field, ''])),
+  ...{ kind: 'customer', archived: false, language: null, paymentTerms: null, ownerId: null, tags: [], contacts: [] },
+};
+
+// For an import, which has checked the values and looked for duplicates.
+export async function createClients(ctx, list) {
+  const given = (values) => Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
+  const rows = list.map((values) => ({
+    id: newId(),
+    createdAt: ctx.now,
+    ...clientColumnsOf({ ...BLANK, ...given(values) }),
+  }));
+  await ctx.db.insertTogether('clients', rows);
+  return rows;
+}
+
+// An invitation to the portal would silently go with its client.
+export const removeUnusedClients = (ctx, ids) =>
+  removeUnused(ctx, 'clients', ids, async () => {
+    const invites = await ctx.db.selectFrom('invites').select('clientId').where('clientId', 'in', ids).execute();
+    return invites.map(({ clientId }) => clientId);
+  });

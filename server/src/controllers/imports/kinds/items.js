@@ -1,0 +1,82 @@
+import { LIMITS } from '#domain/limits.js';
+import { integer } from '#domain/schemas/fields.js';
+import { itemSchema } from '#domain/schemas/inventory.js';
+import { fold } from '#domain/text.js';
+import { bad, skip } from '../reading/row.js';
+import { isYes } from '../vocabulary/clients.js';
+import { isOnlyVariant, isOpenPrice, ITEM_WORDS, itemKindOf } from '../vocabulary/items.js';
+import { joined } from './reachable.js';
+
+const rowSchema = itemSchema.shape({ stock: integer(-LIMITS.quantity, LIMITS.quantity) });
+
+// Some tools name their rates: "20% (VAT on Income)", "Tax on Sales".
+function taxRateIn(row) {
+  const text = row.text('taxRate');
+  if (!/\p{L}/u.test(text)) return row.percent('taxRate');
+  const rate = /(\d{1,3}(?:[.,]\d{1,4})?) ?%/.exec(text)?.[1];
+  return rate && Number(rate.replace(',', '.'));
+}
+
+function itemIn(row, name, kind) {
+  const price = isOpenPrice(row.text('price')) ? undefined : row.money('price');
+  if (price === undefined) row.notice('noPrice', { name });
+  const isCounted = kind === 'product' || row.file.isOurs;
+  return row.checked(rowSchema, {
+    sku: row.text('sku'),
+    name,
+    kind,
+    price: price ?? 0,
+    // An average cost has more decimals than the currency.
+    cost: row.money('cost', { rounds: true }) ?? 0,
+    unit: row.text('unit'),
+    taxRate: taxRateIn(row) ?? null,
+    reorderLevel: (isCounted && row.count('reorderLevel')) || 0,
+    stock: (kind === 'product' && row.count('stock')) || 0,
+    archived: Boolean(isYes(row.text('archived'))),
+  });
+}
+
+export const items = {
+  ...ITEM_WORDS,
+
+  reconsider(columns) {
+    for (const column of columns) {
+      const isYesOrNo = column.heading.endsWith('?') || column.values.every((it) => !/\d/.test(it));
+      if (column.field === 'stock' && isYesOrNo) column.field = undefined;
+    }
+    const hasName = columns.some(({ field }) => field === 'name');
+    const description = columns.find(({ field }) => field === 'description');
+    if (description && !hasName) description.field = 'name';
+  },
+
+  needs: () => [['name', 'description']],
+
+  readerFor() {
+    const [titles, seen] = [new Map(), new Map()];
+
+    // A shop's export names a product once, and then gives its variants and pictures a row each.
+    function nameIn(row) {
+      const [handle, own] = [row.text('handle'), row.text('name') || row.text('description').split('\n')[0]];
+      if (handle && own) titles.set(handle, own);
+      const title = own || titles.get(handle);
+      const variant = row.all('variant').filter((it) => !isOnlyVariant(it));
+      return title ? joined([title, variant.join(' / ')], ' – ') : '';
+    }
+    const isPicture = (row) => row.text('handle') && ['name', 'variant', 'sku', 'price'].every((it) => !row.text(it));
+
+    return {
+      group: (rows) => rows.filter((row) => !isPicture(row)).map((row) => [row]),
+      read(row) {
+        const [name, kinds] = [nameIn(row), row.all('kind').map(itemKindOf)];
+        if (kinds.includes('family') && !row.text('price')) throw skip('family', { name });
+        const values = itemIn(row, name, kinds.includes('service') ? 'service' : 'product');
+        const key = values.sku ? fold(values.sku) : `${fold(name)}\n${values.price}`;
+        const earlier = seen.get(key);
+        if (earlier?.name === fold(name)) throw skip('repeated', { name, earlier: earlier.row });
+        if (earlier) throw bad('skuRepeated', { sku: values.sku, earlier: earlier.row });
+        seen.set(key, { name: fold(name), row: row.number });
+        return { values };
+      },
+    };
+  },
+};

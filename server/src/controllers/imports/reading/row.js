@@ -1,0 +1,134 @@
+import { memoize } from '#domain/memoize.js';
+import { decimalsOf, fromMajorText } from '#domain/money.js';
+import { checkInput } from '#domain/validation.js';
+import { unguard } from '#server/files/csv.js';
+import { parseDate } from './dates.js';
+import { isFloatNoise, parseNumber, unwrapNumber } from './numbers.js';
+
+const PLACEHOLDER = /^(null|nan|#?n\/a|\\n|[-–—]+|\p{Sc}\s*-|-\s*\p{Sc})$/iu;
+const QUESTION_OF = { ambiguousNumber: 'decimalMark', ambiguousDate: 'dateOrder' };
+
+// Why a row makes no record. `outcome` is 'errors' or 'skips', and `key` one of the `imports:row` strings.
+export class Verdict {
+  constructor(outcome, key, params) {
+    Object.assign(this, { outcome, key, params });
+  }
+}
+export const bad = (key, params) => new Verdict('errors', key, params);
+export const skip = (key, params) => new Verdict('skips', key, params);
+
+export function textOf(cell = '') {
+  if (cell instanceof Date) return Number.isNaN(cell.getTime()) ? '' : cell.toISOString().slice(0, 10);
+  return typeof cell === 'number' ? String(Number(cell.toPrecision(15))) : String(cell);
+}
+
+export const shorten = (text) => (text.length > 60 ? `${text.slice(0, 60).toWellFormed()}…` : text);
+
+const symbolOf = memoize((currency) =>
+  (0).toLocaleString('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' }).replace(/[\d.\s]/g, ''),
+);
+export const isSignOf = (currency, sign) =>
+  sign.toUpperCase().startsWith(currency) || sign.endsWith(symbolOf(currency));
+
+// One row, read by field. A value that cannot be read throws a Verdict.
+export class Row {
+  notices = [];
+
+  constructor(file, { number, cells }) {
+    Object.assign(this, { file, number, cells });
+  }
+
+  columnsOf(field) {
+    return this.file.byField[field] ?? [];
+  }
+
+  textAt({ index }) {
+    const text = unguard(textOf(this.cells[index]));
+    if (this.file.isOurs) return text;
+    // ="0123" and '0123 are how exports keep leading zeros from a spreadsheet.
+    return PLACEHOLDER.test(text) ? '' : text.replace(/^="(.*)"$|^'(\d[\d -]*)$/, '$1$2');
+  }
+
+  all(field) {
+    return this.columnsOf(field).flatMap((column) => this.textAt(column) || []);
+  }
+
+  text(field) {
+    return this.all(field)[0] ?? '';
+  }
+
+  notice(key, params) {
+    this.notices.push({ key, params });
+  }
+
+  #about(column) {
+    return { column: column.heading, value: shorten(this.textAt(column)) };
+  }
+
+  #filled(field) {
+    return this.columnsOf(field).filter((column) => this.textAt(column));
+  }
+
+  #valueOf(column, { value, error }) {
+    if (!error) return value;
+    const question = QUESTION_OF[error];
+    if (question) this.file.questions[question] ??= { name: question, row: this.number, ...this.#about(column) };
+    throw bad(error, this.#about(column));
+  }
+
+  #numberAt(column, places, { rounds = false, scale = 1 } = {}) {
+    const cell = this.cells[column.index];
+    const isTyped = typeof cell === 'number';
+    const value = this.#valueOf(column, parseNumber(isTyped ? cell : this.textAt(column), column.convention));
+    const [exact, rounded] = [value.times(scale), value.times(scale).round(places)];
+    if (exact.eq(rounded) || isFloatNoise(exact, rounded)) return rounded;
+    // A formula's result has more decimals than its cell shows.
+    if (!places && !rounds) throw bad('notWhole', this.#about(column));
+    if (!rounds && !isTyped) throw bad('tooManyDecimals', this.#about(column));
+    this.notice('rounded', this.#about(column));
+    return rounded;
+  }
+
+  #moneyAt(column, options) {
+    const { currency } = this.file;
+    const { sign } = column.signs.size > 1 ? unwrapNumber(this.textAt(column)) : {};
+    if (sign && !isSignOf(currency, sign)) throw bad('otherCurrency', { value: sign, currency });
+    return fromMajorText(this.#numberAt(column, decimalsOf(currency), options), currency);
+  }
+
+  // These answer undefined for an empty cell.
+  money(field, options) {
+    const [column] = this.#filled(field);
+    return column && this.#moneyAt(column, options);
+  }
+
+  moneyInAll(field) {
+    return this.#filled(field).reduce((sum, column) => sum + this.#moneyAt(column, { rounds: true }), 0);
+  }
+
+  count(field) {
+    const counts = this.#filled(field).map((column) => this.#numberAt(column, 0).toNumber());
+    return counts.length ? counts.reduce((sum, count) => sum + count, 0) : undefined;
+  }
+
+  percent(field) {
+    const [column] = this.#filled(field);
+    return column && this.#numberAt(column, 4, { scale: column.holdsFractions ? 100 : 1 }).toNumber();
+  }
+
+  date(field) {
+    const [column] = this.#filled(field);
+    return column && this.#valueOf(column, parseDate(this.textAt(column), column.convention));
+  }
+
+  // The values as the API would take them.
+  checked(schema, values) {
+    const { value, problems } = checkInput(schema, values);
+    if (!problems) return value;
+    const [[path, { key, params }]] = Object.entries(problems);
+    const field = /^\w+/.exec(path)[0];
+    const { t } = this.file;
+    const column = (this.#filled(field)[0] ?? this.columnsOf(field)[0])?.heading ?? t(`imports:field.${field}`);
+    throw bad('refused', { column, reason: t(`validation:${key}`, { replace: params }) });
+  }
+}

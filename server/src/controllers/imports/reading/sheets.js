@@ -1,0 +1,90 @@
+import { unzipSync, zipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import Papa from 'papaparse';
+import readWorkbook from 'read-excel-file/universal';
+import { LIMITS } from '#domain/limits.js';
+import { Refusal, tooLarge } from '#server/pipeline/errors.js';
+
+// How far down the headings may be. Titles, totals and footers are allowed for on top of the limit of rows.
+export const TITLE_ROWS = 50;
+const MOST_ROWS = LIMITS.importRows + 2 * TITLE_ROWS;
+const ROWS_OF_A_SPREADSHEET = 2 ** 20;
+// What Excel writes in our four languages. With more code pages to choose from, short files are misread.
+const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
+
+export const tooManyRows = () => tooLarge('imports:file.tooManyRows', { most: LIMITS.importRows });
+export const unreadable = (key, params) => new Refusal(400, `imports:file.${key}`, { params });
+
+// A row keeps the number that a spreadsheet shows beside it. Empty rows are dropped.
+function addRow(rows, number, values) {
+  const cells = values.map((value) => (typeof value === 'string' ? value.trim() : (value ?? '')));
+  cells.length = cells.findLastIndex((cell) => cell !== '') + 1;
+  if (cells.length > LIMITS.importColumns)
+    throw tooLarge('imports:file.tooManyColumns', { most: LIMITS.importColumns });
+  if (cells.length) rows.push({ number, cells, width: values.length });
+  if (rows.length > MOST_ROWS || number > ROWS_OF_A_SPREADSHEET) throw tooManyRows();
+}
+
+function readText(bytes, pickHeadings) {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: LIMITS.importBytes,
+    compatNames: false,
+  });
+  if (!encoding) throw unreadable('notASheet');
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  if (text.includes('\0') || /^\s*(<|%PDF|\{\\rtf)/.test(text)) throw unreadable('notASheet');
+  // The parser is shown the headings, as titles and decimal commas would mislead it about the delimiter.
+  const { delimiter } = Papa.parse(pickHeadings(text.split('\n', TITLE_ROWS))).meta;
+  const rows = [];
+  let number = 0;
+  function step({ data, errors }) {
+    number += 1;
+    if (errors.length) throw unreadable('brokenQuotes', { row: number });
+    addRow(rows, number, data);
+  }
+  Papa.parse(text, { delimiter, newline: '\n', step });
+  return [{ name: '', delimiter, rows }];
+}
+
+// Packed again from no more than the sizes that it declares, so a workbook cannot unpack to more than was checked.
+function boundedWorkbook(bytes) {
+  let unpacked = 0;
+  function filter({ name, originalSize }) {
+    const isRead = /\.(xml|rels)$/.test(name);
+    if (isRead) unpacked += originalSize;
+    if (unpacked <= LIMITS.importUnpackedBytes) return isRead;
+    throw tooLarge('imports:file.unpacksTooLarge', { megabytes: LIMITS.importUnpackedBytes / 2 ** 20 });
+  }
+  const parts = unzipSync(bytes, { filter });
+  // Counting the rows that end in a value takes a moment, where reading them takes seconds.
+  for (const part of Object.values(parts)) {
+    const filledRows = Buffer.from(part.buffer, part.byteOffset, part.length)
+      .latin1Slice()
+      .match(/<\/(v|is)><\/c><\/row>/g);
+    if (filledRows?.length > MOST_ROWS) throw tooManyRows();
+  }
+  return zipSync(parts, { level: 0 }).buffer;
+}
+
+async function readSheetsOfWorkbook(bytes) {
+  try {
+    return (await readWorkbook(boundedWorkbook(bytes))).map(({ sheet, data }) => {
+      const rows = [];
+      data.forEach((values, index) => addRow(rows, index + 1, values));
+      return { name: sheet, rows };
+    });
+  } catch (error) {
+    throw error instanceof Refusal ? error : unreadable('notASheet');
+  }
+}
+
+// [{ name, delimiter, rows: [{ number, cells, width }] }]. A workbook's cells may be numbers, dates and booleans.
+export async function readSheets(bytes, pickHeadings) {
+  const isZip = bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
+  const sheets = isZip ? await readSheetsOfWorkbook(bytes) : readText(bytes, pickHeadings);
+  const filled = sheets.filter(({ rows }) => rows.length);
+  if (filled.length === 0) throw unreadable('emptyFile');
+  return filled;
+}

@@ -1,0 +1,78 @@
+import { LANGUAGES } from '#domain/languages.js';
+import { LIMITS } from '#domain/limits.js';
+import { fold } from '#domain/text.js';
+import { translator } from '#server/config/translate.js';
+import { matchColumns, matcherOf, scoreOf } from './headings.js';
+import { readSheets, TITLE_ROWS, tooManyRows } from './sheets.js';
+
+const SUM = '(grand |sub|sous-|zwischen|gesamt)?(totals?|totaux|totale?s?|summe|sum|suma|gesamt)';
+const TOTAL = new RegExp(`^${SUM}( general| ht| ttc)? ?(:|\\(?\\d.*)?$`);
+const SUBTOTAL = new RegExp(`^${SUM} (for|fur|pour|para) `);
+const PRINTED_AT =
+  /\d{4}.*\d:\d\d|^(generated|exported|printed|page|seite|erstellt|genere|generado)\b.*\d|^(accrual|cash) basis/;
+
+function best(candidates, scoreOfOne) {
+  const scores = candidates.map(scoreOfOne);
+  return candidates[scores.indexOf(Math.max(...scores))];
+}
+
+// Between rows that name as many fields, the wider one is the headings and the other a title.
+const likelihood = (match, cells) => {
+  const filled = cells.filter((cell) => cell !== '');
+  return scoreOf(match, filled) * 10 + Math.min(filled.length, 2);
+};
+
+const isOurExport = (headings) =>
+  headings.includes('id') &&
+  LANGUAGES.some((language) =>
+    ['name', 'kind', 'archived'].every((key) => headings.includes(translator(language)(`exports:column.${key}`))),
+  );
+
+function isTotal({ cells }, isAtEnd) {
+  const [first, ...others] = cells.filter((cell) => cell !== '');
+  const label = typeof first === 'string' ? fold(first) : '';
+  if (SUBTOTAL.test(label)) return true;
+  if (isAtEnd && others.length === 0 && PRINTED_AT.test(label)) return true;
+  const hasOnlyFigures = others.every((cell) => !/\p{L}{4}|@/u.test(cell));
+  return TOTAL.test(label) && hasOnlyFigures && (isAtEnd || label !== 'total' || cells[0] === '');
+}
+
+// A report closes with totals and a time stamp, and may repeat its titles and headings on each page.
+function splitOffFurniture(rows, above) {
+  const repeated = new Set(above.map(({ cells }) => cells.join('\n')));
+  const [records, totals] = [[], []];
+  for (const row of rows.toReversed()) {
+    if (!repeated.has(row.cells.join('\n'))) (isTotal(row, records.length === 0) ? totals : records).push(row);
+  }
+  return { rows: records.reverse(), totals: totals.reverse() };
+}
+
+// The sheet that holds this kind of record: its columns with their fields, and the rows under its headings.
+export async function readTable(bytes, kind, { sheet: wanted, columns: chosen }) {
+  const match = matcherOf(kind);
+  const pickHeadings = (lines) => best(lines, (line) => likelihood(match, line.split(/[,;\t|]/, LIMITS.importColumns)));
+  const sheets = (await readSheets(bytes, pickHeadings)).map((sheet) => {
+    const top = sheet.rows.slice(0, TITLE_ROWS);
+    const header = best(top, ({ cells }) => likelihood(match, cells));
+    return { ...sheet, header, start: top.indexOf(header) + 1 };
+  });
+  const sheet = sheets.find(({ name }) => name === wanted) ?? best(sheets, (it) => scoreOf(match, it.header.cells));
+  const headings = sheet.header.cells.map(String);
+  const isOurs = isOurExport(headings);
+  const below = sheet.rows.slice(sheet.start);
+  const { rows, totals } = isOurs
+    ? { rows: below, totals: [] }
+    : splitOffFurniture(below, sheet.rows.slice(0, sheet.start));
+  if (rows.length > LIMITS.importRows) throw tooManyRows();
+  return {
+    sheet: sheet.name,
+    sheets: sheets.map(({ name }) => name),
+    delimiter: sheet.delimiter,
+    headerRow: sheet.header.number,
+    width: sheet.header.width,
+    columns: matchColumns(kind, match, headings, rows, chosen),
+    isOurs,
+    rows,
+    totals,
+  };
+}

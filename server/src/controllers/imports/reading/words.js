@@ -1,0 +1,27 @@
+import { fold } from '#domain/text.js';
+
+const NUMBER_SIGN = /^(n|no|nr|nro|num|nbr|number|numbers|numero|nummer)$/;
+const FILLER = new Set(['of', 'the', 'de', 'del', 'du', 'des', 'd', 'la', 'le', 'l', 'el', 'der']);
+
+// "Invoice #", "invoice_number" and "InvoiceNo." all have the key "invoiceno".
+export const keyOf = (text) =>
+  fold(text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2').replace(/#|№|\bn\.?\s?[°º]/gi, ' no '))
+    .replaceAll('%', ' percent ')
+    .split(/[^\p{L}\p{N}]+/u)
+    .filter((word) => !FILLER.has(word))
+    .map((word) => (NUMBER_SIGN.test(word) ? 'no' : word))
+    .join('')
+    .replace(/(number|nummer|nr)$/, 'no')
+    .replace(/([aou])e/g, '$1');
+
+export const listed = (text = '') =>
+  text
+    .split(',')
+    .map((entry) => entry.trim())
+    .filter(Boolean);
+
+// meanings({ product: 'goods, Ware', service: '…' })('WARE') is 'product'.
+export function meanings(lists) {
+  const known = new Map(Object.entries(lists).flatMap(([value, list]) => listed(list).map((it) => [keyOf(it), value])));
+  return (text) => known.get(keyOf(text));
+}

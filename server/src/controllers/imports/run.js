@@ -1,0 +1,101 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { writeAudit } from '#server/pipeline/audit.js';
+import { Refusal, tooLarge } from '#server/pipeline/errors.js';
+import { offload } from '#server/workers/pool.js';
+import { Report } from './report.js';
+import { STORES } from './stores/index.js';
+
+const PROGRESS_EVERY_MS = 150;
+
+const readInWorker = offload(new URL('../../workers/imports.js', import.meta.url), {
+  resourceLimits: { maxOldGenerationSizeMb: 1024 },
+});
+
+async function readUpload(ctx, kind, options) {
+  const task = { bytes: ctx.request.file.buffer, kind, language: ctx.language, currency: ctx.workspace.currency };
+  const { refusal, ...file } = await readInWorker({ ...task, options }).catch((error) => {
+    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge('imports:file.tooManyCells') : error;
+  });
+  if (refusal) throw new Refusal(refusal.status, refusal.key, refusal);
+  return file;
+}
+
+// On SQLite nothing in an import ever waits, so it has to make way for other calls itself.
+async function* parsedInTurns(batches) {
+  for (const batch of batches) {
+    await letOthersRun();
+    yield JSON.parse(batch);
+  }
+}
+
+// Every row is compared with the workspace before any is saved, so that a file is never compared with itself.
+async function sift(session, report, { records }) {
+  const batches = [];
+  for await (const batch of parsedInTurns(records)) {
+    const fresh = await session.sift(batch);
+    report.made(fresh, session.describe);
+    if (fresh.length) batches.push(fresh.map(({ values }) => values));
+  }
+  return batches;
+}
+
+function progressTeller(ctx, total) {
+  let [done, toldAt] = [0, -Infinity];
+  return (count) => {
+    done += count;
+    if (done < total && performance.now() - toldAt < PROGRESS_EVERY_MS) return;
+    toldAt = performance.now();
+    ctx.emit([`session:${ctx.sessionId}`], 'import.progress', { done, total });
+  };
+}
+
+async function save(tx, session, batches, details, advance) {
+  const made = await tx.db.create('imports', { ...details, area: tx.area, byUserId: tx.user.id });
+  for (const [position, batch] of batches.entries()) {
+    await letOthersRun();
+    for (const [recordType, records] of Object.entries(await session.save(batch))) {
+      if (records.length === 0) continue;
+      await tx.db.insert('importBatches', {
+        importId: made.id,
+        recordType,
+        position,
+        ids: records.map(({ id }) => id),
+      });
+      // Written here, as leaving thousands of entries to the end of the call would hold up the server.
+      const entries = records.map((record) => ({ action: 'import', recordType, record, module: tx.area }));
+      await writeAudit(tx, entries);
+    }
+    advance(batch.length);
+  }
+  await session.close?.();
+  tx.audit('create', 'import', made, { label: made.fileName });
+  return made.id;
+}
+
+export const importer =
+  (kind) =>
+  async (ctx, { dryRun = false, ...options }) => {
+    const store = STORES[kind];
+    const { batches, facts, layout } = await readUpload(ctx, kind, { ...options, ...(await store.optionsFor?.(ctx)) });
+    const report = new Report(ctx.t);
+    if (layout.missing.length) {
+      const params = { fields: layout.missing.join(', ') };
+      if (!dryRun) throw new Refusal(400, 'imports:row.missingColumns', { params });
+      report.error(layout.headerRow, 'missingColumns', params);
+      return { ...layout, ...report.answer };
+    }
+    ctx.demand(store.area(facts));
+    for (const outcome of ['errors', 'skips', 'notices']) {
+      for await (const batch of parsedInTurns(batches[outcome])) for (const it of batch) report.add(outcome, () => it);
+    }
+
+    async function work(tx) {
+      const session = await store.open(tx, report, { ...options, ...facts });
+      const fresh = await sift(session, report, batches);
+      if (dryRun || fresh.length === 0) return null;
+      const fileName = ctx.request.file.originalname.replaceAll('\0', '').slice(0, 200).toWellFormed();
+      return save(tx, session, fresh, { kind, fileName, count: report.created }, progressTeller(ctx, report.created));
+    }
+    const id = await (dryRun ? work(ctx) : ctx.transact(work));
+    return { id, ...facts, ...layout, ...report.answer };
+  };

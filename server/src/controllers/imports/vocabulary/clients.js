@@ -1,0 +1,110 @@
+import { meanings } from '../reading/words.js';
+import { ADDRESS_FIELDS } from './address.js';
+
+// A field's headings, the likeliest first. Case, accents, spacing, punctuation and ways to write "number" are ignored.
+//   *         stands for anything. Such a match counts only if the values fit `looks`, and do not fit `unless`
+//   tells     a column with an unknown heading is this field if its values fit `looks`
+//   several   every matching column is read, and not just the best
+//   owners    words that may come before or after any heading, as in "Client phone"
+export const EMAIL = {
+  headings: `Email, Email address, E-mail 1 - Value, Primary email, Main email, Email 1, Email ID, Mail, Work email,
+    Correo electrónico, Correo, Dirección de correo electrónico, Courriel, Adresse e-mail, Adresse mail, Mél,
+    Adresse de messagerie, E-Mail-Adresse, Mailadresse, E-mail 2 - Value, E-mail 2 Address, Email 2, *mail*, *correo*`,
+  looks: /^\S+@\S+\.\S+$/,
+  tells: true,
+  several: true,
+};
+
+export const CLIENT_WORDS = {
+  owners: `Client, Customer, Contact, Vendor, Supplier, Company, Billing, Primary, Main, Cliente, Proveedor, Contacto,
+    Fournisseur, Principal, Kunde, Kunden, Lieferant, Lieferanten, Kontakt`,
+  fields: {
+    name: {
+      headings: `Display name, Customer display name, Customer name, Client name, Customer, Client, Vendor name,
+        Supplier name, Vendor, Supplier, Customer full name, Name, Account name, Third-party name, Party name, Cliente,
+        Nombre del cliente, Proveedor, Nombre del proveedor, Nombre, Nom du client, Nom du tiers, Fournisseur,
+        Nom du fournisseur, Nom, Kunde, Kundenname, Lieferant, Lieferantenname, Name 1, Anzeigename, Customers, Clients`,
+    },
+    company: {
+      headings: `Company, Company name, Organization, Organization name, Organisation, Organisation name,
+        Organization 1 - Name, Business name, Business, Firm, Trading name, Default address company, Empresa,
+        Razón social, Nombre fiscal, Nombre o razón social, Nombre/Razón social, Nombre de la empresa, Compañía,
+        Organización, Nombre comercial, Société, Entreprise, Raison sociale, Nom de la société, Nom de l'entreprise,
+        Dénomination, Firma, Firmenname, Unternehmen, Unternehmensname, Name/Firma, Firma/Name`,
+    },
+    person: {
+      headings: `Contact name, Full name, Contact, Contact person, Primary contact, Main contact, Attention,
+        Nombre completo, Nombre y apellidos, Contacto, Persona de contacto, Nombre de contacto, Nom complet,
+        Nom et prénom, Nom prénom, Prénom nom, Nom du contact, Interlocuteur, Ansprechpartner, Ansprechpartnerin,
+        Ansprechperson, Kontakt, Kontaktperson, Vor- und Nachname, Vollständiger Name`,
+    },
+    firstName: { headings: 'First name, Given name, Forename, First, Nombre de pila, Nombres, Prénom, Vorname' },
+    middleName: { headings: 'Middle name, Additional name, Segundo nombre, Deuxième prénom, Weitere Vornamen' },
+    lastName: {
+      headings: `Last name, Surname, Family name, Last, Apellidos, Apellido, Primer apellido, Nom de famille, Nachname,
+        Familienname`,
+    },
+    jobTitle: {
+      headings: `Job title, Contact title, Organization title, Organization 1 - Title, Position, Designation, Cargo,
+        Puesto, Fonction, Poste, Funktion`,
+    },
+    email: EMAIL,
+    phone: {
+      headings: `Phone, Phone number, Telephone, Telephone number, Tel, Tel no, Main phone, Primary phone, Phone 1,
+        Phone 1 - Value, Business phone, Work phone, Office phone, Contact number, Teléfono, Teléfono 1, Telf, Tfno, Tlf,
+        Número de teléfono, Teléfono del trabajo, Numéro de téléphone, Téléphone fixe, Téléphone (bureau), Telefon,
+        Telefonnummer, Telefon 1, Telefon geschäftlich, Rufnummer, Mobile, Mobile phone, Mobile number, Cell,
+        Cell phone, Móvil, Teléfono móvil, Celular, Portable, Téléphone portable, Tél. mobile, Mobil, Handy,
+        Mobiltelefon, Mobilnummer, Handynummer, Home phone, Telefon privat, Phone 2 - Value, Phone 2,
+        Default address phone, *phone*, *telefon*`,
+      looks: /\d.*\d.*\d.*\d/,
+      several: true,
+    },
+    ...ADDRESS_FIELDS,
+    taxNumber: {
+      headings: `VAT number, VAT ID, VAT, VAT registration number, VAT reg no, Tax number, Tax ID, Tax ID number,
+        Tax registration number, Tax reg no, GSTIN, GST number, GST Identification Number, ABN, EIN, TIN, TRN, NIF, CIF,
+        NIF/CIF, CIF/NIF, DNI/CIF, DNI/NIF, RFC, CUIT, NIT, RUT, RUC, Identificación fiscal, DNI, Numéro de TVA, TVA,
+        TVA intracommunautaire, Numéro de TVA intracommunautaire, TVA intra, USt-IdNr., USt-ID, Umsatzsteuer-ID, UID,
+        UID-Nummer, Umsatzsteuer-Identifikationsnummer, Steuernummer, SIRET, SIREN`,
+      several: true,
+    },
+    kind: {
+      headings: `Kind, Contact type, Type, Relationship, Clase, Tipo, Nature, Art, Typ, Kontaktart, Kontakttyp`,
+      several: true,
+    },
+    language: { headings: 'Language, Locale, Idioma, Langue, Sprache' },
+    paymentTerms: {
+      headings: `Payment terms, Terms, Payment days, Plazo de pago, Condiciones de pago, Délai de paiement,
+        Conditions de paiement, Conditions de règlement, Zahlungsziel, Zahlungsbedingungen`,
+    },
+    tags: { headings: 'Tags, Labels, Categories, Group membership, Etiquetas, Étiquettes, Schlagwörter, Kategorien' },
+    notes: {
+      headings: `Notes, Note, Private notes, Public notes, Comments, Comment, Remarks, Memo, Notas, Nota, Observaciones,
+        Comentarios, Remarques, Remarque, Commentaire, Commentaires, Notizen, Notiz, Bemerkung, Bemerkungen,
+        Anmerkungen, Kommentar`,
+      several: true,
+    },
+    contacts: { headings: 'Contacts, Contactos' },
+    archived: { headings: 'Archived, Archivado, Archivé, Archiviert' },
+    ownerId: { headings: 'ownerId' },
+  },
+};
+
+export const SUPPLIER_HEADING = /^(vendor|supplier|(nombre)?provedor|(nom)?fournisseur|lieferant|kreditor)/;
+
+export const clientKindOf = meanings({
+  customer: 'Customer, Client, Cliente, Kunde, Debitor',
+  supplier: 'Supplier, Vendor, Proveedor, Fournisseur, Lieferant, Kreditor',
+  both: `Both, Customer and supplier, Customer/Supplier, Ambos, Cliente y proveedor, Les deux, Client et fournisseur,
+    Beides, Kunde und Lieferant`,
+});
+
+export const languageOf = meanings({
+  en: 'eng, English, Inglés, Anglais, Englisch',
+  es: 'spa, Spanish, Español, Castellano, Espagnol, Spanisch',
+  fr: 'fra, French, Francés, Français, Französisch',
+  de: 'deu, ger, German, Alemán, Allemand, Deutsch',
+});
+
+export const isYes = meanings({ yes: 'true, yes, y, x, 1, sí, verdadero, oui, vrai, ja, wahr' });
