@@ -39,7 +39,7 @@ export function Button({ title, icon, variant = 'primary', small, busy, disabled
       disabled={disabled || isBusy}
       dims={!isBusy}
       onPress={press}
-      className={`flex-row items-center justify-center gap-2 rounded-lg py-2 ${size} ${ground} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-lg py-2 ${size} ${ground} ${className}`}
     >
       {isBusy ? <ActivityIndicator aria-hidden size="small" color={colors[tone]} /> : null}
       {icon && !isBusy ? <Icon name={icon} tone={tone} /> : null}

@@ -28,9 +28,15 @@ export const inquiryStateSchema = object({
 
 export const portalInquirySchema = inquirySchema.pick(['subject', 'body']);
 
+// An address cut short, such as name@example, would leave no way to answer a stranger.
+const replyAddress = () =>
+  email()
+    .matches(/@[^.]+\./, 'email')
+    .required();
+
 export const publicInquirySchema = inquirySchema
   .pick(['subject', 'body', 'senderCompany', 'senderPhone'])
-  .shape({ senderName: text().required(), senderEmail: email().required() });
+  .shape({ senderName: text().required(), senderEmail: replyAddress() });
 
 export const inquiryReplySchema = object({ body: text(LIMITS.mailBody).required(), isNote: flag() });
 

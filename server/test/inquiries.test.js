@@ -64,6 +64,7 @@ test('markup typed into the form stays text, and a refused form keeps the typing
   assert.equal(refused.status, 400);
   assert.doesNotMatch(page, /<script|<img/);
   assert.match(page, /value="nonsense".*Enter an email address.*&lt;script&gt;/s);
+  assert.equal((await submit(url, { senderEmail: 'sender@example' })).status, 400);
   assert.match(await (await submit(url, { body: 'x'.repeat(20_001) })).text(), /x{20001}.*at most 20000/s);
 
   await submit(url, hostile);
@@ -174,6 +175,20 @@ test('one action makes the client and the proposal, once, and its answer loses o
   const won = await owner.get(path);
   assert.deepEqual([won.outcome, won.lostReason, won.proposal.id], ['won', '', revision.id]);
   assert.equal((await (await newStaff(owner, { crm: 'view' })).get(path)).proposal, undefined);
+});
+
+test('a proposal from an inquiry has the usual tax, and warns before it goes out unpriced or expired', async () => {
+  const owner = await server.newOwner();
+  await owner.post('/tax-rates', { name: 'Standard', rate: 19, isDefault: true });
+  const { proposal } = await owner.post(`/inquiries/${(await owner.post('/inquiries', TYPED)).id}/proposal`);
+  const path = `/documents/${proposal.id}`;
+  const warned = async () => (await owner.get(`${path}/send-check`)).warnings?.map(({ code }) => code);
+  assert.equal((await owner.get(path)).lines[0].taxRate, 19);
+  assert.deepEqual(await warned(), ['unpriced']);
+  await owner.patch(path, { lines: [line(1, 900)] });
+  assert.equal(await warned(), undefined);
+  await owner.patch(path, { issueDate: '2020-01-01', dueDate: '2020-01-31' });
+  assert.deepEqual(await warned(), ['pastExpiry']);
 });
 
 test('a portal user sees what their client asked there, and the replies that were sent', async () => {

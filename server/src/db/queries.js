@@ -43,10 +43,15 @@ export function matching(query, q, column = 'searchText') {
   return words.length ? query.where(holdsWords(query, column, words)) : query;
 }
 
+// What both databases' lower() does to a column.
+const lowerAtoZ = (text) => text.replace(/[A-Z]/g, (letter) => letter.toLowerCase());
+
+export const isText = (column, text) => sql`lower(${sql.ref(column)}) = ${lowerAtoZ(text)}`;
+
 // Keeps rows in which one of the columns holds `q`. For text with no folded copy: only the case of A to Z is ignored.
 export function containing(query, q, columns) {
   if (!q) return query;
-  const pattern = likePattern(q.replace(/[A-Z]/g, (letter) => letter.toLowerCase()));
+  const pattern = likePattern(lowerAtoZ(q));
   return query.where((eb) => eb.or(columns.map((it) => sql`lower(${sql.ref(it)}) like ${pattern} escape '\\'`)));
 }
 

@@ -2,6 +2,7 @@ import { areaOf, isReturn } from '#domain/documents.js';
 import { findActive } from '../../workspace/index.js';
 import { settleJob } from '../proposals/job.js';
 import { supersedeEarlier } from '../proposals/supersede.js';
+import { warnOfUnreadyProposal } from '../proposals/warnings.js';
 import { tellPortalUsers } from '../sharing/news.js';
 import { changeDocument } from './change.js';
 import { findDraft, linesOf, presentDocument } from './find.js';
@@ -30,8 +31,10 @@ async function draftToSend(ctx, { id, warehouseId }) {
 // Answers with the warnings, or the refusal, that sending would bring.
 export async function checkSend(ctx, input) {
   const draft = await draftToSend(ctx, input);
-  const { warehouseId } = await planStock(ctx, draft, await linesOf(ctx, draft.id));
+  const lines = await linesOf(ctx, draft.id);
+  const { warehouseId } = await planStock(ctx, draft, lines);
   await warnOfDuplicates(ctx, draft);
+  if (draft.type === 'proposal') warnOfUnreadyProposal(ctx, draft, lines);
   return { warehouseId };
 }
 

@@ -1,5 +1,4 @@
-import { sql } from 'kysely';
-import { exists, filtered, matching, page } from '#server/db/queries.js';
+import { exists, filtered, isText, matching, page } from '#server/db/queries.js';
 import { nameOfUser } from '../colleagues.js';
 import { presentClient, presentClients } from './present.js';
 import { taggedWith } from './tags.js';
@@ -23,10 +22,7 @@ export function searchClients(ctx, { q, kind, archived = false }) {
 function identifiedBy(query, { name, company, email }) {
   return Object.entries({ name, company, email })
     .filter(([, value]) => value)
-    .reduce(
-      (it, [column, value]) => matching(it, value).where(sql`lower(${sql.ref(column)}) = lower(${value})`),
-      query,
-    );
+    .reduce((it, [column, value]) => matching(it, value).where(isText(column, value)), query);
 }
 
 // Archiving a client does not hide their debt. Such clients are rare, and without any the list keeps to its index.
