@@ -14,6 +14,7 @@ const ageing = (side, path) => ({
   path,
   side,
   areas: [AREA_OF_SIDE[side]],
+  hasDay: true,
   columns: { name: 'text', ...amounts(...AGEING_BANDS.map(({ name }) => name), 'total') },
 });
 

@@ -216,9 +216,11 @@ test('a supplier’s bill is entered with its PDF, under the firm’s own number
   const { id: partyId } = await api.post('/clients', { name: 'Cascade Timber', kind: 'supplier' });
   await page.goto(`/documents/new?type=purchaseInvoice&partyId=${partyId}&description=Timber&amount=4250`);
   await field(page, 'Supplier’s bill number').fill('CT-77');
+  await page.route('**/api/uploads', (route) => route.abort(), { times: 1 });
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Attach a PDF').click();
   await (await chooser).setFiles({ name: 'bill.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4') });
+  await button(page, 'Retry').click();
   await expect(button(page, 'Remove the attached file')).toBeVisible();
   await button(page, 'Mark as received').click();
   await expect(shown(page, 'Received')).toBeVisible();

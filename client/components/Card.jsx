@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Text } from './Text';
+import { useLargeText } from './textScale';
 import { Touchable } from './Touchable';
 
 // A plain view until it is given somewhere to go.
@@ -17,7 +18,7 @@ export function Section({ title, action, children, className = '' }) {
   return (
     <View className={`gap-3 pt-3 ${className}`}>
       {title || action ? (
-        <View className="flex-row items-center justify-between gap-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-3">
           <Text variant="group" className="shrink">
             {title}
           </Text>
@@ -38,16 +39,22 @@ export function Content({ children, ...look }) {
 }
 
 export function KeyValue({ label, value, strong, tone, ...props }) {
+  const isLarge = useLargeText();
   if (value === null || value === undefined || value === '') return null;
   return (
     <Pane
       {...props}
-      className={`flex-row items-center justify-between gap-4 ${props.onPress || props.href ? 'min-h-11' : 'py-1'}`}
+      className={`flex-row items-center justify-between gap-x-4 ${isLarge ? 'flex-wrap' : ''} ${props.onPress || props.href ? 'min-h-11' : 'py-1'}`}
     >
       <Text variant={strong ? 'strong' : 'body'} className="shrink">
         {label}
       </Text>
-      <Content variant={strong ? 'strong' : 'body'} tone={tone ?? 'title'} tabular className="max-w-[65%] text-right">
+      <Content
+        variant={strong ? 'strong' : 'body'}
+        tone={tone ?? 'title'}
+        tabular
+        className={`text-right ${isLarge ? 'shrink grow' : 'max-w-[65%]'}`}
+      >
         {value}
       </Content>
     </Pane>

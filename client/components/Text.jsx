@@ -1,12 +1,13 @@
 import { Text as NativeText } from 'react-native';
 import { useFormat } from '@/store';
 
+// `growth` limits the phone's text setting for what is large already, so that a title or an amount keeps to its line.
 const VARIANTS = {
-  title: { size: 'text-2xl', weight: 'bold', tone: 'title', level: 1 },
-  heading: { size: 'text-lg', weight: 'bold', tone: 'title', level: 2 },
+  title: { size: 'text-2xl', weight: 'bold', tone: 'title', level: 1, growth: 1.25 },
+  heading: { size: 'text-lg', weight: 'bold', tone: 'title', level: 2, growth: 1.75 },
   group: { size: 'text-sm uppercase tracking-wide', weight: 'semibold', tone: 'muted', level: 2 },
-  figure: { size: 'text-3xl', weight: 'bold', tone: 'title' },
-  stat: { size: 'text-xl', weight: 'bold', tone: 'title' },
+  figure: { size: 'text-3xl', weight: 'bold', tone: 'title', growth: 1.25 },
+  stat: { size: 'text-xl', weight: 'bold', tone: 'title', growth: 1.6 },
   strong: { size: 'text-base', weight: 'semibold', tone: 'title' },
   body: { size: 'text-base', weight: 'regular', tone: 'body' },
   label: { size: 'text-sm', weight: 'semibold', tone: 'body' },
@@ -36,6 +37,7 @@ export function Text({ variant = 'body', tone, weight, tabular, className = '', 
   return (
     <NativeText
       {...(look.level && { role: 'heading', 'aria-level': look.level })}
+      maxFontSizeMultiplier={look.growth}
       {...props}
       className={`${look.size} ${WEIGHTS[weight ?? look.weight]} ${COLORS[tone] ?? COLORS[look.tone]} ${className}`}
       style={tabular ? [TABULAR, style] : style}

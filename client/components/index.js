@@ -42,3 +42,4 @@ export { TabLayout } from './TabBar';
 export { Table } from './Table';
 export { Amount, Text } from './Text';
 export { Touchable } from './Touchable';
+export { useLargeText } from './textScale';

@@ -73,3 +73,8 @@ body .many-rows > [role='button'] {
     }
   }
 }
+
+/* As on a phone, text that may shrink breaks a long word, and does not push an amount off the screen. */
+:where(.flex-1, .shrink) {
+  min-width: 0;
+}

@@ -2,13 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isCounted, sumLines, taxByRate } from '#domain/totals.js';
-import { Amount, Card, Divider, KeyValue, Text } from '@/components';
+import { Amount, Card, Divider, KeyValue, Text, useLargeText } from '@/components';
 import { useFormat } from '@/store';
 
 // What a line says and costs, as the detail, the preview and the editor's closed lines show it.
 export function LineSummary({ line, numberOfLines }) {
   const { t } = useTranslation('documents');
   const { decimal, money } = useFormat();
+  const isLarge = useLargeText();
   const facts = [
     `${[decimal(line.qty) || '?', line.unit].filter(Boolean).join(' ')} × ${money(line.unitPrice) || '?'}`,
     line.discount && t('line.discountOf', { percent: decimal(line.discount) }),
@@ -17,8 +18,8 @@ export function LineSummary({ line, numberOfLines }) {
   ];
   return (
     <View className="gap-0.5">
-      <View className="flex-row gap-3">
-        <Text tone="title" numberOfLines={numberOfLines} className="flex-1">
+      <View className={isLarge ? '' : 'flex-row gap-3'}>
+        <Text tone="title" numberOfLines={numberOfLines} className={isLarge ? '' : 'flex-1'}>
           {line.description || t('line.untitled')}
         </Text>
         <Amount value={line.amount} tone={isCounted(line) ? 'title' : 'muted'} />

@@ -4,7 +4,7 @@ import { PRIORITIES, TICKET_STATUSES } from '#domain/schemas/helpdesk.js';
 import { Badge, ListRow } from '@/components';
 import { useFormat } from '@/store';
 
-const STATUS_TONES = { open: 'accent', pending: 'waiting', resolved: 'good' };
+const STATUS_TONES = { open: 'info', pending: 'waiting', resolved: 'good' };
 const PRIORITY_TONES = { urgent: 'bad', high: 'waiting' };
 
 export const statusOptions = (t) => TICKET_STATUSES.map((value) => ({ value, label: t(`terms:status.${value}`) }));

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, IconSquare, Notice, Text } from '@/components';
+import { Card, IconSquare, Notice, Text, useLargeText } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { useDashboard } from './queries';
 
@@ -21,8 +21,9 @@ const FIGURES = [
 const FITS_HALF_A_ROW = 12;
 
 function Figure({ label, text, icon, href }) {
+  const isWide = useLargeText() || text?.length > FITS_HALF_A_ROW;
   return (
-    <Card href={href} className={`grow py-3 ${text?.length > FITS_HALF_A_ROW ? 'basis-full' : 'basis-[45%]'}`}>
+    <Card href={href} className={`grow py-3 ${isWide ? 'basis-full' : 'basis-[45%]'}`}>
       <View className="min-h-10 flex-row items-center gap-2">
         <IconSquare name={icon} tone="tint" size={28} />
         <Text variant="detail" tone="body" className="flex-1">

@@ -1,31 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, IconButton, ProgressBar, Text, Touchable } from '@/components';
+import { Card, Icon, IconButton, ProgressBar, Text, Touchable, useSheet } from '@/components';
+import { FirmSheet } from './FirmSheet';
 import { useFirstSteps, useHideFirstSteps } from './queries';
 
-const STARTS = { firm: '/settings/workspace', client: '/clients/new', invoice: '/documents/new?type=salesInvoice' };
+const STARTS = { client: '/clients/new', invoice: '/documents/new?type=salesInvoice' };
 
-function Step({ step: { name, done, documentId }, isNext }) {
+function Step({ step: { name, done, documentId }, isNext, onPress }) {
   const { t } = useTranslation('home');
-  const href = !done && (documentId ? `/documents/${documentId}` : STARTS[name]);
-  const Frame = href ? Touchable : View;
+  const href = documentId ? `/documents/${documentId}` : STARTS[name];
+  const isOpen = !done && Boolean(href || onPress);
+  const Frame = isOpen ? Touchable : View;
   return (
-    <Frame {...(href && { wide: true, href })} className="min-h-11 flex-row items-center gap-3 py-1">
+    <Frame {...(isOpen && { wide: true, href, onPress })} className="min-h-11 flex-row items-center gap-3 py-1">
       <Icon name={done ? 'checkmark-circle' : 'ellipse-outline'} size={24} tone={done ? 'good' : 'muted'} />
       <View className="flex-1">
-        <Text variant={isNext ? 'strong' : 'body'} tone={href ? 'title' : 'muted'}>
+        <Text variant={isNext ? 'strong' : 'body'} tone={isOpen ? 'title' : 'muted'}>
           {t(`firstSteps.${name}.${done ? 'done' : 'title'}`)}
         </Text>
         {isNext ? <Text variant="detail">{t(`firstSteps.${name}.help`)}</Text> : null}
       </View>
-      {href ? <Icon name="chevron-forward" size={18} /> : null}
+      {isOpen ? <Icon name="chevron-forward" size={18} /> : null}
     </Frame>
   );
 }
 
 export function FirstSteps() {
   const { t } = useTranslation('home');
-  const [steps, hide] = [useFirstSteps().data?.steps, useHideFirstSteps()];
+  const [steps, hide, firm] = [useFirstSteps().data?.steps, useHideFirstSteps(), useSheet()];
   if (!steps?.length) return null;
   const count = { done: steps.filter(({ done }) => done).length, all: steps.length };
   const progress = t('firstSteps.progress', count);
@@ -49,9 +51,15 @@ export function FirstSteps() {
       <ProgressBar value={count.done / count.all} label={progress} />
       <View>
         {steps.map((step) => (
-          <Step key={step.name} step={step} isNext={step === next} />
+          <Step
+            key={step.name}
+            step={step}
+            isNext={step === next}
+            onPress={step.name === 'firm' ? firm.show : undefined}
+          />
         ))}
       </View>
+      <FirmSheet {...firm.props} />
     </Card>
   );
 }

@@ -16,7 +16,7 @@ export function Tiles() {
       <View className="-m-1 flex-row flex-wrap">
         {tiles.map(({ key, label, icon, href }) => (
           <View key={key} className="p-1" style={{ width: `${Math.floor(10_000 / columns) / 100}%` }}>
-            <Touchable href={href} className="grow items-center gap-2 rounded-xl border border-line px-1 py-3">
+            <Touchable href={href} className="grow items-center gap-2 rounded-xl border border-line py-3">
               <IconSquare name={icon} size={40} />
               <Text variant="label" tone="title" className="max-w-full text-center">
                 {t(label)}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '@/components';
 import { useFormat } from '@/store';
 
-const TONES = { new: 'accent', handled: 'neutral', won: 'good', lost: 'bad', spam: 'waiting' };
+const TONES = { new: 'info', handled: 'neutral', won: 'good', lost: 'bad', spam: 'waiting' };
 
 export function InquiryBadge({ inquiry: { status, outcome } }) {
   const { t } = useTranslation('inquiries');

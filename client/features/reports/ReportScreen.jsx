@@ -2,10 +2,11 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isCalendarDate } from '#domain/dates.js';
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { REPORTS } from '#domain/reports.js';
 import { reportFileName } from '#domain/reportTable.js';
-import { Button, ListScreen, SegmentedTabs } from '@/components';
+import { Button, DateInput, ListScreen, SegmentedTabs } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { REPORT_MENU } from './catalogue';
 import { PeriodPicker, usePeriod } from './PeriodPicker';
@@ -19,7 +20,13 @@ function FileButtons({ name, title, params, disabled }) {
   const { t } = useTranslation('reporting');
   const { locale, today } = useFormat();
   const open = (extension) =>
-    openReportFile(name, extension, reportFileName(title, { ...params, today: today() }, extension), params, locale);
+    openReportFile(
+      name,
+      extension,
+      reportFileName(title, { ...params, today: params.asOf ?? today() }, extension),
+      params,
+      locale,
+    );
   return (
     <View className="flex-row gap-2">
       {Object.entries(FILES).map(([extension, icon]) => (
@@ -42,8 +49,11 @@ function Report({ name, partyId, firstSide }) {
   const can = useCan();
   const { period, picker } = usePeriod(REPORT_MENU[name].opensOn);
   const [side, setSide] = useState(firstSide);
-  const { hasPeriod } = REPORTS[name];
-  const params = { partyId, side, ...(hasPeriod && period) };
+  const today = useFormat().today();
+  const [day, setDay] = useState(today);
+  const asOf = isCalendarDate(day) && day !== today ? day : undefined;
+  const { hasPeriod, hasDay } = REPORTS[name];
+  const params = { partyId, side, asOf, ...(hasPeriod && period) };
   const query = useReport(name, params);
   const { report } = query;
   const { Summary, Row } = VIEWS[name];
@@ -61,11 +71,12 @@ function Report({ name, partyId, firstSide }) {
       header={
         <>
           {hasPeriod ? <PeriodPicker {...picker} /> : null}
+          {hasDay ? <DateInput label={t('asOf')} value={day} onChange={setDay} /> : null}
           {hasTwoSides ? <SegmentedTabs label={title} options={sides} value={report.side} onChange={setSide} /> : null}
-          {report ? <Summary {...{ name, report, period }} /> : null}
+          {report ? <Summary {...{ name, report, period, asOf }} /> : null}
         </>
       }
-      renderItem={(row) => <Row {...{ name, row, report, period }} />}
+      renderItem={(row) => <Row {...{ name, row, report, period, asOf }} />}
       empty={{
         icon: REPORT_MENU[name].icon,
         title: t(hasPeriod ? 'empty.period' : `empty.${name}`),

@@ -19,7 +19,11 @@ function Party({ document }) {
       <Avatar name={document.partyName} />
       <View className="flex-1">
         <Text variant="strong">{document.partyName}</Text>
-        {company || email ? <Text variant="detail">{company || email}</Text> : null}
+        {company || email ? (
+          <Text variant="detail" numberOfLines={1}>
+            {company || email}
+          </Text>
+        ) : null}
       </View>
       {mayOpen ? <Icon name="chevron-forward" size={18} /> : null}
     </Frame>

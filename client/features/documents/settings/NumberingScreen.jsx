@@ -41,6 +41,7 @@ export function NumberingScreen() {
     <ListScreen
       title={t('numbering.title')}
       query={useNumbering()}
+      exportable={false}
       header={<Text variant="detail">{t('numbering.help')}</Text>}
       renderItem={(counter) => (
         <ListRow

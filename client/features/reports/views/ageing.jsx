@@ -4,28 +4,25 @@ import { AGEING_BANDS, dueDatesOf } from '#domain/figures.js';
 import { REPORTS } from '#domain/reports.js';
 import { BarChart, Card, ListRow, Text } from '@/components';
 import { useFormat } from '@/store';
-import { documentsHref } from '../links';
+import { documentsHref, statementHref } from '../links';
 import { Headline } from './Headline';
 
 const unpaidHref = (name, title, filters) =>
   documentsHref(title, { type: INVOICE_TYPE_OF_SIDE[REPORTS[name].side], unpaid: true, ...filters });
 
-function Summary({ name, report }) {
+// The list of unpaid invoices is today's, so on another day (`asOf`) only a party's statement explains a figure.
+function Summary({ name, report, asOf }) {
   const { t } = useTranslation('reports');
   const { money } = useFormat();
   const title = t(`${name}.title`);
+  const hrefOf = (label, filters) => (asOf ? undefined : unpaidHref(name, label, filters));
   const bars = AGEING_BANDS.map((band) => {
     const label = t(`column.${band.name}`);
-    return { label, value: report[band.name], href: unpaidHref(name, label, dueDatesOf(band, report.date)) };
+    return { label, value: report[band.name], href: hrefOf(label, dueDatesOf(band, report.date)) };
   });
   return (
     <>
-      <Headline
-        label={t('column.total')}
-        amount={report.total}
-        about={t(`${name}.about`)}
-        href={unpaidHref(name, title)}
-      />
+      <Headline label={t('column.total')} amount={report.total} about={t(`${name}.about`)} href={hrefOf(title)} />
       {report.count ? (
         <Card>
           <BarChart bars={bars} format={money} label={title} />
@@ -35,7 +32,7 @@ function Summary({ name, report }) {
   );
 }
 
-function Row({ name, row }) {
+function Row({ name, row, asOf }) {
   const { t } = useTranslation('reports');
   const { money } = useFormat();
   const bands = AGEING_BANDS.filter((band) => row[band.name]).map((band) => (
@@ -43,7 +40,9 @@ function Row({ name, row }) {
       {`${t(`column.${band.name}`)} · ${money(row[band.name])}`}
     </Text>
   ));
-  const href = unpaidHref(name, row.name, { partyId: row.partyId });
+  const href = asOf
+    ? statementHref(row.partyId, REPORTS[name].side)
+    : unpaidHref(name, row.name, { partyId: row.partyId });
   return <ListRow title={row.name} subtitle={bands} amount={row.total} href={href} />;
 }
 
