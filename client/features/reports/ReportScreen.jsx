@@ -28,9 +28,9 @@ function FileButtons({ name, title, params, disabled }) {
       locale,
     );
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {Object.entries(FILES).map(([extension, icon]) => (
-        <View key={extension} className="flex-1">
+        <View key={extension} className="grow">
           <Button
             title={t(`file.${extension}`)}
             variant={extension === 'pdf' ? 'primary' : 'secondary'}

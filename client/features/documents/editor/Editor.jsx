@@ -26,7 +26,7 @@ function LiveTotal() {
   return (
     <Redraw on={[total, money]}>
       {() => (
-        <Text tabular variant="detail" numberOfLines={1}>
+        <Text tabular variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {t('liveTotal', { amount: money(total) })}
         </Text>
       )}
