@@ -12,7 +12,7 @@ const TRANSFER_TIMEOUT = 300_000;
 const fetchFile = (url, config) => respond({ url: url.replace(/^\/api\//, '/'), timeout: TRANSFER_TIMEOUT, ...config });
 
 // `run(file, params)` sends a file from platform/pickers. `progress` goes from 0 to 1.
-export function useUpload(url = '/uploads', options) {
+export function useUpload(url = '/uploads', { mostBytes = LIMITS.uploadBytes, ...options } = {}) {
   const [progress, setProgress] = useState(0);
   const write = useWrite(
     (file, params) => {
@@ -30,7 +30,7 @@ export function useUpload(url = '/uploads', options) {
   );
 
   async function run(file, params) {
-    if (file.size > LIMITS.uploadBytes) throw new ApiError({ status: 413, code: 'tooLarge' });
+    if (file.size > mostBytes) throw new ApiError({ status: 413, code: 'tooLarge', mostBytes });
     setProgress(0);
     return write.run(file, params);
   }

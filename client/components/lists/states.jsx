@@ -22,7 +22,8 @@ export function Skeleton({ rows = 4 }) {
 }
 
 // `action` is { label, href or onPress }. It counts as a write unless it says otherwise.
-export function EmptyState({ icon = 'file-tray-outline', title, message, action }) {
+// `alternative` is a second way to start, as { label, href }.
+export function EmptyState({ icon = 'file-tray-outline', title, message, action, alternative }) {
   const { label, ...button } = action || {};
   return (
     <View className="w-full max-w-form items-center gap-2 self-center px-4 py-10">
@@ -36,6 +37,7 @@ export function EmptyState({ icon = 'file-tray-outline', title, message, action 
         {message}
       </Content>
       {action ? <Button title={label} icon="add" writes className="mt-3 self-stretch" {...button} /> : null}
+      {action && alternative ? <Button variant="link" title={alternative.label} href={alternative.href} /> : null}
     </View>
   );
 }

@@ -67,7 +67,11 @@ export function ClientListScreen() {
       filtered={Boolean(q || view !== 'all' || tag || owner)}
       actions={<IconButton icon="options-outline" label={t('list.filters')} onPress={sheet.show} />}
       create={can('crm', 'create') && { label: t('new'), href: '/clients/new' }}
-      empty={{ icon: 'people-outline', title: t('list.empty') }}
+      empty={{
+        icon: 'people-outline',
+        title: t('list.empty'),
+        alternative: { label: t('importing:offer'), href: '/imports/clients' },
+      }}
       renderItem={(client) => <ClientRow client={client} showsLastContact={sort === 'lastContact'} />}
     >
       <ClientFiltersSheet {...sheet.props} filters={filters} onChange={setFilters} />

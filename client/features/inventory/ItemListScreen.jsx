@@ -36,7 +36,11 @@ export function ItemListScreen() {
       empty={
         view === 'lowStock'
           ? { icon: 'checkmark-circle-outline', title: t('nothingLow'), message: t('reorderHelp'), action: null }
-          : { icon: 'cube-outline', title: t('noItems') }
+          : {
+              icon: 'cube-outline',
+              title: t('noItems'),
+              alternative: { label: t('importing:offer'), href: '/imports/items' },
+            }
       }
       renderItem={(item) => (
         <ListRow

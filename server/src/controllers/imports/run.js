@@ -8,7 +8,7 @@ import { STORES } from './stores/index.js';
 const PROGRESS_EVERY_MS = 150;
 
 const readInWorker = offload(new URL('../../workers/imports.js', import.meta.url), {
-  resourceLimits: { maxOldGenerationSizeMb: 1024 },
+  resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 96 },
 });
 
 async function readUpload(ctx, kind, options) {

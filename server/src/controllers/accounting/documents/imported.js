@@ -16,11 +16,25 @@ function describe(ctx, language, { balance, originalTotal }) {
 }
 
 function documentOf(ctx, type, { party, number, supplierNumber, orderReference, issueDate, dueDate, balance }) {
-  const named = { number, supplierNumber, orderReference, partyName: party.name };
   return {
-    ...{ id: newId(), createdAt: ctx.now, createdById: ctx.user.id, type, status: 'sent', imported: true },
-    ...{ ...named, searchText: documentSearchText(named), partyId: party.id, parties: partiesWith(ctx, party) },
-    ...{ subtotal: balance, total: balance, balance, unpaid: true, issueDate },
+    id: newId(),
+    createdAt: ctx.now,
+    createdById: ctx.user.id,
+    type,
+    status: 'sent',
+    imported: true,
+    number,
+    supplierNumber,
+    orderReference,
+    partyId: party.id,
+    partyName: party.name,
+    parties: partiesWith(ctx, party),
+    searchText: documentSearchText({ number, supplierNumber, orderReference, partyName: party.name }),
+    subtotal: balance,
+    total: balance,
+    balance,
+    unpaid: true,
+    issueDate,
     dueDate: dueDate ?? addDays(issueDate, party.paymentTerms ?? ctx.workspace.paymentTerms),
   };
 }
@@ -32,7 +46,11 @@ const asDraft = (document) => ({ ...document, status: 'draft' });
 export async function createOpenInvoices(ctx, type, invoices) {
   const documents = invoices.map((invoice) => documentOf(ctx, type, invoice));
   const lines = documents.map(({ id, total, parties }, at) => ({
-    ...{ id: newId(), documentId: id, qty: 1, unitPrice: total, amount: total },
+    id: newId(),
+    documentId: id,
+    qty: 1,
+    unitPrice: total,
+    amount: total,
     description: describe(ctx, parties.language, invoices[at]),
   }));
   await ctx.db.insertTogether('documents', documents);

@@ -54,7 +54,7 @@ function fromOtherTool(row) {
 const fromOurExport = (row) => ({
   ...Object.fromEntries(['name', 'company', 'email', 'phone', 'notes'].map((field) => [field, row.text(field)])),
   contacts: listIn(row, 'contacts'),
-  ownerId: row.text('ownerId'),
+  ownerId: row.text('ownerId') || null,
 });
 
 function clientIn(row, usualKind) {
@@ -66,7 +66,7 @@ function clientIn(row, usualKind) {
     address: addressIn(row),
     taxNumber: row.text('taxNumber'),
     language: LANGUAGES.includes(code) ? code : languageOf(language),
-    paymentTerms: days && Number(days),
+    paymentTerms: days ? Number(days) : null,
     tags: tagsIn(row),
     archived: Boolean(isYes(row.text('archived'))),
   });
@@ -76,6 +76,8 @@ export const clients = {
   ...CLIENT_WORDS,
 
   reconsider(columns) {
+    const [bareFirst, bareLast] = ['first', 'last'].map((word) => columns.find(({ key }) => key === word));
+    if (bareFirst && bareLast) [bareFirst.field, bareLast.field] = ['firstName', 'lastName'];
     const holding = (field) => columns.find((it) => it.field === field);
     // "Nom" beside "Prénom" is a last name, and "Nombre" beside "Apellidos" a first name.
     const bare = columns.find(({ key }) => ['name', 'nom', 'nombre'].includes(key));

@@ -30,6 +30,17 @@ const symbolOf = memoize((currency) =>
 export const isSignOf = (currency, sign) =>
   sign.toUpperCase().startsWith(currency) || sign.endsWith(symbolOf(currency));
 
+const parts = new Map();
+
+// Checking a field takes as long when it is empty, and most are.
+function partOf(schema, values) {
+  const isFilled = (value) => Boolean(value) && value.length !== 0;
+  const names = Object.keys(schema.fields).filter((it) => isFilled(values[it]) || !schema.fields[it].spec.optional);
+  const key = names.join();
+  if (!parts.has(key)) parts.set(key, schema.pick(names));
+  return parts.get(key);
+}
+
 // One row, read by field. A value that cannot be read throws a Verdict.
 export class Row {
   notices = [];
@@ -123,8 +134,8 @@ export class Row {
 
   // The values as the API would take them.
   checked(schema, values) {
-    const { value, problems } = checkInput(schema, values);
-    if (!problems) return value;
+    const { value, problems } = checkInput(partOf(schema, values), values);
+    if (!problems) return { ...values, ...value };
     const [[path, { key, params }]] = Object.entries(problems);
     const field = /^\w+/.exec(path)[0];
     const { t } = this.file;

@@ -23,5 +23,5 @@ export const listed = (text = '') =>
 // meanings({ product: 'goods, Ware', service: '…' })('WARE') is 'product'.
 export function meanings(lists) {
   const known = new Map(Object.entries(lists).flatMap(([value, list]) => listed(list).map((it) => [keyOf(it), value])));
-  return (text) => known.get(keyOf(text));
+  return (text) => (text ? known.get(keyOf(text)) : undefined);
 }

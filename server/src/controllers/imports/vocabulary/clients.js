@@ -38,10 +38,10 @@ export const CLIENT_WORDS = {
         Nom et prénom, Nom prénom, Prénom nom, Nom du contact, Interlocuteur, Ansprechpartner, Ansprechpartnerin,
         Ansprechperson, Kontakt, Kontaktperson, Vor- und Nachname, Vollständiger Name`,
     },
-    firstName: { headings: 'First name, Given name, Forename, First, Nombre de pila, Nombres, Prénom, Vorname' },
+    firstName: { headings: 'First name, Given name, Forename, Nombre de pila, Nombres, Prénom, Vorname' },
     middleName: { headings: 'Middle name, Additional name, Segundo nombre, Deuxième prénom, Weitere Vornamen' },
     lastName: {
-      headings: `Last name, Surname, Family name, Last, Apellidos, Apellido, Primer apellido, Nom de famille, Nachname,
+      headings: `Last name, Surname, Family name, Apellidos, Apellido, Primer apellido, Nom de famille, Nachname,
         Familienname`,
     },
     jobTitle: {

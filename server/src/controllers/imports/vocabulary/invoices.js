@@ -3,7 +3,7 @@ import { EMAIL } from './clients.js';
 
 // The notation is explained in clients.js.
 export const INVOICE_WORDS = {
-  owners: 'Invoice, Bill, Document, Transaction, Client, Customer, Factura, Facture, Rechnung, Rechnungs, Beleg',
+  owners: 'Invoice, Bill, Document, Transaction, Factura, Facture, Rechnung, Rechnungs, Beleg',
   fields: {
     number: {
       headings: `Invoice number, Invoice, Bill number, Document number, Doc number, Number, Transaction number,

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { LIMITS } from '#domain/limits.js';
+import { post, usePagedList, useSocketEvent, useUpload, useWrite } from '@/api';
+
+export const useImports = () => usePagedList('/imports');
+export const useUndoImport = () => useWrite((id) => post(`/imports/${id}/undo`, undefined, { timeout: 0 }));
+export const useWarehouseChoices = (isWanted) =>
+  usePagedList(isWanted ? '/warehouses' : null, { limit: LIMITS.pageSize });
+
+const UPLOAD = { mostBytes: LIMITS.importBytes, quiet: true };
+
+export const usePreview = (kind) => useUpload(`/imports/${kind}`, { ...UPLOAD, refresh: false });
+
+// `stored` is { done, total } once the server has begun to store rows.
+export function useImport(kind) {
+  const upload = useUpload(`/imports/${kind}`, UPLOAD);
+  const [stored, setStored] = useState(null);
+  useSocketEvent('import.progress', setStored);
+  function run(file, options) {
+    setStored(null);
+    return upload.run(file, options);
+  }
+  return { ...upload, run, stored };
+}
