@@ -94,6 +94,14 @@ test('other scripts are legible, Arabic is joined, and digits stay in order', re
   assert.ok(!glyphs.includes(shape('ص', 400)[0].glyph), 'a letter inside a word has its joined form');
 });
 
+test('a quantity stays on one line with its unit', reading, async () => {
+  const owner = await server.newOwner();
+  const invoice = await addDraft(owner, [line(5, 8500, 0, { unit: 'h' })]);
+  const [words] = wordsOf(await pdfOf(owner, invoice));
+  const [qty, unit] = ['5', 'h'].map((text) => words.find((word) => word.text === text));
+  assert.equal(unit.top, qty.top);
+});
+
 test('a long invoice has every line once, no overlap and no blank page', reading, async () => {
   const owner = await server.newOwner();
   const nameOf = (at) => `Job${at}x ${at === 20 ? 'thorough work '.repeat(43).slice(0, 593) : ''}`;

@@ -9,6 +9,7 @@ const ROW_PADDING = 6;
 const TALLEST_WHOLE_ROW = 180;
 
 const cellOf = (cell) => (typeof cell === 'object' && cell !== null ? cell : { text: cell });
+const needOf = ({ text, style = 'body' }) => widthOf(setText(text, STYLE[style]));
 
 // Figures get the width that they need and the text column gets the rest. Type shrinks before a figure wraps.
 function measure(sheet, columns, rows) {
@@ -18,7 +19,7 @@ function measure(sheet, columns, rows) {
   );
   const needs = columns.map(({ label }, at) => {
     if (at === growing) return 0;
-    const widest = (most, row) => Math.max(most, widthOf(setText(cellOf(row[at]).text, STYLE.strong)));
+    const widest = (most, row) => Math.max(most, needOf(cellOf(row[at])));
     return Math.min(WIDEST_FIGURE, rows.reduce(widest, widthOf(setText(label, STYLE.label))));
   });
   const [room, needed] = [sheet.width - 2 * PADDING * columns.length, needs.reduce((sum, need) => sum + need)];

@@ -11,6 +11,7 @@ import {
   TextField,
   Redraw,
   useForm,
+  useLargeText,
 } from '@/components';
 import { priced } from './lineValues';
 import { TaxRatePills } from './TaxRatePills';
@@ -25,6 +26,8 @@ function LineAmount({ index }) {
 
 export function OpenLine({ index, isLast, mayBeOptional, focusOn, onMove, onRemove, onClose }) {
   const { t } = useTranslation('documents');
+  const isStacked = useLargeText();
+  const beside = (classes) => (isStacked ? '' : classes);
   const pathOf = (name) => `lines[${index}].${name}`;
   const field = (name, label) => ({
     name: pathOf(name),
@@ -36,14 +39,14 @@ export function OpenLine({ index, isLast, mayBeOptional, focusOn, onMove, onRemo
     <Card outlined role="group" aria-label={t('line.numbered', { number: index + 1 })} className="gap-3 pb-2">
       <TextField {...field('description', 'description')} multiline rows={1} />
       <FieldError name={pathOf('itemId')} />
-      <View className="flex-row gap-2">
-        <DecimalField {...field('qty', 'qty')} className="flex-[2]" />
-        <MoneyField {...field('unitPrice', 'price')} signed className="flex-[3]" />
+      <View className={`gap-2 ${beside('flex-row')}`}>
+        <DecimalField {...field('qty', 'qty')} className={beside('flex-[2]')} />
+        <MoneyField {...field('unitPrice', 'price')} signed className={beside('flex-[3]')} />
       </View>
-      <View className="flex-row gap-2">
-        <TextField {...field('unit', 'unit')} autoCapitalize="none" className="flex-1" />
-        <DecimalField {...field('discount', 'discount')} suffix="%" emptyValue={0} className="flex-1" />
-        <DecimalField {...field('taxRate', 'tax')} suffix="%" emptyValue={0} className="flex-1" />
+      <View className={`gap-2 ${beside('flex-row')}`}>
+        <TextField {...field('unit', 'unit')} autoCapitalize="none" className={beside('flex-1')} />
+        <DecimalField {...field('discount', 'discount')} suffix="%" emptyValue={0} className={beside('flex-1')} />
+        <DecimalField {...field('taxRate', 'tax')} suffix="%" emptyValue={0} className={beside('flex-1')} />
       </View>
       <TaxRatePills name={pathOf('taxRate')} />
       {mayBeOptional ? <CheckboxField name={pathOf('optional')} label={t('line.makeOptional')} /> : null}
