@@ -65,8 +65,8 @@ export async function emailDocument(ctx, { id, ...wording }) {
 // Its own mails, receipts among them, and the reminders that named it.
 export async function listDocumentEmails(ctx, { id }) {
   const { partyId } = await findDocument(ctx, id);
-  const mails = await mailsAbout(ctx, [id, partyId]);
-  const items = mails.filter((mail) => mail.recordId !== partyId || mail.details.about?.documentIds?.includes(id));
+  const reminders = (await mailsAbout(ctx, partyId)).filter((mail) => mail.details.about?.documentIds?.includes(id));
+  const items = [...(await mailsAbout(ctx, id)), ...reminders].sort((a, b) => b.id.localeCompare(a.id));
   return { items, nextCursor: null };
 }
 

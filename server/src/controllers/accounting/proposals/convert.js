@@ -22,7 +22,7 @@ export async function convertProposal(ctx, { id }) {
   const { warehouseId, notes, privateNotes } = proposal;
   const lines = [...agreed, ...(await deductionsOf(ctx, job))];
   const invoice = await insertJobInvoice(ctx, proposal, { warehouseId, notes, privateNotes }, lines);
-  await recordEvent(ctx, proposal, 'converted', { amount: invoice.total, relatedId: invoice.id });
+  await recordEvent(ctx, proposal, 'converted', { relatedId: invoice.id });
   ctx.audit('convert', 'document', proposal, { module: 'proposals' });
   for (const { number } of job.deposits.filter(({ status }) => status === 'draft')) {
     ctx.warn('proposals:draftDeposit', { number });

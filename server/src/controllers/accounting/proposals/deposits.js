@@ -38,7 +38,7 @@ export async function draftDeposit(ctx, proposal, { percent, amount, dueDate }) 
   const lines = parts.map((part) => carriedLine({ ...part, description }));
   const fields = { isDeposit: true, notes: ctx.workspace.defaultNotes, dueDate };
   const draft = await insertJobInvoice(ctx, proposal, fields, lines);
-  await recordEvent(ctx, proposal, 'deposit', { amount: draft.total, relatedId: draft.id });
+  await recordEvent(ctx, proposal, 'deposit', { relatedId: draft.id });
   return draft;
 }
 

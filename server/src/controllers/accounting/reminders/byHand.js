@@ -50,7 +50,7 @@ async function remindNow(ctx, { client, invoices }) {
     mail.createdAt > recently &&
     ['queued', 'sent'].includes(mail.status) &&
     named.every(({ id }) => mail.details.about?.documentIds?.includes(id));
-  if ((await mailsAbout(ctx, [client.id])).some(isRepeat)) throw conflict('mail:alreadyReminded');
+  if ((await mailsAbout(ctx, client.id)).some(isRepeat)) throw conflict('mail:alreadyReminded');
   const mail = await queueReminder(ctx, client, named, { byHand: true });
   ctx.audit('remind', 'client', client);
   return presentMail(mail);

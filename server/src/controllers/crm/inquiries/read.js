@@ -67,7 +67,7 @@ export async function showInquiry(ctx, { id }) {
     assigneeName: await nameOfUser(ctx, inquiry.assigneeId),
     proposal: ctx.can('proposals') ? await proposalOf(ctx, inquiry) : undefined,
     replies: await repliesTo(ctx, [id]),
-    troubledEmails: (await mailsAbout(ctx, [id])).filter(({ problem }) => problem),
+    troubledEmails: (await mailsAbout(ctx, id)).filter(({ problem }) => problem),
     matches: client ? [] : await lookalikesOf(ctx, senderOf(inquiry)),
   });
 }

@@ -14,12 +14,12 @@ export const presentMail = (mail) => ({
   canRetry: canRetry(mail),
 });
 
-// The latest mails about these records, of those that the caller may see.
-export async function mailsAbout(ctx, recordIds) {
+// The latest mails about this record, of those that the caller may see.
+export async function mailsAbout(ctx, recordId) {
   const mails = await ctx.db
     .selectFrom('outbox')
     .selectAll()
-    .where('recordId', 'in', recordIds)
+    .where('recordId', '=', recordId)
     .orderBy('id', 'desc')
     .limit(MOST_SHOWN)
     .execute();
