@@ -248,6 +248,17 @@ for (const [kind, files] of Object.entries({ clients: CLIENT_FILES, items: ITEM_
   }
 }
 
+test('an address stays whole under mixed headings, and odd cells are read or named', async () => {
+  const headings = 'Name,Billing Address Line 1,Billing Address City,Billing Code,Shipping City,Terms,Last contact';
+  const expected = { name: 'Sample Ltd', address: 'Weg 1\n10115 Berlin', paymentTerms: 30 };
+  await assertReads('clients', [headings, '-----', '"Sample\nLtd",Weg 1,Berlin,10115,Bonn,30.0,May'], [expected]);
+  await assertReads('clients', ['Proveedor', 'Ada'], [{ kind: 'supplier' }]);
+  await assertReads('items', ['Name,Price', 'Total 10W-40,１２', 'Oil,1'], [{ price: 1200 }, { price: 100 }]);
+  assert.deepEqual(await prices(['#N/A', 'NaN', '']), [0, 'bad', 'bad']);
+  const ticked = ['No,Client,Date,Total,Paid,Status', '1,Ada,2027-01-01,5,0,1', '2,Ada,2027-01-01,5,1,2'];
+  await assertReads('invoices', ticked, [{ number: '1', balance: 500 }]);
+});
+
 test('an invoice whose debt is not certain is a bad row', async () => {
   const { values, errors } = await read('invoices', [
     'No,Client,Date,Total,Status,Currency',

@@ -1,6 +1,7 @@
 import { LANGUAGES } from '#domain/languages.js';
 import { clientSchema } from '#domain/schemas/clients.js';
 import { Namesakes } from '../namesakes.js';
+import { parseNumber } from '../reading/numbers.js';
 import { bad, skip } from '../reading/row.js';
 import { CLIENT_WORDS, clientKindOf, isYes, languageOf, SUPPLIER_HEADING } from '../vocabulary/clients.js';
 import { addressIn, emailsIn, joined, phonesIn } from './reachable.js';
@@ -26,12 +27,14 @@ function tagsIn(row) {
 }
 
 // "Net 30", "30 Tage" and "30" are a number of days. Other terms are kept in the notes.
-const daysIn = (terms) =>
-  /^(?:net(?:to)? ?)?(\d{1,3})(?: ?(?:days?|d[ií]as|jours|tage)(?: net(?:to)?)?)?$/i.exec(terms)?.[1];
+function daysIn(terms) {
+  const { value } = parseNumber(terms.replace(/^net(to)?|(days?|d[ií]as|jours|tage)( net(to|s)?)?$/gi, ''));
+  return value?.round(0).eq(value) && value.gte(0) ? value.toNumber() : null;
+}
 
 function namesIn(row) {
-  const [company, named] = [row.text('company'), row.text('name')];
-  const people = [row.text('person'), joined(['firstName', 'middleName', 'lastName'].map((it) => row.text(it)))];
+  const [company, named] = [row.line('company'), row.line('name')];
+  const people = [row.line('person'), joined(['firstName', 'middleName', 'lastName'].map((it) => row.line(it)))];
   const [person] = people.filter(Boolean);
   // An address book starts with the person, and a list of customers with the firm.
   const place = (fields) => Math.min(...fields.flatMap((it) => row.columnsOf(it).map(({ index }) => index)));
@@ -47,7 +50,7 @@ function namesIn(row) {
 function fromOtherTool(row) {
   const [[email, ...emails], [phone, ...phones]] = [new Set(emailsIn(row)), new Set(phonesIn(row))];
   const terms = row.text('paymentTerms');
-  const unplaced = [...emails, ...phones, daysIn(terms) ? '' : terms];
+  const unplaced = [...emails, ...phones, daysIn(terms) === null && terms];
   return { ...namesIn(row), email, phone, notes: joined([...row.all('notes'), ...unplaced], '\n') };
 }
 
@@ -58,7 +61,7 @@ const fromOurExport = (row) => ({
 });
 
 function clientIn(row, usualKind) {
-  const [language, days] = [row.text('language'), daysIn(row.text('paymentTerms'))];
+  const language = row.text('language');
   const code = language.toLowerCase().split(/[-_]/)[0];
   return row.checked(clientSchema, {
     ...(row.file.isOurs ? fromOurExport(row) : fromOtherTool(row)),
@@ -66,7 +69,7 @@ function clientIn(row, usualKind) {
     address: addressIn(row),
     taxNumber: row.text('taxNumber'),
     language: LANGUAGES.includes(code) ? code : languageOf(language),
-    paymentTerms: days ? Number(days) : null,
+    paymentTerms: daysIn(row.text('paymentTerms')),
     tags: tagsIn(row),
     archived: Boolean(isYes(row.text('archived'))),
   });

@@ -31,7 +31,7 @@ function groupByInvoice(rows) {
       caption = textOf(row.cells.at(-1));
       continue;
     }
-    row.party = row.text('party') || (row.columnsOf('party').length ? '' : caption);
+    row.party = row.line('party') || (row.columnsOf('party').length ? '' : caption);
     const key = row.text('number') ? [row.text('number'), fold(row.party), row.text('type')].join('\n') : row;
     if (!invoices.has(key)) invoices.set(key, []);
     invoices.get(key).push(row);
@@ -67,7 +67,9 @@ function demandOurCurrency(row) {
 
 function invoiceIn(row, rows, type) {
   const number = row.text('number');
-  const statuses = row.all('status').map((it) => (isYes(it) ? 'paid' : statusOf(it)));
+  const statuses = row
+    .columnsOf('status')
+    .map((it) => (it.isTick && isYes(row.textAt(it)) ? 'paid' : statusOf(row.textAt(it))));
   const stated = typeOf(row.text('type'));
   if (statuses.includes('notIssued')) throw skip('notIssued', { number });
   if (statuses.includes('paid')) throw skip('paid', { number });
@@ -93,6 +95,13 @@ function usualTypeOf({ columns, rows, byField }) {
   return namesBills || holdsBills ? 'purchaseInvoice' : 'salesInvoice';
 }
 
+// Paid invoices count too: their numbers must not be given out again.
+function lastSerialIn({ rows, byField }, prefix) {
+  const numbers = rows.map(({ cells }) => textOf(cells[byField.number[0].index]));
+  const serials = numbers.filter((it) => it.startsWith(prefix)).map((it) => it.slice(prefix.length));
+  return serials.reduce((last, it) => (/^\d{1,8}$/.test(it) ? Math.max(last, Number(it)) : last), 0);
+}
+
 const hasCaptions = ({ columns, rows }) => !columns[0].heading && rows[0]?.cells.length === 1;
 
 export const invoices = {
@@ -102,11 +111,13 @@ export const invoices = {
     const holdsOnly = ({ values }, pattern) => values.length > 0 && values.every((it) => pattern.test(textOf(it)));
     const hasLines = columns.some(({ key }) => QUANTITY_HEADING.test(key));
     for (const column of columns) {
-      // "Due" may be a date or an amount, and "Paid" an amount, a date or a yes.
+      // "Due" may be a date or an amount, and "Paid" an amount or a tick.
       if (column.key === 'du' && holdsOnly(column, /^\D{0,4}(0|\d{1,4}|[\d,']+\.\d\d|[\d. ]+,\d\d)\D{0,4}$/)) {
         column.field = 'balance';
       }
-      if (column.field === 'paid' && holdsOnly(column, /^\p{L}+$/u)) column.field = 'status';
+      if (column.field === 'paid' && holdsOnly(column, /^(\p{L}+|[01])$/u) && !holdsOnly(column, /^0$/)) {
+        Object.assign(column, { field: 'status', isTick: true });
+      }
       // Beside a quantity, "Amount" is a line's price or its sum, with or without tax. That is for the user to say.
       if (hasLines && column.key === 'amount') column.field = undefined;
     }
@@ -116,16 +127,8 @@ export const invoices = {
 
   readerFor(file) {
     const type = file.options.type ?? usualTypeOf(file);
-    const numbers = file.rows.map(({ cells }) => textOf(cells[file.byField.number[0].index]));
-    // Paid invoices count too: their numbers must not be given out again.
-    const [prefix, serials] = [file.options.prefixes[type], []];
-    for (const number of numbers) {
-      if (number.startsWith(prefix) && /^\d{1,8}$/.test(number.slice(prefix.length))) {
-        serials.push(Number(number.slice(prefix.length)));
-      }
-    }
     return {
-      facts: { type, lastSerial: serials.reduce((a, b) => Math.max(a, b), 0) },
+      facts: { type, lastSerial: lastSerialIn(file, file.options.prefixes[type]) },
       group: groupByInvoice,
       read: (row, rows) => ({ values: invoiceIn(row, rows, type) }),
     };

@@ -4,7 +4,7 @@ import { itemSchema } from '#domain/schemas/inventory.js';
 import { fold } from '#domain/text.js';
 import { bad, skip } from '../reading/row.js';
 import { isYes } from '../vocabulary/clients.js';
-import { isOnlyVariant, isOpenPrice, ITEM_WORDS, itemKindOf } from '../vocabulary/items.js';
+import { INCLUDES_TAX, isOnlyVariant, isOpenPrice, ITEM_WORDS, itemKindOf } from '../vocabulary/items.js';
 import { joined } from './reachable.js';
 
 const rowSchema = itemSchema.shape({ stock: integer(-LIMITS.quantity, LIMITS.quantity) });
@@ -51,12 +51,13 @@ export const items = {
 
   needs: () => [['name', 'description']],
 
-  readerFor() {
+  readerFor({ byField }) {
+    const gross = byField.price?.find(({ key }) => INCLUDES_TAX.test(key));
     const [titles, seen] = [new Map(), new Map()];
 
     // A shop's export names a product once, and then gives its variants and pictures a row each.
     function nameIn(row) {
-      const [handle, own] = [row.text('handle'), row.text('name') || row.text('description').split('\n')[0]];
+      const [handle, own] = [row.text('handle'), row.line('name') || row.text('description').split('\n')[0]];
       if (handle && own) titles.set(handle, own);
       const title = own || titles.get(handle);
       const variant = row.all('variant').filter((it) => !isOnlyVariant(it));
@@ -65,6 +66,7 @@ export const items = {
     const isPicture = (row) => row.text('handle') && ['name', 'variant', 'sku', 'price'].every((it) => !row.text(it));
 
     return {
+      remarks: gross ? [{ key: 'includesTax', params: { column: gross.heading } }] : [],
       group: (rows) => rows.filter((row) => !isPicture(row)).map((row) => [row]),
       read(row) {
         const [name, kinds] = [nameIn(row), row.all('kind').map(itemKindOf)];

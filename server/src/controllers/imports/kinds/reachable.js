@@ -1,4 +1,4 @@
-import { ADDRESS_FIELDS } from '../vocabulary/address.js';
+import { ADDRESS_FIELDS, NO_GROUP } from '../vocabulary/address.js';
 
 export const joined = (parts, between = ' ') => parts.filter(Boolean).join(between);
 
@@ -24,7 +24,7 @@ export function addressIn(row) {
   const places = filled.filter(({ field }) => field !== 'country');
   const group = Math.min(...(places.length ? places : filled).map((it) => it.group));
   const part = {};
-  for (const column of filled) if (column.group === group) part[column.field] ??= row.textAt(column);
+  for (const column of filled) if ([group, NO_GROUP].includes(column.group)) part[column.field] ??= row.textAt(column);
   const { address, street, houseNumber, street2, street3, city, region, postalCode, country } = part;
   if (address && city && address.includes('\n') && address.includes(city)) return address;
 

@@ -13,7 +13,8 @@ const patternOf = (heading) => new RegExp(`^${heading.split('*').map(keyOf).join
 export function matcherOf({ fields, owners }) {
   const [exact, patterns] = [new Map(), []];
   for (const [field, { headings, groups = [''] }] of Object.entries(fields)) {
-    for (const [group, prefix] of groups.entries()) {
+    const prefixes = groups.flatMap((names, group) => names.split(',').map((prefix) => [prefix, group]));
+    for (const [prefix, group] of prefixes) {
       listed(headings).forEach((heading, cost) => {
         const key = keyOf(`${prefix} ${heading}`);
         if (heading.includes('*')) patterns.push([patternOf(heading), { field, group, cost: BY_PATTERN + cost }]);

@@ -8,12 +8,13 @@ const CURRENCY = new RegExp(
   `[A-Z]{0,3}\\p{Sc}|(?<![a-z])(${CURRENCIES.join('|')}|euros?|kr|fr|rs|zł|kč|r)(?![a-z])\\.?`,
   'giu',
 );
+const FULL_WIDTH = /[！-～]/g;
 const SCIENTIFIC = /^\d([.,]\d+)?e[+-]?\d{1,2}$/i;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 // A cell without what accountants and spreadsheets put around its digits: "(1.200,- €)" is minus "1.200".
 export function unwrapNumber(cell) {
-  const text = cell.slice(0, LONGEST_NUMBER + 1);
+  const text = cell.slice(0, LONGEST_NUMBER + 1).replace(FULL_WIDTH, (it) => it.normalize('NFKC'));
   const bare = text.replace(CURRENCY, '').replace(/%|[.,][-–]+(?=\W*$)/g, '');
   const isNegative = /^\s*(\(.*\)|[-−–].*|.*-)\s*$/.test(bare);
   const digits = bare.replace(/^\s*[-−–+(]|[-)]\s*$/g, '').trim();

@@ -6,6 +6,7 @@ import { parseDate } from './dates.js';
 import { isFloatNoise, parseNumber, unwrapNumber } from './numbers.js';
 
 const PLACEHOLDER = /^(null|nan|#?n\/a|\\n|[-–—]+|\p{Sc}\s*-|-\s*\p{Sc})$/iu;
+const FAILED_FORMULA = /^(nan|#n\/a)$/i;
 const QUESTION_OF = { ambiguousNumber: 'decimalMark', ambiguousDate: 'dateOrder' };
 
 // Why a row makes no record. `outcome` is 'errors' or 'skips', and `key` one of the `imports:row` strings.
@@ -68,6 +69,11 @@ export class Row {
     return this.all(field)[0] ?? '';
   }
 
+  // For a name, which a narrow column may have wrapped.
+  line(field) {
+    return this.file.isOurs ? this.text(field) : this.text(field).replace(/[\s\p{Cc}]+/gu, ' ');
+  }
+
   notice(key, params) {
     this.notices.push({ key, params });
   }
@@ -109,6 +115,8 @@ export class Row {
 
   // These answer undefined for an empty cell.
   money(field, options) {
+    const failed = this.columnsOf(field).find(({ index }) => FAILED_FORMULA.test(this.cells[index]));
+    if (failed) throw bad('notANumber', { column: failed.heading, value: this.cells[failed.index] });
     const [column] = this.#filled(field);
     return column && this.#moneyAt(column, options);
   }

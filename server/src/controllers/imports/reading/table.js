@@ -8,6 +8,7 @@ import { readSheets, TITLE_ROWS, tooManyRows } from './sheets.js';
 const SUM = '(grand |sub|sous-|zwischen|gesamt)?(totals?|totaux|totale?s?|summe|sum|suma|gesamt)';
 const TOTAL = new RegExp(`^${SUM}( general| ht| ttc)? ?(:|\\(?\\d.*)?$`);
 const SUBTOTAL = new RegExp(`^${SUM} (for|fur|pour|para) `);
+const RULED_LINE = /^[-=_*`\s]*$/;
 const PRINTED_AT =
   /\d{4}.*\d:\d\d|^(generated|exported|printed|page|seite|erstellt|genere|generado)\b.*\d|^(accrual|cash) basis/;
 
@@ -34,7 +35,9 @@ function isTotal({ cells }, isAtEnd) {
   if (SUBTOTAL.test(label)) return true;
   if (isAtEnd && others.length === 0 && PRINTED_AT.test(label)) return true;
   const hasOnlyFigures = others.every((cell) => !/\p{L}{4}|@/u.test(cell));
-  return TOTAL.test(label) && hasOnlyFigures && (isAtEnd || label !== 'total' || cells[0] === '');
+  // Among the records, "Total" may be a client and "Total 10W-40" an item.
+  const isName = !isAtEnd && cells[0] !== '' && /^total$|\d/.test(label);
+  return TOTAL.test(label) && hasOnlyFigures && !isName;
 }
 
 // A report closes with totals and a time stamp, and may repeat its titles and headings on each page.
@@ -42,7 +45,9 @@ function splitOffFurniture(rows, above) {
   const repeated = new Set(above.map(({ cells }) => cells.join('\n')));
   const [records, totals] = [[], []];
   for (const row of rows.toReversed()) {
-    if (!repeated.has(row.cells.join('\n'))) (isTotal(row, records.length === 0) ? totals : records).push(row);
+    const text = row.cells.join('\n');
+    if (!repeated.has(text) && !RULED_LINE.test(text))
+      (isTotal(row, records.length === 0) ? totals : records).push(row);
   }
   return { rows: records.reverse(), totals: totals.reverse() };
 }

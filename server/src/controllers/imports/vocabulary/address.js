@@ -1,16 +1,13 @@
 // A file may hold several addresses. A row's comes whole from the first of these that it fills in.
-const GROUPS = [
-  'Billing',
-  'Billing address',
-  'Bill to',
-  'PO',
+const groups = [
+  'Billing, Billing address, Bill to, PO, Postal address',
   '',
-  'Mailing',
-  'Default address',
-  'Business',
-  'Address 1',
+  'Mailing, Mailing address, Default address, Business, Address 1, Address',
+  'Home',
+  'SA, Shipping, Shipping address, Ship to',
 ];
-const groups = [...GROUPS, 'Address', 'Home', 'SA', 'Shipping', 'Shipping address', 'Ship to'];
+// A heading such as "City" goes with any of them.
+export const NO_GROUP = groups.indexOf('');
 
 const part = (headings) => ({ headings, groups, several: true });
 

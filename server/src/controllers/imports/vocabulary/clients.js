@@ -91,7 +91,7 @@ export const CLIENT_WORDS = {
   },
 };
 
-export const SUPPLIER_HEADING = /^(vendor|supplier|(nombre)?provedor|(nom)?fournisseur|lieferant|kreditor)/;
+export const SUPPLIER_HEADING = /^(vendor|supplier|(nombre)?proveedor|(nom)?fournisseur|lieferant|kreditor)/;
 
 export const clientKindOf = meanings({
   customer: 'Customer, Client, Cliente, Kunde, Debitor',
