@@ -3,12 +3,14 @@ import { AppState } from 'react-native';
 import { watchNetwork } from '@/platform/network';
 import { useConnection } from '@/store/connection';
 import { reactions, transport } from './http';
+import { finishSignOut } from './lateSignOut';
 
 const PROBE_EVERY = 3000;
 
 function setOnline(online) {
   useConnection.setState({ online });
   onlineManager.setOnline(online);
+  if (online) finishSignOut().catch(() => {});
 }
 
 // Online means that our server answers: a phone can have a network and still not reach it.

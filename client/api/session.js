@@ -5,6 +5,7 @@ import { storage } from '@/platform/storage';
 import { openAccountStorage, wipeAccountStorage } from '@/store/accountStorage';
 import { useSession } from '@/store/session';
 import { reactions, request } from './http';
+import { signOutLater, signOutOnServer } from './lateSignOut';
 import { queryClient } from './queryClient';
 import { keepQueriesOnDevice } from './savedQueries';
 import { tokens } from './tokens';
@@ -77,9 +78,14 @@ export function beforeSignOut(task) {
 export async function signOut() {
   const tellServer = async () => {
     await Promise.allSettled([...signOutTasks].map(async (task) => task()));
-    await request({ method: 'post', url: '/auth/logout', data: { refreshToken: tokens.get().refreshToken } });
+    await signOutOnServer(tokens.get().refreshToken);
+    return true;
   };
   // Signing out must work without a connection too.
-  await Promise.race([tellServer().catch(() => {}), new Promise((resolve) => setTimeout(resolve, 2000))]);
+  const isTold = await Promise.race([
+    tellServer().catch(() => {}),
+    new Promise((resolve) => setTimeout(resolve, 2000)),
+  ]);
+  if (!isTold && tokens.get()) await signOutLater(tokens.get().refreshToken);
   await endSession();
 }

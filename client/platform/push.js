@@ -20,6 +20,9 @@ export async function getPushToken() {
   return granted ? (await Notifications.getExpoPushTokenAsync()).data : null;
 }
 
+// Asks the phone itself, so it also helps when our server cannot be told. The next getPushToken undoes it.
+export const stopPushes = () => loadNotifications()?.unregisterForNotificationsAsync();
+
 // Calls back with the data of a tapped notification, the one that launched the app included.
 export function onPushOpened(onOpen) {
   const Notifications = loadNotifications();

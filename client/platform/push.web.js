@@ -1,3 +1,5 @@
 export const getPushToken = async () => null;
 
+export const stopPushes = () => {};
+
 export const onPushOpened = () => () => {};

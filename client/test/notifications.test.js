@@ -1,8 +1,8 @@
 import { beforeEach, expect, it, jest } from '@jest/globals';
 import { act } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { keepSignedIn, launchApp, page, pass, screen, startStandIn } from '@/test/app';
-import { constants } from './phone';
+import { keepSignedIn, launchApp, NO_ANSWER, page, pass, press, screen, startStandIn } from '@/test/app';
+import { constants, phone, setNetwork } from './phone';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => ({
@@ -10,6 +10,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: async () => {},
   requestPermissionsAsync: async () => ({ granted: true }),
   getExpoPushTokenAsync: async () => ({ data: 'ExponentPushToken[sample]' }),
+  unregisterForNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: () => {},
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
@@ -24,6 +25,7 @@ beforeEach(() => {
   Notifications.getLastNotificationResponse.mockReturnValue(null);
   standIn = startStandIn({
     'PUT /push-token': {},
+    'POST /auth/logout': {},
     'GET /notifications': page([NEWS]),
     'POST /notifications/n1/read': NEWS,
   });
@@ -45,4 +47,22 @@ it('opens the record of the push that started the app', async () => {
   await launchApp();
   await pass(1000);
   expect(screen.getByText('Sample news')).toBeOnTheScreen();
+});
+
+it('stops the pushes of a phone that signs out offline, and tells the server once it can', async () => {
+  await launchApp({ url: '/more' });
+  standIn.routes['POST /auth/logout'] = () => Promise.reject(NO_ANSWER);
+  await act(async () => setNetwork(false));
+  await press('Sign out');
+  await pass(200);
+  await press('Sign out');
+  await pass(2500);
+  expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect([...phone.keychain.keys()]).toEqual(['session.toSignOut']);
+
+  standIn.routes['POST /auth/logout'] = {};
+  await act(async () => setNetwork(true));
+  await pass(200);
+  expect(standIn.sent('POST /auth/logout').at(-1).body).toEqual({ refreshToken: 'r1' });
+  expect(phone.keychain.size).toBe(0);
 });

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { getPushToken, onPushOpened } from '@/platform/push';
+import { getPushToken, onPushOpened, stopPushes } from '@/platform/push';
 import { useMe, useOnline } from '@/store';
-import { useRegisterPushToken } from './queries';
+import { beforeSignOut, useRegisterPushToken } from './queries';
 import { useOpenNotification } from './useOpenNotification';
 
 export function Push() {
@@ -15,5 +15,6 @@ export function Push() {
   // A failure is tried again at the next start or reconnect. The list in the app works meanwhile.
   useEffect(() => void (online && userId && registerPhone().catch(() => {})), [online, userId]);
   useEffect(() => onPushOpened((data) => open(data ?? {})), []);
+  useEffect(() => beforeSignOut(() => (online ? null : stopPushes())), [online]);
   return null;
 }

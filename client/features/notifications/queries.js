@@ -1,5 +1,7 @@
 import { post, put, usePagedList, useRecord, useWrite } from '@/api';
 
+export { beforeSignOut } from '@/api';
+
 export const useNotifications = (filters) => usePagedList('/notifications', filters);
 export const useUnreadCount = () => useRecord('/notifications/unread').data?.count ?? 0;
 export const useMarkRead = () => useWrite((id) => post(`/notifications/${id}/read`), { quiet: true });
