@@ -24,6 +24,12 @@ export function createStripe({ stripeApiUrl }, { timeoutMs = TIMEOUT_MS } = {}) 
       }
     }
 
+    async function listFor({ providerRef }, resource) {
+      const { data } = await call((it) => it[resource].list({ payment_intent: providerRef, limit: 100 }));
+      if (!Array.isArray(data)) throw new ProviderFailure('unreachable');
+      return data;
+    }
+
     const readSession = (ref) => call((it) => it.checkout.sessions.retrieve(ref, { expand: ['payment_intent'] }));
     const inspect = async ({ providerRef }) => sessionReport(await readSession(providerRef), currency);
 
@@ -63,13 +69,14 @@ export function createStripe({ stripeApiUrl }, { timeoutMs = TIMEOUT_MS } = {}) 
       },
 
       async listRefunds({ payment }) {
-        const refunds = await call((it) => it.refunds.list({ payment_intent: payment.providerRef, limit: 100 }));
-        return refunds.data.toReversed().map((refund) => stripeRefundReport(refund, currency));
+        const refunds = await listFor(payment, 'refunds');
+        return refunds.toReversed().map((refund) => stripeRefundReport(refund, currency));
       },
 
+      // Stripe keeps disputes apart from refunds, so those can be booked while this list gets no answer.
       async listChargebacks({ payment }) {
-        const disputes = await call((it) => it.disputes.list({ payment_intent: payment.providerRef, limit: 100 }));
-        return disputes.data.flatMap((dispute) => disputeReports(dispute, currency));
+        const disputes = await listFor(payment, 'disputes').catch(when('unreachable', () => []));
+        return disputes.flatMap((dispute) => disputeReports(dispute, currency));
       },
 
       async registerWebhook(url) {

@@ -30,22 +30,25 @@ export const stripeRefundReport = (refund, currency) =>
   });
 
 // Funds are withdrawn and reinstated in turn, so the number of moves tells where they are. An inquiry moves none.
-function movesOf({ status, balance_transactions: moves }) {
+function movesOf({ status, balance_transactions: moves }, atLeast) {
   const count = Math.max(
+    atLeast,
     moves?.length ?? 0,
     ['needs_response', 'under_review', 'lost', 'won'].includes(status) ? 1 : 0,
   );
   return status === 'won' ? count + (count % 2) : count;
 }
 
-export function disputeReports(dispute, currency) {
-  const moves = movesOf(dispute);
+export function disputeReports(dispute, currency, knownMoves = 0) {
+  const moves = movesOf(dispute, knownMoves);
   if (moves === 0) return [];
   const [ref, amount] = [dispute.id, fromStripe(dispute.amount, currency)];
   return [
     refundReport({ kind: 'chargeback', ref, amount, status: moves % 2 ? 'succeeded' : 'failed', step: moves + 1 }),
   ];
 }
+
+const MOVES_BY_EVENT = { 'charge.dispute.funds_withdrawn': 1, 'charge.dispute.funds_reinstated': 2 };
 
 const SESSION_EVENTS = {
   'checkout.session.completed': (session) => statusOf({ ...session, status: 'complete' }),
@@ -69,7 +72,8 @@ export function eventNews({ type = '', data }, currency) {
   }
   const paymentRef = idOf(object.payment_intent);
   if (/^(charge\.)?refund\./.test(type)) return { paymentRef, refunds: [stripeRefundReport(object, currency)] };
-  if (type.startsWith('charge.dispute.')) return { paymentRef, refunds: disputeReports(object, currency) };
+  if (type.startsWith('charge.dispute.'))
+    return { paymentRef, refunds: disputeReports(object, currency, MOVES_BY_EVENT[type]) };
   if (type !== 'charge.refunded') return null;
   const refunds = object.refunds?.data?.map((refund) => stripeRefundReport(refund, currency));
   return { paymentRef, refunds, askProvider: !refunds?.length };
