@@ -44,7 +44,7 @@ test('the test and the webhook’s registration report their own outcome', async
     const owner = await server.newOwner();
     const path = `/payment-connections/${provider.name}`;
     await owner.put(path, { secretKey: 'sk_live_wrong', clientId: 'wrong', clientSecret: 'wrong' });
-    assert.match((await owner.post(`${path}/test`)).message, /does not accept the saved keys/);
+    assert.match((await owner.post(`${path}/test`)).message, /does not accept .* Replace the keys/);
     await owner.put(path, { ...provider.keys, webhookSecret: '', webhookId: '' });
     assert.equal((await owner.post(`${path}/test`)).ok, true);
 

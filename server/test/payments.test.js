@@ -4,6 +4,7 @@ import { verify } from '#server/verify/verify.js';
 import { newStaff } from './support/caller.js';
 import { startMailServer } from './support/mailServer.js';
 import { standingOf } from './support/payments.js';
+import { NO_PDF_READER, textOf } from './support/pdf.js';
 import { addClient, addIssued, line, pay, reread, send } from './support/records.js';
 import { startServer } from './support/server.js';
 
@@ -43,6 +44,26 @@ test('one receipt fills the oldest invoices first, or the chosen ones, and gets 
   const [{ subject, text }] = mailServer.to('payer@example.com');
   assert.match(subject, /\$15\.00/);
   assert.match(text, /INV-0002: \$10\.00, now paid in full\s+INV-0001: \$5\.00, with \$5\.00 still due/);
+});
+
+test('a receipt is mailed with its PDF, unless its payment is reversed first', { skip: NO_PDF_READER }, async () => {
+  const owner = await server.newOwner();
+  const { id: partyId } = await addClient(owner, { email: 'pdf@example.com' });
+  const invoice = await addIssued(owner, [line(1, 5000)], { partyId });
+  const payments = [];
+  for (const amount of [3000, 700]) {
+    payments.push(await owner.post(`/documents/${invoice.id}/payments`, { amount, method: 'cash', note: 'Private' }));
+    await owner.post(`/payments/${payments.at(-1).id}/receipt`);
+  }
+  await owner.post(`/payments/${payments[0].id}/refunds`, { amount: 500 });
+  await owner.post(`/payments/${payments[1].id}/reverse`);
+  await server.runJob('outbox');
+  const [{ attachments }, ...others] = mailServer.to('pdf@example.com');
+  assert.deepEqual([attachments[0].filename, others], ['Receipt INV-0001 2027-03-10.pdf', []]);
+  const text = textOf(attachments[0].content);
+  assert.match(text, /INV-0001 \$30\.00\s+Received \$30\.00\s+Since refunded .\$5\.00\s+Net amount \$25\.00/);
+  assert.doesNotMatch(text, /Private/);
+  await owner.refused(409, 'GET', `/payments/${payments[1].id}/pdf`);
 });
 
 test('a payment cannot be dated in the future', async () => {

@@ -148,3 +148,16 @@ test('withdrawn access ends at the next call, and can be given again', async () 
   await owner.patch('/workspace', { enabledModules: ['accounting'] });
   await user.refused(403, 'GET', '/portal/invoices');
 });
+
+test('a client gets the PDF of their own receipts only, in their language', { skip: NO_PDF_READER }, async () => {
+  const { owner, own, user } = await newPortal({ language: 'de', notes: 'SECRET habit', kind: 'both' });
+  const paid = async (details) =>
+    pay(owner, await addIssued(owner, [line(1, 1250)], details), 1250, { note: 'SECRET' });
+  const [mine, slip, strangers] = [await paid(own), await paid(own), await paid()];
+  const toThem = await paid({ ...own, type: 'purchaseInvoice' });
+  await owner.post(`/payments/${slip.id}/reverse`);
+  const text = textOf(await user.get(`/portal/receipts/${mine.id}/pdf`));
+  assert.match(text, /Zahlungsbeleg.*INV-0001 12,50/s);
+  assert.doesNotMatch(text, /SECRET/);
+  for (const { id } of [slip, strangers, toThem]) await user.refused(404, 'GET', `/portal/receipts/${id}/pdf`);
+});

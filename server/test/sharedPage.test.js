@@ -47,6 +47,27 @@ test('the longest invoice still makes a page under 50 kB', async () => {
   assert.match(wordsOf(page), /\d+ more lines are in the PDF/);
 });
 
+test('the longest wording is cut to keep the page under 50 kB, and every optional line can still be ticked', async () => {
+  const wording = '修理 & "<'.repeat(2500);
+  const lines = Array(60).fill(line(1, 1235, 7, { description: wording.slice(0, 1000), optional: true }));
+  const texts = { type: 'proposal', introduction: wording, notes: wording, terms: wording };
+  const page = await visit(await linkTo(owner, await addIssued(owner, [line(1, 100), ...lines], texts)));
+  assert.ok(Buffer.byteLength(page.text) < 50_000);
+  assert.equal(page.text.match(/name="lineIds"/g).length, 60);
+  assert.match(wordsOf(page), /The rest is in the PDF/);
+});
+
+test('whoever pays a part is thanked for it, above the form for the rest', async () => {
+  const url = await linkTo(owner, await addIssued(owner, [line(1, 5000)]));
+  assert.match(await payOnPage(url, '20'), /Amount due €30\.00 .* Thank you\. Your payment of €20\.00 has arrived/);
+});
+
+test('a preview from the app does not mark it viewed', async () => {
+  const invoice = await addIssued(owner, [line(1, 100)]);
+  assert.match(await wordsAt(`${await linkTo(owner, invoice)}?preview=true`), /Amount due €1\.00/);
+  assert.equal((await reread(owner, invoice)).viewedAt, null);
+});
+
 test('a link cannot be altered, and a revoked one stays dead after a new one is made', async () => {
   const [invoice, other] = [await addIssued(owner, [line(1, 100)]), await addIssued(owner, [line(1, 100)])];
   const url = await linkTo(owner, invoice);

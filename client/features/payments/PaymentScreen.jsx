@@ -21,7 +21,7 @@ import {
   useSheet,
 } from '@/components';
 import { toast, useCan, useFormat } from '@/store';
-import { refreshAll, usePayment, usePaymentAction, usePaymentOptions } from './queries';
+import { openReceipt, refreshAll, usePayment, usePaymentAction, usePaymentOptions } from './queries';
 import { PaymentRefundSheet } from './refundSheets';
 import { PaymentBadge, RefundRow, useMethodName } from './rows';
 
@@ -77,7 +77,10 @@ function Detail({ payment }) {
   const check = () => act.run(id, 'check').then(() => toast(t('upToDate')));
   const mail = (receipt) => act.run(id, 'receipt', receipt).then(() => toast(t('mail.done', receipt)));
 
+  const openPdf = () => openReceipt(id, t('receiptFile', payment));
+
   const actions = [
+    stands && side === 'sales' && { icon: 'download-outline', label: t('openReceipt'), onPress: openPdf },
     stands &&
       side === 'sales' &&
       options?.canEmail &&

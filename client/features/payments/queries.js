@@ -1,9 +1,10 @@
-import { del, patch, post, put, usePagedList, useRecord, useWrite } from '@/api';
+import { del, openFile, patch, post, put, usePagedList, useRecord, useWrite } from '@/api';
 
 export { refreshAll } from '@/api';
 
 export const usePayments = (filters) => usePagedList('/payments', filters);
 export const usePayment = (id) => useRecord(id && `/payments/${id}`);
+export const openReceipt = (id, fileName) => openFile(`/payments/${id}/pdf`, fileName);
 export const useInvoicePayments = (id) => usePagedList(id && `/documents/${id}/payments`);
 export const usePaymentOptions = (isAllowed = true) => useRecord(isAllowed ? '/payment-options' : null);
 export const useSettlement = (id) => useRecord(id && `/documents/${id}/settlement`);

@@ -84,7 +84,11 @@ function Detail({ document }) {
       <Note label={t('documents:notes')} text={document.notes} />
       {isProposal ? <Terms proposal={document} /> : null}
       {document.payable ? <Instructions invoice={document} /> : null}
-      <Rows title={t('payments')} records={document.payments} draw={(it) => <ReceiptRow key={it.id} payment={it} />} />
+      <Rows
+        title={t('payments')}
+        records={document.payments}
+        draw={(it) => <ReceiptRow key={it.id} payment={it} number={document.number} />}
+      />
       {paying.props.open ? <PaySheet id={document.id} onClose={paying.hide} /> : null}
     </Screen>
   );

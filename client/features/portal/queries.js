@@ -10,6 +10,7 @@ export const openMyPdf = ({ id, number }) => openFile(`/portal/documents/${id}/p
 
 export const useMyAccount = (isOn) => useRecord(isOn ? '/portal/account' : null);
 export const useMyReceipts = () => usePagedList('/portal/receipts');
+export const openMyReceipt = (id, fileName) => openFile(`/portal/receipts/${id}/pdf`, fileName);
 export const useMyStatement = (period) => usePagedList('/portal/statement', period);
 export const openMyStatement = (fileName, period) => openFile('/portal/statement.pdf', fileName, period);
 

@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { areaOf, isIssued, sideOf } from '#domain/documents.js';
 import { Button, confirm, copy, shareOrCopy } from '@/components';
+import { openLink } from '@/platform/links';
 import { toast, useCan } from '@/store';
 import { useRevokeLink, useShareLink } from './queries';
+
+// Opened this way, the page is not marked as viewed.
+const preview = (url) => openLink(`${url}?preview=true`);
 
 function useLink(document) {
   const [can, share] = [useCan(), useShareLink()];
@@ -41,6 +45,7 @@ export function useLinkActions({ document }) {
     actions: [
       isIssued(document) && row(hasLink ? 'link.share' : 'link.shareNew', 'share-outline', passTo(shareOrCopy)),
       isIssued(document) && hasLink && row('link.copy', 'link-outline', passTo(copy)),
+      isIssued(document) && hasLink && row('link.preview', 'eye-outline', passTo(preview)),
       hasLink && row('link.revoke', 'unlink-outline', askToRevoke),
     ],
   };

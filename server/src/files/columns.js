@@ -6,7 +6,8 @@ export const COUNT_FIELDS = names(`reportCount seq unread
   attempts count daysOverdue nextSerial paymentTerms qty quantity reorderLevel revision
   secondsToFirstReply seq size stock unread`);
 
-const LEFT_OUT = names('version workspaceId');
+// A payment's refunds are a list of records, and its `refunded` column has their sum.
+const LEFT_OUT = names('refunds version workspaceId');
 const NAMED_CHOICES = ['type', 'status', 'method'];
 
 export const isId = (key) => /^id$|Ids?$/.test(key);

@@ -4,6 +4,7 @@ import { drainOutbox } from '../controllers/notifications/index.js';
 // Each kind of attachment, as (ctx, attachment) → { fileName, body }. They are made at sending, outside any transaction.
 const ATTACHMENTS = {
   document: accounting.attachDocument,
+  receipt: accounting.attachReceipt,
 };
 
 // `check(ctx, about)` runs just before sending, and answers changes to the mail, or null to drop it.
@@ -12,6 +13,7 @@ const EVENT_HOOKS = {
   invoiceSent: accounting.documentMailHooks,
   proposalSent: accounting.documentMailHooks,
   documentSent: accounting.documentMailHooks,
+  paymentReceipt: accounting.receiptMailHooks,
   reminderUpcoming: accounting.reminderMailHooks,
   reminderOverdue: accounting.reminderMailHooks,
 };

@@ -19,6 +19,7 @@ export const routes = {
   'POST /portal/documents/:id/payment-link': ['portal', (it) => ({ ...invoice(it), provider: 'stripe', amount: 100 })],
   'GET /portal/account': ['portal'],
   'GET /portal/receipts': ['portal', () => ({ limit: 10 })],
+  'GET /portal/receipts/:id/pdf': ['portal', (it) => ({ id: it.payment.id })],
   'GET /portal/statement.pdf': ['portal', () => ({ from: '2027-01-01' })],
   'GET /portal/statement': ['portal', () => ({ from: '2027-01-01' })],
 

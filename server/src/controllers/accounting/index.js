@@ -36,7 +36,8 @@ export { reminderMailHooks } from './reminders/reminderMail.js';
 export { sendDueReminders, workspacesToRemind } from './reminders/schedule.js';
 export { showReminderSettings, updateReminderSettings } from './reminders/settings.js';
 
-export { emailReceipt } from './payments/announce.js';
+export { emailReceipt, receiptMailHooks } from './payments/announce.js';
+export { attachReceipt, hasReceipt, receiptPdf, showReceiptPdf } from './payments/receiptPdf.js';
 export { applyCredit, showCredit, withdrawCredit } from './payments/credit.js';
 export { showPaymentOptions, showSettlement } from './payments/options.js';
 export { listDocumentPayments, listPayments, showPayment } from './payments/read.js';

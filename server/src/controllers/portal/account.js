@@ -1,5 +1,6 @@
 import { page } from '#server/db/queries.js';
-import { downloadReportPdf, statementOf } from '../accounting/index.js';
+import { notFound } from '#server/pipeline/errors.js';
+import { downloadReportPdf, hasReceipt, receiptPdf, statementOf } from '../accounting/index.js';
 import { clientPayments } from './clientView.js';
 
 const ROWS_PER_PAGE = 50;
@@ -15,6 +16,12 @@ export function listOwnReceipts(ctx, paging) {
     .where('partyId', '=', ctx.user.clientId)
     .where('status', '<>', 'failed');
   return page(received, paging, ['date', 'id'], 'desc');
+}
+
+export async function showOwnReceiptPdf(ctx, { id }) {
+  const payment = await ctx.db.find('payments', id);
+  if (payment.partyId !== ctx.user.clientId || !hasReceipt(payment)) throw notFound();
+  return receiptPdf(ctx, payment);
 }
 
 export async function showOwnStatement(ctx, input) {

@@ -1,5 +1,11 @@
 export { listPortalAccess, withdrawPortalAccess } from './access.js';
-export { listOwnReceipts, showOwnAccount, showOwnStatement, showOwnStatementPdf } from './account.js';
+export {
+  listOwnReceipts,
+  showOwnAccount,
+  showOwnReceiptPdf,
+  showOwnStatement,
+  showOwnStatementPdf,
+} from './account.js';
 export { CLIENT_PAYMENT, CLIENT_VIEW } from './clientView.js';
 export {
   acceptOwnProposal,

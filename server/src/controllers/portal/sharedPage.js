@@ -39,6 +39,7 @@ export async function renderSharedPage(ctx, row, { form = {}, ...extras } = {}) 
   const formats = accounting.formatsIn(ctx, ctx.language);
   return documentPage({
     ...{ document, formats, form, closedBecause, canChoose, ...extras },
+    today: ctx.today,
     path: sharedPathOf(ctx, row),
     facts: await accounting.factsOf(ctx, row, formats),
     totals: accounting.totalRows(document, document.lines, formats),
@@ -47,9 +48,9 @@ export async function renderSharedPage(ctx, row, { form = {}, ...extras } = {}) 
   });
 }
 
-export async function showSharedPage(ctx, { accepted }) {
+export async function showSharedPage(ctx, { accepted, preview }) {
   const document = await sharedDocumentOf(ctx);
-  await accounting.markViewed(ctx, document);
+  if (!preview) await accounting.markViewed(ctx, document);
   return renderSharedPage(ctx, document, {
     greeting: accepted && document.isDeposit && ctx.t('sharing:thanksPayDeposit'),
   });

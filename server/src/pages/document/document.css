@@ -88,3 +88,7 @@ dl .strong {
     display: none;
   }
 }
+
+.whole {
+  display: inline-block;
+}

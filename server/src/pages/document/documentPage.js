@@ -47,7 +47,7 @@ export function documentPage(view) {
   // On a phone, an open proposal is read before it is answered. Anything else leads with what is due.
   const columns = canChoose ? [paper(view), side] : [side, paper(view)];
   const content = html`<div class="row">
-      <h1>${title}</h1>
+      <h1>${t(titleKeyOf(document))} <span class="whole">${document.number}</span></h1>
       ${badge(view)}
     </div>
     ${view.greeting && notice('good', view.greeting)}

@@ -4,6 +4,7 @@ import { html } from '../html.js';
 // Keeps a very long document's page light. Its PDF has every line, and a line that can be ticked is always shown.
 const MOST_CONTENT_BYTES = 32_000;
 const FEWEST_LINES = 10;
+const TEXT_LENGTHS = [Infinity, 12_000, 8000, 4000, 2000, 1000, 400, 150, 50];
 
 export const textBlock = (title, text) =>
   text &&
@@ -55,16 +56,45 @@ function lineItem(line, { t, money, decimal, percent }, canChoose) {
   return html`<li><label class="row">${box}${cells}</label></li>`;
 }
 
-function lineList({ lines, introduction, notes, terms }, formats, canChoose) {
-  let bytes = Buffer.byteLength(introduction + notes + terms);
-  const shown = lines.flatMap((line, index) => {
-    const item = lineItem(line, formats, canChoose);
-    bytes += Buffer.byteLength(item.text);
-    return bytes <= MOST_CONTENT_BYTES || index < FEWEST_LINES || line.optional ? [item] : [];
+const sizeOf = (...values) => Buffer.byteLength(html`${values}`.text);
+
+// The wording and the lines that fit, when no text is longer than `length`.
+function contentCutAt(length, document, formats, canChoose) {
+  const cut = (text, ending = '') =>
+    text?.length > length ? `${text.slice(0, length).toWellFormed()}…${ending}` : text;
+  const [introduction, notes, terms] = [document.introduction, document.notes, document.terms].map((text) =>
+    cut(text, `\n${formats.t('sharing:moreText')}`),
+  );
+  const itemOf = (line) => lineItem({ ...line, description: cut(line.description) }, formats, canChoose);
+  const isNeeded = (line, index) => index < FEWEST_LINES || (line.optional && canChoose);
+  let bytes = sizeOf(
+    document.paymentInstructions,
+    introduction,
+    notes,
+    terms,
+    document.lines.filter(isNeeded).map(itemOf),
+  );
+  const fits = bytes <= MOST_CONTENT_BYTES;
+  const items = document.lines.flatMap((line, index) => {
+    if (isNeeded(line, index)) return [itemOf(line)];
+    if (bytes > MOST_CONTENT_BYTES) return [];
+    const item = itemOf(line);
+    bytes += sizeOf(item);
+    return bytes <= MOST_CONTENT_BYTES ? [item] : [];
   });
-  const count = lines.length - shown.length;
+  return { fits, introduction, notes, terms, items };
+}
+
+function fittingContent(...view) {
+  let content;
+  for (const length of TEXT_LENGTHS) if (!content?.fits) content = contentCutAt(length, ...view);
+  return content;
+}
+
+function lineList(items, { lines }, { t }) {
+  const count = lines.length - items.length;
   return html`<ul class="lines">
-    ${shown}${count > 0 && html`<li class="muted">${formats.t('sharing:moreLines', { count })}</li>`}
+    ${items}${count > 0 && html`<li class="muted">${t('sharing:moreLines', { count })}</li>`}
   </ul>`;
 }
 
@@ -72,14 +102,15 @@ function lineList({ lines, introduction, notes, terms }, formats, canChoose) {
 export function paper({ document, formats, facts, totals, canChoose }) {
   const { t } = formats;
   const { firm, party } = document.parties;
+  const { introduction, notes, terms, items } = fittingContent(document, formats, canChoose);
   const taxNumberOf = ({ taxNumber }) => taxNumber && t('pdf:taxNumber', { taxNumber });
   return html`<article class="groups">
     <div class="pairs">
       ${partyBlock(t('pdf:from'), firm.legalName || firm.name, [firm.address, firm.email, firm.phone, taxNumberOf(firm)])}
       ${partyBlock(t('pdf:to'), party.name, [party.company, party.address, taxNumberOf(party)])}
     </div>
-    ${pairList(facts)} ${document.introduction && html`<p class="text">${document.introduction}</p>`}
-    <div class="stack">${lineList(document, formats, canChoose)} ${pairList(totals)}</div>
-    ${textBlock(t('pdf:notes'), document.notes)} ${textBlock(t('pdf:terms'), document.terms)}
+    ${pairList(facts)} ${introduction && html`<p class="text">${introduction}</p>`}
+    <div class="stack">${lineList(items, document, formats)} ${pairList(totals)}</div>
+    ${textBlock(t('pdf:notes'), notes)} ${textBlock(t('pdf:terms'), terms)}
   </article>`;
 }

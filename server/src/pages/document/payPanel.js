@@ -45,12 +45,15 @@ export function payPanel(view) {
   const { document, formats } = view;
   const { t, money } = formats;
   const isOwed = isUnpaid(document);
-  const lastFailed = isOwed && document.payments.at(-1)?.status === 'failed';
+  const last = isOwed && document.payments.at(-1);
+  // Someone who comes back from paying a part sees the form again, and must not think that it failed.
+  const justPaid = last?.status === 'succeeded' && last.date === view.today;
   const main = [
     document.status === 'void' && notice('', t('sharing:voided')),
     document.status === 'paid' && notice('good', t(document.paidAmount ? 'sharing:paid' : 'sharing:nothingDue')),
     document.pendingAmount > 0 && notice('waiting', t('sharing:pending', { amount: money(document.pendingAmount) })),
-    lastFailed && notice('bad', t('sharing:failed')),
+    justPaid && notice('good', t('sharing:partPaid', { amount: money(last.amount) })),
+    last?.status === 'failed' && notice('bad', t('sharing:failed')),
     document.payable > 0 && document.providers.length > 0 && payForm(view),
   ];
   const instructions =

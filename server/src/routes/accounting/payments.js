@@ -3,7 +3,7 @@ import * as schemas from '#domain/schemas/payments.js';
 import * as accounting from '#server/controllers/accounting/index.js';
 import { staff } from '#server/pipeline/access.js';
 import { create, get, post, remove } from '#server/pipeline/declare.js';
-import { fields, NOTHING, pageOf, pick } from '#server/pipeline/shapes.js';
+import { fields, NOTHING, pageOf, pick, RAW } from '#server/pipeline/shapes.js';
 import { PAYMENT_IN_FULL, PAYMENT_OPTIONS, PROBLEM, REFUND } from './paymentShapes.js';
 import { DOCUMENT, PAYMENT } from './shapes.js';
 
@@ -34,6 +34,7 @@ export default [
   get('/payments', may('view'), accounting.listPayments, { input: filters, output: pageOf(PAYMENT_IN_FULL) }),
   get('/payments/:id', may('view'), accounting.showPayment, { input: byId, output: PAYMENT_IN_FULL }),
   post('/payments/:id/reverse', may('delete'), accounting.reversePayment, { input: byId, output: PAYMENT }),
+  get('/payments/:id/pdf', staff('invoices', 'view'), accounting.showReceiptPdf, { input: byId, output: RAW }),
   post('/payments/:id/receipt', staff('invoices', 'edit'), accounting.emailReceipt, {
     input: byId.shape({ to: email() }),
     output: NOTHING,

@@ -44,6 +44,7 @@ export default [
 
   get('/portal/account', client, portal.showOwnAccount, { output: ACCOUNT }),
   get('/portal/receipts', client, portal.listOwnReceipts, { input: listOf(), output: pageOf(portal.CLIENT_PAYMENT) }),
+  get('/portal/receipts/:id/pdf', client, portal.showOwnReceiptPdf, { input: byId, output: RAW }),
   get('/portal/statement', client, portal.showOwnStatement, {
     input: listOf({ from: date(), to: date() }),
     output: STATEMENT,

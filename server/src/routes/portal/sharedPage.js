@@ -24,7 +24,10 @@ const holder = visitor('invoices', locateSharedDocument);
 const page = { page: { onError: errorPage }, input: link, output: RAW };
 
 export default [
-  get('/p/d/:token', holder, portal.showSharedPage, { ...page, input: link.shape({ accepted: flag() }) }),
+  get('/p/d/:token', holder, portal.showSharedPage, {
+    ...page,
+    input: link.shape({ accepted: flag(), preview: flag() }),
+  }),
   post('/p/d/:token', holder, portal.submitSharedForm, {
     ...page,
     input: form,

@@ -102,7 +102,7 @@ async function outcomeOf(ctx, provider, successKey, work) {
     return { ok: true, message: ctx.t(successKey, { provider: providerName(ctx, provider) }) };
   } catch (error) {
     const { key, params } = refusalFor(ctx, provider, error);
-    return { ok: false, message: ctx.t(key, params) };
+    return { ok: false, message: ctx.t(error.reason === 'keys' ? `payments:checkKeys.${provider}` : key, params) };
   }
 }
 

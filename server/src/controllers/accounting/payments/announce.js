@@ -1,22 +1,10 @@
-import { formatDate } from '#domain/dates.js';
-import { formatMoney, sumOf } from '#domain/money.js';
-import { translator } from '#server/config/translate.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { sumOf } from '#domain/money.js';
 import { notify, sendMail } from '../../notifications/index.js';
 import { paymentValues } from '../attention/problems.js';
-import { findPayment, namedPayments } from './read.js';
+import { findReceipted, hasReceipt, receiptOf } from './receiptPdf.js';
 
-// One receipt covers every invoice that the sum was spread over.
 async function mailReceipt(ctx, payment, { to, optional }) {
-  const parts = await namedPayments(ctx)
-    .select('documents.balance')
-    .where(payment.receiptId ? 'receiptId' : 'payments.id', '=', payment.receiptId ?? payment.id)
-    .where('payments.status', '=', 'succeeded')
-    .orderBy('payments.id')
-    .execute();
-  const client = await ctx.db.find('clients', payment.partyId);
-  const language = client.language ?? ctx.workspace.defaultLanguage;
-  const [t, money] = [translator(language), (minor) => formatMoney(minor, ctx.workspace.currency, language)];
+  const { parts, client, language, t, money, date } = await receiptOf(ctx, payment);
   const lineOf = ({ number, amount, balance }) =>
     t(balance ? 'payments:receiptLine.open' : 'payments:receiptLine.settled', {
       number,
@@ -27,18 +15,23 @@ async function mailReceipt(ctx, payment, { to, optional }) {
     client: { name: client.name },
     payment: {
       amount: money(sumOf(parts, 'amount')),
-      date: formatDate(payment.date, language),
+      date: date(payment.date),
       method: t(`terms:method.${payment.method}`),
       invoices: parts.map(lineOf).join('\n'),
     },
   };
   const record = { recordId: payment.documentId, link: `/documents/${payment.documentId}`, area: 'invoices' };
-  return sendMail(ctx, { to: to || client.email, event: 'paymentReceipt', language, values, optional, ...record });
+  const content = { language, values, attachments: [{ kind: 'receipt', id: payment.id }], about: { id: payment.id } };
+  return sendMail(ctx, { to: to || client.email, event: 'paymentReceipt', optional, ...content, ...record });
 }
 
+// A payment that was reversed while its receipt waited gets none.
+export const receiptMailHooks = {
+  check: async (ctx, { id }) => (hasReceipt(await ctx.db.find('payments', id)) ? {} : null),
+};
+
 export async function emailReceipt(ctx, { id, to }) {
-  const payment = await findPayment(ctx, id);
-  if (payment.side !== 'sales' || payment.status !== 'succeeded') throw conflict('payments:noReceipt');
+  const payment = await findReceipted(ctx, id);
   await mailReceipt(ctx, payment, { to });
   ctx.audit('email', 'payment', payment, { label: (await ctx.db.find('documents', payment.documentId)).number });
 }
