@@ -28,8 +28,8 @@ function RefundForm({ most, routes, help, send, ...form }) {
   return (
     <FormSheet
       {...form}
-      danger
-      submitLabel={t('refund.confirm')}
+      danger={routes.length > 0}
+      submitLabel={t(routes.length ? 'refund.confirm' : 'refund.record')}
       prepare={prepare}
       validate={({ amount }) => ({ amount: amount === undefined && t('validation:required') })}
       onSubmit={submit}
