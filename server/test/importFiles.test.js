@@ -113,6 +113,16 @@ test('a workbook’s best sheet is read, with its dates, percentages and float n
   await assertReads('items', workbook, [{ sku: '1001', name: 'Größe & Söhne', price: 30, taxRate: 19 }]);
   await assertReads('invoices', workbook, [{ number: '7', issueDate: '2027-04-03', balance: 123 }]);
   assert.equal((await read('items', workbook)).headerRow, 3);
+  const failed = await read(
+    'items',
+    workbookOf({
+      Sheet: [
+        ['Name', 'Price'],
+        ['Valve', '#DIV/0!'],
+      ],
+    }),
+  );
+  assert.deepEqual(failed.errors, [{ row: 2, message: 'Price: “#DIV/0!” is not a number.' }]);
   assert.deepEqual((await read('items', workbook, { sheet: 'Notes' })).missing, ['Name']);
 });
 

@@ -6,12 +6,14 @@ import { clientSchema } from '#domain/schemas/clients.js';
 import { itemSchema } from '#domain/schemas/inventory.js';
 import { newStaff } from './support/caller.js';
 import { importFile, tryImport, workbookOf } from './support/imports.js';
+import { startMailServer } from './support/mailServer.js';
 import { runCommand } from './support/process.js';
 import { addClient, addDraft, addIssued, addProduct, line, pay, stockOf } from './support/records.js';
 import { startServer } from './support/server.js';
 import { connectSocket, nextEvent } from './support/sockets.js';
 
-const server = await startServer({ now: '2027-04-15T12:00:00Z' });
+const inbox = await startMailServer();
+const server = await startServer({ env: { SMTP_URL: inbox.url }, now: '2027-04-15T12:00:00Z' });
 const listOf = async (caller, path) => (await caller.get(path)).items;
 const tally = ({ created, skipped, errors }) => [created, skipped, errors.map(({ row }) => row)];
 const undo = (caller, { id }) => caller.call('POST', `/imports/${id}/undo`);
@@ -128,6 +130,17 @@ test('open invoices count in balances but not in revenue, and are paid and print
   await assertVerifies();
 });
 
+test('an imported invoice is reminded of, and from then on cannot be undone', async () => {
+  const owner = await server.newOwner();
+  await addClient(owner, { email: 'harbour@example.com' });
+  const outcome = await importFile(owner, 'invoices', OPEN_INVOICES);
+  const [invoice] = await listOf(owner, '/documents?q=INV-0040');
+  await owner.post(`/documents/${invoice.id}/reminders`);
+  assert.equal((await undo(owner, outcome)).body.error.code, 'inUse');
+  await server.runJob('outbox');
+  assert.match(inbox.to('harbour@example.com')[0].text, /\$1,000\.00/);
+});
+
 test('undoing invoices restores every figure, and keeps a new client only if it has found a use', async () => {
   const owner = await server.newOwner();
   const outcome = await importFile(owner, 'invoices', OPEN_INVOICES);
@@ -205,6 +218,7 @@ test('files past a limit, and files that are no spreadsheet, are refused with th
     ['a,'.repeat(LIMITS.importColumns + 1), 413, 'tooManyColumns'],
     [workbookOf({ Sheet: [['Name']] }, padding), 413, 'unpacksTooLarge'],
     [workbookOf({ Sheet: [['Name']] }).slice(0, 99), 400, 'notASheet'],
+    [workbookOf({}, { 'xl/far.xml': Buffer.from('<c r="XFD999999"><v>1</v></c>') }), 413, 'tooManyCells'],
     ['%PDF-1.4', 400, 'notASheet'],
     [Buffer.from([0xd0, 0xcf, 0x11, 0xe0, 0, 0, 0, 1, 2]), 400, 'notASheet'],
     ['', 400, 'emptyFile'],

@@ -16,6 +16,7 @@ const DAY_ZERO = Date.UTC(1899, 11, 30);
 function cellOf(value, place) {
   if (value === null) return '';
   if (value instanceof Date) return `<c r="${place}" s="1"><v>${(value - DAY_ZERO) / 86_400_000}</v></c>`;
+  if (value === '#DIV/0!') return `<c r="${place}" t="e"><v>${value}</v></c>`;
   if (typeof value === 'number') return `<c r="${place}"><v>${value}</v></c>`;
   return `<c r="${place}" t="inlineStr"><is><t>${value.replaceAll('&', '&amp;')}</t></is></c>`;
 }

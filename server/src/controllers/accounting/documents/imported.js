@@ -60,12 +60,20 @@ export async function createOpenInvoices(ctx, type, invoices) {
   return documents;
 }
 
-// One that the client has been sent, shown or reminded of has an event in its history.
+// Signs that the client has been told of an invoice, none of which would stop it from being deleted.
+const TRACES = { documentEvents: 'documentId', invoiceReminders: 'documentId', outbox: 'recordId' };
+
+async function tracedAmong(ctx, ids) {
+  const traced = [];
+  for (const [table, column] of Object.entries(TRACES)) {
+    const rows = await ctx.db.selectFrom(table).select(column).distinct().where(column, 'in', ids).execute();
+    traced.push(...rows.map((row) => row[column]));
+  }
+  return traced;
+}
+
 export async function removeUnusedInvoices(ctx, ids) {
-  const outcome = await removeUnused(ctx, 'documents', ids, async () => {
-    const events = ctx.db.selectFrom('documentEvents').select('documentId').where('documentId', 'in', ids);
-    return (await events.execute()).map(({ documentId }) => documentId);
-  });
+  const outcome = await removeUnused(ctx, 'documents', ids, () => tracedAmong(ctx, ids));
   for (const document of outcome.removed) await addToStoredTotals(ctx, document, asDraft(document));
   return outcome;
 }

@@ -47,7 +47,8 @@ export function matcherOf({ fields, owners }) {
 export const scoreOf = (match, cells) =>
   new Set(cells.map(match).flatMap((it) => (it?.cost < BY_PATTERN ? [it.field] : []))).size;
 
-const mostlyFit = (values, pattern) => values.filter((it) => pattern.test(it)).length > values.length / 2;
+const mostlyFit = (values, pattern) =>
+  values.filter((it) => pattern.test(String(it).slice(0, LONGEST_HEADING))).length > values.length / 2;
 
 function guess({ fields }, found, values) {
   const { looks, unless } = fields[found?.field] ?? {};

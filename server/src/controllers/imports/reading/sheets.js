@@ -10,6 +10,7 @@ import { Refusal, tooLarge } from '#server/pipeline/errors.js';
 export const TITLE_ROWS = 50;
 const MOST_ROWS = LIMITS.importRows + 2 * TITLE_ROWS;
 const ROWS_OF_A_SPREADSHEET = 2 ** 20;
+const MOST_CELLS = 30_000_000;
 // What Excel writes in our four languages. With more code pages to choose from, short files are misread.
 const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
 
@@ -44,8 +45,23 @@ function readText(bytes, pickHeadings) {
     if (errors.length) throw unreadable('brokenQuotes', { row: number });
     addRow(rows, number, data);
   }
-  Papa.parse(text, { delimiter, newline: '\n', step });
+  Papa.parse(text, { delimiter, newline: '\n', fastMode: false, step });
   return [{ name: '', delimiter, rows }];
+}
+
+// Looking at where the cells are takes a moment. Reading them takes seconds, and fills in all the space between.
+function demandModestSheet(xml) {
+  let [rows, lastRow, lastColumn] = [0, 0, 0];
+  for (const [, letters, row] of xml.matchAll(/<c r="([A-Z]{1,3})(\d{1,9})"[^<>/]*>/g)) {
+    if (Number(row) > lastRow) [rows, lastRow] = [rows + 1, Number(row)];
+    if (letters.length > 1)
+      lastColumn = Math.max(
+        lastColumn,
+        [...letters].reduce((sum, it) => sum * 26 + it.charCodeAt(0) - 64, 0),
+      );
+    if (rows > MOST_ROWS) throw tooManyRows();
+  }
+  if (lastRow > ROWS_OF_A_SPREADSHEET || lastRow * lastColumn > MOST_CELLS) throw tooLarge('imports:file.tooManyCells');
 }
 
 // Packed again from no more than the sizes that it declares, so a workbook cannot unpack to more than was checked.
@@ -58,12 +74,11 @@ function boundedWorkbook(bytes) {
     throw tooLarge('imports:file.unpacksTooLarge', { megabytes: LIMITS.importUnpackedBytes / 2 ** 20 });
   }
   const parts = unzipSync(bytes, { filter });
-  // Counting the rows that end in a value takes a moment, where reading them takes seconds.
-  for (const part of Object.values(parts)) {
-    const filledRows = Buffer.from(part.buffer, part.byteOffset, part.length)
-      .latin1Slice()
-      .match(/<\/(v|is)><\/c><\/row>/g);
-    if (filledRows?.length > MOST_ROWS) throw tooManyRows();
+  for (const [name, part] of Object.entries(parts)) {
+    const xml = Buffer.from(part.buffer, part.byteOffset, part.length).toString('latin1');
+    demandModestSheet(xml);
+    // The reader takes a failed formula for an empty cell, which would pass for an amount of 0.
+    if (xml.includes(' t="e"')) parts[name] = Buffer.from(xml.replaceAll(' t="e"', ' t="str"'), 'latin1');
   }
   return zipSync(parts, { level: 0 }).buffer;
 }

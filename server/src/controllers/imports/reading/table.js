@@ -31,7 +31,7 @@ const isOurExport = (headings) =>
 
 function isTotal({ cells }, isAtEnd) {
   const [first, ...others] = cells.filter((cell) => cell !== '');
-  const label = typeof first === 'string' ? fold(first) : '';
+  const label = typeof first === 'string' ? fold(first.slice(0, 200)) : '';
   if (SUBTOTAL.test(label)) return true;
   if (isAtEnd && others.length === 0 && PRINTED_AT.test(label)) return true;
   const hasOnlyFigures = others.every((cell) => !/\p{L}{4}|@/u.test(cell));
