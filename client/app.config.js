@@ -19,6 +19,7 @@ module.exports = {
   ios: { bundleIdentifier: identifier, supportsTablet: true },
   android: {
     package: identifier,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#fb923c' },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },

@@ -2,6 +2,9 @@ import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+// Android shows no banner for a push without sound.
+const WHILE_IN_FRONT = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false };
+
 // Push needs an EAS project, and the library throws in Android's Expo Go, so it is loaded only where it can work.
 function loadNotifications() {
   const isPossible = Constants.expoConfig.extra?.eas?.projectId && !(Platform.OS === 'android' && isRunningInExpoGo());
@@ -27,6 +30,8 @@ export const stopPushes = () => loadNotifications()?.unregisterForNotificationsA
 export function onPushOpened(onOpen) {
   const Notifications = loadNotifications();
   if (!Notifications) return () => {};
+  // Without a handler, a push that arrives while the app is in front is never shown.
+  Notifications.setNotificationHandler({ handleNotification: async () => WHILE_IN_FRONT });
   const open = (response) => {
     Notifications.clearLastNotificationResponse();
     onOpen(response.notification.request.content.data);

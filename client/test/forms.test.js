@@ -1,5 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
-import { keepSignedIn, launchApp, NO_ANSWER, pass, press, refusal, screen, startStandIn, type } from './app';
+import { router } from 'expo-router';
+import { act, keepSignedIn, launchApp, NO_ANSWER, pass, press, refusal, screen, startStandIn, type } from './app';
 import { screens } from './sampleScreens';
 
 async function openForm(routes, url = '/sample-new') {
@@ -60,6 +61,22 @@ describe('a form', () => {
     await press('Save');
     await launchApp({ url: '/sample-new', screens });
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+  });
+
+  it('asks before the system’s Back drops typing that no draft keeps', async () => {
+    await openForm({}, '/');
+    act(() => router.push('/settings/roles/new'));
+    await pass(500);
+    type('Name', 'Night shift');
+    const leaveAnd = async (answer) => {
+      act(() => router.back());
+      await pass(500);
+      await press(answer);
+    };
+    await leaveAnd('Keep editing');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Night shift');
+    await leaveAnd('Discard');
+    expect(screen.queryByLabelText('Name')).toBeNull();
   });
 
   it('takes in someone else’s change without losing its own', async () => {

@@ -7,6 +7,7 @@ import { constants, phone, setNetwork } from './phone';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
+  setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: async () => {},
   requestPermissionsAsync: async () => ({ granted: true }),
   getExpoPushTokenAsync: async () => ({ data: 'ExponentPushToken[sample]' }),
@@ -65,4 +66,10 @@ it('stops the pushes of a phone that signs out offline, and tells the server onc
   await pass(200);
   expect(standIn.sent('POST /auth/logout').at(-1).body).toEqual({ refreshToken: 'r1' });
   expect(phone.keychain.size).toBe(0);
+});
+
+it('shows a push that arrives while the app is in front', async () => {
+  await launchApp();
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
 });

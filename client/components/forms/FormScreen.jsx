@@ -1,7 +1,9 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../overlays/layers';
 import { Sheet } from '../overlays/Sheet';
-import { goBack, Screen } from '../Screen';
+import { Screen } from '../Screen';
 import { Form } from './Form';
 import { SubmitButton } from './SubmitButton';
 
@@ -31,12 +33,25 @@ function frameOf(form, { submitLabel, danger, footer, children }) {
   };
 }
 
+// Covers the chevron, Android's Back and the swipe on iOS alike. A form that is saving may leave by itself.
+function GuardedScreen({ form, draftKey, ...props }) {
+  const [navigation, leaving] = [useNavigation(), useLeaving(draftKey)];
+  usePreventRemove(!draftKey && form.isDirty && !form.busy, ({ data }) =>
+    leaving(form, () => navigation.dispatch(data.action))(),
+  );
+  return <Screen {...props} />;
+}
+
 export function FormScreen({ title, subtitle, back, actions, ...props }) {
-  const leaving = useLeaving(props.draftKey);
   return (
     <Form {...props}>
       {(form) => (
-        <Screen {...{ title, subtitle, actions }} back={leaving(form, () => goBack(back))} {...frameOf(form, props)} />
+        <GuardedScreen
+          {...{ form, title, subtitle, actions }}
+          back={back ?? true}
+          draftKey={props.draftKey}
+          {...frameOf(form, props)}
+        />
       )}
     </Form>
   );

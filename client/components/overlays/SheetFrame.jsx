@@ -27,6 +27,8 @@ function useDragDown(onClose) {
   return [panHandlers, { transform: [{ translateY: offset }] }];
 }
 
+// An iPhone would otherwise turn upright for every sheet.
+const ORIENTATIONS = ['portrait', 'landscape'];
 const PANEL = { flexShrink: 1, width: '100%', maxWidth: 560, alignSelf: 'center' };
 
 export function SheetFrame({ title, onClose, footer, scroll = true, tall, isCovered, above, children }) {
@@ -44,6 +46,7 @@ export function SheetFrame({ title, onClose, footer, scroll = true, tall, isCove
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       visible={visible}
       onRequestClose={onClose}
       aria-label={title}

@@ -3,7 +3,7 @@ import { randomId } from '@/platform/ids';
 import { accountStorage, showError } from '@/store';
 import { addToHistory, isConnected, transmit } from './queries';
 
-const STORED_AS = 'chat:outbox';
+const STORED_AS = 'chatOutbox';
 const RETRY_AFTER = 3000;
 const NOTHING = [];
 // The server has read the message and will not take it. Anything else may pass.

@@ -2,7 +2,12 @@ const item = (it) => ({ id: it.item.id });
 const warehouse = (it) => ({ id: it.warehouse.id });
 const place = (it) => ({ itemId: it.item.id, warehouseId: it.warehouse.id });
 
-export const seed = async (owner) => ({ van: await owner.post('/warehouses', { name: 'Van' }) });
+export async function seed(owner, it) {
+  const van = await owner.post('/warehouses', { name: 'Van' });
+  await owner.post('/stock-adjustments', { ...place(it), qty: 10, reason: 'Count' });
+  const move = { itemId: it.item.id, fromId: it.warehouse.id, toId: van.id, qty: 1 };
+  return { van, stockTransfer: await owner.post('/stock-transfers', move) };
+}
 
 export const routes = {
   'GET /items': ['inventory:view', () => ({ q: 'valve', lowStock: true })],
@@ -21,6 +26,7 @@ export const routes = {
   'GET /stock-levels': ['inventory:view', place],
   'GET /stock-movements': ['inventory:view', place],
   'GET /stock-transfers': ['inventory:view', (it) => ({ itemId: it.item.id })],
+  'GET /stock-transfers/:id': ['inventory:view', (it) => ({ id: it.stockTransfer.id })],
   'POST /stock-transfers': [
     'inventory:create inventory:edit',
     (it) => ({ itemId: it.item.id, fromId: it.warehouse.id, toId: it.van.id, qty: 1 }),

@@ -1,7 +1,7 @@
 export { createItem, deleteItem, listItems, searchItems, showItem, updateItem } from './items.js';
 export { adjustStock, moveStock, reverseStock, stockIn } from './stock.js';
 export { listMovements, listStockLevels } from './stockLists.js';
-export { listTransfers, transferStock } from './transfers.js';
+export { listTransfers, showTransfer, transferStock } from './transfers.js';
 export {
   createWarehouse,
   defaultWarehouseId,

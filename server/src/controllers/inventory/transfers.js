@@ -1,5 +1,5 @@
 import { filtered, page, pointingAtMatches } from '#server/db/queries.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict, notFound } from '#server/pipeline/errors.js';
 import { findActive } from '../workspace/index.js';
 import { findProduct, moveStock, stockIn } from './stock.js';
 
@@ -30,16 +30,24 @@ export async function transferStock(ctx, { itemId, fromId, toId, qty }) {
   return { ...transfer, itemName: item.name, fromName: from.name, toName: to.name };
 }
 
-export function listTransfers(ctx, { q, itemId, ...input }) {
-  const query = ctx.db
+const withNames = (ctx) =>
+  ctx.db
     .selectFrom('stockTransfers')
     .leftJoin('items', 'items.id', 'stockTransfers.itemId')
     .leftJoin('warehouses as source', 'source.id', 'stockTransfers.fromId')
     .leftJoin('warehouses as target', 'target.id', 'stockTransfers.toId')
     .selectAll('stockTransfers')
     .select(['items.name as itemName', 'source.name as fromName', 'target.name as toName']);
+
+export async function showTransfer(ctx, { id }) {
+  const transfer = await withNames(ctx).where('stockTransfers.id', '=', id).executeTakeFirst();
+  if (!transfer) throw notFound();
+  return transfer;
+}
+
+export function listTransfers(ctx, { q, itemId, ...input }) {
   return page(
-    pointingAtMatches(ctx.db, filtered(query, { itemId }), 'itemId', 'items', q),
+    pointingAtMatches(ctx.db, filtered(withNames(ctx), { itemId }), 'itemId', 'items', q),
     input,
     ['stockTransfers.id'],
     'desc',

@@ -45,5 +45,6 @@ export default [
     input: listOf({ itemId: id() }),
     output: pageOf(TRANSFER),
   }),
+  get('/stock-transfers/:id', may('view'), inventory.showTransfer, { input: byId, output: TRANSFER }),
   create('/stock-transfers', transfers, inventory.transferStock, { input: transferSchema, output: TRANSFER }),
 ];
