@@ -1,5 +1,6 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { router } from 'expo-router';
+import { BackHandler } from 'react-native';
 import { act, keepSignedIn, launchApp, NO_ANSWER, pass, press, refusal, screen, startStandIn, type } from './app';
 import { screens } from './sampleScreens';
 
@@ -67,9 +68,11 @@ describe('a form', () => {
     await openForm({}, '/');
     act(() => router.push('/settings/roles/new'));
     await pass(500);
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
     type('Name', 'Night shift');
+    const [, pressBack] = listen.mock.lastCall;
     const leaveAnd = async (answer) => {
-      act(() => router.back());
+      act(() => expect(pressBack()).toBe(true));
       await pass(500);
       await press(answer);
     };

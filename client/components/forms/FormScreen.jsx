@@ -1,11 +1,10 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../overlays/layers';
 import { Sheet } from '../overlays/Sheet';
-import { Screen } from '../Screen';
+import { goBack, Screen } from '../Screen';
 import { Form } from './Form';
 import { SubmitButton } from './SubmitButton';
+import { SystemBack } from './SystemBack';
 
 // Typing that no draft keeps is dropped only after a question.
 function useLeaving(draftKey) {
@@ -33,26 +32,19 @@ function frameOf(form, { submitLabel, danger, footer, children }) {
   };
 }
 
-// Covers the chevron, Android's Back and the swipe on iOS alike. A form that is saving may leave by itself.
-function GuardedScreen({ form, draftKey, ...props }) {
-  const [navigation, leaving] = [useNavigation(), useLeaving(draftKey)];
-  usePreventRemove(!draftKey && form.isDirty && !form.busy, ({ data }) =>
-    leaving(form, () => navigation.dispatch(data.action))(),
-  );
-  return <Screen {...props} />;
-}
-
 export function FormScreen({ title, subtitle, back, actions, ...props }) {
+  const leaving = useLeaving(props.draftKey);
   return (
     <Form {...props}>
-      {(form) => (
-        <GuardedScreen
-          {...{ form, title, subtitle, actions }}
-          back={back ?? true}
-          draftKey={props.draftKey}
-          {...frameOf(form, props)}
-        />
-      )}
+      {(form) => {
+        const leave = leaving(form, () => goBack(back));
+        return (
+          <>
+            <Screen {...{ title, subtitle, actions }} back={leave} {...frameOf(form, props)} />
+            {form.isDirty && !props.draftKey ? <SystemBack onBack={leave} /> : null}
+          </>
+        );
+      }}
     </Form>
   );
 }
