@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { LANGUAGES } from '../languages.js';
 import { keysUsedIn } from './usedKeys.js';
 
-const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+const ROOT = path.join(fileURLToPath(import.meta.url), '../../..');
 const [DOMAIN, SERVER, CLIENT] = ['domain/locales', 'server/src/locales', 'client/locales'];
 const APP_CODE = ['api', 'app', 'components', 'config', 'features', 'platform', 'store'].map((it) => `client/${it}`);
 
