@@ -14,7 +14,12 @@ const test = base.extend({
   serverEnv: [({ stripe }, use) => use({ STRIPE_API_URL: stripe.url }), { scope: 'worker' }],
 });
 
-test('Stripe is connected in test mode, and an open invoice turns paid by itself', async ({ page, api, server, stripe }) => {
+test('Stripe is connected in test mode, and an open invoice turns paid by itself', async ({
+  page,
+  api,
+  server,
+  stripe,
+}) => {
   await page.goto('/settings/payments');
   await button(page, 'Connect Stripe').click();
   await page.getByLabel('Secret key', { exact: true }).fill('pk_test_standin');
