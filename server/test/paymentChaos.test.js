@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { LEDGER_KINDS } from '#domain/ledger.js';
 import { sumOf } from '#domain/money.js';
 import { verify } from '#server/verify/verify.js';
@@ -81,7 +80,7 @@ function movesOf(chance, owner, books) {
     [2, () => onlinePayment().then((it) => it && attempt(`/clients/${partyId}/credit/refunds`, { paymentId: it.id }))],
     [4, () => onlinePayment().then((it) => it && attempt(`/payments/${it.id}/refunds`, { amount: 500 }))],
     // Only what the database holds survives.
-    [1, () => server.restart().then(() => sleep(20))],
+    [1, () => server.restart()],
   ].flatMap(([weight, move]) => Array(weight).fill(move));
 }
 

@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { PostgresCompiler } from './compilers.js';
+import { statementNameOf } from './precompiled.js';
 
 const { INT8, NUMERIC } = pg.types.builtins;
 const types = { getTypeParser: (oid) => (oid === INT8 || oid === NUMERIC ? Number : pg.types.getTypeParser(oid)) };
@@ -11,8 +12,15 @@ class Dialect extends PostgresDialect {
   }
 }
 
+class Client extends pg.Client {
+  query(text, ...rest) {
+    const name = statementNameOf(text);
+    return super.query(name ? { name, text } : text, ...rest);
+  }
+}
+
 export function openPostgres(connectionString, log) {
-  const pool = new pg.Pool({ connectionString, types, max: 20, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ connectionString, Client, types, max: 20, connectionTimeoutMillis: 10_000 });
   const noteLoss = (error) => log.warn({ reason: error.message }, 'Lost a database connection');
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', noteLoss));

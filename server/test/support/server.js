@@ -49,7 +49,16 @@ export async function startServer({ env, providers, now } = {}) {
     stranger: callerAt(url),
     newOwner: (details) => newOwner(url, details),
     runJob: (name) => app.services.jobs.run(name),
-    restart: () => stop().then(() => listen(Number(new URL(url).port))),
+    async restart() {
+      await stop();
+      await listen(Number(new URL(url).port));
+      // fetch may still hold connections to the old server. By the time that one call gets through, it has dropped them.
+      while (
+        !(await callerAt(url)
+          .call('GET', '/health')
+          .catch(() => null))
+      );
+    },
     // Access tokens expire as time moves, so name the callers who go on.
     async travelTo(instant, ...callers) {
       offset = Date.parse(instant) - Date.now();
