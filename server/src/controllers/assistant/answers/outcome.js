@@ -92,7 +92,8 @@ function headlineOf(ctx, outcome, rows, { figure }, count) {
     return `${withFigure(groups)} ${say(ctx, 'first', { row: named(rows[0]) })}`;
   }
   if (subject.isFigure) return `${titleOf(ctx, plan)}: ${figure}.`;
-  if (outcome.count === 0) return say(ctx, plan.measure === 'balance' ? 'nothingOwed' : 'nothing');
+  const asksAllOwed = plan.states.join() === 'unpaid' && plan.periods.length + plan.thresholds.length === 0;
+  if (outcome.count === 0) return say(ctx, asksAllOwed ? 'nothingOwed' : 'nothing');
   if (plan.subject === 'stockLevels') return `${titleOf(ctx, plan)}: ${figure}.`;
   if (plan.limit && !plan.groupBy && rows.length < count)
     return withFigure(say(ctx, 'someOf', { shown: rows.length, all: counted(ctx, plan.subject, count) }));

@@ -2,6 +2,7 @@ import { addDays } from '#domain/dates.js';
 import { whole } from '../query/calendar.js';
 import { areasOf, mayViewAll, planOf } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
+import { fieldOf } from './clientFields.js';
 import { counted } from './outcome.js';
 import { answerPlan, rowOfPart } from './queries.js';
 import { periodName, say } from './reading.js';
@@ -108,13 +109,7 @@ export async function answerBrief(ctx, { client, field }) {
     lines.filter((line) => hasSome(line) || line.name === 'unpaid'),
   );
   const record = ctx.can('crm') && (await ctx.db.find('clients', client.id));
-  const fields = field && field !== 'contact' ? [field] : ['email', 'phone', ...(field ? ['address'] : [])];
-  const reach =
-    record &&
-    fields
-      .map((name) => record[name])
-      .filter(Boolean)
-      .join(', ');
+  const reach = record && (await fieldOf(ctx, record, field));
   const card = record ? [{ type: 'client', id: client.id, label: client.name, detail: reach || undefined }] : [];
   const known = { areas: [...areas, client.area] };
   if (field)

@@ -84,6 +84,7 @@ export class Clues {
     const next = this.after(negation, 'is');
     if (is(negation, 'no') && is(next, 'noun')) return next;
     const first = (tags) => later.find((it) => is(it, tags));
+    if (is(later[0], 'from for to by') && is(later[1], 'name')) return later[1];
     if (is(negation, 'except')) return first('name is verb noun');
     return first('verb is') ?? first('noun name') ?? this.earlier(negation, 'verb is');
   }
@@ -98,6 +99,10 @@ export class Clues {
   }
 
   leftover() {
-    return this.list.filter((clue) => !this.#taken.has(clue) && !is(clue, HARMLESS) && !clue.isHarmless);
+    // "Revenue by tag" asks for a grouping that there is not.
+    const dangles = (clue) => is(clue, 'by') && !this.after(clue, 'soft') && !this.has('who which');
+    return this.list.filter(
+      (clue) => !this.#taken.has(clue) && (!is(clue, HARMLESS) || dangles(clue)) && !clue.isHarmless,
+    );
   }
 }

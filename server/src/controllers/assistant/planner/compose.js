@@ -12,10 +12,12 @@ import { topicOf } from './topics.js';
 function readWithout(clues, plan, subject) {
   const hasHead = clues.has('who noun.clients noun.suppliers noun.items noun.employees') || plan.groupBy;
   if (!hasHead || subject.lists || plan.subject === 'stockLevels') return;
-  const denied = [plan.anchor, ...clues.list.filter((clue) => is(clue, 'verb'))].find((clue) => {
-    const negation = clue && clues.negationOf(clue);
-    return is(negation, 'no') || (negation && clue === plan.anchor);
-  });
+  const denied = [plan.anchor, ...clues.list.filter((clue) => is(clue, 'verb is.paidLate is.paidOnTime'))].find(
+    (clue) => {
+      const negation = clue && clues.negationOf(clue);
+      return is(negation, 'no') || (negation && (clue === plan.anchor || is(clue, 'is.paidLate')));
+    },
+  );
   plan.without ||= Boolean(denied && clues.takeNegation(denied)) || clues.has('is.inactive');
 }
 
@@ -23,6 +25,13 @@ function readWithout(clues, plan, subject) {
 function asksHowOneStands(clues, plan) {
   return clues.has('yesNo') && plan.anchor?.singular && is(clues.before(plan.anchor), 'rank');
 }
+
+// "Did Harbour accept the quote?" is about their latest, however an older one was answered.
+const asksAboutLatestProposal = (clues, plan) =>
+  plan.subject === 'proposals' &&
+  plan.anchor?.singular &&
+  ['yesNo', 'name.client', 'is.accepted is.declined is.handled'].every((tags) => clues.has(tags)) &&
+  !clues.has('rank ever period days');
 
 // Makes one plan of a question's clues. It stands only if `leftover` is empty.
 export function compose(list, { today, currency }) {
@@ -36,6 +45,10 @@ export function compose(list, { today, currency }) {
   clues.takeAll('brief');
   readWithout(clues, draft, subject);
   if (asksHowOneStands(clues, draft)) clues.takeAll('is verb.pay');
+  if (asksAboutLatestProposal(clues, draft)) {
+    clues.takeAll('is.accepted is.declined is.handled');
+    Object.assign(draft, { order: { by: 'issued', direction: 'desc' }, limit: 1 });
+  }
   if (is(draft.anchor, 'verb.contact')) draft.states.push('contact');
   readStates(clues, draft, subject);
   readNames(clues, draft, subject);

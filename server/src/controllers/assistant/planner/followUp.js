@@ -6,15 +6,27 @@ const has = (list, tags) => list.some((clue) => is(clue, tags));
 const without = (list, tags) => list.filter((clue) => !is(clue, tags));
 
 // What a new clue replaces in the question before it.
-const SLOTS = ['period days ever versus', 'ask', 'rank many', 'number', 'threshold', 'per unit group', 'of'];
+const SLOTS = ['period days ever versus', 'ask', 'rank many soft.one', 'number', 'threshold', 'per unit group', 'of'];
 
 export const pointsAtOne = (list) => has(list, 'soft.it') && !has(list, 'noun name of.daysToPay period');
+
+// "Which are overdue?" names nothing to choose among.
+const picksAmong = (list) =>
+  has(list, 'soft.among') && has(list, 'is rank verb.pay') && !has(list, 'noun name who unit');
+
+// "They" may be the several clients of the last answer. Only what picked them out can be asked again.
+export function asksNewOfSeveral(earlier, followUp) {
+  const isNew = (clue) => is(clue, 'noun verb') && !has(earlier, clue.tag);
+  return has(followUp, 'they') && has(earlier, `who ${PARTIES}`) && !has(earlier, 'name') && followUp.some(isNew);
+}
 
 // A question leans on the last one only when it says so, or cannot stand alone.
 export function leansOnEarlier(list) {
   const countsSome = has(list, 'ask.count') && has(list, 'is') && !has(list, 'noun name verb');
   const refersBack =
     countsSome ||
+    picksAmong(list) ||
+    (is(list.at(-1), 'that') && has(list, 'ask')) ||
     has(list, 'those') ||
     pointsAtOne(list) ||
     (has(list, 'they') &&
@@ -26,7 +38,7 @@ export function leansOnEarlier(list) {
         ),
         'noun',
       ));
-  const isNarrowing = is(list[0], 'only') || (is(list.at(-1), 'only') && !has(list, 'noun verb'));
+  const isNarrowing = is(list[0], 'only except') || (is(list.at(-1), 'only') && !has(list, 'noun verb'));
   const isWhole = has(list, 'ask who which') && has(list, 'noun verb');
   const isFragment =
     list.length > 0 &&
@@ -43,7 +55,7 @@ export function leansOnEarlier(list) {
 // The earlier question's clues, with those of the follow-up put in their places.
 export function merged(earlier, followUp) {
   const fresh = without(followUp, 'follow only those they').filter((clue, at) => at > 0 || !is(clue, 'and'));
-  const narrows = has(followUp, 'only those');
+  const narrows = has(followUp, 'only those except') || picksAmong(followUp);
   const isGrouping = has(fresh, 'per by') && !has(without(fresh, PARTIES), 'noun');
   let kept = earlier;
   for (const slot of SLOTS)
@@ -64,6 +76,9 @@ export function merged(earlier, followUp) {
       kept = without(kept, isSameKind ? TOPIC : `${TOPIC} is not no rank number threshold days ask which`);
     if (swapsParty) return [...kept, ...without(fresh, PARTIES)];
   }
+  const asksOne =
+    has(fresh, 'rank') && !has(fresh, 'noun number many soft.plural rank.sorted') && !has(earlier, 'rank');
+  if (asksOne) kept = [...kept, { tag: 'soft.one' }];
   const [name, earlierName] = [fresh, kept].map((list) => list.find((clue) => is(clue, 'name')));
   if (!name || !earlierName || has(fresh, 'versus except')) return [...kept, ...fresh];
   return [...kept.map((clue) => (clue === earlierName ? name : clue)), ...fresh.filter((clue) => clue !== name)];

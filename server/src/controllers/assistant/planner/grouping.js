@@ -30,7 +30,7 @@ function groupNamedBy(clue, subject) {
 function isHead(clues, noun, plan) {
   const next = clues.after(noun);
   if (noun.singular && is(next, 'noun') && next.first === noun.last + 1) return false;
-  if (is(clues.before(noun, 'number our is'), 'rank which ask.count') || plan.without) return true;
+  if (is(clues.before(noun, 'number our is soft.distinct'), 'rank which ask.count') || plan.without) return true;
   const comesFirst = !plan.anchor || clues.precedes(noun, plan.anchor);
   return (
     (comesFirst && !clues.has('ask.sum ask.average')) || is(clues.after(noun), 'that who with') || clues.has('rank')
@@ -63,13 +63,15 @@ export function readGroup(clues, plan, subject, side) {
   if (plan.anchor?.singular && !plan.head) clues.take('group.status');
   const time = clues.find('group') ?? (clues.has('rank which') && clues.find('unit'));
   if (!plan.head && time && groupNamedBy(time, subject)) take(time);
+  if (!plan.groupBy && canGroup(subject, 'source') && clues.take('where')) plan.groupBy = 'source';
 
   const ownParty =
     subject.areas.includes('crm') || subject.areas.includes('helpdesk') || side === 'sales' ? 'clients' : 'suppliers';
   for (const noun of clues.all('noun').filter((it) => groupNamedBy(it, subject))) {
     if (is(noun, 'noun.clients noun.suppliers') && nameOf(noun) !== ownParty) continue;
     const isAsked = is(noun, 'noun.warehouses') || isHead(clues, noun, plan);
-    const countsUnits = is(noun, 'noun.items') && clues.has('ask.count') && !plan.without;
+    const countsUnits =
+      is(noun, 'noun.items') && clues.has('ask.count') && !plan.without && !clues.has('soft.distinct');
     if (!plan.head && !plan.groupBy && isAsked && !countsUnits && !ranksRecords(clues, plan, subject)) take(noun);
     else if (
       !isAsked ||
@@ -82,10 +84,11 @@ export function readGroup(clues, plan, subject, side) {
   const who = clues.takeAll('who')[0];
   const whom = subject.who === undefined ? 'client' : subject.who;
   const isAsked = who && !plan.groupBy && !ranksRecords(clues, plan, subject);
+  const isByStaff = plan.subject === 'interactions' && is(who && clues.after(who), 'verb.add verb.earn verb.issue');
   if (isAsked && plan.subject === 'shifts' && (plan.without || clues.has('of.hours ask.count')))
     plan.groupBy = 'employee';
   else if (isAsked && whom && canGroup(subject, whom))
-    plan.groupBy = clues.has('is.assigned') && canGroup(subject, 'user') ? 'user' : whom;
+    plan.groupBy = (clues.has('is.assigned') || isByStaff) && canGroup(subject, 'user') ? 'user' : whom;
   else if (isAsked && clues.has('rank.most rank.least'))
     plan.groupBy = ['employee', 'client'].find((it) => canGroup(subject, it));
 }

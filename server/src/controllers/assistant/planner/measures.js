@@ -38,8 +38,9 @@ export function readMeasure(clues, plan, subject) {
     clues.use(clue);
   }
   if (isStock) plan.measure ??= stockMeasure(clues, plan);
-  // "Fewer than 5 in stock" includes none at all.
-  if (clues.has('threshold name.item rank')) plan.states = plan.states.filter((name) => name !== 'inStock');
+  // "Fewer than 5 in stock" includes none at all, and the value of what is in stock is the report's.
+  if (clues.has('threshold name.item rank') || plan.measure === 'value')
+    plan.states = plan.states.filter((name) => name !== 'inStock');
   if (plan.measure === 'balance' && 'unpaid' in subject.states && plan.states.length === 0) plan.states.push('unpaid');
   const countsUnits = clues.has('ask.count') && !plan.head;
   const sellsMost =
@@ -58,7 +59,7 @@ export function readAsk(clues, plan, subject) {
     subject.measures[plan.measure]?.unit !== 'money' &&
     plan.measure &&
     (subject.isFigure || !plan.anchor || (plan.subject === 'shifts' && clues.has('of.hours')));
-  const countsGroups = Boolean(count && plan.head && clues.after(count, 'is our') === plan.head);
+  const countsGroups = Boolean(count && plan.head && clues.after(count, 'is our soft.distinct') === plan.head);
   if (clues.has('soft.usually') && !count && !sum) clues.use(average);
   else if (average && (plan.groupBy || (plan.measure && !subject.isFigure))) {
     plan.ask = (clues.use(average), 'average');

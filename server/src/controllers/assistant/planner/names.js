@@ -187,7 +187,7 @@ function corrected({ tokens, lexicon }) {
   const unknown = unknownIn({ tokens, lexicon });
   const fixed = tokens.flatMap((token, at) => {
     const words = (unknown.has(at) && correctionOf(lexicon, token.word, tokens[at + 1]?.word)) || [token.word];
-    return words.map((word) => ({ ...token, word }));
+    return words.map((word) => ({ ...token, word, isCorrected: word !== token.word }));
   });
   // Splitting a word moves the names that follow it.
   for (const { name } of fixed.filter((token) => token.name)) {

@@ -142,11 +142,13 @@ function withSharedYear(clues) {
   return clues.map((clue) => (follows(clue) ? { ...clue, value: clue.inYear(yearOf(dated)), ahead: undefined } : clue));
 }
 
-// "The same period last year" leans on the question's other period, or on the last question's.
+// "The same period last year" and "the month before" lean on the question's other period, or on the last question's.
 function withYearBefore(clues, today, earlier) {
   const other = clues.find((clue) => is(clue, 'period'))?.value ?? earlier;
   const back = (date) => date && (date === endOfMonth(date) ? endOfMonth(addMonths(date, -12)) : addMonths(date, -12));
   return clues.map((clue) => {
+    if (is(clue, 'unitBefore') && other?.unit === nameOf(clue))
+      return { ...clue, ...period(whole(other.from, other.unit, -1)) };
     if (!is(clue, 'yearBefore')) return clue;
     const unit = nameOf(clue);
     const current = unit in MONTHS_IN ? whole(today, unit) : { from: whole(today, 'year').from, to: today };

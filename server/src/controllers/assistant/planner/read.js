@@ -34,6 +34,8 @@ function withLooseEnds(clues, { question, tokens }) {
     return isText && { tag: 'text', value: question.slice(tokens[span[0].first].start, tokens[span.at(-1).last].end) };
   };
   const has = (tags) => clues.some((clue) => is(clue, tags));
+  // An inquiry may be from somebody who is not yet a client.
+  const isSender = ({ first }) => has('noun.inquiries') && /^\p{Lu}/u.test(tokens[first].typed);
   const isOfClients =
     has('is verb.owe verb.contact verb.buy verb.spend verb.invoice rank.best noun.revenue noun.invoices') ||
     clues.some((clue) => clue.matches?.every(({ kind }) => kind === 'client'));
@@ -47,13 +49,15 @@ function withLooseEnds(clues, { question, tokens }) {
       ['when', 'soft.day?'],
       (_, day) => has('rank.most rank.best rank.least') && { tag: day ? 'group.day' : 'group.month' },
     ],
+    // A chart is by month, unless the question says by what.
+    [['chart'], () => ({ tag: has('group per by') ? 'soft' : 'group.month' })],
     [['last past'], () => ({ tag: 'rank.newest' })],
     [['next'], () => ({ tag: 'rank.next' })],
     [['since'], (_, { after }) => (!after || is(after, 'days')) && { tag: 'soft' }],
     [['this'], () => ({ tag: 'soft' })],
     [['or', 'not'], (_, __, { after }) => !after && { tag: 'soft' }],
     [['yesNo'], (_, { before }) => before && { tag: 'soft' }],
-
+    [['from', 'unknown', 'unknown?', 'unknown?'], (_, ...words) => isSender(words[0]) && text(...words)],
     [['about', 'unknown name', 'unknown?', 'unknown?'], (_, ...words) => isSearch && text(...words)],
   ]);
 }
@@ -66,9 +70,20 @@ const withDashes = (clues, { question, tokens }) =>
     return between === '-' || between === '–' ? [{ ...clue, tag: 'to' }, clue] : [clue];
   });
 
+// "What does Moore owe" names a stranger. Read as "more", it would be answered about everybody.
+const withStrangers = (clues, { tokens, language }) =>
+  clues.map((clue, at) => {
+    const [before, after, token] = [clues[at - 1], clues[at + 1], tokens[clue.first]];
+    const isProper = language !== 'de' && /^\p{Lu}\p{Ll}/u.test(token.typed);
+    const isOdd = (token.isCorrected && is(clue, 'rank degree versus')) || (isProper && is(clue, 'rank degree ask of'));
+    const isObject = is(before, 'for from') && (!after || is(after, 'this last month in'));
+    const isSubject = is(before, 'which ask') && /^(owe|pay|buy|spend)$/.test(tokens[clue.first + 1]?.word);
+    return isOdd && clue.first === clue.last && (isObject || isSubject) ? { ...clue, tag: 'unknown' } : clue;
+  });
+
 async function cluesIn(tokens, lexicon, base) {
   const setting = { ...base, tokens, language: lexicon.language };
-  const numbered = withDocuments(withNumbers(cluesOf(lexicon, tokens), setting), setting);
+  const numbered = withDocuments(withNumbers(withStrangers(cluesOf(lexicon, tokens), setting), setting), setting);
   const timed = withPeriods(withThresholds(withDashes(await withDates(numbered, setting), setting), setting), setting);
   return withLooseEnds(timed, setting).map(({ inYear: _inYear, ...clue }) => ({
     ...clue,

@@ -33,6 +33,9 @@ export function isWithinSlips(typed, meant, most) {
   return slipsAt(typed, meant).some(([, a, b]) => isWithinSlips(a, b, most - 1));
 }
 
+// A finger brushes the key beside the one that it means. So "Shell" is no slip of "sell".
+const isBrushed = (typed, at) => [typed[at - 1], typed[at + 1]].some((key) => areNeighbours(key, typed[at]));
+
 // The likeliest slips come first. A short word is corrected less freely, or "rent" would be read as "sent".
 const SHORTEST_FOR = { swapped: 3, undoubled: 3, doubled: 4, dropped: 4, near: 5, added: 5, far: 7 };
 const SLIPS = Object.keys(SHORTEST_FOR);
@@ -41,7 +44,9 @@ const SHORTEST_FOR_TWO_SLIPS = 8;
 function unlikeliness(typed, meant) {
   if (Math.abs(typed.length - meant.length) > 2) return Infinity;
   const [slip] = slipsAt(typed, meant).find(([, a, b]) => a === b) ?? [];
-  const keepsStart = typed[0] === meant[0] || slip === 'swapped' || typed.length > 5;
+  const keepsStart = typed[0] === meant[0] || (slip === 'swapped' && typed.length !== 4) || typed.length > 5;
+  if (slip === 'added' && typed.length === SHORTEST_FOR.added && !isBrushed(typed, commonStart(typed, meant)))
+    return Infinity;
   if (slip) return keepsStart && typed.length >= SHORTEST_FOR[slip] ? SLIPS.indexOf(slip) : Infinity;
   const isClose =
     typed.length >= SHORTEST_FOR_TWO_SLIPS && commonStart(typed, meant) >= 2 && isWithinSlips(typed, meant, 2);

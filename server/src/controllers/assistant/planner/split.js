@@ -59,6 +59,7 @@ function clauses(list) {
       ...lead,
       ...part,
       ...borrowed(['period', 'name']),
+      ...(parts.every((it) => has(it, 'noun.items name.item')) ? borrowed(['noun.revenue verb.sell']) : []),
       ...(has(parts[0], 'per by group') ? [] : borrowed(['per by group unit'])),
     ];
   });

@@ -26,7 +26,9 @@ const ALSO_EXISTENCE = {
   employees: 'verb.work verb.hire',
 };
 
-export const isAdjective = (clues, clue) => is(clues.after(clue, 'is verb.pay and or versus'), 'noun');
+// In "who accepted a quote", the article shows that "accepted" is the verb.
+export const isAdjective = (clues, clue) =>
+  is(clues.after(clue, 'is verb.pay and or versus'), 'noun') && clues.after(clue).first <= clue.last + 1;
 
 function add(plan, subject, name, isNegated) {
   const opposite = isNegated ? subject.means[`!${name}`] : undefined;

@@ -33,8 +33,12 @@ function byTax(clues, side) {
 }
 
 function byLines(clues, side) {
+  const spendsOn = clues.has('verb.spend noun.expenses') && is(clues.list.at(-1), 'on');
   const asksWhat =
-    clues.has('which') && clues.has('verb.sell verb.buy') && !hasHead(clues) && !clues.has('ask.sum unit');
+    clues.has('which') &&
+    (clues.has('verb.sell verb.buy') || spendsOn) &&
+    !hasHead(clues) &&
+    !clues.has('ask.sum unit');
   const ranksItems =
     clues.has('noun.items') && clues.has('rank.best rank.worst') && !clues.has('noun.stock of is.inStock');
   const tradesItems = clues.has(`${ITEM} of.qty`) && clues.has(TRADE);
@@ -45,13 +49,19 @@ function byLines(clues, side) {
     (clues.has('name.item') && is(clues.list.at(-1), 'for'));
   clues.takeAll(TRADE);
   if (isCatalogue) return null;
+  if (clues.has('name.item') && asksOneRecord(clues) && !clues.has('unit group per'))
+    return { subject: BY_SIDE.invoices[side], anchor: verb };
   return { subject: BY_SIDE.lines[side], anchor: verb, groupBy: asksWhat && !clues.has(ITEM) ? 'item' : undefined };
 }
 
 function byRecordNoun(clues, side) {
-  const noun = recordNounOf(clues);
+  const noun = clues.find('noun.writeOffs') ?? recordNounOf(clues);
   if (!noun) return null;
   clues.use(noun);
+  if (is(noun, 'noun.writeOffs') && !clues.has('ask.count')) clues.take('noun.invoices');
+  // A transfer that involves somebody else is a payment.
+  if (is(noun, 'noun.transfers') && clues.has('verb.collect verb.get name.client noun.clients noun.suppliers'))
+    return { subject: BY_SIDE.payments[side], states: ['bank'], anchor: noun };
   if (clues.has('soft.orFigure') && !clues.has('rank ask.average ask.count is threshold')) {
     clues.takeAll(TRADE);
     return { subject: BY_SIDE.earned[side], anchor: noun };
@@ -60,7 +70,7 @@ function byRecordNoun(clues, side) {
   const pay = clues.find('verb.pay verb.collect');
   const asksCash = pay && clues.has('ask.sum') && clues.precedes(pay, noun) && clues.after(pay) !== noun;
   if (name === 'invoices' && asksCash && !clues.negationOf(pay)) return byVerb(clues, side);
-  if (name === 'payments' && clues.has(OWING)) return { subject: BY_SIDE.invoices[side], anchor: noun };
+  if (name === 'payments' && clues.has(`${OWING} upcoming`)) return { subject: BY_SIDE.invoices[side], anchor: noun };
   if (
     name === 'payments' &&
     clues.has('ask.sum') &&
@@ -89,6 +99,8 @@ function byFigureNoun(clues) {
   const noun = clues.take(FIGURE_NOUNS);
   if (!noun) return null;
   const cash = is(noun, 'noun.revenue noun.expenses') && clues.find('verb.collect verb.pay');
+  // How much of March's sales has been paid is not what was collected in March.
+  if (cash && clues.has('soft.passive') && clues.earlier(cash, 'period')) return nameOf(noun);
   if (cash && !clues.negationOf(cash)) {
     return figureOrRecords(clues, BY_SIDE.cash[Number(is(noun, 'noun.expenses'))], clues.use(cash));
   }
@@ -153,7 +165,8 @@ function byState(clues, side) {
 function byMeasure(clues, side) {
   if (clues.has('of.daysToPay'))
     return (clues.take('noun.invoices'), clues.takeAll('verb.pay verb.get'), BY_SIDE.invoices[side]);
-  if (clues.has('of.winRate')) return (clues.take('noun.proposals'), 'proposals');
+  if (clues.has('of.winRate'))
+    return clues.take('noun.inquiries') ? 'inquiries' : (clues.take('noun.proposals'), 'proposals');
   if (clues.has('group.age'))
     return (
       clues.takeAll('noun.invoices noun.clients noun.suppliers'),

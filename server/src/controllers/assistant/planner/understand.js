@@ -1,5 +1,7 @@
+import { fold } from '#domain/text.js';
+import { nameFinder } from '../query/directories.js';
 import { is } from './clues.js';
-import { leansOnEarlier, merged, pointsAtOne } from './followUp.js';
+import { asksNewOfSeveral, leansOnEarlier, merged, pointsAtOne } from './followUp.js';
 import { intentOf } from './intents.js';
 import { readQuestion, settingOf } from './read.js';
 import { plansOf } from './split.js';
@@ -47,11 +49,27 @@ function withSettledNames(clues, setting, depth = 0) {
 // A bare name, typed after a choice was offered, answers it.
 const answersChoice = (earlier, clues) => earlier.isChoice && clues.length === 1 && is(clues[0], 'name');
 
-// What a question asks for. `earlier` is the context that the last answer left: { clues; isChoice, document }.
+// The one client that the last answer named, looked up afresh as the role may have changed.
+async function partyNamed(ctx, { id, name }) {
+  const matches = (await nameFinder(ctx).named([fold(name)])).filter((match) => match.id === id);
+  return matches.length > 0 && { tag: 'name', matches, typed: name };
+}
+
+// What a question asks for. `earlier` is the context that the last answer left: { clues; isChoice, document, party }.
 export async function understand(ctx, { question, chosenIds = [] }, earlier) {
   const setting = { ...settingOf(ctx), chosenIds };
   const earlierPeriod = earlier?.clues.find((clue) => is(clue, 'period'))?.value;
+  const party = earlier?.party && (await partyNamed(ctx, earlier.party));
   const meanings = (await readQuestion(ctx, question, earlierPeriod)).map((clues) => {
+    const they = clues.find((clue) => is(clue, 'they'));
+    if (they && earlier && leansOnEarlier(clues)) {
+      if (party)
+        return withSettledNames(
+          clues.map((clue) => (clue === they ? { ...they, ...party } : clue)),
+          setting,
+        );
+      if (asksNewOfSeveral(earlier.clues, clues)) return { intent: 'unclear', leftover: [they], clues };
+    }
     if (earlier?.document && pointsAtOne(clues)) return withSettledNames([earlier.document, ...clues], setting);
     const isFollowUp = earlier?.clues.length > 0 && !clues.some((clue) => is(clue, 'do attention help document'));
     if (isFollowUp && (leansOnEarlier(clues) || answersChoice(earlier, clues))) {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { formatDate, todayIn } from '#domain/dates.js';
 import { listWith } from './lists.js';
-import { clientRefs, day, details, instant, lookUp, money, state, statesOf } from './parts.js';
+import { clientRefs, day, details, instant, lookUp, money, percent, state, statesOf } from './parts.js';
 
 const EXCERPT_LENGTH = 160;
 const excerpt = (column) => sql`substr(${column}, 1, ${sql.lit(EXCERPT_LENGTH)})`.as('excerpt');
@@ -38,14 +38,30 @@ const partiesOf = (kind, area, credit) => ({
   seeAll: listWith('/clients', { all: { view: `${kind}s` } }),
 });
 
+const SOURCES = { byPhone: 'phone', byEmail: 'email', byReferral: 'referral', byForm: 'form', byPortal: 'portal' };
+const sourceName = (ctx, source) =>
+  ctx.t(
+    `assistant:${source === 'staff' ? 'other' : `state.${Object.keys(SOURCES).find((it) => SOURCES[it] === source)}`}`,
+  );
+
 const inquiries = {
   areas: ['crm'],
   from: (ctx) => ctx.db.selectFrom('inquiries'),
+  usual: sql`coalesce(outcome, '') <> 'spam'`,
+  measures: {
+    winRate: percent(sql`case when outcome = 'won' then 100 else 0 end`, { averaged: true, state: 'wonOrLost' }),
+  },
+  unmeasured: true,
   dates: { received: instant('createdAt') },
   who: null,
   states: {
     ...statesOf('status', ['new', 'handled']),
-    ...statesOf('outcome', ['won', 'lost', 'spam']),
+    ...statesOf('outcome', ['won', 'lost']),
+    ...statesOf('outcome', ['spam'], { alone: true }),
+    wonOrLost: state(sql`outcome in ('won', 'lost')`),
+    ...Object.fromEntries(
+      Object.entries(SOURCES).map(([name, source]) => [name, state(sql`source = ${source}`, { family: 'source' })]),
+    ),
     assigned: state(sql`"assigneeId" is not null`),
     mine: state((ctx) => sql`"assigneeId" = ${ctx.user.id}`),
   },
@@ -59,7 +75,10 @@ const inquiries = {
     done: 'handled',
   },
   refs: { ...clientRefs('clientId'), user: 'assigneeId' },
-  groups: { status: { column: 'status', label: (ctx, status) => ctx.t(`assistant:state.${status}`) } },
+  groups: {
+    status: { column: 'status', label: (ctx, status) => ctx.t(`assistant:state.${status}`) },
+    source: { column: 'source', label: sourceName },
+  },
   searchable: true,
   row: {
     columns: [
@@ -90,6 +109,7 @@ const interactions = {
     promise: state(sql`"promiseStatus" = 'open'`),
     brokenPromise: state(sql`"promiseStatus" = 'broken'`),
   },
+  means: { byPhone: 'call', byEmail: 'email' },
   refs: { ...clientRefs('clientId'), user: 'byUserId' },
   groups: { type: { column: 'type', label: (ctx, type) => ctx.t(`assistant:state.${type}`) } },
   searchable: true,

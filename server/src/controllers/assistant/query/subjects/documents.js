@@ -86,6 +86,7 @@ const invoicesOf = (type, area) =>
     means: {
       ...{ open: 'unpaid', pending: 'unpaid', due: 'unpaid', active: 'unpaid', '!paid': 'unpaid' },
       ...{ expired: 'overdue', closed: 'paid', done: 'paid', '!overdue': 'notDue', '!due': 'notDue', '!sent': 'draft' },
+      '!paidOnTime': 'paidLate',
     },
     listed: ['unpaid', 'overdue', 'paid', 'partiallyPaid', 'sent'],
   });

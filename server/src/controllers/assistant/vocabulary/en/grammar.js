@@ -59,5 +59,6 @@ export const grammar = {
   // Known words that the planner cannot honour. Listing them keeps them from being corrected into others.
   beyond: `why, forecast, predict, prediction, projected, projection, should, margin(s), markup, median, percent, percentage, %, ratio, budget, target, goal, rent, wage(s), salar(y/ies), payroll,
     loan(s), interest, discount(s), fee(s), commission(s), weather, second, third, 2 nd, 3 rd, as {of|at}, at the end of, end of, after tax, recurring, repeat,  lease, rest, loss, tips, fuel, meals,
-    weekend(s), holiday(s), sick, leave, likely, risk, churn, region(s), countr(y/ies), cit(y/ies), shipping, shipped, delivered, disputed, duplicate(s), reminder(s), minus, balance sheet, gross {profit|margin}`,
+    weekend(s), holiday(s), sick, leave, likely, risk, churn, region(s), countr(y/ies), cit(y/ies), shipping, shipped, delivered, disputed, duplicate(s), reminder(s), minus, balance sheet, gross {profit|margin},
+    {buy|bought|ordered} both, enough {money|cash}`,
 };

@@ -1,4 +1,5 @@
 const PARTY = '{client|customer}';
+const INQUIRY = '{inquir(y/ies)|enquir(y/ies)|lead(s)}';
 
 // What can be asked about, the states that it can be in, and what can be measured.
 export const things = {
@@ -33,15 +34,20 @@ export const things = {
   'noun.clients soft': '{client|customer|company}() {called|named}',
   'noun.clients verb.owe': '[trade] debtor(s)',
   'noun.clients verb.spend': 'spender(s)',
+  'noun.clients is.inactive': `lost ${PARTY}(s)`,
   'noun.suppliers': 'supplier(s), vendor(s), provider(s), subcontractor(s)',
   'noun.suppliers verb.owe': '[trade] creditor(s)',
   'noun.items':
     'item(s), sku(s), article(s), {product|products} {and|or|&} {service|services}, catalog, catalogue,  price list',
+  'soft.distinct noun.items': '{different|distinct|unique} items',
+  'soft.distinct noun.items is.product': '{different|distinct|unique} products',
   'noun.items is.product': 'product(s), goods, merchandise, physical product(s)',
   'noun.items is.service': 'service(s)',
   'noun.stock': 'stock(s), stk, inventory, {stock|inventory} {level|count|status|position}(s)',
   'noun.warehouses': 'warehouse(s), location(s), depot(s), store room(s), storeroom(s)',
   'noun.inquiries': 'inquir(y/ies), enquir(y/ies), lead(s), request(s), prospect(s), queries',
+  'noun.inquiries is.byPhone': `{phone|telephone} ${INQUIRY}`,
+  'noun.inquiries is.byEmail': `{email|e mail|emailed} ${INQUIRY}`,
   'noun.interactions':
     'interaction(s), conversation(s), communication(s), touchpoint(s), {interaction|contact|activity} {log|history}, activities',
   'noun.interactions is.call': '[phone|sales] call(s), called, phoned, rang',
@@ -77,7 +83,7 @@ export const things = {
     '[account|accounts] payables, {account|accounts|total|amount} payable, ap, a p, {our|my} [total] debt(s), liabilities',
   'is.unpaid group.age':
     '[debtor|debtors|invoice] {aging|ageing} [report|summary|breakdown|analysis|buckets], aged [analysis], by age',
-  'is.overdue': `[go|goes|going|gone|went|turned] overdue, over due, late, far behind, {past|passed|beyond|after} [the|their|its] due [date|dates], pastdue, [in] arrears, delinquent, delayed,
+  'is.overdue': `[go|goes|going|gone|went|turned] overdue, over due, late, far behind, {past|passed|beyond|after} [the|their|its] due [date|dates], pastdue, [in] arrears, delinquent, delayed, missed,
     behind [on|with|in] [their] [payment|payments|paying], late {paying|to pay|in paying|with payment|with payments|on payment|on payments},
     {need|needs|should|have|must} [i|we] [to|be] {chase|chasing|chased|remind} [up] [for payment|for money], to chase, missed [the|their] due date`,
   'is.due': `due, due date(s), {fall|falls|falling|fell|come|comes|coming|become|becomes|became} due, due {for payment|to be paid},
@@ -97,6 +103,7 @@ export const things = {
   'is.accepted': 'accepted, accept, approved, approve, signed, agreed, confirmed, said yes [to]',
   'is.declined': 'declined, decline, rejected, reject, refused, {turned|turn} down, denied, said no [to]',
   'is.won': 'won, win',
+  'is.spam': 'spam, junk',
   'is.lost': 'lost, lose',
   'is.expired': 'expired, lapsed, {ran|run} out of time, past [the|their] {expiry|expiration} [date], out of date',
   'is.expiring':
@@ -113,7 +120,7 @@ export const things = {
   'is.pending': `pending, waiting, awaiting, undecided, on hold, {waiting|awaiting|pending} [for|on] [a|an|the|their|our|my]
     [client|customer|client s|customer s] {answer|reply|response|decision|approval|acceptance|signature}, out for {signature|approval}, waiting to hear [back] [on|about],
     {waiting|awaiting} [for|on] [the] {client|customer}, waiting to be {accepted|approved|signed}`,
-  'not is.handled': `waiting {on|for} {us|me}, unhandled, unanswered, unread, unprocessed, {need|needs|needing|require} [a|an] {reply|response|answer|handling|answering},
+  'not is.handled': `waiting {on|for} {us|me}, unhandled, unanswered, {nobody|no one} [has] {answered|handled|replied to}, unread, unprocessed, {need|needs|needing|require} [a|an] {reply|response|answer|handling|answering},
     {need|have|waiting|yet} to [be] {answer|answered|handle|handled|reply to|respond to}, {no|without} [a|an] {reply|response|answer}`,
   'is.handled': '{handled|answered|replied|responded|processed} [to], dealt with, handle, {hear|heard} back [on|about]',
   'is.closed': 'closed, close',
@@ -125,6 +132,13 @@ export const things = {
   'is.failed': 'failed, bounced, unsuccessful, fail',
   'is.cash': '{in|by|with|via|as} cash',
   'is.bank': '{by|via|through|with} {bank|bank transfer|bank transfers|transfer|wire}',
+  'verb.pay is.cash': '{pay|pays|paid} [us|me] cash',
+  'is.stripe': '[by|via|with] [credit|debit] card(s)',
+  'is.byPhone': '{by|via|on the|over the} {phone|telephone}',
+  'is.byEmail': '{by|via} {email|e mail}',
+  'is.byReferral': 'referral(s), referred, word of mouth',
+  'is.byForm': 'website, web [site|form], {contact|public|online} form',
+  'is.byPortal': '[client] portal',
   'is.bankDebit': '{bank|direct} debit(s)',
   'is.lowStock': `low, finishing, low stk, {low|short} {on|in|of} {stock|inventory}, low {stock|inventory} [level|levels|alert|alerts|warning], {running|run|runs|getting} {low|short} [on|of] [stock],
     {running|about to run|nearly|almost} out [of] [stock], [need|needs|have|due] to [be] {reorder|reordered|re order|restock|restocked|order|ordered|replenish} [more of],
@@ -159,7 +173,8 @@ export const things = {
   'of.price':
     '[selling|sale|sales|unit|list|retail] price(s), priced, pricing, [hourly|day] rate, {charge|sell} for, sells for, {cost|costs} to buy from us',
   'of.cost soft.orPrice': 'cost',
-  'of.cost': '{unit|purchase|buying|our|my} cost, {cost|purchase|buying} price(s), {cost|costs} {us|me}',
+  'of.cost':
+    '{unit|purchase|buying|our|my} cost, {cost|purchase|buying} price(s), {cost|costs} {us|me}, do {we|i} pay for',
   'of.worth': 'worth, value, valuation, valued, tied up',
   'of.balance': '[account|remaining] balance(s), bal, remaining, remains, remain, left [over|to go]',
   'of.credit': '[unused|unallocated|unapplied|available|store] credit [balance|balances], in credit, overpaid',
@@ -177,5 +192,10 @@ export const things = {
   'field.phone': '{phone|telephone|mobile|cell|contact} [number], tel',
   'field.email': '{email|e mail|mail} address, contact email',
   'field.address': '[postal|billing|street] address',
-  'field.contact': 'contact {details|info|information|person}, {how|where} {do|can} {i|we} {reach|contact}',
+  'field.taxNumber': '{tax|vat} {number|id}',
+  'field.terms': '[payment] terms',
+  'field.owner': '{looks|looking} after, account {manager|owner}, responsible for, in charge of',
+  'field.people': 'contact {person|people|persons}, {contact|contacts} at',
+  'field.added': `{become|became|been} [a|our] ${PARTY}, ${PARTY} since`,
+  'field.contact': 'contact {details|info|information}, {how|where} {do|can} {i|we} {reach|contact}',
 };

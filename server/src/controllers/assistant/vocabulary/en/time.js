@@ -47,9 +47,12 @@ export const time = {
   within: 'within',
   between: 'between',
   'yearBefore.period':
-    '[the] same {period|time} [of|in] {last year|a year ago|the year before}, this {time|point} last year, the {year|yr} before',
+    '[the] same {period|time} [of|in] {last year|a year ago|the year before}, this {time|point} last year, the {year|yr} before, {last|prior|previous} ytd',
   'yearBefore.month': '[the] {same|this} month [of] {last year|a year ago}',
   'yearBefore.quarter': '[the] {same|this} quarter [of] {last year|a year ago}',
+  ...Object.fromEntries(
+    ['day', 'week', 'month', 'quarter'].map((unit) => [`unitBefore.${unit}`, `the ${unit} before [that]`]),
+  ),
   'versus yearBefore.period': 'yoy, year {on|over} year',
   ordinal: 'st, nd, rd, th',
   weekday: 'monday, tuesday, wednesday, thursday, friday, saturday, sunday',

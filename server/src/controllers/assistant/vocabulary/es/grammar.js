@@ -43,9 +43,9 @@ export const grammar = {
   'unit.year': 'año(s), ejercicio',
   ...Object.fromEntries(
     Object.entries({ week: 'semana', month: 'mes', quarter: 'trimestre', year: 'año' }).flatMap(([unit, word]) => [
-      [`this unit.${unit}`, `{este|esta} ${word}, ${word} {actual|en curso}`],
-      [`last unit.${unit}`, `${word} {pasado|pasada|anterior}`],
-      [`next unit.${unit}`, `${word} {que viene|proximo|proxima|siguiente}`],
+      [`this unit.${unit}`, `{este|esta} ${word}, ${word} {actual|en curso}, del ${word} [actual|en curso]`],
+      [`last unit.${unit}`, `[del] ${word} {pasado|pasada|anterior}`],
+      [`next unit.${unit}`, `[del] ${word} {que viene|proximo|proxima|siguiente}`],
       [`this unit.${unit} soFar`, `lo que va {de|del} ${word}`],
     ]),
   ),

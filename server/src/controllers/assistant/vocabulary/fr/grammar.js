@@ -45,9 +45,9 @@ export const grammar = {
   ...Object.fromEntries(
     Object.entries({ week: 'semaine', month: 'mois', quarter: 'trimestre', year: '{annee|an}' }).flatMap(
       ([unit, word]) => [
-        [`this unit.${unit}`, `{ce|cette} ${word} [ci], ${word} en cours`],
-        [`last unit.${unit}`, `${word} {dernier|derniere|passe|passee|precedent|precedente}`],
-        [`next unit.${unit}`, `${word} {prochain|prochaine}`],
+        [`this unit.${unit}`, `{ce|cette} ${word} [ci], [du] ${word} en cours, du ${word}`],
+        [`last unit.${unit}`, `[du] ${word} {dernier|derniere|passe|passee|precedent|precedente}`],
+        [`next unit.${unit}`, `[du] ${word} {prochain|prochaine}`],
         [`this unit.${unit} soFar`, `depuis le debut {de l|de la|du} ${word}`],
       ],
     ),
