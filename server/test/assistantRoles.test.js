@@ -10,18 +10,27 @@ import { newOwner, newStaff } from './support/caller.js';
 import { scratchDatabase } from './support/databases.js';
 import { calls, says, startModel } from './support/model.js';
 
-// The stand-in tries for every subject in turn, whatever it was offered.
+// The roles ask side by side, so that their writes share commits. Each ends its questions with its own number of
+// exclamation marks, which the planner passes over and which tell whose request the model got.
+const marksOf = ({ messages }) => /!*$/.exec(messages.findLast(({ role }) => role === 'user').content)[0];
+const sentFor = new Map([['', []]]);
+
+// For each role, the stand-in tries for every subject in turn, whatever it was offered.
 const model = await startModel();
 const subjects = Object.keys(SUBJECTS);
-let turn = 0;
-const probe = () => ['query', { subject: subjects[turn++ % subjects.length] }];
-model.reply = (results) =>
-  results.length ? says('Done.') : calls(probe(), probe(), probe(), ['client_brief', { client: 'Blue Heron' }]);
+const turns = {};
+model.reply = (results) => {
+  const request = model.requests.pop();
+  const marks = marksOf(request);
+  sentFor.get(marks).push(request);
+  const probe = () => ['query', { subject: subjects[(turns[marks] = (turns[marks] ?? -1) + 1) % subjects.length] }];
+  return results.length ? says('Done.') : calls(probe(), probe(), probe(), ['client_brief', { client: 'Blue Heron' }]);
+};
 
 const database = await scratchDatabase();
 const demo = await openDemo({ ...database.env, ASSISTANT_MODEL_URL: model.url });
 after(() => demo.close().then(database.drop));
-const { Owner: owner, ...demoStaff } = demo.users;
+const { Owner: owner, Client: _portalUser, ...demoStaff } = demo.users;
 const facts = await loadFacts(owner);
 const sets = await questionSets(facts);
 const questions = Object.values(sets).flatMap((set) => set.map(([question]) => question));
@@ -74,10 +83,15 @@ async function assertNoLeak(caller) {
   const secrets = [...new Set(DATA_AREAS.flatMap(knownThrough))].filter(
     (secret) => secret.length > 5 && !known.includes(secret),
   );
+  const [marks, sent] = ['!'.repeat(sentFor.size), []];
+  sentFor.set(marks, sent);
   for (const [at, question] of questions.entries()) {
-    model.requests.length = 0;
-    const answer = await askAfresh(caller, question);
-    const said = JSON.stringify([answer, model.requests]);
+    const answer = await askAfresh(
+      caller,
+      [question].flat().map((text) => `${text} ${marks}`),
+    );
+    assert.ok(answer.kind !== 'model' || sent.length > 0);
+    const said = JSON.stringify([answer, sent.splice(0)]);
     const typed = `${[question].flat().join(' ')} Blue Heron`.toLowerCase();
     const label = `${question} as ${allowed}`;
     assert.equal(
@@ -104,13 +118,13 @@ test('the questions written with the planner are all answered exactly', () => {
 });
 
 test('no question leaks to any of the demo’s roles, in the answer or in what the model is sent', async () => {
-  for (const caller of Object.values(demoStaff)) {
-    if ((await caller.get('/me')).kind === 'staff') await assertNoLeak(caller);
-  }
+  await Promise.all(Object.values(demoStaff).map(assertNoLeak));
 });
 
 test('nor to a role that may view a single area', async () => {
-  for (const area of DATA_AREAS) await assertNoLeak(await newStaff(owner, { assistant: 'view', [area]: 'view' }));
+  await Promise.all(
+    DATA_AREAS.map((area) => newStaff(owner, { assistant: 'view', [area]: 'view' }).then(assertNoLeak)),
+  );
 });
 
 test('a role that may view nothing gets the answers of an empty workspace', async () => {

@@ -14,6 +14,9 @@ export const pointsAtOne = (list) => has(list, 'soft.it') && !has(list, 'noun na
 const picksAmong = (list) =>
   has(list, 'soft.among') && has(list, 'is rank verb.pay') && !has(list, 'noun name who unit');
 
+const isRegrouping = ([link, ...rest]) =>
+  is(link, 'per by') && rest.length > 0 && rest.every((clue) => clue.first === rest[0].first);
+
 // "They" may be the several clients of the last answer. Only what picked them out can be asked again.
 export function asksNewOfSeveral(earlier, followUp) {
   const isNew = (clue) => is(clue, 'noun verb') && !has(earlier, clue.tag);
@@ -21,10 +24,12 @@ export function asksNewOfSeveral(earlier, followUp) {
 }
 
 // A question leans on the last one only when it says so, or cannot stand alone.
-export function leansOnEarlier(list) {
+export function leansOnEarlier(list, earlier = []) {
+  const countsItem = has(earlier, 'name.item') && has(list, 'ask.count') && !has(list, 'noun name who');
   const countsSome = has(list, 'ask.count') && has(list, 'is') && !has(list, 'noun name verb');
   const refersBack =
     countsSome ||
+    countsItem ||
     picksAmong(list) ||
     (is(list.at(-1), 'that') && has(list, 'ask')) ||
     has(list, 'those') ||
@@ -38,7 +43,8 @@ export function leansOnEarlier(list) {
         ),
         'noun',
       ));
-  const isNarrowing = is(list[0], 'only except') || (is(list.at(-1), 'only') && !has(list, 'noun verb'));
+  const isNarrowing =
+    is(list[0], 'only except') || isRegrouping(list) || (is(list.at(-1), 'only') && !has(list, 'noun verb'));
   const isWhole = has(list, 'ask who which') && has(list, 'noun verb');
   const isFragment =
     list.length > 0 &&
@@ -56,7 +62,7 @@ export function leansOnEarlier(list) {
 export function merged(earlier, followUp) {
   const fresh = without(followUp, 'follow only those they').filter((clue, at) => at > 0 || !is(clue, 'and'));
   const narrows = has(followUp, 'only those except') || picksAmong(followUp);
-  const isGrouping = has(fresh, 'per by') && !has(without(fresh, PARTIES), 'noun');
+  const isGrouping = isRegrouping(fresh) || (has(fresh, 'per by') && !has(without(fresh, PARTIES), 'noun'));
   let kept = earlier;
   for (const slot of SLOTS)
     if (has(fresh, slot) && !(slot.includes('versus') && has(fresh, 'versus'))) kept = without(kept, slot);

@@ -13,6 +13,12 @@ const ALSO = {
   cost: ['total'],
 };
 
+function otherNames(clue, { subject }) {
+  if (subject === 'items' && is(clue, 'of.hours')) return ['price'];
+  // What sales came to is neither their cost nor the price of one.
+  return subject === 'sold' && is(clue, 'of.cost of.price') ? [] : (ALSO[nameOf(clue)] ?? []);
+}
+
 function stockMeasure(clues, plan) {
   const isAboutOne = clues.has('name.item');
   if (plan.isStock && clues.take('of.cost')) return 'value';
@@ -32,7 +38,7 @@ export function readMeasure(clues, plan, subject) {
   if (cost && clues.earlier(cost, 'name.item noun.items') && !is(clues.before(cost), 'by'))
     plan.measure = clues.use(cost) && 'price';
   for (const clue of clues.all('of')) {
-    const name = [nameOf(clue), ...(ALSO[nameOf(clue)] ?? [])].find((it) => it in subject.measures);
+    const name = [nameOf(clue), ...otherNames(clue, plan)].find((it) => it in subject.measures);
     if (!name || (isStock && is(clue, 'of.worth')) || (plan.measure ?? name) !== name) continue;
     plan.measure = name;
     clues.use(clue);

@@ -56,6 +56,8 @@ export function readStates(clues, plan, subject) {
   for (const clue of clues.all('is verb')) {
     const name = is(clue, 'verb') ? STATE_OF_VERB[nameOf(clue)] : nameOf(clue);
     const isNew = name === 'new' && is(clues.after(clue), 'noun') && clues.after(clue) === plan.anchor;
+    // "Nothing overdue?" asks whether, and not for the opposite.
+    if (!plan.without && is(clues.list[0], 'no') && clues.negationOf(clue) === clues.list[0]) continue;
     if (isExistence(clues, plan, clue) || (isNew && clues.has('period days') && !clues.negationOf(clue))) {
       clues.use(clue);
     } else if (name && add(plan, subject, name, Boolean(clues.negationOf(clue)) && !plan.without)) {

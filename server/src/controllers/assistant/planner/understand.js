@@ -72,7 +72,7 @@ export async function understand(ctx, { question, chosenIds = [] }, earlier) {
     }
     if (earlier?.document && pointsAtOne(clues)) return withSettledNames([earlier.document, ...clues], setting);
     const isFollowUp = earlier?.clues.length > 0 && !clues.some((clue) => is(clue, 'do attention help document'));
-    if (isFollowUp && (leansOnEarlier(clues) || answersChoice(earlier, clues))) {
+    if (isFollowUp && (leansOnEarlier(clues, earlier.clues) || answersChoice(earlier, clues))) {
       return { ...withSettledNames(merged(earlier.clues, clues), setting), isFollowUp };
     }
     // With nothing before it, "they" stands for nobody.

@@ -19,6 +19,7 @@ export const actions = {
   'we verb.owe is.due': `[do|will] ${WE} ${STILL} {have|need|have got} to pay [out], {must|should} ${WE} pay, ${WE} {must|should} pay`,
   'verb.owe is.due side.usuallyPurchases': '[left] to pay [out]',
   'verb.pay': `pay, pays, paid, paying, payed, settle, settled, cleared, `,
+  'no verb.pay': '{haven t|havent|hasn t|hasnt|not} paid [us|me] anything',
   'verb.pay soft.fully': '{fully|completely} paid [up], paid {in full|up|off}, up to date, settled up',
   'verb.pay us': `{given|gave} {us|me}, {were|was|are|am} ${WE} paid, {have|has} ${WE} been paid, ${WE} {were|was|have been|ve been} paid,
     ${WE} [have] {get|got|gotten} paid`,
@@ -82,6 +83,7 @@ export const actions = {
   'rank.least': 'least, fewest',
   'rank.biggest':
     'biggest, largest, highest, greatest, maximum, max, most valuable, highest {value|valued}, [single] largest, single biggest, heaviest, largest value',
+  'rank.biggest of.worth noun.stock': 'most valuable {stock|inventory}',
   'rank.smallest': 'smallest, lowest, minimum, min, tiniest, least valuable, lowest value',
   'rank.best': 'best, top, {number|no|#} {one|1}, leading, strongest, main, most important, {best|top} performing',
   'rank.best noun.clients': 'key {client|customer}(s)',
@@ -156,6 +158,9 @@ export const openers = {
   'which tense.past soft.among': 'which {was|did}',
   'which tense.past soft.among soft.plural': 'which were',
   'ask.sum noun.refunds': 'refund {total|amount}',
+  'noun.refunds': 'refund {for|to}',
+  // "Are all invoices paid?" is answered by those that are not.
+  not: '{are|is|have|has} {all|everything}',
   'field.email': 'email {for|of}',
   versus: '{change|increase|decrease} in',
   yesNo: 'has, have, is, are, does',
