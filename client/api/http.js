@@ -43,7 +43,7 @@ async function renewTokens() {
 }
 
 let renewal = null;
-export const refreshTokens = () => (renewal ??= renewTokens().finally(() => (renewal = null)));
+const refreshTokens = () => (renewal ??= renewTokens().finally(() => (renewal = null)));
 
 export async function respond(config) {
   const usedTokens = tokens.get();

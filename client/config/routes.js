@@ -1,4 +1,4 @@
-export const PORTAL_HOME = '/my-invoices';
+const PORTAL_HOME = '/my-invoices';
 
 export function homePathOf(me) {
   if (!me) return '/sign-in';

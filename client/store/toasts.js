@@ -7,8 +7,7 @@ let lastId = 0;
 
 export const useToasts = create(() => ({ toasts: [] }));
 
-export const dismissToast = (id) =>
-  useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((it) => it.id !== id) }));
+const dismissToast = (id) => useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((it) => it.id !== id) }));
 
 export function toast(message, tone = 'good') {
   const id = ++lastId;

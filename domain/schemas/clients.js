@@ -5,7 +5,7 @@ import { choice, email, flag, id, integer, list, longText, object, optionalChoic
 export const CLIENT_KINDS = ['customer', 'supplier', 'both'];
 export const CLIENT_ORDERS = ['name', 'balance', 'lastContact'];
 
-export const contactSchema = object({
+const contactSchema = object({
   name: text().required(),
   jobTitle: text(),
   email: email(),

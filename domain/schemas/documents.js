@@ -19,7 +19,7 @@ import {
 const quantity = () => rule(decimal(-LIMITS.quantity, LIMITS.quantity), 'notZero', (qty) => qty !== 0).required();
 const linesOf = (line) => list(line, LIMITS.documentLines).min(1, 'needsLine');
 
-export const lineSchema = object({
+const lineSchema = object({
   itemId: id(),
   description: text(LIMITS.description),
   qty: quantity(),

@@ -5,7 +5,7 @@ export const PASSWORD = 'correct horse battery';
 export const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 
 // get, post, patch, put and delete answer the body, and throw when the server refuses.
-export function apiOf(server, accessToken) {
+function apiOf(server, accessToken) {
   const call = (method) => async (path, body) => {
     const isJson = body && !(body instanceof FormData);
     const response = await fetch(`${server.url}/api${path}`, {

@@ -6,7 +6,7 @@ const nameOf = (draftKey) => `draft:${draftKey}`;
 
 export const readDraft = (draftKey) => (draftKey ? accountStorage.get(nameOf(draftKey)) : undefined);
 
-export const forgetDraft = (draftKey) => accountStorage.remove(nameOf(draftKey));
+const forgetDraft = (draftKey) => accountStorage.remove(nameOf(draftKey));
 
 // Keeps `values` on the device while they differ from `base`. Answers a function that drops what is kept.
 export function useDraft(draftKey, values, base, isDirty) {

@@ -1,7 +1,7 @@
 import { openLink } from '@/platform/links';
 import { useCan, useOnline } from '@/store';
 
-export const LINK_TO = {
+const LINK_TO = {
   call: ({ phone }) => `tel:${phone.replace(/\(0\)/, '').replace(/[^\d+*#,]/g, '')}`,
   // An address may hold "?" or "&", which would otherwise add recipients or text to the mail.
   email: ({ email }) => `mailto:${encodeURIComponent(email).replace('%40', '@')}`,

@@ -15,7 +15,7 @@ export const byHand = (options, method = 'bank') => ({
   note: '',
 });
 
-export function AccountField() {
+function AccountField() {
   const { t } = useTranslation('payments');
   const bankAccounts = usePaymentOptions().data?.bankAccounts;
   if (!bankAccounts?.length) return null;

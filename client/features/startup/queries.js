@@ -11,7 +11,7 @@ export { useCurrentMe } from '@/api/session';
 export { useLiveUpdates } from '@/api/socket';
 
 const SETTINGS = 'settings';
-export const CHECKS_TIMEOUT = 4000;
+const CHECKS_TIMEOUT = 4000;
 
 export async function fetchSettings() {
   const settings = await request({ url: '/settings', anonymous: true, timeout: CHECKS_TIMEOUT });

@@ -5,7 +5,7 @@ import { hideSplash, holdSplash } from '@/platform/page';
 import { useStartup } from '@/store/startup';
 import { recheckSettings, runStartupChecks, watchConnection } from './queries';
 
-export const FIRST_PAGE_TIMEOUT = 4000;
+const FIRST_PAGE_TIMEOUT = 4000;
 // Lets a redirect settle, and the page it leads to ask for its data.
 const SETTLING = 30;
 const FIRST_LOADS = { predicate: ({ state, queryKey }) => state.data === undefined && queryKey[0] !== 'session' };

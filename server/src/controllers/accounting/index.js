@@ -1,8 +1,8 @@
 export { changeDocument } from './documents/change.js';
-export { createDocument, deleteDocument, insertDraft, updateDocument } from './documents/drafts.js';
+export { createDocument, deleteDocument, updateDocument } from './documents/drafts.js';
 export { duplicateDocument } from './documents/duplicate.js';
-export { findDocument, linesOf, presentDocument, viewableTypes, withDerived } from './documents/find.js';
-export { recordEvent, showHistory } from './documents/history.js';
+export { linesOf, presentDocument, viewableTypes, withDerived } from './documents/find.js';
+export { showHistory } from './documents/history.js';
 export { changeNumbering, listNumbering } from './documents/numbering.js';
 export { partiesOf } from './documents/parties.js';
 export { IS_UNPAID, listDocuments, searchDocuments, showDocument, SUMMARY_COLUMNS } from './documents/read.js';
@@ -12,7 +12,6 @@ export { correctDocument, voidDocument } from './documents/void.js';
 export { undoWriteOff, writeOffBalance } from './documents/writeOff.js';
 
 export { dailyTotalsBetween, figuresBetween } from './figures.js';
-export { ageingOf } from './reports/ageing.js';
 export { showReport } from './reports/catalogue.js';
 export { downloadReportCsv, reportCsv } from './reports/csv.js';
 export { cashMovements, listCollections } from './reports/cash.js';
@@ -21,16 +20,13 @@ export { itemSalesByMonth, taxByDay } from './reports/lineTotals.js';
 export { downloadReportPdf } from './reports/pdf.js';
 export { issuedIn, registerOf } from './reports/registers.js';
 export { figureByMonth } from './reports/monthly.js';
-export { itemSalesBetween, salesByClient, salesByItem } from './reports/sales.js';
+export { itemSalesBetween } from './reports/sales.js';
 export { statementOf } from './reports/statement.js';
 export { stockValueOf } from './reports/stockValue.js';
-export { taxReport } from './reports/tax.js';
-
 export { documentPdf, factsOf, showDocumentPdf } from './printing/documentPdf.js';
 export { totalRows } from './printing/figures.js';
 export { formatsIn } from './printing/formats.js';
 export * from './emailing/emailDocument.js';
-export { billingAddressesOf } from './emailing/recipients.js';
 export * from './reminders/byHand.js';
 export { reminderMailHooks } from './reminders/reminderMail.js';
 export { sendDueReminders, workspacesToRemind } from './reminders/schedule.js';

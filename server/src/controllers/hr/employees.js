@@ -8,7 +8,7 @@ export const employeeSearchColumnsOf = ({ name, jobTitle, phone }) => ({
 });
 
 // `top` keeps those who have no manager.
-export function searchEmployees(ctx, { q, id, managerId, top }) {
+function searchEmployees(ctx, { q, id, managerId, top }) {
   const query = filtered(ctx.db.selectFrom('employees'), { 'employees.id': id, 'employees.managerId': managerId });
   return matching(top ? query.where('employees.managerId', 'is', null) : query, q, 'employees.searchText');
 }

@@ -3,8 +3,7 @@ export {
   deleteEmployee,
   employeeSearchColumnsOf,
   listEmployees,
-  searchEmployees,
   showEmployee,
   updateEmployee,
 } from './employees.js';
-export { createShift, deleteShift, listShifts, searchShifts, showShift, updateShift } from './shifts.js';
+export { createShift, deleteShift, listShifts, showShift, updateShift } from './shifts.js';

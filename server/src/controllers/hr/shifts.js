@@ -14,7 +14,7 @@ const during = (query, { since, until }) =>
     .$if(Boolean(until), (it) => it.where('start', '<', until));
 
 // Shifts of which any part falls on the dates `from` to `to`, in the workspace's zone.
-export const searchShifts = (ctx, { employeeId, from, to }) =>
+const searchShifts = (ctx, { employeeId, from, to }) =>
   during(filtered(ctx.db.selectFrom('shifts'), { employeeId }), instantsOf(ctx.workspace.timeZone, { from, to }));
 
 export function listShifts(ctx, input) {

@@ -13,7 +13,7 @@ export const textBlock = (title, text) =>
     <p class="text">${text}</p>
   </section>`;
 
-export const pairList = (rows) =>
+const pairList = (rows) =>
   html`<dl>
     ${rows.map(
       ([label, value, style]) =>

@@ -37,7 +37,7 @@ async function syncPayment(ctx, gateway, checkout) {
 }
 
 // Brings one checkout up to date with its provider. It is safe to run twice at once, and throws the provider's failures.
-export async function syncCheckout(ctx, checkout, { withRefunds = true } = {}) {
+async function syncCheckout(ctx, checkout, { withRefunds = true } = {}) {
   const connection = await connectionTo(ctx, checkout.provider);
   if (connection?.testMode !== checkout.testMode) return;
   const gateway = gatewayOf(ctx, connection);

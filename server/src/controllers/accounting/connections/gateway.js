@@ -7,7 +7,7 @@ const LOCAL_CONNECTION = { provider: 'local', enabled: true, testMode: true, ban
 
 export const providerName = (ctx, provider) => ctx.t(`terms:method.${provider}`);
 
-export async function connectionsOf(ctx) {
+async function connectionsOf(ctx) {
   const saved = await ctx.db.selectFrom('paymentConnections').selectAll().execute();
   return ctx.providers.local ? [...saved, LOCAL_CONNECTION] : saved;
 }

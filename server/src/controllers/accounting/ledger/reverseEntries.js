@@ -4,7 +4,7 @@ import { postEntry } from './postEntry.js';
 const AMOUNTS = ['cash', 'paid', 'credited', 'credit', 'unrecovered'];
 
 // The entries that match and still stand: neither a reversal nor reversed.
-export async function standingEntries(ctx, filters) {
+async function standingEntries(ctx, filters) {
   const entries = await filtered(ctx.db.selectFrom('ledgerEntries').selectAll(), filters).orderBy('id').execute();
   const reversed = new Set(entries.map((entry) => entry.reversesId));
   return entries.filter((entry) => !entry.reversesId && !reversed.has(entry.id));

@@ -5,7 +5,7 @@ import { entriesWhere, sumOver } from '../ledger/sums.js';
 import { giveBack, takeBack } from '../ledger/takeBack.js';
 
 // A provider takes a refund out of the merchant's balance at once, even while it is pending.
-export const isBooked = ({ status }) => status === 'pending' || status === 'succeeded';
+const isBooked = ({ status }) => status === 'pending' || status === 'succeeded';
 
 async function book(ctx, refund, payment) {
   await takeBack(ctx, refund, payment);

@@ -21,7 +21,7 @@ const withoutData = (ctx, kind, headline, subject) => ({
 });
 
 // It is the same whatever the workspace holds, and whether or not a name in the question exists.
-export const refusal = (ctx) => withoutData(ctx, 'refused', say(ctx, 'refused'));
+const refusal = (ctx) => withoutData(ctx, 'refused', say(ctx, 'refused'));
 
 export function choice(ctx, typed, matches) {
   const shown = matches.toSorted((a, b) => a.name.localeCompare(b.name)).slice(0, MOST_CHOICES);

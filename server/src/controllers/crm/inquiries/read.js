@@ -44,7 +44,7 @@ export const repliesTo = (ctx, inquiryIds) =>
     .orderBy('inquiryReplies.id')
     .execute();
 
-export const senderOf = ({ senderName, senderCompany, senderEmail, senderPhone }) => ({
+const senderOf = ({ senderName, senderCompany, senderEmail, senderPhone }) => ({
   name: senderName,
   company: senderCompany,
   email: senderEmail,

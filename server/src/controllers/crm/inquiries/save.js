@@ -6,7 +6,7 @@ import { checkColleague } from '../colleagues.js';
 import { refreshLastContact } from '../log/lastContact.js';
 import { showInquiry } from './read.js';
 
-export const inquirySearchText = ({ subject, senderName, senderCompany, senderEmail, senderPhone, body }) =>
+const inquirySearchText = ({ subject, senderName, senderCompany, senderEmail, senderPhone, body }) =>
   searchTextOf(subject, senderName, senderCompany, senderEmail, senderPhone, body);
 
 function tellStaff(ctx, event, inquiry) {

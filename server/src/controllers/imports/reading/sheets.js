@@ -15,7 +15,7 @@ const MOST_CELLS = 30_000_000;
 const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
 
 export const tooManyRows = () => tooLarge('imports:file.tooManyRows', { most: LIMITS.importRows });
-export const unreadable = (key, params) => new Refusal(400, `imports:file.${key}`, { params });
+const unreadable = (key, params) => new Refusal(400, `imports:file.${key}`, { params });
 
 // A row keeps the number that a spreadsheet shows beside it. Empty rows are dropped.
 function addRow(rows, number, values) {
