@@ -14,6 +14,12 @@ export const pointsAtOne = (list) => has(list, 'soft.it') && !has(list, 'noun na
 const picksAmong = (list) =>
   has(list, 'soft.among') && has(list, 'is rank verb.pay') && !has(list, 'noun name who unit');
 
+// "Which clients?" and "to whom?", but not "which clients do we have?"
+const asksWhose = (list) =>
+  has(list, 'which who') &&
+  list.at(-1).isLast &&
+  list.every((clue, at) => clue.first === at && is(clue, `which who to from by ${PARTIES}`));
+
 const isRegrouping = ([link, ...rest]) =>
   is(link, 'per by') && rest.length > 0 && rest.every((clue) => clue.first === rest[0].first);
 
@@ -30,6 +36,7 @@ export function leansOnEarlier(list, earlier = []) {
   const refersBack =
     countsSome ||
     countsItem ||
+    asksWhose(list) ||
     picksAmong(list) ||
     (is(list.at(-1), 'that') && has(list, 'ask')) ||
     has(list, 'those') ||
@@ -66,6 +73,7 @@ export function merged(earlier, followUp) {
   let kept = earlier;
   for (const slot of SLOTS)
     if (has(fresh, slot) && !(slot.includes('versus') && has(fresh, 'versus'))) kept = without(kept, slot);
+  if (has(fresh, 'ask.count') && has(kept, 'name.item')) kept = without(kept, 'of.price of.cost');
   if (has(fresh, 'ask.count ask.sum') && !has(fresh, 'rank'))
     kept = has(followUp, 'they') ? without(kept, 'rank') : kept;
   if (has(fresh, 'is verb.pay') && !narrows)

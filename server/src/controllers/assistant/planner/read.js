@@ -89,6 +89,7 @@ async function cluesIn(tokens, lexicon, base) {
     ...clue,
     typed: base.question.slice(tokens[clue.first].start, tokens[clue.last].end),
     start: tokens[clue.first].start,
+    isLast: clue.last === tokens.length - 1,
   }));
 }
 
