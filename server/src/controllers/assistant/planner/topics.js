@@ -123,6 +123,9 @@ function byVerb(clues, side) {
     if (asksWhether) return { subject: invoices, states: ['unpaid'], anchor: clues.use(verb) };
     if (is(clues.negationOf(verb), 'not') || clues.has(OWING)) return invoices;
     clues.takeAll('verb.get verb.earn');
+    // "Has anyone paid?" is answered by the payments themselves.
+    if (clues.has('yesNo') && !clues.has('no rank threshold') && clues.take('who'))
+      return { subject: BY_SIDE.payments[side], anchor: clues.use(verb) };
     return figureOrRecords(clues, BY_SIDE.cash[side], clues.use(verb));
   }
   if (is(verb, 'verb.get') && clues.has('ask.sum money') && !clues.has(ITEM)) {
