@@ -1,32 +1,34 @@
 const LONGEST_BATCH_MS = 15;
+// The first needs no savepoint. Under one, SQLite walks its whole undo log after each statement, so long work crawls.
+const FIRST = { start: ['begin immediate'], undo: ['rollback', 'begin immediate'], end: [] };
+const LATER = { start: ['savepoint task'], undo: ['rollback to task'], end: ['release task'] };
 
-// Runs transactions one at a time as savepoints, and lets those that arrive together share one fsync.
+// Runs transactions one at a time, and lets those that arrive together share one fsync.
 // Nobody gets an answer, good or bad, before the commit that it rests on.
 export function groupCommit({ handle, run }) {
   const waiting = [];
   let draining = false;
 
-  async function attempt(task) {
-    run('savepoint task');
+  async function attempt(task, { start, undo, end }) {
+    start.forEach((it) => run(it));
     try {
       const result = await task.work();
       task.settle = () => task.resolve(result);
     } catch (error) {
       // A full disk or an I/O error makes SQLite roll back everything by itself.
       if (!handle.inTransaction) throw error;
-      run('rollback to task');
+      undo.forEach((it) => run(it));
       task.settle = () => task.reject(error);
     }
-    run('release task');
+    end.forEach((it) => run(it));
   }
 
   async function commitBatch() {
     const batch = [waiting.shift()];
     const deadline = performance.now() + LONGEST_BATCH_MS;
     try {
-      run('begin immediate');
       for (const task of batch) {
-        await attempt(task);
+        await attempt(task, task === batch[0] ? FIRST : LATER);
         if (waiting.length && performance.now() < deadline) batch.push(waiting.shift());
       }
       run('commit');

@@ -10,7 +10,7 @@ const WRITER_PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
   'foreign_keys = ON',
-  // Each call runs in a savepoint, whose undo log would otherwise be a temporary file.
+  // The undo log of savepoints and statements would otherwise be a temporary file.
   'temp_store = MEMORY',
   'wal_autocheckpoint = 2500',
 ];
