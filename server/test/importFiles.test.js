@@ -47,6 +47,23 @@ test('a short file reads alike in each of Excel’s encodings and delimiters', a
   }
 });
 
+test('another code page is refused by name, and short Western files are not', async () => {
+  const fileOf = (name, encoding) => iconv.encode(`Customer name,Email\r\n${name},a@example.com`, encoding);
+  const others = { cp1250: 'Michał Wałęsa', cp1251: 'Иван', cp1253: 'Νίκος', shift_jis: '山田', gbk: '张伟' };
+  for (const [encoding, name] of Object.entries(others)) {
+    await assert.rejects(read('clients', fileOf(name, encoding)), /otherCodePage/, encoding);
+  }
+  for (const name of ['José', 'Müller', 'Tomás', 'Prêt à porter', 'Nº 1ª', 'Søren Ærø', 'João Conceição', '£5 m²']) {
+    await assertReads('clients', fileOf(name, 'cp1252'), [{ name }]);
+  }
+});
+
+test('tax is taken out of a price that includes it, so that an invoice does not add it twice', async () => {
+  const gross = ['Artikel;Preis (brutto);MwSt.', 'A;11,90;19 %', 'B;9,99;7 %', 'C;5,00;'];
+  await assertReads('items', gross, [{ price: 1000, taxRate: 19 }, { price: 934 }, { price: 500 }]);
+  await assertReads('items', ['Artikel;Preis Großhandel;MwSt.', 'A;11,90;19'], [{ price: 1190 }]);
+});
+
 test('titles, empty rows, repeated headings and totals are passed over, and rows keep their numbers', async () => {
   const file = [
     'Preisliste',
@@ -243,6 +260,22 @@ const INVOICE_FILES = {
   'Invoice Ninja': [
     'Client Name,Invoice Invoice Number,Invoice Amount,Invoice Balance,Invoice Date,Invoice Status',
     'Sample Ltd,A1,500,400,15/Jan/2027,Partial',
+    OWED,
+  ],
+  Odoo: [
+    'Number,Invoice Partner Display Name,Invoice/Bill Date,Total Signed,Amount Due Signed,Status',
+    'A1,Sample Ltd,2027-01-15,500.0,400.0,Posted',
+    OWED,
+  ],
+  ERPNext: ['ID,Customer Name,Date,Grand Total,Outstanding Amount', 'A1,Sample Ltd,15-01-2027,500,400', OWED],
+  'a row id beside the number, and a debt given up': [
+    'id,Invoice ID,Customer,Date,Amount Due,Status',
+    '7,A1,Sample Ltd,2027-01-15,400,open\n8,A2,Ada,2027-01-15,1,uncollectible',
+    OWED,
+  ],
+  'paid by its date alone': [
+    'Invoice,Client,Date,Amount,Date paid',
+    'A1,Sample Ltd,2027-01-15,400,\nA2,Ada,2027-01-15,1,2027-01-16',
     OWED,
   ],
   German: [

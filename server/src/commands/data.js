@@ -34,7 +34,7 @@ async function backup(folder = `backup-${stampOf(new Date())}`) {
 }
 
 async function restore(folder, { replace }) {
-  if (!process.env.DATABASE_URL) claimFolder(dataDirOf(process.env));
+  if (!process.env.DATABASE_URL) claimFolder(dataDirOf(process.env), 'Stop it before restoring.');
   await withInstallation(async (installation) => {
     const replaced = await restoreBackup(installation, path.resolve(folder), {
       replace,

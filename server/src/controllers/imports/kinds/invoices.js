@@ -56,11 +56,15 @@ function amountsOf(rows, statuses) {
   // In a column of what is still owed, an empty cell may as well mean nothing as all of it.
   if (total === undefined || (rows[0].columnsOf('balance').length && paid === undefined)) throw bad('noAmount');
   if (statuses.includes('partial') && !paid) throw bad('partlyPaid');
-  return { balance: total - (paid ?? 0), total };
+  // A list kept by hand may show a payment by its date alone.
+  const isSettled = rows.some((row) => /[1-9]/.test(row.text('paidOn')));
+  return { balance: total - (paid ?? (isSettled ? total : 0)), total };
 }
 
 function demandOurCurrency(row) {
-  const [{ currency }, value] = [row.file, row.text('currency')];
+  const [{ currency }, written] = [row.file, row.text('currency')];
+  // As in "Euro - EUR".
+  const value = /\b[A-Z]{3}\b/.exec(written)?.[0] ?? written;
   const isCurrency = CURRENCIES.includes(value.slice(0, 3).toUpperCase()) || /\p{Sc}/u.test(value);
   if (isCurrency && !isSignOf(currency, value)) throw bad('otherCurrency', { value: value.slice(0, 20), currency });
 }
@@ -118,6 +122,8 @@ export const invoices = {
       if (column.field === 'paid' && holdsOnly(column, /^(\p{L}+|[01])$/u) && !holdsOnly(column, /^0$/)) {
         Object.assign(column, { field: 'status', isTick: true });
       }
+      // A bare "ID" is the number only where no other column is.
+      if (column.key === 'id' && columns.some((it) => it !== column && it.field === 'number')) column.field = undefined;
       // Beside a quantity, "Amount" is a line's price or its sum, with or without tax. That is for the user to say.
       if (hasLines && column.key === 'amount') column.field = undefined;
     }

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { LIMITS } from '#domain/limits.js';
 import { integer } from '#domain/schemas/fields.js';
 import { itemSchema } from '#domain/schemas/inventory.js';
@@ -15,6 +16,17 @@ function taxRateIn(row) {
   if (!/\p{L}/u.test(text)) return row.percent('taxRate');
   const rate = /(\d{1,3}(?:[.,]\d{1,4})?) ?%/.exec(text)?.[1];
   return rate && Number(rate.replace(',', '.'));
+}
+
+// An invoice adds the tax on top, so a price that holds it would be taxed twice.
+function withoutTax(row, item, { heading: column }) {
+  if (item.taxRate === null) {
+    if (item.price) row.notice('includesTax', { column });
+    return item;
+  }
+  const price = Big(item.price).times(100).div(Big(item.taxRate).plus(100)).round(0).toNumber();
+  if (price !== item.price) row.notice('taxTakenOut', { column, rate: item.taxRate });
+  return { ...item, price };
 }
 
 function itemIn(row, name, kind) {
@@ -66,12 +78,12 @@ export const items = {
     const isPicture = (row) => row.text('handle') && ['name', 'variant', 'sku', 'price'].every((it) => !row.text(it));
 
     return {
-      remarks: gross ? [{ key: 'includesTax', params: { column: gross.heading } }] : [],
       group: (rows) => rows.filter((row) => !isPicture(row)).map((row) => [row]),
       read(row) {
         const [name, kinds] = [nameIn(row), row.all('kind').map(itemKindOf)];
         if (kinds.includes('family') && !row.text('price')) throw skip('family', { name });
-        const values = itemIn(row, name, kinds.includes('service') ? 'service' : 'product');
+        const item = itemIn(row, name, kinds.includes('service') ? 'service' : 'product');
+        const values = gross ? withoutTax(row, item, gross) : item;
         const key = values.sku ? fold(values.sku) : `${fold(name)}\n${values.price}`;
         const earlier = seen.get(key);
         if (earlier?.name === fold(name)) throw skip('repeated', { name, earlier: earlier.row });

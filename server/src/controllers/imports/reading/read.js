@@ -29,7 +29,6 @@ function readRecords(kind, file) {
   const tell = (list, row, { key, params }) =>
     found[list].push({ row, message: file.t(`imports:row.${key}`, { replace: params ?? {} }) });
   const reader = kind.readerFor(file);
-  for (const remark of reader.remarks ?? []) tell('notices', file.headerRow, remark);
   for (const rows of reader.group(file.rows.map((row) => new Row(file, row)))) {
     const [{ number }] = rows;
     try {

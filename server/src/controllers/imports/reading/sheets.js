@@ -5,6 +5,7 @@ import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 import { LIMITS } from '#domain/limits.js';
 import { Refusal, tooLarge } from '#server/pipeline/errors.js';
+import { isInOtherCodePage } from './codePage.js';
 
 // How far down the headings may be. Titles, totals and footers are allowed for on top of the limit of rows.
 export const TITLE_ROWS = 50;
@@ -36,6 +37,7 @@ function readText(bytes, pickHeadings) {
   if (!encoding) throw unreadable('notASheet');
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
   if (text.includes('\0') || /^\s*(<|%PDF|\{\\rtf)/.test(text)) throw unreadable('notASheet');
+  if (encoding === 'cp1252' && isInOtherCodePage(bytes)) throw unreadable('otherCodePage');
   // The parser is shown the headings, as titles and decimal commas would mislead it about the delimiter.
   const { delimiter } = Papa.parse(pickHeadings(text.split('\n', TITLE_ROWS))).meta;
   const rows = [];

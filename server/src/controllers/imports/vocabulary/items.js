@@ -93,4 +93,4 @@ export const itemKindOf = meanings({
 
 export const isOnlyVariant = meanings({ yes: 'Default Title, Regular, Default, Normal' });
 export const isOpenPrice = meanings({ yes: 'Variable, Free, Gratis, Gratuit, Kostenlos' });
-export const INCLUDES_TAX = /ttc|brutto|gross|inc(l|vat)|inkl|coniva|pvp/;
+export const INCLUDES_TAX = /ttc|brutto|gross(price|$)|in[ck]l?(uding|usive)?(vat|tax|gst|mwst|ust)|coniva|ivaincl|pvp/;
