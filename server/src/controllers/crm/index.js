@@ -1,4 +1,4 @@
-export { checkColleague, listColleagues } from './colleagues.js';
+export { checkColleague, listColleagues, nameOfUser } from './colleagues.js';
 
 export { createClients, removeUnusedClients } from './clients/bulk.js';
 export { addClientFile, listClientFiles, removeClientFile } from './clients/files.js';
