@@ -28,7 +28,7 @@ export async function freePort() {
 }
 
 // A throwaway PostgreSQL server on the loopback address.
-export async function startPostgres(programs) {
+export async function startPostgres(programs, { durable = true } = {}) {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'suite-postgres-'));
   // PostgreSQL refuses to run as root.
   const idOf = (flag) => Number(execFileSync('id', [flag, 'nobody']));
@@ -38,7 +38,7 @@ export async function startPostgres(programs) {
     execFileSync(path.join(programs, name), ['-D', 'data', ...args], { cwd: folder, stdio: 'pipe', ...user });
 
   const port = await freePort();
-  const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300`;
+  const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300 -c fsync=${durable}`;
   const start = () => tool('pg_ctl', '-o', settings, '-l', 'log', '-w', 'start');
   const crash = () => tool('pg_ctl', '-m', 'immediate', '-w', 'stop');
   tool('initdb', '-A', 'trust', '-U', 'postgres', '-E', 'UTF8', '--no-locale');

@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { findPostgres, onPath, startPostgres } from './postgres.js';
 import { buildWebApp, CLIENT, installClient, installServer, main, ROOT, run } from './steps.js';
 
@@ -16,10 +17,10 @@ const testsIn = (folder) =>
     .join(' ');
 
 const nodeTests = (...folders) =>
-  `node --test --test-reporter=spec --test-timeout=300000 ${folders.map(testsIn).join(' ')}`;
+  `node --test --test-reporter=spec --test-concurrency=${availableParallelism()} --test-timeout=600000 ${folders.map(testsIn).join(' ')}`;
 
 async function testOnPostgres(programs) {
-  const postgres = await startPostgres(programs);
+  const postgres = await startPostgres(programs, { durable: false });
   try {
     run('API tests on PostgreSQL', nodeTests('server/test'), { env: { TEST_DATABASE_URL: postgres.url } });
   } finally {

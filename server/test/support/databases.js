@@ -15,3 +15,6 @@ export async function scratchDatabase() {
   const url = Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name });
   return { env: { DATABASE_URL: url.href }, drop: () => administer(`drop database ${name} with (force)`) };
 }
+
+// Options for a long test of code that does not depend on the database.
+export const ON_SQLITE_ONLY = { skip: Boolean(process.env.TEST_DATABASE_URL) && 'runs on SQLite' };
