@@ -115,7 +115,7 @@ test('mail, payment and model servers that hang', async (t) => {
   };
   const [, unanswered] = await Promise.all([
     payOnline(),
-    waiting.refused(503, 'POST', '/assistant', { question: 'Write a haiku on quokkas' }),
+    waiting.refused(503, 'POST', '/assistant', { question: 'Why do quokkas smile?' }),
   ]);
   assert.equal(unanswered.message, 'The assistant is unavailable, try again.');
   assert.equal((await reread(waiting, invoice)).balance, 5000);

@@ -7,7 +7,7 @@ import { loadFacts } from '../../bench/assistant/facts.js';
 import { verdictOn } from '../../bench/assistant/score.js';
 import { questionSets } from '../../bench/assistant/sets.js';
 import { newOwner, newStaff } from './support/caller.js';
-import { scratchDatabase } from './support/databases.js';
+import { scratchDatabase, ON_SQLITE_ONLY } from './support/databases.js';
 import { calls, says, startModel } from './support/model.js';
 
 // The roles ask side by side, so that their writes share commits. Each ends its questions with its own number of
