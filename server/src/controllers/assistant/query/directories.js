@@ -49,6 +49,8 @@ export const namedRows = (ctx, { table, name = 'name' }) => ctx.db.selectFrom(ta
 
 const like = (column, pattern) => sql`${sql.ref(column)} like ${pattern}`;
 const either = (conditions) => sql`(${sql.join(conditions, sql` or `)})`;
+// A range can be looked up in the index of names, and a pattern cannot.
+const startsWith = (start) => sql`("sortName" >= ${start} and "sortName" < ${`${start}\u{10ffff}`})`;
 
 // One slip of the keyboard spares a word's start or its end.
 function holding(word, loosely) {
@@ -103,7 +105,7 @@ export function nameFinder(ctx) {
   return {
     named: (names) => everywhere((query, directory) => byName(query, directory).where('sortName', 'in', names)),
     startingWith: (starts) =>
-      everywhere((query) => query.where(either(starts.map((start) => like('sortName', `${start}%`))))),
+      everywhere((query, directory) => byName(query, directory).where(either(starts.map(startsWith)))),
     holding: async (words, loosely) => [
       ...(await everywhere(
         (query) => words.reduce((it, word) => it.where(holding(word, loosely)), query),
