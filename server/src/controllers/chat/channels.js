@@ -4,7 +4,7 @@ import { findOwnChannel, membersOf, setMembers, tellMembers } from './members.js
 
 const PREVIEW_CHARACTERS = 200;
 
-// The spec's `providerId` names a channel at its chat provider, which is this server.
+// `providerId` names a channel at its chat provider, which is this server.
 const present = (channel, memberIds) => ({ ...channel, providerId: channel.id, memberIds });
 
 // Only members may know a channel's name, so the audit log does not get it.
