@@ -13,7 +13,10 @@ test.afterEach(({ server }) =>
   }),
 );
 
-test('maintenance shows its message, and Retry stays there until the flag is cleared', async ({ page, server }) => {
+test('check 1: maintenance shows its message, and Retry stays there until the flag is cleared', async ({
+  page,
+  server,
+}) => {
   await changeSettings(server, ['--maintenance', 'on', '--message', 'Back at noon'], { maintenance: true });
   await page.goto('/');
   await expect(page.getByText('Back at noon')).toBeVisible();
@@ -28,7 +31,7 @@ test('maintenance shows its message, and Retry stays there until the flag is cle
   await expect(heading(page, 'Home')).toBeVisible();
 });
 
-test('a forced update comes before maintenance, and Back does not pass it', async ({ page, server }) => {
+test('check 2: a forced update comes before maintenance, and Back does not pass it', async ({ page, server }) => {
   await page.goto('/');
   await page.getByRole('tab', { name: 'More' }).click();
   await changeSettings(server, ['--maintenance', 'on', '--min-version', '9.0.0'], { minVersion: '9.0.0' });

@@ -88,7 +88,7 @@ test(
   },
 );
 
-test('mail, payment and model servers that hang', async (t) => {
+test('mail, payment and model servers that hang', { timeout: 120_000 }, async (t) => {
   const silent = createServer((socket) =>
     socket
       .on('error', () => {})

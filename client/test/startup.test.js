@@ -19,7 +19,7 @@ const never = () => new Promise(() => {});
 const unreachable = () => Promise.reject(NO_ANSWER);
 
 describe('startup', () => {
-  it('shows the maintenance message, and Retry stays there until the flag is cleared', async () => {
+  it('check 1: shows the maintenance message, and Retry stays there until the flag is cleared', async () => {
     const server = startStandIn();
     Object.assign(server.settings, { maintenance: true, maintenanceMessage: 'Back at noon' });
     keepSignedIn();
@@ -34,7 +34,7 @@ describe('startup', () => {
     expect(await screen.findByText('$1,234.00')).toBeOnTheScreen();
   });
 
-  it('forces an update before it mentions maintenance, with no way past', async () => {
+  it('check 2: forces an update before it mentions maintenance, with no way past', async () => {
     Object.assign(startStandIn().settings, { minVersion: '1.0.1', maintenance: true });
     const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     keepSignedIn();

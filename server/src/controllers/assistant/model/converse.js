@@ -57,8 +57,17 @@ async function resultOf(ctx, call, exchange) {
   }
 }
 
+// Not AbortSignal.any: on Node 20 it holds its sources weakly, so on a busy server the time-out is collected unfired.
+function untilTimedOutOrAbandoned(ctx) {
+  const [controller, abandoned] = [new AbortController(), ctx.request.abandoned()];
+  const abort = () => controller.abort();
+  setTimeout(abort, ctx.config.modelTimeoutMs).unref();
+  abandoned.addEventListener('abort', abort);
+  return abandoned.aborted ? abandoned : controller.signal;
+}
+
 async function replyTo(ctx, messages, exchange) {
-  const signal = AbortSignal.any([AbortSignal.timeout(ctx.config.modelTimeoutMs), ctx.request.abandoned()]);
+  const signal = untilTimedOutOrAbandoned(ctx);
   for (let turn = 0; turn < MOST_TURNS; turn += 1) {
     const { content, tool_calls: calls } = await ctx.providers.model.complete({
       messages,
