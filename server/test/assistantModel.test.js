@@ -8,7 +8,7 @@ import { startServer } from './support/server.js';
 
 const model = await startModel();
 const env = { ASSISTANT_MODEL_URL: model.url, ASSISTANT_MODEL: 'sample', ASSISTANT_MODEL_KEY: 'sample-key' };
-const server = await startServer({ env: { ...env, ASSISTANT_MODEL_TIMEOUT: '3' } });
+const server = await startServer({ env: { ...env, ASSISTANT_MODEL_TIMEOUT: '3' }, now: '2027-03-17T12:00:00Z' });
 const owner = await server.newOwner();
 const client = await addClient(owner);
 await addClient(owner, { name: 'Harbour Marine' });
@@ -86,6 +86,20 @@ test('a figure that no query returned is not shown', async () => {
   }
   model.reply = () => says('They owe $1,234.50.');
   await assertUnavailable('a true figure, but from no query');
+});
+
+test('the digits of a date or of the question may be quoted as a date, but not as a count or an amount', async () => {
+  for (const invented of ['17 invoices', '17', '3 invoices', '2,027', 'in March 17 invoices']) {
+    script(UNPAID, () => `They owe ${invented}.`);
+    await assertUnavailable(invented);
+  }
+  script(UNPAID, () => 'Yes, they owe 500.');
+  await owner.refused(503, 'POST', '/assistant', { question: 'Is my exposure of 500 to the tool shop worrying?' });
+
+  for (const date of ['March 17, 2027', 'Mar 17', 'the 17th of March', '17 March 2027', '2027-03-17', '3/17/2027']) {
+    script(UNPAID, ([{ figure }]) => `They owe ${figure} as of ${date}.`);
+    assert.equal((await ask()).headline, `They owe $1,234.50 as of ${date}.`);
+  }
 });
 
 test('a model that obeys the text of a record gets nowhere', async () => {
