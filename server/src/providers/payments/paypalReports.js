@@ -1,7 +1,10 @@
 import { fromMajorText } from '#domain/money.js';
 import { refundReport } from './reports.js';
 
-const CAPTURE_STATUSES = { PENDING: 'pending', DECLINED: 'failed', DENIED: 'failed', FAILED: 'failed' };
+const CAPTURE_STATUSES = {
+  ...{ COMPLETED: 'succeeded', PARTIALLY_REFUNDED: 'succeeded', REFUNDED: 'succeeded' },
+  ...{ DECLINED: 'failed', DENIED: 'failed', FAILED: 'failed' },
+};
 const ORDER_STATUSES = { APPROVED: 'approved', VOIDED: 'expired' };
 const REFUND_STATUSES = { COMPLETED: 'succeeded', FAILED: 'failed', CANCELLED: 'failed' };
 
@@ -13,7 +16,7 @@ export function orderReport(order, currency) {
   if (!capture) return { checkoutRef: order.id, status: ORDER_STATUSES[order.status] ?? 'open' };
   return {
     checkoutRef: order.id,
-    status: CAPTURE_STATUSES[capture.status] ?? 'succeeded',
+    status: CAPTURE_STATUSES[capture.status] ?? 'pending',
     paymentRef: capture.id,
     amount: capture.amount && fromMajorText(capture.amount.value, currency),
     currency: capture.amount?.currency_code,

@@ -29,14 +29,16 @@ export const stripeRefundReport = (refund, currency) =>
     status: REFUND_STATUSES[refund.status] ?? 'pending',
   });
 
-// Funds are withdrawn and reinstated in turn, so the number of moves tells where they are. An inquiry moves none.
-function movesOf({ status, balance_transactions: moves }, atLeast) {
-  const count = Math.max(
-    atLeast,
-    moves?.length ?? 0,
-    ['needs_response', 'under_review', 'lost', 'won'].includes(status) ? 1 : 0,
-  );
-  return status === 'won' ? count + (count % 2) : count;
+// An inquiry, whose statuses begin with `warning_`, moves no funds.
+const FUNDS_WITHDRAWN = /^((appeal_)?(needs_response|under_review)|lost|won)$/;
+
+// How often the funds changed hands, which tells where they are. A fee, or a further withdrawal, is no such change.
+function movesOf({ status, balance_transactions: entries }, atLeast) {
+  const turns = (entries ?? []).reduce((count, { amount }) => count + Number(count % 2 ? amount > 0 : amount < 0), 0);
+  const count = Math.max(atLeast, turns, FUNDS_WITHDRAWN.test(status) ? 1 : 0);
+  if (status === 'won') return count + (count % 2);
+  // Part of the funds may come back from a dispute that is lost.
+  return status === 'lost' && count % 2 === 0 ? count - 1 : count;
 }
 
 export function disputeReports(dispute, currency, knownMoves = 0) {

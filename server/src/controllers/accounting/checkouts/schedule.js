@@ -2,9 +2,10 @@ import { addSeconds } from '#domain/dates.js';
 
 const [MINUTE, HOUR, DAY] = [60, 3600, 86_400];
 
-// A paid checkout is watched for refunds and chargebacks, most of which come within half a year.
+// A paid checkout is watched for refunds and chargebacks, less often after three months.
+// That keeps a payment within the 500 reads that Stripe allows for each.
 function longestWait(status, age) {
-  if (status === 'succeeded') return (age < 190 * DAY && DAY) || (age < 550 * DAY && 7 * DAY);
+  if (status === 'succeeded') return (age < 90 * DAY && DAY) || (age < 550 * DAY && 7 * DAY);
   if (status === 'pending') return age < 60 * DAY ? HOUR : DAY;
   if (status === 'open' || status === 'capturing') return age < 3 * DAY ? 5 * MINUTE : age < 90 * DAY && DAY;
   return null;
