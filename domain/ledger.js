@@ -24,3 +24,6 @@ export function spreadOver(invoices, amount) {
     return share > 0 ? [{ documentId: id, amount: share }] : [];
   });
 }
+
+// A provider takes a refund out of the merchant's balance at once, even while it is pending.
+export const isRefundBooked = ({ status }) => status === 'pending' || status === 'succeeded';

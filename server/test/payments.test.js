@@ -61,7 +61,7 @@ test('a receipt is mailed with its PDF, unless its payment is reversed first', {
   const [{ attachments }, ...others] = mailServer.to('pdf@example.com');
   assert.deepEqual([attachments[0].filename, others], ['Receipt INV-0001 2027-03-10.pdf', []]);
   const text = textOf(attachments[0].content);
-  assert.match(text, /INV-0001 \$30\.00\s+Received \$30\.00\s+Since refunded .\$5\.00\s+Net amount \$25\.00/);
+  assert.match(text, /INV-0001 \$25\.00 \$30\.00\s+Received \$30\.00\s+Since refunded .\$5\.00\s+Net amount \$25\.00/);
   assert.doesNotMatch(text, /Private/);
   await owner.refused(409, 'GET', `/payments/${payments[1].id}/pdf`);
 });

@@ -157,7 +157,7 @@ test('a client gets the PDF of their own receipts only, in their language', { sk
   const toThem = await paid({ ...own, type: 'purchaseInvoice' });
   await owner.post(`/payments/${slip.id}/reverse`);
   const text = textOf(await user.get(`/portal/receipts/${mine.id}/pdf`));
-  assert.match(text, /Quittung.*INV-0001 12,50/s);
+  assert.match(text, /Quittung.*INV-0001 0,00\s\$ 12,50/s);
   assert.doesNotMatch(text, /SECRET/);
   for (const { id } of [slip, strangers, toThem]) await user.refused(404, 'GET', `/portal/receipts/${id}/pdf`);
 });

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { createLocalPayments } from '#server/providers/payments/local.js';
 import { fileForm } from './support/caller.js';
-import { act, addProposal, linkTo, refusalOf, visit } from './support/proposals.js';
+import { act, addProposal, linkTo, refusalOf, visit, wordsOf } from './support/proposals.js';
 import { addClient, addDraft, addIssued, line, reread, send } from './support/records.js';
 import { startServer } from './support/server.js';
 
@@ -11,7 +11,6 @@ const server = await startServer({ providers: { local: createLocalPayments() } }
 const owner = await server.newOwner({ currency: 'EUR' });
 const WITH_OPTION = [line(1, 10_000, 20), line(1, 5000, 20, { optional: true })];
 
-const wordsOf = ({ text }) => text.replace(/<style>.*?<\/style>|<[^>]+>/g, ' ').replace(/\s+/g, ' ');
 const wordsAt = async (url) => wordsOf(await visit(new URL(url, server.url)));
 
 async function payOnPage(url, amount, outcome = 'succeeded') {

@@ -19,6 +19,7 @@ export function ApplyCreditSheet({ partyId, side = 'sales', onClose }) {
       writes
       title={invoice.number}
       subtitle={t('dueOn', { date: date(invoice.dueDate) })}
+      detail={invoice.pendingAmount ? t('onItsWay', { amount: money(invoice.pendingAmount) }) : null}
       amount={invoice.balance}
       disabled={act.busy}
       onPress={() => applyTo(invoice)}

@@ -53,7 +53,7 @@ function Spread({ invoices }) {
       />
       <Section title={t('receipt.goesTo')}>
         <View className="gap-2">
-          {invoices.map(({ id, number, dueDate, balance }) => (
+          {invoices.map(({ id, number, dueDate, balance, pendingAmount }) => (
             <ListRow
               key={id}
               leading={
@@ -67,6 +67,7 @@ function Spread({ invoices }) {
               }
               title={number}
               subtitle={t('dueOn', { date: date(dueDate) })}
+              detail={pendingAmount ? t('onItsWay', { amount: money(pendingAmount) }) : null}
               amount={shares.find(({ documentId }) => documentId === id)?.amount ?? 0}
               badge={t('receipt.of', { amount: money(balance) })}
             />

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { paymentSchema } from '#domain/schemas/payments.js';
-import { FormSheet, MoneyField } from '@/components';
+import { FormSheet, MoneyField, Notice } from '@/components';
 import { toast, useFormat } from '@/store';
 import { byHand, PaymentDetailFields } from './fields';
-import { useInvoiceAction, usePaymentOptions } from './queries';
+import { useInvoiceAction, usePaymentOptions, useSettlement } from './queries';
 
 // `invoice` is { id, number, balance }.
 export function RecordPaymentSheet({ invoice, open, onClose }) {
   const { t } = useTranslation('payments');
   const [{ money, today }, options, act] = [useFormat(), usePaymentOptions(), useInvoiceAction()];
+  const pending = useSettlement(invoice.id).data?.pendingAmount;
 
   async function record(payment) {
     await act.run(invoice.id, 'payments', payment);
@@ -25,6 +26,7 @@ export function RecordPaymentSheet({ invoice, open, onClose }) {
       initialValues={{ amount: invoice.balance, date: today(), ...byHand(options.data) }}
       onSubmit={record}
     >
+      {pending ? <Notice tone="waiting" message={t('record.pending', { amount: money(pending) })} /> : null}
       <MoneyField
         name="amount"
         label={t('amount')}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { areaOf, isInvoice, isIssued, isUnpaid } from '#domain/documents.js';
-import { sumOf } from '#domain/money.js';
 import { Button, confirm, InlineList, Notice, Section, useSheet } from '@/components';
 import { toast, useCan, useFormat } from '@/store';
 import { PaymentLinkSheet } from './PaymentLinkSheet';
@@ -26,12 +25,7 @@ export function RecordPaymentButton({ document }) {
 export function PaymentNotices({ document }) {
   const { t } = useTranslation('payments');
   const [can, { money }, act] = [useCan(), useFormat(), useInvoiceAction()];
-  const id = invoiceIdOf(document);
-  const [payments, credit] = [useInvoicePayments(id).items ?? [], useSettlement(id).data?.credit ?? 0];
-  const pending = sumOf(
-    payments.filter(({ status }) => status === 'pending'),
-    'amount',
-  );
+  const { credit = 0, pendingAmount: pending = 0 } = useSettlement(invoiceIdOf(document)).data ?? {};
   const usable = isUnpaid(document) ? Math.min(credit, document.balance - pending) : 0;
 
   async function apply() {

@@ -13,11 +13,11 @@ const TONES = {
   won: 'good',
 };
 
-function stateOf({ status, reversedAt, refunded, refundable, refunds }) {
+function stateOf({ status, reversedAt, amount, refunded, refunds }) {
   if (reversedAt) return 'reversed';
   if (status !== 'succeeded' || !refunded) return status;
   if (refunds.some((it) => it.kind === 'chargeback' && it.status === 'succeeded')) return 'chargedBack';
-  return refundable > 0 ? 'partlyRefunded' : 'refunded';
+  return refunded < amount ? 'partlyRefunded' : 'refunded';
 }
 
 function StateBadge({ state }) {
@@ -32,10 +32,8 @@ export function PaymentBadge({ payment }) {
 
 export function useMethodName() {
   const { t } = useTranslation('payments');
-  return ({ method, testMode }) => {
-    const name = t(`terms:method.${method}`);
-    return testMode && method !== 'local' ? t('inTestMode', { name }) : name;
-  };
+  return ({ method, testMode }, name = t(`terms:method.${method}`)) =>
+    testMode && method !== 'local' ? t('inTestMode', { name }) : name;
 }
 
 export function PaymentRow({ payment, onInvoice }) {

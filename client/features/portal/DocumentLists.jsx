@@ -47,11 +47,11 @@ function MyList({ kind, icon, useDocuments, filters, actionOf, ...screen }) {
 export function MyInvoicesScreen() {
   const { t } = useTranslation('portal');
   const [{ money }, paying] = [useFormat(), useSheet()];
-  const payButton = (invoice) => ({
-    writes: true,
-    title: t('payAmount', { amount: money(invoice.balance) }),
-    onPress: () => paying.show(invoice),
-  });
+  function payButton(invoice) {
+    const payable = isUnpaid(invoice) ? invoice.balance - invoice.pendingAmount : 0;
+    const title = payable > 0 && t('payAmount', { amount: money(payable) });
+    return title && { writes: true, title, onPress: () => paying.show(invoice) };
+  }
   return (
     <MyList
       kind="invoices"
@@ -59,7 +59,7 @@ export function MyInvoicesScreen() {
       useDocuments={useMyInvoices}
       filters={{ unpaid: { unpaid: true }, paid: { status: 'paid' } }}
       header={<BalanceCard />}
-      actionOf={(invoice) => isUnpaid(invoice) && payButton(invoice)}
+      actionOf={payButton}
     >
       {paying.props.open ? <PaySheet id={paying.value.id} onClose={paying.hide} /> : null}
     </MyList>

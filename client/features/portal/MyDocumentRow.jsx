@@ -18,15 +18,16 @@ export function MyBadge({ document }) {
 export function MyDocumentRow({ document }) {
   const { t } = useTranslation('portal');
   const { date, money } = useFormat();
-  const { number, issueDate, dueDate, total, balance, isDeposit } = document;
+  const { number, issueDate, dueDate, total, balance, pendingAmount, isDeposit } = document;
   const isOwed = isUnpaid(document);
+  const stillDue = isOwed && balance < total ? t('documents:stillDue', { amount: money(balance) }) : null;
   return (
     <ListRow
       title={number}
       subtitle={[isDeposit && t('deposit'), isOwed ? t('dueOn', { date: date(dueDate) }) : date(issueDate)]
         .filter(Boolean)
         .join(' · ')}
-      detail={isOwed && balance < total ? t('documents:stillDue', { amount: money(balance) }) : null}
+      detail={pendingAmount ? t('payments:onItsWay', { amount: money(pendingAmount) }) : stillDue}
       amount={total}
       badge={<MyBadge document={document} />}
       href={pathOf(document)}

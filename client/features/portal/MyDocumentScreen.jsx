@@ -70,6 +70,7 @@ function Detail({ document }) {
       {closed ? (
         <Notice tone={CLOSED_TONES[closed]} message={t(`closed.${closed}`, { name: document.answeredBy })} />
       ) : null}
+      {document.type === 'salesInvoice' && document.status === 'void' ? <Notice message={t('voided')} /> : null}
       <PendingNotice invoice={document} />
       <Rows
         title={t('documents:related')}

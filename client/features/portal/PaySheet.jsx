@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { isUnpaid } from '#domain/documents.js';
 import { object, positiveAmount, text } from '#domain/schemas/fields.js';
 import { ChoiceField, FormSheet, MoneyField, Notice, QueryState, Sheet } from '@/components';
 import { Note } from '@/features/documents/Lines';
+import { useMethodName } from '@/features/payments/rows';
 import { openLink } from '@/platform/links';
 import { useFormat } from '@/store';
 import { useMyDocument, useMyDocumentAction } from './queries';
@@ -22,8 +24,12 @@ export function Instructions({ invoice }) {
 
 function OnlinePayment({ invoice, ...sheet }) {
   const { t } = useTranslation('portal');
-  const [{ money }, action] = [useFormat(), useMyDocumentAction(invoice.id)];
-  const { providers, payable } = invoice;
+  const [{ money }, action, methodName] = [useFormat(), useMyDocumentAction(invoice.id), useMethodName()];
+  const { providers, testProviders, payable } = invoice;
+  const optionOf = (method) => ({
+    value: method,
+    label: methodName({ method, testMode: testProviders.includes(method) }, t(`pay.provider.${method}`)),
+  });
   return (
     <FormSheet
       {...sheet}
@@ -34,11 +40,7 @@ function OnlinePayment({ invoice, ...sheet }) {
     >
       <PendingNotice invoice={invoice} />
       <MoneyField name="amount" label={t('pay.amount')} help={t('pay.amountHelp', { amount: money(payable) })} />
-      <ChoiceField
-        name="provider"
-        label={t('pay.with')}
-        options={providers.map((value) => ({ value, label: t(`pay.provider.${value}`) }))}
-      />
+      <ChoiceField name="provider" label={t('pay.with')} options={providers.map(optionOf)} />
       <Instructions invoice={invoice} />
     </FormSheet>
   );
@@ -56,6 +58,7 @@ export function PaySheet({ id, onClose }) {
         {(invoice) => (
           <>
             <PendingNotice invoice={invoice} />
+            {isUnpaid(invoice) ? null : <Notice tone="good" message={t('pay.nothingDue')} />}
             {invoice.payable && !invoice.paymentInstructions ? (
               <Notice message={t('pay.askFirm', invoice.parties.firm)} />
             ) : null}

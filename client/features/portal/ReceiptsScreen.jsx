@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, IconButton, ListRow, ListScreen } from '@/components';
+import { IconButton, ListRow, ListScreen } from '@/components';
+import { PaymentBadge, useMethodName } from '@/features/payments/rows';
 import { useFormat } from '@/store';
 import { pathOf } from './MyDocumentRow';
 import { openMyReceipt, useMyReceipts } from './queries';
 
-const TONES = { succeeded: 'good', pending: 'waiting', failed: 'bad' };
-
 export function ReceiptRow({ payment, number = payment.number, ...row }) {
   const { t } = useTranslation('portal');
-  const { date } = useFormat();
+  const [{ date, money }, methodName] = [useFormat(), useMethodName()];
   const openPdf = () => openMyReceipt(payment.id, t('payments:receiptFile', { number, date: payment.date }));
   const pdfButton = <IconButton writes icon="download-outline" label={t('payments:openReceipt')} onPress={openPdf} />;
   return (
     <ListRow
       title={date(payment.date)}
-      subtitle={[payment.number, t(`terms:method.${payment.method}`)].filter(Boolean).join(' · ')}
+      subtitle={[payment.number, methodName(payment)].filter(Boolean).join(' · ')}
+      detail={payment.excess ? t('toCredit', { amount: money(payment.excess) }) : null}
       amount={payment.amount}
-      badge={<Badge tone={TONES[payment.status]} label={t(`paymentStatus.${payment.status}`)} />}
+      badge={<PaymentBadge payment={payment} />}
       trailing={payment.status === 'succeeded' ? pdfButton : null}
       {...row}
     />

@@ -22,3 +22,5 @@ export async function visit(url, form, headers) {
   const { status } = response;
   return { status, headers: response.headers, location: response.headers.get('location'), text: await response.text() };
 }
+
+export const wordsOf = ({ text }) => text.replace(/<style>.*?<\/style>|<[^>]+>/g, ' ').replace(/\s+/g, ' ');

@@ -36,14 +36,14 @@ export { emailReceipt, receiptMailHooks } from './payments/announce.js';
 export { attachReceipt, hasReceipt, receiptPdf, showReceiptPdf } from './payments/receiptPdf.js';
 export { applyCredit, showCredit, withdrawCredit } from './payments/credit.js';
 export { showPaymentOptions, showSettlement } from './payments/options.js';
-export { listDocumentPayments, listPayments, showPayment } from './payments/read.js';
+export { EXCESS, listDocumentPayments, listPayments, showPayment, withRefunds } from './payments/read.js';
 export { listReceiptInvoices, recordReceipt } from './payments/receipt.js';
 export { recordPayment } from './payments/record.js';
 export { refundCredit, refundPayment } from './payments/refund.js';
 export { reversePayment, reverseRefund } from './payments/reverse.js';
 export { countProblems, dismissProblem, listProblems } from './attention/list.js';
 
-export { availableProviders } from './connections/gateway.js';
+export { providersOnOffer } from './connections/gateway.js';
 export {
   listConnections,
   registerWebhook,
@@ -52,9 +52,16 @@ export {
   testConnection,
   updateConnection,
 } from './connections/manage.js';
-export { finishLocalCheckout, locateCheckout, showCheckoutResult, showLocalCheckout } from './checkouts/pages.js';
+export {
+  checkoutResultOf,
+  finishLocalCheckout,
+  locateCheckout,
+  showCheckoutResult,
+  showLocalCheckout,
+} from './checkouts/pages.js';
 export { dueCheckouts } from './checkouts/schedule.js';
-export { createPaymentLink, payableOnline, startCheckout } from './checkouts/start.js';
+export { createPaymentLink, startCheckout } from './checkouts/start.js';
+export { onlineAmountsOf, withPendingAmounts } from './checkouts/underWay.js';
 export { checkDueCheckout, checkPayment, settleOpenCheckouts } from './checkouts/sync.js';
 export { locateWebhook, receiveWebhook } from './checkouts/webhooks.js';
 

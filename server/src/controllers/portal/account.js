@@ -1,21 +1,21 @@
 import { page } from '#server/db/queries.js';
 import { notFound } from '#server/pipeline/errors.js';
 import { downloadReportPdf, hasReceipt, receiptPdf, statementOf } from '../accounting/index.js';
-import { clientPayments } from './clientView.js';
+import { clientPayments, withBookedRefunds } from './clientView.js';
 
 const ROWS_PER_PAGE = 50;
 
 export const showOwnAccount = (ctx) => ctx.db.find('clients', ctx.user.clientId);
 
-export function listOwnReceipts(ctx, paging) {
+export async function listOwnReceipts(ctx, paging) {
   const received = clientPayments(ctx)
-    .selectAll()
     .select((eb) =>
       eb.selectFrom('documents').select('number').whereRef('documents.id', '=', 'documentId').as('number'),
     )
     .where('partyId', '=', ctx.user.clientId)
     .where('status', '<>', 'failed');
-  return page(received, paging, ['date', 'id'], 'desc');
+  const found = await page(received, paging, ['date', 'id'], 'desc');
+  return { ...found, items: await withBookedRefunds(ctx, found.items) };
 }
 
 export async function showOwnReceiptPdf(ctx, { id }) {

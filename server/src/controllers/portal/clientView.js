@@ -1,11 +1,13 @@
-import { sumOf } from '#domain/money.js';
+import { isRefundBooked } from '#domain/ledger.js';
 import { fields, shaper } from '#server/pipeline/shapes.js';
 import * as accounting from '../accounting/index.js';
 
 export const CLIENT_PAYMENT = {
   ...fields('string', 'id documentId number method status'),
-  amount: 'integer',
+  ...fields('integer', 'amount excess refunded'),
   date: 'date',
+  testMode: 'boolean',
+  refunds: [{ ...fields('string', 'kind status'), amount: 'integer', date: 'date' }],
 };
 
 export const CLIENT_VIEW = {
@@ -13,6 +15,7 @@ export const CLIENT_VIEW = {
   ...fields('integer', 'pendingAmount payable'),
   paymentInstructions: 'string',
   providers: ['string'],
+  testProviders: ['string'],
   payments: [CLIENT_PAYMENT],
 };
 
@@ -20,14 +23,26 @@ const allowed = shaper(CLIENT_VIEW);
 
 // A reversed payment was the firm's own slip, and is none of the client's business.
 export const clientPayments = (ctx) =>
-  ctx.db.selectFrom('payments').where('side', '=', 'sales').where('reversedAt', 'is', null);
+  ctx.db
+    .selectFrom('payments')
+    .selectAll()
+    .select(accounting.EXCESS)
+    .where('side', '=', 'sales')
+    .where('reversedAt', 'is', null);
+
+// So is a refund that moved no money.
+export async function withBookedRefunds(ctx, payments) {
+  const all = await accounting.withRefunds(ctx, payments);
+  return all.map((payment) => ({ ...payment, refunds: payment.refunds.filter(isRefundBooked) }));
+}
+
+const NO_PROVIDERS = { providers: [], testProviders: [] };
 
 async function paymentStateOf(ctx, invoice) {
-  const payments = await clientPayments(ctx).selectAll().where('documentId', '=', invoice.id).orderBy('id').execute();
-  const pending = payments.filter(({ status }) => status === 'pending');
-  const pendingAmount = sumOf(pending, 'amount');
-  const payable = await accounting.payableOnline(ctx, invoice);
-  return { payments, pendingAmount, payable, providers: payable ? await accounting.availableProviders(ctx) : [] };
+  const payments = await clientPayments(ctx).where('documentId', '=', invoice.id).orderBy('id').execute();
+  const amounts = await accounting.onlineAmountsOf(ctx, invoice);
+  const offer = amounts.payable ? await accounting.providersOnOffer(ctx) : NO_PROVIDERS;
+  return { payments: await withBookedRefunds(ctx, payments), ...amounts, ...offer };
 }
 
 // The shared page and the portal both show this, and nothing else of the document.

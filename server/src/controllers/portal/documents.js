@@ -22,7 +22,7 @@ const listOwn = (type) =>
       .where('status', 'in', ISSUED_STATUSES);
     const found = await page(matching(own, q), paging, ['issueDate', 'id'], 'desc');
     found.items.forEach((document) => accounting.withDerived(ctx, document));
-    return found;
+    return { ...found, items: await accounting.withPendingAmounts(ctx, found.items) };
   };
 
 export const listOwnInvoices = listOwn('salesInvoice');

@@ -1,8 +1,10 @@
-import { shareUrlOf, startCheckout } from '../accounting/index.js';
+import { settleOpenCheckouts, shareUrlOf, startCheckout } from '../accounting/index.js';
 
-// A portal user pays in the phone's browser, where they are not signed in, so they too come back to the shared page.
-export function payOnline(ctx, document, { provider, amount }) {
+// A portal user pays in the phone's browser, where they are not signed in, so they too come back to a public page.
+export async function payOnline(ctx, { id }, { provider, amount }) {
+  // They may have paid a moment ago and closed the tab, before any webhook or poll has told us.
+  await settleOpenCheckouts(ctx, { id });
+  const document = await ctx.db.find('documents', id);
   const shareUrl = shareUrlOf(ctx, document);
-  const returnUrl = shareUrl ? `${shareUrl}/return` : `${ctx.config.publicUrl}/my-documents/${document.id}`;
-  return startCheckout(ctx, { document, provider, amount, returnUrl });
+  return startCheckout(ctx, { document, provider, amount, returnTo: shareUrl && `${shareUrl}/return` });
 }

@@ -43,6 +43,9 @@ async function pay(ctx, document, { provider, amount = '' }) {
 const INTENTS = { accept, decline, pay };
 export const SHARED_INTENTS = Object.keys(INTENTS);
 
+// The page has its own notice for an invoice that is paid, void or being paid.
+const SAID_BY_THE_PAGE = ['notPayable', 'alreadyUnderWay'];
+
 // A refusal comes back on the document's own page, with what was typed.
 export async function submitSharedForm(ctx, form) {
   try {
@@ -50,15 +53,15 @@ export async function submitSharedForm(ctx, form) {
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     const { message, fields: errors } = describeRefusal(error, ctx.t).error;
-    const isBesideField = ['amount', 'name', 'reason'].some((name) => errors?.[name]);
-    const shown = { ...form, errors, problem: !isBesideField && message };
+    const isSaid = SAID_BY_THE_PAGE.includes(error.code) || ['amount', 'name', 'reason'].some((name) => errors?.[name]);
+    const shown = { ...form, errors, problem: !isSaid && message };
     return renderSharedPage(ctx, await sharedDocumentOf(ctx), { form: shown, status: error.status });
   }
 }
 
 // Where a provider sends the payer back. Asking it now spares them a page that still says "due".
-export async function returnFromCheckout(ctx) {
+export async function returnFromCheckout(ctx, { checkout }) {
   const document = await sharedDocumentOf(ctx);
   await accounting.settleOpenCheckouts(ctx, document);
-  return { redirect: sharedPathOf(ctx, document) };
+  return { redirect: `${sharedPathOf(ctx, document)}${checkout ? `?${new URLSearchParams({ checkout })}` : ''}` };
 }

@@ -48,10 +48,17 @@ export async function renderSharedPage(ctx, row, { form = {}, ...extras } = {}) 
   });
 }
 
-export async function showSharedPage(ctx, { accepted, preview }) {
+async function resultOfCheckout(ctx, document, id) {
+  const checkout = id && (await ctx.db.get('checkouts', id));
+  return checkout?.documentId === document.id && accounting.checkoutResultOf(checkout);
+}
+
+// `checkout` is the one that the visitor has just come back from.
+export async function showSharedPage(ctx, { accepted, preview, checkout }) {
   const document = await sharedDocumentOf(ctx);
   if (!preview) await accounting.markViewed(ctx, document);
   return renderSharedPage(ctx, document, {
+    checkoutResult: await resultOfCheckout(ctx, document, checkout),
     greeting: accepted && document.isDeposit && ctx.t('sharing:thanksPayDeposit'),
   });
 }

@@ -13,7 +13,7 @@
 }
 .pairs {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(9rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(14rem, 100%), 1fr));
   gap: 16px;
 }
 .pairs h2 {

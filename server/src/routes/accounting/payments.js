@@ -42,7 +42,7 @@ export default [
 
   get('/receipts/invoices', may('view'), accounting.listReceiptInvoices, {
     input: object({ partyId: id().required(), side }),
-    output: pageOf(pick(DOCUMENT, 'id number issueDate dueDate balance')),
+    output: pageOf({ ...pick(DOCUMENT, 'id number issueDate dueDate balance'), pendingAmount: 'integer' }),
   }),
   create('/receipts', may('edit'), accounting.recordReceipt, {
     input: schemas.receiptSchema,
@@ -59,7 +59,7 @@ export default [
   }),
   get('/documents/:id/settlement', may('view'), accounting.showSettlement, {
     input: byId,
-    output: fields('integer', 'credit creditApplied payableOnline'),
+    output: fields('integer', 'credit creditApplied payableOnline pendingAmount'),
   }),
   post('/documents/:id/apply-credit', may('edit'), accounting.applyCredit, {
     input: byId.concat(schemas.applyCreditSchema),

@@ -26,7 +26,7 @@ const page = { page: { onError: errorPage }, input: link, output: RAW };
 export default [
   get('/p/d/:token', holder, portal.showSharedPage, {
     ...page,
-    input: link.shape({ accepted: flag(), preview: flag() }),
+    input: link.shape({ accepted: flag(), preview: flag(), checkout: id() }),
   }),
   post('/p/d/:token', holder, portal.submitSharedForm, {
     ...page,
@@ -35,7 +35,11 @@ export default [
     remember: false,
     limits: perLink('sharedForms', 30),
   }),
-  get('/p/d/:token/return', holder, portal.returnFromCheckout, { ...page, limits: perLink('sharedReturns', 30) }),
+  get('/p/d/:token/return', holder, portal.returnFromCheckout, {
+    ...page,
+    input: link.shape({ checkout: id() }),
+    limits: perLink('sharedReturns', 30),
+  }),
   get('/p/d/:token/pdf', holder, portal.showSharedPdf, { ...page, limits: perLink('sharedPdfs', 60) }),
   get('/p/d/:token/logo', holder, portal.showSharedLogo, page),
 ];

@@ -6,7 +6,7 @@ export const paymentValues = (ctx, invoice, amount) => (language) => {
   const money = (minor) => formatMoney(minor, ctx.workspace.currency, language);
   return {
     client: { name: invoice.partyName },
-    invoice: { number: invoice.number, balance: money(invoice.balance) },
+    invoice: { number: invoice.number, balance: money(invoice.unpaid ? invoice.balance : 0) },
     payment: { amount: money(amount) },
   };
 };
@@ -26,13 +26,17 @@ const problems = (ctx, kinds) => ctx.db.deleteFrom('moneyProblems').where('kind'
 
 // The invoice was paid after all, or closed.
 export const clearInvoiceProblems = (ctx, documentId) =>
-  problems(ctx, ['paymentFailed', 'chargedBack']).where('documentId', '=', documentId).execute();
+  problems(ctx, ['paymentFailed', 'chargedBack', 'foreignCurrency']).where('documentId', '=', documentId).execute();
 
 export const clearChargebackProblems = (ctx, refundId) =>
   problems(ctx, ['chargedBack', 'unrecovered']).where('refundId', '=', refundId).execute();
 
 export const clearRefundProblems = (ctx, paymentId) =>
   problems(ctx, ['refundFailed']).where('paymentId', '=', paymentId).execute();
+
+// A test payment was reversed, with all that followed from it.
+export const clearPaymentProblems = (ctx, paymentId) =>
+  ctx.db.deleteFrom('moneyProblems').where('paymentId', '=', paymentId).execute();
 
 // Money waits for a decision only while it is still in the client's credit. The oldest is taken to be spent first.
 export async function trimCreditProblems(ctx, partyId) {

@@ -3,7 +3,8 @@ import { renderPage } from '#server/pages/frame.js';
 import { html } from '#server/pages/html.js';
 import { notFound } from '#server/pipeline/errors.js';
 import { applyPaymentReport } from './applyPayment.js';
-import { trySync, UNSETTLED } from './sync.js';
+import { trySync } from './sync.js';
+import { UNSETTLED } from './underWay.js';
 
 export const locateCheckout = (db, { id }) =>
   db.selectFrom('checkouts').select('workspaceId').where('id', '=', id).executeTakeFirst();
@@ -27,13 +28,18 @@ const RESULTS = {
   capturing: 'pending',
   foreign: 'pending',
   failed: 'failed',
+  closed: 'ended',
+  expired: 'ended',
 };
+
+// What to tell the payer about a checkout.
+export const checkoutResultOf = ({ status }) => RESULTS[status] ?? 'unpaid';
 
 // Where a payment link ends. Arriving proves nothing, so the provider is asked.
 export async function showCheckoutResult(ctx, { id }) {
   await trySync(ctx, await ctx.db.find('checkouts', id), { withRefunds: false });
   const checkout = await ctx.db.find('checkouts', id);
-  return checkoutPage(ctx, checkout, RESULTS[checkout.status] ?? 'unpaid');
+  return checkoutPage(ctx, checkout, checkoutResultOf(checkout));
 }
 
 async function findLocalCheckout(ctx, id) {

@@ -1,29 +1,17 @@
 import { isUnpaid } from '#domain/documents.js';
-import { total } from '#server/db/queries.js';
 import { newId } from '#server/db/scope.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { checkStep, explaining, findConnection, gatewayOf, providerName } from '../connections/gateway.js';
 import { findDocument } from '../documents/find.js';
 import { nextCheckOf } from './schedule.js';
+import { onlineAmountsOf } from './underWay.js';
 
 const CHECKOUTS_PER_INVOICE = { name: 'checkouts', points: 30, seconds: 3600 };
-
-// The balance, less the money that is already on its way.
-export async function payableOnline(ctx, invoice) {
-  if (invoice.type !== 'salesInvoice' || !isUnpaid(invoice)) return 0;
-  const { underWay } = await ctx.db
-    .selectFrom('checkouts')
-    .select(total('amount').as('underWay'))
-    .where('documentId', '=', invoice.id)
-    .where('status', 'in', ['capturing', 'pending'])
-    .executeTakeFirst();
-  return Math.max(0, invoice.balance - underWay);
-}
 
 async function amountToAsk(ctx, invoice, wanted) {
   const { number } = invoice;
   if (invoice.type !== 'salesInvoice' || !isUnpaid(invoice)) throw conflict('payments:notPayable', { number });
-  const payable = await payableOnline(ctx, invoice);
+  const { payable } = await onlineAmountsOf(ctx, invoice);
   if (payable === 0) throw conflict('payments:alreadyUnderWay', { number });
   if (wanted > payable) throw conflict('payments:overpayment', { balance: ctx.money(payable) }, 'amount');
   return wanted ?? payable;
@@ -31,7 +19,7 @@ async function amountToAsk(ctx, invoice, wanted) {
 
 // Call it outside a transaction. Nobody has the checkout's address until its row is committed, so a call that dies
 // half-way leaves nothing that could be paid.
-export async function startCheckout(ctx, { document, provider, amount: wanted, returnUrl }) {
+export async function startCheckout(ctx, { document, provider, amount: wanted, returnTo }) {
   const amount = await amountToAsk(ctx, document, wanted);
   const connection = await findConnection(ctx, provider);
   if (!connection.enabled) throw conflict('payments:notConnected', { provider: providerName(ctx, provider) });
@@ -39,7 +27,8 @@ export async function startCheckout(ctx, { document, provider, amount: wanted, r
   await ctx.limit(CHECKOUTS_PER_INVOICE, document.id);
 
   const id = newId();
-  const checkout = { id, amount, returnUrl: returnUrl ?? `${ctx.config.publicUrl}/p/checkout/${id}` };
+  const returnUrl = returnTo ? `${returnTo}?checkout=${id}` : `${ctx.config.publicUrl}/p/checkout/${id}`;
+  const checkout = { id, amount, returnUrl };
   const title = `${document.number} · ${ctx.workspace.name}`;
   const { ref, url } = await explaining(ctx, provider, () => gatewayOf(ctx, connection).start({ ...checkout, title }));
 

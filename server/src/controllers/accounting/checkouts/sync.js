@@ -5,16 +5,14 @@ import { connectionTo, explaining, findConnection, gatewayOf } from '../connecti
 import { findDocument } from '../documents/find.js';
 import { applyPaymentReport } from './applyPayment.js';
 import { nextCheckOf } from './schedule.js';
-import { payableOnline } from './start.js';
 import { syncRefunds } from './syncRefunds.js';
-
-export const UNSETTLED = ['open', 'capturing', 'pending'];
+import { onlineAmountsOf, UNSETTLED } from './underWay.js';
 
 // Deciding to capture counts the amount as under way, so two approved orders cannot both take one balance.
 async function decideCapture(ctx, id) {
   const checkout = await ctx.db.find('checkouts', id);
   if (checkout.status !== 'open') return checkout;
-  const payable = await payableOnline(ctx, await ctx.db.find('documents', checkout.documentId));
+  const { payable } = await onlineAmountsOf(ctx, await ctx.db.find('documents', checkout.documentId));
   return applyPaymentReport(ctx, id, {
     status: checkout.outdated || checkout.amount > payable ? 'closed' : 'capturing',
   });
@@ -56,7 +54,7 @@ export const trySync = (ctx, checkout, options) =>
 const settleAll = (ctx, checkouts) =>
   Promise.all(checkouts.map((checkout) => trySync(ctx, checkout, { withRefunds: false })));
 
-// For a client who comes back from a checkout. Call it outside a transaction, then read the invoice again.
+// For a client who may just have paid. Call it outside a transaction, then read the invoice again.
 export async function settleOpenCheckouts(ctx, document) {
   const waiting = ctx.db
     .selectFrom('checkouts')

@@ -20,12 +20,13 @@ export async function findConnection(ctx, provider) {
   return connection;
 }
 
-// The names of the providers that a client can pay through.
-export async function availableProviders(ctx) {
+// The names of the providers that a client can pay through, and of those among them that are in test mode.
+export async function providersOnOffer(ctx) {
   const usable = (await connectionsOf(ctx)).filter(
     ({ provider, enabled }) => enabled && ctx.providers[provider].stepOf(ctx.workspace.currency),
   );
-  return PROVIDERS.filter((name) => usable.some(({ provider }) => provider === name));
+  const namesOf = (connections) => PROVIDERS.filter((name) => connections.some(({ provider }) => provider === name));
+  return { providers: namesOf(usable), testProviders: namesOf(usable.filter(({ testMode }) => testMode)) };
 }
 
 // The provider's calls, made with this workspace's keys. Never use them inside a transaction.

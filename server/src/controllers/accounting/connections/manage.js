@@ -3,7 +3,8 @@ import { exists } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { findActive } from '../../workspace/index.js';
 import { applyPaymentReport } from '../checkouts/applyPayment.js';
-import { closeCheckoutsOf, UNSETTLED } from '../checkouts/sync.js';
+import { closeCheckoutsOf } from '../checkouts/sync.js';
+import { UNSETTLED } from '../checkouts/underWay.js';
 import { connectionTo, findConnection, gatewayOf, providerName, refusalFor } from './gateway.js';
 import { seal, unseal } from './sealing.js';
 

@@ -5,12 +5,11 @@ import { findReceipted, hasReceipt, receiptOf } from './receiptPdf.js';
 
 async function mailReceipt(ctx, payment, { to, optional }) {
   const { parts, client, language, t, money, date } = await receiptOf(ctx, payment);
-  const lineOf = ({ number, amount, balance }) =>
-    t(balance ? 'payments:receiptLine.open' : 'payments:receiptLine.settled', {
-      number,
-      amount: money(amount),
-      balance: money(balance),
-    });
+  function lineOf({ number, amount, due, excess }) {
+    const kind = (excess && 'excess') || (due ? 'open' : 'settled');
+    const credit = t('payments:toCredit', { amount: money(excess) });
+    return t(`payments:receiptLine.${kind}`, { number, amount: money(amount), balance: money(due), credit });
+  }
   const values = {
     client: { name: client.name },
     payment: {

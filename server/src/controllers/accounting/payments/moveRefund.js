@@ -1,11 +1,9 @@
 import { AREA_OF_SIDE } from '#domain/documents.js';
+import { isRefundBooked } from '#domain/ledger.js';
 import { clearChargebackProblems, clearRefundProblems, flagProblem } from '../attention/problems.js';
 import { recordEvent } from '../documents/history.js';
 import { entriesWhere, sumOver } from '../ledger/sums.js';
 import { giveBack, takeBack } from '../ledger/takeBack.js';
-
-// A provider takes a refund out of the merchant's balance at once, even while it is pending.
-const isBooked = ({ status }) => status === 'pending' || status === 'succeeded';
 
 async function book(ctx, refund, payment) {
   await takeBack(ctx, refund, payment);
@@ -24,7 +22,7 @@ async function book(ctx, refund, payment) {
 }
 
 async function undo(ctx, before, payment) {
-  const excess = isBooked(before) ? await giveBack(ctx, before) : 0;
+  const excess = isRefundBooked(before) ? await giveBack(ctx, before) : 0;
   const invoice = await ctx.db.find('documents', payment.documentId);
   const about = { paymentId: payment.id, refundId: before.id, amount: before.amount };
   const isChargeback = before.kind === 'chargeback';
@@ -43,7 +41,7 @@ export async function moveRefund(ctx, before, changes, { quietly = false } = {})
   const refund = await ctx.db.update('refunds', before, changes);
   if (refund.status === before.status) return refund;
   const payment = refund.paymentId && (await ctx.db.find('payments', refund.paymentId));
-  if (isBooked(refund) && !isBooked(before)) await book(ctx, refund, payment);
+  if (isRefundBooked(refund) && !isRefundBooked(before)) await book(ctx, refund, payment);
   if (refund.status === 'failed' && !quietly) await undo(ctx, before, payment);
 
   const { name } = await ctx.db.find('clients', refund.partyId);

@@ -1,7 +1,7 @@
 import { sideOf } from '#domain/documents.js';
 import { HAND_METHODS } from '#domain/schemas/payments.js';
-import { payableOnline } from '../checkouts/start.js';
-import { availableProviders } from '../connections/gateway.js';
+import { onlineAmountsOf } from '../checkouts/underWay.js';
+import { providersOnOffer } from '../connections/gateway.js';
 import { findDocument } from '../documents/find.js';
 import { appliedCredit } from '../ledger/sums.js';
 import { freeCreditOf } from './credit.js';
@@ -29,7 +29,7 @@ export async function showPaymentOptions(ctx) {
   return {
     bankAccounts,
     usualAccounts: Object.fromEntries(HAND_METHODS.map((method) => [method, usualAccountOf(method)])),
-    providers: await availableProviders(ctx),
+    providers: (await providersOnOffer(ctx)).providers,
     canEmail: Boolean(ctx.config.smtpUrl),
   };
 }
@@ -38,9 +38,11 @@ export async function showPaymentOptions(ctx) {
 export async function showSettlement(ctx, { id }) {
   const invoice = await findDocument(ctx, id);
   const [applied] = await appliedCredit(ctx, { documentId: id });
+  const { pendingAmount, payable } = await onlineAmountsOf(ctx, invoice);
   return {
     credit: await freeCreditOf(ctx, { partyId: invoice.partyId, side: sideOf(invoice) }),
     creditApplied: applied?.amount ?? 0,
-    payableOnline: await payableOnline(ctx, invoice),
+    payableOnline: payable,
+    pendingAmount,
   };
 }

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { AREA_OF_SIDE } from '#domain/documents.js';
+import { isRefundBooked } from '#domain/ledger.js';
 import { sumOf } from '#domain/money.js';
 import { SIDES } from '#domain/schemas/payments.js';
-import { between, matching, page } from '#server/db/queries.js';
+import { between, matching, page, total } from '#server/db/queries.js';
 import { findDocument } from '../documents/find.js';
 
 export async function findPayment(ctx, id) {
@@ -11,20 +12,27 @@ export async function findPayment(ctx, id) {
   return payment;
 }
 
-// Adds each payment's refunds and chargebacks, and how much of it could still be refunded.
+// Adds each payment's refunds and chargebacks, how much they took back, and how much could still be refunded.
 export async function withRefunds(ctx, payments) {
   const ids = payments.map(({ id }) => id);
   const all = ids.length ? await ctx.db.selectFrom('refunds').selectAll().where('paymentId', 'in', ids).execute() : [];
   return payments.map((payment) => {
     const refunds = all.filter(({ paymentId }) => paymentId === payment.id).sort((a, b) => (a.id < b.id ? -1 : 1));
-    const refunded = sumOf(
-      refunds.filter(({ status }) => status !== 'failed' && status !== 'reversed'),
-      'amount',
-    );
-    const refundable = payment.status === 'succeeded' ? Math.max(0, payment.amount - refunded) : 0;
+    const sumWhere = (test) => sumOf(refunds.filter(test), 'amount');
+    const [refunded, requested] = [sumWhere(isRefundBooked), sumWhere(({ status }) => status === 'requested')];
+    const refundable = payment.status === 'succeeded' ? Math.max(0, payment.amount - refunded - requested) : 0;
     return Object.assign(payment, { refunds, refunded, refundable });
   });
 }
+
+// A column for `select`: the part of a payment that its invoice had no room for, and that became credit.
+export const EXCESS = (eb) =>
+  eb
+    .selectFrom('ledgerEntries')
+    .select(total('ledgerEntries.credit').as('credit'))
+    .whereRef('ledgerEntries.paymentId', '=', 'payments.id')
+    .where('ledgerEntries.kind', '=', 'payment')
+    .as('excess');
 
 // The search index serves only the table that a query starts from, and the words are the invoice's.
 export function namedPayments(ctx, { searching = false } = {}) {

@@ -5,6 +5,7 @@ import { sumOf } from '#domain/money.js';
 import { filtered } from '#server/db/queries.js';
 import { newId } from '#server/db/scope.js';
 import { conflict, notFound } from '#server/pipeline/errors.js';
+import { withPendingAmounts } from '../checkouts/underWay.js';
 import { IS_UNPAID } from '../documents/read.js';
 import { recordPayment } from './record.js';
 
@@ -23,7 +24,7 @@ async function unpaidInvoices(ctx, { partyId, side = 'sales', documentIds }) {
 }
 
 export const listReceiptInvoices = async (ctx, input) => ({
-  items: await unpaidInvoices(ctx, input),
+  items: await withPendingAmounts(ctx, await unpaidInvoices(ctx, input)),
   nextCursor: null,
 });
 

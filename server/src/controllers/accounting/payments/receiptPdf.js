@@ -1,8 +1,12 @@
+import { sql } from 'kysely';
 import { sumOf } from '#domain/money.js';
 import { tablePdf } from '#server/pdf/index.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { formatsIn } from '../printing/formats.js';
-import { findPayment, namedPayments, withRefunds } from './read.js';
+import { EXCESS, findPayment, namedPayments, withRefunds } from './read.js';
+
+// A void invoice keeps its balance, though nothing is due on it.
+const STILL_DUE = sql`case when documents.unpaid then documents.balance else 0 end`.as('due');
 
 export const hasReceipt = ({ side, status }) => side === 'sales' && status === 'succeeded';
 
@@ -15,7 +19,7 @@ export async function findReceipted(ctx, id) {
 // One receipt covers every invoice that the sum was spread over, and speaks the client's language.
 export async function receiptOf(ctx, payment) {
   const parts = await namedPayments(ctx)
-    .select('documents.balance')
+    .select([EXCESS, STILL_DUE])
     .where(payment.receiptId ? 'receiptId' : 'payments.id', '=', payment.receiptId ?? payment.id)
     .where('payments.status', '=', 'succeeded')
     .orderBy('payments.id')
@@ -41,13 +45,22 @@ export async function receiptPdf(ctx, payment) {
     title: word('title'),
     subtitle: date(payment.date),
     fileName: `${word('title')} ${parts[0].number} ${payment.date}.pdf`,
+    firmLabel: word('payee'),
     watermark: payment.testMode && word('test'),
     facts: [
       [word('date'), date(payment.date)],
       [word('method'), t(`terms:method.${payment.method}`)],
     ],
-    columns: [{ label: t('terms:type.salesInvoice') }, { label: t('pdf:column.amount'), align: 'right' }],
-    rows: parts.map(({ number, amount }) => [number, money(amount)]),
+    columns: [
+      { label: t('terms:type.salesInvoice') },
+      { label: t('payments:receipt.dueOn', { date: date(ctx.today) }), align: 'right' },
+      { label: word('received'), align: 'right' },
+    ],
+    rows: parts.map(({ number, due, amount, excess }) => [
+      { text: number, note: excess > 0 && t('payments:toCredit', { amount: money(excess) }) },
+      money(due),
+      money(amount),
+    ]),
     totals: [[word('received'), money(received), 'strong'], ...(refunded ? refundRows : [])],
   });
 }

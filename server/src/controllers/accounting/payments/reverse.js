@@ -1,5 +1,6 @@
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { conflict } from '#server/pipeline/errors.js';
+import { clearPaymentProblems } from '../attention/problems.js';
 import { findDocument } from '../documents/find.js';
 import { recordEvent } from '../documents/history.js';
 import { reverseEntries } from '../ledger/reverseEntries.js';
@@ -15,6 +16,7 @@ export async function reversePayment(ctx, { id }) {
   if (refunded > 0 && !before.testMode) throw conflict('payments:hasRefunds');
   await reverseEntries(ctx, { paymentId: id });
   await ctx.db.updateTable('refunds').set({ status: 'reversed' }).where('paymentId', '=', id).execute();
+  if (before.testMode) await clearPaymentProblems(ctx, id);
   const payment = await ctx.db.update('payments', before, { status: 'failed', reversedAt: ctx.now });
   await recordEvent(ctx, invoice, 'paymentReversed', { amount: payment.amount, relatedId: id });
   ctx.audit('reverse', 'payment', payment, { before, label: invoice.number });
