@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, ListRow, QueryState, Sheet, Text } from '@/components';
 import { toast, useFormat } from '@/store';
 import { useCredit, useInvoiceAction, useUnpaidInvoices } from './queries';
+import { useOnItsWay } from './rows';
 
 export function ApplyCreditSheet({ partyId, side = 'sales', onClose }) {
   const { t } = useTranslation('payments');
   const [{ date, money }, act, invoices] = [useFormat(), useInvoiceAction(), useUnpaidInvoices(partyId, side)];
-  const credit = useCredit(partyId, side).data?.credit;
+  const [credit, onItsWay] = [useCredit(partyId, side).data?.credit, useOnItsWay()];
 
   async function applyTo({ id, number, balance }) {
     const invoice = await act.run(id, 'apply-credit');
@@ -19,7 +20,7 @@ export function ApplyCreditSheet({ partyId, side = 'sales', onClose }) {
       writes
       title={invoice.number}
       subtitle={t('dueOn', { date: date(invoice.dueDate) })}
-      detail={invoice.pendingAmount ? t('onItsWay', { amount: money(invoice.pendingAmount) }) : null}
+      detail={onItsWay(invoice)}
       amount={invoice.balance}
       disabled={act.busy}
       onPress={() => applyTo(invoice)}

@@ -23,6 +23,7 @@ import { useParties, useParty } from '@/features/documents/queries';
 import { toast, useCan, useFormat } from '@/store';
 import { byHand, PaymentDetailFields } from './fields';
 import { usePaymentOptions, useRecordReceipt, useUnpaidInvoices } from './queries';
+import { useOnItsWay } from './rows';
 
 const useCustomers = (filters) => useParties({ ...filters, kind: 'customer' });
 const useSuppliers = (filters) => useParties({ ...filters, kind: 'supplier' });
@@ -31,7 +32,7 @@ const PARTY_HOOKS = { sales: useCustomers, purchases: useSuppliers };
 // With nothing ticked, the amount fills the oldest invoices first.
 function Spread({ invoices }) {
   const { t } = useTranslation('payments');
-  const [{ values, setValue }, { date, money }] = [useForm(), useFormat()];
+  const [{ values, setValue }, { date, money }, onItsWay] = [useForm(), useFormat(), useOnItsWay()];
   const chosenOf = (ids) => invoices.filter(({ id }) => ids.includes(id));
   const candidates = values.documentIds.length ? chosenOf(values.documentIds) : invoices;
   const shares = spreadOver(candidates, values.amount ?? 0);
@@ -53,7 +54,7 @@ function Spread({ invoices }) {
       />
       <Section title={t('receipt.goesTo')}>
         <View className="gap-2">
-          {invoices.map(({ id, number, dueDate, balance, pendingAmount }) => (
+          {invoices.map(({ id, number, dueDate, balance, payable }) => (
             <ListRow
               key={id}
               leading={
@@ -67,7 +68,7 @@ function Spread({ invoices }) {
               }
               title={number}
               subtitle={t('dueOn', { date: date(dueDate) })}
-              detail={pendingAmount ? t('onItsWay', { amount: money(pendingAmount) }) : null}
+              detail={onItsWay({ balance, payable })}
               amount={shares.find(({ documentId }) => documentId === id)?.amount ?? 0}
               badge={t('receipt.of', { amount: money(balance) })}
             />

@@ -36,6 +36,13 @@ export function useMethodName() {
     testMode && method !== 'local' ? t('inTestMode', { name }) : name;
 }
 
+// What a list says of an invoice that is being paid online.
+export function useOnItsWay() {
+  const { t } = useTranslation('payments');
+  const { money } = useFormat();
+  return ({ balance, payable }) => (payable < balance ? t('onItsWay', { amount: money(balance - payable) }) : null);
+}
+
 export function PaymentRow({ payment, onInvoice }) {
   const [{ date }, methodName] = [useFormat(), useMethodName()];
   return (

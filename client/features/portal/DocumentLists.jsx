@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isUnpaid } from '#domain/documents.js';
 import { whyClosed } from '#domain/proposals.js';
 import { Button, ListScreen, useSearch, useSheet } from '@/components';
 import { Bell } from '@/features/notifications/Bell';
@@ -47,11 +46,11 @@ function MyList({ kind, icon, useDocuments, filters, actionOf, ...screen }) {
 export function MyInvoicesScreen() {
   const { t } = useTranslation('portal');
   const [{ money }, paying] = [useFormat(), useSheet()];
-  function payButton(invoice) {
-    const payable = isUnpaid(invoice) ? invoice.balance - invoice.pendingAmount : 0;
-    const title = payable > 0 && t('payAmount', { amount: money(payable) });
-    return title && { writes: true, title, onPress: () => paying.show(invoice) };
-  }
+  const payButton = (invoice) => ({
+    writes: true,
+    title: t('payAmount', { amount: money(invoice.payable) }),
+    onPress: () => paying.show(invoice),
+  });
   return (
     <MyList
       kind="invoices"
@@ -59,7 +58,7 @@ export function MyInvoicesScreen() {
       useDocuments={useMyInvoices}
       filters={{ unpaid: { unpaid: true }, paid: { status: 'paid' } }}
       header={<BalanceCard />}
-      actionOf={payButton}
+      actionOf={(invoice) => invoice.payable > 0 && payButton(invoice)}
     >
       {paying.props.open ? <PaySheet id={paying.value.id} onClose={paying.hide} /> : null}
     </MyList>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isUnpaid } from '#domain/documents.js';
 import { Badge, ListRow } from '@/components';
 import { StatusBadge } from '@/features/documents/StatusBadge';
+import { useOnItsWay } from '@/features/payments/rows';
 import { useFormat } from '@/store';
 
 export const pathOf = ({ id }) => `/my-documents/${id}`;
@@ -17,17 +18,17 @@ export function MyBadge({ document }) {
 
 export function MyDocumentRow({ document }) {
   const { t } = useTranslation('portal');
-  const { date, money } = useFormat();
-  const { number, issueDate, dueDate, total, balance, pendingAmount, isDeposit } = document;
+  const [{ date, money }, onItsWay] = [useFormat(), useOnItsWay()];
+  const { number, issueDate, dueDate, total, balance, isDeposit } = document;
   const isOwed = isUnpaid(document);
-  const stillDue = isOwed && balance < total ? t('documents:stillDue', { amount: money(balance) }) : null;
+  const stillDue = balance < total ? t('documents:stillDue', { amount: money(balance) }) : null;
   return (
     <ListRow
       title={number}
       subtitle={[isDeposit && t('deposit'), isOwed ? t('dueOn', { date: date(dueDate) }) : date(issueDate)]
         .filter(Boolean)
         .join(' · ')}
-      detail={pendingAmount ? t('payments:onItsWay', { amount: money(pendingAmount) }) : stillDue}
+      detail={isOwed ? (onItsWay(document) ?? stillDue) : null}
       amount={total}
       badge={<MyBadge document={document} />}
       href={pathOf(document)}

@@ -14,7 +14,7 @@ export function ReceiptRow({ payment, number = payment.number, ...row }) {
     <ListRow
       title={date(payment.date)}
       subtitle={[payment.number, methodName(payment)].filter(Boolean).join(' · ')}
-      detail={payment.excess ? t('toCredit', { amount: money(payment.excess) }) : null}
+      detail={payment.credit ? t('toCredit', { amount: money(payment.credit) }) : null}
       amount={payment.amount}
       badge={<PaymentBadge payment={payment} />}
       trailing={payment.status === 'succeeded' ? pdfButton : null}

@@ -4,7 +4,7 @@ import * as accounting from '../accounting/index.js';
 
 export const CLIENT_PAYMENT = {
   ...fields('string', 'id documentId number method status'),
-  ...fields('integer', 'amount excess refunded'),
+  ...fields('integer', 'amount credit refunded'),
   date: 'date',
   testMode: 'boolean',
   refunds: [{ ...fields('string', 'kind status'), amount: 'integer', date: 'date' }],

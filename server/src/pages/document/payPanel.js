@@ -34,12 +34,12 @@ function paymentList({ document: { payments }, formats: { t, money, date } }) {
       <span>${date(day)}${notes.map((note) => note && html`<small>${note}</small>`)}</span>
       <span class="sum">${money(amount)}</span>
     </li>`;
-  const rowsOf = ({ method, testMode, amount, excess, refunds, ...payment }) => [
+  const rowsOf = ({ method, testMode, amount, credit, refunds, ...payment }) => [
     row(
       payment.date,
       amount,
       marked(t, t(`terms:method.${method}`), method, testMode),
-      excess > 0 && t('payments:toCredit', { amount: money(excess) }),
+      credit > 0 && t('payments:toCredit', { amount: money(credit) }),
     ),
     refunds.map((refund) => row(refund.date, -refund.amount, t(`terms:ledger.${refund.kind}`))),
   ];

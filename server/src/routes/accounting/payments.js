@@ -42,7 +42,7 @@ export default [
 
   get('/receipts/invoices', may('view'), accounting.listReceiptInvoices, {
     input: object({ partyId: id().required(), side }),
-    output: pageOf({ ...pick(DOCUMENT, 'id number issueDate dueDate balance'), pendingAmount: 'integer' }),
+    output: pageOf({ ...pick(DOCUMENT, 'id number issueDate dueDate balance'), payable: 'integer' }),
   }),
   create('/receipts', may('edit'), accounting.recordReceipt, {
     input: schemas.receiptSchema,

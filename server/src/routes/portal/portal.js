@@ -17,7 +17,7 @@ const ACCESS = { ...fields('string', 'id email displayName status'), expiresAt: 
 const client = { ...portalUser('accounting'), area: 'invoices' };
 const documents = {
   input: listOf({ status: choice(ISSUED_STATUSES), unpaid: flag() }),
-  output: pageOf({ ...CLIENT_SUMMARY, pendingAmount: 'integer' }),
+  output: pageOf({ ...CLIENT_SUMMARY, payable: 'integer' }),
 };
 const CHECKOUTS = { name: 'portalCheckouts', points: 30, seconds: 600, by: ({ user }) => user.id };
 const paying = object({ provider: text(20).required(), amount: positiveAmount() });

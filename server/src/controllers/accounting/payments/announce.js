@@ -5,10 +5,10 @@ import { findReceipted, hasReceipt, receiptOf } from './receiptPdf.js';
 
 async function mailReceipt(ctx, payment, { to, optional }) {
   const { parts, client, language, t, money, date } = await receiptOf(ctx, payment);
-  function lineOf({ number, amount, due, excess }) {
-    const kind = (excess && 'excess') || (due ? 'open' : 'settled');
-    const credit = t('payments:toCredit', { amount: money(excess) });
-    return t(`payments:receiptLine.${kind}`, { number, amount: money(amount), balance: money(due), credit });
+  function lineOf({ number, amount, due, credit }) {
+    const kind = (credit && 'excess') || (due ? 'open' : 'settled');
+    const note = t('payments:toCredit', { amount: money(credit) });
+    return t(`payments:receiptLine.${kind}`, { number, amount: money(amount), balance: money(due), credit: note });
   }
   const values = {
     client: { name: client.name },

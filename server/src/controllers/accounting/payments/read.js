@@ -29,10 +29,10 @@ export async function withRefunds(ctx, payments) {
 export const EXCESS = (eb) =>
   eb
     .selectFrom('ledgerEntries')
-    .select(total('ledgerEntries.credit').as('credit'))
+    .select(total('ledgerEntries.credit').as('sum'))
     .whereRef('ledgerEntries.paymentId', '=', 'payments.id')
     .where('ledgerEntries.kind', '=', 'payment')
-    .as('excess');
+    .as('credit');
 
 // The search index serves only the table that a query starts from, and the words are the invoice's.
 export function namedPayments(ctx, { searching = false } = {}) {

@@ -14,7 +14,7 @@ async function unpaidInvoices(ctx, { partyId, side = 'sales', documentIds }) {
   ctx.demand(AREA_OF_SIDE[side]);
   await ctx.db.find('clients', partyId, 'partyId');
   return filtered(ctx.db.selectFrom('documents'), { partyId, type: INVOICE_TYPE_OF_SIDE[side] })
-    .select(['id', 'number', 'issueDate', 'dueDate', 'balance'])
+    .select(['id', 'type', 'status', 'number', 'issueDate', 'dueDate', 'balance'])
     .where(IS_UNPAID)
     .$if(documentIds?.length > 0, (it) => it.where('id', 'in', documentIds))
     .orderBy('issueDate')

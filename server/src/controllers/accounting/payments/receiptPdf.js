@@ -56,8 +56,8 @@ export async function receiptPdf(ctx, payment) {
       { label: t('payments:receipt.dueOn', { date: date(ctx.today) }), align: 'right' },
       { label: word('received'), align: 'right' },
     ],
-    rows: parts.map(({ number, due, amount, excess }) => [
-      { text: number, note: excess > 0 && t('payments:toCredit', { amount: money(excess) }) },
+    rows: parts.map(({ number, due, amount, credit }) => [
+      { text: number, note: credit > 0 && t('payments:toCredit', { amount: money(credit) }) },
       money(due),
       money(amount),
     ]),
