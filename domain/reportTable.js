@@ -1,5 +1,6 @@
 import { formatDate, formatMonth } from './dates.js';
 import { AGEING_BANDS } from './figures.js';
+import { memoize } from './memoize.js';
 import { formatDecimal, formatMoney, formatPercent } from './money.js';
 import { REPORTS } from './reports.js';
 
@@ -27,8 +28,9 @@ export function entryName({ kind }, side, t) {
 
 function statementRows({ from, side, opening, closing, rows }, t) {
   const opened = from ? [{ date: from, entry: t('reports:opening'), balance: opening }] : [];
+  const nameOf = memoize((kind) => entryName({ kind }, side, t));
   return {
-    rows: [...opened, ...rows.map((row) => ({ ...row, entry: entryName(row, side, t) }))],
+    rows: [...opened, ...rows.map((row) => ({ ...row, entry: nameOf(row.kind) }))],
     footer: { entry: t('reports:closing'), balance: closing },
   };
 }
@@ -57,7 +59,6 @@ export function periodText({ from, to }, locale, t) {
 export function printedReport(name, report, { from, to, today }, style, t) {
   const { columns, rows, footer } = reportTable(name, report, t);
   const cellsOf = (row) => columns.map((column, index) => cellText(row, column, index, style));
-  const count = (number) => formatDecimal(number, style.locale);
   return {
     title: t(`reports:${name}.title`),
     subtitle: REPORTS[name].hasPeriod
@@ -67,9 +68,7 @@ export function printedReport(name, report, { from, to, today }, style, t) {
     rows,
     cellsOf,
     footer: cellsOf(footer),
-    note: report.nextCursor
-      ? t('reports:cutShort', { shown: count(report.rows.length), all: count(report.count) })
-      : '',
+    note: report.nextCursor ? t('reports:cutShort', { shown: formatDecimal(report.rows.length, style.locale) }) : '',
   };
 }
 

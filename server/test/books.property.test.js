@@ -104,9 +104,10 @@ async function assertSide({ owner, parties }, invoices, { side, ageing, net, col
     const { owed, credit } = figuresOf(invoices.filter(({ partyId }) => partyId === id));
     const [party, statement] = [
       await owner.get(`/clients/${id}`),
-      await owner.get(`/reports/statement?partyId=${id}&side=${side}`),
+      await owner.get(`/reports/statement?partyId=${id}&side=${side}&limit=2000`),
     ];
     assert.deepEqual([...columns.map((name) => party[name]), statement.closing], [owed, credit, owed - credit]);
+    assert.equal(statement.rows.at(-1)?.balance ?? 0, owed - credit, 'its rows add up to the stored balance');
   }
 }
 

@@ -137,6 +137,14 @@ test('a statement runs from its opening balance to the client’s balance less c
   const { balance, credit } = await owner.get(`/clients/${partyId}`);
   assert.deepEqual([page.opening, page.closing, rest.nextCursor], [1000, balance - credit, null]);
   assert.equal((await report(owner, 'statement', { partyId, side: 'purchases' })).closing, 9000);
+  for (const [period, wanted] of [
+    [{ from: '2027-02-10', to: '2027-03-01' }, [1000, 3, 0]],
+    [{ to: '2027-02-10' }, [0, 3, 500]],
+    [{ from: '', to: '' }, [0, 6, -500]],
+  ]) {
+    const { opening, rows, closing } = await report(owner, 'statement', { partyId, ...period });
+    assert.deepEqual([opening, rows.length, closing], wanted);
+  }
 
   const rows = rowsOfCsv(await report(owner, 'statement.csv', params));
   assert.deepEqual(valuesOf([rows[0], rows[3], rows.at(-1)], 'Entry', 'Amount', 'Balance'), [

@@ -26,7 +26,7 @@ const ENTRY = { date: 'date', ...fields('string', 'kind documentId number'), ...
 const STATEMENT = {
   party: fields('string', 'id name kind'),
   ...fields('string', 'side nextCursor'),
-  ...fields('integer', 'opening closing count'),
+  ...fields('integer', 'opening closing'),
   rows: [ENTRY],
 };
 const COLLECTION = {

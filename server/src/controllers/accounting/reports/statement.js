@@ -1,22 +1,24 @@
 import { sql } from 'kysely';
 import { INVOICE_TYPE_OF_SIDE, ISSUED_STATUSES } from '#domain/documents.js';
-import { between } from '#server/db/queries.js';
+import { between, encodeCursor } from '#server/db/queries.js';
 import { STILL_STANDS } from './cash.js';
-import { cursorAfter, offsetOf, sliced } from './paging.js';
+import { offsetOf, sliced } from './paging.js';
 
-const invoicesOf = (ctx, partyId, side) =>
-  ctx.db
-    .selectFrom('documents')
+const OWED_NOW = { sales: sql`balance - credit`, purchases: sql`payable - "supplierCredit"` };
+const END_OF_TIME = '9999-12-31';
+const ORDER = sql`date, turn, id`;
+
+const invoicesOf = (ctx, { partyId, side, from, to }) =>
+  between(ctx.db.selectFrom('documents'), 'issueDate', from, to)
     .select(['id', 'issueDate as date', sql`0`.as('turn'), 'type as kind', 'id as documentId', 'total as amount'])
     .where('partyId', '=', partyId)
-    // Not a plain equality, which would tempt SQLite to read every invoice by the index of types.
+    // Not plain comparisons, which would tempt SQLite to read every invoice by the index of types or of statuses.
     .where(sql`type || ''`, '=', INVOICE_TYPE_OF_SIDE[side])
-    .where('status', 'in', ISSUED_STATUSES);
+    .where(sql`status || ''`, 'in', ISSUED_STATUSES);
 
 // Credit put toward an invoice changes nothing that is owed, and is left out.
-const settlementsOf = (ctx, partyId, side) =>
-  ctx.db
-    .selectFrom('ledgerEntries as entries')
+const settlementsOf = (ctx, { partyId, side, from, to }) =>
+  between(ctx.db.selectFrom('ledgerEntries as entries'), 'date', from, to)
     .select(['id', 'date', sql`1`.as('turn'), 'kind', sql`coalesce("returnId", "documentId")`.as('documentId')])
     .select(sql`0 - paid - credited - credit`.as('amount'))
     .where('partyId', '=', partyId)
@@ -24,32 +26,46 @@ const settlementsOf = (ctx, partyId, side) =>
     .where(sql`paid + credited + credit <> 0`)
     .where(STILL_STANDS);
 
-const ORDER = sql`date, turn, id`;
-
-// { party, opening, closing, count, rows: [{ date, kind, documentId, number, amount, balance }], nextCursor }.
-// With no end date it closes at the party's balance less their credit.
-export async function statementOf(ctx, { partyId, side = 'sales', from, to, ...paging }) {
-  const party = await ctx.db.find('clients', partyId, 'partyId');
-  const moves = invoicesOf(ctx, partyId, side).unionAll(settlementsOf(ctx, partyId, side));
-  const upToEnd = between(ctx.db.selectFromQuery(moves, 'moves'), 'date', null, to);
-  const sums = await upToEnd
+// Worked back from the party's stored balance, so that the years before the period are never read.
+async function balancesOf(ctx, { partyId, side, from, to }) {
+  const end = to ?? END_OF_TIME;
+  const since = { partyId, side, from: from ?? end };
+  const now = ctx.db.selectFrom('clients').select(OWED_NOW[side].as('owed')).where('id', '=', partyId);
+  const { opening, closing } = await ctx.db
+    .selectFromQuery(invoicesOf(ctx, since).unionAll(settlementsOf(ctx, since)), 'moves')
     .select([
-      sql`coalesce(sum(amount) filter (where date < ${from ?? ''}), 0)`.as('opening'),
-      sql`coalesce(sum(amount), 0)`.as('closing'),
-      sql`count(*) filter (where date >= ${from ?? ''})`.as('count'),
+      sql`${now} - coalesce(sum(amount), 0)`.as('opening'),
+      sql`${now} - coalesce(sum(amount) filter (where date > ${end}), 0)`.as('closing'),
     ])
     .executeTakeFirst();
-  // The running balance is worked out only as far as this page.
+  return { opening: from ? opening : 0, closing };
+}
+
+// Each table is read in the order of its index, and only as far as the page's end.
+function rowsOf(ctx, account, opening, paging) {
   const upToPage = { limit: paging.limit && offsetOf(paging) + paging.limit };
+  const [invoices, settlements] = [invoicesOf, settlementsOf].map((movesOf) =>
+    ctx.db.selectFromQuery(sliced(movesOf(ctx, account).orderBy('date').orderBy('id'), upToPage), 'first').selectAll(),
+  );
   const running = ctx.db
-    .selectFromQuery(sliced(between(upToEnd, 'date', from).selectAll().orderBy(ORDER), upToPage), 'listed')
+    .selectFromQuery(invoices.unionAll(settlements), 'moves')
     .selectAll()
-    .select(sql`${sql.lit(sums.opening)} + sum(amount) over (order by ${ORDER})`.as('balance'));
-  const rows = await ctx.db
+    .select(sql`${sql.lit(opening)} + sum(amount) over (order by ${ORDER})`.as('balance'));
+  return ctx.db
     .selectFromQuery(sliced(running.orderBy(ORDER), paging), 'shown')
     .select(['date', 'kind', 'documentId', 'amount', 'balance'])
     .select(sql`(select number from documents where documents.id = shown."documentId")`.as('number'))
     .orderBy(ORDER)
     .execute();
-  return { party, ...sums, rows, nextCursor: cursorAfter(rows, sums.count, paging) };
+}
+
+// { party, opening, closing, rows: [{ date, kind, documentId, number, amount, balance }], nextCursor }.
+// With no end date it closes at the party's balance less their credit.
+export async function statementOf(ctx, { partyId, side = 'sales', from, to, limit, cursor }) {
+  const party = await ctx.db.find('clients', partyId, 'partyId');
+  const account = { partyId, side, from, to };
+  const balances = await balancesOf(ctx, account);
+  const rows = await rowsOf(ctx, account, balances.opening, { limit: limit && limit + 1, cursor });
+  const nextCursor = rows.length > limit ? encodeCursor([offsetOf({ cursor }) + limit]) : null;
+  return { party, ...balances, rows: rows.slice(0, limit), nextCursor };
 }
