@@ -47,11 +47,17 @@ test('a short file reads alike in each of Excel’s encodings and delimiters', a
   }
 });
 
-test('another code page is refused by name, and short Western files are not', async () => {
+test('other code pages are read, and short Western files are not taken for them', async () => {
   const fileOf = (name, encoding) => iconv.encode(`Customer name,Email\r\n${name},a@example.com`, encoding);
-  const others = { cp1250: 'Michał Wałęsa', cp1251: 'Иван', cp1253: 'Νίκος', shift_jis: '山田', gbk: '张伟' };
-  for (const [encoding, name] of Object.entries(others)) {
-    await assert.rejects(read('clients', fileOf(name, encoding)), /otherCodePage/, encoding);
+  for (const [name, encoding, currency] of [
+    ['Michał Wałęsa', 'cp1250', 'PLN'],
+    ['Иван Петров', 'cp1251', 'UAH'],
+    ['Νίκος Παπαδόπουλος', 'cp1253', 'EUR'],
+    ['Işık Yılmaz', 'cp1254', 'TRY'],
+    ['株式会社やまだ', 'shift_jis', 'USD'],
+    ['北京测试有限公司', 'gbk', 'USD'],
+  ]) {
+    assert.equal((await read('clients', fileOf(name, encoding), {}, currency)).values[0].name, name);
   }
   for (const name of ['José', 'Müller', 'Tomás', 'Prêt à porter', 'Nº 1ª', 'Søren Ærø', 'João Conceição', '£5 m²']) {
     await assertReads('clients', fileOf(name, 'cp1252'), [{ name }]);

@@ -1,7 +1,12 @@
-import { parse } from 'csv-parse/sync';
+import assert from 'node:assert/strict';
 import { unzipSync } from 'fflate';
+import Papa from 'papaparse';
 
-export const rowsOfCsv = (bytes, options) => parse(Buffer.from(bytes), { bom: true, columns: true, ...options });
+export function rowsOfCsv(bytes, { delimiter = ',' } = {}) {
+  const { data, errors } = Papa.parse(Buffer.from(bytes).toString(), { delimiter, header: true, skipEmptyLines: true });
+  assert.deepEqual(errors, []);
+  return data;
+}
 
 // { name: Buffer }
 export const filesOfZip = (bytes) =>

@@ -1,19 +1,17 @@
 import { unzipSync, zipSync } from 'fflate';
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 import { LIMITS } from '#domain/limits.js';
 import { Refusal, tooLarge } from '#server/pipeline/errors.js';
-import { isInOtherCodePage } from './codePage.js';
+import { decode } from './decode.js';
 
 // How far down the headings may be. Titles, totals and footers are allowed for on top of the limit of rows.
 export const TITLE_ROWS = 50;
 const MOST_ROWS = LIMITS.importRows + 2 * TITLE_ROWS;
 const ROWS_OF_A_SPREADSHEET = 2 ** 20;
 const MOST_CELLS = 30_000_000;
-// What Excel writes in our four languages. With more code pages to choose from, short files are misread.
-const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
+// Some tools save a web page or RTF under a spreadsheet's name.
+const MARKUP = /^\s*(<|\{\\rtf)/;
 
 export const tooManyRows = () => tooLarge('imports:file.tooManyRows', { most: LIMITS.importRows });
 const unreadable = (key, params) => new Refusal(400, `imports:file.${key}`, { params });
@@ -28,16 +26,9 @@ function addRow(rows, number, values) {
   if (rows.length > MOST_ROWS || number > ROWS_OF_A_SPREADSHEET) throw tooManyRows();
 }
 
-function readText(bytes, pickHeadings) {
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ENCODINGS,
-    maxBytes: LIMITS.importBytes,
-    compatNames: false,
-  });
-  if (!encoding) throw unreadable('notASheet');
-  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
-  if (text.includes('\0') || /^\s*(<|%PDF|\{\\rtf)/.test(text)) throw unreadable('notASheet');
-  if (encoding === 'cp1252' && isInOtherCodePage(bytes)) throw unreadable('otherCodePage');
+function readText(decoded, pickHeadings) {
+  if (decoded === null || MARKUP.test(decoded)) throw unreadable('notASheet');
+  const text = decoded.replace(/\r\n?/g, '\n');
   // The parser is shown the headings, as titles and decimal commas would mislead it about the delimiter.
   const { delimiter } = Papa.parse(pickHeadings(text.split('\n', TITLE_ROWS))).meta;
   const rows = [];
@@ -98,9 +89,9 @@ async function readSheetsOfWorkbook(bytes) {
 }
 
 // [{ name, delimiter, rows: [{ number, cells, width }] }]. A workbook's cells may be numbers, dates and booleans.
-export async function readSheets(bytes, pickHeadings) {
+export async function readSheets(bytes, { currency, pickHeadings }) {
   const isZip = bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
-  const sheets = isZip ? await readSheetsOfWorkbook(bytes) : readText(bytes, pickHeadings);
+  const sheets = isZip ? await readSheetsOfWorkbook(bytes) : readText(decode(bytes, currency), pickHeadings);
   const filled = sheets.filter(({ rows }) => rows.length);
   if (filled.length === 0) throw unreadable('emptyFile');
   return filled;
