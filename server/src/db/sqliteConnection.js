@@ -1,4 +1,5 @@
 import Database from 'better-sqlite3';
+import { recordMaker } from './recordMaker.js';
 
 const MOST_STATEMENTS = 1000;
 const CACHE_KIB = 6000;
@@ -16,19 +17,8 @@ const WRITER_PRAGMAS = [
 ];
 
 // Building rows here from arrays is quicker than having the addon build objects.
-function rowBuilder(columns) {
-  const names = columns.map(({ name }) => name);
-  const decoders = columns.map(({ type }) => DECODERS[type]);
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
-  return (values) => {
-    const row = { ...blank };
-    for (let index = 0; index < names.length; index += 1) {
-      const value = values[index];
-      row[names[index]] = value !== null && decoders[index] ? decoders[index](value) : value;
-    }
-    return row;
-  };
-}
+const rowBuilder = (columns) =>
+  recordMaker(columns.map(({ name, type }, key) => ({ name, key, convert: DECODERS[type] })));
 
 // One connection, with cached statements. Declared column types tell it which values are booleans or JSON.
 export function connect(file, { readonly = false } = {}) {

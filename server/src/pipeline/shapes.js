@@ -1,3 +1,5 @@
+import { recordMaker } from '../db/recordMaker.js';
+
 // An output shape is an allow-list: a field that it does not name never leaves the server. It also feeds OpenAPI.
 // A shape is a scalar's name, [shape] for a list, or { field: shape }. "json" passes a value through whole.
 const SCALARS = {
@@ -29,22 +31,24 @@ export const NOTHING = 'nothing';
 // The controller answers { body, type; status, headers, fileName, inline } or { redirect }. A body may be a stream.
 export const RAW = 'raw';
 
+const isScalar = (shape) => typeof shape === 'string' && shape in SCALARS;
+
 // Turns a shape into the function that applies it.
 export function shaper(shape) {
   if (shape === NOTHING) return () => null;
-  if (shape === RAW || (typeof shape === 'string' && shape in SCALARS)) return (value) => value;
+  if (shape === RAW || isScalar(shape)) return (value) => value;
   if (typeof shape !== 'object') throw new Error(`Unknown shape "${shape}"`);
   if (Array.isArray(shape)) {
     const shapeEntry = shaper(shape[0]);
     return (list) => list && list.map(shapeEntry);
   }
-  const shapers = Object.entries(shape).map(([name, field]) => [name, shaper(field)]);
-  return (record) => {
-    if (record == null) return record;
-    const shaped = {};
-    for (const [name, shapeField] of shapers) if (record[name] !== undefined) shaped[name] = shapeField(record[name]);
-    return shaped;
-  };
+  const named = Object.entries(shape).map(([name, field]) => ({
+    name,
+    key: name,
+    convert: !isScalar(field) && shaper(field),
+  }));
+  let shapeRecord;
+  return (record) => (record == null ? record : (shapeRecord ??= recordMaker(named))(record));
 }
 
 export function jsonSchemaOf(shape) {

@@ -16,8 +16,10 @@ export async function findDraft(ctx, id) {
 
 export const viewableTypes = (ctx) => TYPE_NAMES.filter((type) => ctx.can(areaOf({ type })));
 
-export const linesOf = (ctx, documentId) =>
-  ctx.db.selectFrom('documentLines').selectAll().where('documentId', '=', documentId).orderBy('position').execute();
+const linesInOrder = (db, { documentId }) =>
+  db.selectFrom('documentLines').selectAll().where('documentId', '=', documentId).orderBy('position');
+
+export const linesOf = (ctx, documentId) => ctx.db.cached('lines', { documentId }, linesInOrder);
 
 export const withDerived = (ctx, document) =>
   Object.assign(document, { daysOverdue: daysOverdue(document, ctx.today), expired: isExpired(document, ctx.today) });

@@ -6,7 +6,7 @@ import { findDocument, viewableTypes, withDerived } from './find.js';
 export function recordEvent(ctx, document, kind, details) {
   const { id: documentId, type: documentType, partyId } = document;
   const event = { id: newId(), createdAt: ctx.now, at: ctx.now, userId: ctx.user?.id ?? null, kind, ...details };
-  return ctx.db.insertInto('documentEvents', { documentId, documentType, partyId, ...event }).execute();
+  return ctx.db.insert('documentEvents', { documentId, documentType, partyId, ...event });
 }
 
 const eventsOf = (ctx, document) =>

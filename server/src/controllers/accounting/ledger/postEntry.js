@@ -46,6 +46,6 @@ export async function postEntry(ctx, { document, ...details }) {
   const settled = entry.paid || entry.credited ? await settle(ctx, document, entry) : document;
   if (entry.credit) await changeCredit(ctx, entry);
   if (entry.cash) await moveCash(ctx, entry);
-  await ctx.db.insertInto('ledgerEntries', entry).execute();
+  await ctx.db.insert('ledgerEntries', entry);
   return { entry, document: settled };
 }
