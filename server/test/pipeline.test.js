@@ -24,3 +24,15 @@ test('an idempotency key cannot be reused for another request, and an old token 
   await server.travelTo(new Date(Date.now() + 16 * 60_000).toISOString());
   await owner.refused(401, 'GET', '/clients');
 });
+
+test('reads are answered while any number of writers wait for their workspace', async () => {
+  const server = await startServer();
+  const owner = await server.newOwner();
+  const write = (work) => server.app.services.database.transaction(owner.workspace.id, work);
+  let waiting;
+  await write(async () => {
+    waiting = Array.from({ length: 40 }, (_, at) => write(async () => at));
+    assert.deepEqual((await owner.get('/clients')).items, []);
+  });
+  assert.deepEqual(await Promise.all(waiting), [...waiting.keys()]);
+});

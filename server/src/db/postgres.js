@@ -19,12 +19,25 @@ class Client extends pg.Client {
   }
 }
 
+// Lets two transactions at a time go for each lock: one holds it and one is ready to. The rest wait here, without
+// a connection, so that a queue of writers to one workspace cannot use up the pool.
+function twoAtATime() {
+  const latest = new Map();
+  return (lockName, work) => {
+    const [beforeLast, last] = latest.get(lockName) ?? [];
+    const result = Promise.allSettled([beforeLast]).then(work);
+    latest.set(lockName, [last, result]);
+    return result.finally(() => latest.get(lockName)?.[1] === result && latest.delete(lockName));
+  };
+}
+
 export function openPostgres(connectionString, log) {
   const pool = new pg.Pool({ connectionString, Client, types, max: 20, connectionTimeoutMillis: 10_000 });
   const noteLoss = (error) => log.warn({ reason: error.message }, 'Lost a database connection');
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', noteLoss));
   const db = new Kysely({ dialect: new Dialect({ pool }) });
+  const inTurn = twoAtATime();
 
   return {
     dialect: 'postgres',
@@ -33,10 +46,12 @@ export function openPostgres(connectionString, log) {
     longReader: db,
     // Writers to one workspace take turns, as on SQLite, so no controller has to think about row locks.
     transaction: (lockName, work) =>
-      db.transaction().execute(async (trx) => {
-        await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(trx);
-        return work(trx);
-      }),
+      inTurn(lockName, () =>
+        db.transaction().execute(async (trx) => {
+          await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(trx);
+          return work(trx);
+        }),
+      ),
     snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
     close: () => pool.end(),
   };
