@@ -1,5 +1,5 @@
 import { PostgresQueryCompiler, SqliteQueryCompiler } from 'kysely';
-import { candidateRows } from './search.js';
+import { candidateRows } from './sqliteSearch.js';
 
 // Objects and arrays are stored as JSON on both databases.
 export const storedForm = (value) => (typeof value === 'object' && value !== null ? JSON.stringify(value) : value);

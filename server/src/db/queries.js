@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { fold } from '#domain/text.js';
 import { invalid } from '../pipeline/errors.js';
-import { holdsWords, likePattern } from './search.js';
+import { holdsText, holdsWords } from './search.js';
 
 const DEFAULT_PAGE_SIZE = 50;
 const MOST_SEARCH_WORDS = 8;
@@ -51,8 +51,7 @@ export const isText = (column, text) => sql`lower(${sql.ref(column)}) = ${lowerA
 // Keeps rows in which one of the columns holds `q`. For text with no folded copy: only the case of A to Z is ignored.
 export function containing(query, q, columns) {
   if (!q) return query;
-  const pattern = likePattern(lowerAtoZ(q));
-  return query.where((eb) => eb.or(columns.map((it) => sql`lower(${sql.ref(it)}) like ${pattern} escape '\\'`)));
+  return query.where((eb) => eb.or(columns.map((it) => holdsText(sql`lower(${sql.ref(it)})`, lowerAtoZ(q)))));
 }
 
 // Keeps rows equal to each filter that was given.

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { likePattern } from '#server/db/search.js';
+import { holdsText } from '#server/db/search.js';
 
 // Deleting the user blanks `userId`. This takes out what would still say who they were.
 export async function anonymiseAuditEntries(db, user) {
@@ -13,7 +13,7 @@ export async function anonymiseAuditEntries(db, user) {
   await db.updateTable('auditEntries').set({ recordId: null, label: '', changes: null }).where(isAboutThem).execute();
 
   const traces = [user.id, user.email, user.displayName];
-  const mentions = (trace) => sql`cast(changes as text) like ${likePattern(JSON.stringify(trace))} escape '\\'`;
+  const mentions = (trace) => holdsText(sql`cast(changes as text)`, JSON.stringify(trace));
   const mentioning = db.selectFrom('auditEntries').select(['id', 'at', 'changes']);
   for (const { id, at, changes } of await mentioning.where((eb) => eb.or(traces.map(mentions))).execute()) {
     const blanked = JSON.stringify(changes, (_, value) => (traces.includes(value) ? null : value));

@@ -1,0 +1,54 @@
+// With more matches than this, reading the list in order fills a page sooner than fetching and sorting them all.
+const MOST_CANDIDATES = 600;
+// Each write to the index costs about as much as the row itself, so rows enter it a block at a time.
+// The last block's worth of a table may be missing from it, and is a candidate in every search.
+const BLOCK = 16;
+
+const indexedTables = new Set();
+
+export const indexOf = (table) => `${table}_search`;
+
+// Every other one narrows a search nearly as well as all of them would.
+function trigramsOf(word) {
+  const letters = [...word];
+  const last = letters.length - 3;
+  return letters.flatMap((_, at) =>
+    at === last || (at < last && at % 2 === 0) ? letters.slice(at, at + 3).join('') : [],
+  );
+}
+
+function isIndexed(run, table) {
+  if (!indexedTables.has(table) && run('select 1 from sqlite_schema where name = ?', [indexOf(table)]).rows.length) {
+    indexedTables.add(table);
+  }
+  return indexedTables.has(table);
+}
+
+// The ids of the rows that can match, as JSON, or null when the index does not narrow the search.
+export function candidateRows(run, { table, words }) {
+  const trigrams = words.flatMap(trigramsOf).map((it) => `"${it.replaceAll('"', '""')}"`);
+  if (trigrams.length === 0 || !isIndexed(run, table)) return null;
+  const [found] = run(
+    `select count(*) as count, json_group_array(id) as ids from (
+       select * from (select rowid as id from "${indexOf(table)}"(?) limit ${MOST_CANDIDATES}) union all
+       select * from (select rowid from "${table}" order by rowid desc limit ${BLOCK}))`,
+    [trigrams.join(' ')],
+  ).rows;
+  return found.count >= MOST_CANDIDATES ? null : found.ids;
+}
+
+export function sqliteIndexFor(table) {
+  const index = indexOf(table);
+  const addLast = (count) => `insert or replace into "${index}" (rowid, searchText)
+    select rowid, searchText from "${table}" where rowid > new.rowid - ${count} and rowid <= new.rowid`;
+  const trigger = (name, when, body) =>
+    `create trigger if not exists "${index}_${name}" after ${when} begin ${body}; end`;
+  return [
+    `create virtual table if not exists "${index}"
+       using fts5(searchText, content='', contentless_delete=1, detail=none, tokenize='trigram case_sensitive 1')`,
+    trigger('added', `insert on "${table}" when new.rowid % ${BLOCK} = 0`, addLast(BLOCK)),
+    trigger('changed', `update of searchText on "${table}" when old.searchText <> new.searchText`, addLast(1)),
+    trigger('removed', `delete on "${table}"`, `delete from "${index}" where rowid = old.rowid`),
+    `insert or replace into "${index}" (rowid, searchText) select rowid, searchText from "${table}"`,
+  ];
+}
