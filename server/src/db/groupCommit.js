@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 const LONGEST_BATCH_MS = 15;
 // The first needs no savepoint. Under one, SQLite walks its whole undo log after each statement, so long work crawls.
 const FIRST = { start: ['begin immediate'], undo: ['rollback', 'begin immediate'], end: [] };
@@ -40,15 +42,19 @@ export function groupCommit({ handle, run }) {
   }
 
   async function drain() {
-    await commitBatch();
-    draining = waiting.length > 0;
-    if (draining) setImmediate(drain);
+    draining = true;
+    // With the wait below, this lets the calls that have arrived meanwhile be read: reads go first, and writes join in.
+    await setImmediate();
+    while (waiting.length) {
+      await setImmediate();
+      await commitBatch();
+    }
+    draining = false;
   }
 
   return (work) =>
     new Promise((resolve, reject) => {
       waiting.push({ work, resolve, reject });
-      if (!draining) setImmediate(drain);
-      draining = true;
+      if (!draining) drain();
     });
 }
