@@ -209,6 +209,21 @@ for (const [at, language] of LANGUAGES.entries()) {
   });
 }
 
+test('a name that runs into its address finds its client, and a due date before the invoice is kept', async () => {
+  const owner = await server.newOwner();
+  await importFile(owner, 'clients', ['Name', 'Sample', 'Sample Bau GmbH']);
+  const file = [
+    'Rechnungs-Nr.;Rechnungs-Datum;Fällig am;offener Betrag;Empfänger-Adresse',
+    'RE-1;15.01.2027;14.01.2027;595,00;Sample Bau GmbH Weg 1 01067 Dresden',
+    'RE-2;15.01.2027;;1,00;Fremd AG Weg 2 01067 Dresden',
+  ];
+  const outcome = await importFile(owner, 'invoices', file);
+  assert.deepEqual([tally(outcome), outcome.noticed], [[1, 0, [3]], 1]);
+  const [{ partyName, dueDate, balance }] = await listOf(owner, '/documents?type=salesInvoice');
+  assert.deepEqual([partyName, dueDate, balance], ['Sample Bau GmbH', '2027-01-14', 59500]);
+  assert.deepEqual(tally(await importFile(owner, 'invoices', file)), [0, 1, [3]]);
+});
+
 test('files past a limit, and files that are no spreadsheet, are refused with the cause', async () => {
   const owner = await server.newOwner();
   const padding = { 'xl/padding.xml': new Uint8Array(LIMITS.importUnpackedBytes) };

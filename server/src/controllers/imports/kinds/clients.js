@@ -1,9 +1,19 @@
 import { LANGUAGES } from '#domain/languages.js';
 import { clientSchema } from '#domain/schemas/clients.js';
 import { Namesakes } from '../namesakes.js';
+import { holdsOnly } from '../reading/headings.js';
 import { parseNumber } from '../reading/numbers.js';
-import { bad, skip } from '../reading/row.js';
-import { CLIENT_WORDS, clientKindOf, isYes, languageOf, SUPPLIER_HEADING } from '../vocabulary/clients.js';
+import { bad, skip, textOf } from '../reading/row.js';
+import {
+  CLIENT_WORDS,
+  clientKindOf,
+  CODE,
+  CUSTOMER_HEADING,
+  isNo,
+  isYes,
+  languageOf,
+  SUPPLIER_HEADING,
+} from '../vocabulary/clients.js';
 import { addressIn, emailsIn, joined, phonesIn } from './reachable.js';
 
 const PERSONAL_FIELDS = ['person', 'firstName', 'lastName'];
@@ -51,7 +61,13 @@ function fromOtherTool(row) {
   const [[email, ...emails], [phone, ...phones]] = [new Set(emailsIn(row)), new Set(phonesIn(row))];
   const terms = row.text('paymentTerms');
   const unplaced = [...emails, ...phones, daysIn(terms) === null && terms];
-  return { ...namesIn(row), email, phone, notes: joined([...row.all('notes'), ...unplaced], '\n') };
+  const names = namesIn(row);
+  // A shop or an address book, which has no one column for the name, may know someone by their email address alone.
+  if (!names.name && email && row.columnsOf('firstName').length && !row.columnsOf('name').length) {
+    row.notice('namedByEmail', { value: email });
+    names.name = email;
+  }
+  return { ...names, email, phone, notes: joined([...row.all('notes'), ...unplaced], '\n') };
 }
 
 const fromOurExport = (row) => ({
@@ -60,13 +76,37 @@ const fromOurExport = (row) => ({
   ownerId: row.text('ownerId') || null,
 });
 
+// Each side is marked by a tick, or by an account number.
+function markedKindIn(row) {
+  const [isCustomer, isSupplier] = ['isCustomer', 'isSupplier'].map((it) => row.text(it) && !isNo(row.text(it)));
+  if (isSupplier) return isCustomer ? 'both' : 'supplier';
+  return isCustomer ? 'customer' : undefined;
+}
+
+// "Customer" may hold a name, a tick or an account number.
+function reconsiderNames(columns) {
+  const isTick = (value) => isYes(value) || isNo(value) || /^\d$/.test(value);
+  const named = columns.filter(({ field }) => ['name', 'company', ...PERSONAL_FIELDS].includes(field));
+  for (const column of named.filter(({ field }) => field === 'name' && named.length > 1)) {
+    const side =
+      (SUPPLIER_HEADING.test(column.key) && 'isSupplier') || (CUSTOMER_HEADING.test(column.key) && 'isCustomer');
+    if (side && column.values.length && column.values.map(textOf).every(isTick)) column.field = side;
+    else if (side && holdsOnly(column, CODE)) column.field = undefined;
+  }
+  const [customer, supplier] = ['isCustomer', 'isSupplier'].map((side) =>
+    columns.filter(({ field }) => field === side),
+  );
+  if (!supplier.length) for (const column of customer) column.field = undefined;
+}
+
 function clientIn(row, usualKind) {
   const language = row.text('language');
   const code = language.toLowerCase().split(/[-_]/)[0];
+  const client = row.file.isOurs ? fromOurExport(row) : fromOtherTool(row);
   return row.checked(clientSchema, {
-    ...(row.file.isOurs ? fromOurExport(row) : fromOtherTool(row)),
-    kind: row.all('kind').map(clientKindOf).find(Boolean) ?? usualKind,
-    address: addressIn(row),
+    ...client,
+    kind: row.all('kind').map(clientKindOf).find(Boolean) ?? markedKindIn(row) ?? usualKind,
+    address: addressIn(row, client),
     taxNumber: row.text('taxNumber'),
     language: LANGUAGES.includes(code) ? code : languageOf(language),
     paymentTerms: daysIn(row.text('paymentTerms')),
@@ -79,6 +119,7 @@ export const clients = {
   ...CLIENT_WORDS,
 
   reconsider(columns) {
+    reconsiderNames(columns);
     const [bareFirst, bareLast] = ['first', 'last'].map((word) => columns.find(({ key }) => key === word));
     if (bareFirst && bareLast) [bareFirst.field, bareLast.field] = ['firstName', 'lastName'];
     const holding = (field) => columns.find((it) => it.field === field);

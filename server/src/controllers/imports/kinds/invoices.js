@@ -2,11 +2,14 @@ import { CURRENCIES } from '#domain/money.js';
 import { amount, date, email, object, text } from '#domain/schemas/fields.js';
 import { fold } from '#domain/text.js';
 import { bad, isSignOf, skip, textOf } from '../reading/row.js';
-import { isYes, SUPPLIER_HEADING } from '../vocabulary/clients.js';
-import { BILL_HEADING, INVOICE_WORDS, QUANTITY_HEADING, statusOf, typeOf } from '../vocabulary/invoices.js';
+import { CUSTOMER_HEADING, isYes, SUPPLIER_HEADING } from '../vocabulary/clients.js';
+import { BILL_HEADING, INVOICE_WORDS, LEDGER_ACCOUNT, statusOf, typeOf } from '../vocabulary/invoices.js';
+import { reconsiderInvoiceColumns } from './invoiceColumns.js';
+import { amountReader, sharedBy } from './owed.js';
 import { emailsIn } from './reachable.js';
 
-const AMOUNTS = ['balance', 'total', 'lineTotal'];
+const AMOUNTS = ['balance', 'total', 'lineTotal', 'net'];
+const PROVISIONAL_NUMBER = /^\(PROV/;
 
 const rowSchema = object({
   number: text(64).required(),
@@ -18,47 +21,29 @@ const rowSchema = object({
 });
 const emailSchema = email();
 
+const standsAlone = ({ cells }) => cells.findIndex((cell) => cell !== '') === cells.length - 1;
+
 // A report may put each client's name on a row of its own, above their invoices.
 const isCaption = (row) =>
-  row.cells.filter((cell) => cell !== '').length === 1 && ['number', ...AMOUNTS].every((field) => !row.text(field));
+  standsAlone(row) && (!row.columnsOf('party').length || ['number', ...AMOUNTS].every((field) => !row.text(field)));
 
 // An export with a row for each line of an invoice repeats its number.
 function groupByInvoice(rows) {
   const invoices = new Map();
-  let caption = '';
+  let caption;
   for (const row of rows) {
     if (isCaption(row)) {
-      caption = textOf(row.cells.at(-1));
+      // One further to the right names a job of that client.
+      if (!(row.cells.length > caption?.length)) caption = row.cells;
       continue;
     }
-    row.party = row.line('party') || (row.columnsOf('party').length ? '' : caption);
+    const addressee = row.text('recipient').split('\n')[0].trim();
+    row.party = row.line('party') || addressee || (row.columnsOf('party').length ? '' : textOf(caption?.at(-1)));
     const key = row.text('number') ? [row.text('number'), fold(row.party), row.text('type')].join('\n') : row;
     if (!invoices.has(key)) invoices.set(key, []);
     invoices.get(key).push(row);
   }
   return invoices.values();
-}
-
-// A figure of the whole invoice, which each of its rows repeats or leaves out.
-function sharedBy(rows, field, read) {
-  const values = new Set(rows.map(read).filter((value) => value !== undefined));
-  if (values.size > 1) throw bad('rowsDisagree', { column: rows[0].columnsOf(field)[0].heading });
-  return [...values][0];
-}
-
-function amountsOf(rows, statuses) {
-  const [balance, stated, paid] = ['balance', 'total', 'paid'].map((field) =>
-    sharedBy(rows, field, (row) => row.money(field, { rounds: true })),
-  );
-  const lines = rows.filter((row) => row.text('lineTotal'));
-  const total = stated ?? (lines.length ? lines.reduce((sum, row) => sum + row.moneyInAll('lineTotal'), 0) : undefined);
-  if (balance !== undefined) return { balance, total };
-  // In a column of what is still owed, an empty cell may as well mean nothing as all of it.
-  if (total === undefined || (rows[0].columnsOf('balance').length && paid === undefined)) throw bad('noAmount');
-  if (statuses.includes('partial') && !paid) throw bad('partlyPaid');
-  // A list kept by hand may show a payment by its date alone.
-  const isSettled = rows.some((row) => /[1-9]/.test(row.text('paidOn')));
-  return { balance: total - (paid ?? (isSettled ? total : 0)), total };
 }
 
 function demandOurCurrency(row) {
@@ -69,32 +54,41 @@ function demandOurCurrency(row) {
   if (isCurrency && !isSignOf(currency, value)) throw bad('otherCurrency', { value: value.slice(0, 20), currency });
 }
 
-function invoiceIn(row, rows, type) {
+// In a ledger the later rows of an invoice are its payments.
+function issueDateOf(rows) {
+  const read = (row) => row.date('issueDate');
+  return rows[0].columnsOf('account').length ? rows.map(read).sort()[0] : sharedBy(rows, 'issueDate', read);
+}
+
+function invoiceIn(row, rows, { type, amountsOf }) {
   const number = row.text('number');
   const statuses = row
     .columnsOf('status')
     .map((it) => (it.isTick && isYes(row.textAt(it)) ? 'paid' : statusOf(row.textAt(it))));
   const stated = typeOf(row.text('type'));
-  if (statuses.includes('notIssued')) throw skip('notIssued', { number });
-  if (statuses.includes('paid')) throw skip('paid', { number });
-  if (stated?.endsWith('Invoice') && stated !== type) throw skip('otherSide', { number });
+  const passedOver = (reason) => skip(number ? reason : 'noOpenInvoice', { number });
+  if (statuses.includes('notIssued') || PROVISIONAL_NUMBER.test(number)) throw passedOver('notIssued');
+  if (statuses.includes('paid')) throw passedOver('paid');
+  if (stated?.endsWith('Invoice') && stated !== type) throw passedOver('otherSide');
 
   const { balance, total } = amountsOf(rows, statuses);
-  if (balance === 0) throw skip('paid', { number });
+  if (balance === 0) throw passedOver('paid');
   if (balance < 0 || stated === 'credit') throw bad('credit');
-  if (stated === 'other') throw skip('notAnInvoice', { number });
+  if (stated === 'other') throw passedOver('notAnInvoice');
   demandOurCurrency(row);
-  const [issueDate, dueDate] = ['issueDate', 'dueDate'].map((it) => sharedBy(rows, it, (each) => each.date(it)));
-  if (dueDate < issueDate) throw bad('dueBeforeIssue');
+  const [issueDate, dueDate] = [issueDateOf(rows), sharedBy(rows, 'dueDate', (each) => each.date('dueDate'))];
+  if (dueDate < issueDate) row.notice('dueBeforeIssue');
   const given = { number, party: row.party, issueDate, dueDate, balance, orderReference: row.text('orderReference') };
+  const runsIntoAddress = row.party === row.text('recipient') || undefined;
   const address = emailsIn(row).find((it) => emailSchema.isValidSync(it));
-  return { ...row.checked(rowSchema, given), email: address, originalTotal: total };
+  return { ...row.checked(rowSchema, given), email: address, originalTotal: total, runsIntoAddress };
 }
 
-function usualTypeOf({ columns, rows, byField }) {
+function usualTypeOf({ rows, byField }) {
   const index = byField.type?.[0].index;
   const types = new Set(rows.map(({ cells }) => typeOf(textOf(cells[index]))));
-  const namesBills = columns.some(({ field, key }) => field && (SUPPLIER_HEADING.test(key) || BILL_HEADING.test(key)));
+  const [party, number] = ['party', 'number'].map((field) => byField[field]?.[0].key);
+  const namesBills = SUPPLIER_HEADING.test(party) || (BILL_HEADING.test(number) && !CUSTOMER_HEADING.test(party));
   const holdsBills = types.has('purchaseInvoice') && !types.has('salesInvoice');
   return namesBills || holdsBills ? 'purchaseInvoice' : 'salesInvoice';
 }
@@ -106,37 +100,23 @@ function lastSerialIn({ rows, byField }, prefix) {
   return serials.reduce((last, it) => (/^\d{1,8}$/.test(it) ? Math.max(last, Number(it)) : last), 0);
 }
 
-const hasCaptions = ({ columns, rows }) => !columns[0].heading && rows[0]?.cells.length === 1;
+const hasCaptions = ({ rows }) => rows.length > 1 && standsAlone(rows[0]);
 
 export const invoices = {
   ...INVOICE_WORDS,
 
-  reconsider(columns) {
-    const holdsOnly = ({ values }, pattern) => values.length > 0 && values.every((it) => pattern.test(textOf(it)));
-    const hasLines = columns.some(({ key }) => QUANTITY_HEADING.test(key));
-    for (const column of columns) {
-      // "Due" may be a date or an amount, and "Paid" an amount or a tick.
-      if (column.key === 'du' && holdsOnly(column, /^\D{0,4}(0|\d{1,4}|[\d,']+\.\d\d|[\d. ]+,\d\d)\D{0,4}$/)) {
-        column.field = 'balance';
-      }
-      if (column.field === 'paid' && holdsOnly(column, /^(\p{L}+|[01])$/u) && !holdsOnly(column, /^0$/)) {
-        Object.assign(column, { field: 'status', isTick: true });
-      }
-      // A bare "ID" is the number only where no other column is.
-      if (column.key === 'id' && columns.some((it) => it !== column && it.field === 'number')) column.field = undefined;
-      // Beside a quantity, "Amount" is a line's price or its sum, with or without tax. That is for the user to say.
-      if (hasLines && column.key === 'amount') column.field = undefined;
-    }
-  },
+  reconsider: reconsiderInvoiceColumns,
 
-  needs: (file) => [['number'], ...(hasCaptions(file) ? [] : [['party']]), ['issueDate'], AMOUNTS],
+  needs: (file) => [['number'], ...(hasCaptions(file) ? [] : [['party', 'recipient']]), ['issueDate'], AMOUNTS],
 
   readerFor(file) {
     const type = file.options.type ?? usualTypeOf(file);
+    const amountsOf = amountReader();
+    const isOwed = (row) => !file.byField.account || LEDGER_ACCOUNT[type].test(row.text('account'));
     return {
       facts: { type, lastSerial: lastSerialIn(file, file.options.prefixes[type]) },
-      group: groupByInvoice,
-      read: (row, rows) => ({ values: invoiceIn(row, rows, type) }),
+      group: (rows) => groupByInvoice(rows.filter(isOwed)),
+      read: (row, rows) => ({ values: invoiceIn(row, rows, { type, amountsOf }) }),
     };
   },
 };

@@ -3,9 +3,11 @@ import { LIMITS } from '#domain/limits.js';
 import { integer } from '#domain/schemas/fields.js';
 import { itemSchema } from '#domain/schemas/inventory.js';
 import { fold } from '#domain/text.js';
+import { holdsOnly } from '../reading/headings.js';
+import { parseNumber } from '../reading/numbers.js';
 import { bad, skip } from '../reading/row.js';
 import { isYes } from '../vocabulary/clients.js';
-import { INCLUDES_TAX, isOnlyVariant, isOpenPrice, ITEM_WORDS, itemKindOf } from '../vocabulary/items.js';
+import { isOnlyVariant, isOpenPrice, ITEM_WORDS, itemKindOf } from '../vocabulary/items.js';
 import { joined } from './reachable.js';
 
 const rowSchema = itemSchema.shape({ stock: integer(-LIMITS.quantity, LIMITS.quantity) });
@@ -48,14 +50,31 @@ function itemIn(row, name, kind) {
   });
 }
 
+const roughly = (value) => parseNumber(value, 'point').value?.toNumber();
+
+// A bare "VAT" may as well head ticks, or the tax on each price, which rises with it.
+function holdsRates(column, prices = []) {
+  if (/rate|percent|taux|tipo|satz|art|sales/.test(column.key) || holdsOnly(column, /%|^0$/)) return true;
+  if (holdsOnly(column, /^[01]$|\p{Sc}/u)) return false;
+  const figures = column.values.map(roughly);
+  const shares = figures.map((figure, at) => (figure / (roughly(prices[at]) ?? 1)).toFixed(2));
+  return new Set(figures).size <= Math.max(2, new Set(shares).size);
+}
+
 export const items = {
   ...ITEM_WORDS,
 
   reconsider(columns) {
+    const prices = columns.find(({ field }) => field === 'price')?.values;
     for (const column of columns) {
       const isYesOrNo = column.heading.endsWith('?') || column.values.every((it) => !/\d/.test(it));
       if (column.field === 'stock' && isYesOrNo) column.field = undefined;
+      if (column.field === 'taxRate' && !holdsRates(column, prices)) column.field = undefined;
     }
+    // Beside a price, Odoo's "Standard price" is the cost. Invoice Ninja once called the price "Cost".
+    const keys = columns.map(({ key }) => key).join();
+    const isPrice = ({ key }) => key === 'standardprice' || (key === 'cost' && /product(key)?,notes,cost/.test(keys));
+    if (!prices) for (const it of columns.filter(isPrice)) it.field = 'price';
     const hasName = columns.some(({ field }) => field === 'name');
     const description = columns.find(({ field }) => field === 'description');
     if (description && !hasName) description.field = 'name';
@@ -64,7 +83,7 @@ export const items = {
   needs: () => [['name', 'description']],
 
   readerFor({ byField }) {
-    const gross = byField.price?.find(({ key }) => INCLUDES_TAX.test(key));
+    const [price] = byField.price ?? [];
     const [titles, seen] = [new Map(), new Map()];
 
     // A shop's export names a product once, and then gives its variants and pictures a row each.
@@ -83,8 +102,9 @@ export const items = {
         const [name, kinds] = [nameIn(row), row.all('kind').map(itemKindOf)];
         if (kinds.includes('family') && !row.text('price')) throw skip('family', { name });
         const item = itemIn(row, name, kinds.includes('service') ? 'service' : 'product');
-        const values = gross ? withoutTax(row, item, gross) : item;
-        const key = values.sku ? fold(values.sku) : `${fold(name)}\n${values.price}`;
+        const holdsTax = price && (price.tax === 'with' || isYes(row.text('includesTax')));
+        const values = holdsTax ? withoutTax(row, item, price) : item;
+        const key = values.sku ? fold(values.sku) : [fold(name), values.price, values.cost, values.stock].join('\n');
         const earlier = seen.get(key);
         if (earlier?.name === fold(name)) throw skip('repeated', { name, earlier: earlier.row });
         if (earlier) throw bad('skuRepeated', { sku: values.sku, earlier: earlier.row });

@@ -7,6 +7,8 @@ import { isFloatNoise, parseNumber, unwrapNumber } from './numbers.js';
 
 const PLACEHOLDER = /^(null|nan|#?n\/a|\\n|[-–—]+|\p{Sc}\s*-|-\s*\p{Sc})$/iu;
 const FAILED_FORMULA = /^(nan|#n\/a)$/i;
+const LONG_NUMBERS = ['phone', 'taxNumber', 'sku', 'number'];
+const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/;
 const QUESTION_OF = { ambiguousNumber: 'decimalMark', ambiguousDate: 'dateOrder' };
 
 // Why a row makes no record. `outcome` is 'errors' or 'skips', and `key` one of the `imports:row` strings.
@@ -108,6 +110,7 @@ export class Row {
 
   #moneyAt(column, options) {
     const { currency } = this.file;
+    if (this.textAt(column).includes('%')) throw bad('notANumber', this.#about(column));
     const { sign } = column.signs.size > 1 ? unwrapNumber(this.textAt(column)) : {};
     if (sign && !isSignOf(currency, sign)) throw bad('otherCurrency', { value: sign, currency });
     return fromMajorText(this.#numberAt(column, decimalsOf(currency), options), currency);
@@ -142,6 +145,8 @@ export class Row {
 
   // The values as the API would take them.
   checked(schema, values) {
+    for (const field of LONG_NUMBERS)
+      if (SHORTENED_NUMBER.test(values[field])) this.notice('digitsLost', { value: values[field] });
     const { value, problems } = checkInput(partOf(schema, values), values);
     if (!problems) return { ...values, ...value };
     const [[path, { key, params }]] = Object.entries(problems);

@@ -10,6 +10,8 @@ export const TITLE_ROWS = 50;
 const MOST_ROWS = LIMITS.importRows + 2 * TITLE_ROWS;
 const ROWS_OF_A_SPREADSHEET = 2 ** 20;
 const MOST_CELLS = 30_000_000;
+// The first wins a tie, and a comma is the likeliest to be part of a value.
+const DELIMITERS = ['\t', ';', '|', ','];
 // Some tools save a web page or RTF under a spreadsheet's name.
 const MARKUP = /^\s*(<|\{\\rtf)/;
 
@@ -30,7 +32,7 @@ function readText(decoded, pickHeadings) {
   if (decoded === null || MARKUP.test(decoded)) throw unreadable('notASheet');
   const text = decoded.replace(/\r\n?/g, '\n');
   // The parser is shown the headings, as titles and decimal commas would mislead it about the delimiter.
-  const { delimiter } = Papa.parse(pickHeadings(text.split('\n', TITLE_ROWS))).meta;
+  const { delimiter } = Papa.parse(pickHeadings(text.split('\n', TITLE_ROWS)), { delimitersToGuess: DELIMITERS }).meta;
   const rows = [];
   let number = 0;
   function step({ data, errors }) {

@@ -2,12 +2,15 @@ import { LANGUAGES } from '#domain/languages.js';
 import { LIMITS } from '#domain/limits.js';
 import { fold } from '#domain/text.js';
 import { translator } from '#server/config/translate.js';
+import { EMAIL } from '../vocabulary/clients.js';
 import { matchColumns, matcherOf, scoreOf } from './headings.js';
+import { textOf } from './row.js';
 import { readSheets, TITLE_ROWS, tooManyRows } from './sheets.js';
 
 const SUM = '(grand |sub|sous-|zwischen|gesamt)?(totals?|totaux|totale?s?|summe|sum|suma|gesamt)';
 const TOTAL = new RegExp(`^${SUM}( general| ht| ttc)? ?(:|\\(?\\d.*)?$`);
-const SUBTOTAL = new RegExp(`^${SUM} (for|fur|pour|para) `);
+const SUBTOTAL = new RegExp(`^${SUM} (for|fur|pour|para) |^percentage of total$`);
+const TOTAL_OF = new RegExp(`^${SUM} (?<caption>.+)`);
 const RULED_LINE = /^[-=_*`\s]*$/;
 const PRINTED_AT =
   /\d{4}.*\d:\d\d|^(generated|exported|printed|page|seite|erstellt|genere|generado)\b.*\d|^(accrual|cash) basis/;
@@ -17,11 +20,20 @@ function best(candidates, scoreOfOne) {
   return candidates[scores.indexOf(Math.max(...scores))];
 }
 
+const filledOf = (cells) => cells.filter((cell) => cell !== '');
+const labelOf = (cell) => (typeof cell === 'string' ? fold(cell.slice(0, 200)) : '');
+const isEmail = (cell) => EMAIL.looks.test(labelOf(cell));
+
 // Between rows that name as many fields, the wider one is the headings and the other a title.
 const likelihood = (match, cells) => {
-  const filled = cells.filter((cell) => cell !== '');
-  return scoreOf(match, filled) * 10 + Math.min(filled.length, 2);
+  const filled = filledOf(cells);
+  return (filled.some(isEmail) ? 0 : scoreOf(match, filled) * 10) + Math.min(filled.length, 2);
 };
+
+// A file may have no headings, and its first record must not be taken for them.
+const isRecord = (match, { cells }) =>
+  cells.some(isEmail) ||
+  (scoreOf(match, cells) === 0 && filledOf(cells).some((it) => !/\p{L}/u.test(textOf(it)) && it !== '#'));
 
 const isOurExport = (headings) =>
   headings.includes('id') &&
@@ -29,12 +41,13 @@ const isOurExport = (headings) =>
     ['name', 'kind', 'archived'].every((key) => headings.includes(translator(language)(`exports:column.${key}`))),
   );
 
-function isTotal({ cells }, isAtEnd) {
-  const [first, ...others] = cells.filter((cell) => cell !== '');
-  const label = typeof first === 'string' ? fold(first.slice(0, 200)) : '';
+function isTotal({ cells }, isAtEnd, captions) {
+  const [first, ...others] = filledOf(cells);
+  const label = labelOf(first);
   if (SUBTOTAL.test(label)) return true;
   if (isAtEnd && others.length === 0 && PRINTED_AT.test(label)) return true;
   const hasOnlyFigures = others.every((cell) => !/\p{L}{4}|@/u.test(cell));
+  if (hasOnlyFigures && others.length && captions.has(TOTAL_OF.exec(label)?.groups.caption)) return true;
   // Among the records, "Total" may be a client and "Total 10W-40" an item.
   const isName = !isAtEnd && cells[0] !== '' && /^total$|\d/.test(label);
   return TOTAL.test(label) && hasOnlyFigures && !isName;
@@ -43,11 +56,13 @@ function isTotal({ cells }, isAtEnd) {
 // A report closes with totals and a time stamp, and may repeat its titles and headings on each page.
 function splitOffFurniture(rows, above) {
   const repeated = new Set(above.map(({ cells }) => cells.join('\n')));
+  const alone = rows.filter(({ cells }) => filledOf(cells).length === 1);
+  const captions = new Set(alone.map(({ cells }) => labelOf(cells.at(-1))));
   const [records, totals] = [[], []];
   for (const row of rows.toReversed()) {
     const text = row.cells.join('\n');
     if (!repeated.has(text) && !RULED_LINE.test(text))
-      (isTotal(row, records.length === 0) ? totals : records).push(row);
+      (isTotal(row, records.length === 0, captions) ? totals : records).push(row);
   }
   return { rows: records.reverse(), totals: totals.reverse() };
 }
@@ -59,7 +74,9 @@ export async function readTable(bytes, kind, { sheet: wanted, columns: chosen, c
   const sheets = (await readSheets(bytes, { currency, pickHeadings })).map((sheet) => {
     const top = sheet.rows.slice(0, TITLE_ROWS);
     const header = best(top, ({ cells }) => likelihood(match, cells));
-    return { ...sheet, header, start: top.indexOf(header) + 1 };
+    if (!isRecord(match, header)) return { ...sheet, header, start: top.indexOf(header) + 1 };
+    const width = Math.max(...top.map(({ cells }) => cells.length));
+    return { ...sheet, header: { number: top[0].number, cells: Array(width).fill(''), width }, start: 0 };
   });
   const sheet = sheets.find(({ name }) => name === wanted) ?? best(sheets, (it) => scoreOf(match, it.header.cells));
   const headings = sheet.header.cells.map(String);

@@ -3,16 +3,24 @@ import { fold } from '#domain/text.js';
 const NUMBER_SIGN = /^(n|no|nr|nro|num|nbr|number|numbers|numero|nummer)$/;
 const FILLER = new Set(['of', 'the', 'de', 'del', 'du', 'des', 'd', 'la', 'le', 'l', 'el', 'der']);
 
-// "Invoice #", "invoice_number" and "InvoiceNo." all have the key "invoiceno".
-export const keyOf = (text) =>
+export const wordsOf = (text) =>
   fold(text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2').replace(/#|№|\bn\.?\s?[°º]/gi, ' no '))
     .replaceAll('%', ' percent ')
     .split(/[^\p{L}\p{N}]+/u)
-    .filter((word) => !FILLER.has(word))
+    .filter(Boolean)
+    // As the last word, "du" is the "dû" of "Montant dû".
+    .filter((word, at, words) => !FILLER.has(word) || at === words.length - 1)
     .map((word) => (NUMBER_SIGN.test(word) ? 'no' : word))
-    .join('')
+    .join(' ');
+
+export const keyOfWords = (words) =>
+  words
+    .replaceAll(' ', '')
     .replace(/(number|nummer|nr)$/, 'no')
     .replace(/([aou])e/g, '$1');
+
+// "Invoice #", "invoice_number" and "InvoiceNo." all have the key "invoiceno".
+export const keyOf = (text) => keyOfWords(wordsOf(text));
 
 export const listed = (text = '') =>
   text

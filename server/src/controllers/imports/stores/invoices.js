@@ -6,6 +6,8 @@ import { changeNumbering, createOpenInvoices, listNumbering, removeUnusedInvoice
 import { createClients, removeUnusedClients } from '../../crm/index.js';
 import { knownClients } from './clients.js';
 
+const MOST_WORDS_IN_A_NAME = 12;
+
 async function invoicesNumbered(ctx, type, numbers) {
   const query = ctx.db.selectFrom('documents').select(['number', 'partyName', 'issueDate', 'imported']);
   const found = await query.where('type', '=', type).where('number', 'in', numbers).execute();
@@ -14,6 +16,18 @@ async function invoicesNumbered(ctx, type, numbers) {
 
 // Two suppliers may well use the same number.
 const withSupplier = ({ number, party }) => `${number} (${party})`;
+
+// Where a name runs into its address, it may end after any word. The longest comes first.
+function namesIn({ party, runsIntoAddress }) {
+  if (!runsIntoAddress) return [party];
+  const words = party.split(/\s+/, MOST_WORDS_IN_A_NAME);
+  return words.map((_, dropped) =>
+    words
+      .slice(0, words.length - dropped)
+      .join(' ')
+      .replace(/,$/, ''),
+  );
+}
 
 function partyOf(known, { party: name, email }) {
   const namesakes = known.named(name);
@@ -44,6 +58,11 @@ export const invoiceStore = {
     const summary = Object.assign(report.summary, { totalOwed: 0, newClients: 0 });
 
     function accept(row, invoice, stored) {
+      if (invoice.runsIntoAddress) {
+        const name = namesIn(invoice).find((it) => known.named(it).length);
+        if (!name) return report.error(row, 'unknownRecipient', { name: invoice.party });
+        invoice.party = name;
+      }
       const isThis = (it) => it && fold(it.partyName) === fold(invoice.party) && it.issueDate === invoice.issueDate;
       const numbers = isBill ? [invoice.number, withSupplier(invoice)] : [invoice.number];
       // A client may have been renamed or merged since the last run.
@@ -70,7 +89,7 @@ export const invoiceStore = {
         const invoices = records.map(({ values }) => values);
         const numbers = invoices.flatMap((it) => (isBill ? [it.number, withSupplier(it)] : it.number));
         const stored = await invoicesNumbered(ctx, type, numbers);
-        await known.load(invoices.map(({ party }) => party));
+        await known.load(invoices.flatMap(namesIn));
         return records.filter(({ row, values }) => accept(row, values, stored));
       },
       describe: ({ number, party, issueDate, balance }) => ({

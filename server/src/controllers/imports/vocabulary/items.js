@@ -7,8 +7,8 @@ export const ITEM_WORDS = {
   owners: 'Item, Product, Variant, Service, Default, Producto, Artículo, Produit, Article, Artikel, Produkt',
   fields: {
     name: {
-      headings: `Item name, Product name, Product/Service name, Product/Service, Product/Service full name, Name, Title,
-        Service name, Nombre, Nombre del producto, Nombre del artículo, Nom, Nom du produit, Nom de l'article,
+      headings: `Item name, Product name, Product/Service name, Product/Service, Product/Service full name, Name,
+        Title, Service name, Nombre, Nombre del producto, Nombre del artículo, Nom, Nom du produit, Nom de l'article,
         Désignation, Libellé, Intitulé, Bezeichnung, Artikelbezeichnung, Artikelname, Produktname, Produktbezeichnung,
         Titel, Titre, Título, Product, Item, Product key, Producto, Artículo, Concepto, Produit, Article, Artikel,
         Produkt, Label, Service, Servicio, Prestation, Leistung, Kurztext`,
@@ -31,27 +31,28 @@ export const ITEM_WORDS = {
     },
     kind: {
       headings: `Kind, Type, Product type, Item type, Inventory type, Clase, Tipo, Nature, Art, Typ, Artikeltyp,
-        Artikelart`,
+        Artikelart, Detailed type, Item group, Kategorie, Tipo de producto, Type de produit, Type d'article`,
       several: true,
     },
     price: {
       type: 'money',
+      tax: 'without',
       headings: `Sales price, Selling price, Sales unit price, Sales price / Rate, Regular price, Variant price,
-        Net price, Price excl. VAT, Price ex VAT, Price excl. tax, Precio sin IVA, Prix HT, Prix de vente HT,
-        Prix unitaire HT, PU HT, Nettopreis, Preis netto, VK netto, Verkaufspreis netto, Price, Unit price,
-        Retail price, List price, Sell price, Rate, Sales rate, Standard rate, Hourly rate, Precio, Precio de venta,
-        Precio unitario, Precio normal, Prix, Prix de vente, Prix unitaire, Tarif, Tarif régulier, PU, Preis,
-        Verkaufspreis, Einzelpreis, Stückpreis, Regulärer Preis, Listenpreis, VK, VK-Preis, Sale price, PVP, Amount,
-        Importe, Price*, Selling price*, Sales price*, Unit price*, Precio*, Prix*, Preis*, Verkaufspreis*, Bruttopreis*,
-        VK*`,
+        Standard selling rate, lst_price, Price, Unit price, Retail price, List price, Sell price, Rate, Sales rate,
+        Standard rate, Hourly rate, Precio, Precio de venta, Precio unitario, Precio normal, Prix, Prix de vente,
+        Prix unitaire, Tarif, Tarif régulier, PU, Preis, Verkaufspreis, Einzelpreis, Stückpreis, Regulärer Preis,
+        Listenpreis, VK, VK-Preis, Sale price, PVP, Amount, Importe, Net, Netto, Gross, Brutto, Price*,
+        Selling price*, Sales price*, Unit price*, Precio*, Prix*, Preis*, Verkaufspreis*, Bruttopreis*, VK*`,
       looks: FIGURE,
     },
     cost: {
       type: 'money',
+      tax: 'without',
       headings: `Cost, Cost price, Unit cost, Cost per item, Purchase cost, Purchase price, Purchases unit price,
         Purchase rate, Buying price, Buy price, Supply price, Standard cost, Cost of goods, Coste, Costo,
-        Precio de coste, Precio de costo, Precio de compra, Coste unitario, Coût, Prix d'achat, Prix d'achat HT,
-        Prix de revient, Coût unitaire, Coût d'achat, Einkaufspreis, Einkaufspreis netto, EK, EK-Preis, EK netto, Kosten`,
+        Precio de coste, Precio de costo, Precio de compra, Coste unitario, Coût, Prix d'achat, Average cost,
+        Prix de revient, Coût unitaire, Coût d'achat, Einkaufspreis, EK, EK-Preis, Kosten, Valuation rate,
+        Standard price`,
     },
     stock: {
       type: 'count',
@@ -60,7 +61,7 @@ export const ITEM_WORDS = {
         Inventory quantity, Inventory, Variant inventory qty, Existencias, Existencia, Inventario, Stock actual,
         Stock inicial, Quantité en stock, Qté en stock, En stock, Stock initial, Stock physique, Bestand, Lagerbestand,
         Anfangsbestand, Lagermenge, Quantity, Qty, Cantidad, Unidades, Quantité, Qté, Menge, Anzahl, Stückzahl,
-        Current quantity*`,
+        Qty available, Available quantity, Real stock, Stock réel, Current quantity*`,
       looks: FIGURE,
       addsUp: true,
     },
@@ -71,15 +72,17 @@ export const ITEM_WORDS = {
         Seuil d'alerte, Stock minimum, Stock mini, Stock d'alerte, Meldebestand, Mindestbestand, Stock alert count*`,
     },
     unit: {
-      headings: `Unit, Usage unit, Unit of measure, UOM, U/M, Unidad, Unidad de medida, Unité, Unité de mesure, Einheit,
-        Mengeneinheit, ME`,
+      headings: `Unit, Usage unit, Unit of measure, UOM, U/M, Unidad, Unidad de medida, Unité, Unité de mesure,
+        Einheit, Mengeneinheit, ME, Maßeinheit, Stock UOM, uom_id`,
     },
     taxRate: {
       type: 'percent',
       headings: `Tax rate, Tax %, Tax percentage, Tax rate 1, Sales tax rate, VAT rate, VAT %, VAT, Tax, GST, GST %,
         Tipo impositivo, IVA, % IVA, IVA %, Tipo de IVA, Impuesto, Taux de taxe, Taux de TVA, TVA, TVA %, Steuersatz,
-        MwSt, MwSt %, MwSt-Satz, USt, USt %, USt-Satz, Mehrwertsteuer, Umsatzsteuer, Steuer`,
+        MwSt, MwSt %, MwSt-Satz, USt, USt %, USt-Satz, Mehrwertsteuer, Umsatzsteuer, Steuer, Steuerart,
+        Tax on sales, Intra state tax rate, GST rate`,
     },
+    includesTax: { headings: 'Price/Rate includes tax, Price includes tax, Sales tax included, Is inclusive tax' },
     archived: { headings: 'Archived, Archivado, Archivé, Archiviert' },
   },
 };
@@ -93,4 +96,3 @@ export const itemKindOf = meanings({
 
 export const isOnlyVariant = meanings({ yes: 'Default Title, Regular, Default, Normal' });
 export const isOpenPrice = meanings({ yes: 'Variable, Free, Gratis, Gratuit, Kostenlos' });
-export const INCLUDES_TAX = /ttc|brutto|gross(price|$)|in[ck]l?(uding|usive)?(vat|tax|gst|mwst|ust)|coniva|ivaincl|pvp/;
