@@ -17,7 +17,7 @@ module.exports = {
       ...mapEntries(PALETTES.light, ([role]) => [role, `rgb(var(--${role}) / <alpha-value>)`]),
     },
     fontFamily: mapEntries(FONTS, ([weight, family]) => [weight, [family, ...fallbackFonts]]),
-    extend: { maxWidth: { page: '720px', form: '440px' } },
+    extend: { maxWidth: { form: '440px' } },
   },
   plugins: [({ addBase }) => addBase({ ':root': variables(PALETTES.light), '.dark:root': variables(PALETTES.dark) })],
 };

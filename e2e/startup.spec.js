@@ -1,4 +1,4 @@
-import { button, expect, expectAccessible, heading, test } from './support/index.js';
+import { button, expect, expectAccessible, field, heading, test } from './support/index.js';
 
 // The server notices a change within a second.
 async function changeSettings(server, flags, expected) {
@@ -63,6 +63,25 @@ test('Home follows a change made elsewhere', async ({ page, api }) => {
   await expect(page.getByRole('button', { name: 'Open tickets' })).toBeVisible();
   await api.patch('/workspace', { enabledModules: ['accounting'] });
   await expect(page.getByRole('button', { name: 'Open tickets' })).toHaveCount(0);
+});
+
+test('a wide window has a side menu, which asks before it drops typing', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto('/settings/roles/new');
+  const clients = button(page.getByRole('navigation'), 'Clients');
+  await field(page, 'Name').fill('Night shift');
+  await clients.click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Name')).toHaveValue('Night shift');
+
+  await clients.click();
+  await button(page, 'Discard').click();
+  await expect(page).toHaveTitle(/^Clients/);
+  await expect(clients).toHaveAttribute('aria-current', 'page');
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Home')).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await expectAccessible(page);
 });
 
 test.describe('with its files kept by the browser', () => {

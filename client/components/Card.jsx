@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from './Text';
-import { useLargeText } from './textScale';
+import { useLargeText } from './layout';
 import { Touchable } from './Touchable';
 
 // A plain view until it is given somewhere to go.

@@ -14,7 +14,7 @@ export function CenteredScreen({ title, message, children }) {
           <Text variant="title" className="text-center">
             {title}
           </Text>
-          <Content className="text-center">{message}</Content>
+          <Content className="text-center web:text-balance">{message}</Content>
         </View>
         {children}
       </View>

@@ -4,12 +4,22 @@ import { useColors } from './colors';
 
 export function Icon({ name, size = 20, tone = 'muted' }) {
   const colors = useColors();
-  return <Ionicons name={name} size={size} color={colors[tone]} aria-hidden selectable={false} />;
+  return (
+    <Ionicons
+      name={name}
+      size={size}
+      color={colors[tone]}
+      aria-hidden
+      selectable={false}
+      style={{ lineHeight: size }}
+    />
+  );
 }
 
 const SQUARES = {
   accent: ['bg-accent', 'white'],
   tint: ['bg-tint', 'accent-icon'],
+  plain: ['', 'body'],
   neutral: ['bg-chip', 'body'],
   good: ['bg-good-tint', 'good'],
   waiting: ['bg-waiting-tint', 'waiting'],

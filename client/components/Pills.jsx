@@ -1,7 +1,9 @@
 import { ScrollView, View } from 'react-native';
 import { Icon } from './Icon';
+import { useIsWide } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useChosenInView } from './useChosenInView';
 
 export function Pill({ label, icon, trailingIcon, selected, ...props }) {
   const tone = selected ? 'on-accent' : 'body';
@@ -21,9 +23,12 @@ export function Pill({ label, icon, trailingIcon, selected, ...props }) {
 }
 
 // One choice among `options`. The row scrolls sideways from edge to edge of the page, unless it may `wrap`.
+// In a wide window it always wraps, as a mouse does not scroll sideways.
 export function Pills({ options, value, onChange, label, wrap, disabled }) {
+  const wraps = useIsWide() || wrap;
+  const { scroller, measure } = useChosenInView(value);
   const pills = (
-    <View role="radiogroup" aria-label={label} className={`flex-row gap-x-2 ${wrap ? 'flex-wrap' : 'px-4'}`}>
+    <View role="radiogroup" aria-label={label} className={`flex-row gap-x-2 ${wraps ? 'flex-wrap' : 'px-4'}`}>
       {options.map((option) => {
         const selected = (option.value ?? '') === (value ?? '');
         return (
@@ -34,55 +39,17 @@ export function Pills({ options, value, onChange, label, wrap, disabled }) {
             {...{ selected, disabled }}
             label={option.label}
             icon={option.icon}
+            onLayout={wraps ? undefined : measure(option.value)}
             onPress={() => onChange(option.value)}
           />
         );
       })}
     </View>
   );
-  if (wrap) return pills;
+  if (wraps) return pills;
   return (
     <View className="-mx-4">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        {pills}
-      </ScrollView>
-    </View>
-  );
-}
-
-// Tabs that do not fit scroll sideways, unless they may `wrap`.
-// Five or more that wrap go three to a row on a phone, so that none is left alone on the second.
-export function SegmentedTabs({ options, value, onChange, label, wrap }) {
-  const tabs = (
-    <View role="tablist" aria-label={label} className={`grow flex-row ${wrap ? 'flex-wrap' : ''}`}>
-      {options.map((option) => (
-        <Touchable
-          key={String(option.value)}
-          role="tab"
-          aria-selected={option.value === value}
-          onPress={() => onChange(option.value)}
-          className={`min-h-11 grow p-1 ${wrap && options.length > 4 ? 'min-w-[26%] sm:min-w-0' : ''}`}
-        >
-          <View
-            className={`grow items-center justify-center rounded-md px-2 ${option.value === value ? 'bg-accent' : ''}`}
-          >
-            <Text variant="label" tone={option.value === value ? 'on-accent' : 'body'}>
-              {option.label}
-            </Text>
-          </View>
-        </Touchable>
-      ))}
-    </View>
-  );
-  return (
-    <View className="overflow-hidden rounded-lg bg-chip">
-      {wrap ? (
-        tabs
-      ) : (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
-          {tabs}
-        </ScrollView>
-      )}
+      <ScrollView {...scroller}>{pills}</ScrollView>
     </View>
   );
 }

@@ -1,26 +1,18 @@
-import { router, useIsFocused, useNavigation } from 'expo-router';
-
-import { useState } from 'react';
+import { useIsFocused, useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { homePathOf } from '@/config/routes';
 import { Enter } from '@/platform/motion';
+import { namePage } from '@/platform/page';
 import { useOnline } from '@/store';
-import { useSession } from '@/store/session';
 import { IconButton } from './Button';
 import { Content } from './Card';
+import { goBack } from './goBack';
 import { Icon } from './Icon';
+import { READABLE } from './layout';
 import { usePullToRefresh } from './lists/usePullToRefresh';
 import { Text } from './Text';
-
-// After a deep link there is nothing to go back to, so `fallback` or Home takes its place.
-export function goBack(fallback) {
-  if (router.canGoBack()) router.back();
-  else router.replace(typeof fallback === 'string' ? fallback : homePathOf(useSession.getState().me));
-}
-
-export const READABLE = 'w-full max-w-page self-center';
 
 function OfflineBanner() {
   const { t } = useTranslation();
@@ -39,7 +31,7 @@ function Header({ title, subtitle, back, actions }) {
   const { t } = useTranslation();
   const leave = typeof back === 'function' ? back : () => goBack(back);
   return (
-    <View className={`min-h-16 flex-row items-center gap-1 py-2 pr-4 ${back ? 'pl-1' : 'pl-4'} ${READABLE}`}>
+    <View className={`min-h-16 flex-row items-center gap-1 py-2 pr-4 ${back ? 'pl-1' : 'pl-4'}`} style={READABLE}>
       {back ? <IconButton icon="chevron-back" label={t('back')} onPress={leave} /> : null}
       <View className="flex-1">
         <Content variant="title" numberOfLines={2}>
@@ -61,7 +53,8 @@ function Footer({ children }) {
     <View className={isEmpty ? 'border-line' : 'border-t border-line py-3'}>
       <View
         onLayout={({ nativeEvent: { layout } }) => layout.width && setEmpty(layout.height === 0)}
-        className={`gap-2 px-4 ${READABLE}`}
+        className="gap-2 px-4"
+        style={READABLE}
       >
         {children}
       </View>
@@ -69,11 +62,12 @@ function Footer({ children }) {
   );
 }
 
-export function Screen({ title, subtitle, back, actions, footer, scroll = true, onRefresh, children }) {
+export function Screen({ title, subtitle, back, actions, footer, scroll = true, fullWidth, onRefresh, children }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isTab = useNavigation().getState()?.type === 'tab';
   const isFocused = useIsFocused();
   const refreshControl = usePullToRefresh(onRefresh);
+  useEffect(() => void (isFocused && namePage(title)), [isFocused, title]);
   const edges = { paddingTop: top, paddingBottom: isTab ? 0 : bottom, paddingLeft: left, paddingRight: right };
   return (
     <View className={`flex-1 bg-page ${isTab && !isFocused ? 'web:invisible' : ''}`} style={edges}>
@@ -88,10 +82,14 @@ export function Screen({ title, subtitle, back, actions, footer, scroll = true, 
               refreshControl={refreshControl}
               contentContainerClassName="grow"
             >
-              <View className={`grow gap-3 px-4 pb-6 pt-1 ${READABLE}`}>{children}</View>
+              <View className="grow gap-3 px-4 pb-6 pt-1" style={READABLE}>
+                {children}
+              </View>
             </ScrollView>
           ) : (
-            <View className={`flex-1 ${READABLE}`}>{children}</View>
+            <View className="flex-1" style={fullWidth ? undefined : READABLE}>
+              {children}
+            </View>
           )}
         </Enter>
         {footer ? <Footer>{footer}</Footer> : null}

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { initialsOf } from './Avatar';
 import { Count } from './Button';
 import { Icon } from './Icon';
-import { READABLE } from './Screen';
+import { READABLE } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -52,7 +52,7 @@ function TabBar({ tabs, state, navigation }) {
   const present = tabs.filter(({ name, hidden }) => !hidden && state.routeNames.includes(name));
   return (
     <View className="border-t border-line bg-page" style={{ paddingBottom: bottom }}>
-      <View role="tablist" className={`flex-row ${READABLE}`}>
+      <View role="tablist" className="flex-row" style={READABLE}>
         {present.map((tab) => (
           <Tab
             key={tab.name}
@@ -67,9 +67,12 @@ function TabBar({ tabs, state, navigation }) {
 }
 
 // A group's layout. Each tab is { name, label, icon or person, hidden, useCount }, named after its route file.
-export function TabLayout({ tabs }) {
+export function TabLayout({ tabs, hideBar }) {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} tabs={tabs} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (hideBar ? null : <TabBar {...props} tabs={tabs} />)}
+    >
       {tabs.map(({ name, hidden }) => (
         <Tabs.Protected key={name} guard={!hidden}>
           <Tabs.Screen name={name} />

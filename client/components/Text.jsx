@@ -31,6 +31,8 @@ const COLORS = {
   white: 'text-white',
 };
 const TABULAR = { fontVariant: ['tabular-nums'] };
+// Inter's tabular hyphen is as wide as a digit, which would tear a name such as INV-0001 apart.
+const isHyphenated = (text) => typeof text === 'string' && /\w-\w/.test(text);
 
 export function Text({ variant = 'body', tone, weight, tabular, className = '', style, ...props }) {
   const look = VARIANTS[variant];
@@ -40,7 +42,7 @@ export function Text({ variant = 'body', tone, weight, tabular, className = '', 
       maxFontSizeMultiplier={look.growth}
       {...props}
       className={`${look.size} ${WEIGHTS[weight ?? look.weight]} ${COLORS[tone] ?? COLORS[look.tone]} ${className}`}
-      style={tabular ? [TABULAR, style] : style}
+      style={tabular && !isHyphenated(props.children) ? [TABULAR, style] : style}
     />
   );
 }

@@ -14,7 +14,8 @@ function nameOf(currency, locale) {
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
   };
-  return new Intl.NumberFormat(locale, options).format(2).replace('2', '').trim();
+  const name = new Intl.NumberFormat(locale, options).format(2).replace('2', '').trim();
+  return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
 export const currencyOptions = (locale) =>

@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { Platform, Pressable, Text, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { todayIn } from '#domain/dates.js';
 
 // `value` is "YYYY-MM-DD" in mode "date", and an ISO instant, shown in `timeZone`, in mode "datetime".
-export function DateControl({ mode, value, onChange, label, text, timeZone, locale, disabled }) {
+export function DateControl({ mode, value, onChange, label, text, timeZone, locale, disabled, children }) {
   const isDate = mode === 'date';
   const toValue = (picked) => (isDate ? picked.toISOString().slice(0, 10) : picked.toISOString());
   const current = () => new Date(isDate ? `${value || todayIn(timeZone, Date.now())}T12:00:00Z` : value || Date.now());
@@ -36,9 +36,9 @@ export function DateControl({ mode, value, onChange, label, text, timeZone, loca
       aria-label={`${label}, ${text}`}
       disabled={disabled}
       onPress={open}
-      className="flex-1 py-3"
+      className="flex-1 flex-row items-center py-3"
     >
-      <Text className={`font-regular text-base ${value ? 'text-title' : 'text-muted'}`}>{text}</Text>
+      {children}
     </Pressable>
   );
 }

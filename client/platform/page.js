@@ -9,6 +9,10 @@ export const hideSplash = () => SplashScreen.hideAsync();
 
 // A phone applies its own colour scheme, and its pages have no language or title.
 export function describePage() {}
+export function namePage() {}
+
+// A phone gives an app no say in being closed.
+export const askBeforeClosing = () => () => {};
 
 // Null follows the system again. Native controls, such as the date picker, change too.
 export const forceScheme = (scheme) => Appearance.setColorScheme(scheme ?? 'unspecified');

@@ -1,4 +1,5 @@
 import { colorScheme } from 'nativewind';
+import { APP_NAME } from '#domain/brand.js';
 
 // index.html draws the splash.
 export function holdSplash() {}
@@ -19,6 +20,17 @@ export function describePage({ scheme, language }) {
   colorScheme.set(scheme);
   document.documentElement.style.colorScheme = scheme;
   document.documentElement.lang = language;
+}
+
+export function namePage(title) {
+  document.title = title ? `${title} · ${APP_NAME}` : APP_NAME;
+}
+
+// Answers the function that stops asking.
+export function askBeforeClosing() {
+  const ask = (event) => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
 }
 
 // A browser has no such setting: describePage gets the chosen scheme instead.

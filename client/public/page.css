@@ -34,6 +34,10 @@ body :is(input, textarea):placeholder-shown,
 body :is(input, textarea)::placeholder {
   color: rgb(var(--muted));
 }
+/* As on a phone, a field of several lines grows with its text. */
+body textarea {
+  field-sizing: content;
+}
 /* Rows of a long form. Blocks lay out faster than flex items, and rows out of sight are not laid out at all. */
 body .many-rows {
   display: block;
@@ -48,6 +52,19 @@ body .many-rows > [role='button'] {
 }
 .press {
   user-select: none;
+}
+/* A scrollbar would push the page off the centre that its header keeps. */
+@media (min-width: 760px) {
+  #root div[tabindex='0']:not([role]) {
+    scrollbar-gutter: stable both-edges;
+  }
+}
+@media (hover: hover) {
+  /* A pill or a tab is drawn by the only child of its larger target. */
+  .press:not([aria-disabled='true']):hover[class*='rounded-'],
+  .press:not([aria-disabled='true']):hover > :only-child[class*='rounded-'] {
+    background-image: linear-gradient(rgb(var(--title) / 0.05) 0 0);
+  }
 }
 
 @media (prefers-reduced-motion: no-preference) {

@@ -126,7 +126,7 @@ function useFormState({
     }
   }
 
-  return { values, setValue, errors, notice, busy, isDirty, submit, reset, fields };
+  return { values, setValue, errors, notice, busy, isDirty, isAtRisk: isDirty && !draftKey, submit, reset, fields };
 }
 
 // Draws nothing itself: it gives its fields, its SubmitButton and useForm() their state.

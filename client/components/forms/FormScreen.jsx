@@ -1,23 +1,13 @@
-import { useTranslation } from 'react-i18next';
-import { confirm } from '../overlays/layers';
+import { goBack } from '../goBack';
 import { Sheet } from '../overlays/Sheet';
-import { goBack, Screen } from '../Screen';
+import { Screen } from '../Screen';
 import { Form } from './Form';
+import { confirmDiscard, GuardTyping } from './leaving';
 import { SubmitButton } from './SubmitButton';
-import { SystemBack } from './SystemBack';
 
-// Typing that no draft keeps is dropped only after a question.
-function useLeaving(draftKey) {
-  const { t } = useTranslation();
-  const question = {
-    title: t('form.discardTitle'),
-    confirmLabel: t('form.discard'),
-    cancelLabel: t('form.keepEditing'),
-  };
-  return (form, leave) => async () => {
-    if (draftKey || !form.isDirty || (await confirm({ ...question, danger: true }))) leave();
-  };
-}
+const leaving = (form, leave) => async () => {
+  if (!form.isAtRisk || (await confirmDiscard())) leave();
+};
 
 function frameOf(form, { submitLabel, danger, footer, children }) {
   const drawn = (part) => (typeof part === 'function' ? part(form) : part);
@@ -33,7 +23,6 @@ function frameOf(form, { submitLabel, danger, footer, children }) {
 }
 
 export function FormScreen({ title, subtitle, back, actions, ...props }) {
-  const leaving = useLeaving(props.draftKey);
   return (
     <Form {...props}>
       {(form) => {
@@ -41,7 +30,7 @@ export function FormScreen({ title, subtitle, back, actions, ...props }) {
         return (
           <>
             <Screen {...{ title, subtitle, actions }} back={leave} {...frameOf(form, props)} />
-            {form.isDirty && !props.draftKey ? <SystemBack onBack={leave} /> : null}
+            {form.isAtRisk ? <GuardTyping onBack={leave} /> : null}
           </>
         );
       }}
@@ -51,7 +40,6 @@ export function FormScreen({ title, subtitle, back, actions, ...props }) {
 
 // Starts afresh each time it opens, and closes after a successful submit.
 export function FormSheet({ open = true, title, onClose, onSubmit, ...props }) {
-  const leaving = useLeaving(props.draftKey);
   if (!open) return null;
 
   async function submitAndClose(...input) {

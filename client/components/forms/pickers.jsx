@@ -21,13 +21,14 @@ function Opener({ text, icon, placeholder, onPress, disabled, writes, label, hid
         wide
         aria-label={`${label}: ${shown}`}
         {...{ onPress, disabled, writes }}
-        className={`px-3 py-2 ${boxClass({ error })}`}
+        dims={!disabled}
+        className={`px-3 py-2 ${boxClass({ error, disabled })}`}
       >
         {icon ? <Icon name={icon} /> : null}
         <Text tone={text ? 'title' : 'muted'} numberOfLines={2} className="flex-1">
           {shown}
         </Text>
-        <Icon name="chevron-down" size={18} />
+        {disabled ? null : <Icon name="chevron-down" size={18} />}
       </Touchable>
     </FieldFrame>
   );

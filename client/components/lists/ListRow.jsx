@@ -3,7 +3,7 @@ import { Avatar } from '../Avatar';
 import { Content, Pane } from '../Card';
 import { IconSquare } from '../Icon';
 import { Amount, Text } from '../Text';
-import { useLargeText } from '../textScale';
+import { useLargeText } from '../layout';
 
 // `trailing` sits outside the pressable part, so it may hold a button of its own.
 export function ListRow({ title, subtitle, detail, icon, avatar, leading, amount, value, badge, trailing, ...props }) {

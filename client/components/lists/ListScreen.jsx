@@ -14,7 +14,7 @@ export function ListScreen({ title, subtitle, back, actions, footer, create, emp
     </>
   );
   return (
-    <Screen {...{ title, subtitle, back, footer }} actions={buttons} scroll={false}>
+    <Screen {...{ title, subtitle, back, footer }} actions={buttons} scroll={false} fullWidth>
       <PagedList {...list} empty={{ action: create, ...empty }} />
       {children}
     </Screen>

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../Button';
+import { READABLE } from '../layout';
 import { Pills } from '../Pills';
 import { SearchBar } from '../SearchBar';
 import { ExportButton } from './ExportButton';
@@ -9,7 +10,7 @@ import { EmptyState, NoAnswer, Skeleton } from './states';
 import { usePullToRefresh } from './usePullToRefresh';
 
 const NO_ITEMS = [];
-const CONTENT = { paddingHorizontal: 16, paddingBottom: 24 };
+const CONTENT = { ...READABLE, paddingHorizontal: 16, paddingBottom: 24 };
 // New records arrive at the top, and should be seen there.
 const STAY_AT_TOP = { disabled: true };
 const Gap = () => <View className="h-2" />;
@@ -29,7 +30,8 @@ export function LoadMore({ query }) {
   return <Button small writes variant="secondary" title={t('loadMore')} onPress={() => query.fetchNextPage()} />;
 }
 
-// Fills a <Screen scroll={false}>. `query` comes from usePagedList.
+// Fills a <Screen scroll={false} fullWidth>, so that a mouse scrolls it from beside its rows too.
+// `query` comes from usePagedList.
 export function PagedList({
   query,
   renderItem,
@@ -48,7 +50,7 @@ export function PagedList({
   return (
     <View className="flex-1">
       {search || pills || filters ? (
-        <View className="gap-1 px-4 pb-2">
+        <View className="gap-1 px-4 pb-2" style={READABLE}>
           {search ? (
             <View className="flex-row items-center gap-2">
               <View className="flex-1">

@@ -30,7 +30,7 @@ export function EmptyState({ icon = 'file-tray-outline', title, message, action,
       <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-tint">
         <Icon name={icon} size={30} tone="accent-icon" />
       </View>
-      <Text variant="strong" className="text-center">
+      <Text variant="strong" className="text-center web:text-balance">
         {title}
       </Text>
       <Content variant="detail" className="text-center">
@@ -46,7 +46,8 @@ export function EmptyState({ icon = 'file-tray-outline', title, message, action,
 export function NoAnswer({ query: { error, isPaused, refetch }, rows }) {
   const { t } = useTranslation();
   if (isWithdrawn(error)) {
-    return <EmptyState icon={error.status === 403 ? 'lock-closed-outline' : 'help-outline'} title={error.message} />;
+    const look = error.status === 403 ? { icon: 'lock-closed-outline' } : { icon: 'help-outline', message: t('gone') };
+    return <EmptyState title={error.message} {...look} />;
   }
   if (isPaused)
     return <EmptyState icon="cloud-offline-outline" title={t('notSaved.title')} message={t('notSaved.message')} />;

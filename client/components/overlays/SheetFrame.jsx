@@ -4,6 +4,7 @@ import { Animated, KeyboardAvoidingView, Modal, PanResponder, Platform, ScrollVi
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Enter } from '@/platform/motion';
 import { IconButton } from '../Button';
+import { useIsWide } from '../layout';
 import { Text } from '../Text';
 
 const CLOSING_DRAG = 80;
@@ -34,6 +35,7 @@ const PANEL = { flexShrink: 1, width: '100%', maxWidth: 560, alignSelf: 'center'
 export function SheetFrame({ title, onClose, footer, scroll = true, tall, isCovered, above, children }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const isCentred = useIsWide();
   const [dragHandlers, dragStyle] = useDragDown(onClose);
   const [visible, setVisible] = useState(!MODAL_PAUSE);
   useEffect(() => {
@@ -52,7 +54,10 @@ export function SheetFrame({ title, onClose, footer, scroll = true, tall, isCove
       aria-label={title}
       aria-hidden={isCovered}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: 'flex-end', paddingTop: top + 24 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{ flex: 1, justifyContent: isCentred ? 'center' : 'flex-end', paddingTop: top + 24 }}
+      >
         <View
           aria-hidden
           className="absolute inset-0 bg-scrim/60"
@@ -61,19 +66,21 @@ export function SheetFrame({ title, onClose, footer, scroll = true, tall, isCove
         />
         <Animated.View style={[PANEL, tall && { height: 640 }, dragStyle]}>
           <Enter
-            far
-            className="shrink grow rounded-t-3xl border-t border-line bg-page"
-            style={{ paddingBottom: bottom }}
+            far={!isCentred}
+            className={`shrink grow overflow-hidden border-line bg-page ${isCentred ? 'mb-6 rounded-3xl border px-1' : 'rounded-t-3xl border-t'}`}
+            style={{ paddingBottom: isCentred ? 4 : bottom }}
           >
             <View className="flex-row items-end pb-1 pr-2">
               <View {...dragHandlers} className="min-h-[60px] flex-1 justify-center pl-4 pt-4 web:select-none">
                 <Text variant="heading">{title}</Text>
               </View>
               <IconButton icon="close" tone="muted" label={t('close')} onPress={onClose} />
-              <View
-                className="absolute left-1/2 top-2 -ml-5 h-1 w-10 rounded-full bg-line"
-                style={{ pointerEvents: 'none' }}
-              />
+              {isCentred ? null : (
+                <View
+                  className="absolute left-1/2 top-2 -ml-5 h-1 w-10 rounded-full bg-line"
+                  style={{ pointerEvents: 'none' }}
+                />
+              )}
             </View>
             {scroll ? (
               <ScrollView keyboardShouldPersistTaps="handled">
@@ -82,7 +89,7 @@ export function SheetFrame({ title, onClose, footer, scroll = true, tall, isCove
             ) : (
               <View className="flex-1">{children}</View>
             )}
-            {footer ? <View className="gap-2 px-4 pb-4 pt-1">{footer}</View> : null}
+            {footer ? <View className="gap-2 px-4 pb-4 pt-2">{footer}</View> : null}
           </Enter>
         </Animated.View>
       </KeyboardAvoidingView>

@@ -17,13 +17,13 @@ const FIGURES = [
   { name: 'lowStockCount', area: 'inventory', icon: 'cube-outline', format: 'decimal', href: '/items?lowStock=true' },
   { name: 'openTickets', area: 'helpdesk', icon: 'help-buoy-outline', format: 'decimal', href: '/tickets' },
 ];
-// An amount is never cut short or wrapped: a longer one gets the whole row.
+// An amount is never cut short or wrapped: a longer one gets twice the room.
 const FITS_HALF_A_ROW = 12;
 
 function Figure({ label, text, icon, href }) {
   const isWide = useLargeText() || text?.length > FITS_HALF_A_ROW;
   return (
-    <Card href={href} className={`grow py-3 ${isWide ? 'basis-full' : 'basis-[45%]'}`}>
+    <Card href={href} className={`grow py-3 ${isWide ? 'basis-full md:basis-[45%]' : 'basis-[45%] md:basis-[20%]'}`}>
       <View className="min-h-10 flex-row items-center gap-2">
         <IconSquare name={icon} tone="tint" size={28} />
         <Text variant="detail" tone="body" className="flex-1">

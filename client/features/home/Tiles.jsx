@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { IconSquare, Section, Text, Touchable } from '@/components';
+import { IconSquare, Section, Text, Touchable, usePageWidth } from '@/components';
 import { useEntries } from './useEntries';
 
 const TILE_WIDTH = 112;
@@ -8,8 +8,8 @@ const TILE_WIDTH = 112;
 export function Tiles() {
   const { t } = useTranslation('home');
   const tiles = useEntries('tiles');
-  const { width, fontScale } = useWindowDimensions();
-  const columns = Math.min(Math.max(Math.floor((width - 24) / (TILE_WIDTH * fontScale)), 2), 4);
+  const [width, { fontScale }] = [usePageWidth(), useWindowDimensions()];
+  const columns = Math.min(Math.max(Math.floor((width - 24) / (TILE_WIDTH * fontScale)), 2), 5);
   if (!tiles.length) return null;
   return (
     <Section title={t('modules')}>

@@ -91,7 +91,7 @@ export function AuditLogScreen() {
       query={useAuditEntries({ q, userId: user?.id, ...others })}
       search={search}
       filtered={Boolean(q || count)}
-      actions={<IconButton icon="funnel-outline" label={t('audit.filters')} count={count} onPress={filtering.show} />}
+      actions={<IconButton icon="options-outline" label={t('audit.filters')} count={count} onPress={filtering.show} />}
       empty={{ icon: 'footsteps-outline' }}
       renderItem={(entry) => (
         <ListRow

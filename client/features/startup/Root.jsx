@@ -4,9 +4,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsWide } from '@/components';
 import { useColors, useScheme } from '@/components/colors';
 import { Overlays } from '@/components/overlays/Overlays';
 import { STACK_OPTIONS } from '@/components/StackLayout';
+import { SideMenu } from '@/features/home/SideMenu';
 import { useEntries } from '@/features/home/useEntries';
 import { describePage } from '@/platform/page';
 import { useSession } from '@/store/session';
@@ -63,7 +65,7 @@ export function Root() {
   const checked = useStartupChecks();
   const started = useStartup((state) => state.started);
   const theme = useNavigationTheme();
-  const gate = useGate();
+  const [gate, isWide] = [useGate(), useIsWide()];
   const userId = useSession(({ me }) => me?.id);
   const member = useSession(({ me }) => (!gate && me?.workspace ? me.kind : null));
   usePendingLink({ checked, isOpen: Boolean(member) });
@@ -72,9 +74,12 @@ export function Root() {
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={theme}>
-        <View className="flex-1 bg-page">
+        <View className="flex-1 flex-row bg-page">
           <StatusBar style="auto" />
-          <Groups gate={gate} member={member} />
+          {isWide && member === 'staff' ? <SideMenu /> : null}
+          <View className="flex-1">
+            <Groups gate={gate} member={member} />
+          </View>
           {userId && !gate ? <WhileSignedIn key={`me:${userId}`} /> : null}
           {member ? <WhileOpen key={userId} /> : null}
           {started ? null : <SplashUntilLoaded />}

@@ -25,7 +25,7 @@ export function PermissionGrid({ value, onChange }) {
       </View>
       {AREAS.map((area) => (
         <View key={area} className="flex-row items-center border-t border-line">
-          <Text tone="title" className="flex-1">
+          <Text variant="detail" tone="title" className="flex-1">
             {t(`module.${area}`)}
           </Text>
           {ACTIONS.map((action) => (

@@ -5,6 +5,7 @@ import { PickerField } from '@/components';
 import { useCan, useMe } from '@/store';
 import { useRoles } from '../queries';
 import { NewRoleSheet } from './RoleForm';
+import { useRoleSummary } from './useRoleSummary';
 
 export function useGrantableRoles(filters) {
   const [{ role }, query] = [useMe(), useRoles({ ...filters, limit: LIMITS.pageSize })];
@@ -15,11 +16,15 @@ const addRole = (props) => <NewRoleSheet {...props} />;
 
 export function RoleField(props) {
   const { t } = useTranslation('settings');
+  const summaryOf = useRoleSummary();
+  const hasOnlyOwner = useGrantableRoles().items?.every(({ isOwner }) => isOwner);
   return (
     <PickerField
       icon="shield-checkmark-outline"
       label={t('roles.role')}
       useOptions={useGrantableRoles}
+      describe={(role) => ({ label: role.name, detail: summaryOf(role) })}
+      help={hasOnlyOwner ? t('roles.onlyOwner', { button: t('roles.new') }) : undefined}
       addLabel={t('roles.new')}
       renderAdd={useCan()('settings', 'create') ? addRole : undefined}
       {...props}

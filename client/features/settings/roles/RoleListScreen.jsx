@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { AREAS, roleAllows } from '#domain/permissions.js';
 import { ListRow, ListScreen, useSearch } from '@/components';
 import { useCan } from '@/store';
 import { useRoles } from '../queries';
+import { useRoleSummary } from './useRoleSummary';
 
 export function RoleListScreen() {
   const { t } = useTranslation('settings');
   const [can, { search, q }] = [useCan(), useSearch()];
-  const areasOf = (role) =>
-    AREAS.filter((area) => roleAllows(role, area, 'view')).map((area) => t(`terms:module.${area}`));
+  const summaryOf = useRoleSummary();
   return (
     <ListScreen
       title={t('roles.title')}
@@ -19,7 +18,7 @@ export function RoleListScreen() {
         <ListRow
           icon="shield-checkmark-outline"
           title={role.name}
-          subtitle={role.isOwner ? t('roles.everything') : areasOf(role).join(', ')}
+          subtitle={summaryOf(role)}
           href={`/settings/roles/${role.id}`}
         />
       )}
