@@ -1,4 +1,4 @@
-const accounts = { label: 'banking:accounts', icon: 'business-outline', href: '/bank-accounts', area: 'banking' };
+const accounts = { label: 'banking:accounts', icon: 'wallet-outline', href: '/bank-accounts', area: 'banking' };
 
 export const tiles = [{ ...accounts, label: 'terms:module.banking', order: 45 }];
 

@@ -45,13 +45,15 @@ export function useOnItsWay() {
 
 export function PaymentRow({ payment, onInvoice }) {
   const [{ date }, methodName] = [useFormat(), useMethodName()];
+  // In the long list, only what is out of the ordinary gets a badge.
+  const isPlain = !onInvoice && stateOf(payment) === 'succeeded';
   return (
     <ListRow
       title={onInvoice ? methodName(payment) : payment.partyName}
       subtitle={onInvoice ? date(payment.date) : `${payment.number} · ${date(payment.date)}`}
-      detail={onInvoice ? payment.note : methodName(payment)}
+      detail={onInvoice ? payment.note : null}
       amount={payment.side === 'purchases' && !onInvoice ? -payment.amount : payment.amount}
-      badge={<PaymentBadge payment={payment} />}
+      badge={isPlain ? methodName(payment) : <PaymentBadge payment={payment} />}
       href={`/payments/${payment.id}`}
     />
   );
