@@ -35,6 +35,8 @@ export const TEMPLATE_EVENTS = {
   refundFailed: notification('payments', 'client.name invoice.number invoice.balance payment.amount'),
   unrecovered: notification('payments', 'client.name invoice.number invoice.balance payment.amount'),
   foreignCurrency: notification('payments', 'client.name invoice.number invoice.balance payment.amount'),
+  providerRefused: notification('payments', 'client.name invoice.number invoice.balance payment.amount'),
+  unconfirmed: notification('payments', 'client.name invoice.number invoice.balance payment.amount'),
 
   // Recurring invoices
   recurringDrafted: notification('documents', 'client.name invoice.number invoice.total'),

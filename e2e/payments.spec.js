@@ -68,7 +68,7 @@ test('a checkout is paid after the cash, and the excess is applied and refunded'
   await expect(shown(page, '$40.00')).toBeVisible();
   await button(page, 'Refund').click();
   await expect(field(page, 'Amount')).toHaveValue('40.00');
-  await button(page, 'Refund now').click();
+  await button(page, 'Confirm the refund').click();
   await expect(shown(page, 'All in order')).toBeVisible();
   expect(await api.get(`/clients/${invoice.partyId}`)).toMatchObject({ balance: 0, credit: 0 });
 });

@@ -30,6 +30,7 @@ export const refundSchema = object({
   amount: positiveAmount(),
   method: choice(HAND_METHODS),
   bankAccountId: id(),
+  date: date(),
   note: text(500),
 });
 

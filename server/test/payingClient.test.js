@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { newPortalUser } from './support/caller.js';
 import { startMailServer } from './support/mailServer.js';
-import { paymentsOf, standingOf, startPayingServer } from './support/payments.js';
+import { paymentsOf, problemsOf, standingOf, startPayingServer } from './support/payments.js';
 import { NO_PDF_READER, textOf } from './support/pdf.js';
 import { act, linkTo, visit, wordsOf } from './support/proposals.js';
 import { addClient, addIssued, line, pay } from './support/records.js';
@@ -120,4 +120,24 @@ test('test mode is labelled on the page, before and after paying', async () => {
   stripe.pay((await pressPay()).location);
   await poll(owner);
   assert.match(await page(), /Stripe \(test\) \$60\.00/);
+});
+
+test('what is wrong with the firm’s account is told to staff, once, and never to the client', async () => {
+  const { owner, pressPay } = await atCheckout(stripe);
+  const refusing = (error) => (request) => request.method === 'POST' && { status: 400, body: { error } };
+  stripe.fault = refusing({ code: 'amount_too_small', message: 'At least 50 cents.' });
+  assert.match(wordsOf(await pressPay('0.10')), /does not take this amount\. At least 50 cents/);
+  assert.deepEqual(await problemsOf(owner), []);
+
+  stripe.fault = refusing({ message: 'SECRET account review' });
+  for (const _turn of [1, 2]) {
+    const words = wordsOf(await pressPay());
+    assert.match(words, /Stripe cannot take this payment at the moment/);
+    assert.doesNotMatch(words, /SECRET/);
+  }
+  const told = (await owner.get('/attention')).items.map(({ kind, method, note }) => [kind, method, note]);
+  assert.deepEqual(told, [['providerRefused', 'stripe', 'SECRET account review']]);
+  stripe.fault = () => null;
+  await pressPay();
+  assert.deepEqual(await problemsOf(owner), []);
 });

@@ -19,8 +19,8 @@ function movesOf(chance, owner, books) {
   const { partyId, invoices, checkouts } = books;
   const anyInvoice = () => `/documents/${chance.pick(invoices.slice(-3)).id}`;
   const anyAmount = () => chance.between(1, 30) * 100;
-  async function attempt(path, body) {
-    const answer = await owner.call('POST', path, body);
+  async function attempt(path, body, method = 'POST') {
+    const answer = await owner.call(method, path, body);
     assert.ok(answer.status < 300 || [409, 503].includes(answer.status), `${path}: ${JSON.stringify(answer.body)}`);
     return answer.status < 300 && answer.body;
   }
@@ -54,7 +54,17 @@ function movesOf(chance, owner, books) {
     );
   }
 
+  async function reconnectAfterRevoking() {
+    const provider = chance.pick(PROVIDERS);
+    const [path, { fault }] = [`/payment-connections/${provider.name}`, provider];
+    provider.fault = () => ({ status: 401 });
+    await attempt(path, undefined, 'DELETE');
+    provider.fault = fault;
+    await owner.put(path, provider.keys);
+  }
+
   return [
+    [2, reconnectAfterRevoking],
     [4, async () => invoices.push(await addIssued(owner, [line(1, 2000 + 2 * anyAmount())], { partyId }))],
     [14, openCheckout],
     [16, deliverSome],

@@ -218,3 +218,15 @@ test('one job from start to finish, with a checkout left open', async () => {
   );
   assert.deepEqual(await verify(server.app.services.database), []);
 });
+
+test('a refund by hand is booked on its own date, between the payment and today', async () => {
+  const owner = await newMerchant();
+  const { id: bankAccountId } = await owner.post('/bank-accounts', { name: 'Current' });
+  const invoice = await addIssued(owner, [line(1, 6000)], { issueDate: '2020-01-01' });
+  const refunds = `/payments/${(await pay(owner, invoice, 6000, { date: '2020-01-10', bankAccountId })).id}/refunds`;
+  for (const date of ['2020-01-09', '2099-01-01'])
+    assert.ok((await owner.refused(400, 'POST', refunds, { date })).fields.date);
+  await owner.post(refunds, { amount: 1000, date: '2020-01-31' });
+  const [{ date, amount }] = (await owner.get(`/bank-accounts/${bankAccountId}/movements`)).items;
+  assert.deepEqual([date, amount], ['2020-01-31', -1000]);
+});

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { creditRefundSchema, HAND_METHODS, refundSchema } from '#domain/schemas/payments.js';
-import { ChoiceField, FormSheet, MoneyField, SelectField, Text, TextField } from '@/components';
+import { ChoiceField, DateField, FormSheet, MoneyField, SelectField, Text, TextField } from '@/components';
 import { toast, useFormat } from '@/store';
 import { byHand, MethodFields } from './fields';
 import { useCredit, usePayment, usePaymentAction, usePaymentOptions, useRefundCredit } from './queries';
@@ -15,11 +15,12 @@ const prepare = ({ route, amount, note, ...hand }) => ({
   ...(route === BY_HAND ? hand : { paymentId: route }),
 });
 
-function RefundForm({ most, routes, help, send, ...form }) {
+function RefundForm({ most, routes, help, send, initialValues, ...form }) {
   const { t } = useTranslation('payments');
-  const { money } = useFormat();
+  const { money, today } = useFormat();
   const options = [...routes, { value: BY_HAND, label: t('refund.byHand') }];
   const RouteField = options.length > 2 ? SelectField : ChoiceField;
+  const mostThrough = (route) => Math.min(most, routes.find(({ value }) => value === route)?.most ?? most);
 
   async function submit(value) {
     const refund = await send(value);
@@ -30,15 +31,28 @@ function RefundForm({ most, routes, help, send, ...form }) {
       {...form}
       danger={routes.length > 0}
       submitLabel={t(routes.length ? 'refund.confirm' : 'refund.record')}
+      initialValues={{ ...initialValues, date: today() }}
       prepare={prepare}
       validate={({ amount }) => ({ amount: amount === undefined && t('validation:required') })}
       onSubmit={submit}
     >
       {({ values }) => (
         <>
-          <MoneyField name="amount" label={t('amount')} help={t('refund.most', { amount: money(most) })} />
-          {routes.length ? <RouteField name="route" label={t('refund.route')} options={options} /> : null}
+          <MoneyField
+            name="amount"
+            label={t('amount')}
+            help={t('refund.most', { amount: money(mostThrough(values.route)) })}
+          />
+          {routes.length ? (
+            <RouteField
+              name="route"
+              label={t('refund.route')}
+              options={options}
+              help={values.route === BY_HAND ? t('refund.notTheProviders') : undefined}
+            />
+          ) : null}
           {values.route === BY_HAND ? <MethodFields /> : null}
+          {values.route === BY_HAND ? <DateField name="date" label={t('date')} /> : null}
           <TextField name="note" label={t('note')} />
           <Text variant="detail">{`${t(values.route === BY_HAND ? 'refund.handHelp' : 'refund.onlineHelp')} ${help}`}</Text>
         </>
@@ -85,6 +99,7 @@ export function CreditRefundSheet({ partyId, side = 'sales', paymentId, amount =
   const { credit, payments } = query.data;
   const routes = payments.map((payment) => ({
     value: payment.id,
+    most: payment.refundable,
     label: `${methodName(payment)} · ${payment.number}`,
     detail: `${date(payment.date)} · ${money(payment.refundable)}`,
   }));

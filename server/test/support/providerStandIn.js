@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import express from 'express';
 
 // What the Stripe and PayPal stand-ins share: a server on this machine that logs requests and can be made to fail.
-// `fault(request)` may answer "down", "hang" (nothing happens) or "lose" (it happens, but no answer comes).
+// `fault(request)` may answer "down", "hang" (nothing happens) or "lose" (it happens, but no answer comes),
+// or the { status, body } of a refusal.
 export async function startProviderStandIn({ keyHeader, addRoutes }) {
   const standIn = { requests: [], events: [], fault: () => null };
   const answers = new Map();
@@ -15,6 +16,7 @@ export async function startProviderStandIn({ keyHeader, addRoutes }) {
       const [fault, key] = [standIn.fault(request), req.headers[keyHeader]];
       if (fault === 'hang') return;
       if (fault === 'down') return void res.status(503).type('html').end('<h1>Unavailable</h1>');
+      if (fault?.status) return void res.status(fault.status).json(fault.body ?? { error: { message: 'Refused' } });
       const send = res.json.bind(res);
       res.json = (body) => {
         if (key && res.statusCode < 300) answers.set(key, structuredClone(body));

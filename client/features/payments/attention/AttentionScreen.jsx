@@ -27,7 +27,10 @@ const FIXES = {
   refundFailed: ['refundAgain'],
   unrecovered: ['bill'],
   foreignCurrency: ['record'],
+  providerRefused: ['connection'],
+  unconfirmed: ['connection', 'record'],
 };
+const AREAS = { connection: 'settings' };
 const NEEDS = { refund: 'delete', refundAgain: 'delete', bill: 'create' };
 const NEED_A_BALANCE = ['askAgain', 'record'];
 
@@ -45,11 +48,13 @@ function Problem({ problem, openFix }) {
   const { t } = useTranslation('payments');
   const [can, { instant }, act, dismiss] = [useCan(), useFormat(), useInvoiceAction(), useDismissProblem()];
   const { id, kind, number, documentId, partyId } = problem;
+  const provider = problem.method && t(`terms:method.${problem.method}`);
   const fixes = FIXES[kind].filter(
-    (fix) => can('invoices', NEEDS[fix] ?? 'edit') && (problem.unpaid || !NEED_A_BALANCE.includes(fix)),
+    (fix) => can(AREAS[fix] ?? 'invoices', NEEDS[fix] ?? 'edit') && (problem.unpaid || !NEED_A_BALANCE.includes(fix)),
   );
 
   function pressOf(fix) {
+    if (fix === 'connection') return { href: '/settings/payments' };
     if (fix === 'bill') return { href: `/documents/new?type=salesInvoice&partyId=${partyId}` };
     if (fix === 'askAgain') return { onPress: async () => shareOrCopy((await act.run(documentId, 'share-link')).url) };
     return { onPress: () => openFix({ fix, problem }) };
@@ -71,13 +76,9 @@ function Problem({ problem, openFix }) {
         </View>
         <Text variant="strong">{problem.partyName}</Text>
         <Text variant="detail" tone="body">
-          {t(`attention.help.${kind}`, { number })}
+          {`${t(`attention.help.${kind}`, { number, provider })} ${problem.note}`.trim()}
         </Text>
-        <Text variant="caption">
-          {[instant(problem.createdAt), problem.method && t(`terms:method.${problem.method}`)]
-            .filter(Boolean)
-            .join(' · ')}
-        </Text>
+        <Text variant="caption">{[instant(problem.createdAt), provider].filter(Boolean).join(' · ')}</Text>
       </Touchable>
       <View className="flex-row flex-wrap gap-2">
         {fixes.map((fix, index) => (

@@ -100,7 +100,9 @@ function Connection({ connection }) {
   }
   // The keys are saved whatever these two say.
   async function finishSetUp({ hasWebhook, webhookUrl }) {
-    if ((await runTrial('test')) && !hasWebhook && webhookUrl.startsWith('https:')) await runTrial('webhook');
+    if (!(await runTrial('test')) || !webhookUrl.startsWith('https:')) return;
+    // A webhook that was kept may be another account's, so it is renewed too, without a word.
+    await (hasWebhook ? trial.run(provider, 'webhook') : runTrial('webhook'));
   }
 
   const settings = connected ? (

@@ -38,6 +38,9 @@ export async function up({ table, index }) {
     paymentId: optionalReference('payments'),
     refundId: optionalReference('refunds'),
     amount: integer(),
+    provider: optionalText(),
+    // The provider's own reason.
+    note: text(),
   });
   await index('moneyProblems', ['workspaceId', 'id']);
   await index('moneyProblems', ['documentId', 'workspaceId']);

@@ -1,5 +1,5 @@
 import { paypalStep, toPaypal } from './currencies.js';
-import { ProviderFailure, TIMEOUT_MS, when } from './failure.js';
+import { blamingAmountFor, ProviderFailure, TIMEOUT_MS, when } from './failure.js';
 import { paypalApi } from './paypalApi.js';
 import * as read from './paypalReports.js';
 
@@ -58,7 +58,9 @@ export function createPaypal(config, { timeoutMs = TIMEOUT_MS } = {}) {
       test: api.signIn,
 
       async start(checkout) {
-        const order = await api.post('/v2/checkout/orders', orderRequest(checkout, currency), checkout.id);
+        const order = await api
+          .post('/v2/checkout/orders', orderRequest(checkout, currency), checkout.id)
+          .catch(blamingAmountFor(['MAX_VALUE_EXCEEDED', 'TRANSACTION_LIMIT_EXCEEDED']));
         return { ref: order.id, url: order.links.find(({ rel }) => rel === 'payer-action' || rel === 'approve').href };
       },
 

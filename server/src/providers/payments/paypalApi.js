@@ -14,7 +14,7 @@ export function paypalApi({ paypalApiUrl }, timeoutMs) {
     const answer = await response.json().catch(response.ok ? unreachable : () => ({}));
     if (response.ok) return answer;
     const [detail] = answer.details ?? [];
-    throw Object.assign(failureFor(response.status, detail?.description ?? answer.message), { issue: detail?.issue });
+    throw failureFor(response.status, detail?.description ?? answer.message, detail?.issue);
   }
 
   return ({ clientId, clientSecret }, testMode) => {

@@ -6,7 +6,18 @@
 
 // `approved` and `capturing` are PayPal's: the buyer has agreed, and then we have decided to take the money.
 // `closed` is an order that we will leave uncaptured. `foreign` is money taken in a currency that we did not ask for.
-const CHECKOUT_STATUSES = ['open', 'closed', 'capturing', 'expired', 'pending', 'failed', 'foreign', 'succeeded'];
+// `abandoned` is one that our keys can no longer see, so that any word of it is news.
+const CHECKOUT_STATUSES = [
+  'abandoned',
+  'open',
+  'closed',
+  'capturing',
+  'expired',
+  'pending',
+  'failed',
+  'foreign',
+  'succeeded',
+];
 
 export const comesAfter = (status, earlier) => CHECKOUT_STATUSES.indexOf(status) > CHECKOUT_STATUSES.indexOf(earlier);
 

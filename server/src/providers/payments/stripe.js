@@ -1,5 +1,5 @@
 import { stripeStep, toStripe } from './currencies.js';
-import { failureFor, ProviderFailure, TIMEOUT_MS, when } from './failure.js';
+import { blamingAmountFor, failureFor, ProviderFailure, TIMEOUT_MS, when } from './failure.js';
 import { disputeReports, eventNews, sessionReport, STRIPE_EVENTS, stripeRefundReport } from './stripeReports.js';
 
 const loadSdk = async () => (await import('stripe')).default;
@@ -20,7 +20,9 @@ export function createStripe({ stripeApiUrl }, { timeoutMs = TIMEOUT_MS } = {}) 
       try {
         return await work(new Stripe(secretKey, { ...addressOf(stripeApiUrl), ...options, telemetry: false }));
       } catch (error) {
-        throw error instanceof Stripe.errors.StripeError ? failureFor(error.statusCode, error.message) : error;
+        throw error instanceof Stripe.errors.StripeError
+          ? failureFor(error.statusCode, error.message, error.code)
+          : error;
       }
     }
 
@@ -48,7 +50,9 @@ export function createStripe({ stripeApiUrl }, { timeoutMs = TIMEOUT_MS } = {}) 
           success_url: returnUrl,
           cancel_url: returnUrl,
         };
-        const session = await call((it) => it.checkout.sessions.create(request, { idempotencyKey: id }));
+        const session = await call((it) => it.checkout.sessions.create(request, { idempotencyKey: id })).catch(
+          blamingAmountFor(['amount_too_small', 'amount_too_large']),
+        );
         return { ref: session.id, url: session.url };
       },
 

@@ -16,7 +16,7 @@ export const PAYMENT_IN_FULL = {
 };
 
 export const PROBLEM = {
-  ...fields('string', 'id kind documentId number partyId partyName paymentId method refundKind'),
+  ...fields('string', 'id kind documentId number partyId partyName paymentId method refundKind note'),
   ...fields('integer', 'amount balance'),
   unpaid: 'boolean',
   createdAt: 'instant',

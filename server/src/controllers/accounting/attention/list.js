@@ -8,7 +8,8 @@ export function listProblems(ctx, input) {
     .leftJoin('refunds', 'refunds.id', 'moneyProblems.refundId')
     .selectAll('moneyProblems')
     .select(['documents.number', 'documents.partyId', 'documents.partyName', 'documents.balance', 'documents.unpaid'])
-    .select(['payments.method', 'refunds.kind as refundKind']);
+    .select((eb) => eb.fn.coalesce('payments.method', 'moneyProblems.provider').as('method'))
+    .select('refunds.kind as refundKind');
   return page(problems, input, ['moneyProblems.id'], 'desc');
 }
 

@@ -1,4 +1,5 @@
 import { formatMoney } from '#domain/money.js';
+import { exists, filtered } from '#server/db/queries.js';
 import { notify } from '../../notifications/index.js';
 
 // The values of a payment's templates.
@@ -22,17 +23,31 @@ export async function flagProblem(ctx, kind, invoice, details) {
   });
 }
 
+// One stands for all that a provider refuses, until it takes a checkout again or its keys change.
+export async function flagRefusal(ctx, { provider, documentId, amount }, note) {
+  if (await exists(filtered(ctx.db.selectFrom('moneyProblems'), { kind: 'providerRefused', provider }))) return;
+  await flagProblem(ctx, 'providerRefused', await ctx.db.find('documents', documentId), { provider, amount, note });
+}
+
 const problems = (ctx, kinds) => ctx.db.deleteFrom('moneyProblems').where('kind', 'in', kinds);
 
 // The invoice was paid after all, or closed.
 export const clearInvoiceProblems = (ctx, documentId) =>
   problems(ctx, ['paymentFailed', 'chargedBack', 'foreignCurrency']).where('documentId', '=', documentId).execute();
 
+export const clearRefusal = (ctx, provider) =>
+  problems(ctx, ['providerRefused']).where('provider', '=', provider).execute();
+
+export const clearUnconfirmed = (ctx, { provider, documentId, amount, paymentId }) =>
+  filtered(problems(ctx, ['unconfirmed']), { provider, documentId, amount })
+    .where('paymentId', paymentId ? '=' : 'is', paymentId)
+    .execute();
+
 export const clearChargebackProblems = (ctx, refundId) =>
   problems(ctx, ['chargedBack', 'unrecovered']).where('refundId', '=', refundId).execute();
 
 export const clearRefundProblems = (ctx, paymentId) =>
-  problems(ctx, ['refundFailed']).where('paymentId', '=', paymentId).execute();
+  problems(ctx, ['refundFailed', 'unconfirmed']).where('paymentId', '=', paymentId).execute();
 
 // A test payment was reversed, with all that followed from it.
 export const clearPaymentProblems = (ctx, paymentId) =>

@@ -1,6 +1,8 @@
 import { fold } from '#domain/text.js';
 import { matching, page } from '#server/db/queries.js';
+import { conflict } from '#server/pipeline/errors.js';
 import { removeOrArchive } from '../../workspace/index.js';
+import { providerName } from '../connections/gateway.js';
 
 export function listBankAccounts(ctx, { q, archived = false, ...input }) {
   const accounts = ctx.db.selectFrom('bankAccounts').selectAll().where('archived', '=', archived);
@@ -19,7 +21,15 @@ export async function createBankAccount(ctx, input) {
   return account;
 }
 
+// Money would go on arriving in an account that no list shows.
+async function demandNoProvider(ctx, id) {
+  const connections = ctx.db.selectFrom('paymentConnections').select('provider');
+  const connection = await connections.where('bankAccountId', '=', id).executeTakeFirst();
+  if (connection) throw conflict('payments:accountReceives', { provider: providerName(ctx, connection.provider) });
+}
+
 export async function updateBankAccount(ctx, changes) {
+  if (changes.archived) await demandNoProvider(ctx, changes.id);
   const before = await ctx.db.find('bankAccounts', changes.id);
   const { name, openingBalance } = { ...before, ...changes };
   const balance = before.balance + openingBalance - before.openingBalance;
@@ -28,4 +38,7 @@ export async function updateBankAccount(ctx, changes) {
   return account;
 }
 
-export const deleteBankAccount = (ctx, { id }) => removeOrArchive(ctx, 'bankAccounts', 'bankAccount', id);
+export async function deleteBankAccount(ctx, { id }) {
+  await demandNoProvider(ctx, id);
+  await removeOrArchive(ctx, 'bankAccounts', 'bankAccount', id);
+}

@@ -1,5 +1,5 @@
 import { comesAfter } from '#server/providers/payments/reports.js';
-import { flagProblem } from '../attention/problems.js';
+import { clearUnconfirmed, flagProblem } from '../attention/problems.js';
 import { connectionTo } from '../connections/gateway.js';
 import { recordEvent } from '../documents/history.js';
 import { placeCash } from '../ledger/placeCash.js';
@@ -55,6 +55,7 @@ export async function applyPaymentReport(ctx, checkoutId, report) {
   const payment = OUTCOMES[status] && (await savePayment(ctx, before, invoice, report));
   const changes = { status, paymentId: payment?.id ?? before.paymentId, changedAt: ctx.now, nextCheckAt: ctx.now };
   const checkout = await ctx.db.update('checkouts', before, changes);
+  if (before.status === 'abandoned') await clearUnconfirmed(ctx, before);
   if (isForeign) await flagProblem(ctx, 'foreignCurrency', invoice, { amount: before.amount });
   if (!payment) return checkout;
 

@@ -8,7 +8,7 @@ function longestWait(status, age) {
   if (status === 'succeeded') return (age < 90 * DAY && DAY) || (age < 550 * DAY && 7 * DAY);
   if (status === 'pending') return age < 60 * DAY ? HOUR : DAY;
   if (status === 'open' || status === 'capturing') return age < 3 * DAY ? 5 * MINUTE : age < 90 * DAY && DAY;
-  return null;
+  return status === 'abandoned' && age < 90 * DAY && DAY;
 }
 
 // When to ask the provider next, or null for never. The longer nothing has happened, the longer the wait.

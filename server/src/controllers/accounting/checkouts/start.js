@@ -1,6 +1,8 @@
 import { isUnpaid } from '#domain/documents.js';
 import { newId } from '#server/db/scope.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict, unavailable } from '#server/pipeline/errors.js';
+import { when } from '#server/providers/payments/failure.js';
+import { clearRefusal, flagRefusal } from '../attention/problems.js';
 import { checkStep, explaining, findConnection, gatewayOf, providerName } from '../connections/gateway.js';
 import { findDocument } from '../documents/find.js';
 import { nextCheckOf } from './schedule.js';
@@ -17,6 +19,14 @@ async function amountToAsk(ctx, invoice, wanted) {
   return wanted ?? payable;
 }
 
+// What is wrong with the firm's account is for its staff to read and put right, and not for a client.
+const toldToStaff = (ctx, checkout) =>
+  when(['keys', 'missing', 'refused'], async (failure) => {
+    if (ctx.user?.kind === 'staff') throw failure;
+    await ctx.transact((tx) => flagRefusal(tx, checkout, failure.reason === 'keys' ? '' : failure.detail));
+    throw unavailable('payments:cannotTakeNow', { provider: providerName(ctx, checkout.provider) });
+  });
+
 // Call it outside a transaction. Nobody has the checkout's address until its row is committed, so a call that dies
 // half-way leaves nothing that could be paid.
 export async function startCheckout(ctx, { document, provider, amount: wanted, returnTo }) {
@@ -28,13 +38,18 @@ export async function startCheckout(ctx, { document, provider, amount: wanted, r
 
   const id = newId();
   const returnUrl = returnTo ? `${returnTo}?checkout=${id}` : `${ctx.config.publicUrl}/p/checkout/${id}`;
-  const checkout = { id, amount, returnUrl };
+  const checkout = { id, provider, documentId: document.id, amount, returnUrl };
   const title = `${document.number} · ${ctx.workspace.name}`;
-  const { ref, url } = await explaining(ctx, provider, () => gatewayOf(ctx, connection).start({ ...checkout, title }));
+  const open = async () => gatewayOf(ctx, connection).start({ ...checkout, title });
+  const { ref, url } = await explaining(ctx, provider, () => open().catch(toldToStaff(ctx, checkout)));
 
   await ctx.transact(async (tx) => {
     await amountToAsk(tx, await tx.db.find('documents', document.id), amount);
-    const row = { ...checkout, provider, providerRef: ref, documentId: document.id, testMode: connection.testMode };
+    // Keys that were replaced during the call could not follow this checkout.
+    if ((await findConnection(tx, provider)).sealedSecrets !== connection.sealedSecrets)
+      throw unavailable('payments:providerUnreachable', { provider: providerName(tx, provider) });
+    await clearRefusal(tx, provider);
+    const row = { ...checkout, providerRef: ref, testMode: connection.testMode };
     const timing = { status: 'open', createdAt: tx.now, changedAt: tx.now };
     await tx.db.create('checkouts', { ...row, ...timing, nextCheckAt: nextCheckOf(timing, tx.now) });
     await tx.db.updateTable('documents').set({ hasCheckout: true }).where('id', '=', document.id).execute();

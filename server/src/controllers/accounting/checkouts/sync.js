@@ -1,7 +1,8 @@
 import { notFound } from '#server/pipeline/errors.js';
 import { when } from '#server/providers/payments/failure.js';
 import { comesAfter } from '#server/providers/payments/reports.js';
-import { connectionTo, explaining, findConnection, gatewayOf } from '../connections/gateway.js';
+import { flagRefusal } from '../attention/problems.js';
+import { connectionOfPayment, connectionTo, explaining, gatewayOf } from '../connections/gateway.js';
 import { findDocument } from '../documents/find.js';
 import { applyPaymentReport } from './applyPayment.js';
 import { nextCheckOf } from './schedule.js';
@@ -29,7 +30,8 @@ async function askProvider(ctx, gateway, checkout) {
 // A checkout that we hold to be over is asked about too, in case money moved at the last moment.
 async function syncPayment(ctx, gateway, checkout) {
   if (checkout.status === 'succeeded') return checkout;
-  const report = await askProvider(ctx, gateway, checkout).catch(when('missing', () => ({ status: 'expired' })));
+  const ifUnknown = { status: checkout.status === 'abandoned' ? 'abandoned' : 'expired' };
+  const report = await askProvider(ctx, gateway, checkout).catch(when('missing', () => ifUnknown));
   if (!comesAfter(report.status, checkout.status)) return checkout;
   return ctx.transact((tx) => applyPaymentReport(tx, checkout.id, report));
 }
@@ -46,8 +48,10 @@ async function syncCheckout(ctx, checkout, { withRefunds = true } = {}) {
 // For callers who can do nothing about a failure: the job will ask again.
 export const trySync = (ctx, checkout, options) =>
   syncCheckout(ctx, checkout, options).catch(
-    when(['unreachable', 'keys', 'missing', 'refused'], ({ reason }) => {
+    when(['unreachable', 'keys', 'missing', 'refused'], async ({ reason }) => {
       ctx.log.warn({ provider: checkout.provider, checkoutId: checkout.id, reason }, 'Could not check a payment');
+      if (reason === 'keys' && UNSETTLED.includes(checkout.status))
+        await ctx.transact((tx) => flagRefusal(tx, checkout, ''));
     }),
   );
 
@@ -91,7 +95,7 @@ export async function checkPayment(ctx, { id }) {
   await findDocument(ctx, payment.documentId);
   const checkout = await ctx.db.selectFrom('checkouts').selectAll().where('paymentId', '=', id).executeTakeFirst();
   if (!checkout) throw notFound();
-  await findConnection(ctx, checkout.provider);
+  await connectionOfPayment(ctx, payment);
   await explaining(ctx, checkout.provider, () => syncCheckout(ctx, checkout));
   return ctx.db.find('payments', id);
 }

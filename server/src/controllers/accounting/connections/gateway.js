@@ -20,6 +20,13 @@ export async function findConnection(ctx, provider) {
   return connection;
 }
 
+// Live keys do not reach a test payment, nor test keys a live one.
+export async function connectionOfPayment(ctx, { method, testMode }) {
+  const connection = await findConnection(ctx, method);
+  if (connection.testMode !== testMode) throw conflict('payments:otherMode', { provider: providerName(ctx, method) });
+  return connection;
+}
+
 // The names of the providers that a client can pay through, and of those among them that are in test mode.
 export async function providersOnOffer(ctx) {
   const usable = (await connectionsOf(ctx)).filter(
@@ -43,6 +50,7 @@ export function refusalFor(ctx, provider, error) {
   const params = { provider: providerName(ctx, provider), reason: error.detail };
   if (error.reason === 'unreachable') return unavailable('payments:providerUnreachable', params);
   if (error.reason === 'keys') return unavailable('payments:keysRefused', params);
+  if (error.reason === 'amount') return conflict('payments:amountNotTaken', params, 'amount');
   return conflict('payments:providerRefused', params);
 }
 

@@ -1,11 +1,8 @@
 import { CONNECTABLE_PROVIDERS } from '#domain/schemas/payments.js';
-import { exists } from '#server/db/queries.js';
-import { conflict } from '#server/pipeline/errors.js';
 import { findActive } from '../../workspace/index.js';
-import { applyPaymentReport } from '../checkouts/applyPayment.js';
-import { closeCheckoutsOf } from '../checkouts/sync.js';
-import { UNSETTLED } from '../checkouts/underWay.js';
+import { clearRefusal } from '../attention/problems.js';
 import { connectionTo, findConnection, gatewayOf, providerName, refusalFor } from './gateway.js';
+import { abandonUnfinished, askAgainAbout, prepareHandOver } from './handOver.js';
 import { seal, unseal } from './sealing.js';
 
 const WEBHOOK_FIELD = { stripe: 'webhookSecret', paypal: 'webhookId' };
@@ -45,44 +42,27 @@ async function store(ctx, provider, before, { secrets, ...changes }) {
 
 const secretsOf = (ctx, connection) => (connection && unseal(ctx, connection.sealedSecrets)) ?? {};
 
-// Without its keys we would never learn how a payment or refund that is under way ends. A live one therefore holds on
-// to them, and a test one is ended here, as it would otherwise block its invoice for good.
-async function letGoOf(ctx, { provider, testMode }) {
-  const unsettled = ctx.db
-    .selectFrom('checkouts')
-    .select(['id', 'status'])
-    .where('provider', '=', provider)
-    .where('testMode', '=', testMode);
-  const checkouts = await unsettled.where('status', 'in', UNSETTLED).execute();
-  if (testMode) {
-    for (const { id, status } of checkouts)
-      await applyPaymentReport(ctx, id, { status: status === 'pending' ? 'failed' : 'expired' });
-    return;
-  }
-  const refunds = ctx.db
-    .selectFrom('refunds')
-    .innerJoin('payments', 'payments.id', 'refunds.paymentId')
-    .where('refunds.method', '=', provider)
-    .where('payments.testMode', '=', false)
-    .where('refunds.status', 'in', ['requested', 'pending']);
-  if (checkouts.length || (await exists(refunds)))
-    throw conflict('payments:connectionInUse', { provider: providerName(ctx, provider) });
-}
-
-// Saving depends on no answer from the provider: the test and the webhook's registration are calls of their own.
+// Unless money is under way, saving depends on no answer from the provider: the test and the webhook's registration
+// are calls of their own.
 export const saveConnection =
   (provider) =>
   async (ctx, { testMode: chosenMode, ...typed }) => {
     const testMode = provider === 'stripe' ? typed.secretKey.includes('_test_') : Boolean(chosenMode);
     const [webhookField, accountField] = [WEBHOOK_FIELD[provider], ACCOUNT_FIELD[provider]];
     const earlier = await connectionTo(ctx, provider);
-    // The new keys may be another account's, which could neither see nor close what the old ones opened.
-    if (earlier && secretsOf(ctx, earlier)[accountField] !== typed[accountField]) await closeCheckoutsOf(ctx, provider);
+    const isSameMode = earlier?.testMode === testMode;
+    const isSame = isSameMode && secretsOf(ctx, earlier)[accountField] === typed[accountField];
+    const next = { provider, testMode, sealedSecrets: seal(ctx, typed) };
+    const abandons = earlier && !isSame && (await prepareHandOver(ctx, earlier, next));
+    // Stripe's webhook belongs to the account and outlives a key. PayPal's belongs to the app.
+    const keepsWebhook = provider === 'stripe' ? isSameMode : isSame;
 
     return ctx.transact(async (tx) => {
       const before = await connectionTo(tx, provider);
-      if (before && before.testMode !== testMode) await letGoOf(tx, before);
-      const kept = before?.testMode === testMode ? secretsOf(tx, before)[webhookField] : undefined;
+      if (abandons) await abandonUnfinished(tx, earlier);
+      await clearRefusal(tx, provider);
+      await askAgainAbout(tx, provider);
+      const kept = keepsWebhook ? secretsOf(tx, before)[webhookField] : undefined;
       const secrets = { ...typed, [webhookField]: typed[webhookField] || kept };
       return store(tx, provider, before, { testMode, secrets });
     });
@@ -96,34 +76,34 @@ export async function updateConnection(ctx, { provider, webhook, ...changes }) {
   return store(ctx, provider, before, { ...changes, secrets });
 }
 
-async function outcomeOf(ctx, provider, successKey, work) {
+async function outcomeOf(ctx, provider, [successKey, keysKey], work) {
   const connection = await findConnection(ctx, provider);
   try {
     await work(gatewayOf(ctx, connection));
     return { ok: true, message: ctx.t(successKey, { provider: providerName(ctx, provider) }) };
   } catch (error) {
     const { key, params } = refusalFor(ctx, provider, error);
-    return { ok: false, message: ctx.t(error.reason === 'keys' ? `payments:checkKeys.${provider}` : key, params) };
+    return { ok: false, message: ctx.t(error.reason === 'keys' ? keysKey : key, params) };
   }
 }
 
 export const testConnection = (ctx, { provider }) =>
-  outcomeOf(ctx, provider, 'payments:connectionWorks', (gateway) => gateway.test());
+  outcomeOf(ctx, provider, ['payments:connectionWorks', `payments:checkKeys.${provider}`], (gateway) => gateway.test());
 
 export async function registerWebhook(ctx, { provider }) {
   if (!ctx.config.publicUrl.startsWith('https:')) return { ok: false, message: ctx.t('payments:noPublicAddress') };
-  return outcomeOf(ctx, provider, 'payments:webhookRegistered', async (gateway) => {
+  return outcomeOf(ctx, provider, ['payments:webhookRegistered', 'payments:webhookNotAllowed'], async (gateway) => {
     const webhook = await gateway.registerWebhook(webhookUrlOf(ctx, provider));
     await ctx.transact((tx) => updateConnection(tx, { provider, webhook }));
   });
 }
 
 export async function removeConnection(ctx, { provider }) {
-  await findConnection(ctx, provider);
-  await closeCheckoutsOf(ctx, provider);
+  await prepareHandOver(ctx, await findConnection(ctx, provider));
   await ctx.transact(async (tx) => {
     const connection = await findConnection(tx, provider);
-    await letGoOf(tx, connection);
+    await abandonUnfinished(tx, connection);
+    await clearRefusal(tx, provider);
     await tx.db.remove('paymentConnections', connection.id);
     tx.audit('delete', 'paymentConnection', connection, { label: providerName(tx, provider) });
   });

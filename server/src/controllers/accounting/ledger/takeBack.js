@@ -12,6 +12,7 @@ const detailsOf = ({ id, kind, side, partyId, paymentId, bankAccountId, note }) 
 // The places where a party's money can be. Each gives up to `most` of what is still wanted.
 function sourcesFor(ctx, refund, invoiceId) {
   const { partyId, side } = refund;
+  const date = refund.providerRef ? ctx.today : refund.date;
   let wanted = refund.amount;
 
   async function take(column, most, documentId) {
@@ -19,7 +20,7 @@ function sourcesFor(ctx, refund, invoiceId) {
     if (amount <= 0) return;
     wanted -= amount;
     const document = documentId && (await ctx.db.find('documents', documentId));
-    await postEntry(ctx, { ...detailsOf(refund), document, cash: -amount, [column]: -amount });
+    await postEntry(ctx, { ...detailsOf(refund), date, document, cash: -amount, [column]: -amount });
   }
 
   const credit = async (most = Infinity) => take('credit', Math.min(most, await creditOf(ctx, refund)), invoiceId);

@@ -5,7 +5,7 @@ import { when } from '#server/providers/payments/failure.js';
 import { findActive } from '../../workspace/index.js';
 import { watchClosely } from '../checkouts/applyRefund.js';
 import { giveUpRefund, sendRefund } from '../checkouts/syncRefunds.js';
-import { checkStep, findConnection, gatewayOf, providerName, refusalFor } from '../connections/gateway.js';
+import { checkStep, connectionOfPayment, gatewayOf, providerName, refusalFor } from '../connections/gateway.js';
 import { freeCreditOf } from './credit.js';
 import { moveRefund } from './moveRefund.js';
 import { findPayment, withRefunds } from './read.js';
@@ -49,18 +49,25 @@ async function earlierRefund(ctx, { id, paymentId = id }) {
     .executeTakeFirst();
 }
 
+function dateByHand(ctx, { date }, payment) {
+  if (!date || date === ctx.today) return ctx.today;
+  if (date > ctx.today) throw invalid({ date: 'futureDate' });
+  if (payment && date < payment.date) throw invalid({ date: 'payments:beforePayment' });
+  return date;
+}
+
 // A refund through a provider is only written down here. The books change when the provider confirms it.
 async function openRefund(ctx, planOf, input) {
   if (input.bankAccountId) await findActive(ctx, 'bankAccounts', input.bankAccountId, 'bankAccountId');
   const { payment, most, ...plan } = await planOf(ctx, input);
   if (plan.amount > most) throw conflict('payments:refundTooLarge', { most: ctx.money(most) }, 'amount');
   const isOnline = Boolean(payment?.providerRef) && plan.method === payment.method;
-  const connection = isOnline && (await findConnection(ctx, payment.method));
+  const connection = isOnline && (await connectionOfPayment(ctx, payment));
   if (isOnline) checkStep(ctx, payment.method, plan.amount);
   const refund = await ctx.db.create('refunds', {
     ...plan,
     status: 'requested',
-    date: ctx.today,
+    date: isOnline ? ctx.today : dateByHand(ctx, plan, payment),
     paymentId: payment?.id,
     requestKey: requestKeyOf(ctx),
     bankAccountId: isOnline || plan.bankAccountId === undefined ? payment?.bankAccountId : plan.bankAccountId,
