@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { sumOf } from '#domain/money.js';
 import { taxByRate } from '#domain/totals.js';
 import { act, addAccepted, refusalOf } from './support/proposals.js';
-import { addClient, line, reread, send } from './support/records.js';
+import { addClient, line, pay, reread, send } from './support/records.js';
 import { startServer } from './support/server.js';
 
 const server = await startServer();
@@ -132,4 +132,18 @@ test('deposits and the final invoice add up to the job, in net and tax at every 
     assert.deepEqual(taxByRate(invoices.flatMap((it) => it.lines)), taxByRate(proposal.lines));
   });
   await fc.assert(property, { seed: 80, numRuns: 40 });
+});
+
+test('goods come back at their whole price after a deposit, and a job is never credited beyond what it billed', async () => {
+  const proposal = await addAccepted(owner, [line(10, 10_000, 20)]);
+  const deposit = await issueDeposit(proposal, { percent: 50 });
+  await pay(owner, deposit, 60_000);
+  const invoice = await send(owner, await act(owner, proposal, 'convert'));
+  assert.equal((await credit(invoice, 6)).total, 72_000);
+
+  const tooMuch = await act(owner, deposit, 'return');
+  assert.equal(await refusalOf(owner, tooMuch, 'send'), 'creditExceedsJob');
+  await credit(invoice, 4);
+  const client = await owner.get(`/clients/${proposal.partyId}`);
+  assert.deepEqual([client.revenue, client.balance, client.credit], [0, 0, 60_000]);
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { newStaff } from './support/caller.js';
-import { act, addAccepted, addProposal, refusalOf } from './support/proposals.js';
+import { act, addAccepted, addProposal, linkTo, refusalOf, visit } from './support/proposals.js';
 import { addDraft, addIssued, addProduct, line, reread, send } from './support/records.js';
 import { startServer } from './support/server.js';
 
@@ -99,6 +99,16 @@ test('a decline keeps its reason and closes the proposal', async () => {
   assert.equal(await refusalOf(owner, await addIssued(owner, [line(1, 100)]), 'accept'), 'notProposal');
 });
 
+test('a choice of packages cannot be accepted with none ticked', async () => {
+  const owner = await server.newOwner();
+  const proposal = await addProposal(owner, [line(1, 0), line(1, 5000, 20, { optional: true })]);
+  assert.equal(await refusalOf(owner, proposal, 'accept'), 'nothingChosen');
+  assert.equal(await refusalOf(owner, proposal, 'convert'), 'nothingChosen');
+  const page = await visit(await linkTo(owner, proposal), { intent: 'accept', name: 'Ann', shownTotal: 0 });
+  assert.deepEqual([page.status, page.text.includes('Tick at least one')], [409, true]);
+  assert.equal((await act(owner, proposal, 'accept', { lineIds: [proposal.lines[1].id] })).total, 6000);
+});
+
 test('billing a proposal needs rights on both sides', async () => {
   const owner = await server.newOwner();
   const [accepted, open] = [await addAccepted(owner), await addProposal(owner)];
@@ -111,6 +121,9 @@ test('billing a proposal needs rights on both sides', async () => {
   }
   await biller.refused(403, 'POST', `/documents/${open.id}/share-link`);
   await clerk.refused(403, 'POST', `/documents/${open.id}/convert`);
+  await act(clerk, accepted, 'deposit', { amount: 20_000 });
+  const unbilledFor = async (staff) => (await staff.get(`/documents/${accepted.id}/job`)).unbilled;
+  assert.deepEqual([await unbilledFor(clerk), await unbilledFor(seller)], [100_000, undefined]);
   await act(clerk, accepted, 'convert');
   const { converted, invoiceId } = await seller.get(`/documents/${accepted.id}/job`);
   assert.deepEqual([converted, invoiceId], [true, null]);

@@ -44,8 +44,10 @@ export async function priceReturn(ctx, invoiceId, wanted) {
     .filter((line) => line.qtyLeft !== 0)
     .map((line) => ({ lineId: line.id, qty: line.qtyLeft }));
   const lines = priceWanted(soldLines, wanted ?? allLeft);
-  // Returning goods but not the invoice's negative lines could credit more than was billed.
-  const creditable = sumLines(soldLines).total - sumLines(soldLines.map((line) => line.returned)).total;
+  // Returning goods but not the invoice's negative lines could credit more than was billed. Lines that deduct a
+  // deposit are no such discount, as the deposit billed them: settleJob limits the job as a whole.
+  const billed = sumLines(soldLines.filter((line) => !line.sourceLineId)).total;
+  const creditable = billed - sumLines(soldLines.map((line) => line.returned)).total;
   if (lines.length === 0 || sumLines(lines).total > creditable) throw conflict('documents:returnExceedsSale');
   checkLineItems(lines, await itemsOn(ctx, lines));
   return lines;

@@ -1,5 +1,6 @@
 import { chosenLineIds, depositAskedFor, withChoice } from '#domain/proposals.js';
-import { notFound } from '#server/pipeline/errors.js';
+import { sumLines } from '#domain/totals.js';
+import { conflict, notFound } from '#server/pipeline/errors.js';
 import { settleInquiry } from '../../crm/index.js';
 import { changeDocument } from '../documents/change.js';
 import { linesOf, presentDocument } from '../documents/find.js';
@@ -37,9 +38,17 @@ async function saveChoice(ctx, proposal, lineIds) {
   return lines;
 }
 
+// Where all that is priced is optional, accepting none of it would close the proposal for nothing, and for good.
+function demandSomethingChosen(lines) {
+  const options = lines.filter((line) => line.optional);
+  const isNoneTicked = options.length > 0 && !options.some((line) => line.selected);
+  if (isNoneTicked && sumLines(lines).total <= 0) throw conflict('proposals:nothingChosen');
+}
+
 export async function markAccepted(ctx, proposal, { name, lineIds }) {
   demandOpen(ctx, proposal);
   const lines = await saveChoice(ctx, proposal, lineIds);
+  demandSomethingChosen(lines);
   return saveAnswer(ctx, proposal, name, { status: 'accepted', ...totalsOf(lines) });
 }
 

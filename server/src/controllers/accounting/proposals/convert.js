@@ -30,14 +30,15 @@ export async function convertProposal(ctx, { id }) {
   return invoice;
 }
 
-// What has become of a proposal. Only those who may see invoices learn which one it was converted to.
+// What has become of a proposal. What its invoices are, and what they come to, is only for those who work with them.
 export async function showJob(ctx, { id }) {
   const proposal = await findProposal(ctx, id, 'view');
   const { invoice, unbilled } = await jobOf(ctx, proposal);
+  const mayKnowAmounts = ctx.can('invoices') || ctx.can('invoices', 'create');
   return {
     converted: Boolean(invoice),
     invoiceId: (ctx.can('invoices') && invoice?.id) || null,
-    unbilled: invoice ? 0 : unbilled,
+    ...(mayKnowAmounts && { unbilled: invoice ? 0 : unbilled }),
     draftRevisionId: (await draftRevisionOf(ctx, proposal))?.id ?? null,
   };
 }

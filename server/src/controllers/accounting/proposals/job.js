@@ -1,11 +1,13 @@
-import { isIssued } from '#domain/documents.js';
+import { isIssued, ISSUED_STATUSES } from '#domain/documents.js';
 import { sumOf } from '#domain/money.js';
 import { isDeduction } from '#domain/proposals.js';
 import { sumLines } from '#domain/totals.js';
 import { translator } from '#server/config/translate.js';
+import { total } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { changeDocument } from '../documents/change.js';
 import { linesOf } from '../documents/find.js';
+import { writtenOffOn } from '../documents/history.js';
 import { replaceLines } from '../documents/lines.js';
 import { partiesOf } from '../documents/parties.js';
 import { returnableLines } from '../documents/returnPricing.js';
@@ -75,17 +77,39 @@ async function keepDeductionsTrue(ctx, job) {
   ctx.audit('edit', 'document', after, { before: invoice, module: 'invoices' });
 }
 
-// Call this after a deposit, or a credit note on one, has changed. It refuses what would bill the job twice or leave
-// part of it unbilled, and brings a draft final invoice up to date.
+export const jobBilledBy = async (ctx, { proposalId }) => jobOf(ctx, await ctx.db.find('documents', proposalId));
+
+// Goods come back on the final invoice at their whole price, so only the job as a whole can limit its credit notes.
+async function demandCreditWithinJob(ctx, { deposits, invoice }) {
+  if (!invoice) return;
+  const issued = [...deposits, invoice].filter(isIssued);
+  let billed = sumOf(issued, 'total');
+  for (const document of issued) billed -= await writtenOffOn(ctx, document);
+  const ids = issued.map(({ id }) => id);
+  const { credited } = await ctx.db
+    .selectFrom('documents')
+    .select(total('total').as('credited'))
+    .where('sourceDocId', 'in', ids)
+    .where('type', '=', 'salesReturn')
+    .where('status', 'in', ISSUED_STATUSES)
+    .executeTakeFirst();
+  if (credited > billed) throw conflict('proposals:creditExceedsJob', { total: ctx.money(billed) });
+}
+
+// Call this after a document has changed. It refuses what would bill a job twice, leave part of it unbilled or credit
+// more than it billed, and brings a draft final invoice up to date.
 export async function settleJob(ctx, changed) {
-  const deposit = changed.type === 'salesReturn' ? await ctx.db.find('documents', changed.sourceDocId) : changed;
-  if (!deposit.isDeposit) return;
-  const job = await jobOf(ctx, await ctx.db.find('documents', deposit.proposalId));
+  const billing = changed.type === 'salesReturn' ? await ctx.db.find('documents', changed.sourceDocId) : changed;
+  const isNewCredit = changed !== billing && isIssued(changed);
+  if (!billing.isDeposit && !(billing.proposalId && isNewCredit)) return;
+  const job = await jobBilledBy(ctx, billing);
+  if (isNewCredit) await demandCreditWithinJob(ctx, job);
+  if (!billing.isDeposit) return;
   const { invoice, unbilled, proposal } = job;
   if (unbilled < 0) throw conflict('proposals:depositsExceedJob', { total: ctx.money(proposal.total) });
   // A draft was never deducted.
   if (!invoice || !changed.sentAt) return;
-  if (changed === deposit && isIssued(invoice)) throw conflict('proposals:alreadyInvoiced', { number: invoice.number });
+  if (changed === billing && isIssued(invoice)) throw conflict('proposals:alreadyInvoiced', { number: invoice.number });
   await keepDeductionsTrue(ctx, job);
 }
 

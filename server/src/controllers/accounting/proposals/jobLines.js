@@ -3,7 +3,7 @@ import { priceLines } from '#domain/totals.js';
 import { invalid } from '#server/pipeline/errors.js';
 import { linesOf } from '../documents/find.js';
 import { prepareLines } from '../documents/lines.js';
-import { deductionsOf, jobOf } from './job.js';
+import { deductionsOf, jobBilledBy } from './job.js';
 
 const PRICING = ['qty', 'unitPrice', 'taxRate', 'discount'];
 
@@ -30,6 +30,5 @@ export async function copyJobLines(ctx, original, staysInJob) {
   const lines = (await linesOf(ctx, original.id)).filter((line) => !isDeduction(original, line));
   if (!staysInJob) return priceLines(lines);
   if (original.isDeposit) return lines;
-  const job = await jobOf(ctx, await ctx.db.find('documents', original.proposalId));
-  return [...lines, ...(await deductionsOf(ctx, job))];
+  return [...lines, ...(await deductionsOf(ctx, await jobBilledBy(ctx, original)))];
 }
