@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileForm, newPortalUser, newStaff } from './support/caller.js';
-import { addClient, addIssued, addProduct, line, pay } from './support/records.js';
+import { addClient, addDraft, addIssued, addProduct, line, pay } from './support/records.js';
 import { startServer } from './support/server.js';
 
 const server = await startServer({ now: '2030-03-20T12:00:00Z' });
@@ -15,7 +15,8 @@ test('search ignores case and accents, and covers company, contacts, email and p
   const contacts = [{ name: 'Zoë Ångström', email: 'buyer@works.example', phone: '020 7946 0018' }];
   await addClient(owner, { name: 'Größe & Söhne', company: 'Café Nord', phone: '+49 (30) 555-0199', contacts });
   await addClient(owner, { name: 'Other' });
-  for (const q of ['GROSSE', 'sohne größe', 'cafe', 'zoe angstrom', 'buyer@', '305550199', '7946 0018']) {
+  const numbers = ['305550199', '7946 0018', '030/555 01 99', '555.0199', '+442079460018'];
+  for (const q of ['GROSSE', 'sohne größe', 'cafe', 'zoe angstrom', 'buyer@', ...numbers]) {
     assert.deepEqual(await namesIn(owner, new URLSearchParams({ q })), ['Größe & Söhne'], q);
   }
 });
@@ -74,6 +75,38 @@ test('work is not given to someone who cannot see it', async () => {
   assert.match(fields.followUpAssigneeId, /role/);
   await owner.refused(400, 'POST', '/inquiries', { subject: 'Rope', body: '?', assigneeId: id });
   await owner.refused(400, 'PATCH', `/clients/${client.id}`, { ownerId: id });
+  const offeredFor = async (area) => (await owner.get(`/colleagues?area=${area}`)).items.length;
+  assert.deepEqual([await offeredFor('crm'), await offeredFor('inventory')], [1, 2]);
+});
+
+test('news of work whose assignee has lost the permission goes to those who have it', async () => {
+  const owner = await server.newOwner();
+  const { id, roleId } = await (await newStaff(owner, { crm: 'view', helpdesk: 'view' })).get('/me');
+  const client = await addClient(owner, { ownerId: id });
+  const ticket = await owner.post('/tickets', { subject: 'Leak', clientId: client.id, assigneeId: id });
+  await owner.patch(`/roles/${roleId}`, { permissions: { inventory: { view: true } } });
+
+  const portalUser = await newPortalUser(owner, client);
+  await portalUser.post('/portal/inquiries', { subject: 'Rope', body: '?' });
+  await portalUser.post(`/portal/tickets/${ticket.id}/replies`, { body: 'Still dripping' });
+  const events = (await owner.get('/notifications')).items.map(({ event }) => event);
+  assert.deepEqual(events, ['ticketReplied', 'inquiryReceived']);
+});
+
+test('a client’s drafts, inquiries and tickets go by their present name, and issued documents by the printed one', async () => {
+  const owner = await server.newOwner();
+  const client = await addClient(owner, { name: 'Zebra' });
+  await invoiceFor(owner, client, 100);
+  await addDraft(owner, [line(1, 100)], { partyId: client.id });
+  await owner.post('/inquiries', { subject: 'Rope', body: '?', senderName: 'Joe', clientId: client.id });
+  await owner.post('/tickets', { subject: 'Leak', clientId: client.id });
+  const found = async (q) => (await owner.get(`/search?q=${q}`)).items.map(({ title }) => title);
+  assert.deepEqual(await found('zebra+leak'), ['Leak']);
+
+  await owner.patch(`/clients/${client.id}`, { name: 'Okapi' });
+  assert.deepEqual([await found('okapi'), await found('zebra')], [['Okapi', 'INV-0002', 'Rope', 'Leak'], ['INV-0001']]);
+  await owner.post(`/clients/${(await addClient(owner, { name: 'Tapir' })).id}/merge`, { duplicateId: client.id });
+  assert.deepEqual(await found('tapir'), ['Tapir', 'INV-0002', 'Rope', 'Leak']);
 });
 
 test('a likely duplicate warns and is saved', async () => {

@@ -36,7 +36,7 @@ test('simultaneous edits cannot close a ring', async () => {
   }
 });
 
-test('an employee has the role of their account, and is found from Home', async () => {
+test('an employee has the role of their account, and is found from Home with their coming shifts', async () => {
   const owner = await server.newOwner();
   const { user } = await newStaff(owner, {});
   const employee = await hire(owner, 'Sample Émile', { userId: user.id, jobTitle: 'Joiner' });
@@ -45,8 +45,16 @@ test('an employee has the role of their account, and is found from Home', async 
     (await owner.refused(409, 'POST', '/employees', { name: 'Twin', userId: user.id })).code,
     'accountTaken',
   );
-  const [found] = (await owner.get('/search?q=emile')).items;
-  assert.deepEqual([found.group, found.id], ['employees', employee.id]);
+  const shiftIn = (year, { id }) =>
+    owner.post('/shifts', { employeeId: id, start: `${year}-01-05T09:00:00Z`, end: `${year}-01-05T17:00:00Z` });
+  const coming = await shiftIn(2099, employee);
+  await shiftIn(2020, employee);
+  await shiftIn(2099, await hire(owner, 'Other'));
+  const found = (await owner.get('/search?q=emile')).items.map(({ group, id }) => [group, id]);
+  assert.deepEqual(found, [
+    ['employees', employee.id],
+    ['shifts', coming.id],
+  ]);
 });
 
 test('a shift ends after it starts, and an overlap warns without blocking', async () => {

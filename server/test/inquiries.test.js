@@ -210,3 +210,19 @@ test('a portal user sees what their client asked there, and the replies that wer
   assert.deepEqual((await outsider.get('/portal/inquiries')).items, []);
   await owner.refused(400, 'PATCH', `/inquiries/${id}`, { clientId: other.id });
 });
+
+test('an archived client who writes again is recognised, and a proposal brings them back with the new contact', async () => {
+  const owner = await server.newOwner();
+  const known = { email: 'office@harbour.example', phone: '+44 20 7946 0018' };
+  const { id } = await addClient(owner, { ...known, kind: 'supplier', archived: true });
+  const ask = (sender) => owner.post('/inquiries', { subject: 'Rope', body: '?', senderName: 'Joe', ...sender });
+  const returning = await ask({ senderEmail: 'Office@Harbour.example', senderPhone: '020 7946 0018' });
+  const newcomer = await ask({ senderEmail: 'joe@harbour.example', senderCompany: 'Harbour Tools Ltd' });
+  assert.deepEqual([returning.clientId, newcomer.matches[0].id], [id, id]);
+
+  await owner.patch(`/inquiries/${newcomer.id}`, { clientId: id });
+  for (const inquiry of [returning, newcomer]) await owner.post(`/inquiries/${inquiry.id}/proposal`);
+  const { archived, kind, email, contacts } = await owner.get(`/clients/${id}`);
+  assert.deepEqual([archived, kind, email], [false, 'both', known.email]);
+  assert.deepEqual(contacts, [{ name: 'Joe', email: 'joe@harbour.example', phone: '' }]);
+});

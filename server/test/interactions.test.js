@@ -154,3 +154,27 @@ test('a promise needs a debt, a date to come and view on invoices', async () => 
   await seller.patch(`/interactions/${id}`, { note: 'Reworded' });
   assert.equal((await owner.get(`/interactions/${id}`)).promiseStatus, 'open');
 });
+
+test('a broken promise’s follow-up says when the money has come after all', async () => {
+  const { server, owner, log, bill } = await setUp();
+  const invoice = await bill(5000, OVERDUE);
+  await log({ promisedDate: '2030-03-21', promisedAmount: 2000 });
+  await server.travelTo('2030-03-23T12:00:00Z', owner);
+  await server.runJob('promises');
+  assert.equal((await todayOf(owner))[0].promiseStatus, 'broken');
+  await pay(owner, invoice, 2000);
+  assert.equal((await todayOf(owner))[0].promiseStatus, 'paidLate');
+});
+
+test('a follow-up that its assignee may no longer see becomes everyone’s on its day', async () => {
+  const { server, owner, log } = await setUp();
+  const { id, roleId } = await (await newStaff(owner, { crm: 'view' })).get('/me');
+  await log({ followUpDate: '2030-03-22', followUpAssigneeId: id });
+  await owner.patch(`/roles/${roleId}`, { permissions: { hr: { view: true } } });
+  await server.travelTo('2030-03-22T12:00:00Z', owner);
+  await server.runJob('followUps');
+  assert.deepEqual(
+    [(await todayOf(owner)).length, await noticesOf(owner)],
+    [1, ['Follow up with Harbour Tools today']],
+  );
+});

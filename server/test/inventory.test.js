@@ -84,3 +84,13 @@ test('a warehouse lists its stock by item name, page by page', async () => {
     ['Äxte', 'Bolt', 'Valve', 'Zinc'],
   );
 });
+
+test('an item is found by its whole SKU, in any case', async () => {
+  const owner = await server.newOwner();
+  const { id } = await addProduct(owner, { sku: 'V-1' });
+  await addProduct(owner, { sku: 'V-10' });
+  assert.deepEqual(
+    (await owner.get('/items?sku=v-1')).items.map((item) => item.id),
+    [id],
+  );
+});

@@ -1,4 +1,4 @@
-export { checkColleague, listColleagues, nameOfUser } from './colleagues.js';
+export { checkColleague, listColleagues, nameOfUser, stillWorksIn } from './colleagues.js';
 
 export { createClients, removeUnusedClients } from './clients/bulk.js';
 export { addClientFile, listClientFiles, removeClientFile } from './clients/files.js';
@@ -26,6 +26,6 @@ export { listOwnInquiries, sendOwnInquiry } from './inquiries/portal.js';
 export { showPublicForm, submitPublicForm } from './inquiries/publicForm.js';
 export { listInquiries, proposalOf, showInquiry, summarizeInquiries, withoutSpam } from './inquiries/read.js';
 export { replyToInquiry } from './inquiries/reply.js';
-export { changeInquiry, createInquiry, deleteInquiry, updateInquiry } from './inquiries/save.js';
+export { changeInquiry, createInquiry, deleteInquiry, reindexInquiriesOf, updateInquiry } from './inquiries/save.js';
 export { clientForInquiry, makeClientFromInquiry } from './inquiries/toClient.js';
 export { settleInquiry } from './inquiries/outcome.js';

@@ -1,4 +1,5 @@
 export { createCategory, deleteCategory, listCategories, showCategory, updateCategory } from './categories.js';
+export { reindexTicketsOf } from './change.js';
 export { countOpenTickets, listOwnTickets, listTickets, searchTickets, showTicket } from './read.js';
 export { listReplies, replyToTicket } from './replies.js';
 export { createTicket, deleteTicket, openOwnTicket, updateTicket } from './save.js';

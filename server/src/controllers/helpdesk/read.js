@@ -19,7 +19,6 @@ const described = (query) =>
     .leftJoin('ticketCategories as categories', 'categories.id', 'tickets.categoryId')
     .leftJoin('users', 'users.id', 'tickets.assigneeId')
     .selectAll('tickets')
-    .select('users.status as assigneeStatus')
     .select(['clients.name as clientName', 'categories.name as categoryName', 'users.displayName as assigneeName']);
 
 export const listTickets = (ctx, input) =>

@@ -1,5 +1,6 @@
 import { exists, page } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
+import { stillWorksIn } from '../crm/index.js';
 import { notify } from '../notifications/index.js';
 import { attachUpload } from '../workspace/index.js';
 import { changeTicket, tellPortal } from './change.js';
@@ -46,14 +47,14 @@ export async function addReply(ctx, ticket, { body, attachmentUrl }) {
   };
 }
 
-async function announce(ctx, { id, subject, clientId, assigneeId, assigneeStatus }, reply) {
+async function announce(ctx, { id, subject, clientId, assigneeId }, reply) {
   const values = {
     ticket: { subject },
     sender: { name: reply.authorName },
     reply: { body: reply.body || reply.attachmentName },
   };
   // With nobody at work on the ticket, a client's reply goes to the whole helpdesk.
-  const userIds = assigneeStatus === 'active' ? [assigneeId] : undefined;
+  const userIds = (await stillWorksIn(ctx, assigneeId, 'helpdesk')) ? [assigneeId] : undefined;
   if (reply.fromClient || userIds) {
     await notify(ctx, { event: 'ticketReplied', values, link: `/tickets/${id}`, area: 'helpdesk', userIds });
   }

@@ -26,7 +26,7 @@ const tellAssignee = (ctx, ticket) => tellStaff(ctx, 'ticketAssigned', ticket, {
 export async function createTicket(ctx, { body, attachmentUrl, ...input }) {
   await checkLinks(ctx, input);
   const values = { status: 'open', priority: 'normal', ...input };
-  const ticket = await ctx.db.create('tickets', { ...values, ...derivedColumnsOf(ctx, values) });
+  const ticket = await ctx.db.create('tickets', { ...values, ...(await derivedColumnsOf(ctx, values)) });
   await countChange(ctx, null, ticket);
   ctx.audit('create', 'ticket', ticket);
   if (body || attachmentUrl) await addReply(ctx, ticket, { body, attachmentUrl });

@@ -30,8 +30,8 @@ async function demandFreeSku(ctx, sku) {
   if (await isSkuTaken(ctx, sku)) throw conflict('inventory:skuTaken', {}, 'sku');
 }
 
-export function searchItems(ctx, { q, kind, lowStock, archived = false }) {
-  const query = matching(filtered(ctx.db.selectFrom('items'), { archived, kind }), q);
+export function searchItems(ctx, { q, sku, kind, lowStock, archived = false }) {
+  const query = matching(filtered(ctx.db.selectFrom('items'), { archived, kind, skuKey: sku ? fold(sku) : null }), q);
   return lowStock ? query.where(IS_LOW_STOCK) : query;
 }
 

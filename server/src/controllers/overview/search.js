@@ -2,7 +2,7 @@ import { DOCUMENT_AREAS } from '#domain/documents.js';
 import { listDocuments } from '../accounting/index.js';
 import { listClients, listInquiries } from '../crm/index.js';
 import { listTickets } from '../helpdesk/index.js';
-import { listEmployees } from '../hr/index.js';
+import { listEmployees, listShifts } from '../hr/index.js';
 import { listItems } from '../inventory/index.js';
 
 const RESULTS_PER_GROUP = 5;
@@ -46,6 +46,11 @@ const SOURCES = {
     areas: ['hr'],
     list: listEmployees,
     result: ({ name, jobTitle }) => ({ title: name, subtitle: jobTitle }),
+  },
+  shifts: {
+    areas: ['hr'],
+    list: (ctx, input) => listShifts(ctx, { ...input, from: ctx.today }),
+    result: ({ employeeName, employeeId, start, end }) => ({ title: employeeName, employeeId, start, end }),
   },
 };
 

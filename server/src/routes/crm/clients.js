@@ -1,8 +1,9 @@
+import { AREAS } from '#domain/permissions.js';
 import { CLIENT_KINDS, CLIENT_ORDERS, clientSchema } from '#domain/schemas/clients.js';
-import { byId, changesTo, choice, flag, id, listOf, object, text, uploadUrl } from '#domain/schemas/fields.js';
+import { byId, choice, flag, id, listOf, object, text, uploadUrl } from '#domain/schemas/fields.js';
 import * as crm from '#server/controllers/crm/index.js';
 import { anyStaff, staff } from '#server/pipeline/access.js';
-import { create, get, patch, remove } from '#server/pipeline/declare.js';
+import { create, get, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
 import { CLIENT, LOOKALIKE } from './shapes.js';
 
@@ -23,7 +24,7 @@ const filters = listOf({
 });
 const details = object({ id: id(), ...identity, phone: text(50) });
 
-// One client's card, timeline and merging span modules, and are in routes/overview.
+// One client's card, timeline, editing and merging span modules, and are in routes/overview.
 export default [
   get('/clients', may('view'), crm.listClients, {
     input: filters,
@@ -31,7 +32,6 @@ export default [
     exportsAs: get('/clients', may('view'), crm.listClientsInFull, { input: filters, output: pageOf(CLIENT) }),
   }),
   create('/clients', may('create'), crm.createClient, { input: clientSchema, output: CLIENT }),
-  patch('/clients/:id', may('edit'), crm.updateClient, { input: changesTo(clientSchema), output: CLIENT }),
   remove('/clients/:id', may('delete'), crm.deleteClient, { input: byId }),
 
   get('/client-tags', may('view'), crm.listTags, { output: pageOf({ name: 'string', count: 'integer' }) }),
@@ -44,5 +44,8 @@ export default [
   }),
   remove('/client-files/:id', may('delete'), crm.removeClientFile, { input: byId }),
 
-  get('/colleagues', anyStaff, crm.listColleagues, { input: listOf(), output: pageOf(fields('string', 'id name')) }),
+  get('/colleagues', anyStaff, crm.listColleagues, {
+    input: listOf({ area: choice(AREAS) }),
+    output: pageOf(fields('string', 'id name')),
+  }),
 ];

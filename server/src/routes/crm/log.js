@@ -7,7 +7,7 @@ import { fields, pageOf } from '#server/pipeline/shapes.js';
 import { INTERACTION } from './shapes.js';
 
 const FOLLOW_UP = {
-  ...fields('string', 'id clientId clientName interactionId reason note assigneeId assigneeName'),
+  ...fields('string', 'id clientId clientName interactionId reason note assigneeId assigneeName promiseStatus'),
   dueDate: 'date',
   done: 'boolean',
   version: 'integer',

@@ -12,7 +12,7 @@ export const CLIENT = {
   ...fields('instant', 'createdAt lastContactAt'),
 };
 
-export const LOOKALIKE = { ...pick(CLIENT, 'id name company email phone'), sharedField: 'string' };
+export const LOOKALIKE = { ...pick(CLIENT, 'id name company email phone archived'), sharedField: 'string' };
 
 export const INTERACTION = {
   ...fields('string', 'id clientId type note byUserId userName followUpAssigneeId followUpAssigneeName promiseStatus'),

@@ -1,4 +1,4 @@
-import { byId, changesTo, choice, flag, id, listOf } from '#domain/schemas/fields.js';
+import { byId, changesTo, choice, flag, id, listOf, text } from '#domain/schemas/fields.js';
 import {
   adjustmentSchema,
   ITEM_KINDS,
@@ -14,7 +14,7 @@ import { pageOf } from '#server/pipeline/shapes.js';
 import { ITEM, MOVEMENT, STOCK_LEVEL, TRANSFER, WAREHOUSE } from './shapes.js';
 
 const may = (action) => staff('inventory', action);
-const itemFilters = listOf({ kind: choice(ITEM_KINDS), lowStock: flag(), archived: flag() });
+const itemFilters = listOf({ sku: text(64), kind: choice(ITEM_KINDS), lowStock: flag(), archived: flag() });
 const levelFilters = listOf({ itemId: id(), warehouseId: id() });
 const movementFilters = levelFilters.shape({ cause: choice(MOVEMENT_CAUSES) });
 const transfers = either(['inventory', 'create'], ['inventory', 'edit']);

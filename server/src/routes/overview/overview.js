@@ -1,7 +1,8 @@
-import { byId, choice, id, listOf, text } from '#domain/schemas/fields.js';
+import { clientSchema } from '#domain/schemas/clients.js';
+import { byId, changesTo, choice, id, listOf, text } from '#domain/schemas/fields.js';
 import * as overview from '#server/controllers/overview/index.js';
 import { anyStaff, staff } from '#server/pipeline/access.js';
-import { create, get, post } from '#server/pipeline/declare.js';
+import { create, get, patch, post } from '#server/pipeline/declare.js';
 import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
 import { DOCUMENT_SUMMARY } from '../accounting/shapes.js';
 import { CLIENT, INQUIRY, INTERACTION } from '../crm/shapes.js';
@@ -23,7 +24,8 @@ const MERGE = {
   records: [{ name: 'string', count: 'integer' }],
 };
 const RESULT = {
-  ...fields('string', 'group id title subtitle'),
+  ...fields('string', 'group id title subtitle employeeId'),
+  ...fields('instant', 'start end'),
   amount: 'integer',
   document: DOCUMENT_SUMMARY,
   hasMore: 'boolean',
@@ -33,6 +35,7 @@ const twoClients = byId.shape({ duplicateId: id().required() });
 
 export default [
   get('/clients/:id', staff('crm', 'view'), overview.showClientCard, { input: byId, output: CARD }),
+  patch('/clients/:id', staff('crm', 'edit'), overview.editClient, { input: changesTo(clientSchema), output: CLIENT }),
   get('/clients/:id/timeline', staff('crm', 'view'), overview.showTimeline, {
     input: listOf({ group: choice(overview.TIMELINE_GROUPS) }).concat(byId),
     output: pageOf(ENTRY),

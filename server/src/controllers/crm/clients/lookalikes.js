@@ -1,11 +1,9 @@
 import { fold } from '#domain/text.js';
 import { matching } from '#server/db/queries.js';
-import { digitsOf } from './searchColumns.js';
+import { phoneKeyOf } from './searchColumns.js';
 
 const MOST_CANDIDATES = 30;
 const MOST_LOOKALIKES = 5;
-// The end of a number, so that one written with its country code meets one written without.
-const PHONE_DIGITS = 8;
 const LEGAL_FORM = /(?: (?:ltd|limited|llc|llp|inc|corp|co|plc|gmbh|ag|kg|ug|sa|sas|sarl|sl|srl|bv|pty))+$/;
 
 const nameKeyOf = (name) =>
@@ -14,8 +12,6 @@ const nameKeyOf = (name) =>
     .replace(/[^\p{L}\p{N}']+/gu, ' ')
     .trim()
     .replace(LEGAL_FORM, '');
-
-const phoneKeyOf = (phone) => (digitsOf(phone).length >= PHONE_DIGITS ? digitsOf(phone).slice(-PHONE_DIGITS) : '');
 
 const keysOf = (values, keyOf) => [...new Set(values.filter(Boolean).map(keyOf).filter(Boolean))];
 const ofEveryone = (client, field) => [client, ...(client.contacts ?? [])].map((person) => person[field]);
@@ -28,8 +24,9 @@ const SIGNS = {
 };
 
 // Clients who share an email address, a phone number or a name with these details, each with its `sharedField`.
+// Archived ones count, as a client who comes back is the likeliest duplicate. Naming both values keeps to the index.
 export async function lookalikesOf(ctx, { id, name, company, email, phone }) {
-  const clients = ctx.db.selectFrom('clients').selectAll().where('archived', '=', false);
+  const clients = ctx.db.selectFrom('clients').selectAll().where('archived', 'in', [false, true]);
   const first = (query) => query.limit(MOST_CANDIDATES).execute();
   const found = new Map();
   for (const [sharedField, signsOf] of Object.entries(SIGNS)) {

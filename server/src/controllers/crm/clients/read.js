@@ -1,6 +1,7 @@
 import { exists, filtered, isText, matching, page } from '#server/db/queries.js';
 import { nameOfUser } from '../colleagues.js';
 import { presentClient, presentClients } from './present.js';
+import { clientSearchOf } from './searchColumns.js';
 import { taggedWith } from './tags.js';
 
 const SUMMARY_COLUMNS =
@@ -14,7 +15,7 @@ const ORDERS = {
 
 // With `archived` null, it covers both.
 export function searchClients(ctx, { q, kind, archived = false }) {
-  const query = matching(filtered(ctx.db.selectFrom('clients'), { archived }), q);
+  const query = matching(filtered(ctx.db.selectFrom('clients'), { archived }), clientSearchOf(q));
   return kind ? query.where('kind', 'in', [kind, 'both']) : query;
 }
 

@@ -2,12 +2,19 @@ import { searchTextOf } from '#domain/text.js';
 import { invalid } from '#server/pipeline/errors.js';
 import { notify } from '../../notifications/index.js';
 import { lookalikesOf } from '../clients/lookalikes.js';
-import { checkColleague } from '../colleagues.js';
+import { checkColleague, stillWorksIn } from '../colleagues.js';
 import { refreshLastContact } from '../log/lastContact.js';
 import { showInquiry } from './read.js';
 
-const inquirySearchText = ({ subject, senderName, senderCompany, senderEmail, senderPhone, body }) =>
-  searchTextOf(subject, senderName, senderCompany, senderEmail, senderPhone, body);
+const inquirySearchText = ({ subject, senderName, senderCompany, senderEmail, senderPhone, body }, client) =>
+  searchTextOf(subject, client?.name, senderName, senderCompany, senderEmail, senderPhone, body);
+
+export async function reindexInquiriesOf(ctx, client) {
+  for (const inquiry of await ctx.db.selectFrom('inquiries').selectAll().where('clientId', '=', client.id).execute()) {
+    const searchText = inquirySearchText(inquiry, client);
+    await ctx.db.updateTable('inquiries').set({ searchText }).where('id', '=', inquiry.id).execute();
+  }
+}
 
 function tellStaff(ctx, event, inquiry) {
   const name = inquiry.senderName || inquiry.senderCompany || inquiry.senderEmail;
@@ -24,21 +31,22 @@ function tellStaff(ctx, event, inquiry) {
 async function clientOf(ctx, { clientId, senderEmail }) {
   if (clientId) return ctx.db.find('clients', clientId, 'clientId');
   const matches = await lookalikesOf(ctx, { email: senderEmail });
-  return matches.length === 1 ? matches[0] : null;
+  const likeliest = matches.length > 1 ? matches.filter(({ archived }) => !archived) : matches;
+  return likeliest.length === 1 ? likeliest[0] : null;
 }
 
 // Every inquiry comes in here, from staff, the portal or the public form. A known client's goes to their owner.
 export async function receiveInquiry(ctx, input) {
   const client = await clientOf(ctx, input);
-  const owner = client?.ownerId && (await ctx.db.get('users', client.ownerId));
+  const hasOwner = await stillWorksIn(ctx, client?.ownerId, 'crm');
   const values = {
     ...input,
     clientId: client?.id ?? null,
     senderName: input.senderName || (client?.name ?? ''),
-    assigneeId: input.assigneeId ?? (owner?.status === 'active' ? owner.id : null),
+    assigneeId: input.assigneeId ?? (hasOwner ? client.ownerId : null),
     byUserId: ctx.user?.id ?? null,
   };
-  const inquiry = await ctx.db.create('inquiries', { ...values, searchText: inquirySearchText(values) });
+  const inquiry = await ctx.db.create('inquiries', { ...values, searchText: inquirySearchText(values, client) });
   ctx.audit('create', 'inquiry', inquiry, { module: 'crm' });
   if (ctx.user?.kind !== 'staff') await tellStaff(ctx, 'inquiryReceived', inquiry);
   else if (inquiry.assigneeId) await tellStaff(ctx, 'inquiryAssigned', inquiry);
@@ -61,7 +69,8 @@ function stateOf(before, changes) {
 }
 
 export async function changeInquiry(ctx, before, changes) {
-  const searchText = inquirySearchText({ ...before, ...changes });
+  const next = { ...before, ...changes };
+  const searchText = inquirySearchText(next, next.clientId && (await ctx.db.find('clients', next.clientId)));
   const inquiry = await ctx.db.update('inquiries', before, { ...changes, ...stateOf(before, changes), searchText });
   if (inquiry.clientId !== before.clientId) {
     for (const id of [before.clientId, inquiry.clientId].filter(Boolean)) await refreshLastContact(ctx, id);

@@ -1,6 +1,8 @@
+import { LIMITS } from '#domain/limits.js';
+import { fold } from '#domain/text.js';
 import { conflict } from '#server/pipeline/errors.js';
-import { findActive } from '../../workspace/index.js';
-import { createClient } from '../clients/save.js';
+import { phoneKeyOf } from '../clients/searchColumns.js';
+import { createClient, updateClient } from '../clients/save.js';
 import { showInquiry } from './read.js';
 import { changeInquiry } from './save.js';
 
@@ -12,10 +14,29 @@ function clientDetailsOf({ senderName, senderCompany, senderEmail: email, sender
   return { name, email, phone, contacts, language };
 }
 
+// Only ever a contact who gets no invoices: anyone can write to the public form under a client's name.
+function newContactOf(client, { senderName, senderEmail: email, senderPhone: phone }) {
+  const people = [client, ...client.contacts];
+  const isNew = (field, value, keyOf) => keyOf(value) && !people.some((it) => keyOf(it[field] ?? '') === keyOf(value));
+  const addsSomething = isNew('email', email, fold) || isNew('phone', phone, phoneKeyOf);
+  return addsSomething && client.contacts.length < LIMITS.contacts && { name: senderName || client.name, email, phone };
+}
+
+// A known client who asks for an offer is a current customer, and whoever wrote can be reached from their page.
+function welcomeBack(ctx, client, inquiry) {
+  const contact = newContactOf(client, inquiry);
+  const changes = {
+    ...(client.archived && { archived: false }),
+    ...(client.kind === 'supplier' && { kind: 'both' }),
+    ...(contact && { contacts: [...client.contacts, contact] }),
+  };
+  return Object.keys(changes).length ? updateClient(ctx, { id: client.id, ...changes }) : client;
+}
+
 // The client that it is matched to, or else a new one from its sender.
 export async function clientForInquiry(ctx, inquiry) {
   if (inquiry.outcome === 'spam') throw conflict('crm:isSpam');
-  if (inquiry.clientId) return findActive(ctx, 'clients', inquiry.clientId);
+  if (inquiry.clientId) return welcomeBack(ctx, await ctx.db.find('clients', inquiry.clientId), inquiry);
   ctx.demand('crm', 'create');
   return createClient(ctx, { ...clientDetailsOf(inquiry), ownerId: ctx.user.id });
 }

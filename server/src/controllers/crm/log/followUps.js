@@ -2,8 +2,8 @@ import { TZDate } from '@date-fns/tz';
 import { formatDate } from '#domain/dates.js';
 import { between, filtered, page } from '#server/db/queries.js';
 import { notify } from '../../notifications/index.js';
-import { checkColleague } from '../colleagues.js';
-import { promiseStatusOf } from './promises.js';
+import { checkColleague, stillWorksIn } from '../colleagues.js';
+import { isPaid, promiseStatusOf } from './promises.js';
 
 // Nobody's phone should ring at midnight for a follow-up.
 const FIRST_HOUR = 8;
@@ -61,7 +61,7 @@ export async function planFollowUp(ctx, interaction, { followUpDate, followUpAss
 }
 
 // `today` keeps the caller's own that are due or late, and those whose assignee has left.
-export function listFollowUps(ctx, { clientId, assigneeId, done = false, today, ...paging }) {
+export async function listFollowUps(ctx, { clientId, assigneeId, done = false, today, ...paging }) {
   let query = filtered(followUps(ctx), { 'followUps.clientId': clientId, assigneeId, done });
   if (!ctx.can('invoices')) query = query.where('reason', '=', 'planned');
   if (today) {
@@ -69,7 +69,14 @@ export function listFollowUps(ctx, { clientId, assigneeId, done = false, today, 
       eb.or([eb('assigneeId', '=', ctx.user.id), eb('assigneeId', 'is', null), eb('users.status', '<>', 'active')]),
     );
   }
-  return page(query, paging, ['followUps.dueDate', 'followUps.id']);
+  const order = [['followUps.dueDate', 'followUps.id'], done ? 'desc' : 'asc'];
+  const found = await page(query.select(['promisedAt', 'promisedAmount']), paging, ...order);
+  // So that nobody chases a client who has paid late.
+  for (const it of found.items) {
+    if (done || it.reason !== 'brokenPromise' || !it.promisedAt) continue;
+    it.promiseStatus = (await isPaid(ctx, it)) ? 'paidLate' : 'broken';
+  }
+  return found;
 }
 
 export async function updateFollowUp(ctx, changes) {
@@ -86,8 +93,12 @@ export async function updateFollowUp(ctx, changes) {
 export async function announceFollowUp(ctx, { id }) {
   const followUp = await ctx.db.get('followUps', id);
   if (!followUp || followUp.done || followUp.announced || followUp.dueDate > ctx.today || !isDaytime(ctx)) return;
-  await ctx.db.updateTable('followUps').set({ announced: true }).where('id', '=', id).execute();
-  await tellAssignee(ctx, id, followUp.reason === 'brokenPromise' ? 'promiseBroken' : 'followUpDue');
+  const isBroken = followUp.reason === 'brokenPromise';
+  const sees = (area) => stillWorksIn(ctx, followUp.assigneeId, area);
+  // One that its assignee can no longer open becomes everyone's.
+  const assigneeId = (await sees('crm')) && (!isBroken || (await sees('invoices'))) ? followUp.assigneeId : null;
+  await ctx.db.updateTable('followUps').set({ announced: true, assigneeId }).where('id', '=', id).execute();
+  await tellAssignee(ctx, id, isBroken ? 'promiseBroken' : 'followUpDue');
 }
 
 // Once its date has passed, a promise is kept or broken for good. A broken one returns to whoever took it.

@@ -10,7 +10,7 @@ export const IS_OPEN_PROMISE = sql`"promiseStatus" = 'open'`;
 // Money that was already on its way counts too, though it is entered with an earlier date.
 const BACKDATING_DAYS = 31;
 
-async function isPaid(ctx, { clientId, promisedAt, promisedAmount }) {
+export async function isPaid(ctx, { clientId, promisedAt, promisedAmount }) {
   if ((await ctx.db.find('clients', clientId)).balance === 0) return true;
   const { settled } = await ctx.db
     .selectFrom('ledgerEntries')

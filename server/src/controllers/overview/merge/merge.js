@@ -3,10 +3,10 @@ import { clientSchema } from '#domain/schemas/clients.js';
 import { checkInput } from '#domain/validation.js';
 import { countOf, filtered } from '#server/db/queries.js';
 import { conflict, forbidden, invalid } from '#server/pipeline/errors.js';
-import { changeDocument } from '../../accounting/index.js';
 import { addToClientTotals, CLIENT_TOTALS, clientColumnsOf, refreshLastContact } from '../../crm/index.js';
 import { repointMessages } from '../../notifications/index.js';
 import { showClientCard } from '../card.js';
+import { renameRecordsOf } from '../rename.js';
 import { mergedDetails } from './details.js';
 import { CLIENT_RECORDS } from './records.js';
 
@@ -41,17 +41,11 @@ export async function previewMerge(ctx, input) {
   return { client: { ...details, balance }, duplicate, records: records.filter(({ area }) => ctx.can(area)) };
 }
 
-// An issued document keeps the parties that were printed on it. A draft takes the kept client's name.
-async function renameDrafts(ctx, client, duplicate) {
-  const drafts = filtered(ctx.db.selectFrom('documents').selectAll(), { partyId: duplicate.id, status: 'draft' });
-  for (const draft of await drafts.execute()) await changeDocument(ctx, draft, { partyName: client.name });
-}
-
 const placeOf = ({ id }) => ({ id, link: `/clients/${id}` });
 
 export async function mergeClients(ctx, input) {
   const { client, duplicate, details } = await planMerge(ctx, input);
-  await renameDrafts(ctx, client, duplicate);
+  await renameRecordsOf(ctx, { id: duplicate.id, name: client.name });
   for (const { table, column, move } of new Map(CLIENT_RECORDS.map((it) => [it.table + it.column, it])).values()) {
     if (move) await move(ctx, duplicate.id, client.id);
     else await ctx.db.updateTable(table).set(column, client.id).where(column, '=', duplicate.id).execute();
