@@ -5,6 +5,7 @@ import { LANGUAGES } from '#domain/languages.js';
 import { translator } from '#server/config/translate.js';
 import { lexiconOf } from '#server/controllers/assistant/planner/lexicon.js';
 import { newStaff } from './support/caller.js';
+import { importFile } from './support/imports.js';
 import { addClient, addDraft, addIssued, addProduct, line, pay, send } from './support/records.js';
 import { startServer } from './support/server.js';
 
@@ -136,6 +137,49 @@ test('a word that could change the answer is named, not dropped', async () => {
   const { text, result, suggestions } = await ask(owner, 'unpaid invoices in Portland');
   assert.match(text, /^I did not understand “Portland”/);
   assert.deepEqual([result, suggestions[0]], [null, 'Who owes us money?']);
+});
+
+test('a record is found by its code, by an imported number, and by a name that reads as a question', async () => {
+  const { owner, clients } = await firmOwedBy('Harbour Tools', 'Revenue');
+  await addProduct(owner, { sku: 'SKU-545', price: 777 });
+  await importFile(owner, 'invoices', [
+    'Number,Client,Issue date,Balance',
+    '2025/A-17,Harbour Tools,2025-11-20,12.50',
+    '1001,Harbour Tools,2025-11-21,13.50',
+  ]);
+  assert.equal(await amountOf(owner, 'price of sku-545'), 777);
+  assert.equal(await amountOf(owner, 'what is left on 2025/A-17?'), 1250);
+  assert.equal(await amountOf(owner, 'is invoice 1001 paid'), 1350);
+  const brief = await ask(owner, 'Revenue', { chosenIds: [clients[1].id] });
+  assert.deepEqual([brief.headline, brief.result.amount], ['Here is how things stand with Revenue.', 200]);
+});
+
+test('the text names the rows of a list, and a credit note is not a purchase', async () => {
+  const { owner, clients } = await firmOwedBy('Harbour Tools');
+  const { id: partyId } = await addClient(owner, { name: 'Juniper Bakery' });
+  const old = await addIssued(owner, [line(2, 500)], { partyId, issueDate: '2026-01-05' });
+  await send(owner, await owner.post(`/documents/${old.id}/return`, { lines: [{ lineId: old.lines[0].id, qty: 1 }] }));
+  assert.match((await ask(owner, 'who has not bought this month')).text, /^1 client\. Juniper Bakery\. Read as/);
+  assert.deepEqual(
+    (await ask(owner, 'how many clients did we invoice this month')).links.map(({ id }) => id),
+    [clients[0].id],
+  );
+});
+
+test('the wording of lines and the addresses of clients are searched only where the role may look', async () => {
+  const owner = await server.newOwner();
+  const { id: partyId } = await addClient(owner, { name: 'Parkview', kind: 'both', address: '1 Quay\nLeeds' });
+  const worded = (description, price) => ({ ...line(1, price), description });
+  await addIssued(owner, [worded('Office rent', 900), worded('Current meter', 50)], {
+    partyId,
+    type: 'purchaseInvoice',
+  });
+  await addIssued(owner, [worded('Repairs', 300)], { partyId });
+  assert.equal(await amountOf(owner, 'how much did we spend on rent'), 900);
+  assert.equal(await amountOf(owner, 'unpaid invoices in Leeds'), 300);
+  const staff = await newStaff(owner, { assistant: 'view', invoices: 'view' });
+  for (const question of ['invoices for rent', 'unpaid invoices in Leeds'])
+    assert.equal((await ask(staff, question)).kind, 'unclear');
 });
 
 test('asked to write, it changes nothing and offers the form', async () => {

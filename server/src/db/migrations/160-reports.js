@@ -17,8 +17,8 @@ export async function up({ table, index }) {
   await index('ledgerEntries', ['workspaceId', 'date', 'id']);
 
   // Totals by client would be nearly as many rows as the invoices, so this index stands in for them.
-  await index('documents', ['workspaceId', 'partyId', 'issueDate', 'type', 'subtotal'], {
+  await index('documents', ['workspaceId', 'partyId', 'issueDate', 'type', 'subtotal', 'total', 'imported'], {
     name: 'revenue',
-    where: `type in ('salesInvoice', 'salesReturn') and status not in ('draft', 'void') and not imported`,
+    where: `type in ('salesInvoice', 'salesReturn') and status not in ('draft', 'void')`,
   });
 }

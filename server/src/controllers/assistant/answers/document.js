@@ -6,7 +6,7 @@ import { MOST_ROWS } from '../query/plan.js';
 import { DOCUMENT_ROW, standingOf } from '../query/subjects/documents.js';
 import { say } from './reading.js';
 
-// "Invoice 12" is looked for under the workspace's own prefix.
+// "Invoice 12" is looked for under the workspace's own prefix, and as the bare number of an imported one.
 export async function documentNumbered(ctx, { type, id, prefix, serial }) {
   if (id) return ctx.db.get('documents', id);
   const counter = await ctx.db
@@ -14,8 +14,8 @@ export async function documentNumbered(ctx, { type, id, prefix, serial }) {
     .select('prefix')
     .where('type', '=', type)
     .executeTakeFirst();
-  const numbers = [prefix, counter?.prefix].filter((it) => it !== undefined).map((it) => formatNumber(it, serial));
-  if (numbers.length === 0) return undefined;
+  const prefixes = [prefix, counter?.prefix].filter((it) => it !== undefined);
+  const numbers = [...prefixes.map((it) => formatNumber(it, serial)), String(serial)];
   const found = await ctx.db
     .selectFrom('documents')
     .selectAll()

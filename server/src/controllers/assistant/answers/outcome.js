@@ -7,6 +7,7 @@ import { SUBJECTS } from '../query/subjects/index.js';
 import { formatValue, groupName, periodName, readingOf, refName, say } from './reading.js';
 
 const FIELD_OF_UNIT = { money: 'amount', quantity: 'quantity', days: 'days', hours: 'hours', percent: 'percent' };
+const ROWS_IN_SUMMARY = 12;
 const DECIMALS = { quantity: 4, hours: 2 };
 
 const tidy = (unit, value) =>
@@ -91,6 +92,7 @@ function headlineOf(ctx, outcome, rows, { figure }, count) {
     const groups = counted(ctx, subjectListing(plan), plan.limit ? rows.length : groupCount);
     return `${withFigure(groups)} ${say(ctx, 'first', { row: named(rows[0]) })}`;
   }
+  if (isNamedGroup && subject.isFigure && rows.length === 0) return say(ctx, 'nothing');
   if (subject.isFigure) return `${titleOf(ctx, plan)}: ${figure}.`;
   const asksAllOwed = plan.states.join() === 'unpaid' && plan.periods.length + plan.thresholds.length === 0;
   if (outcome.count === 0) return say(ctx, asksAllOwed ? 'nothingOwed' : 'nothing');
@@ -107,6 +109,15 @@ function seeAllOf(ctx, { plan }) {
   return filters.length ? `${list.path}?${new URLSearchParams(filters)}` : list.path;
 }
 
+// The rows in words, where the headline only counts them.
+function summaryOf({ plan }, rows, headline) {
+  const areShown = plan.groupBy || !SUBJECTS[plan.subject].isFigure;
+  if (!areShown || rows.every(({ label }) => headline.includes(label))) return undefined;
+  if (!plan.groupBy && plan.ask !== 'list') return undefined;
+  const named = rows.slice(0, ROWS_IN_SUMMARY).map(({ label, figure }) => (figure ? `${label}: ${figure}` : label));
+  return named.join('; ') + (rows.length > named.length ? '; …' : '.');
+}
+
 // Turns what a plan found into an answer.
 export function presentOutcome(ctx, outcome) {
   const { plan, listing = plan, groupCount } = outcome;
@@ -118,8 +129,10 @@ export function presentOutcome(ctx, outcome) {
   const total = figureOf(ctx, plan.ask === 'average' && plan.countEach ? undefined : unitOf(listing), valueOf(outcome));
   const { figure, ...amounts } = total;
   const isChart = (isOverTime && !plan.order) || plan.groupBy === 'age';
+  const headline = headlineOf(ctx, outcome, rows, total, count);
   return {
-    headline: headlineOf(ctx, outcome, rows, total, count),
+    headline,
+    summary: summaryOf(outcome, rows, headline),
     reading: readingOf(ctx, plan),
     figure: plan.ask === 'count' && !plan.limit ? formatValue(ctx, undefined, count) : figure,
     view: isChart ? 'chart' : plan.groupBy && !plan.without ? 'bars' : 'list',

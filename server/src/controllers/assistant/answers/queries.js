@@ -1,7 +1,7 @@
 import { sumOf } from '#domain/money.js';
 import { runPlan } from '../query/run.js';
 import { SUBJECTS } from '../query/subjects/index.js';
-import { figureOf, presentOutcome } from './outcome.js';
+import { counted, figureOf, presentOutcome } from './outcome.js';
 import { formatValue, periodName, refName, say, stateName } from './reading.js';
 
 export const answerPlan = async (ctx, plan) => presentOutcome(ctx, await runPlan(ctx, plan));
@@ -31,10 +31,23 @@ function differenceOf(ctx, [first, second], unit) {
   return say(ctx, change > 0 ? 'compared.higher' : 'compared.lower', { first: first.label, second: second.label, by });
 }
 
+// What part of the whole a narrower plan makes up, by count or by amount.
+function shareOf(ctx, [part, whole], plan) {
+  const field = plan.ask === 'count' ? 'count' : 'amount';
+  if (!(whole.result[field] > 0)) return whole;
+  const { percent, figure } = figureOf(ctx, 'percent', (100 * (part.result[field] ?? 0)) / whole.result[field]);
+  const [some, all] =
+    field === 'count'
+      ? [part.figure, counted(ctx, plan.subject, whole.result.count)]
+      : [part.figure ?? ctx.money(0), whole.figure];
+  return { ...part, headline: say(ctx, 'share', { figure, some, all }), figure, result: { ...part.result, percent } };
+}
+
 // The answer to one plan, or to several that are compared, added up or just set side by side.
 export async function answerPlans(ctx, { plans, joined, varies, asksDifference }) {
   const parts = await Promise.all(plans.map((plan) => answerPlan(ctx, plan)));
   if (parts.length === 1) return parts[0];
+  if (joined === 'share') return shareOf(ctx, parts, plans[1]);
 
   const fields = parts.map(
     ({ result }, at) => (plans[at].ask !== 'count' && ['amount', 'quantity'].find((it) => it in result)) || 'count',

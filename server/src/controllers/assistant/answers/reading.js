@@ -38,10 +38,11 @@ function thresholdName(ctx, subject, { measure, op, value }) {
   return measure === 'daysLate' ? say(ctx, 'pastDue', { limit }) : `${limit} (${say(ctx, `measure.${measure}`)})`;
 }
 
-function orderName(ctx, subject, { order, limit, measure }) {
+function orderName(ctx, subject, { order, limit, skip, measure }) {
   if (!limit) return null;
   const kind = order.by in subject.dates ? 'date' : 'size';
-  const name = say(ctx, `order.${kind}.${order.direction}`, { limit });
+  const first = say(ctx, `order.${kind}.${order.direction}`, { limit: limit + (skip ?? 0) });
+  const name = skip ? say(ctx, 'order.place', { place: skip + 1, first }) : first;
   if (order.by === measure) return name;
   return `${name} (${say(ctx, kind === 'date' ? `dateName.${order.by}` : `measure.${order.by}`)})`;
 }
@@ -56,7 +57,9 @@ export function readingOf(ctx, plan) {
   return [
     say(ctx, `subject.${plan.subject}`),
     ...plan.states.filter((name) => !isImplied(name)).map((name) => stateName(ctx, name)),
-    ...plan.notStates.map((name) => say(ctx, 'not', { state: stateName(ctx, name) })),
+    ...plan.notStates.map((name) =>
+      ctx.t([`assistant:notState.${name}`, 'assistant:not'], { state: stateName(ctx, name) }),
+    ),
     ...plan.refs.map((ref) => refName(ctx, ref)),
     plan.search && say(ctx, 'mentioning', { text: plan.search }),
     ...plan.periods.map((period) => `${say(ctx, `dateName.${period.date}`)}: ${periodName(ctx, period)}`),
@@ -71,5 +74,6 @@ export function readingOf(ctx, plan) {
       say(ctx, `measure.${plan.measure}`),
     subject.note && say(ctx, `note.${subject.note}`),
     subject.usualNote && keepsToUsual(subject, plan) && say(ctx, `note.${subject.usualNote}`),
+    plan.also && say(ctx, 'also', { reading: readingOf(ctx, plan.also).join(', ') }),
   ].filter(Boolean);
 }

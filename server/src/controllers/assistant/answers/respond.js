@@ -40,17 +40,20 @@ export function choice(ctx, typed, matches) {
 }
 
 function notUnderstood(ctx, { leftover, partial }, question) {
-  const unknown = leftover.filter((clue) => is(clue, 'unknown beyond typed'));
+  const unknown = leftover.filter((clue) => is(clue, 'unknown beyond outlay typed'));
   const words = [...new Set((unknown.length ? unknown : leftover).map(({ typed }) => typed))].slice(
     0,
     MOST_WORDS_QUOTED,
   );
   const isQuotable = words.length > 0 && words.every((word) => question.includes(word)) && (partial || unknown.length);
   const quoted = words.map((word) => say(ctx, 'quoted', { word })).join(', ');
+  const isName = unknown.length > 0 && unknown.every((clue) => clue.isProper && is(clue, 'unknown'));
   return withoutData(
     ctx,
     'unclear',
-    say(ctx, isQuotable ? 'unclear.words' : 'unclear.all', { words: quoted }),
+    [say(ctx, isQuotable ? 'unclear.words' : 'unclear.all', { words: quoted }), isName && say(ctx, 'unclear.name')]
+      .filter(Boolean)
+      .join(' '),
     partial?.subject,
   );
 }
@@ -83,5 +86,8 @@ export async function respond(ctx, meaning, question) {
   const asked = areasAskedAbout(meaning);
   if (!mayViewAll(ctx, asked)) return { ...refusal(ctx), areas: [] };
   const answer = await ANSWERS[meaning.intent](ctx, meaning, question);
-  return { kind: 'answer', ...answer, areas: [...(answer.result ? asked : []), ...(answer.areas ?? [])] };
+  const reading = meaning.aside
+    ? [...(answer.reading ?? []), say(ctx, 'aside', { text: meaning.aside })]
+    : answer.reading;
+  return { kind: 'answer', ...answer, reading, areas: [...(answer.result ? asked : []), ...(answer.areas ?? [])] };
 }

@@ -62,11 +62,11 @@ export class Clues {
 
   // The nearest clue after this one, passing over those with the tags in `skip`.
   after(clue, skip = '') {
-    return this.list.slice(this.list.indexOf(clue) + 1).find((it) => !is(it, `side ${skip}`));
+    return this.list.slice(this.list.indexOf(clue) + 1).find((it) => !is(it, `side soft.ofAll ${skip}`));
   }
 
   before(clue, skip = '') {
-    return this.list.slice(0, this.list.indexOf(clue)).findLast((it) => !is(it, `side ${skip}`));
+    return this.list.slice(0, this.list.indexOf(clue)).findLast((it) => !is(it, `side soft.ofAll ${skip}`));
   }
 
   // The nearest earlier clue with one of these tags.
@@ -86,6 +86,10 @@ export class Clues {
     const first = (tags) => later.find((it) => is(it, tags));
     if (is(later[0], 'from for to by') && is(later[1], 'name')) return later[1];
     if (is(negation, 'except')) return first('name is verb noun');
+    // "Not called" denies that there was a call, and does not ask for meetings.
+    if (is(first('verb is noun'), 'noun.interactions')) return first('noun');
+    // "Not made in cash" denies the cash.
+    if (is(later[0], 'verb.earn') && is(later[1], 'is')) return later[1];
     return first('verb is') ?? first('noun name') ?? this.earlier(negation, 'verb is');
   }
 

@@ -1,11 +1,39 @@
 import { DOCUMENT_TYPES } from '#domain/documents.js';
+import { viewableTypes } from '../../accounting/index.js';
 import { Clues, is, rewriteAll } from './clues.js';
 import { documentTypeOf } from './intents.js';
 import { wordsOf } from './tokens.js';
 
+// An imported invoice keeps the number that it came with, such as "2024/A-17". Bare digits count only by themselves.
+async function markExactNumbers(ctx, question, tokens) {
+  const typed = [...question.matchAll(/[\p{L}\d][\p{L}\d_./#-]*(?<=[\p{L}\d])/gu)].filter(
+    ([text]) => /\d/.test(text) && (/\D/.test(text) || text === question),
+  );
+  const types = viewableTypes(ctx);
+  if (typed.length === 0 || types.length === 0) return;
+  const documents = await ctx.db
+    .selectFrom('documents')
+    .select(['id', 'type', 'number'])
+    .where('type', 'in', types)
+    .where(
+      'number',
+      'in',
+      typed.flatMap(([text]) => [text, text.toUpperCase()]),
+    )
+    .orderBy('type', 'desc')
+    .execute();
+  for (const { 0: text, index } of typed) {
+    const { id, type } = documents.find(({ number }) => [text, text.toUpperCase()].includes(number)) ?? {};
+    const span = tokens.filter(({ start }) => id && start >= index && start < index + text.length);
+    const name = { first: tokens.indexOf(span[0]), last: tokens.indexOf(span.at(-1)), document: { id, type } };
+    span.forEach((token) => (token.name = name));
+  }
+}
+
 // Marks "INV-0012", "inv 12" and "INV0012" in the tokens, by the usual prefixes and the workspace's own.
-export async function withNumberPrefixes(ctx, tokens) {
+export async function withNumberPrefixes(ctx, question, tokens) {
   if (!tokens.some(({ word }) => /^\d/.test(word))) return tokens;
+  await markExactNumbers(ctx, question, tokens);
   const counters = await ctx.db.selectFrom('documentCounters').select(['type', 'prefix']).execute();
   const prefixes = [...counters, ...Object.entries(DOCUMENT_TYPES).map(([type, { prefix }]) => ({ type, prefix }))];
   const parts = tokens.filter(({ word }) => word !== '–');

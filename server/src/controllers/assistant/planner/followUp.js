@@ -1,4 +1,5 @@
 import { is } from './clues.js';
+import { FIGURE_NOUNS } from './topics.js';
 
 const TOPIC = 'noun verb we us side who of';
 const PARTIES = 'noun.clients noun.suppliers';
@@ -18,7 +19,10 @@ const picksAmong = (list) =>
 const asksWhose = (list) =>
   has(list, 'which who') &&
   list.at(-1).isLast &&
-  list.every((clue, at) => clue.first === at && is(clue, `which who to from by ${PARTIES}`));
+  list.every(
+    (clue, at) =>
+      (clue.first === at || has(list, 'they')) && is(clue, `which who they soft tense to for from by ${PARTIES}`),
+  );
 
 const isRegrouping = ([link, ...rest]) =>
   is(link, 'per by') && rest.length > 0 && rest.every((clue) => clue.first === rest[0].first);
@@ -26,53 +30,79 @@ const isRegrouping = ([link, ...rest]) =>
 // "They" may be the several clients of the last answer. Only what picked them out can be asked again.
 export function asksNewOfSeveral(earlier, followUp) {
   const isNew = (clue) => is(clue, 'noun verb') && !has(earlier, clue.tag);
-  return has(followUp, 'they') && has(earlier, `who ${PARTIES}`) && !has(earlier, 'name') && followUp.some(isNew);
+  const arePeople = has(earlier, `who ${PARTIES}`) || has(followUp, 'verb.buy verb.spend verb.contact');
+  return has(followUp, 'they') && arePeople && !has(earlier, 'name') && followUp.some(isNew);
+}
+
+// Whether a pronoun has nothing in its own question to stand for.
+function hasLoosePronoun(list) {
+  const followsNoNoun = (tags) =>
+    has(list, tags) &&
+    !has(
+      list.slice(
+        0,
+        list.findIndex((it) => is(it, tags)),
+      ),
+      'noun',
+    );
+  return followsNoNoun('those') || (followsNoNoun('they') && !has(list, `name who ${PARTIES}`)) || pointsAtOne(list);
+}
+
+// A question that says in so many words that it goes on from the last.
+export function pointsBack(list) {
+  const isNarrowing =
+    is(list[0], 'only except') || isRegrouping(list) || (is(list.at(-1), 'only') && !has(list, 'noun verb'));
+  const isWhole = has(list, 'ask who which') && has(list, 'noun verb');
+  return (
+    hasLoosePronoun(list) ||
+    asksWhose(list) ||
+    (is(list.at(-1), 'that') && has(list, 'ask')) ||
+    isNarrowing ||
+    (is(list[0], 'follow and') && !isWhole)
+  );
+}
+
+// "Last year?" and "top 3" name no subject.
+function isFragment(list, earlier) {
+  const hasSubject =
+    has(
+      without(list, PARTIES),
+      'noun verb is name who where brief soft.cash of.balance of.tax of.winRate of.daysToPay of.credit group.age',
+    ) ||
+    (has(list, PARTIES) && !has(list, 'per by')) ||
+    (has(list, 'rank.best rank.worst') && has(list, 'unit')) ||
+    (has(list, 'versus') && (has(list, 'we') || !has(earlier, 'period')));
+  return !hasSubject && has(list, 'period days threshold per group by rank ask of ever');
 }
 
 // A question leans on the last one only when it says so, or cannot stand alone.
 export function leansOnEarlier(list, earlier = []) {
-  const countsItem = has(earlier, 'name.item') && has(list, 'ask.count') && !has(list, 'noun name who');
-  const countsSome = has(list, 'ask.count') && has(list, 'is') && !has(list, 'noun name verb');
-  const refersBack =
-    countsSome ||
-    countsItem ||
-    asksWhose(list) ||
-    picksAmong(list) ||
-    (is(list.at(-1), 'that') && has(list, 'ask')) ||
-    has(list, 'those') ||
-    pointsAtOne(list) ||
-    (has(list, 'they') &&
-      !has(list, `name who ${PARTIES}`) &&
-      !has(
-        list.slice(
-          0,
-          list.findIndex((it) => is(it, 'they')),
-        ),
-        'noun',
-      ));
-  const isNarrowing =
-    is(list[0], 'only except') || isRegrouping(list) || (is(list.at(-1), 'only') && !has(list, 'noun verb'));
-  const isWhole = has(list, 'ask who which') && has(list, 'noun verb');
-  const isFragment =
-    list.length > 0 &&
-    !has(without(list, PARTIES), 'noun verb is name of.balance of.tax soft.cash who where') &&
-    has(list, 'period days threshold per group by rank ask of ever');
-  const isShortFragment =
-    isFragment &&
-    !(has(list, PARTIES) && !has(list, 'per by')) &&
-    !(has(list, 'rank.best rank.worst') && has(list, 'unit')) &&
-    !has(list, 'group.age of.winRate of.daysToPay of.credit');
-  return refersBack || isNarrowing || (is(list[0], 'follow and') && !isWhole) || isShortFragment;
+  const countsUnnamed = has(list, 'ask.count') && !has(list, 'noun name who which soft.things');
+  const picksSome = picksAmong(list) || (countsUnnamed && has(list, 'is') && !has(list, 'verb'));
+  // A figure, such as revenue, offers nothing to pick the overdue ones from.
+  const hasRecords = !has(earlier, `${FIGURE_NOUNS} verb.earn verb.spend verb.collect`) || !has(list, 'is');
+  return (
+    pointsBack(list) ||
+    isFragment(list, earlier) ||
+    (picksSome && hasRecords) ||
+    (countsUnnamed && has(earlier, 'name.item'))
+  );
 }
 
 // The earlier question's clues, with those of the follow-up put in their places.
 export function merged(earlier, followUp) {
   const fresh = without(followUp, 'follow only those they').filter((clue, at) => at > 0 || !is(clue, 'and'));
-  const narrows = has(followUp, 'only those except') || picksAmong(followUp);
+  // "What about the paid ones" swaps the state, while "which of those are paid" adds one.
+  const swaps = is(followUp[0], 'follow') && has(fresh, 'is verb.pay') && !has(fresh, 'noun');
+  const narrows = has(followUp, 'only except') || (has(followUp, 'those') && !swaps) || picksAmong(followUp);
+  if (has(followUp, 'they') && has(fresh, 'field brief') && !has(fresh, 'noun verb is'))
+    return [...earlier.filter((clue) => is(clue, 'name')), ...fresh];
   const isGrouping = isRegrouping(fresh) || (has(fresh, 'per by') && !has(without(fresh, PARTIES), 'noun'));
   let kept = earlier;
+  // "Compared with May" adds a period to the earlier one.
+  const addsPeriod = has(fresh, 'versus') && fresh.filter((clue) => is(clue, 'period')).length < 2;
   for (const slot of SLOTS)
-    if (has(fresh, slot) && !(slot.includes('versus') && has(fresh, 'versus'))) kept = without(kept, slot);
+    if (has(fresh, slot) && !(slot.includes('versus') && addsPeriod)) kept = without(kept, slot);
   if (has(fresh, 'ask.count') && has(kept, 'name.item')) kept = without(kept, 'of.price of.cost');
   if (has(fresh, 'ask.count ask.sum') && !has(fresh, 'rank'))
     kept = has(followUp, 'they') ? without(kept, 'rank') : kept;

@@ -31,9 +31,13 @@ function isHead(clues, noun, plan) {
   const next = clues.after(noun);
   if (noun.singular && is(next, 'noun') && next.first === noun.last + 1) return false;
   if (is(clues.before(noun, 'number our is soft.distinct'), 'rank which ask.count') || plan.without) return true;
+  // "What does a client spend on average"
+  if (noun.singular && clues.has('ask.average') && !is(plan.anchor, 'noun.invoices') && !clues.has('of')) return true;
   const comesFirst = !plan.anchor || clues.precedes(noun, plan.anchor);
   return (
-    (comesFirst && !clues.has('ask.sum ask.average')) || is(clues.after(noun), 'that who with') || clues.has('rank')
+    (comesFirst && !clues.has('ask.sum ask.average of.daysToPay')) ||
+    is(clues.after(noun), 'that who with') ||
+    clues.has('rank')
   );
 }
 
@@ -44,7 +48,11 @@ function ranksRecords(clues, plan, subject) {
   const next = clues.after(rank, 'number is verb');
   return (
     (next === plan.anchor && is(next, 'noun') && !is(rank, 'rank.most rank.least')) ||
-    (is(rank, 'rank.newest') && !is(next, 'noun'))
+    (is(rank, 'rank.newest') && !is(next, 'noun')) ||
+    (is(rank, 'rank.newest rank.oldest') &&
+      is(plan.anchor, 'verb') &&
+      !is(plan.anchor, 'verb.owe') &&
+      !clues.has('number'))
   );
 }
 
@@ -137,7 +145,11 @@ export function readRank(clues, plan, subject) {
   const number = clues.all('number').find((it) => !it.isMoney && Number.isInteger(it.value) && it.value > 0);
   const noun = plan.head ?? plan.anchor;
   const isSorting = clues.has('many') || ranks.every((it) => is(it, 'rank.sorted'));
-  const isPlural = is(noun, 'noun unit') && !noun.singular && !clues.has('soft.one') && !(plan.groupBy && !plan.head);
+  // "Of all our clients, who spent the most?"
+  const picksOne = clues.has('soft.one') || (is(rank, 'rank.most rank.least') && clues.has('soft.ofAll'));
+  const isPlural = is(noun, 'noun unit') && !noun.singular && !picksOne && !(plan.groupBy && !plan.head);
+  const place = !number && !isPlural && is(clues.before(rank), 'place') && clues.take('place');
+  if (place) plan.skip = nameOf(place) - 1;
   plan.order = order;
   plan.limit =
     clues.use(number)?.value ?? (isSorting ? undefined : isPlural || clues.has('soft.plural') ? USUAL_TOP : 1);

@@ -42,7 +42,8 @@ function aboutDocument(clues) {
 function aboutClient(clues) {
   const name = clues.take('name.client');
   const field = clues.take('field');
-  clues.takeAll('brief who field group.status');
+  clues.takeAll('brief attention who field group.status');
+  if (is(field, 'field.address')) clues.take('where');
   if (clues.find('noun.clients noun.suppliers')?.singular) clues.take('noun.clients noun.suppliers');
   // "Harbour's email" is an address. "Emails with Harbour" are in the log.
   const isAddress = clues.find('noun.interactions')?.singular && clues.has('is.email') && !clues.has('rank when');
@@ -52,7 +53,7 @@ function aboutClient(clues) {
     !is(field, 'field.job field.manager') && {
       intent: 'brief',
       client: name.match,
-      field: isAddress ? 'email' : nameOf(field),
+      field: (isAddress && 'email') || nameOf(field) || (clues.take('where') && 'address'),
     }
   );
 }
@@ -67,7 +68,8 @@ function overview(clues, { today }) {
     clues.takeAll('brief is.urgent rank.oldest');
     return { intent: 'attention' };
   }
-  const isOnlyPeriod = clues.has('period') && clues.leftover().length === 1 && !clues.find('period').isAhead;
+  const isOnlyPeriod =
+    clues.has('period') && clues.leftover().length === 1 && !clues.find('period').isAhead && !clues.has('when');
   if (clues.takeAll('brief').length || isOnlyPeriod) return { intent: 'overview', period: clues.take('period')?.value };
   return (clues.takeAll('help').length > 0 || clues.list.length === 0) && { intent: 'help' };
 }

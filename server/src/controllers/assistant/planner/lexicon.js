@@ -37,13 +37,14 @@ async function phrasesOf(tables) {
 
 // A language's vocabulary, ready for look-up. It is loaded when first needed.
 export const lexiconOf = memoize(async (language) => {
-  const { tables, openers } = await import(`../vocabulary/${language}/index.js`);
+  const { tables, openers, asides } = await import(`../vocabulary/${language}/index.js`);
   const phrases = await phrasesOf(tables);
   const split = [...phrases.keys()].map((phrase) => phrase.split(' '));
   return {
     language,
     phrases,
     openers: await phrasesOf([openers]),
+    asides: await phrasesOf([asides]),
     words: new Set(split.flat()),
     longest: split.reduce((most, phrase) => Math.max(most, phrase.length), 0),
   };
@@ -58,6 +59,12 @@ function longestAt(phrases, tokens, at, most) {
     if (entry) return { ...entry, length };
   }
   return null;
+}
+
+// Whether a remark starts here. Some of its opening words count only after a pause.
+export function opensAside(lexicon, tokens, at) {
+  const [place] = longestAt(lexicon.asides, tokens, at, lexicon.longest)?.tags ?? [];
+  return place === 'anywhere' || (place === 'afterPause' && tokens[at].opensClause);
 }
 
 // Filler gives up its last words to a phrase that needs them: "who do I | need to call".
@@ -77,8 +84,11 @@ export function cluesOf(lexicon, tokens) {
     const longest = longestAt(lexicon.phrases, tokens, at, lexicon.longest);
     const phrase = longest?.tags.length === 0 && clues.length > 0 ? yielding(lexicon, tokens, at, longest) : longest;
     // "Send" asks for a change at the start of a sentence, but not in "how many did we send".
+    const startsAnew =
+      !phrase && at > 0 && tokens.slice((clues.at(-1)?.last ?? 0) + 1, at + 1).some((it) => it.opensClause);
     const opener =
-      clues.every(({ tag }) => tag === 'follow') && longestAt(lexicon.openers, tokens, at, lexicon.longest);
+      (startsAnew || clues.every(({ tag }) => tag === 'follow')) &&
+      longestAt(lexicon.openers, tokens, at, lexicon.longest);
     const found = opener && opener.length >= (phrase?.length ?? 0) ? opener : phrase;
     const span = { first: at, last: name?.last ?? at + (found?.length ?? 1) - 1 };
     if (name) clues.push({ tag: 'name', matches: name.matches, ...span });

@@ -83,7 +83,10 @@ export function readAsk(clues, plan, subject) {
 }
 
 export function readThresholds(clues, plan, subject, currency) {
-  const exact = clues.all('number').filter((it) => it.isMoney || is(clues.before(it), 'for'));
+  const isCount = (it) => plan.groupBy && clues.after(it, 'is verb.pay') === plan.anchor;
+  const isAmount = (it) =>
+    it.isMoney || !Number.isInteger(it.value) || is(clues.before(it), 'for noun.payments verb.pay');
+  const exact = clues.all('number').filter((it) => (isAmount(it) || isCount(it)) && !it.isHarmless);
   for (const clue of [...clues.all('threshold'), ...exact]) {
     const limits = clue.limits ?? [['=', clue.value]];
     const isGrouped = Boolean(plan.groupBy) && !TIME_GROUPS.includes(plan.groupBy) && !plan.without;
@@ -95,7 +98,7 @@ export function readThresholds(clues, plan, subject, currency) {
     if (!counts && !clue.isMoney && unit === 'money' && is(clues.after(clue), 'noun soft.times')) continue;
     if (plan.groupBy && !isGrouped && !isOfRecords && !plan.without) continue;
     const valueOf = (value) => (!counts && unit === 'money' ? fromMajorText(Big(value).toFixed(), currency) : value);
-    const perGroup = counts || (isGrouped && !isOfRecords);
+    const perGroup = counts || (isGrouped && !isOfRecords && (subject.isFigure || is(clue, 'threshold')));
     plan.thresholds.push(
       ...limits.map(([op, value]) => ({
         measure: counts ? 'count' : plan.measure,

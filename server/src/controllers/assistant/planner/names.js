@@ -3,6 +3,7 @@ import { nameFinder } from '../query/directories.js';
 import { is } from './clues.js';
 import { cluesOf, isFiller } from './lexicon.js';
 import { correctionOf, isSlipOf, isWithinSlips } from './spelling.js';
+import { suspectsIn } from './suspects.js';
 import { tokensOf, wordsOf } from './tokens.js';
 
 const LONGEST_NAME = 8;
@@ -117,33 +118,6 @@ async function claimTypedOut(reading) {
   }
 }
 
-// An everyday word that stands where a name would: "what does May owe", "invoices for Bill".
-function suspectsIn({ tokens, lexicon }) {
-  const clues = cluesOf(
-    lexicon,
-    tokens.map((token) => ({ ...token, name: undefined })),
-  );
-  const isCapital = (at) => /^\p{Lu}\p{Ll}/u.test(tokens[at].typed);
-  const capitalisesMost =
-    lexicon.language === 'de' || tokens.filter((_, at) => isCapital(at)).length > tokens.length * 0.7;
-  return tokens.flatMap((token, at) => {
-    const own = clues.find(({ first, last }) => first <= at && at <= last);
-    const next = clues.find(({ first }) => first > at);
-    const before = clues.findLast(({ last }) => last < at);
-    const acts =
-      next?.first === at + 1 && is(next, 'verb.owe verb.pay verb.buy verb.spend') && !clues.some((it) => is(it, 'we'));
-    const isAlone = !own || own.first === own.last;
-    const isActor =
-      acts &&
-      isAlone &&
-      is(own, 'month noun rank do ask.sum future beyond') &&
-      (!before || is(before, 'which ask tense yesNo'));
-    const isProper = at > 0 && isCapital(at) && !capitalisesMost && !is(own, 'month weekday we quarter');
-    const isSubject = isActor && (tokens[at + 1].word.match(/^(owes?|pay|buy|spend)$/) || isCapital(at)) && at > 0;
-    return token.word.length > 2 && lexicon.words.has(token.word) && (isProper || isSubject) ? [at] : [];
-  });
-}
-
 async function claimSuspects(reading) {
   const { tokens, finder } = reading;
   for (const at of suspectsIn(reading).slice(0, LONGEST_RUN)) {
@@ -179,7 +153,26 @@ async function claimUnknown(reading, loosely) {
       ...(await finder.holding(words, loosely)),
     ];
     const name = bestAmong(candidates.toReversed(), reading, span, loosely ? isLike : isFormOf);
-    if (name) claim(tokens, name);
+    // A mistyped word beside a common one tells which of the many is meant, once it is searched for loosely.
+    const waits =
+      !loosely && name?.matches[0].isAmongMany && [name.first - 1, name.last + 1].some((at) => unknown.has(at));
+    if (name && !waits) claim(tokens, name);
+  }
+}
+
+// A code typed in one piece is an item's, whatever its parts mean: "SKU-545", "A-1".
+async function claimCodes({ question, tokens, finder }) {
+  const codes = [...question.matchAll(/\p{L}+[-_]?\d[\p{L}\d_-]*/gu)].slice(0, LONGEST_RUN);
+  for (const { 0: code, index } of codes) {
+    const span = {
+      first: tokens.findIndex(({ start }) => start === index),
+      last: tokens.findLastIndex(({ start }) => start < index + code.length),
+    };
+    if (span.first < 0 || code.length < 3 || !isFree(tokens, span)) continue;
+    const matches = (await finder.holding([fold(code)]))
+      .filter(({ kind, aliases }) => kind === 'item' && aliases.map(fold).includes(fold(code)))
+      .map(({ aliases: _aliases, ...match }) => ({ ...match, isAmongMany: false }));
+    if (matches.length > 0) claim(tokens, { ...span, matches });
   }
 }
 
@@ -202,6 +195,7 @@ function corrected({ tokens, lexicon }) {
 // The question's tokens with typos corrected, and with `name` set on those that name a record.
 // An exact name wins over a corrected word, and that over a name spelled nearly right.
 export async function withNames(reading) {
+  await claimCodes(reading);
   await claimTypedOut(reading);
   const doubtful = reading.tokens.map(({ name }) => name?.doubt && name);
   reading.tokens.forEach((token, at) => doubtful[at] && delete token.name);

@@ -10,13 +10,15 @@ const MOST_UNITS_OF_TIME = 3000;
 export const isSpan = (number) =>
   Number.isInteger(number.value) && number.value <= MOST_UNITS_OF_TIME && !number.isMoney;
 
-function numberRules({ tokens, language, today, currency, decimals }) {
+function numberRules({ question, tokens, language, today, currency, decimals }) {
   const year = Number(today.slice(0, 4));
   const looksLikeYear = ({ value, isMoney, first }) =>
     !isMoney && value >= year - 15 && value <= year + 5 && /^\d{4}$/.test(tokens[first].typed);
   const typed = ({ first }) => {
     const { text } = readNumber(tokens[first].typed, language, Math.max(2, decimals));
-    return text && Number(text) <= LIMITS.quantity * 100 && { tag: 'number', value: Number(text) };
+    // "3m" may be millions or months.
+    const isCutShort = tokens[first + 1]?.word === 'm';
+    return text && !isCutShort && Number(text) <= LIMITS.quantity * 100 && { tag: 'number', value: Number(text) };
   };
   return [
     [['count'], (word) => ({ tag: 'number', value: Number(nameOf(word)), isHarmless: nameOf(word) === '1' })],
@@ -28,6 +30,12 @@ function numberRules({ tokens, language, today, currency, decimals }) {
     [['scale'], (scale) => tokens[scale.first].word.length > 2 && { tag: 'number', value: Number(nameOf(scale)) }],
     [['currency', 'number'], (_, number) => ({ ...number, isMoney: true })],
     [['number', 'currency'], (number) => ({ ...number, isMoney: true })],
+    // "Sept '26" and "FY26"
+    [
+      ['number'],
+      ({ first, value }) =>
+        /(?:['’]|\bfy ?)\d\d$/i.test(question.slice(0, tokens[first].end)) && { tag: 'year', value: 2000 + value },
+    ],
     // "In euros" is harmless only to a workspace that counts in them.
     [['currency'], (word) => currency.includes(nameOf(word)) && { tag: 'money' }],
     [

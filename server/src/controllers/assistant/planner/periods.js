@@ -7,6 +7,7 @@ import { isSpan } from './numbers.js';
 const OFFSETS = { last: -1, this: 0, next: 1 };
 const MONTHS_IN = { month: 1, quarter: 3, half: 6 };
 const DAYS_AWAY = { yesterday: -1, today: 0, tomorrow: 1 };
+const MONTHS = Array.from({ length: 12 }, (_, at) => at + 1);
 const SOON_DAYS = 7;
 const RECENT_DAYS = 30;
 
@@ -33,6 +34,13 @@ function relativeRules(today) {
     [['day'], (day) => period(whole(today, 'day', DAYS_AWAY[nameOf(day)]))],
     [['soon'], () => period({ from: today, to: addDays(today, SOON_DAYS) })],
     [['recently'], () => period({ from: addDays(today, -RECENT_DAYS), to: today })],
+    // "2026-09"
+    [
+      ['year', 'to', 'number'],
+      (year, _, { value }) => MONTHS.includes(value) && period(whole(dateOf(year.value, value), 'month')),
+    ],
+    // "For the year 2025"
+    [['this', 'unit.year', 'year'], (_, __, year) => year],
     [['unit.year', 'year'], (_, year, { before }) => !is(before, 'this last next per by') && year],
     [['last', 'unit.quarter', 'year'], (_, __, year) => period(whole(dateOf(year.value, 12), 'quarter'))],
     [['last past next', 'number', 'unit'], counted],
@@ -62,6 +70,7 @@ function namedRules(today, unit) {
   return [
     [['this last next', 'month quarter half'], shifted],
     [['month', 'unit.month'], (month) => month],
+    [['unit.month', 'month'], (_, month, { before }) => is(before, 'for in') && month],
     [['month quarter half'], (part) => recurring(today, partOfYear(part))],
     [['period', 'in?', 'year period'], (part, _, year) => inYear(part, year)],
     [['year period', 'in?', 'period'], (year, _, part) => inYear(part, year)],
@@ -144,10 +153,11 @@ function withSharedYear(clues) {
 
 // "The same period last year" and "the month before" lean on the question's other period, or on the last question's.
 function withYearBefore(clues, today, earlier) {
-  const other = clues.find((clue) => is(clue, 'period'))?.value ?? earlier;
+  const standsAlone = clues.some((clue) => is(clue, 'noun verb')) && !is(clues[0], 'follow and');
+  const other = clues.find((clue) => is(clue, 'period'))?.value ?? (standsAlone ? undefined : earlier);
   const back = (date) => date && (date === endOfMonth(date) ? endOfMonth(addMonths(date, -12)) : addMonths(date, -12));
   return clues.map((clue) => {
-    if (is(clue, 'unitBefore') && other?.unit === nameOf(clue))
+    if (is(clue, 'unitBefore') && other?.unit && [other.unit, 'any'].includes(nameOf(clue)))
       return { ...clue, ...period(whole(other.from, other.unit, -1)) };
     if (!is(clue, 'yearBefore')) return clue;
     const unit = nameOf(clue);

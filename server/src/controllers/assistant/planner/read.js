@@ -1,65 +1,29 @@
 import { LANGUAGES } from '#domain/languages.js';
 import { decimalsOf } from '#domain/money.js';
 import { nameFinder } from '../query/directories.js';
-import { is, nameOf, rewriteAll } from './clues.js';
+import { is } from './clues.js';
 import { withDates } from './dates.js';
 import { withDocuments, withNumberPrefixes } from './documentNumbers.js';
 import { cluesOf, lexiconOf } from './lexicon.js';
+import { withLooseEnds } from './looseEnds.js';
 import { withNames } from './names.js';
 import { withNumbers, withThresholds } from './numbers.js';
 import { withPeriods } from './periods.js';
 import { tokensOf } from './tokens.js';
 
-const SEARCHABLE = 'noun.inquiries noun.interactions noun.tickets';
-
 // The user's own language and English are tried first. Another wins only by knowing more of the words.
-async function lexiconFor(tokens, language) {
+export async function lexiconFor(tokens, language) {
   let best;
   for (const candidate of new Set([language, 'en', ...LANGUAGES])) {
     const lexicon = await lexiconOf(candidate);
-    const unknown = cluesOf(lexicon, tokens).filter((clue) => is(clue, 'unknown')).length;
-    if (!best || unknown < best.unknown) best = { lexicon, unknown };
-    if (best.unknown * 3 <= tokens.length && (best.unknown === 0 || candidate === 'en')) break;
+    const clues = cluesOf(lexicon, tokens);
+    const unknown = clues.filter((clue) => is(clue, 'unknown')).length;
+    // Short words and months say little: English knows two thirds of "Umsatz im September".
+    const isLikely = unknown * 3 <= tokens.length && clues.some((clue) => is(clue, 'noun verb is brief'));
+    if (!best || unknown < best.unknown) best = { lexicon, unknown, isLikely };
+    if (best.unknown === 0 || (best.isLikely && candidate === 'en' && tokens.length > 3)) break;
   }
   return best.lexicon;
-}
-
-// Words whose meaning depends on the rest: "last" ranks records where it names no period, an "account" may be a
-// client's, and what follows "about" is text to search for.
-function withLooseEnds(clues, { question, tokens }) {
-  const isSearch = clues.some((clue) => is(clue, SEARCHABLE));
-  const text = (...words) => {
-    const span = words.filter((clue) => clue?.tag);
-    const isText = span.every((clue) => !clue.matches?.some(({ kind }) => kind !== 'item'));
-    return isText && { tag: 'text', value: question.slice(tokens[span[0].first].start, tokens[span.at(-1).last].end) };
-  };
-  const has = (tags) => clues.some((clue) => is(clue, tags));
-  // An inquiry may be from somebody who is not yet a client.
-  const isSender = ({ first }) => has('noun.inquiries') && /^\p{Lu}/u.test(tokens[first].typed);
-  const isOfClients =
-    has('is verb.owe verb.contact verb.buy verb.spend verb.invoice rank.best noun.revenue noun.invoices') ||
-    clues.some((clue) => clue.matches?.every(({ kind }) => kind === 'client'));
-  // Invoices go out to clients, and money to suppliers.
-  const goingOut = has('noun.invoices noun.proposals') ? ['verb.issue'] : ['verb.pay', 'side.purchases'];
-  const plain = clues.flatMap((clue) => (is(clue, 'wentOut') ? goingOut.map((tag) => ({ ...clue, tag })) : [clue]));
-  return rewriteAll(plain, [
-    [['noun.accounts', 'soft.orClient'], (account) => isOfClients && { ...account, tag: 'noun.clients' }],
-    [['degree'], (more) => ({ tag: has('or versus') ? 'versus' : `rank.${nameOf(more)}` })],
-    [
-      ['when', 'soft.day?'],
-      (_, day) => has('rank.most rank.best rank.least') && { tag: day ? 'group.day' : 'group.month' },
-    ],
-    // A chart is by month, unless the question says by what.
-    [['chart'], () => ({ tag: has('group per by') ? 'soft' : 'group.month' })],
-    [['last past'], () => ({ tag: 'rank.newest' })],
-    [['next'], () => ({ tag: 'rank.next' })],
-    [['since'], (_, { after }) => (!after || is(after, 'days')) && { tag: 'soft' }],
-    [['this'], () => ({ tag: 'soft' })],
-    [['or', 'not'], (_, __, { after }) => !after && { tag: 'soft' }],
-    [['yesNo'], (_, { before }) => before && { tag: 'soft' }],
-    [['from', 'unknown', 'unknown?', 'unknown?'], (_, ...words) => isSender(words[0]) && text(...words)],
-    [['about', 'unknown name', 'unknown?', 'unknown?'], (_, ...words) => isSearch && text(...words)],
-  ]);
 }
 
 // A dash between two times makes a range: "Jan-Mar".
@@ -78,7 +42,12 @@ const withStrangers = (clues, { tokens, language }) =>
     const isOdd = (token.isCorrected && is(clue, 'rank degree versus')) || (isProper && is(clue, 'rank degree ask of'));
     const isObject = is(before, 'for from') && (!after || is(after, 'this last month in'));
     const isSubject = is(before, 'which ask') && /^(owe|pay|buy|spend)$/.test(tokens[clue.first + 1]?.word);
-    return isOdd && clue.first === clue.last && (isObject || isSubject) ? { ...clue, tag: 'unknown' } : clue;
+    // "In Leeds" is no slip for "in leads".
+    const isPlace =
+      isProper && token.isCorrected && is(before, 'in for from to with') && !is(clue, 'month weekday name');
+    return clue.first === clue.last && (isPlace || (isOdd && (isObject || isSubject)))
+      ? { ...clue, tag: 'unknown' }
+      : clue;
   });
 
 async function cluesIn(tokens, lexicon, base) {
@@ -89,6 +58,7 @@ async function cluesIn(tokens, lexicon, base) {
     ...clue,
     typed: base.question.slice(tokens[clue.first].start, tokens[clue.last].end),
     start: tokens[clue.first].start,
+    isProper: clue.first > 0 && /^\p{Lu}/u.test(tokens[clue.first].typed),
     isLast: clue.last === tokens.length - 1,
   }));
 }
@@ -102,7 +72,7 @@ export async function readQuestion(ctx, question, earlierPeriod) {
   const tokens = await withNames({
     question,
     lexicon,
-    tokens: await withNumberPrefixes(ctx, typed),
+    tokens: await withNumberPrefixes(ctx, question, typed),
     finder: nameFinder(ctx),
   });
   const doubts = new Set(tokens.map(({ name }) => name?.doubt));

@@ -1,7 +1,10 @@
 import { whole } from '../query/calendar.js';
 import { SUBJECTS } from '../query/subjects/index.js';
-import { is } from './clues.js';
+import { bothConditions } from './both.js';
+import { Clues, is } from './clues.js';
 import { compose } from './compose.js';
+import { sharePlans } from './shares.js';
+import { sideOf } from './sides.js';
 import { FIGURE_NOUNS } from './topics.js';
 
 const LINKS = 'and or versus';
@@ -14,11 +17,18 @@ const without = (list, tags) => list.filter((clue) => !is(clue, tags));
 function withCurrentPeriod(list, today) {
   const periods = list.filter((clue) => is(clue, 'period'));
   if (periods.length !== 1 || !list.some((clue) => is(clue, 'versus'))) return list;
+  // What was owed a month ago is not known.
+  if (list.some((clue) => is(clue, 'verb.owe is.unpaid is.overdue is.open'))) return list;
   const [{ value, current, rolling }] = periods;
   const unit = value.unit ?? rolling?.unit;
   const now = current ?? (unit && whole(today, unit));
   if (!now) return list;
-  const other = now.from === value.from ? whole(today, unit, -1) : now;
+  // "Did sales grow last month?" looks at the month before that one.
+  const looksBack =
+    is(list[list.indexOf(periods[0]) - 1], 'soft.trend in') &&
+    list.filter((it) => is(it, 'versus')).length === 1 &&
+    list.some((it) => is(it, 'soft.trend'));
+  const other = (looksBack && value.unit) || now.from === value.from ? whole(value.from, unit, -1) : now;
   const pair = [{ ...periods[0], value: other, ahead: undefined }, periods[0]];
   return list.flatMap((clue) => (clue === periods[0] ? (other === now ? pair : pair.toReversed()) : [clue]));
 }
@@ -83,17 +93,28 @@ function areApart(plans, varies) {
   );
 }
 
+// "What do we owe, and what are we owed?" has the words of one plan, but is two.
+function asksBothSides(list) {
+  const at = list.findIndex((clue) => is(clue, LINKS));
+  const parts = [list.slice(0, at), list.slice(at + 1)];
+  const takesASide = (part) =>
+    part.some((clue) => is(clue, 'verb.owe is.unpaid')) && part.some((clue) => is(clue, 'we us side'));
+  return at > 0 && parts.every(takesASide) && new Set(parts.map((part) => sideOf(new Clues(part)))).size === 2;
+}
+
 // The plans that answer a question: usually one, and several when it compares or joins things.
 export function plansOf(list, setting) {
+  const combined = sharePlans(list, setting) || bothConditions(list, setting, 'and follow except');
+  if (combined) return combined;
   const single = compose(list, setting);
-  if (single.plan && single.leftover.length === 0) return { plans: [single.plan] };
+  if (single.plan && single.leftover.length === 0 && !asksBothSides(list)) return { plans: [single.plan] };
   if (list.some((clue) => is(clue, LINKS))) {
     const compares = list.some((clue) => is(clue, 'versus'));
     const splits = {
       state: varyingStates(list),
       topic: compares && list.filter((clue) => is(clue, 'period')).length > 1 ? null : clauses(list),
       name: varying(
-        list,
+        [...list, ...(compares ? [{ tag: 'soft.compared' }] : [])],
         list.find((clue) => is(clue, 'name') && list.some((it) => it !== clue && it.tag === clue.tag))?.tag ?? 'none',
       ),
       figure: varying(list, FIGURE_NOUNS),
@@ -115,5 +136,5 @@ export function plansOf(list, setting) {
       }
     }
   }
-  return { leftover: single.leftover, partial: single.plan };
+  return bothConditions(list, setting, 'who that with') || { leftover: single.leftover, partial: single.plan };
 }

@@ -57,10 +57,11 @@ export function readStates(clues, plan, subject) {
     const name = is(clue, 'verb') ? STATE_OF_VERB[nameOf(clue)] : nameOf(clue);
     const isNew = name === 'new' && is(clues.after(clue), 'noun') && clues.after(clue) === plan.anchor;
     // "Nothing overdue?" asks whether, and not for the opposite.
-    if (!plan.without && is(clues.list[0], 'no') && clues.negationOf(clue) === clues.list[0]) continue;
+    const asksWhether = is(clues.list[0], 'no') && clues.negationOf(clue) === clues.list[0];
+    if (asksWhether && !plan.without && !is(clue, 'is')) continue;
     if (isExistence(clues, plan, clue) || (isNew && clues.has('period days') && !clues.negationOf(clue))) {
       clues.use(clue);
-    } else if (name && add(plan, subject, name, Boolean(clues.negationOf(clue)) && !plan.without)) {
+    } else if (name && add(plan, subject, name, Boolean(clues.negationOf(clue)) && !plan.without && !asksWhether)) {
       clues.use(clue);
       if (!plan.without) clues.takeNegation(clue);
     }

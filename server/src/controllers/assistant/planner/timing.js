@@ -91,7 +91,7 @@ function readPeriod(clues, plan, subject, today, clue) {
       ({
         expiring: [clue.value.to < today ? 'expired' : 'awaiting'],
         due: [],
-        ...(clue.isAhead && 'unpaid' in subject.states && { overdue: ['unpaid'] }),
+        ...((clue.isAhead || clues.has('future')) && 'unpaid' in subject.states && { overdue: ['unpaid'] }),
       })[name] ?? [name],
   );
   // By month, the last six months are six whole bars.
@@ -109,6 +109,8 @@ export function readTimes(clues, plan, subject, today) {
     const read = is(clue, 'days') ? readDays : readPeriod;
     if (isSnapshot ? isToday : read(clues, plan, subject, today, clue)) clues.use(clue);
   }
+  // "When does it expire?" may be answered with any day.
+  if (clues.has('when')) plan.states = plan.states.map((name) => (name === 'expiring' ? 'awaiting' : name));
   const ahead = dateNames.find((name) => subject.dates[name].looksAhead);
   const imply = (date, period) => plan.periods.length === 0 && plan.periods.push({ date, ...period });
   if (ahead && (clues.take('upcoming') || plan.order?.fromToday)) {

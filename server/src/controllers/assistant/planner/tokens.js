@@ -5,6 +5,7 @@ const NUMBER = /\d+(?:[.,]\d+|[ \u00a0\u202f]\d{3}(?!\d))*/;
 const WORD = /[\p{L}\p{M}]+/u;
 const SIGN = /[<>]=?|[=+#%&≤≥\p{Sc}]|(?<=\d ?)[-–](?= ?\p{Sc}?\d)/u;
 const TOKEN = new RegExp([DATE, NUMBER, WORD, SIGN].map(({ source }) => source).join('|'), 'gu');
+const PAUSE = /^$|[,;:.!?–-] [ ¿¡]?$|— ?$/;
 const WHOLE_DATE = new RegExp(`^(?:${DATE.source})$`);
 
 function typeOf(text) {
@@ -20,6 +21,10 @@ export const tokensOf = (text) =>
     type: typeOf(typed),
     start: index,
     end: index + typed.length,
+    opensClause: PAUSE.test(text.slice(Math.max(0, index - 3), index)),
   }));
+
+// "Logos" should find "logo".
+export const withoutPlural = (text) => text.replace(/(?<=\p{L}{4})(?<!s)s$/u, '');
 
 export const wordsOf = (text) => tokensOf(text).map((token) => token.word);

@@ -16,7 +16,7 @@ const DIRECTORY_NOUNS = 'noun.clients noun.suppliers noun.items noun.warehouses 
 export const FIGURE_NOUNS = 'noun.revenue noun.expenses noun.profit noun.cashFlow';
 const TRADE = 'noun.revenue noun.expenses verb.sell verb.buy verb.spend verb.earn verb.invoice';
 const OWING = 'verb.owe is.unpaid is.overdue is.due';
-const ITEM = 'name.item noun.items';
+const ITEM = 'name.item name.wording noun.items';
 
 // The noun that names records to list, such as invoices or tickets.
 const recordNounOf = (clues) =>
@@ -40,13 +40,17 @@ function byLines(clues, side) {
     !hasHead(clues) &&
     !clues.has('ask.sum unit');
   const ranksItems =
-    clues.has('noun.items') && clues.has('rank.best rank.worst') && !clues.has('noun.stock of is.inStock');
+    clues.has('noun.items') &&
+    clues.has('rank.best rank.worst') &&
+    !clues.has('noun.stock is.inStock') &&
+    clues.all('of').every((it) => is(it, 'of.qty'));
   const tradesItems = clues.has(`${ITEM} of.qty`) && clues.has(TRADE);
   if (recordNounOf(clues) || !(asksWhat || ranksItems || tradesItems)) return null;
   const verb = clues.find('verb') ?? clues.find('noun.revenue');
   const isCatalogue =
     (clues.has('soft.offered') && clues.has('noun.items') && !clues.has('period rank name per by')) ||
-    (clues.has('name.item') && is(clues.list.at(-1), 'for'));
+    (clues.has('name.item') && is(clues.list.at(-1), 'for') && !clues.has('ask.average tense.past')) ||
+    (clues.has('rank') && clues.has('of.price') && !clues.has('period tense.past'));
   clues.takeAll(TRADE);
   if (isCatalogue) return null;
   if (clues.has('name.item') && asksOneRecord(clues) && !clues.has('unit group per'))
@@ -84,10 +88,13 @@ function byRecordNoun(clues, side) {
 
 // A figure gives way to its records when the question counts them, ranks them or narrows them by state.
 function figureOrRecords(clues, figure, anchor) {
-  const isGrouped = hasHead(clues) || clues.has('unit group per');
+  // "Who paid last" asks for one payment, and not for all that its payer has ever paid.
+  const asksWhoWasLast = clues.has('rank.newest rank.oldest') && !clues.has('number');
+  const isGrouped = (hasHead(clues) && !asksWhoWasLast) || clues.has('unit group per');
   const asksRecords =
     clues.all('is').some((clue) => !(nameOf(clue) in SUBJECTS[figure].states) && !is(clue, 'is.inactive')) ||
     (clues.has('ask.count') && !hasHead(clues)) ||
+    (is(anchor, 'verb.pay') && clues.has('number') && !clues.has('rank')) ||
     (!isGrouped &&
       (clues.has('rank.biggest rank.smallest rank.best rank.sorted threshold') ||
         asksOneRecord(clues) ||
@@ -117,7 +124,14 @@ function byVerb(clues, side) {
     if (clues.has('soft.fully') && hasHead(clues) && !clues.negationOf(verb)) {
       return { subject: invoices, states: ['unpaid'], without: true, anchor: clues.use(verb) };
     }
-    const isExpected = clues.has('future') || clues.all('period').some((it) => it.isAhead);
+    if (clues.has('soft.how') && !clues.has('ask versus')) {
+      clues.takeAll('rank.most who noun.clients');
+      return { subject: BY_SIDE.payments[side], groupBy: 'method', anchor: clues.use(verb) };
+    }
+    const isExpected =
+      clues.has('future') ||
+      (clues.has('soft.ongoing') && !clues.has('tense.past')) ||
+      clues.all('period').some((it) => it.isAhead);
     if (isExpected) return { subject: invoices, states: ['unpaid'], dueOnly: true, anchor: clues.use(verb) };
     const asksWhether = clues.has('yesNo') && clues.has('name.client') && !clues.has('period days rank');
     if (asksWhether) return { subject: invoices, states: ['unpaid'], anchor: clues.use(verb) };
@@ -132,13 +146,16 @@ function byVerb(clues, side) {
     return figureOrRecords(clues, 'collected', clues.use(verb));
   }
   if (is(verb, TRADE)) return figureOrRecords(clues, BY_SIDE.earned[side], clues.takeAll(TRADE)[0]);
+  if (is(verb, 'verb.add') && clues.has('who') && !clues.has('noun'))
+    return { subject: 'clients', anchor: clues.use(verb) };
   const subject = { contact: 'interactions', quote: 'proposals', work: 'shifts', hire: 'employees' }[nameOf(verb)];
   const noun = subject === 'employees' && clues.take('noun.employees');
   return subject && { subject, anchor: noun || clues.use(verb) };
 }
 
 function byStock(clues) {
-  if (!clues.has(`${ITEM} noun.stock name.warehouse noun.warehouses`)) return null;
+  if (!clues.has(`${ITEM} noun.stock name.warehouse noun.warehouses`) && !(clues.has('of.price') && clues.has('rank')))
+    return null;
   if (!clues.has(`${ITEM} noun.stock name.warehouse is of ask.sum rank`))
     return clues.take('noun.warehouses') && 'warehouses';
   const anchor = clues.take('noun.items');
@@ -154,6 +171,8 @@ function byState(clues, side) {
   if (names.length === 0 || (hasHead(clues) && (knows('clients') || clues.has('is.new')))) return null;
   if (clues.has('is.inactive')) return hasHead(clues) && BY_SIDE.earned[side];
   if (names.join() === 'draft') return 'documents';
+  // "How much did we lose" may be about money as well as about proposals.
+  if (names.join() === 'lost') return null;
   if (clues.has('is.cash is.bank') && !clues.has('period')) return clues.take('is.cash is.bank') && 'accounts';
   if (
     names.every((name) => ['new', 'open', 'closed', 'active', 'done', 'mine'].includes(name)) &&
@@ -181,7 +200,11 @@ function byMeasure(clues, side) {
 function byDirectory(clues, side) {
   if (clues.has('of.credit'))
     return { subject: BY_SIDE.parties[side], anchor: clues.take('noun.clients noun.suppliers') };
-  if (clues.has('of.balance') && (hasHead(clues) || clues.has('name.client'))) return BY_SIDE.invoices[side];
+  if (
+    clues.has('of.balance') &&
+    (hasHead(clues) || clues.has('name.client') || (clues.has('rank') && !clues.has('noun.accounts')))
+  )
+    return BY_SIDE.invoices[side];
   if (hasHead(clues) && clues.has('rank.best rank.biggest rank.most rank.smallest rank.worst'))
     return BY_SIDE.earned[side];
   if (clues.has('name.client') && clues.take('of.worth')) return BY_SIDE.earned[side];

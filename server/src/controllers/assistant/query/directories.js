@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { DOCUMENT_AREAS } from '#domain/documents.js';
 import { fold } from '#domain/text.js';
 import { viewableTypes } from '../../accounting/index.js';
+import { mentions } from './subjects/parts.js';
 
 const MOST_CANDIDATES = 40;
 const MOST_SMALL = 500;
@@ -56,7 +57,23 @@ const startsWith = (start) => sql`("sortName" >= ${start} and "sortName" < ${`${
 function holding(word, loosely) {
   if (!loosely || word.length < 4) return like('searchText', `%${word}%`);
   const length = Math.max(2, Math.min(4, Math.floor((word.length - 1) / 2)));
-  return either([word.slice(0, length), word.slice(-length)].map((part) => like('searchText', `%${part}%`)));
+  const patterns = [`% ${word.slice(0, length)}%`, `%${word.slice(-length)} %`];
+  return either(patterns.map((pattern) => sql`' ' || "searchText" || ' ' like ${pattern}`));
+}
+
+// Text that names no record may still be found in some: in the lines of documents, or in the addresses of clients.
+export async function mentionOf(ctx, kind, text) {
+  const area = kind === 'place' ? 'crm' : DOCUMENT_AREAS.filter((it) => ctx.can(it));
+  if (!mayView(ctx, area)) return undefined;
+  const holders =
+    kind === 'place'
+      ? ctx.db.selectFrom('clients').where(mentions('address', text))
+      : ctx.db
+          .selectFrom('documentLines')
+          .where('itemId', 'is', null)
+          .where(mentions('description', text))
+          .where(sql`exists ${viewableDocuments(ctx).whereRef('documents.id', '=', 'documentLines.documentId')}`);
+  return (await holders.select('id').limit(1).executeTakeFirst()) && { kind, id: text, name: text, area };
 }
 
 // Reads the names that a question may mean, a few rows at a time. Words hold only letters and digits.

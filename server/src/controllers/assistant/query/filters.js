@@ -29,6 +29,20 @@ const ofThreshold = (ctx, source, { measure, op, value }) =>
     ? compare(sql`"dueDate"`, MIRRORED[op], addDays(ctx.today, -value))
     : compare(source.measures[measure].of(ctx), op, sql.lit(value));
 
+// The clients or items that a plan's rows belong to. One who only got a credit note has not bought anything.
+export function keysOf(ctx, plan) {
+  const { refs, forward } = SUBJECTS[plan.subject];
+  const key = columnOf(refs[plan.groupBy]);
+  return rowsOf(ctx, plan)
+    .select(key.as('key'))
+    .where(sql`${key} is not null`)
+    .$if(Boolean(forward), (it) => it.where(forward));
+}
+
+// `also` is a second plan about the same clients, which they must match too.
+const ofAlso = (ctx, source, also) =>
+  sql`${columnOf(source.refs[also.groupBy])} ${sql.raw(also.without ? 'not in' : 'in')} ${keysOf(ctx, also)}`;
+
 export const keepsToUsual = (subject, plan) => !plan.states.some((name) => subject.states[name].alone);
 
 // The rows that a plan is about, with nothing selected yet.
@@ -40,19 +54,22 @@ export function rowsOf(ctx, plan, source = SUBJECTS[plan.subject]) {
     ...plan.refs.map((ref) => ofRef(ctx, source.refs[ref.kind], ref)),
     ...(source.readsPeriod ? [] : plan.periods.flatMap((period) => ofPeriod(ctx, source.dates[period.date], period))),
     ...plan.thresholds.filter((it) => !it.perGroup).map((it) => ofThreshold(ctx, source, it)),
+    plan.also && ofAlso(ctx, source, plan.also),
   ];
   const query = conditions.filter(Boolean).reduce((it, where) => it.where(sql`(${where})`), source.from(ctx, plan));
   return matching(query, plan.search);
 }
 
 function covers(source, plan) {
+  if (source.hasEveryRow) return source.fits(plan);
   const needsRows =
     [...plan.states, ...plan.notStates].some((name) => !(name in source.states)) ||
     (plan.order?.by in SUBJECTS[plan.subject].dates && Boolean(plan.groupBy)) ||
     plan.order?.by === 'count' ||
     plan.thresholds.some((it) => !it.perGroup || it.measure === 'count') ||
     (plan.ask === 'average' && !plan.groupBy) ||
-    plan.without;
+    plan.without ||
+    plan.also;
   const hasDates = Object.keys(source.dates).length > 0;
   return (
     !needsRows &&

@@ -33,17 +33,22 @@ async function labelled(ctx, plan, groups) {
   const ids = groups.map((group) => group.key).filter(Boolean);
   const named = ids.length ? await namedRows(ctx, directory).where('id', 'in', ids).execute() : [];
   const opens = directory.link && mayView(ctx, directory.area);
-  return groups.map((group) => ({
-    ...group,
-    ...(opens && group.key && { type: directory.link, id: group.key }),
-    label: named.find(({ id }) => id === group.key)?.name ?? blank,
-  }));
+  return groups.map((group) => {
+    const record = named.find(({ id }) => id === group.key);
+    return {
+      ...group,
+      ...(opens && record && { type: directory.link, id: record.id }),
+      label: record?.name ?? group.key ?? blank,
+    };
+  });
 }
 
 // Groups by client, item, status and the like, largest first. The totals cover every group, listed or not.
 export async function runGroups(ctx, plan) {
   const [subject, source] = [SUBJECTS[plan.subject], sourceFor(plan)];
-  const key = columnOf(source.groups[plan.groupBy]?.column ?? source.refs[plan.groupBy]);
+  const key = columnOf(
+    source.groups[plan.groupBy]?.column ?? source.groupKeys[plan.groupBy] ?? source.refs[plan.groupBy],
+  );
   const { by, direction = 'desc' } = plan.order ?? {};
   const date = subject.dates[by];
   // A plain breakdown must add up, so it keeps the rows that belong to nobody. A ranking or a count leaves them out.
@@ -60,13 +65,14 @@ export async function runGroups(ctx, plan) {
         it.where(compare(measure === 'count' ? sql`count` : value, op, sql.lit(edge))),
       ctx.db.selectFromQuery(grouped, 'grouped'),
     )
-    .$if(Boolean(subject.isFigure), (it) => it.where('sum', '<>', 0))
+    .$if(Boolean(subject.isFigure), (it) => it.where('sum', plan.countsGroups ? '>' : '<>', 0))
     .select(['key', 'count', value.as('value'), ranking.as('ranking')])
     .select([
-      sql`count(*) over ()`.as('groups'),
+      sql`count(key) over ()`.as('groups'),
       sql`sum(sum) over ()`.as('allSum'),
       sql`sum(count) over ()`.as('allCount'),
     ])
+    .orderBy(sql`key is null`)
     .orderBy('ranking', direction)
     .orderBy('key')
     .limit(sql.lit(limitFor(plan)))

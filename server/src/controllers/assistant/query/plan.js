@@ -79,6 +79,7 @@ export function areasOf(plan) {
     ...[...plan.states, ...plan.notStates].flatMap((name) => subject.states[name]?.areas ?? []),
     ...plan.refs.flatMap((ref) => (ref.area ? [ref.area] : [])),
     ...(directory && (plan.without || !directory.onDocuments) ? [directory.area] : []),
+    ...(plan.also ? areasOf(plan.also) : []),
   ];
 }
 

@@ -1,17 +1,18 @@
 import { sql } from 'kysely';
-import { columnOf, rowsOf, sourceFor } from './filters.js';
+import { keysOf, rowsOf, sourceFor } from './filters.js';
 import { MOST_ROWS, planOf, subjectListing } from './plan.js';
 import { SUBJECTS } from './subjects/index.js';
 
 const ROWS_UNDER_A_FIGURE = 5;
 const MOST_TIED = 5;
 
-// Rows that tie with a single winner are shown with it, as none of them comes first.
-export const limitFor = (plan) => (plan.limit === 1 ? MOST_TIED : Math.min(plan.limit ?? MOST_ROWS, MOST_ROWS));
-export const withoutRunnersUp = (plan, rows, rankOf) =>
-  plan.limit === 1 ? rows.filter((row, at) => at === 0 || rankOf(row) === rankOf(rows[0])) : rows;
+// Rows that tie with a single winner are shown with it, as none of them comes first. The second biggest skips one.
+export const limitFor = ({ limit = MOST_ROWS, skip = 0 }) =>
+  limit === 1 ? skip + MOST_TIED : Math.min(limit, MOST_ROWS);
+export const withoutRunnersUp = ({ limit, skip = 0 }, rows, rankOf) =>
+  limit === 1 ? rows.filter((row) => rows[skip] && rankOf(row) === rankOf(rows[skip])) : rows;
 
-async function listed(ctx, plan, query, most = limitFor(plan)) {
+async function listed(ctx, plan, query, { most = limitFor(plan), tieBreak } = {}) {
   const subject = SUBJECTS[plan.subject];
   const { by, column, direction } = plan.order;
   const ranking = subject.measures[by]?.of(ctx);
@@ -21,7 +22,10 @@ async function listed(ctx, plan, query, most = limitFor(plan)) {
     .$if(Boolean(ranking), (it) => it.select(ranking.as('ranking')))
     .$if(by in subject.dates, (it) => it.where(subject.dates[by].column, 'is not', null))
     .orderBy(ranking ?? column ?? subject.dates[by].column, direction)
-    .orderBy(subject.row.columns.find((it) => typeof it === 'string' && /(^|\.)id$/.test(it)) ?? 'id', direction)
+    .orderBy(
+      tieBreak ?? subject.row.columns.find((it) => typeof it === 'string' && /(^|\.)id$/.test(it)) ?? 'id',
+      direction,
+    )
     .limit(sql.lit(most))
     .execute();
   const dateName = plan.periods[0]?.date ?? by;
@@ -45,27 +49,30 @@ function recordsBehind(ctx, plan) {
   // Finding the latest lines of a whole kind of item would read every one of them.
   if ((!subject.row && !subject.records) || ('item' in subject.refs && plan.refs.length === 0)) return [];
   const shown = subject.row ? plan : planOf({ ...plan, subject: subject.records, order: undefined });
-  return listed(ctx, shown, rowsOf(ctx, shown), plan.limit ?? ROWS_UNDER_A_FIGURE);
+  return listed(ctx, shown, rowsOf(ctx, shown), { most: plan.limit ?? ROWS_UNDER_A_FIGURE });
 }
 
 // Sums and counts are taken over every match, however few rows are listed.
 export async function runRecords(ctx, plan, query) {
   const { isFigure } = SUBJECTS[plan.subject];
   const source = sourceFor(plan);
+  const ranked = source.hasEveryRow && plan.order.by === plan.measure ? source : undefined;
   const [{ sum, count }, rows] = await Promise.all([
     totalsOf(ctx, plan, query ?? rowsOf(ctx, plan, source), source),
-    isFigure ? recordsBehind(ctx, plan) : listed(ctx, plan, query ?? rowsOf(ctx, plan)),
+    isFigure ? recordsBehind(ctx, plan) : listed(ctx, plan, query ?? rowsOf(ctx, plan, ranked), ranked),
   ]);
   return { plan, rows, sum, count: isFigure ? undefined : count, divisor: count };
 }
 
 // The clients or items that nothing in the plan matches.
 export async function runWithout(ctx, plan) {
-  const key = columnOf(SUBJECTS[plan.subject].refs[plan.groupBy]);
-  const matched = rowsOf(ctx, plan)
-    .select(key.as('key'))
-    .where(sql`${key} is not null`);
-  const listing = planOf({ subject: subjectListing(plan), states: plan.listedStates ?? [] });
-  const query = rowsOf(ctx, listing).where('id', 'not in', matched);
+  const subject = subjectListing(plan);
+  // "Products that have not sold" are no services, and "retail clients with no invoices" are all tagged so.
+  const listing = planOf({
+    subject,
+    states: plan.states.filter((name) => name in SUBJECTS[subject].states),
+    refs: plan.refs.filter(({ kind }) => kind in SUBJECTS[subject].refs),
+  });
+  const query = rowsOf(ctx, listing).where('id', 'not in', keysOf(ctx, plan));
   return { ...(await runRecords(ctx, listing, query)), plan, listing };
 }

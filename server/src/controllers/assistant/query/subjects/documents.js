@@ -3,7 +3,19 @@ import { addDays, formatDate } from '#domain/dates.js';
 import { daysOverdue, isExpired } from '#domain/documents.js';
 import { IS_UNPAID, viewableTypes } from '../../../accounting/index.js';
 import { documentList } from './lists.js';
-import { clientRefs, day, days, daysFrom, details, instant, money, percent, state, statesOf } from './parts.js';
+import {
+  clientRefs,
+  day,
+  days,
+  daysFrom,
+  details,
+  instant,
+  mentions,
+  money,
+  percent,
+  state,
+  statesOf,
+} from './parts.js';
 
 const IS_ISSUED = sql`status not in ('draft', 'void')`;
 const UNISSUED = statesOf('status', ['draft', 'void'], { alone: true });
@@ -39,6 +51,9 @@ export const DOCUMENT_ROW = {
   }),
 };
 
+const hasLine = (ctx, condition) =>
+  sql`documents.id in ${ctx.db.selectFrom('documentLines').select('documentId').where(condition)}`;
+
 const documentsOf = (type, area, { states, measures, dates, listed = [], ...rest } = {}) => ({
   areas: [area],
   documentType: type,
@@ -50,8 +65,8 @@ const documentsOf = (type, area, { states, measures, dates, listed = [], ...rest
   states: { ...UNISSUED, ...states },
   refs: {
     ...clientRefs('partyId'),
-    item: (ctx, id) =>
-      sql`documents.id in ${ctx.db.selectFrom('documentLines').select('documentId').where('itemId', '=', id)}`,
+    item: (ctx, id) => hasLine(ctx, sql`"itemId" = ${id}`),
+    wording: (ctx, text) => hasLine(ctx, mentions('description', text)),
   },
   groups: { status: { column: 'status', label: (ctx, status) => ctx.t(`terms:status.${status}`) } },
   row: DOCUMENT_ROW,
@@ -138,8 +153,26 @@ const proposals = documentsOf('proposal', 'proposals', {
   listed: ['accepted', 'declined', 'sent'],
 });
 
+const invoices = invoicesOf('salesInvoice', 'invoices');
+
+// The reports' index of revenue holds the amounts of every issued invoice, and is a quarter as much to read as the
+// table. The first condition is spelled as in that index, and the range of clients makes SQLite choose it.
+const indexedInvoices = {
+  ...invoices,
+  from: (ctx) =>
+    ctx.db
+      .selectFrom('documents')
+      .where(sql`type in ('salesInvoice', 'salesReturn') and type || '' = 'salesInvoice' and "partyId" > ''`),
+  hasEveryRow: true,
+  tieBreak: 'issueDate',
+  fits: ({ states, notStates, refs, periods, measure, groupBy }) =>
+    [...states, ...notStates, ...refs, ...periods].length === 0 &&
+    ['total', 'net'].includes(measure) &&
+    !(groupBy in invoices.groups),
+};
+
 export const DOCUMENT_SUBJECTS = {
-  invoices: invoicesOf('salesInvoice', 'invoices'),
+  invoices: { ...invoices, stored: [indexedInvoices] },
   bills: invoicesOf('purchaseInvoice', 'purchases'),
   proposals,
   creditNotes: documentsOf('salesReturn', 'invoices', { means: { '!sent': 'draft' } }),

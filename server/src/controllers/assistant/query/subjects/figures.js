@@ -12,10 +12,12 @@ import {
 } from '../../../accounting/index.js';
 import { DOCUMENT_ROW } from './documents.js';
 import { plainList } from './lists.js';
-import { clientRefs, day, money, quantity } from './parts.js';
+import { clientRefs, day, mentions, money, quantity } from './parts.js';
 
 // The figures of the reports. Each reads the reports' stored totals where those can answer, and else their rows.
 const IS_EXPENSE = sql`type in ('purchaseInvoice', 'purchaseReturn') and ${IS_BOOKED}`;
+
+const IS_INVOICE = sql`type || '' in ('salesInvoice', 'purchaseInvoice')`;
 
 export const daily = (measure, value, date = 'issued') => ({
   from: (ctx) => dailyTotalsBetween(ctx),
@@ -39,6 +41,7 @@ const netOf = (where, sign = sql`1`) => ({
   },
   dates: { issued: day('issueDate') },
   refs: clientRefs('partyId'),
+  forward: IS_INVOICE,
   row: DOCUMENT_ROW,
 });
 
@@ -97,7 +100,10 @@ const linesOf = (where) => ({
   },
   dates: { issued: day('issueDate') },
   states: ITEM_KINDS,
-  refs: { ...clientRefs('partyId'), item: 'itemId' },
+  refs: { ...clientRefs('partyId'), item: 'itemId', wording: (_ctx, text) => mentions('description', text) },
+  // A line with no item is known by its wording.
+  groupKeys: { item: sql`coalesce("itemId", nullif(substr(description, 1, 80), ''))` },
+  forward: IS_INVOICE,
   row: DOCUMENT_ROW,
 });
 

@@ -7,7 +7,7 @@ import { INVENTORY_SUBJECTS } from './inventory.js';
 import { PAYMENT_SUBJECTS } from './payments.js';
 
 export const completed = (subject) => ({
-  ...{ measures: {}, dates: {}, states: {}, means: {}, refs: {}, groups: {}, stored: [] },
+  ...{ measures: {}, dates: {}, states: {}, means: {}, refs: {}, groups: {}, groupKeys: {}, stored: [] },
   ...subject,
 });
 

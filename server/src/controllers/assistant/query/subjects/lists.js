@@ -5,7 +5,8 @@ import { addDays } from '#domain/dates.js';
 const hasOnly = (plan, kinds) =>
   ['states', 'notStates', 'refs', 'periods', 'thresholds'].every((it) => kinds.includes(it) || plan[it].length === 0) &&
   plan.refs.every(({ kind, excluded }) => kind === 'client' && !excluded) &&
-  !plan.search;
+  !plan.search &&
+  !plan.also;
 
 // `byState` gives the filters for no state (`all`), and for each single state that the list knows.
 export const listWith = (path, byState) => (plan) => {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { holdsText } from '#server/db/search.js';
 
 // The words in which a subject is declared. docs/assistant.md describes a declaration.
 const expressionOf = (value) => (typeof value === 'string' ? sql.ref(value) : value);
@@ -36,14 +37,23 @@ export const daysFrom = (start, end) => (ctx) =>
 export const lookUp = (table, column, key) =>
   sql`(select ${sql.ref(column)} from ${sql.table(table)} as other where other.id = ${sql.ref(key)})`;
 
-// References to a client, by name or by tag.
-export const clientRefs = (column) => ({
-  client: column,
-  tag: (ctx, tag) => {
-    const pattern = `%\n${tag.replace(/[\\%_]/g, '\\$&')}\n%`;
-    const tagged = ctx.db.selectFrom('clients').where(sql`"tagKeys" like ${pattern} escape '\\'`);
-    return sql`${sql.ref(column)} in ${tagged.select('id')}`;
-  },
-});
+// That a word of the column starts with the text, so that "rent" is not found in "current".
+// The databases ignore the case of A to Z only.
+export const mentions = (column, text) =>
+  holdsText(
+    sql`lower(' ' || replace(${sql.ref(column)}, ${'\n'}, ' '))`,
+    ` ${text.replace(/[A-Z]/g, (it) => it.toLowerCase())}`,
+  );
+
+// References to a client: by name, by tag or by a place in the address.
+export function clientRefs(column) {
+  const among = (ctx, condition) =>
+    sql`${sql.ref(column)} in ${ctx.db.selectFrom('clients').select('id').where(condition)}`;
+  return {
+    client: column,
+    tag: (ctx, tag) => among(ctx, holdsText(sql`"tagKeys"`, `\n${tag}\n`)),
+    place: (ctx, text) => among(ctx, mentions('address', text)),
+  };
+}
 
 export const details = (...parts) => parts.filter(Boolean).join(' · ');

@@ -2,8 +2,10 @@ import { SIGNS } from '../numbered.js';
 import { actions } from './actions.js';
 import { filler } from './filler.js';
 import { grammar } from './grammar.js';
+import { measures } from './measures.js';
+import { states } from './states.js';
 import { things } from './things.js';
 import { time } from './time.js';
 
-export const tables = [SIGNS, filler, grammar, time, things, actions];
-export { openers } from './actions.js';
+export const tables = [SIGNS, filler, grammar, time, things, states, measures, actions];
+export { asides, openers } from './openers.js';

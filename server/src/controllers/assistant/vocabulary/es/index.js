@@ -3,4 +3,4 @@ import { grammar } from './grammar.js';
 import { things } from './things.js';
 
 export const tables = [SIGNS, grammar, things];
-export { openers } from './grammar.js';
+export { asides, openers } from './grammar.js';

@@ -1,12 +1,19 @@
 import { numbered } from '../numbered.js';
 
 const E = '{|e|s|es}';
+const OF = '[du|de l|de la|sur l]';
 const THE = '[le|la|les]';
 
 export const grammar = {
-  filler: `le, la, les, l, un, une, des, de, d, du, est, sont, ete, etait, ont, t, il, elle, y, y a t il, il y a t il, est ce {que|qu|qui}, ce, c, se, s, ne, n, nous, tout, toute, tous, toutes,
-    s il {vous|te} plait, svp, stp, merci, bonjour, salut, {montre|montrez|donne|donnez|dis|dites|affiche|affichez} [moi], afficher, voir, je {veux|voudrais} [savoir|voir], j aimerais [savoir|voir],
-    {peux tu|pouvez vous} [me] [dire|donner|montrer], encore, deja, toujours, exactement, sarl, sas, pendant, au cours, lui`,
+  filler: `le, la, les, l, un, une, des, de, d, du, est, sont, ete, etait, ont, t, il, elle, y, y a t il, il y a t il,
+    est ce {que|qu|qui}, ce, c, se, s, ne, n, nous, tout, toute, tous, toutes, s il {vous|te} plait, svp, stp, merci,
+    bonjour, salut, {montre|montrez|donne|donnez|dis|dites|affiche|affichez} [moi], afficher, voir,
+    je {veux|voudrais} [savoir|voir], j aimerais [savoir|voir], {peux tu|pouvez vous} [me] [dire|donner|montrer],
+    encore, deja, toujours, exactement, sarl, sas, pendant, au cours, lui,
+    {peux tu|pouvez vous|pourrais tu|pourriez vous|tu peux|vous pouvez} [me|m] {dire|donner|montrer|indiquer|lister|sortir|afficher},
+    j ai besoin {de|du|des} [savoir|voir|connaitre], je souhaite [savoir|voir|connaitre], connaitre, savoir,
+    {indique|indiquez|sors|trouve|cherche} [moi], moi, etaient, avait, eu, environ, a peu pres, aussi, vraiment,
+    bonsoir, coucou, existe`,
   we: 'je, j, avons, ai, on',
   us: '{nous|m} {a|ont}, me',
   our: 'notre, nos, mon, ma, mes',
@@ -23,9 +30,9 @@ export const grammar = {
   and: 'et',
   or: 'ou',
   hash: 'no, numero',
-  not: 'pas, non',
-  no: 'sans, jamais, aucun, aucune, rien',
-  except: 'sauf, hors, excepte',
+  not: 'pas, non, ni',
+  no: 'sans, jamais, aucun, aucune, rien, personne',
+  except: 'sauf, hors, excepte, a part, hormis, sans compter',
   money: 'argent',
   'soft.cash': 'liquidites',
   'cmp.>': `plus {de|d}, superieur${E} a, au dessus de, au dela de`,
@@ -35,7 +42,7 @@ export const grammar = {
   'orBeyond.<=': 'ou moins',
   ...numbered('count', 2, 'deux, trois, quatre, cinq, six, sept, huit, neuf, dix, onze, douze'),
   ...{ 'count.15': 'quinze', 'count.30': 'trente', 'count.60': 'soixante', 'scale.1000': 'mille' },
-  beyond: 'pourquoi, prevision(s), marge(s), loyer(s), salaire(s), pourcentage, remise(s)',
+  beyond: 'pourquoi, prevision(s), marge(s), remise(s), hiver, cet ete, autre(s), presque',
 
   'unit.day': 'jour(s)',
   'unit.week': 'semaine(s)',
@@ -45,9 +52,9 @@ export const grammar = {
   ...Object.fromEntries(
     Object.entries({ week: 'semaine', month: 'mois', quarter: 'trimestre', year: '{annee|an}' }).flatMap(
       ([unit, word]) => [
-        [`this unit.${unit}`, `{ce|cette} ${word} [ci], [du] ${word} en cours, du ${word}`],
-        [`last unit.${unit}`, `[du] ${word} {dernier|derniere|passe|passee|precedent|precedente}`],
-        [`next unit.${unit}`, `[du] ${word} {prochain|prochaine}`],
+        [`this unit.${unit}`, `{ce|cette} ${word} [ci], ${OF} ${word} en cours, {du|de l|de la|sur l} ${word}`],
+        [`last unit.${unit}`, `${OF} ${word} {dernier|derniere|passe|passee|precedent|precedente}`],
+        [`next unit.${unit}`, `${OF} ${word} {prochain|prochaine}`],
         [`this unit.${unit} soFar`, `depuis le debut {de l|de la|du} ${word}`],
       ],
     ),
@@ -63,11 +70,11 @@ export const grammar = {
   ago: 'il y a',
   soFar: 'jusqu a present, jusqu ici',
   ever: 'depuis {toujours|le debut}',
-  now: `maintenant, actuellement, actuel, actuelle, en ce moment, a ce jour`,
+  now: 'maintenant, actuellement, actuel, actuelle, en ce moment, a ce jour',
   since: 'depuis, a partir',
   before: 'avant',
   after: 'apres',
-  until: 'jusqu {a|au|en}, d ici [a]',
+  until: 'jusqu {a|au|en}, d ici [a], {avant|d ici|jusqu a} [a] la fin [du|de]',
   within: 'sous',
   between: 'entre',
   'yearBefore.period': 'meme periode [de] l {an dernier|annee derniere}',
@@ -105,24 +112,40 @@ export const grammar = {
   'rank.smallest of.price': `${THE} moins cher${E}`,
   'rank.oldest': `${THE} plus {ancien|ancienne|anciens|anciennes|vieille|vieux}`,
   'rank.newest': `${THE} plus recent${E}, pour la derniere fois`,
-  per: 'chaque, pour chaque',
+  per: `chaque, pour chaque, {ventile${E}|repartition|reparti${E}|detail} par`,
   'group.month': 'mensuel(s), mensuelle(s), mois par mois, evolution',
   'group.year': 'annuel, annuelle',
   'group.status': 'statut, etat',
   'group.method': '{moyen|mode} de paiement',
   'group.priority': 'priorite',
   'group.category': 'categorie',
-  versus: `par rapport {a|au}, compare${E} [a|au], comparer, contre`,
-  attention: '{demande|requiert|necessite} mon attention, {dois je|je dois|devons nous} faire',
-  brief:
-    'resume, {parle|parlez} moi, infos, {le|un} point sur, ou en {est|sommes} [on], comment vont les affaires, situation',
+  versus: `par rapport {a|au}, compare${E} [a|au], comparer, contre, {plus|moins|mieux} {que|qu},
+    {augmente|baisse|progresse}, croissance, comparaison`,
+  attention: `{demande|requiert|necessite} mon attention, {dois je|je dois|devons nous} faire, {ai je|j ai} a faire,
+    priorites [du jour], quoi de neuf, quelque chose d urgent`,
+  brief: `resume, {parle|parlez} moi, infos, {le|un} point sur, ou en {est|sommes} [on], comment vont les affaires,
+    situation, bilan, fiche, recapitulatif, recap, comment {va|se porte} l {activite|entreprise}, synthese, apercu`,
   help: 'aide, que {sais tu|peux tu|pouvez vous} faire',
+  'in soft': '{au|du|le|pour le|sur le} mois {de|d}',
+  share: 'pourcentage, %, proportion, part',
+  outlay: 'loyer(s), salaire(s)',
+  'place.2': 'deuxieme',
+  upcoming: `a venir, prevu${E}`,
+  'rank.worst verb.sell': `${THE} moins vendu${E}`,
 };
 
 export const openers = {
-  'do.create':
-    'cree, creer, creez, ajoute, ajouter, ajoutez, {fais|faire|faites|prepare|preparez} {un|une}, nouveau, nouvelle',
-  'do.change':
-    'supprime, supprimer, supprimez, annule, annuler, annulez, envoie, envoyer, envoyez, marque, marquer, modifie, modifier, change, enregistre, enregistrer',
+  'do.create': `cree, creer, creez, ajoute, ajouter, ajoutez, {fais|faire|faites|prepare|preparez} {un|une}, nouveau,
+    nouvelle`,
+  'do.change': `supprime, supprimer, supprimez, annule, annuler, annulez, envoie, envoyer, envoyez, marque, marquer,
+    modifie, modifier, change, enregistre, enregistrer, relancez, mets, mettre, mettez, convertis, convertir, exporte,
+    efface, archive, transforme`,
   'do.compose': '{redige|redigez|rediger|ecris|ecrivez} [un|une] {relance|rappel|e mail|mail|message|lettre}',
+  yesNo: 'est ce {que|qu}',
+};
+
+export const asides = {
+  afterPause: `je {suis|prepare|fais|vois|viens de}, j ai {un|une|rendez vous},
+    {mon|le|notre} {comptable|patron|associe|banquier}, desole, desolee, pardon, c est pour`,
+  anywhere: 'parce que, car, pour {mon|le} comptable',
 };

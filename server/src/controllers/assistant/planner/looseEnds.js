@@ -1,0 +1,89 @@
+import { is, nameOf, rewriteAll } from './clues.js';
+import { withoutPlural } from './tokens.js';
+
+const SEARCHABLE = 'noun.inquiries noun.interactions noun.tickets';
+const DOCUMENTS = 'noun.invoices noun.proposals';
+
+// Invoices go out to clients, goods are sold, and money goes to suppliers.
+function goingOut(has) {
+  if (has(DOCUMENTS)) return ['verb.issue'];
+  return has('name noun.items') && has('ask.count') ? ['verb.sell'] : ['verb.pay', 'side.purchases'];
+}
+
+// One negation may cover two states: "except drafts and void ones", "not accepted or declined".
+const withSharedNegation = (clues) =>
+  clues.map((clue, at) => {
+    const negation = clues.slice(0, at - 1).findLast((it) => !is(it, 'is'));
+    const joinsStates = is(clue, 'and or') && is(clues[at - 1], 'is verb.pay') && is(clues[at + 1], 'is verb.pay');
+    const isShared = joinsStates && (is(negation, 'except') || (is(negation, 'not') && is(clue, 'or')));
+    return isShared ? { ...clue, tag: 'not' } : clue;
+  });
+
+function meaningRules(clues, has, { question, tokens }) {
+  const isOfClients =
+    has('is verb.owe verb.contact verb.buy verb.spend verb.invoice rank.best noun.revenue noun.invoices') ||
+    clues.some((clue) => clue.matches?.every(({ kind }) => kind === 'client'));
+  const chased = (has('noun.proposals') && 'pending') || (has('noun.inquiries') && 'new') || 'overdue';
+  const takesAPerson = 'verb.contact verb.invoice verb.owe verb.quote verb.sell with to from for';
+  return [
+    [['chase'], () => ({ tag: `is.${chased}` })],
+    [['noun.accounts', 'soft.orClient'], (account) => isOfClients && { ...account, tag: 'noun.clients' }],
+    [['degree'], (more) => ({ tag: has('or versus') ? 'versus' : `rank.${nameOf(more)}` })],
+    [['them'], (_, { before }) => ({ tag: is(before, takesAPerson) ? 'they' : 'those' })],
+    [
+      ['when', 'soft.day?'],
+      (_, day) => has('rank.most rank.best rank.least') && { tag: day ? 'group.day' : 'group.month' },
+    ],
+    // A chart is by month, unless the question says by what.
+    [['chart'], () => ({ tag: has('group per by') ? 'soft' : 'group.month' })],
+    // "For each of the last three months"
+    [['per'], (_, { after }) => after?.rolling && { tag: `group.${after.rolling.unit}` }],
+    [['per'], (_, { after }) => !after && has('and') && { tag: 'soft' }],
+    // "More than last month" sets no limit, but compares.
+    [
+      ['cmp.> cmp.<', 'in?'],
+      (more, _, { after }) => more.last > more.first && is(after, 'period name') && !has('old') && { tag: 'versus' },
+    ],
+    [['is.outOfStock is.lowStock'], () => has('noun.proposals') && { tag: 'is.expiring' }],
+    [['between'], () => has('soft.difference') && { tag: 'soft' }],
+    [['until'], (_, { after }) => is(after, 'is') && { tag: 'soft' }],
+    [['money', 'in'], () => !has('noun verb name is soft.cash') && { tag: 'verb.collect' }],
+    // "Old invoices" does not say how old.
+    [['old'], (_, { after }) => is(after, 'noun is') && !has('days rank') && { tag: 'beyond' }],
+    [['share'], () => has('versus') && { tag: 'soft' }],
+    [['last past'], () => ({ tag: 'rank.newest' })],
+    [['next'], () => ({ tag: 'rank.next' })],
+    [['since'], (_, { after }) => (!after || is(after, 'days')) && { tag: 'soft' }],
+    [['this'], () => ({ tag: 'soft' })],
+    [['or', 'not'], (_, __, { after }) => !after && { tag: 'soft' }],
+    [['yesNo'], (_, { before }) => before && { tag: 'soft' }],
+    // "No, last year" corrects the question before.
+    [['no not'], ({ last }, { before }) => !before && question[tokens[last].end] === ',' && { tag: 'follow' }],
+    [['only', 'number'], (_, { value }, { before }) => before && { tag: 'threshold', limits: [['=', value]] }],
+  ];
+}
+
+function searchRules(has, { question, tokens }) {
+  const text = (...words) => {
+    const span = words.filter((clue) => clue?.tag);
+    const typed = question.slice(tokens[span[0].first].start, tokens[span.at(-1).last].end);
+    const isText = span.every((clue) => !clue.matches?.some(({ kind }) => kind !== 'item'));
+    return isText && { tag: 'text', value: withoutPlural(typed) };
+  };
+  // An inquiry may be from somebody who is not yet a client.
+  const isSender = ({ first }) => has('noun.inquiries') && /^\p{Lu}/u.test(tokens[first].typed);
+  return [
+    [['from', 'unknown', 'unknown?', 'unknown?'], (_, ...words) => isSender(words[0]) && text(...words)],
+    [['about', 'unknown outlay name', 'unknown?', 'unknown?'], (_, ...words) => has(SEARCHABLE) && text(...words)],
+  ];
+}
+
+// Words whose meaning depends on the rest: "last" ranks records where it names no period, an "account" may be a
+// client's, and what follows "about" is text to search for.
+export function withLooseEnds(clues, setting) {
+  const has = (tags) => clues.some((clue) => is(clue, tags));
+  const plain = clues.flatMap((clue) =>
+    is(clue, 'wentOut') ? goingOut(has).map((tag) => ({ ...clue, tag })) : [clue],
+  );
+  return withSharedNegation(rewriteAll(plain, [...meaningRules(clues, has, setting), ...searchRules(has, setting)]));
+}
