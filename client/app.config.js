@@ -1,9 +1,16 @@
-const { readFileSync } = require('node:fs');
+const { readdirSync, readFileSync } = require('node:fs');
 const { version } = require('./package.json');
 
 // Expo loads this file as CommonJS, which cannot import the shared modules.
 const [, name] = /APP_NAME = '(.+)'/.exec(readFileSync(require.resolve('../domain/brand.js'), 'utf8'));
 const identifier = process.env.APP_IDENTIFIER ?? 'org.example.businesssuite';
+const languages = readdirSync(`${__dirname}/locales`).filter((entry) => /^[a-z]+$/.test(entry));
+
+// What iOS says when it asks for a permission.
+function reasonsIn(language) {
+  const { faceId, photos } = require(`./locales/${language}/startup.json`).permissions;
+  return { NSFaceIDUsageDescription: faceId, NSPhotoLibraryUsageDescription: photos };
+}
 
 if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_API_URL) {
   throw new Error('Set EXPO_PUBLIC_API_URL to the address of your server.');
@@ -16,22 +23,28 @@ module.exports = {
   version,
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: identifier, supportsTablet: true },
+  locales: Object.fromEntries(languages.map((language) => [language, { ios: reasonsIn(language) }])),
+  ios: { bundleIdentifier: identifier, supportsTablet: true, infoPlist: reasonsIn('en') },
   android: {
     package: identifier,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#fb923c' },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#fb923c',
+    },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
-    'expo-localization',
-    'expo-notifications',
+    ['expo-localization', { supportedLocales: languages, supportsRTL: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#fb923c' }],
     'expo-secure-store',
     '@react-native-community/datetimepicker',
     ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
-    ['expo-local-authentication', { faceIDPermission: `Face ID unlocks ${name}.` }],
+    'expo-local-authentication',
     [
       'expo-splash-screen',
       {

@@ -22,7 +22,7 @@ const imports = (files, ...patterns) => ({
 
 const HERMES = 'Hermes, the engine on phones, lacks this.';
 const MISSING_INTL = ['RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter', 'Locale', 'supportedValuesOf'];
-const MISSING_METHODS = ['formatToParts', 'formatRange', 'toSorted'];
+const MISSING_METHODS = ['formatToParts', 'formatRange', 'toSorted', 'groupBy', 'fromAsync', 'toArray'];
 
 const under = (...folders) => folders.map((folder) => `${folder}/**/*.{js,jsx}`);
 

@@ -4,6 +4,7 @@ import { forgetSharedFiles } from '@/platform/files';
 import { storage } from '@/platform/storage';
 import { openAccountStorage, wipeAccountStorage } from '@/store/accountStorage';
 import { useSession } from '@/store/session';
+import { toast } from '@/store/toasts';
 import { reactions, request } from './http';
 import { signOutLater, signOutOnServer } from './lateSignOut';
 import { queryClient } from './queryClient';
@@ -36,7 +37,11 @@ export async function endSession() {
   forgetSharedFiles();
   await Promise.all(forgotten);
 }
-reactions.sessionEnded = endSession;
+
+reactions.sessionEnded = () => {
+  if (useSession.getState().me) toast(i18n.t('errors.signedOut'), 'waiting');
+  return endSession();
+};
 
 // Takes the answer of a sign-in or a sign-up.
 export async function startSession(answer) {

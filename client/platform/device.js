@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { getCalendars, getLocales } from 'expo-localization';
+import { isTimeZone } from '#domain/dates.js';
 import { LANGUAGES } from '#domain/languages.js';
 
 export const installedVersion = () => Constants.expoConfig.version;
@@ -11,4 +12,8 @@ export const deviceRegion = () => getLocales()[0]?.regionCode;
 
 export const deviceCurrency = () => getLocales()[0]?.currencyCode;
 
-export const deviceTimeZone = () => getCalendars()[0]?.timeZone ?? 'UTC';
+// A device may name a zone that its own Intl refuses, such as GMT+05:30 or Etc/Unknown.
+export function deviceTimeZone() {
+  const [{ timeZone }] = getCalendars();
+  return timeZone && isTimeZone(timeZone) ? timeZone : 'UTC';
+}

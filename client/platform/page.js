@@ -14,5 +14,8 @@ export function namePage() {}
 // A phone gives an app no say in being closed.
 export const askBeforeClosing = () => () => {};
 
+// Only a browser gets a newer version by reloading.
+export const reloadPage = null;
+
 // Null follows the system again. Native controls, such as the date picker, change too.
 export const forceScheme = (scheme) => Appearance.setColorScheme(scheme ?? 'unspecified');

@@ -33,5 +33,7 @@ export function askBeforeClosing() {
   return () => window.removeEventListener('beforeunload', ask);
 }
 
+export const reloadPage = () => window.location.reload();
+
 // A browser has no such setting: describePage gets the chosen scheme instead.
 export function forceScheme() {}

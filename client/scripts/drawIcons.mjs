@@ -5,11 +5,19 @@ import { launchBrowser } from '../../e2e/support/browser.js';
 
 const inClient = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
 const mark = readFileSync(inClient('public/mark.svg'), 'utf8');
+const figure = mark.replace(/<rect.*/, '');
+// Android tints its themed and notification icons, and keeps only their outline. So the tick is cut out.
+const silhouette = figure
+  .replace(/stroke="#\w+"/g, 'stroke="#000"')
+  .replace(/<path.*\/>/s, '<mask id="cut">$&</mask><rect width="96" height="96" fill="#fff" mask="url(#cut)"/>');
+const framed = (svg, viewBox) => svg.replace('0 0 96 96', viewBox);
 
 // The stores round the corners themselves, and Android crops its icon's outer third.
 const ICONS = [
   ['icon', 1024, mark.replace('rx="22"', '')],
-  ['adaptive-icon', 1024, mark.replace(/<rect.*/, '').replace('0 0 96 96', '-16 -16 128 128')],
+  ['adaptive-icon', 1024, framed(figure, '-16 -16 128 128')],
+  ['monochrome-icon', 1024, framed(silhouette, '-16 -16 128 128')],
+  ['notification-icon', 96, framed(silhouette, '16 16 64 64')],
   ['splash', 384, mark],
   ['favicon', 64, mark],
 ];

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate, formatInstant, todayIn } from '#domain/dates.js';
+import { formatDate, formatInstant, isTimeZone, todayIn } from '#domain/dates.js';
 import { formatDecimal, formatMoney } from '#domain/money.js';
 import { deviceRegion, deviceTimeZone } from '@/platform/device';
 import { useMe } from './session';
@@ -12,8 +12,10 @@ const orBlank = (format) => (value) => (value === null || value === undefined ? 
 // Amounts in the workspace's currency and instants in its zone, spelt in the user's language and the device's region.
 export function useFormat() {
   const { language } = useTranslation().i18n;
-  const { currency = 'USD', timeZone = zoneOfDevice } = useMe()?.workspace ?? {};
+  const { currency = 'USD', timeZone: zone = zoneOfDevice } = useMe()?.workspace ?? {};
   return useMemo(() => {
+    // An older Android throws on a newer name, such as Europe/Kyiv.
+    const timeZone = isTimeZone(zone) ? zone : zoneOfDevice;
     const locale = region ? `${language}-${region}` : language;
     const clock = (instant) =>
       new Date(instant).toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit', timeZone });
@@ -29,5 +31,5 @@ export function useFormat() {
       dayOf: (instant) => todayIn(timeZone, instant),
       today: () => todayIn(timeZone, Date.now()),
     };
-  }, [language, currency, timeZone]);
+  }, [language, currency, zone]);
 }

@@ -1,7 +1,19 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { router } from 'expo-router';
-import { BackHandler } from 'react-native';
-import { act, keepSignedIn, launchApp, NO_ANSWER, pass, press, refusal, screen, startStandIn, type } from './app';
+import { BackHandler, Modal, Platform, TextInput } from 'react-native';
+import {
+  act,
+  fireEvent,
+  keepSignedIn,
+  launchApp,
+  NO_ANSWER,
+  pass,
+  press,
+  refusal,
+  screen,
+  startStandIn,
+  type,
+} from './app';
 import { screens } from './sampleScreens';
 
 async function openForm(routes, url = '/sample-new') {
@@ -80,6 +92,34 @@ describe('a form', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Night shift');
     await leaveAnd('Discard');
     expect(screen.queryByLabelText('Name')).toBeNull();
+  });
+
+  it('asks before it drops a sheet’s typing, on iOS without a second modal', async () => {
+    await openForm({}, '/settings/profile');
+    await press('Change name');
+    await pass(200);
+    type('Name', 'Someone else');
+    await press('Close');
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
+    await press('Discard');
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+  });
+
+  it('moves on at Return, and submits only from a password', async () => {
+    const server = await openForm({ 'POST /samples': { id: '1' }, 'POST /auth/reset-password': {} });
+    const focus = jest.spyOn(TextInput.prototype, 'focus');
+    const pressReturn = (label) => act(async () => fireEvent(screen.getByLabelText(label), 'submitEditing'));
+    type('Name', 'Harbour');
+    await pressReturn('Name');
+    expect(focus.mock.contexts.at(-1).props['aria-label']).toBe('Company');
+    await pressReturn('Price');
+    expect(server.sent('POST /samples')).toEqual([]);
+
+    await launchApp({ url: '/reset-password?code=1' });
+    type('New password', 'another long password');
+    fireEvent(screen.getByLabelText('New password'), 'submitEditing');
+    await pass(200);
+    expect(server.sent('POST /auth/reset-password')).toHaveLength(1);
   });
 
   it('takes in someone else’s change without losing its own', async () => {

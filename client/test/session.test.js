@@ -26,6 +26,7 @@ describe('an expired token', () => {
   it('leads to sign-in when the renewal is refused', async () => {
     await launchWithExpiredToken(() => Promise.reject(refusal(401, 'unauthorized')));
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    expect(screen.getByText(/Your session has ended/)).toBeOnTheScreen();
     expect(phone.keychain.size).toBe(0);
   });
 

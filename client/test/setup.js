@@ -46,4 +46,20 @@ jest.mock('@/features/home/entryFiles', () => ({
   entryFiles: require('./mocks/context').filesIn('features', /^\.\/[^/]+\/entries\.jsx?$/),
 }));
 
+// Hermes lacks these. Lint keeps them out of the app, and this out of the shared rules and the libraries.
+const MISSING = [
+  [Array, 'fromAsync'],
+  [Array.prototype, 'toSorted'],
+  [Object, 'groupBy'],
+  [Map, 'groupBy'],
+  [Intl, 'DisplayNames ListFormat Locale RelativeTimeFormat Segmenter supportedValuesOf'],
+  [Intl.NumberFormat.prototype, 'formatToParts formatRange'],
+  [Intl.DateTimeFormat.prototype, 'formatRange'],
+  [
+    Object.getPrototypeOf(Object.getPrototypeOf([].keys())),
+    'drop every filter find flatMap forEach map reduce some take toArray',
+  ],
+];
+for (const [owner, names] of MISSING) for (const name of names.split(' ')) delete owner[name];
+
 beforeEach(resetPhone);

@@ -1,4 +1,5 @@
 import { describe, expect, it, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import {
@@ -7,6 +8,8 @@ import {
   keepSignedIn,
   launchApp,
   NO_ANSWER,
+  OWNER,
+  page,
   pass,
   phone,
   press,
@@ -100,7 +103,18 @@ describe('startup', () => {
     expect(await screen.findByText('Under maintenance')).toBeOnTheScreen();
   });
 
-  it('asks for biometrics at each start once the lock is on', async () => {
+  it('shows times in the phone’s zone when it does not know the workspace’s', async () => {
+    const entry = { id: '1', summary: 'Client · Created', userName: 'Sample Owner', at: '2027-01-31T09:00:00Z' };
+    startStandIn({
+      'GET /me': { ...OWNER, workspace: { ...OWNER.workspace, timeZone: 'Europe/Newly_Named' } },
+      'GET /audit-entries': page([entry]),
+    });
+    keepSignedIn();
+    await launchApp({ url: '/settings/audit' });
+    expect(screen.getByText(/Jan 31, 2027, 9:00/)).toBeOnTheScreen();
+  });
+
+  it('asks for biometrics at each start once the lock is on, also after a reinstall', async () => {
     startStandIn();
     keepSignedIn();
     Object.assign(phone, { hasBiometrics: true, isOwnersFace: true });
@@ -112,6 +126,10 @@ describe('startup', () => {
     await launchApp();
     expect(screen.getByText('Welcome back')).toBeOnTheScreen();
     expect(screen.queryByText('Sample Workshop')).toBeNull();
+
+    await AsyncStorage.clear();
+    await launchApp();
+    expect(screen.getByText('Welcome back')).toBeOnTheScreen();
 
     phone.isOwnersFace = true;
     await press('Unlock');

@@ -8,10 +8,6 @@ import { readDraft, useDraft } from './useDraft';
 const FormContext = createContext(null);
 export const useForm = () => use(FormContext);
 
-// Stable, so that inputs which read it are not drawn again on each keystroke.
-const SubmitContext = createContext(undefined);
-export const useSubmitOnEnter = () => use(SubmitContext);
-
 const NO_VALUES = {};
 
 const isSame = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
@@ -84,7 +80,7 @@ function useFormState({
     const homeless = Object.keys(messages).find((path) => !fields.has(path));
     setErrors(messages);
     setNotice(homeless === undefined ? { kind: 'fields' } : { kind: 'error', message: messages[homeless] });
-    [...fields].find(([path]) => path in messages)?.[1].focus();
+    [...fields].find(([path]) => path in messages)?.[1].input.current?.focus();
   }
 
   function check() {
@@ -132,12 +128,5 @@ function useFormState({
 // Draws nothing itself: it gives its fields, its SubmitButton and useForm() their state.
 export function Form({ children, ...options }) {
   const form = useFormState(options);
-  const latest = useRef(form);
-  useEffect(() => void (latest.current = form));
-  const submitOnEnter = useCallback(() => latest.current.submit(), []);
-  return (
-    <FormContext value={form}>
-      <SubmitContext value={submitOnEnter}>{typeof children === 'function' ? children(form) : children}</SubmitContext>
-    </FormContext>
-  );
+  return <FormContext value={form}>{typeof children === 'function' ? children(form) : children}</FormContext>;
 }

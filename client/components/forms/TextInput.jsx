@@ -6,7 +6,6 @@ import { Content } from '../Card';
 import { useColors } from '../colors';
 import { Icon } from '../Icon';
 import { boxClass, FieldFrame } from './FieldFrame';
-import { useSubmitOnEnter } from './Form';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 const KINDS = {
@@ -32,7 +31,6 @@ export function TextInput({ kind, ...given }) {
     ...props
   } = { ...KINDS[kind], ...given };
   const colors = useColors();
-  const submit = useSubmitOnEnter();
   const [isFocused, setFocused] = useState(false);
   const track = (focused, handler) => (event) => {
     setFocused(focused);
@@ -49,7 +47,8 @@ export function TextInput({ kind, ...given }) {
           onChangeText={onChange}
           readOnly={disabled}
           placeholderTextColor={colors.muted}
-          onSubmitEditing={props.multiline ? undefined : submit}
+          // The field grows instead. Only then does iOS scroll the page to keep the cursor above the keyboard.
+          scrollEnabled={!props.multiline}
           style={props.multiline ? { minHeight: 24 + rows * 22, textAlignVertical: 'top' } : undefined}
           {...props}
           onFocus={track(true, props.onFocus)}

@@ -7,12 +7,13 @@ import { useForm } from './Form';
 import { DecimalInput, MoneyInput } from './NumberInput';
 import { PickerInput, SelectInput } from './pickers';
 import { PasswordInput, TextInput } from './TextInput';
+import { useEnterKey } from './useEnterKey';
 
 // Binds an input of your own to the form. While it is mounted, the error of `name` is left for it to show.
 export function useField(name) {
   const { values, errors, setValue, fields } = useForm();
   const ref = useRef(null);
-  const entry = useRef({ problem: undefined, focus: () => ref.current?.focus?.() });
+  const entry = useRef({ problem: undefined, input: ref });
   useEffect(() => {
     const mine = entry.current;
     fields.set(name, mine);
@@ -28,19 +29,28 @@ export function useField(name) {
 }
 
 // The input is memoised, so a keystroke in a long form draws one field again.
-function fieldOf(Input, { focuses, parses } = {}) {
+function fieldOf(Input) {
   const Memoised = memo(Input);
   return function Field({ name, ...props }) {
-    const { ref, onProblem, ...field } = useField(name);
-    return <Memoised {...field} {...(focuses && { ref })} {...(parses && { onProblem })} {...props} />;
+    const { value, error, onChange } = useField(name);
+    return <Memoised {...{ value, error, onChange }} {...props} />;
   };
 }
 
-export const TextField = fieldOf(TextInput, { focuses: true });
-export const PasswordField = fieldOf(PasswordInput, { focuses: true });
-export const TagsField = fieldOf(TagsInput, { focuses: true });
-export const MoneyField = fieldOf(MoneyInput, { focuses: true, parses: true });
-export const DecimalField = fieldOf(DecimalInput, { focuses: true, parses: true });
+function typedFieldOf(Input, { parses, completes } = {}) {
+  const Memoised = memo(Input);
+  return function TypedField({ name, ...props }) {
+    const { onProblem, ...field } = useField(name);
+    const enterKey = useEnterKey(name, completes);
+    return <Memoised {...field} {...(!props.multiline && enterKey)} {...(parses && { onProblem })} {...props} />;
+  };
+}
+
+export const TextField = typedFieldOf(TextInput);
+export const PasswordField = typedFieldOf(PasswordInput, { completes: true });
+export const TagsField = typedFieldOf(TagsInput);
+export const MoneyField = typedFieldOf(MoneyInput, { parses: true });
+export const DecimalField = typedFieldOf(DecimalInput, { parses: true });
 export const DateField = fieldOf(DateInput);
 export const DateTimeField = fieldOf(DateTimeInput);
 export const SwitchField = fieldOf(SwitchInput);

@@ -1,20 +1,30 @@
 import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
 import { Button } from '../Button';
 import { Content } from '../Card';
 import { answerQuestion, ROOT_LAYER, useLayers } from './layers';
 import { SheetFrame } from './SheetFrame';
+import { SheetPanel } from './SheetPanel';
 import { Toasts } from './Toasts';
 
 const decline = () => answerQuestion(false);
 
-function Question({ title, message, confirmLabel, cancelLabel, danger, onConfirm }) {
+// iOS freezes when a modal closes together with one above it, so there a question shares the modal of its sheet.
+const WithinSheet = ({ above, ...panel }) => (
+  <View aria-modal className="absolute inset-0">
+    <SheetPanel {...panel} />
+    {above}
+  </View>
+);
+
+function Question({ Frame, title, message, confirmLabel, cancelLabel, danger, onConfirm }) {
   const { t } = useTranslation();
   async function accept() {
     await onConfirm?.();
     answerQuestion(true);
   }
   return (
-    <SheetFrame title={title} onClose={decline} above={<Toasts />}>
+    <Frame title={title} onClose={decline} above={<Toasts />}>
       <Content className="pb-2">{message}</Content>
       <Button
         title={confirmLabel ?? t('confirm')}
@@ -23,7 +33,7 @@ function Question({ title, message, confirmLabel, cancelLabel, danger, onConfirm
         onPress={accept}
       />
       <Button title={cancelLabel ?? t('cancel')} variant="secondary" onPress={decline} />
-    </SheetFrame>
+    </Frame>
   );
 }
 
@@ -31,5 +41,6 @@ function Question({ title, message, confirmLabel, cancelLabel, danger, onConfirm
 export function Overlays({ layer = ROOT_LAYER }) {
   const { layers, question } = useLayers();
   if (layers.at(-1) !== layer) return null;
-  return question ? <Question {...question} /> : <Toasts />;
+  const Frame = Platform.OS === 'ios' && layer !== ROOT_LAYER ? WithinSheet : SheetFrame;
+  return question ? <Question {...question} Frame={Frame} /> : <Toasts />;
 }

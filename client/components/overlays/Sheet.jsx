@@ -3,8 +3,9 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { MenuRow } from '../Menu';
 import { useLayer, useLayers } from './layers';
+import { modalClosed } from './modalPause';
 import { Overlays } from './Overlays';
-import { MODAL_PAUSE, SheetFrame } from './SheetFrame';
+import { SheetFrame } from './SheetFrame';
 
 function OpenSheet(props) {
   const layer = useLayer();
@@ -30,8 +31,7 @@ export function useSheet() {
 export function ActionSheet({ actions, children, ...sheet }) {
   async function choose(onPress) {
     sheet.onClose();
-    // The action may open a picker or the share sheet, which are modals too.
-    if (MODAL_PAUSE) await new Promise((resolve) => setTimeout(resolve, MODAL_PAUSE));
+    await modalClosed();
     await onPress?.();
   }
   return (

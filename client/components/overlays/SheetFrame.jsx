@@ -1,42 +1,12 @@
-import { useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, PanResponder, Platform, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Enter } from '@/platform/motion';
-import { IconButton } from '../Button';
-import { useIsWide } from '../layout';
-import { Text } from '../Text';
-
-const CLOSING_DRAG = 80;
-// iOS ignores a modal that opens while another is still closing.
-export const MODAL_PAUSE = Platform.OS === 'ios' ? 100 : 0;
-
-function useDragDown(onClose) {
-  const [offset] = useState(() => new Animated.Value(0));
-  const { panHandlers } = useMemo(
-    () =>
-      PanResponder.create({
-        onStartShouldSetPanResponder: () => true,
-        onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(dy, 0)),
-        onPanResponderRelease: (_, { dy }) => {
-          Animated.spring(offset, { toValue: 0, useNativeDriver: false }).start();
-          if (dy > CLOSING_DRAG) onClose();
-        },
-      }),
-    [offset, onClose],
-  );
-  return [panHandlers, { transform: [{ translateY: offset }] }];
-}
+import { useEffect, useState } from 'react';
+import { Modal } from 'react-native';
+import { MODAL_PAUSE } from './modalPause';
+import { SheetPanel } from './SheetPanel';
 
 // An iPhone would otherwise turn upright for every sheet.
 const ORIENTATIONS = ['portrait', 'landscape'];
-const PANEL = { flexShrink: 1, width: '100%', maxWidth: 560, alignSelf: 'center' };
 
-export function SheetFrame({ title, onClose, footer, scroll = true, tall, isCovered, above, children }) {
-  const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
-  const isCentred = useIsWide();
-  const [dragHandlers, dragStyle] = useDragDown(onClose);
+export function SheetFrame({ isCovered, above, ...panel }) {
   const [visible, setVisible] = useState(!MODAL_PAUSE);
   useEffect(() => {
     const timer = setTimeout(() => setVisible(true), MODAL_PAUSE);
@@ -50,49 +20,11 @@ export function SheetFrame({ title, onClose, footer, scroll = true, tall, isCove
       navigationBarTranslucent
       supportedOrientations={ORIENTATIONS}
       visible={visible}
-      onRequestClose={onClose}
-      aria-label={title}
+      onRequestClose={panel.onClose}
+      aria-label={panel.title}
       aria-hidden={isCovered}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{ flex: 1, justifyContent: isCentred ? 'center' : 'flex-end', paddingTop: top + 24 }}
-      >
-        <View
-          aria-hidden
-          className="absolute inset-0 bg-scrim/60"
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <Animated.View style={[PANEL, tall && { height: 640 }, dragStyle]}>
-          <Enter
-            far={!isCentred}
-            className={`shrink grow overflow-hidden border-line bg-page ${isCentred ? 'mb-6 rounded-3xl border px-1' : 'rounded-t-3xl border-t'}`}
-            style={{ paddingBottom: isCentred ? 4 : bottom }}
-          >
-            <View className="flex-row items-end pb-1 pr-2">
-              <View {...dragHandlers} className="min-h-[60px] flex-1 justify-center pl-4 pt-4 web:select-none">
-                <Text variant="heading">{title}</Text>
-              </View>
-              <IconButton icon="close" tone="muted" label={t('close')} onPress={onClose} />
-              {isCentred ? null : (
-                <View
-                  className="absolute left-1/2 top-2 -ml-5 h-1 w-10 rounded-full bg-line"
-                  style={{ pointerEvents: 'none' }}
-                />
-              )}
-            </View>
-            {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled">
-                <View className="gap-3 px-4 pb-4 pt-1">{children}</View>
-              </ScrollView>
-            ) : (
-              <View className="flex-1">{children}</View>
-            )}
-            {footer ? <View className="gap-2 px-4 pb-4 pt-2">{footer}</View> : null}
-          </Enter>
-        </Animated.View>
-      </KeyboardAvoidingView>
+      <SheetPanel {...panel} />
       {above}
     </Modal>
   );

@@ -1,5 +1,6 @@
 import { useEffect, useId } from 'react';
 import { create } from 'zustand';
+import { modalClosed } from './modalPause';
 
 export const ROOT_LAYER = 'root';
 
@@ -16,11 +17,13 @@ export function useLayer() {
 }
 
 // Answers true or false. With `onConfirm`, the sheet stays open and busy until that has succeeded.
-export function confirm(options) {
+export async function confirm(options) {
   useLayers.getState().question?.resolve(false);
-  return new Promise((resolve) => {
+  const isConfirmed = await new Promise((resolve) => {
     useLayers.setState({ question: { ...options, resolve } });
   });
+  await modalClosed();
+  return isConfirmed;
 }
 
 export function answerQuestion(isConfirmed) {

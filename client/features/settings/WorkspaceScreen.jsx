@@ -54,6 +54,7 @@ export function WorkspaceScreen() {
   const { t } = useTranslation('settings');
   const [{ workspace }, { locale }, saveWorkspace, upload] = [useMe(), useFormat(), useSaveWorkspace(), useUpload()];
   const currencies = useMemo(() => currencyOptions(locale), [locale]);
+  const [zone] = useTimeZones({ q: workspace.timeZone }).items ?? [];
   const field = (name) => ({ name, label: t(`workspace.${name}`) });
   async function submit(value) {
     await saveWorkspace.run(value);
@@ -88,7 +89,7 @@ export function WorkspaceScreen() {
         {...field('timeZone')}
         icon="time-outline"
         useOptions={useTimeZones}
-        valueLabel={workspace.timeZone}
+        valueLabel={zone?.name ?? workspace.timeZone}
       />
       <Section title={t('workspace.letterhead')}>
         <LogoField upload={upload} />

@@ -1,9 +1,10 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
-import { useEffect } from 'react';
 import { Button, Card, CenteredScreen, KeyValue, Notice } from '@/components';
 import { installedVersion } from '@/platform/device';
 import { openLink } from '@/platform/links';
+import { reloadPage } from '@/platform/page';
 import { useStartup } from '@/store/startup';
 
 function useIgnoredBackButton() {
@@ -30,6 +31,9 @@ export function UpdateScreen() {
         disabled={!storeUrl}
         onPress={() => openLink(storeUrl)}
       />
+      {reloadPage ? (
+        <Button title={t('update.reload')} icon="refresh" variant="secondary" onPress={reloadPage} />
+      ) : null}
       {storeUrl ? null : <Notice message={t('update.noStore')} />}
     </CenteredScreen>
   );

@@ -1,11 +1,9 @@
 import { i18n } from '@/config/i18n';
 import { confirmIdentity } from '@/platform/biometrics';
-import { accountStorage } from '@/store';
 import { useStartup } from '@/store/startup';
+import { tokens } from './queries';
 
-const WANTS_LOCK = 'wantsLock';
-
-export const wantsLock = () => Boolean(accountStorage.get(WANTS_LOCK));
+export const wantsLock = () => Boolean(tokens.get()?.wantsLock);
 
 export const lockIfWanted = () => useStartup.setState({ locked: wantsLock() });
 
@@ -14,5 +12,5 @@ export async function unlock() {
 }
 
 export async function setWantsLock(isWanted) {
-  if (await confirmIdentity(i18n.t('startup:unlock.setting'))) accountStorage.set(WANTS_LOCK, isWanted);
+  if (await confirmIdentity(i18n.t('startup:unlock.setting'))) await tokens.setWantsLock(isWanted);
 }

@@ -1,17 +1,16 @@
 import { reactions, request } from '@/api/http';
-import { restoreSession, resumeSession } from '@/api/session';
-import { loadFonts } from '@/platform/fonts';
+import { resumeSession } from '@/api/session';
 import { storage } from '@/platform/storage';
 import { useStartup } from '@/store/startup';
-import { lockIfWanted } from './lock';
 
 export { queryClient, signOut } from '@/api';
 export { watchConnection } from '@/api/connection';
-export { useCurrentMe } from '@/api/session';
+export { restoreSession, useCurrentMe } from '@/api/session';
 export { useLiveUpdates } from '@/api/socket';
+export { tokens } from '@/api/tokens';
 
 const SETTINGS = 'settings';
-const CHECKS_TIMEOUT = 4000;
+export const CHECKS_TIMEOUT = 4000;
 
 export async function fetchSettings() {
   const settings = await request({ url: '/settings', anonymous: true, timeout: CHECKS_TIMEOUT });
@@ -26,13 +25,7 @@ export const recheckSettings = () => fetchSettings().catch(() => {});
 reactions.maintenance = recheckSettings;
 
 // The saved settings apply first, so they are what remains when the server is slow or away.
-async function loadSettings() {
+export async function loadSettings() {
   useStartup.setState({ settings: await storage.read(SETTINGS) });
   await fetchSettings();
-}
-
-export async function runStartupChecks() {
-  const checks = Promise.allSettled([loadSettings(), restoreSession().then(lockIfWanted), loadFonts()]);
-  await Promise.race([checks, new Promise((resolve) => setTimeout(resolve, CHECKS_TIMEOUT))]);
-  useStartup.setState({ checked: true });
 }

@@ -1,9 +1,11 @@
 import { useIsFetching } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { loadFonts } from '@/platform/fonts';
 import { hideSplash, holdSplash } from '@/platform/page';
 import { useStartup } from '@/store/startup';
-import { recheckSettings, runStartupChecks, watchConnection } from './queries';
+import { lockIfWanted } from './lock';
+import { CHECKS_TIMEOUT, loadSettings, recheckSettings, restoreSession, watchConnection } from './queries';
 
 const FIRST_PAGE_TIMEOUT = 4000;
 // Lets a redirect settle, and the page it leads to ask for its data.
@@ -11,6 +13,12 @@ const SETTLING = 30;
 const FIRST_LOADS = { predicate: ({ state, queryKey }) => state.data === undefined && queryKey[0] !== 'session' };
 
 holdSplash();
+
+async function runStartupChecks() {
+  const checks = Promise.allSettled([loadSettings(), restoreSession().finally(lockIfWanted), loadFonts()]);
+  await Promise.race([checks, new Promise((resolve) => setTimeout(resolve, CHECKS_TIMEOUT))]);
+  useStartup.setState({ checked: true });
+}
 
 export function useStartupChecks() {
   useEffect(() => {
