@@ -32,6 +32,8 @@ module.exports = [
   {
     settings: { 'import/resolver': { typescript: { project: `${__dirname}/jsconfig.json` } } },
     rules: {
+      // Metro bundles an import of a name that does not exist, and the screen then crashes.
+      'import/named': 'error',
       'no-restricted-properties': [
         'error',
         ...MISSING_INTL.map((property) => ({ object: 'Intl', property, message: HERMES })),

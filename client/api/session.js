@@ -10,8 +10,10 @@ import { signOutLater, signOutOnServer } from './lateSignOut';
 import { queryClient } from './queryClient';
 import { keepQueriesOnDevice } from './savedQueries';
 import { tokens } from './tokens';
+import { waitAtMost } from './waitAtMost';
 
 const ME = 'session.me';
+const SIGN_OUT_TIMEOUT = 2000;
 const signOutTasks = new Set();
 let stopSaving = () => {};
 
@@ -87,10 +89,7 @@ export async function signOut() {
     return true;
   };
   // Signing out must work without a connection too.
-  const isTold = await Promise.race([
-    tellServer().catch(() => {}),
-    new Promise((resolve) => setTimeout(resolve, 2000)),
-  ]);
+  const isTold = await waitAtMost(SIGN_OUT_TIMEOUT, tellServer()).catch(() => false);
   if (!isTold && tokens.get()) await signOutLater(tokens.get().refreshToken);
   await endSession();
 }

@@ -5,6 +5,7 @@ import { showError, toast } from '@/store/toasts';
 import { ApiError } from './errors';
 import { request } from './http';
 import { refreshAll } from './queryClient';
+import { waitAtMost } from './waitAtMost';
 
 const DOUBLE_TAP = 600;
 const WAIT_FOR_FRESH_DATA = 500;
@@ -22,9 +23,7 @@ async function perform(config, key, { refresh = true, warn = true, onSuccess }) 
   await onSuccess?.(answer);
   const refreshed = refresh && refreshAll();
   // A deleted record's screen should close before it is read again.
-  if (config.method !== 'delete') {
-    await Promise.race([refreshed, new Promise((resolve) => setTimeout(resolve, WAIT_FOR_FRESH_DATA))]);
-  }
+  if (config.method !== 'delete') await waitAtMost(WAIT_FOR_FRESH_DATA, refreshed);
   return answer;
 }
 

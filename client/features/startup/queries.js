@@ -8,6 +8,7 @@ export { watchConnection } from '@/api/connection';
 export { restoreSession, useCurrentMe } from '@/api/session';
 export { useLiveUpdates } from '@/api/socket';
 export { tokens } from '@/api/tokens';
+export { waitAtMost } from '@/api/waitAtMost';
 
 const SETTINGS = 'settings';
 export const CHECKS_TIMEOUT = 4000;

@@ -5,7 +5,7 @@ import { loadFonts } from '@/platform/fonts';
 import { hideSplash, holdSplash } from '@/platform/page';
 import { useStartup } from '@/store/startup';
 import { lockIfWanted } from './lock';
-import { CHECKS_TIMEOUT, loadSettings, recheckSettings, restoreSession, watchConnection } from './queries';
+import { CHECKS_TIMEOUT, loadSettings, recheckSettings, restoreSession, waitAtMost, watchConnection } from './queries';
 
 const FIRST_PAGE_TIMEOUT = 4000;
 // Lets a redirect settle, and the page it leads to ask for its data.
@@ -16,7 +16,7 @@ holdSplash();
 
 async function runStartupChecks() {
   const checks = Promise.allSettled([loadSettings(), restoreSession().finally(lockIfWanted), loadFonts()]);
-  await Promise.race([checks, new Promise((resolve) => setTimeout(resolve, CHECKS_TIMEOUT))]);
+  await waitAtMost(CHECKS_TIMEOUT, checks);
   useStartup.setState({ checked: true });
 }
 
