@@ -201,3 +201,12 @@ test('a bank balance is its opening balance plus its movements', async () => {
   await owner.refused(409, 'POST', '/bank-transfers', transfer(current, savings, 1, '2027-03-01'));
   assert.deepEqual(await verify(server.app.services.database), []);
 });
+
+test('a transfer is found by the new name of a renamed account', async () => {
+  const firm = await server.newOwner();
+  const [from, to] = await Promise.all(['Current', 'Savings'].map((name) => firm.post('/bank-accounts', { name })));
+  await firm.post('/bank-transfers', { fromAccountId: from.id, toAccountId: to.id, amount: 100, date: '2020-01-01' });
+  await firm.patch(`/bank-accounts/${to.id}`, { name: 'Reserve' });
+  const found = async (q) => (await firm.get(`/bank-transfers?q=${q}`)).items.length;
+  assert.deepEqual([await found('reserve'), await found('savings')], [1, 0]);
+});

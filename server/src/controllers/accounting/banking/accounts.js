@@ -3,6 +3,7 @@ import { matching, page } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { removeOrArchive } from '../../workspace/index.js';
 import { providerName } from '../connections/gateway.js';
+import { followAccountName } from './transfers.js';
 
 export function listBankAccounts(ctx, { q, archived = false, ...input }) {
   const accounts = ctx.db.selectFrom('bankAccounts').selectAll().where('archived', '=', archived);
@@ -34,6 +35,7 @@ export async function updateBankAccount(ctx, changes) {
   const { name, openingBalance } = { ...before, ...changes };
   const balance = before.balance + openingBalance - before.openingBalance;
   const account = await ctx.db.update('bankAccounts', before, { ...changes, balance, sortName: fold(name) });
+  if (name !== before.name) await followAccountName(ctx, account.id);
   ctx.audit('edit', 'bankAccount', account, { before });
   return account;
 }

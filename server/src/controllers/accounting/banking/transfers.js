@@ -20,6 +20,15 @@ export async function showBankTransfer(ctx, { id }) {
   return namedTransfers(ctx).where('bankTransfers.id', '=', id).executeTakeFirst();
 }
 
+const searchTextFor = ({ fromAccountName, toAccountName, note }) => searchTextOf(fromAccountName, toAccountName, note);
+
+// A transfer is found by the names that its accounts have now.
+export async function followAccountName(ctx, id) {
+  const own = namedTransfers(ctx).where((eb) => eb.or({ fromAccountId: id, toAccountId: id }));
+  for (const transfer of await own.execute())
+    await ctx.db.update('bankTransfers', transfer, { searchText: searchTextFor(transfer) });
+}
+
 async function moveBetween(ctx, action, transfer, amount) {
   await ctx.db.increment('bankAccounts', transfer.fromAccountId, { balance: -amount });
   await ctx.db.increment('bankAccounts', transfer.toAccountId, { balance: amount });
@@ -34,11 +43,9 @@ async function moveBetween(ctx, action, transfer, amount) {
 export async function createBankTransfer(ctx, input) {
   const source = await findActive(ctx, 'bankAccounts', input.fromAccountId, 'fromAccountId');
   const target = await findActive(ctx, 'bankAccounts', input.toAccountId, 'toAccountId');
-  const row = await ctx.db.create('bankTransfers', {
-    ...input,
-    searchText: searchTextOf(source.name, target.name, input.note),
-  });
-  const transfer = { ...row, fromAccountName: source.name, toAccountName: target.name };
+  const names = { fromAccountName: source.name, toAccountName: target.name };
+  const row = await ctx.db.create('bankTransfers', { ...input, searchText: searchTextFor({ ...input, ...names }) });
+  const transfer = { ...row, ...names };
   await moveBetween(ctx, 'create', transfer, transfer.amount);
   return transfer;
 }
