@@ -186,6 +186,8 @@ test('money in another currency is flagged, and never booked as ours', async () 
     [await standingOf(owner, invoice), await problemsOf(owner)],
     [['sent', 6000, 0], [['foreignCurrency', 6000]]],
   );
+  await pay(owner, invoice, 6000);
+  assert.deepEqual(await problemsOf(owner), []);
 });
 
 test('of two approved PayPal orders for one balance, one is captured', async () => {

@@ -65,6 +65,21 @@ test('a capture with no answer yet is shown as on its way, and is not asked for'
   assert.equal((await owner.get(`/receipts/invoices?partyId=${invoice.partyId}`)).items[0].payable, 0);
 });
 
+test('a capture that did not get through is not repeated once the invoice is paid or void', async () => {
+  for (const settle of [(owner, it) => pay(owner, it, 6000), (owner, it) => act(owner, it, 'void')]) {
+    const { owner, invoice, url, comeBack } = await atCheckout(paypal);
+    paypal.pay(url);
+    paypal.fault = ({ path }) => path.endsWith('/capture') && 'down';
+    await poll(owner);
+    await settle(owner, invoice);
+    paypal.fault = () => null;
+    await poll(owner);
+    assert.equal(paypal.heldFor(url), 0);
+    paypal.fault = () => ({ status: 404 });
+    assert.match(await comeBack(), /Nothing was charged/);
+  }
+});
+
 test('the client sees the refunds and chargebacks that reopened an invoice, but not their notes', async () => {
   const { owner, invoice, url, page } = await atCheckout(paypal);
   paypal.pay(url);

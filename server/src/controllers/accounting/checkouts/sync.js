@@ -12,19 +12,21 @@ import { onlineAmountsOf, UNSETTLED } from './underWay.js';
 // Deciding to capture counts the amount as under way, so two approved orders cannot both take one balance.
 async function decideCapture(ctx, id) {
   const checkout = await ctx.db.find('checkouts', id);
-  if (checkout.status !== 'open') return checkout;
-  const { payable } = await onlineAmountsOf(ctx, await ctx.db.find('documents', checkout.documentId));
-  return applyPaymentReport(ctx, id, {
-    status: checkout.outdated || checkout.amount > payable ? 'closed' : 'capturing',
-  });
+  const invoice = await ctx.db.find('documents', checkout.documentId);
+  // A capture that did not get through is repeated only while the money is still due.
+  if (checkout.status !== 'open')
+    return checkout.status === 'capturing' && invoice.unpaid && checkout.amount <= invoice.balance;
+  const isWanted = !checkout.outdated && checkout.amount <= (await onlineAmountsOf(ctx, invoice)).payable;
+  await applyPaymentReport(ctx, id, { status: isWanted ? 'capturing' : 'closed' });
+  return isWanted;
 }
 
 async function askProvider(ctx, gateway, checkout) {
   if (checkout.status === 'open' && checkout.outdated) return gateway.close(checkout);
   const report = await gateway.inspect(checkout);
   if (report.status !== 'approved') return report;
-  const decided = await ctx.transact((tx) => decideCapture(tx, checkout.id));
-  return decided.status === 'capturing' ? gateway.capture(checkout) : { status: decided.status };
+  const isWanted = await ctx.transact((tx) => decideCapture(tx, checkout.id));
+  return isWanted ? gateway.capture(checkout) : { status: checkout.status };
 }
 
 // A checkout that we hold to be over is asked about too, in case money moved at the last moment.
