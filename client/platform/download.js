@@ -1,6 +1,6 @@
 import { fetch } from 'expo/fetch';
 import * as Sharing from 'expo-sharing';
-import { freshFile } from './files';
+import { freshFile } from './sharedFolder';
 
 // For a file too large to hold in memory: it goes to the disk as it arrives, and then to the share sheet.
 // Answers the response, which has not been read if it is a refusal.

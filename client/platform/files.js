@@ -1,19 +1,13 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
+import { freshFile } from './sharedFolder';
+
+export { forgetSharedFiles } from './sharedFolder';
 
 // In points. Paper is Letter unless given, and only iOS reads `margins`: Android follows the page's own @page rule.
 const A4 = { width: 595, height: 842 };
 const MARGINS = { top: 45, right: 45, bottom: 45, left: 45 };
-
-const sharedFolder = () => new Directory(Paths.cache, 'shared');
-
-export function freshFile(name) {
-  sharedFolder().create({ idempotent: true });
-  const file = new File(sharedFolder(), name.replace(/[\\/:*?"<>|%#]/g, '-'));
-  if (file.exists) file.delete();
-  return file;
-}
 
 export async function shareFile({ bytes, name, mimeType }) {
   const file = freshFile(name);
@@ -27,8 +21,4 @@ export async function printToPdf({ html, name, paperSize }) {
   const file = freshFile(name);
   await new File(uri).move(file);
   await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });
-}
-
-export function forgetSharedFiles() {
-  if (sharedFolder().exists) sharedFolder().delete();
 }
