@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
+import { readdirSync, rmSync, truncateSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { withInstallation } from '#server/config/open.js';
@@ -67,6 +67,19 @@ test('a backup taken under load restores and verifies, and overwrites nothing un
   assert.ok(acknowledged.every((id) => found.has(id)));
   assert.equal(String(await restored.get(url.replace('/api', ''))), 'kept');
   await restoredServer.stop();
+});
+
+test('a backup that has lost its uploads says so, and a damaged one replaces nothing', async () => {
+  const [server, shelf] = [await startServer(), await scratchFolder()];
+  await (await server.newOwner()).post('/uploads', fileForm('kept', 'note.txt'));
+  await succeeds(server.settings, 'backup', shelf);
+  const [backup, env] = [path.join(shelf, readdirSync(shelf)[0]), await scratchInstallation()];
+  rmSync(path.join(backup, 'uploads'), { recursive: true });
+  assert.match(await succeeds(env, 'restore', backup), /Uploaded files missing.*1 of 1/);
+  for (const size of [20_000, 0]) {
+    truncateSync(path.join(backup, 'suite.sqlite'), size);
+    await fails(/is damaged/, env, 'restore', backup, '--replace');
+  }
 });
 
 test('a copy to PostgreSQL taken under load verifies and carries on', { skip: !onPostgres }, async () => {

@@ -41,11 +41,14 @@ export async function copyUploads(fromDir, toDir, place = fs.copyFile) {
 export async function writeBackup({ config, database }, folder, { placeUpload } = {}) {
   if (existsSync(folder)) throw new Error(`${folder} already exists. Name a new folder.`);
   const unfinished = `${folder}.unfinished`;
+  if (existsSync(unfinished))
+    throw new Error(`${unfinished} is a backup that is under way, or was cut off. If so, delete it.`);
   await fs.mkdir(path.dirname(folder), { recursive: true });
   await fs.mkdir(unfinished, { mode: 0o700 });
   try {
+    // Before the database for the files that are deleted meanwhile, and after it for those that are added.
+    await copyUploads(config.dataDir, unfinished, placeUpload);
     await saveDatabase(database, unfinished);
-    // After the database, as a file is always stored before the row that names it.
     await copyUploads(config.dataDir, unfinished, placeUpload);
     await fs.writeFile(secretFileIn(unfinished), config.secret, { mode: 0o600, flush: true });
     await fs.rename(unfinished, folder);

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { stampOf } from '../backup/automatic.js';
 import { writeBackup } from '../backup/backup.js';
@@ -6,17 +7,27 @@ import { restoreBackup } from '../backup/restore.js';
 import { dataDirOf } from '../config/env.js';
 import { withInstallation } from '../config/open.js';
 import { claimFolder } from '../db/folderLock.js';
+import { sqliteFileIn } from '../db/sqlite.js';
+import { uploadsFolderIn } from '../providers/files.js';
 import { verify } from '../verify/verify.js';
 
 const MOST_SHOWN = 100;
 
-async function reportDifferences({ database }) {
+async function reportLostFiles({ config, database }) {
+  const uploads = await database.reader.selectFrom('uploads').select(['workspaceId', 'id']).execute();
+  const folder = uploadsFolderIn(config.dataDir);
+  const lost = uploads.filter(({ workspaceId, id }) => !existsSync(path.join(folder, workspaceId, id)));
+  if (lost.length) console.log(`Uploaded files missing from ${folder}: ${lost.length} of ${uploads.length}.`);
+}
+
+async function reportDifferences({ config, database }) {
+  await reportLostFiles({ config, database });
   const differences = await verify(database);
   for (const { workspaceId, table, key, column, stored, recomputed } of differences.slice(0, MOST_SHOWN)) {
     const place = `${table}.${column} of ${Object.values(key).join(' ')} in workspace ${workspaceId}`;
     console.log(`${place}: stored ${stored}, recomputed ${recomputed}`);
   }
-  if (differences.length) throw new Error(`${differences.length} stored figures differ from their rows.`);
+  if (differences.length) throw new Error(`Stored figures that differ from their rows: ${differences.length}.`);
   console.log('Every stored figure agrees with its rows.');
 }
 
@@ -28,9 +39,12 @@ const withData = (work, env) =>
     return work(installation);
   }, env);
 
-async function backup(folder = `backup-${stampOf(new Date())}`) {
-  await withData((installation) => writeBackup(installation, path.resolve(folder)));
-  console.log(`Saved to ${path.resolve(folder)}. It holds the server's secret, so keep it private.`);
+// A folder that is there already, and holds no database, gets a dated backup inside it.
+async function backup(place = '.') {
+  const isParent = existsSync(place) && !existsSync(sqliteFileIn(place));
+  const folder = path.resolve(place, isParent ? `backup-${stampOf(new Date())}` : '');
+  await withData((installation) => writeBackup(installation, folder));
+  console.log(`Saved to ${folder}. It holds the server's secret, so keep it private.`);
 }
 
 async function restore(folder, { replace }) {
