@@ -94,4 +94,4 @@ export { listProposalsAtStage, showPipeline } from './proposals/pipeline.js';
 export { reviseProposal } from './proposals/revise.js';
 export { deleteSavedProposal, listSavedProposals, saveProposalForReuse, showSavedProposal } from './proposals/saved.js';
 
-export { createOpenInvoices, removeUnusedInvoices } from './documents/imported.js';
+export { addToOwedTotals, createOpenInvoices, removeUnusedInvoices } from './documents/imported.js';

@@ -1,10 +1,13 @@
 import { addDays } from '#domain/dates.js';
+import { figuresOf } from '#domain/figures.js';
 import { formatMoney } from '#domain/money.js';
 import { memoize } from '#domain/memoize.js';
 import { translator } from '#server/config/translate.js';
 import { newId } from '#server/db/scope.js';
+import { inTurns } from '#server/files/turns.js';
+import { addToClientTotals } from '../../crm/index.js';
 import { fixCurrency, removeUnused } from '../../workspace/index.js';
-import { addToStoredTotals, documentSearchText } from './change.js';
+import { documentSearchText } from './change.js';
 import { partiesWith } from './parties.js';
 
 const wholeInvoice = memoize((language) => translator(language)('imports:line.whole'));
@@ -39,10 +42,24 @@ function documentOf(ctx, type, { party, number, supplierNumber, orderReference, 
   };
 }
 
-// A draft counts toward nothing.
-const asDraft = (document) => ({ ...document, status: 'draft' });
+async function addUpBy(key, debts, add) {
+  const sums = new Map();
+  for (const debt of debts) sums.set(debt[key], (sums.get(debt[key]) ?? 0) + debt.balance);
+  for await (const some of inTurns([...sums])) for (const [value, sum] of some) await add(value, sum);
+}
+
+// Adds imported invoices, each { issueDate, partyId, balance }, to the stored totals: once for each day and each party.
+export async function addToOwedTotals(ctx, type, debts) {
+  const figures = (balance) => figuresOf({ type, status: 'sent', imported: true, balance });
+  await addUpBy('issueDate', debts, (date, sum) => ctx.db.accumulate('dailyTotals', { date }, figures(sum)));
+  await addUpBy('partyId', debts, (id, sum) => {
+    const { unpaid: balance, payable } = figures(sum);
+    return addToClientTotals(ctx, id, { balance, payable });
+  });
+}
 
 // Invoices that another tool issued. Each is one untaxed line for what is still owed: the rest is in that tool's books.
+// The caller ends with addToOwedTotals.
 export async function createOpenInvoices(ctx, type, invoices) {
   const documents = invoices.map((invoice) => documentOf(ctx, type, invoice));
   const lines = documents.map(({ id, total, parties }, at) => ({
@@ -55,7 +72,6 @@ export async function createOpenInvoices(ctx, type, invoices) {
   }));
   await ctx.db.insertTogether('documents', documents);
   await ctx.db.insertMany('documentLines', lines);
-  for (const document of documents) await addToStoredTotals(ctx, asDraft(document), document);
   await fixCurrency(ctx);
   return documents;
 }
@@ -74,6 +90,7 @@ async function tracedAmong(ctx, ids) {
 
 export async function removeUnusedInvoices(ctx, ids) {
   const outcome = await removeUnused(ctx, 'documents', ids, () => tracedAmong(ctx, ids));
-  for (const document of outcome.removed) await addToStoredTotals(ctx, document, asDraft(document));
+  const reversed = outcome.removed.map((document) => ({ ...document, balance: -document.balance }));
+  await addToOwedTotals(ctx, reversed[0]?.type, reversed);
   return outcome;
 }

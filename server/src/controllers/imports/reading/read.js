@@ -8,7 +8,7 @@ import { bad, isSignOf, Row, shorten, textOf, Verdict } from './row.js';
 import { readTable } from './table.js';
 
 const KINDS = { clients, items, invoices };
-const RECORDS_PER_BATCH = 100;
+const RECORDS_PER_BATCH = 50;
 
 function chosenColumns(kind, columns) {
   const chosen = columns?.split(',');

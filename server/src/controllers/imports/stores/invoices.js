@@ -2,7 +2,13 @@ import { areaOf, DOCUMENT_TYPES } from '#domain/documents.js';
 import { formatDate } from '#domain/dates.js';
 import { LIMITS } from '#domain/limits.js';
 import { fold } from '#domain/text.js';
-import { changeNumbering, createOpenInvoices, listNumbering, removeUnusedInvoices } from '../../accounting/index.js';
+import {
+  addToOwedTotals,
+  changeNumbering,
+  createOpenInvoices,
+  listNumbering,
+  removeUnusedInvoices,
+} from '../../accounting/index.js';
 import { createClients, removeUnusedClients } from '../../crm/index.js';
 import { knownClients } from './clients.js';
 
@@ -54,7 +60,7 @@ export const invoiceStore = {
   open(ctx, report, facts) {
     const { type } = facts;
     const isBill = DOCUMENT_TYPES[type].side === 'purchases';
-    const [known, taken] = [knownClients(ctx), new Set()];
+    const [known, taken, debts] = [knownClients(ctx), new Set(), []];
     const summary = Object.assign(report.summary, { totalOwed: 0, newClients: 0 });
 
     function accept(row, invoice, stored) {
@@ -101,9 +107,14 @@ export const invoiceStore = {
         const missing = [...new Set(invoices.map(({ party }) => party))].filter(({ id }) => !id);
         const made = await createClients(ctx, missing);
         missing.forEach((party, at) => Object.assign(party, made[at]));
-        return { client: made, document: await createOpenInvoices(ctx, type, invoices) };
+        const documents = await createOpenInvoices(ctx, type, invoices);
+        debts.push(...documents.map(({ issueDate, partyId, balance }) => ({ issueDate, partyId, balance })));
+        return { client: made, document: documents };
       },
-      close: () => continueNumbering(ctx, facts),
+      async close() {
+        await addToOwedTotals(ctx, type, debts);
+        await continueNumbering(ctx, facts);
+      },
     };
   },
 
