@@ -17,7 +17,7 @@ test('a firm moves in: clients with a column matched by hand, then invoices, whi
   await expect(button(page, 'Choose a file')).toBeVisible();
   await expectAccessible(page);
   await choose(page, 'kunden.csv', ['Wer;E-Mail', 'Größe & Söhne;a@example.com', 'Sample Bad;no address']);
-  await expect(button(page, 'Nothing to import')).toBeDisabled();
+  await expect(button(page, 'Match the columns first')).toBeDisabled();
   await page.getByRole('button', { name: /^Match columns/ }).click();
   await button(page, 'Wer: Leave out').click();
   await button(page, 'Name').click();

@@ -24,6 +24,11 @@ const INVOICE_FILES = {
     'Sample Ltd,A1,500,400,15/Jan/2027,Partial',
     OWED,
   ],
+  'Invoice Ninja 4': [
+    'Client,Invoice Number,Amount,Paid,Invoice Date,Item Quantity',
+    'Sample Ltd,A1,$500.00,$100.00,2027-01-15,3\n'.repeat(2),
+    OWED,
+  ],
   Odoo: [
     'Number,Invoice Partner Display Name,Invoice/Bill Date,Total Signed,Amount Due Signed,Status',
     'A1,Sample Ltd,2027-01-15,500.0,400.0,Posted',

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, MenuRow, SelectInput, Sheet, useSheet } from '@/components';
 
+const nameOf = (heading, index, t) => heading || t('columns.unnamed', { number: index + 1 });
+
 function Matching({ sheet, preview: { columns, fields }, onChoose }) {
   const { t } = useTranslation('importing');
   const [chosen, setChosen] = useState(columns.map(({ field }) => field ?? ''));
@@ -23,7 +25,7 @@ function Matching({ sheet, preview: { columns, fields }, onChoose }) {
         example ? (
           <SelectInput
             key={index}
-            label={heading || t('columns.unnamed', { number: index + 1 })}
+            label={nameOf(heading, index, t)}
             help={t('columns.example', { example })}
             options={options}
             value={chosen[index]}
@@ -38,7 +40,11 @@ function Matching({ sheet, preview: { columns, fields }, onChoose }) {
 export function Columns({ preview, onChoose, disabled }) {
   const { t } = useTranslation('importing');
   const sheet = useSheet();
-  const unused = preview.columns.filter(({ field, example }) => example && !field).map(({ heading }) => heading || '…');
+  // Among headings, a column without one holds a report's captions.
+  const hasHeadings = preview.columns.some(({ heading }) => heading);
+  const unused = preview.columns.flatMap(({ heading, field, example }, index) =>
+    example && !field && (heading || !hasHeadings) ? nameOf(heading, index, t) : [],
+  );
   const named = [...unused.slice(0, 4), ...(unused.length > 4 ? ['…'] : [])].join(', ');
   return (
     <>

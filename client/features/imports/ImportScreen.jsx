@@ -44,10 +44,10 @@ function Start({ kind, steps: { error, previewing, pickFile } }) {
 function Preview({ kind, steps }) {
   const { t } = useTranslation('importing');
   const { file, preview, error, isCurrent, previewing, importing } = steps;
-  const isReady = isCurrent && preview.created > 0 && preview.questions.length === 0;
-  const title = preview.questions.length
-    ? t('answerFirst')
-    : t(preview.created ? 'start' : 'nothingToImport', { records: t(`${kind}.count`, { count: preview.created }) });
+  const awaited = (preview.missing.length && 'matchFirst') || (preview.questions.length && 'answerFirst');
+  const isReady = isCurrent && preview.created > 0 && !awaited;
+  const records = t(`${kind}.count`, { count: preview.created });
+  const title = t(awaited || (preview.created ? 'start' : 'nothingToImport'), { records });
   const footer = (
     <>
       {error ? <Notice tone="bad" message={messageOf(error)} /> : null}
@@ -59,13 +59,10 @@ function Preview({ kind, steps }) {
   return (
     <Screen title={t(`${kind}.title`)} subtitle={file.name} back="/imports" footer={footer}>
       <Choices kind={kind} {...choices} />
-      {preview.missing.length ? (
-        <Notice tone="waiting" message={preview.errors[0].message} />
-      ) : (
-        <Figures outcome={preview} />
-      )}
+      {preview.missing.length ? <Notice tone="waiting" message={preview.errors[0].message} /> : null}
+      {awaited ? null : <Figures outcome={preview} />}
       <Columns {...choices} />
-      {preview.missing.length ? null : <Rows outcome={preview} />}
+      {awaited ? null : <Rows outcome={preview} />}
       <Button variant="link" title={t('anotherFile')} disabled={importing.busy} onPress={steps.pickFile} />
     </Screen>
   );

@@ -38,6 +38,7 @@ function tagsIn(row) {
 
 // "Net 30", "30 Tage" and "30" are a number of days. Other terms are kept in the notes.
 function daysIn(terms) {
+  if (!terms) return null;
   const { value } = parseNumber(terms.replace(/^net(to)?|(days?|d[ií]as|jours|tage)( net(to|s)?)?$/gi, ''));
   return value?.round(0).eq(value) && value.gte(0) ? value.toNumber() : null;
 }

@@ -4,7 +4,7 @@ import { textOf } from '../reading/row.js';
 import { CODE, SUPPLIER_HEADING } from '../vocabulary/clients.js';
 import { AMOUNT_DUE_HEADING, LEDGER_ACCOUNT, statusOf } from '../vocabulary/invoices.js';
 
-const QUANTITY_HEADING = /^(item|line)?(quantity|qty|cantidad|quantite|qte|menge|anzahl)$/;
+const QUANTITY_HEADING = /^(quantity|qty|cantidad|quantite|qte|menge|anzahl)$/;
 const BARE_AMOUNT_HEADING = /^(amount|importe|monto|montant|betrag)$/;
 const AMOUNT = /^\D{0,4}(0|\d{1,4}|[\d,']+\.\d\d?|[\d. ]+,\d\d?)\D{0,4}$/;
 const RATE = /%|^(0[.,]\d+|[12]?\d([.,]\d0*)?)$/;

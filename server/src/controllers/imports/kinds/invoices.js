@@ -105,6 +105,7 @@ const hasCaptions = ({ rows }) => rows.length > 1 && standsAlone(rows[0]);
 export const invoices = {
   ...INVOICE_WORDS,
 
+  mayBeGrouped: true,
   reconsider: reconsiderInvoiceColumns,
 
   needs: (file) => [['number'], ...(hasCaptions(file) ? [] : [['party', 'recipient']]), ['issueDate'], AMOUNTS],

@@ -58,13 +58,15 @@ export class Row {
 
   textAt({ index }) {
     const text = unguard(textOf(this.cells[index]));
-    if (this.file.isOurs) return text;
+    if (this.file.isOurs || !text) return text;
     // ="0123" and '0123 are how exports keep leading zeros from a spreadsheet.
     return PLACEHOLDER.test(text) ? '' : text.replace(/^="(.*)"$|^'(\d[\d -]*)$/, '$1$2');
   }
 
   all(field) {
-    return this.columnsOf(field).flatMap((column) => this.textAt(column) || []);
+    return this.columnsOf(field)
+      .map((column) => this.textAt(column))
+      .filter(Boolean);
   }
 
   text(field) {
@@ -73,7 +75,9 @@ export class Row {
 
   // For a name, which a narrow column may have wrapped.
   line(field) {
-    return this.file.isOurs ? this.text(field) : this.text(field).replace(/[\s\p{Cc}]+/gu, ' ');
+    return this.file.isOurs
+      ? this.text(field)
+      : this.text(field).replace(/[\s\p{Cc}]+/gu, (gap) => (/^ +$/.test(gap) ? gap : ' '));
   }
 
   notice(key, params) {

@@ -10,7 +10,7 @@ import { readSheets, TITLE_ROWS, tooManyRows } from './sheets.js';
 const SUM = '(grand |sub|sous-|zwischen|gesamt)?(totals?|totaux|totale?s?|summe|sum|suma|gesamt)';
 const TOTAL = new RegExp(`^${SUM}( general| ht| ttc)? ?(:|\\(?\\d.*)?$`);
 const SUBTOTAL = new RegExp(`^${SUM} (for|fur|pour|para) |^percentage of total$`);
-const TOTAL_OF = new RegExp(`^${SUM} (?<caption>.+)`);
+const TOTAL_OF = new RegExp(`^${SUM} (for )?(?<caption>.+)`);
 const RULED_LINE = /^[-=_*`\s]*$/;
 const PRINTED_AT =
   /\d{4}.*\d:\d\d|^(generated|exported|printed|page|seite|erstellt|genere|generado)\b.*\d|^(accrual|cash) basis/;
@@ -41,28 +41,33 @@ const isOurExport = (headings) =>
     ['name', 'kind', 'archived'].every((key) => headings.includes(translator(language)(`exports:column.${key}`))),
   );
 
-function isTotal({ cells }, isAtEnd, captions) {
+const isFigure = (cell) => !/\p{L}{4}|@/u.test(cell);
+
+function closesGroup({ cells }, captions) {
+  const [first, ...others] = filledOf(cells);
+  return captions.has(TOTAL_OF.exec(labelOf(first))?.groups.caption) && others.length > 0 && others.every(isFigure);
+}
+
+function isTotal({ cells }, isAtEnd) {
   const [first, ...others] = filledOf(cells);
   const label = labelOf(first);
   if (SUBTOTAL.test(label)) return true;
   if (isAtEnd && others.length === 0 && PRINTED_AT.test(label)) return true;
-  const hasOnlyFigures = others.every((cell) => !/\p{L}{4}|@/u.test(cell));
-  if (hasOnlyFigures && others.length && captions.has(TOTAL_OF.exec(label)?.groups.caption)) return true;
   // Among the records, "Total" may be a client and "Total 10W-40" an item.
   const isName = !isAtEnd && cells[0] !== '' && /^total$|\d/.test(label);
-  return TOTAL.test(label) && hasOnlyFigures && !isName;
+  return TOTAL.test(label) && others.every(isFigure) && !isName;
 }
 
 // A report closes with totals and a time stamp, and may repeat its titles and headings on each page.
-function splitOffFurniture(rows, above) {
+function splitOffFurniture(rows, above, { mayBeGrouped }) {
   const repeated = new Set(above.map(({ cells }) => cells.join('\n')));
-  const alone = rows.filter(({ cells }) => filledOf(cells).length === 1);
+  const alone = rows.filter(({ cells }) => mayBeGrouped && filledOf(cells).length === 1);
   const captions = new Set(alone.map(({ cells }) => labelOf(cells.at(-1))));
   const [records, totals] = [[], []];
   for (const row of rows.toReversed()) {
     const text = row.cells.join('\n');
-    if (!repeated.has(text) && !RULED_LINE.test(text))
-      (isTotal(row, records.length === 0, captions) ? totals : records).push(row);
+    if (repeated.has(text) || RULED_LINE.test(text) || (captions.size && closesGroup(row, captions))) continue;
+    (isTotal(row, records.length === 0) ? totals : records).push(row);
   }
   return { rows: records.reverse(), totals: totals.reverse() };
 }
@@ -84,7 +89,7 @@ export async function readTable(bytes, kind, { sheet: wanted, columns: chosen, c
   const below = sheet.rows.slice(sheet.start);
   const { rows, totals } = isOurs
     ? { rows: below, totals: [] }
-    : splitOffFurniture(below, sheet.rows.slice(0, sheet.start));
+    : splitOffFurniture(below, sheet.rows.slice(0, sheet.start), kind);
   if (rows.length > LIMITS.importRows) throw tooManyRows();
   return {
     sheet: sheet.name,
