@@ -146,6 +146,8 @@ const ITEM_FILES = {
     { price: 1200 },
   ],
   'the tax on each price': ['Item,Price,VAT', 'A,10,2\nB,5.50,1.10\nC,25,5', ...Array(3).fill({ taxRate: null })],
+  cents: ['name,price_cents,Cost (cents)', 'Valve,1999,250', { price: 1999, cost: 250 }],
+  'a price’s unit': ['Artikel;Preiseinheit;Preis EK;VK1', 'Ventil;1;2,00;3,50', { price: 350, cost: 200 }],
   'several rates': ['Item,Price,VAT', 'A,10,20\nB,10,5\nC,25,0', { taxRate: 20 }, { taxRate: 5 }, { taxRate: 0 }],
   French: [
     'Réf.;Désignation;Prix TTC;Prix de vente HT (€);TVA;Qté en stock',

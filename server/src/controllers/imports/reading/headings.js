@@ -8,6 +8,7 @@ const SAMPLED_ROWS = 200;
 // What a match costs when the heading had to be shortened, or fits only a pattern. The cheapest wins.
 const [WITHOUT_REMARK, BY_TAX, WITHOUT_OWNER, BY_PATTERN, BY_CONTENT] = [0.5, 400, 1000, 2000, 3000];
 const REMARK = new RegExp(`\\(.*?\\)|\\[.*?\\]|(\\bin )?(\\b(${CURRENCIES.join('|')}|[Ee]uros?)\\b|\\p{Sc})`, 'gu');
+const IN_CENTS = /\b(cents?|pence|centimes|centimos|centavos)\b/;
 const OF_A_COLLEAGUE = /\b(owner|manager|rep|salesperson|by|assigned|responsable|betreuer)\b/;
 
 const patternOf = (heading) => new RegExp(`^${heading.split('*').map(keyOf).join('.*')}$`);
@@ -61,7 +62,8 @@ const mostlyFit = (values, pattern) =>
   values.filter((it) => pattern.test(String(it).slice(0, LONGEST_HEADING))).length > values.length / 2;
 
 function guess({ fields }, found, words, values) {
-  const { looks, unless } = fields[found?.field] ?? {};
+  const { looks, unless, neverWith } = fields[found?.field] ?? {};
+  if (neverWith?.test(words)) return undefined;
   const isDoubtful = found?.cost >= BY_PATTERN;
   if (found && !(isDoubtful && ((looks && !mostlyFit(values, looks)) || (unless && mostlyFit(values, unless))))) {
     return found;
@@ -91,7 +93,17 @@ export function matchColumns(kind, match, headings, rows, chosen) {
     const words = wordsOf(heading.slice(0, LONGEST_HEADING));
     const tax = Object.keys(TAX_WORDS).findLast((it) => TAX_WORDS[it].test(words));
     const found = guess(kind, match(heading), words, values);
-    return { index, heading, key: keyOf(words), tax, values, group: 0, cost: BY_CONTENT, ...found };
+    return {
+      index,
+      heading,
+      key: keyOf(words),
+      tax,
+      isInCents: IN_CENTS.test(words),
+      values,
+      group: 0,
+      cost: BY_CONTENT,
+      ...found,
+    };
   });
   kind.reconsider?.(columns);
   dropRivals(kind, columns);

@@ -103,7 +103,8 @@ export class Row {
     const cell = this.cells[column.index];
     const isTyped = typeof cell === 'number';
     const value = this.#valueOf(column, parseNumber(isTyped ? cell : this.textAt(column), column.convention));
-    const [exact, rounded] = [value.times(scale), value.times(scale).round(places)];
+    const exact = value.times(scale);
+    const rounded = exact.round(places);
     if (exact.eq(rounded) || isFloatNoise(exact, rounded)) return rounded;
     // A formula's result has more decimals than its cell shows.
     if (!places && !rounds) throw bad('notWhole', this.#about(column));
@@ -112,12 +113,15 @@ export class Row {
     return rounded;
   }
 
-  #moneyAt(column, options) {
+  #moneyAt(column, { rounds } = {}) {
     const { currency } = this.file;
     if (this.textAt(column).includes('%')) throw bad('notANumber', this.#about(column));
     const { sign } = column.signs.size > 1 ? unwrapNumber(this.textAt(column)) : {};
     if (sign && !isSignOf(currency, sign)) throw bad('otherCurrency', { value: sign, currency });
-    return fromMajorText(this.#numberAt(column, decimalsOf(currency), options), currency);
+    return fromMajorText(
+      this.#numberAt(column, decimalsOf(currency), { rounds, scale: column.isInCents ? 0.01 : 1 }),
+      currency,
+    );
   }
 
   // These answer undefined for an empty cell.

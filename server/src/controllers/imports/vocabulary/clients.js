@@ -3,6 +3,7 @@ import { ADDRESS_FIELDS } from './address.js';
 
 // A field's headings, the likeliest first. Case, accents, spacing, punctuation and ways to write "number" are ignored.
 //   *         stands for anything. Such a match counts only if the values fit `looks`, and do not fit `unless`
+//   neverWith words that rule a heading out
 //   tells     a column with an unknown heading is this field if its values fit `looks`
 //   several   every matching column is read, and not just the best
 //   tax       an amount that its heading says is 'with' or 'without' tax is preferred

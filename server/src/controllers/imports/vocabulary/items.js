@@ -44,6 +44,7 @@ export const ITEM_WORDS = {
         Listenpreis, VK, VK-Preis, Sale price, PVP, Amount, Importe, Net, Netto, Gross, Brutto, Price*,
         Selling price*, Sales price*, Unit price*, Precio*, Prix*, Preis*, Verkaufspreis*, Bruttopreis*, VK*`,
       looks: FIGURE,
+      neverWith: /\b(id|code|group|date|cost|purchase|ek|fournisseur)\b|preis(einheit|gruppe|basis)/,
     },
     cost: {
       type: 'money',
@@ -51,7 +52,7 @@ export const ITEM_WORDS = {
       headings: `Cost, Cost price, Unit cost, Cost per item, Purchase cost, Purchase price, Purchases unit price,
         Purchase rate, Buying price, Buy price, Supply price, Standard cost, Cost of goods, Coste, Costo,
         Precio de coste, Precio de costo, Precio de compra, Coste unitario, Coût, Prix d'achat, Average cost,
-        Prix de revient, Coût unitaire, Coût d'achat, Einkaufspreis, EK, EK-Preis, Kosten, Valuation rate,
+        Prix de revient, Coût unitaire, Coût d'achat, Einkaufspreis, EK, EK-Preis, Preis EK, Kosten, Valuation rate,
         Standard price`,
     },
     stock: {
