@@ -27,6 +27,19 @@ function OfflineBanner() {
   );
 }
 
+const TALLEST_LINE = 48;
+
+// A title that takes two lines is set smaller, so that a long German word is not cut in two.
+function Title({ children: title }) {
+  const [tooLong, setTooLong] = useState(null);
+  const measure = ({ nativeEvent: { layout } }) => layout.height > TALLEST_LINE && setTooLong(title);
+  return (
+    <Content variant={tooLong === title ? 'longTitle' : 'title'} numberOfLines={2} onLayout={measure}>
+      {title}
+    </Content>
+  );
+}
+
 function Header({ title, subtitle, back, actions }) {
   const { t } = useTranslation();
   const leave = typeof back === 'function' ? back : () => goBack(back);
@@ -34,9 +47,7 @@ function Header({ title, subtitle, back, actions }) {
     <View className={`min-h-16 flex-row items-center gap-1 py-2 pr-4 ${back ? 'pl-1' : 'pl-4'}`} style={READABLE}>
       {back ? <IconButton icon="chevron-back" label={t('back')} onPress={leave} /> : null}
       <View className="flex-1">
-        <Content variant="title" numberOfLines={2}>
-          {title}
-        </Content>
+        <Title>{title}</Title>
         <Content variant="detail" numberOfLines={1}>
           {subtitle}
         </Content>

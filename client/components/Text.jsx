@@ -4,6 +4,7 @@ import { useFormat } from '@/store';
 // `growth` limits the phone's text setting for what is large already, so that a title or an amount keeps to its line.
 const VARIANTS = {
   title: { size: 'text-2xl', weight: 'bold', tone: 'title', level: 1, growth: 1.25 },
+  longTitle: { size: 'text-[17px]/6', weight: 'bold', tone: 'title', level: 1, growth: 1.25 },
   heading: { size: 'text-lg', weight: 'bold', tone: 'title', level: 2, growth: 1.75 },
   group: { size: 'text-sm uppercase tracking-wide', weight: 'semibold', tone: 'muted', level: 2 },
   figure: { size: 'text-3xl', weight: 'bold', tone: 'title', growth: 1.25 },

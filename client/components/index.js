@@ -28,6 +28,7 @@ export { QueryScreen } from './lists/QueryScreen';
 export { EmptyState, QueryState, Skeleton } from './lists/states';
 export { MenuGroup, MenuRow } from './Menu';
 export { Notice } from './Notice';
+export { onlyFor } from './onlyFor';
 export { confirm } from './overlays/layers';
 export { ActionSheet, Sheet, useSheet } from './overlays/Sheet';
 export { Pill, Pills } from './Pills';

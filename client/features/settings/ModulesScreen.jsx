@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { MODULES } from '#domain/permissions.js';
-import { Card, Screen, SwitchInput, Text } from '@/components';
-import { useCan, useMe } from '@/store';
+import { Card, onlyFor, Screen, SwitchInput, Text } from '@/components';
+import { useMe } from '@/store';
 import { useSaveWorkspace } from './queries';
 
-export function ModulesScreen() {
+function Modules() {
   const { t } = useTranslation('settings');
-  const [can, { workspace }, saveWorkspace] = [useCan(), useMe(), useSaveWorkspace()];
+  const [{ workspace }, saveWorkspace] = [useMe(), useSaveWorkspace()];
   const { enabledModules, version } = workspace;
   const toggle = (module) => (isOn) =>
     saveWorkspace.run({
@@ -22,7 +22,7 @@ export function ModulesScreen() {
             writes
             label={t(`terms:module.${module}`)}
             help={t(`modules.about.${module}`)}
-            disabled={saveWorkspace.busy || !can('settings', 'edit')}
+            disabled={saveWorkspace.busy}
             value={enabledModules.includes(module)}
             onChange={toggle(module)}
           />
@@ -31,3 +31,5 @@ export function ModulesScreen() {
     </Screen>
   );
 }
+
+export const ModulesScreen = onlyFor('settings', 'edit', Modules);

@@ -9,6 +9,7 @@ import {
   FieldFrame,
   FormScreen,
   goBack,
+  onlyFor,
   PickerField,
   Section,
   SelectField,
@@ -50,7 +51,7 @@ function LogoField({ upload }) {
   );
 }
 
-export function WorkspaceScreen() {
+function WorkspaceForm() {
   const { t } = useTranslation('settings');
   const [{ workspace }, { locale }, saveWorkspace, upload] = [useMe(), useFormat(), useSaveWorkspace(), useUpload()];
   const currencies = useMemo(() => currencyOptions(locale), [locale]);
@@ -108,3 +109,5 @@ export function WorkspaceScreen() {
     </FormScreen>
   );
 }
+
+export const WorkspaceScreen = onlyFor('settings', 'edit', WorkspaceForm);

@@ -68,7 +68,7 @@ export function Root() {
   const [gate, isWide] = [useGate(), useIsWide()];
   const userId = useSession(({ me }) => me?.id);
   const member = useSession(({ me }) => (!gate && me?.workspace ? me.kind : null));
-  usePendingLink({ checked, isOpen: Boolean(member) });
+  usePendingLink({ checked, isOpen: Boolean(member), isJoining: Boolean(userId && !gate && !member) });
   if (!checked) return null;
 
   return (

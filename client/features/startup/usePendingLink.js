@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
+import { i18n } from '@/config/i18n';
 import { watchIncomingLinks } from '@/platform/links';
+import { toast } from '@/store';
 import { useStartup } from '@/store/startup';
 
 const LEADS_NOWHERE = /^\/(sign-in|sign-up|forgot-password|reset-password|welcome|update|maintenance|unlock)?(\?|$)/;
@@ -9,9 +11,10 @@ const INVITATION = /^\/join\?(?:.*&)?code=([\w-]+)/;
 export const useInviteCode = () => useStartup(({ pendingLink }) => INVITATION.exec(pendingLink)?.[1]);
 
 // The router drops a link that a guard refuses. This keeps it, and follows it once the app is open.
-export function usePendingLink({ checked, isOpen }) {
+export function usePendingLink({ checked, isOpen, isJoining }) {
   const pendingLink = useStartup((state) => state.pendingLink);
   const wasClosed = useRef(false);
+  const wasJoining = useRef(false);
 
   useEffect(
     () => watchIncomingLinks((path) => LEADS_NOWHERE.test(path) || useStartup.setState({ pendingLink: path })),
@@ -22,8 +25,11 @@ export function usePendingLink({ checked, isOpen }) {
     if (!checked) return;
     if (isOpen && pendingLink) {
       useStartup.setState({ pendingLink: null });
-      if (wasClosed.current && !pendingLink.startsWith('/join')) setTimeout(() => router.push(pendingLink));
+      const isInvitation = pendingLink.startsWith('/join');
+      if (isInvitation && !wasJoining.current) toast(i18n.t('auth:alreadyMember'), 'waiting');
+      if (!isInvitation && wasClosed.current) setTimeout(() => router.push(pendingLink));
     }
     wasClosed.current = !isOpen;
-  }, [checked, isOpen, pendingLink]);
+    wasJoining.current = isJoining;
+  }, [checked, isOpen, isJoining, pendingLink]);
 }

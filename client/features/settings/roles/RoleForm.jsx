@@ -11,6 +11,7 @@ import {
   goBack,
   IconButton,
   Notice,
+  onlyFor,
   QueryScreen,
   Screen,
   Text,
@@ -62,7 +63,7 @@ function RoleForm({ Frame = FormScreen, role, onSaved = () => goBack(LIST), ...p
   );
 }
 
-export const NewRoleScreen = () => <RoleForm />;
+export const NewRoleScreen = onlyFor('settings', 'create', RoleForm);
 
 export const NewRoleSheet = ({ text, onClose, onCreated }) => (
   <RoleForm Frame={FormSheet} role={{ name: text }} onClose={onClose} onSaved={onCreated} />
