@@ -163,8 +163,9 @@ test('an inquiry from the public form stays text on its way to a client and a pr
   await expectAccessible(page);
   await page.getByRole('button', { name: MARKUP }).click();
   await button(page, 'Reply').click();
+  await page.getByRole('radio', { name: 'I answered another way' }).click();
   await field(page, 'Your reply').fill('Rang back');
-  await button(sheetOf(page), 'Save').click();
+  await button(sheetOf(page), 'Reply').click();
   await expect(shown(page, '1 minute')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Make client and proposal').click();

@@ -3,7 +3,7 @@ import { expect, expectAccessible, test } from './support/index.js';
 
 async function pick(page, label, option) {
   await button(page, new RegExp(`^${label}:`)).click();
-  await button(sheet(page), option).click();
+  await button(sheet(page), new RegExp(`^${option}`)).click();
 }
 
 async function transfer(page, qty) {

@@ -14,6 +14,7 @@ export * from './forms/fields';
 export { Form, useForm } from './forms/Form';
 export { FormScreen, FormSheet } from './forms/FormScreen';
 export { mayLeaveForms } from './forms/leaving';
+export { NamedPickerField } from './forms/NamedPickerField';
 export { PickerInput, SelectInput } from './forms/pickers';
 export { PickerSheet } from './forms/PickerSheet';
 export { FormNotice, SubmitButton } from './forms/SubmitButton';

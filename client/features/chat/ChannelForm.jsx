@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { channelSchema } from '#domain/schemas/chat.js';
 import {
@@ -13,7 +13,7 @@ import {
   useField,
   useSearch,
 } from '@/components';
-import { useMe } from '@/store';
+import { useCan, useMe } from '@/store';
 import { useColleagues } from '../clients/queries';
 import { useChannel, useSaveChannel } from './queries';
 
@@ -26,7 +26,7 @@ function MembersField() {
     <FieldFrame label={t('members')} help={t('membersHelp')} error={error}>
       <SearchBar {...search} />
       <InlineList
-        query={useColleagues({ q })}
+        query={useColleagues({ q, area: 'chat' })}
         filtered={Boolean(q)}
         renderItem={({ id, name }) => (
           <Checkbox label={name} value={memberIds.includes(id)} disabled={id === me.id} onChange={toggle(id)} />
@@ -38,13 +38,14 @@ function MembersField() {
 
 function ChannelForm({ channel }) {
   const { t } = useTranslation('chat');
-  const [me, saveChannel] = [useMe(), useSaveChannel()];
+  const [me, can, saveChannel] = [useMe(), useCan(), useSaveChannel()];
   const { id, version, name = '', memberIds = [me.id] } = channel ?? {};
   async function submit(value) {
     const saved = await saveChannel.run({ ...value, id });
     if (id) goBack('/chat');
     else router.replace(`/channels/${saved.id}`);
   }
+  if (!can('chat', id ? 'edit' : 'create')) return <Redirect href="/" />;
   return (
     <FormScreen
       title={t(id ? 'editChannel' : 'newChannel')}

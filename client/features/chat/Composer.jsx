@@ -8,6 +8,8 @@ import { accountStorage, useMe } from '@/store';
 import { enqueue } from './outbox';
 import { keepTelling } from './useTyping';
 
+const GROWING = { maxHeight: 140 };
+
 // Unlike other writes, it works offline.
 export function Composer({ channelId, onSend }) {
   const { t } = useTranslation('chat');
@@ -28,6 +30,13 @@ export function Composer({ channelId, onSend }) {
     type('');
     onSend();
   }
+  // Only a browser reports Shift. On a phone Enter starts a new line, as in its other messengers.
+  function sendOnEnter(event) {
+    const { key, shiftKey, isComposing } = event.nativeEvent;
+    if (key !== 'Enter' || shiftKey !== false || isComposing) return;
+    event.preventDefault();
+    send();
+  }
   return (
     <View className="flex-row items-start gap-2">
       <TextInput
@@ -36,12 +45,11 @@ export function Composer({ channelId, onSend }) {
         label={t('message')}
         placeholder={t('message')}
         error={problems && text.trim() ? t(`validation:${problems.text.key}`, problems.text.params) : undefined}
-        enterKeyHint="send"
-        submitBehavior="submit"
-        blurOnSubmit={false}
+        multiline
+        style={GROWING}
         value={text}
         onChange={type}
-        onSubmitEditing={send}
+        onKeyPress={sendOnEnter}
       />
       <IconButton variant="primary" icon="send" className="mt-0.5" label={t('send')} disabled={!value} onPress={send} />
     </View>

@@ -1,4 +1,4 @@
-import { PickerField } from '@/components';
+import { NamedPickerField } from '@/components';
 import { useClients } from './queries';
 
 export const subtitleOf = ({ company, email, phone }) => company || email || phone;
@@ -6,5 +6,5 @@ export const subtitleOf = ({ company, email, phone }) => company || email || pho
 export const describeClient = (client) => ({ label: client.name, detail: subtitleOf(client) });
 
 export const ClientField = (props) => (
-  <PickerField icon="business-outline" useOptions={useClients} describe={describeClient} {...props} />
+  <NamedPickerField icon="business-outline" useOptions={useClients} describe={describeClient} {...props} />
 );

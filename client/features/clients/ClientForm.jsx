@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CLIENT_KINDS, clientSchema } from '#domain/schemas/clients.js';
 import {
@@ -9,11 +9,11 @@ import {
   QueryScreen,
   Section,
   SelectField,
-  TagsField,
   TextField,
 } from '@/components';
 import { LANGUAGE_OPTIONS } from '@/config/options';
 import { useCan, useMe } from '@/store';
+import { ClientTagsField } from './ClientTagsField';
 import { ColleagueField } from './ColleagueField';
 import { ContactFields } from './ContactFields';
 import { LookalikeNotice } from './LookalikeNotice';
@@ -35,6 +35,7 @@ function ClientForm({ client, start }) {
     else router.replace(`/clients/${saved.id}`);
   }
 
+  if (!can('crm', client ? 'edit' : 'create')) return <Redirect href="/clients" />;
   return (
     <FormScreen
       title={t(client ? 'editClient' : 'new')}
@@ -56,7 +57,7 @@ function ClientForm({ client, start }) {
         options={CLIENT_KINDS.map((value) => ({ value, label: t(`kind.${value}`) }))}
       />
       <ColleagueField name="ownerId" label={t('field.owner')} valueLabel={client?.ownerName} />
-      <TagsField name="tags" label={t('field.tags')} />
+      <ClientTagsField />
 
       <Section title={t('billing')}>
         <TextField name="address" multiline rows={3} label={t('field.address')} />

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, IconButton, ListRow, ListScreen, Text, useSearch, useSheet } from '@/components';
 import { useCan, useFormat } from '@/store';
-import { subtitleOf } from './ClientField';
 import { ChosenFilters, ClientFiltersSheet } from './ClientFilters';
 import { useClients } from './queries';
 
@@ -18,7 +17,8 @@ const VIEWS = {
 function ClientRow({ client, showsLastContact }) {
   const { t } = useTranslation('clients');
   const { date, dayOf } = useFormat();
-  const subtitle = subtitleOf(client);
+  // An email address comes last, as it seldom fits beside an amount.
+  const subtitle = client.company || client.phone || client.email;
   const standing = client.archived ? 'list.archived' : client.kind === 'supplier' && 'kind.supplier';
   const lastContact = client.lastContactAt
     ? t('list.lastContact', { date: date(dayOf(client.lastContactAt)) })

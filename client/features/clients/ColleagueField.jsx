@@ -2,16 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { PickerField, PickerInput, useForm } from '@/components';
 import { useColleagues } from './queries';
 
-const ColleaguePicker = ({ Picker, id, valueLabel, ...props }) => {
+const ColleaguePicker = ({ Picker, id, valueLabel, area = 'crm', ...props }) => {
   const { t } = useTranslation('clients');
-  const { items } = useColleagues();
-  const name = items?.find((colleague) => colleague.id === id)?.name ?? valueLabel;
-  return (
-    <Picker icon="person-outline" useOptions={useColleagues} noneLabel={t('nobody')} valueLabel={name} {...props} />
-  );
+  const useOptions = (filters) => useColleagues({ ...filters, area });
+  const name = useOptions().items?.find((colleague) => colleague.id === id)?.name ?? valueLabel;
+  return <Picker icon="person-outline" useOptions={useOptions} noneLabel={t('nobody')} valueLabel={name} {...props} />;
 };
 
-// Chooses a member of staff. `valueLabel` is needed only to name someone who has since been disabled.
+// Chooses among the staff who may view `area`, or with null among all. `valueLabel` names one who no longer may.
 export function ColleagueField(props) {
   return <ColleaguePicker Picker={PickerField} id={useForm().values[props.name]} {...props} />;
 }

@@ -3,6 +3,9 @@ import { Notice, useDebounced, useForm } from '@/components';
 import { useCan } from '@/store';
 import { useLookalikes } from './queries';
 
+export const describeLookalike = ({ name, archived, sharedField }, t) =>
+  t(`clients:lookalike.${sharedField}`, { name: archived ? `${name} (${t('clients:list.archived')})` : name });
+
 // Warns while the form is being filled in, when opening the other client is still the cheapest way out.
 export function LookalikeNotice({ id }) {
   const { t } = useTranslation('clients');
@@ -16,7 +19,7 @@ export function LookalikeNotice({ id }) {
     <Notice
       tone="waiting"
       title={t('lookalike.title')}
-      message={t(`lookalike.${other.sharedField}`, { name: other.name })}
+      message={describeLookalike(other, t)}
       action={{ label: t('lookalike.open'), href: `/clients/${other.id}` }}
     />
   );

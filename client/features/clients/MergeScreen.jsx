@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fold } from '#domain/text.js';
@@ -19,7 +19,7 @@ import {
   Section,
   Text,
 } from '@/components';
-import { toast, useFormat } from '@/store';
+import { toast, useCan, useFormat } from '@/store';
 import { describeClient, subtitleOf } from './ClientField';
 import { useClient, useClients, useLookalikes, useMerge, useMergePreview } from './queries';
 
@@ -134,8 +134,10 @@ function MergePage({ client }) {
 
 export function MergeScreen() {
   const { t } = useTranslation('clients');
+  const [can, query] = [useCan(), useClient(useLocalSearchParams().id)];
+  if (!can('crm', 'edit') || !can('crm', 'delete')) return <Redirect href="/clients" />;
   return (
-    <QueryScreen query={useClient(useLocalSearchParams().id)} title={t('merge.title')}>
+    <QueryScreen query={query} title={t('merge.title')}>
       {(client) => <MergePage client={client} />}
     </QueryScreen>
   );

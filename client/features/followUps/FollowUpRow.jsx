@@ -27,6 +27,7 @@ export function FollowUpRow({ followUp, onClientPage }) {
   const { id, clientId, clientName, note, reason, done } = followUp;
   const mayChange = followUp.assigneeId === me.id || can('crm', 'edit');
   const isBroken = reason === 'brokenPromise';
+  const why = t(`reason.${followUp.promiseStatus === 'paidLate' ? 'paidLate' : reason}`);
 
   async function tick(value) {
     await change.run(id, { done: value });
@@ -56,8 +57,8 @@ export function FollowUpRow({ followUp, onClientPage }) {
   return (
     <>
       <ListRow
-        title={onClientPage ? t(`reason.${reason}`) : clientName}
-        subtitle={isBroken && !onClientPage ? `${t('reason.brokenPromise')}: ${note}` : note}
+        title={onClientPage ? why : clientName}
+        subtitle={isBroken && !onClientPage ? `${why}: ${note}` : note}
         detail={<When followUp={followUp} />}
         href={onClientPage ? undefined : `/clients/${clientId}`}
         trailing={mayChange ? buttons : null}

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { newTicketSchema, portalTicketSchema, ticketSchema } from '#domain/schemas/helpdesk.js';
-import { ChoiceField, FormScreen, FormSheet, PickerField, TextField } from '@/components';
+import { ChoiceField, FormScreen, FormSheet, NamedPickerField, TextField } from '@/components';
 import { useCan } from '@/store';
 import { ClientField } from '../clients/ClientField';
 import { ColleagueField } from '../clients/ColleagueField';
@@ -14,26 +14,19 @@ const addCategory = ({ text, onClose, onCreated }) => (
   <CategorySheet category={{ name: text }} onClose={onClose} onSaved={onCreated} />
 );
 
-function FilingFields({ ticket }) {
+function FilingFields() {
   const { t } = useTranslation('helpdesk');
   const can = useCan();
   return (
     <>
       {can('crm') ? (
-        <ClientField
-          name="clientId"
-          label={t('client')}
-          help={t('clientHelp')}
-          noneLabel={t('noClient')}
-          valueLabel={ticket?.clientName}
-        />
+        <ClientField name="clientId" label={t('client')} help={t('clientHelp')} noneLabel={t('noClient')} />
       ) : null}
-      <PickerField
+      <NamedPickerField
         name="categoryId"
         icon="pricetag-outline"
         label={t('category')}
         noneLabel={t('noCategory')}
-        valueLabel={ticket?.categoryName}
         useOptions={useCategories}
         renderAdd={can('helpdesk', 'create') ? addCategory : undefined}
       />
@@ -63,11 +56,12 @@ function NewTicketForm({ list, children, ...form }) {
 
 export function NewTicketScreen() {
   const { t } = useTranslation('helpdesk');
+  if (!useCan()('helpdesk', 'create')) return <Redirect href="/tickets" />;
   return (
     <NewTicketForm list="/tickets" schema={newTicketSchema} initialValues={{ subject: '', priority: 'normal' }}>
       <ChoiceField name="priority" label={t('priority')} options={priorityOptions(t)} />
       <FilingFields />
-      <ColleagueField name="assigneeId" label={t('assignee')} />
+      <ColleagueField area="helpdesk" name="assigneeId" label={t('assignee')} />
     </NewTicketForm>
   );
 }
@@ -89,7 +83,7 @@ export function EditTicketSheet({ ticket, ...sheet }) {
       onSubmit={(value) => saveTicket.run({ ...value, id: ticket.id })}
     >
       <TextField name="subject" label={t('subject')} />
-      <FilingFields ticket={ticket} />
+      <FilingFields />
     </FormSheet>
   );
 }

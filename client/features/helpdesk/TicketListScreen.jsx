@@ -1,46 +1,61 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListScreen, PickerInput, SelectInput, useSearch } from '@/components';
+import { ActionSheet, ListScreen, PickerSheet, Pill, useSearch, useSheet } from '@/components';
 import { useCan } from '@/store';
 import { priorityOptions, statusOptions, TicketRow } from './parts';
 import { useCategories, useTickets } from './queries';
 
+const FilterPill = ({ label, chosen, onPress }) => (
+  <Pill label={chosen || label} selected={Boolean(chosen)} trailingIcon="chevron-down" onPress={onPress} />
+);
+
 export function TicketListScreen() {
   const { t } = useTranslation('helpdesk');
-  const can = useCan();
-  const { search, q } = useSearch();
-  const [filters, setFilters] = useState({});
-  const bound = (name) => ({ value: filters[name], onChange: (value) => setFilters({ ...filters, [name]: value }) });
+  const [can, { search, q }, priorities, categories] = [useCan(), useSearch(), useSheet(), useSheet()];
+  const [status, setStatus] = useState('');
+  const [priority, setPriority] = useState('');
+  const [category, setCategory] = useState(null);
+  const priorityRows = [{ value: '', label: t('anyPriority') }, ...priorityOptions(t)].map(({ value, label }) => ({
+    icon: value === priority ? 'checkmark' : 'flag-outline',
+    label,
+    onPress: () => setPriority(value),
+  }));
   return (
     <ListScreen
       title={t('tickets')}
-      query={useTickets({ q, ...filters })}
+      query={useTickets({ q, status, priority, categoryId: category?.id })}
       search={search}
-      pills={{ label: t('status'), options: [{ value: '', label: t('all') }, ...statusOptions(t)], ...bound('status') }}
+      pills={{
+        label: t('status'),
+        options: [{ value: '', label: t('all') }, ...statusOptions(t)],
+        value: status,
+        onChange: setStatus,
+      }}
       filters={
-        <View className="flex-row gap-2">
-          <SelectInput
-            hideLabel
-            className="flex-1"
+        <View className="flex-row flex-wrap gap-x-2">
+          <FilterPill
             label={t('priority')}
-            options={[{ value: '', label: t('anyPriority') }, ...priorityOptions(t)]}
-            {...bound('priority')}
+            chosen={priority && t(`terms:priority.${priority}`)}
+            onPress={priorities.show}
           />
-          <PickerInput
-            hideLabel
-            className="flex-1"
-            label={t('category')}
-            noneLabel={t('anyCategory')}
-            useOptions={useCategories}
-            {...bound('categoryId')}
-          />
+          <FilterPill label={t('category')} chosen={category?.name} onPress={categories.show} />
         </View>
       }
-      filtered={Boolean(q) || Object.values(filters).some(Boolean)}
+      filtered={Boolean(q || status || priority || category)}
       create={can('helpdesk', 'create') && { label: t('newTicket'), href: '/tickets/new' }}
       empty={{ icon: 'help-buoy-outline', title: t('noTickets') }}
       renderItem={(ticket) => <TicketRow ticket={ticket} href={`/tickets/${ticket.id}`} />}
-    />
+    >
+      <ActionSheet {...priorities.props} title={t('priority')} actions={priorityRows} />
+      <PickerSheet
+        {...categories.props}
+        title={t('category')}
+        noneLabel={t('anyCategory')}
+        useOptions={useCategories}
+        selectedId={category?.id}
+        onPick={setCategory}
+      />
+    </ListScreen>
   );
 }

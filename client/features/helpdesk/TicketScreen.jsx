@@ -40,7 +40,7 @@ function Triage({ ticket }) {
         <SelectInput className="flex-1" label={t('status')} options={statusOptions(t)} {...bound('status')} />
         <SelectInput className="flex-1" label={t('priority')} options={priorityOptions(t)} {...bound('priority')} />
       </View>
-      <ColleagueInput label={t('assignee')} valueLabel={ticket.assigneeName} {...bound('assigneeId')} />
+      <ColleagueInput area="helpdesk" label={t('assignee')} valueLabel={ticket.assigneeName} {...bound('assigneeId')} />
     </>
   );
 }

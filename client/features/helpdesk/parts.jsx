@@ -21,13 +21,14 @@ export function Badges({ ticket: { status, priority = 'normal' }, className }) {
 }
 
 export function TicketRow({ ticket, href }) {
-  const { instant } = useFormat();
+  const { time, date, dayOf, today } = useFormat();
+  const day = dayOf(ticket.updatedAt);
   const joined = (...parts) => parts.filter(Boolean).join(' · ');
   return (
     <ListRow
       title={ticket.subject}
       subtitle={joined(ticket.clientName, ticket.categoryName)}
-      detail={joined(instant(ticket.updatedAt), ticket.assigneeName)}
+      detail={joined(day === today() ? time(ticket.updatedAt) : date(day), ticket.assigneeName)}
       badge={<Badges ticket={ticket} className="items-end" />}
       href={href}
     />

@@ -1,7 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { employeeSchema } from '#domain/schemas/hr.js';
-import { DateField, FormScreen, goBack, PickerField, QueryScreen, TextField, useForm } from '@/components';
+import { DateField, FormScreen, goBack, NamedPickerField, QueryScreen, TextField, useForm } from '@/components';
 import { useCan } from '@/store';
 import { ColleagueField } from '../clients/ColleagueField';
 import { usePerson, useSavePerson } from '../settings/queries';
@@ -11,7 +11,7 @@ import { useEmployee, useEmployees, useSaveEmployee } from './queries';
 const describe = ({ name, jobTitle }) => ({ label: name, detail: jobTitle });
 
 export const EmployeeField = (props) => (
-  <PickerField icon="person-outline" useOptions={useEmployees} describe={describe} {...props} />
+  <NamedPickerField icon="person-outline" useOptions={useEmployees} describe={describe} {...props} />
 );
 
 // The role belongs to the account. `newRoleId` is set only once someone picks another.
@@ -19,16 +19,21 @@ function AccountFields({ employee }) {
   const { t } = useTranslation('hr');
   const [can, { values, setValue }] = [useCan(), useForm()];
   const account = usePerson(can('settings') && can('settings', 'edit') ? values.userId : null).data;
+  function link(colleague) {
+    setValue('newRoleId', null);
+    if (colleague && !values.name) setValue('name', colleague.name);
+  }
   return (
     <>
       <ColleagueField
         name="userId"
+        area={null}
         icon="key-outline"
         label={t('account')}
         help={t('accountHelp')}
         noneLabel={t('noAccount')}
         valueLabel={employee?.userName}
-        onPick={() => setValue('newRoleId', null)}
+        onPick={link}
       />
       {account ? <RoleField name="newRoleId" placeholder={account.roleName} help={t('roleHelp')} /> : null}
     </>
@@ -37,13 +42,18 @@ function AccountFields({ employee }) {
 
 function EmployeeForm({ employee }) {
   const { t } = useTranslation('hr');
-  const [saveEmployee, savePerson] = [useSaveEmployee(), useSavePerson()];
+  const [can, saveEmployee, savePerson] = [useCan(), useSaveEmployee(), useSavePerson()];
+  function useOthers(filters) {
+    const query = useEmployees(filters);
+    return { ...query, items: query.items?.filter(({ id }) => id !== employee?.id) };
+  }
   // The role goes first: if the employee is then refused, saving again repeats nothing that matters.
   async function submit(value, { values: { newRoleId } }) {
     if (value.userId && newRoleId) await savePerson.run({ id: value.userId, roleId: newRoleId });
     await saveEmployee.run({ ...value, id: employee?.id });
     goBack('/employees');
   }
+  if (!can('hr', employee ? 'edit' : 'create')) return <Redirect href="/employees" />;
   return (
     <FormScreen
       title={t(employee ? 'editEmployee' : 'newEmployee')}
@@ -61,7 +71,7 @@ function EmployeeForm({ employee }) {
         icon="git-network-outline"
         label={t('manager')}
         noneLabel={t('noManager')}
-        valueLabel={employee?.managerName}
+        useOptions={useOthers}
       />
       <AccountFields employee={employee} />
       <DateField clearable name="hireDate" label={t('hireDate')} />

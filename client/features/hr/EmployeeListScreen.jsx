@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, ListRow, ListScreen, Pill, useSearch } from '@/components';
+import { ListRow, ListScreen, Pill, useSearch } from '@/components';
 import { useCan } from '@/store';
 import { useEmployees } from './queries';
 
 export function EmployeeRow({ employee: { id, name, jobTitle, roleName }, ...props }) {
-  const badge = roleName ? <Badge label={roleName} /> : null;
-  return <ListRow avatar={name} title={name} subtitle={jobTitle} badge={badge} href={`/employees/${id}`} {...props} />;
+  const role = roleName === jobTitle ? null : roleName;
+  return <ListRow avatar={name} title={name} subtitle={jobTitle} detail={role} href={`/employees/${id}`} {...props} />;
 }
 
 // The props that make a list of employees offer the first one.

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Fact, goBack, InlineList, MenuRow, ProfileCard, QueryScreen, RecordMenu, Screen, Section } from '@/components';
 import { openLink } from '@/platform/links';
 import { useCan, useFormat } from '@/store';
+import { callLinkOf } from '../clients/useReachOut';
 import { EmployeeRow } from './EmployeeListScreen';
 import { useDeleteEmployee, useEmployee, useEmployees } from './queries';
 
@@ -44,12 +45,7 @@ function Employee({ employee }) {
         <Fact icon="key-outline" label={t('account')} value={employee.userName} />
         <Fact icon="shield-checkmark-outline" label={t('role')} value={employee.roleName} />
         <Fact icon="flag-outline" label={t('hireDate')} value={date(employee.hireDate)} />
-        <Fact
-          icon="call-outline"
-          label={t('phone')}
-          value={phone}
-          onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
-        />
+        <Fact icon="call-outline" label={t('phone')} value={phone} onPress={() => openLink(callLinkOf(employee))} />
       </ProfileCard>
       <MenuRow icon="calendar-outline" label={t('schedule')} href={`/schedule?employeeId=${id}`} />
       {employee.reportCount ? <Reports managerId={id} /> : null}

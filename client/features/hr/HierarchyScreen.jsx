@@ -37,7 +37,6 @@ function Branch({ employee, depth, opening }) {
     <View className="gap-2">
       <EmployeeRow
         employee={employee}
-        badge={null}
         detail={reportCount ? t('reportCount', { count: reportCount }) : null}
         trailing={reportCount ? toggle : null}
       />

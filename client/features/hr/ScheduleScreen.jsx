@@ -64,8 +64,7 @@ function ShiftRow({ shift, onEdit }) {
     <ListRow
       title={employeeName}
       subtitle={`${time(start)} – ${endDay}${time(end)}`}
-      detail={shift.note}
-      value={lengthOf(shift, t)}
+      detail={[lengthOf(shift, t), shift.note].filter(Boolean).join(' · ')}
       onPress={can('hr', 'edit') ? onEdit : undefined}
       trailing={
         can('hr', 'delete') ? (

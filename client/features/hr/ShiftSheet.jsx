@@ -41,7 +41,7 @@ export function ShiftSheet({ shift, onSaved, ...sheet }) {
     >
       {(form) => (
         <>
-          <EmployeeField name="employeeId" label={t('employee')} valueLabel={shift.employeeName} />
+          <EmployeeField name="employeeId" label={t('employee')} />
           <DateTimeField
             name="start"
             label={t('start')}

@@ -5,6 +5,8 @@ import { useCan } from '@/store';
 import { useColleagues } from '../clients/queries';
 import { useDeleteInquiry, useMakeClient, useSaveInquiry } from './queries';
 
+const useAssignees = (filters) => useColleagues({ ...filters, area: 'crm' });
+
 export function InquiryActions({ inquiry, ...sheet }) {
   const { t } = useTranslation('inquiries');
   const [can, saveInquiry, makeClient, remove] = [useCan(), useSaveInquiry(), useMakeClient(), useDeleteInquiry()];
@@ -43,7 +45,7 @@ export function InquiryActions({ inquiry, ...sheet }) {
       <PickerSheet
         {...assigning.props}
         title={t('field.assignee')}
-        useOptions={useColleagues}
+        useOptions={useAssignees}
         selectedId={inquiry.assigneeId}
         noneLabel={t('clients:nobody')}
         onPick={(colleague) => change({ assigneeId: colleague?.id ?? null })}

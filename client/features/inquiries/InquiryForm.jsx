@@ -1,7 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { inquirySchema, STAFF_SOURCES } from '#domain/schemas/inquiries.js';
 import { ChoiceField, FormScreen, goBack, QueryScreen, Section, TextField } from '@/components';
+import { useCan } from '@/store';
 import { ClientField } from '../clients/ClientField';
 import { ColleagueField } from '../clients/ColleagueField';
 import { useClient } from '../clients/queries';
@@ -12,7 +13,7 @@ const BLANK = { subject: '', body: '', source: 'phone', clientId: null, assignee
 
 function InquiryForm({ inquiry, clientId, clientName }) {
   const { t } = useTranslation('inquiries');
-  const saveInquiry = useSaveInquiry();
+  const [can, saveInquiry] = [useCan(), useSaveInquiry()];
   const start = { ...BLANK, clientId, ...inquiry };
   const isFromStaff = STAFF_SOURCES.includes(start.source);
   const editable = Object.keys(BLANK).filter((name) => name !== 'source' || isFromStaff);
@@ -23,6 +24,7 @@ function InquiryForm({ inquiry, clientId, clientName }) {
     else router.replace(`/inquiries/${id}`);
   }
 
+  if (!can('crm', inquiry ? 'edit' : 'create')) return <Redirect href="/inquiries" />;
   return (
     <FormScreen
       title={t(inquiry ? 'editInquiry' : 'add')}

@@ -37,7 +37,12 @@ function FormSettings({ form }) {
 
   return (
     <Section>
-      <Form schema={inquiryFormSchema} initialValues={{ introduction: form.introduction }} onSubmit={submit}>
+      <Form
+        schema={inquiryFormSchema}
+        initialValues={{ introduction: form.introduction }}
+        draftKey="inquiryForm"
+        onSubmit={submit}
+      >
         <TextField name="introduction" multiline rows={3} label={t('publicForm.introduction')} />
         <SubmitButton variant="secondary" />
       </Form>

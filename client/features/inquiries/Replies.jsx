@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { inquiryReplySchema } from '#domain/schemas/inquiries.js';
 import { Card, ChoiceField, FormSheet, Notice, Text, TextField } from '@/components';
+import { openLink } from '@/platform/links';
 import { useFormat, useMe } from '@/store';
+import { mailLinkOf } from '../clients/useReachOut';
 import { useReply } from './queries';
 
 function deliveryOf({ isNote, sentTo }, t) {
@@ -22,39 +24,54 @@ export function Reply({ reply }) {
   );
 }
 
-export function ReplySheet({ inquiry: { id, source, replyTo }, isNote, ...sheet }) {
+// How a reply can reach the sender. With no mail server it leaves from the user's own mail app, and is kept as a note.
+function wayOf({ source, replyTo }, mailAvailable) {
+  if (source === 'portal') return 'portal';
+  return replyTo ? (mailAvailable ? 'email' : 'mailApp') : null;
+}
+
+export function ReplySheet({ inquiry, isNote, ...sheet }) {
   const { t } = useTranslation('inquiries');
   const [{ mailAvailable }, reply] = [useMe(), useReply()];
-  const inPortal = source === 'portal';
-  const canSend = inPortal || (mailAvailable && Boolean(replyTo));
-  const ways = [
-    { value: false, label: t(inPortal ? 'reply.byPortal' : 'reply.byEmail') },
-    { value: true, label: t('reply.byNote') },
-  ];
-  const destination = inPortal ? t('reply.goesToPortal') : t('reply.goesTo', { address: replyTo });
+  const { id, subject, replyTo } = inquiry;
+  const way = wayOf(inquiry, mailAvailable);
+
+  async function submit({ body, isNote }) {
+    const opensApp = way === 'mailApp' && !isNote;
+    if (opensApp) await openLink(mailLinkOf({ email: replyTo, subject: t('reply.subject', { subject }), body }));
+    await reply.run(id, { body, isNote: isNote || opensApp });
+  }
   return (
     <FormSheet
       {...sheet}
       title={t('reply.title')}
       schema={inquiryReplySchema}
-      initialValues={{ body: '', isNote: Boolean(isNote || !canSend) }}
+      initialValues={{ body: '', isNote: Boolean(isNote || !way) }}
       draftKey={`inquiryReply:${id}`}
-      submitLabel={t(canSend ? 'reply.title' : 'save')}
-      onSubmit={(value) => reply.run(id, value)}
+      submitLabel={t(way ? 'reply.title' : 'save')}
+      onSubmit={submit}
     >
       {({ values }) => (
         <>
-          {canSend ? (
-            <ChoiceField name="isNote" hideLabel label={t('reply.how')} options={ways} />
+          {way ? (
+            <ChoiceField
+              name="isNote"
+              hideLabel
+              label={t('reply.how')}
+              options={[
+                { value: false, label: t(`reply.by.${way}`) },
+                { value: true, label: t('reply.by.note') },
+              ]}
+            />
           ) : (
-            <Notice message={t(mailAvailable ? 'reply.noAddress' : 'reply.noMail')} />
+            <Notice message={t('reply.noAddress')} />
           )}
           <TextField
             name="body"
             multiline
             rows={6}
             label={t('reply.body')}
-            help={values.isNote ? t('reply.staysInside') : destination}
+            help={values.isNote || !way ? t('reply.staysInside') : t(`reply.goes.${way}`, { address: replyTo })}
           />
         </>
       )}

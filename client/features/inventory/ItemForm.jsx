@@ -1,7 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { itemSchema } from '#domain/schemas/inventory.js';
 import { DecimalField, FormScreen, goBack, QueryScreen, TextField } from '@/components';
+import { useCan } from '@/store';
 import { ItemFields } from '../documents/editor/ItemFields';
 import { useItem, useSaveItem } from './queries';
 
@@ -9,12 +10,13 @@ const BLANK = { name: '', sku: '', kind: 'product', unit: '' };
 
 export function ItemForm({ item }) {
   const { t } = useTranslation('inventory');
-  const saveItem = useSaveItem();
+  const [can, saveItem] = [useCan(), useSaveItem()];
   async function submit(value) {
     const { id } = await saveItem.run({ ...value, id: item?.id });
     if (item) goBack(`/items/${id}`);
     else router.replace(`/items/${id}`);
   }
+  if (!can('inventory', item ? 'edit' : 'create')) return <Redirect href="/items" />;
   return (
     <FormScreen
       title={item?.name ?? t('newItem')}

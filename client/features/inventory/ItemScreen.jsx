@@ -20,14 +20,15 @@ import { AdjustmentSheet } from './AdjustmentSheet';
 import { useDeleteItem, useItem, useMovements, useSaveItem, useStockLevels, useWarehouses } from './queries';
 import { levelKeyOf, MovementRow, StockBadge } from './rows';
 import { useArchiveActions } from './useArchiveActions';
+import { WarehouseSheet } from './WarehouseListScreen';
 
 function Stock({ item }) {
   const { t } = useTranslation('inventory');
-  const [can, { decimal }, adjusting] = [useCan(), useFormat(), useSheet()];
+  const [can, { decimal }, adjusting, adding] = [useCan(), useFormat(), useSheet(), useSheet()];
   const [levels, movements] = [useStockLevels({ itemId: item.id }), useMovements({ itemId: item.id, limit: 20 })];
   const warehouses = useWarehouses().items;
   const mayMove = can('inventory', 'edit') && !item.archived && warehouses?.length > 0;
-  const firstWarehouse = can('inventory', 'create') && { label: t('newWarehouse'), href: '/warehouses' };
+  const firstWarehouse = can('inventory', 'create') && { label: t('newWarehouse'), onPress: adding.show };
   return (
     <>
       <Section title={t('stockByWarehouse')}>
@@ -78,6 +79,7 @@ function Stock({ item }) {
           <InlineList query={movements} renderItem={(movement) => <MovementRow hideItem movement={movement} />} />
         </Section>
       ) : null}
+      <WarehouseSheet {...adding.props} />
       {adjusting.props.open ? (
         <AdjustmentSheet
           item={item}

@@ -1,24 +1,28 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { transferSchema } from '#domain/schemas/inventory.js';
-import { confirm, DecimalField, FormScreen, goBack, PickerField, useForm } from '@/components';
-import { toast, useFormat } from '@/store';
-import { useItem, useProducts, useTransferStock, useWarehouse, useWarehouses } from './queries';
+import { confirm, DecimalField, FormScreen, goBack, NamedPickerField, useForm } from '@/components';
+import { toast, useCan, useFormat } from '@/store';
+import { useItem, useProducts, useStockLevels, useTransferStock, useWarehouse, useWarehouses } from './queries';
 import { useStockAt } from './useStockAt';
 
-function WarehouseField({ name }) {
+// The choices say where the product is, so that nobody has to try them in turn.
+function WarehouseField({ name, valueLabel }) {
   const { t } = useTranslation('inventory');
-  const [{ values, setValue }, { decimal }] = [useForm(), useFormat()];
-  const quantity = useStockAt(values.itemId, values[name]);
+  const [{ values }, { decimal }] = [useForm(), useFormat()];
+  const levels = useStockLevels({ itemId: values.itemId }, { enabled: Boolean(values.itemId) }).items;
+  const inStock = (quantity) => (quantity === undefined ? undefined : t('inStock', { quantity: decimal(quantity) }));
+  const describe = (warehouse) => ({
+    label: warehouse.name,
+    detail: inStock(levels?.find(({ warehouseId }) => warehouseId === warehouse.id)?.quantity),
+  });
   return (
-    <PickerField
-      name={name}
+    <NamedPickerField
+      {...{ name, valueLabel, describe }}
       label={t(name)}
       icon="business-outline"
       useOptions={useWarehouses}
-      valueLabel={useWarehouse(values[name]).data?.name}
-      onPick={(warehouse) => setValue(`names.${name}`, warehouse.name)}
-      help={quantity === undefined ? undefined : t('inStock', { quantity: decimal(quantity) })}
+      help={inStock(useStockAt(values.itemId, values[name]))}
     />
   );
 }
@@ -27,23 +31,19 @@ function WarehouseField({ name }) {
 export function TransferScreen() {
   const { t } = useTranslation('inventory');
   const { itemId, fromId } = useLocalSearchParams();
-  const [transfer, { decimal }] = [useTransferStock(), useFormat()];
-  const given = { itemId: useItem(itemId).data?.name, fromId: useWarehouse(fromId).data?.name };
+  const [can, transfer, { decimal }] = [useCan(), useTransferStock(), useFormat()];
+  const given = { itemName: useItem(itemId).data?.name, fromName: useWarehouse(fromId).data?.name };
 
   async function submit(value, { values, reset }) {
-    const names = { ...given, ...values.names };
-    const message = t('confirmTransfer', {
-      quantity: decimal(value.qty),
-      item: names.itemId,
-      from: names.fromId,
-      to: names.toId,
-    });
+    const { itemName: item, fromName: from, toName: to } = { ...given, ...values };
+    const message = t('confirmTransfer', { quantity: decimal(value.qty), item, from, to });
     if (!(await confirm({ title: t('confirmTransferTitle'), message, confirmLabel: t('transfer') }))) return;
     await transfer.run(value);
     reset();
     toast(t('transferred'));
     goBack('/stock-transfers');
   }
+  if (!can('inventory', 'create') && !can('inventory', 'edit')) return <Redirect href="/stock-transfers" />;
   return (
     <FormScreen
       title={t('newTransfer')}
@@ -53,21 +53,16 @@ export function TransferScreen() {
       initialValues={{ itemId, fromId }}
       onSubmit={submit}
     >
-      {({ setValue }) => (
-        <>
-          <PickerField
-            name="itemId"
-            label={t('kinds.product')}
-            icon="cube-outline"
-            useOptions={useProducts}
-            valueLabel={given.itemId}
-            onPick={(item) => setValue('names.itemId', item.name)}
-          />
-          <WarehouseField name="fromId" />
-          <WarehouseField name="toId" />
-          <DecimalField name="qty" label={t('quantity')} />
-        </>
-      )}
+      <NamedPickerField
+        name="itemId"
+        label={t('kinds.product')}
+        icon="cube-outline"
+        useOptions={useProducts}
+        valueLabel={given.itemName}
+      />
+      <WarehouseField name="fromId" valueLabel={given.fromName} />
+      <WarehouseField name="toId" />
+      <DecimalField name="qty" label={t('quantity')} />
     </FormScreen>
   );
 }

@@ -32,7 +32,7 @@ export function MovementRow({ movement, hideItem }) {
       title={hideItem ? why : itemName}
       subtitle={hideItem ? null : why}
       detail={`${warehouseName} · ${instant(createdAt)}`}
-      value={`${qty > 0 ? '+' : ''}${decimal(qty)}`}
+      value={`${qty > 0 ? '+' : '−'}${decimal(Math.abs(qty))}`}
       href={documentNumber ? `/documents/${causeId}` : itemPath}
     />
   );

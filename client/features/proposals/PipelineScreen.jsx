@@ -3,7 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sumOf } from '#domain/money.js';
 import { STAGES } from '#domain/proposals.js';
-import { Amount, Card, Divider, ListScreen, Pills, ProgressBar, Text, Touchable, useSearch } from '@/components';
+import {
+  ActionSheet,
+  Amount,
+  Card,
+  Divider,
+  IconButton,
+  ListScreen,
+  ProgressBar,
+  Text,
+  Touchable,
+  useSearch,
+  useSheet,
+} from '@/components';
 import { useEmptyDocuments } from '@/features/documents/DocumentList';
 import { DocumentRow } from '@/features/documents/DocumentRow';
 import { usePipeline, usePipelineProposals } from './queries';
@@ -13,11 +25,9 @@ function StageBar({ stage, count, value, most, onPress }) {
   const { t } = useTranslation('proposals');
   const label = t(`stage.${stage}`);
   return (
-    <Touchable wide onPress={onPress} className="min-h-11 justify-center gap-1">
-      <View className="flex-row items-baseline gap-3">
-        <Text variant="detail" tone="title" className="flex-1">{`${label} (${count})`}</Text>
-        <Amount variant="label" value={value} />
-      </View>
+    <Touchable wide onPress={onPress} className="min-h-11 w-[47%] justify-end gap-0.5">
+      <Text variant="caption">{`${label} (${count})`}</Text>
+      <Amount variant="label" value={value} />
       <View aria-hidden>
         <ProgressBar value={value / most} label={label} />
       </View>
@@ -46,31 +56,36 @@ function Overview({ pipeline: { stages, winRate }, onPick }) {
         </View>
       </View>
       <Divider />
-      {used.map((it) => (
-        <StageBar key={it.stage} {...it} most={most} onPress={() => onPick(it.stage)} />
-      ))}
+      <View className="flex-row flex-wrap justify-between gap-y-3">
+        {used.map((it) => (
+          <StageBar key={it.stage} {...it} most={most} onPress={() => onPick(it.stage)} />
+        ))}
+      </View>
     </Card>
   );
 }
 
 export function PipelineScreen() {
   const { t } = useTranslation('proposals');
-  const [{ from, pills }, { search, q }, empty] = [usePeriod(), useSearch(), useEmptyDocuments({ type: 'proposal' })];
-  const [stage, setStage] = useState('');
+  const [period, { search, q }, empty] = [usePeriod(), useSearch(), useEmptyDocuments({ type: 'proposal' })];
+  const [[stage, setStage], periods, { from }] = [useState(''), useSheet(), period];
   const pipeline = usePipeline({ from }).data;
   const stages = [{ value: '', label: t('all') }, ...STAGES.map((value) => ({ value, label: t(`stage.${value}`) }))];
   return (
     <ListScreen
       title={t('terms:types.proposal')}
+      subtitle={period.label}
       query={usePipelineProposals({ q, stage, from })}
       search={search}
       pills={{ label: t('pipeline.stage'), options: stages, value: stage, onChange: setStage }}
-      filters={<Pills {...pills} />}
+      actions={<IconButton icon="calendar-outline" label={t('pipeline.period.label')} onPress={periods.show} />}
       filtered={Boolean(q || stage || from)}
       header={pipeline && !q && !stage ? <Overview pipeline={pipeline} onPick={setStage} /> : null}
       create={empty.action}
       empty={empty}
       renderItem={(proposal) => <DocumentRow document={proposal} />}
-    />
+    >
+      <ActionSheet {...periods.props} title={t('pipeline.period.label')} actions={period.choices} />
+    </ListScreen>
   );
 }

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { isUnpaid } from '#domain/documents.js';
 import { depositAskedFor } from '#domain/proposals.js';
 import { Card, KeyValue, Notice } from '@/components';
 import { Note } from '@/features/documents/Lines';
+import { useHistory } from '@/features/documents/queries';
 import { useCan, useFormat } from '@/store';
 import { useJob } from './queries';
 
@@ -17,6 +19,24 @@ function Answer({ proposal }) {
   return (
     <Notice tone={status === 'accepted' ? 'good' : 'bad'} title={t(`story.${status}`, { name })} message={message} />
   );
+}
+
+// Acceptance issues the deposit by itself, and getting it paid is the next step.
+function UnpaidDeposits({ proposal }) {
+  const { t } = useTranslation('proposals');
+  const { money } = useFormat();
+  const related = useHistory(proposal.id).data?.related ?? [];
+  return related
+    .filter((invoice) => invoice.isDeposit && isUnpaid(invoice))
+    .map(({ id, number, balance }) => (
+      <Notice
+        key={id}
+        tone="waiting"
+        icon="hourglass-outline"
+        message={t('story.depositDue', { number, amount: money(balance) })}
+        action={opening(t('story.openDeposit'), id)}
+      />
+    ));
 }
 
 function JobInvoiceNotice({ invoice }) {
@@ -42,10 +62,13 @@ export function ProposalStory({ document }) {
   return (
     <>
       <Answer proposal={document} />
+      {status === 'accepted' ? <UnpaidDeposits proposal={document} /> : null}
       {supersededById ? (
         <Notice tone="waiting" message={t('story.superseded')} action={openRevision(supersededById)} />
       ) : null}
-      {draftId ? <Notice tone="waiting" message={t('story.revisionBegun')} action={openRevision(draftId)} /> : null}
+      {draftId && status !== 'accepted' ? (
+        <Notice tone="waiting" message={t('story.revisionBegun')} action={openRevision(draftId)} />
+      ) : null}
       {revision > 1 && !supersededById ? (
         <Notice
           icon="git-branch-outline"

@@ -5,13 +5,18 @@ import { useFormat } from '@/store';
 
 const MONTHS_BACK = { all: 0, year: 12, quarter: 3 };
 
-// Answers the props of the pills that choose how far back a list goes, and the date that it then starts from.
+// How far back the pipeline goes: the date that it starts from, its name, and the menu rows that choose another.
 export function usePeriod() {
   const { t } = useTranslation('proposals');
   const [{ today }, [value, onChange]] = [useFormat(), useState('all')];
-  const options = Object.keys(MONTHS_BACK).map((name) => ({ value: name, label: t(`pipeline.period.${name}`) }));
+  const labelOf = (name) => t(`pipeline.period.${name}`);
   return {
-    pills: { label: t('pipeline.period.label'), options, value, onChange },
+    label: labelOf(value),
+    choices: Object.keys(MONTHS_BACK).map((name) => ({
+      icon: name === value ? 'checkmark' : 'calendar-outline',
+      label: labelOf(name),
+      onPress: () => onChange(name),
+    })),
     from: MONTHS_BACK[value] ? addMonths(today(), -MONTHS_BACK[value]) : '',
   };
 }

@@ -1,12 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, ListScreen, Section, useSearch } from '@/components';
-import { useCan } from '@/store';
+import { useCan, useFormat } from '@/store';
 import { StatusBadge } from '../documents/StatusBadge';
 import { GROUPS, groupsFor } from './groups';
 import { useResults } from './queries';
 
-function Result({ result: { group, id, title, subtitle, amount, document } }) {
+function Shift({ shift: { title, employeeId, start, end } }) {
+  const { instant, time, dayOf } = useFormat();
+  return (
+    <ListRow
+      icon={GROUPS.shifts.icon}
+      title={title}
+      subtitle={`${instant(start)} – ${time(end)}`}
+      href={`/schedule?date=${dayOf(start)}&employeeId=${employeeId}`}
+    />
+  );
+}
+
+function Result({ result }) {
+  const { group, id, title, subtitle, amount, document } = result;
+  if (group === 'shifts') return <Shift shift={result} />;
   return (
     <ListRow
       {...{ title, subtitle, amount }}

@@ -1,6 +1,6 @@
 import { DOCUMENT_AREAS } from '#domain/documents.js';
 
-// A result opens at /<group>/<id>.
+// A result opens at /<group>/<id>, except a shift, which opens its day in the schedule.
 export const GROUPS = {
   clients: { areas: ['crm'], icon: 'person-outline' },
   documents: { areas: DOCUMENT_AREAS, icon: 'document-text-outline' },
@@ -8,6 +8,7 @@ export const GROUPS = {
   items: { areas: ['inventory'], icon: 'cube-outline' },
   tickets: { areas: ['helpdesk'], icon: 'help-buoy-outline' },
   employees: { areas: ['hr'], icon: 'id-card-outline' },
+  shifts: { areas: ['hr'], icon: 'time-outline' },
 };
 
 export const groupsFor = (can) => Object.keys(GROUPS).filter((name) => GROUPS[name].areas.some((area) => can(area)));

@@ -36,9 +36,11 @@ function useSampleValues({ language, placeholders }) {
   return values;
 }
 
+export const useSampleOf = (template, wording = template) => renderTemplate(wording, useSampleValues(template));
+
 export function Preview({ template, wording }) {
   const { t } = useTranslation('templates');
-  const { subject, body } = renderTemplate(wording, useSampleValues(template));
+  const { subject, body } = useSampleOf(template, wording);
   return (
     <Section title={t('preview')}>
       <Card outlined className="gap-3">

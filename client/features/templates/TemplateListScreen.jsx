@@ -4,10 +4,24 @@ import { LANGUAGE_NAMES, LANGUAGES } from '#domain/languages.js';
 import { TEMPLATE_KINDS } from '#domain/schemas/mail.js';
 import { Badge, ListRow, ListScreen, SegmentedTabs, useSearch } from '@/components';
 import { useMe } from '@/store';
+import { useSampleOf } from './Preview';
 import { useTemplates } from './queries';
 
 const LANGUAGE_TABS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 const ICONS = { email: 'mail-outline', notification: 'notifications-outline' };
+
+function TemplateRow({ template }) {
+  const { t } = useTranslation('templates');
+  return (
+    <ListRow
+      icon={ICONS[template.kind]}
+      title={template.name}
+      subtitle={useSampleOf(template).subject}
+      badge={template.isDefault ? null : <Badge tone="accent" label={t('edited')} />}
+      href={`/templates/${template.id}`}
+    />
+  );
+}
 
 export function TemplateListScreen() {
   const { t } = useTranslation('templates');
@@ -26,15 +40,7 @@ export function TemplateListScreen() {
       exportable={false}
       pills={{ options: kinds, value: kind, onChange: setKind }}
       filters={<SegmentedTabs label={t('language')} options={LANGUAGE_TABS} value={language} onChange={setLanguage} />}
-      renderItem={(template) => (
-        <ListRow
-          icon={ICONS[template.kind]}
-          title={template.name}
-          subtitle={template.subject}
-          badge={template.isDefault ? null : <Badge tone="accent" label={t('edited')} />}
-          href={`/templates/${template.id}`}
-        />
-      )}
+      renderItem={(template) => <TemplateRow template={template} />}
     />
   );
 }

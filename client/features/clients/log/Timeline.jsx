@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DOCUMENT_AREAS } from '#domain/documents.js';
 import { Amount, Badge, Card, IconSquare, InlineList, Pills, SearchBar, Text, useSearch } from '@/components';
-import { useCan, useFormat } from '@/store';
+import { useCan, useFormat, useMe } from '@/store';
 import { useTimeline } from '../queries';
 import { describeEntry } from './describeEntry';
 
@@ -13,7 +13,7 @@ const SEARCH_FROM = 8;
 
 function Commitments({ entry }) {
   const { t } = useTranslation('clients');
-  const { date, money } = useFormat();
+  const [me, { date, money }] = [useMe(), useFormat()];
   const { followUpDate, followUpDone, followUpAssigneeName, promiseStatus, promisedDate, promisedAmount } = entry;
   if (!followUpDate && !promiseStatus) return null;
   const followUp = t(followUpDone ? 'log.followedUp' : 'log.followUpOn', { date: date(followUpDate) });
@@ -22,7 +22,7 @@ function Commitments({ entry }) {
       {followUpDate ? (
         <Badge
           tone={followUpDone ? 'good' : 'accent'}
-          label={[followUp, followUpAssigneeName].filter(Boolean).join(' · ')}
+          label={[followUp, entry.followUpAssigneeId !== me.id && followUpAssigneeName].filter(Boolean).join(' · ')}
         />
       ) : null}
       {promiseStatus ? (
