@@ -38,17 +38,14 @@ body :is(input, textarea)::placeholder {
 body textarea {
   field-sizing: content;
 }
-/* Rows of a long form. Blocks lay out faster than flex items, and rows out of sight are not laid out at all. */
-body .many-rows {
+/* A long form's rows, in groups. Blocks lay out faster than flex items, and groups out of sight are not laid out. */
+body .many-rows,
+body .many-rows > * {
   display: block;
 }
-body .many-rows > * + * {
-  margin-top: 8px;
-}
-body .many-rows > [role='button'] {
-  width: 100%;
+body .many-rows > :not(:last-child) {
   content-visibility: auto;
-  contain-intrinsic-size: auto 46px;
+  contain-intrinsic-size: auto 780px;
 }
 .press {
   user-select: none;

@@ -30,6 +30,7 @@ describe('the document editor', () => {
       await pass(200);
     }
     type('Quantity', '2');
+    await pass(100);
     expect(screen.getByText('Total $22.00')).toBeOnTheScreen();
     await press('Send');
     for (let step = 0; step < 4; step++) await pass(500);

@@ -1,15 +1,11 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
-import { useStable } from '../redraw';
 import { useForm } from './Form';
-
-const SteadyButton = memo(Button);
 
 export function FormNotice() {
   const { t } = useTranslation();
-  const { notice, reset } = useForm();
+  const { notice, reset } = useForm(({ notice, reset }) => ({ notice, reset }));
   const discard = (label) => ({ label, onPress: () => reset() });
   if (!notice) return null;
   if (notice.kind === 'restored') return <Notice message={t('form.restored')} action={discard(t('form.startOver'))} />;
@@ -21,16 +17,15 @@ export function FormNotice() {
 // Also shows what belongs to no field. A form's second button says `notice={false}`, and is told apart by its `intent`.
 export function SubmitButton({ title, intent, notice = true, ...props }) {
   const { t } = useTranslation();
-  const { submit, busy } = useForm();
-  const press = useStable(() => submit(intent));
+  const { submit, busy } = useForm(({ submit, busy }) => ({ submit, busy }));
   return (
     <>
       {notice ? <FormNotice /> : null}
-      <SteadyButton
+      <Button
         writes
         title={title ?? t('save')}
         busy={busy && notice}
-        onPress={press}
+        onPress={() => submit(intent)}
         {...props}
         disabled={props.disabled || (busy && !notice)}
       />

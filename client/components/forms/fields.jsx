@@ -3,7 +3,7 @@ import { memo, useCallback, useEffect, useRef } from 'react';
 import { Checkbox, ChoiceInput, SwitchInput, TagsInput } from './choices';
 import { DateInput, DateTimeInput } from './DateInput';
 import { FieldFrame } from './FieldFrame';
-import { useForm } from './Form';
+import { useForm, useReadForm } from './Form';
 import { DecimalInput, MoneyInput } from './NumberInput';
 import { PickerInput, SelectInput } from './pickers';
 import { PasswordInput, TextInput } from './TextInput';
@@ -11,7 +11,7 @@ import { useEnterKey } from './useEnterKey';
 
 // Binds an input of your own to the form. While it is mounted, the error of `name` is left for it to show.
 export function useField(name) {
-  const { values, errors, setValue, fields } = useForm();
+  const { setValue, fields } = useReadForm()();
   const ref = useRef(null);
   const entry = useRef({ problem: undefined, input: ref });
   useEffect(() => {
@@ -21,14 +21,14 @@ export function useField(name) {
   }, [fields, name]);
   return {
     ref,
-    value: getIn(values, name),
-    error: errors[name],
+    value: useForm(({ values }) => getIn(values, name)),
+    error: useForm(({ errors }) => errors[name]),
     onChange: useCallback((value) => setValue(name, value), [setValue, name]),
     onProblem: useCallback((problem) => void (entry.current.problem = problem), []),
   };
 }
 
-// The input is memoised, so a keystroke in a long form draws one field again.
+// The input is memoised, as a form whose children are a function draws them on every keystroke.
 function fieldOf(Input) {
   const Memoised = memo(Input);
   return function Field({ name, ...props }) {

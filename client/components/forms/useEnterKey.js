@@ -1,6 +1,6 @@
 import { Keyboard, Platform } from 'react-native';
 import { useStable } from '../redraw';
-import { useForm } from './Form';
+import { useReadForm } from './Form';
 
 function inputAfter(fields, name) {
   const later = [...fields.values()].slice([...fields.keys()].indexOf(name) + 1);
@@ -10,7 +10,7 @@ function inputAfter(fields, name) {
 // The props of a one-line field. In a browser Enter submits. On a phone people press Return to go on or to put the
 // keyboard away, which must not save half a record: only a last field that `completes` its form submits it.
 export function useEnterKey(name, completes) {
-  const { fields, submit } = useForm();
+  const { fields, submit } = useReadForm()();
   const onSubmitEditing = useStable(() => {
     if (Platform.OS === 'web') return submit();
     const next = inputAfter(fields, name);

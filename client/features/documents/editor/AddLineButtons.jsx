@@ -1,9 +1,8 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sideOf } from '#domain/documents.js';
 import { itemSchema } from '#domain/schemas/inventory.js';
-import { Button, FormSheet, PickerSheet, useSheet } from '@/components';
+import { Button, FormSheet, PickerSheet, useForm, useSheet } from '@/components';
 import { useFormat } from '@/store';
 import { useAddLineItem, useLineItems } from '../queries';
 import { ItemFields } from './ItemFields';
@@ -11,11 +10,12 @@ import { Recent } from './Recent';
 import { useDefaultTaxRate } from './TaxRatePills';
 
 // `onAdd` gets the new line's details, and the field to start typing in.
-export const AddLineButtons = memo(function AddLineButtons({ type, lastTaxRate, withItems, onAdd }) {
+export function AddLineButtons({ type, withItems, onAdd }) {
   const { t } = useTranslation('documents');
   const { money } = useFormat();
   const [picker, newItem, addItem] = [useSheet(), useSheet(), useAddLineItem()];
   const defaultRate = useDefaultTaxRate();
+  const lastTaxRate = useForm(({ values }) => values.lines.at(-1)?.taxRate);
   const isPurchase = sideOf({ type }) === 'purchases';
   const priceOf = (item) => (isPurchase ? item.cost : item.price);
 
@@ -65,4 +65,4 @@ export const AddLineButtons = memo(function AddLineButtons({ type, lastTaxRate, 
       </FormSheet>
     </>
   );
-});
+}

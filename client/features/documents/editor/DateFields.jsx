@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addDays, daysBetween, isCalendarDate } from '#domain/dates.js';
@@ -17,8 +17,19 @@ export function useTermsOptions(current) {
   return days.map((count) => ({ value: count, label: count ? t('terms.days', { count }) : t('terms.atOnce') }));
 }
 
-const Dates = memo(function Dates({ type, issueDate, dueDate, usualTerms, startedOn, setValue }) {
+const datesOf = ({ values: { type, issueDate, dueDate, usualTerms, startedOn }, setValue }) => ({
+  type,
+  issueDate,
+  dueDate,
+  usualTerms,
+  startedOn,
+  setValue,
+});
+
+// The terms are the days between the two dates, so each of the three follows the others.
+export function DateFields() {
   const { t } = useTranslation('documents');
+  const { type, issueDate, dueDate, usualTerms, startedOn, setValue } = useForm(datesOf);
   const terms = termsOf({ issueDate, dueDate });
   const setDue = (from, days) => isCalendarDate(from) && days != null && setValue('dueDate', addDays(from, days));
   function moveIssueDate(date) {
@@ -49,11 +60,4 @@ const Dates = memo(function Dates({ type, issueDate, dueDate, usualTerms, starte
       />
     </>
   );
-});
-
-// The terms are the days between the two dates, so each of the three follows the others.
-export function DateFields() {
-  const { values, setValue } = useForm();
-  const { type, issueDate, dueDate, usualTerms, startedOn } = values;
-  return <Dates {...{ type, issueDate, dueDate, usualTerms, startedOn, setValue }} />;
 }

@@ -4,7 +4,19 @@ import { addDays, isCalendarDate } from '#domain/dates.js';
 import { areaOf, sideOf, usualTermsOf } from '#domain/documents.js';
 import { documentSchema } from '#domain/schemas/documents.js';
 import { sumLines } from '#domain/totals.js';
-import { Form, IconButton, Notice, Redraw, Screen, Section, Text, TextField, useForm, useSheet } from '@/components';
+import {
+  Form,
+  IconButton,
+  Notice,
+  Screen,
+  Section,
+  Text,
+  TextField,
+  useForm,
+  useLateValue,
+  useReadForm,
+  useSheet,
+} from '@/components';
 import { useCan, useFormat, useMe } from '@/store';
 import { useSaveDocument } from '../queries';
 import { editorSections } from '../slots';
@@ -22,15 +34,11 @@ import { WarehouseField } from './WarehouseField';
 function LiveTotal() {
   const { t } = useTranslation('documents');
   const { money } = useFormat();
-  const { total } = sumLines(useForm().values.lines.map(priced));
+  const { total } = sumLines(useLateValue('lines').map(priced));
   return (
-    <Redraw on={[total, money]}>
-      {() => (
-        <Text tabular variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {t('liveTotal', { amount: money(total) })}
-        </Text>
-      )}
-    </Redraw>
+    <Text tabular variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      {t('liveTotal', { amount: money(total) })}
+    </Text>
   );
 }
 
@@ -47,8 +55,9 @@ function ClosedNotice({ document }) {
 
 // A party brings its own terms, unless others were chosen by hand.
 function PartyWithTerms(props) {
-  const [{ values, setValue }, { workspace }] = [useForm(), useMe()];
+  const [readForm, { workspace }] = [useReadForm(), useMe()];
   function takeTerms(party) {
+    const { values, setValue } = readForm();
     const days = usualTermsOf(values.type, party, workspace);
     if (termsOf(values) !== values.usualTerms || !isCalendarDate(values.issueDate)) return;
     setValue('usualTerms', days);

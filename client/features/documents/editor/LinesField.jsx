@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIMITS } from '#domain/limits.js';
 import { isDeduction } from '#domain/proposals.js';
-import { Card, FieldError, Notice, Redraw, Section, Text, useForm, useStable } from '@/components';
+import { Card, FieldError, Notice, Section, Text, useForm, useLateValue, useReadForm } from '@/components';
 import { LineSummary, Totals } from '../Lines';
 import { AddLineButtons } from './AddLineButtons';
 import { newLine, priced } from './lineValues';
 import { OpenLine } from './OpenLine';
 
-// Lines are drawn and laid out in groups, so that a keystroke touches one group however long the document is.
+// A browser skips the groups that are out of sight, so a keystroke costs the same however long the document is.
 const GROUP = 10;
 
 const ClosedLine = memo(function ClosedLine({ line, error, onOpen }) {
   return (
     <Card
       onPress={onOpen && (() => onOpen({ key: line.key }))}
-      className={`py-3 ${error ? 'border border-danger' : ''}`}
+      className={`mb-2 w-full py-3 ${error ? 'border border-danger' : ''}`}
     >
-      <LineSummary line={line} numberOfLines={2} />
+      <LineSummary line={priced(line)} numberOfLines={2} />
       {error ? (
         <Text variant="detail" tone="bad">
           {error}
@@ -35,60 +35,69 @@ const problemsIn = (errors) =>
   });
 
 // One line is open for typing at a time. When a save is refused, the first line at fault opens.
-function useOpenLine(lines, errors) {
+function useOpenLine() {
+  const errors = useForm((form) => form.errors);
   const [open, setOpen] = useState(null);
   const [seen, setSeen] = useState(errors);
   const problems = problemsIn(errors);
+  const keyAtFault = useForm(({ values }) => values.lines[problems[0]?.index]?.key);
   if (seen !== errors) {
     setSeen(errors);
     const isRefusal = Object.keys(errors).length >= Object.keys(seen).length;
-    if (isRefusal && problems.length) setOpen({ key: lines[problems[0].index]?.key, focusOn: problems[0].field });
+    if (isRefusal && keyAtFault) setOpen({ key: keyAtFault, focusOn: problems[0].field });
   }
   return { open, setOpen, errorOf: (index) => problems.find((problem) => problem.index === index)?.message };
 }
 
+const inserted = (lines, index, line) => [...lines.slice(0, index), line, ...lines.slice(index)];
+const without = (lines, index) => lines.filter((_, at) => at !== index);
+
 function useLineChanges(document, setOpen) {
-  const {
-    values: { lines },
-    setValue,
-  } = useForm();
+  const readForm = useReadForm();
   const [removed, setRemoved] = useState(null);
-  const insert = (list, index, line) => setValue('lines', [...list.slice(0, index), line, ...list.slice(index)]);
-  const without = (index) => lines.filter((_, at) => at !== index);
+  function change(rearrange) {
+    const { values, setValue } = readForm();
+    setValue('lines', rearrange(values.lines));
+  }
   return {
     removed,
-    add: useStable((details, focusOn) => {
+    add(details, focusOn) {
       const line = newLine(details);
-      insert(lines, lines.filter((it) => !isDeduction(document, it)).length, line);
+      change((lines) => inserted(lines, lines.filter((it) => !isDeduction(document, it)).length, line));
       setOpen({ key: line.key, focusOn });
       setRemoved(null);
-    }),
-    move: useStable((index, step) => insert(without(index), index + step, lines[index])),
-    remove: useStable((index) => {
-      setRemoved(lines[index].description ? { line: lines[index], index } : null);
-      setValue('lines', without(index));
-    }),
+    },
+    move: (index, step) => change((lines) => inserted(without(lines, index), index + step, lines[index])),
+    remove(index) {
+      const line = readForm().values.lines[index];
+      setRemoved(line.description ? { line, index } : null);
+      change((lines) => without(lines, index));
+    },
     restore() {
-      insert(lines, removed.index, removed.line);
+      change((lines) => inserted(lines, removed.index, removed.line));
       setRemoved(null);
     },
   };
 }
 
+function LiveTotals() {
+  const lines = useLateValue('lines');
+  return lines.length ? <Totals lines={lines.map(priced)} /> : null;
+}
+
+// The open line's fields read the form themselves, so here it is only a mark, and typing in it draws no list.
+const OPEN = {};
+
 function Lines({ document }) {
   const { t } = useTranslation('documents');
-  const { values, errors } = useForm();
-  const lines = values.lines.map(priced);
-  const { open, setOpen, errorOf } = useOpenLine(lines, errors);
+  const { open, setOpen, errorOf } = useOpenLine();
+  const lines = useForm(({ values }) => values.lines.map((line) => (line.key === open?.key ? OPEN : line)));
   const { removed, add, move, remove, restore } = useLineChanges(document, setOpen);
-  const lastTaxRate = lines.at(-1)?.taxRate;
 
-  // The open line's fields read the form themselves.
-  const shownOf = (line) => (line.key === open?.key ? line.key : line);
   const drawLine = (line, index) =>
-    line.key === open?.key ? (
+    line === OPEN ? (
       <OpenLine
-        key={line.key}
+        key={open.key}
         index={index}
         isLast={index === lines.length - 1}
         mayBeOptional={document.type === 'proposal'}
@@ -111,21 +120,19 @@ function Lines({ document }) {
 
   return (
     <>
-      {groups.map((group, at) => (
-        <Redraw key={at} on={[errors, lines.length, ...group.map(shownOf)]}>
-          {() => (
-            <View className={`many-rows gap-2 ${at ? '-mt-1' : ''}`}>
-              {group.map((line, index) => drawLine(line, at * GROUP + index))}
-            </View>
-          )}
-        </Redraw>
-      ))}
+      {lines.length ? (
+        <View className="many-rows -mb-2">
+          {groups.map((group, at) => (
+            <View key={at}>{group.map((line, index) => drawLine(line, at * GROUP + index))}</View>
+          ))}
+        </View>
+      ) : null}
       {removed ? <Notice message={t('line.removed')} action={{ label: t('line.undo'), onPress: restore }} /> : null}
       <FieldError name="lines" />
       {lines.length < LIMITS.documentLines ? (
-        <AddLineButtons type={document.type} withItems={!document.isDeposit} lastTaxRate={lastTaxRate} onAdd={add} />
+        <AddLineButtons type={document.type} withItems={!document.isDeposit} onAdd={add} />
       ) : null}
-      {lines.length ? <Totals lines={lines} /> : null}
+      <LiveTotals />
     </>
   );
 }

@@ -9,9 +9,8 @@ import {
   IconButton,
   MoneyField,
   TextField,
-  Redraw,
-  useForm,
   useLargeText,
+  useLateValue,
 } from '@/components';
 import { priced } from './lineValues';
 import { TaxRatePills } from './TaxRatePills';
@@ -20,8 +19,8 @@ import { TaxRatePills } from './TaxRatePills';
 const stay = () => {};
 
 function LineAmount({ index }) {
-  const { amount } = priced(useForm().values.lines[index]);
-  return <Redraw on={[amount]}>{() => <Amount value={amount} className="grow px-2 text-right" />}</Redraw>;
+  const { amount } = priced(useLateValue(`lines[${index}]`));
+  return <Amount value={amount} className="grow px-2 text-right" />;
 }
 
 export function OpenLine({ index, isLast, mayBeOptional, focusOn, onMove, onRemove, onClose }) {
@@ -36,7 +35,7 @@ export function OpenLine({ index, isLast, mayBeOptional, focusOn, onMove, onRemo
     onSubmitEditing: stay,
   });
   return (
-    <Card outlined role="group" aria-label={t('line.numbered', { number: index + 1 })} className="gap-3 pb-2">
+    <Card outlined role="group" aria-label={t('line.numbered', { number: index + 1 })} className="mb-2 gap-3 pb-2">
       <TextField {...field('description', 'description')} multiline rows={1} />
       <FieldError name={pathOf('itemId')} />
       <View className={`gap-2 ${beside('flex-row')}`}>

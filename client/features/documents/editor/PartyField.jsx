@@ -1,8 +1,7 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sideOf } from '#domain/documents.js';
 import { clientSchema } from '#domain/schemas/clients.js';
-import { FormSheet, PickerField, TextField, useForm, useStable } from '@/components';
+import { FormSheet, PickerField, TextField, useForm } from '@/components';
 import { useAddParty, useParties } from '../queries';
 import { Recent } from './Recent';
 
@@ -32,28 +31,31 @@ function NewPartySheet({ side, text, onClose, onCreated }) {
 export function PartyField({ type, onPick, disabled }) {
   const side = sideOf({ type });
   const { t } = useTranslation('documents');
-  const { values, setValue } = useForm();
-  const renderAdd = useCallback((sheet) => <NewPartySheet side={side} {...sheet} />, [side]);
-  const pick = useStable((party) => {
+  const [partyId, partyName, setValue] = useForm(({ values, setValue }) => [
+    values.partyId,
+    values.partyName,
+    setValue,
+  ]);
+  function pick(party) {
     setValue('partyId', party.id);
     setValue('partyName', party.name);
     onPick?.(party);
-  });
+  }
   return (
     <>
       <PickerField
         name="partyId"
         label={t(`party.${side}`)}
         icon="person-outline"
-        valueLabel={values.partyName}
+        valueLabel={partyName}
         useOptions={side === 'sales' ? useCustomers : useSuppliers}
         describe={describe}
         disabled={disabled}
         onPick={pick}
         addLabel={t(`party.new.${side}`)}
-        renderAdd={renderAdd}
+        renderAdd={(sheet) => <NewPartySheet side={side} {...sheet} />}
       />
-      {values.partyId ? null : <Recent type={type} kind="parties" onPick={pick} />}
+      {partyId ? null : <Recent type={type} kind="parties" onPick={pick} />}
     </>
   );
 }

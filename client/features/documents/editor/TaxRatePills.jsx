@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getIn } from 'formik';
 import { Pills, useForm } from '@/components';
@@ -7,8 +6,10 @@ import { useTaxRates } from '../queries';
 
 export const useDefaultTaxRate = () => useTaxRates().items?.find(({ isDefault }) => isDefault)?.rate;
 
-const SavedRates = memo(function SavedRates({ name, current, setValue }) {
+// The saved rates, as shortcuts for the percentage field called `name`.
+export function TaxRatePills({ name }) {
   const { t } = useTranslation('documents');
+  const [current, setValue] = useForm(({ values, setValue }) => [getIn(values, name), setValue]);
   const { decimal } = useFormat();
   const rates = useTaxRates().items ?? [];
   if (rates.length === 0) return null;
@@ -24,10 +25,4 @@ const SavedRates = memo(function SavedRates({ name, current, setValue }) {
       onChange={(id) => setValue(name, rates.find((it) => it.id === id).rate)}
     />
   );
-});
-
-// The saved rates, as shortcuts for the percentage field called `name`.
-export function TaxRatePills({ name }) {
-  const { values, setValue } = useForm();
-  return <SavedRates name={name} current={getIn(values, name)} setValue={setValue} />;
 }

@@ -1,10 +1,10 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField, useForm } from '@/components';
 import { useWarehouseChoices } from '../queries';
 
-const Choice = memo(function Choice({ warehouseId }) {
+function Choice() {
   const { t } = useTranslation('inventory');
+  const warehouseId = useForm(({ values }) => values.warehouseId);
   const warehouses = useWarehouseChoices({ limit: 200 }).items ?? [];
   if (warehouses.length < 2) return null;
   const chosen = warehouses.find(({ id }) => id === warehouseId);
@@ -17,10 +17,9 @@ const Choice = memo(function Choice({ warehouseId }) {
       valueLabel={chosen?.name ?? t('archived')}
     />
   );
-});
+}
 
 // There is something to choose only with several warehouses, and an item that may be a product.
 export function WarehouseField() {
-  const { lines, warehouseId } = useForm().values;
-  return lines.some((line) => line.itemId) ? <Choice warehouseId={warehouseId} /> : null;
+  return useForm(({ values }) => values.lines.some((line) => line.itemId)) ? <Choice /> : null;
 }
