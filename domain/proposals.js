@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { isExpired } from './documents.js';
 import { percentOf, roundToMinor } from './money.js';
-import { sumLines } from './totals.js';
+import { sumLines, taxByRate } from './totals.js';
 
 export const STAGES = ['draft', 'sent', 'viewed', 'accepted', 'invoiced', 'declined', 'expired'];
 
@@ -20,8 +20,6 @@ export function withChoice(proposal, lineIds) {
 }
 
 export const chosenLineIds = ({ lines }) => lines.filter((line) => line.selected).map((line) => line.id);
-
-export const depositAskedFor = ({ total, depositPercent }) => percentOf(total, depositPercent ?? 0);
 
 // A line of a final invoice that takes off a deposit. The server writes these; nobody edits them.
 export const isDeduction = (document, line) => Boolean(document.proposalId && !document.isDeposit && line.sourceLineId);
@@ -49,4 +47,20 @@ export function splitDeposit(unbilled, gross) {
     return { taxRate: rate.taxRate, amount, tax: share - amount };
   });
   return parts.filter(({ amount, tax }) => amount || tax);
+}
+
+// A percentage need not be met to the cent, so its lines take the tax of any other line: the rate times the net.
+// Only a part that uses up its rate keeps the tax that is left, which is what makes the job add up.
+export function splitShare(unbilled, gross) {
+  return splitDeposit(unbilled, gross).map((part) => {
+    const left = unbilled.find(({ taxRate }) => taxRate === part.taxRate);
+    return part.amount === left.amount
+      ? part
+      : { ...part, tax: middleOf(0, percentOf(part.amount, part.taxRate), left.tax) };
+  });
+}
+
+export function depositAskedFor({ total, lines, depositPercent }) {
+  const share = percentOf(total, depositPercent ?? 0);
+  return share > 0 ? sumLines(splitShare(taxByRate(lines), share)).total : 0;
 }

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { sumOf } from '#domain/money.js';
-import { taxByRate } from '#domain/totals.js';
+import { percentOf, sumOf } from '#domain/money.js';
+import { depositAskedFor } from '#domain/proposals.js';
+import { priceLines, taxByRate } from '#domain/totals.js';
 import { act, addAccepted, refusalOf } from './support/proposals.js';
 import { addClient, line, pay, reread, send } from './support/records.js';
 import { startServer } from './support/server.js';
@@ -146,4 +147,26 @@ test('goods come back at their whole price after a deposit, and a job is never c
   await credit(invoice, 4);
   const client = await owner.get(`/clients/${proposal.partyId}`);
   assert.deepEqual([client.revenue, client.balance, client.credit], [0, 0, 60_000]);
+});
+
+test('a percentage is taxed like any line, comes to what the client was shown, and the other part closes the job', async () => {
+  const priced = fc.tuple(fc.constant(1), fc.integer({ min: 1000, max: 99_999 }), fc.constantFrom(0, 5, 8.875, 19, 21));
+  const shares = fc.integer({ min: 5, max: 95 });
+  const property = fc.asyncProperty(
+    fc.array(priced, { minLength: 1, maxLength: 4 }),
+    shares,
+    async (typed, percent) => {
+      const proposal = await addAccepted(
+        owner,
+        typed.map((it) => line(...it)),
+      );
+      const first = await issueDeposit(proposal, { percent });
+      assert.deepEqual(first.lines, priceLines(first.lines));
+      assert.equal(first.total, depositAskedFor({ ...proposal, depositPercent: percent }));
+      assert.ok(Math.abs(first.total - percentOf(proposal.total, percent)) <= first.lines.length);
+      const rest = await draftDeposit(proposal, { percent: 100 - percent });
+      assert.deepEqual(taxByRate([...first.lines, ...rest.lines]), taxByRate(proposal.lines));
+    },
+  );
+  await fc.assert(property, { seed: 81, numRuns: 30 });
 });

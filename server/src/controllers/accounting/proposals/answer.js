@@ -56,7 +56,8 @@ export async function markAccepted(ctx, proposal, { name, lineIds }) {
 // The deposit that the proposal asks for is issued at once, so that the client can pay it in the same visit.
 export async function accept(ctx, proposal, answer) {
   const accepted = await markAccepted(ctx, proposal, answer);
-  if (depositAskedFor(accepted) === 0) return { proposal: accepted, deposit: null };
+  const asked = depositAskedFor({ ...accepted, lines: await linesOf(ctx, accepted.id) });
+  if (asked === 0) return { proposal: accepted, deposit: null };
   const share = { percent: accepted.depositPercent, dueDate: ctx.today };
   const { lines: _lines, ...draft } = await draftDeposit(ctx, accepted, share);
   return { proposal: accepted, deposit: await issueDraft(ctx, draft) };

@@ -1,5 +1,5 @@
 import { formatDecimal, percentOf } from '#domain/money.js';
-import { splitDeposit } from '#domain/proposals.js';
+import { splitDeposit, splitShare } from '#domain/proposals.js';
 import { taxByRate } from '#domain/totals.js';
 import { conflict, invalid } from '#server/pipeline/errors.js';
 import { insertDraft } from '../documents/drafts.js';
@@ -22,14 +22,23 @@ export async function insertJobInvoice(ctx, proposal, fields, lines) {
   return insertDraft(ctx, await ctx.db.find('clients', partyId), { ...link, ...fields }, lines);
 }
 
+// Each earlier line may be a rounding off its share, so a percentage that is as near as that to the rest means the rest.
+function shareOf({ proposal, deposits, unbilled }, percent) {
+  const share = percentOf(proposal.total, percent);
+  const roundings = deposits.reduce((count, { lines }) => count + lines.length + 1, 0);
+  return unbilled > 0 && Math.abs(share - unbilled) <= roundings ? unbilled : share;
+}
+
 export async function draftDeposit(ctx, proposal, { percent, amount, dueDate }) {
-  const { deposits, unbilled } = await unconvertedJobOf(ctx, proposal);
-  const [field, gross] = percent ? ['percent', percentOf(proposal.total, percent)] : ['amount', amount];
+  const job = await unconvertedJobOf(ctx, proposal);
+  const { deposits, unbilled } = job;
+  const [field, gross] = percent ? ['percent', shareOf(job, percent)] : ['amount', amount];
   if (gross > unbilled) throw conflict('proposals:depositTooLarge', { left: ctx.money(unbilled) }, field);
   if (gross === 0) throw invalid({ [field]: 'positive' });
 
   const billed = deposits.flatMap(({ lines }) => lines).map((it) => ({ ...it, amount: -it.amount, tax: -it.tax }));
-  const parts = splitDeposit(taxByRate([...(await linesOf(ctx, proposal.id)), ...billed]), gross);
+  const split = percent ? splitShare : splitDeposit;
+  const parts = split(taxByRate([...(await linesOf(ctx, proposal.id)), ...billed]), gross);
   const t = await clientWordsFor(ctx, proposal);
   const description = t(percent ? 'proposals:depositShareLine' : 'proposals:depositLine', {
     number: proposal.number,
