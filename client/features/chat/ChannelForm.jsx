@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { channelSchema } from '#domain/schemas/chat.js';
 import {
@@ -7,13 +7,14 @@ import {
   FormScreen,
   goBack,
   InlineList,
+  onlyFor,
   QueryScreen,
   SearchBar,
   TextField,
   useField,
   useSearch,
 } from '@/components';
-import { useCan, useMe } from '@/store';
+import { useMe } from '@/store';
 import { useColleagues } from '../clients/queries';
 import { useChannel, useSaveChannel } from './queries';
 
@@ -38,14 +39,13 @@ function MembersField() {
 
 function ChannelForm({ channel }) {
   const { t } = useTranslation('chat');
-  const [me, can, saveChannel] = [useMe(), useCan(), useSaveChannel()];
+  const [me, saveChannel] = [useMe(), useSaveChannel()];
   const { id, version, name = '', memberIds = [me.id] } = channel ?? {};
   async function submit(value) {
     const saved = await saveChannel.run({ ...value, id });
     if (id) goBack('/chat');
     else router.replace(`/channels/${saved.id}`);
   }
-  if (!can('chat', id ? 'edit' : 'create')) return <Redirect href="/" />;
   return (
     <FormScreen
       title={t(id ? 'editChannel' : 'newChannel')}
@@ -61,9 +61,9 @@ function ChannelForm({ channel }) {
   );
 }
 
-export const NewChannelScreen = () => <ChannelForm />;
+export const NewChannelScreen = onlyFor('chat', 'create', ChannelForm);
 
-export function EditChannelScreen() {
+function EditChannel() {
   const { t } = useTranslation('chat');
   return (
     <QueryScreen query={useChannel(useLocalSearchParams().id)} title={t('editChannel')}>
@@ -71,3 +71,5 @@ export function EditChannelScreen() {
     </QueryScreen>
   );
 }
+
+export const EditChannelScreen = onlyFor('chat', 'edit', EditChannel);

@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CLIENT_KINDS, clientSchema } from '#domain/schemas/clients.js';
 import {
@@ -6,6 +6,7 @@ import {
   DecimalField,
   FormScreen,
   goBack,
+  onlyFor,
   QueryScreen,
   Section,
   SelectField,
@@ -35,7 +36,6 @@ function ClientForm({ client, start }) {
     else router.replace(`/clients/${saved.id}`);
   }
 
-  if (!can('crm', client ? 'edit' : 'create')) return <Redirect href="/clients" />;
   return (
     <FormScreen
       title={t(client ? 'editClient' : 'new')}
@@ -82,12 +82,12 @@ function ClientForm({ client, start }) {
 }
 
 // A link may give the `name` and `kind` to start from.
-export function NewClientScreen() {
+function NewClient() {
   const { name, kind } = useLocalSearchParams();
   return <ClientForm start={name ? { name, kind: kind === 'supplier' ? kind : BLANK.kind } : undefined} />;
 }
 
-export function EditClientScreen() {
+function EditClient() {
   const { t } = useTranslation('clients');
   const query = useClient(useLocalSearchParams().id);
   return (
@@ -96,3 +96,6 @@ export function EditClientScreen() {
     </QueryScreen>
   );
 }
+
+export const NewClientScreen = onlyFor('crm', 'create', NewClient);
+export const EditClientScreen = onlyFor('crm', 'edit', EditClient);

@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fold } from '#domain/text.js';
@@ -11,6 +11,7 @@ import {
   KeyValue,
   ListRow,
   Notice,
+  onlyFor,
   PickerInput,
   ProfileCard,
   QueryScreen,
@@ -19,7 +20,7 @@ import {
   Section,
   Text,
 } from '@/components';
-import { toast, useCan, useFormat } from '@/store';
+import { toast, useFormat } from '@/store';
 import { describeClient, subtitleOf } from './ClientField';
 import { useClient, useClients, useLookalikes, useMerge, useMergePreview } from './queries';
 
@@ -84,7 +85,9 @@ const labelsOf = (client, duplicate, t) =>
 function MergePage({ client }) {
   const { t } = useTranslation('clients');
   const [duplicate, setDuplicate] = useState(null);
-  const [isSwapped, setSwapped] = useState(false);
+  const [chosen, setSwapped] = useState(null);
+  // Ids follow time, and the older record is the likelier to hold the right details.
+  const isSwapped = chosen ?? duplicate?.id < client.id;
   const [kept, removed] = isSwapped && duplicate ? [duplicate, client] : [client, duplicate];
   const [preview, merge] = [useMergePreview(kept.id, removed?.id), useMerge()];
 
@@ -132,13 +135,14 @@ function MergePage({ client }) {
   );
 }
 
-export function MergeScreen() {
+function Merge() {
   const { t } = useTranslation('clients');
-  const [can, query] = [useCan(), useClient(useLocalSearchParams().id)];
-  if (!can('crm', 'edit') || !can('crm', 'delete')) return <Redirect href="/clients" />;
+  const query = useClient(useLocalSearchParams().id);
   return (
     <QueryScreen query={query} title={t('merge.title')}>
       {(client) => <MergePage client={client} />}
     </QueryScreen>
   );
 }
+
+export const MergeScreen = onlyFor('crm', 'delete', Merge);

@@ -1,7 +1,7 @@
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { newTicketSchema, portalTicketSchema, ticketSchema } from '#domain/schemas/helpdesk.js';
-import { ChoiceField, FormScreen, FormSheet, NamedPickerField, TextField } from '@/components';
+import { ChoiceField, FormScreen, FormSheet, NamedPickerField, onlyFor, TextField } from '@/components';
 import { useCan } from '@/store';
 import { ClientField } from '../clients/ClientField';
 import { ColleagueField } from '../clients/ColleagueField';
@@ -54,9 +54,8 @@ function NewTicketForm({ list, children, ...form }) {
   );
 }
 
-export function NewTicketScreen() {
+function NewTicket() {
   const { t } = useTranslation('helpdesk');
-  if (!useCan()('helpdesk', 'create')) return <Redirect href="/tickets" />;
   return (
     <NewTicketForm list="/tickets" schema={newTicketSchema} initialValues={{ subject: '', priority: 'normal' }}>
       <ChoiceField name="priority" label={t('priority')} options={priorityOptions(t)} />
@@ -87,3 +86,5 @@ export function EditTicketSheet({ ticket, ...sheet }) {
     </FormSheet>
   );
 }
+
+export const NewTicketScreen = onlyFor('helpdesk', 'create', NewTicket);

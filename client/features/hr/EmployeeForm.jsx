@@ -1,7 +1,16 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { employeeSchema } from '#domain/schemas/hr.js';
-import { DateField, FormScreen, goBack, NamedPickerField, QueryScreen, TextField, useForm } from '@/components';
+import {
+  DateField,
+  FormScreen,
+  goBack,
+  NamedPickerField,
+  onlyFor,
+  QueryScreen,
+  TextField,
+  useForm,
+} from '@/components';
 import { useCan } from '@/store';
 import { ColleagueField } from '../clients/ColleagueField';
 import { usePerson, useSavePerson } from '../settings/queries';
@@ -42,7 +51,7 @@ function AccountFields({ employee }) {
 
 function EmployeeForm({ employee }) {
   const { t } = useTranslation('hr');
-  const [can, saveEmployee, savePerson] = [useCan(), useSaveEmployee(), useSavePerson()];
+  const [saveEmployee, savePerson] = [useSaveEmployee(), useSavePerson()];
   function useOthers(filters) {
     const query = useEmployees(filters);
     return { ...query, items: query.items?.filter(({ id }) => id !== employee?.id) };
@@ -53,7 +62,6 @@ function EmployeeForm({ employee }) {
     await saveEmployee.run({ ...value, id: employee?.id });
     goBack('/employees');
   }
-  if (!can('hr', employee ? 'edit' : 'create')) return <Redirect href="/employees" />;
   return (
     <FormScreen
       title={t(employee ? 'editEmployee' : 'newEmployee')}
@@ -80,9 +88,9 @@ function EmployeeForm({ employee }) {
   );
 }
 
-export const NewEmployeeScreen = () => <EmployeeForm />;
+export const NewEmployeeScreen = onlyFor('hr', 'create', EmployeeForm);
 
-export function EditEmployeeScreen() {
+function EditEmployee() {
   const { t } = useTranslation('hr');
   return (
     <QueryScreen query={useEmployee(useLocalSearchParams().id)} title={t('editEmployee')}>
@@ -90,3 +98,5 @@ export function EditEmployeeScreen() {
     </QueryScreen>
   );
 }
+
+export const EditEmployeeScreen = onlyFor('hr', 'edit', EditEmployee);

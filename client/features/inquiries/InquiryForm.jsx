@@ -1,8 +1,7 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { inquirySchema, STAFF_SOURCES } from '#domain/schemas/inquiries.js';
-import { ChoiceField, FormScreen, goBack, QueryScreen, Section, TextField } from '@/components';
-import { useCan } from '@/store';
+import { ChoiceField, FormScreen, goBack, onlyFor, QueryScreen, Section, TextField } from '@/components';
 import { ClientField } from '../clients/ClientField';
 import { ColleagueField } from '../clients/ColleagueField';
 import { useClient } from '../clients/queries';
@@ -13,7 +12,7 @@ const BLANK = { subject: '', body: '', source: 'phone', clientId: null, assignee
 
 function InquiryForm({ inquiry, clientId, clientName }) {
   const { t } = useTranslation('inquiries');
-  const [can, saveInquiry] = [useCan(), useSaveInquiry()];
+  const saveInquiry = useSaveInquiry();
   const start = { ...BLANK, clientId, ...inquiry };
   const isFromStaff = STAFF_SOURCES.includes(start.source);
   const editable = Object.keys(BLANK).filter((name) => name !== 'source' || isFromStaff);
@@ -24,7 +23,6 @@ function InquiryForm({ inquiry, clientId, clientName }) {
     else router.replace(`/inquiries/${id}`);
   }
 
-  if (!can('crm', inquiry ? 'edit' : 'create')) return <Redirect href="/inquiries" />;
   return (
     <FormScreen
       title={t(inquiry ? 'editInquiry' : 'add')}
@@ -62,12 +60,12 @@ function InquiryForm({ inquiry, clientId, clientName }) {
   );
 }
 
-export function NewInquiryScreen() {
+function NewInquiry() {
   const { clientId = null } = useLocalSearchParams();
   return <InquiryForm clientId={clientId} clientName={useClient(clientId).data?.name} />;
 }
 
-export function EditInquiryScreen() {
+function EditInquiry() {
   const { t } = useTranslation('inquiries');
   return (
     <QueryScreen query={useInquiry(useLocalSearchParams().id)} title={t('editInquiry')}>
@@ -75,3 +73,6 @@ export function EditInquiryScreen() {
     </QueryScreen>
   );
 }
+
+export const NewInquiryScreen = onlyFor('crm', 'create', NewInquiry);
+export const EditInquiryScreen = onlyFor('crm', 'edit', EditInquiry);

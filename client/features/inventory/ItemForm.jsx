@@ -1,22 +1,20 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { itemSchema } from '#domain/schemas/inventory.js';
-import { DecimalField, FormScreen, goBack, QueryScreen, TextField } from '@/components';
-import { useCan } from '@/store';
+import { DecimalField, FormScreen, goBack, onlyFor, QueryScreen, TextField } from '@/components';
 import { ItemFields } from '../documents/editor/ItemFields';
 import { useItem, useSaveItem } from './queries';
 
 const BLANK = { name: '', sku: '', kind: 'product', unit: '' };
 
-export function ItemForm({ item }) {
+function ItemForm({ item }) {
   const { t } = useTranslation('inventory');
-  const [can, saveItem] = [useCan(), useSaveItem()];
+  const saveItem = useSaveItem();
   async function submit(value) {
     const { id } = await saveItem.run({ ...value, id: item?.id });
     if (item) goBack(`/items/${id}`);
     else router.replace(`/items/${id}`);
   }
-  if (!can('inventory', item ? 'edit' : 'create')) return <Redirect href="/items" />;
   return (
     <FormScreen
       title={item?.name ?? t('newItem')}
@@ -40,7 +38,7 @@ export function ItemForm({ item }) {
   );
 }
 
-export function EditItemScreen() {
+function EditItem() {
   const { t } = useTranslation('inventory');
   return (
     <QueryScreen query={useItem(useLocalSearchParams().id)} title={t('item')}>
@@ -48,3 +46,6 @@ export function EditItemScreen() {
     </QueryScreen>
   );
 }
+
+export const NewItemScreen = onlyFor('inventory', 'create', ItemForm);
+export const EditItemScreen = onlyFor('inventory', 'edit', EditItem);

@@ -22,7 +22,8 @@ export function useDraftMaker({ id }) {
 
 export const ButtonRow = ({ children }) => <View className="flex-row flex-wrap gap-2">{children}</View>;
 
-function AnswerButtons({ proposal }) {
+// An expired proposal can still be marked declined, which records why it was lost. `instead` then replaces acceptance.
+function AnswerButtons({ proposal, isExpired, instead }) {
   const { t } = useTranslation('proposals');
   const [action, accepting, declining] = [useDocumentAction(), useSheet(), useSheet()];
   const answering = (name) => ({
@@ -33,7 +34,7 @@ function AnswerButtons({ proposal }) {
   return (
     <ButtonRow>
       <Button writes variant="secondary" title={t('markDeclined')} onPress={declining.show} className="grow" />
-      <Button writes title={t('markAccepted')} onPress={accepting.show} className="grow" />
+      {isExpired ? instead : <Button writes title={t('markAccepted')} onPress={accepting.show} className="grow" />}
       <AcceptSheet {...accepting.props} {...answering('accept')} nameLabel={t('answer.acceptedBy')} />
       <DeclineSheet {...declining.props} {...answering('decline')} nameLabel={t('answer.declinedBy')} />
     </ButtonRow>
@@ -83,6 +84,10 @@ export function ProposalButtons({ document }) {
   if (closed === 'accepted') return job ? <BillingButtons proposal={document} job={job} /> : null;
   if (!can('proposals', 'edit')) return null;
   if (!closed) return <AnswerButtons proposal={document} />;
-  if (!['expired', 'declined'].includes(closed) || !job || job.draftRevisionId) return null;
-  return <Button writes icon="git-branch-outline" title={t('revise')} onPress={() => makeDraft('revise')} />;
+  const revise =
+    job && !job.draftRevisionId ? (
+      <Button writes title={t('revise')} onPress={() => makeDraft('revise')} className="grow" />
+    ) : null;
+  if (closed === 'expired') return <AnswerButtons isExpired proposal={document} instead={revise} />;
+  return closed === 'declined' ? revise : null;
 }

@@ -8,11 +8,12 @@ import { useFormat, useMe } from '@/store';
 const SAMPLE_LINK = 'https://example.com/sample';
 
 // A placeholder's last word says what kind of sample it takes. Any other gets a line of sample text.
-function useSampleValues({ language, placeholders }) {
+function useSampleValues({ event, language, placeholders }) {
   const t = useTranslation('templates').i18n.getFixedT(language, 'templates');
   const [{ workspace }, { today }] = [useMe(), useFormat()];
   const money = formatMoney(125_000, workspace.currency, language);
   const date = formatDate(addDays(today(), 14), language);
+  const [type, number] = event === 'documentSent' ? ['salesReturn', 'CN-0042'] : ['salesInvoice', 'INV-0042'];
   const samples = [
     [/^workspace\.name$/, workspace.name],
     [/(name|By)$/, t('sample.name')],
@@ -20,8 +21,8 @@ function useSampleValues({ language, placeholders }) {
     [/date$/i, date],
     [/link$/, SAMPLE_LINK],
     [/^proposal\.number/, 'PRO-0042'],
-    [/number$/, 'INV-0042'],
-    [/type$/, t('terms:type.salesInvoice')],
+    [/number$/, number],
+    [/type$/, t(`terms:type.${type}`)],
     [/code$/, 'ABCD-EFGH-JKMN'],
     [/invoices$/, `INV-0042: ${money}, ${date}\n${SAMPLE_LINK}`],
   ];

@@ -1,1 +1,1 @@
-export { ItemForm as default } from '@/features/inventory/ItemForm';
+export { NewItemScreen as default } from '@/features/inventory/ItemForm';
