@@ -53,6 +53,7 @@ function ClientPage({ client, firstTab }) {
       <ClientCard client={client} reachOut={reachOut} />
       <ClientFollowUps client={client} />
       <SegmentedTabs
+        wrap
         label={client.name}
         options={tabs.map((value) => ({ value, label: t(`tab.${value}`) }))}
         value={tab}
