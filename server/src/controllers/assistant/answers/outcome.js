@@ -74,7 +74,8 @@ function headlineOf(ctx, outcome, rows, { figure }, count) {
   const { plan, listing = plan, groupCount } = outcome;
   const subject = SUBJECTS[listing.subject];
   const withFigure = (text) => (figure ? `${text}, ${described(ctx, listing, figure)}.` : `${text}.`);
-  const named = ({ label, figure: own, detail }) => `${label}${own ? `: ${own}` : ''}${detail ? ` (${detail})` : ''}.`;
+  const named = ({ label, figure: own, detail }) =>
+    `${label}${own ? `: ${own}` : ''}${detail ? ` (${detail})` : ''}.`.replace(/\.\.$/, '.');
   const isNamedGroup = LISTED_GROUPS.includes(plan.groupBy) && !plan.without;
 
   if (plan.limit === 1 || (listing.refs.some(({ kind }) => kind === subject.lists) && count === 1)) {
@@ -99,7 +100,8 @@ function headlineOf(ctx, outcome, rows, { figure }, count) {
   if (plan.subject === 'stockLevels') return `${titleOf(ctx, plan)}: ${figure}.`;
   if (plan.limit && !plan.groupBy && rows.length < count)
     return withFigure(say(ctx, 'someOf', { shown: rows.length, all: counted(ctx, plan.subject, count) }));
-  return withFigure(counted(ctx, listing.subject, outcome.count));
+  const client = plan.refs.find(({ kind, excluded }) => kind === 'client' && !excluded);
+  return withFigure([client?.name, counted(ctx, listing.subject, outcome.count)].filter(Boolean).join(': '));
 }
 
 function seeAllOf(ctx, { plan }) {

@@ -50,8 +50,7 @@ function orderName(ctx, subject, { order, limit, skip, measure }) {
 export const groupName = (plan) =>
   plan.groupBy === 'client' && subjectListing(plan) === 'suppliers' ? 'supplier' : plan.groupBy;
 
-// How a question was read, as short phrases: the subject, each condition, and what the figure means.
-export function readingOf(ctx, plan) {
+function conditionsOf(ctx, plan) {
   const subject = SUBJECTS[plan.subject];
   const isImplied = (name) => name === 'held' || plan.states.some((other) => subject.states[other].within === name);
   return [
@@ -65,6 +64,14 @@ export function readingOf(ctx, plan) {
     ...plan.periods.map((period) => `${say(ctx, `dateName.${period.date}`)}: ${periodName(ctx, period)}`),
     subject.isFigure && plan.periods.length === 0 && say(ctx, 'period.all'),
     ...plan.thresholds.map((threshold) => thresholdName(ctx, subject, threshold)),
+  ].filter(Boolean);
+}
+
+// How a question was read, as short phrases: the subject, each condition, and what the figure means.
+export function readingOf(ctx, plan) {
+  const [subject, { also }] = [SUBJECTS[plan.subject], plan];
+  return [
+    ...conditionsOf(ctx, plan),
     plan.groupBy && say(ctx, plan.without ? `without.${plan.groupBy}` : `by.${groupName(plan)}`),
     orderName(ctx, subject, plan),
     plan.measure &&
@@ -74,6 +81,6 @@ export function readingOf(ctx, plan) {
       say(ctx, `measure.${plan.measure}`),
     subject.note && say(ctx, `note.${subject.note}`),
     subject.usualNote && keepsToUsual(subject, plan) && say(ctx, `note.${subject.usualNote}`),
-    plan.also && say(ctx, 'also', { reading: readingOf(ctx, plan.also).join(', ') }),
+    also && say(ctx, also.without ? 'alsoWithout' : 'also', { conditions: conditionsOf(ctx, also).join(', ') }),
   ].filter(Boolean);
 }

@@ -48,14 +48,8 @@ function notUnderstood(ctx, { leftover, partial }, question) {
   const isQuotable = words.length > 0 && words.every((word) => question.includes(word)) && (partial || unknown.length);
   const quoted = words.map((word) => say(ctx, 'quoted', { word })).join(', ');
   const isName = unknown.length > 0 && unknown.every((clue) => clue.isProper && is(clue, 'unknown'));
-  return withoutData(
-    ctx,
-    'unclear',
-    [say(ctx, isQuotable ? 'unclear.words' : 'unclear.all', { words: quoted }), isName && say(ctx, 'unclear.name')]
-      .filter(Boolean)
-      .join(' '),
-    partial?.subject,
-  );
+  const key = isQuotable ? `unclear.${isName ? 'name' : 'words'}` : 'unclear.all';
+  return withoutData(ctx, 'unclear', say(ctx, key, { words: quoted }), partial?.subject);
 }
 
 // The areas that a question is about, as far as it was understood.

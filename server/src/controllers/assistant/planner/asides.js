@@ -2,6 +2,7 @@ import { is } from './clues.js';
 import { opensAside } from './lexicon.js';
 import { lexiconFor } from './read.js';
 import { tokensOf } from './tokens.js';
+import { FIGURE_NOUNS } from './topics.js';
 
 const ASKING = 'ask which who when';
 const CONDITIONS = [
@@ -39,8 +40,11 @@ export async function withoutAside(ctx, question, clues) {
   const isCondition = (clue) =>
     !is(clue, 'is.call is.meeting is.email') &&
     !(is(clue, 'period') && clue.value.unit === 'day' && clue.value.from >= ctx.today);
-  const narrows = CONDITIONS.some((tags) => aside.some((clue) => is(clue, tags) && isCondition(clue)) && !has(tags));
-  const setsTopic = aside.includes(clues[0]) && aside.some((clue) => is(clue, 'noun')) && !has(TOPIC);
+  const narrows = CONDITIONS.some(
+    (tags) => aside.some((clue) => is(clue, tags) && isCondition(clue)) && !has(`${tags} attention`),
+  );
+  const setsTopic =
+    aside.includes(clues[0]) && aside.some((clue) => is(clue, 'noun') && !is(clue, FIGURE_NOUNS)) && !has(TOPIC);
   const names = aside.filter((clue) => is(clue, 'name document') || (is(clue, 'unknown') && clue.isProper));
   const isPointedAt = names.length === 1 && is(names[0], 'name') && has('they');
   if (

@@ -1,8 +1,7 @@
-import { is } from './clues.js';
+import { has, is } from './clues.js';
 import { compose } from './compose.js';
 
 const HEAD = 'who noun.clients noun.suppliers';
-const has = (list, tags) => list.some((clue) => is(clue, tags));
 
 // The second condition borrows what it does not say from the first: "bought last year but not this year".
 function completed(first, link, second) {

@@ -3,6 +3,9 @@
 export const is = (clue, tags) =>
   Boolean(clue) && tags.split(' ').some((tag) => clue.tag === tag || clue.tag.startsWith(`${tag}.`));
 
+export const has = (list, tags) => list.some((clue) => is(clue, tags));
+export const without = (list, tags) => list.filter((clue) => !is(clue, tags));
+
 export const nameOf = (clue) => clue?.tag.slice(clue.tag.indexOf('.') + 1);
 
 // These shape a sentence, but change no answer by being left over.
@@ -84,13 +87,17 @@ export class Clues {
     const next = this.after(negation, 'is');
     if (is(negation, 'no') && is(next, 'noun')) return next;
     const first = (tags) => later.find((it) => is(it, tags));
-    if (is(later[0], 'from for to by') && is(later[1], 'name')) return later[1];
+    if (is(later[0], 'from for to by in') && is(later[1], 'name period')) return later[1];
     if (is(negation, 'except')) return first('name is verb noun');
     // "Not called" denies that there was a call, and does not ask for meetings.
     if (is(first('verb is noun'), 'noun.interactions')) return first('noun');
     // "Not made in cash" denies the cash.
     if (is(later[0], 'verb.earn') && is(later[1], 'is')) return later[1];
-    return first('verb is') ?? first('noun name') ?? this.earlier(negation, 'verb is');
+    return (
+      first('verb is') ??
+      first(is(negation, 'no') ? 'noun name' : 'noun name period days threshold') ??
+      this.earlier(negation, 'verb is')
+    );
   }
 
   negationOf(clue) {
@@ -104,7 +111,7 @@ export class Clues {
 
   leftover() {
     // "Revenue by tag" asks for a grouping that there is not.
-    const dangles = (clue) => is(clue, 'by') && !this.after(clue, 'soft') && !this.has('who which');
+    const dangles = (clue) => is(clue, 'by') && !this.after(clue, 'soft') && !this.has('who which ask.sum');
     return this.list.filter(
       (clue) => !this.#taken.has(clue) && (!is(clue, HARMLESS) || dangles(clue)) && !clue.isHarmless,
     );

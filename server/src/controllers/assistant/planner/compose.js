@@ -12,12 +12,13 @@ import { topicOf } from './topics.js';
 function readWithout(clues, plan, subject) {
   const hasHead = clues.has('who noun.clients noun.suppliers noun.items noun.employees') || plan.groupBy;
   if (!hasHead || subject.lists || plan.subject === 'stockLevels') return;
-  const denied = [plan.anchor, ...clues.list.filter((clue) => is(clue, 'verb is.paidLate is.paidOnTime'))].find(
-    (clue) => {
-      const negation = clue && clues.negationOf(clue);
-      return is(negation, 'no') || (negation && (clue === plan.anchor || is(clue, 'is.paidLate')));
-    },
-  );
+  const denied = [
+    plan.anchor,
+    ...clues.list.filter((clue) => is(clue, 'verb is.paidLate is.paidOnTime is.overdue is.unpaid')),
+  ].find((clue) => {
+    const negation = clue && clues.negationOf(clue);
+    return is(negation, 'no') || (negation && (clue === plan.anchor || is(clue, 'is.paidLate')));
+  });
   plan.without ||= Boolean(denied && clues.takeNegation(denied)) || clues.has('is.inactive');
 }
 
@@ -45,10 +46,15 @@ export function compose(list, { today, currency }) {
   clues.takeAll('brief');
   readWithout(clues, draft, subject);
   if (asksHowOneStands(clues, draft)) clues.takeAll('is verb.pay');
+  // "When is their last invoice due?" does not pass over a paid one.
+  if (draft.anchor?.singular && is(clues.before(draft.anchor), 'rank.newest') && !clues.has('period'))
+    clues.takeAll('is.due');
   if (asksAboutLatestProposal(clues, draft)) {
     clues.takeAll('is.accepted is.declined is.handled');
     Object.assign(draft, { order: { by: 'issued', direction: 'desc' }, limit: 1 });
   }
+  // "Does Harbour owe more than 500?" is answered by all that they owe, not by their invoices over 500.
+  if (clues.has('yesNo') && clues.has('name.client') && is(draft.anchor, 'verb.owe')) clues.takeAll('threshold');
   if (is(draft.anchor, 'verb.contact')) draft.states.push('contact');
   readStates(clues, draft, subject);
   readNames(clues, draft, subject);

@@ -1,10 +1,8 @@
-import { is } from './clues.js';
+import { has, is, without } from './clues.js';
 import { FIGURE_NOUNS } from './topics.js';
 
 const TOPIC = 'noun verb we us side who of';
 const PARTIES = 'noun.clients noun.suppliers';
-const has = (list, tags) => list.some((clue) => is(clue, tags));
-const without = (list, tags) => list.filter((clue) => !is(clue, tags));
 
 // What a new clue replaces in the question before it.
 const SLOTS = ['period days ever versus', 'ask', 'rank many soft.one', 'number', 'threshold', 'per unit group', 'of'];
@@ -51,7 +49,9 @@ function hasLoosePronoun(list) {
 // A question that says in so many words that it goes on from the last.
 export function pointsBack(list) {
   const isNarrowing =
-    is(list[0], 'only except') || isRegrouping(list) || (is(list.at(-1), 'only') && !has(list, 'noun verb'));
+    (is(list[0], 'only except') && (list[0].first === 0 || !has(list, 'verb') || has(list, 'verb.pay'))) ||
+    isRegrouping(list) ||
+    (is(list.at(-1), 'only') && !has(list, 'noun verb'));
   const isWhole = has(list, 'ask who which') && has(list, 'noun verb');
   return (
     hasLoosePronoun(list) ||
@@ -67,10 +67,11 @@ function isFragment(list, earlier) {
   const hasSubject =
     has(
       without(list, PARTIES),
-      'noun verb is name who where brief soft.cash of.balance of.tax of.winRate of.daysToPay of.credit group.age',
+      'noun verb is name who where brief soft.cash of.balance of.tax of.winRate of.daysToPay of.daysOverdue of.credit group.age',
     ) ||
     (has(list, PARTIES) && !has(list, 'per by')) ||
     (has(list, 'rank.best rank.worst') && has(list, 'unit')) ||
+    (has(list, 'which') && has(list, 'our')) ||
     (has(list, 'versus') && (has(list, 'we') || !has(earlier, 'period')));
   return !hasSubject && has(list, 'period days threshold per group by rank ask of ever');
 }

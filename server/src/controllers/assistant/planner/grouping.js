@@ -128,12 +128,16 @@ function orderOf(clues, plan, subject, rank) {
     (ranksRecordsByCount && ['most', 'least'].includes(kind) && !clues.has('ask.sum of')) ||
     clues.has('ask.count of.often');
   const byCount = plan.groupBy && (!plan.measure || (counts && plan.measure !== 'qty'));
-  return { by: byCount ? 'count' : plan.measure, direction: SIZE_RANKS[kind] };
+  // The worst debt is the biggest.
+  const isBurden = kind === 'worst' && ['balance', 'daysToPay', 'daysOverdue'].includes(plan.measure);
+  return { by: byCount ? 'count' : plan.measure, direction: isBurden ? 'desc' : SIZE_RANKS[kind] };
 }
 
 export function readRank(clues, plan, subject) {
   const rank = clues.find('rank.oldest rank.newest rank.longest') ?? clues.find('rank');
   if (!rank || (subject.isFigure && !plan.groupBy)) return;
+  // "The biggest invoice per client" is no ranking of clients.
+  if (plan.groupBy && clues.has('per') && ranksRecords(clues, plan, subject)) return;
   const order = orderOf(clues, plan, subject, rank);
   if (!order.by || !order.direction) return;
   const agrees = (it) => it === rank || is(it, 'rank.best') || SIZE_RANKS[nameOf(it)] === order.direction;
@@ -146,7 +150,7 @@ export function readRank(clues, plan, subject) {
   const noun = plan.head ?? plan.anchor;
   const isSorting = clues.has('many') || ranks.every((it) => is(it, 'rank.sorted'));
   // "Of all our clients, who spent the most?"
-  const picksOne = clues.has('soft.one') || (is(rank, 'rank.most rank.least') && clues.has('soft.ofAll'));
+  const picksOne = clues.has('soft.one') || (clues.has('soft.ofAll') && clues.precedes(noun, rank));
   const isPlural = is(noun, 'noun unit') && !noun.singular && !picksOne && !(plan.groupBy && !plan.head);
   const place = !number && !isPlural && is(clues.before(rank), 'place') && clues.take('place');
   if (place) plan.skip = nameOf(place) - 1;

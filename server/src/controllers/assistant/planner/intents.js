@@ -6,7 +6,7 @@ const TYPES = {
   proposals: ['proposal', 'proposal'],
   returns: ['salesReturn', 'purchaseReturn'],
 };
-const ABOUT_A_DOCUMENT = `${DOCUMENT_NOUNS} noun.clients noun.suppliers noun.items noun.payments verb is of ask who brief group.status not or name.client unit.day rank.longest field`;
+const ABOUT_A_DOCUMENT = `${DOCUMENT_NOUNS} noun.clients noun.suppliers noun.items noun.payments verb is of ask who brief group.status not or name.client unit.day rank.longest field versus`;
 
 export const documentTypeOf = (clues, noun) =>
   TYPES[nameOf(noun)]?.[Number(clues.has('side.purchases side.usuallyPurchases noun.suppliers'))];

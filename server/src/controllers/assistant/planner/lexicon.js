@@ -67,13 +67,18 @@ export function opensAside(lexicon, tokens, at) {
   return place === 'anywhere' || (place === 'afterPause' && tokens[at].opensClause);
 }
 
-// Filler gives up its last words to a phrase that needs them: "who do I | need to call".
-function yielding(lexicon, tokens, at, filler) {
-  for (let length = 1; length < filler.length; length += 1) {
+// The longest phrase, unless it starts with filler and would take words that the next needs: "who do I | need to
+// call", "the | most popular".
+function phraseAt(lexicon, tokens, at) {
+  const longest = longestAt(lexicon.phrases, tokens, at, lexicon.longest);
+  if (!longest || (at === 0 && longest.tags.length === 0)) return longest;
+  const spare =
+    longest.tags.length === 0 ? longest.length - 1 : Number(longest.length > 1 && isFiller(lexicon, tokens[at].word));
+  for (let length = 1; length <= spare; length += 1) {
     const next = longestAt(lexicon.phrases, tokens, at + length, lexicon.longest);
-    if (next?.tags.length && length + next.length > filler.length) return { ...filler, length };
+    if (next?.tags.length && length + next.length > longest.length) return { tags: [], length };
   }
-  return filler;
+  return longest;
 }
 
 // Turns tokens into clues, each { tag, first, last }, taking the longest phrase each time. Filler leaves no clue.
@@ -81,14 +86,11 @@ export function cluesOf(lexicon, tokens) {
   const clues = [];
   for (let at = 0; at < tokens.length;) {
     const { name, type } = tokens[at];
-    const longest = longestAt(lexicon.phrases, tokens, at, lexicon.longest);
-    const phrase = longest?.tags.length === 0 && clues.length > 0 ? yielding(lexicon, tokens, at, longest) : longest;
+    const phrase = phraseAt(lexicon, tokens, at);
     // "Send" asks for a change at the start of a sentence, but not in "how many did we send".
-    const startsAnew =
-      !phrase && at > 0 && tokens.slice((clues.at(-1)?.last ?? 0) + 1, at + 1).some((it) => it.opensClause);
-    const opener =
-      (startsAnew || clues.every(({ tag }) => tag === 'follow')) &&
-      longestAt(lexicon.openers, tokens, at, lexicon.longest);
+    const followsPause = tokens.slice((clues.at(-1)?.last ?? 0) + 1, at + 1).some((it) => it.opensClause);
+    const mayOpen = clues.every(({ tag }) => tag === 'follow') || (followsPause && !phrase);
+    const opener = mayOpen && longestAt(lexicon.openers, tokens, at, lexicon.longest);
     const found = opener && opener.length >= (phrase?.length ?? 0) ? opener : phrase;
     const span = { first: at, last: name?.last ?? at + (found?.length ?? 1) - 1 };
     if (name) clues.push({ tag: 'name', matches: name.matches, ...span });

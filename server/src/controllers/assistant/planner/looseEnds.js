@@ -19,13 +19,16 @@ const withSharedNegation = (clues) =>
     return isShared ? { ...clue, tag: 'not' } : clue;
   });
 
-function meaningRules(clues, has, { question, tokens }) {
+function meaningRules(clues, has, { question, tokens, today }) {
   const isOfClients =
-    has('is verb.owe verb.contact verb.buy verb.spend verb.invoice rank.best noun.revenue noun.invoices') ||
-    clues.some((clue) => clue.matches?.every(({ kind }) => kind === 'client'));
+    has(
+      'is verb.owe verb.contact verb.buy verb.spend verb.invoice rank.best noun.revenue noun.invoices noun.interactions noun.proposals noun.tickets',
+    ) || clues.some((clue) => clue.matches?.every(({ kind }) => kind === 'client'));
   const chased = (has('noun.proposals') && 'pending') || (has('noun.inquiries') && 'new') || 'overdue';
   const takesAPerson = 'verb.contact verb.invoice verb.owe verb.quote verb.sell with to from for';
   return [
+    // Whom to chase this week does not depend on when they fell due.
+    [['period'], ({ value }) => has('chase') && value.from <= today && today <= value.to && { tag: 'soft' }],
     [['chase'], () => ({ tag: `is.${chased}` })],
     [['noun.accounts', 'soft.orClient'], (account) => isOfClients && { ...account, tag: 'noun.clients' }],
     [['degree'], (more) => ({ tag: has('or versus') ? 'versus' : `rank.${nameOf(more)}` })],
@@ -42,7 +45,7 @@ function meaningRules(clues, has, { question, tokens }) {
     // "More than last month" sets no limit, but compares.
     [
       ['cmp.> cmp.<', 'in?'],
-      (more, _, { after }) => more.last > more.first && is(after, 'period name') && !has('old') && { tag: 'versus' },
+      (more, _, { after }) => more.last > more.first && is(after, 'period name we') && !has('old') && { tag: 'versus' },
     ],
     [['is.outOfStock is.lowStock'], () => has('noun.proposals') && { tag: 'is.expiring' }],
     [['between'], () => has('soft.difference') && { tag: 'soft' }],
@@ -50,16 +53,23 @@ function meaningRules(clues, has, { question, tokens }) {
     [['money', 'in'], () => !has('noun verb name is soft.cash') && { tag: 'verb.collect' }],
     // "Old invoices" does not say how old.
     [['old'], (_, { after }) => is(after, 'noun is') && !has('days rank') && { tag: 'beyond' }],
+    [['unit.day', 'is.overdue'], (unit) => !unit.singular && { tag: 'of.daysOverdue' }],
     [['share'], () => has('versus') && { tag: 'soft' }],
     [['last past'], () => ({ tag: 'rank.newest' })],
     [['next'], () => ({ tag: 'rank.next' })],
     [['since'], (_, { after }) => (!after || is(after, 'days')) && { tag: 'soft' }],
+    // "What have they ordered before?"
+    [['before'], (_, { before, after }) => is(before, 'verb') && !after && { tag: 'ever' }],
+    // "Small invoices" says how small only beside a limit.
+    [['size'], () => ({ tag: has('threshold') ? 'soft' : 'beyond' })],
     [['this'], () => ({ tag: 'soft' })],
     [['or', 'not'], (_, __, { after }) => !after && { tag: 'soft' }],
     [['yesNo'], (_, { before }) => before && { tag: 'soft' }],
     // "No, last year" corrects the question before.
     [['no not'], ({ last }, { before }) => !before && question[tokens[last].end] === ',' && { tag: 'follow' }],
     [['only', 'number'], (_, { value }, { before }) => before && { tag: 'threshold', limits: [['=', value]] }],
+    // "Clients who only bought lamps" bought nothing else.
+    [['only'], (_, { before }) => is(before, 'who that with verb') && has('who noun.clients') && { tag: 'beyond' }],
   ];
 }
 

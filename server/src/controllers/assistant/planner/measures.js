@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { fromMajorText } from '#domain/money.js';
 import { defaultMeasure, TIME_GROUPS } from '../query/plan.js';
+import { SUBJECTS } from '../query/subjects/index.js';
 import { is, nameOf } from './clues.js';
 
 // Other words for a measure, in the order in which a subject is asked for them.
@@ -13,10 +14,13 @@ const ALSO = {
   cost: ['total'],
 };
 
-function otherNames(clue, { subject }) {
+function namesOf(clue, { subject, states }) {
+  // A balance includes tax, and has no part before tax.
+  if (defaultMeasure(SUBJECTS[subject], states) === 'balance' && is(clue, 'of.gross of.net'))
+    return is(clue, 'of.gross') ? ['balance'] : [];
   if (subject === 'items' && is(clue, 'of.hours')) return ['price'];
   // What sales came to is neither their cost nor the price of one.
-  return subject === 'sold' && is(clue, 'of.cost of.price') ? [] : (ALSO[nameOf(clue)] ?? []);
+  return subject === 'sold' && is(clue, 'of.cost of.price') ? [] : [nameOf(clue), ...(ALSO[nameOf(clue)] ?? [])];
 }
 
 function stockMeasure(clues, plan) {
@@ -38,7 +42,7 @@ export function readMeasure(clues, plan, subject) {
   if (cost && clues.earlier(cost, 'name.item noun.items') && !is(clues.before(cost), 'by'))
     plan.measure = clues.use(cost) && 'price';
   for (const clue of clues.all('of')) {
-    const name = [nameOf(clue), ...otherNames(clue, plan)].find((it) => it in subject.measures);
+    const name = namesOf(clue, plan).find((it) => it in subject.measures);
     if (!name || (isStock && is(clue, 'of.worth')) || (plan.measure ?? name) !== name) continue;
     plan.measure = name;
     clues.use(clue);
@@ -71,7 +75,12 @@ export function readAsk(clues, plan, subject) {
     plan.ask = (clues.use(average), 'average');
     plan.averageEach = Boolean(plan.groupBy) && !subject.isFigure && !count && Boolean(plan.anchor?.singular);
   }
-  if (count && (!subject.isFigure || countsGroups || isQuantity)) {
+  // "How many lamps were returned" is not the number of credit notes.
+  const countsUnits =
+    subject.documentType &&
+    is(count && clues.after(count), 'name.item') &&
+    clues.after(count, 'name')?.first !== clues.after(count).last + 1;
+  if (count && !countsUnits && (!subject.isFigure || countsGroups || isQuantity)) {
     clues.takeAll('ask.count');
     Object.assign(plan, { countsGroups, countEach: !countsGroups && !isQuantity });
     plan.ask ??= isQuantity && !countsGroups ? 'sum' : 'count';

@@ -16,8 +16,8 @@ function kindOf(run, before, after, { subject }) {
 
 // Words that name no record may be a place ("clients in Leeds") or the wording of lines ("what did we spend on rent").
 // Answers the clues with those words as a name, if the workspace has such an address or line.
-export async function withMention(ctx, { clues, partial }) {
-  const isStrange = (clue) => is(clue, 'unknown outlay');
+export async function withMention(ctx, { clues, leftover, partial }) {
+  const isStrange = (clue) => is(clue, 'unknown outlay name.client name.tag') && leftover.includes(clue);
   const touches = (one, other) => one?.last + 1 === other?.first;
   // In "logo design", the second word may have been taken for a part of a client's name.
   const run = clues.filter(

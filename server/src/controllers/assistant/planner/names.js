@@ -131,6 +131,20 @@ async function claimSuspects(reading) {
   }
 }
 
+// A word that the vocabulary lacks may look like a part of somebody's name: "how much did we book" is not about Maple
+// Street Books. In lower case, it must start the name or be one of its very words, and not stand where a verb would.
+function isByChance({ kind, name, aliases }, reading, span) {
+  const { tokens, lexicon } = reading;
+  const { typed, word } = tokens[span.first];
+  if (kind === 'item' || kind === 'tag' || span.last > span.first || typed !== typed.toLowerCase()) return false;
+  const isVerb = lexicon.phrases.get(tokens[span.first - 1]?.word)?.tags.join() === 'we' && lexicon.language === 'en';
+  return [name, ...aliases].every((text) => {
+    const [fit, words] = [fitOf(text, reading, span, isLike), wordsOf(text).filter((it) => !isFiller(lexicon, it))];
+    const isTelling = words.includes(word) || isLike(word, words[0] ?? '') || word.startsWith(words[0]);
+    return !fit || (fit.first === fit.last && (isVerb || !isTelling));
+  });
+}
+
 // Looks for each run of unknown words, whole and then in parts.
 async function claimUnknown(reading, loosely) {
   const { tokens, finder } = reading;
@@ -152,7 +166,8 @@ async function claimUnknown(reading, loosely) {
       ...(number ? await finder.holding([...words, number], loosely) : []),
       ...(await finder.holding(words, loosely)),
     ];
-    const name = bestAmong(candidates.toReversed(), reading, span, loosely ? isLike : isFormOf);
+    const likely = candidates.filter((candidate) => !isByChance(candidate, reading, span));
+    const name = bestAmong(likely.toReversed(), reading, span, loosely ? isLike : isFormOf);
     // A mistyped word beside a common one tells which of the many is meant, once it is searched for loosely.
     const waits =
       !loosely && name?.matches[0].isAmongMany && [name.first - 1, name.last + 1].some((at) => unknown.has(at));

@@ -59,7 +59,7 @@ function thresholdRules({ today }) {
     ],
   });
   const threshold = (op, { value, isMoney }) => ({ tag: 'threshold', limits: [[op, value]], isMoney });
-  const isRelative = ({ before, after }) => is(before, 'last past next ago') || is(after, 'ago');
+  const isRelative = ({ before, after }) => is(before, 'last past next ago which rank') || is(after, 'ago');
   return [
     [['degree'], (more, { after }) => is(after, 'number') && { tag: is(more, 'degree.most') ? 'cmp.>' : 'cmp.<' }],
     [

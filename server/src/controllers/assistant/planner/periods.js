@@ -122,12 +122,25 @@ function rangeRules(today, { comparesPeriods, asksWho }) {
     ],
     [['from since', 'period', 'to until', 'now'], (_, { value }) => period({ from: value.from, to: today })],
     [['from?', 'period', 'onwards'], (_, { value }) => period({ from: value.from })],
+    // "Last year to date"
+    [
+      ['period', 'soFar'],
+      ({ value }) =>
+        value.to === whole(today, 'year', -1).to &&
+        value.unit === 'year' &&
+        period({ from: value.from, to: addMonths(today, -12) }),
+    ],
     [['period', 'soFar'], ({ value }) => value.to > today && period({ from: value.from, to: today })],
     [
       ['soFar', 'period'],
       (_, { value }) => value.to > today && value.from <= today && period({ from: value.from, to: today }),
     ],
-    [['since', 'period'], (_, { value }) => period({ from: value.from, to: today })],
+    // What has grown "since last year" is compared with that year.
+    [
+      ['since', 'period'],
+      (_, it, { before }) =>
+        is(before, 'soft.trend') ? { ...it, isBaseline: true } : period({ from: it.value.from, to: today }),
+    ],
     [
       ['before ago', 'period'],
       (edge, it) => complete(it) && bounded(({ from }) => ({ to: addDays(from, -1) }))(edge, it),
@@ -139,6 +152,11 @@ function rangeRules(today, { comparesPeriods, asksWho }) {
     [
       ['period'],
       ({ edge, value }) => edge && period(edge === 'since' ? { from: value.from, to: today } : { to: value.to }),
+    ],
+    // "On the 10th" is of this month.
+    [
+      ['on', 'number', 'ordinal'],
+      (_, day) => day.value <= Number(today.slice(8)) && sameMonth(day, { value: whole(today, 'day') }),
     ],
     [['soFar'], () => ({ tag: 'ever' })],
   ];

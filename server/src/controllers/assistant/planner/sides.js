@@ -11,7 +11,7 @@ function weAct(clues, verb) {
   const next = clues.after(verb, 'money noun.invoices period');
   if (is(next, 'to') && is(clues.after(next, 'our'), PARTY)) return true;
   if (clues.has('us') || (is(next, 'by from') && is(clues.after(next, 'our'), 'name.client'))) return false;
-  return clues.earlier(verb, `who ${PARTY}`) ? false : undefined;
+  return clues.earlier(verb, `who soft.somebody ${PARTY}`) ? false : undefined;
 }
 
 function sideByVerb(clues, partyKind) {

@@ -27,10 +27,10 @@ function slipsAt(typed, meant) {
   ];
 }
 
-export function isWithinSlips(typed, meant, most) {
+export function isWithinSlips(typed, meant, most, barred) {
   if (typed === meant) return true;
   if (most === 0 || Math.abs(typed.length - meant.length) > most) return false;
-  return slipsAt(typed, meant).some(([, a, b]) => isWithinSlips(a, b, most - 1));
+  return slipsAt(typed, meant).some(([slip, a, b]) => slip !== barred && isWithinSlips(a, b, most - 1, barred));
 }
 
 // A finger brushes the key beside the one that it means. So "Shell" is no slip of "sell".
@@ -44,12 +44,13 @@ const SHORTEST_FOR_TWO_SLIPS = 8;
 function unlikeliness(typed, meant) {
   if (Math.abs(typed.length - meant.length) > 2) return Infinity;
   const [slip] = slipsAt(typed, meant).find(([, a, b]) => a === b) ?? [];
-  const keepsStart = typed[0] === meant[0] || (slip === 'swapped' && typed.length !== 4) || typed.length > 5;
+  const keepsStart =
+    typed[0] === meant[0] || (slip === 'swapped' && typed.length !== 4) || (typed.length > 5 && slip !== 'far');
   if (slip === 'added' && typed.length === SHORTEST_FOR.added && !isBrushed(typed, commonStart(typed, meant)))
     return Infinity;
   if (slip) return keepsStart && typed.length >= SHORTEST_FOR[slip] ? SLIPS.indexOf(slip) : Infinity;
   const isClose =
-    typed.length >= SHORTEST_FOR_TWO_SLIPS && commonStart(typed, meant) >= 2 && isWithinSlips(typed, meant, 2);
+    typed.length >= SHORTEST_FOR_TWO_SLIPS && commonStart(typed, meant) >= 2 && isWithinSlips(typed, meant, 2, 'far');
   return isClose && meant.length >= SHORTEST_FOR_TWO_SLIPS ? SLIPS.length : Infinity;
 }
 

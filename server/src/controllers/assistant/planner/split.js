@@ -1,33 +1,31 @@
 import { whole } from '../query/calendar.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { bothConditions } from './both.js';
-import { Clues, is } from './clues.js';
+import { has, is, without } from './clues.js';
 import { compose } from './compose.js';
 import { sharePlans } from './shares.js';
-import { sideOf } from './sides.js';
 import { FIGURE_NOUNS } from './topics.js';
 
 const LINKS = 'and or versus';
 const MOST_PARTS = 6;
 const TOPIC = 'noun verb';
 
-const without = (list, tags) => list.filter((clue) => !is(clue, tags));
-
 // "Compared with last month" leaves this month unsaid.
 function withCurrentPeriod(list, today) {
   const periods = list.filter((clue) => is(clue, 'period'));
-  if (periods.length !== 1 || !list.some((clue) => is(clue, 'versus'))) return list;
+  if (periods.length !== 1 || !has(list, 'versus')) return list;
   // What was owed a month ago is not known.
-  if (list.some((clue) => is(clue, 'verb.owe is.unpaid is.overdue is.open'))) return list;
+  if (has(list, 'verb.owe is.unpaid is.overdue is.open')) return list;
   const [{ value, current, rolling }] = periods;
   const unit = value.unit ?? rolling?.unit;
   const now = current ?? (unit && whole(today, unit));
   if (!now) return list;
   // "Did sales grow last month?" looks at the month before that one.
   const looksBack =
+    !periods[0].isBaseline &&
     is(list[list.indexOf(periods[0]) - 1], 'soft.trend in') &&
     list.filter((it) => is(it, 'versus')).length === 1 &&
-    list.some((it) => is(it, 'soft.trend'));
+    has(list, 'soft.trend');
   const other = (looksBack && value.unit) || now.from === value.from ? whole(value.from, unit, -1) : now;
   const pair = [{ ...periods[0], value: other, ahead: undefined }, periods[0]];
   return list.flatMap((clue) => (clue === periods[0] ? (other === now ? pair : pair.toReversed()) : [clue]));
@@ -54,21 +52,33 @@ function varyingStates(list) {
 
 // Two clauses, each of which borrows what it does not say itself.
 function clauses(list) {
-  const has = (part, tags) => part.some((clue) => is(clue, tags));
   const at = list.findIndex(
     (clue, index) =>
-      is(clue, `${LINKS} to with`) && has(list.slice(0, index), `${TOPIC} is`) && has(list.slice(index), `${TOPIC} is`),
+      is(clue, `${LINKS} to with`) &&
+      has(list.slice(0, index), `${TOPIC} is`) &&
+      has(list.slice(index), `${TOPIC} is of.balance`),
   );
   if (at < 0) return null;
   const parts = [list.slice(0, at), list.slice(at + 1)].map((part) => without(part, 'versus'));
   return parts.map((part, index) => {
     const borrowed = (kinds) =>
       kinds.filter((tags) => !has(part, tags)).flatMap((tags) => parts[1 - index].filter((clue) => is(clue, tags)));
-    const lead = index === 1 ? borrowed(['ask', 'we us', ...(has(part, 'ask verb') ? [] : ['is'])]) : [];
+    const lead =
+      index === 1
+        ? borrowed([
+            'ask',
+            'we us',
+            ...(has(part, 'ask verb') ? [] : ['is']),
+            ...(has(part, 'noun verb') ? [] : ['noun side']),
+          ])
+        : [];
     return [
       ...lead,
       ...part,
-      ...borrowed(['period', 'name']),
+      // What is owed is owed now, whatever period the other half names.
+      ...borrowed(
+        has(part, 'verb.owe is.unpaid is.overdue') && has(part, 'ask which who') ? ['name'] : ['period', 'name'],
+      ),
       ...(parts.every((it) => has(it, 'noun.items name.item')) ? borrowed(['noun.revenue verb.sell']) : []),
       ...(has(parts[0], 'per by group') ? [] : borrowed(['per by group unit'])),
     ];
@@ -93,13 +103,11 @@ function areApart(plans, varies) {
   );
 }
 
-// "What do we owe, and what are we owed?" has the words of one plan, but is two.
-function asksBothSides(list) {
-  const at = list.findIndex((clue) => is(clue, LINKS));
-  const parts = [list.slice(0, at), list.slice(at + 1)];
-  const takesASide = (part) =>
-    part.some((clue) => is(clue, 'verb.owe is.unpaid')) && part.some((clue) => is(clue, 'we us side'));
-  return at > 0 && parts.every(takesASide) && new Set(parts.map((part) => sideOf(new Clues(part)))).size === 2;
+// "What is overdue, and what is due this week?" has the words of one plan, but its second half asks something new.
+function secondQuestionIn(list) {
+  const link = list.findIndex((clue, at) => at > 0 && is(clue, 'and') && is(list[at + 1], 'ask which who'));
+  const second = link > 0 && has(list.slice(0, link), `${TOPIC} is`) ? list.slice(link) : [];
+  return has(second, `${TOPIC} is not of.balance`) && !has(second, 'they those soft.it') ? second : [];
 }
 
 // The plans that answer a question: usually one, and several when it compares or joins things.
@@ -107,9 +115,10 @@ export function plansOf(list, setting) {
   const combined = sharePlans(list, setting) || bothConditions(list, setting, 'and follow except');
   if (combined) return combined;
   const single = compose(list, setting);
-  if (single.plan && single.leftover.length === 0 && !asksBothSides(list)) return { plans: [single.plan] };
-  if (list.some((clue) => is(clue, LINKS))) {
-    const compares = list.some((clue) => is(clue, 'versus'));
+  const leftover = single.leftover.length > 0 ? single.leftover : secondQuestionIn(list);
+  if (single.plan && leftover.length === 0) return { plans: [single.plan] };
+  if (has(list, LINKS)) {
+    const compares = has(list, 'versus');
     const splits = {
       state: varyingStates(list),
       topic: compares && list.filter((clue) => is(clue, 'period')).length > 1 ? null : clauses(list),
@@ -126,15 +135,15 @@ export function plansOf(list, setting) {
     for (const [varies, parts] of Object.entries(splits).filter(([, it]) => it)) {
       const made = parts.map((part) => compose(part, setting));
       const plans = made.map(({ plan }) => plan);
-      if (made.every(({ plan, leftover }) => plan && leftover.length === 0)) {
+      if (made.every((it) => it.plan && it.leftover.length === 0)) {
         return {
           plans,
           varies,
-          asksDifference: list.some((clue) => is(clue, 'soft.difference')),
+          asksDifference: has(list, 'soft.difference'),
           joined: compares ? 'compared' : areApart(plans, varies) ? 'added' : 'listed',
         };
       }
     }
   }
-  return bothConditions(list, setting, 'who that with') || { leftover: single.leftover, partial: single.plan };
+  return bothConditions(list, setting, 'who that with') || { leftover, partial: single.plan };
 }

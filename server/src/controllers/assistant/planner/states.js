@@ -1,4 +1,5 @@
 import { is, nameOf } from './clues.js';
+import { wordsOf } from './tokens.js';
 
 // What a verb says about records of a subject that knows that state.
 const STATE_OF_VERB = {
@@ -21,7 +22,7 @@ const ALSO_EXISTENCE = {
   paymentsOut: 'verb.pay',
   refunds: 'verb.pay',
   interactions: 'verb.contact',
-  followUps: 'verb.contact',
+  followUps: 'verb.contact verb.work',
   shifts: 'verb.work',
   employees: 'verb.work verb.hire',
 };
@@ -68,6 +69,22 @@ export function readStates(clues, plan, subject) {
   }
 }
 
+// One word in lower case that does not start the name may be just a word: "hotel expenses" are not purchases from the
+// client Blue Heron Hotel, and "the payment cycle" is not about Summit Cycle Works.
+function isJustAWord(clues, clue, subject) {
+  const { kind, name, partyKind } = clue.match;
+  const isPart = kind === 'tag' || (kind === 'client' && wordsOf(name).indexOf(clue.typed) > 0);
+  const before = clues.before(clue);
+  const endsACompound = kind === 'client' && is(before, 'noun') && before.singular && before.last + 1 === clue.first;
+  return (
+    isPart &&
+    (endsACompound ||
+      (subject.areas.join() === 'purchases' &&
+        !clues.has('noun.suppliers') &&
+        !['supplier', 'both'].includes(partyKind)))
+  );
+}
+
 export function readNames(clues, plan, subject) {
   for (const clue of clues.all('name')) {
     const { kind: own, id, name, area } = clue.match;
@@ -75,7 +92,7 @@ export function readNames(clues, plan, subject) {
     const linked = is(clues.before(clue), 'and or') && plan.refs.at(-1)?.excluded;
     const excluded = linked || Boolean(clues.negationOf(clue));
     const isSecond = !excluded && plan.refs.some((ref) => ref.kind === kind && !ref.excluded);
-    if (!(kind in subject.refs) || isSecond) continue;
+    if (!(kind in subject.refs) || isSecond || isJustAWord(clues, clue, subject)) continue;
     if (kind === 'employee' && subject.lists === kind) clues.takeAll('field');
     if (kind === 'user') clues.takeAll('is.assigned');
     clues.use(clue);

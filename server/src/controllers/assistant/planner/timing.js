@@ -77,7 +77,10 @@ function readPeriod(clues, plan, subject, today, clue) {
   const isBalance = plan.states.some((name) => ['unpaid', 'overdue'].includes(name)) && !is(cue, 'is.due verb');
   if (isToday && isBalance && !is(clues.before(clue), 'from')) return true;
   // What was owed on a past day is not what is still owed from then.
-  if (isBalance && clues.has('tense.past') && clues.has('verb.owe')) return false;
+  const isOfThen = (isBalance || (plan.states.includes('open') && !cue)) && !is(clues.before(clue), 'from for');
+  if (isOfThen && clues.has('tense.past')) return false;
+  // "Not due this month" leaves out a period, which no plan can.
+  if (is(clues.before(clue), 'is.due') && clues.negationOf(clues.before(clue))) return false;
   if (
     (is(cue, `${UNDATED} is.won is.lost`) && date !== 'answered') ||
     plan.periods.some((period) => period.date === date)

@@ -44,7 +44,12 @@ function byLines(clues, side) {
     clues.has('rank.best rank.worst') &&
     !clues.has('noun.stock is.inStock') &&
     clues.all('of').every((it) => is(it, 'of.qty'));
-  const tradesItems = clues.has(`${ITEM} of.qty`) && clues.has(TRADE);
+  // "How much consulting did we do in May" has no verb of its own.
+  const didItem =
+    ['name.item', 'we', 'tense.past', 'period'].every((tag) => clues.has(tag)) &&
+    clues.has('ask') &&
+    !clues.has('noun.stock is of.cost of.price');
+  const tradesItems = didItem || (clues.has(`${ITEM} of.qty`) && clues.has(TRADE));
   if (recordNounOf(clues) || !(asksWhat || ranksItems || tradesItems)) return null;
   const verb = clues.find('verb') ?? clues.find('noun.revenue');
   const isCatalogue =
@@ -61,6 +66,8 @@ function byLines(clues, side) {
 function byRecordNoun(clues, side) {
   const noun = clues.find('noun.writeOffs') ?? recordNounOf(clues);
   if (!noun) return null;
+  // These are kept for sales only.
+  if (side && is(noun, 'noun.refunds noun.writeOffs')) return null;
   clues.use(noun);
   if (is(noun, 'noun.writeOffs') && !clues.has('ask.count')) clues.take('noun.invoices');
   // A transfer that involves somebody else is a payment.
@@ -90,6 +97,9 @@ function byRecordNoun(clues, side) {
 function figureOrRecords(clues, figure, anchor) {
   // "Who paid last" asks for one payment, and not for all that its payer has ever paid.
   const asksWhoWasLast = clues.has('rank.newest rank.oldest') && !clues.has('number');
+  // "Did we make over 5,000?" is answered by the figure.
+  if (clues.has('yesNo') && is(anchor, 'noun verb.earn verb.spend') && !hasHead(clues) && !clues.has('unit'))
+    clues.takeAll('threshold');
   const isGrouped = (hasHead(clues) && !asksWhoWasLast) || clues.has('unit group per');
   const asksRecords =
     clues.all('is').some((clue) => !(nameOf(clue) in SUBJECTS[figure].states) && !is(clue, 'is.inactive')) ||
@@ -176,7 +186,8 @@ function byState(clues, side) {
   if (clues.has('is.cash is.bank') && !clues.has('period')) return clues.take('is.cash is.bank') && 'accounts';
   if (
     names.every((name) => ['new', 'open', 'closed', 'active', 'done', 'mine'].includes(name)) &&
-    !clues.has('ask.sum of.balance')
+    !clues.has('ask.sum of.balance') &&
+    !(clues.has('is.open') && clues.has('name.client'))
   )
     return null;
   return [BY_SIDE.invoices[side], 'items', 'proposals', BY_SIDE.payments[side], 'tickets', 'interactions'].find(
@@ -187,6 +198,7 @@ function byState(clues, side) {
 function byMeasure(clues, side) {
   if (clues.has('of.daysToPay'))
     return (clues.take('noun.invoices'), clues.takeAll('verb.pay verb.get'), BY_SIDE.invoices[side]);
+  if (clues.has('of.daysOverdue')) return { subject: BY_SIDE.invoices[side], anchor: clues.take('noun.invoices') };
   if (clues.has('of.winRate'))
     return clues.take('noun.inquiries') ? 'inquiries' : (clues.take('noun.proposals'), 'proposals');
   if (clues.has('group.age'))
@@ -208,10 +220,20 @@ function byDirectory(clues, side) {
   if (hasHead(clues) && clues.has('rank.best rank.biggest rank.most rank.smallest rank.worst'))
     return BY_SIDE.earned[side];
   if (clues.has('name.client') && clues.take('of.worth')) return BY_SIDE.earned[side];
+  // "How much is 30 to 60 days" and "anyone over 90 days" speak as an ageing report does.
+  const days = clues.find('days');
+  if (
+    days &&
+    !days.within &&
+    !days.bare &&
+    !days.ago &&
+    (hasHead(clues) || clues.has('ask.sum')) &&
+    !clues.has('old is verb')
+  )
+    return BY_SIDE.invoices[side];
   const noun = clues.take(DIRECTORY_NOUNS);
   if (noun) return { subject: nameOf(noun), anchor: noun };
   if (clues.has('name.account of.balance soft.cash')) return 'accounts';
-  if (clues.has('ask.sum') && clues.find('days')?.limits.length === 2) return BY_SIDE.invoices[side];
   if (clues.has('name.tag')) return 'clients';
   if (clues.has('name.employee')) return 'employees';
   const comparesTimes = clues.has('rank.best rank.worst rank.biggest') && clues.has('unit');
@@ -225,7 +247,9 @@ export function topicOf(clues, side) {
   for (const rule of RULES) {
     const found = rule(clues, Number(side === 'purchases'));
     const topic = typeof found === 'string' ? { subject: found } : found;
-    if (topic) return topic.subject in SUBJECTS ? topic : null;
+    // How often something happens is a count of records, which a figure does not have.
+    const records = clues.has('of.often') && SUBJECTS[topic?.subject]?.records;
+    if (topic) return topic.subject in SUBJECTS ? { ...topic, subject: records || topic.subject } : null;
   }
   return null;
 }

@@ -31,12 +31,12 @@ const ofThreshold = (ctx, source, { measure, op, value }) =>
 
 // The clients or items that a plan's rows belong to. One who only got a credit note has not bought anything.
 export function keysOf(ctx, plan) {
-  const { refs, forward } = SUBJECTS[plan.subject];
+  const { refs, withoutReturns } = SUBJECTS[plan.subject];
   const key = columnOf(refs[plan.groupBy]);
   return rowsOf(ctx, plan)
     .select(key.as('key'))
     .where(sql`${key} is not null`)
-    .$if(Boolean(forward), (it) => it.where(forward));
+    .$if(Boolean(withoutReturns), (it) => it.where(withoutReturns));
 }
 
 // `also` is a second plan about the same clients, which they must match too.

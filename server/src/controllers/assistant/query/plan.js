@@ -61,8 +61,9 @@ export function flawOf(plan) {
     periods: plan.periods.every(({ date }) => has('dates')(date)),
     thresholds: plan.thresholds.every(isComparable),
     groupBy: !plan.groupBy || canGroup(subject, plan.groupBy),
-    without: !plan.without || LISTED_GROUPS.includes(plan.groupBy),
-    order: !by || has('measures')(by) || has('dates')(by) || (by === 'count' && Boolean(plan.groupBy)),
+    without: !plan.without || (LISTED_GROUPS.includes(plan.groupBy) && plan.ask !== 'average'),
+    order:
+      !by || has('measures')(by) || has('dates')(by) || (by === 'count' && Boolean(plan.groupBy) && !subject.isFigure),
     search: !plan.search || subject.searchable,
   };
   return Object.keys(checks).find((name) => !checks[name]);

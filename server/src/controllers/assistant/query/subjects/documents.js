@@ -85,6 +85,7 @@ const invoicesOf = (type, area) =>
       balance: money('balance'),
       paid: money('paidAmount'),
       daysToPay: days(daysFrom('issueDate', 'paidOn'), { averaged: true, state: 'paid' }),
+      daysOverdue: days((ctx) => daysFrom('dueDate', sql.lit(ctx.today))(ctx), { averaged: true, state: 'overdue' }),
     },
     dates: { due: day('dueDate', { looksAhead: true }), paid: day('paidOn') },
     states: {

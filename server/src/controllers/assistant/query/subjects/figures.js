@@ -41,7 +41,7 @@ const netOf = (where, sign = sql`1`) => ({
   },
   dates: { issued: day('issueDate') },
   refs: clientRefs('partyId'),
-  forward: IS_INVOICE,
+  withoutReturns: IS_INVOICE,
   row: DOCUMENT_ROW,
 });
 
@@ -103,7 +103,7 @@ const linesOf = (where) => ({
   refs: { ...clientRefs('partyId'), item: 'itemId', wording: (_ctx, text) => mentions('description', text) },
   // A line with no item is known by its wording.
   groupKeys: { item: sql`coalesce("itemId", nullif(substr(description, 1, 80), ''))` },
-  forward: IS_INVOICE,
+  withoutReturns: IS_INVOICE,
   row: DOCUMENT_ROW,
 });
 

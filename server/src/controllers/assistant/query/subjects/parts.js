@@ -30,8 +30,8 @@ export const statesOf = (column, values, options) =>
 // The two databases share no date arithmetic.
 export const daysFrom = (start, end) => (ctx) =>
   ctx.config.databaseUrl
-    ? sql`extract(epoch from cast(${sql.ref(end)} as timestamp) - cast(${sql.ref(start)} as timestamp)) / 86400`
-    : sql`(julianday(${sql.ref(end)}) - julianday(${sql.ref(start)}))`;
+    ? sql`extract(epoch from cast(${expressionOf(end)} as timestamp) - cast(${expressionOf(start)} as timestamp)) / 86400`
+    : sql`(julianday(${expressionOf(end)}) - julianday(${expressionOf(start)}))`;
 
 // A column of the row that a foreign key points at.
 export const lookUp = (table, column, key) =>

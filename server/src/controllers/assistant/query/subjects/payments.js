@@ -57,7 +57,7 @@ const cashOf = (where, cash = 'cash') => ({
 export const PAYMENT_SUBJECTS = {
   collected: {
     ...cashOf(sql`side = 'sales'`),
-    forward: sql`cash > 0`,
+    withoutReturns: sql`cash > 0`,
     areas: ['invoices'],
     note: 'lessRefunds',
     records: 'payments',

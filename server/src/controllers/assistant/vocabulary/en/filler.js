@@ -5,12 +5,13 @@ export const filler = {
   filler: [
     // Grammar
     'the, a, an, of, s, ve, re, m, ll, is, are, am, be, been, being, do, does, has, have, had, having, its, how, as, at',
-    'there, theres, here, any, all, some, anything, something, everything, up, out of, list out, into, via, using, across, among',
+    'there, theres, here, any, all, some, anything, something, everything, up, out of, list {out|down}, into, via, using, across, among',
     'during, throughout, if, whether, can, could, would, might, you, your, both, either, such, own, per se',
     'r, u, ur, da, dose, d u, abt, pls, plz, thx, ty, gimme, lemme, wanna, gotta',
     // Politeness
     'please, kindly, thanks [a lot|so much|in advance], thank you [very much|so much], many thanks, much appreciated, sorry to {bother|trouble|bug} you [again] [but], hope {you re|you are|all is} well, cheers, sorry, excuse me, dear, assistant',
     '{hi|hello|hey} [there], hiya, yo, good {morning|afternoon|evening}, morning, mate, buddy, ok, okay, alright, so',
+    'not sure if {it s|its|this is} possible [but], umm, ummm, hmmm, hm, erm, ah, yeah, yep, sure, heya, howdy, afternoon',
     'well, um, uh, hmm, oh, great, cool, nice, asap, [a] quick question, question, [real] quick, quickly, by the way, btw',
     // Ways of asking
     '{show|tell|give|get|find|fetch|bring|pull|list|grab} {me|us} [up], show, display, find [out], fetch, grab, dig up',
@@ -27,9 +28,11 @@ export const filler = {
     '{i m|im|i am} [just] trying to {see|work out|figure out|understand|get|check}, [i m|i am] interested in, i {keep forgetting|can t remember|don t remember}',
     '{if|when} you {can|could|don t mind}, if possible, {i d|i would} appreciate, {walk|run|take|talk} me through, read [me] out, outline, tally [up], lookup for',
     'happen to, by any chance, at all, of course, for goodness sake, on earth, the {hell|heck}, damn, bloody, lol, folks, guys, bot, perfect, awesome, got it',
+    `{do ${WE} have|are there|is there} {many|much}, a lot of, lots of, how {bad|good|healthy} {is|are}`,
     // Having and being
     `{do|did|does} ${WE} [still|currently|even|actually] have [got], {have|ve} ${WE} [still] got, ${WE} {have|ve} got`,
     `do ${WE} {carry|hold|keep|offer|stock|use}, {are|am} ${WE} {holding|carrying|sitting on|looking at|at}, exist, exists`,
+    'slipped, crept, ended up, wound up, racked up, run up, built up, accumulated, accrued, incurred, managed to, set to',
     'stuck, locked [up], hanging, floating [around], lying around, piled up, based, sitting [around], sit, sits, stand, stands, standing, lying, held, holding, holds, carrying, stored, kept, located, showing, shows, listed',
     'appear, appears, seem, seems, became, become, went, gone, {looks|look|looking} like, like, looking, out there, marked [as], flagged [as]',
     '{belonging|belong|belongs|relating|linked|attached|addressed} to, associated with, involving, in the name of',

@@ -12,7 +12,8 @@ const KIND = {
 export const openers = {
   'do.create': `create, add,
     {make|raise|generate|write|prepare|draft|start|issue|build|open|do|log|book|schedule|set up|draw up|put together} [me|up] {a|an|new|another},
-    {make|prepare|raise|generate} {invoice|quote}, register, enter, set up, new bill`,
+    {make|prepare|raise|generate} {invoice|quote}, register, enter, set up, new bill,
+    {put through|knock up|whip up|cut|type up} {a|an}`,
   ...Object.fromEntries(
     Object.entries(KIND).map(([tag, noun]) => [`do.create ${tag}`, `{new|make|prepare|raise|generate} ${noun}`]),
   ),
@@ -37,12 +38,16 @@ export const openers = {
   not: '{are|is|have|has} {all|everything}',
   'field.email': 'email {for|of}',
   versus: '{change|increase|decrease} in',
-  yesNo: 'has, have, is, are, does',
-  'yesNo tense.past': 'did, was, were',
+  yesNo: `has, have, is, are, does, whether, if, {is|are|has|have|does}{n t|nt}, {don t|dont} {we|i} have,
+    {is|are} there no, do {we|i} have no`,
+  'yesNo tense.past': 'did, was, were, {did|was|were}{n t|nt}',
   follow: '[no|sorry] i {meant|mean}, {make that|try}, now do, and also',
   'soft.how': 'how {do|does}',
   'soft.how tense.past': 'how did',
   'which soft.ofAll': 'which of {our|my|the}',
+  'noun.transfers': 'transfer {history|list|total}',
+  'noun.payments': 'pay history',
+  attention: 'to do',
 };
 
 // The opening words of a remark that explains why a question is asked.
@@ -54,5 +59,6 @@ export const asides = {
     [i] need {it|this|that} for, trying to, getting ready, preparing, prepping, doing, heading, about to, thinking,
     planning, time to, {one|another} [more|last|other] {thing|question}, {quick|last|silly|dumb|random} {one|question},
     for {my|the|our} {accountant|board|bank|auditor|meeting}, no rush, when you {get|have} a`,
-  anywhere: 'because, so [that] {i|we} {can|know|could}, as i {m|am|need}, for {my|the|our} {accountant|board|auditor}',
+  anywhere: `because, so [that] {i|we} {can|know|could}, as i {m|am|need}, for {my|the|our} {accountant|board|auditor},
+    before {i|we} {call|ring|meet|see|go|email|talk|speak|send}`,
 };

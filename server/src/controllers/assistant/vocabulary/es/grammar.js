@@ -54,7 +54,7 @@ export const grammar = {
       [`this unit.${unit} soFar`, `lo que va {de|del} ${word}`],
     ]),
   ),
-  last: `ultim${A}, pasad${A}, ultima vez`,
+  last: `ultim${A}, pasad${A}, ultima vez, anterior(es)`,
   next: `proxim${A}, siguiente(s)`,
   'day.today': 'hoy',
   'day.yesterday': 'ayer',

@@ -1,7 +1,7 @@
 const E = '{|e|s|es}';
 
 export const things = {
-  'verb.owe': 'doit, doivent, dette(s), dus, due, dues, {restant|reste|montant} du, redevable(s), total du',
+  'verb.owe': 'doit, doivent, dette(s), {restant|reste|montant} du, redevable(s), total du',
   'us verb.owe': '{nous|me} {doit|doivent} [on]',
   'we verb.owe': 'dois, devons, on doit, doit on',
   'we verb.owe is.due': '{dois je|je dois|devons nous|devons} payer',
@@ -70,8 +70,8 @@ export const things = {
   'is.open': `ouvert${E}, en cours`,
   'is.pending': 'en attente',
   'is.active': 'actif(s)',
-  'not is.handled': 'sans reponse, a traiter, en attente de reponse',
-  'is.handled': `traite${E}`,
+  'not is.handled': 'sans reponse, a traiter, en attente de reponse, pas [encore] {eu|recu} de reponse',
+  'is.handled': `traite${E}, repondu`,
   'is.closed': `ferme${E}, clos`,
   'is.won': 'gagnes, gagnee(s)',
   'is.lost': `perdu${E}`,
@@ -114,4 +114,5 @@ export const things = {
   'is.stripe': 'par carte [bancaire]',
   'noun.clients is.overdue': 'mauvais payeur(s), retardataire(s)',
   'noun.invoices ask.average': 'panier moyen',
+  'verb.owe is.due': 'dus, due, dues',
 };
