@@ -14,6 +14,7 @@ const TONES = {
 };
 
 function shownStatusOf(document) {
+  if (document.status === 'paid' && document.paidAmount === 0 && document.creditedAmount > 0) return 'credited';
   if (document.status !== 'sent') return document.status;
   if (document.expired) return 'expired';
   if (document.type === 'purchaseInvoice') return 'received';

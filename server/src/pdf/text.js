@@ -3,7 +3,8 @@ import { directionOf, shape } from './shaping.js';
 const LINE_SPACING = 1.42;
 // A word with the spaces after it. Chinese and Japanese may break after any character.
 const WORDS = /[\u3000-\u9fff\uff00-\uffef] *|[^ \u3000-\u9fff\uff00-\uffef]+ *| +/gu;
-const LETTERS = /\P{M}\p{M}*|\p{M}+/gu;
+// A word that is wider than its line is cut after a hyphen, slash or @, and failing that between letters.
+const CUTS = [/[^-/@]*[-/@]+|[^-/@]+/gu, /\P{M}\p{M}*|\p{M}+/gu];
 
 const advanceOf = (glyphs) => glyphs.reduce((sum, glyph) => sum + glyph.advance, 0);
 
@@ -17,14 +18,14 @@ const paragraphsOf = (text) =>
 function breakLines(paragraph, room, weight) {
   const lines = [''];
   let used = 0;
-  const add = (piece, mayBeCut) => {
+  const add = (piece, [cut, ...finer]) => {
     const width = advanceOf(shape(piece.trimEnd(), weight));
-    if (width > room && mayBeCut) return piece.match(LETTERS).forEach((letter) => add(letter, false));
+    if (width > room && cut) return piece.match(cut).forEach((part) => add(part, finer));
     if (used > 0 && used + width > room) [lines[lines.length], used] = ['', 0];
     lines[lines.length - 1] += piece;
     used += width + advanceOf(shape(piece.slice(piece.trimEnd().length), weight));
   };
-  paragraph.match(WORDS).forEach((word) => add(word, true));
+  paragraph.match(WORDS).forEach((word) => add(word, CUTS));
   return lines.map((line) => line.trimEnd());
 }
 

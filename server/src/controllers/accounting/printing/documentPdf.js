@@ -2,6 +2,7 @@ import { todayIn } from '#domain/dates.js';
 import { isInvoice, isReturn, isUnpaid, sideOf, titleKeyOf } from '#domain/documents.js';
 import { tablePdf } from '#server/pdf/index.js';
 import { findDocument, linesOf } from '../documents/find.js';
+import { writtenOffOn } from '../documents/history.js';
 import { partiesOf } from '../documents/parties.js';
 import { publishedUrlOf } from '../sharing/links.js';
 import { lineTable, totalRows } from './figures.js';
@@ -12,6 +13,7 @@ const PARTY_LABELS = { salesInvoice: 'billTo', proposal: 'preparedFor', salesRet
 
 export async function factsOf(ctx, document, { t, date, percent }) {
   const numberOf = async (id) => id && (await ctx.db.get('documents', id)).number;
+  const source = document.sourceDocId && (await ctx.db.get('documents', document.sourceDocId));
   const isProposal = document.type === 'proposal';
   const acceptedOn = document.status === 'accepted' && document.answeredAt;
   const facts = {
@@ -19,8 +21,10 @@ export async function factsOf(ctx, document, { t, date, percent }) {
     dueDate: isInvoice(document) && date(document.dueDate),
     validUntil: isProposal && date(document.dueDate),
     orderReference: document.orderReference,
-    supplierNumber: document.supplierNumber,
-    forInvoice: isReturn(document) && (await numberOf(document.sourceDocId)),
+    forInvoice: isReturn(document) && source.number,
+    supplierNumber: (isReturn(document) ? source : document).supplierNumber,
+    // The client still holds the invoice that was corrected, or the proposal that was revised.
+    replaces: source?.type === document.type && source.number,
     [document.isDeposit ? 'depositOn' : 'forProposal']: await numberOf(document.proposalId),
     deposit: isProposal && document.depositPercent && percent(document.depositPercent),
     accepted:
@@ -35,13 +39,19 @@ function linkOf(ctx, document, t) {
   return url && { url, label: t(isOpenProposal ? 'pdf:acceptOnline' : 'pdf:viewOnline'), hint: t('pdf:scanHint') };
 }
 
+// A debt that was given up or credited must not become the client's proof of having paid it.
+async function badgeOf(ctx, document, t) {
+  const { status, paidAmount, creditedAmount } = document;
+  if (status === 'paid' && creditedAmount && (!paidAmount || (await writtenOffOn(ctx, document)))) return null;
+  return BADGE_TONES[status] && { text: t(`terms:status.${status}`), tone: BADGE_TONES[status] };
+}
+
 // Answers { body, type, fileName } for a whole row of `documents`. Call it outside a transaction.
 export async function documentPdf(ctx, document) {
   const [{ language, firm, party }, lines] = [await partiesOf(ctx, document), await linesOf(ctx, document.id)];
   const formats = formatsIn(ctx, language);
   const { t } = formats;
   const { type, status, number } = document;
-  const statusName = t(`terms:status.${status}`);
   const asksForPayment = type === 'salesInvoice' && (status === 'draft' || isUnpaid(document));
   return tablePdf(ctx, {
     language,
@@ -52,8 +62,8 @@ export async function documentPdf(ctx, document) {
     fileName: `${number}.pdf`,
     firmLabel: sideOf(document) === 'purchases' ? t('pdf:buyer') : undefined,
     partyLabel: t(`pdf:${PARTY_LABELS[type] ?? 'supplier'}`),
-    badge: BADGE_TONES[status] && { text: statusName, tone: BADGE_TONES[status] },
-    watermark: ['draft', 'void'].includes(status) && statusName,
+    badge: await badgeOf(ctx, document, t),
+    watermark: ['draft', 'void'].includes(status) && t(`terms:status.${status}`),
     facts: await factsOf(ctx, document, formats),
     introduction: document.introduction,
     ...lineTable(lines, formats),
