@@ -70,6 +70,9 @@ test('a figure opens its documents, a statement is shared, and the books are exp
   const today = await asOf.inputValue();
   await asOf.fill(addDays(today, -1));
   await expect(row(page, /Harbour <Tools>/)).toContainText('$1,800.00');
+  await row(page, /Harbour <Tools>/).click();
+  await expect(page.getByText('Closing balance').locator('..')).toContainText('$1,800.00');
+  await page.goBack();
   await asOf.fill(today);
   await row(page, /^31–60 days/).click();
   await expect(row(page, /INV-000/)).toHaveText([/INV-0001.*\$1,200\.00/]);

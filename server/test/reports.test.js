@@ -82,6 +82,14 @@ test('in any period, sales by item, by client and by rate add up to revenue and 
   const counts = { [`itemId=${itemId}`]: 8, 'withoutItem=true': 7, 'taxRate=19': 7, 'taxRate=0': 0 };
   for (const [filter, count] of Object.entries(counts))
     assert.equal((await owner.get(`/reports/documents?booked=sales&${filter}`)).items.length, count, filter);
+  const behind = async (filter) => (await owner.get(`/reports/documents?booked=sales&${filter}`)).items;
+  const tax = await report(owner, 'tax');
+  for (const { taxRate, sales, salesTax } of [tax, ...tax.rows]) {
+    const items = await behind(taxRate ? `taxRate=${taxRate}` : '');
+    assert.deepEqual([sumOf(items, 'amount'), sumOf(items, 'tax')], [sales, salesTax]);
+  }
+  for (const row of (await report(owner, 'sales-by-item')).rows)
+    assert.equal(sumOf(await behind(row.itemId ? `itemId=${itemId}` : 'withoutItem=true'), 'amount'), row.amount);
   assert.ok((await owner.refused(400, 'GET', '/reports/revenue?from=2027-02-01&to=2027-01-31')).fields.to);
 });
 
@@ -114,10 +122,9 @@ test('ageing puts each edge in its band, and can go back to a past day', async (
 test('a statement runs from its opening balance to the client’s balance less credit, across pages', async () => {
   const owner = await server.newOwner();
   const { id: partyId } = await addClient(owner, { kind: 'both' });
-  const on = (issueDate, amount, type = 'salesInvoice') =>
-    addIssued(owner, [line(2, amount / 2)], { partyId, issueDate, type });
+  const on = (issueDate, amount, rest) => addIssued(owner, [line(2, amount / 2)], { partyId, issueDate, ...rest });
   const [first, second] = [await on('2027-01-10', 1000), await on('2027-02-10', 500)];
-  await on('2027-02-11', 9000, 'purchaseInvoice');
+  await on('2027-02-11', 9000, { type: 'purchaseInvoice', supplierNumber: 'S-77' });
   await pay(owner, first, 1000, { date: '2027-02-10' });
   await owner.post(`/payments/${(await pay(owner, second, 7)).id}/reverse`);
   await returnOf(owner, first, 1, '2027-03-01');
@@ -136,7 +143,8 @@ test('a statement runs from its opening balance to the client’s balance less c
   ]);
   const { balance, credit } = await owner.get(`/clients/${partyId}`);
   assert.deepEqual([page.opening, page.closing, rest.nextCursor], [1000, balance - credit, null]);
-  assert.equal((await report(owner, 'statement', { partyId, side: 'purchases' })).closing, 9000);
+  const bills = await report(owner, 'statement', { partyId, side: 'purchases' });
+  assert.deepEqual([bills.closing, bills.rows[0].number], [9000, 'BILL-0001 / S-77']);
   for (const [period, wanted] of [
     [{ from: '2027-02-10', to: '2027-03-01' }, [1000, 3, 0]],
     [{ to: '2027-02-10' }, [0, 3, 500]],

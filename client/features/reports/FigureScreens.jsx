@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { isCalendarDate } from '#domain/dates.js';
-import { DOCUMENT_TYPES } from '#domain/documents.js';
 import { entryName, periodText } from '#domain/reportTable.js';
 import { ListRow, ListScreen, Text, useSearch } from '@/components';
 import { useFormat } from '@/store';
@@ -16,12 +15,12 @@ function usePeriodText({ from, to }) {
     : undefined;
 }
 
-// The documents behind one figure. Its filters are fixed, so the list always matches the figure.
+// The documents behind one figure. Its filters are fixed, so the list always adds up to the figure.
 export function FigureDocumentsScreen() {
   const { t } = useTranslation('reporting');
-  const { title, ...filters } = useLocalSearchParams();
+  const { title, ofTax, ...filters } = useLocalSearchParams();
   const { search, q } = useSearch();
-  const amountOf = ({ type, balance, subtotal }) => (filters.unpaid ? balance : DOCUMENT_TYPES[type].sign * subtotal);
+  const shown = filters.unpaid ? 'balance' : ofTax ? 'tax' : 'amount';
   return (
     <ListScreen
       title={title ?? t('documents:title')}
@@ -29,9 +28,9 @@ export function FigureDocumentsScreen() {
       back="/reports"
       query={useFigureDocuments({ ...filters, q })}
       search={search}
-      header={<Text variant="detail">{t(filters.unpaid ? 'shownUnpaid' : 'shownBeforeTax')}</Text>}
+      header={<Text variant="detail">{t(`shown.${shown}`)}</Text>}
       empty={{ icon: 'document-text-outline', title: t('empty.documents') }}
-      renderItem={(document) => <DocumentRow document={document} amount={amountOf(document)} detail={null} />}
+      renderItem={(document) => <DocumentRow document={document} amount={document[shown]} detail={null} />}
     />
   );
 }

@@ -7,9 +7,9 @@ import { DateInput, SelectInput } from '@/components';
 import { useFormat } from '@/store';
 
 // Spread `picker` on a PeriodPicker. `period` is { from, to }, either of which may be missing.
-export function usePeriod(initial = 'last12Months') {
+export function usePeriod(initial = 'last12Months', firstDates) {
   const { today } = useFormat();
-  const [{ choice, custom }, setState] = useState({ choice: initial });
+  const [{ choice, custom }, setState] = useState({ choice: firstDates ? 'custom' : initial, custom: firstDates });
   const period = custom ?? REPORT_PERIODS[choice](today());
   function choose(next) {
     const dates = period.from ? period : REPORT_PERIODS.thisMonth(today());

@@ -44,10 +44,10 @@ function FileButtons({ name, title, params, disabled }) {
   );
 }
 
-function Report({ name, partyId, firstSide }) {
+function Report({ name, partyId, firstSide, to }) {
   const { t } = useTranslation('reporting');
   const can = useCan();
-  const { period, picker } = usePeriod(REPORT_MENU[name].opensOn);
+  const { period, picker } = usePeriod(REPORT_MENU[name].opensOn, isCalendarDate(to) ? { to } : undefined);
   const [side, setSide] = useState(firstSide);
   const today = useFormat().today();
   const [day, setDay] = useState(today);
@@ -90,7 +90,7 @@ function Report({ name, partyId, firstSide }) {
 }
 
 export function ReportScreen() {
-  const { name, partyId, side } = useLocalSearchParams();
+  const { name, partyId, side, to } = useLocalSearchParams();
   if (!Object.keys(REPORTS).includes(name) || (name === 'statement' && !partyId)) return <Redirect href="/reports" />;
-  return <Report key={`${name} ${partyId}`} {...{ name, partyId }} firstSide={side} />;
+  return <Report key={`${name} ${partyId}`} {...{ name, partyId, to }} firstSide={side} />;
 }

@@ -8,7 +8,7 @@ export function hrefWith(path, params) {
 // The documents behind a figure, under its name.
 export const documentsHref = (title, filters) => hrefWith('/reports/documents', { title, ...filters });
 
-export const statementHref = (partyId, side) => hrefWith('/reports/statement', { partyId, side });
+export const statementHref = (partyId, side, to) => hrefWith('/reports/statement', { partyId, side, to });
 
 // A period may start or end inside the month.
 export function partOfMonth(month, period) {

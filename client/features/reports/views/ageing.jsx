@@ -41,7 +41,7 @@ function Row({ name, row, asOf }) {
     </Text>
   ));
   const href = asOf
-    ? statementHref(row.partyId, REPORTS[name].side)
+    ? statementHref(row.partyId, REPORTS[name].side, asOf)
     : unpaidHref(name, row.name, { partyId: row.partyId });
   return <ListRow title={row.name} subtitle={bands} amount={row.total} href={href} />;
 }

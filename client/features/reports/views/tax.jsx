@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { cellText } from '#domain/reportTable.js';
+import { formatPercent } from '#domain/money.js';
 import { Card, Divider, KeyValue, Text } from '@/components';
 import { useFormat } from '@/store';
 import { documentsHref } from '../links';
@@ -9,10 +9,11 @@ const SIDE_OF = { sales: 'sales', salesTax: 'sales', purchases: 'purchases', pur
 
 function Figures({ keys, figures, period }) {
   const { t } = useTranslation('reports');
-  const { money } = useFormat();
+  const [{ money, locale }, { taxRate }] = [useFormat(), figures];
   return keys.map((key) => {
     const label = t(`column.${key}`);
-    const href = documentsHref(label, { booked: SIDE_OF[key], taxRate: figures.taxRate, ...period });
+    const title = taxRate === undefined ? label : `${label} ${formatPercent(taxRate, locale)}`;
+    const href = documentsHref(title, { booked: SIDE_OF[key], taxRate, ofTax: key.endsWith('Tax') || null, ...period });
     return <KeyValue key={key} label={label} value={money(figures[key])} href={href} />;
   });
 }
@@ -38,7 +39,7 @@ function Row({ row, period }) {
   const keys = Object.keys(SIDE_OF).filter((key) => row[key] !== 0 || row[SIDE_OF[key]] !== 0);
   return (
     <Card className="pb-3">
-      <Text variant="heading">{cellText(row, { key: 'taxRate', kind: 'percent' }, 0, format)}</Text>
+      <Text variant="heading">{formatPercent(row.taxRate, format.locale)}</Text>
       <Figures keys={keys} figures={row} period={period} />
       <Divider />
       <KeyValue strong label={t('column.due')} value={format.money(row.due)} />

@@ -12,6 +12,7 @@ export { correctDocument, voidDocument } from './documents/void.js';
 export { undoWriteOff, writeOffBalance } from './documents/writeOff.js';
 
 export { dailyTotalsBetween, figuresBetween } from './figures.js';
+export { listFigureDocuments } from './documents/read.js';
 export { showReport } from './reports/catalogue.js';
 export { downloadReportCsv, reportCsv } from './reports/csv.js';
 export { cashMovements, listCollections } from './reports/cash.js';

@@ -37,9 +37,9 @@ const one = { input: byId, output: DOCUMENT };
 export default [
   get('/documents', may('view'), accounting.listDocuments, { input: filters, output: pageOf(DOCUMENT_SUMMARY) }),
   // The same list, with filters that may have to read every line.
-  get('/reports/documents', may('view'), accounting.listDocuments, {
+  get('/reports/documents', may('view'), accounting.listFigureDocuments, {
     input: behindFigure,
-    output: pageOf(DOCUMENT_SUMMARY),
+    output: pageOf({ ...DOCUMENT_SUMMARY, ...fields('integer', 'amount tax') }),
     longRead: true,
   }),
   create('/documents', may('create'), accounting.createDocument, { input: documentSchema, output: DOCUMENT }),

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { areaOf, TYPE_NAMES } from '#domain/documents.js';
 import { between, filtered, matching, page } from '#server/db/queries.js';
-import { behindFigure } from '../reports/drillDown.js';
+import { behindFigure, sharesOf } from '../reports/drillDown.js';
 import { findDocument, presentDocument, viewableTypes, withDerived } from './find.js';
 import { partiesOf } from './parties.js';
 
@@ -32,12 +32,17 @@ export function searchDocuments(
 }
 
 // Newest first, except that what is owed is listed by how long it has been due.
-export async function listDocuments(ctx, input) {
+async function pageOfDocuments(ctx, input, columns) {
   const [by, direction] = input.unpaid || input.overdue ? ['dueDate', 'asc'] : ['issueDate', 'desc'];
-  const found = await page(searchDocuments(ctx, input).select(SUMMARY_COLUMNS), input, [by, 'id'], direction);
+  const found = await page(searchDocuments(ctx, input).select(columns), input, [by, 'id'], direction);
   found.items.forEach((document) => withDerived(ctx, document));
   return found;
 }
+
+export const listDocuments = (ctx, input) => pageOfDocuments(ctx, input, SUMMARY_COLUMNS);
+
+export const listFigureDocuments = (ctx, input) =>
+  pageOfDocuments(ctx, input, [...SUMMARY_COLUMNS, ...sharesOf(input)]);
 
 export async function showDocument(ctx, { id }) {
   const document = await findDocument(ctx, id);

@@ -1,16 +1,34 @@
 import { sql } from 'kysely';
 import { typesBookedOn } from '#domain/documents.js';
-import { IS_BOOKED } from './lineTotals.js';
+import { IS_BOOKED, signed } from './lineTotals.js';
 
-const hasLine = (condition) =>
-  sql`exists (select 1 from "documentLines" as lines where lines."documentId" = documents.id and ${condition})`;
+// A figure by item or by tax rate counts only some of a document's lines.
+const lineFiltersOf = ({ itemId, withoutItem, taxRate }) =>
+  [
+    itemId && sql`lines."itemId" = ${itemId}`,
+    withoutItem && sql`lines."itemId" is null`,
+    taxRate !== undefined && sql`lines."taxRate" = ${taxRate}`,
+  ].filter(Boolean);
+
+const fromLines = (value, filters) =>
+  sql`(select ${value} from "documentLines" as lines
+    where lines."documentId" = documents.id and ${sql.join(filters, sql` and `)})`;
 
 // Narrows a list of documents to those behind a figure of a report.
-export const behindFigure = (query, { booked, itemId, withoutItem, taxRate }) =>
-  query
+export function behindFigure(query, figure) {
+  const [{ booked, itemId }, filters] = [figure, lineFiltersOf(figure)];
+  return query
     .$if(Boolean(booked), (it) => it.where(IS_BOOKED).where('type', 'in', typesBookedOn(booked)))
     .$if(Boolean(itemId), (it) =>
       it.where(sql`id in (select "documentId" from "documentLines" where "itemId" = ${itemId})`),
     )
-    .$if(Boolean(withoutItem), (it) => it.where(hasLine(sql`lines."itemId" is null`)))
-    .$if(taxRate !== undefined, (it) => it.where(hasLine(sql`lines."taxRate" = ${taxRate}`)));
+    .$if(filters.length > 0, (it) => it.where(sql`exists ${fromLines(sql`1`, filters)}`));
+}
+
+// The columns `amount` and `tax`: what each document adds to the figure.
+export function sharesOf(figure) {
+  const filters = lineFiltersOf(figure);
+  return Object.entries({ amount: 'subtotal', tax: 'taxTotal' }).map(([name, whole]) =>
+    signed(filters.length ? fromLines(sql`sum(${sql.ref(name)})`, filters) : sql.ref(whole)).as(name),
+  );
+}

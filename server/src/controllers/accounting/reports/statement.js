@@ -7,6 +7,8 @@ import { offsetOf, sliced } from './paging.js';
 const OWED_NOW = { sales: sql`balance - credit`, purchases: sql`payable - "supplierCredit"` };
 const END_OF_TIME = '9999-12-31';
 const ORDER = sql`date, turn, id`;
+// A supplier knows a bill only by their own number.
+const NUMBER = sql`number || coalesce(' / ' || nullif("supplierNumber", ''), '')`;
 
 const invoicesOf = (ctx, { partyId, side, from, to }) =>
   between(ctx.db.selectFrom('documents'), 'issueDate', from, to)
@@ -54,7 +56,7 @@ function rowsOf(ctx, account, opening, paging) {
   return ctx.db
     .selectFromQuery(sliced(running.orderBy(ORDER), paging), 'shown')
     .select(['date', 'kind', 'documentId', 'amount', 'balance'])
-    .select(sql`(select number from documents where documents.id = shown."documentId")`.as('number'))
+    .select(sql`(select ${NUMBER} from documents where documents.id = shown."documentId")`.as('number'))
     .orderBy(ORDER)
     .execute();
 }
