@@ -12,7 +12,7 @@ function startBooks() {
   return startStandIn({
     'GET /me': { ...OWNER, workspace: { ...OWNER.workspace, paymentTerms: 30, defaultNotes: '' } },
     'GET /pickers/parties': page([CLIENT]),
-    'GET /pickers/items': page([VALVE]),
+    'GET /pickers/items': page([VALVE, { ...VALVE, id: 'item-2', name: 'Pump', taxRate: null }]),
     'POST /documents': ({ body }) => ({ ...Object.assign(invoice, body, { lines: body.lines.map(priced) }) }),
     'GET /documents/doc-1': () => ({ ...invoice }),
     'GET /documents/doc-1/send-check': {},
@@ -37,6 +37,17 @@ describe('the document editor', () => {
     expect(server.sent('POST /documents')[0].body.lines).toMatchObject([{ itemId: VALVE.id, qty: 2, taxRate: 10 }]);
     expect(server.sent('POST /documents/doc-1/send').map(({ body }) => body)).toEqual([{ version: 1 }]);
     expect(screen.getByText('INV-0001 is issued')).toBeOnTheScreen();
+  });
+
+  it('gives an item with no tax rate that of the line before', async () => {
+    startBooks();
+    keepSignedIn();
+    await launchApp({ url: '/documents/new' });
+    for (const name of ['Add item', /^Valve/, 'Add item', /^Pump/]) {
+      await press(name);
+      await pass(500);
+    }
+    expect(screen.getByText('Total $22.00')).toBeOnTheScreen();
   });
 
   it.each([

@@ -56,4 +56,4 @@ export const returnSchema = object({
   notes: longText(),
 });
 
-export const writeOffSchema = object({ reason: text(500).required() });
+export const writeOffSchema = object({ reason: text(500).required(), date: date() });

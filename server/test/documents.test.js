@@ -132,6 +132,17 @@ test('a write-off closes the balance and leaves revenue', async () => {
   assert.equal((await owner.post(`/documents/${id}/undo-write-off`)).balance, 900);
 });
 
+test('a write-off can be dated into the period that is being closed', async () => {
+  const owner = await server.newOwner();
+  const { id } = await addIssued(owner, [line(1, 900)], { issueDate: '2020-06-01' });
+  const [path, on] = [`/documents/${id}/write-off`, (date) => ({ reason: 'Insolvent', date })];
+  for (const date of ['2020-05-31', '2999-01-01'])
+    assert.ok((await owner.refused(400, 'POST', path, on(date))).fields.date);
+  await owner.post(path, on('2020-12-31'));
+  const owedOn = async (day) => (await owner.get(`/reports/receivables?asOf=${day}`)).total;
+  assert.deepEqual([await owedOn('2020-12-30'), await owedOn('2020-12-31')], [900, 0]);
+});
+
 test('stock moves once, at sending, and back at voiding', async () => {
   const owner = await server.newOwner();
   const [item, warehouse] = [await addProduct(owner), await owner.post('/warehouses', { name: 'Main' })];

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { areaOf, canVoid, isInvoice, isIssued, isReturn, isUnpaid } from '#domain/documents.js';
 import { writeOffSchema } from '#domain/schemas/documents.js';
-import { confirm, FormSheet, goBack, Text, TextField, useSheet } from '@/components';
+import { confirm, DateField, FormSheet, goBack, Text, TextField, useSheet } from '@/components';
 import { toast, useCan, useFormat } from '@/store';
 import { useDeleteDocument, useDocumentAction } from '../queries';
 
 // The everyday actions, and the corrections that go after every other feature's rows.
 export function useOwnActions(document, writtenOff) {
   const { t } = useTranslation('documents');
-  const [can, { money }] = [useCan(), useFormat()];
+  const [can, { money, today }] = [useCan(), useFormat()];
   const [action, remove, writeOffSheet] = [useDocumentAction(), useDeleteDocument(), useSheet()];
   const { id, type, number } = document;
   const may = (verb) => can(areaOf(document), verb);
@@ -74,11 +74,12 @@ export function useOwnActions(document, writtenOff) {
       title={t('writeOff.title', { amount: money(document.balance) })}
       submitLabel={t('actions.writeOff')}
       schema={writeOffSchema}
-      initialValues={{ reason: '' }}
+      initialValues={{ reason: '', date: today() }}
       onSubmit={(value) => action.run(id, 'write-off', value)}
     >
       <Text>{t('writeOff.message')}</Text>
       <TextField name="reason" label={t('writeOff.reason')} />
+      <DateField name="date" label={t('writeOff.date')} />
     </FormSheet>
   );
   return { everyday, corrections, sheets };

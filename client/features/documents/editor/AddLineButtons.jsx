@@ -14,16 +14,16 @@ export function AddLineButtons({ type, withItems, onAdd }) {
   const { t } = useTranslation('documents');
   const { money } = useFormat();
   const [picker, newItem, addItem] = [useSheet(), useSheet(), useAddLineItem()];
-  const defaultRate = useDefaultTaxRate();
   const lastTaxRate = useForm(({ values }) => values.lines.at(-1)?.taxRate);
+  const usualRate = useDefaultTaxRate() ?? lastTaxRate ?? 0;
   const isPurchase = sideOf({ type }) === 'purchases';
   const priceOf = (item) => (isPurchase ? item.cost : item.price);
 
   function addItemLine(item) {
     const { id: itemId, name: description, unit, taxRate } = item;
-    onAdd({ itemId, description, unit, unitPrice: priceOf(item), taxRate: taxRate ?? defaultRate ?? 0 });
+    onAdd({ itemId, description, unit, unitPrice: priceOf(item), taxRate: taxRate ?? usualRate });
   }
-  const addFreeLine = () => onAdd({ taxRate: defaultRate ?? lastTaxRate ?? 0 }, 'description');
+  const addFreeLine = () => onAdd({ taxRate: usualRate }, 'description');
 
   return (
     <>

@@ -1,16 +1,19 @@
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict, invalid } from '#server/pipeline/errors.js';
 import { postEntry } from '../ledger/postEntry.js';
 import { reverseEntries } from '../ledger/reverseEntries.js';
 import { presentDocument } from './find.js';
 import { recordEvent } from './history.js';
 import { findIssuedInvoice } from './returns.js';
 
-export async function writeOffBalance(ctx, { id, reason }) {
+export async function writeOffBalance(ctx, { id, reason, date }) {
   const before = await findIssuedInvoice(ctx, id);
   if (before.balance === 0) throw conflict('documents:nothingDue', { number: before.number });
+  if (date > ctx.today) throw invalid({ date: 'futureDate' });
+  if (date < before.issueDate && date < ctx.today) throw invalid({ date: 'beforeInvoiceDate' });
   const { document } = await postEntry(ctx, {
     kind: 'writeOff',
     document: before,
+    date: date ?? ctx.today,
     credited: before.balance,
     note: reason,
   });
