@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { isDeduction } from '#domain/proposals.js';
 import { firstPeriodFrom, periodAfter } from '#domain/recurrence.js';
-import { QueryScreen } from '@/components';
+import { onlyFor, QueryScreen } from '@/components';
 import { useFormat, useMe } from '@/store';
 import { termsOf } from '../documents/editor/DateFields';
 import { savedLine } from '../documents/editor/lineValues';
@@ -26,7 +26,7 @@ function valuesFromInvoice(invoice, today) {
 }
 
 // With `documentId`, it starts as a copy of that invoice.
-export function NewScheduleScreen() {
+function NewSchedule() {
   const { t } = useTranslation('recurring');
   const { documentId } = useLocalSearchParams();
   const [source, { today }, { workspace }] = [useDocument(documentId), useFormat(), useMe()];
@@ -43,7 +43,7 @@ export function NewScheduleScreen() {
   );
 }
 
-export function EditScheduleScreen() {
+function EditSchedule() {
   const { t } = useTranslation('recurring');
   return (
     <QueryScreen query={useSchedule(useLocalSearchParams().id)} title={t('one')}>
@@ -57,3 +57,6 @@ export function EditScheduleScreen() {
     </QueryScreen>
   );
 }
+
+export const NewScheduleScreen = onlyFor('invoices', 'create', NewSchedule);
+export const EditScheduleScreen = onlyFor('invoices', 'edit', EditSchedule);
