@@ -82,14 +82,15 @@ test('in any period, sales by item, by client and by rate add up to revenue and 
   const counts = { [`itemId=${itemId}`]: 8, 'withoutItem=true': 7, 'taxRate=19': 7, 'taxRate=0': 0 };
   for (const [filter, count] of Object.entries(counts))
     assert.equal((await owner.get(`/reports/documents?booked=sales&${filter}`)).items.length, count, filter);
-  const behind = async (filter) => (await owner.get(`/reports/documents?booked=sales&${filter}`)).items;
+  const behind = async (filter) =>
+    sumOf((await owner.get(`/reports/documents?booked=sales&${filter}`)).items, 'amount');
   const tax = await report(owner, 'tax');
   for (const { taxRate, sales, salesTax } of [tax, ...tax.rows]) {
-    const items = await behind(taxRate ? `taxRate=${taxRate}` : '');
-    assert.deepEqual([sumOf(items, 'amount'), sumOf(items, 'tax')], [sales, salesTax]);
+    const filter = taxRate ? `taxRate=${taxRate}` : '';
+    assert.deepEqual([await behind(filter), await behind(`${filter}&ofTax=true`)], [sales, salesTax]);
   }
   for (const row of (await report(owner, 'sales-by-item')).rows)
-    assert.equal(sumOf(await behind(row.itemId ? `itemId=${itemId}` : 'withoutItem=true'), 'amount'), row.amount);
+    assert.equal(await behind(row.itemId ? `itemId=${itemId}` : 'withoutItem=true'), row.amount);
   assert.ok((await owner.refused(400, 'GET', '/reports/revenue?from=2027-02-01&to=2027-01-31')).fields.to);
 });
 

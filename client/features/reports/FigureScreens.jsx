@@ -18,9 +18,9 @@ function usePeriodText({ from, to }) {
 // The documents behind one figure. Its filters are fixed, so the list always adds up to the figure.
 export function FigureDocumentsScreen() {
   const { t } = useTranslation('reporting');
-  const { title, ofTax, ...filters } = useLocalSearchParams();
+  const { title, ...filters } = useLocalSearchParams();
   const { search, q } = useSearch();
-  const shown = filters.unpaid ? 'balance' : ofTax ? 'tax' : 'amount';
+  const shown = filters.unpaid ? 'balance' : filters.ofTax ? 'tax' : 'amount';
   return (
     <ListScreen
       title={title ?? t('documents:title')}
@@ -30,7 +30,9 @@ export function FigureDocumentsScreen() {
       search={search}
       header={<Text variant="detail">{t(`shown.${shown}`)}</Text>}
       empty={{ icon: 'document-text-outline', title: t('empty.documents') }}
-      renderItem={(document) => <DocumentRow document={document} amount={document[shown]} detail={null} />}
+      renderItem={(document) => (
+        <DocumentRow document={document} amount={filters.unpaid ? document.balance : document.amount} detail={null} />
+      )}
     />
   );
 }

@@ -28,6 +28,7 @@ const behindFigure = filters.shape({
   itemId: id(),
   withoutItem: flag(),
   taxRate: percent(),
+  ofTax: flag(),
 });
 const sending = changesTo(object({ warehouseId: id() }));
 
@@ -39,7 +40,7 @@ export default [
   // The same list, with filters that may have to read every line.
   get('/reports/documents', may('view'), accounting.listFigureDocuments, {
     input: behindFigure,
-    output: pageOf({ ...DOCUMENT_SUMMARY, ...fields('integer', 'amount tax') }),
+    output: pageOf({ ...DOCUMENT_SUMMARY, amount: 'integer' }),
     longRead: true,
   }),
   create('/documents', may('create'), accounting.createDocument, { input: documentSchema, output: DOCUMENT }),

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { areaOf, TYPE_NAMES } from '#domain/documents.js';
 import { between, filtered, matching, page } from '#server/db/queries.js';
-import { behindFigure, sharesOf } from '../reports/drillDown.js';
+import { behindFigure, shareOf } from '../reports/drillDown.js';
 import { findDocument, presentDocument, viewableTypes, withDerived } from './find.js';
 import { partiesOf } from './parties.js';
 
@@ -41,8 +41,7 @@ async function pageOfDocuments(ctx, input, columns) {
 
 export const listDocuments = (ctx, input) => pageOfDocuments(ctx, input, SUMMARY_COLUMNS);
 
-export const listFigureDocuments = (ctx, input) =>
-  pageOfDocuments(ctx, input, [...SUMMARY_COLUMNS, ...sharesOf(input)]);
+export const listFigureDocuments = (ctx, input) => pageOfDocuments(ctx, input, [...SUMMARY_COLUMNS, shareOf(input)]);
 
 export async function showDocument(ctx, { id }) {
   const document = await findDocument(ctx, id);

@@ -25,10 +25,9 @@ export function behindFigure(query, figure) {
     .$if(filters.length > 0, (it) => it.where(sql`exists ${fromLines(sql`1`, filters)}`));
 }
 
-// The columns `amount` and `tax`: what each document adds to the figure.
-export function sharesOf(figure) {
+// The column `amount`: what each document adds to the figure.
+export function shareOf(figure) {
   const filters = lineFiltersOf(figure);
-  return Object.entries({ amount: 'subtotal', tax: 'taxTotal' }).map(([name, whole]) =>
-    signed(filters.length ? fromLines(sql`sum(${sql.ref(name)})`, filters) : sql.ref(whole)).as(name),
-  );
+  const [ofLines, whole] = figure.ofTax ? [sql`sum(tax)`, sql`"taxTotal"`] : [sql`sum(amount)`, sql`subtotal`];
+  return signed(filters.length ? fromLines(ofLines, filters) : whole).as('amount');
 }
