@@ -123,6 +123,14 @@ test('a return lowers the balance, never exceeds the sale, and can be voided', a
   assert.deepEqual({ balance, credit, revenue }, { balance: 0, credit: 5560, revenue: 1200 });
 });
 
+test('a duplicate is dated today, and keeps the original’s terms', async () => {
+  const owner = await server.newOwner();
+  const { id } = await addIssued(owner, [line(1, 900)], { issueDate: '2020-06-01', dueDate: '2020-06-08' });
+  const { issueDate, dueDate } = await owner.post(`/documents/${id}/duplicate`);
+  assert.notEqual(issueDate, '2020-06-01');
+  assert.equal(Date.parse(dueDate) - Date.parse(issueDate), 7 * 86_400_000);
+});
+
 test('a write-off closes the balance and leaves revenue', async () => {
   const owner = await server.newOwner();
   const { id } = await addIssued(owner, [line(1, 900)]);

@@ -1,3 +1,4 @@
+import { addDays, daysBetween } from '#domain/dates.js';
 import { isReturn } from '#domain/documents.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { findActive } from '../../workspace/index.js';
@@ -22,7 +23,8 @@ export async function duplicateDocument(ctx, { id }) {
   ctx.demand(ctx.area, 'view');
   if (isReturn(original)) throw conflict('validation:returnNeedsInvoice');
   await findActive(ctx, 'clients', original.partyId, 'partyId');
-  const draft = await copyAsDraft(ctx, original);
+  const dueDate = addDays(ctx.today, daysBetween(original.issueDate, original.dueDate));
+  const draft = await copyAsDraft(ctx, original, { dueDate });
   await warnOfDuplicates(ctx, draft);
   return draft;
 }
