@@ -7,6 +7,10 @@ const config = getDefaultConfig(__dirname);
 
 // The web build embeds the app's version in a file that Metro caches.
 config.cacheVersion = require('./package.json').version;
+// A browser then runs a module when it is first used, not at startup. Phones keep Expo's default.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
 config.watchFolders = [domain];
 config.resolver.resolveRequest = (context, name, platform) => {
   if (name.startsWith('#domain/')) return context.resolveRequest(context, path.join(domain, name.slice(8)), platform);
