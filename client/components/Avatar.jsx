@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Text } from './Text';
 
 export function initialsOf(name) {
-  const words = (name ?? '').split(/\s+/).filter((word) => /[^\s!-/:-@]/.test(word));
+  const words = name?.match(/[\p{L}\p{N}]\S*/gu) ?? [];
   const ends = words.length > 1 ? [words[0], words.at(-1)] : words;
   return ends.map(([letter]) => letter.toUpperCase()).join('');
 }

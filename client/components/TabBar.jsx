@@ -47,8 +47,9 @@ function Tab({ tab: { label, icon, person, useCount = useNoCount }, isActive, on
   );
 }
 
-function TabBar({ tabs, state, navigation }) {
+function TabBar({ tabs, hideBar, state, navigation }) {
   const { bottom } = useSafeAreaInsets();
+  if (hideBar) return <View className="bg-page" style={{ height: bottom }} />;
   const present = tabs.filter(({ name, hidden }) => !hidden && state.routeNames.includes(name));
   return (
     <View className="border-t border-line bg-page" style={{ paddingBottom: bottom }}>
@@ -69,10 +70,7 @@ function TabBar({ tabs, state, navigation }) {
 // A group's layout. Each tab is { name, label, icon or person, hidden, useCount }, named after its route file.
 export function TabLayout({ tabs, hideBar }) {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => (hideBar ? null : <TabBar {...props} tabs={tabs} />)}
-    >
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} {...{ tabs, hideBar }} />}>
       {tabs.map(({ name, hidden }) => (
         <Tabs.Protected key={name} guard={!hidden}>
           <Tabs.Screen name={name} />

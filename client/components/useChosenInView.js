@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { useStable } from './redraw';
+import { useStable } from './useStable';
 
 // For a row that scrolls sideways: spread `scroller` on its ScrollView, and give each option `measure(value)` as onLayout.
 export function useChosenInView(chosen) {

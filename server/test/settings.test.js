@@ -97,3 +97,10 @@ test('an audit entry with oddly shaped changes is still listed', async () => {
   const { items } = await owner.get('/audit-entries');
   assert.deepEqual(items[3].details, [{ field: 'Amount', before: '', after: '$12.50' }]);
 });
+
+test('a time zone is found by its present name, and by its id', async () => {
+  const owner = await server.newOwner();
+  const namesFor = async (q) => (await owner.get(`/time-zones?q=${q}`)).items.map(({ name }) => name);
+  assert.deepEqual(await namesFor('kolkata'), ['Asia/Kolkata']);
+  assert.deepEqual(await namesFor('America/New_York'), ['America/New York']);
+});

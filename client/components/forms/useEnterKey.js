@@ -1,5 +1,5 @@
 import { Keyboard, Platform } from 'react-native';
-import { useStable } from '../redraw';
+import { useStable } from '../useStable';
 import { useReadForm } from './Form';
 
 function inputAfter(fields, name) {
