@@ -1,4 +1,4 @@
-import { is } from './clues.js';
+import { has, is } from './clues.js';
 import { opensAside } from './lexicon.js';
 import { lexiconFor } from './read.js';
 import { tokensOf } from './tokens.js';
@@ -7,7 +7,7 @@ import { FIGURE_NOUNS } from './topics.js';
 const ASKING = 'ask which who when';
 const CONDITIONS = [
   'period days',
-  'is',
+  'is verb.owe verb.pay',
   'threshold',
   'only except',
   'rank',
@@ -26,39 +26,40 @@ async function remarksIn(question, language) {
   });
 }
 
-// "I'm doing my tax return, what were sales in March?" is a remark and a question. Answers { question, aside, name },
-// or nothing where the remark could change the answer: it sets a condition of a kind that the question does not, or
-// names somebody whom the question does not call "they".
+// "I'm meeting the bank tomorrow" says nothing about which records are meant.
+const isAnAppointment = (clue, today) =>
+  is(clue, 'is.call is.meeting is.email') ||
+  (is(clue, 'period') && clue.value.unit === 'day' && clue.value.from >= today);
+
+// A remark matters when it sets a kind of condition that the question does not, or names what the question is about.
+function matters(aside, asked, today) {
+  const conditions = aside.filter((clue) => !isAnAppointment(clue, today));
+  const namesRecords = (clue) => clue.start < asked[0].start && is(clue, 'noun') && !is(clue, FIGURE_NOUNS);
+  return (
+    CONDITIONS.some((tags) => has(conditions, tags) && !has(asked, `${tags} attention`)) ||
+    (aside.some(namesRecords) && !has(asked, TOPIC))
+  );
+}
+
+const namesIn = (aside) =>
+  aside.filter(
+    (clue, at) => is(clue, 'name document') || (is(clue, 'unknown') && (clue.isProper || is(aside[at - 1], 'in'))),
+  );
+
+// "I'm doing my tax return, what were sales in March?" is a remark and a question. Answers { question, aside; name },
+// where the name is whom the question calls "they", or nothing where the remark could change the answer.
 export async function withoutAside(ctx, question, clues) {
-  const holds = ({ start, end }, clue) => start <= clue.start && clue.start < end;
-  const remarks = (await remarksIn(question, ctx.language)).filter(
-    (remark) => !clues.some((clue) => holds(remark, clue) && is(clue, ASKING)),
-  );
-  const aside = clues.filter((clue) => remarks.some((remark) => holds(remark, clue)));
-  const has = (tags) => clues.some((clue) => !aside.includes(clue) && is(clue, tags));
-  // "I'm seeing the bank tomorrow" says nothing about which records are meant.
-  const isCondition = (clue) =>
-    !is(clue, 'is.call is.meeting is.email') &&
-    !(is(clue, 'period') && clue.value.unit === 'day' && clue.value.from >= ctx.today);
-  const narrows = CONDITIONS.some(
-    (tags) => aside.some((clue) => is(clue, tags) && isCondition(clue)) && !has(`${tags} attention`),
-  );
-  const setsTopic =
-    aside.includes(clues[0]) && aside.some((clue) => is(clue, 'noun') && !is(clue, FIGURE_NOUNS)) && !has(TOPIC);
-  const names = aside.filter((clue) => is(clue, 'name document') || (is(clue, 'unknown') && clue.isProper));
-  const isPointedAt = names.length === 1 && is(names[0], 'name') && has('they');
-  if (
-    remarks.length === 0 ||
-    aside.length === clues.length ||
-    narrows ||
-    setsTopic ||
-    (names.length > 0 && !isPointedAt)
-  )
-    return null;
+  const cluesIn = ({ start, end }) => clues.filter((clue) => start <= clue.start && clue.start < end);
+  const remarks = (await remarksIn(question, ctx.language)).filter((remark) => !has(cluesIn(remark), ASKING));
+  const aside = [...new Set(remarks.flatMap(cluesIn))];
+  const asked = clues.filter((clue) => !aside.includes(clue));
+  if (aside.length === 0 || asked.length === 0 || matters(aside, asked, ctx.today)) return null;
+  const [name, ...others] = namesIn(aside);
+  if (name && !(is(name, 'name') && others.length === 0 && has(asked, 'they'))) return null;
   const texts = remarks.map(({ start, end }) => question.slice(start, end));
   return {
     question: texts.reduce((rest, text) => rest.replace(text, ''), question),
     aside: texts.join('').replace(/[\s\p{P}]+$/u, ''),
-    name: names[0],
+    name,
   };
 }

@@ -61,6 +61,12 @@ function thresholdRules({ today }) {
   const threshold = (op, { value, isMoney }) => ({ tag: 'threshold', limits: [[op, value]], isMoney });
   const isRelative = ({ before, after }) => is(before, 'last past next ago which rank') || is(after, 'ago');
   return [
+    // "Owed past 90 days" is not "owed in the past 90 days".
+    [
+      ['past'],
+      ({ last }, { before }) =>
+        is(before, 'verb.owe is.unpaid is.overdue') && last === before.last + 1 && { tag: 'cmp.>' },
+    ],
     [['degree'], (more, { after }) => is(after, 'number') && { tag: is(more, 'degree.most') ? 'cmp.>' : 'cmp.<' }],
     [
       ['between from?', 'number', 'and to', 'number', 'unit'],

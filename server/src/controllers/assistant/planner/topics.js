@@ -248,7 +248,7 @@ export function topicOf(clues, side) {
     const found = rule(clues, Number(side === 'purchases'));
     const topic = typeof found === 'string' ? { subject: found } : found;
     // How often something happens is a count of records, which a figure does not have.
-    const records = clues.has('of.often') && SUBJECTS[topic?.subject]?.records;
+    const records = clues.has('of.often soft.times') && SUBJECTS[topic?.subject]?.records;
     if (topic) return topic.subject in SUBJECTS ? { ...topic, subject: records || topic.subject } : null;
   }
   return null;

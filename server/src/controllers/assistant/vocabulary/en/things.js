@@ -39,7 +39,7 @@ export const things = {
   'noun.suppliers': 'supplier(s), vendor(s), provider(s), subcontractor(s), contractor(s), wholesaler(s)',
   'noun.suppliers verb.owe': '[trade] creditor(s)',
   'noun.items': `item(s), sku(s), article(s), {product|products} {and|or|&} {service|services}, catalog, catalogue,
-    price list, stock item(s)`,
+    price list`,
   'soft.distinct noun.items': '{different|distinct|unique} items',
   'soft.distinct noun.items is.product': '{different|distinct|unique} products',
   'noun.items is.product': 'product(s), goods, merchandise, physical product(s)',
