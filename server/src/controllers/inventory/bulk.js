@@ -1,14 +1,16 @@
 import { newId } from '#server/db/scope.js';
 import { removeUnused } from '../workspace/index.js';
 import { itemSearchColumnsOf } from './items.js';
-import { moveStock } from './stock.js';
+import { recordMovements } from './stock.js';
 
-// For an import, which has checked the values and given each item a free SKU. `stock` is its opening stock.
+// For an import, which has checked the values and given each item a free SKU. It is born with its opening `stock`.
 export async function createItems(ctx, list, { warehouseId, reason }) {
-  const rows = list.map((it) => ({ id: newId(), createdAt: ctx.now, ...it, stock: 0, ...itemSearchColumnsOf(it) }));
+  const rows = list.map((it) => ({ id: newId(), createdAt: ctx.now, ...it, ...itemSearchColumnsOf(it) }));
   await ctx.db.insertTogether('items', rows);
-  const opening = rows.map(({ id }, at) => ({ itemId: id, warehouseId, qty: list[at].stock })).filter(({ qty }) => qty);
-  await moveStock(ctx, opening, { cause: 'adjustment', reason });
+  const stocked = rows.filter(({ stock }) => stock);
+  const stockAs = (name) => stocked.map(({ id, stock }) => ({ itemId: id, warehouseId, [name]: stock }));
+  await recordMovements(ctx, stockAs('qty'), { cause: 'adjustment', reason });
+  await ctx.db.insertMany('stockLevels', stockAs('quantity'));
   return rows;
 }
 

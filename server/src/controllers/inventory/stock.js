@@ -3,11 +3,16 @@ import { conflict } from '#server/pipeline/errors.js';
 import { findActive } from '../workspace/index.js';
 import { reopenWarehouse } from './warehouses.js';
 
-// The one place where stock changes: movement rows, and the level and the item's total that they add up to.
-export async function moveStock(ctx, movements, { cause, causeId = null, reason = '' }) {
+export async function recordMovements(ctx, movements, { cause, causeId = null, reason = '' }) {
   const details = { createdAt: ctx.now, cause, causeId, reason, byUserId: ctx.user?.id ?? null };
   const rows = movements.map(({ itemId, warehouseId, qty }) => ({ id: newId(), itemId, warehouseId, qty, ...details }));
   await ctx.db.insertMany('stockMovements', rows);
+  return rows;
+}
+
+// The one place where stock changes: movement rows, and the level and the item's total that they add up to.
+export async function moveStock(ctx, movements, details) {
+  const rows = await recordMovements(ctx, movements, details);
   for (const { itemId, warehouseId, qty } of rows) {
     await ctx.db.accumulate('stockLevels', { itemId, warehouseId }, { quantity: qty });
     await ctx.db.increment('items', itemId, { stock: qty });
