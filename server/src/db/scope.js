@@ -81,6 +81,14 @@ export class ScopedDb {
     }
   }
 
+  // For a transaction that adds rows by the thousand. PostgreSQL would go on taking the workspace for nearly empty, and
+  // check each foreign key by reading all of its rows.
+  async refreshStatistics(tables) {
+    if (this.#db.getExecutor().adapter instanceof SqliteAdapter) return;
+    const columns = tables.map((table) => sql`${sql.table(table)} ("workspaceId")`);
+    await sql`analyze (skip_locked) ${sql.join(columns)}`.execute(this.#db);
+  }
+
   // Adds a record, with its id and creation time, and answers with the whole row.
   async create(table, fields) {
     const row = { id: newId(), createdAt: this.#now, ...fields };

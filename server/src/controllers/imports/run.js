@@ -6,6 +6,7 @@ import { Report } from './report.js';
 import { STORES } from './stores/index.js';
 
 const PROGRESS_EVERY_MS = 150;
+const FEW_BATCHES = 5;
 
 const readInWorker = offload(new URL('../../workers/imports.js', import.meta.url), {
   resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 96 },
@@ -66,6 +67,9 @@ async function save(tx, session, batches, details, advance) {
       await writeAudit(tx, entries);
     }
     advance(batch.length);
+    const isLast = position === batches.length - 1;
+    if (position === FEW_BATCHES || (isLast && position > FEW_BATCHES))
+      await tx.db.refreshStatistics(STORES[details.kind].tables);
   }
   await session.close?.();
   tx.audit('create', 'import', made, { label: made.fileName });

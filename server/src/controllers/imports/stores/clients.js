@@ -18,6 +18,7 @@ export function knownClients(ctx) {
 
 export const clientStore = {
   area: () => 'crm',
+  tables: ['clients'],
 
   async open(ctx, report) {
     const known = knownClients(ctx);

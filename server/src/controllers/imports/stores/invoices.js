@@ -51,6 +51,7 @@ async function continueNumbering(ctx, { type, lastSerial }) {
 
 export const invoiceStore = {
   area: areaOf,
+  tables: ['clients', 'documents', 'documentLines'],
 
   async optionsFor(ctx) {
     const { items } = await listNumbering(ctx);

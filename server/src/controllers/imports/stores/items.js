@@ -39,6 +39,7 @@ function skuMaker(ctx, given) {
 
 export const itemStore = {
   area: () => 'inventory',
+  tables: ['items', 'stockMovements', 'stockLevels'],
 
   async open(ctx, report, { warehouseId }) {
     let warehouse = await warehouseFor(ctx, warehouseId);
