@@ -1,13 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
 
 const LONGEST_BATCH_MS = 15;
+const LONG_WORK_MS = 300;
 // The first needs no savepoint. Under one, SQLite walks its whole undo log after each statement, so long work crawls.
 const FIRST = { start: ['begin immediate'], undo: ['rollback', 'begin immediate'], end: [] };
 const LATER = { start: ['savepoint task'], undo: ['rollback to task'], end: ['release task'] };
 
 // Runs transactions one at a time, and lets those that arrive together share one fsync.
 // Nobody gets an answer, good or bad, before the commit that it rests on.
-export function groupCommit({ handle, run }) {
+export function groupCommit({ handle, run }, checkpointElsewhere) {
   const waiting = [];
   let draining = false;
 
@@ -25,6 +26,19 @@ export function groupCommit({ handle, run }) {
     end.forEach((it) => run(it));
   }
 
+  // Long work leaves a long log, and copying that into the database would hold up every call.
+  async function commitLongWork() {
+    const pages = handle.pragma('wal_autocheckpoint', { simple: true });
+    handle.pragma('wal_autocheckpoint = 0');
+    try {
+      run('commit');
+    } finally {
+      handle.pragma(`wal_autocheckpoint = ${pages}`);
+    }
+    // If it fails, the next commit copies the log.
+    await checkpointElsewhere().catch(() => {});
+  }
+
   async function commitBatch() {
     const batch = [waiting.shift()];
     const deadline = performance.now() + LONGEST_BATCH_MS;
@@ -33,7 +47,8 @@ export function groupCommit({ handle, run }) {
         await attempt(task, task === batch[0] ? FIRST : LATER);
         if (waiting.length && performance.now() < deadline) batch.push(waiting.shift());
       }
-      run('commit');
+      if (performance.now() > deadline + LONG_WORK_MS) await commitLongWork();
+      else run('commit');
       batch.forEach((task) => task.settle());
     } catch (error) {
       if (handle.inTransaction) run('rollback');

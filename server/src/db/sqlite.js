@@ -32,7 +32,8 @@ export function openSqlite(dataDir) {
   const reading = connect(file, { readonly: true });
   const readInWorker = offload(new URL('../workers/longReads.js', import.meta.url), { workerData: { file } });
   const writer = kyselyOver(writing.run);
-  const enqueue = groupCommit(writing);
+  const checkpoint = offload(new URL('../workers/checkpoint.js', import.meta.url), { threads: 1 });
+  const enqueue = groupCommit(writing, () => checkpoint(file));
 
   return {
     dialect: 'sqlite',
@@ -47,7 +48,7 @@ export function openSqlite(dataDir) {
     },
     async close() {
       await enqueue(() => {});
-      await readInWorker.close();
+      await Promise.all([readInWorker.close(), checkpoint.close()]);
       reading.handle.close();
       writing.handle.close();
     },
