@@ -226,3 +226,13 @@ test('an archived client who writes again is recognised, and a proposal brings t
   assert.deepEqual([archived, kind, email], [false, 'both', known.email]);
   assert.deepEqual(contacts, [{ name: 'Joe', email: 'joe@harbour.example', phone: '' }]);
 });
+
+test('sending its proposal is an inquiry’s first reply', async () => {
+  const owner = await server.newOwner();
+  const { id } = await owner.post('/inquiries', TYPED);
+  const { proposal, firstReplyAt } = await owner.post(`/inquiries/${id}/proposal`);
+  assert.equal(firstReplyAt, null);
+  const { sentAt } = await send(owner, proposal);
+  await send(owner, await owner.post(`/documents/${proposal.id}/revise`));
+  assert.equal((await owner.get(`/inquiries/${id}`)).firstReplyAt, sentAt);
+});

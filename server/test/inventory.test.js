@@ -94,3 +94,11 @@ test('an item is found by its whole SKU, in any case', async () => {
     [id],
   );
 });
+
+test('a service can become a product only until it is on an issued document', async () => {
+  const owner = await server.newOwner();
+  const { id } = await addProduct(owner, { kind: 'service' });
+  for (const kind of ['product', 'service']) assert.equal((await owner.patch(`/items/${id}`, { kind })).kind, kind);
+  await addIssued(owner, [line(1.5, 1000, 0, { itemId: id })]);
+  assert.equal((await owner.refused(409, 'PATCH', `/items/${id}`, { kind: 'product' })).code, 'serviceInUse');
+});

@@ -47,14 +47,22 @@ export async function createItem(ctx, input) {
   return item;
 }
 
+// A product's stock would be stranded. Returning what was sold as a service would add stock that never left.
+async function demandKindFree(ctx, { id, kind }) {
+  const issuedLines = ctx.db
+    .selectFrom('documentLines')
+    .innerJoin('documents', 'documents.id', 'documentLines.documentId')
+    .where('status', '<>', 'draft');
+  const uses = kind === 'product' ? ctx.db.selectFrom('stockMovements') : issuedLines;
+  if (!(await exists(uses.where('itemId', '=', id)))) return;
+  throw conflict(kind === 'product' ? 'inventory:kindFixed' : 'inventory:serviceInUse', {}, 'kind');
+}
+
 export async function updateItem(ctx, changes) {
   const before = await ctx.db.find('items', changes.id);
   const sku = changes.sku || before.sku;
   if (fold(sku) !== before.skuKey) await demandFreeSku(ctx, sku);
-  const becomesService = changes.kind === 'service' && before.kind === 'product';
-  if (becomesService && (await exists(ctx.db.selectFrom('stockMovements').where('itemId', '=', before.id)))) {
-    throw conflict('inventory:kindFixed', {}, 'kind');
-  }
+  if (changes.kind && changes.kind !== before.kind) await demandKindFree(ctx, before);
   const item = await ctx.db.update('items', before, {
     ...changes,
     sku,

@@ -48,7 +48,8 @@ export async function priceReturn(ctx, invoiceId, wanted) {
   // deposit are no such discount, as the deposit billed them: settleJob limits the job as a whole.
   const billed = sumLines(soldLines.filter((line) => !line.sourceLineId)).total;
   const creditable = billed - sumLines(soldLines.map((line) => line.returned)).total;
-  if (lines.length === 0 || sumLines(lines).total > creditable) throw conflict('documents:returnExceedsSale');
+  if (lines.length === 0) throw conflict('documents:returnExceedsSale');
+  if (sumLines(lines).total > creditable) throw conflict('documents:returnNeedsDeductions');
   checkLineItems(lines, await itemsOn(ctx, lines));
   return lines;
 }

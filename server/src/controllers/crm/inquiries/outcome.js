@@ -6,11 +6,25 @@ async function withEarlierRevisions(ctx, proposal) {
   return [proposal.id, ...(source ? await withEarlierRevisions(ctx, source) : [])];
 }
 
+const inquiryBehind = async (ctx, proposal) =>
+  ctx.db
+    .selectFrom('inquiries')
+    .selectAll()
+    .where('proposalId', 'in', await withEarlierRevisions(ctx, proposal))
+    .executeTakeFirst();
+
+// Sending the proposal answers an inquiry as well as any email does.
+export async function countAsReply(ctx, proposal) {
+  const before = await inquiryBehind(ctx, proposal);
+  if (!before || before.firstReplyAt) return;
+  const inquiry = await ctx.db.update('inquiries', before, { firstReplyAt: ctx.now });
+  ctx.audit('edit', 'inquiry', inquiry, { before, module: 'crm' });
+}
+
 // Call this when a proposal is accepted or declined. It does nothing for one that no inquiry led to.
 // A decline leaves alone an outcome that is already there, and an accepted revision wins a lost inquiry back.
 export async function settleInquiry(ctx, proposal) {
-  const ids = await withEarlierRevisions(ctx, proposal);
-  const before = await ctx.db.selectFrom('inquiries').selectAll().where('proposalId', 'in', ids).executeTakeFirst();
+  const before = await inquiryBehind(ctx, proposal);
   const isWon = proposal.status === 'accepted';
   if (!before || (before.outcome && !isWon)) return;
   const t = translator(ctx.workspace.defaultLanguage);
