@@ -121,7 +121,10 @@ test('a refusal from the server shows beside its field, and the typing stays', a
   await fillIn(page, { Description: 'Voucher', 'Unit price': '-8.50', Tax: '1x' });
   await button(page, 'Done with this line').click();
   await button(page, 'Save draft').click();
+  await expect(field(page, 'Tax')).toHaveValue('1x');
   await field(page, 'Tax').fill('');
+  await button(page, 'Remove the line').click();
+  await button(page, 'Undo').click();
   await button(page, 'Save draft').click();
   await expect(figure(page, 'headline')).toHaveText('$130.00');
   await expect(shown(page, 'Agreed by phone')).toBeVisible();

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIMITS } from '#domain/limits.js';
@@ -46,7 +46,20 @@ function useOpenLine() {
     const isRefusal = Object.keys(errors).length >= Object.keys(seen).length;
     if (isRefusal && keyAtFault) setOpen({ key: keyAtFault, focusOn: problems[0].field });
   }
-  return { open, setOpen, errorOf: (index) => problems.find((problem) => problem.index === index)?.message };
+
+  // A number that cannot be read exists only in its field, so its line stays open until it is put right.
+  const { fields } = useReadForm()();
+  const leaveFor = useCallback(
+    (next) => {
+      const [, unreadable] = [...fields].find(([path, { problem }]) => problem && path.startsWith('lines[')) ?? [];
+      if (!unreadable) return setOpen(next);
+      // A field gives its reason when it is left, which a tap on a phone does not do.
+      unreadable.input.current.blur();
+      unreadable.input.current.focus();
+    },
+    [fields],
+  );
+  return { open, setOpen: leaveFor, errorOf: (index) => problems.find((problem) => problem.index === index)?.message };
 }
 
 const inserted = (lines, index, line) => [...lines.slice(0, index), line, ...lines.slice(index)];
@@ -114,20 +127,23 @@ function Lines({ document }) {
         onOpen={isDeduction(document, line) ? undefined : setOpen}
       />
     );
-  const groups = Array.from({ length: Math.ceil(lines.length / GROUP) }, (_, at) =>
-    lines.slice(at * GROUP, (at + 1) * GROUP),
+  const drawn = lines.map(drawLine);
+  const undo = (
+    <View key="undo" className="mb-2">
+      <Notice message={t('line.removed')} action={{ label: t('line.undo'), onPress: restore }} />
+    </View>
   );
+  const rows = removed ? inserted(drawn, removed.index, undo) : drawn;
 
   return (
     <>
-      {lines.length ? (
+      {rows.length ? (
         <View className="many-rows -mb-2">
-          {groups.map((group, at) => (
-            <View key={at}>{group.map((line, index) => drawLine(line, at * GROUP + index))}</View>
+          {Array.from({ length: Math.ceil(rows.length / GROUP) }, (_, at) => (
+            <View key={at}>{rows.slice(at * GROUP, (at + 1) * GROUP)}</View>
           ))}
         </View>
       ) : null}
-      {removed ? <Notice message={t('line.removed')} action={{ label: t('line.undo'), onPress: restore }} /> : null}
       <FieldError name="lines" />
       {lines.length < LIMITS.documentLines ? (
         <AddLineButtons type={document.type} withItems={!document.isDeposit} onAdd={add} />
