@@ -23,19 +23,21 @@ test('a short file reads alike in each of Excel’s encodings and delimiters', a
 });
 
 test('other code pages are read, and short Western files are not taken for them', async () => {
-  const fileOf = (name, encoding) => iconv.encode(`Customer name,Email\r\n${name},a@example.com`, encoding);
-  for (const [name, encoding, currency] of [
+  const fileOf = (name, encoding, heading = 'Customer name') =>
+    iconv.encode(`${heading},Email\r\n${name},a@example.com`, encoding);
+  for (const [name, encoding, ...region] of [
     ['Michał Wałęsa', 'cp1250', 'PLN'],
     ['Иван Петров', 'cp1251', 'UAH'],
-    ['Νίκος Παπαδόπουλος', 'cp1253', 'EUR'],
+    ['Νίκος Παπαδόπουλος', 'cp1253', 'EUR', 'Europe/Athens'],
     ['Işık Yılmaz', 'cp1254', 'TRY'],
     ['株式会社やまだ', 'shift_jis', 'USD'],
     ['北京测试有限公司', 'gbk', 'USD'],
   ]) {
-    assert.equal((await read('clients', fileOf(name, encoding), {}, currency)).values[0].name, name);
+    assert.equal((await read('clients', fileOf(name, encoding), {}, ...region)).values[0].name, name);
   }
-  for (const name of ['José', 'Müller', 'Tomás', 'Prêt à porter', 'Nº 1ª', 'Søren Ærø', 'João Conceição', '£5 m²']) {
-    await assertReads('clients', fileOf(name, 'cp1252'), [{ name }]);
+  const western = 'José Peña,Café Noir,Müller,Tomás,Prêt à porter,Nº 1ª,Søren Ærø,João Conceição,£5 m²'.split(',');
+  for (const heading of ['Customer name', 'Name', 'Nombre', 'Nom']) {
+    for (const name of western) await assertReads('clients', fileOf(name, 'cp1252', heading), [{ name }]);
   }
 });
 

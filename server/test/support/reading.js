@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readImport } from '#server/controllers/imports/reading/read.js';
 
-export async function read(kind, content, options, currency = 'USD') {
+export async function read(kind, content, options, currency = 'USD', timeZone = 'UTC') {
   const bytes = Buffer.from(Array.isArray(content) ? content.join('\r\n') : content);
   const prefixes = { salesInvoice: 'INV-', purchaseInvoice: 'BILL-' };
   const { batches, layout } = await readImport({
@@ -9,6 +9,7 @@ export async function read(kind, content, options, currency = 'USD') {
     kind,
     language: 'en',
     currency,
+    timeZone,
     options: { ...options, prefixes },
   });
   const [records, errors, notices] = [batches.records, batches.errors, batches.notices].map((it) =>

@@ -59,9 +59,13 @@ const inBatches = (list) =>
   );
 
 // All that can be known of a file without the database.
-export async function readImport({ bytes, kind: name, language, currency, options }) {
+export async function readImport({ bytes, kind: name, language, currency, timeZone, options }) {
   const [kind, t] = [KINDS[name], translator(language)];
-  const table = await readTable(bytes, kind, { ...options, currency, columns: chosenColumns(kind, options.columns) });
+  const table = await readTable(bytes, kind, {
+    ...options,
+    region: `${currency} ${timeZone}`,
+    columns: chosenColumns(kind, options.columns),
+  });
   const file = { ...table, t, currency, options, byField: columnsByField(table.columns), questions: {} };
   const label = (field) => t(`imports:field.${field}`);
   const missing = kind.needs(file).flatMap((fields) => (fields.some((it) => file.byField[it]) ? [] : label(fields[0])));

@@ -91,9 +91,9 @@ async function readSheetsOfWorkbook(bytes) {
 }
 
 // [{ name, delimiter, rows: [{ number, cells, width }] }]. A workbook's cells may be numbers, dates and booleans.
-export async function readSheets(bytes, { currency, pickHeadings }) {
+export async function readSheets(bytes, { region, pickHeadings }) {
   const isZip = bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
-  const sheets = isZip ? await readSheetsOfWorkbook(bytes) : readText(decode(bytes, currency), pickHeadings);
+  const sheets = isZip ? await readSheetsOfWorkbook(bytes) : readText(decode(bytes, region), pickHeadings);
   const filled = sheets.filter(({ rows }) => rows.length);
   if (filled.length === 0) throw unreadable('emptyFile');
   return filled;

@@ -73,10 +73,10 @@ function splitOffFurniture(rows, above, { mayBeGrouped }) {
 }
 
 // The sheet that holds this kind of record: its columns with their fields, and the rows under its headings.
-export async function readTable(bytes, kind, { sheet: wanted, columns: chosen, currency }) {
+export async function readTable(bytes, kind, { sheet: wanted, columns: chosen, region }) {
   const match = matcherOf(kind);
   const pickHeadings = (lines) => best(lines, (line) => likelihood(match, line.split(/[,;\t|]/, LIMITS.importColumns)));
-  const sheets = (await readSheets(bytes, { currency, pickHeadings })).map((sheet) => {
+  const sheets = (await readSheets(bytes, { region, pickHeadings })).map((sheet) => {
     const top = sheet.rows.slice(0, TITLE_ROWS);
     const header = best(top, ({ cells }) => likelihood(match, cells));
     if (!isRecord(match, header)) return { ...sheet, header, start: top.indexOf(header) + 1 };
