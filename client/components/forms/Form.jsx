@@ -1,9 +1,8 @@
-import { getIn } from 'formik';
-import { createContext, use, useEffect, useLayoutEffect, useState } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { createFormStore } from './formStore';
+import { createFormStore, isSame } from './formStore';
 import { useDraft } from './useDraft';
 
 const NO_FORM = createStore(() => null);
@@ -14,23 +13,25 @@ export const useForm = (select = (form) => form) => useStore(use(FormContext), u
 
 const AFTER_PAINT = 50;
 
-// One of the values, a moment after it changes: for sums, which should not hold up the typed character.
-export function useLateValue(name) {
+// What `select` makes of the values, a moment after they change: for sums, which should not hold up the typed character.
+export function useLateValue(select) {
   const store = use(FormContext);
-  const [value, setValue] = useState(() => getIn(store.getState().values, name));
+  const [value, setValue] = useState(() => select(store.getState().values));
+  const catchUp = useEffectEvent(() => {
+    const next = select(store.getState().values);
+    if (!isSame(next, value)) setValue(next);
+  });
   useEffect(() => {
-    let timer;
-    function catchUpSoon() {
+    let timer = setTimeout(() => catchUp());
+    const unsubscribe = store.subscribe(() => {
       clearTimeout(timer);
-      timer = setTimeout(() => setValue(getIn(store.getState().values, name)), AFTER_PAINT);
-    }
-    catchUpSoon();
-    const unsubscribe = store.subscribe(catchUpSoon);
+      timer = setTimeout(() => catchUp(), AFTER_PAINT);
+    });
     return () => {
       unsubscribe();
       clearTimeout(timer);
     };
-  }, [store, name]);
+  }, [store]);
   return value;
 }
 

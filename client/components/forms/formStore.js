@@ -5,7 +5,7 @@ import { messageOf } from '@/store/toasts';
 import { readDraft } from './useDraft';
 
 const isObject = (value) => typeof value === 'object' && value !== null;
-const isSame = (a, b) =>
+export const isSame = (a, b) =>
   a === b || (isObject(a) && isObject(b) && Object.keys({ ...a, ...b }).every((key) => isSame(a[key], b[key])));
 const isWithin = (path, name) => path === name || path.startsWith(`${name}[`) || path.startsWith(`${name}.`);
 const mapValues = (object, change) =>

@@ -34,7 +34,7 @@ import { WarehouseField } from './WarehouseField';
 function LiveTotal() {
   const { t } = useTranslation('documents');
   const { money } = useFormat();
-  const { total } = sumLines(useLateValue('lines').map(priced));
+  const total = useLateValue(({ lines }) => sumLines(lines.map(priced)).total);
   return (
     <Text tabular variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.3}>
       {t('liveTotal', { amount: money(total) })}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIMITS } from '#domain/limits.js';
 import { isDeduction } from '#domain/proposals.js';
+import { taxByRate } from '#domain/totals.js';
 import { Card, FieldError, Notice, Section, Text, useForm, useLateValue, useReadForm } from '@/components';
 import { LineSummary, Totals } from '../Lines';
 import { AddLineButtons } from './AddLineButtons';
@@ -93,10 +94,8 @@ function useLineChanges(document, setOpen) {
   };
 }
 
-function LiveTotals() {
-  const lines = useLateValue('lines');
-  return lines.length ? <Totals lines={lines.map(priced)} /> : null;
-}
+// One line for each tax rate has the same totals, and stays the same while words are typed.
+const LiveTotals = () => <Totals lines={useLateValue(({ lines }) => taxByRate(lines.map(priced)))} />;
 
 // The open line's fields read the form themselves, so here it is only a mark, and typing in it draws no list.
 const OPEN = {};
@@ -148,7 +147,7 @@ function Lines({ document }) {
       {lines.length < LIMITS.documentLines ? (
         <AddLineButtons type={document.type} withItems={!document.isDeposit} onAdd={add} />
       ) : null}
-      <LiveTotals />
+      {lines.length ? <LiveTotals /> : null}
     </>
   );
 }

@@ -19,7 +19,7 @@ import { TaxRatePills } from './TaxRatePills';
 const stay = () => {};
 
 function LineAmount({ index }) {
-  const { amount } = priced(useLateValue(`lines[${index}]`));
+  const amount = useLateValue(({ lines }) => priced(lines[index]).amount);
   return <Amount value={amount} className="grow px-2 text-right" />;
 }
 
