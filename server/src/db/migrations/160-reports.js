@@ -17,7 +17,7 @@ export async function up({ table, index }) {
   await index('ledgerEntries', ['workspaceId', 'date', 'id']);
 
   // Totals by client would be nearly as many rows as the invoices, so this index stands in for them.
-  await index('documents', ['workspaceId', 'partyId', 'issueDate', 'type', 'subtotal', 'total', 'imported'], {
+  await index('documents', ['workspaceId', 'partyId', 'issueDate', 'type', 'subtotal', 'total', 'paidOn', 'imported'], {
     name: 'revenue',
     where: `type in ('salesInvoice', 'salesReturn') and status not in ('draft', 'void')`,
   });

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { DOCUMENT_AREAS } from '#domain/documents.js';
 import { fold } from '#domain/text.js';
+import { matching } from '#server/db/queries.js';
 import { viewableTypes } from '../../accounting/index.js';
 import { mentions } from './subjects/parts.js';
 
@@ -54,8 +55,8 @@ const either = (conditions) => sql`(${sql.join(conditions, sql` or `)})`;
 const startsWith = (start) => sql`("sortName" >= ${start} and "sortName" < ${`${start}\u{10ffff}`})`;
 
 // One slip of the keyboard spares a word's start or its end.
-function holding(word, loosely) {
-  if (!loosely || word.length < 4) return like('searchText', `%${word}%`);
+function looselyHolding(word) {
+  if (word.length < 4) return like('searchText', `%${word}%`);
   const length = Math.max(2, Math.min(4, Math.floor((word.length - 1) / 2)));
   const patterns = [`% ${word.slice(0, length)}%`, `%${word.slice(-length)} %`];
   return either(patterns.map((pattern) => sql`' ' || "searchText" || ' ' like ${pattern}`));
@@ -125,7 +126,10 @@ export function nameFinder(ctx) {
       everywhere((query, directory) => byName(query, directory).where(either(starts.map(startsWith)))),
     holding: async (words, loosely) => [
       ...(await everywhere(
-        (query) => words.reduce((it, word) => it.where(holding(word, loosely)), query),
+        (query) =>
+          loosely
+            ? words.reduce((it, word) => it.where(looselyHolding(word)), query)
+            : matching(query, words.join(' ')),
         loosely ? 10 * MOST_CANDIDATES : MOST_CANDIDATES,
       )),
       ...(await tagsHolding(words[0].replace(/s$/, ''))),

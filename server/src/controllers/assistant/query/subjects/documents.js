@@ -156,19 +156,21 @@ const proposals = documentsOf('proposal', 'proposals', {
 
 const invoices = invoicesOf('salesInvoice', 'invoices');
 
-// The reports' index of revenue holds the amounts of every issued invoice, and is a quarter as much to read as the
-// table. The first condition is spelled as in that index, and the range of clients makes SQLite choose it.
+// The reports' index of revenue holds the amounts and day of payment of every issued invoice, and is quicker to read
+// than the table. The first condition is spelled as in that index, and the range of clients makes SQLite choose it.
 const indexedInvoices = {
   ...invoices,
   from: (ctx) =>
     ctx.db
       .selectFrom('documents')
       .where(sql`type in ('salesInvoice', 'salesReturn') and type || '' = 'salesInvoice' and "partyId" > ''`),
+  states: { paid: state(sql`"paidOn" is not null`) },
   hasEveryRow: true,
   tieBreak: 'issueDate',
   fits: ({ states, notStates, refs, periods, measure, groupBy }) =>
-    [...states, ...notStates, ...refs, ...periods].length === 0 &&
-    ['total', 'net'].includes(measure) &&
+    [...notStates, ...refs].length === 0 &&
+    [...states, ...periods.map(({ date }) => date)].every((name) => name === 'paid') &&
+    ['total', 'net', 'daysToPay'].includes(measure) &&
     !(groupBy in invoices.groups),
 };
 
