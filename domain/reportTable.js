@@ -14,7 +14,7 @@ const DISPLAY = {
 };
 
 // `style` is { locale, currency }. `caption` takes the first column's place in the rows that we add, such as totals.
-export function cellText(row, { key, kind }, index, style) {
+function cellText(row, { key, kind }, index, style) {
   if (index === 0 && row.caption) return row.caption;
   // Most bands of an ageing report are empty, and the rest are easier to find among dashes.
   if (row[key] === 0 && AGEING_BANDS.some(({ name }) => name === key)) return '–';

@@ -9,7 +9,7 @@ import { isShownToClient } from '../sharing/clientShapes.js';
 export const documentSearchText = ({ number, partyName, orderReference, supplierNumber }) =>
   searchTextOf(number, partyName, orderReference, supplierNumber);
 
-export async function addToStoredTotals(ctx, before, after) {
+async function addToStoredTotals(ctx, before, after) {
   const [old, now] = [figuresOf(before), figuresOf(after)];
   const change = Object.fromEntries(Object.keys(now).map((name) => [name, now[name] - old[name]]));
   if (!Object.values(change).some(Boolean)) return;

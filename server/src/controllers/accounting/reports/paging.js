@@ -13,7 +13,7 @@ export function offsetOf({ cursor }) {
 export const sliced = (query, paging) =>
   paging.limit ? query.limit(sql.lit(paging.limit)).offset(sql.lit(offsetOf(paging))) : query;
 
-export function cursorAfter(rows, count, paging) {
+function cursorAfter(rows, count, paging) {
   const next = offsetOf(paging) + rows.length;
   return rows.length > 0 && next < count ? encodeCursor([next]) : null;
 }
