@@ -22,10 +22,7 @@ export function listShifts(ctx, input) {
     .leftJoin('employees', 'employees.id', 'shifts.employeeId')
     .selectAll('shifts')
     .select('employees.name as employeeName');
-  return page(matching(named, input.q, 'employees.searchText'), input, [
-    'shifts.start',
-    'shifts.id',
-  ]);
+  return page(matching(named, input.q, 'employees.searchText'), input, ['shifts.start', 'shifts.id']);
 }
 
 export async function showShift(ctx, { id }) {
