@@ -28,9 +28,10 @@ function contextAfter(meaning, answer, earlier) {
   if (meaning.intent === 'document')
     return { clues: earlier?.document?.id ? earlier.clues : [], document: meaning.document };
   if (meaning.intent === 'query') {
-    const [type, rows = []] = [SUBJECTS[meaning.plans[0].subject].documentType, answer.result?.rows];
+    const [{ documentType: type, lists }, rows = []] = [SUBJECTS[meaning.plans[0].subject], answer.result?.rows];
     const isOneDocument = type && rows.length === 1 && rows[0].type === 'document';
-    const isOneParty = meaning.plans[0].groupBy === 'client' && rows.length === 1 && rows[0].type === 'client';
+    const isOneParty =
+      (meaning.plans[0].groupBy ?? lists) === 'client' && rows.length === 1 && rows[0].type === 'client';
     return {
       clues: meaning.clues,
       party: isOneParty ? { id: rows[0].id, name: rows[0].label } : undefined,

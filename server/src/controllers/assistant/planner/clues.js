@@ -111,7 +111,8 @@ export class Clues {
 
   leftover() {
     // "Revenue by tag" asks for a grouping that there is not.
-    const dangles = (clue) => is(clue, 'by') && !this.after(clue, 'soft') && !this.has('who which ask.sum');
+    const dangles = (clue) =>
+      is(clue, 'by') && !this.after(clue, 'soft') && !this.has('who which ask.sum soft.somebody');
     return this.list.filter(
       (clue) => !this.#taken.has(clue) && (!is(clue, HARMLESS) || dangles(clue)) && !clue.isHarmless,
     );

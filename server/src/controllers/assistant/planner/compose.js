@@ -34,6 +34,29 @@ const asksAboutLatestProposal = (clues, plan) =>
   ['yesNo', 'name.client', 'is.accepted is.declined is.handled'].every((tags) => clues.has(tags)) &&
   !clues.has('rank ever period days');
 
+// How long a client takes to pay is the figure on their card, unless an average or only some invoices are asked for.
+function asUsualTimeToPay(clues, plan) {
+  const { refs, thresholds, groupBy, order, limit, skip } = plan;
+  const isOfClients = groupBy
+    ? groupBy === 'client'
+    : !limit &&
+      !(clues.has('noun.invoices') && thresholds.length > 0) &&
+      refs.some(({ kind, excluded }) => kind === 'client' && !excluded);
+  const isOfAllPaid =
+    plan.states.join() === 'paid' && plan.periods.length + plan.notStates.length === 0 && !plan.without;
+  const asksAverage = clues.has('ask.average') && !clues.has('soft.usually');
+  if (plan.subject !== 'invoices' || plan.measure !== 'daysToPay' || !isOfClients || !isOfAllPaid || asksAverage)
+    return plan;
+  const usual = planOf({
+    subject: 'payers',
+    ...{ refs, limit, skip },
+    thresholds: thresholds.map((it) => ({ ...it, perGroup: false })),
+    order: groupBy && order,
+    ask: plan.countsGroups ? 'count' : 'list',
+  });
+  return flawOf(usual) ? plan : usual;
+}
+
 // Makes one plan of a question's clues. It stands only if `leftover` is empty.
 export function compose(list, { today, currency }) {
   const clues = new Clues(list);
@@ -75,5 +98,5 @@ export function compose(list, { today, currency }) {
     measure: clues.has('of') || !('unpaid' in subject.states) ? parts.measure : undefined,
   });
   const leftover = clues.leftover();
-  return { plan, leftover: leftover.length === 0 && flawOf(plan) ? list : leftover };
+  return { plan: asUsualTimeToPay(clues, plan), leftover: leftover.length === 0 && flawOf(plan) ? list : leftover };
 }

@@ -1,5 +1,6 @@
 import { canGroup } from '../query/plan.js';
 import { is, nameOf } from './clues.js';
+import { dateCueOf, dateOrderOf } from './dateOrder.js';
 
 const GROUP_OF_NOUN = {
   clients: 'client',
@@ -18,6 +19,7 @@ const SIZE_RANKS = {
   smallest: 'asc',
   worst: 'asc',
 };
+const DATE_RANKS = 'rank.oldest rank.newest rank.next';
 const USUAL_TOP = 10;
 
 function groupNamedBy(clue, subject) {
@@ -46,7 +48,9 @@ function ranksRecords(clues, plan, subject) {
   const rank = clues.find('rank');
   if (!rank || subject.isFigure) return false;
   const next = clues.after(rank, 'number is verb');
+  const isByNamedDate = is(rank, DATE_RANKS) && is(dateCueOf(clues, rank), 'is') && !clues.has('number many');
   return (
+    isByNamedDate ||
     (next === plan.anchor && is(next, 'noun') && !is(rank, 'rank.most rank.least')) ||
     (is(rank, 'rank.newest') && !is(next, 'noun')) ||
     (is(rank, 'rank.newest rank.oldest') &&
@@ -108,22 +112,19 @@ function orderOf(clues, plan, subject, rank) {
   const isLate = plan.states.includes('overdue');
   const ranksRecordsByCount =
     plan.groupBy && next === plan.anchor && is(next, 'noun') && !next.singular && !subject.isFigure;
-  const isMostLate =
-    kind === 'most' &&
+  const isByLateness =
+    is(rank, 'rank.most rank.least') &&
     isLate &&
     is(clues.after(rank), 'is.overdue') &&
     !ranksRecordsByCount &&
     !clues.has('ask.sum money of.balance');
-  if (kind === 'longest' || isMostLate || (kind === 'oldest' && isLate)) {
-    return { by: 'due' in subject.dates && plan.states.length ? 'due' : dateNames[0], direction: 'asc' };
+  if (kind === 'longest' || isByLateness || (is(rank, 'rank.oldest') && isLate)) {
+    return {
+      by: 'due' in subject.dates && plan.states.length ? 'due' : dateNames[0],
+      direction: kind === 'least' ? 'desc' : 'asc',
+    };
   }
-  if (kind === 'next') {
-    return { by: dateNames.find((name) => subject.dates[name].looksAhead), direction: 'asc', fromToday: true };
-  }
-  if (kind === 'oldest' || kind === 'newest') {
-    const isByPayment = plan.states.includes('paid') && 'paid' in subject.dates;
-    return { by: isByPayment ? 'paid' : dateNames[0], direction: kind === 'oldest' ? 'asc' : 'desc' };
-  }
+  if (is(rank, DATE_RANKS)) return dateOrderOf(clues, plan, subject, rank);
   const counts =
     (ranksRecordsByCount && ['most', 'least'].includes(kind) && !clues.has('ask.sum of')) ||
     clues.has('ask.count of.often');

@@ -19,6 +19,17 @@ const withSharedNegation = (clues) =>
     return isShared ? { ...clue, tag: 'not' } : clue;
   });
 
+// "Notes from the last call" are what was written on the call, and no entries of their own.
+function withoutOwnNotes(clues) {
+  const notes = clues.find((clue) => is(clue, 'is.note'));
+  const rest = clues.filter((clue) => clue.first !== notes?.first);
+  const entry = notes && rest.find((clue) => is(clue, 'noun.interactions noun.followUps'));
+  if (!entry) return clues;
+  const [from, to] = [notes.first, entry.first].sort((a, b) => a - b);
+  const between = clues.filter(({ first }) => from < first && first < to);
+  return between.every((it) => is(it, 'from on for in our they name period last rank number is')) ? rest : clues;
+}
+
 function meaningRules(clues, has, { question, tokens, today }) {
   const isOfClients =
     has(
@@ -31,6 +42,17 @@ function meaningRules(clues, has, { question, tokens, today }) {
     [['period'], ({ value }) => has('chase') && value.from <= today && today <= value.to && { tag: 'soft' }],
     [['chase'], () => ({ tag: `is.${chased}` })],
     [['noun.accounts', 'soft.orClient'], (account) => isOfClients && { ...account, tag: 'noun.clients' }],
+    // "Not assigned to anyone" asks for nobody's name, as "has anyone paid?" does.
+    [
+      ['who.any'],
+      (anyone, { before, after }) => {
+        const earlier = clues.slice(0, clues.indexOf(anyone));
+        const isObject = is(before, 'to from for by with not no') || earlier.some((it) => is(it, 'noun'));
+        return isObject && { tag: is(after, 'who that with') ? 'beyond' : 'soft.somebody' };
+      },
+    ],
+    // "Who starts next month?" may be about a new job.
+    [['soft.starts'], () => !has('noun.shifts') && !clues.some((it) => it.value?.unit === 'day') && { tag: 'beyond' }],
     [['degree'], (more) => ({ tag: has('or versus') ? 'versus' : `rank.${nameOf(more)}` })],
     [['them'], (_, { before }) => ({ tag: is(before, takesAPerson) ? 'they' : 'those' })],
     [
@@ -56,6 +78,9 @@ function meaningRules(clues, has, { question, tokens, today }) {
     [['unit.day', 'is.overdue'], (unit) => !unit.singular && { tag: 'of.daysOverdue' }],
     [['share'], () => has('versus') && { tag: 'soft' }],
     [['last past'], () => ({ tag: 'rank.newest' })],
+    [['soft.date'], (_, { before }) => is(before, 'no not') && { tag: 'beyond' }],
+    [['furthest'], () => ({ tag: has('is.due is.expiring') ? 'rank.newest' : 'rank.longest' })],
+    [['rank.longest'], () => has('is.expiring') && { tag: 'rank.newest' }],
     [['next'], () => ({ tag: 'rank.next' })],
     [['since'], (_, { after }) => (!after || is(after, 'days')) && { tag: 'soft' }],
     // "What have they ordered before?"
@@ -92,7 +117,7 @@ function searchRules(has, { question, tokens }) {
 // client's, and what follows "about" is text to search for.
 export function withLooseEnds(clues, setting) {
   const has = (tags) => clues.some((clue) => is(clue, tags));
-  const plain = clues.flatMap((clue) =>
+  const plain = withoutOwnNotes(clues).flatMap((clue) =>
     is(clue, 'wentOut') ? goingOut(has).map((tag) => ({ ...clue, tag })) : [clue],
   );
   return withSharedNegation(rewriteAll(plain, [...meaningRules(clues, has, setting), ...searchRules(has, setting)]));

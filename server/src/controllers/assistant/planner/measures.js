@@ -3,6 +3,7 @@ import { fromMajorText } from '#domain/money.js';
 import { defaultMeasure, TIME_GROUPS } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { is, nameOf } from './clues.js';
+import { clashes } from './states.js';
 
 // Other words for a measure, in the order in which a subject is asked for them.
 const ALSO = {
@@ -44,6 +45,8 @@ export function readMeasure(clues, plan, subject) {
   for (const clue of clues.all('of')) {
     const name = namesOf(clue, plan).find((it) => it in subject.measures);
     if (!name || (isStock && is(clue, 'of.worth')) || (plan.measure ?? name) !== name) continue;
+    // An unpaid invoice has no time to pay.
+    if (clashes(plan, subject, subject.measures[name].state)) continue;
     plan.measure = name;
     clues.use(clue);
   }

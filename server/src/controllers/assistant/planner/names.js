@@ -23,6 +23,9 @@ function isLike(typed, word) {
   return word.startsWith(typed) || (typed.length > 5 ? isWithinSlips(typed, word, slips) : isSlipOf(typed, word));
 }
 
+// After the start of a name, less of a word will do: "Lakeside Vet", "Lakeside Vets".
+const isCutShort = (typed, word) => /^\p{L}{2,}$/u.test(typed) && word.startsWith(typed.replace(/(?<=...)s$/, ''));
+
 // How much of the question a name covers, growing outward from the tokens that it must hold.
 function fitOf(name, { tokens, lexicon }, anchor, alike) {
   const words = wordsOf(name);
@@ -42,7 +45,10 @@ function fitOf(name, { tokens, lexicon }, anchor, alike) {
     for (let at = place + step; words[at] && tokens[span[edge] + step] && !tokens[span[edge] + step].name; at += step) {
       const { word } = tokens[span[edge] + step];
       if (JOINERS.has(words[at]) && !JOINERS.has(word)) continue;
-      if (!(lexicon.words.has(word) ? isFormOf : isLike)(word, words[at])) break;
+      const isEveryday = lexicon.words.has(word);
+      // An everyday word is cut from a name only if the name goes on after it: "Maple St Books".
+      const mayBeCut = step > 0 && (!isEveryday || (words[at + 1] && tokens[span.last + 2]?.word === words[at + 1]));
+      if (!(isEveryday ? isFormOf : isLike)(word, words[at]) && !(mayBeCut && isCutShort(word, words[at]))) break;
       covered.add(at);
       span[edge] += step;
     }

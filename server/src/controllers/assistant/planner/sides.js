@@ -1,7 +1,7 @@
 import { is } from './clues.js';
 
 const PAYER_VERBS = 'verb.owe verb.pay verb.spend verb.buy';
-const PARTY = 'name.client noun.clients noun.suppliers they';
+const PARTY = 'name.client noun.clients noun.suppliers they soft.somebody';
 
 // Whether the firm itself does what the verb says. Undefined when the question names nobody who does.
 function weAct(clues, verb) {
@@ -10,8 +10,9 @@ function weAct(clues, verb) {
   if (is(clues.earlier(verb, 'we that who'), 'we')) return !isPassive;
   const next = clues.after(verb, 'money noun.invoices period');
   if (is(next, 'to') && is(clues.after(next, 'our'), PARTY)) return true;
-  if (clues.has('us') || (is(next, 'by from') && is(clues.after(next, 'our'), 'name.client'))) return false;
-  return clues.earlier(verb, `who soft.somebody ${PARTY}`) ? false : undefined;
+  if (clues.has('us') || (is(next, 'by from') && is(clues.after(next, 'our no'), 'name.client soft.somebody')))
+    return false;
+  return clues.earlier(verb, `who ${PARTY}`) ? false : undefined;
 }
 
 function sideByVerb(clues, partyKind) {
@@ -26,7 +27,7 @@ function sideByVerb(clues, partyKind) {
   const seller = clues.find('verb.invoice verb.sell verb.issue');
   if (clues.has('noun.payments')) {
     const made = clues.find('verb.earn verb.issue');
-    const to = clues.all('to').some((it) => is(clues.after(it), 'name.client'));
+    const to = clues.all('to').some((it) => is(clues.after(it), 'name.client soft.somebody'));
     return (made && weAct(clues, made)) || (to && partyKind !== 'customer') ? 'purchases' : undefined;
   }
   if (seller && is(clues.after(seller, 'to'), 'us')) return 'purchases';

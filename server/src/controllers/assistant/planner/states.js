@@ -31,6 +31,14 @@ const ALSO_EXISTENCE = {
 export const isAdjective = (clues, clue) =>
   is(clues.after(clue, 'is verb.pay and or versus'), 'noun') && clues.after(clue).first <= clue.last + 1;
 
+export function clashes(plan, { states }, name) {
+  const { family, within } = states[name] ?? {};
+  return plan.states.some(
+    (other) =>
+      family && other !== name && states[other].family === family && within !== other && states[other].within !== name,
+  );
+}
+
 function add(plan, subject, name, isNegated) {
   const opposite = isNegated ? subject.means[`!${name}`] : undefined;
   const meant = opposite ?? (name in subject.states ? name : subject.means[name]);
@@ -38,14 +46,7 @@ function add(plan, subject, name, isNegated) {
   if (meant === '') return true;
   if (isNegated && opposite === undefined) return plan.notStates.push(meant);
   // Two states that exclude each other ask for two answers.
-  const { family, within } = subject.states[meant];
-  const clashes = (other) =>
-    family &&
-    other !== meant &&
-    subject.states[other].family === family &&
-    within !== other &&
-    subject.states[other].within !== meant;
-  return !plan.states.some(clashes) && plan.states.push(meant);
+  return !clashes(plan, subject, meant) && plan.states.push(meant);
 }
 
 function isExistence(clues, plan, verb) {
@@ -58,7 +59,8 @@ export function readStates(clues, plan, subject) {
     const name = is(clue, 'verb') ? STATE_OF_VERB[nameOf(clue)] : nameOf(clue);
     const isNew = name === 'new' && is(clues.after(clue), 'noun') && clues.after(clue) === plan.anchor;
     // "Nothing overdue?" asks whether, and not for the opposite.
-    const asksWhether = is(clues.list[0], 'no') && clues.negationOf(clue) === clues.list[0];
+    const opening = clues.list.find((it) => !is(it, 'yesNo tense'));
+    const asksWhether = is(opening, 'no') && clues.negationOf(clue) === opening;
     if (asksWhether && !plan.without && !is(clue, 'is')) continue;
     if (isExistence(clues, plan, clue) || (isNew && clues.has('period days') && !clues.negationOf(clue))) {
       clues.use(clue);

@@ -6,21 +6,22 @@ import { isAdjective } from './states.js';
 const DORMANT_AFTER_DAYS = 90;
 
 // No date is kept for these, so "closed last week" cannot be answered.
-const UNDATED = 'is.resolved is.closed is.done is.handled is.void is.archived is.viewed';
+export const UNDATED = 'is.resolved is.closed is.done is.handled is.void is.archived is.viewed';
 
 // The words that say which of a record's dates a period is about.
 const DATES_OF_CUE = [
-  ['is.due is.overdue is.expiring is.expired', ['due', 'expires']],
+  ['is.due is.overdue is.expiring is.expired soft.byDue', ['due', 'expires']],
   ['verb.pay verb.collect is.paidLate is.paidOnTime', ['paid']],
-  ['is.accepted is.declined is.won is.lost is.closed', ['answered']],
+  ['is.accepted is.declined is.won is.lost is.closed is.handled', ['answered']],
   [UNDATED, []],
   ['verb.issue verb.add verb.invoice verb.get verb.quote', []],
 ];
-const CUES = DATES_OF_CUE.map(([tags]) => tags).join(' ');
+export const DATE_CUES = DATES_OF_CUE.map(([tags]) => tags).join(' ');
+export const datesNamedBy = (cue) => DATES_OF_CUE.find(([tags]) => is(cue, tags))?.[1] ?? [];
 
 function dateFor(clues, subject, clue) {
   const isCue = (it) =>
-    is(it, CUES) && !clues.negationOf(it) && (!isAdjective(clues, it) || is(it, 'is.due is.expiring'));
+    is(it, DATE_CUES) && !clues.negationOf(it) && (!isAdjective(clues, it) || is(it, 'is.due is.expiring'));
   const cues = clues.list.filter(isCue);
   const before = cues.findLast((it) => clues.precedes(it, clue));
   // "Overdue from March" were issued then, while "overdue in March" fell due then.
@@ -29,7 +30,7 @@ function dateFor(clues, subject, clue) {
     ? undefined
     : (before ?? cues.find((it) => clues.after(clue, 'noun ask we') === it && !is(it, 'is.overdue')));
   const isArrival = is(cue, 'verb.collect') && subject.documentType === 'purchaseInvoice';
-  const [, names = []] = (!isArrival && DATES_OF_CUE.find(([tags]) => is(cue, tags))) || [];
+  const names = isArrival ? [] : datesNamedBy(cue);
   return { cue, date: names.find((name) => name in subject.dates) ?? Object.keys(subject.dates)[0] };
 }
 
@@ -103,6 +104,19 @@ function readPeriod(clues, plan, subject, today, clue) {
   return plan.periods.push({ date, ...(bars || (isFuture && clue.ahead) || clue.value) });
 }
 
+// "When does it expire?" and "which is due first?" may be answered with any day.
+function openWindows(clues, plan, subject) {
+  const asksOfOne =
+    clues.has('yesNo') && clues.has('name') && plan.anchor?.singular && plan.states.includes('expiring');
+  const isToCome = 'notDue' in subject.states && plan.order?.by === 'due' && clues.has('rank.next future');
+  const meant = {
+    ...((clues.has('when soft.date') || plan.order?.looksAhead || asksOfOne) && { expiring: ['awaiting'], due: [] }),
+    ...(isToCome && { overdue: ['notDue'] }),
+  };
+  plan.states = plan.states.flatMap((name) => meant[name] ?? [name]);
+  if (plan.order?.looksAhead || isToCome) clues.takeAll('future');
+}
+
 export function readTimes(clues, plan, subject, today) {
   const dateNames = Object.keys(subject.dates);
   // "Clients in March" could mean new ones or buying ones.
@@ -112,8 +126,7 @@ export function readTimes(clues, plan, subject, today) {
     const read = is(clue, 'days') ? readDays : readPeriod;
     if (isSnapshot ? isToday : read(clues, plan, subject, today, clue)) clues.use(clue);
   }
-  // "When does it expire?" may be answered with any day.
-  if (clues.has('when')) plan.states = plan.states.map((name) => (name === 'expiring' ? 'awaiting' : name));
+  openWindows(clues, plan, subject);
   const ahead = dateNames.find((name) => subject.dates[name].looksAhead);
   const imply = (date, period) => plan.periods.length === 0 && plan.periods.push({ date, ...period });
   if (ahead && (clues.take('upcoming') || plan.order?.fromToday)) {
@@ -131,5 +144,6 @@ export function readTimes(clues, plan, subject, today) {
       imply(ahead, clues.has('who') ? whole(today, 'day') : { from: today });
   }
   // The last meeting is one that has happened.
-  if (plan.order?.direction === 'desc' && subject.dates[plan.order.by]?.looksAhead) imply(plan.order.by, { to: today });
+  if (plan.order?.direction === 'desc' && !plan.order.looksAhead && subject.dates[plan.order.by]?.looksAhead)
+    imply(plan.order.by, { to: today });
 }

@@ -4,6 +4,7 @@ import { FIGURE_SUBJECTS } from './figures.js';
 import { tickets } from './helpdesk.js';
 import { employees, shifts } from './hr.js';
 import { INVENTORY_SUBJECTS } from './inventory.js';
+import { payers } from './payers.js';
 import { PAYMENT_SUBJECTS } from './payments.js';
 
 export const completed = (subject) => ({
@@ -18,6 +19,7 @@ const DECLARED = {
   ...PAYMENT_SUBJECTS,
   ...CRM_SUBJECTS,
   ...INVENTORY_SUBJECTS,
+  payers,
   tickets,
   employees,
   shifts,

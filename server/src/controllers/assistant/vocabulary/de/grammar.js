@@ -29,7 +29,7 @@ export const grammar = {
   or: 'oder',
   hash: 'nr, nummer',
   not: 'nicht, weder',
-  no: `kein${E}, ohne, nie, nichts, niemand`,
+  no: `kein${E}, ohne, nie, nichts, niemand, niemandem`,
   except: 'außer, ausgenommen',
   money: 'geld',
   'soft.cash': 'bargeld',
@@ -89,7 +89,7 @@ export const grammar = {
   'ask.list': 'liste, auflisten',
   which: 'was, welche, welchen, welchem',
   'which soft.one': 'welcher, welches',
-  who: 'wer, wem, wen, jemand',
+  who: 'wer, wem, wen',
   when: 'wann',
   where: 'wo',
   'rank.most': '[am] meisten, meiste',
@@ -102,7 +102,7 @@ export const grammar = {
   'rank.best noun.items verb.sell': 'bestseller',
   'rank.biggest of.price soft.one': `teuerst${E}`,
   'rank.smallest of.price soft.one': `billigst${E}, gunstigst${E}`,
-  'rank.oldest': `altest${E}, erste`,
+  'rank.oldest': `altest${E}, erste, zuerst, als erstes`,
   'rank.newest': `neuest${E}, zuletzt, letzte mal`,
   per: `pro, je, jed${E}, {aufgeschlusselt|gruppiert|aufgeteilt} nach`,
   'group.month': `monatlich${E}, verlauf, entwicklung`,
@@ -131,6 +131,7 @@ export const grammar = {
   'degree.most': 'mehr',
   'degree.least': 'weniger',
   'we money soft.cash': 'geld {haben wir|habe ich}',
+  'who.any': 'jemand, jemandem, jemanden',
 };
 
 export const openers = {

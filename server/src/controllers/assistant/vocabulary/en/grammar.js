@@ -71,7 +71,7 @@ export const grammar = {
     apart, almost, nearly, around, {run|burn|tax|vat|interest|exchange} rate(s), cost of {sales|goods|goods sold},
     cogs, on order, existing {clients|customers}, {the|our|my} books, currenc(y/ies), reversed, reversal(s), banking,
     exported, imported, busy, match, quota(s), retained, count(y/ies), weight, load(s), filled, involved, stated,
-    deleted, edited`,
+    deleted, edited, slower, faster, quicker`,
   them: 'them, em',
   'soft.ofAll': '{of|out of|among} all [of] [our|my|the], {of|out of|among} {our|my}',
   'old cmp.<=': '{no|not} older than',

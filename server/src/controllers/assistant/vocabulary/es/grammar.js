@@ -91,7 +91,7 @@ export const grammar = {
   'ask.average': '[en] promedio, [de] media, medio',
   'ask.list': 'lista, listado, listar',
   which: 'que, cual, cuales',
-  who: 'quien, alguien',
+  who: 'quien',
   'who soft.plural': 'quienes',
   when: 'cuando',
   where: 'donde',
@@ -128,6 +128,7 @@ export const grammar = {
   'place.2': 'segund{o|a}',
   upcoming: `programad${A}`,
   'rank.worst verb.sell': `menos vendid${A}`,
+  'who.any': 'alguien',
 };
 
 export const openers = {
