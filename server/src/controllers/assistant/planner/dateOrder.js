@@ -11,7 +11,7 @@ export function dateCueOf(clues, rank) {
   const [cue] = cues.toSorted((a, b) => distance(a) - distance(b));
   // "The due date of the last invoice" and "the newest invoice due in May" pick a record by its own age.
   const asksAboutIt = clues.has('when yesNo soft.date') || clues.precedes(cue, rank);
-  const picksRecord = is(clues.after(rank, 'number is name'), 'noun') && asksAboutIt;
+  const picksRecord = is(rank, 'rank.newest') && is(clues.after(rank, 'number is name'), 'noun') && asksAboutIt;
   const isByAge = is(rank, 'rank.oldest.age rank.newest.age');
   return is(cue, `${DEADLINE} ${UNDATED}`) && (picksRecord || isByAge) ? undefined : cue;
 }

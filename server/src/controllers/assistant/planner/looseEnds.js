@@ -79,6 +79,7 @@ function meaningRules(clues, has, { question, tokens, today }) {
     [['share'], () => has('versus') && { tag: 'soft' }],
     [['last past'], () => ({ tag: 'rank.newest' })],
     [['soft.date'], (_, { before }) => is(before, 'no not') && { tag: 'beyond' }],
+    [['soft.byDue'], () => has('noun.revenue noun.expenses') && { tag: 'beyond' }],
     [['furthest'], () => ({ tag: has('is.due is.expiring') ? 'rank.newest' : 'rank.longest' })],
     [['rank.longest'], () => has('is.expiring') && { tag: 'rank.newest' }],
     [['next'], () => ({ tag: 'rank.next' })],

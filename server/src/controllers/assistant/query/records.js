@@ -12,6 +12,11 @@ export const limitFor = ({ limit = MOST_ROWS, skip = 0 }) =>
 export const withoutRunnersUp = ({ limit, skip = 0 }, rows, rankOf) =>
   limit === 1 ? rows.filter((row) => rows[skip] && rankOf(row) === rankOf(rows[skip])) : rows;
 
+const totalsIn = (ctx, plan, source, over = sql``) => [
+  sql`count(*) ${over}`.as('count'),
+  ...(plan.measure ? [sql`coalesce(sum(${source.measures[plan.measure].of(ctx)}) ${over}, 0)`.as('sum')] : []),
+];
+
 async function listed(ctx, plan, query, { most = limitFor(plan), tieBreak } = {}) {
   const subject = SUBJECTS[plan.subject];
   const { by, column, direction } = plan.order;
@@ -19,6 +24,7 @@ async function listed(ctx, plan, query, { most = limitFor(plan), tieBreak } = {}
   const rows = await query
     .select(subject.row.columns)
     .$if(Boolean(plan.measure), (it) => it.select(subject.measures[plan.measure].of(ctx).as('value')))
+    .$if(Boolean(subject.isDerived), (it) => it.select(totalsIn(ctx, plan, subject, sql`over ()`)))
     .$if(Boolean(ranking), (it) => it.select(ranking.as('ranking')))
     .$if(by in subject.dates, (it) => it.where(subject.dates[by].column, 'is not', null))
     .orderBy(ranking ?? column ?? subject.dates[by].column, direction)
@@ -32,16 +38,9 @@ async function listed(ctx, plan, query, { most = limitFor(plan), tieBreak } = {}
   return withoutRunnersUp(plan, rows, (row) => row.ranking ?? row).map((row) => ({
     ...subject.row.present(ctx, row, dateName),
     value: row.value,
+    totals: subject.isDerived && { sum: row.sum, count: row.count },
   }));
 }
-
-const totalsOf = (ctx, plan, query, source) =>
-  query
-    .select(sql`count(*)`.as('count'))
-    .$if(Boolean(plan.measure), (it) =>
-      it.select(sql`coalesce(sum(${source.measures[plan.measure].of(ctx)}), 0)`.as('sum')),
-    )
-    .executeTakeFirst();
 
 // A figure is shown with the latest records behind it.
 function recordsBehind(ctx, plan) {
@@ -54,13 +53,15 @@ function recordsBehind(ctx, plan) {
 
 // Sums and counts are taken over every match, however few rows are listed.
 export async function runRecords(ctx, plan, query) {
-  const { isFigure } = SUBJECTS[plan.subject];
+  const { isFigure, isDerived } = SUBJECTS[plan.subject];
   const source = sourceFor(plan);
   const ranked = source.hasEveryRow && plan.order.by === plan.measure ? source : undefined;
-  const [{ sum, count }, rows] = await Promise.all([
-    totalsOf(ctx, plan, query ?? rowsOf(ctx, plan, source), source),
+  const [totals, rows] = await Promise.all([
+    !isDerived && (query ?? rowsOf(ctx, plan, source)).select(totalsIn(ctx, plan, source)).executeTakeFirst(),
     isFigure ? recordsBehind(ctx, plan) : listed(ctx, plan, query ?? rowsOf(ctx, plan, ranked), ranked),
   ]);
+  // Rows that are slow to derive bring their totals with them.
+  const { sum = 0, count = 0 } = totals || rows[0]?.totals || {};
   return { plan, rows, sum, count: isFigure ? undefined : count, divisor: count };
 }
 

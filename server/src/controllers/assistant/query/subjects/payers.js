@@ -44,6 +44,7 @@ function medians(ctx, plan) {
 export const payers = {
   areas: ['invoices'],
   from: (ctx, plan) => ctx.db.selectFromQuery(medians(ctx, plan), 'payers'),
+  isDerived: true,
   measures: { daysToPay: days('usualDays', { unsummed: true }) },
   note: 'usualDays',
   refs: clientRefs('id'),

@@ -33,7 +33,7 @@ export const states = {
   'is.paidLate': `{paid|pay|pays|settled} [us|me] late, late paid, paid {after|past} [the|their] due date,
     {get|gets|got|been} paid late`,
   'is.paidOnTime': `{paid|pay|pays|settled} [us|me] {on time|early or on time}, {get|gets|got|been} paid on time,
-    {paid|pay|pays} {promptly|punctually}, paid {by|within} [the|their] {due date|terms}`,
+    {paid|pay|pays} {promptly|punctually}, {paid|pay|pays} {by|within} [the|their] {due date|terms}`,
   'noun.clients is.overdue': '{late|overdue|bad|worst} payer(s), defaulter(s), deadbeat(s)',
   'is.draft': `draft(s), drafted, unsent, unissued, in draft, {waiting|need|needs|yet|still|ready} to be sent,
     {need|have|yet} to send, {forgot|forget|forgotten} to send, not [yet] finali{s|z}ed, unfinali{s|z}ed`,
