@@ -23,7 +23,6 @@ test('check 5: 2 × 10.00 at 10% totals 22.00, for a client added on the way', a
   await expectAccessible(page);
 
   await expect(shown(page, 'Total $22.00')).toBeVisible();
-  await page.waitForTimeout(500); // The form is kept once the typing pauses.
   await page.clock.setSystemTime('2090-03-01T12:00:00Z');
   await page.reload();
   await expect(field(page, 'Due date')).toHaveValue('2090-03-31');

@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { AppState } from 'react-native';
 import { accountStorage } from '@/store';
 
 const SAVE_AFTER = 300;
@@ -19,7 +20,15 @@ export function useDraft(draftKey, values, base, isDirty) {
     return () => clearTimeout(timer);
   }, [draftKey, values, base, isDirty]);
 
-  useEffect(() => () => void unsaved.current?.(), []);
+  // Leaving the screen or the app, or reloading the page, does not wait for the pause.
+  useEffect(() => {
+    const keep = () => unsaved.current?.();
+    const listener = AppState.addEventListener('change', keep);
+    return () => {
+      listener.remove();
+      keep();
+    };
+  }, []);
 
   return () => {
     unsaved.current = null;
