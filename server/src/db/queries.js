@@ -44,7 +44,7 @@ export function matching(query, q, column = 'searchText') {
 }
 
 // What both databases' lower() does to a column.
-const lowerAtoZ = (text) => text.replace(/[A-Z]/g, (letter) => letter.toLowerCase());
+export const lowerAtoZ = (text) => text.replace(/[A-Z]/g, (letter) => letter.toLowerCase());
 
 export const isText = (column, text) => sql`lower(${sql.ref(column)}) = ${lowerAtoZ(text)}`;
 
@@ -62,7 +62,16 @@ export const filtered = (query, filters) =>
 export const between = (query, column, from, to) =>
   query.$if(Boolean(from), (it) => it.where(column, '>=', from)).$if(Boolean(to), (it) => it.where(column, '<=', to));
 
-export const total = (column) => sql`coalesce(sum(${typeof column === 'string' ? sql.ref(column) : column}), 0)`;
+// Takes a column's name or an expression.
+export const expressionOf = (value) => (typeof value === 'string' ? sql.ref(value) : value);
+
+export const total = (column) => sql`coalesce(sum(${expressionOf(column)}), 0)`;
+
+// The two databases share no date arithmetic.
+export const daysFrom = (start, end) => (ctx) =>
+  ctx.config.databaseUrl
+    ? sql`extract(epoch from cast(${expressionOf(end)} as timestamp) - cast(${expressionOf(start)} as timestamp)) / 86400`
+    : sql`(julianday(${expressionOf(end)}) - julianday(${expressionOf(start)}))`;
 
 export const countOf = async (query) => (await query.select(sql`count(*)`.as('count')).executeTakeFirst()).count;
 

@@ -42,6 +42,7 @@ export { listReceiptInvoices, recordReceipt } from './payments/receipt.js';
 export { recordPayment } from './payments/record.js';
 export { refundCredit, refundPayment } from './payments/refund.js';
 export { reversePayment, reverseRefund } from './payments/reverse.js';
+export { usualDaysToPay } from './payments/timeToPay.js';
 export { countProblems, dismissProblem, listProblems } from './attention/list.js';
 
 export { providersOnOffer } from './connections/gateway.js';

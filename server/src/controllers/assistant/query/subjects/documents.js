@@ -1,21 +1,10 @@
 import { sql } from 'kysely';
 import { addDays, formatDate } from '#domain/dates.js';
 import { daysOverdue, isExpired } from '#domain/documents.js';
+import { daysFrom } from '#server/db/queries.js';
 import { IS_UNPAID, viewableTypes } from '../../../accounting/index.js';
 import { documentList } from './lists.js';
-import {
-  clientRefs,
-  day,
-  days,
-  daysFrom,
-  details,
-  instant,
-  mentions,
-  money,
-  percent,
-  state,
-  statesOf,
-} from './parts.js';
+import { clientRefs, day, days, details, instant, mentions, money, percent, state, statesOf } from './parts.js';
 
 const IS_ISSUED = sql`status not in ('draft', 'void')`;
 const UNISSUED = statesOf('status', ['draft', 'void'], { alone: true });

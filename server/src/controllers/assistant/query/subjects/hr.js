@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { formatDate, formatInstant } from '#domain/dates.js';
+import { daysFrom } from '#server/db/queries.js';
 import { listWith } from './lists.js';
-import { day, daysFrom, details, hours, instant, lookUp, state } from './parts.js';
+import { day, details, hours, instant, lookUp, state } from './parts.js';
 
 export const employees = {
   areas: ['hr'],

@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
+import { expressionOf, lowerAtoZ } from '#server/db/queries.js';
 import { holdsText } from '#server/db/search.js';
 
 // The words in which a subject is declared. docs/assistant.md describes a declaration.
-const expressionOf = (value) => (typeof value === 'string' ? sql.ref(value) : value);
-
 const measure = (unit) => (value, options) => ({
   unit,
   of: typeof value === 'function' ? value : () => expressionOf(value),
@@ -27,12 +26,6 @@ export const statesOf = (column, values, options) =>
     values.map((value) => [value, state(sql`${sql.ref(column)} = ${sql.lit(value)}`, { family: column, ...options })]),
   );
 
-// The two databases share no date arithmetic.
-export const daysFrom = (start, end) => (ctx) =>
-  ctx.config.databaseUrl
-    ? sql`extract(epoch from cast(${expressionOf(end)} as timestamp) - cast(${expressionOf(start)} as timestamp)) / 86400`
-    : sql`(julianday(${expressionOf(end)}) - julianday(${expressionOf(start)}))`;
-
 // A column of the row that a foreign key points at.
 export const lookUp = (table, column, key) =>
   sql`(select ${sql.ref(column)} from ${sql.table(table)} as other where other.id = ${sql.ref(key)})`;
@@ -40,10 +33,7 @@ export const lookUp = (table, column, key) =>
 // That a word of the column starts with the text, so that "rent" is not found in "current".
 // The databases ignore the case of A to Z only.
 export const mentions = (column, text) =>
-  holdsText(
-    sql`lower(' ' || replace(${sql.ref(column)}, ${'\n'}, ' '))`,
-    ` ${text.replace(/[A-Z]/g, (it) => it.toLowerCase())}`,
-  );
+  holdsText(sql`lower(' ' || replace(${sql.ref(column)}, ${'\n'}, ' '))`, ` ${lowerAtoZ(text)}`);
 
 // References to a client: by name, by tag or by a place in the address.
 export function clientRefs(column) {
