@@ -51,6 +51,7 @@ export function pointsBack(list) {
   const isNarrowing =
     (is(list[0], 'only except') && (list[0].first === 0 || !has(list, 'verb') || has(list, 'verb.pay'))) ||
     isRegrouping(list) ||
+    (list.length === 2 && list[0].first === 0 && is(list[0], 'in to for from') && is(list[1], 'name')) ||
     (is(list.at(-1), 'only') && !has(list, 'noun verb'));
   const isWhole = has(list, 'ask who which') && has(list, 'noun verb');
   return (
@@ -90,6 +91,10 @@ export function leansOnEarlier(list, earlier = []) {
   );
 }
 
+// A tag or a place picks out clients, as their names do.
+const kindsOf = ({ match, matches = [match] }) => matches.map(({ kind }) => (/tag|place/.test(kind) ? 'client' : kind));
+const shareKind = (one, other) => kindsOf(one).some((kind) => kindsOf(other).includes(kind));
+
 // The earlier question's clues, with those of the follow-up put in their places.
 export function merged(earlier, followUp) {
   const fresh = without(followUp, 'follow only those they').filter((clue, at) => at > 0 || !is(clue, 'and'));
@@ -124,7 +129,9 @@ export function merged(earlier, followUp) {
   const asksOne =
     has(fresh, 'rank') && !has(fresh, 'noun number many soft.plural rank.sorted') && !has(earlier, 'rank');
   if (asksOne) kept = [...kept, { tag: 'soft.one' }];
-  const [name, earlierName] = [fresh, kept].map((list) => list.find((clue) => is(clue, 'name')));
-  if (!name || !earlierName || has(fresh, 'versus except')) return [...kept, ...fresh];
+  const name = fresh.find((clue) => is(clue, 'name'));
+  // A name replaces only one of its own kind: "and in the workshop?" keeps the item that was asked about.
+  const earlierName = name && kept.find((clue) => is(clue, 'name') && shareKind(clue, name));
+  if (!earlierName || has(fresh, 'versus except')) return [...kept, ...fresh];
   return [...kept.map((clue) => (clue === earlierName ? name : clue)), ...fresh.filter((clue) => clue !== name)];
 }
