@@ -40,8 +40,15 @@ export const DIRECTORIES = {
   warehouse: { table: 'warehouses', area: 'inventory', link: 'warehouse', isSmall: true },
   account: { table: 'bankAccounts', area: 'banking', link: 'bankAccount', isSmall: true },
   employee: { table: 'employees', area: 'hr', link: 'employee', archives: false },
-  category: { table: 'ticketCategories', area: 'helpdesk', isSmall: true },
-  user: { table: 'users', name: 'displayName', area: ['crm', 'helpdesk'], isSmall: true, where: sql`kind = 'staff'` },
+  category: { table: 'ticketCategories', area: 'helpdesk', isSmall: true, archives: false },
+  user: {
+    table: 'users',
+    name: 'displayName',
+    area: ['crm', 'helpdesk'],
+    isSmall: true,
+    isUnsorted: true,
+    where: sql`kind = 'staff'`,
+  },
 };
 
 // An area, or a list of which any one will do.
@@ -81,6 +88,7 @@ export async function mentionOf(ctx, kind, text) {
 export function nameFinder(ctx) {
   const remembered = new Map();
 
+  // A directory that `narrow` has no column for is small, and is read whole.
   async function search(kind, directory, narrow, most) {
     const mayViewAll = mayView(ctx, directory.area);
     if (!mayViewAll && !(directory.onDocuments && mayView(ctx, DOCUMENT_AREAS))) return [];
@@ -88,14 +96,18 @@ export function nameFinder(ctx) {
       .$if(Boolean(directory.where), (it) => it.where(directory.where))
       .$if(!mayViewAll, (it) => it.where(sql`exists ${directory.onDocuments(ctx)}`))
       .select(directory.columns ?? []);
-    if (directory.isSmall && !remembered.has(kind)) remembered.set(kind, query.limit(MOST_SMALL).execute());
-    const rows = await (directory.isSmall ? remembered.get(kind) : narrow(query, directory).limit(most).execute());
+    const narrowed = narrow(query, directory);
+    if (!narrowed && !remembered.has(kind)) remembered.set(kind, query.limit(MOST_SMALL).execute());
+    const rows = await (narrowed ? narrowed.limit(most).execute() : remembered.get(kind));
     return rows.map((row) => ({
-      ...{ kind, id: row.id, name: row.name, partyKind: kind === 'client' ? row.kind : undefined },
+      kind,
+      id: row.id,
+      name: row.name,
+      partyKind: kind === 'client' ? row.kind : undefined,
       area: mayViewAll ? directory.area : DOCUMENT_AREAS.filter((area) => ctx.can(area)),
       aliases: (mayViewAll && directory.aliases?.(row).filter(Boolean)) || [],
       detail: mayViewAll ? directory.detail?.(row) : undefined,
-      isAmongMany: !directory.isSmall && rows.length === most,
+      isAmongMany: Boolean(narrowed) && rows.length === most,
     }));
   }
 
@@ -118,18 +130,22 @@ export function nameFinder(ctx) {
   }
 
   // Naming both values of `archived` lets the index of names be searched instead of read through.
-  const byName = (query, { archives = true }) => (archives ? query.where('archived', 'in', [false, true]) : query);
+  const byName = (...condition) =>
+    everywhere(
+      (query, { archives = true, isUnsorted }) =>
+        !isUnsorted && query.$if(archives, (it) => it.where('archived', 'in', [false, true])).where(...condition),
+    );
 
   return {
-    named: (names) => everywhere((query, directory) => byName(query, directory).where('sortName', 'in', names)),
-    startingWith: (starts) =>
-      everywhere((query, directory) => byName(query, directory).where(either(starts.map(startsWith)))),
+    named: (names) => byName('sortName', 'in', names),
+    startingWith: (starts) => byName(either(starts.map(startsWith))),
     holding: async (words, loosely) => [
       ...(await everywhere(
-        (query) =>
-          loosely
+        (query, { isSmall }) =>
+          !isSmall &&
+          (loosely
             ? words.reduce((it, word) => it.where(looselyHolding(word)), query)
-            : matching(query, words.join(' ')),
+            : matching(query, words.join(' '))),
         loosely ? 10 * MOST_CANDIDATES : MOST_CANDIDATES,
       )),
       ...(await tagsHolding(words[0].replace(/s$/, ''))),
