@@ -12,7 +12,7 @@ const SOONEST_AGAIN_SECONDS = 3600;
 async function invoiceStanding(ctx, id) {
   const document = await ctx.db.find('documents', id);
   if (document.type !== 'salesInvoice') throw notFound();
-  const standing = await standingOf(ctx, document.partyId);
+  const standing = await standingOf(ctx, document.partyId, id);
   const invoices = standing.invoices.filter((invoice) => invoice.id === id);
   return { document, client: standing.client, invoices, hold: invoices[0]?.hold, paused: Boolean(invoices[0]?.paused) };
 }

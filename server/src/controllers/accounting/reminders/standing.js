@@ -1,6 +1,6 @@
 import { todayIn } from '#domain/dates.js';
 import { nextReminderOn } from '#domain/reminders.js';
-import { exists } from '#server/db/queries.js';
+import { exists, filtered } from '#server/db/queries.js';
 import { hasOpenPromise } from '../../crm/index.js';
 import { IS_UNPAID } from '../documents/read.js';
 import { billingAddressesOf } from '../emailing/recipients.js';
@@ -30,15 +30,14 @@ async function holdOnClient(ctx, client, settings) {
 }
 
 // A client and their unpaid invoices, oldest first, each with what holds its reminders and when the next one goes.
-// The schedule, the last-moment check and the screens all read this.
-export async function standingOf(ctx, clientId) {
+// The schedule, the last-moment check and the screens all read this. `invoiceId` leaves out their other invoices.
+export async function standingOf(ctx, clientId, invoiceId) {
   const [client, settings] = [await ctx.db.find('clients', clientId), await showReminderSettings(ctx)];
   const clientHold = await holdOnClient(ctx, client, settings);
-  const rows = await unpaidInvoices(ctx)
+  const rows = await filtered(unpaidInvoices(ctx), { partyId: clientId, id: invoiceId })
     .leftJoin('invoiceReminders', 'invoiceReminders.documentId', 'documents.id')
     .select(['id', 'type', 'status', 'number', 'issueDate', 'dueDate', 'balance', 'sentAt', 'imported'])
     .select(['shareVersion', 'shareRevoked', 'paused', 'remindedAt', pendingPayment])
-    .where('partyId', '=', clientId)
     .execute();
   const invoices = rows
     .sort((a, b) => a.dueDate.localeCompare(b.dueDate) || a.id.localeCompare(b.id))
