@@ -1,6 +1,7 @@
 import { searchTextOf } from '#domain/text.js';
 import { between, filtered, matching, page } from '#server/db/queries.js';
 import { findActive } from '../../workspace/index.js';
+import { postingDate } from '../ledger/postingDate.js';
 
 export const namedTransfers = (ctx) =>
   ctx.db
@@ -43,6 +44,7 @@ async function moveBetween(ctx, action, transfer, amount) {
 export async function createBankTransfer(ctx, input) {
   const source = await findActive(ctx, 'bankAccounts', input.fromAccountId, 'fromAccountId');
   const target = await findActive(ctx, 'bankAccounts', input.toAccountId, 'toAccountId');
+  postingDate(ctx, 'transfer', input.date);
   const names = { fromAccountName: source.name, toAccountName: target.name };
   const row = await ctx.db.create('bankTransfers', { ...input, searchText: searchTextFor({ ...input, ...names }) });
   const transfer = { ...row, ...names };
@@ -52,6 +54,7 @@ export async function createBankTransfer(ctx, input) {
 
 export async function deleteBankTransfer(ctx, { id }) {
   const transfer = await showBankTransfer(ctx, { id });
+  postingDate(ctx, 'undoing', transfer.date);
   await ctx.db.remove('bankTransfers', id);
   await moveBetween(ctx, 'delete', transfer, -transfer.amount);
 }

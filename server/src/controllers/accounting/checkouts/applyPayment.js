@@ -3,11 +3,12 @@ import { clearUnconfirmed, flagProblem } from '../attention/problems.js';
 import { connectionTo } from '../connections/gateway.js';
 import { recordEvent } from '../documents/history.js';
 import { placeCash } from '../ledger/placeCash.js';
+import { postingDate } from '../ledger/postingDate.js';
 import { announcePayment } from '../payments/announce.js';
 import { outdateCheckouts } from './outdate.js';
 
 async function savePayment(ctx, checkout, invoice, { status, paymentRef, amount }) {
-  const values = { status, amount: amount || checkout.amount, at: ctx.now, date: ctx.today };
+  const values = { status, amount: amount || checkout.amount, at: ctx.now, date: postingDate(ctx, 'provider') };
   if (checkout.paymentId) {
     const before = await ctx.db.find('payments', checkout.paymentId);
     return ctx.db.update('payments', before, { ...values, providerRef: paymentRef ?? before.providerRef });

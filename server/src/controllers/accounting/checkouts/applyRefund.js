@@ -1,3 +1,4 @@
+import { postingDate } from '../ledger/postingDate.js';
 import { moveRefund } from '../payments/moveRefund.js';
 
 // A refund that we asked for may be reported before our own call has its answer, so it is also known by our id.
@@ -8,7 +9,7 @@ async function refundFor(ctx, payment, { ref, ourId, kind, amount }) {
   if (known) return known;
   const { id: paymentId, side, partyId, method, bankAccountId } = payment;
   const values = { kind, amount, paymentId, side, partyId, method, bankAccountId };
-  return ctx.db.create('refunds', { ...values, status: 'requested', date: ctx.today });
+  return ctx.db.create('refunds', { ...values, status: 'requested', date: postingDate(ctx, 'provider') });
 }
 
 export async function applyRefundReports(ctx, paymentId, reports) {

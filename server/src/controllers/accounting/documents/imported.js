@@ -7,6 +7,7 @@ import { newId } from '#server/db/scope.js';
 import { inTurns } from '#server/files/turns.js';
 import { addToClientTotals } from '../../crm/index.js';
 import { fixCurrency, removeUnused } from '../../workspace/index.js';
+import { postingDate } from '../ledger/postingDate.js';
 import { documentSearchText } from './change.js';
 import { partiesWith } from './parties.js';
 
@@ -37,7 +38,7 @@ function documentOf(ctx, type, { party, number, supplierNumber, orderReference, 
     total: balance,
     balance,
     unpaid: true,
-    issueDate,
+    issueDate: postingDate(ctx, 'import', issueDate, { field: 'issueDate' }),
     dueDate: dueDate ?? addDays(issueDate, party.paymentTerms ?? ctx.workspace.paymentTerms),
   };
 }
@@ -90,6 +91,7 @@ async function tracedAmong(ctx, ids) {
 
 export async function removeUnusedInvoices(ctx, ids) {
   const outcome = await removeUnused(ctx, 'documents', ids, () => tracedAmong(ctx, ids));
+  for (const { issueDate } of outcome.removed) postingDate(ctx, 'undoing', issueDate);
   const reversed = outcome.removed.map((document) => ({ ...document, balance: -document.balance }));
   await addToOwedTotals(ctx, reversed[0]?.type, reversed);
   return outcome;

@@ -2,6 +2,7 @@ import { DOCUMENT_TYPES, isInvoice, isIssued } from '#domain/documents.js';
 import { sumLines } from '#domain/totals.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { postEntry } from '../ledger/postEntry.js';
+import { postingDate } from '../ledger/postingDate.js';
 import { insertDraft } from './drafts.js';
 import { findDocument } from './find.js';
 import { recordEvent, writtenOffOn } from './history.js';
@@ -54,7 +55,7 @@ export async function creditReturn(ctx, issuedReturn) {
     kind: 'return',
     document: invoice,
     returnId: id,
-    date: issueDate,
+    date: postingDate(ctx, 'creditNote', issueDate, { field: 'issueDate', invoice }),
     credited,
     credit: total - credited,
   });

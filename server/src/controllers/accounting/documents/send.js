@@ -1,6 +1,7 @@
 import { areaOf, isReturn } from '#domain/documents.js';
 import { countAsReply } from '../../crm/index.js';
 import { findActive } from '../../workspace/index.js';
+import { postingDate } from '../ledger/postingDate.js';
 import { settleJob } from '../proposals/job.js';
 import { supersedeEarlier } from '../proposals/supersede.js';
 import { warnOfUnreadyProposal } from '../proposals/warnings.js';
@@ -41,6 +42,7 @@ export async function checkSend(ctx, input) {
 
 // Checks no permission: a client's acceptance also issues the deposit through here.
 export async function issueDraft(ctx, draft, version) {
+  if (draft.type !== 'proposal') postingDate(ctx, 'issue', draft.issueDate, { field: 'issueDate' });
   const lines = await finalLinesOf(ctx, draft);
   const totals = totalsOf(lines);
   const parties = await partiesOf(ctx, draft);

@@ -1,7 +1,8 @@
-import { canVoid, isReturn, ISSUED_STATUSES } from '#domain/documents.js';
+import { canVoid, isIssued, isReturn, ISSUED_STATUSES } from '#domain/documents.js';
 import { exists } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { reverseStock } from '../../inventory/index.js';
+import { postingDate } from '../ledger/postingDate.js';
 import { reverseEntries } from '../ledger/reverseEntries.js';
 import { demandNothingBilled, settleJob } from '../proposals/job.js';
 import { changeDocument } from './change.js';
@@ -24,6 +25,7 @@ export async function voidDocument(ctx, { id }) {
   if (before.status === 'void') throw conflict('documents:alreadyVoid', { number: before.number });
   if (!canVoid(before) || (await hasIssuedReturn(ctx, before)))
     throw conflict('documents:cannotVoid', { number: before.number });
+  if (isIssued(before) && before.type !== 'proposal') postingDate(ctx, 'undoing', before.issueDate);
   if (before.status === 'accepted') await demandNothingBilled(ctx, before);
   if (isReturn(before)) await reverseEntries(ctx, { returnId: id });
   await reverseStock(ctx, { cause: 'void', causeId: id });

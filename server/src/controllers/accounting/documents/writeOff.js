@@ -1,5 +1,6 @@
-import { conflict, invalid } from '#server/pipeline/errors.js';
+import { conflict } from '#server/pipeline/errors.js';
 import { postEntry } from '../ledger/postEntry.js';
+import { postingDate } from '../ledger/postingDate.js';
 import { reverseEntries } from '../ledger/reverseEntries.js';
 import { presentDocument } from './find.js';
 import { recordEvent } from './history.js';
@@ -8,12 +9,10 @@ import { findIssuedInvoice } from './returns.js';
 export async function writeOffBalance(ctx, { id, reason, date }) {
   const before = await findIssuedInvoice(ctx, id);
   if (before.balance === 0) throw conflict('documents:nothingDue', { number: before.number });
-  if (date > ctx.today) throw invalid({ date: 'futureDate' });
-  if (date < before.issueDate && date < ctx.today) throw invalid({ date: 'beforeInvoiceDate' });
   const { document } = await postEntry(ctx, {
     kind: 'writeOff',
     document: before,
-    date: date ?? ctx.today,
+    date: postingDate(ctx, 'writeOff', date, { invoice: before }),
     credited: before.balance,
     note: reason,
   });

@@ -1,5 +1,6 @@
 import { filtered } from '#server/db/queries.js';
 import { postEntry } from './postEntry.js';
+import { postingDate } from './postingDate.js';
 
 const AMOUNTS = ['cash', 'paid', 'credited', 'credit', 'unrecovered'];
 
@@ -14,7 +15,8 @@ async function standingEntries(ctx, filters) {
 export async function reverseEntries(ctx, filters) {
   const entries = await standingEntries(ctx, filters);
   for (const entry of entries.toReversed()) {
-    const { kind, side, date, partyId, paymentId, refundId, returnId, bankAccountId } = entry;
+    const { kind, side, partyId, paymentId, refundId, returnId, bankAccountId } = entry;
+    const date = postingDate(ctx, 'undoing', entry.date);
     const opposites = AMOUNTS.map((name) => [name, 0 - entry[name]]);
     await postEntry(ctx, {
       ...{ kind, side, date, partyId, paymentId, refundId, returnId, bankAccountId, reversesId: entry.id },

@@ -2,6 +2,7 @@ import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
 import { total } from '#server/db/queries.js';
 import { placeCash } from './placeCash.js';
 import { postEntry } from './postEntry.js';
+import { postingDate } from './postingDate.js';
 import { appliedCredit, CREDIT_MOVES, creditOf, entriesWhere, sumOver } from './sums.js';
 
 const detailsOf = ({ id, kind, side, partyId, paymentId, bankAccountId, note }) => ({
@@ -12,7 +13,7 @@ const detailsOf = ({ id, kind, side, partyId, paymentId, bankAccountId, note }) 
 // The places where a party's money can be. Each gives up to `most` of what is still wanted.
 function sourcesFor(ctx, refund, invoiceId) {
   const { partyId, side } = refund;
-  const date = refund.providerRef ? ctx.today : refund.date;
+  const date = refund.providerRef ? postingDate(ctx, 'provider') : refund.date;
   let wanted = refund.amount;
 
   async function take(column, most, documentId) {

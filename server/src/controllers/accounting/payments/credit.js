@@ -5,6 +5,7 @@ import { presentDocument } from '../documents/find.js';
 import { recordEvent } from '../documents/history.js';
 import { findIssuedInvoice } from '../documents/returns.js';
 import { postEntry } from '../ledger/postEntry.js';
+import { postingDate } from '../ledger/postingDate.js';
 import { appliedCredit, creditOf, sumOver } from '../ledger/sums.js';
 import { namedPayments, withRefunds } from './read.js';
 
@@ -34,7 +35,8 @@ export async function showCredit(ctx, { id: partyId, side = 'sales' }) {
 }
 
 async function moveCredit(ctx, before, kind, credited) {
-  const { document } = await postEntry(ctx, { kind, document: before, credited, credit: -credited });
+  const date = postingDate(ctx, 'credit');
+  const { document } = await postEntry(ctx, { kind, date, document: before, credited, credit: -credited });
   await recordEvent(ctx, document, kind, { amount: Math.abs(credited) });
   ctx.audit('edit', 'document', document, { before });
   return presentDocument(ctx, document);

@@ -1,17 +1,16 @@
 import { TZDate } from '@date-fns/tz';
 import { todayIn } from '#domain/dates.js';
 import { sideOf } from '#domain/documents.js';
-import { invalid } from '#server/pipeline/errors.js';
 import { findActive } from '../../workspace/index.js';
 import { recordEvent } from '../documents/history.js';
 import { findIssuedInvoice } from '../documents/returns.js';
 import { postEntry } from '../ledger/postEntry.js';
+import { postingDate } from '../ledger/postingDate.js';
 
-function timingOf(ctx, { date, at }) {
+function timingOf(ctx, invoice, { date: typed, at }) {
   const { timeZone } = ctx.workspace;
-  if (at) return { at, date: todayIn(timeZone, at) };
-  if (!date || date === ctx.today) return { at: ctx.now, date: ctx.today };
-  if (date > ctx.today) throw invalid({ date: 'futureDate' });
+  const date = postingDate(ctx, 'payment', at ? todayIn(timeZone, at) : typed, { field: at ? 'at' : 'date', invoice });
+  if (at || date === ctx.today) return { at: at ?? ctx.now, date };
   const [year, month, day] = date.split('-').map(Number);
   return { at: new Date(new TZDate(year, month - 1, day, 12, timeZone)).toISOString(), date };
 }
@@ -21,7 +20,7 @@ export async function recordPayment(ctx, { id, ...input }) {
   if (input.bankAccountId) await findActive(ctx, 'bankAccounts', input.bankAccountId, 'bankAccountId');
   const payment = await ctx.db.create('payments', {
     ...input,
-    ...timingOf(ctx, input),
+    ...timingOf(ctx, invoice, input),
     documentId: id,
     partyId: invoice.partyId,
     side: sideOf(invoice),

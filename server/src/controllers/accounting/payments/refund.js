@@ -6,6 +6,7 @@ import { findActive } from '../../workspace/index.js';
 import { watchClosely } from '../checkouts/applyRefund.js';
 import { giveUpRefund, sendRefund } from '../checkouts/syncRefunds.js';
 import { checkStep, connectionOfPayment, gatewayOf, providerName, refusalFor } from '../connections/gateway.js';
+import { postingDate } from '../ledger/postingDate.js';
 import { freeCreditOf } from './credit.js';
 import { moveRefund } from './moveRefund.js';
 import { findPayment, withRefunds } from './read.js';
@@ -49,13 +50,6 @@ async function earlierRefund(ctx, { id, paymentId = id }) {
     .executeTakeFirst();
 }
 
-function dateByHand(ctx, { date }, payment) {
-  if (!date || date === ctx.today) return ctx.today;
-  if (date > ctx.today) throw invalid({ date: 'futureDate' });
-  if (payment && date < payment.date) throw invalid({ date: 'payments:beforePayment' });
-  return date;
-}
-
 // A refund through a provider is only written down here. The books change when the provider confirms it.
 async function openRefund(ctx, planOf, input) {
   if (input.bankAccountId) await findActive(ctx, 'bankAccounts', input.bankAccountId, 'bankAccountId');
@@ -67,7 +61,7 @@ async function openRefund(ctx, planOf, input) {
   const refund = await ctx.db.create('refunds', {
     ...plan,
     status: 'requested',
-    date: isOnline ? ctx.today : dateByHand(ctx, plan, payment),
+    date: isOnline ? postingDate(ctx, 'provider') : postingDate(ctx, 'refund', plan.date, { payment }),
     paymentId: payment?.id,
     requestKey: requestKeyOf(ctx),
     bankAccountId: isOnline || plan.bankAccountId === undefined ? payment?.bankAccountId : plan.bankAccountId,

@@ -10,6 +10,7 @@ import { insertDraft } from '../documents/drafts.js';
 import { prepareLines } from '../documents/lines.js';
 import { sendDocument } from '../documents/send.js';
 import { mailDocument } from '../emailing/emailDocument.js';
+import { postingDate } from '../ledger/postingDate.js';
 import { recurringLinesOf } from './read.js';
 
 // No time zone is more than a day ahead of UTC. The task then asks the workspace's own calendar.
@@ -47,7 +48,8 @@ async function makeInvoice(ctx, schedule) {
   const { id: recurringId, nextDate: date, paymentTerms, warehouseId, orderReference, notes } = schedule;
   const party = await ctx.db.find('clients', schedule.partyId);
   if (party.archived) throw conflict('documents:recurring.clientArchived');
-  const dates = { issueDate: date, dueDate: paymentTerms === null ? undefined : addDays(date, paymentTerms) };
+  const issueDate = postingDate(ctx, 'recurring', date);
+  const dates = { issueDate, dueDate: paymentTerms === null ? undefined : addDays(issueDate, paymentTerms) };
   const lines = await prepareLines(ctx, 'salesInvoice', await recurringLinesOf(ctx, recurringId));
   const draft = await insertDraft(
     ctx,
