@@ -10,7 +10,7 @@ const minorOf = ({ value, currency_code: currency }) => fromMajorText(value, cur
 
 function addRoutes(app, paypal) {
   const [orders, log, invoiceIds] = [new Map(), [], new Set()];
-  let serial = 0;
+  let serial = Date.now();
   const idFor = (prefix) => `${prefix}${(serial += 1)}`;
   const refuse = (res, status, issue) =>
     res.status(status).json({ name: 'ERROR', details: [{ issue, description: issue }] });

@@ -7,7 +7,7 @@ const KEYS = { secretKey: 'sk_live_standin', webhookSecret: 'whsec_standin' };
 function addRoutes(app, stripe) {
   const [sessions, intents, refunds, disputes] = [new Map(), new Map(), [], []];
   const endpoints = new Map();
-  let serial = 0;
+  let serial = Date.now();
   const idFor = (prefix) => `${prefix}_${(serial += 1)}`;
   const emit = (type, object) =>
     stripe.events.push({ id: idFor('evt'), object: 'event', type, data: { object: structuredClone(object) } });
