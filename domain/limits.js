@@ -37,6 +37,7 @@ export const LIMITS = {
   importErrors: 10_000,
   // In one PDF, of Arabic, Hebrew, Thai and Devanagari: about fifty pages.
   shapedCharacters: 200_000,
+  printedLineBreaks: 20_000,
   logoBytes: 2 * MB,
   logoPixels: 6_000_000,
 };

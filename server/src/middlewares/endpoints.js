@@ -28,9 +28,12 @@ async function sendRaw(res, { redirect, body, type, status = 200, headers = {}, 
 
 // Tells a slow controller that nobody is waiting for its answer any more.
 function signalOnClose(res) {
-  const controller = new AbortController();
-  res.once('close', () => controller.abort());
-  return res.closed ? AbortSignal.abort() : controller.signal;
+  if (res.closed) return AbortSignal.abort();
+  if (!res.locals.leaving) {
+    res.locals.leaving = new AbortController();
+    res.once('close', () => res.locals.leaving.abort());
+  }
+  return res.locals.leaving.signal;
 }
 
 const requestOf = (req, res) => ({
@@ -73,7 +76,7 @@ function handlerFor(services, endpoint) {
     try {
       await answer(req, res, request);
     } catch (error) {
-      if (error.code === 'ERR_STREAM_PREMATURE_CLOSE') return;
+      if (error.code === 'ERR_STREAM_PREMATURE_CLOSE' || (error.name === 'AbortError' && res.closed)) return;
       const { language } = request;
       const { status, body, retryAfter } = describeFailure(error, { log: services.log, name: endpoint.name, language });
       if (res.headersSent) return void res.destroy();

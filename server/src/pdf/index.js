@@ -1,15 +1,8 @@
 import { LIMITS } from '#domain/limits.js';
 import { translator } from '../config/translate.js';
-import { tooLarge } from '../pipeline/errors.js';
-import { offload } from '../workers/pool.js';
+import { checkLogo, print } from './printers.js';
 
-// One thread keeps up with hundreds of PDFs a second, and a second one would only cost memory.
-const render = offload(new URL('./render.js', import.meta.url), {
-  threads: 1,
-  concurrentTasksPerWorker: 4,
-  idleTimeout: 60_000,
-  resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 256 },
-});
+export { demandPrintable } from './printers.js';
 
 // A logo that has gone missing must not stop an invoice.
 async function readLogo(ctx, logoUrl) {
@@ -20,7 +13,7 @@ async function readLogo(ctx, logoUrl) {
 
 export async function isUsableLogo(ctx, logoUrl) {
   const logo = await readLogo(ctx, logoUrl);
-  return Boolean(logo) && render({ logo });
+  return Boolean(logo) && checkLogo(ctx, logo);
 }
 
 function addressOf(t, label, name, { address, email, phone, taxNumber }, otherName) {
@@ -62,8 +55,7 @@ export async function tablePdf(ctx, printout) {
     footer: `${heading} · ${legalName}`,
     pageLabel: t('pdf:page', { skipInterpolation: true }),
   };
-  const bytes = await render({ content, logo: await readLogo(ctx, firm.logoUrl) });
-  if (!bytes) throw tooLarge('pdf:tooLong');
+  const bytes = await print(ctx, content, await readLogo(ctx, firm.logoUrl));
   const body = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   return {
     body,

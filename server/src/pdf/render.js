@@ -1,8 +1,6 @@
-import { LIMITS } from '#domain/limits.js';
 import { drawLink, drawSection, drawTotals, LINK_HEIGHT, setTotals } from './closing.js';
 import { drawMasthead, drawParties } from './heading.js';
 import { openLogo } from './logo.js';
-import { countShaped } from './shaping.js';
 import { Sheet } from './sheet.js';
 import { COLOR, GAP, STYLE } from './styles.js';
 import { drawTable } from './table.js';
@@ -50,11 +48,10 @@ function drawFigures(sheet, { columns, rows, totals: totalRows = [], link }) {
 }
 
 // Runs on a worker thread. Everything in `content` is already text: index.js describes it.
-// Answers the PDF, or null if it would hold up everyone else's. With no content, answers whether the logo is usable.
+// Answers the PDF. With no content, answers whether the logo is usable.
 export default function render({ content, logo }) {
   const picture = logo && openLogo(logo);
   if (!content) return Boolean(picture);
-  if (countShaped(JSON.stringify(content)) > LIMITS.shapedCharacters) return null;
   const sheet = new Sheet(content.paperSize);
   drawMasthead(sheet, content, picture);
   drawParties(sheet, content);

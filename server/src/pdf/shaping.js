@@ -90,6 +90,3 @@ export function shape(text, weight, direction = 'ltr') {
   const runs = runsOf(text, weight, isMixed ? bidi.getEmbeddingLevels(text, direction).levels : null);
   return inVisualOrder(runs).flatMap((run) => glyphsOf(run, weight));
 }
-
-// The characters that fontkit must shape, which is far slower than looking them up.
-export const countShaped = (text) => text.length - text.replace(/[\u0590-\u0e7f\ufb1d-\ufefc]+|\p{M}+/gu, '').length;

@@ -10,7 +10,7 @@ export function offload(fileUrl, { threads = Math.min(2, availableParallelism())
     return new Piscina({ recordTiming: false, ...sizing, ...options });
   };
   // Named with each task, a file that fails to load fails that task. Named with the pool, it would leave it waiting.
-  const run = async (task) => (await (pool ??= create())).run(task, { filename: fileUrl.href });
+  const run = async (task, signal) => (await (pool ??= create())).run(task, { filename: fileUrl.href, signal });
   run.close = async () => (await pool)?.destroy();
   return run;
 }

@@ -11,6 +11,16 @@ export async function uploadEntry(ctx, upload, name) {
   }
 }
 
+// Likewise a document that was issued with more text than can be printed.
+export async function pdfEntry(ctx, name, print) {
+  try {
+    return { name: `${name}.pdf`, content: (await print()).body, compress: false };
+  } catch (error) {
+    if (error.status !== 413) throw error;
+    return { name: `${name}.missing.txt`, content: ctx.t(error.key) };
+  }
+}
+
 // So much leaves at once that the audit log should know.
 export async function sendArchive(ctx, { recordType, module }, entries, period) {
   const fileName = reportFileName(safeName(ctx.workspace.name), { ...period, today: ctx.today }, 'zip');

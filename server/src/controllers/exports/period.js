@@ -9,7 +9,7 @@ import { tooLarge } from '#server/pipeline/errors.js';
 import { fields } from '#server/pipeline/shapes.js';
 import { cashMovements, documentPdf, issuedIn, registerOf, reportCsv } from '../accounting/index.js';
 import { uploadIdOf } from '../workspace/index.js';
-import { sendArchive, uploadEntry } from './archive.js';
+import { pdfEntry, sendArchive, uploadEntry } from './archive.js';
 
 const SIDES = Object.keys(AREA_OF_SIDE);
 
@@ -60,7 +60,7 @@ async function* printouts(ctx, period) {
     for (const document of documents) {
       const folder = `${ctx.t(`exports:file.${sideOf(document)}`)}/${ctx.t(`terms:types.${document.type}`)}`;
       const name = `${folder}/${safeName(document.number)}`;
-      yield { name: `${name}.pdf`, content: (await documentPdf(ctx, document)).body, compress: false };
+      yield await pdfEntry(ctx, name, () => documentPdf(ctx, document));
       const attached = document.attachmentUrl && (await ctx.db.get('uploads', uploadIdOf(document.attachmentUrl)));
       if (attached) yield uploadEntry(ctx, attached, `${name} ${safeName(attached.name)}`);
     }

@@ -1,4 +1,5 @@
 import { areaOf, isReturn } from '#domain/documents.js';
+import { demandPrintable } from '#server/pdf/index.js';
 import { countAsReply } from '../../crm/index.js';
 import { findActive } from '../../workspace/index.js';
 import { postingDate } from '../ledger/postingDate.js';
@@ -15,6 +16,10 @@ import { repriceReturn } from './returnPricing.js';
 import { creditReturn, findIssuedInvoice } from './returns.js';
 import { moveDocumentStock, planStock } from './stock.js';
 import { warnOfDuplicates } from './warnings.js';
+
+// An issued document cannot be shortened, so it must be printable before.
+const checkPrintable = ({ introduction, notes, terms }, lines) =>
+  demandPrintable([introduction, notes, terms, lines.map((line) => line.description)], 0.9);
 
 // Another return may have been issued, or the invoice voided, since this one was drafted.
 async function finalLinesOf(ctx, draft) {
@@ -34,6 +39,7 @@ async function draftToSend(ctx, { id, warehouseId }) {
 export async function checkSend(ctx, input) {
   const draft = await draftToSend(ctx, input);
   const lines = await linesOf(ctx, draft.id);
+  checkPrintable(draft, lines);
   const { warehouseId } = await planStock(ctx, draft, lines);
   await warnOfDuplicates(ctx, draft);
   if (draft.type === 'proposal') warnOfUnreadyProposal(ctx, draft, lines);
@@ -44,6 +50,7 @@ export async function checkSend(ctx, input) {
 export async function issueDraft(ctx, draft, version) {
   if (draft.type !== 'proposal') postingDate(ctx, 'issue', draft.issueDate, { field: 'issueDate' });
   const lines = await finalLinesOf(ctx, draft);
+  checkPrintable(draft, lines);
   const totals = totalsOf(lines);
   const parties = await partiesOf(ctx, draft);
   const issued = await changeDocument(ctx, draft, {
