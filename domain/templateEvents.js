@@ -62,5 +62,8 @@ export const TEMPLATE_EVENTS = {
   ticketOpened: notification('helpdesk', 'client.name ticket.subject'),
   ticketAssigned: notification('helpdesk', 'ticket.subject'),
   ticketReplied: notification('helpdesk', 'sender.name ticket.subject reply.body'),
+  ticketOpenedFor: notification('helpdesk', 'ticket.subject'),
+  ticketResolved: notification('helpdesk', 'ticket.subject'),
+  ticketReplyMail: email('helpdesk', 'client.name sender.name ticket.subject reply.body'),
   ticketAnswered: notification('helpdesk', 'sender.name ticket.subject reply.body'),
 };

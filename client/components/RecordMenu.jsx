@@ -3,16 +3,17 @@ import { IconButton } from './Button';
 import { confirm } from './overlays/layers';
 import { ActionSheet, useSheet } from './overlays/Sheet';
 
-// A header's button, and its sheet with Edit and Delete. Either is left out when it is falsy.
-export function RecordMenu({ title, edit, deletion, onDeleted, children }) {
+// A header's button, and its sheet with Edit, `more` and Delete. Each is left out when it is falsy.
+export function RecordMenu({ title, edit, more = [], deletion, onDeleted, children }) {
   const { t } = useTranslation();
   const menu = useSheet();
-  if (!edit && !deletion && !children) return null;
+  if (!edit && !more.some(Boolean) && !deletion && !children) return null;
   async function askToDelete() {
     if (await confirm({ confirmLabel: t('delete'), danger: true, ...deletion })) onDeleted();
   }
   const actions = [
     edit && { icon: 'create-outline', label: t('edit'), writes: true, ...edit },
+    ...more,
     deletion && { icon: 'trash-outline', label: t('delete'), danger: true, writes: true, onPress: askToDelete },
   ];
   return (

@@ -85,3 +85,12 @@ test('losing the permission, the membership or the account applies to an open so
   assert.equal(await closed, 'io server disconnect');
   await assert.rejects(connectSocket(bob));
 });
+
+test('a member leaves a channel, and the last one takes it along', async () => {
+  const { ann, bob, channel } = await pairInChannel();
+  await bob.post(`/channels/${channel.id}/leave`);
+  await bob.refused(404, 'GET', `/channels/${channel.id}`);
+  assert.deepEqual((await ann.get(`/channels/${channel.id}`)).memberIds, [ann.user.id]);
+  await ann.post(`/channels/${channel.id}/leave`);
+  assert.deepEqual(await server.db.selectFrom('channels').select('id').where('id', '=', channel.id).execute(), []);
+});

@@ -18,21 +18,22 @@ import { useMe } from '@/store';
 import { useColleagues } from '../clients/queries';
 import { useChannel, useSaveChannel } from './queries';
 
-function MembersField() {
+// Members are listed apart, as one who was disabled or lost chat is no longer among the colleagues to choose from.
+function MembersField({ members = [] }) {
   const { t } = useTranslation('chat');
   const [me, { search, q }] = [useMe(), useSearch()];
   const { value: memberIds, onChange, error } = useField('memberIds');
   const toggle = (id) => (isIn) => onChange(isIn ? [...memberIds, id] : memberIds.filter((other) => other !== id));
+  const boxOf = ({ id, name }) => (
+    <Checkbox key={id} label={name} value={memberIds.includes(id)} disabled={id === me.id} onChange={toggle(id)} />
+  );
+  const colleagues = useColleagues({ q, area: 'chat' });
+  const isMember = ({ id }) => members.some((member) => member.id === id);
   return (
     <FieldFrame label={t('members')} help={t('membersHelp')} error={error}>
+      {members.map(boxOf)}
       <SearchBar {...search} />
-      <InlineList
-        query={useColleagues({ q, area: 'chat' })}
-        filtered={Boolean(q)}
-        renderItem={({ id, name }) => (
-          <Checkbox label={name} value={memberIds.includes(id)} disabled={id === me.id} onChange={toggle(id)} />
-        )}
-      />
+      <InlineList query={colleagues} filtered={Boolean(q)} renderItem={(it) => (isMember(it) ? null : boxOf(it))} />
     </FieldFrame>
   );
 }
@@ -56,7 +57,7 @@ function ChannelForm({ channel }) {
       onSubmit={submit}
     >
       <TextField name="name" icon="chatbubbles-outline" label={t('name')} />
-      <MembersField />
+      <MembersField members={channel?.members} />
     </FormScreen>
   );
 }

@@ -1,26 +1,48 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadMore, PagedList, RecordMenu, Screen, Text } from '@/components';
+import { confirm, LoadMore, PagedList, RecordMenu, Screen, Text } from '@/components';
 import { useCan, useOnline } from '@/store';
 import { Composer } from './Composer';
 import { Message } from './Message';
 import { useOutbox } from './outbox';
-import { keyOf, markRead, useChannel, useDeleteChannel, useIsAppInFront, useMessages } from './queries';
+import {
+  keyOf,
+  markRead,
+  useChannel,
+  useDeleteChannel,
+  useIsAppInFront,
+  useLeaveChannel,
+  useMessages,
+} from './queries';
 import { useTyping } from './useTyping';
 
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
 
-function useMarkingRead(channelId, seq) {
+// Answers the list's handler for what is in view. A message that arrived below the view stays unread.
+function useMarkingRead(channelId) {
+  const [seq, setSeq] = useState(0);
   const isSeen = [useIsFocused(), useIsAppInFront(), useOnline()].every(Boolean);
   useEffect(() => {
     if (isSeen && seq) markRead(channelId, seq);
   }, [isSeen, channelId, seq]);
+  return useCallback(
+    ({ viewableItems }) => setSeq((before) => Math.max(before, ...viewableItems.map(({ item }) => item.seq ?? 0))),
+    [],
+  );
 }
 
 function ChannelMenu({ channel: { id, name, members } }) {
   const { t } = useTranslation('chat');
-  const [can, remove] = [useCan(), useDeleteChannel()];
+  const [can, remove, leave] = [useCan(), useDeleteChannel(), useLeaveChannel()];
+  async function askToLeave() {
+    const question = {
+      title: t('leaveNamed', { name }),
+      message: t(members.length > 1 ? 'leaveHelp' : 'leaveLastHelp'),
+      confirmLabel: t('leave'),
+    };
+    if (await confirm({ ...question, danger: true, onConfirm: () => leave.run(id) })) router.dismissTo('/chat');
+  }
   const deletion = {
     title: t('deleteChannel', { name }),
     message: t('deleteChannelHelp'),
@@ -30,6 +52,7 @@ function ChannelMenu({ channel: { id, name, members } }) {
     <RecordMenu
       title={name}
       edit={can('chat', 'edit') && { label: t('editChannel'), href: `/channels/${id}/edit` }}
+      more={[{ icon: 'exit-outline', label: t('leave'), writes: true, onPress: askToLeave }]}
       deletion={can('chat', 'delete') && deletion}
       onDeleted={() => router.dismissTo('/chat')}
     >
@@ -46,7 +69,7 @@ export function ConversationScreen() {
   const history = [...(query.items ?? [])].reverse();
   const arrived = new Set(history.map(keyOf));
   const messages = [...history, ...useOutbox().filter((it) => it.channelId === id && !arrived.has(keyOf(it)))];
-  useMarkingRead(id, history.at(-1)?.seq);
+  const onViewed = useMarkingRead(id);
 
   const typing = typists.length > 0 && t('typing', { count: typists.length, names: typists.join(', ') });
   const mayWrite = can('chat', 'create') && ![403, 404].includes(query.error?.status);
@@ -63,6 +86,7 @@ export function ConversationScreen() {
         ref={list}
         query={query}
         data={messages}
+        onViewableItemsChanged={onViewed}
         keyExtractor={keyOf}
         renderItem={(message, index) => <Message message={message} previous={messages[index - 1]} />}
         empty={{ icon: 'chatbubbles-outline', title: t('noMessages') }}

@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { del, emitWithAck, queryClient, request, save, socket, usePagedList, useRecord, useWrite } from '@/api';
+import { del, emitWithAck, post, queryClient, request, save, socket, usePagedList, useRecord, useWrite } from '@/api';
 import { useCan } from '@/store';
 
 export { useSocketEvent } from '@/api';
@@ -11,6 +11,7 @@ export const useChannels = (filters) => usePagedList('/channels', filters);
 export const useChannel = (id) => useRecord(`/channels/${id}`);
 export const useSaveChannel = () => useWrite((channel) => save('/channels', channel));
 export const useDeleteChannel = () => useWrite((id) => del(`/channels/${id}`));
+export const useLeaveChannel = () => useWrite((id) => post(`/channels/${id}/leave`));
 export const useMessages = (channelId) => usePagedList(messagesPath(channelId));
 export const useUnreadCount = () => useRecord(useCan()('chat') ? '/unread-messages' : null).data?.count;
 

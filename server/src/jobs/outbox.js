@@ -1,10 +1,12 @@
 import * as accounting from '../controllers/accounting/index.js';
 import { drainOutbox } from '../controllers/notifications/index.js';
+import { attachFile } from '../controllers/helpdesk/index.js';
 
 // Each kind of attachment, as (ctx, attachment) → { fileName, body }. They are made at sending, outside any transaction.
 const ATTACHMENTS = {
   document: accounting.attachDocument,
   receipt: accounting.attachReceipt,
+  upload: attachFile,
 };
 
 // `check(ctx, about)` runs just before sending, and answers changes to the mail, or null to drop it.

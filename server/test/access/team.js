@@ -51,6 +51,7 @@ export const routes = {
   'GET /channels/:id': ['chat:view', idOf('channel')],
   'PATCH /channels/:id': ['chat:edit', (it) => ({ id: it.channel.id, name: 'All', memberIds: [it.user.id] })],
   'DELETE /channels/:id': ['chat:delete', idOf('channel')],
+  'POST /channels/:id/leave': ['chat:view', idOf('channel')],
   'GET /channels/:id/messages': ['chat:view', idOf('channel', { limit: 10 })],
   'POST /channels/:id/messages': ['chat:create', idOf('channel', { text: 'Hello' })],
   'POST /channels/:id/read': ['chat:view', idOf('channel', { seq: 1 })],

@@ -68,6 +68,15 @@ export async function updateChannel(ctx, { id, memberIds, ...changes }) {
   return showChannel(ctx, { id });
 }
 
+// A channel that nobody is left in could never be opened again, so it goes with its last member.
+export async function leaveChannel(ctx, { id }) {
+  const channel = await findOwnChannel(ctx, id);
+  const others = (await membersOf(ctx, id)).map((member) => member.id).filter((userId) => userId !== ctx.user.id);
+  if (others.length === 0) return deleteChannel(ctx, channel);
+  await setMembers(ctx, id, others);
+  audit(ctx, 'edit', channel);
+}
+
 export async function deleteChannel(ctx, { id }) {
   audit(ctx, 'delete', await findOwnChannel(ctx, id));
   await ctx.db.remove('channels', id);

@@ -3,3 +3,4 @@ export { reindexTicketsOf } from './change.js';
 export { countOpenTickets, listOwnTickets, listTickets, searchTickets, showTicket } from './read.js';
 export { listReplies, replyToTicket } from './replies.js';
 export { createTicket, deleteTicket, openOwnTicket, updateTicket } from './save.js';
+export { attachFile } from './tellClient.js';

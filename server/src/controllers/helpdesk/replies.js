@@ -5,6 +5,7 @@ import { notify } from '../notifications/index.js';
 import { attachUpload } from '../workspace/index.js';
 import { changeTicket, tellPortal } from './change.js';
 import { showTicket } from './read.js';
+import { tellClient } from './tellClient.js';
 
 export async function listReplies(ctx, { id, newestFirst, ...paging }) {
   await showTicket(ctx, { id });
@@ -47,7 +48,7 @@ export async function addReply(ctx, ticket, { body, attachmentUrl }) {
   };
 }
 
-async function announce(ctx, { id, subject, clientId, assigneeId }, reply) {
+async function tellStaff(ctx, { id, subject, assigneeId }, reply) {
   const values = {
     ticket: { subject },
     sender: { name: reply.authorName },
@@ -58,9 +59,6 @@ async function announce(ctx, { id, subject, clientId, assigneeId }, reply) {
   if (reply.fromClient || userIds) {
     await notify(ctx, { event: 'ticketReplied', values, link: `/tickets/${id}`, area: 'helpdesk', userIds });
   }
-  if (clientId && !reply.fromClient) {
-    await notify(ctx, { event: 'ticketAnswered', values, link: `/my-tickets/${id}`, clientId });
-  }
 }
 
 // A client's reply puts the ticket back among the open ones.
@@ -69,7 +67,8 @@ export async function replyToTicket(ctx, { id, ...message }) {
   const reply = await addReply(ctx, ticket, message);
   if (reply.fromClient && ticket.status !== 'open') await changeTicket(ctx, ticket, { status: 'open' });
   else await ctx.db.updateTable('tickets').set({ updatedAt: ctx.now }).where('id', '=', id).execute();
-  await announce(ctx, ticket, reply);
+  await tellStaff(ctx, ticket, reply);
+  await tellClient(ctx, 'ticketAnswered', ticket, reply);
   tellPortal(ctx, ticket);
   return reply;
 }

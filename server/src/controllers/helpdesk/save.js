@@ -1,3 +1,4 @@
+import { OPEN_STATUSES } from '#domain/schemas/helpdesk.js';
 import { exists } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { checkColleague } from '../crm/index.js';
@@ -6,7 +7,9 @@ import { moveUploads, removeUploads } from '../workspace/index.js';
 import { changeTicket, countChange, derivedColumnsOf, tellPortal } from './change.js';
 import { showTicket } from './read.js';
 import { addReply } from './replies.js';
+import { tellClient } from './tellClient.js';
 
+const isOpen = ({ status }) => OPEN_STATUSES.includes(status);
 const repliesTo = (ctx, { id }) => ctx.db.selectFrom('ticketReplies').where('ticketId', '=', id);
 const uploadIdsOf = (ctx, ticket) => repliesTo(ctx, ticket).select('uploadId').where('uploadId', 'is not', null);
 
@@ -29,7 +32,8 @@ export async function createTicket(ctx, { body, attachmentUrl, ...input }) {
   const ticket = await ctx.db.create('tickets', { ...values, ...(await derivedColumnsOf(ctx, values)) });
   await countChange(ctx, null, ticket);
   ctx.audit('create', 'ticket', ticket);
-  if (body || attachmentUrl) await addReply(ctx, ticket, { body, attachmentUrl });
+  const first = body || attachmentUrl ? await addReply(ctx, ticket, { body, attachmentUrl }) : null;
+  await tellClient(ctx, 'ticketOpenedFor', ticket, first);
   await tellAssignee(ctx, ticket);
   tellPortal(ctx, ticket);
   return showTicket(ctx, ticket);
@@ -55,6 +59,8 @@ export async function updateTicket(ctx, changes) {
   await checkLinks(ctx, changes, before);
   const ticket = await changeTicket(ctx, before, changes);
   if (ticket.clientId !== before.clientId) await handOver(ctx, before, ticket.clientId);
+  if (isOpen(before) && !isOpen(ticket)) await tellClient(ctx, 'ticketResolved', ticket);
+  else if (ticket.clientId !== before.clientId) await tellClient(ctx, 'ticketOpenedFor', ticket);
   if (ticket.assigneeId !== before.assigneeId) await tellAssignee(ctx, ticket);
   tellPortal(ctx, ticket);
   return showTicket(ctx, ticket);

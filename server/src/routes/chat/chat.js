@@ -24,6 +24,7 @@ export default [
   get('/channels/:id', may('view'), chat.showChannel, { input: byId, output: CHANNEL }),
   patch('/channels/:id', may('edit'), chat.updateChannel, { input: changesTo(channelSchema), output: CHANNEL }),
   remove('/channels/:id', may('delete'), chat.deleteChannel, { input: byId }),
+  post('/channels/:id/leave', may('view'), chat.leaveChannel, { input: byId, output: NOTHING }),
 
   get('/channels/:id/messages', may('view'), chat.listMessages, {
     input: listOf().concat(byId),
