@@ -29,6 +29,11 @@ test('two servers on one PostgreSQL behave as one', { skip: !process.env.TEST_DA
     assert.deepEqual(racing.map(({ status }) => status).sort(), [201, 409]);
   });
 
+  await t.test('one key for an upload that reaches both', async () => {
+    const [first, second] = await onBoth('POST', '/uploads', fileForm('once', 'a.txt'), { 'Idempotency-Key': 'file' });
+    assert.deepEqual([first.status, first.body], [201, second.body]);
+  });
+
   await t.test('uploads and socket events', async () => {
     const { url } = await both[0].post('/uploads', fileForm('shared', 'note.txt'));
     assert.equal(String(await both[1].get(url.replace('/api', ''))), 'shared');

@@ -40,6 +40,7 @@ const requestOf = (req, res) => ({
   token: /^Bearer (.+)$/i.exec(req.headers.authorization ?? '')?.[1],
   idempotencyKey: req.method === 'GET' ? undefined : req.headers['idempotency-key'],
   language: (req.headers['accept-language']?.length > 1 && req.acceptsLanguages(LANGUAGES)) || undefined,
+  appVersion: req.headers['app-version'],
   headers: req.headers,
   ip: req.ip,
   abandoned: () => signalOnClose(res),

@@ -1,7 +1,9 @@
 import { checkInput } from '#domain/validation.js';
+import { isOlderVersion } from '#domain/versions.js';
 import { admit } from './access.js';
 import { Context } from './context.js';
 import { invalid, notFound, Refusal } from './errors.js';
+import { runHoldingKey } from './heldKeys.js';
 import { claimOf, earlierAnswer, rememberAnswer } from './idempotency.js';
 import { callerOf, sessionIdOf } from './identify.js';
 
@@ -39,11 +41,15 @@ async function identify(services, declaration, request) {
   return { visit, workspace };
 }
 
+// Only the app names its version, so other programs are never told to update.
+function checkAppSettings({ minVersion, maintenance }, { appVersion }) {
+  if (appVersion && isOlderVersion(appVersion, minVersion)) throw new Refusal(426, 'errors:updateRequired');
+  if (maintenance) throw new Refusal(503, 'errors:maintenance');
+}
+
 // The first half: everything that can refuse a caller without reading an upload.
 export async function authorize(services, declaration, request) {
-  if (!declaration.duringMaintenance && (await services.appSettings()).maintenance) {
-    throw new Refusal(503, 'errors:maintenance');
-  }
+  if (!declaration.duringMaintenance) checkAppSettings(await services.appSettings(), request);
   const caller = await identify(services, declaration, request);
   request.language = caller.user?.language ?? request.language;
   admit(declaration.access, caller);
@@ -70,12 +76,9 @@ async function runInTransaction(call, input, claim, ctx, db) {
 }
 
 // For reads, and for controllers that wait on the network between transactions of their own.
-async function runOutsideTransaction(call, input, claim, ctx) {
-  const earlier = claim && (await earlierAnswer(call.services.database.reader, claim));
-  if (earlier) return earlier.answer;
-  const answer = answerOf(call, await call.declaration.run(ctx, input));
-  if (claim) await ctx.transact((_, db) => rememberAnswer(db, claim, answer));
-  return answer;
+function runOutsideTransaction(call, input, claim, ctx) {
+  const run = async () => answerOf(call, await call.declaration.run(ctx, input));
+  return claim ? runHoldingKey(call.services, ctx, claim, run) : run();
 }
 
 // The one way into a controller, for HTTP, sockets, webhooks and jobs alike.

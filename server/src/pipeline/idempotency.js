@@ -1,14 +1,18 @@
+import { addSeconds } from '#domain/dates.js';
 import { digest } from '../config/secret.js';
 import { runPrecompiled } from '../db/precompiled.js';
 import { conflict, invalid } from './errors.js';
 
 export const KEY_LIFETIME_SECONDS = 7 * 24 * 3600;
 
+const fileIn = ({ file }) => (file ? ` ${digest(file.buffer)} ${file.originalname}` : '');
+
 export function claimOf({ declaration, caller, request, now }, input) {
   const key = request.idempotencyKey;
   if (!key || !caller.user || declaration.remember === false) return null;
   if (!/^[ -~]{1,255}$/.test(key)) throw invalid({ 'Idempotency-Key': 'invalid' });
-  return { userId: caller.user.id, key, at: now, fingerprint: digest(`${declaration.name} ${JSON.stringify(input)}`) };
+  const fingerprint = digest(`${declaration.name} ${JSON.stringify(input)}${fileIn(request)}`);
+  return { userId: caller.user.id, key, at: now, fingerprint };
 }
 
 // Writers to a workspace take turns, so looking first and storing last cannot race.
@@ -16,7 +20,7 @@ export async function earlierAnswer(db, { userId, key, fingerprint }) {
   const [earlier] = await runPrecompiled(db, 'earlier answer', [userId, key], (slots) =>
     db
       .selectFrom('idempotencyKeys')
-      .select(['fingerprint', 'answer'])
+      .select(['fingerprint', 'answer', 'heldUntil'])
       .where('userId', '=', slots[0])
       .where('key', '=', slots[1]),
   );
@@ -32,4 +36,12 @@ export function rememberAnswer(db, claim, answer) {
       .values(Object.fromEntries(Object.keys(row).map((column, index) => [column, slots[index]])))
       .onConflict((clash) => clash.doNothing()),
   );
+}
+
+// For a caller who lost an answer, and must learn what became of the write without repeating it.
+export async function describeKey(ctx, { key }) {
+  const keys = ctx.unscoped.selectFrom('idempotencyKeys').select('heldUntil');
+  const row = await keys.where('userId', '=', ctx.user.id).where('key', '=', key).executeTakeFirst();
+  const state = row ? (row.heldUntil ? 'unfinished' : 'done') : 'unused';
+  return { state, knownSince: addSeconds(ctx.now, -KEY_LIFETIME_SECONDS) };
 }

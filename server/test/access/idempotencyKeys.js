@@ -1,0 +1,3 @@
+export const routes = {
+  'GET /idempotency-keys/:key': ['user', () => ({ key: 'key' })],
+};
