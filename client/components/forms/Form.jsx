@@ -38,6 +38,16 @@ export function useLateValue(select) {
 // For handlers: a function that answers the form as it then stands. The caller is not drawn again.
 export const useReadForm = () => use(FormContext).getState;
 
+// `ask(form)` runs before a valid form is submitted. It may change values, and answers whether to go on.
+export function useAskFirst(ask) {
+  const store = use(FormContext);
+  const askFirst = useEffectEvent(ask);
+  useEffect(() => {
+    store.setState({ askFirst: () => askFirst(store.getState()) });
+    return () => store.setState({ askFirst: null });
+  }, [store]);
+}
+
 // Draws nothing itself: it gives its fields, its SubmitButton and useForm() their state.
 export function Form({ children, ...options }) {
   const { t } = useTranslation('validation');

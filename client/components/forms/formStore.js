@@ -95,11 +95,12 @@ export function createFormStore(options) {
     });
   }
 
-  async function submit(intent) {
+  async function submit(intent, askFirst = store.getState().askFirst) {
     const { values, base, busy } = store.getState();
     if (busy) return;
     const { value, messages } = check(store.getState(), options);
     if (Object.keys(messages).length) return refuse(messages);
+    if (askFirst) return (await askFirst()) && submit(intent, null);
     change({ busy: true, errors: {}, notice: null });
     try {
       let wasReset = false;

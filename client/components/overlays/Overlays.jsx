@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Button } from '../Button';
 import { Content } from '../Card';
-import { answerQuestion, ROOT_LAYER, useLayers } from './layers';
+import { answerQuestion, OTHER_ANSWER, ROOT_LAYER, useLayers } from './layers';
 import { SheetFrame } from './SheetFrame';
 import { SheetPanel } from './SheetPanel';
 import { Toasts } from './Toasts';
@@ -17,7 +17,7 @@ const WithinSheet = ({ above, ...panel }) => (
   </View>
 );
 
-function Question({ Frame, title, message, confirmLabel, cancelLabel, danger, onConfirm }) {
+function Question({ Frame, title, message, confirmLabel, otherLabel, cancelLabel, danger, onConfirm }) {
   const { t } = useTranslation();
   async function accept() {
     await onConfirm?.();
@@ -32,6 +32,7 @@ function Question({ Frame, title, message, confirmLabel, cancelLabel, danger, on
         writes={Boolean(onConfirm)}
         onPress={accept}
       />
+      {otherLabel ? <Button title={otherLabel} variant="outline" onPress={() => answerQuestion(OTHER_ANSWER)} /> : null}
       <Button title={cancelLabel ?? t('cancel')} variant="secondary" onPress={decline} />
     </Frame>
   );

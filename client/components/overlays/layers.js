@@ -16,7 +16,10 @@ export function useLayer() {
   return id;
 }
 
-// Answers true or false. With `onConfirm`, the sheet stays open and busy until that has succeeded.
+export const OTHER_ANSWER = 'other';
+
+// Answers true or false, or OTHER_ANSWER for the button that `otherLabel` adds.
+// With `onConfirm`, the sheet stays open and busy until that has succeeded.
 export async function confirm(options) {
   useLayers.getState().question?.resolve(false);
   const isConfirmed = await new Promise((resolve) => {

@@ -75,7 +75,7 @@ function Spread({ invoices }) {
           ))}
         </View>
       </Section>
-      <PaymentDetailFields />
+      <PaymentDetailFields invoices={candidates.slice(0, shares.length)} />
     </>
   );
 }

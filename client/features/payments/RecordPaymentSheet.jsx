@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { paymentSchema } from '#domain/schemas/payments.js';
 import { FormSheet, MoneyField, Notice } from '@/components';
+import { useDocument } from '@/features/documents/queries';
 import { toast, useFormat } from '@/store';
 import { byHand, PaymentDetailFields } from './fields';
 import { useInvoiceAction, usePaymentOptions, useSettlement } from './queries';
@@ -9,6 +10,7 @@ import { useInvoiceAction, usePaymentOptions, useSettlement } from './queries';
 export function RecordPaymentSheet({ invoice, open, onClose }) {
   const { t } = useTranslation('payments');
   const [{ money, today }, options, act] = [useFormat(), usePaymentOptions(), useInvoiceAction()];
+  const issued = useDocument(invoice.id).data;
   const pending = useSettlement(invoice.id).data?.pendingAmount;
 
   async function record(payment) {
@@ -32,7 +34,7 @@ export function RecordPaymentSheet({ invoice, open, onClose }) {
         label={t('amount')}
         help={t('record.due', { amount: money(invoice.balance), number: invoice.number })}
       />
-      <PaymentDetailFields />
+      <PaymentDetailFields invoices={issued ? [issued] : []} />
     </FormSheet>
   );
 }

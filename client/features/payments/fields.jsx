@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { HAND_METHODS } from '#domain/schemas/payments.js';
-import { ChoiceField, DateField, SelectField, TextField, useForm } from '@/components';
+import { ChoiceField, DateField, SelectField, TextField, useAskFirst, useForm } from '@/components';
+import { useDateQuestions } from '@/features/dates/useDateQuestions';
 import { usePaymentOptions } from './queries';
 
 export const accountOptions = (bankAccounts, noneLabel) => [
@@ -39,8 +40,15 @@ export function MethodFields() {
   );
 }
 
-export function PaymentDetailFields() {
+// `invoices` are those that the payment goes to.
+export function PaymentDetailFields({ invoices }) {
   const { t } = useTranslation('payments');
+  const { askPaymentDate } = useDateQuestions();
+  useAskFirst(async ({ values, setValue }) => {
+    const date = await askPaymentDate(values.date, invoices);
+    if (date) setValue('date', date);
+    return date !== null;
+  });
   return (
     <>
       <MethodFields />

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { areaOf, canVoid, isInvoice, isIssued, isReturn, isUnpaid } from '#domain/documents.js';
 import { writeOffSchema } from '#domain/schemas/documents.js';
 import { confirm, DateField, FormSheet, goBack, Text, TextField, useSheet } from '@/components';
+import { useDateQuestions } from '@/features/dates/useDateQuestions';
 import { toast, useCan, useFormat } from '@/store';
-import { useDeleteDocument, useDocumentAction } from '../queries';
+import { useDeleteDocument, useDocumentAction, useHistory } from '../queries';
 
 // The everyday actions, and the corrections that go after every other feature's rows.
 export function useOwnActions(document, writtenOff) {
@@ -12,14 +13,17 @@ export function useOwnActions(document, writtenOff) {
   const [can, { money, today }] = [useCan(), useFormat()];
   const [action, remove, writeOffSheet] = [useDocumentAction(), useDeleteDocument(), useSheet()];
   const { id, type, number } = document;
+  const recurringId = useHistory(id).data?.recurringId;
   const may = (verb) => can(areaOf(document), verb);
   const isLiveInvoice = isInvoice(document) && isIssued(document);
+  const { earlierMonthNotice } = useDateQuestions();
+  const monthNotice = isIssued(document) && earlierMonthNotice(document);
 
   const row = (name, icon, rest) => ({ icon, label: t(`actions.${name}`), writes: true, ...rest });
   const asking = (name, onConfirm) =>
     confirm({
       title: t(`ask.${name}.title`, { number }),
-      message: t(`ask.${name}.message`),
+      message: [t(`ask.${name}.message`), monthNotice].filter(Boolean).join('\n\n'),
       confirmLabel: t(`actions.${name}`),
       danger: true,
       onConfirm,
@@ -44,6 +48,7 @@ export function useOwnActions(document, writtenOff) {
       row('duplicate', 'copy-outline', { onPress: async () => router.push(await openDraft('duplicate')) }),
     type === 'salesInvoice' &&
       may('create') &&
+      !recurringId &&
       row('makeRecurring', 'repeat-outline', { href: `/recurring/new?documentId=${id}` }),
   ];
   const corrections = [

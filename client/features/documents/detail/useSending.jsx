@@ -1,9 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { addDays, daysBetween } from '#domain/dates.js';
 import { Button, confirm, InlineList, MenuRow, Sheet, Text, useSheet } from '@/components';
+import { useDateQuestions } from '@/features/dates/useDateQuestions';
 import { showError, toast } from '@/store';
-import { checkSend, useDocumentAction, useWarehouseChoices } from '../queries';
+import { checkSend, useDocumentAction, useSaveDocument, useWarehouseChoices } from '../queries';
 import { afterSending } from '../slots';
 
 // The editor's Send saves, then leaves the rest to the detail. It is not in the URL, so that no link can send.
@@ -34,16 +36,27 @@ function Warehouses({ onPick }) {
   );
 }
 
-// Asks only what is needed: which warehouse, and whether to go on after a warning.
+// Asks only what is needed: which warehouse, which date for an old draft, and whether to go on after a warning.
 export function useSending(document) {
   const { t } = useTranslation('documents');
   const action = useDocumentAction({ warn: false });
+  const [saveDocument, { askIssueDate }] = [useSaveDocument(), useDateQuestions()];
   const [warehouseSheet, sentSheet] = [useSheet(), useSheet()];
   const isFocused = useIsFocused();
   const [busy, setBusy] = useState(false);
 
+  // The due date moves along, so that the payment terms stay.
+  async function redate(dates, issueDate, choice) {
+    const dueDate = addDays(issueDate, daysBetween(dates.issueDate, dates.dueDate));
+    const { version } = await saveDocument.run({ id: document.id, version: choice.version, issueDate, dueDate });
+    return { ...choice, version };
+  }
+
   async function checkAndSend(choice) {
-    const { warnings = [] } = await checkSend(document.id, choice);
+    const { warnings = [], ...dates } = await checkSend(document.id, choice);
+    const issueDate = await askIssueDate({ type: document.type, ...dates });
+    if (issueDate === null) return;
+    if (issueDate !== dates.issueDate) return checkAndSend(await redate(dates, issueDate, choice));
     const message = warnings.map((warning) => warning.message).join('\n\n');
     if (message && !(await confirm({ title: t('sending.warningTitle'), message, confirmLabel: t('sending.anyway') })))
       return;

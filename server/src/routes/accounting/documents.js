@@ -51,7 +51,7 @@ export default [
 
   get('/documents/:id/send-check', may('edit'), accounting.checkSend, {
     input: sending,
-    output: { warehouseId: 'string' },
+    output: { warehouseId: 'string', ...fields('date', 'issueDate dueDate') },
   }),
   post('/documents/:id/send', may('edit'), accounting.sendDocument, { ...one, input: sending }),
   create('/documents/:id/duplicate', may('create'), accounting.duplicateDocument, one),

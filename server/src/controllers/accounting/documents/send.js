@@ -43,7 +43,7 @@ export async function checkSend(ctx, input) {
   const { warehouseId } = await planStock(ctx, draft, lines);
   await warnOfDuplicates(ctx, draft);
   if (draft.type === 'proposal') warnOfUnreadyProposal(ctx, draft, lines);
-  return { warehouseId };
+  return { warehouseId, issueDate: draft.issueDate, dueDate: draft.dueDate };
 }
 
 // Checks no permission: a client's acceptance also issues the deposit through here.

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { daysBetween, formatMonth, startOfMonth } from '#domain/dates.js';
+import { confirm, OTHER_ANSWER } from '@/components';
+import { useFormat } from '@/store';
+
+// A client may well pay a few weeks before the invoice is written.
+const USUAL_DAYS_AHEAD = 31;
+
+// What the app asks before it books on a date that is allowed, but is likely to be a slip.
+// Each question answers with the date to use, or with null if the user backs out.
+export function useDateQuestions() {
+  const { t } = useTranslation('dates');
+  const format = useFormat();
+  const monthOf = (date) => formatMonth(date.slice(0, 7), format.locale);
+
+  async function choose(date, question, mayRedate = true) {
+    const keep = t('keep', { date: format.date(date) });
+    const labels = mayRedate ? { confirmLabel: t('useToday'), otherLabel: keep } : { confirmLabel: keep };
+    const answer = await confirm({ ...question, ...labels });
+    if (!answer) return null;
+    return mayRedate && answer !== OTHER_ANSWER ? format.today() : date;
+  }
+
+  // Says so if issuing or voiding this document changes the figures of a month that is over.
+  function earlierMonthNotice({ type, issueDate, imported }) {
+    const isEarlier = type !== 'proposal' && !imported && issueDate < startOfMonth(format.today());
+    return isEarlier ? t('earlierMonth.message', { month: monthOf(issueDate) }) : null;
+  }
+
+  // A supplier's bill bears the supplier's date, so today is not offered for it.
+  function askIssueDate(document) {
+    const [{ type, issueDate }, message] = [document, earlierMonthNotice(document)];
+    if (!message) return issueDate;
+    const title = t('earlierMonth.title', { month: monthOf(issueDate) });
+    return choose(issueDate, { title, message }, type !== 'purchaseInvoice');
+  }
+
+  function askPaymentDate(date, invoices) {
+    const later = invoices.find(({ issueDate }) => daysBetween(date, issueDate) > USUAL_DAYS_AHEAD);
+    if (!later || date >= format.today()) return date;
+    const values = { number: later.number, issued: format.date(later.issueDate), month: monthOf(date) };
+    return choose(date, { title: t('earlyPayment.title'), message: t('earlyPayment.message', values) });
+  }
+
+  return { earlierMonthNotice, askIssueDate, askPaymentDate };
+}
