@@ -6,10 +6,11 @@ import { withInstallation } from '#server/config/open.js';
 import { callerAt, fileForm, newOwner, signedIn } from './support/caller.js';
 import {
   assertVerifies,
-  runCommand,
+  fails,
   scratchFolder,
   scratchInstallation,
   spawnServer,
+  succeeds,
   testServer,
 } from './support/process.js';
 import { addIssued, line } from './support/records.js';
@@ -17,17 +18,6 @@ import { startServer } from './support/server.js';
 import { allOf, startWorkload } from './support/workload.js';
 
 const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
-
-async function succeeds(env, ...args) {
-  const { code, output } = await runCommand(env, ...args);
-  assert.equal(code, 0, output);
-  return output;
-}
-
-async function fails(pattern, env, ...args) {
-  const { code, output } = await runCommand(env, ...args);
-  assert.deepEqual([code, pattern.test(output)], [1, true], output);
-}
 
 const tamper = (env, change) => withInstallation(({ database }) => database.transaction('test', change), env);
 
@@ -136,6 +126,14 @@ test('one backup is taken each day, and the last seven are kept', { skip: onPost
   }
   const days = readdirSync(path.join(server.settings.DATA_DIR, 'backups')).map((name) => name.slice(14, 16));
   assert.deepEqual(days, ['03', '04', '05', '06', '07', '08', '09']);
+
+  // The clock was a year ahead, and is put right.
+  for (const day of [1, 2]) {
+    await server.travelTo(`2039-01-0${day}T12:00:00Z`);
+    await server.runJob('dailyBackup');
+  }
+  const kept = readdirSync(path.join(server.settings.DATA_DIR, 'backups')).map((name) => name.slice(6, 16));
+  assert.deepEqual([kept.length, ...kept.slice(0, 3)], [7, '2039-01-01', '2039-01-02', '2040-01-05']);
 });
 
 test('a second server on one SQLite folder is refused', { skip: onPostgres }, async () => {

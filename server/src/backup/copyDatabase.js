@@ -5,9 +5,15 @@ const BATCH_ROWS = 500;
 const NOT_COPIED = ['migrations', 'rateLimits'];
 
 const tablesOf = async (db) =>
-  (await db.introspection.getTables()).filter(
-    ({ name, isView }) => !isView && !NOT_COPIED.includes(name) && !isSearchIndex(name),
-  );
+  (await db.introspection.getTables())
+    .filter(({ name, isView }) => !isView && !NOT_COPIED.includes(name) && !isSearchIndex(name))
+    .map(({ name }) => name);
+
+// Both have had the same migrations, so a table that only one has is not ours.
+async function sharedTables(from, to) {
+  const inTarget = await tablesOf(to);
+  return (await tablesOf(from)).filter((name) => inTarget.includes(name));
+}
 
 const BATCHES = {
   async *sqlite(db, table) {
@@ -28,20 +34,21 @@ const BATCHES = {
 
 // Tables point at each other in circles, so foreign keys are checked only once everything is in.
 const WITH_KEYS_CHECKED_LAST = {
-  async sqlite(db, work) {
+  async sqlite(db, tables, work) {
     await sql`pragma defer_foreign_keys = on`.execute(db);
     await work();
   },
-  async postgres(db, work) {
+  async postgres(db, tables, work) {
     const { rows: keys } = await sql`
-      select conrelid::regclass::text as owner, conname, pg_get_constraintdef(oid) as definition
-      from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace`.execute(db);
+      select conrelid::regclass::text as owner, conname, pg_get_constraintdef(pg_constraint.oid) as definition
+      from pg_constraint join pg_class as target on target.oid = confrelid
+      where relnamespace = current_schema()::regnamespace and relname in (${sql.join(tables)})`.execute(db);
     const alter = ({ owner, conname }, verb, rest = '') =>
       sql`alter table ${sql.raw(owner)} ${sql.raw(verb)} constraint ${sql.id(conname)} ${sql.raw(rest)}`.execute(db);
     for (const key of keys) await alter(key, 'drop');
     await work();
     for (const key of keys) await alter(key, 'add', key.definition);
-    await sql`analyze`.execute(db);
+    await sql`analyze ${sql.join(tables.map(sql.table))}`.execute(db);
   },
 };
 
@@ -51,14 +58,14 @@ export const holdsData = async ({ reader }) =>
 // Makes `target` hold what `source` held at one moment, wholly or not at all. Both must be fully migrated.
 export const copyDatabase = (source, target) =>
   source.snapshot((from) =>
-    target.transaction('migrations', (to) =>
-      WITH_KEYS_CHECKED_LAST[target.dialect](to, async () => {
-        const tables = await tablesOf(from);
-        for (const { name } of tables) await to.deleteFrom(name).execute();
-        for (const { name } of tables) {
+    target.transaction('migrations', async (to) => {
+      const tables = await sharedTables(from, to);
+      await WITH_KEYS_CHECKED_LAST[target.dialect](to, tables, async () => {
+        for (const name of tables) await to.deleteFrom(name).execute();
+        for (const name of tables) {
           for await (const rows of BATCHES[source.dialect](from, name))
             await to.insertInto(name).values(rows).execute();
         }
-      }),
-    ),
+      });
+    }),
   );

@@ -33,13 +33,13 @@ async function withBackupDatabase({ dataDir }, folder, work) {
 }
 
 // Answers with the folder that keeps whatever was replaced.
-export async function restoreBackup(installation, folder, { replace, fixedSecret }) {
+export async function restoreBackup(installation, folder, { replace }) {
   const { config, database } = installation;
   if (![sqliteFileIn(folder), secretFileIn(folder)].every((file) => existsSync(file))) {
     throw new Error(`${folder} is not a backup.`);
   }
   const secret = await fs.readFile(secretFileIn(folder), 'utf8');
-  if (fixedSecret && fixedSecret !== secret.trim()) {
+  if (config.hasFixedSecret && config.secret !== secret.trim()) {
     throw new Error(`APP_SECRET differs from the backup's. Set it to the text in ${secretFileIn(folder)}.`);
   }
   const isInUse = await holdsData(database);

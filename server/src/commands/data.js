@@ -8,7 +8,7 @@ import { dataDirOf } from '../config/env.js';
 import { withInstallation } from '../config/open.js';
 import { claimFolder } from '../db/folderLock.js';
 import { sqliteFileIn } from '../db/sqlite.js';
-import { uploadsFolderIn } from '../providers/files.js';
+import { uploadFileIn, uploadsFolderIn } from '../providers/files.js';
 import { verify } from '../verify/verify.js';
 
 const MOST_SHOWN = 100;
@@ -16,7 +16,7 @@ const MOST_SHOWN = 100;
 async function reportLostFiles({ config, database }) {
   const uploads = await database.reader.selectFrom('uploads').select(['workspaceId', 'id']).execute();
   const folder = uploadsFolderIn(config.dataDir);
-  const lost = uploads.filter(({ workspaceId, id }) => !existsSync(path.join(folder, workspaceId, id)));
+  const lost = uploads.filter((upload) => !existsSync(uploadFileIn(config.dataDir, upload)));
   if (lost.length) console.log(`Uploaded files missing from ${folder}: ${lost.length} of ${uploads.length}.`);
 }
 
@@ -43,20 +43,21 @@ const withData = (work, env) =>
 async function backup(place = '.') {
   const isParent = existsSync(place) && !existsSync(sqliteFileIn(place));
   const folder = path.resolve(place, isParent ? `backup-${stampOf(new Date())}` : '');
-  await withData((installation) => writeBackup(installation, folder));
+  await withData(async (installation) => {
+    await writeBackup(installation, folder);
+    await reportLostFiles(installation);
+  });
   console.log(`Saved to ${folder}. It holds the server's secret, so keep it private.`);
 }
 
 async function restore(folder, { replace }) {
   if (!process.env.DATABASE_URL) claimFolder(dataDirOf(process.env), 'Stop it before restoring.');
-  await withInstallation(async (installation) => {
-    const replaced = await restoreBackup(installation, path.resolve(folder), {
-      replace,
-      fixedSecret: process.env.APP_SECRET,
-    });
+  const restoreInto = async (installation) => {
+    const replaced = await restoreBackup(installation, path.resolve(folder), { replace });
     console.log(replaced ? `Restored. What was here before is in ${replaced}.` : 'Restored.');
     await reportDifferences(installation);
-  });
+  };
+  await withInstallation(restoreInto, process.env, { unchecked: true, alone: true });
 }
 
 async function copyToPostgres(url = process.env.DATABASE_URL) {

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { APP_NAME } from '#domain/brand.js';
-import { loadSecret } from './secret.js';
+import { storedSecret } from './secret.js';
 
 export const PACKAGE_ROOT = path.resolve(import.meta.dirname, '../../..');
 
@@ -17,7 +17,8 @@ export function readConfig(env) {
     hasPublicUrl: Boolean(env.PUBLIC_URL),
     dataDir,
     databaseUrl: env.DATABASE_URL,
-    secret: env.APP_SECRET || loadSecret(dataDir),
+    secret: env.APP_SECRET || storedSecret(dataDir),
+    hasFixedSecret: Boolean(env.APP_SECRET),
     trustedProxies: Number(env.TRUST_PROXY || 0),
     signUpOpen: env.SIGN_UP !== 'closed',
     rateLimits: env.RATE_LIMITS !== 'off',

@@ -7,22 +7,24 @@ export const secretFileIn = (dataDir) => path.join(dataDir, 'secret.key');
 
 export const randomToken = (bytes = 24) => randomBytes(bytes).toString('base64url');
 
-export function loadSecret(dataDir) {
+export function storedSecret(dataDir) {
   const file = secretFileIn(dataDir);
-  if (!fs.existsSync(file)) {
-    fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    // Linking a finished file means that a crash, or a second server, never leaves half a secret or two.
-    const draft = `${file}.${randomToken(6)}`;
-    fs.writeFileSync(draft, randomToken(48), { mode: 0o600, flush: true });
-    try {
-      fs.linkSync(draft, file);
-    } catch (error) {
-      if (error.code !== 'EEXIST') throw error;
-    } finally {
-      fs.rmSync(draft);
-    }
+  return fs.existsSync(file) ? fs.readFileSync(file, 'utf8').trim() : undefined;
+}
+
+// Linking a finished file means that a crash, or a second server, never leaves half a secret or two.
+export function createSecret(dataDir) {
+  const file = secretFileIn(dataDir);
+  const draft = `${file}.${randomToken(6)}`;
+  fs.writeFileSync(draft, randomToken(48), { mode: 0o600, flush: true });
+  try {
+    fs.linkSync(draft, file);
+  } catch (error) {
+    if (error.code !== 'EEXIST') throw error;
+  } finally {
+    fs.rmSync(draft);
   }
-  return fs.readFileSync(file, 'utf8').trim();
+  return storedSecret(dataDir);
 }
 
 // Each use of the secret gets a key of its own.

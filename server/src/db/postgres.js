@@ -1,6 +1,7 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, PostgresIntrospector, sql } from 'kysely';
 import pg from 'pg';
 import { PostgresCompiler } from './compilers.js';
+import { claimDatabase, limitSilence, showPresence, SILENCE_MS } from './postgresLocks.js';
 import { statementNameOf } from './precompiled.js';
 
 const { INT8, NUMERIC } = pg.types.builtins;
@@ -9,6 +10,15 @@ const types = { getTypeParser: (oid) => (oid === INT8 || oid === NUMERIC ? Numbe
 class Dialect extends PostgresDialect {
   createQueryCompiler() {
     return new PostgresCompiler();
+  }
+
+  // Kysely's own lists the tables of every schema, which may be another program's and have the names of ours.
+  createIntrospector(db) {
+    async function getTables() {
+      const [{ own }] = (await sql`select current_schema() as own`.execute(db)).rows;
+      return (await new PostgresIntrospector(db).getTables()).filter(({ schema }) => schema === own);
+    }
+    return { getTables };
   }
 }
 
@@ -31,13 +41,23 @@ function twoAtATime() {
   };
 }
 
-export function openPostgres(connectionString, log) {
-  const pool = new pg.Pool({ connectionString, Client, types, max: 20, connectionTimeoutMillis: 10_000 });
+export async function openPostgres(connectionString, log, { alone, silenceMs = SILENCE_MS } = {}) {
+  async function onConnect(client) {
+    await limitSilence(client, silenceMs);
+    if (!alone) await showPresence(client);
+  }
+  const pool = new pg.Pool({ connectionString, Client, types, onConnect, max: 20, connectionTimeoutMillis: 10_000 });
   const noteLoss = (error) => log.warn({ reason: error.message }, 'Lost a database connection');
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', noteLoss));
   const db = new Kysely({ dialect: new Dialect({ pool }) });
   const inTurn = twoAtATime();
+  const claimant = alone ? await pool.connect() : null;
+  function close() {
+    claimant?.release();
+    return pool.end();
+  }
+  if (claimant) await claimDatabase(claimant).catch((error) => close().then(() => Promise.reject(error)));
 
   return {
     dialect: 'postgres',
@@ -52,7 +72,15 @@ export function openPostgres(connectionString, log) {
           return work(trx);
         }),
       ),
-    snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
-    close: () => pool.end(),
+    // It blocks no writer, so it may wait as long as a copy takes.
+    snapshot: (work) =>
+      db
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .execute(async (trx) => {
+          await sql`set local idle_in_transaction_session_timeout = 0`.execute(trx);
+          return work(trx);
+        }),
+    close,
   };
 }

@@ -1,3 +1,4 @@
+import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { Kysely, SqliteAdapter, SqliteIntrospector } from 'kysely';
 import { offload } from '../workers/pool.js';
@@ -28,6 +29,8 @@ function kyselyOver(run, probe = run) {
 
 export function openSqlite(dataDir) {
   const file = sqliteFileIn(dataDir);
+  // SQLite would make it readable by all. Its log files take the same mode.
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
   const writing = connect(file);
   const reading = connect(file, { readonly: true });
   const readInWorker = offload(new URL('../workers/longReads.js', import.meta.url), { workerData: { file } });

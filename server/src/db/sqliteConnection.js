@@ -10,6 +10,8 @@ const encode = (value) => (typeof value === 'boolean' ? Number(value) : value);
 const WRITER_PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
+  // On macOS a plain fsync leaves the data in the drive's cache.
+  'fullfsync = ON',
   'foreign_keys = ON',
   // The undo log of savepoints and statements would otherwise be a temporary file.
   'temp_store = MEMORY',

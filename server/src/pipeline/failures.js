@@ -1,8 +1,8 @@
 import { translator } from '../config/translate.js';
 import { describeRefusal, Refusal, unavailable } from './errors.js';
 
-// Lost connections, shutdowns and full disks, as PostgreSQL, SQLite and Node name them.
-const STORAGE_TROUBLE = /^(08|53|57P|SQLITE_(FULL|IOERR|BUSY|CANTOPEN)|ECONN|ENOSPC|EPIPE)/;
+// Lost connections, shutdowns, locks that never came and full disks, as PostgreSQL, SQLite and Node name them.
+const STORAGE_TROUBLE = /^(08|25P03|53|55P03|57P|SQLITE_(FULL|IOERR|BUSY|CANTOPEN)|ECONN|ENOSPC|EPIPE)/;
 const LOST_CONNECTION = /^Connection terminated|not queryable|timeout exceeded when trying to connect/;
 // PostgreSQL's codes for a value that does not fit its column, which only a forged cursor can bring this far.
 const WRONG_TYPE = ['22P02', '22003'];

@@ -68,7 +68,15 @@ export async function testServer(env, options) {
   return server;
 }
 
-export async function assertVerifies(env) {
-  const { code, output } = await runCommand(env, 'verify');
+export async function succeeds(env, ...args) {
+  const { code, output } = await runCommand(env, ...args);
   assert.equal(code, 0, output);
+  return output;
 }
+
+export async function fails(pattern, env, ...args) {
+  const { code, output } = await runCommand(env, ...args);
+  assert.deepEqual([code, pattern.test(output)], [1, true], output);
+}
+
+export const assertVerifies = (env) => succeeds(env, 'verify');
