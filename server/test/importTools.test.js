@@ -28,7 +28,7 @@ const CLIENT_FILES = {
   QuickBooks: [
     'Sample Works\nCustomer Contact List\n\n,Customer,Phone Numbers,Email,Full Name,Billing Address',
     ',Sample Ltd,Phone: 555 0100 Fax: 1,"a@example.com, b@example.com",Ada Sample,1 Road\nTOTAL\n\n"Monday, Jan 4, 2027 09:00 AM"',
-    { ...FIRM, contacts: ADA, notes: 'b@example.com' },
+    { ...FIRM, contacts: ADA, notes: 'b@example.com\nFax: 1' },
   ],
   Google: [
     'First Name,Middle Name,Last Name,Organization Name,Labels,E-mail 1 - Label,E-mail 1 - Value,Phone 1 - Label,Phone 1 - Value',

@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { areaOf, INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
-import { Card, ChoiceInput, Notice, SelectInput } from '@/components';
+import { Card, ChoiceInput, Notice, SelectInput, SwitchInput } from '@/components';
 import { useCan } from '@/store';
 import { useWarehouseChoices } from './queries';
 
-const ANSWERS = { dateOrder: ['dayFirst', 'monthFirst'], decimalMark: ['point', 'comma'] };
+const ANSWERS = {
+  dateOrder: ['dayFirst', 'monthFirst'],
+  decimalMark: ['point', 'comma'],
+  amountsPer: ['line', 'invoice'],
+};
 
 // What the file leaves open. An answered question stays, so that the answer can be changed.
 function Question({ name, preview, options, onChoose, disabled }) {
@@ -76,6 +80,15 @@ export function Choices({ kind, ...props }) {
         <Question key={name} name={name} {...props} />
       ))}
       <Warehouse {...props} />
+      {preview.type === 'salesInvoice' ? (
+        <SwitchInput
+          label={t('remind.label')}
+          help={t('remind.help')}
+          value={Boolean(options.remind)}
+          disabled={disabled}
+          onChange={(remind) => onChoose({ remind })}
+        />
+      ) : null}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { useCan, useFormat } from '@/store';
 import { messageOf } from '@/store/toasts';
 import { Choices } from './Choices';
 import { Columns } from './Columns';
+import { Encoding } from './Encoding';
 import { UndoButton } from './ImportsScreen';
 import { importableKinds, KINDS } from './kinds';
 import { Figures, Rows } from './Outcome';
@@ -61,6 +62,7 @@ function Preview({ kind, steps }) {
       <Choices kind={kind} {...choices} />
       {preview.missing.length ? <Notice tone="waiting" message={preview.errors[0].message} /> : null}
       {awaited ? null : <Figures outcome={preview} />}
+      <Encoding {...choices} />
       <Columns {...choices} />
       {awaited ? null : <Rows outcome={preview} />}
       <Button variant="link" title={t('anotherFile')} disabled={importing.busy} onPress={steps.pickFile} />

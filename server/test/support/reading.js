@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readImport } from '#server/controllers/imports/reading/read.js';
 
-export async function read(kind, content, options, currency = 'USD', timeZone = 'UTC') {
+export async function read(kind, content, options, currency = 'USD') {
   const bytes = Buffer.from(Array.isArray(content) ? content.join('\r\n') : content);
   const prefixes = { salesInvoice: 'INV-', purchaseInvoice: 'BILL-' };
   const { batches, layout } = await readImport({
@@ -9,7 +9,7 @@ export async function read(kind, content, options, currency = 'USD', timeZone = 
     kind,
     language: 'en',
     currency,
-    timeZone,
+    today: '2027-04-15',
     options: { ...options, prefixes },
   });
   const [records, errors, notices] = [batches.records, batches.errors, batches.notices].map((it) =>

@@ -34,6 +34,10 @@ export class Report {
     return this.#tell('errors', ...reason);
   }
 
+  notice(...reason) {
+    this.#tell('notices', ...reason);
+  }
+
   made(records, describe) {
     this.created += records.length;
     const shown = records.slice(0, MOST_PREVIEWED - this.preview.length);

@@ -13,8 +13,8 @@ const readInWorker = offload(new URL('../../workers/imports.js', import.meta.url
 });
 
 async function readUpload(ctx, kind, options) {
-  const { currency, timeZone } = ctx.workspace;
-  const task = { bytes: ctx.request.file.buffer, kind, language: ctx.language, currency, timeZone };
+  const [{ language, today }, { currency }] = [ctx, ctx.workspace];
+  const task = { bytes: ctx.request.file.buffer, kind, language, currency, today };
   const { refusal, ...file } = await readInWorker({ ...task, options }).catch((error) => {
     throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge('imports:file.tooManyCells') : error;
   });

@@ -1,4 +1,5 @@
 import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
+import { ENCODINGS } from '#domain/encodings.js';
 import { LIMITS } from '#domain/limits.js';
 import { CLIENT_KINDS } from '#domain/schemas/clients.js';
 import { byId, choice, flag, id, listOf, object, text } from '#domain/schemas/fields.js';
@@ -14,7 +15,8 @@ const OUTCOME = {
   errors: [ABOUT_A_ROW],
   skips: [ABOUT_A_ROW],
   notices: [ABOUT_A_ROW],
-  ...fields('string', 'id sheet type clientKind'),
+  ...fields('string', 'id sheet encoding type clientKind'),
+  encodings: [fields('string', 'value example')],
   sheets: ['string'],
   columns: [fields('string', 'heading field example')],
   fields: [fields('string', 'value label')],
@@ -38,6 +40,7 @@ const importOf = (kind, areas, choices) =>
       dryRun: flag(),
       columns: text(15_000),
       sheet: text(),
+      encoding: choice(Object.keys(ENCODINGS)),
       decimalMark: choice(['point', 'comma']),
       ...choices,
     }),
@@ -53,6 +56,8 @@ export default [
   importOf('invoices', ['invoices', 'purchases'], {
     type: choice(Object.values(INVOICE_TYPE_OF_SIDE)),
     dateOrder: choice(['dayFirst', 'monthFirst']),
+    amountsPer: choice(['line', 'invoice']),
+    remind: flag(),
   }),
   get('/imports', staff(IMPORT_AREAS, 'create'), listImports, { input: listOf(), output: pageOf(IMPORT) }),
   post('/imports/:id/undo', staff(IMPORT_AREAS, 'delete'), undoImport, { input: byId, output: IMPORT }),

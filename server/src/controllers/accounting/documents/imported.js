@@ -61,7 +61,7 @@ export async function addToOwedTotals(ctx, type, debts) {
 
 // Invoices that another tool issued. Each is one untaxed line for what is still owed: the rest is in that tool's books.
 // The caller ends with addToOwedTotals.
-export async function createOpenInvoices(ctx, type, invoices) {
+export async function createOpenInvoices(ctx, type, invoices, { pauseReminders }) {
   const documents = invoices.map((invoice) => documentOf(ctx, type, invoice));
   const lines = documents.map(({ id, total, parties }, at) => ({
     id: newId(),
@@ -73,6 +73,11 @@ export async function createOpenInvoices(ctx, type, invoices) {
   }));
   await ctx.db.insertTogether('documents', documents);
   await ctx.db.insertMany('documentLines', lines);
+  if (pauseReminders)
+    await ctx.db.insertMany(
+      'invoiceReminders',
+      documents.map(({ id }) => ({ documentId: id, paused: true })),
+    );
   await fixCurrency(ctx);
   return documents;
 }
@@ -83,7 +88,9 @@ const TRACES = { documentEvents: 'documentId', invoiceReminders: 'documentId', o
 async function tracedAmong(ctx, ids) {
   const traced = [];
   for (const [table, column] of Object.entries(TRACES)) {
-    const rows = await ctx.db.selectFrom(table).select(column).distinct().where(column, 'in', ids).execute();
+    const query = ctx.db.selectFrom(table).select(column).distinct().where(column, 'in', ids);
+    // A pause tells the client nothing.
+    const rows = await (table === 'invoiceReminders' ? query.where('remindedAt', 'is not', null) : query).execute();
     traced.push(...rows.map((row) => row[column]));
   }
   return traced;

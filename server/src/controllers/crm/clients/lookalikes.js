@@ -1,17 +1,10 @@
+import { nameKeyOf } from '#domain/firmNames.js';
 import { fold } from '#domain/text.js';
 import { matching } from '#server/db/queries.js';
 import { phoneKeyOf } from './searchColumns.js';
 
 const MOST_CANDIDATES = 30;
 const MOST_LOOKALIKES = 5;
-const LEGAL_FORM = /(?: (?:ltd|limited|llc|llp|inc|corp|co|plc|gmbh|ag|kg|ug|sa|sas|sarl|sl|srl|bv|pty))+$/;
-
-const nameKeyOf = (name) =>
-  fold(name)
-    .replaceAll('.', '')
-    .replace(/[^\p{L}\p{N}']+/gu, ' ')
-    .trim()
-    .replace(LEGAL_FORM, '');
 
 const keysOf = (values, keyOf) => [...new Set(values.filter(Boolean).map(keyOf).filter(Boolean))];
 const ofEveryone = (client, field) => [client, ...(client.contacts ?? [])].map((person) => person[field]);

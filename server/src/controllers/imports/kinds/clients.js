@@ -14,7 +14,7 @@ import {
   languageOf,
   SUPPLIER_HEADING,
 } from '../vocabulary/clients.js';
-import { addressIn, emailsIn, joined, phonesIn } from './reachable.js';
+import { addressIn, emailsIn, hasForeignLetters, joined, numbersIn } from './reachable.js';
 
 const PERSONAL_FIELDS = ['person', 'firstName', 'lastName'];
 const BUILT_IN_LABEL = /^\*|^system group/i;
@@ -59,14 +59,22 @@ function namesIn(row) {
 }
 
 function fromOtherTool(row) {
-  const [[email, ...emails], [phone, ...phones]] = [new Set(emailsIn(row)), new Set(phonesIn(row))];
+  const [addresses, numbers] = [[...new Set(emailsIn(row))], numbersIn(row)];
+  const email = addresses.find((it) => !hasForeignLetters(it));
+  if (!email && addresses.length) row.notice('emailInNotes', { value: addresses[0] });
+  const [phone, ...phones] = new Set(numbers.phones);
   const terms = row.text('paymentTerms');
-  const unplaced = [...emails, ...phones, daysIn(terms) === null && terms];
+  const unplaced = [
+    ...addresses.filter((it) => it !== email),
+    ...phones,
+    ...numbers.others,
+    daysIn(terms) === null && terms,
+  ];
   const names = namesIn(row);
   // A shop or an address book, which has no one column for the name, may know someone by their email address alone.
-  if (!names.name && email && row.columnsOf('firstName').length && !row.columnsOf('name').length) {
-    row.notice('namedByEmail', { value: email });
-    names.name = email;
+  if (!names.name && addresses.length && row.columnsOf('firstName').length && !row.columnsOf('name').length) {
+    row.notice('namedByEmail', { value: addresses[0] });
+    names.name = addresses[0];
   }
   return { ...names, email, phone, notes: joined([...row.all('notes'), ...unplaced], '\n') };
 }

@@ -1,12 +1,12 @@
 import { CURRENCIES } from '#domain/money.js';
-import { amount, date, email, object, text } from '#domain/schemas/fields.js';
+import { amount, date, object, text } from '#domain/schemas/fields.js';
 import { fold } from '#domain/text.js';
 import { bad, isSignOf, skip, textOf } from '../reading/row.js';
 import { CUSTOMER_HEADING, isYes, SUPPLIER_HEADING } from '../vocabulary/clients.js';
 import { BILL_HEADING, INVOICE_WORDS, LEDGER_ACCOUNT, statusOf, typeOf } from '../vocabulary/invoices.js';
 import { reconsiderInvoiceColumns } from './invoiceColumns.js';
 import { amountReader, sharedBy } from './owed.js';
-import { emailsIn } from './reachable.js';
+import { emailsIn, isEmailAddress } from './reachable.js';
 
 const AMOUNTS = ['balance', 'total', 'lineTotal', 'net'];
 const PROVISIONAL_NUMBER = /^\(PROV/;
@@ -19,7 +19,6 @@ const rowSchema = object({
   balance: amount(),
   orderReference: text(100),
 });
-const emailSchema = email();
 
 const standsAlone = ({ cells }) => cells.findIndex((cell) => cell !== '') === cells.length - 1;
 
@@ -80,7 +79,7 @@ function invoiceIn(row, rows, { type, amountsOf }) {
   if (dueDate < issueDate) row.notice('dueBeforeIssue');
   const given = { number, party: row.party, issueDate, dueDate, balance, orderReference: row.text('orderReference') };
   const runsIntoAddress = row.party === row.text('recipient') || undefined;
-  const address = emailsIn(row).find((it) => emailSchema.isValidSync(it));
+  const address = emailsIn(row).find(isEmailAddress);
   return { ...row.checked(rowSchema, given), email: address, originalTotal: total, runsIntoAddress };
 }
 

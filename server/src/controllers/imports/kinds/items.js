@@ -5,19 +5,26 @@ import { itemSchema } from '#domain/schemas/inventory.js';
 import { fold } from '#domain/text.js';
 import { holdsOnly } from '../reading/headings.js';
 import { parseNumber } from '../reading/numbers.js';
-import { bad, skip } from '../reading/row.js';
+import { bad, shorten, skip } from '../reading/row.js';
 import { isYes } from '../vocabulary/clients.js';
 import { isOnlyVariant, isOpenPrice, ITEM_WORDS, itemKindOf } from '../vocabulary/items.js';
+import { rateNamed } from '../vocabulary/tax.js';
 import { joined } from './reachable.js';
 
 const rowSchema = itemSchema.shape({ stock: integer(-LIMITS.quantity, LIMITS.quantity) });
 
-// Some tools name their rates: "20% (VAT on Income)", "Tax on Sales".
+// Some tools name their rates: "20% (VAT on Income)", "Exempt". No rate at all means the workspace's usual one.
 function taxRateIn(row) {
   const text = row.text('taxRate');
-  if (!/\p{L}/u.test(text)) return row.percent('taxRate');
+  if (text && !/\p{L}/u.test(text)) return row.percent('taxRate');
   const rate = /(\d{1,3}(?:[.,]\d{1,4})?) ?%/.exec(text)?.[1];
-  return rate && Number(rate.replace(',', '.'));
+  if (rate) return Number(rate.replace(',', '.'));
+  const names = [text, ...row.all('taxable')].filter(Boolean);
+  const nameMeaning = (meaning) => names.find((it) => rateNamed(it) === meaning);
+  if (nameMeaning('zero')) return 0;
+  if (nameMeaning('reduced')) throw bad('rateNotGiven', { value: shorten(nameMeaning('reduced')) });
+  if (nameMeaning(undefined)) row.notice('usualRate', { value: shorten(nameMeaning(undefined)) });
+  return undefined;
 }
 
 // An invoice adds the tax on top, so a price that holds it would be taxed twice.

@@ -1,7 +1,12 @@
+import { email } from '#domain/schemas/fields.js';
 import { ADDRESS_FIELDS, NO_GROUP } from '../vocabulary/address.js';
 
 // Outlook writes this in place of a colleague's email address.
 const EXCHANGE_ADDRESS = /^\/o=/i;
+const NOT_A_PHONE = /fax|pager|beeper|bipeur|buscapersonas|telecopie|télécopie/i;
+
+const emailSchema = email();
+export const isEmailAddress = (text) => emailSchema.isValidSync(text);
 
 export const joined = (parts, between = ' ') => parts.filter(Boolean).join(between);
 
@@ -15,12 +20,31 @@ export const emailsIn = (row) =>
     return isList && found.length ? found : [text];
   });
 
+// Mail cannot be sent to "łukasz@example.com", but it is no reason to lose its owner.
+export const hasForeignLetters = (address) =>
+  /\P{ASCII}/u.test(address) && isEmailAddress(address.replace(/[\p{L}\p{M}]/gu, 'a'));
+
+// Google says what a number is in the column before it.
+function labelOf(row, { index, heading }) {
+  const before = row.file.columns[index - 1];
+  if (before && /phone.*(label|type)$/.test(before.key)) return row.textAt(before);
+  return /\/|&/.test(heading) ? '' : heading;
+}
+
+// { phones, others }: nobody answers a pager or a fax, so those are among the others, with their label.
 // Google puts ":::" between numbers, and QuickBooks writes "Phone: 1 Fax: 2".
-export const phonesIn = (row) =>
-  row
-    .all('phone')
-    .flatMap((text) => text.replace(/fax:[^a-z]*/gi, '').split(/:::|\n|\b(?:phone|mobile|other):/i))
-    .flatMap((text) => text.trim() || []);
+export function numbersIn(row) {
+  const found = { phones: [], others: [] };
+  for (const column of row.columnsOf('phone')) {
+    const parts = row.textAt(column).split(/:::|\n|\b(?:phone|mobile|other):|\b(?=(?:fax|pager):)/i);
+    const label = labelOf(row, column);
+    for (const number of parts.flatMap((text) => text.trim() || [])) {
+      if (NOT_A_PHONE.test(label)) found.others.push(`${label}: ${number}`);
+      else found[NOT_A_PHONE.test(number) ? 'others' : 'phones'].push(number);
+    }
+  }
+  return found;
+}
 
 export function addressIn(row, { name }) {
   const filled = Object.keys(ADDRESS_FIELDS).flatMap((field) => row.columnsOf(field).filter((it) => row.textAt(it)));

@@ -42,9 +42,9 @@ export function settleConventions(table, { fields }, { decimalMark, dateOrder, c
   for (const column of holding('money')) {
     column.signs = new Set(textsIn(table, column).flatMap((it) => unwrapNumber(it).sign ?? []));
   }
-  // A spreadsheet holds 19% as 0.19.
+  // A spreadsheet holds 19% as 0.19, also beside rates that have a name.
   for (const column of holding('percent')) {
-    const isFraction = ({ cells }) => /^(0([.,]\d+)?)?$/.test(cells[column.index] ?? '');
+    const isFraction = ({ cells }) => /^(0([.,]\d+)?|\D*)$/.test(cells[column.index] ?? '');
     column.holdsFractions = !table.isOurs && table.rows.every(isFraction);
   }
 }

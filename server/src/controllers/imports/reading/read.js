@@ -33,6 +33,8 @@ function readRecords(kind, file) {
     const [{ number }] = rows;
     try {
       if (rows.some(({ cells }) => cells.length > file.width)) throw bad('tooManyCells');
+      const misreading = rows.map((row) => row.misreading()).find(Boolean);
+      if (misreading) throw misreading;
       found.records.push({ row: number, ...reader.read(rows[0], rows) });
       for (const row of rows) for (const notice of row.notices) tell('notices', row.number, notice);
     } catch (verdict) {
@@ -59,18 +61,17 @@ const inBatches = (list) =>
   );
 
 // All that can be known of a file without the database.
-export async function readImport({ bytes, kind: name, language, currency, timeZone, options }) {
+export async function readImport({ bytes, kind: name, language, currency, today, options }) {
   const [kind, t] = [KINDS[name], translator(language)];
-  const table = await readTable(bytes, kind, {
-    ...options,
-    region: `${currency} ${timeZone}`,
-    columns: chosenColumns(kind, options.columns),
-  });
-  const file = { ...table, t, currency, options, byField: columnsByField(table.columns), questions: {} };
+  const table = await readTable(bytes, kind, { ...options, columns: chosenColumns(kind, options.columns) });
+  const file = { ...table, t, currency, today, options, byField: columnsByField(table.columns), questions: {} };
   const label = (field) => t(`imports:field.${field}`);
   const missing = kind.needs(file).flatMap((fields) => (fields.some((it) => file.byField[it]) ? [] : label(fields[0])));
   settleConventions(file, kind, { ...options, currency });
   const { records = [], errors = [], skips = [], notices = [], facts } = missing.length ? {} : readRecords(kind, file);
+  // A misread heading loses its column.
+  const headings = table.columns.map(({ heading }) => heading);
+  new Row(file, { number: table.headerRow, cells: headings }).misreading();
   return {
     batches: {
       records: inBatches(records),
@@ -82,6 +83,8 @@ export async function readImport({ bytes, kind: name, language, currency, timeZo
     layout: {
       sheet: table.sheet,
       sheets: table.sheets,
+      encoding: table.encoding,
+      encodings: table.encodings,
       headerRow: table.headerRow,
       columns: table.columns.map(({ heading, field = null, values }) => ({
         heading: shorten(heading),

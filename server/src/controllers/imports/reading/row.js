@@ -9,7 +9,12 @@ const PLACEHOLDER = /^(null|nan|#?n\/a|\\n|[-–—]+|\p{Sc}\s*-|-\s*\p{Sc})$/iu
 const FAILED_FORMULA = /^(nan|#n\/a)$/i;
 const LONG_NUMBERS = ['phone', 'taxNumber', 'sku', 'number'];
 const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/;
-const QUESTION_OF = { ambiguousNumber: 'decimalMark', ambiguousDate: 'dateOrder' };
+const QUESTION_OF = {
+  ambiguousNumber: 'decimalMark',
+  ambiguousDate: 'dateOrder',
+  ambiguousText: 'encoding',
+  ambiguousLines: 'amountsPer',
+};
 
 // Why a row makes no record. `outcome` is 'errors' or 'skips', and `key` one of the `imports:row` strings.
 export class Verdict {
@@ -92,11 +97,29 @@ export class Row {
     return this.columnsOf(field).filter((column) => this.textAt(column));
   }
 
+  #refusal(key, about) {
+    const question = QUESTION_OF[key];
+    if (question) this.file.questions[question] ??= { name: question, row: this.number, ...about };
+    return bad(key, about);
+  }
+
+  // The verdict on a field's value, which also raises the question whose answer would settle it.
+  refusalOf(field, key) {
+    return this.#refusal(key, this.#about(this.#filled(field)[0]));
+  }
+
   #valueOf(column, { value, error }) {
-    if (!error) return value;
-    const question = QUESTION_OF[error];
-    if (question) this.file.questions[question] ??= { name: question, row: this.number, ...this.#about(column) };
-    throw bad(error, this.#about(column));
+    if (error) throw this.#refusal(error, this.#about(column));
+    return value;
+  }
+
+  // The verdict on letters that may have been misread, if it has any. `party` may come from a caption above.
+  misreading() {
+    const { doubt, columns } = this.file;
+    if (!doubt) return undefined;
+    const texts = [...this.cells, this.party ?? ''];
+    const at = texts.findIndex((text) => doubt.pattern.test(text));
+    return at < 0 ? undefined : this.#refusal(doubt.key, { column: columns[at]?.heading, value: shorten(texts[at]) });
   }
 
   #numberAt(column, places, { rounds = false, scale = 1 } = {}) {

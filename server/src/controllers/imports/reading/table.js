@@ -3,9 +3,10 @@ import { LIMITS } from '#domain/limits.js';
 import { fold } from '#domain/text.js';
 import { translator } from '#server/config/translate.js';
 import { EMAIL } from '../vocabulary/clients.js';
+import { TITLE_ROWS, tooManyRows } from './bounds.js';
 import { matchColumns, matcherOf, scoreOf } from './headings.js';
 import { textOf } from './row.js';
-import { readSheets, TITLE_ROWS, tooManyRows } from './sheets.js';
+import { readSheets } from './sheets.js';
 
 const SUM = '(grand |sub|sous-|zwischen|gesamt)?(totals?|totaux|totale?s?|summe|sum|suma|gesamt)';
 const TOTAL = new RegExp(`^${SUM}( general| ht| ttc)? ?(:|\\(?\\d.*)?$`);
@@ -73,10 +74,10 @@ function splitOffFurniture(rows, above, { mayBeGrouped }) {
 }
 
 // The sheet that holds this kind of record: its columns with their fields, and the rows under its headings.
-export async function readTable(bytes, kind, { sheet: wanted, columns: chosen, region }) {
+export async function readTable(bytes, kind, { sheet: wanted, columns: chosen, encoding }) {
   const match = matcherOf(kind);
   const pickHeadings = (lines) => best(lines, (line) => likelihood(match, line.split(/[,;\t|]/, LIMITS.importColumns)));
-  const sheets = (await readSheets(bytes, { region, pickHeadings })).map((sheet) => {
+  const sheets = (await readSheets(bytes, { encoding, pickHeadings })).map((sheet) => {
     const top = sheet.rows.slice(0, TITLE_ROWS);
     const header = best(top, ({ cells }) => likelihood(match, cells));
     if (!isRecord(match, header)) return { ...sheet, header, start: top.indexOf(header) + 1 };
@@ -95,6 +96,7 @@ export async function readTable(bytes, kind, { sheet: wanted, columns: chosen, r
     sheet: sheet.name,
     sheets: sheets.map(({ name }) => name),
     delimiter: sheet.delimiter,
+    ...sheet.coding,
     headerRow: sheet.header.number,
     width: sheet.header.width,
     columns: matchColumns(kind, match, headings, rows, chosen),

@@ -1,5 +1,6 @@
 import { areaOf, DOCUMENT_TYPES } from '#domain/documents.js';
 import { formatDate } from '#domain/dates.js';
+import { nameKeyOf } from '#domain/firmNames.js';
 import { LIMITS } from '#domain/limits.js';
 import { fold } from '#domain/text.js';
 import {
@@ -10,12 +11,10 @@ import {
   removeUnusedInvoices,
 } from '../../accounting/index.js';
 import { createClients, removeUnusedClients } from '../../crm/index.js';
-import { knownClients } from './clients.js';
-
-const MOST_WORDS_IN_A_NAME = 12;
+import { partyFinder } from './parties.js';
 
 async function invoicesNumbered(ctx, type, numbers) {
-  const query = ctx.db.selectFrom('documents').select(['number', 'partyName', 'issueDate', 'imported']);
+  const query = ctx.db.selectFrom('documents').select(['number', 'partyId', 'parties', 'partyName', 'issueDate']);
   const found = await query.where('type', '=', type).where('number', 'in', numbers).execute();
   return new Map(found.map((it) => [it.number, it]));
 }
@@ -23,25 +22,12 @@ async function invoicesNumbered(ctx, type, numbers) {
 // Two suppliers may well use the same number.
 const withSupplier = ({ number, party }) => `${number} (${party})`;
 
-// Where a name runs into its address, it may end after any word. The longest comes first.
-function namesIn({ party, runsIntoAddress }) {
-  if (!runsIntoAddress) return [party];
-  const words = party.split(/\s+/, MOST_WORDS_IN_A_NAME);
-  return words.map((_, dropped) =>
-    words
-      .slice(0, words.length - dropped)
-      .join(' ')
-      .replace(/,$/, ''),
-  );
-}
-
-function partyOf(known, { party: name, email }) {
-  const namesakes = known.named(name);
-  const active = namesakes.filter(({ archived }) => !archived);
-  const candidates = active.length ? active : namesakes;
-  if (candidates.length < 2) return { party: candidates[0] };
-  const party = email && candidates.find((it) => fold(it.email ?? '') === fold(email));
-  return { party, isUnclear: !party };
+// The client may have been renamed or merged since, but an issued invoice keeps how it named them.
+function isSameInvoice(stored, invoice, party) {
+  if (stored?.issueDate !== invoice.issueDate) return false;
+  const { name, company } = stored.parties?.party ?? {};
+  const names = [stored.partyName, name, company].filter(Boolean).map(nameKeyOf);
+  return stored.partyId === party?.id || names.includes(nameKeyOf(invoice.party));
 }
 
 async function continueNumbering(ctx, { type, lastSerial }) {
@@ -61,30 +47,29 @@ export const invoiceStore = {
   open(ctx, report, facts) {
     const { type } = facts;
     const isBill = DOCUMENT_TYPES[type].side === 'purchases';
-    const [known, taken, debts] = [knownClients(ctx), new Set(), []];
+    const [parties, taken, debts] = [partyFinder(ctx), new Set(), []];
     const summary = Object.assign(report.summary, { totalOwed: 0, newClients: 0 });
 
     function accept(row, invoice, stored) {
       if (invoice.runsIntoAddress) {
-        const name = namesIn(invoice).find((it) => known.named(it).length);
+        const name = parties.nameStarting(invoice);
         if (!name) return report.error(row, 'unknownRecipient', { name: invoice.party });
         invoice.party = name;
       }
-      const isThis = (it) => it && fold(it.partyName) === fold(invoice.party) && it.issueDate === invoice.issueDate;
+      const { party, isUnclear } = parties.find(invoice);
       const numbers = isBill ? [invoice.number, withSupplier(invoice)] : [invoice.number];
-      // A client may have been renamed or merged since the last run.
-      const isRenamed = (it) => !isBill && it?.imported && it.issueDate === invoice.issueDate;
-      if (numbers.some((it) => isThis(stored.get(it)) || isRenamed(stored.get(it)))) {
+      if (numbers.some((it) => isSameInvoice(stored.get(it), invoice, party))) {
         return report.skip(row, 'exists', { name: invoice.number });
       }
       const number = numbers.find((it) => !stored.has(it) && !taken.has(it));
       if (!number) return report.error(row, 'numberTaken', invoice);
-      const { party, isUnclear } = partyOf(known, invoice);
       if (isUnclear) return report.error(row, 'severalClients', { name: invoice.party });
       if (summary.totalOwed + invoice.balance > LIMITS.amount * 100) return report.error(row, 'sumTooLarge');
 
       const newParty = { name: invoice.party, email: invoice.email, kind: isBill ? 'supplier' : 'customer' };
-      if (!party) known.add(newParty);
+      if (!party) parties.add(newParty);
+      else if (fold(party.name) !== fold(invoice.party))
+        report.notice(row, 'takenForClient', { value: invoice.party, name: party.name });
       taken.add(number);
       summary.newClients += party ? 0 : 1;
       summary.totalOwed += invoice.balance;
@@ -96,7 +81,7 @@ export const invoiceStore = {
         const invoices = records.map(({ values }) => values);
         const numbers = invoices.flatMap((it) => (isBill ? [it.number, withSupplier(it)] : it.number));
         const stored = await invoicesNumbered(ctx, type, numbers);
-        await known.load(invoices.flatMap(namesIn));
+        await parties.load(invoices);
         return records.filter(({ row, values }) => accept(row, values, stored));
       },
       describe: ({ number, party, issueDate, balance }) => ({
@@ -108,7 +93,7 @@ export const invoiceStore = {
         const missing = [...new Set(invoices.map(({ party }) => party))].filter(({ id }) => !id);
         const made = await createClients(ctx, missing);
         missing.forEach((party, at) => Object.assign(party, made[at]));
-        const documents = await createOpenInvoices(ctx, type, invoices);
+        const documents = await createOpenInvoices(ctx, type, invoices, { pauseReminders: !isBill && !facts.remind });
         debts.push(...documents.map(({ issueDate, partyId, balance }) => ({ issueDate, partyId, balance })));
         return { client: made, document: documents };
       },

@@ -64,6 +64,7 @@ export const CLIENT_WORDS = {
         Tél. mobile, Mobil, Handy, Mobiltelefon, Mobilnummer, Handynummer, Home phone, Telefon privat,
         Phone 2 - Value, Phone 2, Default address phone, Alt. phone, Ansprechpartner 1 Telefon, *phone*, *telefon*`,
       looks: /\d.*\d.*\d.*\d/,
+      neverWith: /\b(pager|beeper)\b|^(tele)?fax/,
       several: true,
     },
     ...ADDRESS_FIELDS,

@@ -70,7 +70,9 @@ export const INVOICE_WORDS = {
     },
     paidOn: {
       headings: `Date paid, Paid on, Paid at, Paid date, Settled date, Date settled, Date received, Fecha de cobro,
-        Pagada el, Cobrada el, Payée le, Payé le, Réglée le, Réglé le, Bezahlt am, Gezahlt am, Zahlungseingang`,
+        Pagada el, Cobrada el, Payée le, Payé le, Réglée le, Réglé le, Bezahlt am, Gezahlt am, Zahlungseingang,
+        Payment date, Date of payment, Payment received on, Fully paid on date, Fecha de pago, Date de paiement,
+        Date de règlement, Date d'encaissement, Zahlungsdatum, Zahldatum`,
     },
     lineTotal: { type: 'money', headings: 'Line total, Amount (One column)' },
     account: { headings: 'Account type' },
@@ -89,19 +91,20 @@ export const INVOICE_WORDS = {
 };
 
 export const BILL_HEADING = /^billno$/;
+export const WHOLE_INVOICE_HEADING = /invoice|grand|original|rechnung|factur/;
 export const AMOUNT_DUE_HEADING = new RegExp(`^(invoice)?(${listed(AMOUNT_DUE).map(keyOf).join('|')})`);
 export const LEDGER_ACCOUNT = { salesInvoice: /receivable/i, purchaseInvoice: /payable/i };
 
 const statusNamed = meanings({
   open: `Open, Unpaid, Not paid, Sent, Viewed, Overdue, Past due, Due, Late, Outstanding, Pending, Awaiting payment,
-    Authorised, Approved, Issued, Posted, Unsent, Disputed, No, N, false, 0, Pendiente, Enviada, Emitida, Vencida,
+    Submitted, Authorised, Approved, Issued, Posted, Unsent, Disputed, No, N, false, 0, Pendiente, Enviada, Emitida, Vencida,
     Vencido, Abierta, Impagada, Envoyée, Impayée, Impayé, Non payée, En retard, En attente, À payer, Non, Offen,
     Fällig, Überfällig, Versendet, Unbezahlt, Gemahnt, Nein`,
   paid: `Paid, Closed, Settled, Auto-paid, Paid in full, Fully paid, Cleared, Payment received, Refunded, Deposited,
     Encaissée, Pagada, Pagado, Cobrada, Cobrado, Payée, Payé, Réglée, Réglé, Soldée, Bezahlt, Beglichen, Ausgeglichen`,
   notIssued: `Draft, Void, Voided, Cancelled, Canceled, Deleted, Reversed, Written off, Uncollectible,
     Bad debt, Borrador, Anulada, Anulado,
-    Cancelada, Brouillon, Annulée, Annulé, Abandonnée, Entwurf, Storniert, Awaiting approval, Submitted`,
+    Cancelada, Brouillon, Annulée, Annulé, Abandonnée, Entwurf, Storniert, Awaiting approval`,
   partial: `Partial, Partially paid, Part paid, Partly paid, Parcial, Pagada parcialmente, Partiellement payée,
     Teilweise bezahlt, Teilbezahlt, Part payment, Partial payment, Deposit paid, Pago parcial, Commencée`,
 });
