@@ -36,13 +36,28 @@ export const isReturn = ({ type }) => DOCUMENT_TYPES[type].sign === -1;
 export const isIssued = ({ status }) => ISSUED_STATUSES.includes(status);
 export const isUnpaid = (document) => isInvoice(document) && isIssued(document) && document.balance > 0;
 
-export const balanceOf = ({ total, paidAmount, creditedAmount }) => total - paidAmount - creditedAmount;
+export const balanceOf = ({ status, total, paidAmount, creditedAmount }) =>
+  status === 'void' ? 0 : total - paidAmount - creditedAmount;
+
+// What has come off an invoice, by its true name. `creditedAmount` holds the write-off too.
+export const settlementOf = ({ paidAmount, creditedAmount, writtenOff = 0 }) => ({
+  paidAmount,
+  creditedAmount: creditedAmount - writtenOff,
+  writtenOff,
+});
 
 // An issued invoice's status follows from its amounts. Every other status is set by an action.
 export function statusOf(document) {
   if (!isInvoice(document) || !isIssued(document)) return document.status;
   if (balanceOf(document) === 0) return 'paid';
   return document.paidAmount > 0 ? 'partiallyPaid' : 'sent';
+}
+
+// The status that people are told. To programs, every invoice with no balance is `paid`.
+export function toldStatusOf({ status, paidAmount, creditedAmount, writtenOff }) {
+  if (status !== 'paid') return status;
+  if (writtenOff > 0) return 'writtenOff';
+  return paidAmount === 0 && creditedAmount > 0 ? 'credited' : 'paid';
 }
 
 export const daysOverdue = (document, today) =>

@@ -1,7 +1,8 @@
 import { addDays } from './dates.js';
 import { DOCUMENT_TYPES, isInvoice, isIssued } from './documents.js';
 
-// Counts toward revenue or expenses, and tax. Imported invoices are owed, but were earned in another tool's books.
+// Counts toward revenue or expenses, and tax. Imported invoices are owed, but were earned in another tool's books,
+// which is also where their returns belong.
 export const isBooked = (document) => isIssued(document) && !document.imported && document.type !== 'proposal';
 
 // What one document adds to the stored figures.

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { sideOf } from '#domain/documents.js';
+import { sideOf, toldStatusOf } from '#domain/documents.js';
 import { Badge } from '@/components';
 
 const TONES = {
@@ -14,8 +14,7 @@ const TONES = {
 };
 
 function shownStatusOf(document) {
-  if (document.status === 'paid' && document.paidAmount === 0 && document.creditedAmount > 0) return 'credited';
-  if (document.status !== 'sent') return document.status;
+  if (document.status !== 'sent') return toldStatusOf(document);
   if (document.expired) return 'expired';
   if (document.type === 'purchaseInvoice') return 'received';
   return document.viewedAt && sideOf(document) === 'sales' ? 'viewed' : 'sent';

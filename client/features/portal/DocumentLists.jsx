@@ -56,7 +56,7 @@ export function MyInvoicesScreen() {
       kind="invoices"
       icon="receipt-outline"
       useDocuments={useMyInvoices}
-      filters={{ unpaid: { unpaid: true }, paid: { status: 'paid' } }}
+      filters={{ unpaid: { unpaid: true }, paid: { status: 'paid', writtenOff: false } }}
       header={<BalanceCard />}
       actionOf={(invoice) => invoice.payable > 0 && payButton(invoice)}
     >

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isUnpaid } from '#domain/documents.js';
+import { isReturn, isUnpaid } from '#domain/documents.js';
 import { Badge, ListRow } from '@/components';
 import { StatusBadge } from '@/features/documents/StatusBadge';
 import { useOnItsWay } from '@/features/payments/rows';
@@ -25,11 +25,15 @@ export function MyDocumentRow({ document }) {
   return (
     <ListRow
       title={number}
-      subtitle={[isDeposit && t('deposit'), isOwed ? t('dueOn', { date: date(dueDate) }) : date(issueDate)]
+      subtitle={[
+        isDeposit && t('deposit'),
+        isReturn(document) && t('terms:type.salesReturn'),
+        isOwed ? t('dueOn', { date: date(dueDate) }) : date(issueDate),
+      ]
         .filter(Boolean)
         .join(' · ')}
       detail={isOwed ? (onItsWay(document) ?? stillDue) : null}
-      amount={total}
+      amount={isReturn(document) ? -total : total}
       badge={<MyBadge document={document} />}
       href={pathOf(document)}
     />

@@ -9,7 +9,6 @@ import {
   Card,
   Divider,
   IconButton,
-  KeyValue,
   Notice,
   QueryScreen,
   Screen,
@@ -19,6 +18,7 @@ import {
 } from '@/components';
 import { Facts } from '@/features/documents/detail/Summary';
 import { LinesCard, Note } from '@/features/documents/Lines';
+import { Settlement } from '@/features/documents/Settlement';
 import { Terms } from '@/features/proposals/ProposalStory';
 import { useFormat } from '@/store';
 import { MyAnswer } from './MyAnswer';
@@ -51,10 +51,9 @@ function Rows({ title, records, draw }) {
 
 function Detail({ document }) {
   const { t } = useTranslation('portal');
-  const [{ today, money }, paying] = [useFormat(), useSheet()];
+  const [{ today }, paying] = [useFormat(), useSheet()];
   const isProposal = document.type === 'proposal';
   const closed = isProposal && whyClosed(document, today());
-  const less = (amount) => (amount && document.type === 'salesInvoice' ? money(-amount) : null);
   const payButton = document.payable ? (
     <Button writes icon="card-outline" title={t('pay.button')} onPress={paying.show} />
   ) : null;
@@ -79,8 +78,7 @@ function Detail({ document }) {
       />
       <Note label={t('proposals:introduction')} text={document.introduction} />
       <LinesCard lines={document.lines}>
-        <KeyValue label={t('documents:paid')} value={less(document.paidAmount)} />
-        <KeyValue label={t('documents:credited')} value={less(document.creditedAmount)} />
+        <Settlement document={document} />
       </LinesCard>
       <Note label={t('documents:notes')} text={document.notes} />
       {isProposal ? <Terms proposal={document} /> : null}

@@ -2,7 +2,7 @@ import { del, openFile, post, usePagedList, useRecord, useWrite } from '@/api';
 
 export { refreshAll } from '@/api';
 
-export const useMyInvoices = (filters) => usePagedList('/portal/invoices', filters);
+export const useMyInvoices = (filters) => usePagedList('/portal/invoices', { ...filters, withCreditNotes: true });
 export const useMyProposals = (filters) => usePagedList('/portal/proposals', filters);
 export const useMyDocument = (id) => useRecord(id && `/portal/documents/${id}`);
 export const useMyDocumentAction = (id) => useWrite((action, body) => post(`/portal/documents/${id}/${action}`, body));

@@ -1,7 +1,10 @@
+import { settlementOf, toldStatusOf } from '#domain/documents.js';
+
 // A shape calls both of these "integer". A test fails when a list has an integer that is in neither set.
 const names = (text) => new Set(text.split(/\s+/));
 export const MONEY_FIELDS = names(`amount balance cost credit creditedAmount moneyIn moneyOut openingBalance paidAmount
-  payable price promisedAmount refundable refunded revenue subtotal supplierCredit tax taxTotal total unitPrice`);
+  payable price promisedAmount refundable refunded revenue subtotal supplierCredit tax taxTotal total unitPrice
+  writtenOff`);
 export const COUNT_FIELDS = names(`reportCount seq unread
   attempts count daysOverdue nextSerial paymentTerms qty quantity reorderLevel revision
   secondsToFirstReply seq size stock unread`);
@@ -24,10 +27,11 @@ export function columnsOf(shape, t) {
   }));
 }
 
-// Spells types, statuses and payment methods as the app does.
+// Spells types, statuses and payment methods as the app does, and keeps an invoice's write-off apart from its credits.
 export function choiceNamer(t) {
   const terms = NAMED_CHOICES.map((field) => [field, t(`terms:${field}`, { returnObjects: true })]);
   return (row) => {
+    if ('creditedAmount' in row) Object.assign(row, { status: toldStatusOf(row) }, settlementOf(row));
     for (const [field, named] of terms) if (Object.hasOwn(named, row[field])) row[field] = named[row[field]];
     return row;
   };

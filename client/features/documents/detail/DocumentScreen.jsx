@@ -2,21 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { areaOf, isInvoice, isIssued, titleKeyOf } from '#domain/documents.js';
-import {
-  ActionSheet,
-  Button,
-  IconButton,
-  KeyValue,
-  MenuRow,
-  QueryScreen,
-  QueryState,
-  Screen,
-  useSheet,
-} from '@/components';
-import { useCan, useFormat } from '@/store';
+import { areaOf, titleKeyOf } from '#domain/documents.js';
+import { ActionSheet, Button, IconButton, MenuRow, QueryScreen, QueryState, Screen, useSheet } from '@/components';
+import { useCan } from '@/store';
 import { LinesCard, Note } from '../Lines';
 import { openAttachment, refreshAll, useDocument, useHistory } from '../queries';
+import { Settlement } from '../Settlement';
 import { actionHooks, mainButtons, sections, summaryExtras } from '../slots';
 import { History } from './History';
 import { Summary } from './Summary';
@@ -25,26 +16,10 @@ import { sendLabelOf, useSending } from './useSending';
 
 const draw = (slot, document) => slot.map((Entry, index) => <Entry key={index} document={document} />);
 
-function Settlement({ document, writtenOff }) {
-  const { t } = useTranslation('documents');
-  const { money } = useFormat();
-  if (!isInvoice(document) || !isIssued(document) || document.balance === document.total) return null;
-  const less = (amount) => (amount > 0 ? money(-amount) : null);
-  return (
-    <>
-      <KeyValue label={t('paid')} value={less(document.paidAmount)} />
-      <KeyValue label={t('credited')} value={less(document.creditedAmount - writtenOff)} />
-      <KeyValue label={t('events.writtenOff')} value={less(writtenOff)} />
-      <KeyValue strong label={t('balanceDue')} value={money(document.balance)} />
-    </>
-  );
-}
-
 function Detail({ document }) {
   const { t } = useTranslation('documents');
   const [can, menu, history] = [useCan(), useSheet(), useHistory(document.id)];
-  const writtenOff = history.data?.writtenOff ?? 0;
-  const [sending, own] = [useSending(document), useOwnActions(document, writtenOff)];
+  const [sending, own] = [useSending(document), useOwnActions(document)];
   // The list is fixed at build time, so the hooks run in the same order on every render.
   const added = actionHooks.map((hook) => hook({ document }));
   const actions = [...added.flatMap((entry) => entry.actions), ...own.everyday, ...own.corrections].filter(Boolean);
@@ -89,7 +64,7 @@ function Detail({ document }) {
       <Summary document={document} />
       {draw(summaryExtras, document)}
       <LinesCard lines={document.lines}>
-        <Settlement document={document} writtenOff={writtenOff} />
+        <Settlement document={document} />
       </LinesCard>
       <Note label={t('notes')} text={document.notes} />
       <Note label={t('privateNotes')} text={document.privateNotes} />

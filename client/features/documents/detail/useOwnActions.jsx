@@ -8,22 +8,24 @@ import { toast, useCan, useFormat } from '@/store';
 import { useDeleteDocument, useDocumentAction, useHistory } from '../queries';
 
 // The everyday actions, and the corrections that go after every other feature's rows.
-export function useOwnActions(document, writtenOff) {
+export function useOwnActions(document) {
   const { t } = useTranslation('documents');
   const [can, { money, today }] = [useCan(), useFormat()];
   const [action, remove, writeOffSheet] = [useDocumentAction(), useDeleteDocument(), useSheet()];
   const { id, type, number } = document;
-  const recurringId = useHistory(id).data?.recurringId;
+  const { recurringId, related = [] } = useHistory(id).data ?? {};
   const may = (verb) => can(areaOf(document), verb);
   const isLiveInvoice = isInvoice(document) && isIssued(document);
   const { earlierMonthNotice } = useDateQuestions();
   const monthNotice = isIssued(document) && earlierMonthNotice(document);
 
   const row = (name, icon, rest) => ({ icon, label: t(`actions.${name}`), writes: true, ...rest });
+  const draftReturns = related.filter((it) => isReturn(it) && it.status === 'draft').map((it) => it.number);
+  const alsoVoided = draftReturns.length > 0 && t('ask.draftReturns', { numbers: draftReturns.join(', ') });
   const asking = (name, onConfirm) =>
     confirm({
       title: t(`ask.${name}.title`, { number }),
-      message: [t(`ask.${name}.message`), monthNotice].filter(Boolean).join('\n\n'),
+      message: [t(`ask.${name}.message`), alsoVoided, monthNotice].filter(Boolean).join('\n\n'),
       confirmLabel: t(`actions.${name}`),
       danger: true,
       onConfirm,
@@ -61,7 +63,7 @@ export function useOwnActions(document, writtenOff) {
       may('create') &&
       row('correct', 'build-outline', { onPress: correct }),
     isUnpaid(document) && may('delete') && row('writeOff', 'remove-circle-outline', { onPress: writeOffSheet.show }),
-    writtenOff > 0 &&
+    document.writtenOff > 0 &&
       may('delete') &&
       row('undoWriteOff', 'arrow-undo-outline', { onPress: () => action.run(id, 'undo-write-off') }),
     isIssued(document) &&

@@ -2,15 +2,15 @@ import { isCalendarDate } from '#domain/dates.js';
 import { isReturn, STATUSES, TYPE_NAMES } from '#domain/documents.js';
 
 export const DATE_FILTERS = ['from', 'to', 'dueFrom', 'dueTo'];
-const SHOWN_AS_PILLS = ['type', 'status', 'unpaid', 'overdue', 'q'];
+const SHOWN_AS_PILLS = ['type', 'status', 'unpaid', 'overdue', 'writtenOff', 'q'];
 
-// "unpaid" and "overdue" are flags to the server, and statuses to people.
-const FLAGS = ['overdue', 'unpaid'];
+// These are flags to the server, and statuses to people.
+const FLAGS = ['overdue', 'unpaid', 'writtenOff'];
 
 export function statusesOf(type) {
   if (type === 'proposal') return ['draft', 'sent', 'accepted', 'declined', 'void'];
   if (type && isReturn({ type })) return ['draft', 'sent', 'void'];
-  return ['unpaid', 'overdue', 'draft', 'paid', 'void'];
+  return ['unpaid', 'overdue', 'draft', 'paid', 'writtenOff', 'void'];
 }
 
 // Reads a link's query. Whatever else it holds goes to the server as it is, which ignores what it does not know.
@@ -29,4 +29,5 @@ export const queryOf = ({ type, status, narrowing }) => ({
   ...narrowing,
   type,
   ...(FLAGS.includes(status) ? { [status]: true } : { status }),
+  ...(status === 'paid' && { writtenOff: false }),
 });

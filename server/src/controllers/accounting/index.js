@@ -5,7 +5,14 @@ export { linesOf, presentDocument, viewableTypes, withDerived } from './document
 export { showHistory } from './documents/history.js';
 export { changeNumbering, listNumbering } from './documents/numbering.js';
 export { partiesOf } from './documents/parties.js';
-export { IS_UNPAID, listDocuments, searchDocuments, showDocument, SUMMARY_COLUMNS } from './documents/read.js';
+export {
+  byWriteOff,
+  IS_UNPAID,
+  listDocuments,
+  searchDocuments,
+  showDocument,
+  SUMMARY_COLUMNS,
+} from './documents/read.js';
 export { createReturn, listReturnableLines } from './documents/returns.js';
 export { checkSend, sendDocument } from './documents/send.js';
 export { correctDocument, voidDocument } from './documents/void.js';

@@ -1,3 +1,4 @@
+import { isInvoice, isIssued } from '#domain/documents.js';
 import { isRefundBooked } from '#domain/ledger.js';
 import { fields, shaper } from '#server/pipeline/shapes.js';
 import * as accounting from '../accounting/index.js';
@@ -63,15 +64,16 @@ async function latestRevisionOf(ctx, proposal) {
     : proposal;
 }
 
-// Where a proposal leads: to the revision that replaced it, or to the invoices that bill it.
+// Where a document leads: to the revision that replaced it, the invoices that bill it, or its credit notes.
 export async function followersOf(ctx, document) {
   if (document.supersededById) return [await latestRevisionOf(ctx, document)];
-  if (document.status !== 'accepted') return [];
-  const invoices = await ctx.db
+  const isBilled = document.status === 'accepted';
+  if (!isBilled && !(isInvoice(document) && isIssued(document))) return [];
+  const followers = await ctx.db
     .selectFrom('documents')
     .selectAll()
-    .where('proposalId', '=', document.id)
+    .where(isBilled ? 'proposalId' : 'sourceDocId', '=', document.id)
     .orderBy('id')
     .execute();
-  return invoices.filter((it) => it.status !== 'void' && accounting.isShownToClient(it));
+  return followers.filter((it) => it.status !== 'void' && accounting.isShownToClient(it));
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { ISSUED_STATUSES } from '#domain/documents.js';
+import { ISSUED_STATUSES, typesBookedOn } from '#domain/documents.js';
 import { filtered, matching, page } from '#server/db/queries.js';
 import { notFound } from '#server/pipeline/errors.js';
 import * as accounting from '../accounting/index.js';
@@ -13,20 +13,20 @@ async function ownDocument(ctx, id) {
   return document;
 }
 
-const listOwn = (type) =>
-  async function listOwnDocuments(ctx, { q, status, unpaid, ...paging }) {
-    const own = filtered(ctx.db.selectFrom('documents'), { partyId: ctx.user.clientId, status, unpaid })
-      .select(accounting.SUMMARY_COLUMNS)
-      // Not a plain equality, which would tempt SQLite to read the whole firm's documents by the index of types.
-      .where(sql`type || ''`, '=', type)
-      .where('status', 'in', ISSUED_STATUSES);
-    const found = await page(matching(own, q), paging, ['issueDate', 'id'], 'desc');
-    found.items.forEach((document) => accounting.withDerived(ctx, document));
-    return { ...found, items: await accounting.withPendingAmounts(ctx, found.items) };
-  };
+async function listOwn(ctx, types, { q, status, unpaid, writtenOff, ...paging }) {
+  const own = filtered(ctx.db.selectFrom('documents'), { partyId: ctx.user.clientId, status, unpaid })
+    .select(accounting.SUMMARY_COLUMNS)
+    // Not a plain equality, which would tempt SQLite to read the whole firm's documents by the index of types.
+    .where(sql`type || ''`, 'in', types)
+    .where('status', 'in', ISSUED_STATUSES);
+  const found = await page(matching(accounting.byWriteOff(own, writtenOff), q), paging, ['issueDate', 'id'], 'desc');
+  found.items.forEach((document) => accounting.withDerived(ctx, document));
+  return { ...found, items: await accounting.withPendingAmounts(ctx, found.items) };
+}
 
-export const listOwnInvoices = listOwn('salesInvoice');
-export const listOwnProposals = listOwn('proposal');
+export const listOwnInvoices = (ctx, { withCreditNotes, ...input }) =>
+  listOwn(ctx, withCreditNotes ? typesBookedOn('sales') : ['salesInvoice'], input);
+export const listOwnProposals = (ctx, input) => listOwn(ctx, ['proposal'], input);
 
 async function viewOf(ctx, document) {
   const followers = (await followersOf(ctx, document)).map((it) => accounting.withDerived(ctx, it));

@@ -1,4 +1,4 @@
-import { isInvoice, isUnpaid, titleKeyOf } from '#domain/documents.js';
+import { isInvoice, isUnpaid, titleKeyOf, toldStatusOf } from '#domain/documents.js';
 import { renderPage, styleSheet } from '../frame.js';
 import { html } from '../html.js';
 import { notice } from '../parts.js';
@@ -11,7 +11,7 @@ const TONES = { paid: 'good', accepted: 'good', partiallyPaid: 'waiting', expire
 
 function badge({ document, formats: { t } }) {
   if (document.daysOverdue > 0) return html`<span class="badge bad">${t('terms:status.overdue')}</span>`;
-  const status = document.expired ? 'expired' : document.status;
+  const status = document.expired ? 'expired' : toldStatusOf(document);
   return status !== 'sent' && html`<span class="badge ${TONES[status]}">${t(`terms:status.${status}`)}</span>`;
 }
 

@@ -1,4 +1,4 @@
-import { isUnpaid } from '#domain/documents.js';
+import { isUnpaid, toldStatusOf } from '#domain/documents.js';
 import { html } from '../html.js';
 import { field, notice } from '../parts.js';
 import { textBlock } from './paper.js';
@@ -54,6 +54,11 @@ function paymentList({ document: { payments }, formats: { t, money, date } }) {
   );
 }
 
+const settledNotice = (invoice, t) =>
+  toldStatusOf(invoice) === 'paid' && invoice.paidAmount > 0
+    ? notice('good', t('sharing:paid'))
+    : notice('', t('sharing:nothingDue'));
+
 // What an invoice's page offers: `main` goes in the card with the balance, `more` below it.
 export function payPanel(view) {
   const { document, formats, checkoutResult } = view;
@@ -65,7 +70,7 @@ export function payPanel(view) {
   const cameBackEmpty = checkoutResult === 'ended' || (checkoutResult === 'unpaid' && isOwed);
   const main = [
     document.status === 'void' && notice('', t('sharing:voided')),
-    document.status === 'paid' && notice('good', t(document.paidAmount ? 'sharing:paid' : 'sharing:nothingDue')),
+    document.status === 'paid' && settledNotice(document, t),
     document.pendingAmount > 0 && notice('waiting', t('sharing:pending', { amount: money(document.pendingAmount) })),
     cameBackEmpty && notice('waiting', t(`sharing:checkout.${checkoutResult}`)),
     !cameBackEmpty && justPaid && notice('good', t('sharing:partPaid', { amount: money(last.amount) })),

@@ -18,6 +18,7 @@ const filters = listOf({
   recurringId: id(),
   unpaid: flag(),
   overdue: flag(),
+  writtenOff: flag(),
   from: date(),
   to: date(),
   dueFrom: date(),

@@ -10,7 +10,7 @@ export const LINE = {
 export const DOCUMENT_SUMMARY = {
   ...fields('string', 'id type number status partyId partyName sourceDocId warehouseId'),
   ...fields('date', 'issueDate dueDate'),
-  ...fields('integer', 'version subtotal taxTotal total paidAmount creditedAmount balance daysOverdue'),
+  ...fields('integer', 'version subtotal taxTotal total paidAmount creditedAmount writtenOff balance daysOverdue'),
   ...fields('string', 'proposalId supersededById'),
   ...fields('boolean', 'expired isDeposit'),
   revision: 'integer',

@@ -16,14 +16,17 @@ const ACCESS = { ...fields('string', 'id email displayName status'), expiresAt: 
 
 const client = { ...portalUser('accounting'), area: 'invoices' };
 const documents = {
-  input: listOf({ status: choice(ISSUED_STATUSES), unpaid: flag() }),
+  input: listOf({ status: choice(ISSUED_STATUSES), unpaid: flag(), writtenOff: flag() }),
   output: pageOf({ ...CLIENT_SUMMARY, payable: 'integer' }),
 };
 const CHECKOUTS = { name: 'portalCheckouts', points: 30, seconds: 600, by: ({ user }) => user.id };
 const paying = object({ provider: text(20).required(), amount: positiveAmount() });
 
 export default [
-  get('/portal/invoices', client, portal.listOwnInvoices, documents),
+  get('/portal/invoices', client, portal.listOwnInvoices, {
+    ...documents,
+    input: documents.input.shape({ withCreditNotes: flag() }),
+  }),
   get('/portal/proposals', client, portal.listOwnProposals, documents),
   get('/portal/documents/:id', client, portal.showOwnDocument, { input: byId, output: VIEW }),
   get('/portal/documents/:id/pdf', client, portal.showOwnPdf, { input: byId, output: RAW }),

@@ -28,7 +28,12 @@ async function settledFromLedger(db) {
     // A status that does not follow from the amounts shows up as a wrong flag.
     unpaid: statusOf(document) === document.status ? isUnpaid(document) : -1,
   }));
-  return [...fromDocuments, ...(await sums.where('documentId', 'is not', null).execute())];
+  const writeOffs = ledgerSums(db, ['documentId as id'], { writtenOff: 'credited' }).where('kind', '=', 'writeOff');
+  return [
+    ...fromDocuments,
+    ...(await sums.where('documentId', 'is not', null).execute()),
+    ...(await writeOffs.execute()),
+  ];
 }
 
 async function dailyFigures(db) {
@@ -53,7 +58,12 @@ async function partyFigures(db) {
 
 export default [
   { table: 'documents', key: ['id'], columns: ['subtotal', 'taxTotal'], expected: totalsFromLines },
-  { table: 'documents', key: ['id'], columns: ['paidAmount', 'creditedAmount', 'unpaid'], expected: settledFromLedger },
+  {
+    table: 'documents',
+    key: ['id'],
+    columns: ['paidAmount', 'creditedAmount', 'writtenOff', 'unpaid'],
+    expected: settledFromLedger,
+  },
   {
     table: 'dailyTotals',
     key: ['date'],

@@ -30,7 +30,7 @@ export async function changeDocument(ctx, before, changes, { settledOn = ctx.tod
     balance,
     status,
     unpaid: isUnpaid({ ...next, balance, status }),
-    paidOn: status === 'paid' ? (before.paidOn ?? settledOn) : null,
+    paidOn: status === 'paid' && !next.writtenOff ? (before.paidOn ?? settledOn) : null,
     searchText: documentSearchText(next),
   };
   // SQLite rewrites every index on a column that is set, even to the value that it had.

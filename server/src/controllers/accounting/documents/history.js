@@ -1,4 +1,3 @@
-import { total } from '#server/db/queries.js';
 import { newId } from '#server/db/scope.js';
 import { findDocument, viewableTypes, withDerived } from './find.js';
 
@@ -19,11 +18,6 @@ const eventsOf = (ctx, document) =>
     .orderBy('documentEvents.id', 'desc')
     .execute();
 
-export async function writtenOffOn(ctx, { id }) {
-  const entries = ctx.db.selectFrom('ledgerEntries').where('documentId', '=', id).where('kind', '=', 'writeOff');
-  return (await entries.select(total('credited').as('amount')).executeTakeFirst()).amount;
-}
-
 export async function showHistory(ctx, { id }) {
   const document = await findDocument(ctx, id);
   const author = document.createdById && (await ctx.db.get('users', document.createdById));
@@ -40,6 +34,6 @@ export async function showHistory(ctx, { id }) {
     events: [...(await eventsOf(ctx, document)), created],
     related: related.map((other) => withDerived(ctx, other)),
     recurringId: run?.recurringId ?? null,
-    writtenOff: await writtenOffOn(ctx, document),
+    writtenOff: document.writtenOff,
   };
 }

@@ -7,11 +7,15 @@ import { partiesOf } from './parties.js';
 
 export const SUMMARY_COLUMNS =
   `id version type number status partyId partyName issueDate dueDate subtotal taxTotal total
-  paidAmount creditedAmount balance sourceDocId warehouseId viewedAt
+  paidAmount creditedAmount writtenOff balance sourceDocId warehouseId viewedAt
   proposalId supersededById isDeposit revision`.split(/\s+/);
 
 // A literal, as SQLite uses the index of unpaid invoices only when it sees the condition itself.
 export const IS_UNPAID = sql`unpaid`;
+
+// The status `paid` holds written-off invoices too, so lists tell them apart with this filter.
+export const byWriteOff = (query, writtenOff) =>
+  query.$if(writtenOff !== undefined, (it) => it.where('writtenOff', writtenOff ? '>' : '=', 0));
 
 const billedBy = (ctx, recurringId) =>
   ctx.db.selectFrom('recurringRuns').select('documentId').where('recurringId', '=', recurringId);
@@ -19,7 +23,22 @@ const billedBy = (ctx, recurringId) =>
 // The documents that this user may view and that match a list's filters.
 export function searchDocuments(
   ctx,
-  { q, type, status, partyId, sourceDocId, recurringId, unpaid, overdue, from, to, dueFrom, dueTo, ...figure },
+  {
+    q,
+    type,
+    status,
+    partyId,
+    sourceDocId,
+    recurringId,
+    unpaid,
+    overdue,
+    writtenOff,
+    from,
+    to,
+    dueFrom,
+    dueTo,
+    ...figure
+  },
 ) {
   if (type) ctx.demand(areaOf({ type }), 'view');
   const types = viewableTypes(ctx);
@@ -28,7 +47,8 @@ export function searchDocuments(
     .$if(Boolean(recurringId), (it) => it.where('id', 'in', billedBy(ctx, recurringId)))
     .$if(Boolean(unpaid || overdue), (it) => it.where(IS_UNPAID))
     .$if(Boolean(overdue), (it) => it.where('dueDate', '<', ctx.today));
-  return matching(between(between(behindFigure(query, figure), 'issueDate', from, to), 'dueDate', dueFrom, dueTo), q);
+  const narrowed = behindFigure(byWriteOff(query, writtenOff), figure);
+  return matching(between(between(narrowed, 'issueDate', from, to), 'dueDate', dueFrom, dueTo), q);
 }
 
 // Newest first, except that what is owed is listed by how long it has been due.

@@ -5,7 +5,7 @@ import { postEntry } from '../ledger/postEntry.js';
 import { postingDate } from '../ledger/postingDate.js';
 import { insertDraft } from './drafts.js';
 import { findDocument } from './find.js';
-import { recordEvent, writtenOffOn } from './history.js';
+import { recordEvent } from './history.js';
 import { checkReturnDate, priceReturn, returnableLines } from './returnPricing.js';
 
 export async function findIssuedInvoice(ctx, id, field) {
@@ -21,8 +21,8 @@ export async function listReturnableLines(ctx, { id }) {
 }
 
 // The excess would become credit, for money that the party never paid.
-async function refuseIfWrittenOff(ctx, invoice, returnTotal) {
-  if (returnTotal > invoice.balance && (await writtenOffOn(ctx, invoice)) > 0) {
+function refuseIfWrittenOff(invoice, returnTotal) {
+  if (returnTotal > invoice.balance && invoice.writtenOff > 0) {
     throw conflict('documents:undoWriteOffFirst', { number: invoice.number });
   }
 }
@@ -30,12 +30,13 @@ async function refuseIfWrittenOff(ctx, invoice, returnTotal) {
 export async function createReturn(ctx, { id, lines: wanted, issueDate, notes }) {
   const invoice = await findIssuedInvoice(ctx, id);
   const lines = await priceReturn(ctx, id, wanted);
-  await refuseIfWrittenOff(ctx, invoice, sumLines(lines).total);
+  refuseIfWrittenOff(invoice, sumLines(lines).total);
   const date = issueDate ?? (invoice.issueDate > ctx.today ? invoice.issueDate : ctx.today);
   checkReturnDate(invoice, date);
   const fields = {
     type: DOCUMENT_TYPES[invoice.type].returnType,
     sourceDocId: id,
+    imported: invoice.imported,
     warehouseId: invoice.warehouseId,
     orderReference: invoice.orderReference,
     issueDate: date,
@@ -49,7 +50,7 @@ export async function createReturn(ctx, { id, lines: wanted, issueDate, notes })
 export async function creditReturn(ctx, issuedReturn) {
   const invoice = await ctx.db.find('documents', issuedReturn.sourceDocId);
   const { id, total, issueDate, number } = issuedReturn;
-  await refuseIfWrittenOff(ctx, invoice, total);
+  refuseIfWrittenOff(invoice, total);
   const credited = Math.min(total, invoice.balance);
   await postEntry(ctx, {
     kind: 'return',

@@ -1,5 +1,6 @@
-import { DOCUMENT_TYPES } from '#domain/documents.js';
+import { DOCUMENT_TYPES, isInvoice } from '#domain/documents.js';
 import { defaultWarehouseId, moveStock, stockIn } from '../../inventory/index.js';
+import { linesOf } from './find.js';
 import { checkLineItems, itemsOn } from './lines.js';
 
 async function productChanges(ctx, document, lines) {
@@ -14,9 +15,20 @@ async function productChanges(ctx, document, lines) {
     .map(([itemId, qty]) => ({ itemId, qty, name: items.get(itemId).name }));
 }
 
+// Whether this corrects or returns an invoice from before stock was kept here. The opening count has that sale in it.
+async function amendsUncountedInvoice(ctx, { sourceDocId }) {
+  const source = sourceDocId && (await ctx.db.find('documents', sourceDocId));
+  if (!source || !isInvoice(source) || source.warehouseId) return false;
+  if (source.imported) return true;
+  const items = await itemsOn(ctx, await linesOf(ctx, source.id));
+  return [...items.values()].some(({ kind }) => kind === 'product');
+}
+
 // A warehouse that was archived after it was chosen counts as not chosen.
-async function placeChanges(ctx, { warehouseId }, changes) {
+async function placeChanges(ctx, document, changes) {
+  const { warehouseId } = document;
   if (changes.length === 0) return warehouseId;
+  if (await amendsUncountedInvoice(ctx, document)) return null;
   const isOpen = warehouseId && !(await ctx.db.find('warehouses', warehouseId)).archived;
   return isOpen ? warehouseId : defaultWarehouseId(ctx);
 }

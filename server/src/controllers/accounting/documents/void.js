@@ -1,5 +1,4 @@
-import { canVoid, isIssued, isReturn, ISSUED_STATUSES } from '#domain/documents.js';
-import { exists } from '#server/db/queries.js';
+import { canVoid, isIssued, isReturn } from '#domain/documents.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { reverseStock } from '../../inventory/index.js';
 import { postingDate } from '../ledger/postingDate.js';
@@ -11,23 +10,25 @@ import { findDocument, presentDocument } from './find.js';
 import { recordEvent } from './history.js';
 import { findIssuedInvoice } from './returns.js';
 
-const hasIssuedReturn = (ctx, { id }) =>
-  exists(
-    ctx.db
-      .selectFrom('documents')
-      .where('sourceDocId', '=', id)
-      .where('type', 'in', ['salesReturn', 'purchaseReturn'])
-      .where('status', 'in', ISSUED_STATUSES),
-  );
+const returnsOn = (ctx, { id }) =>
+  ctx.db
+    .selectFrom('documents')
+    .select(['id', 'status'])
+    .where('sourceDocId', '=', id)
+    .where('type', 'in', ['salesReturn', 'purchaseReturn'])
+    .where('status', '<>', 'void')
+    .execute();
 
 export async function voidDocument(ctx, { id }) {
   const before = await findDocument(ctx, id);
   if (before.status === 'void') throw conflict('documents:alreadyVoid', { number: before.number });
-  if (!canVoid(before) || (await hasIssuedReturn(ctx, before)))
-    throw conflict('documents:cannotVoid', { number: before.number });
+  const returns = await returnsOn(ctx, before);
+  if (!canVoid(before) || returns.some(isIssued)) throw conflict('documents:cannotVoid', { number: before.number });
   if (isIssued(before) && before.type !== 'proposal') postingDate(ctx, 'undoing', before.issueDate);
   if (before.status === 'accepted') await demandNothingBilled(ctx, before);
   if (isReturn(before)) await reverseEntries(ctx, { returnId: id });
+  // A draft return could never be sent now.
+  for (const draft of returns) await voidDocument(ctx, draft);
   await reverseStock(ctx, { cause: 'void', causeId: id });
   const voided = await changeDocument(ctx, before, { status: 'void', creditedAmount: 0 });
   await settleJob(ctx, voided);
@@ -40,7 +41,7 @@ export async function correctDocument(ctx, { id }) {
   const invoice = await findIssuedInvoice(ctx, id);
   ctx.demand(ctx.area, 'create');
   await voidDocument(ctx, { id });
-  const { issueDate, dueDate, supplierNumber, attachmentUrl, privateNotes, proposalId, isDeposit, imported } = invoice;
+  const { issueDate, dueDate, supplierNumber, attachmentUrl, privateNotes, proposalId, isDeposit } = invoice;
   return copyAsDraft(ctx, invoice, {
     sourceDocId: id,
     issueDate,
@@ -50,6 +51,5 @@ export async function correctDocument(ctx, { id }) {
     privateNotes,
     proposalId,
     isDeposit,
-    imported,
   });
 }

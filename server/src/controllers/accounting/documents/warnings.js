@@ -1,17 +1,29 @@
+import { sql } from 'kysely';
+import { fold } from '#domain/text.js';
 import { filtered } from '#server/db/queries.js';
+import { holdsText } from '#server/db/search.js';
 
 // A revision is no duplicate of the proposal that it replaces.
-const anotherLiveDocument = (db, { id, sourceId, ...same }) =>
+const otherLiveDocuments = (db, { id, sourceId, ...same }) =>
   filtered(db.selectFrom('documents').select('number'), same)
     .where('status', '<>', 'void')
-    .where('id', 'not in', [id, sourceId])
-    .limit(1);
+    .where('id', 'not in', [id, sourceId]);
+
+// The databases ignore the case of A to Z only, so the folded search text finds the candidates.
+async function billNumbered(ctx, others, supplierNumber) {
+  const wanted = fold(supplierNumber);
+  const bills = await otherLiveDocuments(ctx.db, others)
+    .select('supplierNumber')
+    .where(holdsText(sql.ref('searchText'), wanted))
+    .execute();
+  return bills.find((bill) => fold(bill.supplierNumber) === wanted);
+}
 
 export async function warnOfDuplicates(ctx, { id, sourceDocId, type, partyId, issueDate, total, supplierNumber }) {
-  const anotherWith = async (same) =>
-    (await ctx.db.cached('twin', { id, sourceId: sourceDocId ?? id, partyId, type, ...same }, anotherLiveDocument))[0];
-  const twin = await anotherWith({ issueDate, total });
+  const others = { id, sourceId: sourceDocId ?? id, partyId, type };
+  const first = (db, same) => otherLiveDocuments(db, same).limit(1);
+  const [twin] = await ctx.db.cached('twin', { ...others, issueDate, total }, first);
   if (twin) ctx.warn('documents:duplicateDocument', twin);
-  const sameBill = supplierNumber && (await anotherWith({ supplierNumber }));
-  if (sameBill) ctx.warn('documents:sameBillNumber.duplicateDocument', { ...sameBill, supplierNumber });
+  const sameBill = supplierNumber && (await billNumbered(ctx, others, supplierNumber));
+  if (sameBill) ctx.warn('documents:sameBillNumber.duplicateDocument', sameBill);
 }

@@ -7,7 +7,7 @@ import { changeDocument } from '../documents/change.js';
 
 export const CREDIT_COLUMN = { sales: 'credit', purchases: 'supplierCredit' };
 
-async function settle(ctx, invoice, { paid, credited, date }) {
+async function settle(ctx, invoice, { kind, paid, credited, date }) {
   const { number } = invoice;
   if (invoice.status === 'void') throw conflict('payments:invoiceVoid', { number });
   if (paid + credited > invoice.balance) {
@@ -15,6 +15,7 @@ async function settle(ctx, invoice, { paid, credited, date }) {
   }
   const amounts = { paidAmount: invoice.paidAmount + paid, creditedAmount: invoice.creditedAmount + credited };
   if (amounts.paidAmount < 0) throw conflict('payments:alreadyTakenBack', { number });
+  if (kind === 'writeOff') amounts.writtenOff = invoice.writtenOff + credited;
   return changeDocument(ctx, invoice, amounts, { settledOn: date });
 }
 

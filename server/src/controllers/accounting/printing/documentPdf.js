@@ -1,8 +1,7 @@
 import { todayIn } from '#domain/dates.js';
-import { isInvoice, isReturn, isUnpaid, sideOf, titleKeyOf } from '#domain/documents.js';
+import { isInvoice, isReturn, isUnpaid, sideOf, titleKeyOf, toldStatusOf } from '#domain/documents.js';
 import { tablePdf } from '#server/pdf/index.js';
 import { findDocument, linesOf } from '../documents/find.js';
-import { writtenOffOn } from '../documents/history.js';
 import { partiesOf } from '../documents/parties.js';
 import { publishedUrlOf } from '../sharing/links.js';
 import { lineTable, totalRows } from './figures.js';
@@ -40,9 +39,8 @@ function linkOf(ctx, document, t) {
 }
 
 // A debt that was given up or credited must not become the client's proof of having paid it.
-async function badgeOf(ctx, document, t) {
-  const { status, paidAmount, creditedAmount } = document;
-  if (status === 'paid' && creditedAmount && (!paidAmount || (await writtenOffOn(ctx, document)))) return null;
+function badgeOf(document, t) {
+  const status = toldStatusOf(document);
   return BADGE_TONES[status] && { text: t(`terms:status.${status}`), tone: BADGE_TONES[status] };
 }
 
@@ -62,7 +60,7 @@ export async function documentPdf(ctx, document) {
     fileName: `${number}.pdf`,
     firmLabel: sideOf(document) === 'purchases' ? t('pdf:buyer') : undefined,
     partyLabel: t(`pdf:${PARTY_LABELS[type] ?? 'supplier'}`),
-    badge: await badgeOf(ctx, document, t),
+    badge: badgeOf(document, t),
     watermark: ['draft', 'void'].includes(status) && t(`terms:status.${status}`),
     facts: await factsOf(ctx, document, formats),
     introduction: document.introduction,

@@ -1,4 +1,5 @@
-import { isInvoice, isIssued } from '#domain/documents.js';
+import { isInvoice, isIssued, settlementOf } from '#domain/documents.js';
+import { percentOf } from '#domain/money.js';
 import { isCounted, taxByRate } from '#domain/totals.js';
 
 // A column that says nothing on any line is left out.
@@ -26,8 +27,12 @@ export function lineTable(lines, { t, money, decimal, percent }) {
 
 export function totalRows(document, lines, { t, money, percent }) {
   const rates = taxByRate(lines);
+  // Each line's tax is rounded, so their sum need not be the rate of the lines' sum.
   const taxRow = ({ taxRate, amount, tax }) => [
-    t('pdf:taxOn', { rate: percent(taxRate), amount: money(amount) }),
+    t(percentOf(amount, taxRate) === tax ? 'pdf:taxOn' : 'pdf:taxByLine', {
+      rate: percent(taxRate),
+      amount: money(amount),
+    }),
     money(tax),
   ];
   const taxed = rates.some(({ taxRate }) => taxRate)
@@ -35,11 +40,11 @@ export function totalRows(document, lines, { t, money, percent }) {
     : [];
   const total = [t('pdf:total'), money(document.total), 'strong'];
   if (!isInvoice(document) || !isIssued(document)) return [...taxed, total];
-  const settled = ['paidAmount', 'creditedAmount'].filter((name) => document[name]);
+  const settled = Object.entries(settlementOf(document)).filter(([, amount]) => amount);
   return [
     ...taxed,
     total,
-    ...settled.map((name) => [t(`pdf:${name}`), money(-document[name])]),
+    ...settled.map(([name, amount]) => [t(`pdf:${name}`), money(-amount)]),
     [t('pdf:balance'), money(document.balance)],
   ];
 }

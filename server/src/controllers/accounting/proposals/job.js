@@ -7,7 +7,6 @@ import { total } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { changeDocument } from '../documents/change.js';
 import { linesOf } from '../documents/find.js';
-import { writtenOffOn } from '../documents/history.js';
 import { replaceLines } from '../documents/lines.js';
 import { partiesOf } from '../documents/parties.js';
 import { returnableLines } from '../documents/returnPricing.js';
@@ -83,8 +82,7 @@ export const jobBilledBy = async (ctx, { proposalId }) => jobOf(ctx, await ctx.d
 async function demandCreditWithinJob(ctx, { deposits, invoice }) {
   if (!invoice) return;
   const issued = [...deposits, invoice].filter(isIssued);
-  let billed = sumOf(issued, 'total');
-  for (const document of issued) billed -= await writtenOffOn(ctx, document);
+  const billed = sumOf(issued, 'total') - sumOf(issued, 'writtenOff');
   const ids = issued.map(({ id }) => id);
   const { credited } = await ctx.db
     .selectFrom('documents')

@@ -1,15 +1,17 @@
-import { sideOf } from '#domain/documents.js';
+import { isInvoice, sideOf } from '#domain/documents.js';
 import { fields } from '#server/pipeline/shapes.js';
 
 // A voided draft was never issued, so status alone does not tell. Imported invoices were issued elsewhere.
 export const isShownToClient = (document) =>
-  sideOf(document) === 'sales' && document.status !== 'draft' && Boolean(document.sentAt || document.imported);
+  sideOf(document) === 'sales' &&
+  document.status !== 'draft' &&
+  Boolean(document.sentAt || (document.imported && isInvoice(document)));
 
 // All that a portal user or the holder of a link ever sees of a document.
 export const CLIENT_SUMMARY = {
   ...fields('string', 'id type number status partyId supersededById'),
   ...fields('date', 'issueDate dueDate'),
-  ...fields('integer', 'subtotal taxTotal total paidAmount creditedAmount balance daysOverdue revision'),
+  ...fields('integer', 'subtotal taxTotal total paidAmount creditedAmount writtenOff balance daysOverdue revision'),
   ...fields('boolean', 'expired isDeposit'),
 };
 

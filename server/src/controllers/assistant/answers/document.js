@@ -40,6 +40,7 @@ export async function answerDocument(ctx, { document: wanted, figure }) {
     figure === 'taxTotal' && say(ctx, 'figure.tax', { figure: ctx.money(amount) }),
     figure === 'subtotal' && say(ctx, 'figure.net', { figure: ctx.money(amount) }),
     isOwed && say(ctx, 'figure.paid', { figure: ctx.money(document.paidAmount) }),
+    document.writtenOff > 0 && say(ctx, 'figure.writtenOff', { figure: ctx.money(document.writtenOff) }),
     isOwed && say(ctx, 'figure.balance', { figure: ctx.money(document.balance) }),
     date('issued', document.issueDate),
     isInvoice(document) && date('due', document.dueDate),

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { addDays, formatDate } from '#domain/dates.js';
-import { daysOverdue, isExpired } from '#domain/documents.js';
+import { daysOverdue, isExpired, toldStatusOf } from '#domain/documents.js';
 import { daysFrom } from '#server/db/queries.js';
 import { IS_UNPAID, viewableTypes } from '../../../accounting/index.js';
 import { documentList } from './lists.js';
@@ -9,6 +9,8 @@ import { clientRefs, day, days, details, instant, mentions, money, percent, stat
 const IS_ISSUED = sql`status not in ('draft', 'void')`;
 const UNISSUED = statesOf('status', ['draft', 'void'], { alone: true });
 const EXPIRING_WITHIN_DAYS = 7;
+const SETTLEMENT = ['paidAmount', 'creditedAmount', 'writtenOff'];
+const STATUS_OR_WRITTEN_OFF = sql`case when status = 'paid' and "writtenOff" > 0 then 'writtenOff' else status end`;
 
 // Not a plain equality where a client or a rare status narrows more, or SQLite would read by the index of types.
 function ofType(type, { refs, states }) {
@@ -22,11 +24,11 @@ export function standingOf(ctx, document) {
   if (late) return ctx.t('terms:daysOverdue', { count: late });
   if (isExpired(document, ctx.today)) return ctx.t('terms:status.expired');
   const received = document.type === 'purchaseInvoice' && document.status === 'sent';
-  return ctx.t(`terms:status.${received ? 'received' : document.status}`);
+  return ctx.t(`terms:status.${received ? 'received' : toldStatusOf(document)}`);
 }
 
 export const DOCUMENT_ROW = {
-  columns: ['documents.id', 'type', 'number', 'status', 'partyName', 'issueDate', 'dueDate', 'balance'],
+  columns: ['documents.id', 'type', 'number', 'status', 'partyName', 'issueDate', 'dueDate', 'balance', ...SETTLEMENT],
   present: (ctx, row, dateName) => ({
     type: 'document',
     id: row.id,
@@ -57,7 +59,7 @@ const documentsOf = (type, area, { states, measures, dates, listed = [], ...rest
     item: (ctx, id) => hasLine(ctx, sql`"itemId" = ${id}`),
     wording: (ctx, text) => hasLine(ctx, mentions('description', text)),
   },
-  groups: { status: { column: 'status', label: (ctx, status) => ctx.t(`terms:status.${status}`) } },
+  groups: { status: { column: STATUS_OR_WRITTEN_OFF, label: (ctx, status) => ctx.t(`terms:status.${status}`) } },
   row: DOCUMENT_ROW,
   seeAll: (plan, ctx) => documentList(type, plan, ['draft', 'void', ...listed], ctx.today),
   ...rest,
@@ -82,7 +84,8 @@ const invoicesOf = (type, area) =>
       overdue: owed((ctx) => sql`${IS_UNPAID} and "dueDate" < ${ctx.today}`, { family: 'status', within: 'unpaid' }),
       notDue: owed((ctx) => sql`${IS_UNPAID} and "dueDate" >= ${ctx.today}`, { family: 'status', within: 'unpaid' }),
       partiallyPaid: owed(sql`${IS_UNPAID} and status = 'partiallyPaid'`, { within: 'unpaid' }),
-      ...statesOf('status', ['sent', 'paid'], { alone: true }),
+      ...statesOf('status', ['sent'], { alone: true }),
+      paid: state(sql`status = 'paid' and "writtenOff" = 0`, { family: 'status', alone: true }),
       paidLate: state(sql`status = 'paid' and "paidOn" > "dueDate"`, { alone: true }),
       paidOnTime: state(sql`status = 'paid' and "paidOn" <= "dueDate"`, { alone: true }),
       deposit: state(sql`"isDeposit"`),
