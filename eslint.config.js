@@ -6,7 +6,8 @@ import globals from 'globals';
 const LAYERS = [
   ['insights', 'assistant', 'portal', 'imports', 'exports', 'overview', 'settings'],
   ['accounting', 'helpdesk', 'chat'],
-  ['crm', 'inventory', 'hr', 'accounts'],
+  ['crm', 'inventory', 'hr'],
+  ['accounts'],
   ['workspace'],
   ['notifications'],
 ];

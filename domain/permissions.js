@@ -46,3 +46,10 @@ export const holdsAllOf = (holder, role) =>
     AREAS.every((area) =>
       ACTIONS.every((action) => !roleAllows(role, area, action) || roleAllows(holder, area, action)),
     ));
+
+// An invitation opens the client's invoices and proposals, so its maker must be able to see both.
+export const mayInviteToPortal = (role) =>
+  (roleAllows(role, 'crm', 'edit') || roleAllows(role, 'settings', 'create')) &&
+  ['invoices', 'proposals'].every((area) => roleAllows(role, area, 'view'));
+
+export const mayHavePortal = (client) => !client.archived && client.kind !== 'supplier';

@@ -11,6 +11,7 @@ const email = event('email');
 const notification = event('notification');
 
 // `secret` wording holds a code, and is wiped from the outbox once it has left.
+// `needs` names the placeholder without which the message is of no use.
 // `fixed` wording belongs to the server: no workspace may change it.
 export const TEMPLATE_EVENTS = {
   invoiceSent: email(
@@ -21,10 +22,14 @@ export const TEMPLATE_EVENTS = {
   documentSent: email('mail', 'client.name document.type document.number document.total document.link'),
   reminderUpcoming: email('mail', 'client.name reminder.invoices reminder.total'),
   reminderOverdue: email('mail', 'client.name reminder.invoices reminder.total'),
-  staffInvite: email('mail', 'sender.name invite.code invite.link', { secret: true }),
-  portalInvite: email('mail', 'sender.name invite.code invite.link', { secret: true }),
+  staffInvite: email('mail', 'sender.name invite.code invite.link', { secret: true, needs: 'invite.link' }),
+  portalInvite: email('mail', 'sender.name invite.code invite.link', { secret: true, needs: 'invite.link' }),
   passwordReset: email('mail', 'reset.link', { secret: true, fixed: true }),
   mailFailed: notification('mail', 'mail.to mail.subject'),
+
+  // People
+  staffJoined: notification('accounts', 'user.name user.email role.name'),
+  portalJoined: notification('accounts', 'user.name user.email client.name'),
 
   // Payments
   paymentReceipt: email('payments', 'client.name payment.amount payment.date payment.method payment.invoices'),
@@ -50,7 +55,7 @@ export const TEMPLATE_EVENTS = {
   proposalDeclined: notification('proposals', 'client.name proposal.number proposal.answeredBy proposal.reason'),
 
   // Clients and inquiries
-  inquiryReply: email('crm', 'sender.name inquiry.subject reply.body user.name'),
+  inquiryReply: email('crm', 'sender.name inquiry.subject reply.body user.name', { needs: 'reply.body' }),
   inquiryReceived: notification('crm', 'sender.name inquiry.subject'),
   inquiryAssigned: notification('crm', 'sender.name inquiry.subject'),
   inquiryAnswered: notification('crm', 'inquiry.subject reply.body'),

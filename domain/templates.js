@@ -31,6 +31,17 @@ export function renderTemplate({ subject, body }, values) {
   };
 }
 
+function lackedBy(body, event) {
+  const { needs } = TEMPLATE_EVENTS[event];
+  return needs && !namesIn(body).includes(needs) ? needs : null;
+}
+
+// Wording that was stored without what its message needs gets that at the end.
+export function completed(wording, event) {
+  const name = lackedBy(wording.body, event);
+  return name ? { ...wording, body: `${wording.body}\n\n{{${name}}}` } : wording;
+}
+
 function problemIn(text, known) {
   const unknown = namesIn(text).find((name) => !known.includes(name));
   if (unknown !== undefined) return { key: 'unknownPlaceholder', params: { name: unknown } };
@@ -39,8 +50,11 @@ function problemIn(text, known) {
 
 // The problems by field, in the form that `checkInput` gives them, or null.
 export function placeholderProblems(event, wording) {
-  const found = ['subject', 'body']
-    .map((field) => [field, problemIn(wording[field], TEMPLATE_EVENTS[event].placeholders)])
-    .filter(([, problem]) => problem);
+  const { placeholders } = TEMPLATE_EVENTS[event];
+  const name = lackedBy(wording.body, event);
+  const found = Object.entries({
+    subject: problemIn(wording.subject, placeholders),
+    body: problemIn(wording.body, placeholders) ?? (name && { key: 'neededPlaceholder', params: { name } }),
+  }).filter(([, problem]) => problem);
   return found.length ? Object.fromEntries(found) : null;
 }

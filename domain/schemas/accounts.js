@@ -7,7 +7,12 @@ const accountEmail = () =>
 const newPassword = () => secret(200).required().min(8);
 
 export const signInSchema = object({ email: accountEmail(), password: secret(200).required() });
-export const signUpSchema = signInSchema.shape({ password: newPassword(), displayName: text(), language: language() });
+export const signUpSchema = signInSchema.shape({
+  password: newPassword(),
+  displayName: text(),
+  language: language(),
+  code: text(40),
+});
 export const refreshSchema = object({ refreshToken: secret().required() });
 export const forgotPasswordSchema = object({ email: accountEmail() });
 export const resetPasswordSchema = object({ code: text().required(), password: newPassword() });

@@ -6,6 +6,8 @@ export const employeeSchema = object({
   jobTitle: text(),
   managerId: id(),
   userId: id(),
+  // Gives the linked account this role, in the same save.
+  newRoleId: id(),
   hireDate: date(),
   phone: text(50),
 });

@@ -41,9 +41,9 @@ test('an invite code works once, and expires', async () => {
   const later = await startServer();
   const owner = await later.newOwner();
   const { id: roleId } = await owner.post('/roles', { name: 'Clerk' });
-  const invite = () => owner.post('/invites', { email: 'clerk@example.com', roleId });
-  const [used, forgotten] = [await invite(), await invite()];
+  const invite = ({ email }) => owner.post('/invites', { email, roleId });
   const [first, second] = [await signUp(later.url), await signUp(later.url)];
+  const [used, forgotten] = [await invite(first), await invite(second)];
   assert.equal((await first.post('/invites/accept', { code: used.code.toLowerCase() })).role.name, 'Clerk');
   await second.refused(404, 'POST', '/invites/accept', used);
   await later.travelTo(new Date(Date.now() + 15 * 86_400_000).toISOString(), second);

@@ -13,6 +13,9 @@ function tableAndAlias(query) {
 export const holdsText = (expression, text) =>
   sql`${expression} like '%' || ${text.replace(/[\\%_]/g, '\\$&')} || '%' escape '\\'`;
 
+export const holdsValue = (jsonColumn, value) =>
+  holdsText(sql`cast(${sql.ref(jsonColumn)} as text)`, JSON.stringify(value));
+
 // A condition that each word appears in the column. Its node also carries what SQLite's compiler needs to use the index.
 export function holdsWords(query, column, words) {
   const holds = (word) => holdsText(sql.ref(column), word);

@@ -1,5 +1,6 @@
 import * as accounting from '../controllers/accounting/index.js';
 import { drainOutbox } from '../controllers/notifications/index.js';
+import { inviteMailHooks } from '../controllers/workspace/index.js';
 import { attachFile } from '../controllers/helpdesk/index.js';
 
 // Each kind of attachment, as (ctx, attachment) → { fileName, body }. They are made at sending, outside any transaction.
@@ -9,9 +10,11 @@ const ATTACHMENTS = {
   upload: attachFile,
 };
 
-// `check(ctx, about)` runs just before sending, and answers changes to the mail, or null to drop it.
+// `check(ctx, about, mail)` runs just before sending, and answers changes to the mail, or null to drop it.
 // `sent(ctx, about, mail)` runs in the transaction that marks it sent.
 const EVENT_HOOKS = {
+  staffInvite: inviteMailHooks,
+  portalInvite: inviteMailHooks,
   invoiceSent: accounting.documentMailHooks,
   proposalSent: accounting.documentMailHooks,
   documentSent: accounting.documentMailHooks,

@@ -5,7 +5,18 @@ import { runPrecompiled } from '../db/precompiled.js';
 import { unauthorized } from './errors.js';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
-const USER_COLUMNS = ['id', 'email', 'displayName', 'language', 'kind', 'status', 'roleId', 'clientId', 'workspaceId'];
+const USER_COLUMNS = [
+  'id',
+  'email',
+  'displayName',
+  'language',
+  'kind',
+  'status',
+  'roleId',
+  'clientId',
+  'workspaceId',
+  'removedFrom',
+];
 const ROLE_COLUMNS = ['name', 'isOwner', 'permissions'];
 
 const accessKey = (config) => keyFor(config.secret, 'access tokens');

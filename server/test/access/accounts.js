@@ -16,6 +16,7 @@ export const routes = {
   'POST /auth/logout': ['public', () => ({ refreshToken: 'token' })],
   'POST /auth/forgot-password': ['public', () => ({ email: 'new@example.com' })],
   'POST /auth/reset-password': ['public', () => ({ code: 'code', password: 'a long password' })],
+  'POST /auth/delete-account': ['public', () => ({ email: 'new@example.com', password: 'a long password' })],
   'GET /me': ['user'],
   'PATCH /me': ['user', () => ({ displayName: 'Owner', language: 'en' })],
   'POST /me/password': ['user', () => ({ currentPassword: 'wrong', password: 'a long password' })],

@@ -6,6 +6,7 @@ export const routes = {
   'GET /users': ['settings:view', (it) => ({ q: 'example', kind: 'staff', roleId: it.role.id })],
   'GET /users/:id': ['settings:view', (it) => ({ id: it.user.id })],
   'PATCH /users/:id': ['settings:edit', (it) => ({ id: it.user.id, roleId: it.role.id, status: 'active' })],
+  'DELETE /users/:id': ['settings:delete', (it) => ({ id: it.user.id })],
   'GET /invites': ['settings:view', () => ({ q: 'colleague' })],
   'DELETE /invites/:id': ['settings:delete', (it) => ({ id: it.invite.id })],
   'GET /audit-entries': [

@@ -32,11 +32,15 @@ async function invited(owner, invitation) {
   return newcomer;
 }
 
+let roleCount = 0;
+
 // newStaff(owner, { invoices: 'view create', crm: 'view' })
 export async function newStaff(owner, grants) {
   const flagsOf = (actions) => Object.fromEntries(actions.split(' ').map((action) => [action, true]));
   const permissions = Object.fromEntries(Object.entries(grants).map(([area, actions]) => [area, flagsOf(actions)]));
-  return invited(owner, { roleId: (await owner.post('/roles', { name: 'Staff', permissions })).id });
+  return invited(owner, {
+    roleId: (await owner.post('/roles', { name: `Staff ${(roleCount += 1)}`, permissions })).id,
+  });
 }
 
 export const newPortalUser = (owner, client) => invited(owner, { clientId: client.id });

@@ -1,11 +1,13 @@
-import { conflict } from '#server/pipeline/errors.js';
-import { foundWorkspace, redeemInvite } from '../workspace/index.js';
+import { mayHavePortal } from '#domain/permissions.js';
+import { conflict, forbidden } from '#server/pipeline/errors.js';
+import { notify } from '../notifications/index.js';
+import { foundWorkspace, redeemInvite, withdrawInvitesFor, withdrawInvitesTo } from '../workspace/index.js';
 import { showMeAfresh } from './me.js';
 
 async function becomeMember(ctx, membership) {
   const { numUpdatedRows } = await ctx.unscoped
     .updateTable('users')
-    .set({ workspaceId: ctx.workspace.id, ...membership })
+    .set({ workspaceId: ctx.workspace.id, removedFrom: null, ...membership })
     .where('id', '=', ctx.user.id)
     .where('workspaceId', 'is', null)
     .executeTakeFirst();
@@ -13,30 +15,53 @@ async function becomeMember(ctx, membership) {
 }
 
 export async function createWorkspace(ctx, input) {
+  if (!ctx.config.signUpOpen) throw forbidden('accounts:noNewWorkspaces');
   const { workspace, ownerRole } = await foundWorkspace(ctx, input);
   await becomeMember(ctx, { kind: 'staff', roleId: ownerRole.id });
   return workspace;
 }
 
+async function tellInviter(ctx, { roleId, clientId, byUserId }) {
+  const { name } = await (clientId ? ctx.db.get('clients', clientId) : ctx.db.get('roles', roleId));
+  const user = { name: ctx.user.displayName, email: ctx.user.email };
+  const news = clientId
+    ? { event: 'portalJoined', values: { user, client: { name } }, link: `/clients/${clientId}` }
+    : { event: 'staffJoined', values: { user, role: { name } }, link: '/settings/people' };
+  await notify(ctx, { ...news, userIds: [byUserId] });
+}
+
 export async function joinWorkspace(ctx, { code }) {
-  const { roleId, clientId } = await redeemInvite(ctx, code);
+  const invite = await redeemInvite(ctx, code);
+  const { roleId, clientId } = invite;
   await becomeMember(ctx, { kind: clientId ? 'client' : 'staff', roleId, clientId });
   ctx.audit('create', 'user', ctx.user);
+  await tellInviter(ctx, invite);
   return showMeAfresh(ctx);
 }
 
 const OUTSIDE = { workspaceId: null, kind: 'staff', status: 'active', roleId: null, clientId: null };
+const outsideOf = (workspace) => ({ ...OUTSIDE, removedFrom: workspace.name });
 
 // The account stays, outside any workspace, so its holder can be invited again.
 export async function releaseUser(ctx, user) {
-  await ctx.db.update('users', user, OUTSIDE);
+  await ctx.db.update('users', user, outsideOf(ctx.workspace));
+  await withdrawInvitesTo(ctx, user);
   ctx.audit('delete', 'user', user, { label: user.displayName });
   ctx.disconnect(`user:${user.id}`);
 }
 
+// After a change to a client: one who is archived, or only a supplier, has no portal.
+export async function settlePortalOf(ctx, client) {
+  if (mayHavePortal(client)) return;
+  const invited = await withdrawInvitesFor(ctx, client);
+  const users = await ctx.db.selectFrom('users').selectAll().where('clientId', '=', client.id).execute();
+  for (const user of users) await releaseUser(ctx, user);
+  if (invited + users.length) ctx.warn('accounts:portalClosed', { name: client.name });
+}
+
 // Before a workspace closes: the accounts of its portal users and disabled staff are their own, and outlive it.
 export async function releaseEveryone(ctx) {
-  for (const { id } of await ctx.db.updateTable('users').set(OUTSIDE).returning('id').execute()) {
+  for (const { id } of await ctx.db.updateTable('users').set(outsideOf(ctx.workspace)).returning('id').execute()) {
     ctx.disconnect(`user:${id}`);
   }
 }

@@ -1,7 +1,7 @@
 import { holdsAllOf } from '#domain/permissions.js';
 import { containing, exists, filtered, page } from '#server/db/queries.js';
 import { conflict, invalid, notFound } from '#server/pipeline/errors.js';
-import { demandHoldsAllOf, withdrawInvitesBy } from '../workspace/index.js';
+import { demandHoldsAllOf, withdrawInvitesBy, withdrawInvitesTo } from '../workspace/index.js';
 
 const people = (ctx) => ctx.db.selectFrom('users').leftJoin('roles', 'roles.id', 'users.roleId');
 
@@ -35,8 +35,7 @@ async function checkStaffChange(ctx, before, { roleId, status }) {
   [held, role].forEach((it) => demandHoldsAllOf(ctx, it));
   const isActive = status === 'active';
   if (!(role.isOwner && isActive) && (await isLastOwner(ctx, before))) throw conflict('accounts:lastOwner');
-  // A code that they made would let them back in with what they have just lost.
-  if (!isActive || !holdsAllOf(role, held)) await withdrawInvitesBy(ctx, before);
+  if (!isActive || !holdsAllOf(role, held)) await withdrawInvitesBy(ctx, [before.id], isActive ? role : null);
 }
 
 export async function updateUser(ctx, changes) {
@@ -45,6 +44,9 @@ export async function updateUser(ctx, changes) {
   else if (changes.roleId) throw invalid({ roleId: 'accounts:portalHasNoRole' });
   const user = await ctx.db.update('users', before, changes);
   ctx.audit('edit', 'user', user, { before, label: user.displayName });
-  if (user.status !== 'active') ctx.disconnect(`user:${user.id}`);
+  if (user.status !== 'active') {
+    await withdrawInvitesTo(ctx, user);
+    ctx.disconnect(`user:${user.id}`);
+  }
   return showUser(ctx, user);
 }

@@ -1,11 +1,16 @@
 import { newId } from '#server/db/scope.js';
-import { conflict, forbidden } from '#server/pipeline/errors.js';
-import { isInvited } from '../workspace/index.js';
+import { conflict, Refusal } from '#server/pipeline/errors.js';
+import { findInvite } from '../workspace/index.js';
 import { hashPassword } from './passwords.js';
 import { startSession } from './sessions.js';
 
-export async function signUp(ctx, { email, password, displayName, language = ctx.language }) {
-  if (!ctx.config.signUpOpen && !(await isInvited(ctx, email))) throw forbidden('accounts:signUpClosed');
+async function demandInvite(ctx, { code, email }) {
+  if (!code) throw new Refusal(403, 'accounts:signUpClosed', { problems: { code: 'accounts:signUpClosed' } });
+  await findInvite(ctx, { code, email });
+}
+
+export async function signUp(ctx, { email, password, code, displayName, language = ctx.language }) {
+  if (!ctx.config.signUpOpen) await demandInvite(ctx, { code, email });
   const passwordHash = await hashPassword(password);
   return ctx.transact(async (tx) => {
     const user = await tx.unscoped

@@ -7,5 +7,5 @@ export {
   showChannel,
   updateChannel,
 } from './channels.js';
-export { deleteLoneChannels } from './members.js';
+export { dropFromChannels } from './members.js';
 export { listMessages, markRead, MESSAGE, passOnTyping, sendMessage } from './messages.js';

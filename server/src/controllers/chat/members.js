@@ -51,18 +51,19 @@ export async function setMembers(ctx, channelId, userIds) {
     .execute();
 }
 
-// For an account that is being deleted. A channel that nobody else could ever open goes with it.
-export function deleteLoneChannels(ctx) {
-  const own = ctx.db.selectFrom('channelMembers').select('channelId').where('userId', '=', ctx.user.id);
+// For someone who leaves the workspace. A channel that nobody else could ever open goes with them.
+export async function dropFromChannels(ctx, user) {
+  const own = ctx.db.selectFrom('channelMembers').select('channelId').where('userId', '=', user.id);
   const others = (eb) =>
     eb
       .selectFrom('channelMembers')
       .select('userId')
       .whereRef('channelId', '=', 'channels.id')
-      .where('userId', '<>', ctx.user.id);
-  return ctx.db
+      .where('userId', '<>', user.id);
+  await ctx.db
     .deleteFrom('channels')
     .where('id', 'in', own)
     .where((eb) => eb.not(eb.exists(others(eb))))
     .execute();
+  await ctx.db.deleteFrom('channelMembers').where('userId', '=', user.id).execute();
 }

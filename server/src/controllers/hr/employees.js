@@ -1,6 +1,7 @@
 import { fold, searchTextOf } from '#domain/text.js';
 import { exists, filtered, matching, page } from '#server/db/queries.js';
-import { conflict, notFound } from '#server/pipeline/errors.js';
+import { conflict, invalid, notFound } from '#server/pipeline/errors.js';
+import { updateUser } from '../accounts/index.js';
 
 export const employeeSearchColumnsOf = ({ name, jobTitle, phone }) => ({
   sortName: fold(name),
@@ -57,21 +58,37 @@ async function checkLinks(ctx, { managerId, userId }, before = {}) {
   if (userId && userId !== before.userId) await checkAccount(ctx, userId);
 }
 
-export async function createEmployee(ctx, input) {
+async function giveRole(ctx, { userId }, roleId) {
+  ctx.demand('settings', 'edit');
+  await ctx.db.find('roles', roleId, 'newRoleId');
+  if (!userId) throw invalid({ newRoleId: 'hr:roleNeedsAccount' });
+  await updateUser(ctx, { id: userId, roleId });
+}
+
+export async function createEmployee(ctx, { newRoleId, ...input }) {
   await checkLinks(ctx, input);
   const employee = await ctx.db.create('employees', { ...input, ...employeeSearchColumnsOf(input) });
   ctx.audit('create', 'employee', employee);
+  if (newRoleId) await giveRole(ctx, employee, newRoleId);
   return showEmployee(ctx, employee);
 }
 
-export async function updateEmployee(ctx, changes) {
+export async function updateEmployee(ctx, { newRoleId, ...changes }) {
   const before = await ctx.db.find('employees', changes.id);
   await checkLinks(ctx, changes, before);
   const searchable = employeeSearchColumnsOf({ ...before, ...changes });
   const employee = await ctx.db.update('employees', before, { ...changes, ...searchable });
   ctx.audit('edit', 'employee', employee, { before });
+  if (newRoleId) await giveRole(ctx, employee, newRoleId);
   return showEmployee(ctx, employee);
 }
+
+export const unlinkAccount = (ctx, user) =>
+  ctx.db
+    .updateTable('employees')
+    .set((eb) => ({ userId: null, version: eb('version', '+', 1) }))
+    .where('userId', '=', user.id)
+    .execute();
 
 // Their shifts go with them, and their reports move up to their own manager.
 export async function deleteEmployee(ctx, { id }) {

@@ -4,6 +4,7 @@ export {
   employeeSearchColumnsOf,
   listEmployees,
   showEmployee,
+  unlinkAccount,
   updateEmployee,
 } from './employees.js';
 export { createShift, deleteShift, listShifts, showShift, updateShift } from './shifts.js';

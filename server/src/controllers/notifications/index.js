@@ -1,3 +1,4 @@
+export { forgetAccountMail, forgetMentionsOf } from './forget.js';
 export { notify } from './notify.js';
 export { repointMessages } from './repoint.js';
 export { demandMailServer, distinctAddresses, sendMail } from './sendMail.js';

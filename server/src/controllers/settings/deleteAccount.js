@@ -1,4 +1,3 @@
-import { ScopedDb } from '#server/db/scope.js';
 import { writeAudit } from '#server/pipeline/audit.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { callerOf } from '#server/pipeline/identify.js';
@@ -9,11 +8,13 @@ import {
   isLastOwner,
   releaseEveryone,
   removeUser,
+  userByCredentials,
+  userByEmail,
 } from '../accounts/index.js';
-import { deleteLoneChannels } from '../chat/index.js';
+import { dropFromChannels } from '../chat/index.js';
 import { dropUnsent } from '../notifications/index.js';
-import { closeWorkspace, withdrawInvitesBy } from '../workspace/index.js';
-import { anonymiseAuditEntries } from './anonymise.js';
+import { closeWorkspace, enterWorkspace, withdrawInvitesBy, withdrawInvitesTo } from '../workspace/index.js';
+import { anonymiseEverywhere } from './anonymise.js';
 
 // "leaves", "closesWorkspace", or "needsOwner" for a last owner whose colleagues would be left without one.
 async function outcomeFor(ctx, user) {
@@ -24,20 +25,18 @@ async function outcomeFor(ctx, user) {
 export const previewDeletion = async (ctx) => ({ outcome: await outcomeFor(ctx, ctx.user) });
 
 async function leaveWorkspace(ctx) {
-  await deleteLoneChannels(ctx);
-  await withdrawInvitesBy(ctx, ctx.user);
+  await dropFromChannels(ctx, ctx.user);
+  await withdrawInvitesBy(ctx, [ctx.user.id]);
+  await withdrawInvitesTo(ctx, ctx.user);
   // Written now, as an entry cannot name a user who is gone.
   await writeAudit(ctx, [{ action: 'delete', recordType: 'user', module: 'settings' }]);
   ctx.emit([`staff:${ctx.workspace.id}`], 'changed');
 }
 
-// They may have been a portal user of other workspaces before this one.
-async function anonymiseEverywhere(ctx, closedId) {
-  const entries = ctx.unscoped.selectFrom('auditEntries').where('userId', '=', ctx.user.id);
-  for (const { workspaceId } of await entries.select('workspaceId').distinct().execute()) {
-    if (workspaceId === closedId) continue;
-    await anonymiseAuditEntries(new ScopedDb(ctx.unscoped, workspaceId, ctx.now), ctx.user);
-  }
+async function leave(ctx) {
+  if (ctx.workspace) await leaveWorkspace(ctx);
+  await anonymiseEverywhere(ctx);
+  await removeUser(ctx, ctx.user);
 }
 
 async function closeAndLeave(ctx) {
@@ -56,9 +55,18 @@ export async function deleteAccount(ctx, { password }) {
     if (user.workspaceId !== ctx.user.workspaceId) throw conflict('errors:staleVersion');
     const outcome = await outcomeFor(tx, user);
     if (outcome === 'needsOwner') throw conflict('accounts:lastOwner');
-    if (outcome === 'closesWorkspace') return closeAndLeave(tx);
-    if (tx.workspace) await leaveWorkspace(tx);
-    await anonymiseEverywhere(tx);
-    await removeUser(tx, user);
+    await (outcome === 'closesWorkspace' ? closeAndLeave(tx) : leave(tx));
+  });
+}
+
+// Someone who is disabled cannot sign in, so they give their address as well.
+export async function deleteDisabledAccount(ctx, credentials) {
+  const { id } = await userByCredentials(ctx, credentials);
+  await ctx.transact(async (tx) => {
+    const user = await userByEmail(tx.unscoped, credentials.email);
+    if (user?.id !== id || user.status !== 'disabled') throw conflict('accounts:signInToDelete');
+    tx.user = user;
+    await enterWorkspace(tx, user.workspaceId);
+    await leave(tx);
   });
 }

@@ -1,3 +1,4 @@
 export { listAuditEntries } from './auditLog.js';
-export { deleteAccount, previewDeletion } from './deleteAccount.js';
+export { deleteAccount, deleteDisabledAccount, previewDeletion } from './deleteAccount.js';
+export { removePerson } from './removePerson.js';
 export { listTimeZones } from './timeZones.js';

@@ -1,14 +1,20 @@
 export { findActive, removeOrArchive } from './archiving.js';
+export { createInvite, findInvite, inviteMailHooks, listInvites, redeemInvite } from './invites.js';
 export {
-  createInvite,
   deleteInvite,
-  isInvited,
-  listInvites,
-  redeemInvite,
   withdrawInvite,
   withdrawInvitesBy,
-} from './invites.js';
-export { fixCurrency, foundWorkspace, closeWorkspace, showWorkspace, updateWorkspace } from './profile.js';
+  withdrawInvitesFor,
+  withdrawInvitesTo,
+} from './withdrawInvites.js';
+export {
+  fixCurrency,
+  foundWorkspace,
+  closeWorkspace,
+  enterWorkspace,
+  showWorkspace,
+  updateWorkspace,
+} from './profile.js';
 export { createRole, deleteRole, demandHoldsAllOf, listRoles, showRole, updateRole } from './roles.js';
 export { checkHealth, showAppSettings } from './service.js';
 export { attachUpload, downloadUpload, moveUploads, removeUploads, storeUpload, uploadIdOf } from './uploads.js';

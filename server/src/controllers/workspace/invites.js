@@ -1,11 +1,13 @@
 import { randomInt } from 'node:crypto';
 import { addSeconds } from '#domain/dates.js';
-import { isModuleOn } from '#domain/permissions.js';
+import { isModuleOn, mayHavePortal, mayInviteToPortal } from '#domain/permissions.js';
 import { digest } from '#server/config/secret.js';
-import { containing, exists, page } from '#server/db/queries.js';
-import { forbidden, invalid, Refusal } from '#server/pipeline/errors.js';
+import { containing, page } from '#server/db/queries.js';
+import { conflict, forbidden, invalid, Refusal } from '#server/pipeline/errors.js';
 import { sendMail } from '../notifications/index.js';
+import { enterWorkspace } from './profile.js';
 import { demandHoldsAllOf } from './roles.js';
+import { withdrawInvitesTo } from './withdrawInvites.js';
 
 const LIFETIME_SECONDS = 14 * 24 * 3600;
 // No letters or digits that look alike: people read these codes aloud and type them.
@@ -13,7 +15,6 @@ const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
 const randomGroup = () => Array.from({ length: 4 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 const digestOf = (code) => digest(code.toUpperCase().replace(/[\s-]/g, ''));
-const openInvites = (ctx) => ctx.unscoped.selectFrom('invites').where('expiresAt', '>', ctx.now);
 
 async function checkInvitee(ctx, { roleId, clientId }) {
   if (Boolean(roleId) === Boolean(clientId)) throw invalid({ roleId: 'roleOrClient' });
@@ -22,10 +23,8 @@ async function checkInvitee(ctx, { roleId, clientId }) {
     return demandHoldsAllOf(ctx, await ctx.db.find('roles', roleId, 'roleId'));
   }
   if (!isModuleOn(ctx.workspace, 'portal')) throw forbidden('errors:moduleOff');
-  // The code opens the client's invoices and proposals, so its maker must be able to see both.
-  if (!ctx.role.isOwner) ['invoices', 'proposals'].forEach((area) => ctx.demand(area, 'view'));
-  ctx.area = 'settings';
-  await ctx.db.find('clients', clientId, 'clientId');
+  if (!mayInviteToPortal(ctx.role)) throw forbidden();
+  if (!mayHavePortal(await ctx.db.find('clients', clientId, 'clientId'))) throw conflict('accounts:noPortalForThem');
 }
 
 async function mailInvite(ctx, { id, email, clientId }, values) {
@@ -56,21 +55,29 @@ export async function createInvite(ctx, input) {
   return { ...invite, code, url, emailQueued: Boolean(mail?.dueAt) && !mail.problem };
 }
 
-export const isInvited = (ctx, email) => exists(openInvites(ctx).where('email', '=', email));
+export const inviteMailHooks = {
+  async check(ctx, _, { recordId }) {
+    const invite = await ctx.db.get('invites', recordId);
+    return invite?.expiresAt > ctx.now ? {} : null;
+  },
+};
 
-export async function redeemInvite(ctx, code) {
-  const invite = await openInvites(ctx).selectAll().where('codeDigest', '=', digestOf(code)).executeTakeFirst();
-  if (!invite) throw new Refusal(404, 'accounts:inviteExpired', { problems: { code: 'accounts:inviteExpired' } });
-  ctx.enter(
-    await ctx.unscoped.selectFrom('workspaces').selectAll().where('id', '=', invite.workspaceId).executeTakeFirst(),
-  );
-  await ctx.db.remove('invites', invite.id);
+const refusedCode = (status, key, params) => new Refusal(status, key, { params, problems: { code: { key, params } } });
+
+// A code admits only the address that it was made for.
+export async function findInvite(ctx, { code, email }) {
+  const open = ctx.unscoped.selectFrom('invites').selectAll().where('expiresAt', '>', ctx.now);
+  const invite = await open.where('codeDigest', '=', digestOf(code)).executeTakeFirst();
+  if (!invite) throw refusedCode(404, 'accounts:inviteExpired');
+  if (invite.email !== email) throw refusedCode(403, 'accounts:inviteForAnother', { email });
   return invite;
 }
 
-export async function withdrawInvite(ctx, invite) {
-  await ctx.db.remove('invites', invite.id);
-  ctx.audit('delete', 'invite', invite, { label: invite.email });
+export async function redeemInvite(ctx, code) {
+  const invite = await findInvite(ctx, { code, email: ctx.user.email });
+  await enterWorkspace(ctx, invite.workspaceId);
+  await withdrawInvitesTo(ctx, invite);
+  return invite;
 }
 
 // The open invitations to staff. A code is stored only as a digest, so it cannot be shown again.
@@ -83,8 +90,3 @@ export function listInvites(ctx, input) {
     .where('expiresAt', '>', ctx.now);
   return page(containing(open, input.q, ['email']), input, ['invites.id'], 'desc');
 }
-
-export const deleteInvite = async (ctx, { id }) => withdrawInvite(ctx, await ctx.db.find('invites', id));
-
-export const withdrawInvitesBy = (ctx, user) =>
-  ctx.db.deleteFrom('invites').where('byUserId', '=', user.id).where('roleId', 'is not', null).execute();

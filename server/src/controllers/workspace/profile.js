@@ -21,6 +21,9 @@ export async function foundWorkspace(ctx, input) {
   return { workspace, ownerRole };
 }
 
+export const enterWorkspace = async (ctx, id) =>
+  ctx.enter(await ctx.unscoped.selectFrom('workspaces').selectAll().where('id', '=', id).executeTakeFirst());
+
 export const showWorkspace = (ctx) => ctx.workspace;
 
 async function checkLogo(ctx, logoUrl) {

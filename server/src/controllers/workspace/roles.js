@@ -1,6 +1,8 @@
 import { holdsAllOf, permissionGrid } from '#domain/permissions.js';
-import { containing, page } from '#server/db/queries.js';
+import { fold } from '#domain/text.js';
+import { containing, countOf, page } from '#server/db/queries.js';
 import { conflict, forbidden } from '#server/pipeline/errors.js';
+import { withdrawInvitesBy } from './withdrawInvites.js';
 
 const fullGrid = (permissions) => permissionGrid((area, action) => permissions?.[area]?.[action]);
 
@@ -11,9 +13,18 @@ export function demandHoldsAllOf(ctx, role) {
 export const listRoles = (ctx, input) =>
   page(containing(ctx.db.selectFrom('roles').selectAll(), input.q, ['name']), input, ['name', 'id']);
 
-export const showRole = (ctx, { id }) => ctx.db.find('roles', id);
+export async function showRole(ctx, { id }) {
+  const open = ctx.db.selectFrom('invites').where('roleId', '=', id).where('expiresAt', '>', ctx.now);
+  return { ...(await ctx.db.find('roles', id)), inviteCount: await countOf(open) };
+}
+
+async function checkNameIsFree(ctx, name) {
+  const roles = await ctx.db.selectFrom('roles').select('name').execute();
+  if (roles.some((role) => fold(role.name) === fold(name))) throw conflict('accounts:roleNameTaken', {}, 'name');
+}
 
 export async function createRole(ctx, { name, permissions }) {
+  await checkNameIsFree(ctx, name);
   const role = await ctx.db.create('roles', { name, permissions: fullGrid(permissions) });
   demandHoldsAllOf(ctx, role);
   ctx.audit('create', 'role', role);
@@ -24,11 +35,14 @@ export async function updateRole(ctx, { id, permissions, ...changes }) {
   const before = await ctx.db.find('roles', id);
   demandHoldsAllOf(ctx, before);
   if (before.isOwner && permissions) throw conflict('accounts:ownerRoleFixed');
+  if (changes.name && fold(changes.name) !== fold(before.name)) await checkNameIsFree(ctx, changes.name);
   const role = await ctx.db.update('roles', before, {
     ...changes,
     permissions: fullGrid(permissions ?? before.permissions),
   });
   demandHoldsAllOf(ctx, role);
+  const holders = ctx.db.selectFrom('users').select('id').where('roleId', '=', id);
+  if (!holdsAllOf(role, before)) await withdrawInvitesBy(ctx, holders, role);
   ctx.audit('edit', 'role', role, { before });
   return role;
 }

@@ -7,7 +7,14 @@ import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
 import { NOTHING } from '#server/pipeline/shapes.js';
 import { ROLE, USER, WORKSPACE } from '../workspace/shapes.js';
 
-const ME = { ...USER, workspace: WORKSPACE, role: ROLE, mailAvailable: 'boolean', hasPublicUrl: 'boolean' };
+const ME = {
+  ...USER,
+  workspace: WORKSPACE,
+  role: ROLE,
+  removedFrom: 'string',
+  mailAvailable: 'boolean',
+  hasPublicUrl: 'boolean',
+};
 const SESSION = { accessToken: 'string', refreshToken: 'string', user: ME };
 
 const SIGN_UPS = { name: 'signUps', points: 30, seconds: 3600, by: ({ ip }) => ip };
@@ -54,6 +61,11 @@ export default [
   post('/auth/reset-password', anyone, accounts.resetPassword, {
     ...withPassword,
     input: schemas.resetPasswordSchema,
+    output: NOTHING,
+  }),
+  post('/auth/delete-account', anyone, settings.deleteDisabledAccount, {
+    ...withPassword,
+    input: schemas.signInSchema,
     output: NOTHING,
   }),
 

@@ -36,7 +36,7 @@ export default [
 
   get('/roles', may('view'), workspace.listRoles, { input: listOf(), output: pageOf(ROLE) }),
   create('/roles', may('create'), workspace.createRole, { input: roleSchema, output: ROLE }),
-  get('/roles/:id', may('view'), workspace.showRole, { input: byId, output: ROLE }),
+  get('/roles/:id', may('view'), workspace.showRole, { input: byId, output: { ...ROLE, inviteCount: 'integer' } }),
   patch('/roles/:id', may('edit'), workspace.updateRole, { input: changesTo(roleSchema), output: ROLE }),
   remove('/roles/:id', may('delete'), workspace.deleteRole, { input: byId }),
 

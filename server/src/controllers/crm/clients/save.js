@@ -1,3 +1,4 @@
+import { settlePortalOf } from '../../accounts/index.js';
 import { removeOrArchive } from '../../workspace/index.js';
 import { checkColleague } from '../colleagues.js';
 import { warnOfLookalike } from './lookalikes.js';
@@ -26,11 +27,16 @@ export async function updateClient(ctx, changes) {
   await checkColleague(ctx, changes, 'ownerId', before);
   const client = await ctx.db.update('clients', before, clientColumnsOf(changes, before));
   ctx.audit('edit', 'client', client, { before });
+  await settlePortalOf(ctx, client);
   if (IDENTIFYING_FIELDS.some((field) => client[field] !== before[field])) await warnOfLookalike(ctx, client);
   return presentClient(ctx, client);
 }
 
-export const deleteClient = (ctx, { id }) => removeOrArchive(ctx, 'clients', 'client', id);
+export async function deleteClient(ctx, { id }) {
+  await removeOrArchive(ctx, 'clients', 'client', id);
+  const archived = await ctx.db.get('clients', id);
+  if (archived) await settlePortalOf(ctx, archived);
+}
 
 export const CLIENT_TOTALS = ['revenue', 'balance', 'credit', 'payable', 'supplierCredit'];
 

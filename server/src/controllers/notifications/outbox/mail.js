@@ -17,7 +17,7 @@ const inWorkspace = (services, row, run, options) =>
 
 // The last-moment check and the files, both from modules above this one. Null if the mail is no longer wanted.
 async function prepare(ctx, row, { attachments, events }) {
-  const changes = await (events[row.event]?.check ?? (() => ({})))(ctx, row.details.about);
+  const changes = await (events[row.event]?.check ?? (() => ({})))(ctx, row.details.about, row);
   if (!changes) return null;
   const mail = { subject: row.subject, body: row.body, ...row.details, ...changes };
   const files = [];

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '#domain/languages.js';
 import { TEMPLATE_EVENTS } from '#domain/templateEvents.js';
-import { EDITABLE_EVENTS, placeholderProblems, templateId } from '#domain/templates.js';
+import { completed, EDITABLE_EVENTS, placeholderProblems, templateId } from '#domain/templates.js';
 import { fold, searchTextOf } from '#domain/text.js';
 import { conflict, invalid, notFound } from '#server/pipeline/errors.js';
 import { defaultText, defaultWording } from './wording.js';
@@ -11,7 +11,7 @@ const SLOTS = EDITABLE_EVENTS.flatMap((event) =>
 );
 
 function present(ctx, slot, own) {
-  const { subject, body } = own ?? defaultWording(slot.event, slot.language);
+  const { subject, body } = own ? completed(own, slot.event) : defaultWording(slot.event, slot.language);
   const name = defaultText(slot.event, 'name', ctx.language);
   return { ...slot, name, subject, body, version: own?.version ?? 1, isDefault: !own };
 }

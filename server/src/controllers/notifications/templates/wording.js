@@ -1,6 +1,6 @@
 import { memoize } from '#domain/memoize.js';
 import { TEMPLATE_EVENTS } from '#domain/templateEvents.js';
-import { renderTemplate, templateId } from '#domain/templates.js';
+import { completed, renderTemplate, templateId } from '#domain/templates.js';
 import { translator } from '#server/config/translate.js';
 
 export const defaultText = memoize((event, part, language) =>
@@ -17,5 +17,8 @@ export async function compose(ctx, { event, language, values }) {
   if (!TEMPLATE_EVENTS[event]) throw new Error(`There is no template event named "${event}"`);
   const own = await ctx.db?.get('templates', templateId({ event, language }));
   const given = typeof values === 'function' ? values(language) : values;
-  return renderTemplate(own ?? defaultWording(event, language), { workspace: { name: ctx.workspace?.name }, ...given });
+  return renderTemplate(own ? completed(own, event) : defaultWording(event, language), {
+    workspace: { name: ctx.workspace?.name },
+    ...given,
+  });
 }
