@@ -90,7 +90,7 @@ test('news of work whose assignee has lost the permission goes to those who have
   await portalUser.post('/portal/inquiries', { subject: 'Rope', body: '?' });
   await portalUser.post(`/portal/tickets/${ticket.id}/replies`, { body: 'Still dripping' });
   const events = (await owner.get('/notifications')).items.map(({ event }) => event);
-  assert.deepEqual(events, ['ticketReplied', 'inquiryReceived']);
+  assert.deepEqual(events, ['ticketReplied', 'inquiryReceived', 'portalJoined', 'staffJoined']);
 });
 
 test('a client’s drafts, inquiries and tickets go by their present name, and issued documents by the printed one', async () => {

@@ -61,7 +61,8 @@ test('a client opens a ticket, hears the answer and reopens it, unseen by other 
   const [own, staffs] = [`/portal/tickets/${ticket.id}`, `/tickets/${ticket.id}`];
   const seen = await owner.get(staffs);
   assert.deepEqual([seen.clientId, seen.priority, ticket.priority], [client.id, 'normal', undefined]);
-  assert.deepEqual(await valuesIn(owner, '/notifications', 'title'), ['New ticket from Harbour Tools']);
+  assert.deepEqual(await valuesIn(owner, '/notifications', 'event'), ['ticketOpened', 'portalJoined', 'portalJoined']);
+  assert.equal((await owner.get('/notifications')).items[0].title, 'New ticket from Harbour Tools');
 
   await owner.refused(400, 'POST', `${staffs}/replies`, { body: ' ' });
   await owner.post(`${staffs}/replies`, { body: 'Fixed' });

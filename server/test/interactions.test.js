@@ -16,7 +16,8 @@ async function setUp(details) {
 
 const OVERDUE = { issueDate: '2030-01-01', dueDate: '2030-02-01' };
 const todayOf = async (caller) => (await caller.get('/follow-ups?today=true')).items;
-const noticesOf = async (caller) => (await caller.get('/notifications')).items.map(({ title }) => title);
+const noticesOf = async (caller) =>
+  (await caller.get('/notifications')).items.filter(({ event }) => event !== 'staffJoined').map(({ title }) => title);
 
 test('the timeline merges its sources, newest first, whatever the page size', async () => {
   const { owner, client, log, bill } = await setUp();

@@ -53,6 +53,7 @@ test('merging moves every record, adds up the totals and leaves issued documents
   });
   await owner.post('/inquiries', { subject: 'Rope', body: '?', clientId: duplicate.id });
   await owner.post(`/clients/${duplicate.id}/files`, await owner.post('/uploads', fileForm('x', 'a.txt')));
+  await owner.patch(`/clients/${duplicate.id}`, { kind: 'both' });
   const portalUser = await newPortalUser(owner, duplicate);
   await owner.patch(`/clients/${duplicate.id}/reminders`, { paused: true });
   const [printed, dashboard] = [await reread(owner, invoice), await owner.get('/dashboard')];

@@ -51,6 +51,7 @@ test('only those who may view the record are told, each in their language', asyn
     await newPortalUser(owner, await addClient(owner)),
   ];
   const counts = () => Promise.all([owner, clerk, outsider, visitor, otherVisitor, neighbour].map(unreadOf));
+  await owner.post('/notifications/read');
   await clerk.patch('/me', { language: 'de' });
   await tell(owner);
   await tell(owner, { area: 'invoices', userIds: [outsider.user.id] });
@@ -99,9 +100,9 @@ test('a phone gets only the news of whoever signed in on it last', async () => {
 
 test('a device that is no longer registered loses its token, by ticket or by receipt', async () => {
   const owner = await server.newOwner();
-  await register(owner, 'gone');
   await register(await newStaff(owner, { invoices: 'view' }), 'later');
   await register(await newStaff(owner, { invoices: 'view' }), 'fine');
+  await register(owner, 'gone');
   for (let round = 0; round < 2; round += 1) {
     await tell(owner);
     await server.runJob('push');

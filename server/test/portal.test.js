@@ -104,7 +104,12 @@ test('a client is told of a new proposal, and staff when it is opened, accepted 
   const told = server.db.selectFrom('notifications').select('title').where('userId', '=', owner.user.id).orderBy('id');
   assert.deepEqual(
     (await told.execute()).map(({ title }) => title),
-    ['Harbour Tools opened PRO-0001', 'Harbour Tools accepted PRO-0001', 'Harbour Tools declined PRO-0002'],
+    [
+      `${user.user.displayName} accepted your invitation`,
+      'Harbour Tools opened PRO-0001',
+      'Harbour Tools accepted PRO-0001',
+      'Harbour Tools declined PRO-0002',
+    ],
   );
   const [latest] = (await user.get('/notifications')).items;
   assert.deepEqual([latest.title, latest.link], ['Proposal PRO-0002 from Test Works', `/my-documents/${second.id}`]);
