@@ -26,6 +26,7 @@ export const TEMPLATE_EVENTS = {
   portalInvite: email('mail', 'sender.name invite.code invite.link', { secret: true, needs: 'invite.link' }),
   passwordReset: email('mail', 'reset.link', { secret: true, fixed: true }),
   mailFailed: notification('mail', 'mail.to mail.subject'),
+  mailUnconfirmed: notification('mail', 'mail.to mail.subject'),
 
   // People
   staffJoined: notification('accounts', 'user.name user.email role.name'),

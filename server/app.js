@@ -13,6 +13,7 @@ import { describeFailure } from './src/pipeline/failures.js';
 import { createLimiter } from './src/pipeline/limiter.js';
 import { openApiDocument } from './src/pipeline/openapi.js';
 import { createScheduler } from './src/pipeline/scheduler.js';
+import { createStorage } from './src/pipeline/storage.js';
 import { createHub } from './src/sockets/hub.js';
 
 const defaultExportsOf = async (folder) => (await importAll(folder)).flatMap(([, file]) => file.default ?? []);
@@ -47,6 +48,7 @@ export async function buildApp({ config, database, providers, log, clock = () =>
   const services = { config, database, providers, log, clock };
   services.appSettings = appSettingsReader(database);
   services.limiter = createLimiter(config, database);
+  services.storage = createStorage(services);
   services.jobs = createScheduler(services, await defaultExportsOf('jobs'));
 
   const httpServer = serverFor(

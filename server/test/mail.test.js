@@ -125,6 +125,36 @@ test('a refusal is shown and announced, and can be tried again by those who may'
   await owner.refused(409, 'POST', `/emails/${id}/retry`);
 });
 
+test('a mail server that drops after the body gets one copy, and the sender learns that it may have arrived', async () => {
+  let copies = 0;
+  const dropping = await startMailServer({
+    onData: (stream) => stream.resume().on('end', () => ((copies += 1), dropping.dropConnections())),
+  });
+  const on = await startServer({ env: { SMTP_URL: dropping.url } });
+  const { owner, email, state, emailed } = await invoiceFor({ email: 'maybe@five.example' }, { on });
+  const { id } = await email();
+  await on.runJob('outbox');
+  await on.travelTo(addSeconds(new Date().toISOString(), 86_400), owner);
+  await on.runJob('outbox');
+  const { status, nextAttemptAt, canRetry } = await state();
+  assert.deepEqual([copies, status, nextAttemptAt, canRetry, await emailed()], [1, 'unconfirmed', null, true, []]);
+  assert.equal((await owner.get('/notifications')).items[0].title, 'An email may not have arrived');
+
+  await owner.post(`/emails/${id}/retry`);
+  await on.runJob('outbox');
+  assert.equal(copies, 2);
+});
+
+test('a mail server that drops before the body is tried again', async () => {
+  const dropping = await startMailServer({ onRcptTo: () => dropping.dropConnections() });
+  const on = await startServer({ env: { SMTP_URL: dropping.url } });
+  const { email, state } = await invoiceFor({ email: 'later@five.example' }, { on });
+  await email();
+  await on.runJob('outbox');
+  const { status, problem } = await state();
+  assert.deepEqual([status, problem], ['queued', 'unreachable']);
+});
+
 test('a busy mail server is tried again after longer and longer waits, and then given up', async () => {
   const on = await startServer({ env });
   const { owner, email, state } = await invoiceFor({ email: 'busy@five.example' }, { on });

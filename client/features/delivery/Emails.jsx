@@ -10,12 +10,13 @@ const TONES = {
   delayed: 'waiting',
   sent: 'good',
   partly: 'waiting',
+  unconfirmed: 'waiting',
   failed: 'bad',
   skipped: 'neutral',
 };
 
 function stateOf({ status, problem }) {
-  if (!problem || status === 'failed') return status;
+  if (!problem || status === 'failed' || status === 'unconfirmed') return status;
   return status === 'sent' ? 'partly' : 'delayed';
 }
 
@@ -78,6 +79,6 @@ export function EmailTrouble({ document }) {
   const { t } = useTranslation('delivery');
   const [latest] = useEmailsOf(document);
   const state = latest && stateOf(latest);
-  if (state !== 'failed' && state !== 'delayed') return null;
+  if (!['failed', 'unconfirmed', 'delayed'].includes(state)) return null;
   return <Notice tone={TONES[state]} message={t(`trouble.${state}`, { to: latest.to.join(', ') })} />;
 }

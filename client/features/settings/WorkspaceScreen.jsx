@@ -14,13 +14,14 @@ import {
   Section,
   SelectField,
   ServerImage,
+  Text,
   TextField,
   useField,
 } from '@/components';
 import { currencyOptions, LANGUAGE_OPTIONS } from '@/config/options';
 import { pickImage } from '@/platform/pickers';
 import { toast, useFormat, useMe } from '@/store';
-import { useSaveWorkspace, useTimeZones, useUpload } from './queries';
+import { useSaveWorkspace, useStorage, useTimeZones, useUpload } from './queries';
 
 const profileSchema = workspaceSchema.omit(['enabledModules']);
 const PAPER_SIZES = ['A4', 'Letter'].map((value) => ({ value, label: value }));
@@ -49,6 +50,14 @@ function LogoField({ upload }) {
       </View>
     </FieldFrame>
   );
+}
+
+function StorageUse() {
+  const { t } = useTranslation('settings');
+  const [{ data }, { locale }] = [useStorage(), useFormat()];
+  if (!data) return null;
+  const [used, limit] = [data.usedBytes, data.limitBytes].map((it) => Math.ceil(it / 2 ** 20).toLocaleString(locale));
+  return <Text variant="caption">{t('workspace.storage', { used, limit })}</Text>;
 }
 
 function WorkspaceForm() {
@@ -106,6 +115,7 @@ function WorkspaceForm() {
         <TextField {...field('defaultNotes')} multiline />
         <ChoiceField {...field('paperSize')} options={PAPER_SIZES} />
       </Section>
+      <StorageUse />
     </FormScreen>
   );
 }

@@ -8,6 +8,7 @@ export const useDeletionOutcome = () => useRecord('/me/deletion', {}, { save: fa
 export const useDeleteAccount = () => useWrite((body) => del('/me', body), { refresh: false, onSuccess: endSession });
 
 export const useSaveWorkspace = () => useWrite((changes) => patch('/workspace', changes));
+export const useStorage = () => useRecord('/workspace/storage', {}, { save: false });
 export const useTimeZones = (filters) => usePagedList('/time-zones', filters, { save: false });
 
 export const usePeople = (filters) => usePagedList('/users', filters);

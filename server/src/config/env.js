@@ -6,6 +6,11 @@ export const PACKAGE_ROOT = path.resolve(import.meta.dirname, '../../..');
 
 export const dataDirOf = (env) => path.resolve(env.DATA_DIR || 'data');
 
+function megabytesOf(text) {
+  if (!/^[1-9]\d*$/.test(text)) throw new Error('STORAGE_LIMIT_MB must be a whole number of megabytes, such as 2048.');
+  return Number(text);
+}
+
 export function readConfig(env) {
   const port = Number(env.PORT || 4000);
   const dataDir = dataDirOf(env);
@@ -22,6 +27,7 @@ export function readConfig(env) {
     trustedProxies: Number(env.TRUST_PROXY || 0),
     signUpOpen: env.SIGN_UP !== 'closed',
     rateLimits: env.RATE_LIMITS !== 'off',
+    storageLimitMb: megabytesOf(env.STORAGE_LIMIT_MB || '1024'),
     logLevel: env.LOG_LEVEL || 'info',
     webRoot: path.join(PACKAGE_ROOT, 'client/dist'),
     smtpUrl: env.SMTP_URL,

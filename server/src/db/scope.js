@@ -2,6 +2,7 @@ import { sql, SqliteAdapter } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { conflict, notFound } from '../pipeline/errors.js';
 import { runPrecompiled } from './precompiled.js';
+import { bytesOf } from './rowBytes.js';
 
 export { newId };
 
@@ -16,6 +17,8 @@ export class ScopedDb {
   #db;
   #workspaceId;
   #now;
+  // What this handle has added, for the workspace's storage limit.
+  bytesWritten = 0;
 
   constructor(db, workspaceId, now) {
     [this.#db, this.#workspaceId, this.#now] = [db, workspaceId, now];
@@ -45,6 +48,7 @@ export class ScopedDb {
 
   // A Kysely insert, for `onConflict` and `returning`.
   insertInto(table, values) {
+    this.bytesWritten += bytesOf(values);
     return this.#db.insertInto(table).values({ ...values, workspaceId: this.#workspaceId });
   }
 
@@ -58,6 +62,7 @@ export class ScopedDb {
   }
 
   async insert(table, row) {
+    this.bytesWritten += bytesOf(row);
     await this.cached(`insert ${table}`, row, (db, values) => db.insertInto(table, values));
   }
 
@@ -72,6 +77,7 @@ export class ScopedDb {
 
   // Many rows a statement. SQLite's search index is written out after each statement, so there too this is quicker.
   async insertTogether(table, rows) {
+    for (const row of rows) this.bytesWritten += bytesOf(row);
     for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
       const chunk = rows.slice(start, start + ROWS_PER_INSERT);
       await this.#db
@@ -92,6 +98,7 @@ export class ScopedDb {
   // Adds a record, with its id and creation time, and answers with the whole row.
   async create(table, fields) {
     const row = { id: newId(), createdAt: this.#now, ...fields };
+    this.bytesWritten += bytesOf(row);
     return (await this.cached(`create ${table}`, row, (db, values) => db.insertInto(table, values).returningAll()))[0];
   }
 
@@ -110,6 +117,7 @@ export class ScopedDb {
   // Changes a row that was just read. A `version` among the changes is the one that the caller last saw.
   async update(table, row, { version, ...changes }) {
     if (version !== undefined && version !== row.version) throw conflict('errors:staleVersion');
+    this.bytesWritten += bytesOf(changes);
     const build = (db, { id, ...values }) => db.updateTable(table).set(values).where('id', '=', id).returningAll();
     const [updated] = await this.cached(
       `update ${table}`,

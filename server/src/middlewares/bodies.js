@@ -18,9 +18,12 @@ function parserFor(endpoint, limit) {
     : express.json({ limit });
 }
 
+export const bodyLimitOf = (endpoint) =>
+  endpoint.upload ?? (isForStrangers(endpoint) ? STRANGER_BODY_BYTES : LIMITS.bodyBytes);
+
 export function bodyReader(endpoint) {
   if (endpoint.method === 'GET') return null;
-  const limit = endpoint.upload ?? (isForStrangers(endpoint) ? STRANGER_BODY_BYTES : LIMITS.bodyBytes);
+  const limit = bodyLimitOf(endpoint);
   const parse = promisify(parserFor(endpoint, limit));
   return (req, res) =>
     parse(req, res).catch((error) => {

@@ -6,7 +6,8 @@ import { authorize, execute } from '../pipeline/execute.js';
 import { describeFailure } from '../pipeline/failures.js';
 import { exportList, isExportable } from '../pipeline/listExport.js';
 import { NOTHING, RAW } from '../pipeline/shapes.js';
-import { bodyReader, inputOf } from './bodies.js';
+import { bodyLimitOf, bodyReader, inputOf } from './bodies.js';
+import { createBodyBudget } from './bodyBudget.js';
 
 export function sendJson(res, status, body) {
   const text = JSON.stringify(body);
@@ -52,14 +53,14 @@ function logWhenAnswered(log, { name }, res) {
   res.on('close', () => log.debug({ call: name, status: res.statusCode, ms: Math.round(performance.now() - start) }));
 }
 
-function handlerFor(services, endpoint) {
+function handlerFor(services, endpoint, withinBudget) {
   const readBody = bodyReader(endpoint);
+  const limit = bodyLimitOf(endpoint);
   const isList = isExportable(endpoint);
   // A visitor is known by their input. Everyone else is checked before their body is read.
   const checksFirst = endpoint.access.audience !== 'visitor';
 
-  async function answer(req, res, request) {
-    const caller = checksFirst ? await authorize(services, endpoint, request) : undefined;
+  async function answer(req, res, request, caller) {
     if (readBody) await readBody(req, res);
     if (endpoint.upload && !req.file) throw invalid({ file: 'required' });
     Object.assign(request, { input: inputOf(endpoint, req), file: req.file, rawBody: endpoint.rawBody && req.body });
@@ -75,7 +76,9 @@ function handlerFor(services, endpoint) {
     res.setHeader('Cache-Control', 'no-store');
     if (services.log.isLevelEnabled('debug')) logWhenAnswered(services.log, endpoint, res);
     try {
-      await answer(req, res, request);
+      const caller = checksFirst ? await authorize(services, endpoint, request) : undefined;
+      const sender = caller?.workspace?.id ?? request.ip;
+      await withinBudget({ sender, headers: req.headers, limit }, () => answer(req, res, request, caller));
     } catch (error) {
       if (error.code === 'ERR_STREAM_PREMATURE_CLOSE' || (error.name === 'AbortError' && res.closed)) return;
       const { language } = request;
@@ -93,12 +96,13 @@ const parameterCount = ({ path }) => path.split(':').length;
 // Express tries routes one by one, so each first path segment gets a router of its own.
 export function endpointRouter(services, endpoints) {
   const routers = new Map();
+  const withinBudget = createBodyBudget(services.config);
   const groupOf = (path) => path.split('/', 3).join('/');
   for (const endpoint of endpoints.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
     const path = endpoint.page ? endpoint.path : `/api${endpoint.path}`;
     const group = endpoint.page ? '/p' : groupOf(path);
     if (!routers.has(group)) routers.set(group, express.Router());
-    routers.get(group)[endpoint.method.toLowerCase()](path, handlerFor(services, endpoint));
+    routers.get(group)[endpoint.method.toLowerCase()](path, handlerFor(services, endpoint, withinBudget));
   }
   return (req, res, next) => {
     const router = routers.get(req.path.startsWith('/p/') ? '/p' : groupOf(req.path));

@@ -95,10 +95,15 @@ export class Context {
     return this.#call.services.limiter.consume(limit, subject, points);
   }
 
+  // Measures the whole workspace. Call it outside a transaction.
+  bytesStored() {
+    return this.#call.services.storage.bytesUsedBy(this.workspace);
+  }
+
   // Runs `work` with a context that can write. Its audit entries commit with it; its effects follow the commit.
   async transact(work) {
     if (this.inTransaction) return work(this);
-    const { services, caller } = this.#call;
+    const { services, declaration, caller } = this.#call;
     let inner;
     const result = await services.database.transaction(caller.workspace?.id ?? 'accounts', async (db) => {
       inner = new Context(this.#call, db);
@@ -106,6 +111,7 @@ export class Context {
       inner.area = this.area;
       const outcome = await work(inner, db);
       await inner.#flushAudit();
+      if (inner.workspace) await services.storage.count(inner, declaration, outcome);
       return outcome;
     });
     inner.inTransaction = false;

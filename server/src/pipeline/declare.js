@@ -16,7 +16,7 @@ export const create = endpoint('POST', { transaction: true, status: 201 });
 export const post = endpoint('POST', { transaction: true });
 export const put = endpoint('PUT', { transaction: true });
 export const patch = endpoint('PATCH', { transaction: true });
-export const remove = endpoint('DELETE', { transaction: true, output: NOTHING });
+export const remove = endpoint('DELETE', { transaction: true, whenFull: true, output: NOTHING });
 
 export const socketEvent = (event, access, run, options) =>
   declare(`SOCKET ${event}`, access, run, { event, transaction: true, ...options });

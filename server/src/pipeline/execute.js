@@ -47,12 +47,18 @@ function checkAppSettings({ minVersion, maintenance }, { appVersion }) {
   if (maintenance) throw new Refusal(503, 'errors:maintenance');
 }
 
+async function consumeLimits({ limiter }, { limits = [] }, caller, { ip }, input) {
+  for (const limit of limits) await limiter.consume(limit, limit.by({ ...caller, ip, input }));
+}
+
 // The first half: everything that can refuse a caller without reading an upload.
 export async function authorize(services, declaration, request) {
   if (!declaration.duringMaintenance) checkAppSettings(await services.appSettings(), request);
   const caller = await identify(services, declaration, request);
   request.language = caller.user?.language ?? request.language;
   admit(declaration.access, caller);
+  if (declaration.upload) await consumeLimits(services, declaration, caller, request);
+  await services.storage.demandRoom(declaration, caller, request);
   return caller;
 }
 
@@ -85,9 +91,7 @@ function runOutsideTransaction(call, input, claim, ctx) {
 export async function execute(services, declaration, request, knownCaller) {
   const caller = knownCaller ?? (await authorize(services, declaration, request));
   const input = declaration.access.audience === 'system' ? request.input : validate(declaration, request);
-  for (const limit of declaration.limits ?? []) {
-    await services.limiter.consume(limit, limit.by({ ...caller, ip: request.ip, input }));
-  }
+  if (!declaration.upload) await consumeLimits(services, declaration, caller, request, input);
 
   const call = { services, declaration, caller, request, now: services.clock().toISOString(), warnings: [] };
   const claim = claimOf(call, input);

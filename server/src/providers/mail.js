@@ -5,13 +5,19 @@ import { Socket } from 'node:net';
 export function createMail({ smtpUrl, mailFrom }, { timeoutMs = 60_000 } = {}) {
   const sockets = new Set();
   return {
-    // Answers the addresses that the server turned down, if it took the others.
+    // Answers the addresses that the server turned down, if it took the others. An error is `unconfirmed` if the
+    // whole message had left and no answer came, so that it may have been delivered.
     async send({ senderName, id, ...message }) {
       const { createTransport } = await import('nodemailer');
       const socket = new Socket().on('error', () => {});
       const transport = createTransport({ url: smtpUrl, socket, disableFileAccess: true, disableUrlAccess: true });
       const address = /<(.+)>\s*$/.exec(mailFrom)?.[1] ?? mailFrom.trim();
       const timer = setTimeout(() => socket.destroy(new Error('The mail server did not answer in time')), timeoutMs);
+      let hasLeft = false;
+      transport.use('stream', (mail, next) => {
+        mail.message.processFunc((stream) => stream.once('end', () => (hasLeft = true)));
+        next();
+      });
       sockets.add(socket);
       try {
         const { rejected } = await transport.sendMail({
@@ -21,6 +27,8 @@ export function createMail({ smtpUrl, mailFrom }, { timeoutMs = 60_000 } = {}) {
           messageId: `<${id}@${address.split('@').at(-1)}>`,
         });
         return rejected;
+      } catch (error) {
+        throw Object.assign(error, { unconfirmed: hasLeft && !error.responseCode });
       } finally {
         clearTimeout(timer);
         sockets.delete(socket);

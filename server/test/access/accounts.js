@@ -23,6 +23,7 @@ export const routes = {
   'POST /workspaces': ['user', () => ({ name: 'Second', currency: 'EUR', defaultLanguage: 'de', timeZone: 'UTC' })],
   'POST /invites/accept': ['user', () => ({ code: 'code' })],
   'GET /workspace': ['staff'],
+  'GET /workspace/storage': ['settings:view'],
   'PATCH /workspace': ['settings:edit', (it) => ({ name: 'Renamed', paymentTerms: 7, logoUrl: it.upload.url })],
   'GET /roles': ['settings:view'],
   'POST /roles': ['settings:create', () => ({ name: 'Clerk', permissions: { crm: { view: true } } })],

@@ -23,11 +23,14 @@ export async function startMailServer(options) {
     },
     ...options,
   }).on('error', () => {});
+  const sockets = [];
+  smtp.server.on('connection', (socket) => sockets.push(socket));
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   smtp.server.unref();
   return Object.assign(mailServer, {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     to: (address) => mailServer.received.filter(({ recipients }) => recipients.includes(address)),
+    dropConnections: () => sockets.splice(0).forEach((socket) => socket.destroy()),
     close: () => new Promise((resolve) => smtp.close(resolve)),
   });
 }

@@ -17,5 +17,6 @@ export {
 } from './profile.js';
 export { createRole, deleteRole, demandHoldsAllOf, listRoles, showRole, updateRole } from './roles.js';
 export { checkHealth, showAppSettings } from './service.js';
+export { showStorage, sweepUpload, unusedUploads } from './storage.js';
 export { attachUpload, downloadUpload, moveUploads, removeUploads, storeUpload, uploadIdOf } from './uploads.js';
 export { removeUnused } from './archiving.js';

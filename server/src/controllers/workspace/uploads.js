@@ -19,6 +19,7 @@ export async function storeUpload(ctx) {
         .toWellFormed() || 'file';
     const contentType = SHOWN_INLINE.includes(mimetype) ? mimetype : 'application/octet-stream';
     const upload = await tx.db.create('uploads', { id, userId: ctx.user.id, name, contentType, size });
+    tx.db.bytesWritten += size;
     tx.audit('create', 'upload', upload);
     return { ...upload, url: urlOf(upload) };
   });

@@ -50,6 +50,7 @@ export default [
         input: object({ workspaceId: id().required() }),
         output: { received: 'boolean' },
         rawBody: true,
+        whenFull: true,
         duringMaintenance: true,
       },
     ),
@@ -64,6 +65,7 @@ export default [
     ...callsProvider,
     input: byId,
     output: PAYMENT,
+    whenFull: true,
   }),
 
   get('/p/checkout/:id', payer, accounting.showCheckoutResult, checkoutPage),

@@ -43,6 +43,7 @@ export default [
     output: { url: 'string' },
     transaction: false,
     limits: [CHECKOUTS],
+    whenFull: true,
   }),
 
   get('/portal/account', client, portal.showOwnAccount, { output: ACCOUNT }),

@@ -34,6 +34,7 @@ export default [
     transaction: false,
     remember: false,
     limits: perLink('sharedForms', 30),
+    whenFull: true,
   }),
   get('/p/d/:token/return', holder, portal.returnFromCheckout, {
     ...page,

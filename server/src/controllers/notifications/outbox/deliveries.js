@@ -5,7 +5,7 @@ import { bookAllowance } from './allowance.js';
 
 const MOST_SHOWN = 50;
 
-const canRetry = (mail) => mail.status === 'failed' && !TEMPLATE_EVENTS[mail.event].secret;
+const canRetry = (mail) => ['failed', 'unconfirmed'].includes(mail.status) && !TEMPLATE_EVENTS[mail.event].secret;
 
 export const presentMail = (mail) => ({
   ...mail,

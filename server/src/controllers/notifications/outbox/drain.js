@@ -33,7 +33,8 @@ async function claim({ database, clock }, channels) {
 function afterFailure(row, error, now) {
   const wait = !error.isFinal && WAITS_SECONDS[row.attempts - 1];
   const problem = { problem: error.problem ?? 'unreachable', problemDetail: error.detail ?? '' };
-  return wait ? { ...problem, dueAt: addSeconds(now, wait) } : { ...problem, status: 'failed', dueAt: null };
+  const status = error.unconfirmed ? 'unconfirmed' : 'failed';
+  return wait ? { ...problem, dueAt: addSeconds(now, wait) } : { ...problem, status, dueAt: null };
 }
 
 async function deliver(services, row, hooks) {

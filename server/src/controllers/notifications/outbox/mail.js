@@ -42,6 +42,8 @@ function transmit({ providers }, row, { senderName, replyTo, subject, body, file
   const to = row.recipients.map(mailbox);
   const message = { id: row.id, senderName, to, subject, text: body, attachments: files };
   return providers.mail.send({ ...message, replyTo: replyTo ? mailbox(replyTo) : undefined }).catch((error) => {
+    // Trying again unasked could put a second copy in the inbox.
+    if (error.unconfirmed) throw trouble(error, 'unconfirmed', { isFinal: true });
     // Only an answer about the message is final, and fit to show. Other errors describe the operator's network.
     const isAboutMessage = ['EENVELOPE', 'EMESSAGE'].includes(error.code);
     if (!isAboutMessage) throw error;
@@ -80,7 +82,8 @@ export async function attemptMail(services, row, hooks) {
 function announceFailure(ctx, { userId, details, recipients, subject, problem, problemDetail }) {
   const to = problem === 'someRefused' ? problemDetail : recipients.join(', ');
   const audience = { area: details.area, ...(userId && { userIds: [userId] }) };
-  return notify(ctx, { event: 'mailFailed', values: { mail: { to, subject } }, link: details.link, ...audience });
+  const event = problem === 'unconfirmed' ? 'mailUnconfirmed' : 'mailFailed';
+  return notify(ctx, { event, values: { mail: { to, subject } }, link: details.link, ...audience });
 }
 
 export async function finishMail(services, row, outcome, { events }) {
