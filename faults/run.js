@@ -8,9 +8,9 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { findPostgres, startPostgres } from '../scripts/postgres.js';
 import { chanceFrom } from '../server/demo/chance.js';
-import { fileForm, newOwner } from '../server/test/support/caller.js';
+import { callerAt, fileForm, newOwner } from '../server/test/support/caller.js';
 import { assertVerifies, scratchFolder, spawnServer, testServer } from '../server/test/support/process.js';
-import { addIssued, line, reread } from '../server/test/support/records.js';
+import { addClient, addIssued, line, reread } from '../server/test/support/records.js';
 import { startWorkload } from '../server/test/support/workload.js';
 
 const KILLS = process.argv.includes('--short') ? 8 : 100;
@@ -61,22 +61,14 @@ test('a full disk', async (t) => {
   }
 });
 
-test(
-  'PostgreSQL crashes and restarts under two servers',
-  { skip: !postgresPrograms && 'PostgreSQL was not found' },
-  async (t) => {
+// `fault` gets two servers that share a PostgreSQL of their own.
+const testOnTwoServers = (name, fault) =>
+  test(name, { skip: !postgresPrograms && 'PostgreSQL was not found' }, async (t) => {
     const postgres = await startPostgres(postgresPrograms);
     const env = { DATA_DIR: await scratchFolder(), DATABASE_URL: postgres.url };
     const servers = await Promise.all([spawnServer(env), spawnServer(env)]);
     try {
-      let turn = 0;
-      const workload = await startWorkload(await newOwner(servers[0].url), () => servers[turn++ % 2].url);
-      for (let crash = 0; crash < Math.ceil(KILLS / 10); crash += 1) {
-        await workload.finishedOneMore();
-        postgres.crash();
-        await sleep(300);
-        postgres.start();
-      }
+      const workload = await fault({ postgres, servers, owner: await newOwner(servers[0].url) });
       await workload.finishedOneMore();
       t.diagnostic(await workload.stopAndCheck());
       for (const { url } of servers) assert.equal((await fetch(`${url}/api/health`)).status, 200);
@@ -85,8 +77,28 @@ test(
       await Promise.all(servers.map((server) => server.stop('SIGKILL')));
       postgres.remove();
     }
-  },
-);
+  });
+
+testOnTwoServers('PostgreSQL crashes and restarts under two servers', async ({ postgres, servers, owner }) => {
+  let turn = 0;
+  const workload = await startWorkload(owner, () => servers[turn++ % 2].url);
+  for (let crash = 0; crash < Math.ceil(KILLS / 10); crash += 1) {
+    await workload.finishedOneMore();
+    postgres.crash();
+    await sleep(300);
+    postgres.start();
+  }
+  return workload;
+});
+
+testOnTwoServers('one of two servers freezes while it writes', async ({ servers: [frozen, other], owner }) => {
+  const workload = await startWorkload(owner);
+  await workload.finishedOneMore(5);
+  process.kill(frozen.pid, 'SIGSTOP');
+  await addClient(callerAt(other.url, owner.session));
+  process.kill(frozen.pid, 'SIGCONT');
+  return workload;
+});
 
 test('mail, payment and model servers that hang', { timeout: 120_000 }, async (t) => {
   const silent = createServer((socket) =>
