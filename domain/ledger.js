@@ -27,3 +27,12 @@ export function spreadOver(invoices, amount) {
 
 // A provider takes a refund out of the merchant's balance at once, even while it is pending.
 export const isRefundBooked = ({ status }) => status === 'pending' || status === 'succeeded';
+
+// What to call a payment, given with its refunds. Each state is named under `paymentState` in the `terms` strings.
+export function paymentStateOf({ side, status, reversedAt, amount, refunded, refunds }) {
+  if (reversedAt) return 'reversed';
+  if (status !== 'succeeded') return status;
+  if (!refunded) return side === 'purchases' ? 'paidOut' : 'succeeded';
+  if (refunds.some((it) => it.kind === 'chargeback' && it.status === 'succeeded')) return 'chargedBack';
+  return refunded < amount ? 'partlyRefunded' : 'refunded';
+}

@@ -18,6 +18,8 @@ export const paymentSchema = object({
   note: text(500),
 });
 
+export const paymentAccountSchema = object({ bankAccountId: id().defined() });
+
 // With no `documentIds`, every unpaid invoice of the party takes part.
 export const receiptSchema = paymentSchema.shape({
   partyId: id().required(),

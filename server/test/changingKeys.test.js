@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { linkFor, paymentsOf, problemsOf, standingOf, startPayingServer } from './support/payments.js';
 import { addIssued, line } from './support/records.js';
 
-const { stripe, paypal, newMerchant, poll } = await startPayingServer();
+const { server, stripe, paypal, newMerchant, poll } = await startPayingServer();
 const CONNECTION = '/payment-connections/stripe';
 const [ROLLED, STRANGERS] = [{ secretKey: 'sk_rolled_standin' }, { secretKey: 'sk_strangers_standin' }];
 
@@ -98,3 +98,28 @@ test('the account that a provider pays into cannot be archived', async () => {
   await owner.patch(CONNECTION, { bankAccountId: null });
   await owner.remove(`/bank-accounts/${id}`);
 });
+
+for (const provider of [stripe, paypal]) {
+  test(`keys that ${provider.name} rejects are shown so, and not offered until it accepts some`, async () => {
+    const owner = await newMerchant();
+    const [path, invoice] = [`/payment-connections/${provider.name}`, await addIssued(owner, [line(1, 6000)])];
+    async function standing() {
+      const { keyState } = (await owner.get('/payment-connections')).items.find((it) => it.provider === provider.name);
+      return [keyState, (await owner.get('/payment-options')).providers.includes(provider.name)];
+    }
+    await owner.put(path, { secretKey: 'sk_live_typo', clientId: 'typo', clientSecret: 'typo' });
+    provider.fault = () => 'down';
+    await owner.post(`${path}/test`);
+    assert.deepEqual(await standing(), ['untested', true]);
+    provider.fault = () => null;
+    await server.runJob('testPaymentKeys');
+    assert.deepEqual(await standing(), ['rejected', false]);
+
+    await owner.put(path, provider.keys);
+    await owner.post(`${path}/test`);
+    assert.deepEqual(await standing(), ['accepted', true]);
+    provider.fault = () => ({ status: 401 });
+    await owner.refused(503, 'POST', `/documents/${invoice.id}/payment-link`, { provider: provider.name });
+    assert.deepEqual(await standing(), ['rejected', false]);
+  });
+}

@@ -146,7 +146,7 @@ test('the payments list filters, and shows a role only its own side', async () =
     '': [300, 200, 100],
     'side=purchases': [300],
     'method=cash': [100],
-    'status=failed': [200],
+    'status=reversed': [200],
     'to=2027-03-01': [100],
     'q=inv-0001': [200, 100],
   };

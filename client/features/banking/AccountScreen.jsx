@@ -23,7 +23,7 @@ import { AccountSheet, TransferSheet } from './sheets';
 function Movement({ movement: { kind, name, number, documentId, date, amount, isReversal } }) {
   const { t } = useTranslation('banking');
   const format = useFormat();
-  const what = t([`kind.${kind}`, `terms:ledger.${kind}`]);
+  const what = t(`terms:ledger.${kind}`);
   return (
     <ListRow
       title={name ?? what}

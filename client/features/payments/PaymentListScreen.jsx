@@ -23,6 +23,7 @@ const VIEWS = {
   purchases: { side: 'purchases' },
   pending: { status: 'pending' },
   failed: { status: 'failed' },
+  reversed: { status: 'reversed' },
 };
 
 function FilterSheet({ filters, onChange, partyName, ...sheet }) {
@@ -64,8 +65,8 @@ export function PaymentListScreen() {
   const sides = can('invoices') && can('purchases') ? ['sales', 'purchases'] : [];
   const options = [
     { value: '', label: t('all') },
-    ...sides.map((value) => ({ value, label: t(`side.${value}`) })),
-    ...['pending', 'failed'].map((value) => ({ value, label: t(`state.${value}`) })),
+    ...sides.map((value) => ({ value, label: t(`terms:side.${value}`) })),
+    ...['pending', 'failed', 'reversed'].map((value) => ({ value, label: t(`terms:paymentState.${value}`) })),
   ];
   const href = `/payments/new?side=${VIEWS[view]?.side ?? ''}${filters.partyId ? `&partyId=${filters.partyId}` : ''}`;
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { email, object } from '#domain/schemas/fields.js';
+import { paymentAccountSchema } from '#domain/schemas/payments.js';
 import {
   Amount,
   Card,
@@ -21,13 +22,14 @@ import {
   useSheet,
 } from '@/components';
 import { toast, useCan, useFormat } from '@/store';
-import { openReceipt, refreshAll, usePayment, usePaymentAction, usePaymentOptions } from './queries';
+import { AccountField } from './fields';
+import { openReceipt, refreshAll, useChangePayment, usePayment, usePaymentAction, usePaymentOptions } from './queries';
 import { PaymentRefundSheet } from './refundSheets';
 import { PaymentBadge, RefundRow, useMethodName } from './rows';
 
 const receiptSchema = object({ to: email().required() });
 
-function Facts({ payment, bankAccounts }) {
+function Facts({ payment }) {
   const { t } = useTranslation('payments');
   const [can, { date }, methodName] = [useCan(), useFormat(), useMethodName()];
   const partyLink = can('crm') && { href: `/clients/${payment.partyId}`, tone: 'accent' };
@@ -50,7 +52,7 @@ function Facts({ payment, bankAccounts }) {
           href={`/documents/${payment.documentId}`}
         />
         <KeyValue label={t('method')} value={methodName(payment)} />
-        <KeyValue label={t('account')} value={bankAccounts?.find(({ id }) => id === payment.bankAccountId)?.name} />
+        <KeyValue label={t('account')} value={payment.bankAccountName} />
         <KeyValue label={t('reference')} value={payment.method === 'local' ? null : payment.providerRef} />
         <KeyValue label={t('note')} value={payment.note} />
       </View>
@@ -61,7 +63,7 @@ function Facts({ payment, bankAccounts }) {
 function Detail({ payment }) {
   const { t } = useTranslation('payments');
   const [can, { money }, act, options] = [useCan(), useFormat(), usePaymentAction(), usePaymentOptions().data];
-  const [refunding, mailing] = [useSheet(), useSheet()];
+  const [refunding, mailing, filing, change] = [useSheet(), useSheet(), useSheet(), useChangePayment()];
   const { id, side, status, providerRef, testMode } = payment;
   const may = (action) => can(AREA_OF_SIDE[side], action);
   const stands = status === 'succeeded';
@@ -92,6 +94,9 @@ function Detail({ payment }) {
         label: t('check', { provider: t(`terms:method.${payment.method}`) }),
         onPress: check,
       },
+    status !== 'failed' &&
+      options?.bankAccounts.length > 0 &&
+      may('edit') && { icon: 'business-outline', label: t('chooseAccount'), onPress: filing.show },
     payment.refundable > 0 &&
       may('delete') && {
         icon: 'return-down-back-outline',
@@ -112,7 +117,7 @@ function Detail({ payment }) {
 
   return (
     <Screen title={t('terms:ledger.payment')} subtitle={payment.number} back="/payments" onRefresh={refreshAll}>
-      <Facts payment={payment} bankAccounts={options?.bankAccounts} />
+      <Facts payment={payment} />
       {status === 'pending' ? (
         <Notice tone="waiting" icon="time-outline" message={t('pendingNotice', { amount: money(payment.amount) })} />
       ) : null}
@@ -140,6 +145,15 @@ function Detail({ payment }) {
         onSubmit={mail}
       >
         <TextField name="to" kind="email" icon="mail-outline" label={t('mail.to')} />
+      </FormSheet>
+      <FormSheet
+        {...filing.props}
+        title={t('chooseAccount')}
+        schema={paymentAccountSchema}
+        initialValues={{ bankAccountId: payment.bankAccountId }}
+        onSubmit={(changes) => change.run(id, changes)}
+      >
+        <AccountField />
       </FormSheet>
     </Screen>
   );

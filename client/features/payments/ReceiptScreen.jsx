@@ -88,7 +88,7 @@ function ReceiptFields({ sides }) {
   function startOver(changes) {
     Object.entries({ documentIds: [], partyId: null, ...changes }).forEach(([name, value]) => setValue(name, value));
   }
-  const options = sides.map((value) => ({ value, label: t(`side.${value}`) }));
+  const options = sides.map((value) => ({ value, label: t(`terms:side.${value}`) }));
   return (
     <>
       {sides.length > 1 ? (

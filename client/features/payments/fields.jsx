@@ -16,7 +16,7 @@ export const byHand = (options, method = 'bank') => ({
   note: '',
 });
 
-function AccountField() {
+export function AccountField() {
   const { t } = useTranslation('payments');
   const bankAccounts = usePaymentOptions().data?.bankAccounts;
   if (!bankAccounts?.length) return null;

@@ -15,6 +15,7 @@ export const useUnpaidInvoices = (partyId, side) => useRecord(partyId ? '/receip
 export const useInvoiceAction = () => useWrite((id, action, body) => post(`/documents/${id}/${action}`, body));
 // `action` is refunds, reverse, receipt or check.
 export const usePaymentAction = () => useWrite((id, action, body) => post(`/payments/${id}/${action}`, body));
+export const useChangePayment = () => useWrite((id, changes) => patch(`/payments/${id}`, changes));
 export const useRecordReceipt = () => useWrite((receipt) => post('/receipts', receipt));
 export const useRefundCredit = () => useWrite((partyId, refund) => post(`/clients/${partyId}/credit/refunds`, refund));
 export const useReverseRefund = () => useWrite((id) => post(`/refunds/${id}/reverse`));

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AREA_OF_SIDE } from '#domain/documents.js';
+import { paymentStateOf } from '#domain/ledger.js';
 import { Badge, confirm, IconButton, ListRow } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { useReverseRefund } from './queries';
@@ -13,22 +14,12 @@ const TONES = {
   won: 'good',
 };
 
-function stateOf({ status, reversedAt, amount, refunded, refunds }) {
-  if (reversedAt) return 'reversed';
-  if (status !== 'succeeded' || !refunded) return status;
-  if (refunds.some((it) => it.kind === 'chargeback' && it.status === 'succeeded')) return 'chargedBack';
-  return refunded < amount ? 'partlyRefunded' : 'refunded';
-}
-
 function StateBadge({ state }) {
   const { t } = useTranslation('payments');
-  return <Badge label={t(`state.${state}`)} tone={TONES[state] ?? 'neutral'} />;
+  return <Badge label={t(`terms:paymentState.${state}`)} tone={TONES[state] ?? 'neutral'} />;
 }
 
-export function PaymentBadge({ payment }) {
-  const state = stateOf(payment);
-  return <StateBadge state={state === 'succeeded' && payment.side === 'purchases' ? 'paidOut' : state} />;
-}
+export const PaymentBadge = ({ payment }) => <StateBadge state={paymentStateOf(payment)} />;
 
 export function useMethodName() {
   const { t } = useTranslation('payments');
@@ -46,7 +37,7 @@ export function useOnItsWay() {
 export function PaymentRow({ payment, onInvoice }) {
   const [{ date }, methodName] = [useFormat(), useMethodName()];
   // In the long list, only what is out of the ordinary gets a badge.
-  const isPlain = !onInvoice && stateOf(payment) === 'succeeded';
+  const isPlain = !onInvoice && payment.status === 'succeeded' && !payment.refunded;
   return (
     <ListRow
       title={onInvoice ? methodName(payment) : payment.partyName}
@@ -65,7 +56,7 @@ export function RefundRow({ refund }) {
   const isReversible = refund.status === 'succeeded' && !refund.providerRef && can(AREA_OF_SIDE[refund.side], 'delete');
   const askToReverse = () =>
     confirm({
-      title: t('refund.reverseTitle', { amount: money(refund.amount) }),
+      title: t('refund.reverseTitle', { amount: money(refund.wholeAmount ?? refund.amount) }),
       message: t('reverse.help'),
       confirmLabel: t('reverse.confirm'),
       danger: true,

@@ -14,14 +14,15 @@ export async function exportList(services, list, request, caller, options) {
   const style = csvStyleOf({ ...caller, language }, validate({ input: csvStyleSchema }, { input: options }));
   const [t, source] = [translator(language), list.exportsAs ?? list];
   const nameChoices = choiceNamer(t);
+  const { shape = source.output.items[0], rowOf = (row) => row } = list.csv ?? {};
   async function read(cursor) {
     const input = { ...request.input, limit: LIMITS.pageSize, cursor };
     const { items, nextCursor } = await execute(services, source, { ...request, input }, caller);
-    return { items: items.map(nameChoices), nextCursor };
+    return { items: items.map((row) => nameChoices(rowOf(row, t))), nextCursor };
   }
   return {
     // The first page is read before anything is sent, so that a refusal is still an ordinary error.
-    body: csvOf(columnsOf(source.output.items[0], t), everyPage(read, await read()), style),
+    body: csvOf(columnsOf(shape, t), everyPage(read, await read()), style),
     type: CSV_TYPE,
     fileName: `${list.path.split('/').at(-1)}.csv`,
   };

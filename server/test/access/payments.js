@@ -20,6 +20,7 @@ export const routes = {
   'GET /payment-options': [eitherSide('view')],
   'GET /payments': [eitherSide('view'), (it) => ({ partyId: it.client.id, q: 'inv', from: '2027-01-01' })],
   'GET /payments/:id': [eitherSide('view'), payment],
+  'PATCH /payments/:id': [eitherSide('edit'), (it) => ({ ...payment(it), bankAccountId: it.bankAccount.id })],
   'GET /payments/:id/pdf': ['invoices:view', payment],
   'POST /payments/:id/reverse': [eitherSide('delete'), payment],
   'POST /payments/:id/receipt': ['invoices:edit', (it) => ({ ...payment(it), to: 'client@example.com' })],

@@ -21,12 +21,18 @@ export const newInvoice = (details) => ({ state: 'draft', payments: [], returns:
 
 const returnedOf = (invoice, index) => sum(invoice.returns, (it) => (it.index === index ? it.qty : 0));
 
+// Credit notes fill the invoice in turn, whenever it has room. Only the rest is credit.
+function refill(invoice) {
+  for (const it of invoice.returns) it.credited += Math.min(it.total - it.credited, balanceOf(invoice));
+  return true;
+}
+
 export const actions = {
   edit: (invoice, { lines }) => invoice.state === 'draft' && Object.assign(invoice, { lines }),
   send: (invoice) => invoice.state === 'draft' && Object.assign(invoice, { state: 'issued' }),
   pay: (invoice, payment) =>
     invoice.state === 'issued' && payment.amount <= balanceOf(invoice) && invoice.payments.push(payment),
-  reverse: (invoice) => invoice.payments.pop(),
+  reverse: (invoice) => invoice.payments.pop() && refill(invoice),
   giveBack(invoice, { index, qty }) {
     const [line, before] = [invoice.lines[index], returnedOf(invoice, index)];
     if (invoice.state !== 'issued' || before + qty > line.qty) return false;
@@ -36,10 +42,10 @@ export const actions = {
     if (total > balanceOf(invoice) && invoice.writtenOff > 0) return false;
     return invoice.returns.push({ index, qty, net, total, credited: Math.min(total, balanceOf(invoice)) });
   },
-  voidReturn: (invoice) => invoice.returns.pop(),
+  voidReturn: (invoice) => invoice.returns.pop() && refill(invoice),
   writeOff: (invoice) =>
     invoice.state === 'issued' && balanceOf(invoice) > 0 && (invoice.writtenOff += balanceOf(invoice)),
-  undoWriteOff: (invoice) => invoice.writtenOff > 0 && Object.assign(invoice, { writtenOff: 0 }),
+  undoWriteOff: (invoice) => invoice.writtenOff > 0 && Object.assign(invoice, { writtenOff: 0 }) && refill(invoice),
   cancel(invoice) {
     const isSettled = invoice.payments.length || invoice.returns.length || invoice.writtenOff;
     return invoice.state !== 'void' && !isSettled && Object.assign(invoice, { state: 'void' });

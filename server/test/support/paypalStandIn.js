@@ -19,6 +19,8 @@ function addRoutes(app, paypal) {
     currency_code: code,
     value: toMajorText(minor, code),
   });
+  const times = () => ({ create_time: paypal.now(), update_time: paypal.now() });
+  const disputesOf = ({ replaced, dispute }) => [replaced, dispute].filter(Boolean);
   const linksOf = ({ capture }) => [{ rel: 'up', href: `${paypal.url}/v2/payments/captures/${capture.id}` }];
 
   function emit(type, resource, order) {
@@ -46,7 +48,14 @@ function addRoutes(app, paypal) {
   }
 
   function addRefund(order, amount, invoiceId) {
-    const refund = { id: idFor('R'), status: 'COMPLETED', amount, invoice_id: invoiceId, links: linksOf(order) };
+    const refund = {
+      id: idFor('R'),
+      status: 'COMPLETED',
+      amount,
+      invoice_id: invoiceId,
+      links: linksOf(order),
+      ...times(),
+    };
     order.refunds.push(refund);
     emit('PAYMENT.CAPTURE.REFUNDED', refund, order);
     return refund;
@@ -77,7 +86,12 @@ function addRoutes(app, paypal) {
     if (order.status !== 'APPROVED')
       return refuse(res, 422, order.capture ? 'ORDER_ALREADY_CAPTURED' : 'ORDER_NOT_APPROVED');
     if (order.declines) return refuse(res, 422, 'INSTRUMENT_DECLINED');
-    const capture = { id: idFor('C'), status: order.slowly ? 'PENDING' : 'COMPLETED', amount: order.amount };
+    const capture = {
+      id: idFor('C'),
+      status: order.slowly ? 'PENDING' : 'COMPLETED',
+      amount: order.amount,
+      ...times(),
+    };
     emitCapture(Object.assign(order, { status: 'COMPLETED', capture }));
     return res.status(201).json(show(order));
   });
@@ -100,11 +114,11 @@ function addRoutes(app, paypal) {
     res.json({ verification_status: isGood ? 'SUCCESS' : 'FAILURE' });
   });
   app.get('/v1/customer/disputes', ({ query }, res) => {
-    const { dispute } = orderWith(query.disputed_transaction_id);
-    res.json({ items: dispute ? [{ dispute_id: dispute.dispute_id }] : [] });
+    const disputes = disputesOf(orderWith(query.disputed_transaction_id));
+    res.json({ items: disputes.map((it) => ({ dispute_id: it.dispute_id })) });
   });
   app.get('/v1/customer/disputes/:id', ({ params }, res) =>
-    res.json([...orders.values()].find((it) => it.dispute?.dispute_id === params.id).dispute),
+    res.json([...orders.values()].flatMap(disputesOf).find((it) => it.dispute_id === params.id)),
   );
 
   // The same actions as the Stripe stand-in's, except that paying only approves: the money moves at our capture.
@@ -132,7 +146,7 @@ function addRoutes(app, paypal) {
     settle(url, succeeds) {
       const order = paypal.checkout(url);
       if (order.capture?.status !== 'PENDING') return false;
-      order.capture.status = succeeds ? 'COMPLETED' : 'DECLINED';
+      Object.assign(order.capture, { status: succeeds ? 'COMPLETED' : 'DECLINED', update_time: paypal.now() });
       return emitCapture(order);
     },
     refund: (url, amount) =>
@@ -151,13 +165,28 @@ function addRoutes(app, paypal) {
         taken,
         disputed_transactions: [{ seller_transaction_id: order.capture.id }],
       };
-      const reversal = { id: idFor('R'), status: 'COMPLETED', amount: moneyOf(order, -taken), links: linksOf(order) };
+      const reversal = {
+        id: idFor('R'),
+        status: 'COMPLETED',
+        amount: moneyOf(order, -taken),
+        links: linksOf(order),
+        ...times(),
+      };
       return emit('PAYMENT.CAPTURE.REVERSED', reversal, order);
+    },
+    replaceDispute(url) {
+      const order = paypal.checkout(url);
+      order.replaced = { ...order.dispute, dispute_outcome: { outcome_code: 'NONE' } };
+      order.dispute.dispute_id = idFor('PP-D-');
+      return emit('CUSTOMER.DISPUTE.RESOLVED', order.replaced);
     },
     winDispute(url) {
       const { dispute } = paypal.checkout(url);
       if (!dispute || dispute.dispute_outcome) return false;
-      dispute.dispute_outcome = { outcome_code: 'RESOLVED_SELLER_FAVOUR' };
+      Object.assign(dispute, {
+        dispute_outcome: { outcome_code: 'RESOLVED_SELLER_FAVOUR' },
+        update_time: paypal.now(),
+      });
       return emit('CUSTOMER.DISPUTE.RESOLVED', dispute);
     },
   });

@@ -5,7 +5,7 @@ import express from 'express';
 // `fault(request)` may answer "down", "hang" (nothing happens) or "lose" (it happens, but no answer comes),
 // or the { status, body } of a refusal.
 export async function startProviderStandIn({ keyHeader, addRoutes }) {
-  const standIn = { requests: [], events: [], fault: () => null };
+  const standIn = { requests: [], events: [], fault: () => null, now: () => new Date().toISOString() };
   const answers = new Map();
   const app = express()
     .set('query parser', 'extended')

@@ -9,8 +9,15 @@ function addRoutes(app, stripe) {
   const endpoints = new Map();
   let serial = Date.now();
   const idFor = (prefix) => `${prefix}_${(serial += 1)}`;
+  const created = () => ({ created: Math.floor(Date.parse(stripe.now()) / 1000) });
   const emit = (type, object) =>
-    stripe.events.push({ id: idFor('evt'), object: 'event', type, data: { object: structuredClone(object) } });
+    stripe.events.push({
+      id: idFor('evt'),
+      object: 'event',
+      ...created(),
+      type,
+      data: { object: structuredClone(object) },
+    });
   const refuse = (res, status, message) =>
     res.status(status).json({ error: { type: 'invalid_request_error', message } });
   const listOf = (rows, { payment_intent: id }) => ({
@@ -30,6 +37,7 @@ function addRoutes(app, stripe) {
     const refund = {
       id: idFor('re'),
       object: 'refund',
+      ...created(),
       payment_intent: intent.id,
       amount,
       metadata,
@@ -110,7 +118,7 @@ function addRoutes(app, stripe) {
       const session = stripe.checkout(url);
       if (session.status !== 'open') return false;
       const intent = { id: idFor('pi'), amount: session.amount_total, status: slowly ? 'processing' : 'succeeded' };
-      intents.set(intent.id, intent);
+      intents.set(intent.id, Object.assign(intent, created()));
       Object.assign(session, {
         status: 'complete',
         payment_status: slowly ? 'unpaid' : 'paid',
@@ -134,14 +142,14 @@ function addRoutes(app, stripe) {
       const { id, status, amount } = intentOf(url) ?? {};
       if (status !== 'succeeded' || disputes.some((it) => it.payment_intent === id)) return false;
       const dispute = { id: idFor('dp'), object: 'dispute', payment_intent: id, amount, status: 'needs_response' };
-      disputes.push(Object.assign(dispute, { balance_transactions: [{ amount: -amount }] }));
+      disputes.push(Object.assign(dispute, { balance_transactions: [{ amount: -amount, ...created() }] }));
       emit('charge.dispute.created', dispute);
       return emit('charge.dispute.funds_withdrawn', dispute);
     },
     winDispute(url) {
       const dispute = disputes.find((it) => it.payment_intent === intentOf(url)?.id && it.status !== 'won');
       if (!dispute) return false;
-      Object.assign(dispute, { status: 'won' }).balance_transactions.push({ amount: dispute.amount });
+      Object.assign(dispute, { status: 'won' }).balance_transactions.push({ amount: dispute.amount, ...created() });
       emit('charge.dispute.closed', dispute);
       return emit('charge.dispute.funds_reinstated', dispute);
     },

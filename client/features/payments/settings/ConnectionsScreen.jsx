@@ -23,6 +23,12 @@ import { KeysSheet, WebhookSheet } from './sheets';
 
 const ICONS = { stripe: 'card-outline', paypal: 'logo-paypal' };
 
+function badgeOf({ keyState, testMode }) {
+  if (keyState === 'rejected') return { state: 'rejected', tone: 'bad' };
+  if (keyState === 'untested') return { state: 'untested', tone: 'neutral' };
+  return testMode ? { state: 'testMode', tone: 'waiting' } : { state: 'live', tone: 'good' };
+}
+
 function Settings({ connection, name, runTrial, openKeys, onDisconnected }) {
   const { t } = useTranslation('payments');
   const [can, change, disconnect, webhook] = [useCan(), useChangeConnection(), useDisconnect(), useSheet()];
@@ -48,7 +54,7 @@ function Settings({ connection, name, runTrial, openKeys, onDisconnected }) {
         <SelectInput
           writes
           label={t('connections.account')}
-          options={accountOptions(bankAccounts, t('none'))}
+          options={accountOptions(bankAccounts, t('connections.usualAccount'))}
           value={bankAccountId}
           onChange={(it) => change.run(provider, { bankAccountId: it })}
         />
@@ -90,7 +96,7 @@ function Connection({ connection }) {
   const [can, { currency }, trial, keys] = [useCan(), useFormat(), useConnectionTrial(), useSheet()];
   const [outcome, setOutcome] = useState(null);
   const { provider, connected, testMode, takesCurrency } = connection;
-  const name = t(`terms:method.${provider}`);
+  const [name, { state, tone }] = [t(`terms:method.${provider}`), badgeOf(connection)];
 
   async function runTrial(kind) {
     setOutcome({ tone: 'neutral', message: t('connections.asking', { provider: name }) });
@@ -117,17 +123,13 @@ function Connection({ connection }) {
         <Text variant="heading" className="flex-1">
           {name}
         </Text>
-        {connected ? (
-          <Badge
-            label={t(testMode ? 'connections.testMode' : 'connections.live')}
-            tone={testMode ? 'waiting' : 'good'}
-          />
-        ) : null}
+        {connected ? <Badge label={t(`connections.${state}`)} tone={tone} /> : null}
       </View>
       {connected ? null : <Text variant="detail">{t(`connections.${provider}.about`)}</Text>}
       {takesCurrency ? null : (
         <Notice tone="waiting" message={t('connections.noCurrency', { provider: name, currency })} />
       )}
+      {state === 'rejected' ? <Notice tone="bad" message={t('connections.rejectedHelp', { provider: name })} /> : null}
       {testMode ? <Notice tone="waiting" message={t('connections.testHelp')} /> : null}
       {outcome ? <Notice {...outcome} /> : null}
       {can('settings', 'edit') ? settings : null}

@@ -44,7 +44,10 @@ export { emailReceipt, receiptMailHooks } from './payments/announce.js';
 export { attachReceipt, hasReceipt, receiptPdf, showReceiptPdf } from './payments/receiptPdf.js';
 export { applyCredit, showCredit, withdrawCredit } from './payments/credit.js';
 export { showPaymentOptions, showSettlement } from './payments/options.js';
-export { EXCESS, listDocumentPayments, listPayments, showPayment, withRefunds } from './payments/read.js';
+export { changePaymentAccount } from './payments/changeAccount.js';
+export { entryCsvRow, paymentCsvRow, problemCsvRow } from './payments/csvRows.js';
+export { listDocumentPayments, listPayments } from './payments/list.js';
+export { EXCESS, showPayment, withRefunds } from './payments/read.js';
 export { listReceiptInvoices, recordReceipt } from './payments/receipt.js';
 export { recordPayment } from './payments/record.js';
 export { refundCredit, refundPayment } from './payments/refund.js';
@@ -53,6 +56,7 @@ export { usualDaysToPay } from './payments/timeToPay.js';
 export { countProblems, dismissProblem, listProblems } from './attention/list.js';
 
 export { providersOnOffer } from './connections/gateway.js';
+export { testUntestedKeys, untestedConnections } from './connections/keyState.js';
 export {
   listConnections,
   registerWebhook,

@@ -5,7 +5,6 @@ import * as read from './paypalReports.js';
 
 const SIGNATURE_HEADERS = ['auth_algo', 'cert_url', 'transmission_id', 'transmission_sig', 'transmission_time'];
 const STILL_OPEN_ISSUES = ['ORDER_NOT_APPROVED', 'ORDER_ALREADY_CAPTURED', 'ORDER_COMPLETION_IN_PROGRESS'];
-const SELLER_KEEPS_MONEY = ['RESOLVED_SELLER_FAVOUR', 'RESOLVED_WITH_PAYOUT', 'CANCELED_BY_BUYER', 'DENIED'];
 
 const orderPath = ({ providerRef }) => `/v2/checkout/orders/${encodeURIComponent(providerRef)}`;
 
@@ -39,18 +38,13 @@ export function createPaypal(config, { timeoutMs = TIMEOUT_MS } = {}) {
 
   function connect(secrets, { currency, testMode }) {
     const api = apiFor(secrets, testMode);
-    const inspect = async (checkout) => read.orderReport(await api.get(orderPath(checkout)), currency);
+    const inspect = async (checkout) => read.orderReport(await api.get(orderPath(checkout)), currency, checkout);
 
-    async function wonEveryDispute({ providerRef }) {
+    async function disputesAbout({ providerRef }) {
       const { items = [] } = await api.get(
         `/v1/customer/disputes?disputed_transaction_id=${encodeURIComponent(providerRef)}`,
       );
-      const disputes = await Promise.all(
-        items.map((it) => api.get(`/v1/customer/disputes/${encodeURIComponent(it.dispute_id)}`)),
-      );
-      return (
-        disputes.length > 0 && disputes.every((it) => SELLER_KEEPS_MONEY.includes(it.dispute_outcome?.outcome_code))
-      );
+      return Promise.all(items.map((it) => api.get(`/v1/customer/disputes/${encodeURIComponent(it.dispute_id)}`)));
     }
 
     return {
@@ -69,7 +63,7 @@ export function createPaypal(config, { timeoutMs = TIMEOUT_MS } = {}) {
 
       capture: (checkout) =>
         api.post(`${orderPath(checkout)}/capture`, {}, `capture-${checkout.id}`).then(
-          (order) => read.orderReport(order, currency),
+          (order) => read.orderReport(order, currency, checkout),
           when('refused', async ({ issue }) => {
             const report = await inspect(checkout);
             return report.paymentRef || STILL_OPEN_ISSUES.includes(issue) ? report : { status: 'failed' };
@@ -100,8 +94,10 @@ export function createPaypal(config, { timeoutMs = TIMEOUT_MS } = {}) {
           .map((it) => read.reversalReport(it.resource, currency));
         if (reversals.length + known.length === 0) return [];
         // The Disputes feature may be switched off for the merchant's app.
-        const won = await wonEveryDispute(payment).catch(when(['keys', 'missing', 'refused'], () => false));
-        return won ? [...reversals, ...known].map((it) => read.chargebackReport(it, 'failed')) : reversals;
+        const won = read.victoryIn(await disputesAbout(payment).catch(when(['keys', 'missing', 'refused'], () => [])));
+        return won
+          ? [...reversals, ...known].map((it) => read.chargebackReport({ ...it, ...won }, 'failed'))
+          : reversals;
       },
 
       async registerWebhook(url) {

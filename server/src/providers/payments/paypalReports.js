@@ -1,5 +1,5 @@
 import { fromMajorText } from '#domain/money.js';
-import { refundReport } from './reports.js';
+import { instantOf, refundReport } from './reports.js';
 
 const CAPTURE_STATUSES = {
   ...{ COMPLETED: 'succeeded', PARTIALLY_REFUNDED: 'succeeded', REFUNDED: 'succeeded' },
@@ -11,7 +11,8 @@ const REFUND_STATUSES = { COMPLETED: 'succeeded', FAILED: 'failed', CANCELLED: '
 export const paymentsOf = (order) => order.purchase_units?.[0]?.payments ?? {};
 
 // An order reads COMPLETED even when its capture is pending or declined, so only the capture is believed.
-export function orderReport(order, currency) {
+// A capture that we know to have waited was paid when it last changed.
+export function orderReport(order, currency, checkout) {
   const capture = paymentsOf(order).captures?.[0];
   if (!capture) return { checkoutRef: order.id, status: ORDER_STATUSES[order.status] ?? 'open' };
   return {
@@ -20,6 +21,9 @@ export function orderReport(order, currency) {
     paymentRef: capture.id,
     amount: capture.amount && fromMajorText(capture.amount.value, currency),
     currency: capture.amount?.currency_code,
+    at: instantOf(
+      checkout.status === 'pending' && capture.status === 'COMPLETED' ? capture.update_time : capture.create_time,
+    ),
   };
 }
 
@@ -30,9 +34,26 @@ export const paypalRefundReport = (refund, currency) =>
     ourId: refund.invoice_id,
     amount: refund.amount && Math.abs(fromMajorText(refund.amount.value, currency)),
     status: REFUND_STATUSES[refund.status] ?? 'pending',
+    at: instantOf(REFUND_STATUSES[refund.status] === 'failed' ? refund.update_time : refund.create_time),
   });
 
-export const chargebackReport = ({ ref, amount }, status) => refundReport({ kind: 'chargeback', ref, amount, status });
+export const chargebackReport = ({ ref, amount, at }, status) =>
+  refundReport({ kind: 'chargeback', ref, amount, at, status });
+
+const SELLER_KEEPS_MONEY = ['RESOLVED_SELLER_FAVOUR', 'RESOLVED_WITH_PAYOUT', 'CANCELED_BY_BUYER', 'DENIED'];
+
+// { at } once every dispute about a payment is won. One that is closed as NONE was replaced by another, which decides.
+export function victoryIn(disputes) {
+  const outcomeOf = (dispute) => dispute.dispute_outcome?.outcome_code;
+  const deciding = disputes.filter((it) => outcomeOf(it) !== 'NONE');
+  if (deciding.length === 0 || !deciding.every((it) => SELLER_KEEPS_MONEY.includes(outcomeOf(it)))) return null;
+  return {
+    at: deciding
+      .map((it) => instantOf(it.update_time))
+      .sort()
+      .at(-1),
+  };
+}
 
 export const reversalReport = (resource, currency) =>
   chargebackReport(paypalRefundReport(resource, currency), 'succeeded');

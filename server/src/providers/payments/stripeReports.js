@@ -1,7 +1,8 @@
 import { fromStripe } from './currencies.js';
-import { refundReport } from './reports.js';
+import { instantOf, refundReport } from './reports.js';
 
 const idOf = (reference) => reference?.id ?? reference;
+const timeOf = (record) => instantOf(record?.created * 1000);
 
 // A completed session that is unpaid is a bank debit: only its PaymentIntent says whether that is still under way.
 function statusOf({ status, payment_status: paymentStatus, payment_intent: intent }) {
@@ -11,12 +12,14 @@ function statusOf({ status, payment_status: paymentStatus, payment_intent: inten
   return ['requires_payment_method', 'canceled'].includes(intent?.status) ? 'failed' : 'pending';
 }
 
+// Checkout makes the PaymentIntent when the client pays. When a debit cleared is said only by its event.
 export const sessionReport = (session, currency, status = statusOf(session)) => ({
   checkoutRef: session.id,
   status,
   paymentRef: idOf(session.payment_intent),
   amount: session.amount_total && fromStripe(session.amount_total, currency),
   currency: session.currency?.toUpperCase(),
+  at: timeOf(session.payment_intent),
 });
 
 const REFUND_STATUSES = { succeeded: 'succeeded', failed: 'failed', canceled: 'failed' };
@@ -27,6 +30,7 @@ export const stripeRefundReport = (refund, currency) =>
     ourId: refund.metadata?.refundId,
     amount: fromStripe(refund.amount, currency),
     status: REFUND_STATUSES[refund.status] ?? 'pending',
+    at: REFUND_STATUSES[refund.status] === 'failed' ? undefined : timeOf(refund),
   });
 
 // An inquiry, whose statuses begin with `warning_`, moves no funds.
@@ -45,8 +49,11 @@ export function disputeReports(dispute, currency, knownMoves = 0) {
   const moves = movesOf(dispute, knownMoves);
   if (moves === 0) return [];
   const [ref, amount] = [dispute.id, fromStripe(dispute.amount, currency)];
+  const isTaken = moves % 2 === 1;
+  const lastMove = dispute.balance_transactions?.findLast((entry) => entry.amount < 0 === isTaken);
+  const at = timeOf(lastMove ?? (moves === 1 && dispute));
   return [
-    refundReport({ kind: 'chargeback', ref, amount, status: moves % 2 ? 'succeeded' : 'failed', step: moves + 1 }),
+    refundReport({ kind: 'chargeback', ref, amount, at, status: isTaken ? 'succeeded' : 'failed', step: moves + 1 }),
   ];
 }
 
@@ -65,8 +72,7 @@ export const STRIPE_EVENTS = [
   ...['created', 'closed', 'funds_withdrawn', 'funds_reinstated'].map((name) => `charge.dispute.${name}`),
 ];
 
-// A signed event says all that we need, so money is booked even while Stripe's API is down.
-export function eventNews({ type = '', data }, currency) {
+function newsIn({ type = '', data }, currency) {
   const object = data?.object;
   if (!object) return null;
   if (Object.hasOwn(SESSION_EVENTS, type)) {
@@ -79,4 +85,12 @@ export function eventNews({ type = '', data }, currency) {
   if (type !== 'charge.refunded') return null;
   const refunds = object.refunds?.data?.map((refund) => stripeRefundReport(refund, currency));
   return { paymentRef, refunds, askProvider: !refunds?.length };
+}
+
+// A signed event says all that we need, so money is booked even while Stripe's API is down.
+// However late it is delivered, it keeps the time at which it happened.
+export function eventNews(event, currency) {
+  const news = newsIn(event, currency);
+  const timed = (report) => report && { ...report, at: report.at ?? timeOf(event) };
+  return news && { ...news, payment: timed(news.payment), refunds: news.refunds?.map(timed) };
 }

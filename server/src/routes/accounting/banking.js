@@ -39,6 +39,7 @@ export default [
   get('/bank-accounts/:id/movements', may('view'), accounting.listMovements, {
     input: byId.concat(listOf()),
     output: pageOf(MOVEMENT),
+    csv: { rowOf: accounting.entryCsvRow },
   }),
 
   get('/bank-transfers', may('view'), accounting.listBankTransfers, {

@@ -8,7 +8,7 @@ import { fields, pageOf, RAW } from '#server/pipeline/shapes.js';
 import { PAYMENT } from './shapes.js';
 
 const CONNECTION = {
-  ...fields('string', 'provider webhookUrl bankAccountId'),
+  ...fields('string', 'provider webhookUrl bankAccountId keyState'),
   ...fields('boolean', 'connected enabled testMode hasWebhook takesCurrency'),
 };
 

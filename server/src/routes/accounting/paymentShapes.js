@@ -3,16 +3,26 @@ import { PAYMENT } from './shapes.js';
 
 export const REFUND = {
   ...fields('string', 'id kind side partyId paymentId method status providerRef bankAccountId note'),
-  amount: 'integer',
+  ...fields('integer', 'amount wholeAmount'),
   date: 'date',
 };
 
 export const PAYMENT_IN_FULL = {
   ...PAYMENT,
-  ...fields('string', 'number partyName partyEmail receiptId'),
+  ...fields('string', 'number partyName partyEmail bankAccountName receiptId'),
   ...fields('integer', 'refunded refundable'),
   testMode: 'boolean',
   refunds: [REFUND],
+};
+
+export const PAYMENT_CSV_COLUMNS = {
+  date: 'date',
+  ...fields('string', 'side partyName number method status'),
+  ...fields('integer', 'amount refunded refundable netAmount'),
+  ...fields('string', 'bankAccountName providerRef note'),
+  ...fields('instant', 'at reversedAt'),
+  testMode: 'boolean',
+  ...fields('string', 'id documentId partyId bankAccountId receiptId'),
 };
 
 export const PROBLEM = {

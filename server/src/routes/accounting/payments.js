@@ -2,9 +2,9 @@ import { byId, choice, date, email, id, listOf, object } from '#domain/schemas/f
 import * as schemas from '#domain/schemas/payments.js';
 import * as accounting from '#server/controllers/accounting/index.js';
 import { staff } from '#server/pipeline/access.js';
-import { create, get, post, remove } from '#server/pipeline/declare.js';
+import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
 import { fields, NOTHING, pageOf, pick, RAW } from '#server/pipeline/shapes.js';
-import { PAYMENT_IN_FULL, PAYMENT_OPTIONS, PROBLEM, REFUND } from './paymentShapes.js';
+import { PAYMENT_CSV_COLUMNS, PAYMENT_IN_FULL, PAYMENT_OPTIONS, PROBLEM, REFUND } from './paymentShapes.js';
 import { DOCUMENT, PAYMENT } from './shapes.js';
 
 const may = (action) => staff(['invoices', 'purchases'], action);
@@ -14,25 +14,33 @@ const filters = listOf({
   side,
   partyId: id(),
   method: choice([...schemas.PAYMENT_METHODS, 'local']),
-  status: choice(schemas.PAYMENT_STATUSES),
+  status: choice([...schemas.PAYMENT_STATUSES, 'reversed']),
   bankAccountId: id(),
   from: date(),
   to: date(),
 });
+const paymentList = {
+  output: pageOf(PAYMENT_IN_FULL),
+  csv: { shape: PAYMENT_CSV_COLUMNS, rowOf: accounting.paymentCsvRow },
+};
 const refunding = (schema) => ({ input: byId.concat(schema), output: REFUND, transaction: false });
 
 export default [
   get('/documents/:id/payments', may('view'), accounting.listDocumentPayments, {
     input: byId.concat(listOf()),
-    output: pageOf(PAYMENT_IN_FULL),
+    ...paymentList,
   }),
   create('/documents/:id/payments', may('edit'), accounting.recordPayment, {
     input: byId.concat(schemas.paymentSchema),
     output: PAYMENT,
   }),
   get('/payment-options', may('view'), accounting.showPaymentOptions, { output: PAYMENT_OPTIONS }),
-  get('/payments', may('view'), accounting.listPayments, { input: filters, output: pageOf(PAYMENT_IN_FULL) }),
+  get('/payments', may('view'), accounting.listPayments, { input: filters, ...paymentList }),
   get('/payments/:id', may('view'), accounting.showPayment, { input: byId, output: PAYMENT_IN_FULL }),
+  patch('/payments/:id', may('edit'), accounting.changePaymentAccount, {
+    input: byId.concat(schemas.paymentAccountSchema),
+    output: PAYMENT_IN_FULL,
+  }),
   post('/payments/:id/reverse', may('delete'), accounting.reversePayment, { input: byId, output: PAYMENT }),
   get('/payments/:id/pdf', staff('invoices', 'view'), accounting.showReceiptPdf, { input: byId, output: RAW }),
   post('/payments/:id/receipt', staff('invoices', 'edit'), accounting.emailReceipt, {
@@ -67,7 +75,11 @@ export default [
   }),
   post('/documents/:id/withdraw-credit', may('delete'), accounting.withdrawCredit, { input: byId, output: DOCUMENT }),
 
-  get('/attention', staff('invoices', 'view'), accounting.listProblems, { input: listOf(), output: pageOf(PROBLEM) }),
+  get('/attention', staff('invoices', 'view'), accounting.listProblems, {
+    input: listOf(),
+    output: pageOf(PROBLEM),
+    csv: { rowOf: accounting.problemCsvRow },
+  }),
   get('/attention/count', staff('invoices', 'view'), accounting.countProblems, { output: { count: 'integer' } }),
   remove('/attention/:id', staff('invoices', 'edit'), accounting.dismissProblem, { input: byId }),
 ];

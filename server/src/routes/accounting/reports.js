@@ -7,6 +7,7 @@ import { csvStyleSchema, periodSchema } from '#domain/schemas/reports.js';
 import {
   downloadReportCsv,
   downloadReportPdf,
+  entryCsvRow,
   listCollections,
   showReport,
 } from '#server/controllers/accounting/index.js';
@@ -67,5 +68,6 @@ export default [
   get('/reports/collections', staff('invoices', 'view'), listCollections, {
     input: periodSchema.concat(listOf()),
     output: pageOf(COLLECTION),
+    csv: { rowOf: entryCsvRow },
   }),
 ].flat();

@@ -1,8 +1,6 @@
 import { AREA_OF_SIDE } from '#domain/documents.js';
-import { encodeCursor, page } from '#server/db/queries.js';
+import { mergedPage, page } from '#server/db/queries.js';
 import { namedTransfers } from './transfers.js';
-
-const newestFirst = (a, b) => (a.date + a.id < b.date + b.id ? 1 : -1);
 
 // Who paid, and for what, is shown only to a role that may see the invoice.
 const fromEntry = (ctx, { id, kind, side, date, cash, reversesId, documentId, number, name }) => ({
@@ -16,7 +14,7 @@ const fromTransfer = (accountId, { id, date, amount, fromAccountId, fromAccountN
     : { id, date, kind: 'transferIn', amount, name: fromAccountName };
 
 // Three indexed lists, merged. They share a sort order, so one cursor serves all three.
-export async function listMovements(ctx, { id, limit = 50, cursor }) {
+export async function listMovements(ctx, { id, limit, cursor }) {
   await ctx.db.find('bankAccounts', id);
   const pageOf = (query, table) => page(query, { limit, cursor }, [`${table}.date`, `${table}.id`], 'desc');
   const entries = ctx.db
@@ -30,11 +28,6 @@ export async function listMovements(ctx, { id, limit = 50, cursor }) {
   const out = await pageOf(namedTransfers(ctx).where('fromAccountId', '=', id), 'bankTransfers');
   const into = await pageOf(namedTransfers(ctx).where('toAccountId', '=', id), 'bankTransfers');
 
-  const all = [
-    ...cash.items.map((it) => fromEntry(ctx, it)),
-    ...[...out.items, ...into.items].map((it) => fromTransfer(id, it)),
-  ];
-  const items = all.sort(newestFirst).slice(0, limit);
-  const hasMore = all.length > limit || [cash, out, into].some(({ nextCursor }) => nextCursor);
-  return { items, nextCursor: hasMore ? encodeCursor([items.at(-1).date, items.at(-1).id]) : null };
+  const { items, nextCursor } = mergedPage([cash, out, into], { limit });
+  return { items: items.map((it) => (it.fromAccountId ? fromTransfer(id, it) : fromEntry(ctx, it))), nextCursor };
 }

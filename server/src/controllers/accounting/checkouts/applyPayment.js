@@ -1,27 +1,33 @@
 import { comesAfter } from '#server/providers/payments/reports.js';
 import { clearUnconfirmed, flagProblem } from '../attention/problems.js';
+import { accountForProvider } from '../banking/usualAccounts.js';
 import { connectionTo } from '../connections/gateway.js';
 import { recordEvent } from '../documents/history.js';
 import { placeCash } from '../ledger/placeCash.js';
-import { postingDate } from '../ledger/postingDate.js';
 import { announcePayment } from '../payments/announce.js';
+import { ownWordsOf } from '../payments/search.js';
 import { outdateCheckouts } from './outdate.js';
+import { providerTiming } from './timing.js';
 
-async function savePayment(ctx, checkout, invoice, { status, paymentRef, amount }) {
-  const values = { status, amount: amount || checkout.amount, at: ctx.now, date: postingDate(ctx, 'provider') };
-  if (checkout.paymentId) {
-    const before = await ctx.db.find('payments', checkout.paymentId);
-    return ctx.db.update('payments', before, { ...values, providerRef: paymentRef ?? before.providerRef });
-  }
+const accountFor = async (ctx, provider) =>
+  (await connectionTo(ctx, provider))?.bankAccountId ?? accountForProvider(ctx, provider);
+
+async function savePayment(ctx, checkout, invoice, { status, paymentRef, amount, at }) {
+  const before = checkout.paymentId && (await ctx.db.find('payments', checkout.paymentId));
+  const providerRef = paymentRef ?? (before ?? checkout).providerRef;
+  const values = {
+    ...{ status, providerRef, amount: amount || checkout.amount, ownWords: ownWordsOf({ providerRef }) },
+    ...providerTiming(ctx, at, checkout.createdAt),
+    bankAccountId: before?.bankAccountId ?? (await accountFor(ctx, checkout.provider)),
+  };
+  if (before) return ctx.db.update('payments', before, values);
   return ctx.db.create('payments', {
     ...values,
     side: 'sales',
     partyId: invoice.partyId,
     documentId: invoice.id,
     method: checkout.provider,
-    providerRef: paymentRef ?? checkout.providerRef,
     testMode: checkout.testMode,
-    bankAccountId: (await connectionTo(ctx, checkout.provider))?.bankAccountId ?? null,
   });
 }
 
@@ -35,9 +41,9 @@ const OUTCOMES = {
     if (invoice.unpaid) await flagProblem(ctx, 'paymentFailed', invoice, { paymentId: id, amount });
   },
   async succeeded(ctx, invoice, payment) {
-    const { id, amount, bankAccountId } = payment;
-    const placed = await placeCash(ctx, invoice, amount, { kind: 'payment', paymentId: id, bankAccountId });
-    await recordEvent(ctx, invoice, 'payment', { amount, relatedId: id });
+    const { id, amount, at, date, bankAccountId } = payment;
+    const placed = await placeCash(ctx, invoice, amount, { kind: 'payment', paymentId: id, date, bankAccountId });
+    await recordEvent(ctx, invoice, 'payment', { amount, at, relatedId: id });
     await announcePayment(ctx, placed.document, payment);
     if (placed.entry.credit)
       await flagProblem(ctx, 'overpaid', invoice, { paymentId: id, amount: placed.entry.credit });

@@ -3,7 +3,8 @@ import { newId } from '#server/db/scope.js';
 import { conflict, unavailable } from '#server/pipeline/errors.js';
 import { when } from '#server/providers/payments/failure.js';
 import { clearRefusal, flagRefusal } from '../attention/problems.js';
-import { checkStep, explaining, findConnection, gatewayOf, providerName } from '../connections/gateway.js';
+import { checkStep, explaining, findConnection, providerName } from '../connections/gateway.js';
+import { provingKeys } from '../connections/keyState.js';
 import { findDocument } from '../documents/find.js';
 import { nextCheckOf } from './schedule.js';
 import { onlineAmountsOf } from './underWay.js';
@@ -40,7 +41,7 @@ export async function startCheckout(ctx, { document, provider, amount: wanted, r
   const returnUrl = returnTo ? `${returnTo}?checkout=${id}` : `${ctx.config.publicUrl}/p/checkout/${id}`;
   const checkout = { id, provider, documentId: document.id, amount, returnUrl };
   const title = `${document.number} · ${ctx.workspace.name}`;
-  const open = async () => gatewayOf(ctx, connection).start({ ...checkout, title });
+  const open = () => provingKeys(ctx, connection, (gateway) => gateway.start({ ...checkout, title }));
   const { ref, url } = await explaining(ctx, provider, () => open().catch(toldToStaff(ctx, checkout)));
 
   await ctx.transact(async (tx) => {

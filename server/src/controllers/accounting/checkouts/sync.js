@@ -3,6 +3,7 @@ import { when } from '#server/providers/payments/failure.js';
 import { comesAfter } from '#server/providers/payments/reports.js';
 import { flagRefusal } from '../attention/problems.js';
 import { connectionOfPayment, connectionTo, explaining, gatewayOf } from '../connections/gateway.js';
+import { rejectingKeys } from '../connections/keyState.js';
 import { findDocument } from '../documents/find.js';
 import { applyPaymentReport } from './applyPayment.js';
 import { nextCheckOf } from './schedule.js';
@@ -42,9 +43,9 @@ async function syncPayment(ctx, gateway, checkout) {
 async function syncCheckout(ctx, checkout, { withRefunds = true } = {}) {
   const connection = await connectionTo(ctx, checkout.provider);
   if (connection?.testMode !== checkout.testMode) return;
-  const gateway = gatewayOf(ctx, connection);
-  const current = await syncPayment(ctx, gateway, checkout);
-  if (withRefunds && current.status === 'succeeded') await syncRefunds(ctx, gateway, current);
+  const ask = async () => syncPayment(ctx, gatewayOf(ctx, connection), checkout);
+  const current = await ask().catch(rejectingKeys(ctx, connection));
+  if (withRefunds && current.status === 'succeeded') await syncRefunds(ctx, gatewayOf(ctx, connection), current);
 }
 
 // For callers who can do nothing about a failure: the job will ask again.

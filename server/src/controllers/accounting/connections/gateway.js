@@ -30,7 +30,8 @@ export async function connectionOfPayment(ctx, { method, testMode }) {
 // The names of the providers that a client can pay through, and of those among them that are in test mode.
 export async function providersOnOffer(ctx) {
   const usable = (await connectionsOf(ctx)).filter(
-    ({ provider, enabled }) => enabled && ctx.providers[provider].stepOf(ctx.workspace.currency),
+    ({ provider, enabled, keyState }) =>
+      enabled && keyState !== 'rejected' && ctx.providers[provider].stepOf(ctx.workspace.currency),
   );
   const namesOf = (connections) => PROVIDERS.filter((name) => connections.some(({ provider }) => provider === name));
   return { providers: namesOf(usable), testProviders: namesOf(usable.filter(({ testMode }) => testMode)) };

@@ -3,6 +3,7 @@ import { findActive } from '../../workspace/index.js';
 import { clearRefusal } from '../attention/problems.js';
 import { connectionTo, findConnection, gatewayOf, providerName, refusalFor } from './gateway.js';
 import { abandonUnfinished, askAgainAbout, prepareHandOver } from './handOver.js';
+import { provingKeys } from './keyState.js';
 import { seal, unseal } from './sealing.js';
 
 const WEBHOOK_FIELD = { stripe: 'webhookSecret', paypal: 'webhookId' };
@@ -64,7 +65,7 @@ export const saveConnection =
       await askAgainAbout(tx, provider);
       const kept = keepsWebhook ? secretsOf(tx, before)[webhookField] : undefined;
       const secrets = { ...typed, [webhookField]: typed[webhookField] || kept };
-      return store(tx, provider, before, { testMode, secrets });
+      return store(tx, provider, before, { testMode, secrets, keyState: 'untested' });
     });
   };
 
@@ -79,7 +80,7 @@ export async function updateConnection(ctx, { provider, webhook, ...changes }) {
 async function outcomeOf(ctx, provider, [successKey, keysKey], work) {
   const connection = await findConnection(ctx, provider);
   try {
-    await work(gatewayOf(ctx, connection));
+    await work(connection);
     return { ok: true, message: ctx.t(successKey, { provider: providerName(ctx, provider) }) };
   } catch (error) {
     const { key, params } = refusalFor(ctx, provider, error);
@@ -88,12 +89,14 @@ async function outcomeOf(ctx, provider, [successKey, keysKey], work) {
 }
 
 export const testConnection = (ctx, { provider }) =>
-  outcomeOf(ctx, provider, ['payments:connectionWorks', `payments:checkKeys.${provider}`], (gateway) => gateway.test());
+  outcomeOf(ctx, provider, ['payments:connectionWorks', `payments:checkKeys.${provider}`], (connection) =>
+    provingKeys(ctx, connection, (gateway) => gateway.test()),
+  );
 
 export async function registerWebhook(ctx, { provider }) {
   if (!ctx.config.publicUrl.startsWith('https:')) return { ok: false, message: ctx.t('payments:noPublicAddress') };
-  return outcomeOf(ctx, provider, ['payments:webhookRegistered', 'payments:webhookNotAllowed'], async (gateway) => {
-    const webhook = await gateway.registerWebhook(webhookUrlOf(ctx, provider));
+  return outcomeOf(ctx, provider, ['payments:webhookRegistered', 'payments:webhookNotAllowed'], async (connection) => {
+    const webhook = await gatewayOf(ctx, connection).registerWebhook(webhookUrlOf(ctx, provider));
     await ctx.transact((tx) => updateConnection(tx, { provider, webhook }));
   });
 }

@@ -26,10 +26,20 @@ async function changeCredit(ctx, { partyId, side, credit }) {
   if (credit < 0 && side === 'sales') await trimCreditProblems(ctx, partyId);
 }
 
-async function moveCash(ctx, { side, cash, date, bankAccountId }) {
-  if (side === 'sales') await ctx.db.accumulate('dailyTotals', { date }, { collected: cash });
+async function addToAccount(ctx, { side, cash, bankAccountId }) {
   if (bankAccountId)
     await ctx.db.increment('bankAccounts', bankAccountId, { balance: side === 'sales' ? cash : -cash });
+}
+
+async function moveCash(ctx, entry) {
+  if (entry.side === 'sales') await ctx.db.accumulate('dailyTotals', { date: entry.date }, { collected: entry.cash });
+  await addToAccount(ctx, entry);
+}
+
+// Files an entry's cash under another bank account, or none. Its amounts and its date stay.
+export async function moveToAccount(ctx, entry, bankAccountId) {
+  await addToAccount(ctx, { ...entry, cash: -entry.cash });
+  await addToAccount(ctx, await ctx.db.update('ledgerEntries', entry, { bankAccountId }));
 }
 
 // The one function that settles an invoice, changes a party's credit or moves cash. The amounts are signed changes,

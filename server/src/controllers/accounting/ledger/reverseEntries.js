@@ -1,18 +1,19 @@
-import { filtered } from '#server/db/queries.js';
 import { postEntry } from './postEntry.js';
 import { postingDate } from './postingDate.js';
+import { reclaimCredit } from './reclaimCredit.js';
 
 const AMOUNTS = ['cash', 'paid', 'credited', 'credit', 'unrecovered'];
 
-// The entries that match and still stand: neither a reversal nor reversed.
+// The entries that match any of the filters and still stand: neither a reversal nor reversed.
 async function standingEntries(ctx, filters) {
-  const entries = await filtered(ctx.db.selectFrom('ledgerEntries').selectAll(), filters).orderBy('id').execute();
+  const matches = (eb) => eb.or(filters.map((it) => eb.and(it)));
+  const entries = await ctx.db.selectFrom('ledgerEntries').selectAll().where(matches).orderBy('id').execute();
   const reversed = new Set(entries.map((entry) => entry.reversesId));
   return entries.filter((entry) => !entry.reversesId && !reversed.has(entry.id));
 }
 
 // A mistake is undone by its opposite, of the same kind and date, so that the period it fell in comes right again.
-export async function reverseEntries(ctx, filters) {
+export async function reverseEntries(ctx, ...filters) {
   const entries = await standingEntries(ctx, filters);
   for (const entry of entries.toReversed()) {
     const { kind, side, partyId, paymentId, refundId, returnId, bankAccountId } = entry;
@@ -24,5 +25,6 @@ export async function reverseEntries(ctx, filters) {
       document: entry.documentId && (await ctx.db.find('documents', entry.documentId)),
     });
   }
+  for (const { documentId, date } of entries) if (documentId) await reclaimCredit(ctx, documentId, { date });
   return entries;
 }

@@ -10,6 +10,16 @@ export const sumOver = async (entries, column) =>
 
 export const creditOf = async (ctx, { partyId, side }) => (await ctx.db.find('clients', partyId))[CREDIT_COLUMN[side]];
 
+// Credit that is not already on its way back through a provider.
+export async function freeCreditOf(ctx, { partyId, side }) {
+  const leaving = filtered(ctx.db.selectFrom('refunds'), { partyId, side, kind: 'creditRefund', status: 'requested' });
+  return Math.max(0, (await creditOf(ctx, { partyId, side })) - (await sumOver(leaving, 'amount')));
+}
+
+// The credit that an invoice gave rise to and that has not been paid back, wherever it is now.
+export const creditFromInvoice = (ctx, documentId) =>
+  sumOver(entriesWhere(ctx, { documentId }).where('kind', 'not in', CREDIT_MOVES), 'credit');
+
 // The invoices that hold some of a party's credit, the latest to get it first: [{ documentId, amount }].
 export const appliedCredit = (ctx, filters) =>
   entriesWhere(ctx, filters)

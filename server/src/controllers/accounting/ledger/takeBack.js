@@ -2,18 +2,17 @@ import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
 import { total } from '#server/db/queries.js';
 import { placeCash } from './placeCash.js';
 import { postEntry } from './postEntry.js';
-import { postingDate } from './postingDate.js';
-import { appliedCredit, CREDIT_MOVES, creditOf, entriesWhere, sumOver } from './sums.js';
+import { reclaimCredit } from './reclaimCredit.js';
+import { appliedCredit, creditFromInvoice, creditOf, entriesWhere, sumOver } from './sums.js';
 
-const detailsOf = ({ id, kind, side, partyId, paymentId, bankAccountId, note }) => ({
+export const refundDetails = ({ id, kind, side, partyId, paymentId, bankAccountId, note }) => ({
   ...{ kind, side, partyId, paymentId, bankAccountId, note },
   refundId: id,
 });
 
 // The places where a party's money can be. Each gives up to `most` of what is still wanted.
-function sourcesFor(ctx, refund, invoiceId) {
+function sourcesFor(ctx, refund, invoiceId, date) {
   const { partyId, side } = refund;
-  const date = refund.providerRef ? postingDate(ctx, 'provider') : refund.date;
   let wanted = refund.amount;
 
   async function take(column, most, documentId) {
@@ -21,7 +20,7 @@ function sourcesFor(ctx, refund, invoiceId) {
     if (amount <= 0) return;
     wanted -= amount;
     const document = documentId && (await ctx.db.find('documents', documentId));
-    await postEntry(ctx, { ...detailsOf(refund), date, document, cash: -amount, [column]: -amount });
+    await postEntry(ctx, { ...refundDetails(refund), date, document, cash: -amount, [column]: -amount });
   }
 
   const credit = async (most = Infinity) => take('credit', Math.min(most, await creditOf(ctx, refund)), invoiceId);
@@ -36,7 +35,7 @@ function sourcesFor(ctx, refund, invoiceId) {
       if (amount === 0) break;
       missing -= amount;
       const document = await ctx.db.find('documents', applied.documentId);
-      await postEntry(ctx, { kind: 'creditWithdrawn', document, credited: -amount, credit: amount });
+      await postEntry(ctx, { kind: 'creditWithdrawn', date, document, credited: -amount, credit: amount });
     }
     await credit(most);
   }
@@ -55,27 +54,30 @@ function sourcesFor(ctx, refund, invoiceId) {
 // Books money going back to the payer. It never refuses, as the provider has already moved the money.
 // It undoes the payment's own effects first: the credit that its invoice gave rise to, then the invoice, then the
 // invoices on which that credit was spent. If the credit was paid out instead, the client owes it on other invoices.
-export async function takeBack(ctx, refund, payment) {
-  const from = sourcesFor(ctx, refund, payment?.documentId);
+export async function takeBack(ctx, refund, { id: paymentId, documentId }, date) {
+  const from = sourcesFor(ctx, refund, documentId, date);
   if (refund.kind === 'creditRefund') await from.credit();
-  if (payment) {
-    const { id: paymentId, documentId } = payment;
-    const creditFromInvoice = () =>
-      sumOver(entriesWhere(ctx, { documentId }).where('kind', 'not in', CREDIT_MOVES), 'credit');
-    await from.credit(await creditFromInvoice());
-    await from.invoice(documentId, await sumOver(entriesWhere(ctx, { documentId, paymentId }), 'paid'));
-    await from.spentCredit(await creditFromInvoice());
-    await from.invoice(documentId);
-  }
+  // An invoice that reopens in any case gets its credit notes back, so that it does not call their amount paid.
+  const own = await creditFromInvoice(ctx, documentId);
+  const fromReturns = await sumOver(entriesWhere(ctx, { documentId, kind: 'return' }), 'credit');
+  await from.credit(refund.amount > own ? own - fromReturns : own);
+  await from.invoice(documentId, await sumOver(entriesWhere(ctx, { documentId, paymentId }), 'paid'));
+  await from.spentCredit(await creditFromInvoice(ctx, documentId));
+  await from.invoice(documentId);
   await from.spentCredit();
   await from.otherInvoices();
   await from.nowhere();
+  await reclaimCredit(ctx, documentId, { date, refundId: refund.id });
 }
 
 // A refund failed or a chargeback was won: the money returns to where it was taken from, as far as there is still room.
 // Answers how much went to the client's credit instead.
-export async function giveBack(ctx, refund) {
-  const details = { ...detailsOf(refund), kind: refund.kind === 'chargeback' ? 'chargebackWon' : 'refundFailed' };
+export async function giveBack(ctx, refund, date) {
+  const details = {
+    ...refundDetails(refund),
+    date,
+    kind: refund.kind === 'chargeback' ? 'chargebackWon' : 'refundFailed',
+  };
   const taken = await entriesWhere(ctx, { refundId: refund.id })
     .select(['documentId', ...['cash', 'credit', 'unrecovered'].map((column) => total(column).as(column))])
     .groupBy('documentId')
@@ -88,6 +90,7 @@ export async function giveBack(ctx, refund) {
     if (owed + held) await postEntry(ctx, { ...details, document, cash: owed + held, credit: held, unrecovered: owed });
     const rest = -cash - owed - held;
     excess += held + (rest > 0 ? (await placeCash(ctx, document, rest, details)).entry.credit : 0);
+    excess -= await reclaimCredit(ctx, documentId, { date, refundId: refund.id });
   }
-  return excess;
+  return Math.max(0, excess);
 }

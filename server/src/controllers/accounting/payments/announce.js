@@ -3,12 +3,19 @@ import { notify, sendMail } from '../../notifications/index.js';
 import { paymentValues } from '../attention/problems.js';
 import { findReceipted, hasReceipt, receiptOf } from './receiptPdf.js';
 
+function receiptLineOf({ refunded, credit, due, paidInFull }) {
+  if (refunded) return due ? 'refundedOpen' : 'refunded';
+  if (credit) return 'excess';
+  if (due) return 'open';
+  return paidInFull ? 'settled' : 'closed';
+}
+
 async function mailReceipt(ctx, payment, { to, optional }) {
   const { parts, client, language, t, money, date } = await receiptOf(ctx, payment);
-  function lineOf({ number, amount, due, credit }) {
-    const kind = (credit && 'excess') || (due ? 'open' : 'settled');
-    const note = t('payments:toCredit', { amount: money(credit) });
-    return t(`payments:receiptLine.${kind}`, { number, amount: money(amount), balance: money(due), credit: note });
+  function lineOf(part) {
+    const credit = t('payments:toCredit', { amount: money(part.credit) });
+    const amounts = { amount: money(part.amount), balance: money(part.due), refunded: money(part.refunded) };
+    return t(`payments:receiptLine.${receiptLineOf(part)}`, { number: part.number, ...amounts, credit });
   }
   const values = {
     client: { name: client.name },

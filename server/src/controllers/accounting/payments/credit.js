@@ -6,16 +6,11 @@ import { recordEvent } from '../documents/history.js';
 import { findIssuedInvoice } from '../documents/returns.js';
 import { postEntry } from '../ledger/postEntry.js';
 import { postingDate } from '../ledger/postingDate.js';
-import { appliedCredit, creditOf, sumOver } from '../ledger/sums.js';
+import { reclaimCredit } from '../ledger/reclaimCredit.js';
+import { appliedCredit, freeCreditOf } from '../ledger/sums.js';
 import { namedPayments, withRefunds } from './read.js';
 
 const LATEST = 20;
-
-// Credit that is not already on its way back through a provider.
-export async function freeCreditOf(ctx, { partyId, side }) {
-  const leaving = filtered(ctx.db.selectFrom('refunds'), { partyId, side, kind: 'creditRefund', status: 'requested' });
-  return Math.max(0, (await creditOf(ctx, { partyId, side })) - (await sumOver(leaving, 'amount')));
-}
 
 // A party's credit, the online payments that it could go back through, and its latest refunds.
 export async function showCredit(ctx, { id: partyId, side = 'sales' }) {
@@ -36,7 +31,9 @@ export async function showCredit(ctx, { id: partyId, side = 'sales' }) {
 
 async function moveCredit(ctx, before, kind, credited) {
   const date = postingDate(ctx, 'credit');
-  const { document } = await postEntry(ctx, { kind, date, document: before, credited, credit: -credited });
+  await postEntry(ctx, { kind, date, document: before, credited, credit: -credited });
+  if (credited < 0) await reclaimCredit(ctx, before.id, { date });
+  const document = await ctx.db.find('documents', before.id);
   await recordEvent(ctx, document, kind, { amount: Math.abs(credited) });
   ctx.audit('edit', 'document', document, { before });
   return presentDocument(ctx, document);

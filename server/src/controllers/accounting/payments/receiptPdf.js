@@ -8,6 +8,8 @@ import { EXCESS, findPayment, namedPayments, withRefunds } from './read.js';
 // A void invoice keeps its balance, though nothing is due on it.
 const STILL_DUE = sql`case when documents.unpaid then documents.balance else 0 end`.as('due');
 
+const IS_PAID_IN_FULL = sql`case when documents."paidAmount" = documents.total then 1 else 0 end`.as('paidInFull');
+
 export const hasReceipt = ({ side, status }) => side === 'sales' && status === 'succeeded';
 
 export async function findReceipted(ctx, id) {
@@ -19,20 +21,20 @@ export async function findReceipted(ctx, id) {
 // One receipt covers every invoice that the sum was spread over, and speaks the client's language.
 export async function receiptOf(ctx, payment) {
   const parts = await namedPayments(ctx)
-    .select([EXCESS, STILL_DUE])
+    .select([EXCESS, STILL_DUE, IS_PAID_IN_FULL])
     .where(payment.receiptId ? 'receiptId' : 'payments.id', '=', payment.receiptId ?? payment.id)
     .where('payments.status', '=', 'succeeded')
     .orderBy('payments.id')
     .execute();
   const client = await ctx.db.find('clients', payment.partyId);
   const language = client.language ?? ctx.workspace.defaultLanguage;
-  return { parts, client, language, ...formatsIn(ctx, language) };
+  return { parts: await withRefunds(ctx, parts), client, language, ...formatsIn(ctx, language) };
 }
 
 // Call it outside a transaction.
 export async function receiptPdf(ctx, payment) {
   const { parts, client, language, t, money, date } = await receiptOf(ctx, payment);
-  const [received, refunded] = [sumOf(parts, 'amount'), sumOf(await withRefunds(ctx, parts), 'refunded')];
+  const [received, refunded] = [sumOf(parts, 'amount'), sumOf(parts, 'refunded')];
   const word = (key) => t(`payments:receipt.${key}`);
   const refundRows = [
     [word('refunded'), money(-refunded)],

@@ -6,6 +6,7 @@ import { recordEvent } from '../documents/history.js';
 import { findIssuedInvoice } from '../documents/returns.js';
 import { postEntry } from '../ledger/postEntry.js';
 import { postingDate } from '../ledger/postingDate.js';
+import { ownWordsOf } from './search.js';
 
 function timingOf(ctx, invoice, { date: typed, at }) {
   const { timeZone } = ctx.workspace;
@@ -25,6 +26,7 @@ export async function recordPayment(ctx, { id, ...input }) {
     partyId: invoice.partyId,
     side: sideOf(invoice),
     status: 'succeeded',
+    ownWords: ownWordsOf(input),
   });
   const { amount, date, at, bankAccountId } = payment;
   await postEntry(ctx, {

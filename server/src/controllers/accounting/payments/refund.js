@@ -7,7 +7,7 @@ import { watchClosely } from '../checkouts/applyRefund.js';
 import { giveUpRefund, sendRefund } from '../checkouts/syncRefunds.js';
 import { checkStep, connectionOfPayment, gatewayOf, providerName, refusalFor } from '../connections/gateway.js';
 import { postingDate } from '../ledger/postingDate.js';
-import { freeCreditOf } from './credit.js';
+import { freeCreditOf } from '../ledger/sums.js';
 import { moveRefund } from './moveRefund.js';
 import { findPayment, withRefunds } from './read.js';
 

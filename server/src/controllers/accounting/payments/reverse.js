@@ -1,4 +1,5 @@
 import { AREA_OF_SIDE } from '#domain/documents.js';
+import { isRefundBooked } from '#domain/ledger.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { clearPaymentProblems } from '../attention/problems.js';
 import { findDocument } from '../documents/find.js';
@@ -12,9 +13,10 @@ export async function reversePayment(ctx, { id }) {
   const invoice = await findDocument(ctx, before.documentId);
   if ((before.providerRef && !before.testMode) || before.status !== 'succeeded')
     throw conflict('payments:notReversible');
-  const [{ refunded }] = await withRefunds(ctx, [{ ...before }]);
-  if (refunded > 0 && !before.testMode) throw conflict('payments:hasRefunds');
-  await reverseEntries(ctx, { paymentId: id });
+  const [{ refunds }] = await withRefunds(ctx, [{ ...before }]);
+  const goesWithIt = ({ paymentId }) => before.testMode && paymentId === id;
+  if (refunds.some((it) => isRefundBooked(it) && !goesWithIt(it))) throw conflict('payments:hasRefunds');
+  await reverseEntries(ctx, { paymentId: id }, ...refunds.filter(goesWithIt).map((it) => ({ refundId: it.id })));
   await ctx.db.updateTable('refunds').set({ status: 'reversed' }).where('paymentId', '=', id).execute();
   if (before.testMode) await clearPaymentProblems(ctx, id);
   const payment = await ctx.db.update('payments', before, { status: 'failed', reversedAt: ctx.now });
