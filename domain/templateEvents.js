@@ -70,6 +70,6 @@ export const TEMPLATE_EVENTS = {
   ticketReplied: notification('helpdesk', 'sender.name ticket.subject reply.body'),
   ticketOpenedFor: notification('helpdesk', 'ticket.subject'),
   ticketResolved: notification('helpdesk', 'ticket.subject'),
-  ticketReplyMail: email('helpdesk', 'client.name sender.name ticket.subject reply.body'),
+  ticketReplyMail: email('helpdesk', 'client.name sender.name ticket.subject reply.body', { needs: 'reply.body' }),
   ticketAnswered: notification('helpdesk', 'sender.name ticket.subject reply.body'),
 };

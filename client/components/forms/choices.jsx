@@ -42,22 +42,23 @@ export function SwitchInput({ label, help, error, value, onChange, className, ..
   );
 }
 
-export function Checkbox({ label, hideLabel, value, onChange, className = '', ...props }) {
+// In a row of boxes, a `shortLabel` is shown in place of the label, which screen readers still get.
+export function Checkbox({ label, shortLabel, hideLabel, value, onChange, className = '', ...props }) {
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={Boolean(value)}
       onPress={() => onChange(!value)}
-      wide={!hideLabel}
+      wide={!hideLabel && !shortLabel}
       disabled={props.disabled}
       writes={props.writes}
-      className={`min-h-11 min-w-11 flex-row items-center gap-3 ${hideLabel ? 'justify-center' : ''} ${className}`}
+      className={`min-h-11 min-w-11 flex-row items-center ${shortLabel ? 'gap-0.5' : 'gap-3'} ${hideLabel ? 'justify-center' : ''} ${className}`}
     >
       <Icon name={value ? 'checkbox' : 'square-outline'} size={26} tone={value ? 'accent-icon' : 'muted'} />
       {hideLabel ? null : (
-        <Text tone="title" className="flex-1">
-          {label}
+        <Text tone="title" variant={shortLabel ? 'caption' : 'body'} className={shortLabel ? '' : 'flex-1'}>
+          {shortLabel ?? label}
         </Text>
       )}
     </Touchable>

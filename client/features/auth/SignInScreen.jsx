@@ -1,20 +1,31 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signInSchema } from '#domain/schemas/accounts.js';
 import { Button, CenteredScreen, Form, PasswordField, SubmitButton } from '@/components';
+import { DeleteAccountLink } from '@/features/settings/DeleteAccount';
 import { EmailField, InvitedNotice } from './parts';
 import { useSignIn } from './queries';
 
 export function SignInScreen() {
   const { t } = useTranslation('auth');
   const signIn = useSignIn();
+  const [disabledEmail, setDisabledEmail] = useState(null);
+  const submit = (value) =>
+    signIn.run(value).catch((error) => {
+      setDisabledEmail(error.code === 'accountDisabled' ? value.email : null);
+      throw error;
+    });
   return (
     <CenteredScreen title={t('signIn.title')} message={t('signIn.message')}>
       <InvitedNotice />
-      <Form schema={signInSchema} initialValues={{ email: '', password: '' }} onSubmit={(value) => signIn.run(value)}>
+      <Form schema={signInSchema} initialValues={{ email: '', password: '' }} onSubmit={submit}>
         <EmailField />
         <PasswordField name="password" label={t('password')} className="mb-2" />
         <SubmitButton title={t('signIn.action')} />
       </Form>
+      {disabledEmail ? (
+        <DeleteAccountLink disabledEmail={disabledEmail} onDeleted={() => setDisabledEmail(null)} />
+      ) : null}
       <Button variant="outline" title={t('signIn.toSignUp')} href="/sign-up" />
       <Button variant="link" title={t('signIn.forgot')} href="/forgot-password" />
     </CenteredScreen>

@@ -8,6 +8,7 @@ import { DeleteAccountLink } from '@/features/settings/DeleteAccount';
 import { useInviteCode } from '@/features/startup/usePendingLink';
 import { deviceCurrency, deviceTimeZone } from '@/platform/device';
 import { useFormat, useMe } from '@/store';
+import { CodeField, useIsByInvitation, withBareCode } from './parts';
 import { signOut, useCreateWorkspace, useJoinWorkspace } from './queries';
 
 function CreateWorkspace() {
@@ -38,15 +39,12 @@ function CreateWorkspace() {
   );
 }
 
-// People paste the whole link as often as the code.
-const withBareCode = ({ code }) => ({ code: /[?&]code=([\w-]+)/.exec(code)?.[1] ?? code });
-
 function JoinWorkspace({ code = '' }) {
   const { t } = useTranslation('auth');
   const join = useJoinWorkspace();
   return (
     <Form schema={joinSchema} initialValues={{ code }} prepare={withBareCode} onSubmit={(value) => join.run(value)}>
-      <TextField name="code" kind="code" label={t('welcome.code')} help={t('welcome.codeHelp')} icon="key-outline" />
+      <CodeField />
       <SubmitButton title={t('welcome.join')} className="mt-2" />
     </Form>
   );
@@ -54,15 +52,21 @@ function JoinWorkspace({ code = '' }) {
 
 export function WelcomeScreen() {
   const { t } = useTranslation('auth');
-  const { email } = useMe();
-  const code = useInviteCode();
+  const [{ email, removedFrom }, code, isByInvitation] = [useMe(), useInviteCode(), useIsByInvitation()];
   const [chosen, choose] = useState(null);
-  const way = chosen ?? (code ? 'join' : 'create');
+  const way = chosen ?? (code || removedFrom || isByInvitation ? 'join' : 'create');
   const ways = ['create', 'join'].map((value) => ({ value, label: t(`welcome.${value}Tab`) }));
+  const isShutOut = removedFrom && !code && !chosen;
+  const heading = isShutOut
+    ? { title: t('removed.title'), message: t('removed.message', { email, name: removedFrom }) }
+    : { title: t(way === 'join' ? 'welcome.joinTitle' : 'welcome.title'), message: t('welcome.message', { email }) };
   return (
-    <CenteredScreen title={t('welcome.title')} message={t('welcome.message', { email })}>
-      <SegmentedTabs options={ways} value={way} onChange={choose} />
+    <CenteredScreen {...heading}>
+      {isShutOut || isByInvitation ? null : <SegmentedTabs options={ways} value={way} onChange={choose} />}
       {way === 'create' ? <CreateWorkspace /> : <JoinWorkspace key={code} code={code} />}
+      {isShutOut && !isByInvitation ? (
+        <Button variant="link" title={t('removed.startOwn')} onPress={() => choose('create')} />
+      ) : null}
       <Button variant="link" title={t('signOut')} onPress={signOut} />
       <DeleteAccountLink />
     </CenteredScreen>

@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, confirm, goBack, IconButton, useSheet } from '@/components';
 import { toast, useCan } from '@/store';
+import { usePortalClosing } from '../portal/PortalClosing';
 import { newDocumentPath } from './ClientDocuments';
 import { useDeleteClient, useSaveClient } from './queries';
 import { actionHooks } from './slots';
@@ -10,18 +11,21 @@ import { actionHooks } from './slots';
 export function ClientActions({ client }) {
   const { t } = useTranslation('clients');
   const [can, saveClient, remove] = [useCan(), useSaveClient(), useDeleteClient()];
-  const menu = useSheet();
+  const [menu, closing] = [useSheet(), usePortalClosing(client)];
   const { id, archived, kind } = client;
   // The list is fixed, so its hooks always run in the same order.
   const added = actionHooks.map((hook) => hook({ client }));
 
   async function toggleArchived() {
+    const question = { title: client.name, message: closing, confirmLabel: t('action.archive'), danger: true };
+    if (!archived && closing && !(await confirm(question))) return;
     await saveClient.run({ id, archived: !archived });
     toast(t(archived ? 'action.restored' : 'action.archived'));
   }
 
   async function askToDelete() {
-    const question = { title: t('action.deleteIt', { name: client.name }), message: t('action.deleteHelp') };
+    const message = [t('action.deleteHelp'), closing].filter(Boolean).join(' ');
+    const question = { title: t('action.deleteIt', { name: client.name }), message };
     const onConfirm = () => remove.run(id);
     if (await confirm({ ...question, confirmLabel: t('delete'), danger: true, onConfirm })) goBack('/clients');
   }

@@ -14,6 +14,7 @@ import {
 } from '@/components';
 import { LANGUAGE_OPTIONS } from '@/config/options';
 import { useCan, useMe } from '@/store';
+import { PortalClosingNotice } from '../portal/PortalClosing';
 import { ClientTagsField } from './ClientTagsField';
 import { ColleagueField } from './ColleagueField';
 import { ContactFields } from './ContactFields';
@@ -56,6 +57,7 @@ function ClientForm({ client, start }) {
         label={t('field.kind')}
         options={CLIENT_KINDS.map((value) => ({ value, label: t(`kind.${value}`) }))}
       />
+      {client ? <PortalClosingNotice client={client} /> : null}
       <ColleagueField name="ownerId" label={t('field.owner')} valueLabel={client?.ownerName} />
       <ClientTagsField />
 

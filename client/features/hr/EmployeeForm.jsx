@@ -13,7 +13,7 @@ import {
 } from '@/components';
 import { useCan } from '@/store';
 import { ColleagueField } from '../clients/ColleagueField';
-import { usePerson, useSavePerson } from '../settings/queries';
+import { usePerson } from '../settings/queries';
 import { RoleField } from '../settings/roles/RoleField';
 import { useEmployee, useEmployees, useSaveEmployee } from './queries';
 
@@ -44,21 +44,21 @@ function AccountFields({ employee }) {
         valueLabel={employee?.userName}
         onPick={link}
       />
-      {account ? <RoleField name="newRoleId" placeholder={account.roleName} help={t('roleHelp')} /> : null}
+      {account || values.newRoleId ? (
+        <RoleField name="newRoleId" placeholder={account?.roleName} help={t('roleHelp')} />
+      ) : null}
     </>
   );
 }
 
 function EmployeeForm({ employee }) {
   const { t } = useTranslation('hr');
-  const [saveEmployee, savePerson] = [useSaveEmployee(), useSavePerson()];
+  const saveEmployee = useSaveEmployee();
   function useOthers(filters) {
     const query = useEmployees(filters);
     return { ...query, items: query.items?.filter(({ id }) => id !== employee?.id) };
   }
-  // The role goes first: if the employee is then refused, saving again repeats nothing that matters.
-  async function submit(value, { values: { newRoleId } }) {
-    if (value.userId && newRoleId) await savePerson.run({ id: value.userId, roleId: newRoleId });
+  async function submit(value) {
     await saveEmployee.run({ ...value, id: employee?.id });
     goBack('/employees');
   }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isModuleOn } from '#domain/permissions.js';
+import { isModuleOn, mayHavePortal, mayInviteToPortal } from '#domain/permissions.js';
 import { inviteSchema } from '#domain/schemas/workspace.js';
 import {
   Button,
@@ -46,9 +46,7 @@ function People({ client }) {
     useSheet(),
     useSheet(),
   ];
-  // An invitation opens the client's invoices and proposals, so its maker must be able to see both.
-  const seesAll = useMe().role?.isOwner || (can('invoices') && can('proposals'));
-  const mayInvite = seesAll && (can('crm', 'edit') || can('settings', 'create'));
+  const mayInvite = mayInviteToPortal(useMe().role) && mayHavePortal(client);
   const mayWithdraw = can('crm', 'edit') || can('settings', 'delete');
   if (!people || (people.length === 0 && !mayInvite)) return null;
 
@@ -107,5 +105,5 @@ function People({ client }) {
 // On a client's page: who can sign in to the portal for this client.
 export function PortalAccess({ client }) {
   const isOn = isModuleOn(useMe().workspace, 'portal');
-  return isOn && client.kind !== 'supplier' ? <People client={client} /> : null;
+  return isOn ? <People client={client} /> : null;
 }

@@ -14,14 +14,12 @@ import {
   useSheet,
 } from '@/components';
 import { toast, useMe } from '@/store';
-import { useDeleteAccount, useDeletionOutcome } from './queries';
+import { useDeleteAccount, useDeleteDisabledAccount, useDeletionOutcome } from './queries';
 
-function DeletionForm({ Frame, closesWorkspace, ...props }) {
+function DeletionForm({ Frame, name, closesWorkspace, onDelete, ...props }) {
   const { t } = useTranslation('settings');
-  const [me, deleteAccount] = [useMe(), useDeleteAccount()];
-  const name = me.workspace?.name;
   async function submit(value) {
-    await deleteAccount.run(value);
+    await onDelete(value);
     toast(t('deletion.done'));
   }
   return (
@@ -52,6 +50,7 @@ function DeletionForm({ Frame, closesWorkspace, ...props }) {
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('settings');
+  const [me, deleteAccount] = [useMe(), useDeleteAccount()];
   return (
     <QueryScreen query={useDeletionOutcome()} title={t('deletion.title')}>
       {({ outcome }) =>
@@ -64,21 +63,27 @@ export function DeleteAccountScreen() {
             />
           </Screen>
         ) : (
-          <DeletionForm Frame={FormScreen} closesWorkspace={outcome === 'closesWorkspace'} />
+          <DeletionForm
+            Frame={FormScreen}
+            name={me.workspace?.name}
+            onDelete={deleteAccount.run}
+            closesWorkspace={outcome === 'closesWorkspace'}
+          />
         )
       }
     </QueryScreen>
   );
 }
 
-// For someone with no workspace, who has no settings to go to.
-export function DeleteAccountLink() {
+// For someone who has no settings to go to: they have no workspace, or their `disabledEmail` cannot sign in.
+export function DeleteAccountLink({ disabledEmail: email, onDeleted }) {
   const { t } = useTranslation('settings');
-  const sheet = useSheet();
+  const [sheet, deleteOwn, deleteDisabled] = [useSheet(), useDeleteAccount(), useDeleteDisabledAccount()];
+  const onDelete = (value) => (email ? deleteDisabled.run({ ...value, email }).then(onDeleted) : deleteOwn.run(value));
   return (
     <>
       <Button writes variant="link" title={t('deletion.title')} onPress={sheet.show} />
-      <DeletionForm Frame={FormSheet} {...sheet.props} />
+      <DeletionForm Frame={FormSheet} onDelete={onDelete} {...sheet.props} />
     </>
   );
 }

@@ -6,6 +6,8 @@ export const useSaveProfile = () => useWrite((changes) => patch('/me', changes))
 export const useChangePassword = () => useWrite((passwords) => post('/me/password', passwords), { refresh: false });
 export const useDeletionOutcome = () => useRecord('/me/deletion', {}, { save: false });
 export const useDeleteAccount = () => useWrite((body) => del('/me', body), { refresh: false, onSuccess: endSession });
+export const useDeleteDisabledAccount = () =>
+  useWrite((credentials) => post('/auth/delete-account', credentials, { anonymous: true }), { refresh: false });
 
 export const useSaveWorkspace = () => useWrite((changes) => patch('/workspace', changes));
 export const useStorage = () => useRecord('/workspace/storage', {}, { save: false });
@@ -14,6 +16,7 @@ export const useTimeZones = (filters) => usePagedList('/time-zones', filters, { 
 export const usePeople = (filters) => usePagedList('/users', filters);
 export const usePerson = (id) => useRecord(id && `/users/${id}`);
 export const useSavePerson = () => useWrite((person) => save('/users', person));
+export const useRemovePerson = () => useWrite((id) => del(`/users/${id}`));
 
 export const useInvites = (filters) => usePagedList('/invites', filters);
 export const useInvite = () => useWrite((invite) => post('/invites', invite));

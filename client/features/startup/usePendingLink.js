@@ -10,6 +10,8 @@ const INVITATION = /^\/join\?(?:.*&)?code=([\w-]+)/;
 
 export const useInviteCode = () => useStartup(({ pendingLink }) => INVITATION.exec(pendingLink)?.[1]);
 
+export const keepInviteCode = (code) => useStartup.setState({ pendingLink: `/join?code=${code.replace(/\s/g, '')}` });
+
 // The router drops a link that a guard refuses. This keeps it, and follows it once the app is open.
 export function usePendingLink({ checked, isOpen, isJoining }) {
   const pendingLink = useStartup((state) => state.pendingLink);

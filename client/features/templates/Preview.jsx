@@ -23,6 +23,7 @@ function useSampleValues({ event, language, placeholders }) {
     [/^proposal\.number/, 'PRO-0042'],
     [/number$/, number],
     [/type$/, t(`terms:type.${type}`)],
+    [/email$/, 'sample@example.com'],
     [/code$/, 'ABCD-EFGH-JKMN'],
     [/invoices$/, `INV-0042: ${money}, ${date}\n${SAMPLE_LINK}`],
   ];

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { changesTo } from '#domain/schemas/fields.js';
 import { memberSchema } from '#domain/schemas/workspace.js';
-import { ChoiceField, FormSheet } from '@/components';
-import { useCan } from '@/store';
-import { useSavePerson } from '../queries';
+import { Button, ChoiceField, confirm, FormSheet } from '@/components';
+import { useCan, useMe } from '@/store';
+import { useRemovePerson, useSavePerson } from '../queries';
 import { RoleField, useGrantableRoles } from '../roles/RoleField';
 
 const schema = changesTo(memberSchema);
@@ -13,18 +13,38 @@ export function useMayManage() {
   return ({ roleId }) => can('settings', 'edit') && (!roleId || roles?.some(({ id }) => id === roleId));
 }
 
+function RemoveButton({ person: { id, displayName: name, status }, onRemoved }) {
+  const { t } = useTranslation('settings');
+  const [can, remove] = [useCan(), useRemovePerson()];
+  if (status !== 'disabled' || !can('settings', 'delete')) return null;
+  async function ask() {
+    const question = { title: t('people.removeTitle', { name }), message: t('people.removeHelp'), danger: true };
+    if (await confirm({ ...question, confirmLabel: t('people.remove'), onConfirm: () => remove.run(id) })) onRemoved();
+  }
+  return <Button writes variant="link" title={t('people.remove')} onPress={ask} />;
+}
+
 export function PersonSheet({ person, ...sheet }) {
   const { t } = useTranslation('settings');
-  const savePerson = useSavePerson();
+  const [me, savePerson] = [useMe(), useSavePerson()];
   if (!person) return null;
   const { id, roleId, status, version } = person;
+  // Nobody can give back to themselves what they give up here.
+  async function submit(value) {
+    const step = (value.status === 'disabled' && 'disableSelf') || (value.roleId !== roleId && 'demoteSelf');
+    if (id === me.id && step) {
+      const question = { title: t(`people.${step}.title`), message: t(`people.${step}.message`), danger: true };
+      if (!(await confirm({ ...question, confirmLabel: t(`people.${step}.confirm`) }))) return;
+    }
+    await savePerson.run(value);
+  }
   return (
     <FormSheet
       {...sheet}
       {...{ schema, version }}
       title={person.displayName}
       initialValues={{ id, status, roleId: roleId ?? undefined }}
-      onSubmit={(value) => savePerson.run(value)}
+      onSubmit={submit}
     >
       {roleId ? <RoleField name="roleId" valueLabel={person.roleName} /> : null}
       <ChoiceField
@@ -33,6 +53,7 @@ export function PersonSheet({ person, ...sheet }) {
         help={t('people.accessHelp')}
         options={['active', 'disabled'].map((value) => ({ value, label: t(`people.${value}`) }))}
       />
+      <RemoveButton person={person} onRemoved={sheet.onClose} />
     </FormSheet>
   );
 }

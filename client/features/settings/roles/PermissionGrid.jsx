@@ -10,37 +10,33 @@ function toggled(row, action, isOn, mayView) {
   return { ...row, view: row?.view || (isOn && mayView), [action]: isOn };
 }
 
-// Without `onChange` it can only be read.
+// Each box carries its own heading, which so stays in view, and wraps where it would not fit.
+// Without `onChange` the grid can only be read.
 export function PermissionGrid({ value, onChange }) {
   const { t } = useTranslation('terms');
   const { role: own } = useMe();
   return (
     <View>
-      <View className="flex-row justify-end pb-1">
-        {ACTIONS.map((action) => (
-          <Text key={action} variant="caption" numberOfLines={1} className="w-14 text-center">
-            {t(`action.${action}`)}
-          </Text>
-        ))}
-      </View>
       {AREAS.map((area) => (
-        <View key={area} className="flex-row items-center border-t border-line">
-          <Text variant="detail" tone="title" className="flex-1">
+        <View key={area} className="border-t border-line pt-2">
+          <Text variant="label" tone="title">
             {t(`module.${area}`)}
           </Text>
-          {ACTIONS.map((action) => (
-            <Checkbox
-              key={action}
-              hideLabel
-              className="w-14"
-              label={`${t(`module.${area}`)}: ${t(`action.${action}`)}`}
-              disabled={!onChange || !roleAllows(own, area, action)}
-              value={value[area]?.[action]}
-              onChange={(isOn) =>
-                onChange({ ...value, [area]: toggled(value[area], action, isOn, roleAllows(own, area, 'view')) })
-              }
-            />
-          ))}
+          <View className="flex-row flex-wrap gap-x-1">
+            {ACTIONS.map((action) => (
+              <Checkbox
+                key={action}
+                className="grow"
+                label={`${t(`module.${area}`)}: ${t(`action.${action}`)}`}
+                shortLabel={t(`action.${action}`)}
+                disabled={!onChange || !roleAllows(own, area, action)}
+                value={value[area]?.[action]}
+                onChange={(isOn) =>
+                  onChange({ ...value, [area]: toggled(value[area], action, isOn, roleAllows(own, area, 'view')) })
+                }
+              />
+            ))}
+          </View>
         </View>
       ))}
     </View>

@@ -74,7 +74,13 @@ function Role({ role }) {
   const [can, me, remove] = [useCan(), useMe(), useDeleteRole()];
   const may = (action) => can('settings', action) && !role.isOwner && holdsAllOf(me.role, role);
   async function askToDelete() {
-    const question = { title: t('roles.delete', { name: role.name }), confirmLabel: t('delete'), danger: true };
+    const message = role.inviteCount ? t('roles.cancelsInvites', { count: role.inviteCount }) : undefined;
+    const question = {
+      title: t('roles.delete', { name: role.name }),
+      message,
+      confirmLabel: t('delete'),
+      danger: true,
+    };
     if (await confirm({ ...question, onConfirm: () => remove.run(role.id) })) goBack(LIST);
   }
   const actions = may('delete') ? (
