@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { mayHavePortal } from '#domain/permissions.js';
 import { Notice, useForm } from '@/components';
 import { useCan } from '@/store';
 import { usePortalAccess } from './queries';
@@ -13,5 +14,5 @@ export function usePortalClosing(client) {
 
 export function PortalClosingNotice({ client }) {
   const [message, kind] = [usePortalClosing(client), useForm(({ values }) => values.kind)];
-  return message && kind === 'supplier' ? <Notice tone="waiting" message={message} /> : null;
+  return message && !mayHavePortal({ ...client, kind }) ? <Notice tone="waiting" message={message} /> : null;
 }
