@@ -13,11 +13,13 @@ const DISPLAY = {
   money: (amount, { locale, currency }) => formatMoney(amount, currency, locale),
 };
 
+// Most cells of these ageing columns are empty, and the rest are easier to find among dashes.
+const MOSTLY_EMPTY = [...AGEING_BANDS.map(({ name }) => name), 'credit'];
+
 // `style` is { locale, currency }. `caption` takes the first column's place in the rows that we add, such as totals.
 function cellText(row, { key, kind }, index, style) {
   if (index === 0 && row.caption) return row.caption;
-  // Most bands of an ageing report are empty, and the rest are easier to find among dashes.
-  if (row[key] === 0 && AGEING_BANDS.some(({ name }) => name === key)) return '–';
+  if (row[key] === 0 && MOSTLY_EMPTY.includes(key)) return '–';
   return row[key] === null || row[key] === undefined ? '' : DISPLAY[kind](row[key], style);
 }
 

@@ -15,7 +15,7 @@ const ageing = (side, path) => ({
   side,
   areas: [AREA_OF_SIDE[side]],
   hasDay: true,
-  columns: { name: 'text', ...amounts(...AGEING_BANDS.map(({ name }) => name), 'total') },
+  columns: { name: 'text', ...amounts(...AGEING_BANDS.map(({ name }) => name), 'total', 'credit', 'net') },
 });
 
 // Each report's address under /reports, the areas that it needs `view` on (all of them), and its columns by kind.

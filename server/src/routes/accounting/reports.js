@@ -20,7 +20,7 @@ const paged = (row, sums) => ({ total: 'integer', ...sums, count: 'integer', row
 const BY_MONTH = { total: 'integer', rows: [{ month: 'string', amount: 'integer' }] };
 const PARTY = fields('string', 'partyId name');
 const ITEM = { ...fields('string', 'itemId sku name'), qty: 'number', amount: 'integer' };
-const BANDS = fields('integer', `total ${AGEING_BANDS.map(({ name }) => name).join(' ')}`);
+const BANDS = fields('integer', `total credit net ${AGEING_BANDS.map(({ name }) => name).join(' ')}`);
 const AGEING = paged({ ...PARTY, ...BANDS }, { ...BANDS, date: 'date' });
 const TAX = fields('integer', 'sales salesTax purchases purchasesTax due');
 const ENTRY = { date: 'date', ...fields('string', 'kind documentId number'), ...fields('integer', 'amount balance') };
