@@ -1,4 +1,4 @@
-import { addDays, addMonths } from './dates.js';
+import { addDays, addMonths, daysBetween } from './dates.js';
 
 export const FREQUENCIES = {
   weekly: { days: 7 },
@@ -30,6 +30,19 @@ export function firstPeriodFrom(schedule, earliest) {
   let date = schedule.nextDate;
   while (date < earliest) date = periodAfter(schedule, date);
   return date;
+}
+
+const MOST_DAYS_CAUGHT_UP = 92;
+
+// How many periods wait for a person's word: several, reaching so far back that the server's clock may be wrong.
+export function missedPeriods(schedule, today) {
+  const { status, nextDate, endDate, catchUpTo } = schedule;
+  const isAgreed = catchUpTo && nextDate <= catchUpTo;
+  if (status !== 'active' || isAgreed || daysBetween(nextDate, today) <= MOST_DAYS_CAUGHT_UP) return 0;
+  const last = endDate && endDate < today ? endDate : today;
+  let count = 0;
+  for (let date = nextDate; date <= last; date = periodAfter(schedule, date)) count += 1;
+  return count > 1 ? count : 0;
 }
 
 export function recurringStatusOf({ paused, nextDate, endDate }) {

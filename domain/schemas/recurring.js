@@ -1,6 +1,6 @@
 import { FREQUENCIES, RECURRING_MODES } from '../recurrence.js';
 import { documentSchema } from './documents.js';
-import { choice, date, flag, integer } from './fields.js';
+import { choice, date, flag, id, integer } from './fields.js';
 
 export const recurringSchema = documentSchema
   .pick(['partyId', 'lines', 'warehouseId', 'orderReference', 'notes'])
@@ -13,3 +13,6 @@ export const recurringSchema = documentSchema
     paymentTerms: integer(0, 365).nullable(),
     paused: flag(),
   });
+
+// `documentId` is the invoice that it is made from.
+export const newRecurringSchema = recurringSchema.shape({ documentId: id() });

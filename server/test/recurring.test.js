@@ -4,7 +4,7 @@ import billRecurring from '#server/jobs/billRecurring.js';
 import { createScheduler } from '#server/pipeline/scheduler.js';
 import { newStaff } from './support/caller.js';
 import { startMailServer } from './support/mailServer.js';
-import { addClient, addProduct, line, stockOf } from './support/records.js';
+import { addClient, addIssued, addProduct, line, stockOf } from './support/records.js';
 import { startServer } from './support/server.js';
 
 const START = '2028-01-30T12:00:00Z';
@@ -126,4 +126,44 @@ test('only someone who may send can make a schedule that sends', async () => {
   const [clerk, { id: partyId }] = [await newStaff(owner, { invoices: 'view create' }), await addClient(owner)];
   const schedule = await addSchedule(clerk, { partyId });
   await clerk.refused(403, 'POST', '/recurring-invoices', { ...schedule, mode: 'send' });
+});
+
+test('a clock that is a year ahead bills nothing, and leaves the schedule as it was', async () => {
+  const { owner, runOn } = await setUp();
+  const schedule = await addSchedule(owner, { mode: 'send' });
+  await runOn('2029-01-30');
+  await runOn('2029-01-30');
+  assert.deepEqual([await datesOf(owner, schedule), (await owner.get(pathOf(schedule))).missed], [[], 12]);
+  assert.deepEqual(await noticesOf(owner), ['Harbour Tools was not billed for Jan 31, 2028']);
+  await runOn('2028-01-30');
+  const { missed, problem, nextDate } = await owner.get(pathOf(schedule));
+  assert.deepEqual([missed, problem, nextDate], [0, null, '2028-01-31']);
+  await owner.refused(409, 'POST', `${pathOf(schedule)}/catch-up`);
+});
+
+test('a person has a long catch-up billed or skipped, and is asked again the next time', async () => {
+  const { owner, runOn } = await setUp();
+  const [billed, skipped] = [await addSchedule(owner), await addSchedule(owner)];
+  await runOn('2028-06-02');
+  await owner.post(`${pathOf(billed)}/catch-up`);
+  await owner.post(`${pathOf(skipped)}/catch-up`, { skip: true });
+  await runOn('2028-06-30');
+  assert.deepEqual([(await datesOf(owner, billed)).length, await datesOf(owner, skipped)], [6, ['2028-06-30']]);
+  await runOn('2029-06-30');
+  assert.deepEqual([(await datesOf(owner, billed)).length, (await owner.get(pathOf(billed))).missed], [6, 12]);
+});
+
+test('an invoice that started a schedule, or came from one, starts no other', async () => {
+  const { owner, runOn } = await setUp();
+  const { id, partyId } = await addIssued(owner, [line(1, 1000, 20)]);
+  const schedule = await addSchedule(owner, { partyId, documentId: id });
+  await runOn('2028-01-31');
+  const invoices = await invoicesOf(owner, schedule);
+  assert.equal(invoices.length, 2);
+  for (const { id: documentId } of invoices) {
+    assert.equal((await owner.get(`/documents/${documentId}/history`)).recurringId, schedule.id);
+    const again = { ...schedule, nextDate: '2028-02-29', documentId };
+    assert.equal((await owner.refused(409, 'POST', '/recurring-invoices', again)).code, 'alreadyRecurring');
+  }
+  assert.equal((await owner.get('/recurring-invoices')).items.length, 1);
 });

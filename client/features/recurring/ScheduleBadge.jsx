@@ -5,6 +5,6 @@ const TONES = { active: 'good', paused: 'waiting', ended: 'neutral', failing: 'b
 
 export function ScheduleBadge({ schedule }) {
   const { t } = useTranslation('recurring');
-  const status = schedule.problem ? 'failing' : schedule.status;
+  const status = schedule.problem || schedule.missed ? 'failing' : schedule.status;
   return <Badge label={t(`status.${status}`)} tone={TONES[status]} />;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isCalendarDate } from '#domain/dates.js';
 import { anchorOf, FREQUENCIES, periodAfter, RECURRING_MODES } from '#domain/recurrence.js';
-import { recurringSchema } from '#domain/schemas/recurring.js';
+import { newRecurringSchema, recurringSchema } from '#domain/schemas/recurring.js';
 import {
   ChoiceField,
   DateField,
@@ -22,6 +22,7 @@ import { LINE_MERGERS } from '../documents/editor/lineValues';
 import { PartyField } from '../documents/editor/PartyField';
 import { withLineInputs } from '../documents/editor/values';
 import { WarehouseField } from '../documents/editor/WarehouseField';
+import { AskIfSecond } from './AskIfSecond';
 import { useSaveSchedule } from './queries';
 
 const INVOICE = { type: 'salesInvoice' };
@@ -81,7 +82,7 @@ export function ScheduleForm({ schedule, initialValues, draftKey }) {
     <FormScreen
       title={t(schedule ? 'one' : 'new')}
       back="/recurring"
-      schema={recurringSchema}
+      schema={schedule ? recurringSchema : newRecurringSchema}
       prepare={withLineInputs}
       mergers={LINE_MERGERS}
       version={schedule?.version}
@@ -89,6 +90,7 @@ export function ScheduleForm({ schedule, initialValues, draftKey }) {
       {...{ initialValues, draftKey }}
     >
       <PartyField type={INVOICE.type} />
+      {schedule ? null : <AskIfSecond />}
       <Timing />
       <LinesField document={INVOICE} />
       <WarehouseField />

@@ -18,6 +18,7 @@ import {
 import { useCan, useFormat } from '@/store';
 import { DocumentList } from '../documents/DocumentList';
 import { LinesCard, Note } from '../documents/Lines';
+import { MissedPeriods } from './MissedPeriods';
 import { useDeleteSchedule, useSaveSchedule, useSchedule } from './queries';
 import { ScheduleBadge } from './ScheduleBadge';
 
@@ -60,7 +61,8 @@ function Schedule({ schedule }) {
       }
       footer={can('invoices', 'edit') ? <Buttons schedule={schedule} /> : null}
     >
-      {schedule.problem ? (
+      {schedule.missed ? <MissedPeriods schedule={schedule} /> : null}
+      {schedule.problem && !schedule.missed ? (
         <Notice tone="bad" title={t('problemTitle', { date: date(schedule.nextDate) })} message={schedule.problem} />
       ) : null}
       {schedule.status === 'paused' ? <Notice tone="waiting" message={t('pausedHelp')} /> : null}

@@ -22,7 +22,7 @@ function valuesFromInvoice(invoice, today) {
   const rhythm = { ...USUAL, anchorDate: invoice.issueDate };
   const nextDate = firstPeriodFrom({ ...rhythm, nextDate: periodAfter(rhythm, invoice.issueDate) }, today);
   const lines = invoice.lines.filter((line) => !isDeduction(invoice, line));
-  return { ...rhythm, ...contentOf(invoice, lines), nextDate, paymentTerms: termsOf(invoice) };
+  return { ...rhythm, ...contentOf(invoice, lines), nextDate, paymentTerms: termsOf(invoice), documentId: invoice.id };
 }
 
 // With `documentId`, it starts as a copy of that invoice.

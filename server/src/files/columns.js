@@ -6,7 +6,7 @@ export const MONEY_FIELDS = names(`amount balance cost credit creditedAmount mon
   paidAmount payable price promisedAmount refundable refunded revenue subtotal supplierCredit tax taxTotal total unitPrice
   writtenOff`);
 export const COUNT_FIELDS = names(`reportCount seq unread
-  attempts count daysOverdue nextSerial paymentTerms qty quantity reorderLevel revision
+  attempts count daysOverdue nextSerial paymentTerms qty quantity reorderLevel revision missed
   secondsToFirstReply seq size stock unread`);
 
 // A payment's refunds are a list of records, and its `refunded` column has their sum.

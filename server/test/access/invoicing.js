@@ -20,6 +20,7 @@ export const routes = {
   'POST /recurring-invoices': ['invoices:create', schedule],
   'GET /recurring-invoices/:id': ['invoices:view', recurring],
   'PATCH /recurring-invoices/:id': ['invoices:edit', (it) => ({ ...recurring(it), ...schedule(it) })],
+  'POST /recurring-invoices/:id/catch-up': ['invoices:edit', recurring],
   'DELETE /recurring-invoices/:id': ['invoices:delete', recurring],
   'GET /tax-rates': ['staff'],
   'POST /tax-rates': ['settings:create', () => ({ name: 'Reduced', rate: 5.5 })],

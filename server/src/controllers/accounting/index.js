@@ -89,6 +89,7 @@ export { listMovements } from './banking/movements.js';
 export { createBankTransfer, deleteBankTransfer, listBankTransfers, showBankTransfer } from './banking/transfers.js';
 
 export { billSchedule, schedulesDue } from './recurring/bill.js';
+export { catchUpRecurring } from './recurring/catchUp.js';
 export { listRecurring, showRecurring } from './recurring/read.js';
 export { createRecurring, deleteRecurring, updateRecurring } from './recurring/save.js';
 export { createTaxRate, deleteTaxRate, listTaxRates, updateTaxRate } from './taxRates/taxRates.js';

@@ -1,16 +1,16 @@
 import { RECURRING_STATUSES } from '#domain/recurrence.js';
-import { byId, changesTo, choice, id, listOf } from '#domain/schemas/fields.js';
-import { recurringSchema } from '#domain/schemas/recurring.js';
+import { byId, changesTo, choice, flag, id, listOf, object } from '#domain/schemas/fields.js';
+import { newRecurringSchema, recurringSchema } from '#domain/schemas/recurring.js';
 import * as accounting from '#server/controllers/accounting/index.js';
 import { staff } from '#server/pipeline/access.js';
-import { create, get, patch, remove } from '#server/pipeline/declare.js';
+import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
 import { LINE } from './shapes.js';
 
 const SUMMARY = {
   ...fields('string', 'id partyId partyName frequency mode status problem'),
   ...fields('date', 'anchorDate nextDate endDate'),
-  ...fields('integer', 'version total'),
+  ...fields('integer', 'version total missed'),
   paused: 'boolean',
 };
 const SCHEDULE = {
@@ -26,12 +26,16 @@ const filters = listOf({ status: choice(RECURRING_STATUSES), partyId: id() });
 export default [
   get('/recurring-invoices', may('view'), accounting.listRecurring, { input: filters, output: pageOf(SUMMARY) }),
   create('/recurring-invoices', may('create'), accounting.createRecurring, {
-    input: recurringSchema,
+    input: newRecurringSchema,
     output: SCHEDULE,
   }),
   get('/recurring-invoices/:id', may('view'), accounting.showRecurring, { input: byId, output: SCHEDULE }),
   patch('/recurring-invoices/:id', may('edit'), accounting.updateRecurring, {
     input: changesTo(recurringSchema),
+    output: SCHEDULE,
+  }),
+  post('/recurring-invoices/:id/catch-up', may('edit'), accounting.catchUpRecurring, {
+    input: changesTo(object({ skip: flag() })),
     output: SCHEDULE,
   }),
   remove('/recurring-invoices/:id', may('delete'), accounting.deleteRecurring, { input: byId }),

@@ -1,7 +1,7 @@
 import { addDays, formatDate } from '#domain/dates.js';
 import { formatMoney } from '#domain/money.js';
 import { isModuleOn } from '#domain/permissions.js';
-import { periodAfter, recurringStatusOf } from '#domain/recurrence.js';
+import { missedPeriods, periodAfter, recurringStatusOf } from '#domain/recurrence.js';
 import { translator } from '#server/config/translate.js';
 import { exists } from '#server/db/queries.js';
 import { conflict, Refusal } from '#server/pipeline/errors.js';
@@ -75,6 +75,7 @@ async function findIfDue(ctx, id) {
 async function billOnePeriod(ctx, id) {
   const schedule = await findIfDue(ctx, id);
   if (!schedule) return false;
+  if (missedPeriods(schedule, ctx.today)) throw conflict('documents:recurring.farBehind');
   const run = ctx.db.selectFrom('recurringRuns').where('recurringId', '=', id).where('date', '=', schedule.nextDate);
   if (!(await exists(run))) await makeInvoice(ctx, schedule);
   const nextDate = periodAfter(schedule, schedule.nextDate);

@@ -1,3 +1,4 @@
+import { missedPeriods } from '#domain/recurrence.js';
 import { filtered, page, pointingAtMatches } from '#server/db/queries.js';
 
 export const recurringLinesOf = (ctx, recurringId) =>
@@ -10,10 +11,12 @@ const schedules = (ctx) =>
     .selectAll('recurringInvoices')
     .select('clients.name as partyName');
 
-const withProblem = (ctx, schedule) => ({
-  ...schedule,
-  problem: schedule.failure && ctx.t(schedule.failure.key, schedule.failure.params),
-});
+// A failure that was met on a wrong clock is none once the clock is right.
+function withProblem(ctx, schedule) {
+  const { failure, nextDate } = schedule;
+  const problem = failure && nextDate <= ctx.today ? ctx.t(failure.key, failure.params) : null;
+  return { ...schedule, problem, missed: missedPeriods(schedule, ctx.today) };
+}
 
 export async function listRecurring(ctx, { q, status, partyId, ...input }) {
   const query = filtered(schedules(ctx), { 'recurringInvoices.status': status, partyId });

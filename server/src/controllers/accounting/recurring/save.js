@@ -1,5 +1,6 @@
 import { anchorOf, firstPeriodFrom, recurringStatusOf } from '#domain/recurrence.js';
-import { invalid } from '#server/pipeline/errors.js';
+import { exists } from '#server/db/queries.js';
+import { conflict, invalid, notFound } from '#server/pipeline/errors.js';
 import { findActive, fixCurrency } from '../../workspace/index.js';
 import { prepareLines, totalsOf } from '../documents/lines.js';
 import { warehouseFor } from '../documents/stock.js';
@@ -40,14 +41,25 @@ async function storeLines(ctx, recurringId, lines) {
   await ctx.db.insertMany('recurringLines', rows);
 }
 
-async function finish(ctx, action, schedule, before) {
+export async function finishSaving(ctx, action, schedule, before) {
   const shown = await showRecurring(ctx, schedule);
   ctx.audit(action, 'recurringInvoice', schedule, { before, label: shown.partyName });
   if (schedule.nextDate <= ctx.today) ctx.wake('billRecurring');
   return shown;
 }
 
-export async function createRecurring(ctx, { lines: typed, ...fields }) {
+// The invoice that a schedule starts from counts as its first, so that it can start no second one.
+async function adopt(ctx, schedule, documentId) {
+  const invoice = await ctx.db.find('documents', documentId, 'documentId');
+  if (invoice.type !== TYPE) throw notFound('documentId');
+  if (await exists(ctx.db.selectFrom('recurringRuns').where('documentId', '=', documentId))) {
+    throw conflict('documents:recurring.alreadyRecurring', { number: invoice.number });
+  }
+  if (invoice.partyId !== schedule.partyId) return;
+  await ctx.db.insertInto('recurringRuns', { recurringId: schedule.id, date: invoice.issueDate, documentId }).execute();
+}
+
+export async function createRecurring(ctx, { lines: typed, documentId, ...fields }) {
   const lines = await prepareLines(ctx, TYPE, typed);
   const schedule = await ctx.db.create('recurringInvoices', {
     notes: ctx.workspace.defaultNotes,
@@ -56,8 +68,9 @@ export async function createRecurring(ctx, { lines: typed, ...fields }) {
     createdById: ctx.user.id,
   });
   await storeLines(ctx, schedule.id, lines);
+  if (documentId) await adopt(ctx, schedule, documentId);
   await fixCurrency(ctx);
-  return finish(ctx, 'create', schedule);
+  return finishSaving(ctx, 'create', schedule);
 }
 
 export async function updateRecurring(ctx, { id, lines: typed, ...fields }) {
@@ -68,7 +81,7 @@ export async function updateRecurring(ctx, { id, lines: typed, ...fields }) {
     total: typed ? totalsOf(lines).total : before.total,
   });
   if (typed) await storeLines(ctx, id, lines);
-  return finish(ctx, 'edit', schedule, before);
+  return finishSaving(ctx, 'edit', schedule, before);
 }
 
 // The invoices that it made stay.
