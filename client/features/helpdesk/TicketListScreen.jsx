@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,8 @@ import { useCan } from '@/store';
 import { priorityOptions, statusOptions, TicketRow } from './parts';
 import { useCategories, useTickets } from './queries';
 
+const UNRESOLVED = 'unresolved';
+
 const FilterPill = ({ label, chosen, onPress }) => (
   <Pill label={chosen || label} selected={Boolean(chosen)} trailingIcon="chevron-down" onPress={onPress} />
 );
@@ -13,7 +16,7 @@ const FilterPill = ({ label, chosen, onPress }) => (
 export function TicketListScreen() {
   const { t } = useTranslation('helpdesk');
   const [can, { search, q }, priorities, categories] = [useCan(), useSearch(), useSheet(), useSheet()];
-  const [status, setStatus] = useState('');
+  const [status, setStatus] = useState(useLocalSearchParams().open === 'true' ? UNRESOLVED : '');
   const [priority, setPriority] = useState('');
   const [category, setCategory] = useState(null);
   const priorityRows = [{ value: '', label: t('anyPriority') }, ...priorityOptions(t)].map(({ value, label }) => ({
@@ -24,11 +27,16 @@ export function TicketListScreen() {
   return (
     <ListScreen
       title={t('tickets')}
-      query={useTickets({ q, status, priority, categoryId: category?.id })}
+      query={useTickets({
+        q,
+        ...(status === UNRESOLVED ? { open: true } : { status }),
+        priority,
+        categoryId: category?.id,
+      })}
       search={search}
       pills={{
         label: t('status'),
-        options: [{ value: '', label: t('all') }, ...statusOptions(t)],
+        options: [{ value: '', label: t('all') }, { value: UNRESOLVED, label: t('unresolved') }, ...statusOptions(t)],
         value: status,
         onChange: setStatus,
       }}

@@ -1,21 +1,41 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { periodOfMonth } from '#domain/periods.js';
 import { Card, IconSquare, Notice, Text, useLargeText } from '@/components';
 import { useCan, useFormat } from '@/store';
+import { documentsHref } from '../reports/links';
 import { useDashboard } from './queries';
 
-const INVOICES = '/documents?type=salesInvoice';
+// Each card opens exactly the records that it counts.
 const FIGURES = [
-  { name: 'revenueThisMonth', area: 'invoices', icon: 'trending-up-outline', format: 'money', href: INVOICES },
+  {
+    name: 'revenueThisMonth',
+    area: 'invoices',
+    icon: 'trending-up-outline',
+    format: 'money',
+    hrefOf: (label, today) => documentsHref(label, { booked: 'sales', ...periodOfMonth(today.slice(0, 7)) }),
+  },
   {
     name: 'unpaidTotal',
     area: 'invoices',
     icon: 'hourglass-outline',
     format: 'money',
-    href: `${INVOICES}&status=unpaid`,
+    hrefOf: () => '/documents?type=salesInvoice&status=unpaid',
   },
-  { name: 'lowStockCount', area: 'inventory', icon: 'cube-outline', format: 'decimal', href: '/items?lowStock=true' },
-  { name: 'openTickets', area: 'helpdesk', icon: 'help-buoy-outline', format: 'decimal', href: '/tickets' },
+  {
+    name: 'lowStockCount',
+    area: 'inventory',
+    icon: 'cube-outline',
+    format: 'decimal',
+    hrefOf: () => '/items?lowStock=true',
+  },
+  {
+    name: 'openTickets',
+    area: 'helpdesk',
+    icon: 'help-buoy-outline',
+    format: 'decimal',
+    hrefOf: () => '/tickets?open=true',
+  },
 ];
 // An amount is never cut short or wrapped: a longer one gets twice the room.
 const FITS_HALF_A_ROW = 12;
@@ -53,12 +73,13 @@ export function Figures() {
     return <Notice tone="bad" message={error.message} action={{ label: t('retry'), onPress: () => refetch() }} />;
   return (
     <View className="flex-row flex-wrap gap-3">
-      {shown.map(({ name, format, icon, href }) => (
+      {shown.map(({ name, format, icon, hrefOf }) => (
         <Figure
           key={name}
           label={t(`figures.${name}`)}
           text={data && formats[format](data[name])}
-          {...{ icon, href }}
+          icon={icon}
+          href={hrefOf(t(`figures.${name}`), formats.today())}
         />
       ))}
     </View>

@@ -36,6 +36,8 @@ function FilteredDocuments({ params }) {
   const { search, q } = useSearch(params.q);
   const [filterSheet, newSheet] = [useSheet(), useSheet()];
   const { type, status, narrowing } = filters;
+  // These lists show what is left to pay, so that they add up to the unpaid total.
+  const isOwed = status === 'unpaid' || status === 'overdue';
   const empty = useEmptyDocuments({ type, partyId: narrowing.partyId });
 
   const all = { value: '', label: t('all') };
@@ -76,7 +78,9 @@ function FilteredDocuments({ params }) {
       }
       create={!type && newTypes.length > 1 ? { label: t('new.any'), onPress: newSheet.show } : empty.action}
       empty={empty}
-      renderItem={(document) => <DocumentRow document={document} />}
+      renderItem={(document) => (
+        <DocumentRow document={document} {...(isOwed && { amount: document.balance, detail: null })} />
+      )}
     >
       <FilterSheet {...filterSheet.props} {...narrow} />
       <NewDocumentSheet {...newSheet.props} types={newTypes} />
