@@ -102,3 +102,46 @@ test('a service can become a product only until it is on an issued document', as
   await addIssued(owner, [line(1.5, 1000, 0, { itemId: id })]);
   assert.equal((await owner.refused(409, 'PATCH', `/items/${id}`, { kind: 'product' })).code, 'serviceInUse');
 });
+
+test('a product with stock is never archived', async () => {
+  const owner = await server.newOwner();
+  const [{ id: itemId }, { id: warehouseId }] = [
+    await addProduct(owner),
+    await owner.post('/warehouses', { name: 'W' }),
+  ];
+  await owner.post('/stock-adjustments', { itemId, warehouseId, qty: 2, reason: 'Opening' });
+  assert.equal((await owner.refused(409, 'DELETE', `/items/${itemId}`)).code, 'itemHoldsStock');
+  await owner.refused(409, 'PATCH', `/items/${itemId}`, { archived: true });
+  const sale = await addIssued(owner, [line(2, 1000, 0, { itemId })]);
+  await owner.remove(`/items/${itemId}`);
+  assert.equal((await owner.get('/items')).items.length, 0);
+  await owner.post(`/documents/${sale.id}/void`);
+  assert.equal((await owner.get('/items')).items[0].stock, 2);
+});
+
+for (const path of ['/warehouses', '/bank-accounts']) {
+  test(`${path} in use do not share a name`, async () => {
+    const owner = await server.newOwner();
+    const [main, other] = [await owner.post(path, { name: 'Main' }), await owner.post(path, { name: 'Other' })];
+    assert.ok((await owner.refused(409, 'POST', path, { name: 'MAIN' })).fields.name);
+    await owner.refused(409, 'PATCH', `${path}/${other.id}`, { name: 'main' });
+    await owner.patch(`${path}/${main.id}`, { name: 'main' });
+    await owner.patch(`${path}/${main.id}`, { archived: true });
+    await owner.patch(`${path}/${other.id}`, { name: 'Main' });
+    await owner.refused(409, 'PATCH', `${path}/${main.id}`, { archived: false });
+  });
+}
+
+test('a warehouse that a void brings back gives way to one that has taken its name', async () => {
+  const owner = await server.newOwner();
+  const [{ id: itemId }, { id: warehouseId }] = [
+    await addProduct(owner),
+    await owner.post('/warehouses', { name: 'W' }),
+  ];
+  await owner.post('/stock-adjustments', { itemId, warehouseId, qty: 2, reason: 'Opening' });
+  const sale = await addIssued(owner, [line(2, 1000, 0, { itemId })]);
+  await owner.remove(`/warehouses/${warehouseId}`);
+  await owner.post('/warehouses', { name: 'W' });
+  await owner.post(`/documents/${sale.id}/void`);
+  assert.equal((await owner.get(`/warehouses/${warehouseId}`)).name, 'W (2)');
+});

@@ -8,10 +8,10 @@ export function StockBadge({ item }) {
   const { decimal } = useFormat();
   if (item.archived) return <Badge label={t('archived')} />;
   if (item.kind === 'service') return <Badge label={t('kinds.service')} />;
-  const isLow = isLowStock(item) || item.stock < 0;
+  const isLow = isLowStock(item);
   return (
     <Badge
-      tone={isLow ? 'bad' : 'neutral'}
+      tone={isLow || item.stock < 0 ? 'bad' : 'neutral'}
       label={t(isLow ? 'lowCount' : 'inStock', { quantity: decimal(item.stock) })}
     />
   );

@@ -19,7 +19,7 @@ export const routes = {
   'PATCH /items/:id': ['inventory:edit', item],
   'DELETE /items/:id': ['inventory:delete', item],
   'GET /warehouses': ['inventory:view'],
-  'POST /warehouses': ['inventory:create', () => ({ name: 'Van', location: 'Yard' })],
+  'POST /warehouses': ['inventory:create', () => ({ name: 'Lorry', location: 'Yard' })],
   'GET /warehouses/:id': ['inventory:view', warehouse],
   'PATCH /warehouses/:id': ['inventory:edit', warehouse],
   'DELETE /warehouses/:id': ['inventory:delete', warehouse],

@@ -58,8 +58,21 @@ async function demandKindFree(ctx, { id, kind }) {
   throw conflict(kind === 'product' ? 'inventory:kindFixed' : 'inventory:serviceInUse', {}, 'kind');
 }
 
+// An archived product's stock would count in every total, and be out of sight.
+async function demandNoStock(ctx, id) {
+  const stocked = ctx.db.selectFrom('stockLevels').where('itemId', '=', id).where('quantity', '<>', 0);
+  if (await exists(stocked)) throw conflict('inventory:itemHoldsStock');
+}
+
+// For the same reason, one comes back when a document moves its stock.
+export async function reopenItems(ctx, ids) {
+  const archived = ctx.db.selectFrom('items').select('id').where('id', 'in', ids).where('archived', '=', true);
+  for (const { id } of await archived.execute()) await updateItem(ctx, { id, archived: false });
+}
+
 export async function updateItem(ctx, changes) {
   const before = await ctx.db.find('items', changes.id);
+  if (changes.archived) await demandNoStock(ctx, before.id);
   const sku = changes.sku || before.sku;
   if (fold(sku) !== before.skuKey) await demandFreeSku(ctx, sku);
   if (changes.kind && changes.kind !== before.kind) await demandKindFree(ctx, before);
@@ -68,8 +81,11 @@ export async function updateItem(ctx, changes) {
     sku,
     ...itemSearchColumnsOf({ ...before, ...changes, sku }),
   });
-  ctx.audit('edit', 'item', item, { before });
+  ctx.audit('edit', 'item', item, { before, module: 'inventory' });
   return item;
 }
 
-export const deleteItem = (ctx, { id }) => removeOrArchive(ctx, 'items', 'item', id);
+export async function deleteItem(ctx, { id }) {
+  await demandNoStock(ctx, id);
+  await removeOrArchive(ctx, 'items', 'item', id);
+}

@@ -1,6 +1,7 @@
 import { newId } from '#server/db/scope.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { findActive } from '../workspace/index.js';
+import { reopenItems } from './items.js';
 import { reopenWarehouse } from './warehouses.js';
 
 export async function recordMovements(ctx, movements, { cause, causeId = null, reason = '' }) {
@@ -17,6 +18,8 @@ export async function moveStock(ctx, movements, details) {
     await ctx.db.accumulate('stockLevels', { itemId, warehouseId }, { quantity: qty });
     await ctx.db.increment('items', itemId, { stock: qty });
   }
+  const itemIds = rows.map(({ itemId }) => itemId);
+  if (itemIds.length) await reopenItems(ctx, itemIds);
   return rows;
 }
 

@@ -1,7 +1,7 @@
 import { fold } from '#domain/text.js';
 import { exists, matching, page } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
-import { removeOrArchive } from '../workspace/index.js';
+import { demandFreeName, isNameInUse, removeOrArchive } from '../workspace/index.js';
 
 export function listWarehouses(ctx, { q, archived = false, ...input }) {
   const query = ctx.db.selectFrom('warehouses').selectAll().where('archived', '=', archived);
@@ -11,6 +11,7 @@ export function listWarehouses(ctx, { q, archived = false, ...input }) {
 export const showWarehouse = (ctx, { id }) => ctx.db.find('warehouses', id);
 
 export async function createWarehouse(ctx, input) {
+  await demandFreeName(ctx, 'warehouses', input);
   const warehouse = await ctx.db.create('warehouses', { ...input, sortName: fold(input.name) });
   ctx.audit('create', 'warehouse', warehouse);
   return warehouse;
@@ -22,14 +23,19 @@ async function demandEmpty(ctx, id) {
   if (await exists(stocked)) throw conflict('inventory:warehouseHoldsStock');
 }
 
-// For the same reason, one comes back when a voided document returns stock to it.
+// For the same reason, one comes back when a voided document returns stock to it. Its name may have been taken since.
 export async function reopenWarehouse(ctx, id) {
-  if ((await ctx.db.find('warehouses', id)).archived) await updateWarehouse(ctx, { id, archived: false });
+  const before = await ctx.db.find('warehouses', id);
+  if (!before.archived) return;
+  let name = before.name;
+  for (let count = 2; await isNameInUse(ctx, 'warehouses', name); count += 1) name = `${before.name} (${count})`;
+  await updateWarehouse(ctx, { id, name, archived: false });
 }
 
 export async function updateWarehouse(ctx, changes) {
   const before = await ctx.db.find('warehouses', changes.id);
   if (changes.archived) await demandEmpty(ctx, before.id);
+  await demandFreeName(ctx, 'warehouses', changes, before);
   const warehouse = await ctx.db.update('warehouses', before, {
     ...changes,
     sortName: fold(changes.name ?? before.name),

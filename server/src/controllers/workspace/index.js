@@ -15,6 +15,7 @@ export {
   showWorkspace,
   updateWorkspace,
 } from './profile.js';
+export { demandFreeName, isNameInUse } from './names.js';
 export { createRole, deleteRole, demandHoldsAllOf, listRoles, showRole, updateRole } from './roles.js';
 export { checkHealth, showAppSettings } from './service.js';
 export { showStorage, sweepUpload, unusedUploads } from './storage.js';

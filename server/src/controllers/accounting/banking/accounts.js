@@ -1,7 +1,7 @@
 import { fold } from '#domain/text.js';
 import { matching, page } from '#server/db/queries.js';
 import { conflict } from '#server/pipeline/errors.js';
-import { removeOrArchive } from '../../workspace/index.js';
+import { demandFreeName, removeOrArchive } from '../../workspace/index.js';
 import { providerName } from '../connections/gateway.js';
 import { followAccountName } from './transfers.js';
 
@@ -13,6 +13,7 @@ export function listBankAccounts(ctx, { q, archived = false, ...input }) {
 export const showBankAccount = (ctx, { id }) => ctx.db.find('bankAccounts', id);
 
 export async function createBankAccount(ctx, input) {
+  await demandFreeName(ctx, 'bankAccounts', input);
   const account = await ctx.db.create('bankAccounts', {
     ...input,
     sortName: fold(input.name),
@@ -32,6 +33,7 @@ async function demandNoProvider(ctx, id) {
 export async function updateBankAccount(ctx, changes) {
   if (changes.archived) await demandNoProvider(ctx, changes.id);
   const before = await ctx.db.find('bankAccounts', changes.id);
+  await demandFreeName(ctx, 'bankAccounts', changes, before);
   const { name, openingBalance } = { ...before, ...changes };
   const balance = before.balance + openingBalance - before.openingBalance;
   const account = await ctx.db.update('bankAccounts', before, { ...changes, balance, sortName: fold(name) });
