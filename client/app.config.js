@@ -6,14 +6,22 @@ const [, name] = /APP_NAME = '(.+)'/.exec(readFileSync(require.resolve('../domai
 const identifier = process.env.APP_IDENTIFIER ?? 'org.example.businesssuite';
 const languages = readdirSync(`${__dirname}/locales`).filter((entry) => /^[a-z]+$/.test(entry));
 
-// What iOS says when it asks for a permission.
+// What iOS says when it asks for a permission. Apple wants the camera's because the picker holds code for it,
+// and the share sheet's "Save Image" needs the last.
 function reasonsIn(language) {
-  const { faceId, photos } = require(`./locales/${language}/startup.json`).permissions;
-  return { NSFaceIDUsageDescription: faceId, NSPhotoLibraryUsageDescription: photos };
+  const { faceId, photos, camera, savePhoto } = require(`./locales/${language}/startup.json`).permissions;
+  return {
+    NSFaceIDUsageDescription: faceId,
+    NSPhotoLibraryUsageDescription: photos,
+    NSCameraUsageDescription: camera,
+    NSPhotoLibraryAddUsageDescription: savePhoto,
+  };
 }
 
-if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_API_URL) {
-  throw new Error('Set EXPO_PUBLIC_API_URL to the address of your server.');
+if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+  throw new Error(
+    'Set EXPO_PUBLIC_API_URL to the https:// address of your server. A release build cannot use http://.',
+  );
 }
 
 module.exports = {
@@ -27,7 +35,7 @@ module.exports = {
   ios: { bundleIdentifier: identifier, supportsTablet: true, infoPlist: reasonsIn('en') },
   android: {
     package: identifier,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.CAMERA'],
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -43,7 +51,7 @@ module.exports = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#fb923c' }],
     'expo-secure-store',
     '@react-native-community/datetimepicker',
-    ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
+    ['expo-image-picker', { microphonePermission: false }],
     'expo-local-authentication',
     [
       'expo-splash-screen',

@@ -3,7 +3,7 @@ import { toApiError } from './errors';
 import { request, transport } from './http';
 import { tokens } from './tokens';
 
-// Like openFile, for a ZIP of any size and with no time limit.
+// Like exportFile, for a ZIP of any size and with no time limit.
 export async function openArchive(url, name, params) {
   // An ordinary call first, which renews a token that has expired.
   await request({ url: '/me' });

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { LIMITS } from '#domain/limits.js';
-import { shareFile } from '@/platform/files';
+import { shareFile, viewFile } from '@/platform/files';
 import { ApiError } from './errors';
 import { respond } from './http';
 import { post, useWrite } from './writes';
@@ -17,6 +17,8 @@ export function useUpload(url = '/uploads', { mostBytes = LIMITS.uploadBytes, ..
   const write = useWrite(
     (file, params) => {
       const data = new FormData();
+      // React Native percent-encodes the file's own name.
+      data.append('fileName', file.name);
       data.append('file', file.part);
       return post(url, data, {
         params,
@@ -37,12 +39,16 @@ export function useUpload(url = '/uploads', { mostBytes = LIMITS.uploadBytes, ..
   return { run, busy: write.busy, progress };
 }
 
-// Opens the share sheet on a phone, and downloads in a browser. `name` may be a function of the file's type.
-export async function openFile(url, name, params) {
+// `name` may be a function of the file's type.
+async function contentOf(url, name, params) {
   const { data, headers } = await fetchFile(url, { params, responseType: 'arraybuffer' });
   const mimeType = headers['content-type']?.split(';')[0];
-  await shareFile({ bytes: data, name: typeof name === 'function' ? name(mimeType) : name, mimeType });
+  return { bytes: data, name: typeof name === 'function' ? name(mimeType) : name, mimeType };
 }
+
+// On a phone the first shows the file, and the second opens the share sheet. In a browser both download.
+export const openFile = (url, name, params) => contentOf(url, name, params).then(viewFile);
+export const exportFile = (url, name, params) => contentOf(url, name, params).then(shareFile);
 
 const toDataUrl = (blob) =>
   new Promise((resolve, reject) => {

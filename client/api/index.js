@@ -1,5 +1,5 @@
 export { openArchive } from './archives';
-export { openFile, useUpload } from './files';
+export { exportFile, openFile, useUpload } from './files';
 export { request } from './http';
 export { queryClient, refreshAll } from './queryClient';
 export { usePagedList, useRecord } from './reads';

@@ -7,6 +7,8 @@ export async function shareFile({ bytes, name, mimeType }) {
   setTimeout(() => URL.revokeObjectURL(href), KEEP_FOR);
 }
 
+export { shareFile as viewFile };
+
 // The browser's print dialog saves the PDF.
 export async function printToPdf({ html }) {
   const frame = document.createElement('iframe');

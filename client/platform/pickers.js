@@ -1,5 +1,6 @@
 import * as DocumentPicker from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
+import { asHandedOver } from './photo';
 
 // `part` is what FormData takes: a File in a browser, a description of one on a phone.
 function pickedFile({ uri, file, mimeType }, name, size) {
@@ -10,7 +11,7 @@ function pickedFile({ uri, file, mimeType }, name, size) {
 export async function pickImage() {
   // iOS would otherwise hand over HEIC, which browsers cannot show.
   const options = { mediaTypes: ['images'], quality: 0.8, preferredAssetRepresentationMode: 'compatible' };
-  const [image] = (await ImagePicker.launchImageLibraryAsync(options)).assets ?? [];
+  const [image] = (await ImagePicker.launchImageLibraryAsync(options)).assets?.map(asHandedOver) ?? [];
   return image ? pickedFile(image, image.fileName ?? image.uri.split('/').pop(), image.fileSize) : null;
 }
 

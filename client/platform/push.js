@@ -1,6 +1,7 @@
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { PUSH_CHANNEL } from '#domain/push.js';
 
 // Android shows no banner for a push without sound.
 const WHILE_IN_FRONT = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false };
@@ -17,7 +18,7 @@ export async function getPushToken() {
   if (!Notifications) return null;
   if (Platform.OS === 'android') {
     const channel = { name: Constants.expoConfig.name, importance: Notifications.AndroidImportance.DEFAULT };
-    await Notifications.setNotificationChannelAsync('default', channel);
+    await Notifications.setNotificationChannelAsync(PUSH_CHANNEL, channel);
   }
   const { granted } = await Notifications.requestPermissionsAsync();
   return granted ? (await Notifications.getExpoPushTokenAsync()).data : null;

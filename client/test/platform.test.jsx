@@ -4,13 +4,14 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import * as DocumentPicker from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { startActivityAsync } from 'expo-intent-launcher';
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 import { DateControl } from '@/platform/DateControl';
-import { forgetSharedFiles, printToPdf, shareFile } from '@/platform/files';
+import { forgetSharedFiles, printToPdf, shareFile, viewFile } from '@/platform/files';
 import { watchIncomingLinks } from '@/platform/links';
 import { pickDocument, pickImage } from '@/platform/pickers';
 import { getPushToken } from '@/platform/push';
@@ -31,7 +32,27 @@ jest.mock('expo-notifications', () => ({
 
 const lastShared = () => new File(Sharing.shareAsync.mock.lastCall[0]);
 
+const isAndroid = Platform.OS === 'android';
+
 describe('files', () => {
+  const pdf = { bytes: new TextEncoder().encode('%PDF').buffer, name: 'INV-1.pdf', mimeType: 'application/pdf' };
+
+  it('shows a file in a viewer on Android, and in the share sheet on iOS', async () => {
+    jest.spyOn(File.prototype, 'contentUri', 'get').mockReturnValueOnce('content://sample/INV-1.pdf');
+    startActivityAsync.mockReset().mockResolvedValue({ resultCode: 0 });
+    Sharing.shareAsync.mockClear();
+    await viewFile(pdf);
+    const intent = ['android.intent.action.VIEW', { data: 'content://sample/INV-1.pdf', type: pdf.mimeType, flags: 1 }];
+    expect(startActivityAsync.mock.calls).toEqual(isAndroid ? [intent] : []);
+    expect(Sharing.shareAsync).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
+  });
+
+  it('offers the share sheet where no app can show the file', async () => {
+    startActivityAsync.mockRejectedValue(new Error('No Activity found to handle Intent'));
+    await viewFile({ ...pdf, name: 'unseen.pdf' });
+    expect(lastShared().name).toBe('unseen.pdf');
+  });
+
   it('shares the newest bytes under a safe name, and forgets them at sign-out', async () => {
     for (const text of ['older', 'newer']) {
       await shareFile({
@@ -52,6 +73,7 @@ describe('files', () => {
       printed.write(`PDF of ${html}`);
       return { uri: printed.uri };
     });
+    startActivityAsync.mockRejectedValue(new Error('No Activity found to handle Intent'));
     await printToPdf({ html: '<p>Revenue</p>', name: 'revenue.pdf' });
     expect(lastShared().name).toBe('revenue.pdf');
     expect(await lastShared().text()).toBe('PDF of <p>Revenue</p>');
@@ -64,6 +86,17 @@ describe('pickers', () => {
       assets: [{ uri: 'file:///cache/a.jpg', mimeType: 'image/jpeg' }],
     });
     expect((await pickImage()).part).toEqual({ uri: 'file:///cache/a.jpg', name: 'a.jpg', type: 'image/jpeg' });
+  });
+
+  // The names are those that each platform's picker gives a HEIC or WebP photo that it has written again.
+  it.each(['heic', 'webp'])('describes a %s photo as the JPEG that it has become', async (format) => {
+    const copy = new File(Paths.cache, format === 'heic' ? 'copy.jpeg' : 'copy.webp');
+    copy.write('12345');
+    const given = isAndroid
+      ? { fileName: `IMG_1.${format}`, mimeType: `image/${format}`, fileSize: 2 }
+      : { fileName: 'IMG_1.jpg', mimeType: 'image/jpeg', fileSize: 5 };
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: copy.uri, ...given }] });
+    expect(await pickImage()).toMatchObject({ size: 5, part: { name: 'IMG_1.jpg', type: 'image/jpeg' } });
   });
 
   it('answers null when the user cancels', async () => {

@@ -13,6 +13,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({ resultCode: 0 })) }));
 jest.mock('expo-splash-screen', () => require('./phone').splashScreen);
 jest.mock('expo-local-authentication', () => require('./phone').localAuthentication);
 jest.mock('expo-constants', () => ({

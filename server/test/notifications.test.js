@@ -78,8 +78,8 @@ test('a push carries the record’s link, survives an outage, and stops at sign-
   await wait(61);
   await server.runJob('push');
   assert.deepEqual(
-    pushesTo('phone').map(({ data }) => data.link),
-    ['/documents/1'],
+    pushesTo('phone').map(({ data, priority, channelId }) => [data.link, priority, channelId]),
+    [['/documents/1', 'high', 'default']],
   );
 
   await tell(owner);

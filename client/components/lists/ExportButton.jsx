@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { decimalMarkOf } from '#domain/numbers.js';
-import { openFile } from '@/api';
+import { exportFile } from '@/api';
 import { useFormat } from '@/store';
 import { IconButton } from '../Button';
 
@@ -17,7 +17,7 @@ export function ExportButton({ query: { source, items }, ...button }) {
       label={t('exportCsv')}
       writes
       disabled={!items?.length}
-      onPress={() => openFile(source.url, name, params)}
+      onPress={() => exportFile(source.url, name, params)}
       {...button}
     />
   );

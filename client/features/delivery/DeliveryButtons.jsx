@@ -5,7 +5,7 @@ import { Button, useSheet } from '@/components';
 import { useCan, useMe } from '@/store';
 import { EmailSheet, ShareInstead } from './EmailSheet';
 import { EmailTrouble } from './Emails';
-import { openPdf } from './queries';
+import { openPdf, sharePdf } from './queries';
 
 export function DeliveryButtons({ document }) {
   const { t } = useTranslation('delivery');
@@ -39,7 +39,7 @@ export function DeliveryOffer({ document, onClose }) {
         variant="secondary"
         icon="share-outline"
         title={t('sharePdf')}
-        onPress={() => openPdf(document).then(onClose)}
+        onPress={() => sharePdf(document).then(onClose)}
       />
       <EmailSheet {...sheet.props} document={document} onSent={onClose} />
     </>

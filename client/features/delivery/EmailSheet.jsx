@@ -3,7 +3,7 @@ import { recipients, wordingSchema } from '#domain/schemas/mail.js';
 import { checkInput } from '#domain/validation.js';
 import { Button, FormSheet, Notice, QueryState, Sheet, TextField } from '@/components';
 import { toast, useMe } from '@/store';
-import { openPdf, useEmailDocument, useEmailDraft } from './queries';
+import { sharePdf, useEmailDocument, useEmailDraft } from './queries';
 
 // "Ann <ann@example.com>; bob@example.com", as people paste them from a mail program.
 const addressesIn = (text) =>
@@ -46,7 +46,7 @@ export function ShareInstead({ document, onShared }) {
   return (
     <>
       <Notice icon="mail-outline" message={t('email.noMailServer')} />
-      <Button writes icon="share-outline" title={t('sharePdf')} onPress={() => openPdf(document).then(onShared)} />
+      <Button writes icon="share-outline" title={t('sharePdf')} onPress={() => sharePdf(document).then(onShared)} />
     </>
   );
 }

@@ -1,6 +1,8 @@
-import { openFile, patch, post, useRecord, useWrite } from '@/api';
+import { exportFile, openFile, patch, post, useRecord, useWrite } from '@/api';
 
-export const openPdf = ({ id, number }) => openFile(`/documents/${id}/pdf`, `${number}.pdf`);
+const pdfOf = ({ id, number }) => [`/documents/${id}/pdf`, `${number}.pdf`];
+export const openPdf = (document) => openFile(...pdfOf(document));
+export const sharePdf = (document) => exportFile(...pdfOf(document));
 
 // Never from the cache: it quotes the balance.
 export const useEmailDraft = (id) => useRecord(id && `/documents/${id}/email-draft`, {}, { save: false, gcTime: 0 });

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { LIMITS } from '#domain/limits.js';
 import { decimalMarkOf } from '#domain/numbers.js';
 import { REPORTS } from '#domain/reports.js';
-import { openFile, request, usePagedList } from '@/api';
+import { exportFile, openFile, request, usePagedList } from '@/api';
 
 const urlOf = (name) => `/reports/${REPORTS[name].path}`;
 
@@ -18,7 +18,10 @@ export const fetchForPrinting = (name, params) =>
   request({ url: urlOf(name), params: { ...params, limit: LIMITS.printedRows } });
 
 export const openReportFile = (name, extension, fileName, params, locale) =>
-  openFile(`${urlOf(name)}.${extension}`, fileName, { ...params, decimalMark: decimalMarkOf(locale) });
+  (extension === 'pdf' ? openFile : exportFile)(`${urlOf(name)}.${extension}`, fileName, {
+    ...params,
+    decimalMark: decimalMarkOf(locale),
+  });
 
 export const useCollections = (period) => usePagedList('/reports/collections', period);
 export const useFigureDocuments = (filters) => usePagedList('/reports/documents', filters);

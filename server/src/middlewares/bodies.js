@@ -32,6 +32,11 @@ export function bodyReader(endpoint) {
     });
 }
 
+// A `fileName` field serves callers that cannot send a file's own name unchanged.
+export function fileOf({ file, body }) {
+  return file && typeof body.fileName === 'string' && body.fileName ? { ...file, originalname: body.fileName } : file;
+}
+
 const FROM_TEXT = {
   number: (text) => (/^-?\d+(\.\d+)?$/.test(text) ? Number(text) : text),
   boolean: (text) => (text === 'true' || text === 'false' ? text === 'true' : text),

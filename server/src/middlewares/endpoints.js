@@ -6,7 +6,7 @@ import { authorize, execute } from '../pipeline/execute.js';
 import { describeFailure } from '../pipeline/failures.js';
 import { exportList, isExportable } from '../pipeline/listExport.js';
 import { NOTHING, RAW } from '../pipeline/shapes.js';
-import { bodyLimitOf, bodyReader, inputOf } from './bodies.js';
+import { bodyLimitOf, bodyReader, fileOf, inputOf } from './bodies.js';
 import { createBodyBudget } from './bodyBudget.js';
 
 export function sendJson(res, status, body) {
@@ -63,7 +63,7 @@ function handlerFor(services, endpoint, withinBudget) {
   async function answer(req, res, request, caller) {
     if (readBody) await readBody(req, res);
     if (endpoint.upload && !req.file) throw invalid({ file: 'required' });
-    Object.assign(request, { input: inputOf(endpoint, req), file: req.file, rawBody: endpoint.rawBody && req.body });
+    Object.assign(request, { input: inputOf(endpoint, req), file: fileOf(req), rawBody: endpoint.rawBody && req.body });
     if (isList && req.query.format === 'csv')
       return sendRaw(res, await exportList(services, endpoint, request, caller, { ...req.query }));
     const result = await execute(services, endpoint, request, caller);

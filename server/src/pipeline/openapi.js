@@ -33,7 +33,12 @@ function requestOf({ method, path, input, upload }) {
   const parameters = inPath.map((name) => ({ name, in: 'path', required: true, schema: { type: 'string' } }));
   if (method === 'GET' || upload) {
     const inQuery = (name) => ({ name, in: 'query', required: required.includes(name), schema: properties[name] });
-    const file = { schema: { type: 'object', properties: { file: { type: 'string', format: 'binary' } } } };
+    const file = {
+      schema: {
+        type: 'object',
+        properties: { file: { type: 'string', format: 'binary' }, fileName: { type: 'string' } },
+      },
+    };
     return {
       parameters: [...parameters, ...others.map(inQuery)],
       requestBody: upload && { content: { 'multipart/form-data': file } },

@@ -1,6 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { PUSH_CHANNEL } from '#domain/push.js';
 
 const TIMEOUT_MS = 60_000;
+// At its default priority, Android holds a push back while the phone dozes.
+const DELIVERY = { priority: 'high', channelId: PUSH_CHANNEL };
 
 // The SDK has no time-out of its own.
 async function inTime(call) {
@@ -16,7 +19,8 @@ export function createPush({ expoAccessToken }) {
   let client;
   const expo = async () => (client ??= new (await import('expo-server-sdk')).Expo({ accessToken: expoAccessToken }));
   return {
-    send: async (message) => (await inTime((await expo()).sendPushNotificationsAsync([message])))[0],
+    send: async (message) =>
+      (await inTime((await expo()).sendPushNotificationsAsync([{ ...DELIVERY, ...message }])))[0],
     receiptOf: async (ticketId) =>
       (await inTime((await expo()).getPushNotificationReceiptsAsync([ticketId])))[ticketId],
   };

@@ -1,0 +1,2 @@
+// A browser hands over the original.
+export const asHandedOver = (image) => image;
