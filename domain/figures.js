@@ -15,6 +15,8 @@ export function figuresOf(document) {
     : { revenue: 0, expenses: net, unpaid: 0, payable: open };
 }
 
+export const issuedTotalOf = (document) => (isIssued(document) ? document.total : 0);
+
 // Days past the due date, both ends included.
 export const AGEING_BANDS = [
   { name: 'current', from: null, to: 0 },

@@ -1,8 +1,10 @@
 const MB = 1024 * 1024;
 
 export const LIMITS = {
-  // Thirteen digits keep sums of many amounts inside a JavaScript integer.
   amount: 9_999_999_999_999,
+  // For each stored total, and for a workspace's issued documents of one type together. A few such totals can be
+  // added up without leaving the integers that JavaScript holds exactly.
+  total: 999_999_999_999_999,
   quantity: 1_000_000_000,
   decimalPlaces: 4,
   name: 200,

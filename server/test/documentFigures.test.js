@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { verify } from '#server/verify/verify.js';
 import { importFile } from './support/imports.js';
+import { act } from './support/proposals.js';
 import { addClient, addDraft, addIssued, addProduct, line, pay, reread, send, stockOf } from './support/records.js';
 import { startServer } from './support/server.js';
 
 const server = await startServer({ now: '2026-06-15T10:00:00Z' });
-const act = (owner, { id }, action, body) => owner.post(`/documents/${id}/${action}`, body);
 const assertClean = async () => assert.deepEqual(await verify(server.app.services.database), []);
 
 async function addImported(owner) {

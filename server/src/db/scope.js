@@ -1,5 +1,6 @@
 import { sql, SqliteAdapter } from 'kysely';
 import { v7 as newId } from 'uuid';
+import { LIMITS } from '#domain/limits.js';
 import { conflict, notFound } from '../pipeline/errors.js';
 import { runPrecompiled } from './precompiled.js';
 import { bytesOf } from './rowBytes.js';
@@ -11,6 +12,12 @@ const FOREIGN_KEY_ERRORS = ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'];
 
 const sums = (table, amounts, values) =>
   Object.fromEntries(Object.keys(amounts).map((name) => [name, sql`${sql.ref(`${table}.${name}`)} + ${values[name]}`]));
+
+// A total that is past the limit already may still come down.
+function refuseTooLarge([totals], amounts) {
+  const hasPassed = ([name, total]) => Math.abs(total) > LIMITS.total && Math.sign(total) === Math.sign(amounts[name]);
+  if (totals && Object.entries(totals).some(hasPassed)) throw conflict('errors:totalTooLarge');
+}
 
 // A database handle that reaches one workspace only. Join by foreign key: those cannot leave the workspace either.
 export class ScopedDb {
@@ -151,21 +158,25 @@ export class ScopedDb {
   }
 
   // Adds `amounts` to the row with this key, making the row if it is new.
-  accumulate(table, key, amounts) {
+  async accumulate(table, key, amounts) {
     const keyColumns = ['workspaceId', ...Object.keys(key)];
-    return this.cached(`accumulate ${table}`, { ...key, ...amounts }, (db, values) =>
+    const totals = await this.cached(`accumulate ${table}`, { ...key, ...amounts }, (db, values) =>
       db
         .insertInto(table, values)
-        .onConflict((clash) => clash.columns(keyColumns).doUpdateSet(sums(table, amounts, values))),
+        .onConflict((clash) => clash.columns(keyColumns).doUpdateSet(sums(table, amounts, values)))
+        .returning(Object.keys(amounts)),
     );
+    refuseTooLarge(totals, amounts);
   }
 
-  increment(table, id, amounts) {
-    return this.cached(`increment ${table}`, { ...amounts, id }, (db, values) =>
+  async increment(table, id, amounts) {
+    const totals = await this.cached(`increment ${table}`, { ...amounts, id }, (db, values) =>
       db
         .updateTable(table)
         .set(sums(table, amounts, values))
-        .where('id', '=', values.id),
+        .where('id', '=', values.id)
+        .returning(Object.keys(amounts)),
     );
+    refuseTooLarge(totals, amounts);
   }
 }

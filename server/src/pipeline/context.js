@@ -2,6 +2,7 @@ import { todayIn } from '#domain/dates.js';
 import { formatMoney } from '#domain/money.js';
 import { can } from '#domain/permissions.js';
 import { translator } from '../config/translate.js';
+import { fixCurrencyOnceUsed } from '../db/fixCurrency.js';
 import { ScopedDb } from '../db/scope.js';
 import { demand } from './access.js';
 import { writeAudit } from './audit.js';
@@ -126,6 +127,8 @@ export class Context {
   async #flushAudit() {
     if (!this.hasAudited || !this.workspace) return;
     await writeAudit(this, this.#audits);
+    // Whatever stores an amount is audited.
+    if (!this.workspace.currencyFixed) await fixCurrencyOnceUsed(this.db);
     this.afterCommit(() => this.#call.services.sockets.announceChange(`staff:${this.workspace.id}`));
   }
 }

@@ -108,4 +108,5 @@ export { listProposalsAtStage, showPipeline } from './proposals/pipeline.js';
 export { reviseProposal } from './proposals/revise.js';
 export { deleteSavedProposal, listSavedProposals, saveProposalForReuse, showSavedProposal } from './proposals/saved.js';
 
+export { adjustmentsOf } from './reports/adjustments.js';
 export { addToOwedTotals, createOpenInvoices, removeUnusedInvoices } from './documents/imported.js';

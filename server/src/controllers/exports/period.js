@@ -7,7 +7,7 @@ import { csvOf, csvStyleOf, everyPage } from '#server/files/csv.js';
 import { safeName } from '#server/files/zip.js';
 import { tooLarge } from '#server/pipeline/errors.js';
 import { fields } from '#server/pipeline/shapes.js';
-import { cashMovements, documentPdf, issuedIn, registerOf, reportCsv } from '../accounting/index.js';
+import { adjustmentsOf, cashMovements, documentPdf, issuedIn, registerOf, reportCsv } from '../accounting/index.js';
 import { uploadIdOf } from '../workspace/index.js';
 import { pdfEntry, sendArchive, uploadEntry } from './archive.js';
 
@@ -30,6 +30,10 @@ function paymentRow({ amount, ...entry }, t) {
   return { ...entry, kind: entryName(entry, entry.side, t), [received > 0 ? 'moneyIn' : 'moneyOut']: Math.abs(amount) };
 }
 
+const ADJUSTMENTS = { ...fields('string', 'date kind partyName number note'), amount: 'integer' };
+
+const adjustmentRow = (entry, t) => ({ ...entry, kind: t(`exports:adjustment.${entry.side}.${entry.kind}`) });
+
 async function* tables(ctx, { from, to, decimalMark }) {
   const nameChoices = choiceNamer(ctx.t);
   function listed(shape, read, rowOf = (row) => row) {
@@ -47,6 +51,8 @@ async function* tables(ctx, { from, to, decimalMark }) {
   }
   const payments = listed(PAYMENTS, (input) => cashMovements(ctx, input), paymentRow);
   yield file('exports:file.payments', payments);
+  const adjustments = listed(ADJUSTMENTS, (input) => adjustmentsOf(ctx, input), adjustmentRow);
+  yield file('exports:file.adjustments', adjustments);
   const asOf = to < ctx.today ? to : undefined;
   for (const name of ['tax', 'receivables', 'payables']) {
     yield file(`reports:${name}.title`, await reportCsv(ctx, name, { from, to, asOf, decimalMark }));

@@ -54,10 +54,6 @@ async function saveWorkspace(ctx, changes) {
   return workspace;
 }
 
-export async function fixCurrency(ctx) {
-  if (!ctx.workspace.currencyFixed) await ctx.db.updateTable('workspaces').set({ currencyFixed: true }).execute();
-}
-
 // From here on no invitation, link, webhook or job reaches it. The purgeWorkspaces job deletes its rows and files.
 export async function closeWorkspace(ctx) {
   await ctx.db.updateTable('workspaces').set({ closedAt: ctx.now }).execute();

@@ -1,5 +1,5 @@
 import { isIssued, isReturn, isUnpaid, statusOf } from '#domain/documents.js';
-import { figuresOf } from '#domain/figures.js';
+import { figuresOf, issuedTotalOf } from '#domain/figures.js';
 import { total } from '#server/db/queries.js';
 
 const COLUMNS = 'id type status partyId issueDate imported subtotal total paidAmount creditedAmount balance'.split(' ');
@@ -56,7 +56,10 @@ async function partyFigures(db) {
   return [...fromDocuments, ...(await creditOn('sales', 'credit')), ...(await creditOn('purchases', 'supplierCredit'))];
 }
 
+const issuedTotals = async (db) => (await documentsIn(db)).map((it) => ({ type: it.type, total: issuedTotalOf(it) }));
+
 export default [
+  { table: 'issuedTotals', key: ['type'], columns: ['total'], expected: issuedTotals },
   { table: 'documents', key: ['id'], columns: ['subtotal', 'taxTotal'], expected: totalsFromLines },
   {
     table: 'documents',

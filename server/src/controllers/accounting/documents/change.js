@@ -1,5 +1,5 @@
 import { balanceOf, isUnpaid, statusOf } from '#domain/documents.js';
-import { figuresOf } from '#domain/figures.js';
+import { figuresOf, issuedTotalOf } from '#domain/figures.js';
 import { searchTextOf } from '#domain/text.js';
 import { addToClientTotals } from '../../crm/index.js';
 import { followInvoice } from '../checkouts/outdate.js';
@@ -10,6 +10,8 @@ export const documentSearchText = ({ number, partyName, orderReference, supplier
   searchTextOf(number, partyName, orderReference, supplierNumber);
 
 async function addToStoredTotals(ctx, before, after) {
+  const total = issuedTotalOf(after) - issuedTotalOf(before);
+  if (total) await ctx.db.accumulate('issuedTotals', { type: after.type }, { total });
   const [old, now] = [figuresOf(before), figuresOf(after)];
   const change = Object.fromEntries(Object.keys(now).map((name) => [name, now[name] - old[name]]));
   if (!Object.values(change).some(Boolean)) return;

@@ -1,7 +1,7 @@
 import { addDays } from '#domain/dates.js';
 import { areaOf, isReturn, sideOf, usualTermsOf } from '#domain/documents.js';
 import { invalid } from '#server/pipeline/errors.js';
-import { attachUpload, findActive, fixCurrency } from '../../workspace/index.js';
+import { attachUpload, findActive } from '../../workspace/index.js';
 import { settleJob } from '../proposals/job.js';
 import { repriceJobLines } from '../proposals/jobLines.js';
 import { changeDocument, documentSearchText } from './change.js';
@@ -39,7 +39,6 @@ export async function insertDraft(ctx, party, fields, pricedLines) {
   };
   const draft = await ctx.db.create('documents', { ...values, searchText: documentSearchText(values) });
   const lines = await insertLines(ctx, draft.id, pricedLines);
-  await fixCurrency(ctx);
   ctx.audit('create', 'document', draft, { module: areaOf(draft) });
   return presentDocument(ctx, draft, lines);
 }

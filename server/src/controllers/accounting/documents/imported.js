@@ -1,12 +1,12 @@
 import { addDays } from '#domain/dates.js';
 import { figuresOf } from '#domain/figures.js';
-import { formatMoney } from '#domain/money.js';
+import { formatMoney, sumOf } from '#domain/money.js';
 import { memoize } from '#domain/memoize.js';
 import { translator } from '#server/config/translate.js';
 import { newId } from '#server/db/scope.js';
 import { inTurns } from '#server/files/turns.js';
 import { addToClientTotals } from '../../crm/index.js';
-import { fixCurrency, removeUnused } from '../../workspace/index.js';
+import { removeUnused } from '../../workspace/index.js';
 import { postingDate } from '../ledger/postingDate.js';
 import { documentSearchText } from './change.js';
 import { partiesWith } from './parties.js';
@@ -52,6 +52,7 @@ async function addUpBy(key, debts, add) {
 // Adds imported invoices, each { issueDate, partyId, balance }, to the stored totals: once for each day and each party.
 export async function addToOwedTotals(ctx, type, debts) {
   const figures = (balance) => figuresOf({ type, status: 'sent', imported: true, balance });
+  if (debts.length) await ctx.db.accumulate('issuedTotals', { type }, { total: sumOf(debts, 'balance') });
   await addUpBy('issueDate', debts, (date, sum) => ctx.db.accumulate('dailyTotals', { date }, figures(sum)));
   await addUpBy('partyId', debts, (id, sum) => {
     const { unpaid: balance, payable } = figures(sum);
@@ -78,7 +79,6 @@ export async function createOpenInvoices(ctx, type, invoices, { pauseReminders }
       'invoiceReminders',
       documents.map(({ id }) => ({ documentId: id, paused: true })),
     );
-  await fixCurrency(ctx);
   return documents;
 }
 

@@ -1,7 +1,7 @@
 import { anchorOf, firstPeriodFrom, recurringStatusOf } from '#domain/recurrence.js';
 import { exists } from '#server/db/queries.js';
 import { conflict, invalid, notFound } from '#server/pipeline/errors.js';
-import { findActive, fixCurrency } from '../../workspace/index.js';
+import { findActive } from '../../workspace/index.js';
 import { prepareLines, totalsOf } from '../documents/lines.js';
 import { warehouseFor } from '../documents/stock.js';
 import { recurringLinesOf, showRecurring } from './read.js';
@@ -69,7 +69,6 @@ export async function createRecurring(ctx, { lines: typed, documentId, ...fields
   });
   await storeLines(ctx, schedule.id, lines);
   if (documentId) await adopt(ctx, schedule, documentId);
-  await fixCurrency(ctx);
   return finishSaving(ctx, 'create', schedule);
 }
 

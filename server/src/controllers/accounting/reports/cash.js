@@ -5,7 +5,7 @@ import { between, filtered, page } from '#server/db/queries.js';
 export const STILL_STANDS = sql`entries."reversesId" is null
   and not exists (select 1 from "ledgerEntries" as undoing where undoing."reversesId" = entries.id)`;
 
-const lookUp = (table, column, key) =>
+export const lookUp = (table, column, key) =>
   sql`(select ${sql.ref(column)} from ${sql.table(table)} as found where found.id = entries.${sql.ref(key)})`;
 
 // Each payment and refund, oldest first. On the sales side they add up to what was collected.

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { DOCUMENT_TYPES, typesBookedOn } from '#domain/documents.js';
+import { isBooked } from '#domain/figures.js';
 import { taxByRate } from '#domain/totals.js';
 import { between, page } from '#server/db/queries.js';
 
@@ -7,13 +8,13 @@ import { between, page } from '#server/db/queries.js';
 export const issuedIn = (ctx, sides, { from, to }) =>
   between(ctx.db.selectFrom('documents'), 'issueDate', from, to)
     .where(sql`type || ''`, 'in', sides.flatMap(typesBookedOn))
-    .where('sentAt', 'is not', null)
-    .where('imported', '=', false);
+    .where('sentAt', 'is not', null);
 
-const COLUMNS = ['id', 'type', 'number', 'status', 'issueDate', 'dueDate', 'partyName', 'supplierNumber', 'parties'];
+const COLUMNS = `id type number status imported issueDate dueDate partyName supplierNumber parties
+  paidAmount creditedAmount writtenOff`.split(/\s+/);
 
 function rowsOf({ parties, ...document }, lines) {
-  const sign = document.status === 'void' ? 0 : DOCUMENT_TYPES[document.type].sign;
+  const sign = isBooked(document) ? DOCUMENT_TYPES[document.type].sign : 0;
   return taxByRate(lines).map(({ taxRate, amount, tax }) => ({
     ...document,
     taxNumber: parties?.party.taxNumber,
@@ -24,7 +25,7 @@ function rowsOf({ parties, ...document }, lines) {
   }));
 }
 
-// One page of a register, with a row for each document and tax rate. Returns are negative and void documents 0,
+// One page of a register, with a row for each document and tax rate. Returns are negative and what is not booked is 0,
 // so its columns add up to the period's revenue or expenses, and tax.
 export async function registerOf(ctx, side, { from, to, ...paging }) {
   const issued = issuedIn(ctx, [side], { from, to }).select(COLUMNS);

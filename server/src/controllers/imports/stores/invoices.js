@@ -64,7 +64,7 @@ export const invoiceStore = {
       const number = numbers.find((it) => !stored.has(it) && !taken.has(it));
       if (!number) return report.error(row, 'numberTaken', invoice);
       if (isUnclear) return report.error(row, 'severalClients', { name: invoice.party });
-      if (summary.totalOwed + invoice.balance > LIMITS.amount * 100) return report.error(row, 'sumTooLarge');
+      if (summary.totalOwed + invoice.balance > LIMITS.total) return report.error(row, 'sumTooLarge');
 
       const newParty = { name: invoice.party, email: invoice.email, kind: isBill ? 'supplier' : 'customer' };
       if (!party) parties.add(newParty);
