@@ -1,5 +1,6 @@
 import { create, isCancel } from 'axios';
 import { i18n } from '@/config/i18n';
+import { installedVersion } from '@/platform/device';
 import { SERVER_URL } from '@/platform/serverAddress';
 import { ApiError, toApiError } from './errors';
 import { tokens } from './tokens';
@@ -7,18 +8,27 @@ import { tokens } from './tokens';
 export const transport = create({ baseURL: `${SERVER_URL}/api`, timeout: 30_000, allowAbsoluteUrls: false });
 
 // Set by the modules that act on them, which themselves make requests.
-export const reactions = { sessionEnded() {}, noAnswer() {}, maintenance() {} };
+export const reactions = { sessionEnded() {}, noAnswer() {}, settingsChanged() {} };
+
+export function noticeSettings({ code }) {
+  if (code === 'maintenance' || code === 'updateRequired') reactions.settingsChanged();
+}
 
 async function send({ anonymous, ...config }) {
   const token = anonymous ? null : tokens.get()?.accessToken;
-  const headers = { 'Accept-Language': i18n.language, Authorization: token && `Bearer ${token}`, ...config.headers };
+  const headers = {
+    'Accept-Language': i18n.language,
+    'App-Version': installedVersion(),
+    Authorization: token && `Bearer ${token}`,
+    ...config.headers,
+  };
   try {
     return await transport.request({ ...config, headers });
   } catch (failure) {
     if (isCancel(failure)) throw failure;
     const error = toApiError(failure);
     if (error.status === 0) reactions.noAnswer();
-    if (error.code === 'maintenance') reactions.maintenance();
+    noticeSettings(error);
     throw error;
   }
 }

@@ -1,7 +1,9 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useOnline } from '@/store/connection';
 import { request } from './http';
 import { isWithdrawn } from './queryClient';
+import { searchSavedList } from './savedSearch';
 
 const SEARCH_KEPT_FOR = 60_000;
 
@@ -37,5 +39,9 @@ export function usePagedList(url, params, options) {
   const isHidden = isWithdrawn(query.error) || (query.isPlaceholderData && query.isPaused);
   const pages = isHidden ? undefined : query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
-  return { ...query, items, source: { url, params: withoutBlanks(params) } };
+  const source = { url, params: withoutBlanks(params) };
+  const online = useOnline();
+  const { q, ...filters } = source.params;
+  if (online || items || !q) return { ...query, items, source };
+  return { ...query, items: searchSavedList([url, filters, 'list'], q), hasNextPage: false, isSavedOnly: true, source };
 }

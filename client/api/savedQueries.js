@@ -10,7 +10,7 @@ function savedForm({ queryKey, state: { data, dataUpdatedAt } }) {
   return { queryKey, data: kept, updatedAt: dataUpdatedAt };
 }
 
-// Restores the answers that were saved, one row each, and saves new ones until the returned function is called.
+// Restores the answers that were saved, one row each, and saves new ones until `stop` is called.
 export async function keepQueriesOnDevice(accountPrefix) {
   const prefix = `${accountPrefix}query:`;
   const sizes = new Map(); // Oldest first.
@@ -38,8 +38,16 @@ export async function keepQueriesOnDevice(accountPrefix) {
     storage.write(prefix + query.queryHash, entry);
   }
 
-  return queryClient.getQueryCache().subscribe(({ query, action }) => {
+  const stop = queryClient.getQueryCache().subscribe(({ query, action }) => {
     if (action?.type === 'success' && query.meta?.save) save(query);
     if (action?.type === 'error' && isWithdrawn(action.error)) forget(query.queryHash);
   });
+
+  // What is on screen is read again, and saved again if it is still allowed.
+  function forgetAll() {
+    [...sizes.keys()].forEach(forget);
+    queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+    queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'session' });
+  }
+  return { stop, forgetAll };
 }

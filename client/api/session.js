@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { AREAS, can, isModuleOn, MODULES } from '#domain/permissions.js';
 import { i18n } from '@/config/i18n';
 import { forgetSharedFiles } from '@/platform/files';
 import { storage } from '@/platform/storage';
@@ -15,24 +16,34 @@ import { waitAtMost } from './waitAtMost';
 const ME = 'session.me';
 const SIGN_OUT_TIMEOUT = 2000;
 const signOutTasks = new Set();
-let stopSaving = () => {};
+let saved = null;
+
+// Everything that decides what an account may read.
+const reachOf = (me) => [
+  `${me.workspace?.id} ${me.kind} ${me.clientId}`,
+  ...MODULES.filter((module) => isModuleOn(me.workspace, module)).map((module) => `module ${module}`),
+  ...AREAS.filter((area) => can(me, area, 'view')),
+];
+const hasLostReach = (before, after) => reachOf(before).some((it) => !reachOf(after).includes(it));
 
 function setMe(me) {
-  if (JSON.stringify(me) === JSON.stringify(useSession.getState().me)) return;
+  const before = useSession.getState().me;
+  if (JSON.stringify(me) === JSON.stringify(before)) return;
+  if (before?.id === me.id && hasLostReach(before, me)) saved.forgetAll();
   if (me.language && me.language !== i18n.language) i18n.changeLanguage(me.language);
   useSession.setState({ me });
   storage.write(ME, me);
 }
 
 async function openAccount(me) {
-  stopSaving();
-  stopSaving = await keepQueriesOnDevice(await openAccountStorage(me.id));
+  saved?.stop();
+  saved = await keepQueriesOnDevice(await openAccountStorage(me.id));
   setMe(me);
 }
 
 // Forgets the account on this device, without telling the server.
 export async function endSession() {
-  stopSaving();
+  saved?.stop();
   const forgotten = [tokens.clear(), storage.remove(ME), wipeAccountStorage()];
   useSession.setState({ me: null });
   queryClient.clear();

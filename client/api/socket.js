@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import { io } from 'socket.io-client';
 import { i18n } from '@/config/i18n';
+import { installedVersion } from '@/platform/device';
 import { SERVER_URL } from '@/platform/serverAddress';
 import { useOnline } from '@/store/connection';
 import { ApiError } from './errors';
-import { reactions } from './http';
+import { noticeSettings, reactions } from './http';
 import { queryClient, refreshAll } from './queryClient';
 import { tokens } from './tokens';
 
@@ -16,7 +17,8 @@ export const socket = io(SERVER_URL, {
   transports: ['websocket'],
   autoConnect: false,
   reconnectionDelayMax: LONGEST_BACKOFF,
-  auth: (answer) => answer({ token: tokens.get()?.accessToken, language: i18n.language }),
+  auth: (answer) =>
+    answer({ token: tokens.get()?.accessToken, language: i18n.language, appVersion: installedVersion() }),
 });
 
 export function useSocketEvent(event, handler) {
@@ -32,8 +34,9 @@ export function useSocketEvent(event, handler) {
 export async function emitWithAck(event, payload) {
   const sent = socket.timeout(10_000).emitWithAck(event, payload);
   const answer = await sent.catch(() => ({ error: { code: 'noAnswer' } }));
-  if (answer?.error) throw new ApiError({ ...answer.error, status: answer.status });
-  return answer;
+  if (!answer?.error) return answer;
+  noticeSettings(answer.error);
+  throw new ApiError({ ...answer.error, status: answer.status });
 }
 
 function stayConnected() {

@@ -5,6 +5,7 @@ import { showError, toast } from '@/store/toasts';
 import { ApiError } from './errors';
 import { request } from './http';
 import { refreshAll } from './queryClient';
+import { currentSubmission } from './submission';
 import { waitAtMost } from './waitAtMost';
 
 const DOUBLE_TAP = 600;
@@ -15,6 +16,8 @@ export const [post, patch, put, del] = ['post', 'patch', 'put', 'delete'].map(ca
 
 // A PATCH of the record that has an `id`, and a POST of one that has none.
 export const save = (url, { id, ...data }) => (id ? patch(`${url}/${id}`, data) : post(url, data));
+
+const mayHaveRun = ({ status, code }) => (!status || status >= 500) && code !== 'offline' && code !== 'maintenance';
 
 async function perform(config, key, { refresh = true, warn = true, onSuccess }) {
   if (!useConnection.getState().online) throw new ApiError({ code: 'offline' });
@@ -39,14 +42,17 @@ export function useWrite(describe, options = {}) {
     if (repeated && Date.now() < repeated.sharedUntil) return repeated.result;
 
     // After a lost answer the same key goes out again, so the server does the work once.
-    const attempt = { payload, key: repeated?.isInDoubt ? repeated.key : randomId(), sharedUntil: Infinity };
+    const form = options.quiet ? null : currentSubmission();
+    const target = `${config.method} ${config.url}`;
+    const earlierKey = form?.keyOf(target) ?? (repeated?.isInDoubt ? repeated.key : undefined);
+    const attempt = { payload, key: earlierKey ?? randomId(), sharedUntil: Infinity };
+    form?.sending(target, attempt.key);
     const succeed = () => (attempt.sharedUntil = Date.now() + DOUBLE_TAP);
     const fail = (error) => {
-      Object.assign(attempt, {
-        sharedUntil: 0,
-        isInDoubt: !error.status || error.status >= 500 || repeated?.isInDoubt,
-      });
-      if (error.status === 409 || error.status === 403) refreshAll();
+      const isInDoubt = error.code !== 'idempotencyKeyReused' && (Boolean(earlierKey) || mayHaveRun(error));
+      Object.assign(attempt, { sharedUntil: 0, isInDoubt });
+      if (!isInDoubt) form?.refused(target);
+      if (isInDoubt || error.status === 409 || error.status === 403) refreshAll();
       // A form gets the first chance to show it, beside its fields.
       if (!options.quiet) setTimeout(() => showError(error));
     };

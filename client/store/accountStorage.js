@@ -12,6 +12,8 @@ export const accountStorage = {
     values.set(name, value);
     storage.write(`${prefix}value:${name}`, value);
   },
+  // In memory only.
+  hold: (name, value) => void (prefix && values.set(name, value)),
   remove(name) {
     if (values.delete(name)) storage.remove(`${prefix}value:${name}`);
   },

@@ -2,8 +2,10 @@ import { createContext, use, useEffect, useEffectEvent, useLayoutEffect, useStat
 import { useTranslation } from 'react-i18next';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { createFormStore, isSame } from './formStore';
+import { useOnline } from '@/store';
+import { createFormStore } from './formStore';
 import { useDraft } from './useDraft';
+import { isSame } from './values';
 
 const NO_FORM = createStore(() => null);
 const FormContext = createContext(NO_FORM);
@@ -51,11 +53,14 @@ export function useAskFirst(ask) {
 // Draws nothing itself: it gives its fields, its SubmitButton and useForm() their state.
 export function Form({ children, ...options }) {
   const { t } = useTranslation('validation');
-  const [{ store, configure, follow }] = useState(() => createFormStore(options));
+  const [{ store, configure, follow, keepDraft, learnOutcome, leave }] = useState(() => createFormStore(options));
   const form = useStore(store);
   const { values, base, isDirty, busy, notice } = form;
-  const dropDraft = useDraft(options.draftKey, values, base, isDirty);
-  useLayoutEffect(() => configure({ ...options, t, dropDraft }));
+  const online = useOnline();
+  useDraft(keepDraft, values, base);
+  useLayoutEffect(() => configure({ ...options, t }));
+  useEffect(() => void (online && learnOutcome()), [online, learnOutcome]);
+  useEffect(() => leave, [leave]);
 
   // A newer record arrives. An untouched form follows it; one with typing takes it in once the user has been told.
   const mayFollow = options.version !== base.version && !busy && (!isDirty || notice?.kind === 'stale');

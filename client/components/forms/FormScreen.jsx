@@ -1,3 +1,5 @@
+import { useRoute } from 'expo-router';
+import { useState } from 'react';
 import { goBack } from '../goBack';
 import { Sheet } from '../overlays/Sheet';
 import { Screen } from '../Screen';
@@ -6,8 +8,19 @@ import { confirmDiscard, GuardTyping } from './leaving';
 import { SubmitButton } from './SubmitButton';
 
 const leaving = (form, leave) => async () => {
-  if (!form.isAtRisk || (await confirmDiscard())) leave();
+  if (form.isAtRisk) {
+    if (!(await confirmDiscard())) return;
+    form.reset();
+  }
+  leave();
 };
+
+// A browser's Back closes a form without a question, so its typing waits until the same form is opened again.
+function RememberedForm({ title, ...props }) {
+  const { name, params } = useRoute();
+  const [memoryKey] = useState(() => JSON.stringify([name, params?.id, title, props.initialValues]));
+  return <Form {...props} memoryKey={memoryKey} />;
+}
 
 function frameOf(form, { submitLabel, danger, footer, children }) {
   const drawn = (part) => (typeof part === 'function' ? part(form) : part);
@@ -24,17 +37,17 @@ function frameOf(form, { submitLabel, danger, footer, children }) {
 
 export function FormScreen({ title, subtitle, back, actions, ...props }) {
   return (
-    <Form {...props}>
+    <RememberedForm title={title} {...props}>
       {(form) => {
         const leave = leaving(form, () => goBack(back));
         return (
           <>
             <Screen {...{ title, subtitle, actions }} back={leave} {...frameOf(form, props)} />
-            {form.isAtRisk ? <GuardTyping onBack={leave} /> : null}
+            {form.isAtRisk ? <GuardTyping onBack={leave} onDiscard={form.reset} /> : null}
           </>
         );
       }}
-    </Form>
+    </RememberedForm>
   );
 }
 
@@ -47,8 +60,8 @@ export function FormSheet({ open = true, title, onClose, onSubmit, ...props }) {
     onClose();
   }
   return (
-    <Form {...props} onSubmit={submitAndClose}>
+    <RememberedForm title={title} {...props} onSubmit={submitAndClose}>
       {(form) => <Sheet title={title} onClose={leaving(form, onClose)} {...frameOf(form, props)} />}
-    </Form>
+    </RememberedForm>
   );
 }

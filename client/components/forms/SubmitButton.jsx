@@ -9,6 +9,9 @@ export function FormNotice() {
   const discard = (label) => ({ label, onPress: () => reset() });
   if (!notice) return null;
   if (notice.kind === 'restored') return <Notice message={t('form.restored')} action={discard(t('form.startOver'))} />;
+  if (notice.kind === 'saved') return <Notice tone="good" message={t('form.saved')} />;
+  if (notice.kind === 'unanswered' || notice.kind === 'savedEarlier')
+    return <Notice tone="waiting" message={t(`form.${notice.kind}`)} action={discard(t('form.startOver'))} />;
   if (notice.kind === 'stale')
     return <Notice tone="waiting" message={t('form.stale')} action={discard(t('form.takeTheirs'))} />;
   return <Notice tone="bad" message={notice.message ?? t('form.checkFields')} />;

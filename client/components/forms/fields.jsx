@@ -47,7 +47,6 @@ function typedFieldOf(Input, { parses, completes } = {}) {
 }
 
 export const TextField = typedFieldOf(TextInput);
-export const PasswordField = typedFieldOf(PasswordInput, { completes: true });
 export const TagsField = typedFieldOf(TagsInput);
 export const MoneyField = typedFieldOf(MoneyInput, { parses: true });
 export const DecimalField = typedFieldOf(DecimalInput, { parses: true });
@@ -58,6 +57,15 @@ export const CheckboxField = fieldOf(Checkbox);
 export const ChoiceField = fieldOf(ChoiceInput);
 export const SelectField = fieldOf(SelectInput);
 export const PickerField = fieldOf(PickerInput);
+
+const SecretField = typedFieldOf(PasswordInput, { completes: true });
+
+// Nothing of a form with a password is kept once it closes.
+export function PasswordField(props) {
+  const { markSecret } = useReadForm()();
+  useEffect(() => markSecret(), [markSecret]);
+  return <SecretField {...props} />;
+}
 
 // The error of a path that has no input of its own, such as a list of lines.
 export function FieldError({ name }) {

@@ -1,59 +1,54 @@
 import { setIn } from 'formik';
 import { createStore } from 'zustand';
-import { checkInput } from '#domain/validation.js';
+import { beginSubmission, outcomeOf } from '@/api/submission';
 import { messageOf } from '@/store/toasts';
-import { readDraft } from './useDraft';
+import { hasDoubt, submissionOf } from './attempts';
+import { draftPlace } from './useDraft';
+import { check, isSame, isWithin, merged, withCurrentTimes } from './values';
 
-const isObject = (value) => typeof value === 'object' && value !== null;
-export const isSame = (a, b) =>
-  a === b || (isObject(a) && isObject(b) && Object.keys({ ...a, ...b }).every((key) => isSame(a[key], b[key])));
-const isWithin = (path, name) => path === name || path.startsWith(`${name}[`) || path.startsWith(`${name}.`);
-const mapValues = (object, change) =>
-  Object.fromEntries(Object.entries(object).map(([key, it]) => [key, change(it, key)]));
+const NOTICE_OF_CODE = { staleVersion: 'stale', idempotencyKeyReused: 'savedEarlier' };
 
-// After someone else's save: their values, except where this user has typed.
-const merged = (mine, before, theirs, mergers) =>
-  mapValues({ ...theirs, ...mine }, (_, name) => {
-    if (isSame(mine[name], before[name])) return theirs[name];
-    return mergers?.[name] ? mergers[name](mine[name], before[name], theirs[name]) : mine[name];
-  });
-
-function check({ values, fields }, { schema, prepare, validate, t }) {
-  const input = prepare ? prepare(values) : values;
-  const { value, problems = {} } = schema ? checkInput(schema, input) : { value: input };
-  const unreadable = [...fields].filter(([, field]) => field.problem).map(([path, { problem }]) => [path, t(problem)]);
-  const messages = {
-    ...validate?.(values),
-    ...mapValues(problems, ({ key, params }) => t(key, params)),
-    ...Object.fromEntries(unreadable),
-  };
-  return { value, messages: Object.fromEntries(Object.entries(messages).filter(([, message]) => message)) };
+function startOf(draft, options) {
+  const { initialValues: values, version } = options;
+  if (!draft) return { values, base: { values, version } };
+  if (draft.attempts) return { ...draft, isInDoubt: true, notice: { kind: 'unanswered' } };
+  return { ...withCurrentTimes(draft, options), notice: { kind: 'restored' } };
 }
 
 // A store, as a context that changed with each keystroke would make React visit everything inside the form.
 // `configure` hands it the Form's current props.
 export function createFormStore(options) {
-  const { initialValues, version, draftKey } = options;
-  const draft = readDraft(draftKey);
+  const { draftKey } = options;
+  const place = draftPlace(options);
+  const draft = place.read();
+  let valuesAtOpening;
+  let endSubmission = () => {};
   const store = createStore(() => ({
     errors: {},
     notice: null,
     busy: false,
+    attempts: {},
+    isInDoubt: false,
+    holdsSecret: false,
     fields: new Map(),
     setValue,
     submit,
     reset,
+    markSecret: () => change({ holdsSecret: true }),
   }));
-  change(
-    draft
-      ? { ...draft, notice: { kind: 'restored' } }
-      : { values: initialValues, base: { values: initialValues, version } },
-  );
+  const keepDraft = () => place.keep(store.getState());
+  change(startOf(draft, options));
 
   function change(changes) {
     const { values, base } = { ...store.getState(), ...changes };
     const isDirty = !isSame(values, base.values);
     store.setState({ ...changes, isDirty, isAtRisk: isDirty && !draftKey });
+  }
+
+  // Written at once, as the app may be gone before the answer comes.
+  function changeAndKeep(changes) {
+    change({ isInDoubt: hasDoubt(changes.attempts), ...changes });
+    keepDraft();
   }
 
   function setValue(name, value) {
@@ -67,8 +62,21 @@ export function createFormStore(options) {
   }
 
   function reset(values = options.initialValues) {
-    options.dropDraft();
-    change({ values, base: { values, version: options.version }, errors: {}, notice: null });
+    changeAndKeep({ values, base: { values, version: options.version }, attempts: {}, errors: {}, notice: null });
+  }
+
+  // A draft whose save got no answer asks the server what became of it. Its keys stay until it is saved or dropped.
+  async function learnOutcome() {
+    const { attempts, values, isInDoubt } = store.getState();
+    valuesAtOpening ??= values;
+    if (!isInDoubt || attempts !== draft?.attempts) return;
+    const outcome = await outcomeOf(Object.values(attempts));
+    const now = store.getState();
+    if (outcome === 'unknown' || now.busy || now.attempts !== attempts) return;
+    if (outcome === 'unsaved') return change({ isInDoubt: false, notice: { kind: 'restored' } });
+    const hasLaterTyping = !isSame(draft.values, draft.sentValues) || now.values !== valuesAtOpening;
+    if (!hasLaterTyping) reset();
+    change({ notice: { kind: hasLaterTyping ? 'savedEarlier' : 'saved' } });
   }
 
   function follow() {
@@ -90,9 +98,7 @@ export function createFormStore(options) {
     if (!error.isApiError) console.error(error);
     error.isShown = true;
     if (Object.keys(error.fields ?? {}).length) return refuse(error.fields);
-    change({
-      notice: error.code === 'staleVersion' ? { kind: 'stale' } : { kind: 'error', message: messageOf(error) },
-    });
+    change({ notice: { kind: NOTICE_OF_CODE[error.code] ?? 'error', message: messageOf(error) } });
   }
 
   async function submit(intent, askFirst = store.getState().askFirst) {
@@ -102,18 +108,26 @@ export function createFormStore(options) {
     if (Object.keys(messages).length) return refuse(messages);
     if (askFirst) return (await askFirst()) && submit(intent, null);
     change({ busy: true, errors: {}, notice: null });
+    endSubmission = beginSubmission(submissionOf(store.getState, changeAndKeep));
     try {
       let wasReset = false;
       const helpers = { values, intent, reset: (to) => ((wasReset = true), reset(to)) };
       await options.onSubmit(base.version ? { ...value, version: base.version } : value, helpers);
-      options.dropDraft();
-      if (!wasReset) change({ base: { ...base, values } });
+      changeAndKeep({ attempts: {}, ...(!wasReset && { base: { ...base, values } }) });
     } catch (error) {
       showFailure(error);
     } finally {
+      endSubmission();
       change({ busy: false });
     }
   }
 
-  return { store, follow, configure: (current) => void (options = current) };
+  return {
+    store,
+    follow,
+    keepDraft,
+    learnOutcome,
+    leave: () => endSubmission(),
+    configure: (current) => void (options = current),
+  };
 }

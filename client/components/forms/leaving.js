@@ -6,7 +6,7 @@ import { askBeforeClosing } from '@/platform/page';
 import { confirm } from '../overlays/layers';
 
 // Typing that no draft keeps is dropped only after a question.
-let unsavedForms = 0;
+const unsavedForms = new Set();
 
 export const confirmDiscard = () =>
   confirm({
@@ -17,19 +17,23 @@ export const confirmDiscard = () =>
   });
 
 // For what closes every open screen at once.
-export const mayLeaveForms = async () => unsavedForms === 0 || confirmDiscard();
+export async function mayLeaveForms() {
+  if (unsavedForms.size && !(await confirmDiscard())) return false;
+  unsavedForms.forEach((discard) => discard());
+  return true;
+}
 
 // While it is drawn, Android's Back calls `onBack` instead of leaving, iOS does not swipe back, and a browser asks
 // before it reloads.
-export function GuardTyping({ onBack }) {
+export function GuardTyping({ onBack, onDiscard }) {
   const [navigation, isFocused] = [useNavigation(), useIsFocused()];
   const handle = useEffectEvent(onBack);
 
   useEffect(() => askBeforeClosing(), []);
   useEffect(() => {
-    unsavedForms += 1;
-    return () => void (unsavedForms -= 1);
-  }, []);
+    unsavedForms.add(onDiscard);
+    return () => void unsavedForms.delete(onDiscard);
+  }, [onDiscard]);
 
   useEffect(() => {
     if (!isFocused || Platform.OS === 'web') return undefined;

@@ -1,37 +1,36 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { accountStorage } from '@/store';
+import { hasDoubt } from './attempts';
 
 const SAVE_AFTER = 300;
-const nameOf = (draftKey) => `draft:${draftKey}`;
 
-export const readDraft = (draftKey) => (draftKey ? accountStorage.get(nameOf(draftKey)) : undefined);
+// Where a form's typing is kept: on the device with a `draftKey`, and in memory with a `memoryKey`.
+export function draftPlace({ draftKey, memoryKey }) {
+  const name = draftKey ? `draft:${draftKey}` : memoryKey && `typing:${memoryKey}`;
+  return {
+    read: () => accountStorage.get(name),
+    keep({ values, base, attempts, sentValues, isDirty, holdsSecret }) {
+      if (!name) return;
+      const isUnsettled = hasDoubt(attempts);
+      if (holdsSecret || !(isDirty || isUnsettled)) return accountStorage.remove(name);
+      accountStorage[draftKey ? 'set' : 'hold'](name, { values, base, ...(isUnsettled && { attempts, sentValues }) });
+    },
+  };
+}
 
-const forgetDraft = (draftKey) => accountStorage.remove(nameOf(draftKey));
-
-// Keeps `values` on the device while they differ from `base`. Answers a function that drops what is kept.
-export function useDraft(draftKey, values, base, isDirty) {
-  const unsaved = useRef(null);
-
+// Calls `keepDraft` after a pause in the typing. Leaving the screen or the app, or reloading the page, does not wait.
+export function useDraft(keepDraft, values, base) {
   useEffect(() => {
-    if (!draftKey) return undefined;
-    unsaved.current = () => (isDirty ? accountStorage.set(nameOf(draftKey), { values, base }) : forgetDraft(draftKey));
-    const timer = setTimeout(() => unsaved.current?.(), SAVE_AFTER);
+    const timer = setTimeout(keepDraft, SAVE_AFTER);
     return () => clearTimeout(timer);
-  }, [draftKey, values, base, isDirty]);
+  }, [keepDraft, values, base]);
 
-  // Leaving the screen or the app, or reloading the page, does not wait for the pause.
   useEffect(() => {
-    const keep = () => unsaved.current?.();
-    const listener = AppState.addEventListener('change', keep);
+    const listener = AppState.addEventListener('change', keepDraft);
     return () => {
       listener.remove();
-      keep();
+      keepDraft();
     };
-  }, []);
-
-  return () => {
-    unsaved.current = null;
-    forgetDraft(draftKey);
-  };
+  }, [keepDraft]);
 }

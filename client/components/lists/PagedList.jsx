@@ -19,8 +19,10 @@ const byId = (item, index) => String(item.id ?? index);
 function Nothing({ query, empty, isFiltered }) {
   const { t } = useTranslation();
   if (!query.items) return <NoAnswer query={query} rows={6} />;
-  if (isFiltered)
-    return <EmptyState icon="search-outline" title={t('noMatches.title')} message={t('noMatches.message')} />;
+  if (isFiltered) {
+    const message = t(query.isSavedOnly ? 'noMatches.savedOnly' : 'noMatches.message');
+    return <EmptyState icon="search-outline" title={t('noMatches.title')} message={message} />;
+  }
   return <EmptyState title={t('nothingYet')} {...empty} />;
 }
 

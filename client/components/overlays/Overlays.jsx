@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Button } from '../Button';
 import { Content } from '../Card';
+import { CoverFrame } from './Cover';
 import { answerQuestion, OTHER_ANSWER, ROOT_LAYER, useLayers } from './layers';
 import { SheetFrame } from './SheetFrame';
 import { SheetPanel } from './SheetPanel';
@@ -38,10 +39,17 @@ function Question({ Frame, title, message, confirmLabel, otherLabel, cancelLabel
   );
 }
 
-// The confirmation and the toasts, drawn by whichever layer is on top.
+// The cover, the confirmation and the toasts, drawn by whichever layer is on top.
 export function Overlays({ layer = ROOT_LAYER }) {
-  const { layers, question } = useLayers();
+  const { layers, question, Cover } = useLayers();
   if (layers.at(-1) !== layer) return null;
   const Frame = Platform.OS === 'ios' && layer !== ROOT_LAYER ? WithinSheet : SheetFrame;
-  return question ? <Question {...question} Frame={Frame} /> : <Toasts />;
+  const top = question ? <Question {...question} Frame={Frame} /> : <Toasts />;
+  if (!Cover) return top;
+  return (
+    <CoverFrame>
+      <Cover />
+      {top}
+    </CoverFrame>
+  );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { MenuRow } from '../Menu';
 import { useLayer, useLayers } from './layers';
 import { modalClosed } from './modalPause';
@@ -9,7 +9,10 @@ import { SheetFrame } from './SheetFrame';
 
 function OpenSheet(props) {
   const layer = useLayer();
-  const isCovered = useLayers(({ layers }) => layers.slice(0, -1).includes(layer));
+  // On a phone the cover is drawn inside the top sheet, and must not be hidden with it.
+  const isCovered = useLayers(
+    ({ layers, Cover }) => (Platform.OS === 'web' && Boolean(Cover)) || layers.slice(0, -1).includes(layer),
+  );
   return <SheetFrame {...props} isCovered={isCovered} above={<Overlays layer={layer} />} />;
 }
 

@@ -5,7 +5,7 @@ import { modalClosed } from './modalPause';
 export const ROOT_LAYER = 'root';
 
 // The open sheets, lowest first. iOS shows a modal only from inside the top one, so confirmations and toasts go there.
-export const useLayers = create(() => ({ layers: [ROOT_LAYER], question: null }));
+export const useLayers = create(() => ({ layers: [ROOT_LAYER], question: null, Cover: null }));
 
 export function useLayer() {
   const id = useId();

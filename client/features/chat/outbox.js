@@ -26,6 +26,8 @@ function subscribe(listener) {
   return () => listeners.delete(listener);
 }
 
+export const unsentCount = () => waiting().length;
+
 export const useOutbox = () => useSyncExternalStore(subscribe, waiting);
 
 export const discard = ({ sendId }) => change((all) => all.filter((it) => it.sendId !== sendId));

@@ -9,9 +9,11 @@ export function ApplyCreditSheet({ partyId, side = 'sales', onClose }) {
   const [{ date, money }, act, invoices] = [useFormat(), useInvoiceAction(), useUnpaidInvoices(partyId, side)];
   const [credit, onItsWay] = [useCredit(partyId, side).data?.credit, useOnItsWay()];
 
-  async function applyTo({ id, number, balance }) {
-    const invoice = await act.run(id, 'apply-credit');
-    toast(t('credit.applied', { amount: money(balance - invoice.balance), number }));
+  async function applyTo({ id, number, payable }) {
+    // With nothing to apply, the server says why.
+    const amount = Math.min(credit, payable) || undefined;
+    await act.run(id, 'apply-credit', { amount });
+    toast(t('credit.applied', { amount: money(amount), number }));
     onClose();
   }
   const rowOf = (invoice) => (
@@ -22,7 +24,7 @@ export function ApplyCreditSheet({ partyId, side = 'sales', onClose }) {
       subtitle={t('dueOn', { date: date(invoice.dueDate) })}
       detail={onItsWay(invoice)}
       amount={invoice.balance}
-      disabled={act.busy}
+      disabled={act.busy || credit === undefined}
       onPress={() => applyTo(invoice)}
     />
   );

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AREA_OF_SIDE } from '#domain/documents.js';
@@ -80,11 +81,22 @@ function Spread({ invoices }) {
   );
 }
 
+// An invoice that was settled meanwhile has no row left to untick. A save that may have gone through is left as it was.
+function useOnlyUnpaidTicks({ data, isFetching }) {
+  const { values, setValue, busy, isInDoubt } = useForm();
+  useEffect(() => {
+    if (!data || isFetching || busy || isInDoubt) return;
+    const unpaid = values.documentIds.filter((ticked) => data.items.some(({ id }) => id === ticked));
+    if (unpaid.length < values.documentIds.length) setValue('documentIds', unpaid);
+  }, [data, isFetching, busy, isInDoubt, values.documentIds, setValue]);
+}
+
 function ReceiptFields({ sides }) {
   const { t } = useTranslation('payments');
   const { values, setValue } = useForm();
   const { side, partyId } = values;
   const [party, invoices] = [useParty(partyId).data, useUnpaidInvoices(partyId, side)];
+  useOnlyUnpaidTicks(invoices);
   function startOver(changes) {
     Object.entries({ documentIds: [], partyId: null, ...changes }).forEach(([name, value]) => setValue(name, value));
   }
@@ -139,6 +151,7 @@ export function ReceiptScreen() {
           schema={receiptSchema}
           initialValues={{ side, partyId: params.partyId ?? null, documentIds: [], date: today(), ...byHand(data) }}
           draftKey={`receipt:${side}:${params.partyId ?? ''}`}
+          clockFields={['date']}
           onSubmit={submit}
         >
           <ReceiptFields sides={sides} />

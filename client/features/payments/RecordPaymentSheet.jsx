@@ -4,7 +4,7 @@ import { FormSheet, MoneyField, Notice } from '@/components';
 import { useDocument } from '@/features/documents/queries';
 import { toast, useFormat } from '@/store';
 import { byHand, PaymentDetailFields } from './fields';
-import { useInvoiceAction, usePaymentOptions, useSettlement } from './queries';
+import { readInvoice, useInvoiceAction, usePaymentOptions, useSettlement } from './queries';
 
 // `invoice` is { id, number, balance }.
 export function RecordPaymentSheet({ invoice, open, onClose }) {
@@ -15,8 +15,10 @@ export function RecordPaymentSheet({ invoice, open, onClose }) {
 
   async function record(payment) {
     await act.run(invoice.id, 'payments', payment);
-    const left = invoice.balance - payment.amount;
-    toast(left > 0 ? t('record.partly', { left: money(left) }) : t('record.fully', { number: invoice.number }));
+    // The balance on screen may or may not include this payment, if its first answer was lost.
+    const { balance, status } = await readInvoice(invoice.id).catch(() => ({}));
+    if (balance > 0) toast(t('record.partly', { left: money(balance) }));
+    else toast(status === 'paid' ? t('record.fully', { number: invoice.number }) : t('record.saved'));
   }
   return (
     <FormSheet

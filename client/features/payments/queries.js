@@ -1,10 +1,11 @@
-import { del, openFile, patch, post, put, usePagedList, useRecord, useWrite } from '@/api';
+import { del, openFile, patch, post, put, request, usePagedList, useRecord, useWrite } from '@/api';
 
 export { refreshAll } from '@/api';
 
 export const usePayments = (filters) => usePagedList('/payments', filters);
 export const usePayment = (id) => useRecord(id && `/payments/${id}`);
 export const openReceipt = (id, fileName) => openFile(`/payments/${id}/pdf`, fileName);
+export const readInvoice = (id) => request({ url: `/documents/${id}`, timeout: 3000 });
 export const useInvoicePayments = (id) => usePagedList(id && `/documents/${id}/payments`);
 export const usePaymentOptions = (isAllowed = true) => useRecord(isAllowed ? '/payment-options' : null);
 export const useSettlement = (id) => useRecord(id && `/documents/${id}/settlement`);

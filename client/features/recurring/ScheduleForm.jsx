@@ -86,6 +86,7 @@ export function ScheduleForm({ schedule, initialValues, draftKey }) {
       prepare={withLineInputs}
       mergers={LINE_MERGERS}
       version={schedule?.version}
+      clockFields={['nextDate']}
       onSubmit={submit}
       {...{ initialValues, draftKey }}
     >

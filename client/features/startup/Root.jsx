@@ -15,6 +15,7 @@ import { useSession } from '@/store/session';
 import { useStartup } from '@/store/startup';
 import { queryClient, useCurrentMe, useLiveUpdates } from './queries';
 import { useGate } from './useGate';
+import { useInterruption } from './useInterruption';
 import { usePendingLink } from './usePendingLink';
 import { SplashUntilLoaded, useStartupChecks } from './useStartupSequence';
 
@@ -65,7 +66,9 @@ export function Root() {
   const checked = useStartupChecks();
   const started = useStartup((state) => state.started);
   const theme = useNavigationTheme();
-  const [gate, isWide] = [useGate(), useIsWide()];
+  const [anyGate, isWide] = [useGate(), useIsWide()];
+  const isCovered = useInterruption(anyGate);
+  const gate = isCovered ? null : anyGate;
   const userId = useSession(({ me }) => me?.id);
   const member = useSession(({ me }) => (!gate && me?.workspace ? me.kind : null));
   usePendingLink({ checked, isOpen: Boolean(member), isJoining: Boolean(userId && !gate && !member) });

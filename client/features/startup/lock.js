@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { i18n } from '@/config/i18n';
 import { confirmIdentity } from '@/platform/biometrics';
 import { useStartup } from '@/store/startup';
@@ -9,6 +10,17 @@ export const lockIfWanted = () => useStartup.setState({ locked: wantsLock() });
 
 export async function unlock() {
   if (await confirmIdentity(i18n.t('startup:unlock.action'))) useStartup.setState({ locked: false });
+}
+
+// Only once: the system's prompt itself takes the app from the front, and declining it must not bring it back.
+export function unlockWhenInFront() {
+  if (AppState.currentState !== 'background') return void unlock();
+  const listener = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    listener.remove();
+    unlock();
+  });
+  return () => listener.remove();
 }
 
 export async function setWantsLock(isWanted) {

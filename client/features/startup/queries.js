@@ -3,7 +3,7 @@ import { resumeSession } from '@/api/session';
 import { storage } from '@/platform/storage';
 import { useStartup } from '@/store/startup';
 
-export { queryClient, signOut } from '@/api';
+export { queryClient, refreshAll } from '@/api';
 export { watchConnection } from '@/api/connection';
 export { restoreSession, useCurrentMe } from '@/api/session';
 export { useLiveUpdates } from '@/api/socket';
@@ -23,7 +23,7 @@ export async function fetchSettings() {
 }
 
 export const recheckSettings = () => fetchSettings().catch(() => {});
-reactions.maintenance = recheckSettings;
+reactions.settingsChanged = recheckSettings;
 
 // The saved settings apply first, so they are what remains when the server is slow or away.
 export async function loadSettings() {

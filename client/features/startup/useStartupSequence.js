@@ -23,7 +23,10 @@ async function runStartupChecks() {
 export function useStartupChecks() {
   useEffect(() => {
     const stopWatching = watchConnection();
-    const appState = AppState.addEventListener('change', (state) => state === 'active' && recheckSettings());
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active') recheckSettings();
+      if (state === 'background') lockIfWanted();
+    });
     runStartupChecks();
     return () => {
       stopWatching();

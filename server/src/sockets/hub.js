@@ -17,7 +17,8 @@ function listen(services, socket, events) {
   for (const declaration of events) {
     socket.on(declaration.event, (...args) => {
       const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : () => {};
-      const request = { sessionId: socket.data.sessionId, ip: socket.handshake.address, input: args[0] };
+      const { sessionId, appVersion } = socket.data;
+      const request = { sessionId, appVersion, ip: socket.handshake.address, input: args[0] };
       turn = turn.then(async () => {
         try {
           acknowledge(await execute(services, declaration, request));
@@ -44,7 +45,12 @@ export async function createHub(services, httpServer, events) {
   io.use(async (socket, next) => {
     try {
       const caller = await authorize(services, { access: member }, { token: socket.handshake.auth.token });
-      socket.data = { sessionId: caller.sessionId, rooms: roomsOf(caller) };
+      const { appVersion } = socket.handshake.auth;
+      socket.data = {
+        sessionId: caller.sessionId,
+        appVersion: appVersion && String(appVersion),
+        rooms: roomsOf(caller),
+      };
       next();
     } catch (error) {
       const { status, body } = describeFailure(error, { ...services, name: 'SOCKET connect' });

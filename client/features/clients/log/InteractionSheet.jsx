@@ -62,6 +62,7 @@ function OpenSheet({ client, entry = {}, onSaved, onClose }) {
       prepare={withoutLeftovers}
       version={entry.version}
       draftKey={entry.id ? undefined : `interaction:${client.id}`}
+      clockFields={['at']}
       {...{ initialValues, onClose }}
       onSubmit={submit}
     >

@@ -100,6 +100,7 @@ function LoadedForm({ invoice, draft, soldLines }) {
     <Form
       {...{ initialValues, validate }}
       version={draft?.version}
+      clockFields={['issueDate']}
       draftKey={`return:${draft?.id ?? invoice.id}`}
       onSubmit={useSaveReturn(invoice, draft, soldLines)}
     >
