@@ -40,7 +40,7 @@ for (const provider of [stripe, paypal]) {
       assert.deepEqual(await standingOf(owner, invoice), ['partiallyPaid', 3500, 0]);
       const payments = (await paymentsOf(owner, invoice)).map(({ method, amount, status }) => [method, amount, status]);
       assert.deepEqual(payments, [[provider.name, 2500, 'succeeded']]);
-      assert.deepEqual(await eventsNotified(owner), ['paymentReceived']);
+      assert.deepEqual(await eventsNotified(owner), ['paymentReceived', 'portalJoined']);
       await server.runJob('outbox');
       assert.equal(mailServer.to(email).length, 1);
       assert.match(mailServer.to(email)[0].text, /INV-0001: 25,00\s\$, noch 35,00\s\$ offen/);
@@ -149,7 +149,7 @@ for (const provider of [stripe, paypal]) {
       await provider.deliverAll(owner);
       assert.deepEqual(
         [await standingOf(owner, invoice), await problemsOf(owner)],
-        [['void', 6000, 6000], [['overpaid', 6000]]],
+        [['void', 0, 6000], [['overpaid', 6000]]],
       );
     });
 

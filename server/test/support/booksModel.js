@@ -9,7 +9,9 @@ const grossOf = (line, qty) => netOf(line, qty) + hundredths(netOf(line, qty) * 
 export const totalOf = (invoice) => sum(invoice.lines, (line) => grossOf(line, line.qty));
 export const paidOf = (invoice) => sum(invoice.payments, (payment) => payment.amount);
 export const balanceOf = (invoice) =>
-  totalOf(invoice) - paidOf(invoice) - invoice.writtenOff - sum(invoice.returns, (it) => it.credited);
+  invoice.state === 'void'
+    ? 0
+    : totalOf(invoice) - paidOf(invoice) - invoice.writtenOff - sum(invoice.returns, (it) => it.credited);
 
 export function statusOf(invoice) {
   if (invoice.state !== 'issued') return invoice.state;

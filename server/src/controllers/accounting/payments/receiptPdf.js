@@ -5,9 +5,6 @@ import { conflict } from '#server/pipeline/errors.js';
 import { formatsIn } from '../printing/formats.js';
 import { EXCESS, findPayment, namedPayments, withRefunds } from './read.js';
 
-// A void invoice keeps its balance, though nothing is due on it.
-const STILL_DUE = sql`case when documents.unpaid then documents.balance else 0 end`.as('due');
-
 const IS_PAID_IN_FULL = sql`case when documents."paidAmount" = documents.total then 1 else 0 end`.as('paidInFull');
 
 export const hasReceipt = ({ side, status }) => side === 'sales' && status === 'succeeded';
@@ -21,7 +18,7 @@ export async function findReceipted(ctx, id) {
 // One receipt covers every invoice that the sum was spread over, and speaks the client's language.
 export async function receiptOf(ctx, payment) {
   const parts = await namedPayments(ctx)
-    .select([EXCESS, STILL_DUE, IS_PAID_IN_FULL])
+    .select([EXCESS, 'documents.balance as due', IS_PAID_IN_FULL])
     .where(payment.receiptId ? 'receiptId' : 'payments.id', '=', payment.receiptId ?? payment.id)
     .where('payments.status', '=', 'succeeded')
     .orderBy('payments.id')
