@@ -16,10 +16,16 @@ const notification = event('notification');
 export const TEMPLATE_EVENTS = {
   invoiceSent: email(
     'mail',
-    'client.name invoice.number invoice.total invoice.balance invoice.issueDate invoice.dueDate invoice.link',
+    'client.name invoice.number invoice.total invoice.balance invoice.issueDate invoice.dueDate invoice.link invoice.replacement',
   ),
-  proposalSent: email('mail', 'client.name proposal.number proposal.total proposal.expiryDate proposal.link'),
-  documentSent: email('mail', 'client.name document.type document.number document.total document.link'),
+  proposalSent: email(
+    'mail',
+    'client.name proposal.number proposal.total proposal.expiryDate proposal.link proposal.replacement',
+  ),
+  documentSent: email(
+    'mail',
+    'client.name document.type document.number document.total document.link document.replacement',
+  ),
   reminderUpcoming: email('mail', 'client.name reminder.invoices reminder.total'),
   reminderOverdue: email('mail', 'client.name reminder.invoices reminder.total'),
   staffInvite: email('mail', 'sender.name invite.code invite.link', { secret: true, needs: 'invite.link' }),

@@ -34,17 +34,17 @@ test('an invoice shows both parties as they were when it was issued, and what is
   const details = { partyId: client.id, notes: 'Many thanks', privateNotes: 'Slow payer' };
   const invoice = await addIssued(owner, [line(1, 4250, 19), line(2, 500, 7)], details);
   await pay(owner, invoice, 1000);
-  await owner.patch('/workspace', { address: 'Moved', paymentInstructions: 'Other', paperSize: 'A4' });
+  await owner.patch('/workspace', { address: 'Moved', paymentInstructions: 'Account 9900', paperSize: 'A4' });
   await owner.patch(`/clients/${client.id}`, { name: 'Renamed', language: 'de' });
 
   const { headers, body } = await owner.call('GET', `/documents/${invoice.id}/pdf`);
   assert.equal(headers.get('content-type'), 'application/pdf');
   assert.match(headers.get('content-disposition'), /INV-0001\.pdf/);
   const text = textOf(body);
-  assertHas(text, 'Harbour Tools', '9 Dock Road', 'US-22', '1 Quay', 'US-11', 'Account 4455', 'Many thanks');
+  assertHas(text, 'Harbour Tools', '9 Dock Road', 'US-22', '1 Quay', 'US-11', 'Account 9900', 'Many thanks');
   assertHas(text, 'Tax 19% on $42.50 $8.08', 'Tax 7% on $10.00 $0.70', 'Total $61.28', 'Paid -$10.00');
   assertHas(text, 'Amount due $51.28', 'Page 1 of 1');
-  assert.doesNotMatch(text, /Slow payer|Moved|Renamed/);
+  assert.doesNotMatch(text, /Slow payer|Moved|Renamed|4455/);
   const { url } = await owner.post(`/documents/${invoice.id}/share-link`);
   assertHas(body.toString('latin1'), '[0 0 612 792]', `(${url})`);
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { startMailServer } from './support/mailServer.js';
-import { addClient, addIssued, line, pay } from './support/records.js';
+import { addClient, addIssued, line, pay, send } from './support/records.js';
 import { startServer } from './support/server.js';
 
 const inbox = await startMailServer();
@@ -111,5 +111,51 @@ test('"remind now" works while reminders are off, but not twice in a row', async
   assert.deepEqual(
     mails().map(({ text }) => text.match(/INV-\d+/g).length),
     [1, 2],
+  );
+});
+
+test('an invoice that is issued after its last step gets one reminder, the next day', async () => {
+  const { owner, client, countOn } = await firm();
+  await addIssued(owner, [line(1, 4000)], { partyId: client.id, issueDate: '2027-01-01', dueDate: '2027-01-15' });
+  assert.deepEqual([await countOn('03-01', '11:00'), await countOn('03-02'), await countOn('03-03')], [0, 1, 1]);
+});
+
+test('a reminder asks only for what the client’s credit does not cover', async () => {
+  const { owner, invoice, mails, countOn } = await firm();
+  for (const paid of [await invoice(), await invoice()]) {
+    await pay(owner, paid, 2500);
+    const lines = [{ lineId: paid.lines[0].id, qty: 1 }];
+    await send(owner, await owner.post(`/documents/${paid.id}/return`, { lines }));
+  }
+  const path = `/documents/${(await invoice()).id}/reminders`;
+  assert.deepEqual([await countOn('03-21'), (await owner.get(path)).hold], [0, 'credit']);
+  assert.equal((await owner.refused(409, 'POST', path)).code, 'nothingToRemind');
+
+  const next = await invoice('2027-03-22');
+  assert.equal((await owner.get(`/documents/${next.id}/reminders`)).amount, 3000);
+  assert.equal(await countOn('03-23'), 1);
+  assert.match(mails()[0].text, /INV-0004: \$40\.00.*Less your credit with us: \$10\.00\s+Total: \$30\.00/s);
+});
+
+test('the last reminder is the last that was delivered', async () => {
+  const { owner, client, invoice, countOn, deliver } = await firm();
+  const path = `/documents/${(await invoice()).id}`;
+  inbox.refusals[client.email] = 550;
+  assert.deepEqual([await countOn('03-21'), (await owner.get(`${path}/reminders`)).remindedAt], [0, null]);
+  delete inbox.refusals[client.email];
+  await owner.post(`/emails/${(await owner.get(`${path}/emails`)).items[0].id}/retry`);
+  await deliver();
+  assert.match((await owner.get(`${path}/reminders`)).remindedAt, /^2027-03-21/);
+});
+
+test('a corrected invoice’s email says once what it replaces, whatever its wording', async () => {
+  const { owner, invoice, mails, deliver } = await firm();
+  const { id } = await send(owner, await owner.post(`/documents/${(await invoice()).id}/correct`));
+  for (const wording of [{}, { body: 'Here it is.' }]) await owner.post(`/documents/${id}/email`, wording);
+  await deliver();
+  const said = ['This replaces INV-0001'];
+  assert.deepEqual(
+    mails().map(({ text }) => text.match(/This replaces INV-\d+/g)),
+    [said, said],
   );
 });

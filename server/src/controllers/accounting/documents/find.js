@@ -14,6 +14,12 @@ export async function findDraft(ctx, id) {
   return document;
 }
 
+// The number of the invoice that this one corrects, or of the proposal that it revises. The client still holds that.
+export async function replacedNumberOf(ctx, { type, sourceDocId }) {
+  const source = sourceDocId && (await ctx.db.get('documents', sourceDocId));
+  return source?.type === type ? source.number : null;
+}
+
 export const viewableTypes = (ctx) => TYPE_NAMES.filter((type) => ctx.can(areaOf({ type })));
 
 const linesInOrder = (db, { documentId }) =>

@@ -1,7 +1,7 @@
 import { areaOf, isIssued } from '#domain/documents.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { compose, mailsAbout, presentMail, sendMail } from '../../notifications/index.js';
-import { findDocument } from '../documents/find.js';
+import { findDocument, replacedNumberOf } from '../documents/find.js';
 import { recordEvent } from '../documents/history.js';
 import { partiesOf } from '../documents/parties.js';
 import { documentPdf } from '../printing/documentPdf.js';
@@ -15,7 +15,9 @@ async function draftOf(ctx, document) {
   const { language, party } = await partiesOf(ctx, document);
   const { t, money, date } = formatsIn(ctx, language);
   const link = publishedUrlOf(ctx, document);
-  const common = { number: document.number, total: money(document.total), link };
+  const replaced = await replacedNumberOf(ctx, document);
+  const replacement = replaced && t('mail:replaces', { number: replaced });
+  const common = { number: document.number, total: money(document.total), link, replacement };
   const dueDate = date(document.dueDate);
   const values = {
     client: { name: party.name },
@@ -25,7 +27,12 @@ async function draftOf(ctx, document) {
   };
   const event = EVENTS[document.type] ?? 'documentSent';
   const to = billingAddressesOf(await ctx.db.find('clients', document.partyId));
-  return { event, language, link, to, ...(await compose(ctx, { event, language, values })) };
+  // What must be said whatever the wording, each after the text that shows it has been.
+  const essentials = [
+    [replaced, replacement],
+    [link, link && t('mail:viewOnline', { link })],
+  ];
+  return { event, language, essentials, to, ...(await compose(ctx, { event, language, values })) };
 }
 
 async function findIssued(ctx, id) {
@@ -39,13 +46,12 @@ export const draftDocumentEmail = async (ctx, { id }) => draftOf(ctx, await find
 // For an issued document. Whatever of `to`, `subject` and `body` is left out comes from the client and the template.
 export async function mailDocument(ctx, document, { to, subject, body, optional } = {}) {
   const draft = await draftOf(ctx, document);
-  const { event, language, link } = draft;
   const text = body || draft.body;
-  const linkLine = link && !text.includes(link) && formatsIn(ctx, language).t('mail:viewOnline', { link });
+  const missing = draft.essentials.filter(([sign]) => sign && !text.includes(sign)).map(([, line]) => line);
   return sendMail(ctx, {
     to: to ?? draft.to,
-    event,
-    wording: { subject: subject || draft.subject, body: [text, linkLine].filter(Boolean).join('\n\n') },
+    event: draft.event,
+    wording: { subject: subject || draft.subject, body: [text, ...missing].join('\n\n') },
     attachments: [{ kind: 'document', id: document.id }],
     recordId: document.id,
     about: { documentIds: [document.id] },

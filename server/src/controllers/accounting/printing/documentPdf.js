@@ -1,7 +1,7 @@
 import { todayIn } from '#domain/dates.js';
 import { isInvoice, isReturn, isUnpaid, sideOf, titleKeyOf, toldStatusOf } from '#domain/documents.js';
 import { tablePdf } from '#server/pdf/index.js';
-import { findDocument, linesOf } from '../documents/find.js';
+import { findDocument, linesOf, replacedNumberOf } from '../documents/find.js';
 import { partiesOf } from '../documents/parties.js';
 import { publishedUrlOf } from '../sharing/links.js';
 import { lineTable, totalRows } from './figures.js';
@@ -22,8 +22,7 @@ export async function factsOf(ctx, document, { t, date, percent }) {
     orderReference: document.orderReference,
     forInvoice: isReturn(document) && source.number,
     supplierNumber: (isReturn(document) ? source : document).supplierNumber,
-    // The client still holds the invoice that was corrected, or the proposal that was revised.
-    replaces: source?.type === document.type && source.number,
+    replaces: await replacedNumberOf(ctx, document),
     [document.isDeposit ? 'depositOn' : 'forProposal']: await numberOf(document.proposalId),
     deposit: isProposal && document.depositPercent && percent(document.depositPercent),
     accepted:
@@ -68,7 +67,8 @@ export async function documentPdf(ctx, document) {
     totals: totalRows(document, lines, formats),
     link: linkOf(ctx, document, t),
     sections: [
-      [t('pdf:paymentInstructions'), asksForPayment && firm.paymentInstructions],
+      // Today's, as on the shared page, in case the firm has changed banks since.
+      [t('pdf:paymentInstructions'), asksForPayment && ctx.workspace.paymentInstructions],
       [t('pdf:notes'), document.notes],
       [t('pdf:terms'), document.terms],
     ],

@@ -37,7 +37,7 @@ function describe({ client, invoices, hold = null, paused = hold === 'clientPaus
     remindedAt: sorted('remindedAt').at(-1) ?? null,
     to: billingAddressesOf(client),
     count: named.length,
-    amount: sumOf(named, 'balance'),
+    amount: sumOf(named, 'owed'),
   };
 }
 

@@ -17,7 +17,10 @@ async function contentOf(ctx, client, invoices, byHand) {
     const replace = { number: invoice.number, balance: money(invoice.balance), dueDate: date(invoice.dueDate) };
     return [t('mail:reminderLine', { replace }), publishedUrlOf(ctx, invoice)].filter(Boolean).join('\n');
   };
-  const reminder = { invoices: invoices.map(entryOf).join('\n\n'), total: money(sumOf(invoices, 'balance')) };
+  const owed = sumOf(invoices, 'owed');
+  const credit = sumOf(invoices, 'balance') - owed;
+  const creditLines = credit > 0 ? [t('mail:reminderCredit', { credit: money(credit) })] : [];
+  const reminder = { invoices: [...invoices.map(entryOf), ...creditLines].join('\n\n'), total: money(owed) };
   const event = invoices.some((invoice) => invoice.isOverdue) ? 'reminderOverdue' : 'reminderUpcoming';
   return {
     event,
@@ -38,8 +41,8 @@ export async function queueReminder(ctx, client, invoices, { byHand }) {
   });
 }
 
-// Someone who presses "remind now" overrides a pause, but nobody duns money that is on its way.
-export const mayRemind = (invoice, byHand) => (byHand ? invoice.hold !== 'paymentPending' : !invoice.hold);
+// Someone who presses "remind now" overrides a pause, but nobody duns money that is on its way or already here.
+export const mayRemind = ({ hold }, byHand) => (byHand ? !['paymentPending', 'credit'].includes(hold) : !hold);
 
 // A mail can wait for hours, so it is written afresh from what is still owed when it leaves.
 async function check(ctx, { documentIds, byHand }) {
