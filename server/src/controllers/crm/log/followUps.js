@@ -3,7 +3,8 @@ import { formatDate } from '#domain/dates.js';
 import { between, filtered, page } from '#server/db/queries.js';
 import { notify } from '../../notifications/index.js';
 import { checkColleague, stillWorksIn } from '../colleagues.js';
-import { isPaid, promiseStatusOf } from './promises.js';
+import { outcomeOf } from './promiseOutcome.js';
+import { promiseStatusOf } from './promises.js';
 
 // Nobody's phone should ring at midnight for a follow-up.
 const FIRST_HOUR = 8;
@@ -74,7 +75,7 @@ export async function listFollowUps(ctx, { clientId, assigneeId, done = false, t
   // So that nobody chases a client who has paid late.
   for (const it of found.items) {
     if (done || it.reason !== 'brokenPromise' || !it.promisedAt) continue;
-    it.promiseStatus = (await isPaid(ctx, it)) ? 'paidLate' : 'broken';
+    it.promiseStatus = (await outcomeOf(ctx, { ...it, id: it.interactionId })) === 'kept' ? 'paidLate' : 'broken';
   }
   return found;
 }
@@ -101,17 +102,21 @@ export async function announceFollowUp(ctx, { id }) {
   await tellAssignee(ctx, id, isBroken ? 'promiseBroken' : 'followUpDue');
 }
 
-// Once its date has passed, a promise is kept or broken for good. A broken one returns to whoever took it.
+// A promise that was given a new date, or taken back, is no longer one that the client failed to keep.
+export async function dropBrokenPromiseFollowUp(ctx, interaction) {
+  const followUp = interaction.promiseStatus !== 'broken' && (await followUpOf(ctx, interaction, 'brokenPromise'));
+  if (followUp) await ctx.db.remove('followUps', followUp.id);
+}
+
+// Once its date has passed, a promise is kept, lapsed or broken for good. A broken one returns to whoever took it.
 export async function closePromise(ctx, { id }) {
   const before = await ctx.db.get('interactions', id);
   if (before?.promiseStatus !== 'open' || before.promisedDate >= ctx.today) return;
   const promise = await ctx.db.update('interactions', before, { promiseStatus: await promiseStatusOf(ctx, before) });
   const client = await ctx.db.find('clients', promise.clientId);
   ctx.audit('edit', 'interaction', promise, { before, label: client.name });
-  if (promise.promiseStatus === 'kept') return;
+  if (promise.promiseStatus !== 'broken') return;
 
-  const earlier = await followUpOf(ctx, promise, 'brokenPromise');
-  if (earlier) await ctx.db.remove('followUps', earlier.id);
   const followUp = await ctx.db.create('followUps', {
     clientId: client.id,
     interactionId: id,

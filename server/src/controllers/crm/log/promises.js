@@ -1,33 +1,15 @@
 import { sql } from 'kysely';
-import { addDays } from '#domain/dates.js';
-import { total } from '#server/db/queries.js';
 import { conflict, invalid } from '#server/pipeline/errors.js';
 import { overdueOf } from '../clients/overdue.js';
+import { outcomeOf } from './promiseOutcome.js';
 
 // A literal, so that SQLite uses the index of open promises.
 export const IS_OPEN_PROMISE = sql`"promiseStatus" = 'open'`;
 
-// Money that was already on its way counts too, though it is entered with an earlier date.
-const BACKDATING_DAYS = 31;
-
-export async function isPaid(ctx, { clientId, promisedAt, promisedAmount }) {
-  if ((await ctx.db.find('clients', clientId)).balance === 0) return true;
-  const { settled } = await ctx.db
-    .selectFrom('ledgerEntries')
-    .select(total(sql`paid + credited`).as('settled'))
-    .where('partyId', '=', clientId)
-    .where('side', '=', 'sales')
-    .where('date', '>=', addDays(promisedAt, -BACKDATING_DAYS))
-    .where('createdAt', '>=', promisedAt)
-    .executeTakeFirst();
-  return settled >= promisedAmount;
-}
-
 // Worked out on reading, so a promise is kept the moment that the money is recorded, by whatever route.
 export async function promiseStatusOf(ctx, interaction) {
   if (interaction.promiseStatus !== 'open') return interaction.promiseStatus;
-  if (await isPaid(ctx, interaction)) return 'kept';
-  return interaction.promisedDate < ctx.today ? 'broken' : 'open';
+  return (await outcomeOf(ctx, interaction)) ?? (interaction.promisedDate < ctx.today ? 'broken' : 'open');
 }
 
 export async function openPromiseOf(ctx, clientId) {

@@ -1,6 +1,6 @@
 import { addSeconds } from '#domain/dates.js';
 import { searchTextOf } from '#domain/text.js';
-import { planFollowUp } from './followUps.js';
+import { dropBrokenPromiseFollowUp, planFollowUp } from './followUps.js';
 import { refreshLastContact } from './lastContact.js';
 import { promiseColumnsOf } from './promises.js';
 import { showInteraction } from './read.js';
@@ -39,6 +39,7 @@ export async function updateInteraction(ctx, input) {
     ...(await promiseColumnsOf(ctx, client, input, before)),
   });
   await planFollowUp(ctx, interaction, input);
+  await dropBrokenPromiseFollowUp(ctx, interaction);
   await refreshLastContact(ctx, client.id);
   ctx.audit('edit', 'interaction', interaction, { before, label: client.name, module: 'crm' });
   return showInteraction(ctx, interaction);
