@@ -123,3 +123,25 @@ test('a merge with itself, or one that would lose tags, is refused', async () =>
   assert.ok((await tryMerge(owner, 400, client, client)).fields.duplicateId);
   assert.equal((await tryMerge(owner, 409, client, duplicate)).code, 'tooMuchToMerge');
 });
+
+test('the kept client keeps their language and terms, and the duplicate’s are shown in the notes', async () => {
+  const owner = await server.newOwner();
+  const client = await addClient(owner, { paymentTerms: 14 });
+  const duplicate = await addClient(owner, { language: 'de', paymentTerms: 60 });
+  const preview = await owner.get(`/clients/${client.id}/merge?duplicateId=${duplicate.id}`);
+  for (const { language, paymentTerms, notes } of [preview.client, await merge(owner, client, duplicate)]) {
+    assert.deepEqual([language, paymentTerms, notes], [null, 14, 'Harbour Tools\nLanguage: Deutsch\nDays to pay: 60']);
+  }
+});
+
+test('an issued invoice is found by its printed name and by its client’s present one', async () => {
+  const owner = await server.newOwner();
+  const [client, duplicate] = [await addClient(owner), await addClient(owner, { name: 'Dockside' })];
+  const invoice = await addIssued(owner, [line(1, 100)], { partyId: duplicate.id });
+  const counts = (...words) => Promise.all(words.map(async (q) => (await owner.get(`/documents?q=${q}`)).items.length));
+  await merge(owner, client, duplicate);
+  await pay(owner, invoice, 10);
+  assert.deepEqual(await counts('dockside', 'harbour'), [1, 1]);
+  await owner.patch(`/clients/${client.id}`, { name: 'Quayside' });
+  assert.deepEqual(await counts('dockside', 'harbour', 'quayside'), [1, 0, 1]);
+});

@@ -136,20 +136,21 @@ test('the pipeline counts each job once, at its stage', async () => {
   await addDraft(owner, worth(1), { type: 'proposal' });
   const revised = await send(owner, await act(owner, await addProposal(owner, worth(20)), 'revise'));
   await addAccepted(owner, worth(300));
-  await act(owner, await addProposal(owner, worth(4000)), 'convert');
+  await act(owner, await addProposal(owner, worth(70_000)), 'convert');
+  await send(owner, await act(owner, await addProposal(owner, worth(4000)), 'convert'));
   await act(owner, await addProposal(owner, worth(50)), 'decline');
   await addProposal(owner, worth(6), PAST);
 
   const { stages, winRate } = await owner.get('/pipeline');
-  const values = { draft: 1, sent: 20, viewed: 0, accepted: 300, invoiced: 4000, declined: 50, expired: 6 };
+  const values = { draft: 1, sent: 20, viewed: 0, accepted: 70_300, invoiced: 4000, declined: 50, expired: 6 };
   assert.deepEqual(Object.fromEntries(stages.map(({ stage, value }) => [stage, value])), values);
-  assert.equal(winRate, 0.5);
+  assert.equal(winRate, 0.6);
   const { items } = await owner.get('/pipeline/proposals?stage=sent');
   assert.deepEqual([items.length, items[0].id], [1, revised.id]);
   for (const { stage, count } of stages) {
     assert.equal((await owner.get(`/pipeline/proposals?stage=${stage}`)).items.length, count, stage);
   }
-  assert.equal((await owner.get('/pipeline?from=2027-03-01')).winRate, 2 / 3);
+  assert.equal((await owner.get('/pipeline?from=2027-03-01')).winRate, 3 / 4);
 });
 
 test('a saved proposal outlives the draft and the items that it was made from', async () => {

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LANGUAGE_NAMES } from '#domain/languages.js';
 import { fold } from '#domain/text.js';
 import {
   Button,
@@ -20,13 +21,14 @@ import {
   Section,
   Text,
 } from '@/components';
-import { toast, useFormat } from '@/store';
+import { toast, useFormat, useMe } from '@/store';
 import { describeClient, subtitleOf } from './ClientField';
 import { useClient, useClients, useLookalikes, useMerge, useMergePreview } from './queries';
 
 function Preview({ preview: { client, duplicate, records } }) {
   const { t } = useTranslation('clients');
   const { money, decimal } = useFormat();
+  const { workspace } = useMe();
   const nameOf = (name) => t([`terms:types.${name}`, `merge.records.${name}`]);
   return (
     <>
@@ -50,6 +52,18 @@ function Preview({ preview: { client, duplicate, records } }) {
             value={client.contacts.map(({ name }) => name).join(', ')}
           />
           <Fact icon="pricetag-outline" label={t('field.tags')} value={client.tags.join(', ')} />
+          <Fact icon="receipt-outline" label={t('field.taxNumber')} value={client.taxNumber} />
+          <Fact
+            icon="calendar-outline"
+            label={t('field.terms')}
+            value={t('days', { count: client.paymentTerms ?? workspace.paymentTerms })}
+          />
+          <Fact
+            icon="language-outline"
+            label={t('field.language')}
+            value={LANGUAGE_NAMES[client.language ?? workspace.defaultLanguage]}
+          />
+          <Fact icon="reader-outline" label={t('field.notes')} value={client.notes} />
         </ProfileCard>
       </Section>
       <Notice tone="waiting" message={t('merge.warning', { name: duplicate.name })} />

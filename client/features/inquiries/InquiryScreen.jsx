@@ -57,7 +57,7 @@ function Progress({ inquiry: { assigneeName, secondsToFirstReply: seconds, propo
         <Fact
           icon="document-text-outline"
           label={t('terms:type.proposal')}
-          value={`${proposal.number} · ${t(`terms:status.${proposal.status}`)}`}
+          value={`${proposal.number} · ${t(`terms:status.${proposal.expired ? 'expired' : proposal.status}`)}`}
           href={`/documents/${proposal.id}`}
         />
       ) : null}

@@ -7,7 +7,7 @@ import { useCan, useFormat, useMe } from '@/store';
 import { useTimeline } from '../queries';
 import { describeEntry } from './describeEntry';
 
-const PROMISE_TONES = { open: 'waiting', kept: 'good', broken: 'bad' };
+const PROMISE_TONES = { open: 'waiting', kept: 'good', lapsed: 'neutral', broken: 'bad' };
 // A shorter log is taken in at a glance.
 const SEARCH_FROM = 8;
 
@@ -37,8 +37,9 @@ function Commitments({ entry }) {
 
 function Entry({ entry, onEdit }) {
   const { t } = useTranslation('clients');
-  const [can, { instant }] = [useCan(), useFormat()];
+  const [can, { date, instant }] = [useCan(), useFormat()];
   const { icon, tone = 'neutral', title, subject, href } = describeEntry(entry, t);
+  const when = entry.issueDate ? date(entry.issueDate) : instant(entry.at);
   const isOwnWords = entry.kind === 'interaction';
   return (
     <Card
@@ -64,7 +65,7 @@ function Entry({ entry, onEdit }) {
             {entry.note}
           </Text>
         ) : null}
-        <Text variant="caption">{[instant(entry.at), entry.userName].filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">{[when, entry.userName].filter(Boolean).join(' · ')}</Text>
         <Commitments entry={entry} />
       </View>
     </Card>

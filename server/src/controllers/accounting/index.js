@@ -2,7 +2,7 @@ export { changeDocument } from './documents/change.js';
 export { createDocument, deleteDocument, updateDocument } from './documents/drafts.js';
 export { duplicateDocument } from './documents/duplicate.js';
 export { linesOf, presentDocument, viewableTypes, withDerived } from './documents/find.js';
-export { showHistory } from './documents/history.js';
+export { IMPORTED_TIME, showHistory } from './documents/history.js';
 export { changeNumbering, listNumbering } from './documents/numbering.js';
 export { partiesOf } from './documents/parties.js';
 export {
@@ -13,6 +13,7 @@ export {
   showDocument,
   SUMMARY_COLUMNS,
 } from './documents/read.js';
+export { reindexDocumentsOf } from './documents/reindex.js';
 export { createReturn, listReturnableLines } from './documents/returns.js';
 export { checkSend, sendDocument } from './documents/send.js';
 export { correctDocument, voidDocument } from './documents/void.js';
@@ -104,7 +105,7 @@ export { accept, acceptProposal, decline, declineProposal } from './proposals/an
 export { convertProposal, showJob } from './proposals/convert.js';
 export { createDeposit } from './proposals/deposits.js';
 export { demandOpen } from './proposals/find.js';
-export { listProposalsAtStage, showPipeline } from './proposals/pipeline.js';
+export { IS_INVOICED, listProposalsAtStage, showPipeline } from './proposals/pipeline.js';
 export { reviseProposal } from './proposals/revise.js';
 export { deleteSavedProposal, listSavedProposals, saveProposalForReuse, showSavedProposal } from './proposals/saved.js';
 

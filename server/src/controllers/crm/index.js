@@ -28,4 +28,4 @@ export { listInquiries, proposalOf, showInquiry, summarizeInquiries, withoutSpam
 export { replyToInquiry } from './inquiries/reply.js';
 export { changeInquiry, createInquiry, deleteInquiry, reindexInquiriesOf, updateInquiry } from './inquiries/save.js';
 export { clientForInquiry, makeClientFromInquiry } from './inquiries/toClient.js';
-export { countAsReply, settleInquiry } from './inquiries/outcome.js';
+export { followProposal } from './inquiries/outcome.js';

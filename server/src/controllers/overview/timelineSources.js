@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import { DOCUMENT_AREAS } from '#domain/documents.js';
 import { matching, page } from '#server/db/queries.js';
-import { viewableTypes } from '../accounting/index.js';
+import { IMPORTED_TIME, viewableTypes } from '../accounting/index.js';
 import { listInteractions, repliesToClient, withoutSpam } from '../crm/index.js';
 import { searchTickets } from '../helpdesk/index.js';
 
@@ -76,6 +77,22 @@ export const TIMELINE_SOURCES = [
       PAYMENT_EVENTS.includes(event) && relatedId
         ? { kind: 'payment', recordId: relatedId }
         : { kind: documentType, recordId: documentId },
+  },
+  {
+    group: 'documents',
+    areas: ['invoices', 'purchases'],
+    // An import writes no history, so the invoices themselves are read.
+    read(ctx, { id, q, ...paging }) {
+      const imported = ctx.db
+        .selectFrom('documents')
+        .select(['id', 'id as documentId', 'type as documentType', 'number as title', 'total as amount', 'issueDate'])
+        .select(sql`"issueDate" || ${sql.lit(IMPORTED_TIME)}`.as('at'))
+        .where('partyId', '=', id)
+        .where(sql`imported`)
+        .where('type', 'in', viewableTypes(ctx));
+      return newest(ctx.db.selectFromQuery(matching(imported, q), 'imports').selectAll(), paging, 'imports', 'at');
+    },
+    entry: (row) => ({ kind: row.documentType, recordId: row.id, event: 'imported' }),
   },
   {
     group: 'tickets',

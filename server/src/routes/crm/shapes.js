@@ -34,7 +34,7 @@ export const REPLY = { ...fields('string', 'id body sentTo userName'), isNote: '
 export const INQUIRY = {
   ...INQUIRY_SUMMARY,
   ...fields('string', 'assigneeName replyTo'),
-  proposal: fields('string', 'id number status'),
+  proposal: { ...fields('string', 'id number status'), expired: 'boolean' },
   replies: [REPLY],
   troubledEmails: [EMAIL],
   matches: [LOOKALIKE],

@@ -17,6 +17,7 @@ const ENTRY = {
   ...INTERACTION,
   ...fields('string', 'kind recordId event title documentId documentType'),
   amount: 'integer',
+  issueDate: 'date',
 };
 const MERGE = {
   client: CLIENT,

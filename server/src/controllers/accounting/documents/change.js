@@ -1,7 +1,7 @@
 import { balanceOf, isUnpaid, statusOf } from '#domain/documents.js';
 import { figuresOf, issuedTotalOf } from '#domain/figures.js';
 import { searchTextOf } from '#domain/text.js';
-import { addToClientTotals } from '../../crm/index.js';
+import { addToClientTotals, followProposal } from '../../crm/index.js';
 import { followInvoice } from '../checkouts/outdate.js';
 import { updateLineTotals } from '../reports/lineTotals.js';
 import { isShownToClient } from '../sharing/clientShapes.js';
@@ -33,7 +33,8 @@ export async function changeDocument(ctx, before, changes, { settledOn = ctx.tod
     status,
     unpaid: isUnpaid({ ...next, balance, status }),
     paidOn: status === 'paid' && !next.writtenOff ? (before.paidOn ?? settledOn) : null,
-    searchText: documentSearchText(next),
+    // An issued document's also holds its party's present name: see reindex.js.
+    searchText: documentSearchText(next) === documentSearchText(before) ? before.searchText : documentSearchText(next),
   };
   // SQLite rewrites every index on a column that is set, even to the value that it had.
   const moved = Object.entries(derived).filter(([name, value]) => value !== next[name]);
@@ -43,5 +44,6 @@ export async function changeDocument(ctx, before, changes, { settledOn = ctx.tod
   const hasMoved = after.status !== before.status || after.balance !== before.balance;
   if (hasMoved && isShownToClient(after)) ctx.emit([`client:${after.partyId}`], 'changed');
   if (hasMoved && before.hasCheckout) await followInvoice(ctx, after);
+  if (after.type === 'proposal' && after.status !== before.status) await followProposal(ctx, before, after);
   return after;
 }

@@ -1,6 +1,5 @@
 import { areaOf, isReturn } from '#domain/documents.js';
 import { demandPrintable } from '#server/pdf/index.js';
-import { countAsReply } from '../../crm/index.js';
 import { findActive } from '../../workspace/index.js';
 import { postingDate } from '../ledger/postingDate.js';
 import { settleJob } from '../proposals/job.js';
@@ -67,7 +66,6 @@ export async function issueDraft(ctx, draft, version) {
   await recordEvent(ctx, issued, 'sent', { amount: issued.total });
   if (isReturn(issued)) await creditReturn(ctx, issued);
   if (issued.revision > 1) await supersedeEarlier(ctx, issued);
-  if (issued.type === 'proposal') await countAsReply(ctx, issued);
   await settleJob(ctx, issued);
   await tellPortalUsers(ctx, issued);
   ctx.audit('send', 'document', issued, { before: draft, module: areaOf(issued) });

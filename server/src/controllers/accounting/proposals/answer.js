@@ -1,7 +1,6 @@
 import { chosenLineIds, depositAskedFor, withChoice } from '#domain/proposals.js';
 import { sumLines } from '#domain/totals.js';
 import { conflict, notFound } from '#server/pipeline/errors.js';
-import { settleInquiry } from '../../crm/index.js';
 import { changeDocument } from '../documents/change.js';
 import { linesOf, presentDocument } from '../documents/find.js';
 import { recordEvent } from '../documents/history.js';
@@ -20,7 +19,6 @@ async function saveAnswer(ctx, before, name, changes) {
   const note = [answeredBy, after.declineReason].filter(Boolean).join(': ');
   await recordEvent(ctx, after, after.status, { amount: after.total, note });
   ctx.audit(after.status === 'accepted' ? 'accept' : 'decline', 'document', after, { before, module: 'proposals' });
-  await settleInquiry(ctx, after);
   if (answeredVia !== 'staff') await tellStaff(ctx, after, after.status);
   return after;
 }

@@ -4,8 +4,9 @@ import { page, total } from '#server/db/queries.js';
 import { withDerived } from '../documents/find.js';
 import { searchDocuments, SUMMARY_COLUMNS } from '../documents/read.js';
 
-const IS_INVOICED = sql`exists (select 1 from documents billed where billed."proposalId" = documents.id
-  and billed."workspaceId" = documents."workspaceId" and not billed."isDeposit" and billed.status <> 'void')`;
+// A final invoice that is still a draft has billed nobody.
+export const IS_INVOICED = sql`exists (select 1 from documents billed where billed."proposalId" = documents.id
+  and billed."workspaceId" = documents."workspaceId" and not billed."isDeposit" and billed.status not in ('draft', 'void'))`;
 
 const STATUS_AT = { viewed: 'sent', expired: 'sent', invoiced: 'accepted' };
 

@@ -1,4 +1,5 @@
 import { addSeconds } from '#domain/dates.js';
+import { isExpired } from '#domain/documents.js';
 import { medianOf } from '#domain/median.js';
 import { countOf, filtered, matching, page } from '#server/db/queries.js';
 import { mailsAbout } from '../../notifications/index.js';
@@ -51,10 +52,12 @@ const senderOf = ({ senderName, senderCompany, senderEmail, senderPhone }) => ({
   phone: senderPhone,
 });
 
-// The latest revision of the proposal that was made from it, unless that has been deleted.
-export async function proposalOf(ctx, { proposalId }) {
+// The latest revision of the proposal that was made from it, unless that has been deleted or is now another client's.
+export async function proposalOf(ctx, { proposalId, clientId }) {
   const proposal = proposalId && (await ctx.db.get('documents', proposalId));
-  return proposal?.supersededById ? proposalOf(ctx, { proposalId: proposal.supersededById }) : (proposal ?? null);
+  if (!proposal || proposal.partyId !== clientId) return null;
+  if (proposal.supersededById) return proposalOf(ctx, { proposalId: proposal.supersededById, clientId });
+  return { ...proposal, expired: isExpired(proposal, ctx.today) };
 }
 
 export async function showInquiry(ctx, { id }) {

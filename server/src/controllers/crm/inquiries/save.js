@@ -1,9 +1,10 @@
 import { searchTextOf } from '#domain/text.js';
 import { invalid } from '#server/pipeline/errors.js';
 import { notify } from '../../notifications/index.js';
-import { lookalikesOf } from '../clients/lookalikes.js';
 import { checkColleague, stillWorksIn } from '../colleagues.js';
 import { refreshLastContact } from '../log/lastContact.js';
+import { clientWhoSent } from './knownSender.js';
+import { outcomeOnMoving } from './outcome.js';
 import { showInquiry } from './read.js';
 
 const inquirySearchText = ({ subject, senderName, senderCompany, senderEmail, senderPhone, body }, client) =>
@@ -27,17 +28,11 @@ function tellStaff(ctx, event, inquiry) {
   });
 }
 
-// Only an email address that one client alone has is trusted. Weaker signs are offered to staff as matches.
-async function clientOf(ctx, { clientId, senderEmail }) {
-  if (clientId) return ctx.db.find('clients', clientId, 'clientId');
-  const matches = await lookalikesOf(ctx, { email: senderEmail });
-  const likeliest = matches.length > 1 ? matches.filter(({ archived }) => !archived) : matches;
-  return likeliest.length === 1 ? likeliest[0] : null;
-}
-
 // Every inquiry comes in here, from staff, the portal or the public form. A known client's goes to their owner.
 export async function receiveInquiry(ctx, input) {
-  const client = await clientOf(ctx, input);
+  const client = await (input.clientId
+    ? ctx.db.find('clients', input.clientId, 'clientId')
+    : clientWhoSent(ctx, input));
   const hasOwner = await stillWorksIn(ctx, client?.ownerId, 'crm');
   const values = {
     ...input,
@@ -88,7 +83,8 @@ export async function updateInquiry(ctx, changes) {
   }
   if (changes.source && ['portal', 'form'].includes(before.source)) throw invalid({ source: 'crm:sourceStays' });
   await checkColleague(ctx, changes, 'assigneeId', before);
-  const inquiry = await changeInquiry(ctx, before, changes);
+  const moved = changes.status === 'new' ? {} : await outcomeOnMoving(ctx, before, changes.clientId);
+  const inquiry = await changeInquiry(ctx, before, { ...moved, ...changes });
   if (inquiry.assigneeId && inquiry.assigneeId !== before.assigneeId) await tellStaff(ctx, 'inquiryAssigned', inquiry);
   return showInquiry(ctx, inquiry);
 }

@@ -3,6 +3,7 @@ import { fold } from '#domain/text.js';
 import { conflict } from '#server/pipeline/errors.js';
 import { phoneKeyOf } from '../clients/searchColumns.js';
 import { createClient, updateClient } from '../clients/save.js';
+import { clientWhoSent } from './knownSender.js';
 import { showInquiry } from './read.js';
 import { changeInquiry } from './save.js';
 
@@ -33,10 +34,11 @@ function welcomeBack(ctx, client, inquiry) {
   return Object.keys(changes).length ? updateClient(ctx, { id: client.id, ...changes }) : client;
 }
 
-// The client that it is matched to, or else a new one from its sender.
+// The client that it is matched to, or else a new one. The sender may have become a client since they wrote.
 export async function clientForInquiry(ctx, inquiry) {
   if (inquiry.outcome === 'spam') throw conflict('crm:isSpam');
-  if (inquiry.clientId) return welcomeBack(ctx, await ctx.db.find('clients', inquiry.clientId), inquiry);
+  const known = await (inquiry.clientId ? ctx.db.find('clients', inquiry.clientId) : clientWhoSent(ctx, inquiry));
+  if (known) return welcomeBack(ctx, known, inquiry);
   ctx.demand('crm', 'create');
   return createClient(ctx, { ...clientDetailsOf(inquiry), ownerId: ctx.user.id });
 }

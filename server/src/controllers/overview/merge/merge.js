@@ -30,7 +30,7 @@ async function planMerge(ctx, { id, duplicateId }) {
   const touched = [...records, ...(opensPortal ? await recordsOf(ctx, client) : [])];
   // The role's own grid decides, as records move even while their module is switched off.
   if (!touched.every(({ area }) => roleAllows(ctx.role, area, 'edit'))) throw forbidden('crm:mergeNeedsMore');
-  const details = mergedDetails(client, duplicate);
+  const details = mergedDetails(client, duplicate, ctx.workspace);
   if (checkInput(clientSchema, details).problems) throw conflict('crm:tooMuchToMerge');
   return { client, duplicate, details, records };
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { addDays, formatDate } from '#domain/dates.js';
 import { daysOverdue, isExpired, toldStatusOf } from '#domain/documents.js';
 import { daysFrom } from '#server/db/queries.js';
-import { IS_UNPAID, viewableTypes } from '../../../accounting/index.js';
+import { IS_INVOICED, IS_UNPAID, viewableTypes } from '../../../accounting/index.js';
 import { documentList } from './lists.js';
 import { clientRefs, day, days, details, instant, mentions, money, percent, state, statesOf } from './parts.js';
 
@@ -101,8 +101,6 @@ const invoicesOf = (type, area) =>
 
 const awaiting = (ctx) => sql`status = 'sent' and "dueDate" >= ${ctx.today}`;
 const BY_EXPIRY = { family: 'status', alone: true, order: { by: 'expires', direction: 'asc' } };
-const IS_INVOICED = sql`exists (select 1 from documents as billed
-  where billed."proposalId" = documents.id and not billed."isDeposit" and billed.status <> 'void')`;
 
 const proposals = documentsOf('proposal', 'proposals', {
   measures: {
