@@ -5,7 +5,7 @@ import { exists, filtered } from '#server/db/queries.js';
 import { hasOpenPromise } from '../../crm/index.js';
 import { IS_UNPAID } from '../documents/read.js';
 import { billingAddressesOf } from '../emailing/recipients.js';
-import { freeCreditOf } from '../payments/credit.js';
+import { freeCreditOf } from '../ledger/sums.js';
 import { showReminderSettings } from './settings.js';
 
 export const unpaidInvoices = (ctx) =>
