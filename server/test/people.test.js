@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { newStaff } from './support/caller.js';
+import { up as noteRemovals } from '#server/db/migrations/250-removedUsers.js';
+import { newPortalUser, newStaff, signUp } from './support/caller.js';
 import { startMailServer } from './support/mailServer.js';
 import { addClient } from './support/records.js';
 import { startServer } from './support/server.js';
@@ -97,4 +98,16 @@ test('a deleted account’s address stays in no mail, notification or stored ans
     const rows = await server.db.selectFrom(table).selectAll().execute();
     assert.ok(!JSON.stringify(rows).includes(staff.email), table);
   }
+});
+
+test('the upgrade tells a portal user who was withdrawn earlier from a newcomer', async () => {
+  const owner = await server.newOwner();
+  const client = await addClient(owner);
+  const [former, newcomer] = [await newPortalUser(owner, client), await signUp(server.url)];
+  await owner.remove(`/clients/${client.id}/portal-access/${former.user.id}`);
+  await server.app.services.database.transaction('accounts', (db) =>
+    noteRemovals({ db, addColumn: () => db.updateTable('users').set({ removedFrom: null }).execute() }),
+  );
+  const removedFrom = async (caller) => (await caller.get('/me')).removedFrom;
+  assert.deepEqual(await Promise.all([former, newcomer, owner].map(removedFrom)), ['Test Works', null, null]);
 });
