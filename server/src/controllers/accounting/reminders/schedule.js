@@ -19,7 +19,7 @@ export async function workspacesToRemind(db, now) {
     .execute();
   return rows.filter(({ lastRunOn, timeZone }) => {
     const hour = Number(hourFormat(timeZone).format(new Date(now)));
-    return lastRunOn < todayIn(timeZone, now) && hour >= FIRST_HOUR && hour <= LAST_HOUR;
+    return lastRunOn !== todayIn(timeZone, now) && hour >= FIRST_HOUR && hour <= LAST_HOUR;
   });
 }
 
