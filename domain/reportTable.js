@@ -59,7 +59,9 @@ export function periodText({ from, to }, locale, t) {
 
 // The same table under its title and the period or day that it covers. `cellsOf` spells one of its rows.
 export function printedReport(name, report, { from, to, today }, style, t) {
-  const { columns, rows, footer } = reportTable(name, report, t);
+  const { columns: all, rows, footer } = reportTable(name, report, t);
+  // Paper is narrow, so ageing has its columns about credit only when there is some.
+  const columns = all.filter(({ key }) => report.credit || !['credit', 'net'].includes(key));
   const cellsOf = (row) => columns.map((column, index) => cellText(row, column, index, style));
   return {
     title: t(`reports:${name}.title`),

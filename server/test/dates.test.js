@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { filesOfZip, rowsOfCsv } from './support/files.js';
 import { addClient, addIssued, line, pay, reread, send } from './support/records.js';
 import { startServer } from './support/server.js';
 
@@ -41,12 +42,14 @@ test('a payment may be back-dated by a year, but not by a century', async () => 
   assert.deepEqual(await refusedFields(owner, `/documents/${invoice.id}/payments`, slip), ['date']);
 });
 
-test('ageing leaves out an invoice dated tomorrow', async () => {
+test('ageing leaves out an invoice dated tomorrow, also in the accountant’s ZIP', async () => {
   const owner = await server.newOwner();
   await addIssued(owner, [line(1, 100)]);
   await addIssued(owner, [line(1, 900)], { issueDate: '2027-07-16' });
   assert.equal((await owner.get('/reports/receivables')).total, 100);
   assert.equal((await owner.get('/reports/receivables?asOf=2027-07-16')).total, 1000);
+  const zip = filesOfZip(await owner.get('/exports/period.zip?from=2027-07-01&to=2027-07-31&pdfs=false'));
+  assert.equal(rowsOfCsv(zip['Aged receivables.csv']).at(-1).Total, '1.00');
 });
 
 test('a credit note dated before the payment lowers the invoice until it is paid, and is credit from then', async () => {

@@ -103,13 +103,18 @@ test('a service can become a product only until it is on an issued document', as
   assert.equal((await owner.refused(409, 'PATCH', `/items/${id}`, { kind: 'product' })).code, 'serviceInUse');
 });
 
-test('a product with stock is never archived', async () => {
+async function twoInStock() {
   const owner = await server.newOwner();
   const [{ id: itemId }, { id: warehouseId }] = [
     await addProduct(owner),
     await owner.post('/warehouses', { name: 'W' }),
   ];
   await owner.post('/stock-adjustments', { itemId, warehouseId, qty: 2, reason: 'Opening' });
+  return { owner, itemId, warehouseId };
+}
+
+test('a product with stock is never archived', async () => {
+  const { owner, itemId } = await twoInStock();
   assert.equal((await owner.refused(409, 'DELETE', `/items/${itemId}`)).code, 'itemHoldsStock');
   await owner.refused(409, 'PATCH', `/items/${itemId}`, { archived: true });
   const sale = await addIssued(owner, [line(2, 1000, 0, { itemId })]);
@@ -133,12 +138,7 @@ for (const path of ['/warehouses', '/bank-accounts']) {
 }
 
 test('a warehouse that a void brings back gives way to one that has taken its name', async () => {
-  const owner = await server.newOwner();
-  const [{ id: itemId }, { id: warehouseId }] = [
-    await addProduct(owner),
-    await owner.post('/warehouses', { name: 'W' }),
-  ];
-  await owner.post('/stock-adjustments', { itemId, warehouseId, qty: 2, reason: 'Opening' });
+  const { owner, itemId, warehouseId } = await twoInStock();
   const sale = await addIssued(owner, [line(2, 1000, 0, { itemId })]);
   await owner.remove(`/warehouses/${warehouseId}`);
   await owner.post('/warehouses', { name: 'W' });

@@ -8,14 +8,12 @@ import { STILL_STANDS } from './cash.js';
 const columns = (dueDate, balance, credit) => [dueDate.as('dueDate'), balance.as('balance'), credit.as('credit')];
 const [DUE_DATE, ZERO] = [sql`"dueDate"`, sql`0`];
 
-// `|| ''` keeps SQLite off the index of that column, and on the one that suits the query.
-const unpaidNow = (ctx, side, date) =>
+const unpaidNow = (ctx, side) =>
   ctx.db
     .selectFrom('documents')
     .select(['partyId', ...columns(DUE_DATE, sql`balance`, ZERO)])
     .where('type', '=', INVOICE_TYPE_OF_SIDE[side])
-    .where(IS_UNPAID)
-    .where(sql`"issueDate" || ''`, '<=', date);
+    .where(IS_UNPAID);
 
 const creditNow = (ctx, side) =>
   ctx.db
@@ -23,11 +21,12 @@ const creditNow = (ctx, side) =>
     .select(['id as partyId', ...columns(sql`null`, ZERO, sql.ref(CREDIT_COLUMN[side]))])
     .where(CREDIT_COLUMN[side], '>', 0);
 
-// Until an invoice's date, whatever settles it is the party's credit.
-const paidAhead = (ctx, side, date) =>
+// Until an invoice's date it is not owed, and whatever settles it is the party's credit.
+// `|| ''` keeps SQLite on the index of dates.
+const issuedLater = (ctx, side, date) =>
   ctx.db
     .selectFrom('documents')
-    .select(['partyId', ...columns(DUE_DATE, ZERO, sql`total - balance`)])
+    .select(['partyId', ...columns(DUE_DATE, sql`0 - balance`, sql`total - balance`)])
     .where('type', '=', INVOICE_TYPE_OF_SIDE[side])
     .where(sql`status || ''`, 'in', ISSUED_STATUSES)
     .where('issueDate', '>', date);
@@ -35,9 +34,9 @@ const paidAhead = (ctx, side, date) =>
 // A back-dated credit note became credit because it found its invoice paid. On a day before that payment, it still
 // lowers the invoice.
 function creditedEarly(date) {
-  const early = sql`(select coalesce(sum(credit), 0) from "ledgerEntries" as entries
+  const early = sql`(select case when sum(credit) > 0 then sum(credit) else 0 end from "ledgerEntries" as entries
     where entries."documentId" = later."documentId" and entries.id > later."firstId" and entries.date <= ${date}
-      and kind not in (${sql.join(CREDIT_MOVES)}) and credit > 0 and ${STILL_STANDS})`;
+      and kind not in (${sql.join(CREDIT_MOVES)}) and ${STILL_STANDS})`;
   return sql`case when ${early} < settled then ${early} else settled end`;
 }
 
@@ -72,6 +71,6 @@ function settledLater(ctx, side, date) {
 // Rows of { partyId, dueDate, balance, credit } that add up to what was owed, and held as credit, at the end of a day.
 // They are worked back from today's figures, so that the years before that day are never read.
 export const owedOn = (ctx, side, date) =>
-  [unpaidNow, creditNow, paidAhead, settledLater]
+  [unpaidNow, creditNow, issuedLater, settledLater]
     .map((part) => part(ctx, side, date))
     .reduce((all, part) => all.unionAll(part));
