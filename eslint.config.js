@@ -1,11 +1,16 @@
 import js from '@eslint/js';
 import importX from 'eslint-plugin-import-x';
 import globals from 'globals';
+import folderCycles from './scripts/folderCycles.cjs';
 
 // A server module imports only from the layers below it, and only through their index.js.
 const LAYERS = [
-  ['insights', 'assistant', 'portal', 'imports', 'exports', 'overview', 'settings'],
-  ['accounting', 'helpdesk', 'chat'],
+  ['insights', 'assistant', 'portal', 'imports', 'exports', 'overview', 'clientMerge', 'settings'],
+  ['reports'],
+  ['banking'],
+  ['proposals', 'payments'],
+  ['invoicing'],
+  ['books', 'helpdesk', 'chat'],
   ['crm', 'inventory', 'hr'],
   ['accounts'],
   ['workspace'],
@@ -30,6 +35,19 @@ const moduleZones = LAYERS.flatMap((layer, depth) =>
   ),
 );
 
+const lowZone = (folder, except) => ({
+  target: `./server/src/${folder}`,
+  from: './server/src',
+  except: [`./${folder}`, './errors.js', ...except],
+  message: `${folder}/ imports nothing above it.`,
+});
+
+const cycles = folderCycles({
+  root: `${import.meta.dirname}/server/src`,
+  aliases: { '#server/': '.' },
+  lifted: 'controllers',
+});
+
 export default [
   { ignores: ['client/**', 'data*/**', '.cache/**', 'test-results/**'] },
   js.configs.recommended,
@@ -45,12 +63,14 @@ export default [
       'import-x/named': 'error',
       'import-x/namespace': 'error',
       'import-x/no-duplicates': 'error',
-      'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': [
         'error',
         {
           zones: [
             ...moduleZones,
+            lowZone('config', []),
+            lowZone('db', ['./config', './workers']),
+            lowZone('formats', ['./config']),
             { target: './server', from: './client' },
             { target: './domain', from: ['./server', './client'] },
           ],
@@ -58,6 +78,8 @@ export default [
       ],
     },
   },
+  { files: ['server/src/**'], plugins: { layout: cycles }, rules: { 'layout/no-folder-cycle': 'error' } },
+  { files: ['domain/**'], rules: { 'import-x/no-cycle': ['error', { ignoreExternal: true }] } },
   { ignores: ['domain/**'], languageOptions: { globals: globals.node } },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   {

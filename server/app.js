@@ -8,7 +8,8 @@ import { serverFor } from './src/middlewares/httpServer.js';
 import { securityHeaders } from './src/middlewares/securityHeaders.js';
 import { webApp } from './src/middlewares/webApp.js';
 import { appSettingsReader } from './src/pipeline/appSettings.js';
-import { notFound, Refusal } from './src/pipeline/errors.js';
+import { notFound, Refusal } from './src/errors.js';
+import { loadListeners } from './src/pipeline/events.js';
 import { describeFailure } from './src/pipeline/failures.js';
 import { createLimiter } from './src/pipeline/limiter.js';
 import { openApiDocument } from './src/pipeline/openapi.js';
@@ -47,6 +48,7 @@ export async function buildApp({ config, database, providers, log, clock = () =>
   const declarations = await defaultExportsOf('routes');
   const services = { config, database, providers, log, clock };
   services.appSettings = appSettingsReader(database);
+  services.listeners = await loadListeners();
   services.limiter = createLimiter(config, database);
   services.storage = createStorage(services);
   services.jobs = createScheduler(services, await defaultExportsOf('jobs'));

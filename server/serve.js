@@ -3,7 +3,7 @@ import { setFlagsFromString } from 'node:v8';
 import { APP_NAME } from '#domain/brand.js';
 import { buildApp } from './app.js';
 import { dataDirOf } from './src/config/env.js';
-import { openInstallation } from './src/config/open.js';
+import { openInstallation } from './src/installation/open.js';
 import { claimFolder } from './src/db/folderLock.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { LANGUAGES } from '#domain/languages.js';
 import { translator } from '#server/config/translate.js';
-import { lexiconOf } from '#server/controllers/assistant/planner/lexicon.js';
+import { lexiconOf } from '#server/assistant/planner/lexicon.js';
 import { newStaff } from './support/caller.js';
 import { importFile } from './support/imports.js';
 import { addClient, addDraft, addIssued, addProduct, line, pay, send } from './support/records.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { areaOf } from '#domain/documents.js';
-import { SUBJECTS } from '#server/controllers/assistant/query/subjects/index.js';
+import { SUBJECTS } from '#server/assistant/query/subjects/index.js';
 import { askAfresh, openDemo } from '../../bench/assistant/demo.js';
 import { loadFacts } from '../../bench/assistant/facts.js';
 import { verdictOn } from '../../bench/assistant/score.js';

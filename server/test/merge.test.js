@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { CLIENT_RECORDS } from '#server/controllers/overview/merge/records.js';
+import { CLIENT_RECORDS } from '#server/controllers/clientMerge/records.js';
 import { verify } from '#server/verify/verify.js';
 import { fileForm, newPortalUser, newStaff } from './support/caller.js';
 import { startMailServer } from './support/mailServer.js';

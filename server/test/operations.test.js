@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, rmSync, truncateSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { withInstallation } from '#server/config/open.js';
+import { withInstallation } from '#server/installation/open.js';
 import { callerAt, fileForm, newOwner, signedIn } from './support/caller.js';
 import {
   assertVerifies,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { withInstallation } from '#server/config/open.js';
+import { withInstallation } from '#server/installation/open.js';
 import { openPostgres } from '#server/db/postgres.js';
 import { hasStuckWriter } from '#server/db/postgresLocks.js';
 import { newOwner } from './support/caller.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { nextCheckOf } from '#server/controllers/accounting/checkouts/schedule.js';
+import { nextCheckOf } from '#server/controllers/payments/checkouts/schedule.js';
 import { linkFor, standingOf, startPayingServer } from './support/payments.js';
 import { addIssued, line } from './support/records.js';
 

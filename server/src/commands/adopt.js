@@ -1,5 +1,5 @@
-import { adoptBelongings } from '../config/belongings.js';
-import { withInstallation } from '../config/open.js';
+import { adoptBelongings } from '../installation/belongings.js';
+import { withInstallation } from '../installation/open.js';
 
 async function adopt() {
   await withInstallation(adoptBelongings, process.env, { unchecked: true });

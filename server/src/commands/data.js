@@ -5,7 +5,7 @@ import { writeBackup } from '../backup/backup.js';
 import { copyDatabase, holdsData } from '../backup/copyDatabase.js';
 import { restoreBackup } from '../backup/restore.js';
 import { dataDirOf } from '../config/env.js';
-import { withInstallation } from '../config/open.js';
+import { withInstallation } from '../installation/open.js';
 import { claimFolder } from '../db/folderLock.js';
 import { sqliteFileIn } from '../db/sqlite.js';
 import { uploadFileIn, uploadsFolderIn } from '../providers/files.js';

@@ -1,4 +1,4 @@
-import { withInstallation } from '../config/open.js';
+import { withInstallation } from '../installation/open.js';
 import { randomToken } from '../config/secret.js';
 import { hashPassword, storePassword, userByEmail } from '../controllers/accounts/index.js';
 

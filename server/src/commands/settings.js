@@ -1,5 +1,5 @@
 import { InvalidArgumentError, Option } from 'commander';
-import { withInstallation } from '../config/open.js';
+import { withInstallation } from '../installation/open.js';
 
 const matching = (pattern, expected) => (value) => {
   if (!pattern.test(value)) throw new InvalidArgumentError(`Expected ${expected}.`);

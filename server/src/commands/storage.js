@@ -1,5 +1,5 @@
 import { InvalidArgumentError } from 'commander';
-import { withInstallation } from '../config/open.js';
+import { withInstallation } from '../installation/open.js';
 import { userByEmail } from '../controllers/accounts/index.js';
 import { limitMbOf, MB, remeasure } from '../pipeline/storage.js';
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { fold } from '#domain/text.js';
-import { invalid } from '../pipeline/errors.js';
+import { invalid } from '../errors.js';
 import { holdsText, holdsWords } from './search.js';
 
 const DEFAULT_PAGE_SIZE = 50;

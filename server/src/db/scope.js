@@ -1,7 +1,7 @@
 import { sql, SqliteAdapter } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { LIMITS } from '#domain/limits.js';
-import { conflict, notFound } from '../pipeline/errors.js';
+import { conflict, notFound } from '../errors.js';
 import { runPrecompiled } from './precompiled.js';
 import { bytesOf } from './rowBytes.js';
 

@@ -33,9 +33,9 @@ export function openSqlite(dataDir) {
   if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
   const writing = connect(file);
   const reading = connect(file, { readonly: true });
-  const readInWorker = offload(new URL('../workers/longReads.js', import.meta.url), { workerData: { file } });
+  const readInWorker = offload(new URL('longReadWorker.js', import.meta.url), { workerData: { file } });
   const writer = kyselyOver(writing.run);
-  const checkpoint = offload(new URL('../workers/checkpoint.js', import.meta.url), { threads: 1 });
+  const checkpoint = offload(new URL('checkpointWorker.js', import.meta.url), { threads: 1 });
   const enqueue = groupCommit(writing, () => checkpoint(file));
 
   return {

@@ -1,4 +1,4 @@
-import { billSchedule, schedulesDue } from '../controllers/accounting/index.js';
+import { billSchedule, schedulesDue } from '../controllers/invoicing/index.js';
 import { task } from '../pipeline/declare.js';
 
 export default {

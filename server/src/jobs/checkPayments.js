@@ -1,4 +1,4 @@
-import { checkDueCheckout, dueCheckouts } from '../controllers/accounting/index.js';
+import { checkDueCheckout, dueCheckouts } from '../controllers/payments/index.js';
 import { task } from '../pipeline/declare.js';
 
 // Asks the providers what webhooks may not have told us, and closes the checkouts of invoices that have changed.

@@ -1,12 +1,13 @@
-import * as accounting from '../controllers/accounting/index.js';
+import * as invoicing from '../controllers/invoicing/index.js';
+import * as payments from '../controllers/payments/index.js';
 import { drainOutbox } from '../controllers/notifications/index.js';
 import { inviteMailHooks } from '../controllers/workspace/index.js';
 import { attachFile } from '../controllers/helpdesk/index.js';
 
 // Each kind of attachment, as (ctx, attachment) → { fileName, body }. They are made at sending, outside any transaction.
 const ATTACHMENTS = {
-  document: accounting.attachDocument,
-  receipt: accounting.attachReceipt,
+  document: invoicing.attachDocument,
+  receipt: payments.attachReceipt,
   upload: attachFile,
 };
 
@@ -15,12 +16,12 @@ const ATTACHMENTS = {
 const EVENT_HOOKS = {
   staffInvite: inviteMailHooks,
   portalInvite: inviteMailHooks,
-  invoiceSent: accounting.documentMailHooks,
-  proposalSent: accounting.documentMailHooks,
-  documentSent: accounting.documentMailHooks,
-  paymentReceipt: accounting.receiptMailHooks,
-  reminderUpcoming: accounting.reminderMailHooks,
-  reminderOverdue: accounting.reminderMailHooks,
+  invoiceSent: invoicing.documentMailHooks,
+  proposalSent: invoicing.documentMailHooks,
+  documentSent: invoicing.documentMailHooks,
+  paymentReceipt: payments.receiptMailHooks,
+  reminderUpcoming: invoicing.reminderMailHooks,
+  reminderOverdue: invoicing.reminderMailHooks,
 };
 
 const hooks = { attachments: ATTACHMENTS, events: EVENT_HOOKS };

@@ -1,4 +1,4 @@
-import { sendDueReminders, workspacesToRemind } from '../controllers/accounting/index.js';
+import { sendDueReminders, workspacesToRemind } from '../controllers/invoicing/index.js';
 import { task } from '../pipeline/declare.js';
 
 export default {

@@ -1,4 +1,4 @@
-import { testUntestedKeys, untestedConnections } from '../controllers/accounting/index.js';
+import { testUntestedKeys, untestedConnections } from '../controllers/payments/index.js';
 import { task } from '../pipeline/declare.js';
 
 export default {

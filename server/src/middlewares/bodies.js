@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import express from 'express';
 import multer from 'multer';
 import { LIMITS } from '#domain/limits.js';
-import { Refusal, tooLarge } from '../pipeline/errors.js';
+import { Refusal, tooLarge } from '../errors.js';
 
 const STRANGER_BODY_BYTES = 256 * 1024;
 

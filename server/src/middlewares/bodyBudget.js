@@ -1,4 +1,4 @@
-import { Refusal } from '../pipeline/errors.js';
+import { Refusal } from '../errors.js';
 
 const BYTES_AT_ONCE = 64 * 2 ** 20;
 const SMALL_BYTES = 64 * 1024;

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import express from 'express';
 import { LANGUAGES } from '#domain/languages.js';
-import { invalid } from '../pipeline/errors.js';
+import { invalid } from '../errors.js';
 import { authorize, execute } from '../pipeline/execute.js';
 import { describeFailure } from '../pipeline/failures.js';
 import { exportList, isExportable } from '../pipeline/listExport.js';

@@ -1,5 +1,5 @@
 import { LIMITS } from '#domain/limits.js';
-import { tooLarge } from '../pipeline/errors.js';
+import { tooLarge } from '../errors.js';
 import { offload } from '../workers/pool.js';
 import { takingTurns } from '../workers/turns.js';
 

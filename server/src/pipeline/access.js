@@ -1,5 +1,5 @@
 import { can, isModuleOn, moduleOf, roleAllows } from '#domain/permissions.js';
-import { forbidden } from './errors.js';
+import { forbidden } from '../errors.js';
 
 // Who may run a declaration. `area` is the module that its audit entries are filed under.
 export const anyone = { audience: 'public' };

@@ -72,6 +72,11 @@ export class Context {
     this.#audits.push({ action, recordType, record, module: this.area, ...details });
   }
 
+  // Says what happened. Its listeners run now, in this transaction, and may still refuse it.
+  async publish(name, record, details) {
+    for (const listener of this.#call.services.listeners.get(name) ?? []) await listener(this, record, details);
+  }
+
   afterCommit(effect) {
     if (this.inTransaction) this.#afterCommit.push(effect);
     else effect();

@@ -2,7 +2,7 @@ import { checkInput } from '#domain/validation.js';
 import { isOlderVersion } from '#domain/versions.js';
 import { admit } from './access.js';
 import { Context } from './context.js';
-import { invalid, notFound, Refusal } from './errors.js';
+import { invalid, notFound, Refusal } from '../errors.js';
 import { runHoldingKey } from './heldKeys.js';
 import { claimOf, earlierAnswer, rememberAnswer } from './idempotency.js';
 import { callerOf, sessionIdOf } from './identify.js';

@@ -1,5 +1,5 @@
 import { translator } from '../config/translate.js';
-import { describeRefusal, Refusal, unavailable } from './errors.js';
+import { describeRefusal, Refusal, unavailable } from '../errors.js';
 
 // Lost connections, shutdowns, locks that never came and full disks, as PostgreSQL, SQLite and Node name them.
 const STORAGE_TROUBLE = /^(08|25P03|53|55P03|57P|SQLITE_(FULL|IOERR|BUSY|CANTOPEN)|ECONN|ENOSPC|EPIPE)/;

@@ -1,5 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { Refusal } from './errors.js';
+import { Refusal } from '../errors.js';
 import { earlierAnswer } from './idempotency.js';
 
 // A hold lapses, so that a server that died does not keep a key for good.

@@ -1,7 +1,7 @@
 import { addSeconds } from '#domain/dates.js';
 import { digest } from '../config/secret.js';
 import { runPrecompiled } from '../db/precompiled.js';
-import { conflict, invalid } from './errors.js';
+import { conflict, invalid } from '../errors.js';
 
 export const KEY_LIFETIME_SECONDS = 7 * 24 * 3600;
 

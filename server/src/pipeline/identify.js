@@ -2,7 +2,7 @@ import jwt from 'jsonwebtoken';
 import { memoize } from '#domain/memoize.js';
 import { keyFor } from '../config/secret.js';
 import { runPrecompiled } from '../db/precompiled.js';
-import { unauthorized } from './errors.js';
+import { unauthorized } from '../errors.js';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 const USER_COLUMNS = [

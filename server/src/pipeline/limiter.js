@@ -1,5 +1,5 @@
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { Refusal } from './errors.js';
+import { Refusal } from '../errors.js';
 
 // A limit is { name, points, seconds }. On PostgreSQL all servers count together, unless it is `perServer`.
 export function createLimiter(config, { pool }) {

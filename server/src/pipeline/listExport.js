@@ -1,8 +1,8 @@
 import { LIMITS } from '#domain/limits.js';
 import { csvStyleSchema } from '#domain/schemas/reports.js';
 import { translator } from '../config/translate.js';
-import { choiceNamer, columnsOf } from '../files/columns.js';
-import { CSV_TYPE, csvOf, csvStyleOf, everyPage } from '../files/csv.js';
+import { choiceNamer, columnsOf } from '../formats/columns.js';
+import { CSV_TYPE, csvOf, csvStyleOf, everyPage } from '../formats/csv.js';
 import { execute, validate } from './execute.js';
 
 export const isExportable = ({ method, access, output }) =>

@@ -1,6 +1,6 @@
 import { bytesOf } from '../db/rowBytes.js';
 import { measureWorkspace } from '../db/storedBytes.js';
-import { conflict, Refusal } from './errors.js';
+import { conflict, Refusal } from '../errors.js';
 
 export const MB = 2 ** 20;
 // Past its limit a workspace adds no records or files, and has this much more room to settle those that it has.

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readImport } from '#server/controllers/imports/reading/read.js';
+import { readImport } from '#server/controllers/imports/read.js';
 
 export async function read(kind, content, options, currency = 'USD') {
   const bytes = Buffer.from(Array.isArray(content) ? content.join('\r\n') : content);

@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after } from 'node:test';
-import { openInstallation } from '#server/config/open.js';
+import { openInstallation } from '#server/installation/open.js';
 import { buildApp } from '../../app.js';
 import { callerAt, newOwner } from './caller.js';
 import { scratchDatabase } from './databases.js';

@@ -1,5 +1,5 @@
 import { mayHavePortal } from '#domain/permissions.js';
-import { conflict, forbidden } from '#server/pipeline/errors.js';
+import { conflict, forbidden } from '#server/errors.js';
 import { notify } from '../notifications/index.js';
 import { foundWorkspace, redeemInvite, withdrawInvitesFor, withdrawInvitesTo } from '../workspace/index.js';
 import { showMeAfresh } from './me.js';

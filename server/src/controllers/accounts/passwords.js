@@ -1,8 +1,8 @@
 import { digest } from '#server/config/secret.js';
-import { invalid } from '#server/pipeline/errors.js';
+import { invalid } from '#server/errors.js';
 import { offload } from '#server/workers/pool.js';
 
-const bcrypt = offload(new URL('../../workers/passwords.js', import.meta.url));
+const bcrypt = offload(new URL('passwordWorker.js', import.meta.url));
 
 // bcrypt ignores what follows 72 bytes, so it is given a digest of the whole password.
 const bcryptInput = (password) => digest(password.normalize('NFC'));

@@ -1,6 +1,6 @@
 import { holdsAllOf } from '#domain/permissions.js';
 import { containing, exists, filtered, page } from '#server/db/queries.js';
-import { conflict, invalid, notFound } from '#server/pipeline/errors.js';
+import { conflict, invalid, notFound } from '#server/errors.js';
 import { demandHoldsAllOf, withdrawInvitesBy, withdrawInvitesTo } from '../workspace/index.js';
 
 const people = (ctx) => ctx.db.selectFrom('users').leftJoin('roles', 'roles.id', 'users.roleId');

@@ -1,5 +1,5 @@
 import { isSameSecret, keyFor, sign } from '#server/config/secret.js';
-import { invalid } from '#server/pipeline/errors.js';
+import { invalid } from '#server/errors.js';
 import { sendMail } from '../notifications/index.js';
 import { replacePassword } from './passwords.js';
 import { userByEmail } from './signIn.js';

@@ -1,7 +1,7 @@
 import { addSeconds } from '#domain/dates.js';
 import { isSameSecret, keyFor, sign } from '#server/config/secret.js';
 import { newId } from '#server/db/scope.js';
-import { unauthorized } from '#server/pipeline/errors.js';
+import { unauthorized } from '#server/errors.js';
 import { callerOf, signAccessToken } from '#server/pipeline/identify.js';
 import { describeCaller } from './me.js';
 

@@ -1,4 +1,4 @@
-import { unauthorized } from '#server/pipeline/errors.js';
+import { unauthorized } from '#server/errors.js';
 import { isPasswordOf } from './passwords.js';
 import { startSession } from './sessions.js';
 

@@ -1,5 +1,5 @@
 import { newId } from '#server/db/scope.js';
-import { conflict, Refusal } from '#server/pipeline/errors.js';
+import { conflict, Refusal } from '#server/errors.js';
 import { findInvite } from '../workspace/index.js';
 import { hashPassword } from './passwords.js';
 import { startSession } from './sessions.js';

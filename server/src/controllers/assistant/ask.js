@@ -1,11 +1,11 @@
-import { say } from './answers/reading.js';
-import { respond } from './answers/respond.js';
-import { suggestionsFor } from './answers/suggestions.js';
+import { say } from '#server/assistant/answers/reading.js';
+import { respond } from '#server/assistant/answers/respond.js';
+import { suggestionsFor } from '#server/assistant/answers/suggestions.js';
 import { lastExchange, presentMessage, saveMessage } from './history.js';
-import { askModel } from './model/converse.js';
-import { lexiconOf } from './planner/lexicon.js';
-import { understand } from './planner/understand.js';
-import { SUBJECTS } from './query/subjects/index.js';
+import { askModel } from '#server/assistant/model/converse.js';
+import { lexiconOf } from '#server/assistant/planner/lexicon.js';
+import { understand } from '#server/assistant/planner/understand.js';
+import { SUBJECTS } from '#server/assistant/query/subjects/index.js';
 
 const SUGGESTED = 6;
 

@@ -1,8 +1,8 @@
 import { addSeconds } from '#domain/dates.js';
 import { LIMITS } from '#domain/limits.js';
 import { page } from '#server/db/queries.js';
-import { say } from './answers/reading.js';
-import { mayViewAll } from './query/plan.js';
+import { say } from '#server/assistant/answers/reading.js';
+import { mayViewAll } from '#server/assistant/query/plan.js';
 
 const FOLLOW_UP_SECONDS = 30 * 60;
 

@@ -1,5 +1,5 @@
 import { roleAllows } from '#domain/permissions.js';
-import { notFound } from '#server/pipeline/errors.js';
+import { notFound } from '#server/errors.js';
 
 // To anyone who is not a member, the owner included, a channel does not exist.
 export async function findOwnChannel(ctx, id) {

@@ -1,6 +1,6 @@
 import { page } from '#server/db/queries.js';
 import { newId } from '#server/db/scope.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict } from '#server/errors.js';
 import { shaper, fields } from '#server/pipeline/shapes.js';
 import { findOwnChannel, tellMembers } from './members.js';
 

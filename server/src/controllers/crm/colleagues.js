@@ -1,6 +1,6 @@
 import { roleAllows } from '#domain/permissions.js';
 import { fold } from '#domain/text.js';
-import { invalid, notFound } from '#server/pipeline/errors.js';
+import { invalid, notFound } from '#server/errors.js';
 
 const activeStaff = (ctx) =>
   ctx.db

@@ -1,5 +1,5 @@
 import { reportFileName } from '#domain/reportTable.js';
-import { safeName, zipOf } from '#server/files/zip.js';
+import { safeName, zipOf } from '#server/formats/zip.js';
 
 // An archive is for leaving with, so a file that the disk has lost is named in it and stops nothing.
 export async function uploadEntry(ctx, upload, name) {

@@ -2,12 +2,13 @@ import { AREA_OF_SIDE, sideOf } from '#domain/documents.js';
 import { LIMITS } from '#domain/limits.js';
 import { entryName } from '#domain/reportTable.js';
 import { countOf, page } from '#server/db/queries.js';
-import { choiceNamer, columnsOf } from '#server/files/columns.js';
-import { csvOf, csvStyleOf, everyPage } from '#server/files/csv.js';
-import { safeName } from '#server/files/zip.js';
-import { tooLarge } from '#server/pipeline/errors.js';
+import { choiceNamer, columnsOf } from '#server/formats/columns.js';
+import { csvOf, csvStyleOf, everyPage } from '#server/formats/csv.js';
+import { safeName } from '#server/formats/zip.js';
+import { tooLarge } from '#server/errors.js';
 import { fields } from '#server/pipeline/shapes.js';
-import { adjustmentsOf, cashMovements, documentPdf, issuedIn, registerOf, reportCsv } from '../accounting/index.js';
+import { adjustmentsOf, cashMovements, issuedIn, registerOf, reportCsv } from '../reports/index.js';
+import { documentPdf } from '../invoicing/index.js';
 import { uploadIdOf } from '../workspace/index.js';
 import { pdfEntry, sendArchive, uploadEntry } from './archive.js';
 

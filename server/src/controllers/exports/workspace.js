@@ -1,8 +1,8 @@
 import { decimalsOf } from '#domain/money.js';
 import { workspaceRows, workspaceTables } from '#server/db/workspaceRows.js';
-import { csvOf, everyPage } from '#server/files/csv.js';
-import { safeName } from '#server/files/zip.js';
-import { forbidden } from '#server/pipeline/errors.js';
+import { csvOf, everyPage } from '#server/formats/csv.js';
+import { safeName } from '#server/formats/zip.js';
+import { forbidden } from '#server/errors.js';
 import { sendArchive, uploadEntry } from './archive.js';
 import { exportedColumns, isExported, withoutOthersPrivateRows } from './privacy.js';
 

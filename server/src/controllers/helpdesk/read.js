@@ -1,6 +1,6 @@
 import { OPEN_STATUSES, rankOf, TICKET_STATUSES } from '#domain/schemas/helpdesk.js';
 import { filtered, matching, page, total } from '#server/db/queries.js';
-import { notFound } from '#server/pipeline/errors.js';
+import { notFound } from '#server/errors.js';
 
 const LEAST_OPEN_RANK = rankOf({ status: 'open', priority: 'low' });
 const ranksOf = (priority) => [...new Set(TICKET_STATUSES.map((status) => rankOf({ status, priority })))];

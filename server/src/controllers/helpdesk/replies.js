@@ -1,5 +1,5 @@
 import { exists, page } from '#server/db/queries.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict } from '#server/errors.js';
 import { stillWorksIn } from '../crm/index.js';
 import { notify } from '../notifications/index.js';
 import { attachUpload } from '../workspace/index.js';

@@ -1,6 +1,6 @@
 import { OPEN_STATUSES } from '#domain/schemas/helpdesk.js';
 import { exists } from '#server/db/queries.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict } from '#server/errors.js';
 import { checkColleague } from '../crm/index.js';
 import { notify } from '../notifications/index.js';
 import { moveUploads, removeUploads } from '../workspace/index.js';

@@ -1,6 +1,6 @@
 import { fold, searchTextOf } from '#domain/text.js';
 import { exists, filtered, matching, page } from '#server/db/queries.js';
-import { conflict, invalid, notFound } from '#server/pipeline/errors.js';
+import { conflict, invalid, notFound } from '#server/errors.js';
 import { updateUser } from '../accounts/index.js';
 
 export const employeeSearchColumnsOf = ({ name, jobTitle, phone }) => ({

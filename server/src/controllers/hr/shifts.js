@@ -3,7 +3,7 @@ import { LIMITS } from '#domain/limits.js';
 import { problemWithEnd } from '#domain/schemas/hr.js';
 import { instantsOf } from '#domain/zonedDays.js';
 import { exists, filtered, matching, page } from '#server/db/queries.js';
-import { invalid } from '#server/pipeline/errors.js';
+import { invalid } from '#server/errors.js';
 
 const LONGEST_SECONDS = LIMITS.shiftDays * 24 * 3600;
 

@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { page } from '#server/db/queries.js';
 import { writeAudit } from '#server/pipeline/audit.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict } from '#server/errors.js';
 import { STORES } from './stores/index.js';
 
 export const IMPORT_AREAS = ['crm', 'inventory', 'invoices', 'purchases'];

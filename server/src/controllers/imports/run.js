@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { writeAudit } from '#server/pipeline/audit.js';
-import { Refusal, tooLarge } from '#server/pipeline/errors.js';
+import { Refusal, tooLarge } from '#server/errors.js';
 import { offload } from '#server/workers/pool.js';
 import { Report } from './report.js';
 import { STORES } from './stores/index.js';
@@ -8,7 +8,7 @@ import { STORES } from './stores/index.js';
 const PROGRESS_EVERY_MS = 150;
 const FEW_BATCHES = 5;
 
-const readInWorker = offload(new URL('../../workers/imports.js', import.meta.url), {
+const readInWorker = offload(new URL('readWorker.js', import.meta.url), {
   resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 96 },
 });
 

@@ -3,7 +3,7 @@ import { addDays, daysBetween } from '#domain/dates.js';
 import { areaOf } from '#domain/documents.js';
 import { periodOfMonth } from '#domain/periods.js';
 import { page } from '#server/db/queries.js';
-import { searchDocuments } from '../accounting/index.js';
+import { searchDocuments } from '../invoicing/index.js';
 import { countsByPeriod, onDays } from './zonedCounts.js';
 
 // Documents that are still open, on their due date.

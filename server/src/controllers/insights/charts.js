@@ -1,6 +1,6 @@
 import { sumOf } from '#domain/money.js';
 import { everyMonth, periodOfMonth, REPORT_PERIODS } from '#domain/periods.js';
-import { figureByMonth, stockValueOf } from '../accounting/index.js';
+import { figureByMonth, stockValueOf } from '../reports/index.js';
 import { countsByPeriod } from './zonedCounts.js';
 
 const PRODUCTS_CHARTED = 5;

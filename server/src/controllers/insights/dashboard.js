@@ -1,6 +1,6 @@
 import { endOfMonth, startOfMonth } from '#domain/dates.js';
 import { countOf } from '#server/db/queries.js';
-import { figuresBetween } from '../accounting/index.js';
+import { figuresBetween } from '../books/index.js';
 import { countOpenTickets } from '../helpdesk/index.js';
 import { searchItems } from '../inventory/index.js';
 

@@ -1,4 +1,13 @@
-export { createItem, deleteItem, listItems, searchItems, showItem, updateItem } from './items.js';
+export {
+  createItem,
+  deleteItem,
+  listItems,
+  searchItems,
+  showItem,
+  updateItem,
+  IS_LOW_STOCK,
+  skuFromName,
+} from './items.js';
 export { adjustStock, moveStock, reverseStock, stockIn } from './stock.js';
 export { listMovements, listStockLevels } from './stockLists.js';
 export { listTransfers, showTransfer, transferStock } from './transfers.js';
@@ -10,6 +19,4 @@ export {
   showWarehouse,
   updateWarehouse,
 } from './warehouses.js';
-export { IS_LOW_STOCK } from './items.js';
 export { createItems, removeUnusedItems, removeUnusedWarehouses } from './bulk.js';
-export { skuFromName } from './items.js';

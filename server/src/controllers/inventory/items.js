@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { fold, searchTextOf } from '#domain/text.js';
 import { exists, filtered, matching, page } from '#server/db/queries.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict } from '#server/errors.js';
 import { removeOrArchive } from '../workspace/index.js';
 
 // Spelled as in the index that holds these rows.

@@ -1,5 +1,5 @@
 import { newId } from '#server/db/scope.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict } from '#server/errors.js';
 import { findActive } from '../workspace/index.js';
 import { reopenItems } from './items.js';
 import { reopenWarehouse } from './warehouses.js';

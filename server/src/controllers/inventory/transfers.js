@@ -1,5 +1,5 @@
 import { filtered, page, pointingAtMatches } from '#server/db/queries.js';
-import { conflict, notFound } from '#server/pipeline/errors.js';
+import { conflict, notFound } from '#server/errors.js';
 import { findActive } from '../workspace/index.js';
 import { findProduct, moveStock, stockIn } from './stock.js';
 

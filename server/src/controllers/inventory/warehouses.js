@@ -1,6 +1,6 @@
 import { fold } from '#domain/text.js';
 import { exists, matching, page } from '#server/db/queries.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict } from '#server/errors.js';
 import { demandFreeName, isNameInUse, removeOrArchive } from '../workspace/index.js';
 
 export function listWarehouses(ctx, { q, archived = false, ...input }) {

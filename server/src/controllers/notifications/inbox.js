@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { AREAS } from '#domain/permissions.js';
 import { countOf, page } from '#server/db/queries.js';
-import { notFound } from '#server/pipeline/errors.js';
+import { notFound } from '#server/errors.js';
 
 // A literal, so that SQLite uses the index of unread notifications.
 const IS_UNREAD = sql`"readAt" is null`;

@@ -8,4 +8,4 @@ export { countUnread, listNotifications, markAllRead, markRead, registerPushToke
 export { mailsAbout, presentMail, retryMail } from './outbox/deliveries.js';
 export { drainOutbox } from './outbox/drain.js';
 export { createTemplate, listTemplates, resetTemplate, showTemplate, updateTemplate } from './templates/templates.js';
-export { dropUnsent } from './outbox/enqueue.js';
+export { dropUnsent } from './queue/enqueue.js';

@@ -1,6 +1,6 @@
 import { can, isModuleOn } from '#domain/permissions.js';
 import { newId } from '#server/db/scope.js';
-import { enqueue } from './outbox/enqueue.js';
+import { enqueue } from './queue/enqueue.js';
 import { compose } from './templates/wording.js';
 
 // Push services take 4 kB in all.

@@ -1,9 +1,9 @@
 import { APP_NAME } from '#domain/brand.js';
 import { LIMITS } from '#domain/limits.js';
 import { oneLine } from '#domain/templates.js';
-import { invalid, unavailable } from '#server/pipeline/errors.js';
-import { bookAllowance, isOnProbation } from './outbox/allowance.js';
-import { enqueue } from './outbox/enqueue.js';
+import { invalid, unavailable } from '#server/errors.js';
+import { bookAllowance, isOnProbation } from './queue/allowance.js';
+import { enqueue } from './queue/enqueue.js';
 import { compose } from './templates/wording.js';
 
 export function demandMailServer(ctx) {

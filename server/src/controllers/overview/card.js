@@ -1,4 +1,4 @@
-import { usualDaysToPay } from '../accounting/index.js';
+import { usualDaysToPay } from '../payments/index.js';
 import { openPromiseOf, overdueOf, showClient } from '../crm/index.js';
 
 // A client with the figures of their card.

@@ -1,7 +1,5 @@
 export { showClientCard } from './card.js';
 export { makeProposalFromInquiry } from './inquiryToProposal.js';
-export { mergeClients, previewMerge } from './merge/merge.js';
 export { search, SEARCH_GROUPS } from './search.js';
 export { showTimeline } from './timeline.js';
 export { TIMELINE_GROUPS } from './timelineSources.js';
-export { editClient } from './rename.js';

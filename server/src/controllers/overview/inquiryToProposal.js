@@ -1,5 +1,5 @@
-import { conflict } from '#server/pipeline/errors.js';
-import { createDocument, listTaxRates } from '../accounting/index.js';
+import { conflict } from '#server/errors.js';
+import { createDocument, listTaxRates } from '../invoicing/index.js';
 import { changeInquiry, clientForInquiry, proposalOf, showInquiry } from '../crm/index.js';
 
 // Makes the client, if the sender is not one yet, and a draft that is ready to be priced.

@@ -1,5 +1,5 @@
 import { DOCUMENT_AREAS } from '#domain/documents.js';
-import { listDocuments } from '../accounting/index.js';
+import { listDocuments } from '../invoicing/index.js';
 import { listClients, listInquiries } from '../crm/index.js';
 import { listTickets } from '../helpdesk/index.js';
 import { listEmployees, listShifts } from '../hr/index.js';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { DOCUMENT_AREAS } from '#domain/documents.js';
 import { matching, page } from '#server/db/queries.js';
-import { IMPORTED_TIME, viewableTypes } from '../accounting/index.js';
+import { IMPORTED_TIME, viewableTypes } from '../invoicing/index.js';
 import { listInteractions, repliesToClient, withoutSpam } from '../crm/index.js';
 import { searchTickets } from '../helpdesk/index.js';
 

@@ -1,4 +1,4 @@
-import { notFound } from '#server/pipeline/errors.js';
+import { notFound } from '#server/errors.js';
 import { releaseUser } from '../accounts/index.js';
 import { withdrawInvite } from '../workspace/index.js';
 

@@ -1,6 +1,7 @@
 import { page } from '#server/db/queries.js';
-import { notFound } from '#server/pipeline/errors.js';
-import { downloadReportPdf, hasReceipt, receiptPdf, statementOf } from '../accounting/index.js';
+import { notFound } from '#server/errors.js';
+import { downloadReportPdf, statementOf } from '../reports/index.js';
+import { hasReceipt, receiptPdf } from '../payments/index.js';
 import { clientPayments, withBookedRefunds } from './clientView.js';
 
 const ROWS_PER_PAGE = 50;

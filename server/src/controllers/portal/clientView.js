@@ -1,7 +1,8 @@
 import { isInvoice, isIssued } from '#domain/documents.js';
 import { isRefundBooked } from '#domain/ledger.js';
 import { fields, shaper } from '#server/pipeline/shapes.js';
-import * as accounting from '../accounting/index.js';
+import * as invoicing from '../invoicing/index.js';
+import { EXCESS, onlineAmountsOf, providersOnOffer, withRefunds } from '../payments/index.js';
 
 export const CLIENT_PAYMENT = {
   ...fields('string', 'id documentId number method status'),
@@ -12,7 +13,7 @@ export const CLIENT_PAYMENT = {
 };
 
 export const CLIENT_VIEW = {
-  ...accounting.CLIENT_DOCUMENT,
+  ...invoicing.CLIENT_DOCUMENT,
   ...fields('integer', 'pendingAmount payable'),
   paymentInstructions: 'string',
   providers: ['string'],
@@ -24,16 +25,11 @@ const allowed = shaper(CLIENT_VIEW);
 
 // A reversed payment was the firm's own slip, and is none of the client's business.
 export const clientPayments = (ctx) =>
-  ctx.db
-    .selectFrom('payments')
-    .selectAll()
-    .select(accounting.EXCESS)
-    .where('side', '=', 'sales')
-    .where('reversedAt', 'is', null);
+  ctx.db.selectFrom('payments').selectAll().select(EXCESS).where('side', '=', 'sales').where('reversedAt', 'is', null);
 
 // So is a refund that moved no money.
 export async function withBookedRefunds(ctx, payments) {
-  const all = await accounting.withRefunds(ctx, payments);
+  const all = await withRefunds(ctx, payments);
   return all.map((payment) => ({ ...payment, refunds: payment.refunds.filter(isRefundBooked) }));
 }
 
@@ -41,16 +37,16 @@ const NO_PROVIDERS = { providers: [], testProviders: [] };
 
 async function paymentStateOf(ctx, invoice) {
   const payments = await clientPayments(ctx).where('documentId', '=', invoice.id).orderBy('id').execute();
-  const amounts = await accounting.onlineAmountsOf(ctx, invoice);
-  const offer = amounts.payable ? await accounting.providersOnOffer(ctx) : NO_PROVIDERS;
+  const amounts = await onlineAmountsOf(ctx, invoice);
+  const offer = amounts.payable ? await providersOnOffer(ctx) : NO_PROVIDERS;
   return { payments: await withBookedRefunds(ctx, payments), ...amounts, ...offer };
 }
 
 // The shared page and the portal both show this, and nothing else of the document.
 export async function clientViewOf(ctx, document) {
-  const parties = await accounting.partiesOf(ctx, document);
+  const parties = await invoicing.partiesOf(ctx, document);
   return allowed({
-    ...(await accounting.presentDocument(ctx, document)),
+    ...(await invoicing.presentDocument(ctx, document)),
     ...(await paymentStateOf(ctx, document)),
     parties,
     // Today's, in case the firm has changed banks since.
@@ -75,5 +71,5 @@ export async function followersOf(ctx, document) {
     .where(isBilled ? 'proposalId' : 'sourceDocId', '=', document.id)
     .orderBy('id')
     .execute();
-  return followers.filter((it) => it.status !== 'void' && accounting.isShownToClient(it));
+  return followers.filter((it) => it.status !== 'void' && invoicing.isShownToClient(it));
 }

@@ -1,4 +1,5 @@
-import { settleOpenCheckouts, shareUrlOf, startCheckout } from '../accounting/index.js';
+import { settleOpenCheckouts, startCheckout } from '../payments/index.js';
+import { shareUrlOf } from '../invoicing/index.js';
 
 // A portal user pays in the phone's browser, where they are not signed in, so they too come back to a public page.
 export async function payOnline(ctx, { id }, { provider, amount }) {

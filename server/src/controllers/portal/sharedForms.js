@@ -2,8 +2,10 @@ import { parseAmount } from '#domain/money.js';
 import { withChoice } from '#domain/proposals.js';
 import { acceptanceSchema, declineSchema } from '#domain/schemas/proposals.js';
 import { checkInput } from '#domain/validation.js';
-import { describeRefusal, invalid, Refusal } from '#server/pipeline/errors.js';
-import * as accounting from '../accounting/index.js';
+import { describeRefusal, invalid, Refusal } from '#server/errors.js';
+import { linesOf } from '../books/index.js';
+import * as payments from '../payments/index.js';
+import * as proposals from '../proposals/index.js';
 import { payOnline } from './pay.js';
 import { renderSharedPage, sharedDocumentOf, sharedPathOf } from './sharedPage.js';
 
@@ -21,16 +23,16 @@ const answering = (ctx, action, { id }, answer) =>
   ctx.transact(async (tx) => action(tx, await tx.db.find('documents', id), answer));
 
 async function accept(ctx, document, form) {
-  accounting.demandOpen(ctx, document);
+  proposals.demandOpen(ctx, document);
   const answer = { lineIds: [], ...answerIn(acceptanceSchema, form) };
-  const { total } = withChoice({ lines: await accounting.linesOf(ctx, document.id) }, answer.lineIds);
+  const { total } = withChoice({ lines: await linesOf(ctx, document.id) }, answer.lineIds);
   if (total !== form.shownTotal) return renderSharedPage(ctx, document, { form: { ...form, isConfirming: true } });
-  const { deposit } = await answering(ctx, accounting.accept, document, answer);
+  const { deposit } = await answering(ctx, proposals.accept, document, answer);
   return { redirect: `${sharedPathOf(ctx, deposit ?? document)}${deposit ? '?accepted=true' : ''}${TOP}` };
 }
 
 async function decline(ctx, document, form) {
-  await answering(ctx, accounting.decline, document, answerIn(declineSchema, form));
+  await answering(ctx, proposals.decline, document, answerIn(declineSchema, form));
   return { redirect: `${sharedPathOf(ctx, document)}${TOP}` };
 }
 
@@ -62,6 +64,6 @@ export async function submitSharedForm(ctx, form) {
 // Where a provider sends the payer back. Asking it now spares them a page that still says "due".
 export async function returnFromCheckout(ctx, { checkout }) {
   const document = await sharedDocumentOf(ctx);
-  await accounting.settleOpenCheckouts(ctx, document);
+  await payments.settleOpenCheckouts(ctx, document);
   return { redirect: `${sharedPathOf(ctx, document)}${checkout ? `?${new URLSearchParams({ checkout })}` : ''}` };
 }

@@ -2,26 +2,27 @@ import { amountToText } from '#domain/money.js';
 import { whyClosed, withChoice } from '#domain/proposals.js';
 import { documentPage } from '#server/pages/document/documentPage.js';
 import { PRIVATE_HEADERS } from '#server/pages/frame.js';
-import { notFound } from '#server/pipeline/errors.js';
-import * as accounting from '../accounting/index.js';
+import { notFound } from '#server/errors.js';
+import * as invoicing from '../invoicing/index.js';
+import * as payments from '../payments/index.js';
 import { uploadIdOf } from '../workspace/index.js';
 import { clientViewOf, followersOf } from './clientView.js';
 
 // From here on the call speaks the client's language, in its refusals too.
 export async function sharedDocumentOf(ctx) {
   const document = await ctx.db.find('documents', ctx.visit.documentId);
-  const { language } = await accounting.partiesOf(ctx, document);
+  const { language } = await invoicing.partiesOf(ctx, document);
   ctx.language = ctx.request.language = language;
   return document;
 }
 
-export const sharedPathOf = (ctx, document) => new URL(accounting.shareUrlOf(ctx, document)).pathname;
+export const sharedPathOf = (ctx, document) => new URL(invoicing.shareUrlOf(ctx, document)).pathname;
 
 // A proposal's link also opens its revision and its deposits, but not the final invoice.
 async function onwardLinksOf(ctx, document) {
   const followers = (await followersOf(ctx, document)).filter((it) => it.type === 'proposal' || it.isDeposit);
   return followers
-    .filter((it) => accounting.shareUrlOf(ctx, it))
+    .filter((it) => invoicing.shareUrlOf(ctx, it))
     .map((it) => ({
       type: it.type,
       status: it.status,
@@ -36,13 +37,13 @@ export async function renderSharedPage(ctx, row, { form = {}, ...extras } = {}) 
   const canChoose = closedBecause === null;
   const saved = await clientViewOf(ctx, row);
   const document = canChoose && form.intent === 'accept' ? withChoice(saved, form.lineIds ?? []) : saved;
-  const formats = accounting.formatsIn(ctx, ctx.language);
+  const formats = invoicing.formatsIn(ctx, ctx.language);
   return documentPage({
     ...{ document, formats, form, closedBecause, canChoose, ...extras },
     today: ctx.today,
     path: sharedPathOf(ctx, row),
-    facts: await accounting.factsOf(ctx, row, formats),
-    totals: accounting.totalRows(document, document.lines, formats),
+    facts: await invoicing.factsOf(ctx, row, formats),
+    totals: invoicing.totalRows(document, document.lines, formats),
     links: await onwardLinksOf(ctx, row),
     amountText: amountToText(document.payable, ctx.workspace.currency, ctx.language),
   });
@@ -50,13 +51,13 @@ export async function renderSharedPage(ctx, row, { form = {}, ...extras } = {}) 
 
 async function resultOfCheckout(ctx, document, id) {
   const checkout = id && (await ctx.db.get('checkouts', id));
-  return checkout?.documentId === document.id && accounting.checkoutResultOf(checkout);
+  return checkout?.documentId === document.id && payments.checkoutResultOf(checkout);
 }
 
 // `checkout` is the one that the visitor has just come back from.
 export async function showSharedPage(ctx, { accepted, preview, checkout }) {
   const document = await sharedDocumentOf(ctx);
-  if (!preview) await accounting.markViewed(ctx, document);
+  if (!preview) await invoicing.markViewed(ctx, document);
   return renderSharedPage(ctx, document, {
     checkoutResult: await resultOfCheckout(ctx, document, checkout),
     greeting: accepted && document.isDeposit && ctx.t('sharing:thanksPayDeposit'),
@@ -64,12 +65,12 @@ export async function showSharedPage(ctx, { accepted, preview, checkout }) {
 }
 
 export async function showSharedPdf(ctx) {
-  const pdf = await accounting.documentPdf(ctx, await sharedDocumentOf(ctx));
+  const pdf = await invoicing.documentPdf(ctx, await sharedDocumentOf(ctx));
   return { ...pdf, headers: PRIVATE_HEADERS };
 }
 
 export async function showSharedLogo(ctx) {
-  const { logoUrl } = (await accounting.partiesOf(ctx, await sharedDocumentOf(ctx))).firm;
+  const { logoUrl } = (await invoicing.partiesOf(ctx, await sharedDocumentOf(ctx))).firm;
   const upload = logoUrl && (await ctx.db.get('uploads', uploadIdOf(logoUrl)));
   if (!upload?.contentType.startsWith('image/')) throw notFound();
   const headers = { ...PRIVATE_HEADERS, 'Cache-Control': 'private, max-age=86400' };

@@ -4,7 +4,7 @@ import { memoize } from '#domain/memoize.js';
 import { formatDecimal } from '#domain/money.js';
 import { ACTIONS, AREAS, MODULES } from '#domain/permissions.js';
 import { translator } from '#server/config/translate.js';
-import { isId, MONEY_FIELDS, spacedOut } from '#server/files/columns.js';
+import { isId, MONEY_FIELDS, spacedOut } from '#server/formats/columns.js';
 
 const USERS = ['users', 'displayName'];
 // Where the name behind an id is. A change of any other id is left out of the wording.

@@ -1,5 +1,5 @@
 import { writeAudit } from '#server/pipeline/audit.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict } from '#server/errors.js';
 import { callerOf } from '#server/pipeline/identify.js';
 import {
   blankUser,

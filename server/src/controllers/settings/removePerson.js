@@ -1,4 +1,4 @@
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict } from '#server/errors.js';
 import { releaseUser } from '../accounts/index.js';
 import { dropFromChannels } from '../chat/index.js';
 import { unlinkAccount } from '../hr/index.js';

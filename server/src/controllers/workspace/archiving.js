@@ -1,4 +1,4 @@
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict } from '#server/errors.js';
 
 // A record that others point at is archived instead, so that history keeps its names.
 export async function removeOrArchive(ctx, table, recordType, id) {

@@ -1,4 +1,4 @@
-export { findActive, removeOrArchive } from './archiving.js';
+export { findActive, removeOrArchive, removeUnused } from './archiving.js';
 export { createInvite, findInvite, inviteMailHooks, listInvites, redeemInvite } from './invites.js';
 export {
   deleteInvite,
@@ -13,4 +13,3 @@ export { createRole, deleteRole, demandHoldsAllOf, listRoles, showRole, updateRo
 export { checkHealth, showAppSettings } from './service.js';
 export { showStorage, sweepUpload, unusedUploads } from './storage.js';
 export { attachUpload, downloadUpload, moveUploads, removeUploads, storeUpload, uploadIdOf } from './uploads.js';
-export { removeUnused } from './archiving.js';

@@ -3,7 +3,7 @@ import { addSeconds } from '#domain/dates.js';
 import { isModuleOn, mayHavePortal, mayInviteToPortal } from '#domain/permissions.js';
 import { digest } from '#server/config/secret.js';
 import { containing, page } from '#server/db/queries.js';
-import { conflict, forbidden, invalid, Refusal } from '#server/pipeline/errors.js';
+import { conflict, forbidden, invalid, Refusal } from '#server/errors.js';
 import { sendMail } from '../notifications/index.js';
 import { enterWorkspace } from './profile.js';
 import { demandHoldsAllOf } from './roles.js';

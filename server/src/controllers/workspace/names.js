@@ -1,6 +1,6 @@
 import { fold } from '#domain/text.js';
 import { exists } from '#server/db/queries.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict } from '#server/errors.js';
 
 // For records that pickers show by name alone. An archived one holds no name.
 export const isNameInUse = (ctx, table, name) =>

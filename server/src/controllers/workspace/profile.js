@@ -2,7 +2,7 @@ import { LIMITS } from '#domain/limits.js';
 import { MODULES, permissionGrid } from '#domain/permissions.js';
 import { newId } from '#server/db/scope.js';
 import { isUsableLogo } from '#server/pdf/index.js';
-import { conflict, invalid, notFound } from '#server/pipeline/errors.js';
+import { conflict, invalid, notFound } from '#server/errors.js';
 import { attachUpload, uploadIdOf } from './uploads.js';
 
 const LETTER_PAPER_CURRENCIES = ['USD', 'CAD', 'MXN'];

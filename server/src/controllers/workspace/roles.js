@@ -1,7 +1,7 @@
 import { holdsAllOf, permissionGrid } from '#domain/permissions.js';
 import { fold } from '#domain/text.js';
 import { containing, countOf, page } from '#server/db/queries.js';
-import { conflict, forbidden } from '#server/pipeline/errors.js';
+import { conflict, forbidden } from '#server/errors.js';
 import { withdrawInvitesBy } from './withdrawInvites.js';
 
 const fullGrid = (permissions) => permissionGrid((area, action) => permissions?.[area]?.[action]);

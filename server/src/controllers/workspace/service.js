@@ -1,5 +1,5 @@
 import { hasStuckWriter } from '#server/db/postgresLocks.js';
-import { unavailable } from '#server/pipeline/errors.js';
+import { unavailable } from '#server/errors.js';
 
 const readSettings = (ctx) => ctx.unscoped.selectFrom('appSettings').selectAll().executeTakeFirst();
 

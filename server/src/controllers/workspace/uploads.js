@@ -1,5 +1,5 @@
 import { newId } from '#server/db/scope.js';
-import { notFound } from '#server/pipeline/errors.js';
+import { notFound } from '#server/errors.js';
 
 const urlOf = ({ id }) => `/api/uploads/${id}`;
 export const uploadIdOf = (url) => url.split('/').at(-1);

@@ -2,7 +2,7 @@ import { ISSUED_STATUSES } from '#domain/documents.js';
 import { byId, choice, date, flag, id, listOf, object, positiveAmount, text } from '#domain/schemas/fields.js';
 import { acceptanceSchema, declineSchema } from '#domain/schemas/proposals.js';
 import { periodSchema } from '#domain/schemas/reports.js';
-import { CLIENT_SUMMARY } from '#server/controllers/accounting/index.js';
+import { CLIENT_SUMMARY } from '#server/controllers/invoicing/index.js';
 import * as portal from '#server/controllers/portal/index.js';
 import { either, portal as portalUser } from '#server/pipeline/access.js';
 import { get, post, remove } from '#server/pipeline/declare.js';

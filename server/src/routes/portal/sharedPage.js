@@ -1,6 +1,6 @@
 import { LIMITS } from '#domain/limits.js';
 import { choice, flag, id, list, longText, object, signedAmount, text } from '#domain/schemas/fields.js';
-import { locateSharedDocument } from '#server/controllers/accounting/index.js';
+import { locateSharedDocument } from '#server/controllers/invoicing/index.js';
 import * as portal from '#server/controllers/portal/index.js';
 import { errorPage } from '#server/pages/frame.js';
 import { visitor } from '#server/pipeline/access.js';

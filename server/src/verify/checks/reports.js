@@ -1,4 +1,4 @@
-import { itemSalesByMonth, taxByDay } from '#server/controllers/accounting/index.js';
+import { itemSalesByMonth, taxByDay } from '#server/controllers/books/index.js';
 
 export default [
   { table: 'dailyTaxTotals', key: ['date', 'side', 'taxRate'], columns: ['amount', 'tax'], expected: taxByDay },

@@ -1,5 +1,5 @@
 import { page } from '#server/db/queries.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict } from '#server/errors.js';
 import { attachUpload, removeUploads } from '../../workspace/index.js';
 
 const withUrl = (file) => ({ ...file, url: `/api/uploads/${file.uploadId}` });

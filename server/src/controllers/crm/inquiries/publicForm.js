@@ -3,7 +3,7 @@ import { publicInquirySchema } from '#domain/schemas/inquiries.js';
 import { checkInput } from '#domain/validation.js';
 import { exists, filtered } from '#server/db/queries.js';
 import { inquiryFormPage, thanksPage } from '#server/pages/inquiryForm.js';
-import { describeRefusal, invalid, Refusal } from '#server/pipeline/errors.js';
+import { describeRefusal, invalid, Refusal } from '#server/errors.js';
 import { formOf } from './formSettings.js';
 import { receiveInquiry } from './save.js';
 

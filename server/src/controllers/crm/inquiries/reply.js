@@ -1,5 +1,5 @@
 import { searchTextOf } from '#domain/text.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict } from '#server/errors.js';
 import { notify, sendMail } from '../../notifications/index.js';
 import { refreshLastContact } from '../log/lastContact.js';
 import { showInquiry } from './read.js';

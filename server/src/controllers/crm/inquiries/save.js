@@ -1,5 +1,5 @@
 import { searchTextOf } from '#domain/text.js';
-import { invalid } from '#server/pipeline/errors.js';
+import { invalid } from '#server/errors.js';
 import { notify } from '../../notifications/index.js';
 import { checkColleague, stillWorksIn } from '../colleagues.js';
 import { refreshLastContact } from '../log/lastContact.js';

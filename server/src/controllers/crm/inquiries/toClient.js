@@ -1,6 +1,6 @@
 import { LIMITS } from '#domain/limits.js';
 import { fold } from '#domain/text.js';
-import { conflict } from '#server/pipeline/errors.js';
+import { conflict } from '#server/errors.js';
 import { phoneKeyOf } from '../clients/searchColumns.js';
 import { createClient, updateClient } from '../clients/save.js';
 import { clientWhoSent } from './knownSender.js';

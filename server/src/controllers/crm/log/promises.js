@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { conflict, invalid } from '#server/pipeline/errors.js';
+import { conflict, invalid } from '#server/errors.js';
 import { overdueOf } from '../clients/overdue.js';
 import { outcomeOf } from './promiseOutcome.js';
 

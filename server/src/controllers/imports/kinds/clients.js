@@ -1,9 +1,9 @@
 import { LANGUAGES } from '#domain/languages.js';
 import { clientSchema } from '#domain/schemas/clients.js';
 import { Namesakes } from '../namesakes.js';
-import { holdsOnly } from '../reading/headings.js';
-import { parseNumber } from '../reading/numbers.js';
-import { bad, skip, textOf } from '../reading/row.js';
+import { holdsOnly } from '#server/formats/sheets/headings.js';
+import { parseNumber } from '#server/formats/sheets/numbers.js';
+import { bad, skip, textOf } from '#server/formats/sheets/row.js';
 import {
   CLIENT_WORDS,
   clientKindOf,

@@ -1,6 +1,6 @@
-import { parseDate } from '../reading/dates.js';
-import { holdsOnly } from '../reading/headings.js';
-import { textOf } from '../reading/row.js';
+import { parseDate } from '#server/formats/sheets/dates.js';
+import { holdsOnly } from '#server/formats/sheets/headings.js';
+import { textOf } from '#server/formats/sheets/row.js';
 import { CODE, SUPPLIER_HEADING } from '../vocabulary/clients.js';
 import { AMOUNT_DUE_HEADING, LEDGER_ACCOUNT, statusOf } from '../vocabulary/invoices.js';
 

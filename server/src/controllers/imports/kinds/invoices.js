@@ -1,7 +1,7 @@
 import { CURRENCIES } from '#domain/money.js';
 import { amount, date, object, text } from '#domain/schemas/fields.js';
 import { fold } from '#domain/text.js';
-import { bad, isSignOf, skip, textOf } from '../reading/row.js';
+import { bad, isSignOf, skip, textOf } from '#server/formats/sheets/row.js';
 import { CUSTOMER_HEADING, isYes, SUPPLIER_HEADING } from '../vocabulary/clients.js';
 import { BILL_HEADING, INVOICE_WORDS, LEDGER_ACCOUNT, statusOf, typeOf } from '../vocabulary/invoices.js';
 import { reconsiderInvoiceColumns } from './invoiceColumns.js';

@@ -3,12 +3,12 @@ import { LIMITS } from '#domain/limits.js';
 import { integer } from '#domain/schemas/fields.js';
 import { itemSchema } from '#domain/schemas/inventory.js';
 import { fold } from '#domain/text.js';
-import { holdsOnly } from '../reading/headings.js';
-import { parseNumber } from '../reading/numbers.js';
-import { bad, shorten, skip } from '../reading/row.js';
+import { holdsOnly } from '#server/formats/sheets/headings.js';
+import { parseNumber } from '#server/formats/sheets/numbers.js';
+import { bad, shorten, skip } from '#server/formats/sheets/row.js';
 import { isYes } from '../vocabulary/clients.js';
 import { isOnlyVariant, isOpenPrice, ITEM_WORDS, itemKindOf } from '../vocabulary/items.js';
-import { rateNamed } from '../vocabulary/tax.js';
+import { rateNamed } from '#server/formats/sheets/taxWords.js';
 import { joined } from './reachable.js';
 
 const rowSchema = itemSchema.shape({ stock: integer(-LIMITS.quantity, LIMITS.quantity) });

@@ -1,5 +1,5 @@
-import { parseDate } from '../reading/dates.js';
-import { bad, shorten } from '../reading/row.js';
+import { parseDate } from '#server/formats/sheets/dates.js';
+import { bad, shorten } from '#server/formats/sheets/row.js';
 import { AMOUNT_DUE_HEADING, WHOLE_INVOICE_HEADING } from '../vocabulary/invoices.js';
 
 // A figure of the whole invoice, which each of its rows repeats or leaves out.

@@ -9,7 +9,7 @@ import {
   createOpenInvoices,
   listNumbering,
   removeUnusedInvoices,
-} from '../../accounting/index.js';
+} from '../../invoicing/index.js';
 import { createClients, removeUnusedClients } from '../../crm/index.js';
 import { partyFinder } from './parties.js';
 

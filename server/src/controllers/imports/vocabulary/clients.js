@@ -1,4 +1,5 @@
-import { meanings } from '../reading/words.js';
+import { LOOKS_LIKE_EMAIL } from '#server/formats/sheets/table.js';
+import { meanings } from '#server/formats/sheets/words.js';
 import { ADDRESS_FIELDS } from './address.js';
 
 // A field's headings, the likeliest first. Case, accents, spacing, punctuation and ways to write "number" are ignored.
@@ -13,7 +14,7 @@ export const EMAIL = {
     Correo electrónico, Correo, Dirección de correo electrónico, Courriel, Adresse e-mail, Adresse mail, Mél,
     Adresse de messagerie, E-Mail-Adresse, Mailadresse, E-mail 2 - Value, E-mail 2 Address, Email 2, E-mail 3 Address,
     Ansprechpartner 1 E-Mail, Emails, *mail*, *correo*`,
-  looks: /^\S+@\S+\.\S+$/,
+  looks: LOOKS_LIKE_EMAIL,
   tells: true,
   several: true,
 };

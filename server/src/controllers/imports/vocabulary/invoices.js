@@ -1,4 +1,4 @@
-import { keyOf, listed, meanings } from '../reading/words.js';
+import { keyOf, listed, meanings } from '#server/formats/sheets/words.js';
 import { EMAIL } from './clients.js';
 
 const AMOUNT_DUE = 'Amount due, Due amount, Total due, Montant dû, Amount due signed';

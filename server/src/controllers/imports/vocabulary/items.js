@@ -1,4 +1,4 @@
-import { meanings } from '../reading/words.js';
+import { meanings } from '#server/formats/sheets/words.js';
 
 const FIGURE = /^\D{0,4}\d[\d.,'\s]*\D{0,4}$/;
 

@@ -1,7 +1,7 @@
 import { TEMPLATE_EVENTS } from '#domain/templateEvents.js';
-import { conflict, notFound } from '#server/pipeline/errors.js';
+import { conflict, notFound } from '#server/errors.js';
 import { demandMailServer } from '../sendMail.js';
-import { bookAllowance } from './allowance.js';
+import { bookAllowance } from '../queue/allowance.js';
 
 const MOST_SHOWN = 50;
 

@@ -2,7 +2,7 @@ import { LANGUAGES } from '#domain/languages.js';
 import { TEMPLATE_EVENTS } from '#domain/templateEvents.js';
 import { completed, EDITABLE_EVENTS, placeholderProblems, templateId } from '#domain/templates.js';
 import { fold, searchTextOf } from '#domain/text.js';
-import { conflict, invalid, notFound } from '#server/pipeline/errors.js';
+import { conflict, invalid, notFound } from '#server/errors.js';
 import { defaultText, defaultWording } from './wording.js';
 
 // Every event has a template in every language. A row exists only where a workspace has written its own wording.

@@ -1,0 +1,155 @@
+import { sql } from 'kysely';
+import { DOCUMENT_AREAS } from '#domain/documents.js';
+import { fold } from '#domain/text.js';
+import { matching } from '#server/db/queries.js';
+import { viewableTypes } from '#server/controllers/invoicing/index.js';
+import { mentions } from './subjects/parts.js';
+
+const MOST_CANDIDATES = 40;
+const MOST_SMALL = 500;
+
+const viewableDocuments = (ctx) =>
+  ctx.db
+    .selectFrom('documents')
+    .select('documents.id')
+    .where(sql`type || ''`, 'in', viewableTypes(ctx));
+
+// The records that a question can name. Without their own area, a role knows only the names on its documents.
+export const DIRECTORIES = {
+  client: {
+    table: 'clients',
+    area: 'crm',
+    link: 'client',
+    columns: ['kind', 'company', 'contacts', 'email'],
+    aliases: (row) => [row.company, ...row.contacts.map((contact) => contact.name)],
+    detail: (row) => row.company || row.email,
+    onDocuments: (ctx) => viewableDocuments(ctx).whereRef('partyId', '=', 'clients.id'),
+  },
+  item: {
+    table: 'items',
+    area: 'inventory',
+    link: 'item',
+    columns: ['sku'],
+    aliases: (row) => [row.sku],
+    detail: (row) => row.sku,
+    onDocuments: (ctx) =>
+      viewableDocuments(ctx)
+        .innerJoin('documentLines', 'documentLines.documentId', 'documents.id')
+        .whereRef('itemId', '=', 'items.id'),
+  },
+  warehouse: { table: 'warehouses', area: 'inventory', link: 'warehouse', isSmall: true },
+  account: { table: 'bankAccounts', area: 'banking', link: 'bankAccount', isSmall: true },
+  employee: { table: 'employees', area: 'hr', link: 'employee', archives: false },
+  category: { table: 'ticketCategories', area: 'helpdesk', isSmall: true, archives: false },
+  user: {
+    table: 'users',
+    name: 'displayName',
+    area: ['crm', 'helpdesk'],
+    isSmall: true,
+    isUnsorted: true,
+    where: sql`kind = 'staff'`,
+  },
+};
+
+// An area, or a list of which any one will do.
+export const mayView = (ctx, area) => [area].flat().some((it) => ctx.can(it));
+
+export const namedRows = (ctx, { table, name = 'name' }) => ctx.db.selectFrom(table).select(['id', `${name} as name`]);
+
+const like = (column, pattern) => sql`${sql.ref(column)} like ${pattern}`;
+const either = (conditions) => sql`(${sql.join(conditions, sql` or `)})`;
+// A range can be looked up in the index of names, and a pattern cannot.
+const startsWith = (start) => sql`("sortName" >= ${start} and "sortName" < ${`${start}\u{10ffff}`})`;
+
+// One slip of the keyboard spares a word's start or its end.
+function looselyHolding(word) {
+  if (word.length < 4) return like('searchText', `%${word}%`);
+  const length = Math.max(2, Math.min(4, Math.floor((word.length - 1) / 2)));
+  const patterns = [`% ${word.slice(0, length)}%`, `%${word.slice(-length)} %`];
+  return either(patterns.map((pattern) => sql`' ' || "searchText" || ' ' like ${pattern}`));
+}
+
+// Text that names no record may still be found in some: in the lines of documents, or in the addresses of clients.
+export async function mentionOf(ctx, kind, text) {
+  const area = kind === 'place' ? 'crm' : DOCUMENT_AREAS.filter((it) => ctx.can(it));
+  if (!mayView(ctx, area)) return undefined;
+  const holders =
+    kind === 'place'
+      ? ctx.db.selectFrom('clients').where(mentions('address', text))
+      : ctx.db
+          .selectFrom('documentLines')
+          .where('itemId', 'is', null)
+          .where(mentions('description', text))
+          .where(sql`exists ${viewableDocuments(ctx).whereRef('documents.id', '=', 'documentLines.documentId')}`);
+  return (await holders.select('id').limit(1).executeTakeFirst()) && { kind, id: text, name: text, area };
+}
+
+// Reads the names that a question may mean, a few rows at a time. Words hold only letters and digits.
+export function nameFinder(ctx) {
+  const remembered = new Map();
+
+  // A directory that `narrow` has no column for is small, and is read whole.
+  async function search(kind, directory, narrow, most) {
+    const mayViewAll = mayView(ctx, directory.area);
+    if (!mayViewAll && !(directory.onDocuments && mayView(ctx, DOCUMENT_AREAS))) return [];
+    const query = namedRows(ctx, directory)
+      .$if(Boolean(directory.where), (it) => it.where(directory.where))
+      .$if(!mayViewAll, (it) => it.where(sql`exists ${directory.onDocuments(ctx)}`))
+      .select(directory.columns ?? []);
+    const narrowed = narrow(query, directory);
+    if (!narrowed && !remembered.has(kind)) remembered.set(kind, query.limit(MOST_SMALL).execute());
+    const rows = await (narrowed ? narrowed.limit(most).execute() : remembered.get(kind));
+    return rows.map((row) => ({
+      kind,
+      id: row.id,
+      name: row.name,
+      partyKind: kind === 'client' ? row.kind : undefined,
+      area: mayViewAll ? directory.area : DOCUMENT_AREAS.filter((area) => ctx.can(area)),
+      aliases: (mayViewAll && directory.aliases?.(row).filter(Boolean)) || [],
+      detail: mayViewAll ? directory.detail?.(row) : undefined,
+      isAmongMany: Boolean(narrowed) && rows.length === most,
+    }));
+  }
+
+  async function everywhere(narrow, most = MOST_CANDIDATES) {
+    const found = Object.entries(DIRECTORIES).map(([kind, directory]) => search(kind, directory, narrow, most));
+    return (await Promise.all(found)).flat();
+  }
+
+  async function tagsHolding(word) {
+    if (!ctx.can('crm')) return [];
+    const tagged = ctx.db.selectFrom('clients').where(sql`"tagKeys" <> ''`);
+    const rows = await tagged
+      .select('tags')
+      .where(like('tagKeys', `%${word}%`))
+      .limit(MOST_CANDIDATES)
+      .execute();
+    return rows.flatMap(({ tags }) =>
+      tags.map((name) => ({ kind: 'tag', id: fold(name), name, area: 'crm', aliases: [] })),
+    );
+  }
+
+  // Naming both values of `archived` lets the index of names be searched instead of read through.
+  const byName = (...condition) =>
+    everywhere(
+      (query, { archives = true, isUnsorted }) =>
+        !isUnsorted && query.$if(archives, (it) => it.where('archived', 'in', [false, true])).where(...condition),
+    );
+
+  return {
+    named: (names) => byName('sortName', 'in', names),
+    startingWith: (starts) => byName(either(starts.map(startsWith))),
+    holding: async (words, loosely) => [
+      ...(await everywhere(
+        (query, { isSmall }) =>
+          !isSmall &&
+          (loosely
+            ? words.reduce((it, word) => it.where(looselyHolding(word)), query)
+            : matching(query, words.join(' '))),
+        loosely ? 10 * MOST_CANDIDATES : MOST_CANDIDATES,
+      )),
+      ...(await tagsHolding(words[0].replace(/s$/, ''))),
+    ],
+    withId: async (id) => (await everywhere((query) => query.where('id', '=', id))).find((it) => it.id === id),
+  };
+}

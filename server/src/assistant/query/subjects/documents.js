@@ -1,0 +1,180 @@
+import { sql } from 'kysely';
+import { addDays, formatDate } from '#domain/dates.js';
+import { daysOverdue, isExpired, toldStatusOf } from '#domain/documents.js';
+import { daysFrom } from '#server/db/queries.js';
+import { IS_INVOICED } from '#server/controllers/proposals/index.js';
+import { IS_UNPAID, viewableTypes } from '#server/controllers/invoicing/index.js';
+import { documentList } from './lists.js';
+import { clientRefs, day, days, details, instant, mentions, money, percent, state, statesOf } from './parts.js';
+
+const IS_ISSUED = sql`status not in ('draft', 'void')`;
+const UNISSUED = statesOf('status', ['draft', 'void'], { alone: true });
+const EXPIRING_WITHIN_DAYS = 7;
+const SETTLEMENT = ['paidAmount', 'creditedAmount', 'writtenOff'];
+const STATUS_OR_WRITTEN_OFF = sql`case when status = 'paid' and "writtenOff" > 0 then 'writtenOff' else status end`;
+
+// Not a plain equality where a client or a rare status narrows more, or SQLite would read by the index of types.
+function ofType(type, { refs, states }) {
+  const isNarrow =
+    refs.some((ref) => ref.kind === 'client' && !ref.excluded) || states.some((name) => name in UNISSUED);
+  return isNarrow ? sql`type || '' = ${type}` : sql`type = ${type}`;
+}
+
+export function standingOf(ctx, document) {
+  const late = daysOverdue(document, ctx.today);
+  if (late) return ctx.t('terms:daysOverdue', { count: late });
+  if (isExpired(document, ctx.today)) return ctx.t('terms:status.expired');
+  const received = document.type === 'purchaseInvoice' && document.status === 'sent';
+  return ctx.t(`terms:status.${received ? 'received' : toldStatusOf(document)}`);
+}
+
+export const DOCUMENT_ROW = {
+  columns: ['documents.id', 'type', 'number', 'status', 'partyName', 'issueDate', 'dueDate', 'balance', ...SETTLEMENT],
+  present: (ctx, row, dateName) => ({
+    type: 'document',
+    id: row.id,
+    label: `${row.number} · ${row.partyName}`,
+    detail: details(
+      standingOf(ctx, row),
+      dateName === 'due' || dateName === 'expires'
+        ? ctx.t(`assistant:on.${dateName}`, { date: formatDate(row.dueDate, ctx.language) })
+        : formatDate(row.issueDate, ctx.language),
+    ),
+  }),
+};
+
+const hasLine = (ctx, condition) =>
+  sql`documents.id in ${ctx.db.selectFrom('documentLines').select('documentId').where(condition)}`;
+
+const documentsOf = (type, area, { states, measures, dates, listed = [], ...rest } = {}) => ({
+  areas: [area],
+  documentType: type,
+  from: (ctx, plan) => ctx.db.selectFrom('documents').where(ofType(type, plan)),
+  usual: IS_ISSUED,
+  usualNote: 'issuedOnly',
+  measures: { total: money('total'), net: money('subtotal'), tax: money('taxTotal'), ...measures },
+  dates: { issued: day('issueDate'), ...dates },
+  states: { ...UNISSUED, ...states },
+  refs: {
+    ...clientRefs('partyId'),
+    item: (ctx, id) => hasLine(ctx, sql`"itemId" = ${id}`),
+    wording: (ctx, text) => hasLine(ctx, mentions('description', text)),
+  },
+  groups: { status: { column: STATUS_OR_WRITTEN_OFF, label: (ctx, status) => ctx.t(`terms:status.${status}`) } },
+  row: DOCUMENT_ROW,
+  seeAll: (plan, ctx) => documentList(type, plan, ['draft', 'void', ...listed], ctx.today),
+  ...rest,
+});
+
+const owed = (where, options) =>
+  state(where, { alone: true, measure: 'balance', order: { by: 'due', direction: 'asc' }, ...options });
+
+const VIEWED = state(sql`"viewedAt" is not null`);
+
+const invoicesOf = (type, area) =>
+  documentsOf(type, area, {
+    measures: {
+      balance: money('balance'),
+      paid: money('paidAmount'),
+      daysToPay: days(daysFrom('issueDate', 'paidOn'), { averaged: true, state: 'paid' }),
+      daysOverdue: days((ctx) => daysFrom('dueDate', sql.lit(ctx.today))(ctx), { averaged: true, state: 'overdue' }),
+    },
+    dates: { due: day('dueDate', { looksAhead: true }), paid: day('paidOn') },
+    states: {
+      unpaid: owed(IS_UNPAID, { family: 'status' }),
+      overdue: owed((ctx) => sql`${IS_UNPAID} and "dueDate" < ${ctx.today}`, { family: 'status', within: 'unpaid' }),
+      notDue: owed((ctx) => sql`${IS_UNPAID} and "dueDate" >= ${ctx.today}`, { family: 'status', within: 'unpaid' }),
+      partiallyPaid: owed(sql`${IS_UNPAID} and status = 'partiallyPaid'`, { within: 'unpaid' }),
+      ...statesOf('status', ['sent'], { alone: true }),
+      paid: state(sql`status = 'paid' and "writtenOff" = 0`, { family: 'status', alone: true }),
+      paidLate: state(sql`status = 'paid' and "paidOn" > "dueDate"`, { alone: true }),
+      paidOnTime: state(sql`status = 'paid' and "paidOn" <= "dueDate"`, { alone: true }),
+      deposit: state(sql`"isDeposit"`),
+      viewed: VIEWED,
+    },
+    means: {
+      ...{ open: 'unpaid', pending: 'unpaid', due: 'unpaid', active: 'unpaid', '!paid': 'unpaid' },
+      ...{ expired: 'overdue', closed: 'paid', done: 'paid', '!overdue': 'notDue', '!due': 'notDue', '!sent': 'draft' },
+      '!paidOnTime': 'paidLate',
+    },
+    listed: ['unpaid', 'overdue', 'paid', 'partiallyPaid', 'sent'],
+  });
+
+const awaiting = (ctx) => sql`status = 'sent' and "dueDate" >= ${ctx.today}`;
+const BY_EXPIRY = { family: 'status', alone: true, order: { by: 'expires', direction: 'asc' } };
+
+const proposals = documentsOf('proposal', 'proposals', {
+  measures: {
+    winRate: percent(sql`case when status = 'accepted' then 100 else 0 end`, { averaged: true, state: 'decided' }),
+  },
+  dates: { expires: day('dueDate', { looksAhead: true }), answered: instant('answeredAt') },
+  states: {
+    ...statesOf('status', ['sent', 'accepted', 'declined'], { alone: true }),
+    awaiting: state(awaiting, BY_EXPIRY),
+    expiring: state((ctx) => sql`${awaiting(ctx)} and "dueDate" <= ${addDays(ctx.today, EXPIRING_WITHIN_DAYS)}`, {
+      ...BY_EXPIRY,
+      within: 'awaiting',
+    }),
+    expired: state((ctx) => sql`status = 'sent' and "dueDate" < ${ctx.today}`, { family: 'status', alone: true }),
+    answered: state(sql`status in ('accepted', 'declined')`, { alone: true }),
+    // As in `winRateOf`, expiry decides too.
+    decided: state((ctx) => sql`not (${awaiting(ctx)})`),
+    invoiced: state(IS_INVOICED, { areas: ['invoices'] }),
+    toInvoice: state(sql`status = 'accepted' and not ${IS_INVOICED}`, { areas: ['invoices'], within: 'accepted' }),
+    viewed: VIEWED,
+  },
+  means: {
+    ...{
+      open: 'awaiting',
+      unpaid: 'awaiting',
+      pending: 'awaiting',
+      active: 'awaiting',
+      '!handled': 'awaiting',
+      '!expired': 'awaiting',
+    },
+    ...{
+      won: 'accepted',
+      closed: 'accepted',
+      lost: 'declined',
+      overdue: 'expired',
+      due: 'expiring',
+      handled: 'answered',
+    },
+    ...{ '!sent': 'draft', '!invoiced': 'toInvoice', lowStock: 'expiring' },
+  },
+  listed: ['accepted', 'declined', 'sent'],
+});
+
+const invoices = invoicesOf('salesInvoice', 'invoices');
+
+// The reports' index of revenue holds the amounts and day of payment of every issued invoice, and is quicker to read
+// than the table. The first condition is spelled as in that index, and the range of clients makes SQLite choose it.
+const indexedInvoices = {
+  ...invoices,
+  from: (ctx) =>
+    ctx.db
+      .selectFrom('documents')
+      .where(sql`type in ('salesInvoice', 'salesReturn') and type || '' = 'salesInvoice' and "partyId" > ''`),
+  states: { paid: state(sql`"paidOn" is not null`) },
+  hasEveryRow: true,
+  tieBreak: 'issueDate',
+  fits: ({ states, notStates, refs, periods, measure, groupBy }) =>
+    [...notStates, ...refs].length === 0 &&
+    [...states, ...periods.map(({ date }) => date)].every((name) => name === 'paid') &&
+    ['total', 'net', 'daysToPay'].includes(measure) &&
+    !(groupBy in invoices.groups),
+};
+
+export const DOCUMENT_SUBJECTS = {
+  invoices: { ...invoices, stored: [indexedInvoices] },
+  bills: invoicesOf('purchaseInvoice', 'purchases'),
+  proposals,
+  creditNotes: documentsOf('salesReturn', 'invoices', { means: { '!sent': 'draft' } }),
+  purchaseReturns: documentsOf('purchaseReturn', 'purchases', { means: { '!sent': 'draft' } }),
+  documents: documentsOf(undefined, undefined, {
+    areas: [['invoices', 'proposals', 'purchases']],
+    from: (ctx) => ctx.db.selectFrom('documents').where('type', 'in', viewableTypes(ctx)),
+    // Invoices, bills and proposals make no meaningful sum.
+    unsummed: true,
+  }),
+};

@@ -1,0 +1,143 @@
+import { sql } from 'kysely';
+import { endOfMonth, startOfMonth } from '#domain/dates.js';
+import { between } from '#server/db/queries.js';
+import {
+  dailyTotalsBetween,
+  IS_BOOKED,
+  IS_REVENUE,
+  linesWithDocuments,
+  QTY_SCALE,
+  signed,
+} from '#server/controllers/books/index.js';
+import { itemSalesBetween } from '#server/controllers/reports/index.js';
+import { DOCUMENT_ROW } from './documents.js';
+import { plainList } from './lists.js';
+import { clientRefs, day, mentions, money, quantity } from './parts.js';
+
+// The figures of the reports. Each reads the reports' stored totals where those can answer, and else their rows.
+const IS_EXPENSE = sql`type in ('purchaseInvoice', 'purchaseReturn') and ${IS_BOOKED}`;
+
+const IS_INVOICE = sql`type || '' in ('salesInvoice', 'purchaseInvoice')`;
+
+export const daily = (measure, value, date = 'issued') => ({
+  from: (ctx) => dailyTotalsBetween(ctx),
+  measures: { [measure]: money(value) },
+  dates: { [date]: day('date') },
+});
+
+const dailyTax = (sides, sign = sql`1`) => ({
+  from: (ctx) => ctx.db.selectFrom('dailyTaxTotals').where('side', 'in', sides),
+  measures: { tax: money(sql`${sign} * tax`), total: money(sql`${sign} * (amount + tax)`) },
+  dates: { issued: day('date') },
+});
+
+const netOf = (where, sign = sql`1`) => ({
+  isFigure: true,
+  from: (ctx) => ctx.db.selectFrom('documents').where(where),
+  measures: {
+    net: money(signed(sql`${sign} * subtotal`)),
+    total: money(signed(sql`${sign} * total`)),
+    tax: money(signed(sql`${sign} * "taxTotal"`)),
+  },
+  dates: { issued: day('issueDate') },
+  refs: clientRefs('partyId'),
+  withoutReturns: IS_INVOICE,
+  row: DOCUMENT_ROW,
+});
+
+const revenueOfClients = {
+  from: (ctx) => ctx.db.selectFrom('clients').where('revenue', '<>', 0),
+  measures: { net: money('revenue') },
+  refs: { client: 'id' },
+};
+
+// Hiding the date from SQLite makes it read the reports' index of revenue, instead of every client's invoices.
+const revenueOfClientsBetween = {
+  from: (ctx, { periods: [{ from, to }] }) =>
+    between(ctx.db.selectFrom('documents').where(IS_REVENUE), sql`"issueDate" || ''`, from, to),
+  measures: { net: money(signed(sql`subtotal`)) },
+  refs: { client: 'partyId' },
+  readsPeriod: true,
+  fits: ({ periods, groupBy, refs }) => periods.length === 1 && groupBy === 'client' && refs.length === 0,
+};
+
+const ITEM_KINDS = Object.fromEntries(
+  ['product', 'service'].map((kind) => {
+    const where = (ctx) => sql`"itemId" in ${ctx.db.selectFrom('items').select('id').where('kind', '=', kind)}`;
+    return [kind, { where, family: 'kind' }];
+  }),
+);
+
+const itemSales = {
+  states: ITEM_KINDS,
+  from: (ctx, { periods: [period] }) => ctx.db.selectFromQuery(itemSalesBetween(ctx, period?.from, period?.to), 'sold'),
+  measures: { net: money('amount'), qty: quantity(sql`qty / ${sql.lit(QTY_SCALE)}.0`) },
+  readsPeriod: true,
+  refs: { item: sql`nullif("itemId", '')` },
+};
+
+const isWholeMonths = ({ from, to }) => (!from || from === startOfMonth(from)) && (!to || to === endOfMonth(to));
+
+const itemSalesByMonth = {
+  ...itemSales,
+  from: (ctx) => {
+    const stored = ctx.db.selectFrom('monthlyItemSales').select(['itemId', 'qty', 'amount']);
+    return ctx.db.selectFromQuery(stored.select(sql`month || '-01'`.as('date')), 'sold');
+  },
+  dates: { issued: day('date') },
+  readsPeriod: false,
+  fits: ({ periods, groupBy }) => periods.every(isWholeMonths) && groupBy !== 'day' && groupBy !== 'week',
+};
+
+const linesOf = (where) => ({
+  isFigure: true,
+  from: (ctx) => linesWithDocuments(ctx).where(where),
+  measures: {
+    net: money(signed(sql`amount`)),
+    qty: quantity(signed(sql`qty`)),
+    total: money(signed(sql`(amount + tax)`)),
+    tax: money(signed(sql`tax`)),
+  },
+  dates: { issued: day('issueDate') },
+  states: ITEM_KINDS,
+  refs: { ...clientRefs('partyId'), item: 'itemId', wording: (_ctx, text) => mentions('description', text) },
+  // A line with no item is known by its wording.
+  groupKeys: { item: sql`coalesce("itemId", nullif(substr(description, 1, 80), ''))` },
+  withoutReturns: IS_INVOICE,
+  row: DOCUMENT_ROW,
+});
+
+const SALES_LESS_PURCHASES = sql`(case when type in ('salesInvoice', 'salesReturn') then 1 else -1 end)`;
+
+export const FIGURE_SUBJECTS = {
+  revenue: {
+    ...netOf(IS_REVENUE),
+    areas: ['invoices'],
+    note: 'lessCreditNotes',
+    records: 'invoices',
+    stored: [daily('net', 'revenue'), revenueOfClients, revenueOfClientsBetween, dailyTax(['sales'])],
+    seeAll: (plan) => plainList('/reports/documents', plan, { booked: 'sales' }),
+  },
+  expenses: {
+    ...netOf(IS_EXPENSE),
+    areas: ['purchases'],
+    note: 'lessReturns',
+    records: 'bills',
+    stored: [daily('net', 'expenses'), dailyTax(['purchases'])],
+    seeAll: (plan) => plainList('/reports/documents', plan, { booked: 'purchases' }),
+  },
+  profit: {
+    ...netOf(IS_BOOKED, SALES_LESS_PURCHASES),
+    areas: ['invoices', 'purchases'],
+    note: 'salesLessPurchases',
+    // Purchases are not booked against clients.
+    refs: {},
+    row: null,
+    stored: [
+      daily('net', sql`(revenue - expenses)`),
+      dailyTax(['sales', 'purchases'], sql`(case when side = 'sales' then 1 else -1 end)`),
+    ],
+  },
+  sold: { ...linesOf(IS_REVENUE), areas: ['invoices'], note: 'lessCreditNotes', stored: [itemSales, itemSalesByMonth] },
+  bought: { ...linesOf(IS_EXPENSE), areas: ['purchases'], note: 'lessReturns' },
+};

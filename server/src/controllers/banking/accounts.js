@@ -1,0 +1,48 @@
+import { fold } from '#domain/text.js';
+import { matching, page } from '#server/db/queries.js';
+import { conflict } from '#server/errors.js';
+import { demandFreeName, removeOrArchive } from '../workspace/index.js';
+import { providerName } from '../payments/index.js';
+import { followAccountName } from './transfers.js';
+
+export function listBankAccounts(ctx, { q, archived = false, ...input }) {
+  const accounts = ctx.db.selectFrom('bankAccounts').selectAll().where('archived', '=', archived);
+  return page(matching(accounts, q, 'sortName'), input, ['sortName', 'id']);
+}
+
+export const showBankAccount = (ctx, { id }) => ctx.db.find('bankAccounts', id);
+
+export async function createBankAccount(ctx, input) {
+  await demandFreeName(ctx, 'bankAccounts', input);
+  const account = await ctx.db.create('bankAccounts', {
+    ...input,
+    sortName: fold(input.name),
+    balance: input.openingBalance ?? 0,
+  });
+  ctx.audit('create', 'bankAccount', account);
+  return account;
+}
+
+// Money would go on arriving in an account that no list shows.
+async function demandNoProvider(ctx, id) {
+  const connections = ctx.db.selectFrom('paymentConnections').select('provider');
+  const connection = await connections.where('bankAccountId', '=', id).executeTakeFirst();
+  if (connection) throw conflict('payments:accountReceives', { provider: providerName(ctx, connection.provider) });
+}
+
+export async function updateBankAccount(ctx, changes) {
+  if (changes.archived) await demandNoProvider(ctx, changes.id);
+  const before = await ctx.db.find('bankAccounts', changes.id);
+  await demandFreeName(ctx, 'bankAccounts', changes, before);
+  const { name, openingBalance } = { ...before, ...changes };
+  const balance = before.balance + openingBalance - before.openingBalance;
+  const account = await ctx.db.update('bankAccounts', before, { ...changes, balance, sortName: fold(name) });
+  if (name !== before.name) await followAccountName(ctx, account.id);
+  ctx.audit('edit', 'bankAccount', account, { before });
+  return account;
+}
+
+export async function deleteBankAccount(ctx, { id }) {
+  await demandNoProvider(ctx, id);
+  await removeOrArchive(ctx, 'bankAccounts', 'bankAccount', id);
+}

@@ -1,0 +1,9 @@
+export {
+  createBankAccount,
+  deleteBankAccount,
+  listBankAccounts,
+  showBankAccount,
+  updateBankAccount,
+} from './accounts.js';
+export { listMovements } from './movements.js';
+export { createBankTransfer, deleteBankTransfer, listBankTransfers, showBankTransfer } from './transfers.js';

@@ -1,0 +1,46 @@
+import { balanceOf, isUnpaid, statusOf } from '#domain/documents.js';
+import { figuresOf, issuedTotalOf } from '#domain/figures.js';
+import { searchTextOf } from '#domain/text.js';
+import { addToClientTotals, followProposal } from '../crm/index.js';
+import { updateLineTotals } from './lineTotals.js';
+
+export const documentSearchText = ({ number, partyName, orderReference, supplierNumber }) =>
+  searchTextOf(number, partyName, orderReference, supplierNumber);
+
+async function addToStoredTotals(ctx, before, after) {
+  const total = issuedTotalOf(after) - issuedTotalOf(before);
+  if (total) await ctx.db.accumulate('issuedTotals', { type: after.type }, { total });
+  const [old, now] = [figuresOf(before), figuresOf(after)];
+  const change = Object.fromEntries(Object.keys(now).map((name) => [name, now[name] - old[name]]));
+  if (!Object.values(change).some(Boolean)) return;
+  await ctx.db.accumulate('dailyTotals', { date: after.issueDate }, change);
+  await addToClientTotals(ctx, after.partyId, {
+    revenue: change.revenue,
+    balance: change.unpaid,
+    payable: change.payable,
+  });
+}
+
+// The one function that changes a saved document. Its balance, its status and every stored total follow from here.
+// Only a draft, which counts toward nothing, may change its party or its issue date.
+export async function changeDocument(ctx, before, changes, { settledOn = ctx.today } = {}) {
+  const next = { ...before, ...changes };
+  const [balance, status] = [balanceOf(next), statusOf(next)];
+  const derived = {
+    balance,
+    status,
+    unpaid: isUnpaid({ ...next, balance, status }),
+    paidOn: status === 'paid' && !next.writtenOff ? (before.paidOn ?? settledOn) : null,
+    // An issued document's also holds its party's present name: see reindex.js.
+    searchText: documentSearchText(next) === documentSearchText(before) ? before.searchText : documentSearchText(next),
+  };
+  // SQLite rewrites every index on a column that is set, even to the value that it had.
+  const moved = Object.entries(derived).filter(([name, value]) => value !== next[name]);
+  const after = await ctx.db.update('documents', before, { ...changes, ...Object.fromEntries(moved) });
+  await addToStoredTotals(ctx, before, after);
+  await updateLineTotals(ctx, before, after);
+  const hasMoved = after.status !== before.status || after.balance !== before.balance;
+  if (hasMoved) await ctx.publish('document.standingChanged', after, { before });
+  if (after.type === 'proposal' && after.status !== before.status) await followProposal(ctx, before, after);
+  return after;
+}

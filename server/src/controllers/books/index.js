@@ -1,0 +1,20 @@
+export { changeDocument, documentSearchText } from './changeDocument.js';
+export { dailyTotalsBetween, figuresBetween } from './dailyTotals.js';
+export {
+  IS_BOOKED,
+  IS_REVENUE,
+  itemSalesByMonth,
+  itemSalesFromLines,
+  linesWithDocuments,
+  QTY_SCALE,
+  signed,
+  taxByDay,
+} from './lineTotals.js';
+export { placeCash } from './placeCash.js';
+export { CREDIT_COLUMN, moveToAccount, postEntry } from './postEntry.js';
+export { postingDate } from './postingDate.js';
+export { reclaimCredit } from './reclaimCredit.js';
+export { reverseEntries } from './reverseEntries.js';
+export { appliedCredit, CREDIT_MOVES, entriesWhere, freeCreditOf, sumOver } from './sums.js';
+export { giveBack, refundDetails, takeBack } from './takeBack.js';
+export { linesOf } from './linesOf.js';

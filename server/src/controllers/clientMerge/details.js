@@ -1,0 +1,56 @@
+import { LANGUAGE_NAMES } from '#domain/languages.js';
+import { fold } from '#domain/text.js';
+import { translator } from '#server/config/translate.js';
+import { distinctTags } from '../crm/index.js';
+
+// Not the language: a client without one is written to in the workspace's, and that must not change.
+const FILLED_IF_BLANK = ['company', 'email', 'phone', 'address', 'taxNumber', 'paymentTerms', 'ownerId'];
+const NOTED_IF_DIFFERENT = ['company', 'address', 'taxNumber'];
+
+const isBlank = (value) => value === '' || value == null;
+const differs = (a, b, field) => !isBlank(b[field]) && fold(a[field] ?? '') !== fold(b[field]);
+
+// The duplicate's own name, address and number live on as a contact, so they are still found by search.
+function contactsOf(kept, duplicate) {
+  const adds = (person, to) => ['name', 'email', 'phone'].some((field) => differs(to, person, field));
+  const { name, email, phone } = duplicate;
+  const contacts = kept.contacts.map((contact) => ({ ...contact }));
+  for (const person of [...(adds(duplicate, kept) ? [{ name, email, phone }] : []), ...duplicate.contacts]) {
+    const same = contacts.find((contact) => !adds(person, contact));
+    if (!same) contacts.push(person);
+    else Object.assign(same, { ...person, ...same }, person.getsInvoices && { getsInvoices: true });
+  }
+  return contacts;
+}
+
+function leftOverOf(kept, duplicate, { defaultLanguage }) {
+  const t = translator(defaultLanguage);
+  const { language, paymentTerms } = duplicate;
+  return [
+    ...NOTED_IF_DIFFERENT.filter((field) => differs(kept, duplicate, field)).map((field) => duplicate[field]),
+    language &&
+      language !== (kept.language ?? defaultLanguage) &&
+      t('crm:hadLanguage', { name: LANGUAGE_NAMES[language] }),
+    !isBlank(paymentTerms) && paymentTerms !== kept.paymentTerms && t('crm:hadTerms', { days: paymentTerms }),
+  ].filter(Boolean);
+}
+
+// The kept client's details win. The duplicate's fill the blanks, and the rest go to its contacts and notes.
+export function mergedDetails(client, duplicate, workspace) {
+  const filled = Object.fromEntries(
+    FILLED_IF_BLANK.map((field) => [field, isBlank(client[field]) ? duplicate[field] : client[field]]),
+  );
+  const kept = { ...client, ...filled };
+  const leftOver = leftOverOf(kept, duplicate, workspace);
+  const notes = [client.notes, duplicate.notes, leftOver.length > 0 && [duplicate.name, ...leftOver].join('\n')];
+  return {
+    ...filled,
+    name: client.name,
+    language: client.language,
+    kind: client.kind === duplicate.kind ? client.kind : 'both',
+    archived: client.archived && duplicate.archived,
+    tags: distinctTags([...client.tags, ...duplicate.tags]),
+    contacts: contactsOf(kept, duplicate),
+    notes: [...new Set(notes.filter(Boolean))].join('\n\n'),
+  };
+}

@@ -1,0 +1,2 @@
+export { mergeClients, previewMerge } from './merge.js';
+export { editClient } from './rename.js';

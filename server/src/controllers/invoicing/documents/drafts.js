@@ -1,0 +1,93 @@
+import { addDays } from '#domain/dates.js';
+import { areaOf, isReturn, sideOf, usualTermsOf } from '#domain/documents.js';
+import { invalid } from '#server/errors.js';
+import { attachUpload, findActive } from '../../workspace/index.js';
+import { settleDeal } from './deal.js';
+import { repriceDealLines } from './dealLines.js';
+import { changeDocument, documentSearchText } from '../../books/index.js';
+import { findDraft, presentDocument } from './find.js';
+import { insertLines, prepareLines, replaceLines, totalsOf } from './lines.js';
+import { takeNumber } from '../numbering/takeNumber.js';
+import { checkReturnDate, repriceReturn } from './returnPricing.js';
+import { warnOfDuplicates } from './warnings.js';
+
+function datesOf(ctx, party, { type, issueDate, dueDate }) {
+  const issued = issueDate ?? ctx.today;
+  const due = dueDate ?? addDays(issued, usualTermsOf(type, party, ctx.workspace));
+  if (due < issued) throw invalid({ dueDate: 'beforeIssueDate' });
+  return { issueDate: issued, dueDate: due };
+}
+
+async function checkChoices(ctx, input, before = {}) {
+  const isNew = (field) => input[field] && input[field] !== before[field];
+  if (isNew('warehouseId')) await findActive(ctx, 'warehouses', input.warehouseId, 'warehouseId');
+  if (isNew('attachmentUrl')) await attachUpload(ctx, input.attachmentUrl, { area: ctx.area, field: 'attachmentUrl' });
+}
+
+// Every new document starts here, whatever made it.
+export async function insertDraft(ctx, party, fields, pricedLines) {
+  const totals = totalsOf(pricedLines);
+  const values = {
+    ...fields,
+    ...datesOf(ctx, party, fields),
+    ...totals,
+    balance: totals.total,
+    number: await takeNumber(ctx, fields.type),
+    partyId: party.id,
+    partyName: party.name,
+    createdById: ctx.user?.id ?? null,
+  };
+  const draft = await ctx.db.create('documents', { ...values, searchText: documentSearchText(values) });
+  const lines = await insertLines(ctx, draft.id, pricedLines);
+  ctx.audit('create', 'document', draft, { module: areaOf(draft) });
+  return presentDocument(ctx, draft, lines);
+}
+
+export async function createDocument(ctx, { lines, ...fields }) {
+  ctx.demand(areaOf(fields));
+  if (isReturn(fields)) throw invalid({ type: 'returnNeedsInvoice' });
+  const party = await findActive(ctx, 'clients', fields.partyId, 'partyId');
+  await checkChoices(ctx, fields);
+  const notes = fields.notes ?? (sideOf(fields) === 'sales' ? ctx.workspace.defaultNotes : '');
+  const draft = await insertDraft(ctx, party, { ...fields, notes }, await prepareLines(ctx, fields.type, lines));
+  await warnOfDuplicates(ctx, draft);
+  return draft;
+}
+
+function repriceLines(ctx, draft, lines) {
+  if (draft.proposalId) return repriceDealLines(ctx, draft, lines);
+  return isReturn(draft) ? repriceReturn(ctx, draft, lines) : prepareLines(ctx, draft.type, lines);
+}
+
+export async function updateDocument(ctx, { id, type, lines, ...fields }) {
+  const before = await findDraft(ctx, id);
+  const changesParty = Boolean(fields.partyId) && fields.partyId !== before.partyId;
+  if (type && type !== before.type) throw invalid({ type: 'documents:fixedField' });
+  if (changesParty && (isReturn(before) || before.proposalId || before.revision > 1))
+    throw invalid({ partyId: 'documents:fixedField' });
+  const party = await (changesParty
+    ? findActive(ctx, 'clients', fields.partyId, 'partyId')
+    : ctx.db.find('clients', before.partyId));
+  await checkChoices(ctx, fields, before);
+
+  const pricedLines = lines && (await repriceLines(ctx, before, lines));
+  const dates = datesOf(ctx, party, {
+    ...before,
+    ...(isReturn(before) && { dueDate: fields.issueDate ?? before.issueDate }),
+    ...fields,
+  });
+  if (isReturn(before)) checkReturnDate(await ctx.db.find('documents', before.sourceDocId), dates.issueDate);
+  const changes = { ...fields, ...dates, partyName: party.name, ...(pricedLines && totalsOf(pricedLines)) };
+  const draft = await changeDocument(ctx, before, changes);
+  ctx.audit('edit', 'document', draft, { before });
+  await warnOfDuplicates(ctx, draft);
+  const savedLines = pricedLines && (await replaceLines(ctx, id, pricedLines));
+  if (draft.isDeposit) await settleDeal(ctx, draft);
+  return presentDocument(ctx, draft, savedLines);
+}
+
+export async function deleteDocument(ctx, { id }) {
+  const draft = await findDraft(ctx, id);
+  await ctx.db.remove('documents', id);
+  ctx.audit('delete', 'document', draft);
+}

@@ -1,0 +1,31 @@
+import { addDays, daysBetween } from '#domain/dates.js';
+import { isReturn } from '#domain/documents.js';
+import { conflict } from '#server/errors.js';
+import { findActive } from '../../workspace/index.js';
+import { copyDealLines } from './dealLines.js';
+import { insertDraft } from './drafts.js';
+import { findDocument } from './find.js';
+import { linesOf } from '../../books/index.js';
+import { warnOfDuplicates } from './warnings.js';
+
+export async function copyAsDraft(ctx, original, overrides) {
+  const { type, partyId, warehouseId, orderReference, notes, introduction, terms, depositPercent } = original;
+  const fields = { type, warehouseId, orderReference, notes, introduction, terms, depositPercent, ...overrides };
+  const lines = await (original.proposalId
+    ? copyDealLines(ctx, original, Boolean(fields.proposalId))
+    : linesOf(ctx, original.id));
+  // The ticks on an accepted proposal were that client's choice.
+  const offered = original.status === 'accepted' ? lines.map((line) => ({ ...line, selected: false })) : lines;
+  return insertDraft(ctx, await ctx.db.find('clients', partyId), fields, offered);
+}
+
+export async function duplicateDocument(ctx, { id }) {
+  const original = await findDocument(ctx, id);
+  ctx.demand(ctx.area, 'view');
+  if (isReturn(original)) throw conflict('validation:returnNeedsInvoice');
+  await findActive(ctx, 'clients', original.partyId, 'partyId');
+  const dueDate = addDays(ctx.today, daysBetween(original.issueDate, original.dueDate));
+  const draft = await copyAsDraft(ctx, original, { dueDate });
+  await warnOfDuplicates(ctx, draft);
+  return draft;
+}

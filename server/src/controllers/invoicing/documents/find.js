@@ -1,0 +1,38 @@
+import { areaOf, daysOverdue, isExpired, isInvoice, isIssued, TYPE_NAMES } from '#domain/documents.js';
+import { conflict } from '#server/errors.js';
+import { linesOf } from '../../books/index.js';
+
+// Also checks the declared action against the area of this document's type.
+export async function findDocument(ctx, id, field) {
+  const document = await ctx.db.find('documents', id, field);
+  ctx.demand(areaOf(document));
+  return document;
+}
+
+export async function findDraft(ctx, id) {
+  const document = await findDocument(ctx, id);
+  if (document.status !== 'draft') throw conflict('documents:notDraft', { number: document.number });
+  return document;
+}
+
+// The number of the invoice that this one corrects, or of the proposal that it revises. The client still holds that.
+export async function replacedNumberOf(ctx, { type, sourceDocId }) {
+  const source = sourceDocId && (await ctx.db.get('documents', sourceDocId));
+  return source?.type === type ? source.number : null;
+}
+
+export async function findIssuedInvoice(ctx, id, field) {
+  const invoice = await findDocument(ctx, id, field);
+  if (!isInvoice(invoice) || !isIssued(invoice))
+    throw conflict('documents:notIssuedInvoice', { number: invoice.number });
+  return invoice;
+}
+
+export const viewableTypes = (ctx) => TYPE_NAMES.filter((type) => ctx.can(areaOf({ type })));
+
+export const withDerived = (ctx, document) =>
+  Object.assign(document, { daysOverdue: daysOverdue(document, ctx.today), expired: isExpired(document, ctx.today) });
+
+export async function presentDocument(ctx, document, lines) {
+  return withDerived(ctx, { ...document, lines: lines ?? (await linesOf(ctx, document.id)) });
+}

@@ -1,0 +1,104 @@
+import { addDays } from '#domain/dates.js';
+import { figuresOf } from '#domain/figures.js';
+import { formatMoney, sumOf } from '#domain/money.js';
+import { memoize } from '#domain/memoize.js';
+import { translator } from '#server/config/translate.js';
+import { newId } from '#server/db/scope.js';
+import { inTurns } from '#server/formats/slices.js';
+import { addToClientTotals } from '../../crm/index.js';
+import { removeUnused } from '../../workspace/index.js';
+import { postingDate, documentSearchText } from '../../books/index.js';
+import { partiesWith } from './parties.js';
+
+const wholeInvoice = memoize((language) => translator(language)('imports:line.whole'));
+
+function describe(ctx, language, { balance, originalTotal }) {
+  if (!(originalTotal > balance)) return wholeInvoice(language);
+  const total = formatMoney(originalTotal, ctx.workspace.currency, language);
+  return translator(language)('imports:line.rest', { total });
+}
+
+function documentOf(ctx, type, { party, number, supplierNumber, orderReference, issueDate, dueDate, balance }) {
+  return {
+    id: newId(),
+    createdAt: ctx.now,
+    createdById: ctx.user.id,
+    type,
+    status: 'sent',
+    imported: true,
+    number,
+    supplierNumber,
+    orderReference,
+    partyId: party.id,
+    partyName: party.name,
+    parties: partiesWith(ctx, party),
+    searchText: documentSearchText({ number, supplierNumber, orderReference, partyName: party.name }),
+    subtotal: balance,
+    total: balance,
+    balance,
+    unpaid: true,
+    issueDate: postingDate(ctx, 'import', issueDate, { field: 'issueDate' }),
+    dueDate: dueDate ?? addDays(issueDate, party.paymentTerms ?? ctx.workspace.paymentTerms),
+  };
+}
+
+async function addUpBy(key, debts, add) {
+  const sums = new Map();
+  for (const debt of debts) sums.set(debt[key], (sums.get(debt[key]) ?? 0) + debt.balance);
+  for await (const some of inTurns([...sums])) for (const [value, sum] of some) await add(value, sum);
+}
+
+// Adds imported invoices, each { issueDate, partyId, balance }, to the stored totals: once for each day and each party.
+export async function addToOwedTotals(ctx, type, debts) {
+  const figures = (balance) => figuresOf({ type, status: 'sent', imported: true, balance });
+  if (debts.length) await ctx.db.accumulate('issuedTotals', { type }, { total: sumOf(debts, 'balance') });
+  await addUpBy('issueDate', debts, (date, sum) => ctx.db.accumulate('dailyTotals', { date }, figures(sum)));
+  await addUpBy('partyId', debts, (id, sum) => {
+    const { unpaid: balance, payable } = figures(sum);
+    return addToClientTotals(ctx, id, { balance, payable });
+  });
+}
+
+// Invoices that another tool issued. Each is one untaxed line for what is still owed: the rest is in that tool's books.
+// The caller ends with addToOwedTotals.
+export async function createOpenInvoices(ctx, type, invoices, { pauseReminders }) {
+  const documents = invoices.map((invoice) => documentOf(ctx, type, invoice));
+  const lines = documents.map(({ id, total, parties }, at) => ({
+    id: newId(),
+    documentId: id,
+    qty: 1,
+    unitPrice: total,
+    amount: total,
+    description: describe(ctx, parties.language, invoices[at]),
+  }));
+  await ctx.db.insertTogether('documents', documents);
+  await ctx.db.insertMany('documentLines', lines);
+  if (pauseReminders)
+    await ctx.db.insertMany(
+      'invoiceReminders',
+      documents.map(({ id }) => ({ documentId: id, paused: true })),
+    );
+  return documents;
+}
+
+// Signs that the client has been told of an invoice, none of which would stop it from being deleted.
+const TRACES = { documentEvents: 'documentId', invoiceReminders: 'documentId', outbox: 'recordId' };
+
+async function tracedAmong(ctx, ids) {
+  const traced = [];
+  for (const [table, column] of Object.entries(TRACES)) {
+    const query = ctx.db.selectFrom(table).select(column).distinct().where(column, 'in', ids);
+    // A pause tells the client nothing.
+    const rows = await (table === 'invoiceReminders' ? query.where('remindedAt', 'is not', null) : query).execute();
+    traced.push(...rows.map((row) => row[column]));
+  }
+  return traced;
+}
+
+export async function removeUnusedInvoices(ctx, ids) {
+  const outcome = await removeUnused(ctx, 'documents', ids, () => tracedAmong(ctx, ids));
+  for (const { issueDate } of outcome.removed) postingDate(ctx, 'undoing', issueDate);
+  const reversed = outcome.removed.map((document) => ({ ...document, balance: -document.balance }));
+  await addToOwedTotals(ctx, reversed[0]?.type, reversed);
+  return outcome;
+}

@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import { areaOf, TYPE_NAMES } from '#domain/documents.js';
+import { between, filtered, matching, page } from '#server/db/queries.js';
+import { behindFigure, shareOf } from './figureFilters.js';
+import { findDocument, presentDocument, viewableTypes, withDerived } from './find.js';
+import { partiesOf } from './parties.js';
+
+export const SUMMARY_COLUMNS =
+  `id version type number status partyId partyName issueDate dueDate subtotal taxTotal total
+  paidAmount creditedAmount writtenOff balance sourceDocId warehouseId viewedAt
+  proposalId supersededById isDeposit revision`.split(/\s+/);
+
+// A literal, as SQLite uses the index of unpaid invoices only when it sees the condition itself.
+export const IS_UNPAID = sql`unpaid`;
+
+// The status `paid` holds written-off invoices too, so lists tell them apart with this filter.
+export const byWriteOff = (query, writtenOff) =>
+  query.$if(writtenOff !== undefined, (it) => it.where('writtenOff', writtenOff ? '>' : '=', 0));
+
+const billedBy = (ctx, recurringId) =>
+  ctx.db.selectFrom('recurringRuns').select('documentId').where('recurringId', '=', recurringId);
+
+// The documents that this user may view and that match a list's filters.
+export function searchDocuments(
+  ctx,
+  {
+    q,
+    type,
+    status,
+    partyId,
+    sourceDocId,
+    recurringId,
+    unpaid,
+    overdue,
+    writtenOff,
+    from,
+    to,
+    dueFrom,
+    dueTo,
+    ...figure
+  },
+) {
+  if (type) ctx.demand(areaOf({ type }), 'view');
+  const types = viewableTypes(ctx);
+  const query = filtered(ctx.db.selectFrom('documents'), { type, status, partyId, sourceDocId })
+    .$if(!type && types.length < TYPE_NAMES.length, (it) => it.where('type', 'in', types))
+    .$if(Boolean(recurringId), (it) => it.where('id', 'in', billedBy(ctx, recurringId)))
+    .$if(Boolean(unpaid || overdue), (it) => it.where(IS_UNPAID))
+    .$if(Boolean(overdue), (it) => it.where('dueDate', '<', ctx.today));
+  const narrowed = behindFigure(byWriteOff(query, writtenOff), figure);
+  return matching(between(between(narrowed, 'issueDate', from, to), 'dueDate', dueFrom, dueTo), q);
+}
+
+// Newest first, except that what is owed is listed by how long it has been due.
+async function pageOfDocuments(ctx, input, columns) {
+  const [by, direction] = input.unpaid || input.overdue ? ['dueDate', 'asc'] : ['issueDate', 'desc'];
+  const found = await page(searchDocuments(ctx, input).select(columns), input, [by, 'id'], direction);
+  found.items.forEach((document) => withDerived(ctx, document));
+  return found;
+}
+
+export const listDocuments = (ctx, input) => pageOfDocuments(ctx, input, SUMMARY_COLUMNS);
+
+export const listFigureDocuments = (ctx, input) => pageOfDocuments(ctx, input, [...SUMMARY_COLUMNS, shareOf(input)]);
+
+export async function showDocument(ctx, { id }) {
+  const document = await findDocument(ctx, id);
+  const parties = await partiesOf(ctx, document);
+  return presentDocument(ctx, { ...document, parties, partyName: parties.party.name });
+}

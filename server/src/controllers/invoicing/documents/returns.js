@@ -1,0 +1,56 @@
+import { DOCUMENT_TYPES } from '#domain/documents.js';
+import { sumLines } from '#domain/totals.js';
+import { conflict } from '#server/errors.js';
+import { postEntry, postingDate } from '../../books/index.js';
+import { insertDraft } from './drafts.js';
+import { findIssuedInvoice } from './find.js';
+import { recordEvent } from './history.js';
+import { checkReturnDate, priceReturn, returnableLines } from './returnPricing.js';
+
+export async function listReturnableLines(ctx, { id }) {
+  await findIssuedInvoice(ctx, id);
+  return { items: await returnableLines(ctx, id), nextCursor: null };
+}
+
+// The excess would become credit, for money that the party never paid.
+function refuseIfWrittenOff(invoice, returnTotal) {
+  if (returnTotal > invoice.balance && invoice.writtenOff > 0) {
+    throw conflict('documents:undoWriteOffFirst', { number: invoice.number });
+  }
+}
+
+export async function createReturn(ctx, { id, lines: wanted, issueDate, notes }) {
+  const invoice = await findIssuedInvoice(ctx, id);
+  const lines = await priceReturn(ctx, id, wanted);
+  refuseIfWrittenOff(invoice, sumLines(lines).total);
+  const date = issueDate ?? (invoice.issueDate > ctx.today ? invoice.issueDate : ctx.today);
+  checkReturnDate(invoice, date);
+  const fields = {
+    type: DOCUMENT_TYPES[invoice.type].returnType,
+    sourceDocId: id,
+    imported: invoice.imported,
+    warehouseId: invoice.warehouseId,
+    orderReference: invoice.orderReference,
+    issueDate: date,
+    dueDate: date,
+    notes,
+  };
+  return insertDraft(ctx, await ctx.db.find('clients', invoice.partyId), fields, lines);
+}
+
+// A return lowers its invoice's balance. What is beyond the balance becomes the party's credit.
+export async function creditReturn(ctx, issuedReturn) {
+  const invoice = await ctx.db.find('documents', issuedReturn.sourceDocId);
+  const { id, total, issueDate, number } = issuedReturn;
+  refuseIfWrittenOff(invoice, total);
+  const credited = Math.min(total, invoice.balance);
+  await postEntry(ctx, {
+    kind: 'return',
+    document: invoice,
+    returnId: id,
+    date: postingDate(ctx, 'creditNote', issueDate, { field: 'issueDate', invoice }),
+    credited,
+    credit: total - credited,
+  });
+  await recordEvent(ctx, invoice, 'returned', { amount: total, relatedId: id, note: number });
+}

@@ -1,0 +1,29 @@
+import { conflict } from '#server/errors.js';
+import { postEntry, postingDate, reverseEntries } from '../../books/index.js';
+import { presentDocument, findIssuedInvoice } from './find.js';
+import { recordEvent } from './history.js';
+
+export async function writeOffBalance(ctx, { id, reason, date }) {
+  const before = await findIssuedInvoice(ctx, id);
+  if (before.balance === 0) throw conflict('documents:nothingDue', { number: before.number });
+  const { document } = await postEntry(ctx, {
+    kind: 'writeOff',
+    document: before,
+    date: postingDate(ctx, 'writeOff', date, { invoice: before }),
+    credited: before.balance,
+    note: reason,
+  });
+  await recordEvent(ctx, document, 'writtenOff', { amount: before.balance, note: reason });
+  ctx.audit('writeOff', 'document', document, { before });
+  return presentDocument(ctx, document);
+}
+
+export async function undoWriteOff(ctx, { id }) {
+  const before = await findIssuedInvoice(ctx, id);
+  const reversed = await reverseEntries(ctx, { documentId: id, kind: 'writeOff' });
+  if (reversed.length === 0) throw conflict('documents:notWrittenOff', { number: before.number });
+  const document = await ctx.db.find('documents', id);
+  await recordEvent(ctx, document, 'writeOffUndone', { amount: document.balance - before.balance });
+  ctx.audit('undoWriteOff', 'document', document, { before });
+  return presentDocument(ctx, document);
+}

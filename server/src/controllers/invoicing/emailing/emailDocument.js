@@ -1,0 +1,92 @@
+import { areaOf, isIssued } from '#domain/documents.js';
+import { conflict } from '#server/errors.js';
+import { compose, mailsAbout, presentMail, sendMail } from '../../notifications/index.js';
+import { findDocument, replacedNumberOf } from '../documents/find.js';
+import { recordEvent } from '../documents/history.js';
+import { partiesOf } from '../documents/parties.js';
+import { documentPdf } from '../printing/documentPdf.js';
+import { formatsIn } from '../formatsIn.js';
+import { publishedUrlOf } from '../sharing/links.js';
+import { billingAddressesOf } from './recipients.js';
+
+const EVENTS = { salesInvoice: 'invoiceSent', proposal: 'proposalSent' };
+
+async function draftOf(ctx, document) {
+  const { language, party } = await partiesOf(ctx, document);
+  const { t, money, date } = formatsIn(ctx, language);
+  const link = publishedUrlOf(ctx, document);
+  const replaced = await replacedNumberOf(ctx, document);
+  const replacement = replaced && t('mail:replaces', { number: replaced });
+  const common = { number: document.number, total: money(document.total), link, replacement };
+  const dueDate = date(document.dueDate);
+  const values = {
+    client: { name: party.name },
+    invoice: { ...common, balance: money(document.balance), issueDate: date(document.issueDate), dueDate },
+    proposal: { ...common, expiryDate: dueDate },
+    document: { ...common, type: t(`terms:type.${document.type}`) },
+  };
+  const event = EVENTS[document.type] ?? 'documentSent';
+  const to = billingAddressesOf(await ctx.db.find('clients', document.partyId));
+  // What must be said whatever the wording, each after the text that shows it has been.
+  const essentials = [
+    [replaced, replacement],
+    [link, link && t('mail:viewOnline', { link })],
+  ];
+  return { event, language, essentials, to, ...(await compose(ctx, { event, language, values })) };
+}
+
+async function findIssued(ctx, id) {
+  const document = await findDocument(ctx, id);
+  if (!isIssued(document)) throw conflict('mail:notIssued');
+  return document;
+}
+
+export const draftDocumentEmail = async (ctx, { id }) => draftOf(ctx, await findIssued(ctx, id));
+
+// For an issued document. Whatever of `to`, `subject` and `body` is left out comes from the client and the template.
+export async function mailDocument(ctx, document, { to, subject, body, optional } = {}) {
+  const draft = await draftOf(ctx, document);
+  const text = body || draft.body;
+  const missing = draft.essentials.filter(([sign]) => sign && !text.includes(sign)).map(([, line]) => line);
+  return sendMail(ctx, {
+    to: to ?? draft.to,
+    event: draft.event,
+    wording: { subject: subject || draft.subject, body: [text, ...missing].join('\n\n') },
+    attachments: [{ kind: 'document', id: document.id }],
+    recordId: document.id,
+    about: { documentIds: [document.id] },
+    link: `/documents/${document.id}`,
+    area: areaOf(document),
+    optional,
+  });
+}
+
+export async function emailDocument(ctx, { id, ...wording }) {
+  const document = await findIssued(ctx, id);
+  const mail = await mailDocument(ctx, document, wording);
+  ctx.audit('email', 'document', document);
+  return presentMail(mail);
+}
+
+// Its own mails, receipts among them, and the reminders that named it.
+export async function listDocumentEmails(ctx, { id }) {
+  const { partyId } = await findDocument(ctx, id);
+  const reminders = (await mailsAbout(ctx, partyId)).filter((mail) => mail.details.about?.documentIds?.includes(id));
+  const items = [...(await mailsAbout(ctx, id)), ...reminders].sort((a, b) => b.id.localeCompare(a.id));
+  return { items, nextCursor: null };
+}
+
+export const attachDocument = async (ctx, { id }) => documentPdf(ctx, await ctx.db.find('documents', id));
+
+// The history says "emailed" only once a mail server has taken the mail.
+export const recordDelivery =
+  (kind) =>
+  async (ctx, { documentIds }, { userId, recipients, problemDetail: refused }) => {
+    const note = recipients.filter((address) => !refused.split(', ').includes(address)).join(', ');
+    for (const id of documentIds) await recordEvent(ctx, await ctx.db.find('documents', id), kind, { userId, note });
+  };
+
+export const documentMailHooks = {
+  check: async (ctx, { documentIds: [id] }) => (isIssued(await ctx.db.find('documents', id)) ? {} : null),
+  sent: recordDelivery('emailed'),
+};

@@ -1,0 +1,55 @@
+export { carriedLine, clientWordsFor, deductionsOf, dealOf } from './documents/deal.js';
+export { createDocument, deleteDocument, insertDraft, updateDocument } from './documents/drafts.js';
+export { copyAsDraft, duplicateDocument } from './documents/duplicate.js';
+export { findDocument, presentDocument, viewableTypes, withDerived, findIssuedInvoice } from './documents/find.js';
+export { IMPORTED_TIME, recordEvent, showHistory } from './documents/history.js';
+export { addToOwedTotals, createOpenInvoices, removeUnusedInvoices } from './documents/imported.js';
+export { itemsOn, totalsOf } from './documents/lines.js';
+export { partiesOf } from './documents/parties.js';
+export {
+  byWriteOff,
+  IS_UNPAID,
+  listDocuments,
+  listFigureDocuments,
+  searchDocuments,
+  showDocument,
+  SUMMARY_COLUMNS,
+} from './documents/read.js';
+export { reindexDocumentsOf } from './documents/reindex.js';
+export { createReturn, listReturnableLines } from './documents/returns.js';
+export { checkSend, issueDraft, sendDocument } from './documents/send.js';
+export { correctDocument, voidDocument } from './documents/void.js';
+export { undoWriteOff, writeOffBalance } from './documents/writeOff.js';
+export {
+  attachDocument,
+  documentMailHooks,
+  draftDocumentEmail,
+  emailDocument,
+  listDocumentEmails,
+} from './emailing/emailDocument.js';
+export { formatsIn } from './formatsIn.js';
+export { changeNumbering, listNumbering } from './numbering/settings.js';
+export { pickItems, pickParties, pickRecent, showParty } from './pickers/pickers.js';
+export { documentPdf, factsOf, showDocumentPdf } from './printing/documentPdf.js';
+export { totalRows } from './printing/figures.js';
+export { billSchedule, schedulesDue } from './recurring/bill.js';
+export { catchUpRecurring } from './recurring/catchUp.js';
+export { listRecurring, showRecurring } from './recurring/read.js';
+export { createRecurring, deleteRecurring, updateRecurring } from './recurring/save.js';
+export {
+  carryReminderPause,
+  pauseClientReminders,
+  pauseInvoiceReminders,
+  remindClientNow,
+  remindOfInvoice,
+  showClientReminders,
+  showInvoiceReminders,
+} from './reminders/byHand.js';
+export { reminderMailHooks } from './reminders/reminderMail.js';
+export { sendDueReminders, workspacesToRemind } from './reminders/schedule.js';
+export { showReminderSettings, updateReminderSettings } from './reminders/settings.js';
+export { CLIENT_DOCUMENT, CLIENT_SUMMARY, isShownToClient } from './sharing/clientShapes.js';
+export { locateSharedDocument, revokeShareLink, shareDocument, shareUrlOf } from './sharing/links.js';
+export { tellStaff, tellPortalUsers } from './sharing/news.js';
+export { markViewed } from './sharing/viewed.js';
+export { createTaxRate, deleteTaxRate, listTaxRates, updateTaxRate } from './taxRates/taxRates.js';

@@ -1,0 +1,82 @@
+import { todayIn } from '#domain/dates.js';
+import { isInvoice, isReturn, isUnpaid, sideOf, titleKeyOf, toldStatusOf } from '#domain/documents.js';
+import { tablePdf } from '#server/pdf/index.js';
+import { findDocument, replacedNumberOf } from '../documents/find.js';
+import { linesOf } from '../../books/index.js';
+import { partiesOf } from '../documents/parties.js';
+import { publishedUrlOf } from '../sharing/links.js';
+import { lineTable, totalRows } from './figures.js';
+import { formatsIn } from '../formatsIn.js';
+
+const BADGE_TONES = { draft: 'plain', void: 'bad', declined: 'bad', paid: 'good', accepted: 'good' };
+const PARTY_LABELS = { salesInvoice: 'billTo', proposal: 'preparedFor', salesReturn: 'to' };
+
+export async function factsOf(ctx, document, { t, date, percent }) {
+  const numberOf = async (id) => id && (await ctx.db.get('documents', id)).number;
+  const source = document.sourceDocId && (await ctx.db.get('documents', document.sourceDocId));
+  const isProposal = document.type === 'proposal';
+  const acceptedOn = document.status === 'accepted' && document.answeredAt;
+  const facts = {
+    issueDate: date(document.issueDate),
+    dueDate: isInvoice(document) && date(document.dueDate),
+    validUntil: isProposal && date(document.dueDate),
+    orderReference: document.orderReference,
+    forInvoice: isReturn(document) && source.number,
+    supplierNumber: (isReturn(document) ? source : document).supplierNumber,
+    replaces: await replacedNumberOf(ctx, document),
+    [document.isDeposit ? 'depositOn' : 'forProposal']: await numberOf(document.proposalId),
+    deposit: isProposal && document.depositPercent && percent(document.depositPercent),
+    accepted:
+      acceptedOn && [date(todayIn(ctx.workspace.timeZone, acceptedOn)), document.answeredBy].filter(Boolean).join(', '),
+  };
+  return Object.entries(facts).flatMap(([name, value]) => (value ? [[t(`pdf:${name}`), value]] : []));
+}
+
+function linkOf(ctx, document, t) {
+  const url = document.status !== 'void' && publishedUrlOf(ctx, document);
+  const isOpenProposal = document.type === 'proposal' && document.status === 'sent';
+  return url && { url, label: t(isOpenProposal ? 'pdf:acceptOnline' : 'pdf:viewOnline'), hint: t('pdf:scanHint') };
+}
+
+// A debt that was given up or credited must not become the client's proof of having paid it.
+function badgeOf(document, t) {
+  const status = toldStatusOf(document);
+  return BADGE_TONES[status] && { text: t(`terms:status.${status}`), tone: BADGE_TONES[status] };
+}
+
+// Answers { body, type, fileName } for a whole row of `documents`. Call it outside a transaction.
+export async function documentPdf(ctx, document) {
+  const [{ language, firm, party }, lines] = [await partiesOf(ctx, document), await linesOf(ctx, document.id)];
+  const formats = formatsIn(ctx, language);
+  const { t } = formats;
+  const { type, status, number } = document;
+  const asksForPayment = type === 'salesInvoice' && (status === 'draft' || isUnpaid(document));
+  return tablePdf(ctx, {
+    language,
+    firm,
+    party,
+    title: t(titleKeyOf(document)),
+    subtitle: number,
+    fileName: `${number}.pdf`,
+    firmLabel: sideOf(document) === 'purchases' ? t('pdf:buyer') : undefined,
+    partyLabel: t(`pdf:${PARTY_LABELS[type] ?? 'supplier'}`),
+    badge: badgeOf(document, t),
+    watermark: ['draft', 'void'].includes(status) && t(`terms:status.${status}`),
+    facts: await factsOf(ctx, document, formats),
+    introduction: document.introduction,
+    ...lineTable(lines, formats),
+    totals: totalRows(document, lines, formats),
+    link: linkOf(ctx, document, t),
+    sections: [
+      // Today's, as on the shared page, in case the firm has changed banks since.
+      [t('pdf:paymentInstructions'), asksForPayment && ctx.workspace.paymentInstructions],
+      [t('pdf:notes'), document.notes],
+      [t('pdf:terms'), document.terms],
+    ],
+  });
+}
+
+export const showDocumentPdf = async (ctx, { id }) => ({
+  ...(await documentPdf(ctx, await findDocument(ctx, id))),
+  inline: true,
+});

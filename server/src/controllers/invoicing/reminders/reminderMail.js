@@ -1,0 +1,58 @@
+import { sumOf } from '#domain/money.js';
+import { compose, sendMail } from '../../notifications/index.js';
+import { recordDelivery } from '../emailing/emailDocument.js';
+import { billingAddressesOf } from '../emailing/recipients.js';
+import { formatsIn } from '../formatsIn.js';
+import { publishedUrlOf } from '../sharing/links.js';
+import { upsert } from './settings.js';
+import { standingOf } from './standing.js';
+
+// Every invoice has its link; only the oldest come as files too.
+const MOST_ATTACHED = 5;
+
+async function contentOf(ctx, client, invoices, byHand) {
+  const language = client.language ?? ctx.workspace.defaultLanguage;
+  const { t, money, date } = formatsIn(ctx, language);
+  const entryOf = (invoice) => {
+    const replace = { number: invoice.number, balance: money(invoice.balance), dueDate: date(invoice.dueDate) };
+    return [t('mail:reminderLine', { replace }), publishedUrlOf(ctx, invoice)].filter(Boolean).join('\n');
+  };
+  const owed = sumOf(invoices, 'owed');
+  const credit = sumOf(invoices, 'balance') - owed;
+  const creditLines = credit > 0 ? [t('mail:reminderCredit', { credit: money(credit) })] : [];
+  const reminder = { invoices: [...invoices.map(entryOf), ...creditLines].join('\n\n'), total: money(owed) };
+  const event = invoices.some((invoice) => invoice.isOverdue) ? 'reminderOverdue' : 'reminderUpcoming';
+  return {
+    event,
+    wording: await compose(ctx, { event, language, values: { client: { name: client.name }, reminder } }),
+    attachments: invoices.slice(0, MOST_ATTACHED).map(({ id }) => ({ kind: 'document', id })),
+    about: { documentIds: invoices.map(({ id }) => id), byHand },
+  };
+}
+
+export async function queueReminder(ctx, client, invoices, { byHand }) {
+  for (const { id } of invoices) await upsert(ctx, 'invoiceReminders', { documentId: id }, { remindedAt: ctx.now });
+  return sendMail(ctx, {
+    ...(await contentOf(ctx, client, invoices, byHand)),
+    to: billingAddressesOf(client),
+    recordId: client.id,
+    link: `/documents/${invoices[0].id}`,
+    area: 'invoices',
+  });
+}
+
+// Someone who presses "remind now" overrides a pause, but nobody duns money that is on its way or already here.
+export const mayRemind = ({ hold }, byHand) => (byHand ? !['paymentPending', 'credit'].includes(hold) : !hold);
+
+// A mail can wait for hours, so it is written afresh from what is still owed when it leaves.
+async function check(ctx, { documentIds, byHand }) {
+  const { partyId } = await ctx.db.find('documents', documentIds[0]);
+  const { client, invoices } = await standingOf(ctx, partyId);
+  const named = new Set(documentIds);
+  const left = invoices.filter((invoice) => named.has(invoice.id) && mayRemind(invoice, byHand));
+  if (left.length === 0) return null;
+  const { wording, attachments, about } = await contentOf(ctx, client, left, byHand);
+  return { ...wording, attachments, about };
+}
+
+export const reminderMailHooks = { check, sent: recordDelivery('reminded') };

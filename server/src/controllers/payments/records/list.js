@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+import { AREA_OF_SIDE } from '#domain/documents.js';
+import { SIDES } from '#domain/schemas/payments.js';
+import { between, mergedPage, page } from '#server/db/queries.js';
+import { findDocument } from '../../invoicing/index.js';
+import { namedPayments, withRefunds } from './read.js';
+import { searchesFor } from './search.js';
+
+const pageWithRefunds = async (ctx, found) => ({ ...found, items: await withRefunds(ctx, found.items) });
+
+export async function listDocumentPayments(ctx, { id, ...input }) {
+  await findDocument(ctx, id);
+  return pageWithRefunds(ctx, await page(namedPayments(ctx).where('documentId', '=', id), input, ['payments.id']));
+}
+
+const USUAL = { side: 'sales', method: 'bank', status: 'succeeded' };
+
+// The other values have a small index each, which is used only when its condition is spelled out.
+function narrowed(query, [name, value]) {
+  if (!value) return query;
+  const column = sql.ref(`payments.${name}`);
+  const isUnusual = name in USUAL && value !== USUAL[name];
+  return query.where(column, '=', value).$if(isUnusual, (it) => it.where(column, '<>', sql.lit(USUAL[name])));
+}
+
+// A reversed payment is stored as failed, but nothing about it failed.
+function inState(query, state) {
+  if (state !== 'failed' && state !== 'reversed') return narrowed(query, ['status', state]);
+  return narrowed(query, ['status', 'failed']).where('reversedAt', state === 'failed' ? 'is' : 'is not', null);
+}
+
+export async function listPayments(ctx, { side, partyId, method, status, bankAccountId, from, to, q, ...input }) {
+  if (side) ctx.demand(AREA_OF_SIDE[side]);
+  const viewable = SIDES.filter((it) => ctx.can(AREA_OF_SIDE[it]));
+  const equal = { partyId, method, bankAccountId, side: side ?? (viewable.length === 1 ? viewable[0] : null) };
+  const paymentsFrom = (first) =>
+    between(Object.entries(equal).reduce(narrowed, inState(namedPayments(ctx, first), status)), 'date', from, to);
+  const pages = [];
+  for (const query of q ? searchesFor(ctx, q, paymentsFrom) : [paymentsFrom('payments')])
+    pages.push(await page(query, input, ['payments.date', 'payments.id'], 'desc'));
+  return pageWithRefunds(ctx, mergedPage(pages, input));
+}

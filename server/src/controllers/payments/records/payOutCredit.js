@@ -1,0 +1,51 @@
+import { filtered, total } from '#server/db/queries.js';
+import { postEntry, CREDIT_MOVES, entriesWhere, refundDetails } from '../../books/index.js';
+import { EXCESS, withRefunds } from './read.js';
+
+// The oldest credit is taken to be spent first, so what is left comes from the latest of these.
+const invoicesThatGaveCredit = (ctx, account) =>
+  entriesWhere(ctx, account)
+    .select(['documentId', total('credit').as('amount')])
+    .where('kind', 'not in', CREDIT_MOVES)
+    .where('credit', '<>', 0)
+    .where('documentId', 'is not', null)
+    .groupBy('documentId')
+    .having(total('credit'), '>', 0)
+    .orderBy((eb) => eb.fn.max('id'), 'desc')
+    .execute();
+
+// Books a refund of credit that names no payment against the payments whose money it is, so that the same money
+// cannot go back through them again.
+export async function payOutCredit(ctx, refund) {
+  const account = { partyId: refund.partyId, side: refund.side };
+  let wanted = refund.amount;
+
+  async function book(amount, { id: paymentId, documentId } = {}) {
+    wanted -= amount;
+    const amounts = { cash: -amount, credit: -amount };
+    await postEntry(ctx, { ...refundDetails(refund), ...amounts, date: refund.date, paymentId, documentId });
+  }
+
+  // A payment that was itself too much comes first, and then the latest.
+  async function drawOnPayments(filters, most) {
+    const until = Math.max(0, wanted - most);
+    const standing = filtered(ctx.db.selectFrom('payments'), { ...account, ...filters, status: 'succeeded' });
+    const payments = await standing
+      .selectAll()
+      .select(EXCESS)
+      .orderBy('credit', 'desc')
+      .orderBy('id', 'desc')
+      .execute();
+    for (const payment of payments) {
+      if (wanted === until) return;
+      const [{ refundable }] = await withRefunds(ctx, [payment]);
+      if (refundable) await book(Math.min(refundable, wanted - until), payment);
+    }
+  }
+
+  for (const { documentId, amount } of await invoicesThatGaveCredit(ctx, account))
+    if (wanted) await drawOnPayments({ documentId }, amount);
+  // Credit from an invoice that was itself settled with credit.
+  if (wanted) await drawOnPayments({}, wanted);
+  if (wanted) await book(wanted);
+}

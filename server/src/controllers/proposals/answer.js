@@ -1,0 +1,73 @@
+import { chosenLineIds, depositAskedFor, withChoice } from '#domain/proposals.js';
+import { sumLines } from '#domain/totals.js';
+import { conflict, notFound } from '#server/errors.js';
+import { changeDocument, linesOf } from '../books/index.js';
+import { presentDocument, recordEvent, totalsOf, issueDraft, tellStaff } from '../invoicing/index.js';
+import { draftDeposit } from './deposits.js';
+import { demandOpen, findProposal } from './find.js';
+
+const channelOf = ({ user }) => (user ? { staff: 'staff', client: 'portal' }[user.kind] : 'link');
+
+async function saveAnswer(ctx, before, name, changes) {
+  const answeredVia = channelOf(ctx);
+  const answeredBy = name || (answeredVia === 'portal' ? ctx.user.displayName : before.partyName);
+  const after = await changeDocument(ctx, before, { ...changes, answeredAt: ctx.now, answeredBy, answeredVia });
+  const note = [answeredBy, after.declineReason].filter(Boolean).join(': ');
+  await recordEvent(ctx, after, after.status, { amount: after.total, note });
+  ctx.audit(after.status === 'accepted' ? 'accept' : 'decline', 'document', after, { before, module: 'proposals' });
+  if (answeredVia !== 'staff') await tellStaff(ctx, after, after.status);
+  return after;
+}
+
+async function saveChoice(ctx, proposal, lineIds) {
+  const saved = await linesOf(ctx, proposal.id);
+  const known = new Set(saved.map((line) => line.id));
+  const stray = lineIds?.findIndex((id) => !known.has(id)) ?? -1;
+  if (stray >= 0) throw notFound(`lineIds[${stray}]`);
+  const { lines } = withChoice({ lines: saved }, lineIds ?? chosenLineIds({ lines: saved }));
+  for (const { id, selected } of lines.filter((line, index) => line.selected !== saved[index].selected)) {
+    const query = ctx.db.updateTable('documentLines').set({ selected });
+    await query.where('documentId', '=', proposal.id).where('id', '=', id).execute();
+  }
+  return lines;
+}
+
+// Where all that is priced is optional, accepting none of it would close the proposal for nothing, and for good.
+function demandSomethingChosen(lines) {
+  const options = lines.filter((line) => line.optional);
+  const isNoneTicked = options.length > 0 && !options.some((line) => line.selected);
+  if (isNoneTicked && sumLines(lines).total <= 0) throw conflict('proposals:nothingChosen');
+}
+
+export async function markAccepted(ctx, proposal, { name, lineIds }) {
+  demandOpen(ctx, proposal);
+  const lines = await saveChoice(ctx, proposal, lineIds);
+  demandSomethingChosen(lines);
+  return saveAnswer(ctx, proposal, name, { status: 'accepted', ...totalsOf(lines) });
+}
+
+// The shared page, the portal and staff all accept and decline through these two.
+// The deposit that the proposal asks for is issued at once, so that the client can pay it in the same visit.
+export async function accept(ctx, proposal, answer) {
+  const accepted = await markAccepted(ctx, proposal, answer);
+  const asked = depositAskedFor({ ...accepted, lines: await linesOf(ctx, accepted.id) });
+  if (asked === 0) return { proposal: accepted, deposit: null };
+  const share = { percent: accepted.depositPercent, dueDate: ctx.today };
+  const { lines: _lines, ...draft } = await draftDeposit(ctx, accepted, share);
+  return { proposal: accepted, deposit: await issueDraft(ctx, draft) };
+}
+
+export function decline(ctx, proposal, { name, reason = '' }) {
+  // An expired proposal may still be turned down, which records why it was lost.
+  demandOpen(ctx, { ...proposal, dueDate: ctx.today });
+  return saveAnswer(ctx, proposal, name, { status: 'declined', declineReason: reason });
+}
+
+export async function acceptProposal(ctx, { id, ...answer }) {
+  const { proposal } = await accept(ctx, await findProposal(ctx, id, 'edit'), answer);
+  return presentDocument(ctx, proposal);
+}
+
+export async function declineProposal(ctx, { id, ...answer }) {
+  return presentDocument(ctx, await decline(ctx, await findProposal(ctx, id, 'edit'), answer));
+}

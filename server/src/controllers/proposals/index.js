@@ -1,0 +1,8 @@
+export { accept, acceptProposal, decline, declineProposal } from './answer.js';
+export { convertProposal, showDeal } from './convert.js';
+export { createDeposit } from './deposits.js';
+export { demandOpen } from './find.js';
+export { IS_INVOICED, listProposalsAtStage, showPipeline } from './pipeline.js';
+export { reviseProposal } from './revise.js';
+export { deleteSavedProposal, listSavedProposals, saveProposalForReuse, showSavedProposal } from './saved.js';
+export { supersedeEarlier } from './supersede.js';

@@ -1,0 +1,43 @@
+import { daysBetween } from '#domain/dates.js';
+import { fold } from '#domain/text.js';
+import { exists, matching, page } from '#server/db/queries.js';
+import { conflict } from '#server/errors.js';
+import { itemsOn, totalsOf } from '../invoicing/index.js';
+import { linesOf } from '../books/index.js';
+import { findProposal } from './find.js';
+
+export async function saveProposalForReuse(ctx, { name, documentId }) {
+  const proposal = await findProposal(ctx, documentId, 'view', 'documentId');
+  const sortName = fold(name);
+  if (await exists(ctx.db.selectFrom('savedProposals').where('sortName', '=', sortName))) {
+    throw conflict('proposals:nameTaken', {}, 'name');
+  }
+  const { introduction, terms, notes, depositPercent, issueDate, dueDate } = proposal;
+  // One client's ticks are no guide to the next one's.
+  const lines = (await linesOf(ctx, documentId)).map((line) => ({ ...line, selected: false }));
+  const saved = await ctx.db.create('savedProposals', {
+    ...{ name, sortName, introduction, terms, notes, depositPercent, lines },
+    total: totalsOf(lines).total,
+    validDays: daysBetween(issueDate, dueDate),
+  });
+  ctx.audit('create', 'savedProposal', saved);
+  return saved;
+}
+
+export function listSavedProposals(ctx, input) {
+  const query = ctx.db.selectFrom('savedProposals').select(['id', 'name', 'sortName', 'total']);
+  return page(matching(query, input.q, 'sortName'), input, ['sortName']);
+}
+
+// A line whose item has since been deleted becomes free text.
+export async function showSavedProposal(ctx, { id }) {
+  const saved = await ctx.db.find('savedProposals', id);
+  const items = await itemsOn(ctx, saved.lines);
+  return { ...saved, lines: saved.lines.map((line) => (items.has(line.itemId) ? line : { ...line, itemId: null })) };
+}
+
+export async function deleteSavedProposal(ctx, { id }) {
+  const saved = await ctx.db.find('savedProposals', id);
+  await ctx.db.remove('savedProposals', id);
+  ctx.audit('delete', 'savedProposal', saved);
+}

@@ -1,0 +1,10 @@
+export { adjustmentsOf } from './adjustments.js';
+export { cashMovements, listCollections } from './cash.js';
+export { showReport } from './catalogue.js';
+export { downloadReportCsv, reportCsv } from './csv.js';
+export { figureByMonth } from './monthly.js';
+export { downloadReportPdf } from './pdf.js';
+export { issuedIn, registerOf } from './registers.js';
+export { itemSalesBetween } from './sales.js';
+export { statementOf } from './statement.js';
+export { stockValueOf } from './stockValue.js';

@@ -1,0 +1,52 @@
+import { DOCUMENT_AREAS } from '#domain/documents.js';
+import { byId, flag } from '#domain/schemas/fields.js';
+import { documentEmailSchema, reminderSettingsSchema } from '#domain/schemas/mail.js';
+import * as invoicing from '#server/controllers/invoicing/index.js';
+import { either, staff } from '#server/pipeline/access.js';
+import { create, get, patch } from '#server/pipeline/declare.js';
+import { fields, pageOf, RAW } from '#server/pipeline/shapes.js';
+import { EMAIL } from '../notifications/shapes.js';
+
+const DRAFT = { ...fields('string', 'subject body language'), to: ['string'] };
+const SETTINGS = { enabled: 'boolean', steps: ['integer'] };
+const REMINDERS = {
+  paused: 'boolean',
+  hold: 'string',
+  nextOn: 'date',
+  remindedAt: 'instant',
+  to: ['string'],
+  ...fields('integer', 'count amount'),
+};
+
+const documents = (action) => staff(DOCUMENT_AREAS, action);
+const invoices = (action) => staff('invoices', action);
+const standing = { input: byId, output: REMINDERS };
+const pausing = { input: byId.shape({ paused: flag().required() }), output: REMINDERS };
+const mailing = { input: byId, output: EMAIL };
+
+export default [
+  get('/documents/:id/pdf', documents('view'), invoicing.showDocumentPdf, { input: byId, output: RAW }),
+  get('/documents/:id/email-draft', documents('edit'), invoicing.draftDocumentEmail, { input: byId, output: DRAFT }),
+  create('/documents/:id/email', documents('edit'), invoicing.emailDocument, {
+    ...mailing,
+    input: byId.concat(documentEmailSchema),
+  }),
+  get('/documents/:id/emails', documents('view'), invoicing.listDocumentEmails, {
+    input: byId,
+    output: pageOf(EMAIL),
+  }),
+
+  get('/reminder-settings', either(['settings', 'view'], ['invoices', 'view']), invoicing.showReminderSettings, {
+    output: SETTINGS,
+  }),
+  patch('/reminder-settings', staff('settings', 'edit'), invoicing.updateReminderSettings, {
+    input: reminderSettingsSchema,
+    output: SETTINGS,
+  }),
+  get('/documents/:id/reminders', invoices('view'), invoicing.showInvoiceReminders, standing),
+  patch('/documents/:id/reminders', invoices('edit'), invoicing.pauseInvoiceReminders, pausing),
+  create('/documents/:id/reminders', invoices('edit'), invoicing.remindOfInvoice, mailing),
+  get('/clients/:id/reminders', invoices('view'), invoicing.showClientReminders, standing),
+  patch('/clients/:id/reminders', invoices('edit'), invoicing.pauseClientReminders, pausing),
+  create('/clients/:id/reminders', invoices('edit'), invoicing.remindClientNow, mailing),
+];

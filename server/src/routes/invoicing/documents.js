@@ -1,0 +1,72 @@
+import { DOCUMENT_AREAS, STATUSES, TYPE_NAMES } from '#domain/documents.js';
+import { documentSchema, returnSchema, writeOffSchema } from '#domain/schemas/documents.js';
+import { byId, changesTo, choice, date, flag, id, listOf, object, percent } from '#domain/schemas/fields.js';
+import * as invoicing from '#server/controllers/invoicing/index.js';
+import { staff } from '#server/pipeline/access.js';
+import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
+import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
+import { DOCUMENT, DOCUMENT_SUMMARY, LINE } from './shapes.js';
+
+const EVENT = { ...fields('string', 'id kind userName relatedId note'), amount: 'integer', at: 'instant' };
+const HISTORY = { events: [EVENT], related: [DOCUMENT_SUMMARY], recurringId: 'string', writtenOff: 'integer' };
+
+const filters = listOf({
+  type: choice(TYPE_NAMES),
+  status: choice(STATUSES),
+  partyId: id(),
+  sourceDocId: id(),
+  recurringId: id(),
+  unpaid: flag(),
+  overdue: flag(),
+  writtenOff: flag(),
+  from: date(),
+  to: date(),
+  dueFrom: date(),
+  dueTo: date(),
+});
+const behindFigure = filters.shape({
+  booked: choice(['sales', 'purchases']),
+  itemId: id(),
+  withoutItem: flag(),
+  taxRate: percent(),
+  ofTax: flag(),
+});
+const sending = changesTo(object({ warehouseId: id() }));
+
+const may = (action) => staff(DOCUMENT_AREAS, action);
+const one = { input: byId, output: DOCUMENT };
+
+export default [
+  get('/documents', may('view'), invoicing.listDocuments, { input: filters, output: pageOf(DOCUMENT_SUMMARY) }),
+  // The same list, with filters that may have to read every line.
+  get('/reports/documents', may('view'), invoicing.listFigureDocuments, {
+    input: behindFigure,
+    output: pageOf({ ...DOCUMENT_SUMMARY, amount: 'integer' }),
+    longRead: true,
+  }),
+  create('/documents', may('create'), invoicing.createDocument, { input: documentSchema, output: DOCUMENT }),
+  get('/documents/:id', may('view'), invoicing.showDocument, one),
+  patch('/documents/:id', may('edit'), invoicing.updateDocument, { ...one, input: changesTo(documentSchema) }),
+  remove('/documents/:id', may('delete'), invoicing.deleteDocument, { input: byId }),
+  get('/documents/:id/history', may('view'), invoicing.showHistory, { ...one, output: HISTORY }),
+
+  get('/documents/:id/send-check', may('edit'), invoicing.checkSend, {
+    input: sending,
+    output: { warehouseId: 'string', ...fields('date', 'issueDate dueDate') },
+  }),
+  post('/documents/:id/send', may('edit'), invoicing.sendDocument, { ...one, input: sending }),
+  create('/documents/:id/duplicate', may('create'), invoicing.duplicateDocument, one),
+
+  post('/documents/:id/void', may('delete'), invoicing.voidDocument, one),
+  create('/documents/:id/correct', may('delete'), invoicing.correctDocument, one),
+  get('/documents/:id/returnable', may('view'), invoicing.listReturnableLines, {
+    ...one,
+    output: pageOf({ ...LINE, qtyLeft: 'number', returned: pick(LINE, 'qty amount tax') }),
+  }),
+  create('/documents/:id/return', may('create'), invoicing.createReturn, { ...one, input: byId.concat(returnSchema) }),
+  post('/documents/:id/write-off', may('delete'), invoicing.writeOffBalance, {
+    ...one,
+    input: byId.concat(writeOffSchema),
+  }),
+  post('/documents/:id/undo-write-off', may('delete'), invoicing.undoWriteOff, one),
+];

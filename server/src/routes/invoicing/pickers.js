@@ -1,0 +1,48 @@
+import { DOCUMENT_AREAS, TYPE_NAMES } from '#domain/documents.js';
+import { CLIENT_KINDS, clientSchema } from '#domain/schemas/clients.js';
+import { byId, choice, listOf, object } from '#domain/schemas/fields.js';
+import { itemSchema } from '#domain/schemas/inventory.js';
+import { pickItems, pickParties, pickRecent, showParty } from '#server/controllers/invoicing/index.js';
+import { createClient } from '#server/controllers/crm/index.js';
+import { createItem, listWarehouses } from '#server/controllers/inventory/index.js';
+import { either, staff } from '#server/pipeline/access.js';
+import { create, get } from '#server/pipeline/declare.js';
+import { pageOf, pick } from '#server/pipeline/shapes.js';
+import { CLIENT } from '../crm/shapes.js';
+import { ITEM, WAREHOUSE } from '../inventory/shapes.js';
+
+const PARTY = pick(CLIENT, 'id name kind company email address taxNumber paymentTerms');
+const LINE_ITEM = pick(ITEM, 'id sku name kind unit price cost taxRate');
+
+const newParty = clientSchema.pick(['name', 'kind', 'company', 'email', 'phone', 'address', 'taxNumber']);
+const newItem = itemSchema.pick(['sku', 'name', 'kind', 'price', 'cost', 'unit', 'taxRate']);
+
+const readsDocuments = staff(DOCUMENT_AREAS, 'view');
+const writesDocuments = either(
+  ...DOCUMENT_AREAS.flatMap((area) => [
+    [area, 'create'],
+    [area, 'edit'],
+  ]),
+);
+
+export default [
+  get('/pickers/parties', readsDocuments, pickParties, {
+    input: listOf({ kind: choice(CLIENT_KINDS) }),
+    output: pageOf(PARTY),
+  }),
+  get('/pickers/parties/:id', readsDocuments, showParty, { input: byId, output: PARTY }),
+  create('/pickers/parties', writesDocuments, createClient, { input: newParty, output: PARTY }),
+  get('/pickers/items', writesDocuments, pickItems, {
+    input: listOf(),
+    output: pageOf(LINE_ITEM),
+  }),
+  create('/pickers/items', writesDocuments, createItem, { input: newItem, output: LINE_ITEM }),
+  get('/pickers/recent', writesDocuments, pickRecent, {
+    input: object({ type: choice(TYPE_NAMES).required() }),
+    output: { parties: [PARTY], items: [LINE_ITEM] },
+  }),
+  get('/pickers/warehouses', writesDocuments, listWarehouses, {
+    input: listOf(),
+    output: pageOf(pick(WAREHOUSE, 'id name')),
+  }),
+];

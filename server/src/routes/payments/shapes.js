@@ -1,0 +1,40 @@
+import { fields } from '#server/pipeline/shapes.js';
+import { PAYMENT } from '../invoicing/shapes.js';
+
+export const REFUND = {
+  ...fields('string', 'id kind side partyId paymentId method status providerRef bankAccountId note'),
+  ...fields('integer', 'amount wholeAmount'),
+  date: 'date',
+};
+
+export const PAYMENT_IN_FULL = {
+  ...PAYMENT,
+  ...fields('string', 'number partyName partyEmail bankAccountName receiptId'),
+  ...fields('integer', 'refunded refundable'),
+  testMode: 'boolean',
+  refunds: [REFUND],
+};
+
+export const PAYMENT_CSV_COLUMNS = {
+  date: 'date',
+  ...fields('string', 'side partyName number method status'),
+  ...fields('integer', 'amount refunded refundable netAmount'),
+  ...fields('string', 'bankAccountName providerRef note'),
+  ...fields('instant', 'at reversedAt'),
+  testMode: 'boolean',
+  ...fields('string', 'id documentId partyId bankAccountId receiptId'),
+};
+
+export const PROBLEM = {
+  ...fields('string', 'id kind documentId number partyId partyName paymentId method refundKind note'),
+  ...fields('integer', 'amount balance'),
+  unpaid: 'boolean',
+  createdAt: 'instant',
+};
+
+export const PAYMENT_OPTIONS = {
+  bankAccounts: [fields('string', 'id name')],
+  usualAccounts: fields('string', 'bank cash bankDebit'),
+  providers: ['string'],
+  canEmail: 'boolean',
+};

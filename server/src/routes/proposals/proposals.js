@@ -1,0 +1,55 @@
+import { STAGES } from '#domain/proposals.js';
+import { byId, choice, date, listOf, object } from '#domain/schemas/fields.js';
+import { acceptanceSchema, declineSchema, depositSchema, savedProposalSchema } from '#domain/schemas/proposals.js';
+import * as invoicing from '#server/controllers/invoicing/index.js';
+import * as proposals from '#server/controllers/proposals/index.js';
+import { staff } from '#server/pipeline/access.js';
+import { create, get, post, remove } from '#server/pipeline/declare.js';
+import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
+import { DOCUMENT, DOCUMENT_SUMMARY, LINE } from '../invoicing/shapes.js';
+
+const DEAL = { converted: 'boolean', unbilled: 'integer', ...fields('string', 'invoiceId draftRevisionId') };
+const PIPELINE = { stages: [{ stage: 'string', ...fields('integer', 'count value') }], winRate: 'number' };
+const SAVED_SUMMARY = { ...fields('string', 'id name'), total: 'integer' };
+const SAVED = {
+  ...SAVED_SUMMARY,
+  ...pick(DOCUMENT, 'introduction terms notes depositPercent'),
+  validDays: 'integer',
+  lines: [pick(LINE, 'itemId description unit qty unitPrice taxRate discount optional')],
+};
+
+const period = { from: date(), to: date() };
+const may = (action) => staff('proposals', action);
+// These two make an invoice from a proposal, so their controllers also ask that the proposal may be viewed.
+const mayBill = staff('invoices', 'create');
+const mayShare = staff(['invoices', 'proposals'], 'edit');
+const one = (body) => ({ input: body ? byId.concat(body) : byId, output: DOCUMENT });
+
+export default [
+  post('/documents/:id/accept', may('edit'), proposals.acceptProposal, one(acceptanceSchema)),
+  post('/documents/:id/decline', may('edit'), proposals.declineProposal, one(declineSchema)),
+  create('/documents/:id/revise', may('edit'), proposals.reviseProposal, one()),
+  create('/documents/:id/convert', mayBill, proposals.convertProposal, one()),
+  create('/documents/:id/deposit', mayBill, proposals.createDeposit, one(depositSchema)),
+  get('/documents/:id/job', may('view'), proposals.showDeal, { input: byId, output: DEAL }),
+
+  post('/documents/:id/share-link', mayShare, invoicing.shareDocument, { input: byId, output: { url: 'string' } }),
+  remove('/documents/:id/share-link', mayShare, invoicing.revokeShareLink, { input: byId }),
+
+  get('/pipeline', may('view'), proposals.showPipeline, { input: object(period), output: PIPELINE, longRead: true }),
+  get('/pipeline/proposals', may('view'), proposals.listProposalsAtStage, {
+    input: listOf({ ...period, stage: choice(STAGES) }),
+    output: pageOf(DOCUMENT_SUMMARY),
+  }),
+
+  get('/saved-proposals', may('view'), proposals.listSavedProposals, {
+    input: listOf(),
+    output: pageOf(SAVED_SUMMARY),
+  }),
+  create('/saved-proposals', may('create'), proposals.saveProposalForReuse, {
+    input: savedProposalSchema,
+    output: SAVED,
+  }),
+  get('/saved-proposals/:id', may('view'), proposals.showSavedProposal, { input: byId, output: SAVED }),
+  remove('/saved-proposals/:id', may('delete'), proposals.deleteSavedProposal, { input: byId }),
+];

@@ -1,0 +1,73 @@
+import { AREA_OF_SIDE } from '#domain/documents.js';
+import { AGEING_BANDS } from '#domain/figures.js';
+import { LIMITS } from '#domain/limits.js';
+import { REPORTS } from '#domain/reports.js';
+import { choice, date, id, integer, listOf, object, text } from '#domain/schemas/fields.js';
+import { csvStyleSchema, periodSchema } from '#domain/schemas/reports.js';
+import {
+  downloadReportCsv,
+  downloadReportPdf,
+  listCollections,
+  showReport,
+} from '#server/controllers/reports/index.js';
+import { entryCsvRow } from '#server/controllers/payments/index.js';
+import { staff } from '#server/pipeline/access.js';
+import { get } from '#server/pipeline/declare.js';
+import { fields, pageOf, RAW } from '#server/pipeline/shapes.js';
+
+const paged = (row, sums) => ({ total: 'integer', ...sums, count: 'integer', rows: [row], nextCursor: 'string' });
+
+const BY_MONTH = { total: 'integer', rows: [{ month: 'string', amount: 'integer' }] };
+const PARTY = fields('string', 'partyId name');
+const ITEM = { ...fields('string', 'itemId sku name'), qty: 'number', amount: 'integer' };
+const BANDS = fields('integer', `total credit net ${AGEING_BANDS.map(({ name }) => name).join(' ')}`);
+const AGEING = paged({ ...PARTY, ...BANDS }, { ...BANDS, date: 'date' });
+const TAX = fields('integer', 'sales salesTax purchases purchasesTax due');
+const ENTRY = { date: 'date', ...fields('string', 'kind documentId number'), ...fields('integer', 'amount balance') };
+const STATEMENT = {
+  party: fields('string', 'id name kind'),
+  ...fields('string', 'side nextCursor'),
+  ...fields('integer', 'opening closing'),
+  rows: [ENTRY],
+};
+const COLLECTION = {
+  date: 'date',
+  ...fields('string', 'id kind partyName number method documentId'),
+  amount: 'integer',
+};
+
+const onDay = object({ asOf: date() });
+const ofParty = periodSchema.shape({ partyId: id().required(), side: choice(Object.keys(AREA_OF_SIDE)) });
+const paging = object({ limit: integer(1, LIMITS.printedRows), cursor: text(100) });
+
+// Each report answers JSON at its address, and a file at the same with .csv or .pdf.
+// The paged ones read a row for each document or item, and so run off the main thread.
+function report(name, input, output) {
+  const longRead = Boolean(output.nextCursor);
+  const { path, areas } = REPORTS[name];
+  const access = staff(areas.length ? areas : Object.values(AREA_OF_SIDE), 'view');
+  const at = (extension, run, options) => get(`/reports/${path}${extension}`, access, run, { longRead, ...options });
+  return [
+    at('', showReport(name), { input: output.nextCursor ? input.concat(paging) : input, output }),
+    at('.csv', downloadReportCsv(name), { input: input.concat(csvStyleSchema), output: RAW }),
+    at('.pdf', downloadReportPdf(name), { input, output: RAW }),
+  ];
+}
+
+export default [
+  report('revenue', periodSchema, BY_MONTH),
+  report('expenses', periodSchema, BY_MONTH),
+  report('collected', periodSchema, BY_MONTH),
+  report('receivables', onDay, AGEING),
+  report('payables', onDay, AGEING),
+  report('salesByClient', periodSchema, paged({ ...PARTY, ...fields('integer', 'invoices amount') })),
+  report('salesByItem', periodSchema, paged(ITEM)),
+  report('tax', periodSchema, { ...TAX, rows: [{ taxRate: 'number', ...TAX }] }),
+  report('stockValue', object({}), paged({ ...ITEM, cost: 'integer' })),
+  report('statement', ofParty, STATEMENT),
+  get('/reports/collections', staff('invoices', 'view'), listCollections, {
+    input: periodSchema.concat(listOf()),
+    output: pageOf(COLLECTION),
+    csv: { rowOf: entryCsvRow },
+  }),
+].flat();

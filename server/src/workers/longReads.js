@@ -1,6 +1,0 @@
-import { workerData } from 'piscina';
-import { connect } from '../db/sqliteConnection.js';
-
-const connection = connect(workerData.file, { readonly: true });
-
-export default ({ sql, parameters }) => connection.run(sql, parameters);
