@@ -1,6 +1,5 @@
 import { addSeconds } from '#domain/dates.js';
 import { digest } from '../config/secret.js';
-import { runPrecompiled } from '../db/precompiled.js';
 import { conflict, invalid } from '../errors.js';
 
 export const KEY_LIFETIME_SECONDS = 7 * 24 * 3600;
@@ -17,25 +16,23 @@ export function claimOf({ declaration, caller, request, now }, input) {
 
 // Writers to a workspace take turns, so looking first and storing last cannot race.
 export async function earlierAnswer(db, { userId, key, fingerprint }) {
-  const [earlier] = await runPrecompiled(db, 'earlier answer', [userId, key], (slots) =>
-    db
-      .selectFrom('idempotencyKeys')
-      .select(['fingerprint', 'answer', 'heldUntil'])
-      .where('userId', '=', slots[0])
-      .where('key', '=', slots[1]),
-  );
+  const earlier = await db
+    .selectFrom('idempotencyKeys')
+    .select(['fingerprint', 'answer', 'heldUntil'])
+    .where('userId', '=', userId)
+    .where('key', '=', key)
+    .executeTakeFirst();
   if (earlier && earlier.fingerprint !== fingerprint) throw conflict('errors:idempotencyKeyReused');
   return earlier;
 }
 
 export function rememberAnswer(db, claim, answer) {
   const row = { ...claim, answer: JSON.stringify(answer ?? null) };
-  return runPrecompiled(db, 'remember answer', Object.values(row), (slots) =>
-    db
-      .insertInto('idempotencyKeys')
-      .values(Object.fromEntries(Object.keys(row).map((column, index) => [column, slots[index]])))
-      .onConflict((clash) => clash.doNothing()),
-  );
+  return db
+    .insertInto('idempotencyKeys')
+    .values(row)
+    .onConflict((clash) => clash.doNothing())
+    .execute();
 }
 
 // For a caller who lost an answer, and must learn what became of the write without repeating it.

@@ -1,4 +1,2 @@
-const linesInOrder = (db, { documentId }) =>
-  db.selectFrom('documentLines').selectAll().where('documentId', '=', documentId).orderBy('position');
-
-export const linesOf = (ctx, documentId) => ctx.db.cached('lines', { documentId }, linesInOrder);
+export const linesOf = (ctx, documentId) =>
+  ctx.db.selectFrom('documentLines').selectAll().where('documentId', '=', documentId).orderBy('position').execute();

@@ -3,28 +3,26 @@ import { notFound } from '#server/errors.js';
 
 // To anyone who is not a member, the owner included, a channel does not exist.
 export async function findOwnChannel(ctx, id) {
-  const [channel] = await ctx.db.cached('own channel', { id, userId: ctx.user.id }, (db, values) =>
-    db
-      .selectFrom('channelMembers')
-      .innerJoin('channels', 'channels.id', 'channelMembers.channelId')
-      .selectAll('channels')
-      .select(['unread', 'activeAt'])
-      .where('channelId', '=', values.id)
-      .where('userId', '=', values.userId),
-  );
+  const channel = await ctx.db
+    .selectFrom('channelMembers')
+    .innerJoin('channels', 'channels.id', 'channelMembers.channelId')
+    .selectAll('channels')
+    .select(['unread', 'activeAt'])
+    .where('channelId', '=', id)
+    .where('userId', '=', ctx.user.id)
+    .executeTakeFirst();
   if (!channel) throw notFound();
   return channel;
 }
 
 export const membersOf = (ctx, channelId) =>
-  ctx.db.cached('channel members', { channelId }, (db, values) =>
-    db
-      .selectFrom('channelMembers')
-      .innerJoin('users', 'users.id', 'channelMembers.userId')
-      .innerJoin('roles', 'roles.id', 'users.roleId')
-      .select(['users.id', 'displayName as name', 'status', 'isOwner', 'permissions'])
-      .where('channelId', '=', values.channelId),
-  );
+  ctx.db
+    .selectFrom('channelMembers')
+    .innerJoin('users', 'users.id', 'channelMembers.userId')
+    .innerJoin('roles', 'roles.id', 'users.roleId')
+    .select(['users.id', 'displayName as name', 'status', 'isOwner', 'permissions'])
+    .where('channelId', '=', channelId)
+    .execute();
 
 // The audience is read for each event, so a changed role or membership applies to sockets that are already open.
 export async function tellMembers(ctx, channelId, event, payload) {

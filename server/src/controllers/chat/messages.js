@@ -22,28 +22,28 @@ export async function listMessages(ctx, { id, ...paging }) {
   return page(messages, paging, ['seq'], 'desc');
 }
 
-async function sentBefore(ctx, sendId) {
-  const [message] = await ctx.db.cached('sent before', { authorId: ctx.user.id, sendId }, (db, values) =>
-    db.selectFrom('messages').selectAll().where('authorId', '=', values.authorId).where('sendId', '=', values.sendId),
-  );
-  return message;
-}
+const sentBefore = (ctx, sendId) =>
+  ctx.db
+    .selectFrom('messages')
+    .selectAll()
+    .where('authorId', '=', ctx.user.id)
+    .where('sendId', '=', sendId)
+    .executeTakeFirst();
 
 const countAsUnread = (ctx, channelId) =>
-  ctx.db.cached('count as unread', { channelId, now: ctx.now, authorId: ctx.user.id }, (db, values) =>
-    db
-      .updateTable('channelMembers')
-      .set((eb) => ({
-        activeAt: values.now,
-        unread: eb
-          .case()
-          .when('userId', '=', values.authorId)
-          .then(eb.ref('unread'))
-          .else(eb('unread', '+', 1))
-          .end(),
-      }))
-      .where('channelId', '=', values.channelId),
-  );
+  ctx.db
+    .updateTable('channelMembers')
+    .set((eb) => ({
+      activeAt: ctx.now,
+      unread: eb
+        .case()
+        .when('userId', '=', ctx.user.id)
+        .then(eb.ref('unread'))
+        .else(eb('unread', '+', 1))
+        .end(),
+    }))
+    .where('channelId', '=', channelId)
+    .execute();
 
 // A repeat with the same `sendId` gets the first answer, so an app may send again whenever it is unsure.
 export async function sendMessage(ctx, { id, channelId = id, text, sendId }) {

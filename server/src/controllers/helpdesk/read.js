@@ -36,8 +36,10 @@ export const showTicket = (ctx, { id }) =>
     .executeTakeFirstOrThrow(() => notFound());
 
 export async function countOpenTickets(ctx) {
-  const [{ count }] = await ctx.db.cached('open tickets', {}, (db) =>
-    db.selectFrom('ticketTotals').select(total('count').as('count')).where('status', 'in', OPEN_STATUSES),
-  );
+  const { count } = await ctx.db
+    .selectFrom('ticketTotals')
+    .select(total('count').as('count'))
+    .where('status', 'in', OPEN_STATUSES)
+    .executeTakeFirst();
   return count;
 }

@@ -21,8 +21,9 @@ async function billNumbered(ctx, others, supplierNumber) {
 
 export async function warnOfDuplicates(ctx, { id, sourceDocId, type, partyId, issueDate, total, supplierNumber }) {
   const others = { id, sourceId: sourceDocId ?? id, partyId, type };
-  const first = (db, same) => otherLiveDocuments(db, same).limit(1);
-  const [twin] = await ctx.db.cached('twin', { ...others, issueDate, total }, first);
+  const twin = await otherLiveDocuments(ctx.db, { ...others, issueDate, total })
+    .limit(1)
+    .executeTakeFirst();
   if (twin) ctx.warn('documents:duplicateDocument', twin);
   const sameBill = supplierNumber && (await billNumbered(ctx, others, supplierNumber));
   if (sameBill) ctx.warn('documents:sameBillNumber.duplicateDocument', sameBill);
