@@ -1,4 +1,5 @@
 const expo = require('eslint-config-expo/flat');
+const folderCycles = require('../scripts/folderCycles.cjs');
 
 const ban = (group, message) => ({ group, message });
 const SERVER = ban(['#server/*', '**/server/**'], 'The app never imports the server.');
@@ -26,6 +27,9 @@ const MISSING_METHODS = ['formatToParts', 'formatRange', 'toSorted', 'groupBy', 
 
 const under = (...folders) => folders.map((folder) => `${folder}/**/*.{js,jsx}`);
 
+const LAYERS = ['app', 'features', 'components', 'api', 'store', 'platform', 'config'];
+const cycles = folderCycles({ root: __dirname, folders: LAYERS, aliases: { '@/': '.' } });
+
 module.exports = [
   { ignores: ['**/dist/', '**/dist-native/', '**/.expo/'] },
   ...expo,
@@ -42,6 +46,7 @@ module.exports = [
       'no-restricted-syntax': ['error', { selector: 'Property[key.name="notation"]', message: HERMES }],
     },
   },
+  { files: under(...LAYERS), plugins: { layout: cycles }, rules: { 'layout/no-folder-cycle': 'error' } },
   imports(under('app', 'features'), NATIVE, API),
   imports(['features/**/queries.js', 'features/**/queries/*.js', 'features/**/*Queries.js'], NATIVE),
   imports(under('components'), NATIVE, FEATURES),

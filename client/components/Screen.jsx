@@ -11,7 +11,7 @@ import { Content } from './Card';
 import { goBack } from './goBack';
 import { Icon } from './Icon';
 import { READABLE } from './layout';
-import { usePullToRefresh } from './lists/usePullToRefresh';
+import { usePullToRefresh } from './usePullToRefresh';
 import { Text } from './Text';
 
 function OfflineBanner() {

@@ -43,8 +43,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('@/config/localeFiles', () => ({
   localeFiles: ['../domain/locales', 'locales'].map((folder) => require('./mocks/context').filesIn(folder, /\.json$/)),
 }));
-jest.mock('@/features/home/entryFiles', () => ({
-  entryFiles: require('./mocks/context').filesIn('features', /^\.\/[^/]+\/entries\.jsx?$/),
+jest.mock('@/features/registry/featureFiles', () => ({
+  featureFiles: require('./mocks/context').filesIn('features', /^\.\/[^/]+\/(entries|slots)\.jsx?$/),
 }));
 
 // Hermes lacks these. Lint keeps them out of the app, and this out of the shared rules and the libraries.

@@ -7,7 +7,7 @@ import { Pills } from '../Pills';
 import { SearchBar } from '../SearchBar';
 import { ExportButton } from './ExportButton';
 import { EmptyState, NoAnswer, Skeleton } from './states';
-import { usePullToRefresh } from './usePullToRefresh';
+import { usePullToRefresh } from '../usePullToRefresh';
 
 const NO_ITEMS = [];
 const CONTENT = { ...READABLE, paddingHorizontal: 16, paddingBottom: 24 };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { signUpSchema } from '#domain/schemas/accounts.js';
 import { CenteredScreen, Form, Notice, PasswordField, SubmitButton, TextField } from '@/components';
-import { keepInviteCode, useInviteCode } from '@/features/startup/usePendingLink';
+import { keepInviteCode, useInviteCode } from './inviteCode';
 import { BackToSignIn, CodeField, EmailField, InvitedNotice, useIsByInvitation, withBareCode } from './parts';
 import { useSignUp } from './queries';
 

@@ -5,7 +5,7 @@ import { joinSchema, newWorkspaceSchema } from '#domain/schemas/workspace.js';
 import { Button, CenteredScreen, Form, SegmentedTabs, SelectField, SubmitButton, TextField } from '@/components';
 import { currencyOptions, LANGUAGE_OPTIONS } from '@/config/options';
 import { DeleteAccountLink } from '@/features/settings/DeleteAccount';
-import { useInviteCode } from '@/features/startup/usePendingLink';
+import { useInviteCode } from './inviteCode';
 import { deviceCurrency, deviceTimeZone } from '@/platform/device';
 import { useFormat, useMe } from '@/store';
 import { CodeField, useIsByInvitation, withBareCode } from './parts';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, TextField } from '@/components';
-import { useInviteCode } from '@/features/startup/usePendingLink';
+import { useInviteCode } from './inviteCode';
 import { useStartup } from '@/store/startup';
 
 export const useIsByInvitation = () => useStartup(({ settings }) => settings?.signUpOpen === false);

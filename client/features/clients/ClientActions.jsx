@@ -2,10 +2,10 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, confirm, goBack, IconButton, useSheet } from '@/components';
 import { toast, useCan } from '@/store';
-import { usePortalClosing } from '../portal/PortalClosing';
+import { useSlotActions } from '../registry/Slot';
+import { usePortalClosing } from './PortalClosing';
 import { newDocumentPath } from './ClientDocuments';
 import { useDeleteClient, useSaveClient } from './queries';
-import { actionHooks } from './slots';
 
 // The header's button and its sheet. A role that may do nothing here gets neither.
 export function ClientActions({ client }) {
@@ -13,8 +13,7 @@ export function ClientActions({ client }) {
   const [can, saveClient, remove] = [useCan(), useSaveClient(), useDeleteClient()];
   const [menu, closing] = [useSheet(), usePortalClosing(client)];
   const { id, archived, kind } = client;
-  // The list is fixed, so its hooks always run in the same order.
-  const added = actionHooks.map((hook) => hook({ client }));
+  const added = useSlotActions('clientActions', { client });
 
   async function toggleArchived() {
     const question = { title: client.name, message: closing, confirmLabel: t('action.archive'), danger: true };

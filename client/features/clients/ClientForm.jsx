@@ -14,7 +14,7 @@ import {
 } from '@/components';
 import { LANGUAGE_OPTIONS } from '@/config/options';
 import { useCan, useMe } from '@/store';
-import { PortalClosingNotice } from '../portal/PortalClosing';
+import { PortalClosingNotice } from './PortalClosing';
 import { ClientTagsField } from './ClientTagsField';
 import { ColleagueField } from './ColleagueField';
 import { ContactFields } from './ContactFields';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES } from '#domain/languages.js';
 import { Badge, Card, Fact, Section, Text } from '@/components';
+import { Slot } from '../registry/Slot';
 import { ClientFiles } from './ClientFiles';
-import { sections } from './slots';
 
 export function WaysToReach({ person, reachOut }) {
   const { t } = useTranslation('clients');
@@ -57,9 +57,7 @@ export function ClientInfo({ client, reachOut }) {
           ))}
         </Section>
       ) : null}
-      {sections.map((ClientSection, index) => (
-        <ClientSection key={index} client={client} />
-      ))}
+      <Slot name="clientSections" client={client} />
       <ClientFiles client={client} />
     </>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, QueryScreen, Screen, SegmentedTabs, useSheet } from '@/components';
 import { useCan } from '@/store';
 import { ClientFollowUps } from '../followUps/ClientFollowUps';
-import { ClientInquiries } from '../inquiries/ClientInquiries';
+import { slotsOf } from '../registry/additions';
 import { ClientActions } from './ClientActions';
 import { ClientCard } from './ClientCard';
 import { ClientDocuments } from './ClientDocuments';
@@ -22,14 +22,15 @@ function tabsOf(client, can) {
     buys && can('proposals') && 'proposal',
     (buys || client.balance > 0) && can('invoices') && 'salesInvoice',
     (sells || client.payable > 0) && can('purchases') && 'purchaseInvoice',
-    'inquiries',
+    ...slotsOf('clientTabs').map(({ name }) => name),
   ].filter(Boolean);
 }
 
 function TabContent({ tab, client, logging, reachOut }) {
   if (tab === 'info') return <ClientInfo client={client} reachOut={reachOut} />;
   if (tab === 'log') return <Timeline client={client} onEdit={logging.show} />;
-  if (tab === 'inquiries') return <ClientInquiries client={client} />;
+  const added = slotsOf('clientTabs').find(({ name }) => name === tab);
+  if (added) return <added.Component client={client} />;
   return <ClientDocuments client={client} type={tab} />;
 }
 

@@ -25,3 +25,5 @@ export const useTimeline = (id, filters) => usePagedList(`/clients/${id}/timelin
 export const useSaveInteraction = () =>
   useWrite((clientId, entry) => save(entry.id ? '/interactions' : `/clients/${clientId}/interactions`, entry));
 export const useDeleteInteraction = () => useWrite((id) => del(`/interactions/${id}`));
+
+export const usePortalAccess = (clientId) => usePagedList(clientId && `/clients/${clientId}/portal-access`);

@@ -1,8 +1,6 @@
-import { del, openFile, patch, post, request, save, usePagedList, useRecord, useWrite } from '@/api';
+import { del, patch, post, request, save, usePagedList, useRecord, useWrite } from '@/api';
 
-export { refreshAll, useUpload } from '@/api';
-
-export const openAttachment = (url, name) => openFile(url, (mimeType) => `${name}.${mimeType.split('/')[1]}`);
+export { refreshAll } from '@/api';
 
 export const useDocuments = (filters, options) => usePagedList('/documents', filters, options);
 export const useDocument = (id) => useRecord(id && `/documents/${id}`);

@@ -16,7 +16,7 @@ import {
   TextField,
 } from '@/components';
 import { useFormat, useMe } from '@/store';
-import { AttachmentField } from '../documents/editor/AttachmentField';
+import { AttachmentField } from '../attachments/AttachmentField';
 import { openFile, useReplies, useReply } from './queries';
 
 // A message and its attachment. `validate` keeps the form from being sent without a file that is still on its way.

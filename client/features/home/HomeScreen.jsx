@@ -4,7 +4,7 @@ import { useCan, useMe } from '@/store';
 import { Figures } from './Figures';
 import { refreshAll } from './queries';
 import { Tiles } from './Tiles';
-import { useEntries } from './useEntries';
+import { useEntries } from '../registry/useEntries';
 
 const ORDER_OF_TILES = 100;
 const draw = (entries) => entries.map(({ key, Component }) => <Component key={key} />);

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { APP_NAME } from '#domain/brand.js';
 import { Fact, MenuGroup, MenuRow, ProfileCard, Screen, Text } from '@/components';
 import { SignOutRow } from '@/features/auth/SignOutRow';
-import { LockSwitch } from '@/features/startup/LockSwitch';
+import { LockSwitch } from '@/features/lock/LockSwitch';
 import { installedVersion } from '@/platform/device';
 import { useMe } from '@/store';
-import { useEntries } from './useEntries';
+import { useEntries } from '../registry/useEntries';
 
 const GROUPS = ['sales', 'money', 'inventory', 'team', 'support', 'insights', 'workspace', 'account'];
 

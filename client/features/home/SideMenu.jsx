@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '@/assets/splash.png';
 import { Avatar, Badge, Divider, IconSquare, mayLeaveForms, Text, Touchable } from '@/components';
 import { useMe } from '@/store';
-import { useEntries } from './useEntries';
+import { useEntries } from '../registry/useEntries';
 import { useStaffTabs } from './useStaffTabs';
 
 const useNoCount = () => 0;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { IconSquare, Section, Text, Touchable, usePageWidth } from '@/components';
-import { useEntries } from './useEntries';
+import { useEntries } from '../registry/useEntries';
 
 const TILE_WIDTH = 112;
 

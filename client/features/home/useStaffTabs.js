@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCan, useMe } from '@/store';
-import { entriesOf } from './useEntries';
+import { entriesOf } from '../registry/additions';
 
 const countOf = (name) => entriesOf('tabCounts').find(({ tab }) => tab === name)?.useCount;
 

@@ -3,39 +3,18 @@ import { isModuleOn, mayHavePortal, mayInviteToPortal } from '#domain/permission
 import { inviteSchema } from '#domain/schemas/workspace.js';
 import {
   Button,
-  Card,
   confirm,
   FormSheet,
   IconButton,
   ListRow,
   Section,
-  shareOrCopy,
-  Sheet,
-  Text,
   TextField,
   useSheet,
 } from '@/components';
 import { useCan, useFormat, useMe } from '@/store';
-import { useInviteToPortal, usePortalAccess, useWithdrawAccess } from './queries';
-
-export function InvitedSheet({ invite, ...sheet }) {
-  const { t } = useTranslation('portal');
-  if (!invite) return null;
-  return (
-    <Sheet
-      {...sheet}
-      title={t('access.invited')}
-      footer={<Button icon="share-outline" title={t('access.share')} onPress={() => shareOrCopy(invite.url)} />}
-    >
-      <Text>{t(invite.emailQueued ? 'access.emailed' : 'access.passOn', invite)}</Text>
-      <Card className="items-center">
-        <Text selectable variant="stat" testID="invite-code">
-          {invite.code}
-        </Text>
-      </Card>
-    </Sheet>
-  );
-}
+import { usePortalAccess } from '../clients/queries';
+import { InvitedSheet } from '../settings/people/InvitedSheet';
+import { useInviteToPortal, useWithdrawAccess } from './queries';
 
 function People({ client }) {
   const { t } = useTranslation('portal');

@@ -14,6 +14,5 @@ export const openMyReceipt = (id, fileName) => openFile(`/portal/receipts/${id}/
 export const useMyStatement = (period) => usePagedList('/portal/statement', period);
 export const openMyStatement = (fileName, period) => openFile('/portal/statement.pdf', fileName, period);
 
-export const usePortalAccess = (clientId) => usePagedList(clientId && `/clients/${clientId}/portal-access`);
 export const useInviteToPortal = () => useWrite((invite) => post('/invites', invite));
 export const useWithdrawAccess = (clientId) => useWrite((id) => del(`/clients/${clientId}/portal-access/${id}`));

@@ -9,7 +9,7 @@ import { useColors, useScheme } from '@/components/colors';
 import { Overlays } from '@/components/overlays/Overlays';
 import { STACK_OPTIONS } from '@/components/StackLayout';
 import { SideMenu } from '@/features/home/SideMenu';
-import { useEntries } from '@/features/home/useEntries';
+import { useEntries } from '@/features/registry/useEntries';
 import { describePage } from '@/platform/page';
 import { useSession } from '@/store/session';
 import { useStartup } from '@/store/startup';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, CenteredScreen } from '@/components';
 import { askToSignOut } from '@/features/auth/askToSignOut';
 import { useMe } from '@/store';
-import { lockIfWanted, unlock, unlockWhenInFront } from './lock';
+import { lockIfWanted, unlock, unlockWhenInFront } from '../lock/lock';
 
 export function UnlockScreen() {
   const { t } = useTranslation('startup');

@@ -7,7 +7,6 @@ export { queryClient, refreshAll } from '@/api';
 export { watchConnection } from '@/api/connection';
 export { restoreSession, useCurrentMe } from '@/api/session';
 export { useLiveUpdates } from '@/api/socket';
-export { tokens } from '@/api/tokens';
 export { waitAtMost } from '@/api/waitAtMost';
 
 const SETTINGS = 'settings';

@@ -6,11 +6,6 @@ import { toast } from '@/store';
 import { useStartup } from '@/store/startup';
 
 const LEADS_NOWHERE = /^\/(sign-in|sign-up|forgot-password|reset-password|welcome|update|maintenance|unlock)?(\?|$)/;
-const INVITATION = /^\/join\?(?:.*&)?code=([\w-]+)/;
-
-export const useInviteCode = () => useStartup(({ pendingLink }) => INVITATION.exec(pendingLink)?.[1]);
-
-export const keepInviteCode = (code) => useStartup.setState({ pendingLink: `/join?code=${code.replace(/\s/g, '')}` });
 
 // The router drops a link that a guard refuses. This keeps it, and follows it once the app is open.
 export function usePendingLink({ checked, isOpen, isJoining }) {

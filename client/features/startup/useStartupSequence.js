@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { loadFonts } from '@/platform/fonts';
 import { hideSplash, holdSplash } from '@/platform/page';
 import { useStartup } from '@/store/startup';
-import { lockIfWanted } from './lock';
+import { lockIfWanted } from '../lock/lock';
 import { CHECKS_TIMEOUT, loadSettings, recheckSettings, restoreSession, waitAtMost, watchConnection } from './queries';
 
 const FIRST_PAGE_TIMEOUT = 4000;

@@ -1,5 +1,3 @@
-import { timelineKinds } from '../slots';
-
 const TYPE_ICONS = { call: 'call-outline', meeting: 'people-outline', email: 'mail-outline', note: 'reader-outline' };
 
 const EVENT_LOOKS = {
@@ -40,4 +38,4 @@ const KINDS = {
 };
 
 // How a timeline entry is drawn: { icon, title; tone, subject, href }.
-export const describeEntry = (entry, t) => (KINDS[entry.kind] ?? timelineKinds[entry.kind] ?? documentEvent)(entry, t);
+export const describeEntry = (entry, t) => (KINDS[entry.kind] ?? documentEvent)(entry, t);

@@ -4,24 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { areaOf, titleKeyOf } from '#domain/documents.js';
 import { ActionSheet, Button, IconButton, MenuRow, QueryScreen, QueryState, Screen, useSheet } from '@/components';
+import { openAttachment } from '@/features/attachments/queries';
+import { Slot, useSlotActions } from '@/features/registry/Slot';
 import { useCan } from '@/store';
 import { LinesCard, Note } from '../Lines';
-import { openAttachment, refreshAll, useDocument, useHistory } from '../queries';
+import { refreshAll, useDocument, useHistory } from '../queries';
 import { Settlement } from '../Settlement';
-import { actionHooks, mainButtons, sections, summaryExtras } from '../slots';
 import { History } from './History';
 import { Summary } from './Summary';
 import { useOwnActions } from './useOwnActions';
 import { sendLabelOf, useSending } from './useSending';
 
-const draw = (slot, document) => slot.map((Entry, index) => <Entry key={index} document={document} />);
-
 function Detail({ document }) {
   const { t } = useTranslation('documents');
   const [can, menu, history] = [useCan(), useSheet(), useHistory(document.id)];
   const [sending, own] = [useSending(document), useOwnActions(document)];
-  // The list is fixed at build time, so the hooks run in the same order on every render.
-  const added = actionHooks.map((hook) => hook({ document }));
+  const added = useSlotActions('documentActions', { document });
   const actions = [...added.flatMap((entry) => entry.actions), ...own.everyday, ...own.corrections].filter(Boolean);
 
   const footer = (
@@ -47,7 +45,7 @@ function Detail({ document }) {
           />
         </View>
       ) : null}
-      {draw(mainButtons, document)}
+      <Slot name="documentButtons" document={document} />
     </>
   );
   return (
@@ -62,7 +60,7 @@ function Detail({ document }) {
       onRefresh={refreshAll}
     >
       <Summary document={document} />
-      {draw(summaryExtras, document)}
+      <Slot name="documentNotices" document={document} />
       <LinesCard lines={document.lines}>
         <Settlement document={document} />
       </LinesCard>
@@ -76,7 +74,7 @@ function Detail({ document }) {
           onPress={() => openAttachment(document.attachmentUrl, document.number)}
         />
       ) : null}
-      {draw(sections, document)}
+      <Slot name="documentSections" document={document} />
       <QueryState query={history} rows={1}>
         {(data) => <History document={document} history={data} />}
       </QueryState>

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { addDays, daysBetween } from '#domain/dates.js';
 import { Button, confirm, InlineList, MenuRow, Sheet, Text, useSheet } from '@/components';
 import { useDateQuestions } from '@/features/dates/useDateQuestions';
+import { Slot } from '@/features/registry/Slot';
 import { showError, toast } from '@/store';
 import { checkSend, useDocumentAction, useSaveDocument, useWarehouseChoices } from '../queries';
-import { afterSending } from '../slots';
 
 // The editor's Send saves, then leaves the rest to the detail. It is not in the URL, so that no link can send.
 const handedOver = new Map();
@@ -19,9 +19,7 @@ function SentSheet({ document, ...sheet }) {
   return (
     <Sheet {...sheet} title={t('sending.issued', document)}>
       <Text>{t('sending.deliver', { name: document.partyName })}</Text>
-      {afterSending.map((Offer, index) => (
-        <Offer key={index} document={document} onClose={sheet.onClose} />
-      ))}
+      <Slot name="afterSending" document={document} onClose={sheet.onClose} />
       <Button variant="link" title={t('sending.later')} onPress={sheet.onClose} />
     </Sheet>
   );

@@ -19,8 +19,8 @@ import {
 } from '@/components';
 import { useCan, useFormat, useMe } from '@/store';
 import { useSaveDocument } from '../queries';
-import { editorSections } from '../slots';
-import { AttachmentField } from './AttachmentField';
+import { slotsOf } from '../../registry/additions';
+import { AttachmentField } from '../../attachments/AttachmentField';
 import { DateFields, termsOf } from './DateFields';
 import { LinesField } from './LinesField';
 import { LINE_MERGERS, priced } from './lineValues';
@@ -74,7 +74,7 @@ function EditorPage({ document, isClosed }) {
   const { id, type, number } = document;
   const side = sideOf(document);
   const added = (isAbove) =>
-    editorSections.map(({ Component, aboveLines = false }, index) =>
+    slotsOf('editorSections').map(({ Component, aboveLines = false }, index) =>
       aboveLines === isAbove ? <Component key={index} document={document} /> : null,
     );
   return (

@@ -1,6 +1,6 @@
 import { addDays } from '#domain/dates.js';
 import { sideOf, usualTermsOf } from '#domain/documents.js';
-import { editorSections } from '../slots';
+import { slotsOf } from '../../registry/additions';
 import { lineInput, savedLine } from './lineValues';
 
 const BLANK = {
@@ -15,7 +15,7 @@ const BLANK = {
 const FIELDS = [...Object.keys(BLANK), 'type', 'issueDate', 'dueDate', 'notes'];
 
 const addedValues = (document) =>
-  Object.assign({}, ...editorSections.map((section) => section.initialValues?.(document)));
+  Object.assign({}, ...slotsOf('editorSections').map((section) => section.initialValues?.(document)));
 
 export const valuesOf = (document) => ({
   ...Object.fromEntries(FIELDS.map((name) => [name, document[name]])),

@@ -13,7 +13,7 @@ import {
   useSheet,
 } from '@/components';
 import { useCan, useFormat } from '@/store';
-import { InvitedSheet } from '../../portal/PortalAccess';
+import { InvitedSheet } from './InvitedSheet';
 import { useInvite, useInvites, usePeople, useWithdrawInvite } from '../queries';
 import { RoleField } from '../roles/RoleField';
 import { PersonSheet, useMayManage } from './PersonSheet';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, FieldFrame, IconButton, ListRow, Notice, ProgressBar, useField } from '@/components';
 import { pickDocument, pickImage } from '@/platform/pickers';
-import { openAttachment, useUpload } from '../queries';
+import { openAttachment, useUpload } from './queries';
 
 const BILL_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
 

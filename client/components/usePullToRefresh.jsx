@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Platform, RefreshControl } from 'react-native';
 import { useOnline } from '@/store';
-import { useColors } from '../colors';
+import { useColors } from './colors';
 
 export function usePullToRefresh(onRefresh) {
   const [refreshing, setRefreshing] = useState(false);

@@ -1,0 +1,11 @@
+import { DeliveryButtons, DeliveryOffer } from './DeliveryButtons';
+import { Emails } from './Emails';
+import { ClientReminders, InvoiceReminders } from './Reminders';
+
+export const documentNotices = [{ Component: DeliveryButtons, order: 20 }];
+export const documentSections = [
+  { Component: Emails, order: 30 },
+  { Component: InvoiceReminders, order: 40 },
+];
+export const afterSending = [{ Component: DeliveryOffer, order: 10 }];
+export const clientSections = [{ Component: ClientReminders, order: 20 }];

@@ -1,0 +1,3 @@
+import { ClientInquiries } from './ClientInquiries';
+
+export const clientTabs = [{ name: 'inquiries', Component: ClientInquiries }];

@@ -1,0 +1,3 @@
+import { PortalAccess } from './PortalAccess';
+
+export const clientSections = [{ Component: PortalAccess }];

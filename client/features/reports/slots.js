@@ -1,0 +1,3 @@
+import { useStatementActions } from './useStatementActions';
+
+export const clientActions = [{ hook: useStatementActions, order: 10 }];
