@@ -7,7 +7,7 @@ function declare(name, access, run, options) {
   return { name, access, run, ...options, shape: shaper(options.output) };
 }
 
-// The options are described in docs/architecture.md.
+// The options are described in docs/developing/architecture.md.
 const endpoint = (method, defaults) => (path, access, run, options) =>
   declare(`${method} ${path}`, access, run, { method, path, ...defaults, ...options });
 

@@ -10,7 +10,7 @@ function addressOf(apiUrl) {
   return { host: hostname, port: port || (protocol === 'http:' ? 80 : 443), protocol: protocol.slice(0, -1) };
 }
 
-// The interface that all three providers share is described in docs/payments.md.
+// The interface that all three providers share is described in docs/developing/payments.md.
 export function createStripe({ stripeApiUrl }, { timeoutMs = TIMEOUT_MS } = {}) {
   function connect({ secretKey, webhookSecret }, { currency }) {
     async function call(work) {

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expressionOf, lowerAtoZ } from '#server/db/queries.js';
 import { holdsText } from '#server/db/search.js';
 
-// The words in which a subject is declared. docs/assistant.md describes a declaration.
+// The words in which a subject is declared. docs/developing/assistant.md describes a declaration.
 const measure = (unit) => (value, options) => ({
   unit,
   of: typeof value === 'function' ? value : () => expressionOf(value),
