@@ -9,11 +9,17 @@ async function pressSendOnDraftOf(issueDate) {
   const dates = { issueDate, dueDate: addDays(issueDate, 14) };
   const draft = { id: 'doc-1', type: 'salesInvoice', number: 'INV-0001', status: 'draft', version: 1, lines: [] };
   Object.assign(draft, AMOUNTS, dates, { partyName: 'Harbour Tools' });
+  const sendOrAsk = ({ askAbout }) =>
+    askAbout.includes('earlierMonth')
+      ? { ...draft, question: 'earlierMonth' }
+      : { ...Object.assign(draft, { status: 'sent' }) };
   startStandIn({
+    'PATCH /documents/doc-1': ({ body: { send, ...changes } }) => {
+      Object.assign(draft, changes, { version: 2 });
+      return sendOrAsk(send);
+    },
+    'POST /documents/doc-1/send': ({ body }) => sendOrAsk(body),
     'GET /documents/doc-1': () => ({ ...draft }),
-    'PATCH /documents/doc-1': ({ body }) => ({ ...Object.assign(draft, body, { version: 2 }) }),
-    'GET /documents/doc-1/send-check': () => ({ issueDate: draft.issueDate, dueDate: draft.dueDate }),
-    'POST /documents/doc-1/send': () => ({ ...Object.assign(draft, { status: 'sent' }) }),
   });
   keepSignedIn();
   await launchApp({ url: '/documents/doc-1' });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { daysBetween, formatMonth, startOfMonth } from '#domain/dates.js';
+import { daysBetween, formatMonth } from '#domain/dates.js';
+import { changesEarlierMonth } from '#domain/sending.js';
 import { confirm, OTHER_ANSWER } from '@/components';
 import { useFormat } from '@/store';
 
@@ -21,10 +22,9 @@ export function useDateQuestions() {
     return mayRedate && answer !== OTHER_ANSWER ? format.today() : date;
   }
 
-  // Says so if issuing or voiding this document changes the figures of a month that is over.
-  function earlierMonthNotice({ type, issueDate, imported }) {
-    const isEarlier = type !== 'proposal' && !imported && issueDate < startOfMonth(format.today());
-    return isEarlier ? t('earlierMonth.message', { month: monthOf(issueDate) }) : null;
+  function earlierMonthNotice(document) {
+    if (!changesEarlierMonth(document, format.today())) return null;
+    return t('earlierMonth.message', { month: monthOf(document.issueDate) });
   }
 
   // A supplier's bill bears the supplier's date, so today is not offered for it.

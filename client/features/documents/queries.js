@@ -1,4 +1,4 @@
-import { del, patch, post, request, save, usePagedList, useRecord, useWrite } from '@/api';
+import { del, patch, post, save, usePagedList, useRecord, useWrite } from '@/api';
 
 export { refreshAll } from '@/api';
 
@@ -13,7 +13,6 @@ export const useSaveDocument = () => useWrite((document) => save('/documents', d
 export const useDeleteDocument = () => useWrite((id) => del(`/documents/${id}`));
 export const useDocumentAction = (options) =>
   useWrite((id, action, body) => post(`/documents/${id}/${action}`, body), options);
-export const checkSend = (id, params) => request({ url: `/documents/${id}/send-check`, params });
 
 export const useParties = (filters) => usePagedList('/pickers/parties', filters);
 export const useParty = (id) => useRecord(id && `/pickers/parties/${id}`);

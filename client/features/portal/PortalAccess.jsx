@@ -1,16 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isModuleOn, mayHavePortal, mayInviteToPortal } from '#domain/permissions.js';
 import { inviteSchema } from '#domain/schemas/workspace.js';
-import {
-  Button,
-  confirm,
-  FormSheet,
-  IconButton,
-  ListRow,
-  Section,
-  TextField,
-  useSheet,
-} from '@/components';
+import { Button, confirm, FormSheet, IconButton, ListRow, Section, TextField, useSheet } from '@/components';
 import { useCan, useFormat, useMe } from '@/store';
 import { usePortalAccess } from '../clients/queries';
 import { InvitedSheet } from '../settings/people/InvitedSheet';

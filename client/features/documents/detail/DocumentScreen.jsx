@@ -9,16 +9,17 @@ import { Slot, useSlotActions } from '@/features/registry/Slot';
 import { useCan } from '@/store';
 import { LinesCard, Note } from '../Lines';
 import { refreshAll, useDocument, useHistory } from '../queries';
+import { sendLabelOf } from '../sending/useSending';
 import { Settlement } from '../Settlement';
 import { History } from './History';
 import { Summary } from './Summary';
 import { useOwnActions } from './useOwnActions';
-import { sendLabelOf, useSending } from './useSending';
+import { useSendButton } from './useSendButton';
 
 function Detail({ document }) {
   const { t } = useTranslation('documents');
   const [can, menu, history] = [useCan(), useSheet(), useHistory(document.id)];
-  const [sending, own] = [useSending(document), useOwnActions(document)];
+  const [sending, own] = [useSendButton(document), useOwnActions(document)];
   const added = useSlotActions('documentActions', { document });
   const actions = [...added.flatMap((entry) => entry.actions), ...own.everyday, ...own.corrections].filter(Boolean);
 

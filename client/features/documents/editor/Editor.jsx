@@ -26,7 +26,7 @@ import { LinesField } from './LinesField';
 import { LINE_MERGERS, priced } from './lineValues';
 import { PartyField } from './PartyField';
 import { PreviewSheet } from './PreviewSheet';
-import { SaveButtons, useShowSaved } from './saving';
+import { SaveButtons, useSaving } from './saving';
 import { withLineInputs } from './values';
 import { WarehouseField } from './WarehouseField';
 
@@ -109,11 +109,19 @@ function EditorPage({ document, isClosed }) {
 
 // `document` is the saved draft, or just { type }. `isClosed` says that someone has sent or deleted it meanwhile.
 export function Editor({ document, initialValues, draftKey, isClosed }) {
-  const [saveDocument, showSaved] = [useSaveDocument(), useShowSaved()];
+  const [saveDocument, { saveAndShow, sheet }] = [useSaveDocument(), useSaving()];
+  // The user's own sending is no news to her.
+  const [isSending, setSending] = useState(false);
 
   async function submit(value, { intent }) {
     const target = intent === 'copy' ? { attachmentUrl: null } : { id: document.id };
-    showSaved(await saveDocument.run({ ...value, ...target }), intent);
+    setSending(intent === 'send');
+    try {
+      await saveAndShow((send) => saveDocument.run({ ...value, ...target, send }), intent);
+    } catch (error) {
+      setSending(false);
+      throw error;
+    }
   }
   return (
     <Form
@@ -124,7 +132,8 @@ export function Editor({ document, initialValues, draftKey, isClosed }) {
       onSubmit={submit}
       {...{ initialValues, draftKey }}
     >
-      <EditorPage document={document} isClosed={isClosed} />
+      <EditorPage document={document} isClosed={isClosed && !isSending} />
+      {sheet}
     </Form>
   );
 }

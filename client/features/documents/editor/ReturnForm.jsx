@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DOCUMENT_TYPES } from '#domain/documents.js';
@@ -19,7 +20,7 @@ import {
 import { useFormat } from '@/store';
 import { LineSummary, Totals } from '../Lines';
 import { useDocument, useDocumentAction, useReturnableLines, useSaveDocument } from '../queries';
-import { SaveButtons, useShowSaved } from './saving';
+import { SaveButtons, useSaving } from './saving';
 
 // People type how many, without a sign. The return takes the sign of the line that was sold.
 const signed = (sold, count = 0) => count * Math.sign(sold.qty);
@@ -57,16 +58,27 @@ function SoldLine({ sold }) {
   );
 }
 
-function useSaveReturn(invoice, draft, soldLines) {
-  const [action, saveDocument, showSaved] = [useDocumentAction({ warn: false }), useSaveDocument(), useShowSaved()];
-  return async ({ counts, ...fields }, { intent }) => {
+function useSaveReturn(invoice, draft, linesLeft) {
+  const [action, saveDocument, saving] = [useDocumentAction({ warn: false }), useSaveDocument(), useSaving()];
+  // Sending uses the lines up, which the form should not show while it closes.
+  const [heldLines, holdLines] = useState(null);
+  const soldLines = heldLines ?? linesLeft;
+
+  async function submit({ counts, ...fields }, { intent }) {
     const lines = returnedLines(soldLines, counts);
-    const saving = draft
-      ? saveDocument.run({ ...fields, id: draft.id, lines })
-      : action.run(invoice.id, 'return', { ...fields, lines: lines.map(({ id, qty }) => ({ lineId: id, qty })) });
+    const save = (send) =>
+      draft
+        ? saveDocument.run({ ...fields, id: draft.id, lines, send })
+        : action.run(invoice.id, 'return', {
+            ...fields,
+            lines: lines.map(({ id, qty }) => ({ lineId: id, qty })),
+            send,
+          });
+    holdLines(soldLines);
     try {
-      showSaved(await saving, intent);
+      await saving.saveAndShow(save, intent);
     } catch (error) {
+      holdLines(null);
       // The server counts only the lines that were sent.
       const ownPath = (path) => path.replace(/^lines\[(\d+)\].*/, (_, index) => pathOf(lines[index]));
       error.fields = Object.fromEntries(
@@ -74,11 +86,13 @@ function useSaveReturn(invoice, draft, soldLines) {
       );
       throw error;
     }
-  };
+  }
+  return { soldLines, submit, sheet: saving.sheet };
 }
 
-function LoadedForm({ invoice, draft, soldLines }) {
+function LoadedForm({ invoice, draft, linesLeft }) {
   const { t } = useTranslation('documents');
+  const { soldLines, submit, sheet } = useSaveReturn(invoice, draft, linesLeft);
   const { today, decimal } = useFormat();
   const type = DOCUMENT_TYPES[invoice.type].returnType;
   const initialValues = {
@@ -102,7 +116,7 @@ function LoadedForm({ invoice, draft, soldLines }) {
       version={draft?.version}
       clockFields={['issueDate']}
       draftKey={`return:${draft?.id ?? invoice.id}`}
-      onSubmit={useSaveReturn(invoice, draft, soldLines)}
+      onSubmit={submit}
     >
       {({ values, setValue }) => (
         <Screen
@@ -135,6 +149,7 @@ function LoadedForm({ invoice, draft, soldLines }) {
           ) : (
             <EmptyState icon="checkmark-done-outline" title={t('return.nothingLeft')} />
           )}
+          {sheet}
         </Screen>
       )}
     </Form>
@@ -147,7 +162,7 @@ export function ReturnForm({ invoiceId, draft }) {
   const [invoice, returnable] = [useDocument(invoiceId), useReturnableLines(invoiceId)];
   return (
     <QueryScreen query={invoice.data ? returnable : invoice} title={t('document')}>
-      {({ items }) => <LoadedForm invoice={invoice.data} draft={draft} soldLines={items.filter(leftOf)} />}
+      {({ items }) => <LoadedForm invoice={invoice.data} draft={draft} linesLeft={items.filter(leftOf)} />}
     </QueryScreen>
   );
 }

@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { areaOf } from '#domain/documents.js';
+import { areaOf, isIssued } from '#domain/documents.js';
 import { FormNotice, goBack, SubmitButton } from '@/components';
 import { toast, useCan } from '@/store';
-import { sendLabelOf, sendOnArrival } from '../detail/useSending';
+import { sendLabelOf, useSending } from '../sending/useSending';
 
 export function SaveButtons({ type, disabled }) {
   const { t } = useTranslation('documents');
@@ -23,16 +23,25 @@ export function SaveButtons({ type, disabled }) {
   );
 }
 
-// A saved draft ends on its detail screen, which is the one below when the editor was opened from there.
-export function useShowSaved() {
+// `saveAndShow(save, intent)` calls `save(send)`, asks what sending needs, and ends on the detail screen.
+// That is the one below when the editor was opened from there.
+export function useSaving() {
   const { t } = useTranslation('documents');
-  const { id, from } = useLocalSearchParams();
-  return (draft, intent) => {
-    if (intent === 'send') sendOnArrival(draft);
-    else if (draft.warnings) draft.warnings.forEach(({ message }) => toast(message, 'waiting'));
+  const [{ id, from }, { sendWith, sheet }] = [useLocalSearchParams(), useSending()];
+
+  async function saveDraft(save) {
+    const draft = await save();
+    if (draft.warnings) draft.warnings.forEach(({ message }) => toast(message, 'waiting'));
     else toast(t('draftSaved', { number: draft.number }));
-    const path = `/documents/${draft.id}`;
-    if (from === 'detail' && id === draft.id) goBack(path);
-    else router.replace(path);
-  };
+    return draft;
+  }
+
+  async function saveAndShow(save, intent) {
+    const document = await (intent === 'send' ? sendWith(save) : saveDraft(save));
+    const path = `/documents/${document.id}${isIssued(document) ? '?sent=true' : ''}`;
+    if (from !== 'detail' || id !== document.id) router.replace(path);
+    else if (isIssued(document)) router.dismissTo(path);
+    else goBack(path);
+  }
+  return { saveAndShow, sheet };
 }

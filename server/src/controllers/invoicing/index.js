@@ -18,6 +18,7 @@ export {
 export { reindexDocumentsOf } from './documents/reindex.js';
 export { createReturn, listReturnableLines } from './documents/returns.js';
 export { checkSend, issueDraft, sendDocument } from './documents/send.js';
+export { sendOrAsk, thenSend } from './documents/sendOrAsk.js';
 export { correctDocument, voidDocument } from './documents/void.js';
 export { undoWriteOff, writeOffBalance } from './documents/writeOff.js';
 export {

@@ -1,6 +1,7 @@
 import { DOCUMENT_AREAS, STATUSES, TYPE_NAMES } from '#domain/documents.js';
 import { documentSchema, returnSchema, writeOffSchema } from '#domain/schemas/documents.js';
 import { byId, changesTo, choice, date, flag, id, listOf, object, percent } from '#domain/schemas/fields.js';
+import { sendingSchema } from '#domain/schemas/sending.js';
 import * as invoicing from '#server/controllers/invoicing/index.js';
 import { staff } from '#server/pipeline/access.js';
 import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
@@ -31,10 +32,11 @@ const behindFigure = filters.shape({
   taxRate: percent(),
   ofTax: flag(),
 });
-const sending = changesTo(object({ warehouseId: id() }));
 
 const may = (action) => staff(DOCUMENT_AREAS, action);
 const one = { input: byId, output: DOCUMENT };
+const SENT_OR_ASKED = { ...DOCUMENT, question: 'string' };
+const saving = (schema) => ({ input: schema.shape({ send: sendingSchema.default(undefined) }), output: SENT_OR_ASKED });
 
 export default [
   get('/documents', may('view'), invoicing.listDocuments, { input: filters, output: pageOf(DOCUMENT_SUMMARY) }),
@@ -44,17 +46,22 @@ export default [
     output: pageOf({ ...DOCUMENT_SUMMARY, amount: 'integer' }),
     longRead: true,
   }),
-  create('/documents', may('create'), invoicing.createDocument, { input: documentSchema, output: DOCUMENT }),
+  create('/documents', may('create'), invoicing.thenSend(invoicing.createDocument), saving(documentSchema)),
   get('/documents/:id', may('view'), invoicing.showDocument, one),
-  patch('/documents/:id', may('edit'), invoicing.updateDocument, { ...one, input: changesTo(documentSchema) }),
+  patch('/documents/:id', may('edit'), invoicing.thenSend(invoicing.updateDocument), saving(changesTo(documentSchema))),
   remove('/documents/:id', may('delete'), invoicing.deleteDocument, { input: byId }),
   get('/documents/:id/history', may('view'), invoicing.showHistory, { ...one, output: HISTORY }),
 
   get('/documents/:id/send-check', may('edit'), invoicing.checkSend, {
-    input: sending,
+    input: changesTo(object({ warehouseId: id() })),
     output: { warehouseId: 'string', ...fields('date', 'issueDate dueDate') },
   }),
-  post('/documents/:id/send', may('edit'), invoicing.sendDocument, { ...one, input: sending }),
+  // Issuing audits itself, and a question changes nothing.
+  post('/documents/:id/send', may('edit'), invoicing.sendOrAsk, {
+    input: changesTo(sendingSchema),
+    output: SENT_OR_ASKED,
+    audit: false,
+  }),
   create('/documents/:id/duplicate', may('create'), invoicing.duplicateDocument, one),
 
   post('/documents/:id/void', may('delete'), invoicing.voidDocument, one),
@@ -63,7 +70,12 @@ export default [
     ...one,
     output: pageOf({ ...LINE, qtyLeft: 'number', returned: pick(LINE, 'qty amount tax') }),
   }),
-  create('/documents/:id/return', may('create'), invoicing.createReturn, { ...one, input: byId.concat(returnSchema) }),
+  create(
+    '/documents/:id/return',
+    may('create'),
+    invoicing.thenSend(invoicing.createReturn),
+    saving(byId.concat(returnSchema)),
+  ),
   post('/documents/:id/write-off', may('delete'), invoicing.writeOffBalance, {
     ...one,
     input: byId.concat(writeOffSchema),

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { addDays, daysBetween } from '#domain/dates.js';
+import { SEND_QUESTIONS } from '#domain/sending.js';
+import { confirm } from '@/components';
+import { useDateQuestions } from '@/features/dates/useDateQuestions';
+import { showError, toast } from '@/store';
+import { useDocumentAction, useSaveDocument } from '../queries';
+import { useWarehouseQuestion } from './useWarehouseQuestion';
+
+export const sendLabelOf = ({ type }) => (type === 'purchaseInvoice' ? 'markReceived' : 'send');
+
+// Sending is one call, which may also save. The server issues the draft, or answers with a question for the user.
+export function useSending() {
+  const { t } = useTranslation('documents');
+  const [action, saveDocument] = [useDocumentAction({ warn: false }), useSaveDocument()];
+  const [{ askWarehouse, sheet }, { askIssueDate }] = [useWarehouseQuestion(), useDateQuestions()];
+
+  // Each answers with what the user chose, or with nothing if she backs out.
+  const questions = {
+    async warehouse() {
+      const warehouseId = await askWarehouse();
+      return warehouseId && { choice: { warehouseId } };
+    },
+    async earlierMonth(draft) {
+      const issueDate = await askIssueDate(draft);
+      if (!issueDate) return null;
+      // The due date moves along, so that the payment terms stay.
+      const dueDate = addDays(issueDate, daysBetween(draft.issueDate, draft.dueDate));
+      return issueDate === draft.issueDate ? {} : { dates: { issueDate, dueDate } };
+    },
+    async warnings({ warnings }) {
+      const message = warnings.map((warning) => warning.message).join('\n\n');
+      return (await confirm({ title: t('sending.warningTitle'), message, confirmLabel: t('sending.anyway') })) && {};
+    },
+  };
+
+  // `version` is the one that the user has seen, so that a colleague's change meanwhile is not sent unread.
+  async function followUp(document, version, asked) {
+    const { id, question } = document;
+    if (!question) {
+      if (document.type === 'purchaseInvoice') toast(t('sending.received', document));
+      return document;
+    }
+    const reply = await questions[question](document);
+    if (!reply) return document;
+    const send = { ...asked, ...reply.choice, askAbout: asked.askAbout.filter((other) => other !== question) };
+    if (!reply.dates) return followUp(await action.run(id, 'send', { ...send, version }), version, send);
+    const redated = await saveDocument.run({ id, version, ...reply.dates, send });
+    return followUp(redated, redated.version, send);
+  }
+
+  // `call(send)` is the first request, whose failure is the caller's. Answers the document, issued or still a draft.
+  async function sendWith(call, seenVersion) {
+    const send = { askAbout: SEND_QUESTIONS };
+    const document = await call(send);
+    return followUp(document, seenVersion ?? document.version, send).catch((error) => {
+      showError(error);
+      return document;
+    });
+  }
+
+  const sendDraft = ({ id, version }) => sendWith((send) => action.run(id, 'send', { ...send, version }), version);
+  return { sendWith, sendDraft, sheet };
+}

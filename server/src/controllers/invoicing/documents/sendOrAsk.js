@@ -1,0 +1,37 @@
+import { areaOf } from '#domain/documents.js';
+import { changesEarlierMonth } from '#domain/sending.js';
+import { findDraft, presentDocument } from './find.js';
+import { checkSend, sendDocument } from './send.js';
+
+async function firstQuestion(ctx, draft, { askAbout, warehouseId }) {
+  try {
+    await checkSend(ctx, { id: draft.id, warehouseId });
+  } catch (error) {
+    if (error.code === 'warehouseRequired' && askAbout.includes('warehouse')) return 'warehouse';
+    throw error;
+  }
+  if (askAbout.includes('earlierMonth') && changesEarlierMonth(draft, ctx.today)) return 'earlierMonth';
+  return askAbout.includes('warnings') && ctx.warnings.length ? 'warnings' : null;
+}
+
+// Issues the draft, unless one of `askAbout` applies. Then it stays a draft, and the answer names that `question`.
+export async function sendOrAsk(ctx, input) {
+  if (!input.askAbout?.length) return sendDocument(ctx, input);
+  const draft = await findDraft(ctx, input.id);
+  // The check repeats the warnings of saving, and issuing repeats those of the check.
+  ctx.warnings.length = 0;
+  const question = await firstQuestion(ctx, draft, input);
+  if (question) return { ...(await presentDocument(ctx, draft)), question };
+  ctx.warnings.length = 0;
+  return sendDocument(ctx, input);
+}
+
+// Lets an action that saves a draft take `send` too. If sending is refused, nothing is saved.
+export const thenSend =
+  (save) =>
+  async (ctx, { send, ...input }) => {
+    const draft = await save(ctx, input);
+    if (!send) return draft;
+    ctx.demand(areaOf(draft), 'edit');
+    return sendOrAsk(ctx, { ...send, id: draft.id, version: draft.version });
+  };
