@@ -93,7 +93,7 @@ test('news of work whose assignee has lost the permission goes to those who have
   assert.deepEqual(events, ['ticketReplied', 'inquiryReceived', 'portalJoined', 'staffJoined']);
 });
 
-test('a client’s drafts, inquiries and tickets go by their present name, and issued documents by the printed one', async () => {
+test('a client’s drafts, inquiries and tickets go by their present name, and issued documents by the printed one too', async () => {
   const owner = await server.newOwner();
   const client = await addClient(owner, { name: 'Zebra' });
   await invoiceFor(owner, client, 100);
@@ -104,9 +104,12 @@ test('a client’s drafts, inquiries and tickets go by their present name, and i
   assert.deepEqual(await found('zebra+leak'), ['Leak']);
 
   await owner.patch(`/clients/${client.id}`, { name: 'Okapi' });
-  assert.deepEqual([await found('okapi'), await found('zebra')], [['Okapi', 'INV-0002', 'Rope', 'Leak'], ['INV-0001']]);
+  assert.deepEqual(
+    [await found('okapi'), await found('zebra')],
+    [['Okapi', 'INV-0002', 'INV-0001', 'Rope', 'Leak'], ['INV-0001']],
+  );
   await owner.post(`/clients/${(await addClient(owner, { name: 'Tapir' })).id}/merge`, { duplicateId: client.id });
-  assert.deepEqual(await found('tapir'), ['Tapir', 'INV-0002', 'Rope', 'Leak']);
+  assert.deepEqual(await found('tapir'), ['Tapir', 'INV-0002', 'INV-0001', 'Rope', 'Leak']);
 });
 
 test('a likely duplicate warns and is saved', async () => {
