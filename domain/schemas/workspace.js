@@ -1,6 +1,6 @@
 import { CURRENCIES } from '../currencies.js';
 import { ACTIONS, AREAS, MODULES } from '../permissions.js';
-import { choice, email, flag, id, integer, language, list, object, text, timeZone, uploadUrl } from './fields.js';
+import { choice, date, email, flag, id, integer, language, list, object, text, timeZone, uploadUrl } from './fields.js';
 
 export const newWorkspaceSchema = object({
   name: text().required(),
@@ -21,6 +21,7 @@ export const workspaceSchema = newWorkspaceSchema.shape({
   paymentTerms: integer(0, 365),
   defaultNotes: text(2000),
   paperSize: choice(['A4', 'Letter']),
+  lockDate: date(),
 });
 
 const each = (names, field) => object(Object.fromEntries(names.map((name) => [name, field])));

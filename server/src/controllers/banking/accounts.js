@@ -3,6 +3,7 @@ import { matching, page } from '#server/db/queries.js';
 import { conflict } from '#server/errors.js';
 import { demandFreeName, removeOrArchive } from '../workspace/index.js';
 import { providerName } from '../payments/index.js';
+import { demandOpeningInOpenPeriod } from './openingBalance.js';
 import { followAccountName } from './transfers.js';
 
 export function listBankAccounts(ctx, { q, archived = false, ...input }) {
@@ -35,6 +36,7 @@ export async function updateBankAccount(ctx, changes) {
   const before = await ctx.db.find('bankAccounts', changes.id);
   await demandFreeName(ctx, 'bankAccounts', changes, before);
   const { name, openingBalance } = { ...before, ...changes };
+  if (openingBalance !== before.openingBalance) await demandOpeningInOpenPeriod(ctx, before);
   const balance = before.balance + openingBalance - before.openingBalance;
   const account = await ctx.db.update('bankAccounts', before, { ...changes, balance, sortName: fold(name) });
   if (name !== before.name) await followAccountName(ctx, account.id);
@@ -44,5 +46,8 @@ export async function updateBankAccount(ctx, changes) {
 
 export async function deleteBankAccount(ctx, { id }) {
   await demandNoProvider(ctx, id);
+  const account = await ctx.db.find('bankAccounts', id);
   await removeOrArchive(ctx, 'bankAccounts', 'bankAccount', id);
+  // An account that was only archived keeps its opening balance.
+  if (account.openingBalance && !(await ctx.db.get('bankAccounts', id))) await demandOpeningInOpenPeriod(ctx, account);
 }

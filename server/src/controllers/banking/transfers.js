@@ -1,7 +1,7 @@
 import { searchTextOf } from '#domain/text.js';
 import { between, filtered, matching, page } from '#server/db/queries.js';
 import { findActive } from '../workspace/index.js';
-import { postingDate } from '../books/index.js';
+import { demandOpenDay, postingDate } from '../books/index.js';
 
 export const namedTransfers = (ctx) =>
   ctx.db
@@ -31,6 +31,7 @@ export async function followAccountName(ctx, id) {
 }
 
 async function moveBetween(ctx, action, transfer, amount) {
+  await demandOpenDay(ctx, transfer.date);
   await ctx.db.increment('bankAccounts', transfer.fromAccountId, { balance: -amount });
   await ctx.db.increment('bankAccounts', transfer.toAccountId, { balance: amount });
   const changes = { amount: amount > 0 ? [null, amount] : [-amount, null] };
@@ -54,7 +55,6 @@ export async function createBankTransfer(ctx, input) {
 
 export async function deleteBankTransfer(ctx, { id }) {
   const transfer = await showBankTransfer(ctx, { id });
-  postingDate(ctx, 'undoing', transfer.date);
   await ctx.db.remove('bankTransfers', id);
   await moveBetween(ctx, 'delete', transfer, -transfer.amount);
 }

@@ -1,7 +1,8 @@
-import { balanceOf, isUnpaid, statusOf } from '#domain/documents.js';
+import { balanceOf, isIssued, isUnpaid, statusOf } from '#domain/documents.js';
 import { figuresOf, issuedTotalOf } from '#domain/figures.js';
 import { searchTextOf } from '#domain/text.js';
 import { addToClientTotals, followProposal } from '../crm/index.js';
+import { demandOpenDay } from './closedPeriods.js';
 import { updateLineTotals } from './lineTotals.js';
 
 export const documentSearchText = ({ number, partyName, orderReference, supplierNumber }) =>
@@ -21,10 +22,20 @@ async function addToStoredTotals(ctx, before, after) {
   });
 }
 
+// Settling a document changes none of these: that is dated by its ledger entry.
+const DATED_FIGURES = ['issueDate', 'subtotal', 'taxTotal', 'total'];
+
+async function demandOpenDays(ctx, before, after) {
+  const isSame = isIssued(before) === isIssued(after) && DATED_FIGURES.every((name) => before[name] === after[name]);
+  if (isSame || before.type === 'proposal') return;
+  for (const { issueDate } of [before, after].filter(isIssued)) await demandOpenDay(ctx, issueDate);
+}
+
 // The one function that changes a saved document. Its balance, its status and every stored total follow from here.
 // Only a draft, which counts toward nothing, may change its party or its issue date.
 export async function changeDocument(ctx, before, changes, { settledOn = ctx.today } = {}) {
   const next = { ...before, ...changes };
+  await demandOpenDays(ctx, before, next);
   const [balance, status] = [balanceOf(next), statusOf(next)];
   const derived = {
     balance,

@@ -1,4 +1,5 @@
 export { changeDocument, documentSearchText } from './changeDocument.js';
+export { demandOpenDay } from './closedPeriods.js';
 export { dailyTotalsBetween, figuresBetween } from './dailyTotals.js';
 export {
   IS_BOOKED,

@@ -3,6 +3,7 @@ import { newId } from '#server/db/scope.js';
 import { conflict } from '#server/errors.js';
 import { addToClientTotals } from '../crm/index.js';
 import { changeDocument } from './changeDocument.js';
+import { demandOpenDay } from './closedPeriods.js';
 
 export const CREDIT_COLUMN = { sales: 'credit', purchases: 'supplierCredit' };
 
@@ -37,6 +38,7 @@ async function moveCash(ctx, entry) {
 
 // Files an entry's cash under another bank account, or none. Its amounts and its date stay.
 export async function moveToAccount(ctx, entry, bankAccountId) {
+  await demandOpenDay(ctx, entry.date);
   await addToAccount(ctx, { ...entry, cash: -entry.cash });
   await addToAccount(ctx, await ctx.db.update('ledgerEntries', entry, { bankAccountId }));
 }
@@ -53,6 +55,7 @@ export async function postEntry(ctx, { document, ...details }) {
     ...{ cash: 0, paid: 0, credited: 0, credit: 0 },
     ...details,
   };
+  await demandOpenDay(ctx, entry.date);
   const settled = entry.paid || entry.credited ? await settle(ctx, document, entry) : document;
   if (entry.credit) await changeCredit(ctx, entry);
   if (entry.cash) await moveCash(ctx, entry);

@@ -1,6 +1,7 @@
 import { isUnpaid } from '#domain/documents.js';
 import { total } from '#server/db/queries.js';
 import { postEntry } from './postEntry.js';
+import { postingDate } from './postingDate.js';
 import { creditFromInvoice, entriesWhere, freeCreditOf } from './sums.js';
 
 const SOURCE = ['kind', 'side', 'partyId', 'returnId', 'paymentId'];
@@ -29,7 +30,7 @@ export async function reclaimCredit(ctx, documentId, { date, refundId }) {
     if (amount <= 0) break;
     moved += amount;
     const amounts = { [source.returnId ? 'credited' : 'paid']: amount, credit: -amount };
-    const day = date > source.date ? date : source.date;
+    const day = postingDate(ctx, 'credit', date > source.date ? date : source.date);
     ({ document } = await postEntry(ctx, { ...source, ...amounts, date: day, refundId, document }));
   }
   return moved;

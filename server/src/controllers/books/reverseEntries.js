@@ -17,7 +17,7 @@ export async function reverseEntries(ctx, ...filters) {
   const entries = await standingEntries(ctx, filters);
   for (const entry of entries.toReversed()) {
     const { kind, side, partyId, paymentId, refundId, returnId, bankAccountId } = entry;
-    const date = postingDate(ctx, 'undoing', entry.date);
+    const date = postingDate(ctx, kind === 'payment' ? 'reversal' : 'undoing', entry.date);
     const opposites = AMOUNTS.map((name) => [name, 0 - entry[name]]);
     await postEntry(ctx, {
       ...{ kind, side, date, partyId, paymentId, refundId, returnId, bankAccountId, reversesId: entry.id },

@@ -2,6 +2,7 @@ import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
 import { total } from '#server/db/queries.js';
 import { placeCash } from './placeCash.js';
 import { postEntry } from './postEntry.js';
+import { postingDate } from './postingDate.js';
 import { reclaimCredit } from './reclaimCredit.js';
 import { appliedCredit, creditFromInvoice, creditOf, entriesWhere, sumOver } from './sums.js';
 
@@ -72,7 +73,8 @@ export async function takeBack(ctx, refund, { id: paymentId, documentId }, date)
 
 // A refund failed or a chargeback was won: the money returns to where it was taken from, as far as there is still room.
 // Answers how much went to the client's credit instead.
-export async function giveBack(ctx, refund, date) {
+export async function giveBack(ctx, refund, reportedOn) {
+  const date = postingDate(ctx, 'provider', reportedOn);
   const details = {
     ...refundDetails(refund),
     date,

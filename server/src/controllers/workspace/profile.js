@@ -3,6 +3,7 @@ import { MODULES, permissionGrid } from '#domain/permissions.js';
 import { newId } from '#server/db/scope.js';
 import { isUsableLogo } from '#server/pdf/index.js';
 import { conflict, invalid, notFound } from '#server/errors.js';
+import { checkLockDate } from './lockDate.js';
 import { attachUpload, uploadIdOf } from './uploads.js';
 
 const LETTER_PAPER_CURRENCIES = ['USD', 'CAD', 'MXN'];
@@ -42,6 +43,7 @@ export async function updateWorkspace(ctx, changes) {
 
 async function saveWorkspace(ctx, changes) {
   const before = await ctx.db.find('workspaces', ctx.workspace.id);
+  checkLockDate(ctx, before, changes);
   if (before.currencyFixed && changes.currency && changes.currency !== before.currency) {
     throw conflict('accounts:currencyFixed', {}, 'currency');
   }

@@ -6,6 +6,7 @@ export const WORKSPACE = {
   ...fields('integer', 'version paymentTerms'),
   enabledModules: ['string'],
   currencyFixed: 'boolean',
+  lockDate: 'date',
   createdAt: 'instant',
 };
 

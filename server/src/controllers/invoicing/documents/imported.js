@@ -7,7 +7,7 @@ import { newId } from '#server/db/scope.js';
 import { inTurns } from '#server/formats/slices.js';
 import { addToClientTotals } from '../../crm/index.js';
 import { removeUnused } from '../../workspace/index.js';
-import { postingDate, documentSearchText } from '../../books/index.js';
+import { demandOpenDay, postingDate, documentSearchText } from '../../books/index.js';
 import { partiesWith } from './parties.js';
 
 const wholeInvoice = memoize((language) => translator(language)('imports:line.whole'));
@@ -52,7 +52,10 @@ async function addUpBy(key, debts, add) {
 export async function addToOwedTotals(ctx, type, debts) {
   const figures = (balance) => figuresOf({ type, status: 'sent', imported: true, balance });
   if (debts.length) await ctx.db.accumulate('issuedTotals', { type }, { total: sumOf(debts, 'balance') });
-  await addUpBy('issueDate', debts, (date, sum) => ctx.db.accumulate('dailyTotals', { date }, figures(sum)));
+  await addUpBy('issueDate', debts, async (date, sum) => {
+ await demandOpenDay(ctx, date);
+ await ctx.db.accumulate('dailyTotals', { date }, figures(sum));
+});
   await addUpBy('partyId', debts, (id, sum) => {
     const { unpaid: balance, payable } = figures(sum);
     return addToClientTotals(ctx, id, { balance, payable });
@@ -97,7 +100,6 @@ async function tracedAmong(ctx, ids) {
 
 export async function removeUnusedInvoices(ctx, ids) {
   const outcome = await removeUnused(ctx, 'documents', ids, () => tracedAmong(ctx, ids));
-  for (const { issueDate } of outcome.removed) postingDate(ctx, 'undoing', issueDate);
   const reversed = outcome.removed.map((document) => ({ ...document, balance: -document.balance }));
   await addToOwedTotals(ctx, reversed[0]?.type, reversed);
   return outcome;
