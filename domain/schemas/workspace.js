@@ -24,6 +24,8 @@ export const workspaceSchema = newWorkspaceSchema.shape({
   lockDate: date(),
 });
 
+export const lockSchema = object({ lockDate: date().required() });
+
 const each = (names, field) => object(Object.fromEntries(names.map((name) => [name, field])));
 
 export const roleSchema = object({ name: text(80).required(), permissions: each(AREAS, each(ACTIONS, flag())) });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { reportFileName } from '#domain/reportTable.js';
 import { Button, Card, IconSquare, Notice, Screen, SwitchInput, Text } from '@/components';
 import { useCan, useFormat, useMe } from '@/store';
+import { useClosing } from '../periods/useClosing';
 import { PeriodPicker, usePeriod } from '../reports/PeriodPicker';
 import { keepsBooks } from './entries';
 import { openPeriodArchive, openWorkspaceArchive } from './queries';
@@ -34,8 +35,10 @@ function PeriodCard() {
   const { t } = useTranslation('exporting');
   const { period, picker } = usePeriod('lastQuarter');
   const [pdfs, setPdfs] = useState(true);
+  const { offerToClose } = useClosing();
+  const open = (...file) => openPeriodArchive(...file).then(() => offerToClose(period));
   return (
-    <ArchiveCard name="period" icon="briefcase-outline" params={{ ...period, pdfs }} open={openPeriodArchive}>
+    <ArchiveCard name="period" icon="briefcase-outline" params={{ ...period, pdfs }} open={open}>
       <PeriodPicker {...picker} />
       <SwitchInput label={t('period.pdfs')} value={pdfs} onChange={setPdfs} />
     </ArchiveCard>

@@ -21,6 +21,7 @@ import {
   TextField,
   useSheet,
 } from '@/components';
+import { useWayOn } from '@/features/periods/useWayOn';
 import { toast, useCan, useFormat } from '@/store';
 import { AccountField } from './fields';
 import { openReceipt, refreshAll, useChangePayment, usePayment, usePaymentAction, usePaymentOptions } from './queries';
@@ -76,6 +77,8 @@ function Detail({ payment }) {
       danger: true,
       onConfirm: () => act.run(id, 'reverse'),
     });
+  const { isClosedOn, offer } = useWayOn();
+  const refundInstead = async () => (await offer('payment')) && refunding.show();
   const check = () => act.run(id, 'check').then(() => toast(t('upToDate')));
   const mail = (receipt) => act.run(id, 'receipt', receipt).then(() => toast(t('mail.done', receipt)));
 
@@ -111,7 +114,7 @@ function Detail({ payment }) {
         label: t('reverse.action'),
         detail: t('reverse.detail'),
         danger: true,
-        onPress: reverse,
+        onPress: isClosedOn(payment.date) ? refundInstead : reverse,
       },
   ].filter(Boolean);
 

@@ -8,6 +8,7 @@ import { REPORTS } from '#domain/reports.js';
 import { reportFileName } from '#domain/reportTable.js';
 import { Button, DateInput, ListScreen, SegmentedTabs } from '@/components';
 import { useCan, useFormat } from '@/store';
+import { useClosing } from '../periods/useClosing';
 import { REPORT_MENU } from './catalogue';
 import { PeriodPicker, usePeriod } from './PeriodPicker';
 import { openReportFile, useReport } from './queries';
@@ -19,14 +20,17 @@ const FILES = { pdf: 'share-outline', csv: 'download-outline' };
 function FileButtons({ name, title, params, disabled }) {
   const { t } = useTranslation('reporting');
   const { locale, today } = useFormat();
-  const open = (extension) =>
-    openReportFile(
+  const { offerToClose } = useClosing();
+  async function open(extension) {
+    await openReportFile(
       name,
       extension,
       reportFileName(title, { ...params, today: params.asOf ?? today() }, extension),
       params,
       locale,
     );
+    if (name === 'tax') offerToClose(params);
+  }
   return (
     <View className="flex-row flex-wrap gap-2">
       {Object.entries(FILES).map(([extension, icon]) => (

@@ -4,6 +4,7 @@ import { areaOf, canVoid, isInvoice, isIssued, isReturn, isUnpaid } from '#domai
 import { writeOffSchema } from '#domain/schemas/documents.js';
 import { confirm, DateField, FormSheet, goBack, Text, TextField, useSheet } from '@/components';
 import { useDateQuestions } from '@/features/dates/useDateQuestions';
+import { useWayOn } from '@/features/periods/useWayOn';
 import { toast, useCan, useFormat } from '@/store';
 import { useDeleteDocument, useDocumentAction, useHistory } from '../queries';
 
@@ -44,6 +45,17 @@ export function useOwnActions(document) {
     if (await asking('delete', () => remove.run(id))) goBack(`/documents?type=${type}`);
   }
 
+  const { isClosedOn, offer } = useWayOn();
+  const isLocked = isLiveInvoice && isClosedOn(document.issueDate) && may('create');
+  const creditInstead = async () => (await offer(type)) && router.push(`/documents/${id}/return`);
+  const askToVoid = () => asking('void', () => action.run(id, 'void'));
+  const undoWriteOff = () =>
+    action.run(id, 'undo-write-off').catch((error) => {
+      if (error.code !== 'periodLocked') return;
+      error.isShown = true;
+      offer('writeOff', { onConfirm: () => action.run(id, 'undo-write-off', { asOfToday: true }) });
+    });
+
   const everyday = [
     !isReturn(document) &&
       may('create') &&
@@ -61,15 +73,13 @@ export function useOwnActions(document) {
       canVoid(document) &&
       may('delete') &&
       may('create') &&
-      row('correct', 'build-outline', { onPress: correct }),
+      row('correct', 'build-outline', { onPress: isLocked ? creditInstead : correct }),
     isUnpaid(document) && may('delete') && row('writeOff', 'remove-circle-outline', { onPress: writeOffSheet.show }),
-    document.writtenOff > 0 &&
-      may('delete') &&
-      row('undoWriteOff', 'arrow-undo-outline', { onPress: () => action.run(id, 'undo-write-off') }),
+    document.writtenOff > 0 && may('delete') && row('undoWriteOff', 'arrow-undo-outline', { onPress: undoWriteOff }),
     isIssued(document) &&
       canVoid(document) &&
       may('delete') &&
-      row('void', 'ban-outline', { danger: true, onPress: () => asking('void', () => action.run(id, 'void')) }),
+      row('void', 'ban-outline', { danger: true, onPress: isLocked ? creditInstead : askToVoid }),
     document.status === 'draft' &&
       may('delete') &&
       row('delete', 'trash-outline', { danger: true, onPress: askToDelete }),

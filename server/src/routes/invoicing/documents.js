@@ -80,5 +80,8 @@ export default [
     ...one,
     input: byId.concat(writeOffSchema),
   }),
-  post('/documents/:id/undo-write-off', may('delete'), invoicing.undoWriteOff, one),
+  post('/documents/:id/undo-write-off', may('delete'), invoicing.undoWriteOff, {
+    ...one,
+    input: byId.shape({ asOfToday: flag() }),
+  }),
 ];

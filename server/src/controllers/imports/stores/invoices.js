@@ -10,6 +10,7 @@ import {
   listNumbering,
   removeUnusedInvoices,
 } from '../../invoicing/index.js';
+import { postingDate } from '../../books/index.js';
 import { createClients, removeUnusedClients } from '../../crm/index.js';
 import { partyFinder } from './parties.js';
 
@@ -61,6 +62,7 @@ export const invoiceStore = {
       if (numbers.some((it) => isSameInvoice(stored.get(it), invoice, party))) {
         return report.skip(row, 'exists', { name: invoice.number });
       }
+      postingDate(ctx, 'import', invoice.issueDate);
       const number = numbers.find((it) => !stored.has(it) && !taken.has(it));
       if (!number) return report.error(row, 'numberTaken', invoice);
       if (isUnclear) return report.error(row, 'severalClients', { name: invoice.party });

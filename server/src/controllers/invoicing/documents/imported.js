@@ -7,7 +7,7 @@ import { newId } from '#server/db/scope.js';
 import { inTurns } from '#server/formats/slices.js';
 import { addToClientTotals } from '../../crm/index.js';
 import { removeUnused } from '../../workspace/index.js';
-import { demandOpenDay, postingDate, documentSearchText } from '../../books/index.js';
+import { demandOpenDay, documentSearchText } from '../../books/index.js';
 import { partiesWith } from './parties.js';
 
 const wholeInvoice = memoize((language) => translator(language)('imports:line.whole'));
@@ -37,7 +37,7 @@ function documentOf(ctx, type, { party, number, supplierNumber, orderReference, 
     total: balance,
     balance,
     unpaid: true,
-    issueDate: postingDate(ctx, 'import', issueDate, { field: 'issueDate' }),
+    issueDate,
     dueDate: dueDate ?? addDays(issueDate, party.paymentTerms ?? ctx.workspace.paymentTerms),
   };
 }
@@ -53,9 +53,9 @@ export async function addToOwedTotals(ctx, type, debts) {
   const figures = (balance) => figuresOf({ type, status: 'sent', imported: true, balance });
   if (debts.length) await ctx.db.accumulate('issuedTotals', { type }, { total: sumOf(debts, 'balance') });
   await addUpBy('issueDate', debts, async (date, sum) => {
- await demandOpenDay(ctx, date);
- await ctx.db.accumulate('dailyTotals', { date }, figures(sum));
-});
+    await demandOpenDay(ctx, date);
+    await ctx.db.accumulate('dailyTotals', { date }, figures(sum));
+  });
   await addUpBy('partyId', debts, (id, sum) => {
     const { unpaid: balance, payable } = figures(sum);
     return addToClientTotals(ctx, id, { balance, payable });

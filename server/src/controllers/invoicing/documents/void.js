@@ -21,7 +21,8 @@ export async function voidDocument(ctx, { id }) {
   if (before.status === 'void') throw conflict('documents:alreadyVoid', { number: before.number });
   const returns = await returnsOn(ctx, before);
   if (!canVoid(before) || returns.some(isIssued)) throw conflict('documents:cannotVoid', { number: before.number });
-  if (isIssued(before) && before.type !== 'proposal') postingDate(ctx, isReturn(before) ? 'undoing' : 'voiding', before.issueDate);
+  if (isIssued(before) && before.type !== 'proposal')
+    postingDate(ctx, isReturn(before) ? 'undoing' : 'voiding', before.issueDate);
   if (before.status === 'accepted') await demandNothingBilled(ctx, before);
   if (isReturn(before)) await reverseEntries(ctx, { returnId: id });
   // A draft return could never be sent now.

@@ -1,5 +1,5 @@
 import { conflict } from '#server/errors.js';
-import { postEntry, postingDate, reverseEntries } from '../../books/index.js';
+import { postEntry, postingDate, reclaimCredit, reverseEntries } from '../../books/index.js';
 import { presentDocument, findIssuedInvoice } from './find.js';
 import { recordEvent } from './history.js';
 
@@ -18,10 +18,17 @@ export async function writeOffBalance(ctx, { id, reason, date }) {
   return presentDocument(ctx, document);
 }
 
-export async function undoWriteOff(ctx, { id }) {
+// The write-off stays in its own period, which may be closed.
+async function recoverToday(ctx, invoice) {
+  const date = postingDate(ctx, 'credit');
+  await postEntry(ctx, { kind: 'writeOff', document: invoice, date, credited: -invoice.writtenOff });
+  await reclaimCredit(ctx, invoice.id, { date });
+}
+
+export async function undoWriteOff(ctx, { id, asOfToday }) {
   const before = await findIssuedInvoice(ctx, id);
-  const reversed = await reverseEntries(ctx, { documentId: id, kind: 'writeOff' });
-  if (reversed.length === 0) throw conflict('documents:notWrittenOff', { number: before.number });
+  if (!before.writtenOff) throw conflict('documents:notWrittenOff', { number: before.number });
+  await (asOfToday ? recoverToday(ctx, before) : reverseEntries(ctx, { documentId: id, kind: 'writeOff' }));
   const document = await ctx.db.find('documents', id);
   await recordEvent(ctx, document, 'writeOffUndone', { amount: document.balance - before.balance });
   ctx.audit('undoWriteOff', 'document', document, { before });

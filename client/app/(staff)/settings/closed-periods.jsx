@@ -1,0 +1,1 @@
+export { ClosedPeriodsScreen as default } from '@/features/periods/ClosedPeriodsScreen';

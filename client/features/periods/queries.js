@@ -1,0 +1,3 @@
+import { patch, useWrite } from '@/api';
+
+export const useSaveLockDate = () => useWrite((lockDate, version) => patch('/workspace', { lockDate, version }));
