@@ -1,4 +1,4 @@
-import { button } from '../support/controls.js';
+import { button, shown } from '../support/controls.js';
 
 const first = async (api, list) => (await api.get(list)).items[0];
 const INVOICE = '/documents?type=salesInvoice&overdue=true';
@@ -21,6 +21,11 @@ async function editor(page, api) {
   await page.goto(`/documents/${copy.id}/edit`);
 }
 
+async function assistant(page) {
+  await page.goto(`/assistant?question=${encodeURIComponent('Who owes us the most?')}`);
+  await shown(page, /^Read as/).waitFor();
+}
+
 export const WIDE = ['wide'];
 
 // A picture's name in docs/images, and how to reach it as the demo's owner: (page, api).
@@ -38,7 +43,7 @@ export const PICTURES = {
   receivables: screen('/reports/receivables'),
   import: screen('/imports'),
   people: screen('/settings/people'),
-  assistant: screen(`/assistant?question=${encodeURIComponent('Who owes us the most?')}`),
+  assistant,
   'shared-page': sharedPage,
   editor,
 };
