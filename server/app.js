@@ -3,6 +3,7 @@ import express from 'express';
 import { memoize } from '#domain/memoize.js';
 import manifest from '../package.json' with { type: 'json' };
 import { importAll } from './src/config/discover.js';
+import { tableWatcher } from './src/db/tableWatch.js';
 import { endpointRouter, sendJson } from './src/middlewares/endpoints.js';
 import { serverFor } from './src/middlewares/httpServer.js';
 import { securityHeaders } from './src/middlewares/securityHeaders.js';
@@ -33,7 +34,7 @@ function httpApp(services, endpoints) {
       .set('trust proxy', config.trustedProxies)
       .use(securityHeaders(config))
       // Calls carry a token and never a cookie, so any origin may make them.
-      .use(cors({ exposedHeaders: ['Content-Disposition', 'Retry-After'], maxAge: 86_400 }))
+      .use(cors({ exposedHeaders: ['Content-Disposition', 'Retry-After', 'Depends-On', 'Touched'], maxAge: 86_400 }))
       .use(endpointRouter(services, endpoints))
       .get('/api/openapi.json', (req, res) => sendJson(res, 200, openApi()))
       .use(webApp(config.webRoot))
@@ -49,6 +50,7 @@ export async function buildApp({ config, database, providers, log, clock = () =>
   const services = { config, database, providers, log, clock };
   services.appSettings = appSettingsReader(database);
   services.listeners = await loadListeners();
+  services.watchTables = await tableWatcher(database, { except: ['idempotencyKeys'] });
   services.limiter = createLimiter(config, database);
   services.storage = createStorage(services);
   services.jobs = createScheduler(services, await defaultExportsOf('jobs'));

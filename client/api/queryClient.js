@@ -8,7 +8,6 @@ export const queryClient = new QueryClient({
   },
 });
 
-// One write can move many figures, so everything on screen is read again.
 export const refreshAll = () => queryClient.invalidateQueries();
 
 // The record is gone or no longer allowed, so a copy of it must not be shown either.

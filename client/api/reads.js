@@ -1,7 +1,8 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useOnline } from '@/store/connection';
-import { request } from './http';
+import { marksIn, noteDependencies } from './freshness';
+import { respond } from './http';
 import { isWithdrawn } from './queryClient';
 import { searchSavedList } from './savedSearch';
 
@@ -15,8 +16,12 @@ function describe(kind, url, allParams, { enabled = true, save = true, ...option
   const params = withoutBlanks(allParams);
   return {
     queryKey: [url, params, kind],
-    queryFn: ({ pageParam, signal }) =>
-      request({ url, params: { ...params, cursor: pageParam ?? params.cursor }, signal }),
+    async queryFn({ queryKey, pageParam, signal }) {
+      const cursor = pageParam ?? params.cursor;
+      const { data, headers } = await respond({ url, params: { ...params, cursor }, signal });
+      noteDependencies(queryKey, marksIn(headers['depends-on']), { isLaterPage: Boolean(pageParam) });
+      return data;
+    },
     enabled: Boolean(url) && enabled,
     meta: { save: save && !params.q },
     ...(params.q && { gcTime: SEARCH_KEPT_FOR }),

@@ -5,8 +5,9 @@ import { installedVersion } from '@/platform/device';
 import { SERVER_URL } from '@/platform/serverAddress';
 import { useOnline } from '@/store/connection';
 import { ApiError } from './errors';
+import { refreshTouched } from './freshness';
 import { noticeSettings, reactions } from './http';
-import { queryClient, refreshAll } from './queryClient';
+import { queryClient } from './queryClient';
 import { tokens } from './tokens';
 
 const GATHER_CHANGES_FOR = 300;
@@ -44,11 +45,15 @@ function stayConnected() {
   let hasMissedChanges = false;
   let isStopped = false;
   let gathering, retrying;
+  const gathered = [];
 
-  const refreshSoon = () => {
+  // News that does not say what was touched stands for everything.
+  const refreshSoon = (news) => {
+    gathered.push(news?.touched);
     gathering ??= setTimeout(() => {
       gathering = null;
-      refreshAll();
+      const lists = gathered.splice(0);
+      refreshTouched(lists.every(Boolean) ? lists.flat() : undefined);
     }, GATHER_CHANGES_FOR);
   };
   // Reading the user renews an expired token, and ends the session of someone who was removed.

@@ -3,7 +3,8 @@ import { randomId } from '@/platform/ids';
 import { useConnection } from '@/store/connection';
 import { showError, toast } from '@/store/toasts';
 import { ApiError } from './errors';
-import { request } from './http';
+import { marksIn, refreshTouched } from './freshness';
+import { respond } from './http';
 import { refreshAll } from './queryClient';
 import { currentSubmission } from './submission';
 import { waitAtMost } from './waitAtMost';
@@ -21,10 +22,13 @@ const mayHaveRun = ({ status, code }) => (!status || status >= 500) && code !== 
 
 async function perform(config, key, { refresh = true, warn = true, onSuccess }) {
   if (!useConnection.getState().online) throw new ApiError({ code: 'offline' });
-  const answer = await request({ ...config, headers: { 'Idempotency-Key': key, ...config.headers } });
+  const { data: answer, headers } = await respond({
+    ...config,
+    headers: { 'Idempotency-Key': key, ...config.headers },
+  });
   if (warn) answer?.warnings?.forEach(({ message }) => toast(message, 'waiting'));
   await onSuccess?.(answer);
-  const refreshed = refresh && refreshAll();
+  const refreshed = refresh && refreshTouched(marksIn(headers.touched));
   // A deleted record's screen should close before it is read again.
   if (config.method !== 'delete') await waitAtMost(WAIT_FOR_FRESH_DATA, refreshed);
   return answer;

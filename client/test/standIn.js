@@ -34,6 +34,8 @@ export const NO_ANSWER = {};
 export function startStandIn(routes = {}) {
   const server = {
     requests: [],
+    // Headers to answer with, by route.
+    headers: {},
     sent: (route) => server.requests.filter((request) => request.route === route),
     settings: {
       minVersion: '1.0.0',
@@ -67,7 +69,7 @@ export function startStandIn(routes = {}) {
       if (!answer) throw refusal(404, 'notFound');
       return {
         status: 200,
-        headers: {},
+        headers: server.headers[request.route] ?? {},
         config,
         data: await (typeof answer === 'function' ? answer(request) : answer),
       };

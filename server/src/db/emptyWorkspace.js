@@ -1,20 +1,9 @@
 import { sql } from 'kysely';
+import { foreignKeysOf } from './foreignKeys.js';
 import { ownedByWorkspace, workspaceRows, workspaceTables } from './workspaceRows.js';
 
 // These two go last and together, once nothing points at them.
 const KEPT = ['workspaces', 'users'];
-
-// Rows of { child, field, parent }, by the first column of each foreign key.
-const FOREIGN_KEYS = {
-  sqlite: sql`select tables.name as child, keys."from" as field, keys."table" as parent
-    from sqlite_schema as tables, pragma_foreign_key_list(tables.name) as keys
-    where tables.type = 'table' and keys.seq = 0`,
-  postgres: sql`select child.relname as child, attname as field, parent.relname as parent from pg_constraint
-    join pg_class as child on child.oid = conrelid
-    join pg_class as parent on parent.oid = confrelid
-    join pg_attribute on attrelid = conrelid and attnum = conkey[1]
-    where contype = 'f' and connamespace = current_schema()::regnamespace`,
-};
 
 function childrenFirst(tables, keys) {
   const [seen, ordered] = [new Set(), []];
@@ -48,7 +37,7 @@ function deletionOf(db, { dialect, workspaceId }, table, ownKeys, rows) {
 export async function* emptyWorkspace(database, workspaceId) {
   const source = { db: database.longReader, dialect: database.dialect, workspaceId };
   const tables = (await workspaceTables(database.reader)).filter(({ name }) => !KEPT.includes(name));
-  const { rows: keys } = await FOREIGN_KEYS[database.dialect].execute(database.reader);
+  const keys = await foreignKeysOf(database);
 
   for (const table of childrenFirst(tables, keys)) {
     const ownKeys = keys.filter(({ child, parent }) => child === table.name && parent === table.name);

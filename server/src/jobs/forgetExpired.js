@@ -1,4 +1,5 @@
 import { addSeconds } from '#domain/dates.js';
+import { EVENT_LIFETIME_SECONDS } from '../pipeline/events.js';
 import { KEY_LIFETIME_SECONDS } from '../pipeline/idempotency.js';
 
 const KEYS_PER_RUN = 2000;
@@ -13,6 +14,7 @@ async function chore({ database, clock }) {
       .orderBy('at')
       .limit(KEYS_PER_RUN);
     await db.deleteFrom('idempotencyKeys').where('at', 'in', oldKeys).execute();
+    await db.deleteFrom('publishedEvents').where('createdAt', '<', addSeconds(now, -EVENT_LIFETIME_SECONDS)).execute();
     await db.deleteFrom('sessions').where('expiresAt', '<', now).execute();
   });
 }

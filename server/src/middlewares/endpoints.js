@@ -66,6 +66,7 @@ function handlerFor(services, endpoint, withinBudget) {
     Object.assign(request, { input: inputOf(endpoint, req), file: fileOf(req), rawBody: endpoint.rawBody && req.body });
     if (isList && req.query.format === 'csv')
       return sendRaw(res, await exportList(services, endpoint, request, caller, { ...req.query }));
+    request.setHeaders = (headers) => res.set(headers);
     const result = await execute(services, endpoint, request, caller);
     if (endpoint.output === RAW) return sendRaw(res, result);
     return endpoint.output === NOTHING ? res.status(204).end() : sendJson(res, endpoint.status ?? 200, result);

@@ -1,4 +1,4 @@
-import { can, isModuleOn, moduleOf, roleAllows } from '#domain/permissions.js';
+import { isModuleOn, moduleOf, roleAllows } from '#domain/permissions.js';
 import { forbidden } from '../errors.js';
 
 // Who may run a declaration. `area` is the module that its audit entries are filed under.
@@ -30,7 +30,7 @@ export const visitor = (area, locate, { whileSwitchedOff = false } = {}) => ({
 });
 
 export function demand(caller, grants) {
-  if (grants.some(([area, action]) => can(caller, area, action))) return;
+  if (grants.some(([area, action]) => caller.actor.may(area, action, caller.workspace))) return;
   const held = grants.some(([area, action]) => roleAllows(caller.role, area, action));
   throw forbidden(held ? 'errors:moduleOff' : undefined);
 }

@@ -15,12 +15,11 @@ function changesBetween(before, after) {
 const labelOf = (record) => record?.number ?? record?.name ?? record?.subject ?? '';
 
 export function writeAudit(ctx, entries) {
-  const actor = (ctx.user && 'user') ?? (ctx.visit ? 'visitor' : 'system');
   const rows = entries.map(({ action, recordType, record, module, before, label, changes }) => ({
     id: newId(),
     at: ctx.now,
-    userId: ctx.user?.id ?? null,
-    actor,
+    userId: ctx.actor.userId,
+    actor: ctx.actor.auditedAs,
     module,
     action,
     recordType,

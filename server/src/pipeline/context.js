@@ -1,18 +1,22 @@
 import { todayIn } from '#domain/dates.js';
 import { formatMoney } from '#domain/money.js';
-import { can } from '#domain/permissions.js';
 import { translator } from '../config/translate.js';
 import { fixCurrencyOnceUsed } from '../db/fixCurrency.js';
 import { ScopedDb } from '../db/scope.js';
 import { demand } from './access.js';
+import { NOBODY } from './actors.js';
 import { writeAudit } from './audit.js';
+import { listenersOf, recordEvents } from './events.js';
+import { marksOf } from './marks.js';
 
 // What a controller works with: who is calling, their workspace's data, and the effects that it may ask for.
 export class Context {
   #call;
   #today;
   #audits = [];
+  #published = [];
   #afterCommit = [];
+  #touched;
 
   constructor(call, db) {
     const { services, declaration, caller, request, now, warnings } = call;
@@ -23,6 +27,7 @@ export class Context {
     this.request = request;
     this.now = now;
     this.warnings = warnings;
+    this.actor = caller.actor ?? NOBODY;
     this.user = caller.user ?? null;
     this.role = caller.role ?? null;
     this.workspace = caller.workspace ?? null;
@@ -47,13 +52,12 @@ export class Context {
   }
 
   can(area, action = 'view') {
-    return can(this, area, action);
+    return this.actor.may(area, action, this.workspace);
   }
 
   // Checks the area that this record belongs to, and files the call's audit entries under it.
-  // Jobs, visitors and portal users have no role: their declaration has already said what they may do.
   demand(area, action = this.#call.declaration.access.action) {
-    if (this.role) demand(this, [[area, action]]);
+    demand(this, [[area, action]]);
     this.area = area;
   }
 
@@ -74,7 +78,10 @@ export class Context {
 
   // Says what happened. Its listeners run now, in this transaction, and may still refuse it.
   async publish(name, record, details) {
-    for (const listener of this.#call.services.listeners.get(name) ?? []) await listener(this, record, details);
+    const listeners = listenersOf(this.#call.services.listeners, name);
+    if (!this.inTransaction) throw new Error(`"${name}" must be published in the transaction of its change`);
+    this.#published.push({ name, record });
+    for (const listener of listeners) await listener(this, record, details);
   }
 
   afterCommit(effect) {
@@ -85,6 +92,11 @@ export class Context {
   // Rooms are "user:ID", "session:ID", "client:ID" and "staff:WORKSPACE_ID".
   emit(rooms, event, payload) {
     this.afterCommit(() => this.#call.services.sockets.emit(rooms, event, payload));
+  }
+
+  // Has the apps in these rooms read again what this transaction touches. Staff are told without asking.
+  announceChange(rooms) {
+    this.afterCommit(() => this.#call.services.sockets.emit(rooms, 'changed', { touched: this.#touched }));
   }
 
   disconnect(room) {
@@ -103,6 +115,7 @@ export class Context {
 
   // Measures the whole workspace. Call it outside a transaction.
   bytesStored() {
+    this.#call.readsUnseen = true;
     return this.#call.services.storage.bytesUsedBy(this.workspace);
   }
 
@@ -110,17 +123,23 @@ export class Context {
   async transact(work) {
     if (this.inTransaction) return work(this);
     const { services, declaration, caller } = this.#call;
-    let inner;
+    let inner, written;
     const result = await services.database.transaction(caller.workspace?.id ?? 'accounts', async (db) => {
-      inner = new Context(this.#call, db);
+      const watched = services.watchTables(db);
+      inner = new Context(this.#call, watched.db);
       inner.inTransaction = true;
       inner.area = this.area;
-      const outcome = await work(inner, db);
+      const outcome = await work(inner, watched.db);
+      await recordEvents(inner, services.listeners, inner.#published);
       await inner.#flushAudit();
+      for (const table of watched.read) this.#call.tables.read.add(table);
+      // Taken before the bytes are counted, which is no news to any screen.
+      written = [...watched.written];
       if (inner.workspace) await services.storage.count(inner, declaration, outcome);
       return outcome;
     });
     inner.inTransaction = false;
+    inner.#tellStaffOf(written);
     for (const effect of inner.#afterCommit) effect();
     return result;
   }
@@ -134,6 +153,15 @@ export class Context {
     await writeAudit(this, this.#audits);
     // Whatever stores an amount is audited.
     if (!this.workspace.currencyFixed) await fixCurrencyOnceUsed(this.db);
-    this.afterCommit(() => this.#call.services.sockets.announceChange(`staff:${this.workspace.id}`));
+  }
+
+  #tellStaffOf(written) {
+    const { services, declaration, tables } = this.#call;
+    for (const table of written) tables.written.add(table);
+    if (!this.workspace || written.length === 0) return;
+    this.#touched = marksOf(this.config, this.workspace, written);
+    // What people do unaudited is their own affair, such as reading a notification or sending a chat message.
+    const isPersonal = this.user && !this.hasAudited && (declaration.audit === false || declaration.method === 'GET');
+    if (!isPersonal) services.sockets.announceChange(`staff:${this.workspace.id}`, this.#touched);
   }
 }

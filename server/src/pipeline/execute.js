@@ -1,11 +1,13 @@
 import { checkInput } from '#domain/validation.js';
 import { isOlderVersion } from '#domain/versions.js';
 import { admit } from './access.js';
+import { jobIn, NOBODY, VISITOR } from './actors.js';
 import { Context } from './context.js';
 import { invalid, notFound, Refusal } from '../errors.js';
 import { runHoldingKey } from './heldKeys.js';
 import { claimOf, earlierAnswer, rememberAnswer } from './idempotency.js';
 import { callerOf, sessionIdOf } from './identify.js';
+import { freshnessHeaders } from './marks.js';
 
 const CALLS_PER_USER = { name: 'calls', points: 6000, seconds: 60, perServer: true };
 const CALLS_PER_ADDRESS = { name: 'visits', points: 600, seconds: 60, perServer: true };
@@ -22,12 +24,12 @@ export function validate({ input: schema }, request) {
 
 async function identify(services, declaration, request) {
   const { reader } = services.database;
-  const { audience, locate } = declaration.access;
-  if (audience === 'public') return {};
+  const { audience, area, locate } = declaration.access;
+  if (audience === 'public') return { actor: NOBODY };
   if (audience === 'system') {
     const workspace = await workspaceById(reader, request.workspaceId);
     if (request.workspaceId && !workspace) throw notFound();
-    return { workspace };
+    return { actor: jobIn(area), workspace };
   }
   if (audience !== 'visitor') {
     const caller = await callerOf(reader, request.sessionId ?? sessionIdOf(services, request.token));
@@ -38,7 +40,7 @@ async function identify(services, declaration, request) {
   const visit = await locate(reader, validate(declaration, request), services.config);
   const workspace = visit && (await workspaceById(reader, visit.workspaceId));
   if (!workspace) throw notFound();
-  return { visit, workspace };
+  return { actor: VISITOR, visit, workspace };
 }
 
 // Only the app names its version, so other programs are never told to update.
@@ -95,7 +97,11 @@ export async function execute(services, declaration, request, knownCaller) {
 
   const call = { services, declaration, caller, request, now: services.clock().toISOString(), warnings: [] };
   const claim = claimOf(call, input);
-  const ctx = new Context(call, services.database[declaration.longRead ? 'longReader' : 'reader']);
-  if (!declaration.transaction) return runOutsideTransaction(call, input, claim, ctx);
-  return ctx.transact((inner, db) => runInTransaction(call, input, claim, inner, db));
+  call.tables = services.watchTables(services.database[declaration.longRead ? 'longReader' : 'reader']);
+  const ctx = new Context(call, call.tables.db);
+  const answer = await (declaration.transaction
+    ? ctx.transact((inner, db) => runInTransaction(call, input, claim, inner, db))
+    : runOutsideTransaction(call, input, claim, ctx));
+  request.setHeaders?.(freshnessHeaders(call));
+  return answer;
 }

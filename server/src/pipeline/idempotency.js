@@ -8,10 +8,11 @@ const fileIn = ({ file }) => (file ? ` ${digest(file.buffer)} ${file.originalnam
 
 export function claimOf({ declaration, caller, request, now }, input) {
   const key = request.idempotencyKey;
-  if (!key || !caller.user || declaration.remember === false) return null;
+  const { keyOwnerId } = caller.actor;
+  if (!key || keyOwnerId === null || declaration.remember === false) return null;
   if (!/^[ -~]{1,255}$/.test(key)) throw invalid({ 'Idempotency-Key': 'invalid' });
   const fingerprint = digest(`${declaration.name} ${JSON.stringify(input)}${fileIn(request)}`);
-  return { userId: caller.user.id, key, at: now, fingerprint };
+  return { userId: keyOwnerId, key, at: now, fingerprint };
 }
 
 // Writers to a workspace take turns, so looking first and storing last cannot race.
@@ -38,7 +39,7 @@ export function rememberAnswer(db, claim, answer) {
 // For a caller who lost an answer, and must learn what became of the write without repeating it.
 export async function describeKey(ctx, { key }) {
   const keys = ctx.unscoped.selectFrom('idempotencyKeys').select('heldUntil');
-  const row = await keys.where('userId', '=', ctx.user.id).where('key', '=', key).executeTakeFirst();
+  const row = await keys.where('userId', '=', ctx.actor.keyOwnerId).where('key', '=', key).executeTakeFirst();
   const state = row ? (row.heldUntil ? 'unfinished' : 'done') : 'unused';
   return { state, knownSince: addSeconds(ctx.now, -KEY_LIFETIME_SECONDS) };
 }

@@ -3,6 +3,7 @@ import { memoize } from '#domain/memoize.js';
 import { keyFor } from '../config/secret.js';
 import { readCaller } from '../db/callers.js';
 import { unauthorized } from '../errors.js';
+import { actorOf } from './actors.js';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 
@@ -32,5 +33,5 @@ export async function callerOf(db, sessionId) {
   const caller = await readCaller(db, sessionId);
   if (!caller) throw unauthorized();
   if (caller.user.status !== 'active') throw unauthorized('errors:accountDisabled');
-  return { sessionId, ...caller };
+  return { actor: actorOf(caller), sessionId, ...caller };
 }

@@ -48,9 +48,9 @@ export function createStorage({ config, database, limiter }) {
     return measuring.get(id);
   }
 
-  async function isRepeat({ user }, { idempotencyKey }) {
-    if (!user || !idempotencyKey) return false;
-    const earlier = database.reader.selectFrom('idempotencyKeys').select('key').where('userId', '=', user.id);
+  async function isRepeat({ actor: { keyOwnerId } }, { idempotencyKey }) {
+    if (keyOwnerId === null || !idempotencyKey) return false;
+    const earlier = database.reader.selectFrom('idempotencyKeys').select('key').where('userId', '=', keyOwnerId);
     return Boolean(await earlier.where('key', '=', idempotencyKey).executeTakeFirst());
   }
 

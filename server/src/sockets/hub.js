@@ -67,14 +67,19 @@ export async function createHub(services, httpServer, events) {
     // To socket.io, no rooms means everyone.
     emit: (rooms, event, payload) => rooms.length && io.to(rooms).emit(event, payload),
     disconnect: (room) => io.in(room).disconnectSockets(true),
-    // Says only that something changed: each app then fetches what its own user may see.
-    announceChange(room) {
-      if (announcements.has(room)) return;
-      const announce = () => announcements.delete(room) && io.to(room).emit('changed');
-      announcements.set(room, setTimeout(announce, CHANGE_DELAY_MS));
+    // Sends only marks: each app then fetches what its own user may see.
+    announceChange(room, marks) {
+      function announce() {
+        io.to(room).emit('changed', { touched: [...announcements.get(room).touched].sort() });
+        announcements.delete(room);
+      }
+      if (!announcements.has(room)) {
+        announcements.set(room, { touched: new Set(), timer: setTimeout(announce, CHANGE_DELAY_MS) });
+      }
+      for (const mark of marks) announcements.get(room).touched.add(mark);
     },
     close() {
-      announcements.forEach(clearTimeout);
+      announcements.forEach(({ timer }) => clearTimeout(timer));
       return io.close();
     },
   };

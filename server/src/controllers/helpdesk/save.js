@@ -32,6 +32,7 @@ export async function createTicket(ctx, { body, attachmentUrl, ...input }) {
   const ticket = await ctx.db.create('tickets', { ...values, ...(await derivedColumnsOf(ctx, values)) });
   await countChange(ctx, null, ticket);
   ctx.audit('create', 'ticket', ticket);
+  await ctx.publish('ticket.opened', ticket);
   const first = body || attachmentUrl ? await addReply(ctx, ticket, { body, attachmentUrl }) : null;
   await tellClient(ctx, 'ticketOpenedFor', ticket, first);
   await tellAssignee(ctx, ticket);
@@ -59,7 +60,9 @@ export async function updateTicket(ctx, changes) {
   await checkLinks(ctx, changes, before);
   const ticket = await changeTicket(ctx, before, changes);
   if (ticket.clientId !== before.clientId) await handOver(ctx, before, ticket.clientId);
-  if (isOpen(before) && !isOpen(ticket)) await tellClient(ctx, 'ticketResolved', ticket);
+  const isResolved = isOpen(before) && !isOpen(ticket);
+  if (isResolved) await ctx.publish('ticket.resolved', ticket);
+  if (isResolved) await tellClient(ctx, 'ticketResolved', ticket);
   else if (ticket.clientId !== before.clientId) await tellClient(ctx, 'ticketOpenedFor', ticket);
   if (ticket.assigneeId !== before.assigneeId) await tellAssignee(ctx, ticket);
   tellPortal(ctx, ticket);

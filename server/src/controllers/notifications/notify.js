@@ -63,8 +63,5 @@ export async function notify(ctx, { event, values, link = null, ...audience }) {
   }));
   await ctx.db.insertMany('notifications', notifications);
   await queuePushes(ctx, notifications);
-  ctx.emit(
-    users.map(({ id }) => `user:${id}`),
-    'changed',
-  );
+  ctx.announceChange(users.map(({ id }) => `user:${id}`));
 }

@@ -2,7 +2,7 @@ import { chosenLineIds, depositAskedFor, withChoice } from '#domain/proposals.js
 import { sumLines } from '#domain/totals.js';
 import { conflict, notFound } from '#server/errors.js';
 import { changeDocument, linesOf } from '../books/index.js';
-import { presentDocument, recordEvent, totalsOf, issueDraft, tellStaff } from '../invoicing/index.js';
+import { presentDocument, recordEvent, totalsOf, issueDraft } from '../invoicing/index.js';
 import { draftDeposit } from './deposits.js';
 import { demandOpen, findProposal } from './find.js';
 
@@ -15,7 +15,7 @@ async function saveAnswer(ctx, before, name, changes) {
   const note = [answeredBy, after.declineReason].filter(Boolean).join(': ');
   await recordEvent(ctx, after, after.status, { amount: after.total, note });
   ctx.audit(after.status === 'accepted' ? 'accept' : 'decline', 'document', after, { before, module: 'proposals' });
-  if (answeredVia !== 'staff') await tellStaff(ctx, after, after.status);
+  await ctx.publish(`proposal.${after.status}`, after);
   return after;
 }
 

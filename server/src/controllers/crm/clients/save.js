@@ -17,6 +17,7 @@ export async function createClient(ctx, input) {
   await checkColleague(ctx, input, 'ownerId');
   const client = await ctx.db.create('clients', clientColumnsOf(input));
   ctx.audit('create', 'client', client);
+  await ctx.publish('client.created', client);
   // The warning names another client, whom a role that only creates may not see.
   if (['crm', 'invoices', 'proposals', 'purchases'].some((area) => ctx.can(area))) await warnOfLookalike(ctx, client);
   return presentClient(ctx, client);

@@ -43,6 +43,7 @@ export async function receiveInquiry(ctx, input) {
   };
   const inquiry = await ctx.db.create('inquiries', { ...values, searchText: inquirySearchText(values, client) });
   ctx.audit('create', 'inquiry', inquiry, { module: 'crm' });
+  await ctx.publish('inquiry.received', inquiry);
   if (ctx.user?.kind !== 'staff') await tellStaff(ctx, 'inquiryReceived', inquiry);
   else if (inquiry.assigneeId) await tellStaff(ctx, 'inquiryAssigned', inquiry);
   return inquiry;

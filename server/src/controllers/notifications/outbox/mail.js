@@ -100,5 +100,4 @@ export async function finishMail(services, row, outcome, { events }) {
     if (finished.status === 'sent') await events[row.event]?.sent?.(ctx, finished.details.about, finished);
     if (isOver && finished.problem) await announceFailure(ctx, { ...finished, subject: finished.subject || '…' });
   });
-  services.sockets.announceChange(`staff:${row.workspaceId}`);
 }

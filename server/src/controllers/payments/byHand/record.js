@@ -37,6 +37,7 @@ export async function recordPayment(ctx, { id, ...input }) {
     paid: amount,
   });
   await recordEvent(ctx, invoice, 'payment', { amount, at, relatedId: payment.id });
+  await ctx.publish('payment.recorded', payment);
   ctx.audit('create', 'payment', payment, { label: invoice.number, changes: { amount: [null, amount] } });
   return payment;
 }

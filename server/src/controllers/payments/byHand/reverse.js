@@ -20,6 +20,7 @@ export async function reversePayment(ctx, { id }) {
   if (before.testMode) await clearPaymentProblems(ctx, id);
   const payment = await ctx.db.update('payments', before, { status: 'failed', reversedAt: ctx.now });
   await recordEvent(ctx, invoice, 'paymentReversed', { amount: payment.amount, relatedId: id });
+  await ctx.publish('payment.reversed', payment);
   ctx.audit('reverse', 'payment', payment, { before, label: invoice.number });
   return payment;
 }

@@ -44,6 +44,7 @@ const OUTCOMES = {
     const { id, amount, at, date, bankAccountId } = payment;
     const placed = await placeCash(ctx, invoice, amount, { kind: 'payment', paymentId: id, date, bankAccountId });
     await recordEvent(ctx, invoice, 'payment', { amount, at, relatedId: id });
+    await ctx.publish('payment.recorded', payment);
     await announcePayment(ctx, placed.document, payment);
     if (placed.entry.credit)
       await flagProblem(ctx, 'overpaid', invoice, { paymentId: id, amount: placed.entry.credit });

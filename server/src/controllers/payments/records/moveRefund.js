@@ -16,6 +16,7 @@ async function book(ctx, refund, payment, { at, date = refund.date }) {
     note: refund.note,
     at: at ?? ctx.now,
   });
+  if (!isChargeback) await ctx.publish('payment.refunded', payment);
   await (isChargeback ? flagProblem(ctx, 'chargedBack', invoice, about) : clearRefundProblems(ctx, payment.id));
   const lost = -(await sumOver(entriesWhere(ctx, { refundId: refund.id }), 'unrecovered'));
   if (lost > 0) await flagProblem(ctx, 'unrecovered', invoice, { ...about, amount: lost });
