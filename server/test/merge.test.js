@@ -22,7 +22,7 @@ const merge = (caller, client, duplicate) => caller.post(`/clients/${client.id}/
 const tryMerge = (caller, status, client, duplicate) =>
   caller.refused(status, 'POST', `/clients/${client.id}/merge`, { duplicateId: duplicate.id });
 
-test('every column that points at a client is listed in overview/merge/records.js', async () => {
+test('every column that points at a client is listed in clientMerge/records.js', async () => {
   const { rows } = await KEYS_TO_CLIENTS[database.dialect].execute(server.db);
   const listed = new Set(CLIENT_RECORDS.map(({ table, column }) => `${table}.${column}`));
   assert.deepEqual([...listed].sort(), rows.map(({ name }) => name).sort());

@@ -57,6 +57,7 @@ export async function mergeClients(ctx, input) {
   await ctx.db.remove('clients', duplicate.id);
   ctx.audit('merge', 'client', merged, { before: client, label: `${duplicate.name} → ${client.name}` });
   ctx.audit('delete', 'client', duplicate);
+  await ctx.publish('client.merged', merged, { duplicate });
   // Their sockets are in the duplicate's room, and join the right one on reconnecting.
   ctx.disconnect(`client:${duplicate.id}`);
   return showClientCard(ctx, client);

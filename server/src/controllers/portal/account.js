@@ -1,6 +1,6 @@
 import { page } from '#server/db/queries.js';
 import { notFound } from '#server/errors.js';
-import { downloadReportPdf, statementOf } from '../reports/index.js';
+import { salesStatementPdf, statementOf } from '../reports/index.js';
 import { hasReceipt, receiptPdf } from '../payments/index.js';
 import { clientPayments, withBookedRefunds } from './clientView.js';
 
@@ -30,5 +30,4 @@ export async function showOwnStatement(ctx, input) {
   return { ...rest, items: rows };
 }
 
-export const showOwnStatementPdf = (ctx, period) =>
-  downloadReportPdf('statement')(ctx, { ...period, partyId: ctx.user.clientId });
+export const showOwnStatementPdf = (ctx, period) => salesStatementPdf(ctx, { ...period, partyId: ctx.user.clientId });

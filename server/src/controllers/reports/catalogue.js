@@ -12,9 +12,13 @@ const ROWS_PER_PAGE = 50;
 const monthly = (figure) => (ctx, period) => figureByMonth(ctx, figure, period);
 const ageing = (side) => (ctx, input) => ageingOf(ctx, { ...input, side });
 
-async function statement(ctx, { side = 'sales', ...input }) {
+export async function statementReport(ctx, input) {
+  return { ...(await statementOf(ctx, input)), side: input.side, from: input.from };
+}
+
+function statement(ctx, { side = 'sales', ...input }) {
   ctx.demand(AREA_OF_SIDE[side], 'view');
-  return { ...(await statementOf(ctx, { ...input, side })), side, from: input.from };
+  return statementReport(ctx, { ...input, side });
 }
 
 const READERS = {

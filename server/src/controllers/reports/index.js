@@ -3,7 +3,7 @@ export { cashMovements, listCollections } from './cash.js';
 export { showReport } from './catalogue.js';
 export { downloadReportCsv, reportCsv } from './csv.js';
 export { figureByMonth } from './monthly.js';
-export { downloadReportPdf } from './pdf.js';
+export { downloadReportPdf, salesStatementPdf } from './pdf.js';
 export { issuedIn, registerOf } from './registers.js';
 export { itemSalesBetween } from './sales.js';
 export { statementOf } from './statement.js';

@@ -4,7 +4,7 @@ import { translator } from '#server/config/translate.js';
 import { inTurns } from '#server/formats/slices.js';
 import { tablePdf } from '#server/pdf/index.js';
 import { formatsIn } from '../invoicing/index.js';
-import { readReport } from './catalogue.js';
+import { readReport, statementReport } from './catalogue.js';
 
 // A statement goes to its party, so it is in their language and says how to pay.
 function addressedTo(ctx, { party, side, closing }, language) {
@@ -42,6 +42,12 @@ async function reportPdf(ctx, name, report, period) {
     columns: columns.map((column) => ({ ...column, grow: column.key === 'entry' })),
     rows: [...spelt, footer.map((text) => ({ text, style: 'strong' }))],
   });
+}
+
+// Checks no permission: clients print their own through here.
+export async function salesStatementPdf(ctx, input) {
+  const report = await statementReport(ctx, { ...input, side: 'sales', limit: LIMITS.printedRows });
+  return { ...(await reportPdf(ctx, 'statement', report, input)), inline: true };
 }
 
 export const downloadReportPdf = (name) =>
