@@ -210,7 +210,7 @@ test('an archive breaks rather than end early, and stops being made when its rea
     yield { name: 'a.txt', content: 'a' };
     throw new Error('The disk failed');
   }
-  await assert.rejects((await zipOf(failing(), 0)).toArray(), /disk failed/);
+  await assert.rejects((await zipOf(failing(), new Date())).toArray(), /disk failed/);
 
   let ended;
   const hasEnded = new Promise((resolve) => (ended = resolve));
@@ -221,6 +221,6 @@ test('an archive breaks rather than end early, and stops being made when its rea
       ended();
     }
   }
-  for await (const _ of await zipOf(endless(), 0)) break;
+  for await (const _ of await zipOf(endless(), new Date())) break;
   await hasEnded;
 });

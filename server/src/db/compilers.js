@@ -1,5 +1,4 @@
 import { PostgresQueryCompiler, SqliteQueryCompiler } from 'kysely';
-import { candidateRows } from './sqliteSearch.js';
 
 // Objects and arrays are stored as JSON on both databases.
 export const storedForm = (value) => (typeof value === 'object' && value !== null ? JSON.stringify(value) : value);
@@ -14,11 +13,18 @@ const withJsonValues = (Compiler) =>
 export const PostgresCompiler = withJsonValues(PostgresQueryCompiler);
 
 export class SqliteCompiler extends withJsonValues(SqliteQueryCompiler) {
-  #run;
+  #candidates;
+  #searches;
 
-  constructor(run) {
+  // `candidates` maps a search to the rows that its index found. Without them the statement is as right, but slower.
+  constructor(candidates = new Map()) {
     super();
-    this.#run = run;
+    this.#candidates = candidates;
+  }
+
+  compileQuery(...query) {
+    this.#searches = [];
+    return { ...super.compileQuery(...query), searches: this.#searches };
   }
 
   // SQLite plans a statement again each time that a value is bound to its limit.
@@ -27,9 +33,9 @@ export class SqliteCompiler extends withJsonValues(SqliteQueryCompiler) {
     else super.visitLimit(node);
   }
 
-  // SQLite's planner cannot tell a rare word from a common one, so the search index is asked first.
   visitRaw(node) {
-    const candidates = node.search && candidateRows(this.#run, node.search);
+    if (node.search) this.#searches.push(node.search);
+    const candidates = this.#candidates.get(node.search);
     if (candidates) {
       this.append(`"${node.search.alias}".rowid in (select value from json_each(`);
       this.appendValue(candidates);

@@ -1,6 +1,6 @@
 import { importAll } from '../config/discover.js';
 import { indexSearchColumns } from './search.js';
-import { describeIndexes } from './sqliteStatistics.js';
+import { analyzeChangedTables } from './sqliteStatistics.js';
 import { schemaBuilder } from './tables.js';
 
 async function appliedMigrations(db) {
@@ -29,6 +29,6 @@ export async function migrate(database, { beforeUpgrade } = {}) {
       await db.insertInto('migrations').values({ name }).execute();
     }
     await indexSearchColumns(db, database.dialect);
-    if (database.dialect === 'sqlite') await describeIndexes(db);
+    if (database.dialect === 'sqlite') await analyzeChangedTables(db);
   });
 }

@@ -4,6 +4,7 @@ import { LIMITS } from '#domain/limits.js';
 import { conflict, notFound } from '../errors.js';
 import { runPrecompiled } from './precompiled.js';
 import { bytesOf } from './rowBytes.js';
+import { analyzeChangedTables } from './sqliteStatistics.js';
 
 export { newId };
 
@@ -94,10 +95,10 @@ export class ScopedDb {
     }
   }
 
-  // For a transaction that adds rows by the thousand. PostgreSQL would go on taking the workspace for nearly empty, and
-  // check each foreign key by reading all of its rows.
+  // For a transaction that adds rows by the thousand. The database would go on taking the workspace for nearly empty,
+  // and read all of its rows for each lookup.
   async refreshStatistics(tables) {
-    if (this.#db.getExecutor().adapter instanceof SqliteAdapter) return;
+    if (this.#db.getExecutor().adapter instanceof SqliteAdapter) return analyzeChangedTables(this.#db);
     const columns = tables.map((table) => sql`${sql.table(table)} ("workspaceId")`);
     await sql`analyze (skip_locked) ${sql.join(columns)}`.execute(this.#db);
   }

@@ -16,7 +16,7 @@ export const holdsText = (expression, text) =>
 export const holdsValue = (jsonColumn, value) =>
   holdsText(sql`cast(${sql.ref(jsonColumn)} as text)`, JSON.stringify(value));
 
-// A condition that each word appears in the column. Its node also carries what SQLite's compiler needs to use the index.
+// A condition that each word appears in the column. Its node also carries what SQLite needs to ask its index.
 export function holdsWords(query, column, words) {
   const holds = (word) => holdsText(sql.ref(column), word);
   const condition = sql`${sql.join(words.map(holds), sql` and `)}`.toOperationNode();

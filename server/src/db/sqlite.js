@@ -5,11 +5,14 @@ import { offload } from '../workers/pool.js';
 import { SqliteCompiler } from './compilers.js';
 import { groupCommit } from './groupCommit.js';
 import { connect } from './sqliteConnection.js';
+import { runSearch } from './sqliteSearch.js';
 
 export const sqliteFileIn = (dataDir) => path.join(dataDir, 'suite.sqlite');
 
-function kyselyOver(run, probe = run) {
-  const connection = { executeQuery: async ({ sql, parameters }) => run(sql, parameters) };
+function kyselyOver(run) {
+  const connection = {
+    executeQuery: async (query) => (query.searches?.length ? runSearch(run, query) : run(query.sql, query.parameters)),
+  };
   const nothing = async () => {};
   const driver = {
     init: nothing,
@@ -21,7 +24,7 @@ function kyselyOver(run, probe = run) {
     dialect: {
       createDriver: () => driver,
       createAdapter: () => new SqliteAdapter(),
-      createQueryCompiler: () => new SqliteCompiler(probe),
+      createQueryCompiler: () => new SqliteCompiler(),
       createIntrospector: (db) => new SqliteIntrospector(db),
     },
   });
@@ -41,7 +44,7 @@ export function openSqlite(dataDir) {
   return {
     dialect: 'sqlite',
     reader: kyselyOver(reading.run),
-    longReader: kyselyOver((sql, parameters) => readInWorker({ sql, parameters }), reading.run),
+    longReader: kyselyOver((sql, parameters) => readInWorker({ sql, parameters })),
     transaction: (_lockName, work) => enqueue(() => work(writer)),
     // Reads that all see the same moment.
     async snapshot(work) {

@@ -1,5 +1,4 @@
 import Database from 'better-sqlite3';
-import { recordMaker } from './recordMaker.js';
 
 const MOST_STATEMENTS = 1000;
 const CACHE_KIB = 6000;
@@ -19,8 +18,19 @@ const WRITER_PRAGMAS = [
 ];
 
 // Building rows here from arrays is quicker than having the addon build objects.
-const rowBuilder = (columns) =>
-  recordMaker(columns.map(({ name, type }, key) => ({ name, key, convert: DECODERS[type] })));
+function rowBuilder(columns) {
+  const names = columns.map(({ name }) => name);
+  const decoders = columns.map(({ type }) => DECODERS[type]);
+  // Filling a copy keeps a wide row in V8's fast form, which adding its fields one by one would not.
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  return (values) => {
+    const row = { ...blank };
+    for (let at = 0; at < names.length; at += 1) {
+      row[names[at]] = decoders[at] && values[at] !== null ? decoders[at](values[at]) : values[at];
+    }
+    return row;
+  };
+}
 
 // One connection, with cached statements. Declared column types tell it which values are booleans or JSON.
 export function connect(file, { readonly = false } = {}) {

@@ -1,3 +1,5 @@
+import { SqliteCompiler } from './compilers.js';
+
 // With more matches than this, reading the list in order fills a page sooner than fetching and sorting them all.
 const MOST_CANDIDATES = 600;
 // Each write to the index costs about as much as the row itself, so rows enter it a block at a time.
@@ -17,24 +19,36 @@ function trigramsOf(word) {
   );
 }
 
-function isIndexed(run, table) {
-  if (!indexedTables.has(table) && run('select 1 from sqlite_schema where name = ?', [indexOf(table)]).rows.length) {
-    indexedTables.add(table);
+async function isIndexed(run, table) {
+  if (!indexedTables.has(table)) {
+    const { rows } = await run('select 1 from sqlite_schema where name = ?', [indexOf(table)]);
+    if (rows.length) indexedTables.add(table);
   }
   return indexedTables.has(table);
 }
 
 // The ids of the rows that can match, as JSON, or null when the index does not narrow the search.
-export function candidateRows(run, { table, words }) {
+async function candidateRows(run, { table, words }) {
   const trigrams = words.flatMap(trigramsOf).map((it) => `"${it.replaceAll('"', '""')}"`);
-  if (trigrams.length === 0 || !isIndexed(run, table)) return null;
-  const [found] = run(
+  if (trigrams.length === 0 || !(await isIndexed(run, table))) return null;
+  const {
+    rows: [found],
+  } = await run(
     `select count(*) as count, json_group_array(id) as ids from (
        select * from (select rowid as id from "${indexOf(table)}"(?) limit ${MOST_CANDIDATES}) union all
        select * from (select rowid from "${table}" order by rowid desc limit ${BLOCK}))`,
     [trigrams.join(' ')],
-  ).rows;
+  );
   return found.count >= MOST_CANDIDATES ? null : found.ids;
+}
+
+// SQLite's planner cannot tell a rare word from a common one. So a search is two steps: its index is asked first,
+// and if that finds few rows, the query is narrowed to them.
+export async function runSearch(run, { query, queryId, searches }) {
+  const candidates = new Map();
+  for (const search of searches) candidates.set(search, await candidateRows(run, search));
+  const { sql, parameters } = new SqliteCompiler(candidates).compileQuery(query, queryId);
+  return run(sql, parameters);
 }
 
 export function sqliteIndexFor(table) {

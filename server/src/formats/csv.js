@@ -1,4 +1,4 @@
-import { stringify } from 'csv-stringify/sync';
+import Papa from 'papaparse';
 import { memoize } from '#domain/memoize.js';
 import { toMajorText } from '#domain/money.js';
 import { decimalMarkOf } from '#domain/numbers.js';
@@ -41,19 +41,16 @@ export const csvStyleOf = ({ workspace, language }, { decimalMark = decimalMarkO
 // Yields a CSV file piece by piece. A column is { key, label; kind }, and `batches` gives lists of rows.
 // Only real numbers are written bare, so a negative amount stays a number while "-1+2" stays text.
 export async function* csvOf(columns, batches, style) {
-  const options = {
-    delimiter: style.decimalMark === ',' ? ';' : ',',
-    record_delimiter: 'windows',
-    quoted_match: style.decimalMark === ',' ? /[\n\r\t]|,(?!\d+$)/ : /[\n\r\t;]/,
-  };
+  const [delimiter, needsQuotes] = style.decimalMark === ',' ? [';', /\t|,(?!\d+$)/] : [',', /[\t;]/];
+  const linesOf = (rows) => Papa.unparse(rows, { delimiter, quotes: (cell) => needsQuotes.test(cell) }) + '\r\n';
   const cellsOf = (row) =>
     columns.map(({ key, kind }, index) => {
       if (index === 0 && row.caption) return guard(row.caption);
       return row[key] == null ? '' : (SPELLINGS[kind] ?? anyValue)(row[key], style);
     });
-  yield BYTE_ORDER_MARK + stringify([columns.map(({ label }) => guard(label))], options);
+  yield BYTE_ORDER_MARK + linesOf([columns.map(({ label }) => guard(label))]);
   for await (const rows of batches) {
-    for await (const some of inTurns(rows)) yield stringify(some.map(cellsOf), options);
+    for await (const some of inTurns(rows)) yield linesOf(some.map(cellsOf));
   }
 }
 

@@ -1,7 +1,8 @@
-import { addAbortSignal, Readable } from 'node:stream';
-import { finished } from 'node:stream/promises';
+import { Readable } from 'node:stream';
 
 const LONGEST_NAME = 100;
+// Without this, some programs read the names in a DOS code page.
+const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
 
 // One part of a path inside the archive, from text that a user typed.
 export const safeName = (text) =>
@@ -10,25 +11,26 @@ export const safeName = (text) =>
     .join('')
     .replace(/^\.+|[. ]+$/g, '') || '-';
 
-async function fill(zip, entries, { signal, mtime }) {
-  let source;
+async function* piecesOf(entries, mtime) {
+  const { Zip, ZipDeflate, ZipPassThrough } = await import('fflate');
+  const pieces = [];
+  const zip = new Zip((error, piece) => {
+    if (error) throw error;
+    pieces.push(piece);
+  });
   for await (const { name, content, compress = true } of entries) {
-    source = addAbortSignal(signal, Readable.from(content, { objectMode: false }));
-    // yazl keeps this callback until the archive ends, so it must not keep the content with it.
-    zip.addReadStreamLazy(name, { compress, mtime }, (give) => give(null, source));
-    await finished(source);
+    const file = Object.assign(compress ? new ZipDeflate(name) : new ZipPassThrough(name), { ...UNIX_FILE, mtime });
+    zip.add(file);
+    for await (const chunk of Readable.from(content, { objectMode: false })) {
+      file.push(chunk);
+      yield* pieces.splice(0);
+    }
+    file.push(new Uint8Array(), true);
   }
   zip.end();
+  yield* pieces;
 }
 
 // A ZIP of `entries`, each { name, content; compress }. The next is asked for only when the reader has taken the last.
 // A failure breaks the stream, so that an archive with something missing never looks whole.
-export async function zipOf(entries, now) {
-  const { ZipFile } = await import('yazl');
-  const [zip, readerLeft] = [new ZipFile(), new AbortController()];
-  const fail = (error) => zip.outputStream.destroy(error);
-  zip.on('error', fail);
-  zip.outputStream.once('close', () => readerLeft.abort());
-  fill(zip, entries, { signal: readerLeft.signal, mtime: new Date(now) }).catch(fail);
-  return zip.outputStream;
-}
+export const zipOf = (entries, now) => Readable.from(piecesOf(entries, new Date(now)), { objectMode: false });

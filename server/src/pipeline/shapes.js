@@ -1,5 +1,3 @@
-import { recordMaker } from '../db/recordMaker.js';
-
 // An output shape is an allow-list: a field that it does not name never leaves the server. It also feeds OpenAPI.
 // A shape is a scalar's name, [shape] for a list, or { field: shape }. "json" passes a value through whole.
 const SCALARS = {
@@ -42,13 +40,17 @@ export function shaper(shape) {
     const shapeEntry = shaper(shape[0]);
     return (list) => list && list.map(shapeEntry);
   }
-  const named = Object.entries(shape).map(([name, field]) => ({
-    name,
-    key: name,
-    convert: !isScalar(field) && shaper(field),
-  }));
-  let shapeRecord;
-  return (record) => (record == null ? record : (shapeRecord ??= recordMaker(named))(record));
+  const named = Object.entries(shape).map(([name, field]) => ({ name, shapeField: !isScalar(field) && shaper(field) }));
+  const blank = Object.fromEntries(named.map(({ name }) => [name, undefined]));
+  return (record) => {
+    if (record == null) return record;
+    const shaped = { ...blank };
+    for (const { name, shapeField } of named) {
+      const value = record[name];
+      shaped[name] = shapeField && value != null ? shapeField(value) : value;
+    }
+    return shaped;
+  };
 }
 
 export function jsonSchemaOf(shape) {

@@ -25,5 +25,5 @@ export async function pdfEntry(ctx, name, print) {
 export async function sendArchive(ctx, { recordType, module }, entries, period) {
   const fileName = reportFileName(safeName(ctx.workspace.name), { ...period, today: ctx.today }, 'zip');
   await ctx.transact((tx) => tx.audit('export', recordType, ctx.workspace, { module, label: fileName }));
-  return { body: await zipOf(entries, ctx.now), type: 'application/zip', fileName };
+  return { body: zipOf(entries, ctx.now), type: 'application/zip', fileName };
 }
