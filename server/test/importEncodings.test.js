@@ -24,13 +24,44 @@ test('letters that Windows’ Latin code pages share need no question', async ()
   }
 });
 
+test('Western words that no other code page could spell need no question, and settle the file', async () => {
+  const names = [
+    'Muñoz',
+    'PEÑA',
+    'François',
+    'García Sánchez',
+    'Hélène',
+    'Crème brûlée',
+    'João Conceição',
+    'Søren Muñoz',
+  ];
+  for (const name of names) await assertReads('clients', fileOf(name, 'cp1252'), [{ name }]);
+  const both = iconv.encode('Name,Phone\nChâteau d’Eau,1\nGenève SA,2', 'cp1252');
+  await assertReads('clients', both, [{ name: 'Château d’Eau' }, { name: 'Genève SA' }]);
+});
+
+test('a word that every code page spells alike settles nothing', async () => {
+  const { values, questions } = await read('clients', iconv.encode('Name,Phone\nFrançois,1\nKovač,2', 'cp1250'));
+  assert.deepEqual([values.map(({ name }) => name), questions[0].row], [['François'], 3]);
+});
+
+test('a terminal’s colour codes are no part of a name', async () => {
+  await assertReads('clients', fileOf('\x1b[1;31mAda\x1b[0m Ltd', 'UTF-8'), [{ name: 'Ada Ltd', phone: '1' }]);
+});
+
 test('any other letter is asked about, with the right spelling among the choices', async () => {
   for (const [name, encoding] of [
     ['Łukasz', 'Windows-1250'],
     ['Ł. Nowak', 'Windows-1250'],
     ['Dvořák', 'Windows-1250'],
     ['Иван Петров', 'Windows-1251'],
-    ['Muñoz', 'Windows-1252'],
+    ['Søren', 'Windows-1252'],
+    ...['Gdańsk', 'Kovač', 'Krčma', 'Brčke', 'Električne', 'Bălan', 'Győr', 'Ańia Michał'].map((it) => [
+      it,
+      'Windows-1250',
+    ]),
+    ...['Jānis', 'Pēteris', 'Miķelis', 'Eglė'].map((it) => [it, 'Windows-1257']),
+    ['Luсa Петров', 'Windows-1251'],
     ['Νίκος', 'Windows-1253'],
     ['Işık Yılmaz', 'Windows-1254'],
     ['Bērziņš', 'Windows-1257'],

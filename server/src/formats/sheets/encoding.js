@@ -1,10 +1,9 @@
 import { isUtf8 } from 'node:buffer';
 import iconv from 'iconv-lite';
 import { ENCODINGS } from '#domain/encodings.js';
+import { AMBIGUOUS, isPlainlyWestern } from './spellings.js';
 
 const WESTERN = 'Windows-1252';
-// Any letter but those that Windows' Latin code pages share, and any sign that is a letter in another code page.
-const AMBIGUOUS = /(?![ÄÖÜäöüßÉéÓó°\u00a0]|€(?!\p{L})|£ ?[-\d)])\P{ASCII}/u;
 const CELL_END = /[,;\t|"\r\n]/;
 const EXAMPLE_REACH = 16;
 
@@ -34,10 +33,12 @@ export function decodeText(bytes, chosen) {
   const encoding = chosen ?? shown;
   const telling = shown.startsWith('UTF-16') ? undefined : tellingBytes(bytes);
   const doubt = chosen ? { key: 'notInEncoding', pattern: /\ufffd/ } : { key: 'ambiguousText', pattern: AMBIGUOUS };
+  const text = iconv.decode(bytes, encoding);
+  const isSettled = encoding === shown && (shown !== WESTERN || (!chosen && isPlainlyWestern(text)));
   return {
-    text: iconv.decode(bytes, encoding),
+    text,
     encoding,
     encodings: Object.keys(ENCODINGS).map((value) => ({ value, example: telling && iconv.decode(telling, value) })),
-    doubt: shown === WESTERN || encoding !== shown ? doubt : undefined,
+    doubt: isSettled ? undefined : doubt,
   };
 }

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 import { LIMITS } from '#domain/limits.js';
@@ -32,7 +33,9 @@ function addRow(rows, number, values) {
 }
 
 function readText(bytes, { encoding, pickHeadings }) {
-  const { text: decoded, ...coding } = decodeText(bytes, encoding);
+  const { text: raw, ...coding } = decodeText(bytes, encoding);
+  // What a command printed into a file may have a terminal's colour codes, with semicolons in them.
+  const decoded = stripVTControlCharacters(raw);
   if (isBinary(decoded) || MARKUP.test(decoded)) throw unreadable('notASheet');
   const text = decoded.replace(/\r\n?/g, '\n');
   // The parser is shown the headings, as titles and decimal commas would mislead it about the delimiter.
