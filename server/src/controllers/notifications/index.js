@@ -9,3 +9,4 @@ export { mailsAbout, presentMail, retryMail } from './outbox/deliveries.js';
 export { drainOutbox } from './outbox/drain.js';
 export { createTemplate, listTemplates, resetTemplate, showTemplate, updateTemplate } from './templates/templates.js';
 export { dropUnsent } from './queue/enqueue.js';
+export { resumeOutbox } from './queue/allowance.js';

@@ -15,7 +15,7 @@ export {
   showCheckoutResult,
   showLocalCheckout,
 } from './checkouts/pages.js';
-export { dueCheckouts } from './checkouts/schedule.js';
+export { dueCheckouts, resumeChecks } from './checkouts/schedule.js';
 export { createPaymentLink, startCheckout } from './checkouts/start.js';
 export { checkDueCheckout, checkPayment, settleOpenCheckouts } from './checkouts/sync.js';
 export { onlineAmountsOf, withPendingAmounts } from './checkouts/underWay.js';

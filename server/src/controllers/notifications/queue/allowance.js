@@ -1,4 +1,4 @@
-import { addDays, daysBetween } from '#domain/dates.js';
+import { addDays, addSeconds, daysBetween } from '#domain/dates.js';
 import { total } from '#server/db/queries.js';
 import { Refusal } from '#server/errors.js';
 
@@ -29,3 +29,11 @@ export async function bookAllowance(ctx, weight, { mayWait }) {
   }
   return { status: 'failed', dueAt: null, problem: 'dailyLimit' };
 }
+
+// Nothing waits longer than for room in the allowance, unless it was timed by a clock that ran ahead.
+export const resumeOutbox = (db, now) =>
+  db
+    .updateTable('outbox')
+    .set({ dueAt: now })
+    .where('dueAt', '>', addSeconds(now, (LONGEST_WAIT_DAYS + 1) * 86_400))
+    .execute();

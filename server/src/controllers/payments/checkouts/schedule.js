@@ -1,14 +1,16 @@
 import { addSeconds } from '#domain/dates.js';
 
 const [MINUTE, HOUR, DAY] = [60, 3600, 86_400];
+const DAYS_WATCHED = { succeeded: 550, open: 90, capturing: 90, abandoned: 90 };
+const LONGEST_WAIT = 7 * DAY;
 
 // A paid checkout is watched for refunds and chargebacks, less often after three months.
 // That keeps a payment within the 500 reads that Stripe allows for each.
 function longestWait(status, age) {
-  if (status === 'succeeded') return (age < 90 * DAY && DAY) || (age < 550 * DAY && 7 * DAY);
   if (status === 'pending') return age < 60 * DAY ? HOUR : DAY;
-  if (status === 'open' || status === 'capturing') return age < 3 * DAY ? 5 * MINUTE : age < 90 * DAY && DAY;
-  return status === 'abandoned' && age < 90 * DAY && DAY;
+  if (age >= (DAYS_WATCHED[status] ?? -Infinity) * DAY) return null;
+  if (status === 'succeeded') return age < 90 * DAY ? DAY : LONGEST_WAIT;
+  return status !== 'abandoned' && age < 3 * DAY ? 5 * MINUTE : DAY;
 }
 
 // When to ask the provider next, or null for never. The longer nothing has happened, the longer the wait.
@@ -30,3 +32,18 @@ export const dueCheckouts = (db, now) =>
     .orderBy('changedAt', 'desc')
     .limit(CHECKS_PER_RUN)
     .execute();
+
+// A clock that ran ahead leaves checks too far off, and gives up on checkouts that only seemed old.
+export async function resumeChecks(db, now) {
+  const checkouts = db.updateTable('checkouts');
+  const tooFar = checkouts.where('nextCheckAt', '>', addSeconds(now, LONGEST_WAIT + DAY));
+  await tooFar.set({ changedAt: now }).where('changedAt', '>', now).execute();
+  await tooFar.set({ nextCheckAt: now }).execute();
+  const isWatched = (eb) =>
+    eb.or(
+      Object.entries(DAYS_WATCHED).map(([status, days]) =>
+        eb('status', '=', status).and('changedAt', '>', addSeconds(now, -days * DAY)),
+      ),
+    );
+  await checkouts.set({ nextCheckAt: now }).where('nextCheckAt', 'is', null).where(isWatched).execute();
+}
