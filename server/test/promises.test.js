@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addClient, addIssued, line, pay } from './support/records.js';
+import { addClient, addIssued, creditNote, line, pay } from './support/records.js';
 import { startServer } from './support/server.js';
 
 // A client who owes 1,000 on 20 March.
@@ -8,7 +8,7 @@ async function debtor() {
   const server = await startServer({ now: '2030-03-20T12:00:00Z' });
   const owner = await server.newOwner();
   const client = await addClient(owner);
-  const invoice = await addIssued(owner, [line(1, 1000)], { partyId: client.id });
+  const invoice = await addIssued(owner, [line(1000, 1)], { partyId: client.id });
   const promise = (day, promisedAmount = 500) =>
     owner.post(`/clients/${client.id}/interactions`, {
       type: 'call',
@@ -38,6 +38,21 @@ test('a write-off or a void ends a promise without keeping it', async () => {
   const voided = await other.promise('03-25');
   await other.owner.post(`/documents/${other.invoice.id}/void`);
   assert.deepEqual(await other.statesOf(voided), ['lapsed']);
+});
+
+test('a credit note keeps no promise, but paying what it leaves does', async () => {
+  for (const [paid, state] of [
+    [0, 'lapsed'],
+    [100, 'kept'],
+  ]) {
+    const { owner, invoice, promise, statesOf } = await debtor();
+    const made = await promise('03-25');
+    await creditNote(owner, invoice, 600);
+    assert.deepEqual(await statesOf(made), ['open']);
+    await creditNote(owner, invoice, 400 - paid);
+    if (paid) await pay(owner, invoice, paid);
+    assert.deepEqual(await statesOf(made), [state]);
+  }
 });
 
 test('money keeps only the promise that is due first', async () => {

@@ -18,6 +18,9 @@ export const addIssued = async (caller, lines, details) => send(caller, await ad
 export const pay = (caller, { id }, amount, details) =>
   caller.post(`/documents/${id}/payments`, { amount, method: 'bank', ...details });
 
+export const creditNote = async (owner, { id, lines }, qty) =>
+  send(owner, await owner.post(`/documents/${id}/return`, { lines: [{ lineId: lines[0].id, qty }] }));
+
 export const reread = (caller, { id }) => caller.get(`/documents/${id}`);
 
 export const stockOf = async (caller, { id }) => (await caller.get(`/items/${id}`)).stock;

@@ -43,6 +43,8 @@ function take(payments, amount) {
   return amount;
 }
 
+const isMoney = ({ kind }) => kind !== 'writeOff' && kind !== 'return';
+
 const earliestOf = (promises) => promises.map(({ promisedAt }) => promisedAt).sort()[0];
 
 // "kept", "lapsed" if the debt ended without being paid, or null while the money is still awaited.
@@ -50,7 +52,7 @@ const earliestOf = (promises) => promises.map(({ promisedAt }) => promisedAt).so
 export async function outcomeOf(ctx, promise) {
   const promises = await promisesOf(ctx, promise.clientId);
   const settlements = await settlementsSince(ctx, promise.clientId, earliestOf(promises));
-  const payments = settlements.filter(({ kind }) => kind !== 'writeOff');
+  const payments = settlements.filter(isMoney);
   for (const earlier of promises) {
     if (earlier.id === promise.id) break;
     const madeLate = promises.filter((it) => todayIn(ctx.workspace.timeZone, it.promisedAt) > earlier.promisedDate);
@@ -61,5 +63,5 @@ export async function outcomeOf(ctx, promise) {
   if (take(madeSince(payments, promise), promise.promisedAmount) === 0) return 'kept';
   if ((await ctx.db.find('clients', promise.clientId)).balance > 0) return null;
   const since = madeSince(settlements, promise);
-  return since.length > 0 && since.every(({ kind }) => kind !== 'writeOff') ? 'kept' : 'lapsed';
+  return since.some(isMoney) && since.every(({ kind }) => kind !== 'writeOff') ? 'kept' : 'lapsed';
 }
