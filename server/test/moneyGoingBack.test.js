@@ -1,17 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { up as nameOrigins } from '#server/db/migrations/211-creditRefundOrigins.js';
+import { up as reclaimStored } from '#server/db/migrations/281-reclaimedCredit.js';
 import { verify } from '#server/verify/verify.js';
 import { startMailServer } from './support/mailServer.js';
 import { linkFor, paymentsOf, standingOf, startPayingServer } from './support/payments.js';
-import { addClient, addIssued, line, pay, reread, send } from './support/records.js';
+import { addClient, addIssued, creditNote, line, pay, reread } from './support/records.js';
 
 const mailServer = await startMailServer();
 after(mailServer.close);
 const { server, stripe, paypal, newMerchant } = await startPayingServer({ env: { SMTP_URL: mailServer.url } });
-
-const creditNote = async (owner, { id, lines }, qty) =>
-  send(owner, await owner.post(`/documents/${id}/return`, { lines: [{ lineId: lines[0].id, qty }] }));
 
 const refundCredit = (owner, { partyId }, amount) =>
   owner.post(`/clients/${partyId}/credit/refunds`, { method: 'bank', amount });
@@ -90,6 +88,24 @@ for (const [name, [provider, goBack]] of Object.entries(WAYS_BACK)) {
     assert.deepEqual(await standingOf(owner, invoice), ['sent', 100, 0]);
   });
 }
+
+test('the upgrade sets a stored invoice’s own credit against its balance', async () => {
+  const { owner, invoice, partyId, payment } = await paid();
+  const { id } = await creditNote(owner, invoice, 4);
+  await owner.post(`${payment}/reverse`);
+  const { database } = server.app.services;
+  await database.transaction('migrations', async (db) => {
+    await db.deleteFrom('ledgerEntries').where('returnId', '=', id).where('credit', '=', -40).execute();
+    await db.updateTable('documents').set({ creditedAmount: 0, balance: 100 }).where('id', '=', invoice.id).execute();
+    await db.updateTable('clients').set({ credit: 40, balance: 100 }).where('id', '=', partyId).execute();
+    await db.updateTable('dailyTotals').set({ unpaid: 100 }).where('workspaceId', '=', owner.workspace.id).execute();
+  });
+  assert.deepEqual([await standingOf(owner, invoice), await verify(database)], [['sent', 100, 40], []]);
+  await database.transaction('migrations', (db) => reclaimStored({ db }));
+  assert.deepEqual([await standingOf(owner, invoice), await verify(database)], [['sent', 60, 0], []]);
+  await owner.post(`/documents/${id}/void`);
+  assert.deepEqual(await standingOf(owner, invoice), ['sent', 100, 0]);
+});
 
 test('the credit returns when that refund is reversed or that chargeback is won', async () => {
   const [byHand, online] = [await paid(), await paid(stripe)];

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { up as noteRemovals } from '#server/db/migrations/250-removedUsers.js';
+import { up as closePortals } from '#server/db/migrations/280-closedPortals.js';
 import { newPortalUser, newStaff, signUp } from './support/caller.js';
 import { startMailServer } from './support/mailServer.js';
 import { addClient } from './support/records.js';
@@ -110,4 +111,23 @@ test('the upgrade tells a portal user who was withdrawn earlier from a newcomer'
   );
   const removedFrom = async (caller) => (await caller.get('/me')).removedFrom;
   assert.deepEqual(await Promise.all([former, newcomer, owner].map(removedFrom)), ['Test Works', null, null]);
+});
+
+test('the upgrade closes the portals of clients who were archived or made suppliers earlier', async () => {
+  const owner = await server.newOwner();
+  const { database } = server.app.services;
+  const guests = [];
+  for (const change of [{ archived: true }, { kind: 'supplier' }, { kind: 'both' }]) {
+    const client = await addClient(owner);
+    guests.push(await newPortalUser(owner, client));
+    await database.transaction('accounts', (db) =>
+      db.updateTable('clients').set(change).where('id', '=', client.id).execute(),
+    );
+  }
+  await database.transaction('accounts', (db) => closePortals({ db }));
+  for (const guest of guests.slice(0, 2)) {
+    assert.equal((await guest.get('/me')).removedFrom, 'Test Works');
+    await guest.refused(403, 'GET', '/portal/invoices');
+  }
+  await guests[2].get('/portal/invoices');
 });
