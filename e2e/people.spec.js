@@ -80,3 +80,24 @@ test('with sign-up closed, a typed code carries through to joining', async ({ ap
   await button(page, 'Join workspace').click();
   await expect.poll(async () => (await api.get('/users')).items.length).toBe(2);
 });
+
+test('changing your own role on your employee form asks first, and a no keeps the form', async ({
+  page,
+  api,
+  owner,
+  addMember,
+}) => {
+  await addMember({ roleId: owner.user.roleId });
+  await api.post('/roles', { name: 'Fitter', permissions: {} });
+  const { id } = await api.post('/employees', { name: 'Sample Owner', userId: owner.user.id });
+  await page.goto(`/employees/${id}/edit`);
+  await page.getByRole('button', { name: /^Role:/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Fitter/ })
+    .click();
+  await button(page, 'Save').click();
+  await inDialog(page, 'Cancel').click();
+  await expect(button(page, 'Role: Fitter')).toBeVisible();
+  expect((await api.get('/me')).role.isOwner).toBe(true);
+});

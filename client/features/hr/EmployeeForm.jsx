@@ -13,6 +13,7 @@ import {
 } from '@/components';
 import { useCan } from '@/store';
 import { ColleagueField } from '../clients/ColleagueField';
+import { AskBeforeGivingUp } from '../settings/people/AskBeforeGivingUp';
 import { usePerson } from '../settings/queries';
 import { RoleField } from '../settings/roles/RoleField';
 import { useEmployee, useEmployees, useSaveEmployee } from './queries';
@@ -47,6 +48,7 @@ function AccountFields({ employee }) {
       {account || values.newRoleId ? (
         <RoleField name="newRoleId" placeholder={account?.roleName} help={t('roleHelp')} />
       ) : null}
+      <AskBeforeGivingUp changeOf={({ userId, newRoleId }) => ({ id: userId, roleId: newRoleId })} />
     </>
   );
 }

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { changesTo } from '#domain/schemas/fields.js';
 import { memberSchema } from '#domain/schemas/workspace.js';
 import { Button, ChoiceField, confirm, FormSheet } from '@/components';
-import { useCan, useMe } from '@/store';
+import { useCan } from '@/store';
 import { useRemovePerson, useSavePerson } from '../queries';
 import { RoleField, useGrantableRoles } from '../roles/RoleField';
+import { AskBeforeGivingUp } from './AskBeforeGivingUp';
 
 const schema = changesTo(memberSchema);
 
@@ -26,26 +27,18 @@ function RemoveButton({ person: { id, displayName: name, status }, onRemoved }) 
 
 export function PersonSheet({ person, ...sheet }) {
   const { t } = useTranslation('settings');
-  const [me, savePerson] = [useMe(), useSavePerson()];
+  const savePerson = useSavePerson();
   if (!person) return null;
   const { id, roleId, status, version } = person;
-  // Nobody can give back to themselves what they give up here.
-  async function submit(value) {
-    const step = (value.status === 'disabled' && 'disableSelf') || (value.roleId !== roleId && 'demoteSelf');
-    if (id === me.id && step) {
-      const question = { title: t(`people.${step}.title`), message: t(`people.${step}.message`), danger: true };
-      if (!(await confirm({ ...question, confirmLabel: t(`people.${step}.confirm`) }))) return;
-    }
-    await savePerson.run(value);
-  }
   return (
     <FormSheet
       {...sheet}
       {...{ schema, version }}
       title={person.displayName}
       initialValues={{ id, status, roleId: roleId ?? undefined }}
-      onSubmit={submit}
+      onSubmit={(value) => savePerson.run(value)}
     >
+      <AskBeforeGivingUp changeOf={(values) => values} />
       {roleId ? <RoleField name="roleId" valueLabel={person.roleName} /> : null}
       <ChoiceField
         name="status"
