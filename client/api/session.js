@@ -16,6 +16,7 @@ import { waitAtMost } from './waitAtMost';
 const ME = 'session.me';
 const SIGN_OUT_TIMEOUT = 2000;
 const signOutTasks = new Set();
+const losses = new Set();
 let saved = null;
 
 // Everything that decides what an account may read.
@@ -51,8 +52,12 @@ export async function endSession() {
   await Promise.all(forgotten);
 }
 
+// `describe` answers a sentence about work that a session's end takes with it, if there is any.
+export const tellAtSessionEnd = (describe) => void losses.add(describe);
+
 reactions.sessionEnded = () => {
-  if (useSession.getState().me) toast(i18n.t('errors.signedOut'), 'waiting');
+  const sentences = [i18n.t('errors.signedOut'), ...[...losses].map((describe) => describe())];
+  if (useSession.getState().me) toast(sentences.filter(Boolean).join(' '), 'waiting');
   return endSession();
 };
 

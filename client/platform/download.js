@@ -1,5 +1,6 @@
 import { fetch } from 'expo/fetch';
 import * as Sharing from 'expo-sharing';
+import { errand } from './errands';
 import { freshFile } from './sharedFolder';
 
 // For a file too large to hold in memory: it goes to the disk as it arrives, and then to the share sheet.
@@ -10,6 +11,6 @@ export async function download(url, { headers, name, mimeType }) {
   const file = freshFile(name);
   file.create();
   await response.body.pipeTo(file.writableStream());
-  await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: name });
+  await errand(Sharing.shareAsync(file.uri, { mimeType, dialogTitle: name }));
   return response;
 }

@@ -3,6 +3,7 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
+import { errand } from './errands';
 import { freshFile } from './sharedFolder';
 
 export { forgetSharedFiles } from './sharedFolder';
@@ -20,7 +21,8 @@ function written({ bytes, name }) {
   return file;
 }
 
-const share = (file, { name, mimeType, UTI }) => Sharing.shareAsync(file.uri, { mimeType, UTI, dialogTitle: name });
+const share = (file, { name, mimeType, UTI }) =>
+  errand(Sharing.shareAsync(file.uri, { mimeType, UTI, dialogTitle: name }));
 
 // The share sheet of iOS shows a file, and Android's does not. It still serves where no app can open the type.
 function view(file, about) {
@@ -28,7 +30,7 @@ function view(file, about) {
   // The server names no type for an attachment that a browser must not run, but its extension does.
   const type = (about.mimeType === 'application/octet-stream' && file.type) || about.mimeType;
   const intent = { data: file.contentUri, type, flags: GRANT_READ_URI_PERMISSION };
-  return startActivityAsync('android.intent.action.VIEW', intent).catch(() => share(file, about));
+  return errand(startActivityAsync('android.intent.action.VIEW', intent)).catch(() => share(file, about));
 }
 
 export const shareFile = async (content) => share(written(content), content);

@@ -1,8 +1,10 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
-import { AppState } from 'react-native';
+import { AppState, Platform, Share } from 'react-native';
+import { socket } from '@/api';
 import { enqueue } from '@/features/chat/outbox';
+import { shareLink } from '@/platform/links';
 import {
   act,
   fireEvent,
@@ -69,6 +71,35 @@ describe('an open app', () => {
     await press('Unlock');
     expect(screen.queryByText('Welcome back')).toBeNull();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Half a na');
+  });
+
+  it('stays unlocked through a short visit to Android’s share sheet, and no other', async () => {
+    const moveTo = controlAppState();
+    jest.spyOn(Share, 'share').mockResolvedValue({});
+    startStandIn();
+    phone.keychain.set('session.tokens', JSON.stringify({ accessToken: 'a1', refreshToken: 'r1', wantsLock: true }));
+    Object.assign(phone, { hasBiometrics: true, isOwnersFace: true });
+    await launchApp();
+    phone.isOwnersFace = false;
+    async function isLockedAfterSharing(milliseconds) {
+      await shareLink('https://suite.example/p/d/1');
+      await moveTo('background');
+      jest.setSystemTime(Date.now() + milliseconds);
+      await moveTo('active');
+      return screen.queryByText('Welcome back') !== null;
+    }
+    expect(await isLockedAfterSharing(10_000)).toBe(Platform.OS !== 'android');
+    expect(await isLockedAfterSharing(600_000)).toBe(true);
+  });
+
+  it('says that an ended session took unsent chat messages with it', async () => {
+    const refuse = () => Promise.reject(refusal(401, 'unauthenticated'));
+    await open('/settings/profile', { 'PATCH /me': refuse, 'POST /auth/refresh': refuse });
+    socket.disconnect();
+    act(() => ['One', 'Two'].forEach((text) => enqueue({ channelId: '1', text })));
+    await typeNewName();
+    await press('Save');
+    expect(screen.getByText(/2 chat messages could not be sent/)).toBeOnTheScreen();
   });
 
   it('keeps a sheet’s typing through maintenance', async () => {

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, LoadMore, PagedList, RecordMenu, Screen, Text } from '@/components';
 import { useCan, useOnline } from '@/store';
+import { useStartup } from '@/store/startup';
 import { Composer } from './Composer';
 import { Message } from './Message';
 import { useOutbox } from './outbox';
@@ -22,7 +23,8 @@ const FROM_THE_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThre
 // Answers the list's handler for what is in view. A message that arrived below the view stays unread.
 function useMarkingRead(channelId) {
   const [seq, setSeq] = useState(0);
-  const isSeen = [useIsFocused(), useIsAppInFront(), useOnline()].every(Boolean);
+  const isLocked = useStartup(({ locked }) => locked);
+  const isSeen = [useIsFocused(), useIsAppInFront(), !isLocked, useOnline()].every(Boolean);
   useEffect(() => {
     if (isSeen && seq) markRead(channelId, seq);
   }, [isSeen, channelId, seq]);

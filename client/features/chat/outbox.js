@@ -1,7 +1,8 @@
 import { useSyncExternalStore } from 'react';
+import { i18n } from '@/config/i18n';
 import { randomId } from '@/platform/ids';
 import { accountStorage, showError } from '@/store';
-import { addToHistory, isConnected, transmit } from './queries';
+import { addToHistory, isConnected, tellAtSessionEnd, transmit } from './queries';
 
 const STORED_AS = 'chatOutbox';
 const RETRY_AFTER = 3000;
@@ -27,6 +28,8 @@ function subscribe(listener) {
 }
 
 export const unsentCount = () => waiting().length;
+
+tellAtSessionEnd(() => unsentCount() && i18n.t('chat:lostWithSession', { count: unsentCount() }));
 
 export const useOutbox = () => useSyncExternalStore(subscribe, waiting);
 

@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { del, emitWithAck, post, queryClient, request, save, socket, usePagedList, useRecord, useWrite } from '@/api';
 import { useCan } from '@/store';
 
-export { useSocketEvent } from '@/api';
+export { tellAtSessionEnd, useSocketEvent } from '@/api';
 
 const messagesPath = (channelId) => `/channels/${channelId}/messages`;
 

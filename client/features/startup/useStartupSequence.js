@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { loadFonts } from '@/platform/fonts';
 import { hideSplash, holdSplash } from '@/platform/page';
 import { useStartup } from '@/store/startup';
-import { lockIfWanted } from '../lock/lock';
+import { lockIfWanted, lockOnLeaving } from '../lock/lock';
 import { CHECKS_TIMEOUT, loadSettings, recheckSettings, restoreSession, waitAtMost, watchConnection } from './queries';
 
 const FIRST_PAGE_TIMEOUT = 4000;
@@ -25,7 +25,7 @@ export function useStartupChecks() {
     const stopWatching = watchConnection();
     const appState = AppState.addEventListener('change', (state) => {
       if (state === 'active') recheckSettings();
-      if (state === 'background') lockIfWanted();
+      lockOnLeaving(state);
     });
     runStartupChecks();
     return () => {
