@@ -20,9 +20,8 @@ const HOLDS_AN_AMOUNT = sql`(${sql.join(
 
 // Amounts are minor units with no currency of their own, so another currency would change what each of them means.
 export const fixCurrencyOnceUsed = (scoped) =>
-  scoped.cached('fix the currency', {}, (db) =>
-    db
-      .updateTable('workspaces')
-      .set({ currencyFixed: sql`true` })
-      .where(HOLDS_AN_AMOUNT),
-  );
+  scoped
+    .updateTable('workspaces')
+    .set({ currencyFixed: sql`true` })
+    .where(HOLDS_AN_AMOUNT)
+    .execute();

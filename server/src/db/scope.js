@@ -3,6 +3,7 @@ import { v7 as newId } from 'uuid';
 import { LIMITS } from '#domain/limits.js';
 import { conflict, notFound } from '../errors.js';
 import { runPrecompiled } from './precompiled.js';
+import { filtered } from './queries.js';
 import { bytesOf } from './rowBytes.js';
 import { analyzeChangedTables } from './sqliteStatistics.js';
 
@@ -61,7 +62,7 @@ export class ScopedDb {
   }
 
   // Runs a query that is built once for each `name` and set of keys. `build(db, values)` is as in precompiled.js.
-  cached(name, values, build) {
+  #cached(name, values, build) {
     const keys = Object.keys(values).filter((key) => values[key] !== undefined);
     const flat = [this.#workspaceId, ...keys.map((key) => values[key])];
     return runPrecompiled(this.#db, `${name} ${keys}`, flat, ([workspaceId, ...slots]) =>
@@ -71,7 +72,7 @@ export class ScopedDb {
 
   async insert(table, row) {
     this.bytesWritten += bytesOf(row);
-    await this.cached(`insert ${table}`, row, (db, values) => db.insertInto(table, values));
+    await this.#cached(`insert ${table}`, row, (db, values) => db.insertInto(table, values));
   }
 
   async insertMany(table, rows) {
@@ -107,12 +108,20 @@ export class ScopedDb {
   async create(table, fields) {
     const row = { id: newId(), createdAt: this.#now, ...fields };
     this.bytesWritten += bytesOf(row);
-    return (await this.cached(`create ${table}`, row, (db, values) => db.insertInto(table, values).returningAll()))[0];
+    return (await this.#cached(`create ${table}`, row, (db, values) => db.insertInto(table, values).returningAll()))[0];
   }
 
   async get(table, id) {
     const build = (db, values) => db.selectFrom(table).selectAll().where('id', '=', values.id);
-    return (await this.cached(`get ${table}`, { id: id ?? null }, build))[0];
+    return (await this.#cached(`get ${table}`, { id: id ?? null }, build))[0];
+  }
+
+  // The rows whose columns equal these values, none of which may be null.
+  rowsWith(table, values, orderBy) {
+    if (Object.values(values).some((value) => value == null)) throw new Error(`A value is missing to read ${table} by`);
+    return this.#cached(`rows ${table} ${orderBy}`, values, (db, slots) =>
+      filtered(db.selectFrom(table).selectAll(), slots).$if(Boolean(orderBy), (it) => it.orderBy(orderBy)),
+    );
   }
 
   // `field` names the input that the id came from.
@@ -127,7 +136,7 @@ export class ScopedDb {
     if (version !== undefined && version !== row.version) throw conflict('errors:staleVersion');
     this.bytesWritten += bytesOf(changes);
     const build = (db, { id, ...values }) => db.updateTable(table).set(values).where('id', '=', id).returningAll();
-    const [updated] = await this.cached(
+    const [updated] = await this.#cached(
       `update ${table}`,
       { ...changes, id: row.id, version: row.version && row.version + 1 },
       build,
@@ -161,7 +170,7 @@ export class ScopedDb {
   // Adds `amounts` to the row with this key, making the row if it is new.
   async accumulate(table, key, amounts) {
     const keyColumns = ['workspaceId', ...Object.keys(key)];
-    const totals = await this.cached(`accumulate ${table}`, { ...key, ...amounts }, (db, values) =>
+    const totals = await this.#cached(`accumulate ${table}`, { ...key, ...amounts }, (db, values) =>
       db
         .insertInto(table, values)
         .onConflict((clash) => clash.columns(keyColumns).doUpdateSet(sums(table, amounts, values)))
@@ -171,7 +180,7 @@ export class ScopedDb {
   }
 
   async increment(table, id, amounts) {
-    const totals = await this.cached(`increment ${table}`, { ...amounts, id }, (db, values) =>
+    const totals = await this.#cached(`increment ${table}`, { ...amounts, id }, (db, values) =>
       db
         .updateTable(table)
         .set(sums(table, amounts, values))

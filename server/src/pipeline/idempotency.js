@@ -1,5 +1,6 @@
 import { addSeconds } from '#domain/dates.js';
 import { digest } from '../config/secret.js';
+import { readKey, storeKey } from '../db/idempotencyKeys.js';
 import { conflict, invalid } from '../errors.js';
 
 export const KEY_LIFETIME_SECONDS = 7 * 24 * 3600;
@@ -17,24 +18,12 @@ export function claimOf({ declaration, caller, request, now }, input) {
 
 // Writers to a workspace take turns, so looking first and storing last cannot race.
 export async function earlierAnswer(db, { userId, key, fingerprint }) {
-  const earlier = await db
-    .selectFrom('idempotencyKeys')
-    .select(['fingerprint', 'answer', 'heldUntil'])
-    .where('userId', '=', userId)
-    .where('key', '=', key)
-    .executeTakeFirst();
+  const earlier = await readKey(db, userId, key);
   if (earlier && earlier.fingerprint !== fingerprint) throw conflict('errors:idempotencyKeyReused');
   return earlier;
 }
 
-export function rememberAnswer(db, claim, answer) {
-  const row = { ...claim, answer: JSON.stringify(answer ?? null) };
-  return db
-    .insertInto('idempotencyKeys')
-    .values(row)
-    .onConflict((clash) => clash.doNothing())
-    .execute();
-}
+export const rememberAnswer = (db, claim, answer) => storeKey(db, { ...claim, answer: JSON.stringify(answer ?? null) });
 
 // For a caller who lost an answer, and must learn what became of the write without repeating it.
 export async function describeKey(ctx, { key }) {

@@ -1,2 +1,1 @@
-export const linesOf = (ctx, documentId) =>
-  ctx.db.selectFrom('documentLines').selectAll().where('documentId', '=', documentId).orderBy('position').execute();
+export const linesOf = (ctx, documentId) => ctx.db.rowsWith('documentLines', { documentId }, 'position');

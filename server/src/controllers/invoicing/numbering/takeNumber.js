@@ -9,14 +9,11 @@ const countOneMore = (db, type) =>
     )
     .returning(['prefix', 'lastSerial']);
 
-const numbered = (db, type, number) =>
-  db.selectFrom('documents').select('number').where('type', '=', type).where('number', '=', number);
-
 // The counter moves in the caller's transaction, so a failed save uses no number.
 export async function takeNumber(ctx, type) {
   const counter = await countOneMore(ctx.db, type).executeTakeFirst();
   const number = formatNumber(counter.prefix, counter.lastSerial);
   // An imported invoice may have brought this number with it.
-  const taken = await numbered(ctx.db, type, number).executeTakeFirst();
+  const [taken] = await ctx.db.rowsWith('documents', { type, number });
   return taken ? takeNumber(ctx, type) : number;
 }
