@@ -3,11 +3,11 @@ import { randomToken } from '../config/secret.js';
 import { hashPassword, storePassword, userByEmail } from '../controllers/accounts/index.js';
 
 // The password is made here, so that none is left in the shell's history.
-async function resetPassword({ database }, email) {
+async function resetPassword({ database, providers }, email) {
   const user = await userByEmail(database.reader, email.trim().toLowerCase());
   if (!user) throw new Error(`No account has the email ${email}.`);
   const password = randomToken(12);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword({ providers }, password);
   await database.transaction('accounts', (db) => storePassword(db, user.id, passwordHash));
   console.log(`New password for ${user.email}: ${password}`);
 }

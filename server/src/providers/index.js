@@ -1,6 +1,7 @@
 import { createFiles } from './files.js';
 import { createModel } from './model.js';
 import { createMail } from './mail.js';
+import { passwords } from './passwords.js';
 import { createPaypal } from './payments/paypal.js';
 import { createStripe } from './payments/stripe.js';
 import { createPush } from './push.js';
@@ -10,6 +11,7 @@ export const createProviders = (config) => ({
   files: createFiles(config),
   model: createModel(config),
   mail: createMail(config),
+  passwords,
   push: createPush(config),
   stripe: createStripe(config),
   paypal: createPaypal(config),

@@ -3,22 +3,28 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after } from 'node:test';
+import bcrypt from 'bcryptjs';
 import { openInstallation } from '#server/installation/open.js';
 import { buildApp } from '../../app.js';
 import { callerAt, newOwner } from './caller.js';
 import { scratchDatabase } from './databases.js';
 
+// bcrypt at its lowest cost, which needs no thread. Servers in a process of their own use the real one.
+const quickPasswords = {
+  bcrypt: ({ text, hash }) => (hash ? bcrypt.compareSync(text, hash) : bcrypt.hashSync(text, 4)),
+};
+
 // The real server on a real database, stopped after the file or the test that started it. Jobs run only when asked.
 export async function startServer({ env, providers, now } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'suite-test-'));
-  const scratch = await scratchDatabase();
+  const scratch = await scratchDatabase({ template: process.env.TEST_DATABASE_TEMPLATE });
   const settings = { DATA_DIR: dataDir, RATE_LIMITS: 'off', LOG_LEVEL: 'error', ...scratch.env, ...env };
   let offset = now ? Date.parse(now) - Date.now() : 0;
   let app, url;
 
   async function listen(port) {
     const installation = await openInstallation(settings);
-    Object.assign(installation.providers, providers);
+    Object.assign(installation.providers, { passwords: quickPasswords }, providers);
     app = await buildApp({ ...installation, clock: () => new Date(Date.now() + offset) });
     await once(app.httpServer.listen(port, '127.0.0.1'), 'listening');
     url = `http://127.0.0.1:${app.httpServer.address().port}`;

@@ -1,21 +1,18 @@
 import { digest } from '#server/config/secret.js';
 import { invalid } from '#server/errors.js';
-import { offload } from '#server/workers/pool.js';
-
-const bcrypt = offload(new URL('passwordWorker.js', import.meta.url));
 
 // bcrypt ignores what follows 72 bytes, so it is given a digest of the whole password.
 const bcryptInput = (password) => digest(password.normalize('NFC'));
 
-export const hashPassword = (password) => bcrypt({ text: bcryptInput(password) });
+export const hashPassword = ({ providers }, password) => providers.passwords.bcrypt({ text: bcryptInput(password) });
 
 // With no account it does the same work, so the time taken does not tell which emails exist.
-export const isPasswordOf = async (user, password) =>
-  (await bcrypt({ text: bcryptInput(password), hash: user?.passwordHash })) === true;
+export const isPasswordOf = async ({ providers }, user, password) =>
+  (await providers.passwords.bcrypt({ text: bcryptInput(password), hash: user?.passwordHash })) === true;
 
 export async function confirmPassword(ctx, password, field) {
   const user = await ctx.unscoped.selectFrom('users').selectAll().where('id', '=', ctx.user.id).executeTakeFirst();
-  if (!(await isPasswordOf(user, password))) throw invalid({ [field]: 'wrongPassword' });
+  if (!(await isPasswordOf(ctx, user, password))) throw invalid({ [field]: 'wrongPassword' });
 }
 
 // Ends the user's sessions, except one that the change was made from.
@@ -30,7 +27,7 @@ export async function storePassword(db, userId, passwordHash, keptSessionId = ''
 }
 
 export async function replacePassword(ctx, userId, password) {
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(ctx, password);
   await ctx.transact(async (tx) => {
     const ended = await storePassword(tx.unscoped, userId, passwordHash, ctx.sessionId);
     for (const session of ended) tx.disconnect(`session:${session.id}`);

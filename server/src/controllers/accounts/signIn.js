@@ -7,7 +7,7 @@ export const userByEmail = (db, email) =>
 
 export async function userByCredentials(ctx, { email, password }) {
   const user = await userByEmail(ctx.unscoped, email);
-  if (!(await isPasswordOf(user, password))) throw unauthorized('accounts:wrongCredentials');
+  if (!(await isPasswordOf(ctx, user, password))) throw unauthorized('accounts:wrongCredentials');
   return user;
 }
 

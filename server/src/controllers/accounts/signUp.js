@@ -11,7 +11,7 @@ async function demandInvite(ctx, { code, email }) {
 
 export async function signUp(ctx, { email, password, code, displayName, language = ctx.language }) {
   if (!ctx.config.signUpOpen) await demandInvite(ctx, { code, email });
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(ctx, password);
   return ctx.transact(async (tx) => {
     const user = await tx.unscoped
       .insertInto('users')
