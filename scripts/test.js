@@ -1,52 +1,52 @@
-import { readdirSync } from 'node:fs';
+// npm test [-- --all] [stage or part of a test file's name …]
 import { availableParallelism } from 'node:os';
+import { parseArgs } from 'node:util';
 import { findPostgres, onPath, startPostgres } from './postgres.js';
-import { buildWebApp, CLIENT, installClient, installServer, main, ROOT, run } from './steps.js';
-
-const skipped = [];
-
-function skip(what, why) {
-  if (process.argv.includes('--all')) throw new Error(`Cannot run ${what}: ${why}.`);
-  skipped.push(`Skipped ${what}: ${why}.`);
-}
-
-const testsIn = (folder) =>
-  readdirSync(`${ROOT}/${folder}`, { recursive: true })
-    .filter((name) => name.endsWith('.test.js'))
-    .map((name) => `${folder}/${name}`)
-    .join(' ');
-
-const nodeTests = (...folders) =>
-  `node --test --test-reporter=spec --test-concurrency=${availableParallelism()} --test-timeout=600000 ${folders.map(testsIn).join(' ')}`;
-
-async function testOnPostgres(programs) {
-  const postgres = await startPostgres(programs, { durable: false });
-  try {
-    run('API tests on PostgreSQL', nodeTests('server/test'), { env: { TEST_DATABASE_URL: postgres.url } });
-  } finally {
-    postgres.remove();
-  }
-}
+import { runSideBySide } from './sideBySide.js';
+import { buildWebApp, installClient, installServer, main, run } from './steps.js';
+import { testTasks } from './testTasks.js';
 
 await main(async () => {
-  const [postgres, chromium] = [
-    findPostgres(),
-    process.env.CHROMIUM_PATH || onPath('chromium', 'chromium-browser', 'google-chrome'),
-  ];
-  if (!postgres) skip('the API tests on PostgreSQL', 'its server programs were not found');
-  if (!chromium) skip('the browser tests', 'Chromium was not found on PATH or in CHROMIUM_PATH');
-  installServer();
-  installClient();
+  const { values, positionals: names } = parseArgs({ options: { all: { type: 'boolean' } }, allowPositionals: true });
+  const cores = availableParallelism();
+  const programs = findPostgres();
+  const chromium = process.env.CHROMIUM_PATH || onPath('chromium', 'chromium-browser', 'google-chrome');
+  const isNamed = ({ stage, file }) => names.some((name) => name === stage || file?.includes(name));
+  let tasks = testTasks({ cores, cacheLint: !values.all }).filter((task) => names.length === 0 || isNamed(task));
+  if (tasks.length === 0) throw new Error(`No stage or test file is called ${names.join(' or ')}.`);
+  const has = (stage) => tasks.some((task) => task.stage === stage);
 
-  run('Lint of the server, the rules and the tests', 'npx eslint --max-warnings 0 .');
-  run('Lint of the app', 'npx eslint --max-warnings 0 .', { cwd: CLIENT });
-  run('Formatting', 'npx prettier --check --log-level warn .');
-  run('Domain and API tests on SQLite', nodeTests('domain/test', 'server/test'), { env: { TEST_DATABASE_URL: '' } });
-  if (postgres) await testOnPostgres(postgres);
-  run('App tests for iOS and Android', 'npm test', { cwd: CLIENT });
-  if (chromium) {
-    buildWebApp();
-    run('Browser tests', 'npx playwright test -c e2e', { env: { CHROMIUM_PATH: chromium } });
+  const skipped = [];
+  function skip(stage, why) {
+    if (!has(stage)) return;
+    if (values.all) throw new Error(`Cannot run the ${stage} tests: ${why}.`);
+    skipped.push(`Skipped the ${stage} tests: ${why}.`);
+    tasks = tasks.filter((task) => task.stage !== stage);
   }
-  console.log(['\nEverything that ran passed.', ...skipped].join('\n'));
+  if (!programs) skip('postgres', 'its server programs were not found');
+  if (!chromium) skip('browser', 'Chromium was not found on PATH or in CHROMIUM_PATH');
+
+  installServer();
+  if (has('lint') || has('app')) installClient();
+  if (has('browser')) buildWebApp();
+
+  const postgres = has('postgres') ? await startPostgres(programs, { durable: false }) : null;
+  const env = {
+    sqlite: { TEST_DATABASE_URL: '' },
+    postgres: { TEST_DATABASE_URL: postgres?.url, TEST_DATABASE_TEMPLATE: 'migrated' },
+    browser: { CHROMIUM_PATH: chromium },
+  };
+  try {
+    if (postgres)
+      run('Migrating a database to copy', 'node server/test/support/makeTemplate.js', { env: env.postgres });
+    const { passed, failed, broken } = await runSideBySide(
+      tasks.map((task) => ({ ...task, env: env[task.stage] })),
+      cores,
+    );
+    const failures = broken.map((title) => `Failed: ${title}`);
+    console.log(['', ...skipped, ...failures, `${passed} passed, ${failed} failed`].join('\n'));
+    if (failed > 0) process.exitCode = 1;
+  } finally {
+    postgres?.remove();
+  }
 });

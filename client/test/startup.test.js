@@ -1,3 +1,4 @@
+// Runs as Android too, where the update screen holds its back button.
 import { describe, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';

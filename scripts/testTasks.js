@@ -1,0 +1,57 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { CLIENT, ROOT } from './steps.js';
+
+const USES_DATABASE = /support\/(server|process|databases)\.js|TEST_DATABASE_URL/;
+// The long files start first, so that none is left running alone at the end.
+const LONG = /assistantRoles|access\.test|badInput|property|Chaos|operations/;
+
+const testsIn = (folder) =>
+  readdirSync(path.join(ROOT, folder), { recursive: true })
+    .filter((name) => name.endsWith('.test.js'))
+    .map((name) => `${folder}/${name}`);
+
+const usesDatabase = (file) => USES_DATABASE.test(readFileSync(path.join(ROOT, file), 'utf8'));
+
+const nodeTest = (stage) => (file) => ({
+  stage,
+  file,
+  title: file,
+  command: `node --test-reporter=spec ${file}`,
+  minutes: 10,
+  counts: { passed: /^ℹ pass (\d+)/m, failed: /^ℹ fail (\d+)/m },
+});
+
+// All that `npm test` does, in the order of starting. A task without `counts` counts as one test.
+export function testTasks({ cores, cacheLint }) {
+  const workers = Math.ceil(cores / 2);
+  const cache = cacheLint ? '--cache --cache-strategy content --cache-location node_modules/.cache/eslint/' : '';
+  const eslint = `npx eslint --max-warnings 0 ${cache} .`;
+  const serverTests = testsIn('server/test');
+  const files = [
+    ...[...testsIn('domain/test'), ...serverTests].map(nodeTest('sqlite')),
+    ...serverTests.filter(usesDatabase).map(nodeTest('postgres')),
+  ];
+  return [
+    {
+      stage: 'browser',
+      title: 'the web app in Chromium',
+      command: `npx playwright test -c e2e --workers=${workers}`,
+      cores: workers,
+      counts: { passed: /^ {2}(\d+) passed/m, failed: /^ {2}(\d+) failed/m },
+    },
+    { stage: 'lint', title: 'the server, the rules and the tests', command: eslint },
+    { stage: 'lint', title: 'the app', command: eslint, cwd: CLIENT },
+    { stage: 'lint', title: 'formatting', command: 'npx prettier --check --cache --log-level warn .' },
+    {
+      stage: 'app',
+      title: 'iOS and Android',
+      command: `npx jest --maxWorkers=${workers}`,
+      cwd: CLIENT,
+      cores: workers,
+      counts: { passed: /^Tests:.* (\d+) passed/m, failed: /^Tests:.* (\d+) failed/m },
+    },
+    ...files.filter(({ file }) => LONG.test(file)),
+    ...files.filter(({ file }) => !LONG.test(file)),
+  ];
+}
