@@ -1,5 +1,6 @@
 import { beforeEach, expect, it, jest } from '@jest/globals';
 import { socket } from '@/api';
+import { useStartup } from '@/store/startup';
 import { act, keepSignedIn, launchApp, page, pass, press, screen, setNetwork, startStandIn, type } from '@/test/app';
 
 const CHANNEL = { id: 'c-1', name: 'Yard', memberIds: ['user-1', 'user-2'], members: [] };
@@ -21,9 +22,10 @@ async function say(text) {
   await press('Send');
 }
 
+let server;
 beforeEach(async () => {
   socket.sent.length = 0;
-  startStandIn({
+  server = startStandIn({
     'GET /channels/c-1': CHANNEL,
     'GET /channels/c-1/messages': page([HELLO]),
     'POST /channels/c-1/read': {},
@@ -38,6 +40,17 @@ it('shows a message once, however often the socket echoes it', async () => {
   await pass(50);
   expect(screen.getAllByText('On my way')).toHaveLength(1);
   expect(screen.queryByText('Waiting to send')).toBeNull();
+});
+
+it('marks nothing read beneath the lock', async () => {
+  const lastRead = () => server.sent('POST /channels/c-1/read').at(-1)?.body.seq;
+  act(() => useStartup.setState({ locked: true }));
+  await act(async () => socket.receive('message.new', { ...HELLO, seq: 2, sendId: 's-2' }));
+  await pass(1000);
+  expect(lastRead()).not.toBe(2);
+  act(() => useStartup.setState({ locked: false }));
+  await pass(1000);
+  expect(lastRead()).toBe(2);
 });
 
 it('shows who is typing until they fall silent', async () => {
