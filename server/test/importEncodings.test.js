@@ -61,6 +61,8 @@ test('any other letter is asked about, with the right spelling among the choices
       'Windows-1250',
     ]),
     ...['Jānis', 'Pēteris', 'Miķelis', 'Eglė'].map((it) => [it, 'Windows-1257']),
+    ...['Straße', 'Sánchez'].map((it) => [it, 'CP850']),
+    ['Áustria', 'MacRoman'],
     ['Luсa Петров', 'Windows-1251'],
     ['Νίκος', 'Windows-1253'],
     ['Işık Yılmaz', 'Windows-1254'],

@@ -1,9 +1,9 @@
 // What a text that was read as Windows-1252 could also be in another code page.
 
 // Letters that Windows' Latin code pages share, and signs where no letter could stand.
-const SHARED = /[ÄÖÜäöüßÉéÓó°\u00a0]|€(?!\p{L})|£ ?[-\d)]/u;
-// Only the Baltic page has other letters for these, and its languages do not put them there.
-const SHARED_IN_PLACE = /(?<=\p{L})[áúô]\p{L}|[çÇ][aouAOUãõ]|(?<=[b-df-hj-np-tv-z])í(?![ie])/u;
+const SHARED = /[ÄÖÜäöüßÉéÓó°]|(?<!\p{L})\u00a0|\u00a0(?![a-z])|€(?!\p{L})|£ ?[-\d)]/u;
+// The letters that other pages have for these do not stand in such places.
+const SHARED_IN_PLACE = /(?<=\p{L})([úô]\p{L}|[çÇ][aouAOUãõ])|(?<=[B-DF-HJ-NP-TV-Zb-df-hj-np-tv-z])(á\p{L}|í(?![ie]))/u;
 
 export const AMBIGUOUS = new RegExp(`(?!${SHARED.source}|${SHARED_IN_PLACE.source})\\P{ASCII}`, 'u');
 
