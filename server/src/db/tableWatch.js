@@ -4,23 +4,19 @@ import { foreignKeysOf } from './foreignKeys.js';
 
 const WRITE = /\b(into|update|delete\s+from)\s+"?(\w+)/gi;
 
-// A handle that runs everything on `db`, and shows each statement and its result to `look`.
-function relayedTo(db, look) {
+// A handle on the connections of `db`, which shows each statement and its result to `look`.
+function watchedHandle(db, look) {
   const executor = db.getExecutor();
-  async function executeQuery(query) {
-    const result = await executor.executeQuery(query);
-    look(query.sql, result);
-    return result;
-  }
-  const nothing = async () => {};
-  const acquireConnection = async () => ({ executeQuery });
+  const watched = (connection) => ({
+    executeQuery: (query) => connection.executeQuery(query).then((result) => (look(query.sql, result), result)),
+  });
+  const provideConnection = (use) => executor.provideConnection((connection) => use(watched(connection)));
+  // It only runs queries: transactions and closing stay with `db`, so it has no driver of its own.
   return new Kysely({
-    dialect: {
-      createDriver: () => ({ init: nothing, destroy: nothing, releaseConnection: nothing, acquireConnection }),
-      createAdapter: () => executor.adapter,
-      createQueryCompiler: () => executor,
-      createIntrospector: () => db.introspection,
-    },
+    config: {},
+    driver: {},
+    dialect: { createIntrospector: () => db.introspection },
+    executor: executor.withConnectionProvider({ provideConnection }),
   });
 }
 
@@ -52,6 +48,6 @@ export async function tableWatcher(database, { except }) {
       for (const table of named) read.add(table);
       if (rows.length > 0 || numAffectedRows !== 0n) for (const table of changed) written.add(table);
     }
-    return { db: relayedTo(db, look), read, written };
+    return { db: watchedHandle(db, look), read, written };
   };
 }

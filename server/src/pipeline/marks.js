@@ -7,12 +7,17 @@ const CALLER_TABLES = ['users', 'workspaces', 'roles'];
 
 // A mark stands for one table of one workspace. Its meaning can be learnt only from an answer that depends on it, so
 // telling all staff which marks a write touched tells nobody about an area that they may not view.
-const markOf = memoize((secret, workspaceId, table) =>
-  createHmac('sha256', keyFor(secret, 'table marks')).update(`${workspaceId} ${table}`).digest('base64url').slice(0, 8),
-);
+const markerOf = memoize((secret, workspaceId) => {
+  const key = keyFor(secret, 'table marks');
+  return memoize((table) =>
+    createHmac('sha256', key).update(`${workspaceId} ${table}`).digest('base64url').slice(0, 8),
+  );
+});
 
-export const marksOf = (config, workspace, tables) =>
-  [...tables].map((table) => markOf(config.secret, workspace.id, table)).sort();
+export function marksOf(config, workspace, tables) {
+  const markOf = markerOf(config.secret, workspace.id);
+  return Array.from(tables, (table) => markOf(table)).sort();
+}
 
 // The header that tells the app what a read depends on, or what a write touched. Where that is not known, as for a
 // repeated write that answers from memory, there is none, and the app assumes everything.
