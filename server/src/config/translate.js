@@ -21,5 +21,9 @@ const translations = i18next.createInstance({
 });
 translations.init();
 
+// A draft may have no number yet. A sentence about it then uses its `_unnumbered` form, or says "This document".
+const namingDrafts = (t) => (key, params) =>
+  t(key, params?.number === null ? { ...params, context: 'unnumbered', number: t('documents:thisDocument') } : params);
+
 // translator('de')('terms:status.paid')
-export const translator = memoize((language) => translations.getFixedT(language));
+export const translator = memoize((language) => namingDrafts(translations.getFixedT(language)));

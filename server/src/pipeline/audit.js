@@ -12,7 +12,7 @@ function changesBetween(before, after) {
   return Object.fromEntries(changed.map((name) => [name, [before[name], after[name]]]));
 }
 
-const labelOf = (record) => record?.number ?? record?.name ?? record?.subject ?? '';
+const labelOf = (record) => record?.number ?? record?.name ?? record?.subject ?? record?.partyName ?? '';
 
 export function writeAudit(ctx, entries) {
   const rows = entries.map(({ action, recordType, record, module, before, label, changes }) => ({

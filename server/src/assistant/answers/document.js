@@ -1,6 +1,7 @@
 import { formatDate } from '#domain/dates.js';
 import { areaOf, formatNumber, isInvoice, isIssued } from '#domain/documents.js';
 import { formatDecimal } from '#domain/money.js';
+import { prefixOn } from '#domain/numbering.js';
 import { linesOf } from '#server/controllers/books/index.js';
 import { MOST_ROWS } from '../query/plan.js';
 import { DOCUMENT_ROW, standingOf } from '../query/subjects/documents.js';
@@ -15,7 +16,7 @@ export async function documentNumbered(ctx, { type, id, prefix, serial }) {
     .where('type', '=', type)
     .executeTakeFirst();
   const prefixes = [prefix, counter?.prefix].filter((it) => it !== undefined);
-  const numbers = [...prefixes.map((it) => formatNumber(it, serial)), String(serial)];
+  const numbers = [...prefixes.map((it) => formatNumber(prefixOn(it, ctx.today), serial)), String(serial)];
   const found = await ctx.db
     .selectFrom('documents')
     .selectAll()

@@ -1,4 +1,5 @@
 import { DOCUMENT_TYPES } from '#domain/documents.js';
+import { prefixOn } from '#domain/numbering.js';
 import { viewableTypes } from '#server/controllers/invoicing/index.js';
 import { Clues, is, rewriteAll } from './clues.js';
 import { documentTypeOf } from './intents.js';
@@ -38,7 +39,7 @@ export async function withNumberPrefixes(ctx, question, tokens) {
   const prefixes = [...counters, ...Object.entries(DOCUMENT_TYPES).map(([type, { prefix }]) => ({ type, prefix }))];
   const parts = tokens.filter(({ word }) => word !== '–');
   for (const { type, prefix } of prefixes) {
-    const words = wordsOf(prefix).filter((word) => word !== '–');
+    const words = wordsOf(prefixOn(prefix, ctx.today)).filter((word) => word !== '–');
     parts.forEach((token, at) => {
       const serial = parts[at + words.length];
       const isNumber =

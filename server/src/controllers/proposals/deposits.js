@@ -10,7 +10,7 @@ export async function unconvertedDealOf(ctx, proposal) {
   if (proposal.status !== 'accepted') throw conflict('proposals:notAccepted', { number: proposal.number });
   const deal = await dealOf(ctx, proposal);
   if (deal.invoice)
-    throw conflict('proposals:alreadyConverted', { number: proposal.number, invoice: deal.invoice.number });
+    throw conflict('proposals:alreadyConverted', { number: deal.invoice.number, proposal: proposal.number });
   return deal;
 }
 

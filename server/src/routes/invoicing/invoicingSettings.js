@@ -7,7 +7,12 @@ import { create, get, patch, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf } from '#server/pipeline/shapes.js';
 
 const TAX_RATE = { ...fields('string', 'id name'), rate: 'number', isDefault: 'boolean', version: 'integer' };
-const NUMBERING = { ...fields('string', 'type prefix nextNumber'), nextSerial: 'integer' };
+const NUMBERING = {
+  ...fields('string', 'type prefix nextNumber'),
+  nextSerial: 'integer',
+  nextSerials: fields('integer', 'running yearly'),
+  numberAtIssue: 'boolean',
+};
 
 const may = (action) => staff('settings', action);
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { addDays, formatDate } from '#domain/dates.js';
 import { daysOverdue, isExpired, toldStatusOf } from '#domain/documents.js';
+import { nameOf } from '#domain/numbering.js';
 import { daysFrom } from '#server/db/queries.js';
 import { IS_INVOICED } from '#server/controllers/proposals/index.js';
 import { IS_UNPAID, viewableTypes } from '#server/controllers/invoicing/index.js';
@@ -33,7 +34,7 @@ export const DOCUMENT_ROW = {
   present: (ctx, row, dateName) => ({
     type: 'document',
     id: row.id,
-    label: `${row.number} · ${row.partyName}`,
+    label: `${nameOf(row, ctx.t)} · ${row.partyName}`,
     detail: details(
       standingOf(ctx, row),
       dateName === 'due' || dateName === 'expires'

@@ -3,6 +3,7 @@ import { formatDate } from '#domain/dates.js';
 import { nameKeyOf } from '#domain/firmNames.js';
 import { LIMITS } from '#domain/limits.js';
 import { fold } from '#domain/text.js';
+import { prefixOn } from '#domain/numbering.js';
 import {
   addToOwedTotals,
   changeNumbering,
@@ -42,7 +43,7 @@ export const invoiceStore = {
 
   async optionsFor(ctx) {
     const { items } = await listNumbering(ctx);
-    return { prefixes: Object.fromEntries(items.map(({ type, prefix }) => [type, prefix])) };
+    return { prefixes: Object.fromEntries(items.map(({ type, prefix }) => [type, prefixOn(prefix, ctx.today)])) };
   },
 
   open(ctx, report, facts) {

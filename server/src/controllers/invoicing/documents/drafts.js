@@ -7,7 +7,7 @@ import { repriceDealLines } from './dealLines.js';
 import { changeDocument, documentSearchText } from '../../books/index.js';
 import { findDraft, presentDocument } from './find.js';
 import { insertLines, prepareLines, replaceLines, totalsOf } from './lines.js';
-import { takeNumber } from '../numbering/takeNumber.js';
+import { numberForDraft } from '../numbering/takeNumber.js';
 import { checkReturnDate, repriceReturn } from './returnPricing.js';
 import { warnOfDuplicates } from './warnings.js';
 
@@ -32,7 +32,7 @@ export async function insertDraft(ctx, party, fields, pricedLines) {
     ...datesOf(ctx, party, fields),
     ...totals,
     balance: totals.total,
-    number: await takeNumber(ctx, fields.type),
+    number: await numberForDraft(ctx, fields.type),
     partyId: party.id,
     partyName: party.name,
     createdById: ctx.user?.id ?? null,

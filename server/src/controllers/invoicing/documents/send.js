@@ -2,6 +2,7 @@ import { areaOf, isReturn } from '#domain/documents.js';
 import { demandPrintable } from '#server/pdf/index.js';
 import { findActive } from '../../workspace/index.js';
 import { postingDate, changeDocument, linesOf } from '../../books/index.js';
+import { numberForIssue } from '../numbering/takeNumber.js';
 import { settleDeal } from './deal.js';
 import { warnOfUnreadyProposal } from './proposalWarnings.js';
 import { findDraft, presentDocument, findIssuedInvoice } from './find.js';
@@ -51,6 +52,7 @@ export async function issueDraft(ctx, draft, version) {
   const parties = await partiesOf(ctx, draft);
   const issued = await changeDocument(ctx, draft, {
     version,
+    number: await numberForIssue(ctx, draft),
     status: 'sent',
     sentAt: ctx.now,
     parties,

@@ -1,36 +1,63 @@
-import { DOCUMENT_TYPES, formatNumber, TYPE_NAMES } from '#domain/documents.js';
+import { formatNumber, TYPE_NAMES } from '#domain/documents.js';
+import { isNumberedAtIssue, isYearly, nextSerialUnder, prefixOn } from '#domain/numbering.js';
 import { conflict } from '#server/errors.js';
+import { usualNumbering, writeCounter } from './takeNumber.js';
 
-const describe = ({ type, prefix, lastSerial }) => ({
-  type,
-  prefix,
-  nextSerial: lastSerial + 1,
-  nextNumber: formatNumber(prefix, lastSerial + 1),
-});
+function describe(ctx, { type, prefix, numberAtIssue, lastSerial = 0 }, thisYear) {
+  const nextSerials = { running: lastSerial + 1, yearly: (thisYear?.lastSerial ?? 0) + 1 };
+  const nextSerial = isYearly(prefix) ? nextSerials.yearly : nextSerials.running;
+  const nextNumber = formatNumber(prefixOn(prefix, ctx.today), nextSerial);
+  return {
+    type,
+    prefix,
+    numberAtIssue: isNumberedAtIssue({ prefix, numberAtIssue }),
+    nextSerial,
+    nextSerials,
+    nextNumber,
+  };
+}
 
 export async function listNumbering(ctx) {
   const counters = await ctx.db.selectFrom('documentCounters').selectAll().execute();
-  const counterOf = (type) =>
-    counters.find((it) => it.type === type) ?? { type, prefix: DOCUMENT_TYPES[type].prefix, lastSerial: 0 };
-  return { items: TYPE_NAMES.map(counterOf).map(describe), nextCursor: null };
+  const yearly = await ctx.db
+    .selectFrom('yearlyCounters')
+    .selectAll()
+    .where('year', '=', ctx.today.slice(0, 4))
+    .execute();
+  const items = TYPE_NAMES.map((type) => {
+    const isOwn = (counter) => counter.type === type;
+    return describe(ctx, counters.find(isOwn) ?? usualNumbering(type), yearly.find(isOwn));
+  });
+  return { items, nextCursor: null };
+}
+
+function demandOwnPrefix(ctx, others, prefix) {
+  const printed = (it) => prefixOn(it, ctx.today).toUpperCase();
+  if (others.some((other) => printed(other.prefix) === printed(prefix)))
+    throw conflict('documents:prefixTaken', {}, 'prefix');
 }
 
 // A counter only rises, whatever the prefix, so no number comes round twice.
 export async function changeNumbering(ctx, { type, ...changes }) {
   const { items } = await listNumbering(ctx);
   const before = items.find((it) => it.type === type);
-  const { prefix, nextSerial } = { ...before, ...changes };
-  if (nextSerial < before.nextSerial)
-    throw conflict('documents:counterOnlyRises', { least: before.nextSerial }, 'nextSerial');
-  if (items.some((other) => other.type !== type && other.prefix.toUpperCase() === prefix.toUpperCase())) {
-    throw conflict('documents:prefixTaken', {}, 'prefix');
-  }
-  const counter = { prefix, lastSerial: nextSerial - 1 };
+  const { prefix, numberAtIssue } = { ...before, ...changes };
+  const least = nextSerialUnder(prefix, before, ctx.today);
+  const { nextSerial = least } = changes;
+  if (nextSerial < least) throw conflict('documents:counterOnlyRises', { least }, 'nextSerial');
+  demandOwnPrefix(
+    ctx,
+    items.filter((it) => it !== before),
+    prefix,
+  );
+
   await ctx.db
-    .insertInto('documentCounters', { type, ...counter })
-    .onConflict((clash) => clash.columns(['workspaceId', 'type']).doUpdateSet(counter))
+    .insertInto('documentCounters', { type, prefix, numberAtIssue })
+    .onConflict((clash) => clash.columns(['workspaceId', 'type']).doUpdateSet({ prefix, numberAtIssue }))
     .execute();
-  const after = describe({ type, ...counter });
-  ctx.audit('edit', 'numbering', { id: type, ...after }, { before, label: after.nextNumber });
+  await writeCounter(ctx, { type, prefix }, ctx.today, nextSerial - 1);
+  const after = (await listNumbering(ctx)).items.find((it) => it.type === type);
+  const audited = { id: type, prefix, nextSerial, numberAtIssue: after.numberAtIssue };
+  ctx.audit('edit', 'numbering', audited, { before, label: after.nextNumber });
   return after;
 }

@@ -1,19 +1,41 @@
 import { sql } from 'kysely';
 import { DOCUMENT_TYPES, formatNumber } from '#domain/documents.js';
+import { isNumberedAtIssue, isYearly, prefixOn } from '#domain/numbering.js';
 
-const countOneMore = (db, type) =>
-  db
-    .insertInto('documentCounters', { type, prefix: DOCUMENT_TYPES[type].prefix, lastSerial: 1 })
-    .onConflict((clash) =>
-      clash.columns(['workspaceId', 'type']).doUpdateSet({ lastSerial: sql`"documentCounters"."lastSerial" + 1` }),
-    )
-    .returning(['prefix', 'lastSerial']);
+export const usualNumbering = (type) => ({ type, prefix: DOCUMENT_TYPES[type].prefix, numberAtIssue: false });
+
+const numberingOf = async (ctx, type) =>
+  (await ctx.db.rowsWith('documentCounters', { type }))[0] ??
+  usualNumbering(type);
+
+// Sets the counter that `prefix` uses on `date` to `first` if it is new, or else to what `next(table)` answers.
+export function writeCounter(ctx, { type, prefix }, date, first, next = () => first) {
+  const year = date.slice(0, 4);
+  const [table, row, key] = isYearly(prefix)
+    ? ['yearlyCounters', { type, year }, ['type', 'year']]
+    : ['documentCounters', { type, prefix }, ['type']];
+  return ctx.db
+    .insertInto(table, { ...row, lastSerial: first })
+    .onConflict((clash) => clash.columns(['workspaceId', ...key]).doUpdateSet({ lastSerial: next(table) }))
+    .returning('lastSerial')
+    .executeTakeFirst();
+}
+
+const oneMore = (table) => sql`${sql.ref(`${table}.lastSerial`)} + 1`;
 
 // The counter moves in the caller's transaction, so a failed save uses no number.
-export async function takeNumber(ctx, type) {
-  const counter = await countOneMore(ctx.db, type).executeTakeFirst();
-  const number = formatNumber(counter.prefix, counter.lastSerial);
+async function takeNumber(ctx, numbering, date) {
+  const { lastSerial } = await writeCounter(ctx, numbering, date, 1, oneMore);
+  const number = formatNumber(prefixOn(numbering.prefix, date), lastSerial);
   // An imported invoice may have brought this number with it.
-  const [taken] = await ctx.db.rowsWith('documents', { type, number });
-  return taken ? takeNumber(ctx, type) : number;
+  const [taken] = await ctx.db.rowsWith('documents', { type: numbering.type, number });
+  return taken ? takeNumber(ctx, numbering, date) : number;
 }
+
+export async function numberForDraft(ctx, type) {
+  const numbering = await numberingOf(ctx, type);
+  return isNumberedAtIssue(numbering) ? null : takeNumber(ctx, numbering, ctx.today);
+}
+
+export const numberForIssue = async (ctx, { number, type, issueDate }) =>
+  number ?? takeNumber(ctx, await numberingOf(ctx, type), issueDate);

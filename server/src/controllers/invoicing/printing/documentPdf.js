@@ -1,5 +1,6 @@
 import { todayIn } from '#domain/dates.js';
 import { isInvoice, isReturn, isUnpaid, sideOf, titleKeyOf, toldStatusOf } from '#domain/documents.js';
+import { nameOf } from '#domain/numbering.js';
 import { tablePdf } from '#server/pdf/index.js';
 import { findDocument, replacedNumberOf } from '../documents/find.js';
 import { linesOf } from '../../books/index.js';
@@ -57,7 +58,7 @@ export async function documentPdf(ctx, document) {
     party,
     title: t(titleKeyOf(document)),
     subtitle: number,
-    fileName: `${number}.pdf`,
+    fileName: `${nameOf(document, t)}.pdf`,
     firmLabel: sideOf(document) === 'purchases' ? t('pdf:buyer') : undefined,
     partyLabel: t(`pdf:${PARTY_LABELS[type] ?? 'supplier'}`),
     badge: badgeOf(document, t),

@@ -2,6 +2,7 @@ import { addDays, formatDate } from '#domain/dates.js';
 import { formatMoney } from '#domain/money.js';
 import { isModuleOn } from '#domain/permissions.js';
 import { missedPeriods, periodAfter, recurringStatusOf } from '#domain/recurrence.js';
+import { nameOf } from '#domain/numbering.js';
 import { translator } from '#server/config/translate.js';
 import { exists } from '#server/db/queries.js';
 import { conflict, Refusal } from '#server/errors.js';
@@ -36,10 +37,14 @@ async function tellAuthorAndOwners(ctx, schedule, notification) {
   });
 }
 
-function announce(ctx, schedule, event, { id, number, total, partyName }) {
+function announce(ctx, schedule, event, invoice) {
+  const { id, total, partyName } = invoice;
   const values = (language) => ({
     client: { name: partyName },
-    invoice: { number, total: formatMoney(total, ctx.workspace.currency, language) },
+    invoice: {
+      number: nameOf(invoice, translator(language)),
+      total: formatMoney(total, ctx.workspace.currency, language),
+    },
   });
   return tellAuthorAndOwners(ctx, schedule, { event, values, link: `/documents/${id}` });
 }
