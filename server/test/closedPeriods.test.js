@@ -51,6 +51,13 @@ test('a closed quarter keeps its tax, and its invoice is credited today instead 
   await addIssued(owner, [line(1, 100)], { type: 'proposal', issueDate: DECEMBER });
 });
 
+test('sending asks about a closed day of the current month', async () => {
+  const owner = await server.newOwner();
+  await lock(owner, '2027-01-10');
+  const { id } = await addDraft(owner, [line(1, 100)], { issueDate: '2027-01-05' });
+  assert.equal((await owner.post(`/documents/${id}/send`, { askAbout: ['earlierMonth'] })).question, 'earlierMonth');
+});
+
 test('a write-off in a closed period is undone as of today', async () => {
   const owner = await server.newOwner();
   const invoice = await inDecember(owner);

@@ -6,7 +6,10 @@ import { useCan } from '@/store';
 function useAskAction(question, chosenId) {
   const { t } = useTranslation('assistant');
   const onPress = () => router.navigate({ pathname: '/assistant', params: { question, chosenId } });
-  return { actions: useCan()('assistant') ? [{ icon: 'sparkles-outline', label: t('askAbout'), onPress }] : [] };
+  // A draft with no number has no name to ask by.
+  return {
+    actions: useCan()('assistant') && question ? [{ icon: 'sparkles-outline', label: t('askAbout'), onPress }] : [],
+  };
 }
 
 export const useAskAboutClient = ({ client }) => useAskAction(client.name, client.id);

@@ -1,6 +1,8 @@
+import { nameOf } from '#domain/numbering.js';
 import { exportFile, openFile, patch, post, useRecord, useWrite } from '@/api';
+import { i18n } from '@/config/i18n';
 
-const pdfOf = ({ id, number }) => [`/documents/${id}/pdf`, `${number}.pdf`];
+const pdfOf = (document) => [`/documents/${document.id}/pdf`, `${nameOf(document, i18n.t)}.pdf`];
 export const openPdf = (document) => openFile(...pdfOf(document));
 export const sharePdf = (document) => exportFile(...pdfOf(document));
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isReturn, isUnpaid, titleKeyOf } from '#domain/documents.js';
+import { nameOf } from '#domain/numbering.js';
 import { ListRow } from '@/components';
 import { useFormat } from '@/store';
 import { StatusBadge } from './StatusBadge';
@@ -11,8 +12,10 @@ export function DocumentRow({ document, hideParty, ...props }) {
   const { number, partyName, issueDate, total, balance } = document;
   return (
     <ListRow
-      title={hideParty ? number : partyName}
-      subtitle={`${hideParty ? t(titleKeyOf(document)) : number} · ${date(issueDate)}`}
+      title={hideParty ? nameOf(document, t) : partyName}
+      subtitle={[hideParty ? number && t(titleKeyOf(document)) : nameOf(document, t), date(issueDate)]
+        .filter(Boolean)
+        .join(' · ')}
       detail={isUnpaid(document) && balance < total ? t('stillDue', { amount: money(balance) }) : null}
       amount={isReturn(document) ? -total : total}
       badge={<StatusBadge overdueFirst document={document} />}

@@ -57,7 +57,9 @@ function Progress({ inquiry: { assigneeName, secondsToFirstReply: seconds, propo
         <Fact
           icon="document-text-outline"
           label={t('terms:type.proposal')}
-          value={`${proposal.number} · ${t(`terms:status.${proposal.expired ? 'expired' : proposal.status}`)}`}
+          value={[proposal.number, t(`terms:status.${proposal.expired ? 'expired' : proposal.status}`)]
+            .filter(Boolean)
+            .join(' · ')}
           href={`/documents/${proposal.id}`}
         />
       ) : null}

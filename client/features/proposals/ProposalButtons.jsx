@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { whyClosed } from '#domain/proposals.js';
+import { nameOf } from '#domain/numbering.js';
 import { Button, useSheet } from '@/components';
 import { useDocumentAction } from '@/features/documents/queries';
 import { toast, useCan, useFormat } from '@/store';
@@ -15,7 +16,7 @@ export function useDraftMaker({ id }) {
   const action = useDocumentAction();
   return async (name, body) => {
     const draft = await action.run(id, name, body);
-    if (!draft.warnings) toast(t('draftMade', draft));
+    if (!draft.warnings) toast(t('draftMade', { number: nameOf(draft, t) }));
     router.push(`/documents/${draft.id}${name === 'revise' ? '/edit' : ''}`);
   };
 }

@@ -16,7 +16,7 @@ function documentEvent({ event, title, documentId, documentType }, t) {
     icon,
     tone,
     title: t([`documents:events.${isReceived ? 'received' : event}`, 'documents:events.other']),
-    subject: `${t(`terms:type.${documentType}`)} ${title}`,
+    subject: [t(`terms:type.${documentType}`), title].filter(Boolean).join(' '),
     href: `/documents/${documentId}`,
   };
 }

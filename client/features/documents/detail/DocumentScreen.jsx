@@ -3,6 +3,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { areaOf, titleKeyOf } from '#domain/documents.js';
+import { nameOf } from '#domain/numbering.js';
 import { ActionSheet, Button, IconButton, MenuRow, QueryScreen, QueryState, Screen, useSheet } from '@/components';
 import { openAttachment } from '@/features/attachments/queries';
 import { Slot, useSlotActions } from '@/features/registry/Slot';
@@ -51,8 +52,8 @@ function Detail({ document }) {
   );
   return (
     <Screen
-      title={document.number}
-      subtitle={t(titleKeyOf(document))}
+      title={nameOf(document, t)}
+      subtitle={t(document.number ? titleKeyOf(document) : 'noNumber')}
       back={`/documents?type=${document.type}`}
       actions={
         actions.length ? <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} /> : null
@@ -72,7 +73,7 @@ function Detail({ document }) {
           writes
           icon="attach-outline"
           label={t('attachment.open')}
-          onPress={() => openAttachment(document.attachmentUrl, document.number)}
+          onPress={() => openAttachment(document.attachmentUrl, nameOf(document, t))}
         />
       ) : null}
       <Slot name="documentSections" document={document} />
@@ -80,7 +81,7 @@ function Detail({ document }) {
         {(data) => <History document={document} history={data} />}
       </QueryState>
 
-      <ActionSheet {...menu.props} title={document.number} actions={actions} />
+      <ActionSheet {...menu.props} title={nameOf(document, t)} actions={actions} />
       {[sending, own, ...added].map(({ sheets }, index) => (
         <Fragment key={index}>{sheets}</Fragment>
       ))}

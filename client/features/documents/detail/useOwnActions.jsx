@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { areaOf, canVoid, isInvoice, isIssued, isReturn, isUnpaid } from '#domain/documents.js';
 import { writeOffSchema } from '#domain/schemas/documents.js';
+import { nameOf } from '#domain/numbering.js';
 import { confirm, DateField, FormSheet, goBack, Text, TextField, useSheet } from '@/components';
 import { useDateQuestions } from '@/features/dates/useDateQuestions';
 import { useWayOn } from '@/features/periods/useWayOn';
@@ -13,7 +14,7 @@ export function useOwnActions(document) {
   const { t } = useTranslation('documents');
   const [can, { money, today }] = [useCan(), useFormat()];
   const [action, remove, writeOffSheet] = [useDocumentAction(), useDeleteDocument(), useSheet()];
-  const { id, type, number } = document;
+  const { id, type } = document;
   const { recurringId, related = [] } = useHistory(id).data ?? {};
   const may = (verb) => can(areaOf(document), verb);
   const isLiveInvoice = isInvoice(document) && isIssued(document);
@@ -21,11 +22,11 @@ export function useOwnActions(document) {
   const monthNotice = isIssued(document) && earlierMonthNotice(document);
 
   const row = (name, icon, rest) => ({ icon, label: t(`actions.${name}`), writes: true, ...rest });
-  const draftReturns = related.filter((it) => isReturn(it) && it.status === 'draft').map((it) => it.number);
+  const draftReturns = related.filter((it) => isReturn(it) && it.status === 'draft').map((it) => nameOf(it, t));
   const alsoVoided = draftReturns.length > 0 && t('ask.draftReturns', { numbers: draftReturns.join(', ') });
   const asking = (name, onConfirm) =>
     confirm({
-      title: t(`ask.${name}.title`, { number }),
+      title: t(`ask.${name}.title`, { number: nameOf(document, t) }),
       message: [t(`ask.${name}.message`), alsoVoided, monthNotice].filter(Boolean).join('\n\n'),
       confirmLabel: t(`actions.${name}`),
       danger: true,
@@ -33,7 +34,7 @@ export function useOwnActions(document) {
     });
   const openDraft = async (name) => {
     const draft = await action.run(id, name);
-    toast(t('draftMade', draft));
+    toast(t('draftMade', { number: nameOf(draft, t) }));
     return `/documents/${draft.id}/edit`;
   };
 

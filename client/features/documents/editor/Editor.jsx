@@ -4,6 +4,7 @@ import { addDays, isCalendarDate } from '#domain/dates.js';
 import { areaOf, sideOf, usualTermsOf } from '#domain/documents.js';
 import { documentSchema } from '#domain/schemas/documents.js';
 import { sumLines } from '#domain/totals.js';
+import { nameOf } from '#domain/numbering.js';
 import {
   Form,
   IconButton,
@@ -50,7 +51,7 @@ function ClosedNotice({ document }) {
     writes: true,
     onPress: () => submit('copy'),
   };
-  return <Notice tone="waiting" message={t('noLongerDraft', { number: document.number })} action={saveAsNew} />;
+  return <Notice tone="waiting" message={t('noLongerDraft', { number: nameOf(document, t) })} action={saveAsNew} />;
 }
 
 // A party brings its own terms, unless others were chosen by hand.
@@ -79,7 +80,7 @@ function EditorPage({ document, isClosed }) {
     );
   return (
     <Screen
-      title={number ?? t(`new.${type}`)}
+      title={id ? nameOf(document, t) : t(`new.${type}`)}
       subtitle={<LiveTotal />}
       back={id ? `/documents/${id}` : `/documents?type=${type}`}
       actions={<IconButton icon="eye-outline" label={t('preview.title')} onPress={preview.show} />}

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { areaOf, isIssued } from '#domain/documents.js';
+import { nameOf } from '#domain/numbering.js';
 import { FormNotice, goBack, SubmitButton } from '@/components';
 import { toast, useCan } from '@/store';
 import { sendLabelOf, useSending } from '../sending/useSending';
@@ -32,7 +33,7 @@ export function useSaving() {
   async function saveDraft(save) {
     const draft = await save();
     if (draft.warnings) draft.warnings.forEach(({ message }) => toast(message, 'waiting'));
-    else toast(t('draftSaved', { number: draft.number }));
+    else toast(t('draftSaved', { number: nameOf(draft, t) }));
     return draft;
   }
 

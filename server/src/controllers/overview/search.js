@@ -25,7 +25,12 @@ const SOURCES = {
   documents: {
     areas: DOCUMENT_AREAS,
     list: listDocuments,
-    result: (document) => ({ title: document.number, subtitle: document.partyName, amount: document.total, document }),
+    result: (document) => ({
+      title: document.number ?? document.partyName,
+      subtitle: document.partyName,
+      amount: document.total,
+      document,
+    }),
   },
   inquiries: {
     areas: ['crm'],

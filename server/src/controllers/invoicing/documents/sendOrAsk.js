@@ -1,7 +1,12 @@
+import { isClosed } from '#domain/closedPeriods.js';
 import { areaOf } from '#domain/documents.js';
 import { changesEarlierMonth } from '#domain/sending.js';
 import { findDraft, presentDocument } from './find.js';
 import { checkSend, sendDocument } from './send.js';
+
+// The current month can be partly closed too.
+const hasDoubtfulDate = (ctx, draft) =>
+  changesEarlierMonth(draft, ctx.today) || (draft.type !== 'proposal' && isClosed(ctx.workspace, draft.issueDate));
 
 async function firstQuestion(ctx, draft, { askAbout, warehouseId }) {
   try {
@@ -10,7 +15,7 @@ async function firstQuestion(ctx, draft, { askAbout, warehouseId }) {
     if (error.code === 'warehouseRequired' && askAbout.includes('warehouse')) return 'warehouse';
     throw error;
   }
-  if (askAbout.includes('earlierMonth') && changesEarlierMonth(draft, ctx.today)) return 'earlierMonth';
+  if (askAbout.includes('earlierMonth') && hasDoubtfulDate(ctx, draft)) return 'earlierMonth';
   return askAbout.includes('warnings') && ctx.warnings.length ? 'warnings' : null;
 }
 
