@@ -1,5 +1,5 @@
-import { LIMITS } from '../limits.js';
 import { prefixOn } from '../numbering.js';
+import { LIMITS } from '../limits.js';
 import { flag, integer, object, percent, rule, text } from './fields.js';
 
 export const taxRateSchema = object({ name: text(50).required(), rate: percent().required(), isDefault: flag() });

@@ -10,7 +10,7 @@ export const COUNT_FIELDS = names(`reportCount seq unread
   secondsToFirstReply seq size stock unread`);
 
 // A payment's refunds are a list of records, and its `refunded` column has their sum.
-const LEFT_OUT = names('refunds version workspaceId');
+const LEFT_OUT = names('nextSerials refunds version workspaceId');
 const NAMED_CHOICES = ['type', 'status', 'method'];
 
 export const isId = (key) => /^id$|Ids?$/.test(key);

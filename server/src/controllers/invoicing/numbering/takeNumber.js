@@ -5,8 +5,7 @@ import { isNumberedAtIssue, isYearly, prefixOn } from '#domain/numbering.js';
 export const usualNumbering = (type) => ({ type, prefix: DOCUMENT_TYPES[type].prefix, numberAtIssue: false });
 
 const numberingOf = async (ctx, type) =>
-  (await ctx.db.rowsWith('documentCounters', { type }))[0] ??
-  usualNumbering(type);
+  (await ctx.db.rowsWith('documentCounters', { type }))[0] ?? usualNumbering(type);
 
 // Sets the counter that `prefix` uses on `date` to `first` if it is new, or else to what `next(table)` answers.
 export function writeCounter(ctx, { type, prefix }, date, first, next = () => first) {
