@@ -5,10 +5,10 @@ import { DOCUMENT_TYPES, isInvoice, isIssued } from './documents.js';
 // which is also where their returns belong.
 export const isBooked = (document) => isIssued(document) && !document.imported && document.type !== 'proposal';
 
-// What one document adds to the stored figures.
+// What one document adds to the stored figures. Tax that cannot be recovered is part of an expense.
 export function figuresOf(document) {
   const { side, sign } = DOCUMENT_TYPES[document.type];
-  const net = isBooked(document) ? sign * document.subtotal : 0;
+  const net = isBooked(document) ? sign * (document.subtotal + (document.taxExpense ?? 0)) : 0;
   const open = isIssued(document) && isInvoice(document) ? document.balance : 0;
   return side === 'sales'
     ? { revenue: net, expenses: 0, unpaid: open, payable: 0 }

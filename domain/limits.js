@@ -13,6 +13,7 @@ export const LIMITS = {
   documentLines: 1000,
   serial: 999_999_999,
   taxRates: 50,
+  lineTaxes: 3,
   receiptInvoices: 100,
   tags: 30,
   mailRecipients: 10,

@@ -41,7 +41,7 @@ export const REPORTS = {
     path: 'tax',
     areas: ['invoices', 'purchases'],
     hasPeriod: true,
-    columns: { taxRate: 'percent', ...amounts('sales', 'salesTax', 'purchases', 'purchasesTax', 'due') },
+    columns: { taxRate: 'percent', name: 'text', ...amounts('sales', 'salesTax', 'purchases', 'purchasesTax', 'due') },
   },
   stockValue: {
     path: 'stock-value',

@@ -1,5 +1,6 @@
 import { LANGUAGES } from '../languages.js';
 import { LIMITS } from '../limits.js';
+import { taxIds } from '../pricing/line.js';
 import { choice, email, flag, id, integer, list, longText, object, optionalChoice, text } from './fields.js';
 
 export const CLIENT_KINDS = ['customer', 'supplier', 'both'];
@@ -21,6 +22,7 @@ export const clientSchema = object({
   phone: text(50),
   address: text(1000),
   taxNumber: text(50),
+  taxIds: taxIds(),
   language: optionalChoice(LANGUAGES),
   paymentTerms: integer(0, 365).nullable(),
   notes: longText(),

@@ -1,41 +1,36 @@
 import { TYPE_NAMES } from '../documents.js';
 import { LIMITS } from '../limits.js';
+import { lineFieldsAs, quantity } from '../pricing/line.js';
+import { TAX_ROUNDINGS } from '../pricing/rounding.js';
 import {
+  amount,
   choice,
   date,
-  decimal,
   flag,
   id,
   list,
   longText,
   object,
   percent,
-  rule,
   signedAmount,
   text,
   uploadUrl,
 } from './fields.js';
 
-const quantity = () => rule(decimal(-LIMITS.quantity, LIMITS.quantity), 'notZero', (qty) => qty !== 0).required();
 const linesOf = (line) => list(line, LIMITS.documentLines).min(1, 'needsLine');
 
-const lineSchema = object({
-  itemId: id(),
-  description: text(LIMITS.description),
-  qty: quantity(),
-  unit: text(20),
-  unitPrice: signedAmount().required(),
-  taxRate: percent(),
-  discount: percent(),
-  optional: flag(),
-  selected: flag(),
-  sourceLineId: id(),
-});
+// `amount` is read only on a return's line of the kind `credit`.
+const lineSchema = object({ ...lineFieldsAs('input'), amount: signedAmount() });
 
 export const documentSchema = object({
   type: choice(TYPE_NAMES).required(),
   partyId: id().required(),
   lines: linesOf(lineSchema).required(),
+  pricesIncludeTax: flag(),
+  taxRounding: choice(TAX_ROUNDINGS),
+  discountPercent: percent().nullable(),
+  discountAmount: amount().nullable(),
+  restock: flag(),
   issueDate: date(),
   dueDate: date(),
   warehouseId: id(),
@@ -49,9 +44,10 @@ export const documentSchema = object({
   depositPercent: percent().nullable(),
 });
 
-// With no lines, everything that is left is returned.
+// With no lines, everything that is left is returned. A line has a quantity, or an amount before tax.
 export const returnSchema = object({
-  lines: linesOf(object({ lineId: id().required(), qty: quantity() })),
+  lines: linesOf(object({ lineId: id().required(), qty: quantity(), amount: signedAmount() })),
+  restock: flag(),
   issueDate: date(),
   notes: longText(),
 });

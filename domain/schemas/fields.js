@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import * as yup from 'yup';
+import { COUNTRY_CODES } from '../countries/codes.js';
 import { isCalendarDate, isTimeZone } from '../dates.js';
 import { LANGUAGES } from '../languages.js';
 import { LIMITS } from '../limits.js';
@@ -36,6 +37,9 @@ export const email = () => text(254).email();
 export const choice = (values) => yup.string().oneOf(values);
 export const optionalChoice = (values) => nullWhenBlank().oneOf(values);
 export const language = () => choice(LANGUAGES);
+export const country = () => optionalChoice(COUNTRY_CODES);
+// A state or province, as in ISO 3166-2 without its country: QC.
+export const region = () => nullWhenBlank().matches(/^[A-Z\d]{1,3}$/);
 export const flag = () => yup.boolean();
 export const id = () => nullWhenBlank().matches(/^[\w-]{1,64}$/);
 export const uploadUrl = () => nullWhenBlank().matches(/^\/api\/uploads\/[\w-]{36}$/);
@@ -61,6 +65,8 @@ export const decimal = (least, most) => rule(yup.number().min(least).max(most), 
 export const percent = () => decimal(0, 100);
 
 export const list = (entry, most) => yup.array(entry.defined().nonNullable()).max(most).meta({ most });
+export const idList = (most) =>
+  rule(list(id().required(), most), 'repeated', (ids) => new Set(ids).size === ids.length);
 export const object = (fields) => yup.object(fields);
 
 export const byId = object({ id: id().required() });

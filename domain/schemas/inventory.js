@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits.js';
+import { taxIds } from '../pricing/line.js';
 import { amount, choice, flag, id, integer, object, percent, rule, text } from './fields.js';
 
 export const ITEM_KINDS = ['product', 'service'];
@@ -13,6 +14,8 @@ export const itemSchema = object({
   cost: amount(),
   unit: text(20),
   taxRate: percent().nullable(),
+  taxIds: taxIds(),
+  pricesIncludeTax: flag(),
   reorderLevel: integer(0, LIMITS.quantity),
   archived: flag(),
 });

@@ -3,7 +3,16 @@ import { documentSchema } from './documents.js';
 import { choice, date, flag, id, integer } from './fields.js';
 
 export const recurringSchema = documentSchema
-  .pick(['partyId', 'lines', 'warehouseId', 'orderReference', 'notes'])
+  .pick([
+    'partyId',
+    'lines',
+    'warehouseId',
+    'orderReference',
+    'notes',
+    'pricesIncludeTax',
+    'discountPercent',
+    'discountAmount',
+  ])
   .shape({
     frequency: choice(Object.keys(FREQUENCIES)).required(),
     nextDate: date().required(),

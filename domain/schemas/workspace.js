@@ -1,12 +1,30 @@
 import { CURRENCIES } from '../currencies.js';
 import { ACTIONS, AREAS, MODULES } from '../permissions.js';
-import { choice, date, email, flag, id, integer, language, list, object, text, timeZone, uploadUrl } from './fields.js';
+import { TAX_ROUNDINGS } from '../pricing/rounding.js';
+import {
+  choice,
+  country,
+  date,
+  email,
+  flag,
+  id,
+  integer,
+  language,
+  list,
+  object,
+  region,
+  text,
+  timeZone,
+  uploadUrl,
+} from './fields.js';
 
 export const newWorkspaceSchema = object({
   name: text().required(),
   currency: choice(CURRENCIES).required(),
   defaultLanguage: language().required(),
   timeZone: timeZone(),
+  country: country(),
+  region: region(),
 });
 
 export const workspaceSchema = newWorkspaceSchema.shape({
@@ -20,6 +38,8 @@ export const workspaceSchema = newWorkspaceSchema.shape({
   paymentInstructions: text(2000),
   paymentTerms: integer(0, 365),
   defaultNotes: text(2000),
+  taxRounding: choice(TAX_ROUNDINGS),
+  pricesIncludeTax: flag(),
   paperSize: choice(['A4', 'Letter']),
   lockDate: date(),
 });

@@ -145,7 +145,7 @@ async function assertBooks(firm) {
 test('any sequence of bookkeeping leaves every figure as a simple model has it', async () => {
   const outcomes = new Set();
   const property = fc.asyncProperty(fc.array(anyStep, { minLength: 50, maxLength: 70 }), async (steps) => {
-    const owner = await server.newOwner();
+    const owner = await server.newOwner({ currency: 'EUR' });
     await owner.post('/warehouses', { name: 'Main' });
     const parties = [await addClient(owner), await addClient(owner, { name: 'Other' })];
     const firm = {

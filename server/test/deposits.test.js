@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { percentOf, sumOf } from '#domain/money.js';
-import { depositAskedFor } from '#domain/proposals.js';
-import { priceLines, taxByRate } from '#domain/totals.js';
+import { depositAskedFor, groupByTaxes } from '#domain/pricing/index.js';
 import { act, addAccepted, refusalOf } from './support/proposals.js';
 import { addClient, line, pay, reread, send } from './support/records.js';
 import { startServer } from './support/server.js';
@@ -11,6 +10,7 @@ import { startServer } from './support/server.js';
 const server = await startServer();
 const owner = await server.newOwner();
 
+const taxByRate = (lines) => groupByTaxes(lines).map(({ taxRate, amount, tax }) => ({ taxRate, amount, tax }));
 const draftDeposit = (proposal, share) => act(owner, proposal, 'deposit', share);
 const issueDeposit = async (proposal, share) => send(owner, await draftDeposit(proposal, share));
 const totalNow = async (document) => (await reread(owner, document)).total;
@@ -161,7 +161,8 @@ test('a percentage is taxed like any line, comes to what the client was shown, a
         typed.map((it) => line(...it)),
       );
       const first = await issueDeposit(proposal, { percent });
-      assert.deepEqual(first.lines, priceLines(first.lines));
+      for (const it of first.lines)
+        assert.deepEqual([it.amount, it.tax], [it.unitPrice, percentOf(it.amount, it.taxRate)]);
       assert.equal(first.total, depositAskedFor({ ...proposal, depositPercent: percent }));
       assert.ok(Math.abs(first.total - percentOf(proposal.total, percent)) <= first.lines.length);
       const rest = await draftDeposit(proposal, { percent: 100 - percent });

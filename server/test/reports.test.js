@@ -21,7 +21,7 @@ const returnOf = async (owner, invoice, qty, issueDate) =>
   );
 
 test('one job from start to finish gives the period’s figures', async () => {
-  const owner = await server.newOwner();
+  const owner = await server.newOwner({ currency: 'EUR' });
   await owner.post('/warehouses', { name: 'Main' });
   const { id: itemId } = await addProduct(owner, { cost: 6000 });
   await pay(owner, await addIssued(owner, [line(10, 6000, 20, { itemId })], { type: 'purchaseInvoice' }), 72_000);
@@ -56,8 +56,9 @@ test('tax follows the lines, and drafts and void documents never count', async (
   await addIssued(owner, [line(4, 2500, 21), line(1, -1500, 21)]);
   await addDraft(owner, [line(1, 999, 21)]);
   await owner.post(`/documents/${(await addIssued(owner, [line(1, 777, 5.5)])).id}/void`);
-  const figures = { sales: 8500, salesTax: 1785, purchases: 0, purchasesTax: 0, due: 1785 };
-  assert.deepEqual(await report(owner, 'tax'), { ...figures, rows: [{ taxRate: 21, ...figures }] });
+  const figures = { sales: 8500, salesTax: 1785, purchases: 0, purchasesTax: 0, expensedTax: 0, due: 1785 };
+  const tax = { taxRate: 21, name: '', category: 'standard', taxKey: ':21:standard' };
+  assert.deepEqual(await report(owner, 'tax'), { ...figures, rows: [{ ...tax, ...figures }] });
   assert.deepEqual(valuesOf((await report(owner, 'sales-by-client')).rows, 'invoices', 'amount'), [[1, 8500]]);
 });
 

@@ -11,7 +11,7 @@ const openCheckout = async (owner, invoice, amount) =>
   (await visit(await linkTo(owner, invoice), { intent: 'pay', provider: 'stripe', amount })).location;
 
 test('one job from start to finish comes out to the cent', async () => {
-  const owner = await newMerchant();
+  const owner = await newMerchant({ currency: 'EUR' });
   await owner.post('/warehouses', { name: 'Workshop' });
   const unit = await addProduct(owner, { price: 10_000, cost: 6000 });
   const units = (price) => line(10, price, 20, { itemId: unit.id });
@@ -65,7 +65,7 @@ test('one job from start to finish comes out to the cent', async () => {
 });
 
 test('coming back from a checkout shows the payment, with no webhook', async () => {
-  const owner = await newMerchant();
+  const owner = await newMerchant({ currency: 'EUR' });
   const invoice = await addIssued(owner, [line(1, 6000)]);
   const url = await linkTo(owner, invoice);
   stripe.pay(await openCheckout(owner, invoice, '25'));

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isCounted, sumLines, taxByRate } from '#domain/totals.js';
+import { priceText } from '#domain/lineTexts.js';
+import { hasQuantity, isCounted, isHeading, summaryOf } from '#domain/pricing/index.js';
 import { Amount, Card, Divider, KeyValue, Text, useLargeText } from '@/components';
 import { useFormat } from '@/store';
 
@@ -10,8 +11,10 @@ export function LineSummary({ line, numberOfLines }) {
   const { t } = useTranslation('documents');
   const { decimal, money } = useFormat();
   const isLarge = useLargeText();
+  if (isHeading(line)) return <Text variant="heading">{line.description}</Text>;
   const facts = [
-    `${[decimal(line.qty) || '?', line.unit].filter(Boolean).join(' ')} × ${money(line.unitPrice) || '?'}`,
+    hasQuantity(line) &&
+      `${[decimal(line.qty) || '?', line.unit].filter(Boolean).join(' ')} × ${priceText(line, { money, decimal }) || '?'}`,
     line.discount && t('line.discountOf', { percent: decimal(line.discount) }),
     line.taxRate && t('line.taxOf', { percent: decimal(line.taxRate) }),
     line.optional && t(line.selected ? 'line.optionalChosen' : 'line.optional'),
@@ -22,7 +25,7 @@ export function LineSummary({ line, numberOfLines }) {
         <Text tone="title" numberOfLines={numberOfLines} className={isLarge ? '' : 'flex-1'}>
           {line.description || t('line.untitled')}
         </Text>
-        <Amount value={line.amount} tone={isCounted(line) ? 'title' : 'muted'} />
+        <Amount value={line.lineTotal} tone={isCounted(line) ? 'title' : 'muted'} />
       </View>
       <Text variant="detail">{facts.filter(Boolean).join(' · ')}</Text>
     </View>
@@ -33,17 +36,22 @@ const Sum = memo(function Sum({ label, amount, ...look }) {
   return <KeyValue label={label} value={useFormat().money(amount)} {...look} />;
 });
 
-export function Totals({ lines }) {
+// Takes the summary of priced lines.
+export function Totals({ discountTotal, subtotal, taxes, total }) {
   const { t } = useTranslation('documents');
   const { decimal } = useFormat();
-  const { subtotal, total } = sumLines(lines);
   return (
     <View>
+      {discountTotal ? <Sum label={t('wholeDiscount')} amount={-discountTotal} /> : null}
       <Sum label={t('subtotal')} amount={subtotal} />
-      {taxByRate(lines)
-        .filter(({ taxRate }) => taxRate > 0)
-        .map(({ taxRate, tax }) => (
-          <Sum key={taxRate} label={t('taxAt', { percent: decimal(taxRate) })} amount={tax} />
+      {taxes
+        .filter(({ rate, name }) => rate > 0 || name)
+        .map(({ key, name, rate, amount }) => (
+          <Sum
+            key={key}
+            label={t(name ? 'taxRates.option' : 'taxAt', { name, percent: decimal(rate) })}
+            amount={amount}
+          />
         ))}
       <Sum strong testID="total" label={t('total')} amount={total} />
     </View>
@@ -59,7 +67,7 @@ export function LinesCard({ lines, children }) {
       ))}
       <Divider />
       <View>
-        <Totals lines={lines} />
+        <Totals {...summaryOf(lines)} />
         {children}
       </View>
     </Card>

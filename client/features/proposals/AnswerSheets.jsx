@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { chosenLineIds, depositAskedFor, withChoice } from '#domain/proposals.js';
+import { depositAskedFor } from '#domain/pricing/index.js';
+import { chosenLineIds, withChoice } from '#domain/proposals.js';
 import { acceptanceSchema, declineSchema } from '#domain/schemas/proposals.js';
 import { Amount, Card, Checkbox, FormSheet, KeyValue, Text, TextField, useForm } from '@/components';
 import { useFormat } from '@/store';
@@ -19,7 +20,7 @@ function Choice({ proposal }) {
       {options.map((line) => (
         <View key={line.id} className="flex-row items-center gap-3">
           <Checkbox className="flex-1" label={line.description} value={line.selected} onChange={tick(line.id)} />
-          <Amount variant="body" value={line.amount} />
+          <Amount variant="body" value={line.lineTotal} />
         </View>
       ))}
       <Card>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { depositAskedFor } from '#domain/proposals.js';
+import { depositAskedFor } from '#domain/pricing/index.js';
 import { depositSchema } from '#domain/schemas/proposals.js';
 import { ChoiceField, DecimalField, FormSheet, KeyValue, MoneyField, Notice, useForm } from '@/components';
 import { useFormat } from '@/store';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isUnpaid } from '#domain/documents.js';
-import { depositAskedFor } from '#domain/proposals.js';
+import { depositAskedFor } from '#domain/pricing/index.js';
 import { Card, KeyValue, Notice } from '@/components';
 import { Note } from '@/features/documents/Lines';
 import { useHistory } from '@/features/documents/queries';

@@ -15,6 +15,7 @@ function useFillFromSaved() {
     const saved = await readSavedProposal(id);
     for (const name of WORDING) setValue(name, saved[name]);
     setValue('lines', saved.lines.map(newLine));
+    for (const name of ['pricesIncludeTax', 'discountPercent', 'discountAmount']) setValue(name, saved[name]);
     if (isCalendarDate(values.issueDate)) setValue('dueDate', addDays(values.issueDate, saved.validDays));
   };
 }

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { priceLines } from '#domain/totals.js';
 import {
   Amount,
   Button,
@@ -76,7 +75,7 @@ function Schedule({ schedule }) {
         <KeyValue label={t('endDate')} value={date(schedule.endDate)} />
         <KeyValue label={t('mode.label')} value={t(`mode.${schedule.mode}`)} />
       </Card>
-      <LinesCard lines={priceLines(schedule.lines)} />
+      <LinesCard lines={schedule.lines} />
       <Note label={t('documents:notes')} text={schedule.notes} />
       <Section title={t('terms:types.salesInvoice')}>
         <DocumentList filters={{ recurringId: schedule.id }} empty={{ title: t('noInvoices'), action: null }} />

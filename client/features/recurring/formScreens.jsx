@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { isDeduction } from '#domain/proposals.js';
+import { isDeduction, pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
 import { firstPeriodFrom, periodAfter } from '#domain/recurrence.js';
 import { onlyFor, QueryScreen } from '@/components';
 import { useFormat, useMe } from '@/store';
@@ -21,8 +21,15 @@ const contentOf = ({ partyId, partyName, warehouseId, orderReference, notes }, l
 function valuesFromInvoice(invoice, today) {
   const rhythm = { ...USUAL, anchorDate: invoice.issueDate };
   const nextDate = firstPeriodFrom({ ...rhythm, nextDate: periodAfter(rhythm, invoice.issueDate) }, today);
-  const lines = invoice.lines.filter((line) => !isDeduction(invoice, line));
-  return { ...rhythm, ...contentOf(invoice, lines), nextDate, paymentTerms: termsOf(invoice), documentId: invoice.id };
+  const lines = invoice.lines.filter((line) => !isDeduction(line));
+  return {
+    ...rhythm,
+    ...pricingOptionsOf(invoice),
+    ...contentOf(invoice, lines),
+    nextDate,
+    paymentTerms: termsOf(invoice),
+    documentId: invoice.id,
+  };
 }
 
 // With `documentId`, it starts as a copy of that invoice.
@@ -31,7 +38,14 @@ function NewSchedule() {
   const { documentId } = useLocalSearchParams();
   const [source, { today }, { workspace }] = [useDocument(documentId), useFormat(), useMe()];
   if (!documentId) {
-    const blank = { ...USUAL, partyId: null, nextDate: today(), lines: [], notes: workspace.defaultNotes };
+    const blank = {
+      ...USUAL,
+      ...usualPricing(workspace, { type: 'salesInvoice' }),
+      partyId: null,
+      nextDate: today(),
+      lines: [],
+      notes: workspace.defaultNotes,
+    };
     return <ScheduleForm initialValues={blank} draftKey="recurring:new" />;
   }
   return (

@@ -26,6 +26,7 @@ export const routes = {
   'POST /tax-rates': ['settings:create', () => ({ name: 'Reduced', rate: 5.5 })],
   'PATCH /tax-rates/:id': ['settings:edit', (it) => ({ ...taxRate(it), rate: 21 })],
   'DELETE /tax-rates/:id': ['settings:delete', taxRate],
+  'PUT /default-taxes': ['settings:edit', () => ({ taxIds: [] })],
   'GET /numbering': ['settings:view'],
   'PATCH /numbering/:type': ['settings:edit', () => ({ type: 'salesInvoice', prefix: 'R-', nextSerial: 500 })],
 };

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { addDays, isCalendarDate } from '#domain/dates.js';
 import { areaOf, sideOf, usualTermsOf } from '#domain/documents.js';
 import { documentSchema } from '#domain/schemas/documents.js';
-import { sumLines } from '#domain/totals.js';
 import { nameOf } from '#domain/numbering.js';
 import {
   Form,
@@ -24,7 +23,7 @@ import { slotsOf } from '../../registry/additions';
 import { AttachmentField } from '../../attachments/AttachmentField';
 import { DateFields, termsOf } from './DateFields';
 import { LinesField } from './LinesField';
-import { LINE_MERGERS, priced } from './lineValues';
+import { LINE_MERGERS, pricedValues } from './lineValues';
 import { PartyField } from './PartyField';
 import { PreviewSheet } from './PreviewSheet';
 import { SaveButtons, useSaving } from './saving';
@@ -35,7 +34,7 @@ import { WarehouseField } from './WarehouseField';
 function LiveTotal() {
   const { t } = useTranslation('documents');
   const { money } = useFormat();
-  const total = useLateValue(({ lines }) => sumLines(lines.map(priced)).total);
+  const total = useLateValue((values) => pricedValues(values).total);
   return (
     <Text tabular variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.3}>
       {t('liveTotal', { amount: money(total) })}

@@ -2,12 +2,11 @@ import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIMITS } from '#domain/limits.js';
-import { isDeduction } from '#domain/proposals.js';
-import { taxByRate } from '#domain/totals.js';
+import { isDeduction, summaryOf } from '#domain/pricing/index.js';
 import { Card, FieldError, Notice, Section, Text, useForm, useLateValue, useReadForm } from '@/components';
 import { LineSummary, Totals } from '../Lines';
 import { AddLineButtons } from './AddLineButtons';
-import { newLine, priced } from './lineValues';
+import { newLine, priced, pricedValues } from './lineValues';
 import { OpenLine } from './OpenLine';
 
 // A browser skips the groups that are out of sight, so a keystroke costs the same however long the document is.
@@ -77,7 +76,7 @@ function useLineChanges(document, setOpen) {
     removed,
     add(details, focusOn) {
       const line = newLine(details);
-      change((lines) => inserted(lines, lines.filter((it) => !isDeduction(document, it)).length, line));
+      change((lines) => inserted(lines, lines.filter((it) => !isDeduction(it)).length, line));
       setOpen({ key: line.key, focusOn });
       setRemoved(null);
     },
@@ -94,8 +93,8 @@ function useLineChanges(document, setOpen) {
   };
 }
 
-// One line for each tax rate has the same totals, and stays the same while words are typed.
-const LiveTotals = () => <Totals lines={useLateValue(({ lines }) => taxByRate(lines.map(priced)))} />;
+// The summary stays the same while words are typed.
+const LiveTotals = () => <Totals {...useLateValue((values) => summaryOf(pricedValues(values).lines))} />;
 
 // The open line's fields read the form themselves, so here it is only a mark, and typing in it draws no list.
 const OPEN = {};
@@ -119,12 +118,7 @@ function Lines({ document }) {
         onClose={() => setOpen(null)}
       />
     ) : (
-      <ClosedLine
-        key={line.key}
-        line={line}
-        error={errorOf(index)}
-        onOpen={isDeduction(document, line) ? undefined : setOpen}
-      />
+      <ClosedLine key={line.key} line={line} error={errorOf(index)} onOpen={isDeduction(line) ? undefined : setOpen} />
     );
   const drawn = lines.map(drawLine);
   const undo = (

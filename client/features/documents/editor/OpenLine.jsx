@@ -19,7 +19,7 @@ import { TaxRatePills } from './TaxRatePills';
 const stay = () => {};
 
 function LineAmount({ index }) {
-  const amount = useLateValue(({ lines }) => priced(lines[index]).amount);
+  const amount = useLateValue(({ lines }) => priced(lines[index]).lineTotal);
   return <Amount value={amount} className="grow px-2 text-right" />;
 }
 

@@ -7,7 +7,7 @@ import { useMe } from '@/store';
 import { Facts } from '../detail/Summary';
 import { LinesCard, Note } from '../Lines';
 import { useParty } from '../queries';
-import { priced } from './lineValues';
+import { pricedValues } from './lineValues';
 
 function Address({ label, name, lines }) {
   return (
@@ -42,7 +42,7 @@ export function PreviewSheet({ number, onClose }) {
       </View>
       <Facts document={{ ...values, issueDate: dateOf('issueDate'), dueDate: dateOf('dueDate') }} />
       {values.introduction ? <Text>{values.introduction}</Text> : null}
-      <LinesCard lines={values.lines.map(priced)} />
+      <LinesCard lines={pricedValues(values).lines} />
       <Note label={t('notes')} text={values.notes} />
       <Note label={t('preview.terms')} text={values.terms} />
       {values.type === 'salesInvoice' ? (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DOCUMENT_TYPES } from '#domain/documents.js';
-import { priceReturnedLine } from '#domain/totals.js';
+import { priceReturn, summaryOf } from '#domain/pricing/index.js';
 import {
   Button,
   Card,
@@ -27,13 +27,16 @@ const signed = (sold, count = 0) => count * Math.sign(sold.qty);
 const leftOf = (sold) => Math.abs(sold.qtyLeft);
 const pathOf = (sold) => `counts.${sold.id}`;
 
-const returnedLines = (soldLines, counts) =>
+const returnedGoods = (soldLines, counts) =>
   soldLines
     .filter((sold) => counts[sold.id] > 0 && counts[sold.id] <= leftOf(sold))
-    .map((sold) => {
-      const qty = signed(sold, counts[sold.id]);
-      return { ...sold, qty, sourceLineId: sold.id, ...priceReturnedLine(sold, qty, sold.returned) };
-    });
+    .map((sold) => ({ sold, qty: signed(sold, counts[sold.id]) }));
+
+// A draft's amounts off a line stay, unless goods of that line are returned instead.
+function returnedLines(invoice, draft, soldLines, counts) {
+  const credits = (draft?.lines ?? []).filter(({ kind, sourceLineId }) => kind === 'credit' && !counts[sourceLineId]);
+  return [...priceReturn(returnedGoods(soldLines, counts), invoice).lines, ...credits];
+}
 
 function SoldLine({ sold }) {
   const { t } = useTranslation('documents');
@@ -65,13 +68,13 @@ function useSaveReturn(invoice, draft, linesLeft) {
   const soldLines = heldLines ?? linesLeft;
 
   async function submit({ counts, ...fields }, { intent }) {
-    const lines = returnedLines(soldLines, counts);
+    const lines = returnedLines(invoice, draft, soldLines, counts);
     const save = (send) =>
       draft
         ? saveDocument.run({ ...fields, id: draft.id, lines, send })
         : action.run(invoice.id, 'return', {
             ...fields,
-            lines: lines.map(({ id, qty }) => ({ lineId: id, qty })),
+            lines: lines.map(({ sourceLineId, qty }) => ({ lineId: sourceLineId, qty })),
             send,
           });
     holdLines(soldLines);
@@ -80,7 +83,8 @@ function useSaveReturn(invoice, draft, linesLeft) {
     } catch (error) {
       holdLines(null);
       // The server counts only the lines that were sent.
-      const ownPath = (path) => path.replace(/^lines\[(\d+)\].*/, (_, index) => pathOf(lines[index]));
+      const ownPath = (path) =>
+        path.replace(/^lines\[(\d+)\].*/, (_, index) => pathOf({ id: lines[index].sourceLineId }));
       error.fields = Object.fromEntries(
         Object.entries(error.fields ?? {}).map(([path, message]) => [ownPath(path), message]),
       );
@@ -106,7 +110,7 @@ function LoadedForm({ invoice, draft, linesLeft }) {
       return Object.fromEntries(
         wrong.map((sold) => [pathOf(sold), t('return.range', { left: decimal(leftOf(sold)) })]),
       );
-    return { counts: returnedLines(soldLines, counts).length === 0 && t('return.chooseSome') };
+    return { counts: returnedLines(invoice, draft, soldLines, counts).length === 0 && t('return.chooseSome') };
   }
   const everything = Object.fromEntries(soldLines.map((sold) => [sold.id, leftOf(sold)]));
 
@@ -141,7 +145,7 @@ function LoadedForm({ invoice, draft, linesLeft }) {
                   <SoldLine key={sold.id} sold={sold} />
                 ))}
                 <FieldError name="counts" />
-                <Totals lines={returnedLines(soldLines, values.counts)} />
+                <Totals {...summaryOf(returnedLines(invoice, draft, soldLines, values.counts))} />
               </Section>
               <DateField name="issueDate" label={t('issueDate')} />
               <TextField name="notes" label={t('notes')} help={t('notesHelp')} multiline rows={2} />

@@ -1,51 +1,60 @@
-import { priceLine } from '#domain/totals.js';
+import { BLANK_LINE, hasQuantity, isCarried, isDeduction, priceDocument, rateOf } from '#domain/pricing/index.js';
 import { randomId } from '@/platform/ids';
 
-const TYPED_FIELDS = [
-  'itemId',
-  'description',
-  'qty',
-  'unit',
-  'unitPrice',
-  'taxRate',
-  'discount',
-  'optional',
-  'selected',
-  'sourceLineId',
-];
-const BLANK = { itemId: null, description: '', qty: 1, unit: '', taxRate: 0, discount: 0 };
+const TYPED_FIELDS = Object.keys(BLANK_LINE);
+const BLANK = { ...BLANK_LINE, qty: 1, unitPrice: undefined };
 
 const typedPart = (line) => Object.fromEntries(TYPED_FIELDS.map((name) => [name, line[name]]));
 const pricingOf = ({ qty, unitPrice, taxRate, discount }) => [qty, unitPrice, taxRate, discount].join();
 
 export const newLine = (details) => ({ ...BLANK, ...details, key: randomId() });
 
-// A deposit's tax can differ by a cent from its rate, so a saved line keeps its saved amounts until it is repriced.
+// A deposit's tax can differ by a cent from its rate, so such a line keeps its saved amounts until it is repriced.
 export const savedLine = (line, index) => ({
   ...typedPart(line),
+  id: line.id,
   key: line.id ?? `line-${index}`,
-  saved: line.id ? { pricing: pricingOf(line), amount: line.amount, tax: line.tax } : null,
+  taxes: line.taxes,
+  saved: isCarried(line) ? { pricing: pricingOf(line), amount: line.amount, tax: line.tax } : null,
 });
+
+// Typing another rate replaces a line's named taxes.
+const keepsTaxes = ({ taxes, taxRate }) => Boolean(taxes) && rateOf(taxes) === taxRate;
 
 // A rate that could not be read is undefined. It must be refused, not taken for 0.
 export const lineInput = (line) => ({
   ...typedPart(line),
+  id: line.id,
+  taxIds: keepsTaxes(line) ? line.taxIds : [],
   taxRate: line.taxRate ?? null,
   discount: line.discount ?? null,
 });
 
-function amountsOf(line) {
-  const { qty = 0, unitPrice = 0, taxRate, discount, saved } = line;
-  if (saved?.pricing === pricingOf(line)) return { amount: saved.amount, tax: saved.tax };
-  const isComputable = [qty, unitPrice, taxRate ?? 0, discount ?? 0].every((number) => Math.abs(number) < 1e15);
-  return isComputable ? priceLine({ qty, unitPrice, taxRate, discount }) : { amount: 0, tax: 0 };
+const computable = (number) => (Math.abs(number) < 1e15 ? number : 0);
+
+// What is half typed counts as 0.
+function priceable(line) {
+  if (isDeduction(line) || line.saved?.pricing === pricingOf(line)) return { ...line, ...line.saved };
+  const [qty, unitPrice, taxRate, discount] = [line.qty, line.unitPrice, line.taxRate, line.discount].map(computable);
+  const kind = hasQuantity(line) ? 'item' : line.kind;
+  return {
+    ...line,
+    kind,
+    qty,
+    unitPrice,
+    taxRate: Math.max(taxRate, 0),
+    discount,
+    taxes: keepsTaxes(line) ? line.taxes : undefined,
+  };
 }
 
-// A keystroke changes one line, so only that one is priced and drawn again.
-const pricedLines = new WeakMap();
+export const pricedValues = (values) => priceDocument(values.lines.map(priceable), values);
+
+// A line by itself, as it was typed and with its `lineTotal`.
 export function priced(line) {
-  if (!pricedLines.has(line)) pricedLines.set(line, { ...line, taxRate: line.taxRate ?? 0, ...amountsOf(line) });
-  return pricedLines.get(line);
+  const lineTotal =
+    line.saved?.pricing === pricingOf(line) ? line.unitPrice : pricedValues({ lines: [line] }).lines[0].lineTotal;
+  return { ...line, lineTotal };
 }
 
 const contentOf = (line) => JSON.stringify(TYPED_FIELDS.map((name) => line[name] || null));

@@ -1,5 +1,6 @@
 import { addDays } from '#domain/dates.js';
 import { sideOf, usualTermsOf } from '#domain/documents.js';
+import { pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
 import { slotsOf } from '../../registry/additions';
 import { lineInput, savedLine } from './lineValues';
 
@@ -19,6 +20,7 @@ const addedValues = (document) =>
 
 export const valuesOf = (document) => ({
   ...Object.fromEntries(FIELDS.map((name) => [name, document[name]])),
+  ...pricingOptionsOf(document),
   lines: document.lines.map(savedLine),
   ...addedValues(document),
 });
@@ -40,6 +42,7 @@ export function newValues({ type, party, params, workspace, today, taxRate }) {
     issueDate: today,
     dueDate: addDays(today, usualTerms),
     notes: sideOf({ type }) === 'sales' ? workspace.defaultNotes : '',
+    ...usualPricing(workspace, { type }),
     lines: linkedLines(params, taxRate),
     ...addedValues({ type }),
   };

@@ -7,13 +7,15 @@ import { Headline } from './Headline';
 
 const SIDE_OF = { sales: 'sales', salesTax: 'sales', purchases: 'purchases', purchasesTax: 'purchases' };
 
+const taxLabel = ({ name, taxRate }, locale) => `${name} ${formatPercent(taxRate, locale)}`.trim();
+
 function Figures({ keys, figures, period }) {
   const { t } = useTranslation('reports');
-  const [{ money, locale }, { taxRate }] = [useFormat(), figures];
+  const [{ money, locale }, { taxKey }] = [useFormat(), figures];
   return keys.map((key) => {
     const label = t(`column.${key}`);
-    const title = taxRate === undefined ? label : `${label} ${formatPercent(taxRate, locale)}`;
-    const href = documentsHref(title, { booked: SIDE_OF[key], taxRate, ofTax: key.endsWith('Tax') || null, ...period });
+    const title = taxKey ? `${label} ${taxLabel(figures, locale)}` : label;
+    const href = documentsHref(title, { booked: SIDE_OF[key], taxKey, ofTax: key.endsWith('Tax') || null, ...period });
     return <KeyValue key={key} label={label} value={money(figures[key])} href={href} />;
   });
 }
@@ -39,7 +41,7 @@ function Row({ row, period }) {
   const keys = Object.keys(SIDE_OF).filter((key) => row[key] !== 0 || row[SIDE_OF[key]] !== 0);
   return (
     <Card className="pb-3">
-      <Text variant="heading">{formatPercent(row.taxRate, format.locale)}</Text>
+      <Text variant="heading">{taxLabel(row, format.locale)}</Text>
       <Figures keys={keys} figures={row} period={period} />
       <Divider />
       <KeyValue strong label={t('column.due')} value={format.money(row.due)} />

@@ -1,9 +1,11 @@
-import { balanceOf, isIssued, isUnpaid, statusOf } from '#domain/documents.js';
-import { figuresOf, issuedTotalOf } from '#domain/figures.js';
+import { balanceOf, DOCUMENT_TYPES, isIssued, isUnpaid, statusOf } from '#domain/documents.js';
+import { figuresOf, isBooked, issuedTotalOf } from '#domain/figures.js';
 import { searchTextOf } from '#domain/text.js';
 import { addToClientTotals, followProposal } from '../crm/index.js';
 import { demandOpenDay } from './closedPeriods.js';
-import { updateLineTotals } from './lineTotals.js';
+import { linesOf } from './linesOf.js';
+import { updateItemSales } from './lineTotals.js';
+import { updateTaxTotals } from './taxTotals.js';
 
 export const documentSearchText = ({ number, partyName, orderReference, supplierNumber }) =>
   searchTextOf(number, partyName, orderReference, supplierNumber);
@@ -29,6 +31,14 @@ async function demandOpenDays(ctx, before, after) {
   const isSame = isIssued(before) === isIssued(after) && DATED_FIGURES.every((name) => before[name] === after[name]);
   if (isSame || before.type === 'proposal') return;
   for (const { issueDate } of [before, after].filter(isIssued)) await demandOpenDay(ctx, issueDate);
+}
+
+async function updateLineTotals(ctx, before, after) {
+  const sign = (isBooked(after) - isBooked(before)) * DOCUMENT_TYPES[after.type].sign;
+  if (!sign) return;
+  const lines = await linesOf(ctx, after.id);
+  await updateTaxTotals(ctx, after, lines, sign);
+  await updateItemSales(ctx, after, lines, sign);
 }
 
 // The one function that changes a saved document. Its balance, its status and every stored total follow from here.

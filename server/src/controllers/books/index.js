@@ -9,7 +9,6 @@ export {
   linesWithDocuments,
   QTY_SCALE,
   signed,
-  taxByDay,
 } from './lineTotals.js';
 export { placeCash } from './placeCash.js';
 export { CREDIT_COLUMN, moveToAccount, postEntry } from './postEntry.js';
@@ -19,3 +18,4 @@ export { reverseEntries } from './reverseEntries.js';
 export { appliedCredit, CREDIT_MOVES, entriesWhere, freeCreditOf, sumOver } from './sums.js';
 export { giveBack, refundDetails, takeBack } from './takeBack.js';
 export { linesOf } from './linesOf.js';
+export { TAX_IDENTITY, TAX_SUMS, taxByDay, taxByDocument } from './taxTotals.js';

@@ -49,6 +49,7 @@ export function mergedDetails(client, duplicate, workspace) {
     language: client.language,
     kind: client.kind === duplicate.kind ? client.kind : 'both',
     archived: client.archived && duplicate.archived,
+    taxIds: client.taxIds.length ? client.taxIds : duplicate.taxIds,
     tags: distinctTags([...client.tags, ...duplicate.tags]),
     contacts: contactsOf(kept, duplicate),
     notes: [...new Set(notes.filter(Boolean))].join('\n\n'),

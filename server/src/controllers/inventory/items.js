@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { fold, searchTextOf } from '#domain/text.js';
 import { exists, filtered, matching, page } from '#server/db/queries.js';
 import { conflict } from '#server/errors.js';
-import { removeOrArchive } from '../workspace/index.js';
+import { checkTaxIds, removeOrArchive } from '../workspace/index.js';
 
 // Spelled as in the index that holds these rows.
 export const IS_LOW_STOCK = sql`kind = 'product' and "reorderLevel" > 0 and stock <= "reorderLevel"`;
@@ -41,7 +41,9 @@ export const showItem = (ctx, { id }) => ctx.db.find('items', id);
 
 export async function createItem(ctx, input) {
   if (input.sku) await demandFreeSku(ctx, input.sku);
-  const values = { ...input, sku: input.sku || (await freeSkuFor(ctx, input.name)) };
+  await checkTaxIds(ctx, input);
+  const { pricesIncludeTax } = ctx.workspace;
+  const values = { pricesIncludeTax, ...input, sku: input.sku || (await freeSkuFor(ctx, input.name)) };
   const item = await ctx.db.create('items', { ...values, ...itemSearchColumnsOf(values) });
   ctx.audit('create', 'item', item);
   return item;
@@ -72,6 +74,7 @@ export async function reopenItems(ctx, ids) {
 
 export async function updateItem(ctx, changes) {
   const before = await ctx.db.find('items', changes.id);
+  await checkTaxIds(ctx, changes);
   if (changes.archived) await demandNoStock(ctx, before.id);
   const sku = changes.sku || before.sku;
   if (fold(sku) !== before.skuKey) await demandFreeSku(ctx, sku);

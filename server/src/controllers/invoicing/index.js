@@ -4,7 +4,7 @@ export { copyAsDraft, duplicateDocument } from './documents/duplicate.js';
 export { findDocument, presentDocument, viewableTypes, withDerived, findIssuedInvoice } from './documents/find.js';
 export { IMPORTED_TIME, recordEvent, showHistory } from './documents/history.js';
 export { addToOwedTotals, createOpenInvoices, removeUnusedInvoices } from './documents/imported.js';
-export { itemsOn, totalsOf } from './documents/lines.js';
+export { itemsOn, replaceLines } from './documents/lines.js';
 export { partiesOf } from './documents/parties.js';
 export {
   byWriteOff,
@@ -19,6 +19,7 @@ export { reindexDocumentsOf } from './documents/reindex.js';
 export { createReturn, listReturnableLines } from './documents/returns.js';
 export { checkSend, issueDraft, sendDocument } from './documents/send.js';
 export { sendOrAsk, thenSend } from './documents/sendOrAsk.js';
+export { totalsOf } from './documents/totals.js';
 export { correctDocument, voidDocument } from './documents/void.js';
 export { undoWriteOff, writeOffBalance } from './documents/writeOff.js';
 export {
@@ -49,8 +50,8 @@ export {
 export { reminderMailHooks } from './reminders/reminderMail.js';
 export { sendDueReminders, workspacesToRemind } from './reminders/schedule.js';
 export { showReminderSettings, updateReminderSettings } from './reminders/settings.js';
-export { CLIENT_DOCUMENT, CLIENT_SUMMARY, isShownToClient } from './sharing/clientShapes.js';
+export { CLIENT_DOCUMENT, CLIENT_SUMMARY, isShownToClient, PRICING } from './sharing/clientShapes.js';
 export { locateSharedDocument, revokeShareLink, shareDocument, shareUrlOf } from './sharing/links.js';
 export { tellStaff, tellPortalUsers } from './sharing/news.js';
 export { markViewed } from './sharing/viewed.js';
-export { createTaxRate, deleteTaxRate, listTaxRates, updateTaxRate } from './taxRates/taxRates.js';
+export { createTaxRate, deleteTaxRate, listTaxRates, setDefaultTaxes, updateTaxRate } from './taxRates/taxRates.js';

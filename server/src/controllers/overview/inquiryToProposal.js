@@ -1,5 +1,5 @@
 import { conflict } from '#server/errors.js';
-import { createDocument, listTaxRates } from '../invoicing/index.js';
+import { createDocument } from '../invoicing/index.js';
 import { changeInquiry, clientForInquiry, proposalOf, showInquiry } from '../crm/index.js';
 
 // Makes the client, if the sender is not one yet, and a draft that is ready to be priced.
@@ -9,11 +9,10 @@ export async function makeProposalFromInquiry(ctx, { id }) {
   const earlier = await proposalOf(ctx, inquiry);
   if (earlier && earlier.status !== 'void') throw conflict('crm:hasProposal', { number: earlier.number });
   const client = await clientForInquiry(ctx, inquiry);
-  const usualTax = (await listTaxRates(ctx)).items.find(({ isDefault }) => isDefault);
   const proposal = await createDocument(ctx, {
     type: 'proposal',
     partyId: client.id,
-    lines: [{ description: inquiry.subject, qty: 1, unitPrice: 0, taxRate: usualTax?.rate }],
+    lines: [{ description: inquiry.subject, qty: 1, unitPrice: 0 }],
     privateNotes: inquiry.body,
   });
   await changeInquiry(ctx, inquiry, {

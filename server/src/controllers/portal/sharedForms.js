@@ -25,7 +25,7 @@ const answering = (ctx, action, { id }, answer) =>
 async function accept(ctx, document, form) {
   proposals.demandOpen(ctx, document);
   const answer = { lineIds: [], ...answerIn(acceptanceSchema, form) };
-  const { total } = withChoice({ lines: await linesOf(ctx, document.id) }, answer.lineIds);
+  const { total } = withChoice({ ...document, lines: await linesOf(ctx, document.id) }, answer.lineIds);
   if (total !== form.shownTotal) return renderSharedPage(ctx, document, { form: { ...form, isConfirming: true } });
   const { deposit } = await answering(ctx, proposals.accept, document, answer);
   return { redirect: `${sharedPathOf(ctx, deposit ?? document)}${deposit ? '?accepted=true' : ''}${TOP}` };

@@ -1,8 +1,8 @@
-import { chosenLineIds, depositAskedFor, withChoice } from '#domain/proposals.js';
-import { sumLines } from '#domain/totals.js';
+import { chosenLineIds, withChoice } from '#domain/proposals.js';
+import { depositAskedFor, sumLines } from '#domain/pricing/index.js';
 import { conflict, notFound } from '#server/errors.js';
 import { changeDocument, linesOf } from '../books/index.js';
-import { presentDocument, recordEvent, totalsOf, issueDraft } from '../invoicing/index.js';
+import { presentDocument, recordEvent, replaceLines, totalsOf, issueDraft } from '../invoicing/index.js';
 import { draftDeposit } from './deposits.js';
 import { demandOpen, findProposal } from './find.js';
 
@@ -24,12 +24,10 @@ async function saveChoice(ctx, proposal, lineIds) {
   const known = new Set(saved.map((line) => line.id));
   const stray = lineIds?.findIndex((id) => !known.has(id)) ?? -1;
   if (stray >= 0) throw notFound(`lineIds[${stray}]`);
-  const { lines } = withChoice({ lines: saved }, lineIds ?? chosenLineIds({ lines: saved }));
-  for (const { id, selected } of lines.filter((line, index) => line.selected !== saved[index].selected)) {
-    const query = ctx.db.updateTable('documentLines').set({ selected });
-    await query.where('documentId', '=', proposal.id).where('id', '=', id).execute();
-  }
-  return lines;
+  // A discount or a tax on the total is shared anew, so a tick can move every line.
+  const { lines } = withChoice({ ...proposal, lines: saved }, lineIds ?? chosenLineIds({ lines: saved }));
+  const isAsSent = lines.every((line, index) => line.selected === saved[index].selected);
+  return isAsSent ? saved : replaceLines(ctx, proposal.id, lines);
 }
 
 // Where all that is priced is optional, accepting none of it would close the proposal for nothing, and for good.
@@ -43,7 +41,7 @@ export async function markAccepted(ctx, proposal, { name, lineIds }) {
   demandOpen(ctx, proposal);
   const lines = await saveChoice(ctx, proposal, lineIds);
   demandSomethingChosen(lines);
-  return saveAnswer(ctx, proposal, name, { status: 'accepted', ...totalsOf(lines) });
+  return saveAnswer(ctx, proposal, name, { status: 'accepted', ...totalsOf(proposal, lines) });
 }
 
 // The shared page, the portal and staff all accept and decline through these two.

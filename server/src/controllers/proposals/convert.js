@@ -1,4 +1,4 @@
-import { isCounted } from '#domain/totals.js';
+import { isCounted, isHeading, pricingOptionsOf, summaryOf } from '#domain/pricing/index.js';
 import { recordEvent, deductionsOf, dealOf } from '../invoicing/index.js';
 import { linesOf } from '../books/index.js';
 import { markAccepted } from './answer.js';
@@ -14,13 +14,30 @@ async function acceptedProposal(ctx, id) {
   return markAccepted(ctx, proposal, {});
 }
 
+// A heading goes too when all the lines under it were left out.
+function agreedLines(offered) {
+  const kept = offered.filter((line) => isCounted(line) || isHeading(line));
+  const isEmptied = (line, at) => {
+    const next = offered[line.position + 1];
+    return isHeading(line) && next?.optional && (!kept[at + 1] || isHeading(kept[at + 1]));
+  };
+  return kept.filter((line, at) => !isEmptied(line, at)).map((it) => ({ ...it, optional: false, selected: false }));
+}
+
 export async function convertProposal(ctx, { id }) {
   const proposal = await acceptedProposal(ctx, id);
   const deal = await unconvertedDealOf(ctx, proposal);
-  const agreed = (await linesOf(ctx, id)).filter(isCounted).map((it) => ({ ...it, optional: false, selected: false }));
+  const agreed = agreedLines(await linesOf(ctx, id));
+  // The client's choice may have left less to take the discount off.
+  const discountAmount = proposal.discountAmount && summaryOf(agreed).discountTotal;
   const { warehouseId, notes, privateNotes } = proposal;
   const lines = [...agreed, ...(await deductionsOf(ctx, deal))];
-  const invoice = await insertDealInvoice(ctx, proposal, { warehouseId, notes, privateNotes }, lines);
+  const invoice = await insertDealInvoice(
+    ctx,
+    proposal,
+    { ...pricingOptionsOf(proposal), discountAmount, warehouseId, notes, privateNotes },
+    lines,
+  );
   await recordEvent(ctx, proposal, 'converted', { relatedId: invoice.id });
   ctx.audit('convert', 'document', proposal, { module: 'proposals' });
   for (const { number } of deal.deposits.filter(({ status }) => status === 'draft')) {

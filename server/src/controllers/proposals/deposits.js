@@ -1,6 +1,5 @@
 import { formatDecimal, percentOf } from '#domain/money.js';
-import { splitDeposit, splitShare } from '#domain/proposals.js';
-import { taxByRate } from '#domain/totals.js';
+import { negated, splitDeposit } from '#domain/pricing/index.js';
 import { conflict, invalid } from '#server/errors.js';
 import { insertDraft, recordEvent, carriedLine, clientWordsFor, dealOf } from '../invoicing/index.js';
 import { linesOf } from '../books/index.js';
@@ -34,16 +33,17 @@ export async function draftDeposit(ctx, proposal, { percent, amount, dueDate }) 
   if (gross > unbilled) throw conflict('proposals:depositTooLarge', { left: ctx.money(unbilled) }, field);
   if (gross === 0) throw invalid({ [field]: 'positive' });
 
-  const billed = deposits.flatMap(({ lines }) => lines).map((it) => ({ ...it, amount: -it.amount, tax: -it.tax }));
-  const split = percent ? splitShare : splitDeposit;
-  const parts = split(taxByRate([...(await linesOf(ctx, proposal.id)), ...billed]), gross);
+  const { pricesIncludeTax, taxRounding } = proposal;
+  const billed = deposits.flatMap(({ lines }) => lines).map((line) => ({ ...line, ...negated(line) }));
+  const unbilledLines = [...(await linesOf(ctx, proposal.id)), ...billed];
+  const parts = splitDeposit(unbilledLines, gross, { isShare: Boolean(percent), pricesIncludeTax });
   const t = await clientWordsFor(ctx, proposal);
   const description = t(percent ? 'proposals:depositShareLine' : 'proposals:depositLine', {
     number: proposal.number,
     percent: formatDecimal(percent ?? 0, t.lng),
   });
-  const lines = parts.map((part) => carriedLine({ ...part, description }));
-  const fields = { isDeposit: true, notes: ctx.workspace.defaultNotes, dueDate };
+  const lines = parts.map((part) => carriedLine(part, { kind: 'deposit', description }));
+  const fields = { isDeposit: true, notes: ctx.workspace.defaultNotes, dueDate, pricesIncludeTax, taxRounding };
   const draft = await insertDealInvoice(ctx, proposal, fields, lines);
   await recordEvent(ctx, proposal, 'deposit', { relatedId: draft.id });
   return draft;

@@ -1,9 +1,11 @@
 import { daysBetween } from '#domain/dates.js';
+import { priceDocument, typedPartOf } from '#domain/pricing/index.js';
 import { fold } from '#domain/text.js';
 import { exists, matching, page } from '#server/db/queries.js';
 import { conflict } from '#server/errors.js';
-import { itemsOn, totalsOf } from '../invoicing/index.js';
+import { itemsOn } from '../invoicing/index.js';
 import { linesOf } from '../books/index.js';
+import { savedTaxes } from '../workspace/index.js';
 import { findProposal } from './find.js';
 
 export async function saveProposalForReuse(ctx, { name, documentId }) {
@@ -13,11 +15,13 @@ export async function saveProposalForReuse(ctx, { name, documentId }) {
     throw conflict('proposals:nameTaken', {}, 'name');
   }
   const { introduction, terms, notes, depositPercent, issueDate, dueDate } = proposal;
+  const { pricesIncludeTax, discountPercent, discountAmount } = proposal;
   // One client's ticks are no guide to the next one's.
-  const lines = (await linesOf(ctx, documentId)).map((line) => ({ ...line, selected: false }));
+  const offered = (await linesOf(ctx, documentId)).map((line) => ({ ...line, selected: false }));
+  const { lines, total } = priceDocument(offered, proposal);
   const saved = await ctx.db.create('savedProposals', {
     ...{ name, sortName, introduction, terms, notes, depositPercent, lines },
-    total: totalsOf(lines).total,
+    ...{ pricesIncludeTax, discountPercent, discountAmount, total },
     validDays: daysBetween(issueDate, dueDate),
   });
   ctx.audit('create', 'savedProposal', saved);
@@ -29,11 +33,17 @@ export function listSavedProposals(ctx, input) {
   return page(matching(query, input.q, 'sortName'), input, ['sortName']);
 }
 
-// A line whose item has since been deleted becomes free text.
+// A line whose item has since been deleted becomes free text, and one whose tax has been keeps the bare rate.
 export async function showSavedProposal(ctx, { id }) {
   const saved = await ctx.db.find('savedProposals', id);
   const items = await itemsOn(ctx, saved.lines);
-  return { ...saved, lines: saved.lines.map((line) => (items.has(line.itemId) ? line : { ...line, itemId: null })) };
+  const taxIds = new Set((await savedTaxes(ctx)).map((tax) => tax.id));
+  const lines = saved.lines.map((line) => ({
+    ...typedPartOf(line),
+    itemId: items.has(line.itemId) ? line.itemId : null,
+    ...(line.taxIds?.every((taxId) => taxIds.has(taxId)) ? { taxes: line.taxes } : { taxIds: [] }),
+  }));
+  return { ...saved, lines };
 }
 
 export async function deleteSavedProposal(ctx, { id }) {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { DOCUMENT_TYPES, typesBookedOn } from '#domain/documents.js';
 import { isBooked } from '#domain/figures.js';
-import { taxByRate } from '#domain/totals.js';
+import { groupByTaxes } from '#domain/pricing/index.js';
 import { between, page } from '#server/db/queries.js';
 
 // Every invoice and return that was issued in the period, void ones too, as they explain gaps in the numbers.
@@ -15,7 +15,7 @@ const COLUMNS = `id type number status imported issueDate dueDate partyName supp
 
 function rowsOf({ parties, ...document }, lines) {
   const sign = isBooked(document) ? DOCUMENT_TYPES[document.type].sign : 0;
-  return taxByRate(lines).map(({ taxRate, amount, tax }) => ({
+  return groupByTaxes(lines).map(({ taxRate, amount, tax }) => ({
     ...document,
     taxNumber: parties?.party.taxNumber,
     taxRate,
@@ -25,7 +25,7 @@ function rowsOf({ parties, ...document }, lines) {
   }));
 }
 
-// One page of a register, with a row for each document and tax rate. Returns are negative and what is not booked is 0,
+// One page of a register, with a row for each document and combination of taxes. Returns are negative and what is not booked is 0,
 // so its columns add up to the period's revenue or expenses, and tax.
 export async function registerOf(ctx, side, { from, to, ...paging }) {
   const issued = issuedIn(ctx, [side], { from, to }).select(COLUMNS);
@@ -34,7 +34,7 @@ export async function registerOf(ctx, side, { from, to, ...paging }) {
   if (documents.length === 0) return { items: [], nextCursor };
   const lines = await ctx.db
     .selectFrom('documentLines')
-    .select(['documentId', 'taxRate', 'amount', 'tax'])
+    .select(['documentId', 'kind', 'taxRate', 'amount', 'tax', 'taxes'])
     .where('documentId', 'in', [...linesById.keys()])
     .execute();
   for (const line of lines) linesById.get(line.documentId).push(line);

@@ -12,4 +12,5 @@ export { demandFreeName, isNameInUse } from './names.js';
 export { createRole, deleteRole, demandHoldsAllOf, listRoles, showRole, updateRole } from './roles.js';
 export { checkHealth, showAppSettings } from './service.js';
 export { showStorage, sweepUpload, unusedUploads } from './storage.js';
+export { checkTaxIds, savedTaxes } from './taxes.js';
 export { attachUpload, downloadUpload, moveUploads, removeUploads, storeUpload, uploadIdOf } from './uploads.js';

@@ -1,5 +1,5 @@
 import { isUnpaid } from '#domain/documents.js';
-import { depositAskedFor } from '#domain/proposals.js';
+import { depositAskedFor } from '#domain/pricing/index.js';
 import { html } from '../html.js';
 import { field, notice } from '../parts.js';
 

@@ -1,4 +1,5 @@
-import { isCounted } from '#domain/totals.js';
+import { priceText, ratesText } from '#domain/lineTexts.js';
+import { hasQuantity, isCounted, isHeading, taxReasonsOf } from '#domain/pricing/index.js';
 import { html } from '../html.js';
 
 // Keeps a very long document's page light. Its PDF has every line, and a line that can be ticked is always shown.
@@ -32,16 +33,18 @@ function partyBlock(title, name, details) {
   </section>`;
 }
 
-function lineItem(line, { t, money, decimal, percent }, canChoose) {
+function lineItem(line, formats, canChoose) {
+  const { t, money, decimal, percent } = formats;
+  if (isHeading(line)) return html`<li><strong class="text">${line.description}</strong></li>`;
   const facts = [
     line.optional && t(canChoose ? 'sharing:optional' : `pdf:optional${isCounted(line) ? 'Included' : 'Excluded'}`),
-    `${`${decimal(line.qty)} ${line.unit}`.trim()}\u00a0×\u00a0${money(line.unitPrice)}`,
+    hasQuantity(line) && `${`${decimal(line.qty)} ${line.unit}`.trim()}\u00a0×\u00a0${priceText(line, formats)}`,
     line.discount && `${t('pdf:column.discount')} ${percent(line.discount)}`,
-    line.taxRate && `${t('pdf:column.tax')} ${percent(line.taxRate)}`,
+    line.taxRate && `${t('pdf:column.tax')} ${ratesText(line, formats)}`,
   ];
   const [words, amount] = [
     html`${line.description}<small>${facts.filter(Boolean).join(' · ')}</small>`,
-    money(line.amount),
+    money(line.lineTotal),
   ];
   const cells = html`<span class="text">${words}</span
     ><span class="sum${!isCounted(line) && ' left-out'}">${amount}</span>`;
@@ -111,6 +114,7 @@ export function paper({ document, formats, facts, totals, canChoose }) {
     </div>
     ${pairList(facts)} ${introduction && html`<p class="text">${introduction}</p>`}
     <div class="stack">${lineList(items, document, formats)} ${pairList(totals)}</div>
-    ${textBlock(t('pdf:notes'), notes)} ${textBlock(t('pdf:terms'), terms)}
+    ${textBlock(t('pdf:taxName'), taxReasonsOf(document.lines).join('\n'))} ${textBlock(t('pdf:notes'), notes)}
+    ${textBlock(t('pdf:terms'), terms)}
   </article>`;
 }

@@ -7,6 +7,7 @@ export const CLIENT = {
   ...fields('string', 'id workspaceId name kind company email phone address taxNumber language notes ownerId'),
   ...fields('integer', 'version paymentTerms revenue balance credit payable supplierCredit'),
   tags: ['string'],
+  taxIds: ['string'],
   contacts: [CONTACT],
   archived: 'boolean',
   ...fields('instant', 'createdAt lastContactAt'),

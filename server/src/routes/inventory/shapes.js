@@ -4,6 +4,8 @@ export const ITEM = {
   ...fields('string', 'id sku name kind unit'),
   ...fields('integer', 'version price cost reorderLevel stock'),
   taxRate: 'number',
+  taxIds: ['string'],
+  pricesIncludeTax: 'boolean',
   archived: 'boolean',
 };
 

@@ -1,7 +1,7 @@
 import { DOCUMENT_AREAS, STATUSES, TYPE_NAMES } from '#domain/documents.js';
 import { documentSchema, returnSchema, writeOffSchema } from '#domain/schemas/documents.js';
-import { byId, changesTo, choice, date, flag, id, listOf, object, percent } from '#domain/schemas/fields.js';
 import { sendingSchema } from '#domain/schemas/sending.js';
+import { byId, changesTo, choice, date, flag, id, listOf, object, percent, text } from '#domain/schemas/fields.js';
 import * as invoicing from '#server/controllers/invoicing/index.js';
 import { staff } from '#server/pipeline/access.js';
 import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
@@ -10,6 +10,7 @@ import { DOCUMENT, DOCUMENT_SUMMARY, LINE } from './shapes.js';
 
 const EVENT = { ...fields('string', 'id kind userName relatedId note'), amount: 'integer', at: 'instant' };
 const HISTORY = { events: [EVENT], related: [DOCUMENT_SUMMARY], recurringId: 'string', writtenOff: 'integer' };
+const TAKEN = pick(LINE, 'qty discountShare amount tax taxes');
 
 const filters = listOf({
   type: choice(TYPE_NAMES),
@@ -30,6 +31,7 @@ const behindFigure = filters.shape({
   itemId: id(),
   withoutItem: flag(),
   taxRate: percent(),
+  taxKey: text().matches(/^[\w-]*:\d{1,3}(\.\d+)?:\w+$/),
   ofTax: flag(),
 });
 
@@ -68,7 +70,7 @@ export default [
   create('/documents/:id/correct', may('delete'), invoicing.correctDocument, one),
   get('/documents/:id/returnable', may('view'), invoicing.listReturnableLines, {
     ...one,
-    output: pageOf({ ...LINE, qtyLeft: 'number', returned: pick(LINE, 'qty amount tax') }),
+    output: pageOf({ ...LINE, qtyLeft: 'number', amountLeft: 'integer', returned: TAKEN, goodsReturned: TAKEN }),
   }),
   create(
     '/documents/:id/return',

@@ -11,11 +11,21 @@ import { pageOf, pick } from '#server/pipeline/shapes.js';
 import { CLIENT } from '../crm/shapes.js';
 import { ITEM, WAREHOUSE } from '../inventory/shapes.js';
 
-const PARTY = pick(CLIENT, 'id name kind company email address taxNumber paymentTerms');
-const LINE_ITEM = pick(ITEM, 'id sku name kind unit price cost taxRate');
+const PARTY = pick(CLIENT, 'id name kind company email address taxNumber taxIds paymentTerms');
+const LINE_ITEM = pick(ITEM, 'id sku name kind unit price cost taxRate taxIds pricesIncludeTax');
 
 const newParty = clientSchema.pick(['name', 'kind', 'company', 'email', 'phone', 'address', 'taxNumber']);
-const newItem = itemSchema.pick(['sku', 'name', 'kind', 'price', 'cost', 'unit', 'taxRate']);
+const newItem = itemSchema.pick([
+  'sku',
+  'name',
+  'kind',
+  'price',
+  'cost',
+  'unit',
+  'taxRate',
+  'taxIds',
+  'pricesIncludeTax',
+]);
 
 const readsDocuments = staff(DOCUMENT_AREAS, 'view');
 const writesDocuments = either(

@@ -4,7 +4,7 @@ import { newRecurringSchema, recurringSchema } from '#domain/schemas/recurring.j
 import * as invoicing from '#server/controllers/invoicing/index.js';
 import { staff } from '#server/pipeline/access.js';
 import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
-import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
+import { fields, pageOf } from '#server/pipeline/shapes.js';
 import { LINE } from './shapes.js';
 
 const SUMMARY = {
@@ -17,7 +17,8 @@ const SCHEDULE = {
   ...SUMMARY,
   ...fields('string', 'warehouseId orderReference notes'),
   paymentTerms: 'integer',
-  lines: [pick(LINE, 'itemId description qty unit unitPrice discount taxRate')],
+  ...invoicing.PRICING,
+  lines: [LINE],
 };
 
 const may = (action) => staff('invoices', action);

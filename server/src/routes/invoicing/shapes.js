@@ -1,11 +1,8 @@
+import { lineFieldsAs } from '#domain/pricing/index.js';
+import { PRICING } from '#server/controllers/invoicing/index.js';
 import { fields } from '#server/pipeline/shapes.js';
 
-export const LINE = {
-  ...fields('string', 'id itemId description unit sourceLineId'),
-  ...fields('number', 'qty taxRate discount'),
-  ...fields('integer', 'unitPrice amount tax'),
-  ...fields('boolean', 'optional selected'),
-};
+export const LINE = lineFieldsAs('shape');
 
 export const DOCUMENT_SUMMARY = {
   ...fields('string', 'id type number status partyId partyName sourceDocId warehouseId'),
@@ -24,7 +21,8 @@ export const DOCUMENT = {
   ...fields('string', 'introduction terms answeredBy answeredVia declineReason'),
   depositPercent: 'number',
   answeredAt: 'instant',
-  ...fields('boolean', 'imported shareRevoked'),
+  ...fields('boolean', 'imported shareRevoked restock'),
+  ...PRICING,
   parties: 'json',
   lines: [LINE],
 };

@@ -13,9 +13,9 @@ const PIPELINE = { stages: [{ stage: 'string', ...fields('integer', 'count value
 const SAVED_SUMMARY = { ...fields('string', 'id name'), total: 'integer' };
 const SAVED = {
   ...SAVED_SUMMARY,
-  ...pick(DOCUMENT, 'introduction terms notes depositPercent'),
+  ...pick(DOCUMENT, 'introduction terms notes depositPercent pricesIncludeTax discountPercent discountAmount'),
   validDays: 'integer',
-  lines: [pick(LINE, 'itemId description unit qty unitPrice taxRate discount optional')],
+  lines: [LINE],
 };
 
 const period = { from: date(), to: date() };

@@ -22,7 +22,7 @@ const PARTY = fields('string', 'partyId name');
 const ITEM = { ...fields('string', 'itemId sku name'), qty: 'number', amount: 'integer' };
 const BANDS = fields('integer', `total credit net ${AGEING_BANDS.map(({ name }) => name).join(' ')}`);
 const AGEING = paged({ ...PARTY, ...BANDS }, { ...BANDS, date: 'date' });
-const TAX = fields('integer', 'sales salesTax purchases purchasesTax due');
+const TAX = fields('integer', 'sales salesTax purchases purchasesTax expensedTax due');
 const ENTRY = { date: 'date', ...fields('string', 'kind documentId number'), ...fields('integer', 'amount balance') };
 const STATEMENT = {
   party: fields('string', 'id name kind'),
@@ -62,7 +62,10 @@ export default [
   report('payables', onDay, AGEING),
   report('salesByClient', periodSchema, paged({ ...PARTY, ...fields('integer', 'invoices amount') })),
   report('salesByItem', periodSchema, paged(ITEM)),
-  report('tax', periodSchema, { ...TAX, rows: [{ taxRate: 'number', ...TAX }] }),
+  report('tax', periodSchema, {
+    ...TAX,
+    rows: [{ taxRate: 'number', ...fields('string', 'name category taxKey'), ...TAX }],
+  }),
   report('stockValue', object({}), paged({ ...ITEM, cost: 'integer' })),
   report('statement', ofParty, STATEMENT),
   get('/reports/collections', staff('invoices', 'view'), listCollections, {

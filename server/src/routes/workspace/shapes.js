@@ -2,10 +2,10 @@ import { fields } from '#server/pipeline/shapes.js';
 
 export const WORKSPACE = {
   ...fields('string', 'id name currency defaultLanguage timeZone legalName address email phone taxNumber'),
-  ...fields('string', 'logoUrl paymentInstructions defaultNotes paperSize'),
+  ...fields('string', 'logoUrl paymentInstructions defaultNotes paperSize country region taxRounding'),
   ...fields('integer', 'version paymentTerms'),
   enabledModules: ['string'],
-  currencyFixed: 'boolean',
+  ...fields('boolean', 'currencyFixed pricesIncludeTax'),
   lockDate: 'date',
   createdAt: 'instant',
 };

@@ -1,8 +1,12 @@
-import { isIssued, isReturn, isUnpaid, statusOf } from '#domain/documents.js';
+import { isIssued, isReturn, isUnpaid, statusOf, typesBookedOn } from '#domain/documents.js';
 import { figuresOf, issuedTotalOf } from '#domain/figures.js';
+import { sumOf } from '#domain/money.js';
+import { taxesOf } from '#domain/pricing/index.js';
+import { linesWithDocuments } from '#server/controllers/books/index.js';
 import { total } from '#server/db/queries.js';
 
-const COLUMNS = 'id type status partyId issueDate imported subtotal total paidAmount creditedAmount balance'.split(' ');
+const COLUMNS =
+  'id type status partyId issueDate imported subtotal taxExpense total paidAmount creditedAmount balance'.split(' ');
 
 const documentsIn = (db) => db.selectFrom('documents').select(COLUMNS).execute();
 
@@ -19,6 +23,14 @@ const totalsFromLines = (db) =>
     .where((eb) => eb.or([eb('optional', '=', false), eb('selected', '=', true)]))
     .groupBy('documentId')
     .execute();
+
+async function taxExpenseFromLines(db) {
+  const lines = await linesWithDocuments({ db })
+    .select(['documentId', 'amount', 'taxes'])
+    .where('type', 'in', typesBookedOn('purchases'))
+    .execute();
+  return lines.map((line) => ({ id: line.documentId, taxExpense: sumOf(taxesOf([line]), 'unrecoverable') }));
+}
 
 async function settledFromLedger(db) {
   const sums = ledgerSums(db, ['documentId as id'], { paidAmount: 'paid', creditedAmount: 'credited' });
@@ -61,6 +73,7 @@ const issuedTotals = async (db) => (await documentsIn(db)).map((it) => ({ type: 
 export default [
   { table: 'issuedTotals', key: ['type'], columns: ['total'], expected: issuedTotals },
   { table: 'documents', key: ['id'], columns: ['subtotal', 'taxTotal'], expected: totalsFromLines },
+  { table: 'documents', key: ['id'], columns: ['taxExpense'], expected: taxExpenseFromLines },
   {
     table: 'documents',
     key: ['id'],

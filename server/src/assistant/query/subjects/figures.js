@@ -27,7 +27,7 @@ export const daily = (measure, value, date = 'issued') => ({
 
 const dailyTax = (sides, sign = sql`1`) => ({
   from: (ctx) => ctx.db.selectFrom('dailyTaxTotals').where('side', 'in', sides),
-  measures: { tax: money(sql`${sign} * tax`), total: money(sql`${sign} * (amount + tax)`) },
+  measures: { tax: money(sql`${sign} * tax`), total: money(sql`${sign} * (net + tax + expensed)`) },
   dates: { issued: day('date') },
 });
 
@@ -35,9 +35,9 @@ const netOf = (where, sign = sql`1`) => ({
   isFigure: true,
   from: (ctx) => ctx.db.selectFrom('documents').where(where),
   measures: {
-    net: money(signed(sql`${sign} * subtotal`)),
+    net: money(signed(sql`${sign} * (subtotal + "taxExpense")`)),
     total: money(signed(sql`${sign} * total`)),
-    tax: money(signed(sql`${sign} * "taxTotal"`)),
+    tax: money(signed(sql`${sign} * ("taxTotal" - "taxExpense")`)),
   },
   dates: { issued: day('issueDate') },
   refs: clientRefs('partyId'),

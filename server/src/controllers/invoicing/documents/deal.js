@@ -1,7 +1,6 @@
 import { isIssued, ISSUED_STATUSES } from '#domain/documents.js';
 import { sumOf } from '#domain/money.js';
-import { isDeduction } from '#domain/proposals.js';
-import { sumLines } from '#domain/totals.js';
+import { BLANK_LINE, isDeduction, minus, negated, priceDocument, sumLines } from '#domain/pricing/index.js';
 import { translator } from '#server/config/translate.js';
 import { total } from '#server/db/queries.js';
 import { conflict } from '#server/errors.js';
@@ -13,12 +12,8 @@ import { returnableLines } from './returnPricing.js';
 // A deal is an accepted proposal with the invoices that bill it: any deposits, and at most one final invoice.
 
 async function withStandingLines(ctx, deposit) {
-  const lines = (await returnableLines(ctx, deposit.id)).map(({ id, taxRate, amount, tax, returned }) => ({
-    id,
-    taxRate,
-    amount: amount - returned.amount,
-    tax: tax - returned.tax,
-  }));
+  const billed = await returnableLines(ctx, deposit.id);
+  const lines = billed.map((line) => ({ id: line.id, taxRate: line.taxRate, ...minus(line, line.returned) }));
   return { ...deposit, lines, standing: sumLines(lines).total };
 }
 
@@ -38,10 +33,9 @@ export async function dealOf(ctx, proposal) {
 }
 
 // The tax is carried and not worked out, so that a deposit and its deduction cancel to the cent.
-export const carriedLine = ({ description, taxRate, amount, tax, sourceLineId = null }) => ({
-  ...{ itemId: null, description, qty: 1, unit: '', unitPrice: amount, discount: 0, taxRate, amount, tax },
-  ...{ optional: false, selected: false, sourceLineId },
-});
+export function carriedLine({ amount, tax, taxes }, details) {
+  return { ...BLANK_LINE, qty: 1, amount, tax, taxes, ...details };
+}
 
 export const clientWordsFor = async (ctx, document) => translator((await partiesOf(ctx, document)).language);
 
@@ -50,10 +44,11 @@ export async function deductionsOf(ctx, { proposal, deposits }) {
   return deposits.filter(isIssued).flatMap(({ number, lines }) =>
     lines
       .filter(({ amount, tax }) => amount || tax)
-      .map(({ id, taxRate, amount, tax }) =>
-        carriedLine({
+      .map((line) =>
+        carriedLine(negated(line), {
+          kind: 'deduction',
           description: t('proposals:deductionLine', { number }),
-          ...{ taxRate, amount: 0 - amount, tax: 0 - tax, sourceLineId: id },
+          sourceLineId: line.id,
         }),
       ),
   );
@@ -62,7 +57,7 @@ export async function deductionsOf(ctx, { proposal, deposits }) {
 async function keepDeductionsTrue(ctx, deal) {
   const { invoice } = deal;
   const [lines, deductions] = [await linesOf(ctx, invoice.id), await deductionsOf(ctx, deal)];
-  const wanted = [...lines.filter((line) => !isDeduction(invoice, line)), ...deductions];
+  const { lines: wanted } = priceDocument([...lines.filter((line) => !isDeduction(line)), ...deductions], invoice);
   const totals = sumLines(wanted);
   if (isIssued(invoice)) {
     // More is now billed in deposits than the invoice took off.

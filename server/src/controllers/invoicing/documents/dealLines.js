@@ -1,34 +1,35 @@
-import { isDeduction } from '#domain/proposals.js';
-import { priceLines } from '#domain/totals.js';
+import { isCarried, isDeduction } from '#domain/pricing/index.js';
 import { invalid } from '#server/errors.js';
 import { linesOf } from '../../books/index.js';
 import { prepareLines } from './lines.js';
 import { deductionsOf, dealBilledBy } from './deal.js';
 
-const PRICING = ['qty', 'unitPrice', 'taxRate', 'discount'];
+const PRICING = ['qty', 'unitPrice', 'per', 'discount'];
+const pricingOf = (line) => JSON.stringify([PRICING.map((it) => line[it]), line.taxes.map((it) => [it.id, it.rate])]);
 
-async function repriceDeposit(ctx, draft, typedLines, saved) {
+// A line whose price was left alone keeps the figures that it carried.
+async function prepareDeposit(ctx, draft, typedLines) {
   const withItem = typedLines.findIndex((line) => line.itemId);
   if (withItem >= 0) throw invalid({ [`lines[${withItem}].itemId`]: 'proposals:depositHasNoItems' });
-  return (await prepareLines(ctx, draft.type, typedLines)).map((line) => {
-    const same = saved.find((it) => PRICING.every((name) => it[name] === line[name]));
-    return same ? { ...line, tax: same.tax } : line;
+  return (await prepareLines(ctx, draft, typedLines)).map((line) => {
+    const same = draft.savedLines.find((it) => isCarried(it) && pricingOf(it) === pricingOf(line));
+    return same ? { ...line, kind: same.kind, amount: same.amount, tax: same.tax, taxes: same.taxes } : line;
   });
 }
 
-// Prices the edited lines of a deposit or a final invoice. Deductions are kept as they are, whatever was sent for them.
-export async function repriceDealLines(ctx, draft, typedLines) {
-  const saved = await linesOf(ctx, draft.id);
-  if (draft.isDeposit) return repriceDeposit(ctx, draft, typedLines, saved);
-  const deductions = saved.filter((line) => isDeduction(draft, line));
-  const isOwn = (line) => !line.sourceLineId && !deductions.some((it) => it.description === line.description);
-  return [...(await prepareLines(ctx, draft.type, typedLines.filter(isOwn))), ...deductions];
+// The edited lines of a deposit or a final invoice. Deductions are kept as they are, whatever was sent for them.
+export async function prepareDealLines(ctx, draft, typedLines) {
+  if (draft.isDeposit) return prepareDeposit(ctx, draft, typedLines);
+  const deductions = draft.savedLines.filter(isDeduction);
+  const isDeducting = (line) => deductions.some((it) => it.id === line.id || it.description === line.description);
+  const own = typedLines.filter((line) => !line.sourceLineId && !isDeducting(line));
+  return [...(await prepareLines(ctx, draft, own)), ...deductions];
 }
 
 // The lines of a copy. One that stays in the deal deducts the deposits as they now stand; any other is a new sale.
 export async function copyDealLines(ctx, original, staysInDeal) {
-  const lines = (await linesOf(ctx, original.id)).filter((line) => !isDeduction(original, line));
-  if (!staysInDeal) return priceLines(lines);
+  const lines = (await linesOf(ctx, original.id)).filter((line) => !isDeduction(line));
+  if (!staysInDeal) return lines.map((line) => (isCarried(line) ? { ...line, kind: 'item' } : line));
   if (original.isDeposit) return lines;
   return [...lines, ...(await deductionsOf(ctx, await dealBilledBy(ctx, original)))];
 }

@@ -1,14 +1,16 @@
 import { addDays } from '#domain/dates.js';
 import { areaOf, isReturn, sideOf, usualTermsOf } from '#domain/documents.js';
+import { pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
 import { invalid } from '#server/errors.js';
 import { attachUpload, findActive } from '../../workspace/index.js';
 import { settleDeal } from './deal.js';
-import { repriceDealLines } from './dealLines.js';
-import { changeDocument, documentSearchText } from '../../books/index.js';
+import { prepareDealLines } from './dealLines.js';
+import { changeDocument, documentSearchText, linesOf } from '../../books/index.js';
 import { findDraft, presentDocument } from './find.js';
-import { insertLines, prepareLines, replaceLines, totalsOf } from './lines.js';
+import { insertLines, prepareLines, replaceLines } from './lines.js';
 import { numberForDraft } from '../numbering/takeNumber.js';
 import { checkReturnDate, repriceReturn } from './returnPricing.js';
+import { optionsAfter, priceToSave } from './totals.js';
 import { warnOfDuplicates } from './warnings.js';
 
 function datesOf(ctx, party, { type, issueDate, dueDate }) {
@@ -25,11 +27,13 @@ async function checkChoices(ctx, input, before = {}) {
 }
 
 // Every new document starts here, whatever made it.
-export async function insertDraft(ctx, party, fields, pricedLines) {
-  const totals = totalsOf(pricedLines);
+export async function insertDraft(ctx, party, fields, preparedLines) {
+  const options = optionsAfter(usualPricing(ctx.workspace, fields), fields);
+  const { lines: pricedLines, totals } = priceToSave({ ...fields, ...options }, preparedLines);
   const values = {
     ...fields,
     ...datesOf(ctx, party, fields),
+    ...options,
     ...totals,
     balance: totals.total,
     number: await numberForDraft(ctx, fields.type),
@@ -43,20 +47,36 @@ export async function insertDraft(ctx, party, fields, pricedLines) {
   return presentDocument(ctx, draft, lines);
 }
 
-export async function createDocument(ctx, { lines, ...fields }) {
+export async function createDocument(ctx, { lines, restock: _forReturns, ...fields }) {
   ctx.demand(areaOf(fields));
   if (isReturn(fields)) throw invalid({ type: 'returnNeedsInvoice' });
   const party = await findActive(ctx, 'clients', fields.partyId, 'partyId');
   await checkChoices(ctx, fields);
   const notes = fields.notes ?? (sideOf(fields) === 'sales' ? ctx.workspace.defaultNotes : '');
-  const draft = await insertDraft(ctx, party, { ...fields, notes }, await prepareLines(ctx, fields.type, lines));
+  const draft = await insertDraft(
+    ctx,
+    party,
+    { ...fields, notes },
+    await prepareLines(ctx, { ...fields, party }, lines),
+  );
   await warnOfDuplicates(ctx, draft);
   return draft;
 }
 
-function repriceLines(ctx, draft, lines) {
-  if (draft.proposalId) return repriceDealLines(ctx, draft, lines);
-  return isReturn(draft) ? repriceReturn(ctx, draft, lines) : prepareLines(ctx, draft.type, lines);
+async function editedLines(ctx, draft, party, lines) {
+  const savedLines = await linesOf(ctx, draft.id);
+  if (!lines) return savedLines;
+  if (isReturn(draft)) return repriceReturn(ctx, draft, lines, savedLines);
+  return (draft.proposalId ? prepareDealLines : prepareLines)(ctx, { ...draft, party, savedLines }, lines);
+}
+
+// Answers { options }, and { lines, totals } too if the changes touch the price. A return is priced as its invoice was.
+async function repriced(ctx, draft, party, fields, lines) {
+  const options = optionsAfter(draft, fields);
+  const [changed] = Object.entries(pricingOptionsOf(draft)).find(([name, value]) => value !== options[name]) ?? [];
+  if (changed && isReturn(draft)) throw invalid({ [changed]: 'documents:fixedField' });
+  if (!changed && !lines) return { options };
+  return { options, ...priceToSave({ ...draft, ...options }, await editedLines(ctx, draft, party, lines)) };
 }
 
 export async function updateDocument(ctx, { id, type, lines, ...fields }) {
@@ -70,14 +90,15 @@ export async function updateDocument(ctx, { id, type, lines, ...fields }) {
     : ctx.db.find('clients', before.partyId));
   await checkChoices(ctx, fields, before);
 
-  const pricedLines = lines && (await repriceLines(ctx, before, lines));
+  if (fields.restock === false && !isReturn(before)) throw invalid({ restock: 'documents:fixedField' });
+  const { options, lines: pricedLines, totals } = await repriced(ctx, before, party, fields, lines);
   const dates = datesOf(ctx, party, {
     ...before,
     ...(isReturn(before) && { dueDate: fields.issueDate ?? before.issueDate }),
     ...fields,
   });
   if (isReturn(before)) checkReturnDate(await ctx.db.find('documents', before.sourceDocId), dates.issueDate);
-  const changes = { ...fields, ...dates, partyName: party.name, ...(pricedLines && totalsOf(pricedLines)) };
+  const changes = { ...fields, ...dates, partyName: party.name, ...options, ...totals };
   const draft = await changeDocument(ctx, before, changes);
   ctx.audit('edit', 'document', draft, { before });
   await warnOfDuplicates(ctx, draft);

@@ -1,5 +1,6 @@
 import { addDays, daysBetween } from '#domain/dates.js';
 import { isReturn } from '#domain/documents.js';
+import { pricingOptionsOf } from '#domain/pricing/index.js';
 import { conflict } from '#server/errors.js';
 import { findActive } from '../../workspace/index.js';
 import { copyDealLines } from './dealLines.js';
@@ -10,7 +11,17 @@ import { warnOfDuplicates } from './warnings.js';
 
 export async function copyAsDraft(ctx, original, overrides) {
   const { type, partyId, warehouseId, orderReference, notes, introduction, terms, depositPercent } = original;
-  const fields = { type, warehouseId, orderReference, notes, introduction, terms, depositPercent, ...overrides };
+  const fields = {
+    type,
+    warehouseId,
+    orderReference,
+    notes,
+    introduction,
+    terms,
+    depositPercent,
+    ...pricingOptionsOf(original),
+    ...overrides,
+  };
   const lines = await (original.proposalId
     ? copyDealLines(ctx, original, Boolean(fields.proposalId))
     : linesOf(ctx, original.id));
@@ -25,7 +36,7 @@ export async function duplicateDocument(ctx, { id }) {
   if (isReturn(original)) throw conflict('validation:returnNeedsInvoice');
   await findActive(ctx, 'clients', original.partyId, 'partyId');
   const dueDate = addDays(ctx.today, daysBetween(original.issueDate, original.dueDate));
-  const draft = await copyAsDraft(ctx, original, { dueDate });
+  const draft = await copyAsDraft(ctx, original, { dueDate, taxRounding: ctx.workspace.taxRounding });
   await warnOfDuplicates(ctx, draft);
   return draft;
 }

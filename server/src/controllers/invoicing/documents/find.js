@@ -1,4 +1,5 @@
 import { areaOf, daysOverdue, isExpired, isInvoice, isIssued, TYPE_NAMES } from '#domain/documents.js';
+import { summaryOf } from '#domain/pricing/index.js';
 import { conflict } from '#server/errors.js';
 import { linesOf } from '../../books/index.js';
 
@@ -34,5 +35,7 @@ export const withDerived = (ctx, document) =>
   Object.assign(document, { daysOverdue: daysOverdue(document, ctx.today), expired: isExpired(document, ctx.today) });
 
 export async function presentDocument(ctx, document, lines) {
-  return withDerived(ctx, { ...document, lines: lines ?? (await linesOf(ctx, document.id)) });
+  const shown = lines ?? (await linesOf(ctx, document.id));
+  const { taxes, discountTotal } = summaryOf(shown);
+  return withDerived(ctx, { ...document, lines: shown, taxes, discountTotal });
 }

@@ -2,6 +2,7 @@ import { addDays } from '#domain/dates.js';
 import { figuresOf } from '#domain/figures.js';
 import { formatMoney, sumOf } from '#domain/money.js';
 import { memoize } from '#domain/memoize.js';
+import { unnamedTax } from '#domain/pricing/index.js';
 import { translator } from '#server/config/translate.js';
 import { newId } from '#server/db/scope.js';
 import { inTurns } from '#server/formats/slices.js';
@@ -71,7 +72,9 @@ export async function createOpenInvoices(ctx, type, invoices, { pauseReminders }
     documentId: id,
     qty: 1,
     unitPrice: total,
+    lineTotal: total,
     amount: total,
+    taxes: [{ ...unnamedTax(0), amount: 0 }],
     description: describe(ctx, parties.language, invoices[at]),
   }));
   await ctx.db.insertTogether('documents', documents);

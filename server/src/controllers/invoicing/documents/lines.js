@@ -1,14 +1,14 @@
-import { LIMITS } from '#domain/limits.js';
-import { priceLines, sumLines } from '#domain/totals.js';
+import { BLANK_LINE, isHeading, typedPartOf } from '#domain/pricing/index.js';
 import { newId } from '#server/db/scope.js';
 import { invalid, notFound } from '#server/errors.js';
+import { taxFinder } from './lineTaxes.js';
 
 export async function itemsOn(ctx, lines) {
   const ids = [...new Set(lines.map((line) => line.itemId).filter(Boolean))];
   if (ids.length === 0) return new Map();
   const items = await ctx.db
     .selectFrom('items')
-    .select(['id', 'name', 'kind', 'unit'])
+    .select(['id', 'name', 'kind', 'unit', 'taxRate', 'taxIds'])
     .where('id', 'in', ids)
     .execute();
   return new Map(items.map((item) => [item.id, item]));
@@ -23,60 +23,42 @@ export function checkLineItems(lines, items) {
   });
 }
 
-// Turns lines as they were typed into priced lines.
-export async function prepareLines(ctx, type, typedLines) {
-  const items = await itemsOn(ctx, typedLines);
-  checkLineItems(typedLines, items);
-  const complete = ({
-    itemId = null,
-    description,
-    qty,
-    unit,
-    unitPrice,
-    taxRate = 0,
-    discount = 0,
-    optional,
-    selected,
-  }) => {
-    const [item, isOptional] = [items.get(itemId), type === 'proposal' && Boolean(optional)];
-    const wording = { description: description || item.name, unit: unit ?? item?.unit ?? '' };
+const headingOf = ({ id, kind, description }) => ({ ...BLANK_LINE, id, kind, description });
+
+// Turns lines as they were typed into lines that are ready to be priced. One that names a saved line keeps its id.
+export async function prepareLines(ctx, { type, party, savedLines = [] }, typedLines) {
+  const credit = typedLines.findIndex(({ kind }) => kind === 'credit');
+  if (credit >= 0) throw invalid({ [`lines[${credit}].kind`]: 'choice' });
+  const lines = typedLines.map((line) => (isHeading(line) ? headingOf(line) : { ...line, kind: 'item' }));
+  const items = await itemsOn(ctx, lines);
+  checkLineItems(lines, items);
+  const taxesFor = await taxFinder(ctx, lines, { party, items, savedLines });
+  const freeIds = new Set(savedLines.map(({ id }) => id));
+  return lines.map((line, index) => {
+    const [item, optional] = [items.get(line.itemId), type === 'proposal' && Boolean(line.optional)];
     return {
-      itemId,
-      ...wording,
-      qty,
-      unitPrice,
-      taxRate,
-      discount,
-      optional: isOptional,
-      selected: isOptional && Boolean(selected),
+      ...typedPartOf(line),
+      id: freeIds.delete(line.id) ? line.id : undefined,
+      description: line.description || item.name,
+      unit: line.unit ?? item?.unit ?? '',
+      optional,
+      selected: optional && Boolean(line.selected),
+      sourceLineId: null,
+      taxes: taxesFor(line, index),
     };
-  };
-  return priceLines(typedLines.map(complete));
+  });
 }
 
-export function totalsOf(pricedLines) {
-  const totals = sumLines(pricedLines);
-  const isTooLarge = (amount) => Math.abs(amount) > LIMITS.amount;
-  if (pricedLines.some((line) => isTooLarge(line.amount)) || Object.values(totals).some(isTooLarge)) {
-    throw invalid({ lines: 'tooLarge' });
-  }
-  if (totals.total < 0) throw invalid({ lines: 'negativeTotal' });
-  return totals;
-}
-
-export async function insertLines(ctx, documentId, pricedLines) {
-  const rows = pricedLines.map((line, position) => ({
-    sourceLineId: null,
-    ...line,
-    id: newId(),
-    documentId,
-    position,
-  }));
+async function storeLines(ctx, documentId, pricedLines, idOf) {
+  const rows = pricedLines.map((line, position) => ({ ...line, id: idOf(line), documentId, position }));
   await ctx.db.insertMany('documentLines', rows);
   return rows;
 }
 
+// Lines that were copied from another document get ids of their own.
+export const insertLines = (ctx, documentId, pricedLines) => storeLines(ctx, documentId, pricedLines, () => newId());
+
 export async function replaceLines(ctx, documentId, pricedLines) {
   await ctx.db.deleteFrom('documentLines').where('documentId', '=', documentId).execute();
-  return insertLines(ctx, documentId, pricedLines);
+  return storeLines(ctx, documentId, pricedLines, (line) => line.id ?? newId());
 }

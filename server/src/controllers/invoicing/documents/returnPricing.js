@@ -1,55 +1,51 @@
 import { ISSUED_STATUSES } from '#domain/documents.js';
-import { addQuantities, NOTHING_RETURNED, priceReturnedLine, sumLines } from '#domain/totals.js';
+import { isDeduction, isHeading, priceReturn, sumLines, withReturned } from '#domain/pricing/index.js';
 import { conflict, invalid, notFound } from '#server/errors.js';
 import { linesOf } from '../../books/index.js';
 import { checkLineItems, itemsOn } from './lines.js';
 
-const together = (a, b) => ({ qty: addQuantities(a.qty, b.qty), amount: a.amount + b.amount, tax: a.tax + b.tax });
-
-// The invoice's lines, each with what issued returns have taken back and the quantity that is left.
+// The invoice's lines, each with what issued returns have taken back and what is left.
 export async function returnableLines(ctx, invoiceId) {
-  const returnedLines = await ctx.db
+  const returnLines = await ctx.db
     .selectFrom('documents')
     .innerJoin('documentLines', 'documentLines.documentId', 'documents.id')
-    .select(['sourceLineId', 'qty', 'amount', 'tax'])
+    .select(['sourceLineId', 'kind', 'qty', 'discountShare', 'amount', 'tax', 'taxes'])
     .where('sourceDocId', '=', invoiceId)
     .where('status', 'in', ISSUED_STATUSES)
     .execute();
-  const returned = new Map();
-  for (const line of returnedLines) {
-    returned.set(line.sourceLineId, together(returned.get(line.sourceLineId) ?? NOTHING_RETURNED, line));
-  }
-  return (await linesOf(ctx, invoiceId)).map((line) => {
-    const taken = returned.get(line.id) ?? NOTHING_RETURNED;
-    return { ...line, returned: taken, qtyLeft: addQuantities(line.qty, -taken.qty) };
-  });
+  const sold = (await linesOf(ctx, invoiceId)).filter((line) => !isHeading(line));
+  const taken = new Map(sold.map(({ id }) => [id, []]));
+  for (const line of returnLines) taken.get(line.sourceLineId)?.push(line);
+  return sold.map((line) => withReturned(line, taken.get(line.id)));
 }
 
-function priceWanted(soldLines, wanted) {
+function checkWanted(soldLines, wanted) {
   const unused = new Map(soldLines.map((line) => [line.id, line]));
-  return wanted.map(({ lineId, qty }, index) => {
-    if (!unused.has(lineId)) throw notFound(`lines[${index}].lineId`);
-    const { returned, qtyLeft, ...sold } = unused.get(lineId);
-    unused.delete(lineId);
-    if (Math.sign(qty) !== Math.sign(sold.qty)) throw invalid({ [`lines[${index}].qty`]: 'positive' });
-    if (Math.abs(qty) > Math.abs(qtyLeft)) throw conflict('documents:returnExceedsSale', {}, `lines[${index}].qty`);
-    return { ...sold, qty, ...priceReturnedLine(sold, qty, returned), sourceLineId: lineId };
+  return wanted.map(({ lineId, qty, amount }, index) => {
+    const sold = unused.get(lineId);
+    if (!unused.delete(lineId)) throw notFound(`lines[${index}].lineId`);
+    if (Boolean(qty) === Boolean(amount)) throw invalid({ [`lines[${index}].qty`]: 'documents:qtyOrAmount' });
+    const [name, asked, left] = qty ? ['qty', qty, sold.qtyLeft] : ['amount', amount, sold.amountLeft];
+    const field = `lines[${index}].${name}`;
+    if (asked * sold[name] < 0) throw invalid({ [field]: 'positive' });
+    if (Math.abs(asked) > Math.abs(left)) throw conflict('documents:returnExceedsSale', {}, field);
+    return { sold, qty, amount };
   });
 }
 
-// Prices a return at the invoice's own prices. Without `wanted`, all that is left.
-export async function priceReturn(ctx, invoiceId, wanted) {
-  const soldLines = await returnableLines(ctx, invoiceId);
+// The lines of a return, at the invoice's own prices. Without `wanted`, all that is left.
+export async function returnLinesFor(ctx, invoice, wanted) {
+  const soldLines = await returnableLines(ctx, invoice.id);
   const allLeft = soldLines
     .filter((line) => line.qtyLeft !== 0)
     .map((line) => ({ lineId: line.id, qty: line.qtyLeft }));
-  const lines = priceWanted(soldLines, wanted ?? allLeft);
+  const { lines, total } = priceReturn(checkWanted(soldLines, wanted ?? allLeft), invoice);
   // Returning goods but not the invoice's negative lines could credit more than was billed. Lines that deduct a
   // deposit are no such discount, as the deposit billed them: settleDeal limits the deal as a whole.
-  const billed = sumLines(soldLines.filter((line) => !line.sourceLineId)).total;
+  const billed = sumLines(soldLines.filter((line) => !isDeduction(line))).total;
   const creditable = billed - sumLines(soldLines.map((line) => line.returned)).total;
   if (lines.length === 0) throw conflict('documents:returnExceedsSale');
-  if (sumLines(lines).total > creditable) throw conflict('documents:returnNeedsDeductions');
+  if (total > creditable) throw conflict('documents:returnNeedsDeductions');
   checkLineItems(lines, await itemsOn(ctx, lines));
   return lines;
 }
@@ -58,7 +54,12 @@ export function checkReturnDate(invoice, issueDate) {
   if (issueDate < invoice.issueDate) throw invalid({ issueDate: 'beforeInvoiceDate' });
 }
 
-export function repriceReturn(ctx, draft, lines) {
-  const wanted = lines.map(({ sourceLineId, qty }) => ({ lineId: sourceLineId, qty }));
-  return priceReturn(ctx, draft.sourceDocId, wanted);
+// A return has one line at most for each that was sold, which is how its lines keep their ids.
+export async function repriceReturn(ctx, draft, lines, savedLines = lines) {
+  const wanted = lines.map(({ kind, sourceLineId: lineId, qty, amount }) =>
+    kind === 'credit' ? { lineId, amount } : { lineId, qty },
+  );
+  const ids = new Map(savedLines.map(({ sourceLineId, id }) => [sourceLineId, id]));
+  const priced = await returnLinesFor(ctx, await ctx.db.find('documents', draft.sourceDocId), wanted);
+  return priced.map((line) => ({ ...line, id: ids.get(line.sourceLineId) }));
 }

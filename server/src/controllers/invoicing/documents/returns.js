@@ -1,11 +1,11 @@
 import { DOCUMENT_TYPES } from '#domain/documents.js';
-import { sumLines } from '#domain/totals.js';
+import { sumLines } from '#domain/pricing/index.js';
 import { conflict } from '#server/errors.js';
 import { postEntry, postingDate } from '../../books/index.js';
 import { insertDraft } from './drafts.js';
 import { findIssuedInvoice } from './find.js';
 import { recordEvent } from './history.js';
-import { checkReturnDate, priceReturn, returnableLines } from './returnPricing.js';
+import { checkReturnDate, returnableLines, returnLinesFor } from './returnPricing.js';
 
 export async function listReturnableLines(ctx, { id }) {
   await findIssuedInvoice(ctx, id);
@@ -19,9 +19,9 @@ function refuseIfWrittenOff(invoice, returnTotal) {
   }
 }
 
-export async function createReturn(ctx, { id, lines: wanted, issueDate, notes }) {
+export async function createReturn(ctx, { id, lines: wanted, issueDate, notes, restock }) {
   const invoice = await findIssuedInvoice(ctx, id);
-  const lines = await priceReturn(ctx, id, wanted);
+  const lines = await returnLinesFor(ctx, invoice, wanted);
   refuseIfWrittenOff(invoice, sumLines(lines).total);
   const date = issueDate ?? (invoice.issueDate > ctx.today ? invoice.issueDate : ctx.today);
   checkReturnDate(invoice, date);
@@ -34,6 +34,9 @@ export async function createReturn(ctx, { id, lines: wanted, issueDate, notes })
     issueDate: date,
     dueDate: date,
     notes,
+    restock,
+    pricesIncludeTax: invoice.pricesIncludeTax,
+    taxRounding: invoice.taxRounding,
   };
   return insertDraft(ctx, await ctx.db.find('clients', invoice.partyId), fields, lines);
 }

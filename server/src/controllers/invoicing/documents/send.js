@@ -7,11 +7,12 @@ import { settleDeal } from './deal.js';
 import { warnOfUnreadyProposal } from './proposalWarnings.js';
 import { findDraft, presentDocument, findIssuedInvoice } from './find.js';
 import { recordEvent } from './history.js';
-import { replaceLines, totalsOf } from './lines.js';
+import { replaceLines } from './lines.js';
 import { partiesOf } from './parties.js';
 import { repriceReturn } from './returnPricing.js';
 import { creditReturn } from './returns.js';
 import { moveDocumentStock, planStock } from './stock.js';
+import { totalsOf } from './totals.js';
 import { warnOfDuplicates } from './warnings.js';
 
 // An issued document cannot be shortened, so it must be printable before.
@@ -48,7 +49,7 @@ export async function issueDraft(ctx, draft, version) {
   if (draft.type !== 'proposal') postingDate(ctx, 'issue', draft.issueDate, { field: 'issueDate' });
   const lines = await finalLinesOf(ctx, draft);
   checkPrintable(draft, lines);
-  const totals = totalsOf(lines);
+  const totals = totalsOf(draft, lines);
   const parties = await partiesOf(ctx, draft);
   const issued = await changeDocument(ctx, draft, {
     version,

@@ -4,6 +4,7 @@ import { linesOf } from '../../books/index.js';
 import { checkLineItems, itemsOn } from './lines.js';
 
 async function productChanges(ctx, document, lines) {
+  if (document.restock === false) return [];
   const items = await itemsOn(ctx, lines);
   checkLineItems(lines, items);
   const changes = new Map();

@@ -1,6 +1,7 @@
 import { todayIn } from '#domain/dates.js';
 import { isInvoice, isReturn, isUnpaid, sideOf, titleKeyOf, toldStatusOf } from '#domain/documents.js';
 import { nameOf } from '#domain/numbering.js';
+import { taxReasonsOf } from '#domain/pricing/index.js';
 import { tablePdf } from '#server/pdf/index.js';
 import { findDocument, replacedNumberOf } from '../documents/find.js';
 import { linesOf } from '../../books/index.js';
@@ -69,6 +70,7 @@ export async function documentPdf(ctx, document) {
     totals: totalRows(document, lines, formats),
     link: linkOf(ctx, document, t),
     sections: [
+      [t('pdf:taxName'), taxReasonsOf(lines).join('\n')],
       // Today's, as on the shared page, in case the firm has changed banks since.
       [t('pdf:paymentInstructions'), asksForPayment && ctx.workspace.paymentInstructions],
       [t('pdf:notes'), document.notes],

@@ -1,43 +1,52 @@
 import { isInvoice, isIssued, settlementOf } from '#domain/documents.js';
-import { percentOf } from '#domain/money.js';
-import { isCounted, taxByRate } from '#domain/totals.js';
+import { priceText, ratesText } from '#domain/lineTexts.js';
+import { percentOf, sumOf } from '#domain/money.js';
+import { hasQuantity, isCounted, isHeading, summaryOf } from '#domain/pricing/index.js';
 
 // A column that says nothing on any line is left out.
-export function lineTable(lines, { t, money, decimal, percent }) {
+export function lineTable(lines, formats) {
+  const { t, money, decimal, percent } = formats;
   const noteOn = (line) => (line.optional ? t(isCounted(line) ? 'pdf:optionalIncluded' : 'pdf:optionalExcluded') : '');
   const columns = [
     ['description', (line) => line.description],
-    ['qty', (line) => `${decimal(line.qty)} ${line.unit}`],
-    ['unitPrice', (line) => money(line.unitPrice)],
+    ['qty', (line) => (hasQuantity(line) ? `${decimal(line.qty)} ${line.unit}` : '')],
+    ['unitPrice', (line) => (hasQuantity(line) ? priceText(line, formats) : '')],
     lines.some((line) => line.discount) && ['discount', (line) => (line.discount ? percent(line.discount) : '')],
-    lines.some((line) => line.taxRate) && ['tax', (line) => percent(line.taxRate)],
-    ['amount', (line) => (isCounted(line) ? money(line.amount) : `(${money(line.amount)})`)],
+    lines.some((line) => line.taxRate) && ['tax', (line) => ratesText(line, formats)],
+    ['amount', (line) => (isCounted(line) ? money(line.lineTotal) : `(${money(line.lineTotal)})`)],
   ].filter(Boolean);
   const rowOf = (line) =>
-    columns.map(([, textOf], at) => ({
-      text: textOf(line),
-      note: at === 0 && noteOn(line),
-      style: isCounted(line) ? 'body' : 'muted',
-    }));
+    columns.map(([, textOf], at) =>
+      isHeading(line)
+        ? { text: at === 0 ? line.description : '', style: 'strong' }
+        : { text: textOf(line), note: at === 0 && noteOn(line), style: isCounted(line) ? 'body' : 'muted' },
+    );
   return {
     columns: columns.map(([name], at) => ({ label: t(`pdf:column.${name}`), align: at ? 'right' : 'left' })),
     rows: lines.map(rowOf),
   };
 }
 
-export function totalRows(document, lines, { t, money, percent }) {
-  const rates = taxByRate(lines);
-  // Each line's tax is rounded, so their sum need not be the rate of the lines' sum.
-  const taxRow = ({ taxRate, amount, tax }) => [
-    t(percentOf(amount, taxRate) === tax ? 'pdf:taxOn' : 'pdf:taxByLine', {
-      rate: percent(taxRate),
-      amount: money(amount),
-    }),
-    money(tax),
+function rowsAboveTotal({ subtotal, pricesIncludeTax, discountPercent }, lines, { t, money, percent }) {
+  const { taxes, discountTotal } = summaryOf(lines);
+  // Where each line's tax is rounded, their sum need not be the rate of the lines' sum.
+  function taxRow({ name, rate, base, amount }) {
+    const words = { name: name || t('pdf:taxName'), rate: percent(rate), amount: money(base) };
+    const key = pricesIncludeTax ? 'taxIncluded' : percentOf(base, rate) === amount ? 'taxOn' : 'taxByLine';
+    return [t(`pdf:${key}`, words), money(amount)];
+  }
+  const discount = [t('pdf:column.discount'), discountPercent && percent(discountPercent)].filter(Boolean).join(' ');
+  const discounted = [
+    [t('pdf:beforeDiscount'), money(sumOf(lines.filter(isCounted), 'lineTotal'))],
+    [discount, money(-discountTotal)],
   ];
-  const taxed = rates.some(({ taxRate }) => taxRate)
-    ? [[t('pdf:subtotal'), money(document.subtotal)], ...rates.map(taxRow)]
-    : [];
+  const taxed = [[t(pricesIncludeTax ? 'pdf:beforeTax' : 'pdf:subtotal'), money(subtotal)], ...taxes.map(taxRow)];
+  return [...(discountTotal ? discounted : []), ...(taxes.some(({ rate, name }) => rate || name) ? taxed : [])];
+}
+
+export function totalRows(document, lines, formats) {
+  const { t, money } = formats;
+  const taxed = rowsAboveTotal(document, lines, formats);
   const total = [t('pdf:total'), money(document.total), 'strong'];
   if (!isInvoice(document) || !isIssued(document)) return [...taxed, total];
   const settled = Object.entries(settlementOf(document)).filter(([, amount]) => amount);

@@ -12,7 +12,7 @@ import { prepareLines } from '../documents/lines.js';
 import { sendDocument } from '../documents/send.js';
 import { mailDocument } from '../emailing/emailDocument.js';
 import { postingDate } from '../../books/index.js';
-import { recurringLinesOf } from './read.js';
+import { pricingOfSchedule, recurringLinesOf } from './read.js';
 
 // No time zone is more than a day ahead of UTC. The task then asks the workspace's own calendar.
 export const schedulesDue = (db, now) =>
@@ -55,11 +55,11 @@ async function makeInvoice(ctx, schedule) {
   if (party.archived) throw conflict('documents:recurring.clientArchived');
   const issueDate = postingDate(ctx, 'recurring', date);
   const dates = { issueDate, dueDate: paymentTerms === null ? undefined : addDays(issueDate, paymentTerms) };
-  const lines = await prepareLines(ctx, 'salesInvoice', await recurringLinesOf(ctx, recurringId));
+  const lines = await prepareLines(ctx, { type: 'salesInvoice', party }, await recurringLinesOf(ctx, recurringId));
   const draft = await insertDraft(
     ctx,
     party,
-    { type: 'salesInvoice', ...dates, warehouseId, orderReference, notes },
+    { type: 'salesInvoice', ...dates, ...pricingOfSchedule(ctx, schedule), warehouseId, orderReference, notes },
     lines,
   );
   await ctx.db.insertInto('recurringRuns', { recurringId, date, documentId: draft.id }).execute();

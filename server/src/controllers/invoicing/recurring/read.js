@@ -1,8 +1,21 @@
+import { priceDocument, pricingOptionsOf } from '#domain/pricing/index.js';
 import { missedPeriods } from '#domain/recurrence.js';
 import { filtered, page, pointingAtMatches } from '#server/db/queries.js';
+import { taxFinder } from '../documents/lineTaxes.js';
 
 export const recurringLinesOf = (ctx, recurringId) =>
   ctx.db.selectFrom('recurringLines').selectAll().where('recurringId', '=', recurringId).orderBy('position').execute();
+
+// A schedule follows the saved taxes and the workspace's rounding as they stand on the day.
+export const pricingOfSchedule = (ctx, schedule) =>
+  pricingOptionsOf({ ...schedule, taxRounding: ctx.workspace.taxRounding });
+
+export async function priceSchedule(ctx, schedule) {
+  const stored = await recurringLinesOf(ctx, schedule.id);
+  const taxesFor = await taxFinder(ctx, stored);
+  const lines = stored.map((line, index) => ({ ...line, taxes: taxesFor(line, index) }));
+  return priceDocument(lines, pricingOfSchedule(ctx, schedule));
+}
 
 const schedules = (ctx) =>
   ctx.db
@@ -30,5 +43,10 @@ export async function listRecurring(ctx, { q, status, partyId, ...input }) {
 export async function showRecurring(ctx, { id }) {
   const schedule = await ctx.db.find('recurringInvoices', id);
   const party = await ctx.db.find('clients', schedule.partyId);
-  return withProblem(ctx, { ...schedule, partyName: party.name, lines: await recurringLinesOf(ctx, id) });
+  return withProblem(ctx, {
+    ...schedule,
+    partyName: party.name,
+    ...pricingOfSchedule(ctx, schedule),
+    ...(await priceSchedule(ctx, schedule)),
+  });
 }

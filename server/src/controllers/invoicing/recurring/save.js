@@ -1,10 +1,13 @@
+import { typedPartOf, usualPricing } from '#domain/pricing/index.js';
 import { anchorOf, firstPeriodFrom, recurringStatusOf } from '#domain/recurrence.js';
 import { exists } from '#server/db/queries.js';
 import { conflict, invalid, notFound } from '#server/errors.js';
 import { findActive } from '../../workspace/index.js';
-import { prepareLines, totalsOf } from '../documents/lines.js';
+import { prepareLines } from '../documents/lines.js';
+import { namingTax } from '../documents/lineTaxes.js';
 import { warehouseFor } from '../documents/stock.js';
-import { recurringLinesOf, showRecurring } from './read.js';
+import { optionsAfter, priceToSave } from '../documents/totals.js';
+import { priceSchedule, showRecurring } from './read.js';
 
 const TYPE = 'salesInvoice';
 
@@ -34,11 +37,32 @@ async function checkedValues(ctx, before, fields, lines) {
 
 async function storeLines(ctx, recurringId, lines) {
   await ctx.db.deleteFrom('recurringLines').where('recurringId', '=', recurringId).execute();
-  const rows = lines.map(({ itemId, description, qty, unit, unitPrice, discount, taxRate }, position) => ({
-    ...{ recurringId, position },
-    ...{ itemId, description, qty, unit, unitPrice, discount, taxRate },
-  }));
+  const rows = lines.map((line, position) => {
+    const { optional: _optional, selected: _selected, sourceLineId: _source, ...typed } = typedPartOf(line);
+    return { ...typed, recurringId, position };
+  });
   await ctx.db.insertMany('recurringLines', rows);
+}
+
+// Answers the priced lines, and the schedule's columns that go with them.
+async function priced(ctx, before, fields, typed) {
+  const { taxRounding, ...options } = optionsAfter(
+    { ...usualPricing(ctx.workspace, { type: TYPE }), ...before },
+    fields,
+  );
+  const party = await ctx.db.find('clients', fields.partyId ?? before.partyId, 'partyId');
+  const prepared = typed
+    ? await prepareLines(ctx, { type: TYPE, party }, typed)
+    : (await priceSchedule(ctx, before)).lines;
+  const { lines, totals } = priceToSave({ type: TYPE, taxRounding, ...options }, prepared);
+  return { lines, columns: { ...options, total: totals.total } };
+}
+
+export async function repriceSchedulesWith(ctx, taxId) {
+  const ids = namingTax(ctx, 'recurringLines', taxId).select('recurringId');
+  for (const schedule of await ctx.db.selectFrom('recurringInvoices').selectAll().where('id', 'in', ids).execute()) {
+    await ctx.db.update('recurringInvoices', schedule, { total: (await priceSchedule(ctx, schedule)).total });
+  }
 }
 
 export async function finishSaving(ctx, action, schedule, before) {
@@ -60,11 +84,11 @@ async function adopt(ctx, schedule, documentId) {
 }
 
 export async function createRecurring(ctx, { lines: typed, documentId, ...fields }) {
-  const lines = await prepareLines(ctx, TYPE, typed);
+  const { lines, columns } = await priced(ctx, {}, fields, typed);
   const schedule = await ctx.db.create('recurringInvoices', {
     notes: ctx.workspace.defaultNotes,
     ...(await checkedValues(ctx, {}, fields, lines)),
-    total: totalsOf(lines).total,
+    ...columns,
     createdById: ctx.user.id,
   });
   await storeLines(ctx, schedule.id, lines);
@@ -74,10 +98,10 @@ export async function createRecurring(ctx, { lines: typed, documentId, ...fields
 
 export async function updateRecurring(ctx, { id, lines: typed, ...fields }) {
   const before = await ctx.db.find('recurringInvoices', id);
-  const lines = typed ? await prepareLines(ctx, TYPE, typed) : await recurringLinesOf(ctx, id);
+  const { lines, columns } = await priced(ctx, before, fields, typed);
   const schedule = await ctx.db.update('recurringInvoices', before, {
     ...(await checkedValues(ctx, before, fields, lines)),
-    total: typed ? totalsOf(lines).total : before.total,
+    ...columns,
   });
   if (typed) await storeLines(ctx, id, lines);
   return finishSaving(ctx, 'edit', schedule, before);

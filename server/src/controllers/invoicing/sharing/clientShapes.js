@@ -1,4 +1,5 @@
 import { isInvoice, sideOf } from '#domain/documents.js';
+import { lineFieldsAs } from '#domain/pricing/index.js';
 import { fields } from '#server/pipeline/shapes.js';
 
 // A voided draft was never issued, so status alone does not tell. Imported invoices were issued elsewhere.
@@ -15,11 +16,13 @@ export const CLIENT_SUMMARY = {
   ...fields('boolean', 'expired isDeposit'),
 };
 
-const CLIENT_LINE = {
-  ...fields('string', 'id description unit'),
-  ...fields('number', 'qty taxRate discount'),
-  ...fields('integer', 'unitPrice amount tax'),
-  ...fields('boolean', 'optional selected'),
+// How a document or a schedule was priced, and what its lines come to.
+export const PRICING = {
+  pricesIncludeTax: 'boolean',
+  taxRounding: 'string',
+  discountPercent: 'number',
+  ...fields('integer', 'discountAmount discountTotal'),
+  taxes: [{ ...fields('string', 'id name category reason'), rate: 'number', ...fields('integer', 'base amount') }],
 };
 
 export const CLIENT_DOCUMENT = {
@@ -32,5 +35,6 @@ export const CLIENT_DOCUMENT = {
     firm: fields('string', 'name legalName address email phone taxNumber logoUrl paymentInstructions'),
     party: fields('string', 'name company address taxNumber'),
   },
-  lines: [CLIENT_LINE],
+  ...PRICING,
+  lines: [lineFieldsAs('shape', (field) => !field.internal)],
 };

@@ -1,0 +1,25 @@
+export { depositAskedFor, splitDeposit } from './deposits.js';
+export {
+  BLANK_LINE,
+  hasQuantity,
+  isCarried,
+  isCounted,
+  isDeduction,
+  isHeading,
+  lineFieldsAs,
+  typedPartOf,
+} from './line.js';
+export { priceDocument, pricingOptionsOf, usualPricing } from './priceDocument.js';
+export { priceReturn, withReturned } from './returns.js';
+export { TAX_ROUNDINGS } from './rounding.js';
+export { groupByTaxes, minus, negated, sumLines, summaryOf, taxesOf, taxReasonsOf } from './sums.js';
+export {
+  copyOfTax,
+  rateOf,
+  recoversTax,
+  TAX_CATEGORIES,
+  taxChoiceFor,
+  taxKeyOf,
+  unnamedTax,
+  usualCategoryOf,
+} from './taxes.js';
