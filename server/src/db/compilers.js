@@ -13,14 +13,7 @@ const withJsonValues = (Compiler) =>
 export const PostgresCompiler = withJsonValues(PostgresQueryCompiler);
 
 export class SqliteCompiler extends withJsonValues(SqliteQueryCompiler) {
-  #candidates;
   #searches;
-
-  // `candidates` maps a search to the rows that its index found. Without them the statement is as right, but slower.
-  constructor(candidates = new Map()) {
-    super();
-    this.#candidates = candidates;
-  }
 
   compileQuery(...query) {
     this.#searches = [];
@@ -33,14 +26,10 @@ export class SqliteCompiler extends withJsonValues(SqliteQueryCompiler) {
     else super.visitLimit(node);
   }
 
+  // Notes where each search's condition begins, for sqliteSearch.js to narrow it when the statement runs.
   visitRaw(node) {
-    if (node.search) this.#searches.push(node.search);
-    const candidates = this.#candidates.get(node.search);
-    if (candidates) {
-      this.append(`"${node.search.alias}".rowid in (select value from json_each(`);
-      this.appendValue(candidates);
-      this.append(')) and ');
-    }
+    if (node.search)
+      this.#searches.push({ ...node.search, sqlAt: this.getSql().length, parameterAt: this.numParameters });
     super.visitRaw(node);
   }
 }

@@ -1,5 +1,3 @@
-import { SqliteCompiler } from './compilers.js';
-
 // With more matches than this, reading the list in order fills a page sooner than fetching and sorting them all.
 const MOST_CANDIDATES = 600;
 // Each write to the index costs about as much as the row itself, so rows enter it a block at a time.
@@ -44,10 +42,15 @@ async function candidateRows(run, { table, words }) {
 
 // SQLite's planner cannot tell a rare word from a common one. So a search is two steps: its index is asked first,
 // and if that finds few rows, the query is narrowed to them.
-export async function runSearch(run, { query, queryId, searches }) {
-  const candidates = new Map();
-  for (const search of searches) candidates.set(search, await candidateRows(run, search));
-  const { sql, parameters } = new SqliteCompiler(candidates).compileQuery(query, queryId);
+export async function runSearch(run, { sql, parameters, searches }) {
+  // From the last, so that the places of the earlier ones stay true.
+  for (const search of searches.toReversed()) {
+    const candidates = await candidateRows(run, search);
+    if (!candidates) continue;
+    const narrowing = `"${search.alias}".rowid in (select value from json_each(?)) and `;
+    sql = sql.slice(0, search.sqlAt) + narrowing + sql.slice(search.sqlAt);
+    parameters = parameters.toSpliced(search.parameterAt, 0, candidates);
+  }
   return run(sql, parameters);
 }
 
