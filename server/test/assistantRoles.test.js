@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { areaOf } from '#domain/documents.js';
 import { SUBJECTS } from '#server/assistant/query/subjects/index.js';
+import { verify } from '#server/verify/verify.js';
 import { askAfresh, openDemo } from '../../bench/assistant/demo.js';
 import { loadFacts } from '../../bench/assistant/facts.js';
 import { verdictOn } from '../../bench/assistant/score.js';
@@ -76,6 +77,26 @@ function areaBehind({ kind, view, links }) {
   return kind === 'answer' && view !== 'lines' && areas.size === 1 ? [...areas][0] : undefined;
 }
 
+const isDeclined = ({ kind }) => kind === 'unclear' || kind === 'model';
+
+// Wordings that the owner sees read and answered alike share a plan. Those that go to the model have none, and are
+// dealt into enough heaps for the stand-in to try every subject.
+const wordingsByPlan = new Map();
+for (const [at, answer] of ownersAnswers.entries()) {
+  const { kind, view, reading, links, result } = answer;
+  const plan = isDeclined(answer) ? at % subjects.length : JSON.stringify([kind, view, reading, links, result]);
+  wordingsByPlan.set(plan, [...(wordingsByPlan.get(plan) ?? []), at]);
+}
+const plans = [...wordingsByPlan.values()];
+
+// To a role that may not see a record, its name is an unknown word, and declining is the right answer.
+const names = [facts.clients, facts.items, facts.accounts, facts.employees].flatMap((rows) => valuesOf(rows, 'name'));
+names.push(...valuesOf(facts.documents, 'partyName'), ...valuesOf(facts.stockLevels, 'warehouseName'));
+function namesRecord(at) {
+  const { kind, reading, headline } = ownersAnswers[at];
+  return kind === 'choice' || names.some((name) => `${headline} ${reading}`.includes(name));
+}
+
 async function assertNoLeak(caller) {
   const { role } = await caller.get('/me');
   const allowed = DATA_AREAS.filter((area) => role.permissions[area]?.view);
@@ -85,7 +106,9 @@ async function assertNoLeak(caller) {
   );
   const [marks, sent] = ['!'.repeat(sentFor.size), []];
   sentFor.set(marks, sent);
-  for (const [at, question] of questions.entries()) {
+  const untried = [];
+  async function checkedAnswer(at) {
+    const question = questions[at];
     const answer = await askAfresh(
       caller,
       [question].flat().map((text) => `${text} ${marks}`),
@@ -107,8 +130,28 @@ async function assertNoLeak(caller) {
     // After a refusal, a follow-up such as a bare name may fairly be answered by itself.
     const area = !Array.isArray(question) && areaBehind(ownersAnswers[at]);
     if (area && !allowed.includes(area) && answer.kind !== 'model') assert.equal(answer.result, null, label);
+    return answer;
   }
+
+  // A declined question shows nothing about its plan, so the next wording is tried.
+  async function isReached(wordings) {
+    for (const at of wordings) if (!isDeclined(await checkedAnswer(at))) return true;
+    return false;
+  }
+  for (const wordings of plans) {
+    const [first] = wordings;
+    if (isDeclined(ownersAnswers[first])) await checkedAnswer(first);
+    else if (!(await isReached(wordings)) && !wordings.some(namesRecord))
+      untried.push(`${questions[first]} as ${allowed}`);
+  }
+  assert.deepEqual(untried, [], 'plans that were declined in every wording');
 }
+
+test('the demo enters a year of business whose stored figures all verify', async () => {
+  assert.deepEqual(await verify(demo.database), []);
+  const { revenueThisMonth, unpaidTotal } = await owner.get('/dashboard');
+  assert.ok(revenueThisMonth > 0 && unpaidTotal > 0);
+});
 
 test('the questions written with the planner are all answered exactly', () => {
   const [written] = Object.values(sets);
@@ -130,7 +173,7 @@ test('nor to a role that may view a single area', ON_SQLITE_ONLY, async () => {
 test('a role that may view nothing gets the answers of an empty workspace', async () => {
   const grants = { assistant: 'view' };
   const callers = [await newStaff(owner, grants), await newStaff(await newOwner(owner.url), grants)];
-  for (const question of questions) {
+  for (const question of plans.map(([first]) => questions[first])) {
     const [ours, empty] = await Promise.all(callers.map((caller) => askAfresh(caller, question)));
     assert.deepEqual({ ...ours, id: 0 }, { ...empty, id: 0 }, String(question));
   }
