@@ -69,7 +69,9 @@ test('a sale from before the first warehouse moves no stock when corrected, retu
   const [corrected, voided] = [await sell(), await sell()];
   await owner.post('/warehouses', { name: 'Main' });
 
-  const copy = await send(owner, await act(owner, corrected, 'correct'));
+  const draft = await act(owner, corrected, 'correct');
+  assert.equal((await owner.get(`/documents/${draft.id}`)).leavesStock, true);
+  const copy = await send(owner, draft);
   const secondCopy = await send(owner, await act(owner, copy, 'correct'));
   assert.equal(await stockOf(owner, product), 0);
   await send(owner, await act(owner, secondCopy, 'return', {}));
@@ -77,7 +79,9 @@ test('a sale from before the first warehouse moves no stock when corrected, retu
   assert.equal(await stockOf(owner, product), 0);
 
   const newSale = await send(owner, await act(owner, voided, 'duplicate'));
-  await send(owner, await act(owner, newSale, 'correct'));
+  const counted = await act(owner, newSale, 'correct');
+  assert.equal(counted.leavesStock, false);
+  await send(owner, counted);
   assert.equal(await stockOf(owner, product), -3);
 });
 

@@ -96,7 +96,7 @@ function EditorPage({ document, isClosed }) {
       <LinesField document={document} />
       <Section title={t('details')}>
         <DateFields />
-        {type === 'proposal' ? null : <WarehouseField />}
+        {type === 'proposal' || document.leavesStock ? null : <WarehouseField />}
         <TextField name="orderReference" label={t(`orderReference.${side}`)} kind="code" />
       </Section>
       {added(false)}

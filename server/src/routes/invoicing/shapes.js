@@ -21,7 +21,7 @@ export const DOCUMENT = {
   ...fields('string', 'introduction terms answeredBy answeredVia declineReason'),
   depositPercent: 'number',
   answeredAt: 'instant',
-  ...fields('boolean', 'imported shareRevoked restock'),
+  ...fields('boolean', 'imported shareRevoked restock leavesStock'),
   ...PRICING,
   parties: 'json',
   lines: [LINE],

@@ -2,6 +2,7 @@ import { areaOf, daysOverdue, isExpired, isInvoice, isIssued, TYPE_NAMES } from 
 import { summaryOf } from '#domain/pricing/index.js';
 import { conflict } from '#server/errors.js';
 import { linesOf } from '../../books/index.js';
+import { amendsUncountedInvoice } from './stock.js';
 
 // Also checks the declared action against the area of this document's type.
 export async function findDocument(ctx, id, field) {
@@ -37,5 +38,6 @@ export const withDerived = (ctx, document) =>
 export async function presentDocument(ctx, document, lines) {
   const shown = lines ?? (await linesOf(ctx, document.id));
   const { taxes, discountTotal } = summaryOf(shown);
-  return withDerived(ctx, { ...document, lines: shown, taxes, discountTotal });
+  const leavesStock = document.status === 'draft' && (await amendsUncountedInvoice(ctx, document));
+  return withDerived(ctx, { ...document, lines: shown, taxes, discountTotal, leavesStock });
 }

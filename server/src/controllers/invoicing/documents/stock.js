@@ -17,7 +17,7 @@ async function productChanges(ctx, document, lines) {
 }
 
 // Whether this corrects or returns an invoice from before stock was kept here. The opening count has that sale in it.
-async function amendsUncountedInvoice(ctx, { sourceDocId }) {
+export async function amendsUncountedInvoice(ctx, { sourceDocId }) {
   const source = sourceDocId && (await ctx.db.find('documents', sourceDocId));
   if (!source || !isInvoice(source) || source.warehouseId) return false;
   if (source.imported) return true;
