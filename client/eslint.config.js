@@ -12,6 +12,7 @@ const FEATURES = ban(['@/features/*'], 'Shared code does not know the features.'
 const COMPONENTS = ban(['@/components'], 'This layer draws nothing.');
 const PATHS = [
   { name: '@expo/vector-icons', message: 'Use Icon from the kit: this import bundles every icon font.' },
+  { name: 'lodash', message: 'Import one function, as in lodash/get: this bundles them all.' },
   { name: 'date-fns', message: 'Import one function, as in date-fns/addDays: this bundles them all.' },
   { name: 'react-native', importNames: ['Alert'], message: 'Alert does nothing in a browser. Use confirm or toast.' },
 ];

@@ -1,29 +1,44 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { addDays as plusDays } from 'date-fns/addDays';
+import { addMonths as plusMonths } from 'date-fns/addMonths';
+import { addSeconds as plusSeconds } from 'date-fns/addSeconds';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { isValid } from 'date-fns/isValid';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth as firstDayOfMonth } from 'date-fns/startOfMonth';
+import { startOfQuarter as firstDayOfQuarter } from 'date-fns/startOfQuarter';
+import { startOfYear as firstDayOfYear } from 'date-fns/startOfYear';
 import { memoize } from './memoize.js';
 
-// Calendar dates are "YYYY-MM-DD" text. Arithmetic runs in UTC, where no clock change can shift a day.
-const DAY = 86_400_000;
 const MINUTE = 60_000;
-const dateAt = (time) => new Date(time).toISOString().slice(0, 10);
 
-export const isCalendarDate = (text) =>
-  /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && dateAt(Date.parse(text)) === text;
+// Calendar dates are "YYYY-MM-DD" text. Arithmetic runs in UTC, where no clock change can shift a day.
+const inUtc = (date) => new UTCDateMini(date);
+const onText = (change) => (date, amount) => change(inUtc(date), amount).toISOString().slice(0, 10);
 
-export const addDays = (date, days) => dateAt(Date.parse(date) + days * DAY);
-
-export const daysBetween = (from, to) => Math.round((Date.parse(to) - Date.parse(from)) / DAY);
-
-export const startOfMonth = (date) => `${date.slice(0, 7)}-01`;
-
+export const addDays = onText(plusDays);
 // A day that the month lacks becomes its last day.
-export function addMonths(date, months) {
-  const [year, month, day] = date.split('-').map(Number);
-  return dateAt(Math.min(Date.UTC(year, month - 1 + months, day), Date.UTC(year, month + months, 0)));
-}
+export const addMonths = onText(plusMonths);
 
-export const endOfMonth = (date) => addDays(addMonths(startOfMonth(date), 1), -1);
+export const startOfWeek = onText(startOfISOWeek);
+export const startOfMonth = onText(firstDayOfMonth);
+export const startOfQuarter = onText(firstDayOfQuarter);
+export const startOfYear = onText(firstDayOfYear);
+export const endOfMonth = onText(lastDayOfMonth);
 
-export const addSeconds = (instant, seconds) => new Date(Date.parse(instant) + seconds * 1000).toISOString();
+// To the nearest day, so it also takes instants.
+export const daysBetween = (from, to) => Math.round(differenceInHours(to, from) / 24);
+export const monthsBetween = (from, to) => differenceInCalendarMonths(inUtc(to), inUtc(from));
 
+// 30 February is read as a day in March, so the text must come back unchanged.
+export const isCalendarDate = (text) =>
+  /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && isValid(inUtc(text)) && addDays(text, 0) === text;
+
+export const addSeconds = (instant, seconds) => plusSeconds(instant, seconds).toISOString();
+
+// Zones go through Intl, as @date-fns/tz needs polyfills on a phone.
 const zonedDay = memoize(
   (timeZone) => new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' }),
 );

@@ -1,21 +1,18 @@
-import { addMonths, endOfMonth, startOfMonth } from './dates.js';
+import { addMonths, endOfMonth, startOfMonth, startOfQuarter, startOfYear } from './dates.js';
 
 const monthsFrom = (from, count) => ({ from, to: endOfMonth(addMonths(from, count - 1)) });
 
 // The calendar month, quarter or year that is `back` of them before today's.
-const calendar = (months, back) => (today) => {
-  const monthsIntoIt = (Number(today.slice(5, 7)) - 1) % months;
-  return monthsFrom(addMonths(startOfMonth(today), -monthsIntoIt - back * months), months);
-};
+const calendar = (startOf, months, back) => (today) => monthsFrom(addMonths(startOf(today), -back * months), months);
 
 // The periods on offer for a report. Each turns today's date into { from, to }.
 export const REPORT_PERIODS = {
-  thisMonth: calendar(1, 0),
-  lastMonth: calendar(1, 1),
-  thisQuarter: calendar(3, 0),
-  lastQuarter: calendar(3, 1),
-  thisYear: calendar(12, 0),
-  lastYear: calendar(12, 1),
+  thisMonth: calendar(startOfMonth, 1, 0),
+  lastMonth: calendar(startOfMonth, 1, 1),
+  thisQuarter: calendar(startOfQuarter, 3, 0),
+  lastQuarter: calendar(startOfQuarter, 3, 1),
+  thisYear: calendar(startOfYear, 12, 0),
+  lastYear: calendar(startOfYear, 12, 1),
   last12Months: (today) => monthsFrom(addMonths(startOfMonth(today), -11), 12),
   allTime: () => ({}),
 };

@@ -1,4 +1,4 @@
-import { addDays, addMonths, daysBetween } from './dates.js';
+import { addDays, addMonths, daysBetween, monthsBetween } from './dates.js';
 
 export const FREQUENCIES = {
   weekly: { days: 7 },
@@ -12,17 +12,15 @@ export const FREQUENCIES = {
 export const RECURRING_MODES = ['draft', 'send'];
 export const RECURRING_STATUSES = ['active', 'paused', 'ended'];
 
-const monthNumberOf = (date) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
-
 // Months are counted from the anchor, so that the 31st comes back after a short month.
 export function periodAfter({ frequency, anchorDate }, date) {
   const { days, months } = FREQUENCIES[frequency];
-  return days ? addDays(date, days) : addMonths(anchorDate, monthNumberOf(date) - monthNumberOf(anchorDate) + months);
+  return days ? addDays(date, days) : addMonths(anchorDate, monthsBetween(anchorDate, date) + months);
 }
 
 // An earlier anchor holds for as long as the next date is one of its days: 28 February may stand for the 31st.
 export function anchorOf({ anchorDate, nextDate }) {
-  const holds = anchorDate && addMonths(anchorDate, monthNumberOf(nextDate) - monthNumberOf(anchorDate)) === nextDate;
+  const holds = anchorDate && addMonths(anchorDate, monthsBetween(anchorDate, nextDate)) === nextDate;
   return holds ? anchorDate : nextDate;
 }
 

@@ -1,4 +1,4 @@
-import { getIn } from 'formik';
+import get from 'lodash/get';
 import { memo, useCallback, useEffect, useRef } from 'react';
 import { Checkbox, ChoiceInput, SwitchInput, TagsInput } from './choices';
 import { DateInput, DateTimeInput } from './DateInput';
@@ -21,7 +21,7 @@ export function useField(name) {
   }, [fields, name]);
   return {
     ref,
-    value: useForm(({ values }) => getIn(values, name)),
+    value: useForm(({ values }) => get(values, name)),
     error: useForm(({ errors }) => errors[name]),
     onChange: useCallback((value) => setValue(name, value), [setValue, name]),
     onProblem: useCallback((problem) => void (entry.current.problem = problem), []),

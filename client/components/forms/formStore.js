@@ -1,10 +1,9 @@
-import { setIn } from 'formik';
 import { createStore } from 'zustand';
 import { beginSubmission, outcomeOf } from '@/api/submission';
 import { messageOf } from '@/store/toasts';
 import { hasDoubt, submissionOf } from './attempts';
 import { draftPlace } from './useDraft';
-import { check, isSame, isWithin, merged, withCurrentTimes } from './values';
+import { check, isSame, isWithin, merged, withCurrentTimes, withValue } from './values';
 
 const NOTICE_OF_CODE = { staleVersion: 'stale', idempotencyKeyReused: 'savedEarlier' };
 
@@ -55,7 +54,7 @@ export function createFormStore(options) {
     const { values, notice, errors } = store.getState();
     const kept = Object.entries(errors).filter(([path]) => !isWithin(path, name) && !isWithin(name, path));
     change({
-      values: setIn(values, name, value),
+      values: withValue(values, name, value),
       notice: notice?.kind === 'stale' ? notice : null,
       errors: kept.length === Object.keys(errors).length ? errors : Object.fromEntries(kept),
     });

@@ -1,3 +1,7 @@
+import clone from 'lodash/clone';
+import get from 'lodash/get';
+import setWith from 'lodash/setWith';
+import unset from 'lodash/unset';
 import { checkInput } from '#domain/validation.js';
 
 const isObject = (value) => typeof value === 'object' && value !== null;
@@ -6,6 +10,14 @@ export const isSame = (a, b) =>
 export const isWithin = (path, name) => path === name || path.startsWith(`${name}[`) || path.startsWith(`${name}.`);
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, it]) => [key, change(it, key)]));
+
+// Copies only what lies on the path, so that the other lines keep their identity and are not drawn again.
+export function withValue(values, path, value) {
+  if (get(values, path) === value) return values;
+  const changed = setWith(clone(values), path, value, (part) => clone(part) ?? undefined);
+  if (value === undefined) unset(changed, path);
+  return changed;
+}
 
 // After someone else's save: their values, except where this user has typed.
 export const merged = (mine, before, theirs, mergers) =>

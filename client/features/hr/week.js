@@ -1,11 +1,11 @@
-import { addDays, addSeconds } from '#domain/dates.js';
+import { addDays, addSeconds, startOfWeek } from '#domain/dates.js';
 import { startOfDay } from '#domain/zonedDays.js';
 
 const HOUR = 3600;
 
 // Monday to Sunday.
 export function weekOf(date) {
-  const from = addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+  const from = startOfWeek(date);
   return Array.from({ length: 7 }, (_, index) => addDays(from, index));
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getIn } from 'formik';
+import get from 'lodash/get';
 import { Pills, useForm } from '@/components';
 import { useFormat } from '@/store';
 import { useTaxRates } from '../queries';
@@ -9,7 +9,7 @@ export const useDefaultTaxRate = () => useTaxRates().items?.find(({ isDefault })
 // The saved rates, as shortcuts for the percentage field called `name`.
 export function TaxRatePills({ name }) {
   const { t } = useTranslation('documents');
-  const [current, setValue] = useForm(({ values, setValue }) => [getIn(values, name), setValue]);
+  const [current, setValue] = useForm(({ values, setValue }) => [get(values, name), setValue]);
   const { decimal } = useFormat();
   const rates = useTaxRates().items ?? [];
   if (rates.length === 0) return null;

@@ -1,4 +1,4 @@
-import { addDays, addMonths, startOfMonth } from '#domain/dates.js';
+import { addDays, addMonths, startOfMonth, startOfWeek } from '#domain/dates.js';
 
 const MONTHS_IN = { month: 1, quarter: 3, half: 6, year: 12 };
 const DAYS_IN = { day: 1, week: 7 };
@@ -9,7 +9,7 @@ export const moved = (date, unit, count) =>
 // Weeks start on Monday.
 export function startOf(date, unit) {
   if (unit === 'day') return date;
-  if (unit === 'week') return addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+  if (unit === 'week') return startOfWeek(date);
   return addMonths(startOfMonth(date), -((Number(date.slice(5, 7)) - 1) % MONTHS_IN[unit]));
 }
 
