@@ -67,7 +67,10 @@ test('a write-off in a closed period is undone as of today', async () => {
   await assertLocked(owner, 'POST', `${path}/undo-write-off`);
   assert.equal((await owner.post(`${path}/undo-write-off`, { asOfToday: true })).balance, 12_000);
   assert.equal((await owner.get(`/reports/receivables?asOf=${LOCK}`)).total, 0);
-  await pay(owner, invoice, 12_000);
+  await pay(owner, invoice, 5000);
+  await owner.post(`${path}/write-off`, { reason: 'The rest' });
+  assert.equal((await owner.post(`${path}/undo-write-off`)).balance, 7000);
+  await pay(owner, invoice, 7000);
   assert.equal((await reread(owner, invoice)).status, 'paid');
   assert.deepEqual(await verify(server.app.services.database), []);
 });

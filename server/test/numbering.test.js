@@ -36,6 +36,14 @@ test('a series goes on when its typed year becomes {YYYY}, and after an import',
   assert.equal(await numberOn(owner), 'RE-2027-0051');
 });
 
+test('last year’s series goes on too', async () => {
+  const owner = await ownerWith({ prefix: 'RE-2026-', nextSerial: 42 });
+  assert.equal((await owner.patch(PATH, { prefix: 'RE-{YYYY}-' })).nextNumber, 'RE-2027-0001');
+  assert.equal(await numberOn(owner, '2026-12-31'), 'RE-2026-0042');
+  for (const prefix of ['RE-2026-', 'RE-{YYYY}-']) await owner.patch(PATH, { prefix });
+  assert.equal(await numberOn(owner, '2026-12-31'), 'RE-2026-0043');
+});
+
 test('numbers given at issue have no gaps, whatever happens to drafts', async () => {
   const owner = await ownerWith({ numberAtIssue: true });
   const drafts = [];

@@ -1,5 +1,5 @@
 import { conflict } from '#server/errors.js';
-import { postEntry, postingDate, reclaimCredit, reverseEntries } from '../../books/index.js';
+import { entriesWhere, postEntry, postingDate, reclaimCredit, reverseEntries } from '../../books/index.js';
 import { presentDocument, findIssuedInvoice } from './find.js';
 import { recordEvent } from './history.js';
 
@@ -25,10 +25,17 @@ async function recoverToday(ctx, invoice) {
   await reclaimCredit(ctx, invoice.id, { date });
 }
 
+// What was written off before the latest recovery is undone already.
+async function reverseWriteOffs(ctx, { id: documentId }) {
+  const entries = await entriesWhere(ctx, { documentId, kind: 'writeOff' }).selectAll().orderBy('id').execute();
+  const recovery = entries.findLastIndex(({ credited, reversesId }) => credited < 0 && !reversesId);
+  await reverseEntries(ctx, ...entries.slice(recovery + 1).map(({ id }) => ({ id })));
+}
+
 export async function undoWriteOff(ctx, { id, asOfToday }) {
   const before = await findIssuedInvoice(ctx, id);
   if (!before.writtenOff) throw conflict('documents:notWrittenOff', { number: before.number });
-  await (asOfToday ? recoverToday(ctx, before) : reverseEntries(ctx, { documentId: id, kind: 'writeOff' }));
+  await (asOfToday ? recoverToday : reverseWriteOffs)(ctx, before);
   const document = await ctx.db.find('documents', id);
   await recordEvent(ctx, document, 'writeOffUndone', { amount: document.balance - before.balance });
   ctx.audit('undoWriteOff', 'document', document, { before });

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { addMonths } from '#domain/dates.js';
 import { formatNumber, TYPE_NAMES } from '#domain/documents.js';
 import { isNumberedAtIssue, isYearly, nextSerialUnder, prefixOn } from '#domain/numbering.js';
 import { conflict } from '#server/errors.js';
@@ -37,6 +39,15 @@ function demandOwnPrefix(ctx, others, prefix) {
     throw conflict('documents:prefixTaken', {}, 'prefix');
 }
 
+// "RE-2026-" often becomes "RE-{YYYY}-" in January, with December's invoices still to come.
+async function continueLastYear(ctx, before, prefix) {
+  const lastYear = addMonths(ctx.today, -12);
+  if (!isYearly(prefix) || prefixOn(prefix, lastYear) !== before.prefix) return;
+  const used = before.nextSerial - 1;
+  const higher = (counter) => sql`case when ${counter} > ${used} then ${counter} else ${used} end`;
+  await writeCounter(ctx, { type: before.type, prefix }, lastYear, used, higher);
+}
+
 // A counter only rises, whatever the prefix, so no number comes round twice.
 export async function changeNumbering(ctx, { type, ...changes }) {
   const { items } = await listNumbering(ctx);
@@ -56,6 +67,7 @@ export async function changeNumbering(ctx, { type, ...changes }) {
     .onConflict((clash) => clash.columns(['workspaceId', 'type']).doUpdateSet({ prefix, numberAtIssue }))
     .execute();
   await writeCounter(ctx, { type, prefix }, ctx.today, nextSerial - 1);
+  await continueLastYear(ctx, before, prefix);
   const after = (await listNumbering(ctx)).items.find((it) => it.type === type);
   const audited = { id: type, prefix, nextSerial, numberAtIssue: after.numberAtIssue };
   ctx.audit('edit', 'numbering', audited, { before, label: after.nextNumber });

@@ -7,7 +7,7 @@ export const usualNumbering = (type) => ({ type, prefix: DOCUMENT_TYPES[type].pr
 const numberingOf = async (ctx, type) =>
   (await ctx.db.rowsWith('documentCounters', { type }))[0] ?? usualNumbering(type);
 
-// Sets the counter that `prefix` uses on `date` to `first` if it is new, or else to what `next(table)` answers.
+// Sets the counter that `prefix` uses on `date` to `first` if it is new, or else to what `next(counter)` answers.
 export function writeCounter(ctx, { type, prefix }, date, first, next = () => first) {
   const year = date.slice(0, 4);
   const [table, row, key] = isYearly(prefix)
@@ -15,12 +15,14 @@ export function writeCounter(ctx, { type, prefix }, date, first, next = () => fi
     : ['documentCounters', { type, prefix }, ['type']];
   return ctx.db
     .insertInto(table, { ...row, lastSerial: first })
-    .onConflict((clash) => clash.columns(['workspaceId', ...key]).doUpdateSet({ lastSerial: next(table) }))
+    .onConflict((clash) =>
+      clash.columns(['workspaceId', ...key]).doUpdateSet({ lastSerial: next(sql.ref(`${table}.lastSerial`)) }),
+    )
     .returning('lastSerial')
     .executeTakeFirst();
 }
 
-const oneMore = (table) => sql`${sql.ref(`${table}.lastSerial`)} + 1`;
+const oneMore = (counter) => sql`${counter} + 1`;
 
 // The counter moves in the caller's transaction, so a failed save uses no number.
 async function takeNumber(ctx, numbering, date) {
