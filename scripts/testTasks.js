@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { CLIENT, ROOT } from './steps.js';
 
-const USES_DATABASE = /support\/(server|process|databases)\.js|TEST_DATABASE_URL/;
+const SUPPORT_IMPORT = /from '(\.[^']*\.js)'/g;
 // The long files start first, so that none is left running alone at the end.
 const LONG = /assistantRoles|access\.test|badInput|property|Chaos|operations/;
 
@@ -11,7 +11,19 @@ const testsIn = (folder) =>
     .filter((name) => name.endsWith('.test.js'))
     .map((name) => `${folder}/${name}`);
 
-const usesDatabase = (file) => USES_DATABASE.test(readFileSync(path.join(ROOT, file), 'utf8'));
+// Whether a file asks which database to use, itself or through any helper of the tests.
+function usesDatabase(file) {
+  const reached = new Set([file]);
+  for (const name of reached) {
+    const source = readFileSync(path.join(ROOT, name), 'utf8');
+    if (source.includes('TEST_DATABASE_URL')) return true;
+    for (const [, relative] of source.matchAll(SUPPORT_IMPORT)) {
+      const imported = path.posix.join(name, '..', relative);
+      if (imported.startsWith('server/test/')) reached.add(imported);
+    }
+  }
+  return false;
+}
 
 const nodeTest = (stage) => (file) => ({
   stage,
