@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
 import { up as repairVoidDocuments } from '#server/db/migrations/221-void-documents.js';
 import { up as repairImportedCopies } from '#server/db/migrations/222-imported-copies.js';
+import { up as rebuildTaxTotals } from '#server/db/migrations/301-tax-totals.js';
+import { decimal, integer, requiredText, schemaBuilder } from '#server/db/tables.js';
 import { verify } from '#server/verify/verify.js';
 import { importFile } from './support/imports.js';
 import { act } from './support/proposals.js';
@@ -16,10 +18,20 @@ const write = (server, work) => server.app.services.database.transaction('migrat
 const force = (server, { id }, changes) =>
   write(server, (db) => db.updateTable('documents').set(changes).where('id', '=', id).execute());
 
+// The repair writes to the tax totals as the first release kept them, which a later migration rebuilds.
+async function upgradeImportedCopies(db, dialect) {
+  const schema = schemaBuilder(db, dialect);
+  for (const table of ['bookedTaxes', 'dailyTaxTotals']) await db.schema.dropTable(table).execute();
+  const columns = { date: requiredText(), side: requiredText(), taxRate: decimal(), amount: integer(), tax: integer() };
+  await schema.table('dailyTaxTotals', columns, { key: ['workspaceId', 'date', 'side', 'taxRate'] });
+  await repairImportedCopies(schema);
+  await rebuildTaxTotals(schema);
+}
+
 for (const [side, type] of Object.entries(INVOICE_TYPE_OF_SIDE)) {
   test(`the upgrade moves copies and returns of an imported ${type} into the right books`, async () => {
     const server = await startServer({ now: NOW });
-    const owner = await server.newOwner();
+    const owner = await server.newOwner({ currency: 'EUR' });
     const rows = ['A-1,Harbour Tools,2026-05-01,1190.00', 'A-2,Harbour Tools,2026-06-01,300.00'];
     await importFile(owner, 'invoices', ['Number,Name,Date,Balance', ...rows], { type });
     const [credited, corrected] = (await owner.get('/documents')).items;
@@ -32,7 +44,7 @@ for (const [side, type] of Object.entries(INVOICE_TYPE_OF_SIDE)) {
     await force(server, ownReturn, { imported: false });
     await send(owner, ownReturn);
 
-    await write(server, (db) => repairImportedCopies({ db }));
+    await write(server, (db) => upgradeImportedCopies(db, server.app.services.database.dialect));
     const marks = await Promise.all([copy, creditNote, ownReturn, credited].map((it) => reread(owner, it)));
     assert.deepEqual(
       marks.map(({ imported }) => imported),

@@ -107,7 +107,7 @@ test('any text comes back from a CSV as it was, and never starts a formula', asy
 });
 
 test('the accountant’s archive holds the period as it stood at its end', async () => {
-  const owner = await server.newOwner();
+  const owner = await server.newOwner({ currency: 'EUR' });
   const invoice = await addIssued(owner, [line(2, 1000, 20), line(1, 500, 5)], { issueDate: '2027-03-31' });
   const wanted = { lines: [{ lineId: invoice.lines[0].id, qty: 1 }], issueDate: '2027-03-31' };
   await send(owner, await owner.post(`/documents/${invoice.id}/return`, wanted));

@@ -92,6 +92,13 @@ test('sales tax paid is an expense, and VAT paid is deducted', async () => {
   }
 });
 
+test('correcting a bill applies the country that was set since', async () => {
+  const firm = await server.newOwner();
+  const bill = await addIssued(firm, [line(1, 1000, 12)], { type: 'purchaseInvoice' });
+  await firm.patch('/workspace', { country: 'EC' });
+  assert.deepEqual([(await reread(firm, bill)).taxExpense, (await act(firm, bill, 'correct')).taxExpense], [120, 0]);
+});
+
 test('the tax report has a row for each tax, which opens its documents, and counts a sale once', async () => {
   const firm = await server.newOwner();
   const reverse = await addTax(firm, 'Reverse charge', 0, {

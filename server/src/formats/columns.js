@@ -4,9 +4,9 @@ import { settlementOf, toldStatusOf } from '#domain/documents.js';
 const names = (text) => new Set(text.split(/\s+/));
 export const MONEY_FIELDS = names(`amount balance cost credit creditedAmount moneyIn moneyOut netAmount openingBalance
   paidAmount payable price promisedAmount refundable refunded revenue subtotal supplierCredit tax taxTotal total unitPrice
-  writtenOff`);
+  writtenOff lineTotal discountShare amountLeft`);
 export const COUNT_FIELDS = names(`reportCount seq unread
-  attempts count daysOverdue nextSerial paymentTerms qty quantity reorderLevel revision missed
+  attempts per count daysOverdue nextSerial paymentTerms qty quantity reorderLevel revision missed
   secondsToFirstReply seq size stock unread`);
 
 // A payment's refunds are a list of records, and its `refunded` column has their sum.

@@ -26,7 +26,7 @@ function rowsOf({ parties, ...document }, lines) {
 }
 
 // One page of a register, with a row for each document and combination of taxes. Returns are negative and what is not booked is 0,
-// so its columns add up to the period's revenue or expenses, and tax.
+// so its columns add up to the period's sales or purchases, and their tax.
 export async function registerOf(ctx, side, { from, to, ...paging }) {
   const issued = issuedIn(ctx, [side], { from, to }).select(COLUMNS);
   const { items: documents, nextCursor } = await page(issued, paging, ['issueDate', 'id']);

@@ -23,6 +23,7 @@ export const DOCUMENT = {
   answeredAt: 'instant',
   ...fields('boolean', 'imported shareRevoked restock leavesStock'),
   ...PRICING,
+  taxExpense: 'integer',
   parties: 'json',
   lines: [LINE],
 };

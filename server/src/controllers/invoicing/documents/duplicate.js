@@ -7,6 +7,7 @@ import { copyDealLines } from './dealLines.js';
 import { insertDraft } from './drafts.js';
 import { findDocument } from './find.js';
 import { linesOf } from '../../books/index.js';
+import { withTodaysRecovery } from './lineTaxes.js';
 import { warnOfDuplicates } from './warnings.js';
 
 export async function copyAsDraft(ctx, original, overrides) {
@@ -27,7 +28,12 @@ export async function copyAsDraft(ctx, original, overrides) {
     : linesOf(ctx, original.id));
   // The ticks on an accepted proposal were that client's choice.
   const offered = original.status === 'accepted' ? lines.map((line) => ({ ...line, selected: false })) : lines;
-  return insertDraft(ctx, await ctx.db.find('clients', partyId), fields, offered);
+  return insertDraft(
+    ctx,
+    await ctx.db.find('clients', partyId),
+    fields,
+    offered.map((line) => withTodaysRecovery(ctx, line)),
+  );
 }
 
 export async function duplicateDocument(ctx, { id }) {

@@ -22,5 +22,11 @@ export async function taxFinder(ctx, lines, { party, items, savedLines = [] } = 
   };
 }
 
+// A copy is a new document, so its bare rates are recoverable as the workspace now stands.
+export function withTodaysRecovery(ctx, line) {
+  const recoverable = recoversTax(ctx.workspace);
+  return { ...line, taxes: line.taxes.map((tax) => (tax.id ? tax : { ...tax, recoverable })) };
+}
+
 export const namingTax = (ctx, table, id) =>
   ctx.db.selectFrom(table).where(sql`cast("taxIds" as text)`, 'like', `%${id}%`);
