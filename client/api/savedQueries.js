@@ -4,10 +4,13 @@ import { isWithdrawn, queryClient } from './queryClient';
 // In characters. Android allows 6 MB in all and cannot read back a row over 2 MB; a browser allows about 5 MB.
 export const SAVED_LIMITS = { total: 1_500_000, entry: 300_000, pages: 4 };
 
+// Raise this when screens come to need a field that saved answers lack. Those are then read from the server again.
+const FORMAT = 2;
+
 function savedForm({ queryKey, state: { data, dataUpdatedAt } }) {
   const firstPages = (list) => list.slice(0, SAVED_LIMITS.pages);
   const kept = data?.pageParams ? { pages: firstPages(data.pages), pageParams: firstPages(data.pageParams) } : data;
-  return { queryKey, data: kept, updatedAt: dataUpdatedAt };
+  return { format: FORMAT, queryKey, data: kept, updatedAt: dataUpdatedAt };
 }
 
 // Restores the answers that were saved, one row each, and saves new ones until `stop` is called.
@@ -17,7 +20,9 @@ export async function keepQueriesOnDevice(accountPrefix) {
 
   const rows = await storage.readAll(prefix);
   for (const { name, value, size } of rows.sort((a, b) => a.value.updatedAt - b.value.updatedAt)) {
-    queryClient.setQueryData(value.queryKey, value.data, { updatedAt: value.updatedAt });
+    // The session is what lets the app open without a connection.
+    const isUsable = value.format === FORMAT || value.queryKey[0] === 'session';
+    if (isUsable) queryClient.setQueryData(value.queryKey, value.data, { updatedAt: value.updatedAt });
     sizes.set(name, size + name.length);
   }
 
