@@ -142,8 +142,8 @@ const ITEM_FILES = {
   'tax included by a tick': [
     'Name,Price,Tax on Sales,Price/Rate Includes Tax',
     'A,12,20.0% S,Yes\nB,12,20.0% S,No',
-    { price: 1000 },
-    { price: 1200 },
+    { price: 1200, pricesIncludeTax: true },
+    { price: 1200, pricesIncludeTax: false },
   ],
   'the tax on each price': ['Item,Price,VAT', 'A,10,2\nB,5.50,1.10\nC,25,5', ...Array(3).fill({ taxRate: null })],
   cents: ['name,price_cents,Cost (cents)', 'Valve,1999,250', { price: 1999, cost: 250 }],

@@ -61,13 +61,13 @@ const inBatches = (list) =>
   );
 
 // All that can be known of a file without the database.
-export async function readImport({ bytes, kind: name, language, currency, today, options }) {
+export async function readImport({ bytes, kind: name, language, options, ...firm }) {
   const [kind, t] = [KINDS[name], translator(language)];
   const table = await readTable(bytes, kind, { ...options, columns: chosenColumns(kind, options.columns) });
-  const file = { ...table, t, currency, today, options, byField: columnsByField(table.columns), questions: {} };
+  const file = { ...table, ...firm, t, options, byField: columnsByField(table.columns), questions: {} };
   const label = (field) => t(`imports:field.${field}`);
   const missing = kind.needs(file).flatMap((fields) => (fields.some((it) => file.byField[it]) ? [] : label(fields[0])));
-  settleConventions(file, kind, { ...options, currency });
+  settleConventions(file, kind, { ...options, currency: firm.currency });
   const { records = [], errors = [], skips = [], notices = [], facts } = missing.length ? {} : readRecords(kind, file);
   // A misread heading loses its column.
   const headings = table.columns.map(({ heading }) => heading);

@@ -2,6 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { writeAudit } from '#server/pipeline/audit.js';
 import { Refusal, tooLarge } from '#server/errors.js';
 import { offload } from '#server/workers/pool.js';
+import { savedTaxes } from '../workspace/index.js';
 import { Report } from './report.js';
 import { STORES } from './stores/index.js';
 
@@ -13,8 +14,16 @@ const readInWorker = offload(new URL('readWorker.js', import.meta.url), {
 });
 
 async function readUpload(ctx, kind, options) {
-  const [{ language, today }, { currency }] = [ctx, ctx.workspace];
-  const task = { bytes: ctx.request.file.buffer, kind, language, currency, today };
+  const [{ language, today }, { currency, pricesIncludeTax }] = [ctx, ctx.workspace];
+  const task = {
+    bytes: ctx.request.file.buffer,
+    kind,
+    language,
+    currency,
+    today,
+    pricesIncludeTax,
+    taxes: await savedTaxes(ctx),
+  };
   const { refusal, ...file } = await readInWorker({ ...task, options }).catch((error) => {
     throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge('imports:file.tooManyCells') : error;
   });

@@ -2,6 +2,7 @@ export {
   createItem,
   deleteItem,
   listItems,
+  listItemsWithTaxNames,
   searchItems,
   showItem,
   updateItem,

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { fold, searchTextOf } from '#domain/text.js';
 import { exists, filtered, matching, page } from '#server/db/queries.js';
 import { conflict } from '#server/errors.js';
-import { checkTaxIds, removeOrArchive } from '../workspace/index.js';
+import { checkTaxIds, removeOrArchive, savedTaxes } from '../workspace/index.js';
 
 // Spelled as in the index that holds these rows.
 export const IS_LOW_STOCK = sql`kind = 'product' and "reorderLevel" > 0 and stock <= "reorderLevel"`;
@@ -36,6 +36,13 @@ export function searchItems(ctx, { q, sku, kind, lowStock, archived = false }) {
 }
 
 export const listItems = (ctx, input) => page(searchItems(ctx, input).selectAll(), input, ['sortName', 'id']);
+
+// For a spreadsheet, which another workspace can import by those names.
+export async function listItemsWithTaxNames(ctx, input) {
+  const [found, names] = [await listItems(ctx, input), new Map((await savedTaxes(ctx)).map((it) => [it.id, it.name]))];
+  for (const item of found.items) item.taxNames = item.taxIds.map((id) => names.get(id)).join(' + ');
+  return found;
+}
 
 export const showItem = (ctx, { id }) => ctx.db.find('items', id);
 

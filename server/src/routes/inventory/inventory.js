@@ -20,7 +20,14 @@ const movementFilters = levelFilters.shape({ cause: choice(MOVEMENT_CAUSES) });
 const transfers = either(['inventory', 'create'], ['inventory', 'edit']);
 
 export default [
-  get('/items', may('view'), inventory.listItems, { input: itemFilters, output: pageOf(ITEM) }),
+  get('/items', may('view'), inventory.listItems, {
+    input: itemFilters,
+    output: pageOf(ITEM),
+    exportsAs: get('/items', may('view'), inventory.listItemsWithTaxNames, {
+      input: itemFilters,
+      output: pageOf({ ...ITEM, taxNames: 'string' }),
+    }),
+  }),
   create('/items', may('create'), inventory.createItem, { input: itemSchema, output: ITEM }),
   get('/items/:id', may('view'), inventory.showItem, { input: byId, output: ITEM }),
   patch('/items/:id', may('edit'), inventory.updateItem, { input: changesTo(itemSchema), output: ITEM }),

@@ -1,5 +1,5 @@
-import Big from 'big.js';
 import { LIMITS } from '#domain/limits.js';
+import { usualCategoryOf } from '#domain/pricing/index.js';
 import { integer } from '#domain/schemas/fields.js';
 import { itemSchema } from '#domain/schemas/inventory.js';
 import { fold } from '#domain/text.js';
@@ -19,7 +19,7 @@ function taxRateIn(row) {
   if (text && !/\p{L}/u.test(text)) return row.percent('taxRate');
   const rate = /(\d{1,3}(?:[.,]\d{1,4})?) ?%/.exec(text)?.[1];
   if (rate) return Number(rate.replace(',', '.'));
-  const names = [text, ...row.all('taxable')].filter(Boolean);
+  const names = [text, ...row.all('taxNames'), ...row.all('taxable')].filter(Boolean);
   const nameMeaning = (meaning) => names.find((it) => rateNamed(it) === meaning);
   if (nameMeaning('zero')) return 0;
   if (nameMeaning('reduced')) throw bad('rateNotGiven', { value: shorten(nameMeaning('reduced')) });
@@ -27,15 +27,23 @@ function taxRateIn(row) {
   return undefined;
 }
 
-// An invoice adds the tax on top, so a price that holds it would be taxed twice.
-function withoutTax(row, item, { heading: column }) {
-  if (item.taxRate === null) {
-    if (item.price) row.notice('includesTax', { column });
-    return item;
-  }
-  const price = Big(item.price).times(100).div(Big(item.taxRate).plus(100)).round(0).toNumber();
-  if (price !== item.price) row.notice('taxTakenOut', { column, rate: item.taxRate });
-  return { ...item, price };
+// The workspace's own taxes, by their names ("GST + QST") or by a rate that only one of them has.
+function taxesIn(row) {
+  const { taxes = [] } = row.file;
+  const named = (row.text('taxNames') || row.text('taxRate'))
+    .split(/ ?\+ ?/)
+    .map((name) => taxes.find((it) => fold(it.name) === fold(name)));
+  if (named.every(Boolean)) return { taxRate: null, taxIds: named.map(({ id }) => id) };
+  const taxRate = taxRateIn(row) ?? null;
+  const atRate = taxes.filter(({ rate, category }) => rate === taxRate && category === usualCategoryOf(rate));
+  return { taxRate, taxIds: atRate.length === 1 ? [atRate[0].id] : [] };
+}
+
+// A price that says nothing of tax is read as one typed in the item's form.
+function includesTax(row) {
+  const [[price], ticked] = [row.columnsOf('price'), row.text('includesTax')];
+  if (price?.tax) return price.tax === 'with';
+  return ticked ? Boolean(isYes(ticked)) : Boolean(row.file.pricesIncludeTax);
 }
 
 function itemIn(row, name, kind) {
@@ -50,7 +58,8 @@ function itemIn(row, name, kind) {
     // An average cost has more decimals than the currency.
     cost: row.money('cost', { rounds: true }) ?? 0,
     unit: row.text('unit'),
-    taxRate: taxRateIn(row) ?? null,
+    ...taxesIn(row),
+    pricesIncludeTax: includesTax(row),
     reorderLevel: (isCounted && row.count('reorderLevel')) || 0,
     stock: (kind === 'product' && row.count('stock')) || 0,
     archived: Boolean(isYes(row.text('archived'))),
@@ -89,8 +98,7 @@ export const items = {
 
   needs: () => [['name', 'description']],
 
-  readerFor({ byField }) {
-    const [price] = byField.price ?? [];
+  readerFor() {
     const [titles, seen] = [new Map(), new Map()];
 
     // A shop's export names a product once, and then gives its variants and pictures a row each.
@@ -108,9 +116,7 @@ export const items = {
       read(row) {
         const [name, kinds] = [nameIn(row), row.all('kind').map(itemKindOf)];
         if (kinds.includes('family') && !row.text('price')) throw skip('family', { name });
-        const item = itemIn(row, name, kinds.includes('service') ? 'service' : 'product');
-        const holdsTax = price && (price.tax === 'with' || isYes(row.text('includesTax')));
-        const values = holdsTax ? withoutTax(row, item, price) : item;
+        const values = itemIn(row, name, kinds.includes('service') ? 'service' : 'product');
         const key = values.sku ? fold(values.sku) : [fold(name), values.price, values.cost, values.stock].join('\n');
         const earlier = seen.get(key);
         if (earlier?.name === fold(name)) throw skip('repeated', { name, earlier: earlier.row });

@@ -83,6 +83,7 @@ export const ITEM_WORDS = {
         MwSt, MwSt %, MwSt-Satz, USt, USt %, USt-Satz, Mehrwertsteuer, Umsatzsteuer, Steuer, Steuerart,
         Tax on sales, Intra state tax rate, GST rate`,
     },
+    taxNames: { headings: 'Tax names, Steuernamen, Nombres de impuestos, Noms des taxes' },
     taxable: { headings: 'Taxable, Variant taxable, Is taxable, Tax status, Tax class, Tax preference', several: true },
     includesTax: { headings: 'Price/Rate includes tax, Price includes tax, Sales tax included, Is inclusive tax' },
     archived: { headings: 'Archived, Archivado, Archivé, Archiviert' },
