@@ -30,6 +30,7 @@ export function readConfig(env) {
     storageLimitMb: megabytesOf(env.STORAGE_LIMIT_MB || '1024'),
     logLevel: env.LOG_LEVEL || 'info',
     webRoot: path.join(PACKAGE_ROOT, 'client/dist'),
+    allowedAddresses: env.ALLOW_PRIVATE_ADDRESSES,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM || `${APP_NAME} <no-reply@${new URL(publicUrl).hostname}>`,
     mailPerDay: Number(env.MAIL_PER_DAY || 500),

@@ -1,3 +1,4 @@
+import { createAddressGuard } from './addressGuard.js';
 import { createFiles } from './files.js';
 import { createModel } from './model.js';
 import { createMail } from './mail.js';
@@ -8,6 +9,7 @@ import { createPush } from './push.js';
 
 // Everything outside the process. Large libraries are imported on first use, to keep the start quick.
 export const createProviders = (config) => ({
+  addressGuard: createAddressGuard(config),
   files: createFiles(config),
   model: createModel(config),
   mail: createMail(config),
