@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { CLIENT_RECORDS } from '#server/controllers/clientMerge/records.js';
+import { OWN_MOVES } from '#server/controllers/clientMerge/repoint.js';
+import { foreignKeysOf } from '#server/db/foreignKeys.js';
 import { verify } from '#server/verify/verify.js';
 import { fileForm, newPortalUser, newStaff } from './support/caller.js';
 import { startMailServer } from './support/mailServer.js';
@@ -11,21 +12,32 @@ import { startServer } from './support/server.js';
 const server = await startServer({ env: { SMTP_URL: (await startMailServer()).url } });
 const { database } = server.app.services;
 
-const KEYS_TO_CLIENTS = {
-  sqlite: sql`select t.name || '.' || k."from" as name from sqlite_schema t, pragma_foreign_key_list(t.name) k
-    where t.type = 'table' and k."table" = 'clients' and k."to" = 'id'`,
-  postgres: sql`select t.relname || '.' || a.attname as name from pg_constraint k join pg_class t on t.oid = k.conrelid
-    join pg_attribute a on a.attrelid = k.conrelid and a.attnum = k.conkey[1] where k.confrelid = 'clients'::regclass`,
+const UNIQUE_COLUMNS = {
+  sqlite: sql`select t.name || '.' || c.name as name from sqlite_schema t, pragma_index_list(t.name) i,
+    pragma_index_info(i.name) c where t.type = 'table' and i."unique"`,
+  postgres: sql`select t.relname || '.' || a.attname as name from pg_index i join pg_class t on t.oid = i.indrelid
+    join pg_attribute a on a.attrelid = t.oid and a.attnum = any(i.indkey) where i.indisunique`,
 };
 
 const merge = (caller, client, duplicate) => caller.post(`/clients/${client.id}/merge`, { duplicateId: duplicate.id });
 const tryMerge = (caller, status, client, duplicate) =>
   caller.refused(status, 'POST', `/clients/${client.id}/merge`, { duplicateId: duplicate.id });
 
-test('every column that points at a client is listed in clientMerge/records.js', async () => {
-  const { rows } = await KEYS_TO_CLIENTS[database.dialect].execute(server.db);
-  const listed = new Set(CLIENT_RECORDS.map(({ table, column }) => `${table}.${column}`));
-  assert.deepEqual([...listed].sort(), rows.map(({ name }) => name).sort());
+test('a merge can find and move every column that names a client', async () => {
+  const keys = (await foreignKeysOf(database)).filter(({ parent }) => parent === 'clients');
+  const found = keys.map(({ child, field }) => `${child}.${field}`);
+  const named = (await server.db.introspection.getTables()).flatMap(({ name, columns }) =>
+    columns.filter((it) => /(client|party|supplier)Id$/i.test(it.name)).map((it) => `${name}.${it.name}`),
+  );
+  assert.deepEqual(
+    named.filter((name) => !found.includes(name)),
+    [],
+    'these need a foreign key',
+  );
+
+  const { rows: unique } = await UNIQUE_COLUMNS[database.dialect].execute(server.db);
+  const mayClash = keys.filter(({ child, field }) => unique.some(({ name }) => name === `${child}.${field}`));
+  assert.deepEqual(mayClash.map(({ child }) => child).sort(), Object.keys(OWN_MOVES).sort());
 });
 
 test('merging moves every record, adds up the totals and leaves issued documents as printed', async () => {

@@ -2,6 +2,7 @@ import { sql, SqliteAdapter } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { LIMITS } from '#domain/limits.js';
 import { conflict, notFound } from '../errors.js';
+import { foreignKeysOf } from './foreignKeys.js';
 import { runPrecompiled } from './precompiled.js';
 import { filtered } from './queries.js';
 import { bytesOf } from './rowBytes.js';
@@ -165,6 +166,12 @@ export class ScopedDb {
     } finally {
       await sql`release savepoint removal`.execute(this.#db);
     }
+  }
+
+  // The columns that point at this table, as { child, field }.
+  async keysTo(table) {
+    const dialect = this.#db.getExecutor().adapter instanceof SqliteAdapter ? 'sqlite' : 'postgres';
+    return (await foreignKeysOf({ dialect, reader: this.#db })).filter(({ parent }) => parent === table);
   }
 
   // Adds `amounts` to the row with this key, making the row if it is new.

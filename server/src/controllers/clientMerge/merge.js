@@ -9,10 +9,11 @@ import { showClientCard } from '../overview/index.js';
 import { renameRecordsOf } from './rename.js';
 import { mergedDetails } from './details.js';
 import { CLIENT_RECORDS } from './records.js';
+import { repointRecords } from './repoint.js';
 
 async function recordsOf(ctx, { id }) {
   const found = [];
-  for (const { table, column, where, name, area } of CLIENT_RECORDS.filter((it) => it.name)) {
+  for (const { table, column, where, name, area } of CLIENT_RECORDS) {
     const count = await countOf(filtered(ctx.db.selectFrom(table), { [column]: id, ...where }));
     if (count > 0) found.push({ name, area, count });
   }
@@ -46,10 +47,7 @@ const placeOf = ({ id }) => ({ id, link: `/clients/${id}` });
 export async function mergeClients(ctx, input) {
   const { client, duplicate, details } = await planMerge(ctx, input);
   await renameRecordsOf(ctx, { id: duplicate.id, name: client.name });
-  for (const { table, column, move } of new Map(CLIENT_RECORDS.map((it) => [it.table + it.column, it])).values()) {
-    if (move) await move(ctx, duplicate.id, client.id);
-    else await ctx.db.updateTable(table).set(column, client.id).where(column, '=', duplicate.id).execute();
-  }
+  await repointRecords(ctx, duplicate.id, client.id);
   await repointMessages(ctx, placeOf(duplicate), placeOf(client));
   const merged = await ctx.db.update('clients', client, clientColumnsOf(details, client));
   await addToClientTotals(ctx, client.id, Object.fromEntries(CLIENT_TOTALS.map((name) => [name, duplicate[name]])));

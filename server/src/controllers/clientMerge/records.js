@@ -1,11 +1,7 @@
 import { areaOf, TYPE_NAMES } from '#domain/documents.js';
-import { carryReminderPause } from '../invoicing/index.js';
 
-// Every column that points at a client. A test reads the schema and fails on one that is missing here.
-//   name, area  what the preview counts it as, and the permission that moving it needs
-//   where       narrows the count and the permission, not the move
-//   move        (ctx, fromId, toId), for a table with one row a client, whose rows cannot just change hands
-// Those with no name, such as the ledger, only ever accompany a record that has one.
+// What a merge's preview counts as `name`, and the `area` whose permission moving it needs.
+// Rows that only ever accompany one of these, such as the ledger's, are left out.
 export const CLIENT_RECORDS = [
   ...TYPE_NAMES.map((type) => ({
     table: 'documents',
@@ -17,10 +13,6 @@ export const CLIENT_RECORDS = [
   { table: 'payments', column: 'partyId', where: { side: 'sales' }, name: 'paymentsIn', area: 'invoices' },
   { table: 'payments', column: 'partyId', where: { side: 'purchases' }, name: 'paymentsOut', area: 'purchases' },
   { table: 'recurringInvoices', column: 'partyId', name: 'schedules', area: 'invoices' },
-  { table: 'clientReminders', column: 'clientId', move: carryReminderPause },
-  { table: 'refunds', column: 'partyId' },
-  { table: 'ledgerEntries', column: 'partyId' },
-  { table: 'documentEvents', column: 'partyId' },
   { table: 'interactions', column: 'clientId', name: 'interactions', area: 'crm' },
   { table: 'followUps', column: 'clientId', name: 'followUps', area: 'crm' },
   { table: 'inquiries', column: 'clientId', name: 'inquiries', area: 'crm' },
@@ -28,5 +20,4 @@ export const CLIENT_RECORDS = [
   { table: 'tickets', column: 'clientId', name: 'tickets', area: 'helpdesk' },
   { table: 'users', column: 'clientId', name: 'portalUsers', area: 'crm' },
   { table: 'invites', column: 'clientId', name: 'invites', area: 'crm' },
-  { table: 'uploads', column: 'clientId' },
 ];
