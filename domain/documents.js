@@ -33,6 +33,8 @@ export const areaOf = ({ type }) => DOCUMENT_TYPES[type].area;
 export const sideOf = ({ type }) => DOCUMENT_TYPES[type].side;
 export const isInvoice = ({ type }) => DOCUMENT_TYPES[type].sign === 1;
 export const isReturn = ({ type }) => DOCUMENT_TYPES[type].sign === -1;
+// A credit note or purchase return may also be written with no invoice, and then has lines of its own.
+export const returnsInvoice = (document) => isReturn(document) && Boolean(document.sourceDocId);
 export const isIssued = ({ status }) => ISSUED_STATUSES.includes(status);
 export const isUnpaid = (document) => isInvoice(document) && isIssued(document) && document.balance > 0;
 
@@ -77,5 +79,11 @@ export const titleKeyOf = ({ type, isDeposit }) => `terms:type.${isDeposit ? 'de
 const PROPOSAL_VALID_DAYS = 30;
 
 // Days from issue to the due date, unless another is chosen. A proposal's is its expiry, and no matter of payment terms.
-export const usualTermsOf = (type, party, workspace) =>
-  type === 'proposal' ? PROPOSAL_VALID_DAYS : (party?.paymentTerms ?? workspace.paymentTerms);
+export function usualTermsOf(type, party, workspace) {
+  if (isReturn({ type })) return 0;
+  return type === 'proposal' ? PROPOSAL_VALID_DAYS : (party?.paymentTerms ?? workspace.paymentTerms);
+}
+
+// The workspace's standing note is for what it offers or asks to be paid.
+export const usualNotesOf = (document, workspace) =>
+  sideOf(document) === 'sales' && !isReturn(document) ? workspace.defaultNotes : '';

@@ -10,7 +10,7 @@ export {
   typedPartOf,
 } from './line.js';
 export { priceDocument, pricingOptionsOf, usualPricing } from './priceDocument.js';
-export { priceReturn, withReturned } from './returns.js';
+export { leftToReturn, priceReturn, withReturned } from './returns.js';
 export { TAX_ROUNDINGS } from './rounding.js';
 export { groupByTaxes, minus, negated, sumLines, summaryOf, taxesOf, taxReasonsOf } from './sums.js';
 export {

@@ -43,21 +43,38 @@ function goodsFigures(sold, qty, invoice, taxOn) {
   return { ...within(left, wanted, sold, invoice.pricesIncludeTax), discountShare: shareSoFar - before.discountShare };
 }
 
-function creditFigures(sold, amount, taxOn) {
-  const left = minus(sold, sold.returned);
-  return amount === left.amount ? left : within(left, taxOn(amount, sold.taxes), sold);
+// The most that each of the three ways can still take of a line from withReturned.
+export const leftToReturn = ({ qtyLeft, amountLeft, tax, returned }) => ({
+  qty: qtyLeft,
+  amount: amountLeft,
+  amountWithTax: amountLeft + tax - returned.tax,
+});
+
+function creditFigures({ sold, amount, amountWithTax }, taxOnNet, taxInGross) {
+  const [left, most] = [minus(sold, sold.returned), leftToReturn(sold)];
+  if (amount === most.amount || amountWithTax === most.amountWithTax) return left;
+  if (amount) return within(left, taxOnNet(amount, sold.taxes), sold);
+  return within(left, taxInGross(amountWithTax, sold.taxes), sold, true);
 }
 
-// Prices a return of `invoice`, as priceDocument answers. Each of `wanted` is { sold, qty } or { sold, amount }, where
-// `sold` comes from withReturned and the amount is before tax.
+// Prices a return of `invoice`, as priceDocument answers. Each of `wanted` is { sold } from withReturned, with
+// a `qty`, an `amount` before tax or an `amountWithTax`.
 export function priceReturn(wanted, invoice) {
   const { pricesIncludeTax, taxRounding } = invoice;
   const [taxOnGoods, taxOnNet] = [taxing(invoice), taxing({ taxRounding })];
-  const lines = wanted.map(({ sold, qty, amount }) => {
+  const taxInGross = taxing({ taxRounding, pricesIncludeTax: true });
+  const lines = wanted.map(({ sold, qty, ...amounts }) => {
     const { id: sourceLineId, itemId, description } = sold;
     return qty
       ? { ...typedPartOf(sold), kind: 'return', sourceLineId, qty, ...goodsFigures(sold, qty, invoice, taxOnGoods) }
-      : { ...BLANK_LINE, kind: 'credit', sourceLineId, itemId, description, ...creditFigures(sold, amount, taxOnNet) };
+      : {
+          ...BLANK_LINE,
+          kind: 'credit',
+          sourceLineId,
+          itemId,
+          description,
+          ...creditFigures({ sold, ...amounts }, taxOnNet, taxInGross),
+        };
   });
   return priceDocument(lines, { pricesIncludeTax });
 }

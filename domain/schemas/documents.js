@@ -19,8 +19,11 @@ import {
 
 const linesOf = (line) => list(line, LIMITS.documentLines).min(1, 'needsLine');
 
-// `amount` is read only on a return's line of the kind `credit`.
-const lineSchema = object({ ...lineFieldsAs('input'), amount: signedAmount() });
+// An amount off an invoice's line: before tax, or with it.
+const credit = { amount: signedAmount(), amountWithTax: signedAmount() };
+
+// The amounts are read only on a return's line of the kind `credit`.
+const lineSchema = object({ ...lineFieldsAs('input'), ...credit });
 
 export const documentSchema = object({
   type: choice(TYPE_NAMES).required(),
@@ -44,12 +47,15 @@ export const documentSchema = object({
   depositPercent: percent().nullable(),
 });
 
-// With no lines, everything that is left is returned. A line has a quantity, or an amount before tax.
+// With no lines, everything that is left is returned. A line has a quantity, or one of the amounts.
 export const returnSchema = object({
-  lines: linesOf(object({ lineId: id().required(), qty: quantity(), amount: signedAmount() })),
+  lines: linesOf(object({ lineId: id().required(), qty: quantity(), ...credit })),
   restock: flag(),
   issueDate: date(),
   notes: longText(),
 });
+
+// What may still change once a document is issued.
+export const amendmentSchema = documentSchema.pick(['dueDate', 'privateNotes', 'attachmentUrl']);
 
 export const writeOffSchema = object({ reason: text(500).required(), date: date() });

@@ -16,6 +16,7 @@ export const itemSchema = object({
   taxRate: percent().nullable(),
   taxIds: taxIds(),
   pricesIncludeTax: flag(),
+  counted: flag(),
   reorderLevel: integer(0, LIMITS.quantity),
   archived: flag(),
 });

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { areaOf, isReturn } from '#domain/documents.js';
+import { areaOf } from '#domain/documents.js';
 import { InlineList } from '@/components';
 import { useCan } from '@/store';
 import { DocumentRow } from './DocumentRow';
 import { useDocuments } from './queries';
 
-// The prompt of an empty list, with the way to its first document. A return starts from its invoice instead.
+// The prompt of an empty list, with the way to its first document.
 export function useEmptyDocuments({ type, partyId }) {
   const { t } = useTranslation('documents');
   const can = useCan();
   const newType =
     type || ['salesInvoice', 'proposal', 'purchaseInvoice'].find((it) => can(areaOf({ type: it }), 'create'));
-  const mayCreate = newType && !isReturn({ type: newType }) && can(areaOf({ type: newType }), 'create');
+  const mayCreate = newType && can(areaOf({ type: newType }), 'create');
   const href = `/documents/new?type=${newType}${partyId ? `&partyId=${partyId}` : ''}`;
   return {
     icon: 'document-text-outline',

@@ -1,11 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { itemSchema } from '#domain/schemas/inventory.js';
-import { DecimalField, FormScreen, goBack, onlyFor, QueryScreen, TextField } from '@/components';
+import { keepsStock } from '#domain/stock.js';
+import { DecimalField, FormScreen, goBack, onlyFor, QueryScreen, SwitchField, TextField } from '@/components';
 import { ItemFields } from '../documents/editor/ItemFields';
 import { useItem, useSaveItem } from './queries';
 
-const BLANK = { name: '', sku: '', kind: 'product', unit: '' };
+const BLANK = { name: '', sku: '', kind: 'product', counted: true, unit: '' };
 
 function ItemForm({ item }) {
   const { t } = useTranslation('inventory');
@@ -30,6 +31,9 @@ function ItemForm({ item }) {
           <ItemFields withCost />
           <TextField name="sku" label={t('sku')} kind="code" help={item ? undefined : t('skuHelp')} />
           {values.kind === 'product' ? (
+            <SwitchField name="counted" label={t('counted')} help={t('countedHelp')} />
+          ) : null}
+          {keepsStock(values) ? (
             <DecimalField name="reorderLevel" label={t('reorderLevel')} help={t('reorderHelp')} emptyValue={0} />
           ) : null}
         </>

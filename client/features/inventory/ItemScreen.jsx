@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { keepsStock } from '#domain/stock.js';
 import {
   ActionSheet,
   Amount,
@@ -129,10 +130,10 @@ function Item({ item }) {
         />
         <KeyValue
           label={t('reorderLevel')}
-          value={item.kind === 'product' && item.reorderLevel ? decimal(item.reorderLevel) : null}
+          value={keepsStock(item) && item.reorderLevel ? decimal(item.reorderLevel) : null}
         />
       </Card>
-      {item.kind === 'product' ? <Stock item={item} /> : null}
+      {keepsStock(item) ? <Stock item={item} /> : null}
       <ActionSheet {...menu.props} title={item.name} actions={actions} />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { del, post, save, usePagedList, useRecord, useWrite } from '@/api';
 
 export const useItems = (filters) => usePagedList('/items', filters);
-export const useProducts = ({ q }) => useItems({ q, kind: 'product' });
+export const useProducts = ({ q }) => useItems({ q, kind: 'product', counted: true });
 export const useItem = (id) => useRecord(id && `/items/${id}`);
 export const useSaveItem = () => useWrite((item) => save('/items', item));
 export const useDeleteItem = () => useWrite((id) => del(`/items/${id}`));

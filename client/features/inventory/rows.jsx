@@ -8,6 +8,7 @@ export function StockBadge({ item }) {
   const { decimal } = useFormat();
   if (item.archived) return <Badge label={t('archived')} />;
   if (item.kind === 'service') return <Badge label={t('kinds.service')} />;
+  if (item.counted === false) return <Badge label={t('notCounted')} />;
   const isLow = isLowStock(item);
   return (
     <Badge

@@ -17,4 +17,9 @@ export const PUBLIC_EVENTS = [
 ];
 
 // Between modules only. These are not recorded.
-export const INTERNAL_EVENTS = ['client.creditUsed', 'document.issued', 'document.standingChanged'];
+export const INTERNAL_EVENTS = [
+  'client.creditUsed',
+  'document.dueDateChanged',
+  'document.issued',
+  'document.standingChanged',
+];

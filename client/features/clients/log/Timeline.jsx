@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { DOCUMENT_AREAS } from '#domain/documents.js';
 import { Amount, Badge, Card, IconSquare, InlineList, Pills, SearchBar, Text, useSearch } from '@/components';
 import { useCan, useFormat, useMe } from '@/store';
+import { eventNoteOf } from '../../documents/eventNote';
 import { useTimeline } from '../queries';
 import { describeEntry } from './describeEntry';
 
@@ -62,7 +63,7 @@ function Entry({ entry, onEdit }) {
         ) : null}
         {entry.note ? (
           <Text variant="detail" tone="body" numberOfLines={isOwnWords ? undefined : 2}>
-            {entry.note}
+            {eventNoteOf(entry.event, entry.note, date)}
           </Text>
         ) : null}
         <Text variant="caption">{[when, entry.userName].filter(Boolean).join(' · ')}</Text>

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { Amount, MenuRow, Section, Text } from '@/components';
 import { useFormat } from '@/store';
 import { DocumentRow } from '../DocumentRow';
+import { eventNoteOf } from '../eventNote';
 
 // A new kind of event needs its wording under `events` in the documents strings.
 function Event({ event, type, isLast }) {
   const { t } = useTranslation('documents');
-  const { instant } = useFormat();
+  const { date, instant } = useFormat();
   const kind = event.kind === 'sent' && type === 'purchaseInvoice' ? 'received' : event.kind;
   return (
     <View className="flex-row gap-3">
@@ -19,7 +20,7 @@ function Event({ event, type, isLast }) {
         <Text tone="title">{t([`events.${kind}`, 'events.other'])}</Text>
         {event.note ? (
           <Text variant="detail" tone="body">
-            {event.note}
+            {eventNoteOf(kind, event.note, date)}
           </Text>
         ) : null}
         <Text variant="caption">{[instant(event.at), event.userName].filter(Boolean).join(' · ')}</Text>

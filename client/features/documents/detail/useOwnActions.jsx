@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { areaOf, canVoid, isInvoice, isIssued, isReturn, isUnpaid } from '#domain/documents.js';
+import { areaOf, canVoid, isInvoice, isIssued, isReturn, isUnpaid, returnsInvoice } from '#domain/documents.js';
 import { writeOffSchema } from '#domain/schemas/documents.js';
 import { nameOf } from '#domain/numbering.js';
 import { confirm, DateField, FormSheet, goBack, Text, TextField, useSheet } from '@/components';
@@ -58,7 +58,7 @@ export function useOwnActions(document) {
     });
 
   const everyday = [
-    !isReturn(document) &&
+    !returnsInvoice(document) &&
       may('create') &&
       row('duplicate', 'copy-outline', { onPress: async () => router.push(await openDraft('duplicate')) }),
     type === 'salesInvoice' &&

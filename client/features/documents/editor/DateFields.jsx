@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addDays, daysBetween, isCalendarDate } from '#domain/dates.js';
+import { isReturn } from '#domain/documents.js';
 import { DateField, SelectInput, useForm } from '@/components';
 import { useFormat } from '@/store';
 import { dueLabelOf } from '../detail/Summary';
@@ -45,7 +46,9 @@ export function DateFields() {
     setValue('startedOn', today);
   });
   useEffect(() => void catchUp(), []);
+  const termsOptions = useTermsOptions(terms);
 
+  if (isReturn({ type })) return <DateField name="issueDate" label={t('issueDate')} onChange={moveIssueDate} />;
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
@@ -54,7 +57,7 @@ export function DateFields() {
       </View>
       <SelectInput
         label={t(type === 'proposal' ? 'terms.validity' : 'terms.label')}
-        options={useTermsOptions(terms)}
+        options={termsOptions}
         value={terms}
         onChange={(days) => setDue(issueDate, days)}
       />

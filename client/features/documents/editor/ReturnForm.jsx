@@ -1,65 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DOCUMENT_TYPES } from '#domain/documents.js';
-import { priceReturn, summaryOf } from '#domain/pricing/index.js';
-import {
-  Button,
-  Card,
-  DateField,
-  DecimalField,
-  EmptyState,
-  FieldError,
-  Form,
-  QueryScreen,
-  Screen,
-  Section,
-  Text,
-  TextField,
-} from '@/components';
+import { Button, DateField, EmptyState, FieldError, Form, QueryScreen, Screen, Section, TextField } from '@/components';
 import { useFormat } from '@/store';
-import { LineSummary, Totals } from '../Lines';
+import { Totals } from '../Lines';
 import { useDocument, useDocumentAction, useReturnableLines, useSaveDocument } from '../queries';
+import { RestockField } from './RestockField';
+import { choicesOf, draftLineOf, newLineOf, pricedReturn, takenOnDraft, takingAll, usable } from './returnValues';
 import { SaveButtons, useSaving } from './saving';
-
-// People type how many, without a sign. The return takes the sign of the line that was sold.
-const signed = (sold, count = 0) => count * Math.sign(sold.qty);
-const leftOf = (sold) => Math.abs(sold.qtyLeft);
-const pathOf = (sold) => `counts.${sold.id}`;
-
-const returnedGoods = (soldLines, counts) =>
-  soldLines
-    .filter((sold) => counts[sold.id] > 0 && counts[sold.id] <= leftOf(sold))
-    .map((sold) => ({ sold, qty: signed(sold, counts[sold.id]) }));
-
-// A draft's amounts off a line stay, unless goods of that line are returned instead.
-function returnedLines(invoice, draft, soldLines, counts) {
-  const credits = (draft?.lines ?? []).filter(({ kind, sourceLineId }) => kind === 'credit' && !counts[sourceLineId]);
-  return [...priceReturn(returnedGoods(soldLines, counts), invoice).lines, ...credits];
-}
-
-function SoldLine({ sold }) {
-  const { t } = useTranslation('documents');
-  const { decimal } = useFormat();
-  return (
-    <Card className="gap-2">
-      <LineSummary line={sold} />
-      <View className="flex-row items-center gap-3">
-        <Text variant="label" className="flex-1">
-          {t('return.count')}
-        </Text>
-        <DecimalField
-          hideLabel
-          name={pathOf(sold)}
-          label={t('return.countOf', { name: sold.description })}
-          placeholder="0"
-          suffix={t('return.outOf', { left: decimal(leftOf(sold)) })}
-          className="flex-1"
-        />
-      </View>
-    </Card>
-  );
-}
+import { SoldLine } from './SoldLine';
 
 function useSaveReturn(invoice, draft, linesLeft) {
   const [action, saveDocument, saving] = [useDocumentAction({ warn: false }), useSaveDocument(), useSaving()];
@@ -67,24 +16,19 @@ function useSaveReturn(invoice, draft, linesLeft) {
   const [heldLines, holdLines] = useState(null);
   const soldLines = heldLines ?? linesLeft;
 
-  async function submit({ counts, ...fields }, { intent }) {
-    const lines = returnedLines(invoice, draft, soldLines, counts);
+  async function submit({ taken, ...fields }, { intent }) {
+    const choices = usable(choicesOf(invoice, soldLines, { taken }));
     const save = (send) =>
       draft
-        ? saveDocument.run({ ...fields, id: draft.id, lines, send })
-        : action.run(invoice.id, 'return', {
-            ...fields,
-            lines: lines.map(({ sourceLineId, qty }) => ({ lineId: sourceLineId, qty })),
-            send,
-          });
+        ? saveDocument.run({ ...fields, id: draft.id, lines: choices.map(draftLineOf), send })
+        : action.run(invoice.id, 'return', { ...fields, lines: choices.map(newLineOf), send });
     holdLines(soldLines);
     try {
       await saving.saveAndShow(save, intent);
     } catch (error) {
       holdLines(null);
       // The server counts only the lines that were sent.
-      const ownPath = (path) =>
-        path.replace(/^lines\[(\d+)\].*/, (_, index) => pathOf({ id: lines[index].sourceLineId }));
+      const ownPath = (path) => path.replace(/^lines\[(\d+)\].*/, (_, index) => choices[index].path);
       error.fields = Object.fromEntries(
         Object.entries(error.fields ?? {}).map(([path, message]) => [ownPath(path), message]),
       );
@@ -97,22 +41,22 @@ function useSaveReturn(invoice, draft, linesLeft) {
 function LoadedForm({ invoice, draft, linesLeft }) {
   const { t } = useTranslation('documents');
   const { soldLines, submit, sheet } = useSaveReturn(invoice, draft, linesLeft);
-  const { today, decimal } = useFormat();
+  const { today, decimal, money } = useFormat();
   const type = DOCUMENT_TYPES[invoice.type].returnType;
   const initialValues = {
-    counts: Object.fromEntries((draft?.lines ?? []).map((line) => [line.sourceLineId, Math.abs(line.qty)])),
+    taken: takenOnDraft(draft?.lines ?? []),
+    restock: draft?.restock ?? true,
     issueDate: draft?.issueDate ?? (invoice.issueDate > today() ? invoice.issueDate : today()),
     notes: draft?.notes ?? '',
   };
-  function validate({ counts }) {
-    const wrong = soldLines.filter((sold) => counts[sold.id] < 0 || counts[sold.id] > leftOf(sold));
-    if (wrong.length)
-      return Object.fromEntries(
-        wrong.map((sold) => [pathOf(sold), t('return.range', { left: decimal(leftOf(sold)) })]),
-      );
-    return { counts: returnedLines(invoice, draft, soldLines, counts).length === 0 && t('return.chooseSome') };
+  const choicesIn = (values) => choicesOf(invoice, soldLines, values);
+  function validate(values) {
+    const wrong = choicesIn(values).filter(({ isWrong }) => isWrong);
+    const rangeOf = ({ way, most }) => t('return.range', { left: (way === 'qty' ? decimal : money)(most) });
+    if (wrong.length) return Object.fromEntries(wrong.map((choice) => [choice.path, rangeOf(choice)]));
+    return { taken: usable(choicesIn(values)).length === 0 && t('return.chooseSome') };
   }
-  const everything = Object.fromEntries(soldLines.map((sold) => [sold.id, leftOf(sold)]));
+  const returnsStock = (values) => usable(choicesIn(values)).some(({ sold, way }) => way === 'qty' && sold.movesStock);
 
   return (
     <Form
@@ -137,16 +81,17 @@ function LoadedForm({ invoice, draft, linesLeft }) {
                   <Button
                     variant="link"
                     title={t('return.everything')}
-                    onPress={() => setValue('counts', everything)}
+                    onPress={() => setValue('taken', takingAll(soldLines))}
                   />
                 }
               >
-                {soldLines.map((sold) => (
-                  <SoldLine key={sold.id} sold={sold} />
+                {choicesIn(values).map((choice) => (
+                  <SoldLine key={choice.sold.id} choice={choice} />
                 ))}
-                <FieldError name="counts" />
-                <Totals {...summaryOf(returnedLines(invoice, draft, soldLines, values.counts))} />
+                <FieldError name="taken" />
+                <Totals {...pricedReturn(invoice, choicesIn(values))} />
               </Section>
+              {returnsStock(values) ? <RestockField type={type} /> : null}
               <DateField name="issueDate" label={t('issueDate')} />
               <TextField name="notes" label={t('notes')} help={t('notesHelp')} multiline rows={2} />
             </>
@@ -160,13 +105,15 @@ function LoadedForm({ invoice, draft, linesLeft }) {
   );
 }
 
-// A new return of this invoice, or a `draft` one. Only quantities are chosen: the prices are the invoice's.
+// A new return of this invoice, or a `draft` one. Its prices and taxes are the invoice's.
 export function ReturnForm({ invoiceId, draft }) {
   const { t } = useTranslation('documents');
   const [invoice, returnable] = [useDocument(invoiceId), useReturnableLines(invoiceId)];
   return (
     <QueryScreen query={invoice.data ? returnable : invoice} title={t('document')}>
-      {({ items }) => <LoadedForm invoice={invoice.data} draft={draft} linesLeft={items.filter(leftOf)} />}
+      {({ items }) => (
+        <LoadedForm invoice={invoice.data} draft={draft} linesLeft={items.filter(({ qtyLeft }) => qtyLeft)} />
+      )}
     </QueryScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { areaOf, isReturn } from '#domain/documents.js';
+import { areaOf, returnsInvoice, TYPE_NAMES } from '#domain/documents.js';
 import { QueryScreen, Screen, Skeleton } from '@/components';
 import { useCan, useFormat, useMe } from '@/store';
 import { useDocument, useParty, useTaxRates } from '../queries';
@@ -10,15 +10,13 @@ import { ReturnForm } from './ReturnForm';
 import { useDefaultTaxRate } from './TaxRatePills';
 import { newValues, valuesOf } from './values';
 
-const NEW_TYPES = ['salesInvoice', 'proposal', 'purchaseInvoice'];
-
 // Takes `type`, and to start from: `partyId`, `description` and `amount`.
 export function NewDocumentScreen() {
   const { t } = useTranslation('documents');
   const params = useLocalSearchParams();
   const [can, { workspace }, { today }] = [useCan(), useMe(), useFormat()];
   const [party, rates, taxRate = 0] = [useParty(params.partyId), useTaxRates(), useDefaultTaxRate()];
-  const type = NEW_TYPES.includes(params.type) ? params.type : NEW_TYPES[0];
+  const type = TYPE_NAMES.includes(params.type) ? params.type : 'salesInvoice';
   const start = [type, params.partyId, params.description, params.amount].filter(Boolean).join(':');
 
   if (!can(areaOf({ type }), 'create')) return <Redirect href={`/documents?type=${type}`} />;
@@ -39,7 +37,7 @@ function SavedEditor({ document, isGone }) {
   const [wasDraft] = useState(document.status === 'draft');
   const initialValues = useMemo(() => valuesOf(document), [document]);
   if (!wasDraft || !can(areaOf(document), 'edit')) return <Redirect href={`/documents/${document.id}`} />;
-  if (isReturn(document)) return <ReturnForm invoiceId={document.sourceDocId} draft={document} />;
+  if (returnsInvoice(document)) return <ReturnForm invoiceId={document.sourceDocId} draft={document} />;
   return (
     <Editor
       {...{ document, initialValues }}

@@ -1,5 +1,5 @@
 import { addDays } from '#domain/dates.js';
-import { sideOf, usualTermsOf } from '#domain/documents.js';
+import { usualNotesOf, usualTermsOf } from '#domain/documents.js';
 import { pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
 import { slotsOf } from '../../registry/additions';
 import { lineInput, savedLine } from './lineValues';
@@ -41,7 +41,7 @@ export function newValues({ type, party, params, workspace, today, taxRate }) {
     startedOn: today,
     issueDate: today,
     dueDate: addDays(today, usualTerms),
-    notes: sideOf({ type }) === 'sales' ? workspace.defaultNotes : '',
+    notes: usualNotesOf({ type }, workspace),
     ...usualPricing(workspace, { type }),
     lines: linkedLines(params, taxRate),
     ...addedValues({ type }),

@@ -10,7 +10,13 @@ import { useDocuments } from '../queries';
 import { filtersFrom, queryOf, statusesOf } from './filters';
 import { ActiveFilters, FilterSheet } from './FilterSheet';
 
-const NEW_TYPES = { salesInvoice: 'receipt-outline', proposal: 'ribbon-outline', purchaseInvoice: 'cart-outline' };
+const NEW_TYPES = {
+  salesInvoice: 'receipt-outline',
+  proposal: 'ribbon-outline',
+  purchaseInvoice: 'cart-outline',
+  salesReturn: 'return-down-back-outline',
+  purchaseReturn: 'return-up-forward-outline',
+};
 
 function NewDocumentSheet({ types, ...sheet }) {
   const { t } = useTranslation('documents');

@@ -8,7 +8,7 @@ const MOST_MONTHS_PAID_AHEAD = 120;
 // A rule is (date, { today, invoice, payment }) → the key of what is wrong with the date, if anything.
 const notInFuture = (date, { today }) => date > today && 'futureDate';
 // An invoice may be dated ahead, and then so is its credit note.
-const notAheadOfInvoice = (date, facts) => date > facts.invoice.issueDate && notInFuture(date, facts);
+const notAheadOfInvoice = (date, facts) => date > (facts.invoice?.issueDate ?? '') && notInFuture(date, facts);
 const notBeforeInvoice = (date, { today, invoice }) => date < invoice.issueDate && date < today && 'beforeInvoiceDate';
 const notAgesBeforeInvoice = (date, facts) =>
   date < addMonths(facts.invoice.issueDate, -MOST_MONTHS_PAID_AHEAD) && notBeforeInvoice(date, facts);

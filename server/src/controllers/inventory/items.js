@@ -30,8 +30,11 @@ async function demandFreeSku(ctx, sku) {
   if (await isSkuTaken(ctx, sku)) throw conflict('inventory:skuTaken', {}, 'sku');
 }
 
-export function searchItems(ctx, { q, sku, kind, lowStock, archived = false }) {
-  const query = matching(filtered(ctx.db.selectFrom('items'), { archived, kind, skuKey: sku ? fold(sku) : null }), q);
+export function searchItems(ctx, { q, sku, kind, counted, lowStock, archived = false }) {
+  const query = matching(
+    filtered(ctx.db.selectFrom('items'), { archived, kind, counted, skuKey: sku ? fold(sku) : null }),
+    q,
+  );
   return lowStock ? query.where(IS_LOW_STOCK) : query;
 }
 
@@ -46,12 +49,15 @@ export async function listItemsWithTaxNames(ctx, input) {
 
 export const showItem = (ctx, { id }) => ctx.db.find('items', id);
 
+// With no stock and no reorder level, a product that is not counted stays out of every stock figure by itself.
+const reorderingOf = ({ counted }) => counted === false && { reorderLevel: 0 };
+
 export async function createItem(ctx, input) {
   if (input.sku) await demandFreeSku(ctx, input.sku);
   await checkTaxIds(ctx, input);
   const { pricesIncludeTax } = ctx.workspace;
   const values = { pricesIncludeTax, ...input, sku: input.sku || (await freeSkuFor(ctx, input.name)) };
-  const item = await ctx.db.create('items', { ...values, ...itemSearchColumnsOf(values) });
+  const item = await ctx.db.create('items', { ...values, ...reorderingOf(values), ...itemSearchColumnsOf(values) });
   ctx.audit('create', 'item', item);
   return item;
 }
@@ -67,10 +73,10 @@ async function demandKindFree(ctx, { id, kind }) {
   throw conflict(kind === 'product' ? 'inventory:kindFixed' : 'inventory:serviceInUse', {}, 'kind');
 }
 
-// An archived product's stock would count in every total, and be out of sight.
-async function demandNoStock(ctx, id) {
+// An archived or uncounted product's stock would count in every total, and be out of sight.
+async function demandNoStock(ctx, id, field) {
   const stocked = ctx.db.selectFrom('stockLevels').where('itemId', '=', id).where('quantity', '<>', 0);
-  if (await exists(stocked)) throw conflict('inventory:itemHoldsStock');
+  if (await exists(stocked)) throw conflict('inventory:itemHoldsStock', {}, field);
 }
 
 // For the same reason, one comes back when a document moves its stock.
@@ -83,11 +89,14 @@ export async function updateItem(ctx, changes) {
   const before = await ctx.db.find('items', changes.id);
   await checkTaxIds(ctx, changes);
   if (changes.archived) await demandNoStock(ctx, before.id);
+  if (changes.counted === false) await demandNoStock(ctx, before.id, 'counted');
   const sku = changes.sku || before.sku;
   if (fold(sku) !== before.skuKey) await demandFreeSku(ctx, sku);
   if (changes.kind && changes.kind !== before.kind) await demandKindFree(ctx, before);
   const item = await ctx.db.update('items', before, {
     ...changes,
+    ...reorderingOf({ ...before, ...changes }),
+    ...(changes.counted && !before.counted && { countedSince: ctx.now }),
     sku,
     ...itemSearchColumnsOf({ ...before, ...changes, sku }),
   });

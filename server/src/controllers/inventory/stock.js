@@ -1,3 +1,4 @@
+import { keptStockAt } from '#domain/stock.js';
 import { newId } from '#server/db/scope.js';
 import { conflict } from '#server/errors.js';
 import { findActive } from '../workspace/index.js';
@@ -24,8 +25,15 @@ export async function moveStock(ctx, movements, details) {
 }
 
 export async function reverseStock(ctx, { cause, causeId }) {
-  const moved = await ctx.db.selectFrom('stockMovements').selectAll().where('causeId', '=', causeId).execute();
-  const back = moved.map((movement) => ({ ...movement, qty: -movement.qty }));
+  const moved = await ctx.db
+    .selectFrom('stockMovements')
+    .innerJoin('items', 'items.id', 'stockMovements.itemId')
+    .select(['itemId', 'warehouseId', 'qty', 'stockMovements.createdAt', 'kind', 'counted', 'countedSince'])
+    .where('causeId', '=', causeId)
+    .execute();
+  const back = moved
+    .filter((it) => keptStockAt(it, it.createdAt))
+    .map((movement) => ({ ...movement, qty: -movement.qty }));
   await moveStock(ctx, back, { cause, causeId });
   for (const id of new Set(back.map(({ warehouseId }) => warehouseId))) await reopenWarehouse(ctx, id);
 }
@@ -44,6 +52,7 @@ export async function stockIn(ctx, warehouseId, itemIds) {
 export async function findProduct(ctx, itemId) {
   const item = await findActive(ctx, 'items', itemId, 'itemId');
   if (item.kind !== 'product') throw conflict('inventory:serviceHasNoStock', {}, 'itemId');
+  if (!item.counted) throw conflict('inventory:notCounted', {}, 'itemId');
   return item;
 }
 

@@ -11,6 +11,7 @@ export function listStockLevels(ctx, { q, itemId, warehouseId, ...input }) {
     .whereRef('stockLevels.itemId', '=', 'items.id')
     .selectAll('stockLevels')
     .select(['items.id', 'items.sortName', 'items.name as itemName', 'sku', 'unit', 'warehouses.name as warehouseName'])
+    .where('counted', '=', true)
     .where((it) => it.or([it('quantity', '<>', 0), it('warehouses.archived', '=', false)]));
   const found = matching(filtered(query, { 'items.id': itemId, warehouseId }), q);
   return page(found, input, ['items.sortName', 'items.id', 'warehouseId']);

@@ -1,5 +1,6 @@
+export { editDocument } from './documents/amend.js';
 export { carriedLine, clientWordsFor, deductionsOf, dealOf } from './documents/deal.js';
-export { createDocument, deleteDocument, insertDraft, updateDocument } from './documents/drafts.js';
+export { createDocument, deleteDocument, insertDraft } from './documents/drafts.js';
 export { copyAsDraft, duplicateDocument } from './documents/duplicate.js';
 export { findDocument, presentDocument, viewableTypes, withDerived, findIssuedInvoice } from './documents/find.js';
 export { IMPORTED_TIME, recordEvent, showHistory } from './documents/history.js';

@@ -14,7 +14,13 @@ import { pageOf } from '#server/pipeline/shapes.js';
 import { ITEM, MOVEMENT, STOCK_LEVEL, TRANSFER, WAREHOUSE } from './shapes.js';
 
 const may = (action) => staff('inventory', action);
-const itemFilters = listOf({ sku: text(64), kind: choice(ITEM_KINDS), lowStock: flag(), archived: flag() });
+const itemFilters = listOf({
+  sku: text(64),
+  kind: choice(ITEM_KINDS),
+  counted: flag(),
+  lowStock: flag(),
+  archived: flag(),
+});
 const levelFilters = listOf({ itemId: id(), warehouseId: id() });
 const movementFilters = levelFilters.shape({ cause: choice(MOVEMENT_CAUSES) });
 const transfers = either(['inventory', 'create'], ['inventory', 'edit']);

@@ -6,6 +6,7 @@ export const ITEM = {
   taxRate: 'number',
   taxIds: ['string'],
   pricesIncludeTax: 'boolean',
+  counted: 'boolean',
   archived: 'boolean',
 };
 

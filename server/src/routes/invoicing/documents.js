@@ -50,7 +50,7 @@ export default [
   }),
   create('/documents', may('create'), invoicing.thenSend(invoicing.createDocument), saving(documentSchema)),
   get('/documents/:id', may('view'), invoicing.showDocument, one),
-  patch('/documents/:id', may('edit'), invoicing.thenSend(invoicing.updateDocument), saving(changesTo(documentSchema))),
+  patch('/documents/:id', may('edit'), invoicing.thenSend(invoicing.editDocument), saving(changesTo(documentSchema))),
   remove('/documents/:id', may('delete'), invoicing.deleteDocument, { input: byId }),
   get('/documents/:id/history', may('view'), invoicing.showHistory, { ...one, output: HISTORY }),
 
@@ -70,7 +70,14 @@ export default [
   create('/documents/:id/correct', may('delete'), invoicing.correctDocument, one),
   get('/documents/:id/returnable', may('view'), invoicing.listReturnableLines, {
     ...one,
-    output: pageOf({ ...LINE, qtyLeft: 'number', amountLeft: 'integer', returned: TAKEN, goodsReturned: TAKEN }),
+    output: pageOf({
+      ...LINE,
+      qtyLeft: 'number',
+      amountLeft: 'integer',
+      movesStock: 'boolean',
+      returned: TAKEN,
+      goodsReturned: TAKEN,
+    }),
   }),
   create(
     '/documents/:id/return',

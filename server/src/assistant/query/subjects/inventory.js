@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { keepsStock } from '#domain/stock.js';
 import { IS_LOW_STOCK } from '#server/controllers/inventory/index.js';
 import { listWith } from './lists.js';
 import { details, instant, money, quantity, state, statesOf } from './parts.js';
@@ -6,7 +7,7 @@ import { details, instant, money, quantity, state, statesOf } from './parts.js';
 const worth = (amount) => money(sql`cast(${sql.ref(amount)} as numeric) * cost`);
 
 const stockStates = (amount) => {
-  const level = (test, options) => state(sql`kind = 'product' and ${sql.ref(amount)} ${test}`, options);
+  const level = (test, options) => state(sql`kind = 'product' and counted and ${sql.ref(amount)} ${test}`, options);
   return {
     inStock: level(sql`> 0`, { family: 'level', measure: 'qty' }),
     outOfStock: level(sql`<= 0`, { family: 'level' }),
@@ -16,7 +17,7 @@ const stockStates = (amount) => {
 };
 
 const ITEM_ROW = {
-  columns: ['items.id', 'items.name', 'sku', 'kind', 'price', 'cost', 'stock', 'reorderLevel'],
+  columns: ['items.id', 'items.name', 'sku', 'kind', 'counted', 'price', 'cost', 'stock', 'reorderLevel'],
   present: (ctx, row) => ({
     type: 'item',
     id: row.id,
@@ -25,7 +26,7 @@ const ITEM_ROW = {
       row.sku,
       ctx.money(row.price),
       row.cost > 0 && ctx.t('assistant:costs', { cost: ctx.money(row.cost) }),
-      row.kind === 'product' && ctx.t('assistant:inStock', { count: row.stock }),
+      keepsStock(row) && ctx.t('assistant:inStock', { count: row.stock }),
       row.reorderLevel > 0 && ctx.t('assistant:reorderAt', { count: row.reorderLevel }),
     ),
   }),

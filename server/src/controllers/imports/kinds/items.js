@@ -2,6 +2,7 @@ import { LIMITS } from '#domain/limits.js';
 import { usualCategoryOf } from '#domain/pricing/index.js';
 import { integer } from '#domain/schemas/fields.js';
 import { itemSchema } from '#domain/schemas/inventory.js';
+import { keepsStock } from '#domain/stock.js';
 import { fold } from '#domain/text.js';
 import { holdsOnly } from '#server/formats/sheets/headings.js';
 import { parseNumber } from '#server/formats/sheets/numbers.js';
@@ -49,7 +50,8 @@ function includesTax(row) {
 function itemIn(row, name, kind) {
   const price = isOpenPrice(row.text('price')) ? undefined : row.money('price');
   if (price === undefined) row.notice('noPrice', { name });
-  const isCounted = kind === 'product' || row.file.isOurs;
+  const counted = !row.text('counted') || Boolean(isYes(row.text('counted')));
+  const isReordered = counted && (kind === 'product' || row.file.isOurs);
   return row.checked(rowSchema, {
     sku: row.text('sku'),
     name,
@@ -60,8 +62,9 @@ function itemIn(row, name, kind) {
     unit: row.text('unit'),
     ...taxesIn(row),
     pricesIncludeTax: includesTax(row),
-    reorderLevel: (isCounted && row.count('reorderLevel')) || 0,
-    stock: (kind === 'product' && row.count('stock')) || 0,
+    counted,
+    reorderLevel: (isReordered && row.count('reorderLevel')) || 0,
+    stock: (keepsStock({ kind, counted }) && row.count('stock')) || 0,
     archived: Boolean(isYes(row.text('archived'))),
   });
 }

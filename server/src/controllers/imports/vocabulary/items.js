@@ -86,6 +86,7 @@ export const ITEM_WORDS = {
     taxNames: { headings: 'Tax names, Steuernamen, Nombres de impuestos, Noms des taxes' },
     taxable: { headings: 'Taxable, Variant taxable, Is taxable, Tax status, Tax class, Tax preference', several: true },
     includesTax: { headings: 'Price/Rate includes tax, Price includes tax, Sales tax included, Is inclusive tax' },
+    counted: { headings: 'Counted in stock, Im Bestand gezählt, Se cuenta en existencias, Compté en stock' },
     archived: { headings: 'Archived, Archivado, Archivé, Archiviert' },
   },
 };

@@ -1,4 +1,4 @@
-import { isIssued, ISSUED_STATUSES } from '#domain/documents.js';
+import { isIssued, ISSUED_STATUSES, returnsInvoice } from '#domain/documents.js';
 import { sumOf } from '#domain/money.js';
 import { BLANK_LINE, isDeduction, minus, negated, priceDocument, sumLines } from '#domain/pricing/index.js';
 import { translator } from '#server/config/translate.js';
@@ -91,7 +91,7 @@ async function demandCreditWithinDeal(ctx, { deposits, invoice }) {
 // Call this after a document has changed. It refuses what would bill a deal twice, leave part of it unbilled or credit
 // more than it billed, and brings a draft final invoice up to date.
 export async function settleDeal(ctx, changed) {
-  const billing = changed.type === 'salesReturn' ? await ctx.db.find('documents', changed.sourceDocId) : changed;
+  const billing = returnsInvoice(changed) ? await ctx.db.find('documents', changed.sourceDocId) : changed;
   const isNewCredit = changed !== billing && isIssued(changed);
   if (!billing.isDeposit && !(billing.proposalId && isNewCredit)) return;
   const deal = await dealBilledBy(ctx, billing);

@@ -1,5 +1,5 @@
 import { addDays } from '#domain/dates.js';
-import { areaOf, isReturn, sideOf, usualTermsOf } from '#domain/documents.js';
+import { areaOf, isReturn, returnsInvoice, usualNotesOf, usualTermsOf } from '#domain/documents.js';
 import { pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
 import { invalid } from '#server/errors.js';
 import { attachUpload, findActive } from '../../workspace/index.js';
@@ -15,12 +15,12 @@ import { warnOfDuplicates } from './warnings.js';
 
 function datesOf(ctx, party, { type, issueDate, dueDate }) {
   const issued = issueDate ?? ctx.today;
-  const due = dueDate ?? addDays(issued, usualTermsOf(type, party, ctx.workspace));
+  const due = (!isReturn({ type }) && dueDate) || addDays(issued, usualTermsOf(type, party, ctx.workspace));
   if (due < issued) throw invalid({ dueDate: 'beforeIssueDate' });
   return { issueDate: issued, dueDate: due };
 }
 
-async function checkChoices(ctx, input, before = {}) {
+export async function checkChoices(ctx, input, before = {}) {
   const isNew = (field) => input[field] && input[field] !== before[field];
   if (isNew('warehouseId')) await findActive(ctx, 'warehouses', input.warehouseId, 'warehouseId');
   if (isNew('attachmentUrl')) await attachUpload(ctx, input.attachmentUrl, { area: ctx.area, field: 'attachmentUrl' });
@@ -47,16 +47,15 @@ export async function insertDraft(ctx, party, fields, preparedLines) {
   return presentDocument(ctx, draft, lines);
 }
 
-export async function createDocument(ctx, { lines, restock: _forReturns, ...fields }) {
+export async function createDocument(ctx, { lines, restock, ...fields }) {
   ctx.demand(areaOf(fields));
-  if (isReturn(fields)) throw invalid({ type: 'returnNeedsInvoice' });
   const party = await findActive(ctx, 'clients', fields.partyId, 'partyId');
   await checkChoices(ctx, fields);
-  const notes = fields.notes ?? (sideOf(fields) === 'sales' ? ctx.workspace.defaultNotes : '');
+  const notes = fields.notes ?? usualNotesOf(fields, ctx.workspace);
   const draft = await insertDraft(
     ctx,
     party,
-    { ...fields, notes },
+    { ...fields, notes, ...(isReturn(fields) && { restock }) },
     await prepareLines(ctx, { ...fields, party }, lines),
   );
   await warnOfDuplicates(ctx, draft);
@@ -66,7 +65,7 @@ export async function createDocument(ctx, { lines, restock: _forReturns, ...fiel
 async function editedLines(ctx, draft, party, lines) {
   const savedLines = await linesOf(ctx, draft.id);
   if (!lines) return savedLines;
-  if (isReturn(draft)) return repriceReturn(ctx, draft, lines, savedLines);
+  if (returnsInvoice(draft)) return repriceReturn(ctx, draft, lines, savedLines);
   return (draft.proposalId ? prepareDealLines : prepareLines)(ctx, { ...draft, party, savedLines }, lines);
 }
 
@@ -74,7 +73,7 @@ async function editedLines(ctx, draft, party, lines) {
 async function repriced(ctx, draft, party, fields, lines) {
   const options = optionsAfter(draft, fields);
   const [changed] = Object.entries(pricingOptionsOf(draft)).find(([name, value]) => value !== options[name]) ?? [];
-  if (changed && isReturn(draft)) throw invalid({ [changed]: 'documents:fixedField' });
+  if (changed && returnsInvoice(draft)) throw invalid({ [changed]: 'documents:fixedField' });
   if (!changed && !lines) return { options };
   return { options, ...priceToSave({ ...draft, ...options }, await editedLines(ctx, draft, party, lines)) };
 }
@@ -83,7 +82,7 @@ export async function updateDocument(ctx, { id, type, lines, ...fields }) {
   const before = await findDraft(ctx, id);
   const changesParty = Boolean(fields.partyId) && fields.partyId !== before.partyId;
   if (type && type !== before.type) throw invalid({ type: 'documents:fixedField' });
-  if (changesParty && (isReturn(before) || before.proposalId || before.revision > 1))
+  if (changesParty && (returnsInvoice(before) || before.proposalId || before.revision > 1))
     throw invalid({ partyId: 'documents:fixedField' });
   const party = await (changesParty
     ? findActive(ctx, 'clients', fields.partyId, 'partyId')
@@ -92,12 +91,8 @@ export async function updateDocument(ctx, { id, type, lines, ...fields }) {
 
   if (fields.restock === false && !isReturn(before)) throw invalid({ restock: 'documents:fixedField' });
   const { options, lines: pricedLines, totals } = await repriced(ctx, before, party, fields, lines);
-  const dates = datesOf(ctx, party, {
-    ...before,
-    ...(isReturn(before) && { dueDate: fields.issueDate ?? before.issueDate }),
-    ...fields,
-  });
-  if (isReturn(before)) checkReturnDate(await ctx.db.find('documents', before.sourceDocId), dates.issueDate);
+  const dates = datesOf(ctx, party, { ...before, ...fields });
+  if (returnsInvoice(before)) checkReturnDate(await ctx.db.find('documents', before.sourceDocId), dates.issueDate);
   const changes = { ...fields, ...dates, partyName: party.name, ...options, ...totals };
   const draft = await changeDocument(ctx, before, changes);
   ctx.audit('edit', 'document', draft, { before });

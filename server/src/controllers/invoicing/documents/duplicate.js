@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from '#domain/dates.js';
-import { isReturn } from '#domain/documents.js';
+import { returnsInvoice } from '#domain/documents.js';
 import { pricingOptionsOf } from '#domain/pricing/index.js';
 import { conflict } from '#server/errors.js';
 import { findActive } from '../../workspace/index.js';
@@ -11,10 +11,11 @@ import { withTodaysRecovery } from './lineTaxes.js';
 import { warnOfDuplicates } from './warnings.js';
 
 export async function copyAsDraft(ctx, original, overrides) {
-  const { type, partyId, warehouseId, orderReference, notes, introduction, terms, depositPercent } = original;
+  const { type, partyId, warehouseId, restock, orderReference, notes, introduction, terms, depositPercent } = original;
   const fields = {
     type,
     warehouseId,
+    restock,
     orderReference,
     notes,
     introduction,
@@ -39,7 +40,7 @@ export async function copyAsDraft(ctx, original, overrides) {
 export async function duplicateDocument(ctx, { id }) {
   const original = await findDocument(ctx, id);
   ctx.demand(ctx.area, 'view');
-  if (isReturn(original)) throw conflict('validation:returnNeedsInvoice');
+  if (returnsInvoice(original)) throw conflict('validation:returnNeedsInvoice');
   await findActive(ctx, 'clients', original.partyId, 'partyId');
   const dueDate = addDays(ctx.today, daysBetween(original.issueDate, original.dueDate));
   const draft = await copyAsDraft(ctx, original, { dueDate, taxRounding: ctx.workspace.taxRounding });

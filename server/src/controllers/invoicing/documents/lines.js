@@ -1,4 +1,5 @@
 import { BLANK_LINE, isHeading, typedPartOf } from '#domain/pricing/index.js';
+import { keepsStock } from '#domain/stock.js';
 import { newId } from '#server/db/scope.js';
 import { invalid, notFound } from '#server/errors.js';
 import { taxFinder } from './lineTaxes.js';
@@ -8,7 +9,7 @@ export async function itemsOn(ctx, lines) {
   if (ids.length === 0) return new Map();
   const items = await ctx.db
     .selectFrom('items')
-    .select(['id', 'name', 'kind', 'unit', 'taxRate', 'taxIds'])
+    .select(['id', 'name', 'kind', 'counted', 'countedSince', 'unit', 'taxRate', 'taxIds'])
     .where('id', 'in', ids)
     .execute();
   return new Map(items.map((item) => [item.id, item]));
@@ -19,7 +20,7 @@ export function checkLineItems(lines, items) {
     const item = items.get(itemId);
     if (itemId && !item) throw notFound(`lines[${index}].itemId`);
     if (!item && !description) throw invalid({ [`lines[${index}].description`]: 'required' });
-    if (item?.kind === 'product' && !Number.isInteger(qty)) throw invalid({ [`lines[${index}].qty`]: 'wholeUnits' });
+    if (item && keepsStock(item) && !Number.isInteger(qty)) throw invalid({ [`lines[${index}].qty`]: 'wholeUnits' });
   });
 }
 

@@ -1,8 +1,9 @@
 import { ISSUED_STATUSES } from '#domain/documents.js';
-import { isDeduction, isHeading, priceReturn, sumLines, withReturned } from '#domain/pricing/index.js';
+import { isDeduction, isHeading, leftToReturn, priceReturn, sumLines, withReturned } from '#domain/pricing/index.js';
 import { conflict, invalid, notFound } from '#server/errors.js';
 import { linesOf } from '../../books/index.js';
-import { checkLineItems, itemsOn } from './lines.js';
+import { checkLineItems } from './lines.js';
+import { itemsAsBilled } from './stock.js';
 
 // The invoice's lines, each with what issued returns have taken back and what is left.
 export async function returnableLines(ctx, invoiceId) {
@@ -21,15 +22,16 @@ export async function returnableLines(ctx, invoiceId) {
 
 function checkWanted(soldLines, wanted) {
   const unused = new Map(soldLines.map((line) => [line.id, line]));
-  return wanted.map(({ lineId, qty, amount }, index) => {
+  return wanted.map(({ lineId, ...ways }, index) => {
     const sold = unused.get(lineId);
     if (!unused.delete(lineId)) throw notFound(`lines[${index}].lineId`);
-    if (Boolean(qty) === Boolean(amount)) throw invalid({ [`lines[${index}].qty`]: 'documents:qtyOrAmount' });
-    const [name, asked, left] = qty ? ['qty', qty, sold.qtyLeft] : ['amount', amount, sold.amountLeft];
+    const given = Object.entries(ways).filter(([, value]) => value);
+    if (given.length !== 1) throw invalid({ [`lines[${index}].qty`]: 'documents:qtyOrAmount' });
+    const [[name, asked]] = given;
     const field = `lines[${index}].${name}`;
-    if (asked * sold[name] < 0) throw invalid({ [field]: 'positive' });
-    if (Math.abs(asked) > Math.abs(left)) throw conflict('documents:returnExceedsSale', {}, field);
-    return { sold, qty, amount };
+    if (asked * (name === 'qty' ? sold.qty : sold.amount) < 0) throw invalid({ [field]: 'positive' });
+    if (Math.abs(asked) > Math.abs(leftToReturn(sold)[name])) throw conflict('documents:returnExceedsSale', {}, field);
+    return { sold, [name]: asked };
   });
 }
 
@@ -46,7 +48,7 @@ export async function returnLinesFor(ctx, invoice, wanted) {
   const creditable = billed - sumLines(soldLines.map((line) => line.returned)).total;
   if (lines.length === 0) throw conflict('documents:returnExceedsSale');
   if (total > creditable) throw conflict('documents:returnNeedsDeductions');
-  checkLineItems(lines, await itemsOn(ctx, lines));
+  checkLineItems(lines, await itemsAsBilled(ctx, invoice));
   return lines;
 }
 
@@ -54,11 +56,15 @@ export function checkReturnDate(invoice, issueDate) {
   if (issueDate < invoice.issueDate) throw invalid({ issueDate: 'beforeInvoiceDate' });
 }
 
+// Only a saved line has a `lineTotal`. Where prices include tax that is what was agreed, so it must not move by a cent.
+function wantedBy({ kind, sourceLineId: lineId, qty, amount, amountWithTax, lineTotal }, { pricesIncludeTax }) {
+  if (kind !== 'credit') return { lineId, qty };
+  return pricesIncludeTax && lineTotal ? { lineId, amountWithTax: lineTotal } : { lineId, amount, amountWithTax };
+}
+
 // A return has one line at most for each that was sold, which is how its lines keep their ids.
 export async function repriceReturn(ctx, draft, lines, savedLines = lines) {
-  const wanted = lines.map(({ kind, sourceLineId: lineId, qty, amount }) =>
-    kind === 'credit' ? { lineId, amount } : { lineId, qty },
-  );
+  const wanted = lines.map((line) => wantedBy(line, draft));
   const ids = new Map(savedLines.map(({ sourceLineId, id }) => [sourceLineId, id]));
   const priced = await returnLinesFor(ctx, await ctx.db.find('documents', draft.sourceDocId), wanted);
   return priced.map((line) => ({ ...line, id: ids.get(line.sourceLineId) }));

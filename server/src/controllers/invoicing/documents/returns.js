@@ -1,15 +1,19 @@
-import { DOCUMENT_TYPES } from '#domain/documents.js';
+import { DOCUMENT_TYPES, sideOf } from '#domain/documents.js';
 import { sumLines } from '#domain/pricing/index.js';
+import { keepsStock } from '#domain/stock.js';
 import { conflict } from '#server/errors.js';
 import { postEntry, postingDate } from '../../books/index.js';
 import { insertDraft } from './drafts.js';
 import { findIssuedInvoice } from './find.js';
 import { recordEvent } from './history.js';
 import { checkReturnDate, returnableLines, returnLinesFor } from './returnPricing.js';
+import { itemsAsBilled } from './stock.js';
 
 export async function listReturnableLines(ctx, { id }) {
-  await findIssuedInvoice(ctx, id);
-  return { items: await returnableLines(ctx, id), nextCursor: null };
+  const invoice = await findIssuedInvoice(ctx, id);
+  const [lines, items] = [await returnableLines(ctx, id), await itemsAsBilled(ctx, invoice)];
+  const movesStock = ({ itemId }) => Boolean(invoice.warehouseId && itemId) && keepsStock(items.get(itemId));
+  return { items: lines.map((line) => ({ ...line, movesStock: movesStock(line) })), nextCursor: null };
 }
 
 // The excess would become credit, for money that the party never paid.
@@ -41,19 +45,21 @@ export async function createReturn(ctx, { id, lines: wanted, issueDate, notes, r
   return insertDraft(ctx, await ctx.db.find('clients', invoice.partyId), fields, lines);
 }
 
-// A return lowers its invoice's balance. What is beyond the balance becomes the party's credit.
+// A return lowers its invoice's balance. What is beyond that, or all of one with no invoice, becomes the party's credit.
 export async function creditReturn(ctx, issuedReturn) {
-  const invoice = await ctx.db.find('documents', issuedReturn.sourceDocId);
-  const { id, total, issueDate, number } = issuedReturn;
-  refuseIfWrittenOff(invoice, total);
-  const credited = Math.min(total, invoice.balance);
+  const { id, total, issueDate, number, partyId, sourceDocId } = issuedReturn;
+  const invoice = sourceDocId && (await ctx.db.find('documents', sourceDocId));
+  if (invoice) refuseIfWrittenOff(invoice, total);
+  const credited = Math.min(total, invoice?.balance ?? 0);
   await postEntry(ctx, {
     kind: 'return',
     document: invoice,
+    partyId,
+    side: sideOf(issuedReturn),
     returnId: id,
     date: postingDate(ctx, 'creditNote', issueDate, { field: 'issueDate', invoice }),
     credited,
     credit: total - credited,
   });
-  await recordEvent(ctx, invoice, 'returned', { amount: total, relatedId: id, note: number });
+  if (invoice) await recordEvent(ctx, invoice, 'returned', { amount: total, relatedId: id, note: number });
 }

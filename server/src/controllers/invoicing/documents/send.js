@@ -1,4 +1,4 @@
-import { areaOf, isReturn } from '#domain/documents.js';
+import { areaOf, isReturn, returnsInvoice } from '#domain/documents.js';
 import { demandPrintable } from '#server/pdf/index.js';
 import { findActive } from '../../workspace/index.js';
 import { postingDate, changeDocument, linesOf } from '../../books/index.js';
@@ -22,7 +22,7 @@ const checkPrintable = ({ introduction, notes, terms }, lines) =>
 // Another return may have been issued, or the invoice voided, since this one was drafted.
 async function finalLinesOf(ctx, draft) {
   const lines = await linesOf(ctx, draft.id);
-  if (!isReturn(draft)) return lines;
+  if (!returnsInvoice(draft)) return lines;
   await findIssuedInvoice(ctx, draft.sourceDocId);
   return replaceLines(ctx, draft.id, await repriceReturn(ctx, draft, lines));
 }

@@ -1,5 +1,5 @@
 import { todayIn } from '#domain/dates.js';
-import { isInvoice, isReturn, isUnpaid, sideOf, titleKeyOf, toldStatusOf } from '#domain/documents.js';
+import { isInvoice, isUnpaid, returnsInvoice, sideOf, titleKeyOf, toldStatusOf } from '#domain/documents.js';
 import { nameOf } from '#domain/numbering.js';
 import { taxReasonsOf } from '#domain/pricing/index.js';
 import { tablePdf } from '#server/pdf/index.js';
@@ -23,8 +23,8 @@ export async function factsOf(ctx, document, { t, date, percent }) {
     dueDate: isInvoice(document) && date(document.dueDate),
     validUntil: isProposal && date(document.dueDate),
     orderReference: document.orderReference,
-    forInvoice: isReturn(document) && source.number,
-    supplierNumber: (isReturn(document) ? source : document).supplierNumber,
+    forInvoice: returnsInvoice(document) && source.number,
+    supplierNumber: (returnsInvoice(document) ? source : document).supplierNumber,
     replaces: await replacedNumberOf(ctx, document),
     [document.isDeposit ? 'depositOn' : 'forProposal']: await numberOf(document.proposalId),
     deposit: isProposal && document.depositPercent && percent(document.depositPercent),
