@@ -87,3 +87,10 @@ export function usualTermsOf(type, party, workspace) {
 // The workspace's standing note is for what it offers or asks to be paid.
 export const usualNotesOf = (document, workspace) =>
   sideOf(document) === 'sales' && !isReturn(document) ? workspace.defaultNotes : '';
+
+// When and where the work was done or the goods arrived. It passes from a document to those made from it.
+export const supplyOf = ({ serviceFrom = null, serviceTo = null, deliveryAddress = '' }) => ({
+  serviceFrom,
+  serviceTo,
+  deliveryAddress,
+});

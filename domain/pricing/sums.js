@@ -55,6 +55,3 @@ export function groupByTaxes(lines) {
   }
   return [...groups.values()].sort((a, b) => a.taxRate - b.taxRate);
 }
-
-// The wording that the law wants printed for these taxes.
-export const taxReasonsOf = (lines) => [...new Set(taxesOf(lines).map(({ reason }) => reason))].filter(Boolean);

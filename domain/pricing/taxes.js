@@ -5,8 +5,9 @@ export const TAX_CATEGORIES = ['standard', 'zero', 'exempt', 'reverseCharge', 'i
 
 export const usualCategoryOf = (rate) => (rate > 0 ? 'standard' : 'zero');
 
-// US sales tax is a cost to the buyer, where VAT and GST are claimed back.
-export const recoversTax = ({ country, currency }) => (country ? country !== 'US' : currency !== 'USD');
+// US sales tax is a cost to the buyer, where VAT and GST are claimed back by those who are registered.
+export const recoversTax = ({ country, currency, taxRegistered = true }) =>
+  taxRegistered && (country ? country !== 'US' : currency !== 'USD');
 
 export function unnamedTax(rate, recoverable = true) {
   return { id: null, name: '', rate, category: usualCategoryOf(rate), reason: '', recoverable };

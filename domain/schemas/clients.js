@@ -2,6 +2,7 @@ import { LANGUAGES } from '../languages.js';
 import { LIMITS } from '../limits.js';
 import { taxIds } from '../pricing/line.js';
 import { choice, email, flag, id, integer, list, longText, object, optionalChoice, text } from './fields.js';
+import { PARTY_DETAILS } from './parties.js';
 
 export const CLIENT_KINDS = ['customer', 'supplier', 'both'];
 export const CLIENT_ORDERS = ['name', 'balance', 'lastContact'];
@@ -20,8 +21,8 @@ export const clientSchema = object({
   company: text(),
   email: email(),
   phone: text(50),
-  address: text(1000),
-  taxNumber: text(50),
+  ...PARTY_DETAILS,
+  buyerReference: text(100),
   taxIds: taxIds(),
   language: optionalChoice(LANGUAGES),
   paymentTerms: integer(0, 365).nullable(),

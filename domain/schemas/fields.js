@@ -38,8 +38,8 @@ export const choice = (values) => yup.string().oneOf(values);
 export const optionalChoice = (values) => nullWhenBlank().oneOf(values);
 export const language = () => choice(LANGUAGES);
 export const country = () => optionalChoice(COUNTRY_CODES);
-// A state or province, as in ISO 3166-2 without its country: QC.
-export const region = () => nullWhenBlank().matches(/^[A-Z\d]{1,3}$/);
+// A state, province or county, by its code or its name.
+export const region = () => storable(100).nullable().meta({ blank: null });
 export const flag = () => yup.boolean();
 export const id = () => nullWhenBlank().matches(/^[\w-]{1,64}$/);
 export const uploadUrl = () => nullWhenBlank().matches(/^\/api\/uploads\/[\w-]{36}$/);

@@ -1,4 +1,5 @@
 import { CURRENCIES } from '../currencies.js';
+import { isCalendarDate } from '../dates.js';
 import { ACTIONS, AREAS, MODULES } from '../permissions.js';
 import { TAX_ROUNDINGS } from '../pricing/rounding.js';
 import {
@@ -13,10 +14,12 @@ import {
   list,
   object,
   region,
+  rule,
   text,
   timeZone,
   uploadUrl,
 } from './fields.js';
+import { BANK_DETAILS, PARTY_DETAILS } from './parties.js';
 
 export const newWorkspaceSchema = object({
   name: text().required(),
@@ -25,15 +28,25 @@ export const newWorkspaceSchema = object({
   timeZone: timeZone(),
   country: country(),
   region: region(),
+  taxRegistered: flag(),
 });
 
 export const workspaceSchema = newWorkspaceSchema.shape({
   enabledModules: list(choice(MODULES), MODULES.length),
   legalName: text(),
-  address: text(1000),
+  ...PARTY_DETAILS,
+  ...BANK_DETAILS,
   email: email(),
   phone: text(50),
-  taxNumber: text(50),
+  vatIdLabel: text(40),
+  taxNumberLabel: text(40),
+  registerNumberLabel: text(40),
+  invoiceTitle: text(40),
+  invoiceWording: text(2000),
+  footer: text(400),
+  // "MM-DD", a day that every year has.
+  fiscalYearStart: rule(text(5), 'monthAndDay', (day) => isCalendarDate(`2027-${day}`)),
+  offersCountry: flag(),
   logoUrl: uploadUrl(),
   paymentInstructions: text(2000),
   paymentTerms: integer(0, 365),

@@ -104,7 +104,7 @@ test('a workbook’s best sheet is read, with its dates, percentages and float n
 
 test('an address stays whole under mixed headings, and odd cells are read or named', async () => {
   const headings = 'Name,Billing Address Line 1,Billing Address City,Billing Code,Shipping City,Terms,Last contact';
-  const expected = { name: 'Sample Ltd', address: 'Weg 1\n10115 Berlin', paymentTerms: 30 };
+  const expected = { name: 'Sample Ltd', address: 'Weg 1', postcode: '10115', city: 'Berlin', paymentTerms: 30 };
   await assertReads('clients', [headings, '-----', '"Sample\nLtd",Weg 1,Berlin,10115,Bonn,30.0,May'], [expected]);
   await assertReads('clients', ['Proveedor', 'Ada'], [{ kind: 'supplier' }]);
   await assertReads('items', ['Name,Price', 'Total 10W-40,１２', 'Oil,1'], [{ price: 1200 }, { price: 100 }]);

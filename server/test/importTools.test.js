@@ -8,12 +8,12 @@ const CLIENT_FILES = {
   Wave: [
     'customer_name,email,contact_first_name,contact_last_name,phone,country,address_line_1,city,postal_code/zip_code,shipping_address,ship-to_city',
     'Sample Ltd,a@example.com,Ada,Sample,555 0100,Germany,Weg 1,Berlin,12163,False,Bonn',
-    { ...FIRM, contacts: ADA, address: 'Weg 1\n12163 Berlin\nGermany' },
+    { ...FIRM, contacts: ADA, address: 'Weg 1', postcode: '12163', city: 'Berlin', country: 'DE' },
   ],
   FreshBooks: [
     'Organization,First Name,Last Name,Email,Phone,Street,City,Province/State,Country,Postal Code,Notes',
     'Sample Ltd,Ada,Sample,a@example.com,555 0100,1 Road,Austin,TX,,78701,Hi',
-    { ...FIRM, contacts: ADA, address: '1 Road\nAustin, TX 78701', notes: 'Hi' },
+    { ...FIRM, contacts: ADA, address: '1 Road', city: 'Austin', region: 'TX', postcode: '78701', notes: 'Hi' },
   ],
   Zoho: [
     'Created Time,Display Name,Company Name,First Name,Last Name,Phone,EmailID,MobilePhone,Payment Terms,Contact Type',
@@ -23,7 +23,7 @@ const CLIENT_FILES = {
   Xero: [
     '*ContactName,AccountNumber,EmailAddress,FirstName,LastName,POAddressLine1,POCity,SAAddressLine1,PhoneNumber,TaxNumber',
     'Sample Ltd,9,a@example.com,Ada,Sample,Box 1,Leeds,2 Road,555 0100,GB1',
-    { ...FIRM, contacts: ADA, address: 'Box 1\nLeeds', taxNumber: 'GB1' },
+    { ...FIRM, contacts: ADA, address: 'Box 1', city: 'Leeds', taxNumber: 'GB1' },
   ],
   QuickBooks: [
     'Sample Works\nCustomer Contact List\n\n,Customer,Phone Numbers,Email,Full Name,Billing Address',
@@ -38,7 +38,7 @@ const CLIENT_FILES = {
   Outlook: [
     'Title,First Name,Last Name,Company,Business Street,Business Country/Region,Home Street,Home City,Business Phone,Mobile Phone,E-mail Address,E-mail Type',
     'Ms,Ada,Sample,Sample Ltd,,UK,1 Road,Leeds,,555 0100,a@example.com,SMTP',
-    { ...PERSON, address: '1 Road\nLeeds' },
+    { ...PERSON, address: '1 Road', city: 'Leeds' },
   ],
   'Invoice Ninja': [
     'Client Name,Client Number,Client Phone,Client Street,Client VAT Number,Contact First Name,Contact Last Name,Contact Email',
@@ -89,8 +89,8 @@ const CLIENT_FILES = {
   ],
   German: [
     'Kd.-Nr.;Firma;Ansprechpartner;Strasse;Hausnr.;PLZ;Ort;E-Mail;Telefon;USt-IdNr.',
-    '1;Sample Ltd;Ada Sample;Weg;1;01067;Dresden;a@example.com;555 0100;DE1',
-    { ...FIRM, contacts: ADA, address: 'Weg 1\n01067 Dresden', taxNumber: 'DE1' },
+    '1;Sample Ltd;Ada Sample;Weg;1;01067;Dresden;a@example.com;555 0100;DE136695976',
+    { ...FIRM, contacts: ADA, address: 'Weg 1', postcode: '01067', city: 'Dresden', vatId: 'DE136695976' },
   ],
 };
 

@@ -180,6 +180,23 @@ const CLIENTS = [
   { name: 'N/A', email: 'a@example.com', address: '1 Sample Road\nSampleton', taxNumber: "'0123", kind: 'supplier' },
   { name: 'Größe & Söhne', contacts: [{ name: 'Ada', email: 'ada@example.com', getsInvoices: true }] },
   { name: 'Größe & Söhne', paymentTerms: 30 },
+  {
+    ...{
+      name: 'Abroad',
+      address: 'Lyoner Weg 1\nHof',
+      postcode: '01067',
+      city: 'Lyon',
+      region: 'Rhône',
+      country: 'NA',
+    },
+    ...{
+      vatId: 'FR40303265045',
+      taxNumber: '12/3',
+      registerNumber: '303',
+      buyerReference: '04-1',
+      electronicAddress: '0208:1',
+    },
+  },
 ];
 const ITEMS = [
   { sku: '-007', name: '+Valve', kind: 'product', price: 1234, cost: 1500, unit: 'm²', taxRate: 0.5, reorderLevel: 3 },

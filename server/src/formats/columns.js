@@ -13,7 +13,7 @@ export const COUNT_FIELDS = names(`reportCount seq unread
 const LEFT_OUT = names('nextSerials refunds version workspaceId');
 const NAMED_CHOICES = ['type', 'status', 'method'];
 
-export const isId = (key) => /^id$|Ids?$/.test(key);
+export const isId = (key) => /^id$|Ids?$/.test(key) && key !== 'vatId';
 export const spacedOut = (key) => key[0].toUpperCase() + key.slice(1).replace(/[A-Z]/g, (it) => ` ${it.toLowerCase()}`);
 
 // The columns of a list whose rows have this output shape. Ids are for programs, so they come last, under

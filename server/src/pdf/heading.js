@@ -23,10 +23,14 @@ export function drawMasthead(sheet, { title, subtitle, badge, firmName }, logo) 
 const MOST_ADDRESS_LINES = 16;
 const ADDRESS_SIZES = [9.5, 7, 5];
 
+function joinRows(lines, most) {
+  const rows = lines.filter(Boolean).flatMap((text) => text.split(/[\r\n]+/));
+  return rows.join(rows.length > most ? ', ' : '\n');
+}
+
 // However it was typed, an address stays on the first page.
 function addressBlock({ label, name, lines }, width, room) {
-  const rows = lines.filter(Boolean).flatMap((text) => text.split(/[\r\n]+/));
-  const text = rows.join(rows.length > MOST_ADDRESS_LINES ? ', ' : '\n');
+  const text = joinRows(lines, MOST_ADDRESS_LINES);
   let block;
   for (const size of ADDRESS_SIZES) {
     const [strong, body] = [STYLE.strong, STYLE.body].map((style) => ({ ...style, size }));
@@ -36,18 +40,23 @@ function addressBlock({ label, name, lines }, width, room) {
   return block;
 }
 
+const SPACE = { glyphs: [], style: STYLE.label, width: 0, height: 5 };
+
 const factsBlock = (facts, width) =>
   facts.flatMap(([label, value], at) => [
-    ...(at ? [{ glyphs: [], style: STYLE.label, width: 0, height: 5 }] : []),
+    ...(at ? [SPACE] : []),
     ...setText(label, STYLE.label, width),
     ...setText(value, STYLE.body, width),
   ]);
 
-// Both addresses side by side, with dates and references at the right.
-export function drawParties(sheet, { addresses, facts = [] }) {
+// Both addresses side by side, with dates and references at the right. A place of delivery goes under the second.
+export function drawParties(sheet, { addresses, facts = [], place }) {
   const [column, top] = [sheet.width * 0.37, sheet.y];
-  const blocks = addresses.map((address) => addressBlock(address, column - GAP, sheet.bottom - top));
+  const placeLines = place ? [SPACE, ...factsBlock([[place[0], joinRows([place[1]], 5)]], column - GAP)] : [];
+  const room = sheet.bottom - top - heightOf(placeLines);
+  const blocks = addresses.map((address) => addressBlock(address, column - GAP, room));
   const factLines = factsBlock(facts, sheet.width - 2 * column);
+  blocks.at(-1).push(...placeLines);
   blocks.forEach((lines, at) => sheet.stack(lines, sheet.left + at * column, top));
   sheet.stack(factLines, sheet.right, top, 'right');
   sheet.y = top + Math.max(...[...blocks, factLines].map(heightOf)) + GAP;

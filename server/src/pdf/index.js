@@ -1,3 +1,4 @@
+import { detailsOf, footerOf } from '#domain/letterhead.js';
 import { LIMITS } from '#domain/limits.js';
 import { translator } from '../config/translate.js';
 import { checkLogo, print } from './printers.js';
@@ -16,35 +17,35 @@ export async function isUsableLogo(ctx, logoUrl) {
   return Boolean(logo) && checkLogo(ctx, logo);
 }
 
-function addressOf(t, label, name, { address, email, phone, taxNumber }, otherName) {
-  const lines = [
-    otherName !== name && otherName,
-    address,
-    email,
-    phone,
-    taxNumber && t('pdf:taxNumber', { taxNumber }),
-  ];
-  return { label, name, lines };
-}
-
 // A printout on the firm's letterhead. Answers { body, type, fileName }, which a RAW endpoint or a mail can take.
 // Give everything as text, already formatted in `language`. Only `title` is required. Call it outside a transaction.
 //   title, subtitle     "Statement", and a number or a period
 //   firm                the workspace as it stands, unless given
-//   party, partyLabel   { name; company, address, email, phone, taxNumber }, and the heading above it
+//   party, partyLabel   a client, and the heading above it
+//   bank                { iban, bic } for the footer, if not those of `firm`
+//   place               [label, address] under the addresses
 //   facts               [[label, value]], beside the addresses
 //   columns             [{ label; align: 'right', grow: true }]. The growing column, or else the first, wraps its text
-//   rows                [[cell]]. A cell is text, or { text; note, style: 'strong' or 'muted' }
+//   rows                [[cell]]. A cell is text, or { text; note, style: 'strong' or 'muted' }. A row of one cell
+//                       with the style 'heading' stays with the row below it
 //   totals              [[label, value; 'strong']]. The last is highlighted
 //   introduction, sections   text above the table, and [[heading, text]] below it
 //   badge, watermark, link   { text, tone: 'good', 'bad' or 'plain' }; a word; { url, label, hint } as a QR code
 export async function tablePdf(ctx, printout) {
-  const { firm = ctx.workspace, party, partyLabel, language = ctx.language, fileName, ...rest } = printout;
+  const { firm = ctx.workspace, party, partyLabel, language = ctx.language, fileName, bank, ...rest } = printout;
   const t = translator(language);
   const heading = [rest.title, rest.subtitle].filter(Boolean).join(' ');
   const legalName = firm.legalName || firm.name;
-  const addresses = [addressOf(t, rest.firmLabel ?? t('pdf:from'), legalName, firm)];
-  if (party) addresses.push(addressOf(t, partyLabel ?? t('pdf:to'), party.company || party.name, party, party.name));
+  const details = detailsOf({ firm, party }, { t, language });
+  const addresses = [{ label: rest.firmLabel ?? t('pdf:from'), name: legalName, lines: details.firm }];
+  if (party) {
+    const name = party.company || party.name;
+    addresses.push({
+      label: partyLabel ?? t('pdf:to'),
+      name,
+      lines: [party.name !== name && party.name, ...details.party],
+    });
+  }
   const content = {
     ...rest,
     language,
@@ -52,6 +53,7 @@ export async function tablePdf(ctx, printout) {
     addresses,
     firmName: firm.name,
     paperSize: firm.paperSize,
+    smallPrint: footerOf(firm, t, bank),
     footer: `${heading} · ${legalName}`,
     pageLabel: t('pdf:page', { skipInterpolation: true }),
   };

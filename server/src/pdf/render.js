@@ -4,7 +4,7 @@ import { openLogo } from './logo.js';
 import { Sheet } from './sheet.js';
 import { COLOR, GAP, STYLE } from './styles.js';
 import { drawTable } from './table.js';
-import { setText } from './text.js';
+import { heightOf, setText } from './text.js';
 
 const NARROWEST_LINK = 200;
 
@@ -18,12 +18,23 @@ function drawWatermark(sheet, text) {
   sheet.raw(['Q', ...above].join('\n'));
 }
 
-function finishPages(sheet, { footer, pageLabel, watermark }) {
+const MOST_SMALL_PRINT_LINES = 5;
+
+// The firm's register and bank details, which close every page.
+function setSmallPrint(sheet, text) {
+  const lines = text ? setText(text, STYLE.small, sheet.width) : [];
+  return lines.length > MOST_SMALL_PRINT_LINES
+    ? setText(text.replace(/[\r\n]+/g, ' · '), STYLE.small, sheet.width)
+    : lines;
+}
+
+function finishPages(sheet, { footer, pageLabel, watermark }, smallPrint) {
   const [name] = setText(footer, STYLE.small, sheet.width * 0.75);
   sheet.pages.forEach((page, at) => {
     Object.assign(sheet, { page, y: sheet.bottom + 18 });
     if (watermark) drawWatermark(sheet, watermark.toUpperCase());
     sheet.rule(COLOR.line);
+    sheet.y = sheet.stack(smallPrint, sheet.left, sheet.y + 6) - 6;
     sheet.line(name, sheet.left, sheet.y + 6);
     const label = pageLabel.replace('{{page}}', at + 1).replace('{{pages}}', sheet.pages.length);
     sheet.line(setText(label, STYLE.small)[0], sheet.right, sheet.y + 6, 'right');
@@ -53,11 +64,13 @@ export default function render({ content, logo }) {
   const picture = logo && openLogo(logo);
   if (!content) return Boolean(picture);
   const sheet = new Sheet(content.paperSize);
+  const smallPrint = setSmallPrint(sheet, content.smallPrint);
+  sheet.bottom -= heightOf(smallPrint);
   drawMasthead(sheet, content, picture);
   drawParties(sheet, content);
   if (content.introduction) drawSection(sheet, ['', content.introduction]);
   drawFigures(sheet, content);
   content.sections?.filter(([, text]) => text).forEach((section) => drawSection(sheet, section));
-  finishPages(sheet, content);
+  finishPages(sheet, content, smallPrint);
   return sheet.toPdf({ title: content.heading, author: content.firmName, language: content.language });
 }

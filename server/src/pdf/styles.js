@@ -26,6 +26,7 @@ export const STYLE = {
   subtitle: { size: 11, color: COLOR.muted },
   label: { size: 8, weight: 600, color: COLOR.muted },
   strong: { size: 9.5, weight: 600, color: COLOR.ink },
+  heading: { size: 10.5, weight: 600, color: COLOR.ink },
   body: { size: 9.5, color: COLOR.body },
   muted: { size: 9.5, color: COLOR.muted },
   small: { size: 8, color: COLOR.muted },

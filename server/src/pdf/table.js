@@ -8,7 +8,9 @@ const ROW_PADDING = 6;
 // A taller row may be split between two pages, rather than leave most of one empty.
 const TALLEST_WHOLE_ROW = 180;
 
-const cellOf = (cell) => (typeof cell === 'object' && cell !== null ? cell : { text: cell });
+const HEADING_KEEPS = 50;
+
+const cellOf = (cell = '') => (typeof cell === 'object' && cell !== null ? cell : { text: cell });
 const needOf = ({ text, style = 'body' }) => widthOf(setText(text, STYLE[style]));
 
 // Figures get the width that they need and the text column gets the rest. Type shrinks before a figure wraps.
@@ -67,16 +69,22 @@ export function drawTable(sheet, table) {
 
   if (table.rows.length === 0) drawHeadings();
   table.rows.forEach((row, index) => {
+    const isHeading = cellOf(row[0]).style === 'heading';
     const cells = columns.map(({ width }, at) => {
       const { text, note, style = 'body' } = cellOf(row[at]);
-      return [...setText(text, styled(style), width), ...(note ? setText(note, styled('small'), width) : [])];
+      return [
+        ...setText(text, styled(style), isHeading ? sheet.width - 2 * PADDING : width),
+        ...(note ? setText(note, styled('small'), width) : []),
+      ];
     });
     const height = Math.min(Math.max(...cells.map(heightOf)) + 2 * ROW_PADDING, TALLEST_WHOLE_ROW);
     if (index === 0) {
       sheet.keep(height + 40);
       drawHeadings();
     }
+    if (isHeading && index > 0) sheet.y += ROW_PADDING;
     // The last row stays with the totals, so that they never stand alone on a page.
-    drawRow(cells, height + (index === table.rows.length - 1 ? Math.min(table.keepAfter, TALLEST_WHOLE_ROW) : 0));
+    const below = index === table.rows.length - 1 ? Math.min(table.keepAfter, TALLEST_WHOLE_ROW) : 0;
+    drawRow(cells, height + (isHeading ? Math.max(below, HEADING_KEEPS) : below));
   });
 }

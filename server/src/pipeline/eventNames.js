@@ -22,4 +22,5 @@ export const INTERNAL_EVENTS = [
   'document.dueDateChanged',
   'document.issued',
   'document.standingChanged',
+  'workspace.taxesChosen',
 ];

@@ -21,6 +21,7 @@ export const routes = {
   'DELETE /documents/:id': [anyDocuments('delete'), draft],
   'GET /documents/:id/history': [anyDocuments('view'), invoice],
   'GET /documents/:id/send-check': [anyDocuments('edit'), sending],
+  'POST /documents/:id/details': [anyDocuments('edit'), (it) => ({ ...draft(it), party: { city: 'Leeds' } })],
   'POST /documents/:id/send': [anyDocuments('edit'), sending],
   'POST /documents/:id/duplicate': [anyDocuments('create'), invoice],
   'POST /documents/:id/void': [anyDocuments('delete'), invoice],

@@ -3,7 +3,7 @@ import { DOCUMENT_AREAS } from '#domain/documents.js';
 import { fold } from '#domain/text.js';
 import { matching } from '#server/db/queries.js';
 import { viewableTypes } from '#server/controllers/invoicing/index.js';
-import { mentions } from './subjects/parts.js';
+import { livesIn, mentions } from './subjects/parts.js';
 
 const MOST_CANDIDATES = 40;
 const MOST_SMALL = 500;
@@ -75,7 +75,7 @@ export async function mentionOf(ctx, kind, text) {
   if (!mayView(ctx, area)) return undefined;
   const holders =
     kind === 'place'
-      ? ctx.db.selectFrom('clients').where(mentions('address', text))
+      ? ctx.db.selectFrom('clients').where(livesIn(text))
       : ctx.db
           .selectFrom('documentLines')
           .where('itemId', 'is', null)

@@ -1,14 +1,21 @@
+import { ADDRESS_PARTS, addressText } from '#domain/countries/address.js';
 import { LANGUAGE_NAMES } from '#domain/languages.js';
 import { fold } from '#domain/text.js';
 import { translator } from '#server/config/translate.js';
 import { distinctTags } from '../crm/index.js';
 
+const NOTED_IF_DIFFERENT = ['company', 'vatId', 'taxNumber', 'registerNumber', 'buyerReference', 'electronicAddress'];
 // Not the language: a client without one is written to in the workspace's, and that must not change.
-const FILLED_IF_BLANK = ['company', 'email', 'phone', 'address', 'taxNumber', 'paymentTerms', 'ownerId'];
-const NOTED_IF_DIFFERENT = ['company', 'address', 'taxNumber'];
+const FILLED_IF_BLANK = [...NOTED_IF_DIFFERENT, 'email', 'phone', 'paymentTerms', 'ownerId'];
 
 const isBlank = (value) => value === '' || value == null;
 const differs = (a, b, field) => !isBlank(b[field]) && fold(a[field] ?? '') !== fold(b[field]);
+
+// The parts of two different addresses are never mixed.
+function isOneAddress(client, duplicate) {
+  const agree = (part) => isBlank(client[part]) || !differs(client, duplicate, part);
+  return ADDRESS_PARTS.every(agree) && (isBlank(client.address) || !isBlank(duplicate.address));
+}
 
 // The duplicate's own name, address and number live on as a contact, so they are still found by search.
 function contactsOf(kept, duplicate) {
@@ -23,11 +30,13 @@ function contactsOf(kept, duplicate) {
   return contacts;
 }
 
-function leftOverOf(kept, duplicate, { defaultLanguage }) {
+function leftOverOf(kept, duplicate, { defaultLanguage, country }) {
   const t = translator(defaultLanguage);
   const { language, paymentTerms } = duplicate;
   return [
     ...NOTED_IF_DIFFERENT.filter((field) => differs(kept, duplicate, field)).map((field) => duplicate[field]),
+    ADDRESS_PARTS.some((part) => differs(kept, duplicate, part)) &&
+      addressText(duplicate, { home: country, language: defaultLanguage }),
     language &&
       language !== (kept.language ?? defaultLanguage) &&
       t('crm:hadLanguage', { name: LANGUAGE_NAMES[language] }),
@@ -37,8 +46,9 @@ function leftOverOf(kept, duplicate, { defaultLanguage }) {
 
 // The kept client's details win. The duplicate's fill the blanks, and the rest go to its contacts and notes.
 export function mergedDetails(client, duplicate, workspace) {
+  const fillable = [...FILLED_IF_BLANK, ...(isOneAddress(client, duplicate) ? ADDRESS_PARTS : [])];
   const filled = Object.fromEntries(
-    FILLED_IF_BLANK.map((field) => [field, isBlank(client[field]) ? duplicate[field] : client[field]]),
+    fillable.map((field) => [field, isBlank(client[field]) ? duplicate[field] : client[field]]),
   );
   const kept = { ...client, ...filled };
   const leftOver = leftOverOf(kept, duplicate, workspace);

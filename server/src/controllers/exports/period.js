@@ -16,7 +16,7 @@ const SIDES = Object.keys(AREA_OF_SIDE);
 
 const registerShape = (side) => ({
   ...fields('string', `issueDate number ${side === 'purchases' ? 'supplierNumber' : ''} type status partyName`),
-  ...fields('string', 'taxNumber taxRate'),
+  ...fields('string', 'vatId taxNumber taxRate'),
   ...fields('integer', 'subtotal taxTotal total'),
   dueDate: 'date',
 });

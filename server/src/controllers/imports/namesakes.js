@@ -3,10 +3,12 @@ import { fold } from '#domain/text.js';
 const MOST_COMPARED = 20;
 
 const plain = (text = '') => fold(text).replace(/[^\p{L}\p{N}]/gu, '');
+// An address that is stored as one text goes on with its town.
+const firstLineOf = (address) => address?.split('\n')[0];
 const differ = (a, b) => Boolean(a && b) && plain(a) !== plain(b);
 
-const detailsOf = ({ taxNumber, phone, company, address, contacts }) =>
-  [taxNumber, phone, company, address, contacts?.[0]?.name].map((detail) => detail ?? '');
+const detailsOf = ({ vatId, taxNumber, phone, company, address, postcode, city, contacts }) =>
+  [vatId, taxNumber, phone, company, firstLineOf(address), postcode, city, contacts?.[0]?.name].map((it) => it ?? '');
 
 const identityOf = (client) =>
   [client.name, ...(client.email ? [client.email] : detailsOf(client))].map(fold).join('\n');

@@ -56,3 +56,5 @@ export { locateSharedDocument, revokeShareLink, shareDocument, shareUrlOf } from
 export { tellStaff, tellPortalUsers } from './sharing/news.js';
 export { markViewed } from './sharing/viewed.js';
 export { createTaxRate, deleteTaxRate, listTaxRates, setDefaultTaxes, updateTaxRate } from './taxRates/taxRates.js';
+export { saveCountryTaxes } from './taxRates/countryTaxes.js';
+export { fillInDetails } from './documents/missingDetails.js';

@@ -1,5 +1,7 @@
 import { isInvoice, isIssued } from '#domain/documents.js';
+import { bankNamedOn, footerOf, howToPay } from '#domain/letterhead.js';
 import { isRefundBooked } from '#domain/ledger.js';
+import { translator } from '#server/config/translate.js';
 import { fields, shaper } from '#server/pipeline/shapes.js';
 import * as invoicing from '../invoicing/index.js';
 import { EXCESS, onlineAmountsOf, providersOnOffer, withRefunds } from '../payments/index.js';
@@ -15,7 +17,7 @@ export const CLIENT_PAYMENT = {
 export const CLIENT_VIEW = {
   ...invoicing.CLIENT_DOCUMENT,
   ...fields('integer', 'pendingAmount payable'),
-  paymentInstructions: 'string',
+  ...fields('string', 'paymentInstructions footer'),
   providers: ['string'],
   testProviders: ['string'],
   payments: [CLIENT_PAYMENT],
@@ -49,8 +51,9 @@ export async function clientViewOf(ctx, document) {
     ...(await invoicing.presentDocument(ctx, document)),
     ...(await paymentStateOf(ctx, document)),
     parties,
+    footer: footerOf(parties.firm, translator(parties.language), bankNamedOn(document, parties.firm, ctx.workspace)),
     // Today's, in case the firm has changed banks since.
-    paymentInstructions: ctx.workspace.paymentInstructions,
+    paymentInstructions: howToPay(ctx.workspace),
   });
 }
 

@@ -1,3 +1,4 @@
+import { localeOf } from '#domain/countries/presets.js';
 import { amountToText } from '#domain/money.js';
 import { whyClosed, withChoice } from '#domain/proposals.js';
 import { documentPage } from '#server/pages/document/documentPage.js';
@@ -37,7 +38,7 @@ export async function renderSharedPage(ctx, row, { form = {}, ...extras } = {}) 
   const canChoose = closedBecause === null;
   const saved = await clientViewOf(ctx, row);
   const document = canChoose && form.intent === 'accept' ? withChoice(saved, form.lineIds ?? []) : saved;
-  const formats = invoicing.formatsIn(ctx, ctx.language);
+  const formats = invoicing.formatsIn(ctx, ctx.language, localeOf(saved.parties));
   return documentPage({
     ...{ document, formats, form, closedBecause, canChoose, ...extras },
     today: ctx.today,

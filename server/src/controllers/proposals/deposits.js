@@ -1,3 +1,4 @@
+import { supplyOf } from '#domain/documents.js';
 import { formatDecimal, percentOf } from '#domain/money.js';
 import { negated, splitDeposit } from '#domain/pricing/index.js';
 import { conflict, invalid } from '#server/errors.js';
@@ -15,7 +16,7 @@ export async function unconvertedDealOf(ctx, proposal) {
 
 export async function insertDealInvoice(ctx, proposal, fields, lines) {
   const { id, partyId, orderReference } = proposal;
-  const link = { type: 'salesInvoice', sourceDocId: id, proposalId: id, orderReference };
+  const link = { type: 'salesInvoice', sourceDocId: id, proposalId: id, orderReference, ...supplyOf(proposal) };
   return insertDraft(ctx, await ctx.db.find('clients', partyId), { ...link, ...fields }, lines);
 }
 

@@ -1,3 +1,4 @@
+import { howToPay } from '#domain/letterhead.js';
 import { LIMITS } from '#domain/limits.js';
 import { printedReport, reportFileName } from '#domain/reportTable.js';
 import { translator } from '#server/config/translate.js';
@@ -16,7 +17,7 @@ function addressedTo(ctx, { party, side, closing }, language) {
       [t('pdf:issueDate'), date(ctx.today)],
       [t('reports:closing'), money(closing)],
     ],
-    sections: [[t('pdf:paymentInstructions'), asksForPayment && ctx.workspace.paymentInstructions]],
+    sections: [[t('pdf:paymentInstructions'), asksForPayment && howToPay(ctx.workspace)]],
   };
 }
 

@@ -17,6 +17,7 @@ function rowsOf({ parties, ...document }, lines) {
   const sign = isBooked(document) ? DOCUMENT_TYPES[document.type].sign : 0;
   return groupByTaxes(lines).map(({ taxRate, amount, tax }) => ({
     ...document,
+    vatId: parties?.party.vatId,
     taxNumber: parties?.party.taxNumber,
     taxRate,
     subtotal: sign * amount + 0,

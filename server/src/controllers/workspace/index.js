@@ -7,7 +7,14 @@ export {
   withdrawInvitesFor,
   withdrawInvitesTo,
 } from './withdrawInvites.js';
-export { foundWorkspace, closeWorkspace, enterWorkspace, showWorkspace, updateWorkspace } from './profile.js';
+export {
+  foundWorkspace,
+  closeWorkspace,
+  enterWorkspace,
+  saveWorkspace,
+  showWorkspace,
+  updateWorkspace,
+} from './profile.js';
 export { demandFreeName, isNameInUse } from './names.js';
 export { createRole, deleteRole, demandHoldsAllOf, listRoles, showRole, updateRole } from './roles.js';
 export { checkHealth, showAppSettings } from './service.js';

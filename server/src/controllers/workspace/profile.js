@@ -3,6 +3,7 @@ import { MODULES, permissionGrid } from '#domain/permissions.js';
 import { newId } from '#server/db/scope.js';
 import { isUsableLogo } from '#server/pdf/index.js';
 import { conflict, invalid, notFound } from '#server/errors.js';
+import { announceCountry, withCountrySettings } from './country.js';
 import { checkLockDate } from './lockDate.js';
 import { attachUpload, uploadIdOf } from './uploads.js';
 
@@ -12,13 +13,21 @@ export async function foundWorkspace(ctx, input) {
   const paperSize = LETTER_PAPER_CURRENCIES.includes(input.currency) ? 'Letter' : 'A4';
   const workspace = await ctx.unscoped
     .insertInto('workspaces')
-    .values({ id: newId(), createdAt: ctx.now, enabledModules: MODULES, email: ctx.user.email, paperSize, ...input })
+    .values({
+      id: newId(),
+      createdAt: ctx.now,
+      enabledModules: MODULES,
+      email: ctx.user.email,
+      paperSize,
+      ...withCountrySettings(input),
+    })
     .returningAll()
     .executeTakeFirst();
   ctx.enter(workspace);
   const permissions = permissionGrid(() => true);
   const ownerRole = await ctx.db.create('roles', { name: ctx.t('accounts:ownerRole'), isOwner: true, permissions });
   ctx.audit('create', 'workspace', workspace);
+  await announceCountry(ctx, workspace);
   return { workspace, ownerRole };
 }
 
@@ -41,7 +50,7 @@ export async function updateWorkspace(ctx, changes) {
   return ctx.transact((tx) => saveWorkspace(tx, changes));
 }
 
-async function saveWorkspace(ctx, changes) {
+export async function saveWorkspace(ctx, changes) {
   const before = await ctx.db.find('workspaces', ctx.workspace.id);
   checkLockDate(ctx, before, changes);
   if (before.currencyFixed && changes.currency && changes.currency !== before.currency) {
@@ -51,8 +60,12 @@ async function saveWorkspace(ctx, changes) {
     await attachUpload(ctx, changes.logoUrl, { area: 'settings', field: 'logoUrl' });
   }
   const enabledModules = MODULES.filter((module) => (changes.enabledModules ?? before.enabledModules).includes(module));
-  const workspace = await ctx.db.update('workspaces', before, { ...changes, enabledModules });
+  const workspace = await ctx.db.update('workspaces', before, {
+    ...withCountrySettings(changes, before),
+    enabledModules,
+  });
   ctx.audit('edit', 'workspace', workspace, { before });
+  await announceCountry(ctx, workspace, before);
   return workspace;
 }
 

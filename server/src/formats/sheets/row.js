@@ -7,7 +7,7 @@ import { isFloatNoise, parseNumber, unwrapNumber } from './numbers.js';
 
 const PLACEHOLDER = /^(null|nan|#?n\/a|\\n|[-–—]+|\p{Sc}\s*-|-\s*\p{Sc})$/iu;
 const FAILED_FORMULA = /^(nan|#n\/a)$/i;
-const LONG_NUMBERS = ['phone', 'taxNumber', 'sku', 'number'];
+const LONG_NUMBERS = ['phone', 'taxNumber', 'vatId', 'registerNumber', 'sku', 'number'];
 const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/;
 const QUESTION_OF = {
   ambiguousNumber: 'decimalMark',

@@ -1,4 +1,5 @@
-import { isInvoice, isUnpaid, titleKeyOf, toldStatusOf } from '#domain/documents.js';
+import { isInvoice, isUnpaid, toldStatusOf } from '#domain/documents.js';
+import { titleOf } from '#domain/letterhead.js';
 import { renderPage, styleSheet } from '../frame.js';
 import { html } from '../html.js';
 import { notice } from '../parts.js';
@@ -35,7 +36,7 @@ export function documentPage(view) {
   const { document, formats, path, form, status, canChoose } = view;
   const { t } = formats;
   const { language, firm } = document.parties;
-  const title = `${t(titleKeyOf(document))} ${document.number}`;
+  const title = `${titleOf(document, firm, t)} ${document.number}`;
   const { main, more } = panelOf(view);
   const side = html`<div class="side groups" id="answer">
     <div class="stack">
@@ -47,7 +48,7 @@ export function documentPage(view) {
   // On a phone, an open proposal is read before it is answered. Anything else leads with what is due.
   const columns = canChoose ? [paper(view), side] : [side, paper(view)];
   const content = html`<div class="row">
-      <h1>${t(titleKeyOf(document))} <span class="whole">${document.number}</span></h1>
+      <h1>${titleOf(document, firm, t)} <span class="whole">${document.number}</span></h1>
       ${badge(view)}
     </div>
     ${view.greeting && notice('good', view.greeting)}

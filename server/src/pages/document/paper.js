@@ -1,5 +1,6 @@
+import { detailsOf, wordingOf } from '#domain/letterhead.js';
 import { priceText, ratesText } from '#domain/lineTexts.js';
-import { hasQuantity, isCounted, isHeading, taxReasonsOf } from '#domain/pricing/index.js';
+import { hasQuantity, isCounted, isHeading } from '#domain/pricing/index.js';
 import { html } from '../html.js';
 
 // Keeps a very long document's page light. Its PDF has every line, and a line that can be ticked is always shown.
@@ -28,7 +29,7 @@ const pairList = (rows) =>
 function partyBlock(title, name, details) {
   return html`<section>
     <h2>${title}</h2>
-    <strong>${name}</strong>
+    ${name && html`<strong>${name}</strong>`}
     <p class="text muted">${details.filter(Boolean).join('\n')}</p>
   </section>`;
 }
@@ -72,6 +73,7 @@ function contentCutAt(length, document, formats, canChoose) {
   const isNeeded = (line, index) => index < FEWEST_LINES || (line.optional && canChoose);
   let bytes = sizeOf(
     document.paymentInstructions,
+    wordingOf(document, document.taxes, document.parties.firm),
     introduction,
     notes,
     terms,
@@ -104,17 +106,19 @@ function lineList(items, { lines }, { t }) {
 // The document itself, as its PDF shows it.
 export function paper({ document, formats, facts, totals, canChoose }) {
   const { t } = formats;
-  const { firm, party } = document.parties;
+  const { language, firm, party } = document.parties;
   const { introduction, notes, terms, items } = fittingContent(document, formats, canChoose);
-  const taxNumberOf = ({ taxNumber }) => taxNumber && t('pdf:taxNumber', { taxNumber });
+  const details = detailsOf(document.parties, { t, language });
+  const wording = wordingOf(document, document.taxes, firm);
   return html`<article class="groups">
     <div class="pairs">
-      ${partyBlock(t('pdf:from'), firm.legalName || firm.name, [firm.address, firm.email, firm.phone, taxNumberOf(firm)])}
-      ${partyBlock(t('pdf:to'), party.name, [party.company, party.address, taxNumberOf(party)])}
+      ${partyBlock(t('pdf:from'), firm.legalName || firm.name, details.firm)}
+      ${partyBlock(t('pdf:to'), party.name, [party.company, ...details.party])}
+      ${document.deliveryAddress && partyBlock(t('letterhead:deliveryAddress'), '', [document.deliveryAddress])}
     </div>
     ${pairList(facts)} ${introduction && html`<p class="text">${introduction}</p>`}
     <div class="stack">${lineList(items, document, formats)} ${pairList(totals)}</div>
-    ${textBlock(t('pdf:taxName'), taxReasonsOf(document.lines).join('\n'))} ${textBlock(t('pdf:notes'), notes)}
-    ${textBlock(t('pdf:terms'), terms)}
+    ${wording && html`<p class="text">${wording}</p>`} ${textBlock(t('pdf:notes'), notes)}
+    ${textBlock(t('pdf:terms'), terms)} ${document.footer && html`<p class="text muted">${document.footer}</p>`}
   </article>`;
 }

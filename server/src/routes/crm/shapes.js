@@ -4,7 +4,8 @@ import { EMAIL } from '../notifications/shapes.js';
 const CONTACT = { ...fields('string', 'name jobTitle email phone'), getsInvoices: 'boolean' };
 
 export const CLIENT = {
-  ...fields('string', 'id workspaceId name kind company email phone address taxNumber language notes ownerId'),
+  ...fields('string', 'id workspaceId name kind company email phone address postcode city region country'),
+  ...fields('string', 'vatId taxNumber registerNumber buyerReference electronicAddress language notes ownerId'),
   ...fields('integer', 'version paymentTerms revenue balance credit payable supplierCredit'),
   tags: ['string'],
   taxIds: ['string'],

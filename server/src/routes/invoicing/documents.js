@@ -1,6 +1,6 @@
 import { DOCUMENT_AREAS, STATUSES, TYPE_NAMES } from '#domain/documents.js';
 import { documentSchema, returnSchema, writeOffSchema } from '#domain/schemas/documents.js';
-import { sendingSchema } from '#domain/schemas/sending.js';
+import { missingDetailsSchema, sendingSchema } from '#domain/schemas/sending.js';
 import { byId, changesTo, choice, date, flag, id, listOf, object, percent, text } from '#domain/schemas/fields.js';
 import * as invoicing from '#server/controllers/invoicing/index.js';
 import { staff } from '#server/pipeline/access.js';
@@ -37,7 +37,7 @@ const behindFigure = filters.shape({
 
 const may = (action) => staff(DOCUMENT_AREAS, action);
 const one = { input: byId, output: DOCUMENT };
-const SENT_OR_ASKED = { ...DOCUMENT, question: 'string' };
+const SENT_OR_ASKED = { ...DOCUMENT, question: 'string', missing: 'json' };
 const saving = (schema) => ({ input: schema.shape({ send: sendingSchema.default(undefined) }), output: SENT_OR_ASKED });
 
 export default [
@@ -57,6 +57,10 @@ export default [
   get('/documents/:id/send-check', may('edit'), invoicing.checkSend, {
     input: changesTo(object({ warehouseId: id() })),
     output: { warehouseId: 'string', ...fields('date', 'issueDate dueDate') },
+  }),
+  post('/documents/:id/details', may('edit'), invoicing.fillInDetails, {
+    ...one,
+    input: changesTo(missingDetailsSchema),
   }),
   // Issuing audits itself, and a question changes nothing.
   post('/documents/:id/send', may('edit'), invoicing.sendOrAsk, {

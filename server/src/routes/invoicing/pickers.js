@@ -1,4 +1,6 @@
+import { ADDRESS_PARTS } from '#domain/countries/address.js';
 import { DOCUMENT_AREAS, TYPE_NAMES } from '#domain/documents.js';
+import { NUMBER_FIELDS } from '#domain/letterhead.js';
 import { CLIENT_KINDS, clientSchema } from '#domain/schemas/clients.js';
 import { byId, choice, listOf, object } from '#domain/schemas/fields.js';
 import { itemSchema } from '#domain/schemas/inventory.js';
@@ -11,10 +13,11 @@ import { pageOf, pick } from '#server/pipeline/shapes.js';
 import { CLIENT } from '../crm/shapes.js';
 import { ITEM, WAREHOUSE } from '../inventory/shapes.js';
 
-const PARTY = pick(CLIENT, 'id name kind company email address taxNumber taxIds paymentTerms');
+const PRINTED = [...ADDRESS_PARTS, ...NUMBER_FIELDS];
+const PARTY = pick(CLIENT, `id name kind company email taxIds paymentTerms ${PRINTED.join(' ')}`);
 const LINE_ITEM = pick(ITEM, 'id sku name kind unit price cost taxRate taxIds pricesIncludeTax');
 
-const newParty = clientSchema.pick(['name', 'kind', 'company', 'email', 'phone', 'address', 'taxNumber']);
+const newParty = clientSchema.pick(['name', 'kind', 'company', 'email', 'phone', ...PRINTED]);
 const newItem = itemSchema.pick([
   'sku',
   'name',

@@ -24,6 +24,8 @@ export const DOCUMENT = {
   ...fields('boolean', 'imported shareRevoked restock leavesStock'),
   ...PRICING,
   taxExpense: 'integer',
+  ...fields('date', 'serviceFrom serviceTo'),
+  deliveryAddress: 'string',
   parties: 'json',
   lines: [LINE],
 };

@@ -3,6 +3,9 @@ import { fields } from '#server/pipeline/shapes.js';
 export const WORKSPACE = {
   ...fields('string', 'id name currency defaultLanguage timeZone legalName address email phone taxNumber'),
   ...fields('string', 'logoUrl paymentInstructions defaultNotes paperSize country region taxRounding'),
+  ...fields('string', 'postcode city vatId registerNumber electronicAddress iban bic footer fiscalYearStart'),
+  ...fields('string', 'vatIdLabel taxNumberLabel registerNumberLabel invoiceTitle invoiceWording'),
+  ...fields('boolean', 'taxRegistered offersCountry'),
   ...fields('integer', 'version paymentTerms'),
   enabledModules: ['string'],
   ...fields('boolean', 'currencyFixed pricesIncludeTax'),

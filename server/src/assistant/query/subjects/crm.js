@@ -19,7 +19,7 @@ const partiesOf = (kind, area, credit) => ({
     archived: state(sql`archived`, { alone: true }),
     hasEmail: state(sql`email <> ''`),
     hasPhone: state(sql`phone <> ''`),
-    hasAddress: state(sql`address <> ''`),
+    hasAddress: state(sql`(address <> '' or city <> '')`),
     assigned: state(sql`"ownerId" is not null`),
     mine: state((ctx) => sql`"ownerId" = ${ctx.user.id}`),
     inCredit: state(sql`${sql.ref(credit)} > 0`, { areas: [area], measure: 'credit' }),

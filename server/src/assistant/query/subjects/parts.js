@@ -35,6 +35,12 @@ export const lookUp = (table, column, key) =>
 export const mentions = (column, text) =>
   holdsText(sql`lower(' ' || replace(${sql.ref(column)}, ${'\n'}, ' '))`, ` ${lowerAtoZ(text)}`);
 
+export const livesIn = (place) =>
+  sql`(${sql.join(
+    ['address', 'postcode', 'city', 'region'].map((column) => mentions(column, place)),
+    sql` or `,
+  )})`;
+
 // References to a client: by name, by tag or by a place in the address.
 export function clientRefs(column) {
   const among = (ctx, condition) =>
@@ -42,7 +48,7 @@ export function clientRefs(column) {
   return {
     client: column,
     tag: (ctx, tag) => among(ctx, holdsText(sql`"tagKeys"`, `\n${tag}\n`)),
-    place: (ctx, text) => among(ctx, mentions('address', text)),
+    place: (ctx, text) => among(ctx, livesIn(text)),
   };
 }
 

@@ -2,8 +2,11 @@ import { newId } from '#server/db/scope.js';
 import { removeUnused } from '../../workspace/index.js';
 import { clientColumnsOf } from './save.js';
 
+const TEXTS = `company email phone address postcode city vatId taxNumber registerNumber buyerReference electronicAddress
+  notes`.split(/\s+/);
 const BLANK = {
-  ...Object.fromEntries(['company', 'email', 'phone', 'address', 'taxNumber', 'notes'].map((field) => [field, ''])),
+  ...Object.fromEntries(TEXTS.map((field) => [field, ''])),
+  ...{ region: null, country: null },
   ...{ kind: 'customer', archived: false, language: null, paymentTerms: null, ownerId: null, tags: [], contacts: [] },
 };
 

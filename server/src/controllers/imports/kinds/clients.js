@@ -14,7 +14,7 @@ import {
   languageOf,
   SUPPLIER_HEADING,
 } from '../vocabulary/clients.js';
-import { addressIn, emailsIn, hasForeignLetters, joined, numbersIn } from './reachable.js';
+import { addressIn, emailsIn, hasForeignLetters, identifiersIn, joined, numbersIn } from './reachable.js';
 
 const PERSONAL_FIELDS = ['person', 'firstName', 'lastName'];
 const BUILT_IN_LABEL = /^\*|^system group/i;
@@ -112,11 +112,14 @@ function clientIn(row, usualKind) {
   const language = row.text('language');
   const code = language.toLowerCase().split(/[-_]/)[0];
   const client = row.file.isOurs ? fromOurExport(row) : fromOtherTool(row);
+  const { unplaced: country, ...address } = addressIn(row, client);
+  const { unplaced: vatId, ...identifiers } = identifiersIn(row, address.country);
   return row.checked(clientSchema, {
     ...client,
     kind: row.all('kind').map(clientKindOf).find(Boolean) ?? markedKindIn(row) ?? usualKind,
-    address: addressIn(row, client),
-    taxNumber: row.text('taxNumber'),
+    ...address,
+    ...identifiers,
+    notes: joined([client.notes, country, vatId], '\n'),
     language: LANGUAGES.includes(code) ? code : languageOf(language),
     paymentTerms: daysIn(row.text('paymentTerms')),
     tags: tagsIn(row),

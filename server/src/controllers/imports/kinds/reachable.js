@@ -1,3 +1,5 @@
+import { isVatId } from '#domain/countries/identifiers.js';
+import { countryNamed } from '#domain/countries/names.js';
 import { email } from '#domain/schemas/fields.js';
 import { ADDRESS_FIELDS, NO_GROUP } from '../vocabulary/address.js';
 
@@ -46,6 +48,7 @@ export function numbersIn(row) {
   return found;
 }
 
+// Answers the address's parts, and as `unplaced` a country that is none that we know.
 export function addressIn(row, { name }) {
   const filled = Object.keys(ADDRESS_FIELDS).flatMap((field) => row.columnsOf(field).filter((it) => row.textAt(it)));
   // Exports fill in a country by themselves, so one alone does not make an address.
@@ -55,18 +58,23 @@ export function addressIn(row, { name }) {
   for (const column of chosen) part[column.field] ??= row.textAt(column);
   const further = chosen.filter(({ field }) => field === 'street3').map((column) => row.textAt(column));
   const { address, street, houseNumber, street2, city, region, postalCode, country } = part;
-  if (address && city && address.includes(street ?? '\n') && address.includes(city)) return address;
+  const isWhole = !row.file.isOurs && address && city && address.includes(street ?? '\n') && address.includes(city);
+  if (isWhole) return { address };
 
-  const isCodeFirst = !region && /^([A-Z]{1,2}-)?\d[\d -]*$/.test(postalCode ?? '');
-  const town = isCodeFirst ? joined([postalCode, city]) : joined([joined([city, region], ', '), postalCode]);
   // A printout puts the name above the address itself.
-  const lines = [
-    !(street && address === name) && address,
-    joined([street, houseNumber]),
-    street2,
-    ...further,
-    town,
-    country,
-  ];
-  return joined([...new Set(lines)], '\n');
+  const lines = [!(street && address === name) && address, joined([street, houseNumber]), street2, ...further];
+  const code = country && countryNamed(country);
+  const streetLines = joined([...new Set(lines)], '\n');
+  return { address: streetLines, postcode: postalCode, city, region, country: code, unplaced: !code && country };
+}
+
+// A number under a VAT heading that fails its check digits is kept all the same, as a tax number or else as `unplaced`.
+export function identifiersIn(row, country) {
+  const [given, taxNumber] = [row.text('vatId'), row.text('taxNumber')];
+  const others = Object.fromEntries(
+    ['registerNumber', 'buyerReference', 'electronicAddress'].map((it) => [it, row.text(it)]),
+  );
+  if (!given || isVatId(given, country)) return { ...others, vatId: given, taxNumber };
+  row.notice('notAVatId', { value: given });
+  return { ...others, taxNumber: taxNumber || given, unplaced: taxNumber && given };
 }

@@ -69,13 +69,27 @@ export const CLIENT_WORDS = {
       several: true,
     },
     ...ADDRESS_FIELDS,
-    taxNumber: {
-      headings: `VAT number, VAT ID, VAT, VAT registration number, VAT reg no, Business VAT ID, Tax number, Tax ID,
-        Tax ID number, Tax registration number, Tax reg no, GSTIN, GST number, GST Identification Number, ABN, EIN,
-        TIN, TRN, NIF, CIF, NIF/CIF, CIF/NIF, DNI/CIF, DNI/NIF, RFC, CUIT, NIT, RUT, RUC, Identificación fiscal, DNI,
+    vatId: {
+      headings: `VAT number, VAT ID, VAT, VAT registration number, VAT reg no, Business VAT ID, GST number, NIF-IVA,
         Numéro de TVA, TVA, TVA intracommunautaire, Numéro de TVA intracommunautaire, TVA intra, USt-IdNr., USt-ID,
-        UmSt.-ID, Umsatzsteuer-ID, UID, UID-Nummer, Umsatzsteuer-Identifikationsnummer, Steuernummer, SIRET, SIREN`,
+        UmSt.-ID, Umsatzsteuer-ID, UID, UID-Nummer, Umsatzsteuer-Identifikationsnummer`,
       several: true,
+    },
+    taxNumber: {
+      headings: `Tax number, Tax ID, Tax ID number, Tax registration number, Tax reg no, GSTIN,
+        GST Identification Number, ABN, EIN, TIN, TRN, NIF, CIF, NIF/CIF, CIF/NIF, DNI/CIF, DNI/NIF, RFC, CUIT, NIT,
+        RUT, RUC, Identificación fiscal, DNI, Steuernummer, Numéro fiscal, SIRET`,
+      several: true,
+    },
+    registerNumber: {
+      headings: `Register number, Company registration number, KVK, SIREN, Numéro d’immatriculation, Registernummer,
+        Handelsregisternummer, Número de registro`,
+    },
+    buyerReference: {
+      headings: 'Buyer reference, Leitweg-ID, Käuferreferenz, Referencia del comprador, Référence acheteur',
+    },
+    electronicAddress: {
+      headings: 'E-invoice address, Peppol ID, E-Rechnungsadresse, Dirección de e-factura, Adresse de e-facture',
     },
     kind: {
       headings: `Kind, Contact type, Type, Relationship, Clase, Tipo, Nature, Art, Typ, Kontaktart, Kontakttyp,

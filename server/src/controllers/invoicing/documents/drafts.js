@@ -13,7 +13,9 @@ import { checkReturnDate, repriceReturn } from './returnPricing.js';
 import { optionsAfter, priceToSave } from './totals.js';
 import { warnOfDuplicates } from './warnings.js';
 
-function datesOf(ctx, party, { type, issueDate, dueDate }) {
+function datesOf(ctx, party, { type, issueDate, dueDate, serviceFrom, serviceTo }) {
+  if (serviceTo && !serviceFrom) throw invalid({ serviceFrom: 'required' });
+  if (serviceTo && serviceTo < serviceFrom) throw invalid({ serviceTo: 'beforeStart' });
   const issued = issueDate ?? ctx.today;
   const due = (!isReturn({ type }) && dueDate) || addDays(issued, usualTermsOf(type, party, ctx.workspace));
   if (due < issued) throw invalid({ dueDate: 'beforeIssueDate' });

@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from '#domain/dates.js';
-import { returnsInvoice } from '#domain/documents.js';
+import { returnsInvoice, supplyOf } from '#domain/documents.js';
 import { pricingOptionsOf } from '#domain/pricing/index.js';
 import { conflict } from '#server/errors.js';
 import { findActive } from '../../workspace/index.js';
@@ -22,6 +22,7 @@ export async function copyAsDraft(ctx, original, overrides) {
     terms,
     depositPercent,
     ...pricingOptionsOf(original),
+    ...supplyOf(original),
     ...overrides,
   };
   const lines = await (original.proposalId
@@ -43,7 +44,12 @@ export async function duplicateDocument(ctx, { id }) {
   if (returnsInvoice(original)) throw conflict('validation:returnNeedsInvoice');
   await findActive(ctx, 'clients', original.partyId, 'partyId');
   const dueDate = addDays(ctx.today, daysBetween(original.issueDate, original.dueDate));
-  const draft = await copyAsDraft(ctx, original, { dueDate, taxRounding: ctx.workspace.taxRounding });
+  const draft = await copyAsDraft(ctx, original, {
+    dueDate,
+    serviceFrom: null,
+    serviceTo: null,
+    taxRounding: ctx.workspace.taxRounding,
+  });
   await warnOfDuplicates(ctx, draft);
   return draft;
 }

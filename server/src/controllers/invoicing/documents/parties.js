@@ -1,17 +1,6 @@
-const pickFrom = (record, names) => Object.fromEntries(names.map((name) => [name, record[name]]));
+import { FIRM_FIELDS, PARTY_FIELDS } from '#domain/letterhead.js';
 
-const FIRM_FIELDS = [
-  'name',
-  'legalName',
-  'address',
-  'email',
-  'phone',
-  'taxNumber',
-  'logoUrl',
-  'paymentInstructions',
-  'paperSize',
-];
-const PARTY_FIELDS = ['name', 'company', 'address', 'email', 'phone', 'taxNumber'];
+const pickFrom = (record, names) => Object.fromEntries(names.map((name) => [name, record[name]]));
 
 // Both sides as a printout names them: frozen once the document is issued, and current until then.
 export async function partiesOf(ctx, document) {

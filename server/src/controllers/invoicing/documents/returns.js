@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPES, sideOf } from '#domain/documents.js';
+import { DOCUMENT_TYPES, sideOf, supplyOf } from '#domain/documents.js';
 import { sumLines } from '#domain/pricing/index.js';
 import { keepsStock } from '#domain/stock.js';
 import { conflict } from '#server/errors.js';
@@ -35,6 +35,7 @@ export async function createReturn(ctx, { id, lines: wanted, issueDate, notes, r
     imported: invoice.imported,
     warehouseId: invoice.warehouseId,
     orderReference: invoice.orderReference,
+    ...supplyOf(invoice),
     issueDate: date,
     dueDate: date,
     notes,

@@ -1,3 +1,4 @@
+import { serviceFromOf } from '#domain/countries/presets.js';
 import { areaOf, isReturn, returnsInvoice } from '#domain/documents.js';
 import { demandPrintable } from '#server/pdf/index.js';
 import { findActive } from '../../workspace/index.js';
@@ -57,6 +58,7 @@ export async function issueDraft(ctx, draft, version) {
     status: 'sent',
     sentAt: ctx.now,
     parties,
+    serviceFrom: serviceFromOf(draft, ctx.workspace),
     partyName: parties.party.name,
     warehouseId: await moveDocumentStock(ctx, draft, lines),
     ...totals,

@@ -2,6 +2,7 @@ import { isClosed } from '#domain/closedPeriods.js';
 import { areaOf } from '#domain/documents.js';
 import { changesEarlierMonth } from '#domain/sending.js';
 import { findDraft, presentDocument } from './find.js';
+import { missingDetailsOf } from './missingDetails.js';
 import { checkSend, sendDocument } from './send.js';
 
 // The current month can be partly closed too.
@@ -12,11 +13,13 @@ async function firstQuestion(ctx, draft, { askAbout, warehouseId }) {
   try {
     await checkSend(ctx, { id: draft.id, warehouseId });
   } catch (error) {
-    if (error.code === 'warehouseRequired' && askAbout.includes('warehouse')) return 'warehouse';
+    if (error.code === 'warehouseRequired' && askAbout.includes('warehouse')) return { question: 'warehouse' };
     throw error;
   }
-  if (askAbout.includes('earlierMonth') && hasDoubtfulDate(ctx, draft)) return 'earlierMonth';
-  return askAbout.includes('warnings') && ctx.warnings.length ? 'warnings' : null;
+  const missing = askAbout.includes('details') ? await missingDetailsOf(ctx, draft) : [];
+  if (missing.length) return { question: 'details', missing };
+  if (askAbout.includes('earlierMonth') && hasDoubtfulDate(ctx, draft)) return { question: 'earlierMonth' };
+  return askAbout.includes('warnings') && ctx.warnings.length ? { question: 'warnings' } : null;
 }
 
 // Issues the draft, unless one of `askAbout` applies. Then it stays a draft, and the answer names that `question`.
@@ -25,8 +28,8 @@ export async function sendOrAsk(ctx, input) {
   const draft = await findDraft(ctx, input.id);
   // The check repeats the warnings of saving, and issuing repeats those of the check.
   ctx.warnings.length = 0;
-  const question = await firstQuestion(ctx, draft, input);
-  if (question) return { ...(await presentDocument(ctx, draft)), question };
+  const asked = await firstQuestion(ctx, draft, input);
+  if (asked) return { ...(await presentDocument(ctx, draft)), ...asked };
   ctx.warnings.length = 0;
   return sendDocument(ctx, input);
 }

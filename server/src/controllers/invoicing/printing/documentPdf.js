@@ -1,7 +1,9 @@
+import { localeOf, serviceFromOf } from '#domain/countries/presets.js';
 import { todayIn } from '#domain/dates.js';
-import { isInvoice, isUnpaid, returnsInvoice, sideOf, titleKeyOf, toldStatusOf } from '#domain/documents.js';
+import { isInvoice, isUnpaid, returnsInvoice, sideOf, toldStatusOf } from '#domain/documents.js';
 import { nameOf } from '#domain/numbering.js';
-import { taxReasonsOf } from '#domain/pricing/index.js';
+import { bankNamedOn, howToPay, serviceFact, titleOf, wordingOf } from '#domain/letterhead.js';
+import { summaryOf } from '#domain/pricing/index.js';
 import { tablePdf } from '#server/pdf/index.js';
 import { findDocument, replacedNumberOf } from '../documents/find.js';
 import { linesOf } from '../../books/index.js';
@@ -22,7 +24,9 @@ export async function factsOf(ctx, document, { t, date, percent }) {
     issueDate: date(document.issueDate),
     dueDate: isInvoice(document) && date(document.dueDate),
     validUntil: isProposal && date(document.dueDate),
+    service: serviceFact({ ...document, serviceFrom: serviceFromOf(document, ctx.workspace) }, { t, date }),
     orderReference: document.orderReference,
+    buyerReference: sideOf(document) === 'sales' && (await partiesOf(ctx, document)).party.buyerReference,
     forInvoice: returnsInvoice(document) && source.number,
     supplierNumber: (returnsInvoice(document) ? source : document).supplierNumber,
     replaces: await replacedNumberOf(ctx, document),
@@ -31,7 +35,10 @@ export async function factsOf(ctx, document, { t, date, percent }) {
     accepted:
       acceptedOn && [date(todayIn(ctx.workspace.timeZone, acceptedOn)), document.answeredBy].filter(Boolean).join(', '),
   };
-  return Object.entries(facts).flatMap(([name, value]) => (value ? [[t(`pdf:${name}`), value]] : []));
+  const labelled = ([name, value]) => (Array.isArray(value) ? value : [t(`pdf:${name}`), value]);
+  return Object.entries(facts)
+    .filter(([, value]) => value)
+    .map(labelled);
 }
 
 function linkOf(ctx, document, t) {
@@ -49,7 +56,7 @@ function badgeOf(document, t) {
 // Answers { body, type, fileName } for a whole row of `documents`. Call it outside a transaction.
 export async function documentPdf(ctx, document) {
   const [{ language, firm, party }, lines] = [await partiesOf(ctx, document), await linesOf(ctx, document.id)];
-  const formats = formatsIn(ctx, language);
+  const formats = formatsIn(ctx, language, localeOf({ language, firm, party }));
   const { t } = formats;
   const { type, status, number } = document;
   const asksForPayment = type === 'salesInvoice' && (status === 'draft' || isUnpaid(document));
@@ -57,7 +64,7 @@ export async function documentPdf(ctx, document) {
     language,
     firm,
     party,
-    title: t(titleKeyOf(document)),
+    title: titleOf(document, firm, t),
     subtitle: number,
     fileName: `${nameOf(document, t)}.pdf`,
     firmLabel: sideOf(document) === 'purchases' ? t('pdf:buyer') : undefined,
@@ -65,14 +72,16 @@ export async function documentPdf(ctx, document) {
     badge: badgeOf(document, t),
     watermark: ['draft', 'void'].includes(status) && t(`terms:status.${status}`),
     facts: await factsOf(ctx, document, formats),
+    place: document.deliveryAddress && [t('letterhead:deliveryAddress'), document.deliveryAddress],
+    bank: bankNamedOn(document, firm, ctx.workspace),
     introduction: document.introduction,
-    ...lineTable(lines, formats),
+    ...lineTable(document, lines, formats),
     totals: totalRows(document, lines, formats),
     link: linkOf(ctx, document, t),
     sections: [
-      [t('pdf:taxName'), taxReasonsOf(lines).join('\n')],
+      ['', wordingOf(document, summaryOf(lines).taxes, firm)],
       // Today's, as on the shared page, in case the firm has changed banks since.
-      [t('pdf:paymentInstructions'), asksForPayment && ctx.workspace.paymentInstructions],
+      [t('pdf:paymentInstructions'), asksForPayment && howToPay(ctx.workspace)],
       [t('pdf:notes'), document.notes],
       [t('pdf:terms'), document.terms],
     ],

@@ -4,25 +4,32 @@ import { percentOf, sumOf } from '#domain/money.js';
 import { hasQuantity, isCounted, isHeading, summaryOf } from '#domain/pricing/index.js';
 
 // A column that says nothing on any line is left out.
-export function lineTable(lines, formats) {
+export function lineTable({ pricesIncludeTax }, lines, formats) {
   const { t, money, decimal, percent } = formats;
   const noteOn = (line) => (line.optional ? t(isCounted(line) ? 'pdf:optionalIncluded' : 'pdf:optionalExcluded') : '');
+  const { taxes } = summaryOf(lines);
+  // Where a document has several taxes, 0% does not say which one a line has.
+  const taxOn = (line) => (!line.taxRate && line.taxes[0]?.reason ? line.taxes[0].name : ratesText(line, formats));
+  const showsTax = lines.some((line) => line.taxRate) || taxes.filter(({ reason }) => reason).length > 1;
+  const labelOf = (name) =>
+    t(`pdf:${pricesIncludeTax && showsTax && name === 'amount' ? 'amountWithTax' : `column.${name}`}`);
   const columns = [
     ['description', (line) => line.description],
     ['qty', (line) => (hasQuantity(line) ? `${decimal(line.qty)} ${line.unit}` : '')],
     ['unitPrice', (line) => (hasQuantity(line) ? priceText(line, formats) : '')],
     lines.some((line) => line.discount) && ['discount', (line) => (line.discount ? percent(line.discount) : '')],
-    lines.some((line) => line.taxRate) && ['tax', (line) => ratesText(line, formats)],
+    showsTax && ['tax', taxOn],
     ['amount', (line) => (isCounted(line) ? money(line.lineTotal) : `(${money(line.lineTotal)})`)],
   ].filter(Boolean);
-  const rowOf = (line) =>
-    columns.map(([, textOf], at) =>
-      isHeading(line)
-        ? { text: at === 0 ? line.description : '', style: 'strong' }
-        : { text: textOf(line), note: at === 0 && noteOn(line), style: isCounted(line) ? 'body' : 'muted' },
-    );
+  const cellsOf = (line) =>
+    columns.map(([, textOf], at) => ({
+      text: textOf(line),
+      note: at === 0 && noteOn(line),
+      style: isCounted(line) ? 'body' : 'muted',
+    }));
+  const rowOf = (line) => (isHeading(line) ? [{ text: line.description, style: 'heading' }] : cellsOf(line));
   return {
-    columns: columns.map(([name], at) => ({ label: t(`pdf:column.${name}`), align: at ? 'right' : 'left' })),
+    columns: columns.map(([name], at) => ({ label: labelOf(name), align: at ? 'right' : 'left' })),
     rows: lines.map(rowOf),
   };
 }
@@ -41,7 +48,10 @@ function rowsAboveTotal({ subtotal, pricesIncludeTax, discountPercent }, lines, 
     [discount, money(-discountTotal)],
   ];
   const taxed = [[t(pricesIncludeTax ? 'pdf:beforeTax' : 'pdf:subtotal'), money(subtotal)], ...taxes.map(taxRow)];
-  return [...(discountTotal ? discounted : []), ...(taxes.some(({ rate, name }) => rate || name) ? taxed : [])];
+  // A firm that is exempt must not seem to charge tax, and its wording says why there is none.
+  const isExempt = taxes.length === 1 && taxes[0].reason && ['exempt', 'outOfScope'].includes(taxes[0].category);
+  const showsTax = !isExempt && taxes.some(({ rate, name }) => rate || name);
+  return [...(discountTotal ? discounted : []), ...(showsTax ? taxed : [])];
 }
 
 export function totalRows(document, lines, formats) {

@@ -1,4 +1,6 @@
+import { ADDRESS_PARTS } from '#domain/countries/address.js';
 import { isInvoice, sideOf } from '#domain/documents.js';
+import { FIRM_FIELDS, NUMBER_FIELDS } from '#domain/letterhead.js';
 import { lineFieldsAs } from '#domain/pricing/index.js';
 import { fields } from '#server/pipeline/shapes.js';
 
@@ -27,13 +29,14 @@ export const PRICING = {
 
 export const CLIENT_DOCUMENT = {
   ...CLIENT_SUMMARY,
-  ...fields('string', 'orderReference notes introduction terms answeredBy'),
+  ...fields('string', 'orderReference notes introduction terms answeredBy deliveryAddress'),
+  ...fields('date', 'serviceFrom serviceTo'),
   depositPercent: 'number',
   answeredAt: 'instant',
   parties: {
     language: 'string',
-    firm: fields('string', 'name legalName address email phone taxNumber logoUrl paymentInstructions'),
-    party: fields('string', 'name company address taxNumber'),
+    firm: fields('string', FIRM_FIELDS.join(' ')),
+    party: fields('string', ['name', 'company', ...ADDRESS_PARTS, ...NUMBER_FIELDS, 'buyerReference'].join(' ')),
   },
   ...PRICING,
   lines: [lineFieldsAs('shape', (field) => !field.internal)],

@@ -55,11 +55,15 @@ export async function updateTaxRate(ctx, changes) {
   return taxRate;
 }
 
+export async function tableUsingTax(ctx, id) {
+  for (const table of ['clients', 'items', 'recurringLines']) if (await exists(namingTax(ctx, table, id))) return table;
+  return null;
+}
+
 export async function deleteTaxRate(ctx, { id }) {
   const taxRate = await ctx.db.find('taxRates', id);
-  for (const table of ['clients', 'items', 'recurringLines']) {
-    if (await exists(namingTax(ctx, table, id))) throw conflict(`documents:tax.${table}.taxInUse`, taxRate);
-  }
+  const table = await tableUsingTax(ctx, id);
+  if (table) throw conflict(`documents:tax.${table}.taxInUse`, taxRate);
   await ctx.db.remove('taxRates', id);
   ctx.audit('delete', 'taxRate', taxRate);
 }

@@ -1,0 +1,73 @@
+import { friendlyFormatIBAN } from 'ibantools';
+import { ADDRESS_PARTS, addressText } from './countries/address.js';
+import { isUnpaid, titleKeyOf } from './documents.js';
+
+// How the two parties and the small print read, in a PDF, on a shared page and in the app.
+
+export const NUMBER_FIELDS = ['vatId', 'taxNumber', 'registerNumber'];
+const OF_BOTH = ['name', ...ADDRESS_PARTS, 'email', 'phone', ...NUMBER_FIELDS, 'electronicAddress'];
+
+// What an issued document keeps of each.
+export const FIRM_FIELDS = [
+  ...OF_BOTH,
+  ...NUMBER_FIELDS.map((field) => `${field}Label`),
+  ...'legalName logoUrl paymentInstructions paperSize iban bic invoiceTitle invoiceWording footer'.split(' '),
+];
+export const PARTY_FIELDS = [...OF_BOTH, 'company', 'buyerReference'];
+
+// The firm's own names for these numbers are its country's, so they do not fit a party abroad.
+export function numberLabelOf(field, party, firm, t) {
+  const isAtHome = !party.country || party.country === firm.country;
+  return (isAtHome && firm[`${field}Label`]) || t(`letterhead:${field}`);
+}
+
+const numbered = (field, party, firm, t) => party[field] && `${numberLabelOf(field, party, firm, t)} ${party[field]}`;
+
+// The lines under each name.
+export function detailsOf({ firm, party = {} }, { t, language }) {
+  const linesOf = (side, home, fields) =>
+    [
+      addressText(side, { home, language }),
+      side.email,
+      side.phone,
+      ...fields.map((field) => numbered(field, side, firm, t)),
+    ].filter(Boolean);
+  return {
+    firm: linesOf(firm, party.country ?? firm.country, ['vatId', 'taxNumber']),
+    party: linesOf(party, firm.country, NUMBER_FIELDS),
+  };
+}
+
+const bankOf = ({ iban, bic }) => [iban && `IBAN ${friendlyFormatIBAN(iban)}`, bic && `BIC ${bic}`].filter(Boolean);
+
+// An invoice that is still to be paid names today's account, in case the firm has changed banks since.
+export const bankNamedOn = (document, firm, workspace) => (firm.iban && isUnpaid(document) ? workspace : firm);
+
+export function footerOf(firm, t, bank = firm) {
+  const numbers = [numbered('registerNumber', firm, firm, t), ...bankOf(bank)].filter(Boolean).join(' · ');
+  return [firm.footer, numbers].filter(Boolean).join('\n');
+}
+
+export function howToPay({ paymentInstructions, iban, bic }) {
+  const namesAccount = !iban || paymentInstructions.replace(/\s/g, '').toUpperCase().includes(iban);
+  return [paymentInstructions, !namesAccount && bankOf({ iban, bic }).join(' · ')].filter(Boolean).join('\n');
+}
+
+export const titleOf = (document, firm, t) =>
+  (document.type === 'salesInvoice' && firm.invoiceTitle) || t(titleKeyOf(document));
+
+// Each tax's wording, by name where there are several taxes, and then what the firm prints on every invoice.
+export function wordingOf({ type }, taxes, firm) {
+  const isNamed = ({ name, reason }) => taxes.length > 1 && !reason.startsWith(name);
+  const reasons = taxes
+    .filter((tax) => tax.reason)
+    .map((tax) => (isNamed(tax) ? `${tax.name}: ${tax.reason}` : tax.reason));
+  return [...new Set(reasons), type === 'salesInvoice' && firm.invoiceWording].filter(Boolean).join('\n');
+}
+
+// [label, value], or nothing.
+export function serviceFact({ serviceFrom, serviceTo }, { t, date }) {
+  if (!serviceFrom) return undefined;
+  if (!serviceTo || serviceTo === serviceFrom) return [t('letterhead:serviceDate'), date(serviceFrom)];
+  return [t('letterhead:servicePeriod'), `${date(serviceFrom)} – ${date(serviceTo)}`];
+}

@@ -1,0 +1,3 @@
+import { saveCountryTaxes } from '../controllers/invoicing/index.js';
+
+export default { 'workspace.taxesChosen': saveCountryTaxes };
