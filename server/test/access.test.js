@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ACTIONS, AREAS, moduleOf } from '#domain/permissions.js';
 import { answerTo, leavesOf, ROUTES, seedRecords, withLeaf } from './support/accessTable.js';
-import { newPortalUser, newStaff, signUp } from './support/caller.js';
+import { newKeyCaller, newPortalUser, newStaff, signUp } from './support/caller.js';
 import { addClient } from './support/records.js';
 import { ON_SQLITE_ONLY } from './support/databases.js';
 import { startServer } from './support/server.js';
@@ -54,6 +54,20 @@ test('each single permission opens its own routes and no others', ON_SQLITE_ONLY
     await owner.patch(`/roles/${staff.user.roleId}`, { permissions: { [area]: { [action]: true } } });
     await assertAdmitted(staff, `${area}:${action}`, oneOf(['user', 'member', 'staff', `${area}:${action}`]));
   }
+});
+
+test('an API key gets what its role opens, and nothing that needs a person', ON_SQLITE_ONLY, async () => {
+  const owner = await server.newOwner();
+  const needsPerson = (who) => who.includes('inPerson') || who.some((it) => /^chat:|\+owner$/.test(it));
+  const mayCall = (opens) => (who) => who.includes('key') || (opens(who) && !needsPerson(who));
+  const isForStaff = (who) => !oneOf(['user', 'portal'])(who);
+  await assertAdmitted(await newKeyCaller(owner), "an owner's key", mayCall(isForStaff));
+
+  const role = await owner.post('/roles', { name: 'Reader', permissions: { invoices: { view: true } } });
+  const reader = await newKeyCaller(owner, role.id);
+  await assertAdmitted(reader, "a reader's key", mayCall(oneOf(['member', 'staff', 'invoices:view'])));
+  await owner.remove(`/api-keys/${reader.id}`);
+  await assertAdmitted(reader, 'a revoked key', () => false);
 });
 
 test('a module that is off is refused, even to the owner', async () => {

@@ -13,17 +13,27 @@ const USER_COLUMNS = [
   'removedFrom',
 ];
 const ROLE_COLUMNS = ['name', 'isOwner', 'permissions'];
+const KEY_COLUMNS = ['id', 'name', 'lastUsedAt'];
 
-const callerQuery = (db, sessionId) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
+const withMember = (query, userId) =>
+  query
+    .innerJoin('users', 'users.id', userId)
     .leftJoin('workspaces', 'workspaces.id', 'users.workspaceId')
     .leftJoin('roles', 'roles.id', 'users.roleId')
     .selectAll('workspaces')
     .select(USER_COLUMNS.map((name) => `users.${name} as user_${name}`))
-    .select(ROLE_COLUMNS.map((name) => `roles.${name} as role_${name}`))
-    .where('sessions.id', '=', sessionId);
+    .select(ROLE_COLUMNS.map((name) => `roles.${name} as role_${name}`));
+
+const callerQuery = (db, sessionId) =>
+  withMember(db.selectFrom('sessions'), 'sessions.userId').where('sessions.id', '=', sessionId);
+
+const keyQuery = (db, keyDigest) =>
+  withMember(db.selectFrom('apiKeys'), 'apiKeys.makerId')
+    .innerJoin('roles as granted', 'granted.id', 'apiKeys.roleId')
+    .select(KEY_COLUMNS.map((name) => `apiKeys.${name} as key_${name}`))
+    .select(['id', ...ROLE_COLUMNS].map((name) => `granted.${name} as granted_${name}`))
+    .whereRef('users.workspaceId', '=', 'apiKeys.workspaceId')
+    .where('keyDigest', '=', keyDigest);
 
 function partOf(prefix, names) {
   const columns = names.map((name) => [name, `${prefix}_${name}`]);
@@ -33,15 +43,22 @@ function partOf(prefix, names) {
   };
 }
 const [userOf, roleOf] = [partOf('user', USER_COLUMNS), partOf('role', ROLE_COLUMNS)];
+const [keyOf, grantedOf] = [partOf('key', KEY_COLUMNS), partOf('granted', ['id', ...ROLE_COLUMNS])];
+
+const memberOf = (row) => ({
+  user: userOf(row),
+  role: row.user_roleId && roleOf(row, { id: row.user_roleId }),
+  workspace: row.id && row,
+});
 
 // The user, role and workspace behind a session. Every signed-in call asks this, so it is one precompiled query.
 export async function readCaller(db, sessionId) {
   const [row] = await runPrecompiled(db, 'caller', [sessionId], ([slot]) => callerQuery(db, slot));
-  return (
-    row && {
-      user: userOf(row),
-      role: row.user_roleId && roleOf(row, { id: row.user_roleId }),
-      workspace: row.id && row,
-    }
-  );
+  return row && memberOf(row);
+}
+
+// An API key with the role that it was `granted`, and its maker as they are now.
+export async function readKeyHolder(db, keyDigest) {
+  const [row] = await runPrecompiled(db, 'key holder', [keyDigest], ([slot]) => keyQuery(db, slot));
+  return row && { ...memberOf(row), apiKey: keyOf(row), granted: grantedOf(row) };
 }

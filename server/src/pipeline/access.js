@@ -3,7 +3,12 @@ import { forbidden } from '../errors.js';
 
 // Who may run a declaration. `area` is the module that its audit entries are filed under.
 export const anyone = { audience: 'public' };
-export const signedIn = { audience: 'user', area: 'settings' };
+export const signedInOrKey = { audience: 'user', area: 'settings' };
+
+// Closed to API keys: whatever manages people, keys and connections, or is one person's own.
+export const inPerson = (access) => ({ ...access, refusesKeys: true });
+
+export const signedIn = inPerson(signedInOrKey);
 export const member = { audience: 'member', area: 'settings' };
 export const anyStaff = { audience: 'staff', area: 'settings' };
 
@@ -37,7 +42,8 @@ export function demand(caller, grants) {
 
 const KIND_OF_AUDIENCE = { staff: 'staff', portal: 'client' };
 
-export function admit({ audience, modules = [], grants }, caller) {
+export function admit({ audience, modules = [], grants, refusesKeys }, caller) {
+  if (refusesKeys && caller.actor.apiKey) throw forbidden('errors:notWithApiKey');
   if (audience === 'public' || audience === 'user') return;
   if (!caller.workspace) throw forbidden('errors:noWorkspace');
   if (audience in KIND_OF_AUDIENCE && caller.user.kind !== KIND_OF_AUDIENCE[audience]) throw forbidden();

@@ -20,6 +20,7 @@ export function writeAudit(ctx, entries) {
     at: ctx.now,
     userId: ctx.actor.userId,
     actor: ctx.actor.auditedAs,
+    keyName: ctx.actor.apiKey?.name,
     module,
     action,
     recordType,

@@ -2,6 +2,7 @@ import { checkInput } from '#domain/validation.js';
 import { isOlderVersion } from '#domain/versions.js';
 import { admit } from './access.js';
 import { jobIn, NOBODY, VISITOR } from './actors.js';
+import { isApiKey, keyCallerOf } from './apiKeys.js';
 import { Context } from './context.js';
 import { invalid, notFound, Refusal } from '../errors.js';
 import { runHoldingKey } from './heldKeys.js';
@@ -32,8 +33,10 @@ async function identify(services, declaration, request) {
     return { actor: jobIn(area), workspace };
   }
   if (audience !== 'visitor') {
-    const caller = await callerOf(reader, request.sessionId ?? sessionIdOf(services, request.token));
-    if (request.ip) await services.limiter.consume(CALLS_PER_USER, caller.user.id);
+    const caller = await (isApiKey(request.token)
+      ? keyCallerOf(services, request.token)
+      : callerOf(reader, request.sessionId ?? sessionIdOf(services, request.token)));
+    if (request.ip) await services.limiter.consume(CALLS_PER_USER, (caller.actor.apiKey ?? caller.user).id);
     return caller;
   }
   await services.limiter.consume(CALLS_PER_ADDRESS, request.ip);
@@ -69,6 +72,8 @@ function answerOf({ declaration, warnings }, result) {
   return answer && warnings.length ? { ...answer, warnings } : answer;
 }
 
+const withoutSecret = ({ shownOnce }, answer) => (shownOnce ? { ...answer, [shownOnce]: null } : answer);
+
 async function runInTransaction(call, input, claim, ctx, db) {
   const { declaration } = call;
   const earlier = claim && (await earlierAnswer(db, claim));
@@ -79,7 +84,7 @@ async function runInTransaction(call, input, claim, ctx, db) {
     ctx.audit(declaration.access.action ?? 'edit', declaration.name, { id: result?.id ?? input.id });
   }
   const answer = answerOf(call, result);
-  if (claim) await rememberAnswer(db, claim, answer);
+  if (claim) await rememberAnswer(db, claim, withoutSecret(declaration, answer));
   return answer;
 }
 

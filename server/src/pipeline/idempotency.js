@@ -7,13 +7,16 @@ export const KEY_LIFETIME_SECONDS = 7 * 24 * 3600;
 
 const fileIn = ({ file }) => (file ? ` ${digest(file.buffer)} ${file.originalname}` : '');
 
+// An API key's are stored under its maker, apart from theirs: no typed key holds a line break.
+const storedKey = ({ apiKey }, key) => (apiKey ? `${apiKey.id}\n${key}` : key);
+
 export function claimOf({ declaration, caller, request, now }, input) {
   const key = request.idempotencyKey;
   const { keyOwnerId } = caller.actor;
   if (!key || keyOwnerId === null || declaration.remember === false) return null;
   if (!/^[ -~]{1,255}$/.test(key)) throw invalid({ 'Idempotency-Key': 'invalid' });
   const fingerprint = digest(`${declaration.name} ${JSON.stringify(input)}${fileIn(request)}`);
-  return { userId: keyOwnerId, key, at: now, fingerprint };
+  return { userId: keyOwnerId, key: storedKey(caller.actor, key), at: now, fingerprint };
 }
 
 // Writers to a workspace take turns, so looking first and storing last cannot race.
@@ -28,7 +31,10 @@ export const rememberAnswer = (db, claim, answer) => storeKey(db, { ...claim, an
 // For a caller who lost an answer, and must learn what became of the write without repeating it.
 export async function describeKey(ctx, { key }) {
   const keys = ctx.unscoped.selectFrom('idempotencyKeys').select('heldUntil');
-  const row = await keys.where('userId', '=', ctx.actor.keyOwnerId).where('key', '=', key).executeTakeFirst();
+  const row = await keys
+    .where('userId', '=', ctx.actor.keyOwnerId)
+    .where('key', '=', storedKey(ctx.actor, key))
+    .executeTakeFirst();
   const state = row ? (row.heldUntil ? 'unfinished' : 'done') : 'unused';
   return { state, knownSince: addSeconds(ctx.now, -KEY_LIFETIME_SECONDS) };
 }

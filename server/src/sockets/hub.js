@@ -1,5 +1,5 @@
 import { Server } from 'socket.io';
-import { member } from '../pipeline/access.js';
+import { inPerson, member } from '../pipeline/access.js';
 import { authorize, execute } from '../pipeline/execute.js';
 import { describeFailure } from '../pipeline/failures.js';
 
@@ -44,7 +44,7 @@ export async function createHub(services, httpServer, events) {
 
   io.use(async (socket, next) => {
     try {
-      const caller = await authorize(services, { access: member }, { token: socket.handshake.auth.token });
+      const caller = await authorize(services, { access: inPerson(member) }, { token: socket.handshake.auth.token });
       const { appVersion } = socket.handshake.auth;
       socket.data = {
         sessionId: caller.sessionId,

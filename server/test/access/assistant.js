@@ -1,6 +1,6 @@
 export const routes = {
   'POST /assistant': ['assistant:view', () => ({ question: 'what does Harbour owe', chosenIds: ['none'] })],
-  'GET /assistant/messages': ['assistant:view', () => ({ limit: 5 })],
-  'DELETE /assistant/messages': ['assistant:view'],
+  'GET /assistant/messages': ['assistant:view inPerson', () => ({ limit: 5 })],
+  'DELETE /assistant/messages': ['assistant:view inPerson'],
   'GET /assistant/suggestions': ['assistant:view'],
 };

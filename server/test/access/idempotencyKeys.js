@@ -1,3 +1,3 @@
 export const routes = {
-  'GET /idempotency-keys/:key': ['user', () => ({ key: 'key' })],
+  'GET /idempotency-keys/:key': ['user key', () => ({ key: 'key' })],
 };

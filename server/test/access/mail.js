@@ -30,10 +30,10 @@ export const routes = {
   'PATCH /templates/:id': ['templates:edit', () => ({ ...template(), ...wording })],
   'DELETE /templates/:id': ['templates:delete', template],
 
-  'GET /notifications': ['member'],
-  'GET /notifications/unread': ['member'],
-  'POST /notifications/read': ['member'],
-  'POST /notifications/:id/read': ['member', unknown],
-  'PUT /push-token': ['member', () => ({ token: 'ExponentPushToken[sample]' })],
-  'DELETE /push-token': ['member'],
+  'GET /notifications': ['member inPerson'],
+  'GET /notifications/unread': ['member inPerson'],
+  'POST /notifications/read': ['member inPerson'],
+  'POST /notifications/:id/read': ['member inPerson', unknown],
+  'PUT /push-token': ['member inPerson', () => ({ token: 'ExponentPushToken[sample]' })],
+  'DELETE /push-token': ['member inPerson'],
 };

@@ -25,7 +25,7 @@ export const routes = {
 
   'GET /clients/:id/portal-access': ['crm:view settings:view', (it) => ({ id: it.client.id })],
   'DELETE /clients/:id/portal-access/:accessId': [
-    'crm:edit settings:delete',
+    'crm:edit settings:delete inPerson',
     (it) => ({ id: it.client.id, accessId: it.portalInvite.id }),
   ],
 

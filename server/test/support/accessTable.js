@@ -9,6 +9,7 @@ const files = await Promise.all(filesIn(folder, '.js').map((name) => import(path
 
 // Each file in test/access exports `routes`, written by hand: { 'POST /path/:id': [who, input] }.
 // `who` is public, visitor, user, member, staff, portal, or grants such as "crm:view invoices:edit" (any one is enough).
+// "inPerson" after it refuses API keys. So does `user`, unless "key" follows.
 // `input(records)` is a valid input, path values included, for each route that takes one.
 export const ROUTES = Object.assign({}, ...files.map((file) => file.routes));
 

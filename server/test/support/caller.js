@@ -44,3 +44,9 @@ export async function newStaff(owner, grants) {
 }
 
 export const newPortalUser = (owner, client) => invited(owner, { clientId: client.id });
+
+// Calls with a new API key of the maker's, by default in their own role.
+export async function newKeyCaller(maker, roleId) {
+  const made = await maker.post('/api-keys', { name: 'Script', roleId: roleId ?? (await maker.get('/me')).roleId });
+  return { ...callerAt(maker.url, { accessToken: made.key }), ...made };
+}

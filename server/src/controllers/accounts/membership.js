@@ -1,7 +1,13 @@
 import { mayHavePortal } from '#domain/permissions.js';
 import { conflict, forbidden } from '#server/errors.js';
 import { notify } from '../notifications/index.js';
-import { foundWorkspace, redeemInvite, withdrawInvitesFor, withdrawInvitesTo } from '../workspace/index.js';
+import {
+  foundWorkspace,
+  redeemInvite,
+  revokeApiKeysOf,
+  withdrawInvitesFor,
+  withdrawInvitesTo,
+} from '../workspace/index.js';
 import { showMeAfresh } from './me.js';
 
 async function becomeMember(ctx, membership) {
@@ -46,6 +52,7 @@ const outsideOf = (workspace) => ({ ...OUTSIDE, removedFrom: workspace.name });
 export async function releaseUser(ctx, user) {
   await ctx.db.update('users', user, outsideOf(ctx.workspace));
   await withdrawInvitesTo(ctx, user);
+  await revokeApiKeysOf(ctx, user);
   ctx.audit('delete', 'user', user, { label: user.displayName });
   ctx.disconnect(`user:${user.id}`);
 }

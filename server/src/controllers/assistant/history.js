@@ -1,6 +1,7 @@
 import { addSeconds } from '#domain/dates.js';
 import { LIMITS } from '#domain/limits.js';
 import { page } from '#server/db/queries.js';
+import { newId } from '#server/db/scope.js';
 import { say } from '#server/assistant/answers/reading.js';
 import { mayViewAll } from '#server/assistant/query/plan.js';
 
@@ -28,11 +29,14 @@ export async function listMessages(ctx, input) {
 
 // The last exchange, if it is recent enough for a follow-up to lean on.
 export async function lastExchange(ctx) {
+  if (ctx.actor.apiKey) return undefined;
   const last = await ownMessages(ctx).selectAll().orderBy('id', 'desc').limit(1).executeTakeFirst();
   return last?.createdAt > addSeconds(ctx.now, -FOLLOW_UP_SECONDS) && mayViewAll(ctx, last.areas) ? last : undefined;
 }
 
+// A script's questions stay out of its maker's history.
 export function saveMessage(ctx, message) {
+  if (ctx.actor.apiKey) return { ...message, id: newId(), createdAt: ctx.now };
   return ctx.transact(async (tx) => {
     const oldestKept = ownMessages(tx)
       .select('id')

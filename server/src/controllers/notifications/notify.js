@@ -22,7 +22,9 @@ async function audienceOf(ctx, { area, userIds, clientId }) {
   const { workspace } = ctx;
   const mayKnow = (user) =>
     user.kind === 'staff' ? !area || can({ workspace, role: user }, area, 'view') : isModuleOn(workspace, 'portal');
-  return users.filter((user) => user.id !== ctx.user?.id && mayKnow(user));
+  // What a script does is news to its maker too.
+  const causeId = ctx.actor.apiKey ? null : ctx.user?.id;
+  return users.filter((user) => user.id !== causeId && mayKnow(user));
 }
 
 async function queuePushes(ctx, notifications) {

@@ -96,7 +96,9 @@ function wordingFor(ctx, names) {
 
   return (entry) => ({
     ...entry,
-    userName: entry.userName ?? word(`audit:actor.${entry.actor}`),
+    userName: entry.keyName
+      ? ctx.t('audit:actor.apiKey', { name: entry.keyName })
+      : (entry.userName ?? word(`audit:actor.${entry.actor}`)),
     summary: [
       word(`audit:record.${entry.recordType} terms:ledger.${entry.recordType}`, moduleName(entry.module)),
       word(`audit:action.${entry.action}`, spacedOut(entry.action)),

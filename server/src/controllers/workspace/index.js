@@ -1,3 +1,4 @@
+export { createApiKey, listApiKeys, revokeApiKey, revokeApiKeysOf } from './apiKeys.js';
 export { findActive, removeOrArchive, removeUnused } from './archiving.js';
 export { createInvite, findInvite, inviteMailHooks, listInvites, redeemInvite } from './invites.js';
 export {

@@ -1,6 +1,6 @@
 import { holdsAllOf, permissionGrid } from '#domain/permissions.js';
 import { fold } from '#domain/text.js';
-import { containing, countOf, page } from '#server/db/queries.js';
+import { containing, countOf, exists, page } from '#server/db/queries.js';
 import { conflict, forbidden } from '#server/errors.js';
 import { withdrawInvitesBy } from './withdrawInvites.js';
 
@@ -51,6 +51,7 @@ export async function deleteRole(ctx, { id }) {
   const role = await ctx.db.find('roles', id);
   if (role.isOwner) throw conflict('accounts:ownerRoleFixed');
   demandHoldsAllOf(ctx, role);
+  if (await exists(ctx.db.selectFrom('apiKeys').where('roleId', '=', id))) throw conflict('accounts:roleHasKeys');
   if (!(await ctx.db.removeUnlessUsed('roles', id))) throw conflict('accounts:roleInUse');
   ctx.audit('delete', 'role', role);
 }

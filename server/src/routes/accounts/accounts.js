@@ -2,7 +2,7 @@ import * as schemas from '#domain/schemas/accounts.js';
 import { joinSchema, newWorkspaceSchema } from '#domain/schemas/workspace.js';
 import * as accounts from '#server/controllers/accounts/index.js';
 import * as settings from '#server/controllers/settings/index.js';
-import { anyone, signedIn } from '#server/pipeline/access.js';
+import { anyone, signedIn, signedInOrKey } from '#server/pipeline/access.js';
 import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
 import { NOTHING } from '#server/pipeline/shapes.js';
 import { ROLE, USER, WORKSPACE } from '../workspace/shapes.js';
@@ -69,7 +69,7 @@ export default [
     output: NOTHING,
   }),
 
-  get('/me', signedIn, accounts.showMe, { output: ME }),
+  get('/me', signedInOrKey, accounts.showMe, { output: ME }),
   patch('/me', signedIn, accounts.updateProfile, { ...unscoped, input: schemas.profileSchema, output: ME }),
   post('/me/password', signedIn, accounts.changePassword, {
     ...withPassword,

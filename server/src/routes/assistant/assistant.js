@@ -1,7 +1,7 @@
 import { LIMITS } from '#domain/limits.js';
 import { list, listOf, object, text } from '#domain/schemas/fields.js';
 import * as assistant from '#server/controllers/assistant/index.js';
-import { staff } from '#server/pipeline/access.js';
+import { inPerson, staff } from '#server/pipeline/access.js';
 import { get, post, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf } from '#server/pipeline/shapes.js';
 
@@ -33,7 +33,7 @@ export default [
     remember: false,
     limits: [{ name: 'questions', points: 600, seconds: 60, perServer: true, by: ({ user }) => user.id }],
   }),
-  get('/assistant/messages', may, assistant.listMessages, { input: listOf(), output: pageOf(MESSAGE) }),
-  remove('/assistant/messages', may, assistant.clearMessages, { audit: false }),
+  get('/assistant/messages', inPerson(may), assistant.listMessages, { input: listOf(), output: pageOf(MESSAGE) }),
+  remove('/assistant/messages', inPerson(may), assistant.clearMessages, { audit: false }),
   get('/assistant/suggestions', may, assistant.suggestQuestions, { output: { questions: ['string'] } }),
 ];

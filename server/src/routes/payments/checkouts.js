@@ -2,7 +2,7 @@ import { byId, choice, flag, id, object, positiveAmount, text } from '#domain/sc
 import { CONNECTABLE_PROVIDERS, CONNECTION_SCHEMAS, PAYMENT_STATUSES, PROVIDERS } from '#domain/schemas/payments.js';
 import * as payments from '#server/controllers/payments/index.js';
 import { errorPage } from '#server/pages/frame.js';
-import { staff, visitor } from '#server/pipeline/access.js';
+import { inPerson, staff, visitor } from '#server/pipeline/access.js';
 import { get, patch, post, put, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf, RAW } from '#server/pipeline/shapes.js';
 import { PAYMENT } from '../invoicing/shapes.js';
@@ -13,7 +13,7 @@ const CONNECTION = {
 };
 
 const byProvider = object({ provider: choice(CONNECTABLE_PROVIDERS).required() });
-const configures = staff('settings', 'edit');
+const configures = inPerson(staff('settings', 'edit'));
 const callsProvider = { transaction: false, remember: false };
 const trial = { ...callsProvider, input: byProvider, output: { ok: 'boolean', message: 'string' } };
 
@@ -28,7 +28,7 @@ export default [
     input: byProvider.shape({ enabled: flag(), bankAccountId: id(), webhook: text(500) }),
     output: CONNECTION,
   }),
-  remove('/payment-connections/:provider', staff('settings', 'delete'), payments.removeConnection, {
+  remove('/payment-connections/:provider', inPerson(staff('settings', 'delete')), payments.removeConnection, {
     ...callsProvider,
     input: byProvider,
   }),

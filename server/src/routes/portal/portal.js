@@ -4,7 +4,7 @@ import { acceptanceSchema, declineSchema } from '#domain/schemas/proposals.js';
 import { periodSchema } from '#domain/schemas/reports.js';
 import { CLIENT_SUMMARY } from '#server/controllers/invoicing/index.js';
 import * as portal from '#server/controllers/portal/index.js';
-import { either, portal as portalUser } from '#server/pipeline/access.js';
+import { either, inPerson, portal as portalUser } from '#server/pipeline/access.js';
 import { get, post, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf, RAW } from '#server/pipeline/shapes.js';
 
@@ -61,7 +61,7 @@ export default [
   }),
   remove(
     '/clients/:id/portal-access/:accessId',
-    either(['settings', 'delete'], ['crm', 'edit']),
+    inPerson(either(['settings', 'delete'], ['crm', 'edit'])),
     portal.withdrawPortalAccess,
     {
       input: byId.shape({ accessId: id().required() }),

@@ -3,7 +3,7 @@ import { byId, changesTo, choice, date, id, listOf } from '#domain/schemas/field
 import { memberSchema } from '#domain/schemas/workspace.js';
 import * as accounts from '#server/controllers/accounts/index.js';
 import * as settings from '#server/controllers/settings/index.js';
-import { anyStaff, staff } from '#server/pipeline/access.js';
+import { anyStaff, inPerson, staff } from '#server/pipeline/access.js';
 import { get, patch, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf } from '#server/pipeline/shapes.js';
 import { USER } from '../workspace/shapes.js';
@@ -25,8 +25,8 @@ export default [
     output: pageOf(PERSON),
   }),
   get('/users/:id', may('view'), accounts.showUser, { input: byId, output: PERSON }),
-  patch('/users/:id', may('edit'), accounts.updateUser, { input: changesTo(memberSchema), output: PERSON }),
-  remove('/users/:id', may('delete'), settings.removePerson, { input: byId }),
+  patch('/users/:id', inPerson(may('edit')), accounts.updateUser, { input: changesTo(memberSchema), output: PERSON }),
+  remove('/users/:id', inPerson(may('delete')), settings.removePerson, { input: byId }),
 
   get('/time-zones', anyStaff, settings.listTimeZones, {
     input: listOf(),

@@ -2,7 +2,7 @@ import { LIMITS } from '#domain/limits.js';
 import { byId, changesTo, listOf } from '#domain/schemas/fields.js';
 import { inviteSchema, roleSchema, workspaceSchema } from '#domain/schemas/workspace.js';
 import * as workspace from '#server/controllers/workspace/index.js';
-import { anyone, anyStaff, either, member, staff } from '#server/pipeline/access.js';
+import { anyone, anyStaff, either, inPerson, member, staff } from '#server/pipeline/access.js';
 import { create, get, patch, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf, RAW } from '#server/pipeline/shapes.js';
 import { ROLE, WORKSPACE } from './shapes.js';
@@ -35,17 +35,17 @@ export default [
   }),
 
   get('/roles', may('view'), workspace.listRoles, { input: listOf(), output: pageOf(ROLE) }),
-  create('/roles', may('create'), workspace.createRole, { input: roleSchema, output: ROLE }),
+  create('/roles', inPerson(may('create')), workspace.createRole, { input: roleSchema, output: ROLE }),
   get('/roles/:id', may('view'), workspace.showRole, { input: byId, output: { ...ROLE, inviteCount: 'integer' } }),
-  patch('/roles/:id', may('edit'), workspace.updateRole, { input: changesTo(roleSchema), output: ROLE }),
-  remove('/roles/:id', may('delete'), workspace.deleteRole, { input: byId }),
+  patch('/roles/:id', inPerson(may('edit')), workspace.updateRole, { input: changesTo(roleSchema), output: ROLE }),
+  remove('/roles/:id', inPerson(may('delete')), workspace.deleteRole, { input: byId }),
 
-  create('/invites', either(['settings', 'create'], ['crm', 'edit']), workspace.createInvite, {
+  create('/invites', inPerson(either(['settings', 'create'], ['crm', 'edit'])), workspace.createInvite, {
     input: inviteSchema,
     output: INVITE,
   }),
   get('/invites', may('view'), workspace.listInvites, { input: listOf(), output: pageOf(OPEN_INVITE) }),
-  remove('/invites/:id', may('delete'), workspace.deleteInvite, { input: byId }),
+  remove('/invites/:id', inPerson(may('delete')), workspace.deleteInvite, { input: byId }),
 
   create('/uploads', member, workspace.storeUpload, {
     upload: LIMITS.uploadBytes,

@@ -1,0 +1,1 @@
+export { ApiKeysScreen as default } from '@/features/integrations/ApiKeysScreen';

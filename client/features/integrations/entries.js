@@ -1,0 +1,10 @@
+const row = (name, icon, path, order) => ({
+  group: 'workspace',
+  label: `integrations:${name}.title`,
+  icon,
+  href: `/settings/${path}`,
+  area: 'settings',
+  order,
+});
+
+export const menuRows = [row('keys', 'key-outline', 'api-keys', 65)];
