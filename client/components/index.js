@@ -28,6 +28,7 @@ export { InlineList, LoadMore, PagedList } from './lists/PagedList';
 export { QueryScreen } from './lists/QueryScreen';
 export { EmptyState, QueryState, Skeleton } from './lists/states';
 export { MenuGroup, MenuRow } from './Menu';
+export { MoreOptions } from './MoreOptions';
 export { Notice } from './Notice';
 export { onlyFor } from './onlyFor';
 export { confirm, OTHER_ANSWER } from './overlays/layers';

@@ -7,6 +7,7 @@ export {
   isDeduction,
   isHeading,
   lineFieldsAs,
+  PRICE_UNITS,
   typedPartOf,
 } from './line.js';
 export { priceDocument, pricingOptionsOf, usualPricing } from './priceDocument.js';

@@ -18,6 +18,9 @@ const neededWithQuantity = (schema) =>
 export const quantity = () =>
   rule(decimal(-LIMITS.quantity, LIMITS.quantity), 'notZero', (qty, { parent }) => qty !== 0 || !hasQuantity(parent));
 
+// How many units a price may be for.
+export const PRICE_UNITS = [1, 10, 100, 1000];
+
 export const taxIds = () => idList(LIMITS.lineTaxes);
 
 const TAX = { id: 'string', name: 'string', rate: 'number', category: 'string', reason: 'string', amount: 'integer' };
@@ -32,7 +35,7 @@ export const LINE_FIELDS = {
   qty: { shape: 'number', input: neededWithQuantity(quantity()), blank: 0 },
   unit: { shape: 'string', input: text(20), blank: '' },
   unitPrice: { shape: 'integer', input: neededWithQuantity(signedAmount()), blank: 0 },
-  per: { shape: 'integer', input: integer(1, 1000).oneOf([1, 10, 100, 1000]), blank: 1 },
+  per: { shape: 'integer', input: integer(1, 1000).oneOf(PRICE_UNITS), blank: 1 },
   discount: { shape: 'number', input: percent(), blank: 0 },
   taxRate: { shape: 'number', input: percent(), blank: 0 },
   taxIds: { shape: ['string'], input: taxIds(), blank: [], internal: true },

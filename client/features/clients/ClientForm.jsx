@@ -14,6 +14,7 @@ import {
 } from '@/components';
 import { LANGUAGE_OPTIONS } from '@/config/options';
 import { useCan, useMe } from '@/store';
+import { TaxIdsField } from '../documents/taxes/TaxPicker';
 import { PortalClosingNotice } from './PortalClosing';
 import { ClientTagsField } from './ClientTagsField';
 import { ColleagueField } from './ColleagueField';
@@ -22,7 +23,16 @@ import { LookalikeNotice } from './LookalikeNotice';
 import { useClient, useSaveClient } from './queries';
 
 const TEXTS = { name: '', company: '', email: '', phone: '', address: '', taxNumber: '', notes: '' };
-const BLANK = { ...TEXTS, kind: 'customer', language: null, paymentTerms: null, ownerId: null, tags: [], contacts: [] };
+const BLANK = {
+  ...TEXTS,
+  kind: 'customer',
+  language: null,
+  paymentTerms: null,
+  ownerId: null,
+  tags: [],
+  contacts: [],
+  taxIds: [],
+};
 
 const editablePartOf = (client) => Object.fromEntries(Object.keys(BLANK).map((name) => [name, client[name]]));
 
@@ -64,6 +74,12 @@ function ClientForm({ client, start }) {
       <Section title={t('billing')}>
         <TextField name="address" multiline rows={3} label={t('field.address')} />
         <TextField name="taxNumber" kind="code" label={t('field.taxNumber')} />
+        <TaxIdsField
+          onlyIfChoice
+          label={t('field.taxes')}
+          help={t('field.taxesHelp')}
+          noneLabel={t('field.usualTaxes')}
+        />
         <DecimalField
           name="paymentTerms"
           emptyValue={null}

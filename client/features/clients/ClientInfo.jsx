@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES } from '#domain/languages.js';
 import { Badge, Card, Fact, Section, Text } from '@/components';
+import { useSavedTaxes, withIds } from '../documents/taxes/savedTaxes';
+import { useTaxNames } from '../documents/useTaxNames';
 import { Slot } from '../registry/Slot';
 import { ClientFiles } from './ClientFiles';
 
@@ -35,6 +37,12 @@ function Contact({ contact, reachOut }) {
   );
 }
 
+function OwnTaxes({ taxIds }) {
+  const { t } = useTranslation('clients');
+  const [saved, namesOf] = [useSavedTaxes(), useTaxNames()];
+  return <Fact icon="calculator-outline" label={t('field.taxes')} value={namesOf(withIds(saved, taxIds))} />;
+}
+
 export function ClientInfo({ client, reachOut }) {
   const { t } = useTranslation('clients');
   const terms = client.paymentTerms === null ? null : t('days', { count: client.paymentTerms });
@@ -46,6 +54,7 @@ export function ClientInfo({ client, reachOut }) {
         <Fact icon="swap-horizontal-outline" label={t('field.kind')} value={t(`kind.${client.kind}`)} />
         <Fact icon="person-outline" label={t('field.owner')} value={client.ownerName} />
         <Fact icon="receipt-outline" label={t('field.taxNumber')} value={client.taxNumber} />
+        {client.taxIds?.length ? <OwnTaxes taxIds={client.taxIds} /> : null}
         <Fact icon="calendar-outline" label={t('field.terms')} value={terms} />
         <Fact icon="language-outline" label={t('field.language')} value={LANGUAGE_NAMES[client.language]} />
         <Fact icon="reader-outline" label={t('field.notes')} value={client.notes} />

@@ -2,21 +2,26 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { priceText } from '#domain/lineTexts.js';
-import { hasQuantity, isCounted, isHeading, summaryOf } from '#domain/pricing/index.js';
+import { sumOf } from '#domain/money.js';
+import { hasQuantity, isCounted, isHeading, summaryOf, taxReasonsOf } from '#domain/pricing/index.js';
 import { Amount, Card, Divider, KeyValue, Text, useLargeText } from '@/components';
 import { useFormat } from '@/store';
+import { useTaxNames } from './useTaxNames';
 
 // What a line says and costs, as the detail, the preview and the editor's closed lines show it.
-export function LineSummary({ line, numberOfLines }) {
+export function LineSummary({ line, numberOfLines, includesTax }) {
   const { t } = useTranslation('documents');
   const { decimal, money } = useFormat();
-  const isLarge = useLargeText();
-  if (isHeading(line)) return <Text variant="heading">{line.description}</Text>;
+  const [isLarge, namesOf] = [useLargeText(), useTaxNames()];
+  if (isHeading(line)) return <Text variant="strong">{line.description || t('line.heading')}</Text>;
+  const tax = line.taxes?.some(({ name }) => name)
+    ? namesOf(line.taxes)
+    : line.taxRate && t('line.taxOf', { percent: decimal(line.taxRate) });
   const facts = [
     hasQuantity(line) &&
       `${[decimal(line.qty) || '?', line.unit].filter(Boolean).join(' ')} × ${priceText(line, { money, decimal }) || '?'}`,
     line.discount && t('line.discountOf', { percent: decimal(line.discount) }),
-    line.taxRate && t('line.taxOf', { percent: decimal(line.taxRate) }),
+    includesTax && line.taxRate ? t('line.including', { tax }) : tax,
     line.optional && t(line.selected ? 'line.optionalChosen' : 'line.optional'),
   ];
   return (
@@ -32,42 +37,56 @@ export function LineSummary({ line, numberOfLines }) {
   );
 }
 
+// The props of Totals, for priced lines and their document.
+export const totalsOf = (lines, { pricesIncludeTax, discountPercent }) => ({
+  ...summaryOf(lines),
+  beforeDiscount: sumOf(lines.filter(isCounted), 'lineTotal'),
+  reasons: taxReasonsOf(lines),
+  pricesIncludeTax,
+  discountPercent,
+});
+
 const Sum = memo(function Sum({ label, amount, ...look }) {
   return <KeyValue label={label} value={useFormat().money(amount)} {...look} />;
 });
 
-// Takes the summary of priced lines.
-export function Totals({ discountTotal, subtotal, taxes, total }) {
+export function Totals({ subtotal, taxes, total, reasons = [], pricesIncludeTax, ...discounted }) {
+  const { beforeDiscount, discountPercent, discountTotal } = discounted;
   const { t } = useTranslation('documents');
-  const { decimal } = useFormat();
+  const [{ decimal }, namesOf] = [useFormat(), useTaxNames()];
+  const discount = discountPercent
+    ? t('pricing.discountOf', { percent: decimal(discountPercent) })
+    : t('wholeDiscount');
   return (
     <View>
-      {discountTotal ? <Sum label={t('wholeDiscount')} amount={-discountTotal} /> : null}
-      <Sum label={t('subtotal')} amount={subtotal} />
+      {discountTotal && beforeDiscount ? <Sum label={t('pricing.beforeDiscount')} amount={beforeDiscount} /> : null}
+      {discountTotal ? <Sum label={discount} amount={-discountTotal} /> : null}
+      <Sum label={t(pricesIncludeTax ? 'pricing.beforeTax' : 'subtotal')} amount={subtotal} />
       {taxes
         .filter(({ rate, name }) => rate > 0 || name)
-        .map(({ key, name, rate, amount }) => (
-          <Sum
-            key={key}
-            label={t(name ? 'taxRates.option' : 'taxAt', { name, percent: decimal(rate) })}
-            amount={amount}
-          />
+        .map((tax) => (
+          <Sum key={tax.key} label={namesOf([tax])} amount={tax.amount} />
         ))}
+      {reasons.map((reason) => (
+        <Text key={reason} variant="detail" className="pb-1">
+          {reason}
+        </Text>
+      ))}
       <Sum strong testID="total" label={t('total')} amount={total} />
     </View>
   );
 }
 
-// `lines` are priced. Children follow the total.
-export function LinesCard({ lines, children }) {
+// The document's lines are priced. Children follow the total.
+export function LinesCard({ document, children }) {
   return (
     <Card outlined className="gap-3">
-      {lines.map((line, index) => (
-        <LineSummary key={index} line={line} />
+      {document.lines.map((line, index) => (
+        <LineSummary key={index} line={line} includesTax={document.pricesIncludeTax} />
       ))}
       <Divider />
       <View>
-        <Totals {...summaryOf(lines)} />
+        <Totals {...totalsOf(document.lines, document)} />
         {children}
       </View>
     </Card>

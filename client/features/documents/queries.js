@@ -1,4 +1,4 @@
-import { del, patch, post, save, usePagedList, useRecord, useWrite } from '@/api';
+import { del, patch, post, put, request, save, usePagedList, useRecord, useWrite } from '@/api';
 
 export { refreshAll } from '@/api';
 
@@ -18,6 +18,7 @@ export const useParties = (filters) => usePagedList('/pickers/parties', filters)
 export const useParty = (id) => useRecord(id && `/pickers/parties/${id}`);
 export const useAddParty = () => useWrite((party) => post('/pickers/parties', party));
 export const useLineItems = (filters) => usePagedList('/pickers/items', filters);
+export const readLineItem = (id) => request({ url: `/pickers/items/${id}` });
 export const useAddLineItem = () => useWrite((item) => post('/pickers/items', item));
 export const useRecentChoices = (type) => useRecord('/pickers/recent', { type });
 export const useWarehouseChoices = (filters) => usePagedList('/pickers/warehouses', filters);
@@ -25,5 +26,7 @@ export const useWarehouseChoices = (filters) => usePagedList('/pickers/warehouse
 export const useTaxRates = () => usePagedList('/tax-rates');
 export const useSaveTaxRate = () => useWrite((taxRate) => save('/tax-rates', taxRate));
 export const useDeleteTaxRate = () => useWrite((id) => del(`/tax-rates/${id}`));
+export const useSaveDefaultTaxes = () => useWrite((body) => put('/default-taxes', body));
+export const useSaveUsualPricing = () => useWrite((changes) => patch('/workspace', changes));
 export const useNumbering = () => usePagedList('/numbering');
 export const useSaveNumbering = () => useWrite((type, changes) => patch(`/numbering/${type}`, changes));

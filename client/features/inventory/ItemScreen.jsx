@@ -18,6 +18,7 @@ import {
 } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { AdjustmentSheet } from './AdjustmentSheet';
+import { ItemTax } from './ItemTax';
 import { useDeleteItem, useItem, useMovements, useSaveItem, useStockLevels, useWarehouses } from './queries';
 import { levelKeyOf, MovementRow, StockBadge } from './rows';
 import { useArchiveActions } from './useArchiveActions';
@@ -120,14 +121,7 @@ function Item({ item }) {
         <KeyValue label={t('sku')} value={item.sku} />
         <KeyValue label={t('cost')} value={money(item.cost)} />
         <KeyValue label={t('documents:line.unit')} value={item.unit} />
-        <KeyValue
-          label={t('documents:line.tax')}
-          value={
-            item.taxRate === null
-              ? t('defaultRate')
-              : t('documents:taxRates.percent', { percent: decimal(item.taxRate) })
-          }
-        />
+        <ItemTax item={item} />
         <KeyValue
           label={t('reorderLevel')}
           value={keepsStock(item) && item.reorderLevel ? decimal(item.reorderLevel) : null}

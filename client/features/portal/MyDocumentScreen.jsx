@@ -77,7 +77,7 @@ function Detail({ document }) {
         draw={(it) => <MyDocumentRow key={it.id} document={it} />}
       />
       <Note label={t('proposals:introduction')} text={document.introduction} />
-      <LinesCard lines={document.lines}>
+      <LinesCard document={document}>
         <Settlement document={document} />
       </LinesCard>
       <Note label={t('documents:notes')} text={document.notes} />

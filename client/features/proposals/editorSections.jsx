@@ -4,17 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { addDays, isCalendarDate } from '#domain/dates.js';
 import { Button, confirm, DecimalField, PickerSheet, TextField, useForm, useSheet } from '@/components';
 import { newLine } from '@/features/documents/editor/lineValues';
+import { withPartyTaxes } from '@/features/documents/editor/lineTaxes';
+import { usePartyTaxIds } from '@/features/documents/editor/useLineTaxes';
+import { useSavedTaxes } from '@/features/documents/taxes/savedTaxes';
 import { showError, useCan, useFormat } from '@/store';
 import { readSavedProposal, useSavedProposals } from './queries';
 
 const WORDING = ['introduction', 'terms', 'notes', 'depositPercent'];
 
 function useFillFromSaved() {
-  const { values, setValue } = useForm();
+  const [{ values, setValue }, partyTaxIds, taxes] = [useForm(), usePartyTaxIds(), useSavedTaxes()];
   return async (id) => {
     const saved = await readSavedProposal(id);
     for (const name of WORDING) setValue(name, saved[name]);
-    setValue('lines', saved.lines.map(newLine));
+    setValue(
+      'lines',
+      saved.lines.map((line) => withPartyTaxes(newLine(line), partyTaxIds, taxes)),
+    );
     for (const name of ['pricesIncludeTax', 'discountPercent', 'discountAmount']) setValue(name, saved[name]);
     if (isCalendarDate(values.issueDate)) setValue('dueDate', addDays(values.issueDate, saved.validDays));
   };

@@ -75,7 +75,7 @@ function Schedule({ schedule }) {
         <KeyValue label={t('endDate')} value={date(schedule.endDate)} />
         <KeyValue label={t('mode.label')} value={t(`mode.${schedule.mode}`)} />
       </Card>
-      <LinesCard lines={schedule.lines} />
+      <LinesCard document={schedule} />
       <Note label={t('documents:notes')} text={schedule.notes} />
       <Section title={t('terms:types.salesInvoice')}>
         <DocumentList filters={{ recurringId: schedule.id }} empty={{ title: t('noInvoices'), action: null }} />

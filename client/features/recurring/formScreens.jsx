@@ -51,7 +51,10 @@ function NewSchedule() {
   return (
     <QueryScreen query={source} title={t('new')}>
       {(invoice) => (
-        <ScheduleForm initialValues={valuesFromInvoice(invoice, today())} draftKey={`recurring:from:${documentId}`} />
+        <ScheduleForm
+          initialValues={{ ...valuesFromInvoice(invoice, today()), taxRounding: workspace.taxRounding }}
+          draftKey={`recurring:from:${documentId}`}
+        />
       )}
     </QueryScreen>
   );

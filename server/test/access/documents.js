@@ -37,6 +37,7 @@ export const routes = {
   'GET /pickers/parties/:id': [anyDocuments('view'), (it) => ({ id: it.client.id })],
   'POST /pickers/parties': [editor, () => ({ name: 'Quick' })],
   'GET /pickers/items': [editor],
+  'GET /pickers/items/:id': [editor, (it) => ({ id: it.item.id })],
   'POST /pickers/items': [editor, () => ({ name: 'Quick', kind: 'service', price: 100 })],
   'GET /pickers/recent': [editor, () => ({ type: 'salesInvoice' })],
   'GET /pickers/warehouses': [editor],

@@ -63,7 +63,7 @@ function Detail({ document }) {
     >
       <Summary document={document} />
       <Slot name="documentNotices" document={document} />
-      <LinesCard lines={document.lines}>
+      <LinesCard document={document}>
         <Settlement document={document} />
       </LinesCard>
       <Note label={t('notes')} text={document.notes} />

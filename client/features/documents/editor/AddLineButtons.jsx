@@ -2,28 +2,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sideOf } from '#domain/documents.js';
 import { itemSchema } from '#domain/schemas/inventory.js';
-import { Button, FormSheet, PickerSheet, useForm, useSheet } from '@/components';
+import { Button, FormSheet, PickerSheet, useSheet } from '@/components';
 import { useFormat } from '@/store';
 import { useAddLineItem, useLineItems } from '../queries';
 import { ItemFields } from './ItemFields';
 import { Recent } from './Recent';
-import { useDefaultTaxRate } from './TaxRatePills';
+import { useNewLines } from './useNewLines';
 
 // `onAdd` gets the new line's details, and the field to start typing in.
 export function AddLineButtons({ type, withItems, onAdd }) {
   const { t } = useTranslation('documents');
   const { money } = useFormat();
   const [picker, newItem, addItem] = [useSheet(), useSheet(), useAddLineItem()];
-  const lastTaxRate = useForm(({ values }) => values.lines.at(-1)?.taxRate);
-  const usualRate = useDefaultTaxRate() ?? lastTaxRate ?? 0;
   const isPurchase = sideOf({ type }) === 'purchases';
   const priceOf = (item) => (isPurchase ? item.cost : item.price);
 
-  function addItemLine(item) {
-    const { id: itemId, name: description, unit, taxRate } = item;
-    onAdd({ itemId, description, unit, unitPrice: priceOf(item), taxRate: taxRate ?? usualRate });
-  }
-  const addFreeLine = () => onAdd({ taxRate: usualRate }, 'description');
+  const { freeLine, itemLine } = useNewLines({ isPurchase });
+  const addItemLine = (item) => onAdd(itemLine(item));
+  const addFreeLine = () => onAdd(freeLine(), 'description');
 
   return (
     <>

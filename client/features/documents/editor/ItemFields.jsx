@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ITEM_KINDS } from '#domain/schemas/inventory.js';
-import { ChoiceField, DecimalField, MoneyField, TextField } from '@/components';
-import { TaxRatePills } from './TaxRatePills';
+import { ChoiceField, MoneyField, TextField } from '@/components';
+import { ItemTaxFields } from './ItemTaxFields';
 
 // What a document needs to know of an item. Inventory's own form adds to it.
 export function ItemFields({ withCost, autoFocus }) {
@@ -19,7 +19,7 @@ export function ItemFields({ withCost, autoFocus }) {
         <MoneyField name="price" label={t('price')} className="flex-1" />
         {withCost ? <MoneyField name="cost" label={t('cost')} emptyValue={0} className="flex-1" /> : null}
       </View>
-      <View className="flex-row gap-3">
+      <ItemTaxFields>
         <TextField
           name="unit"
           label={t('documents:line.unit')}
@@ -27,16 +27,7 @@ export function ItemFields({ withCost, autoFocus }) {
           autoCapitalize="none"
           className="flex-1"
         />
-        <DecimalField
-          name="taxRate"
-          label={t('documents:line.tax')}
-          suffix="%"
-          placeholder={t('defaultRate')}
-          emptyValue={null}
-          className="flex-1"
-        />
-      </View>
-      <TaxRatePills name="taxRate" />
+      </ItemTaxFields>
     </>
   );
 }

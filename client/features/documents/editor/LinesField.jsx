@@ -1,24 +1,27 @@
-import { memo, useCallback, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIMITS } from '#domain/limits.js';
-import { isDeduction, summaryOf } from '#domain/pricing/index.js';
-import { Card, FieldError, Notice, Section, Text, useForm, useLateValue, useReadForm } from '@/components';
-import { LineSummary, Totals } from '../Lines';
+import { isDeduction } from '#domain/pricing/index.js';
+import { Card, FieldError, Notice, Section, Text, useForm, useLateValue } from '@/components';
+import { LineSummary, Totals, totalsOf } from '../Lines';
 import { AddLineButtons } from './AddLineButtons';
-import { newLine, priced, pricedValues } from './lineValues';
+import { priced, pricedValues } from './lineValues';
 import { OpenLine } from './OpenLine';
+import { PricingOptions } from './PricingOptions';
+import { inserted, useLineChanges, useOpenLine } from './useLineList';
+import { useTodaysTaxes } from './useLineTaxes';
 
 // A browser skips the groups that are out of sight, so a keystroke costs the same however long the document is.
 const GROUP = 10;
 
-const ClosedLine = memo(function ClosedLine({ line, error, onOpen }) {
+const ClosedLine = memo(function ClosedLine({ line, includesTax, error, onOpen }) {
   return (
     <Card
       onPress={onOpen && (() => onOpen({ key: line.key }))}
       className={`mb-2 w-full py-3 ${error ? 'border border-danger' : ''}`}
     >
-      <LineSummary line={priced(line)} numberOfLines={2} />
+      <LineSummary line={priced(line)} includesTax={includesTax} numberOfLines={2} />
       {error ? (
         <Text variant="detail" tone="bad">
           {error}
@@ -28,73 +31,8 @@ const ClosedLine = memo(function ClosedLine({ line, error, onOpen }) {
   );
 });
 
-const problemsIn = (errors) =>
-  Object.entries(errors).flatMap(([path, message]) => {
-    const [, index, field] = /^lines\[(\d+)\]\.(\w+)/.exec(path) ?? [];
-    return field ? [{ index: Number(index), field, message }] : [];
-  });
-
-// One line is open for typing at a time. When a save is refused, the first line at fault opens.
-function useOpenLine() {
-  const errors = useForm((form) => form.errors);
-  const [open, setOpen] = useState(null);
-  const [seen, setSeen] = useState(errors);
-  const problems = problemsIn(errors);
-  const keyAtFault = useForm(({ values }) => values.lines[problems[0]?.index]?.key);
-  if (seen !== errors) {
-    setSeen(errors);
-    const isRefusal = Object.keys(errors).length >= Object.keys(seen).length;
-    if (isRefusal && keyAtFault) setOpen({ key: keyAtFault, focusOn: problems[0].field });
-  }
-
-  // A number that cannot be read exists only in its field, so its line stays open until it is put right.
-  const { fields } = useReadForm()();
-  const leaveFor = useCallback(
-    (next) => {
-      const [, unreadable] = [...fields].find(([path, { problem }]) => problem && path.startsWith('lines[')) ?? [];
-      if (!unreadable) return setOpen(next);
-      // A field gives its reason when it is left, which a tap on a phone does not do.
-      unreadable.input.current.blur();
-      unreadable.input.current.focus();
-    },
-    [fields],
-  );
-  return { open, setOpen: leaveFor, errorOf: (index) => problems.find((problem) => problem.index === index)?.message };
-}
-
-const inserted = (lines, index, line) => [...lines.slice(0, index), line, ...lines.slice(index)];
-const without = (lines, index) => lines.filter((_, at) => at !== index);
-
-function useLineChanges(document, setOpen) {
-  const readForm = useReadForm();
-  const [removed, setRemoved] = useState(null);
-  function change(rearrange) {
-    const { values, setValue } = readForm();
-    setValue('lines', rearrange(values.lines));
-  }
-  return {
-    removed,
-    add(details, focusOn) {
-      const line = newLine(details);
-      change((lines) => inserted(lines, lines.filter((it) => !isDeduction(it)).length, line));
-      setOpen({ key: line.key, focusOn });
-      setRemoved(null);
-    },
-    move: (index, step) => change((lines) => inserted(without(lines, index), index + step, lines[index])),
-    remove(index) {
-      const line = readForm().values.lines[index];
-      setRemoved(line.description ? { line, index } : null);
-      change((lines) => without(lines, index));
-    },
-    restore() {
-      change((lines) => inserted(lines, removed.index, removed.line));
-      setRemoved(null);
-    },
-  };
-}
-
 // The summary stays the same while words are typed.
-const LiveTotals = () => <Totals {...useLateValue((values) => summaryOf(pricedValues(values).lines))} />;
+const LiveTotals = () => <Totals {...useLateValue((values) => totalsOf(pricedValues(values).lines, values))} />;
 
 // The open line's fields read the form themselves, so here it is only a mark, and typing in it draws no list.
 const OPEN = {};
@@ -103,7 +41,11 @@ function Lines({ document }) {
   const { t } = useTranslation('documents');
   const { open, setOpen, errorOf } = useOpenLine();
   const lines = useForm(({ values }) => values.lines.map((line) => (line.key === open?.key ? OPEN : line)));
-  const { removed, add, move, remove, restore } = useLineChanges(document, setOpen);
+  const includesTax = useForm(({ values }) => values.pricesIncludeTax);
+  const { removed, add, move, remove, restore } = useLineChanges(setOpen);
+  const hasRoom = lines.length < LIMITS.documentLines;
+  const addHeading = () => add({ kind: 'heading' }, 'description');
+  useTodaysTaxes();
 
   const drawLine = (line, index) =>
     line === OPEN ? (
@@ -118,7 +60,13 @@ function Lines({ document }) {
         onClose={() => setOpen(null)}
       />
     ) : (
-      <ClosedLine key={line.key} line={line} error={errorOf(index)} onOpen={isDeduction(line) ? undefined : setOpen} />
+      <ClosedLine
+        key={line.key}
+        line={line}
+        includesTax={includesTax}
+        error={errorOf(index)}
+        onOpen={isDeduction(line) ? undefined : setOpen}
+      />
     );
   const drawn = lines.map(drawLine);
   const undo = (
@@ -138,9 +86,8 @@ function Lines({ document }) {
         </View>
       ) : null}
       <FieldError name="lines" />
-      {lines.length < LIMITS.documentLines ? (
-        <AddLineButtons type={document.type} withItems={!document.isDeposit} onAdd={add} />
-      ) : null}
+      {hasRoom ? <AddLineButtons type={document.type} withItems={!document.isDeposit} onAdd={add} /> : null}
+      {document.isDeposit ? null : <PricingOptions document={document} onAddHeading={hasRoom && addHeading} />}
       {lines.length ? <LiveTotals /> : null}
     </>
   );

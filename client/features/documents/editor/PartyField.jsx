@@ -4,6 +4,7 @@ import { clientSchema } from '#domain/schemas/clients.js';
 import { FormSheet, PickerField, TextField, useForm } from '@/components';
 import { useAddParty, useParties } from '../queries';
 import { Recent } from './Recent';
+import { useTakePartyTaxes } from './useLineTaxes';
 
 // A search looks at everyone, so that a customer can also be billed as a supplier.
 const useCustomers = ({ q }) => useParties({ q, kind: q ? '' : 'customer' });
@@ -36,9 +37,11 @@ export function PartyField({ type, onPick, disabled }) {
     values.partyName,
     setValue,
   ]);
+  const takeTaxes = useTakePartyTaxes();
   function pick(party) {
     setValue('partyId', party.id);
     setValue('partyName', party.name);
+    takeTaxes(party);
     onPick?.(party);
   }
   return (

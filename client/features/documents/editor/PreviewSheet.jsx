@@ -42,7 +42,7 @@ export function PreviewSheet({ number, onClose }) {
       </View>
       <Facts document={{ ...values, issueDate: dateOf('issueDate'), dueDate: dateOf('dueDate') }} />
       {values.introduction ? <Text>{values.introduction}</Text> : null}
-      <LinesCard lines={pricedValues(values).lines} />
+      <LinesCard document={{ ...values, ...pricedValues(values) }} />
       <Note label={t('notes')} text={values.notes} />
       <Note label={t('preview.terms')} text={values.terms} />
       {values.type === 'salesInvoice' ? (

@@ -1,11 +1,11 @@
-import { BLANK_LINE, hasQuantity, isCarried, isDeduction, priceDocument, rateOf } from '#domain/pricing/index.js';
+import { BLANK_LINE, hasQuantity, isCarried, isDeduction, priceDocument } from '#domain/pricing/index.js';
 import { randomId } from '@/platform/ids';
 
 const TYPED_FIELDS = Object.keys(BLANK_LINE);
 const BLANK = { ...BLANK_LINE, qty: 1, unitPrice: undefined };
 
 const typedPart = (line) => Object.fromEntries(TYPED_FIELDS.map((name) => [name, line[name]]));
-const pricingOf = ({ qty, unitPrice, taxRate, discount }) => [qty, unitPrice, taxRate, discount].join();
+const pricingOf = (line) => [line.qty, line.unitPrice, line.per, line.discount, line.taxRate, line.taxIds].join();
 
 export const newLine = (details) => ({ ...BLANK, ...details, key: randomId() });
 
@@ -15,17 +15,14 @@ export const savedLine = (line, index) => ({
   id: line.id,
   key: line.id ?? `line-${index}`,
   taxes: line.taxes,
-  saved: isCarried(line) ? { pricing: pricingOf(line), amount: line.amount, tax: line.tax } : null,
+  saved: isCarried(line) ? { pricing: pricingOf(line), amount: line.amount, tax: line.tax, taxes: line.taxes } : null,
 });
-
-// Typing another rate replaces a line's named taxes.
-const keepsTaxes = ({ taxes, taxRate }) => Boolean(taxes) && rateOf(taxes) === taxRate;
 
 // A rate that could not be read is undefined. It must be refused, not taken for 0.
 export const lineInput = (line) => ({
   ...typedPart(line),
   id: line.id,
-  taxIds: keepsTaxes(line) ? line.taxIds : [],
+  taxIds: line.taxIds ?? [],
   taxRate: line.taxRate ?? null,
   discount: line.discount ?? null,
 });
@@ -44,11 +41,16 @@ function priceable(line) {
     unitPrice,
     taxRate: Math.max(taxRate, 0),
     discount,
-    taxes: keepsTaxes(line) ? line.taxes : undefined,
+    taxes: line.taxIds?.length ? line.taxes : undefined,
   };
 }
 
-export const pricedValues = (values) => priceDocument(values.lines.map(priceable), values);
+export const pricedValues = ({ lines, discountPercent, discountAmount, ...options }) =>
+  priceDocument(lines.map(priceable), {
+    ...options,
+    discountPercent: computable(discountPercent),
+    discountAmount: computable(discountAmount),
+  });
 
 // A line by itself, as it was typed and with its `lineTotal`.
 export function priced(line) {

@@ -7,7 +7,6 @@ import { useCan, useFormat, useMe } from '@/store';
 import { useDocument, useParty, useTaxRates } from '../queries';
 import { Editor } from './Editor';
 import { ReturnForm } from './ReturnForm';
-import { useDefaultTaxRate } from './TaxRatePills';
 import { newValues, valuesOf } from './values';
 
 // Takes `type`, and to start from: `partyId`, `description` and `amount`.
@@ -15,7 +14,7 @@ export function NewDocumentScreen() {
   const { t } = useTranslation('documents');
   const params = useLocalSearchParams();
   const [can, { workspace }, { today }] = [useCan(), useMe(), useFormat()];
-  const [party, rates, taxRate = 0] = [useParty(params.partyId), useTaxRates(), useDefaultTaxRate()];
+  const [party, rates] = [useParty(params.partyId), useTaxRates()];
   const type = TYPE_NAMES.includes(params.type) ? params.type : 'salesInvoice';
   const start = [type, params.partyId, params.description, params.amount].filter(Boolean).join(':');
 
@@ -28,7 +27,14 @@ export function NewDocumentScreen() {
       </Screen>
     );
   }
-  const initialValues = newValues({ type, party: party.data, params, workspace, today: today(), taxRate });
+  const initialValues = newValues({
+    type,
+    party: party.data,
+    params,
+    workspace,
+    today: today(),
+    taxes: rates.items ?? [],
+  });
   return <Editor key={start} document={{ type }} initialValues={initialValues} draftKey={`document:new:${start}`} />;
 }
 

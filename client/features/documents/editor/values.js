@@ -1,7 +1,8 @@
 import { addDays } from '#domain/dates.js';
 import { usualNotesOf, usualTermsOf } from '#domain/documents.js';
-import { pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
+import { BLANK_LINE, pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
 import { slotsOf } from '../../registry/additions';
+import { usualTaxFor, withPartyTaxes } from './lineTaxes';
 import { lineInput, savedLine } from './lineValues';
 
 const BLANK = {
@@ -26,12 +27,14 @@ export const valuesOf = (document) => ({
 });
 
 // A link may bring a first line: its `description`, and its `amount` in minor units.
-function linkedLines({ description = '', amount }, taxRate) {
+function linkedLines({ description = '', amount }, party, taxes) {
   const unitPrice = /^\d{1,13}$/.test(amount) ? Number(amount) : undefined;
-  return description || unitPrice ? [savedLine({ description, qty: 1, unitPrice, taxRate, discount: 0 }, 0)] : [];
+  if (!description && !unitPrice) return [];
+  const line = savedLine({ ...BLANK_LINE, description, qty: 1, unitPrice, ...usualTaxFor(null, taxes) }, 0);
+  return [withPartyTaxes(line, party?.taxIds, taxes)];
 }
 
-export function newValues({ type, party, params, workspace, today, taxRate }) {
+export function newValues({ type, party, params, workspace, today, taxes }) {
   const usualTerms = usualTermsOf(type, party, workspace);
   return {
     ...BLANK,
@@ -43,7 +46,7 @@ export function newValues({ type, party, params, workspace, today, taxRate }) {
     dueDate: addDays(today, usualTerms),
     notes: usualNotesOf({ type }, workspace),
     ...usualPricing(workspace, { type }),
-    lines: linkedLines(params, taxRate),
+    lines: linkedLines(params, party, taxes),
     ...addedValues({ type }),
   };
 }

@@ -1,70 +1,39 @@
 import { useTranslation } from 'react-i18next';
-import { taxRateSchema } from '#domain/schemas/invoicingSettings.js';
-import {
-  Badge,
-  Button,
-  confirm,
-  DecimalField,
-  FormSheet,
-  ListRow,
-  ListScreen,
-  SwitchField,
-  Text,
-  TextField,
-  useSheet,
-} from '@/components';
+import { View } from 'react-native';
+import { Badge, ListRow, ListScreen, Text, useSheet } from '@/components';
 import { useCan, useFormat } from '@/store';
-import { useDeleteTaxRate, useSaveTaxRate, useTaxRates } from '../queries';
-
-function TaxRateSheet({ taxRate, onClose }) {
-  const { t } = useTranslation('documents');
-  const [can, saveRate, remove] = [useCan(), useSaveTaxRate(), useDeleteTaxRate()];
-  async function askToDelete() {
-    const question = {
-      title: t('ask.delete.title', { number: taxRate.name }),
-      message: t('taxRates.unaffected'),
-      confirmLabel: t('delete'),
-    };
-    if (await confirm({ ...question, danger: true, onConfirm: () => remove.run(taxRate.id) })) onClose();
-  }
-  return (
-    <FormSheet
-      title={taxRate.id ? taxRate.name : t('taxRates.new')}
-      schema={taxRateSchema}
-      initialValues={taxRate}
-      version={taxRate.version}
-      onSubmit={(value) => saveRate.run({ ...value, id: taxRate.id })}
-      onClose={onClose}
-      footer={
-        taxRate.id && can('settings', 'delete') ? (
-          <Button writes variant="danger" title={t('delete')} onPress={askToDelete} />
-        ) : null
-      }
-    >
-      <TextField name="name" label={t('name')} placeholder={t('taxRates.nameHint')} />
-      <DecimalField name="rate" label={t('taxRates.rate')} suffix="%" />
-      <SwitchField name="isDefault" label={t('taxRates.default')} help={t('taxRates.defaultHelp')} />
-    </FormSheet>
-  );
-}
+import { useTaxRates } from '../queries';
+import { TaxHabits } from './TaxHabits';
+import { TaxRateSheet } from './TaxRateSheet';
 
 export function TaxRatesScreen() {
   const { t } = useTranslation('documents');
   const [can, { decimal }, query, sheet] = [useCan(), useFormat(), useTaxRates(), useSheet()];
   const shown = query.items?.find(({ id }) => id === sheet.value) ?? { name: '', isDefault: !query.items?.length };
+  function kindOf({ name, category, recoverable }) {
+    if (category === 'standard') return recoverable ? undefined : t('taxRates.notRecoverable');
+    const kind = t(`terms:taxCategory.${category}`);
+    return kind === name ? undefined : kind;
+  }
   return (
     <ListScreen
       title={t('taxRates.title')}
       query={query}
-      header={query.items?.length ? <Text variant="detail">{t('taxRates.unaffected')}</Text> : null}
+      header={
+        <View className="gap-3">
+          {can('settings', 'edit') ? <TaxHabits /> : null}
+          {query.items?.length ? <Text variant="detail">{t('taxRates.unaffected')}</Text> : null}
+        </View>
+      }
       create={can('settings', 'create') && { label: t('taxRates.new'), onPress: sheet.show }}
       empty={{ icon: 'calculator-outline', title: t('taxRates.empty') }}
-      renderItem={({ id, name, rate, isDefault }) => (
+      renderItem={(tax) => (
         <ListRow
-          title={name}
-          value={t('taxRates.percent', { percent: decimal(rate) })}
-          badge={isDefault ? <Badge tone="accent" label={t('taxRates.default')} /> : null}
-          onPress={can('settings', 'edit') ? () => sheet.show(id) : undefined}
+          title={tax.name}
+          subtitle={kindOf(tax)}
+          value={t('taxRates.percent', { percent: decimal(tax.rate) })}
+          badge={tax.isDefault ? <Badge tone="accent" label={t('taxRates.default')} /> : null}
+          onPress={can('settings', 'edit') ? () => sheet.show(tax.id) : undefined}
         />
       )}
     >

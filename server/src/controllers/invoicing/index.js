@@ -32,7 +32,7 @@ export {
 } from './emailing/emailDocument.js';
 export { formatsIn } from './formatsIn.js';
 export { changeNumbering, listNumbering } from './numbering/settings.js';
-export { pickItems, pickParties, pickRecent, showParty } from './pickers/pickers.js';
+export { pickItems, pickParties, pickRecent, showLineItem, showParty } from './pickers/pickers.js';
 export { documentPdf, factsOf, showDocumentPdf } from './printing/documentPdf.js';
 export { totalRows } from './printing/figures.js';
 export { billSchedule, schedulesDue } from './recurring/bill.js';

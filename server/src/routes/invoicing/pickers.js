@@ -4,7 +4,7 @@ import { NUMBER_FIELDS } from '#domain/letterhead.js';
 import { CLIENT_KINDS, clientSchema } from '#domain/schemas/clients.js';
 import { byId, choice, listOf, object } from '#domain/schemas/fields.js';
 import { itemSchema } from '#domain/schemas/inventory.js';
-import { pickItems, pickParties, pickRecent, showParty } from '#server/controllers/invoicing/index.js';
+import { pickItems, pickParties, pickRecent, showLineItem, showParty } from '#server/controllers/invoicing/index.js';
 import { createClient } from '#server/controllers/crm/index.js';
 import { createItem, listWarehouses } from '#server/controllers/inventory/index.js';
 import { either, staff } from '#server/pipeline/access.js';
@@ -49,6 +49,7 @@ export default [
     input: listOf(),
     output: pageOf(LINE_ITEM),
   }),
+  get('/pickers/items/:id', writesDocuments, showLineItem, { input: byId, output: LINE_ITEM }),
   create('/pickers/items', writesDocuments, createItem, { input: newItem, output: LINE_ITEM }),
   get('/pickers/recent', writesDocuments, pickRecent, {
     input: object({ type: choice(TYPE_NAMES).required() }),

@@ -18,6 +18,8 @@ export async function pickItems(ctx, input) {
   return { ...found, items: withoutHiddenCosts(ctx, found.items) };
 }
 
+export const showLineItem = async (ctx, { id }) => withoutHiddenCosts(ctx, [await ctx.db.find('items', id)])[0];
+
 export const showParty = (ctx, { id }) => ctx.db.find('clients', id);
 
 async function firstActive(ctx, table, ids) {
