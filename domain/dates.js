@@ -8,8 +8,6 @@ import { isValid } from 'date-fns/isValid';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth as firstDayOfMonth } from 'date-fns/startOfMonth';
-import { startOfQuarter as firstDayOfQuarter } from 'date-fns/startOfQuarter';
-import { startOfYear as firstDayOfYear } from 'date-fns/startOfYear';
 import { memoize } from './memoize.js';
 
 const MINUTE = 60_000;
@@ -24,8 +22,6 @@ export const addMonths = onText(plusMonths);
 
 export const startOfWeek = onText(startOfISOWeek);
 export const startOfMonth = onText(firstDayOfMonth);
-export const startOfQuarter = onText(firstDayOfQuarter);
-export const startOfYear = onText(firstDayOfYear);
 export const endOfMonth = onText(lastDayOfMonth);
 
 // To the nearest day, so it also takes instants.

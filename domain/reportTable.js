@@ -37,6 +37,13 @@ function statementRows({ from, side, opening, closing, rows }, t) {
   };
 }
 
+export const taxCategoryName = (category, t) => t(`terms:taxCategory.${category}`);
+
+export function reportTitle(name, { basis }, t) {
+  const title = t(`reports:${name}.title`);
+  return basis === 'cash' ? t('reports:onCashBasis', { title }) : title;
+}
+
 const columnLabel = (name, key, t) => t([`reports:${name}.column.${key}`, `reports:column.${key}`]);
 
 // A report as one table, which its CSV, its PDF and its printout all draw.
@@ -49,7 +56,12 @@ export function reportTable(name, report, t) {
   }));
   if (name === 'statement') return { columns, ...statementRows(report, t) };
   const { rows, ...sums } = report;
-  return { columns, rows, footer: { ...sums, amount: report.total, caption: t('reports:column.total') } };
+  const named = (row) => ({ ...row, category: taxCategoryName(row.category, t) });
+  return {
+    columns,
+    rows: REPORTS[name].columns.category ? rows.map(named) : rows,
+    footer: { ...sums, amount: report.total, caption: t('reports:column.total') },
+  };
 }
 
 export function periodText({ from, to }, locale, t) {
@@ -60,11 +72,12 @@ export function periodText({ from, to }, locale, t) {
 // The same table under its title and the period or day that it covers. `cellsOf` spells one of its rows.
 export function printedReport(name, report, { from, to, today }, style, t) {
   const { columns: all, rows, footer } = reportTable(name, report, t);
-  // Paper is narrow, so ageing has its columns about credit only when there is some.
-  const columns = all.filter(({ key }) => report.credit || !['credit', 'net'].includes(key));
+  // Paper is narrow, so columns about credit or unrecoverable tax are there only when there is some.
+  const isUsed = { credit: report.credit, net: report.credit, expensedTax: rows.some((row) => row.expensedTax) };
+  const columns = all.filter(({ key }) => !(key in isUsed) || isUsed[key]);
   const cellsOf = (row) => columns.map((column, index) => cellText(row, column, index, style));
   return {
-    title: t(`reports:${name}.title`),
+    title: reportTitle(name, report, t),
     subtitle: REPORTS[name].hasPeriod
       ? periodText({ from, to }, style.locale, t)
       : t('reports:period.asOf', { date: formatDate(report.date ?? today, style.locale) }),

@@ -18,6 +18,9 @@ const ageing = (side, path) => ({
   columns: { name: 'text', ...amounts(...AGEING_BANDS.map(({ name }) => name), 'total', 'credit', 'net') },
 });
 
+// Whether a figure goes by the dates of documents or of payments.
+export const BASES = ['invoice', 'cash'];
+
 // Each report's address under /reports, the areas that it needs `view` on (all of them), and its columns by kind.
 export const REPORTS = {
   revenue: byMonth('revenue', 'invoices'),
@@ -41,7 +44,19 @@ export const REPORTS = {
     path: 'tax',
     areas: ['invoices', 'purchases'],
     hasPeriod: true,
-    columns: { taxRate: 'percent', name: 'text', ...amounts('sales', 'salesTax', 'purchases', 'purchasesTax', 'due') },
+    hasBasis: true,
+    columns: {
+      taxRate: 'percent',
+      name: 'text',
+      category: 'text',
+      ...amounts('sales', 'salesTax', 'purchases', 'purchasesTax', 'expensedTax', 'due'),
+    },
+  },
+  euSales: {
+    path: 'eu-sales',
+    areas: ['invoices'],
+    hasPeriod: true,
+    columns: { vatId: 'text', name: 'text', category: 'text', amount: 'money' },
   },
   stockValue: {
     path: 'stock-value',

@@ -12,7 +12,7 @@ export {
 } from './line.js';
 export { priceDocument, pricingOptionsOf, usualPricing } from './priceDocument.js';
 export { leftToReturn, priceReturn, withReturned } from './returns.js';
-export { TAX_ROUNDINGS } from './rounding.js';
+export { shareOut, TAX_ROUNDINGS } from './rounding.js';
 export { groupByTaxes, minus, negated, sumLines, summaryOf, taxesOf } from './sums.js';
 export {
   copyOfTax,

@@ -6,6 +6,7 @@ import { verify } from '#server/verify/verify.js';
 import { startMailServer } from './support/mailServer.js';
 import { linkFor, paymentsOf, standingOf, startPayingServer } from './support/payments.js';
 import { addClient, addIssued, creditNote, line, pay, reread } from './support/records.js';
+import { rebuildCashBasis } from './support/upgrades.js';
 
 const mailServer = await startMailServer();
 after(mailServer.close);
@@ -99,9 +100,12 @@ test('the upgrade sets a stored invoice’s own credit against its balance', asy
     await db.updateTable('documents').set({ creditedAmount: 0, balance: 100 }).where('id', '=', invoice.id).execute();
     await db.updateTable('clients').set({ credit: 40, balance: 100 }).where('id', '=', partyId).execute();
     await db.updateTable('dailyTotals').set({ unpaid: 100 }).where('workspaceId', '=', owner.workspace.id).execute();
+    await rebuildCashBasis(db, database.dialect);
   });
   assert.deepEqual([await standingOf(owner, invoice), await verify(database)], [['sent', 100, 40], []]);
-  await database.transaction('migrations', (db) => reclaimStored({ db }));
+  await database.transaction('migrations', (db) =>
+    reclaimStored({ db }).then(() => rebuildCashBasis(db, database.dialect)),
+  );
   assert.deepEqual([await standingOf(owner, invoice), await verify(database)], [['sent', 60, 0], []]);
   await owner.post(`/documents/${id}/void`);
   assert.deepEqual(await standingOf(owner, invoice), ['sent', 100, 0]);

@@ -58,7 +58,7 @@ test('tax follows the lines, and drafts and void documents never count', async (
   await owner.post(`/documents/${(await addIssued(owner, [line(1, 777, 5.5)])).id}/void`);
   const figures = { sales: 8500, salesTax: 1785, purchases: 0, purchasesTax: 0, expensedTax: 0, due: 1785 };
   const tax = { taxRate: 21, name: '', category: 'standard', taxKey: ':21:standard' };
-  assert.deepEqual(await report(owner, 'tax'), { ...figures, rows: [{ ...tax, ...figures }] });
+  assert.deepEqual(await report(owner, 'tax'), { ...figures, basis: 'invoice', rows: [{ ...tax, ...figures }] });
   assert.deepEqual(valuesOf((await report(owner, 'sales-by-client')).rows, 'invoices', 'amount'), [[1, 8500]]);
 });
 
@@ -198,7 +198,7 @@ test('a report needs view on all that is behind it, and some need Insights on', 
   await buyer.refused(403, 'GET', `/insights/calendar/entries?kind=invoices&date=${TODAY}`);
 
   await owner.patch('/workspace', { enabledModules: ['accounting', 'crm', 'inventory'] });
-  assert.equal(await opened(owner), 'receivables payables sales-by-client sales-by-item tax statement');
+  assert.equal(await opened(owner), 'receivables payables sales-by-client sales-by-item tax eu-sales statement');
 });
 
 test('the calendar has what is still open, on its due date', async () => {

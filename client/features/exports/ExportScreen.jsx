@@ -5,6 +5,7 @@ import { reportFileName } from '#domain/reportTable.js';
 import { Button, Card, IconSquare, Notice, Screen, SwitchInput, Text } from '@/components';
 import { useCan, useFormat, useMe } from '@/store';
 import { useClosing } from '../periods/useClosing';
+import { BasisPicker, useBasis } from '../reports/BasisPicker';
 import { PeriodPicker, usePeriod } from '../reports/PeriodPicker';
 import { keepsBooks } from './entries';
 import { openPeriodArchive, openWorkspaceArchive } from './queries';
@@ -34,12 +35,14 @@ function ArchiveCard({ name, icon, variant, params = {}, open, children }) {
 function PeriodCard() {
   const { t } = useTranslation('exporting');
   const { period, picker } = usePeriod('lastQuarter');
+  const basis = useBasis();
   const [pdfs, setPdfs] = useState(true);
   const { offerToClose } = useClosing();
   const open = (...file) => openPeriodArchive(...file).then(() => offerToClose(period));
   return (
-    <ArchiveCard name="period" icon="briefcase-outline" params={{ ...period, pdfs }} open={open}>
+    <ArchiveCard name="period" icon="briefcase-outline" params={{ ...period, pdfs, basis: basis.value }} open={open}>
       <PeriodPicker {...picker} />
+      <BasisPicker {...basis} />
       <SwitchInput label={t('period.pdfs')} value={pdfs} onChange={setPdfs} />
     </ArchiveCard>
   );

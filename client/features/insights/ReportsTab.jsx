@@ -5,6 +5,7 @@ import { printedReport, reportFileName } from '#domain/reportTable.js';
 import { Button, Card, Section, SelectInput } from '@/components';
 import { printToPdf } from '@/platform/files';
 import { useCan, useFormat, useMe } from '@/store';
+import { BasisPicker, useBasis } from '../reports/BasisPicker';
 import { readableReports } from '../reports/catalogue';
 import { PeriodPicker, usePeriod } from '../reports/PeriodPicker';
 import { fetchForPrinting } from '../reports/queries';
@@ -17,10 +18,11 @@ function ReportPicker({ names }) {
   const { workspace } = useMe();
   const [name, setName] = useState(names[0]);
   const { period, picker } = usePeriod();
-  const { hasPeriod, columns } = REPORTS[name];
+  const basis = useBasis();
+  const { hasPeriod, hasBasis, columns } = REPORTS[name];
 
   async function exportPdf() {
-    const params = hasPeriod ? period : {};
+    const params = { ...(hasPeriod && period), ...(hasBasis && { basis: basis.value }) };
     const [report, dates] = [await fetchForPrinting(name, params), { ...params, today: format.today() }];
     const printed = printedReport(name, report, dates, format, t);
     const html = reportHtml(printed, {
@@ -37,6 +39,7 @@ function ReportPicker({ names }) {
     <Card outlined className="gap-3">
       <SelectInput label={t('insights:report')} options={options} value={name} onChange={setName} />
       {hasPeriod ? <PeriodPicker {...picker} /> : null}
+      {hasBasis ? <BasisPicker {...basis} /> : null}
       <Button title={t('insights:exportPdf')} icon="share-outline" writes onPress={exportPdf} />
     </Card>
   );
@@ -45,7 +48,7 @@ function ReportPicker({ names }) {
 export function ReportsTab() {
   const { t } = useTranslation('insights');
   // A statement needs its party, and is shared from its own screen.
-  const names = readableReports(useCan()).filter((name) => name !== 'statement');
+  const names = readableReports(useCan(), useMe().workspace).filter((name) => name !== 'statement');
   return (
     <>
       {names.length ? <ReportPicker key={names.join()} names={names} /> : null}

@@ -5,12 +5,14 @@ import { useFormat } from '@/store';
 
 const MONTHS_BACK = { all: 0, year: 12, quarter: 3 };
 
-// How far back the pipeline goes: the date that it starts from, its name, and the menu rows that choose another.
+// How far back a list goes: the date that it starts from, its name, and the menu rows or pills that choose another.
 export function usePeriod() {
   const { t } = useTranslation('proposals');
   const [{ today }, [value, onChange]] = [useFormat(), useState('all')];
   const labelOf = (name) => t(`pipeline.period.${name}`);
+  const options = Object.keys(MONTHS_BACK).map((name) => ({ value: name, label: labelOf(name) }));
   return {
+    pills: { label: t('reporting:period'), options, value, onChange },
     label: labelOf(value),
     choices: Object.keys(MONTHS_BACK).map((name) => ({
       icon: name === value ? 'checkmark' : 'calendar-outline',

@@ -20,7 +20,8 @@ export function FigureDocumentsScreen() {
   const { t } = useTranslation('reporting');
   const { title, ...filters } = useLocalSearchParams();
   const { search, q } = useSearch();
-  const shown = filters.unpaid ? 'balance' : filters.ofTax ? 'tax' : 'amount';
+  const beforeTax = filters.booked === 'purchases' && !filters.taxKey ? 'expense' : 'amount';
+  const shown = filters.unpaid ? 'balance' : filters.ofTax || filters.ofExpensedTax ? 'tax' : beforeTax;
   return (
     <ListScreen
       title={title ?? t('documents:title')}
@@ -28,7 +29,7 @@ export function FigureDocumentsScreen() {
       back="/reports"
       query={useFigureDocuments({ ...filters, q })}
       search={search}
-      header={<Text variant="detail">{t(`shown.${shown}`)}</Text>}
+      header={<Text variant="detail">{t(`shown.${shown}`, { context: filters.basis })}</Text>}
       empty={{ icon: 'document-text-outline', title: t('empty.documents') }}
       renderItem={(document) => (
         <DocumentRow document={document} amount={filters.unpaid ? document.balance : document.amount} detail={null} />

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { REPORT_PERIODS } from '#domain/periods.js';
+import { followsCalendar, REPORT_PERIODS } from '#domain/periods.js';
 import { periodText } from '#domain/reportTable.js';
 import { DateInput, SelectInput } from '@/components';
-import { useFormat } from '@/store';
+import { useFormat, useMe } from '@/store';
 
 // Spread `picker` on a PeriodPicker. `period` is { from, to }, either of which may be missing.
 export function usePeriod(initial = 'last12Months', firstDates) {
-  const { today } = useFormat();
+  const [{ today }, { workspace }] = [useFormat(), useMe()];
   const [{ choice, custom }, setState] = useState({ choice: firstDates ? 'custom' : initial, custom: firstDates });
-  const period = custom ?? REPORT_PERIODS[choice](today());
+  const period = custom ?? REPORT_PERIODS[choice](today(), workspace);
   function choose(next) {
     const dates = period.from ? period : REPORT_PERIODS.thisMonth(today());
     setState({ choice: next, custom: next === 'custom' ? dates : undefined });
@@ -21,13 +21,13 @@ export function usePeriod(initial = 'last12Months', firstDates) {
 
 export function PeriodPicker({ choice, period, choose, setDates }) {
   const { t } = useTranslation('reporting');
-  const { locale, today } = useFormat();
+  const [{ locale, today }, { workspace }] = [useFormat(), useMe()];
   const describe = (dates) => (dates.from ? periodText(dates, locale, t) : undefined);
   const options = [
     ...Object.entries(REPORT_PERIODS).map(([value, datesOn]) => ({
       value,
-      label: t(`periods.${value}`),
-      detail: describe(datesOn(today())),
+      label: t(`periods.${value}`, { context: followsCalendar(workspace) ? undefined : 'fiscal' }),
+      detail: describe(datesOn(today(), workspace)),
     })),
     { value: 'custom', label: t('periods.custom') },
   ];

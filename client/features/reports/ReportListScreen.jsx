@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, MenuRow, PickerSheet, Screen, useSheet } from '@/components';
-import { useCan } from '@/store';
+import { useCan, useMe } from '@/store';
 import { useParties } from '../documents/queries';
 import { readableReports, REPORT_MENU } from './catalogue';
 import { statementHref } from './links';
@@ -18,7 +18,7 @@ export function ReportMenu() {
   const { t } = useTranslation('reports');
   const can = useCan();
   const parties = useSheet();
-  const names = readableReports(can);
+  const names = readableReports(can, useMe().workspace);
   if (names.length === 0) return <EmptyState icon="lock-closed-outline" title={t('reporting:noneForRole')} />;
   return (
     <View className="gap-2">

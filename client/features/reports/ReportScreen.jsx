@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { isCalendarDate } from '#domain/dates.js';
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { REPORTS } from '#domain/reports.js';
-import { reportFileName } from '#domain/reportTable.js';
+import { reportFileName, reportTitle } from '#domain/reportTable.js';
 import { Button, DateInput, ListScreen, SegmentedTabs } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { useClosing } from '../periods/useClosing';
+import { BasisPicker, useBasis } from './BasisPicker';
 import { REPORT_MENU } from './catalogue';
 import { PeriodPicker, usePeriod } from './PeriodPicker';
 import { openReportFile, useReport } from './queries';
@@ -48,16 +49,20 @@ function FileButtons({ name, title, params, disabled }) {
   );
 }
 
-function Report({ name, partyId, firstSide, to }) {
+function Report({ name, partyId, firstSide, from, to }) {
   const { t } = useTranslation('reporting');
   const can = useCan();
-  const { period, picker } = usePeriod(REPORT_MENU[name].opensOn, isCalendarDate(to) ? { to } : undefined);
+  const { period, picker } = usePeriod(
+    REPORT_MENU[name].opensOn,
+    isCalendarDate(to) ? { from: isCalendarDate(from) ? from : undefined, to } : undefined,
+  );
   const [side, setSide] = useState(firstSide);
   const today = useFormat().today();
   const [day, setDay] = useState(today);
   const asOf = isCalendarDate(day) && day !== today ? day : undefined;
-  const { hasPeriod, hasDay } = REPORTS[name];
-  const params = { partyId, side, asOf, ...(hasPeriod && period) };
+  const { hasPeriod, hasDay, hasBasis } = REPORTS[name];
+  const basis = useBasis();
+  const params = { partyId, side, asOf, ...(hasPeriod && period), ...(hasBasis && { basis: basis.value }) };
   const query = useReport(name, params);
   const { report } = query;
   const { Summary, Row } = VIEWS[name];
@@ -75,6 +80,7 @@ function Report({ name, partyId, firstSide, to }) {
       header={
         <>
           {hasPeriod ? <PeriodPicker {...picker} /> : null}
+          {hasBasis ? <BasisPicker {...basis} /> : null}
           {hasDay ? <DateInput label={t('asOf')} value={day} onChange={setDay} /> : null}
           {hasTwoSides ? <SegmentedTabs label={title} options={sides} value={report.side} onChange={setSide} /> : null}
           {report ? <Summary {...{ name, report, period, asOf }} /> : null}
@@ -87,14 +93,18 @@ function Report({ name, partyId, firstSide, to }) {
         message: hasPeriod ? t('empty.tryAnother') : undefined,
       }}
       footer={
-        <FileButtons {...{ name, params }} title={`${title} ${report?.party?.name ?? ''}`.trim()} disabled={!report} />
+        <FileButtons
+          {...{ name, params }}
+          title={`${reportTitle(name, params, t)} ${report?.party?.name ?? ''}`.trim()}
+          disabled={!report}
+        />
       }
     />
   );
 }
 
 export function ReportScreen() {
-  const { name, partyId, side, to } = useLocalSearchParams();
+  const { name, partyId, side, from, to } = useLocalSearchParams();
   if (!Object.keys(REPORTS).includes(name) || (name === 'statement' && !partyId)) return <Redirect href="/reports" />;
-  return <Report key={`${name} ${partyId}`} {...{ name, partyId, to }} firstSide={side} />;
+  return <Report key={`${name} ${partyId}`} {...{ name, partyId, from, to }} firstSide={side} />;
 }

@@ -4,7 +4,7 @@ import { settlementOf, toldStatusOf } from '#domain/documents.js';
 const names = (text) => new Set(text.split(/\s+/));
 export const MONEY_FIELDS = names(`amount balance cost credit creditedAmount moneyIn moneyOut netAmount openingBalance
   paidAmount payable price promisedAmount refundable refunded revenue subtotal supplierCredit tax taxTotal total unitPrice
-  writtenOff lineTotal discountShare amountLeft`);
+  expensedTax taxedAmount writtenOff lineTotal discountShare amountLeft`);
 export const COUNT_FIELDS = names(`reportCount seq unread
   attempts per count daysOverdue nextSerial paymentTerms qty quantity reorderLevel revision missed
   secondsToFirstReply seq size stock unread`);

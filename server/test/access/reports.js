@@ -11,6 +11,7 @@ const REPORTS = {
   receivables: ['invoices:view', day],
   payables: ['purchases:view', day],
   'sales-by-client': ['invoices:view', period],
+  'eu-sales': ['invoices:view', period],
   'sales-by-item': ['invoices:view', period],
   statement: ['invoices:view purchases:view', (it) => ({ partyId: it.client.id, side: 'sales', ...period() })],
 };

@@ -1,6 +1,6 @@
 import { ageing } from './ageing';
 import { monthly } from './monthly';
-import { salesByClient, salesByItem, stockValue } from './ranking';
+import { euSales, salesByClient, salesByItem, stockValue } from './ranking';
 import { statement } from './statement';
 import { tax } from './tax';
 
@@ -16,4 +16,5 @@ export const VIEWS = {
   stockValue,
   statement,
   tax,
+  euSales,
 };

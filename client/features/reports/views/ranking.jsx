@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { taxCategoryName } from '#domain/reportTable.js';
 import { ListRow } from '@/components';
 import { useFormat } from '@/store';
 import { documentsHref } from '../links';
@@ -6,7 +7,8 @@ import { Headline } from './Headline';
 
 function Summary({ name, report, period }) {
   const { t } = useTranslation('reports');
-  const href = name === 'stockValue' ? '/items' : documentsHref(t('revenue.title'), { booked: 'sales', ...period });
+  const revenue = documentsHref(t('revenue.title'), { booked: 'sales', ...period });
+  const href = { salesByClient: revenue, salesByItem: revenue, stockValue: '/items' }[name];
   return <Headline label={t('column.total')} amount={report.total} about={t(`${name}.about`)} href={href} />;
 }
 
@@ -24,6 +26,19 @@ function ItemRow({ row: { itemId, name, sku, qty, amount }, period }) {
   return <ListRow title={name} {...{ subtitle, amount, href }} />;
 }
 
+function EuRow({ row: { partyId, name, vatId, category, amount }, period }) {
+  const { t } = useTranslation('reporting');
+  const href = documentsHref(name, { booked: 'sales', partyId, vatId, euCategory: category, ...period });
+  return (
+    <ListRow
+      title={vatId || t('noVatId')}
+      subtitle={name}
+      detail={taxCategoryName(category, t)}
+      {...{ amount, href }}
+    />
+  );
+}
+
 function StockRow({ row: { itemId, name, qty, cost, amount } }) {
   const { decimal, money } = useFormat();
   return (
@@ -33,4 +48,5 @@ function StockRow({ row: { itemId, name, qty, cost, amount } }) {
 
 export const salesByClient = { Summary, Row: ClientRow };
 export const salesByItem = { Summary, Row: ItemRow };
+export const euSales = { Summary, Row: EuRow };
 export const stockValue = { Summary, Row: StockRow };

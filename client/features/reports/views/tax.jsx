@@ -1,48 +1,79 @@
 import { useTranslation } from 'react-i18next';
+import { EU_CATEGORIES, listsEuSales } from '#domain/euSales.js';
 import { formatPercent } from '#domain/money.js';
-import { Card, Divider, KeyValue, Text } from '@/components';
-import { useFormat } from '@/store';
-import { documentsHref } from '../links';
+import { taxCategoryName } from '#domain/reportTable.js';
+import { Card, Divider, KeyValue, MenuRow, Text } from '@/components';
+import { useFormat, useMe } from '@/store';
+import { documentsHref, hrefWith } from '../links';
 import { Headline } from './Headline';
 
-const SIDE_OF = { sales: 'sales', salesTax: 'sales', purchases: 'purchases', purchasesTax: 'purchases' };
+// The filters that list the documents behind each figure.
+const BEHIND = {
+  sales: { booked: 'sales' },
+  salesTax: { booked: 'sales', ofTax: true },
+  purchases: { booked: 'purchases' },
+  purchasesTax: { booked: 'purchases', ofTax: true },
+  expensedTax: { booked: 'purchases', ofExpensedTax: true },
+};
 
-const taxLabel = ({ name, taxRate }, locale) => `${name} ${formatPercent(taxRate, locale)}`.trim();
+function taxLabel({ name, taxRate }, locale) {
+  const rate = formatPercent(taxRate, locale);
+  return name.replaceAll(/\s/g, '').endsWith(rate.replaceAll(/\s/g, '')) ? name : `${name} ${rate}`.trim();
+}
 
-function Figures({ keys, figures, period }) {
+function Figures({ keys, figures, period, basis }) {
   const { t } = useTranslation('reports');
   const [{ money, locale }, { taxKey }] = [useFormat(), figures];
-  return keys.map((key) => {
-    const label = t(`column.${key}`);
-    const title = taxKey ? `${label} ${taxLabel(figures, locale)}` : label;
-    const href = documentsHref(title, { booked: SIDE_OF[key], taxKey, ofTax: key.endsWith('Tax') || null, ...period });
-    return <KeyValue key={key} label={label} value={money(figures[key])} href={href} />;
-  });
+  return keys
+    .filter((key) => key !== 'expensedTax' || figures.expensedTax !== 0)
+    .map((key) => {
+      const label = t(`column.${key}`);
+      const title = taxKey ? `${label} ${taxLabel(figures, locale)}` : label;
+      const href = documentsHref(title, { ...BEHIND[key], taxKey, basis, ...period });
+      return <KeyValue key={key} label={label} value={money(figures[key])} href={href} />;
+    });
 }
 
 function Summary({ report, period }) {
   const { t } = useTranslation('reports');
+  const { workspace } = useMe();
   const about = t(report.due < 0 ? 'reporting:taxRefundable' : 'tax.about');
+  const hasEuSales =
+    listsEuSales(workspace) && report.rows.some((row) => row.sales && EU_CATEGORIES.includes(row.category));
   return (
     <>
       <Headline label={t('column.due')} amount={report.due} about={about} />
       {report.rows.length > 1 ? (
         <Card outlined className="py-1">
-          <Figures keys={['salesTax', 'purchasesTax']} figures={report} period={period} />
+          <Figures
+            keys={['salesTax', 'purchasesTax', 'expensedTax']}
+            figures={report}
+            period={period}
+            basis={report.basis}
+          />
         </Card>
+      ) : null}
+      {hasEuSales ? (
+        <MenuRow
+          icon="globe-outline"
+          label={t('euSales.title')}
+          detail={t('euSales.about')}
+          href={hrefWith('/reports/euSales', period)}
+        />
       ) : null}
     </>
   );
 }
 
-function Row({ row, period }) {
+function Row({ row, report, period }) {
   const { t } = useTranslation('reports');
   const format = useFormat();
-  const keys = Object.keys(SIDE_OF).filter((key) => row[key] !== 0 || row[SIDE_OF[key]] !== 0);
+  const keys = Object.keys(BEHIND).filter((key) => row[key] !== 0 || row[BEHIND[key].booked] !== 0);
   return (
     <Card className="pb-3">
       <Text variant="heading">{taxLabel(row, format.locale)}</Text>
-      <Figures keys={keys} figures={row} period={period} />
+      {row.category === 'standard' ? null : <Text variant="detail">{taxCategoryName(row.category, t)}</Text>}
+      <Figures keys={keys} figures={row} period={period} basis={report.basis} />
       <Divider />
       <KeyValue strong label={t('column.due')} value={format.money(row.due)} />
     </Card>

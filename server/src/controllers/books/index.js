@@ -18,4 +18,6 @@ export { reverseEntries } from './reverseEntries.js';
 export { appliedCredit, CREDIT_MOVES, entriesWhere, freeCreditOf, sumOver } from './sums.js';
 export { giveBack, refundDetails, takeBack } from './takeBack.js';
 export { linesOf } from './linesOf.js';
-export { TAX_IDENTITY, TAX_SUMS, taxByDay, taxByDocument } from './taxTotals.js';
+export { cashSharesFromLedger } from './cashShares.js';
+export { euSupplies, VAT_ID } from './euSupplies.js';
+export { taxByDay, taxByDocument } from './taxTotals.js';

@@ -2,6 +2,7 @@ import { sideOf } from '#domain/documents.js';
 import { newId } from '#server/db/scope.js';
 import { conflict } from '#server/errors.js';
 import { addToClientTotals } from '../crm/index.js';
+import { addCashShares } from './cashShares.js';
 import { changeDocument } from './changeDocument.js';
 import { demandOpenDay } from './closedPeriods.js';
 
@@ -60,5 +61,6 @@ export async function postEntry(ctx, { document, ...details }) {
   if (entry.credit) await changeCredit(ctx, entry);
   if (entry.cash) await moveCash(ctx, entry);
   await ctx.db.insert('ledgerEntries', entry);
+  await addCashShares(ctx, entry, settled);
   return { entry, document: settled };
 }

@@ -1,21 +1,16 @@
+import { splitOf, TAX_IDENTITY, TAX_SUMS } from '#domain/cashBasis.js';
 import { DOCUMENT_TYPES, sideOf } from '#domain/documents.js';
 import { isBooked } from '#domain/figures.js';
-import { taxesOf } from '#domain/pricing/index.js';
 import { IS_BOOKED, linesWithDocuments } from './lineTotals.js';
 
-export const TAX_IDENTITY = ['taxId', 'taxRate', 'category', 'name'];
-export const TAX_SUMS = ['base', 'net', 'tax', 'expensed'];
+// A row of a split as [identity, sums].
+export const keyedSums = (row, sign = 1) => [
+  Object.fromEntries(TAX_IDENTITY.map((name) => [name, row[name]])),
+  Object.fromEntries(TAX_SUMS.map((name) => [name, sign * row[name]])),
+];
 
-// A document's rows of bookedTaxes, each as [identity, sums].
-function taxRowsOf(document, lines, sign = 1) {
-  return taxesOf(lines).map(({ id, name, rate, category, base, net, amount, unrecoverable }) => {
-    const expensed = sideOf(document) === 'purchases' ? unrecoverable : 0;
-    return [
-      { taxId: id ?? '', taxRate: rate, category, name },
-      { base: sign * base, net: sign * net, tax: sign * (amount - expensed), expensed: sign * expensed },
-    ];
-  });
-}
+const taxRowsOf = (document, lines, sign) =>
+  [...splitOf(sideOf(document), lines).values()].map((row) => keyedSums(row, sign));
 
 const dayOf = (document) => ({ date: document.issueDate, side: sideOf(document) });
 

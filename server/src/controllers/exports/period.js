@@ -1,13 +1,21 @@
 import { AREA_OF_SIDE, sideOf } from '#domain/documents.js';
 import { LIMITS } from '#domain/limits.js';
-import { entryName } from '#domain/reportTable.js';
+import { entryName, reportTitle, taxCategoryName } from '#domain/reportTable.js';
 import { countOf, page } from '#server/db/queries.js';
 import { choiceNamer, columnsOf } from '#server/formats/columns.js';
 import { csvOf, csvStyleOf, everyPage } from '#server/formats/csv.js';
 import { safeName } from '#server/formats/zip.js';
 import { tooLarge } from '#server/errors.js';
 import { fields } from '#server/pipeline/shapes.js';
-import { adjustmentsOf, cashMovements, issuedIn, registerOf, reportCsv } from '../reports/index.js';
+import {
+  adjustmentsOf,
+  cashMovements,
+  cashRegisterOf,
+  euSales,
+  issuedIn,
+  registerOf,
+  reportCsv,
+} from '../reports/index.js';
 import { documentPdf } from '../invoicing/index.js';
 import { uploadIdOf } from '../workspace/index.js';
 import { pdfEntry, sendArchive, uploadEntry } from './archive.js';
@@ -19,7 +27,17 @@ const registerShape = (side) => ({
   ...fields('string', 'vatId taxNumber taxRate'),
   ...fields('integer', 'subtotal taxTotal total'),
   dueDate: 'date',
+  ...fields('string', 'taxName category'),
+  ...fields('integer', `taxedAmount ${side === 'purchases' ? 'expensedTax' : ''}`),
 });
+
+const CASH_REGISTER = {
+  ...fields('string', 'date kind number type partyName taxName taxRate category'),
+  ...fields('integer', 'taxedAmount subtotal taxTotal expensedTax total'),
+};
+
+const taxRow = (row, t) => ({ ...row, category: taxCategoryName(row.category, t) });
+const cashRow = (row, t) => ({ ...taxRow(row, t), kind: entryName(row, row.side, t) });
 
 const PAYMENTS = {
   ...fields('string', 'date kind partyName number method bankAccountName providerRef'),
@@ -35,7 +53,7 @@ const ADJUSTMENTS = { ...fields('string', 'date kind partyName number note'), am
 
 const adjustmentRow = (entry, t) => ({ ...entry, kind: t(`exports:adjustment.${entry.side}.${entry.kind}`) });
 
-async function* tables(ctx, { from, to, decimalMark }) {
+async function* tables(ctx, { from, to, basis, decimalMark }) {
   const nameChoices = choiceNamer(ctx.t);
   function listed(shape, read, rowOf = (row) => row) {
     const readNamed = async (cursor) => {
@@ -47,7 +65,7 @@ async function* tables(ctx, { from, to, decimalMark }) {
   const file = (key, content) => ({ name: `${ctx.t(key)}.csv`, content });
 
   for (const side of SIDES) {
-    const register = listed(registerShape(side), (input) => registerOf(ctx, side, input));
+    const register = listed(registerShape(side), (input) => registerOf(ctx, side, input), taxRow);
     yield file(`exports:file.${side}`, register);
   }
   const payments = listed(PAYMENTS, (input) => cashMovements(ctx, input), paymentRow);
@@ -55,9 +73,18 @@ async function* tables(ctx, { from, to, decimalMark }) {
   const adjustments = listed(ADJUSTMENTS, (input) => adjustmentsOf(ctx, input), adjustmentRow);
   yield file('exports:file.adjustments', adjustments);
   const asOf = to < ctx.today ? to : undefined;
-  for (const name of ['tax', 'receivables', 'payables']) {
-    yield file(`reports:${name}.title`, await reportCsv(ctx, name, { from, to, asOf, decimalMark }));
+  async function report(name, basis) {
+    const content = await reportCsv(ctx, name, { from, to, asOf, basis, decimalMark });
+    return { name: `${reportTitle(name, { basis }, ctx.t)}.csv`, content };
   }
+  for (const name of ['tax', 'receivables', 'payables']) yield await report(name);
+  if ((await euSales(ctx, { from, to, limit: 1 })).count > 0) yield await report('euSales');
+  if (basis !== 'cash') return;
+  yield await report('tax', basis);
+  yield file(
+    'reports:cashRegister',
+    listed(CASH_REGISTER, (input) => cashRegisterOf(ctx, input), cashRow),
+  );
 }
 
 // Each document as we print it, and beside it the supplier's own bill where one is attached.

@@ -1,6 +1,7 @@
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { REPORTS } from '#domain/reports.js';
 import { ageingOf } from './ageing.js';
+import { euSales } from './euSales.js';
 import { figureByMonth } from './monthly.js';
 import { salesByClient, salesByItem } from './sales.js';
 import { statementOf } from './statement.js';
@@ -30,6 +31,7 @@ const READERS = {
   salesByClient,
   salesByItem,
   tax: taxReport,
+  euSales,
   stockValue: stockValueOf,
   statement,
 };

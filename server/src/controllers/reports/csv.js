@@ -1,4 +1,4 @@
-import { reportFileName, reportTable } from '#domain/reportTable.js';
+import { reportFileName, reportTable, reportTitle } from '#domain/reportTable.js';
 import { CSV_TYPE, csvOf, csvStyleOf } from '#server/formats/csv.js';
 import { readReport } from './catalogue.js';
 
@@ -10,7 +10,7 @@ export async function reportCsv(ctx, name, input) {
 export const downloadReportCsv = (name) =>
   async function downloadReportCsv(ctx, input) {
     const fileName = reportFileName(
-      ctx.t(`reports:${name}.title`),
+      reportTitle(name, input, ctx.t),
       { ...input, today: input.asOf ?? ctx.today },
       'csv',
     );

@@ -1,7 +1,9 @@
 export { adjustmentsOf } from './adjustments.js';
 export { cashMovements, listCollections } from './cash.js';
+export { cashRegisterOf } from './cashRegister.js';
 export { showReport } from './catalogue.js';
 export { downloadReportCsv, reportCsv } from './csv.js';
+export { euSales } from './euSales.js';
 export { figureByMonth } from './monthly.js';
 export { downloadReportPdf, salesStatementPdf } from './pdf.js';
 export { issuedIn, registerOf } from './registers.js';

@@ -20,8 +20,9 @@ function cursorAfter(rows, count, paging) {
 
 // One page of `grouped`, largest `by` first, with the names from `table` and the sums of every page.
 // Names are joined last, so only the page's own rows are looked up.
-export async function ranked(ctx, grouped, { table, key, names = ['name'], by, sums = [by] }, paging) {
-  const order = (query) => query.orderBy(`ranked.${by}`, 'desc').orderBy(`ranked.${key}`);
+export async function ranked(ctx, grouped, { table, key, names = ['name'], by, sums = [by], ties = [] }, paging) {
+  const order = (query) =>
+    [key, ...ties].reduce((it, name) => it.orderBy(`ranked.${name}`), query.orderBy(`ranked.${by}`, 'desc'));
   const counted = ctx.db
     .selectFromQuery(grouped, 'ranked')
     .selectAll()

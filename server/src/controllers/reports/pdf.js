@@ -40,7 +40,7 @@ async function reportPdf(ctx, name, report, period) {
     language,
     fileName: reportFileName(heading.title, dates, 'pdf'),
     introduction: note || (report.party ? '' : t(`reports:${name}.about`)),
-    columns: columns.map((column) => ({ ...column, grow: column.key === 'entry' })),
+    columns: columns.map((column) => ({ ...column, grow: ['entry', 'name'].includes(column.key) })),
     rows: [...spelt, footer.map((text) => ({ text, style: 'strong' }))],
   });
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { DOCUMENT_TYPES, typesBookedOn } from '#domain/documents.js';
+import { splitOf } from '#domain/cashBasis.js';
+import { DOCUMENT_TYPES, sideOf, typesBookedOn } from '#domain/documents.js';
 import { isBooked } from '#domain/figures.js';
-import { groupByTaxes } from '#domain/pricing/index.js';
 import { between, page } from '#server/db/queries.js';
 
 // Every invoice and return that was issued in the period, void ones too, as they explain gaps in the numbers.
@@ -13,20 +13,31 @@ export const issuedIn = (ctx, sides, { from, to }) =>
 const COLUMNS = `id type number status imported issueDate dueDate partyName supplierNumber parties
   paidAmount creditedAmount writtenOff`.split(/\s+/);
 
+// A line with several taxes is in the `subtotal` of the first, and in the `taxedAmount` of each.
+export const registerCells = ({ name, taxRate, category, base, net, tax, expensed }, sign = 1) => ({
+  taxName: name,
+  taxRate,
+  category,
+  taxedAmount: sign * base + 0,
+  subtotal: sign * net + 0,
+  taxTotal: sign * (tax + expensed) + 0,
+  expensedTax: sign * expensed + 0,
+  total: sign * (net + tax + expensed) + 0,
+});
+
 function rowsOf({ parties, ...document }, lines) {
   const sign = isBooked(document) ? DOCUMENT_TYPES[document.type].sign : 0;
-  return groupByTaxes(lines).map(({ taxRate, amount, tax }) => ({
-    ...document,
-    vatId: parties?.party.vatId,
-    taxNumber: parties?.party.taxNumber,
-    taxRate,
-    subtotal: sign * amount + 0,
-    taxTotal: sign * tax + 0,
-    total: sign * (amount + tax) + 0,
-  }));
+  return [...splitOf(sideOf(document), lines).values()]
+    .sort((a, b) => a.taxRate - b.taxRate)
+    .map((row) => ({
+      ...document,
+      taxNumber: parties?.party.taxNumber,
+      vatId: parties?.party.vatId,
+      ...registerCells(row, sign),
+    }));
 }
 
-// One page of a register, with a row for each document and combination of taxes. Returns are negative and what is not booked is 0,
+// One page of a register, with a row for each document and tax. Returns are negative and what is not booked is 0,
 // so its columns add up to the period's sales or purchases, and their tax.
 export async function registerOf(ctx, side, { from, to, ...paging }) {
   const issued = issuedIn(ctx, [side], { from, to }).select(COLUMNS);

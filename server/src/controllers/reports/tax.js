@@ -5,6 +5,8 @@ import { between, total } from '#server/db/queries.js';
 
 const AMOUNTS = ['sales', 'salesTax', 'purchases', 'purchasesTax', 'expensedTax', 'due'];
 
+const TOTALS_ON = { invoice: 'dailyTaxTotals', cash: 'dailyCashTotals' };
+
 const onSide = (side, column) => total(sql`case when side = ${sql.lit(side)} then ${sql.ref(column)} end`);
 
 const sumsOn = (side) => [
@@ -14,9 +16,9 @@ const sumsOn = (side) => [
 ];
 
 // The AMOUNTS in all and in `rows`, one for each tax. `purchasesTax` is what can be recovered, and `expensedTax` the rest.
-export async function taxReport(ctx, { from, to } = {}) {
+export async function taxReport(ctx, { from, to, basis = 'invoice' } = {}) {
   const saved = await ctx.db.selectFrom('taxRates').select(['id', 'name']).execute();
-  const taxes = await between(ctx.db.selectFrom('dailyTaxTotals'), 'date', from, to)
+  const taxes = await between(ctx.db.selectFrom(TOTALS_ON[basis]), 'date', from, to)
     .select(['taxId', 'taxRate', 'category', sql`max(name)`.as('name'), total('expensed').as('expensedTax')])
     .select(['sales', 'purchases'].flatMap(sumsOn))
     .groupBy(['taxRate', 'taxId', 'category'])
@@ -34,5 +36,5 @@ export async function taxReport(ctx, { from, to } = {}) {
     .filter((row) => AMOUNTS.some((name) => row[name] !== 0));
   // A line with two taxes is in two rows, and counts once in all.
   const once = { sales: sumOf(taxes, 'salesNet'), purchases: sumOf(taxes, 'purchasesNet') };
-  return { ...Object.fromEntries(AMOUNTS.map((name) => [name, sumOf(rows, name)])), ...once, rows };
+  return { ...Object.fromEntries(AMOUNTS.map((name) => [name, sumOf(rows, name)])), ...once, basis, rows };
 }

@@ -1,5 +1,5 @@
 import { flag } from '#domain/schemas/fields.js';
-import { csvStyleSchema, periodSchema } from '#domain/schemas/reports.js';
+import { csvStyleSchema, taxPeriodSchema } from '#domain/schemas/reports.js';
 import { exportPeriod, exportWorkspace } from '#server/controllers/exports/index.js';
 import { staff } from '#server/pipeline/access.js';
 import { get } from '#server/pipeline/declare.js';
@@ -12,7 +12,7 @@ const archive = { output: RAW, longRead: true, limits: [ARCHIVES] };
 export default [
   get('/exports/period.zip', staff('invoices', 'view'), exportPeriod, {
     ...archive,
-    input: periodSchema.concat(csvStyleSchema).shape({ pdfs: flag() }),
+    input: taxPeriodSchema.concat(csvStyleSchema).shape({ pdfs: flag() }),
   }),
   get('/exports/workspace.zip', staff('settings', 'view'), exportWorkspace, { ...archive, unscoped: true }),
 ];

@@ -1,4 +1,6 @@
 import { DOCUMENT_AREAS, STATUSES, TYPE_NAMES } from '#domain/documents.js';
+import { EU_CATEGORIES } from '#domain/euSales.js';
+import { BASES } from '#domain/reports.js';
 import { documentSchema, returnSchema, writeOffSchema } from '#domain/schemas/documents.js';
 import { missingDetailsSchema, sendingSchema } from '#domain/schemas/sending.js';
 import { byId, changesTo, choice, date, flag, id, listOf, object, percent, text } from '#domain/schemas/fields.js';
@@ -33,6 +35,10 @@ const behindFigure = filters.shape({
   taxRate: percent(),
   taxKey: text().matches(/^[\w-]*:\d{1,3}(\.\d+)?:\w+$/),
   ofTax: flag(),
+  ofExpensedTax: flag(),
+  basis: choice(BASES),
+  euCategory: choice(EU_CATEGORIES),
+  vatId: text(),
 });
 
 const may = (action) => staff(DOCUMENT_AREAS, action);

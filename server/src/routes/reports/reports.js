@@ -3,7 +3,7 @@ import { AGEING_BANDS } from '#domain/figures.js';
 import { LIMITS } from '#domain/limits.js';
 import { REPORTS } from '#domain/reports.js';
 import { choice, date, id, integer, listOf, object, text } from '#domain/schemas/fields.js';
-import { csvStyleSchema, periodSchema } from '#domain/schemas/reports.js';
+import { csvStyleSchema, periodSchema, taxPeriodSchema } from '#domain/schemas/reports.js';
 import {
   downloadReportCsv,
   downloadReportPdf,
@@ -62,10 +62,12 @@ export default [
   report('payables', onDay, AGEING),
   report('salesByClient', periodSchema, paged({ ...PARTY, ...fields('integer', 'invoices amount') })),
   report('salesByItem', periodSchema, paged(ITEM)),
-  report('tax', periodSchema, {
+  report('tax', taxPeriodSchema, {
     ...TAX,
+    basis: 'string',
     rows: [{ taxRate: 'number', ...fields('string', 'name category taxKey'), ...TAX }],
   }),
+  report('euSales', periodSchema, paged({ ...PARTY, ...fields('string', 'vatId category'), amount: 'integer' })),
   report('stockValue', object({}), paged({ ...ITEM, cost: 'integer' })),
   report('statement', ofParty, STATEMENT),
   get('/reports/collections', staff('invoices', 'view'), listCollections, {

@@ -47,8 +47,8 @@ export function searchDocuments(
     .$if(Boolean(recurringId), (it) => it.where('id', 'in', billedBy(ctx, recurringId)))
     .$if(Boolean(unpaid || overdue), (it) => it.where(IS_UNPAID))
     .$if(Boolean(overdue), (it) => it.where('dueDate', '<', ctx.today));
-  const narrowed = behindFigure(byWriteOff(query, writtenOff), figure);
-  return matching(between(between(narrowed, 'issueDate', from, to), 'dueDate', dueFrom, dueTo), q);
+  const narrowed = behindFigure(ctx, byWriteOff(query, writtenOff), { ...figure, from, to });
+  return matching(between(narrowed, 'dueDate', dueFrom, dueTo), q);
 }
 
 // Newest first, except that what is owed is listed by how long it has been due.
@@ -61,7 +61,8 @@ async function pageOfDocuments(ctx, input, columns) {
 
 export const listDocuments = (ctx, input) => pageOfDocuments(ctx, input, SUMMARY_COLUMNS);
 
-export const listFigureDocuments = (ctx, input) => pageOfDocuments(ctx, input, [...SUMMARY_COLUMNS, shareOf(input)]);
+export const listFigureDocuments = (ctx, input) =>
+  pageOfDocuments(ctx, input, [...SUMMARY_COLUMNS, shareOf(ctx, input)]);
 
 export async function showDocument(ctx, { id }) {
   const document = await findDocument(ctx, id);
