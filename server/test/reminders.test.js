@@ -61,6 +61,14 @@ test('each step sends one mail per client, by day, even from two servers', async
   assert.equal(mails()[0].subject, '$80.00 is due soon to Test Works');
 });
 
+test('a later due date stops a waiting reminder, and the steps start again from it', async () => {
+  const { owner, invoice, queueOn, deliver, countOn } = await firm();
+  const { id } = await invoice();
+  await queueOn('03-27');
+  await owner.patch(`/documents/${id}`, { dueDate: '2027-04-20' });
+  assert.deepEqual([await deliver(), await countOn('04-16'), await countOn('04-17')], [0, 0, 1]);
+});
+
 test('a reminder is checked again as it leaves', async () => {
   const { owner, invoice, mails, queueOn, deliver } = await firm();
   const [first, second] = [await invoice(), await invoice()];

@@ -44,12 +44,13 @@ export async function queueReminder(ctx, client, invoices, { byHand }) {
 // Someone who presses "remind now" overrides a pause, but nobody duns money that is on its way or already here.
 export const mayRemind = ({ hold }, byHand) => (byHand ? !['paymentPending', 'credit'].includes(hold) : !hold);
 
-// A mail can wait for hours, so it is written afresh from what is still owed when it leaves.
+// A mail can wait for hours, so it is written afresh from what is still owed, and still near, when it leaves.
 async function check(ctx, { documentIds, byHand }) {
   const { partyId } = await ctx.db.find('documents', documentIds[0]);
   const { client, invoices } = await standingOf(ctx, partyId);
   const named = new Set(documentIds);
-  const left = invoices.filter((invoice) => named.has(invoice.id) && mayRemind(invoice, byHand));
+  const isWanted = (invoice) => mayRemind(invoice, byHand) && (byHand || !invoice.isFarOff);
+  const left = invoices.filter((invoice) => named.has(invoice.id) && isWanted(invoice));
   if (left.length === 0) return null;
   const { wording, attachments, about } = await contentOf(ctx, client, left, byHand);
   return { ...wording, attachments, about };

@@ -1,4 +1,4 @@
-import { todayIn } from '#domain/dates.js';
+import { addDays, todayIn } from '#domain/dates.js';
 import { spreadOver } from '#domain/ledger.js';
 import { nextReminderOn } from '#domain/reminders.js';
 import { exists, filtered } from '#server/db/queries.js';
@@ -71,7 +71,8 @@ export async function standingOf(ctx, clientId, invoiceId) {
       remindedOn: dayOf(row.triedAt),
     };
     const nextOn = hold ? null : nextReminderOn(dates, settings.steps, ctx.today);
-    return { ...row, hold, nextOn, isOverdue: row.dueDate < ctx.today };
+    const isFarOff = row.dueDate >= ctx.today && addDays(row.dueDate, settings.steps[0]) > ctx.today;
+    return { ...row, hold, nextOn, isFarOff, isOverdue: row.dueDate < ctx.today };
   });
   return { client, hold: clientHold, invoices };
 }
