@@ -21,7 +21,7 @@ test('with no mail server the app says so, and offers the PDF', async ({ page, a
   const invoice = await addIssued(api, [line(2, 1000, 10)]);
   await page.goto(`/documents/${invoice.id}`);
   await button(page, 'Email').click();
-  await expect(shown(page, /has no mail server/)).toBeVisible();
+  await expect(shown(page, /connect your own mailbox/)).toBeVisible();
   await expectAccessible(page);
   const download = page.waitForEvent('download');
   await button(page, 'Share PDF').click();

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits.js';
 import { EDITABLE_EVENTS } from '../templates.js';
-import { choice, email, flag, integer, language, list, object, text } from './fields.js';
+import { choice, email, flag, integer, language, list, object, secret, text } from './fields.js';
 
 export const TEMPLATE_KINDS = ['email', 'notification'];
 
@@ -19,6 +19,16 @@ export const documentEmailSchema = object({ to: recipients(), subject: text(), b
 export const reminderSettingsSchema = object({
   enabled: flag(),
   steps: list(integer(-LIMITS.reminderDays, LIMITS.reminderDays), LIMITS.reminderSteps).min(1),
+});
+
+export const mailboxSchema = object({
+  address: email().required(),
+  username: text(254),
+  password: secret(),
+  smtpHost: text(253)
+    .required()
+    .matches(/^[a-z\d.-]+$/i, 'hostName'),
+  smtpPort: integer(1, 65_535).required(),
 });
 
 export const pushTokenSchema = object({

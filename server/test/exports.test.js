@@ -196,6 +196,7 @@ test('the owner’s archive has every table and upload, and no secret, neighbour
     users: 'passwordHash',
     invites: 'codeDigest',
     paymentConnections: 'sealedSecrets',
+    mailboxes: 'sealedSecrets',
     inquiryForms: 'token',
     pushTokens: 'token',
   };

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { recipients, wordingSchema } from '#domain/schemas/mail.js';
 import { checkInput } from '#domain/validation.js';
 import { Button, FormSheet, Notice, QueryState, Sheet, TextField } from '@/components';
+import { NoMailbox } from '@/features/mailbox/NoMailbox';
 import { toast, useMe } from '@/store';
 import { sharePdf, useEmailDocument, useEmailDraft } from './queries';
 
@@ -45,7 +46,7 @@ export function ShareInstead({ document, onShared }) {
   const { t } = useTranslation('delivery');
   return (
     <>
-      <Notice icon="mail-outline" message={t('email.noMailServer')} />
+      <NoMailbox />
       <Button writes icon="share-outline" title={t('sharePdf')} onPress={() => sharePdf(document).then(onShared)} />
     </>
   );

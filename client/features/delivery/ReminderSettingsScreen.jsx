@@ -9,7 +9,6 @@ import {
   IconButton,
   ListRow,
   MenuRow,
-  Notice,
   QueryScreen,
   Screen,
   Section,
@@ -18,6 +17,7 @@ import {
   confirm,
   useSheet,
 } from '@/components';
+import { NoMailbox } from '@/features/mailbox/NoMailbox';
 import { useCan, useMe } from '@/store';
 import { useReminderSettings, useSaveReminderSettings } from './queries';
 
@@ -70,7 +70,7 @@ function Settings({ settings: { enabled, steps } }) {
   );
   return (
     <Screen title={t('reminders.settings')} back="/more">
-      {mailAvailable ? null : <Notice tone="waiting" message={t('reminders.hold.noMailServer')} />}
+      {mailAvailable ? null : <NoMailbox tone="waiting" />}
       <SwitchInput
         writes
         disabled={!mayEdit}

@@ -15,6 +15,14 @@ export const routes = {
   'GET /documents/:id/emails': [anyDocuments('view'), invoice],
   'POST /emails/:id/retry': ['staff', unknown],
 
+  'GET /mailbox': ['settings:view'],
+  // With no password, so that no changed host is ever looked up or called. The tests of the mailbox try its owner rule.
+  'PUT /mailbox': [
+    'settings:edit inPerson',
+    () => ({ address: 'a@example.com', smtpHost: '127.0.0.1', smtpPort: 587 }),
+  ],
+  'DELETE /mailbox': ['settings:edit inPerson'],
+
   'GET /reminder-settings': ['settings:view invoices:view'],
   'PATCH /reminder-settings': ['settings:edit', () => ({ enabled: false, steps: [-3, 7] })],
   'GET /documents/:id/reminders': ['invoices:view', invoice],

@@ -29,8 +29,19 @@ export async function startMailServer(options) {
   smtp.server.unref();
   return Object.assign(mailServer, {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    port: smtp.server.address().port,
     to: (address) => mailServer.received.filter(({ recipients }) => recipients.includes(address)),
     dropConnections: () => sockets.splice(0).forEach((socket) => socket.destroy()),
     close: () => new Promise((resolve) => smtp.close(resolve)),
   });
+}
+
+// A mail server that wants a sign-in, and the `account` to connect to it. Change `password` to lock that out.
+export async function startMailbox(options) {
+  const onAuth = ({ username, password }, session, answer) =>
+    answer(null, { user: password === mailbox.password && username });
+  const mailbox = await startMailServer({ authOptional: false, allowInsecureAuth: true, onAuth, ...options });
+  const password = 'mailbox p@ssword ';
+  const account = { address: 'office@firm.example', password, smtpHost: '127.0.0.1', smtpPort: mailbox.port };
+  return Object.assign(mailbox, { password, account });
 }

@@ -1,5 +1,6 @@
 import { permissionGrid, roleAllows } from '#domain/permissions.js';
 import { callerOf } from '#server/pipeline/identify.js';
+import { canSendMail } from '../notifications/index.js';
 import { confirmPassword, replacePassword } from './passwords.js';
 
 export const describeCaller = (ctx, { user, role, workspace }) => ({
@@ -7,7 +8,7 @@ export const describeCaller = (ctx, { user, role, workspace }) => ({
   authSubject: user.id,
   workspace,
   role: role && { ...role, permissions: permissionGrid((area, action) => roleAllows(role, area, action)) },
-  mailAvailable: Boolean(ctx.config.smtpUrl),
+  mailAvailable: canSendMail({ config: ctx.config, workspace }),
   hasPublicUrl: ctx.config.hasPublicUrl,
 });
 

@@ -1,6 +1,6 @@
 import { isSameSecret, keyFor, sign } from '#server/config/secret.js';
 import { invalid } from '#server/errors.js';
-import { sendMail } from '../notifications/index.js';
+import { canSendMail, sendMail } from '../notifications/index.js';
 import { replacePassword } from './passwords.js';
 import { userByEmail } from './signIn.js';
 
@@ -13,7 +13,7 @@ function codeFor(ctx, user, expiry) {
 }
 
 export async function requestPasswordReset(ctx, { email }) {
-  const mailAvailable = Boolean(ctx.config.smtpUrl);
+  const mailAvailable = canSendMail(ctx);
   const user = mailAvailable && (await userByEmail(ctx.unscoped, email));
   if (user) {
     const link = `${ctx.config.publicUrl}/reset-password?code=${codeFor(ctx, user, Date.parse(ctx.now) + LIFETIME_MS)}`;

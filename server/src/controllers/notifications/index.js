@@ -1,10 +1,12 @@
 export { forgetAccountMail, forgetMentionsOf } from './forget.js';
 export { notify } from './notify.js';
 export { repointMessages } from './repoint.js';
-export { demandMailServer, distinctAddresses, sendMail } from './sendMail.js';
+export { canSendMail, demandMailServer } from './mailbox/sender.js';
+export { distinctAddresses, sendMail } from './sendMail.js';
 export { compose } from './templates/wording.js';
 
 export { countUnread, listNotifications, markAllRead, markRead, registerPushToken, removePushToken } from './inbox.js';
+export { connectMailbox, disconnectMailbox, showMailbox } from './mailbox/manage.js';
 export { mailsAbout, presentMail, retryMail } from './outbox/deliveries.js';
 export { drainOutbox } from './outbox/drain.js';
 export { createTemplate, listTemplates, resetTemplate, showTemplate, updateTemplate } from './templates/templates.js';

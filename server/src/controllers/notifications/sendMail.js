@@ -1,14 +1,11 @@
 import { APP_NAME } from '#domain/brand.js';
 import { LIMITS } from '#domain/limits.js';
 import { oneLine } from '#domain/templates.js';
-import { invalid, unavailable } from '#server/errors.js';
+import { invalid } from '#server/errors.js';
+import { canSendMail, demandMailServer } from './mailbox/sender.js';
 import { bookAllowance, isOnProbation } from './queue/allowance.js';
 import { enqueue } from './queue/enqueue.js';
 import { compose } from './templates/wording.js';
-
-export function demandMailServer(ctx) {
-  if (!ctx.config.smtpUrl) throw unavailable('mail:noMailServer');
-}
 
 export const distinctAddresses = (addresses) => [
   ...new Map(addresses.filter(Boolean).map((address) => [address.toLowerCase(), address])).values(),
@@ -44,7 +41,7 @@ export async function sendMail(ctx, mail) {
   } = mail;
   if (!optional) demandMailServer(ctx);
   const recipients = recipientsOf(mail.to, optional);
-  if (!ctx.config.smtpUrl || recipients.length === 0) return null;
+  if (!canSendMail(ctx) || recipients.length === 0) return null;
 
   const { workspace } = ctx;
   const language = mail.language ?? workspace?.defaultLanguage ?? ctx.language;

@@ -1,5 +1,6 @@
 import { addDays, todayIn } from '#domain/dates.js';
 import { memoize } from '#domain/memoize.js';
+import { canSendMail } from '../../notifications/index.js';
 import { queueReminder } from './reminderMail.js';
 import { showReminderSettings } from './settings.js';
 import { standingOf, unpaidInvoices } from './standing.js';
@@ -33,7 +34,7 @@ async function remindClient(ctx, clientId) {
 
 // Each client has a transaction of their own, in which a second server finds nothing left to do.
 export async function sendDueReminders(ctx) {
-  if (!ctx.config.smtpUrl) return;
+  if (!canSendMail(ctx)) return;
   const { steps } = await showReminderSettings(ctx);
   const owing = await unpaidInvoices(ctx)
     .select('partyId')

@@ -3,6 +3,7 @@ import { spreadOver } from '#domain/ledger.js';
 import { nextReminderOn } from '#domain/reminders.js';
 import { exists, filtered } from '#server/db/queries.js';
 import { hasOpenPromise } from '../../crm/index.js';
+import { canSendMail } from '../../notifications/index.js';
 import { IS_UNPAID } from '../documents/read.js';
 import { billingAddressesOf } from '../emailing/recipients.js';
 import { freeCreditOf } from '../../books/index.js';
@@ -25,7 +26,7 @@ async function holdOnClient(ctx, client, settings) {
   if (await exists(ctx.db.selectFrom('clientReminders').where('clientId', '=', client.id).where('paused', '=', true))) {
     return 'clientPaused';
   }
-  if (!ctx.config.smtpUrl) return 'noMailServer';
+  if (!canSendMail(ctx)) return 'noMailServer';
   if (!settings.enabled || !ctx.workspace.enabledModules.includes('accounting')) return 'off';
   if (billingAddressesOf(client).length === 0) return 'noAddress';
   return (await hasOpenPromise(ctx, client.id)) ? 'promise' : null;

@@ -1,6 +1,6 @@
 import { TEMPLATE_EVENTS } from '#domain/templateEvents.js';
 import { conflict, notFound } from '#server/errors.js';
-import { demandMailServer } from '../sendMail.js';
+import { demandMailServer } from '../mailbox/sender.js';
 import { bookAllowance } from '../queue/allowance.js';
 
 const MOST_SHOWN = 50;
@@ -34,7 +34,8 @@ export async function retryMail(ctx, { id }) {
   demandMailServer(ctx);
   // A mail that failed today has already been counted.
   const isBooked = mail.day === ctx.now.slice(0, 10);
-  const booking = isBooked ? { dueAt: ctx.now } : await bookAllowance(ctx, mail.recipients.length, { mayWait: false });
+  const room = await bookAllowance(ctx, isBooked ? 0 : mail.recipients.length, { mayWait: false });
+  const booking = isBooked ? { dueAt: ctx.now } : room;
   const again = { status: 'queued', attempts: 0, problem: null, problemDetail: '', userId: ctx.user.id };
   const queued = await ctx.db.update('outbox', mail, { ...again, ...booking });
   ctx.audit('retry', 'email', queued);

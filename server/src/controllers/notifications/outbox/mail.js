@@ -2,6 +2,8 @@ import { addSeconds } from '#domain/dates.js';
 import { TEMPLATE_EVENTS } from '#domain/templateEvents.js';
 import { task } from '#server/pipeline/declare.js';
 import { execute } from '#server/pipeline/execute.js';
+import { answerIn, isAboutMessage } from '../mailbox/failures.js';
+import { canSendMail, mailboxOf } from '../mailbox/sender.js';
 import { notify } from '../notify.js';
 
 // All new workspaces together send no more than this many of them could, however many someone signs up.
@@ -25,7 +27,7 @@ async function prepare(ctx, row, { attachments, events }) {
     const { fileName, body } = await attachments[attachment.kind](ctx, attachment);
     files.push({ filename: fileName, content: body });
   }
-  return { ...mail, files };
+  return { ...mail, files, mailbox: ctx.workspace && (await mailboxOf(ctx)), canLeave: canSendMail(ctx) };
 }
 
 async function secondsUntilRoom({ limiter, config }, row) {
@@ -37,35 +39,36 @@ async function secondsUntilRoom({ limiter, config }, row) {
   );
 }
 
-function transmit({ providers }, row, { senderName, replyTo, subject, body, files }) {
-  const mailbox = (address) => ({ name: '', address });
-  const to = row.recipients.map(mailbox);
+function transmit({ providers }, row, { senderName, replyTo, subject, body, files, mailbox }) {
+  const lockedOut = (error) => trouble(error, 'mailboxSignIn', { isFinal: !(error.responseCode < 500) });
+  if (mailbox && !mailbox.password) throw lockedOut(new Error('The mailbox’s password cannot be read'));
+  const unnamed = (address) => ({ name: '', address });
+  const to = row.recipients.map(unnamed);
   const message = { id: row.id, senderName, to, subject, text: body, attachments: files };
-  return providers.mail.send({ ...message, replyTo: replyTo ? mailbox(replyTo) : undefined }).catch((error) => {
-    // Trying again unasked could put a second copy in the inbox.
-    if (error.unconfirmed) throw trouble(error, 'unconfirmed', { isFinal: true });
-    // Only an answer about the message is final, and fit to show. Other errors describe the operator's network.
-    const isAboutMessage = ['EENVELOPE', 'EMESSAGE'].includes(error.code);
-    if (!isAboutMessage) throw error;
-    const detail = (error.response ?? '')
-      .replace(/\p{Cc}/gu, ' ')
-      .slice(0, 300)
-      .toWellFormed();
-    throw trouble(error, 'refused', { detail, isFinal: !(error.responseCode < 500) });
-  });
+  return providers.mail
+    .send({ ...message, replyTo: replyTo ? unnamed(replyTo) : undefined }, mailbox)
+    .catch((error) => {
+      // Trying again unasked could put a second copy in the inbox.
+      if (error.unconfirmed) throw trouble(error, 'unconfirmed', { isFinal: true });
+      // Nor is a wrong password tried again, which gets accounts locked.
+      if (mailbox && error.code === 'EAUTH') throw lockedOut(error);
+      // Only an answer about the message is final, and fit to show. Other errors describe the operator's network.
+      if (!isAboutMessage(error)) throw trouble(error, 'unreachable');
+      throw trouble(error, 'refused', { detail: answerIn(error), isFinal: !(error.responseCode < 500) });
+    });
 }
 
 // Answers the changes to the row, or throws.
 export async function attemptMail(services, row, hooks) {
-  if (!services.config.smtpUrl) throw trouble(new Error('No mail server is set'), 'noMailServer', { isFinal: true });
   const wait = await secondsUntilRoom(services, row);
   if (wait) return { attempts: 0, problem: 'dailyLimit', dueAt: addSeconds(services.clock().toISOString(), wait) };
 
   const preparing = row.workspaceId
     ? inWorkspace(services, row, (ctx) => prepare(ctx, row, hooks), { transaction: false })
-    : prepare(null, row, hooks);
+    : prepare({ config: services.config }, row, hooks);
   const mail = await preparing.catch((error) => Promise.reject(trouble(error, 'notPrepared')));
   if (!mail) return { status: 'skipped', dueAt: null, problem: null };
+  if (!mail.canLeave) throw trouble(new Error('No mail server is set'), 'noMailServer', { isFinal: true });
   const rejected = await transmit(services, row, mail);
   return {
     status: 'sent',

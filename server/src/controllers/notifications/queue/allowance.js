@@ -5,9 +5,9 @@ import { Refusal } from '#server/errors.js';
 const NEW_FOR_DAYS = 14;
 const LONGEST_WAIT_DAYS = 7;
 
-// Anyone can make a workspace on a server with open sign-up, so a new one is trusted with little.
+// Anyone can make a workspace on a server with open sign-up, so a new one is trusted with little of the operator's mail.
 export const isOnProbation = ({ config, workspace, now }) =>
-  config.signUpOpen && daysBetween(workspace.createdAt, now) < NEW_FOR_DAYS;
+  config.signUpOpen && !workspace.hasMailbox && daysBetween(workspace.createdAt, now) < NEW_FOR_DAYS;
 
 const allowanceOf = (ctx) => (isOnProbation(ctx) ? ctx.config.mailPerDayWhenNew : ctx.config.mailPerDay);
 

@@ -1,3 +1,4 @@
+import { canSendMail } from '../../notifications/index.js';
 import { sideOf } from '#domain/documents.js';
 import { HAND_METHODS } from '#domain/schemas/payments.js';
 import { usualAccountsOf } from '../records/usualAccounts.js';
@@ -14,7 +15,7 @@ export async function showPaymentOptions(ctx) {
     bankAccounts,
     usualAccounts: Object.fromEntries(HAND_METHODS.map((method) => [method, usualAccountOf(method)])),
     providers: (await providersOnOffer(ctx)).providers,
-    canEmail: Boolean(ctx.config.smtpUrl),
+    canEmail: canSendMail(ctx),
   };
 }
 

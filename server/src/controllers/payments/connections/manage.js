@@ -4,7 +4,7 @@ import { clearRefusal } from '../attention/problems.js';
 import { connectionTo, findConnection, gatewayOf, providerName, refusalFor } from '../gateways/gateway.js';
 import { abandonUnfinished, askAgainAbout, prepareHandOver } from './handOver.js';
 import { provingKeys } from '../gateways/keyState.js';
-import { seal, unseal } from '../gateways/sealing.js';
+import { seal, unseal } from '#server/config/sealing.js';
 
 const WEBHOOK_FIELD = { stripe: 'webhookSecret', paypal: 'webhookId' };
 const ACCOUNT_FIELD = { stripe: 'secretKey', paypal: 'clientId' };

@@ -1,7 +1,7 @@
 import { PROVIDERS } from '#domain/schemas/payments.js';
 import { conflict, unavailable } from '#server/errors.js';
 import { ProviderFailure } from '#server/providers/payments/failure.js';
-import { unseal } from './sealing.js';
+import { unseal } from '#server/config/sealing.js';
 
 const LOCAL_CONNECTION = { provider: 'local', enabled: true, testMode: true, bankAccountId: null };
 

@@ -1,8 +1,9 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
-import { keyFor } from '#server/config/secret.js';
+import { keyFor } from './secret.js';
 
 const [CIPHER, TAG] = ['aes-256-gcm', { authTagLength: 16 }];
 
+// Named after its first use. Another name would lock every secret that is stored.
 const keyOf = (ctx) => keyFor(ctx.config.secret, 'payment connections');
 
 // The workspace is authenticated too, so sealed keys copied to another workspace's row do not open.

@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { mailboxTransport } from '#server/providers/mail.js';
+import { newStaff } from './support/caller.js';
+import { startMailbox, startMailServer } from './support/mailServer.js';
+import { addClient, addIssued, line } from './support/records.js';
+import { startServer } from './support/server.js';
+
+const allowed = { ALLOW_PRIVATE_ADDRESSES: '127.0.0.1' };
+const operator = await startMailServer();
+const [bare, hosted] = [
+  await startServer({ env: allowed }),
+  await startServer({ env: { ...allowed, SMTP_URL: operator.url } }),
+];
+
+async function connectedOn(server) {
+  const [owner, mailbox] = [await server.newOwner(), await startMailbox()];
+  await owner.put('/mailbox', mailbox.account);
+  async function email(address) {
+    const { id } = await addIssued(owner, [line(1, 1000)], {
+      partyId: (await addClient(owner, { email: address })).id,
+    });
+    await owner.post(`/documents/${id}/email`, {});
+    await server.runJob('outbox');
+    return (await owner.get(`/documents/${id}/emails`)).items[0];
+  }
+  return { owner, mailbox, email };
+}
+
+const problemsOf = async (owner, account) => (await owner.refused(400, 'PUT', '/mailbox', account)).fields;
+
+test('on a server with no mail, her mailbox sends the test and then her invoices, and no neighbour’s', async () => {
+  const { owner, mailbox, email } = await connectedOn(bare);
+  assert.equal(mailbox.to('office@firm.example')[0].subject, 'Your mailbox works');
+  assert.equal((await owner.get('/me')).mailAvailable, true);
+  assert.equal((await email('ann@one.example')).status, 'sent');
+  assert.deepEqual(mailbox.to('ann@one.example')[0].from, { name: 'Test Works', address: 'office@firm.example' });
+  assert.equal((await (await bare.newOwner()).get('/me')).mailAvailable, false);
+
+  await owner.call('DELETE', '/mailbox');
+  assert.equal((await owner.get('/me')).mailAvailable, false);
+});
+
+test('the password is in no answer or table, and is offered to no other server', async () => {
+  const { owner, mailbox } = await connectedOn(bare);
+  const stored = [await owner.get('/mailbox')];
+  for (const table of ['mailboxes', 'auditEntries', 'idempotencyKeys'])
+    stored.push(await bare.db.selectFrom(table).selectAll().execute());
+  assert.ok(!JSON.stringify(stored).includes(mailbox.password.trim()));
+
+  await owner.put('/mailbox', { ...mailbox.account, password: '' });
+  assert.equal(mailbox.received.length, 2);
+  const other = await startMailbox();
+  assert.match((await problemsOf(owner, { ...other.account, password: '' })).password, /Type the/);
+  assert.equal(other.received.length, 0);
+});
+
+test('each failure has its reason at its field, and saves nothing', async () => {
+  const [owner, mailbox, closed] = [await bare.newOwner(), await startMailbox(), await startMailbox()];
+  const selfSigned = await startMailbox({ disabledCommands: [] });
+  const noSignIn = await startMailbox({ disabledCommands: ['STARTTLS', 'AUTH'], authOptional: true });
+  const busy = await startMailbox({ onConnect: (session, answer) => answer(new Error('Go away')) });
+  await closed.close();
+  mailbox.refusals['gone@firm.example'] = 550;
+  for (const [account, field, reason] of [
+    [{ ...mailbox.account, password: 'wrong' }, 'password', /did not accept/],
+    [noSignIn.account, 'password', /did not accept/],
+    [{ ...mailbox.account, address: 'gone@firm.example' }, 'address', /refused: “550/],
+    [{ ...mailbox.account, smtpHost: 'smtp://127.0.0.1' }, 'smtpHost', /only the server’s name/],
+    [selfSigned.account, 'smtpHost', /certificate/],
+    [busy.account, 'smtpPort', /takes no outgoing mail/],
+    [closed.account, 'smtpPort', /did not answer/],
+  ])
+    assert.match((await problemsOf(owner, account))[field], reason);
+  assert.equal((await owner.get('/mailbox')).connected, false);
+});
+
+test('a private address is not called unless the operator allows it', async () => {
+  let connections = 0;
+  const mailbox = await startMailbox({ onConnect: (session, answer) => answer(void (connections += 1)) });
+  const owner = await (await startServer()).newOwner();
+  assert.match((await problemsOf(owner, mailbox.account)).smtpHost, /private network/);
+  assert.equal(connections, 0);
+});
+
+test('on the internet, encryption is required and the certificate must be for the typed name', () => {
+  const { host, servername, requireTLS } = mailboxTransport({ smtpHost: 'mail.example', smtpPort: 587 }, '11.0.0.1');
+  assert.deepEqual([host, servername, requireTLS], ['11.0.0.1', 'mail.example', true]);
+});
+
+test('a changed password fails at once and says so, and the operator’s server takes over only after disconnecting', async () => {
+  const { owner, mailbox, email } = await connectedOn(hosted);
+  mailbox.password = 'changed';
+  const failed = await email('bob@two.example');
+  assert.deepEqual([failed.status, failed.problem, operator.received.length], ['failed', 'mailboxSignIn', 0]);
+
+  await owner.call('DELETE', '/mailbox');
+  await owner.post(`/emails/${failed.id}/retry`);
+  await hosted.runJob('outbox');
+  assert.equal(operator.to('bob@two.example').length, 1);
+});
+
+test('a password reset never goes through a firm’s mailbox, and only an owner changes it', async () => {
+  const { owner, mailbox } = await connectedOn(hosted);
+  await hosted.stranger.post('/auth/forgot-password', { email: owner.email });
+  await hosted.runJob('outbox');
+  assert.deepEqual([operator.to(owner.email).length, mailbox.to(owner.email).length], [1, 0]);
+
+  const manager = await newStaff(owner, { settings: 'view create edit delete' });
+  await manager.refused(403, 'PUT', '/mailbox', mailbox.account);
+  await manager.refused(403, 'DELETE', '/mailbox');
+});
