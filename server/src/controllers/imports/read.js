@@ -1,28 +1,13 @@
 import { translator } from '#server/config/translate.js';
-import { invalid } from '#server/errors.js';
 import { clients } from './kinds/clients.js';
 import { invoices } from './kinds/invoices.js';
 import { items } from './kinds/items.js';
 import { settleConventions } from '#server/formats/sheets/conventions.js';
 import { bad, isSignOf, Row, shorten, textOf, Verdict } from '#server/formats/sheets/row.js';
-import { readTable } from '#server/formats/sheets/table.js';
+import { chosenColumns, columnsByField, layoutOf, readTable } from '#server/formats/sheets/table.js';
 
 const KINDS = { clients, items, invoices };
 const RECORDS_PER_BATCH = 50;
-
-function chosenColumns(kind, columns) {
-  const chosen = columns?.split(',');
-  if (chosen?.some((field) => field && !Object.hasOwn(kind.fields, field))) throw invalid({ columns: 'choice' });
-  return chosen;
-}
-
-function columnsByField(columns) {
-  const byField = {};
-  for (const column of columns.toSorted((a, b) => a.group - b.group || a.cost - b.cost)) {
-    if (column.field) (byField[column.field] ??= []).push(column);
-  }
-  return byField;
-}
 
 function readRecords(kind, file) {
   const found = { records: [], errors: [], skips: [], notices: [] };
@@ -81,16 +66,7 @@ export async function readImport({ bytes, kind: name, language, options, ...firm
     },
     facts,
     layout: {
-      sheet: table.sheet,
-      sheets: table.sheets,
-      encoding: table.encoding,
-      encodings: table.encodings,
-      headerRow: table.headerRow,
-      columns: table.columns.map(({ heading, field = null, values }) => ({
-        heading: shorten(heading),
-        field,
-        example: shorten(textOf(values[0])),
-      })),
+      ...layoutOf(table),
       fields: Object.keys(kind.fields).map((value) => ({ value, label: label(value) })),
       missing,
       questions: Object.values(file.questions),

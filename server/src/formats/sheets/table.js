@@ -2,9 +2,10 @@ import { LANGUAGES } from '#domain/languages.js';
 import { LIMITS } from '#domain/limits.js';
 import { fold } from '#domain/text.js';
 import { translator } from '#server/config/translate.js';
+import { invalid } from '#server/errors.js';
 import { TITLE_ROWS, tooManyRows } from './bounds.js';
 import { matchColumns, matcherOf, scoreOf } from './headings.js';
-import { textOf } from './row.js';
+import { shorten, textOf } from './row.js';
 import { readSheets } from './sheets.js';
 
 const SUM = '(grand |sub|sous-|zwischen|gesamt)?(totals?|totaux|totale?s?|summe|sum|suma|gesamt)';
@@ -81,7 +82,8 @@ export async function readTable(bytes, kind, { sheet: wanted, columns: chosen, e
   const sheets = (await readSheets(bytes, { encoding, pickHeadings })).map((sheet) => {
     const top = sheet.rows.slice(0, TITLE_ROWS);
     const header = best(top, ({ cells }) => likelihood(match, cells));
-    if (!isRecord(match, header)) return { ...sheet, header, start: top.indexOf(header) + 1 };
+    if (!isRecord(match, header) && !kind.isRecord?.(header.cells))
+      return { ...sheet, header, start: top.indexOf(header) + 1 };
     const width = Math.max(...top.map(({ cells }) => cells.length));
     return { ...sheet, header: { number: top[0].number, cells: Array(width).fill(''), width }, start: 0 };
   });
@@ -102,7 +104,36 @@ export async function readTable(bytes, kind, { sheet: wanted, columns: chosen, e
     width: sheet.header.width,
     columns: matchColumns(kind, match, headings, rows, chosen),
     isOurs,
+    titles: sheet.rows.slice(0, Math.max(0, sheet.start - 1)),
     rows,
     totals,
   };
 }
+
+export function chosenColumns(kind, columns) {
+  const chosen = columns?.split(',');
+  if (chosen?.some((field) => field && !Object.hasOwn(kind.fields, field))) throw invalid({ columns: 'choice' });
+  return chosen;
+}
+
+export function columnsByField(columns) {
+  const byField = {};
+  for (const column of columns.toSorted((a, b) => a.group - b.group || a.cost - b.cost)) {
+    if (column.field) (byField[column.field] ??= []).push(column);
+  }
+  return byField;
+}
+
+// How a table was read, for a preview.
+export const layoutOf = (table) => ({
+  sheet: table.sheet,
+  sheets: table.sheets,
+  encoding: table.encoding,
+  encodings: table.encodings,
+  headerRow: table.headerRow,
+  columns: table.columns.map(({ heading, field = null, values }) => ({
+    heading: shorten(heading),
+    field,
+    example: shorten(textOf(values[0])),
+  })),
+});

@@ -26,10 +26,11 @@ function measure(xml) {
   return { filled, spanned: lastRow * lastColumn };
 }
 
-function unpack(bytes) {
+// The files of a ZIP whose names fit, unless together they are past the limit.
+export function unpack(bytes, wanted) {
   let unpacked = 0;
   function filter({ name, originalSize }) {
-    const isRead = /\.(xml|rels)$/.test(name);
+    const isRead = wanted.test(name);
     if (isRead) unpacked += originalSize;
     if (unpacked <= LIMITS.importUnpackedBytes) return isRead;
     throw tooLarge('imports:file.unpacksTooLarge', { megabytes: LIMITS.importUnpackedBytes / 2 ** 20 });
@@ -39,7 +40,7 @@ function unpack(bytes) {
 
 // Packed again from no more than the sizes that it declares, so a workbook cannot unpack to more than was checked.
 export function boundedWorkbook(bytes) {
-  const parts = unpack(bytes);
+  const parts = unpack(bytes, /\.(xml|rels)$/);
   const total = { filled: 0, spanned: 0 };
   for (const [name, part] of Object.entries(parts)) {
     const xml = Buffer.from(part.buffer, part.byteOffset, part.length)
