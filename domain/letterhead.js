@@ -1,5 +1,6 @@
 import { friendlyFormatIBAN } from 'ibantools';
 import { ADDRESS_PARTS, addressText } from './countries/address.js';
+import { isCalendarDate } from './dates.js';
 import { isUnpaid, titleKeyOf } from './documents.js';
 
 // How the two parties and the small print read, in a PDF, on a shared page and in the app.
@@ -67,7 +68,8 @@ export function wordingOf({ type }, taxes, firm) {
 
 // [label, value], or nothing.
 export function serviceFact({ serviceFrom, serviceTo }, { t, date }) {
-  if (!serviceFrom) return undefined;
-  if (!serviceTo || serviceTo === serviceFrom) return [t('letterhead:serviceDate'), date(serviceFrom)];
-  return [t('letterhead:servicePeriod'), `${date(serviceFrom)} – ${date(serviceTo)}`];
+  if (!isCalendarDate(serviceFrom)) return undefined;
+  if (!isCalendarDate(serviceTo) || serviceTo === serviceFrom) return [t('letterhead:serviceDate'), date(serviceFrom)];
+  const unbroken = (day) => date(day).replaceAll(' ', '\u00a0');
+  return [t('letterhead:servicePeriod'), `${unbroken(serviceFrom)} – ${unbroken(serviceTo)}`];
 }

@@ -3,3 +3,8 @@ export const priceText = ({ unitPrice, per }, { money, decimal }) =>
   per > 1 ? `${money(unitPrice)} / ${decimal(per)}` : money(unitPrice);
 
 export const ratesText = ({ taxes }, { percent }) => taxes.map(({ rate }) => percent(rate)).join(' + ');
+
+// "0%" would not say why a line has no tax, so a tax that is such a reason goes by its name.
+export const isUntaxedBy = (tax) => Boolean(tax) && !['standard', 'zero'].includes(tax.category);
+export const taxText = (line, formats) =>
+  !line.taxRate && isUntaxedBy(line.taxes[0]) ? line.taxes[0].name : ratesText(line, formats);

@@ -3,6 +3,8 @@ import { CURRENCIES } from '#domain/money.js';
 
 export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
+export const PAPER_OPTIONS = ['A4', 'Letter'].map((value) => ({ value, label: value }));
+
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'CHF', 'MXN'];
 
 // Hermes has no Intl.DisplayNames, but a formatted amount can spell its currency out.

@@ -131,7 +131,7 @@ export const EUROPE = {
     labels: { vatId: 'VAT reg. no.', registerNumber: 'Company number' },
     taxes: [
       ...rates('VAT', 20, 5, 0),
-      untaxed('exempt', 'Exempt', 'Exempt from VAT'),
+      untaxed('exempt', 'Exempt'),
       untaxed('reverseCharge', 'Reverse charge', 'Reverse charge: the customer accounts for the VAT'),
       untaxed('export', 'Export', 'Export, zero-rated'),
     ],

@@ -36,7 +36,7 @@ export const OVERSEAS = {
     languages: ['en'],
     paperSize: 'Letter',
     labels: { taxNumber: 'EIN', registerNumber: 'State registration' },
-    taxes: [untaxed('exempt', 'Exempt', 'Exempt from sales tax')],
+    taxes: [untaxed('exempt', 'Exempt')],
   },
   CA: {
     currency: 'CAD',

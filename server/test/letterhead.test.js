@@ -42,7 +42,7 @@ test('the PDF and the shared page print what the law wants', async () => {
     ...['Dec 1, 2026', 'Dec 31, 2026', 'Quai 7', bank.footer, 'Handelsregister HRB 1 · IBAN DE89 3704'],
   ];
   for (const text of NO_PDF_READER ? [page] : [page, textOf(await owner.get(`/documents/${id}/pdf`))]) {
-    for (const words of wanted) assert.ok(text.includes(words), words);
+    for (const words of wanted) assert.ok(text.replaceAll('\u00a0', ' ').includes(words), words);
   }
 });
 

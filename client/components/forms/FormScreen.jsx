@@ -28,7 +28,7 @@ function frameOf(form, { submitLabel, danger, footer, children }) {
     children: drawn(children),
     footer: (
       <>
-        <SubmitButton title={submitLabel} variant={danger ? 'danger' : 'primary'} />
+        <SubmitButton title={drawn(submitLabel)} variant={danger ? 'danger' : 'primary'} />
         {drawn(footer)}
       </>
     ),

@@ -1,15 +1,33 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { COUNTRIES } from '#domain/countries/presets.js';
 import { CURRENCIES } from '#domain/money.js';
 import { joinSchema, newWorkspaceSchema } from '#domain/schemas/workspace.js';
-import { Button, CenteredScreen, Form, SegmentedTabs, SelectField, SubmitButton, TextField } from '@/components';
+import {
+  Button,
+  CenteredScreen,
+  Form,
+  SegmentedTabs,
+  SelectField,
+  SubmitButton,
+  TextField,
+  useForm,
+} from '@/components';
 import { currencyOptions, LANGUAGE_OPTIONS } from '@/config/options';
+import { CountryChoice, unansweredIn } from '@/features/country/CountryChoice';
 import { DeleteAccountLink } from '@/features/settings/DeleteAccount';
 import { useInviteCode } from './inviteCode';
 import { deviceCurrency, deviceTimeZone } from '@/platform/device';
 import { useFormat, useMe } from '@/store';
 import { CodeField, useIsByInvitation, withBareCode } from './parts';
 import { signOut, useCreateWorkspace, useJoinWorkspace } from './queries';
+
+function CountryWithCurrency() {
+  const { t } = useTranslation('country');
+  const { setValue } = useForm();
+  const takeCurrency = (country) => COUNTRIES[country] && setValue('currency', COUNTRIES[country].currency);
+  return <CountryChoice noneLabel={t('later')} onPick={takeCurrency} />;
+}
 
 function CreateWorkspace() {
   const { t, i18n } = useTranslation('auth');
@@ -19,8 +37,14 @@ function CreateWorkspace() {
   const currency = CURRENCIES.includes(deviceCurrency()) ? deviceCurrency() : 'USD';
   const initialValues = { name: '', currency, defaultLanguage: i18n.language, timeZone: deviceTimeZone() };
   return (
-    <Form schema={newWorkspaceSchema} initialValues={initialValues} onSubmit={(value) => create.run(value)}>
+    <Form
+      schema={newWorkspaceSchema}
+      initialValues={initialValues}
+      validate={(values) => unansweredIn(values, t)}
+      onSubmit={(value) => create.run(value)}
+    >
       <TextField name="name" label={t('welcome.name')} icon="business-outline" />
+      <CountryWithCurrency />
       <SelectField
         name="currency"
         label={t('welcome.currency')}

@@ -13,6 +13,7 @@ import {
   TextField,
 } from '@/components';
 import { LANGUAGE_OPTIONS } from '@/config/options';
+import { ClientBillingFields } from '@/features/parties/ClientBillingFields';
 import { useCan, useMe } from '@/store';
 import { TaxIdsField } from '../documents/taxes/TaxPicker';
 import { PortalClosingNotice } from './PortalClosing';
@@ -22,9 +23,13 @@ import { ContactFields } from './ContactFields';
 import { LookalikeNotice } from './LookalikeNotice';
 import { useClient, useSaveClient } from './queries';
 
-const TEXTS = { name: '', company: '', email: '', phone: '', address: '', taxNumber: '', notes: '' };
+const TEXT_FIELDS = `name company email phone address postcode city vatId taxNumber registerNumber buyerReference
+  electronicAddress notes`.split(/\s+/);
+const TEXTS = Object.fromEntries(TEXT_FIELDS.map((name) => [name, '']));
 const BLANK = {
   ...TEXTS,
+  region: null,
+  country: null,
   kind: 'customer',
   language: null,
   paymentTerms: null,
@@ -72,8 +77,7 @@ function ClientForm({ client, start }) {
       <ClientTagsField />
 
       <Section title={t('billing')}>
-        <TextField name="address" multiline rows={3} label={t('field.address')} />
-        <TextField name="taxNumber" kind="code" label={t('field.taxNumber')} />
+        <ClientBillingFields />
         <TaxIdsField
           onlyIfChoice
           label={t('field.taxes')}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES } from '#domain/languages.js';
 import { Badge, Card, Fact, Section, Text } from '@/components';
+import { AddressFact, NumberFacts } from '@/features/parties/PartyFields';
 import { useSavedTaxes, withIds } from '../documents/taxes/savedTaxes';
 import { useTaxNames } from '../documents/useTaxNames';
 import { Slot } from '../registry/Slot';
@@ -50,10 +51,10 @@ export function ClientInfo({ client, reachOut }) {
     <>
       <Card outlined className="gap-2">
         <WaysToReach person={client} reachOut={reachOut} />
-        <Fact icon="location-outline" label={t('field.address')} value={client.address} />
+        <AddressFact party={client} />
         <Fact icon="swap-horizontal-outline" label={t('field.kind')} value={t(`kind.${client.kind}`)} />
         <Fact icon="person-outline" label={t('field.owner')} value={client.ownerName} />
-        <Fact icon="receipt-outline" label={t('field.taxNumber')} value={client.taxNumber} />
+        <NumberFacts party={client} />
         {client.taxIds?.length ? <OwnTaxes taxIds={client.taxIds} /> : null}
         <Fact icon="calendar-outline" label={t('field.terms')} value={terms} />
         <Fact icon="language-outline" label={t('field.language')} value={LANGUAGE_NAMES[client.language]} />

@@ -21,6 +21,7 @@ import {
   Section,
   Text,
 } from '@/components';
+import { AddressFact, NumberFacts } from '@/features/parties/PartyFields';
 import { toast, useFormat, useMe } from '@/store';
 import { describeClient, subtitleOf } from './ClientField';
 import { useClient, useClients, useLookalikes, useMerge, useMergePreview } from './queries';
@@ -45,14 +46,14 @@ function Preview({ preview: { client, duplicate, records } }) {
           <Fact icon="wallet-outline" label={t('card.balance')} value={money(client.balance)} />
           <Fact icon="mail-outline" label={t('field.email')} value={client.email} />
           <Fact icon="call-outline" label={t('field.phone')} value={client.phone} />
-          <Fact icon="location-outline" label={t('field.address')} value={client.address} />
+          <AddressFact party={client} />
           <Fact
             icon="people-outline"
             label={t('contacts.title')}
             value={client.contacts.map(({ name }) => name).join(', ')}
           />
           <Fact icon="pricetag-outline" label={t('field.tags')} value={client.tags.join(', ')} />
-          <Fact icon="receipt-outline" label={t('field.taxNumber')} value={client.taxNumber} />
+          <NumberFacts party={client} />
           <Fact
             icon="calendar-outline"
             label={t('field.terms')}

@@ -1,10 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { ADDRESS_PARTS } from '#domain/countries/address.js';
+import { NUMBER_FIELDS } from '#domain/letterhead.js';
 import { workspaceSchema } from '#domain/schemas/workspace.js';
 import { FormSheet, Text, TextField } from '@/components';
+import { AddressFields, NumberFields } from '@/features/parties/PartyFields';
 import { useSaveWorkspace } from '@/features/settings/queries';
 import { useMe } from '@/store';
 
-const firmSchema = workspaceSchema.pick(['address', 'taxNumber', 'paymentInstructions']);
+const firmSchema = workspaceSchema.pick([...ADDRESS_PARTS, ...NUMBER_FIELDS, 'paymentInstructions']);
+
+// Those that the firm's country has a name for.
+function ownNumbersOf(workspace) {
+  const named = NUMBER_FIELDS.filter((name) => workspace[`${name}Label`]);
+  return named.length ? named : ['taxNumber'];
+}
 
 // The part of the workspace's profile that a first invoice needs.
 export function FirmSheet(sheet) {
@@ -21,8 +30,8 @@ export function FirmSheet(sheet) {
       version={workspace.version}
       onSubmit={(value) => saveWorkspace.run(value)}
     >
-      <TextField {...field('address')} multiline />
-      <TextField {...field('taxNumber')} kind="code" />
+      <AddressFields ofFirm />
+      <NumberFields fields={ownNumbersOf(workspace)} />
       <TextField {...field('paymentInstructions')} multiline help={t('firstSteps.firm.howToPay')} />
       <Text variant="detail">{t('firstSteps.firm.rest', { screen: t('settings:workspace.title') })}</Text>
     </FormSheet>

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isUnpaid } from '#domain/documents.js';
+import { titleOf, wordingOf } from '#domain/letterhead.js';
 import { whyClosed } from '#domain/proposals.js';
 import {
   Amount,
@@ -17,6 +18,7 @@ import {
   useSheet,
 } from '@/components';
 import { Facts } from '@/features/documents/detail/Summary';
+import { Addresses, SmallPrint } from '@/features/documents/letterhead/Letterhead';
 import { LinesCard, Note } from '@/features/documents/Lines';
 import { Settlement } from '@/features/documents/Settlement';
 import { Terms } from '@/features/proposals/ProposalStory';
@@ -60,7 +62,7 @@ function Detail({ document }) {
   return (
     <Screen
       title={document.number}
-      subtitle={t(document.isDeposit ? 'deposit' : `terms:type.${document.type}`)}
+      subtitle={document.isDeposit ? t('deposit') : titleOf(document, document.parties.firm, t)}
       actions={<IconButton writes icon="download-outline" label={t('pdf')} onPress={() => openMyPdf(document)} />}
       footer={isProposal && !closed ? <MyAnswer proposal={document} /> : payButton}
       onRefresh={refreshAll}
@@ -80,6 +82,7 @@ function Detail({ document }) {
       <LinesCard document={document}>
         <Settlement document={document} />
       </LinesCard>
+      <SmallPrint text={wordingOf(document, document.taxes, document.parties.firm)} />
       <Note label={t('documents:notes')} text={document.notes} />
       {isProposal ? <Terms proposal={document} /> : null}
       {document.payable ? <Instructions invoice={document} /> : null}
@@ -88,6 +91,10 @@ function Detail({ document }) {
         records={document.payments}
         draw={(it) => <ReceiptRow key={it.id} payment={it} number={document.number} />}
       />
+      <Card outlined className="gap-3">
+        <Addresses type={document.type} {...document.parties} />
+        <SmallPrint text={document.footer} />
+      </Card>
       {paying.props.open ? <PaySheet id={document.id} onClose={paying.hide} /> : null}
     </Screen>
   );

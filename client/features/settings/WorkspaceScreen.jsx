@@ -18,13 +18,13 @@ import {
   TextField,
   useField,
 } from '@/components';
-import { currencyOptions, LANGUAGE_OPTIONS } from '@/config/options';
+import { currencyOptions, LANGUAGE_OPTIONS, PAPER_OPTIONS } from '@/config/options';
+import { AddressFields, NumberFields } from '@/features/parties/PartyFields';
 import { pickImage } from '@/platform/pickers';
 import { toast, useFormat, useMe } from '@/store';
 import { useSaveWorkspace, useStorage, useTimeZones, useUpload } from './queries';
 
 const profileSchema = workspaceSchema.omit(['enabledModules']);
-const PAPER_SIZES = ['A4', 'Letter'].map((value) => ({ value, label: value }));
 
 function LogoField({ upload }) {
   const { t } = useTranslation('settings');
@@ -104,16 +104,19 @@ function WorkspaceForm() {
       <Section title={t('workspace.letterhead')}>
         <LogoField upload={upload} />
         <TextField {...field('legalName')} />
-        <TextField {...field('address')} multiline />
+        <AddressFields ofFirm />
         <TextField {...field('email')} kind="email" />
         <TextField {...field('phone')} kind="phone" />
-        <TextField {...field('taxNumber')} kind="code" />
+        <NumberFields />
+        <TextField name="footer" label={t('country:field.footer')} help={t('country:footerHelp')} multiline rows={2} />
       </Section>
       <Section title={t('workspace.documents')}>
         <DecimalField {...field('paymentTerms')} suffix={t('workspace.days')} />
+        <TextField name="iban" label={t('country:field.iban')} kind="code" />
+        <TextField name="bic" label={t('country:field.bic')} kind="code" />
         <TextField {...field('paymentInstructions')} multiline />
         <TextField {...field('defaultNotes')} multiline />
-        <ChoiceField {...field('paperSize')} options={PAPER_SIZES} />
+        <ChoiceField {...field('paperSize')} options={PAPER_OPTIONS} />
       </Section>
       <StorageUse />
     </FormScreen>

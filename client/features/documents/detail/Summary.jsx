@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isReturn, isUnpaid, sideOf } from '#domain/documents.js';
+import { serviceFact } from '#domain/letterhead.js';
 import { Amount, Avatar, Card, Divider, Icon, KeyValue, Text, Touchable } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { OverdueBadge, StatusBadge } from '../StatusBadge';
@@ -34,10 +35,13 @@ function Party({ document }) {
 export function Facts({ document }) {
   const { t } = useTranslation('documents');
   const { date } = useFormat();
+  const [serviceLabel, service] = serviceFact(document, { t, date }) ?? [];
   return (
     <View>
       <KeyValue label={t('issueDate')} value={date(document.issueDate || null)} />
       {isReturn(document) ? null : <KeyValue label={t(dueLabelOf(document))} value={date(document.dueDate || null)} />}
+      <KeyValue label={serviceLabel} value={service} />
+      <KeyValue label={t('letterhead:deliveryAddress')} value={document.deliveryAddress} />
       <KeyValue label={t('supplierNumber')} value={document.supplierNumber} />
       <KeyValue label={t(`orderReference.${sideOf(document)}`)} value={document.orderReference} />
     </View>

@@ -21,6 +21,7 @@ import { useCan, useFormat, useMe } from '@/store';
 import { useSaveDocument } from '../queries';
 import { slotsOf } from '../../registry/additions';
 import { AttachmentField } from '../../attachments/AttachmentField';
+import { SupplyFields } from '../letterhead/SupplyFields';
 import { DateFields, termsOf } from './DateFields';
 import { LinesField } from './LinesField';
 import { LINE_MERGERS, pricedValues } from './lineValues';
@@ -98,6 +99,7 @@ function EditorPage({ document, isClosed }) {
         <DateFields />
         {type === 'proposal' || document.leavesStock ? null : <WarehouseField />}
         <TextField name="orderReference" label={t(`orderReference.${side}`)} kind="code" />
+        <SupplyFields document={document} />
       </Section>
       {added(false)}
       <TextField name="notes" label={t('notes')} help={t('notesHelp')} multiline rows={2} />

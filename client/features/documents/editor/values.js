@@ -1,5 +1,5 @@
 import { addDays } from '#domain/dates.js';
-import { usualNotesOf, usualTermsOf } from '#domain/documents.js';
+import { supplyOf, usualNotesOf, usualTermsOf } from '#domain/documents.js';
 import { BLANK_LINE, pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
 import { slotsOf } from '../../registry/additions';
 import { usualTaxFor, withPartyTaxes } from './lineTaxes';
@@ -13,6 +13,7 @@ const BLANK = {
   supplierNumber: '',
   attachmentUrl: null,
   privateNotes: '',
+  ...supplyOf({}),
 };
 const FIELDS = [...Object.keys(BLANK), 'type', 'issueDate', 'dueDate', 'notes'];
 

@@ -5,6 +5,7 @@ import { confirm } from '@/components';
 import { useDateQuestions } from '@/features/dates/useDateQuestions';
 import { showError, toast } from '@/store';
 import { useDocumentAction, useSaveDocument } from '../queries';
+import { useDetailsQuestion } from './useDetailsQuestion';
 import { useWarehouseQuestion } from './useWarehouseQuestion';
 
 export const sendLabelOf = ({ type }) => (type === 'purchaseInvoice' ? 'markReceived' : 'send');
@@ -15,11 +16,17 @@ export function useSending() {
   const [action, saveDocument] = [useDocumentAction({ warn: false }), useSaveDocument()];
   const [{ askWarehouse, sheet }, { askIssueDate }] = [useWarehouseQuestion(), useDateQuestions()];
 
+  const details = useDetailsQuestion();
+
   // Each answers with what the user chose, or with nothing if she backs out.
   const questions = {
     async warehouse() {
       const warehouseId = await askWarehouse();
       return warehouseId && { choice: { warehouseId } };
+    },
+    async details(draft, version) {
+      const saved = await details.askDetails({ ...draft, version });
+      return saved && { version: saved.version };
     },
     async earlierMonth(draft) {
       const issueDate = await askIssueDate(draft);
@@ -34,16 +41,17 @@ export function useSending() {
     },
   };
 
-  // `version` is the one that the user has seen, so that a colleague's change meanwhile is not sent unread.
-  async function followUp(document, version, asked) {
+  // `seen` is the version that the user has seen, so that a colleague's change meanwhile is not sent unread.
+  async function followUp(document, seen, asked) {
     const { id, question } = document;
     if (!question) {
       if (document.type === 'purchaseInvoice') toast(t('sending.received', document));
       return document;
     }
-    const reply = await questions[question](document);
+    const reply = await questions[question](document, seen);
     if (!reply) return document;
     const send = { ...asked, ...reply.choice, askAbout: asked.askAbout.filter((other) => other !== question) };
+    const version = reply.version ?? seen;
     if (!reply.dates) return followUp(await action.run(id, 'send', { ...send, version }), version, send);
     const redated = await saveDocument.run({ id, version, ...reply.dates, send });
     return followUp(redated, redated.version, send);
@@ -60,5 +68,14 @@ export function useSending() {
   }
 
   const sendDraft = ({ id, version }) => sendWith((send) => action.run(id, 'send', { ...send, version }), version);
-  return { sendWith, sendDraft, sheet };
+  return {
+    sendWith,
+    sendDraft,
+    sheet: (
+      <>
+        {sheet}
+        {details.sheet}
+      </>
+    ),
+  };
 }

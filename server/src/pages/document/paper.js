@@ -1,5 +1,5 @@
 import { detailsOf, wordingOf } from '#domain/letterhead.js';
-import { priceText, ratesText } from '#domain/lineTexts.js';
+import { isUntaxedBy, priceText, taxText } from '#domain/lineTexts.js';
 import { hasQuantity, isCounted, isHeading } from '#domain/pricing/index.js';
 import { html } from '../html.js';
 
@@ -41,7 +41,9 @@ function lineItem(line, formats, canChoose) {
     line.optional && t(canChoose ? 'sharing:optional' : `pdf:optional${isCounted(line) ? 'Included' : 'Excluded'}`),
     hasQuantity(line) && `${`${decimal(line.qty)} ${line.unit}`.trim()}\u00a0×\u00a0${priceText(line, formats)}`,
     line.discount && `${t('pdf:column.discount')} ${percent(line.discount)}`,
-    line.taxRate && `${t('pdf:column.tax')} ${ratesText(line, formats)}`,
+    line.taxRate
+      ? `${t('pdf:column.tax')} ${taxText(line, formats)}`
+      : isUntaxedBy(line.taxes[0]) && taxText(line, formats),
   ];
   const [words, amount] = [
     html`${line.description}<small>${facts.filter(Boolean).join(' · ')}</small>`,

@@ -1,5 +1,6 @@
 import { missingDetails } from '#domain/countries/needs.js';
 import { summaryOf } from '#domain/pricing/index.js';
+import { conflict } from '#server/errors.js';
 import { linesOf } from '../../books/index.js';
 import { updateClient } from '../../crm/index.js';
 import { saveWorkspace } from '../../workspace/index.js';
@@ -14,6 +15,7 @@ export async function missingDetailsOf(ctx, draft) {
 // Takes only what the draft lacks. So whoever may send it can complete its client, but overwrites nothing.
 export async function fillInDetails(ctx, { id, version, ...given }) {
   const draft = await findDraft(ctx, id);
+  if (version && version !== draft.version) throw conflict('errors:staleVersion');
   const missing = (await missingDetailsOf(ctx, draft)).flat();
   const [firm, party, document] = ['firm', 'party', 'document'].map((side) => {
     const wanted = Object.entries(given[side] ?? {}).filter(([name, it]) => it && missing.includes(`${side}.${name}`));

@@ -1,5 +1,5 @@
 import { isInvoice, isIssued, settlementOf } from '#domain/documents.js';
-import { priceText, ratesText } from '#domain/lineTexts.js';
+import { isUntaxedBy, priceText, taxText } from '#domain/lineTexts.js';
 import { percentOf, sumOf } from '#domain/money.js';
 import { hasQuantity, isCounted, isHeading, summaryOf } from '#domain/pricing/index.js';
 
@@ -8,9 +8,7 @@ export function lineTable({ pricesIncludeTax }, lines, formats) {
   const { t, money, decimal, percent } = formats;
   const noteOn = (line) => (line.optional ? t(isCounted(line) ? 'pdf:optionalIncluded' : 'pdf:optionalExcluded') : '');
   const { taxes } = summaryOf(lines);
-  // Where a document has several taxes, 0% does not say which one a line has.
-  const taxOn = (line) => (!line.taxRate && line.taxes[0]?.reason ? line.taxes[0].name : ratesText(line, formats));
-  const showsTax = lines.some((line) => line.taxRate) || taxes.filter(({ reason }) => reason).length > 1;
+  const showsTax = lines.some((line) => line.taxRate) || (taxes.length > 1 && taxes.some(isUntaxedBy));
   const labelOf = (name) =>
     t(`pdf:${pricesIncludeTax && showsTax && name === 'amount' ? 'amountWithTax' : `column.${name}`}`);
   const columns = [
@@ -18,7 +16,7 @@ export function lineTable({ pricesIncludeTax }, lines, formats) {
     ['qty', (line) => (hasQuantity(line) ? `${decimal(line.qty)} ${line.unit}` : '')],
     ['unitPrice', (line) => (hasQuantity(line) ? priceText(line, formats) : '')],
     lines.some((line) => line.discount) && ['discount', (line) => (line.discount ? percent(line.discount) : '')],
-    showsTax && ['tax', taxOn],
+    showsTax && ['tax', (line) => taxText(line, formats)],
     ['amount', (line) => (isCounted(line) ? money(line.lineTotal) : `(${money(line.lineTotal)})`)],
   ].filter(Boolean);
   const cellsOf = (line) =>
@@ -39,7 +37,7 @@ function rowsAboveTotal({ subtotal, pricesIncludeTax, discountPercent }, lines, 
   // Where each line's tax is rounded, their sum need not be the rate of the lines' sum.
   function taxRow({ name, rate, base, amount }) {
     const words = { name: name || t('pdf:taxName'), rate: percent(rate), amount: money(base) };
-    const key = pricesIncludeTax ? 'taxIncluded' : percentOf(base, rate) === amount ? 'taxOn' : 'taxByLine';
+    const key = pricesIncludeTax && rate ? 'taxIncluded' : percentOf(base, rate) === amount ? 'taxOn' : 'taxByLine';
     return [t(`pdf:${key}`, words), money(amount)];
   }
   const discount = [t('pdf:column.discount'), discountPercent && percent(discountPercent)].filter(Boolean).join(' ');
