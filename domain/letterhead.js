@@ -2,6 +2,7 @@ import { friendlyFormatIBAN } from 'ibantools';
 import { ADDRESS_PARTS, addressText } from './countries/address.js';
 import { isCalendarDate } from './dates.js';
 import { isUnpaid, titleKeyOf } from './documents.js';
+import { taxReasonsOf } from './pricing/index.js';
 
 // How the two parties and the small print read, in a PDF, on a shared page and in the app.
 
@@ -57,14 +58,11 @@ export function howToPay({ paymentInstructions, iban, bic }) {
 export const titleOf = (document, firm, t) =>
   (document.type === 'salesInvoice' && firm.invoiceTitle) || t(titleKeyOf(document));
 
-// Each tax's wording, by name where there are several taxes, and then what the firm prints on every invoice.
-export function wordingOf({ type }, taxes, firm) {
-  const isNamed = ({ name, reason }) => taxes.length > 1 && !reason.startsWith(name);
-  const reasons = taxes
-    .filter((tax) => tax.reason)
-    .map((tax) => (isNamed(tax) ? `${tax.name}: ${tax.reason}` : tax.reason));
-  return [...new Set(reasons), type === 'salesInvoice' && firm.invoiceWording].filter(Boolean).join('\n');
-}
+export const standingWordingOf = ({ type }, firm) => (type === 'salesInvoice' && firm.invoiceWording) || '';
+
+// Each tax's wording, and then what the firm prints on every invoice.
+export const wordingOf = (document, lines, firm) =>
+  [...taxReasonsOf(lines), standingWordingOf(document, firm)].filter(Boolean).join('\n');
 
 // [label, value], or nothing.
 export function serviceFact({ serviceFrom, serviceTo }, { t, date }) {

@@ -13,7 +13,7 @@ export {
 export { priceDocument, pricingOptionsOf, usualPricing } from './priceDocument.js';
 export { leftToReturn, priceReturn, withReturned } from './returns.js';
 export { shareOut, TAX_ROUNDINGS } from './rounding.js';
-export { groupByTaxes, minus, negated, sumLines, summaryOf, taxesOf } from './sums.js';
+export { groupByTaxes, minus, negated, sumLines, summaryOf, taxesOf, taxReasonsOf } from './sums.js';
 export {
   copyOfTax,
   rateOf,

@@ -55,3 +55,10 @@ export function groupByTaxes(lines) {
   }
   return [...groups.values()].sort((a, b) => a.taxRate - b.taxRate);
 }
+
+// The wording that the law wants printed for these taxes. Among several, each says which tax it is for.
+export function taxReasonsOf(lines) {
+  const taxes = taxesOf(lines);
+  const worded = ({ name, reason }) => (taxes.length > 1 && !reason.startsWith(name) ? `${name}: ${reason}` : reason);
+  return [...new Set(taxes.filter(({ reason }) => reason).map(worded))];
+}

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isUnpaid } from '#domain/documents.js';
-import { titleOf, wordingOf } from '#domain/letterhead.js';
+import { standingWordingOf, titleOf } from '#domain/letterhead.js';
 import { whyClosed } from '#domain/proposals.js';
 import {
   Amount,
@@ -82,7 +82,7 @@ function Detail({ document }) {
       <LinesCard document={document}>
         <Settlement document={document} />
       </LinesCard>
-      <SmallPrint text={wordingOf(document, document.taxes, document.parties.firm)} />
+      <SmallPrint text={standingWordingOf(document, document.parties.firm)} />
       <Note label={t('documents:notes')} text={document.notes} />
       {isProposal ? <Terms proposal={document} /> : null}
       {document.payable ? <Instructions invoice={document} /> : null}

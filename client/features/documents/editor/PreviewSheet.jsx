@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isCalendarDate } from '#domain/dates.js';
 import { serviceFromOf } from '#domain/countries/presets.js';
-import { footerOf, howToPay, titleOf, wordingOf } from '#domain/letterhead.js';
-import { summaryOf } from '#domain/pricing/index.js';
+import { footerOf, howToPay, standingWordingOf, titleOf } from '#domain/letterhead.js';
 import { ServerImage, Sheet, Text, useForm } from '@/components';
 import { useMe } from '@/store';
 import { Facts } from '../detail/Summary';
@@ -33,7 +32,7 @@ export function PreviewSheet({ number, onClose }) {
       <Facts document={{ ...values, serviceFrom, issueDate: dateOf('issueDate'), dueDate: dateOf('dueDate') }} />
       {values.introduction ? <Text>{values.introduction}</Text> : null}
       <LinesCard document={{ ...values, ...priced }} />
-      <SmallPrint text={wordingOf(values, summaryOf(priced.lines).taxes, workspace)} />
+      <SmallPrint text={standingWordingOf(values, workspace)} />
       <Note label={t('notes')} text={values.notes} />
       <Note label={t('preview.terms')} text={values.terms} />
       {values.type === 'salesInvoice' ? <Note label={t('preview.howToPay')} text={howToPay(workspace)} /> : null}

@@ -75,7 +75,7 @@ function contentCutAt(length, document, formats, canChoose) {
   const isNeeded = (line, index) => index < FEWEST_LINES || (line.optional && canChoose);
   let bytes = sizeOf(
     document.paymentInstructions,
-    wordingOf(document, document.taxes, document.parties.firm),
+    wordingOf(document, document.lines, document.parties.firm),
     introduction,
     notes,
     terms,
@@ -111,7 +111,7 @@ export function paper({ document, formats, facts, totals, canChoose }) {
   const { language, firm, party } = document.parties;
   const { introduction, notes, terms, items } = fittingContent(document, formats, canChoose);
   const details = detailsOf(document.parties, { t, language });
-  const wording = wordingOf(document, document.taxes, firm);
+  const wording = wordingOf(document, document.lines, firm);
   return html`<article class="groups">
     <div class="pairs">
       ${partyBlock(t('pdf:from'), firm.legalName || firm.name, details.firm)}

@@ -3,7 +3,6 @@ import { todayIn } from '#domain/dates.js';
 import { isInvoice, isUnpaid, returnsInvoice, sideOf, toldStatusOf } from '#domain/documents.js';
 import { nameOf } from '#domain/numbering.js';
 import { bankNamedOn, howToPay, serviceFact, titleOf, wordingOf } from '#domain/letterhead.js';
-import { summaryOf } from '#domain/pricing/index.js';
 import { tablePdf } from '#server/pdf/index.js';
 import { findDocument, replacedNumberOf } from '../documents/find.js';
 import { linesOf } from '../../books/index.js';
@@ -79,7 +78,7 @@ export async function documentPdf(ctx, document) {
     totals: totalRows(document, lines, formats),
     link: linkOf(ctx, document, t),
     sections: [
-      ['', wordingOf(document, summaryOf(lines).taxes, firm)],
+      ['', wordingOf(document, lines, firm)],
       // Today's, as on the shared page, in case the firm has changed banks since.
       [t('pdf:paymentInstructions'), asksForPayment && howToPay(ctx.workspace)],
       [t('pdf:notes'), document.notes],
