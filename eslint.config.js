@@ -8,6 +8,7 @@ const LAYERS = [
   ['insights', 'assistant', 'portal', 'imports', 'exports', 'overview', 'clientMerge', 'settings'],
   ['reports'],
   ['banking'],
+  ['expenses'],
   ['proposals', 'payments'],
   ['invoicing'],
   ['books', 'helpdesk', 'chat'],

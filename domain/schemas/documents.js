@@ -22,8 +22,8 @@ const linesOf = (line) => list(line, LIMITS.documentLines).min(1, 'needsLine');
 // An amount off an invoice's line: before tax, or with it.
 const credit = { amount: signedAmount(), amountWithTax: signedAmount() };
 
-// The amounts are read only on a return's line of the kind `credit`.
-const lineSchema = object({ ...lineFieldsAs('input'), ...credit });
+// The amounts are read only on a return's line of the kind `credit`. `expenseId` is the expense that the line passes on.
+const lineSchema = object({ ...lineFieldsAs('input'), ...credit, expenseId: id() });
 
 export const documentSchema = object({
   type: choice(TYPE_NAMES).required(),
@@ -40,6 +40,7 @@ export const documentSchema = object({
   serviceTo: date(),
   deliveryAddress: text(300),
   warehouseId: id(),
+  categoryId: id(),
   orderReference: text(100),
   supplierNumber: text(100),
   attachmentUrl: uploadUrl(),

@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits.js';
 import { choice, date, flag, id, instant, list, object, positiveAmount, rule, text } from './fields.js';
 
-export const HAND_METHODS = ['bank', 'cash', 'bankDebit'];
+export const HAND_METHODS = ['bank', 'cash', 'cheque', 'card', 'bankDebit', 'other'];
 export const CONNECTABLE_PROVIDERS = ['stripe', 'paypal'];
 export const PROVIDERS = [...CONNECTABLE_PROVIDERS, 'local'];
 export const PAYMENT_METHODS = [...HAND_METHODS, ...CONNECTABLE_PROVIDERS];
@@ -15,16 +15,20 @@ export const paymentSchema = object({
   bankAccountId: id(),
   date: date(),
   at: instant(),
+  reference: text(140),
   note: text(500),
 });
 
 export const paymentAccountSchema = object({ bankAccountId: id().defined() });
 
 // With no `documentIds`, every unpaid invoice of the party takes part.
+// `keepRest` keeps what they have no room for as the party's credit, and `inAdvance` keeps all of it.
 export const receiptSchema = paymentSchema.shape({
   partyId: id().required(),
   side: choice(SIDES),
   documentIds: list(id(), LIMITS.receiptInvoices),
+  keepRest: flag(),
+  inAdvance: flag(),
 });
 
 // With no amount: all that is left. With no method: the way that the money came.

@@ -4,6 +4,7 @@ import { DOCUMENT_AREAS } from '#domain/documents.js';
 export const GROUPS = {
   clients: { areas: ['crm'], icon: 'person-outline' },
   documents: { areas: DOCUMENT_AREAS, icon: 'document-text-outline' },
+  payments: { areas: ['invoices', 'purchases'], icon: 'cash-outline' },
   inquiries: { areas: ['crm'], icon: 'chatbox-ellipses-outline' },
   items: { areas: ['inventory'], icon: 'cube-outline' },
   tickets: { areas: ['helpdesk'], icon: 'help-buoy-outline' },

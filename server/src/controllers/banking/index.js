@@ -6,4 +6,5 @@ export {
   updateBankAccount,
 } from './accounts.js';
 export { listMovements } from './movements.js';
+export { createOtherMoney, deleteOtherMoney, listOtherMoney, otherMoneyCsvRow } from './otherMoney.js';
 export { createBankTransfer, deleteBankTransfer, listBankTransfers, showBankTransfer } from './transfers.js';

@@ -1,33 +1,59 @@
+import { sql } from 'kysely';
 import { AREA_OF_SIDE } from '#domain/documents.js';
+import { signedAmountOf } from '#domain/otherMoney.js';
 import { mergedPage, page } from '#server/db/queries.js';
 import { namedTransfers } from './transfers.js';
 
+// The bank saw a receipt as one sum, so its first entry stands for all of them. The same goes for its reversal.
+const overReceipt = (value) => sql`case when payments."receiptId" is not null and entries."refundId" is null then (
+  select ${value} from payments as parts join "ledgerEntries" as shares on shares."paymentId" = parts.id
+  where parts."receiptId" = payments."receiptId" and shares."refundId" is null
+    and shares."bankAccountId" || '' = entries."bankAccountId" and (shares."reversesId" is null) = (entries."reversesId" is null)
+  ) end`;
+
+const cashEntries = (ctx, accountId) =>
+  ctx.db
+    .selectFrom('ledgerEntries as entries')
+    .innerJoin('clients', 'clients.id', 'entries.partyId')
+    .leftJoin('documents', 'documents.id', 'entries.documentId')
+    .leftJoin('payments', 'payments.id', 'entries.paymentId')
+    .selectAll('entries')
+    .select(['documents.number', 'clients.name', 'payments.reference'])
+    .select([overReceipt(sql`sum(shares.cash)`).as('whole'), overReceipt(sql`count(*)`).as('parts')])
+    .where('entries.bankAccountId', '=', accountId)
+    .where(sql`entries.id = coalesce(${overReceipt(sql`min(shares.id)`)}, entries.id)`);
+
 // Who paid, and for what, is shown only to a role that may see the invoice.
-const fromEntry = (ctx, { id, kind, side, date, cash, reversesId, documentId, number, name }) => ({
-  ...{ id, kind, date, amount: side === 'sales' ? cash : -cash, isReversal: Boolean(reversesId) },
-  ...(ctx.can(AREA_OF_SIDE[side]) && { documentId, number, name }),
-});
+function fromEntry(ctx, { id, kind, side, date, cash, whole, parts, reversesId, documentId, number, ...entry }) {
+  const { name, paymentId, reference } = entry;
+  return {
+    ...{ id, kind, date, amount: (side === 'sales' ? 1 : -1) * (whole ?? cash), isReversal: Boolean(reversesId) },
+    ...(ctx.can(AREA_OF_SIDE[side]) && { name, paymentId, reference, ...(!(parts > 1) && { documentId, number }) }),
+  };
+}
 
 const fromTransfer = (accountId, { id, date, amount, fromAccountId, fromAccountName, toAccountName }) =>
   fromAccountId === accountId
     ? { id, date, kind: 'transferOut', amount: -amount, name: toAccountName }
     : { id, date, kind: 'transferIn', amount, name: fromAccountName };
 
-// Three indexed lists, merged. They share a sort order, so one cursor serves all three.
+const fromOtherMoney = (row) => ({ ...row, amount: signedAmountOf(row), name: row.note });
+
+// Indexed lists, merged. They share a sort order, so one cursor serves them all.
 export async function listMovements(ctx, { id, limit, cursor }) {
   await ctx.db.find('bankAccounts', id);
-  const pageOf = (query, table) => page(query, { limit, cursor }, [`${table}.date`, `${table}.id`], 'desc');
-  const entries = ctx.db
-    .selectFrom('ledgerEntries')
-    .innerJoin('clients', 'clients.id', 'ledgerEntries.partyId')
-    .leftJoin('documents', 'documents.id', 'ledgerEntries.documentId')
-    .selectAll('ledgerEntries')
-    .select(['documents.number', 'clients.name'])
-    .where('bankAccountId', '=', id);
-  const cash = await pageOf(entries, 'ledgerEntries');
-  const out = await pageOf(namedTransfers(ctx).where('fromAccountId', '=', id), 'bankTransfers');
-  const into = await pageOf(namedTransfers(ctx).where('toAccountId', '=', id), 'bankTransfers');
-
-  const { items, nextCursor } = mergedPage([cash, out, into], { limit });
-  return { items: items.map((it) => (it.fromAccountId ? fromTransfer(id, it) : fromEntry(ctx, it))), nextCursor };
+  async function pageOf(query, table, present) {
+    const found = await page(query, { limit, cursor }, [`${table}.date`, `${table}.id`], 'desc');
+    return { ...found, items: found.items.map(present) };
+  }
+  const transfers = (column) =>
+    pageOf(namedTransfers(ctx).where(column, '=', id), 'bankTransfers', (it) => fromTransfer(id, it));
+  const other = ctx.db.selectFrom('otherMoney').selectAll().where('bankAccountId', '=', id);
+  const pages = [
+    await pageOf(cashEntries(ctx, id), 'entries', (it) => fromEntry(ctx, it)),
+    await transfers('fromAccountId'),
+    await transfers('toAccountId'),
+    await pageOf(other, 'otherMoney', fromOtherMoney),
+  ];
+  return mergedPage(pages, { limit });
 }

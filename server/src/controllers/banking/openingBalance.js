@@ -10,6 +10,7 @@ export async function demandOpeningInOpenPeriod(ctx, { id, createdAt }) {
     todayIn(ctx.workspace.timeZone, createdAt),
     await earliest(entriesWhere(ctx, { bankAccountId: id })),
     await earliest(transfers),
+    await earliest(ctx.db.selectFrom('otherMoney').where('bankAccountId', '=', id)),
   ];
   await demandOpenDay(ctx, days.filter(Boolean).sort()[0], 'openingBalance');
 }

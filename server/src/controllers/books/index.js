@@ -1,6 +1,7 @@
 export { changeDocument, documentSearchText } from './changeDocument.js';
 export { demandOpenDay } from './closedPeriods.js';
 export { dailyTotalsBetween, figuresBetween } from './dailyTotals.js';
+export { freeUpCredit } from './freeUpCredit.js';
 export {
   IS_BOOKED,
   IS_REVENUE,

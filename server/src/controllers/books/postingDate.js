@@ -29,6 +29,7 @@ const BOOKINGS = {
   refund: { rules: [notInFuture, notBeforePayment] },
   writeOff: { rules: [notInFuture, notBeforeInvoice] },
   transfer: { rules: [notInFuture] },
+  expense: { rules: [notInFuture] },
   recurring: { happensAnyway: true },
   provider: { happensAnyway: true },
 };

@@ -1,10 +1,11 @@
 import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
 import { total } from '#server/db/queries.js';
+import { freeUpCredit } from './freeUpCredit.js';
 import { placeCash } from './placeCash.js';
 import { postEntry } from './postEntry.js';
 import { postingDate } from './postingDate.js';
 import { reclaimCredit } from './reclaimCredit.js';
-import { appliedCredit, creditFromInvoice, creditOf, entriesWhere, sumOver } from './sums.js';
+import { creditFromInvoice, creditOf, entriesWhere, sumOver } from './sums.js';
 
 export const refundDetails = ({ id, kind, side, partyId, paymentId, bankAccountId, note }) => ({
   ...{ kind, side, partyId, paymentId, bankAccountId, note },
@@ -30,14 +31,7 @@ function sourcesFor(ctx, refund, invoiceId, date) {
     take('paid', Math.min(most, (await ctx.db.find('documents', id)).paidAmount), id);
 
   async function spentCredit(most = Infinity) {
-    let missing = Math.min(wanted, most) - (await creditOf(ctx, refund));
-    for (const applied of missing > 0 ? await appliedCredit(ctx, { partyId, side }) : []) {
-      const amount = Math.min(missing, applied.amount);
-      if (amount === 0) break;
-      missing -= amount;
-      const document = await ctx.db.find('documents', applied.documentId);
-      await postEntry(ctx, { kind: 'creditWithdrawn', date, document, credited: -amount, credit: amount });
-    }
+    await freeUpCredit(ctx, refund, Math.min(wanted, most), date);
     await credit(most);
   }
 
@@ -52,12 +46,7 @@ function sourcesFor(ctx, refund, invoiceId, date) {
   return { credit, invoice, spentCredit, otherInvoices, nowhere: () => take('unrecovered', Infinity, invoiceId) };
 }
 
-// Books money going back to the payer. It never refuses, as the provider has already moved the money.
-// It undoes the payment's own effects first: the credit that its invoice gave rise to, then the invoice, then the
-// invoices on which that credit was spent. If the credit was paid out instead, the client owes it on other invoices.
-export async function takeBack(ctx, refund, { id: paymentId, documentId }, date) {
-  const from = sourcesFor(ctx, refund, documentId, date);
-  if (refund.kind === 'creditRefund') await from.credit();
+async function takeFromOwnInvoice(ctx, from, refund, { paymentId, documentId }) {
   // An invoice that reopens in any case gets its credit notes back, so that it does not call their amount paid.
   const own = await creditFromInvoice(ctx, documentId);
   const fromReturns = await sumOver(entriesWhere(ctx, { documentId, kind: 'return' }), 'credit');
@@ -65,10 +54,19 @@ export async function takeBack(ctx, refund, { id: paymentId, documentId }, date)
   await from.invoice(documentId, await sumOver(entriesWhere(ctx, { documentId, paymentId }), 'paid'));
   await from.spentCredit(await creditFromInvoice(ctx, documentId));
   await from.invoice(documentId);
+}
+
+// Books money going back to the payer. It never refuses, as the provider has already moved the money.
+// It undoes the payment's own effects first: the credit that its invoice gave rise to, then the invoice, then the
+// invoices on which that credit was spent. If the credit was paid out instead, the client owes it on other invoices.
+export async function takeBack(ctx, refund, { id: paymentId, documentId }, date) {
+  const from = sourcesFor(ctx, refund, documentId, date);
+  if (refund.kind === 'creditRefund') await from.credit();
+  if (documentId) await takeFromOwnInvoice(ctx, from, refund, { paymentId, documentId });
   await from.spentCredit();
   await from.otherInvoices();
   await from.nowhere();
-  await reclaimCredit(ctx, documentId, { date, refundId: refund.id });
+  if (documentId) await reclaimCredit(ctx, documentId, { date, refundId: refund.id });
 }
 
 // A refund failed or a chargeback was won: the money returns to where it was taken from, as far as there is still room.

@@ -1,11 +1,12 @@
 export { editDocument } from './documents/amend.js';
 export { carriedLine, clientWordsFor, deductionsOf, dealOf } from './documents/deal.js';
 export { createDocument, deleteDocument, insertDraft } from './documents/drafts.js';
+export { checkCategory } from './documents/category.js';
 export { copyAsDraft, duplicateDocument } from './documents/duplicate.js';
 export { findDocument, presentDocument, viewableTypes, withDerived, findIssuedInvoice } from './documents/find.js';
 export { IMPORTED_TIME, recordEvent, showHistory } from './documents/history.js';
 export { addToOwedTotals, createOpenInvoices, removeUnusedInvoices } from './documents/imported.js';
-export { itemsOn, replaceLines } from './documents/lines.js';
+export { itemsOn, prepareLines, replaceLines } from './documents/lines.js';
 export { partiesOf } from './documents/parties.js';
 export {
   byWriteOff,
@@ -22,6 +23,7 @@ export { checkSend, issueDraft, sendDocument } from './documents/send.js';
 export { sendOrAsk, thenSend } from './documents/sendOrAsk.js';
 export { totalsOf } from './documents/totals.js';
 export { correctDocument, voidDocument } from './documents/void.js';
+export { warnOfDuplicates } from './documents/warnings.js';
 export { undoWriteOff, writeOffBalance } from './documents/writeOff.js';
 export {
   attachDocument,

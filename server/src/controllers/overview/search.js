@@ -4,6 +4,7 @@ import { listClients, listInquiries } from '../crm/index.js';
 import { listTickets } from '../helpdesk/index.js';
 import { listEmployees, listShifts } from '../hr/index.js';
 import { listItems } from '../inventory/index.js';
+import { listByReference } from '../payments/index.js';
 
 const RESULTS_PER_GROUP = 5;
 
@@ -31,6 +32,11 @@ const SOURCES = {
       amount: document.total,
       document,
     }),
+  },
+  payments: {
+    areas: ['invoices', 'purchases'],
+    list: listByReference,
+    result: ({ reference, partyName, amount }) => ({ title: reference, subtitle: partyName, amount }),
   },
   inquiries: {
     areas: ['crm'],

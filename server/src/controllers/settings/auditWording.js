@@ -12,7 +12,7 @@ const NAMED_IDS = {
   roleId: ['roles', 'name'],
   managerId: ['employees', 'name'],
   employeeId: ['employees', 'name'],
-  categoryId: ['ticketCategories', 'name'],
+  categoryId: ['ticketCategories', 'name', 'expenseCategories'],
   clientId: ['clients', 'name'],
   partyId: ['clients', 'name'],
   warehouseId: ['warehouses', 'name'],
@@ -37,11 +37,13 @@ function pairsOf(changes) {
 
 async function namesIn(ctx, entries) {
   const names = new Map();
-  for (const [field, [table, column]] of Object.entries(NAMED_IDS)) {
+  for (const [field, [table, column, ...otherTables]] of Object.entries(NAMED_IDS)) {
     const ids = entries.flatMap(({ changes }) => changes?.[field]).filter((id) => typeof id === 'string');
     if (ids.length === 0) continue;
-    const rows = await ctx.db.selectFrom(table).select(['id', column]).where('id', 'in', ids).execute();
-    for (const row of rows) names.set(row.id, row[column]);
+    for (const source of [table, ...otherTables]) {
+      const rows = await ctx.db.selectFrom(source).select(['id', column]).where('id', 'in', ids).execute();
+      for (const row of rows) names.set(row.id, row[column]);
+    }
   }
   return names;
 }
@@ -54,7 +56,7 @@ function wordingFor(ctx, names) {
 
   function spell(field, value) {
     if (value === null || value === undefined || value === '') return '';
-    if (field in NAMED_IDS) return names.get(value) ?? word('audit:gone');
+    if (field in NAMED_IDS) return names.get(value) ?? word(`terms:expenseCategory.${value} audit:gone`);
     if (Array.isArray(value))
       return value.map((it) => spell(field, it)).join(typeof value[0] === 'object' ? '\n' : ', ');
     if (typeof value === 'object') return spellRecord(value);

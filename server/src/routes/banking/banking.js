@@ -17,7 +17,7 @@ const TRANSFER = {
   date: 'date',
 };
 const MOVEMENT = {
-  ...fields('string', 'id kind documentId number name'),
+  ...fields('string', 'id kind documentId paymentId number name reference'),
   amount: 'integer',
   date: 'date',
   isReversal: 'boolean',

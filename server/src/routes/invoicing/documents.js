@@ -4,6 +4,7 @@ import { BASES } from '#domain/reports.js';
 import { documentSchema, returnSchema, writeOffSchema } from '#domain/schemas/documents.js';
 import { missingDetailsSchema, sendingSchema } from '#domain/schemas/sending.js';
 import { byId, changesTo, choice, date, flag, id, listOf, object, percent, text } from '#domain/schemas/fields.js';
+import { keepingExpenses, passingOnExpenses } from '#server/controllers/expenses/index.js';
 import * as invoicing from '#server/controllers/invoicing/index.js';
 import { staff } from '#server/pipeline/access.js';
 import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
@@ -54,9 +55,19 @@ export default [
     output: pageOf({ ...DOCUMENT_SUMMARY, amount: 'integer' }),
     longRead: true,
   }),
-  create('/documents', may('create'), invoicing.thenSend(invoicing.createDocument), saving(documentSchema)),
+  create(
+    '/documents',
+    may('create'),
+    invoicing.thenSend(passingOnExpenses(invoicing.createDocument)),
+    saving(documentSchema),
+  ),
   get('/documents/:id', may('view'), invoicing.showDocument, one),
-  patch('/documents/:id', may('edit'), invoicing.thenSend(invoicing.editDocument), saving(changesTo(documentSchema))),
+  patch(
+    '/documents/:id',
+    may('edit'),
+    invoicing.thenSend(passingOnExpenses(invoicing.editDocument)),
+    saving(changesTo(documentSchema)),
+  ),
   remove('/documents/:id', may('delete'), invoicing.deleteDocument, { input: byId }),
   get('/documents/:id/history', may('view'), invoicing.showHistory, { ...one, output: HISTORY }),
 
@@ -77,7 +88,7 @@ export default [
   create('/documents/:id/duplicate', may('create'), invoicing.duplicateDocument, one),
 
   post('/documents/:id/void', may('delete'), invoicing.voidDocument, one),
-  create('/documents/:id/correct', may('delete'), invoicing.correctDocument, one),
+  create('/documents/:id/correct', may('delete'), keepingExpenses(invoicing.correctDocument), one),
   get('/documents/:id/returnable', may('view'), invoicing.listReturnableLines, {
     ...one,
     output: pageOf({

@@ -16,12 +16,12 @@ export const DOCUMENT_SUMMARY = {
 
 export const DOCUMENT = {
   ...DOCUMENT_SUMMARY,
-  ...fields('string', 'workspaceId orderReference supplierNumber attachmentUrl notes privateNotes'),
+  ...fields('string', 'workspaceId orderReference supplierNumber categoryId attachmentUrl notes privateNotes'),
   ...fields('instant', 'createdAt sentAt'),
   ...fields('string', 'introduction terms answeredBy answeredVia declineReason'),
   depositPercent: 'number',
   answeredAt: 'instant',
-  ...fields('boolean', 'imported shareRevoked restock leavesStock'),
+  ...fields('boolean', 'imported shareRevoked restock leavesStock isExpense'),
   ...PRICING,
   taxExpense: 'integer',
   ...fields('date', 'serviceFrom serviceTo'),
@@ -31,7 +31,7 @@ export const DOCUMENT = {
 };
 
 export const PAYMENT = {
-  ...fields('string', 'id documentId partyId side method providerRef status bankAccountId note'),
+  ...fields('string', 'id documentId partyId side method providerRef status bankAccountId reference note'),
   ...fields('instant', 'at reversedAt'),
   amount: 'integer',
   date: 'date',

@@ -36,7 +36,10 @@ export default [
   }),
   get('/payment-options', may('view'), payments.showPaymentOptions, { output: PAYMENT_OPTIONS }),
   get('/payments', may('view'), payments.listPayments, { input: filters, ...paymentList }),
-  get('/payments/:id', may('view'), payments.showPayment, { input: byId, output: PAYMENT_IN_FULL }),
+  get('/payments/:id', may('view'), payments.showPayment, {
+    input: byId,
+    output: { ...PAYMENT_IN_FULL, parts: [pick(PAYMENT_IN_FULL, 'id documentId number amount')] },
+  }),
   patch('/payments/:id', may('edit'), payments.changePaymentAccount, {
     input: byId.concat(schemas.paymentAccountSchema),
     output: PAYMENT_IN_FULL,
@@ -54,7 +57,7 @@ export default [
   }),
   create('/receipts', may('edit'), payments.recordReceipt, {
     input: schemas.receiptSchema,
-    output: { id: 'string', amount: 'integer', payments: [PAYMENT] },
+    output: { id: 'string', ...fields('integer', 'amount kept'), payments: [PAYMENT] },
   }),
 
   create('/payments/:id/refunds', may('delete'), payments.refundPayment, refunding(schemas.refundSchema)),

@@ -1,3 +1,4 @@
+import { HAND_METHODS } from '#domain/schemas/payments.js';
 import { fields } from '#server/pipeline/shapes.js';
 import { PAYMENT } from '../invoicing/shapes.js';
 
@@ -19,7 +20,7 @@ export const PAYMENT_CSV_COLUMNS = {
   date: 'date',
   ...fields('string', 'side partyName number method status'),
   ...fields('integer', 'amount refunded refundable netAmount'),
-  ...fields('string', 'bankAccountName providerRef note'),
+  ...fields('string', 'bankAccountName providerRef reference note'),
   ...fields('instant', 'at reversedAt'),
   testMode: 'boolean',
   ...fields('string', 'id documentId partyId bankAccountId receiptId'),
@@ -34,7 +35,7 @@ export const PROBLEM = {
 
 export const PAYMENT_OPTIONS = {
   bankAccounts: [fields('string', 'id name')],
-  usualAccounts: fields('string', 'bank cash bankDebit'),
+  usualAccounts: fields('string', HAND_METHODS.join(' ')),
   providers: ['string'],
   canEmail: 'boolean',
 };

@@ -3,6 +3,7 @@ import { areaOf, isReturn, returnsInvoice, usualNotesOf, usualTermsOf } from '#d
 import { pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
 import { invalid } from '#server/errors.js';
 import { attachUpload, findActive } from '../../workspace/index.js';
+import { checkCategory } from './category.js';
 import { settleDeal } from './deal.js';
 import { prepareDealLines } from './dealLines.js';
 import { changeDocument, documentSearchText, linesOf } from '../../books/index.js';
@@ -25,6 +26,7 @@ function datesOf(ctx, party, { type, issueDate, dueDate, serviceFrom, serviceTo 
 export async function checkChoices(ctx, input, before = {}) {
   const isNew = (field) => input[field] && input[field] !== before[field];
   if (isNew('warehouseId')) await findActive(ctx, 'warehouses', input.warehouseId, 'warehouseId');
+  if (isNew('categoryId')) await checkCategory(ctx, { ...before, ...input }, input.categoryId);
   if (isNew('attachmentUrl')) await attachUpload(ctx, input.attachmentUrl, { area: ctx.area, field: 'attachmentUrl' });
 }
 

@@ -1,12 +1,11 @@
 import { findActive } from '../../workspace/index.js';
 import { moveToAccount, postingDate, entriesWhere } from '../../books/index.js';
+import { labelOf, partsOf } from '../records/parts.js';
 import { findPayment, showPayment } from '../records/read.js';
 
 // What went back through the provider moves with the payment. A refund by hand names its own account.
-export async function changePaymentAccount(ctx, { id, bankAccountId }) {
-  const before = await findPayment(ctx, id);
-  if (bankAccountId) await findActive(ctx, 'bankAccounts', bankAccountId, 'bankAccountId');
-  postingDate(ctx, 'undoing', before.date);
+async function movePayment(ctx, before, bankAccountId) {
+  const { id } = before;
   const ofProvider = (query) =>
     query.where('paymentId', '=', id).where('method', '=', before.providerRef ? before.method : '');
   await ofProvider(ctx.db.updateTable('refunds')).set({ bankAccountId }).execute();
@@ -19,7 +18,13 @@ export async function changePaymentAccount(ctx, { id, bankAccountId }) {
   for (const entry of await entries.execute()) await moveToAccount(ctx, entry, bankAccountId);
 
   const changed = await ctx.db.update('payments', before, { bankAccountId });
-  const payment = await showPayment(ctx, { id });
-  ctx.audit('edit', 'payment', changed, { before, label: payment.number });
-  return payment;
+  ctx.audit('edit', 'payment', changed, { before, label: await labelOf(ctx, before) });
+}
+
+export async function changePaymentAccount(ctx, { id, bankAccountId }) {
+  const payment = await findPayment(ctx, id);
+  if (bankAccountId) await findActive(ctx, 'bankAccounts', bankAccountId, 'bankAccountId');
+  postingDate(ctx, 'undoing', payment.date);
+  for (const part of await partsOf(ctx, payment)) await movePayment(ctx, part, bankAccountId);
+  return showPayment(ctx, { id });
 }

@@ -4,10 +4,10 @@ import { LIMITS } from '#domain/limits.js';
 import { sumOf } from '#domain/money.js';
 import { filtered } from '#server/db/queries.js';
 import { newId } from '#server/db/scope.js';
-import { conflict, notFound } from '#server/errors.js';
+import { conflict, invalid, notFound } from '#server/errors.js';
 import { withPendingAmounts } from '../checkouts/underWay.js';
 import { IS_UNPAID } from '../../invoicing/index.js';
-import { recordPayment } from './record.js';
+import { keepAsCredit, recordPayment } from './record.js';
 
 // Oldest first.
 async function unpaidInvoices(ctx, { partyId, side = 'sales', documentIds }) {
@@ -28,20 +28,23 @@ export const listReceiptInvoices = async (ctx, input) => ({
   nextCursor: null,
 });
 
-export async function recordReceipt(ctx, { partyId, side, documentIds = [], amount, ...details }) {
+export async function recordReceipt(ctx, input) {
+  const { partyId, side = 'sales', documentIds = [], amount, keepRest, inAdvance, ...details } = input;
+  if (inAdvance && documentIds.length) throw invalid({ documentIds: 'payments:notWithAdvance' });
   const invoices = await unpaidInvoices(ctx, { partyId, side, documentIds });
   for (const id of documentIds.filter((chosen) => !invoices.some((it) => it.id === chosen))) {
     const invoice = await ctx.db.find('documents', id, 'documentIds');
-    if (invoice.partyId !== partyId || invoice.type !== INVOICE_TYPE_OF_SIDE[side ?? 'sales'])
-      throw notFound('documentIds');
+    if (invoice.partyId !== partyId || invoice.type !== INVOICE_TYPE_OF_SIDE[side]) throw notFound('documentIds');
     throw conflict('documents:nothingDue', { number: invoice.number });
   }
   const due = sumOf(invoices, 'balance');
-  if (amount > due) throw conflict('payments:overpayment', { balance: ctx.money(due) }, 'amount');
+  const kept = inAdvance ? amount : Math.max(0, amount - due);
+  if (kept && !keepRest && !inAdvance) throw conflict('payments:overpayment', { balance: ctx.money(due) }, 'amount');
 
   const [id, payments] = [newId(), []];
-  for (const share of spreadOver(invoices, amount)) {
+  for (const share of spreadOver(invoices, amount - kept)) {
     payments.push(await recordPayment(ctx, { ...details, id: share.documentId, amount: share.amount, receiptId: id }));
   }
-  return { id, amount, payments };
+  if (kept) payments.push(await keepAsCredit(ctx, { ...details, partyId, side, amount: kept, receiptId: id }));
+  return { id, amount, kept, payments };
 }

@@ -6,7 +6,7 @@ import { recordEvent, findIssuedInvoice } from '../../invoicing/index.js';
 import { postEntry, postingDate } from '../../books/index.js';
 import { ownWordsOf } from '../records/search.js';
 
-function timingOf(ctx, invoice, { date: typed, at }) {
+function timingOf(ctx, { date: typed, at }, invoice = { issueDate: ctx.today }) {
   const { timeZone } = ctx.workspace;
   const date = postingDate(ctx, 'payment', at ? todayIn(timeZone, at) : typed, { field: at ? 'at' : 'date', invoice });
   if (at || date === ctx.today) return { at: at ?? ctx.now, date };
@@ -14,30 +14,39 @@ function timingOf(ctx, invoice, { date: typed, at }) {
   return { at: new Date(new TZDate(year, month - 1, day, 12, timeZone)).toISOString(), date };
 }
 
-export async function recordPayment(ctx, { id, ...input }) {
-  const invoice = await findIssuedInvoice(ctx, id);
+// With no invoice, the money becomes the party's credit.
+async function bookPayment(ctx, input, { partyId, side, invoice, label }) {
   if (input.bankAccountId) await findActive(ctx, 'bankAccounts', input.bankAccountId, 'bankAccountId');
   const payment = await ctx.db.create('payments', {
     ...input,
-    ...timingOf(ctx, invoice, input),
-    documentId: id,
-    partyId: invoice.partyId,
-    side: sideOf(invoice),
+    ...timingOf(ctx, input, invoice),
+    documentId: invoice?.id,
+    partyId,
+    side,
     status: 'succeeded',
     ownWords: ownWordsOf(input),
   });
   const { amount, date, at, bankAccountId } = payment;
   await postEntry(ctx, {
-    kind: 'payment',
+    ...{ kind: 'payment', partyId, side, date, bankAccountId },
     document: invoice,
     paymentId: payment.id,
-    date,
-    bankAccountId,
     cash: amount,
-    paid: amount,
+    [invoice ? 'paid' : 'credit']: amount,
   });
-  await recordEvent(ctx, invoice, 'payment', { amount, at, relatedId: payment.id });
+  if (invoice) await recordEvent(ctx, invoice, 'payment', { amount, at, relatedId: payment.id });
   await ctx.publish('payment.recorded', payment);
-  ctx.audit('create', 'payment', payment, { label: invoice.number, changes: { amount: [null, amount] } });
+  ctx.audit('create', 'payment', payment, { label, changes: { amount: [null, amount] } });
   return payment;
+}
+
+export async function recordPayment(ctx, { id, ...input }) {
+  const invoice = await findIssuedInvoice(ctx, id);
+  return bookPayment(ctx, input, { partyId: invoice.partyId, side: sideOf(invoice), invoice, label: invoice.number });
+}
+
+export async function keepAsCredit(ctx, { partyId, side, ...input }) {
+  const { name } = await ctx.db.find('clients', partyId, 'partyId');
+  ctx.emit([`client:${partyId}`], 'changed');
+  return bookPayment(ctx, input, { partyId, side, label: name });
 }

@@ -4,7 +4,7 @@ import { comesAfter } from '#server/providers/payments/reports.js';
 import { flagRefusal } from '../attention/problems.js';
 import { connectionOfPayment, connectionTo, explaining, gatewayOf } from '../gateways/gateway.js';
 import { rejectingKeys } from '../gateways/keyState.js';
-import { findDocument } from '../../invoicing/index.js';
+import { findPayment } from '../records/read.js';
 import { applyPaymentReport } from './applyPayment.js';
 import { nextCheckOf } from './schedule.js';
 import { syncRefunds } from './syncRefunds.js';
@@ -94,8 +94,7 @@ export async function checkDueCheckout(ctx, { id }) {
 }
 
 export async function checkPayment(ctx, { id }) {
-  const payment = await ctx.db.find('payments', id);
-  await findDocument(ctx, payment.documentId);
+  const payment = await findPayment(ctx, id);
   const checkout = await ctx.db.selectFrom('checkouts').selectAll().where('paymentId', '=', id).executeTakeFirst();
   if (!checkout) throw notFound();
   await connectionOfPayment(ctx, payment);

@@ -1,9 +1,11 @@
 import { sumOf } from '#domain/money.js';
 import { notify, sendMail } from '../../notifications/index.js';
 import { paymentValues } from '../attention/problems.js';
+import { labelOf } from './parts.js';
 import { findReceipted, hasReceipt, receiptOf } from './receiptPdf.js';
 
-function receiptLineOf({ refunded, credit, due, paidInFull }) {
+function receiptLineOf({ documentId, refunded, credit, due, paidInFull }) {
+  if (!documentId) return refunded ? 'keptRefunded' : 'kept';
   if (refunded) return due ? 'refundedOpen' : 'refunded';
   if (credit) return 'excess';
   if (due) return 'open';
@@ -14,7 +16,7 @@ async function mailReceipt(ctx, payment, { to, optional }) {
   const { parts, client, language, t, money, date } = await receiptOf(ctx, payment);
   function lineOf(part) {
     const credit = t('payments:toCredit', { amount: money(part.credit) });
-    const amounts = { amount: money(part.amount), balance: money(part.due), refunded: money(part.refunded) };
+    const amounts = { amount: money(part.amount), balance: money(part.due ?? 0), refunded: money(part.refunded) };
     return t(`payments:receiptLine.${receiptLineOf(part)}`, { number: part.number, ...amounts, credit });
   }
   const values = {
@@ -26,7 +28,8 @@ async function mailReceipt(ctx, payment, { to, optional }) {
       invoices: parts.map(lineOf).join('\n'),
     },
   };
-  const record = { recordId: payment.documentId, link: `/documents/${payment.documentId}`, area: 'invoices' };
+  const link = payment.documentId ? `/documents/${payment.documentId}` : `/payments/${payment.id}`;
+  const record = { recordId: payment.documentId ?? payment.id, link, area: 'invoices' };
   const content = { language, values, attachments: [{ kind: 'receipt', id: payment.id }], about: { id: payment.id } };
   return sendMail(ctx, { to: to || client.email, event: 'paymentReceipt', optional, ...content, ...record });
 }
@@ -39,7 +42,7 @@ export const receiptMailHooks = {
 export async function emailReceipt(ctx, { id, to }) {
   const payment = await findReceipted(ctx, id);
   await mailReceipt(ctx, payment, { to });
-  ctx.audit('email', 'payment', payment, { label: (await ctx.db.find('documents', payment.documentId)).number });
+  ctx.audit('email', 'payment', payment, { label: await labelOf(ctx, payment) });
 }
 
 // Money that arrived by itself: staff are told, and the client gets a receipt.

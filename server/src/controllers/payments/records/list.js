@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { SIDES } from '#domain/schemas/payments.js';
-import { between, mergedPage, page } from '#server/db/queries.js';
+import { between, matching, mergedPage, page } from '#server/db/queries.js';
 import { findDocument } from '../../invoicing/index.js';
 import { namedPayments, withRefunds } from './read.js';
 import { searchesFor } from './search.js';
@@ -39,4 +39,18 @@ export async function listPayments(ctx, { side, partyId, method, status, bankAcc
   for (const query of q ? searchesFor(ctx, q, paymentsFrom) : [paymentsFrom('payments')])
     pages.push(await page(query, input, ['payments.date', 'payments.id'], 'desc'));
   return pageWithRefunds(ctx, mergedPage(pages, input));
+}
+
+const OF_RECEIPT = (value) =>
+  sql`(select ${value} from payments as parts where parts."receiptId" = payments."receiptId" and parts.status = payments.status)`;
+
+// For search: each sum of money once, by its reference. Only payments that have one are read.
+export function listByReference(ctx, { q, ...paging }) {
+  const sides = SIDES.filter((side) => ctx.can(AREA_OF_SIDE[side]));
+  const referenced = matching(ctx.db.selectFrom('payments').where(sql`reference <> ''`), q, 'ownWords')
+    .select(['id', 'date', 'reference', sql`coalesce(${OF_RECEIPT(sql`sum(parts.amount)`)}, amount)`.as('amount')])
+    .select(sql`(select name from clients where clients.id = payments."partyId")`.as('partyName'))
+    .where(sql`side || ''`, 'in', sides)
+    .where(sql`id = coalesce(${OF_RECEIPT(sql`min(parts.id)`)}, id)`);
+  return page(referenced, paging, ['date', 'id'], 'desc');
 }

@@ -7,16 +7,17 @@ import { payOutCredit } from './payOutCredit.js';
 
 async function book(ctx, refund, payment, { at, date = refund.date }) {
   await takeBack(ctx, refund, payment, date);
+  const isChargeback = refund.kind === 'chargeback';
+  if (!isChargeback) await ctx.publish('payment.refunded', payment);
+  if (!payment.documentId) return;
   const invoice = await ctx.db.find('documents', payment.documentId);
   const about = { paymentId: payment.id, refundId: refund.id, amount: refund.amount };
-  const isChargeback = refund.kind === 'chargeback';
   await recordEvent(ctx, invoice, isChargeback ? 'chargedBack' : 'refunded', {
     amount: refund.amount,
     relatedId: payment.id,
     note: refund.note,
     at: at ?? ctx.now,
   });
-  if (!isChargeback) await ctx.publish('payment.refunded', payment);
   await (isChargeback ? flagProblem(ctx, 'chargedBack', invoice, about) : clearRefundProblems(ctx, payment.id));
   const lost = -(await sumOver(entriesWhere(ctx, { refundId: refund.id }), 'unrecovered'));
   if (lost > 0) await flagProblem(ctx, 'unrecovered', invoice, { ...about, amount: lost });

@@ -1,17 +1,20 @@
+import { sql } from 'kysely';
 import { filtered, total } from '#server/db/queries.js';
 import { postEntry, CREDIT_MOVES, entriesWhere, refundDetails } from '../../books/index.js';
 import { EXCESS, withRefunds } from './read.js';
 
+const ADVANCE = sql`case when "documentId" is null then "paymentId" end`;
+
 // The oldest credit is taken to be spent first, so what is left comes from the latest of these.
-const invoicesThatGaveCredit = (ctx, account) =>
+const sourcesOfCredit = (ctx, account) =>
   entriesWhere(ctx, account)
-    .select(['documentId', total('credit').as('amount')])
+    .select(['documentId', ADVANCE.as('id'), total('credit').as('amount')])
     .where('kind', 'not in', CREDIT_MOVES)
     .where('credit', '<>', 0)
-    .where('documentId', 'is not', null)
-    .groupBy('documentId')
+    .where(sql`coalesce("documentId", "paymentId")`, 'is not', null)
+    .groupBy(['documentId', ADVANCE])
     .having(total('credit'), '>', 0)
-    .orderBy((eb) => eb.fn.max('id'), 'desc')
+    .orderBy((eb) => eb.fn.max('ledgerEntries.id'), 'desc')
     .execute();
 
 // Books a refund of credit that names no payment against the payments whose money it is, so that the same money
@@ -43,8 +46,8 @@ export async function payOutCredit(ctx, refund) {
     }
   }
 
-  for (const { documentId, amount } of await invoicesThatGaveCredit(ctx, account))
-    if (wanted) await drawOnPayments({ documentId }, amount);
+  for (const { amount, ...source } of await sourcesOfCredit(ctx, account))
+    if (wanted) await drawOnPayments(source, amount);
   // Credit from an invoice that was itself settled with credit.
   if (wanted) await drawOnPayments({}, wanted);
   if (wanted) await book(wanted);

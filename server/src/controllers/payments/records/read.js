@@ -55,22 +55,23 @@ export const EXCESS = (eb) =>
     .as('credit');
 
 const ACCOUNT_NAME = sql`(select name from "bankAccounts" where "bankAccounts".id = payments."bankAccountId")`;
+const PARTY_NAME = sql`coalesce(documents."partyName", (select name from clients where clients.id = payments."partyId"))`;
 
 // A search index serves only the table that a query starts from, which is `first`.
 export function namedPayments(ctx, first = 'payments') {
-  const second = first === 'payments' ? 'documents' : 'payments';
   const link = (join) =>
     join.onRef('documents.id', '=', 'payments.documentId').onRef('documents.workspaceId', '=', 'payments.workspaceId');
-  return ctx.db
-    .selectFrom(first)
-    .innerJoin(second, link)
+  const from = ctx.db.selectFrom(first);
+  return (first === 'payments' ? from.leftJoin('documents', link) : from.innerJoin('payments', link))
     .selectAll('payments')
-    .select(['documents.number', 'documents.partyName', ACCOUNT_NAME.as('bankAccountName')]);
+    .select(['documents.number', PARTY_NAME.as('partyName'), ACCOUNT_NAME.as('bankAccountName')]);
 }
 
 export async function showPayment(ctx, { id }) {
   await findPayment(ctx, id);
   const [payment] = await withRefunds(ctx, await namedPayments(ctx).where('payments.id', '=', id).execute());
   const { email } = await ctx.db.find('clients', payment.partyId);
-  return { ...payment, partyEmail: email };
+  const ofReceipt = namedPayments(ctx).where('receiptId', '=', payment.receiptId).orderBy('payments.id');
+  const parts = payment.receiptId ? await ofReceipt.where('payments.status', '=', payment.status).execute() : [];
+  return { ...payment, partyEmail: email, parts };
 }

@@ -43,12 +43,13 @@ export async function receiptPdf(ctx, payment) {
     partyLabel: word('payer'),
     title: word('title'),
     subtitle: date(payment.date),
-    fileName: `${word('title')} ${parts[0].number} ${payment.date}.pdf`,
+    fileName: `${word('title')} ${parts[0].number ?? client.name} ${payment.date}.pdf`,
     firmLabel: word('payee'),
     watermark: payment.testMode && word('test'),
     facts: [
       [word('date'), date(payment.date)],
       [word('method'), t(`terms:method.${payment.method}`)],
+      ...(payment.reference ? [[word('reference'), payment.reference]] : []),
     ],
     columns: [
       { label: t('terms:type.salesInvoice') },
@@ -56,8 +57,8 @@ export async function receiptPdf(ctx, payment) {
       { label: word('received'), align: 'right' },
     ],
     rows: parts.map(({ number, due, amount, credit }) => [
-      { text: number, note: credit > 0 && t('payments:toCredit', { amount: money(credit) }) },
-      money(due),
+      number ? { text: number, note: credit > 0 && t('payments:toCredit', { amount: money(credit) }) } : word('credit'),
+      number ? money(due) : '',
       money(amount),
     ]),
     totals: [[word('received'), money(received), 'strong'], ...(refunded ? refundRows : [])],

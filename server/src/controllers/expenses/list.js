@@ -1,0 +1,21 @@
+import { sql } from 'kysely';
+import { between, containing, filtered, page } from '#server/db/queries.js';
+import { categoryNamer } from './categories.js';
+
+export const FIRST_LINE = sql`(select description from "documentLines" as lines
+  where lines."documentId" = documents.id and lines."workspaceId" = documents."workspaceId" and kind <> 'heading'
+  order by position limit 1)`;
+
+const COLUMNS = 'id number status issueDate partyName categoryId subtotal taxTotal total attachmentUrl'.split(' ');
+
+export async function listExpenses(ctx, { q, categoryId, from, to, ...paging }) {
+  const expenses = between(filtered(ctx.db.selectFrom('documents'), { categoryId }), 'issueDate', from, to)
+    .select([...COLUMNS, FIRST_LINE.as('description')])
+    .where(sql`"isExpense"`)
+    .where(sql`status || ''`, '<>', 'void');
+  const described = ctx.db.selectFromQuery(expenses, 'expenses').selectAll();
+  const matches = containing(described, q, ['description', 'number', 'partyName']);
+  const found = await page(matches, paging, ['issueDate', 'id'], 'desc');
+  const nameOf = await categoryNamer(ctx);
+  return { ...found, items: found.items.map((it) => ({ ...it, categoryName: nameOf(it.categoryId) })) };
+}
