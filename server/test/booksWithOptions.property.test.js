@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { DOCUMENT_TYPES } from '#domain/documents.js';
 import { sumOf } from '#domain/money.js';
 import { verify } from '#server/verify/verify.js';
 import { addClient, reread } from './support/records.js';
@@ -41,6 +42,10 @@ const STEPS = {
   pay: on('payments', ({ balance }) => ({ amount: Math.ceil(balance * 0.6) || 1, method: 'cash' })),
   giveBack: partOfLine({ qty: 1 }),
   credit: partOfLine({ amount: 17 }),
+  creditWithTax: partOfLine({ amountWithTax: 19 }),
+  creditWithNoInvoice: sending((owner, { type, partyId, pricesIncludeTax, lines }) =>
+    owner.call('POST', '/documents', { type: DOCUMENT_TYPES[type].returnType, partyId, pricesIncludeTax, lines }),
+  ),
   creditAll: sending(on('return')),
   correct: sending(on('correct')),
   writeOff: on('write-off', () => ({ reason: 'Lost' })),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DOCUMENT_TYPES } from '#domain/documents.js';
 import { Button, DateField, EmptyState, FieldError, Form, QueryScreen, Screen, Section, TextField } from '@/components';
 import { useFormat } from '@/store';
-import { Totals } from '../Lines';
+import { Totals, totalsOf } from '../Lines';
 import { useDocument, useDocumentAction, useReturnableLines, useSaveDocument } from '../queries';
 import { RestockField } from './RestockField';
 import { choicesOf, draftLineOf, newLineOf, pricedReturn, takenOnDraft, takingAll, usable } from './returnValues';
@@ -86,10 +86,14 @@ function LoadedForm({ invoice, draft, linesLeft }) {
                 }
               >
                 {choicesIn(values).map((choice) => (
-                  <SoldLine key={choice.sold.id} choice={choice} />
+                  <SoldLine key={choice.sold.id} choice={choice} includesTax={invoice.pricesIncludeTax} />
                 ))}
                 <FieldError name="taken" />
-                <Totals {...pricedReturn(invoice, choicesIn(values))} />
+                <Totals
+                  {...totalsOf(pricedReturn(invoice, choicesIn(values)).lines, {
+                    pricesIncludeTax: invoice.pricesIncludeTax,
+                  })}
+                />
               </Section>
               {returnsStock(values) ? <RestockField type={type} /> : null}
               <DateField name="issueDate" label={t('issueDate')} />

@@ -6,14 +6,14 @@ import { LineSummary } from '../Lines';
 import { pathOf } from './returnValues';
 
 // One line of the invoice, of which a return takes a quantity or an amount.
-export function SoldLine({ choice: { sold, way, path, most } }) {
+export function SoldLine({ choice: { sold, way, path, most }, includesTax }) {
   const { t } = useTranslation('documents');
   const [{ decimal, money }, setValue] = [useFormat(), useForm((form) => form.setValue)];
   const byAmount = way !== 'qty';
   const field = { hideLabel: true, name: path, className: 'flex-1' };
   return (
     <Card className="gap-2">
-      <LineSummary line={sold} />
+      <LineSummary line={sold} includesTax={includesTax} />
       <Pills
         wrap
         label={sold.description}
