@@ -34,7 +34,6 @@ export async function up({ db, table, index }) {
     { key: ['entryId', 'workspaceId', 'taxId', 'taxRate', 'category'] },
   );
   await index('cashShares', ['documentId', 'workspaceId']);
-  await index('cashShares', ['workspaceId', 'date']);
   await table('dailyCashTotals', { ...DAY, ...TAX, ...SUMS }, { key: DAILY_KEY });
   await index('bookedTaxes', ['workspaceId', 'documentId'], {
     name: 'eu',

@@ -45,7 +45,7 @@ const paidIn = (shares) =>
 export function behindFigure(ctx, query, figure) {
   const [{ booked, itemId, taxKey, euCategory, from, to }, filters] = [figure, lineFiltersOf(figure)];
   const taxRows = taxRowsOf(ctx, figure);
-  if (figure.basis === 'cash') return query.where('id', 'in', paidIn(taxRows));
+  if (figure.basis === 'cash') return query.where((eb) => eb.exists(paidIn(ofThisDocument(taxRows))));
   return between(query, 'issueDate', from, to)
     .$if(Boolean(booked), (it) => it.where(IS_BOOKED).where('type', 'in', typesBookedOn(booked)))
     .$if(Boolean(itemId), (it) =>
