@@ -39,6 +39,12 @@ function statementRows({ from, side, opening, closing, rows }, t) {
 
 export const taxCategoryName = (category, t) => t(`terms:taxCategory.${category}`);
 
+// A name such as "VAT 20%" says its rate already.
+export function taxLabel({ name, taxRate }, locale) {
+  const rate = formatPercent(taxRate, locale);
+  return name.replaceAll(/\s/g, '').endsWith(rate.replaceAll(/\s/g, '')) ? name : `${name} ${rate}`.trim();
+}
+
 export function reportTitle(name, { basis }, t) {
   const title = t(`reports:${name}.title`);
   return basis === 'cash' ? t('reports:onCashBasis', { title }) : title;
@@ -69,9 +75,20 @@ export function periodText({ from, to }, locale, t) {
   return t(`reports:period.${from ? (to ? 'between' : 'since') : to ? 'until' : 'allTime'}`, dates);
 }
 
+function withTaxInOneColumn({ columns, rows, footer }, report, locale) {
+  const nameOf = (row, at) =>
+    [taxLabel(row, locale), report.rows[at].category !== 'standard' && row.category].filter(Boolean).join(' · ');
+  return {
+    columns: columns.filter(({ key }) => !['taxRate', 'category'].includes(key)),
+    rows: rows.map((row, at) => ({ ...row, name: nameOf(row, at) })),
+    footer,
+  };
+}
+
 // The same table under its title and the period or day that it covers. `cellsOf` spells one of its rows.
 export function printedReport(name, report, { from, to, today }, style, t) {
-  const { columns: all, rows, footer } = reportTable(name, report, t);
+  const table = reportTable(name, report, t);
+  const { columns: all, rows, footer } = name === 'tax' ? withTaxInOneColumn(table, report, style.locale) : table;
   // Paper is narrow, so columns about credit or unrecoverable tax are there only when there is some.
   const isUsed = { credit: report.credit, net: report.credit, expensedTax: rows.some((row) => row.expensedTax) };
   const columns = all.filter(({ key }) => !(key in isUsed) || isUsed[key]);

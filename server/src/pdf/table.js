@@ -13,19 +13,26 @@ const HEADING_KEEPS = 50;
 const cellOf = (cell = '') => (typeof cell === 'object' && cell !== null ? cell : { text: cell });
 const needOf = ({ text, style = 'body' }) => widthOf(setText(text, STYLE[style]));
 
-// Figures get the width that they need and the text column gets the rest. Type shrinks before a figure wraps.
+// Figures get the width that they need and the text column gets the rest. Type shrinks, and then headings wrap,
+// before a figure does.
 function measure(sheet, columns, rows) {
   const growing = Math.max(
     0,
     columns.findIndex((column) => column.grow),
   );
-  const needs = columns.map(({ label }, at) => {
-    if (at === growing) return 0;
-    const widest = (most, row) => Math.max(most, needOf(cellOf(row[at])));
-    return Math.min(WIDEST_FIGURE, rows.reduce(widest, widthOf(setText(label, STYLE.label))));
-  });
-  const [room, needed] = [sheet.width - 2 * PADDING * columns.length, needs.reduce((sum, need) => sum + need)];
-  const size = SIZES.find((it) => (needed * it) / SIZES[0] + NARROWEST_TEXT <= room) ?? SIZES.at(-1);
+  const room = sheet.width - 2 * PADDING * columns.length;
+  const widestIn = (at) => rows.reduce((most, row) => Math.max(most, needOf(cellOf(row[at]))), 0);
+  const cells = columns.map((_, at) => (at === growing ? 0 : widestIn(at)));
+  function fit(linesOfLabel) {
+    const needs = columns.map(({ label }, at) => {
+      const labels = linesOfLabel(label).map((text) => needOf({ text, style: 'label' }));
+      return at === growing ? 0 : Math.min(WIDEST_FIGURE, Math.max(cells[at], ...labels));
+    });
+    const needed = needs.reduce((sum, need) => sum + need);
+    return { needs, needed, size: SIZES.find((it) => (needed * it) / SIZES[0] + NARROWEST_TEXT <= room) };
+  }
+  const unbroken = fit((label) => [label]);
+  const { needs, needed, size = SIZES.at(-1) } = unbroken.size ? unbroken : fit((label = '') => label.split(' '));
   const scale = Math.min(size / SIZES[0], (room - NARROWEST_TEXT / 2) / needed);
   let x = sheet.left + PADDING;
   const placed = columns.map(({ label, align }, at) => {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EU_CATEGORIES, listsEuSales } from '#domain/euSales.js';
-import { formatPercent } from '#domain/money.js';
-import { taxCategoryName } from '#domain/reportTable.js';
+import { taxCategoryName, taxLabel } from '#domain/reportTable.js';
 import { Card, Divider, KeyValue, MenuRow, Text } from '@/components';
 import { useFormat, useMe } from '@/store';
 import { documentsHref, hrefWith } from '../links';
@@ -15,11 +14,6 @@ const BEHIND = {
   purchasesTax: { booked: 'purchases', ofTax: true },
   expensedTax: { booked: 'purchases', ofExpensedTax: true },
 };
-
-function taxLabel({ name, taxRate }, locale) {
-  const rate = formatPercent(taxRate, locale);
-  return name.replaceAll(/\s/g, '').endsWith(rate.replaceAll(/\s/g, '')) ? name : `${name} ${rate}`.trim();
-}
 
 function Figures({ keys, figures, period, basis }) {
   const { t } = useTranslation('reports');
