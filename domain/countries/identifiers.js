@@ -9,7 +9,7 @@ const { checkVAT, countries } = { ...jsvat, ...jsvat.default };
 const VAT_PREFIXES = [...EU_COUNTRIES, 'EL', 'GB', 'XI'];
 const compact = (text) => text.toUpperCase().replace(/[\s.-]/g, '');
 
-export const hasVatPrefix = (text) => VAT_PREFIXES.includes(compact(text).slice(0, 2));
+const hasVatPrefix = (text) => VAT_PREFIXES.includes(compact(text).slice(0, 2));
 export const tidyVatId = (text) => (hasVatPrefix(text) ? compact(text) : text);
 
 // Numbers from the EU, the UK and Switzerland are held to their check digits. Others are taken as typed.

@@ -19,7 +19,7 @@ const SOURCES = [() => EVERYWHERE, ({ firm }) => rulesOf(firm).needs];
 const SIDES = ['firm', 'party', 'document'];
 
 // The needs that apply and are not met, each as the fields of which one is enough: [['firm.vatId', 'firm.taxNumber']].
-export function unmetNeeds(needs, facts) {
+function unmetNeeds(needs, facts) {
   const isFilled = (path) => Boolean(path.split('.').reduce((record, name) => record[name], facts));
   const applies = ({ when = {} }) => Object.entries(when).every(([name, value]) => CONDITIONS[name](value, facts));
   const unmet = needs

@@ -29,7 +29,8 @@ export function CountryChoice({ onPick, ...props }) {
   const { values, setValue } = useForm();
   const regions = regionsOf(values.country, i18n.language).map(({ code, name }) => ({ value: code, label: name }));
   function pick(country) {
-    if (country !== values.country) setValue('region', null);
+    // A state that was typed before there was a country is still part of the address.
+    if (country !== values.country && (values.country || regionsOf(country).length)) setValue('region', null);
     if (!country) setValue('taxRegistered', undefined);
     setValue('country', country);
     onPick?.(country);

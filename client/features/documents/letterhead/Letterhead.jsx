@@ -6,7 +6,7 @@ import { Text } from '@/components';
 
 function Address({ label, name, lines }) {
   return (
-    <View className="min-w-36 flex-1">
+    <View className="min-w-56 flex-1">
       <Text variant="caption">{label}</Text>
       <Text variant="strong">{name}</Text>
       <Text variant="detail">{lines.filter(Boolean).join('\n')}</Text>

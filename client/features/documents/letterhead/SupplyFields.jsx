@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { serviceFromOf } from '#domain/countries/presets.js';
-import { Button, DateField, Text, TextField, useForm } from '@/components';
+import { DateField, MoreOptions, Text, TextField, useForm } from '@/components';
 import { useMe } from '@/store';
 
 // When and where the work was done. It stays folded away until it is wanted.
@@ -13,24 +12,16 @@ export function SupplyFields({ document }) {
   const takesIssueDate = useForm(
     ({ values }) => !values.serviceFrom && serviceFromOf({ ...document, ...values }, workspace),
   );
-  const [isOpen, setOpen] = useState(isUsed);
-  const note = takesIssueDate ? <Text variant="detail">{t('supply.takesIssueDate')}</Text> : null;
-  if (!isOpen && !isUsed) {
-    return (
-      <>
-        {note}
-        <Button small variant="link" title={t('supply.add')} onPress={() => setOpen(true)} />
-      </>
-    );
-  }
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
-        <DateField clearable name="serviceFrom" label={t('field.serviceFrom')} className="min-w-40 flex-1" />
-        <DateField clearable name="serviceTo" label={t('field.serviceTo')} className="min-w-40 flex-1" />
-      </View>
-      {note}
-      <TextField name="deliveryAddress" label={t('letterhead:deliveryAddress')} multiline rows={2} />
+      {takesIssueDate ? <Text variant="detail">{t('supply.takesIssueDate')}</Text> : null}
+      <MoreOptions isUsed={isUsed} title={t('supply.add')}>
+        <View className="flex-row flex-wrap gap-3">
+          <DateField clearable name="serviceFrom" label={t('field.serviceFrom')} className="min-w-40 flex-1" />
+          <DateField clearable name="serviceTo" label={t('field.serviceTo')} className="min-w-40 flex-1" />
+        </View>
+        <TextField name="deliveryAddress" label={t('letterhead:deliveryAddress')} multiline rows={2} />
+      </MoreOptions>
     </>
   );
 }
