@@ -113,7 +113,7 @@ test('a refusal from the server shows beside its field, and the typing stays', a
   const answer = page.waitForResponse((it) => it.request().method() === 'POST' && it.url().endsWith('/documents'));
   await button(page, 'Save draft').click();
   expect((await answer).status()).toBe(400);
-  await expect(page.getByRole('group', { name: 'Line 1' })).toContainText('Products are counted in whole units.');
+  await expect(page.getByRole('group', { name: 'Line 1' })).toContainText('Stock is counted in whole units.');
   await expect(field(page, 'Quantity')).toHaveValue('1.5');
   await field(page, 'Quantity').fill('2');
   await button(page, 'Add free text').click();

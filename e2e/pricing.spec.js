@@ -69,11 +69,47 @@ test('GST and QST each get a row, and an exempt client is not charged', async ({
     await expect(page.getByText(text, { exact: true })).toBeVisible();
   }
   for (const name of ['Add item', /^Atlas/, /^Client:/, /^Consulate/]) await button(page, name).click();
-  await expect(shown(page, 'Exempt by treaty')).toBeVisible();
   const { id } = await savedDraft(page, api, '$20.10');
+  await expect(shown(page, 'Exempt by treaty')).toBeVisible();
 
   await page.goto(`/documents/${id}/edit`);
   for (const name of [/^Client:/, /^Harbour Tools/]) await button(page, name).click();
   const { taxes } = await savedDraft(page, api, '$21.82');
   expect(taxes.map(({ name, amount }) => `${name} ${amount}`)).toEqual(['Books 20', 'GST 51', 'QST 101']);
+});
+
+test('a deposit, its final invoice and a recurring copy keep their figures through the editor', async ({ page, api }) => {
+  const { id: partyId } = await api.post('/clients', { name: 'Harbour Tools' });
+  const taxIds = [];
+  for (const [name, rate] of Object.entries({ GST: 5, QST: 9.975 })) {
+    taxIds.push((await api.post('/tax-rates', { name, rate })).id);
+  }
+  const lines = [
+    { kind: 'heading', description: 'Fixings' },
+    { description: 'Screws', qty: 1237, unitPrice: 3450, per: 100, taxIds },
+    { description: 'Fitting', qty: 3, unitPrice: 1013, taxRate: 19 },
+  ];
+  const options = { pricesIncludeTax: true, taxRounding: 'total', discountPercent: 7.5 };
+  const proposal = await api.post('/documents', { type: 'proposal', partyId, lines, ...options });
+  const act = ({ id }, action, body) => api.post(`/documents/${id}/${action}`, body);
+  const dollars = ({ total }) => `$${(total / 100).toFixed(2)}`;
+  const figuresOf = (document) => [document.taxes, document.lines.map(({ id: _id, ...line }) => line)];
+  async function resave(draft) {
+    const before = await api.get(`/documents/${draft.id}`);
+    await page.goto(`/documents/${draft.id}/edit`);
+    await expect(figure(page, 'total')).toContainText(dollars(draft));
+    await button(page, 'Save draft').click();
+    await expect(figure(page, 'headline')).toHaveText(dollars(draft));
+    expect(figuresOf(await api.get(`/documents/${draft.id}`))).toEqual(figuresOf(before));
+    return act(draft, 'send');
+  }
+  await act(await resave(proposal), 'accept');
+  await resave(await act(proposal, 'deposit', { percent: 33 }));
+  const final = await resave(await act(proposal, 'convert'));
+  await resave(await act(final, 'correct'));
+
+  await page.goto(`/recurring/new?documentId=${final.id}`);
+  await expect(figure(page, 'total')).toContainText(dollars(proposal));
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await api.get('/recurring-invoices')).items[0]?.total).toBe(proposal.total);
 });

@@ -41,7 +41,6 @@ export function LineSummary({ line, numberOfLines, includesTax }) {
 export const totalsOf = (lines, { pricesIncludeTax, discountPercent }) => ({
   ...summaryOf(lines),
   beforeDiscount: sumOf(lines.filter(isCounted), 'lineTotal'),
-  reasons: taxReasonsOf(lines),
   pricesIncludeTax,
   discountPercent,
 });
@@ -50,7 +49,7 @@ const Sum = memo(function Sum({ label, amount, ...look }) {
   return <KeyValue label={label} value={useFormat().money(amount)} {...look} />;
 });
 
-export function Totals({ subtotal, taxes, total, reasons = [], pricesIncludeTax, ...discounted }) {
+export function Totals({ subtotal, taxes, total, pricesIncludeTax, ...discounted }) {
   const { beforeDiscount, discountPercent, discountTotal } = discounted;
   const { t } = useTranslation('documents');
   const [{ decimal }, namesOf] = [useFormat(), useTaxNames()];
@@ -61,17 +60,18 @@ export function Totals({ subtotal, taxes, total, reasons = [], pricesIncludeTax,
     <View>
       {discountTotal && beforeDiscount ? <Sum label={t('pricing.beforeDiscount')} amount={beforeDiscount} /> : null}
       {discountTotal ? <Sum label={discount} amount={-discountTotal} /> : null}
+      {discountTotal && pricesIncludeTax ? (
+        <View className="gap-1 pb-1">
+          <Sum label={t('pricing.afterDiscount')} amount={total} />
+          <Divider />
+        </View>
+      ) : null}
       <Sum label={t(pricesIncludeTax ? 'pricing.beforeTax' : 'subtotal')} amount={subtotal} />
       {taxes
         .filter(({ rate, name }) => rate > 0 || name)
         .map((tax) => (
           <Sum key={tax.key} label={namesOf([tax])} amount={tax.amount} />
         ))}
-      {reasons.map((reason) => (
-        <Text key={reason} variant="detail" className="pb-1">
-          {reason}
-        </Text>
-      ))}
       <Sum strong testID="total" label={t('total')} amount={total} />
     </View>
   );
@@ -89,6 +89,11 @@ export function LinesCard({ document, children }) {
         <Totals {...totalsOf(document.lines, document)} />
         {children}
       </View>
+      {taxReasonsOf(document.lines).map((reason) => (
+        <Text key={reason} variant="detail">
+          {reason}
+        </Text>
+      ))}
     </Card>
   );
 }

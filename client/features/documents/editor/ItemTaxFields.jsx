@@ -4,7 +4,7 @@ import { rateOf } from '#domain/pricing/index.js';
 import { DecimalField, MoreOptions, SwitchField, useForm } from '@/components';
 import { useMe } from '@/store';
 import { idsOf, meantBy, useSavedTaxes, withIds } from '../taxes/savedTaxes';
-import { TaxCombination, TaxPills } from '../taxes/TaxPicker';
+import { CombineTaxes, TaxPills } from '../taxes/TaxPicker';
 
 // An item names its taxes, has a bare rate, or with neither takes the default. The child stands beside the rate.
 export function ItemTaxFields({ children }) {
@@ -39,7 +39,7 @@ export function ItemTaxFields({ children }) {
       <TaxPills {...choice} />
       <MoreOptions isUsed={includesTax || workspace.pricesIncludeTax}>
         <SwitchField name="pricesIncludeTax" label={t('pricing.itemIncludesTax')} value={includesTax} />
-        <TaxCombination {...choice} />
+        <CombineTaxes {...choice} />
       </MoreOptions>
     </>
   );

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { recoversTax } from '#domain/pricing/index.js';
 import { Badge, ListRow, ListScreen, Text, useSheet } from '@/components';
-import { useCan, useFormat } from '@/store';
+import { useCan, useFormat, useMe } from '@/store';
 import { useTaxRates } from '../queries';
 import { TaxHabits } from './TaxHabits';
 import { TaxRateSheet } from './TaxRateSheet';
@@ -9,11 +10,12 @@ import { TaxRateSheet } from './TaxRateSheet';
 export function TaxRatesScreen() {
   const { t } = useTranslation('documents');
   const [can, { decimal }, query, sheet] = [useCan(), useFormat(), useTaxRates(), useSheet()];
+  const { workspace } = useMe();
   const shown = query.items?.find(({ id }) => id === sheet.value) ?? { name: '', isDefault: !query.items?.length };
   function kindOf({ name, category, recoverable }) {
-    if (category === 'standard') return recoverable ? undefined : t('taxRates.notRecoverable');
+    if (category === 'standard') return recoverable || !recoversTax(workspace) ? undefined : t('taxRates.notRecoverable');
     const kind = t(`terms:taxCategory.${category}`);
-    return kind === name ? undefined : kind;
+    return kind.toLowerCase() === name.toLowerCase() ? undefined : kind;
   }
   return (
     <ListScreen

@@ -28,7 +28,7 @@ export function TaxPills({ value, onChange, label, noneLabel }) {
 }
 
 const isCharged = ({ rate }) => rate > 0;
-export const useCanCombine = () => useSavedTaxes().filter(isCharged).length > 1;
+const useCanCombine = () => useSavedTaxes().filter(isCharged).length > 1;
 
 // Ticks the taxes that are charged together. One that charges nothing, such as an exemption, stands alone.
 export function TaxCombination({ value, onChange }) {
@@ -55,10 +55,19 @@ export function TaxCombination({ value, onChange }) {
   );
 }
 
+export function CombineTaxes(choice) {
+  const { t } = useTranslation('documents');
+  if (!useCanCombine()) return null;
+  return (
+    <MoreOptions title={t('taxRates.combine')}>
+      <TaxCombination {...choice} />
+    </MoreOptions>
+  );
+}
+
 // The form's `taxIds`. With `onlyIfChoice`, a firm that has nothing but its default taxes sees no field.
 export function TaxIdsField({ label, help, noneLabel, onlyIfChoice }) {
-  const { t } = useTranslation('documents');
-  const [{ value: ids, error, onChange }, saved, canCombine] = [useField('taxIds'), useSavedTaxes(), useCanCombine()];
+  const [{ value: ids, error, onChange }, saved] = [useField('taxIds'), useSavedTaxes()];
   const choice = { value: withIds(saved, ids), onChange: (taxes) => onChange(idsOf(taxes)) };
   if (onlyIfChoice && !ids?.length && saved.every((tax) => tax.isDefault)) return null;
   return (
@@ -66,11 +75,7 @@ export function TaxIdsField({ label, help, noneLabel, onlyIfChoice }) {
       <FieldFrame {...{ label, help, error }}>
         <TaxPills {...choice} {...{ label, noneLabel }} />
       </FieldFrame>
-      {canCombine ? (
-        <MoreOptions title={t('taxRates.combine')}>
-          <TaxCombination {...choice} />
-        </MoreOptions>
-      ) : null}
+      <CombineTaxes {...choice} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import { rateOf } from '#domain/pricing/index.js';
 import { useTaxRates } from '../queries';
 
 const NONE = [];
@@ -13,8 +14,9 @@ export const keyOf = (ids) => [...(ids ?? [])].sort().join();
 export const inOrder = (taxes) => sortBy(taxes, 'rate');
 export const defaultsOf = (saved) => inOrder(saved.filter((tax) => tax.isDefault));
 
-// A typed rate means the saved tax that has it, if only one does. Otherwise one tax would get two rows in the totals.
+// A typed rate means the defaults, or the one saved tax that has it. Otherwise a tax would get two rows in the totals.
 export function meantBy(saved, rate) {
+  if (rate > 0 && rateOf(defaultsOf(saved)) === rate) return defaultsOf(saved);
   const same = saved.filter((tax) => rate > 0 && tax.rate === rate);
   return same.length === 1 ? same : [];
 }
