@@ -78,7 +78,10 @@ test('GST and QST each get a row, and an exempt client is not charged', async ({
   expect(taxes.map(({ name, amount }) => `${name} ${amount}`)).toEqual(['Books 20', 'GST 51', 'QST 101']);
 });
 
-test('a deposit, its final invoice and a recurring copy keep their figures through the editor', async ({ page, api }) => {
+test('a deposit, its final invoice and a recurring copy keep their figures through the editor', async ({
+  page,
+  api,
+}) => {
   const { id: partyId } = await api.post('/clients', { name: 'Harbour Tools' });
   const taxIds = [];
   for (const [name, rate] of Object.entries({ GST: 5, QST: 9.975 })) {

@@ -13,7 +13,8 @@ export function TaxRatesScreen() {
   const { workspace } = useMe();
   const shown = query.items?.find(({ id }) => id === sheet.value) ?? { name: '', isDefault: !query.items?.length };
   function kindOf({ name, category, recoverable }) {
-    if (category === 'standard') return recoverable || !recoversTax(workspace) ? undefined : t('taxRates.notRecoverable');
+    if (category === 'standard')
+      return recoverable || !recoversTax(workspace) ? undefined : t('taxRates.notRecoverable');
     const kind = t(`terms:taxCategory.${category}`);
     return kind.toLowerCase() === name.toLowerCase() ? undefined : kind;
   }
