@@ -45,12 +45,19 @@ function priceable(line) {
   };
 }
 
-export const pricedValues = ({ lines, discountPercent, discountAmount, ...options }) =>
+const priceValues = ({ lines, discountPercent, discountAmount, ...options }) =>
   priceDocument(lines.map(priceable), {
     ...options,
     discountPercent: computable(discountPercent),
     discountAmount: computable(discountAmount),
   });
+
+// The header and the totals ask for the same values after each keystroke, so they are priced once.
+const answers = new WeakMap();
+export function pricedValues(values) {
+  if (!answers.has(values)) answers.set(values, priceValues(values));
+  return answers.get(values);
+}
 
 // A line by itself, as it was typed and with its `lineTotal`.
 export function priced(line) {
