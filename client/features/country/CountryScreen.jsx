@@ -7,7 +7,6 @@ import { workspaceSchema } from '#domain/schemas/workspace.js';
 import {
   ChoiceField,
   FormScreen,
-  goBack,
   MenuRow,
   onlyFor,
   Section,
@@ -18,8 +17,8 @@ import {
 } from '@/components';
 import { PAPER_OPTIONS } from '@/config/options';
 import { useTaxRates } from '@/features/documents/queries';
-import { useSaveWorkspace } from '@/features/settings/queries';
-import { toast, useFormat, useMe } from '@/store';
+import { useSaveSettings } from '@/features/settings/useSaveSettings';
+import { useFormat, useMe } from '@/store';
 import { CountrySheet } from './CountrySheet';
 
 const settingsSchema = workspaceSchema.pick([...Object.keys(presetOf({}).settings), 'paperSize']);
@@ -54,13 +53,8 @@ function Chosen({ workspace: { country, region, taxRegistered }, onChange }) {
 
 function CountrySettings() {
   const { t } = useTranslation('country');
-  const [{ workspace }, { locale }, saveWorkspace, choosing] = [useMe(), useFormat(), useSaveWorkspace(), useSheet()];
+  const [{ workspace }, { locale }, submit, choosing] = [useMe(), useFormat(), useSaveSettings(), useSheet()];
   const field = (name) => ({ name, label: t(`field.${name}`) });
-  async function submit(value) {
-    await saveWorkspace.run(value);
-    toast(t('saved'));
-    goBack('/more');
-  }
   return (
     <>
       <FormScreen

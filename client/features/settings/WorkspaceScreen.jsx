@@ -8,7 +8,6 @@ import {
   DecimalField,
   FieldFrame,
   FormScreen,
-  goBack,
   onlyFor,
   PickerField,
   Section,
@@ -21,8 +20,9 @@ import {
 import { currencyOptions, LANGUAGE_OPTIONS, PAPER_OPTIONS } from '@/config/options';
 import { AddressFields, NumberFields } from '@/features/parties/PartyFields';
 import { pickImage } from '@/platform/pickers';
-import { toast, useFormat, useMe } from '@/store';
-import { useSaveWorkspace, useStorage, useTimeZones, useUpload } from './queries';
+import { useFormat, useMe } from '@/store';
+import { useStorage, useTimeZones, useUpload } from './queries';
+import { useSaveSettings } from './useSaveSettings';
 
 const profileSchema = workspaceSchema.omit(['enabledModules']);
 
@@ -62,15 +62,10 @@ function StorageUse() {
 
 function WorkspaceForm() {
   const { t } = useTranslation('settings');
-  const [{ workspace }, { locale }, saveWorkspace, upload] = [useMe(), useFormat(), useSaveWorkspace(), useUpload()];
+  const [{ workspace }, { locale }, submit, upload] = [useMe(), useFormat(), useSaveSettings(), useUpload()];
   const currencies = useMemo(() => currencyOptions(locale), [locale]);
   const [zone] = useTimeZones({ q: workspace.timeZone }).items ?? [];
   const field = (name) => ({ name, label: t(`workspace.${name}`) });
-  async function submit(value) {
-    await saveWorkspace.run(value);
-    toast(t('saved'));
-    goBack('/more');
-  }
   return (
     <FormScreen
       title={t('workspace.title')}
