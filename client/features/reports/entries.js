@@ -1,5 +1,5 @@
 import { readableReports } from './catalogue';
 
-const show = (can) => readableReports(can).length > 0;
+const show = (can, me) => readableReports(can, me.workspace).length > 0;
 
 export const menuRows = [{ group: 'insights', label: 'reports:title', icon: 'reader-outline', href: '/reports', show }];
