@@ -37,6 +37,8 @@ export const TEMPLATE_EVENTS = {
   // People
   staffJoined: notification('accounts', 'user.name user.email role.name'),
   portalJoined: notification('accounts', 'user.name user.email client.name'),
+  bankDetailsChanged: email('accounts', 'user.name user.email', { fixed: true }),
+  paymentKeysChanged: email('accounts', 'user.name user.email provider.name', { fixed: true }),
 
   // Payments
   paymentReceipt: email('payments', 'client.name payment.amount payment.date payment.method payment.invoices'),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ACTIONS, AREAS, moduleOf } from '#domain/permissions.js';
 import { answerTo, leavesOf, ROUTES, seedRecords, withLeaf } from './support/accessTable.js';
-import { newKeyCaller, newPortalUser, newStaff, signUp } from './support/caller.js';
+import { join, newKeyCaller, newPortalUser, newStaff, signUp } from './support/caller.js';
 import { addClient } from './support/records.js';
 import { ON_SQLITE_ONLY } from './support/databases.js';
 import { startServer } from './support/server.js';
@@ -77,10 +77,14 @@ test('a module that is off is refused, even to the owner', async () => {
   await assertAdmitted(owner, 'the owner', (who) => who.some(staysOn));
 });
 
-test("another workspace's id, in a path, a query or a body, finds nothing", async () => {
-  const [owner, neighbour] = [await server.newOwner(), await server.newOwner()];
-  const [ours, theirs] = [await seedRecords(owner), await seedRecords(neighbour)];
-  const portalUser = await newPortalUser(owner, ours.client);
+test("another workspace's id, in a path, a query or a body, finds nothing, even for a member of both", async () => {
+  const owner = await server.newOwner();
+  const theirs = await seedRecords(owner);
+  const portalUser = await newPortalUser(owner, theirs.client);
+  owner.workspace = await owner.post('/workspaces', { name: 'Second', currency: 'USD', defaultLanguage: 'en' });
+  owner.user = await owner.get('/me');
+  const ours = await seedRecords(owner);
+  await join(owner, portalUser, { clientId: ours.client.id });
   const theirIds = JSON.stringify(theirs).match(new RegExp(ID, 'g'));
 
   for (const [name, [who, inputOf]] of SIGNED_IN_ROUTES.filter(([, entry]) => entry[1])) {

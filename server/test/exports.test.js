@@ -193,7 +193,8 @@ test('the owner’s archive has every table and upload, and no secret, neighbour
   const everything = Object.entries(files).flat().join('\n');
   assert.ok([ours.invoice.id, colleague.email, 'shared-channel message'].every((text) => everything.includes(text)));
   const secrets = {
-    users: 'passwordHash',
+    accounts: 'passwordHash',
+    apiKeys: 'keyDigest',
     invites: 'codeDigest',
     paymentConnections: 'sealedSecrets',
     mailboxes: 'sealedSecrets',

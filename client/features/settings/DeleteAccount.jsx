@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { deleteAccountSchema } from '#domain/schemas/accounts.js';
+import { passwordSchema } from '#domain/schemas/accounts.js';
 import {
   Button,
   CheckboxField,
@@ -28,7 +28,7 @@ function DeletionForm({ Frame, name, closesWorkspace, onDelete, ...props }) {
       danger
       title={t('deletion.title')}
       submitLabel={t(closesWorkspace ? 'deletion.submitAll' : 'deletion.submit')}
-      schema={deleteAccountSchema}
+      schema={passwordSchema}
       initialValues={{ password: '' }}
       validate={({ agreed }) => ({ agreed: closesWorkspace && !agreed && t('deletion.agreeFirst') })}
       onSubmit={submit}

@@ -2,6 +2,7 @@ import { runPrecompiled } from './precompiled.js';
 
 const USER_COLUMNS = [
   'id',
+  'accountId',
   'email',
   'displayName',
   'language',
@@ -62,3 +63,12 @@ export async function readKeyHolder(db, keyDigest) {
   const [row] = await runPrecompiled(db, 'key holder', [keyDigest], ([slot]) => keyQuery(db, slot));
   return row && { ...memberOf(row), apiKey: keyOf(row), granted: grantedOf(row) };
 }
+
+export const hasTwoStep = async (db, accountId) =>
+  Boolean(
+    (await db.selectFrom('accounts').select('twoStepSince').where('id', '=', accountId).executeTakeFirst())
+      ?.twoStepSince,
+  );
+
+// The ids of an account's rows in `users`, as a subquery.
+export const userIdsOf = (db, accountId) => db.selectFrom('users').select('id').where('accountId', '=', accountId);

@@ -1,3 +1,4 @@
+import { userIdsOf } from './callers.js';
 import { runPrecompiled } from './precompiled.js';
 
 // Nearly every write runs both of these.
@@ -21,3 +22,11 @@ export function storeKey(db, row) {
       .onConflict((clash) => clash.doNothing()),
   );
 }
+
+export const readKeyOfAccount = (db, accountId, key) =>
+  db
+    .selectFrom('idempotencyKeys')
+    .selectAll()
+    .where('userId', 'in', userIdsOf(db, accountId))
+    .where('key', '=', key)
+    .executeTakeFirst();

@@ -42,6 +42,7 @@ const requestOf = (req, res) => ({
   idempotencyKey: req.method === 'GET' ? undefined : req.headers['idempotency-key'],
   language: (req.headers['accept-language']?.length > 1 && req.acceptsLanguages(LANGUAGES)) || undefined,
   appVersion: req.headers['app-version'],
+  shownWorkspaceId: req.headers['workspace-id'],
   headers: req.headers,
   ip: req.ip,
   abandoned: () => signalOnClose(res),

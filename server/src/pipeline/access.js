@@ -46,6 +46,7 @@ export function admit({ audience, modules = [], grants, refusesKeys }, caller) {
   if (refusesKeys && caller.actor.apiKey) throw forbidden('errors:notWithApiKey');
   if (audience === 'public' || audience === 'user') return;
   if (!caller.workspace) throw forbidden('errors:noWorkspace');
+  if (caller.needsTwoStep) throw forbidden('errors:twoStepRequired');
   if (audience in KIND_OF_AUDIENCE && caller.user.kind !== KIND_OF_AUDIENCE[audience]) throw forbidden();
   if (!modules.every((module) => isModuleOn(caller.workspace, module))) throw forbidden('errors:moduleOff');
   if (grants) demand(caller, grants);

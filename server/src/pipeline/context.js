@@ -4,7 +4,7 @@ import { translator } from '../config/translate.js';
 import { fixCurrencyOnceUsed } from '../db/fixCurrency.js';
 import { ScopedDb } from '../db/scope.js';
 import { demand } from './access.js';
-import { NOBODY } from './actors.js';
+import { actorOf, NOBODY } from './actors.js';
 import { writeAudit } from './audit.js';
 import { listenersOf, recordEvents } from './events.js';
 import { marksOf } from './marks.js';
@@ -32,6 +32,7 @@ export class Context {
     this.role = caller.role ?? null;
     this.workspace = caller.workspace ?? null;
     this.sessionId = caller.sessionId;
+    this.needsTwoStep = caller.needsTwoStep;
     this.visit = caller.visit;
     this.area = declaration.access.area;
     this.language = this.user?.language ?? request.language ?? this.workspace?.defaultLanguage ?? 'en';
@@ -65,6 +66,18 @@ export class Context {
   enter(workspace) {
     this.workspace = workspace;
     this.db = new ScopedDb(this.unscoped, workspace.id, this.now);
+  }
+
+  // Whoever founds or joins a workspace is on record there as its member.
+  becomes(user) {
+    this.user = user;
+    this.actor = actorOf({ user });
+  }
+
+  // The same call as another of the account's memberships: { user, workspace }. Call it outside a transaction.
+  actingAs(membership) {
+    const caller = { ...membership, actor: actorOf(membership), sessionId: this.sessionId };
+    return new Context({ ...this.#call, caller }, this.#call.tables.db);
   }
 
   warn(key, params) {
@@ -124,7 +137,8 @@ export class Context {
     if (this.inTransaction) return work(this);
     const { services, declaration, caller } = this.#call;
     let inner, written;
-    const result = await services.database.transaction(caller.workspace?.id ?? 'accounts', async (db) => {
+    const turn = (!declaration.movesSession && caller.workspace?.id) || 'accounts';
+    const result = await services.database.transaction(turn, async (db) => {
       const watched = services.watchTables(db);
       inner = new Context(this.#call, watched.db);
       inner.inTransaction = true;

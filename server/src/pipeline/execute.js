@@ -4,7 +4,7 @@ import { admit } from './access.js';
 import { jobIn, NOBODY, VISITOR } from './actors.js';
 import { isApiKey, keyCallerOf } from './apiKeys.js';
 import { Context } from './context.js';
-import { invalid, notFound, Refusal } from '../errors.js';
+import { conflict, invalid, notFound, Refusal } from '../errors.js';
 import { runHoldingKey } from './heldKeys.js';
 import { claimOf, earlierAnswer, rememberAnswer } from './idempotency.js';
 import { callerOf, sessionIdOf } from './identify.js';
@@ -52,6 +52,12 @@ function checkAppSettings({ minVersion, maintenance }, { appVersion }) {
   if (maintenance) throw new Refusal(503, 'errors:maintenance');
 }
 
+// Browser tabs share a session, which any of them may move. So the app names the workspace that it shows.
+function checkWorkspace({ movesSession }, { user, workspace }, { shownWorkspaceId }) {
+  if (!shownWorkspaceId || !user || movesSession) return;
+  if (shownWorkspaceId !== workspace?.id) throw conflict('errors:workspaceChanged');
+}
+
 async function consumeLimits({ limiter }, { limits = [] }, caller, { ip }, input) {
   for (const limit of limits) await limiter.consume(limit, limit.by({ ...caller, ip, input }));
 }
@@ -61,6 +67,7 @@ export async function authorize(services, declaration, request) {
   if (!declaration.duringMaintenance) checkAppSettings(await services.appSettings(), request);
   const caller = await identify(services, declaration, request);
   request.language = caller.user?.language ?? request.language;
+  checkWorkspace(declaration, caller, request);
   admit(declaration.access, caller);
   if (declaration.upload) await consumeLimits(services, declaration, caller, request);
   await services.storage.demandRoom(declaration, caller, request);
@@ -76,7 +83,7 @@ const withoutSecret = ({ shownOnce }, answer) => (shownOnce ? { ...answer, [show
 
 async function runInTransaction(call, input, claim, ctx, db) {
   const { declaration } = call;
-  const earlier = claim && (await earlierAnswer(db, claim));
+  const earlier = claim && (await earlierAnswer(db, claim, declaration.movesSession && call.caller.user.accountId));
   if (earlier) return earlier.answer;
   const result = await declaration.run(ctx, input);
   // A write whose controller did not describe itself is still on record.

@@ -1,6 +1,6 @@
 import { addSeconds } from '#domain/dates.js';
 import { digest } from '../config/secret.js';
-import { readKey, storeKey } from '../db/idempotencyKeys.js';
+import { readKey, readKeyOfAccount, storeKey } from '../db/idempotencyKeys.js';
 import { conflict, invalid } from '../errors.js';
 
 export const KEY_LIFETIME_SECONDS = 7 * 24 * 3600;
@@ -20,8 +20,9 @@ export function claimOf({ declaration, caller, request, now }, input) {
 }
 
 // Writers to a workspace take turns, so looking first and storing last cannot race.
-export async function earlierAnswer(db, { userId, key, fingerprint }) {
-  const earlier = await readKey(db, userId, key);
+// A write that moves the session is repeated from its new workspace, so it is looked for in the whole account.
+export async function earlierAnswer(db, { userId, key, fingerprint }, accountId) {
+  const earlier = await (accountId ? readKeyOfAccount(db, accountId, key) : readKey(db, userId, key));
   if (earlier && earlier.fingerprint !== fingerprint) throw conflict('errors:idempotencyKeyReused');
   return earlier;
 }

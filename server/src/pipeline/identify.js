@@ -1,7 +1,7 @@
 import jwt from 'jsonwebtoken';
 import { memoize } from '#domain/memoize.js';
 import { keyFor } from '../config/secret.js';
-import { readCaller } from '../db/callers.js';
+import { hasTwoStep, readCaller } from '../db/callers.js';
 import { unauthorized } from '../errors.js';
 import { actorOf } from './actors.js';
 
@@ -33,5 +33,7 @@ export async function callerOf(db, sessionId) {
   const caller = await readCaller(db, sessionId);
   if (!caller) throw unauthorized();
   if (caller.user.status !== 'active') throw unauthorized('errors:accountDisabled');
-  return { actor: actorOf(caller), sessionId, ...caller };
+  const { user, workspace } = caller;
+  const needsTwoStep = workspace?.requiresTwoStep && user.kind === 'staff' && !(await hasTwoStep(db, user.accountId));
+  return { actor: actorOf(caller), sessionId, needsTwoStep, ...caller };
 }

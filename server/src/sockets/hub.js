@@ -17,8 +17,8 @@ function listen(services, socket, events) {
   for (const declaration of events) {
     socket.on(declaration.event, (...args) => {
       const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : () => {};
-      const { sessionId, appVersion } = socket.data;
-      const request = { sessionId, appVersion, ip: socket.handshake.address, input: args[0] };
+      const { sessionId, appVersion, shownWorkspaceId } = socket.data;
+      const request = { sessionId, appVersion, shownWorkspaceId, ip: socket.handshake.address, input: args[0] };
       turn = turn.then(async () => {
         try {
           acknowledge(await execute(services, declaration, request));
@@ -44,11 +44,12 @@ export async function createHub(services, httpServer, events) {
 
   io.use(async (socket, next) => {
     try {
-      const caller = await authorize(services, { access: inPerson(member) }, { token: socket.handshake.auth.token });
-      const { appVersion } = socket.handshake.auth;
+      const { token, appVersion, workspaceId: shownWorkspaceId } = socket.handshake.auth;
+      const caller = await authorize(services, { access: inPerson(member) }, { token, shownWorkspaceId });
       socket.data = {
         sessionId: caller.sessionId,
         appVersion: appVersion && String(appVersion),
+        shownWorkspaceId: caller.workspace.id,
         rooms: roomsOf(caller),
       };
       next();

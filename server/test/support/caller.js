@@ -25,12 +25,13 @@ export async function newOwner(url, details) {
   return owner;
 }
 
-async function invited(owner, invitation) {
-  const newcomer = await signUp(owner.url);
+export async function join(owner, newcomer, invitation) {
   const { code } = await owner.post('/invites', { email: newcomer.email, ...invitation });
   newcomer.user = await newcomer.post('/invites/accept', { code });
   return newcomer;
 }
+
+const invited = async (owner, invitation) => join(owner, await signUp(owner.url), invitation);
 
 let roleCount = 0;
 

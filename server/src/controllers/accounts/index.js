@@ -1,4 +1,5 @@
-export { changePassword, showMe, updateProfile } from './me.js';
+export { accountBy, endSessionsOf, isActiveMember, usersOf } from './account.js';
+export { changePassword, listOwnWorkspaces, showMe, updateProfile } from './me.js';
 export {
   createWorkspace,
   joinWorkspace,
@@ -10,7 +11,17 @@ export {
 } from './membership.js';
 export { confirmPassword, hashPassword, storePassword } from './passwords.js';
 export { requestPasswordReset, resetPassword } from './resetPassword.js';
-export { refreshSession, signOut } from './sessions.js';
-export { signIn, userByCredentials, userByEmail } from './signIn.js';
+export { listDevices, refreshSession, signOut, signOutDevice } from './sessions.js';
+export { accountByCredentials, signIn } from './signIn.js';
 export { signUp } from './signUp.js';
 export { hasColleagues, isLastOwner, listUsers, showUser, updateUser } from './people.js';
+export { switchWorkspace } from './switching.js';
+export {
+  clearTwoStep,
+  renewRecoveryCodes,
+  requireTwoStep,
+  setUpTwoStep,
+  showTwoStep,
+  turnOffTwoStep,
+  turnOnTwoStep,
+} from './twoStep.js';

@@ -1,12 +1,22 @@
 import { permissionGrid, roleAllows } from '#domain/permissions.js';
 import { callerOf } from '#server/pipeline/identify.js';
 import { canSendMail } from '../notifications/index.js';
+import { isActiveMember, usersOf } from './account.js';
 import { confirmPassword, replacePassword } from './passwords.js';
 
-export const describeCaller = (ctx, { user, role, workspace }) => ({
+async function workspacesOf(ctx, { accountId }) {
+  const memberships = (await usersOf(ctx.unscoped, accountId)).filter(isActiveMember);
+  return memberships.map(({ workspaceId: id, workspaceName: name, kind, roleName }) => ({ id, name, kind, roleName }));
+}
+
+export const listOwnWorkspaces = async (ctx) => ({ items: await workspacesOf(ctx, ctx.user), nextCursor: null });
+
+export const describeCaller = async (ctx, { user, role, workspace, needsTwoStep }) => ({
   ...user,
-  authSubject: user.id,
+  authSubject: user.accountId,
   workspace,
+  workspaces: ctx.actor.apiKey ? [] : await workspacesOf(ctx, user),
+  needsTwoStep: Boolean(needsTwoStep),
   role: role && { ...role, permissions: permissionGrid((area, action) => roleAllows(role, area, action)) },
   mailAvailable: canSendMail({ config: ctx.config, workspace }),
   hasPublicUrl: ctx.config.hasPublicUrl,
@@ -20,7 +30,7 @@ export async function updateProfile(ctx, changes) {
   await ctx.unscoped
     .updateTable('users')
     .set((eb) => ({ ...changes, version: eb('version', '+', 1) }))
-    .where('id', '=', ctx.user.id)
+    .where('accountId', '=', ctx.user.accountId)
     .execute();
   ctx.audit('edit', 'user', { ...ctx.user, ...changes }, { before: ctx.user });
   return showMeAfresh(ctx);
@@ -28,5 +38,5 @@ export async function updateProfile(ctx, changes) {
 
 export async function changePassword(ctx, { currentPassword, password }) {
   await confirmPassword(ctx, currentPassword, 'currentPassword');
-  await replacePassword(ctx, ctx.user.id, password);
+  await replacePassword(ctx, ctx.user.accountId, password);
 }

@@ -8,16 +8,26 @@ import {
   withdrawInvitesFor,
   withdrawInvitesTo,
 } from '../workspace/index.js';
+import { addUser, usersOf } from './account.js';
 import { showMeAfresh } from './me.js';
+import { moveSession } from './switching.js';
 
+// A row outside any workspace is used before a new one is made. Someone who comes back finds their records their own.
 async function becomeMember(ctx, membership) {
-  const { numUpdatedRows } = await ctx.unscoped
-    .updateTable('users')
-    .set({ workspaceId: ctx.workspace.id, removedFrom: null, ...membership })
-    .where('id', '=', ctx.user.id)
-    .where('workspaceId', 'is', null)
-    .executeTakeFirst();
-  if (!numUpdatedRows) throw conflict('accounts:alreadyMember');
+  const { id: workspaceId, name } = ctx.workspace;
+  const users = await usersOf(ctx.unscoped, ctx.user.accountId);
+  if (users.some((it) => it.workspaceId === workspaceId)) throw conflict('accounts:alreadyMember');
+  const outside = users.filter((it) => !it.workspaceId);
+  const { id } =
+    outside.find((it) => it.id === ctx.user.id) ??
+    outside.find((it) => it.removedFrom === name) ??
+    (await addUser(ctx, ctx.user));
+  const joining = ctx.unscoped.updateTable('users').set({ workspaceId, removedFrom: null, ...membership });
+  await joining.where('id', '=', id).execute();
+  // What was answered in the workspace that this row last belonged to must not be repeated in this one.
+  await ctx.unscoped.deleteFrom('idempotencyKeys').where('userId', '=', id).execute();
+  await moveSession(ctx, id);
+  ctx.becomes({ ...ctx.user, ...membership, id, workspaceId });
 }
 
 export async function createWorkspace(ctx, input) {
@@ -48,7 +58,7 @@ export async function joinWorkspace(ctx, { code }) {
 const OUTSIDE = { workspaceId: null, kind: 'staff', status: 'active', roleId: null, clientId: null };
 const outsideOf = (workspace) => ({ ...OUTSIDE, removedFrom: workspace.name });
 
-// The account stays, outside any workspace, so its holder can be invited again.
+// The row stays, outside any workspace, so that records keep their author's name.
 export async function releaseUser(ctx, user) {
   await ctx.db.update('users', user, outsideOf(ctx.workspace));
   await withdrawInvitesTo(ctx, user);
@@ -68,6 +78,7 @@ export async function settlePortalOf(ctx, client) {
 
 // Before a workspace closes: the accounts of its portal users and disabled staff are their own, and outlive it.
 export async function releaseEveryone(ctx) {
+  await ctx.db.deleteFrom('apiKeys').execute();
   for (const { id } of await ctx.db.updateTable('users').set(outsideOf(ctx.workspace)).returning('id').execute()) {
     ctx.disconnect(`user:${id}`);
   }
@@ -75,7 +86,7 @@ export async function releaseEveryone(ctx) {
 
 // Deleting the owner's row would rewrite every record that names them. It is blanked, and goes with the workspace.
 export async function blankUser(ctx, { id }) {
-  const blank = { email: id, passwordHash: '', displayName: '', status: 'disabled', workspaceId: ctx.workspace.id };
+  const blank = { email: id, accountId: null, displayName: '', status: 'disabled', workspaceId: ctx.workspace.id };
   await ctx.unscoped.updateTable('users').set(blank).where('id', '=', id).execute();
   await ctx.unscoped.deleteFrom('sessions').where('userId', '=', id).execute();
 }

@@ -2,6 +2,7 @@ import { holdsAllOf } from '#domain/permissions.js';
 import { containing, exists, filtered, page } from '#server/db/queries.js';
 import { conflict, invalid, notFound } from '#server/errors.js';
 import { demandHoldsAllOf, withdrawInvitesBy, withdrawInvitesTo } from '../workspace/index.js';
+import { setSessionsAside } from './switching.js';
 
 const people = (ctx) => ctx.db.selectFrom('users').leftJoin('roles', 'roles.id', 'users.roleId');
 
@@ -9,7 +10,7 @@ const described = (query) =>
   query
     .leftJoin('clients', 'clients.id', 'users.clientId')
     .selectAll('users')
-    .select(['users.id as authSubject', 'roles.name as roleName', 'clients.name as clientName']);
+    .select(['users.accountId as authSubject', 'roles.name as roleName', 'clients.name as clientName']);
 
 export function listUsers(ctx, { q, kind, status, roleId, ...paging }) {
   const found = filtered(people(ctx), { 'users.kind': kind, 'users.status': status, roleId });
@@ -46,6 +47,7 @@ export async function updateUser(ctx, changes) {
   ctx.audit('edit', 'user', user, { before, label: user.displayName });
   if (user.status !== 'active') {
     await withdrawInvitesTo(ctx, user);
+    await setSessionsAside(ctx, user);
     ctx.disconnect(`user:${user.id}`);
   }
   return showUser(ctx, user);

@@ -1,26 +1,30 @@
 import { isSameSecret, keyFor, sign } from '#server/config/secret.js';
 import { invalid } from '#server/errors.js';
 import { canSendMail, sendMail } from '../notifications/index.js';
+import { accountBy, usersOf } from './account.js';
 import { replacePassword } from './passwords.js';
-import { userByEmail } from './signIn.js';
 
 const LIFETIME_MS = 3600_000;
 
 // Signing the current hash makes a code work once: using it changes the hash.
-function codeFor(ctx, user, expiry) {
-  const signature = sign(keyFor(ctx.config.secret, 'password resets'), `${user.id}.${expiry}.${user.passwordHash}`);
-  return `${user.id}.${expiry}.${signature}`;
+function codeFor(ctx, account, expiry) {
+  const signature = sign(
+    keyFor(ctx.config.secret, 'password resets'),
+    `${account.id}.${expiry}.${account.passwordHash}`,
+  );
+  return `${account.id}.${expiry}.${signature}`;
 }
 
 export async function requestPasswordReset(ctx, { email }) {
   const mailAvailable = canSendMail(ctx);
-  const user = mailAvailable && (await userByEmail(ctx.unscoped, email));
-  if (user) {
-    const link = `${ctx.config.publicUrl}/reset-password?code=${codeFor(ctx, user, Date.parse(ctx.now) + LIFETIME_MS)}`;
+  const account = mailAvailable && (await accountBy(ctx.unscoped, 'email', email));
+  if (account) {
+    const [{ language }] = await usersOf(ctx.unscoped, account.id);
+    const link = `${ctx.config.publicUrl}/reset-password?code=${codeFor(ctx, account, Date.parse(ctx.now) + LIFETIME_MS)}`;
     await sendMail(ctx, {
-      to: user.email,
+      to: account.email,
       event: 'passwordReset',
-      language: user.language,
+      language,
       values: { reset: { link } },
     });
   }
@@ -29,8 +33,8 @@ export async function requestPasswordReset(ctx, { email }) {
 
 export async function resetPassword(ctx, { code, password }) {
   const [id, expiry] = code.split('.');
-  const user = await ctx.unscoped.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
-  const isGood = user && Number(expiry) > Date.parse(ctx.now) && isSameSecret(code, codeFor(ctx, user, expiry));
+  const account = await accountBy(ctx.unscoped, 'id', id);
+  const isGood = account && Number(expiry) > Date.parse(ctx.now) && isSameSecret(code, codeFor(ctx, account, expiry));
   if (!isGood) throw invalid({ code: 'accounts:resetExpired' });
-  await replacePassword(ctx, user.id, password);
+  await replacePassword(ctx, account.id, password);
 }

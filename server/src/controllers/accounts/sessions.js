@@ -1,7 +1,9 @@
+import Bowser from 'bowser';
 import { addSeconds } from '#domain/dates.js';
 import { isSameSecret, keyFor, sign } from '#server/config/secret.js';
+import { userIdsOf } from '#server/db/callers.js';
 import { newId } from '#server/db/scope.js';
-import { unauthorized } from '#server/errors.js';
+import { notFound, unauthorized } from '#server/errors.js';
 import { callerOf, signAccessToken } from '#server/pipeline/identify.js';
 import { describeCaller } from './me.js';
 
@@ -22,12 +24,19 @@ async function tokensFor(ctx, session) {
   return {
     accessToken: signAccessToken(ctx.config, session.id, ctx.now),
     refreshToken: refreshTokenOf(ctx, session),
-    user: describeCaller(ctx, await callerOf(ctx.unscoped, session.id)),
+    user: await describeCaller(ctx, await callerOf(ctx.unscoped, session.id)),
   };
 }
 
-export async function startSession(ctx, userId) {
-  const session = { id: newId(), userId, generation: 0, expiresAt: addSeconds(ctx.now, IDLE_SECONDS) };
+function browserOf({ headers }) {
+  if (!headers?.['user-agent']) return '';
+  const { browser, os } = Bowser.parse(headers['user-agent'].slice(0, 300));
+  return [browser.name, os.name].filter(Boolean).join(', ');
+}
+
+export async function startSession(ctx, userId, deviceName) {
+  const device = deviceName || browserOf(ctx.request);
+  const session = { id: newId(), userId, device, generation: 0, expiresAt: addSeconds(ctx.now, IDLE_SECONDS) };
   await ctx.unscoped.insertInto('sessions').values(session).execute();
   return tokensFor(ctx, session);
 }
@@ -58,4 +67,24 @@ export async function refreshSession(ctx, { refreshToken }) {
 export async function signOut(ctx, { refreshToken }) {
   const presented = readRefreshToken(ctx, refreshToken);
   if (presented) await endSession(ctx, presented.id);
+}
+
+const ownSessions = (ctx) =>
+  ctx.unscoped.selectFrom('sessions').selectAll().where('userId', 'in', userIdsOf(ctx.unscoped, ctx.user.accountId));
+
+// An app in use refreshes every quarter of an hour, which is what moves the expiry.
+export async function listDevices(ctx) {
+  const sessions = await ownSessions(ctx).where('expiresAt', '>', ctx.now).orderBy('expiresAt', 'desc').execute();
+  const items = sessions.map(({ id, device, expiresAt }) => ({
+    id,
+    name: device,
+    lastUsedAt: addSeconds(expiresAt, -IDLE_SECONDS),
+    isCurrent: id === ctx.sessionId,
+  }));
+  return { items, nextCursor: null };
+}
+
+export async function signOutDevice(ctx, { id }) {
+  if (!(await ownSessions(ctx).where('id', '=', id).executeTakeFirst())) throw notFound();
+  await endSession(ctx, id);
 }

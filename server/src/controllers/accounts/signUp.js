@@ -1,6 +1,7 @@
 import { newId } from '#server/db/scope.js';
 import { conflict, Refusal } from '#server/errors.js';
 import { findInvite } from '../workspace/index.js';
+import { addUser } from './account.js';
 import { hashPassword } from './passwords.js';
 import { startSession } from './sessions.js';
 
@@ -9,24 +10,19 @@ async function demandInvite(ctx, { code, email }) {
   await findInvite(ctx, { code, email });
 }
 
-export async function signUp(ctx, { email, password, code, displayName, language = ctx.language }) {
+export async function signUp(ctx, { email, password, code, displayName, device, language = ctx.language }) {
   if (!ctx.config.signUpOpen) await demandInvite(ctx, { code, email });
   const passwordHash = await hashPassword(ctx, password);
   return ctx.transact(async (tx) => {
-    const user = await tx.unscoped
-      .insertInto('users')
-      .values({
-        id: newId(),
-        createdAt: ctx.now,
-        email,
-        passwordHash,
-        language,
-        displayName: displayName || email.split('@')[0],
-      })
+    const account = await tx.unscoped
+      .insertInto('accounts')
+      .values({ id: newId(), createdAt: ctx.now, email, passwordHash })
       .onConflict((clash) => clash.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (!user) throw conflict('accounts:emailTaken', {}, 'email');
-    return startSession(tx, user.id);
+    if (!account) throw conflict('accounts:emailTaken', {}, 'email');
+    const person = { accountId: account.id, email, language, displayName: displayName || email.split('@')[0] };
+    await addUser(tx, person, { id: account.id });
+    return startSession(tx, account.id, device);
   });
 }

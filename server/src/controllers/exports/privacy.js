@@ -1,6 +1,6 @@
 // What the owner's export leaves out. The rules go by a table's columns where they can, so they cover new tables too.
 const SECRET_OR_INTERNAL =
-  /secret|password|digest|token|sealed|^(requestKey|workspaceId|searchText|ownWords|sortName|skuKey)$/i;
+  /secret|password|digest|token|sealed|^(requestKey|accountId|workspaceId|searchText|ownWords|sortName|skuKey)$/i;
 const TABLES_LEFT_OUT = ['pushTokens'];
 
 // The text of a message can hold an invite code or a link that signs its reader in.

@@ -47,5 +47,6 @@ export async function registerPushToken(ctx, { token }) {
     .execute();
 }
 
+// It may have been registered while the session was in another workspace.
 export const removePushToken = (ctx) =>
-  ctx.db.deleteFrom('pushTokens').where('sessionId', '=', ctx.sessionId).execute();
+  ctx.unscoped.deleteFrom('pushTokens').where('sessionId', '=', ctx.sessionId).execute();

@@ -6,7 +6,7 @@ import { compose } from './templates/wording.js';
 // Push services take 4 kB in all.
 const clip = (text, most) => (text.length > most ? `${text.slice(0, most - 1).toWellFormed()}…` : text);
 
-async function audienceOf(ctx, { area, userIds, clientId }) {
+async function audienceOf(ctx, { area, userIds, clientId, evenTheCause }) {
   if (!area && !userIds && !clientId) throw new Error('A notification needs an area, userIds or a clientId');
   const ids = userIds?.filter(Boolean);
   if (ids?.length === 0) return [];
@@ -23,26 +23,30 @@ async function audienceOf(ctx, { area, userIds, clientId }) {
   const mayKnow = (user) =>
     user.kind === 'staff' ? !area || can({ workspace, role: user }, area, 'view') : isModuleOn(workspace, 'portal');
   // What a script does is news to its maker too.
-  const causeId = ctx.actor.apiKey ? null : ctx.user?.id;
+  const causeId = evenTheCause || ctx.actor.apiKey ? null : ctx.user?.id;
   return users.filter((user) => user.id !== causeId && mayKnow(user));
 }
 
+// A phone hears from all of its account's workspaces, whichever it shows.
 async function queuePushes(ctx, notifications) {
   const byUser = new Map(notifications.map((it) => [it.userId, it]));
   const devices = await ctx.db
-    .selectFrom('pushTokens')
-    .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
-    .select(['token', 'userId', 'sessionId'])
-    .where('userId', 'in', [...byUser.keys()])
+    .selectFrom('users')
+    .innerJoin('users as shown', 'shown.accountId', 'users.accountId')
+    .innerJoin('sessions', 'sessions.userId', 'shown.id')
+    .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
+    .select(['token', 'users.id as userId', 'sessionId', 'shown.id as shownUserId'])
+    .where('users.id', 'in', [...byUser.keys()])
     .execute();
-  for (const { token, userId, sessionId } of devices) {
+  for (const { token, userId, sessionId, shownUserId } of devices) {
     const { id, event, title, body, link } = byUser.get(userId);
-    const details = { sessionId, data: { id, link } };
-    await enqueue(ctx, { channel: 'push', event, recipients: [token], subject: title, body, details });
+    const details = { sessionId, data: { id, link, workspaceId: ctx.workspace.id } };
+    const subject = shownUserId === userId ? title : `${ctx.workspace.name}: ${title}`;
+    await enqueue(ctx, { channel: 'push', event, recipients: [token], subject, body, details });
   }
 }
 
-// Tells people in the app and by push, each in their own language. Whoever caused it is left out.
+// Tells people in the app and by push, each in their own language. Whoever caused it is left out, unless `evenTheCause`.
 //   values    fills the event's template. Give `(language) => values` when it holds amounts or dates
 //   link      the app's path to the record, such as /documents/ID
 //   area      staff who may view this area; with `userIds`, only those among them

@@ -1,30 +1,30 @@
 import { writeAudit } from '#server/pipeline/audit.js';
 import { conflict } from '#server/errors.js';
-import { callerOf } from '#server/pipeline/identify.js';
-import {
-  blankUser,
-  confirmPassword,
-  hasColleagues,
-  isLastOwner,
-  releaseEveryone,
-  removeUser,
-  userByCredentials,
-  userByEmail,
-} from '../accounts/index.js';
+import { accountByCredentials, blankUser, confirmPassword, removeUser, usersOf } from '../accounts/index.js';
 import { dropFromChannels } from '../chat/index.js';
-import { dropUnsent } from '../notifications/index.js';
-import { closeWorkspace, enterWorkspace, withdrawInvitesBy, withdrawInvitesTo } from '../workspace/index.js';
+import { withdrawInvitesBy, withdrawInvitesTo, workspaceById } from '../workspace/index.js';
 import { anonymiseEverywhere } from './anonymise.js';
+import { closeIfAlone, outcomeOfLeaving } from './leaveWorkspace.js';
 
-// "leaves", "closesWorkspace", or "needsOwner" for a last owner whose colleagues would be left without one.
-async function outcomeFor(ctx, user) {
-  if (!ctx.workspace || !(await isLastOwner(ctx, user))) return 'leaves';
-  return (await hasColleagues(ctx, user)) ? 'needsOwner' : 'closesWorkspace';
+const GRAVEST_FIRST = ['needsOwner', 'closesWorkspace'];
+
+// A context for each of the account's rows, and what leaving would mean there.
+async function membershipsOf(ctx, accountId) {
+  const memberships = [];
+  for (const user of await usersOf(ctx.unscoped, accountId)) {
+    const there = ctx.actingAs({ user, workspace: await workspaceById(ctx, user.workspaceId) });
+    memberships.push({ there, id: user.workspaceId, name: user.workspaceName, outcome: await outcomeOfLeaving(there) });
+  }
+  return memberships;
 }
 
-export const previewDeletion = async (ctx) => ({ outcome: await outcomeFor(ctx, ctx.user) });
+export async function previewDeletion(ctx) {
+  const workspaces = (await membershipsOf(ctx, ctx.user.accountId)).filter(({ id }) => id);
+  const outcome = GRAVEST_FIRST.find((grave) => workspaces.some((it) => it.outcome === grave)) ?? 'leaves';
+  return { outcome, workspaces };
+}
 
-async function leaveWorkspace(ctx) {
+async function sayGoodbye(ctx) {
   await dropFromChannels(ctx, ctx.user);
   await withdrawInvitesBy(ctx, [ctx.user.id]);
   await withdrawInvitesTo(ctx, ctx.user);
@@ -33,40 +33,36 @@ async function leaveWorkspace(ctx) {
   ctx.emit([`staff:${ctx.workspace.id}`], 'changed');
 }
 
-async function leave(ctx) {
-  if (ctx.workspace) await leaveWorkspace(ctx);
-  await anonymiseEverywhere(ctx);
-  await removeUser(ctx, ctx.user);
+async function eraseUser(ctx) {
+  const { accountId } = ctx.user;
+  if (await closeIfAlone(ctx)) {
+    await anonymiseEverywhere(ctx, ctx.workspace.id);
+    await blankUser(ctx, ctx.user);
+  } else {
+    if (ctx.workspace) await sayGoodbye(ctx);
+    await anonymiseEverywhere(ctx);
+    await removeUser(ctx, ctx.user);
+  }
+  const isLast = (await usersOf(ctx.unscoped, accountId)).length === 0;
+  if (isLast) await ctx.unscoped.deleteFrom('accounts').where('id', '=', accountId).execute();
 }
 
-async function closeAndLeave(ctx) {
-  await closeWorkspace(ctx);
-  await dropUnsent(ctx);
-  await releaseEveryone(ctx);
-  await anonymiseEverywhere(ctx, ctx.workspace.id);
-  await blankUser(ctx, ctx.user);
+// Each workspace takes its own turn, so each has a transaction. The caller's own comes last, as their session goes with it.
+async function erase(ctx, accountId) {
+  const memberships = await membershipsOf(ctx, accountId);
+  if (memberships.some(({ outcome }) => outcome === 'needsOwner')) throw conflict('accounts:lastOwner');
+  const isOwn = ({ there }) => Number(there.user.id === ctx.user?.id);
+  for (const { there } of memberships.toSorted((a, b) => isOwn(a) - isOwn(b))) await there.transact(eraseUser);
 }
 
 export async function deleteAccount(ctx, { password }) {
-  await confirmPassword(ctx, password, 'password');
-  await ctx.transact(async (tx) => {
-    // Checking the password took a moment, in which their role or workspace may have changed.
-    const { user } = await callerOf(tx.unscoped, ctx.sessionId);
-    if (user.workspaceId !== ctx.user.workspaceId) throw conflict('errors:staleVersion');
-    const outcome = await outcomeFor(tx, user);
-    if (outcome === 'needsOwner') throw conflict('accounts:lastOwner');
-    await (outcome === 'closesWorkspace' ? closeAndLeave(tx) : leave(tx));
-  });
+  await erase(ctx, (await confirmPassword(ctx, password)).id);
 }
 
-// Someone who is disabled cannot sign in, so they give their address as well.
+// Someone who is disabled everywhere cannot sign in, so they give their address as well.
 export async function deleteDisabledAccount(ctx, credentials) {
-  const { id } = await userByCredentials(ctx, credentials);
-  await ctx.transact(async (tx) => {
-    const user = await userByEmail(tx.unscoped, credentials.email);
-    if (user?.id !== id || user.status !== 'disabled') throw conflict('accounts:signInToDelete');
-    tx.user = user;
-    await enterWorkspace(tx, user.workspaceId);
-    await leave(tx);
-  });
+  const { id } = await accountByCredentials(ctx, credentials);
+  const users = await usersOf(ctx.unscoped, id);
+  if (users.some(({ status }) => status === 'active')) throw conflict('accounts:signInToDelete');
+  await erase(ctx, id);
 }

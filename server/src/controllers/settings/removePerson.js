@@ -4,12 +4,16 @@ import { dropFromChannels } from '../chat/index.js';
 import { unlinkAccount } from '../hr/index.js';
 import { demandHoldsAllOf } from '../workspace/index.js';
 
-// The account may go on to join another workspace, so nothing here may still reach it. Their records stay.
+// Their row may go on to join another workspace, so nothing here may still reach it. Their records stay.
+export async function takeOut(ctx, user) {
+  await dropFromChannels(ctx, user);
+  await unlinkAccount(ctx, user);
+  await releaseUser(ctx, user);
+}
+
 export async function removePerson(ctx, { id }) {
   const user = await ctx.db.find('users', id);
   if (user.roleId) demandHoldsAllOf(ctx, await ctx.db.find('roles', user.roleId));
   if (user.status !== 'disabled') throw conflict('accounts:disableFirst');
-  await dropFromChannels(ctx, user);
-  await unlinkAccount(ctx, user);
-  await releaseUser(ctx, user);
+  await takeOut(ctx, user);
 }

@@ -11,7 +11,7 @@ export {
 export {
   foundWorkspace,
   closeWorkspace,
-  enterWorkspace,
+  workspaceById,
   saveWorkspace,
   showWorkspace,
   updateWorkspace,
@@ -22,3 +22,4 @@ export { checkHealth, showAppSettings } from './service.js';
 export { showStorage, sweepUpload, unusedUploads } from './storage.js';
 export { checkTaxIds, savedTaxes } from './taxes.js';
 export { attachUpload, downloadUpload, moveUploads, removeUploads, storeUpload, uploadIdOf } from './uploads.js';
+export { tellOwners } from './tellOwners.js';

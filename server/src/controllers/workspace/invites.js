@@ -1,7 +1,6 @@
-import { randomInt } from 'node:crypto';
 import { addSeconds } from '#domain/dates.js';
 import { isModuleOn, mayHavePortal, mayInviteToPortal } from '#domain/permissions.js';
-import { digest } from '#server/config/secret.js';
+import { digestOfCode, newReadableCode } from '#server/config/readableCodes.js';
 import { containing, page } from '#server/db/queries.js';
 import { conflict, forbidden, invalid, Refusal } from '#server/errors.js';
 import { sendMail } from '../notifications/index.js';
@@ -10,11 +9,6 @@ import { demandHoldsAllOf } from './roles.js';
 import { withdrawInvitesTo } from './withdrawInvites.js';
 
 const LIFETIME_SECONDS = 14 * 24 * 3600;
-// No letters or digits that look alike: people read these codes aloud and type them.
-const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-
-const randomGroup = () => Array.from({ length: 4 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
-const digestOf = (code) => digest(code.toUpperCase().replace(/[\s-]/g, ''));
 
 async function checkInvitee(ctx, { roleId, clientId }) {
   if (Boolean(roleId) === Boolean(clientId)) throw invalid({ roleId: 'roleOrClient' });
@@ -41,11 +35,11 @@ async function mailInvite(ctx, { id, email, clientId }, values) {
 
 export async function createInvite(ctx, input) {
   await checkInvitee(ctx, input);
-  const code = [randomGroup(), randomGroup(), randomGroup()].join('-');
+  const code = newReadableCode();
   const invite = await ctx.db.create('invites', {
     ...input,
     email: input.email.toLowerCase(),
-    codeDigest: digestOf(code),
+    codeDigest: digestOfCode(code),
     byUserId: ctx.user.id,
     expiresAt: addSeconds(ctx.now, LIFETIME_SECONDS),
   });
@@ -67,7 +61,7 @@ const refusedCode = (status, key, params) => new Refusal(status, key, { params, 
 // A code admits only the address that it was made for.
 export async function findInvite(ctx, { code, email }) {
   const open = ctx.unscoped.selectFrom('invites').selectAll().where('expiresAt', '>', ctx.now);
-  const invite = await open.where('codeDigest', '=', digestOf(code)).executeTakeFirst();
+  const invite = await open.where('codeDigest', '=', digestOfCode(code)).executeTakeFirst();
   if (!invite) throw refusedCode(404, 'accounts:inviteExpired');
   if (invite.email !== email) throw refusedCode(403, 'accounts:inviteForAnother', { email });
   return invite;

@@ -5,6 +5,7 @@ import { isUsableLogo } from '#server/pdf/index.js';
 import { conflict, invalid, notFound } from '#server/errors.js';
 import { announceCountry, withCountrySettings } from './country.js';
 import { checkLockDate } from './lockDate.js';
+import { tellOwnersOfBankDetails } from './tellOwners.js';
 import { attachUpload, uploadIdOf } from './uploads.js';
 
 const LETTER_PAPER_CURRENCIES = ['USD', 'CAD', 'MXN'];
@@ -31,8 +32,10 @@ export async function foundWorkspace(ctx, input) {
   return { workspace, ownerRole };
 }
 
-export const enterWorkspace = async (ctx, id) =>
-  ctx.enter(await ctx.unscoped.selectFrom('workspaces').selectAll().where('id', '=', id).executeTakeFirst());
+export const workspaceById = (ctx, id) =>
+  ctx.unscoped.selectFrom('workspaces').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const enterWorkspace = async (ctx, id) => ctx.enter(await workspaceById(ctx, id));
 
 export const showWorkspace = (ctx) => ctx.workspace;
 
@@ -65,6 +68,7 @@ export async function saveWorkspace(ctx, changes) {
     enabledModules,
   });
   ctx.audit('edit', 'workspace', workspace, { before });
+  await tellOwnersOfBankDetails(ctx, before, workspace);
   await announceCountry(ctx, workspace, before);
   return workspace;
 }

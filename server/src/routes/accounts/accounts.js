@@ -1,41 +1,11 @@
 import * as schemas from '#domain/schemas/accounts.js';
-import { joinSchema, newWorkspaceSchema } from '#domain/schemas/workspace.js';
 import * as accounts from '#server/controllers/accounts/index.js';
 import * as settings from '#server/controllers/settings/index.js';
 import { anyone, signedIn, signedInOrKey } from '#server/pipeline/access.js';
 import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
-import { NOTHING } from '#server/pipeline/shapes.js';
-import { ROLE, USER, WORKSPACE } from '../workspace/shapes.js';
-
-const ME = {
-  ...USER,
-  workspace: WORKSPACE,
-  role: ROLE,
-  removedFrom: 'string',
-  mailAvailable: 'boolean',
-  hasPublicUrl: 'boolean',
-};
-const SESSION = { accessToken: 'string', refreshToken: 'string', user: ME };
-
-const SIGN_UPS = { name: 'signUps', points: 30, seconds: 3600, by: ({ ip }) => ip };
-const GUESSES_PER_ADDRESS = { name: 'guesses', points: 200, seconds: 900, by: ({ ip }) => ip };
-// Keyed by address too, so that a stranger cannot lock the owner out.
-const GUESSES_PER_ACCOUNT = {
-  name: 'accountGuesses',
-  points: 20,
-  seconds: 900,
-  by: ({ ip, input, user }) => `${ip} ${user?.id ?? input.email}`,
-};
-const RESET_EMAILS = { name: 'resetEmails', points: 5, seconds: 3600, by: ({ input }) => input.email };
-
-const unscoped = { unscoped: true };
-// Hashing is slow, so these open their transaction afterwards. Nothing derived from a password is remembered.
-const withPassword = {
-  ...unscoped,
-  transaction: false,
-  remember: false,
-  limits: [GUESSES_PER_ADDRESS, GUESSES_PER_ACCOUNT],
-};
+import { fields, NOTHING } from '#server/pipeline/shapes.js';
+import { GUESSES_PER_ADDRESS, RESET_EMAILS, SIGN_UPS, unscoped, withPassword } from './options.js';
+import { ME, SESSION } from './shapes.js';
 
 export default [
   create('/auth/signup', anyone, accounts.signUp, {
@@ -69,25 +39,16 @@ export default [
     output: NOTHING,
   }),
 
-  get('/me', signedInOrKey, accounts.showMe, { output: ME }),
+  get('/me', signedInOrKey, accounts.showMe, { ...unscoped, output: ME }),
   patch('/me', signedIn, accounts.updateProfile, { ...unscoped, input: schemas.profileSchema, output: ME }),
   post('/me/password', signedIn, accounts.changePassword, {
     ...withPassword,
     input: schemas.changePasswordSchema,
     output: NOTHING,
   }),
-  get('/me/deletion', signedIn, settings.previewDeletion, { output: { outcome: 'string' } }),
-  remove('/me', signedIn, settings.deleteAccount, { ...withPassword, input: schemas.deleteAccountSchema }),
-
-  create('/workspaces', signedIn, accounts.createWorkspace, {
+  get('/me/deletion', signedIn, settings.previewDeletion, {
     ...unscoped,
-    input: newWorkspaceSchema,
-    output: WORKSPACE,
+    output: { outcome: 'string', workspaces: [fields('string', 'id name outcome')] },
   }),
-  post('/invites/accept', signedIn, accounts.joinWorkspace, {
-    ...unscoped,
-    limits: [GUESSES_PER_ACCOUNT],
-    input: joinSchema,
-    output: ME,
-  }),
+  remove('/me', signedIn, settings.deleteAccount, { ...withPassword, input: schemas.passwordSchema }),
 ];

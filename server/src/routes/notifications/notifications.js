@@ -20,8 +20,8 @@ export default [
   post('/notifications/read', own, notifications.markAllRead, personal),
   post('/notifications/:id/read', own, notifications.markRead, { ...personal, input: byId, output: NOTIFICATION }),
 
-  put('/push-token', own, notifications.registerPushToken, { ...personal, input: pushTokenSchema }),
-  remove('/push-token', own, notifications.removePushToken, personal),
+  put('/push-token', own, notifications.registerPushToken, { ...personal, unscoped: true, input: pushTokenSchema }),
+  remove('/push-token', own, notifications.removePushToken, { ...personal, unscoped: true }),
 
   // Needs `edit` in the area that the mail is about.
   post('/emails/:id/retry', anyStaff, notifications.retryMail, { input: byId, output: EMAIL }),

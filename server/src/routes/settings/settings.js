@@ -25,7 +25,11 @@ export default [
     output: pageOf(PERSON),
   }),
   get('/users/:id', may('view'), accounts.showUser, { input: byId, output: PERSON }),
-  patch('/users/:id', inPerson(may('edit')), accounts.updateUser, { input: changesTo(memberSchema), output: PERSON }),
+  patch('/users/:id', inPerson(may('edit')), accounts.updateUser, {
+    unscoped: true,
+    input: changesTo(memberSchema),
+    output: PERSON,
+  }),
   remove('/users/:id', inPerson(may('delete')), settings.removePerson, { input: byId }),
 
   get('/time-zones', anyStaff, settings.listTimeZones, {

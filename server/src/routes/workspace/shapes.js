@@ -8,7 +8,7 @@ export const WORKSPACE = {
   ...fields('boolean', 'taxRegistered offersCountry'),
   ...fields('integer', 'version paymentTerms'),
   enabledModules: ['string'],
-  ...fields('boolean', 'currencyFixed pricesIncludeTax'),
+  ...fields('boolean', 'currencyFixed requiresTwoStep pricesIncludeTax'),
   lockDate: 'date',
   createdAt: 'instant',
 };

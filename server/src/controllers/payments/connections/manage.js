@@ -1,5 +1,5 @@
 import { CONNECTABLE_PROVIDERS } from '#domain/schemas/payments.js';
-import { findActive } from '../../workspace/index.js';
+import { findActive, tellOwners } from '../../workspace/index.js';
 import { clearRefusal } from '../attention/problems.js';
 import { connectionTo, findConnection, gatewayOf, providerName, refusalFor } from '../gateways/gateway.js';
 import { abandonUnfinished, askAgainAbout, prepareHandOver } from './handOver.js';
@@ -41,6 +41,11 @@ async function store(ctx, provider, before, { secrets, ...changes }) {
   return present(ctx, provider, connection);
 }
 
+function announceKeys(ctx, provider, before) {
+  const values = { provider: { name: providerName(ctx, provider) } };
+  return tellOwners(ctx, { event: 'paymentKeysChanged', values, link: '/settings/payments', isFirst: !before });
+}
+
 const secretsOf = (ctx, connection) => (connection && unseal(ctx, connection.sealedSecrets)) ?? {};
 
 // Unless money is under way, saving depends on no answer from the provider: the test and the webhook's registration
@@ -63,6 +68,7 @@ export const saveConnection =
       if (abandons) await abandonUnfinished(tx, earlier);
       await clearRefusal(tx, provider);
       await askAgainAbout(tx, provider);
+      await announceKeys(tx, provider, before);
       const kept = keepsWebhook ? secretsOf(tx, before)[webhookField] : undefined;
       const secrets = { ...typed, [webhookField]: typed[webhookField] || kept };
       return store(tx, provider, before, { testMode, secrets, keyState: 'untested' });
@@ -108,6 +114,7 @@ export async function removeConnection(ctx, { provider }) {
     await abandonUnfinished(tx, connection);
     await clearRefusal(tx, provider);
     await tx.db.remove('paymentConnections', connection.id);
+    await announceKeys(tx, provider, connection);
     tx.audit('delete', 'paymentConnection', connection, { label: providerName(tx, provider) });
   });
 }
