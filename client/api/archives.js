@@ -1,13 +1,13 @@
 import { download } from '@/platform/download';
 import { toApiError } from './errors';
-import { request, transport } from './http';
+import { request, shownWorkspaceId, transport } from './http';
 import { tokens } from './tokens';
 
 // Like exportFile, for a ZIP of any size and with no time limit.
 export async function openArchive(url, name, params) {
   // An ordinary call first, which renews a token that has expired.
   await request({ url: '/me' });
-  const headers = { Authorization: `Bearer ${tokens.get().accessToken}` };
+  const headers = { Authorization: `Bearer ${tokens.get().accessToken}`, 'Workspace-Id': shownWorkspaceId() };
   const response = await download(transport.getUri({ url, params }), {
     headers,
     name,

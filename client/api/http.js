@@ -2,17 +2,22 @@ import { create, isCancel } from 'axios';
 import { i18n } from '@/config/i18n';
 import { installedVersion } from '@/platform/device';
 import { SERVER_URL } from '@/platform/serverAddress';
+import { useSession } from '@/store/session';
 import { ApiError, toApiError } from './errors';
 import { tokens } from './tokens';
 
 export const transport = create({ baseURL: `${SERVER_URL}/api`, timeout: 30_000, allowAbsoluteUrls: false });
 
 // Set by the modules that act on them, which themselves make requests.
-export const reactions = { sessionEnded() {}, noAnswer() {}, settingsChanged() {} };
+export const reactions = { sessionEnded() {}, noAnswer() {}, settingsChanged() {}, standingChanged() {} };
 
 export function noticeSettings({ code }) {
   if (code === 'maintenance' || code === 'updateRequired') reactions.settingsChanged();
+  if (code === 'workspaceChanged' || code === 'twoStepRequired') reactions.standingChanged();
 }
+
+// The server refuses a call that names another workspace than the session's, which a second tab may have moved.
+export const shownWorkspaceId = () => useSession.getState().me?.workspace?.id;
 
 async function send({ anonymous, ...config }) {
   const token = anonymous ? null : tokens.get()?.accessToken;
@@ -55,7 +60,9 @@ async function renewTokens() {
 let renewal = null;
 const refreshTokens = () => (renewal ??= renewTokens().finally(() => (renewal = null)));
 
-export async function respond(config) {
+export async function respond(asked) {
+  // Fixed now, so that a second try after new tokens is still for the same workspace.
+  const config = { ...asked, headers: { 'Workspace-Id': shownWorkspaceId(), ...asked.headers } };
   const usedTokens = tokens.get();
   try {
     return await send(config);

@@ -3,6 +3,6 @@ export { exportFile, openFile, useUpload } from './files';
 export { request } from './http';
 export { queryClient, refreshAll } from './queryClient';
 export { usePagedList, useRecord } from './reads';
-export { beforeSignOut, endSession, reloadMe, signOut, startSession, tellAtSessionEnd } from './session';
+export { beforeSignOut, endSession, reloadMe, showAs, signOut, startSession, tellAtSessionEnd } from './session';
 export { emitWithAck, socket, useSocketEvent } from './socket';
 export { del, patch, post, put, save, useWrite } from './writes';

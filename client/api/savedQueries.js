@@ -48,11 +48,13 @@ export async function keepQueriesOnDevice(accountPrefix) {
     if (action?.type === 'error' && isWithdrawn(action.error)) forget(query.queryHash);
   });
 
+  const dropSaved = () => [...sizes.keys()].forEach(forget);
+
   // What is on screen is read again, and saved again if it is still allowed.
   function forgetAll() {
-    [...sizes.keys()].forEach(forget);
+    dropSaved();
     queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
     queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'session' });
   }
-  return { stop, forgetAll };
+  return { stop, dropSaved, forgetAll };
 }

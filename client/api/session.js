@@ -18,6 +18,7 @@ const SIGN_OUT_TIMEOUT = 2000;
 const signOutTasks = new Set();
 const losses = new Set();
 let saved = null;
+let switching = null;
 
 // Everything that decides what an account may read.
 const reachOf = (me) => [
@@ -40,6 +41,28 @@ async function openAccount(me) {
   saved?.stop();
   saved = await keepQueriesOnDevice(await openAccountStorage(me.id));
   setMe(me);
+}
+
+// The screens close first, so that none carries typing or answers over. Drafts and queued chat stay with their workspace.
+async function switchTo(me) {
+  useSession.setState({ isSwitching: true });
+  try {
+    await new Promise((resolve) => setTimeout(resolve));
+    saved.dropSaved();
+    queryClient.clear();
+    if (tokens.get()) await openAccount(me);
+  } finally {
+    useSession.setState({ isSwitching: false });
+  }
+}
+
+// Takes the server's word on who the session is now. Each workspace has a user of its own.
+export async function showAs(me) {
+  while (switching) await switching;
+  const shown = useSession.getState().me;
+  if (!shown) return openAccount(me);
+  if (shown.id === me.id) return setMe(me);
+  return (switching = switchTo(me).finally(() => (switching = null)));
 }
 
 // Forgets the account on this device, without telling the server.
@@ -69,15 +92,15 @@ export async function startSession(answer) {
 }
 
 export async function reloadMe() {
-  const me = await request({ url: '/me' });
+  const asked = useSession.getState().me?.id;
+  const me = await request({ url: '/me', headers: { 'Workspace-Id': undefined } });
   if (!tokens.get()) return null;
-  const shown = useSession.getState().me;
-  // Another browser tab has signed in as someone else.
-  if (shown && shown.id !== me.id) queryClient.clear();
-  if (shown?.id === me.id) setMe(me);
-  else await openAccount(me);
+  // An answer that was on its way during a switch may be from before it.
+  if (asked === useSession.getState().me?.id) await showAs(me);
   return me;
 }
+
+reactions.standingChanged = () => queryClient.invalidateQueries({ queryKey: ['session'] }, { cancelRefetch: false });
 
 export async function restoreSession() {
   const [stored, me] = await Promise.all([tokens.load(), storage.read(ME)]);

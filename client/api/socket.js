@@ -6,7 +6,7 @@ import { SERVER_URL } from '@/platform/serverAddress';
 import { useOnline } from '@/store/connection';
 import { ApiError } from './errors';
 import { refreshTouched } from './freshness';
-import { noticeSettings, reactions } from './http';
+import { noticeSettings, reactions, shownWorkspaceId } from './http';
 import { queryClient } from './queryClient';
 import { tokens } from './tokens';
 
@@ -19,7 +19,12 @@ export const socket = io(SERVER_URL, {
   autoConnect: false,
   reconnectionDelayMax: LONGEST_BACKOFF,
   auth: (answer) =>
-    answer({ token: tokens.get()?.accessToken, language: i18n.language, appVersion: installedVersion() }),
+    answer({
+      token: tokens.get()?.accessToken,
+      workspaceId: shownWorkspaceId(),
+      language: i18n.language,
+      appVersion: installedVersion(),
+    }),
 });
 
 export function useSocketEvent(event, handler) {

@@ -1,9 +1,13 @@
 import Constants from 'expo-constants';
 import { getCalendars, getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 import { isTimeZone } from '#domain/dates.js';
 import { LANGUAGES } from '#domain/languages.js';
 
 export const installedVersion = () => Constants.expoConfig.version;
+
+// A browser has none, so the server names it by its user agent.
+export const deviceName = () => (Platform.OS === 'web' ? undefined : Constants.deviceName?.slice(0, 80));
 
 export const deviceLanguage = () =>
   getLocales().find(({ languageCode }) => LANGUAGES.includes(languageCode))?.languageCode ?? 'en';

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { can } from '#domain/permissions.js';
 
 // `me` is the answer of GET /me, or null when signed out. api/session.js keeps it current.
-export const useSession = create(() => ({ me: null }));
+export const useSession = create(() => ({ me: null, isSwitching: false, holdsTwoStepGate: false }));
 
 // A screen can render once more while it is being closed by a sign-out, and must not meet null then.
 let lastMe = null;

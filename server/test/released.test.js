@@ -96,6 +96,15 @@ describe('the data of release 1', async () => {
     assert.match((await visit(server.url + recording.sharedPage.path)).text, new RegExp(recording.sharedPage.number));
   });
 
+  test('lets an old session found a second workspace, and come back', async () => {
+    const session = await server.stranger.post('/auth/refresh', recording.owner.session);
+    const old = callerAt(server.url, session);
+    await old.post('/workspaces', { name: 'Second', currency: 'EUR', defaultLanguage: 'en' });
+    await old.refused(404, 'GET', `/documents/${recording.unpaidId}`);
+    assert.equal((await old.post('/me/workspace', { id: owner.workspace.id })).id, session.user.id);
+    await old.get(`/documents/${recording.unpaidId}`);
+  });
+
   test('goes on numbering, and takes money with its stored keys', async () => {
     for (const [provider, number] of [
       [stripe, 'INV-0008'],

@@ -21,6 +21,7 @@ import { deviceCurrency, deviceTimeZone } from '@/platform/device';
 import { useFormat, useMe } from '@/store';
 import { CodeField, useIsByInvitation, withBareCode } from './parts';
 import { signOut, useCreateWorkspace, useJoinWorkspace } from './queries';
+import { OtherWorkspaces } from './OtherWorkspaces';
 
 function CountryWithCurrency() {
   const { t } = useTranslation('country');
@@ -29,7 +30,7 @@ function CountryWithCurrency() {
   return <CountryChoice noneLabel={t('later')} onPick={takeCurrency} />;
 }
 
-function CreateWorkspace() {
+export function CreateWorkspace() {
   const { t, i18n } = useTranslation('auth');
   const { locale } = useFormat();
   const create = useCreateWorkspace();
@@ -63,7 +64,7 @@ function CreateWorkspace() {
   );
 }
 
-function JoinWorkspace({ code = '' }) {
+export function JoinWorkspace({ code = '' }) {
   const { t } = useTranslation('auth');
   const join = useJoinWorkspace();
   return (
@@ -86,6 +87,7 @@ export function WelcomeScreen() {
     : { title: t(way === 'join' ? 'welcome.joinTitle' : 'welcome.title'), message: t('welcome.message', { email }) };
   return (
     <CenteredScreen {...heading}>
+      <OtherWorkspaces />
       {isShutOut || isByInvitation ? null : <SegmentedTabs options={ways} value={way} onChange={choose} />}
       {way === 'create' ? <CreateWorkspace /> : <JoinWorkspace key={code} code={code} />}
       {isShutOut && !isByInvitation ? (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { APP_NAME } from '#domain/brand.js';
 import { Fact, MenuGroup, MenuRow, ProfileCard, Screen, Text } from '@/components';
 import { SignOutRow } from '@/features/auth/SignOutRow';
+import { OtherWorkspaces } from '@/features/auth/OtherWorkspaces';
 import { LockSwitch } from '@/features/lock/LockSwitch';
 import { installedVersion } from '@/platform/device';
 import { useMe } from '@/store';
@@ -22,6 +23,7 @@ export function MoreScreen() {
         <Fact icon="business-outline" label={t('workspace')} value={me.workspace?.name} />
         <Fact icon="shield-checkmark-outline" label={t('role')} value={me.role?.name} />
       </ProfileCard>
+      <OtherWorkspaces />
       {groups.map(([name, own]) => (
         <MenuGroup key={name} title={t(`groups.${name}`)}>
           {own.map(({ key, icon, label, href }) => (

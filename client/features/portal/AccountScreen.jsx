@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isModuleOn } from '#domain/permissions.js';
 import { Fact, MenuGroup, MenuRow, Notice, ProfileCard, Screen } from '@/components';
 import { SignOutRow } from '@/features/auth/SignOutRow';
+import { OtherWorkspaces } from '@/features/auth/OtherWorkspaces';
 import { useEntries } from '@/features/registry/useEntries';
 import { LockSwitch } from '@/features/lock/LockSwitch';
 import { useMe } from '@/store';
@@ -24,6 +25,7 @@ export function AccountScreen() {
           value={[name, email, phone].filter(Boolean).join('\n')}
         />
       </ProfileCard>
+      <OtherWorkspaces />
       <MenuGroup>
         {useEntries('portalRows').map(({ key, icon, label, href }) => (
           <MenuRow key={key} icon={icon} label={t(label)} href={href} />

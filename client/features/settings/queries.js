@@ -4,7 +4,7 @@ export { useUpload } from '@/api';
 
 export const useSaveProfile = () => useWrite((changes) => patch('/me', changes));
 export const useChangePassword = () => useWrite((passwords) => post('/me/password', passwords), { refresh: false });
-export const useDeletionOutcome = () => useRecord('/me/deletion', {}, { save: false });
+export const useDeletionOutcome = (enabled = true) => useRecord('/me/deletion', {}, { save: false, enabled });
 export const useDeleteAccount = () => useWrite((body) => del('/me', body), { refresh: false, onSuccess: endSession });
 export const useDeleteDisabledAccount = () =>
   useWrite((credentials) => post('/auth/delete-account', credentials, { anonymous: true }), { refresh: false });

@@ -6,7 +6,7 @@ export function GateLayout() {
   const gate = useGate() ?? 'maintenance';
   return (
     <Stack screenOptions={STACK_OPTIONS}>
-      {['update', 'maintenance', 'unlock'].map((name) => (
+      {['update', 'maintenance', 'unlock', 'switching', 'two-step'].map((name) => (
         <Stack.Protected key={name} guard={gate === name}>
           <Stack.Screen name={name} />
         </Stack.Protected>

@@ -83,7 +83,7 @@ export function Root() {
           <View className="flex-1">
             <Groups gate={gate} member={member} />
           </View>
-          {userId && !gate ? <WhileSignedIn key={`me:${userId}`} /> : null}
+          {userId && (!gate || gate === 'two-step') ? <WhileSignedIn key={`me:${userId}`} /> : null}
           {member ? <WhileOpen key={userId} /> : null}
           {started ? null : <SplashUntilLoaded />}
           <Overlays />

@@ -6,9 +6,12 @@ import { useStartup } from '@/store/startup';
 // The screen that stands in front of the app, if any. The version comes before maintenance.
 export function useGate() {
   const isSignedIn = useSession(({ me }) => Boolean(me));
+  const pause = useSession(({ me, isSwitching, holdsTwoStepGate }) =>
+    isSwitching ? 'switching' : me && (me.needsTwoStep || holdsTwoStepGate) && 'two-step',
+  );
   return useStartup(({ settings, locked }) => {
     if (isOlderVersion(installedVersion(), settings?.minVersion)) return 'update';
     if (settings?.maintenance) return 'maintenance';
-    return locked && isSignedIn ? 'unlock' : null;
+    return locked && isSignedIn ? 'unlock' : pause || null;
   });
 }

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { i18n } from '@/config/i18n';
 import { watchIncomingLinks } from '@/platform/links';
-import { toast } from '@/store';
 import { useStartup } from '@/store/startup';
 
-const LEADS_NOWHERE = /^\/(sign-in|sign-up|forgot-password|reset-password|welcome|update|maintenance|unlock)?(\?|$)/;
+const LEADS_NOWHERE =
+  /^\/(sign-in|sign-up|forgot-password|reset-password|welcome|update|maintenance|unlock|switching|two-step)?(\?|$)/;
 
 // The router drops a link that a guard refuses. This keeps it, and follows it once the app is open.
 export function usePendingLink({ checked, isOpen, isJoining }) {
@@ -23,7 +22,8 @@ export function usePendingLink({ checked, isOpen, isJoining }) {
     if (isOpen && pendingLink) {
       useStartup.setState({ pendingLink: null });
       const isInvitation = pendingLink.startsWith('/join');
-      if (isInvitation && !wasJoining.current) toast(i18n.t('auth:alreadyMember'), 'waiting');
+      if (isInvitation && !wasJoining.current)
+        setTimeout(() => router.push(pendingLink.replace('/join', '/workspaces/add')));
       if (!isInvitation && wasClosed.current) setTimeout(() => router.push(pendingLink));
     }
     wasClosed.current = !isOpen;

@@ -1,6 +1,6 @@
 import { InvalidArgumentError } from 'commander';
 import { withInstallation } from '../installation/open.js';
-import { userByEmail } from '../controllers/accounts/index.js';
+import { accountBy, usersOf } from '../controllers/accounts/index.js';
 import { limitMbOf, MB, remeasure } from '../pipeline/storage.js';
 
 function megabytes(text) {
@@ -8,9 +8,18 @@ function megabytes(text) {
   return Number(text);
 }
 
-async function storage({ config, database }, email, storageLimitMb) {
-  const id = (await userByEmail(database.reader, email.trim().toLowerCase()))?.workspaceId;
-  if (!id) throw new Error(`No member of a workspace has the email ${email}.`);
+async function workspaceIdOf(db, email, wanted) {
+  const account = await accountBy(db, 'email', email.trim().toLowerCase());
+  const memberships = account ? (await usersOf(db, account.id)).filter(({ workspaceId }) => workspaceId) : [];
+  if (memberships.length === 0) throw new Error(`No member of a workspace has the email ${email}.`);
+  const matches = memberships.filter(({ workspaceId }) => !wanted || workspaceId === wanted);
+  if (matches.length === 1) return matches[0].workspaceId;
+  const choices = memberships.map((it) => `--workspace ${it.workspaceId} for ${JSON.stringify(it.workspaceName)}`);
+  throw new Error(`Say which workspace:\n${choices.join('\n')}`);
+}
+
+async function storage({ config, database }, email, { limit: storageLimitMb, workspace: wanted }) {
+  const id = await workspaceIdOf(database.reader, email, wanted);
   const workspace = await database.transaction(id, (db) =>
     db.updateTable('workspaces').set({ id, storageLimitMb }).where('id', '=', id).returningAll().executeTakeFirst(),
   );
@@ -23,4 +32,5 @@ export default (program) =>
     .command('storage <email>')
     .description('show how much the workspace of this account stores')
     .option('--limit <megabytes>', 'let it store more than STORAGE_LIMIT_MB', megabytes)
-    .action((email, { limit }) => withInstallation((installation) => storage(installation, email, limit)));
+    .option('--workspace <id>', 'which one, if the account has several')
+    .action((email, options) => withInstallation((installation) => storage(installation, email, options)));

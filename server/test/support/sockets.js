@@ -1,9 +1,9 @@
 import { after } from 'node:test';
 import { io } from 'socket.io-client';
 
-export function connectSocket({ url, session }) {
+export function connectSocket({ url, session }, auth) {
   const options = { path: '/api/socket', transports: ['websocket'], reconnection: false, forceNew: true };
-  const socket = io(url, { ...options, auth: { token: session.accessToken } });
+  const socket = io(url, { ...options, auth: { token: session.accessToken, ...auth } });
   after(() => socket.close());
   return new Promise((resolve, reject) => socket.once('connect', () => resolve(socket)).once('connect_error', reject));
 }

@@ -1,0 +1,1 @@
+export { AddWorkspaceScreen as default } from '@/features/auth/AddWorkspaceScreen';

@@ -1,0 +1,1 @@
+export { SwitchingScreen as default } from '@/features/startup/SwitchingScreen';

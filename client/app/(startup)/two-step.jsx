@@ -1,0 +1,1 @@
+export { TwoStepRequiredScreen as default } from '@/features/startup/TwoStepRequiredScreen';
