@@ -26,6 +26,7 @@ export const TEMPLATE_EVENTS = {
     'mail',
     'client.name document.type document.number document.total document.link document.replacement',
   ),
+  statementSent: email('mail', 'client.name statement.balance statement.date'),
   reminderUpcoming: email('mail', 'client.name reminder.invoices reminder.total'),
   reminderOverdue: email('mail', 'client.name reminder.invoices reminder.total'),
   staffInvite: email('mail', 'sender.name invite.code invite.link', { secret: true, needs: 'invite.link' }),

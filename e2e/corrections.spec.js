@@ -18,7 +18,7 @@ async function sellShelves(api) {
 
 async function send(page) {
   await button(page, 'Send').click();
-  await button(page, 'Not now').click();
+  await button(page, 'Only issue').click();
 }
 
 test('credits an amount with tax, then damaged goods, and stock stays', async ({ page, api }) => {

@@ -40,6 +40,7 @@ test('sending from the editor asks for what is missing, and then sends', async (
   await button(page, 'Add service date or delivery address').click();
   await field(page, 'Delivery or site address').fill('Pier 4');
   await button(page, 'Send').click();
+  await button(page, 'Only issue').click();
   await expect(button(sheet(page), 'Send anyway')).toBeVisible();
   await fillIn(sheet(page), { Address: 'Weg 1', Postcode: '10115', City: 'Berlin', 'USt-IdNr.': 'DE136695977' });
   await button(sheet(page), 'Save and send').click();
@@ -47,7 +48,7 @@ test('sending from the editor asks for what is missing, and then sends', async (
   await expectAccessible(page);
   await field(sheet(page), 'USt-IdNr.').fill('DE136695976');
   await button(sheet(page), 'Save and send').click();
-  await expect(page).toHaveURL(/sent=true/);
+  await expect(page.getByText('Not sent yet')).toBeVisible();
   expect(await api.get(`/documents/${id}`)).toMatchObject({
     status: 'sent',
     deliveryAddress: 'Pier 4',

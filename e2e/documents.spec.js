@@ -66,7 +66,7 @@ test('check 7: a view-only role sees no way to edit or delete', async ({ api, ad
   await expectAccessible(page);
 });
 
-test('from Home an invoice is sent in 6 taps, the next in 4, and paid in 2', async ({ page, api }) => {
+test('from Home an invoice is sent in 6 taps, the next in 5, and paid in 2', async ({ page, api }) => {
   await api.post('/clients', { name: 'Harbour Tools', paymentTerms: 14 });
   await api.post('/items', { name: 'Valve', kind: 'product', price: 1000 });
   await api.post('/items', { name: 'Pump', kind: 'product', price: 5000 });
@@ -77,9 +77,9 @@ test('from Home an invoice is sent in 6 taps, the next in 4, and paid in 2', asy
   }
 
   await page.goto('/');
-  const names = ['New invoice', /^Client:/, 'Harbour Tools', 'Add item', /^Valve/, 'Send'];
+  const names = ['New invoice', 'Harbour Tools', 'Add item', /^Valve/, 'Send', 'Only issue'];
   expect(await tapsOf(...names.map((name) => button(page, name)))).toBeLessThanOrEqual(6);
-  await expect(sheet(page)).toContainText('INV-0001 is issued');
+  await expect(shown(page, 'INV-0001 is issued')).toBeVisible();
   const [{ id, total, issueDate, dueDate }] = (await api.get('/documents?status=sent')).items;
   expect([total, Date.parse(dueDate) - Date.parse(issueDate)]).toEqual([1200, 14 * 86_400_000]);
 
@@ -90,9 +90,10 @@ test('from Home an invoice is sent in 6 taps, the next in 4, and paid in 2', asy
   await page.goto('/');
   await tapsOf(
     button(page, 'New invoice'),
-    page.getByRole('radio', { name: 'Harbour Tools' }),
+    button(sheet(page), 'Harbour Tools'),
     page.getByRole('radio', { name: 'Valve' }),
     button(page, 'Send'),
+    button(page, 'Only issue'),
   );
   await expect(sheet(page)).toContainText('INV-0001 has the same party, date and total.');
 });
@@ -159,7 +160,7 @@ test('an invoice is corrected, partly returned, written off and made recurring',
   await button(page, /^Shelves/).click();
   await field(page, 'Quantity').fill('5');
   await button(page, 'Send').click();
-  await button(page, 'Not now').click();
+  await button(page, 'Only issue').click();
   await expect(button(page, /INV-0001.*Void/)).toBeVisible();
 
   await choose(page, 'Return or credit');
@@ -173,7 +174,7 @@ test('an invoice is corrected, partly returned, written off and made recurring',
   await field(page, 'Quantity to return: Shelves').fill('2');
   await expect(figure(page, 'total')).toContainText('$28.80');
   await button(page, 'Send').click();
-  await button(page, 'Not now').click();
+  await button(page, 'Only issue').click();
   await button(page, /INV-0002/).click();
   await expect(figure(page, 'headline')).toHaveText('$43.20');
 

@@ -4,12 +4,12 @@ import { expect, expectAccessible, test } from './support/index.js';
 
 test('Home leads a new owner to her first paid invoice, and then steps aside', async ({ page }) => {
   await page.goto('/');
-  await expect(shown(page, '0 of 4 done')).toBeVisible();
+  await expect(shown(page, '0 of 7 done')).toBeVisible();
   await button(page, /^Add your firm’s details/).click();
   await field(sheet(page), 'Address').fill('1 Quay Street');
   await expectAccessible(page);
   await button(sheet(page), 'Save').click();
-  await expect(shown(page, '1 of 4 done')).toBeVisible();
+  await expect(shown(page, '1 of 7 done')).toBeVisible();
 
   await button(page, /^Add a client/).click();
   await field(page, 'Name').fill('Juniper Bakery');
@@ -23,7 +23,8 @@ test('Home leads a new owner to her first paid invoice, and then steps aside', a
   await button(page, 'Add free text').click();
   await fillIn(page, { Description: 'Shelves', 'Unit price': '120' });
   await button(page, 'Send').click();
-  await button(sheet(page), 'Not now').click();
+  await button(sheet(page), 'Only issue').click();
+  await expect(shown(page, 'Not sent yet')).toBeVisible();
   await button(page, 'Back').click();
 
   await button(page, /^Unpaid total/).click();

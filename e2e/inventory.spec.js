@@ -66,11 +66,12 @@ test('sending asks for the warehouse, and warns before stock goes below zero', a
   for (const answer of ['Cancel', 'Go on anyway']) {
     expect((await api.get(`/documents/${id}`)).status).toBe('draft');
     await button(page, 'Send').click();
+    await button(page, 'Only issue').click();
     await button(sheet(page), 'Van').click();
     await expect(sheet(page)).toContainText('Stock goes below zero for: Valve.');
     await button(sheet(page), answer).click();
   }
-  await expect(sheet(page)).toContainText('INV-0001 is issued');
+  await expect(page.getByText('INV-0001 is issued')).toBeVisible();
 
   await page.goto(`/warehouses/${van.id}`);
   await expect(button(page, /Valve/)).toContainText('-2');

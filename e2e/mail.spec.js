@@ -47,7 +47,8 @@ withMail('an edited template is emailed, refused, announced and tried again', as
   inbox.refusals['ann@client.example'] = 550;
   await page.goto(`/documents/${draft.id}`);
   await button(page, 'Send').click();
-  await button(page, 'Send by email').click();
+  await button(page, 'Only issue').click();
+  await button(page, 'Email').click();
   await expect(field(page, 'Subject')).toHaveValue('Your bill INV-0001');
   await field(page, 'To').fill('ann@');
   await button(page, 'Send email').click();

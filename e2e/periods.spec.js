@@ -25,6 +25,7 @@ test('a closed period leads to today’s date and to a credit note', async ({ pa
   await page.goto(`/documents/${late.id}`);
   await expect(shown(page, 'No number')).toBeVisible();
   await button(page, 'Send').click();
+  await button(page, 'Only issue').click();
   await button(page, 'Date it today').click();
   await expect(shown(page, 'INV-0002 is issued')).toBeVisible();
 

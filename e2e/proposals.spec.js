@@ -6,7 +6,7 @@ const idInAddress = (page) => /documents\/([\w-]{36})/.exec(page.url())[1];
 
 async function sendAndCopyLink(page) {
   await press(page, 'Send');
-  await press(page, 'Not now');
+  await press(page, 'Only issue');
   await choose(page, 'Copy the link');
   await expect(shown(page, 'Copied')).toBeVisible();
   return page.evaluate(() => navigator.clipboard.readText());

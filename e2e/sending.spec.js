@@ -1,4 +1,4 @@
-import { button, field, sheet } from './support/controls.js';
+import { button, field, sheet, shown } from './support/controls.js';
 import { expect, test } from './support/index.js';
 
 async function addDraft(api, line, details) {
@@ -16,14 +16,15 @@ test('sending is one request, from the editor and from the detail', async ({ pag
   await button(page, 'Edit').click();
   await field(page, 'Notes').fill('Thank you');
   await button(page, 'Send').click();
-  await expect(sheet(page)).toContainText('INV-0001 is issued');
-  await button(page, 'Not now').click();
-  await expect(page).not.toHaveURL(/sent|edit/);
+  await button(page, 'Only issue').click();
+  await expect(shown(page, 'Not sent yet')).toBeVisible();
+  await expect(page).not.toHaveURL(/edit/);
   expect(methods()).toEqual(['PATCH']);
 
-  await page.goto(`/documents/${(await addDraft(api)).id}?sent=true`);
+  await page.goto(`/documents/${(await addDraft(api)).id}`);
   await button(page, 'Send').click();
-  await expect(sheet(page)).toContainText('INV-0002 is issued');
+  await button(page, 'Only issue').click();
+  await expect(shown(page, 'INV-0002 is issued')).toBeVisible();
   expect(methods()).toEqual(['PATCH', 'POST']);
 });
 
@@ -35,12 +36,13 @@ test('backing out of a question leaves the saved draft, and answering them all i
   await page.goto(`${path}/edit`);
   await field(page, 'Notes').fill('Thank you');
   await button(page, 'Send').click();
+  await button(page, 'Only issue').click();
   await button(sheet(page), 'Van').click();
   await button(page, 'Cancel').click();
   await expect(button(page, 'Edit')).toBeVisible();
   expect(await api.get(path)).toMatchObject({ status: 'draft', notes: 'Thank you' });
 
-  for (const name of ['Send', 'Van', 'Date it today', /anyway/]) await button(page, name).click();
-  await expect(sheet(page)).toContainText('INV-0001 is issued');
+  for (const name of ['Send', 'Only issue', 'Van', 'Date it today', /anyway/]) await button(page, name).click();
+  await expect(shown(page, 'INV-0001 is issued')).toBeVisible();
   expect((await api.get(path)).issueDate).not.toBe('2020-04-10');
 });

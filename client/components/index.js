@@ -45,3 +45,4 @@ export { StackLayout } from './StackLayout';
 export { TabLayout } from './TabBar';
 export { Amount, Text } from './Text';
 export { Touchable } from './Touchable';
+export { modalClosed } from './overlays/modalPause';

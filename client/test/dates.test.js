@@ -24,6 +24,7 @@ async function pressSendOnDraftOf(issueDate) {
   keepSignedIn();
   await launchApp({ url: '/documents/doc-1' });
   await answer('Send');
+  await answer('Only issue');
   return draft;
 }
 

@@ -34,6 +34,8 @@ describe('the document editor', () => {
     await pass(100);
     expect(screen.getByText('Total $22.00')).toBeOnTheScreen();
     await press('Send');
+    await pass(500);
+    await press('Only issue');
     for (let step = 0; step < 4; step++) await pass(500);
     expect(server.sent('POST /documents')[0].body.lines).toMatchObject([{ itemId: VALVE.id, qty: 2, taxRate: 10 }]);
     expect(server.sent('POST /documents').map(({ body }) => body.send)).toEqual([{ askAbout: SEND_QUESTIONS }]);

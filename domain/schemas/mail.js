@@ -16,6 +16,8 @@ export const recipients = () => list(email().required(), LIMITS.mailRecipients).
 
 export const documentEmailSchema = object({ to: recipients(), subject: text(), body: text(LIMITS.mailBody) });
 
+export const noteSchema = object({ note: text(LIMITS.mailBody) });
+
 export const reminderSettingsSchema = object({
   enabled: flag(),
   steps: list(integer(-LIMITS.reminderDays, LIMITS.reminderDays), LIMITS.reminderSteps).min(1),

@@ -11,12 +11,16 @@ const openNames = async (caller) => (await openSteps(caller)).map(({ name }) => 
 test('the steps follow the records, lead to the invoice at hand, and end with its payment', async () => {
   const owner = await server.newOwner();
   await addClient(owner, { kind: 'supplier' });
-  assert.deepEqual(await openNames(owner), ['firm', 'client', 'invoice', 'payment']);
-  await owner.patch('/workspace', { address: '1 Quay Street' });
+  assert.deepEqual(await openNames(owner), ['firm', 'tax', 'payWay', 'mail', 'client', 'invoice', 'payment']);
+  await owner.post('/tax-rates', { name: 'VAT', rate: 20 });
+  await owner.patch('/workspace', { address: '1 Quay Street', paymentInstructions: 'Cash' });
   const draft = await addDraft(owner, [line(1, 1000)]);
-  assert.deepEqual((await openSteps(owner))[0], { name: 'invoice', done: false, documentId: draft.id });
+  assert.deepEqual((await openSteps(owner))[1], { name: 'invoice', done: false, documentId: draft.id });
   await send(owner, draft);
-  assert.deepEqual(await openSteps(owner), [{ name: 'payment', done: false, documentId: draft.id }]);
+  assert.deepEqual(await openSteps(owner), [
+    { name: 'mail', done: false },
+    { name: 'payment', done: false, documentId: draft.id },
+  ]);
   await pay(owner, draft, 400);
   assert.deepEqual(await owner.get('/first-steps'), { steps: [] });
 });

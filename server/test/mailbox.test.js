@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { mailboxTransport } from '#server/providers/mail.js';
 import { newStaff } from './support/caller.js';
 import { startMailbox, startMailServer } from './support/mailServer.js';
-import { addClient, addIssued, line } from './support/records.js';
+import { addClient, addDraft, addIssued, line } from './support/records.js';
 import { startServer } from './support/server.js';
 
 const allowed = { ALLOW_PRIVATE_ADDRESSES: '127.0.0.1' };
@@ -109,4 +109,41 @@ test('a password reset never goes through a firm’s mailbox, and only an owner 
   const manager = await newStaff(owner, { settings: 'view create edit delete' });
   await manager.refused(403, 'PUT', '/mailbox', mailbox.account);
   await manager.refused(403, 'DELETE', '/mailbox');
+});
+
+test('one call issues and emails, and only what has left counts as delivered', async () => {
+  const { owner, mailbox } = await connectedOn(bare);
+  const { id: partyId } = await addClient(owner, { name: 'Ann', email: 'ann@three.example' });
+  const input = { type: 'salesInvoice', partyId, lines: [line(1, 1000)] };
+  const deliveredAt = async ({ id }) => (await owner.get(`/documents/${id}`)).deliveredAt;
+  const emailed = await owner.post('/documents', { ...input, send: { email: { note: 'Lovely job.' } } });
+  const issued = await owner.post('/documents', { ...input, send: {} });
+  assert.deepEqual([emailed.status, await deliveredAt(emailed)], ['sent', null]);
+  await bare.runJob('outbox');
+
+  const [mail, ...others] = mailbox.to('ann@three.example');
+  assert.match(mail.text, /^Hello Ann,\n\nLovely job.\n\nPlease find attached invoice INV-0001/);
+  assert.deepEqual([others, Boolean(await deliveredAt(emailed)), await deliveredAt(issued)], [[], true, null]);
+  const shared = await owner.post(`/documents/${issued.id}/shared`);
+  assert.deepEqual([shared.version, shared.deliveredAt], [issued.version, await deliveredAt(issued)]);
+});
+
+test('a draft whose email cannot be queued stays a draft', async () => {
+  const owner = await bare.newOwner();
+  const path = `/documents/${(await addDraft(owner, [line(1, 1000)])).id}`;
+  await owner.refused(503, 'POST', `${path}/send`, { email: { to: ['ann@four.example'] } });
+  await owner.refused(409, 'POST', `${path}/shared`);
+  assert.equal((await owner.get(path)).status, 'draft');
+});
+
+test('a statement is emailed in the client’s language, with its PDF', async () => {
+  const { owner, mailbox } = await connectedOn(bare);
+  const { id: partyId } = await addClient(owner, { email: 'ann@five.example', language: 'de' });
+  await addIssued(owner, [line(1, 123_450)], { partyId });
+  await owner.post('/reports/statement/email', { partyId });
+  await bare.runJob('outbox');
+  const [{ subject, text, attachments }] = mailbox.to('ann@five.example');
+  assert.equal(subject, 'Ihr Kontoauszug von Test Works');
+  assert.match(text, /1\.234,50/);
+  assert.equal(attachments[0].mimeType, 'application/pdf');
 });

@@ -40,12 +40,12 @@ export function useLateValue(select) {
 // For handlers: a function that answers the form as it then stands. The caller is not drawn again.
 export const useReadForm = () => use(FormContext).getState;
 
-// `ask(form)` runs before a valid form is submitted. It may change values, and answers whether to go on.
+// `ask(form, intent)` runs before a valid form is submitted. It may change values, and answers whether to go on.
 export function useAskFirst(ask) {
   const store = use(FormContext);
   const askFirst = useEffectEvent(ask);
   useEffect(() => {
-    store.setState({ askFirst: () => askFirst(store.getState()) });
+    store.setState({ askFirst: (intent) => askFirst(store.getState(), intent) });
     return () => store.setState({ askFirst: null });
   }, [store]);
 }

@@ -105,7 +105,7 @@ export function createFormStore(options) {
     if (busy) return;
     const { value, messages } = check(store.getState(), options);
     if (Object.keys(messages).length) return refuse(messages);
-    if (askFirst) return (await askFirst()) && submit(intent, null);
+    if (askFirst) return (await askFirst(intent)) && submit(intent, null);
     change({ busy: true, errors: {}, notice: null });
     endSubmission = beginSubmission(submissionOf(store.getState, changeAndKeep));
     try {

@@ -87,9 +87,10 @@ export function PickerInput({
   noneLabel,
   addLabel,
   renderAdd,
+  startsOpen,
   ...opener
 }) {
-  const [sheet, adding] = [useSheet(), useSheet()];
+  const [sheet, adding] = [useSheet(startsOpen), useSheet()];
   const [picked, setPicked] = useState(null);
   const labelOfPicked = picked && picked.id === value ? (describe?.(picked).label ?? picked.name) : undefined;
 

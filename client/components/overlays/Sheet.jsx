@@ -23,8 +23,8 @@ export function Sheet({ open = true, ...props }) {
 }
 
 // Spread `props` on a sheet, and open it with `show`. `value` is what `show` was given.
-export function useSheet() {
-  const [shown, setShown] = useState(null);
+export function useSheet(startsOpen) {
+  const [shown, setShown] = useState(startsOpen ? {} : null);
   const show = useCallback((value) => setShown({ value }), []);
   const hide = useCallback(() => setShown(null), []);
   return { show, hide, value: shown?.value, props: { open: Boolean(shown), onClose: hide } };

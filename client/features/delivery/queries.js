@@ -5,10 +5,13 @@ import { i18n } from '@/config/i18n';
 const pdfOf = (document) => [`/documents/${document.id}/pdf`, `${nameOf(document, i18n.t)}.pdf`];
 export const openPdf = (document) => openFile(...pdfOf(document));
 export const sharePdf = (document) => exportFile(...pdfOf(document));
+export const useShareLink = () => useWrite((id) => post(`/documents/${id}/share-link`));
+export const useRecordSharing = () => useWrite((id) => post(`/documents/${id}/shared`));
 
 // Never from the cache: it quotes the balance.
-export const useEmailDraft = (id) => useRecord(id && `/documents/${id}/email-draft`, {}, { save: false, gcTime: 0 });
-export const useEmailDocument = () => useWrite((id, mail) => post(`/documents/${id}/email`, mail));
+export const useEmailDraft = (path, params) =>
+  useRecord(path && `${path}/email-draft`, params, { save: false, gcTime: 0 });
+export const useSendEmail = (path) => useWrite((mail) => post(`${path}/email`, mail));
 export const useEmails = (id) => useRecord(id && `/documents/${id}/emails`);
 export const useRetryEmail = () => useWrite((id) => post(`/emails/${id}/retry`));
 

@@ -1,4 +1,4 @@
-import { DeliveryButtons, DeliveryOffer } from './DeliveryButtons';
+import { DeliveryButtons } from './DeliveryButtons';
 import { Emails } from './Emails';
 import { ClientReminders, InvoiceReminders } from './Reminders';
 
@@ -7,5 +7,4 @@ export const documentSections = [
   { Component: Emails, order: 30 },
   { Component: InvoiceReminders, order: 40 },
 ];
-export const afterSending = [{ Component: DeliveryOffer, order: 10 }];
 export const clientSections = [{ Component: ClientReminders, order: 20 }];

@@ -4,6 +4,7 @@ import { Badge } from '@/components';
 
 const TONES = {
   sent: 'info',
+  notSent: 'waiting',
   received: 'info',
   viewed: 'info',
   accepted: 'good',
@@ -17,7 +18,8 @@ function shownStatusOf(document) {
   if (document.status !== 'sent') return toldStatusOf(document);
   if (document.expired) return 'expired';
   if (document.type === 'purchaseInvoice') return 'received';
-  return document.viewedAt && sideOf(document) === 'sales' ? 'viewed' : 'sent';
+  if (document.viewedAt && sideOf(document) === 'sales') return 'viewed';
+  return document.deliveredAt === null ? 'notSent' : 'sent';
 }
 
 // In a list, being overdue says more than the status does.

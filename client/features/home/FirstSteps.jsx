@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, IconButton, ProgressBar, Text, Touchable, useSheet } from '@/components';
+import { NoLinkNotice } from '@/features/delivery/EmailSheet';
+import { MailboxSheet } from '@/features/mailbox/MailboxSheet';
 import { FirmSheet } from './FirmSheet';
+import { PayWaySheet } from './PayWaySheet';
 import { useFirstSteps, useHideFirstSteps } from './queries';
 
-const STARTS = { client: '/clients/new', invoice: '/documents/new?type=salesInvoice' };
+const STARTS = { tax: '/tax-rates', client: '/clients/new', invoice: '/documents/new?type=salesInvoice' };
 
 function Step({ step: { name, done, documentId }, isNext, onPress }) {
   const { t } = useTranslation('home');
@@ -27,13 +30,14 @@ function Step({ step: { name, done, documentId }, isNext, onPress }) {
 
 export function FirstSteps() {
   const { t } = useTranslation('home');
-  const [steps, hide, firm] = [useFirstSteps().data?.steps, useHideFirstSteps(), useSheet()];
+  const [steps, hide] = [useFirstSteps().data?.steps, useHideFirstSteps()];
+  const sheets = { firm: useSheet(), payWay: useSheet(), mail: useSheet() };
   if (!steps?.length) return null;
   const count = { done: steps.filter(({ done }) => done).length, all: steps.length };
   const progress = t('firstSteps.progress', count);
   const next = steps.find(({ done }) => !done);
   return (
-    <Card outlined className="gap-2 pb-2">
+    <Card outlined className="gap-2">
       <View className="flex-row items-start">
         <View className="flex-1">
           <Text variant="heading">{t('firstSteps.title')}</Text>
@@ -51,15 +55,13 @@ export function FirstSteps() {
       <ProgressBar value={count.done / count.all} label={progress} />
       <View>
         {steps.map((step) => (
-          <Step
-            key={step.name}
-            step={step}
-            isNext={step === next}
-            onPress={step.name === 'firm' ? firm.show : undefined}
-          />
+          <Step key={step.name} step={step} isNext={step === next} onPress={sheets[step.name]?.show} />
         ))}
       </View>
-      <FirmSheet {...firm.props} />
+      <NoLinkNotice />
+      <FirmSheet {...sheets.firm.props} />
+      <PayWaySheet {...sheets.payWay.props} />
+      <MailboxSheet {...sheets.mail.props} />
     </Card>
   );
 }

@@ -19,7 +19,7 @@ function MainAction() {
   const [{ t }, can] = [useTranslation(), useCan()];
   const type = MAIN_ACTIONS.find(({ area }) => can(area, 'create'))?.type;
   return type ? (
-    <Button writes icon="add" title={t(`documents:new.${type}`)} href={`/documents/new?type=${type}`} />
+    <Button writes icon="add" title={t(`documents:new.${type}`)} href={`/documents/new?type=${type}&pick=party`} />
   ) : null;
 }
 

@@ -5,7 +5,6 @@ export const useJob = ({ id, type, status }) =>
 export const usePipeline = (period) => useRecord('/pipeline', period);
 export const usePipelineProposals = (filters) => usePagedList('/pipeline/proposals', filters);
 
-export const useShareLink = () => useWrite((id) => post(`/documents/${id}/share-link`));
 export const useRevokeLink = () => useWrite((id) => del(`/documents/${id}/share-link`));
 
 export const useSavedProposals = (filters) => usePagedList('/saved-proposals', filters);

@@ -1,33 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { areaOf, isIssued, sideOf } from '#domain/documents.js';
-import { Button, confirm, copy, shareOrCopy } from '@/components';
+import { confirm, copy } from '@/components';
+import { useShareLink } from '@/features/delivery/queries';
+import { useSharing } from '@/features/delivery/useSharing';
 import { openLink } from '@/platform/links';
 import { toast, useCan } from '@/store';
-import { useRevokeLink, useShareLink } from './queries';
+import { useRevokeLink } from './queries';
 
 // Opened this way, the page is not marked as viewed.
-const preview = (url) => openLink(`${url}?preview=true`);
-
-function useLink(document) {
-  const [can, share] = [useCan(), useShareLink()];
-  return {
-    mayShare: sideOf(document) === 'sales' && can(areaOf(document), 'edit'),
-    passTo: (deliver) => async () => deliver((await share.run(document.id)).url),
-  };
-}
-
-export function ShareLinkButton({ document }) {
-  const { t } = useTranslation('proposals');
-  const { mayShare, passTo } = useLink(document);
-  return mayShare ? (
-    <Button writes variant="secondary" icon="link-outline" title={t('link.share')} onPress={passTo(shareOrCopy)} />
-  ) : null;
-}
+const preview = ({ url }) => openLink(`${url}?preview=true`);
 
 export function useLinkActions({ document }) {
   const { t } = useTranslation('proposals');
-  const [{ mayShare, passTo }, revoke] = [useLink(document), useRevokeLink()];
-  if (!mayShare) return { actions: [] };
+  const [can, share, link, revoke] = [useCan(), useSharing(), useShareLink(), useRevokeLink()];
+  if (sideOf(document) !== 'sales' || !can(areaOf(document), 'edit')) return { actions: [] };
 
   async function askToRevoke() {
     const question = {
@@ -43,9 +29,9 @@ export function useLinkActions({ document }) {
   const hasLink = !document.shareRevoked && (isIssued(document) || Boolean(document.sentAt));
   return {
     actions: [
-      isIssued(document) && row(hasLink ? 'link.share' : 'link.shareNew', 'share-outline', passTo(shareOrCopy)),
-      isIssued(document) && hasLink && row('link.copy', 'link-outline', passTo(copy)),
-      isIssued(document) && hasLink && row('link.preview', 'eye-outline', passTo(preview)),
+      isIssued(document) && row(hasLink ? 'link.share' : 'link.shareNew', 'share-outline', () => share.link(document)),
+      isIssued(document) && hasLink && row('link.copy', 'link-outline', () => share.link(document, copy)),
+      isIssued(document) && hasLink && row('link.preview', 'eye-outline', () => link.run(document.id).then(preview)),
       hasLink && row('link.revoke', 'unlink-outline', askToRevoke),
     ],
   };

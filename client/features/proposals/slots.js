@@ -1,7 +1,7 @@
 import { proposalFields, savedProposalStart } from './editorSections';
 import { ProposalButtons } from './ProposalButtons';
 import { ProposalStory, ProposalTerms } from './ProposalStory';
-import { ShareLinkButton, useLinkActions } from './sharing';
+import { useLinkActions } from './sharing';
 import { useProposalActions } from './useProposalActions';
 
 export const documentButtons = [{ Component: ProposalButtons, order: 20 }];
@@ -11,5 +11,4 @@ export const documentActions = [
   { hook: useProposalActions, order: 20 },
   { hook: useLinkActions, order: 30 },
 ];
-export const afterSending = [{ Component: ShareLinkButton, order: 20 }];
 export const editorSections = [savedProposalStart, proposalFields];

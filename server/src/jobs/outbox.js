@@ -3,11 +3,13 @@ import * as payments from '../controllers/payments/index.js';
 import { drainOutbox } from '../controllers/notifications/index.js';
 import { inviteMailHooks } from '../controllers/workspace/index.js';
 import { attachFile } from '../controllers/helpdesk/index.js';
+import { attachStatement } from '../controllers/reports/index.js';
 
-// Each kind of attachment, as (ctx, attachment) → { fileName, body }. They are made at sending, outside any transaction.
+// Each kind of attachment, as (ctx, attachment, mail) → { fileName, body }. They are made at sending, outside any transaction.
 const ATTACHMENTS = {
   document: invoicing.attachDocument,
   receipt: payments.attachReceipt,
+  statement: attachStatement,
   upload: attachFile,
 };
 

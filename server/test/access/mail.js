@@ -13,6 +13,9 @@ export const routes = {
   'GET /documents/:id/email-draft': [anyDocuments('edit'), invoice],
   'POST /documents/:id/email': [anyDocuments('edit'), (it) => ({ ...invoice(it), to: ['a@example.com'], ...wording })],
   'GET /documents/:id/emails': [anyDocuments('view'), invoice],
+  'POST /documents/:id/shared': [anyDocuments('edit'), invoice],
+  'GET /reports/statement/email-draft': ['invoices:edit', (it) => ({ partyId: it.client.id, from: '2027-01-01' })],
+  'POST /reports/statement/email': ['invoices:edit', (it) => ({ partyId: it.client.id, period: { to: '2027-01-31' } })],
   'POST /emails/:id/retry': ['staff', unknown],
 
   'GET /mailbox': ['settings:view'],

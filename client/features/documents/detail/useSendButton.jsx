@@ -1,32 +1,17 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { areaOf, isIssued } from '#domain/documents.js';
-import { Button, Sheet, Text } from '@/components';
-import { Slot } from '@/features/registry/Slot';
-import { showError, useCan } from '@/store';
+import { showError } from '@/store';
+import { useDelivery } from '../sending/useDelivery';
 import { useSending } from '../sending/useSending';
 
-function SentSheet({ document, ...sheet }) {
-  const { t } = useTranslation('documents');
-  return (
-    <Sheet {...sheet} title={t('sending.issued', document)}>
-      <Text>{t('sending.deliver', { name: document.partyName })}</Text>
-      <Slot name="afterSending" document={document} onClose={sheet.onClose} />
-      <Button variant="link" title={t('sending.later')} onPress={sheet.onClose} />
-    </Sheet>
-  );
-}
-
-// `?sent=true`, which the editor sets too, offers ways to deliver an issued document. No link can send one.
 export function useSendButton(document) {
-  const [{ sendDraft, sheet }, [busy, setBusy]] = [useSending(), useState(false)];
-  const [{ sent }, navigation, can] = [useLocalSearchParams(), useNavigation(), useCan()];
+  const [sending, delivery, [busy, setBusy]] = [useSending(), useDelivery(), useState(false)];
 
   async function send() {
+    const how = await delivery.askHow(document);
+    if (!how) return;
     setBusy(true);
     try {
-      if (isIssued(await sendDraft(document))) navigation.setParams({ sent: 'true' });
+      await delivery.finish(await sending.sendDraft(document, how), how);
     } catch (error) {
       showError(error);
     } finally {
@@ -34,15 +19,10 @@ export function useSendButton(document) {
     }
   }
 
-  const mayDeliver = isIssued(document) && document.type !== 'purchaseInvoice' && can(areaOf(document), 'edit');
   const sheets = (
     <>
-      {sheet}
-      <SentSheet
-        open={Boolean(sent) && mayDeliver}
-        onClose={() => navigation.setParams({ sent: undefined })}
-        document={document}
-      />
+      {delivery.sheet}
+      {sending.sheet}
     </>
   );
   return { send, busy, sheets };

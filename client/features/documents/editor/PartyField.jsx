@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { sideOf } from '#domain/documents.js';
 import { clientSchema } from '#domain/schemas/clients.js';
@@ -37,6 +38,7 @@ export function PartyField({ type, onPick, disabled }) {
     values.partyName,
     setValue,
   ]);
+  const startsOpen = useLocalSearchParams().pick === 'party' && !partyId;
   const takeTaxes = useTakePartyTaxes();
   function pick(party) {
     setValue('partyId', party.id);
@@ -54,6 +56,7 @@ export function PartyField({ type, onPick, disabled }) {
         useOptions={side === 'sales' ? useCustomers : useSuppliers}
         describe={describe}
         disabled={disabled}
+        startsOpen={startsOpen}
         onPick={pick}
         addLabel={t(`party.new.${side}`)}
         renderAdd={(sheet) => <NewPartySheet side={side} {...sheet} />}

@@ -11,7 +11,8 @@ import { SaveButtons, useSaving } from './saving';
 import { SoldLine } from './SoldLine';
 
 function useSaveReturn(invoice, draft, linesLeft) {
-  const [action, saveDocument, saving] = [useDocumentAction({ warn: false }), useSaveDocument(), useSaving()];
+  const [action, saveDocument] = [useDocumentAction({ warn: false }), useSaveDocument()];
+  const saving = useSaving({ type: DOCUMENT_TYPES[invoice.type].returnType, partyId: invoice.partyId });
   // Sending uses the lines up, which the form should not show while it closes.
   const [heldLines, holdLines] = useState(null);
   const soldLines = heldLines ?? linesLeft;

@@ -1,10 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { areaOf, isIssued } from '#domain/documents.js';
+import { areaOf } from '#domain/documents.js';
 import { nameOf } from '#domain/numbering.js';
-import { FormNotice, goBack, SubmitButton } from '@/components';
+import { FormNotice, goBack, SubmitButton, useAskFirst } from '@/components';
 import { toast, useCan } from '@/store';
+import { useDelivery } from '../sending/useDelivery';
 import { sendLabelOf, useSending } from '../sending/useSending';
 
 export function SaveButtons({ type, disabled }) {
@@ -24,11 +26,23 @@ export function SaveButtons({ type, disabled }) {
   );
 }
 
+function AskFirst({ ask }) {
+  useAskFirst(ask);
+  return null;
+}
+
 // `saveAndShow(save, intent)` calls `save(send)`, asks what sending needs, and ends on the detail screen.
-// That is the one below when the editor was opened from there.
-export function useSaving() {
+// That is the one below when the editor was opened from there. `fixed` has the type and partyId, if the form does not.
+export function useSaving(fixed) {
   const { t } = useTranslation('documents');
   const [{ id, from }, { sendWith, sheet }] = [useLocalSearchParams(), useSending()];
+  const delivery = useDelivery();
+  const howRef = useRef(null);
+
+  async function askHow({ values }, intent) {
+    howRef.current = intent === 'send' ? await delivery.askHow({ ...values, ...fixed }) : {};
+    return Boolean(howRef.current);
+  }
 
   async function saveDraft(save) {
     const draft = await save();
@@ -38,11 +52,19 @@ export function useSaving() {
   }
 
   async function saveAndShow(save, intent) {
-    const document = await (intent === 'send' ? sendWith(save) : saveDraft(save));
-    const path = `/documents/${document.id}${isIssued(document) ? '?sent=true' : ''}`;
+    const document = await (intent === 'send' ? sendWith(save, howRef.current) : saveDraft(save));
+    const path = `/documents/${document.id}`;
     if (from !== 'detail' || id !== document.id) router.replace(path);
-    else if (isIssued(document)) router.dismissTo(path);
     else goBack(path);
+    // Not awaited: the form is done, however long the share sheet stays open.
+    delivery.finish(document, howRef.current);
   }
-  return { saveAndShow, sheet };
+  const sheets = (
+    <>
+      <AskFirst ask={askHow} />
+      {delivery.sheet}
+      {sheet}
+    </>
+  );
+  return { saveAndShow, sheet: sheets };
 }

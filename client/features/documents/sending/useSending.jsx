@@ -58,8 +58,8 @@ export function useSending() {
   }
 
   // `call(send)` is the first request, whose failure is the caller's. Answers the document, issued or still a draft.
-  async function sendWith(call, seenVersion) {
-    const send = { askAbout: SEND_QUESTIONS };
+  async function sendWith(call, { email }, seenVersion) {
+    const send = { askAbout: SEND_QUESTIONS, email };
     const document = await call(send);
     return followUp(document, seenVersion ?? document.version, send).catch((error) => {
       showError(error);
@@ -67,7 +67,8 @@ export function useSending() {
     });
   }
 
-  const sendDraft = ({ id, version }) => sendWith((send) => action.run(id, 'send', { ...send, version }), version);
+  const sendDraft = ({ id, version }, how) =>
+    sendWith((send) => action.run(id, 'send', { ...send, version }), how, version);
   return {
     sendWith,
     sendDraft,

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { entryName } from '#domain/reportTable.js';
 import { KeyValue, ListRow } from '@/components';
+import { EmailStatement } from '@/features/delivery/EmailStatement';
 import { useFormat } from '@/store';
 import { Headline } from './Headline';
 
-function Summary({ report: { side, opening, closing }, period }) {
+function Summary({ report: { party, side, opening, closing }, period }) {
   const { t } = useTranslation('reports');
   const { money } = useFormat();
   const standing = closing === 0 ? 'settled' : `${side}.${closing > 0 ? 'owing' : 'inCredit'}`;
@@ -17,6 +18,7 @@ function Summary({ report: { side, opening, closing }, period }) {
           <KeyValue label={t('opening')} value={money(opening)} />
         </View>
       ) : null}
+      {side === 'sales' ? <EmailStatement party={party} period={{ from: period.from, to: period.to }} /> : null}
     </>
   );
 }

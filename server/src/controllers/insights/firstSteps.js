@@ -1,7 +1,21 @@
+import { howToPay } from '#domain/letterhead.js';
+import { canSendMail } from '../notifications/index.js';
+
 const firstOf = (query) => query.select('id').limit(1).executeTakeFirst();
 
 const invoicesThatAre = (ctx, ...statuses) =>
   ctx.db.selectFrom('documents').where('type', '=', 'salesInvoice').where('status', 'in', statuses);
+
+// A firm may do without these, so they never keep the steps on Home.
+async function settingsSteps(ctx) {
+  if (!ctx.can('settings', 'edit')) return [];
+  const hasWay = howToPay(ctx.workspace) || (await firstOf(ctx.db.selectFrom('paymentConnections')));
+  return [
+    { name: 'tax', done: Boolean(await firstOf(ctx.db.selectFrom('taxRates'))) },
+    { name: 'payWay', done: Boolean(hasWay) },
+    ctx.role.isOwner && { name: 'mail', done: canSendMail(ctx) },
+  ].filter(Boolean);
+}
 
 // The way to a first paid invoice: the steps that this user may take, or none once they are all done or hidden.
 // `documentId` is the invoice that an open step continues with.
@@ -20,7 +34,8 @@ export async function listFirstSteps(ctx) {
     maySend && { name: 'invoice', done: Boolean(paid || unpaid), documentId: draft?.id },
     maySend && { name: 'payment', done: Boolean(paid), documentId: unpaid?.id },
   ].filter(Boolean);
-  return { steps: steps.every(({ done }) => done) ? [] : steps };
+  if (steps.every(({ done }) => done)) return { steps: [] };
+  return { steps: steps.toSpliced(1, 0, ...(await settingsSteps(ctx))) };
 }
 
 export async function hideFirstSteps(ctx) {

@@ -20,7 +20,7 @@ export {
 export { reindexDocumentsOf } from './documents/reindex.js';
 export { createReturn, listReturnableLines } from './documents/returns.js';
 export { checkSend, issueDraft, sendDocument } from './documents/send.js';
-export { sendOrAsk, thenSend } from './documents/sendOrAsk.js';
+export { sendOrAsk, thenSend } from './sending/sendOrAsk.js';
 export { totalsOf } from './documents/totals.js';
 export { correctDocument, voidDocument } from './documents/void.js';
 export { warnOfDuplicates } from './documents/warnings.js';
@@ -32,6 +32,7 @@ export {
   emailDocument,
   listDocumentEmails,
 } from './emailing/emailDocument.js';
+export { billingAddressesOf } from './emailing/recipients.js';
 export { formatsIn } from './formatsIn.js';
 export { changeNumbering, listNumbering } from './numbering/settings.js';
 export { pickItems, pickParties, pickRecent, showLineItem, showParty } from './pickers/pickers.js';
@@ -54,6 +55,7 @@ export { reminderMailHooks } from './reminders/reminderMail.js';
 export { sendDueReminders, workspacesToRemind } from './reminders/schedule.js';
 export { showReminderSettings, updateReminderSettings } from './reminders/settings.js';
 export { CLIENT_DOCUMENT, CLIENT_SUMMARY, isShownToClient, PRICING } from './sharing/clientShapes.js';
+export { recordSharing } from './sharing/delivered.js';
 export { locateSharedDocument, revokeShareLink, shareDocument, shareUrlOf } from './sharing/links.js';
 export { tellStaff, tellPortalUsers } from './sharing/news.js';
 export { markViewed } from './sharing/viewed.js';

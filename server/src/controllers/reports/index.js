@@ -4,6 +4,7 @@ export { cashRegisterOf } from './cashRegister.js';
 export { showReport } from './catalogue.js';
 export { downloadReportCsv, reportCsv } from './csv.js';
 export { euSales } from './euSales.js';
+export { attachStatement, draftStatementEmail, emailStatement } from './emailStatement.js';
 export { figureByMonth } from './monthly.js';
 export { downloadReportPdf, salesStatementPdf } from './pdf.js';
 export { issuedIn, registerOf } from './registers.js';

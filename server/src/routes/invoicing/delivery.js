@@ -3,11 +3,11 @@ import { byId, flag } from '#domain/schemas/fields.js';
 import { documentEmailSchema, reminderSettingsSchema } from '#domain/schemas/mail.js';
 import * as invoicing from '#server/controllers/invoicing/index.js';
 import { either, staff } from '#server/pipeline/access.js';
-import { create, get, patch } from '#server/pipeline/declare.js';
+import { create, get, patch, post } from '#server/pipeline/declare.js';
 import { fields, pageOf, RAW } from '#server/pipeline/shapes.js';
-import { EMAIL } from '../notifications/shapes.js';
+import { EMAIL, EMAIL_DRAFT } from '../notifications/shapes.js';
+import { DOCUMENT } from './shapes.js';
 
-const DRAFT = { ...fields('string', 'subject body language'), to: ['string'] };
 const SETTINGS = { enabled: 'boolean', steps: ['integer'] };
 const REMINDERS = {
   paused: 'boolean',
@@ -26,11 +26,15 @@ const mailing = { input: byId, output: EMAIL };
 
 export default [
   get('/documents/:id/pdf', documents('view'), invoicing.showDocumentPdf, { input: byId, output: RAW }),
-  get('/documents/:id/email-draft', documents('edit'), invoicing.draftDocumentEmail, { input: byId, output: DRAFT }),
+  get('/documents/:id/email-draft', documents('edit'), invoicing.draftDocumentEmail, {
+    input: byId,
+    output: EMAIL_DRAFT,
+  }),
   create('/documents/:id/email', documents('edit'), invoicing.emailDocument, {
     ...mailing,
     input: byId.concat(documentEmailSchema),
   }),
+  post('/documents/:id/shared', documents('edit'), invoicing.recordSharing, { input: byId, output: DOCUMENT }),
   get('/documents/:id/emails', documents('view'), invoicing.listDocumentEmails, {
     input: byId,
     output: pageOf(EMAIL),

@@ -43,7 +43,10 @@ export default [
     input: listOf({ kind: choice(CLIENT_KINDS) }),
     output: pageOf(PARTY),
   }),
-  get('/pickers/parties/:id', readsDocuments, showParty, { input: byId, output: PARTY }),
+  get('/pickers/parties/:id', readsDocuments, showParty, {
+    input: byId,
+    output: { ...PARTY, billingAddresses: ['string'] },
+  }),
   create('/pickers/parties', writesDocuments, createClient, { input: newParty, output: PARTY }),
   get('/pickers/items', writesDocuments, pickItems, {
     input: listOf(),

@@ -11,7 +11,7 @@ export const DOCUMENT_SUMMARY = {
   ...fields('string', 'proposalId supersededById'),
   ...fields('boolean', 'expired isDeposit'),
   revision: 'integer',
-  viewedAt: 'instant',
+  ...fields('instant', 'viewedAt deliveredAt'),
 };
 
 export const DOCUMENT = {

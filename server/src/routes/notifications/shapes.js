@@ -7,3 +7,5 @@ export const EMAIL = {
   attempts: 'integer',
   canRetry: 'boolean',
 };
+
+export const EMAIL_DRAFT = { ...fields('string', 'subject body language'), to: ['string'] };

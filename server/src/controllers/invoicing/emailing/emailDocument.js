@@ -6,6 +6,7 @@ import { recordEvent } from '../documents/history.js';
 import { partiesOf } from '../documents/parties.js';
 import { documentPdf } from '../printing/documentPdf.js';
 import { formatsIn } from '../formatsIn.js';
+import { markDelivered } from '../sharing/delivered.js';
 import { publishedUrlOf } from '../sharing/links.js';
 import { billingAddressesOf } from './recipients.js';
 
@@ -44,9 +45,11 @@ async function findIssued(ctx, id) {
 export const draftDocumentEmail = async (ctx, { id }) => draftOf(ctx, await findIssued(ctx, id));
 
 // For an issued document. Whatever of `to`, `subject` and `body` is left out comes from the client and the template.
-export async function mailDocument(ctx, document, { to, subject, body, optional } = {}) {
+// A `note` goes after the greeting.
+export async function mailDocument(ctx, document, { to, subject, body, note, optional } = {}) {
   const draft = await draftOf(ctx, document);
-  const text = body || draft.body;
+  const [greeting, ...rest] = (body || draft.body).split('\n\n');
+  const text = [greeting, note, ...rest].filter(Boolean).join('\n\n');
   const missing = draft.essentials.filter(([sign]) => sign && !text.includes(sign)).map(([, line]) => line);
   return sendMail(ctx, {
     to: to ?? draft.to,
@@ -83,7 +86,10 @@ export const recordDelivery =
   (kind) =>
   async (ctx, { documentIds }, { userId, recipients, problemDetail: refused }) => {
     const note = recipients.filter((address) => !refused.split(', ').includes(address)).join(', ');
-    for (const id of documentIds) await recordEvent(ctx, await ctx.db.find('documents', id), kind, { userId, note });
+    for (const id of documentIds) {
+      await recordEvent(ctx, await ctx.db.find('documents', id), kind, { userId, note });
+      await markDelivered(ctx, { id });
+    }
   };
 
 export const documentMailHooks = {

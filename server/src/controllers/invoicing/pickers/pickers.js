@@ -2,6 +2,7 @@ import { areaOf } from '#domain/documents.js';
 import { page } from '#server/db/queries.js';
 import { searchClients } from '../../crm/index.js';
 import { searchItems } from '../../inventory/index.js';
+import { billingAddressesOf } from '../emailing/recipients.js';
 
 const RECENT_DOCUMENTS = 20;
 const RECENT_CHOICES = 6;
@@ -20,7 +21,10 @@ export async function pickItems(ctx, input) {
 
 export const showLineItem = async (ctx, { id }) => withoutHiddenCosts(ctx, [await ctx.db.find('items', id)])[0];
 
-export const showParty = (ctx, { id }) => ctx.db.find('clients', id);
+export async function showParty(ctx, { id }) {
+  const party = await ctx.db.find('clients', id);
+  return { ...party, billingAddresses: billingAddressesOf(party) };
+}
 
 async function firstActive(ctx, table, ids) {
   const wanted = [...new Set(ids.filter(Boolean))].slice(0, 2 * RECENT_CHOICES);

@@ -24,7 +24,7 @@ async function prepare(ctx, row, { attachments, events }) {
   const mail = { subject: row.subject, body: row.body, ...row.details, ...changes };
   const files = [];
   for (const attachment of mail.attachments) {
-    const { fileName, body } = await attachments[attachment.kind](ctx, attachment);
+    const { fileName, body } = await attachments[attachment.kind](ctx, attachment, row);
     files.push({ filename: fileName, content: body });
   }
   return { ...mail, files, mailbox: ctx.workspace && (await mailboxOf(ctx)), canLeave: canSendMail(ctx) };

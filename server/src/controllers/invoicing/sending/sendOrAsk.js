@@ -1,9 +1,10 @@
 import { isClosed } from '#domain/closedPeriods.js';
 import { areaOf } from '#domain/documents.js';
 import { changesEarlierMonth } from '#domain/sending.js';
-import { findDraft, presentDocument } from './find.js';
-import { missingDetailsOf } from './missingDetails.js';
-import { checkSend, sendDocument } from './send.js';
+import { findDraft, presentDocument } from '../documents/find.js';
+import { missingDetailsOf } from '../documents/missingDetails.js';
+import { checkSend, sendDocument } from '../documents/send.js';
+import { mailDocument } from '../emailing/emailDocument.js';
 
 // The current month can be partly closed too.
 const hasDoubtfulDate = (ctx, draft) =>
@@ -22,16 +23,25 @@ async function firstQuestion(ctx, draft, { askAbout, warehouseId }) {
   return askAbout.includes('warnings') && ctx.warnings.length ? { question: 'warnings' } : null;
 }
 
+async function issueAndEmail(ctx, input) {
+  const document = await sendDocument(ctx, input);
+  if (input.email) {
+    await mailDocument(ctx, document, input.email);
+    ctx.audit('email', 'document', document);
+  }
+  return document;
+}
+
 // Issues the draft, unless one of `askAbout` applies. Then it stays a draft, and the answer names that `question`.
 export async function sendOrAsk(ctx, input) {
-  if (!input.askAbout?.length) return sendDocument(ctx, input);
+  if (!input.askAbout?.length) return issueAndEmail(ctx, input);
   const draft = await findDraft(ctx, input.id);
   // The check repeats the warnings of saving, and issuing repeats those of the check.
   ctx.warnings.length = 0;
   const asked = await firstQuestion(ctx, draft, input);
   if (asked) return { ...(await presentDocument(ctx, draft)), ...asked };
   ctx.warnings.length = 0;
-  return sendDocument(ctx, input);
+  return issueAndEmail(ctx, input);
 }
 
 // Lets an action that saves a draft take `send` too. If sending is refused, nothing is saved.
