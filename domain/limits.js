@@ -19,6 +19,7 @@ export const LIMITS = {
   mailRecipients: 10,
   mailBody: 10_000,
   contacts: 50,
+  instalments: 36,
   reminderSteps: 8,
   reminderDays: 365,
   shiftDays: 14,

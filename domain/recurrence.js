@@ -1,4 +1,4 @@
-import { addDays, addMonths, daysBetween, monthsBetween } from './dates.js';
+import { addDays, addMonths, daysBetween, formatDate, formatMonth, monthsBetween } from './dates.js';
 
 export const FREQUENCIES = {
   weekly: { days: 7 },
@@ -46,4 +46,19 @@ export function missedPeriods(schedule, today) {
 export function recurringStatusOf({ paused, nextDate, endDate }) {
   if (endDate && nextDate > endDate) return 'ended';
   return paused ? 'paused' : 'active';
+}
+
+export const PERIOD_PLACEHOLDERS = ['period', 'month', 'lastMonth', 'year'];
+
+// Fills {period} and the like into a text, for the invoice of `date`. Any other braces stay as they are.
+export function periodFiller(schedule, date, language) {
+  const monthOf = (day) => formatMonth(day.slice(0, 7), language);
+  const values = {
+    period: `${formatDate(date, language)} – ${formatDate(addDays(periodAfter(schedule, date), -1), language)}`,
+    month: monthOf(date),
+    lastMonth: monthOf(addMonths(date, -1)),
+    year: date.slice(0, 4),
+  };
+  return (text) =>
+    text?.replace(/\{(\w+)\}/g, (whole, name) => (PERIOD_PLACEHOLDERS.includes(name) ? values[name] : whole));
 }

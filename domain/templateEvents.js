@@ -29,6 +29,8 @@ export const TEMPLATE_EVENTS = {
   statementSent: email('mail', 'client.name statement.balance statement.date'),
   reminderUpcoming: email('mail', 'client.name reminder.invoices reminder.total'),
   reminderOverdue: email('mail', 'client.name reminder.invoices reminder.total'),
+  reminderFirm: email('mail', 'client.name reminder.invoices reminder.total'),
+  reminderFinal: email('mail', 'client.name reminder.invoices reminder.total'),
   staffInvite: email('mail', 'sender.name invite.code invite.link', { secret: true, needs: 'invite.link' }),
   portalInvite: email('mail', 'sender.name invite.code invite.link', { secret: true, needs: 'invite.link' }),
   passwordReset: email('mail', 'reset.link', { secret: true, fixed: true }),

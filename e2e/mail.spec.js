@@ -85,7 +85,9 @@ withMail('reminders are set up, paused and sent by hand', async ({ page, api, in
   await button(page, 'Remove: 14 days overdue').click();
   await page.getByRole('switch', { name: 'Send reminders automatically' }).click();
   await button(page, 'Confirm').click();
-  await expect.poll(() => api.get('/reminder-settings')).toEqual({ enabled: true, steps: [-3, 3, 30, 60] });
+  await expect
+    .poll(() => api.get('/reminder-settings'))
+    .toEqual({ enabled: true, steps: [-3, 3, 30, 60], stepOptions: [] });
   await expectAccessible(page);
 
   await button(page, 'Back').click();

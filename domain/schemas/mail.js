@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits.js';
+import { OVERDUE_TONES } from '../reminders.js';
 import { EDITABLE_EVENTS } from '../templates.js';
-import { choice, email, flag, integer, language, list, object, secret, text } from './fields.js';
+import { amount, choice, email, flag, integer, language, list, object, percent, secret, text } from './fields.js';
 
 export const TEMPLATE_KINDS = ['email', 'notification'];
 
@@ -18,9 +19,18 @@ export const documentEmailSchema = object({ to: recipients(), subject: text(), b
 
 export const noteSchema = object({ note: text(LIMITS.mailBody) });
 
+export const stepOptionsSchema = object({
+  days: integer(1, LIMITS.reminderDays).required(),
+  tone: choice(OVERDUE_TONES),
+  feeAmount: amount(),
+  feePercent: percent(),
+  interestRate: percent(),
+});
+
 export const reminderSettingsSchema = object({
   enabled: flag(),
   steps: list(integer(-LIMITS.reminderDays, LIMITS.reminderDays), LIMITS.reminderSteps).min(1),
+  stepOptions: list(stepOptionsSchema, LIMITS.reminderSteps),
 });
 
 export const mailboxSchema = object({

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#domain/limits.js';
+import { formatPercent } from '#domain/money.js';
+import { stepOf } from '#domain/reminders.js';
 import { integer, object } from '#domain/schemas/fields.js';
 import {
   Button,
@@ -18,14 +20,23 @@ import {
   useSheet,
 } from '@/components';
 import { NoMailbox } from '@/features/mailbox/NoMailbox';
-import { useCan, useMe } from '@/store';
+import { useCan, useFormat, useMe } from '@/store';
 import { useReminderSettings, useSaveReminderSettings } from './queries';
+import { StepOptionsSheet } from './StepOptionsSheet';
 
 const stepSchema = object({ days: integer(0, LIMITS.reminderDays).required() });
 
 function labelOf(step, t) {
   if (step === 0) return t('steps.on');
   return t(step < 0 ? 'steps.before' : 'steps.after', { count: Math.abs(step) });
+}
+
+function summaryOf({ tone, feeAmount, feePercent, interestRate }, t, { money, locale }) {
+  const fee = [feeAmount && money(feeAmount), feePercent && formatPercent(feePercent, locale)]
+    .filter(Boolean)
+    .join(' + ');
+  const interest = interestRate && t('fee.interestOf', { rate: formatPercent(interestRate, locale) });
+  return [t(`tone.${tone}`), fee && t('fee.of', { fee }), interest].filter(Boolean).join(' · ');
 }
 
 function StepSheet({ onAdd, ...sheet }) {
@@ -49,9 +60,10 @@ function StepSheet({ onAdd, ...sheet }) {
   );
 }
 
-function Settings({ settings: { enabled, steps } }) {
+function Settings({ settings }) {
   const { t } = useTranslation('delivery');
   const [{ mailAvailable }, can, save, sheet] = [useMe(), useCan(), useSaveReminderSettings(), useSheet()];
+  const [{ enabled, steps, stepOptions }, format, editing] = [settings, useFormat(), useSheet()];
   const mayEdit = can('settings', 'edit');
 
   function turn(on) {
@@ -85,6 +97,8 @@ function Settings({ settings: { enabled, steps } }) {
             key={step}
             icon={step > 0 ? 'alarm-outline' : 'time-outline'}
             title={labelOf(step, t)}
+            subtitle={summaryOf(stepOf(settings, step), t, format)}
+            onPress={mayEdit && step > 0 ? () => editing.show(stepOf(settings, step)) : undefined}
             trailing={mayEdit && steps.length > 1 ? removeButton(step) : null}
           />
         ))}
@@ -94,6 +108,16 @@ function Settings({ settings: { enabled, steps } }) {
       </Section>
       <Text variant="detail">{t('reminders.rules')}</Text>
       {can('templates') ? <MenuRow icon="create-outline" label={t('reminders.wording')} href="/templates" /> : null}
+      {editing.value ? (
+        <StepOptionsSheet
+          {...editing.props}
+          title={labelOf(editing.value.days, t)}
+          step={editing.value}
+          onSave={(options) =>
+            save.run({ stepOptions: [...stepOptions.filter(({ days }) => days !== options.days), options] })
+          }
+        />
+      ) : null}
       <StepSheet {...sheet.props} onAdd={(step) => save.run({ steps: [...steps, step] })} />
     </Screen>
   );

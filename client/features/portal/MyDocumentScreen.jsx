@@ -22,6 +22,7 @@ import { Addresses, SmallPrint } from '@/features/documents/letterhead/Letterhea
 import { LinesCard, Note } from '@/features/documents/Lines';
 import { Settlement } from '@/features/documents/Settlement';
 import { Terms } from '@/features/proposals/ProposalStory';
+import { Instalments } from '@/features/instalments/Instalments';
 import { useFormat } from '@/store';
 import { MyAnswer } from './MyAnswer';
 import { MyBadge, MyDocumentRow } from './MyDocumentRow';
@@ -85,6 +86,7 @@ function Detail({ document }) {
       <SmallPrint text={standingWordingOf(document, document.parties.firm)} />
       <Note label={t('documents:notes')} text={document.notes} />
       {isProposal ? <Terms proposal={document} /> : null}
+      <Instalments document={document} />
       {document.payable ? <Instructions invoice={document} /> : null}
       <Rows
         title={t('payments')}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { amountDue } from '#domain/instalments.js';
 import { isUnpaid } from '#domain/documents.js';
 import { object, positiveAmount, text } from '#domain/schemas/fields.js';
 import { ChoiceField, FormSheet, MoneyField, Notice, QueryState, Sheet } from '@/components';
@@ -24,7 +25,7 @@ export function Instructions({ invoice }) {
 
 function OnlinePayment({ invoice, ...sheet }) {
   const { t } = useTranslation('portal');
-  const [{ money }, action, methodName] = [useFormat(), useMyDocumentAction(invoice.id), useMethodName()];
+  const [{ money, today }, action, methodName] = [useFormat(), useMyDocumentAction(invoice.id), useMethodName()];
   const { providers, testProviders, payable } = invoice;
   const optionOf = (method) => ({
     value: method,
@@ -35,7 +36,7 @@ function OnlinePayment({ invoice, ...sheet }) {
       {...sheet}
       submitLabel={t('pay.submit')}
       schema={paySchema}
-      initialValues={{ provider: providers[0], amount: payable }}
+      initialValues={{ provider: providers[0], amount: Math.min(payable, amountDue(invoice, today())) }}
       onSubmit={async (choice) => openLink((await action.run('payment-link', choice)).url)}
     >
       <PendingNotice invoice={invoice} />

@@ -23,6 +23,7 @@ import { PartyField } from '../documents/editor/PartyField';
 import { withLineInputs } from '../documents/editor/values';
 import { WarehouseField } from '../documents/editor/WarehouseField';
 import { AskIfSecond } from './AskIfSecond';
+import { PeriodHint } from './PeriodHint';
 import { useSaveSchedule } from './queries';
 
 const INVOICE = { type: 'salesInvoice' };
@@ -94,6 +95,7 @@ export function ScheduleForm({ schedule, initialValues, draftKey }) {
       {schedule ? null : <AskIfSecond />}
       <Timing />
       <LinesField document={INVOICE} />
+      <PeriodHint />
       <WarehouseField />
       <TextField name="orderReference" label={t('documents:orderReference.sales')} kind="code" />
       <TextField name="notes" label={t('documents:notes')} help={t('documents:notesHelp')} multiline rows={2} />

@@ -24,6 +24,8 @@ const EVENT_HOOKS = {
   paymentReceipt: payments.receiptMailHooks,
   reminderUpcoming: invoicing.reminderMailHooks,
   reminderOverdue: invoicing.reminderMailHooks,
+  reminderFirm: invoicing.reminderMailHooks,
+  reminderFinal: invoicing.reminderMailHooks,
 };
 
 const hooks = { attachments: ATTACHMENTS, events: EVENT_HOOKS };

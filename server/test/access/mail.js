@@ -27,7 +27,15 @@ export const routes = {
   'DELETE /mailbox': ['settings:edit inPerson'],
 
   'GET /reminder-settings': ['settings:view invoices:view'],
-  'PATCH /reminder-settings': ['settings:edit', () => ({ enabled: false, steps: [-3, 7] })],
+  'PATCH /reminder-settings': [
+    'settings:edit',
+    () => ({
+      enabled: false,
+      steps: [-3, 7],
+      stepOptions: [{ days: 7, tone: 'firm', feeAmount: 500, feePercent: 1, interestRate: 9 }],
+    }),
+  ],
+  'PUT /documents/:id/instalments': ['invoices:edit', (it) => ({ ...invoice(it), instalments: [] })],
   'GET /documents/:id/reminders': ['invoices:view', invoice],
   'PATCH /documents/:id/reminders': ['invoices:edit', (it) => ({ ...invoice(it), paused: true })],
   'POST /documents/:id/reminders': ['invoices:edit', invoice],

@@ -6,6 +6,8 @@ export { copyAsDraft, duplicateDocument } from './documents/duplicate.js';
 export { findDocument, presentDocument, viewableTypes, withDerived, findIssuedInvoice } from './documents/find.js';
 export { IMPORTED_TIME, recordEvent, showHistory } from './documents/history.js';
 export { addToOwedTotals, createOpenInvoices, removeUnusedInvoices } from './documents/imported.js';
+export { followInstalments } from './documents/instalments.js';
+export { splitInvoice } from './documents/split.js';
 export { itemsOn, prepareLines, replaceLines } from './documents/lines.js';
 export { partiesOf } from './documents/parties.js';
 export {
@@ -54,7 +56,7 @@ export {
 export { reminderMailHooks } from './reminders/reminderMail.js';
 export { sendDueReminders, workspacesToRemind } from './reminders/schedule.js';
 export { showReminderSettings, updateReminderSettings } from './reminders/settings.js';
-export { CLIENT_DOCUMENT, CLIENT_SUMMARY, isShownToClient, PRICING } from './sharing/clientShapes.js';
+export { CLIENT_DOCUMENT, CLIENT_SUMMARY, INSTALMENTS, isShownToClient, PRICING } from './sharing/clientShapes.js';
 export { recordSharing } from './sharing/delivered.js';
 export { locateSharedDocument, revokeShareLink, shareDocument, shareUrlOf } from './sharing/links.js';
 export { tellStaff, tellPortalUsers } from './sharing/news.js';

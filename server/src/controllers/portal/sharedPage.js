@@ -1,3 +1,4 @@
+import { amountDue } from '#domain/instalments.js';
 import { localeOf } from '#domain/countries/presets.js';
 import { amountToText } from '#domain/money.js';
 import { whyClosed, withChoice } from '#domain/proposals.js';
@@ -46,7 +47,11 @@ export async function renderSharedPage(ctx, row, { form = {}, ...extras } = {}) 
     facts: await invoicing.factsOf(ctx, row, formats),
     totals: invoicing.totalRows(document, document.lines, formats),
     links: await onwardLinksOf(ctx, row),
-    amountText: amountToText(document.payable, ctx.workspace.currency, ctx.language),
+    amountText: amountToText(
+      Math.min(document.payable, amountDue(document, ctx.today)),
+      ctx.workspace.currency,
+      ctx.language,
+    ),
   });
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { AGEING_BANDS, dueDatesOf } from '#domain/figures.js';
 import { total } from '#server/db/queries.js';
+import { byInstalment } from './byInstalment.js';
 import { owedOn } from './owedOn.js';
 import { ranked } from './paging.js';
 
@@ -15,7 +16,7 @@ function owedIn(band, date) {
 export async function ageingOf(ctx, { side = 'sales', asOf, ...paging } = {}) {
   const date = asOf ?? ctx.today;
   const grouped = ctx.db
-    .selectFromQuery(owedOn(ctx, side, date), 'owed')
+    .selectFromQuery(await byInstalment(ctx, owedOn(ctx, side, date)), 'owed')
     .select(['partyId', total('balance').as('total'), ...AGEING_BANDS.map((band) => owedIn(band, date))])
     .select([total('credit').as('credit'), sql`sum(balance - credit)`.as('net')])
     .groupBy('partyId')

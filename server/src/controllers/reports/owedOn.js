@@ -10,14 +10,14 @@ const [DUE_DATE, ZERO] = [sql`"dueDate"`, sql`0`];
 const unpaidNow = (ctx, side) =>
   ctx.db
     .selectFrom('documents')
-    .select(['partyId', ...columns(DUE_DATE, sql`balance`, ZERO)])
+    .select(['partyId', 'id as documentId', ...columns(DUE_DATE, sql`balance`, ZERO)])
     .where('type', '=', INVOICE_TYPE_OF_SIDE[side])
     .where(IS_UNPAID);
 
 const creditNow = (ctx, side) =>
   ctx.db
     .selectFrom('clients')
-    .select(['id as partyId', ...columns(sql`null`, ZERO, sql.ref(CREDIT_COLUMN[side]))])
+    .select(['id as partyId', sql`null`.as('documentId'), ...columns(sql`null`, ZERO, sql.ref(CREDIT_COLUMN[side]))])
     .where(CREDIT_COLUMN[side], '>', 0);
 
 // Until an invoice's date it is not owed, and whatever settles it is the party's credit.
@@ -25,7 +25,7 @@ const creditNow = (ctx, side) =>
 const issuedLater = (ctx, side, date) =>
   ctx.db
     .selectFrom('documents')
-    .select(['partyId', ...columns(DUE_DATE, sql`0 - balance`, sql`total - balance`)])
+    .select(['partyId', 'id as documentId', ...columns(DUE_DATE, sql`0 - balance`, sql`total - balance`)])
     .where('type', '=', INVOICE_TYPE_OF_SIDE[side])
     .where(sql`status || ''`, 'in', ISSUED_STATUSES)
     .where('issueDate', '>', date);
@@ -61,13 +61,13 @@ function settledLater(ctx, side, date) {
     .leftJoin('documents', (join) =>
       join.onRef('documents.id', '=', 'later.documentId').on('documents.workspaceId', '=', ctx.workspace.id),
     )
-    .select(['later.partyId', 'dueDate', 'settled', 'gained', reopenedOn(date).as('reopened')]);
+    .select(['later.partyId', 'later.documentId', 'dueDate', 'settled', 'gained', reopenedOn(date).as('reopened')]);
   return ctx.db
     .selectFromQuery(withInvoices, 'undone')
-    .select(['partyId', ...columns(DUE_DATE, sql`reopened`, sql`reopened - settled - gained`)]);
+    .select(['partyId', 'documentId', ...columns(DUE_DATE, sql`reopened`, sql`reopened - settled - gained`)]);
 }
 
-// Rows of { partyId, dueDate, balance, credit } that add up to what was owed, and held as credit, at the end of a day.
+// Rows of { partyId, documentId, dueDate, balance, credit } that add up to what was owed, and held as credit, at the end of a day.
 // They are worked back from today's figures, so that the years before that day are never read.
 export const owedOn = (ctx, side, date) =>
   [unpaidNow, creditNow, issuedLater, settledLater]

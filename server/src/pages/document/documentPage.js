@@ -1,4 +1,5 @@
 import { isInvoice, isUnpaid, toldStatusOf } from '#domain/documents.js';
+import { amountDue } from '#domain/instalments.js';
 import { titleOf } from '#domain/letterhead.js';
 import { renderPage, styleSheet } from '../frame.js';
 import { html } from '../html.js';
@@ -16,12 +17,13 @@ function badge({ document, formats: { t } }) {
   return status !== 'sent' && html`<span class="badge ${TONES[status]}">${t(`terms:status.${status}`)}</span>`;
 }
 
-function headline({ document, formats: { t, money, date }, canChoose }) {
+function headline({ document, formats: { t, money, date }, canChoose, today }) {
   const isOwed = isUnpaid(document);
+  const owedLabel = document.instalments.length ? 'terms:instalment.due' : 'pdf:balance';
   const deadline = (isOwed && 'sharing:dueOn') || (canChoose && 'sharing:validUntil');
   return html`<p class="${document.status}">
-    <small>${t(isOwed ? 'pdf:balance' : 'pdf:total')}</small>
-    <strong class="figure">${money(isOwed ? document.balance : document.total)}</strong>
+    <small>${t(isOwed ? owedLabel : 'pdf:total')}</small>
+    <strong class="figure">${money(isOwed ? amountDue(document, today) : document.total)}</strong>
     ${deadline && html`<small>${t(deadline, { date: date(document.dueDate) })}</small>`}
   </p>`;
 }

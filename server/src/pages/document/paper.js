@@ -15,7 +15,7 @@ export const textBlock = (title, text) =>
     <p class="text">${text}</p>
   </section>`;
 
-const pairList = (rows) =>
+export const pairList = (rows) =>
   html`<dl>
     ${rows.map(
       ([label, value, style]) =>

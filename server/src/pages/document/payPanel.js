@@ -1,7 +1,8 @@
 import { isUnpaid, toldStatusOf } from '#domain/documents.js';
+import { instalmentRows } from '#domain/instalments.js';
 import { html } from '../html.js';
 import { field, notice } from '../parts.js';
-import { textBlock } from './paper.js';
+import { pairList, textBlock } from './paper.js';
 
 // The local provider's own name already says that it is a test.
 const marked = (t, name, provider, isTest) =>
@@ -54,6 +55,13 @@ function paymentList({ document: { payments }, formats: { t, money, date } }) {
   );
 }
 
+const instalmentList = ({ document: { instalments }, formats }) =>
+  instalments.length > 0 &&
+  html`<section class="stack">
+    <h2>${formats.t('terms:instalment.title')}</h2>
+    ${pairList(instalmentRows(instalments, formats))}
+  </section>`;
+
 const settledNotice = (invoice, t) =>
   toldStatusOf(invoice) === 'paid' && invoice.paidAmount > 0
     ? notice('good', t('sharing:paid'))
@@ -81,6 +89,10 @@ export function payPanel(view) {
     document.paymentInstructions && `${document.paymentInstructions}\n${t('sharing:quote', document)}`;
   return {
     main,
-    more: [document.payable > 0 && textBlock(t('pdf:paymentInstructions'), instructions), paymentList(view)],
+    more: [
+      isOwed && instalmentList(view),
+      document.payable > 0 && textBlock(t('pdf:paymentInstructions'), instructions),
+      paymentList(view),
+    ],
   };
 }

@@ -1,5 +1,5 @@
 import { lineFieldsAs } from '#domain/pricing/index.js';
-import { PRICING } from '#server/controllers/invoicing/index.js';
+import { INSTALMENTS, PRICING } from '#server/controllers/invoicing/index.js';
 import { fields } from '#server/pipeline/shapes.js';
 
 export const LINE = lineFieldsAs('shape');
@@ -26,6 +26,7 @@ export const DOCUMENT = {
   taxExpense: 'integer',
   ...fields('date', 'serviceFrom serviceTo'),
   deliveryAddress: 'string',
+  instalments: INSTALMENTS,
   parties: 'json',
   lines: [LINE],
 };

@@ -24,6 +24,8 @@ async function amendDocument(ctx, before, { version, ...fields }) {
   if (!isAmendment) throw conflict('documents:notDraft', { number: before.number });
   if (fields.dueDate !== before.dueDate && fields.dueDate < before.issueDate)
     throw invalid({ dueDate: 'beforeIssueDate' });
+  if (before.hasInstalments && fields.dueDate && fields.dueDate !== before.dueDate)
+    throw invalid({ dueDate: 'documents:instalments.setTheDate' });
   await checkChoices(ctx, fields, before);
   const after = await changeDocument(ctx, before, { version, ...fields });
   await recordChanges(ctx, before, after);

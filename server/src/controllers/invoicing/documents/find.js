@@ -2,6 +2,7 @@ import { areaOf, daysOverdue, isExpired, isInvoice, isIssued, TYPE_NAMES } from 
 import { summaryOf } from '#domain/pricing/index.js';
 import { conflict } from '#server/errors.js';
 import { linesOf } from '../../books/index.js';
+import { instalmentsOf } from './instalments.js';
 import { amendsUncountedInvoice } from './stock.js';
 
 // Also checks the declared action against the area of this document's type.
@@ -39,5 +40,6 @@ export async function presentDocument(ctx, document, lines) {
   const shown = lines ?? (await linesOf(ctx, document.id));
   const { taxes, discountTotal } = summaryOf(shown);
   const leavesStock = document.status === 'draft' && (await amendsUncountedInvoice(ctx, document));
-  return withDerived(ctx, { ...document, lines: shown, taxes, discountTotal, leavesStock });
+  const instalments = await instalmentsOf(ctx, document);
+  return withDerived(ctx, { ...document, instalments, lines: shown, taxes, discountTotal, leavesStock });
 }

@@ -1,8 +1,10 @@
 import { areaOf, isIssued } from '#domain/documents.js';
+import { amountDue } from '#domain/instalments.js';
 import { conflict } from '#server/errors.js';
 import { compose, mailsAbout, presentMail, sendMail } from '../../notifications/index.js';
 import { findDocument, replacedNumberOf } from '../documents/find.js';
 import { recordEvent } from '../documents/history.js';
+import { instalmentsOf } from '../documents/instalments.js';
 import { partiesOf } from '../documents/parties.js';
 import { documentPdf } from '../printing/documentPdf.js';
 import { formatsIn } from '../formatsIn.js';
@@ -20,9 +22,10 @@ async function draftOf(ctx, document) {
   const replacement = replaced && t('mail:replaces', { number: replaced });
   const common = { number: document.number, total: money(document.total), link, replacement };
   const dueDate = date(document.dueDate);
+  const due = amountDue({ ...document, instalments: await instalmentsOf(ctx, document) }, ctx.today);
   const values = {
     client: { name: party.name },
-    invoice: { ...common, balance: money(document.balance), issueDate: date(document.issueDate), dueDate },
+    invoice: { ...common, balance: money(due), issueDate: date(document.issueDate), dueDate },
     proposal: { ...common, expiryDate: dueDate },
     document: { ...common, type: t(`terms:type.${document.type}`) },
   };

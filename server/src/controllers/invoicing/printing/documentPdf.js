@@ -1,11 +1,13 @@
 import { localeOf, serviceFromOf } from '#domain/countries/presets.js';
 import { todayIn } from '#domain/dates.js';
 import { isInvoice, isUnpaid, returnsInvoice, sideOf, toldStatusOf } from '#domain/documents.js';
+import { instalmentRows } from '#domain/instalments.js';
 import { nameOf } from '#domain/numbering.js';
 import { bankNamedOn, howToPay, serviceFact, titleOf, wordingOf } from '#domain/letterhead.js';
 import { tablePdf } from '#server/pdf/index.js';
 import { findDocument, replacedNumberOf } from '../documents/find.js';
 import { linesOf } from '../../books/index.js';
+import { instalmentsOf } from '../documents/instalments.js';
 import { partiesOf } from '../documents/parties.js';
 import { publishedUrlOf } from '../sharing/links.js';
 import { lineTable, totalRows } from './figures.js';
@@ -59,6 +61,7 @@ export async function documentPdf(ctx, document) {
   const { t } = formats;
   const { type, status, number } = document;
   const asksForPayment = type === 'salesInvoice' && (status === 'draft' || isUnpaid(document));
+  const plan = instalmentRows(await instalmentsOf(ctx, document), formats);
   return tablePdf(ctx, {
     language,
     firm,
@@ -79,6 +82,7 @@ export async function documentPdf(ctx, document) {
     link: linkOf(ctx, document, t),
     sections: [
       ['', wordingOf(document, lines, firm)],
+      [t('terms:instalment.title'), asksForPayment && plan.map((row) => row.join(': ')).join('\n')],
       // Today's, as on the shared page, in case the firm has changed banks since.
       [t('pdf:paymentInstructions'), asksForPayment && howToPay(ctx.workspace)],
       [t('pdf:notes'), document.notes],

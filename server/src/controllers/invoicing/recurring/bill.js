@@ -1,7 +1,7 @@
 import { addDays, formatDate } from '#domain/dates.js';
 import { formatMoney } from '#domain/money.js';
 import { isModuleOn } from '#domain/permissions.js';
-import { missedPeriods, periodAfter, recurringStatusOf } from '#domain/recurrence.js';
+import { missedPeriods, periodAfter, periodFiller, recurringStatusOf } from '#domain/recurrence.js';
 import { nameOf } from '#domain/numbering.js';
 import { translator } from '#server/config/translate.js';
 import { exists } from '#server/db/queries.js';
@@ -55,11 +55,23 @@ async function makeInvoice(ctx, schedule) {
   if (party.archived) throw conflict('documents:recurring.clientArchived');
   const issueDate = postingDate(ctx, 'recurring', date);
   const dates = { issueDate, dueDate: paymentTerms === null ? undefined : addDays(issueDate, paymentTerms) };
-  const lines = await prepareLines(ctx, { type: 'salesInvoice', party }, await recurringLinesOf(ctx, recurringId));
+  const fill = periodFiller(schedule, date, party.language ?? ctx.workspace.defaultLanguage);
+  const typed = (await recurringLinesOf(ctx, recurringId)).map((line) => ({
+    ...line,
+    description: fill(line.description),
+  }));
+  const lines = await prepareLines(ctx, { type: 'salesInvoice', party }, typed);
   const draft = await insertDraft(
     ctx,
     party,
-    { type: 'salesInvoice', ...dates, ...pricingOfSchedule(ctx, schedule), warehouseId, orderReference, notes },
+    {
+      type: 'salesInvoice',
+      ...dates,
+      ...pricingOfSchedule(ctx, schedule),
+      warehouseId,
+      orderReference,
+      notes: fill(notes),
+    },
     lines,
   );
   await ctx.db.insertInto('recurringRuns', { recurringId, date, documentId: draft.id }).execute();

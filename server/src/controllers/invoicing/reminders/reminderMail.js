@@ -1,4 +1,5 @@
 import { sumOf } from '#domain/money.js';
+import { OVERDUE_TONES, TONE_EVENTS } from '#domain/reminders.js';
 import { compose, sendMail } from '../../notifications/index.js';
 import { recordDelivery } from '../emailing/emailDocument.js';
 import { billingAddressesOf } from '../emailing/recipients.js';
@@ -10,30 +11,42 @@ import { standingOf } from './standing.js';
 // Every invoice has its link; only the oldest come as files too.
 const MOST_ATTACHED = 5;
 
-async function contentOf(ctx, client, invoices, byHand) {
+// The sternest among the steps of the invoices that are still late. `tones` has those by invoice.
+function toneOf(invoices, tones = {}) {
+  const late = invoices.filter((invoice) => invoice.isOverdue);
+  if (late.length === 0) return 'upcoming';
+  return OVERDUE_TONES.findLast((tone) => late.some(({ id }) => tones[id] === tone)) ?? 'friendly';
+}
+
+async function contentOf(ctx, client, invoices, { byHand, tones }) {
   const language = client.language ?? ctx.workspace.defaultLanguage;
   const { t, money, date } = formatsIn(ctx, language);
   const entryOf = (invoice) => {
     const replace = { number: invoice.number, balance: money(invoice.balance), dueDate: date(invoice.dueDate) };
-    return [t('mail:reminderLine', { replace }), publishedUrlOf(ctx, invoice)].filter(Boolean).join('\n');
+    return [
+      t(invoice.lateInvoiceId ? 'mail:lateFee.line' : 'mail:reminderLine', { replace }),
+      publishedUrlOf(ctx, invoice),
+    ]
+      .filter(Boolean)
+      .join('\n');
   };
   const owed = sumOf(invoices, 'owed');
   const credit = sumOf(invoices, 'balance') - owed;
   const creditLines = credit > 0 ? [t('mail:reminderCredit', { credit: money(credit) })] : [];
   const reminder = { invoices: [...invoices.map(entryOf), ...creditLines].join('\n\n'), total: money(owed) };
-  const event = invoices.some((invoice) => invoice.isOverdue) ? 'reminderOverdue' : 'reminderUpcoming';
+  const event = TONE_EVENTS[toneOf(invoices, tones)];
   return {
     event,
     wording: await compose(ctx, { event, language, values: { client: { name: client.name }, reminder } }),
     attachments: invoices.slice(0, MOST_ATTACHED).map(({ id }) => ({ kind: 'document', id })),
-    about: { documentIds: invoices.map(({ id }) => id), byHand },
+    about: { documentIds: invoices.map(({ id }) => id), byHand, tones },
   };
 }
 
-export async function queueReminder(ctx, client, invoices, { byHand }) {
+export async function queueReminder(ctx, client, invoices, manner) {
   for (const { id } of invoices) await upsert(ctx, 'invoiceReminders', { documentId: id }, { remindedAt: ctx.now });
   return sendMail(ctx, {
-    ...(await contentOf(ctx, client, invoices, byHand)),
+    ...(await contentOf(ctx, client, invoices, manner)),
     to: billingAddressesOf(client),
     recordId: client.id,
     link: `/documents/${invoices[0].id}`,
@@ -45,14 +58,14 @@ export async function queueReminder(ctx, client, invoices, { byHand }) {
 export const mayRemind = ({ hold }, byHand) => (byHand ? !['paymentPending', 'credit'].includes(hold) : !hold);
 
 // A mail can wait for hours, so it is written afresh from what is still owed, and still near, when it leaves.
-async function check(ctx, { documentIds, byHand }) {
+async function check(ctx, { documentIds, byHand, tones }) {
   const { partyId } = await ctx.db.find('documents', documentIds[0]);
   const { client, invoices } = await standingOf(ctx, partyId);
   const named = new Set(documentIds);
   const isWanted = (invoice) => mayRemind(invoice, byHand) && (byHand || !invoice.isFarOff);
   const left = invoices.filter((invoice) => named.has(invoice.id) && isWanted(invoice));
   if (left.length === 0) return null;
-  const { wording, attachments, about } = await contentOf(ctx, client, left, byHand);
+  const { wording, attachments, about } = await contentOf(ctx, client, left, { byHand, tones });
   return { ...wording, attachments, about };
 }
 

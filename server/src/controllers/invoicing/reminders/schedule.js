@@ -1,6 +1,7 @@
 import { addDays, todayIn } from '#domain/dates.js';
 import { memoize } from '#domain/memoize.js';
 import { canSendMail } from '../../notifications/index.js';
+import { chargeLateFee } from './lateFees.js';
 import { queueReminder } from './reminderMail.js';
 import { showReminderSettings } from './settings.js';
 import { standingOf, unpaidInvoices } from './standing.js';
@@ -27,9 +28,14 @@ export async function workspacesToRemind(db, now) {
 // One mail names every invoice whose step has come, and all else of this client's that is overdue.
 async function remindClient(ctx, clientId) {
   const { client, invoices } = await standingOf(ctx, clientId);
-  if (!invoices.some(({ nextOn }) => nextOn === ctx.today)) return;
-  const named = invoices.filter(({ nextOn, hold, isOverdue }) => nextOn === ctx.today || (isOverdue && !hold));
-  await queueReminder(ctx, client, named, { byHand: false });
+  const reached = invoices.filter(({ step }) => step);
+  if (reached.length === 0) return;
+  const feeIds = [];
+  for (const invoice of reached) feeIds.push(await chargeLateFee(ctx, client, invoice));
+  const withFees = feeIds.some(Boolean) ? (await standingOf(ctx, clientId)).invoices : invoices;
+  const named = withFees.filter(({ id, step, hold, isOverdue }) => step || feeIds.includes(id) || (isOverdue && !hold));
+  const tones = Object.fromEntries(reached.map(({ id, step }) => [id, step.tone]));
+  await queueReminder(ctx, client, named, { byHand: false, tones });
 }
 
 // Each client has a transaction of their own, in which a second server finds nothing left to do.

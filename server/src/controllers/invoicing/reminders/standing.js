@@ -1,9 +1,12 @@
 import { addDays, todayIn } from '#domain/dates.js';
+import { partsDue } from '#domain/instalments.js';
 import { spreadOver } from '#domain/ledger.js';
-import { nextReminderOn } from '#domain/reminders.js';
+import { sumOf } from '#domain/money.js';
+import { nextReminderOn, stepOf, stepReached } from '#domain/reminders.js';
 import { exists, filtered } from '#server/db/queries.js';
 import { hasOpenPromise } from '../../crm/index.js';
 import { canSendMail } from '../../notifications/index.js';
+import { instalmentsOf } from '../documents/instalments.js';
 import { IS_UNPAID } from '../documents/read.js';
 import { billingAddressesOf } from '../emailing/recipients.js';
 import { freeCreditOf } from '../../books/index.js';
@@ -41,6 +44,31 @@ const lastDelivery = (eb) =>
     .where('kind', '=', 'reminded')
     .as('remindedAt');
 
+// For a late fee, the invoice that it was charged on.
+const lateInvoice = (eb, field) =>
+  eb
+    .selectFrom('lateFees')
+    .innerJoin('documents as late', 'late.id', 'lateFees.documentId')
+    .select(`late.${field}`)
+    .whereRef('lateFees.feeId', '=', 'documents.id');
+
+// Of a split invoice, only what has fallen due is asked for.
+async function withPartsDue(ctx, row) {
+  const parts = partsDue({ ...row, instalments: await instalmentsOf(ctx, row) }, ctx.today);
+  return { ...row, parts, balance: sumOf(parts, 'amount') };
+}
+
+// What credit covers comes off the oldest parts.
+function withOwedParts(row) {
+  let covered = row.balance - row.owed;
+  const owedParts = row.parts.map(({ dueDate, amount }) => {
+    const share = Math.min(covered, amount);
+    covered -= share;
+    return { dueDate, amount: amount - share };
+  });
+  return { ...row, owedParts };
+}
+
 const holdOnInvoice = ({ pendingPaymentId, paused, owed }) =>
   (pendingPaymentId && 'paymentPending') || (owed === 0 && 'credit') || (paused && 'invoicePaused');
 
@@ -48,7 +76,7 @@ const holdOnInvoice = ({ pendingPaymentId, paused, owed }) =>
 function withOwed(rows, credit) {
   const open = rows.filter((row) => !row.pendingPaymentId);
   const shares = new Map(spreadOver(open, credit).map(({ documentId, amount }) => [documentId, amount]));
-  return rows.map((row) => ({ ...row, owed: row.balance - (shares.get(row.id) ?? 0) }));
+  return rows.map((row) => withOwedParts({ ...row, owed: row.balance - (shares.get(row.id) ?? 0) }));
 }
 
 // A client and their unpaid invoices, oldest first, each with what holds its reminders and when the next one goes.
@@ -59,21 +87,27 @@ export async function standingOf(ctx, clientId, invoiceId) {
   const credit = client.credit && (await freeCreditOf(ctx, { partyId: clientId, side: 'sales' }));
   const rows = await filtered(unpaidInvoices(ctx), { partyId: clientId, id: credit ? null : invoiceId })
     .leftJoin('invoiceReminders', 'invoiceReminders.documentId', 'documents.id')
-    .select(['id', 'type', 'status', 'number', 'issueDate', 'dueDate', 'balance', 'sentAt'])
+    .select(['id', 'type', 'status', 'number', 'issueDate', 'dueDate', 'balance', 'sentAt', 'hasInstalments'])
+    .select((eb) => [lateInvoice(eb, 'id').as('lateInvoiceId'), lateInvoice(eb, 'balance').as('lateBalance')])
     .select(['shareVersion', 'shareRevoked', 'paused', 'remindedAt as triedAt', pendingPayment, lastDelivery])
     .execute();
   rows.sort((a, b) => a.dueDate.localeCompare(b.dueDate) || a.id.localeCompare(b.id));
   const dayOf = (instant) => instant && todayIn(ctx.workspace.timeZone, instant);
-  const invoices = withOwed(rows, credit).map((row) => {
+  const asked = [];
+  for (const row of rows) asked.push(await withPartsDue(ctx, row));
+  const invoices = withOwed(asked, credit).map((row) => {
     const hold = holdOnInvoice(row) || clientHold;
     const dates = {
       dueDate: row.dueDate,
       issuedOn: dayOf(row.sentAt) ?? row.issueDate,
       remindedOn: dayOf(row.triedAt),
     };
-    const nextOn = hold ? null : nextReminderOn(dates, settings.steps, ctx.today);
-    const isFarOff = row.dueDate >= ctx.today && addDays(row.dueDate, settings.steps[0]) > ctx.today;
-    return { ...row, hold, nextOn, isFarOff, isOverdue: row.dueDate < ctx.today };
+    // A fee goes along with its invoice's reminders, for as long as that is unpaid.
+    const nextOn = hold || row.lateBalance > 0 ? null : nextReminderOn(dates, settings.steps, ctx.today);
+    const step = nextOn === ctx.today ? stepOf(settings, stepReached(dates, settings.steps, ctx.today)) : null;
+    const isFarOff =
+      !row.lateInvoiceId && row.dueDate >= ctx.today && addDays(row.dueDate, settings.steps[0]) > ctx.today;
+    return { ...row, hold, nextOn, step, isFarOff, isOverdue: row.dueDate < ctx.today };
   });
   return { client, hold: clientHold, invoices };
 }

@@ -27,11 +27,14 @@ export const PRICING = {
   taxes: [{ ...fields('string', 'id name category reason'), rate: 'number', ...fields('integer', 'base amount') }],
 };
 
+export const INSTALMENTS = [{ dueDate: 'date', ...fields('integer', 'amount open') }];
+
 export const CLIENT_DOCUMENT = {
   ...CLIENT_SUMMARY,
   ...fields('string', 'orderReference notes introduction terms answeredBy deliveryAddress'),
   ...fields('date', 'serviceFrom serviceTo'),
   depositPercent: 'number',
+  instalments: INSTALMENTS,
   answeredAt: 'instant',
   parties: {
     language: 'string',

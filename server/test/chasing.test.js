@@ -1,0 +1,152 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { AGEING_BANDS } from '#domain/figures.js';
+import { verify } from '#server/verify/verify.js';
+import { startMailServer } from './support/mailServer.js';
+import { addClient, addIssued, line, pay } from './support/records.js';
+import { startServer } from './support/server.js';
+
+const inbox = await startMailServer();
+
+// A firm on 1 March, with one invoice that falls due on the 20th.
+async function firm(amount, settings) {
+  const server = await startServer({ env: { SMTP_URL: inbox.url }, now: '2027-03-01T10:00Z' });
+  const owner = await server.newOwner();
+  const client = await addClient(owner, { email: `${randomUUID()}@client.example` });
+  if (settings) await owner.patch('/reminder-settings', { enabled: true, ...settings });
+  const invoice = await addIssued(owner, [line(1, amount)], { partyId: client.id, dueDate: '2027-03-20' });
+  // Answers the subjects of what arrived. The job runs three times, as on servers that know nothing of each other.
+  async function on(day) {
+    const earlier = inbox.to(client.email).length;
+    await server.travelTo(`2027-${day}T10:00Z`, owner);
+    for (let run = 0; run < 3; run += 1) {
+      await server.app.services.database.transaction('test', (db) =>
+        db.updateTable('reminderSettings').set({ lastRunOn: '' }).execute(),
+      );
+      await server.runJob('reminders');
+    }
+    await server.runJob('outbox');
+    return inbox
+      .to(client.email)
+      .slice(earlier)
+      .map(({ subject }) => subject);
+  }
+  const fees = async () => (await owner.get('/documents')).items.filter(({ id }) => id !== invoice.id).reverse();
+  const feeTotals = async () => (await fees()).map(({ total }) => total);
+  return { server, owner, client, invoice, path: `/documents/${invoice.id}`, on, fees, feeTotals };
+}
+
+test('a late fee of 10% on 500.00 is one untaxed invoice, which names the late one and goes with the reminder', async () => {
+  const { server, owner, client, path, on, fees } = await firm(50_000, {
+    steps: [5],
+    stepOptions: [{ days: 5, feePercent: 10 }],
+  });
+  await owner.post('/tax-rates', { name: 'VAT', rate: 20, isDefault: true });
+  assert.deepEqual(await on('03-25'), ['Payment reminder from Test Works: $550.00']);
+  const [fee, ...others] = await fees();
+  assert.deepEqual([fee.total, fee.status, fee.dueDate, others], [5000, 'sent', '2027-03-25', []]);
+  assert.equal((await owner.get(`/documents/${fee.id}`)).lines[0].description, 'Late fee for invoice INV-0001');
+  assert.equal((await owner.get(path)).total, 50_000);
+  assert.equal(inbox.to(client.email)[0].attachments.length, 2);
+  assert.deepEqual(await on('03-30'), []);
+  assert.deepEqual(await verify(server.app.services.database), []);
+});
+
+test('interest on 1,000.00 for 45 days at 10% is 12.33, and a later step charges only the days since', async () => {
+  const stepOptions = [45, 55].map((days) => ({ days, interestRate: 10 }));
+  const { owner, invoice, on, feeTotals } = await firm(100_000, { steps: [45, 55], stepOptions });
+  await on('05-04');
+  await pay(owner, invoice, 27_000);
+  await on('05-14');
+  assert.deepEqual(await feeTotals(), [1233, 200]);
+});
+
+test('a step charges once though the due date moves or the fee is waived, and a fee earns no fee', async () => {
+  const { owner, invoice, path, on, fees, feeTotals } = await firm(10_000, {
+    steps: [2],
+    stepOptions: [{ days: 2, feeAmount: 500 }],
+  });
+  await on('03-22');
+  await owner.patch(path, { dueDate: '2027-04-01' });
+  assert.equal((await on('04-03')).length, 1);
+  await pay(owner, invoice, 10_000);
+  await on('04-20');
+  await owner.post(`/documents/${(await fees())[0].id}/void`);
+  assert.deepEqual([await on('05-20'), await feeTotals()], [[], [500]]);
+});
+
+test('a client who was never reminded starts with the first step, and a pause or a reminder by hand charges nothing', async () => {
+  const settings = { steps: [3, 14, 30], stepOptions: [{ days: 30, feeAmount: 500 }] };
+  const { owner, path, on, feeTotals } = await firm(10_000, settings);
+  await owner.patch(`${path}/reminders`, { paused: true });
+  assert.deepEqual(await on('05-01'), []);
+  await owner.patch(`${path}/reminders`, { paused: false });
+  assert.deepEqual(await on('05-02'), ['Payment reminder from Test Works: $100.00']);
+  await on('05-03');
+  await owner.post(`${path}/reminders`);
+  assert.deepEqual(await feeTotals(), []);
+});
+
+const PLAN = ['03-20', '04-20', '05-20'].map((day) => ({ dueDate: `2027-${day}`, amount: 10_000 }));
+
+test('reminders, the pay page and the due date follow an invoice’s instalments', async () => {
+  const { server, owner, invoice, path, on } = await firm(30_000, { steps: [3] });
+  await owner.put(`${path}/instalments`, { instalments: PLAN });
+  assert.deepEqual(await on('03-23'), ['Payment reminder from Test Works: $100.00']);
+  const payment = await pay(owner, invoice, 14_000);
+  const { dueDate, daysOverdue, instalments } = await owner.get(path);
+  assert.deepEqual([dueDate, daysOverdue, instalments.map(({ open }) => open)], ['2027-04-20', 0, [0, 6000, 10_000]]);
+  const page = await (await fetch((await owner.post(`${path}/share-link`)).url)).text();
+  assert.match(page, /class="figure">\$60\.00</);
+  assert.deepEqual([await on('04-22'), await on('04-23')], [[], ['Payment reminder from Test Works: $60.00']]);
+
+  await owner.post(`/payments/${payment.id}/reverse`, {});
+  assert.equal((await owner.get(path)).dueDate, '2027-03-20');
+  assert.deepEqual(await verify(server.app.services.database), []);
+});
+
+test('ageing and a client’s overdue figure count each instalment on its own date, on earlier days too', async () => {
+  const { owner, client, invoice, path, on } = await firm(30_000);
+  await owner.put(`${path}/instalments`, { instalments: PLAN });
+  await on('04-25');
+  await pay(owner, invoice, 4000);
+  const bandsOn = async (asOf) => {
+    const report = await owner.get(`/reports/receivables?asOf=2027-${asOf}`);
+    return [report.total, ...AGEING_BANDS.slice(0, 3).map(({ name }) => report[name])];
+  };
+  assert.deepEqual(await bandsOn('04-25'), [26_000, 10_000, 10_000, 6000]);
+  assert.deepEqual(await bandsOn('03-25'), [30_000, 20_000, 10_000, 0]);
+  assert.equal((await owner.get(`/clients/${client.id}`)).overdue, 16_000);
+});
+
+test('instalments add up to the balance, in order, and own the due date until they are removed', async () => {
+  const { owner, path } = await firm(30_000);
+  const refusalOf = async (instalments) =>
+    Object.keys((await owner.refused(400, 'PUT', `${path}/instalments`, { instalments })).fields);
+  assert.deepEqual(await refusalOf(PLAN.slice(1)), ['instalments']);
+  assert.deepEqual(await refusalOf(PLAN.toReversed()), ['instalments[1].dueDate']);
+  await owner.put(`${path}/instalments`, { instalments: PLAN });
+  await owner.refused(400, 'PATCH', path, { dueDate: '2027-06-01' });
+  await owner.put(`${path}/instalments`, { instalments: [] });
+  assert.equal((await owner.patch(path, { dueDate: '2027-06-01' })).dueDate, '2027-06-01');
+});
+
+test('a recurring invoice names its period in the client’s language', async () => {
+  const { server, owner, fees: others } = await firm(1);
+  const { id: partyId } = await addClient(owner, { language: 'de' });
+  const lines = [{ ...line(1, 100), description: '{month}, {lastMonth}, {year}, {period}, {other} {constructor}' }];
+  await owner.post('/recurring-invoices', {
+    partyId,
+    lines,
+    frequency: 'monthly',
+    nextDate: '2027-03-01',
+    mode: 'draft',
+  });
+  await server.runJob('billRecurring');
+  const made = await owner.get(`/documents/${(await others())[0].id}`);
+  assert.equal(
+    made.lines[0].description,
+    'März 2027, Februar 2027, 2027, 1. März 2027 – 31. März 2027, {other} {constructor}',
+  );
+});
