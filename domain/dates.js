@@ -65,6 +65,12 @@ const instantFormat = memoize(
 
 export const formatDate = (date, locale) => dateFormat(locale).format(new Date(date));
 
+const dayFormat = memoize(
+  (locale) => new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', timeZone: 'UTC' }),
+);
+
+export const formatDayAndMonth = (date, locale) => dayFormat(locale).format(new Date(date));
+
 const monthFormat = memoize(
   (locale, month, year) => new Intl.DateTimeFormat(locale, { month, year: year || undefined, timeZone: 'UTC' }),
 );

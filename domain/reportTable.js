@@ -2,7 +2,10 @@ import { formatDate, formatMonth } from './dates.js';
 import { AGEING_BANDS } from './figures.js';
 import { memoize } from './memoize.js';
 import { formatDecimal, formatMoney, formatPercent } from './money.js';
+import { profitTable } from './profitTable.js';
 import { REPORTS } from './reports.js';
+
+const MOST_MONTHS_ON_PAPER = 4;
 
 const DISPLAY = {
   text: (text) => text,
@@ -61,6 +64,10 @@ export function reportTable(name, report, t) {
     align: kind === 'money' || kind === 'number' ? 'right' : 'left',
   }));
   if (name === 'statement') return { columns, ...statementRows(report, t) };
+  if (name === 'profit') {
+    const { months, ...table } = profitTable(report, t);
+    return { columns: [columns[0], ...months, columns[1]], ...table };
+  }
   const { rows, ...sums } = report;
   const named = (row) => ({ ...row, category: taxCategoryName(row.category, t) });
   return {
@@ -91,7 +98,10 @@ export function printedReport(name, report, { from, to, today }, style, t) {
   const { columns: all, rows, footer } = name === 'tax' ? withTaxInOneColumn(table, report, style.locale) : table;
   // Paper is narrow, so columns about credit or unrecoverable tax are there only when there is some.
   const isUsed = { credit: report.credit, net: report.credit, expensedTax: rows.some((row) => row.expensedTax) };
-  const columns = all.filter(({ key }) => !(key in isUsed) || isUsed[key]);
+  const months = all.filter(({ isMonth }) => isMonth).length;
+  const columns = all
+    .filter(({ key, isMonth }) => (isMonth ? months <= MOST_MONTHS_ON_PAPER : !(key in isUsed) || isUsed[key]))
+    .map((column) => (column.isMonth ? { ...column, label: formatMonth(column.key, style.locale) } : column));
   const cellsOf = (row) => columns.map((column, index) => cellText(row, column, index, style));
   return {
     title: reportTitle(name, report, t),

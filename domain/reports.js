@@ -58,6 +58,19 @@ export const REPORTS = {
     hasPeriod: true,
     columns: { vatId: 'text', name: 'text', category: 'text', amount: 'money' },
   },
+  // Its table also has a column for each month.
+  profit: {
+    path: 'profit-and-loss',
+    areas: ['invoices', 'purchases'],
+    hasPeriod: true,
+    hasBasis: true,
+    columns: { name: 'text', amount: 'money' },
+  },
+  cashAhead: {
+    path: 'cash-ahead',
+    areas: ['banking', 'invoices', 'purchases'],
+    columns: { from: 'date', ...amounts('moneyIn', 'moneyOut', 'balance') },
+  },
   stockValue: {
     path: 'stock-value',
     areas: ['insights', 'inventory'],

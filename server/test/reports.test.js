@@ -175,7 +175,8 @@ test('a long report pages by amount, and every report is a CSV and a PDF', async
 
   for (const { path, columns } of Object.values(REPORTS)) {
     const file = (extension) => report(owner, `${path}.${extension}`, { partyId: first.rows[0].partyId });
-    assert.equal(Object.keys(rowsOfCsv(await file('csv')).at(-1)).length, Object.keys(columns).length, path);
+    const named = Object.keys(rowsOfCsv(await file('csv')).at(-1)).filter((label) => !/^\d{4}-\d\d$/.test(label));
+    assert.equal(named.length, Object.keys(columns).length, path);
     assert.equal(String((await file('pdf')).subarray(0, 5)), '%PDF-', path);
   }
 });
@@ -198,7 +199,10 @@ test('a report needs view on all that is behind it, and some need Insights on', 
   await buyer.refused(403, 'GET', `/insights/calendar/entries?kind=invoices&date=${TODAY}`);
 
   await owner.patch('/workspace', { enabledModules: ['accounting', 'crm', 'inventory'] });
-  assert.equal(await opened(owner), 'receivables payables sales-by-client sales-by-item tax eu-sales statement');
+  assert.equal(
+    await opened(owner),
+    'receivables payables sales-by-client sales-by-item tax eu-sales profit-and-loss cash-ahead statement',
+  );
 });
 
 test('the calendar has what is still open, on its due date', async () => {

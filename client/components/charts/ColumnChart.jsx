@@ -6,12 +6,12 @@ import { Text } from '../Text';
 import { scaleOf } from './scale';
 
 const HEIGHT = 132;
-const LABEL_WIDTH = 40;
+const LABEL_WIDTH = 44;
 const FILLED_SHARE = 0.66;
 
 // A series over time. `bars` is [{ label, name, value }]: a short label for the axis, and a full name for the readout.
-// The last column is read out above the chart until another is tapped.
-export function ColumnChart({ bars, format = String, label }) {
+// The last column is read out above the chart until another is tapped. With `onOpen(index)`, a tap opens it instead.
+export function ColumnChart({ bars, format = String, label, onOpen }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const [tapped, setTapped] = useState(null);
@@ -65,14 +65,13 @@ export function ColumnChart({ bars, format = String, label }) {
             </View>
           ))}
         </View>
-        <View role="radiogroup" aria-label={label} className="absolute inset-0 flex-row">
+        <View role={onOpen ? 'group' : 'radiogroup'} aria-label={label} className="absolute inset-0 flex-row">
           {bars.map(({ name, value }, index) => (
             <Pressable
               key={name}
-              role="radio"
-              aria-checked={index === chosen}
+              {...(onOpen ? { role: 'button' } : { role: 'radio', 'aria-checked': index === chosen })}
               aria-label={`${name}: ${format(value)}`}
-              onPress={() => setTapped(index)}
+              onPress={() => (onOpen ?? setTapped)(index)}
               className="flex-1"
             />
           ))}

@@ -20,18 +20,18 @@ import { useCan, useFormat } from '@/store';
 import { useAccount, useDeleteAccount, useMovements, useSaveAccount } from './queries';
 import { AccountSheet, TransferSheet } from './sheets';
 
-function Movement({ movement: { kind, name, number, documentId, date, amount, isReversal } }) {
+function Movement({ movement: { kind, name, number, reference, documentId, paymentId, date, amount, isReversal } }) {
   const { t } = useTranslation('banking');
   const format = useFormat();
   const what = t(`terms:ledger.${kind}`);
   return (
     <ListRow
-      title={name ?? what}
-      subtitle={[name && what, number].filter(Boolean).join(' · ')}
+      title={name || what}
+      subtitle={[name && what, number, reference].filter(Boolean).join(' · ')}
       detail={format.date(date)}
       amount={amount}
       badge={isReversal ? <Badge label={t('reversal')} /> : null}
-      href={documentId ? `/documents/${documentId}` : undefined}
+      href={documentId ? `/documents/${documentId}` : paymentId && `/payments/${paymentId}`}
     />
   );
 }

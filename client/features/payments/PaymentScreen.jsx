@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AREA_OF_SIDE } from '#domain/documents.js';
+import { sumOf } from '#domain/money.js';
 import { email, object } from '#domain/schemas/fields.js';
 import { paymentAccountSchema } from '#domain/schemas/payments.js';
 import {
@@ -11,6 +12,7 @@ import {
   Divider,
   FormSheet,
   KeyValue,
+  ListRow,
   MenuGroup,
   MenuRow,
   Notice,
@@ -52,12 +54,34 @@ function Facts({ payment }) {
           tone="accent"
           href={`/documents/${payment.documentId}`}
         />
+        <KeyValue label={t('receipt.goesTo')} value={payment.documentId ? null : t('rest.name')} />
         <KeyValue label={t('method')} value={methodName(payment)} />
         <KeyValue label={t('account')} value={payment.bankAccountName} />
-        <KeyValue label={t('reference')} value={payment.method === 'local' ? null : payment.providerRef} />
+        <KeyValue
+          label={t('reference')}
+          value={payment.method === 'local' ? null : (payment.providerRef ?? payment.reference)}
+        />
         <KeyValue label={t('note')} value={payment.note} />
       </View>
     </Card>
+  );
+}
+
+// The other shares of the same sum of money.
+function Parts({ payment: { id, parts } }) {
+  const { t } = useTranslation('payments');
+  const { money } = useFormat();
+  return (
+    <Section title={t('receipt.partOf', { amount: money(sumOf(parts, 'amount')) })}>
+      {parts.map((part) => (
+        <ListRow
+          key={part.id}
+          title={part.number ?? t('rest.name')}
+          amount={part.amount}
+          href={part.id === id ? undefined : `/payments/${part.id}`}
+        />
+      ))}
+    </Section>
   );
 }
 
@@ -68,11 +92,18 @@ function Detail({ payment }) {
   const { id, side, status, providerRef, testMode } = payment;
   const may = (action) => can(AREA_OF_SIDE[side], action);
   const stands = status === 'succeeded';
+  const parts = payment.parts?.length ? payment.parts : [payment];
 
   const reverse = () =>
     confirm({
-      title: t('reverse.title', { amount: money(payment.amount) }),
-      message: t('reverse.help'),
+      title: t('reverse.title', { amount: money(sumOf(parts, 'amount')) }),
+      message: [
+        t('reverse.help'),
+        parts.length > 1 && t('reverse.whole'),
+        parts.some((it) => !it.documentId) && t('reverse.credit'),
+      ]
+        .filter(Boolean)
+        .join(' '),
       confirmLabel: t('reverse.confirm'),
       danger: true,
       onConfirm: () => act.run(id, 'reverse'),
@@ -82,7 +113,7 @@ function Detail({ payment }) {
   const check = () => act.run(id, 'check').then(() => toast(t('upToDate')));
   const mail = (receipt) => act.run(id, 'receipt', receipt).then(() => toast(t('mail.done', receipt)));
 
-  const openPdf = () => openReceipt(id, t('receiptFile', payment));
+  const openPdf = () => openReceipt(id, t('receiptFile', { ...payment, number: payment.number ?? payment.partyName }));
 
   const actions = [
     stands && side === 'sales' && { icon: 'download-outline', label: t('openReceipt'), onPress: openPdf },
@@ -124,6 +155,7 @@ function Detail({ payment }) {
       {status === 'pending' ? (
         <Notice tone="waiting" icon="time-outline" message={t('pendingNotice', { amount: money(payment.amount) })} />
       ) : null}
+      {parts.length > 1 ? <Parts payment={payment} /> : null}
       {payment.refunds.length ? (
         <Section title={t('refund.list')}>
           {payment.refunds.map((refund) => (

@@ -1,85 +1,28 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AREA_OF_SIDE } from '#domain/documents.js';
-import { spreadOver } from '#domain/ledger.js';
-import { sumOf } from '#domain/money.js';
 import { receiptSchema, SIDES } from '#domain/schemas/payments.js';
 import {
-  Checkbox,
   ChoiceField,
   FormScreen,
   goBack,
-  ListRow,
   MoneyField,
-  Notice,
   PickerField,
   QueryScreen,
   QueryState,
-  Section,
+  SwitchField,
   useForm,
 } from '@/components';
 import { useParties, useParty } from '@/features/documents/queries';
 import { toast, useCan, useFormat } from '@/store';
 import { byHand, PaymentDetailFields } from './fields';
 import { usePaymentOptions, useRecordReceipt, useUnpaidInvoices } from './queries';
-import { useOnItsWay } from './rows';
+import { Spread } from './ReceiptSpread';
 
 const useCustomers = (filters) => useParties({ ...filters, kind: 'customer' });
 const useSuppliers = (filters) => useParties({ ...filters, kind: 'supplier' });
 const PARTY_HOOKS = { sales: useCustomers, purchases: useSuppliers };
-
-// With nothing ticked, the amount fills the oldest invoices first.
-function Spread({ invoices }) {
-  const { t } = useTranslation('payments');
-  const [{ values, setValue }, { date, money }, onItsWay] = [useForm(), useFormat(), useOnItsWay()];
-  const chosenOf = (ids) => invoices.filter(({ id }) => ids.includes(id));
-  const candidates = values.documentIds.length ? chosenOf(values.documentIds) : invoices;
-  const shares = spreadOver(candidates, values.amount ?? 0);
-
-  function tick(id, isOn) {
-    const ids = isOn ? [...values.documentIds, id] : values.documentIds.filter((other) => other !== id);
-    // The amount follows the ticks until someone types another.
-    if (!values.amount || values.amount === sumOf(chosenOf(values.documentIds), 'balance')) {
-      setValue('amount', sumOf(chosenOf(ids), 'balance') || undefined);
-    }
-    setValue('documentIds', ids);
-  }
-  return (
-    <>
-      <MoneyField
-        name="amount"
-        label={t('amount')}
-        help={t('receipt.help', { amount: money(sumOf(candidates, 'balance')) })}
-      />
-      <Section title={t('receipt.goesTo')}>
-        <View className="gap-2">
-          {invoices.map(({ id, number, dueDate, balance, payable }) => (
-            <ListRow
-              key={id}
-              leading={
-                <Checkbox
-                  hideLabel
-                  className="-mx-2"
-                  label={number}
-                  value={values.documentIds.includes(id)}
-                  onChange={(isOn) => tick(id, isOn)}
-                />
-              }
-              title={number}
-              subtitle={t('dueOn', { date: date(dueDate) })}
-              detail={onItsWay({ balance, payable })}
-              amount={shares.find(({ documentId }) => documentId === id)?.amount ?? 0}
-              badge={t('receipt.of', { amount: money(balance) })}
-            />
-          ))}
-        </View>
-      </Section>
-      <PaymentDetailFields invoices={candidates.slice(0, shares.length)} />
-    </>
-  );
-}
 
 // An invoice that was settled meanwhile has no row left to untick. A save that may have gone through is left as it was.
 function useOnlyUnpaidTicks({ data, isFetching }) {
@@ -91,7 +34,22 @@ function useOnlyUnpaidTicks({ data, isFetching }) {
   }, [data, isFetching, busy, isInDoubt, values.documentIds, setValue]);
 }
 
-function ReceiptFields({ sides }) {
+// `onShown` hears whether the screen says that all of the money is kept.
+function Advance({ onShown }) {
+  const { t } = useTranslation('payments');
+  useEffect(() => {
+    onShown(true);
+    return () => onShown(false);
+  }, [onShown]);
+  return (
+    <>
+      <MoneyField name="amount" label={t('amount')} help={t('advance.help')} />
+      <PaymentDetailFields invoices={[]} />
+    </>
+  );
+}
+
+function ReceiptFields({ sides, onAdvance }) {
   const { t } = useTranslation('payments');
   const { values, setValue } = useForm();
   const { side, partyId } = values;
@@ -122,7 +80,12 @@ function ReceiptFields({ sides }) {
       />
       {partyId ? (
         <QueryState query={invoices} rows={2}>
-          {({ items }) => (items.length ? <Spread invoices={items} /> : <Notice message={t('nothingUnpaid')} />)}
+          {({ items }) => (
+            <>
+              {items.length ? <SwitchField name="inAdvance" label={t('advance.switch')} /> : null}
+              {items.length && !values.inAdvance ? <Spread invoices={items} /> : <Advance onShown={onAdvance} />}
+            </>
+          )}
         </QueryState>
       ) : null}
     </>
@@ -133,12 +96,18 @@ export function ReceiptScreen() {
   const { t } = useTranslation('payments');
   const [params, can, { today, money }] = [useLocalSearchParams(), useCan(), useFormat()];
   const [options, record] = [usePaymentOptions(), useRecordReceipt()];
+  const [inAdvance, setInAdvance] = useState(false);
   const sides = SIDES.filter((side) => can(AREA_OF_SIDE[side], 'edit'));
   const side = sides.includes(params.side) ? params.side : (sides[0] ?? 'sales');
 
-  async function submit(receipt) {
-    const { amount, payments } = await record.run(receipt);
-    toast(t('receipt.done', { amount: money(amount), count: payments.length }));
+  async function submit(receipt, { intent }) {
+    const placing = inAdvance ? { inAdvance, documentIds: [] } : { keepRest: intent === 'keepRest' };
+    const { amount, kept, payments } = await record.run({ ...receipt, ...placing });
+    toast(
+      kept
+        ? t('rest.kept', { amount: money(kept) })
+        : t('receipt.done', { amount: money(amount), count: payments.length }),
+    );
     goBack('/payments');
   }
   return (
@@ -154,7 +123,7 @@ export function ReceiptScreen() {
           clockFields={['date']}
           onSubmit={submit}
         >
-          <ReceiptFields sides={sides} />
+          <ReceiptFields sides={sides} onAdvance={setInAdvance} />
         </FormScreen>
       )}
     </QueryScreen>

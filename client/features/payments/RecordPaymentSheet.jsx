@@ -1,19 +1,27 @@
 import { useTranslation } from 'react-i18next';
+import { sideOf } from '#domain/documents.js';
 import { paymentSchema } from '#domain/schemas/payments.js';
 import { FormSheet, MoneyField, Notice } from '@/components';
 import { useDocument } from '@/features/documents/queries';
 import { toast, useFormat } from '@/store';
 import { byHand, PaymentDetailFields } from './fields';
-import { readInvoice, useInvoiceAction, usePaymentOptions, useSettlement } from './queries';
+import { KeepRest } from './KeepRest';
+import { readInvoice, useInvoiceAction, usePaymentOptions, useRecordReceipt, useSettlement } from './queries';
 
 // `invoice` is { id, number, balance }.
 export function RecordPaymentSheet({ invoice, open, onClose }) {
   const { t } = useTranslation('payments');
   const [{ money, today }, options, act] = [useFormat(), usePaymentOptions(), useInvoiceAction()];
-  const issued = useDocument(invoice.id).data;
+  const [issued, receipt] = [useDocument(invoice.id).data, useRecordReceipt()];
   const pending = useSettlement(invoice.id).data?.pendingAmount;
 
-  async function record(payment) {
+  async function recordAndKeepRest(payment) {
+    const invoices = { partyId: issued.partyId, side: sideOf(issued), documentIds: [invoice.id] };
+    const { kept } = await receipt.run({ ...payment, ...invoices, keepRest: true });
+    toast(t('rest.kept', { amount: money(kept) }));
+  }
+  async function record(payment, { intent }) {
+    if (intent === 'keepRest') return recordAndKeepRest(payment);
     await act.run(invoice.id, 'payments', payment);
     // The balance on screen may or may not include this payment, if its first answer was lost.
     const { balance, status } = await readInvoice(invoice.id).catch(() => ({}));
@@ -36,6 +44,7 @@ export function RecordPaymentSheet({ invoice, open, onClose }) {
         label={t('amount')}
         help={t('record.due', { amount: money(invoice.balance), number: invoice.number })}
       />
+      {issued ? <KeepRest due={invoice.balance} /> : null}
       <PaymentDetailFields invoices={issued ? [issued] : []} />
     </FormSheet>
   );

@@ -60,7 +60,7 @@ export function useClientPaymentActions({ client }) {
   const { t } = useTranslation('payments');
   const can = useCan();
   const recordOn = (side) =>
-    owedOn(client, side) > 0 &&
+    (owedOn(client, side) > 0 || (side === 'sales') === (client.kind !== 'supplier')) &&
     can(AREA_OF_SIDE[side], 'edit') && {
       icon: 'cash-outline',
       label: t(`receipt.title.${side}`),

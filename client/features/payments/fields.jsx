@@ -53,6 +53,7 @@ export function PaymentDetailFields({ invoices }) {
     <>
       <MethodFields />
       <DateField name="date" label={t('date')} />
+      <TextField name="reference" kind="code" label={t('reference')} />
       <TextField name="note" label={t('note')} />
     </>
   );

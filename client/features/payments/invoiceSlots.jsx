@@ -22,37 +22,33 @@ export function RecordPaymentButton({ document }) {
   );
 }
 
-export function PaymentNotices({ document }) {
+export function CreditOffer({ document }) {
   const { t } = useTranslation('payments');
   const [can, { money }, act] = [useCan(), useFormat(), useInvoiceAction()];
   const { credit = 0, pendingAmount: pending = 0 } = useSettlement(invoiceIdOf(document)).data ?? {};
   const usable = isUnpaid(document) ? Math.min(credit, document.balance - pending) : 0;
+  if (usable <= 0) return null;
 
   async function apply() {
     await act.run(document.id, 'apply-credit', { amount: usable });
     toast(t('credit.applied', { amount: money(usable), number: document.number }));
   }
+  const action = { label: t('credit.applyAmount', { amount: money(usable) }), writes: true, onPress: apply };
   return (
-    <>
-      {pending ? (
-        <Notice tone="waiting" icon="time-outline" message={t('pendingNotice', { amount: money(pending) })} />
-      ) : null}
-      {usable > 0 ? (
-        <Notice
-          tone="good"
-          icon="wallet-outline"
-          message={t('credit.available', { amount: money(credit), name: document.partyName })}
-          action={
-            can(areaOf(document), 'edit') && {
-              label: t('credit.applyAmount', { amount: money(usable) }),
-              writes: true,
-              onPress: apply,
-            }
-          }
-        />
-      ) : null}
-    </>
+    <Notice
+      tone="good"
+      icon="wallet-outline"
+      message={t('credit.available', { amount: money(credit), name: document.partyName })}
+      action={can(areaOf(document), 'edit') && action}
+    />
   );
+}
+
+export function PendingNotice({ document }) {
+  const { t } = useTranslation('payments');
+  const [{ money }, pending] = [useFormat(), useSettlement(invoiceIdOf(document)).data?.pendingAmount];
+  if (!pending) return null;
+  return <Notice tone="waiting" icon="time-outline" message={t('pendingNotice', { amount: money(pending) })} />;
 }
 
 export function PaymentsSection({ document }) {

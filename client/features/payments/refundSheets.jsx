@@ -78,7 +78,7 @@ export function PaymentRefundSheet({ paymentId, amount = Infinity, handFirst, on
     <RefundForm
       {...{ routes, onClose }}
       title={t('refund.title')}
-      help={t('refund.reopens', { number: payment.number })}
+      help={payment.number ? t('refund.reopens', { number: payment.number }) : t('refund.ofCredit')}
       schema={refundSchema}
       most={payment.refundable}
       initialValues={{

@@ -35,14 +35,15 @@ export function useOnItsWay() {
 }
 
 export function PaymentRow({ payment, onInvoice }) {
+  const { t } = useTranslation('payments');
   const [{ date }, methodName] = [useFormat(), useMethodName()];
   // In the long list, only what is out of the ordinary gets a badge.
   const isPlain = !onInvoice && payment.status === 'succeeded' && !payment.refunded;
   return (
     <ListRow
       title={onInvoice ? methodName(payment) : payment.partyName}
-      subtitle={onInvoice ? date(payment.date) : `${payment.number} · ${date(payment.date)}`}
-      detail={onInvoice ? payment.note : null}
+      subtitle={onInvoice ? date(payment.date) : `${payment.number ?? t('rest.name')} · ${date(payment.date)}`}
+      detail={[payment.reference, onInvoice && payment.note].filter(Boolean).join(' · ')}
       amount={payment.side === 'purchases' && !onInvoice ? -payment.amount : payment.amount}
       badge={isPlain ? methodName(payment) : <PaymentBadge payment={payment} />}
       href={`/payments/${payment.id}`}

@@ -5,7 +5,7 @@ import { useFormat } from '@/store';
 import { pathOf } from './MyDocumentRow';
 import { openMyReceipt, useMyReceipts } from './queries';
 
-export function ReceiptRow({ payment, number = payment.number, ...row }) {
+export function ReceiptRow({ payment, number = payment.number ?? '', ...row }) {
   const { t } = useTranslation('portal');
   const [{ date, money }, methodName] = [useFormat(), useMethodName()];
   const openPdf = () => openMyReceipt(payment.id, t('payments:receiptFile', { number, date: payment.date }));
@@ -31,7 +31,9 @@ export function ReceiptsScreen() {
       back="/my-account"
       query={useMyReceipts()}
       empty={{ icon: 'wallet-outline', title: t('empty.receipts') }}
-      renderItem={(payment) => <ReceiptRow payment={payment} href={pathOf({ id: payment.documentId })} />}
+      renderItem={(payment) => (
+        <ReceiptRow payment={payment} href={payment.documentId ? pathOf({ id: payment.documentId }) : undefined} />
+      )}
     />
   );
 }

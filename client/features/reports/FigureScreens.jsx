@@ -7,7 +7,7 @@ import { useFormat } from '@/store';
 import { DocumentRow } from '../documents/DocumentRow';
 import { useCollections, useFigureDocuments } from './queries';
 
-function usePeriodText({ from, to }) {
+export function usePeriodText({ from, to }) {
   const { t } = useTranslation('reports');
   const { locale } = useFormat();
   return [from, to].some(Boolean) && [from, to].every((date) => !date || isCalendarDate(date))

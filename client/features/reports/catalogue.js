@@ -3,6 +3,8 @@ import { REPORTS } from '#domain/reports.js';
 
 // The order of the menu, each report's icon, and the period that it opens on.
 export const REPORT_MENU = {
+  profit: { icon: 'stats-chart-outline' },
+  cashAhead: { icon: 'telescope-outline' },
   revenue: { icon: 'trending-up-outline' },
   expenses: { icon: 'trending-down-outline' },
   collected: { icon: 'cash-outline' },

@@ -22,6 +22,7 @@ export const savedLine = (line, index) => ({
 export const lineInput = (line) => ({
   ...typedPart(line),
   id: line.id,
+  expenseId: line.expenseId,
   taxIds: line.taxIds ?? [],
   taxRate: line.taxRate ?? null,
   discount: line.discount ?? null,

@@ -11,11 +11,13 @@ import {
   adjustmentsOf,
   cashMovements,
   cashRegisterOf,
+  costRegisterOf,
   euSales,
   issuedIn,
   registerOf,
   reportCsv,
 } from '../reports/index.js';
+import { listOtherMoney, otherMoneyCsvRow } from '../banking/index.js';
 import { documentPdf } from '../invoicing/index.js';
 import { uploadIdOf } from '../workspace/index.js';
 import { pdfEntry, sendArchive, uploadEntry } from './archive.js';
@@ -40,7 +42,7 @@ const taxRow = (row, t) => ({ ...row, category: taxCategoryName(row.category, t)
 const cashRow = (row, t) => ({ ...taxRow(row, t), kind: entryName(row, row.side, t) });
 
 const PAYMENTS = {
-  ...fields('string', 'date kind partyName number method bankAccountName providerRef'),
+  ...fields('string', 'date kind partyName number method bankAccountName providerRef reference'),
   ...fields('integer', 'moneyIn moneyOut'),
 };
 
@@ -52,6 +54,12 @@ function paymentRow({ amount, ...entry }, t) {
 const ADJUSTMENTS = { ...fields('string', 'date kind partyName number note'), amount: 'integer' };
 
 const adjustmentRow = (entry, t) => ({ ...entry, kind: t(`exports:adjustment.${entry.side}.${entry.kind}`) });
+
+const COSTS = {
+  ...fields('string', 'issueDate number partyName description categoryName'),
+  ...fields('integer', 'amount total'),
+};
+const OTHER_MONEY = { ...fields('string', 'date kind bankAccountName note'), amount: 'integer' };
 
 async function* tables(ctx, { from, to, basis, decimalMark }) {
   const nameChoices = choiceNamer(ctx.t);
@@ -72,15 +80,25 @@ async function* tables(ctx, { from, to, basis, decimalMark }) {
   yield file('exports:file.payments', payments);
   const adjustments = listed(ADJUSTMENTS, (input) => adjustmentsOf(ctx, input), adjustmentRow);
   yield file('exports:file.adjustments', adjustments);
+  yield file(
+    'reports:expenses.title',
+    listed(COSTS, (input) => costRegisterOf(ctx, input)),
+  );
+  if (ctx.can('banking')) {
+    yield file(
+      'exports:file.otherMoney',
+      listed(OTHER_MONEY, (input) => listOtherMoney(ctx, input), otherMoneyCsvRow),
+    );
+  }
   const asOf = to < ctx.today ? to : undefined;
   async function report(name, basis) {
     const content = await reportCsv(ctx, name, { from, to, asOf, basis, decimalMark });
     return { name: `${reportTitle(name, { basis }, ctx.t)}.csv`, content };
   }
-  for (const name of ['tax', 'receivables', 'payables']) yield await report(name);
+  for (const name of ['profit', 'tax', 'receivables', 'payables']) yield await report(name);
   if ((await euSales(ctx, { from, to, limit: 1 })).count > 0) yield await report('euSales');
   if (basis !== 'cash') return;
-  yield await report('tax', basis);
+  for (const name of ['profit', 'tax']) yield await report(name, basis);
   yield file(
     'reports:cashRegister',
     listed(CASH_REGISTER, (input) => cashRegisterOf(ctx, input), cashRow),

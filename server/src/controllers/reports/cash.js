@@ -19,6 +19,7 @@ export function cashMovements(ctx, { side, from, to, ...paging }) {
         'method',
       ),
       lookUp('payments', 'providerRef', 'paymentId').as('providerRef'),
+      lookUp('payments', 'reference', 'paymentId').as('reference'),
       lookUp('bankAccounts', 'name', 'bankAccountId').as('bankAccountName'),
     ])
     .where('cash', '<>', 0)

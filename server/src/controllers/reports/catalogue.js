@@ -1,8 +1,10 @@
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { REPORTS } from '#domain/reports.js';
 import { ageingOf } from './ageing.js';
+import { cashAhead } from './cashAhead/weeks.js';
 import { euSales } from './euSales.js';
 import { figureByMonth } from './monthly.js';
+import { profitAndLoss } from './profit.js';
 import { salesByClient, salesByItem } from './sales.js';
 import { statementOf } from './statement.js';
 import { stockValueOf } from './stockValue.js';
@@ -32,6 +34,8 @@ const READERS = {
   salesByItem,
   tax: taxReport,
   euSales,
+  profit: profitAndLoss,
+  cashAhead,
   stockValue: stockValueOf,
   statement,
 };

@@ -1,7 +1,9 @@
 export { adjustmentsOf } from './adjustments.js';
 export { cashMovements, listCollections } from './cash.js';
 export { cashRegisterOf } from './cashRegister.js';
+export { cashAhead, cashItemCsvRow, listCashAheadItems } from './cashAhead/weeks.js';
 export { showReport } from './catalogue.js';
+export { costRegisterOf } from './costRegister.js';
 export { downloadReportCsv, reportCsv } from './csv.js';
 export { euSales } from './euSales.js';
 export { attachStatement, draftStatementEmail, emailStatement } from './emailStatement.js';

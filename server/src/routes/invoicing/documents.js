@@ -33,6 +33,7 @@ const behindFigure = filters.shape({
   booked: choice(['sales', 'purchases']),
   itemId: id(),
   withoutItem: flag(),
+  categoryId: id(),
   taxRate: percent(),
   taxKey: text().matches(/^[\w-]*:\d{1,3}(\.\d+)?:\w+$/),
   ofTax: flag(),

@@ -5,8 +5,10 @@ import { REPORTS } from '#domain/reports.js';
 import { choice, date, id, integer, listOf, object, text } from '#domain/schemas/fields.js';
 import { csvStyleSchema, periodSchema, taxPeriodSchema } from '#domain/schemas/reports.js';
 import {
+  cashItemCsvRow,
   downloadReportCsv,
   downloadReportPdf,
+  listCashAheadItems,
   listCollections,
   showReport,
 } from '#server/controllers/reports/index.js';
@@ -35,6 +37,14 @@ const COLLECTION = {
   ...fields('string', 'id kind partyName number method documentId'),
   amount: 'integer',
 };
+const PROFIT = {
+  ...fields('integer', 'revenue expenses writeOffs exchangeGain profit'),
+  categories: [{ ...fields('string', 'categoryId name'), amount: 'integer' }],
+};
+const CASH_FLOW = fields('integer', 'moneyIn moneyOut balance');
+const WEEK = { ...fields('date', 'from to'), ...CASH_FLOW };
+const CASH_AHEAD = { date: 'date', ...fields('integer', 'opening doubtful'), ...CASH_FLOW, lowest: WEEK, rows: [WEEK] };
+const CASH_ITEM = { date: 'date', ...fields('string', 'kind recordId number partyName reason'), amount: 'integer' };
 
 const onDay = object({ asOf: date() });
 const ofParty = periodSchema.shape({ partyId: id().required(), side: choice(Object.keys(AREA_OF_SIDE)) });
@@ -42,8 +52,7 @@ const paging = object({ limit: integer(1, LIMITS.printedRows), cursor: text(100)
 
 // Each report answers JSON at its address, and a file at the same with .csv or .pdf.
 // The paged ones read a row for each document or item, and so run off the main thread.
-function report(name, input, output) {
-  const longRead = Boolean(output.nextCursor);
+function report(name, input, output, longRead = Boolean(output.nextCursor)) {
   const { path, areas } = REPORTS[name];
   const access = staff(areas.length ? areas : Object.values(AREA_OF_SIDE), 'view');
   const at = (extension, run, options) => get(`/reports/${path}${extension}`, access, run, { longRead, ...options });
@@ -68,6 +77,19 @@ export default [
     rows: [{ taxRate: 'number', ...fields('string', 'name category taxKey'), ...TAX }],
   }),
   report('euSales', periodSchema, paged({ ...PARTY, ...fields('string', 'vatId category'), amount: 'integer' })),
+  report('profit', taxPeriodSchema, { ...PROFIT, basis: 'string', rows: [{ month: 'string', ...PROFIT }] }, true),
+  get('/reports/profit', staff(REPORTS.profit.areas, 'view'), showReport('profit'), {
+    input: taxPeriodSchema,
+    output: fields('integer', 'revenue expenses exchangeGain profit'),
+    longRead: true,
+  }),
+  report('cashAhead', object({}), CASH_AHEAD, true),
+  get('/reports/cash-ahead/items', staff(REPORTS.cashAhead.areas, 'view'), listCashAheadItems, {
+    input: listOf({ date: date() }),
+    output: pageOf(CASH_ITEM),
+    csv: { rowOf: cashItemCsvRow },
+    longRead: true,
+  }),
   report('stockValue', object({}), paged({ ...ITEM, cost: 'integer' })),
   report('statement', ofParty, STATEMENT),
   get('/reports/collections', staff('invoices', 'view'), listCollections, {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { typesBookedOn } from '#domain/documents.js';
 import { between, filtered, total } from '#server/db/queries.js';
-import { euSupplies, IS_BOOKED, signed, VAT_ID } from '../../books/index.js';
+import { CATEGORY, euSupplies, IS_BOOKED, signed, VAT_ID } from '../../books/index.js';
 
 // A figure by item or by tax rate counts only some of a document's lines.
 const lineFiltersOf = ({ itemId, withoutItem, taxRate }) =>
@@ -42,7 +42,8 @@ const paidIn = (shares) =>
     .having(sql`sum(base) <> 0 or sum(tax) <> 0 or sum(expensed) <> 0`);
 
 // Narrows a list of documents to those behind a figure of a report.
-export function behindFigure(ctx, query, figure) {
+export function behindFigure(ctx, documents, figure) {
+  const query = figure.categoryId ? documents.where(CATEGORY, '=', figure.categoryId) : documents;
   const [{ booked, itemId, taxKey, euCategory, from, to }, filters] = [figure, lineFiltersOf(figure)];
   const taxRows = taxRowsOf(ctx, figure);
   if (figure.basis === 'cash') return query.where((eb) => eb.exists(paidIn(ofThisDocument(taxRows))));

@@ -1,0 +1,1 @@
+export { CategoryListScreen as default } from '@/features/expenses/CategoryListScreen';

@@ -1,0 +1,1 @@
+export { OtherMoneyScreen as default } from '@/features/otherMoney/OtherMoneyScreen';

@@ -1,0 +1,1 @@
+export { CashWeekScreen as default } from '@/features/reports/CashWeekScreen';

@@ -1,0 +1,107 @@
+import { sql } from 'kysely';
+import { DAYS_AHEAD, expectedIn, payableIn } from '#domain/cashAhead.js';
+import { addDays, addMonths, daysBetween } from '#domain/dates.js';
+import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
+import { missedPeriods, periodAfter } from '#domain/recurrence.js';
+import { daysFrom } from '#server/db/queries.js';
+import { CREDIT_COLUMN } from '../../books/index.js';
+import { IS_OPEN_PROMISE, openPromiseOf } from '../../crm/index.js';
+import { IS_UNPAID } from '../../invoicing/index.js';
+
+const mapOf = async (query) => new Map((await query.execute()).map(({ id, value }) => [id, value]));
+
+// The mean days past the due date, over what each client paid in the last year. Those who pay on time are left out.
+function latenessByClient(ctx) {
+  const mean = sql`cast(round(avg(${daysFrom('dueDate', 'paidOn')(ctx)})) as integer)`;
+  const paid = ctx.db
+    .selectFrom('documents')
+    .where(sql`"paidOn" is not null and "paidAmount" > 0 and type = 'salesInvoice'`)
+    .where('paidOn', '>', addMonths(ctx.today, -12));
+  return mapOf(
+    paid
+      .select(['partyId as id', mean.as('value')])
+      .groupBy('partyId')
+      .having(mean, '>', 0),
+  );
+}
+
+async function promisesByClient(ctx) {
+  const open = ctx.db.selectFrom('interactions').where(IS_OPEN_PROMISE).where('promisedDate', '>=', ctx.today);
+  const promises = new Map();
+  for (const { clientId } of await open.select('clientId').distinct().execute()) {
+    const promise = await openPromiseOf(ctx, clientId);
+    if (promise) promises.set(clientId, promise);
+  }
+  return promises;
+}
+
+// Takes up to `most` out of a party's entry in `amounts`.
+function draw(amounts, partyId, most) {
+  const taken = Math.min(most, amounts.get(partyId) ?? 0);
+  if (taken) amounts.set(partyId, amounts.get(partyId) - taken);
+  return taken;
+}
+
+// Unpaid invoices, the longest due first, each less the credit that its party could put toward it.
+async function owedOnSide(ctx, side) {
+  const holders = ctx.db.selectFrom('clients').where(CREDIT_COLUMN[side], '>', 0);
+  const credit = await mapOf(holders.select(['id', `${CREDIT_COLUMN[side]} as value`]));
+  const invoices = await ctx.db
+    .selectFrom('documents')
+    .select(['id', 'partyId', 'balance'])
+    .select(sql`cast(${daysFrom(sql.lit(ctx.today), 'dueDate')(ctx)} as integer)`.as('dueIn'))
+    .where('type', '=', INVOICE_TYPE_OF_SIDE[side])
+    .where(IS_UNPAID)
+    .orderBy('dueDate')
+    .orderBy('id')
+    .execute();
+  for (const invoice of invoices) invoice.balance -= draw(credit, invoice.partyId, invoice.balance);
+  return invoices;
+}
+
+const itemOf = (kind, { id, partyId }, amount, { day, reason }) => ({ kind, id, partyId, amount, day, reason });
+
+// A promise covers a client's oldest invoices.
+async function invoiceItems(ctx, lateness) {
+  const promises = await promisesByClient(ctx);
+  const promised = new Map([...promises].map(([id, { promisedAmount }]) => [id, promisedAmount]));
+  const items = [];
+  for (const invoice of await owedOnSide(ctx, 'sales')) {
+    const { partyId, balance, dueIn } = invoice;
+    const share = draw(promised, partyId, balance);
+    const day = share && daysBetween(ctx.today, promises.get(partyId).promisedDate);
+    if (share) items.push(itemOf('invoice', invoice, share, { day, reason: 'promised' }));
+    items.push(itemOf('invoice', invoice, balance - share, expectedIn(dueIn, lateness.get(partyId))));
+  }
+  return items;
+}
+
+async function recurringItems(ctx, lateness) {
+  const schedules = await ctx.db
+    .selectFrom('recurringInvoices')
+    .innerJoin('clients', 'clients.id', 'recurringInvoices.partyId')
+    .selectAll('recurringInvoices')
+    .select('clients.paymentTerms as partyTerms')
+    .where('status', '=', 'active')
+    .where('clients.archived', '=', false)
+    .execute();
+  const horizon = addDays(ctx.today, DAYS_AHEAD);
+  const items = [];
+  for (const schedule of schedules.filter((it) => !missedPeriods(it, ctx.today))) {
+    const terms = schedule.paymentTerms ?? schedule.partyTerms ?? ctx.workspace.paymentTerms;
+    const isBilled = (date) => date < horizon && !(date > schedule.endDate);
+    for (let date = schedule.nextDate; isBilled(date); date = periodAfter(schedule, date)) {
+      const when = expectedIn(daysBetween(ctx.today, date) + terms, lateness.get(schedule.partyId));
+      items.push(itemOf('recurring', schedule, schedule.total, when));
+    }
+  }
+  return items;
+}
+
+// Every sum that is still to come or go, as { kind, id, partyId, amount, day, reason }. Money out is negative.
+export async function expectedItems(ctx) {
+  const lateness = await latenessByClient(ctx);
+  const bills = (await owedOnSide(ctx, 'purchases')).map((it) => itemOf('bill', it, -it.balance, payableIn(it.dueIn)));
+  const items = (await invoiceItems(ctx, lateness)).concat(await recurringItems(ctx, lateness), bills);
+  return items.filter(({ amount }) => amount);
+}
