@@ -20,7 +20,7 @@ test('an expense is passed on, the rest of a cheque is kept, and the next invoic
   await page.goto(`/documents/new?type=salesInvoice&partyId=${partyId}`);
   await button(page, 'Add to this invoice').click();
   await button(page, 'Send').click();
-  await button(page, 'Not now').click();
+  await button(page, 'Only issue').click();
   expect((await api.get(`/clients/${partyId}/expenses`)).items).toEqual([]);
   await button(page, 'Record payment').click();
   await field(page, 'Amount').fill('100');
@@ -31,6 +31,7 @@ test('an expense is passed on, the rest of a cheque is kept, and the next invoic
   const { id } = await api.post('/documents', { type: 'salesInvoice', partyId, lines });
   await page.goto(`/documents/${id}`);
   await button(page, 'Send').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Apply €40.00' }).click();
+  await page.getByRole('switch', { name: 'Use the client’s credit of €40.00' }).click();
+  await button(page, 'Only issue').click();
   await expect.poll(async () => (await api.get(`/documents/${id}`)).balance).toBe(5000);
 });

@@ -1,13 +1,14 @@
 import { SEND_QUESTIONS } from '../sending.js';
 import { clientSchema } from './clients.js';
 import { documentSchema } from './documents.js';
-import { choice, id, list, object } from './fields.js';
+import { choice, flag, id, list, object } from './fields.js';
 import { documentEmailSchema, noteSchema } from './mail.js';
 import { workspaceSchema } from './workspace.js';
 
 export const sendingSchema = object({
   warehouseId: id(),
   email: documentEmailSchema.concat(noteSchema).default(undefined),
+  applyCredit: flag(),
   askAbout: list(choice(SEND_QUESTIONS).required(), SEND_QUESTIONS.length),
 });
 

@@ -45,7 +45,11 @@ test('no tax is claimed unless named, sales tax is a cost, and wages are outside
   assert.equal((await spend({ taxRate: undefined })).taxTotal, 0);
   await spend();
   assert.equal(await spent(), 2 * 6480);
-  assert.equal((await spend({ taxRate: undefined, categoryId: 'wages' })).taxes[0].category, 'outOfScope');
+  await spend({ taxRate: undefined, categoryId: 'wages' });
+  for (const basis of ['invoice', 'cash']) {
+    assert.equal((await owner.get(`/reports/tax?basis=${basis}`)).purchases, 6480 + 6000);
+    assert.equal((await owner.get(`/reports/profit?basis=${basis}`)).expenses, 3 * 6480);
+  }
 });
 
 test('a refused expense leaves nothing behind, and a repeated one counts once', async () => {

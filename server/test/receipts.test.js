@@ -56,6 +56,15 @@ test('money in advance is credit, which the next invoice offers', async () => {
   assert.equal((await owner.get(`/reports/statement?partyId=${partyId}`)).closing, 9500);
 });
 
+test('sending can apply the credit, and goes ahead when there is none left', async () => {
+  const { owner, partyId, receive } = await newFirm();
+  await receive(200);
+  const sent = { type: 'salesInvoice', partyId, lines: [line(1, 150)], send: { applyCredit: true } };
+  const balances = [];
+  for (let count = 0; count < 3; count += 1) balances.push((await owner.post('/documents', sent)).balance);
+  assert.deepEqual(balances, [0, 100, 150]);
+});
+
 test('reversing or refunding an advance that was spent reopens the invoice that it paid', async () => {
   for (const undo of ['reverse', 'refunds']) {
     const { owner, bill, receive, credit, inBank } = await newFirm();

@@ -1,10 +1,10 @@
+import { CreditSwitch } from './CreditSwitch';
 import { CreditSections, useClientPaymentActions } from './clientSlots';
 import { CreditOffer, PaymentsSection, PendingNotice, RecordPaymentButton, usePaymentActions } from './invoiceSlots';
 
 export const documentButtons = [{ Component: RecordPaymentButton, order: 10 }];
 export const documentNotices = [PendingNotice, CreditOffer].map((Component) => ({ Component, order: 10 }));
-// Above the ways to deliver it, so that the client gets an invoice for what is really due.
-export const afterSending = [{ Component: CreditOffer, order: 5 }];
+export const beforeSending = [{ Component: CreditSwitch }];
 export const documentSections = [{ Component: PaymentsSection, order: 20 }];
 export const documentActions = [{ hook: usePaymentActions, order: 10 }];
 export const clientSections = [{ Component: CreditSections, order: 10 }];

@@ -19,6 +19,7 @@ export const PUBLIC_EVENTS = [
 // Between modules only. These are not recorded.
 export const INTERNAL_EVENTS = [
   'client.creditUsed',
+  'document.creditWanted',
   'document.dueDateChanged',
   'document.issued',
   'document.standingChanged',

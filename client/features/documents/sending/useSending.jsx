@@ -58,8 +58,8 @@ export function useSending() {
   }
 
   // `call(send)` is the first request, whose failure is the caller's. Answers the document, issued or still a draft.
-  async function sendWith(call, { email }, seenVersion) {
-    const send = { askAbout: SEND_QUESTIONS, email };
+  async function sendWith(call, { email, applyCredit }, seenVersion) {
+    const send = { askAbout: SEND_QUESTIONS, email, applyCredit };
     const document = await call(send);
     return followUp(document, seenVersion ?? document.version, send).catch((error) => {
       showError(error);

@@ -1,7 +1,7 @@
 export { countProblems, dismissProblem, listProblems } from './attention/list.js';
 export { trimCreditProblems } from './attention/problems.js';
 export { changePaymentAccount } from './byHand/changeAccount.js';
-export { applyCredit, showCredit, withdrawCredit } from './byHand/credit.js';
+export { applyAnyCredit, applyCredit, showCredit, withdrawCredit } from './byHand/credit.js';
 export { showPaymentOptions, showSettlement } from './byHand/options.js';
 export { listReceiptInvoices, recordReceipt } from './byHand/receipt.js';
 export { recordPayment } from './byHand/record.js';

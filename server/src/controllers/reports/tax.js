@@ -7,6 +7,9 @@ const AMOUNTS = ['sales', 'salesTax', 'purchases', 'purchasesTax', 'expensedTax'
 
 const TOTALS_ON = { invoice: 'dailyTaxTotals', cash: 'dailyCashTotals' };
 
+// Wages and loan interest are booked under an unnamed tax that is out of scope, and are no purchases.
+const IS_NO_WAGE = sql`not (side = 'purchases' and category = 'outOfScope' and "taxId" = '')`;
+
 const onSide = (side, column) => total(sql`case when side = ${sql.lit(side)} then ${sql.ref(column)} end`);
 
 const sumsOn = (side) => [
@@ -19,6 +22,7 @@ const sumsOn = (side) => [
 export async function taxReport(ctx, { from, to, basis = 'invoice' } = {}) {
   const saved = await ctx.db.selectFrom('taxRates').select(['id', 'name']).execute();
   const taxes = await between(ctx.db.selectFrom(TOTALS_ON[basis]), 'date', from, to)
+    .where(IS_NO_WAGE)
     .select(['taxId', 'taxRate', 'category', sql`max(name)`.as('name'), total('expensed').as('expensedTax')])
     .select(['sales', 'purchases'].flatMap(sumsOn))
     .groupBy(['taxRate', 'taxId', 'category'])

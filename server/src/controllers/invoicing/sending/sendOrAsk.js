@@ -23,8 +23,15 @@ async function firstQuestion(ctx, draft, { askAbout, warehouseId }) {
   return askAbout.includes('warnings') && ctx.warnings.length ? { question: 'warnings' } : null;
 }
 
+// Before it goes out, so that the client is asked only for what is left.
+async function withCreditApplied(ctx, issued) {
+  await ctx.publish('document.creditWanted', issued);
+  return presentDocument(ctx, await ctx.db.find('documents', issued.id));
+}
+
 async function issueAndEmail(ctx, input) {
-  const document = await sendDocument(ctx, input);
+  const issued = await sendDocument(ctx, input);
+  const document = input.applyCredit ? await withCreditApplied(ctx, issued) : issued;
   if (input.email) {
     await mailDocument(ctx, document, input.email);
     ctx.audit('email', 'document', document);

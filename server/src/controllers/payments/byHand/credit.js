@@ -1,4 +1,4 @@
-import { AREA_OF_SIDE, sideOf } from '#domain/documents.js';
+import { AREA_OF_SIDE, isUnpaid, sideOf } from '#domain/documents.js';
 import { filtered } from '#server/db/queries.js';
 import { conflict } from '#server/errors.js';
 import { presentDocument, recordEvent, findIssuedInvoice } from '../../invoicing/index.js';
@@ -41,6 +41,12 @@ export async function applyCredit(ctx, { id, amount }) {
   if (credit === 0) throw conflict('payments:noCredit');
   if (amount > credit) throw conflict('payments:notEnoughCredit', { credit: ctx.money(credit) }, 'amount');
   return moveCredit(ctx, invoice, 'creditApplied', amount ?? Math.min(credit, invoice.balance));
+}
+
+// For an invoice that is being sent, which goes out all the same if the credit has gone meanwhile.
+export async function applyAnyCredit(ctx, document) {
+  const credit = isUnpaid(document) && (await freeCreditOf(ctx, { partyId: document.partyId, side: sideOf(document) }));
+  if (credit) await applyCredit(ctx, { id: document.id });
 }
 
 export async function withdrawCredit(ctx, { id }) {
