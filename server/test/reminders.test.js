@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { startMailServer } from './support/mailServer.js';
 import { addClient, addIssued, line, pay, send } from './support/records.js';
 import { startServer } from './support/server.js';
+import { importStatement, statementOf } from './support/statements.js';
 
 const inbox = await startMailServer();
 
@@ -37,6 +38,19 @@ test('of three overdue invoices, paid, void and part paid, one reminder asks for
   assert.equal((await owner.get(`/documents/${open.id}/history`)).events[0].kind, 'reminded');
   assert.equal((await owner.get(`/documents/${open.id}/emails`)).items[0].status, 'sent');
   assert.deepEqual((await owner.get(`/documents/${paid.id}/emails`)).items, []);
+});
+
+test('no reminder goes out while a line of a bank statement surely pays the invoice', async () => {
+  const { owner, invoice, countOn } = await firm();
+  const [{ id, number }, account] = [await invoice(), await owner.post('/bank-accounts', { name: 'Current' })];
+  const statement = await importStatement(
+    owner,
+    account,
+    statementOf([{ date: '2027-03-01', amount: 4000, text: number }]),
+  );
+  assert.deepEqual([await countOn('03-21'), (await owner.get(`/documents/${id}/reminders`)).hold], [0, 'bankLine']);
+  await owner.post(`/bank-statements/${statement.id}/undo`);
+  assert.equal(await countOn('03-22'), 1);
 });
 
 test('reminders are off until they are turned on, and missed steps become one mail', async () => {

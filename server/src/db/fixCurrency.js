@@ -6,6 +6,7 @@ const AMOUNT_HOLDERS = {
   recurringInvoices: sql`true`,
   payments: sql`true`,
   bankTransfers: sql`true`,
+  bankLines: sql`true`,
   otherMoney: sql`true`,
   bankAccounts: sql`"openingBalance" <> 0`,
   items: sql`(price <> 0 or cost <> 0)`,

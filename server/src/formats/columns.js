@@ -2,7 +2,8 @@ import { settlementOf, toldStatusOf } from '#domain/documents.js';
 
 // A shape calls both of these "integer". A test fails when a list has an integer that is in neither set.
 const names = (text) => new Set(text.split(/\s+/));
-export const MONEY_FIELDS = names(`amount balance cost credit creditedAmount moneyIn moneyOut netAmount openingBalance
+export const MONEY_FIELDS =
+  names(`amount balance closingBalance cost credit creditedAmount moneyIn moneyOut netAmount openingBalance
   paidAmount payable price promisedAmount refundable refunded revenue subtotal supplierCredit tax taxTotal total unitPrice
   expensedTax taxedAmount writtenOff lineTotal discountShare amountLeft`);
 export const COUNT_FIELDS = names(`reportCount seq unread

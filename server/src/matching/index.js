@@ -13,7 +13,7 @@ export { judge } from './verdicts.js';
 const MOST_READINGS = 12;
 
 const shaped = (records = []) =>
-  records.map((it) => ({ ...it, shapes: (it.numbers ?? []).filter(Boolean).map(shapeOf) }));
+  records.map((it) => Object.assign(it, { shapes: (it.numbers ?? []).filter(Boolean).map(shapeOf) }));
 
 // Answers a function from a line and its payers to its readings, best first. All amounts are in minor units, of which
 // `unit` make a whole one. docs/developing/statements.md describes the lists in `books`.
@@ -38,11 +38,15 @@ export function lineReader({ unit, habits = [], accounts = [], ...books }) {
   return (line, payers) => {
     const written = `${line.text} | ${line.counterparty}`;
     const known = {
-      ...{ line, payers, size: Math.abs(line.amount), words: fold(written), text: numbersIn(written) },
+      line,
+      payers,
+      size: Math.abs(line.amount),
+      words: fold(written),
+      text: numbersIn(written),
       settled: payers.knownIds.flatMap((id) => settledOf.get(id) ?? []),
     };
     const readings = [line.amount > 0 ? sales : purchases, ...readers].flatMap((read) => read(known));
-    return oneTransferEach(readings.sort((a, b) => b.score - a.score)).slice(0, MOST_READINGS);
+    return oneTransferEach(readings.sort((a, b) => b.score - a.score).slice(0, MOST_READINGS));
   };
 }
 

@@ -9,6 +9,7 @@ const OTHER_CUE =
   /\b(order|po|cust(omer)?|client|acc(ount|t)?|kd|kunden?|auftrag|cheque|check|card|tel)(n[or]|num(ber|mer))?$/;
 const NO_NUMBER = /\b\d\d?([./])\d\d?\1(20)?\d\d\b|\b[a-z]{2}\d\d[a-z]{0,4}\d{10,}\b|\b\d+\.\d\d\b(?![-./]?\d)/g;
 const RUN = /\d+/g;
+const UNQUOTED = { weight: 0 };
 const MOST_RUNS = 60;
 const LONGEST_NUMBER = 24;
 
@@ -47,21 +48,15 @@ export function numbersIn(typed) {
     const isListed = /^\s*([,+&;/]|and|und|et|y|u\.)?\s*$/.test(gap) && first > 0;
     const before = isListed ? inList : words.slice(-30);
     inList = before;
+    const [letters, isOther] = [lettersOf(before), OTHER_CUE.test(before)];
+    const isCued = CUE.test(before) || gap.trimEnd().endsWith('#');
     const parts = [];
     for (let last = first; last < Math.min(runs.length, first + 3); last += 1) {
       const between = last > first && text.slice(runs[last - 1].index + runs[last - 1][0].length, runs[last].index);
       if (between && !/^([-/._ ]{1,3}|[a-z]{1,3})$/.test(between)) break;
       parts.push(runs[last][0]);
-      numbers.push({
-        ...{
-          first,
-          last,
-          isListed,
-          before: lettersOf(before),
-          isCued: CUE.test(before) || gap.trimEnd().endsWith('#'),
-        },
-        ...{ isOther: OTHER_CUE.test(before), digits: parts.join(''), value: parts.map(unpadded).join('.') },
-      });
+      const [digits, value] = [parts.join(''), parts.map(unpadded).join('.')];
+      numbers.push({ first, last, isListed, before: letters, isCued, isOther, digits, value });
     }
   });
   return { numbers: numbers.filter(({ digits }) => digits.length <= LONGEST_NUMBER), squashed: squashed(text) };
@@ -98,7 +93,7 @@ function weightOf(number, shape, text) {
 
 // How well a line's text names a record that goes by these numbers, and with which of its own numbers.
 export function quoteOf(text, shapes) {
-  let best = { weight: 0 };
+  let best = UNQUOTED;
   for (const shape of shapes) {
     for (const number of text.numbers) {
       const weight = weightOf(number, shape, text);

@@ -1,6 +1,6 @@
 import { fold } from '#domain/text.js';
 import { addTo } from './lists.js';
-import { isKnown, PAYER } from './weights.js';
+import { PAYER } from './weights.js';
 
 const NO_NAME = new Set(
   `ltd limited llc llp inc incorporated corp corporation co company plc pty gmbh mbh ug ag kg ohg gbr ek ev sa sas sarl eurl
@@ -21,7 +21,7 @@ const meaningful = (words) => words.filter((word) => !NO_NAME.has(word));
 // What a payer or payee is remembered by: the name, or else the first words of the text.
 export const payerKeyOf = ({ counterparty, text }) =>
   counterparty
-    ? meaningful(allWordsOf(counterparty)).join(' ')
+    ? nameOf(counterparty).words.join(' ')
     : `~${allWordsOf(text)
         .filter((word) => /^\D{3}/.test(word))
         .slice(0, 5)
@@ -66,13 +66,35 @@ function weightInPhrases(name, text) {
   return (at >= 0 && hasInitial) || (from >= 0 && [2, 3].some(isCut)) ? PAYER.shortened : 0;
 }
 
+const countShared = (name, words) => name.words.reduce((count, word) => count + words.has(word), 0);
+
+// The names that the line spells out or cuts short. "Harbour Marine" is not also the client called "Harbour".
+function namedIn(field, text, words, byWord) {
+  const [found, hasField, all] = [new Map(), field.words.length > 0, [...words]];
+  const isBegun = (word) => all.some((it) => word.startsWith(it));
+  for (const word of [...all, field.letters]) {
+    for (const name of byWord.get(word) ?? []) {
+      const isPossible = name.letters === word || (isBegun(name.words[0]) && isBegun(name.words[1] ?? word));
+      if (found.has(name) || !isPossible) continue;
+      const inField = hasField ? weightInField(name, field) : weightInPhrases(name, text);
+      const weight = Math.max(inField, weightInText(name, text, hasField));
+      if (weight) found.set(name, { id: name.id, weight, shared: name.words.filter((it) => words.has(it)) });
+    }
+  }
+  const named = [...found.values()];
+  const isOutdone = ({ shared }) =>
+    shared.length > 0 &&
+    named.some((it) => it.shared.length > shared.length && shared.every((word) => it.shared.includes(word)));
+  return named.filter((it) => !isOutdone(it));
+}
+
 // `parties` are { id, names }. `habits` are earlier lines, { partyId, payerKey, counterpartyAccount }.
-// Answers a function from a line to the weight of each party that may be behind it.
+// Answers a function from a line to { knownIds, of(partyId) → { weight, reason } }.
 export function payerIndex(parties, habits) {
-  const [byWord, remembered] = [new Map(), new Map()];
+  const [byWord, ofParty, remembered] = [new Map(), new Map(), new Map()];
   for (const { id, names } of parties) {
     for (const name of names.filter(Boolean).map(nameOf)) {
-      name.id = id;
+      addTo(ofParty, id, Object.assign(name, { id }));
       for (const word of new Set([...name.words, name.letters])) if (word.length > 1) addTo(byWord, word, name);
     }
   }
@@ -82,37 +104,21 @@ export function payerIndex(parties, habits) {
   }
 
   return (line) => {
-    const [field, text] = [nameOf(line.counterparty ?? ''), nameOf(line.text ?? '')];
-    const hasField = field.words.length > 0;
-    const shared = new Map();
-    for (const word of new Set([...field.words, field.letters, ...text.words.slice(0, MOST_WORDS)])) {
-      for (const name of byWord.get(word) ?? []) shared.set(name, [...(shared.get(name) ?? []), word]);
-    }
-    const found = [];
-    for (const [name, words] of shared) {
-      const inField = hasField ? weightInField(name, field) : weightInPhrases(name, text);
-      const weight = Math.max(inField, weightInText(name, text, hasField));
-      if (weight || words.some((word) => /^\D{3}/.test(word))) found.push({ name, words, weight });
-    }
-    // "Harbour Marine" is not also the client called "Harbour".
-    const known = found.filter(({ weight }) => weight);
-    const isOutdone = ({ words }) =>
-      known.some((it) => it.words.length > words.length && words.every((word) => it.words.includes(word)));
-    const payers = new Map();
-    const note = (id, weight, reason) => weight > (payers.get(id)?.weight ?? 0) && payers.set(id, { weight, reason });
-    for (const it of found) {
-      if (it.weight && !isOutdone(it)) note(it.name.id, it.weight, 'name');
-      else
-        note(
-          it.name.id,
-          PAYER.partly + (2 * Math.min(it.words.length, it.name.words.length)) / it.name.words.length,
-          'similarName',
-        );
-    }
-    for (const id of remembered.get(payerKeyOf(line)) ?? []) note(id, PAYER.shortened, 'paidBefore');
+    const [field, text] = [nameOf(line.counterparty), nameOf(line.text)];
+    const words = new Set([...field.words, ...text.words.slice(0, MOST_WORDS)]);
+    const known = new Map();
+    const note = (id, weight, reason) => weight > (known.get(id)?.weight ?? 0) && known.set(id, { weight, reason });
+    for (const { id, weight } of namedIn(field, text, words, byWord)) note(id, weight, 'name');
+    for (const id of remembered.get(field.words.join(' ')) ?? []) note(id, PAYER.shortened, 'paidBefore');
     for (const id of remembered.get(`#${line.counterpartyAccount}`) ?? []) note(id, PAYER.account, 'account');
-    const knownIds = [...payers].flatMap(([id, { weight }]) => (isKnown(weight) ? [id] : []));
-    const stranger = { weight: knownIds.length ? PAYER.someoneElse : 0 };
-    return { knownIds, of: (id) => payers.get(id) ?? stranger };
+    const stranger = { weight: known.size ? PAYER.someoneElse : 0 };
+    const telling = new Set([...words].filter((word) => /^\D{3}/.test(word)));
+    // A relative shares a family name.
+    function resemblanceOf(id) {
+      const shareOf = (most, name) => Math.max(most, countShared(name, telling) / name.words.length || 0);
+      const share = ofParty.get(id)?.reduce(shareOf, 0);
+      return share ? { weight: PAYER.partly + 2 * share, reason: 'similarName' } : stranger;
+    }
+    return { knownIds: [...known.keys()], of: (id) => known.get(id) ?? resemblanceOf(id) };
   };
 }

@@ -27,6 +27,7 @@ export function payoutReader(movements, { unit }) {
   const ofMethod = groupedBy(inOrder, ({ method }) => method);
   return ({ line, words }) => {
     const provider = line.amount > 0 && Object.keys(PROVIDERS).find((name) => PROVIDERS[name].test(words));
+    if (!provider) return [];
     const isDue = ({ date }) => date <= line.date && dayNumberOf(line.date) - dayNumberOf(date) <= DAYS.before;
     const waiting = (ofMethod.get(provider) ?? []).filter(isDue).slice(0, MOST_PAYMENTS);
     const runs = runsFor(line.amount, waiting, unit);

@@ -19,7 +19,8 @@ function doubtContested(verdicts) {
   const claimants = new Map();
   for (const verdict of verdicts) {
     const [best] = verdict.readings;
-    for (const claim of claimsOf(best)) addTo(claimants, claim.id, { ...claim, verdict, score: best.score });
+    for (const claim of claimsOf(best))
+      addTo(claimants, claim.id, { amount: claim.amount, room: claim.room, verdict, score: best.score });
   }
   for (const rivals of claimants.values()) {
     if (rivals.reduce((sum, { amount }) => sum + amount, 0) <= rivals[0].room) continue;

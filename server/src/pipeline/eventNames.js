@@ -18,6 +18,7 @@ export const PUBLIC_EVENTS = [
 
 // Between modules only. These are not recorded.
 export const INTERNAL_EVENTS = [
+  'cash.leftAccount',
   'client.creditUsed',
   'document.creditWanted',
   'document.dueDateChanged',

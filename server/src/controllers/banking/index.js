@@ -8,3 +8,10 @@ export {
 export { listMovements } from './movements.js';
 export { createOtherMoney, deleteOtherMoney, listOtherMoney, otherMoneyCsvRow } from './otherMoney.js';
 export { createBankTransfer, deleteBankTransfer, listBankTransfers, showBankTransfer } from './transfers.js';
+export { confirmLine, confirmSureLines, undoLine } from './lines/confirm.js';
+export { bankLinesBetween, listLines, showLine } from './lines/list.js';
+export { releaseLinesOf } from './lines/release.js';
+export { noteSureMatches } from './lines/suggestions.js';
+export { listStatements, undoStatement } from './statements/history.js';
+export { importStatement } from './statements/import.js';
+export { showStanding } from './statements/standing.js';

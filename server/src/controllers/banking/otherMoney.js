@@ -35,5 +35,6 @@ export async function createOtherMoney(ctx, input) {
 export async function deleteOtherMoney(ctx, { id }) {
   const row = await ctx.db.find('otherMoney', id);
   await ctx.db.remove('otherMoney', id);
+  await ctx.publish('cash.leftAccount', row);
   await moveBalance(ctx, 'delete', row, -1);
 }

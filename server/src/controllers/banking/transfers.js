@@ -56,5 +56,6 @@ export async function createBankTransfer(ctx, input) {
 export async function deleteBankTransfer(ctx, { id }) {
   const transfer = await showBankTransfer(ctx, { id });
   await ctx.db.remove('bankTransfers', id);
+  await ctx.publish('cash.leftAccount', transfer);
   await moveBetween(ctx, 'delete', transfer, -transfer.amount);
 }

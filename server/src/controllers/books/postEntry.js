@@ -41,6 +41,7 @@ async function moveCash(ctx, entry) {
 export async function moveToAccount(ctx, entry, bankAccountId) {
   await demandOpenDay(ctx, entry.date);
   await addToAccount(ctx, { ...entry, cash: -entry.cash });
+  if (entry.bankAccountId && entry.bankAccountId !== bankAccountId) await ctx.publish('cash.leftAccount', entry);
   await addToAccount(ctx, await ctx.db.update('ledgerEntries', entry, { bankAccountId }));
 }
 

@@ -24,6 +24,7 @@ export async function reverseEntries(ctx, ...filters) {
       ...Object.fromEntries(opposites),
       document: entry.documentId && (await ctx.db.find('documents', entry.documentId)),
     });
+    if (entry.cash && bankAccountId) await ctx.publish('cash.leftAccount', entry);
   }
   for (const { documentId, date } of entries) if (documentId) await reclaimCredit(ctx, documentId, { date });
   return entries;

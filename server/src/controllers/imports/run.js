@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { writeAudit } from '#server/pipeline/audit.js';
-import { Refusal, tooLarge } from '#server/errors.js';
-import { offload } from '#server/workers/pool.js';
+import { Refusal } from '#server/errors.js';
+import { fileNameOf, offloadReading } from '#server/workers/files.js';
 import { savedTaxes } from '../workspace/index.js';
 import { Report } from './report.js';
 import { STORES } from './stores/index.js';
@@ -9,9 +9,7 @@ import { STORES } from './stores/index.js';
 const PROGRESS_EVERY_MS = 150;
 const FEW_BATCHES = 5;
 
-const readInWorker = offload(new URL('readWorker.js', import.meta.url), {
-  resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 96 },
-});
+const readInWorker = offloadReading(new URL('readWorker.js', import.meta.url));
 
 async function readUpload(ctx, kind, options) {
   const [{ language, today }, { currency, pricesIncludeTax }] = [ctx, ctx.workspace];
@@ -24,11 +22,7 @@ async function readUpload(ctx, kind, options) {
     pricesIncludeTax,
     taxes: await savedTaxes(ctx),
   };
-  const { refusal, ...file } = await readInWorker({ ...task, options }).catch((error) => {
-    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge('imports:file.tooManyCells') : error;
-  });
-  if (refusal) throw new Refusal(refusal.status, refusal.key, refusal);
-  return file;
+  return readInWorker({ ...task, options });
 }
 
 // On SQLite nothing in an import ever waits, so it has to make way for other calls itself.
@@ -107,7 +101,7 @@ export const importer =
       const session = await store.open(tx, report, { ...options, ...facts });
       const fresh = await sift(session, report, batches);
       if (dryRun || fresh.length === 0) return null;
-      const fileName = ctx.request.file.originalname.replaceAll('\0', '').slice(0, 200).toWellFormed();
+      const fileName = fileNameOf(ctx.request.file);
       return save(tx, session, fresh, { kind, fileName, count: report.created }, progressTeller(ctx, report.created));
     }
     const id = await (dryRun ? work(ctx) : ctx.transact(work));

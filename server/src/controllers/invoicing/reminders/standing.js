@@ -24,6 +24,16 @@ const pendingPayment = (eb) =>
     .limit(1)
     .as('pendingPaymentId');
 
+// A line of a bank statement that surely pays it, and that nobody has confirmed yet.
+const waitingLine = (eb) =>
+  eb
+    .selectFrom('sureMatches')
+    .select('lineId')
+    .whereRef('sureMatches.workspaceId', '=', 'documents.workspaceId')
+    .whereRef('sureMatches.documentId', '=', 'documents.id')
+    .limit(1)
+    .as('bankLineId');
+
 // Why no reminder goes to this client by itself, or null.
 async function holdOnClient(ctx, client, settings) {
   if (await exists(ctx.db.selectFrom('clientReminders').where('clientId', '=', client.id).where('paused', '=', true))) {
@@ -69,8 +79,11 @@ function withOwedParts(row) {
   return { ...row, owedParts };
 }
 
-const holdOnInvoice = ({ pendingPaymentId, paused, owed }) =>
-  (pendingPaymentId && 'paymentPending') || (owed === 0 && 'credit') || (paused && 'invoicePaused');
+const holdOnInvoice = ({ pendingPaymentId, bankLineId, paused, owed }) =>
+  (pendingPaymentId && 'paymentPending') ||
+  (bankLineId && 'bankLine') ||
+  (owed === 0 && 'credit') ||
+  (paused && 'invoicePaused');
 
 // The credit that the firm holds for the client is not asked for again. It goes to the oldest invoices.
 function withOwed(rows, credit) {
@@ -89,7 +102,15 @@ export async function standingOf(ctx, clientId, invoiceId) {
     .leftJoin('invoiceReminders', 'invoiceReminders.documentId', 'documents.id')
     .select(['id', 'type', 'status', 'number', 'issueDate', 'dueDate', 'balance', 'sentAt', 'hasInstalments'])
     .select((eb) => [lateInvoice(eb, 'id').as('lateInvoiceId'), lateInvoice(eb, 'balance').as('lateBalance')])
-    .select(['shareVersion', 'shareRevoked', 'paused', 'remindedAt as triedAt', pendingPayment, lastDelivery])
+    .select([
+      'shareVersion',
+      'shareRevoked',
+      'paused',
+      'remindedAt as triedAt',
+      pendingPayment,
+      waitingLine,
+      lastDelivery,
+    ])
     .execute();
   rows.sort((a, b) => a.dueDate.localeCompare(b.dueDate) || a.id.localeCompare(b.id));
   const dayOf = (instant) => instant && todayIn(ctx.workspace.timeZone, instant);

@@ -1,0 +1,22 @@
+import { LIMITS } from '../limits.js';
+import { OTHER_MONEY } from '../otherMoney.js';
+import { taxIds } from '../pricing/line.js';
+import { amount, choice, flag, id, list, object, percent, text } from './fields.js';
+
+const MOST_MOVEMENTS = 500;
+
+// How a statement's line is explained. Each kind reads its own fields, and a suggestion has the same ones.
+export const explanationSchema = object({
+  kind: choice(['invoices', 'recorded', 'payout', 'returned', 'transfer', 'expense', 'other']),
+  documentIds: list(id(), LIMITS.receiptInvoices),
+  partyId: id(),
+  fee: amount(),
+  keepRest: flag(),
+  movementIds: list(id(), MOST_MOVEMENTS),
+  accountId: id(),
+  categoryId: id(),
+  description: text(LIMITS.description),
+  taxRate: percent(),
+  taxIds: taxIds(),
+  otherKind: choice(Object.keys(OTHER_MONEY)),
+});

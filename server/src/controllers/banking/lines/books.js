@@ -1,0 +1,113 @@
+import { sql } from 'kysely';
+import { addDays } from '#domain/dates.js';
+import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
+import { decimalsOf } from '#domain/money.js';
+import { inTurns } from '#server/formats/slices.js';
+import { DAYS } from '#server/matching/index.js';
+import { IS_UNPAID } from '../../invoicing/index.js';
+import { movementsOf } from './recorded.js';
+
+const REMEMBERED_LINES = 5000;
+const SETTLED_DAYS = 400;
+const INVOICE_TYPES = Object.values(INVOICE_TYPE_OF_SIDE);
+
+export const waitingLines = (ctx) => ctx.db.selectFrom('bankLines').where(sql`not explained`);
+
+// The numbers under which the firm's accounts appeared in earlier statements.
+export const knownNumbers = (ctx) =>
+  ctx.db
+    .selectFrom('bankStatements')
+    .select(['bankAccountId', 'accountNumber'])
+    .distinct()
+    .where('accountNumber', '<>', '')
+    .execute();
+
+const invoicesOf = (ctx) => ctx.db.selectFrom('documents').where('type', 'in', INVOICE_TYPES);
+
+// A bill is usually paid under the supplier's own number.
+const asInvoice = ({ id, type, number, supplierNumber, partyId, issueDate, balance }) => ({
+  id,
+  partyId,
+  issueDate,
+  balance,
+  side: type === 'salesInvoice' ? 'sales' : 'purchases',
+  numbers: [number, supplierNumber],
+});
+
+async function habitsOf(ctx) {
+  const lines = await ctx.db
+    .selectFrom('bankLines')
+    .select(['amount', 'payerKey', 'counterpartyAccount', 'partyId', 'explanation', 'bankAccountId'])
+    .where(sql`explained`)
+    .orderBy('explainedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(REMEMBERED_LINES)
+    .execute();
+  return lines.reverse().map(({ explanation: { repeatable }, ...line }) => ({
+    ...line,
+    repeatable: repeatable && { ...repeatable, partyId: line.partyId ?? undefined },
+  }));
+}
+
+// Who may be behind a line.
+export async function payersOf(ctx) {
+  const clients = await ctx.db
+    .selectFrom('clients')
+    .select(['id', 'name', 'company', 'contacts'])
+    .where('isSundry', '=', false)
+    .execute();
+  const parties = clients.map(({ id, name, company, contacts }) => ({
+    id,
+    names: [name, company, ...contacts.map((it) => it.name)],
+  }));
+  return { parties, habits: await habitsOf(ctx) };
+}
+
+async function settledInvoices(ctx, partyIds, since) {
+  const found = [];
+  for await (const slice of inTurns(partyIds)) {
+    const closed = ctx.db
+      .selectFrom('documents')
+      .select(['partyId', 'type', 'number', 'supplierNumber'])
+      .where('partyId', 'in', slice)
+      .where('issueDate', '>=', since)
+      .where(sql`not unpaid`)
+      .where(sql`status || '' in ('paid', 'void')`);
+    found.push(...(await closed.execute()).filter(({ type }) => INVOICE_TYPES.includes(type)).map(asInvoice));
+  }
+  return found;
+}
+
+async function otherAccounts(ctx, accountId) {
+  const active = ctx.db.selectFrom('bankAccounts').select(['id', 'name']).where('archived', '=', false);
+  const accounts = await active.where('id', '<>', accountId).execute();
+  if (accounts.length === 0) return [];
+  const numbers = await knownNumbers(ctx);
+  const lines = await waitingLines(ctx)
+    .select(['bankAccountId', 'date', 'amount'])
+    .where('bankAccountId', '<>', accountId)
+    .execute();
+  return accounts.map(({ id, name }) => ({
+    ...{ id, name, lines: lines.filter((it) => it.bankAccountId === id) },
+    numbers: numbers.filter((it) => it.bankAccountId === id).map((it) => it.accountNumber),
+  }));
+}
+
+// What the matcher compares an account's lines with. The lines come oldest first.
+export async function booksFor(ctx, accountId, lines, payerIds) {
+  const [first, last] = [lines[0].date, lines.at(-1).date];
+  const open = await invoicesOf(ctx)
+    .select(['id', 'type', 'number', 'supplierNumber', 'partyId', 'issueDate', 'balance'])
+    .where(IS_UNPAID)
+    .execute();
+  return {
+    unit: 10 ** decimalsOf(ctx.workspace.currency),
+    invoices: open.map(asInvoice),
+    settled: await settledInvoices(ctx, payerIds, addDays(first, -SETTLED_DAYS)),
+    movements: await movementsOf(ctx, accountId, {
+      from: addDays(first, -DAYS.returned),
+      to: addDays(last, DAYS.after),
+    }),
+    accounts: await otherAccounts(ctx, accountId),
+  };
+}

@@ -1,0 +1,95 @@
+import { AREA_OF_SIDE } from '#domain/documents.js';
+import { sumOf } from '#domain/money.js';
+import { conflict, describeRefusal, Refusal } from '#server/errors.js';
+import { findActive } from '../../workspace/index.js';
+import { voidExpense } from '../../expenses/index.js';
+import { changePaymentAccount, reversePayment, reverseRefund } from '../../payments/index.js';
+import { deleteOtherMoney } from '../otherMoney.js';
+import { deleteBankTransfer } from '../transfers.js';
+import { Booking } from './booking.js';
+import { KINDS } from './kinds.js';
+import { presentLines } from './list.js';
+import { clearLines } from './release.js';
+import { bookableBy, matchLines } from './suggestions.js';
+
+const LISTED_REFUSALS = 20;
+
+const labelOf = (ctx, { counterparty, text, amount }) =>
+  `${ctx.money(amount)} ${counterparty || text}`.slice(0, 200).toWellFormed();
+const planOf = (suggestion) => ({ ...suggestion, keepRest: suggestion.rest > 0 });
+
+async function findWaiting(ctx, id) {
+  const line = await ctx.db.find('bankLines', id);
+  if (line.explained) throw conflict('statements:alreadyExplained');
+  return line;
+}
+
+async function explain(ctx, line, plan) {
+  const booking = new Booking(ctx, line);
+  const { partyId, ...outcome } = await KINDS[plan.kind](ctx, booking, plan);
+  if (sumOf(booking.parts, 'amount') !== line.amount) throw conflict('statements:doesNotAddUp');
+  const own = { lineId: line.id, bankAccountId: line.bankAccountId };
+  await ctx.db.insertMany(
+    'bankLineParts',
+    booking.parts.map(({ recordId, amount }) => ({ ...own, recordId, amount })),
+  );
+  await ctx.db.deleteFrom('sureMatches').where('lineId', '=', line.id).execute();
+  const explanation = { kind: plan.kind, ...outcome, made: booking.made };
+  ctx.audit('explain', 'bankLine', line, { module: 'banking', label: labelOf(ctx, line) });
+  return ctx.db.update('bankLines', line, { explained: true, explainedAt: ctx.now, partyId, explanation });
+}
+
+// With no `kind`, the first suggestion that the caller can see is booked.
+export async function confirmLine(ctx, { id, ...chosen }) {
+  const line = await findWaiting(ctx, id);
+  const isEmpty = Object.values(chosen).every((value) => value == null);
+  const first = isEmpty && (await matchLines(ctx, line.bankAccountId)).get(id).find(({ area }) => ctx.can(area));
+  if (isEmpty && !first) throw conflict('statements:noSuggestion');
+  const plan = first ? planOf(first) : { kind: 'invoices', ...chosen };
+  return (await presentLines(ctx, [await explain(ctx, line, plan)]))[0];
+}
+
+// Each line has a transaction of its own, so that one in a closed period holds up no other.
+export async function confirmSureLines(ctx, { id }) {
+  await findActive(ctx, 'bankAccounts', id);
+  const outcome = { confirmed: 0, failed: 0, errors: [] };
+  for (const [lineId, [first]] of await matchLines(ctx, id)) {
+    if (!first?.sure || !bookableBy(ctx, first)) continue;
+    try {
+      await ctx.transact(async (tx) => explain(tx, await findWaiting(tx, lineId), planOf(first)));
+      outcome.confirmed += 1;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const { message, fields = {} } = describeRefusal(error, ctx.t).error;
+      outcome.failed += 1;
+      if (outcome.failed <= LISTED_REFUSALS)
+        outcome.errors.push({ lineId, message: Object.values(fields)[0] ?? message });
+    }
+  }
+  return outcome;
+}
+
+const areaOfRow = (table) => async (ctx, id) => AREA_OF_SIDE[(await ctx.db.find(table, id)).side];
+
+// How each thing that a line made is taken back, and whose `delete` permission that needs.
+const UNDOING = {
+  payment: [reversePayment, areaOfRow('payments')],
+  refund: [reverseRefund, areaOfRow('refunds')],
+  expense: [voidExpense, () => 'purchases'],
+  transfer: [deleteBankTransfer, () => 'banking'],
+  other: [deleteOtherMoney, () => 'banking'],
+  filing: [(ctx, { id }) => changePaymentAccount(ctx, { id, bankAccountId: null })],
+};
+
+export async function undoLine(ctx, { id }) {
+  const line = await ctx.db.find('bankLines', id);
+  if (!line.explained) throw conflict('statements:notExplained');
+  await clearLines(ctx, [id]);
+  for (const made of line.explanation.made.toReversed()) {
+    const [undo, areaOf] = UNDOING[made.type];
+    if (areaOf) ctx.demand(await areaOf(ctx, made.id), 'delete');
+    await undo(ctx, { id: made.id });
+  }
+  ctx.audit('reverse', 'bankLine', line, { module: 'banking', label: labelOf(ctx, line) });
+  return (await presentLines(ctx, [await ctx.db.find('bankLines', id)], await matchLines(ctx, line.bankAccountId)))[0];
+}

@@ -1,0 +1,105 @@
+import { sql } from 'kysely';
+import { AREA_OF_SIDE } from '#domain/documents.js';
+import { sumOf } from '#domain/money.js';
+import { signedAmountOf } from '#domain/otherMoney.js';
+import { CONNECTABLE_PROVIDERS } from '#domain/schemas/payments.js';
+import { between } from '#server/db/queries.js';
+import { groupedBy } from '#server/matching/lists.js';
+
+const METHOD = sql`coalesce(refunds.method, payments.method)`;
+
+export const signedCash = ({ side, cash }) => (side === 'sales' ? cash : -cash);
+
+const withLine = (query, table, accountId) =>
+  query
+    .leftJoin('bankLineParts as parts', (join) =>
+      join
+        .onRef('parts.workspaceId', '=', `${table}.workspaceId`)
+        .onRef('parts.recordId', '=', `${table}.id`)
+        .on('parts.bankAccountId', '=', accountId),
+    )
+    .select('parts.lineId');
+
+// Cash that still stands: in this account, in none, or with a provider that pays it out.
+function cashEntries(ctx, accountId, { from, to }) {
+  const entries = ctx.db
+    .selectFrom('ledgerEntries as entries')
+    .leftJoin('payments', 'payments.id', 'entries.paymentId')
+    .leftJoin('refunds', 'refunds.id', 'entries.refundId')
+    .leftJoin('documents', 'documents.id', 'entries.documentId')
+    .select(
+      ['id', 'date', 'side', 'cash', 'partyId', 'documentId', 'paymentId', 'refundId', 'bankAccountId'].map(
+        (it) => `entries.${it}`,
+      ),
+    )
+    .select(['payments.receiptId', 'payments.reference', 'payments.providerRef', METHOD.as('method')])
+    .select(['documents.number', 'documents.supplierNumber', 'documents.isExpense', 'documents.categoryId'])
+    .where('entries.cash', '<>', 0)
+    .where('entries.reversesId', 'is', null)
+    .where(sql`not exists (select 1 from "ledgerEntries" as undone where undone."reversesId" = entries.id)`)
+    .where((eb) =>
+      eb('entries.bankAccountId', '=', accountId)
+        .or('entries.bankAccountId', 'is', null)
+        .or(METHOD, 'in', CONNECTABLE_PROVIDERS),
+    );
+  return withLine(between(entries, 'entries.date', from, to), 'entries', accountId)
+    .orderBy('entries.id')
+    .execute();
+}
+
+// The bank saw one sum where the ledger has an entry for each invoice.
+const sumKeyOf = (it) =>
+  [it.refundId ?? it.receiptId ?? it.paymentId ?? it.id, it.date, it.cash > 0, it.bankAccountId].join();
+
+function fromEntries(entries, accountId) {
+  const [{ id, date, side, partyId, method, bankAccountId, refundId, providerRef, isExpense, categoryId }] = entries;
+  const distinct = (...names) => [...new Set(entries.flatMap((it) => names.map((name) => it[name])).filter(Boolean))];
+  const parts = entries.map((it) => ({ recordId: it.id, amount: signedCash(it), paymentId: it.paymentId }));
+  return {
+    ...{ id, date, method, categoryId, bankAccountId, parts, amount: sumOf(parts, 'amount'), area: AREA_OF_SIDE[side] },
+    ...{ type: refundId ? 'refund' : 'payment', partyId: isExpense ? undefined : partyId },
+    ...{ documentIds: distinct('documentId'), numbers: distinct('number', 'supplierNumber', 'reference') },
+    isLinked: entries.some(({ lineId }) => lineId),
+    isInAccount: bankAccountId === accountId,
+    // A refund that names no account cannot be filed under one afterwards.
+    isElsewhere: bankAccountId ? bankAccountId !== accountId : Boolean(refundId && !providerRef),
+    mayReturn: !refundId && !providerRef && bankAccountId === accountId,
+  };
+}
+
+const fromRow = ({ id, date, lineId }, amount, details) => ({
+  ...{ id, date, amount, parts: [{ recordId: id, amount }], area: 'banking', documentIds: [] },
+  ...{ isLinked: Boolean(lineId), isInAccount: true, ...details },
+});
+
+// What the books hold for an account between two days, each as the one sum that its bank would show.
+export async function movementsOf(ctx, accountId, days) {
+  const rowsOf = (table, ...columns) =>
+    withLine(between(ctx.db.selectFrom(table), 'date', days.from, days.to), table, accountId)
+      .selectAll(table)
+      .where((eb) => eb.or(columns.map((column) => eb(`${table}.${column}`, '=', accountId))))
+      .execute();
+  const entries = groupedBy(await cashEntries(ctx, accountId, days), sumKeyOf);
+  const transfers = await rowsOf('bankTransfers', 'fromAccountId', 'toAccountId');
+  return [
+    ...[...entries.values()].map((own) => fromEntries(own, accountId)),
+    ...transfers.map((it) =>
+      it.toAccountId === accountId
+        ? fromRow(it, it.amount, { type: 'transferIn', accountId: it.fromAccountId })
+        : fromRow(it, -it.amount, { type: 'transferOut', accountId: it.toAccountId }),
+    ),
+    ...(await rowsOf('otherMoney', 'bankAccountId')).map((it) => fromRow(it, signedAmountOf(it), { type: it.kind })),
+  ];
+}
+
+// Those of them that have these ids, in that order. One that no longer stands is undefined.
+export async function movementsWithIds(ctx, accountId, ids) {
+  const days = [];
+  for (const table of ['ledgerEntries', 'bankTransfers', 'otherMoney']) {
+    const rows = await ctx.db.selectFrom(table).select('date').where('id', 'in', ids).execute();
+    days.push(...rows.map(({ date }) => date));
+  }
+  days.sort();
+  const movements = days.length ? await movementsOf(ctx, accountId, { from: days[0], to: days.at(-1) }) : [];
+  return ids.map((id) => movements.find((it) => it.id === id));
+}

@@ -1,0 +1,3 @@
+import { releaseLinesOf } from '#server/controllers/banking/index.js';
+
+export default { 'cash.leftAccount': releaseLinesOf };
