@@ -159,6 +159,25 @@ test('a payment entered by hand is linked and paid once, and its line opens agai
   assert.equal((await show(found)).explained, false);
 });
 
+test('cheques that were banked together explain one line, if they add up to it', async () => {
+  const { owner, account, bill, arrive, confirm, balance } = await newFirm();
+  for (const [name, amount] of Object.entries({ 'Harbour Tools': 1000, 'Alder Farm': 2000 }))
+    await pay(owner, await bill(name, amount), amount, {
+      method: 'cheque',
+      date: '2027-03-17',
+      bankAccountId: account.id,
+    });
+  const [deposit] = await arrive([{ amount: 3000, text: 'Deposit' }]);
+  const movementIds = (await owner.get(`/bank-lines/${deposit.id}/recorded`)).movements.map(({ id }) => id);
+  const half = await owner.call('POST', `/bank-lines/${deposit.id}/confirm`, {
+    kind: 'recorded',
+    movementIds: [movementIds[0]],
+  });
+  assert.equal(half.body.error.code, 'doesNotAddUp');
+  const { explanation } = await confirm(deposit, { kind: 'recorded', movementIds });
+  assert.deepEqual([explanation.documents.length, await balance()], [2, 3000]);
+});
+
 for (const holder of ['the same account', 'no account', 'an account of its own']) {
   test(`a payout links its payments from ${holder}, and books the fee`, async () => {
     const { owner, account, bill, arrive, confirm, undo, balance, expenses } = await newFirm();

@@ -22,6 +22,7 @@ export const routes = {
   'GET /bank-accounts/:id/lines': ['banking:view', (it) => ({ ...account(it), q: 'dep', from: '2027-01-01' })],
   'POST /bank-accounts/:id/confirm-sure': ['banking:edit', account],
   'GET /bank-lines/:id': ['banking:view', (it) => ({ id: it.openLine.id })],
+  'GET /bank-lines/:id/recorded': ['banking:view', (it) => ({ id: it.openLine.id })],
   'POST /bank-lines/:id/confirm': [
     'banking:edit',
     (it) => ({ id: it.openLine.id, kind: 'other', otherKind: 'ownerDeposit' }),

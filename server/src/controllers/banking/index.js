@@ -15,3 +15,4 @@ export { noteSureMatches } from './lines/suggestions.js';
 export { listStatements, undoStatement } from './statements/history.js';
 export { importStatement } from './statements/import.js';
 export { showStanding } from './statements/standing.js';
+export { listRecordedNear } from './lines/nearby.js';

@@ -89,6 +89,18 @@ export default [
     transaction: false,
   }),
   get('/bank-lines/:id', may('view'), banking.showLine, { input: byId, output: LINE }),
+  get('/bank-lines/:id/recorded', may('view'), banking.listRecordedNear, {
+    input: byId,
+    output: {
+      movements: [
+        {
+          id: 'string',
+          ...pick(FACTS, 'date amount'),
+          ...pick(EXPLANATION, 'recordedAs provider partyName accountName documents'),
+        },
+      ],
+    },
+  }),
   post('/bank-lines/:id/confirm', may('edit'), banking.confirmLine, {
     input: byId.concat(explanationSchema),
     output: LINE,
