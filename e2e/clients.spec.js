@@ -95,9 +95,9 @@ test('a client is added, called, followed up, given a file, found and merged', a
   await expectAccessible(page);
 
   await page.goto('/');
-  await expect(heading(page, 'Today')).toBeVisible();
+  await expect(button(page, 'Follow-ups')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Followed up with Größe & Söhne GmbH' }).click();
-  await expect(heading(page, 'Today')).toHaveCount(0);
+  await expect(button(page, 'Follow-ups')).toHaveCount(0);
   await button(page, 'Search').click();
   await page.getByRole('searchbox').fill('SOHNE');
   await expect(page.getByRole('button', { name: 'INV-0001' })).toBeVisible();

@@ -40,7 +40,7 @@ test('a firm moves in: clients with a column matched by hand, then invoices, whi
   await expect(shown(page, '$120.50')).toBeVisible();
   expect((await api.get('/clients')).items).toMatchObject([{ name: 'Größe & Söhne', balance: 12050 }]);
 
-  await page.goto('/more');
+  await page.goto('/settings');
   await button(page, 'Import').click();
   await expect(shown(page, 'open.csv')).toBeVisible();
   await expectAccessible(page);

@@ -25,11 +25,14 @@ test('check 8: Helpdesk, switched off, has no tile, and comes back with its tick
   await api.post('/tickets', { subject: 'Earlier ticket' });
   async function switchHelpdesk(checked) {
     await page.getByRole('tab', { name: 'More' }).click();
+    await button(page, 'Settings').click();
+    await page.getByRole('searchbox').fill('switch off');
     await button(page, 'Modules').click();
     await page.getByRole('switch', { name: 'Helpdesk' }).click();
     await expect(page.getByRole('switch', { name: 'Helpdesk' })).toBeChecked({ checked });
     await expect(page.getByRole('switch', { name: 'Helpdesk' })).toBeEnabled();
     await expectAccessible(page);
+    await button(page, 'Back').click();
     await button(page, 'Back').click();
     await page.getByRole('tab', { name: 'Home' }).click();
   }

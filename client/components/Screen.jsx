@@ -10,7 +10,7 @@ import { IconButton } from './Button';
 import { Content } from './Card';
 import { goBack } from './goBack';
 import { Icon } from './Icon';
-import { READABLE } from './layout';
+import { useColumnStyle } from './layout';
 import { usePullToRefresh } from './usePullToRefresh';
 import { Text } from './Text';
 
@@ -40,11 +40,11 @@ function Title({ children: title }) {
   );
 }
 
-function Header({ title, subtitle, back, actions }) {
+function Header({ title, subtitle, back, actions, column }) {
   const { t } = useTranslation();
   const leave = typeof back === 'function' ? back : () => goBack(back);
   return (
-    <View className={`min-h-16 flex-row items-center gap-1 py-2 pr-4 ${back ? 'pl-1' : 'pl-4'}`} style={READABLE}>
+    <View className={`min-h-16 flex-row items-center gap-1 py-2 pr-4 ${back ? 'pl-1' : 'pl-4'}`} style={column}>
       {back ? <IconButton icon="chevron-back" label={t('back')} onPress={leave} /> : null}
       <View className="flex-1">
         <Title>{title}</Title>
@@ -58,14 +58,14 @@ function Header({ title, subtitle, back, actions }) {
 }
 
 // Its parts may all decide to draw nothing, and then the bar goes too.
-function Footer({ children }) {
+function Footer({ column, children }) {
   const [isEmpty, setEmpty] = useState(false);
   return (
     <View className={isEmpty ? 'border-line' : 'border-t border-line py-3'}>
       <View
         onLayout={({ nativeEvent: { layout } }) => layout.width && setEmpty(layout.height === 0)}
         className="gap-2 px-4"
-        style={READABLE}
+        style={column}
       >
         {children}
       </View>
@@ -73,7 +73,19 @@ function Footer({ children }) {
   );
 }
 
-export function Screen({ title, subtitle, back, actions, footer, scroll = true, fullWidth, onRefresh, children }) {
+export function Screen({
+  title,
+  subtitle,
+  back,
+  actions,
+  footer,
+  scroll = true,
+  fullWidth,
+  spread,
+  onRefresh,
+  children,
+}) {
+  const column = useColumnStyle(spread);
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isTab = useNavigation().getState()?.type === 'tab';
   const isFocused = useIsFocused();
@@ -83,7 +95,7 @@ export function Screen({ title, subtitle, back, actions, footer, scroll = true, 
   return (
     <View className={`flex-1 bg-page ${isTab && !isFocused ? 'web:invisible' : ''}`} style={edges}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {title || actions || back ? <Header {...{ title, subtitle, actions }} back={back ?? !isTab} /> : null}
+        {title || actions || back ? <Header {...{ title, subtitle, actions, column }} back={back ?? !isTab} /> : null}
         <OfflineBanner />
         <Enter className="flex-1">
           {scroll ? (
@@ -93,17 +105,17 @@ export function Screen({ title, subtitle, back, actions, footer, scroll = true, 
               refreshControl={refreshControl}
               contentContainerClassName="grow"
             >
-              <View className="grow gap-3 px-4 pb-6 pt-1" style={READABLE}>
+              <View className="grow gap-3 px-4 pb-6 pt-1" style={column}>
                 {children}
               </View>
             </ScrollView>
           ) : (
-            <View className="flex-1" style={fullWidth ? undefined : READABLE}>
+            <View className="flex-1" style={fullWidth ? undefined : column}>
               {children}
             </View>
           )}
         </Enter>
-        {footer ? <Footer>{footer}</Footer> : null}
+        {footer ? <Footer column={column}>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -47,23 +47,30 @@ function Tab({ tab: { label, icon, person, useCount = useNoCount }, isActive, on
   );
 }
 
-function TabBar({ tabs, hideBar, state, navigation }) {
+export function TabRow({ tabs, activeName, onOpen }) {
   const { bottom } = useSafeAreaInsets();
-  if (hideBar) return <View className="bg-page" style={{ height: bottom }} />;
-  const present = tabs.filter(({ name, hidden }) => !hidden && state.routeNames.includes(name));
   return (
     <View className="border-t border-line bg-page" style={{ paddingBottom: bottom }}>
       <View role="tablist" className="flex-row" style={READABLE}>
-        {present.map((tab) => (
-          <Tab
-            key={tab.name}
-            tab={tab}
-            isActive={state.routes[state.index].name === tab.name}
-            onPress={() => navigation.navigate(tab.name)}
-          />
-        ))}
+        {tabs.map((tab) =>
+          tab.hidden ? null : (
+            <Tab key={tab.name} tab={tab} isActive={tab.name === activeName} onPress={() => onOpen(tab)} />
+          ),
+        )}
       </View>
     </View>
+  );
+}
+
+function TabBar({ tabs, hideBar, state, navigation }) {
+  const { bottom } = useSafeAreaInsets();
+  if (hideBar) return <View className="bg-page" style={{ height: bottom }} />;
+  return (
+    <TabRow
+      tabs={tabs.filter(({ name }) => state.routeNames.includes(name))}
+      activeName={state.routes[state.index].name}
+      onOpen={({ name }) => navigation.navigate(name)}
+    />
   );
 }
 

@@ -42,7 +42,7 @@ export { SearchBar, useDebounced, useSearch } from './SearchBar';
 export { SegmentedTabs } from './SegmentedTabs';
 export { ServerImage } from './ServerImage';
 export { StackLayout } from './StackLayout';
-export { TabLayout } from './TabBar';
+export { TabLayout, TabRow } from './TabBar';
 export { Amount, Text } from './Text';
 export { Touchable } from './Touchable';
 export { modalClosed } from './overlays/modalPause';

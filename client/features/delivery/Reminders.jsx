@@ -1,22 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { isUnpaid } from '#domain/documents.js';
-import { Button, Card, confirm, Section, SwitchInput, Text } from '@/components';
-import { toast, useCan, useFormat, useMe } from '@/store';
-import { usePauseReminders, useReminders, useRemindNow } from './queries';
+import { Button, Card, Section, SwitchInput, Text } from '@/components';
+import { useCan, useFormat, useMe } from '@/store';
+import { usePauseReminders, useReminders } from './queries';
+import { useRemindNow } from './useRemindNow';
 
 function Reminders({ record, pauseLabel }) {
   const { t } = useTranslation('delivery');
-  const [can, { money, date, instant }] = [useCan(), useFormat()];
-  const [{ data }, pause, remind] = [useReminders(record), usePauseReminders(record), useRemindNow(record)];
+  const [can, { date, instant }] = [useCan(), useFormat()];
+  const [{ data }, pause, remindNow] = [useReminders(record), usePauseReminders(record), useRemindNow(record)];
   if (!data) return null;
-  const { hold, nextOn, remindedAt, paused, to, count, amount } = data;
+  const { hold, nextOn, remindedAt, paused, to, count } = data;
   const schedule = nextOn ? t('reminders.next', { date: date(nextOn) }) : t('reminders.noneLeft');
 
-  async function remindNow() {
-    const message = t('reminders.ask', { count, amount: money(amount), to: to.join(', ') });
-    const question = { title: t('reminders.now'), message, confirmLabel: t('send'), onConfirm: () => remind.run() };
-    if (await confirm(question)) toast(t('email.queued'));
-  }
   return (
     <Section title={t('reminders.title')}>
       <Card className="gap-2">

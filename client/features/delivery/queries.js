@@ -1,5 +1,5 @@
 import { nameOf } from '#domain/numbering.js';
-import { exportFile, openFile, patch, post, useRecord, useWrite } from '@/api';
+import { exportFile, openFile, patch, post, request, useRecord, useWrite } from '@/api';
 import { i18n } from '@/config/i18n';
 
 const pdfOf = (document) => [`/documents/${document.id}/pdf`, `${nameOf(document, i18n.t)}.pdf`];
@@ -18,7 +18,8 @@ export const useRetryEmail = () => useWrite((id) => post(`/emails/${id}/retry`))
 // `record` is the path of an invoice or a client.
 export const useReminders = (record) => useRecord(`${record}/reminders`);
 export const usePauseReminders = (record) => useWrite((paused) => patch(`${record}/reminders`, { paused }));
-export const useRemindNow = (record) => useWrite(() => post(`${record}/reminders`));
+export const readReminders = (record) => request({ url: `${record}/reminders` });
+export const useSendReminder = (options) => useWrite((record) => post(`${record}/reminders`), options);
 
 export const useReminderSettings = () => useRecord('/reminder-settings');
 export const useSaveReminderSettings = () => useWrite((settings) => patch('/reminder-settings', settings));

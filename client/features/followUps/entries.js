@@ -1,6 +1,6 @@
-import { Today } from './Today';
+import { useDueToday } from './useDueToday';
 
-export const sections = [{ Component: Today, area: 'crm', order: 20 }];
+export const tasks = [{ hook: useDueToday }];
 export const menuRows = [
   { group: 'sales', label: 'followUps:title', icon: 'alarm-outline', href: '/follow-ups', area: 'crm', order: 45 },
 ];

@@ -1,4 +1,4 @@
 import { patch, usePagedList, useWrite } from '@/api';
 
-export const useFollowUps = (filters) => usePagedList('/follow-ups', filters);
+export const useFollowUps = (filters, options) => usePagedList('/follow-ups', filters, options);
 export const useChangeFollowUp = () => useWrite((id, changes) => patch(`/follow-ups/${id}`, changes));

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Screen } from '@/components';
+import { View } from 'react-native';
+import { Button, Screen, useIsWide } from '@/components';
 import { useCan, useMe } from '@/store';
-import { Figures } from './Figures';
+import { Counts, MoneyFigures } from './Figures';
 import { refreshAll } from './queries';
+import { Tasks } from './tasks/Tasks';
 import { Tiles } from './Tiles';
 import { useEntries } from '../registry/useEntries';
 
@@ -23,17 +25,27 @@ function MainAction() {
   ) : null;
 }
 
+// In a wide window the side menu stands for the tiles, and the smaller things go beside the tasks.
 export function HomeScreen() {
   const { t } = useTranslation('home');
-  const me = useMe();
+  const [me, isWide] = [useMe(), useIsWide()];
   const [sections, buttons] = [useEntries('sections'), useEntries('headerButtons')];
   return (
-    <Screen title={t('tabs.home')} subtitle={me.workspace?.name} actions={draw(buttons)} onRefresh={refreshAll}>
+    <Screen spread title={t('tabs.home')} subtitle={me.workspace?.name} actions={draw(buttons)} onRefresh={refreshAll}>
       {draw(sections.filter(({ order }) => order < 0))}
-      <Figures />
-      <MainAction />
-      {draw(sections.filter(({ order }) => order >= 0 && order < ORDER_OF_TILES))}
-      <Tiles />
+      <MoneyFigures />
+      {isWide ? null : <MainAction />}
+      <View className={isWide ? 'flex-row items-start gap-3' : 'gap-3'}>
+        <View className={isWide ? 'flex-[2]' : ''}>
+          <Tasks />
+        </View>
+        <View className={isWide ? 'flex-1 gap-3 pt-11' : 'gap-3'}>
+          {isWide ? <MainAction /> : null}
+          <Counts />
+          {draw(sections.filter(({ order }) => order >= 0 && order < ORDER_OF_TILES))}
+        </View>
+      </View>
+      {isWide ? null : <Tiles />}
       {draw(sections.filter(({ order }) => order >= ORDER_OF_TILES))}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { APP_NAME } from '#domain/brand.js';
-import { Fact, MenuGroup, MenuRow, ProfileCard, Screen, Text } from '@/components';
+import { Card, IconSquare, MenuRow, Pill, ProfileCard, Screen, Text } from '@/components';
 import { SignOutRow } from '@/features/auth/SignOutRow';
 import { OtherWorkspaces } from '@/features/auth/OtherWorkspaces';
 import { LockSwitch } from '@/features/lock/LockSwitch';
@@ -8,33 +9,49 @@ import { installedVersion } from '@/platform/device';
 import { useMe } from '@/store';
 import { useEntries } from '../registry/useEntries';
 
-const GROUPS = ['sales', 'money', 'inventory', 'team', 'support', 'insights', 'workspace', 'account'];
+const GROUP_ICONS = {
+  sales: 'people-outline',
+  money: 'wallet-outline',
+  inventory: 'cube-outline',
+  team: 'id-card-outline',
+  support: 'help-buoy-outline',
+  insights: 'bar-chart-outline',
+};
+
+function Group({ name, rows }) {
+  const { t } = useTranslation('home');
+  if (!rows.length) return null;
+  return (
+    <Card outlined role="group" aria-label={t(`groups.${name}`)} className="gap-1 px-3 pb-2 pt-2.5">
+      <View className="flex-row items-center gap-3">
+        <IconSquare name={GROUP_ICONS[name]} />
+        <Text variant="strong" className="flex-1">
+          {t(`groups.${name}`)}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap gap-x-2">
+        {rows.map(({ key, label, href }) => (
+          <Pill key={key} label={t(label)} href={href} />
+        ))}
+      </View>
+    </Card>
+  );
+}
 
 export function MoreScreen() {
   const { t } = useTranslation('home');
-  const me = useMe();
-  const rows = useEntries('menuRows');
-  const groups = GROUPS.map((name) => [name, rows.filter(({ group }) => group === name)]).filter(
-    ([, own]) => own.length,
-  );
+  const [me, rows] = [useMe(), useEntries('menuRows')];
+  const about = [me.displayName && me.email, me.role?.name, me.workspace?.name].filter(Boolean).join(' · ');
   return (
     <Screen title={t('tabs.more')}>
-      <ProfileCard name={me.displayName || me.email} subtitle={me.displayName ? me.email : null}>
-        <Fact icon="business-outline" label={t('workspace')} value={me.workspace?.name} />
-        <Fact icon="shield-checkmark-outline" label={t('role')} value={me.role?.name} />
-      </ProfileCard>
+      <ProfileCard name={me.displayName || me.email} subtitle={about} />
       <OtherWorkspaces />
-      {groups.map(([name, own]) => (
-        <MenuGroup key={name} title={t(`groups.${name}`)}>
-          {own.map(({ key, icon, label, href }) => (
-            <MenuRow key={key} icon={icon} label={t(label)} href={href} />
-          ))}
-        </MenuGroup>
+      <MenuRow icon="settings-outline" label={t('settings.title')} href="/settings" />
+      {Object.keys(GROUP_ICONS).map((name) => (
+        <Group key={name} name={name} rows={rows.filter(({ group }) => group === name)} />
       ))}
-      <MenuGroup>
-        <LockSwitch />
-        <SignOutRow />
-      </MenuGroup>
+      <LockSwitch />
+      <SignOutRow />
       <Text variant="caption" className="text-center">{`${APP_NAME} ${installedVersion()}`}</Text>
     </Screen>
   );

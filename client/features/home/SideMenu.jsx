@@ -19,12 +19,12 @@ function Place({ place: { label, icon, person, useCount = useNoCount }, isCurren
       aria-label={count ? `${label} (${count})` : label}
       aria-current={isCurrent ? 'page' : undefined}
       onPress={onPress}
-      className={`min-h-11 flex-row items-center gap-3 rounded-lg px-2 ${isCurrent ? 'bg-tint' : ''}`}
+      className={`min-h-11 web:min-h-9 flex-row items-center gap-3 rounded-lg px-2 ${isCurrent ? 'bg-tint' : ''}`}
     >
       {person ? (
-        <Avatar name={person} size={32} />
+        <Avatar name={person} size={28} />
       ) : (
-        <IconSquare name={icon} size={32} tone={isCurrent ? 'accent' : 'plain'} />
+        <IconSquare name={icon} size={28} tone={isCurrent ? 'accent' : 'plain'} />
       )}
       <Text variant="label" tone={isCurrent ? 'title' : 'body'} className="flex-1">
         {label}
@@ -58,7 +58,8 @@ export function SideMenu() {
   const modules = useEntries('tiles')
     .filter(({ href }) => !tabs.some((tab) => tab.href === href))
     .map(({ label, icon, href }) => ({ label: t(label), icon, href }));
-  const current = useCurrentHref([...tabs, ...modules]);
+  const settings = { label: t('settings.title'), icon: 'settings-outline', href: '/settings' };
+  const current = useCurrentHref([...tabs, ...modules, settings]);
   const draw = (place) => (
     <Place key={place.href} place={place} isCurrent={place.href === current} onPress={() => open(place)} />
   );
@@ -79,7 +80,7 @@ export function SideMenu() {
         <Divider />
         <View>{modules.map(draw)}</View>
       </ScrollView>
-      <View className="border-t border-line px-3 py-2">{draw(tabs.at(-1))}</View>
+      <View className="border-t border-line px-3 py-2">{[settings, tabs.at(-1)].map(draw)}</View>
     </View>
   );
 }

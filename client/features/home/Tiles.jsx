@@ -17,7 +17,7 @@ export function Tiles() {
         {tiles.map(({ key, label, icon, href }) => (
           <View key={key} className="p-1" style={{ width: `${Math.floor(10_000 / columns) / 100}%` }}>
             <Touchable href={href} className="grow items-center gap-2 rounded-xl border border-line py-3">
-              <IconSquare name={icon} size={40} />
+              <IconSquare name={icon} size={40} tone="tint" />
               <Text variant="label" tone="title" className="max-w-full text-center">
                 {t(label)}
               </Text>

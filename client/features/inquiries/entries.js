@@ -1,5 +1,4 @@
 import { portalHas } from '../portal/PortalTabs';
-import { NewInquiries } from './NewInquiries';
 
 const inquiries = {
   label: 'inquiries:title',
@@ -11,7 +10,6 @@ const inquiries = {
 
 export const tiles = [inquiries];
 export const menuRows = [{ ...inquiries, group: 'sales' }];
-export const sections = [{ Component: NewInquiries, area: 'crm', order: 15 }];
 export const portalRows = [
   {
     label: 'inquiries:portal.title',

@@ -8,6 +8,7 @@ import { useIsWide } from '@/components';
 import { useColors, useScheme } from '@/components/colors';
 import { Overlays } from '@/components/overlays/Overlays';
 import { STACK_OPTIONS } from '@/components/StackLayout';
+import { ListTabBar } from '@/features/home/ListTabBar';
 import { SideMenu } from '@/features/home/SideMenu';
 import { useEntries } from '@/features/registry/useEntries';
 import { describePage } from '@/platform/page';
@@ -82,6 +83,7 @@ export function Root() {
           {isWide && member === 'staff' ? <SideMenu /> : null}
           <View className="flex-1">
             <Groups gate={gate} member={member} />
+            {!isWide && member === 'staff' ? <ListTabBar /> : null}
           </View>
           {userId && (!gate || gate === 'two-step') ? <WhileSignedIn key={`me:${userId}`} /> : null}
           {member ? <WhileOpen key={userId} /> : null}

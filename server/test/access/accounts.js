@@ -34,6 +34,7 @@ export const routes = {
   'POST /uploads': ['member'],
   'GET /uploads/:id': ['member', (it) => ({ id: it.upload.id })],
   'GET /dashboard': ['staff'],
+  'GET /today': ['staff'],
   'GET /first-steps': ['invoices:create'],
   'DELETE /first-steps': ['invoices:create'],
 };

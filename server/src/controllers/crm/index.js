@@ -3,7 +3,7 @@ export { checkColleague, listColleagues, nameOfUser, stillWorksIn } from './coll
 export { createClients, removeUnusedClients } from './clients/bulk.js';
 export { addClientFile, listClientFiles, removeClientFile } from './clients/files.js';
 export { listLookalikes } from './clients/lookalikes.js';
-export { overdueOf } from './clients/overdue.js';
+export { notYetDue, overdueOf } from './clients/overdue.js';
 export { listClients, listClientsInFull, searchClients, showClient } from './clients/read.js';
 export {
   addToClientTotals,

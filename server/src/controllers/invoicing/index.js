@@ -23,6 +23,7 @@ export { reindexDocumentsOf } from './documents/reindex.js';
 export { createReturn, listReturnableLines } from './documents/returns.js';
 export { checkSend, issueDraft, sendDocument } from './documents/send.js';
 export { sendOrAsk, thenSend } from './sending/sendOrAsk.js';
+export { BOOK_TOTAL, COUNT, lateBalance } from './documents/sums.js';
 export { totalsOf } from './documents/totals.js';
 export { correctDocument, voidDocument } from './documents/void.js';
 export { warnOfDuplicates } from './documents/warnings.js';

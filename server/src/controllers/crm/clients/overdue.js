@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { total } from '#server/db/queries.js';
 
 // What a split invoice's later instalments still hold back.
-const notYetDue = (today) => sql`(select coalesce(sum(amount), 0) from instalments
+export const notYetDue = (today) => sql`(select coalesce(sum(amount), 0) from instalments
   where instalments."documentId" = documents.id and instalments."dueDate" >= ${today})`;
 
 // Reads the index of a party's unpaid invoices, and no document.

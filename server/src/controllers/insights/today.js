@@ -1,0 +1,89 @@
+import { sql } from 'kysely';
+import { everyMonth, REPORT_PERIODS } from '#domain/periods.js';
+import { countOf, total } from '#server/db/queries.js';
+import { BOOK_TOTAL, COUNT, lateBalance, searchDocuments } from '../invoicing/index.js';
+import { IS_INVOICED } from '../proposals/index.js';
+import { figureByMonth } from '../reports/index.js';
+
+const MONTHS_OF_TREND = 6;
+const NAMED_OF_A_KIND = 3;
+
+const overdueInvoices = (ctx) => searchDocuments(ctx, { type: 'salesInvoice', overdue: true });
+
+const largest = (query) => query.orderBy('amount', 'desc').orderBy('id').limit(NAMED_OF_A_KIND).execute();
+
+async function documentsAmong(query, toName = query) {
+  const named = toName.select([
+    'id',
+    'version',
+    'type',
+    'number',
+    'partyId',
+    'partyName as name',
+    'issueDate as since',
+  ]);
+  return { count: await countOf(query), rows: await largest(named.select(BOOK_TOTAL.as('amount'))) };
+}
+
+const HAS_DRAFT_INVOICE = sql`exists (select 1 from documents billed where billed."proposalId" = documents.id
+  and billed."workspaceId" = documents."workspaceId" and not billed."isDeposit" and billed.status = 'draft')`;
+
+// Each kind answers how many records wait, and the first few. It is for those who can do the work.
+const KINDS = {
+  chase: {
+    isFor: (ctx) => ctx.can('invoices', 'edit'),
+    async find(ctx, { overdueCount }) {
+      const byClient = overdueInvoices(ctx)
+        .select(['partyId as id', COUNT, total(lateBalance(ctx)).as('amount'), sql`min("dueDate")`.as('since')])
+        .groupBy('partyId');
+      const rows = await largest(byClient);
+      for (const row of rows) row.name = (await ctx.db.get('clients', row.id)).name;
+      return { count: overdueCount, rows };
+    },
+  },
+  invoice: {
+    isFor: (ctx) => ctx.can('proposals') && ctx.can('invoices', 'create'),
+    // A job whose invoice is drafted is listed as that draft.
+    find(ctx) {
+      const accepted = searchDocuments(ctx, { type: 'proposal', status: 'accepted' }).where(sql`not ${IS_INVOICED}`);
+      return documentsAmong(accepted, accepted.where(sql`not ${HAS_DRAFT_INVOICE}`));
+    },
+  },
+  draft: {
+    isFor: (ctx) => ctx.can('invoices', 'edit'),
+    find: (ctx) => documentsAmong(searchDocuments(ctx, { type: 'salesInvoice', status: 'draft' })),
+  },
+  offer: {
+    isFor: (ctx) => ctx.can('proposals', 'edit'),
+    find: (ctx) => documentsAmong(searchDocuments(ctx, { type: 'proposal', status: 'draft' })),
+  },
+  inquiry: {
+    isFor: (ctx) => ctx.can('crm'),
+    async find(ctx) {
+      const waiting = ctx.db.selectFrom('inquiries').where('status', '=', 'new');
+      const oldest = waiting.select(['id', 'subject as name', 'createdAt as at']).orderBy('createdAt');
+      return { count: await countOf(waiting), rows: await oldest.limit(NAMED_OF_A_KIND).execute() };
+    },
+  },
+};
+
+async function moneyOf(ctx) {
+  const year = REPORT_PERIODS.last12Months(ctx.today);
+  const { rows } = await figureByMonth(ctx, 'revenue', year);
+  const late = overdueInvoices(ctx).select([COUNT, total(lateBalance(ctx)).as('amount')]);
+  const { count, amount } = await late.executeTakeFirst();
+  return { overdue: amount, overdueCount: count, months: everyMonth(rows, year).slice(-MONTHS_OF_TREND) };
+}
+
+// What Home adds to the dashboard's figures, and what needs doing, the largest sums first.
+export async function showToday(ctx) {
+  const money = ctx.can('invoices') ? await moneyOf(ctx) : null;
+  const [tasks, waiting] = [[], []];
+  for (const [kind, { isFor, find }] of Object.entries(KINDS)) {
+    const { count, rows } = isFor(ctx) ? await find(ctx, { ...money }) : {};
+    if (!count) continue;
+    waiting.push({ kind, count });
+    tasks.push(...rows.map((row) => ({ ...row, kind })));
+  }
+  return { money, waiting, tasks: tasks.sort((a, b) => (b.amount ?? 0) - (a.amount ?? 0)) };
+}
