@@ -16,3 +16,4 @@ export { listStatements, undoStatement } from './statements/history.js';
 export { importStatement } from './statements/import.js';
 export { showStanding } from './statements/standing.js';
 export { listRecordedNear } from './lines/nearby.js';
+export { waitingLines } from './lines/books.js';

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { everyMonth, REPORT_PERIODS } from '#domain/periods.js';
 import { countOf, total } from '#server/db/queries.js';
+import { waitingLines } from '../banking/index.js';
 import { BOOK_TOTAL, COUNT, lateBalance, searchDocuments } from '../invoicing/index.js';
 import { IS_INVOICED } from '../proposals/index.js';
 import { figureByMonth } from '../reports/index.js';
@@ -11,6 +12,12 @@ const NAMED_OF_A_KIND = 3;
 const overdueInvoices = (ctx) => searchDocuments(ctx, { type: 'salesInvoice', overdue: true });
 
 const largest = (query) => query.orderBy('amount', 'desc').orderBy('id').limit(NAMED_OF_A_KIND).execute();
+
+async function largestNamed(ctx, query, table) {
+  const rows = await largest(query);
+  for (const row of rows) row.name = (await ctx.db.get(table, row.id)).name;
+  return rows;
+}
 
 async function documentsAmong(query, toName = query) {
   const named = toName.select([
@@ -36,9 +43,16 @@ const KINDS = {
       const byClient = overdueInvoices(ctx)
         .select(['partyId as id', COUNT, total(lateBalance(ctx)).as('amount'), sql`min("dueDate")`.as('since')])
         .groupBy('partyId');
-      const rows = await largest(byClient);
-      for (const row of rows) row.name = (await ctx.db.get('clients', row.id)).name;
-      return { count: overdueCount, rows };
+      return { count: overdueCount, rows: await largestNamed(ctx, byClient, 'clients') };
+    },
+  },
+  bank: {
+    isFor: (ctx) => ctx.can('banking', 'edit'),
+    async find(ctx) {
+      const byAccount = waitingLines(ctx)
+        .select(['bankAccountId as id', COUNT, total(sql`abs(amount)`).as('amount')])
+        .groupBy('bankAccountId');
+      return { count: await countOf(waitingLines(ctx)), rows: await largestNamed(ctx, byAccount, 'bankAccounts') };
     },
   },
   invoice: {
