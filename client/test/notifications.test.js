@@ -2,6 +2,7 @@ import { beforeEach, expect, it, jest } from '@jest/globals';
 import { act } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { keepSignedIn, launchApp, NO_ANSWER, page, pass, press, screen, startStandIn } from '@/test/app';
+import { OWNER } from './standIn';
 import { constants, phone, setNetwork } from './phone';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
@@ -17,7 +18,9 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
 
-const tapOn = (link) => ({ notification: { request: { content: { data: { id: 'n1', link } } } } });
+const tapOn = (link, workspaceId) => ({
+  notification: { request: { content: { data: { id: 'n1', link, workspaceId } } } },
+});
 const NEWS = { id: 'n1', title: 'Sample news', body: '', createdAt: '2027-01-05T10:00:00.000Z' };
 
 let standIn;
@@ -48,6 +51,18 @@ it('opens the record of the push that started the app', async () => {
   await launchApp();
   await pass(1000);
   expect(screen.getByText('Sample news')).toBeOnTheScreen();
+});
+
+it("switches to another firm's push, and reads its record there", async () => {
+  const there = { ...OWNER, id: 'user-2', workspace: { ...OWNER.workspace, id: 'w-2' } };
+  standIn.routes['POST /me/workspace'] = () => (standIn.routes['GET /me'] = there);
+  await launchApp();
+  const [onTap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  await act(async () => onTap(tapOn('/notifications', 'w-2')));
+  for (let step = 0; step < 5; step += 1) await pass(200);
+  expect(screen.getByText('Sample news')).toBeOnTheScreen();
+  const calls = [...standIn.sent('POST /notifications/n1/read'), ...standIn.sent('GET /notifications').slice(-1)];
+  expect(calls.map(({ headers }) => headers['Workspace-Id'])).toEqual(['w-2', 'w-2']);
 });
 
 it('stops the pushes of a phone that signs out offline, and tells the server once it can', async () => {

@@ -195,6 +195,7 @@ test('the owner’s archive has every table and upload, and no secret, neighbour
   const secrets = {
     accounts: 'passwordHash',
     apiKeys: 'keyDigest',
+    webhooks: 'sealedSecret',
     invites: 'codeDigest',
     paymentConnections: 'sealedSecrets',
     mailboxes: 'sealedSecrets',

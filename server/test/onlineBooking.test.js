@@ -68,6 +68,15 @@ for (const provider of [stripe, paypal]) {
         [...new Set(items.map(({ kind, date }) => `${kind} ${date}`))],
         ['chargebackWon 2027-06-30', 'chargeback 2027-05-31', 'refund 2027-04-30', 'payment 2027-03-31'],
       );
+      const events = server.db
+        .selectFrom('publishedEvents')
+        .select('name')
+        .where('workspaceId', '=', owner.workspace.id);
+      const told = (await events.orderBy('id').execute()).map(({ name }) => name).filter((it) => /^payment/.test(it));
+      assert.deepEqual(
+        [...new Set(told)],
+        ['payment.recorded', 'payment.refunded', 'payment.chargedBack', 'payment.restored'],
+      );
     });
   }
 }

@@ -7,4 +7,7 @@ const row = (name, icon, path, order) => ({
   order,
 });
 
-export const menuRows = [row('keys', 'key-outline', 'api-keys', 65)];
+export const menuRows = [
+  row('keys', 'key-outline', 'api-keys', 65),
+  row('webhooks', 'git-network-outline', 'webhooks', 66),
+];

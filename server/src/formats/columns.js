@@ -6,7 +6,7 @@ export const MONEY_FIELDS =
   names(`amount balance closingBalance cost credit creditedAmount moneyIn moneyOut netAmount openingBalance
   paidAmount payable price promisedAmount refundable refunded revenue subtotal supplierCredit tax taxTotal total unitPrice
   expensedTax taxedAmount writtenOff lineTotal discountShare amountLeft`);
-export const COUNT_FIELDS = names(`reportCount seq unread
+export const COUNT_FIELDS = names(`reportCount refusedWith seq unread
   attempts per count daysOverdue nextSerial paymentTerms qty quantity reorderLevel revision missed
   secondsToFirstReply seq size stock unread`);
 

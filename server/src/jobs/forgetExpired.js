@@ -1,4 +1,5 @@
 import { addSeconds } from '#domain/dates.js';
+import { forgetOldDeliveries } from '../controllers/webhooks/index.js';
 import { EVENT_LIFETIME_SECONDS } from '../pipeline/events.js';
 import { KEY_LIFETIME_SECONDS } from '../pipeline/idempotency.js';
 
@@ -15,6 +16,7 @@ async function chore({ database, clock }) {
       .limit(KEYS_PER_RUN);
     await db.deleteFrom('idempotencyKeys').where('at', 'in', oldKeys).execute();
     await db.deleteFrom('publishedEvents').where('createdAt', '<', addSeconds(now, -EVENT_LIFETIME_SECONDS)).execute();
+    await forgetOldDeliveries(db, addSeconds(now, -EVENT_LIFETIME_SECONDS));
     await db.deleteFrom('sessions').where('expiresAt', '<', now).execute();
   });
 }

@@ -43,5 +43,6 @@ export async function undoImport(ctx, { id }) {
   await ctx.db.deleteFrom('importBatches').where('importId', '=', id).execute();
   const undone = await ctx.db.update('imports', before, { undoneAt: ctx.now });
   ctx.audit('reverse', 'import', undone, { label: undone.fileName });
+  await ctx.publish('import.undone', undone);
   return undone;
 }

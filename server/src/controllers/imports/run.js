@@ -77,6 +77,7 @@ async function save(tx, session, batches, details, advance) {
   }
   await session.close?.();
   tx.audit('create', 'import', made, { label: made.fileName });
+  await tx.publish('import.completed', made);
   return made.id;
 }
 

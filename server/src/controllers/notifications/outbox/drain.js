@@ -1,4 +1,6 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { addSeconds } from '#domain/dates.js';
+import { filtered } from '#server/db/queries.js';
 import { attemptMail, finishMail } from './mail.js';
 import { attemptPush, checkPushReceipt } from './push.js';
 
@@ -6,16 +8,18 @@ const AT_ONCE = 4;
 // Longer than any attempt can last. A row whose server died is taken up again when it ends.
 const LEASE_SECONDS = 300;
 const WAITS_SECONDS = [60, 300, 900, 3600, 4 * 3600, 12 * 3600];
+const LOOK_EVERY_MS = 250;
 const ATTEMPTS = { mail: attemptMail, push: attemptPush, pushReceipt: checkPushReceipt };
 
-async function claim({ database, clock }, channels) {
+const dueIn = (db, channels, now) => db.selectFrom('outbox').where('dueAt', '<=', now).where('channel', 'in', channels);
+
+const isOpen = async (services) => !services.jobs.isStopping() && !(await services.appSettings()).maintenance;
+
+async function claim({ database, clock }, channels, recordId) {
   const now = clock().toISOString();
   const firstDue = (db) =>
-    db
-      .selectFrom('outbox')
+    filtered(dueIn(db, channels, now), { recordId })
       .select('id')
-      .where('dueAt', '<=', now)
-      .where('channel', 'in', channels)
       .orderBy('dueAt')
       .limit(1);
   if (!(await firstDue(database.reader).executeTakeFirst())) return null;
@@ -37,15 +41,17 @@ function afterFailure(row, error, now) {
   return wait ? { ...problem, dueAt: addSeconds(now, wait) } : { ...problem, status, dueAt: null };
 }
 
-async function deliver(services, row, hooks) {
-  const { database, clock, log } = services;
-  const changes = await ATTEMPTS[row.channel](services, row, hooks).catch((error) => {
+const outcomeOf = ({ clock, log }, row, attempting) =>
+  attempting.catch((error) => {
     log.warn({ channel: row.channel, event: row.event, reason: error.message }, 'A message was not delivered');
     return afterFailure(row, error, clock().toISOString());
   });
+
+async function deliver(services, row, hooks) {
+  const changes = await outcomeOf(services, row, ATTEMPTS[row.channel](services, row, hooks));
   if (row.channel === 'mail') return finishMail(services, row, changes, hooks);
   // Nobody looks a push up afterwards.
-  await database.transaction('outbox', (db) =>
+  await services.database.transaction('outbox', (db) =>
     (changes.dueAt ? db.updateTable('outbox').set(changes) : db.deleteFrom('outbox'))
       .where('id', '=', row.id)
       .execute(),
@@ -54,11 +60,41 @@ async function deliver(services, row, hooks) {
 
 // Sends all that is due. Mail and push have separate lanes, so a mail server that hangs holds up no push.
 export async function drainOutbox(services, channels, hooks) {
-  const isOpen = async () => !services.jobs.isStopping() && !(await services.appSettings()).maintenance;
   async function work() {
-    for (let row; (await isOpen()) && (row = await claim(services, channels));) await deliver(services, row, hooks);
+    for (let row; (await isOpen(services)) && (row = await claim(services, channels));)
+      await deliver(services, row, hooks);
   }
   const outcomes = await Promise.allSettled(Array.from({ length: AT_ONCE }, work));
   const failure = outcomes.find(({ status }) => status === 'rejected');
   if (failure) throw failure.reason;
+}
+
+// Gives each `recordId` a lane of its own, so that one which hangs holds up only itself. Runs of a job never overlap,
+// so this goes on looking for new work while any lane is busy.
+export async function drainByRecord(services, channel, { attempt, finish }) {
+  const lanes = new Map();
+  let failure;
+  async function work(recordId) {
+    for (let row; (await isOpen(services)) && (row = await claim(services, [channel], recordId));) {
+      await finish(services, row, await outcomeOf(services, row, attempt(services, row)));
+    }
+  }
+  async function openLanes() {
+    const due = dueIn(services.database.reader, [channel], services.clock().toISOString())
+      .select('recordId')
+      .distinct();
+    for (const { recordId } of await due.execute()) {
+      if (lanes.has(recordId)) continue;
+      const lane = work(recordId).catch((error) => (failure ??= error));
+      lanes.set(
+        recordId,
+        lane.finally(() => lanes.delete(recordId)),
+      );
+    }
+  }
+  do {
+    await openLanes().catch((error) => (failure ??= error));
+    await Promise.race([Promise.all(lanes.values()), pause(LOOK_EVERY_MS, null, { ref: false })]);
+  } while (lanes.size);
+  if (failure) throw failure;
 }

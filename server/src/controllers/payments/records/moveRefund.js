@@ -8,7 +8,7 @@ import { payOutCredit } from './payOutCredit.js';
 async function book(ctx, refund, payment, { at, date = refund.date }) {
   await takeBack(ctx, refund, payment, date);
   const isChargeback = refund.kind === 'chargeback';
-  if (!isChargeback) await ctx.publish('payment.refunded', payment);
+  await ctx.publish(isChargeback ? 'payment.chargedBack' : 'payment.refunded', payment);
   if (!payment.documentId) return;
   const invoice = await ctx.db.find('documents', payment.documentId);
   const about = { paymentId: payment.id, refundId: refund.id, amount: refund.amount };
@@ -25,6 +25,7 @@ async function book(ctx, refund, payment, { at, date = refund.date }) {
 
 async function undo(ctx, before, payment, { at = ctx.now, date = ctx.today }) {
   const excess = isRefundBooked(before) ? await giveBack(ctx, before, date) : 0;
+  if (isRefundBooked(before)) await ctx.publish('payment.restored', payment);
   const invoice = await ctx.db.find('documents', payment.documentId);
   const about = { paymentId: payment.id, refundId: before.id, amount: before.amount };
   const isChargeback = before.kind === 'chargeback';

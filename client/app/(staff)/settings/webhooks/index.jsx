@@ -1,0 +1,1 @@
+export { WebhookListScreen as default } from '@/features/integrations/WebhookListScreen';

@@ -1,0 +1,21 @@
+// What other programs may be told of. Each begins with the kind of its record, and keeps its meaning once released.
+export const PUBLIC_EVENTS = [
+  'client.created',
+  'client.merged',
+  'import.completed',
+  'import.undone',
+  'inquiry.received',
+  'invoice.issued',
+  'invoice.paid',
+  'invoice.voided',
+  'payment.chargedBack',
+  'payment.recorded',
+  'payment.refunded',
+  'payment.restored',
+  'payment.reversed',
+  'proposal.issued',
+  'proposal.accepted',
+  'proposal.declined',
+  'ticket.opened',
+  'ticket.resolved',
+];

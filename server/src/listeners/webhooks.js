@@ -1,0 +1,3 @@
+import { queueEvent } from '../controllers/webhooks/index.js';
+
+export default { '*': queueEvent };
