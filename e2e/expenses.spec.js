@@ -21,8 +21,8 @@ test('an expense is passed on, the rest of a cheque is kept, and the next invoic
   await button(page, 'Add to this invoice').click();
   await button(page, 'Send').click();
   await button(page, 'Only issue').click();
-  expect((await api.get(`/clients/${partyId}/expenses`)).items).toEqual([]);
   await button(page, 'Record payment').click();
+  expect((await api.get(`/clients/${partyId}/expenses`)).items).toEqual([]);
   await field(page, 'Amount').fill('100');
   await button(page, 'Save, and keep €40.00 as credit').click();
   await expect(page.getByText('Payment saved. €40.00 is kept as credit.')).toBeVisible();

@@ -147,7 +147,7 @@ test('the accountant’s archive holds the period as it stood at its end', async
   ]);
   assert.equal(rowsOfCsv(files['Tax by rate.csv']).at(-1)['Tax due'], '1.65');
   assert.equal(rowsOfCsv(files['Aged receivables.csv']).at(-1).Total, '17.00');
-  assert.equal(Object.keys(filesOfZip(await owner.get('/exports/period.zip?pdfs=false'))).length, 10);
+  assert.equal(Object.keys(filesOfZip(await owner.get('/exports/period.zip?pdfs=false'))).length, 11);
 });
 
 test('the owner’s archive has every table and upload, and no secret, neighbour or private row', async () => {

@@ -93,7 +93,11 @@ async function assertBooks({ owner, partyId, bankAccountId, sums }) {
 
 test('any sequence of receipts, expenses and their undoing leaves the figures as plain sums have them', async () => {
   const done = new Set();
-  const anyStep = fc.tuple(fc.constantFrom('invoice', ...Object.keys(STEPS)), fc.integer({ min: 1, max: 900 }), fc.nat());
+  const anyStep = fc.tuple(
+    fc.constantFrom('invoice', ...Object.keys(STEPS)),
+    fc.integer({ min: 1, max: 900 }),
+    fc.nat(),
+  );
   const property = fc.asyncProperty(fc.array(anyStep, { minLength: 35, maxLength: 45 }), async (steps) => {
     const firm = await newFirm();
     for (const [name, amount, pick] of steps)

@@ -110,3 +110,16 @@ test('cash ahead goes by usual lateness, promises, credit, bills and recurring i
   const noBank = await newStaff(owner, { invoices: 'view', purchases: 'view' });
   for (const path of ['', '/items']) await noBank.refused(403, 'GET', `/reports/cash-ahead${path}`);
 });
+
+test('cash ahead expects each open instalment on its own date', async () => {
+  const owner = await newOwner();
+  const invoice = await addIssued(owner, [line(1, 900)]);
+  const instalments = [TODAY, '2027-04-27', '2027-05-11'].map((dueDate) => ({ dueDate, amount: 300 }));
+  await owner.put(`/documents/${invoice.id}/instalments`, { instalments });
+  await pay(owner, invoice, 400);
+  const { rows } = await owner.get('/reports/cash-ahead');
+  assert.deepEqual(
+    rows.slice(0, 4).map(({ moneyIn }) => moneyIn),
+    [0, 200, 0, 300],
+  );
+});

@@ -48,6 +48,7 @@ test('a cheque for too much is refused, until the rest is kept; it is one moveme
 test('money in advance is credit, which the next invoice offers', async () => {
   const { owner, partyId, bill, receive, credit } = await newFirm();
   await receive(20000);
+  assert.equal((await owner.get(`/clients/${partyId}/timeline`)).items[0].amount, 20000);
   const next = await bill(30000);
   assert.equal((await owner.get(`/documents/${next.id}/settlement`)).credit, 20000);
   await receive(500, { inAdvance: true });

@@ -39,7 +39,7 @@ function ReportPicker({ names }) {
     <Card outlined className="gap-3">
       <SelectInput label={t('insights:report')} options={options} value={name} onChange={setName} />
       {hasPeriod ? <PeriodPicker {...picker} /> : null}
-      {hasBasis ? <BasisPicker {...basis} /> : null}
+      {hasBasis ? <BasisPicker name={name} {...basis} /> : null}
       <Button title={t('insights:exportPdf')} icon="share-outline" writes onPress={exportPdf} />
     </Card>
   );

@@ -54,7 +54,7 @@ function Facts({ payment }) {
           tone="accent"
           href={`/documents/${payment.documentId}`}
         />
-        <KeyValue label={t('receipt.goesTo')} value={payment.documentId ? null : t('rest.name')} />
+        <KeyValue label={t('receipt.goesTo')} value={payment.documentId ? null : t(`credit.title.${payment.side}`)} />
         <KeyValue label={t('method')} value={methodName(payment)} />
         <KeyValue label={t('account')} value={payment.bankAccountName} />
         <KeyValue

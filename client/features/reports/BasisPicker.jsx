@@ -16,8 +16,8 @@ export function useBasis() {
   return { value, onChange };
 }
 
-export function BasisPicker({ value, onChange }) {
+export function BasisPicker({ name, value, onChange }) {
   const { t } = useTranslation('reporting');
   const options = BASES.map((it) => ({ value: it, label: t(`basis.${it}`), detail: t(`basis.about.${it}`) }));
-  return <SelectInput label={t('basis.label')} {...{ options, value, onChange }} />;
+  return <SelectInput label={t('basis.label', { context: name })} {...{ options, value, onChange }} />;
 }

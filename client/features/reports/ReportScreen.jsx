@@ -80,7 +80,7 @@ function Report({ name, partyId, firstSide, from, to }) {
       header={
         <>
           {hasPeriod ? <PeriodPicker {...picker} /> : null}
-          {hasBasis ? <BasisPicker {...basis} /> : null}
+          {hasBasis ? <BasisPicker name={name} {...basis} /> : null}
           {hasDay ? <DateInput label={t('asOf')} value={day} onChange={setDay} /> : null}
           {hasTwoSides ? <SegmentedTabs label={title} options={sides} value={report.side} onChange={setSide} /> : null}
           {report ? <Summary {...{ name, report, period, asOf }} /> : null}

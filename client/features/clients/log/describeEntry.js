@@ -29,6 +29,16 @@ const KINDS = {
     subject: title,
     href: `/inquiries/${recordId}`,
   }),
+  payment: (entry, t) =>
+    entry.documentId
+      ? documentEvent(entry, t)
+      : {
+          icon: 'wallet-outline',
+          tone: 'good',
+          title: t('payments:rest.name'),
+          subject: entry.title,
+          href: `/payments/${entry.recordId}`,
+        },
   ticket: ({ title, recordId }, t) => ({
     icon: 'help-buoy-outline',
     title: t('helpdesk:ticketOpened'),

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { signedAmountOf } from '#domain/otherMoney.js';
 import { mergedPage, page } from '#server/db/queries.js';
+import { FIRST_LINE } from '../expenses/index.js';
 import { namedTransfers } from './transfers.js';
 
 // The bank saw a receipt as one sum, so its first entry stands for all of them. The same goes for its reversal.
@@ -11,6 +12,9 @@ const overReceipt = (value) => sql`case when payments."receiptId" is not null an
     and shares."bankAccountId" || '' = entries."bankAccountId" and (shares."reversesId" is null) = (entries."reversesId" is null)
   ) end`;
 
+// An expense with no supplier goes by what it was for.
+const NAME = sql`coalesce(case when clients."isSundry" then ${FIRST_LINE} end, clients.name)`;
+
 const cashEntries = (ctx, accountId) =>
   ctx.db
     .selectFrom('ledgerEntries as entries')
@@ -18,7 +22,7 @@ const cashEntries = (ctx, accountId) =>
     .leftJoin('documents', 'documents.id', 'entries.documentId')
     .leftJoin('payments', 'payments.id', 'entries.paymentId')
     .selectAll('entries')
-    .select(['documents.number', 'clients.name', 'payments.reference'])
+    .select(['documents.number', NAME.as('name'), 'payments.reference'])
     .select([overReceipt(sql`sum(shares.cash)`).as('whole'), overReceipt(sql`count(*)`).as('parts')])
     .where('entries.bankAccountId', '=', accountId)
     .where(sql`entries.id = coalesce(${overReceipt(sql`min(shares.id)`)}, entries.id)`);

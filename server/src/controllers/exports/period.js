@@ -17,7 +17,7 @@ import {
   registerOf,
   reportCsv,
 } from '../reports/index.js';
-import { listOtherMoney, otherMoneyCsvRow } from '../banking/index.js';
+import { bankLinesBetween, listOtherMoney, otherMoneyCsvRow } from '../banking/index.js';
 import { documentPdf } from '../invoicing/index.js';
 import { uploadIdOf } from '../workspace/index.js';
 import { pdfEntry, sendArchive, uploadEntry } from './archive.js';
@@ -59,6 +59,11 @@ const COSTS = {
   ...fields('string', 'issueDate number partyName description categoryName'),
   ...fields('integer', 'amount total'),
 };
+const BANK_LINES = {
+  ...fields('string', 'date bankAccountName counterparty text'),
+  amount: 'integer',
+  explained: 'boolean',
+};
 const OTHER_MONEY = { ...fields('string', 'date kind bankAccountName note'), amount: 'integer' };
 
 async function* tables(ctx, { from, to, basis, decimalMark }) {
@@ -85,6 +90,10 @@ async function* tables(ctx, { from, to, basis, decimalMark }) {
     listed(COSTS, (input) => costRegisterOf(ctx, input)),
   );
   if (ctx.can('banking')) {
+    yield file(
+      'exports:file.bankLines',
+      listed(BANK_LINES, (input) => bankLinesBetween(ctx, input)),
+    );
     yield file(
       'exports:file.otherMoney',
       listed(OTHER_MONEY, (input) => listOtherMoney(ctx, input), otherMoneyCsvRow),

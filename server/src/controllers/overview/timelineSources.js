@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { DOCUMENT_AREAS } from '#domain/documents.js';
+import { AREA_OF_SIDE, DOCUMENT_AREAS } from '#domain/documents.js';
 import { matching, page } from '#server/db/queries.js';
 import { IMPORTED_TIME, viewableTypes } from '../invoicing/index.js';
 import { listInteractions, repliesToClient, withoutSpam } from '../crm/index.js';
@@ -93,6 +93,23 @@ export const TIMELINE_SOURCES = [
       return newest(ctx.db.selectFromQuery(matching(imported, q), 'imports').selectAll(), paging, 'imports', 'at');
     },
     entry: (row) => ({ kind: row.documentType, recordId: row.id, event: 'imported' }),
+  },
+  {
+    group: 'documents',
+    areas: ['invoices', 'purchases'],
+    // Money that was kept as credit is in no invoice's history.
+    read(ctx, { id, q, ...paging }) {
+      const sides = Object.keys(AREA_OF_SIDE).filter((side) => ctx.can(AREA_OF_SIDE[side]));
+      const kept = ctx.db
+        .selectFrom('payments')
+        .select(['id', 'at', 'amount', 'note', 'reference as title'])
+        .where('partyId', '=', id)
+        .where(sql`"documentId" is null`)
+        .where('reversedAt', 'is', null)
+        .where('side', 'in', sides);
+      return newest(matching(kept, q, 'ownWords'), paging, 'payments', 'at');
+    },
+    entry: (row) => ({ kind: 'payment', recordId: row.id, event: 'keptAsCredit' }),
   },
   {
     group: 'tickets',

@@ -13,7 +13,7 @@ const ALL_WORDS = sql`coalesce(documents."searchText", (select "sortName" from c
 export function searchesFor(ctx, q, paymentsFrom) {
   const withWords = paymentsFrom('payments').select(ALL_WORDS.as('words'));
   const worded = withWords.where(sql`payments."ownWords" <> ''`);
-  const advances = withWords.where('documentId', 'is', null).where('ownWords', '=', '');
+  const advances = withWords.where(sql`"documentId" is null`).where('ownWords', '=', '');
   return [
     matching(paymentsFrom('documents').where('ownWords', '=', ''), q),
     ...[worded, advances].map((it) => matching(ctx.db.selectFromQuery(it, 'payments').selectAll(), q, 'words')),

@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { DAYS_AHEAD, expectedIn, payableIn } from '#domain/cashAhead.js';
 import { addDays, addMonths, daysBetween } from '#domain/dates.js';
 import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
+import { groupBy } from '#domain/groupBy.js';
+import { openInstalments } from '#domain/instalments.js';
 import { missedPeriods, periodAfter } from '#domain/recurrence.js';
 import { daysFrom } from '#server/db/queries.js';
 import { CREDIT_COLUMN } from '../../books/index.js';
@@ -42,11 +44,30 @@ function draw(amounts, partyId, most) {
   return taken;
 }
 
+// An invoice that was split counts as its open instalments, each on its own date.
+async function byInstalment(ctx, invoices) {
+  const rows = await ctx.db
+    .selectFrom('instalments')
+    .select(['documentId', 'dueDate', 'amount'])
+    .where(sql`(select unpaid from documents where documents.id = "documentId")`)
+    .orderBy('dueDate')
+    .execute();
+  if (rows.length === 0) return invoices;
+  const plans = groupBy(rows, ({ documentId }) => documentId);
+  const partsOf = (invoice) =>
+    openInstalments(plans.get(invoice.id), invoice.balance).map(({ dueDate, open }) => ({
+      ...invoice,
+      balance: open,
+      dueIn: daysBetween(ctx.today, dueDate),
+    }));
+  return invoices.flatMap((it) => (plans.has(it.id) ? partsOf(it) : it)).sort((a, b) => a.dueIn - b.dueIn);
+}
+
 // Unpaid invoices, the longest due first, each less the credit that its party could put toward it.
 async function owedOnSide(ctx, side) {
   const holders = ctx.db.selectFrom('clients').where(CREDIT_COLUMN[side], '>', 0);
   const credit = await mapOf(holders.select(['id', `${CREDIT_COLUMN[side]} as value`]));
-  const invoices = await ctx.db
+  const unpaid = await ctx.db
     .selectFrom('documents')
     .select(['id', 'partyId', 'balance'])
     .select(sql`cast(${daysFrom(sql.lit(ctx.today), 'dueDate')(ctx)} as integer)`.as('dueIn'))
@@ -55,6 +76,7 @@ async function owedOnSide(ctx, side) {
     .orderBy('dueDate')
     .orderBy('id')
     .execute();
+  const invoices = await byInstalment(ctx, unpaid);
   for (const invoice of invoices) invoice.balance -= draw(credit, invoice.partyId, invoice.balance);
   return invoices;
 }

@@ -1,0 +1,3 @@
+export async function up({ index }) {
+  await index('payments', ['workspaceId', 'partyId', 'at', 'id'], { name: 'advances', where: '"documentId" is null' });
+}
