@@ -94,6 +94,16 @@ const WITH_BALANCE = {
   }),
 };
 const WITHOUT_BALANCE = {
+  'a type for the sign, and stray quotation marks': rows(
+    'Date,Description,Type,Amount',
+    '2027-03-15,"Größe & Söhne "GS" INV-0007",Deposit,1250.00',
+    '2027-03-16,Fuel,Payment,64.80',
+  ),
+  'a card’s credits written negative': rows(
+    'Date,Description,Debit,Credit',
+    '03/15/2027,Größe & Söhne INV-0007,,-1250.00',
+    '03/16/2027,Fuel,64.80,',
+  ),
   'marked amounts': rows(
     'Date;Description;Amount',
     '2027-03-15;Größe & Söhne INV-0007;1,250.00 CR',

@@ -18,6 +18,7 @@ import {
 } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { useAccount, useDeleteAccount, useMovements, useSaveAccount } from './queries';
+import { StatementsRow } from './StatementsRow';
 import { AccountSheet, TransferSheet } from './sheets';
 
 function Movement({ movement: { kind, name, number, reference, documentId, paymentId, date, amount, isReversal } }) {
@@ -40,12 +41,13 @@ function Balance({ account }) {
   const { t } = useTranslation('banking');
   const { money } = useFormat();
   return (
-    <View className="pb-3">
+    <View className="gap-3 pb-3">
       <Card outlined className="gap-1">
         <Text variant="detail">{t('balance')}</Text>
         <Amount testID="balance" variant="figure" value={account.balance} />
         <KeyValue label={t('openingBalance')} value={money(account.openingBalance)} />
       </Card>
+      <StatementsRow account={account} />
     </View>
   );
 }

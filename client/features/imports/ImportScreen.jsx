@@ -13,7 +13,7 @@ import { importableKinds, KINDS } from './kinds';
 import { Figures, Rows } from './Outcome';
 import { useImportSteps } from './useImportSteps';
 
-function Progress({ progress, stored }) {
+export function Progress({ progress, stored }) {
   const { t } = useTranslation('importing');
   const label = stored ? t('progress.storing', stored) : t(progress < 1 ? 'progress.sending' : 'progress.reading');
   return (
@@ -91,7 +91,7 @@ function Result({ kind, steps: { file, result, reset } }) {
 }
 
 function Steps({ kind }) {
-  const steps = useImportSteps(kind);
+  const steps = useImportSteps(`/imports/${kind}`);
   if (steps.result) return <Result kind={kind} steps={steps} />;
   return steps.preview ? <Preview kind={kind} steps={steps} /> : <Start kind={kind} steps={steps} />;
 }

@@ -23,7 +23,7 @@ export function Figures({ outcome: { created, skipped, failed, newClients, total
   );
 }
 
-function Entries({ entries, count, tone }) {
+export function Entries({ entries, count, tone }) {
   const { t } = useTranslation('importing');
   const [shown, setShown] = useState(ROWS_AT_ONCE);
   return (

@@ -9,11 +9,11 @@ export const useWarehouseChoices = (isWanted) =>
 
 const UPLOAD = { mostBytes: LIMITS.importBytes, quiet: true };
 
-export const usePreview = (kind) => useUpload(`/imports/${kind}`, { ...UPLOAD, refresh: false });
+export const usePreview = (url) => useUpload(url, { ...UPLOAD, refresh: false });
 
 // `stored` is { done, total } once the server has begun to store rows.
-export function useImport(kind) {
-  const upload = useUpload(`/imports/${kind}`, UPLOAD);
+export function useImport(url) {
+  const upload = useUpload(url, UPLOAD);
   const [stored, setStored] = useState(null);
   useSocketEvent('import.progress', setStored);
   function run(file, options) {

@@ -3,8 +3,8 @@ import { pickDocument } from '@/platform/pickers';
 import { useImport, usePreview } from './queries';
 
 // A file, the user's choices about it, the server's preview of both, and at last the result.
-export function useImportSteps(kind) {
-  const [previewing, importing] = [usePreview(kind), useImport(kind)];
+export function useImportSteps(url) {
+  const [previewing, importing] = [usePreview(url), useImport(url)];
   const [state, setState] = useState({});
   const latest = useRef(null);
 

@@ -32,7 +32,7 @@ function addRow(rows, number, values) {
   if (rows.length > MOST_ROWS || number > ROWS_OF_A_SPREADSHEET) throw tooManyRows();
 }
 
-function readText(bytes, { encoding, pickHeadings }) {
+function readText(bytes, { encoding, pickHeadings, hasStrayQuotes }) {
   const { text: raw, ...coding } = decodeText(bytes, encoding);
   // What a command printed into a file may have a terminal's colour codes, with semicolons in them.
   const decoded = stripVTControlCharacters(raw);
@@ -44,7 +44,9 @@ function readText(bytes, { encoding, pickHeadings }) {
   let number = 0;
   function step({ data, errors }) {
     number += 1;
-    if (errors.length) throw unreadable('brokenQuotes', { row: number });
+    // A bare quotation mark inside a cell does no harm while the row ends where it should.
+    const isHarmless = ({ code }) => hasStrayQuotes && code === 'InvalidQuotes' && !data.join().includes('\n');
+    if (!errors.every(isHarmless)) throw unreadable('brokenQuotes', { row: number });
     addRow(rows, number, data);
   }
   Papa.parse(text, { delimiter, newline: '\n', fastMode: false, step });

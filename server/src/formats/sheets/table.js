@@ -79,14 +79,16 @@ function splitOffFurniture(rows, above, { mayBeGrouped }) {
 export async function readTable(bytes, kind, { sheet: wanted, columns: chosen, encoding }) {
   const match = matcherOf(kind);
   const pickHeadings = (lines) => best(lines, (line) => likelihood(match, line.split(/[,;\t|]/, LIMITS.importColumns)));
-  const sheets = (await readSheets(bytes, { encoding, pickHeadings })).map((sheet) => {
-    const top = sheet.rows.slice(0, TITLE_ROWS);
-    const header = best(top, ({ cells }) => likelihood(match, cells));
-    if (!isRecord(match, header) && !kind.isRecord?.(header.cells))
-      return { ...sheet, header, start: top.indexOf(header) + 1 };
-    const width = Math.max(...top.map(({ cells }) => cells.length));
-    return { ...sheet, header: { number: top[0].number, cells: Array(width).fill(''), width }, start: 0 };
-  });
+  const sheets = (await readSheets(bytes, { encoding, pickHeadings, hasStrayQuotes: kind.hasStrayQuotes })).map(
+    (sheet) => {
+      const top = sheet.rows.slice(0, TITLE_ROWS);
+      const header = best(top, ({ cells }) => likelihood(match, cells));
+      if (!isRecord(match, header) && !kind.isRecord?.(header.cells))
+        return { ...sheet, header, start: top.indexOf(header) + 1 };
+      const width = Math.max(...top.map(({ cells }) => cells.length));
+      return { ...sheet, header: { number: top[0].number, cells: Array(width).fill(''), width }, start: 0 };
+    },
+  );
   const sheet = sheets.find(({ name }) => name === wanted) ?? best(sheets, (it) => scoreOf(match, it.header.cells));
   const headings = sheet.header.cells.map(String);
   const isOurs = isOurExport(headings);

@@ -1,7 +1,7 @@
 import { parseDate } from '../sheets/dates.js';
-import { parseNumber } from '../sheets/numbers.js';
+import { parseNumber, unwrapNumber } from '../sheets/numbers.js';
 import { textOf } from '../sheets/row.js';
-import { directionOf, FIELDS, NUMBERED_TEXT } from './vocabulary.js';
+import { directionOf, FIELDS, impliedDirectionOf, NUMBERED_TEXT } from './vocabulary.js';
 
 const MOST_OWN_ACCOUNTS = 10;
 
@@ -13,6 +13,28 @@ const mostly = ({ values }, test) => values.filter(test).length > values.length 
 const distinct = (column) => new Set(column?.values).size;
 const finder = (columns) => (field) => columns.find((it) => it.field === field && it.values.length);
 
+const isSigned = (cell) => /^[-+]?\d+[.,]\d\d$/.test(cell);
+const isNegative = (cell) => unwrapNumber(textOf(cell)).isNegative;
+const hasBothSigns = ({ values }) => values.some(isNegative) && !values.every(isNegative);
+
+function rolesOf(figures, rowCount) {
+  const [first, second, third] = figures;
+  const signed = figures.filter(hasBothSigns);
+  // Two columns that share the rows between them are money out and money in.
+  const isPair = second && !hasBothSigns(first) && first.values.length + second.values.length <= rowCount;
+  if (isPair)
+    return [
+      [first, 'moneyOut'],
+      [second, 'moneyIn'],
+      [third, 'balance'],
+    ].filter(([it]) => it);
+  if (third) return signed.length === 1 ? [[signed[0], 'amount']] : [];
+  return [
+    [first, 'amount'],
+    [second, 'balance'],
+  ].filter(([it]) => it);
+}
+
 // Without headings that we know: the first dates, the first figures with decimals, and all that has words.
 function matchByContent(columns) {
   const [find, free] = [finder(columns), (test) => columns.filter((it) => !it.field && mostly(it, test))];
@@ -20,11 +42,7 @@ function matchByContent(columns) {
   if (dates && !find('date')) dates.field = 'date';
   if (!columns.some(({ field }) => ['amount', 'moneyIn', 'moneyOut'].includes(field))) {
     const figures = free(isNumber).filter(({ values }) => values.some((it) => /[.,]\d\d?\D*$/.test(it)));
-    const [first, second] = figures;
-    // Two columns that share the rows between them are money out and money in.
-    const isPair = second && first.values.length + second.values.length <= find('date')?.values.length;
-    const fields = isPair ? ['moneyOut', 'moneyIn', 'balance'] : ['amount', 'balance'];
-    if (figures.length <= fields.length) figures.forEach((column, at) => (column.field = fields[at]));
+    for (const [column, field] of rolesOf(figures, find('date')?.values.length)) column.field = field;
   }
   if (find('text') || find('counterparty')) return;
   for (const column of free((it) => /\p{L}{3}/u.test(textOf(it)) && !isDate(it))) column.field = 'text';
@@ -36,12 +54,23 @@ function sortAccounts(columns) {
   const [own, other] = [find('account'), find('counterpartyAccount')];
   const besideName = (it) => ['counterparty', 'payer'].includes(columns[it.index - 1]?.field);
   const besideBank = (it) => /^(bic|blz|swift|bankleitzahl)/.test(columns[it.index + 1]?.key);
+  // The cards of several people share one account.
+  if (own && columns.some(({ key }) => key === 'cardmember')) own.field = undefined;
   if (other?.key === 'no' && !besideName(other)) other.field = undefined;
   if (other?.key === 'iban' && !besideName(other) && distinct(other) === 1) other.field = own ? undefined : 'account';
   for (const column of columns.filter(({ field, key }) => field === 'account' && !key.includes('auftrag'))) {
     const isTheirs = distinct(column) > MOST_OWN_ACCOUNTS || (!other && (besideName(column) || besideBank(column)));
     if (isTheirs) column.field = 'counterpartyAccount';
   }
+}
+
+// Amounts without signs may stand beside a type such as "Deposit" or "Payment".
+function findImpliedDirection(columns) {
+  const find = finder(columns);
+  if (find('direction') || !find('amount') || find('amount').values.some(isNegative)) return;
+  const waysOf = ({ values }) => new Set(values.map((it) => impliedDirectionOf(textOf(it))));
+  const column = columns.find((it) => !it.field && waysOf(it).size === 2 && !waysOf(it).has(undefined));
+  if (column) column.field = 'direction';
 }
 
 function reconsider(columns) {
@@ -62,14 +91,14 @@ function reconsider(columns) {
   }
   sortAccounts(columns);
   matchByContent(columns);
+  findImpliedDirection(columns);
 }
-
-const isSigned = (cell) => /^[-+]?\d+[.,]\d\d$/.test(cell);
 
 // What readTable needs to find a statement in a sheet.
 export const STATEMENT = {
   fields: FIELDS,
   reconsider,
+  hasStrayQuotes: true,
   // A line may say "Deposit" or "Debit", which are headings too.
   isRecord: (cells) => cells.some(isDate) && cells.some(isNumber),
 };

@@ -1,6 +1,7 @@
 import { detailsOf } from './mt940Details.js';
 import { dayOf, demanded, joined, minorOf, unreadable } from './values.js';
 
+const WIDEST_ROW = 65;
 const FIELD = /^:(\d\d[A-Z]?|NS):(.*)/;
 const END_OF_MESSAGE = /^(-(\}.*|XXX)?\s*$|\{\d:)/;
 const BALANCE = /^([CD])(\d{6})([A-Z]{3})?([\d,.]+)/;
@@ -10,7 +11,9 @@ const ENTRY = /^(\d\d)(\d{4})(\d{4})?\s*([RE]?[CD])[A-Z]?\s?(\d[\d,.]*)(?:[A-Z].
 function fieldsOf(text) {
   const fields = [];
   let current;
-  for (const row of text.split(/\r\n?|\n|@@/).map((it) => it.replace(/(?!\t)\p{Cc}|^\{1:.*\{4:/gu, ''))) {
+  for (const written of text.split(/\r\n?|\n|@@/).map((it) => it.replace(/(?!\t)\p{Cc}|^\{1:.*\{4:/gu, ''))) {
+    // Spaces past a row's width are padding.
+    const row = written.length > WIDEST_ROW ? written.trimEnd() : written;
     const [, tag, value] = FIELD.exec(row) ?? [];
     if (tag) fields.push((current = { tag, rows: [value] }));
     else if (END_OF_MESSAGE.test(row)) current = undefined;

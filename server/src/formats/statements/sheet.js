@@ -15,6 +15,11 @@ const NAMED_CURRENCY = new RegExp(`\\b(${CURRENCIES.join('|')})\\b|[€£$¥₹]
 
 const isMostly = (list, test) => list.filter(test).length > list.length / 2;
 
+function usualSignOf([column] = []) {
+  const figures = column?.values.map((it) => unwrapNumber(textOf(it))).filter(({ digits }) => /[1-9]/.test(digits));
+  return isMostly(figures ?? [], (it) => it.isNegative) ? -1 : 1;
+}
+
 // The currency in the amounts' heading or beside their digits.
 function markedCurrency({ byField }, currency) {
   const [column] = AMOUNTS.flatMap((field) => byField[field] ?? []);
@@ -107,13 +112,11 @@ export async function readSheet(bytes, options) {
   file.byField.text?.sort((a, b) => a.index - b.index);
   signMarkedAmounts(file);
   settleConventions(file, STATEMENT, options);
-  const [out] = file.byField.moneyOut ?? [];
-  const figures = out?.values.map((it) => unwrapNumber(textOf(it))).filter(({ digits }) => /[1-9]/.test(digits));
-  file.outSign = figures?.length && isMostly(figures, (it) => it.isNegative) ? -1 : 1;
+  file.usualSigns = { moneyIn: usualSignOf(file.byField.moneyIn), moneyOut: usualSignOf(file.byField.moneyOut) };
   const found = readRows(file);
   const signs = options.signs ?? (looksReversed(file, found.lines) ? 'reversed' : 'asWritten');
   return {
-    source: `sheet ${table.columns.map(({ field }) => field?.[0] ?? '-').join('')}`.slice(0, 60),
+    source: `sheet ${table.columns.map(({ key }) => key[0] ?? '-').join('')}`.slice(0, 60),
     table,
     signs,
     questions: Object.values(file.questions),

@@ -3,7 +3,15 @@ import { fold } from '#domain/text.js';
 import { parseDate } from '../sheets/dates.js';
 import { bad, textOf, Verdict } from '../sheets/row.js';
 import { joined } from './values.js';
-import { BARE_BALANCE, CLOSING_ROW, directionOf, NOT_BOOKED, OPENING_ROW, TOTAL_ROW } from './vocabulary.js';
+import {
+  BARE_BALANCE,
+  CLOSING_ROW,
+  directionOf,
+  impliedDirectionOf,
+  NOT_BOOKED,
+  OPENING_ROW,
+  TOTAL_ROW,
+} from './vocabulary.js';
 
 const MARKED = /^(.*[\d\p{Sc}])\s*(cr|dr|db|[cdsh])\.?$/iu;
 const DAY_IN_TEXT = /\d{1,4}[-./]\d\d?[-./]\d{2,4}/;
@@ -35,11 +43,11 @@ export function unlessUnreadable(read) {
 
 const moneyOf = (row, field) => row.money(field, { rounds: true });
 
-// Money out is written with or without a minus. One that differs from the rest of its column is a correction.
-function amountOf(row, outSign) {
+// Money in and out are each written with or without a minus. One that differs from the rest of its column is a correction.
+function amountOf(row, signs) {
   const [amount, out, into] = ['amount', 'moneyOut', 'moneyIn'].map((field) => moneyOf(row, field));
-  if (out || into) return (into ?? 0) - (out ?? 0) * outSign;
-  const direction = directionOf(row.text('direction'));
+  if (out || into) return (into ?? 0) * signs.moneyIn - (out ?? 0) * signs.moneyOut;
+  const direction = impliedDirectionOf(row.text('direction'));
   return direction && amount ? Math.abs(amount) * (direction === 'out' ? -1 : 1) : amount;
 }
 
@@ -54,19 +62,22 @@ export function statedClosing(cells, minorOf, order) {
 }
 
 // A line, or why the row is none: 'furniture', 'pending', or 'continued' for more of the text above.
-export function readRow(row, { outSign, width, columns }) {
+export function readRow(row, { usualSigns, width, columns }) {
   const labels = labelsOf(row.cells);
   if (labels.some((it) => OPENING_ROW.test(it) || CLOSING_ROW.test(it))) return 'furniture';
   const [day] = row.columnsOf('date').map((column) => row.textAt(column));
-  if ([row.text('status'), day].some((it) => NOT_BOOKED.test(fold(it)))) return 'pending';
+  if ([...row.all('status'), day].some((it) => NOT_BOOKED.test(fold(it)))) return 'pending';
   const hasFigure = ['amount', 'moneyOut', 'moneyIn'].some((field) => row.text(field));
-  if (!hasFigure) return row.text('date') ? 'furniture' : 'continued';
+  if (!hasFigure && !/\d/.test(row.text('date'))) return row.text('date') ? 'furniture' : 'continued';
   if (!/\d/.test(day) && labels.some((it) => TOTAL_ROW.test(it) || BARE_BALANCE.test(it))) return 'furniture';
   if (!day && row.text('date')) return 'pending';
   // Some banks put no quotation marks around a text with commas, which does no harm in the last column.
   const overflow = row.cells.slice(width).map(textOf);
   if (overflow.length && columns[width - 1]?.field !== 'text') throw bad('tooManyCells');
-  const amount = amountOf(row, outSign);
+  const amount = amountOf(row, usualSigns);
+  // A day's balance may have a row to itself.
+  if (amount === undefined && !hasFigure && (row.text('text') || row.text('counterparty')))
+    throw bad('lineWithoutAmount');
   if (!amount) return 'furniture';
   if (!day) throw bad('noDate');
   if (Math.abs(amount) > LIMITS.amount) throw bad('amountTooLarge');
@@ -75,7 +86,7 @@ export function readRow(row, { outSign, width, columns }) {
     row: row.number,
     date: row.date('date'),
     amount,
-    counterparty: amount > 0 ? payer || payee : payee || payer,
+    counterparty: amount > 0 ? payer || payee : payee,
     counterpartyAccount: row.text('counterpartyAccount'),
     text: joined([...row.all('text'), ...overflow]),
     account: row.text('account'),

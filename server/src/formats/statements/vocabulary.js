@@ -75,7 +75,8 @@ export const FIELDS = {
       Zahlungsgrund, Libellé, Libellé de l'opération, Libellé simplifié, Label, Détail, Détails, Motif, Communication,
       Informations complémentaires, Concepto, Descripción, Detalle, Referencia, Observaciones, Movimiento, Más datos,
       Omschrijving, Mededelingen, Betalingskenmerk, Descrizione, Causale, Descrição, Histórico, Tytuł, Opis operacji,
-      Beskrivning, Tekst, Viesti, Check number, Cheque number, Check or slip number, Transaction`,
+      Beskrivning, Tekst, Viesti, Check number, Cheque number, Check or slip number,
+      Invoice number, Transaction`,
   },
   counterpartyAccount: {
     headings: `Counterparty account, Counterparty IBAN, Counterparty account number, Partner IBAN, Payee account number,
@@ -86,21 +87,27 @@ export const FIELDS = {
     headings: `Auftragskonto, IBAN Auftragskonto, Own account, Bank account, Account number, Account, Kontonummer, Konto,
       Numéro de compte, Compte, Produit, Número de cuenta, Cuenta, Rekening, Rekeningnummer, IBAN/BBAN`,
   },
-  currency: { headings: 'Currency, Ccy, Währung, Devise, Monnaie, Monn, Moneda, Divisa, Munt, Muntsoort, Waluta' },
-  status: { headings: 'Status, State, Transaction status, Info, Statut, État, Estado' },
+  currency: {
+    headings:
+      'Currency, Payment currency, Ccy, Währung, Devise, Monnaie, Monn, Moneda, Divisa, Munt, Muntsoort, Waluta',
+  },
+  status: { several: true, headings: 'Balance impact, Status, State, Transaction status, Info, Statut, État, Estado' },
 };
 
 // Columns such as "VWZ1" to "VWZ14", over which a long text is spread.
 export const NUMBERED_TEXT = /^(vwz|verwendungszweck(zeile)?|description|beschreibung|omschrijving|details?|text)\d+$/;
 
-export const directionOf = meanings({
-  out: 'D, Dr, Db, DBIT, Debit, Débito, Debet, S, Soll, Belastung, Af, Cargo, Debe, Withdrawal, Out',
-  in: 'C, Cr, CRDT, Credit, Crédito, H, Haben, Gutschrift, Bij, Abono, Haber, Deposit, In',
+const OUT = 'D, Dr, Db, DBIT, Debit, Débito, Debet, S, Soll, Belastung, Af, Cargo, Debe, Withdrawal, Out';
+const IN = 'C, Cr, CRDT, Credit, Crédito, H, Haben, Gutschrift, Bij, Abono, Haber, Deposit, In';
+export const directionOf = meanings({ out: OUT, in: IN });
+export const impliedDirectionOf = meanings({
+  out: `${OUT}, Payment, Purchase, Check, Cheque, Fee, Expense, ATM, Lastschrift, Ausgang, Ausgabe, Retrait, Retiro`,
+  in: `${IN}, Income, Receipt, Refund, Interest, Eingang, Einnahme, Dépôt, Depósito, Ingreso`,
 });
 
 // These are tested on folded text.
 export const NOT_BOOKED =
-  /^(pending|reverted|declined|denied|failed|cancell?ed|(umsatz )?vorgemerkt|offen|ausstehend|en attente|pendiente)\b/;
+  /^(pending|memo$|reverted|declined|denied|failed|cancell?ed|(umsatz )?vorgemerkt|offen|ausstehend|en attente|pendiente)\b/;
 
 const ON_A_DAY =
   '( (as (of|at)|on|at|am|vom|per|zum|au|le|al?))?( [-\\d./ ]+| \\d+ \\w+ \\d+)?( \\(?[a-z]{3}\\)?)? ?:?$';

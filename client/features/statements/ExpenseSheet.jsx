@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { explanationSchema } from '#domain/schemas/bankLines.js';
+import { FormSheet, MoreOptions, TextField } from '@/components';
+import { CategoryField } from '@/features/expenses/CategoryField';
+import { IncludedTaxField, SupplierField } from '@/features/expenses/fields';
+
+// A statement does not show a purchase's tax, so none is claimed until someone names it.
+export function ExpenseSheet({ line, onExplain, ...sheet }) {
+  const { t } = useTranslation('statements');
+  return (
+    <FormSheet
+      {...sheet}
+      title={t('way.expense')}
+      submitLabel={t('confirm')}
+      schema={explanationSchema}
+      initialValues={{
+        ...{ lineId: line.id, kind: 'expense', total: -line.amount, description: line.counterparty || line.text },
+        ...{ categoryId: null, partyId: null, taxRate: 0, taxIds: [] },
+      }}
+      onSubmit={onExplain}
+    >
+      <CategoryField />
+      <IncludedTaxField />
+      <MoreOptions>
+        <TextField name="description" label={t('expenses:description')} />
+        <SupplierField />
+      </MoreOptions>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { sumOf } from '#domain/money.js';
+import { explanationSchema } from '#domain/schemas/bankLines.js';
+import { FormSheet, MoneyField, NamedPickerField, Notice, QueryState, useForm } from '@/components';
+import { useParties } from '@/features/documents/queries';
+import { useUnpaidInvoices } from '@/features/payments/queries';
+import { useCan, useFormat } from '@/store';
+import { Ticks } from './Ticks';
+
+const useAnyParty = ({ q }) => useParties({ q });
+
+function Invoices({ line, invoices }) {
+  const { t } = useTranslation('statements');
+  const [{ values }, { money, date }, can] = [useForm(), useFormat(), useCan()];
+  const ticked = invoices.filter(({ id }) => values.documentIds.includes(id));
+  const rest = Math.abs(line.amount + (values.fee ?? 0)) - sumOf(ticked, 'balance');
+  const rows = invoices.map(({ id, number, dueDate, balance }) => ({
+    ...{ id, title: number, amount: balance },
+    subtitle: t('payments:dueOn', { date: date(dueDate) }),
+  }));
+  const effect = rest === 0 ? 'effect.settled' : rest > 0 ? 'effect.credit' : 'effect.staysDue';
+  return (
+    <>
+      <Ticks name="documentIds" rows={rows} />
+      {ticked.length && can('purchases', 'create') ? <MoneyField name="fee" label={t('fee')} emptyValue={0} /> : null}
+      <Notice tone={rest === 0 ? 'good' : 'neutral'} message={t(effect, { amount: money(Math.abs(rest)) })} />
+    </>
+  );
+}
+
+function Fields({ line }) {
+  const { t } = useTranslation('payments');
+  const [{ values, setValue }, side] = [useForm(), line.amount > 0 ? 'sales' : 'purchases'];
+  const invoices = useUnpaidInvoices(values.partyId, side);
+  return (
+    <>
+      <NamedPickerField
+        name="partyId"
+        label={t(`party.${side}`)}
+        useOptions={useAnyParty}
+        onPick={() => setValue('documentIds', [])}
+      />
+      {values.partyId ? (
+        <QueryState query={invoices} rows={2}>
+          {({ items }) => <Invoices line={line} invoices={items} />}
+        </QueryState>
+      ) : null}
+    </>
+  );
+}
+
+export function InvoicesSheet({ line, onExplain, ...sheet }) {
+  const { t } = useTranslation('statements');
+  return (
+    <FormSheet
+      {...sheet}
+      title={t(line.amount > 0 ? 'way.invoices' : 'way.bills')}
+      submitLabel={t('confirm')}
+      schema={explanationSchema}
+      validate={({ partyId }) => (partyId ? {} : { partyId: t('validation:required') })}
+      prepare={(values) => ({ ...values, fee: values.documentIds.length ? values.fee : 0 })}
+      initialValues={{ lineId: line.id, kind: 'invoices', partyId: null, documentIds: [], fee: 0, keepRest: true }}
+      onSubmit={onExplain}
+    >
+      <Fields line={line} />
+    </FormSheet>
+  );
+}
