@@ -10,6 +10,7 @@ const LAYERS = [
   ['banking'],
   ['expenses'],
   ['proposals', 'payments'],
+  ['eInvoices'],
   ['invoicing'],
   ['books', 'helpdesk', 'chat'],
   ['crm', 'inventory', 'hr'],

@@ -1,3 +1,4 @@
+import { canBeEInvoice, eInvoiceNeeds, formatFor } from '../eInvoices.js';
 import { rulesOf } from './presets.js';
 
 // What a need's `when` may say. Each gets its value and the facts: { firm, party, document, taxes }.
@@ -14,18 +15,23 @@ const BUYER_OWES_THE_TAX = { categories: ['reverseCharge', 'intraEu'] };
 const EVERYWHERE = ['firm.vatId', 'party.vatId'].map((field) => ({ field, when: BUYER_OWES_THE_TAX }));
 
 // Each answers the needs that it has of a firm's sales invoices and credit notes.
-const SOURCES = [() => EVERYWHERE, ({ firm }) => rulesOf(firm).needs];
+const SOURCES = [
+  () => EVERYWHERE,
+  ({ firm }) => rulesOf(firm).needs,
+  (facts) => eInvoiceNeeds(formatFor(facts.firm, facts.party), facts),
+];
 
 const SIDES = ['firm', 'party', 'document'];
 
 // The needs that apply and are not met, each as the fields of which one is enough: [['firm.vatId', 'firm.taxNumber']].
-function unmetNeeds(needs, facts) {
-  const isFilled = (path) => Boolean(path.split('.').reduce((record, name) => record[name], facts));
+export function unmetNeeds(needs, facts) {
+  const valueAt = (path) => path.split('.').reduce((record, name) => record[name], facts);
   const applies = ({ when = {} }) => Object.entries(when).every(([name, value]) => CONDITIONS[name](value, facts));
   const unmet = needs
     .filter(applies)
-    .map(({ field, or = [] }) => [field, ...or])
-    .filter((fields) => !fields.some(isFilled));
+    .map(({ field, or = [], holds = Boolean }) => ({ fields: [field, ...or], holds }))
+    .filter(({ fields, holds }) => !fields.map(valueAt).some((value) => value && holds(value)))
+    .map(({ fields }) => fields);
   // The strictest comes first, and a field is asked for once.
   const asked = [];
   for (const fields of [...unmet].sort((a, b) => a.length - b.length)) {
@@ -36,7 +42,7 @@ function unmetNeeds(needs, facts) {
 }
 
 export function missingDetails(facts) {
-  if (!['salesInvoice', 'salesReturn'].includes(facts.document.type)) return [];
+  if (!canBeEInvoice(facts.document)) return [];
   return unmetNeeds(
     SOURCES.flatMap((needsOf) => needsOf(facts)),
     facts,

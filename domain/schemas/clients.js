@@ -1,3 +1,4 @@
+import { E_INVOICE_FORMATS } from '../eInvoices.js';
 import { LANGUAGES } from '../languages.js';
 import { LIMITS } from '../limits.js';
 import { taxIds } from '../pricing/line.js';
@@ -23,6 +24,7 @@ export const clientSchema = object({
   phone: text(50),
   ...PARTY_DETAILS,
   buyerReference: text(100),
+  eInvoiceFormat: optionalChoice(E_INVOICE_FORMATS),
   taxIds: taxIds(),
   language: optionalChoice(LANGUAGES),
   paymentTerms: integer(0, 365).nullable(),

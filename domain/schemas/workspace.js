@@ -52,6 +52,7 @@ export const workspaceSchema = newWorkspaceSchema.shape({
   paymentTerms: integer(0, 365),
   defaultNotes: text(2000),
   taxRounding: choice(TAX_ROUNDINGS),
+  eInvoicing: flag(),
   pricesIncludeTax: flag(),
   paperSize: choice(['A4', 'Letter']),
   lockDate: date(),

@@ -32,6 +32,7 @@ const BLANK = {
   country: null,
   kind: 'customer',
   language: null,
+  eInvoiceFormat: null,
   paymentTerms: null,
   ownerId: null,
   tags: [],

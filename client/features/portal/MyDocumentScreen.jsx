@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isUnpaid } from '#domain/documents.js';
+import { comesAsXml } from '#domain/eInvoices.js';
 import { standingWordingOf, titleOf } from '#domain/letterhead.js';
 import { whyClosed } from '#domain/proposals.js';
 import {
@@ -27,7 +28,7 @@ import { useFormat } from '@/store';
 import { MyAnswer } from './MyAnswer';
 import { MyBadge, MyDocumentRow } from './MyDocumentRow';
 import { Instructions, PaySheet, PendingNotice } from './PaySheet';
-import { openMyPdf, refreshAll, useMyDocument } from './queries';
+import { openMyEInvoice, openMyPdf, refreshAll, useMyDocument } from './queries';
 import { ReceiptRow } from './ReceiptsScreen';
 
 const CLOSED_TONES = { accepted: 'good', declined: 'bad', expired: 'waiting', superseded: 'waiting' };
@@ -93,6 +94,15 @@ function Detail({ document }) {
         records={document.payments}
         draw={(it) => <ReceiptRow key={it.id} payment={it} number={document.number} />}
       />
+      {comesAsXml(document) ? (
+        <Button
+          writes
+          variant="secondary"
+          icon="code-slash-outline"
+          title={t('eInvoices:saveXml')}
+          onPress={() => openMyEInvoice(document)}
+        />
+      ) : null}
       <Card outlined className="gap-3">
         <Addresses type={document.type} {...document.parties} />
         <SmallPrint text={document.footer} />

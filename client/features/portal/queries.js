@@ -6,6 +6,7 @@ export const useMyInvoices = (filters) => usePagedList('/portal/invoices', { ...
 export const useMyProposals = (filters) => usePagedList('/portal/proposals', filters);
 export const useMyDocument = (id) => useRecord(id && `/portal/documents/${id}`);
 export const useMyDocumentAction = (id) => useWrite((action, body) => post(`/portal/documents/${id}/${action}`, body));
+export const openMyEInvoice = ({ id, number }) => openFile(`/portal/documents/${id}/e-invoice`, `${number}.xml`);
 export const openMyPdf = ({ id, number }) => openFile(`/portal/documents/${id}/pdf`, `${number}.pdf`);
 
 export const useMyAccount = (isOn) => useRecord(isOn ? '/portal/account' : null);

@@ -1,3 +1,4 @@
+import { attachEInvoice } from '../controllers/eInvoices/index.js';
 import * as invoicing from '../controllers/invoicing/index.js';
 import * as payments from '../controllers/payments/index.js';
 import { drainOutbox } from '../controllers/notifications/index.js';
@@ -8,6 +9,7 @@ import { attachStatement } from '../controllers/reports/index.js';
 // Each kind of attachment, as (ctx, attachment, mail) → { fileName, body }. They are made at sending, outside any transaction.
 const ATTACHMENTS = {
   document: invoicing.attachDocument,
+  eInvoice: attachEInvoice,
   receipt: payments.attachReceipt,
   statement: attachStatement,
   upload: attachFile,

@@ -31,6 +31,7 @@ export async function isUsableLogo(ctx, logoUrl) {
 //   totals              [[label, value; 'strong']]. The last is highlighted
 //   introduction, sections   text above the table, and [[heading, text]] below it
 //   badge, watermark, link   { text, tone: 'good', 'bad' or 'plain' }; a word; { url, label, hint } as a QR code
+//   facturX             { xml, issuedAt }, which makes the file PDF/A-3 with that XML inside
 export async function tablePdf(ctx, printout) {
   const { firm = ctx.workspace, party, partyLabel, language = ctx.language, fileName, bank, ...rest } = printout;
   const t = translator(language);

@@ -21,6 +21,13 @@ function assertWholePng({ image, imgData, width, height }) {
   if (pixels.length < (width * height * image.pixelBitlength) / 8) throw new Error('The picture is cut short');
 }
 
+// PDF/A allows no bare CMYK in a file that is meant for RGB, so the four inks come with a formula for it.
+function describedInks() {
+  const toRgb = new RecordedObject({ FunctionType: 4, Domain: [0, 1, 0, 1, 0, 1, 0, 1], Range: [0, 1, 0, 1, 0, 1] });
+  toRgb.end(Buffer.from(`{ 1 exch sub ${'4 -1 roll 1 exch sub 1 index mul exch '.repeat(3)}pop }`));
+  return ['DeviceN', ['Cyan', 'Magenta', 'Yellow', 'Black'], 'DeviceRGB', toRgb];
+}
+
 function decode(bytes) {
   const image = new PDFDocument({ autoFirstPage: false, font: null }).openImage(bytes);
   const { width, height, orientation } = image;
@@ -28,7 +35,9 @@ function decode(bytes) {
   if (image.imgData) assertWholePng(image);
   else if (bytes.lastIndexOf('ffd9', 'hex') < bytes.lastIndexOf('ffda', 'hex'))
     throw new Error('The picture is cut short');
+  if (!image.imgData && image.bits !== 8) throw new Error('No PDF holds a JPEG of this depth');
   image.embed({ ref: (data) => new RecordedObject(data) });
+  if (image.colorSpace === 'DeviceCMYK') image.obj.data.ColorSpace = describedInks();
   return { width, height, orientation, recorded: image.obj };
 }
 

@@ -43,7 +43,7 @@ export function demandPrintable(content, share = 1) {
 export const checkLogo = (ctx, logo) => shortTurn(ctx, () => printShort({ logo }));
 
 export function print(ctx, content, logo) {
-  const { characters, shaped, breaks } = demandPrintable(content);
+  const { characters, shaped, breaks } = demandPrintable({ ...content, facturX: null });
   const isShort = characters + COST_OF_SLOW * (shaped + breaks) <= MOST_FOR_SHORT;
   // Stopping a task ends its thread, which only a long one is worth.
   return isShort

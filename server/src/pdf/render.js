@@ -72,5 +72,10 @@ export default function render({ content, logo }) {
   drawFigures(sheet, content);
   content.sections?.filter(([, text]) => text).forEach((section) => drawSection(sheet, section));
   finishPages(sheet, content, smallPrint);
-  return sheet.toPdf({ title: content.heading, author: content.firmName, language: content.language });
+  return sheet.toPdf({
+    title: content.heading,
+    author: content.firmName,
+    language: content.language,
+    facturX: content.facturX,
+  });
 }

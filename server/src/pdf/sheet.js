@@ -1,6 +1,7 @@
 import PDFDocument from 'pdfkit';
 import { toBytes } from 'pdfkit/output';
 import { FontSet } from './embedding.js';
+import { ARCHIVAL, attachFacturX } from './facturX.js';
 
 const PAPER = { A4: [595.28, 841.89], Letter: [612, 792] };
 const MARGIN = 48;
@@ -93,9 +94,16 @@ export class Sheet {
     }
   }
 
-  toPdf({ title, author, language }) {
+  toPdf({ title, author, language, facturX }) {
     const info = { Title: title, Author: author, Creator: author };
-    const pdf = new PDFDocument({ autoFirstPage: false, font: null, info, lang: language, displayTitle: true });
+    const pdf = new PDFDocument({
+      autoFirstPage: false,
+      font: null,
+      info,
+      lang: language,
+      displayTitle: true,
+      ...(facturX && ARCHIVAL),
+    });
     const bytes = toBytes(pdf);
     const fonts = this.#fonts.embedIn(pdf);
     for (const { operators, extras } of this.pages) {
@@ -104,6 +112,7 @@ export class Sheet {
       pdf.addContent(Buffer.from(operators.join('\n') + '\n', 'latin1'));
       extras.forEach((draw) => draw(pdf));
     }
+    if (facturX) attachFacturX(pdf, facturX);
     pdf.end();
     return bytes;
   }

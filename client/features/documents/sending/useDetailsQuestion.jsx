@@ -46,7 +46,10 @@ function DetailsSheet({ draft, onAnswer }) {
   const [{ workspace }, can, action] = [useMe(), useCan(), useDocumentAction({ warn: false })];
   const party = useParty(draft.partyId).data ?? {};
   const needsOf = (side) => draft.missing.filter(([path]) => path.startsWith(`${side}.`));
-  const isComplete = (values) => draft.missing.every((paths) => paths.some((path) => getIn(values, path)?.trim()));
+  const unmetIn = (values) => draft.missing.filter((paths) => !paths.some((path) => getIn(values, path)?.trim()));
+  // An e-invoice cannot be sent anyway.
+  const errorsIn = (values) =>
+    Object.fromEntries(workspace.eInvoicing ? unmetIn(values).map(([path]) => [path, t('validation:required')]) : []);
   // A VAT ID is checked for its holder's country.
   const withCountries = (values) => ({
     ...values,
@@ -59,11 +62,14 @@ function DetailsSheet({ draft, onAnswer }) {
       schema={missingDetailsSchema}
       initialValues={{ documentId: draft.id }}
       prepare={withCountries}
-      submitLabel={({ values }) => t(isComplete(values) ? 'missing.send' : 'missing.anyway')}
+      validate={errorsIn}
+      submitLabel={({ values }) =>
+        t(workspace.eInvoicing || !unmetIn(values).length ? 'missing.send' : 'missing.anyway')
+      }
       onSubmit={async (value) => onAnswer(await action.run(draft.id, 'details', { ...value, version: draft.version }))}
       onClose={() => onAnswer(null)}
     >
-      <Text>{t('missing.message')}</Text>
+      <Text>{t(workspace.eInvoicing ? 'eInvoices:needed' : 'missing.message')}</Text>
       <Side title={workspace.name} needs={needsOf('firm')} record={workspace} mayEdit={can('settings', 'edit')} />
       <Side title={draft.partyName} needs={needsOf('party')} record={party} />
       <Side title={t('documents:details')} needs={needsOf('document')} />

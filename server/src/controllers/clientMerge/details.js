@@ -6,7 +6,7 @@ import { distinctTags } from '../crm/index.js';
 
 const NOTED_IF_DIFFERENT = ['company', 'vatId', 'taxNumber', 'registerNumber', 'buyerReference', 'electronicAddress'];
 // Not the language: a client without one is written to in the workspace's, and that must not change.
-const FILLED_IF_BLANK = [...NOTED_IF_DIFFERENT, 'email', 'phone', 'paymentTerms', 'ownerId'];
+const FILLED_IF_BLANK = [...NOTED_IF_DIFFERENT, 'email', 'phone', 'paymentTerms', 'ownerId', 'eInvoiceFormat'];
 
 const isBlank = (value) => value === '' || value == null;
 const differs = (a, b, field) => !isBlank(b[field]) && fold(a[field] ?? '') !== fold(b[field]);

@@ -40,6 +40,7 @@ export { formatsIn } from './formatsIn.js';
 export { changeNumbering, listNumbering } from './numbering/settings.js';
 export { pickItems, pickParties, pickRecent, showLineItem, showParty } from './pickers/pickers.js';
 export { documentPdf, factsOf, showDocumentPdf } from './printing/documentPdf.js';
+export { issuedRecordOf } from './printing/facturX.js';
 export { totalRows } from './printing/figures.js';
 export { billSchedule, schedulesDue } from './recurring/bill.js';
 export { catchUpRecurring } from './recurring/catchUp.js';

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { ISSUED_STATUSES, typesBookedOn } from '#domain/documents.js';
 import { filtered, matching, page } from '#server/db/queries.js';
 import { notFound } from '#server/errors.js';
+import { clientsEInvoice } from '../eInvoices/index.js';
 import * as invoicing from '../invoicing/index.js';
 import * as payments from '../payments/index.js';
 import * as proposals from '../proposals/index.js';
@@ -42,6 +43,8 @@ export async function showOwnDocument(ctx, { id }) {
 }
 
 export const showOwnPdf = async (ctx, { id }) => invoicing.documentPdf(ctx, await ownDocument(ctx, id));
+
+export const showOwnEInvoice = async (ctx, { id }) => clientsEInvoice(ctx, await ownDocument(ctx, id));
 
 export async function acceptOwnProposal(ctx, { id, ...answer }) {
   const { proposal } = await proposals.accept(ctx, await ownDocument(ctx, id), answer);

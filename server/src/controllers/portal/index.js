@@ -14,7 +14,8 @@ export {
   listOwnProposals,
   payOwnInvoice,
   showOwnDocument,
+  showOwnEInvoice,
   showOwnPdf,
 } from './documents.js';
 export { returnFromCheckout, SHARED_INTENTS, submitSharedForm } from './sharedForms.js';
-export { showSharedLogo, showSharedPage, showSharedPdf } from './sharedPage.js';
+export { showSharedEInvoice, showSharedLogo, showSharedPage, showSharedPdf } from './sharedPage.js';

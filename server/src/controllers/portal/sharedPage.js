@@ -5,6 +5,7 @@ import { whyClosed, withChoice } from '#domain/proposals.js';
 import { documentPage } from '#server/pages/document/documentPage.js';
 import { PRIVATE_HEADERS } from '#server/pages/frame.js';
 import { notFound } from '#server/errors.js';
+import { clientsEInvoice } from '../eInvoices/index.js';
 import * as invoicing from '../invoicing/index.js';
 import * as payments from '../payments/index.js';
 import { uploadIdOf } from '../workspace/index.js';
@@ -74,6 +75,11 @@ export async function showSharedPdf(ctx) {
   const pdf = await invoicing.documentPdf(ctx, await sharedDocumentOf(ctx));
   return { ...pdf, headers: PRIVATE_HEADERS };
 }
+
+export const showSharedEInvoice = async (ctx) => ({
+  ...(await clientsEInvoice(ctx, await sharedDocumentOf(ctx))),
+  headers: PRIVATE_HEADERS,
+});
 
 export async function showSharedLogo(ctx) {
   const { logoUrl } = (await invoicing.partiesOf(ctx, await sharedDocumentOf(ctx))).firm;

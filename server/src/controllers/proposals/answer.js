@@ -2,6 +2,7 @@ import { chosenLineIds, withChoice } from '#domain/proposals.js';
 import { depositAskedFor, sumLines } from '#domain/pricing/index.js';
 import { conflict, notFound } from '#server/errors.js';
 import { changeDocument, linesOf } from '../books/index.js';
+import { isReadyToIssue } from '../eInvoices/index.js';
 import { presentDocument, recordEvent, replaceLines, totalsOf, issueDraft } from '../invoicing/index.js';
 import { draftDeposit } from './deposits.js';
 import { demandOpen, findProposal } from './find.js';
@@ -52,7 +53,8 @@ export async function accept(ctx, proposal, answer) {
   if (asked === 0) return { proposal: accepted, deposit: null };
   const share = { percent: accepted.depositPercent, dueDate: ctx.today };
   const { lines: _lines, ...draft } = await draftDeposit(ctx, accepted, share);
-  return { proposal: accepted, deposit: await issueDraft(ctx, draft) };
+  // A detail that its e-invoice lacks is not the client's to mend, so the deposit then waits as a draft.
+  return { proposal: accepted, deposit: (await isReadyToIssue(ctx, draft)) ? await issueDraft(ctx, draft) : null };
 }
 
 export function decline(ctx, proposal, { name, reason = '' }) {

@@ -53,6 +53,13 @@ export async function updateWorkspace(ctx, changes) {
   return ctx.transact((tx) => saveWorkspace(tx, changes));
 }
 
+// An e-invoice rounds each tax once.
+function roundingFor({ eInvoicing, taxRounding }, before) {
+  if (!(eInvoicing ?? before.eInvoicing)) return {};
+  if (taxRounding === 'line') throw conflict('eInvoices:needsTotalRounding', {}, 'taxRounding');
+  return { taxRounding: 'total' };
+}
+
 export async function saveWorkspace(ctx, changes) {
   const before = await ctx.db.find('workspaces', ctx.workspace.id);
   checkLockDate(ctx, before, changes);
@@ -65,6 +72,7 @@ export async function saveWorkspace(ctx, changes) {
   const enabledModules = MODULES.filter((module) => (changes.enabledModules ?? before.enabledModules).includes(module));
   const workspace = await ctx.db.update('workspaces', before, {
     ...withCountrySettings(changes, before),
+    ...roundingFor(changes, before),
     enabledModules,
   });
   ctx.audit('edit', 'workspace', workspace, { before });

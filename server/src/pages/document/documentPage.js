@@ -1,5 +1,6 @@
 import { isInvoice, isUnpaid, toldStatusOf } from '#domain/documents.js';
 import { amountDue } from '#domain/instalments.js';
+import { comesAsXml, FORMAT_NAMES } from '#domain/eInvoices.js';
 import { titleOf } from '#domain/letterhead.js';
 import { renderPage, styleSheet } from '../frame.js';
 import { html } from '../html.js';
@@ -28,6 +29,12 @@ function headline({ document, formats: { t, money, date }, canChoose, today }) {
   </p>`;
 }
 
+function eInvoiceLink({ document, path, formats: { t } }) {
+  const label =
+    comesAsXml(document) && t('eInvoices:download', { format: FORMAT_NAMES[document.parties.eInvoiceFormat] });
+  return label && html`<a class="button secondary" href="${path}/e-invoice">${label}</a>`;
+}
+
 function panelOf(view) {
   if (view.document.type === 'proposal') return answerPanel(view);
   return isInvoice(view.document) ? payPanel(view) : {};
@@ -44,6 +51,7 @@ export function documentPage(view) {
     <div class="stack">
       <div class="card stack">${headline(view)}${form.problem && notice('bad', form.problem)}${main}</div>
       <a class="button secondary" href="${path}/pdf">${t('sharing:download')}</a>
+      ${eInvoiceLink(view)}
     </div>
     ${more}
   </div>`;

@@ -5,7 +5,10 @@ const CONTACT = { ...fields('string', 'name jobTitle email phone'), getsInvoices
 
 export const CLIENT = {
   ...fields('string', 'id workspaceId name kind company email phone address postcode city region country'),
-  ...fields('string', 'vatId taxNumber registerNumber buyerReference electronicAddress language notes ownerId'),
+  ...fields(
+    'string',
+    'vatId taxNumber registerNumber buyerReference electronicAddress eInvoiceFormat language notes ownerId',
+  ),
   ...fields('integer', 'version paymentTerms revenue balance credit payable supplierCredit'),
   tags: ['string'],
   taxIds: ['string'],

@@ -42,5 +42,6 @@ export default [
     limits: perLink('sharedReturns', 30),
   }),
   get('/p/d/:token/pdf', holder, portal.showSharedPdf, { ...page, limits: perLink('sharedPdfs', 60) }),
+  get('/p/d/:token/e-invoice', holder, portal.showSharedEInvoice, { ...page, limits: perLink('sharedPdfs', 60) }),
   get('/p/d/:token/logo', holder, portal.showSharedLogo, page),
 ];

@@ -5,7 +5,7 @@ export const WORKSPACE = {
   ...fields('string', 'logoUrl paymentInstructions defaultNotes paperSize country region taxRounding'),
   ...fields('string', 'postcode city vatId registerNumber electronicAddress iban bic footer fiscalYearStart'),
   ...fields('string', 'vatIdLabel taxNumberLabel registerNumberLabel invoiceTitle invoiceWording'),
-  ...fields('boolean', 'taxRegistered offersCountry'),
+  ...fields('boolean', 'taxRegistered offersCountry eInvoicing'),
   ...fields('integer', 'version paymentTerms'),
   enabledModules: ['string'],
   ...fields('boolean', 'currencyFixed requiresTwoStep pricesIncludeTax'),

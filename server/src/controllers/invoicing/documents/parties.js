@@ -1,3 +1,4 @@
+import { formatFor } from '#domain/eInvoices.js';
 import { FIRM_FIELDS, PARTY_FIELDS } from '#domain/letterhead.js';
 
 const pickFrom = (record, names) => Object.fromEntries(names.map((name) => [name, record[name]]));
@@ -11,6 +12,7 @@ export async function partiesOf(ctx, document) {
 export function partiesWith(ctx, party) {
   return {
     language: party.language ?? ctx.workspace.defaultLanguage,
+    eInvoiceFormat: formatFor(ctx.workspace, party),
     firm: pickFrom(ctx.workspace, FIRM_FIELDS),
     party: pickFrom(party, PARTY_FIELDS),
   };

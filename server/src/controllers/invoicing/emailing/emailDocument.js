@@ -1,5 +1,6 @@
 import { areaOf, isIssued } from '#domain/documents.js';
 import { amountDue } from '#domain/instalments.js';
+import { comesAsXml } from '#domain/eInvoices.js';
 import { conflict } from '#server/errors.js';
 import { compose, mailsAbout, presentMail, sendMail } from '../../notifications/index.js';
 import { findDocument, replacedNumberOf } from '../documents/find.js';
@@ -58,7 +59,7 @@ export async function mailDocument(ctx, document, { to, subject, body, note, opt
     to: to ?? draft.to,
     event: draft.event,
     wording: { subject: subject || draft.subject, body: [text, ...missing].join('\n\n') },
-    attachments: [{ kind: 'document', id: document.id }],
+    attachments: ['document', ...(comesAsXml(document) ? ['eInvoice'] : [])].map((kind) => ({ kind, id: document.id })),
     recordId: document.id,
     about: { documentIds: [document.id] },
     link: `/documents/${document.id}`,

@@ -10,6 +10,7 @@ import { linesOf } from '../../books/index.js';
 import { instalmentsOf } from '../documents/instalments.js';
 import { partiesOf } from '../documents/parties.js';
 import { publishedUrlOf } from '../sharing/links.js';
+import { facturXOf } from './facturX.js';
 import { lineTable, totalRows } from './figures.js';
 import { formatsIn } from '../formatsIn.js';
 
@@ -80,6 +81,7 @@ export async function documentPdf(ctx, document) {
     ...lineTable(document, lines, formats),
     totals: totalRows(document, lines, formats),
     link: linkOf(ctx, document, t),
+    facturX: await facturXOf(ctx, document),
     sections: [
       ['', wordingOf(document, lines, firm)],
       [t('terms:instalment.title'), asksForPayment && plan.map((row) => row.join(': ')).join('\n')],

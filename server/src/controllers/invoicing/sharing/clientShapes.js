@@ -37,7 +37,7 @@ export const CLIENT_DOCUMENT = {
   instalments: INSTALMENTS,
   answeredAt: 'instant',
   parties: {
-    language: 'string',
+    ...fields('string', 'language eInvoiceFormat'),
     firm: fields('string', FIRM_FIELDS.join(' ')),
     party: fields('string', ['name', 'company', ...ADDRESS_PARTS, ...NUMBER_FIELDS, 'buyerReference'].join(' ')),
   },

@@ -1,0 +1,1 @@
+export { EInvoiceSettingsScreen as default } from '@/features/eInvoices/SettingsScreen';

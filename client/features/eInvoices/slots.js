@@ -1,0 +1,3 @@
+import { IssuedAs } from './IssuedAs';
+
+export const documentSections = [{ Component: IssuedAs, order: 25 }];

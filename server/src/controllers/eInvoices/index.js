@@ -1,0 +1,1 @@
+export { attachEInvoice, clientsEInvoice, freezeEInvoice, isReadyToIssue, showEInvoice } from './outgoing.js';

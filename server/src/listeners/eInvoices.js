@@ -1,0 +1,3 @@
+import { freezeEInvoice } from '../controllers/eInvoices/index.js';
+
+export default { 'document.issued': freezeEInvoice };
