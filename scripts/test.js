@@ -11,8 +11,7 @@ await main(async () => {
   const cores = availableParallelism();
   const programs = findPostgres();
   const chromium = process.env.CHROMIUM_PATH || onPath('chromium', 'chromium-browser', 'google-chrome');
-  const isNamed = ({ stage, file }) => names.some((name) => name === stage || file?.includes(name));
-  let tasks = testTasks({ cores, cacheLint: !values.all }).filter((task) => names.length === 0 || isNamed(task));
+  let tasks = testTasks({ cores, cacheLint: !values.all, names });
   if (tasks.length === 0) throw new Error(`No stage or test file is called ${names.join(' or ')}.`);
   const has = (stage) => tasks.some((task) => task.stage === stage);
 

@@ -4,7 +4,8 @@ import { CLIENT, ROOT } from './steps.js';
 
 const SUPPORT_IMPORT = /from '(\.[^']*\.js)'/g;
 // The long files start first, so that none is left running alone at the end.
-const LONG = /assistantRoles|access\.test|badInput|property|Chaos|operations/;
+const LONG = /assistantRoles|access\.test|badInput|Chaos|operations/;
+const FILES_PER_PROCESS = 8;
 
 const testsIn = (folder) =>
   readdirSync(path.join(ROOT, folder), { recursive: true })
@@ -25,26 +26,32 @@ function usesDatabase(file) {
   return false;
 }
 
-const nodeTest = (stage) => (file) => ({
+const nodeTest = (stage, files) => ({
   stage,
-  file,
-  title: file,
-  command: `node --test-reporter=spec ${file}`,
+  title: files.map((file) => path.basename(file, '.test.js')).join(' '),
+  command: `node --test-reporter=spec scripts/testTogether.js ${files.join(' ')}`,
   minutes: 10,
   counts: { passed: /^ℹ pass (\d+)/m, failed: /^ℹ fail (\d+)/m },
 });
 
+function inGroups(files) {
+  const count = Math.ceil(files.length / FILES_PER_PROCESS);
+  return Array.from({ length: count }, (_, group) => files.filter((_file, at) => at % count === group));
+}
+
 // All that `npm test` does, in the order of starting. A task without `counts` counts as one test.
-export function testTasks({ cores, cacheLint }) {
+export function testTasks({ cores, cacheLint, names }) {
+  const isNamed = (stage, file) => names.length === 0 || names.some((name) => name === stage || file?.includes(name));
   const workers = Math.ceil(cores / 2);
   const cache = cacheLint ? '--cache --cache-strategy content --cache-location node_modules/.cache/eslint/' : '';
   const eslint = `npx eslint --max-warnings 0 ${cache} .`;
   const serverTests = testsIn('server/test');
-  const files = [
-    ...[...testsIn('domain/test'), ...serverTests].map(nodeTest('sqlite')),
-    ...serverTests.filter(usesDatabase).map(nodeTest('postgres')),
-  ];
-  return [
+  const stages = Object.entries({
+    sqlite: [...testsIn('domain/test'), ...serverTests],
+    postgres: serverTests.filter(usesDatabase),
+  }).map(([stage, files]) => [stage, files.filter((file) => isNamed(stage, file))]);
+  const nodeTests = (groupsOf) => stages.flatMap(([stage, files]) => groupsOf(files).map((it) => nodeTest(stage, it)));
+  const tools = [
     {
       stage: 'browser',
       title: 'the web app in Chromium',
@@ -63,7 +70,10 @@ export function testTasks({ cores, cacheLint }) {
       cores: workers,
       counts: { passed: /^Tests:.* (\d+) passed/m, failed: /^Tests:.* (\d+) failed/m },
     },
-    ...files.filter(({ file }) => LONG.test(file)),
-    ...files.filter(({ file }) => !LONG.test(file)),
+  ];
+  return [
+    ...tools.filter(({ stage }) => isNamed(stage)),
+    ...nodeTests((files) => files.filter((file) => LONG.test(file)).map((file) => [file])),
+    ...nodeTests((files) => inGroups(files.filter((file) => !LONG.test(file)))),
   ];
 }
