@@ -7,8 +7,9 @@ export const DOUBTFUL_AFTER_DAYS = 90;
 
 // When a sum that falls due in `dueIn` days is likely to come: { day, reason }. Days count from today.
 export function expectedIn(dueIn, lateness = 0) {
-  if (dueIn + lateness >= 0) return { day: dueIn + lateness, reason: lateness ? 'usuallyLate' : 'due' };
-  return -dueIn > DOUBTFUL_AFTER_DAYS ? { day: null, reason: 'doubtful' } : { day: DAYS_OF_GRACE, reason: 'overdue' };
+  if (-dueIn > DOUBTFUL_AFTER_DAYS) return { day: null, reason: 'doubtful' };
+  if (dueIn + lateness < 0) return { day: DAYS_OF_GRACE, reason: 'overdue' };
+  return { day: dueIn + lateness, reason: lateness ? 'usuallyLate' : 'due' };
 }
 
 // A bill is taken to be paid when it is due, or today.

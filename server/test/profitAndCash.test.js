@@ -89,7 +89,8 @@ test('cash ahead goes by usual lateness, promises, credit, bills and recurring i
     promisedAmount: 200,
   });
   await owner.post('/receipts', { partyId: prepaid.id, amount: 40, method: 'cash', keepRest: true });
-  await owe(prepaid, 50, TODAY);
+  await owe(prepaid, 15, '2026-12-02');
+  await owe(prepaid, 35, TODAY);
   await owe(slow, 2000, '2027-04-02', { type: 'purchaseInvoice' });
   const monthly = { frequency: 'monthly', nextDate: '2027-05-20', paymentTerms: 0, lines: [line(1, 1000, 10)] };
   await owner.post('/recurring-invoices', { ...monthly, partyId: sworn.id });

@@ -1,16 +1,10 @@
 import { sql } from 'kysely';
 import { DAYS_AHEAD, expectedIn, payableIn } from '#domain/cashAhead.js';
 import { addDays, addMonths, daysBetween } from '#domain/dates.js';
-import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
-import { groupBy } from '#domain/groupBy.js';
-import { openInstalments } from '#domain/instalments.js';
 import { missedPeriods, periodAfter } from '#domain/recurrence.js';
 import { daysFrom } from '#server/db/queries.js';
-import { CREDIT_COLUMN } from '../../books/index.js';
 import { IS_OPEN_PROMISE, openPromiseOf } from '../../crm/index.js';
-import { IS_UNPAID } from '../../invoicing/index.js';
-
-const mapOf = async (query) => new Map((await query.execute()).map(({ id, value }) => [id, value]));
+import { draw, mapOf, owedOnSide } from './owed.js';
 
 // The mean days past the due date, over what each client paid in the last year. Those who pay on time are left out.
 function latenessByClient(ctx) {
@@ -37,50 +31,6 @@ async function promisesByClient(ctx) {
   return promises;
 }
 
-// Takes up to `most` out of a party's entry in `amounts`.
-function draw(amounts, partyId, most) {
-  const taken = Math.min(most, amounts.get(partyId) ?? 0);
-  if (taken) amounts.set(partyId, amounts.get(partyId) - taken);
-  return taken;
-}
-
-// An invoice that was split counts as its open instalments, each on its own date.
-async function byInstalment(ctx, invoices) {
-  const rows = await ctx.db
-    .selectFrom('instalments')
-    .select(['documentId', 'dueDate', 'amount'])
-    .where(sql`(select unpaid from documents where documents.id = "documentId")`)
-    .orderBy('dueDate')
-    .execute();
-  if (rows.length === 0) return invoices;
-  const plans = groupBy(rows, ({ documentId }) => documentId);
-  const partsOf = (invoice) =>
-    openInstalments(plans.get(invoice.id), invoice.balance).map(({ dueDate, open }) => ({
-      ...invoice,
-      balance: open,
-      dueIn: daysBetween(ctx.today, dueDate),
-    }));
-  return invoices.flatMap((it) => (plans.has(it.id) ? partsOf(it) : it)).sort((a, b) => a.dueIn - b.dueIn);
-}
-
-// Unpaid invoices, the longest due first, each less the credit that its party could put toward it.
-async function owedOnSide(ctx, side) {
-  const holders = ctx.db.selectFrom('clients').where(CREDIT_COLUMN[side], '>', 0);
-  const credit = await mapOf(holders.select(['id', `${CREDIT_COLUMN[side]} as value`]));
-  const unpaid = await ctx.db
-    .selectFrom('documents')
-    .select(['id', 'partyId', 'balance'])
-    .select(sql`cast(${daysFrom(sql.lit(ctx.today), 'dueDate')(ctx)} as integer)`.as('dueIn'))
-    .where('type', '=', INVOICE_TYPE_OF_SIDE[side])
-    .where(IS_UNPAID)
-    .orderBy('dueDate')
-    .orderBy('id')
-    .execute();
-  const invoices = await byInstalment(ctx, unpaid);
-  for (const invoice of invoices) invoice.balance -= draw(credit, invoice.partyId, invoice.balance);
-  return invoices;
-}
-
 const itemOf = (kind, { id, partyId }, amount, { day, reason }) => ({ kind, id, partyId, amount, day, reason });
 
 // A promise covers a client's oldest invoices.
@@ -88,7 +38,7 @@ async function invoiceItems(ctx, lateness) {
   const promises = await promisesByClient(ctx);
   const promised = new Map([...promises].map(([id, { promisedAmount }]) => [id, promisedAmount]));
   const items = [];
-  for (const invoice of await owedOnSide(ctx, 'sales')) {
+  for (const invoice of await owedOnSide(ctx, 'sales', [...promises.keys()])) {
     const { partyId, balance, dueIn } = invoice;
     const share = draw(promised, partyId, balance);
     const day = share && daysBetween(ctx.today, promises.get(partyId).promisedDate);
