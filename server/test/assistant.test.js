@@ -136,7 +136,8 @@ test('a word that could change the answer is named, not dropped', async () => {
   const { owner } = await firmOwedBy('Harbour Tools');
   const { text, result, suggestions } = await ask(owner, 'unpaid invoices in Portland');
   assert.match(text, /^I did not understand “Portland”/);
-  assert.deepEqual([result, suggestions[0]], [null, 'Who owes us money?']);
+  assert.equal(result, null);
+  assert.equal(await amountOf(owner, undefined, { plan: suggestions[0].plan }), 100);
 });
 
 test('a record is found by its code, by an imported number, and by a name that reads as a question', async () => {
@@ -159,7 +160,10 @@ test('the text names the rows of a list, and a credit note is not a purchase', a
   const { id: partyId } = await addClient(owner, { name: 'Juniper Bakery' });
   const old = await addIssued(owner, [line(2, 500)], { partyId, issueDate: '2026-01-05' });
   await send(owner, await owner.post(`/documents/${old.id}/return`, { lines: [{ lineId: old.lines[0].id, qty: 1 }] }));
-  assert.match((await ask(owner, 'who has not bought this month')).text, /^1 client\. Juniper Bakery\. Read as/);
+  assert.match(
+    (await ask(owner, 'who has not bought this month')).text,
+    /^May 2026: 1 client\. Juniper Bakery\. Read as/,
+  );
   assert.deepEqual(
     (await ask(owner, 'how many clients did we invoice this month')).links.map(({ id }) => id),
     [clients[0].id],

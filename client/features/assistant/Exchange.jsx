@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, Card, copy, ListRow, Notice, Pill, Text, useColors } from '@/components';
 import { AnswerRows } from './AnswerRows';
+import { Chips } from './Chips';
 
 const Question = ({ text }) => (
   <View className="max-w-[85%] self-end rounded-xl rounded-br-md bg-accent px-4 py-2.5">
@@ -20,10 +21,32 @@ export const Suggestions = ({ questions, onAsk }) => (
   </View>
 );
 
+const HEADING_OF_KIND = { answer: 'instead', guide: 'related' };
+
+// Other ways to read the question, each one tap from its answer.
+function Readings({ kind, suggestions, onAsk }) {
+  const { t } = useTranslation('assistant');
+  return (
+    <View className="gap-2">
+      {kind in HEADING_OF_KIND ? <Text variant="caption">{t(HEADING_OF_KIND[kind])}</Text> : null}
+      <View className="gap-y-1">
+        {suggestions.map(({ label, plan }) => (
+          <View key={label} className="flex-row">
+            <Pill {...{ label }} icon="return-down-forward" writes onPress={() => onAsk({ plan })} />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
 // One question with its answer. Choices and suggestions belong to the latest, as they lean on what came before.
 export const Exchange = memo(function Exchange({ message, isLatest, onAsk }) {
   const { t } = useTranslation('assistant');
-  const { question, kind, figure, headline, reading, choices, chosenIds = [], action, suggestions } = message;
+  const { question, kind, figure, headline, reading, choices, chosenIds = [], action } = message;
+  const { steps, chips, examples } = message;
+  const suggestions = choices ? [] : (message.suggestions?.filter(({ plan }) => plan) ?? []);
+  const hasChips = isLatest && chips?.length > 0;
   return (
     <View className="gap-2">
       <Question text={question} />
@@ -37,9 +60,15 @@ export const Exchange = memo(function Exchange({ message, isLatest, onAsk }) {
           <Text selectable tone={kind === 'withheld' ? 'muted' : 'body'}>
             {headline}
           </Text>
-          {reading?.length ? <Text variant="caption">{t('readAs', { reading: reading.join(' · ') })}</Text> : null}
+          {steps ? <Text selectable>{steps}</Text> : null}
+          {hasChips ? <Chips {...{ chips, reading, onAsk }} /> : null}
+          {!hasChips && reading?.length ? (
+            <Text variant="caption">{t('readAs', { reading: reading.join(' · ') })}</Text>
+          ) : null}
           <AnswerRows {...{ message, onAsk }} />
-          {action ? <Button small title={action.label} href={action.href} icon="create-outline" /> : null}
+          {action ? (
+            <Button small title={action.label} href={action.href} icon={steps ? 'arrow-forward' : 'create-outline'} />
+          ) : null}
           {kind === 'model' ? (
             <Button small variant="link" icon="copy-outline" title={t('copy')} onPress={() => copy(headline)} />
           ) : null}
@@ -56,7 +85,8 @@ export const Exchange = memo(function Exchange({ message, isLatest, onAsk }) {
               />
             ))
           : null}
-        {isLatest && suggestions ? <Suggestions questions={suggestions} onAsk={onAsk} /> : null}
+        {isLatest && suggestions.length > 0 ? <Readings {...{ kind, suggestions, onAsk }} /> : null}
+        {isLatest && examples ? <Suggestions questions={examples} onAsk={onAsk} /> : null}
       </View>
     </View>
   );
@@ -71,7 +101,7 @@ export function PendingExchange({ pending, onAsk, onCancel }) {
   const problem = isCancelled ? t('cancelled') : isRefused ? error.message : t('unavailable');
   return (
     <View className="gap-2">
-      <Question text={question} />
+      {question ? <Question text={question} /> : null}
       {error ? (
         <Notice
           tone={isCancelled ? 'neutral' : 'bad'}

@@ -1,19 +1,20 @@
 import { useCallback, useRef, useState } from 'react';
 import { ask } from './queries';
 
-// The question on its way, as { question, chosenIds; error, isCancelled }. It stays until it has been answered.
+// The question on its way, as { question or plan, chosenIds; error, isCancelled }. It stays until it has been answered.
 export function useAsking() {
   const [pending, setPending] = useState(null);
   const running = useRef(null);
 
-  const send = useCallback(async ({ question, chosenIds }) => {
+  const send = useCallback(async ({ question, plan, chosenIds }) => {
     running.current?.abort();
     const controller = new AbortController();
     running.current = controller;
-    setPending({ question, chosenIds });
-    const error = await ask({ question, chosenIds }, controller.signal).catch((failure) => failure);
+    const asked = { question, plan, chosenIds };
+    setPending(asked);
+    const error = await ask(asked, controller.signal).catch((failure) => failure);
     if (running.current !== controller) return;
-    setPending(error ? { question, chosenIds, error, isCancelled: controller.signal.aborted } : null);
+    setPending(error ? { ...asked, error, isCancelled: controller.signal.aborted } : null);
   }, []);
 
   return {

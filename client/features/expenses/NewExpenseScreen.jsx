@@ -25,6 +25,7 @@ import { defaultsOf, idsOf } from '@/features/documents/taxes/savedTaxes';
 import { accountOptions } from '@/features/payments/fields';
 import { usePaymentOptions } from '@/features/payments/queries';
 import { toast, useFormat } from '@/store';
+import { linkedMoney } from '@/features/documents/linkedMoney';
 import { CategoryField } from './CategoryField';
 import { IncludedTaxField, PassOnField, SupplierField } from './fields';
 import { useAddExpense, useCategories } from './queries';
@@ -69,7 +70,7 @@ function ExpensePage({ bankAccounts }) {
 function ExpenseForm({ options, savedTaxes }) {
   const { t } = useTranslation('expenses');
   const [{ today, money }, add, categories] = [useFormat(), useAddExpense(), useCategories().items];
-  const linked = useLocalSearchParams().categoryId;
+  const { categoryId: linked, description = '', ...params } = useLocalSearchParams();
   const categoryId = BUILT_IN_CATEGORIES.includes(linked) ? linked : null;
   const usualTaxes = isOutsideTax(categoryId) ? [] : defaultsOf(savedTaxes).filter((tax) => tax.recoverable);
 
@@ -87,10 +88,11 @@ function ExpenseForm({ options, savedTaxes }) {
       schema={expenseSchema}
       prepare={prepare}
       initialValues={{
-        ...{ categoryId, description: '', date: today(), taxRate: 0, taxIds: idsOf(usualTaxes) },
+        ...{ categoryId, description, date: today(), taxRate: 0, taxIds: idsOf(usualTaxes) },
         ...{ bankAccountId: options.usualAccounts.bank, attachmentUrl: null, partyId: null, clientId: null },
+        ...linkedMoney(params, 'total'),
       }}
-      draftKey={`expense:${categoryId ?? 'new'}`}
+      draftKey={`expense:${categoryId ?? 'new'}${params.amount ?? ''}`}
       clockFields={['date']}
       onSubmit={submit}
     >

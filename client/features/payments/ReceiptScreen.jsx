@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AREA_OF_SIDE } from '#domain/documents.js';
-import { receiptSchema, SIDES } from '#domain/schemas/payments.js';
+import { HAND_METHODS, receiptSchema, SIDES } from '#domain/schemas/payments.js';
 import {
   ChoiceField,
   FormScreen,
@@ -16,6 +16,7 @@ import {
 } from '@/components';
 import { useParties, useParty } from '@/features/documents/queries';
 import { toast, useCan, useFormat } from '@/store';
+import { linkedMoney } from '@/features/documents/linkedMoney';
 import { byHand, PaymentDetailFields } from './fields';
 import { usePaymentOptions, useRecordReceipt, useUnpaidInvoices } from './queries';
 import { Spread } from './ReceiptSpread';
@@ -118,8 +119,18 @@ export function ReceiptScreen() {
           back="/payments"
           submitLabel={t('record.save')}
           schema={receiptSchema}
-          initialValues={{ side, partyId: params.partyId ?? null, documentIds: [], date: today(), ...byHand(data) }}
-          draftKey={`receipt:${side}:${params.partyId ?? ''}`}
+          initialValues={{
+            side,
+            partyId: params.partyId ?? null,
+            documentIds: [],
+            date: today(),
+            ...byHand(
+              data,
+              HAND_METHODS.find((it) => it === params.method),
+            ),
+            ...linkedMoney(params, 'amount'),
+          }}
+          draftKey={`receipt:${side}:${params.partyId ?? ''}${params.amount ?? ''}`}
           clockFields={['date']}
           onSubmit={submit}
         >

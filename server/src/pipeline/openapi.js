@@ -6,7 +6,7 @@ const ERROR = { error: { code: 'string', message: 'string', fields: 'json' } };
 const CSV_HINT = ' With `format=csv` it answers every page as a CSV file.';
 const BOUNDS = { string: ['minLength', 'maxLength'], number: ['minimum', 'maximum'], array: ['minItems', 'maxItems'] };
 
-function inputSchemaOf({ type, fields, innerType, oneOf, nullable, meta, tests }) {
+export function inputSchemaOf({ type, fields, innerType, oneOf, nullable, meta, tests }) {
   if (type === 'object') {
     const entries = Object.entries(fields);
     const properties = Object.fromEntries(entries.map(([name, field]) => [name, inputSchemaOf(field)]));

@@ -1,4 +1,5 @@
-const MOST_REPLY_TOKENS = 700;
+// A reasoning model's thinking counts too.
+const MOST_REPLY_TOKENS = 8000;
 
 // The operator's own OpenAI-compatible server, or null when none is set. No vendor's address or key is ever assumed.
 export function createModel({ modelUrl, modelName, modelKey }) {

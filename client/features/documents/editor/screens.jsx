@@ -6,21 +6,22 @@ import { QueryScreen, Screen, Skeleton } from '@/components';
 import { useCan, useFormat, useMe } from '@/store';
 import { useDocument, useParty, useTaxRates } from '../queries';
 import { Editor } from './Editor';
+import { useLinkedLines } from './linkedLines';
 import { ReturnForm } from './ReturnForm';
 import { newValues, valuesOf } from './values';
 
-// Takes `type`, and to start from: `partyId`, `description` and `amount`.
+// Takes `type`, and to start from: `partyId`, and the lines of linkedLines.js.
 export function NewDocumentScreen() {
   const { t } = useTranslation('documents');
   const params = useLocalSearchParams();
   const [can, { workspace }, { today }] = [useCan(), useMe(), useFormat()];
-  const [party, rates] = [useParty(params.partyId), useTaxRates()];
+  const [party, rates, linked] = [useParty(params.partyId), useTaxRates(), useLinkedLines(params)];
   const type = TYPE_NAMES.includes(params.type) ? params.type : 'salesInvoice';
-  const start = [type, params.partyId, params.description, params.amount].filter(Boolean).join(':');
+  const start = [type, params.partyId, params.description, params.amount, params.lines].filter(Boolean).join(':');
 
   if (!can(areaOf({ type }), 'create')) return <Redirect href={`/documents?type=${type}`} />;
   const isFirstLoad = (query) => query.isLoading && !query.isFetched;
-  if (isFirstLoad(party) || ((params.description || params.amount) && isFirstLoad(rates))) {
+  if (isFirstLoad(party) || linked.isLoading || (linked.lines.length > 0 && isFirstLoad(rates))) {
     return (
       <Screen title={t(`new.${type}`)}>
         <Skeleton />
@@ -30,7 +31,7 @@ export function NewDocumentScreen() {
   const initialValues = newValues({
     type,
     party: party.data,
-    params,
+    lines: linked.lines,
     workspace,
     today: today(),
     taxes: rates.items ?? [],

@@ -1,9 +1,9 @@
 import { addDays } from '#domain/dates.js';
 import { supplyOf, usualNotesOf, usualTermsOf } from '#domain/documents.js';
-import { BLANK_LINE, pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
+import { pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
 import { slotsOf } from '../../registry/additions';
-import { usualTaxFor, withPartyTaxes } from './lineTaxes';
 import { lineInput, savedLine } from './lineValues';
+import { linkedLines } from './linkedLines';
 
 const BLANK = {
   partyId: null,
@@ -27,16 +27,9 @@ export const valuesOf = (document) => ({
   ...addedValues(document),
 });
 
-// A link may bring a first line: its `description`, and its `amount` in minor units.
-function linkedLines({ description = '', amount }, party, taxes) {
-  const unitPrice = /^\d{1,13}$/.test(amount) ? Number(amount) : undefined;
-  if (!description && !unitPrice) return [];
-  const line = savedLine({ ...BLANK_LINE, description, qty: 1, unitPrice, ...usualTaxFor(null, taxes) }, 0);
-  return [withPartyTaxes(line, party?.taxIds, taxes)];
-}
-
-export function newValues({ type, party, params, workspace, today, taxes }) {
+export function newValues({ type, party, lines = [], workspace, today, taxes }) {
   const usualTerms = usualTermsOf(type, party, workspace);
+  const pricing = usualPricing(workspace, { type });
   return {
     ...BLANK,
     ...(party && { partyId: party.id, partyName: party.name }),
@@ -46,8 +39,8 @@ export function newValues({ type, party, params, workspace, today, taxes }) {
     issueDate: today,
     dueDate: addDays(today, usualTerms),
     notes: usualNotesOf({ type }, workspace),
-    ...usualPricing(workspace, { type }),
-    lines: linkedLines(params, party, taxes),
+    ...pricing,
+    lines: linkedLines(lines, { party, taxes, pricing, isPurchase: type === 'purchaseInvoice' }),
     ...addedValues({ type }),
   };
 }

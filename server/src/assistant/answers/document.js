@@ -48,7 +48,8 @@ export async function answerDocument(ctx, { document: wanted, figure }) {
     document.type === 'proposal' && date('expires', document.dueDate),
     document.paidOn && date('paid', document.paidOn),
   ];
-  const row = { ...DOCUMENT_ROW.present(ctx, document), amount, figure: ctx.money(amount) };
+  const { party, ...own } = DOCUMENT_ROW.present(ctx, document);
+  const row = { ...own, amount, figure: ctx.money(amount) };
   const lines = (await linesOf(ctx, document.id)).filter((line) => !line.optional || line.selected).slice(0, MOST_ROWS);
   const lineRows = lines.map(({ description, qty, unitPrice, amount: own }) => ({
     label: description.slice(0, 120),
@@ -59,6 +60,7 @@ export async function answerDocument(ctx, { document: wanted, figure }) {
   return {
     areas,
     headline: `${row.label}: ${facts.filter(Boolean).join(', ')}.`,
+    subjectParty: party,
     view: 'list',
     result: { amount, count: 1, rows: [row, ...lineRows] },
   };

@@ -1,10 +1,8 @@
-import Big from 'big.js';
 import { areaOf, INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
-import { LIMITS } from '#domain/limits.js';
-import { fromMajorText } from '#domain/money.js';
-import { Clues, is } from '../planner/clues.js';
-
+import { Clues, is, nameOf } from '../planner/clues.js';
+import { sideOf } from '../planner/sides.js';
 import { documentNumbered } from './document.js';
+import { linesOrdered, minorOf, numbersIn, typedFrom } from './orderLines.js';
 import { say } from './reading.js';
 
 const FORMS = {
@@ -16,36 +14,46 @@ const FORMS = {
 
 const withQuery = (path, values) => `${path}?${new URLSearchParams(Object.entries(values).filter(([, it]) => it))}`;
 
-// What is typed from one clue up to the next that belongs to another field.
-function textFrom(question, first, stops) {
-  const end = stops.find((clue) => clue?.start > first.start)?.start;
-  return question
-    .slice(first.start, end)
-    .replace(/\s+\p{L}{1,4}\s+$/u, '')
-    .replace(/^["“'\s]+|["”'.,!?\s]+$/g, '')
-    .slice(0, LIMITS.name);
+function documentForm(ctx, clues, question, party) {
+  const isPurchase = clues.has('side.purchases') || party?.partyKind === 'supplier';
+  const isProposal = clues.has('noun.proposals verb.quote');
+  const type = isProposal ? 'proposal' : INVOICE_TYPE_OF_SIDE[isPurchase ? 'purchases' : 'sales'];
+  // A stranger's name is no wording for a line.
+  const stranger = !clues.has('name.client') && clues.after(clues.find('for to'));
+  const lines = linesOrdered(
+    ctx,
+    clues.list.filter((it) => it !== stranger || !is(it, 'unknown')),
+    question,
+  );
+  const [{ itemId, qty, ...plain } = {}] = lines;
+  const values = lines.length > 1 || itemId || qty ? { lines: JSON.stringify(lines) } : plain;
+  return [areaOf({ type }), withQuery('/documents/new', { type, partyId: party?.id, ...values })];
 }
 
-function documentForm(ctx, clues, question, party) {
-  const isPurchase = clues.has('side.purchases') || clues.find('name.client')?.match.partyKind === 'supplier';
-  const type = clues.has('noun.proposals') ? 'proposal' : INVOICE_TYPE_OF_SIDE[isPurchase ? 'purchases' : 'sales'];
-  const [name, numbers] = [clues.find('name.client'), clues.all('number year').filter((it) => !it.isHarmless)];
-  const price =
-    numbers.find((it) => it.isMoney) ??
-    (numbers.length === 1 && !is(clues.after(numbers[0]), 'unknown name.item of.hours') ? numbers[0] : undefined);
-  const fields = [name, price].filter(Boolean).sort((a, b) => a.start - b.start);
-  const first = clues.list.find(
-    (clue) => is(clue, 'unknown name beyond') && clue !== name && (name || clue !== clues.after(clues.find('for to'))),
+// What a payment and an expense have in common: how much, and on which day.
+function moneyIn(ctx, clues) {
+  const [number, other] = numbersIn(clues.list);
+  const day = clues.all('period').find(({ value }) => value.unit === 'day');
+  return { amount: number && !other && minorOf(ctx, number), date: day?.value.from };
+}
+
+function paymentForm(ctx, clues, party) {
+  const side = sideOf(clues);
+  const method = nameOf(clues.find('is.cash is.bank is.cheque is.card')) ?? (clues.has('soft.cash') && 'cash');
+  const href = withQuery('/payments/new', { side, partyId: party?.id, ...moneyIn(ctx, clues), method });
+  return [areaOf({ type: INVOICE_TYPE_OF_SIDE[side] }), href, 'edit'];
+}
+
+function expenseForm(ctx, clues, question) {
+  const [{ description } = {}] = linesOrdered(
+    ctx,
+    clues.list.filter((it) => !is(it, 'number')),
+    question,
   );
-  const quantity = first && numbers.find((it) => it !== price && it.start < first.start);
-  const amount = price && fromMajorText(Big(price.value).toFixed(), ctx.workspace.currency);
-  const values = {
-    type,
-    partyId: party?.id,
-    description: first && textFrom(question, quantity ?? first, fields),
-    amount,
-  };
-  return [areaOf({ type }), withQuery('/documents/new', values)];
+  return [
+    'purchases',
+    withQuery('/expenses/new', { ...moneyIn(ctx, clues), description: description?.replace(/\s+\S*\d.*$/, '') }),
+  ];
 }
 
 function clientForm(clues, question) {
@@ -56,37 +64,53 @@ function clientForm(clues, question) {
   return [
     'crm',
     withQuery('/clients/new', {
-      name: first && textFrom(question, first, []),
+      name: first && typedFrom(question, first.start),
       kind: is(noun, 'noun.suppliers') && 'supplier',
     }),
   ];
 }
 
-function formFor(ctx, clues, question, party) {
+function formFor(ctx, clues, question, party, creates) {
   const noun = clues.find('noun');
+  const hasAmount = numbersIn(clues.list).length > 0;
+  const hasParty = clues.has('name.client') || clues.list.some((it) => it.matches);
+  const spends =
+    clues.has('verb.spend verb.buy noun.expenses') || (clues.has('soft.orFigure') && clues.has('side.purchases'));
+  if (hasAmount && !hasParty && (spends || (clues.has('verb.pay') && sideOf(clues) === 'purchases')))
+    return expenseForm(ctx, clues, question);
+  if (clues.has('verb.pay verb.collect verb.get noun.payments') && (hasAmount || creates))
+    return paymentForm(ctx, clues, party);
+  if (!creates) return undefined;
+  if (hasAmount && clues.has('verb.invoice verb.sell verb.quote verb.buy'))
+    return documentForm(ctx, clues, question, party);
   if (is(noun, 'noun.clients noun.suppliers')) return clientForm(clues, question);
   if (is(noun, 'noun.invoices noun.proposals')) return documentForm(ctx, clues, question, party);
   return FORMS[noun?.tag];
 }
 
 // The assistant changes nothing. It offers the screen on which the user can, if the role allows.
-export async function answerOrder(ctx, { clues: list, creates, isOpen }, question) {
+export async function answerOrder(ctx, { clues: list, creates }, question) {
   const clues = new Clues(list);
-  const party = isOpen ? undefined : clues.find('name.client')?.match;
+  const party = clues.find('name.client')?.match;
   const wanted = clues.find('document');
   const document = wanted && ctx.can(areaOf(wanted)) && (await documentNumbered(ctx, wanted));
-  const [area, href] = (creates && !wanted && formFor(ctx, clues, question, party)) || [];
-  const offer = (key, action, areas) => ({
+  const [area, href, action = 'create'] = (!wanted && formFor(ctx, clues, question, party, creates)) || [];
+  const offer = (key, link, areas) => ({
     headline: `${say(ctx, 'neverWrites')} ${say(ctx, key)}`,
-    action,
+    action: link,
     areas,
     result: null,
   });
   const open = (name, path) => ({ label: say(ctx, 'open', { name }), href: path });
 
   if (document) return offer('offer.record', open(document.number, `/documents/${document.id}`), [areaOf(document)]);
-  if (area && !ctx.can(area, 'create')) return offer('offer.notAllowed');
-  if (area) return offer('offer.form', { label: say(ctx, 'openForm'), href }, party && [party.area]);
+  if (area && !ctx.can(area, action)) return offer('offer.notAllowed');
+  if (area)
+    return offer(
+      'offer.form',
+      { label: say(ctx, 'openForm'), href },
+      list.flatMap(({ match }) => (match ? [match.area] : [])),
+    );
   if (party && ctx.can('crm')) return offer('offer.record', open(party.name, `/clients/${party.id}`), ['crm']);
   return offer('offer.none');
 }

@@ -100,8 +100,14 @@ function headlineOf(ctx, outcome, rows, { figure }, count) {
   if (plan.subject === 'stockLevels') return `${titleOf(ctx, plan)}: ${figure}.`;
   if (plan.limit && !plan.groupBy && rows.length < count)
     return withFigure(say(ctx, 'someOf', { shown: rows.length, all: counted(ctx, plan.subject, count) }));
-  const client = plan.refs.find(({ kind, excluded }) => kind === 'client' && !excluded);
-  return withFigure([client?.name, counted(ctx, listing.subject, outcome.count)].filter(Boolean).join(': '));
+  return withFigure(counted(ctx, listing.subject, outcome.count));
+}
+
+// Whom and when an answer is about comes first, so that what was carried over is read before the figure.
+function withSetting(ctx, { refs, periods }, headline) {
+  const names = [...refs.map((ref) => refName(ctx, ref)), ...periods.map((period) => periodName(ctx, period))];
+  const unsaid = names.filter((name) => !headline.includes(name));
+  return unsaid.length ? `${unsaid.join(', ')}: ${headline}` : headline;
 }
 
 function seeAllOf(ctx, { plan }) {
@@ -131,12 +137,13 @@ export function presentOutcome(ctx, outcome) {
   const total = figureOf(ctx, plan.ask === 'average' && plan.countEach ? undefined : unitOf(listing), valueOf(outcome));
   const { figure, ...amounts } = total;
   const isChart = (isOverTime && !plan.order) || plan.groupBy === 'age';
-  const headline = headlineOf(ctx, outcome, rows, total, count);
+  const headline = withSetting(ctx, plan, headlineOf(ctx, outcome, rows, total, count));
   return {
     headline,
     summary: summaryOf(outcome, rows, headline),
     reading: readingOf(ctx, plan),
     figure: plan.ask === 'count' && !plan.limit ? formatValue(ctx, undefined, count) : figure,
+    subjectParty: outcome.rows.length === 1 && plan.limit ? outcome.rows[0].party : undefined,
     view: isChart ? 'chart' : plan.groupBy && !plan.without ? 'bars' : 'list',
     seeAll: seeAllOf(ctx, outcome),
     result: { ...amounts, count, rows },

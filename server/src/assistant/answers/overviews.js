@@ -82,6 +82,7 @@ export async function answerOverview(ctx, { period = whole(ctx.today, 'month') }
     ...rest,
     areas,
     reading,
+    period,
     headline: say(ctx, 'stands.firm', { period: periodName(ctx, period) }),
     result: { amount: lines[0].name === 'revenue' ? rows[0].amount : undefined, rows },
   };

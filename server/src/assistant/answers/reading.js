@@ -2,7 +2,7 @@ import { formatDate, formatMonth } from '#domain/dates.js';
 import { formatDecimal } from '#domain/money.js';
 import { whole } from '../query/calendar.js';
 import { keepsToUsual } from '../query/filters.js';
-import { subjectListing } from '../query/plan.js';
+import { defaultMeasure, subjectListing } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 
 const SIGNS = { '>': 'over', '>=': 'atLeast', '<': 'under', '<=': 'atMost', '=': 'exactly' };
@@ -50,37 +50,57 @@ function orderName(ctx, subject, { order, limit, skip, measure }) {
 export const groupName = (plan) =>
   plan.groupBy === 'client' && subjectListing(plan) === 'suppliers' ? 'supplier' : plan.groupBy;
 
+const each = (plan, part, labelOf) => plan[part].map((it, at) => ({ part, at, name: it, label: labelOf(it) }));
+
 function conditionsOf(ctx, plan) {
   const subject = SUBJECTS[plan.subject];
   const isImplied = (name) => name === 'held' || plan.states.some((other) => subject.states[other].within === name);
+  const denied = (name) => ctx.t([`assistant:notState.${name}`, 'assistant:not'], { state: stateName(ctx, name) });
   return [
-    say(ctx, `subject.${plan.subject}`),
-    ...plan.states.filter((name) => !isImplied(name)).map((name) => stateName(ctx, name)),
-    ...plan.notStates.map((name) =>
-      ctx.t([`assistant:notState.${name}`, 'assistant:not'], { state: stateName(ctx, name) }),
-    ),
-    ...plan.refs.map((ref) => refName(ctx, ref)),
-    plan.search && say(ctx, 'mentioning', { text: plan.search }),
-    ...plan.periods.map((period) => `${say(ctx, `dateName.${period.date}`)}: ${periodName(ctx, period)}`),
-    subject.isFigure && plan.periods.length === 0 && say(ctx, 'period.all'),
-    ...plan.thresholds.map((threshold) => thresholdName(ctx, subject, threshold)),
+    { part: 'subject', label: say(ctx, `subject.${plan.subject}`) },
+    ...each(plan, 'states', (name) => !isImplied(name) && stateName(ctx, name)),
+    ...each(plan, 'notStates', denied),
+    ...each(plan, 'refs', (ref) => refName(ctx, ref)),
+    { part: 'search', label: plan.search && say(ctx, 'mentioning', { text: plan.search }) },
+    ...each(plan, 'periods', (period) => `${say(ctx, `dateName.${period.date}`)}: ${periodName(ctx, period)}`),
+    { part: 'periods', at: 0, label: subject.isFigure && plan.periods.length === 0 && say(ctx, 'period.all') },
+    ...each(plan, 'thresholds', (threshold) => thresholdName(ctx, subject, threshold)),
+  ].filter(({ label }) => label);
+}
+
+const labelsOf = (parts) => parts.map(({ label }) => label);
+
+// The parts of a plan that a user can change, each as { part, at, label }.
+export function partsOf(ctx, plan) {
+  const { also, groupBy } = plan;
+  const conditions = also && labelsOf(conditionsOf(ctx, also)).join(', ');
+  return [
+    ...conditionsOf(ctx, plan),
+    { part: 'groupBy', label: groupBy && say(ctx, plan.without ? `without.${groupBy}` : `by.${groupName(plan)}`) },
+    { part: 'limit', label: orderName(ctx, SUBJECTS[plan.subject], plan) },
+    { part: 'also', label: also && say(ctx, also.without ? 'alsoWithout' : 'also', { conditions }) },
+  ].filter(({ label }) => label);
+}
+
+// What the figure means.
+export function notesOf(ctx, plan) {
+  const subject = SUBJECTS[plan.subject];
+  const isMeasured = plan.measure && plan.measure !== 'amount' && !plan.without && !subject.unsummed;
+  return [
+    isMeasured && say(ctx, `measure.${plan.measure}`),
+    subject.note && say(ctx, `note.${subject.note}`),
+    subject.usualNote && keepsToUsual(subject, plan) && say(ctx, `note.${subject.usualNote}`),
   ].filter(Boolean);
 }
 
-// How a question was read, as short phrases: the subject, each condition, and what the figure means.
-export function readingOf(ctx, plan) {
-  const [subject, { also }] = [SUBJECTS[plan.subject], plan];
-  return [
-    ...conditionsOf(ctx, plan),
-    plan.groupBy && say(ctx, plan.without ? `without.${plan.groupBy}` : `by.${groupName(plan)}`),
-    orderName(ctx, subject, plan),
-    plan.measure &&
-      plan.measure !== 'amount' &&
-      !plan.without &&
-      !subject.unsummed &&
-      say(ctx, `measure.${plan.measure}`),
-    subject.note && say(ctx, `note.${subject.note}`),
-    subject.usualNote && keepsToUsual(subject, plan) && say(ctx, `note.${subject.usualNote}`),
-    also && say(ctx, also.without ? 'alsoWithout' : 'also', { conditions: conditionsOf(ctx, also).join(', ') }),
-  ].filter(Boolean);
+// How a question was read, as short phrases.
+export const readingOf = (ctx, plan) => [...labelsOf(partsOf(ctx, plan)), ...notesOf(ctx, plan)];
+
+// A plan in one line, with what is measured where that is not the usual.
+export function labelOfPlan(ctx, plan) {
+  const isUsual = plan.measure === defaultMeasure(SUBJECTS[plan.subject], plan.states);
+  const asked = { count: 'measure.count', average: 'title.average' }[plan.ask];
+  return [...labelsOf(partsOf(ctx, plan)), !isUsual && say(ctx, `measure.${plan.measure}`), asked && say(ctx, asked)]
+    .filter(Boolean)
+    .join(' · ');
 }

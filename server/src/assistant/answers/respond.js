@@ -2,12 +2,15 @@ import { areaOf } from '#domain/documents.js';
 import { is } from '../planner/clues.js';
 import { DIRECTORIES, mayView } from '../query/directories.js';
 import { areasOf, mayViewAll } from '../query/plan.js';
+import { writtenPlan } from '../query/schema.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { answerDocument } from './document.js';
 import { answerOrder } from './forms.js';
+import { answerFromGuide } from './guide.js';
 import { answerAttention, answerBrief, answerOverview } from './overviews.js';
 import { answerPlans } from './queries.js';
-import { say } from './reading.js';
+import { labelOfPlan, periodName, say } from './reading.js';
+import { nearReadings } from './readings.js';
 import { suggestionsFor } from './suggestions.js';
 
 const MOST_CHOICES = 8;
@@ -16,7 +19,7 @@ const MOST_WORDS_QUOTED = 4;
 const withoutData = (ctx, kind, headline, subject) => ({
   kind,
   headline,
-  suggestions: suggestionsFor(ctx, 3, subject),
+  examples: suggestionsFor(ctx, 3, subject),
   result: null,
 });
 
@@ -39,7 +42,11 @@ export function choice(ctx, typed, matches) {
   };
 }
 
-function notUnderstood(ctx, { leftover, partial }, question) {
+function notUnderstood(ctx, meaning, question) {
+  const { leftover, partial, isTorn } = meaning;
+  const near = nearReadings(ctx, meaning);
+  const offering = (key, values) => ({ kind: 'unclear', headline: say(ctx, key, values), ...near, result: null });
+  if (isTorn && near.suggestions.length) return offering('near.torn');
   const unknown = leftover.filter((clue) => is(clue, 'unknown beyond outlay typed'));
   const words = [...new Set((unknown.length ? unknown : leftover).map(({ typed }) => typed))].slice(
     0,
@@ -48,12 +55,13 @@ function notUnderstood(ctx, { leftover, partial }, question) {
   const isQuotable = words.length > 0 && words.every((word) => question.includes(word)) && (partial || unknown.length);
   const quoted = words.map((word) => say(ctx, 'quoted', { word })).join(', ');
   const isName = unknown.length > 0 && unknown.every((clue) => clue.isProper && is(clue, 'unknown'));
+  if (near.suggestions.length && !isName) return offering(isQuotable ? 'near.words' : 'near.all', { words: quoted });
   const key = isQuotable ? `unclear.${isName ? 'name' : 'words'}` : 'unclear.all';
-  return withoutData(ctx, 'unclear', say(ctx, key, { words: quoted }), partial?.subject);
+  return { ...withoutData(ctx, 'unclear', say(ctx, key, { words: quoted }), partial?.subject), ...near };
 }
 
 // The areas that a question is about, as far as it was understood.
-function areasAskedAbout(meaning) {
+export function areasAskedAbout(meaning) {
   const { intent, plans, partial, document, pending, field, client } = meaning;
   if (pending) return areasAskedAbout(pending);
   if (intent === 'document') return [areaOf(document)];
@@ -63,17 +71,30 @@ function areasAskedAbout(meaning) {
 }
 
 const ANSWERS = {
-  query: answerPlans,
+  async query(ctx, meaning) {
+    return { ...(await answerPlans(ctx, meaning)), plan: writtenPlan(meaning), ...nearReadings(ctx, meaning, 1) };
+  },
+  guide: answerFromGuide,
   document: answerDocument,
   brief: answerBrief,
   attention: answerAttention,
   overview: async (ctx, meaning) => (await answerOverview(ctx, meaning)) ?? refusal(ctx),
   write: async (...request) => ({ kind: 'order', ...(await answerOrder(...request)) }),
   compose: (ctx) => withoutData(ctx, 'unclear', say(ctx, 'needsModel'), 'invoices'),
-  choose: (ctx, { name, matches }) => choice(ctx, name.typed, matches),
-  help: (ctx) => ({ ...withoutData(ctx, 'help', say(ctx, 'help')), suggestions: suggestionsFor(ctx, 6) }),
+  choose: (ctx, meaning) => ({
+    ...choice(ctx, meaning.name.typed, meaning.matches),
+    suggestions: nearReadings(ctx, meaning, MOST_CHOICES).suggestions,
+  }),
+  help: (ctx) => ({ ...withoutData(ctx, 'help', say(ctx, 'help')), examples: suggestionsFor(ctx, 6) }),
   unclear: notUnderstood,
 };
+
+// What stands in the history for a plan that was run without a question.
+export function questionFor(ctx, { intent, plans, client, period, question }) {
+  if (plans) return plans.map((plan) => labelOfPlan(ctx, plan)).join(' | ');
+  if (intent === 'brief') return say(ctx, 'briefOn', { name: client.name });
+  return question || (period ? periodName(ctx, period) : say(ctx, 'ask.attention'));
+}
 
 // The answer to what the planner made of a question, with the areas that it draws on.
 export async function respond(ctx, meaning, question) {

@@ -3,11 +3,12 @@ import { unavailable } from '#server/errors.js';
 import { say } from '../answers/reading.js';
 import { choice } from '../answers/respond.js';
 import { isGrounded } from './grounding.js';
-import { BadCall, NeedsChoice, runTool, toolsFor } from './tools.js';
+import { NeedsChoice } from '../planner/given.js';
+import { BadCall, runTool, toolsFor } from './tools.js';
 
-// Together these keep an exchange inside a context of 4,096 tokens.
-const MOST_TURNS = 4;
-const MOST_CALLS = 4;
+// Together these leave half of a context of 16,384 tokens for the model's thinking.
+const MOST_TURNS = 6;
+const MOST_CALLS = 8;
 const RESULT_CHARACTERS = 4000;
 const ROWS_SHOWN = 12;
 const FIELD_CHARACTERS = 160;
@@ -42,11 +43,25 @@ function digestOf({ headline, reading, figure, result }, room) {
   }
 }
 
+function argumentsOf(call) {
+  try {
+    return JSON.parse(call.function.arguments);
+  } catch {
+    throw new BadCall('The arguments are not a JSON object');
+  }
+}
+
+const functionsFor = (ctx) =>
+  toolsFor(ctx).map(({ inputSchema, ...tool }) => ({
+    type: 'function',
+    function: { ...tool, parameters: inputSchema },
+  }));
+
 async function resultOf(ctx, call, exchange) {
   exchange.calls += 1;
   if (exchange.calls > MOST_CALLS) throw new Error('Too many calls');
   try {
-    const answer = await runTool(ctx, call.function, exchange.chosenIds);
+    const answer = await runTool(ctx, call.function?.name, argumentsOf(call), exchange.chosenIds);
     const digest = digestOf(answer, Math.min(exchange.room, RESULT_CHARACTERS / 2));
     exchange.answers.push(answer);
     exchange.room -= digest.length;
@@ -71,7 +86,7 @@ async function replyTo(ctx, messages, exchange) {
   for (let turn = 0; turn < MOST_TURNS; turn += 1) {
     const { content, tool_calls: calls } = await ctx.providers.model.complete({
       messages,
-      tools: toolsFor(ctx),
+      tools: functionsFor(ctx),
       signal,
     });
     // Reasoning models put their thinking first.

@@ -1,8 +1,7 @@
-import { has, is } from './clues.js';
+import { FIGURE_NOUNS, has, is } from './clues.js';
 import { opensAside } from './lexicon.js';
 import { lexiconFor } from './read.js';
 import { tokensOf } from './tokens.js';
-import { FIGURE_NOUNS } from './topics.js';
 
 const ASKING = 'ask which who when';
 const CONDITIONS = [

@@ -1,5 +1,5 @@
 import { has, is } from './clues.js';
-import { compose } from './compose.js';
+import { bestPlan } from './candidates.js';
 
 const HEAD = 'who noun.clients noun.suppliers';
 
@@ -23,7 +23,7 @@ export function bothConditions(list, setting, links) {
   if (head < 0 || at < 0 || has(second, 'ask which when noun.clients noun.suppliers') || is(second[0], 'who'))
     return null;
   if (!has(second, 'noun verb is period name.item')) return null;
-  const made = [first, completed(first, list[at], second)].map((clues) => compose(clues, setting));
+  const made = [first, completed(first, list[at], second)].map((clues) => bestPlan(clues, setting));
   const [plan, also] = made.map((it) => it.leftover.length === 0 && it.plan?.groupBy === 'client' && it.plan);
   const isPlain = also && !also.order && also.thresholds.every((it) => !it.perGroup);
   return plan && !plan.without && isPlain && { plans: [{ ...plan, also }] };

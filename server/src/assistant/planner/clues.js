@@ -3,6 +3,8 @@
 export const is = (clue, tags) =>
   Boolean(clue) && tags.split(' ').some((tag) => clue.tag === tag || clue.tag.startsWith(`${tag}.`));
 
+export const FIGURE_NOUNS = 'noun.revenue noun.expenses noun.profit noun.cashFlow';
+
 export const has = (list, tags) => list.some((clue) => is(clue, tags));
 export const without = (list, tags) => list.filter((clue) => !is(clue, tags));
 

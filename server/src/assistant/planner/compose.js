@@ -1,12 +1,12 @@
 import { flawOf, planOf } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
-import { Clues, is } from './clues.js';
+import { is } from './clues.js';
 import { readGroup, readRank } from './grouping.js';
 import { readAsk, readMeasure, readThresholds } from './measures.js';
-import { sideOf } from './sides.js';
 import { readNames, readStates } from './states.js';
 import { readTimes } from './timing.js';
-import { topicOf } from './topics.js';
+
+const WHILE_READING = ['anchor', 'head', 'isStock', 'dueOnly', 'isCarried', 'usualDate'];
 
 // "Clients with no invoices" and "what hasn't sold" ask for those that nothing matches.
 function readWithout(clues, plan, subject) {
@@ -57,15 +57,21 @@ function asUsualTimeToPay(clues, plan) {
   return flawOf(usual) ? plan : usual;
 }
 
-// Makes one plan of a question's clues. It stands only if `leftover` is empty.
-export function compose(list, { today, currency }) {
-  const clues = new Clues(list);
-  const side = sideOf(clues);
-  const topic = topicOf(clues, side);
-  if (!topic) return { leftover: clues.leftover() };
+// "Who has never paid late" are those who have paid, and are not late now either.
+function asNeverLate(plan) {
+  if (!plan.without || plan.groupBy !== 'client' || plan.states.join() !== 'paidLate') return plan;
+  return planOf({ ...plan, without: false, states: ['paid'], also: { ...plan, states: ['everLate'] } });
+}
 
+// Reads the conditions of a question onto one subject. The plan stands only if `leftover` is empty.
+export function compose(clues, topic, { today, currency, side }) {
   const subject = SUBJECTS[topic.subject];
   const draft = { states: [], notStates: [], refs: [], periods: [], thresholds: [], ...topic };
+  draft.isStock = 'value' in subject.measures && clues.has('noun.stock');
+  if (is(draft.anchor, 'noun.stock')) draft.anchor = clues.list.find((it) => is(it, 'noun.items'));
+  // How much of some invoices has been paid includes what was paid in part.
+  const asksPart = draft.isCarried && 'paid' in subject.measures && clues.has('ask.sum') && !clues.has('not no');
+  if (asksPart && clues.take('verb.pay verb.collect')) draft.measure = topic.measure = 'paid';
   clues.takeAll('brief');
   readWithout(clues, draft, subject);
   if (asksHowOneStands(clues, draft)) clues.takeAll('is verb.pay');
@@ -78,7 +84,6 @@ export function compose(list, { today, currency }) {
   }
   // "Does Harbour owe more than 500?" is answered by all that they owe, not by their invoices over 500.
   if (clues.has('yesNo') && clues.has('name.client') && is(draft.anchor, 'verb.owe')) clues.takeAll('threshold');
-  if (is(draft.anchor, 'verb.contact')) draft.states.push('contact');
   readStates(clues, draft, subject);
   readNames(clues, draft, subject);
   readGroup(clues, draft, subject, side);
@@ -91,12 +96,19 @@ export function compose(list, { today, currency }) {
     draft.order = { by: Object.keys(subject.dates)[0], direction: 'desc' };
   }
 
-  const { anchor: _anchor, head: _head, isStock: _isStock, dueOnly: _dueOnly, ...parts } = draft;
+  if (draft.order && !draft.order.by && !draft.order.column) draft.order.by = draft.measure;
+  if (draft.isCarried && draft.groupBy)
+    draft.refs = draft.refs.filter((it) => it.kind !== draft.groupBy || it.excluded);
+
+  const parts = Object.fromEntries(Object.entries(draft).filter(([name]) => !WHILE_READING.includes(name)));
   // Days past due may have made the invoices unpaid ones, whose figure is their balance.
   const plan = planOf({
     ...parts,
-    measure: clues.has('of') || !('unpaid' in subject.states) ? parts.measure : undefined,
+    measure: clues.has('of') || topic.measure || !('unpaid' in subject.states) ? parts.measure : undefined,
   });
   const leftover = clues.leftover();
-  return { plan: asUsualTimeToPay(clues, plan), leftover: leftover.length === 0 && flawOf(plan) ? list : leftover };
+  return {
+    plan: asNeverLate(asUsualTimeToPay(clues, plan)),
+    leftover: leftover.length === 0 && flawOf(plan) ? clues.list : leftover,
+  };
 }

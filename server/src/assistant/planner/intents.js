@@ -14,10 +14,35 @@ export const documentTypeOf = (clues, noun) =>
 // "Invoice Harbour 500 for repairs" is an order, though it has no verb of its own.
 function isOrderToInvoice(clues) {
   const [first, second] = clues.list.filter((clue) => !is(clue, 'side'));
-  return is(first, 'noun.invoices noun.proposals') && first.singular && is(second, 'name') && clues.has('number');
+  return (
+    is(first, 'noun.invoices noun.proposals') &&
+    first.singular &&
+    is(second, 'name') &&
+    clues.has('number name.item') &&
+    first.first <= 1 &&
+    !clues.has('ask which period rank')
+  );
 }
 
-function writing(clues) {
+// "Harbour paid 189 today" tells of something that is not recorded yet. It asks nothing.
+function isStatement(clues, { question }) {
+  const [first] = clues.list.filter((it) => !is(it, 'side period tense'));
+  const isAsked =
+    question.includes('?') || clues.has('ask which who when yesNo rank not no versus threshold per those');
+  const isDone = clues.has('verb is.accepted is.declined is.call is.meeting is.promise') && !clues.has('verb.owe');
+  const isOfOne =
+    clues.all('number year').some((it) => !it.isHarmless && (it.isMoney || is(it, 'number'))) ||
+    clues.has('document') ||
+    clues.all('noun.invoices noun.proposals').some((it) => it.singular) ||
+    (clues.has('name.client') && clues.all('period').some(({ value }) => value.unit === 'day'));
+  const opens = is(first, 'name.client we us they') || (is(first, 'verb only') && clues.has('number'));
+  return !isAsked && opens && isDone && isOfOne;
+}
+
+function writing(clues, setting) {
+  if (clues.has('howTo')) return { intent: 'guide', question: setting.question };
+  if (!clues.has('do') && isStatement(clues, setting))
+    return { intent: 'write', creates: !clues.has('is.accepted is.declined noun.interactions') };
   if (!clues.has('do') && !isOrderToInvoice(clues)) return null;
   if (clues.has('do.compose')) return { intent: 'compose' };
   return { intent: 'write', creates: !clues.has('do.change') };
@@ -76,7 +101,7 @@ function overview(clues, { today }) {
 
 // Questions that are not a plan over one subject. As with a plan, every word must be accounted for.
 export function intentOf(list, setting) {
-  const order = writing(new Clues(list));
+  const order = writing(new Clues(list), setting);
   if (order) return order;
   for (const read of [aboutDocument, aboutClient, overview]) {
     const clues = new Clues(list);

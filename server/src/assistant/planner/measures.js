@@ -61,7 +61,8 @@ export function readMeasure(clues, plan, subject) {
     clues.has('rank.most rank.least') &&
     is(plan.anchor, 'verb.sell verb.buy') &&
     !clues.has('money ask.sum noun.revenue');
-  if ('qty' in subject.measures && subject.isFigure && (countsUnits || sellsMost)) plan.measure ??= 'qty';
+  if ('qty' in subject.measures && (subject.isFigure || subject.isLines) && (countsUnits || sellsMost))
+    plan.measure ??= 'qty';
   plan.measure ??= defaultMeasure(subject, plan.states);
   if (plan.measure) clues.takeAll('of.worth');
 }
@@ -71,8 +72,13 @@ export function readAsk(clues, plan, subject) {
   const isQuantity =
     subject.measures[plan.measure]?.unit !== 'money' &&
     plan.measure &&
-    (subject.isFigure || !plan.anchor || (plan.subject === 'shifts' && clues.has('of.hours')));
-  const countsGroups = Boolean(count && plan.head && clues.after(count, 'is our soft.distinct') === plan.head);
+    (subject.isFigure || subject.isLines || !plan.anchor || (plan.subject === 'shifts' && clues.has('of.hours')));
+  const countsGroups = Boolean(
+    count &&
+    (plan.head
+      ? clues.after(count, 'is our soft.distinct') === plan.head
+      : plan.isCarried && plan.groupBy === 'client' && !plan.anchor),
+  );
   if (clues.has('soft.usually') && !count && !sum) clues.use(average);
   else if (average && (plan.groupBy || (plan.measure && !subject.isFigure))) {
     plan.ask = (clues.use(average), 'average');

@@ -1,7 +1,6 @@
 import { SUBJECTS } from '../query/subjects/index.js';
-import { is } from './clues.js';
-import { compose } from './compose.js';
-import { FIGURE_NOUNS } from './topics.js';
+import { FIGURE_NOUNS, is } from './clues.js';
+import { bestPlan } from './candidates.js';
 
 // What a narrower plan may be about, besides the subject of the whole.
 const PARTS_OF = { revenue: 'sold', expenses: 'bought' };
@@ -29,7 +28,7 @@ export function sharePlans(list, setting) {
   const ask = { ...list[at], tag: is(head, 'noun') && !is(head, FIGURE_NOUNS) ? 'ask.count' : 'ask.sum' };
   const isOfWhole = (clue, index) =>
     index <= later.indexOf(head) || is(clue, is(head, 'noun.clients') ? 'side' : 'side us period');
-  const made = [list.with(at, ask), [ask, ...later.filter(isOfWhole)]].map((clues) => compose(clues, setting));
+  const made = [list.with(at, ask), [ask, ...later.filter(isOfWhole)]].map((clues) => bestPlan(clues, setting));
   const [part, whole] = made.map(({ plan, leftover }) => leftover.length === 0 && plan);
   return part && whole && isWithin(part, whole) && { plans: [part, whole], joined: 'share' };
 }

@@ -40,7 +40,7 @@ function sideByVerb(clues, partyKind) {
 }
 
 // "Sales" or "purchases": who owes whom, and whose invoices are meant.
-export function sideOf(clues) {
+export function sideOf(clues, usual = 'sales') {
   const partyKind = clues.find('name.client')?.match.partyKind;
   if (clues.has('side.sales noun.revenue noun.proposals')) return 'sales';
   if (clues.has('side.purchases noun.expenses noun.suppliers')) return 'purchases';
@@ -49,5 +49,7 @@ export function sideOf(clues) {
   if (partyKind === 'supplier') return 'purchases';
   return clues.has('side.usuallyPurchases') && partyKind !== 'customer' && !clues.has('noun.clients')
     ? 'purchases'
-    : 'sales';
+    : partyKind === 'customer'
+      ? 'sales'
+      : usual;
 }

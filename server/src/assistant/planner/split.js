@@ -1,10 +1,9 @@
 import { whole } from '../query/calendar.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { bothConditions } from './both.js';
-import { has, is, without } from './clues.js';
-import { compose } from './compose.js';
+import { FIGURE_NOUNS, has, is, without } from './clues.js';
+import { bestPlan } from './candidates.js';
 import { sharePlans } from './shares.js';
-import { FIGURE_NOUNS } from './topics.js';
 
 const LINKS = 'and or versus';
 const MOST_PARTS = 6;
@@ -114,9 +113,10 @@ function secondQuestionIn(list) {
 export function plansOf(list, setting) {
   const combined = sharePlans(list, setting) || bothConditions(list, setting, 'and follow except');
   if (combined) return combined;
-  const single = compose(list, setting);
+  const single = bestPlan(list, setting);
   const leftover = single.leftover.length > 0 ? single.leftover : secondQuestionIn(list);
   if (single.plan && leftover.length === 0) return { plans: [single.plan] };
+  const near = single.near.map(({ plan }) => ({ plans: [plan] }));
   if (has(list, LINKS)) {
     const compares = has(list, 'versus');
     const splits = {
@@ -133,7 +133,7 @@ export function plansOf(list, setting) {
       ),
     };
     for (const [varies, parts] of Object.entries(splits).filter(([, it]) => it)) {
-      const made = parts.map((part) => compose(part, setting));
+      const made = parts.map((part) => bestPlan(part, setting));
       const plans = made.map(({ plan }) => plan);
       if (made.every((it) => it.plan && it.leftover.length === 0)) {
         return {
@@ -145,5 +145,7 @@ export function plansOf(list, setting) {
       }
     }
   }
-  return bothConditions(list, setting, 'who that with') || { leftover, partial: single.plan };
+  return (
+    bothConditions(list, setting, 'who that with') || { leftover, partial: single.plan, isTorn: single.isTorn, near }
+  );
 }

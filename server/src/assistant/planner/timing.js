@@ -19,7 +19,7 @@ const DATES_OF_CUE = [
 export const DATE_CUES = DATES_OF_CUE.map(([tags]) => tags).join(' ');
 export const datesNamedBy = (cue) => DATES_OF_CUE.find(([tags]) => is(cue, tags))?.[1] ?? [];
 
-function dateFor(clues, subject, clue) {
+function dateFor(clues, subject, clue, usualDate) {
   const isCue = (it) =>
     is(it, DATE_CUES) && !clues.negationOf(it) && (!isAdjective(clues, it) || is(it, 'is.due is.expiring'));
   const cues = clues.list.filter(isCue);
@@ -31,7 +31,7 @@ function dateFor(clues, subject, clue) {
     : (before ?? cues.find((it) => clues.after(clue, 'noun ask we') === it && !is(it, 'is.overdue')));
   const isArrival = is(cue, 'verb.collect') && subject.documentType === 'purchaseInvoice';
   const names = isArrival ? [] : datesNamedBy(cue);
-  return { cue, date: names.find((name) => name in subject.dates) ?? Object.keys(subject.dates)[0] };
+  return { cue, date: names.find((name) => name in subject.dates) ?? usualDate ?? Object.keys(subject.dates)[0] };
 }
 
 function periodOfDays(limits, today, direction) {
@@ -71,7 +71,9 @@ function readDays(clues, plan, subject, today, clue) {
 }
 
 function readPeriod(clues, plan, subject, today, clue) {
-  const { cue, date } = plan.dueOnly ? { cue: { tag: 'is.due' }, date: 'due' } : dateFor(clues, subject, clue);
+  const { cue, date } = plan.dueOnly
+    ? { cue: { tag: 'is.due' }, date: 'due' }
+    : dateFor(clues, subject, clue, plan.usualDate);
   // The future holds due dates and plans, but no figures.
   if (clue.isAhead && !subject.dates[date].looksAhead) return false;
   const isToday = clue.value.from === today && clue.value.to === today;
@@ -120,7 +122,7 @@ function openWindows(clues, plan, subject) {
 export function readTimes(clues, plan, subject, today) {
   const dateNames = Object.keys(subject.dates);
   // "Clients in March" could mean new ones or buying ones.
-  const isSnapshot = dateNames.length === 0 || (Boolean(subject.lists) && !clues.has('verb is.new'));
+  const isSnapshot = dateNames.length === 0 || (Boolean(subject.lists) && !clues.has('verb is.new') && !plan.usualDate);
   for (const clue of clues.all('period days')) {
     const isToday = clue.value?.from === today && clue.value.to === today;
     const read = is(clue, 'days') ? readDays : readPeriod;

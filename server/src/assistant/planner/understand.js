@@ -1,8 +1,8 @@
-import { fold } from '#domain/text.js';
+import { whole } from '../query/calendar.js';
 import { nameFinder } from '../query/directories.js';
 import { withoutAside } from './asides.js';
-import { is } from './clues.js';
-import { asksNewOfSeveral, leansOnEarlier, merged, pointsAtOne, pointsBack } from './followUp.js';
+import { has, is } from './clues.js';
+import { hasLoosePronoun, inConversation } from './conversation.js';
 import { intentOf } from './intents.js';
 import { withMention } from './mentions.js';
 import { readQuestion, settingOf } from './read.js';
@@ -10,16 +10,52 @@ import { plansOf } from './split.js';
 import { wordsOf } from './tokens.js';
 
 const MOST_NAMES = 4;
+const MOST_CHOICES = 8;
 const ABOUT_A_PARTY = 'verb.owe verb.pay verb.contact field';
 
 const isUnderstood = (meaning) => meaning.intent !== 'unclear';
-
 const resolved = (clue, match) => ({ ...clue, tag: `name.${match.kind}`, match, matches: undefined });
 
+// After one document, "when is it due?" and "what's the balance?" are about it.
+function aboutLastDocument(clues, setting) {
+  const { document, plans } = setting.earlier;
+  const isOwn = clues.some(
+    (it) => is(it, 'name document rank period ask.count those') || (is(it, 'noun') && !it.singular),
+  );
+  const leans = has(clues, 'soft.it that') || (!plans?.[0].subject && !has(clues, 'we us our they is.overdue'));
+  return document && leans && !isOwn && clues.length > 0 && intentOf([document, ...clues], setting);
+}
+
+// "What's their phone number?" is about the client of the last answer.
+function aboutLastClient(clues, setting) {
+  const { party, plans } = setting.earlier;
+  const match = party ?? plans?.[0].refs.find(({ kind, excluded }) => kind === 'client' && !excluded);
+  const leans =
+    has(clues, 'they them those field') && has(clues, 'field brief is.email where do') && !has(clues, 'name');
+  const own = clues.filter((it) => !is(it, 'they those'));
+  return match && leans && intentOf([...own, { tag: 'name.client', match, typed: '', first: -1, last: -1 }], setting);
+}
+
 function meaningOf(clues, setting) {
-  const intent = intentOf(clues, setting);
-  if (intent) return { ...intent, clues };
-  const { plans, ...rest } = plansOf(clues, setting);
+  const { earlier } = setting;
+  const leaning = earlier && (aboutLastDocument(clues, setting) || aboutLastClient(clues, setting));
+  const intent = leaning || intentOf(clues, setting);
+  // A bare period or name is a briefing, unless it changes the last plan.
+  const isBare = ['overview', 'brief'].includes(intent?.intent) && !has(clues, 'brief field attention is.email where');
+  const mayGoOn =
+    earlier?.plans &&
+    (!intent || (isBare && earlier.plans[0].subject && has(clues, 'period follow and for to from only')));
+  if (intent && !mayGoOn) return { ...intent, clues };
+  const { plans, ...rest } = mayGoOn ? inConversation(clues, setting, earlier) : plansOf(clues, setting);
+  if (!plans && intent && !has(clues, 'period')) return { ...intent, clues };
+  // With nothing before it, "they" stands for nobody.
+  if (plans && !mayGoOn && hasLoosePronoun(clues) && has(clues, 'they soft.it'))
+    return {
+      intent: 'unclear',
+      leftover: clues.filter((it) => is(it, 'they soft.it')),
+      near: [{ plans, ...rest }],
+      clues,
+    };
   return { intent: plans ? 'query' : 'unclear', plans, ...rest, clues };
 }
 
@@ -29,92 +65,71 @@ function withSettledNames(clues, setting, depth = 0) {
   if (!name) return meaningOf(clues, setting);
   if (depth === MOST_NAMES) return { intent: 'unclear', leftover: [name], clues };
   const chosen = name.matches.filter(({ id }) => setting.chosenIds.includes(id));
-  const parties = clues.some((clue) => is(clue, ABOUT_A_PARTY))
-    ? name.matches.filter(({ kind }) => kind === 'client')
-    : [];
+  const parties = has(clues, ABOUT_A_PARTY) ? name.matches.filter(({ kind }) => kind === 'client') : [];
   const matches = [chosen, parties, name.matches].find((list) => list.length > 0);
   const meaningWith = (match) =>
-    withSettledNames(
-      clues.map((clue) => (clue === name ? resolved(clue, match) : clue)),
-      setting,
-      depth + 1,
-    );
+    withSettledNames(clues.with(clues.indexOf(name), resolved(name, match)), setting, depth + 1);
   const byKind = new Map(
     [...new Map(matches.map((match) => [match.kind, match]))].map(([kind, match]) => [kind, meaningWith(match)]),
   );
-  const fitting = matches.filter(({ kind }) => byKind.get(kind).intent !== 'unclear');
+  const fitting = matches.filter(({ kind }) => isUnderstood(byKind.get(kind)));
   const [first] = fitting.length ? fitting : matches;
   const meaning = byKind.get(first.kind);
   const isOpen = fitting.length > 1 || (fitting[0]?.isAmongMany && chosen.length === 0);
-  return isOpen && meaning.intent !== 'write'
-    ? { intent: 'choose', name, matches: fitting, pending: meaning, clues }
-    : { ...meaning, isOpen };
+  if (!isOpen) return meaning;
+  // A form can be filled in only once it is known for whom.
+  if (meaning.intent === 'write' && depth > 0)
+    return {
+      ...meaning,
+      clues: meaning.clues.map((it) => (it.first === name.first ? { ...name, tag: 'unknown' } : it)),
+    };
+  const near = depth === 0 && fitting.length <= MOST_CHOICES ? fitting.map(meaningWith) : [];
+  return { intent: 'choose', name, matches: fitting, pending: meaning, near, clues };
 }
 
-// A bare name, typed after a choice was offered, answers it.
-const answersChoice = (earlier, clues) => earlier.isChoice && clues.length === 1 && is(clues[0], 'name');
-
-// So does a word that only one of the choices has: "the Ltd one".
-function pickedBy(question, { clues }) {
-  const [words, name] = [wordsOf(question), clues.find((clue) => clue.matches?.length > 1)];
-  const matches = name?.matches.filter((match) => wordsOf(match.name).some((word) => words.includes(word)));
-  return words.length <= 3 && matches?.length === 1 && clues.with(clues.indexOf(name), { ...name, matches });
+// A choice is answered by a name, or by a word that only one of the choices has: "the Ltd one".
+function pickedBy(question, [clue, ...more], { clues }) {
+  const [words, name] = [wordsOf(question), clues.find((it) => it.matches?.length > 1)];
+  const isNamed = (match) => more.length === 0 && clue?.matches?.length === 1 && clue.matches[0].id === match.id;
+  const isHinted = (match) => words.length <= 3 && wordsOf(match.name).some((word) => words.includes(word));
+  const matches = [isNamed, isHinted].map((test) => name?.matches.filter(test)).find((it) => it?.length === 1);
+  return matches && clues.with(clues.indexOf(name), { ...name, matches });
 }
 
-// The one client that the last answer named, looked up afresh as the role may have changed.
-async function partyNamed(ctx, { id, name }) {
-  const matches = (await nameFinder(ctx).named([fold(name)])).filter((match) => match.id === id);
-  return matches.length > 0 && { tag: 'name', matches, typed: name };
-}
-
-// One way of reading a question, in the light of the one before. `party` is whom "they" would stand for.
-function inConversation(clues, setting, earlier, party) {
-  const they = clues.find((clue) => is(clue, 'they'));
-  if (they && leansOnEarlier(clues)) {
-    if (party)
-      return withSettledNames(
-        clues.with(clues.indexOf(they), { ...party, first: they.first, last: they.last }),
-        setting,
-      );
-    if (earlier && asksNewOfSeveral(earlier.clues, clues)) return { intent: 'unclear', leftover: [they], clues };
-  }
-  if (earlier?.document && pointsAtOne(clues)) return withSettledNames([earlier.document, ...clues], setting);
-  const isFollowUp = earlier?.clues.length > 0 && !clues.some((clue) => is(clue, 'do attention help document'));
-  if (isFollowUp && (leansOnEarlier(clues, earlier.clues) || answersChoice(earlier, clues))) {
-    const meaning = withSettledNames(merged(earlier.clues, clues), setting);
-    if (isUnderstood(meaning) || pointsBack(clues)) return meaning;
-  }
-  // With nothing before it, "they" stands for nobody.
-  const dangling = leansOnEarlier(clues) ? clues.filter((it) => is(it, 'they soft.it')) : [];
-  const meaning = withSettledNames(clues, setting);
-  return dangling.length > 0 && meaning.intent === 'query'
-    ? { intent: 'unclear', leftover: dangling, clues, partial: meaning.plans[0] }
-    : meaning;
-}
-
-async function bestOf(ctx, readings, setting, earlier, party) {
-  const meanings = readings.map((clues) => inConversation(clues, setting, earlier, party));
+async function bestOf(ctx, readings, setting) {
+  const meanings = readings.map((clues) => withSettledNames(clues, setting));
   const mentioning = !meanings.some(isUnderstood) && (await withMention(ctx, meanings[0]));
   return [...meanings, ...(mentioning ? [meaningOf(mentioning, setting)] : [])].find(isUnderstood) ?? meanings[0];
 }
 
-// What a question asks for. `earlier` is the context that the last answer left: { clues; isChoice, document, party }.
+function lastPeriodOf(earlier) {
+  const { from, to } = earlier?.plans?.[0].periods[0] ?? {};
+  const unit =
+    from &&
+    ['day', 'week', 'month', 'quarter', 'year'].find(
+      (it) => whole(from, it).from === from && whole(from, it).to === to,
+    );
+  return from || to ? { from, to, unit } : undefined;
+}
+
+// What a question asks for. `earlier` is what the last answer left: { plans, joined, varies, party, document, choice }.
 export async function understand(ctx, { question, chosenIds = [] }, earlier) {
-  const setting = { ...settingOf(ctx), chosenIds };
+  const setting = { ...settingOf(ctx), chosenIds, earlier, question };
   // "Ask about this" sends a client's name, which may read as anything: "Sales", "Open".
   const client = chosenIds.length === 1 && (await nameFinder(ctx).withId(chosenIds[0]));
-  if (client?.kind === 'client' && client.name === question)
-    return meaningOf([resolved({ typed: question }, client)], setting);
-  const read = (text) => readQuestion(ctx, text, earlier?.clues.find((clue) => is(clue, 'period'))?.value);
-  const party = earlier?.party && (await partyNamed(ctx, earlier.party));
+  if (client?.kind === 'client' && client.name === question) return { intent: 'brief', client, clues: [] };
+  const read = (text) => readQuestion(ctx, text, lastPeriodOf(earlier));
   const readings = await read(question);
-  const whole = await bestOf(ctx, readings, setting, earlier, party);
-  const picked = earlier?.isChoice && ['unclear', 'help'].includes(whole.intent) && pickedBy(question, earlier);
-  if (picked) return withSettledNames(picked, setting);
-  const rest = whole.intent !== 'write' && (await withoutAside(ctx, question, readings[0]));
-  if (!rest) return whole;
+  const picked = earlier?.choice && chosenIds.length === 0 && pickedBy(question, readings[0], earlier.choice);
+  if (picked && !has(readings[0], 'noun verb is')) return withSettledNames(picked, setting);
+  const entire = await bestOf(ctx, readings, setting);
+  const rest = !['write', 'guide'].includes(entire.intent) && (await withoutAside(ctx, question, readings[0]));
+  if (!rest) return entire;
   // What is left must stand by itself, or it would lean on the remark that was dropped.
-  const standing = (await read(rest.question)).filter((clues) => rest.name || !leansOnEarlier(clues));
-  const meaning = standing.length > 0 && (await bestOf(ctx, standing, setting, undefined, rest.name));
-  return meaning && isUnderstood(meaning) && meaning.intent !== 'help' ? { ...meaning, aside: rest.aside } : whole;
+  const naming = (clues) =>
+    clues.map((it) => (rest.name && is(it, 'they') ? { ...rest.name, first: it.first, last: it.last } : it));
+  const meaning = await bestOf(ctx, (await read(rest.question)).map(naming), { ...setting, earlier: undefined });
+  const stands =
+    isUnderstood(meaning) && !['help', 'overview'].includes(meaning.intent) && !hasLoosePronoun(meaning.clues);
+  return stands ? { ...meaning, aside: rest.aside } : entire;
 }

@@ -40,7 +40,10 @@ export const hasColumnFor = (subject, kind) => kind in subject.refs && typeof su
 export function canGroup(subject, name) {
   if (TIME_GROUPS.includes(name)) return Object.keys(subject.dates).length > 0;
   if (name === 'age') return 'overdue' in subject.states && 'balance' in subject.measures;
-  return name in subject.groups || (name in DIRECTORIES && hasColumnFor(subject, name) && name !== subject.lists);
+  return (
+    Object.hasOwn(subject.groups, name) ||
+    (Object.hasOwn(DIRECTORIES, name) && hasColumnFor(subject, name) && name !== subject.lists)
+  );
 }
 
 // The name of the first part of a plan that its subject does not have, or undefined when the plan is sound.
@@ -58,12 +61,15 @@ export function flawOf(plan) {
       : plan.ask !== 'sum' && (plan.ask !== 'average' || plan.groupBy),
     states: [...plan.states, ...plan.notStates].every(has('states')),
     refs: plan.refs.every(({ kind }) => has('refs')(kind)),
-    periods: plan.periods.every(({ date }) => has('dates')(date)),
+    periods: plan.periods.every(
+      ({ date }, at) => has('dates')(date) && plan.periods.findIndex((it) => it.date === date) === at,
+    ),
     thresholds: plan.thresholds.every(isComparable),
     groupBy: !plan.groupBy || canGroup(subject, plan.groupBy),
     without: !plan.without || (LISTED_GROUPS.includes(plan.groupBy) && plan.ask !== 'average'),
     order:
       !by || has('measures')(by) || has('dates')(by) || (by === 'count' && Boolean(plan.groupBy) && !subject.isFigure),
+    also: !plan.also || [subject, SUBJECTS[plan.also.subject]].every((it) => hasColumnFor(it, plan.also.groupBy)),
     search: !plan.search || subject.searchable,
   };
   return Object.keys(checks).find((name) => !checks[name]);

@@ -1,13 +1,18 @@
 import { say } from '#server/assistant/answers/reading.js';
-import { respond } from '#server/assistant/answers/respond.js';
+import { choice, questionFor, respond } from '#server/assistant/answers/respond.js';
 import { suggestionsFor } from '#server/assistant/answers/suggestions.js';
-import { lastExchange, presentMessage, saveMessage } from './history.js';
 import { askModel } from '#server/assistant/model/converse.js';
+import { checkWords } from '#server/assistant/planner/checkWords.js';
+import { meaningOfPlan, NeedsChoice, UnsoundPlan } from '#server/assistant/planner/given.js';
 import { lexiconOf } from '#server/assistant/planner/lexicon.js';
 import { understand } from '#server/assistant/planner/understand.js';
-import { SUBJECTS } from '#server/assistant/query/subjects/index.js';
+import { invalid } from '#server/errors.js';
+import { contextAfter, areasIn } from './context.js';
+import { lastExchange, presentMessage, saveMessage } from './history.js';
 
 const SUGGESTED = 6;
+
+await checkWords();
 
 const distinct = (list, keyOf) => list.filter((entry, at) => list.findIndex((it) => keyOf(it) === keyOf(entry)) === at);
 
@@ -22,42 +27,39 @@ function published(ctx, { summary, links, ...answer }) {
   };
 }
 
-// What the next question may lean on. A question that was not understood leaves the earlier context standing.
-function contextAfter(meaning, answer, earlier) {
-  if (answer.kind === 'choice' && meaning.name) return { clues: meaning.clues, isChoice: true };
-  if (meaning.intent === 'document')
-    return { clues: earlier?.document?.id ? earlier.clues : [], document: meaning.document };
-  if (meaning.intent === 'query') {
-    const [{ documentType: type, lists }, rows = []] = [SUBJECTS[meaning.plans[0].subject], answer.result?.rows];
-    const isOneDocument = type && rows.length === 1 && rows[0].type === 'document';
-    const isOneParty =
-      (meaning.plans[0].groupBy ?? lists) === 'client' && rows.length === 1 && rows[0].type === 'client';
-    return {
-      clues: meaning.clues,
-      party: isOneParty ? { id: rows[0].id, name: rows[0].label } : undefined,
-      document: isOneDocument ? { tag: 'document', type, id: rows[0].id, typed: rows[0].label } : undefined,
-    };
+async function answerToPlan(ctx, { plan, chosenIds }) {
+  try {
+    const meaning = await meaningOfPlan(ctx, plan, chosenIds);
+    const answer = await respond(ctx, meaning);
+    return { meaning, answer, question: answer.kind === 'refused' ? '…' : questionFor(ctx, meaning) };
+  } catch (error) {
+    if (error instanceof UnsoundPlan) throw invalid({ [`plan.${error.message}`]: 'invalid' });
+    if (!(error instanceof NeedsChoice)) throw error;
+    return { meaning: {}, answer: choice(ctx, error.typed, error.matches), question: error.typed };
   }
-  if (answer.kind === 'answer' && meaning.intent === 'brief') return { clues: meaning.clues.filter((it) => it.match) };
-  return (answer.kind === 'unclear' && earlier) || {};
+}
+
+async function answerToQuestion(ctx, input, last) {
+  const meaning = await understand(ctx, input, last?.context);
+  const own = await respond(ctx, meaning, input.question);
+  // Between two whole readings, the user chooses and not the model.
+  const isForModel = own.kind === 'unclear' && ctx.providers.model && !meaning.isTorn && meaning.intent !== 'guide';
+  return { meaning, answer: isForModel ? await askModel(ctx, input, last) : own, question: input.question };
 }
 
 export async function askAssistant(ctx, input) {
+  if (!input.question && !input.plan) throw invalid({ question: 'required' });
   const last = await lastExchange(ctx);
-  const earlier = last?.context.clues && last.context;
-  const meaning = await understand(ctx, input, earlier);
-  const own = await respond(ctx, meaning, input.question);
-  const isForModel = own.kind === 'unclear' && ctx.providers.model;
-  const { areas, ...answer } = isForModel ? await askModel(ctx, input, last) : own;
-  const context = contextAfter(meaning, answer, earlier);
-  const named = (context.clues ?? []).flatMap((clue) => clue.matches ?? clue.match ?? []).map(({ area }) => area);
+  const asked = await (input.question ? answerToQuestion(ctx, input, last) : answerToPlan(ctx, input));
+  const { areas, ...answer } = asked.answer;
+  const context = contextAfter(asked.meaning, answer, last?.context);
   const message = await saveMessage(ctx, {
-    question: input.question,
-    areas: distinct([...areas, ...named], String),
+    question: asked.question,
+    areas: distinct([...areas, ...areasIn(context)], String),
     context,
     answer: { ...published(ctx, answer), chosenIds: input.chosenIds },
   });
-  return presentMessage(ctx, message);
+  return presentMessage(ctx, message, { isLatest: true });
 }
 
 // The tab asks for these as it opens, which is the moment to load the vocabulary for the question that follows.

@@ -2,6 +2,7 @@ import { addSeconds } from '#domain/dates.js';
 import { LIMITS } from '#domain/limits.js';
 import { page } from '#server/db/queries.js';
 import { newId } from '#server/db/scope.js';
+import { chipsOf } from '#server/assistant/answers/chips.js';
 import { say } from '#server/assistant/answers/reading.js';
 import { mayViewAll } from '#server/assistant/query/plan.js';
 
@@ -10,7 +11,7 @@ const FOLLOW_UP_SECONDS = 30 * 60;
 const ownMessages = (ctx) => ctx.db.selectFrom('assistantMessages').where('userId', '=', ctx.user.id);
 
 // An answer is shown again only while the role may still view all that it drew on.
-export function presentMessage(ctx, { id, createdAt, question, areas, answer }) {
+export function presentMessage(ctx, { id, createdAt, question, areas, answer, context }, { isLatest } = {}) {
   const withheld = {
     kind: 'withheld',
     headline: say(ctx, 'withheld'),
@@ -18,13 +19,25 @@ export function presentMessage(ctx, { id, createdAt, question, areas, answer }) 
     links: [],
     result: null,
   };
-  return { id, at: createdAt, question, ...(mayViewAll(ctx, areas) ? answer : withheld) };
+  if (!mayViewAll(ctx, areas)) return { id, at: createdAt, question, ...withheld };
+  // Only the latest answer can be changed, so only it has chips.
+  const [plan, other] = (isLatest && answer.kind === 'answer' && answer.plan && context.plans) || [];
+  return {
+    id,
+    at: createdAt,
+    question,
+    ...answer,
+    chips: plan && !other && !answer.plan.beside ? chipsOf(ctx, plan) : undefined,
+  };
 }
 
 export async function listMessages(ctx, input) {
-  const query = ownMessages(ctx).select(['id', 'createdAt', 'question', 'areas', 'answer']);
+  const query = ownMessages(ctx).select(['id', 'createdAt', 'question', 'areas', 'answer', 'context']);
   const { items, nextCursor } = await page(query, input, ['id'], 'desc');
-  return { items: items.map((message) => presentMessage(ctx, message)), nextCursor };
+  return {
+    items: items.map((message, at) => presentMessage(ctx, message, { isLatest: at === 0 && !input.cursor })),
+    nextCursor,
+  };
 }
 
 // The last exchange, if it is recent enough for a follow-up to lean on.

@@ -1,2 +1,3 @@
 export { askAssistant, suggestQuestions } from './ask.js';
 export { clearMessages, listMessages } from './history.js';
+export { refuseMcpStream, serveMcp } from './mcp.js';

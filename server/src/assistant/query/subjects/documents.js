@@ -30,10 +30,22 @@ export function standingOf(ctx, document) {
 }
 
 export const DOCUMENT_ROW = {
-  columns: ['documents.id', 'type', 'number', 'status', 'partyName', 'issueDate', 'dueDate', 'balance', ...SETTLEMENT],
+  columns: [
+    'documents.id',
+    'type',
+    'number',
+    'status',
+    'partyId',
+    'partyName',
+    'issueDate',
+    'dueDate',
+    'balance',
+    ...SETTLEMENT,
+  ],
   present: (ctx, row, dateName) => ({
     type: 'document',
     id: row.id,
+    party: { id: row.partyId, name: row.partyName },
     label: `${nameOf(row, ctx.t)} · ${row.partyName}`,
     detail: details(
       standingOf(ctx, row),
@@ -90,6 +102,9 @@ const invoicesOf = (type, area) =>
       paid: state(sql`status = 'paid' and "writtenOff" = 0`, { family: 'status', alone: true }),
       paidLate: state(sql`status = 'paid' and "paidOn" > "dueDate"`, { alone: true }),
       paidOnTime: state(sql`status = 'paid' and "paidOn" <= "dueDate"`, { alone: true }),
+      everLate: state(
+        (ctx) => sql`coalesce("paidOn", ${ctx.today}) > "dueDate" and ("paidOn" is not null or balance > 0)`,
+      ),
       deposit: state(sql`"isDeposit"`),
       viewed: VIEWED,
     },

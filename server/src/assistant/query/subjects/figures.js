@@ -89,7 +89,7 @@ const itemSalesByMonth = {
   fits: ({ periods, groupBy }) => periods.every(isWholeMonths) && groupBy !== 'day' && groupBy !== 'week',
 };
 
-const linesOf = (where) => ({
+export const linesOf = (where) => ({
   isFigure: true,
   from: (ctx) => linesWithDocuments(ctx).where(where),
   measures: {
@@ -115,6 +115,7 @@ export const FIGURE_SUBJECTS = {
     areas: ['invoices'],
     note: 'lessCreditNotes',
     records: 'invoices',
+    lines: 'sold',
     stored: [daily('net', 'revenue'), revenueOfClients, revenueOfClientsBetween, dailyTax(['sales'])],
     seeAll: (plan) => plainList('/reports/documents', plan, { booked: 'sales' }),
   },
@@ -123,6 +124,7 @@ export const FIGURE_SUBJECTS = {
     areas: ['purchases'],
     note: 'lessReturns',
     records: 'bills',
+    lines: 'bought',
     stored: [daily('net', 'expenses'), dailyTax(['purchases'])],
     seeAll: (plan) => plainList('/reports/documents', plan, { booked: 'purchases' }),
   },

@@ -4,8 +4,12 @@ import { FIGURE_SUBJECTS } from './figures.js';
 import { tickets } from './helpdesk.js';
 import { employees, shifts } from './hr.js';
 import { INVENTORY_SUBJECTS } from './inventory.js';
+import { LINE_SUBJECTS } from './lines.js';
 import { payers } from './payers.js';
 import { PAYMENT_SUBJECTS } from './payments.js';
+import { GOODS_WORDS } from '../words/goods.js';
+import { MONEY_WORDS } from '../words/money.js';
+import { PEOPLE_WORDS } from '../words/people.js';
 
 export const completed = (subject) => ({
   ...{ measures: {}, dates: {}, states: {}, means: {}, refs: {}, groups: {}, groupKeys: {}, stored: [] },
@@ -16,6 +20,7 @@ export const completed = (subject) => ({
 const DECLARED = {
   ...DOCUMENT_SUBJECTS,
   ...FIGURE_SUBJECTS,
+  ...LINE_SUBJECTS,
   ...PAYMENT_SUBJECTS,
   ...CRM_SUBJECTS,
   ...INVENTORY_SUBJECTS,
@@ -25,4 +30,8 @@ const DECLARED = {
   shifts,
 };
 
-export const SUBJECTS = Object.fromEntries(Object.entries(DECLARED).map(([name, it]) => [name, completed(it)]));
+const WORDS = { ...MONEY_WORDS, ...GOODS_WORDS, ...PEOPLE_WORDS };
+
+export const SUBJECTS = Object.fromEntries(
+  Object.entries(DECLARED).map(([name, it]) => [name, completed({ ...it, words: WORDS[name] ?? { cues: [] } })]),
+);

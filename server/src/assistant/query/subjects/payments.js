@@ -4,23 +4,26 @@ import { daily } from './figures.js';
 import { listWith, plainList } from './lists.js';
 import { clientRefs, day, details, lookUp, money, state, statesOf } from './parts.js';
 
-const METHODS = ['stripe', 'paypal', 'bankDebit', 'cash', 'bank'];
+const METHODS = ['stripe', 'paypal', 'bankDebit', 'cash', 'bank', 'cheque', 'card'];
+// A card is taken at the counter, or through Stripe.
+const isBy = (method, name) => (name === 'card' ? sql`${method} in ('card', 'stripe')` : sql`${method} = ${name}`);
 const REFUND_KINDS = sql`kind in ('refund', 'creditRefund', 'refundFailed')`;
 
 const methodsOf = (method) => ({
-  states: Object.fromEntries(METHODS.map((name) => [name, state(sql`${method} = ${name}`, { family: 'method' })])),
+  states: Object.fromEntries(METHODS.map((name) => [name, state(isBy(method, name), { family: 'method' })])),
   groups: { method: { column: method, label: (ctx, name) => ctx.t(`terms:method.${name}`) } },
 });
 
 // Money opens the invoice that it belongs to.
 const rowOf = (table, column, term) => ({
   columns: [
-    ...['documentId', 'date', column],
+    ...['documentId', 'partyId', 'date', column],
     lookUp('clients', 'name', `${table}.partyId`).as('partyName'),
     lookUp('documents', 'number', `${table}.documentId`).as('number'),
   ],
   present: (ctx, row) => ({
     ...(row.documentId && { type: 'document', id: row.documentId }),
+    party: { id: row.partyId, name: row.partyName },
     label: details(row.number, row.partyName),
     detail: details(formatDate(row.date, ctx.language), ctx.t(`terms:${term}.${row[column]}`)),
   }),

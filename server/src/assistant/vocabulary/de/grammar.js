@@ -139,6 +139,8 @@ export const openers = {
   'do.change': `losche, losch, storniere, sende, schicke, schick, andere, markiere, buche, exportiere, aktualisiere,
     erfasse, trage, mahne, wandle`,
   'do.compose': `{schreib|schreibe|formuliere|entwirf} {eine|ein} {erinnerung|zahlungserinnerung|mahnung|e mail|nachricht}`,
+  howTo: `wie {kann|konnte|soll} {ich|man}, wo {kann|finde} {ich|man}, kann {ich|man}, wie {geht|funktioniert},
+    wie {erstelle|lege|schreibe|mache|sende|schicke|verschicke|erfasse|buche|storniere|andere|losche|fuge|importiere|exportiere|richte|lade|trage|stelle|bekomme|wandle|korrigiere|markiere} ich`,
   yesNo: 'hat, haben, ist, sind',
 };
 

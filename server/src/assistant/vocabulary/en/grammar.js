@@ -72,6 +72,8 @@ export const grammar = {
     cogs, on order, existing {clients|customers}, {the|our|my} books, currenc(y/ies), reversed, reversal(s), banking,
     exported, imported, busy, match, quota(s), retained, count(y/ies), weight, load(s), filled, involved, stated,
     deleted, edited, slower, faster, quicker`,
+  'soft.everyone': `{across|for|from|of} {all|every} [our|my|the] {client|clients|customer|customers}, company wide,
+    {for|across} {everyone|everybody}, {the|our|my} {whole|entire} {business|company|firm}`,
   them: 'them, em',
   'soft.ofAll': '{of|out of|among} all [of] [our|my|the], {of|out of|among} {our|my}',
   'old cmp.<=': '{no|not} older than',

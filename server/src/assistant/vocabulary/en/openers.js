@@ -51,6 +51,18 @@ export const openers = {
   'noun.transfers': 'transfer {history|list|total}',
   'noun.payments': 'pay history',
   attention: 'to do',
+  howTo: `how {do|can|should|would|could|does} {i|we|one|you}, how to, where {do|can|should} {i|we},
+    {can|could|may} {i|we}, is {there a way|it possible} [for me] to, what {s|is} the {best way|way|process} {to|for},
+    {can|could} [my|our|a] {client|clients|customer|customers}, {show|tell|teach} me how {to|i|we}, {i need|need} help [with],
+    what {do|should} {i|we} do {if|when}, what happens {if|when}, i {don t|dont|do not} know how to,
+    {does|can} {the app|this app|the system} {support|do|handle|send}`,
+  filler: `{can|could|may} {i|we} [please|just] {see|have|ask|know|check|view|get a list|get the|get an overview|get a breakdown|get a summary},
+    is it possible to {see|get|show|know|list}, {show|tell} me how {i m|i am|we re|we are}`,
+  'versus soft': 'how do {i|we} {compare|stack up} [to|with|against]',
+  brief: 'how do {i|we} {stand|look}, where do {i|we} stand',
+  'who side.purchases verb.buy': 'where do {i|we} buy',
+  where: 'where do {i|we} {keep|have|store|hold}',
+  'field.contact': '{how|where} {do|can} {i|we} {reach|contact|get in touch with|get hold of}',
 };
 
 // The opening words of a remark that explains why a question is asked.

@@ -137,6 +137,8 @@ export const openers = {
   'do.change': `borra, borrar, elimina, eliminar, anula, anular, envia, enviar, manda, marca, marcar, cambia, cambiar,
     registra, registrar, modifica, paga, enviale, mandale, cancela, actualiza, edita, convierte, exporta, recuerdale`,
   'do.compose': '{redacta|escribe|redactar|escribir} [un|una] {recordatorio|correo|mensaje|carta}',
+  howTo: `como {puedo|podemos|se|hago}, donde {puedo|se}, se puede,
+    como {creo|crear|hacer|envio|enviar|mando|registro|registrar|anulo|anular|cambio|cambiar|añado|añadir|agrego|importo|exporto|configuro|invito|emito|cobro|convierto|corrijo|borro|elimino|marco|doy|pongo}`,
   yesNo: '[ya] {ha|han}, ya, [ya] nos {ha|han}',
 };
 

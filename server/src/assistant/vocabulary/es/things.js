@@ -122,7 +122,8 @@ export const things = {
   chase: '{debo|debemos|tengo que|tenemos que|hay que} {reclamar|cobrar|cobrarle|recordar}',
   'is.paidLate': `{paga|pagan|pagaron|pagad${A}} {tarde|con retraso}`,
   'is.paidOnTime': `{paga|pagan|pagaron|pagad${A}} {a tiempo|puntualmente}`,
-  'is.stripe': '{con|por} tarjeta',
+  'is.card': '{con|por} tarjeta',
+  'is.cheque': '{con|por} cheque',
   'noun.invoices ask.average': 'ticket {medio|promedio}',
   'noun.suppliers verb.owe': 'acreedor(es)',
 };

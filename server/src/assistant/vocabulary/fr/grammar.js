@@ -141,6 +141,8 @@ export const openers = {
     modifie, modifier, change, enregistre, enregistrer, relancez, mets, mettre, mettez, convertis, convertir, exporte,
     efface, archive, transforme`,
   'do.compose': '{redige|redigez|rediger|ecris|ecrivez} [un|une] {relance|rappel|e mail|mail|message|lettre}',
+  howTo: `comment {puis je|peut on|faire|je|on|fait on|est ce que je|est ce qu on}, ou puis je, {puis je|peut on},
+    comment {creer|envoyer|enregistrer|annuler|modifier|changer|ajouter|importer|exporter|configurer|inviter|convertir|transformer|corriger|supprimer|relancer|rembourser|emettre|saisir|marquer|mettre|etre}`,
   yesNo: 'est ce {que|qu}',
 };
 

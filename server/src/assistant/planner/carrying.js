@@ -1,0 +1,99 @@
+import { canGroup, defaultMeasure } from '../query/plan.js';
+import { SUBJECTS } from '../query/subjects/index.js';
+import { has, is } from './clues.js';
+
+// Which parts of the last plan a follow-up keeps: all that its own words do not replace.
+const PARTY_KINDS = ['client', 'tag', 'place'];
+const kindOf = (kind) => (PARTY_KINDS.includes(kind) ? 'client' : kind);
+export const ASKING = 'ask which who when yesNo';
+
+export function keptRefs({ refs }, list, subject) {
+  const replaced = has(list, 'except') ? [] : list.filter((it) => it.match).map(({ match }) => kindOf(match.kind));
+  if (has(list, 'soft.everyone')) replaced.push('client');
+  if (has(list, 'soft.things noun.items is.lowStock is.outOfStock') && has(list, 'which ask.count'))
+    replaced.push('item');
+  return refs.filter(({ kind }) => !replaced.includes(kindOf(kind)) && kind in subject.refs);
+}
+
+function keptPeriods({ periods, subject: earlier }, list, subject) {
+  const [first] = Object.keys(subject.dates);
+  // What is overdue is so now, unless it is picked from what the figure was made of.
+  if (SUBJECTS[earlier]?.isFigure && has(list, 'is.overdue') && !has(list, 'those that')) return [];
+  if (!first || has(list, 'period ever now upcoming')) return [];
+  return periods.map((period) => (period.date in subject.dates ? period : { ...period, date: first }));
+}
+
+function keptStates({ states, notStates }, list, subject) {
+  const swaps =
+    has(list, 'is verb.pay verb.owe') &&
+    !has(list, 'only except soft.among') &&
+    (!has(list, 'those') || has(list, 'follow'));
+  const isKept = (name) =>
+    name in subject.states && !(swaps && subject.states[name].family !== 'kind' && isStatus(name, list, subject));
+  return { states: states.filter(isKept), notStates: swaps ? [] : notStates.filter(isKept) };
+}
+
+// "Open tickets", then "and urgent?" narrows. "And closed?" swaps, as both are of one family.
+function isStatus(name, list, { states, means }) {
+  const families = list.map(({ tag }) => (states[tag.slice(3)] ?? states[means[tag.slice(3)]])?.family);
+  return 'unpaid' in states || 'awaiting' in states || families.includes(states[name].family);
+}
+
+// The grouping, the ranking and what is asked of them.
+function keptShape(plan, list, subject) {
+  const regroups = has(list, 'per by group who unit') || (has(list, 'which') && has(list, 'noun'));
+  const isPinned = list.some(({ match }) => match?.kind === plan.groupBy) && !has(list, 'except');
+  const groups = plan.groupBy && !regroups && !isPinned && canGroup(subject, plan.groupBy);
+  const isRanked = plan.groupBy ? groups : plan.limit && !regroups;
+  const ranks = isRanked && plan.order && !has(list, 'rank ask.count') && !(has(list, 'those') && has(list, 'is verb'));
+  const by =
+    plan.order?.by === plan.measure && (has(list, 'of') || subject !== SUBJECTS[plan.subject])
+      ? undefined
+      : plan.order?.by;
+  return {
+    ...(groups && { groupBy: plan.groupBy, without: plan.without, also: plan.also }),
+    ...(ranks && { order: { ...plan.order, by }, limit: plan.limit, skip: plan.skip }),
+    ...(!has(list, `${ASKING} rank of`) &&
+      !(subject.isFigure && plan.ask !== 'average') && {
+        ask: plan.ask,
+        ...{ countEach: plan.countEach, countsGroups: groups && plan.countsGroups, averageEach: plan.averageEach },
+      }),
+    thresholds: has(list, 'threshold days') ? [] : plan.thresholds.filter((it) => groups || !it.perGroup),
+  };
+}
+
+// The whole of a plan, on its own subject or a related one.
+export function continuing(plan, list, topic) {
+  const subject = SUBJECTS[topic.subject];
+  const isOwnMeasure = plan.measure !== defaultMeasure(SUBJECTS[plan.subject], plan.states);
+  const keepsMeasure = isOwnMeasure && plan.measure in subject.measures && !has(list, 'of ask.count ask.sum');
+  const kept = keptStates(plan, list, subject);
+  return {
+    ...keptShape(plan, list, subject),
+    ...(keepsMeasure && { measure: plan.measure }),
+    ...topic,
+    states: [...(topic.states ?? []), ...kept.states],
+    notStates: kept.notStates,
+    refs: keptRefs(plan, list, subject),
+    periods: keptPeriods(plan, list, subject),
+    usualDate: plan.periods[0]?.date in subject.dates ? plan.periods[0].date : undefined,
+    search: subject.searchable ? plan.search : undefined,
+    isCarried: true,
+  };
+}
+
+// Only whom and when it was about, for a question that brings a topic of its own.
+export function inSetting(plan, list, topic, { names = true, period = true } = {}) {
+  const subject = SUBJECTS[topic.subject];
+  // What is owed, in stock or latest is so now, whatever period was being talked about.
+  const isOfNow = subject.lists || list.some((it) => is(it, 'verb.owe is.due is.open rank.newest rank.next days'));
+  const isOfParty = ({ kind }) => PARTY_KINDS.includes(kind) || !has(list, 'they');
+  return {
+    ...topic,
+    refs: names ? keptRefs(plan, list, subject).filter(isOfParty) : [],
+    periods:
+      period && !isOfNow && !has(list, 'is.overdue is.unpaid')
+        ? keptPeriods(plan, list, subject).map((it) => ({ ...it, date: Object.keys(subject.dates)[0] }))
+        : [],
+  };
+}

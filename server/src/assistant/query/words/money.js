@@ -1,0 +1,97 @@
+import { FIGURES, guessed, hinted, implied, ITEM, named, onBothSides, OWING, PARTIES, PAY, TRADE } from './cues.js';
+
+const UNPAID = { states: ['unpaid'] };
+
+const invoices = [
+  named('noun.invoices'),
+  named(`~of.daysToPay ?noun.invoices ?verb.pay|verb.get`),
+  named(`~group.age ?noun.invoices|noun.clients|noun.suppliers`, UNPAID),
+  named(`noun.payments ~${OWING}|upcoming`),
+  named(`${FIGURES} ~${PAY} ~asks.denied ?${TRADE}`),
+  implied('~verb.owe !of.tax'),
+  implied(`${PAY} ~soft.fully ~${PARTIES} !asks.denied`, { ...UNPAID, without: true }),
+  implied(`${PAY} ~asks.expected`, { ...UNPAID, dueOnly: true }),
+  implied(`${PAY} ~yesNo ~name.client !period|days|rank|ever`, UNPAID),
+  implied(`~${PAY} ~asks.denied|${OWING}`),
+  implied('~of.daysOverdue'),
+  implied(`~of.balance ~${PARTIES}|name.client|rank !noun.accounts`),
+  hinted(
+    '~is.unpaid|is.overdue|is.due|is.notDue|is.partiallyPaid|is.paidLate|is.paidOnTime|is.void|is.deposit !of.tax',
+  ),
+  hinted('~is.open ~ask.sum|of.balance|name.client'),
+  // "Anyone over 90 days" speaks as an ageing report does.
+  hinted(`~asks.ageing ~${PARTIES}|ask.sum !old|is|verb`),
+  guessed('~is.open|is.pending|is.draft|of.balance|name.client', UNPAID),
+  guessed(`~${PARTIES} ~rank.worst`, { states: ['overdue'] }),
+];
+
+const earned = [
+  named(`${FIGURES} ?${TRADE}|verb.get`),
+  named(`noun.invoices ~soft.orFigure ?${TRADE}|${FIGURES} !rank|ask.average|ask.count|is|threshold`),
+  named(`~of.tax ?${TRADE}|${FIGURES}|${PAY}|verb.get !noun.invoices|asks.netTax`),
+  implied(`${TRADE} ?${TRADE}`),
+  hinted(`~is.inactive ~${PARTIES}`),
+  hinted(`~rank.best|rank.biggest|rank.most|rank.smallest ~${PARTIES}`),
+  hinted('~name.client of.worth'),
+  hinted('~rank.best|rank.worst|rank.biggest ~unit'),
+  hinted('~soft.compared'),
+  guessed(`~${PARTIES}|name.client|period|money`),
+];
+
+const cash = [
+  named(`${PAY} ${FIGURES} !asks.denied|asks.partOfSales`),
+  named(`${PAY} noun.invoices ~asks.cashOnInvoices`),
+  named(`noun.payments ~ask.sum ?${PAY}|verb.get|verb.earn|verb.issue !ask.count|ask.average|rank|threshold|${OWING}`),
+  implied(`${PAY} ?verb.get|verb.earn !asks.denied|asks.expected`),
+  implied(`${PAY} ~no ?verb.get|verb.earn`),
+  implied(`verb.get ~ask.sum|money !${ITEM}`),
+  guessed('~money|soft.cash|verb.earn'),
+];
+
+const payments = [
+  named('noun.payments'),
+  // A transfer that involves somebody else is a payment.
+  named('noun.transfers ~verb.collect|verb.get|name.client|noun.clients|noun.suppliers', { states: ['bank'] }),
+  implied(`${PAY} ~soft.how ?rank.most|who|noun.clients !ask|versus`, { groupBy: 'method' }),
+  implied(`${PAY} ~yesNo who !no|not|rank|threshold`),
+  hinted('~is.failed|is.stripe|is.paypal|is.bankDebit|is.card|is.cheque'),
+  hinted('~is.cash|is.bank ~period'),
+];
+
+export const MONEY_WORDS = {
+  ...onBothSides('invoices', 'bills', invoices),
+  ...onBothSides('revenue', 'expenses', earned),
+  ...onBothSides('collected', 'paidOut', cash),
+  ...onBothSides('payments', 'paymentsOut', payments),
+  ...onBothSides('creditNotes', 'purchaseReturns', [named(`noun.returns !asks.units`)]),
+  proposals: {
+    cues: [
+      named('noun.proposals'),
+      named('~of.winRate ?noun.proposals'),
+      implied('verb.quote'),
+      implied('~is.accepted|is.declined'),
+      hinted('~is.expired|is.expiring|is.toInvoice|is.won|is.pending'),
+      guessed('~is.open|is.lost'),
+    ],
+  },
+  documents: { cues: [named('noun.documents'), hinted('~is.draft')] },
+  profit: {
+    cues: [
+      named(`noun.profit ?${TRADE}|verb.get`),
+      named(`~of.tax ~asks.netTax ?verb.owe|is.due|of.net|${TRADE}|${PAY}|verb.get`),
+      guessed(`~of.tax|verb.earn ?${TRADE}|${PAY}`),
+    ],
+  },
+  cashFlow: { cues: [named('noun.cashFlow ?verb.earn|verb.get')] },
+  refunds: { side: 'sales', cues: [named('noun.refunds')] },
+  writeOffs: { side: 'sales', cues: [named('noun.writeOffs'), named('noun.writeOffs noun.invoices !ask.count')] },
+  transfers: { cues: [named('noun.transfers')] },
+  accounts: {
+    cues: [
+      named('noun.accounts'),
+      hinted('~name.account|of.balance|soft.cash'),
+      hinted('is.cash|is.bank !period'),
+      guessed('~money'),
+    ],
+  },
+};
