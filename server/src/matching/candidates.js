@@ -1,4 +1,5 @@
 import { sumOf } from '#domain/money.js';
+import { groupedBy } from './lists.js';
 
 const MOST_COMBINED = 12;
 // Of invoices that nothing but their amount or their client points to, the oldest few stand for the rest.
@@ -46,28 +47,30 @@ function withFewGuesses(invoices, isPointedTo) {
   return invoices.filter((it) => isPointedTo(it) || (guesses += 1) <= MOST_GUESSES);
 }
 
+function guessesAmong(own, size, quote) {
+  const likeliest = own.filter(({ balance }) => balance < size).sort((a, b) => quote(b) - quote(a));
+  return [
+    ...pairs(likeliest, size),
+    ...combinations(likeliest.slice(0, MOST_COMBINED), size),
+    ...oldestThatAddUp(own, size),
+  ];
+}
+
 // The invoices, alone and in sets, that a line may pay. `quote(invoice)` is how well its text names one.
 export function candidatesFor({ size, payers }, { quoted, quote, ofSize, ofParty, isFeeApart }) {
-  const isPlain = quoted.some((it) => it.balance === size && payers.knownIds.includes(it.partyId));
-  const singles = [
-    ...quoted,
-    ...withFewGuesses(isPlain ? [] : ofSize, (it) => quote(it) > 0 || payers.of(it.partyId).weight > 0),
-  ];
-  const sets = [];
-  for (const partyId of new Set([...payers.knownIds, ...quoted.map((it) => it.partyId)])) {
-    const own = ofParty.get(partyId) ?? [];
-    if (payers.knownIds.includes(partyId))
-      singles.push(...withFewGuesses(own, (it) => it.balance === size || quote(it) > 0 || isFeeApart(it.balance)));
-    const likeliest = own.filter(({ balance }) => balance < size).sort((a, b) => quote(b) - quote(a));
-    sets.push(quoted.filter((it) => it.partyId === partyId));
-    sets.push(
-      ...pairs(likeliest, size),
-      ...combinations(likeliest.slice(0, MOST_COMBINED), size),
-      ...oldestThatAddUp(own, size),
-    );
-  }
+  const isPayers = ({ partyId }) => payers.knownIds.includes(partyId);
+  const ofPayers = payers.knownIds.flatMap((id) => ofParty.get(id) ?? []);
+  const singles = [...quoted, ...ofPayers.filter(({ balance }) => balance === size)];
+  const sets = [...groupedBy(quoted, ({ partyId }) => partyId).values()];
   // A parent company may pay for several clients at once.
   if (sumOf(quoted, 'balance') === size) sets.push(quoted);
+  // Where number, payer and amount all agree, no guess could come close.
+  if (!sets.some((set) => set.every(isPayers) && sumOf(set, 'balance') === size)) {
+    singles.push(...withFewGuesses(ofSize, (it) => quote(it) > 0 || payers.of(it.partyId).weight > 0));
+    singles.push(...withFewGuesses(ofPayers, (it) => quote(it) > 0 || isFeeApart(it.balance)));
+    for (const partyId of new Set([...payers.knownIds, ...quoted.map((it) => it.partyId)]))
+      sets.push(...guessesAmong(ofParty.get(partyId) ?? [], size, quote));
+  }
   // Each of them must get something.
   const isReached = (set) => set.length > 1 && sumOf(set, 'balance') - set.at(-1).balance < size;
   const several = sets.map((set) => set.sort(oldestFirst)).filter(isReached);

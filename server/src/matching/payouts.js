@@ -28,7 +28,7 @@ export function payoutReader(movements, { unit }) {
   return ({ line, words }) => {
     const provider = line.amount > 0 && Object.keys(PROVIDERS).find((name) => PROVIDERS[name].test(words));
     if (!provider) return [];
-    const isDue = ({ date }) => date <= line.date && dayNumberOf(line.date) - dayNumberOf(date) <= DAYS.before;
+    const isDue = ({ date }) => date <= line.date && dayNumberOf(line.date) - dayNumberOf(date) <= DAYS.most;
     const waiting = (ofMethod.get(provider) ?? []).filter(isDue).slice(0, MOST_PAYMENTS);
     const runs = runsFor(line.amount, waiting, unit);
     const scoreOf = ({ first, share }) => 16 + (first === 0 ? 2 : 0) - Math.min(1, Math.abs(share - FEE.usual) * 20);

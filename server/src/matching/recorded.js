@@ -2,8 +2,8 @@ import { dayNumberOf, groupedBy } from './lists.js';
 import { quoteOf } from './numbers.js';
 import { AMOUNT, isKnown, isQuoted } from './weights.js';
 
-// A cheque may reach the bank weeks after it was recorded, and a transfer be recorded some days late.
-export const DAYS = { close: 4, usual: 10, before: 45, after: 14, returned: 70 };
+// A cheque may reach the bank weeks after it was recorded, and a transfer be recorded weeks late.
+export const DAYS = { close: 4, usual: 10, most: 45, returned: 70 };
 const RETURN_WORDS =
   /\b(return(ed)?|unpaid|bounced|dishonou?red|reject(ed)?|reversal|recall(ed)?|nsf|rue?ck(last|buch|ue?berw|gabe|scheck)\w*|retoure?|storn\w+|rejet|impaye|devolucion|devuelto)\b/;
 
@@ -32,7 +32,7 @@ export function recordedReader(movements) {
     (ofAmount.get(known.line.amount) ?? []).flatMap((movement) => {
       const late = dayNumberOf(known.line.date) - dayNumberOf(movement.date);
       const { weight, reasons, isNamed, isQuoted } = evidenceFor(movement, known);
-      if (!isQuoted && (late > DAYS.before || -late > DAYS.after)) return [];
+      if (!isQuoted && Math.abs(late) > DAYS.most) return [];
       const [isClose, isUsual] = [DAYS.close, DAYS.usual].map((most) => Math.abs(late) <= most);
       const isUnopposed = weight >= 0 && movement.isInAccount && !(movement.partyId && known.line.counterparty);
       return {

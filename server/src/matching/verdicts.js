@@ -5,6 +5,9 @@ const MOST_SUGGESTIONS = 4;
 // A reading this far behind the best is not worth showing.
 const HOPELESS = 9;
 
+const PLAN =
+  'kind documentIds partyId fee rest movementIds accountId provider categoryId taxRate taxIds otherKind'.split(' ');
+
 const isTelling = ({ isQuoted, fit }) => isQuoted && fit === 'exact';
 const claimsOf = (reading) => reading?.claims ?? [];
 
@@ -50,14 +53,11 @@ function suggestionsOf({ readings, isSure }) {
   return readings
     .filter(isShown)
     .slice(0, MOST_SUGGESTIONS)
-    .map(
-      ({ score: _, claims: _claims, isQuoted: _isQuoted, isConvincing: _isConvincing, fit: _fit, ...reading }, at) => ({
-        documentIds: [],
-        ...reading,
-        reasons: reading.reasons.filter(Boolean),
-        sure: isSure && at === 0,
-      }),
-    );
+    .map((reading, at) => {
+      const suggestion = { documentIds: [], sure: isSure && at === 0, reasons: reading.reasons.filter(Boolean) };
+      for (const name of PLAN) if (reading[name] !== undefined) suggestion[name] = reading[name];
+      return suggestion;
+    });
 }
 
 // From each line's readings, best first, to its suggestions. The lines are judged together.

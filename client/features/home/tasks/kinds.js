@@ -6,7 +6,7 @@ export const KINDS = {
     hrefOf: ({ id }) => `/documents?type=salesInvoice&status=overdue&partyId=${id}`,
     all: '/documents?type=salesInvoice&status=overdue',
   },
-  bank: { icon: 'wallet-outline', hrefOf: ({ id }) => `/bank-accounts/${id}`, all: '/bank-accounts' },
+  bank: { icon: 'wallet-outline', hrefOf: ({ id }) => `/statements/${id}`, all: '/bank-accounts' },
   invoice: {
     icon: 'ribbon-outline',
     tone: 'good',

@@ -31,7 +31,8 @@ function tellingBytes(bytes) {
 export function decodeText(bytes, chosen) {
   const shown = encodingOf(bytes);
   const encoding = chosen ?? shown;
-  const telling = shown.startsWith('UTF-16') ? undefined : tellingBytes(bytes);
+  // Examples load every code page, which plain Unicode has no need of.
+  const telling = shown === WESTERN || (chosen && shown === 'UTF-8') ? tellingBytes(bytes) : undefined;
   const doubt = chosen ? { key: 'notInEncoding', pattern: /\ufffd/ } : { key: 'ambiguousText', pattern: AMBIGUOUS };
   const text = iconv.decode(bytes, encoding);
   const isSettled = encoding === shown && (shown !== WESTERN || (!chosen && isPlainlyWestern(text)));

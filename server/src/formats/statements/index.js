@@ -54,7 +54,9 @@ async function readFiles(bytes, options) {
 }
 
 const tidyLine = ({ row, date, amount, text, counterparty, counterpartyAccount, bankId }) => ({
-  ...{ row, date, amount },
+  row,
+  date,
+  amount,
   text: tidy(text, LIMITS.description),
   counterparty: tidy(counterparty, LIMITS.name),
   counterpartyAccount: tidy(counterpartyAccount, 60).replaceAll(' ', '').toUpperCase(),

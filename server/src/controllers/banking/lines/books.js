@@ -106,7 +106,7 @@ export async function booksFor(ctx, accountId, lines, payerIds) {
     settled: await settledInvoices(ctx, payerIds, addDays(first, -SETTLED_DAYS)),
     movements: await movementsOf(ctx, accountId, {
       from: addDays(first, -DAYS.returned),
-      to: addDays(last, DAYS.after),
+      to: addDays(last, DAYS.most),
     }),
     accounts: await otherAccounts(ctx, accountId),
   };

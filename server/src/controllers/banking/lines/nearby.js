@@ -8,7 +8,7 @@ import { movementsOf } from './recorded.js';
 // What is recorded around a line's day and has no line yet, nearest first: the cheques of one deposit, for instance.
 export async function listRecordedNear(ctx, { id }) {
   const { bankAccountId, date } = await ctx.db.find('bankLines', id);
-  const days = { from: addDays(date, -DAYS.before), to: addDays(date, DAYS.after) };
+  const days = { from: addDays(date, -DAYS.most), to: addDays(date, DAYS.most) };
   const distanceOf = (it) => Math.abs(Date.parse(it.date) - Date.parse(date));
   const movements = (await movementsOf(ctx, bankAccountId, days))
     .map((it) => ({ ...it, recordedAs: it.type, provider: CONNECTABLE_PROVIDERS.find((name) => name === it.method) }))

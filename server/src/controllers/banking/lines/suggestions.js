@@ -44,7 +44,7 @@ export async function matchLines(ctx, accountId) {
   function complete(suggestion, line) {
     const { type, date } = movements.get(suggestion.movementIds?.[0]) ?? {};
     const about = suggestion.kind === 'recorded' && { recordedAs: type, recordedOn: date };
-    return { ...suggestion, ...about, area: areaOf(suggestion, line, movements) };
+    return Object.assign(suggestion, about, { area: areaOf(suggestion, line, movements) });
   }
   return new Map(judge(readings).map((own, at) => [lines[at].id, own.map((it) => complete(it, lines[at]))]));
 }

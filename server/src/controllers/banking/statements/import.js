@@ -15,12 +15,12 @@ const PREVIEWED = 20;
 // Starting a worker takes longer than reading a file of this size.
 const SMALL_FILE_BYTES = 200_000;
 
-const readInWorker = offloadReading(new URL('read.js', import.meta.url));
+const readInWorker = offloadReading(new URL('readWorker.js', import.meta.url));
 
 async function readUpload({ request, language, workspace }, options) {
   const task = { ...options, bytes: request.file.buffer, language, currency: workspace.currency };
   const isSmall = task.bytes.length <= SMALL_FILE_BYTES && task.bytes.toString('latin1', 0, 2) !== 'PK';
-  return isSmall ? (await import('./read.js')).readStatementFile(task) : readInWorker(task);
+  return isSmall ? (await import('./readWorker.js')).readStatementFile(task) : readInWorker(task);
 }
 
 const latestClosing = (statements) =>
@@ -33,9 +33,19 @@ async function store(ctx, bankAccountId, lines, { account, closing }) {
     ...{ count: lines.length, firstDate: days[0], lastDate: days.at(-1) },
     ...{ closingDate: closing?.date, closingBalance: closing?.amount },
   });
-  const rowOf = ({ row: _row, file: _file, ...line }) => ({
-    ...{ id: newId(), createdAt: ctx.now, bankAccountId, statementId: statement.id },
-    ...{ ...line, payerKey: payerKeyOf(line) },
+  const rowOf = ({ date, amount, text, counterparty, counterpartyAccount, source, bankId }) => ({
+    id: newId(),
+    createdAt: ctx.now,
+    bankAccountId,
+    statementId: statement.id,
+    date,
+    amount,
+    text,
+    counterparty,
+    counterpartyAccount,
+    source,
+    bankId,
+    payerKey: payerKeyOf({ counterparty, text }),
   });
   for await (const slice of inTurns(lines)) await ctx.db.insertMany('bankLines', slice.map(rowOf));
   ctx.audit('import', 'bankStatement', statement, { label: statement.fileName });
@@ -56,7 +66,7 @@ export async function importStatement(ctx, { id: bankAccountId, dryRun = false, 
   if (isOpen) errors.unshift({ message: say('statements:whichAccount') });
   const lines = questions.length
     ? []
-    : statements.flatMap(({ lines: own, source, file }) => own.map((line) => ({ ...line, source, file })));
+    : statements.flatMap(({ lines: own, source, file }) => own.map((line) => Object.assign(line, { source, file })));
   const closing = questions.length ? undefined : latestClosing(statements);
 
   async function work(tx) {

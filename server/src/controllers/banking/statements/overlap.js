@@ -14,16 +14,18 @@ const wordingOf = (line) =>
 const identityOf = (line) =>
   `${placeOf(line)} ${line.source} ${line.source.startsWith('camt') && line.bankId ? line.bankId : wordingOf(line)}`;
 
-// Each format words a line in its own way.
+// Each format words a line in its own way, and a bank may reword one that keeps its id.
 function isRetold(line, earlier) {
-  if (line.source === earlier.source) return false;
+  const hasSameId = /\d/.test(line.bankId) && line.bankId === earlier.bankId;
+  if (line.source === earlier.source && !hasSameId) return false;
   const [own, theirs] = [line, earlier].map(wordsOf);
   const sharesWord = own.some((word) => word.length > 2 && theirs.includes(word));
-  return sharesWord || own.length === 0 || theirs.length === 0 || (line.bankId && line.bankId === earlier.bankId);
+  return sharesWord || own.length === 0 || theirs.length === 0 || (hasSameId && line.source !== earlier.source);
 }
 
 // Every earlier line stands for one of the file's at most, so equal lines that the bank really sent are all kept.
 async function notAmong(earlier, lines) {
+  if (earlier.length === 0) return lines;
   const [same, near, taken] = [new Map(), new Map(), new Set()];
   for await (const slice of inTurns(earlier)) for (const line of slice) addTo(same, identityOf(line), line);
   const unmatched = [];
