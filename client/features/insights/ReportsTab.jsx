@@ -16,7 +16,7 @@ function ReportPicker({ names }) {
   const { t, i18n } = useTranslation('reports');
   const format = useFormat();
   const { workspace } = useMe();
-  const [name, setName] = useState(names[0]);
+  const [name, setName] = useState(names.includes('revenue') ? 'revenue' : names[0]);
   const { period, picker } = usePeriod();
   const basis = useBasis();
   const { hasPeriod, hasBasis, columns } = REPORTS[name];
