@@ -38,7 +38,11 @@ function Leaving({ workspace: { id, name } }) {
         validate={(values) => unagreedIn(values, closes)}
         onSubmit={(value) => leave.run({ ...value, closeWorkspace: closes })}
       >
-        {closes ? <ClosingWarning name={name} onExport={sheet.hide} /> : <Text>{t('workspaces.leaveHelp')}</Text>}
+        {closes ? (
+          <ClosingWarning name={name} title={t('workspaces.cannotUndo')} onExport={sheet.hide} />
+        ) : (
+          <Text>{t('workspaces.leaveHelp')}</Text>
+        )}
         <PasswordField name="password" label={t('password')} />
       </FormSheet>
     </>

@@ -24,12 +24,12 @@ export const unagreedIn = ({ agreed }, closes) => ({
 });
 
 // The export is of the workspace that is open, so it is offered only when that one closes.
-export function ClosingWarning({ name, canExport = true, onExport }) {
+export function ClosingWarning({ name, title, canExport = true, onExport }) {
   const { t } = useTranslation('settings');
   const openExport = () => (onExport?.(), router.push('/settings/export'));
   return (
     <>
-      <Notice tone="bad" title={t('deletion.closes', { name })} message={t('deletion.closesHelp')} />
+      <Notice tone="bad" title={title ?? t('deletion.closes', { name })} message={t('deletion.closesHelp')} />
       {canExport ? (
         <Button variant="secondary" icon="download-outline" title={t('deletion.export')} onPress={openExport} />
       ) : null}

@@ -12,19 +12,18 @@ import { addUser, usersOf } from './account.js';
 import { showMeAfresh } from './me.js';
 import { moveSession } from './switching.js';
 
-// A row outside any workspace is used before a new one is made. Someone who comes back finds their records their own.
+// Someone who comes back to a firm, known by its name, finds their records their own. Another firm gets a row of its
+// own, as devices keep drafts under a row's id.
 async function becomeMember(ctx, membership) {
   const { id: workspaceId, name } = ctx.workspace;
   const users = await usersOf(ctx.unscoped, ctx.user.accountId);
   if (users.some((it) => it.workspaceId === workspaceId)) throw conflict('accounts:alreadyMember');
   const outside = users.filter((it) => !it.workspaceId);
-  const { id } =
-    outside.find((it) => it.id === ctx.user.id) ??
-    outside.find((it) => it.removedFrom === name) ??
-    (await addUser(ctx, ctx.user));
+  const known = outside.find((it) => it.removedFrom === name) ?? outside.find((it) => !it.removedFrom);
+  const { id } = known ?? (await addUser(ctx, ctx.user));
   const joining = ctx.unscoped.updateTable('users').set({ workspaceId, removedFrom: null, ...membership });
   await joining.where('id', '=', id).execute();
-  // What was answered in the workspace that this row last belonged to must not be repeated in this one.
+  // What was answered under an earlier role must not be repeated.
   await ctx.unscoped.deleteFrom('idempotencyKeys').where('userId', '=', id).execute();
   await moveSession(ctx, id);
   ctx.becomes({ ...ctx.user, ...membership, id, workspaceId });

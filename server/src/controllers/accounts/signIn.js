@@ -15,7 +15,7 @@ export async function accountByCredentials(ctx, { email, password, code }) {
 // Always the same workspace, so that a script which signs in does not follow its owner from firm to firm.
 async function firstUserOf(ctx, { id, email }) {
   const users = await usersOf(ctx.unscoped, id);
-  const usable = users.find(isActiveMember) ?? users.find(({ workspaceId }) => !workspaceId);
+  const usable = users.find(isActiveMember) ?? users.findLast(({ workspaceId }) => !workspaceId);
   if (usable) return usable;
   // Being disabled in one firm does not keep anyone from joining another.
   const invites = ctx.unscoped.selectFrom('invites').where('email', '=', email).where('expiresAt', '>', ctx.now);

@@ -4,7 +4,7 @@ import { dropFromChannels } from '../chat/index.js';
 import { unlinkAccount } from '../hr/index.js';
 import { demandHoldsAllOf } from '../workspace/index.js';
 
-// Their row may go on to join another workspace, so nothing here may still reach it. Their records stay.
+// Nothing here may still reach them. Their records stay.
 export async function takeOut(ctx, user) {
   await dropFromChannels(ctx, user);
   await unlinkAccount(ctx, user);
