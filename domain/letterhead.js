@@ -14,6 +14,8 @@ export const FIRM_FIELDS = [
   ...OF_BOTH,
   ...NUMBER_FIELDS.map((field) => `${field}Label`),
   ...'legalName logoUrl paymentInstructions paperSize iban bic invoiceTitle invoiceWording footer'.split(' '),
+  'brandColor',
+  'pdfLayout',
 ];
 export const PARTY_FIELDS = [...OF_BOTH, 'company', 'buyerReference'];
 
@@ -25,18 +27,18 @@ export function numberLabelOf(field, party, firm, t) {
 
 const numbered = (field, party, firm, t) => party[field] && `${numberLabelOf(field, party, firm, t)} ${party[field]}`;
 
-// The lines under each name.
+// The lines under each name, of which the first is its `postal` address, if it has one.
 export function detailsOf({ firm, party = {} }, { t, language }) {
-  const linesOf = (side, home, fields) =>
-    [
-      addressText(side, { home, language }),
-      side.email,
-      side.phone,
-      ...fields.map((field) => numbered(field, side, firm, t)),
-    ].filter(Boolean);
+  const postal = {
+    firm: addressText(firm, { home: party.country ?? firm.country, language }),
+    party: addressText(party, { home: firm.country, language }),
+  };
+  const linesOf = (side, address, fields) =>
+    [address, side.email, side.phone, ...fields.map((field) => numbered(field, side, firm, t))].filter(Boolean);
   return {
-    firm: linesOf(firm, party.country ?? firm.country, ['vatId', 'taxNumber']),
-    party: linesOf(party, firm.country, NUMBER_FIELDS),
+    postal,
+    firm: linesOf(firm, postal.firm, ['vatId', 'taxNumber']),
+    party: linesOf(party, postal.party, NUMBER_FIELDS),
   };
 }
 

@@ -1,14 +1,27 @@
 import { useColorScheme } from 'react-native';
+import { paletteOf } from '#domain/look.js';
 import { PALETTES } from '@/config/theme';
 import { useAppearance } from '@/store/appearance';
+import { useSession } from '@/store/session';
 
 export function useScheme() {
   const [{ appearance }, ofSystem] = [useAppearance(), useColorScheme()];
   return (appearance === 'system' ? ofSystem : appearance) === 'dark' ? 'dark' : 'light';
 }
 
+// The accent's roles in the firm's own colour, for its portal users. Null for anyone else.
+export function useBrandRoles() {
+  const [scheme, brandColor] = [useScheme(), useSession(({ me }) => me?.kind === 'portal' && me.workspace?.brandColor)];
+  if (!brandColor) return null;
+  const { fill, onFill, text, tint } = paletteOf(brandColor)[scheme];
+  return { accent: fill, 'on-accent': onFill, 'accent-text': text, 'accent-icon': text, tint };
+}
+
 // The raw values of the colour roles, for what takes no className: icons, charts, the calendar.
-export const useColors = () => PALETTES[useScheme()];
+export function useColors() {
+  const [palette, brand] = [PALETTES[useScheme()], useBrandRoles()];
+  return brand ? { ...palette, ...brand } : palette;
+}
 
 // The ground and the text colour of badges, notices and toasts.
 export const TONES = {

@@ -5,7 +5,7 @@ export { Card, Divider, KeyValue, Section } from './Card';
 export { CenteredScreen } from './CenteredScreen';
 export { BarChart } from './charts/BarChart';
 export { ColumnChart } from './charts/ColumnChart';
-export { useColors } from './colors';
+export { useBrandRoles, useColors } from './colors';
 export { copy, shareOrCopy } from './copyAndShare';
 export { Checkbox, ChoiceInput, SwitchInput } from './forms/choices';
 export { DateInput } from './forms/DateInput';

@@ -4,6 +4,7 @@ import { COUNTRY_CODES } from '../countries/codes.js';
 import { isCalendarDate, isTimeZone } from '../dates.js';
 import { LANGUAGES } from '../languages.js';
 import { LIMITS } from '../limits.js';
+import { HEX_COLOR } from '../look.js';
 
 // The building blocks of every input. A message is a key of the `validation` strings.
 const problem = (key) => (params) => ({ key, params: { min: params.min, max: params.max } });
@@ -42,6 +43,7 @@ export const country = () => optionalChoice(COUNTRY_CODES);
 export const region = () => storable(100).nullable().meta({ blank: null });
 export const flag = () => yup.boolean();
 export const id = () => nullWhenBlank().matches(/^[\w-]{1,64}$/);
+export const color = () => nullWhenBlank().matches(HEX_COLOR, 'color');
 export const uploadUrl = () => nullWhenBlank().matches(/^\/api\/uploads\/[\w-]{36}$/);
 export const date = () => rule(nullWhenBlank(), 'date', isCalendarDate).meta({ format: 'date' });
 export const timeZone = () => rule(yup.string().max(64), 'choice', isTimeZone);

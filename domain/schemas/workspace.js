@@ -1,9 +1,11 @@
 import { CURRENCIES } from '../currencies.js';
 import { isCalendarDate } from '../dates.js';
+import { PDF_LAYOUTS } from '../look.js';
 import { ACTIONS, AREAS, MODULES } from '../permissions.js';
 import { TAX_ROUNDINGS } from '../pricing/rounding.js';
 import {
   choice,
+  color,
   country,
   date,
   email,
@@ -48,6 +50,8 @@ export const workspaceSchema = newWorkspaceSchema.shape({
   fiscalYearStart: rule(text(5), 'monthAndDay', (day) => isCalendarDate(`2027-${day}`)),
   offersCountry: flag(),
   logoUrl: uploadUrl(),
+  brandColor: color(),
+  pdfLayout: choice(PDF_LAYOUTS),
   paymentInstructions: text(2000),
   paymentTerms: integer(0, 365),
   defaultNotes: text(2000),

@@ -78,7 +78,8 @@ test('typed text stays text, and edited wording keeps the link', async () => {
 
   const [[plain], [edited]] = [inbox.to('two@two.example'), inbox.to('three@two.example')];
   assert.ok(plain.text.startsWith('Hello Größe & <Söhne> {{invoice.total}},'));
-  assert.deepEqual([edited.recipients, edited.bcc, edited.html], [['three@two.example'], undefined, undefined]);
+  assert.deepEqual([edited.recipients, edited.bcc], [['three@two.example'], undefined]);
+  assert.match(edited.html, /&lt;b&gt;\{\{x\}\}&lt;/);
   assert.equal(edited.subject, 'Hi Bcc: e@evil.example');
   assert.equal(edited.from.address, 'post@suite.example');
   assert.match(edited.text, /^<b>\{\{x\}\}<\/b>\n\.\nEnd\n\nView online: http/);

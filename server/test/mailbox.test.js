@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { mailboxTransport } from '#server/providers/mail.js';
 import { newStaff } from './support/caller.js';
 import { startMailbox, startMailServer } from './support/mailServer.js';
+import { NO_PDF_READER, wordsOf } from './support/pdf.js';
 import { addClient, addDraft, addIssued, line } from './support/records.js';
 import { startServer } from './support/server.js';
 
@@ -147,3 +148,36 @@ test('a statement is emailed in the client’s language, with its PDF', async ()
   assert.match(text, /1\.234,50/);
   assert.equal(attachments[0].mimeType, 'application/pdf');
 });
+
+test('what people typed stays text in the HTML part, and only this server’s links are links', async () => {
+  const { owner, mailbox } = await connectedOn(bare);
+  const markup = '<img src=x onerror=alert(1)>"&';
+  await owner.patch('/workspace', { name: markup, brandColor: '#0f766e' });
+  const { id } = await addIssued(owner, [line(1, 1000)], { partyId: (await addClient(owner, { name: markup })).id });
+  const body = `${markup} https://elsewhere.example/pay ${bare.url}/"onclick="x`;
+  await owner.post(`/documents/${id}/email`, { to: ['ann@six.example'], subject: markup, body });
+  await bare.runJob('outbox');
+  const [{ html, text }] = mailbox.to('ann@six.example');
+  assert.ok(text.startsWith(body));
+  assert.doesNotMatch(html, /<img|"onclick|href="https/);
+  assert.match(html, /\$10\.00.*Due date.*#0f766e.*View and pay/);
+  await owner.refused(400, 'PATCH', '/workspace', { brandColor: '#fff}body{display:none' });
+});
+
+test(
+  'the window shows only the postal address, and an issued invoice keeps its look',
+  { skip: NO_PDF_READER },
+  async () => {
+    const owner = await bare.newOwner({ currency: 'EUR' });
+    await owner.patch('/workspace', { pdfLayout: 'letter', brandColor: '#0f766e' });
+    const client = await addClient(owner, { name: 'Ann', email: 'ann@seven.example', address: 'Kai 7\nKiel' });
+    const path = `/documents/${(await addIssued(owner, [line(1, 1000)], { partyId: client.id })).id}`;
+    await owner.patch('/workspace', { pdfLayout: 'banner', brandColor: '#b91c1c' });
+
+    const mm = 72 / 25.4;
+    const isInWindow = ({ left, top, bottom }) => left < 110 * mm && bottom > 45 * mm && top < 90 * mm;
+    const words = wordsOf(await owner.get(`${path}/pdf`))[0].filter(isInWindow);
+    assert.equal(words.map(({ text }) => text).join(' '), 'Test Works Ann Kai 7 Kiel');
+    assert.match(await (await fetch((await owner.post(`${path}/share-link`)).url)).text(), /--accent:#0f766e/);
+  },
+);

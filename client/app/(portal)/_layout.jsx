@@ -1,1 +1,1 @@
-export { StackLayout as default } from '@/components';
+export { PortalLayout as default } from '@/features/portal/PortalLayout';

@@ -6,6 +6,7 @@ import { Button, ListScreen, useSearch, useSheet } from '@/components';
 import { Bell } from '@/features/notifications/Bell';
 import { useFormat, useMe } from '@/store';
 import { BalanceCard } from './BalanceCard';
+import { FirmLogo } from './FirmLogo';
 import { MyDocumentRow, pathOf } from './MyDocumentRow';
 import { PaySheet } from './PaySheet';
 import { useMyInvoices, useMyProposals } from './queries';
@@ -26,7 +27,12 @@ function MyList({ kind, icon, useDocuments, filters, actionOf, ...screen }) {
       query={useDocuments({ q, ...filters[filter] })}
       search={search}
       exportable={false}
-      actions={<Bell />}
+      actions={
+        <>
+          <FirmLogo />
+          <Bell />
+        </>
+      }
       pills={{ label: t('documents:filters.status'), options, value: filter, onChange: setFilter }}
       empty={{ icon, title: t(`empty.${kind}`), message: t('empty.help') }}
       renderItem={(document) => {

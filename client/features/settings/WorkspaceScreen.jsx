@@ -24,7 +24,7 @@ import { useFormat, useMe } from '@/store';
 import { useStorage, useTimeZones, useUpload } from './queries';
 import { useSaveSettings } from './useSaveSettings';
 
-const profileSchema = workspaceSchema.omit(['enabledModules']);
+const profileSchema = workspaceSchema.omit(['enabledModules', 'brandColor', 'pdfLayout']);
 
 function LogoField({ upload }) {
   const { t } = useTranslation('settings');

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { paletteOf } from '#domain/look.js';
 import { translator } from '#server/config/translate.js';
 import { html, trusted } from './html.js';
 
@@ -12,6 +13,13 @@ export const PRIVATE_HEADERS = { 'X-Robots-Tag': 'noindex, nofollow', 'Referrer-
 const POLICY =
   "default-src 'none'; img-src 'self' data:; style-src 'unsafe-inline'; base-uri 'none'; frame-ancestors 'self'";
 
+function brandStyle(brandColor) {
+  const { light, dark } = paletteOf(brandColor);
+  const root = ({ fill, onFill, text }) => `:root{--accent:${fill};--on-accent:${onFill};--accent-text:${text}}`;
+  // The palette writes these colours itself.
+  return trusted(`<style>${root(light)}@media screen and (prefers-color-scheme:dark){${root(dark)}}</style>`);
+}
+
 function masthead({ name, logo }) {
   const mark = logo
     ? html`<img src="${logo}" alt="" />`
@@ -19,7 +27,7 @@ function masthead({ name, logo }) {
   return html`<header>${mark}<span>${name}</span></header>`;
 }
 
-// The answer of a RAW endpoint. `content` is an html`…` result, and `firm` is { name; logo }. page.css has the classes.
+// The answer of a RAW endpoint. `content` is an html`…` result, and `firm` is { name; logo, brandColor }. page.css has the classes.
 export function renderPage({ language = 'en', title, firm, content, head, wide, status }) {
   const page = html`<!doctype html>
     <html lang="${language}">
@@ -29,7 +37,7 @@ export function renderPage({ language = 'en', title, firm, content, head, wide, 
         <meta name="robots" content="noindex, nofollow" />
         <link rel="icon" href="data:," />
         <title>${title}</title>
-        ${STYLE}${head}
+        ${STYLE}${brandStyle(firm?.brandColor)}${head}
       </head>
       <body class="${wide && 'wide'}">
         ${firm && masthead(firm)}

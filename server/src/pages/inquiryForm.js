@@ -12,7 +12,7 @@ const FIELDS = [
   { name: 'body', autocomplete: 'off', rows: 6 },
 ];
 
-const pageOf = ({ language, workspace }, page) => renderPage({ language, firm: { name: workspace.name }, ...page });
+const pageOf = ({ language, workspace }, page) => renderPage({ language, firm: workspace, ...page });
 
 export function inquiryFormPage(ctx, { token, introduction }, { typed = {}, error, status } = {}) {
   const title = ctx.t('crm:form.title', { firm: ctx.workspace.name });

@@ -7,9 +7,6 @@
   --title: #1e293b;
   --body: #475569;
   --muted: #5b6b82;
-  --accent: #fb923c;
-  --on-accent: #0f172a;
-  --accent-text: #c2410c;
   --chip: #f1f5f9;
   --good: #166534;
   --good-tint: #dcfce7;
@@ -26,7 +23,6 @@
     --title: #f8fafc;
     --body: #cbd5e1;
     --muted: #94a3b8;
-    --accent-text: #fdba74;
     --chip: #1e293b;
     --good: #bbf7d0;
     --good-tint: #052e16;

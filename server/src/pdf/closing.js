@@ -1,14 +1,16 @@
 import { correction, generate } from 'lean-qr';
-import { COLOR, GAP, PADDING, STYLE } from './styles.js';
+import { GAP, PADDING, STYLE } from './styles.js';
 import { heightOf, setText, widthOf } from './text.js';
 
 const QR_SIZE = 76;
 
-// Rows are [label, value; style]. The last one is the figure that matters, and is set on a dark bar.
+// Rows are [label, value; style]. The last one is the figure that matters, and is set on a bar of the firm's colour.
 export function setTotals(sheet, totals) {
   const rows = totals.map(([label, value, style = 'body'], at) => {
     const isLast = at === totals.length - 1;
-    const [labels, values] = [label, value].map((it) => setText(it, STYLE[isLast ? 'due' : style], sheet.width * 0.45));
+    const [labels, values] = [label, value].map((it) =>
+      setText(it, isLast ? { ...STYLE.due, color: sheet.brand.onFill } : STYLE[style], sheet.width * 0.45),
+    );
     const padding = isLast ? 7 : 3;
     return { labels, values, isLast, padding, height: Math.max(heightOf(labels), heightOf(values)) + 2 * padding };
   });
@@ -22,7 +24,7 @@ export function drawTotals(sheet, { rows, width }) {
   for (const { labels, values, isLast, padding, height } of rows) {
     if (isLast && rows.length > 1) sheet.y += 4;
     sheet.keep(height);
-    if (isLast) sheet.box(left, sheet.y, width, height, COLOR.ink);
+    if (isLast) sheet.box(left, sheet.y, width, height, sheet.brand.fill);
     sheet.stack(labels, left + PADDING, sheet.y + padding);
     sheet.stack(values, sheet.right - PADDING, sheet.y + padding, 'right');
     sheet.y += height;

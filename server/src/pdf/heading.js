@@ -4,7 +4,7 @@ import { heightOf, setText, widthOf } from './text.js';
 
 const LOGO_BOX = [180, 60];
 
-function drawBadge(sheet, { text, tone }, top) {
+export function drawBadge(sheet, { text, tone }, top) {
   const [line] = setText(text.toUpperCase(), { ...STYLE.label, color: TONES[tone].color });
   sheet.box(sheet.right - line.width - 14, top, line.width + 14, line.height + 6, TONES[tone].tint);
   return sheet.stack([line], sheet.right - 7, top + 3, 'right') + 3;
@@ -12,7 +12,10 @@ function drawBadge(sheet, { text, tone }, top) {
 
 export function drawMasthead(sheet, { title, subtitle, badge, firmName }, logo) {
   const { left, right, width, y: top } = sheet;
-  const titles = [...setText(title, STYLE.title, width * 0.58), ...setText(subtitle, STYLE.subtitle, width * 0.58)];
+  const titles = [
+    ...setText(title, { ...STYLE.title, color: sheet.brand.text }, width * 0.58),
+    ...setText(subtitle, STYLE.subtitle, width * 0.58),
+  ];
   let bottom = sheet.stack(titles, right, top - 6, 'right');
   if (badge) bottom = drawBadge(sheet, badge, bottom + 4);
   if (logo) sheet.later((pdf) => pdf.image(logoIn(pdf, logo), left, top, { fit: LOGO_BOX }));
@@ -23,7 +26,7 @@ export function drawMasthead(sheet, { title, subtitle, badge, firmName }, logo) 
 const MOST_ADDRESS_LINES = 16;
 const ADDRESS_SIZES = [9.5, 7, 5];
 
-function joinRows(lines, most) {
+export function joinRows(lines, most) {
   const rows = lines.filter(Boolean).flatMap((text) => text.split(/[\r\n]+/));
   return rows.join(rows.length > most ? ', ' : '\n');
 }
@@ -42,7 +45,7 @@ function addressBlock({ label, name, lines }, width, room) {
 
 const SPACE = { glyphs: [], style: STYLE.label, width: 0, height: 5 };
 
-const factsBlock = (facts, width) =>
+export const factsBlock = (facts, width) =>
   facts.flatMap(([label, value], at) => [
     ...(at ? [SPACE] : []),
     ...setText(label, STYLE.label, width),

@@ -6,7 +6,7 @@ import { checkLogo, print } from './printers.js';
 export { demandPrintable } from './printers.js';
 
 // A logo that has gone missing must not stop an invoice.
-async function readLogo(ctx, logoUrl) {
+export async function readLogo(ctx, logoUrl) {
   const id = logoUrl?.split('/').at(-1);
   const bytes = id && (await ctx.providers.files.read({ workspaceId: ctx.workspace.id, id }).catch(() => null));
   return bytes && bytes.length <= LIMITS.logoBytes ? { id, bytes } : null;
@@ -16,6 +16,16 @@ export async function isUsableLogo(ctx, logoUrl) {
   const logo = await readLogo(ctx, logoUrl);
   return Boolean(logo) && checkLogo(ctx, logo);
 }
+
+// What a window envelope shows.
+const envelopeOf = (firm, party) => ({
+  sender: [firm.name, firm.postal]
+    .filter(Boolean)
+    .join('\n')
+    .replace(/[\r\n]+/g, ' · '),
+  recipient: [party.name, party.lines[0], party.postal].filter(Boolean).join('\n'),
+  details: party.lines.slice(1).filter((line) => line !== party.postal),
+});
 
 // A printout on the firm's letterhead. Answers { body, type, fileName }, which a RAW endpoint or a mail can take.
 // Give everything as text, already formatted in `language`. Only `title` is required. Call it outside a transaction.
@@ -38,13 +48,16 @@ export async function tablePdf(ctx, printout) {
   const heading = [rest.title, rest.subtitle].filter(Boolean).join(' ');
   const legalName = firm.legalName || firm.name;
   const details = detailsOf({ firm, party }, { t, language });
-  const addresses = [{ label: rest.firmLabel ?? t('pdf:from'), name: legalName, lines: details.firm }];
+  const addresses = [
+    { label: rest.firmLabel ?? t('pdf:from'), name: legalName, lines: details.firm, postal: details.postal.firm },
+  ];
   if (party) {
     const name = party.company || party.name;
     addresses.push({
       label: partyLabel ?? t('pdf:to'),
       name,
       lines: [party.name !== name && party.name, ...details.party],
+      postal: details.postal.party,
     });
   }
   const content = {
@@ -54,6 +67,9 @@ export async function tablePdf(ctx, printout) {
     addresses,
     firmName: firm.name,
     paperSize: firm.paperSize,
+    brandColor: firm.brandColor,
+    layout: firm.pdfLayout,
+    envelope: party && envelopeOf(...addresses),
     smallPrint: footerOf(firm, t, bank),
     footer: `${heading} · ${legalName}`,
     pageLabel: t('pdf:page', { skipInterpolation: true }),

@@ -1,5 +1,5 @@
 import { drawLink, drawSection, drawTotals, LINK_HEIGHT, setTotals } from './closing.js';
-import { drawMasthead, drawParties } from './heading.js';
+import { drawHead } from './layouts.js';
 import { openLogo } from './logo.js';
 import { Sheet } from './sheet.js';
 import { COLOR, GAP, STYLE } from './styles.js';
@@ -63,11 +63,10 @@ function drawFigures(sheet, { columns, rows, totals: totalRows = [], link }) {
 export default function render({ content, logo }) {
   const picture = logo && openLogo(logo);
   if (!content) return Boolean(picture);
-  const sheet = new Sheet(content.paperSize);
+  const sheet = new Sheet(content.paperSize, content.brandColor);
   const smallPrint = setSmallPrint(sheet, content.smallPrint);
   sheet.bottom -= heightOf(smallPrint);
-  drawMasthead(sheet, content, picture);
-  drawParties(sheet, content);
+  drawHead(sheet, content, picture);
   if (content.introduction) drawSection(sheet, ['', content.introduction]);
   drawFigures(sheet, content);
   content.sections?.filter(([, text]) => text).forEach((section) => drawSection(sheet, section));

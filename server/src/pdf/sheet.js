@@ -2,6 +2,7 @@ import PDFDocument from 'pdfkit';
 import { toBytes } from 'pdfkit/output';
 import { FontSet } from './embedding.js';
 import { ARCHIVAL, attachFacturX } from './facturX.js';
+import { brandOf } from './styles.js';
 
 const PAPER = { A4: [595.28, 841.89], Letter: [612, 792] };
 const MARGIN = 48;
@@ -17,7 +18,8 @@ export class Sheet {
   pages = [];
   left = MARGIN;
 
-  constructor(paperSize) {
+  constructor(paperSize, brandColor) {
+    this.brand = brandOf(brandColor);
     this.size = PAPER[paperSize] ?? PAPER.A4;
     this.right = this.size[0] - MARGIN;
     this.width = this.right - this.left;

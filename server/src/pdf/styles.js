@@ -1,4 +1,6 @@
-// Greys only, so that a page suits any firm's logo and prints well. Colours are PDF's red, green and blue.
+import { paletteOf } from '#domain/look.js';
+
+// Greys, but for the firm's own colour. Colours are PDF's red, green and blue.
 const rgb = (hex) =>
   hex
     .match(/\w\w/g)
@@ -13,6 +15,11 @@ export const COLOR = {
   pale: rgb('#f1f5f9'),
   white: rgb('#ffffff'),
 };
+
+export function brandOf(brandColor) {
+  const roles = Object.entries(paletteOf(brandColor).light).map(([role, hex]) => [role, rgb(hex)]);
+  return { ...Object.fromEntries(roles), ...(!brandColor && { tint: COLOR.pale }) };
+}
 
 export const TONES = {
   good: { color: rgb('#166534'), tint: rgb('#dcfce7') },
@@ -30,7 +37,7 @@ export const STYLE = {
   body: { size: 9.5, color: COLOR.body },
   muted: { size: 9.5, color: COLOR.muted },
   small: { size: 8, color: COLOR.muted },
-  due: { size: 11, weight: 600, color: COLOR.white },
+  due: { size: 11, weight: 600 },
 };
 
 export const GAP = 22;

@@ -51,7 +51,7 @@ export function drawTable(sheet, table) {
 
   function drawHeadings() {
     const height = Math.max(...headings.map(heightOf)) + 2 * ROW_PADDING;
-    sheet.box(sheet.left, sheet.y, sheet.width, height, COLOR.pale);
+    sheet.box(sheet.left, sheet.y, sheet.width, height, sheet.brand.tint);
     columns.forEach(({ x, align }, at) => sheet.stack(headings[at], x, sheet.y + ROW_PADDING, align));
     sheet.y += height;
   }

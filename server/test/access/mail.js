@@ -18,6 +18,7 @@ export const routes = {
   'POST /reports/statement/email': ['invoices:edit', (it) => ({ partyId: it.client.id, period: { to: '2027-01-31' } })],
   'POST /emails/:id/retry': ['staff', unknown],
 
+  'GET /workspace/sample.pdf': ['settings:edit', () => ({ brandColor: '#1d4ed8', pdfLayout: 'letter' })],
   'GET /mailbox': ['settings:view'],
   // With no password, so that no changed host is ever looked up or called. The tests of the mailbox try its owner rule.
   'PUT /mailbox': [

@@ -15,7 +15,7 @@ const quickPasswords = {
 };
 
 // The real server on a real database, stopped after the file or the test that started it. Jobs run only when asked.
-export async function startServer({ env, providers, now } = {}) {
+export async function startServer({ env, providers, now, atEnd = after } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'suite-test-'));
   const scratch = await scratchDatabase({ template: process.env.TEST_DATABASE_TEMPLATE });
   const settings = { DATA_DIR: dataDir, RATE_LIMITS: 'off', LOG_LEVEL: 'error', ...scratch.env, ...env };
@@ -37,7 +37,7 @@ export async function startServer({ env, providers, now } = {}) {
   }
 
   await listen(0);
-  after(async () => {
+  atEnd(async () => {
     await stop();
     await scratch.drop();
     await rm(dataDir, { recursive: true, force: true });

@@ -42,6 +42,7 @@ export { pickItems, pickParties, pickRecent, showLineItem, showParty } from './p
 export { documentPdf, factsOf, showDocumentPdf } from './printing/documentPdf.js';
 export { issuedRecordOf } from './printing/facturX.js';
 export { totalRows } from './printing/figures.js';
+export { showSamplePdf } from './printing/samplePdf.js';
 export { billSchedule, schedulesDue } from './recurring/bill.js';
 export { catchUpRecurring } from './recurring/catchUp.js';
 export { listRecurring, showRecurring } from './recurring/read.js';

@@ -24,6 +24,8 @@ function recipientsOf(to, optional) {
 //   event        one of domain/templateEvents.js, whose template `values` fills: { client: { name } }, all as text
 //   wording      { subject, body } as a user typed them, in place of the template
 //   attachments  [{ kind, ...its input }]: jobs/outbox.js lists the kinds, and makes each file at sending
+//   card         what the HTML part shows above the text, in words: { amount: { label, value }; dueDate: the same,
+//                action: { label, url }, linkLabel: the name of any link that has a line to itself }
 //   recordId     the record whose screen shows the delivery state; `link` and `area` let a failure be announced
 //   about        anything that the event's hooks in jobs/outbox.js need
 //   optional     for a side effect that must never fail its call: with no mail server or address, answers null
@@ -50,6 +52,8 @@ export async function sendMail(ctx, mail) {
     senderName: oneLine(workspace?.name ?? APP_NAME),
     replyTo: replyTo ?? workspace?.email,
     onProbation: Boolean(workspace) && isOnProbation(ctx),
+    language,
+    card: mail.card,
     attachments,
     link,
     area,

@@ -63,7 +63,7 @@ export function documentPage(view) {
     </div>
     ${view.greeting && notice('good', view.greeting)}
     <div class="columns">${columns}</div>`;
-  const masthead = { name: firm.name, logo: firm.logoUrl && `${path}/logo` };
+  const masthead = { ...firm, logo: firm.logoUrl && `${path}/logo` };
   return renderPage({
     language,
     title: `${title} · ${firm.name}`,

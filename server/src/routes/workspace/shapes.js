@@ -7,6 +7,7 @@ export const WORKSPACE = {
   ...fields('string', 'vatIdLabel taxNumberLabel registerNumberLabel invoiceTitle invoiceWording'),
   ...fields('boolean', 'taxRegistered offersCountry eInvoicing'),
   ...fields('integer', 'version paymentTerms'),
+  ...fields('string', 'brandColor pdfLayout'),
   enabledModules: ['string'],
   ...fields('boolean', 'currencyFixed requiresTwoStep pricesIncludeTax'),
   lockDate: 'date',

@@ -1,4 +1,4 @@
-import { areaOf, isIssued } from '#domain/documents.js';
+import { areaOf, isIssued, isUnpaid } from '#domain/documents.js';
 import { amountDue } from '#domain/instalments.js';
 import { comesAsXml } from '#domain/eInvoices.js';
 import { conflict } from '#server/errors.js';
@@ -14,6 +14,17 @@ import { publishedUrlOf } from '../sharing/links.js';
 import { billingAddressesOf } from './recipients.js';
 
 const EVENTS = { salesInvoice: 'invoiceSent', proposal: 'proposalSent' };
+
+function cardOf(document, { due, link }, { t, money, date }) {
+  const isOwed = document.type === 'salesInvoice' && isUnpaid(document);
+  const isOffer = document.type === 'proposal' && document.status === 'sent';
+  const [action, deadline] = isOwed ? ['pay', 'pdf:dueDate'] : isOffer ? ['answer', 'pdf:validUntil'] : ['view'];
+  return {
+    amount: { label: t(isOwed ? 'mail:card.due' : 'pdf:total'), value: money(isOwed ? due : document.total) },
+    dueDate: deadline && { label: t(deadline), value: date(document.dueDate) },
+    action: link && { label: t(`mail:card.${action}`), url: link },
+  };
+}
 
 async function draftOf(ctx, document) {
   const { language, party } = await partiesOf(ctx, document);
@@ -37,7 +48,8 @@ async function draftOf(ctx, document) {
     [replaced, replacement],
     [link, link && t('mail:viewOnline', { link })],
   ];
-  return { event, language, essentials, to, ...(await compose(ctx, { event, language, values })) };
+  const card = cardOf(document, { due, link }, { t, money, date });
+  return { event, language, essentials, card, to, ...(await compose(ctx, { event, language, values })) };
 }
 
 async function findIssued(ctx, id) {
@@ -60,6 +72,8 @@ export async function mailDocument(ctx, document, { to, subject, body, note, opt
     event: draft.event,
     wording: { subject: subject || draft.subject, body: [text, ...missing].join('\n\n') },
     attachments: ['document', ...(comesAsXml(document) ? ['eInvoice'] : [])].map((kind) => ({ kind, id: document.id })),
+    language: draft.language,
+    card: draft.card,
     recordId: document.id,
     about: { documentIds: [document.id] },
     link: `/documents/${document.id}`,

@@ -35,8 +35,17 @@ async function contentOf(ctx, client, invoices, { byHand, tones }) {
   const creditLines = credit > 0 ? [t('mail:reminderCredit', { credit: money(credit) })] : [];
   const reminder = { invoices: [...invoices.map(entryOf), ...creditLines].join('\n\n'), total: money(owed) };
   const event = TONE_EVENTS[toneOf(invoices, tones)];
+  const link = invoices.length === 1 && publishedUrlOf(ctx, invoices[0]);
+  const card = {
+    amount: { label: t('mail:card.due'), value: reminder.total },
+    dueDate: invoices.length === 1 && { label: t('pdf:dueDate'), value: date(invoices[0].dueDate) },
+    action: link && { label: t('mail:card.pay'), url: link },
+    linkLabel: t('mail:card.pay'),
+  };
   return {
     event,
+    language,
+    card,
     wording: await compose(ctx, { event, language, values: { client: { name: client.name }, reminder } }),
     attachments: invoices.slice(0, MOST_ATTACHED).map(({ id }) => ({ kind: 'document', id })),
     about: { documentIds: invoices.map(({ id }) => id), byHand, tones },
@@ -65,8 +74,8 @@ async function check(ctx, { documentIds, byHand, tones }) {
   const isWanted = (invoice) => mayRemind(invoice, byHand) && (byHand || !invoice.isFarOff);
   const left = invoices.filter((invoice) => named.has(invoice.id) && isWanted(invoice));
   if (left.length === 0) return null;
-  const { wording, attachments, about } = await contentOf(ctx, client, left, { byHand, tones });
-  return { ...wording, attachments, about };
+  const { wording, card, attachments, about } = await contentOf(ctx, client, left, { byHand, tones });
+  return { ...wording, card, attachments, about };
 }
 
 export const reminderMailHooks = { check, sent: recordDelivery('reminded') };

@@ -5,6 +5,7 @@ import { execute } from '#server/pipeline/execute.js';
 import { answerIn, isAboutMessage } from '../mailbox/failures.js';
 import { canSendMail, mailboxOf } from '../mailbox/sender.js';
 import { notify } from '../notify.js';
+import { htmlPartOf } from './htmlPart.js';
 
 // All new workspaces together send no more than this many of them could, however many someone signs up.
 const NEW_WORKSPACES_AT_FULL_RATE = 20;
@@ -27,7 +28,9 @@ async function prepare(ctx, row, { attachments, events }) {
     const { fileName, body } = await attachments[attachment.kind](ctx, attachment, row);
     files.push({ filename: fileName, content: body });
   }
-  return { ...mail, files, mailbox: ctx.workspace && (await mailboxOf(ctx)), canLeave: canSendMail(ctx) };
+  const { html, inlineFiles } = await htmlPartOf(ctx, mail);
+  files.push(...inlineFiles);
+  return { ...mail, html, files, mailbox: ctx.workspace && (await mailboxOf(ctx)), canLeave: canSendMail(ctx) };
 }
 
 async function secondsUntilRoom({ limiter, config }, row) {
@@ -39,12 +42,12 @@ async function secondsUntilRoom({ limiter, config }, row) {
   );
 }
 
-function transmit({ providers }, row, { senderName, replyTo, subject, body, files, mailbox }) {
+function transmit({ providers }, row, { senderName, replyTo, subject, body, html, files, mailbox }) {
   const lockedOut = (error) => trouble(error, 'mailboxSignIn', { isFinal: !(error.responseCode < 500) });
   if (mailbox && !mailbox.password) throw lockedOut(new Error('The mailbox’s password cannot be read'));
   const unnamed = (address) => ({ name: '', address });
   const to = row.recipients.map(unnamed);
-  const message = { id: row.id, senderName, to, subject, text: body, attachments: files };
+  const message = { id: row.id, senderName, to, subject, text: body, html, attachments: files };
   return providers.mail
     .send({ ...message, replyTo: replyTo ? unnamed(replyTo) : undefined }, mailbox)
     .catch((error) => {
@@ -76,7 +79,7 @@ export async function attemptMail(services, row, hooks) {
     sentAt: services.clock().toISOString(),
     subject: mail.subject,
     body: '',
-    details: { ...row.details, about: mail.about },
+    details: { ...row.details, card: undefined, about: mail.about },
     problem: rejected.length ? 'someRefused' : null,
     problemDetail: rejected.join(', '),
   };

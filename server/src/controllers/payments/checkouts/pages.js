@@ -19,7 +19,7 @@ async function checkoutPage(ctx, checkout, key, actions) {
     <p>${ctx.t(`payments:page.${key}.text`, values)}</p>
     ${actions?.()}
   </div>`;
-  return renderPage({ language: ctx.language, title, firm: { name: ctx.workspace.name }, content });
+  return renderPage({ language: ctx.language, title, firm: ctx.workspace, content });
 }
 
 const RESULTS = {
