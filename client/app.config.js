@@ -2,7 +2,8 @@ const { readdirSync, readFileSync } = require('node:fs');
 const { version } = require('./package.json');
 
 // Expo loads this file as CommonJS, which cannot import the shared modules.
-const [, name] = /APP_NAME = '(.+)'/.exec(readFileSync(require.resolve('../domain/brand.js'), 'utf8'));
+const brand = readFileSync(require.resolve('../domain/brand.js'), 'utf8');
+const [name, scheme] = [/APP_NAME = '(.+)'/, /APP_SCHEME = '(.+)'/].map((pattern) => pattern.exec(brand)[1]);
 const identifier = process.env.APP_IDENTIFIER ?? 'org.example.businesssuite';
 const languages = readdirSync(`${__dirname}/locales`).filter((entry) => /^[a-z]+$/.test(entry));
 
@@ -18,16 +19,20 @@ function reasonsIn(language) {
   };
 }
 
-if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+if (
+  process.env.EAS_BUILD &&
+  process.env.EXPO_PUBLIC_API_URL &&
+  !process.env.EXPO_PUBLIC_API_URL.startsWith('https://')
+) {
   throw new Error(
-    'Set EXPO_PUBLIC_API_URL to the https:// address of your server. A release build cannot use http://.',
+    'Set EXPO_PUBLIC_API_URL to the https:// address of your server, or leave it out. A release build cannot use http://.',
   );
 }
 
 module.exports = {
   name,
   slug: 'business-suite',
-  scheme: 'businesssuite',
+  scheme,
   version,
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

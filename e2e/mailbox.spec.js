@@ -8,9 +8,14 @@ import { expect, expectAccessible, test } from './support/index.js';
 const PRIVATE_ALLOWED = { ALLOW_PRIVATE_ADDRESSES: '127.0.0.1' };
 test.use({ serverEnv: PRIVATE_ALLOWED });
 
-test('a new owner connects her mailbox and sends a branded invoice that arrives', async ({ page, api, pageOf }) => {
+test('a new owner connects her mailbox and sends a branded invoice that arrives', async ({
+  page,
+  api,
+  pageOf,
+  addMember,
+}) => {
   const mailbox = await startMailbox();
-  await api.post('/clients', { name: 'Juniper <b>Bakery</b>', email: 'ann@client.example' });
+  const client = await api.post('/clients', { name: 'Juniper <b>Bakery</b>', email: 'ann@client.example' });
   await api.post('/items', { name: 'Shelves', kind: 'service', price: 12_000 });
 
   await page.goto('/settings/brand');
@@ -50,6 +55,10 @@ test('a new owner connects her mailbox and sends a branded invoice that arrives'
   await expect(inbox.getByText('$120.00', { exact: true })).toBeVisible();
   await inbox.getByRole('link', { name: 'View and pay' }).click();
   await expect(inbox.locator('.disc')).toHaveCSS('background-color', 'rgb(15, 118, 110)');
+
+  const portal = await pageOf(await addMember({ clientId: client.id }));
+  await portal.goto('/my-invoices');
+  await expect(button(portal, /^Pay/)).toHaveCSS('background-color', 'rgb(15, 118, 110)');
 });
 
 // The server runs in this process, where its clock can move and it can start again.
@@ -103,4 +112,17 @@ test('three reminder steps with a fee arrive once each, on their days, across re
   } finally {
     await Promise.all([mailbox.close(), ...endings.map((end) => end())]);
   }
+});
+
+test('the pairing link opens without signing in, and the browser can install the app', async ({ server, pageOf }) => {
+  const page = await pageOf();
+  await page.goto('/server');
+  await expect(page.getByRole('img', { name: `QR code for ${server.url}/server` })).toBeVisible();
+  await expectAccessible(page);
+  const { errors, data } = await (await page.context().newCDPSession(page)).send('Page.getAppManifest');
+  expect(errors).toEqual([]);
+  for (const { src } of JSON.parse(data).icons)
+    expect((await page.request.get(src)).headers()['content-type']).toBe('image/png');
+  await button(page, 'Go on in the browser').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { download } from '@/platform/download';
 import { toApiError } from './errors';
-import { request, shownWorkspaceId, transport } from './http';
+import { apiUrl, request, shownWorkspaceId, transport } from './http';
 import { tokens } from './tokens';
 
 // Like exportFile, for a ZIP of any size and with no time limit.
@@ -8,7 +8,7 @@ export async function openArchive(url, name, params) {
   // An ordinary call first, which renews a token that has expired.
   await request({ url: '/me' });
   const headers = { Authorization: `Bearer ${tokens.get().accessToken}`, 'Workspace-Id': shownWorkspaceId() };
-  const response = await download(transport.getUri({ url, params }), {
+  const response = await download(transport.getUri({ baseURL: apiUrl(), url, params }), {
     headers,
     name,
     mimeType: 'application/zip',

@@ -1,8 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { watchNetwork } from '@/platform/network';
+import { serverUrl } from '@/platform/serverAddress';
 import { useConnection } from '@/store/connection';
-import { reactions, transport } from './http';
+import { apiUrl, reactions, transport } from './http';
 import { finishSignOut } from './lateSignOut';
 
 const PROBE_EVERY = 3000;
@@ -20,7 +21,11 @@ export function watchConnection() {
   let timer;
 
   async function probe() {
-    const answers = await transport.get('/health', { timeout: 5000, validateStatus: null }).then(Boolean, () => false);
+    const answers =
+      !serverUrl() ||
+      (await transport
+        .get('/health', { baseURL: apiUrl(), timeout: 5000, validateStatus: null })
+        .then(Boolean, () => false));
     if (!isWatching) return;
     setOnline(answers);
     clearTimeout(timer);

@@ -1,12 +1,15 @@
 import { create, isCancel } from 'axios';
 import { i18n } from '@/config/i18n';
 import { installedVersion } from '@/platform/device';
-import { SERVER_URL } from '@/platform/serverAddress';
+import { serverUrl } from '@/platform/serverAddress';
 import { useSession } from '@/store/session';
 import { ApiError, toApiError } from './errors';
 import { tokens } from './tokens';
 
-export const transport = create({ baseURL: `${SERVER_URL}/api`, timeout: 30_000, allowAbsoluteUrls: false });
+export const apiUrl = () => `${serverUrl()}/api`;
+
+// Each call names its `baseURL`, as the server can change.
+export const transport = create({ timeout: 30_000, allowAbsoluteUrls: false });
 
 // Set by the modules that act on them, which themselves make requests.
 export const reactions = { sessionEnded() {}, noAnswer() {}, settingsChanged() {}, standingChanged() {} };
@@ -28,7 +31,7 @@ async function send({ anonymous, ...config }) {
     ...config.headers,
   };
   try {
-    return await transport.request({ ...config, headers });
+    return await transport.request({ baseURL: apiUrl(), ...config, headers });
   } catch (failure) {
     if (isCancel(failure)) throw failure;
     const error = toApiError(failure);
@@ -61,13 +64,14 @@ let renewal = null;
 const refreshTokens = () => (renewal ??= renewTokens().finally(() => (renewal = null)));
 
 export async function respond(asked) {
-  // Fixed now, so that a second try after new tokens is still for the same workspace.
-  const config = { ...asked, headers: { 'Workspace-Id': shownWorkspaceId(), ...asked.headers } };
+  // Fixed now, so that a second try after new tokens is still for the same server and workspace.
+  const config = { baseURL: apiUrl(), ...asked, headers: { 'Workspace-Id': shownWorkspaceId(), ...asked.headers } };
   const usedTokens = tokens.get();
   try {
     return await send(config);
   } catch (error) {
     if (error.status !== 401 || config.anonymous || !usedTokens || !tokens.get()) throw error;
+    if (config.baseURL !== apiUrl()) throw error;
     if (tokens.get().accessToken === usedTokens.accessToken) await refreshTokens();
     return send(config);
   }

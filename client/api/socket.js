@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { io } from 'socket.io-client';
 import { i18n } from '@/config/i18n';
 import { installedVersion } from '@/platform/device';
-import { SERVER_URL } from '@/platform/serverAddress';
+import { serverUrl } from '@/platform/serverAddress';
 import { useOnline } from '@/store/connection';
 import { ApiError } from './errors';
 import { refreshTouched } from './freshness';
@@ -13,7 +13,7 @@ import { tokens } from './tokens';
 const GATHER_CHANGES_FOR = 300;
 const LONGEST_BACKOFF = 30_000;
 
-export const socket = io(SERVER_URL, {
+const OPTIONS = {
   path: '/api/socket',
   transports: ['websocket'],
   autoConnect: false,
@@ -25,7 +25,15 @@ export const socket = io(SERVER_URL, {
       language: i18n.language,
       appVersion: installedVersion(),
     }),
-});
+};
+
+export let socket = io(serverUrl(), OPTIONS);
+
+// For another server. Nobody is signed in then, so nothing listens to the old one.
+export function moveSocket() {
+  socket.disconnect();
+  socket = io(serverUrl(), OPTIONS);
+}
 
 export function useSocketEvent(event, handler) {
   const onEvent = useEffectEvent(handler);

@@ -1,4 +1,5 @@
 import { secureStorage } from '@/platform/secureStorage';
+import { serverUrl } from '@/platform/serverAddress';
 
 const KEY = 'session.tokens';
 let current = null;
@@ -11,10 +12,12 @@ function keep(changes) {
 export const tokens = {
   get: () => current,
   async load() {
-    current = JSON.parse(await secureStorage.read(KEY));
+    const stored = JSON.parse(await secureStorage.read(KEY));
+    // A newer build may name another server than the one that gave them.
+    current = stored?.server && stored.server !== serverUrl() ? null : stored;
     return current;
   },
-  save: ({ accessToken, refreshToken }) => keep({ accessToken, refreshToken }),
+  save: ({ accessToken, refreshToken }) => keep({ accessToken, refreshToken, server: serverUrl() }),
   // The keychain of iOS outlasts a reinstall, so the lock has to be kept with what it guards.
   setWantsLock: (wantsLock) => keep({ wantsLock }),
   clear() {

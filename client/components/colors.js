@@ -11,7 +11,7 @@ export function useScheme() {
 
 // The accent's roles in the firm's own colour, for its portal users. Null for anyone else.
 export function useBrandRoles() {
-  const [scheme, brandColor] = [useScheme(), useSession(({ me }) => me?.kind === 'portal' && me.workspace?.brandColor)];
+  const [scheme, brandColor] = [useScheme(), useSession(({ me }) => me?.kind === 'client' && me.workspace?.brandColor)];
   if (!brandColor) return null;
   const { fill, onFill, text, tint } = paletteOf(brandColor)[scheme];
   return { accent: fill, 'on-accent': onFill, 'accent-text': text, 'accent-icon': text, tint };

@@ -46,3 +46,4 @@ export { TabLayout, TabRow } from './TabBar';
 export { Amount, Text } from './Text';
 export { Touchable } from './Touchable';
 export { modalClosed } from './overlays/modalPause';
+export { QrCode } from './QrCode';

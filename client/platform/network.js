@@ -1,8 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
-import { SERVER_URL } from './serverAddress';
+import { serverUrl } from './serverAddress';
 
 export function watchNetwork(onChange) {
   // Left alone, NetInfo asks Google whether the internet is up.
-  NetInfo.configure({ reachabilityUrl: `${SERVER_URL}/api/health`, reachabilityShouldRun: () => false });
+  NetInfo.configure({ reachabilityUrl: `${serverUrl()}/api/health`, reachabilityShouldRun: () => false });
   return NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
 }

@@ -8,3 +8,6 @@ export const useStartup = create(() => ({
   locked: false,
   pendingLink: null,
 }));
+
+// Where the device keeps the server's settings.
+export const SAVED_SETTINGS = 'settings';

@@ -19,6 +19,7 @@ export const netInfo = {
 };
 
 export const secureStore = {
+  getItem: (key) => phone.keychain?.get(key) ?? null,
   getItemAsync: async (key) => phone.keychain.get(key) ?? null,
   setItemAsync: async (key, value) => void phone.keychain.set(key, value),
   deleteItemAsync: async (key) => void phone.keychain.delete(key),
@@ -45,6 +46,11 @@ export async function resetPhone() {
     hasBiometrics: false,
     isOwnersFace: false,
   });
-  constants.expoConfig = { name: 'Sample', version: '1.0.0', scheme: 'businesssuite', extra: {} };
+  constants.expoConfig = {
+    name: 'Sample',
+    version: '1.0.0',
+    scheme: 'businesssuite',
+    extra: { apiUrl: 'https://suite.example' },
+  };
   await require('@react-native-async-storage/async-storage').clear();
 }

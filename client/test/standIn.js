@@ -55,9 +55,10 @@ export function startStandIn(routes = {}) {
   };
 
   transport.defaults.adapter = async (config) => {
-    const { method, url, params, headers, data } = config;
+    const { method, url, params, headers, data, baseURL } = config;
     const request = {
       route: `${method.toUpperCase()} ${url}`,
+      baseURL,
       params,
       headers,
       body: typeof data === 'string' ? JSON.parse(data) : data,

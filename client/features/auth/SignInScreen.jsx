@@ -1,9 +1,12 @@
+import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signInSchema } from '#domain/schemas/accounts.js';
 import { Button, CenteredScreen, Form, PasswordField, SubmitButton } from '@/components';
 import { SecondStepField } from '@/features/security/SecondStepField';
+import { ServerLine } from './ServerLine';
 import { DeleteAccountLink } from '@/features/settings/DeleteAccount';
+import { serverUrl } from '@/platform/serverAddress';
 import { EmailField, InvitedNotice } from './parts';
 import { useSignIn } from './queries';
 
@@ -20,8 +23,10 @@ export function SignInScreen() {
       error.isShown = true;
       setAsksCode(true);
     });
+  if (!serverUrl()) return <Redirect href="/server" />;
   return (
     <CenteredScreen title={t('signIn.title')} message={t('signIn.message')}>
+      <ServerLine />
       <InvitedNotice />
       <Form schema={signInSchema} initialValues={{ email: '', password: '' }} onSubmit={submit}>
         <EmailField />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { signUpSchema } from '#domain/schemas/accounts.js';
 import { CenteredScreen, Form, Notice, PasswordField, SubmitButton, TextField } from '@/components';
+import { ServerLine } from './ServerLine';
 import { keepInviteCode, useInviteCode } from './inviteCode';
 import { BackToSignIn, CodeField, EmailField, InvitedNotice, useIsByInvitation, withBareCode } from './parts';
 import { useSignUp } from './queries';
@@ -17,6 +18,7 @@ export function SignUpScreen() {
   }
   return (
     <CenteredScreen title={t('signUp.title')}>
+      <ServerLine />
       {isByInvitation ? <Notice message={t('signUp.closed')} /> : <InvitedNotice />}
       <Form schema={signUpSchema} initialValues={{ ...BLANK, code }} prepare={withBareCode} onSubmit={submit}>
         {isByInvitation ? <CodeField /> : null}

@@ -1,30 +1,14 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { Platform } from 'react-native';
 import { codeSchema, passwordSchema } from '#domain/schemas/accounts.js';
-import { Button, copy, FormSheet, PasswordField, Text, useSheet } from '@/components';
+import { Button, copy, FormSheet, PasswordField, QrCode, Text, useSheet } from '@/components';
 import { openLink } from '@/platform/links';
 import { toast } from '@/store';
 import { useSession } from '@/store/session';
 import { refreshAll, useSetUpTwoStep, useTurnOnTwoStep } from './queries';
 import { RecoveryCodesSheet } from './RecoveryCodesSheet';
 import { SecondStepField } from './SecondStepField';
-
-const QUIET_ZONE = 4;
-
-// Black on white in dark mode too, which is what cameras read.
-function QrCode({ size, path, label }) {
-  const side = size + 2 * QUIET_ZONE;
-  return (
-    <View role="img" aria-label={label} className="items-center">
-      <Svg width={200} height={200} viewBox={`${-QUIET_ZONE} ${-QUIET_ZONE} ${side} ${side}`}>
-        <Rect x={-QUIET_ZONE} y={-QUIET_ZONE} width={side} height={side} fill="white" />
-        <Path d={path} fill="black" />
-      </Svg>
-    </View>
-  );
-}
 
 function Secret({ secret, uri, qr }) {
   const { t } = useTranslation('security');

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import { Button, Card, CenteredScreen, KeyValue, Notice } from '@/components';
+import { ServerLine } from '@/features/auth/ServerLine';
 import { installedVersion } from '@/platform/device';
 import { openLink } from '@/platform/links';
 import { reloadPage } from '@/platform/page';
@@ -35,6 +36,7 @@ export function UpdateScreen() {
         <Button title={t('update.reload')} icon="refresh" variant="secondary" onPress={reloadPage} />
       ) : null}
       {storeUrl ? null : <Notice message={t('update.noStore')} />}
+      <ServerLine />
     </CenteredScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { reactions, request } from '@/api/http';
 import { resumeSession } from '@/api/session';
 import { storage } from '@/platform/storage';
-import { useStartup } from '@/store/startup';
+import { SAVED_SETTINGS, useStartup } from '@/store/startup';
 
 export { queryClient, refreshAll } from '@/api';
 export { watchConnection } from '@/api/connection';
@@ -9,7 +9,6 @@ export { restoreSession, useCurrentMe } from '@/api/session';
 export { useLiveUpdates } from '@/api/socket';
 export { waitAtMost } from '@/api/waitAtMost';
 
-const SETTINGS = 'settings';
 export const CHECKS_TIMEOUT = 4000;
 
 export async function fetchSettings() {
@@ -18,7 +17,7 @@ export async function fetchSettings() {
   if (typeof settings?.maintenance !== 'boolean') return;
   if (useStartup.getState().checked && !settings.maintenance) await resumeSession();
   useStartup.setState({ settings });
-  await storage.write(SETTINGS, settings);
+  await storage.write(SAVED_SETTINGS, settings);
 }
 
 export const recheckSettings = () => fetchSettings().catch(() => {});
@@ -26,6 +25,6 @@ reactions.settingsChanged = recheckSettings;
 
 // The saved settings apply first, so they are what remains when the server is slow or away.
 export async function loadSettings() {
-  useStartup.setState({ settings: await storage.read(SETTINGS) });
+  useStartup.setState({ settings: await storage.read(SAVED_SETTINGS) });
   await fetchSettings();
 }

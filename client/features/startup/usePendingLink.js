@@ -4,7 +4,7 @@ import { watchIncomingLinks } from '@/platform/links';
 import { useStartup } from '@/store/startup';
 
 const LEADS_NOWHERE =
-  /^\/(sign-in|sign-up|forgot-password|reset-password|welcome|update|maintenance|unlock|switching|two-step)?(\?|$)/;
+  /^\/(server|sign-in|sign-up|forgot-password|reset-password|welcome|update|maintenance|unlock|switching|two-step)?(\?|$)/;
 
 // The router drops a link that a guard refuses. This keeps it, and follows it once the app is open.
 export function usePendingLink({ checked, isOpen, isJoining }) {

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import compression from 'compression';
 import express from 'express';
+import { WEB_MANIFEST } from './webManifest.js';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
@@ -12,6 +13,7 @@ export function webApp(webRoot) {
     .Router()
     .use(compression())
     .use(express.static(webRoot, { setHeaders, index: false }))
+    .get('/manifest.webmanifest', (req, res) => res.type('application/manifest+json').json(WEB_MANIFEST))
     .get('/{*screen}', (req, res, next) => {
       if (/^\/(api|p)(\/|$)/.test(req.path) || path.extname(req.path)) return next();
       res.sendFile(

@@ -6,6 +6,7 @@ const role = (it) => ({ id: it.role.id });
 
 export const routes = {
   'GET /health': ['public'],
+  'GET /pairing': ['public'],
   'GET /settings': ['public'],
   'POST /auth/signup': [
     'public',

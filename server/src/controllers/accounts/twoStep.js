@@ -3,6 +3,7 @@ import { digestOfCode, newReadableCode } from '#server/config/readableCodes.js';
 import { seal } from '#server/config/sealing.js';
 import { countOf } from '#server/db/queries.js';
 import { conflict, forbidden } from '#server/errors.js';
+import { qrCodeOf } from '#server/formats/qrCode.js';
 import { endOtherSessions, isActiveMember, ownAccount, usersOf } from './account.js';
 import { confirmPassword } from './passwords.js';
 import { spendCode } from './secondStep.js';
@@ -22,11 +23,7 @@ export async function showTwoStep(ctx) {
 // Nothing changes at sign-in until a first code shows that the app has the secret.
 export async function setUpTwoStep(ctx, { password }) {
   const { id, email } = await confirmPassword(ctx, password);
-  const [{ TOTP }, { generate }, { toSvgPath }] = await Promise.all([
-    import('otpauth'),
-    import('lean-qr'),
-    import('lean-qr/extras/svg'),
-  ]);
+  const { TOTP } = await import('otpauth');
   const totp = new TOTP({ issuer: APP_NAME, label: email });
   const [secret, uri] = [totp.secret.base32, totp.toString()];
   await ctx.transact(async (tx) => {
@@ -34,8 +31,7 @@ export async function setUpTwoStep(ctx, { password }) {
     const { numUpdatedRows } = await storing.where('twoStepSince', 'is', null).executeTakeFirst();
     if (!numUpdatedRows) throw conflict('accounts:twoStepIsOn');
   });
-  const qr = generate(uri);
-  return { secret, uri, qr: { size: qr.size, path: toSvgPath(qr) } };
+  return { secret, uri, qr: await qrCodeOf(uri) };
 }
 
 async function issueRecoveryCodes(ctx, accountId) {

@@ -23,3 +23,4 @@ export { showStorage, sweepUpload, unusedUploads } from './storage.js';
 export { checkTaxIds, savedTaxes } from './taxes.js';
 export { attachUpload, downloadUpload, moveUploads, removeUploads, storeUpload, uploadIdOf } from './uploads.js';
 export { tellOwners } from './tellOwners.js';
+export { showPairing } from './pairing.js';

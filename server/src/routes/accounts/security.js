@@ -1,13 +1,14 @@
 import { bothStepsSchema, codeSchema, passwordSchema } from '#domain/schemas/accounts.js';
 import { byId, flag, object } from '#domain/schemas/fields.js';
 import * as accounts from '#server/controllers/accounts/index.js';
+import { QR_CODE } from '#server/formats/qrCode.js';
 import { inPerson, signedIn, staff } from '#server/pipeline/access.js';
 import { get, post, put, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf } from '#server/pipeline/shapes.js';
 import { WORKSPACE } from '../workspace/shapes.js';
 import { unscoped, withPassword } from './options.js';
 
-const SET_UP = { ...fields('string', 'secret uri'), qr: { size: 'integer', path: 'string' } };
+const SET_UP = { ...fields('string', 'secret uri'), qr: QR_CODE };
 const CODES = { recoveryCodes: ['string'] };
 const DEVICE = { ...fields('string', 'id name'), lastUsedAt: 'instant', isCurrent: 'boolean' };
 

@@ -2,6 +2,7 @@ import { LIMITS } from '#domain/limits.js';
 import { byId, changesTo, listOf } from '#domain/schemas/fields.js';
 import { inviteSchema, roleSchema, workspaceSchema } from '#domain/schemas/workspace.js';
 import * as workspace from '#server/controllers/workspace/index.js';
+import { QR_CODE } from '#server/formats/qrCode.js';
 import { anyone, anyStaff, either, inPerson, member, staff } from '#server/pipeline/access.js';
 import { create, get, patch, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf, RAW } from '#server/pipeline/shapes.js';
@@ -25,6 +26,7 @@ const may = (action) => staff('settings', action);
 
 export default [
   get('/health', anyone, workspace.checkHealth, { ...always, output: { status: 'string' } }),
+  get('/pairing', anyone, workspace.showPairing, { ...always, output: { url: 'string', qr: QR_CODE } }),
   get('/settings', anyone, workspace.showAppSettings, { ...always, output: APP_SETTINGS }),
 
   get('/workspace', anyStaff, workspace.showWorkspace, { output: WORKSPACE }),
