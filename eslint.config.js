@@ -7,7 +7,7 @@ import folderCycles from './scripts/folderCycles.cjs';
 const LAYERS = [
   ['insights', 'assistant', 'portal', 'imports', 'exports', 'overview', 'clientMerge', 'settings', 'webhooks'],
   ['reports'],
-  ['banking'],
+  ['banking', 'supplierInvoices'],
   ['expenses'],
   ['proposals', 'payments'],
   ['eInvoices'],

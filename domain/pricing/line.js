@@ -2,7 +2,7 @@ import { LIMITS } from '../limits.js';
 import { choice, decimal, flag, id, idList, integer, percent, rule, signedAmount, text } from '../schemas/fields.js';
 
 // The server writes these kinds. Their figures come from another document, and are carried instead of worked out.
-const CARRIED_KINDS = ['deposit', 'deduction', 'return', 'credit'];
+const CARRIED_KINDS = ['deposit', 'deduction', 'return', 'credit', 'stated'];
 
 export const isCarried = ({ kind }) => CARRIED_KINDS.includes(kind);
 export const isHeading = ({ kind }) => kind === 'heading';

@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { newPortalUser } from './support/caller.js';
-import { addBuyer, newEInvoicer, xmlOf } from './support/eInvoices.js';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import Big from 'big.js';
+import { allAt, parseXml, textAt, textsAt } from '#server/formats/xml.js';
+import { fileForm, newPortalUser } from './support/caller.js';
+import { ON_SQLITE_ONLY } from './support/databases.js';
+import { addBuyer, IBAN, newEInvoicer, PARTIES, randomDocuments, xmlOf } from './support/eInvoices.js';
 import { startMailServer } from './support/mailServer.js';
+import { NO_PDF_READER, qrCodesOf, textOf } from './support/pdf.js';
 import { act, addProposal, linkTo, visit } from './support/proposals.js';
-import { addClient, addDraft, addIssued, line, pay, reread } from './support/records.js';
+import { addClient, addDraft, addIssued, line, pay, reread, send } from './support/records.js';
 import { startServer } from './support/server.js';
 
 const mail = await startMailServer();
@@ -13,6 +18,10 @@ const work = [line(2.5, 10_000, 19, { unit: 'Std.' })];
 const issueTo = async (owner, buyer, lines = work) =>
   addIssued(owner, lines, { partyId: (await addBuyer(owner, buyer)).id });
 const pdfOf = (owner, { id }) => owner.get(`/documents/${id}/pdf`);
+
+// 250.00 and 47.50 of tax.
+const seller = await newEInvoicer(server);
+const sample = await xmlOf(seller, await issueTo(seller), 'peppol');
 
 test('e-invoicing rounds tax on the total, and only documents issued since are Factur-X', async () => {
   const owner = await newEInvoicer(server, { eInvoicing: false });
@@ -85,4 +94,152 @@ test('a client’s own format comes with the email, the shared page and the port
   );
   await act(owner, invoice, 'void');
   assert.equal((await visit(`${link}/e-invoice`)).status, 404);
+});
+
+const importing = (content, name = 'invoice.xml') => ['/imports/e-invoice', fileForm(content, name)];
+const newBuyer = () => server.newOwner({ currency: 'EUR' });
+const codesOf = ({ warnings = [] }) => warnings.map(({ code }) => code);
+
+// The standard's rules BR-CO-10 to 17 and BR-27, and Peppol's R120.
+function assertAddsUp(xml, document) {
+  const { Invoice, CreditNote } = parseXml(xml);
+  const root = Invoice ?? CreditNote;
+  const sum = (node, ...paths) => textsAt(node, ...paths).reduce((all, text) => all.plus(text), Big(0));
+  const stated = (name) => sum(root, `LegalMonetaryTotal.${name}`);
+  const same = (a, b) => assert.equal(a.toFixed(), b.toFixed(), xml);
+  const lines = [...allAt(root, 'InvoiceLine'), ...allAt(root, 'CreditNoteLine')];
+  for (const it of lines) {
+    const price = sum(it, 'Price.PriceAmount').div(textAt(it, 'Price.BaseQuantity') ?? 1);
+    const net = sum(it, 'InvoicedQuantity', 'CreditedQuantity').times(price).minus(sum(it, 'AllowanceCharge.Amount'));
+    assert.ok(price.gte(0) && net.minus(sum(it, 'LineExtensionAmount')).abs().lte(0.02), xml);
+  }
+  for (const it of allAt(root, 'TaxTotal.TaxSubtotal')) {
+    const expected = sum(it, 'TaxableAmount').times(sum(it, 'TaxCategory.Percent')).div(100);
+    assert.ok(expected.minus(sum(it, 'TaxAmount')).abs().lt(1), xml);
+  }
+  same(sum({ lines }, 'lines.LineExtensionAmount'), stated('LineExtensionAmount'));
+  same(stated('LineExtensionAmount').minus(sum(root, 'AllowanceCharge.Amount')), stated('TaxExclusiveAmount'));
+  same(sum(root, 'TaxTotal.TaxSubtotal.TaxableAmount'), stated('TaxExclusiveAmount'));
+  same(stated('TaxExclusiveAmount').plus(sum(root, 'TaxTotal.TaxSubtotal.TaxAmount')), stated('PayableAmount'));
+  same(stated('PayableAmount'), Big(document.total).div(100));
+}
+
+test(
+  'documents of every kind add up, and read back from XML and PDF with the same figures',
+  ON_SQLITE_ONLY,
+  async () => {
+    const [owner, buyer] = [await newEInvoicer(server), await newBuyer()];
+    const figuresOf = ({ type, subtotal, taxTotal, total }) => [type.endsWith('Return'), subtotal, taxTotal, total];
+    for await (const document of randomDocuments(owner, { seed: 1, count: 16 })) {
+      const xml = await xmlOf(owner, document, 'peppol');
+      assertAddsUp(xml, document);
+      for (const file of [xml, await pdfOf(owner, document)]) {
+        const bill = await buyer.post(...importing(file));
+        assert.deepEqual([bill.supplierNumber, ...figuresOf(bill)], [document.number, ...figuresOf(document)]);
+      }
+    }
+    const [supplier, ...others] = (await buyer.get('/clients')).items;
+    assert.deepEqual(
+      [supplier.name, supplier.kind, (await buyer.get(`/clients/${supplier.id}`)).city, others],
+      ['Müller & Söhne <Bau>', 'supplier', PARTIES.DE.city, []],
+    );
+  },
+);
+
+const amount = (name, text) => `<cbc:${name} currencyID="EUR">${text}</cbc:${name}>`;
+
+test('a supplier’s own rounding outlasts an edit, and what is prepaid is not owed', async () => {
+  const buyer = await newBuyer();
+  const payable = [
+    amount('PrepaidAmount', '100.00'),
+    amount('PayableRoundingAmount', '0.02'),
+    amount('PayableAmount', '197.55'),
+  ];
+  const xml = sample.replace(amount('PayableAmount', '297.50'), payable.join('')).replaceAll('7.50<', '7.53<');
+  const draft = await buyer.post(...importing(xml));
+  const [{ qty, unit, unitPrice }] = draft.lines;
+  assert.deepEqual([draft.taxTotal, draft.total, qty, unit, unitPrice], [4753, 29_755, 2.5, 'h', 10_000]);
+  assert.equal(String(await buyer.get(draft.attachmentUrl.replace('/api', ''))), xml);
+  const lines = draft.lines.map((it) => ({ ...it, description: 'Renamed' }));
+  assert.equal((await buyer.patch(`/documents/${draft.id}`, { lines })).total, 29_755);
+  const { status, paidAmount, balance } = await send(buyer, draft);
+  assert.deepEqual([status, paidAmount, balance], ['partiallyPaid', 10_000, 19_755]);
+  if (!NO_PDF_READER)
+    assert.match(textOf(await buyer.get(`/documents/${draft.id}/received/pdf`)), /Already paid -€100.00/);
+});
+
+test('a repeat is recognised, a known supplier found, and a changed IBAN told', async () => {
+  const buyer = await newBuyer();
+  const known = await addClient(buyer, { name: 'müller & söhne bau GmbH' });
+  const first = await buyer.post(...importing(sample));
+  assert.deepEqual([first.partyId, codesOf(first)], [known.id, []]);
+  const again = await buyer.post(...importing(sample));
+  assert.deepEqual([again.id, codesOf(again)], [first.id, ['duplicateDocument']]);
+  assert.ok(codesOf(await buyer.post(...importing(`${sample}\n`))).includes('duplicateDocument'));
+  const account = 'DE02120300000000202051';
+  for (const number of ['A-2', 'A-3']) {
+    const bill = await buyer.post(...importing(sample.replace(IBAN, account).replace('INV-0001', number)));
+    assert.ok(codesOf(bill).includes('ibanChanged'));
+    assert.deepEqual((await buyer.get(`/documents/${bill.id}/received`)).accountChange, { account, former: IBAN });
+  }
+});
+
+test('a plain PDF starts a bill, and a bad file is refused with its cause', async () => {
+  const buyer = await newBuyer();
+  const plain = await pdfOf(buyer, await addDraft(buyer, work));
+  const stuffed = await PDFDocument.load(plain);
+  await stuffed.attach(Buffer.alloc(11 * 2 ** 20, ' '), 'factur-x.xml');
+  for (const [code, content] of [
+    ['brokenXml', sample.slice(0, 900)],
+    ['xmlEntities', `<!DOCTYPE a [<!ENTITY b "c">]><Invoice>&b;</Invoice>`],
+    ['notAnEInvoice', '<Order/>'],
+    ['notAnEInvoice', 'Dear customer'],
+    ['notComplete', '<Invoice><ID>1</ID></Invoice>'],
+    ['badNumber', sample.replace('250.00', '250,00')],
+    ['damagedPdf', plain.subarray(0, 300)],
+    ['tooMuchInside', await stuffed.save()],
+  ]) {
+    assert.equal((await buyer.refused(400, 'POST', ...importing(content))).code, code);
+  }
+  await buyer.refused(413, 'POST', ...importing(Buffer.alloc(11 * 2 ** 20)));
+  assert.deepEqual((await buyer.get('/documents?type=purchaseInvoice')).items, []);
+  const bill = await buyer.post(...importing(plain, 'scan.pdf'));
+  assert.deepEqual([bill.isPlain, bill.status, bill.total, Boolean(bill.attachmentUrl)], [true, 'draft', 0, true]);
+});
+
+test(
+  'an unpaid invoice’s code asks for its balance, and the transfer is matched',
+  { skip: NO_PDF_READER },
+  async () => {
+    const owner = await newEInvoicer(server, { eInvoicing: false });
+    const invoice = await issueTo(owner);
+    await pay(owner, invoice, 9750);
+    const [code, link] = qrCodesOf(await pdfOf(owner, invoice));
+    assert.equal(
+      code,
+      `BCD\n002\n1\nSCT\nCOBADEFFXXX\nMüller & Söhne <Bau>\n${IBAN}\nEUR200.00\n\n\n${invoice.number}`,
+    );
+    assert.equal(link, await linkTo(owner, invoice));
+    assert.match((await visit(link)).text, /data:image[^>]+SEPA transfer/);
+
+    const bank = await owner.post('/bank-accounts', { name: 'Giro' });
+    const statement = `Date,Amount,Description\n${invoice.issueDate},200.00,${code.split('\n').at(-1)}\n`;
+    await owner.post(`/bank-accounts/${bank.id}/statements`, fileForm(statement, 'bank.csv'));
+    const [{ suggestions }] = (await owner.get(`/bank-accounts/${bank.id}/lines`)).items;
+    assert.deepEqual([suggestions[0].sure, suggestions[0].documentIds], [true, [invoice.id]]);
+    await pay(owner, invoice, 20_000);
+    assert.deepEqual(qrCodesOf(await pdfOf(owner, invoice)), [link]);
+  },
+);
+
+test('a Swiss firm’s invoice ends with a QR-bill', { skip: NO_PDF_READER }, async () => {
+  const place = { address: 'Seeweg 12a', postcode: '8001', city: 'Zürich', iban: 'CH4431999123000889012' };
+  const owner = await newEInvoicer(server, { country: 'CH', currency: 'CHF', eInvoicing: false, ...place });
+  const parts = qrCodesOf(await pdfOf(owner, await addIssued(owner, work)), 2)[0]
+    .split('\n')
+    .filter(Boolean);
+  assert.deepEqual(parts.slice(3), [
+    ...[place.iban, 'S', 'Müller & Söhne <Bau>', 'Seeweg', '12a', '8001', 'Zürich', 'CH', '297.50', 'CHF'],
+    ...['QRR', '000000000000000000000000011', 'INV-0001', 'EPD'],
+  ]);
 });

@@ -1,5 +1,13 @@
 export const menuRows = [
   {
+    area: 'purchases',
+    action: 'create',
+    group: 'money',
+    label: 'eInvoices:import.title',
+    icon: 'document-attach-outline',
+    href: '/import-e-invoice',
+  },
+  {
     area: 'settings',
     action: 'edit',
     group: 'workspace',

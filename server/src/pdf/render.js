@@ -1,4 +1,5 @@
-import { drawLink, drawSection, drawTotals, LINK_HEIGHT, setTotals } from './closing.js';
+import { drawSection, drawTotals, setTotals } from './closing.js';
+import { codesOf, drawCodes } from './codes.js';
 import { drawHead } from './layouts.js';
 import { openLogo } from './logo.js';
 import { Sheet } from './sheet.js';
@@ -6,7 +7,7 @@ import { COLOR, GAP, STYLE } from './styles.js';
 import { drawTable } from './table.js';
 import { heightOf, setText } from './text.js';
 
-const NARROWEST_LINK = 200;
+const NARROWEST_CODES = 200;
 
 function drawWatermark(sheet, text) {
   const style = { size: 100, weight: 600, color: COLOR.pale };
@@ -41,26 +42,27 @@ function finishPages(sheet, { footer, pageLabel, watermark }, smallPrint) {
   });
 }
 
-// The link goes beside the totals, or below them where they are very wide or very many.
-function drawFigures(sheet, { columns, rows, totals: totalRows = [], link }) {
+// The QR codes go beside the totals, or below them where they are very wide or very many.
+function drawFigures(sheet, { columns, rows, totals: totalRows = [], ...content }) {
+  const codes = codesOf(content);
   const totals = setTotals(sheet, totalRows);
-  const height = Math.max(totals.height, link ? LINK_HEIGHT : 0);
+  const height = Math.max(totals.height, heightOf(codes));
   if (columns) drawTable(sheet, { columns, rows, keepAfter: height });
   sheet.keep(height);
   const { y: top, page } = sheet;
   drawTotals(sheet, totals);
-  const isBeside = page === sheet.page && sheet.width - totals.width >= NARROWEST_LINK;
-  if (link && isBeside) sheet.y = Math.max(sheet.y, drawLink(sheet, link, top, sheet.width - totals.width));
-  else if (link) {
-    sheet.keep(LINK_HEIGHT);
-    sheet.y = drawLink(sheet, link, sheet.y, sheet.width);
+  const isBeside = page === sheet.page && sheet.width - totals.width >= NARROWEST_CODES;
+  if (isBeside) sheet.y = Math.max(sheet.y, drawCodes(sheet, codes, top, sheet.width - totals.width));
+  else {
+    sheet.keep(heightOf(codes));
+    sheet.y = drawCodes(sheet, codes, sheet.y, sheet.width);
   }
   sheet.y += GAP;
 }
 
 // Runs on a worker thread. Everything in `content` is already text: index.js describes it.
 // Answers the PDF. With no content, answers whether the logo is usable.
-export default function render({ content, logo }) {
+export default async function render({ content, logo }) {
   const picture = logo && openLogo(logo);
   if (!content) return Boolean(picture);
   const sheet = new Sheet(content.paperSize, content.brandColor);
@@ -71,6 +73,7 @@ export default function render({ content, logo }) {
   drawFigures(sheet, content);
   content.sections?.filter(([, text]) => text).forEach((section) => drawSection(sheet, section));
   finishPages(sheet, content, smallPrint);
+  if (content.payCode?.swiss) (await import('./qrBill.js')).addQrBill(sheet, content);
   return sheet.toPdf({
     title: content.heading,
     author: content.firmName,

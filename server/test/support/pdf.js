@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import jsQR from 'jsqr';
 
 // For a test's `skip` option. CI installs poppler-utils.
 export const NO_PDF_READER = Boolean(spawnSync('pdftotext', ['-v']).error) && 'pdftotext is not installed';
@@ -33,3 +34,18 @@ export const wordsOf = (pdf) =>
         return { left, top, right, bottom, text: match[5] };
       }),
     );
+
+// The text of each QR code on the left of a page, from the top. The scanner sees a strip at a time, as it reads one code.
+export function qrCodesOf(pdf, page = 1) {
+  const [width, strip] = [1300, 480];
+  const options = `-gray -r 216 -W ${width} -f ${page} -l ${page}`.split(' ');
+  const { stdout } = spawnSync('pdftoppm', options, { input: Buffer.from(pdf), maxBuffer: 2 ** 28 });
+  const greys = stdout.subarray(stdout.indexOf('255\n') + 4);
+  const pixels = new Uint8ClampedArray(Uint32Array.from(greys, (grey) => grey * 0x01010101).buffer);
+  const found = new Set();
+  for (let top = 0; (top + strip) * width <= greys.length; top += 80) {
+    const part = pixels.subarray(4 * width * top, 4 * width * (top + strip));
+    found.add(jsQR(part, width, strip, { inversionAttempts: 'dontInvert' })?.data);
+  }
+  return [...found].filter(Boolean);
+}

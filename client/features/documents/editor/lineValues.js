@@ -15,7 +15,9 @@ export const savedLine = (line, index) => ({
   id: line.id,
   key: line.id ?? `line-${index}`,
   taxes: line.taxes,
-  saved: isCarried(line) ? { pricing: pricingOf(line), amount: line.amount, tax: line.tax, taxes: line.taxes } : null,
+  saved: isCarried(line)
+    ? { pricing: pricingOf(line), lineTotal: line.lineTotal, amount: line.amount, tax: line.tax, taxes: line.taxes }
+    : null,
 });
 
 // A rate that could not be read is undefined. It must be refused, not taken for 0.
@@ -63,7 +65,9 @@ export function pricedValues(values) {
 // A line by itself, as it was typed and with its `lineTotal`.
 export function priced(line) {
   const lineTotal =
-    line.saved?.pricing === pricingOf(line) ? line.unitPrice : pricedValues({ lines: [line] }).lines[0].lineTotal;
+    line.saved?.pricing === pricingOf(line)
+      ? (line.saved.lineTotal ?? line.unitPrice)
+      : pricedValues({ lines: [line] }).lines[0].lineTotal;
   return { ...line, lineTotal };
 }
 

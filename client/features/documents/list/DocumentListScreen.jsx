@@ -80,7 +80,12 @@ function FilteredDocuments({ params }) {
       }
       filtered={Boolean(q || status || count)}
       actions={
-        <IconButton icon="options-outline" label={t('filters.title')} count={count} onPress={filterSheet.show} />
+        <>
+          {type === 'purchaseInvoice' && can('purchases', 'create') ? (
+            <IconButton icon="document-attach-outline" label={t('eInvoices:import.title')} href="/import-e-invoice" />
+          ) : null}
+          <IconButton icon="options-outline" label={t('filters.title')} count={count} onPress={filterSheet.show} />
+        </>
       }
       create={!type && newTypes.length > 1 ? { label: t('new.any'), onPress: newSheet.show } : empty.action}
       empty={empty}

@@ -3,3 +3,4 @@ export { changeFiling, showFiling } from './filing.js';
 export { FIRST_LINE, listExpenses } from './list.js';
 export { keepingExpenses, listToPassOn, passingOnExpenses } from './passOn.js';
 export { createExpense, voidExpense } from './record.js';
+export { sundrySupplier } from './sundrySupplier.js';

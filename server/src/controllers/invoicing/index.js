@@ -41,6 +41,7 @@ export { changeNumbering, listNumbering } from './numbering/settings.js';
 export { pickItems, pickParties, pickRecent, showLineItem, showParty } from './pickers/pickers.js';
 export { documentPdf, factsOf, showDocumentPdf } from './printing/documentPdf.js';
 export { issuedRecordOf } from './printing/facturX.js';
+export { payCodeOf } from './printing/payCode.js';
 export { totalRows } from './printing/figures.js';
 export { showSamplePdf } from './printing/samplePdf.js';
 export { billSchedule, schedulesDue } from './recurring/bill.js';

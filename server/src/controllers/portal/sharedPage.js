@@ -41,18 +41,16 @@ export async function renderSharedPage(ctx, row, { form = {}, ...extras } = {}) 
   const saved = await clientViewOf(ctx, row);
   const document = canChoose && form.intent === 'accept' ? withChoice(saved, form.lineIds ?? []) : saved;
   const formats = invoicing.formatsIn(ctx, ctx.language, localeOf(saved.parties));
+  const asked = Math.min(document.payable, amountDue(document, ctx.today));
   return documentPage({
     ...{ document, formats, form, closedBecause, canChoose, ...extras },
     today: ctx.today,
     path: sharedPathOf(ctx, row),
     facts: await invoicing.factsOf(ctx, row, formats),
     totals: invoicing.totalRows(document, document.lines, formats),
+    payCode: invoicing.payCodeOf(ctx, row, asked, formats),
     links: await onwardLinksOf(ctx, row),
-    amountText: amountToText(
-      Math.min(document.payable, amountDue(document, ctx.today)),
-      ctx.workspace.currency,
-      ctx.language,
-    ),
+    amountText: amountToText(asked, ctx.workspace.currency, ctx.language),
   });
 }
 

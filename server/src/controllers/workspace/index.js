@@ -21,6 +21,14 @@ export { createRole, deleteRole, demandHoldsAllOf, listRoles, showRole, updateRo
 export { checkHealth, showAppSettings } from './service.js';
 export { showStorage, sweepUpload, unusedUploads } from './storage.js';
 export { checkTaxIds, savedTaxes } from './taxes.js';
-export { attachUpload, downloadUpload, moveUploads, removeUploads, storeUpload, uploadIdOf } from './uploads.js';
+export {
+  attachUpload,
+  downloadUpload,
+  moveUploads,
+  removeUploads,
+  storeFile,
+  storeUpload,
+  uploadIdOf,
+} from './uploads.js';
 export { tellOwners } from './tellOwners.js';
 export { showPairing } from './pairing.js';

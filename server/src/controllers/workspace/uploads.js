@@ -7,22 +7,27 @@ export const uploadIdOf = (url) => url.split('/').at(-1);
 // Browsers run no script from these. Anything else is only ever offered as a download.
 const SHOWN_INLINE = ['image/png', 'image/jpeg', 'image/gif', 'image/webp', 'application/pdf'];
 
-export async function storeUpload(ctx) {
-  const { originalname, mimetype, size, buffer } = ctx.request.file;
-  const id = newId();
-  await ctx.providers.files.save({ workspaceId: ctx.workspace.id, id }, buffer);
+// `use(tx, upload)` runs in the transaction that records the file. Call this outside one.
+export async function storeFile(ctx, { bytes, name: givenName, type, area }, use) {
+  const [id, size] = [newId(), bytes.length];
+  await ctx.providers.files.save({ workspaceId: ctx.workspace.id, id }, bytes);
   return ctx.transact(async (tx) => {
     const name =
-      originalname
+      givenName
         .replace(/\p{Cc}/gu, '')
         .slice(-200)
         .toWellFormed() || 'file';
-    const contentType = SHOWN_INLINE.includes(mimetype) ? mimetype : 'application/octet-stream';
-    const upload = await tx.db.create('uploads', { id, userId: ctx.user.id, name, contentType, size });
+    const contentType = SHOWN_INLINE.includes(type) ? type : 'application/octet-stream';
+    const upload = await tx.db.create('uploads', { id, userId: ctx.user?.id, name, contentType, size, area });
     tx.db.bytesWritten += size;
     tx.audit('create', 'upload', upload);
-    return { ...upload, url: urlOf(upload) };
+    return use(tx, { ...upload, url: urlOf(upload) });
   });
+}
+
+export function storeUpload(ctx) {
+  const { originalname: name, mimetype: type, buffer: bytes } = ctx.request.file;
+  return storeFile(ctx, { bytes, name, type }, (_tx, upload) => upload);
 }
 
 // Call this when a record takes a URL from a user. From then on the file is as visible as that record.

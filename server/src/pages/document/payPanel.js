@@ -3,6 +3,7 @@ import { instalmentRows } from '#domain/instalments.js';
 import { html } from '../html.js';
 import { field, notice } from '../parts.js';
 import { pairList, textBlock } from './paper.js';
+import { payCodeBlock } from './payCode.js';
 
 // The local provider's own name already says that it is a test.
 const marked = (t, name, provider, isTest) =>
@@ -90,6 +91,7 @@ export function payPanel(view) {
   return {
     main,
     more: [
+      payCodeBlock(view),
       isOwed && instalmentList(view),
       document.payable > 0 && textBlock(t('pdf:paymentInstructions'), instructions),
       paymentList(view),

@@ -1,20 +1,15 @@
 import { isCarried, isDeduction } from '#domain/pricing/index.js';
 import { invalid } from '#server/errors.js';
 import { linesOf } from '../../books/index.js';
-import { prepareLines } from './lines.js';
+import { keepingFigures, prepareLines } from './lines.js';
 import { deductionsOf, dealBilledBy } from './deal.js';
 
-const PRICING = ['qty', 'unitPrice', 'per', 'discount'];
-const pricingOf = (line) => JSON.stringify([PRICING.map((it) => line[it]), line.taxes.map((it) => [it.id, it.rate])]);
-
-// A line whose price was left alone keeps the figures that it carried.
 async function prepareDeposit(ctx, draft, typedLines) {
   const withItem = typedLines.findIndex((line) => line.itemId);
   if (withItem >= 0) throw invalid({ [`lines[${withItem}].itemId`]: 'proposals:depositHasNoItems' });
-  return (await prepareLines(ctx, draft, typedLines)).map((line) => {
-    const same = draft.savedLines.find((it) => isCarried(it) && pricingOf(it) === pricingOf(line));
-    return same ? { ...line, kind: same.kind, amount: same.amount, tax: same.tax, taxes: same.taxes } : line;
-  });
+  return (await prepareLines(ctx, draft, typedLines)).map((line) =>
+    keepingFigures(line, draft.savedLines.filter(isCarried)),
+  );
 }
 
 // The edited lines of a deposit or a final invoice. Deductions are kept as they are, whatever was sent for them.

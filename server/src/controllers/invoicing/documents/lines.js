@@ -26,6 +26,15 @@ export function checkLineItems(lines, items) {
 
 const headingOf = ({ id, kind, description }) => ({ ...BLANK_LINE, id, kind, description });
 
+const PRICING = ['qty', 'unitPrice', 'per', 'discount'];
+const pricingOf = (line) => JSON.stringify([PRICING.map((it) => line[it]), line.taxes.map((it) => [it.id, it.rate])]);
+
+// A line whose price was left alone keeps the figures that it carried.
+export function keepingFigures(line, carriedLines) {
+  const same = carriedLines.find((it) => pricingOf(it) === pricingOf(line));
+  return same ? { ...line, kind: same.kind, amount: same.amount, tax: same.tax, taxes: same.taxes } : line;
+}
+
 // Turns lines as they were typed into lines that are ready to be priced. One that names a saved line keeps its id.
 export async function prepareLines(ctx, { type, party, savedLines = [] }, typedLines) {
   const credit = typedLines.findIndex(({ kind }) => kind === 'credit');
@@ -35,9 +44,10 @@ export async function prepareLines(ctx, { type, party, savedLines = [] }, typedL
   checkLineItems(lines, items);
   const taxesFor = await taxFinder(ctx, lines, { party, items, savedLines });
   const freeIds = new Set(savedLines.map(({ id }) => id));
+  const stated = new Map(savedLines.filter(({ kind }) => kind === 'stated').map((line) => [line.id, [line]]));
   return lines.map((line, index) => {
     const [item, optional] = [items.get(line.itemId), type === 'proposal' && Boolean(line.optional)];
-    return {
+    const prepared = {
       ...typedPartOf(line),
       id: freeIds.delete(line.id) ? line.id : undefined,
       description: line.description || item.name,
@@ -47,6 +57,7 @@ export async function prepareLines(ctx, { type, party, savedLines = [] }, typedL
       sourceLineId: null,
       taxes: taxesFor(line, index),
     };
+    return keepingFigures(prepared, stated.get(prepared.id) ?? []);
   });
 }
 

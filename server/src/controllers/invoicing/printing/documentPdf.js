@@ -1,7 +1,7 @@
 import { localeOf, serviceFromOf } from '#domain/countries/presets.js';
 import { todayIn } from '#domain/dates.js';
 import { isInvoice, isUnpaid, returnsInvoice, sideOf, toldStatusOf } from '#domain/documents.js';
-import { instalmentRows } from '#domain/instalments.js';
+import { amountDue, instalmentRows } from '#domain/instalments.js';
 import { nameOf } from '#domain/numbering.js';
 import { bankNamedOn, howToPay, serviceFact, titleOf, wordingOf } from '#domain/letterhead.js';
 import { tablePdf } from '#server/pdf/index.js';
@@ -11,6 +11,7 @@ import { instalmentsOf } from '../documents/instalments.js';
 import { partiesOf } from '../documents/parties.js';
 import { publishedUrlOf } from '../sharing/links.js';
 import { facturXOf } from './facturX.js';
+import { payCodeOf } from './payCode.js';
 import { lineTable, totalRows } from './figures.js';
 import { formatsIn } from '../formatsIn.js';
 
@@ -62,7 +63,8 @@ export async function documentPdf(ctx, document) {
   const { t } = formats;
   const { type, status, number } = document;
   const asksForPayment = type === 'salesInvoice' && (status === 'draft' || isUnpaid(document));
-  const plan = instalmentRows(await instalmentsOf(ctx, document), formats);
+  const instalments = await instalmentsOf(ctx, document);
+  const plan = instalmentRows(instalments, formats);
   return tablePdf(ctx, {
     language,
     firm,
@@ -81,6 +83,7 @@ export async function documentPdf(ctx, document) {
     ...lineTable(document, lines, formats),
     totals: totalRows(document, lines, formats),
     link: linkOf(ctx, document, t),
+    payCode: payCodeOf(ctx, document, amountDue({ ...document, instalments }, ctx.today), formats),
     facturX: await facturXOf(ctx, document),
     sections: [
       ['', wordingOf(document, lines, firm)],

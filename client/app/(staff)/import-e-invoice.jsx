@@ -1,0 +1,1 @@
+export { ImportEInvoiceScreen as default } from '@/features/eInvoices/ImportScreen';

@@ -1,0 +1,3 @@
+import { bookPrepaid } from '../controllers/supplierInvoices/index.js';
+
+export default { 'document.issued': bookPrepaid };
