@@ -5,17 +5,17 @@ import { DOCUMENT_TYPES, isInvoice, isIssued } from './documents.js';
 // which is also where their returns belong.
 export const isBooked = (document) => isIssued(document) && !document.imported && document.type !== 'proposal';
 
-// What one document adds to the stored figures. Tax that cannot be recovered is part of an expense.
+// What one document adds to the stored figures, in the workspace's currency. Tax that cannot be recovered is part of an expense.
 export function figuresOf(document) {
   const { side, sign } = DOCUMENT_TYPES[document.type];
-  const net = isBooked(document) ? sign * (document.subtotal + (document.taxExpense ?? 0)) : 0;
-  const open = isIssued(document) && isInvoice(document) ? document.balance : 0;
+  const net = isBooked(document) ? sign * (document.baseSubtotal + document.baseTaxExpense) : 0;
+  const open = isIssued(document) && isInvoice(document) ? document.baseBalance : 0;
   return side === 'sales'
     ? { revenue: net, expenses: 0, unpaid: open, payable: 0 }
     : { revenue: 0, expenses: net, unpaid: 0, payable: open };
 }
 
-export const issuedTotalOf = (document) => (isIssued(document) ? document.total : 0);
+export const issuedTotalOf = (document) => (isIssued(document) ? document.baseTotal : 0);
 
 // Days past the due date, both ends included.
 export const AGEING_BANDS = [

@@ -13,6 +13,8 @@ export const LEDGER_KINDS = [
   // Cash that had gone back returns.
   'refundFailed',
   'chargebackWon',
+  // A provider's payout shows that a payment in another currency came to more or less than at its invoice's rate.
+  'exchange',
 ];
 
 // Fills each invoice in turn. What does not fit is left out.

@@ -7,6 +7,8 @@ export const LIMITS = {
   total: 999_999_999_999_999,
   quantity: 1_000_000_000,
   decimalPlaces: 4,
+  rateDecimals: 10,
+  exchangeRate: 10_000_000,
   name: 200,
   description: 2000,
   longText: 20_000,

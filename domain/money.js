@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { decimalsOf } from './currencies.js';
+import { groupBy } from './groupBy.js';
 import { LIMITS } from './limits.js';
 import { memoize } from './memoize.js';
 import { decimalMarkOf, readNumber } from './numbers.js';
@@ -12,6 +13,10 @@ export const roundToMinor = (exact) => Number(exact.round(0, Big.roundHalfUp).to
 export const percentOf = (amount, percent) => roundToMinor(Big(amount).times(percent).times('0.01'));
 
 export const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
+
+// Rows that may be in several currencies add up to [{ currency, amount }].
+export const sumsByCurrency = (rows, field) =>
+  [...groupBy(rows, (row) => row.currency)].map(([currency, own]) => ({ currency, amount: sumOf(own, field) }));
 
 // 1999 USD is "19.99": the spelling for files and payment providers.
 export const toMajorText = (minor, currency) =>
@@ -33,6 +38,9 @@ const decimalFormat = memoize(
 
 export const formatMoney = (minor, currency, locale) =>
   moneyFormat(currency, locale).format(Number(toMajorText(minor + 0, currency)));
+
+export const formatSums = (sums, locale) =>
+  sums.map(({ amount, currency }) => formatMoney(amount, currency, locale)).join(' + ');
 
 export const formatDecimal = (number, locale) => decimalFormat(locale).format(number);
 

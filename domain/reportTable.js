@@ -23,7 +23,9 @@ const MOSTLY_EMPTY = [...AGEING_BANDS.map(({ name }) => name), 'credit'];
 function cellText(row, { key, kind }, index, style) {
   if (index === 0 && row.caption) return row.caption;
   if (row[key] === 0 && MOSTLY_EMPTY.includes(key)) return '–';
-  return row[key] === null || row[key] === undefined ? '' : DISPLAY[kind](row[key], style);
+  return row[key] === null || row[key] === undefined
+    ? ''
+    : DISPLAY[kind](row[key], row.currency ? { ...style, currency: row.currency } : style);
 }
 
 export function entryName({ kind }, side, t) {
@@ -31,12 +33,23 @@ export function entryName({ kind }, side, t) {
   return t([`terms:ledger.${kind}`, `terms:type.${kind}`]);
 }
 
-function statementRows({ from, side, opening, closing, rows }, t) {
-  const opened = from ? [{ date: from, entry: t('reports:opening'), balance: opening }] : [];
+// One section for each currency, each down to its own closing balance.
+function statementTable(columns, { from, side, ...report }, t) {
+  const sections = report.sections ?? [report];
   const nameOf = memoize((kind) => entryName({ kind }, side, t));
+  const rowsOf = ({ currency, opening, closing, rows }) =>
+    [
+      ...(from ? [{ date: from, entry: t('reports:opening'), balance: opening }] : []),
+      ...rows.map((row) => ({ ...row, entry: nameOf(row.kind) })),
+      { entry: t('reports:closing'), balance: closing, isStrong: true },
+    ].map((row) => ({ ...row, currency }));
+  const rows = sections.flatMap(rowsOf);
+  const named =
+    sections.length > 1 ? [{ key: 'currency', kind: 'text', label: t('reports:column.currency'), align: 'left' }] : [];
   return {
-    rows: [...opened, ...rows.map((row) => ({ ...row, entry: nameOf(row.kind) }))],
-    footer: { entry: t('reports:closing'), balance: closing },
+    columns: [...columns.map((column) => ({ ...column, currencyKey: 'currency' })), ...named],
+    rows: rows.slice(0, -1),
+    footer: rows.at(-1),
   };
 }
 
@@ -63,7 +76,7 @@ export function reportTable(name, report, t) {
     label: columnLabel(name, key, t),
     align: kind === 'money' || kind === 'number' ? 'right' : 'left',
   }));
-  if (name === 'statement') return { columns, ...statementRows(report, t) };
+  if (name === 'statement') return statementTable(columns, report, t);
   if (name === 'profit') {
     const { months, ...table } = profitTable(report, t);
     return { columns: [columns[0], ...months, columns[1]], ...table };

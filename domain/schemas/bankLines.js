@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits.js';
 import { OTHER_MONEY } from '../otherMoney.js';
 import { taxIds } from '../pricing/line.js';
-import { amount, choice, flag, id, list, object, percent, text } from './fields.js';
+import { amount, choice, flag, id, list, object, percent, positiveAmount, text } from './fields.js';
 
 const MOST_MOVEMENTS = 500;
 
@@ -12,6 +12,8 @@ export const explanationSchema = object({
   partyId: id(),
   fee: amount(),
   keepRest: flag(),
+  // Of invoices in another currency: what the line settles, in theirs.
+  settles: positiveAmount().nullable(),
   movementIds: list(id(), MOST_MOVEMENTS),
   accountId: id(),
   categoryId: id(),

@@ -2,7 +2,7 @@ import { E_INVOICE_FORMATS } from '../eInvoices.js';
 import { LANGUAGES } from '../languages.js';
 import { LIMITS } from '../limits.js';
 import { taxIds } from '../pricing/line.js';
-import { choice, email, flag, id, integer, list, longText, object, optionalChoice, text } from './fields.js';
+import { choice, currency, email, flag, id, integer, list, longText, object, optionalChoice, text } from './fields.js';
 import { PARTY_DETAILS } from './parties.js';
 
 export const CLIENT_KINDS = ['customer', 'supplier', 'both'];
@@ -27,6 +27,7 @@ export const clientSchema = object({
   eInvoiceFormat: optionalChoice(E_INVOICE_FORMATS),
   taxIds: taxIds(),
   language: optionalChoice(LANGUAGES),
+  currency: currency(),
   paymentTerms: integer(0, 365).nullable(),
   notes: longText(),
   tags: list(text(50).required(), LIMITS.tags),

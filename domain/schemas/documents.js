@@ -5,7 +5,9 @@ import { TAX_ROUNDINGS } from '../pricing/rounding.js';
 import {
   amount,
   choice,
+  currency,
   date,
+  exchangeRate,
   flag,
   id,
   list,
@@ -29,6 +31,8 @@ export const documentSchema = object({
   type: choice(TYPE_NAMES).required(),
   partyId: id().required(),
   lines: linesOf(lineSchema).required(),
+  currency: currency(),
+  exchangeRate: exchangeRate().nullable(),
   pricesIncludeTax: flag(),
   taxRounding: choice(TAX_ROUNDINGS),
   discountPercent: percent().nullable(),

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import * as yup from 'yup';
 import { COUNTRY_CODES } from '../countries/codes.js';
+import { CURRENCIES } from '../currencies.js';
 import { isCalendarDate, isTimeZone } from '../dates.js';
 import { LANGUAGES } from '../languages.js';
 import { LIMITS } from '../limits.js';
@@ -38,6 +39,7 @@ export const email = () => text(254).email();
 export const choice = (values) => yup.string().oneOf(values);
 export const optionalChoice = (values) => nullWhenBlank().oneOf(values);
 export const language = () => choice(LANGUAGES);
+export const currency = () => optionalChoice(CURRENCIES);
 export const country = () => optionalChoice(COUNTRY_CODES);
 // A state, province or county, by its code or its name.
 export const region = () => storable(100).nullable().meta({ blank: null });
@@ -61,9 +63,14 @@ export const signedAmount = () => yup.number().integer().min(-LIMITS.amount, 'to
 export const amount = () => signedAmount().min(0, 'notNegative');
 export const positiveAmount = () => signedAmount().min(1, 'positive');
 
-const hasFewDecimals = (value) =>
-  Number.isInteger(value) || !Number.isFinite(value) || Big(value).round(LIMITS.decimalPlaces).eq(value);
-export const decimal = (least, most) => rule(yup.number().min(least).max(most), 'tooManyDecimals', hasFewDecimals);
+const withDecimals = (schema, places) =>
+  rule(
+    schema,
+    'tooManyDecimals',
+    (value) => Number.isInteger(value) || !Number.isFinite(value) || Big(value).round(places).eq(value),
+  );
+export const decimal = (least, most) => withDecimals(yup.number().min(least).max(most), LIMITS.decimalPlaces);
+export const exchangeRate = () => withDecimals(yup.number().moreThan(0).max(LIMITS.exchangeRate), LIMITS.rateDecimals);
 export const percent = () => decimal(0, 100);
 
 export const list = (entry, most) => yup.array(entry.defined().nonNullable()).max(most).meta({ most });

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits.js';
-import { choice, date, flag, id, instant, list, object, positiveAmount, rule, text } from './fields.js';
+import { choice, currency, date, flag, id, instant, list, object, positiveAmount, rule, text } from './fields.js';
 
 export const HAND_METHODS = ['bank', 'cash', 'cheque', 'card', 'bankDebit', 'other'];
 export const CONNECTABLE_PROVIDERS = ['stripe', 'paypal'];
@@ -9,8 +9,10 @@ export const PAYMENT_STATUSES = ['pending', 'succeeded', 'failed'];
 export const SIDES = ['sales', 'purchases'];
 
 // `date` is for people, who know the day; `at` is for programs, which know the moment.
+// `amount` is in the invoice's currency, and `baseAmount` is what moved in the bank.
 export const paymentSchema = object({
   amount: positiveAmount().required(),
+  baseAmount: positiveAmount().nullable(),
   method: choice(PAYMENT_METHODS).required(),
   bankAccountId: id(),
   date: date(),
@@ -26,6 +28,7 @@ export const paymentAccountSchema = object({ bankAccountId: id().defined() });
 export const receiptSchema = paymentSchema.shape({
   partyId: id().required(),
   side: choice(SIDES),
+  currency: currency(),
   documentIds: list(id(), LIMITS.receiptInvoices),
   keepRest: flag(),
   inAdvance: flag(),
@@ -34,6 +37,7 @@ export const receiptSchema = paymentSchema.shape({
 // With no amount: all that is left. With no method: the way that the money came.
 export const refundSchema = object({
   amount: positiveAmount(),
+  baseAmount: positiveAmount().nullable(),
   method: choice(HAND_METHODS),
   bankAccountId: id(),
   date: date(),
@@ -43,6 +47,7 @@ export const refundSchema = object({
 // Either back through the provider of `paymentId`, or by hand with a `method`.
 export const creditRefundSchema = refundSchema.shape({
   side: choice(SIDES),
+  currency: currency(),
   paymentId: id(),
 });
 

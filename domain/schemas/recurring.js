@@ -6,6 +6,8 @@ export const recurringSchema = documentSchema
   .pick([
     'partyId',
     'lines',
+    'currency',
+    'exchangeRate',
     'warehouseId',
     'orderReference',
     'notes',

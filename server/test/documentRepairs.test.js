@@ -10,10 +10,11 @@ import { importFile } from './support/imports.js';
 import { act } from './support/proposals.js';
 import { addIssued, line, reread, send } from './support/records.js';
 import { startServer } from './support/server.js';
+import { beforeCurrencies } from './support/upgrades.js';
 
 const NOW = '2026-06-15T10:00:00Z';
 
-const write = (server, work) => server.app.services.database.transaction('migrations', work);
+const write = (server, work) => server.app.services.database.transaction('migrations', beforeCurrencies(work));
 // Puts a document into the state that the first release left it in.
 const force = (server, { id }, changes) =>
   write(server, (db) => db.updateTable('documents').set(changes).where('id', '=', id).execute());

@@ -6,7 +6,7 @@ import { verify } from '#server/verify/verify.js';
 import { startMailServer } from './support/mailServer.js';
 import { linkFor, paymentsOf, standingOf, startPayingServer } from './support/payments.js';
 import { addClient, addIssued, creditNote, line, pay, reread } from './support/records.js';
-import { rebuildCashBasis } from './support/upgrades.js';
+import { beforeCurrencies, rebuildCashBasis } from './support/upgrades.js';
 
 const mailServer = await startMailServer();
 after(mailServer.close);
@@ -51,12 +51,15 @@ test('one refund of credit is shared among the payments that it came from, also 
   const expected = [[[30, 70]], [[50, 50]], [[0, 100]]];
   assert.deepEqual(await shares(), expected);
 
-  await server.app.services.database.transaction('migrations', async (db) => {
-    await db.deleteFrom('ledgerEntries').where('refundId', '=', id).where('cash', '=', -30).execute();
-    const asReleased = { paymentId: null, documentId: null, cash: -80, credit: -80 };
-    await db.updateTable('ledgerEntries').set(asReleased).where('refundId', '=', id).execute();
-    await nameOrigins({ db });
-  });
+  await server.app.services.database.transaction(
+    'migrations',
+    beforeCurrencies(async (db) => {
+      await db.deleteFrom('ledgerEntries').where('refundId', '=', id).where('cash', '=', -30).execute();
+      const asReleased = { paymentId: null, documentId: null, cash: -80, credit: -80 };
+      await db.updateTable('ledgerEntries').set(asReleased).where('refundId', '=', id).execute();
+      await nameOrigins({ db });
+    }),
+  );
   assert.deepEqual(await shares(), expected);
 });
 
@@ -95,16 +98,20 @@ test('the upgrade sets a stored invoice’s own credit against its balance', asy
   const { id } = await creditNote(owner, invoice, 4);
   await owner.post(`${payment}/reverse`);
   const { database } = server.app.services;
-  await database.transaction('migrations', async (db) => {
-    await db.deleteFrom('ledgerEntries').where('returnId', '=', id).where('credit', '=', -40).execute();
-    await db.updateTable('documents').set({ creditedAmount: 0, balance: 100 }).where('id', '=', invoice.id).execute();
-    await db.updateTable('clients').set({ credit: 40, balance: 100 }).where('id', '=', partyId).execute();
-    await db.updateTable('dailyTotals').set({ unpaid: 100 }).where('workspaceId', '=', owner.workspace.id).execute();
-    await rebuildCashBasis(db, database.dialect);
-  });
+  await database.transaction(
+    'migrations',
+    beforeCurrencies(async (db) => {
+      await db.deleteFrom('ledgerEntries').where('returnId', '=', id).where('credit', '=', -40).execute();
+      await db.updateTable('documents').set({ creditedAmount: 0, balance: 100 }).where('id', '=', invoice.id).execute();
+      await db.updateTable('clients').set({ credit: 40, balance: 100 }).where('id', '=', partyId).execute();
+      await db.updateTable('dailyTotals').set({ unpaid: 100 }).where('workspaceId', '=', owner.workspace.id).execute();
+      await rebuildCashBasis(db, database.dialect);
+    }),
+  );
   assert.deepEqual([await standingOf(owner, invoice), await verify(database)], [['sent', 100, 40], []]);
-  await database.transaction('migrations', (db) =>
-    reclaimStored({ db }).then(() => rebuildCashBasis(db, database.dialect)),
+  await database.transaction(
+    'migrations',
+    beforeCurrencies((db) => reclaimStored({ db }).then(() => rebuildCashBasis(db, database.dialect))),
   );
   assert.deepEqual([await standingOf(owner, invoice), await verify(database)], [['sent', 60, 0], []]);
   await owner.post(`/documents/${id}/void`);

@@ -117,7 +117,12 @@ test('a pause, a promise to pay and a pending payment each hold reminders back',
   const pending = { id: 'debit', workspaceId: owner.workspace.id, side: 'sales', partyId: client.id, documentId: id };
   const when = { createdAt: '2027-03-25', at: '2027-03-25', date: '2027-03-25' };
   const payment = { ...pending, ...when, amount: 4000, method: 'stripe', status: 'pending' };
-  await server.app.services.database.transaction('test', (db) => db.insertInto('payments').values(payment).execute());
+  await server.app.services.database.transaction('test', (db) =>
+    db
+      .insertInto('payments')
+      .values({ ...payment, currency: 'USD' })
+      .execute(),
+  );
   assert.deepEqual([await countOn('03-27'), await holdOf()], [1, 'paymentPending']);
   await owner.refused(409, 'POST', `/documents/${id}/reminders`);
 });

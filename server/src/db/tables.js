@@ -22,7 +22,7 @@ export const requiredText = () => column('text');
 export const optionalText = () => column('text', { nullable: true });
 export const integer = (initial = 0) => column('integer', { initial });
 export const optionalInteger = () => column('integer', { nullable: true });
-export const decimal = () => column('decimal', { initial: 0 });
+export const decimal = (initial = 0) => column('decimal', { initial });
 export const optionalDecimal = () => column('decimal', { nullable: true });
 export const flag = (initial = false) => column('boolean', { initial });
 export const json = (initial) => column('json', { nullable: !initial, initial: initial && JSON.stringify(initial) });

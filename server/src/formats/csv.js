@@ -28,7 +28,7 @@ function anyValue(value, { decimalMark }) {
 }
 
 const SPELLINGS = {
-  money: (minor, { currency, decimalMark }) => toMajorText(minor, currency).replace('.', decimalMark),
+  money: (minor, { currency, decimalMark }, own) => toMajorText(minor, own ?? currency).replace('.', decimalMark),
   instant: (instant, { timeZone }) => clockIn(timeZone).format(new Date(instant)),
 };
 
@@ -38,15 +38,15 @@ export const csvStyleOf = ({ workspace, language }, { decimalMark = decimalMarkO
   decimalMark,
 });
 
-// Yields a CSV file piece by piece. A column is { key, label; kind }, and `batches` gives lists of rows.
+// Yields a CSV file piece by piece. A column is { key, label; kind, currencyKey }, and `batches` gives lists of rows.
 // Only real numbers are written bare, so a negative amount stays a number while "-1+2" stays text.
 export async function* csvOf(columns, batches, style) {
   const [delimiter, needsQuotes] = style.decimalMark === ',' ? [';', /\t|,(?!\d+$)/] : [',', /[\t;]/];
   const linesOf = (rows) => Papa.unparse(rows, { delimiter, quotes: (cell) => needsQuotes.test(cell) }) + '\r\n';
   const cellsOf = (row) =>
-    columns.map(({ key, kind }, index) => {
+    columns.map(({ key, kind, currencyKey }, index) => {
       if (index === 0 && row.caption) return guard(row.caption);
-      return row[key] == null ? '' : (SPELLINGS[kind] ?? anyValue)(row[key], style);
+      return row[key] == null ? '' : (SPELLINGS[kind] ?? anyValue)(row[key], style, row[currencyKey]);
     });
   yield BYTE_ORDER_MARK + linesOf([columns.map(({ label }) => guard(label))]);
   for await (const rows of batches) {

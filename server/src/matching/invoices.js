@@ -1,4 +1,5 @@
 import { addDays } from '#domain/dates.js';
+import { isAboutWorth } from '#domain/exchange.js';
 import { memoize } from '#domain/memoize.js';
 import { sumOf } from '#domain/money.js';
 import { candidatesFor, oldestFirst } from './candidates.js';
@@ -49,16 +50,19 @@ function readingsOf(
   const weights = chosen.map(quote);
   const [most, least, isSeveral] = [Math.max(...weights), Math.min(...weights), chosen.length > 1];
   const number = (most + weights.reduce((sum, it) => sum + it) / weights.length) / 2;
-  const [{ partyId }] = chosen;
+  const [{ partyId, otherCurrency }] = chosen;
+  if (chosen.some((it) => it.otherCurrency !== otherCurrency)) return [];
   const { weight: payer, reason } = payers.of(partyId);
-  const due = sumOf(chosen, 'balance');
+  // In another currency no amount is exact: one near the invoices' worth settles them, and only their numbers make it sure.
+  const isAtRate = otherCurrency && isAboutWorth(size, sumOf(chosen, 'balance'));
+  const due = isAtRate ? size : sumOf(chosen, 'balance');
   const isGuessed = isSeveral && least < NUMBER.weak;
   const isEarly = chosen.some((it) => !isQuoted(quote(it)) && it.issueDate > lastIssueDateFor(line.date));
   const isChance = isGuessed && ofParty.get(partyId).length > Math.max(chosen.length, FEW_INVOICES);
   const mayBeFee = isFeeApart(due) && (isQuoted(number) || isKnown(payer));
   const facts = { number, payer, isDoubtful: isEarly || isChance, namesakes: ofSize.length, saysFee, mayBeFee };
   const leavesOut = quoted.some((it) => it.partyId === partyId && !chosen.includes(it));
-  const isClear = !leavesOut && (isQuoted(least) || !quotesSettled);
+  const isClear = !leavesOut && (otherCurrency ? isAtRate && isQuoted(least) : isQuoted(least) || !quotesSettled);
   const plainFit = due === size ? 'exact' : due < size ? 'over' : 'part';
   // A sum that accounts for every number in the text outweighs another that happens to fit.
   const bonus = isGuessed ? -DOUBT : isSeveral && isQuoted(least) && due === size ? DOUBT : 0;
@@ -70,7 +74,7 @@ function readingsOf(
     fee: fit === 'fee' ? Math.abs(due - size) : undefined,
     rest: fit === 'over' || fit === 'part' ? size - due : undefined,
     score: number + payer + AMOUNT[fit] + bonus - (isEarly ? DOUBT : 0),
-    reasons: [numberReason(most), reason, fit === 'exact' && isSeveral ? 'sum' : fit],
+    reasons: [numberReason(most), reason, isAtRate ? 'rate' : fit === 'exact' && isSeveral ? 'sum' : fit],
     isQuoted: isQuoted(least),
     isConvincing: isClear && (fit === 'exact' || !isSeveral) && isConvincing(fit, facts),
     claims: chosen.map(({ id, balance }) => ({

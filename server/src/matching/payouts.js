@@ -1,3 +1,4 @@
+import { isAboutWorth } from '#domain/exchange.js';
 import { dayNumberOf, groupedBy } from './lists.js';
 import { DAYS } from './recorded.js';
 
@@ -10,13 +11,16 @@ const MOST_PAYMENTS = 500;
 function runsFor(amount, movements, unit) {
   const runs = [];
   for (let first = 0; first < movements.length; first += 1) {
-    let [sum, taken] = [0, 0];
+    let [sum, taken, foreign] = [0, 0, 0];
     for (let last = first; last < movements.length; last += 1) {
       sum += movements[last].amount;
       taken += Math.max(movements[last].amount, 0);
+      if (movements[last].isForeign) foreign += movements[last].amount;
       const fee = sum - amount;
       const most = taken * FEE.most + (last - first + 1) * FEE.unitsEach * unit;
-      if (fee === 0 || (fee >= taken * FEE.least && fee <= most)) runs.push({ first, last, fee, share: fee / taken });
+      const isRate = foreign > 0 && isAboutWorth(foreign - fee, foreign);
+      const fits = fee === 0 || (fee >= taken * FEE.least && fee <= most) || isRate;
+      if (fits) runs.push({ first, last, fee: Math.max(0, fee), share: fee / taken });
     }
   }
   return runs;

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { newId } from '../db/scope.js';
 
 const UNTRACKED =
-  /^(version|searchText|sortName|tagKeys|skuKey|parties|rank|updatedAt|warnings)$|secret|password|digest|token/i;
+  /^(version|searchText|sortName|tagKeys|skuKey|parties|rank|updatedAt|warnings)$|^base|secret|password|digest|token/i;
 
 // { field: [before, after] } for each field that both rows have and that differs.
 function changesBetween(before, after) {
@@ -13,6 +13,12 @@ function changesBetween(before, after) {
 }
 
 const labelOf = (record) => record?.number ?? record?.name ?? record?.subject ?? record?.partyName ?? '';
+
+// Amounts in another currency name it, so that they are read in it.
+function withCurrency(ctx, changes, record) {
+  const isForeign = record?.partyId && record.currency && record.currency !== ctx.workspace.currency;
+  return changes && isForeign ? { currency: [record.currency, record.currency], ...changes } : changes;
+}
 
 export function writeAudit(ctx, entries) {
   const rows = entries.map(({ action, recordType, record, module, before, label, changes }) => ({
@@ -26,7 +32,7 @@ export function writeAudit(ctx, entries) {
     recordType,
     recordId: record?.id ?? null,
     label: label ?? labelOf(record),
-    changes: changes ?? (before ? changesBetween(before, record) : null),
+    changes: withCurrency(ctx, changes ?? (before ? changesBetween(before, record) : null), record),
   }));
   return ctx.db.insertMany('auditEntries', rows);
 }

@@ -48,8 +48,8 @@ export class Context {
     return (this.#today ??= todayIn(this.workspace.timeZone, this.now));
   }
 
-  money(amount) {
-    return formatMoney(amount, this.workspace.currency, this.language);
+  money(amount, currency = this.workspace.currency) {
+    return formatMoney(amount, currency, this.language);
   }
 
   can(area, action = 'view') {

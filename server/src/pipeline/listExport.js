@@ -22,7 +22,7 @@ export async function exportList(services, list, request, caller, options) {
   }
   return {
     // The first page is read before anything is sent, so that a refusal is still an ordinary error.
-    body: csvOf(columnsOf(shape, t), everyPage(read, await read()), style),
+    body: csvOf(columnsOf(shape, t, caller.workspace), everyPage(read, await read()), style),
     type: CSV_TYPE,
     fileName: `${list.path.split('/').at(-1)}.csv`,
   };

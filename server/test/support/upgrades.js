@@ -1,4 +1,5 @@
 import { up as addCashBasis } from '#server/db/migrations/370-cash-basis.js';
+import { valueStoredRows } from '#server/db/migrations/530-currencies.js';
 import { schemaBuilder } from '#server/db/tables.js';
 
 // Works the cash basis out from the ledger, as an upgrade does after its repairs.
@@ -7,3 +8,10 @@ export async function rebuildCashBasis(db, dialect) {
   await db.schema.dropIndex('bookedTaxes_eu').execute();
   await addCashBasis(schemaBuilder(db, dialect));
 }
+
+// Runs `work` on the books as they were before other currencies, and then values their rows as that upgrade does.
+export const beforeCurrencies = (work) => async (db) => {
+  await db.schema.alterTable('ledgerEntries').dropConstraint('cash_is_placed').execute();
+  await work(db);
+  await valueStoredRows(db);
+};

@@ -32,30 +32,31 @@ export async function answerDocument(ctx, { document: wanted, figure }) {
   const document = await documentNumbered(ctx, wanted);
   if (!document) return { areas, headline: say(ctx, 'document.unknown', { number: wanted.typed }), result: null };
 
+  const money = (minor) => ctx.money(minor, document.currency);
   const isOwed = isInvoice(document) && isIssued(document);
   const amount = figure === 'balance' && !isOwed ? 0 : document[figure];
   const date = (key, value) => say(ctx, `on.${key}`, { date: formatDate(value, ctx.language) });
   const facts = [
     standingOf(ctx, document),
-    say(ctx, 'figure.total', { figure: ctx.money(document.total) }),
-    figure === 'taxTotal' && say(ctx, 'figure.tax', { figure: ctx.money(amount) }),
-    figure === 'subtotal' && say(ctx, 'figure.net', { figure: ctx.money(amount) }),
-    isOwed && say(ctx, 'figure.paid', { figure: ctx.money(document.paidAmount) }),
-    document.writtenOff > 0 && say(ctx, 'figure.writtenOff', { figure: ctx.money(document.writtenOff) }),
-    isOwed && say(ctx, 'figure.balance', { figure: ctx.money(document.balance) }),
+    say(ctx, 'figure.total', { figure: money(document.total) }),
+    figure === 'taxTotal' && say(ctx, 'figure.tax', { figure: money(amount) }),
+    figure === 'subtotal' && say(ctx, 'figure.net', { figure: money(amount) }),
+    isOwed && say(ctx, 'figure.paid', { figure: money(document.paidAmount) }),
+    document.writtenOff > 0 && say(ctx, 'figure.writtenOff', { figure: money(document.writtenOff) }),
+    isOwed && say(ctx, 'figure.balance', { figure: money(document.balance) }),
     date('issued', document.issueDate),
     isInvoice(document) && date('due', document.dueDate),
     document.type === 'proposal' && date('expires', document.dueDate),
     document.paidOn && date('paid', document.paidOn),
   ];
   const { party, ...own } = DOCUMENT_ROW.present(ctx, document);
-  const row = { ...own, amount, figure: ctx.money(amount) };
+  const row = { ...own, amount, figure: money(amount) };
   const lines = (await linesOf(ctx, document.id)).filter((line) => !line.optional || line.selected).slice(0, MOST_ROWS);
   const lineRows = lines.map(({ description, qty, unitPrice, amount: own }) => ({
     label: description.slice(0, 120),
-    detail: `${formatDecimal(qty, ctx.language)} × ${ctx.money(unitPrice)}`,
+    detail: `${formatDecimal(qty, ctx.language)} × ${money(unitPrice)}`,
     amount: own,
-    figure: ctx.money(own),
+    figure: money(own),
   }));
   return {
     areas,

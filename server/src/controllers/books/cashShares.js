@@ -1,19 +1,25 @@
 import { cashSharesOf, countsOnCashBasis, subjectOf } from '#domain/cashBasis.js';
-import { linesOf } from './linesOf.js';
+import { asBooked, BOOKED_COLUMNS, bookedLinesOf } from './baseFigures.js';
 import { linesWithDocuments } from './lineTotals.js';
 import { keyedSums } from './taxTotals.js';
 
+// The cash basis is in the workspace's currency, at the invoice's rate. A credit note's parts add up to its baseTotal.
+const valued = (entry) =>
+  entry.kind === 'return'
+    ? { ...entry, credited: entry.baseSettled, credit: entry.baseCredit + entry.exchangeDifference }
+    : { ...entry, paid: entry.baseSettled, credited: 0 };
+
 // Keeps the cash basis up with an entry that was just posted. An imported invoice's tax is in another tool's books.
 export async function addCashShares(ctx, entry, invoice) {
-  if (!countsOnCashBasis(entry) || invoice?.imported) return;
+  if (!countsOnCashBasis(valued(entry)) || invoice?.imported) return;
   const subject = subjectOf(entry);
   const ofSubject = entry.documentId ? { documentId: subject } : { returnId: subject };
   const entries = await ctx.db.rowsWith('ledgerEntries', ofSubject, 'id');
   const lines = [];
   for (const id of new Set([subject, ...entries.map(({ returnId }) => returnId).filter(Boolean)])) {
-    lines.push(...(await linesOf(ctx, id)));
+    lines.push(...(await bookedLinesOf(ctx, id)));
   }
-  for (const share of cashSharesOf(entries, lines).filter(({ entryId }) => entryId === entry.id)) {
+  for (const share of cashSharesOf(entries.map(valued), lines).filter(({ entryId }) => entryId === entry.id)) {
     const [identity, sums] = keyedSums(share);
     await ctx.db.insert('cashShares', share);
     await ctx.db.accumulate('dailyCashTotals', { date: share.date, side: share.side, ...identity }, sums);
@@ -23,7 +29,8 @@ export async function addCashShares(ctx, entry, invoice) {
 // Recomputed for `verify`.
 export async function cashSharesFromLedger(db) {
   const lines = linesWithDocuments({ db })
-    .select(['documentId', 'kind', 'amount', 'taxes'])
+    .select(['documentId', ...BOOKED_COLUMNS])
     .where('imported', '=', false);
-  return cashSharesOf(await db.selectFrom('ledgerEntries').selectAll().orderBy('id').execute(), await lines.execute());
+  const entries = await db.selectFrom('ledgerEntries').selectAll().orderBy('id').execute();
+  return cashSharesOf(entries.map(valued), (await lines.execute()).map(asBooked));
 }

@@ -2,8 +2,8 @@ import { balanceOf, DOCUMENT_TYPES, isIssued, isUnpaid, statusOf } from '#domain
 import { figuresOf, isBooked, issuedTotalOf } from '#domain/figures.js';
 import { searchTextOf } from '#domain/text.js';
 import { addToClientTotals, followProposal } from '../crm/index.js';
+import { baseFiguresOf, bookedLinesOf, fixLineValues } from './baseFigures.js';
 import { demandOpenDay } from './closedPeriods.js';
-import { linesOf } from './linesOf.js';
 import { updateItemSales } from './lineTotals.js';
 import { updateTaxTotals } from './taxTotals.js';
 
@@ -36,9 +36,19 @@ async function demandOpenDays(ctx, before, after) {
 async function updateLineTotals(ctx, before, after) {
   const sign = (isBooked(after) - isBooked(before)) * DOCUMENT_TYPES[after.type].sign;
   if (!sign) return;
-  const lines = await linesOf(ctx, after.id);
+  const lines = await bookedLinesOf(ctx, after.id);
   await updateTaxTotals(ctx, after, lines, sign);
   await updateItemSales(ctx, after, lines, sign);
+}
+
+// A draft and a proposal follow their totals and their rate. Issuing fixes what any other document is worth.
+async function baseFiguresAfter(ctx, before, next, balance) {
+  const isFixed = before.status !== 'draft' && before.type !== 'proposal';
+  if (isFixed) return balance === 0 && { baseBalance: 0 };
+  const figures = baseFiguresOf(ctx, next);
+  if (isBooked(next) && next.currency !== ctx.workspace.currency)
+    figures.baseTaxExpense = await fixLineValues(ctx, next);
+  return { ...figures, baseBalance: balance && figures.baseTotal };
 }
 
 // The one function that changes a saved document. Its balance, its status and every stored total follow from here.
@@ -48,6 +58,7 @@ export async function changeDocument(ctx, before, changes, { settledOn = ctx.tod
   await demandOpenDays(ctx, before, next);
   const [balance, status] = [balanceOf(next), statusOf(next)];
   const derived = {
+    ...(await baseFiguresAfter(ctx, before, next, balance)),
     balance,
     status,
     unpaid: isUnpaid({ ...next, balance, status }),

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { sideOf } from '#domain/documents.js';
 import { total } from '#server/db/queries.js';
+import { BOOKED_AMOUNT } from './baseFigures.js';
 
 export const QTY_SCALE = 10_000;
 
@@ -23,7 +24,7 @@ export const itemSalesFromLines = (ctx) =>
     .select([
       sql`coalesce("itemId", '')`.as('itemId'),
       total(signed(sql`cast(round(qty * ${sql.lit(QTY_SCALE)}) as bigint)`)).as('qty'),
-      total(signed(sql`amount`)).as('amount'),
+      total(signed(BOOKED_AMOUNT)).as('amount'),
     ])
     .where(IS_REVENUE)
     .groupBy('lines.itemId');

@@ -1,10 +1,11 @@
 import { isUnpaid } from '#domain/documents.js';
 import { total } from '#server/db/queries.js';
+import { freeCreditOf } from './credit.js';
 import { postEntry } from './postEntry.js';
 import { postingDate } from './postingDate.js';
-import { creditFromInvoice, entriesWhere, freeCreditOf } from './sums.js';
+import { creditFromInvoice, entriesWhere } from './sums.js';
 
-const SOURCE = ['kind', 'side', 'partyId', 'returnId', 'paymentId'];
+const SOURCE = ['kind', 'side', 'partyId', 'currency', 'returnId', 'paymentId'];
 
 // The credit notes and payments for which the invoice had no room, oldest first, each with its excess as `amount`.
 const overflowsOf = (ctx, documentId) =>

@@ -2,7 +2,7 @@ import { postEntry } from './postEntry.js';
 import { postingDate } from './postingDate.js';
 import { reclaimCredit } from './reclaimCredit.js';
 
-const AMOUNTS = ['cash', 'paid', 'credited', 'credit', 'unrecovered'];
+const AMOUNTS = ['cash', 'paid', 'credited', 'credit', 'unrecovered', 'baseSettled', 'baseCredit', 'baseUnrecovered'];
 
 // The entries that match any of the filters and still stand: neither a reversal nor reversed.
 async function standingEntries(ctx, filters) {
@@ -16,12 +16,13 @@ async function standingEntries(ctx, filters) {
 export async function reverseEntries(ctx, ...filters) {
   const entries = await standingEntries(ctx, filters);
   for (const entry of entries.toReversed()) {
-    const { kind, side, partyId, paymentId, refundId, returnId, bankAccountId } = entry;
+    const { kind, side, partyId, currency, paymentId, refundId, returnId, bankAccountId } = entry;
     const date = postingDate(ctx, kind === 'payment' ? 'reversal' : 'undoing', entry.date);
     const opposites = AMOUNTS.map((name) => [name, 0 - entry[name]]);
     await postEntry(ctx, {
-      ...{ kind, side, date, partyId, paymentId, refundId, returnId, bankAccountId, reversesId: entry.id },
+      ...{ kind, side, date, partyId, currency, paymentId, refundId, returnId, bankAccountId, reversesId: entry.id },
       ...Object.fromEntries(opposites),
+      worth: 0 - entry.baseSettled - entry.baseCredit - entry.baseUnrecovered - entry.exchangeDifference,
       document: entry.documentId && (await ctx.db.find('documents', entry.documentId)),
     });
     if (entry.cash && bankAccountId) await ctx.publish('cash.leftAccount', entry);

@@ -1,5 +1,4 @@
 import { filtered, total } from '#server/db/queries.js';
-import { CREDIT_COLUMN } from './postEntry.js';
 
 export const CREDIT_MOVES = ['creditApplied', 'creditWithdrawn'];
 
@@ -7,14 +6,6 @@ export const entriesWhere = (ctx, filters) => filtered(ctx.db.selectFrom('ledger
 
 export const sumOver = async (entries, column) =>
   (await entries.select(total(column).as('sum')).executeTakeFirst()).sum;
-
-export const creditOf = async (ctx, { partyId, side }) => (await ctx.db.find('clients', partyId))[CREDIT_COLUMN[side]];
-
-// Credit that is not already on its way back through a provider.
-export async function freeCreditOf(ctx, { partyId, side }) {
-  const leaving = filtered(ctx.db.selectFrom('refunds'), { partyId, side, kind: 'creditRefund', status: 'requested' });
-  return Math.max(0, (await creditOf(ctx, { partyId, side })) - (await sumOver(leaving, 'amount')));
-}
 
 // The credit that an invoice gave rise to and that has not been paid back, wherever it is now.
 export const creditFromInvoice = (ctx, documentId) =>

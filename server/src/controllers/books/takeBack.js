@@ -1,20 +1,24 @@
+import { sql } from 'kysely';
 import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
-import { total } from '#server/db/queries.js';
+import { partsWorth } from '#domain/exchange.js';
+import { filtered, total } from '#server/db/queries.js';
+import { creditOf } from './credit.js';
 import { freeUpCredit } from './freeUpCredit.js';
 import { placeCash } from './placeCash.js';
 import { postEntry } from './postEntry.js';
 import { postingDate } from './postingDate.js';
 import { reclaimCredit } from './reclaimCredit.js';
-import { creditFromInvoice, creditOf, entriesWhere, sumOver } from './sums.js';
+import { creditFromInvoice, entriesWhere, sumOver } from './sums.js';
 
-export const refundDetails = ({ id, kind, side, partyId, paymentId, bankAccountId, note }) => ({
-  ...{ kind, side, partyId, paymentId, bankAccountId, note },
+export const refundDetails = ({ id, kind, side, partyId, currency, paymentId, bankAccountId, note }) => ({
+  ...{ kind, side, partyId, currency, paymentId, bankAccountId, note },
   refundId: id,
 });
 
 // The places where a party's money can be. Each gives up to `most` of what is still wanted.
 function sourcesFor(ctx, refund, invoiceId, date) {
-  const { partyId, side } = refund;
+  const { partyId, side, currency } = refund;
+  const worthOf = partsWorth(refund);
   let wanted = refund.amount;
 
   async function take(column, most, documentId) {
@@ -22,7 +26,7 @@ function sourcesFor(ctx, refund, invoiceId, date) {
     if (amount <= 0) return;
     wanted -= amount;
     const document = documentId && (await ctx.db.find('documents', documentId));
-    await postEntry(ctx, { ...refundDetails(refund), date, document, cash: -amount, [column]: -amount });
+    await postEntry(ctx, { ...refundDetails(refund), date, document, cash: 0 - worthOf(amount), [column]: -amount });
   }
 
   const credit = async (most = Infinity) => take('credit', Math.min(most, await creditOf(ctx, refund)), invoiceId);
@@ -37,7 +41,9 @@ function sourcesFor(ctx, refund, invoiceId, date) {
 
   async function otherInvoices() {
     if (wanted === 0) return;
-    const paid = ctx.db.selectFrom('documents').select('id').where('partyId', '=', partyId).where('paidAmount', '>', 0);
+    const paid = filtered(ctx.db.selectFrom('documents'), { partyId, currency })
+      .select('id')
+      .where('paidAmount', '>', 0);
     const type = INVOICE_TYPE_OF_SIDE[side];
     for (const { id } of await paid.where('type', '=', type).orderBy('id', 'desc').execute())
       if (wanted) await invoice(id);
@@ -79,17 +85,20 @@ export async function giveBack(ctx, refund, reportedOn) {
     kind: refund.kind === 'chargeback' ? 'chargebackWon' : 'refundFailed',
   };
   const taken = await entriesWhere(ctx, { refundId: refund.id })
-    .select(['documentId', ...['cash', 'credit', 'unrecovered'].map((column) => total(column).as(column))])
+    .select(['documentId', total(sql`0 - paid - credited - credit - unrecovered`).as('amount')])
+    .select(['credit', 'unrecovered'].map((column) => total(column).as(column)))
     .groupBy('documentId')
     .execute();
+  const worthOf = partsWorth(refund);
   let excess = 0;
-  for (const { documentId, cash, credit, unrecovered } of taken) {
+  for (const { documentId, amount, credit, unrecovered } of taken) {
     const document = await ctx.db.find('documents', documentId);
-    const owed = Math.min(-cash, Math.max(0, -unrecovered));
-    const held = Math.min(-cash - owed, Math.max(0, -credit));
-    if (owed + held) await postEntry(ctx, { ...details, document, cash: owed + held, credit: held, unrecovered: owed });
-    const rest = -cash - owed - held;
-    excess += held + (rest > 0 ? (await placeCash(ctx, document, rest, details)).entry.credit : 0);
+    const owed = Math.min(amount, Math.max(0, -unrecovered));
+    const held = Math.min(amount - owed, Math.max(0, -credit));
+    const cash = worthOf(owed + held);
+    if (owed + held) await postEntry(ctx, { ...details, document, cash, credit: held, unrecovered: owed });
+    const rest = { amount: amount - owed - held, baseAmount: worthOf(amount - owed - held) };
+    excess += held + (rest.amount > 0 ? (await placeCash(ctx, document, rest, details)).entry.credit : 0);
     excess -= await reclaimCredit(ctx, documentId, { date, refundId: refund.id });
   }
   return Math.max(0, excess);

@@ -1,6 +1,7 @@
 import { splitOf, TAX_IDENTITY, TAX_SUMS } from '#domain/cashBasis.js';
 import { DOCUMENT_TYPES, sideOf } from '#domain/documents.js';
 import { isBooked } from '#domain/figures.js';
+import { asBooked, BOOKED_COLUMNS } from './baseFigures.js';
 import { IS_BOOKED, linesWithDocuments } from './lineTotals.js';
 
 // A row of a split as [identity, sums].
@@ -30,19 +31,23 @@ export async function updateTaxTotals(ctx, document, lines, sign) {
 
 const bookedLines = (db) =>
   linesWithDocuments({ db })
-    .select(['documentId', 'type', 'issueDate', 'kind', 'amount', 'taxes'])
+    .select(['documentId', 'type', 'issueDate', ...BOOKED_COLUMNS])
     .where(IS_BOOKED)
     .execute();
 
 // Both tables, recomputed from the lines for `verify`.
 export const taxByDocument = async (db) =>
   (await bookedLines(db)).flatMap((line) =>
-    taxRowsOf(line, [line]).map(([identity, sums]) => ({ documentId: line.documentId, ...identity, ...sums })),
+    taxRowsOf(line, [asBooked(line)]).map(([identity, sums]) => ({
+      documentId: line.documentId,
+      ...identity,
+      ...sums,
+    })),
   );
 
 export const taxByDay = async (db) =>
   (await bookedLines(db)).flatMap((line) =>
-    taxRowsOf(line, [line], DOCUMENT_TYPES[line.type].sign).map(([identity, sums]) => ({
+    taxRowsOf(line, [asBooked(line)], DOCUMENT_TYPES[line.type].sign).map(([identity, sums]) => ({
       ...dayOf(line),
       ...identity,
       ...sums,

@@ -5,7 +5,7 @@ import { translator } from '#server/config/translate.js';
 import { distinctTags } from '../crm/index.js';
 
 const NOTED_IF_DIFFERENT = ['company', 'vatId', 'taxNumber', 'registerNumber', 'buyerReference', 'electronicAddress'];
-// Not the language: a client without one is written to in the workspace's, and that must not change.
+// Not the language or the currency: a client without one gets the workspace's, and that must not change.
 const FILLED_IF_BLANK = [...NOTED_IF_DIFFERENT, 'email', 'phone', 'paymentTerms', 'ownerId', 'eInvoiceFormat'];
 
 const isBlank = (value) => value === '' || value == null;
@@ -30,7 +30,7 @@ function contactsOf(kept, duplicate) {
   return contacts;
 }
 
-function leftOverOf(kept, duplicate, { defaultLanguage, country }) {
+function leftOverOf(kept, duplicate, { defaultLanguage, country, currency }) {
   const t = translator(defaultLanguage);
   const { language, paymentTerms } = duplicate;
   return [
@@ -40,6 +40,7 @@ function leftOverOf(kept, duplicate, { defaultLanguage, country }) {
     language &&
       language !== (kept.language ?? defaultLanguage) &&
       t('crm:hadLanguage', { name: LANGUAGE_NAMES[language] }),
+    duplicate.currency && duplicate.currency !== (kept.currency ?? currency) && duplicate.currency,
     !isBlank(paymentTerms) && paymentTerms !== kept.paymentTerms && t('crm:hadTerms', { days: paymentTerms }),
   ].filter(Boolean);
 }
@@ -57,6 +58,7 @@ export function mergedDetails(client, duplicate, workspace) {
     ...filled,
     name: client.name,
     language: client.language,
+    currency: client.currency,
     kind: client.kind === duplicate.kind ? client.kind : 'both',
     archived: client.archived && duplicate.archived,
     taxIds: client.taxIds.length ? client.taxIds : duplicate.taxIds,

@@ -1,5 +1,6 @@
 import { unmetNeeds } from '#domain/countries/needs.js';
 import { canBeEInvoice, comesAsXml, eInvoiceNeeds, FORMAT_NAMES } from '#domain/eInvoices.js';
+import { toMajorText } from '#domain/money.js';
 import { nameOf } from '#domain/numbering.js';
 import { isDeduction, taxesOf } from '#domain/pricing/index.js';
 import { translator } from '#server/config/translate.js';
@@ -18,10 +19,14 @@ async function earlierInvoicesOf(ctx, document, lines) {
   return { earlier: await ctx.db.selectFrom('documents').selectAll().where('id', 'in', ids).orderBy('id').execute() };
 }
 
+const homeTaxOf = (document, currency) =>
+  document.currency === currency ? undefined : { currency, amount: toMajorText(document.baseTaxTotal, currency) };
+
 async function currentRecordOf(ctx, { document, lines, parties }) {
   const items = await invoicing.itemsOn(ctx, lines);
   return recordOf({
-    document: { currency: ctx.workspace.currency, ...document },
+    document,
+    homeTax: homeTaxOf(document, ctx.workspace.currency),
     ...{ lines, parties, t: translator(parties.language) },
     ...(await earlierInvoicesOf(ctx, document, lines)),
     isProduct: ({ itemId }) => items.get(itemId)?.kind === 'product',

@@ -32,9 +32,9 @@ export async function markToPassOn(ctx, expense, clientId) {
   await ctx.db.create('passedOnExpenses', { documentId: expense.id, clientId });
 }
 
-const RETURNED = sql`(select coalesce(sum(subtotal + "taxExpense"), 0) from documents as returned
+const RETURNED = sql`(select coalesce(sum("baseSubtotal" + "baseTaxExpense"), 0) from documents as returned
   where returned."sourceDocId" = documents.id and returned.type = 'purchaseReturn' and returned.status not in ('draft', 'void'))`;
-const COST = sql`subtotal + "taxExpense" - ${RETURNED}`;
+const COST = sql`"baseSubtotal" + "baseTaxExpense" - ${RETURNED}`;
 
 // What waits for this client's next invoice, each at what it cost the firm.
 export async function listToPassOn(ctx, { id }) {

@@ -1,4 +1,5 @@
 import { AREA_OF_SIDE, sideOf } from '#domain/documents.js';
+import { usesCurrencies } from '#domain/exchange.js';
 import { LIMITS } from '#domain/limits.js';
 import { entryName, reportTitle, taxCategoryName } from '#domain/reportTable.js';
 import { countOf, page } from '#server/db/queries.js';
@@ -13,6 +14,7 @@ import {
   cashRegisterOf,
   costRegisterOf,
   euSales,
+  exchangeRegisterOf,
   issuedIn,
   registerOf,
   reportCsv,
@@ -31,6 +33,8 @@ const registerShape = (side) => ({
   dueDate: 'date',
   ...fields('string', 'taxName category'),
   ...fields('integer', `taxedAmount ${side === 'purchases' ? 'expensedTax' : ''}`),
+  ...fields('string', 'billedIn exchangeRate'),
+  billedTotal: 'integer',
 });
 
 const CASH_REGISTER = {
@@ -41,10 +45,18 @@ const CASH_REGISTER = {
 const taxRow = (row, t) => ({ ...row, category: taxCategoryName(row.category, t) });
 const cashRow = (row, t) => ({ ...taxRow(row, t), kind: entryName(row, row.side, t) });
 
+// Every other amount in these files is in the workspace's currency.
+const BILLED = { billedIn: 'string', billedAmount: 'integer' };
+
 const PAYMENTS = {
   ...fields('string', 'date kind partyName number method bankAccountName providerRef reference'),
   ...fields('integer', 'moneyIn moneyOut'),
+  ...BILLED,
 };
+
+const EXCHANGE = { ...fields('string', 'date kind partyName number'), ...BILLED, exchangeGain: 'integer' };
+
+const entryRow = (entry, t) => ({ ...entry, kind: entryName(entry, entry.side, t) });
 
 function paymentRow({ amount, ...entry }, t) {
   const received = entry.side === 'sales' ? amount : -amount;
@@ -73,7 +85,7 @@ async function* tables(ctx, { from, to, basis, decimalMark }) {
       const { items, nextCursor } = await read({ from, to, cursor, limit: LIMITS.pageSize });
       return { items: items.map((row) => nameChoices(rowOf(row, ctx.t))), nextCursor };
     };
-    return csvOf(columnsOf(shape, ctx.t), everyPage(readNamed), csvStyleOf(ctx, { decimalMark }));
+    return csvOf(columnsOf(shape, ctx.t, ctx.workspace), everyPage(readNamed), csvStyleOf(ctx, { decimalMark }));
   }
   const file = (key, content) => ({ name: `${ctx.t(key)}.csv`, content });
 
@@ -97,6 +109,12 @@ async function* tables(ctx, { from, to, basis, decimalMark }) {
     yield file(
       'exports:file.otherMoney',
       listed(OTHER_MONEY, (input) => listOtherMoney(ctx, input), otherMoneyCsvRow),
+    );
+  }
+  if (usesCurrencies(ctx.workspace)) {
+    yield file(
+      'exports:file.exchange',
+      listed(EXCHANGE, (input) => exchangeRegisterOf(ctx, input), entryRow),
     );
   }
   const asOf = to < ctx.today ? to : undefined;

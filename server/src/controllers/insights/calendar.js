@@ -18,7 +18,7 @@ function dueDatesOf(filters, amount) {
         .execute(),
     entriesOn(ctx, date, paging) {
       const due = dueIn(ctx, { from: date, to: date });
-      return page(due.select(['id', 'number', 'partyName as name', `${amount} as amount`]), paging, ['id']);
+      return page(due.select(['id', 'number', 'currency', 'partyName as name', `${amount} as amount`]), paging, ['id']);
     },
   };
 }

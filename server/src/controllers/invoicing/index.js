@@ -42,7 +42,7 @@ export { pickItems, pickParties, pickRecent, showLineItem, showParty } from './p
 export { documentPdf, factsOf, showDocumentPdf } from './printing/documentPdf.js';
 export { issuedRecordOf } from './printing/facturX.js';
 export { payCodeOf } from './printing/payCode.js';
-export { totalRows } from './printing/figures.js';
+export { baseTaxRows, totalRows } from './printing/figures.js';
 export { showSamplePdf } from './printing/samplePdf.js';
 export { billSchedule, schedulesDue } from './recurring/bill.js';
 export { catchUpRecurring } from './recurring/catchUp.js';

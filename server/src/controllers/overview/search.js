@@ -30,13 +30,19 @@ const SOURCES = {
       title: document.number ?? document.partyName,
       subtitle: document.partyName,
       amount: document.total,
+      currency: document.currency,
       document,
     }),
   },
   payments: {
     areas: ['invoices', 'purchases'],
     list: listByReference,
-    result: ({ reference, partyName, amount }) => ({ title: reference, subtitle: partyName, amount }),
+    result: ({ reference, partyName, amount, currency }) => ({
+      title: reference,
+      subtitle: partyName,
+      amount,
+      currency,
+    }),
   },
   inquiries: {
     areas: ['crm'],

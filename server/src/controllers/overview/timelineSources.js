@@ -68,7 +68,7 @@ export const TIMELINE_SOURCES = [
         .innerJoin('documents', 'documents.id', 'events.documentId')
         .leftJoin('users', 'users.id', 'events.userId')
         .select(['events.id', 'events.at', 'events.kind as event', 'documentId', 'documentType', 'relatedId'])
-        .select(['amount', 'note', 'number as title', 'users.displayName as userName'])
+        .select(['amount', 'documents.currency', 'note', 'number as title', 'users.displayName as userName'])
         .where('documentType', 'in', viewableTypes(ctx));
       const found = few ? events.where('documentId', 'in', few) : matching(events.where('events.partyId', '=', id), q);
       return newest(found, paging, 'events', 'at');
@@ -86,6 +86,7 @@ export const TIMELINE_SOURCES = [
       const imported = ctx.db
         .selectFrom('documents')
         .select(['id', 'id as documentId', 'type as documentType', 'number as title', 'total as amount', 'issueDate'])
+        .select('currency')
         .select(sql`"issueDate" || ${sql.lit(IMPORTED_TIME)}`.as('at'))
         .where('partyId', '=', id)
         .where(sql`imported`)
@@ -102,7 +103,7 @@ export const TIMELINE_SOURCES = [
       const sides = Object.keys(AREA_OF_SIDE).filter((side) => ctx.can(AREA_OF_SIDE[side]));
       const kept = ctx.db
         .selectFrom('payments')
-        .select(['id', 'at', 'amount', 'note', 'reference as title'])
+        .select(['id', 'at', 'amount', 'currency', 'note', 'reference as title'])
         .where('partyId', '=', id)
         .where(sql`"documentId" is null`)
         .where('reversedAt', 'is', null)

@@ -3,10 +3,15 @@ import { notFound } from '#server/errors.js';
 import { salesStatementPdf, statementOf } from '../reports/index.js';
 import { hasReceipt, receiptPdf } from '../payments/index.js';
 import { clientPayments, withBookedRefunds } from './clientView.js';
+import { owedByCurrency } from '../books/index.js';
 
 const ROWS_PER_PAGE = 50;
 
-export const showOwnAccount = (ctx) => ctx.db.find('clients', ctx.user.clientId);
+export async function showOwnAccount(ctx) {
+  const client = await ctx.db.find('clients', ctx.user.clientId);
+  const balances = await owedByCurrency(ctx, client);
+  return { ...client, ...balances[0], balances };
+}
 
 export async function listOwnReceipts(ctx, paging) {
   const received = clientPayments(ctx)

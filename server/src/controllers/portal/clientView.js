@@ -7,7 +7,7 @@ import * as invoicing from '../invoicing/index.js';
 import { EXCESS, onlineAmountsOf, providersOnOffer, withRefunds } from '../payments/index.js';
 
 export const CLIENT_PAYMENT = {
-  ...fields('string', 'id documentId number method status'),
+  ...fields('string', 'id documentId number method status currency'),
   ...fields('integer', 'amount credit refunded'),
   date: 'date',
   testMode: 'boolean',
@@ -40,7 +40,7 @@ const NO_PROVIDERS = { providers: [], testProviders: [] };
 async function paymentStateOf(ctx, invoice) {
   const payments = await clientPayments(ctx).where('documentId', '=', invoice.id).orderBy('id').execute();
   const amounts = await onlineAmountsOf(ctx, invoice);
-  const offer = amounts.payable ? await providersOnOffer(ctx) : NO_PROVIDERS;
+  const offer = amounts.payable ? await providersOnOffer(ctx, invoice.currency) : NO_PROVIDERS;
   return { payments: await withBookedRefunds(ctx, payments), ...amounts, ...offer };
 }
 

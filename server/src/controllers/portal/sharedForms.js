@@ -37,7 +37,7 @@ async function decline(ctx, document, form) {
 }
 
 async function pay(ctx, document, { provider, amount = '' }) {
-  const { value, error } = parseAmount(amount, ctx.workspace.currency, ctx.language);
+  const { value, error } = parseAmount(amount, document.currency, ctx.language);
   if (error || value <= 0) throw invalid({ amount: error ?? 'positive' });
   return { redirect: (await payOnline(ctx, document, { provider, amount: value })).url };
 }

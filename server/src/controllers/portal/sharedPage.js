@@ -40,7 +40,7 @@ export async function renderSharedPage(ctx, row, { form = {}, ...extras } = {}) 
   const canChoose = closedBecause === null;
   const saved = await clientViewOf(ctx, row);
   const document = canChoose && form.intent === 'accept' ? withChoice(saved, form.lineIds ?? []) : saved;
-  const formats = invoicing.formatsIn(ctx, ctx.language, localeOf(saved.parties));
+  const formats = invoicing.formatsIn(ctx, ctx.language, { locale: localeOf(saved.parties), currency: row.currency });
   const asked = Math.min(document.payable, amountDue(document, ctx.today));
   return documentPage({
     ...{ document, formats, form, closedBecause, canChoose, ...extras },
@@ -48,9 +48,10 @@ export async function renderSharedPage(ctx, row, { form = {}, ...extras } = {}) 
     path: sharedPathOf(ctx, row),
     facts: await invoicing.factsOf(ctx, row, formats),
     totals: invoicing.totalRows(document, document.lines, formats),
+    baseTax: invoicing.baseTaxRows(ctx, row, document.lines, formats),
     payCode: invoicing.payCodeOf(ctx, row, asked, formats),
     links: await onwardLinksOf(ctx, row),
-    amountText: amountToText(asked, ctx.workspace.currency, ctx.language),
+    amountText: amountToText(asked, row.currency, ctx.language),
   });
 }
 

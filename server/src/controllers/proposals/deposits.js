@@ -15,9 +15,9 @@ export async function unconvertedDealOf(ctx, proposal) {
 }
 
 export async function insertDealInvoice(ctx, proposal, fields, lines) {
-  const { id, partyId, orderReference } = proposal;
+  const { id, partyId, orderReference, currency } = proposal;
   const link = { type: 'salesInvoice', sourceDocId: id, proposalId: id, orderReference, ...supplyOf(proposal) };
-  return insertDraft(ctx, await ctx.db.find('clients', partyId), { ...link, ...fields }, lines);
+  return insertDraft(ctx, await ctx.db.find('clients', partyId), { ...link, currency, ...fields }, lines);
 }
 
 // Each earlier line may be a rounding off its share, so a percentage that is as near as that to the rest means the rest.
@@ -31,7 +31,8 @@ export async function draftDeposit(ctx, proposal, { percent, amount, dueDate }) 
   const deal = await unconvertedDealOf(ctx, proposal);
   const { deposits, unbilled } = deal;
   const [field, gross] = percent ? ['percent', shareOf(deal, percent)] : ['amount', amount];
-  if (gross > unbilled) throw conflict('proposals:depositTooLarge', { left: ctx.money(unbilled) }, field);
+  if (gross > unbilled)
+    throw conflict('proposals:depositTooLarge', { left: ctx.money(unbilled, proposal.currency) }, field);
   if (gross === 0) throw invalid({ [field]: 'positive' });
 
   const { pricesIncludeTax, taxRounding } = proposal;

@@ -21,7 +21,7 @@ const proposalsIn = (ctx, { from, to, q }) =>
 
 export async function showPipeline(ctx, period) {
   const rows = await proposalsIn(ctx, period)
-    .select([stageOn(ctx.today).as('stage'), sql`count(*)`.as('count'), total('total').as('value')])
+    .select([stageOn(ctx.today).as('stage'), sql`count(*)`.as('count'), total('baseTotal').as('value')])
     .groupBy('stage')
     .execute();
   const stages = STAGES.map((stage) => rows.find((row) => row.stage === stage) ?? { stage, count: 0, value: 0 });

@@ -21,7 +21,7 @@ export async function saveProposalForReuse(ctx, { name, documentId }) {
   const { lines, total } = priceDocument(offered, proposal);
   const saved = await ctx.db.create('savedProposals', {
     ...{ name, sortName, introduction, terms, notes, depositPercent, lines },
-    ...{ pricesIncludeTax, discountPercent, discountAmount, total },
+    ...{ pricesIncludeTax, discountPercent, discountAmount, total, currency: proposal.currency },
     validDays: daysBetween(issueDate, dueDate),
   });
   ctx.audit('create', 'savedProposal', saved);
@@ -29,7 +29,7 @@ export async function saveProposalForReuse(ctx, { name, documentId }) {
 }
 
 export function listSavedProposals(ctx, input) {
-  const query = ctx.db.selectFrom('savedProposals').select(['id', 'name', 'sortName', 'total']);
+  const query = ctx.db.selectFrom('savedProposals').select(['id', 'name', 'sortName', 'total', 'currency']);
   return page(matching(query, input.q, 'sortName'), input, ['sortName']);
 }
 

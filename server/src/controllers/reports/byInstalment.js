@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { exists, total } from '#server/db/queries.js';
 
 // As `openInstalments` in domain/instalments.js.
-const OPEN = sql`case when owed <= later then 0 when "isFirst" or owed < later + amount then owed - later else amount end`;
+const OPEN = sql`case when owed <= "baseLater" then 0
+  when "isFirst" or owed < "baseLater" + "baseAmount" then owed - "baseLater" else "baseAmount" end`;
 
 // Takes the rows of `owedOn`, and spreads what each split invoice owed over its instalments' own dates.
 export async function byInstalment(ctx, owed) {

@@ -8,10 +8,14 @@ export const STILL_STANDS = sql`entries."reversesId" is null
 export const lookUp = (table, column, key) =>
   sql`(select ${sql.ref(column)} from ${sql.table(table)} as found where found.id = entries.${sql.ref(key)})`;
 
+// An entry's amount as its party knows it.
+export const BILLED = ['currency as billedIn', sql`paid + credited + credit + unrecovered`.as('billedAmount')];
+
 // Each payment and refund, oldest first. On the sales side they add up to what was collected.
 export function cashMovements(ctx, { side, from, to, ...paging }) {
   const query = between(filtered(ctx.db.selectFrom('ledgerEntries as entries'), { side }), 'date', from, to)
     .select(['id', 'date', 'side', 'kind', 'documentId', 'partyId', 'cash as amount'])
+    .select(BILLED)
     .select([
       lookUp('clients', 'name', 'partyId').as('partyName'),
       lookUp('documents', 'number', 'documentId').as('number'),

@@ -6,7 +6,7 @@ import { euSales } from './euSales.js';
 import { figureByMonth } from './monthly.js';
 import { profitAndLoss } from './profit.js';
 import { salesByClient, salesByItem } from './sales.js';
-import { statementOf } from './statement.js';
+import { wholeStatementOf } from './statement.js';
 import { stockValueOf } from './stockValue.js';
 import { taxReport } from './tax.js';
 
@@ -16,7 +16,7 @@ const monthly = (figure) => (ctx, period) => figureByMonth(ctx, figure, period);
 const ageing = (side) => (ctx, input) => ageingOf(ctx, { ...input, side });
 
 export async function statementReport(ctx, input) {
-  return { ...(await statementOf(ctx, input)), side: input.side, from: input.from };
+  return { ...(await wholeStatementOf(ctx, input)), side: input.side, from: input.from };
 }
 
 function statement(ctx, { side = 'sales', ...input }) {

@@ -7,7 +7,7 @@ import { categoryNamer, FIRST_LINE } from '../expenses/index.js';
 export async function costRegisterOf(ctx, { from, to, ...paging }) {
   const costs = between(ctx.db.selectFrom('documents').where(IS_COST), 'issueDate', from, to)
     .select(['id', 'issueDate', 'number', 'partyName', FIRST_LINE.as('description'), CATEGORY.as('categoryId')])
-    .select([signed(sql`(subtotal + "taxExpense")`).as('amount'), signed(sql`total`).as('total')]);
+    .select([signed(sql`("baseSubtotal" + "baseTaxExpense")`).as('amount'), signed(sql`"baseTotal"`).as('total')]);
   const found = await page(costs, paging, ['issueDate', 'id']);
   const nameOf = await categoryNamer(ctx);
   return { ...found, items: found.items.map((row) => ({ ...row, categoryName: nameOf(row.categoryId) })) };

@@ -1,15 +1,16 @@
 import { billingAddressesOf, formatsIn } from '../invoicing/index.js';
 import { compose, presentMail, sendMail } from '../notifications/index.js';
 import { salesStatementPdf } from './pdf.js';
-import { statementOf } from './statement.js';
+import { closingText, wholeStatementOf } from './statement.js';
 
 const EVENT = 'statementSent';
 
 export async function draftStatementEmail(ctx, { partyId, from, to }) {
-  const { party, closing } = await statementOf(ctx, { partyId, from, to, limit: 1 });
+  const report = await wholeStatementOf(ctx, { partyId, from, to, limit: 1 });
+  const { party } = report;
   const language = party.language ?? ctx.workspace.defaultLanguage;
-  const { money, date } = formatsIn(ctx, language);
-  const statement = { balance: money(closing), date: date(to && to < ctx.today ? to : ctx.today) };
+  const { date } = formatsIn(ctx, language);
+  const statement = { balance: closingText(report, language), date: date(to && to < ctx.today ? to : ctx.today) };
   const wording = await compose(ctx, { event: EVENT, language, values: { client: { name: party.name }, statement } });
   return { ...wording, language, party, to: billingAddressesOf(party) };
 }

@@ -13,3 +13,4 @@ export { issuedIn, registerOf } from './registers.js';
 export { itemSalesBetween } from './sales.js';
 export { statementOf } from './statement.js';
 export { stockValueOf } from './stockValue.js';
+export { exchangeRegisterOf } from './exchangeRegister.js';

@@ -10,7 +10,7 @@ const [DUE_DATE, ZERO] = [sql`"dueDate"`, sql`0`];
 const unpaidNow = (ctx, side) =>
   ctx.db
     .selectFrom('documents')
-    .select(['partyId', 'id as documentId', ...columns(DUE_DATE, sql`balance`, ZERO)])
+    .select(['partyId', 'id as documentId', ...columns(DUE_DATE, sql`"baseBalance"`, ZERO)])
     .where('type', '=', INVOICE_TYPE_OF_SIDE[side])
     .where(IS_UNPAID);
 
@@ -25,7 +25,11 @@ const creditNow = (ctx, side) =>
 const issuedLater = (ctx, side, date) =>
   ctx.db
     .selectFrom('documents')
-    .select(['partyId', 'id as documentId', ...columns(DUE_DATE, sql`0 - balance`, sql`total - balance`)])
+    .select([
+      'partyId',
+      'id as documentId',
+      ...columns(DUE_DATE, sql`0 - "baseBalance"`, sql`"baseTotal" - "baseBalance"`),
+    ])
     .where('type', '=', INVOICE_TYPE_OF_SIDE[side])
     .where(sql`status || ''`, 'in', ISSUED_STATUSES)
     .where('issueDate', '>', date);
@@ -33,7 +37,7 @@ const issuedLater = (ctx, side, date) =>
 // A back-dated credit note became credit because it found its invoice paid. On a day before that payment, it still
 // lowers the invoice.
 function creditedEarly(date) {
-  const early = sql`(select case when sum(credit) > 0 then sum(credit) else 0 end from "ledgerEntries" as entries
+  const early = sql`(select case when sum("baseCredit") > 0 then sum("baseCredit") else 0 end from "ledgerEntries" as entries
     where entries."documentId" = later."documentId" and entries.id > later."firstId" and entries.date <= ${date}
       and kind not in (${sql.join(CREDIT_MOVES)}) and ${STILL_STANDS})`;
   return sql`case when ${early} < settled then ${early} else settled end`;
@@ -43,14 +47,14 @@ function creditedEarly(date) {
 const reopenedOn = (date) => sql`case
   when "issueDate" is null or "issueDate" > ${date} or status = 'void' then 0
   when settled > 0 then settled - ${creditedEarly(date)}
-  when balance + settled < 0 then 0 - balance
+  when "baseBalance" + settled < 0 then 0 - "baseBalance"
   else settled end`;
 
 // Takes back the ledger entries of later days.
 function settledLater(ctx, side, date) {
   const later = ctx.db
     .selectFrom('ledgerEntries as entries')
-    .select(['partyId', 'documentId', sql`sum(paid + credited)`.as('settled'), sql`sum(credit)`.as('gained')])
+    .select(['partyId', 'documentId', sql`sum("baseSettled")`.as('settled'), sql`sum("baseCredit")`.as('gained')])
     .select(sql`min(id) filter (where paid + credited > 0)`.as('firstId'))
     .where('side', '=', side)
     .where('date', '>', date)
@@ -67,8 +71,9 @@ function settledLater(ctx, side, date) {
     .select(['partyId', 'documentId', ...columns(DUE_DATE, sql`reopened`, sql`reopened - settled - gained`)]);
 }
 
-// Rows of { partyId, documentId, dueDate, balance, credit } that add up to what was owed, and held as credit, at the end of a day.
-// They are worked back from today's figures, so that the years before that day are never read.
+// Rows of { partyId, documentId, dueDate, balance, credit } that add up to what was owed, and held as credit, at the
+// end of a day, in the workspace's currency. They are worked back from today's figures, so that the years before that
+// day are never read.
 export const owedOn = (ctx, side, date) =>
   [unpaidNow, creditNow, issuedLater, settledLater]
     .map((part) => part(ctx, side, date))

@@ -6,16 +6,18 @@ import { inTurns } from '#server/formats/slices.js';
 import { tablePdf } from '#server/pdf/index.js';
 import { formatsIn } from '../invoicing/index.js';
 import { readReport, statementReport } from './catalogue.js';
+import { closingText } from './statement.js';
 
 // A statement goes to its party, so it is in their language and says how to pay.
-function addressedTo(ctx, { party, side, closing }, language) {
-  const { t, date, money } = formatsIn(ctx, language);
-  const asksForPayment = side === 'sales' && closing > 0;
+function addressedTo(ctx, report, language) {
+  const { party, side, sections } = report;
+  const { t, date } = formatsIn(ctx, language);
+  const asksForPayment = side === 'sales' && sections.some(({ closing }) => closing > 0);
   return {
     party,
     facts: [
       [t('pdf:issueDate'), date(ctx.today)],
-      [t('reports:closing'), money(closing)],
+      [t('reports:closing'), closingText(report, language)],
     ],
     sections: [[t('pdf:paymentInstructions'), asksForPayment && howToPay(ctx.workspace)]],
   };
@@ -32,8 +34,10 @@ async function reportPdf(ctx, name, report, period) {
     { currency, locale: language },
     t,
   );
+  const strong = (cells) => cells.map((text) => ({ text, style: 'strong' }));
   const spelt = [];
-  for await (const some of inTurns(rows)) spelt.push(...some.map(cellsOf));
+  for await (const some of inTurns(rows))
+    spelt.push(...some.map((row) => (row.isStrong ? strong(cellsOf(row)) : cellsOf(row))));
   return tablePdf(ctx, {
     ...heading,
     ...(report.party && addressedTo(ctx, report, language)),
@@ -41,7 +45,7 @@ async function reportPdf(ctx, name, report, period) {
     fileName: reportFileName(heading.title, dates, 'pdf'),
     introduction: note || (report.party ? '' : t(`reports:${name}.about`)),
     columns: columns.map((column) => ({ ...column, grow: ['entry', 'name'].includes(column.key) })),
-    rows: [...spelt, footer.map((text) => ({ text, style: 'strong' }))],
+    rows: [...spelt, strong(footer)],
   });
 }
 

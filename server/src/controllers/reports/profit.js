@@ -4,7 +4,7 @@ import { groupBy } from '#domain/groupBy.js';
 import { sumOf } from '#domain/money.js';
 import { shareOut } from '#domain/pricing/index.js';
 import { between, total } from '#server/db/queries.js';
-import { CATEGORY, IS_COST, signed } from '../books/index.js';
+import { CATEGORY, EXCHANGE_GAIN, exchangeEntries, IS_COST, signed } from '../books/index.js';
 import { categoryNamer } from '../expenses/index.js';
 
 const FIGURES = ['revenue', 'expenses', 'writeOffs', 'exchangeGain', 'profit'];
@@ -30,11 +30,11 @@ const withDocuments = (ctx, table) =>
 // Each without its share of the invoice's tax. A bill that was written off is a gain.
 async function writeOffsIn(ctx, { from, to }) {
   const entries = await between(withDocuments(ctx, 'ledgerEntries'), 'date', from, to)
-    .select(['date', 'credited', 'type', 'total', sql`subtotal + "taxExpense"`.as('net')])
+    .select(['date', 'baseSettled', 'type', 'baseTotal', sql`"baseSubtotal" + "baseTaxExpense"`.as('net')])
     .where(sql`kind = 'writeOff'`)
     .execute();
   return entries.map((entry) => {
-    const [net] = shareOut(entry.credited, [entry.net, entry.total - entry.net]);
+    const [net] = shareOut(entry.baseSettled, [entry.net, entry.baseTotal - entry.net]);
     return { month: entry.date.slice(0, 7), amount: sideOf(entry) === 'sales' ? net : -net };
   });
 }
@@ -45,7 +45,9 @@ const SOURCES = {
     const costs = ctx.db.selectFrom('documents').where(IS_COST);
     return {
       revenue: await byMonth(ctx.db.selectFrom('dailyTotals'), 'date', period, 'revenue').execute(),
-      expenses: await byCategory(byMonth(costs, 'issueDate', period, signed(sql`(subtotal + "taxExpense")`))).execute(),
+      expenses: await byCategory(
+        byMonth(costs, 'issueDate', period, signed(sql`("baseSubtotal" + "baseTaxExpense")`)),
+      ).execute(),
       writeOffs: await writeOffsIn(ctx, period),
     };
   },
@@ -72,7 +74,8 @@ function summed(amounts, nameOf) {
 
 // The FIGURES and the expenses' `categories`, in all and in `rows`, one for each month in which something moved.
 export async function profitAndLoss(ctx, { basis = 'invoice', ...period } = {}) {
-  const amounts = Object.entries(await SOURCES[basis](ctx, period))
+  const exchangeGain = await byMonth(exchangeEntries(ctx), 'date', period, EXCHANGE_GAIN).execute();
+  const amounts = Object.entries({ ...(await SOURCES[basis](ctx, period)), exchangeGain })
     .flatMap(([figure, rows]) => rows.map((row) => ({ ...row, figure })))
     .filter(({ amount }) => amount !== 0);
   const nameOf = await categoryNamer(ctx);

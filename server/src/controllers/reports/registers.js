@@ -3,6 +3,7 @@ import { splitOf } from '#domain/cashBasis.js';
 import { DOCUMENT_TYPES, sideOf, typesBookedOn } from '#domain/documents.js';
 import { isBooked } from '#domain/figures.js';
 import { between, page } from '#server/db/queries.js';
+import { asBooked, BOOKED_COLUMNS } from '../books/index.js';
 
 // Every invoice and return that was issued in the period, void ones too, as they explain gaps in the numbers.
 export const issuedIn = (ctx, sides, { from, to }) =>
@@ -11,7 +12,7 @@ export const issuedIn = (ctx, sides, { from, to }) =>
     .where('sentAt', 'is not', null);
 
 const COLUMNS = `id type number status imported issueDate dueDate partyName supplierNumber parties
-  paidAmount creditedAmount writtenOff`.split(/\s+/);
+  paidAmount creditedAmount writtenOff currency exchangeRate total`.split(/\s+/);
 
 // A line with several taxes is in the `subtotal` of the first, and in the `taxedAmount` of each.
 export const registerCells = ({ name, taxRate, category, base, net, tax, expensed }, sign = 1) => ({
@@ -25,12 +26,14 @@ export const registerCells = ({ name, taxRate, category, base, net, tax, expense
   total: sign * (net + tax + expensed) + 0,
 });
 
-function rowsOf({ parties, ...document }, lines) {
+function rowsOf({ parties, currency, total, ...document }, lines) {
   const sign = isBooked(document) ? DOCUMENT_TYPES[document.type].sign : 0;
   return [...splitOf(sideOf(document), lines).values()]
     .sort((a, b) => a.taxRate - b.taxRate)
-    .map((row) => ({
+    .map((row, at) => ({
       ...document,
+      billedIn: currency,
+      billedTotal: at === 0 ? sign * total + 0 : null,
       taxNumber: parties?.party.taxNumber,
       vatId: parties?.party.vatId,
       ...registerCells(row, sign),
@@ -46,9 +49,9 @@ export async function registerOf(ctx, side, { from, to, ...paging }) {
   if (documents.length === 0) return { items: [], nextCursor };
   const lines = await ctx.db
     .selectFrom('documentLines')
-    .select(['documentId', 'kind', 'taxRate', 'amount', 'tax', 'taxes'])
+    .select(['documentId', ...BOOKED_COLUMNS])
     .where('documentId', 'in', [...linesById.keys()])
     .execute();
-  for (const line of lines) linesById.get(line.documentId).push(line);
+  for (const line of lines) linesById.get(line.documentId).push(asBooked(line));
   return { items: documents.flatMap((document) => rowsOf(document, linesById.get(document.id))), nextCursor };
 }

@@ -15,7 +15,7 @@ export async function salesByClient(ctx, { from, to, ...paging } = {}) {
     .select([
       'partyId',
       sql`count(*) filter (where type = 'salesInvoice')`.as('invoices'),
-      total(signed(sql`subtotal`)).as('amount'),
+      total(signed(sql`"baseSubtotal"`)).as('amount'),
     ])
     .groupBy('partyId');
   return withTotal(await ranked(ctx, grouped, { table: 'clients', key: 'partyId', by: 'amount' }, paging));

@@ -1,17 +1,18 @@
 import { sql } from 'kysely';
 import { INVOICE_TYPE_OF_SIDE, ISSUED_STATUSES } from '#domain/documents.js';
-import { between, encodeCursor } from '#server/db/queries.js';
+import { formatSums } from '#domain/money.js';
+import { between, encodeCursor, filtered } from '#server/db/queries.js';
+import { currenciesOf, owedByCurrency } from '../books/index.js';
 import { STILL_STANDS } from './cash.js';
 import { offsetOf, sliced } from './paging.js';
 
-const OWED_NOW = { sales: sql`balance - credit`, purchases: sql`payable - "supplierCredit"` };
 const END_OF_TIME = '9999-12-31';
 const ORDER = sql`date, turn, id`;
 // A supplier knows a bill only by their own number.
 const NUMBER = sql`number || coalesce(' / ' || nullif("supplierNumber", ''), '')`;
 
-const invoicesOf = (ctx, { partyId, side, from, to }) =>
-  between(ctx.db.selectFrom('documents'), 'issueDate', from, to)
+const invoicesOf = (ctx, { partyId, side, currency, from, to }) =>
+  between(filtered(ctx.db.selectFrom('documents'), { currency }), 'issueDate', from, to)
     .select(['id', 'issueDate as date', sql`0`.as('turn'), 'type as kind', 'id as documentId', 'total as amount'])
     .where('partyId', '=', partyId)
     // Not plain comparisons, which would tempt SQLite to read every invoice by the index of types or of statuses.
@@ -19,8 +20,8 @@ const invoicesOf = (ctx, { partyId, side, from, to }) =>
     .where(sql`status || ''`, 'in', ISSUED_STATUSES);
 
 // Credit put toward an invoice changes nothing that is owed, and is left out.
-const settlementsOf = (ctx, { partyId, side, from, to }) =>
-  between(ctx.db.selectFrom('ledgerEntries as entries'), 'date', from, to)
+const settlementsOf = (ctx, { partyId, side, currency, from, to }) =>
+  between(filtered(ctx.db.selectFrom('ledgerEntries as entries'), { currency }), 'date', from, to)
     .select(['id', 'date', sql`1`.as('turn'), 'kind', sql`coalesce("returnId", "documentId")`.as('documentId')])
     .select(sql`0 - paid - credited - credit`.as('amount'))
     .where('partyId', '=', partyId)
@@ -28,11 +29,12 @@ const settlementsOf = (ctx, { partyId, side, from, to }) =>
     .where(sql`paid + credited + credit <> 0`)
     .where(STILL_STANDS);
 
-// Worked back from the party's stored balance, so that the years before the period are never read.
-async function balancesOf(ctx, { partyId, side, from, to }) {
+// Worked back from what the party owes today, so that the years before the period are never read.
+async function balancesOf(ctx, party, { from, to, ...account }) {
   const end = to ?? END_OF_TIME;
-  const since = { partyId, side, from: from ?? end };
-  const now = ctx.db.selectFrom('clients').select(OWED_NOW[side].as('owed')).where('id', '=', partyId);
+  const since = { ...account, from: from ?? end };
+  const owed = (await owedByCurrency(ctx, party, account.side)).find((it) => it.currency === account.currency);
+  const now = sql.lit(owed ? owed.balance - owed.credit : 0);
   const { opening, closing } = await ctx.db
     .selectFromQuery(invoicesOf(ctx, since).unionAll(settlementsOf(ctx, since)), 'moves')
     .select([
@@ -61,13 +63,31 @@ function rowsOf(ctx, account, opening, paging) {
     .execute();
 }
 
-// { party, opening, closing, rows: [{ date, kind, documentId, number, amount, balance }], nextCursor }.
-// With no end date it closes at the party's balance less their credit.
-export async function statementOf(ctx, { partyId, side = 'sales', from, to, limit, cursor }) {
+// One currency's { party, currency, opening, closing, rows: [{ date, kind, documentId, number, amount, balance }],
+// nextCursor }, with all the party's `currencies`. With no end date it closes at their balance less their credit.
+export async function statementOf(ctx, { partyId, side = 'sales', currency: wanted, from, to, limit, cursor }) {
   const party = await ctx.db.find('clients', partyId, 'partyId');
-  const account = { partyId, side, from, to };
-  const balances = await balancesOf(ctx, account);
+  const currencies = await currenciesOf(ctx, party, side);
+  const currency = wanted ?? currencies[0];
+  const account = { partyId, side, currency, from, to };
+  const balances = await balancesOf(ctx, party, account);
   const rows = await rowsOf(ctx, account, balances.opening, { limit: limit && limit + 1, cursor });
   const nextCursor = rows.length > limit ? encodeCursor([offsetOf({ cursor }) + limit]) : null;
-  return { party, ...balances, rows: rows.slice(0, limit), nextCursor };
+  return { party, currency, currencies, ...balances, rows: rows.slice(0, limit), nextCursor };
 }
+
+// The first currency's statement with `sections`, one for each currency, unless a single one is asked for.
+export async function wholeStatementOf(ctx, input) {
+  const first = await statementOf(ctx, input);
+  const sections = [first];
+  for (const currency of input.currency ? [] : first.currencies.slice(1)) {
+    sections.push(await statementOf(ctx, { ...input, currency }));
+  }
+  return { ...first, sections, nextCursor: sections.find(({ nextCursor }) => nextCursor)?.nextCursor ?? null };
+}
+
+export const closingText = ({ sections }, language) =>
+  formatSums(
+    sections.map(({ currency, closing }) => ({ currency, amount: closing })),
+    language,
+  );

@@ -54,14 +54,15 @@ function wordingFor(ctx, names) {
   const fieldName = (field) => word(`audit:field.${field} exports:column.${field}`, spacedOut(field));
   const moduleName = (module) => word(`terms:module.${module}`, module);
 
-  function spell(field, value) {
+  function spell(field, value, currency) {
     if (value === null || value === undefined || value === '') return '';
     if (field in NAMED_IDS) return names.get(value) ?? word(`terms:expenseCategory.${value} audit:gone`);
     if (Array.isArray(value))
       return value.map((it) => spell(field, it)).join(typeof value[0] === 'object' ? '\n' : ', ');
     if (typeof value === 'object') return spellRecord(value);
     if (typeof value === 'boolean') return word(`audit:${value}`);
-    if (typeof value === 'number') return MONEY_FIELDS.has(field) ? ctx.money(value) : formatDecimal(value, language);
+    if (typeof value === 'number')
+      return MONEY_FIELDS.has(field) ? ctx.money(value, currency) : formatDecimal(value, language);
     if (/language$/i.test(field)) return LANGUAGE_NAMES[value] ?? value;
     if (CHOICES.includes(field)) return word(`terms:${field}.${value} audit:choice.${value}`, value);
     if (isCalendarDate(value)) return formatDate(value, language);
@@ -80,7 +81,7 @@ function wordingFor(ctx, names) {
       .map((action) => word(`terms:action.${action}`))
       .join(', ');
 
-  function detailsOf(field, [before, after]) {
+  function detailsOf(field, [before, after], currencies) {
     if (field === 'permissions') {
       return AREAS.map((area) => ({
         field: moduleName(area),
@@ -93,7 +94,8 @@ function wordingFor(ctx, names) {
       return MODULES.map((it) => ({ field: moduleName(it), before: isOn(before, it), after: isOn(after, it) }));
     }
     if (isId(field) && !(field in NAMED_IDS)) return [];
-    return [{ field: fieldName(field), before: spell(field, before), after: spell(field, after) }];
+    const [was, is] = field.startsWith('base') ? [] : currencies.map((it) => it ?? undefined);
+    return [{ field: fieldName(field), before: spell(field, before, was), after: spell(field, after, is) }];
   }
 
   return (entry) => ({
@@ -106,7 +108,9 @@ function wordingFor(ctx, names) {
       word(`audit:action.${entry.action}`, spacedOut(entry.action)),
     ].join(' · '),
     details: pairsOf(entry.changes)
-      .flatMap(([field, change]) => detailsOf(field, change))
+      .flatMap(([field, change]) =>
+        detailsOf(field, change, isPair(entry.changes.currency) ? entry.changes.currency : []),
+      )
       .filter(({ before, after }) => before !== after),
   });
 }

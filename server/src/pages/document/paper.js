@@ -106,7 +106,7 @@ function lineList(items, { lines }, { t }) {
 }
 
 // The document itself, as its PDF shows it.
-export function paper({ document, formats, facts, totals, canChoose }) {
+export function paper({ document, formats, facts, totals, baseTax, canChoose }) {
   const { t } = formats;
   const { language, firm, party } = document.parties;
   const { introduction, notes, terms, items } = fittingContent(document, formats, canChoose);
@@ -120,7 +120,8 @@ export function paper({ document, formats, facts, totals, canChoose }) {
     </div>
     ${pairList(facts)} ${introduction && html`<p class="text">${introduction}</p>`}
     <div class="stack">${lineList(items, document, formats)} ${pairList(totals)}</div>
-    ${wording && html`<p class="text">${wording}</p>`} ${textBlock(t('pdf:notes'), notes)}
-    ${textBlock(t('pdf:terms'), terms)} ${document.footer && html`<p class="text muted">${document.footer}</p>`}
+    ${baseTax.length > 0 && pairList(baseTax)} ${wording && html`<p class="text">${wording}</p>`}
+    ${textBlock(t('pdf:notes'), notes)} ${textBlock(t('pdf:terms'), terms)}
+    ${document.footer && html`<p class="text muted">${document.footer}</p>`}
   </article>`;
 }

@@ -1,5 +1,8 @@
 import Big from 'big.js';
-import { decimalsOf, roundToMinor } from '#domain/money.js';
+import { CURRENCIES, decimalsOf, roundToMinor } from '#domain/money.js';
+
+// An event is read before we know which invoice it is about, so its amounts are read in the currency that it names.
+export const knownCurrency = (code) => CURRENCIES.find((it) => it === code?.toUpperCase());
 
 // Stripe's decimals, where they are not those of ISO 4217.
 const STRIPE_DECIMALS = { ISK: 2, MGA: 0 };

@@ -1,5 +1,6 @@
 import { fromMajorText } from '#domain/money.js';
 import { instantOf, refundReport } from './reports.js';
+import { knownCurrency } from './currencies.js';
 
 const CAPTURE_STATUSES = {
   ...{ COMPLETED: 'succeeded', PARTIALLY_REFUNDED: 'succeeded', REFUNDED: 'succeeded' },
@@ -72,13 +73,14 @@ export const PAYPAL_EVENTS = [
 ];
 
 // Most events only say where to look, and the order is then read.
-export function eventNews({ event_type: type, resource }, currency) {
+export function eventNews({ event_type: type, resource }, usualCurrency) {
   if (!resource || !PAYPAL_EVENTS.includes(type)) return null;
   if (type.startsWith('CHECKOUT.')) return { checkoutRef: resource.order_id ?? resource.id, askProvider: true };
   if (type.startsWith('CUSTOMER.')) {
     return { paymentRef: resource.disputed_transactions?.[0]?.seller_transaction_id, askProvider: true };
   }
   const paymentRef = captureOfRefund(resource);
+  const currency = knownCurrency(resource.amount?.currency_code) ?? usualCurrency;
   if (type.endsWith('REFUNDED')) return { paymentRef, refunds: [paypalRefundReport(resource, currency)] };
   if (type.endsWith('REVERSED')) return { paymentRef, refunds: [reversalReport(resource, currency)] };
   return {

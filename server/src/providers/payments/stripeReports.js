@@ -1,4 +1,4 @@
-import { fromStripe } from './currencies.js';
+import { fromStripe, knownCurrency } from './currencies.js';
 import { instantOf, refundReport } from './reports.js';
 
 const idOf = (reference) => reference?.id ?? reference;
@@ -89,8 +89,8 @@ function newsIn({ type = '', data }, currency) {
 
 // A signed event says all that we need, so money is booked even while Stripe's API is down.
 // However late it is delivered, it keeps the time at which it happened.
-export function eventNews(event, currency) {
-  const news = newsIn(event, currency);
+export function eventNews(event, usualCurrency) {
+  const news = newsIn(event, knownCurrency(event.data?.object?.currency) ?? usualCurrency);
   const timed = (report) => report && { ...report, at: report.at ?? timeOf(event) };
   return news && { ...news, payment: timed(news.payment), refunds: news.refunds?.map(timed) };
 }

@@ -32,7 +32,7 @@ const EXPLANATION = {
     'kind partyId partyName accountId accountName categoryId categoryName otherKind provider recordedAs',
   ),
   documentIds: ['string'],
-  documents: [{ ...fields('string', 'id number'), balance: 'integer' }],
+  documents: [{ ...fields('string', 'id number currency'), ...fields('integer', 'balance baseBalance') }],
   recordedOn: 'date',
   fee: 'integer',
 };

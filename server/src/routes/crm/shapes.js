@@ -7,7 +7,7 @@ export const CLIENT = {
   ...fields('string', 'id workspaceId name kind company email phone address postcode city region country'),
   ...fields(
     'string',
-    'vatId taxNumber registerNumber buyerReference electronicAddress eInvoiceFormat language notes ownerId',
+    'vatId taxNumber registerNumber buyerReference electronicAddress eInvoiceFormat language currency notes ownerId',
   ),
   ...fields('integer', 'version paymentTerms revenue balance credit payable supplierCredit'),
   tags: ['string'],
@@ -16,6 +16,9 @@ export const CLIENT = {
   archived: 'boolean',
   ...fields('instant', 'createdAt lastContactAt'),
 };
+
+// What is open with a party in one currency.
+export const OWED = { currency: 'string', ...fields('integer', 'balance credit') };
 
 export const LOOKALIKE = { ...pick(CLIENT, 'id name company email phone archived'), sharedField: 'string' };
 

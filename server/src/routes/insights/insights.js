@@ -12,7 +12,7 @@ const STOCK = {
 };
 const CHARTS = { revenue: BY_MONTH, expenses: BY_MONTH, stockValue: STOCK, tickets: BY_MONTH };
 const MONTH = { kinds: ['string'], days: [{ date: 'date', ...fields('integer', CALENDAR_KINDS.join(' ')) }] };
-const ENTRY = { ...fields('string', 'id name number'), ...fields('instant', 'start end'), amount: 'integer' };
+const ENTRY = { ...fields('string', 'id name number currency'), ...fields('instant', 'start end'), amount: 'integer' };
 
 const views = staff('insights', 'view');
 

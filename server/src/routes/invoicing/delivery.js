@@ -16,6 +16,7 @@ const REMINDERS = {
   remindedAt: 'instant',
   to: ['string'],
   ...fields('integer', 'count amount'),
+  amounts: [{ currency: 'string', amount: 'integer' }],
 };
 
 const documents = (action) => staff(DOCUMENT_AREAS, action);

@@ -14,7 +14,7 @@ import { CLIENT } from '../crm/shapes.js';
 import { ITEM, WAREHOUSE } from '../inventory/shapes.js';
 
 const PRINTED = [...ADDRESS_PARTS, ...NUMBER_FIELDS];
-const PARTY = pick(CLIENT, `id name kind company email taxIds paymentTerms ${PRINTED.join(' ')}`);
+const PARTY = pick(CLIENT, `id name kind company email taxIds currency paymentTerms ${PRINTED.join(' ')}`);
 const LINE_ITEM = pick(ITEM, 'id sku name kind unit price cost taxRate taxIds pricesIncludeTax');
 
 const newParty = clientSchema.pick(['name', 'kind', 'company', 'email', 'phone', ...PRINTED]);

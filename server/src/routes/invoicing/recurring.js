@@ -8,7 +8,7 @@ import { fields, pageOf } from '#server/pipeline/shapes.js';
 import { LINE } from './shapes.js';
 
 const SUMMARY = {
-  ...fields('string', 'id partyId partyName frequency mode status problem'),
+  ...fields('string', 'id partyId partyName frequency mode status problem currency'),
   ...fields('date', 'anchorDate nextDate endDate'),
   ...fields('integer', 'version total missed'),
   paused: 'boolean',

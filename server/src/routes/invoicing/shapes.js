@@ -8,7 +8,8 @@ export const DOCUMENT_SUMMARY = {
   ...fields('string', 'id type number status partyId partyName sourceDocId warehouseId'),
   ...fields('date', 'issueDate dueDate'),
   ...fields('integer', 'version subtotal taxTotal total paidAmount creditedAmount writtenOff balance daysOverdue'),
-  ...fields('string', 'proposalId supersededById'),
+  ...fields('string', 'proposalId supersededById currency'),
+  ...fields('integer', 'baseTotal baseBalance'),
   ...fields('boolean', 'expired isDeposit'),
   revision: 'integer',
   ...fields('instant', 'viewedAt deliveredAt'),
@@ -23,7 +24,8 @@ export const DOCUMENT = {
   answeredAt: 'instant',
   ...fields('boolean', 'imported shareRevoked restock leavesStock isExpense'),
   ...PRICING,
-  taxExpense: 'integer',
+  ...fields('integer', 'taxExpense baseSubtotal baseTaxTotal'),
+  exchangeRate: 'number',
   ...fields('date', 'serviceFrom serviceTo'),
   deliveryAddress: 'string',
   instalments: INSTALMENTS,
@@ -32,8 +34,8 @@ export const DOCUMENT = {
 };
 
 export const PAYMENT = {
-  ...fields('string', 'id documentId partyId side method providerRef status bankAccountId reference note'),
+  ...fields('string', 'id documentId partyId side method providerRef status bankAccountId reference note currency'),
   ...fields('instant', 'at reversedAt'),
-  amount: 'integer',
+  ...fields('integer', 'amount baseAmount'),
   date: 'date',
 };

@@ -6,17 +6,18 @@ import { anyStaff, staff } from '#server/pipeline/access.js';
 import { create, get, patch, post } from '#server/pipeline/declare.js';
 import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
 import { DOCUMENT_SUMMARY } from '../invoicing/shapes.js';
-import { CLIENT, INQUIRY, INTERACTION } from '../crm/shapes.js';
+import { CLIENT, INQUIRY, INTERACTION, OWED } from '../crm/shapes.js';
 
 const CARD = {
   ...CLIENT,
   ...fields('integer', 'overdue usualDaysToPay'),
+  balances: [OWED],
   ownerName: 'string',
   promise: pick(INTERACTION, 'id promisedDate promisedAmount'),
 };
 const ENTRY = {
   ...INTERACTION,
-  ...fields('string', 'kind recordId event title documentId documentType'),
+  ...fields('string', 'kind recordId event title documentId documentType currency'),
   amount: 'integer',
   issueDate: 'date',
 };
@@ -26,7 +27,7 @@ const MERGE = {
   records: [{ name: 'string', count: 'integer' }],
 };
 const RESULT = {
-  ...fields('string', 'group id title subtitle employeeId'),
+  ...fields('string', 'group id title subtitle employeeId currency'),
   ...fields('instant', 'start end'),
   amount: 'integer',
   document: DOCUMENT_SUMMARY,

@@ -1,4 +1,4 @@
-import { byId, choice, date, email, id, listOf, object } from '#domain/schemas/fields.js';
+import { byId, choice, currency, date, email, id, listOf, object } from '#domain/schemas/fields.js';
 import * as schemas from '#domain/schemas/payments.js';
 import * as payments from '#server/controllers/payments/index.js';
 import { staff } from '#server/pipeline/access.js';
@@ -32,13 +32,17 @@ export default [
   }),
   create('/documents/:id/payments', may('edit'), payments.recordPayment, {
     input: byId.concat(schemas.paymentSchema),
-    output: PAYMENT,
+    output: { ...PAYMENT, exchangeGain: 'integer' },
   }),
   get('/payment-options', may('view'), payments.showPaymentOptions, { output: PAYMENT_OPTIONS }),
   get('/payments', may('view'), payments.listPayments, { input: filters, ...paymentList }),
   get('/payments/:id', may('view'), payments.showPayment, {
     input: byId,
-    output: { ...PAYMENT_IN_FULL, parts: [pick(PAYMENT_IN_FULL, 'id documentId number amount')] },
+    output: {
+      ...PAYMENT_IN_FULL,
+      exchangeGain: 'integer',
+      parts: [pick(PAYMENT_IN_FULL, 'id documentId number amount')],
+    },
   }),
   patch('/payments/:id', may('edit'), payments.changePaymentAccount, {
     input: byId.concat(schemas.paymentAccountSchema),
@@ -53,11 +57,14 @@ export default [
 
   get('/receipts/invoices', may('view'), payments.listReceiptInvoices, {
     input: object({ partyId: id().required(), side }),
-    output: pageOf({ ...pick(DOCUMENT, 'id number issueDate dueDate balance'), payable: 'integer' }),
+    output: pageOf({
+      ...pick(DOCUMENT, 'id number issueDate dueDate currency exchangeRate balance'),
+      payable: 'integer',
+    }),
   }),
   create('/receipts', may('edit'), payments.recordReceipt, {
     input: schemas.receiptSchema,
-    output: { id: 'string', ...fields('integer', 'amount kept'), payments: [PAYMENT] },
+    output: { ...fields('string', 'id currency'), ...fields('integer', 'amount baseAmount kept'), payments: [PAYMENT] },
   }),
 
   create('/payments/:id/refunds', may('delete'), payments.refundPayment, refunding(schemas.refundSchema)),
@@ -65,12 +72,18 @@ export default [
   post('/refunds/:id/reverse', may('delete'), payments.reverseRefund, { input: byId, output: REFUND }),
 
   get('/clients/:id/credit', may('view'), payments.showCredit, {
-    input: byId.shape({ side }),
-    output: { credit: 'integer', payments: [PAYMENT_IN_FULL], refunds: [REFUND] },
+    input: byId.shape({ side, currency: currency() }),
+    output: {
+      currency: 'string',
+      credit: 'integer',
+      credits: [pick(PAYMENT, 'currency amount')],
+      payments: [PAYMENT_IN_FULL],
+      refunds: [REFUND],
+    },
   }),
   get('/documents/:id/settlement', may('view'), payments.showSettlement, {
     input: byId,
-    output: fields('integer', 'credit creditApplied payableOnline pendingAmount'),
+    output: { ...fields('integer', 'credit creditApplied payableOnline pendingAmount'), providers: ['string'] },
   }),
   post('/documents/:id/apply-credit', may('edit'), payments.applyCredit, {
     input: byId.concat(schemas.applyCreditSchema),

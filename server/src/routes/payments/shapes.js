@@ -3,8 +3,8 @@ import { fields } from '#server/pipeline/shapes.js';
 import { PAYMENT } from '../invoicing/shapes.js';
 
 export const REFUND = {
-  ...fields('string', 'id kind side partyId paymentId method status providerRef bankAccountId note'),
-  ...fields('integer', 'amount wholeAmount'),
+  ...fields('string', 'id kind side partyId paymentId method status providerRef bankAccountId note currency'),
+  ...fields('integer', 'amount baseAmount wholeAmount'),
   date: 'date',
 };
 
@@ -18,8 +18,8 @@ export const PAYMENT_IN_FULL = {
 
 export const PAYMENT_CSV_COLUMNS = {
   date: 'date',
-  ...fields('string', 'side partyName number method status'),
-  ...fields('integer', 'amount refunded refundable netAmount'),
+  ...fields('string', 'side partyName number method status currency'),
+  ...fields('integer', 'amount refunded refundable netAmount baseAmount'),
   ...fields('string', 'bankAccountName providerRef reference note'),
   ...fields('instant', 'at reversedAt'),
   testMode: 'boolean',
@@ -27,7 +27,7 @@ export const PAYMENT_CSV_COLUMNS = {
 };
 
 export const PROBLEM = {
-  ...fields('string', 'id kind documentId number partyId partyName paymentId method refundKind note'),
+  ...fields('string', 'id kind documentId number partyId partyName paymentId method refundKind note currency'),
   ...fields('integer', 'amount balance'),
   unpaid: 'boolean',
   createdAt: 'instant',

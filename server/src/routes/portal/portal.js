@@ -1,5 +1,16 @@
 import { ISSUED_STATUSES } from '#domain/documents.js';
-import { byId, choice, date, flag, id, listOf, object, positiveAmount, text } from '#domain/schemas/fields.js';
+import {
+  byId,
+  choice,
+  currency,
+  date,
+  flag,
+  id,
+  listOf,
+  object,
+  positiveAmount,
+  text,
+} from '#domain/schemas/fields.js';
 import { acceptanceSchema, declineSchema } from '#domain/schemas/proposals.js';
 import { periodSchema } from '#domain/schemas/reports.js';
 import { CLIENT_SUMMARY } from '#server/controllers/invoicing/index.js';
@@ -7,11 +18,17 @@ import * as portal from '#server/controllers/portal/index.js';
 import { either, inPerson, portal as portalUser } from '#server/pipeline/access.js';
 import { get, post, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf, RAW } from '#server/pipeline/shapes.js';
+import { OWED } from '../crm/shapes.js';
 
 const VIEW = { ...portal.CLIENT_VIEW, followers: [CLIENT_SUMMARY] };
-const ACCOUNT = { ...fields('string', 'name company'), ...fields('integer', 'balance credit') };
+const ACCOUNT = { ...fields('string', 'name company'), ...OWED, balances: [OWED] };
 const ENTRY = { date: 'date', ...fields('string', 'kind documentId number'), ...fields('integer', 'amount balance') };
-const STATEMENT = { ...pageOf(ENTRY), ...fields('integer', 'opening closing') };
+const STATEMENT = {
+  ...pageOf(ENTRY),
+  ...fields('integer', 'opening closing'),
+  currency: 'string',
+  currencies: ['string'],
+};
 const ACCESS = { ...fields('string', 'id email displayName status'), expiresAt: 'instant' };
 
 const client = { ...portalUser('accounting'), area: 'invoices' };
@@ -51,7 +68,7 @@ export default [
   get('/portal/receipts', client, portal.listOwnReceipts, { input: listOf(), output: pageOf(portal.CLIENT_PAYMENT) }),
   get('/portal/receipts/:id/pdf', client, portal.showOwnReceiptPdf, { input: byId, output: RAW }),
   get('/portal/statement', client, portal.showOwnStatement, {
-    input: listOf({ from: date(), to: date() }),
+    input: listOf({ from: date(), to: date(), currency: currency() }),
     output: STATEMENT,
   }),
   get('/portal/statement.pdf', client, portal.showOwnStatementPdf, { input: periodSchema, output: RAW }),

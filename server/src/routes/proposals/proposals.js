@@ -10,7 +10,7 @@ import { DOCUMENT, DOCUMENT_SUMMARY, LINE } from '../invoicing/shapes.js';
 
 const DEAL = { converted: 'boolean', unbilled: 'integer', ...fields('string', 'invoiceId draftRevisionId') };
 const PIPELINE = { stages: [{ stage: 'string', ...fields('integer', 'count value') }], winRate: 'number' };
-const SAVED_SUMMARY = { ...fields('string', 'id name'), total: 'integer' };
+const SAVED_SUMMARY = { ...fields('string', 'id name currency'), total: 'integer' };
 const SAVED = {
   ...SAVED_SUMMARY,
   ...pick(DOCUMENT, 'introduction terms notes depositPercent pricesIncludeTax discountPercent discountAmount'),

@@ -2,7 +2,7 @@ import { AREA_OF_SIDE } from '#domain/documents.js';
 import { AGEING_BANDS } from '#domain/figures.js';
 import { LIMITS } from '#domain/limits.js';
 import { REPORTS } from '#domain/reports.js';
-import { choice, date, id, integer, listOf, object, text } from '#domain/schemas/fields.js';
+import { choice, currency, date, id, integer, listOf, object, text } from '#domain/schemas/fields.js';
 import { csvStyleSchema, periodSchema, taxPeriodSchema } from '#domain/schemas/reports.js';
 import {
   cashItemCsvRow,
@@ -28,7 +28,8 @@ const TAX = fields('integer', 'sales salesTax purchases purchasesTax expensedTax
 const ENTRY = { date: 'date', ...fields('string', 'kind documentId number'), ...fields('integer', 'amount balance') };
 const STATEMENT = {
   party: fields('string', 'id name kind'),
-  ...fields('string', 'side nextCursor'),
+  ...fields('string', 'side currency nextCursor'),
+  currencies: ['string'],
   ...fields('integer', 'opening closing'),
   rows: [ENTRY],
 };
@@ -47,7 +48,11 @@ const CASH_AHEAD = { date: 'date', ...fields('integer', 'opening doubtful'), ...
 const CASH_ITEM = { date: 'date', ...fields('string', 'kind recordId number partyName reason'), amount: 'integer' };
 
 const onDay = object({ asOf: date() });
-const ofParty = periodSchema.shape({ partyId: id().required(), side: choice(Object.keys(AREA_OF_SIDE)) });
+const ofParty = periodSchema.shape({
+  partyId: id().required(),
+  currency: currency(),
+  side: choice(Object.keys(AREA_OF_SIDE)),
+});
 const paging = object({ limit: integer(1, LIMITS.printedRows), cursor: text(100) });
 
 // Each report answers JSON at its address, and a file at the same with .csv or .pdf.

@@ -10,6 +10,7 @@ export const WORKSPACE = {
   ...fields('string', 'brandColor pdfLayout'),
   enabledModules: ['string'],
   ...fields('boolean', 'currencyFixed requiresTwoStep pricesIncludeTax'),
+  exchangeRates: 'json',
   lockDate: 'date',
   createdAt: 'instant',
 };

@@ -5,8 +5,8 @@ import { taxesOf } from '#domain/pricing/index.js';
 import { linesWithDocuments } from '#server/controllers/books/index.js';
 import { total } from '#server/db/queries.js';
 
-const COLUMNS =
-  'id type status partyId issueDate imported subtotal taxExpense total paidAmount creditedAmount balance'.split(' ');
+const COLUMNS = `id type status partyId issueDate imported total paidAmount creditedAmount balance
+  baseSubtotal baseTaxExpense baseTotal baseBalance`.split(/\s+/);
 
 const documentsIn = (db) => db.selectFrom('documents').select(COLUMNS).execute();
 
@@ -58,7 +58,7 @@ async function dailyFigures(db) {
 
 async function partyFigures(db) {
   const creditOn = (side, name) =>
-    ledgerSums(db, ['partyId as id'], { [name]: 'credit' })
+    ledgerSums(db, ['partyId as id'], { [name]: 'baseCredit' })
       .where('side', '=', side)
       .execute();
   const fromDocuments = (await documentsIn(db)).map((document) => {

@@ -65,7 +65,7 @@ const documentsOf = (type, area, { states, measures, dates, listed = [], ...rest
   from: (ctx, plan) => ctx.db.selectFrom('documents').where(ofType(type, plan)),
   usual: IS_ISSUED,
   usualNote: 'issuedOnly',
-  measures: { total: money('total'), net: money('subtotal'), tax: money('taxTotal'), ...measures },
+  measures: { total: money('baseTotal'), net: money('baseSubtotal'), tax: money('baseTaxTotal'), ...measures },
   dates: { issued: day('issueDate'), ...dates },
   states: { ...UNISSUED, ...states },
   refs: {
@@ -82,13 +82,17 @@ const documentsOf = (type, area, { states, measures, dates, listed = [], ...rest
 const owed = (where, options) =>
   state(where, { alone: true, measure: 'balance', order: { by: 'due', direction: 'asc' }, ...options });
 
+// The paid share of what has come off an invoice.
+const PAID_IN_BASE = sql`(case when "creditedAmount" = 0 or total = balance then "baseTotal" - "baseBalance"
+  else cast(round(1.0 * ("baseTotal" - "baseBalance") / (total - balance) * "paidAmount") as bigint) end)`;
+
 const VIEWED = state(sql`"viewedAt" is not null`);
 
 const invoicesOf = (type, area) =>
   documentsOf(type, area, {
     measures: {
-      balance: money('balance'),
-      paid: money('paidAmount'),
+      balance: money('baseBalance'),
+      paid: money(PAID_IN_BASE),
       daysToPay: days(daysFrom('issueDate', 'paidOn'), { averaged: true, state: 'paid' }),
       daysOverdue: days((ctx) => daysFrom('dueDate', sql.lit(ctx.today))(ctx), { averaged: true, state: 'overdue' }),
     },

@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { endOfMonth, startOfMonth } from '#domain/dates.js';
 import { between } from '#server/db/queries.js';
 import {
+  BOOKED_AMOUNT,
+  BOOKED_TAX,
   dailyTotalsBetween,
   IS_BOOKED,
   IS_REVENUE,
@@ -35,9 +37,9 @@ const netOf = (where, sign = sql`1`) => ({
   isFigure: true,
   from: (ctx) => ctx.db.selectFrom('documents').where(where),
   measures: {
-    net: money(signed(sql`${sign} * (subtotal + "taxExpense")`)),
-    total: money(signed(sql`${sign} * total`)),
-    tax: money(signed(sql`${sign} * ("taxTotal" - "taxExpense")`)),
+    net: money(signed(sql`${sign} * ("baseSubtotal" + "baseTaxExpense")`)),
+    total: money(signed(sql`${sign} * "baseTotal"`)),
+    tax: money(signed(sql`${sign} * ("baseTaxTotal" - "baseTaxExpense")`)),
   },
   dates: { issued: day('issueDate') },
   refs: clientRefs('partyId'),
@@ -55,7 +57,7 @@ const revenueOfClients = {
 const revenueOfClientsBetween = {
   from: (ctx, { periods: [{ from, to }] }) =>
     between(ctx.db.selectFrom('documents').where(IS_REVENUE), sql`"issueDate" || ''`, from, to),
-  measures: { net: money(signed(sql`subtotal`)) },
+  measures: { net: money(signed(sql`"baseSubtotal"`)) },
   refs: { client: 'partyId' },
   readsPeriod: true,
   fits: ({ periods, groupBy, refs }) => periods.length === 1 && groupBy === 'client' && refs.length === 0,
@@ -93,10 +95,10 @@ export const linesOf = (where) => ({
   isFigure: true,
   from: (ctx) => linesWithDocuments(ctx).where(where),
   measures: {
-    net: money(signed(sql`amount`)),
+    net: money(signed(BOOKED_AMOUNT)),
     qty: quantity(signed(sql`qty`)),
-    total: money(signed(sql`(amount + tax)`)),
-    tax: money(signed(sql`tax`)),
+    total: money(signed(sql`(${BOOKED_AMOUNT} + ${BOOKED_TAX})`)),
+    tax: money(signed(BOOKED_TAX)),
   },
   dates: { issued: day('issueDate') },
   states: ITEM_KINDS,

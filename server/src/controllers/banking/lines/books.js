@@ -25,11 +25,11 @@ export const knownNumbers = (ctx) =>
 const invoicesOf = (ctx) => ctx.db.selectFrom('documents').where('type', 'in', INVOICE_TYPES);
 
 // A bill is usually paid under the supplier's own number.
-const asInvoice = ({ id, type, number, supplierNumber, partyId, issueDate, balance }) => ({
+const asInvoice = ({ id, type, number, supplierNumber, partyId, issueDate, baseBalance }) => ({
   id,
   partyId,
   issueDate,
-  balance,
+  balance: baseBalance,
   side: type === 'salesInvoice' ? 'sales' : 'purchases',
   numbers: [number, supplierNumber],
 });
@@ -97,12 +97,15 @@ async function otherAccounts(ctx, accountId) {
 export async function booksFor(ctx, accountId, lines, payerIds) {
   const [first, last] = [lines[0].date, lines.at(-1).date];
   const open = await invoicesOf(ctx)
-    .select(['id', 'type', 'number', 'supplierNumber', 'partyId', 'issueDate', 'balance'])
+    .select(['id', 'type', 'number', 'supplierNumber', 'partyId', 'issueDate', 'currency', 'baseBalance'])
     .where(IS_UNPAID)
     .execute();
   return {
     unit: 10 ** decimalsOf(ctx.workspace.currency),
-    invoices: open.map(asInvoice),
+    invoices: open.map((it) => ({
+      ...asInvoice(it),
+      otherCurrency: it.currency !== ctx.workspace.currency && it.currency,
+    })),
     settled: await settledInvoices(ctx, payerIds, addDays(first, -SETTLED_DAYS)),
     movements: await movementsOf(ctx, accountId, {
       from: addDays(first, -DAYS.returned),

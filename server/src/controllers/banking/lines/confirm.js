@@ -11,6 +11,7 @@ import { KINDS } from './kinds.js';
 import { presentLines } from './list.js';
 import { clearLines } from './release.js';
 import { bookableBy, matchLines } from './suggestions.js';
+import { reverseEntries } from '../../books/index.js';
 
 const LISTED_REFUSALS = 20;
 
@@ -78,6 +79,7 @@ const UNDOING = {
   expense: [voidExpense, () => 'purchases'],
   transfer: [deleteBankTransfer, () => 'banking'],
   other: [deleteOtherMoney, () => 'banking'],
+  exchange: [(ctx, { id }) => reverseEntries(ctx, { id })],
   filing: [(ctx, { id }) => changePaymentAccount(ctx, { id, bankAccountId: null })],
 };
 

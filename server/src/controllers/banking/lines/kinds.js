@@ -8,6 +8,7 @@ import { groupedBy } from '#server/matching/lists.js';
 import { providerName, recordReceipt, refundPayment } from '../../payments/index.js';
 import { createOtherMoney } from '../otherMoney.js';
 import { createBankTransfer } from '../transfers.js';
+import { addExchangeDifference, foreignPaymentsIn, receiptFor } from './otherCurrencies.js';
 
 const firmsWord = ({ workspace }, key, replace = {}) =>
   translator(workspace.defaultLanguage)(`statements:${key}`, { replace });
@@ -31,10 +32,11 @@ async function invoices(ctx, booking, plan) {
   const payers = chosen.length ? [...groupedBy(chosen, ({ partyId }) => partyId)] : [[plan.partyId, []]];
   const paid = [];
   for (const [at, [partyId, own]] of payers.entries()) {
-    const amount = at === payers.length - 1 ? left : Math.min(left, sumOf(own, 'balance'));
+    const amount = at === payers.length - 1 ? left : Math.min(left, sumOf(own, 'baseBalance'));
     if (left === 0) break;
     left -= amount;
-    const receipt = { ...booking.details, partyId, side, amount, keepRest, inAdvance: own.length === 0 };
+    const sum = receiptFor(ctx, amount, own, payers.length === 1 ? plan.settles : null);
+    const receipt = { ...booking.details, ...sum, partyId, side, keepRest, inAdvance: own.length === 0 };
     const { payments } = await recordReceipt(ctx, { ...receipt, documentIds: own.map(({ id }) => id) });
     booking.made.push({ type: 'payment', id: payments[0].id });
     for (const { id } of payments) await booking.addCash({ paymentId: id });
@@ -62,11 +64,15 @@ async function payout(ctx, booking, plan) {
   const isOnline = (it) => !it.isLinked && CONNECTABLE_PROVIDERS.includes(it.method);
   const movements = await booking.findMovements(plan.movementIds, isOnline);
   const { amount, date, bankAccountId } = booking.line;
-  const fee = sumOf(movements, 'amount') - amount;
+  const missing = sumOf(movements, 'amount') - amount;
+  // With payments in another currency, whatever the fee does not explain is the provider's rate.
+  const foreign = await foreignPaymentsIn(ctx, movements);
+  const fee = foreign.length ? (plan.fee ?? Math.max(0, missing)) : missing;
   const [holder, another] = new Set(movements.map((it) => (it.isElsewhere && it.bankAccountId) || bankAccountId));
   if (fee < 0 || amount < 0) throw conflict('statements:doesNotAddUp');
   if (another) throw conflict('statements:severalAccounts');
   await booking.link(movements);
+  await addExchangeDifference(ctx, booking, foreign, fee - missing, holder);
   const provider = movements[0].method;
   await booking.addFee(fee, firmsWord(ctx, 'providerFee', { provider: providerName(ctx, provider) }), holder);
   if (holder !== bankAccountId) {
@@ -86,7 +92,9 @@ async function returned(ctx, booking, plan) {
   const { reference: _, ...details } = booking.details;
   for (const { paymentId, amount } of parts.toReversed()) {
     const note = firmsWord(ctx, 'returnedByBank');
-    const { id } = await refundPayment(ctx, { ...details, id: paymentId, amount: Math.abs(amount), note });
+    const { amount: paid } = await ctx.db.find('payments', paymentId);
+    const sum = { amount: paid, baseAmount: Math.abs(amount) };
+    const { id } = await refundPayment(ctx, { ...details, ...sum, id: paymentId, note });
     booking.made.push({ type: 'refund', id });
     await booking.addCash({ refundId: id });
   }

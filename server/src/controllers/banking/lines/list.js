@@ -22,7 +22,12 @@ async function rowsById(ctx, table, columns, ids) {
 // Answers a function that adds the names behind a suggestion's ids.
 export async function namer(ctx, plans) {
   const shownOf = ({ documentIds = [] }) => documentIds.slice(0, NAMED_DOCUMENTS);
-  const documents = await rowsById(ctx, 'documents', ['number', 'balance'], plans.flatMap(shownOf));
+  const documents = await rowsById(
+    ctx,
+    'documents',
+    ['number', 'balance', 'currency', 'baseBalance'],
+    plans.flatMap(shownOf),
+  );
   const parties = await rowsById(
     ctx,
     'clients',

@@ -34,6 +34,7 @@ function cashEntries(ctx, accountId, { from, to }) {
     )
     .select(['payments.receiptId', 'payments.reference', 'payments.providerRef', METHOD.as('method')])
     .select(['documents.number', 'documents.supplierNumber', 'documents.isExpense', 'documents.categoryId'])
+    .select('entries.currency')
     .where('entries.cash', '<>', 0)
     .where('entries.reversesId', 'is', null)
     .where(sql`not exists (select 1 from "ledgerEntries" as undone where undone."reversesId" = entries.id)`)
@@ -51,7 +52,7 @@ function cashEntries(ctx, accountId, { from, to }) {
 const sumKeyOf = (it) =>
   [it.refundId ?? it.receiptId ?? it.paymentId ?? it.id, it.date, it.cash > 0, it.bankAccountId].join();
 
-function fromEntries(entries, accountId) {
+function fromEntries(ctx, entries, accountId) {
   const [{ id, date, side, partyId, method, bankAccountId, refundId, providerRef, isExpense, categoryId }] = entries;
   const distinct = (...names) => [...new Set(entries.flatMap((it) => names.map((name) => it[name])).filter(Boolean))];
   const parts = entries.map((it) => ({ recordId: it.id, amount: signedCash(it), paymentId: it.paymentId }));
@@ -60,6 +61,7 @@ function fromEntries(entries, accountId) {
     ...{ type: refundId ? 'refund' : 'payment', partyId: isExpense ? undefined : partyId },
     ...{ documentIds: distinct('documentId'), numbers: distinct('number', 'supplierNumber', 'reference') },
     isLinked: entries.some(({ lineId }) => lineId),
+    isForeign: entries[0].currency !== ctx.workspace.currency,
     isInAccount: bankAccountId === accountId,
     // A refund that names no account cannot be filed under one afterwards.
     isElsewhere: bankAccountId ? bankAccountId !== accountId : Boolean(refundId && !providerRef),
@@ -82,7 +84,7 @@ export async function movementsOf(ctx, accountId, days) {
   const entries = groupedBy(await cashEntries(ctx, accountId, days), sumKeyOf);
   const transfers = await rowsOf('bankTransfers', 'fromAccountId', 'toAccountId');
   return [
-    ...[...entries.values()].map((own) => fromEntries(own, accountId)),
+    ...[...entries.values()].map((own) => fromEntries(ctx, own, accountId)),
     ...transfers.map((it) =>
       it.toAccountId === accountId
         ? fromRow(it, it.amount, { type: 'transferIn', accountId: it.fromAccountId })

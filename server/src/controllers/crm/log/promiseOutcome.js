@@ -19,14 +19,14 @@ const promisesOf = (ctx, clientId) =>
 const settlementsSince = (ctx, clientId, since) =>
   ctx.db
     .selectFrom('ledgerEntries')
-    .select([total(sql`paid + credited`).as('left'), sql`min(kind)`.as('kind')])
+    .select([total('baseSettled').as('left'), sql`min(kind)`.as('kind')])
     .select([sql`min("createdAt")`.as('enteredAt'), sql`min(date)`.as('date')])
     .where('partyId', '=', clientId)
     .where('side', '=', 'sales')
     .where('date', '>=', addDays(since, -BACKDATING_DAYS))
     .where('createdAt', '>=', since)
     .groupBy([sql`coalesce("paymentId", "returnId", "documentId")`, sql`kind = 'writeOff'`])
-    .having(total(sql`paid + credited`), '>', 0)
+    .having(total('baseSettled'), '>', 0)
     .orderBy('enteredAt')
     .execute();
 

@@ -97,7 +97,7 @@ export const invoiceStore = {
         const made = await createClients(ctx, missing);
         missing.forEach((party, at) => Object.assign(party, made[at]));
         const documents = await createOpenInvoices(ctx, type, invoices, { pauseReminders: !isBill && !facts.remind });
-        debts.push(...documents.map(({ issueDate, partyId, balance }) => ({ issueDate, partyId, balance })));
+        debts.push(...documents.map(({ issueDate, partyId, baseBalance }) => ({ issueDate, partyId, baseBalance })));
         return { client: made, document: documents };
       },
       async close() {

@@ -85,7 +85,7 @@ async function demandCreditWithinDeal(ctx, { deposits, invoice }) {
     .where('type', '=', 'salesReturn')
     .where('status', 'in', ISSUED_STATUSES)
     .executeTakeFirst();
-  if (credited > billed) throw conflict('proposals:creditExceedsJob', { total: ctx.money(billed) });
+  if (credited > billed) throw conflict('proposals:creditExceedsJob', { total: ctx.money(billed, invoice.currency) });
 }
 
 // Call this after a document has changed. It refuses what would bill a deal twice, leave part of it unbilled or credit
@@ -98,7 +98,8 @@ export async function settleDeal(ctx, changed) {
   if (isNewCredit) await demandCreditWithinDeal(ctx, deal);
   if (!billing.isDeposit) return;
   const { invoice, unbilled, proposal } = deal;
-  if (unbilled < 0) throw conflict('proposals:depositsExceedJob', { total: ctx.money(proposal.total) });
+  if (unbilled < 0)
+    throw conflict('proposals:depositsExceedJob', { total: ctx.money(proposal.total, proposal.currency) });
   // A draft was never deducted.
   if (!invoice || !changed.sentAt) return;
   if (changed === billing && isIssued(invoice)) throw conflict('proposals:alreadyInvoiced', { number: invoice.number });

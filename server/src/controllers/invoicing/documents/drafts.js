@@ -6,7 +6,14 @@ import { attachUpload, findActive } from '../../workspace/index.js';
 import { checkCategory } from './category.js';
 import { settleDeal } from './deal.js';
 import { prepareDealLines } from './dealLines.js';
-import { changeDocument, documentSearchText, linesOf } from '../../books/index.js';
+import {
+  baseFiguresOf,
+  changeDocument,
+  documentSearchText,
+  exchangeTermsOf,
+  linesOf,
+  typedTermsOf,
+} from '../../books/index.js';
 import { findDraft, presentDocument } from './find.js';
 import { insertLines, prepareLines, replaceLines } from './lines.js';
 import { numberForDraft } from '../numbering/takeNumber.js';
@@ -34,8 +41,13 @@ export async function checkChoices(ctx, input, before = {}) {
 export async function insertDraft(ctx, party, fields, preparedLines) {
   const options = optionsAfter(usualPricing(ctx.workspace, fields), fields);
   const { lines: pricedLines, totals } = priceToSave({ ...fields, ...options }, preparedLines);
+  const terms = exchangeTermsOf(ctx, fields);
+  const baseFigures = baseFiguresOf(ctx, { ...terms, ...totals });
   const values = {
     ...fields,
+    ...terms,
+    ...baseFigures,
+    baseBalance: baseFigures.baseTotal,
     ...datesOf(ctx, party, fields),
     ...options,
     ...totals,
@@ -56,10 +68,12 @@ export async function createDocument(ctx, { lines, restock, ...fields }) {
   const party = await findActive(ctx, 'clients', fields.partyId, 'partyId');
   await checkChoices(ctx, fields);
   const notes = fields.notes ?? usualNotesOf(fields, ctx.workspace);
+  const currency = fields.currency ?? party.currency ?? ctx.workspace.currency;
+  const terms = await typedTermsOf(ctx, { ...fields, currency });
   const draft = await insertDraft(
     ctx,
     party,
-    { ...fields, notes, ...(isReturn(fields) && { restock }) },
+    { ...fields, ...terms, notes, ...(isReturn(fields) && { restock }) },
     await prepareLines(ctx, { ...fields, party }, lines),
   );
   await warnOfDuplicates(ctx, draft);
@@ -82,6 +96,18 @@ async function repriced(ctx, draft, party, fields, lines) {
   return { options, ...priceToSave({ ...draft, ...options }, await editedLines(ctx, draft, party, lines)) };
 }
 
+// A credit note keeps its invoice's currency and rate, and an invoice of a deal its proposal's currency.
+function termsAfter(ctx, before, fields) {
+  const currency = fields.currency ?? before.currency;
+  const isSame = currency === before.currency;
+  const exchangeRate = fields.exchangeRate ?? (isSame ? before.exchangeRate : undefined);
+  if (isSame && exchangeRate === before.exchangeRate) return { currency, exchangeRate };
+  if (returnsInvoice(before) || (before.proposalId && !isSame)) {
+    throw invalid({ [isSame ? 'exchangeRate' : 'currency']: 'documents:fixedField' });
+  }
+  return typedTermsOf(ctx, { currency, exchangeRate });
+}
+
 export async function updateDocument(ctx, { id, type, lines, ...fields }) {
   const before = await findDraft(ctx, id);
   const changesParty = Boolean(fields.partyId) && fields.partyId !== before.partyId;
@@ -97,7 +123,8 @@ export async function updateDocument(ctx, { id, type, lines, ...fields }) {
   const { options, lines: pricedLines, totals } = await repriced(ctx, before, party, fields, lines);
   const dates = datesOf(ctx, party, { ...before, ...fields });
   if (returnsInvoice(before)) checkReturnDate(await ctx.db.find('documents', before.sourceDocId), dates.issueDate);
-  const changes = { ...fields, ...dates, partyName: party.name, ...options, ...totals };
+  const terms = await termsAfter(ctx, before, fields);
+  const changes = { ...fields, ...terms, ...dates, partyName: party.name, ...options, ...totals };
   const draft = await changeDocument(ctx, before, changes);
   ctx.audit('edit', 'document', draft, { before });
   await warnOfDuplicates(ctx, draft);

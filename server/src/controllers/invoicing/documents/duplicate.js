@@ -15,6 +15,7 @@ export async function copyAsDraft(ctx, original, overrides) {
   const fields = {
     type,
     warehouseId,
+    currency: original.currency,
     categoryId: original.categoryId,
     restock,
     orderReference,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { typesBookedOn } from '#domain/documents.js';
 import { between, filtered, total } from '#server/db/queries.js';
-import { CATEGORY, euSupplies, IS_BOOKED, signed, VAT_ID } from '../../books/index.js';
+import { BOOKED_AMOUNT, BOOKED_TAX, CATEGORY, euSupplies, IS_BOOKED, signed, VAT_ID } from '../../books/index.js';
 
 // A figure by item or by tax rate counts only some of a document's lines.
 const lineFiltersOf = ({ itemId, withoutItem, taxRate }) =>
@@ -69,8 +69,10 @@ export function shareOf(ctx, figure) {
     );
     return (basis === 'cash' ? share : signed(share)).as('amount');
   }
-  if (ofExpensedTax) return signed(sql`"taxExpense"`).as('amount');
-  if (filters.length) return signed(fromLines(ofTax ? sql`sum(tax)` : sql`sum(amount)`, filters)).as('amount');
+  if (ofExpensedTax) return signed(sql`"baseTaxExpense"`).as('amount');
+  if (filters.length) return signed(fromLines(total(ofTax ? BOOKED_TAX : BOOKED_AMOUNT), filters)).as('amount');
   // Tax that cannot be recovered counts as an expense, and not as tax.
-  return signed(ofTax ? sql`("taxTotal" - "taxExpense")` : sql`(subtotal + "taxExpense")`).as('amount');
+  return signed(ofTax ? sql`("baseTaxTotal" - "baseTaxExpense")` : sql`("baseSubtotal" + "baseTaxExpense")`).as(
+    'amount',
+  );
 }

@@ -8,18 +8,21 @@ import { newId } from '#server/db/scope.js';
 import { inTurns } from '#server/formats/slices.js';
 import { addToClientTotals } from '../../crm/index.js';
 import { removeUnused } from '../../workspace/index.js';
-import { demandOpenDay, documentSearchText } from '../../books/index.js';
+import { baseFiguresOf, demandOpenDay, documentSearchText, exchangeTermsOf } from '../../books/index.js';
 import { partiesWith } from './parties.js';
 
 const wholeInvoice = memoize((language) => translator(language)('imports:line.whole'));
 
-function describe(ctx, language, { balance, originalTotal }) {
+function describe(ctx, language, { balance, originalTotal, currency }) {
   if (!(originalTotal > balance)) return wholeInvoice(language);
-  const total = formatMoney(originalTotal, ctx.workspace.currency, language);
+  const total = formatMoney(originalTotal, currency ?? ctx.workspace.currency, language);
   return translator(language)('imports:line.rest', { total });
 }
 
-function documentOf(ctx, type, { party, number, supplierNumber, orderReference, issueDate, dueDate, balance }) {
+function documentOf(ctx, type, invoice) {
+  const { party, number, supplierNumber, orderReference, issueDate, dueDate, balance } = invoice;
+  const figures = { ...exchangeTermsOf(ctx, invoice), subtotal: balance, taxExpense: 0, total: balance, balance };
+  const baseFigures = baseFiguresOf(ctx, figures);
   return {
     id: newId(),
     createdAt: ctx.now,
@@ -35,9 +38,9 @@ function documentOf(ctx, type, { party, number, supplierNumber, orderReference, 
     partyName: party.name,
     parties: partiesWith(ctx, party),
     searchText: documentSearchText({ number, supplierNumber, orderReference, partyName: party.name }),
-    subtotal: balance,
-    total: balance,
-    balance,
+    ...figures,
+    ...baseFigures,
+    baseBalance: baseFigures.baseTotal,
     unpaid: true,
     issueDate,
     dueDate: dueDate ?? addDays(issueDate, party.paymentTerms ?? ctx.workspace.paymentTerms),
@@ -46,14 +49,14 @@ function documentOf(ctx, type, { party, number, supplierNumber, orderReference, 
 
 async function addUpBy(key, debts, add) {
   const sums = new Map();
-  for (const debt of debts) sums.set(debt[key], (sums.get(debt[key]) ?? 0) + debt.balance);
+  for (const debt of debts) sums.set(debt[key], (sums.get(debt[key]) ?? 0) + debt.baseBalance);
   for await (const some of inTurns([...sums])) for (const [value, sum] of some) await add(value, sum);
 }
 
-// Adds imported invoices, each { issueDate, partyId, balance }, to the stored totals: once for each day and each party.
+// Adds imported invoices, each { issueDate, partyId, baseBalance }, to the stored totals: once for each day and each party.
 export async function addToOwedTotals(ctx, type, debts) {
-  const figures = (balance) => figuresOf({ type, status: 'sent', imported: true, balance });
-  if (debts.length) await ctx.db.accumulate('issuedTotals', { type }, { total: sumOf(debts, 'balance') });
+  const figures = (baseBalance) => figuresOf({ type, status: 'sent', imported: true, baseBalance });
+  if (debts.length) await ctx.db.accumulate('issuedTotals', { type }, { total: sumOf(debts, 'baseBalance') });
   await addUpBy('issueDate', debts, async (date, sum) => {
     await demandOpenDay(ctx, date);
     await ctx.db.accumulate('dailyTotals', { date }, figures(sum));
@@ -104,7 +107,7 @@ async function tracedAmong(ctx, ids) {
 
 export async function removeUnusedInvoices(ctx, ids) {
   const outcome = await removeUnused(ctx, 'documents', ids, () => tracedAmong(ctx, ids));
-  const reversed = outcome.removed.map((document) => ({ ...document, balance: -document.balance }));
+  const reversed = outcome.removed.map((document) => ({ ...document, baseBalance: -document.baseBalance }));
   await addToOwedTotals(ctx, reversed[0]?.type, reversed);
   return outcome;
 }

@@ -62,7 +62,13 @@ export async function prepareLines(ctx, { type, party, savedLines = [] }, typedL
 }
 
 async function storeLines(ctx, documentId, pricedLines, idOf) {
-  const rows = pricedLines.map((line, position) => ({ ...line, id: idOf(line), documentId, position }));
+  // What a copied line was worth in the books belongs to its original.
+  const rows = pricedLines.map(({ baseAmount: _amount, baseTax: _tax, baseTaxes: _taxes, ...line }, position) => ({
+    ...line,
+    id: idOf(line),
+    documentId,
+    position,
+  }));
   await ctx.db.insertMany('documentLines', rows);
   return rows;
 }

@@ -8,7 +8,7 @@ import { partiesOf } from './parties.js';
 export const SUMMARY_COLUMNS =
   `id version type number status partyId partyName issueDate dueDate subtotal taxTotal total
   paidAmount creditedAmount writtenOff balance sourceDocId warehouseId viewedAt deliveredAt
-  proposalId supersededById isDeposit revision`.split(/\s+/);
+  currency baseTotal baseBalance proposalId supersededById isDeposit revision`.split(/\s+/);
 
 // A literal, as SQLite uses the index of unpaid invoices only when it sees the condition itself.
 export const IS_UNPAID = sql`unpaid`;

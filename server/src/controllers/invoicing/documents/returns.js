@@ -32,6 +32,8 @@ export async function createReturn(ctx, { id, lines: wanted, issueDate, notes, r
   const fields = {
     type: DOCUMENT_TYPES[invoice.type].returnType,
     sourceDocId: id,
+    currency: invoice.currency,
+    exchangeRate: invoice.exchangeRate,
     imported: invoice.imported,
     warehouseId: invoice.warehouseId,
     orderReference: invoice.orderReference,
@@ -57,6 +59,8 @@ export async function creditReturn(ctx, issuedReturn) {
     document: invoice,
     partyId,
     side: sideOf(issuedReturn),
+    currency: issuedReturn.currency,
+    worth: issuedReturn.baseTotal,
     returnId: id,
     date: postingDate(ctx, 'creditNote', issueDate, { field: 'issueDate', invoice }),
     credited,

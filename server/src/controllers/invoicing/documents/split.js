@@ -1,4 +1,5 @@
 import { isUnpaid } from '#domain/documents.js';
+import { partsWorth } from '#domain/exchange.js';
 import { sumOf } from '#domain/money.js';
 import { conflict, invalid } from '#server/errors.js';
 import { changeDocument } from '../../books/index.js';
@@ -13,7 +14,10 @@ function checkPlan(ctx, invoice, instalments) {
   });
   if (sumOf(instalments, 'amount') === invoice.balance) return;
   throw invalid({
-    instalments: { key: 'documents:instalments.mustAddUp', params: { balance: ctx.money(invoice.balance) } },
+    instalments: {
+      key: 'documents:instalments.mustAddUp',
+      params: { balance: ctx.money(invoice.balance, invoice.currency) },
+    },
   });
 }
 
@@ -25,13 +29,16 @@ export async function splitInvoice(ctx, { id, version, instalments }) {
   if (hasInstalments) checkPlan(ctx, before, instalments);
 
   await ctx.db.deleteFrom('instalments').where('documentId', '=', id).execute();
+  const worthOf = partsWorth({ amount: before.balance, baseAmount: before.baseBalance });
+  const valued = instalments.map((it) => ({ ...it, baseAmount: worthOf(it.amount) }));
   const rowOf = (instalment, index) => ({
     ...instalment,
     documentId: id,
     later: sumOf(instalments.slice(index + 1), 'amount'),
+    baseLater: sumOf(valued.slice(index + 1), 'baseAmount'),
     isFirst: index === 0,
   });
-  await ctx.db.insertMany('instalments', instalments.map(rowOf));
+  await ctx.db.insertMany('instalments', valued.map(rowOf));
   const after = await changeDocument(ctx, before, {
     version,
     hasInstalments,

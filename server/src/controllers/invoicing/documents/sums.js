@@ -3,8 +3,8 @@ import { total } from '#server/db/queries.js';
 import { notYetDue } from '../../crm/index.js';
 
 // A document's total and balance in the workspace's currency, which is what may be added up and compared.
-export const BOOK_TOTAL = sql.ref('documents.total');
-export const BOOK_BALANCE = sql.ref('documents.balance');
+export const BOOK_TOTAL = sql.ref('documents.baseTotal');
+export const BOOK_BALANCE = sql.ref('documents.baseBalance');
 
 // Of an invoice that is past its due date: the part of its balance that is late.
 export const lateBalance = (ctx) => sql`(${BOOK_BALANCE} - ${notYetDue(ctx.today)})`;

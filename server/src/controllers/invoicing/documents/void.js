@@ -42,6 +42,7 @@ export async function correctDocument(ctx, { id }) {
   const { issueDate, dueDate, supplierNumber, attachmentUrl, privateNotes, proposalId, isDeposit } = invoice;
   return copyAsDraft(ctx, invoice, {
     sourceDocId: id,
+    exchangeRate: invoice.exchangeRate,
     issueDate,
     dueDate,
     supplierNumber,

@@ -19,9 +19,10 @@ async function billNumbered(ctx, others, supplierNumber) {
   return bills.find((bill) => fold(bill.supplierNumber) === wanted);
 }
 
-export async function warnOfDuplicates(ctx, { id, sourceDocId, type, partyId, issueDate, total, supplierNumber }) {
+export async function warnOfDuplicates(ctx, document) {
+  const { id, sourceDocId, type, partyId, issueDate, currency, total, supplierNumber } = document;
   const others = { id, sourceId: sourceDocId ?? id, partyId, type };
-  const twin = await otherLiveDocuments(ctx.db, { ...others, issueDate, total })
+  const twin = await otherLiveDocuments(ctx.db, { ...others, issueDate, currency, total })
     .limit(1)
     .executeTakeFirst();
   if (twin) ctx.warn('documents:duplicateDocument', twin);

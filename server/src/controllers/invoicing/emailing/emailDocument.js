@@ -28,7 +28,7 @@ function cardOf(document, { due, link }, { t, money, date }) {
 
 async function draftOf(ctx, document) {
   const { language, party } = await partiesOf(ctx, document);
-  const { t, money, date } = formatsIn(ctx, language);
+  const { t, money, date } = formatsIn(ctx, language, { currency: document.currency });
   const link = publishedUrlOf(ctx, document);
   const replaced = await replacedNumberOf(ctx, document);
   const replacement = replaced && t('mail:replaces', { number: replaced });

@@ -12,7 +12,7 @@ import { partiesOf } from '../documents/parties.js';
 import { publishedUrlOf } from '../sharing/links.js';
 import { facturXOf } from './facturX.js';
 import { payCodeOf } from './payCode.js';
-import { lineTable, totalRows } from './figures.js';
+import { baseTaxRows, lineTable, totalRows } from './figures.js';
 import { formatsIn } from '../formatsIn.js';
 
 const BADGE_TONES = { draft: 'plain', void: 'bad', declined: 'bad', paid: 'good', accepted: 'good' };
@@ -44,6 +44,8 @@ export async function factsOf(ctx, document, { t, date, percent }) {
     .map(labelled);
 }
 
+const asLines = (rows) => rows.map((row) => row.join(': ')).join('\n');
+
 function linkOf(ctx, document, t) {
   const url = document.status !== 'void' && publishedUrlOf(ctx, document);
   const isOpenProposal = document.type === 'proposal' && document.status === 'sent';
@@ -59,7 +61,10 @@ function badgeOf(document, t) {
 // Answers { body, type, fileName } for a whole row of `documents`. Call it outside a transaction.
 export async function documentPdf(ctx, document) {
   const [{ language, firm, party }, lines] = [await partiesOf(ctx, document), await linesOf(ctx, document.id)];
-  const formats = formatsIn(ctx, language, localeOf({ language, firm, party }));
+  const formats = formatsIn(ctx, language, {
+    locale: localeOf({ language, firm, party }),
+    currency: document.currency,
+  });
   const { t } = formats;
   const { type, status, number } = document;
   const asksForPayment = type === 'salesInvoice' && (status === 'draft' || isUnpaid(document));
@@ -86,8 +91,9 @@ export async function documentPdf(ctx, document) {
     payCode: payCodeOf(ctx, document, amountDue({ ...document, instalments }, ctx.today), formats),
     facturX: await facturXOf(ctx, document),
     sections: [
+      ['', asLines(baseTaxRows(ctx, document, lines, formats))],
       ['', wordingOf(document, lines, firm)],
-      [t('terms:instalment.title'), asksForPayment && plan.map((row) => row.join(': ')).join('\n')],
+      [t('terms:instalment.title'), asksForPayment && asLines(plan)],
       // Today's, as on the shared page, in case the firm has changed banks since.
       [t('pdf:paymentInstructions'), asksForPayment && howToPay(ctx.workspace)],
       [t('pdf:notes'), document.notes],

@@ -1,7 +1,9 @@
 import { isInvoice, isIssued, settlementOf } from '#domain/documents.js';
+import { inBase } from '#domain/exchange.js';
 import { isUntaxedBy, priceText, taxText } from '#domain/lineTexts.js';
 import { percentOf, sumOf } from '#domain/money.js';
 import { hasQuantity, isCounted, isHeading, summaryOf } from '#domain/pricing/index.js';
+import { taxLabel } from '#domain/reportTable.js';
 
 // A column that says nothing on any line is left out.
 export function lineTable({ pricesIncludeTax }, lines, formats) {
@@ -64,4 +66,18 @@ export function totalRows(document, lines, formats) {
     ...settled.map(([name, amount]) => [t(`pdf:${name}`), money(-amount)]),
     [t('pdf:balance'), money(document.balance)],
   ];
+}
+
+// A tax office wants the tax in its own currency, with the rate that was used.
+export function baseTaxRows({ workspace: { currency: base } }, document, lines, { t, money, exchangeRate, locale }) {
+  if (document.currency === base || document.type === 'proposal' || document.taxTotal === 0) return [];
+  const taxRow = ({ name, rate, amount }) => [
+    t('pdf:taxInCurrency', {
+      name: taxLabel({ name: name || t('pdf:taxName'), taxRate: rate }, locale),
+      currency: base,
+    }),
+    money(amount, base),
+  ];
+  const { taxes } = summaryOf(inBase(lines, document, base));
+  return [...taxes.filter(({ rate }) => rate).map(taxRow), [t('pdf:exchangeRate'), exchangeRate(document)]];
 }

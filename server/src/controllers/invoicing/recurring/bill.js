@@ -43,14 +43,14 @@ function announce(ctx, schedule, event, invoice) {
     client: { name: partyName },
     invoice: {
       number: nameOf(invoice, translator(language)),
-      total: formatMoney(total, ctx.workspace.currency, language),
+      total: formatMoney(total, invoice.currency, language),
     },
   });
   return tellAuthorAndOwners(ctx, schedule, { event, values, link: `/documents/${id}` });
 }
 
 async function makeInvoice(ctx, schedule) {
-  const { id: recurringId, nextDate: date, paymentTerms, warehouseId, orderReference, notes } = schedule;
+  const { id: recurringId, nextDate: date, paymentTerms, warehouseId, orderReference, notes, currency } = schedule;
   const party = await ctx.db.find('clients', schedule.partyId);
   if (party.archived) throw conflict('documents:recurring.clientArchived');
   const issueDate = postingDate(ctx, 'recurring', date);
@@ -70,6 +70,7 @@ async function makeInvoice(ctx, schedule) {
       ...pricingOfSchedule(ctx, schedule),
       warehouseId,
       orderReference,
+      currency,
       notes: fill(notes),
     },
     lines,

@@ -8,6 +8,7 @@ import { namingTax } from '../documents/lineTaxes.js';
 import { warehouseFor } from '../documents/stock.js';
 import { optionsAfter, priceToSave } from '../documents/totals.js';
 import { priceSchedule, showRecurring } from './read.js';
+import { exchangeTermsOf, rememberRate } from '../../books/index.js';
 
 const TYPE = 'salesInvoice';
 
@@ -23,7 +24,7 @@ function timingOf(ctx, before, next) {
 }
 
 // Refuses now, to the person at the form, what would otherwise fail on the day.
-async function checkedValues(ctx, before, fields, lines) {
+async function checkedValues(ctx, before, { exchangeRate: _rate, ...fields }, lines) {
   const next = { ...before, ...fields };
   if (next.mode === 'send') ctx.demand('invoices', 'edit');
   if (next.partyId !== before.partyId) await findActive(ctx, 'clients', next.partyId, 'partyId');
@@ -55,7 +56,10 @@ async function priced(ctx, before, fields, typed) {
     ? await prepareLines(ctx, { type: TYPE, party }, typed)
     : (await priceSchedule(ctx, before)).lines;
   const { lines, totals } = priceToSave({ type: TYPE, taxRounding, ...options }, prepared);
-  return { lines, columns: { ...options, total: totals.total } };
+  // It keeps no rate: each invoice takes the latest, which one that is typed here becomes.
+  const terms = exchangeTermsOf(ctx, { ...fields, currency: fields.currency ?? before.currency ?? party.currency });
+  if (fields.exchangeRate) await rememberRate(ctx, terms);
+  return { lines, columns: { ...options, currency: terms.currency, total: totals.total } };
 }
 
 export async function repriceSchedulesWith(ctx, taxId) {

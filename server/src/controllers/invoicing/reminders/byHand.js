@@ -1,5 +1,6 @@
 import { addSeconds } from '#domain/dates.js';
-import { sumOf } from '#domain/money.js';
+import { toBase } from '#domain/exchange.js';
+import { sumsByCurrency } from '#domain/money.js';
 import { conflict, notFound } from '#server/errors.js';
 import { demandMailServer, mailsAbout, presentMail } from '../../notifications/index.js';
 import { billingAddressesOf } from '../emailing/recipients.js';
@@ -23,7 +24,7 @@ function toRemindOf(invoices) {
   return open.some(({ isOverdue }) => isOverdue) ? open.filter(({ isOverdue }) => isOverdue) : open;
 }
 
-function describe({ client, invoices, hold = null, paused = hold === 'clientPaused' }) {
+function describe(ctx, { client, invoices, hold = null, paused = hold === 'clientPaused' }) {
   const named = toRemindOf(invoices);
   const sorted = (field) =>
     invoices
@@ -37,7 +38,8 @@ function describe({ client, invoices, hold = null, paused = hold === 'clientPaus
     remindedAt: sorted('remindedAt').at(-1) ?? null,
     to: billingAddressesOf(client),
     count: named.length,
-    amount: sumOf(named, 'owed'),
+    amount: named.reduce((sum, it) => sum + toBase(it.owed, it, ctx.workspace.currency), 0),
+    amounts: sumsByCurrency(named, 'owed'),
   };
 }
 
@@ -56,9 +58,9 @@ async function remindNow(ctx, { client, invoices }) {
   return presentMail(mail);
 }
 
-export const showInvoiceReminders = async (ctx, { id }) => describe(await invoiceStanding(ctx, id));
+export const showInvoiceReminders = async (ctx, { id }) => describe(ctx, await invoiceStanding(ctx, id));
 
-export const showClientReminders = async (ctx, { id }) => describe(await standingOf(ctx, id));
+export const showClientReminders = async (ctx, { id }) => describe(ctx, await standingOf(ctx, id));
 
 export const remindOfInvoice = async (ctx, { id }) => remindNow(ctx, await invoiceStanding(ctx, id));
 

@@ -1,8 +1,9 @@
 import { daysBetween } from '#domain/dates.js';
+import { fromBase } from '#domain/exchange.js';
 import { percentOf, sumOf } from '#domain/money.js';
 import { interestOn } from '#domain/reminders.js';
 import { exists } from '#server/db/queries.js';
-import { postingDate } from '../../books/index.js';
+import { exchangeTermsOf, postingDate } from '../../books/index.js';
 import { insertDraft } from '../documents/drafts.js';
 import { recordEvent } from '../documents/history.js';
 import { prepareLines } from '../documents/lines.js';
@@ -32,10 +33,12 @@ async function interestLines(ctx, invoice, rate, { t, money, percent, date }) {
 
 async function linesFor(ctx, client, invoice) {
   const { feeAmount, feePercent, interestRate } = invoice.step;
-  const formats = formatsIn(ctx, client.language ?? ctx.workspace.defaultLanguage);
+  const formats = formatsIn(ctx, client.language ?? ctx.workspace.defaultLanguage, { currency: invoice.currency });
+  // A fixed fee is set in the workspace's currency.
+  const fixed = fromBase(feeAmount ?? 0, exchangeTermsOf(ctx, { currency: invoice.currency }), ctx.workspace.currency);
   const fee = {
     description: formats.t('mail:lateFee.fee', { number: invoice.number }),
-    unitPrice: (feeAmount ?? 0) + percentOf(invoice.owed, feePercent ?? 0),
+    unitPrice: fixed + percentOf(invoice.owed, feePercent ?? 0),
   };
   const interest = interestRate ? await interestLines(ctx, invoice, interestRate, formats) : [];
   return {
@@ -58,7 +61,7 @@ export async function chargeLateFee(ctx, client, invoice) {
   const draft = await insertDraft(
     ctx,
     client,
-    { type, issueDate, dueDate: issueDate },
+    { type, issueDate, dueDate: issueDate, currency: invoice.currency },
     await prepareLines(ctx, { type }, typed),
   );
   const fee = await issueDraft(ctx, await ctx.db.find('documents', draft.id));

@@ -1,4 +1,4 @@
-import { sumOf } from '#domain/money.js';
+import { formatSums, sumsByCurrency } from '#domain/money.js';
 import { OVERDUE_TONES, TONE_EVENTS } from '#domain/reminders.js';
 import { compose, sendMail } from '../../notifications/index.js';
 import { recordDelivery } from '../emailing/emailDocument.js';
@@ -22,7 +22,8 @@ async function contentOf(ctx, client, invoices, { byHand, tones }) {
   const language = client.language ?? ctx.workspace.defaultLanguage;
   const { t, money, date } = formatsIn(ctx, language);
   const entryOf = (invoice) => {
-    const replace = { number: invoice.number, balance: money(invoice.balance), dueDate: date(invoice.dueDate) };
+    const balance = money(invoice.balance, invoice.currency);
+    const replace = { number: invoice.number, balance, dueDate: date(invoice.dueDate) };
     return [
       t(invoice.lateInvoiceId ? 'mail:lateFee.line' : 'mail:reminderLine', { replace }),
       publishedUrlOf(ctx, invoice),
@@ -30,10 +31,13 @@ async function contentOf(ctx, client, invoices, { byHand, tones }) {
       .filter(Boolean)
       .join('\n');
   };
-  const owed = sumOf(invoices, 'owed');
-  const credit = sumOf(invoices, 'balance') - owed;
-  const creditLines = credit > 0 ? [t('mail:reminderCredit', { credit: money(credit) })] : [];
-  const reminder = { invoices: [...invoices.map(entryOf), ...creditLines].join('\n\n'), total: money(owed) };
+  const covered = invoices.map((it) => ({ ...it, credit: it.balance - it.owed })).filter(({ credit }) => credit > 0);
+  const sumText = (rows, field) => formatSums(sumsByCurrency(rows, field), language);
+  const creditLines = covered.length ? [t('mail:reminderCredit', { credit: sumText(covered, 'credit') })] : [];
+  const reminder = {
+    invoices: [...invoices.map(entryOf), ...creditLines].join('\n\n'),
+    total: sumText(invoices, 'owed'),
+  };
   const event = TONE_EVENTS[toneOf(invoices, tones)];
   const link = invoices.length === 1 && publishedUrlOf(ctx, invoices[0]);
   const card = {

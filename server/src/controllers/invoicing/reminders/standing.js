@@ -1,4 +1,5 @@
 import { addDays, todayIn } from '#domain/dates.js';
+import { groupBy } from '#domain/groupBy.js';
 import { partsDue } from '#domain/instalments.js';
 import { spreadOver } from '#domain/ledger.js';
 import { sumOf } from '#domain/money.js';
@@ -86,9 +87,13 @@ const holdOnInvoice = ({ pendingPaymentId, bankLineId, paused, owed }) =>
   (paused && 'invoicePaused');
 
 // The credit that the firm holds for the client is not asked for again. It goes to the oldest invoices.
-function withOwed(rows, credit) {
-  const open = rows.filter((row) => !row.pendingPaymentId);
-  const shares = new Map(spreadOver(open, credit).map(({ documentId, amount }) => [documentId, amount]));
+async function withOwed(ctx, client, rows) {
+  const open = client.credit ? rows.filter((row) => !row.pendingPaymentId) : [];
+  const shares = new Map();
+  for (const [currency, invoices] of groupBy(open, (row) => row.currency)) {
+    const credit = await freeCreditOf(ctx, { partyId: client.id, side: 'sales', currency });
+    for (const { documentId, amount } of spreadOver(invoices, credit)) shares.set(documentId, amount);
+  }
   return rows.map((row) => withOwedParts({ ...row, owed: row.balance - (shares.get(row.id) ?? 0) }));
 }
 
@@ -97,10 +102,10 @@ function withOwed(rows, credit) {
 export async function standingOf(ctx, clientId, invoiceId) {
   const [client, settings] = [await ctx.db.find('clients', clientId), await showReminderSettings(ctx)];
   const clientHold = await holdOnClient(ctx, client, settings);
-  const credit = client.credit && (await freeCreditOf(ctx, { partyId: clientId, side: 'sales' }));
-  const rows = await filtered(unpaidInvoices(ctx), { partyId: clientId, id: credit ? null : invoiceId })
+  const rows = await filtered(unpaidInvoices(ctx), { partyId: clientId, id: client.credit ? null : invoiceId })
     .leftJoin('invoiceReminders', 'invoiceReminders.documentId', 'documents.id')
     .select(['id', 'type', 'status', 'number', 'issueDate', 'dueDate', 'balance', 'sentAt', 'hasInstalments'])
+    .select(['currency', 'exchangeRate'])
     .select((eb) => [lateInvoice(eb, 'id').as('lateInvoiceId'), lateInvoice(eb, 'balance').as('lateBalance')])
     .select([
       'shareVersion',
@@ -116,7 +121,7 @@ export async function standingOf(ctx, clientId, invoiceId) {
   const dayOf = (instant) => instant && todayIn(ctx.workspace.timeZone, instant);
   const asked = [];
   for (const row of rows) asked.push(await withPartsDue(ctx, row));
-  const invoices = withOwed(asked, credit).map((row) => {
+  const invoices = (await withOwed(ctx, client, asked)).map((row) => {
     const hold = holdOnInvoice(row) || clientHold;
     const dates = {
       dueDate: row.dueDate,

@@ -12,7 +12,7 @@ export const isShownToClient = (document) =>
 
 // All that a portal user or the holder of a link ever sees of a document.
 export const CLIENT_SUMMARY = {
-  ...fields('string', 'id type number status partyId supersededById'),
+  ...fields('string', 'id type number status partyId supersededById currency'),
   ...fields('date', 'issueDate dueDate'),
   ...fields('integer', 'subtotal taxTotal total paidAmount creditedAmount writtenOff balance daysOverdue revision'),
   ...fields('boolean', 'expired isDeposit'),

@@ -7,7 +7,7 @@ const EVENTS = { viewed: 'documentViewed', accepted: 'proposalAccepted', decline
 
 const valuesOf = (ctx, document) => (language) => {
   const { type, number, total, partyName, answeredBy, declineReason: reason } = document;
-  const { t, money } = formatsIn(ctx, language);
+  const { t, money } = formatsIn(ctx, language, { currency: document.currency });
   const facts = { number, answeredBy, reason, total: money(total), type: t(`terms:type.${type}`) };
   return { client: { name: partyName }, proposal: facts, document: facts };
 };

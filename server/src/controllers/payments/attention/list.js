@@ -9,7 +9,7 @@ export function listProblems(ctx, input) {
     .selectAll('moneyProblems')
     .select(['documents.number', 'documents.partyId', 'documents.partyName', 'documents.balance', 'documents.unpaid'])
     .select((eb) => eb.fn.coalesce('payments.method', 'moneyProblems.provider').as('method'))
-    .select('refunds.kind as refundKind');
+    .select(['refunds.kind as refundKind', 'documents.currency']);
   return page(problems, input, ['moneyProblems.id'], 'desc');
 }
 

@@ -1,10 +1,11 @@
 import { formatMoney } from '#domain/money.js';
 import { exists, filtered } from '#server/db/queries.js';
 import { notify } from '../../notifications/index.js';
+import { creditsOf } from '../../books/index.js';
 
 // The values of a payment's templates.
-export const paymentValues = (ctx, invoice, amount) => (language) => {
-  const money = (minor) => formatMoney(minor, ctx.workspace.currency, language);
+export const paymentValues = (invoice, amount) => (language) => {
+  const money = (minor) => formatMoney(minor, invoice.currency, language);
   return {
     client: { name: invoice.partyName },
     invoice: { number: invoice.number, balance: money(invoice.unpaid ? invoice.balance : 0) },
@@ -19,7 +20,7 @@ export async function flagProblem(ctx, kind, invoice, details) {
     event: kind,
     area: 'invoices',
     link: '/attention',
-    values: paymentValues(ctx, invoice, details.amount),
+    values: paymentValues(invoice, details.amount),
   });
 }
 
@@ -59,7 +60,7 @@ export async function trimCreditProblems(ctx, partyId) {
     .selectFrom('moneyProblems')
     .innerJoin('documents', 'documents.id', 'moneyProblems.documentId')
     .leftJoin('refunds', 'refunds.id', 'moneyProblems.refundId')
-    .select(['moneyProblems.id', 'moneyProblems.amount'])
+    .select(['moneyProblems.id', 'moneyProblems.amount', 'documents.currency'])
     .where('documents.partyId', '=', partyId)
     .where((eb) =>
       eb.or([
@@ -69,10 +70,11 @@ export async function trimCreditProblems(ctx, partyId) {
     )
     .orderBy('moneyProblems.id', 'desc')
     .execute();
-  let left = waiting.length && (await ctx.db.find('clients', partyId)).credit;
+  const credits = waiting.length ? await creditsOf(ctx, { partyId, side: 'sales' }) : [];
   for (const problem of waiting) {
-    const amount = Math.min(problem.amount, left);
-    left -= amount;
+    const left = credits.find(({ currency }) => currency === problem.currency) ?? { amount: 0 };
+    const amount = Math.min(problem.amount, left.amount);
+    left.amount -= amount;
     if (amount === 0) await ctx.db.remove('moneyProblems', problem.id);
     else if (amount < problem.amount) await ctx.db.update('moneyProblems', problem, { amount });
   }

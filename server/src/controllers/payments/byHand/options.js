@@ -25,7 +25,8 @@ export async function showSettlement(ctx, { id }) {
   const [applied] = await appliedCredit(ctx, { documentId: id });
   const { pendingAmount, payable } = await onlineAmountsOf(ctx, invoice);
   return {
-    credit: await freeCreditOf(ctx, { partyId: invoice.partyId, side: sideOf(invoice) }),
+    credit: await freeCreditOf(ctx, { ...invoice, side: sideOf(invoice) }),
+    providers: invoice.unpaid ? (await providersOnOffer(ctx, invoice.currency)).providers : [],
     creditApplied: applied?.amount ?? 0,
     payableOnline: payable,
     pendingAmount,

@@ -1,3 +1,4 @@
+import { worthOnInvoice } from '#domain/exchange.js';
 import { comesAfter } from '#server/providers/payments/reports.js';
 import { clearUnconfirmed, flagProblem } from '../attention/problems.js';
 import { accountForProvider } from '../records/usualAccounts.js';
@@ -17,6 +18,8 @@ async function savePayment(ctx, checkout, invoice, { status, paymentRef, amount,
   const providerRef = paymentRef ?? (before ?? checkout).providerRef;
   const values = {
     ...{ status, providerRef, amount: amount || checkout.amount, ownWords: ownWordsOf({ providerRef }) },
+    currency: invoice.currency,
+    baseAmount: worthOnInvoice(amount || checkout.amount, invoice, ctx.workspace.currency),
     ...providerTiming(ctx, at, checkout.createdAt),
     bankAccountId: before?.bankAccountId ?? (await accountFor(ctx, checkout.provider)),
   };
@@ -42,7 +45,7 @@ const OUTCOMES = {
   },
   async succeeded(ctx, invoice, payment) {
     const { id, amount, at, date, bankAccountId } = payment;
-    const placed = await placeCash(ctx, invoice, amount, { kind: 'payment', paymentId: id, date, bankAccountId });
+    const placed = await placeCash(ctx, invoice, payment, { kind: 'payment', paymentId: id, date, bankAccountId });
     await recordEvent(ctx, invoice, 'payment', { amount, at, relatedId: id });
     await ctx.publish('payment.recorded', payment);
     await announcePayment(ctx, placed.document, payment);
@@ -55,7 +58,7 @@ const OUTCOMES = {
 // A report that is not ahead of what we have changes nothing.
 export async function applyPaymentReport(ctx, checkoutId, report) {
   const before = await ctx.db.find('checkouts', checkoutId);
-  const isForeign = report.status === 'succeeded' && report.currency && report.currency !== ctx.workspace.currency;
+  const isForeign = report.status === 'succeeded' && report.currency && report.currency !== before.currency;
   const status = isForeign ? 'foreign' : report.status;
   if (!comesAfter(status, before.status)) return before;
 

@@ -1,3 +1,4 @@
+import { worthOfPart } from '#domain/exchange.js';
 import { moveRefund } from '../records/moveRefund.js';
 import { providerTiming } from './timing.js';
 
@@ -7,9 +8,9 @@ async function refundFor(ctx, payment, { ref, ourId, kind, amount }, date) {
   const known =
     refunds.find((it) => it.providerRef === ref) ?? refunds.find((it) => it.id === ourId && !it.providerRef);
   if (known) return known;
-  const { id: paymentId, side, partyId, method, bankAccountId } = payment;
-  const values = { kind, amount, paymentId, side, partyId, method, bankAccountId };
-  return ctx.db.create('refunds', { ...values, status: 'requested', date });
+  const { id: paymentId, side, partyId, currency, method, bankAccountId } = payment;
+  const values = { kind, amount, paymentId, side, partyId, currency, method, bankAccountId };
+  return ctx.db.create('refunds', { ...values, baseAmount: worthOfPart(amount, payment), status: 'requested', date });
 }
 
 export async function applyRefundReports(ctx, paymentId, reports) {

@@ -12,7 +12,7 @@ export const locateCheckout = (db, { id }) =>
 async function checkoutPage(ctx, checkout, key, actions) {
   const invoice = await ctx.db.find('documents', checkout.documentId);
   ctx.language = invoice.parties?.language ?? ctx.language;
-  const values = { amount: ctx.money(checkout.amount), number: invoice.number };
+  const values = { amount: ctx.money(checkout.amount, checkout.currency), number: invoice.number };
   const title = ctx.t(`payments:page.${key}.title`);
   const content = html`<div class="card stack">
     <h1>${title}</h1>

@@ -16,7 +16,8 @@ async function amountToAsk(ctx, invoice, wanted) {
   if (invoice.type !== 'salesInvoice' || !isUnpaid(invoice)) throw conflict('payments:notPayable', { number });
   const { payable } = await onlineAmountsOf(ctx, invoice);
   if (payable === 0) throw conflict('payments:alreadyUnderWay', { number });
-  if (wanted > payable) throw conflict('payments:overpayment', { balance: ctx.money(payable) }, 'amount');
+  if (wanted > payable)
+    throw conflict('payments:overpayment', { balance: ctx.money(payable, invoice.currency) }, 'amount');
   return wanted ?? payable;
 }
 
@@ -34,14 +35,15 @@ export async function startCheckout(ctx, { document, provider, amount: wanted, r
   const amount = await amountToAsk(ctx, document, wanted);
   const connection = await findConnection(ctx, provider);
   if (!connection.enabled) throw conflict('payments:notConnected', { provider: providerName(ctx, provider) });
-  checkStep(ctx, provider, amount);
+  const { currency } = document;
+  checkStep(ctx, provider, { amount, currency });
   await ctx.limit(CHECKOUTS_PER_INVOICE, document.id);
 
   const id = newId();
   const returnUrl = returnTo ? `${returnTo}?checkout=${id}` : `${ctx.config.publicUrl}/p/checkout/${id}`;
-  const checkout = { id, provider, documentId: document.id, amount, returnUrl };
+  const checkout = { id, provider, documentId: document.id, amount, currency, returnUrl };
   const title = `${document.number} · ${ctx.workspace.name}`;
-  const open = () => provingKeys(ctx, connection, (gateway) => gateway.start({ ...checkout, title }));
+  const open = () => provingKeys(ctx, connection, (gateway) => gateway.start({ ...checkout, title }), currency);
   const { ref, url } = await explaining(ctx, provider, () => open().catch(toldToStaff(ctx, checkout)));
 
   await ctx.transact(async (tx) => {

@@ -43,9 +43,10 @@ async function syncPayment(ctx, gateway, checkout) {
 async function syncCheckout(ctx, checkout, { withRefunds = true } = {}) {
   const connection = await connectionTo(ctx, checkout.provider);
   if (connection?.testMode !== checkout.testMode) return;
-  const ask = async () => syncPayment(ctx, gatewayOf(ctx, connection), checkout);
+  const ask = async () => syncPayment(ctx, gatewayOf(ctx, connection, checkout.currency), checkout);
   const current = await ask().catch(rejectingKeys(ctx, connection));
-  if (withRefunds && current.status === 'succeeded') await syncRefunds(ctx, gatewayOf(ctx, connection), current);
+  if (withRefunds && current.status === 'succeeded')
+    await syncRefunds(ctx, gatewayOf(ctx, connection, checkout.currency), current);
 }
 
 // For callers who can do nothing about a failure: the job will ask again.

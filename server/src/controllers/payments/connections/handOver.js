@@ -18,7 +18,7 @@ function unfinishedOf(ctx, { provider, testMode }) {
 
 // Answers "seen", or the reason why these keys do not see the checkout.
 function sightOf(ctx, connection, checkout) {
-  const look = async () => gatewayOf(ctx, connection).inspect(checkout);
+  const look = async () => gatewayOf(ctx, connection, checkout.currency).inspect(checkout);
   return explaining(ctx, connection.provider, () =>
     look().then(
       () => 'seen',

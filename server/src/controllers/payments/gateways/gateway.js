@@ -28,20 +28,19 @@ export async function connectionOfPayment(ctx, { method, testMode }) {
 }
 
 // The names of the providers that a client can pay through, and of those among them that are in test mode.
-export async function providersOnOffer(ctx) {
+export async function providersOnOffer(ctx, currency = ctx.workspace.currency) {
   const usable = (await connectionsOf(ctx)).filter(
-    ({ provider, enabled, keyState }) =>
-      enabled && keyState !== 'rejected' && ctx.providers[provider].stepOf(ctx.workspace.currency),
+    ({ provider, enabled, keyState }) => enabled && keyState !== 'rejected' && ctx.providers[provider].stepOf(currency),
   );
   const namesOf = (connections) => PROVIDERS.filter((name) => connections.some(({ provider }) => provider === name));
   return { providers: namesOf(usable), testProviders: namesOf(usable.filter(({ testMode }) => testMode)) };
 }
 
 // The provider's calls, made with this workspace's keys. Never use them inside a transaction.
-export function gatewayOf(ctx, { provider, sealedSecrets, testMode }) {
+export function gatewayOf(ctx, { provider, sealedSecrets, testMode }, currency = ctx.workspace.currency) {
   const secrets = sealedSecrets ? unseal(ctx, sealedSecrets) : {};
   if (!secrets) throw new ProviderFailure('keys');
-  const setting = { currency: ctx.workspace.currency, publicUrl: ctx.config.publicUrl, testMode };
+  const setting = { currency, publicUrl: ctx.config.publicUrl, testMode };
   return ctx.providers[provider].connect(secrets, setting);
 }
 
@@ -64,9 +63,9 @@ export async function explaining(ctx, provider, work) {
 }
 
 // Some providers take fewer decimals than the currency has.
-export function checkStep(ctx, provider, amount) {
-  const step = ctx.providers[provider].stepOf(ctx.workspace.currency);
-  const params = { provider: providerName(ctx, provider), currency: ctx.workspace.currency };
+export function checkStep(ctx, provider, { amount, currency }) {
+  const step = ctx.providers[provider].stepOf(currency);
+  const params = { provider: providerName(ctx, provider), currency };
   if (!step) throw conflict('payments:currencyNotTaken', params);
-  if (amount % step) throw conflict('payments:amountTooFine', { ...params, step: ctx.money(step) }, 'amount');
+  if (amount % step) throw conflict('payments:amountTooFine', { ...params, step: ctx.money(step, currency) }, 'amount');
 }

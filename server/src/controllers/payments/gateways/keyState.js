@@ -22,8 +22,8 @@ export const rejectingKeys = (ctx, connection) =>
   });
 
 // For a call that shows whether clients could pay with these keys.
-export async function provingKeys(ctx, connection, work) {
-  const call = async () => work(gatewayOf(ctx, connection));
+export async function provingKeys(ctx, connection, work, currency) {
+  const call = async () => work(gatewayOf(ctx, connection, currency));
   const result = await call().catch(rejectingKeys(ctx, connection));
   await noteKeys(ctx, connection, 'accepted');
   return result;

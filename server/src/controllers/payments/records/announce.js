@@ -47,7 +47,7 @@ export async function emailReceipt(ctx, { id, to }) {
 
 // Money that arrived by itself: staff are told, and the client gets a receipt.
 export async function announcePayment(ctx, invoice, payment) {
-  const values = paymentValues(ctx, invoice, payment.amount);
+  const values = paymentValues(invoice, payment.amount);
   await notify(ctx, { event: 'paymentReceived', area: 'invoices', link: `/documents/${invoice.id}`, values });
   // Trying out test keys on a real invoice must not thank a real client.
   if (!payment.testMode) await mailReceipt(ctx, payment, { optional: true });

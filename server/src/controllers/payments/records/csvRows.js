@@ -9,6 +9,7 @@ export function paymentCsvRow(payment, t) {
     side: t(`terms:side.${payment.side}`),
     status: t(`terms:paymentState.${paymentStateOf(payment)}`),
     amount: sign * payment.amount,
+    baseAmount: sign * payment.baseAmount,
     netAmount: payment.status === 'succeeded' ? sign * (payment.amount - payment.refunded) : 0,
   };
 }

@@ -48,7 +48,13 @@ const OF_RECEIPT = (value) =>
 export function listByReference(ctx, { q, ...paging }) {
   const sides = SIDES.filter((side) => ctx.can(AREA_OF_SIDE[side]));
   const referenced = matching(ctx.db.selectFrom('payments').where(sql`reference <> ''`), q, 'ownWords')
-    .select(['id', 'date', 'reference', sql`coalesce(${OF_RECEIPT(sql`sum(parts.amount)`)}, amount)`.as('amount')])
+    .select([
+      'id',
+      'date',
+      'reference',
+      'currency',
+      sql`coalesce(${OF_RECEIPT(sql`sum(parts.amount)`)}, amount)`.as('amount'),
+    ])
     .select(sql`(select name from clients where clients.id = payments."partyId")`.as('partyName'))
     .where(sql`side || ''`, 'in', sides)
     .where(sql`id = coalesce(${OF_RECEIPT(sql`min(parts.id)`)}, id)`);

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { partsWorth } from '#domain/exchange.js';
 import { filtered, total } from '#server/db/queries.js';
 import { postEntry, CREDIT_MOVES, entriesWhere, refundDetails } from '../../books/index.js';
 import { EXCESS, withRefunds } from './read.js';
@@ -20,12 +21,13 @@ const sourcesOfCredit = (ctx, account) =>
 // Books a refund of credit that names no payment against the payments whose money it is, so that the same money
 // cannot go back through them again.
 export async function payOutCredit(ctx, refund) {
-  const account = { partyId: refund.partyId, side: refund.side };
+  const account = { partyId: refund.partyId, side: refund.side, currency: refund.currency };
+  const worthOf = partsWorth(refund);
   let wanted = refund.amount;
 
   async function book(amount, { id: paymentId, documentId } = {}) {
     wanted -= amount;
-    const amounts = { cash: -amount, credit: -amount };
+    const amounts = { cash: 0 - worthOf(amount), credit: -amount };
     await postEntry(ctx, { ...refundDetails(refund), ...amounts, date: refund.date, paymentId, documentId });
   }
 

@@ -3,6 +3,7 @@ import { AREA_OF_SIDE } from '#domain/documents.js';
 import { isRefundBooked } from '#domain/ledger.js';
 import { sumOf } from '#domain/money.js';
 import { total } from '#server/db/queries.js';
+import { exchangeGainOf } from '../../books/index.js';
 
 export async function findPayment(ctx, id) {
   const payment = await ctx.db.find('payments', id);
@@ -16,9 +17,9 @@ const sharesOfCreditRefunds = (ctx, paymentIds) =>
     .selectFrom('ledgerEntries as entries')
     .innerJoin('refunds', 'refunds.id', 'entries.refundId')
     .selectAll('refunds')
-    .select(['entries.paymentId as drawnOn', 'entries.cash'])
+    .select(['entries.paymentId as drawnOn', 'entries.credit', 'entries.cash'])
     .where('entries.paymentId', 'in', paymentIds)
-    .where('entries.cash', '<', 0)
+    .where('entries.credit', '<', 0)
     .where('refunds.paymentId', 'is', null)
     .execute();
 
@@ -28,7 +29,12 @@ async function refundsOf(ctx, paymentIds) {
   const shares = await sharesOfCreditRefunds(ctx, paymentIds);
   return [
     ...own.map((refund) => ({ ...refund, drawnOn: refund.paymentId })),
-    ...shares.map((refund) => ({ ...refund, amount: -refund.cash, wholeAmount: refund.amount })),
+    ...shares.map((refund) => ({
+      ...refund,
+      amount: -refund.credit,
+      baseAmount: -refund.cash,
+      wholeAmount: refund.amount,
+    })),
   ].sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 
@@ -73,5 +79,5 @@ export async function showPayment(ctx, { id }) {
   const { email } = await ctx.db.find('clients', payment.partyId);
   const ofReceipt = namedPayments(ctx).where('receiptId', '=', payment.receiptId).orderBy('payments.id');
   const parts = payment.receiptId ? await ofReceipt.where('payments.status', '=', payment.status).execute() : [];
-  return { ...payment, partyEmail: email, parts };
+  return { ...payment, partyEmail: email, parts, exchangeGain: await exchangeGainOf(ctx, payment) };
 }

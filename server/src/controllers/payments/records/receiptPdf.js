@@ -25,7 +25,12 @@ export async function receiptOf(ctx, payment) {
     .execute();
   const client = await ctx.db.find('clients', payment.partyId);
   const language = client.language ?? ctx.workspace.defaultLanguage;
-  return { parts: await withRefunds(ctx, parts), client, language, ...formatsIn(ctx, language) };
+  return {
+    parts: await withRefunds(ctx, parts),
+    client,
+    language,
+    ...formatsIn(ctx, language, { currency: payment.currency }),
+  };
 }
 
 // Call it outside a transaction.

@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 import { DAYS_AHEAD, expectedIn, payableIn } from '#domain/cashAhead.js';
 import { addDays, addMonths, daysBetween } from '#domain/dates.js';
+import { toBase } from '#domain/exchange.js';
 import { missedPeriods, periodAfter } from '#domain/recurrence.js';
 import { daysFrom } from '#server/db/queries.js';
 import { IS_OPEN_PROMISE, openPromiseOf } from '../../crm/index.js';
 import { draw, mapOf, owedOnSide } from './owed.js';
+import { exchangeTermsOf } from '../../books/index.js';
 
 // The mean days past the due date, over what each client paid in the last year. Those who pay on time are left out.
 function latenessByClient(ctx) {
@@ -61,10 +63,11 @@ async function recurringItems(ctx, lateness) {
   const items = [];
   for (const schedule of schedules.filter((it) => !missedPeriods(it, ctx.today))) {
     const terms = schedule.paymentTerms ?? schedule.partyTerms ?? ctx.workspace.paymentTerms;
+    const total = toBase(schedule.total, exchangeTermsOf(ctx, schedule), ctx.workspace.currency);
     const isBilled = (date) => date < horizon && !(date > schedule.endDate);
     for (let date = schedule.nextDate; isBilled(date); date = periodAfter(schedule, date)) {
       const when = expectedIn(daysBetween(ctx.today, date) + terms, lateness.get(schedule.partyId));
-      items.push(itemOf('recurring', schedule, schedule.total, when));
+      items.push(itemOf('recurring', schedule, total, when));
     }
   }
   return items;

@@ -9,7 +9,7 @@ import { daysFrom, total } from '#server/db/queries.js';
 import { CREDIT_COLUMN } from '../../books/index.js';
 import { IS_UNPAID } from '../../invoicing/index.js';
 
-const BALANCE = 'balance';
+const BALANCE = 'baseBalance';
 
 export const mapOf = async (query) => new Map((await query.execute()).map(({ id, value }) => [id, value]));
 
@@ -24,7 +24,7 @@ export function draw(amounts, partyId, most) {
 async function byInstalment(ctx, invoices) {
   const rows = await ctx.db
     .selectFrom('instalments')
-    .select(['documentId', 'dueDate', 'amount'])
+    .select(['documentId', 'dueDate', 'baseAmount as amount'])
     .where(sql`(select unpaid from documents where documents.id = "documentId")`)
     .orderBy('dueDate')
     .execute();
