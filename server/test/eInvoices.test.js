@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import Big from 'big.js';
+import { addDays } from '#domain/dates.js';
 import { allAt, parseXml, textAt, textsAt } from '#server/formats/xml.js';
 import { fileForm, newPortalUser } from './support/caller.js';
 import { ON_SQLITE_ONLY } from './support/databases.js';
@@ -222,6 +223,11 @@ test(
     assert.equal(link, await linkTo(owner, invoice));
     assert.match((await visit(link)).text, /data:image[^>]+SEPA transfer/);
 
+    await owner.patch(`/clients/${invoice.partyId}`, { email: 'late@example.com' });
+    await act(owner, invoice, 'reminders');
+    await server.runJob('outbox');
+    assert.match(mail.to('late@example.com')[0].html, /cid:code@payment.+Scan to transfer €200.00/);
+
     const bank = await owner.post('/bank-accounts', { name: 'Giro' });
     const statement = `Date,Amount,Description\n${invoice.issueDate},200.00,${code.split('\n').at(-1)}\n`;
     await owner.post(`/bank-accounts/${bank.id}/statements`, fileForm(statement, 'bank.csv'));
@@ -242,4 +248,25 @@ test('a Swiss firm’s invoice ends with a QR-bill', { skip: NO_PDF_READER }, as
     ...[place.iban, 'S', 'Müller & Söhne <Bau>', 'Seeweg', '12a', '8001', 'Zürich', 'CH', '297.50', 'CHF'],
     ...['QRR', '000000000000000000000000011', 'INV-0001', 'EPD'],
   ]);
+});
+
+test('a late fee is an e-invoice, or waits as a draft without holding up the reminder', async () => {
+  const owner = await newEInvoicer(server);
+  await owner.patch('/reminder-settings', {
+    enabled: true,
+    steps: [3],
+    stepOptions: [{ days: 3, tone: 'firm', feeAmount: 500 }],
+  });
+  const [whole, lacking] = [
+    await issueTo(owner),
+    await issueTo(owner, { eInvoiceFormat: 'xrechnung', email: 'b@example.com' }),
+  ];
+  await owner.patch(`/clients/${lacking.partyId}`, { buyerReference: '' });
+  await server.travelTo(`${addDays(whole.dueDate, 3)}T12:00:00Z`, owner);
+  for (const job of ['reminders', 'outbox']) await server.runJob(job);
+  const feeOn = async ({ partyId }) =>
+    (await owner.get(`/documents?partyId=${partyId}`)).items.find(({ total }) => total === 500);
+  const fee = await feeOn(whole);
+  assertAddsUp(await xmlOf(owner, fee, 'peppol'), fee);
+  assert.deepEqual([fee.status, (await feeOn(lacking)).status, mail.to('b@example.com').length], ['sent', 'draft', 1]);
 });

@@ -1,3 +1,3 @@
-import { freezeEInvoice } from '../controllers/eInvoices/index.js';
+import { demandValidEInvoice, freezeEInvoice } from '../controllers/eInvoices/index.js';
 
-export default { 'document.issued': freezeEInvoice };
+export default { 'document.issueWanted': demandValidEInvoice, 'document.issued': freezeEInvoice };

@@ -51,8 +51,13 @@ const cardOf = ({ amount, dueDate, action }, brand) =>
     </tr>
   </table>`;
 
+const payCodeOf = ({ label, hint, cid }) =>
+  html`<p style="margin:0 0 16px">
+    <strong>${label}</strong><br /><img src="cid:${cid}" alt="${label}" width="196" height="196" /><br />${hint}
+  </p>`;
+
 // The HTML part of a mail, from its text. `firm` is { name; brandColor, logoCid }, and `card` is as sendMail describes it.
-export function renderMail({ language, subject, body, card = {}, firm, publicUrl }) {
+export function renderMail({ language, subject, body, card = {}, payCode, firm, publicUrl }) {
   const brand = paletteOf(firm.brandColor).light;
   const mark = firm.logoCid
     ? html`<img
@@ -85,6 +90,7 @@ export function renderMail({ language, subject, body, card = {}, firm, publicUrl
             >
               <div style="margin:0 0 24px">${mark}</div>
               ${cardOf(card, brand)}${paragraphsOf(body, card, { publicUrl, brand, linkLabel: card.linkLabel })}
+              ${payCode && payCodeOf(payCode)}
             </td>
           </tr>
         </table>

@@ -7,6 +7,7 @@ export const INTERNAL_EVENTS = [
   'document.creditWanted',
   'document.dueDateChanged',
   'document.issued',
+  'document.issueWanted',
   'document.standingChanged',
   'workspace.taxesChosen',
 ];

@@ -4,8 +4,8 @@ import { offload } from './pool.js';
 // Has a worker read an uploaded file. The worker's default export is made by `readingFiles`.
 export function offloadReading(fileUrl) {
   const run = offload(fileUrl, { resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 96 } });
-  return async (task) => {
-    const { refusal, ...file } = await run(task).catch((error) => {
+  return async (task, signal) => {
+    const { refusal, ...file } = await run(task, signal).catch((error) => {
       throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge('imports:file.tooManyCells') : error;
     });
     if (refusal) throw new Refusal(refusal.status, refusal.key, refusal);

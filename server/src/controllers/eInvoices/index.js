@@ -1,1 +1,1 @@
-export { attachEInvoice, clientsEInvoice, freezeEInvoice, isReadyToIssue, showEInvoice } from './outgoing.js';
+export { attachEInvoice, clientsEInvoice, demandValidEInvoice, freezeEInvoice, showEInvoice } from './outgoing.js';

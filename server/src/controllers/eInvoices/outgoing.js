@@ -72,10 +72,9 @@ export async function freezeEInvoice(ctx, document) {
   await ctx.db.insertInto('issuedEInvoices', { documentId: document.id, record }).execute();
 }
 
-export async function isReadyToIssue(ctx, draft) {
-  const { eInvoiceFormat } = await invoicing.partiesOf(ctx, draft);
-  const isRefusal = (error) => (error instanceof Refusal ? false : Promise.reject(error));
-  return !eInvoiceFormat || validRecordOf(ctx, draft, eInvoiceFormat).then(() => true, isRefusal);
+export async function demandValidEInvoice(ctx, draft) {
+  const format = ctx.workspace.eInvoicing && (await invoicing.partiesOf(ctx, draft)).eInvoiceFormat;
+  if (format) await validRecordOf(ctx, draft, format);
 }
 
 async function fileOf(ctx, document, wanted) {

@@ -19,6 +19,7 @@ export {
   showDocument,
   SUMMARY_COLUMNS,
 } from './documents/read.js';
+export { isReadyToIssue } from './documents/readiness.js';
 export { reindexDocumentsOf } from './documents/reindex.js';
 export { createReturn, listReturnableLines } from './documents/returns.js';
 export { checkSend, issueDraft, sendDocument } from './documents/send.js';

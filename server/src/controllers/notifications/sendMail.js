@@ -25,7 +25,8 @@ function recipientsOf(to, optional) {
 //   wording      { subject, body } as a user typed them, in place of the template
 //   attachments  [{ kind, ...its input }]: jobs/outbox.js lists the kinds, and makes each file at sending
 //   card         what the HTML part shows above the text, in words: { amount: { label, value }; dueDate: the same,
-//                action: { label, url }, linkLabel: the name of any link that has a line to itself }
+//                action: { label, url }, linkLabel: the name of any link that has a line to itself,
+//                payCode: { epc, label, hint } }
 //   recordId     the record whose screen shows the delivery state; `link` and `area` let a failure be announced
 //   about        anything that the event's hooks in jobs/outbox.js need
 //   optional     for a side effect that must never fail its call: with no mail server or address, answers null

@@ -2,8 +2,14 @@ import { chosenLineIds, withChoice } from '#domain/proposals.js';
 import { depositAskedFor, sumLines } from '#domain/pricing/index.js';
 import { conflict, notFound } from '#server/errors.js';
 import { changeDocument, linesOf } from '../books/index.js';
-import { isReadyToIssue } from '../eInvoices/index.js';
-import { presentDocument, recordEvent, replaceLines, totalsOf, issueDraft } from '../invoicing/index.js';
+import {
+  isReadyToIssue,
+  presentDocument,
+  recordEvent,
+  replaceLines,
+  totalsOf,
+  issueDraft,
+} from '../invoicing/index.js';
 import { draftDeposit } from './deposits.js';
 import { demandOpen, findProposal } from './find.js';
 

@@ -1,12 +1,12 @@
 import { LIMITS } from '#domain/limits.js';
-import { Refusal, tooLarge } from '#server/errors.js';
-import { offload } from '#server/workers/pool.js';
+import { tooLarge } from '#server/errors.js';
+import { offloadReading } from '#server/workers/files.js';
 import { takingTurns } from '#server/workers/turns.js';
 
-const WORKER = new URL('../../formats/eInvoices/read/worker.js', import.meta.url);
-const [MOST_MILLISECONDS, MOST_GROWTH] = [20_000, 400 * 2 ** 20];
+const [MOST_MILLISECONDS, MOST_GROWTH] = [20_000, 500 * 2 ** 20];
 
-const [read, inTurn] = [offload(WORKER, { resourceLimits: { maxOldGenerationSizeMb: 384 } }), takingTurns()];
+const [read, inTurn] = [offloadReading(new URL('./readWorker.js', import.meta.url)), takingTurns()];
+const tooMuch = () => tooLarge('eInvoices:file.tooMuchInside');
 
 // A small PDF can unpack to gigabytes, in buffers that no limit on a thread covers.
 async function readWatched(bytes) {
@@ -18,11 +18,9 @@ async function readWatched(bytes) {
   const isTooMuch = () => process.memoryUsage.rss() - rss > MOST_GROWTH || performance.now() > deadline;
   const watch = setInterval(() => isTooMuch() && stop.abort(), 25);
   try {
-    return await read(bytes, stop.signal);
+    return await read({ bytes }, stop.signal);
   } catch (error) {
-    throw stop.signal.aborted || error.code === 'ERR_WORKER_OUT_OF_MEMORY'
-      ? tooLarge('eInvoices:file.tooMuchInside')
-      : error;
+    throw stop.signal.aborted ? tooMuch() : error;
   } finally {
     clearInterval(watch);
   }
@@ -30,8 +28,6 @@ async function readWatched(bytes) {
 
 // Answers { stated, isPdf }, or refuses with the cause.
 export async function readFile(ctx, bytes) {
-  if (bytes.length > LIMITS.uploadBytes) throw tooLarge('eInvoices:file.tooMuchInside');
-  const { refusal, ...found } = await inTurn(ctx, () => readWatched(bytes));
-  if (refusal) throw new Refusal(400, refusal.key, refusal);
-  return found;
+  if (bytes.length > LIMITS.uploadBytes) throw tooMuch();
+  return inTurn(ctx, () => readWatched(bytes));
 }

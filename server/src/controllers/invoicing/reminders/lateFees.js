@@ -7,6 +7,7 @@ import { exchangeTermsOf, postingDate } from '../../books/index.js';
 import { insertDraft } from '../documents/drafts.js';
 import { recordEvent } from '../documents/history.js';
 import { prepareLines } from '../documents/lines.js';
+import { isReadyToIssue } from '../documents/readiness.js';
 import { issueDraft } from '../documents/send.js';
 import { formatsIn } from '../formatsIn.js';
 
@@ -64,13 +65,16 @@ export async function chargeLateFee(ctx, client, invoice) {
     { type, issueDate, dueDate: issueDate, currency: invoice.currency },
     await prepareLines(ctx, { type }, typed),
   );
-  const fee = await issueDraft(ctx, await ctx.db.find('documents', draft.id));
+  const saved = await ctx.db.find('documents', draft.id);
+  // A fee whose e-invoice lacks a detail waits as a draft, and the reminder goes without it.
+  const fee = (await isReadyToIssue(ctx, saved)) ? await issueDraft(ctx, saved) : saved;
   await ctx.db.insert('lateFees', {
     ...key,
     documentId: invoice.id,
     feeId: fee.id,
     interestTo: hasInterest ? ctx.today : null,
   });
+  if (fee.status === 'draft') return null;
   await recordEvent(ctx, { ...invoice, partyId: client.id }, 'lateFee', { note: fee.number, amount: fee.total });
   return fee.id;
 }

@@ -4,6 +4,7 @@ import { compose, sendMail } from '../../notifications/index.js';
 import { recordDelivery } from '../emailing/emailDocument.js';
 import { billingAddressesOf } from '../emailing/recipients.js';
 import { formatsIn } from '../formatsIn.js';
+import { payCodeOf } from '../printing/payCode.js';
 import { publishedUrlOf } from '../sharing/links.js';
 import { upsert } from './settings.js';
 import { standingOf } from './standing.js';
@@ -40,11 +41,14 @@ async function contentOf(ctx, client, invoices, { byHand, tones }) {
   };
   const event = TONE_EVENTS[toneOf(invoices, tones)];
   const link = invoices.length === 1 && publishedUrlOf(ctx, invoices[0]);
+  // With several invoices, each PDF has its own code.
+  const only = invoices.length === 1 && ctx.workspace.iban && (await ctx.db.find('documents', invoices[0].id));
   const card = {
     amount: { label: t('mail:card.due'), value: reminder.total },
     dueDate: invoices.length === 1 && { label: t('pdf:dueDate'), value: date(invoices[0].dueDate) },
     action: link && { label: t('mail:card.pay'), url: link },
     linkLabel: t('mail:card.pay'),
+    payCode: only && payCodeOf(ctx, only, invoices[0].owed, { t, money }),
   };
   return {
     event,

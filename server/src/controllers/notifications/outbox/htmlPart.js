@@ -1,3 +1,4 @@
+import { epcPng } from '#server/formats/payCodes.js';
 import { renderMail } from '#server/pages/mail.js';
 import { readLogo } from '#server/pdf/index.js';
 
@@ -14,6 +15,9 @@ async function logoFile(ctx) {
 export async function htmlPartOf(ctx, { senderName, language = 'en', subject, body, card }) {
   const logo = await logoFile(ctx);
   const firm = { name: senderName, brandColor: ctx.workspace?.brandColor, logoCid: logo?.cid };
-  const html = renderMail({ language, subject, body, card, firm, publicUrl: ctx.config.publicUrl });
-  return { html, inlineFiles: logo ? [logo] : [] };
+  const epc = card?.payCode?.epc;
+  const code = epc && { content: epcPng(epc), contentType: 'image/png', cid: 'code@payment', filename: false };
+  const payCode = code && { ...card.payCode, cid: code.cid };
+  const html = renderMail({ language, subject, body, card, payCode, firm, publicUrl: ctx.config.publicUrl });
+  return { html, inlineFiles: [logo, code].filter(Boolean) };
 }

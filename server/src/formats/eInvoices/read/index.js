@@ -1,6 +1,5 @@
 import iconv from 'iconv-lite';
 import { LIMITS } from '#domain/limits.js';
-import { Refusal } from '#server/errors.js';
 import { parseXml } from '../../xml.js';
 import { readCii } from './cii.js';
 import { statedIn, unreadable } from './stated.js';
@@ -43,14 +42,8 @@ async function readPdf(bytes) {
   return xml && readXml(xml);
 }
 
-// Answers { stated, isPdf } or { refusal }. A PDF with no invoice inside states nothing.
-export default async function read(given) {
-  const bytes = Buffer.from(given);
+// Answers { stated, isPdf }. A PDF with no invoice inside states nothing.
+export async function readEInvoice({ bytes }) {
   const isPdf = bytes.subarray(0, 1024).includes('%PDF-');
-  try {
-    return { isPdf, stated: isPdf ? await readPdf(bytes) : readXml(textOf(bytes)) };
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    return { refusal: { key: error.key, params: error.params } };
-  }
+  return { isPdf, stated: isPdf ? await readPdf(bytes) : readXml(textOf(bytes)) };
 }
