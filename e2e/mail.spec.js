@@ -1,19 +1,6 @@
-import { startMailServer } from '../server/test/support/mailServer.js';
 import { addClient, addDraft, addIssued, line } from '../server/test/support/records.js';
 import { button, expect, expectAccessible, field, test } from './support/index.js';
-
-const withMail = test.extend({
-  inbox: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, use) => {
-      const inbox = await startMailServer();
-      await use(inbox);
-      await inbox.close();
-    },
-    { scope: 'worker' },
-  ],
-  serverEnv: [({ inbox }, use) => use({ SMTP_URL: inbox.url }), { scope: 'worker' }],
-});
+import { withMail } from './support/mail.js';
 
 const shown = (page, text) => page.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
 

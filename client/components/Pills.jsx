@@ -28,7 +28,11 @@ export function Pills({ options, value, onChange, label, wrap, disabled }) {
   const wraps = useIsWide() || wrap;
   const { scroller, measure } = useChosenInView(value);
   const pills = (
-    <View role="radiogroup" aria-label={label} className={`flex-row gap-x-2 ${wraps ? 'flex-wrap' : 'px-4'}`}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row gap-x-2 ${wraps ? 'max-w-full flex-wrap' : 'px-4'}`}
+    >
       {options.map((option) => {
         const selected = (option.value ?? '') === (value ?? '');
         return (

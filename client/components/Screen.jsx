@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { Content } from './Card';
 import { goBack } from './goBack';
 import { Icon } from './Icon';
 import { useColumnStyle } from './layout';
+import { RecordPane } from './recordPane';
 import { usePullToRefresh } from './usePullToRefresh';
 import { Text } from './Text';
 
@@ -40,7 +41,7 @@ function Title({ children: title }) {
   );
 }
 
-function Header({ title, subtitle, back, actions, column }) {
+function Header({ title, subtitle, back, actions, column, onClose }) {
   const { t } = useTranslation();
   const leave = typeof back === 'function' ? back : () => goBack(back);
   return (
@@ -53,6 +54,7 @@ function Header({ title, subtitle, back, actions, column }) {
         </Content>
       </View>
       {actions}
+      {onClose ? <IconButton icon="close" label={t('close')} onPress={onClose} /> : null}
     </View>
   );
 }
@@ -73,29 +75,20 @@ function Footer({ column, children }) {
   );
 }
 
-export function Screen({
-  title,
-  subtitle,
-  back,
-  actions,
-  footer,
-  scroll = true,
-  fullWidth,
-  spread,
-  onRefresh,
-  children,
-}) {
+function Page({ title, subtitle, back, actions, footer, scroll = true, fullWidth, spread, onRefresh, children }) {
   const column = useColumnStyle(spread);
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isTab = useNavigation().getState()?.type === 'tab';
-  const isFocused = useIsFocused();
+  const [isFocused, pane] = [useIsFocused(), use(RecordPane)];
   const refreshControl = usePullToRefresh(onRefresh);
-  useEffect(() => void (isFocused && namePage(title)), [isFocused, title]);
+  useEffect(() => void (isFocused && !pane && namePage(title)), [isFocused, pane, title]);
   const edges = { paddingTop: top, paddingBottom: isTab ? 0 : bottom, paddingLeft: left, paddingRight: right };
   return (
     <View className={`flex-1 bg-page ${isTab && !isFocused ? 'web:invisible' : ''}`} style={edges}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {title || actions || back ? <Header {...{ title, subtitle, actions, column }} back={back ?? !isTab} /> : null}
+        {title || actions || back ? (
+          <Header {...{ title, subtitle, actions, column }} back={!pane && (back ?? !isTab)} onClose={pane?.close} />
+        ) : null}
         <OfflineBanner />
         <Enter className="flex-1">
           {scroll ? (
@@ -104,6 +97,7 @@ export function Screen({
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               contentContainerClassName="grow"
+              dataSet={spread ? { spread } : undefined}
             >
               <View className="grow gap-3 px-4 pb-6 pt-1" style={column}>
                 {children}
@@ -117,6 +111,20 @@ export function Screen({
         </Enter>
         {footer ? <Footer column={column}>{footer}</Footer> : null}
       </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+// `aside` stands at the right of the page, from top to bottom.
+export function Screen({ aside, ...page }) {
+  return (
+    <View className="flex-1 flex-row">
+      <Page {...page} />
+      {aside ? (
+        <View role="complementary" className="w-[38%] max-w-[640px] border-l border-line">
+          {aside}
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
+import { opensInNewTab } from '@/platform/keys';
 import { SpringPressable } from '@/platform/motion';
 import { showError, useOnline } from '@/store';
 
@@ -20,12 +21,16 @@ export function useIsDisabled({ disabled, writes }) {
 }
 
 // The base of everything that can be pressed. `writes` disables it offline, and `href` opens a route.
-export function Touchable({ onPress, href, disabled, writes, dims = true, className = '', ...props }) {
+// As a `link` it can be opened in a new tab too, and `onOpen` may show the route's record in another way.
+export function Touchable({ onPress, href, link, onOpen, disabled, writes, dims = true, className = '', ...props }) {
   const isDisabled = useIsDisabled({ disabled, writes });
   const openedAt = useRef(0);
 
-  function press() {
+  function press(event) {
+    if (link && opensInNewTab(event)) return;
+    if (link) event.preventDefault();
     attempt(onPress);
+    if (onOpen) return onOpen();
     if (!href || Date.now() - openedAt.current < DOUBLE_TAP) return;
     openedAt.current = Date.now();
     router.push(href);
@@ -33,7 +38,8 @@ export function Touchable({ onPress, href, disabled, writes, dims = true, classN
 
   return (
     <SpringPressable
-      role="button"
+      role={link ? 'link' : 'button'}
+      href={link ? href : undefined}
       {...props}
       disabled={isDisabled}
       onPress={press}

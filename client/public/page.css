@@ -47,6 +47,19 @@ body .many-rows > :not(:last-child) {
   content-visibility: auto;
   contain-intrinsic-size: auto 780px;
 }
+body .low-rows > :not(:last-child) {
+  contain-intrinsic-size: auto 410px;
+}
+body .low-rows > :first-child {
+  content-visibility: visible;
+}
+body .line-options > button {
+  margin-block: 0;
+}
+/* Typing beside it then neither lays it out nor paints it. */
+body .own-layer {
+  contain: strict;
+}
 .press {
   user-select: none;
 }
@@ -55,6 +68,34 @@ body .many-rows > :not(:last-child) {
   #root div[tabindex='0']:not([role]) {
     scrollbar-gutter: stable both-edges;
   }
+}
+@media (min-width: 1000px) {
+  #root div[data-spread][tabindex='0']:not([role]) {
+    scrollbar-gutter: auto;
+    scrollbar-width: thin;
+  }
+}
+/* What stands above a table uses the window's width, and leaves its height to the rows. */
+body .side-by-side {
+  display: block;
+  columns: 340px 3;
+  column-gap: 12px;
+}
+body .side-by-side > * {
+  width: 100%;
+  break-inside: avoid;
+  margin-bottom: 12px;
+}
+body .side-by-side > :only-child {
+  column-span: all;
+  max-width: 720px;
+}
+/* A table's headings and totals stand outside what scrolls, and must stay in line with its rows. */
+#root div[data-table] > * {
+  width: 100cqw;
+}
+#root div:has(> [data-table]) {
+  container-type: inline-size;
 }
 @media (hover: hover) {
   /* A pill or a tab is drawn by the only child of its larger target. */
@@ -73,6 +114,9 @@ body .many-rows > :not(:last-child) {
   }
   .press-wide {
     --pressed: 0.98;
+  }
+  .table-link {
+    --pressed: 1;
   }
   .enter {
     animation: enter 160ms ease-out;

@@ -85,3 +85,10 @@ export const changesTo = (schema) => schema.partial().shape({ id: id(), version:
 
 export const listOf = (filters = {}) =>
   object({ limit: integer(1, LIMITS.pageSize), cursor: text(8000), q: text(), ...filters });
+
+// The filters of a list that can be sorted by these keys.
+export const sorting = (keys) => ({ sort: choice(keys), direction: choice(['asc', 'desc']) });
+
+// Ids with commas between them, for an address.
+export const idsText = () =>
+  rule(text(LIMITS.pageSize * 40), 'invalid', (ids) => !ids || ids.split(',').length <= LIMITS.pageSize);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { filesOfZip, rowsOfCsv } from './support/files.js';
 import { addClient, addDraft, addIssued, line, pay } from './support/records.js';
 import { startServer } from './support/server.js';
 
@@ -38,4 +39,59 @@ test('Home says what is overdue, and lists what needs doing with the largest sum
   await owner.patch('/workspace', { enabledModules: ['crm'] });
   assert.equal((await owner.get('/today')).money, null);
   assert.deepEqual(await listed(), [['inquiry', undefined]]);
+});
+
+async function everyPage(caller, url) {
+  const rows = [];
+  for (let cursor = ''; cursor !== null;) {
+    const { items, nextCursor } = await caller.get(`${url}&limit=2${cursor && `&cursor=${cursor}`}`);
+    rows.push(...items);
+    cursor = nextCursor;
+  }
+  return rows;
+}
+
+test('documents are sorted and summed over all pages, and what is void adds nothing', async () => {
+  const owner = await server.newOwner();
+  const made = [];
+  for (const [name, price] of Object.entries({ beta: 300, Alpha: 100, Delta: 300, Gamma: 900 })) {
+    const { id: partyId } = await addClient(owner, { name });
+    made.push(await addIssued(owner, [line(1, price)], { partyId, ...(price === 300 && LATE) }));
+  }
+  await addDraft(owner, [line(1, 50)], { partyId: made[3].partyId });
+  await addIssued(owner, [line(1, 7000)], { type: 'proposal' });
+  await pay(owner, made[0], 120);
+  await owner.post(`/documents/${made[3].id}/void`);
+  const sorted = async (key, direction) =>
+    (await everyPage(owner, `/documents?type=salesInvoice&sort=${key}&direction=${direction}`)).map((it) => it[key]);
+
+  assert.deepEqual(await sorted('total', 'desc'), [900, 300, 300, 100, 50]);
+  assert.deepEqual(await sorted('partyName', 'asc'), ['Alpha', 'beta', 'Delta', 'Gamma', 'Gamma']);
+  assert.deepEqual((await sorted('balance', 'desc')).slice(0, 3), [300, 180, 100]);
+  assert.deepEqual(await sorted('number', 'asc'), ['INV-0001', 'INV-0002', 'INV-0003', 'INV-0004', 'INV-0005']);
+  assert.deepEqual((await owner.get('/document-totals')).types, [
+    { type: 'proposal', count: 1, total: 7000, balance: 0, overdue: 0 },
+    { type: 'salesInvoice', count: 5, total: 750, balance: 580, overdue: 480 },
+  ]);
+  await pay(owner, made[1], 100);
+  await pay(owner, made[2], 250);
+  const paid = async (filter) => (await everyPage(owner, `/payments?sort=amount${filter}`)).map((it) => it.amount);
+  assert.deepEqual([await paid('&direction=desc'), await paid('&q=delta')], [[250, 120, 100], [250]]);
+  assert.deepEqual((await owner.get('/payment-totals')).sides, [{ side: 'sales', count: 3, amount: 470 }]);
+  const names = (await everyPage(owner, '/clients?sort=name&direction=desc&q=ta')).map(({ name }) => name);
+  assert.deepEqual(names, ['Delta', 'beta']);
+});
+
+test('only the chosen rows are exported, as CSV and as PDFs', async () => {
+  const owner = await server.newOwner();
+  const [first, , third] = [
+    await addIssued(owner, [line(1, 100)]),
+    await addIssued(owner, [line(1, 200)]),
+    await addIssued(owner, [line(1, 300)]),
+  ];
+  const ids = `${first.id},${third.id}`;
+  const rows = rowsOfCsv(await owner.get(`/documents?format=csv&only=${ids}`));
+  assert.deepEqual(rows.map((row) => row.Number).sort(), ['INV-0001', 'INV-0003']);
+  const files = filesOfZip(await owner.get(`/exports/documents.zip?ids=${ids}`));
+  assert.deepEqual(Object.keys(files), ['INV-0001.pdf', 'INV-0003.pdf']);
 });

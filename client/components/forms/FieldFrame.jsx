@@ -19,7 +19,7 @@ export function FieldFrame({ label, hideLabel, help, error, className = '', chil
   );
 }
 
-export function boxClass({ error, isFocused, disabled }) {
+export function boxClass({ error, isFocused, disabled, dense }) {
   const resting = isFocused ? 'border-accent-icon' : 'border-line web:focus-within:border-accent-icon';
-  return `min-h-12 flex-row items-center gap-2 rounded-lg border ${disabled ? 'bg-chip' : 'bg-card'} ${error ? 'border-danger' : resting}`;
+  return `${dense ? 'min-h-10' : 'min-h-12'} flex-row items-center gap-2 rounded-lg border ${disabled ? 'bg-chip' : 'bg-card'} ${error ? 'border-danger' : resting}`;
 }

@@ -11,6 +11,9 @@ const SIGNED =
     ? { keyboardType: 'numbers-and-punctuation' }
     : { inputMode: Platform.OS === 'web' ? 'text' : 'numeric' };
 
+// In a browser selectTextOnFocus acts a moment late, and in a grid a quick typist then loses her first digit.
+const SELECT_AT_ONCE = { onFocus: ({ target }) => target.select() };
+
 // Shows what was typed for as long as `value` is what that text means.
 function NumberInput({ value, onChange, onProblem, toText, parse, emptyValue, signed, error, onBlur, ...props }) {
   const { t } = useTranslation('validation');
@@ -33,7 +36,7 @@ function NumberInput({ value, onChange, onProblem, toText, parse, emptyValue, si
   return (
     <TextInput
       {...(signed ? SIGNED : { inputMode: 'decimal' })}
-      selectTextOnFocus
+      {...(props.dense && Platform.OS === 'web' ? SELECT_AT_ONCE : { selectTextOnFocus: true })}
       {...props}
       value={isCurrent ? typed.text : textOfValue}
       error={problem && typed.isFinished ? t(problem) : error}

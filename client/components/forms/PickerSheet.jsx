@@ -1,20 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Button } from '../Button';
 import { Content } from '../Card';
 import { Icon } from '../Icon';
+import { useIsWide } from '../layout';
 import { PagedList } from '../lists/PagedList';
 import { Sheet } from '../overlays/Sheet';
 import { useSearch } from '../SearchBar';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { usePickerKeys } from './usePickerKeys';
 
-export function OptionRow({ label, detail, value, selected, onPress }) {
+export function OptionRow({ label, detail, value, selected, isMarked, onPress }) {
   return (
     <Touchable
       wide
       onPress={onPress}
-      className={`min-h-[52px] flex-row items-center gap-3 rounded-xl px-4 py-2 ${selected ? 'bg-tint' : 'bg-card'}`}
+      className={`min-h-[52px] flex-row items-center gap-3 rounded-xl px-4 py-2 ${selected ? 'bg-tint' : 'bg-card'} ${isMarked ? 'web:outline web:outline-2 web:-outline-offset-2 web:outline-accent-icon' : ''}`}
     >
       <View className="flex-1">
         <Text tone="title" weight={selected ? 'semibold' : 'regular'}>
@@ -53,6 +55,13 @@ function OpenPicker({
     onClose();
     return next(input);
   };
+  const hasKeys = useIsWide() && Platform.OS === 'web';
+  const { listRef, marked, enter } = usePickerKeys({
+    text: search.value,
+    q,
+    query,
+    onPick: (record) => (record ? closeAnd(onPick, record)() : onAdd && closeAnd(onAdd, q)()),
+  });
   const add = onAdd ? (
     <Button
       writes
@@ -67,15 +76,21 @@ function OpenPicker({
       <PagedList
         exportable={false}
         query={query}
-        search={search}
+        ref={listRef}
+        search={hasKeys ? { ...search, autoFocus: true, blurOnSubmit: false, onSubmitEditing: enter } : search}
         filters={children}
         header={
           noneLabel && !search.value ? (
             <OptionRow label={noneLabel} selected={!selectedId} onPress={closeAnd(onPick, null)} />
           ) : null
         }
-        renderItem={(record) => (
-          <OptionRow {...describe(record)} selected={record.id === selectedId} onPress={closeAnd(onPick, record)} />
+        renderItem={(record, index) => (
+          <OptionRow
+            {...describe(record)}
+            selected={record.id === selectedId}
+            isMarked={hasKeys && index === marked}
+            onPress={closeAnd(onPick, record)}
+          />
         )}
       />
     </Sheet>

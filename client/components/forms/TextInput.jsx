@@ -28,6 +28,7 @@ export function TextInput({ kind, ...given }) {
     onChange,
     disabled,
     rows = 3,
+    dense,
     ...props
   } = { ...KINDS[kind], ...given };
   const colors = useColors();
@@ -38,7 +39,7 @@ export function TextInput({ kind, ...given }) {
   };
   return (
     <FieldFrame {...{ label, hideLabel, help, error, className }}>
-      <View className={`px-3 ${boxClass({ error, isFocused, disabled })}`}>
+      <View className={`${dense ? 'px-[7px]' : 'px-3'} ${boxClass({ error, isFocused, disabled, dense })}`}>
         {icon ? <Icon name={icon} /> : null}
         <NativeInput
           aria-label={label}
@@ -49,11 +50,11 @@ export function TextInput({ kind, ...given }) {
           placeholderTextColor={colors.muted}
           // The field grows instead. Only then does iOS scroll the page to keep the cursor above the keyboard.
           scrollEnabled={!props.multiline}
-          style={props.multiline ? { minHeight: 24 + rows * 22, textAlignVertical: 'top' } : undefined}
+          style={props.multiline && !dense ? { minHeight: 24 + rows * 22, textAlignVertical: 'top' } : undefined}
           {...props}
           onFocus={track(true, props.onFocus)}
           onBlur={track(false, props.onBlur)}
-          className="w-0 flex-1 py-3 font-regular text-[16px] text-title"
+          className={`w-0 flex-1 font-regular text-title ${dense ? 'py-2 text-sm' : 'py-3 text-[16px]'} ${dense === 'figure' ? 'text-right' : ''}`}
         />
         <Content variant="detail" tone="body">
           {suffix}

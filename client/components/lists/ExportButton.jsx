@@ -4,20 +4,29 @@ import { exportFile } from '@/api';
 import { useFormat } from '@/store';
 import { IconButton } from '../Button';
 
-// Exports every page of a usePagedList query, with its filters, spelt for this device's spreadsheets.
-export function ExportButton({ query: { source, items }, ...button }) {
-  const { t } = useTranslation();
+// Exports a usePagedList query with its filters, spelt for this device's spreadsheets: every page, or only `rows`.
+export function useExport({ source }) {
   const { locale, today } = useFormat();
-  if (!source?.url) return null;
-  const name = `${source.url.split('/').at(-1)} ${today()}.csv`;
-  const params = { ...source.params, format: 'csv', decimalMark: decimalMarkOf(locale) };
+  return (rows) =>
+    exportFile(source.url, `${source.url.split('/').at(-1)} ${today()}.csv`, {
+      ...source.params,
+      format: 'csv',
+      decimalMark: decimalMarkOf(locale),
+      only: rows?.map(({ id }) => id).join(),
+    });
+}
+
+export function ExportButton({ query, ...button }) {
+  const { t } = useTranslation();
+  const exportRows = useExport(query);
+  if (!query.source?.url) return null;
   return (
     <IconButton
       icon="download-outline"
       label={t('exportCsv')}
       writes
-      disabled={!items?.length}
-      onPress={() => exportFile(source.url, name, params)}
+      disabled={!query.items?.length}
+      onPress={() => exportRows()}
       {...button}
     />
   );

@@ -1,21 +1,108 @@
-import { IconButton } from '../Button';
+import { router } from 'expo-router';
+import { useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { focusElement } from '@/platform/keys';
+import { useOnline } from '@/store';
+import { useKeptInAddress } from '../address';
+import { Button, IconButton } from '../Button';
+import { useColumnStyle, useHasRoomBeside, useIsWide } from '../layout';
 import { Screen } from '../Screen';
+import { useDebounced } from '../SearchBar';
+import { useKeys } from '../useKeys';
 import { ExportButton } from './ExportButton';
+import { SelectionBar } from './many/SelectionBar';
+import { useSelection } from './many/useSelection';
 import { PagedList } from './PagedList';
+import { RowContext } from '../rowContext';
+import { TableHead, TableTotals } from './table/TableEdges';
+import { useBeside } from './table/useBeside';
+import { useRowKeys } from './table/useRowKeys';
 
-// `create` is { label, href or onPress }: the header's plus, and the button of the empty list.
-export function ListScreen({ title, subtitle, back, actions, footer, create, empty, children, ...list }) {
-  const plus = create ? <IconButton icon="add" variant="primary" writes {...create} /> : null;
+const textOf = (option) => String(option.value || 'all');
+
+function useFiltersInAddress({ search, pills }) {
+  const kept = pills?.inAddress === false ? undefined : pills;
+  useKeptInAddress('q', useDebounced(search?.value), (text) => search?.onChange(text));
+  useKeptInAddress('view', kept && textOf(kept), (text) => {
+    const option = kept?.options.find((it) => textOf(it) === text);
+    if (option) kept.onChange(option.value);
+  });
+}
+
+function CreateButton({ label, ...press }) {
+  if (useIsWide()) return <Button small writes icon="add" title={label} className="ml-1" {...press} />;
+  return <IconButton icon="add" variant="primary" writes label={label} {...press} />;
+}
+
+// Cards on a phone, and a table in a wide window. Its props are described in docs/developing/wide-windows.md.
+export function ListScreen({ title, subtitle, back, actions, footer, create, empty, children, ...rest }) {
+  const { columns, sortedBy, beside, many, renderItem, search, ...list } = rest;
+  const { t } = useTranslation();
+  const [isWide, hasRoom, column, online] = [useIsWide(), useHasRoomBeside(), useColumnStyle(true), useOnline()];
+  const [record, selection, searchId] = [useBeside(beside), useSelection(list.query), useId()];
+  const { items = [] } = list.query;
+  const { listRef, restart, focusOf } = useRowKeys({
+    items,
+    onMove: record.id && record.open,
+    onTick: many && selection.toggle,
+  });
+  useFiltersInAddress(rest);
+  useKeys({
+    '/': search && (() => focusElement(searchId)),
+    n: create && online && (() => (create.href ? router.push(create.href) : create.onPress())),
+    Escape: selection.rows.length ? selection.clear : record.id && record.close,
+  });
+
+  const table = isWide && { sortedBy, columns: columns?.filter(({ minor }) => !minor || (hasRoom && !record.id)) };
+  const hasColumns = Boolean(table.columns && items.length);
+  const rowOf = (item, index) => ({
+    item,
+    index,
+    table,
+    ...focusOf(index),
+    isLast: index === items.length - 1,
+    isOpen: Boolean(record.id) && record.id === item.id,
+    onOpen: record.open && (() => record.open(item)),
+    isSelecting: selection.rows.length > 0,
+    tick: many && {
+      label: t('many.select', { name: many.nameOf(item) }),
+      value: selection.has(item),
+      onToggle: () => selection.toggle(item),
+    },
+  });
+  const tickAll = many && { label: t('many.selectShown'), value: selection.isAll, onToggle: selection.toggleAll };
   const buttons = (
     <>
-      {list.search || list.exportable === false ? null : <ExportButton query={list.query} />}
+      {search || list.exportable === false ? null : <ExportButton query={list.query} />}
       {actions}
-      {plus}
+      {create ? <CreateButton {...create} /> : null}
     </>
   );
   return (
-    <Screen {...{ title, subtitle, back, footer }} actions={buttons} scroll={false} fullWidth>
-      <PagedList {...list} empty={{ action: create, ...empty }} />
+    <Screen
+      {...{ title, subtitle, back, footer }}
+      actions={buttons}
+      aside={record.pane}
+      scroll={false}
+      fullWidth
+      spread
+    >
+      <PagedList
+        {...list}
+        spread
+        ref={listRef}
+        search={search && { ...search, id: searchId, onFocus: restart }}
+        tableHead={hasColumns ? <TableHead table={table} tick={tickAll} /> : null}
+        renderItem={(item, index) => <RowContext value={rowOf(item, index)}>{renderItem(item, index)}</RowContext>}
+        empty={{ action: create, ...empty }}
+      />
+      {hasColumns ? (
+        <View style={column}>
+          <TableTotals table={table} hasTicks={Boolean(many)} />
+        </View>
+      ) : null}
+      {many ? <SelectionBar {...{ selection, many }} query={list.query} /> : null}
       {children}
     </Screen>
   );

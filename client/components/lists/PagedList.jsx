@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../Button';
-import { READABLE } from '../layout';
+import { READABLE, useColumnStyle } from '../layout';
 import { Pills } from '../Pills';
 import { SearchBar } from '../SearchBar';
 import { ExportButton } from './ExportButton';
@@ -10,9 +10,10 @@ import { EmptyState, NoAnswer, Skeleton } from './states';
 import { usePullToRefresh } from '../usePullToRefresh';
 
 const NO_ITEMS = [];
-const CONTENT = { ...READABLE, paddingHorizontal: 16, paddingBottom: 24 };
+const CONTENT = { paddingLeft: 16, paddingRight: 16, paddingBottom: 24 };
 // New records arrive at the top, and should be seen there.
 const STAY_AT_TOP = { disabled: true };
+const TABLE = { spread: true, table: true };
 const Gap = () => <View className="h-2" />;
 const byId = (item, index) => String(item.id ?? index);
 
@@ -44,17 +45,24 @@ export function PagedList({
   empty,
   filtered,
   exportable = true,
+  spread,
+  tableHead,
   ...props
 }) {
+  const column = useColumnStyle(spread);
+  const isTable = column !== READABLE;
   const refreshControl = usePullToRefresh(query.refetch);
   const isFiltered = filtered ?? Boolean(search?.value || (pills?.value && pills.value !== pills.options[0].value));
   const loadMore = () => query.hasNextPage && !query.isError && query.fetchNextPage({ cancelRefetch: false });
   return (
     <View className="flex-1">
       {search || pills || filters ? (
-        <View className="gap-1 px-4 pb-2" style={READABLE}>
+        <View
+          className={`px-4 pb-2 ${isTable ? 'flex-row flex-wrap items-center gap-x-4 gap-y-1' : 'gap-1'}`}
+          style={column}
+        >
           {search ? (
-            <View className="flex-row items-center gap-2">
+            <View className={`flex-row items-center gap-2 ${isTable ? 'w-[360px]' : ''}`}>
               <View className="flex-1">
                 <SearchBar {...search} />
               </View>
@@ -65,12 +73,20 @@ export function PagedList({
           {filters}
         </View>
       ) : null}
+      {tableHead && !header ? <View style={column}>{tableHead}</View> : null}
       <FlashList
         data={query.items ?? NO_ITEMS}
         renderItem={({ item, index }) => renderItem(item, index)}
         keyExtractor={byId}
         ItemSeparatorComponent={Gap}
-        ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
+        ListHeaderComponent={
+          header ? (
+            <>
+              <View className={`gap-3 pb-3 ${isTable ? 'side-by-side' : ''}`}>{header}</View>
+              {tableHead}
+            </>
+          ) : null
+        }
         ListEmptyComponent={<Nothing {...{ query, empty, isFiltered }} />}
         ListFooterComponent={
           <View className="pt-2">{query.isFetchingNextPage ? <Skeleton rows={1} /> : <LoadMore query={query} />}</View>
@@ -80,7 +96,8 @@ export function PagedList({
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={STAY_AT_TOP}
-        contentContainerStyle={CONTENT}
+        contentContainerStyle={{ ...CONTENT, ...column }}
+        dataSet={isTable ? TABLE : undefined}
         tabIndex={0}
         {...props}
       />

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Modal } from 'react-native';
+import { RowContext } from '../rowContext';
 import { MODAL_PAUSE } from './modalPause';
 import { SheetPanel } from './SheetPanel';
 
@@ -24,7 +25,9 @@ export function SheetFrame({ isCovered, above, ...panel }) {
       aria-label={panel.title}
       aria-hidden={isCovered}
     >
-      <SheetPanel {...panel} />
+      <RowContext value={null}>
+        <SheetPanel {...panel} />
+      </RowContext>
       {above}
     </Modal>
   );

@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, IconButton, ListRow, ListScreen, Text, useSearch, useSheet } from '@/components';
+import { Badge, IconButton, ListRow, ListScreen, Text, useAddress, useSearch, useSheet } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { ChosenFilters, ClientFiltersSheet } from './ClientFilters';
 import { useClients } from './queries';
+import { useClientTable } from './useClientTable';
 
 const VIEWS = {
   all: {},
@@ -46,16 +46,25 @@ export function ClientListScreen() {
   const { t } = useTranslation('clients');
   const can = useCan();
   const { search, q } = useSearch();
-  const asked = useLocalSearchParams().view;
+  const [{ view: asked, sort, direction, tag, ownerId, ownerName }, changeAddress] = useAddress();
   const [view, setView] = useState(asked === 'customers' || asked === 'suppliers' ? asked : 'all');
-  const [filters, setFilters] = useState({});
+  const owner = ownerId && { id: ownerId, name: ownerName };
+  const filters = { sort, tag, owner };
+  const setFilters = (next) =>
+    changeAddress({
+      sort: next.sort,
+      direction: next.sort === sort && direction,
+      tag: next.tag,
+      ownerId: next.owner?.id,
+      ownerName: next.owner?.name,
+    });
   const sheet = useSheet();
-  const { sort, tag, owner } = filters;
   const views = Object.keys(VIEWS).filter((name) => name !== 'owing' || can('invoices'));
   return (
     <ListScreen
       title={t('title')}
-      query={useClients({ q, ...VIEWS[view], sort, tag, ownerId: owner?.id })}
+      query={useClients({ q, ...VIEWS[view], sort, direction, tag, ownerId })}
+      {...useClientTable()}
       search={{ ...search, placeholder: t('list.search') }}
       pills={{
         label: t('list.show'),

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, QueryScreen, Screen, SegmentedTabs, useSheet } from '@/components';
+import { Button, QueryScreen, Screen, SegmentedTabs, useSheet, useRecordId } from '@/components';
 import { useCan } from '@/store';
 import { ClientFollowUps } from '../followUps/ClientFollowUps';
 import { slotsOf } from '../registry/additions';
@@ -68,7 +68,7 @@ function ClientPage({ client, firstTab }) {
 
 export function ClientScreen() {
   const { t } = useTranslation('clients');
-  const { id, tab } = useLocalSearchParams();
+  const [id, { tab }] = [useRecordId(), useLocalSearchParams()];
   return (
     <QueryScreen query={useClient(id)} title={t('client')}>
       {(client) => <ClientPage client={client} firstTab={tab} />}

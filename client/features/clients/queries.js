@@ -1,10 +1,11 @@
-import { del, post, save, usePagedList, useRecord, useWrite } from '@/api';
+import { del, post, request, save, usePagedList, useRecord, useWrite } from '@/api';
 
 export { openFile, refreshAll, useUpload } from '@/api';
 
 export const useClients = (filters) => usePagedList('/clients', filters);
 export const useClient = (id) => useRecord(id && `/clients/${id}`);
-export const useSaveClient = () => useWrite((client) => save('/clients', client));
+export const useSaveClient = (options) => useWrite((client) => save('/clients', client), options);
+export const readClient = (id) => request({ url: `/clients/${id}` });
 export const useDeleteClient = () => useWrite((id) => del(`/clients/${id}`));
 
 export const useTags = () => usePagedList('/client-tags');

@@ -1,6 +1,7 @@
 import { DeliveryButtons } from './DeliveryButtons';
 import { Emails } from './Emails';
 import { ClientReminders, InvoiceReminders } from './Reminders';
+import { useRemindMany } from './useRemindMany';
 
 export const documentNotices = [{ Component: DeliveryButtons, order: 20 }];
 export const documentSections = [
@@ -8,3 +9,4 @@ export const documentSections = [
   { Component: InvoiceReminders, order: 40 },
 ];
 export const clientSections = [{ Component: ClientReminders, order: 20 }];
+export const manyDocumentsActions = [{ hook: useRemindMany, order: 10 }];

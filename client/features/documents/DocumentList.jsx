@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { areaOf } from '#domain/documents.js';
-import { InlineList } from '@/components';
+import { InlineList, useIsWide } from '@/components';
 import { useCan } from '@/store';
 import { DocumentRow } from './DocumentRow';
 import { useDocuments } from './queries';
@@ -12,7 +12,9 @@ export function useEmptyDocuments({ type, partyId }) {
   const newType =
     type || ['salesInvoice', 'proposal', 'purchaseInvoice'].find((it) => can(areaOf({ type: it }), 'create'));
   const mayCreate = newType && can(areaOf({ type: newType }), 'create');
-  const href = `/documents/new?type=${newType}${partyId ? `&partyId=${partyId}` : ''}`;
+  // With a keyboard, the party's name is the first thing to type.
+  const start = useIsWide() ? '&pick=party' : '';
+  const href = `/documents/new?type=${newType}${partyId ? `&partyId=${partyId}` : start}`;
   return {
     icon: 'document-text-outline',
     title: t(`empty.${type || 'all'}`),

@@ -1,8 +1,11 @@
-import { del, patch, post, put, request, save, usePagedList, useRecord, useWrite } from '@/api';
+import { del, openArchive, patch, post, put, request, save, usePagedList, useRecord, useWrite } from '@/api';
 
 export { refreshAll } from '@/api';
 
 export const useDocuments = (filters, options) => usePagedList('/documents', filters, options);
+export const useDocumentTotals = (filters, options) => useRecord('/document-totals', filters, options);
+export const downloadPdfs = (documents, name) =>
+  openArchive('/exports/documents.zip', name, { ids: documents.map(({ id }) => id).join() });
 export const useDocument = (id) => useRecord(id && `/documents/${id}`);
 export const useHistory = (id) => useRecord(`/documents/${id}/history`);
 export const useReturnableLines = (id) =>

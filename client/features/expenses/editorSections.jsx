@@ -4,7 +4,7 @@ import { sumOf } from '#domain/money.js';
 import { isDeduction } from '#domain/pricing/index.js';
 import { Notice, useForm, useReadForm } from '@/components';
 import { linePriceOf } from '@/features/documents/editor/itemPrices';
-import { newLine } from '@/features/documents/editor/lineValues';
+import { isUnusedSpare, newLine } from '@/features/documents/editor/lineValues';
 import { useNewLines } from '@/features/documents/editor/useNewLines';
 import { useCan, useFormat } from '@/store';
 import { CategoryField } from './CategoryField';
@@ -33,7 +33,7 @@ function ExpensesToPassOn() {
       return newLine({ ...tax, description, unitPrice, expenseId: id });
     });
     setValue('lines', [
-      ...values.lines.filter((it) => !isDeduction(it)),
+      ...values.lines.filter((it) => !isDeduction(it) && !isUnusedSpare(it)),
       ...added,
       ...values.lines.filter(isDeduction),
     ]);

@@ -6,6 +6,7 @@ import { ActionSheet, ListScreen, PickerSheet, Pill, useSearch, useSheet } from 
 import { useCan } from '@/store';
 import { priorityOptions, statusOptions, TicketRow } from './parts';
 import { useCategories, useTickets } from './queries';
+import { TicketScreen } from './TicketScreen';
 
 const UNRESOLVED = 'unresolved';
 
@@ -53,6 +54,7 @@ export function TicketListScreen() {
       filtered={Boolean(q || status || priority || category)}
       create={can('helpdesk', 'create') && { label: t('newTicket'), href: '/tickets/new' }}
       empty={{ icon: 'help-buoy-outline', title: t('noTickets') }}
+      beside={TicketScreen}
       renderItem={(ticket) => <TicketRow ticket={ticket} href={`/tickets/${ticket.id}`} />}
     >
       <ActionSheet {...priorities.props} title={t('priority')} actions={priorityRows} />

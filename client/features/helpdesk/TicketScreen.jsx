@@ -1,7 +1,17 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, goBack, KeyValue, QueryScreen, RecordMenu, Screen, SelectInput, Text, useSheet } from '@/components';
+import {
+  Card,
+  goBack,
+  KeyValue,
+  QueryScreen,
+  RecordMenu,
+  Screen,
+  SelectInput,
+  Text,
+  useSheet,
+  useRecordId,
+} from '@/components';
 import { useCan, useFormat } from '@/store';
 import { ColleagueInput } from '../clients/ColleagueField';
 import { Badges, priorityOptions, statusOptions } from './parts';
@@ -79,7 +89,7 @@ function Ticket({ ticket }) {
 export function TicketScreen() {
   const { t } = useTranslation('helpdesk');
   return (
-    <QueryScreen query={useTicket(useLocalSearchParams().id)} title={t('ticket')}>
+    <QueryScreen query={useTicket(useRecordId())} title={t('ticket')}>
       {(ticket) => <Ticket ticket={ticket} />}
     </QueryScreen>
   );

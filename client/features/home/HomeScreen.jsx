@@ -5,6 +5,7 @@ import { useCan, useMe } from '@/store';
 import { Counts, MoneyFigures } from './Figures';
 import { refreshAll } from './queries';
 import { Tasks } from './tasks/Tasks';
+import { Waiting } from './tasks/Waiting';
 import { Tiles } from './Tiles';
 import { useEntries } from '../registry/useEntries';
 
@@ -41,6 +42,7 @@ export function HomeScreen() {
         </View>
         <View className={isWide ? 'flex-1 gap-3 pt-11' : 'gap-3'}>
           {isWide ? <MainAction /> : null}
+          <Waiting />
           <Counts />
           {draw(sections.filter(({ order }) => order >= 0 && order < ORDER_OF_TILES))}
         </View>

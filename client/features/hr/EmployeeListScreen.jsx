@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListRow, ListScreen, Pill, useSearch } from '@/components';
+import { ListScreen, Pill, useSearch } from '@/components';
 import { useCan } from '@/store';
 import { useEmployees } from './queries';
-
-export function EmployeeRow({ employee: { id, name, jobTitle, roleName }, ...props }) {
-  const role = roleName === jobTitle ? null : roleName;
-  return <ListRow avatar={name} title={name} subtitle={jobTitle} detail={role} href={`/employees/${id}`} {...props} />;
-}
+import { EmployeeRow } from './EmployeeRow';
+import { EmployeeScreen } from './EmployeeScreen';
 
 // The props that make a list of employees offer the first one.
 export function useAddEmployee() {
@@ -33,6 +30,7 @@ export function EmployeeListScreen() {
           <Pill icon="git-network-outline" label={t('hierarchy')} href="/hierarchy" />
         </View>
       }
+      beside={EmployeeScreen}
       renderItem={(employee) => <EmployeeRow employee={employee} />}
     />
   );

@@ -1,10 +1,20 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Fact, goBack, InlineList, MenuRow, ProfileCard, QueryScreen, RecordMenu, Screen, Section } from '@/components';
+import {
+  Fact,
+  goBack,
+  InlineList,
+  MenuRow,
+  ProfileCard,
+  QueryScreen,
+  RecordMenu,
+  Screen,
+  Section,
+  useRecordId,
+} from '@/components';
 import { openLink } from '@/platform/links';
 import { useCan, useFormat } from '@/store';
 import { callLinkOf } from '../clients/useReachOut';
-import { EmployeeRow } from './EmployeeListScreen';
+import { EmployeeRow } from './EmployeeRow';
 import { useDeleteEmployee, useEmployee, useEmployees } from './queries';
 
 function Reports({ managerId }) {
@@ -56,7 +66,7 @@ function Employee({ employee }) {
 export function EmployeeScreen() {
   const { t } = useTranslation('hr');
   return (
-    <QueryScreen query={useEmployee(useLocalSearchParams().id)} title={t('employee')}>
+    <QueryScreen query={useEmployee(useRecordId())} title={t('employee')}>
       {(employee) => <Employee employee={employee} />}
     </QueryScreen>
   );

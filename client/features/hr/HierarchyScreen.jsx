@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, InlineList, ListScreen } from '@/components';
-import { EmployeeRow, useAddEmployee } from './EmployeeListScreen';
+import { useAddEmployee } from './EmployeeListScreen';
+import { EmployeeRow } from './EmployeeRow';
 import { useEmployees } from './queries';
 
 // Deeper levels stop moving right, so that names keep their room on a phone.

@@ -6,6 +6,7 @@ import { useCan, useMe } from '@/store';
 import { describeDuration } from './duration';
 import { InquiryRow } from './InquiryRow';
 import { useInquiries, useInquirySummary } from './queries';
+import { InquiryScreen } from './InquiryScreen';
 
 export function InquiryListScreen() {
   const { t } = useTranslation('inquiries');
@@ -33,6 +34,7 @@ export function InquiryListScreen() {
       actions={<IconButton icon="globe-outline" label={t('publicForm.title')} href="/inquiries/public-form" />}
       create={can('crm', 'create') && { label: t('add'), href: '/inquiries/new' }}
       empty={{ icon: 'chatbox-ellipses-outline', title: t('empty'), message: t('emptyHelp') }}
+      beside={InquiryScreen}
       renderItem={(inquiry) => <InquiryRow inquiry={inquiry} />}
     />
   );

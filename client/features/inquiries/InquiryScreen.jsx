@@ -1,6 +1,18 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Fact, IconButton, Notice, QueryScreen, Screen, Section, Text, useSheet } from '@/components';
+import {
+  Button,
+  Card,
+  Fact,
+  IconButton,
+  Notice,
+  QueryScreen,
+  Screen,
+  Section,
+  Text,
+  useSheet,
+  useRecordId,
+} from '@/components';
 import { useCan, useFormat } from '@/store';
 import { EmailCard } from '../delivery/Emails';
 import { describeDuration } from './duration';
@@ -111,7 +123,7 @@ function InquiryPage({ inquiry }) {
 export function InquiryScreen() {
   const { t } = useTranslation('inquiries');
   return (
-    <QueryScreen query={useInquiry(useLocalSearchParams().id)} title={t('inquiry')}>
+    <QueryScreen query={useInquiry(useRecordId())} title={t('inquiry')}>
       {(inquiry) => <InquiryPage inquiry={inquiry} />}
     </QueryScreen>
   );

@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, IconButton, ListRow, ListScreen, useSearch, useSheet } from '@/components';
+import { ActionSheet, IconButton, ListRow, ListScreen, useSearch, useSheet, useSorting } from '@/components';
 import { useCan } from '@/store';
 import { menuRows } from './entries';
 import { useItems } from './queries';
 import { StockBadge } from './rows';
+import { useItemTable } from './useItemTable';
 
 const VIEWS = {
   all: {},
@@ -23,7 +24,8 @@ export function ItemListScreen() {
   return (
     <ListScreen
       title={t('terms:module.inventory')}
-      query={useItems({ q, ...VIEWS[view] })}
+      query={useItems({ q, ...VIEWS[view], ...useSorting() })}
+      {...useItemTable()}
       search={search}
       pills={{
         options: Object.keys(VIEWS).map((value) => ({ value, label: t(value) })),

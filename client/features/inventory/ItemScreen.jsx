@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { keepsStock } from '#domain/stock.js';
@@ -15,6 +14,7 @@ import {
   Screen,
   Section,
   useSheet,
+  useRecordId,
 } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { AdjustmentSheet } from './AdjustmentSheet';
@@ -136,7 +136,7 @@ function Item({ item }) {
 export function ItemScreen() {
   const { t } = useTranslation('inventory');
   return (
-    <QueryScreen query={useItem(useLocalSearchParams().id)} title={t('item')} back="/items">
+    <QueryScreen query={useItem(useRecordId())} title={t('item')} back="/items">
       {(item) => <Item item={item} />}
     </QueryScreen>
   );

@@ -3,7 +3,7 @@ import { del, post, save, usePagedList, useRecord, useWrite } from '@/api';
 export const useItems = (filters) => usePagedList('/items', filters);
 export const useProducts = ({ q }) => useItems({ q, kind: 'product', counted: true });
 export const useItem = (id) => useRecord(id && `/items/${id}`);
-export const useSaveItem = () => useWrite((item) => save('/items', item));
+export const useSaveItem = (options) => useWrite((item) => save('/items', item), options);
 export const useDeleteItem = () => useWrite((id) => del(`/items/${id}`));
 
 export const useWarehouses = (filters) => usePagedList('/warehouses', filters);

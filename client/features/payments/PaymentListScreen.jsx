@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PAYMENT_METHODS } from '#domain/schemas/payments.js';
@@ -12,11 +11,14 @@ import {
   Sheet,
   useSearch,
   useSheet,
+  useSorting,
+  useAddress,
 } from '@/components';
 import { useParties, useParty } from '@/features/documents/queries';
 import { useCan } from '@/store';
 import { usePayments } from './queries';
 import { PaymentRow } from './rows';
+import { usePaymentTable } from './usePaymentTable';
 
 const VIEWS = {
   sales: { side: 'sales' },
@@ -55,10 +57,11 @@ function FilterSheet({ filters, onChange, partyName, ...sheet }) {
 
 export function PaymentListScreen() {
   const { t } = useTranslation('payments');
-  const { side = '', partyId, from, to } = useLocalSearchParams();
+  const [{ side = '', partyId, method, from, to }, changeAddress] = useAddress();
   const [can, sheet, { search, q }] = [useCan(), useSheet(), useSearch()];
   const [view, setView] = useState(side);
-  const [filters, setFilters] = useState({ partyId, from, to });
+  const filters = { partyId, method, from, to };
+  const setFilters = (next) => changeAddress({ partyId: null, method: null, from: null, to: null, ...next });
   const partyName = useParty(filters.partyId).data?.name;
   const filterCount = Object.values(filters).filter(Boolean).length;
 
@@ -68,12 +71,14 @@ export function PaymentListScreen() {
     ...sides.map((value) => ({ value, label: t(`terms:side.${value}`) })),
     ...['pending', 'failed', 'reversed'].map((value) => ({ value, label: t(`terms:paymentState.${value}`) })),
   ];
+  const asked = { q, ...filters, ...VIEWS[view] };
   const href = `/payments/new?side=${VIEWS[view]?.side ?? ''}${filters.partyId ? `&partyId=${filters.partyId}` : ''}`;
   return (
     <ListScreen
       title={t('title')}
       subtitle={partyName}
-      query={usePayments({ q, ...filters, ...VIEWS[view] })}
+      query={usePayments({ ...asked, ...useSorting() })}
+      {...usePaymentTable(asked)}
       search={search}
       pills={{ options, value: view, onChange: setView }}
       filtered={Boolean(q || view || filterCount)}

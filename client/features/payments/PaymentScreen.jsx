@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AREA_OF_SIDE } from '#domain/documents.js';
@@ -22,6 +21,7 @@ import {
   Text,
   TextField,
   useSheet,
+  useRecordId,
 } from '@/components';
 import { useWayOn } from '@/features/periods/useWayOn';
 import { toast, useCan, useFormat } from '@/store';
@@ -196,7 +196,7 @@ function Detail({ payment }) {
 
 export function PaymentScreen() {
   const { t } = useTranslation('payments');
-  const query = usePayment(useLocalSearchParams().id);
+  const query = usePayment(useRecordId());
   return (
     <QueryScreen query={query} title={t('terms:ledger.payment')} back="/payments">
       {(payment) => <Detail payment={payment} />}

@@ -32,3 +32,6 @@ export const useChangeConnection = () => useWrite((provider, changes) => patch(c
 export const useDisconnect = () => useWrite((provider) => del(connection(provider)));
 // `trial` is test or webhook. Both answer { ok, message }.
 export const useConnectionTrial = () => useWrite((provider, trial) => post(`${connection(provider)}/${trial}`));
+export const useRecordInFull = (options) =>
+  useWrite(({ id, balance }, payment) => post(`/documents/${id}/payments`, { ...payment, amount: balance }), options);
+export const usePaymentTotals = (filters, options) => useRecord('/payment-totals', filters, options);

@@ -15,9 +15,11 @@ import {
   Touchable,
   useSearch,
   useSheet,
+  useSorting,
 } from '@/components';
 import { useEmptyDocuments } from '@/features/documents/DocumentList';
 import { DocumentRow } from '@/features/documents/DocumentRow';
+import { useDocumentTable } from '@/features/documents/list/useDocumentTable';
 import { usePipeline, usePipelineProposals } from './queries';
 import { usePeriod } from './usePeriod';
 
@@ -75,7 +77,9 @@ export function PipelineScreen() {
     <ListScreen
       title={t('terms:types.proposal')}
       subtitle={period.label}
-      query={usePipelineProposals({ q, stage, from })}
+      query={usePipelineProposals({ q, stage, from, ...useSorting() })}
+      {...useDocumentTable({ type: 'proposal' })}
+      sortedBy="issueDate"
       search={search}
       pills={{ label: t('pipeline.stage'), options: stages, value: stage, onChange: setStage }}
       actions={<IconButton icon="calendar-outline" label={t('pipeline.period.label')} onPress={periods.show} />}

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays, isCalendarDate } from '#domain/dates.js';
 import { Button, confirm, DecimalField, PickerSheet, TextField, useForm, useSheet } from '@/components';
-import { newLine } from '@/features/documents/editor/lineValues';
+import { isUnusedSpare, newLine } from '@/features/documents/editor/lineValues';
 import { withPartyTaxes } from '@/features/documents/editor/lineTaxes';
 import { usePartyTaxIds } from '@/features/documents/editor/useLineTaxes';
 import { useSavedTaxes } from '@/features/documents/taxes/savedTaxes';
@@ -34,7 +34,7 @@ function SavedPicker() {
   const { savedId } = useLocalSearchParams();
 
   async function startFrom({ id }) {
-    const isBegun = values.lines.length > 0 || values.introduction || values.terms;
+    const isBegun = !values.lines.every(isUnusedSpare) || values.introduction || values.terms;
     if (!isBegun || (await confirm({ title: t('saved.replaceTitle'), message: t('saved.replaceMessage') })))
       await fill(id);
   }

@@ -4,6 +4,7 @@ import { RECURRING_STATUSES } from '#domain/recurrence.js';
 import { ListRow, ListScreen, useSearch } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { useSchedules } from './queries';
+import { ScheduleScreen } from './ScheduleScreen';
 import { ScheduleBadge } from './ScheduleBadge';
 
 export function ScheduleListScreen() {
@@ -22,6 +23,7 @@ export function ScheduleListScreen() {
       pills={{ options, value: status, onChange: setStatus }}
       create={can('invoices', 'create') && { label: t('new'), href: '/recurring/new' }}
       empty={{ icon: 'repeat-outline', title: t('empty'), message: t('emptyHelp') }}
+      beside={ScheduleScreen}
       renderItem={(schedule) => (
         <ListRow
           title={schedule.partyName}

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -13,6 +12,7 @@ import {
   QueryScreen,
   Screen,
   Section,
+  useRecordId,
 } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { DocumentList } from '../documents/DocumentList';
@@ -87,7 +87,7 @@ function Schedule({ schedule }) {
 export function ScheduleScreen() {
   const { t } = useTranslation('recurring');
   return (
-    <QueryScreen query={useSchedule(useLocalSearchParams().id)} title={t('one')} back="/recurring">
+    <QueryScreen query={useSchedule(useRecordId())} title={t('one')} back="/recurring">
       {(schedule) => <Schedule schedule={schedule} />}
     </QueryScreen>
   );

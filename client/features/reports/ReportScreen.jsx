@@ -13,6 +13,7 @@ import { BasisPicker, useBasis } from './BasisPicker';
 import { REPORT_MENU } from './catalogue';
 import { PeriodPicker, usePeriod } from './PeriodPicker';
 import { openReportFile, useReport } from './queries';
+import { useReportColumns } from './useReportColumns';
 import { VIEWS } from './views';
 
 const SIDES = Object.keys(AREA_OF_SIDE);
@@ -76,6 +77,7 @@ function Report({ name, partyId, firstSide, from, to }) {
       subtitle={report?.party?.name}
       back="/reports"
       query={query}
+      columns={useReportColumns(name, query)}
       exportable={false}
       header={
         <>

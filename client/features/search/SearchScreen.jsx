@@ -3,30 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListRow, ListScreen, Section, useSearch } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { StatusBadge } from '../documents/StatusBadge';
-import { GROUPS, groupsFor } from './groups';
+import { GROUPS, groupsFor, hrefOf } from './groups';
 import { useResults } from './queries';
 
-function Shift({ shift: { title, employeeId, start, end } }) {
-  const { instant, time, dayOf } = useFormat();
-  return (
-    <ListRow
-      icon={GROUPS.shifts.icon}
-      title={title}
-      subtitle={`${instant(start)} – ${time(end)}`}
-      href={`/schedule?date=${dayOf(start)}&employeeId=${employeeId}`}
-    />
-  );
+function Shift({ shift: { title, start, end }, href }) {
+  const { instant, time } = useFormat();
+  return <ListRow icon={GROUPS.shifts.icon} title={title} subtitle={`${instant(start)} – ${time(end)}`} href={href} />;
 }
 
 function Result({ result }) {
-  const { group, id, title, subtitle, amount, document } = result;
-  if (group === 'shifts') return <Shift shift={result} />;
+  const { group, title, subtitle, amount, document } = result;
+  const href = hrefOf(result, useFormat());
+  if (group === 'shifts') return <Shift shift={result} href={href} />;
   return (
     <ListRow
       {...{ title, subtitle, amount }}
       icon={GROUPS[group].icon}
       badge={document && <StatusBadge overdueFirst document={document} />}
-      href={`/${group}/${id}`}
+      href={href}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components';
 import { groupsFor } from './groups';
+import { QuickFind } from './QuickFind';
 
 function SearchButton() {
   const { t } = useTranslation();
@@ -8,3 +9,4 @@ function SearchButton() {
 }
 
 export const headerButtons = [{ Component: SearchButton, order: 10, show: (can) => groupsFor(can).length > 0 }];
+export const background = [{ Component: QuickFind, show: (_, me) => me.kind === 'staff' }];

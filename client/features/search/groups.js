@@ -1,6 +1,5 @@
 import { DOCUMENT_AREAS } from '#domain/documents.js';
 
-// A result opens at /<group>/<id>, except a shift, which opens its day in the schedule.
 export const GROUPS = {
   clients: { areas: ['crm'], icon: 'person-outline' },
   documents: { areas: DOCUMENT_AREAS, icon: 'document-text-outline' },
@@ -13,3 +12,7 @@ export const GROUPS = {
 };
 
 export const groupsFor = (can) => Object.keys(GROUPS).filter((name) => GROUPS[name].areas.some((area) => can(area)));
+
+// A shift opens its day in the schedule.
+export const hrefOf = ({ group, id, start, employeeId }, { dayOf }) =>
+  group === 'shifts' ? `/schedule?date=${dayOf(start)}&employeeId=${employeeId}` : `/${group}/${id}`;

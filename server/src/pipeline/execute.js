@@ -109,7 +109,8 @@ export async function execute(services, declaration, request, knownCaller) {
 
   const call = { services, declaration, caller, request, now: services.clock().toISOString(), warnings: [] };
   const claim = claimOf(call, input);
-  call.tables = services.watchTables(services.database[declaration.longRead ? 'longReader' : 'reader']);
+  const isLong = typeof declaration.longRead === 'function' ? declaration.longRead(input) : declaration.longRead;
+  call.tables = services.watchTables(services.database[isLong ? 'longReader' : 'reader']);
   const ctx = new Context(call, call.tables.db);
   const answer = await (declaration.transaction
     ? ctx.transact((inner, db) => runInTransaction(call, input, claim, inner, db))

@@ -15,6 +15,8 @@ const sending = (it) => ({ ...draft(it), warehouseId: it.warehouse.id });
 
 export const routes = {
   'GET /documents': [anyDocuments('view'), (it) => ({ partyId: it.client.id, q: 'inv', from: '2027-01-01' })],
+  'GET /document-totals': [anyDocuments('view'), (it) => ({ partyId: it.client.id })],
+  'GET /exports/documents.zip': [anyDocuments('view'), (it) => ({ ids: invoice(it).id })],
   'POST /documents': [anyDocuments('create'), (it) => ({ type: 'salesInvoice', ...content(it) })],
   'GET /documents/:id': [anyDocuments('view'), invoice],
   'PATCH /documents/:id': [anyDocuments('edit'), (it) => ({ ...draft(it), ...content(it) })],

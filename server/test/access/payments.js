@@ -18,6 +18,7 @@ export const routes = {
   'GET /documents/:id/payments': [eitherSide('view'), invoice],
   'POST /documents/:id/payments': [eitherSide('edit'), (it) => ({ ...invoice(it), ...byHand(it) })],
   'GET /payment-options': [eitherSide('view')],
+  'GET /payment-totals': [eitherSide('view')],
   'GET /payments': [eitherSide('view'), (it) => ({ partyId: it.client.id, q: 'inv', from: '2027-01-01' })],
   'GET /payments/:id': [eitherSide('view'), payment],
   'PATCH /payments/:id': [eitherSide('edit'), (it) => ({ ...payment(it), bankAccountId: it.bankAccount.id })],

@@ -1,10 +1,19 @@
-import { useLocalSearchParams } from 'expo-router';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { areaOf, titleKeyOf } from '#domain/documents.js';
 import { nameOf } from '#domain/numbering.js';
-import { ActionSheet, Button, IconButton, MenuRow, QueryScreen, QueryState, Screen, useSheet } from '@/components';
+import {
+  ActionSheet,
+  Button,
+  IconButton,
+  MenuRow,
+  QueryScreen,
+  QueryState,
+  Screen,
+  useSheet,
+  useRecordId,
+} from '@/components';
 import { openAttachment } from '@/features/attachments/queries';
 import { Slot, useSlotActions } from '@/features/registry/Slot';
 import { useCan } from '@/store';
@@ -91,7 +100,7 @@ function Detail({ document }) {
 
 export function DocumentScreen() {
   const { t } = useTranslation('documents');
-  const query = useDocument(useLocalSearchParams().id);
+  const query = useDocument(useRecordId());
   return (
     <QueryScreen query={query} title={t('document')} back="/documents">
       {(document) => <Detail key={document.id} document={document} />}

@@ -13,6 +13,8 @@ import {
   Text,
   TextField,
   useForm,
+  useHasRoomBeside,
+  useKeys,
   useLateValue,
   useReadForm,
   useSheet,
@@ -26,7 +28,7 @@ import { DateFields, termsOf } from './DateFields';
 import { LinesField } from './LinesField';
 import { LINE_MERGERS, pricedValues } from './lineValues';
 import { PartyField } from './PartyField';
-import { PreviewSheet } from './PreviewSheet';
+import { LivePreview, PreviewSheet } from './PreviewSheet';
 import { SaveButtons, useSaving } from './saving';
 import { withLineInputs } from './values';
 import { WarehouseField } from './WarehouseField';
@@ -70,10 +72,12 @@ function PartyWithTerms(props) {
 // Only its parts read the form, so that a keystroke does not draw the whole page.
 function EditorPage({ document, isClosed }) {
   const { t } = useTranslation('documents');
-  const preview = useSheet();
+  const [preview, hasRoom, readForm, can] = [useSheet(), useHasRoomBeside(), useReadForm(), useCan()];
   const [isUploading, setUploading] = useState(false);
   const { id, type, number } = document;
   const side = sideOf(document);
+  const submit = (intent) => !isClosed && !isUploading && (() => readForm().submit(intent));
+  useKeys({ 'Ctrl+s': submit(), 'Ctrl+Enter': can(areaOf(document), 'edit') && submit('send') });
   const added = (isAbove) =>
     slotsOf('editorSections').map(({ Component, aboveLines = false }, index) =>
       aboveLines === isAbove ? <Component key={index} document={document} /> : null,
@@ -83,7 +87,9 @@ function EditorPage({ document, isClosed }) {
       title={id ? nameOf(document, t) : t(`new.${type}`)}
       subtitle={<LiveTotal />}
       back={id ? `/documents/${id}` : `/documents?type=${type}`}
-      actions={<IconButton icon="eye-outline" label={t('preview.title')} onPress={preview.show} />}
+      actions={hasRoom ? null : <IconButton icon="eye-outline" label={t('preview.title')} onPress={preview.show} />}
+      aside={hasRoom ? <LivePreview number={number} /> : null}
+      spread
       footer={isClosed ? <ClosedNotice document={document} /> : <SaveButtons type={type} disabled={isUploading} />}
     >
       <PartyWithTerms type={type} disabled={Boolean(document.proposalId) || document.revision > 1} />

@@ -35,26 +35,46 @@ export function HeadingFields(props) {
   return <TextField {...useLineField(props)('description', 'heading')} />;
 }
 
-export function LineFields({ index, focusOn, mayBeOptional }) {
-  const { t } = useTranslation('documents');
-  const [field, isStacked, { decimal }] = [useLineField({ index, focusOn }), useLargeText(), useFormat()];
+// `choose(taxes)` and `type(rate)` set a line's tax by hand.
+export function useTaxChoice(index) {
   const [readForm, saved] = [useReadForm(), useSavedTaxes()];
-  const [taxes, per, includesTax] = useForm(({ values: { lines, pricesIncludeTax } }) => [
-    lines[index]?.taxes,
-    lines[index]?.per,
-    pricesIncludeTax,
-  ]);
-  const beside = (classes) => (isStacked ? '' : classes);
-  const pathOf = (name) => `lines[${index}].${name}`;
   function setTax(tax) {
     const { values, setValue } = readForm();
     setValue(`lines[${index}]`, { ...values.lines[index], ...tax, isTaxChosen: true });
   }
-  const choice = { value: namedTaxesOn({ taxes }), onChange: (chosen) => setTax(namedTax(chosen)) };
+  return { choose: (chosen) => setTax(namedTax(chosen)), type: (rate) => setTax(typedTax(saved, rate)) };
+}
+
+export function LineOptions({ index, mayBeOptional }) {
+  const { t } = useTranslation('documents');
+  const [{ decimal }, tax] = [useFormat(), useTaxChoice(index)];
+  const [taxes, per] = useForm(({ values: { lines } }) => [lines[index]?.taxes, lines[index]?.per]);
+  const pathOf = (name) => `lines[${index}].${name}`;
+  const choice = { value: namedTaxesOn({ taxes }), onChange: tax.choose };
+  return (
+    <>
+      <FieldError name={pathOf('itemId')} />
+      <TaxPills {...choice} />
+      {mayBeOptional ? <CheckboxField name={pathOf('optional')} label={t('line.makeOptional')} /> : null}
+      <MoreOptions isUsed={per > 1}>
+        <TaxCombination {...choice} />
+        <ChoiceField
+          name={pathOf('per')}
+          label={t('line.per')}
+          options={PRICE_UNITS.map((value) => ({ value, label: decimal(value) }))}
+        />
+      </MoreOptions>
+    </>
+  );
+}
+
+export function LineFields({ index, focusOn, mayBeOptional }) {
+  const [field, isStacked, tax] = [useLineField({ index, focusOn }), useLargeText(), useTaxChoice(index)];
+  const includesTax = useForm(({ values }) => values.pricesIncludeTax);
+  const beside = (classes) => (isStacked ? '' : classes);
   return (
     <>
       <TextField {...field('description', 'description')} multiline rows={1} />
-      <FieldError name={pathOf('itemId')} />
       <View className={`gap-2 ${beside('flex-row')}`}>
         <DecimalField {...field('qty', 'qty')} className={beside('flex-[2]')} />
         <MoneyField
@@ -70,20 +90,11 @@ export function LineFields({ index, focusOn, mayBeOptional }) {
           {...field('taxRate', 'tax')}
           suffix="%"
           emptyValue={0}
-          onChange={(rate) => setTax(typedTax(saved, rate))}
+          onChange={tax.type}
           className={beside('flex-[1.2]')}
         />
       </View>
-      <TaxPills {...choice} />
-      {mayBeOptional ? <CheckboxField name={pathOf('optional')} label={t('line.makeOptional')} /> : null}
-      <MoreOptions isUsed={per > 1}>
-        <TaxCombination {...choice} />
-        <ChoiceField
-          name={pathOf('per')}
-          label={t('line.per')}
-          options={PRICE_UNITS.map((value) => ({ value, label: decimal(value) }))}
-        />
-      </MoreOptions>
+      <LineOptions {...{ index, mayBeOptional }} />
     </>
   );
 }

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIMITS } from '#domain/limits.js';
 import { isDeduction } from '#domain/pricing/index.js';
-import { Card, FieldError, Notice, Section, Text, useForm, useLateValue } from '@/components';
+import { Card, FieldError, Notice, Section, Text, useForm, useIsWide, useLateValue } from '@/components';
 import { LineSummary, Totals, totalsOf } from '../Lines';
 import { AddLineButtons } from './AddLineButtons';
+import { ClosedGridLine, GridHead } from './grid/GridRows';
+import { useGrid } from './grid/useGrid';
 import { priced, pricedValues } from './lineValues';
 import { OpenLine } from './OpenLine';
 import { PricingOptions } from './PricingOptions';
@@ -45,6 +47,9 @@ function Lines({ document }) {
   const { removed, add, move, remove, restore } = useLineChanges(setOpen);
   const hasRoom = lines.length < LIMITS.documentLines;
   const addHeading = () => add({ kind: 'heading' }, 'description');
+  const isGrid = useIsWide();
+  const grid = useGrid({ isShown: isGrid, open, setOpen, add });
+  const Closed = isGrid ? ClosedGridLine : ClosedLine;
   useTodaysTaxes();
 
   const drawLine = (line, index) =>
@@ -55,12 +60,13 @@ function Lines({ document }) {
         isLast={index === lines.length - 1}
         mayBeOptional={document.type === 'proposal'}
         focusOn={open.focusOn}
+        onStep={isGrid ? grid.step : undefined}
         onMove={move}
         onRemove={remove}
         onClose={() => setOpen(null)}
       />
     ) : (
-      <ClosedLine
+      <Closed
         key={line.key}
         line={line}
         includesTax={includesTax}
@@ -79,12 +85,18 @@ function Lines({ document }) {
   return (
     <>
       {rows.length ? (
-        <View className="many-rows -mb-2">
+        <View id={grid.id} className={`many-rows ${isGrid ? 'low-rows' : '-mb-2'}`}>
+          {isGrid ? (
+            <View>
+              <GridHead includesTax={includesTax} />
+            </View>
+          ) : null}
           {Array.from({ length: Math.ceil(rows.length / GROUP) }, (_, at) => (
             <View key={at}>{rows.slice(at * GROUP, (at + 1) * GROUP)}</View>
           ))}
         </View>
       ) : null}
+      {isGrid && rows.length ? <Text variant="caption">{t('line.gridHelp')}</Text> : null}
       <FieldError name="lines" />
       {hasRoom ? <AddLineButtons type={document.type} withItems={!document.isDeposit} onAdd={add} /> : null}
       {document.isDeposit ? null : <PricingOptions document={document} onAddHeading={hasRoom && addHeading} />}

@@ -9,6 +9,9 @@ const pricingOf = (line) => [line.qty, line.unitPrice, line.per, line.discount, 
 
 export const newLine = (details) => ({ ...BLANK, ...details, key: randomId() });
 
+// The grid opens a line by itself, which is dropped if nothing was typed into it.
+export const isUnusedSpare = (line) => Boolean(line?.isSpare) && !line.description && line.unitPrice == null;
+
 // A deposit's tax can differ by a cent from its rate, so such a line keeps its saved amounts until it is repriced.
 export const savedLine = (line, index) => ({
   ...typedPart(line),

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { isDeduction } from '#domain/pricing/index.js';
 import { useForm, useReadForm } from '@/components';
-import { newLine } from './lineValues';
+import { isUnusedSpare, newLine } from './lineValues';
 
 const problemsIn = (errors) =>
   Object.entries(errors).flatMap(([path, message]) => {
@@ -51,7 +51,8 @@ export function useLineChanges(setOpen) {
     removed,
     add(details, focusOn) {
       const line = newLine(details);
-      change((lines) => inserted(lines, lines.filter((it) => !isDeduction(it)).length, line));
+      const lines = readForm().values.lines.filter((it) => !isUnusedSpare(it));
+      change(() => inserted(lines, lines.filter((it) => !isDeduction(it)).length, line));
       setOpen({ key: line.key, focusOn });
       setRemoved(null);
     },

@@ -1,8 +1,9 @@
+import dropRightWhile from 'lodash/dropRightWhile';
 import { addDays } from '#domain/dates.js';
 import { supplyOf, usualNotesOf, usualTermsOf } from '#domain/documents.js';
 import { pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
 import { slotsOf } from '../../registry/additions';
-import { lineInput, savedLine } from './lineValues';
+import { isUnusedSpare, lineInput, savedLine } from './lineValues';
 import { linkedLines } from './linkedLines';
 
 const BLANK = {
@@ -45,4 +46,7 @@ export function newValues({ type, party, lines = [], workspace, today, taxes }) 
   };
 }
 
-export const withLineInputs = (values) => ({ ...values, lines: values.lines.map(lineInput) });
+export const withLineInputs = (values) => ({
+  ...values,
+  lines: dropRightWhile(values.lines, isUnusedSpare).map(lineInput),
+});

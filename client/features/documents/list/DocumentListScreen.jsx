@@ -1,14 +1,24 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { areaOf, TYPE_NAMES } from '#domain/documents.js';
-import { IconButton, ListScreen, Pills, Sheet, useSearch, useSheet, MenuRow } from '@/components';
-import { useCan } from '@/store';
+import {
+  IconButton,
+  ListScreen,
+  Pills,
+  Sheet,
+  useAddress,
+  useIsWide,
+  useSearch,
+  useSheet,
+  useSorting,
+  MenuRow,
+} from '@/components';
+import { useCan, useFormat } from '@/store';
 import { useEmptyDocuments } from '../DocumentList';
 import { DocumentRow } from '../DocumentRow';
-import { useDocuments } from '../queries';
-import { filtersFrom, queryOf, statusesOf } from './filters';
+import { useDocuments, useDocumentTotals } from '../queries';
+import { addressChanges, filtersFrom, queryOf, statusesOf } from './filters';
 import { ActiveFilters, FilterSheet } from './FilterSheet';
+import { useDocumentTable } from './useDocumentTable';
 
 const NEW_TYPES = {
   salesInvoice: 'receipt-outline',
@@ -35,16 +45,29 @@ function NewDocumentSheet({ types, ...sheet }) {
   );
 }
 
-function FilteredDocuments({ params }) {
+// A phone has no row of totals, so what is owed stands under the title.
+function useOwedText(status, sums) {
+  const { t } = useTranslation('documents');
+  const [{ money }, isWide] = [useFormat(), useIsWide()];
+  if (sums?.length !== 1) return null;
+  if (status === 'overdue') return t('table.overdueSum', { amount: money(sums[0].overdue) });
+  return status === 'unpaid' && !isWide ? t('table.unpaidSum', { amount: money(sums[0].balance) }) : null;
+}
+
+export function DocumentListScreen() {
   const { t } = useTranslation('documents');
   const can = useCan();
-  const [filters, setFilters] = useState(() => filtersFrom(params));
+  const [params, changeAddress] = useAddress();
+  const filters = filtersFrom(params);
+  const setFilters = (next) => changeAddress(addressChanges(filters, next));
   const { search, q } = useSearch(params.q);
   const [filterSheet, newSheet] = [useSheet(), useSheet()];
   const { type, status, narrowing } = filters;
   // These lists show what is left to pay, so that they add up to the unpaid total.
   const isOwed = status === 'unpaid' || status === 'overdue';
   const empty = useEmptyDocuments({ type, partyId: narrowing.partyId });
+  const asked = { ...queryOf(filters), q };
+  const sums = useDocumentTotals(asked, { enabled: useIsWide() || isOwed }).data?.types;
 
   const all = { value: '', label: t('all') };
   const types = TYPE_NAMES.filter((it) => can(areaOf({ type: it }))).map((value) => ({
@@ -61,9 +84,18 @@ function FilteredDocuments({ params }) {
   return (
     <ListScreen
       title={type ? t(`terms:types.${type}`) : t('title')}
-      query={useDocuments({ ...queryOf(filters), q })}
+      subtitle={useOwedText(status, sums)}
+      query={useDocuments({ ...asked, ...useSorting() })}
+      {...useDocumentTable({ type, sums })}
+      sortedBy={isOwed ? 'dueDate' : 'issueDate'}
       search={{ ...search, placeholder: t('searchHint') }}
-      pills={{ label: t('filters.type'), options: [all, ...types], value: type, onChange: chooseType }}
+      pills={{
+        label: t('filters.type'),
+        options: [all, ...types],
+        value: type,
+        onChange: chooseType,
+        inAddress: false,
+      }}
       filters={
         <>
           <Pills
@@ -97,9 +129,4 @@ function FilteredDocuments({ params }) {
       <NewDocumentSheet {...newSheet.props} types={newTypes} />
     </ListScreen>
   );
-}
-
-export function DocumentListScreen() {
-  const params = useLocalSearchParams();
-  return <FilteredDocuments key={JSON.stringify(params)} params={params} />;
 }

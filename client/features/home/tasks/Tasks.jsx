@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { daysBetween } from '#domain/dates.js';
-import { Button, Icon, IconSquare, ListRow, Pill, Section, Text, useIsWide } from '@/components';
+import { Button, Icon, IconSquare, ListRow, Section, Text, useIsWide } from '@/components';
 import { useFormat } from '@/store';
-import { entriesOf } from '../../registry/additions';
 import { useToday } from '../queries';
 import { KINDS } from './kinds';
 import { TaskAction } from './TaskAction';
+import { useAddedTasks } from './Waiting';
 
 const SHOWN_AT_FIRST = { phone: 5, wide: 8 };
 
@@ -47,9 +47,6 @@ function AllDone() {
   );
 }
 
-// The list of entries is fixed at build time, so their hooks always run in the same order.
-const useAddedTasks = () => entriesOf('tasks').map(({ hook }) => hook());
-
 export function Tasks() {
   const { t } = useTranslation('home');
   const [{ data }, added, [showsAll, setShowsAll]] = [useToday(), useAddedTasks(), useState(false)];
@@ -58,24 +55,12 @@ export function Tasks() {
     ...(data?.tasks ?? []).map((task) => <TaskRow key={task.kind + task.id} task={task} />),
     ...added.flatMap((it) => it.rows),
   ];
-  const lists = [
-    ...(data?.waiting ?? []).map(({ kind, count }) => ({
-      label: t(`tasks.all.${kind}`, { count }),
-      href: KINDS[kind].all,
-    })),
-    ...added.flatMap((it) => (it.rows.length ? [it.all] : [])),
-  ];
   if (!data && !rows.length) return null;
   const hidden = showsAll ? 0 : Math.max(rows.length - most, 0);
   return (
     <Section title={t('tasks.title')}>
       {rows.length ? <View className="gap-2">{rows.slice(0, rows.length - hidden)}</View> : <AllDone />}
       {hidden ? <Button variant="link" title={t('tasks.more', { hidden })} onPress={() => setShowsAll(true)} /> : null}
-      <View className="-mt-1 flex-row flex-wrap gap-x-2">
-        {lists.map((list) => (
-          <Pill key={list.href} trailingIcon="chevron-forward" {...list} />
-        ))}
-      </View>
     </Section>
   );
 }

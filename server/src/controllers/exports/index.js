@@ -1,2 +1,3 @@
 export { exportPeriod } from './period.js';
 export { exportWorkspace } from './workspace.js';
+export { exportChosenPdfs } from './chosenPdfs.js';

@@ -35,10 +35,12 @@ async function documentsAmong(query, toName = query) {
 const HAS_DRAFT_INVOICE = sql`exists (select 1 from documents billed where billed."proposalId" = documents.id
   and billed."workspaceId" = documents."workspaceId" and not billed."isDeposit" and billed.status = 'draft')`;
 
+const worksOn = (ctx, area) => ctx.can(area, 'view') && ctx.can(area, 'edit');
+
 // Each kind answers how many records wait, and the first few. It is for those who can do the work.
 const KINDS = {
   chase: {
-    isFor: (ctx) => ctx.can('invoices', 'edit'),
+    isFor: (ctx) => worksOn(ctx, 'invoices'),
     async find(ctx, { overdueCount }) {
       const byClient = overdueInvoices(ctx)
         .select(['partyId as id', COUNT, total(lateBalance(ctx)).as('amount'), sql`min("dueDate")`.as('since')])
@@ -47,7 +49,7 @@ const KINDS = {
     },
   },
   bank: {
-    isFor: (ctx) => ctx.can('banking', 'edit'),
+    isFor: (ctx) => worksOn(ctx, 'banking'),
     async find(ctx) {
       const byAccount = waitingLines(ctx)
         .select(['bankAccountId as id', COUNT, total(sql`abs(amount)`).as('amount')])
@@ -56,7 +58,7 @@ const KINDS = {
     },
   },
   invoice: {
-    isFor: (ctx) => ctx.can('proposals') && ctx.can('invoices', 'create'),
+    isFor: (ctx) => ctx.can('proposals', 'view') && ctx.can('invoices', 'create'),
     // A job whose invoice is drafted is listed as that draft.
     find(ctx) {
       const accepted = searchDocuments(ctx, { type: 'proposal', status: 'accepted' }).where(sql`not ${IS_INVOICED}`);
@@ -64,15 +66,15 @@ const KINDS = {
     },
   },
   draft: {
-    isFor: (ctx) => ctx.can('invoices', 'edit'),
+    isFor: (ctx) => worksOn(ctx, 'invoices'),
     find: (ctx) => documentsAmong(searchDocuments(ctx, { type: 'salesInvoice', status: 'draft' })),
   },
   offer: {
-    isFor: (ctx) => ctx.can('proposals', 'edit'),
+    isFor: (ctx) => worksOn(ctx, 'proposals'),
     find: (ctx) => documentsAmong(searchDocuments(ctx, { type: 'proposal', status: 'draft' })),
   },
   inquiry: {
-    isFor: (ctx) => ctx.can('crm'),
+    isFor: (ctx) => ctx.can('crm', 'view'),
     async find(ctx) {
       const waiting = ctx.db.selectFrom('inquiries').where('status', '=', 'new');
       const oldest = waiting.select(['id', 'subject as name', 'createdAt as at']).orderBy('createdAt');
@@ -91,7 +93,7 @@ async function moneyOf(ctx) {
 
 // What Home adds to the dashboard's figures, and what needs doing, the largest sums first.
 export async function showToday(ctx) {
-  const money = ctx.can('invoices') ? await moneyOf(ctx) : null;
+  const money = ctx.can('invoices', 'view') ? await moneyOf(ctx) : null;
   const [tasks, waiting] = [[], []];
   for (const [kind, { isFor, find }] of Object.entries(KINDS)) {
     const { count, rows } = isFor(ctx) ? await find(ctx, { ...money }) : {};

@@ -38,7 +38,8 @@ export function searchItems(ctx, { q, sku, kind, counted, lowStock, archived = f
   return lowStock ? query.where(IS_LOW_STOCK) : query;
 }
 
-export const listItems = (ctx, input) => page(searchItems(ctx, input).selectAll(), input, ['sortName', 'id']);
+export const listItems = (ctx, { sort = 'name', ...input }) =>
+  page(searchItems(ctx, input).selectAll(), input, [sort === 'name' ? 'sortName' : sort, 'id'], input.direction);
 
 // For a spreadsheet, which another workspace can import by those names.
 export async function listItemsWithTaxNames(ctx, input) {

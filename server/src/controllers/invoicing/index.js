@@ -12,11 +12,14 @@ export { itemsOn, prepareLines, replaceLines } from './documents/lines.js';
 export { partiesOf } from './documents/parties.js';
 export {
   byWriteOff,
+  DOCUMENT_ORDERS,
   IS_UNPAID,
   listDocuments,
   listFigureDocuments,
+  pageOfDocuments,
   searchDocuments,
   showDocument,
+  sumDocuments,
   SUMMARY_COLUMNS,
 } from './documents/read.js';
 export { isReadyToIssue } from './documents/readiness.js';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { STAGES, winRateOf } from '#domain/proposals.js';
-import { page, total } from '#server/db/queries.js';
-import { withDerived, searchDocuments, SUMMARY_COLUMNS } from '../invoicing/index.js';
+import { total } from '#server/db/queries.js';
+import { pageOfDocuments, searchDocuments, SUMMARY_COLUMNS } from '../invoicing/index.js';
 
 // A final invoice that is still a draft has billed nobody.
 export const IS_INVOICED = sql`exists (select 1 from documents billed where billed."proposalId" = documents.id
@@ -36,7 +36,5 @@ export async function listProposalsAtStage(ctx, input) {
       sql`type = 'proposal' and status = ${sql.lit(STATUS_AT[stage] ?? stage)} and ${stageOn(ctx.today)} = ${stage}`,
     );
   const query = proposalsIn(ctx, input).$if(Boolean(stage), isAtStage);
-  const found = await page(query.select(SUMMARY_COLUMNS), input, ['issueDate', 'id'], 'desc');
-  found.items.forEach((proposal) => withDerived(ctx, proposal));
-  return found;
+  return pageOfDocuments(ctx, query.select(SUMMARY_COLUMNS), input);
 }

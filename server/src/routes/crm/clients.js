@@ -1,6 +1,6 @@
 import { AREAS } from '#domain/permissions.js';
 import { CLIENT_KINDS, CLIENT_ORDERS, clientSchema } from '#domain/schemas/clients.js';
-import { byId, choice, flag, id, listOf, object, text, uploadUrl } from '#domain/schemas/fields.js';
+import { byId, choice, flag, id, listOf, object, text, uploadUrl, sorting } from '#domain/schemas/fields.js';
 import * as crm from '#server/controllers/crm/index.js';
 import { anyStaff, staff } from '#server/pipeline/access.js';
 import { create, get, remove } from '#server/pipeline/declare.js';
@@ -20,7 +20,7 @@ const filters = listOf({
   ...identity,
   ownerId: id(),
   owing: flag(),
-  sort: choice(CLIENT_ORDERS),
+  ...sorting(CLIENT_ORDERS),
 });
 const details = object({ id: id(), ...identity, phone: text(50) });
 

@@ -1,4 +1,4 @@
-import { byId, changesTo, choice, flag, id, listOf, text } from '#domain/schemas/fields.js';
+import { byId, changesTo, choice, flag, id, listOf, sorting, text } from '#domain/schemas/fields.js';
 import {
   adjustmentSchema,
   ITEM_KINDS,
@@ -9,12 +9,14 @@ import {
 } from '#domain/schemas/inventory.js';
 import * as inventory from '#server/controllers/inventory/index.js';
 import { either, staff } from '#server/pipeline/access.js';
+import { isSorted } from '#server/db/sorting.js';
 import { create, get, patch, remove } from '#server/pipeline/declare.js';
 import { pageOf } from '#server/pipeline/shapes.js';
 import { ITEM, MOVEMENT, STOCK_LEVEL, TRANSFER, WAREHOUSE } from './shapes.js';
 
 const may = (action) => staff('inventory', action);
 const itemFilters = listOf({
+  ...sorting(['name', 'price', 'cost']),
   sku: text(64),
   kind: choice(ITEM_KINDS),
   counted: flag(),
@@ -29,6 +31,7 @@ export default [
   get('/items', may('view'), inventory.listItems, {
     input: itemFilters,
     output: pageOf(ITEM),
+    longRead: isSorted,
     exportsAs: get('/items', may('view'), inventory.listItemsWithTaxNames, {
       input: itemFilters,
       output: pageOf({ ...ITEM, taxNames: 'string' }),

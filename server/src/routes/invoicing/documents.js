@@ -3,9 +3,22 @@ import { EU_CATEGORIES } from '#domain/euSales.js';
 import { BASES } from '#domain/reports.js';
 import { documentSchema, returnSchema, writeOffSchema } from '#domain/schemas/documents.js';
 import { missingDetailsSchema, sendingSchema } from '#domain/schemas/sending.js';
-import { byId, changesTo, choice, date, flag, id, listOf, object, percent, text } from '#domain/schemas/fields.js';
+import {
+  byId,
+  changesTo,
+  choice,
+  date,
+  flag,
+  id,
+  listOf,
+  object,
+  percent,
+  sorting,
+  text,
+} from '#domain/schemas/fields.js';
 import { keepingExpenses, passingOnExpenses } from '#server/controllers/expenses/index.js';
 import * as invoicing from '#server/controllers/invoicing/index.js';
+import { isSorted } from '#server/db/sorting.js';
 import { staff } from '#server/pipeline/access.js';
 import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
@@ -49,7 +62,16 @@ const SENT_OR_ASKED = { ...DOCUMENT, question: 'string', missing: 'json' };
 const saving = (schema) => ({ input: schema.shape({ send: sendingSchema.default(undefined) }), output: SENT_OR_ASKED });
 
 export default [
-  get('/documents', may('view'), invoicing.listDocuments, { input: filters, output: pageOf(DOCUMENT_SUMMARY) }),
+  get('/documents', may('view'), invoicing.listDocuments, {
+    input: filters.shape(sorting(Object.keys(invoicing.DOCUMENT_ORDERS))),
+    output: pageOf(DOCUMENT_SUMMARY),
+    longRead: isSorted,
+  }),
+  get('/document-totals', may('view'), invoicing.sumDocuments, {
+    input: filters.omit(['limit', 'cursor']),
+    output: { types: [{ type: 'string', ...fields('integer', 'count total balance overdue') }] },
+    longRead: true,
+  }),
   // The same list, with filters that may have to read every line.
   get('/reports/documents', may('view'), invoicing.listFigureDocuments, {
     input: behindFigure,

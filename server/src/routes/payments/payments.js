@@ -1,7 +1,8 @@
-import { byId, choice, currency, date, email, id, listOf, object } from '#domain/schemas/fields.js';
+import { byId, choice, currency, date, email, id, listOf, object, sorting } from '#domain/schemas/fields.js';
 import * as schemas from '#domain/schemas/payments.js';
 import * as payments from '#server/controllers/payments/index.js';
 import { staff } from '#server/pipeline/access.js';
+import { isSorted } from '#server/db/sorting.js';
 import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
 import { fields, NOTHING, pageOf, pick, RAW } from '#server/pipeline/shapes.js';
 import { PAYMENT_CSV_COLUMNS, PAYMENT_IN_FULL, PAYMENT_OPTIONS, PROBLEM, REFUND } from './shapes.js';
@@ -35,7 +36,16 @@ export default [
     output: { ...PAYMENT, exchangeGain: 'integer' },
   }),
   get('/payment-options', may('view'), payments.showPaymentOptions, { output: PAYMENT_OPTIONS }),
-  get('/payments', may('view'), payments.listPayments, { input: filters, ...paymentList }),
+  get('/payments', may('view'), payments.listPayments, {
+    input: filters.shape(sorting(Object.keys(payments.PAYMENT_ORDERS))),
+    ...paymentList,
+    longRead: isSorted,
+  }),
+  get('/payment-totals', may('view'), payments.sumPayments, {
+    input: filters.omit(['limit', 'cursor']),
+    output: { sides: [{ side: 'string', count: 'integer', amount: 'integer' }] },
+    longRead: true,
+  }),
   get('/payments/:id', may('view'), payments.showPayment, {
     input: byId,
     output: {

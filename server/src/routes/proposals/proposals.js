@@ -1,9 +1,10 @@
 import { STAGES } from '#domain/proposals.js';
-import { byId, choice, date, listOf, object } from '#domain/schemas/fields.js';
+import { byId, choice, date, listOf, object, sorting } from '#domain/schemas/fields.js';
 import { acceptanceSchema, declineSchema, depositSchema, savedProposalSchema } from '#domain/schemas/proposals.js';
 import * as invoicing from '#server/controllers/invoicing/index.js';
 import * as proposals from '#server/controllers/proposals/index.js';
 import { staff } from '#server/pipeline/access.js';
+import { isSorted } from '#server/db/sorting.js';
 import { create, get, post, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
 import { DOCUMENT, DOCUMENT_SUMMARY, LINE } from '../invoicing/shapes.js';
@@ -38,7 +39,8 @@ export default [
 
   get('/pipeline', may('view'), proposals.showPipeline, { input: object(period), output: PIPELINE, longRead: true }),
   get('/pipeline/proposals', may('view'), proposals.listProposalsAtStage, {
-    input: listOf({ ...period, stage: choice(STAGES) }),
+    input: listOf({ ...period, stage: choice(STAGES), ...sorting(Object.keys(invoicing.DOCUMENT_ORDERS)) }),
+    longRead: isSorted,
     output: pageOf(DOCUMENT_SUMMARY),
   }),
 

@@ -40,7 +40,8 @@ async function pageOfClients(ctx, input, select) {
   let query = identifiedBy(filtered(searchClients(ctx, { ...input, archived }), { ownerId }), input);
   if (tag) query = taggedWith(query, tag);
   if (owing) query = query.where('balance', '>', 0);
-  const { items, nextCursor } = await page(select(query), input, ...ORDERS[sort]);
+  const [by, usualDirection] = ORDERS[sort];
+  const { items, nextCursor } = await page(select(query), input, by, input.direction ?? usualDirection);
   return { items: presentClients(ctx, items), nextCursor };
 }
 

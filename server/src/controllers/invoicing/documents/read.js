@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { areaOf, TYPE_NAMES } from '#domain/documents.js';
 import { between, filtered, matching, page } from '#server/db/queries.js';
+import { sortedPage } from '#server/db/sorting.js';
 import { behindFigure, shareOf } from './figureFilters.js';
 import { findDocument, presentDocument, viewableTypes, withDerived } from './find.js';
 import { partiesOf } from './parties.js';
+import { BOOK_BALANCE, BOOK_TOTAL, sumsByType } from './sums.js';
 
 export const SUMMARY_COLUMNS =
   `id version type number status partyId partyName issueDate dueDate subtotal taxTotal total
@@ -51,18 +53,33 @@ export function searchDocuments(
   return matching(between(narrowed, 'dueDate', dueFrom, dueTo), q);
 }
 
-// Newest first, except that what is owed is listed by how long it has been due.
-async function pageOfDocuments(ctx, input, columns) {
+// A longer number is a later one.
+export const DOCUMENT_ORDERS = {
+  number: [sql`length(coalesce(number, ''))`, sql`coalesce(number, '')`],
+  partyName: [sql`lower("partyName")`],
+  issueDate: ['issueDate'],
+  dueDate: ['dueDate'],
+  total: [BOOK_TOTAL],
+  balance: [sql`case when unpaid then ${BOOK_BALANCE} else 0 end`],
+};
+
+// Unless a `sort` is asked for: newest first, except that what is owed is listed by how long it has been due.
+export async function pageOfDocuments(ctx, query, input) {
   const [by, direction] = input.unpaid || input.overdue ? ['dueDate', 'asc'] : ['issueDate', 'desc'];
-  const found = await page(searchDocuments(ctx, input).select(columns), input, [by, 'id'], direction);
+  const found = await (input.sort
+    ? sortedPage(ctx, query, input, DOCUMENT_ORDERS[input.sort])
+    : page(query, input, [by, 'id'], direction));
   found.items.forEach((document) => withDerived(ctx, document));
   return found;
 }
 
-export const listDocuments = (ctx, input) => pageOfDocuments(ctx, input, SUMMARY_COLUMNS);
+export const listDocuments = (ctx, input) =>
+  pageOfDocuments(ctx, searchDocuments(ctx, input).select(SUMMARY_COLUMNS), input);
+
+export const sumDocuments = async (ctx, input) => ({ types: await sumsByType(ctx, searchDocuments(ctx, input)) });
 
 export const listFigureDocuments = (ctx, input) =>
-  pageOfDocuments(ctx, input, [...SUMMARY_COLUMNS, shareOf(ctx, input)]);
+  pageOfDocuments(ctx, searchDocuments(ctx, input).select([...SUMMARY_COLUMNS, shareOf(ctx, input)]), input);
 
 export async function showDocument(ctx, { id }) {
   const document = await findDocument(ctx, id);

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { SIDES } from '#domain/schemas/payments.js';
-import { between, matching, mergedPage, page } from '#server/db/queries.js';
-import { findDocument } from '../../invoicing/index.js';
+import { between, matching, mergedPage, page, total } from '#server/db/queries.js';
+import { sortedPage } from '#server/db/sorting.js';
+import { COUNT, findDocument } from '../../invoicing/index.js';
 import { namedPayments, withRefunds } from './read.js';
 import { searchesFor } from './search.js';
 
@@ -29,14 +30,43 @@ function inState(query, state) {
   return narrowed(query, ['status', 'failed']).where('reversedAt', state === 'failed' ? 'is' : 'is not', null);
 }
 
-export async function listPayments(ctx, { side, partyId, method, status, bankAccountId, from, to, q, ...input }) {
+// The payments that match: one query, or for a search one for each place in which its words may be.
+function queriesFor(ctx, { side, partyId, method, status, bankAccountId, from, to, q }) {
   if (side) ctx.demand(AREA_OF_SIDE[side]);
   const viewable = SIDES.filter((it) => ctx.can(AREA_OF_SIDE[it]));
   const equal = { partyId, method, bankAccountId, side: side ?? (viewable.length === 1 ? viewable[0] : null) };
   const paymentsFrom = (first) =>
     between(Object.entries(equal).reduce(narrowed, inState(namedPayments(ctx, first), status)), 'date', from, to);
+  return q ? searchesFor(ctx, q, paymentsFrom) : [paymentsFrom('payments')];
+}
+
+function oneQueryFor(ctx, filters) {
+  const queries = queriesFor(ctx, filters);
+  if (!filters.q) return queries[0];
+  const idsOf = (query) => query.clearSelect().select('payments.id');
+  return namedPayments(ctx).where((eb) => eb.or(queries.map((query) => eb('payments.id', 'in', idsOf(query)))));
+}
+
+const BOOK_AMOUNT = sql.ref('payments.baseAmount');
+
+// Money that went out is listed as negative, and sorted so.
+export const PAYMENT_ORDERS = {
+  date: ['payments.date'],
+  amount: [sql`case when payments.side = 'purchases' then -${BOOK_AMOUNT} else ${BOOK_AMOUNT} end`],
+};
+
+// Only money that moved is added up, unless the list is of those in another state.
+export async function sumPayments(ctx, filters) {
+  const counted = sql`case when payments.status = 'succeeded' then ${BOOK_AMOUNT} end`;
+  const sums = ['payments.side', COUNT, total(filters.status ? BOOK_AMOUNT : counted).as('amount')];
+  return { sides: await oneQueryFor(ctx, filters).clearSelect().select(sums).groupBy('payments.side').execute() };
+}
+
+export async function listPayments(ctx, input) {
+  if (input.sort)
+    return pageWithRefunds(ctx, await sortedPage(ctx, oneQueryFor(ctx, input), input, PAYMENT_ORDERS[input.sort]));
   const pages = [];
-  for (const query of q ? searchesFor(ctx, q, paymentsFrom) : [paymentsFrom('payments')])
+  for (const query of queriesFor(ctx, input))
     pages.push(await page(query, input, ['payments.date', 'payments.id'], 'desc'));
   return pageWithRefunds(ctx, mergedPage(pages, input));
 }

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+// What a list tells the ListRow of one item: { item, index, table, tick, isOpen, onOpen, id, onFocus }.
+export const RowContext = createContext(null);

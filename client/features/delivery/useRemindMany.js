@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { isUnpaid } from '#domain/documents.js';
+import { ONE_OF_MANY } from '@/components';
+import { useCan, useMe } from '@/store';
+import { useSendReminder } from './queries';
+
+export function useRemindMany() {
+  const { t } = useTranslation('delivery');
+  const [can, { mailAvailable }, remind] = [useCan(), useMe(), useSendReminder(ONE_OF_MANY)];
+  if (!mailAvailable || !can('invoices', 'edit')) return [];
+  return [
+    {
+      icon: 'alarm-outline',
+      label: t('reminders.many'),
+      whyNot: (it) => !(it.type === 'salesInvoice' && isUnpaid(it)) && t('documents:many.notUnpaid'),
+      question: (rows) => t('reminders.manyQuestion', { count: rows.length }),
+      each: ({ id }) => remind.run(`/documents/${id}`),
+    },
+  ];
+}

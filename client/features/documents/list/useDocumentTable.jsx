@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { isReturn, isUnpaid, titleKeyOf } from '#domain/documents.js';
+import { nameOf } from '#domain/numbering.js';
+import { useSlotActions } from '@/features/registry/Slot';
+import { useFormat } from '@/store';
+import { DocumentScreen } from '../detail/DocumentScreen';
+import { StatusBadge } from '../StatusBadge';
+import { useManyActions } from './useManyActions';
+
+// The props that make a ListScreen of documents a table. `sums` are the server's, one for each type that is listed.
+export function useDocumentTable({ type, sums = [] }) {
+  const { t } = useTranslation('documents');
+  const { money, date, decimal } = useFormat();
+  const [own, added] = [useManyActions(), useSlotActions('manyDocumentsActions')];
+  const signed = (it, amount) => (isReturn(it) ? -amount : amount);
+  const sum = sums.length === 1 ? sums[0] : null;
+  const count = sums.reduce((all, it) => all + it.count, 0);
+  const isOwable = !type || type.endsWith('Invoice');
+
+  const columns = [
+    {
+      key: 'number',
+      sorts: 'desc',
+      flex: 1.1,
+      strong: true,
+      cell: (it) => it.number || t('terms:status.draft'),
+      total: count ? t('table.rows', { count, formatted: decimal(count) }) : null,
+    },
+    !type && { key: 'type', minor: true, flex: 1.2, cell: (it) => t(titleKeyOf(it)) },
+    { key: 'partyName', sorts: 'asc', flex: 2.1, cell: (it) => it.partyName },
+    { key: 'issueDate', sorts: 'desc', minor: true, cell: (it) => date(it.issueDate) },
+    { key: 'dueDate', sorts: 'asc', minor: true, cell: (it) => (isReturn(it) ? null : date(it.dueDate)) },
+    { key: 'status', flex: 1.7, cell: (it) => <StatusBadge overdueFirst document={it} /> },
+    {
+      key: 'total',
+      sorts: 'desc',
+      align: 'right',
+      flex: 1.25,
+      cell: (it) => money(signed(it, it.total), it.currency),
+      total: sum && money(signed(sum, sum.total)),
+    },
+    isOwable && {
+      key: 'balance',
+      sorts: 'desc',
+      align: 'right',
+      flex: 1.25,
+      minor: true,
+      cell: (it) => (isUnpaid(it) ? money(it.balance, it.currency) : '–'),
+      total: sum && money(sum.balance),
+    },
+  ];
+  const labelOf = (key) => t(key === 'dueDate' && type === 'proposal' ? 'table.validUntil' : `table.${key}`);
+  return {
+    columns: columns.filter(Boolean).map((it) => ({ ...it, label: labelOf(it.key) })),
+    beside: DocumentScreen,
+    many: { nameOf: (it) => `${nameOf(it, t)}, ${it.partyName}`, actions: [own.send, ...added.flat(), own.pdfs] },
+  };
+}

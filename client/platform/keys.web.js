@@ -1,0 +1,31 @@
+// In the capture phase, as React Native's text fields keep their keys to themselves.
+function watch(type, listener) {
+  window.addEventListener(type, listener, true);
+  return () => window.removeEventListener(type, listener, true);
+}
+
+function placeOf(target) {
+  if (target.role === 'searchbox') return 'search';
+  return target.matches?.('input, textarea, select') ? 'field' : 'page';
+}
+
+// `onKey(name, place)` gets names such as "n", "ArrowDown" and "Ctrl+k", and answers true if it has used the key.
+export const watchKeys = (onKey) =>
+  watch('keydown', (event) => {
+    if (event.altKey || event.isComposing) return;
+    const name = `${event.ctrlKey || event.metaKey ? 'Ctrl+' : ''}${event.key}`;
+    if (!onKey(name, placeOf(event.target))) return;
+    event.preventDefault();
+    event.stopPropagation();
+  });
+
+export const focusElement = (id) => document.getElementById(id)?.focus();
+
+// `onText` gets what is pasted inside the element with this id, and answers true if it has used it.
+export const watchPaste = (id, onText) =>
+  watch('paste', (event) => {
+    const isInside = document.getElementById(id)?.contains(event.target);
+    if (isInside && onText(event.clipboardData.getData('text/plain'))) event.preventDefault();
+  });
+
+export const opensInNewTab = (event) => Boolean(event.ctrlKey || event.metaKey || event.shiftKey);

@@ -1,0 +1,95 @@
+import { addClient, addDraft, addIssued, line } from '../server/test/support/records.js';
+import { sheet, shown } from './support/controls.js';
+import { button, expect, expectAccessible, field, heading } from './support/index.js';
+import { withMail } from './support/mail.js';
+
+const test = withMail;
+test.use({ viewport: { width: 1440, height: 900 }, isMobile: false, hasTouch: false });
+
+test('a five-line invoice is typed and sent without the mouse', async ({ page, api, inbox }) => {
+  const { keyboard } = page;
+  await addClient(api, { name: 'Another Firm' });
+  await addClient(api, { name: 'Harbour Tools', email: 'desk@harbour.example' });
+  await page.goto('/');
+  await expect(heading(page, 'Home')).toBeVisible();
+  await keyboard.press('Control+k');
+  await expect(sheet(page).getByRole('searchbox')).toBeFocused();
+  await keyboard.type('invoices\n');
+  await expect(page).toHaveURL(/documents\?type=salesInvoice/);
+  await keyboard.press('n');
+  await expect(sheet(page).getByRole('searchbox')).toBeFocused();
+  await keyboard.type('harb\n');
+
+  for (const number of [1, 2, 3, 4, 5]) {
+    await expect(field(page.getByRole('group', { name: `Line ${number}` }), 'Description')).toBeFocused();
+    for (const cell of [`Shelf ${number}`, String(number), 'pcs']) {
+      await keyboard.type(cell);
+      await keyboard.press('Tab');
+    }
+    await keyboard.type('10.50\n');
+  }
+  await expect(page.getByRole('region', { name: 'Preview' }).getByTestId('total')).toContainText('$157.50');
+  await expectAccessible(page);
+
+  await keyboard.press('Control+Enter');
+  await expect(field(sheet(page), 'To')).toHaveValue('desk@harbour.example');
+  await keyboard.press('Tab');
+  await keyboard.press('Enter');
+  await expect.poll(() => inbox.to('desk@harbour.example').length).toBe(1);
+  const [{ id }] = (await api.get('/documents')).items;
+  const { status, total, lines } = await api.get(`/documents/${id}`);
+  expect([status, total, lines.length]).toEqual(['sent', 15_750, 5]);
+});
+
+test('twenty invoices are reminded at once, and one that fails is named', async ({ page, api, inbox }) => {
+  const addresses = Array.from({ length: 20 }, (_, at) => `late${at}@client.example`);
+  for (const [at, email] of ['', ...addresses].entries()) {
+    const { id: partyId } = await addClient(api, { name: `Client ${at}`, email });
+    await addIssued(api, [line(1, 1000)], { partyId, issueDate: '2020-01-01', dueDate: '2020-01-15' });
+  }
+  await page.goto('/');
+  await button(page, '21 overdue invoices').click();
+  await expect(page.getByTestId('totals')).toContainText('$210.00');
+  await page.getByRole('checkbox', { name: 'Select the rows that are loaded' }).click();
+  await expectAccessible(page);
+  await button(page.getByRole('toolbar'), 'Remind').click();
+  await button(sheet(page), 'Remind').click();
+
+  await expect(button(sheet(page), 'Done')).toBeVisible({ timeout: 20_000 });
+  await expect(shown(page, '20 of 21 done')).toBeVisible();
+  await expect(sheet(page).getByText('INV-0001, Client 0')).toBeVisible();
+  await button(sheet(page), 'Done').click();
+  await expect(page.getByRole('toolbar', { name: '1 selected' })).toBeVisible();
+  await expect.poll(() => addresses.filter((it) => inbox.to(it).length === 1).length, { timeout: 20_000 }).toBe(20);
+});
+
+test('a table keeps its order, filters and open record in the address, and works on ticked rows', async ({
+  page,
+  api,
+}) => {
+  const { id: partyId } = await addClient(api, { email: 'table@client.example' });
+  for (const price of [2000, 3000, 1000]) await addDraft(api, [line(1, price)], { partyId });
+  const first = page.getByRole('link').first();
+  async function forAll(action) {
+    await page.getByRole('checkbox', { name: 'Select the rows that are loaded' }).click();
+    await button(page.getByRole('toolbar'), action).click();
+    await button(sheet(page), action).click();
+    await expect(shown(page, '3 of 3 done')).toBeVisible();
+    await button(sheet(page), 'Done').click();
+  }
+  await page.goto('/documents?type=salesInvoice');
+  await forAll('Send');
+  await page.getByRole('radio', { name: 'Unpaid' }).click();
+  await button(page, 'Sort by Total').click();
+  await expect(first).toContainText('$30.00');
+  await first.click();
+  await page.reload();
+  await expect(page.getByRole('complementary').getByTestId('total')).toContainText('$30.00');
+  await expect(page.getByRole('radio', { name: 'Unpaid' })).toBeChecked();
+  await expect(first).toHaveAttribute('href', /^\/documents\//);
+  await expectAccessible(page);
+
+  await page.keyboard.press('Escape');
+  await forAll('Record as paid');
+  expect((await api.get('/dashboard')).unpaidTotal).toBe(0);
+});
