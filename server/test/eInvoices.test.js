@@ -185,6 +185,20 @@ test('a repeat is recognised, a known supplier found, and a changed IBAN told', 
   }
 });
 
+test('another currency goes out with the tax in ours too, and comes in at a rate that is known or asked for', async () => {
+  const { id: partyId } = await addBuyer(seller);
+  const xml = await xmlOf(seller, await addIssued(seller, work, { partyId, currency: 'USD', exchangeRate: 0.8 }));
+  assert.match(xml, /TaxTotalAmount currencyID="USD">47.50<[^]+TaxTotalAmount currencyID="EUR">38.00</);
+  const bill = await (await newBuyer()).post(...importing(xml));
+  assert.deepEqual(
+    [bill.currency, bill.total, bill.baseTotal, codesOf(bill)],
+    ['USD', 29_750, 23_800, ['assumedRate']],
+  );
+  const [abroad, [path, form]] = [await server.newOwner({ currency: 'GBP' }), importing(xml)];
+  assert.match((await abroad.refused(400, 'POST', path, form)).fields.exchangeRate, /GBP.+USD/);
+  assert.equal((await abroad.post(`${path}?exchangeRate=0.5`, form)).baseTotal, 14_875);
+});
+
 test('a plain PDF starts a bill, and a bad file is refused with its cause', async () => {
   const buyer = await newBuyer();
   const plain = await pdfOf(buyer, await addDraft(buyer, work));
@@ -241,9 +255,9 @@ test(
 test('a Swiss firm’s invoice ends with a QR-bill', { skip: NO_PDF_READER }, async () => {
   const place = { address: 'Seeweg 12a', postcode: '8001', city: 'Zürich', iban: 'CH4431999123000889012' };
   const owner = await newEInvoicer(server, { country: 'CH', currency: 'CHF', eInvoicing: false, ...place });
-  const parts = qrCodesOf(await pdfOf(owner, await addIssued(owner, work)), 2)[0]
-    .split('\n')
-    .filter(Boolean);
+  const pdf = await pdfOf(owner, await addIssued(owner, work));
+  assert.match(textOf(pdf), /Payment part/);
+  const parts = qrCodesOf(pdf, 2)[0].split('\n').filter(Boolean);
   assert.deepEqual(parts.slice(3), [
     ...[place.iban, 'S', 'Müller & Söhne <Bau>', 'Seeweg', '12a', '8001', 'Zürich', 'CH', '297.50', 'CHF'],
     ...['QRR', '000000000000000000000000011', 'INV-0001', 'EPD'],

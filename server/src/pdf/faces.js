@@ -34,7 +34,8 @@ const fallbackSlices = () =>
 const faces = new Map();
 
 function face(key, load) {
-  if (!faces.has(key)) faces.set(key, { id: `F${faces.size}`, ...load() });
+  // pdfkit names its own fonts F1, F2 and so on.
+  if (!faces.has(key)) faces.set(key, { id: `T${faces.size}`, ...load() });
   return faces.get(key);
 }
 

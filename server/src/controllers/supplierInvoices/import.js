@@ -1,12 +1,13 @@
 import { createHash } from 'node:crypto';
 import { BLANK_LINE, copyOfTax, recoversTax, unnamedTax } from '#domain/pricing/index.js';
 import { translator } from '#server/config/translate.js';
-import { conflict, invalid } from '#server/errors.js';
+import { conflict } from '#server/errors.js';
 import { billLinesOf } from '#server/formats/eInvoices/read/billLines.js';
 import { sundrySupplier } from '../expenses/index.js';
 import * as invoicing from '../invoicing/index.js';
 import { savedTaxes, storeFile } from '../workspace/index.js';
 import { readFile } from './readFile.js';
+import { termsFor } from './rate.js';
 import { changeOfAccount, supplierFor } from './supplier.js';
 
 async function linesFor(ctx, stated) {
@@ -30,10 +31,6 @@ function fieldsOf({ isCredit, number, issueDate, dueDate, serviceFrom, serviceTo
     dueDate: dueDate < issueDate ? issueDate : dueDate,
     serviceTo: serviceTo >= serviceFrom ? serviceTo : null,
   };
-}
-
-function termsFor(ctx, { currency }) {
-  if (currency !== ctx.workspace.currency) throw invalid({ file: 'choice' });
 }
 
 async function draftFrom(ctx, stated, fields) {

@@ -23,7 +23,7 @@ export async function showReceived(ctx, { id }) {
 // What the supplier says is already paid becomes a payment that names no bank account, and can be reversed like any.
 export async function bookPrepaid(ctx, bill) {
   const stated = bill.type === 'purchaseInvoice' && !bill.isExpense && (await receivedFor(ctx, bill))?.stated;
-  const amount = stated && Math.min(prepaidOf(stated), bill.balance);
+  const amount = stated && stated.currency === bill.currency && Math.min(prepaidOf(stated), bill.balance);
   if (!amount) return;
   const date = bill.issueDate < ctx.today ? bill.issueDate : ctx.today;
   await recordPayment(ctx, { id: bill.id, amount, date, method: 'other', note: ctx.t('eInvoices:prepaidNote') });

@@ -1,5 +1,5 @@
 import { LIMITS } from '#domain/limits.js';
-import { byId, object } from '#domain/schemas/fields.js';
+import { byId, exchangeRate, object } from '#domain/schemas/fields.js';
 import * as supplierInvoices from '#server/controllers/supplierInvoices/index.js';
 import { staff } from '#server/pipeline/access.js';
 import { create, get } from '#server/pipeline/declare.js';
@@ -18,7 +18,7 @@ const viewer = staff('purchases', 'view');
 
 export default [
   create('/imports/e-invoice', staff('purchases', 'create'), supplierInvoices.importUploadedEInvoice, {
-    input: object({}),
+    input: object({ exchangeRate: exchangeRate() }),
     output: { ...DOCUMENT, ...fields('boolean', 'isRepeat isPlain') },
     upload: LIMITS.uploadBytes,
     transaction: false,

@@ -8,10 +8,10 @@ export function payCodeOf({ workspace }, invoice, amount, { t, money }) {
   const { party } = invoice.parties ?? {};
   const code = payCodeFor({
     ...{ amount, iban: workspace.iban, bic: workspace.bic, number: invoice.number },
-    currency: invoice.currency ?? workspace.currency,
+    currency: invoice.currency,
     creditor: { ...workspace, name: workspace.legalName || workspace.name },
     debtor: { ...party, name: party?.company || party?.name, country: party?.country ?? workspace.country },
   });
-  const hint = code && t('eInvoices:pay.hint', { amount: money(amount), number: invoice.number });
+  const hint = code && t('eInvoices:pay.hint', { amount: money(amount, invoice.currency), number: invoice.number });
   return code && { ...code, label: t('eInvoices:pay.label'), hint };
 }

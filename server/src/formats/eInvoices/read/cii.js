@@ -1,5 +1,5 @@
 import { allAt, textAt, textsAt } from '../../xml.js';
-import { amountIn, dateAt, isTrue, nodeAt } from './values.js';
+import { amountIn, dateAt, isTrue, nodeAt, taxInOther } from './values.js';
 
 // Where two names are given, the second is that of ZUGFeRD 1.
 const ofHeader = (trade, part) => nodeAt(trade, `ApplicableHeaderTrade${part}`, `ApplicableSupplyChainTrade${part}`);
@@ -115,6 +115,7 @@ export function readCii(root) {
       reason: textAt(it, 'ExemptionReason'),
       ...taxOf(it),
     })),
+    homeTax: taxInOther(currency, allAt(totals, 'TaxTotalAmount')),
     totals: {
       net: sum('TaxBasisTotalAmount'),
       tax: sum('TaxTotalAmount'),

@@ -38,6 +38,11 @@ function totalsOf(stated, taxes, amount) {
   return { net, tax, total, prepaid, rounding, due: stated.due ? amount(stated.due) : total + rounding - prepaid };
 }
 
+function homeTaxOf({ currency, amount = '0' }, sign) {
+  if (decimalsOf(currency) === undefined) return undefined;
+  return { currency, amount: fromMajorText(decimal(amount).times(sign), currency) };
+}
+
 // What a file states, checked, within our limits and in minor units. An invoice for less than nothing is a credit note.
 export function statedIn(found) {
   const { currency, number, issueDate, seller, payment, totals } = found;
@@ -91,6 +96,7 @@ export function statedIn(found) {
       })),
     ],
     taxes,
+    homeTax: homeTaxOf(found.homeTax ?? {}, sign),
     totals: totalsOf(totals, taxes, amount),
   };
 }

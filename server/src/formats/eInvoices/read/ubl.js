@@ -1,5 +1,5 @@
 import { allAt, textAt, textsAt } from '../../xml.js';
-import { amountIn, dateAt, isTrue, nodeAt } from './values.js';
+import { amountIn, dateAt, isTrue, nodeAt, taxInOther } from './values.js';
 
 const taxOf = (node) => ({ category: textAt(node, 'ID'), rate: textAt(node, 'Percent') });
 
@@ -74,6 +74,7 @@ export function readUbl(root, isCreditNote) {
         ...taxOf(nodeAt(it, 'TaxCategory')),
       }))
       .filter(({ amount }) => amount),
+    homeTax: taxInOther(currency, allAt(root, 'TaxTotal.TaxAmount')),
     totals: {
       net: textAt(totals, 'TaxExclusiveAmount'),
       tax: amountIn(currency, allAt(root, 'TaxTotal.TaxAmount')),

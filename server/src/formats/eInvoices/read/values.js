@@ -20,3 +20,9 @@ export function amountIn(currency, nodes) {
   const node = nodes.find((it) => (it?.['@currencyID'] ?? currency) === currency);
   return node?.['#text'] ?? node;
 }
+
+// The tax as it is stated in a second currency, if it is.
+export function taxInOther(currency, nodes) {
+  const node = nodes.find((it) => (it?.['@currencyID'] ?? currency) !== currency);
+  return node && { currency: node['@currencyID'], amount: node['#text'] };
+}
