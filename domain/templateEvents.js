@@ -34,6 +34,7 @@ export const TEMPLATE_EVENTS = {
   staffInvite: email('mail', 'sender.name invite.code invite.link', { secret: true, needs: 'invite.link' }),
   portalInvite: email('mail', 'sender.name invite.code invite.link', { secret: true, needs: 'invite.link' }),
   passwordReset: email('mail', 'reset.link', { secret: true, fixed: true }),
+  lateFeeDrafted: notification('mail', 'client.name'),
   mailFailed: notification('mail', 'mail.to mail.subject'),
   mailUnconfirmed: notification('mail', 'mail.to mail.subject'),
 

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { AGEING_BANDS } from '#domain/figures.js';
 import { verify } from '#server/verify/verify.js';
+import { newPortalUser } from './support/caller.js';
+import { addBuyer, newEInvoicer, xmlOf } from './support/eInvoices.js';
 import { startMailServer } from './support/mailServer.js';
 import { addClient, addIssued, line, pay } from './support/records.js';
 import { startServer } from './support/server.js';
@@ -88,16 +90,39 @@ test('a client who was never reminded starts with the first step, and a pause or
   assert.deepEqual(await feeTotals(), []);
 });
 
+test('a fee is an e-invoice where its client gets those, and one that cannot be issued holds up no reminder', async () => {
+  const { server } = await firm(1);
+  const owner = await newEInvoicer(server);
+  await owner.patch('/reminder-settings', { enabled: true, steps: [5], stepOptions: [{ days: 5, feeAmount: 500 }] });
+  const buyers = [];
+  for (const email of ['whole@einvoice.example', 'moved@einvoice.example']) {
+    buyers.push(await addBuyer(owner, { email }));
+    await addIssued(owner, [line(1, 10_000, 19)], { partyId: buyers.at(-1).id, dueDate: '2027-03-20' });
+  }
+  await owner.patch(`/clients/${buyers[1].id}`, { eInvoiceFormat: 'xrechnung', buyerReference: '' });
+  await server.travelTo('2027-03-25T10:00Z', owner);
+  for (const job of ['reminders', 'outbox']) await server.runJob(job);
+
+  assert.deepEqual(
+    buyers.map(({ email }) => /\d+\.\d\d/.exec(inbox.to(email)[0].subject)[0]),
+    ['124.00', '119.00'],
+  );
+  assert.match(await xmlOf(owner, (await owner.get(`/documents?partyId=${buyers[0].id}`)).items[0]), /CategoryCode>O</);
+  assert.equal((await owner.get('/notifications')).items[0].event, 'lateFeeDrafted');
+});
+
 const PLAN = ['03-20', '04-20', '05-20'].map((day) => ({ dueDate: `2027-${day}`, amount: 10_000 }));
 
 test('reminders, the pay page and the due date follow an invoice’s instalments', async () => {
-  const { server, owner, invoice, path, on } = await firm(30_000, { steps: [3] });
+  const { server, owner, client, invoice, path, on } = await firm(30_000, { steps: [3] });
   await owner.put(`${path}/instalments`, { instalments: PLAN });
   assert.deepEqual(await on('03-23'), ['Payment reminder from Test Works: $100.00']);
   const payment = await pay(owner, invoice, 14_000);
   const { dueDate, daysOverdue, instalments } = await owner.get(path);
   assert.deepEqual([dueDate, daysOverdue, instalments.map(({ open }) => open)], ['2027-04-20', 0, [0, 6000, 10_000]]);
   const page = await (await fetch((await owner.post(`${path}/share-link`)).url)).text();
+  const portal = await newPortalUser(owner, client);
+  assert.equal((await portal.get('/portal/invoices')).items[0].hasInstalments, true);
   assert.match(page, /class="figure">\$60\.00</);
   assert.deepEqual([await on('04-22'), await on('04-23')], [[], ['Payment reminder from Test Works: $60.00']]);
 

@@ -54,7 +54,7 @@ export function MyInvoicesScreen() {
   const [{ money }, paying] = [useFormat(), useSheet()];
   const payButton = (invoice) => ({
     writes: true,
-    title: t('payAmount', { amount: money(invoice.payable) }),
+    title: invoice.hasInstalments ? t('pay.button') : t('payAmount', { amount: money(invoice.payable) }),
     onPress: () => paying.show(invoice),
   });
   return (

@@ -9,7 +9,7 @@ import { BOOK_BALANCE, BOOK_TOTAL, sumsByType } from './sums.js';
 
 export const SUMMARY_COLUMNS =
   `id version type number status partyId partyName issueDate dueDate subtotal taxTotal total
-  paidAmount creditedAmount writtenOff balance sourceDocId warehouseId viewedAt deliveredAt
+  paidAmount creditedAmount writtenOff balance sourceDocId warehouseId viewedAt deliveredAt hasInstalments
   currency baseTotal baseBalance proposalId supersededById isDeposit revision`.split(/\s+/);
 
 // A literal, as SQLite uses the index of unpaid invoices only when it sees the condition itself.

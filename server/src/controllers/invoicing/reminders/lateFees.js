@@ -1,9 +1,12 @@
 import { daysBetween } from '#domain/dates.js';
 import { fromBase } from '#domain/exchange.js';
 import { percentOf, sumOf } from '#domain/money.js';
+import { unnamedTax } from '#domain/pricing/index.js';
 import { interestOn } from '#domain/reminders.js';
+import { translator } from '#server/config/translate.js';
 import { exists } from '#server/db/queries.js';
 import { exchangeTermsOf, postingDate } from '../../books/index.js';
+import { notify } from '../../notifications/index.js';
 import { insertDraft } from '../documents/drafts.js';
 import { recordEvent } from '../documents/history.js';
 import { prepareLines } from '../documents/lines.js';
@@ -48,6 +51,20 @@ async function linesFor(ctx, client, invoice) {
   };
 }
 
+// A charge for paying late is no sale, so the tax report keeps it apart from what is sold at 0%.
+function outsideTax(ctx, client) {
+  const name = translator(client.language ?? ctx.workspace.defaultLanguage)('mail:lateFee.untaxed');
+  return { ...unnamedTax(0), category: 'outOfScope', name, reason: name };
+}
+
+const announceDraft = (ctx, { id, partyName }) =>
+  notify(ctx, {
+    event: 'lateFeeDrafted',
+    values: { client: { name: partyName } },
+    link: `/documents/${id}`,
+    area: 'invoices',
+  });
+
 // Bills the fee of the step that has come as an invoice of its own, due at once and with no tax. Answers its id, if any.
 export async function chargeLateFee(ctx, client, invoice) {
   const { step, lateInvoiceId, hasInstalments, dueDate } = invoice;
@@ -63,11 +80,12 @@ export async function chargeLateFee(ctx, client, invoice) {
     ctx,
     client,
     { type, issueDate, dueDate: issueDate, currency: invoice.currency },
-    await prepareLines(ctx, { type }, typed),
+    (await prepareLines(ctx, { type }, typed)).map((line) => ({ ...line, taxes: [outsideTax(ctx, client)] })),
   );
   const saved = await ctx.db.find('documents', draft.id);
   // A fee whose e-invoice lacks a detail waits as a draft, and the reminder goes without it.
   const fee = (await isReadyToIssue(ctx, saved)) ? await issueDraft(ctx, saved) : saved;
+  if (fee.status === 'draft') await announceDraft(ctx, fee);
   await ctx.db.insert('lateFees', {
     ...key,
     documentId: invoice.id,

@@ -15,7 +15,7 @@ export const CLIENT_SUMMARY = {
   ...fields('string', 'id type number status partyId supersededById currency'),
   ...fields('date', 'issueDate dueDate'),
   ...fields('integer', 'subtotal taxTotal total paidAmount creditedAmount writtenOff balance daysOverdue revision'),
-  ...fields('boolean', 'expired isDeposit'),
+  ...fields('boolean', 'expired isDeposit hasInstalments'),
 };
 
 // How a document or a schedule was priced, and what its lines come to.
