@@ -7,7 +7,7 @@ const MOST_MOVEMENTS = 500;
 
 // How a statement's line is explained. Each kind reads its own fields, and a suggestion has the same ones.
 export const explanationSchema = object({
-  kind: choice(['invoices', 'recorded', 'payout', 'returned', 'transfer', 'expense', 'other']),
+  kind: choice(['invoices', 'recorded', 'payout', 'returned', 'transfer', 'expense', 'other', 'setAside']),
   documentIds: list(id(), LIMITS.receiptInvoices),
   partyId: id(),
   fee: amount(),
@@ -20,5 +20,9 @@ export const explanationSchema = object({
   description: text(LIMITS.description),
   taxRate: percent(),
   taxIds: taxIds(),
+  // For a line in a closed period.
+  asOfToday: flag(),
   otherKind: choice(Object.keys(OTHER_MONEY)),
 });
+
+export const booksAnew = ({ kind }) => kind !== 'recorded' && kind !== 'setAside';

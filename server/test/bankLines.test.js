@@ -327,3 +327,24 @@ test('after any confirming, undoing and correcting, the account holds exactly it
   assert.deepEqual([...done].sort(), [...new Set(names)].sort(), 'every action succeeded at least once');
   assert.deepEqual(await verify(server.app.services.database), []);
 });
+
+test('a line of a closed period is set aside or booked today, and either can be undone', async () => {
+  const { owner, account, confirm, undo, balance } = await newFirm();
+  await importStatement(owner, account, 'Date,Reference,Amount,Balance\n2027-02-20,Fuel,-64.80,-64.80');
+  const [fuel] = await linesOf(owner, account);
+  await owner.patch('/workspace', { lockDate: '2027-02-28' });
+  await owner.refused(409, 'POST', `/bank-lines/${fuel.id}/confirm`, { kind: 'expense' });
+  async function standing() {
+    const { unexplained, closing } = await owner.get(`/bank-accounts/${account.id}/standing`);
+    return [unexplained, closing.waiting, closing.setAside, closing.bookedLater, await balance()];
+  }
+  assert.equal((await confirm(fuel, { kind: 'setAside' })).setAside, true);
+  assert.deepEqual(await standing(), [0, 0, -6480, 0, 0]);
+  assert.deepEqual(await verify(server.app.services.database), []);
+  assert.equal((await undo(fuel)).setAside, false);
+  assert.deepEqual(await standing(), [1, -6480, 0, 0, 0]);
+  assert.equal((await confirm(fuel, { kind: 'expense', asOfToday: true })).bookedOn, TODAY);
+  assert.deepEqual(await standing(), [0, 0, 0, -6480, -6480]);
+  await undo(fuel);
+  assert.deepEqual(await standing(), [1, -6480, 0, 0, 0]);
+});

@@ -112,6 +112,16 @@ test('cash ahead goes by usual lateness, promises, credit, bills and recurring i
   for (const path of ['', '/items']) await noBank.refused(403, 'GET', `/reports/cash-ahead${path}`);
 });
 
+test('a part payment lowers what cash ahead expects on the promised day', async () => {
+  const owner = await newOwner();
+  const invoice = await addIssued(owner, [line(1, 500)], { dueDate: TODAY });
+  const promise = { type: 'call', note: 'Soon', promisedDate: '2027-05-05', promisedAmount: 200 };
+  await owner.post(`/clients/${invoice.partyId}/interactions`, promise);
+  await pay(owner, invoice, 150);
+  const { rows } = await owner.get('/reports/cash-ahead');
+  assert.deepEqual([rows[0].moneyIn, rows[2].moneyIn], [300, 50]);
+});
+
 test('cash ahead expects each open instalment on its own date', async () => {
   const owner = await newOwner();
   const invoice = await addIssued(owner, [line(1, 900)]);

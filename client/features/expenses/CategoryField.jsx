@@ -31,7 +31,8 @@ export const useCategoryName = (id) => useCategories().items?.find((it) => it.id
 
 export function CategoryField({ name = 'categoryId', valueLabel, ...props }) {
   const { t } = useTranslation('expenses');
-  const [can, chosenName] = [useCan(), useCategoryName(useForm(({ values }) => values[name]))];
+  const chosenId = useForm(({ values }) => values[name]);
+  const [can, chosenName] = [useCan(), useCategoryName(chosenId)];
   return (
     <PickerField
       name={name}
@@ -39,6 +40,7 @@ export function CategoryField({ name = 'categoryId', valueLabel, ...props }) {
       icon="pricetag-outline"
       useOptions={useCategories}
       valueLabel={chosenName ?? valueLabel}
+      help={chosenId === 'wages' ? t('wagesAreSeen') : undefined}
       noneLabel={t('terms:expenseCategory.none')}
       {...(can('purchases', 'create') && { addLabel: t('categories.new'), renderAdd })}
       {...props}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Amount, Badge, Button, Card, MenuGroup, MenuRow, Section, Sheet, Text } from '@/components';
+import { Amount, Badge, Button, Card, MenuGroup, MenuRow, Notice, Section, Sheet, Text } from '@/components';
+import { useWayOn } from '@/features/periods/useWayOn';
 import { toast, useCan, useFormat } from '@/store';
 import { OtherWays } from './OtherWays';
 import { useConfirmLine, useUndoLine } from './queries';
@@ -37,9 +38,9 @@ function Plan({ plan, children }) {
   );
 }
 
-function Explained({ line: { id, explanation }, onClose }) {
+function Explained({ line: { id, explanation, bookedOn }, onClose }) {
   const { t } = useTranslation('statements');
-  const [can, undo] = [useCan(), useUndoLine()];
+  const [can, undo, { date }] = [useCan(), useUndoLine(), useFormat()];
   async function run() {
     await undo.run(id);
     onClose();
@@ -47,7 +48,9 @@ function Explained({ line: { id, explanation }, onClose }) {
   }
   return (
     <>
-      <Plan plan={explanation} />
+      <Plan plan={explanation}>
+        {bookedOn ? <Text variant="detail">{t('bookedOn', { date: date(bookedOn) })}</Text> : null}
+      </Plan>
       {explanation.documents?.length ? (
         <MenuGroup>
           {explanation.documents.slice(0, LINKED_DOCUMENTS).map((it) => (
@@ -70,14 +73,16 @@ function Explained({ line: { id, explanation }, onClose }) {
 
 function Waiting({ line, onClose }) {
   const { t } = useTranslation('statements');
-  const [can, confirmLine] = [useCan(), useConfirmLine()];
+  const [can, confirmLine, { isClosedOn }] = [useCan(), useConfirmLine(), useWayOn()];
+  const isClosed = isClosedOn(line.date);
   async function explain(plan) {
-    await confirmLine.run(line.id, plan);
+    await confirmLine.run(line.id, { ...plan, asOfToday: isClosed });
     onClose();
-    toast(t('confirmed', { count: 1 }));
+    toast(plan.kind === 'setAside' ? t('is.setAside') : t('confirmed', { count: 1 }));
   }
   return (
     <>
+      {isClosed ? <Notice tone="neutral" icon="lock-closed-outline" message={t('inClosedPeriod')} /> : null}
       {line.suggestions.length ? (
         <Section title={t('suggested')}>
           <View className="gap-2">

@@ -31,6 +31,13 @@ export function OtherWays({ line, onExplain }) {
         {ways.map(([, name, icon, sheet]) => (
           <MenuRow key={name} writes icon={icon} label={t(`way.${name}`)} onPress={sheet.show} />
         ))}
+        <MenuRow
+          writes
+          icon="archive-outline"
+          label={t('way.setAside')}
+          detail={t('effect.nothing')}
+          onPress={() => onExplain({ kind: 'setAside' })}
+        />
       </MenuGroup>
       <InvoicesSheet {...invoices.props} {...{ line, onExplain }} />
       {ways.some(([, name]) => name === 'expense') ? (

@@ -27,13 +27,14 @@ export function useWording() {
       expense: () => joined(t('is.expense'), categoryName, partyName),
       other: () => otherKind && t(`terms:ledger.${otherKind}`),
     };
-    return titles[kind]() || t(`is.${kind}`);
+    return titles[kind]?.() || t(`is.${kind}`);
   }
 
   const effectOf = (plan) =>
     joined(
       plan.kind === 'payout' && numbersOf(plan),
       plan.kind === 'returned' && t('effect.reopens'),
+      plan.kind === 'setAside' && t('effect.nothing'),
       plan.recordedOn && t('effect.recorded', { date: date(plan.recordedOn) }),
       plan.fee > 0 && t('effect.fee', { amount: money(plan.fee) }),
       plan.rest < 0 && t('effect.staysDue', { amount: money(-plan.rest) }),

@@ -12,16 +12,18 @@ import { addUser, usersOf } from './account.js';
 import { showMeAfresh } from './me.js';
 import { moveSession } from './switching.js';
 
-// Someone who comes back to a firm, known by its name, finds their records their own. Another firm gets a row of its
-// own, as devices keep drafts under a row's id.
+// Someone who comes back to a firm finds their records their own. Another firm gets a row of its own, as devices keep
+// drafts under a row's id.
 async function becomeMember(ctx, membership) {
-  const { id: workspaceId, name } = ctx.workspace;
+  const workspaceId = ctx.workspace.id;
   const users = await usersOf(ctx.unscoped, ctx.user.accountId);
   if (users.some((it) => it.workspaceId === workspaceId)) throw conflict('accounts:alreadyMember');
   const outside = users.filter((it) => !it.workspaceId);
-  const known = outside.find((it) => it.removedFrom === name) ?? outside.find((it) => !it.removedFrom);
+  const known = outside.find((it) => it.removedFromId === workspaceId) ?? outside.find((it) => !it.removedFrom);
   const { id } = known ?? (await addUser(ctx, ctx.user));
-  const joining = ctx.unscoped.updateTable('users').set({ workspaceId, removedFrom: null, ...membership });
+  const joining = ctx.unscoped
+    .updateTable('users')
+    .set({ workspaceId, removedFrom: null, removedFromId: null, ...membership });
   await joining.where('id', '=', id).execute();
   // What was answered under an earlier role must not be repeated.
   await ctx.unscoped.deleteFrom('idempotencyKeys').where('userId', '=', id).execute();
@@ -55,7 +57,7 @@ export async function joinWorkspace(ctx, { code }) {
 }
 
 const OUTSIDE = { workspaceId: null, kind: 'staff', status: 'active', roleId: null, clientId: null };
-const outsideOf = (workspace) => ({ ...OUTSIDE, removedFrom: workspace.name });
+const outsideOf = (workspace) => ({ ...OUTSIDE, removedFrom: workspace.name, removedFromId: workspace.id });
 
 // The row stays, outside any workspace, so that records keep their author's name.
 export async function releaseUser(ctx, user) {

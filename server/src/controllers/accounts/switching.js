@@ -22,8 +22,8 @@ export async function switchWorkspace(ctx, { id }) {
 export async function setSessionsAside(ctx, user) {
   const users = await usersOf(ctx.unscoped, user.accountId);
   if (!users.some(isActiveMember)) return;
-  const removedFrom = ctx.workspace.name;
-  const earlier = users.find((it) => !it.workspaceId && it.removedFrom === removedFrom);
-  const { id } = earlier ?? (await addUser(ctx, user, { removedFrom }));
+  const { id: removedFromId, name: removedFrom } = ctx.workspace;
+  const earlier = users.find((it) => !it.workspaceId && it.removedFromId === removedFromId);
+  const { id } = earlier ?? (await addUser(ctx, user, { removedFrom, removedFromId }));
   await ctx.unscoped.updateTable('sessions').set({ userId: id }).where('userId', '=', user.id).execute();
 }

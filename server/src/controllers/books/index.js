@@ -1,5 +1,5 @@
 export { changeDocument, documentSearchText } from './changeDocument.js';
-export { demandOpenDay } from './closedPeriods.js';
+export { demandOpenDay, refuseIfClosed } from './closedPeriods.js';
 export { CATEGORY, IS_COST } from './costs.js';
 export { dailyTotalsBetween, figuresBetween } from './dailyTotals.js';
 export { freeUpCredit } from './freeUpCredit.js';

@@ -17,6 +17,7 @@ export { distinctTags, listTags } from './clients/tags.js';
 
 export { announceFollowUp, closePromise, listFollowUps, updateFollowUp } from './log/followUps.js';
 export { refreshLastContact, repliesToClient } from './log/lastContact.js';
+export { progressOf } from './log/promiseOutcome.js';
 export { hasOpenPromise, IS_OPEN_PROMISE, openPromiseOf } from './log/promises.js';
 export { listInteractions, showInteraction } from './log/read.js';
 export { deleteInteraction, logInteraction, updateInteraction } from './log/save.js';

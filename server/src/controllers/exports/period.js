@@ -74,7 +74,7 @@ const COSTS = {
 const BANK_LINES = {
   ...fields('string', 'date bankAccountName counterparty text'),
   amount: 'integer',
-  explained: 'boolean',
+  ...fields('boolean', 'explained setAside'),
 };
 const OTHER_MONEY = { ...fields('string', 'date kind bankAccountName note'), amount: 'integer' };
 

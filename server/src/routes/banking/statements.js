@@ -7,7 +7,7 @@ import { get, post } from '#server/pipeline/declare.js';
 import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
 import { FILE_UPLOAD, SHEET_LAYOUT, SHEET_OPTIONS } from '../imports/shapes.js';
 
-const CLOSING = { date: 'date', ...fields('integer', 'bank ours difference waiting') };
+const CLOSING = { date: 'date', ...fields('integer', 'bank ours difference waiting setAside bookedLater') };
 const FACTS = { date: 'date', amount: 'integer', ...fields('string', 'counterparty counterpartyAccount text') };
 
 const OUTCOME = {
@@ -40,7 +40,8 @@ const EXPLANATION = {
 const LINE = {
   ...fields('string', 'id bankAccountId'),
   ...FACTS,
-  explained: 'boolean',
+  ...fields('boolean', 'explained setAside'),
+  bookedOn: 'date',
   explanation: EXPLANATION,
   suggestions: [
     {
@@ -81,7 +82,7 @@ export default [
   get('/bank-accounts/:id/lines', may('view'), banking.listLines, {
     input: byId.concat(listOf({ explained: flag(), from: date(), to: date() })),
     output: pageOf(LINE),
-    csv: { shape: pick(LINE, 'id date amount counterparty counterpartyAccount text explained') },
+    csv: { shape: pick(LINE, 'id date amount counterparty counterpartyAccount text explained setAside') },
   }),
   post('/bank-accounts/:id/confirm-sure', may('edit'), banking.confirmSureLines, {
     input: byId,

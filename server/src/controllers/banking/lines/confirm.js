@@ -1,5 +1,6 @@
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { sumOf } from '#domain/money.js';
+import { booksAnew } from '#domain/schemas/bankLines.js';
 import { conflict, describeRefusal, Refusal } from '#server/errors.js';
 import { findActive } from '../../workspace/index.js';
 import { voidExpense } from '../../expenses/index.js';
@@ -11,7 +12,7 @@ import { KINDS } from './kinds.js';
 import { presentLines } from './list.js';
 import { clearLines } from './release.js';
 import { bookableBy, matchLines } from './suggestions.js';
-import { reverseEntries } from '../../books/index.js';
+import { refuseIfClosed, reverseEntries } from '../../books/index.js';
 
 const LISTED_REFUSALS = 20;
 
@@ -26,9 +27,12 @@ async function findWaiting(ctx, id) {
 }
 
 async function explain(ctx, line, plan) {
-  const booking = new Booking(ctx, line);
+  const bookedOn = plan.asOfToday && booksAnew(plan) && line.date < ctx.today ? ctx.today : null;
+  if (booksAnew(plan) && !bookedOn) refuseIfClosed(ctx, line.date, { wayOn: 'bankLine' });
+  const booking = new Booking(ctx, { ...line, date: bookedOn ?? line.date });
   const { partyId, ...outcome } = await KINDS[plan.kind](ctx, booking, plan);
-  if (sumOf(booking.parts, 'amount') !== line.amount) throw conflict('statements:doesNotAddUp');
+  const setAside = plan.kind === 'setAside';
+  if (!setAside && sumOf(booking.parts, 'amount') !== line.amount) throw conflict('statements:doesNotAddUp');
   const own = { lineId: line.id, bankAccountId: line.bankAccountId };
   await ctx.db.insertMany(
     'bankLineParts',
@@ -36,17 +40,24 @@ async function explain(ctx, line, plan) {
   );
   await ctx.db.deleteFrom('sureMatches').where('lineId', '=', line.id).execute();
   const explanation = { kind: plan.kind, ...outcome, made: booking.made };
-  ctx.audit('explain', 'bankLine', line, { module: 'banking', label: labelOf(ctx, line) });
-  return ctx.db.update('bankLines', line, { explained: true, explainedAt: ctx.now, partyId, explanation });
+  ctx.audit(setAside ? 'setAside' : 'explain', 'bankLine', line, { module: 'banking', label: labelOf(ctx, line) });
+  return ctx.db.update('bankLines', line, {
+    explained: true,
+    setAside,
+    bookedOn,
+    explainedAt: ctx.now,
+    partyId,
+    explanation,
+  });
 }
 
 // With no `kind`, the first suggestion that the caller can see is booked.
-export async function confirmLine(ctx, { id, ...chosen }) {
+export async function confirmLine(ctx, { id, asOfToday, ...chosen }) {
   const line = await findWaiting(ctx, id);
   const isEmpty = Object.values(chosen).every((value) => value == null);
   const first = isEmpty && (await matchLines(ctx, line.bankAccountId)).get(id).find(({ area }) => ctx.can(area));
   if (isEmpty && !first) throw conflict('statements:noSuggestion');
-  const plan = first ? planOf(first) : { kind: 'invoices', ...chosen };
+  const plan = { kind: 'invoices', ...(first ? planOf(first) : chosen), asOfToday };
   return (await presentLines(ctx, [await explain(ctx, line, plan)]))[0];
 }
 

@@ -132,5 +132,7 @@ async function other(ctx, booking, plan) {
   return { area: 'banking', otherKind, repeatable: { kind: 'other', otherKind } };
 }
 
+const setAside = () => ({ area: 'banking' });
+
 // Each books one kind of explanation, and answers what to show and remember of it.
-export const KINDS = { invoices, recorded, payout, returned, transfer, expense, other };
+export const KINDS = { invoices, recorded, payout, returned, transfer, expense, other, setAside };

@@ -100,6 +100,7 @@ export function bankLinesBetween(ctx, { from, to, ...paging }) {
       'text',
       'amount',
       'explained',
+      'setAside',
     ]);
   return page(lines, paging, ['bankLines.date', 'bankLines.id']);
 }

@@ -1,6 +1,13 @@
 export async function clearLines(ctx, ids) {
   await ctx.db.deleteFrom('bankLineParts').where('lineId', 'in', ids).execute();
-  const unexplained = { explained: false, explainedAt: null, explanation: null, partyId: null };
+  const unexplained = {
+    explained: false,
+    setAside: false,
+    bookedOn: null,
+    explainedAt: null,
+    explanation: null,
+    partyId: null,
+  };
   await ctx.db.updateTable('bankLines').set(unexplained).where('id', 'in', ids).execute();
 }
 

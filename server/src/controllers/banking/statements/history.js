@@ -9,7 +9,9 @@ export async function listStatements(ctx, { id, ...paging }) {
 export async function undoStatement(ctx, { id }) {
   const statement = await ctx.db.find('bankStatements', id);
   const own = (query) => query.where('statementId', '=', id);
-  const explained = await countOf(own(ctx.db.selectFrom('bankLines')).where('explained', '=', true));
+  const explained = await countOf(
+    own(ctx.db.selectFrom('bankLines')).where('explained', '=', true).where('setAside', '=', false),
+  );
   if (explained) throw conflict('statements:linesExplained', { lines: explained });
   await own(ctx.db.deleteFrom('bankLines')).execute();
   await ctx.db.remove('bankStatements', id);

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { sumOf } from '#domain/money.js';
 import { signedAmountOf } from '#domain/otherMoney.js';
 import { total } from '#server/db/queries.js';
@@ -24,17 +25,21 @@ async function balanceOn(ctx, id, date) {
   return other.reduce((left, row) => left - signedAmountOf(row), balance - moved);
 }
 
-// The bank's balance beside ours at the end of the same day. `waiting` is what the lines not yet explained add up to.
+// The bank's balance beside ours at the end of the same day.
+// `waiting` is what the lines not yet explained add up to, and `setAside` and `bookedLater` those that ours leaves out.
 export async function compareClosing(ctx, id, { date, amount: bank }, arriving = []) {
   const ours = await balanceOn(ctx, id, date);
-  const stored = await sumIn(waitingLines(ctx).where('bankAccountId', '=', id).where('date', '<=', date), 'amount');
+  const sumUntil = (lines) => sumIn(lines.where('bankAccountId', '=', id).where('date', '<=', date), 'amount');
+  const stored = await sumUntil(waitingLines(ctx));
+  const setAside = await sumUntil(ctx.db.selectFrom('bankLines').where(sql`"setAside"`));
+  const bookedLater = await sumUntil(ctx.db.selectFrom('bankLines').where('bookedOn', '>', date));
   const waiting =
     stored +
     sumOf(
       arriving.filter((line) => line.date <= date),
       'amount',
     );
-  return { date, bank, ours, difference: bank - ours, waiting };
+  return { date, bank, ours, difference: bank - ours, waiting, setAside, bookedLater };
 }
 
 export async function showStanding(ctx, { id }) {

@@ -47,9 +47,8 @@ const isMoney = ({ kind }) => kind !== 'writeOff' && kind !== 'return';
 
 const earliestOf = (promises) => promises.map(({ promisedAt }) => promisedAt).sort()[0];
 
-// "kept", "lapsed" if the debt ended without being paid, or null while the money is still awaited.
 // Money counts once, for the promise that is due first. One made after another's date has passed takes its place.
-export async function outcomeOf(ctx, promise) {
+export async function progressOf(ctx, promise) {
   const promises = await promisesOf(ctx, promise.clientId);
   const settlements = await settlementsSince(ctx, promise.clientId, earliestOf(promises));
   const payments = settlements.filter(isMoney);
@@ -60,7 +59,13 @@ export async function outcomeOf(ctx, promise) {
     const itsOwn = madeSince(payments, earlier).filter(({ enteredAt }) => !replacedAt || enteredAt < replacedAt);
     take(itsOwn, earlier.promisedAmount);
   }
-  if (take(madeSince(payments, promise), promise.promisedAmount) === 0) return 'kept';
+  return { missing: take(madeSince(payments, promise), promise.promisedAmount), settlements };
+}
+
+// "kept", "lapsed" if the debt ended without being paid, or null while the money is still awaited.
+export async function outcomeOf(ctx, promise) {
+  const { missing, settlements } = await progressOf(ctx, promise);
+  if (missing === 0) return 'kept';
   if ((await ctx.db.find('clients', promise.clientId)).balance > 0) return null;
   const since = madeSince(settlements, promise);
   return since.some(isMoney) && since.every(({ kind }) => kind !== 'writeOff') ? 'kept' : 'lapsed';

@@ -4,7 +4,7 @@ import { addDays, addMonths, daysBetween } from '#domain/dates.js';
 import { toBase } from '#domain/exchange.js';
 import { missedPeriods, periodAfter } from '#domain/recurrence.js';
 import { daysFrom } from '#server/db/queries.js';
-import { IS_OPEN_PROMISE, openPromiseOf } from '../../crm/index.js';
+import { IS_OPEN_PROMISE, openPromiseOf, progressOf } from '../../crm/index.js';
 import { draw, mapOf, owedOnSide } from './owed.js';
 import { exchangeTermsOf } from '../../books/index.js';
 
@@ -28,17 +28,17 @@ async function promisesByClient(ctx) {
   const promises = new Map();
   for (const { clientId } of await open.select('clientId').distinct().execute()) {
     const promise = await openPromiseOf(ctx, clientId);
-    if (promise) promises.set(clientId, promise);
+    if (promise) promises.set(clientId, { ...promise, missing: (await progressOf(ctx, promise)).missing });
   }
   return promises;
 }
 
 const itemOf = (kind, { id, partyId }, amount, { day, reason }) => ({ kind, id, partyId, amount, day, reason });
 
-// A promise covers a client's oldest invoices.
+// What is still missing of a promise covers a client's oldest invoices.
 async function invoiceItems(ctx, lateness) {
   const promises = await promisesByClient(ctx);
-  const promised = new Map([...promises].map(([id, { promisedAmount }]) => [id, promisedAmount]));
+  const promised = new Map([...promises].map(([id, { missing }]) => [id, missing]));
   const items = [];
   for (const invoice of await owedOnSide(ctx, 'sales', [...promises.keys()])) {
     const { partyId, balance, dueIn } = invoice;
