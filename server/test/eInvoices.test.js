@@ -15,6 +15,7 @@ import { startServer } from './support/server.js';
 
 const mail = await startMailServer();
 const server = await startServer({ env: { SMTP_URL: mail.url, MAIL_FROM: 'suite@example.com' } });
+const SCANNING = { skip: NO_PDF_READER || ON_SQLITE_ONLY.skip };
 const work = [line(2.5, 10_000, 19, { unit: 'Std.' })];
 const issueTo = async (owner, buyer, lines = work) =>
   addIssued(owner, lines, { partyId: (await addBuyer(owner, buyer)).id });
@@ -222,42 +223,35 @@ test('a plain PDF starts a bill, and a bad file is refused with its cause', asyn
   assert.deepEqual([bill.isPlain, bill.status, bill.total, Boolean(bill.attachmentUrl)], [true, 'draft', 0, true]);
 });
 
-test(
-  'an unpaid invoice’s code asks for its balance, and the transfer is matched',
-  { skip: NO_PDF_READER },
-  async () => {
-    const owner = await newEInvoicer(server, { eInvoicing: false });
-    const invoice = await issueTo(owner);
-    await pay(owner, invoice, 9750);
-    const [code, link] = qrCodesOf(await pdfOf(owner, invoice));
-    assert.equal(
-      code,
-      `BCD\n002\n1\nSCT\nCOBADEFFXXX\nMüller & Söhne <Bau>\n${IBAN}\nEUR200.00\n\n\n${invoice.number}`,
-    );
-    assert.equal(link, await linkTo(owner, invoice));
-    assert.match((await visit(link)).text, /data:image[^>]+SEPA transfer/);
+test('an unpaid invoice’s code asks for its balance, and the transfer is matched', SCANNING, async () => {
+  const owner = await newEInvoicer(server, { eInvoicing: false });
+  const invoice = await issueTo(owner);
+  await pay(owner, invoice, 9750);
+  const [code, link] = qrCodesOf(await pdfOf(owner, invoice));
+  assert.equal(code, `BCD\n002\n1\nSCT\nCOBADEFFXXX\nMüller & Söhne <Bau>\n${IBAN}\nEUR200.00\n\n\n${invoice.number}`);
+  assert.equal(link, await linkTo(owner, invoice));
+  assert.match((await visit(link)).text, /data:image[^>]+SEPA transfer/);
 
-    await owner.patch(`/clients/${invoice.partyId}`, { email: 'late@example.com' });
-    await act(owner, invoice, 'reminders');
-    await server.runJob('outbox');
-    assert.match(mail.to('late@example.com')[0].html, /cid:code@payment.+Scan to transfer €200.00/);
+  await owner.patch(`/clients/${invoice.partyId}`, { email: 'late@example.com' });
+  await act(owner, invoice, 'reminders');
+  await server.runJob('outbox');
+  assert.match(mail.to('late@example.com')[0].html, /cid:code@payment.+Scan to transfer €200.00/);
 
-    const bank = await owner.post('/bank-accounts', { name: 'Giro' });
-    const statement = `Date,Amount,Description\n${invoice.issueDate},200.00,${code.split('\n').at(-1)}\n`;
-    await owner.post(`/bank-accounts/${bank.id}/statements`, fileForm(statement, 'bank.csv'));
-    const [{ suggestions }] = (await owner.get(`/bank-accounts/${bank.id}/lines`)).items;
-    assert.deepEqual([suggestions[0].sure, suggestions[0].documentIds], [true, [invoice.id]]);
-    await pay(owner, invoice, 20_000);
-    assert.deepEqual(qrCodesOf(await pdfOf(owner, invoice)), [link]);
-  },
-);
+  const bank = await owner.post('/bank-accounts', { name: 'Giro' });
+  const statement = `Date,Amount,Description\n${invoice.issueDate},200.00,${code.split('\n').at(-1)}\n`;
+  await owner.post(`/bank-accounts/${bank.id}/statements`, fileForm(statement, 'bank.csv'));
+  const [{ suggestions }] = (await owner.get(`/bank-accounts/${bank.id}/lines`)).items;
+  assert.deepEqual([suggestions[0].sure, suggestions[0].documentIds], [true, [invoice.id]]);
+  await pay(owner, invoice, 20_000);
+  assert.deepEqual(qrCodesOf(await pdfOf(owner, invoice)), [link]);
+});
 
-test('a Swiss firm’s invoice ends with a QR-bill', { skip: NO_PDF_READER }, async () => {
+test('a Swiss firm’s invoice ends with a QR-bill', SCANNING, async () => {
   const place = { address: 'Seeweg 12a', postcode: '8001', city: 'Zürich', iban: 'CH4431999123000889012' };
   const owner = await newEInvoicer(server, { country: 'CH', currency: 'CHF', eInvoicing: false, ...place });
   const pdf = await pdfOf(owner, await addIssued(owner, work));
   assert.match(textOf(pdf), /Payment part/);
-  const parts = qrCodesOf(pdf, 2)[0].split('\n').filter(Boolean);
+  const parts = qrCodesOf(pdf, { page: 2, leftInPoints: 177 })[0].split('\n').filter(Boolean);
   assert.deepEqual(parts.slice(3), [
     ...[place.iban, 'S', 'Müller & Söhne <Bau>', 'Seeweg', '12a', '8001', 'Zürich', 'CH', '297.50', 'CHF'],
     ...['QRR', '000000000000000000000000011', 'INV-0001', 'EPD'],

@@ -35,13 +35,13 @@ export const wordsOf = (pdf) =>
       }),
     );
 
-// The text of each QR code on the left of a page, from the top. The scanner sees a strip at a time, as it reads one code.
-export function qrCodesOf(pdf, page = 1) {
-  const [width, strip] = [1300, 480];
-  const options = `-gray -r 216 -W ${width} -f ${page} -l ${page}`.split(' ');
+// The text of each QR code in a column of a page, from the top. The scanner reads one code, so it sees a strip at a time.
+export function qrCodesOf(pdf, { page = 1, leftInPoints = 40 } = {}) {
+  const [width, strip] = [480, 480];
+  const options = `-gray -r 216 -x ${leftInPoints * 3} -W ${width} -f ${page} -l ${page}`.split(' ');
   const { stdout } = spawnSync('pdftoppm', options, { input: Buffer.from(pdf), maxBuffer: 2 ** 28 });
   const greys = stdout.subarray(stdout.indexOf('255\n') + 4);
-  const pixels = new Uint8ClampedArray(Uint32Array.from(greys, (grey) => grey * 0x01010101).buffer);
+  const pixels = new Uint8ClampedArray(new Uint32Array(greys).map((grey) => grey * 0x01010101).buffer);
   const found = new Set();
   for (let top = 0; (top + strip) * width <= greys.length; top += 80) {
     const part = pixels.subarray(4 * width * top, 4 * width * (top + strip));
