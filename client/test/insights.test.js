@@ -102,7 +102,7 @@ describe('an archive', () => {
     await press('Export everything');
     expect(await shared()).toMatchObject({ mimeType: 'application/zip', text: 'PK first second' });
     expect(fetch).toHaveBeenCalledWith(expect.stringMatching(/\/api\/exports\/workspace\.zip$/), {
-      headers: { Authorization: 'Bearer a1' },
+      headers: { Authorization: 'Bearer a1', 'Workspace-Id': 'w-1' },
     });
   });
 
