@@ -57,7 +57,7 @@ export function parseAmount(typed, currency, locale) {
   return error ? { error } : { value: fromMajorText(text, currency) };
 }
 
-export function parseDecimal(typed, locale) {
-  const { text, error } = readNumber(typed, locale, LIMITS.decimalPlaces);
+export function parseDecimal(typed, locale, places = LIMITS.decimalPlaces) {
+  const { text, error } = readNumber(typed, locale, places);
   return error ? { error } : { value: Number(text) + 0 };
 }

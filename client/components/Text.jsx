@@ -48,8 +48,8 @@ export function Text({ variant = 'body', tone, weight, tabular, className = '', 
   );
 }
 
-export function Amount({ value, variant = 'strong', ...props }) {
-  const { money } = useFormat();
+export function Amount({ value, currency, variant = 'strong', ...props }) {
+  const { money } = useFormat(currency);
   return (
     <Text variant={variant} tabular role={undefined} aria-level={undefined} {...props}>
       {money(value)}

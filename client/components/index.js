@@ -11,6 +11,7 @@ export { Checkbox, ChoiceInput, SwitchInput } from './forms/choices';
 export { DateInput } from './forms/DateInput';
 export { FieldFrame } from './forms/FieldFrame';
 export * from './forms/fields';
+export { RateInput } from './forms/NumberInput';
 export { Form, useAskFirst, useForm, useLateValue, useReadForm } from './forms/Form';
 export { FormScreen, FormSheet } from './forms/FormScreen';
 export { mayLeaveForms } from './forms/leaving';

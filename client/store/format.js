@@ -3,16 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { formatDate, formatInstant, isTimeZone, todayIn } from '#domain/dates.js';
 import { formatDecimal, formatMoney } from '#domain/money.js';
 import { deviceRegion, deviceTimeZone } from '@/platform/device';
+import { useShownCurrency } from './currency';
 import { useMe } from './session';
 
 const region = deviceRegion();
 const zoneOfDevice = deviceTimeZone();
 const orBlank = (format) => (value) => (value === null || value === undefined ? '' : format(value));
 
-// Amounts in the workspace's currency and instants in its zone, spelt in the user's language and the device's region.
-export function useFormat() {
+// Amounts and instants, spelt in the user's language and the device's region. Instants are in the workspace's zone.
+// `money` is in the currency that it is given, or the `wanted` one, or the nearest InCurrency's, or else in `base`,
+// the workspace's.
+export function useFormat(wanted) {
   const { language } = useTranslation().i18n;
-  const { currency = 'USD', timeZone: zone = zoneOfDevice } = useMe()?.workspace ?? {};
+  const { currency: base = 'USD', timeZone: zone = zoneOfDevice } = useMe()?.workspace ?? {};
+  const shown = useShownCurrency();
+  const currency = wanted || shown || base;
   return useMemo(() => {
     // An older Android throws on a newer name, such as Europe/Kyiv.
     const timeZone = isTimeZone(zone) ? zone : zoneOfDevice;
@@ -22,8 +27,10 @@ export function useFormat() {
     return {
       locale,
       currency,
+      base,
       timeZone,
-      money: orBlank((minor) => formatMoney(minor, currency, locale)),
+      money: (minor, own) => orBlank(() => formatMoney(minor, own ?? currency, locale))(minor),
+      baseMoney: orBlank((minor) => formatMoney(minor, base, locale)),
       decimal: orBlank((number) => formatDecimal(number, locale)),
       date: orBlank((date) => formatDate(date, locale)),
       instant: orBlank((instant) => formatInstant(instant, locale, timeZone)),
@@ -31,5 +38,5 @@ export function useFormat() {
       dayOf: (instant) => todayIn(timeZone, instant),
       today: () => todayIn(timeZone, Date.now()),
     };
-  }, [language, currency, zone]);
+  }, [language, currency, base, zone]);
 }

@@ -41,13 +41,16 @@ export function useLateValue(select) {
 export const useReadForm = () => use(FormContext).getState;
 
 // `ask(form, intent)` runs before a valid form is submitted. It may change values, and answers whether to go on.
-export function useAskFirst(ask) {
+// An `early` one comes before the form's others.
+export function useAskFirst(ask, { early = false } = {}) {
   const store = use(FormContext);
   const askFirst = useEffectEvent(ask);
   useEffect(() => {
-    store.setState({ askFirst: (intent) => askFirst(store.getState(), intent) });
-    return () => store.setState({ askFirst: null });
-  }, [store]);
+    const own = (intent) => askFirst(store.getState(), intent);
+    const others = () => (store.getState().questions ?? []).filter((it) => it !== own);
+    store.setState({ questions: early ? [own, ...others()] : [...others(), own] });
+    return () => store.setState({ questions: others() });
+  }, [store, early]);
 }
 
 // Draws nothing itself: it gives its fields, its SubmitButton and useForm() their state.

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { inverseOf } from '#domain/exchange.js';
+import { LIMITS } from '#domain/limits.js';
 import { amountToText, decimalToText, parseAmount, parseDecimal } from '#domain/money.js';
 import { useFormat } from '@/store';
 import { TextInput } from './TextInput';
@@ -47,8 +49,8 @@ function NumberInput({ value, onChange, onProblem, toText, parse, emptyValue, si
 }
 
 // `value` is in minor units.
-export function MoneyInput(props) {
-  const { currency, locale } = useFormat();
+export function MoneyInput({ currency: wanted, ...props }) {
+  const { currency, locale } = useFormat(wanted);
   return (
     <NumberInput
       suffix={currency}
@@ -57,6 +59,19 @@ export function MoneyInput(props) {
       {...props}
     />
   );
+}
+
+const INVERSE_DIGITS = 6;
+
+// `value` is an exchange rate. With `inverse` it is shown and typed the other way round.
+export function RateInput({ inverse, ...props }) {
+  const { locale } = useFormat();
+  const shownOf = (rate) => (inverse && rate > 0 ? Number(inverseOf(rate).toPrecision(INVERSE_DIGITS)) : rate);
+  function parse(text) {
+    const read = parseDecimal(text, locale, LIMITS.rateDecimals);
+    return inverse && read.value > 0 ? { value: inverseOf(read.value) } : read;
+  }
+  return <NumberInput toText={(rate) => decimalToText(shownOf(rate), locale)} parse={parse} {...props} />;
 }
 
 export function DecimalInput(props) {

@@ -100,12 +100,12 @@ export function createFormStore(options) {
     change({ notice: { kind: NOTICE_OF_CODE[error.code] ?? 'error', message: messageOf(error) } });
   }
 
-  async function submit(intent, askFirst = store.getState().askFirst) {
+  async function submit(intent, [ask, ...later] = store.getState().questions ?? []) {
     const { values, base, busy } = store.getState();
     if (busy) return;
     const { value, messages } = check(store.getState(), options);
     if (Object.keys(messages).length) return refuse(messages);
-    if (askFirst) return (await askFirst(intent)) && submit(intent, null);
+    if (ask) return (await ask(intent)) && submit(intent, later);
     change({ busy: true, errors: {}, notice: null });
     endSubmission = beginSubmission(submissionOf(store.getState, changeAndKeep));
     try {

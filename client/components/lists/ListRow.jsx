@@ -16,7 +16,8 @@ function tickingOf({ tick, isSelecting }) {
 }
 
 // `trailing` sits outside the pressable part, so it may hold a button of its own.
-export function ListRow({ title, subtitle, detail, icon, avatar, leading, amount, value, badge, trailing, ...props }) {
+export function ListRow({ title, subtitle, detail, icon, avatar, leading, trailing, ...rest }) {
+  const { amount, currency, value, badge, ...props } = rest;
   const hasAmount = typeof amount === 'number';
   const [isLarge, row] = [useLargeText(), use(RowContext)];
   if (row?.table) {
@@ -26,7 +27,7 @@ export function ListRow({ title, subtitle, detail, icon, avatar, leading, amount
   const figures =
     hasAmount || badge || value !== undefined ? (
       <View className={isLarge ? 'flex-row flex-wrap items-center gap-x-3 gap-y-1' : 'max-w-[55%] items-end gap-1'}>
-        {hasAmount ? <Amount value={amount} /> : null}
+        {hasAmount ? <Amount value={amount} currency={currency} /> : null}
         <Content variant="strong" tabular>
           {value}
         </Content>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { daysBetween } from '#domain/dates.js';
+import { formatSums } from '#domain/money.js';
 import { Badge, Button, Divider, Notice, ProfileCard, Text } from '@/components';
 import { useFormat } from '@/store';
 
@@ -29,10 +30,11 @@ function useLastContact({ lastContactAt }) {
 // The server leaves out the amounts that this role may not see, and so they are not drawn.
 function Figures({ client }) {
   const { t } = useTranslation('clients');
-  const { money } = useFormat();
+  const { money, base, locale } = useFormat();
   const { kind, balance, overdue, revenue, credit, payable, supplierCredit, usualDaysToPay: days } = client;
   const showsSales = balance !== undefined && (kind !== 'supplier' || balance > 0 || revenue !== 0);
   const showsPurchases = payable !== undefined && (kind !== 'customer' || payable > 0);
+  const owed = (client.balances ?? []).filter((it) => it.balance).map((it) => ({ ...it, amount: it.balance }));
   const large = [
     showsSales && { label: t('card.balance'), value: money(balance) },
     showsSales && { label: t('card.overdue'), value: money(overdue), tone: overdue > 0 ? 'bad' : 'title' },
@@ -41,6 +43,7 @@ function Figures({ client }) {
     supplierCredit > 0 && { label: t('card.supplierCredit'), value: money(supplierCredit), tone: 'good' },
   ];
   const small = [
+    owed.some((it) => it.currency !== base) && { label: t('currencies:asBilled'), value: formatSums(owed, locale) },
     showsSales && { label: t('card.revenue'), value: money(revenue) },
     showsSales && { label: t('card.paysIn'), value: days === null ? '–' : t('days', { count: days }) },
     { label: t('card.lastContact'), value: useLastContact(client) },

@@ -14,6 +14,7 @@ import {
 } from '@/components';
 import { LANGUAGE_OPTIONS } from '@/config/options';
 import { ClientBillingFields } from '@/features/parties/ClientBillingFields';
+import { PartyCurrencyField } from '@/features/currencies/CurrencyFields';
 import { useCan, useMe } from '@/store';
 import { TaxIdsField } from '../documents/taxes/TaxPicker';
 import { PortalClosingNotice } from './PortalClosing';
@@ -32,6 +33,7 @@ const BLANK = {
   country: null,
   kind: 'customer',
   language: null,
+  currency: null,
   eInvoiceFormat: null,
   paymentTerms: null,
   ownerId: null,
@@ -97,6 +99,7 @@ function ClientForm({ client, start }) {
           label={t('field.language')}
           options={[{ value: null, label: t('field.firmLanguage') }, ...LANGUAGE_OPTIONS]}
         />
+        <PartyCurrencyField />
       </Section>
       <ContactFields />
       <TextField name="notes" multiline label={t('field.notes')} help={t('field.notesHelp')} />

@@ -58,6 +58,7 @@ export function ClientInfo({ client, reachOut }) {
         {client.taxIds?.length ? <OwnTaxes taxIds={client.taxIds} /> : null}
         <Fact icon="calendar-outline" label={t('field.terms')} value={terms} />
         <Fact icon="language-outline" label={t('field.language')} value={LANGUAGE_NAMES[client.language]} />
+        <Fact icon="cash-outline" label={t('currencies:currency')} value={client.currency} />
         <Fact icon="reader-outline" label={t('field.notes')} value={client.notes} />
       </Card>
       {client.contacts.length > 0 ? (

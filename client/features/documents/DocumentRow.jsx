@@ -8,7 +8,7 @@ import { StatusBadge } from './StatusBadge';
 // `hideParty` is for lists that belong to one client. Other props go to the ListRow.
 export function DocumentRow({ document, hideParty, ...props }) {
   const { t } = useTranslation('documents');
-  const { date, money } = useFormat();
+  const { date, money } = useFormat(document.currency);
   const { number, partyName, issueDate, total, balance } = document;
   return (
     <ListRow
@@ -18,6 +18,7 @@ export function DocumentRow({ document, hideParty, ...props }) {
         .join(' · ')}
       detail={isUnpaid(document) && balance < total ? t('stillDue', { amount: money(balance) }) : null}
       amount={isReturn(document) ? -total : total}
+      currency={document.currency}
       badge={<StatusBadge overdueFirst document={document} />}
       href={`/documents/${document.id}`}
       {...props}

@@ -6,6 +6,7 @@ import { Notice, useForm, useReadForm } from '@/components';
 import { linePriceOf } from '@/features/documents/editor/itemPrices';
 import { isUnusedSpare, newLine } from '@/features/documents/editor/lineValues';
 import { useNewLines } from '@/features/documents/editor/useNewLines';
+import { convertedPrice } from '@/features/currencies/terms';
 import { useCan, useFormat } from '@/store';
 import { CategoryField } from './CategoryField';
 import { useExpensesToPassOn } from './queries';
@@ -20,7 +21,11 @@ export const categorySection = {
 
 function ExpensesToPassOn() {
   const { t } = useTranslation('expenses');
-  const [readForm, { money }, { freeLine }] = [useReadForm(), useFormat(), useNewLines({ isPurchase: false })];
+  const [readForm, { base, baseMoney }, { freeLine }] = [
+    useReadForm(),
+    useFormat(),
+    useNewLines({ isPurchase: false }),
+  ];
   const expenses = useExpensesToPassOn(useForm(({ values }) => values.partyId)).data?.items ?? [];
   const onInvoice = useForm(({ values }) => values.lines.flatMap(({ expenseId }) => expenseId ?? []));
   const waiting = expenses.filter(({ id }) => !onInvoice.includes(id));
@@ -30,7 +35,7 @@ function ExpensesToPassOn() {
     const [{ values, setValue }, tax] = [readForm(), freeLine()];
     const added = waiting.map(({ id, description, amount }) => {
       const { unitPrice } = linePriceOf({ price: amount }, values, { lineRate: tax.taxRate });
-      return newLine({ ...tax, description, unitPrice, expenseId: id });
+      return newLine({ ...tax, description, ...convertedPrice(unitPrice, values, base), expenseId: id });
     });
     setValue('lines', [
       ...values.lines.filter((it) => !isDeduction(it) && !isUnusedSpare(it)),
@@ -41,7 +46,7 @@ function ExpensesToPassOn() {
   return (
     <Notice
       icon="card-outline"
-      message={t('passOn.waiting', { count: waiting.length, amount: money(sumOf(waiting, 'amount')) })}
+      message={t('passOn.waiting', { count: waiting.length, amount: baseMoney(sumOf(waiting, 'amount')) })}
       action={{ label: t('passOn.add'), onPress: add }}
     />
   );

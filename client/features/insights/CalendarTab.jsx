@@ -10,10 +10,10 @@ import { useCalendarEntries, useCalendarMonth } from './queries';
 function Entries({ date, kind }) {
   const { t } = useTranslation('insights');
   const { time } = useFormat();
-  const describe = ({ id, number, amount, start, end }) =>
+  const describe = ({ id, number, amount, currency, start, end }) =>
     kind === 'shifts'
       ? { subtitle: `${time(start)} – ${time(end)}`, href: `/schedule?date=${date}` }
-      : { subtitle: `${number} · ${t(`entry.${kind}`)}`, amount, href: `/documents/${id}` };
+      : { subtitle: `${number} · ${t(`entry.${kind}`)}`, amount, currency, href: `/documents/${id}` };
   return (
     <InlineList
       query={useCalendarEntries(date, kind)}

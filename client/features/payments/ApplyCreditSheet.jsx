@@ -6,8 +6,13 @@ import { useOnItsWay } from './rows';
 
 export function ApplyCreditSheet({ partyId, side = 'sales', onClose }) {
   const { t } = useTranslation('payments');
-  const [{ date, money }, act, invoices] = [useFormat(), useInvoiceAction(), useUnpaidInvoices(partyId, side)];
+  const [{ date, money, currency }, act, invoices] = [
+    useFormat(),
+    useInvoiceAction(),
+    useUnpaidInvoices(partyId, side),
+  ];
   const [credit, onItsWay] = [useCredit(partyId, side).data?.credit, useOnItsWay()];
+  const items = invoices.data?.items.filter((it) => it.currency === currency);
 
   async function applyTo({ id, number, payable }) {
     // With nothing to apply, the server says why.
@@ -30,11 +35,9 @@ export function ApplyCreditSheet({ partyId, side = 'sales', onClose }) {
   );
   return (
     <Sheet title={t('credit.apply')} onClose={onClose}>
-      {credit && invoices.data?.items.length ? (
-        <Text>{t('credit.chooseInvoice', { amount: money(credit) })}</Text>
-      ) : null}
+      {credit && items?.length ? <Text>{t('credit.chooseInvoice', { amount: money(credit) })}</Text> : null}
       <QueryState query={invoices}>
-        {({ items }) =>
+        {() =>
           items.length ? (
             items.map(rowOf)
           ) : (

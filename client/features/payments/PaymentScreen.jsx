@@ -24,7 +24,8 @@ import {
   useRecordId,
 } from '@/components';
 import { useWayOn } from '@/features/periods/useWayOn';
-import { toast, useCan, useFormat } from '@/store';
+import { PaymentWorth } from '@/features/currencies/facts';
+import { InCurrency, toast, useCan, useFormat } from '@/store';
 import { AccountField } from './fields';
 import { openReceipt, refreshAll, useChangePayment, usePayment, usePaymentAction, usePaymentOptions } from './queries';
 import { PaymentRefundSheet } from './refundSheets';
@@ -55,6 +56,7 @@ function Facts({ payment }) {
           href={`/documents/${payment.documentId}`}
         />
         <KeyValue label={t('receipt.goesTo')} value={payment.documentId ? null : t(`credit.title.${payment.side}`)} />
+        <PaymentWorth payment={payment} />
         <KeyValue label={t('method')} value={methodName(payment)} />
         <KeyValue label={t('account')} value={payment.bankAccountName} />
         <KeyValue
@@ -199,7 +201,11 @@ export function PaymentScreen() {
   const query = usePayment(useRecordId());
   return (
     <QueryScreen query={query} title={t('terms:ledger.payment')} back="/payments">
-      {(payment) => <Detail payment={payment} />}
+      {(payment) => (
+        <InCurrency currency={payment.currency}>
+          <Detail payment={payment} />
+        </InCurrency>
+      )}
     </QueryScreen>
   );
 }

@@ -15,8 +15,9 @@ import {
   useForm,
 } from '@/components';
 import { useParties, useParty } from '@/features/documents/queries';
-import { toast, useCan, useFormat } from '@/store';
 import { linkedMoney } from '@/features/documents/linkedMoney';
+import { BankAmountField } from '@/features/currencies/facts';
+import { InCurrency, toast, useCan, useFormat } from '@/store';
 import { byHand, PaymentDetailFields } from './fields';
 import { usePaymentOptions, useRecordReceipt, useUnpaidInvoices } from './queries';
 import { Spread } from './ReceiptSpread';
@@ -36,7 +37,7 @@ function useOnlyUnpaidTicks({ data, isFetching }) {
 }
 
 // `onShown` hears whether the screen says that all of the money is kept.
-function Advance({ onShown }) {
+function Advance({ side, onShown }) {
   const { t } = useTranslation('payments');
   useEffect(() => {
     onShown(true);
@@ -45,8 +46,36 @@ function Advance({ onShown }) {
   return (
     <>
       <MoneyField name="amount" label={t('amount')} help={t('advance.help')} />
+      <BankAmountField side={side} />
       <PaymentDetailFields invoices={[]} />
     </>
+  );
+}
+
+// One sum is in one currency: that of the party's oldest unpaid invoice or else their own, unless another is chosen.
+function Placing({ party, invoices, onAdvance }) {
+  const { t } = useTranslation('payments');
+  const [{ values, setValue }, { base }] = [useForm(), useFormat()];
+  const currencies = [...new Set([...invoices.map((it) => it.currency), party?.currency ?? base])];
+  const currency = currencies.includes(values.currency) ? values.currency : currencies[0];
+  const isPlain = currencies.length === 1 && currency === base;
+  useEffect(() => {
+    if (!isPlain && values.currency !== currency) setValue('currency', currency);
+  }, [isPlain, values.currency, currency, setValue]);
+  function choose(next) {
+    const changes = { currency: next, documentIds: [], amount: undefined, baseAmount: null };
+    Object.entries(changes).forEach(([name, value]) => setValue(name, value));
+  }
+  const own = invoices.filter((it) => it.currency === currency);
+  const options = currencies.map((value) => ({ value, label: value }));
+  return (
+    <InCurrency currency={currency}>
+      {options.length > 1 ? (
+        <ChoiceField name="currency" label={t('currencies:currency')} options={options} onChange={choose} />
+      ) : null}
+      {own.length ? <SwitchField name="inAdvance" label={t('advance.switch')} /> : null}
+      {own.length && !values.inAdvance ? <Spread invoices={own} /> : <Advance side={values.side} onShown={onAdvance} />}
+    </InCurrency>
   );
 }
 
@@ -57,7 +86,9 @@ function ReceiptFields({ sides, onAdvance }) {
   const [party, invoices] = [useParty(partyId).data, useUnpaidInvoices(partyId, side)];
   useOnlyUnpaidTicks(invoices);
   function startOver(changes) {
-    Object.entries({ documentIds: [], partyId: null, ...changes }).forEach(([name, value]) => setValue(name, value));
+    Object.entries({ documentIds: [], partyId: null, currency: null, baseAmount: null, ...changes }).forEach(
+      ([name, value]) => setValue(name, value),
+    );
   }
   const options = sides.map((value) => ({ value, label: t(`terms:side.${value}`) }));
   return (
@@ -81,12 +112,7 @@ function ReceiptFields({ sides, onAdvance }) {
       />
       {partyId ? (
         <QueryState query={invoices} rows={2}>
-          {({ items }) => (
-            <>
-              {items.length ? <SwitchField name="inAdvance" label={t('advance.switch')} /> : null}
-              {items.length && !values.inAdvance ? <Spread invoices={items} /> : <Advance onShown={onAdvance} />}
-            </>
-          )}
+          {({ items }) => <Placing party={party} invoices={items} onAdvance={onAdvance} />}
         </QueryState>
       ) : null}
     </>
@@ -103,11 +129,11 @@ export function ReceiptScreen() {
 
   async function submit(receipt, { intent }) {
     const placing = inAdvance ? { inAdvance, documentIds: [] } : { keepRest: intent === 'keepRest' };
-    const { amount, kept, payments } = await record.run({ ...receipt, ...placing });
+    const { amount, currency, kept, payments } = await record.run({ ...receipt, ...placing });
     toast(
       kept
-        ? t('rest.kept', { amount: money(kept) })
-        : t('receipt.done', { amount: money(amount), count: payments.length }),
+        ? t('rest.kept', { amount: money(kept, currency) })
+        : t('receipt.done', { amount: money(amount, currency), count: payments.length }),
     );
     goBack('/payments');
   }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { spreadOver } from '#domain/ledger.js';
 import { sumOf } from '#domain/money.js';
 import { Checkbox, ListRow, MoneyField, Section, useForm } from '@/components';
+import { BankAmountField } from '@/features/currencies/facts';
 import { useFormat } from '@/store';
 import { PaymentDetailFields } from './fields';
 import { KeepRest } from './KeepRest';
@@ -31,10 +32,11 @@ export function Spread({ invoices }) {
         label={t('amount')}
         help={t('receipt.help', { amount: money(sumOf(candidates, 'balance')) })}
       />
+      <BankAmountField side={values.side} help={t('currencies:orInvoiceRates')} />
       <KeepRest due={sumOf(candidates, 'balance')} />
       <Section title={t('receipt.goesTo')}>
         <View className="gap-2">
-          {invoices.map(({ id, number, dueDate, balance, payable }) => (
+          {invoices.map(({ id, number, dueDate, balance, payable, currency }) => (
             <ListRow
               key={id}
               leading={
@@ -48,7 +50,7 @@ export function Spread({ invoices }) {
               }
               title={number}
               subtitle={t('dueOn', { date: date(dueDate) })}
-              detail={onItsWay({ balance, payable })}
+              detail={onItsWay({ balance, payable, currency })}
               amount={shares.find(({ documentId }) => documentId === id)?.amount ?? 0}
               badge={t('receipt.of', { amount: money(balance) })}
             />

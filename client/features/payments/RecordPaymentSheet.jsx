@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { sideOf } from '#domain/documents.js';
 import { paymentSchema } from '#domain/schemas/payments.js';
+import { worthOnInvoice } from '#domain/exchange.js';
 import { FormSheet, MoneyField, Notice } from '@/components';
 import { useDocument } from '@/features/documents/queries';
+import { BankAmountField } from '@/features/currencies/facts';
 import { toast, useFormat } from '@/store';
 import { byHand, PaymentDetailFields } from './fields';
 import { KeepRest } from './KeepRest';
@@ -11,7 +13,7 @@ import { readInvoice, useInvoiceAction, usePaymentOptions, useRecordReceipt, use
 // `invoice` is { id, number, balance }.
 export function RecordPaymentSheet({ invoice, open, onClose }) {
   const { t } = useTranslation('payments');
-  const [{ money, today }, options, act] = [useFormat(), usePaymentOptions(), useInvoiceAction()];
+  const [{ money, today, base }, options, act] = [useFormat(), usePaymentOptions(), useInvoiceAction()];
   const [issued, receipt] = [useDocument(invoice.id).data, useRecordReceipt()];
   const pending = useSettlement(invoice.id).data?.pendingAmount;
 
@@ -44,6 +46,9 @@ export function RecordPaymentSheet({ invoice, open, onClose }) {
         label={t('amount')}
         help={t('record.due', { amount: money(invoice.balance), number: invoice.number })}
       />
+      {issued ? (
+        <BankAmountField side={sideOf(issued)} worthOf={(amount) => worthOnInvoice(amount, issued, base)} />
+      ) : null}
       {issued ? <KeepRest due={invoice.balance} /> : null}
       <PaymentDetailFields invoices={issued ? [issued] : []} />
     </FormSheet>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { SIDES } from '#domain/schemas/payments.js';
 import { Button, Card, KeyValue, Section, useSheet } from '@/components';
-import { useCan, useFormat } from '@/store';
+import { InCurrency, useCan, useFormat } from '@/store';
 import { ApplyCreditSheet } from './ApplyCreditSheet';
 import { useCredit } from './queries';
 import { CreditRefundSheet } from './refundSheets';
@@ -12,14 +12,13 @@ import { RefundRow } from './rows';
 
 const owedOn = (client, side) => (side === 'sales' ? client.balance : client.payable);
 
-function Credit({ client, side }) {
+function HeldCredit({ client, side }) {
   const { t } = useTranslation('payments');
   const [can, { money }, applying, refunding] = [useCan(), useFormat(), useSheet(), useSheet()];
-  const { credit, refunds = [] } = useCredit(client.id, side).data ?? {};
+  const credit = useCredit(client.id, side).data?.credit;
   const may = (action) => can(AREA_OF_SIDE[side], action);
-  if (!credit && refunds.length === 0) return null;
   return (
-    <Section title={t(`credit.title.${side}`)}>
+    <>
       {credit ? (
         <Card className="gap-2">
           <KeyValue strong label={t('credit.held')} value={money(credit)} />
@@ -40,11 +39,27 @@ function Credit({ client, side }) {
           </View>
         </Card>
       ) : null}
+      {applying.props.open ? <ApplyCreditSheet partyId={client.id} side={side} onClose={applying.hide} /> : null}
+      {refunding.props.open ? <CreditRefundSheet partyId={client.id} side={side} onClose={refunding.hide} /> : null}
+    </>
+  );
+}
+
+function Credit({ client, side }) {
+  const { t } = useTranslation('payments');
+  const { base } = useFormat();
+  const { credits = [], refunds = [] } = useCredit(client.id, side).data ?? {};
+  if (credits.length === 0 && refunds.length === 0) return null;
+  return (
+    <Section title={t(`credit.title.${side}`)}>
+      {[...new Set([base, ...credits.map(({ currency }) => currency)])].map((currency) => (
+        <InCurrency key={currency} currency={currency}>
+          <HeldCredit client={client} side={side} />
+        </InCurrency>
+      ))}
       {refunds.map((refund) => (
         <RefundRow key={refund.id} refund={refund} />
       ))}
-      {applying.props.open ? <ApplyCreditSheet partyId={client.id} side={side} onClose={applying.hide} /> : null}
-      {refunding.props.open ? <CreditRefundSheet partyId={client.id} side={side} onClose={refunding.hide} /> : null}
     </Section>
   );
 }

@@ -3,7 +3,7 @@ import { areaOf, isInvoice, isIssued, isUnpaid } from '#domain/documents.js';
 import { Button, confirm, InlineList, Notice, Section, useSheet } from '@/components';
 import { toast, useCan, useFormat } from '@/store';
 import { PaymentLinkSheet } from './PaymentLinkSheet';
-import { useInvoiceAction, useInvoicePayments, usePaymentOptions, useSettlement } from './queries';
+import { useInvoiceAction, useInvoicePayments, useSettlement } from './queries';
 import { RecordPaymentSheet } from './RecordPaymentSheet';
 import { PaymentRow } from './rows';
 
@@ -66,8 +66,7 @@ export function usePaymentActions({ document }) {
   const { t } = useTranslation('payments');
   const [can, { money }, act, link] = [useCan(), useFormat(), useInvoiceAction(), useSheet()];
   const id = invoiceIdOf(document);
-  const { creditApplied, payableOnline } = useSettlement(id).data ?? {};
-  const providers = usePaymentOptions(Boolean(id)).data?.providers ?? [];
+  const { creditApplied, payableOnline, providers = [] } = useSettlement(id).data ?? {};
   const withdraw = () =>
     confirm({
       title: t('credit.withdrawTitle', { amount: money(creditApplied) }),

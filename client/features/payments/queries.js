@@ -1,4 +1,5 @@
 import { del, openFile, patch, post, put, request, usePagedList, useRecord, useWrite } from '@/api';
+import { useFormat } from '@/store';
 
 export { refreshAll } from '@/api';
 
@@ -9,7 +10,9 @@ export const readInvoice = (id) => request({ url: `/documents/${id}`, timeout: 3
 export const useInvoicePayments = (id) => usePagedList(id && `/documents/${id}/payments`);
 export const usePaymentOptions = (isAllowed = true) => useRecord(isAllowed ? '/payment-options' : null);
 export const useSettlement = (id) => useRecord(id && `/documents/${id}/settlement`);
-export const useCredit = (partyId, side) => useRecord(partyId && `/clients/${partyId}/credit`, { side });
+// The credit in the currency that is being shown.
+export const useCredit = (partyId, side) =>
+  useRecord(partyId && `/clients/${partyId}/credit`, { side, currency: useFormat().currency });
 export const useUnpaidInvoices = (partyId, side) => useRecord(partyId ? '/receipts/invoices' : null, { partyId, side });
 
 // `action` is payments, payment-link, share-link, apply-credit or withdraw-credit.

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { creditRefundSchema, HAND_METHODS, refundSchema } from '#domain/schemas/payments.js';
 import { ChoiceField, DateField, FormSheet, MoneyField, SelectField, Text, TextField } from '@/components';
+import { BankAmountField } from '@/features/currencies/facts';
 import { toast, useFormat } from '@/store';
 import { byHand, MethodFields } from './fields';
 import { useCredit, usePayment, usePaymentAction, usePaymentOptions, useRefundCredit } from './queries';
@@ -15,15 +16,15 @@ const prepare = ({ route, amount, note, ...hand }) => ({
   ...(route === BY_HAND ? hand : { paymentId: route }),
 });
 
-function RefundForm({ most, routes, help, send, initialValues, ...form }) {
+function RefundForm({ side, most, routes, help, send, initialValues, ...form }) {
   const { t } = useTranslation('payments');
-  const { money, today } = useFormat();
+  const { money, today, currency } = useFormat();
   const options = [...routes, { value: BY_HAND, label: t('refund.byHand') }];
   const RouteField = options.length > 2 ? SelectField : ChoiceField;
   const mostThrough = (route) => Math.min(most, routes.find(({ value }) => value === route)?.most ?? most);
 
   async function submit(value) {
-    const refund = await send(value);
+    const refund = await send({ ...value, currency });
     if (!refund.warnings) toast(t('refund.done', { amount: money(refund.amount) }));
   }
   return (
@@ -50,6 +51,9 @@ function RefundForm({ most, routes, help, send, initialValues, ...form }) {
               options={options}
               help={values.route === BY_HAND ? t('refund.notTheProviders') : undefined}
             />
+          ) : null}
+          {values.route === BY_HAND ? (
+            <BankAmountField side={side === 'sales' ? 'purchases' : 'sales'} help={t('currencies:orAsItCame')} />
           ) : null}
           {values.route === BY_HAND ? <MethodFields /> : null}
           {values.route === BY_HAND ? <DateField name="date" label={t('date')} /> : null}
@@ -79,6 +83,7 @@ export function PaymentRefundSheet({ paymentId, amount = Infinity, handFirst, on
       {...{ routes, onClose }}
       title={t('refund.title')}
       help={payment.number ? t('refund.reopens', { number: payment.number }) : t('refund.ofCredit')}
+      side={payment.side}
       schema={refundSchema}
       most={payment.refundable}
       initialValues={{
@@ -111,6 +116,7 @@ export function CreditRefundSheet({ partyId, side = 'sales', paymentId, amount =
       {...{ routes, onClose }}
       title={t(`credit.refund.${side}`)}
       help={t('refund.keepsInvoices')}
+      side={side}
       schema={creditRefundSchema}
       most={credit}
       initialValues={{ ...byHand(options.data), amount: wanted, route: (!handFirst && through?.id) || BY_HAND }}

@@ -31,7 +31,8 @@ export function useMethodName() {
 export function useOnItsWay() {
   const { t } = useTranslation('payments');
   const { money } = useFormat();
-  return ({ balance, payable }) => (payable < balance ? t('onItsWay', { amount: money(balance - payable) }) : null);
+  return ({ balance, payable, currency }) =>
+    payable < balance ? t('onItsWay', { amount: money(balance - payable, currency) }) : null;
 }
 
 export function PaymentRow({ payment, onInvoice }) {
@@ -45,6 +46,7 @@ export function PaymentRow({ payment, onInvoice }) {
       subtitle={onInvoice ? date(payment.date) : `${payment.number ?? t('rest.name')} · ${date(payment.date)}`}
       detail={[payment.reference, onInvoice && payment.note].filter(Boolean).join(' · ')}
       amount={payment.side === 'purchases' && !onInvoice ? -payment.amount : payment.amount}
+      currency={payment.currency}
       badge={isPlain ? methodName(payment) : <PaymentBadge payment={payment} />}
       href={`/payments/${payment.id}`}
     />
@@ -53,7 +55,12 @@ export function PaymentRow({ payment, onInvoice }) {
 
 export function RefundRow({ refund }) {
   const { t } = useTranslation('payments');
-  const [can, { date, money }, methodName, reverse] = [useCan(), useFormat(), useMethodName(), useReverseRefund()];
+  const [can, { date, money }, methodName, reverse] = [
+    useCan(),
+    useFormat(refund.currency),
+    useMethodName(),
+    useReverseRefund(),
+  ];
   const isReversible = refund.status === 'succeeded' && !refund.providerRef && can(AREA_OF_SIDE[refund.side], 'delete');
   const askToReverse = () =>
     confirm({
@@ -70,6 +77,7 @@ export function RefundRow({ refund }) {
       subtitle={`${methodName(refund)} · ${date(refund.date)}`}
       detail={refund.note}
       amount={-refund.amount}
+      currency={refund.currency}
       badge={state === 'succeeded' ? null : <StateBadge state={state} />}
       trailing={
         isReversible ? (

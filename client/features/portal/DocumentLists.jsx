@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { whyClosed } from '#domain/proposals.js';
 import { Button, ListScreen, useSearch, useSheet } from '@/components';
 import { Bell } from '@/features/notifications/Bell';
-import { useFormat, useMe } from '@/store';
+import { InCurrency, useFormat, useMe } from '@/store';
 import { BalanceCard } from './BalanceCard';
 import { FirmLogo } from './FirmLogo';
 import { MyDocumentRow, pathOf } from './MyDocumentRow';
@@ -54,7 +54,9 @@ export function MyInvoicesScreen() {
   const [{ money }, paying] = [useFormat(), useSheet()];
   const payButton = (invoice) => ({
     writes: true,
-    title: invoice.hasInstalments ? t('pay.button') : t('payAmount', { amount: money(invoice.payable) }),
+    title: invoice.hasInstalments
+      ? t('pay.button')
+      : t('payAmount', { amount: money(invoice.payable, invoice.currency) }),
     onPress: () => paying.show(invoice),
   });
   return (
@@ -66,7 +68,11 @@ export function MyInvoicesScreen() {
       header={<BalanceCard />}
       actionOf={(invoice) => invoice.payable > 0 && payButton(invoice)}
     >
-      {paying.props.open ? <PaySheet id={paying.value.id} onClose={paying.hide} /> : null}
+      {paying.props.open ? (
+        <InCurrency currency={paying.value.currency}>
+          <PaySheet id={paying.value.id} onClose={paying.hide} />
+        </InCurrency>
+      ) : null}
     </MyList>
   );
 }

@@ -18,7 +18,7 @@ export function MyBadge({ document }) {
 
 export function MyDocumentRow({ document }) {
   const { t } = useTranslation('portal');
-  const [{ date, money }, onItsWay] = [useFormat(), useOnItsWay()];
+  const [{ date, money }, onItsWay] = [useFormat(document.currency), useOnItsWay()];
   const { number, issueDate, dueDate, total, balance, isDeposit } = document;
   const isOwed = isUnpaid(document);
   const stillDue = balance < total ? t('documents:stillDue', { amount: money(balance) }) : null;
@@ -34,6 +34,7 @@ export function MyDocumentRow({ document }) {
         .join(' · ')}
       detail={isOwed ? (onItsWay(document) ?? stillDue) : null}
       amount={isReturn(document) ? -total : total}
+      currency={document.currency}
       badge={<MyBadge document={document} />}
       href={pathOf(document)}
     />

@@ -24,7 +24,7 @@ import { LinesCard, Note } from '@/features/documents/Lines';
 import { Settlement } from '@/features/documents/Settlement';
 import { Terms } from '@/features/proposals/ProposalStory';
 import { Instalments } from '@/features/instalments/Instalments';
-import { useFormat } from '@/store';
+import { InCurrency, useFormat } from '@/store';
 import { MyAnswer } from './MyAnswer';
 import { MyBadge, MyDocumentRow } from './MyDocumentRow';
 import { Instructions, PaySheet, PendingNotice } from './PaySheet';
@@ -116,7 +116,11 @@ export function MyDocumentScreen() {
   const { t } = useTranslation('documents');
   return (
     <QueryScreen query={useMyDocument(useLocalSearchParams().id)} title={t('document')}>
-      {(document) => <Detail key={document.id} document={document} />}
+      {(document) => (
+        <InCurrency currency={document.currency}>
+          <Detail key={document.id} document={document} />
+        </InCurrency>
+      )}
     </QueryScreen>
   );
 }

@@ -7,7 +7,7 @@ import { openMyReceipt, useMyReceipts } from './queries';
 
 export function ReceiptRow({ payment, number = payment.number ?? '', ...row }) {
   const { t } = useTranslation('portal');
-  const [{ date, money }, methodName] = [useFormat(), useMethodName()];
+  const [{ date, money }, methodName] = [useFormat(payment.currency), useMethodName()];
   const openPdf = () => openMyReceipt(payment.id, t('payments:receiptFile', { number, date: payment.date }));
   const pdfButton = <IconButton writes icon="download-outline" label={t('payments:openReceipt')} onPress={openPdf} />;
   return (
@@ -16,6 +16,7 @@ export function ReceiptRow({ payment, number = payment.number ?? '', ...row }) {
       subtitle={[payment.number, methodName(payment)].filter(Boolean).join(' · ')}
       detail={payment.credit ? t('toCredit', { amount: money(payment.credit) }) : null}
       amount={payment.amount}
+      currency={payment.currency}
       badge={<PaymentBadge payment={payment} />}
       trailing={payment.status === 'succeeded' ? pdfButton : null}
       {...row}

@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { Card, IconButton, KeyValue, ListRow, ListScreen } from '@/components';
 import { usePeriod } from '@/features/proposals/usePeriod';
+import { CurrencyTabs } from '@/features/currencies/CurrencyTabs';
 import { useFormat } from '@/store';
 import { pathOf } from './MyDocumentRow';
 import { openMyStatement, useMyStatement } from './queries';
 
 export function StatementScreen() {
   const { t } = useTranslation('portal');
-  const [{ date, money }, { from, pills }] = [useFormat(), usePeriod()];
-  const query = useMyStatement({ from });
+  const [{ from, pills }, [currency, setCurrency]] = [usePeriod(), useState()];
+  const query = useMyStatement({ from, currency });
   const sums = query.data?.pages[0];
+  const { date, money } = useFormat(sums?.currency);
   return (
     <ListScreen
       title={t('statement.title')}
@@ -28,6 +31,7 @@ export function StatementScreen() {
       header={
         sums ? (
           <Card outlined>
+            <CurrencyTabs statement={sums} onChange={setCurrency} />
             <KeyValue
               label={t('statement.opening', { date: date(from || null) })}
               value={from ? money(sums.opening) : null}
@@ -46,6 +50,7 @@ export function StatementScreen() {
           title={t([`terms:ledger.${row.kind}`, `terms:type.${row.kind}`])}
           subtitle={[date(row.date), row.number].filter(Boolean).join(' · ')}
           amount={row.amount}
+          currency={sums.currency}
           badge={t('statement.balance', { amount: money(row.balance) })}
           href={row.documentId ? pathOf({ id: row.documentId }) : undefined}
         />

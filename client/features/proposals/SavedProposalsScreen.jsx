@@ -26,6 +26,7 @@ export function SavedProposalsScreen() {
         <ListRow
           title={saved.name}
           amount={saved.total}
+          currency={saved.currency}
           href={mayCreate ? `/documents/new?type=proposal&savedId=${saved.id}` : undefined}
           trailing={
             can('proposals', 'delete') ? (

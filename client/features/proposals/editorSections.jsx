@@ -7,6 +7,7 @@ import { isUnusedSpare, newLine } from '@/features/documents/editor/lineValues';
 import { withPartyTaxes } from '@/features/documents/editor/lineTaxes';
 import { usePartyTaxIds } from '@/features/documents/editor/useLineTaxes';
 import { useSavedTaxes } from '@/features/documents/taxes/savedTaxes';
+import { useTerms } from '@/features/currencies/useTerms';
 import { showError, useCan, useFormat } from '@/store';
 import { readSavedProposal, useSavedProposals } from './queries';
 
@@ -14,8 +15,10 @@ const WORDING = ['introduction', 'terms', 'notes', 'depositPercent'];
 
 function useFillFromSaved() {
   const [{ values, setValue }, partyTaxIds, taxes] = [useForm(), usePartyTaxIds(), useSavedTaxes()];
+  const { setCurrency } = useTerms();
   return async (id) => {
     const saved = await readSavedProposal(id);
+    setCurrency(saved.currency);
     for (const name of WORDING) setValue(name, saved[name]);
     setValue(
       'lines',
@@ -56,7 +59,7 @@ function SavedPicker() {
         {...picker.props}
         title={t('saved.title')}
         useOptions={useSavedProposals}
-        describe={({ name, total }) => ({ label: name, value: money(total) })}
+        describe={({ name, total, currency }) => ({ label: name, value: money(total, currency) })}
         onPick={startFrom}
       />
     </>

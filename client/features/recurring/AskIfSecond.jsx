@@ -10,7 +10,9 @@ export function AskIfSecond() {
   const { items } = useSchedules({ partyId, status: 'active' }, { enabled: Boolean(partyId) });
   useAskFirst(() => {
     if (!items?.length) return true;
-    const others = items.map(({ total, frequency }) => `${money(total)} · ${t(`frequency.${frequency}`)}`);
+    const others = items.map(
+      ({ total, currency, frequency }) => `${money(total, currency)} · ${t(`frequency.${frequency}`)}`,
+    );
     return confirm({
       title: t('second.title', { name: items[0].partyName }),
       message: [t('second.message'), ...others].join('\n'),

@@ -15,6 +15,7 @@ import {
   TextField,
   useForm,
 } from '@/components';
+import { CurrencyFields, InFormCurrency } from '@/features/currencies/CurrencyFields';
 import { useCan, useFormat } from '@/store';
 import { useTermsOptions } from '../documents/editor/DateFields';
 import { LinesField } from '../documents/editor/LinesField';
@@ -94,7 +95,10 @@ export function ScheduleForm({ schedule, initialValues, draftKey }) {
       <PartyField type={INVOICE.type} />
       {schedule ? null : <AskIfSecond />}
       <Timing />
-      <LinesField document={INVOICE} />
+      <InFormCurrency>
+        <CurrencyFields help={t('currencies:recurringRate')} />
+        <LinesField document={INVOICE} />
+      </InFormCurrency>
       <PeriodHint />
       <WarehouseField />
       <TextField name="orderReference" label={t('documents:orderReference.sales')} kind="code" />

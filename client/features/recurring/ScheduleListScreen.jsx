@@ -30,6 +30,7 @@ export function ScheduleListScreen() {
           subtitle={t(`frequency.${schedule.frequency}`)}
           detail={schedule.status === 'active' ? t('nextOn', { date: date(schedule.nextDate) }) : null}
           amount={schedule.total}
+          currency={schedule.currency}
           badge={<ScheduleBadge schedule={schedule} />}
           href={`/recurring/${schedule.id}`}
         />

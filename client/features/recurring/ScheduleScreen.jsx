@@ -14,7 +14,7 @@ import {
   Section,
   useRecordId,
 } from '@/components';
-import { useCan, useFormat } from '@/store';
+import { InCurrency, useCan, useFormat } from '@/store';
 import { DocumentList } from '../documents/DocumentList';
 import { LinesCard, Note } from '../documents/Lines';
 import { MissedPeriods } from './MissedPeriods';
@@ -88,7 +88,11 @@ export function ScheduleScreen() {
   const { t } = useTranslation('recurring');
   return (
     <QueryScreen query={useSchedule(useRecordId())} title={t('one')} back="/recurring">
-      {(schedule) => <Schedule schedule={schedule} />}
+      {(schedule) => (
+        <InCurrency currency={schedule.currency}>
+          <Schedule schedule={schedule} />
+        </InCurrency>
+      )}
     </QueryScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isDeduction, pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
 import { firstPeriodFrom, periodAfter } from '#domain/recurrence.js';
 import { onlyFor, QueryScreen } from '@/components';
+import { termsIn } from '@/features/currencies/terms';
 import { useFormat, useMe } from '@/store';
 import { termsOf } from '../documents/editor/DateFields';
 import { savedLine } from '../documents/editor/lineValues';
@@ -52,7 +53,11 @@ function NewSchedule() {
     <QueryScreen query={source} title={t('new')}>
       {(invoice) => (
         <ScheduleForm
-          initialValues={{ ...valuesFromInvoice(invoice, today()), taxRounding: workspace.taxRounding }}
+          initialValues={{
+            ...valuesFromInvoice(invoice, today()),
+            ...termsIn(invoice.currency, workspace),
+            taxRounding: workspace.taxRounding,
+          }}
           draftKey={`recurring:from:${documentId}`}
         />
       )}
@@ -62,12 +67,17 @@ function NewSchedule() {
 
 function EditSchedule() {
   const { t } = useTranslation('recurring');
+  const { workspace } = useMe();
   return (
     <QueryScreen query={useSchedule(useLocalSearchParams().id)} title={t('one')}>
       {(schedule) => (
         <ScheduleForm
           schedule={schedule}
-          initialValues={{ ...schedule, ...contentOf(schedule, schedule.lines) }}
+          initialValues={{
+            ...schedule,
+            ...contentOf(schedule, schedule.lines),
+            ...termsIn(schedule.currency, workspace),
+          }}
           draftKey={`recurring:${schedule.id}`}
         />
       )}

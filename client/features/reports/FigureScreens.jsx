@@ -32,7 +32,12 @@ export function FigureDocumentsScreen() {
       header={<Text variant="detail">{t(`shown.${shown}`, { context: filters.basis })}</Text>}
       empty={{ icon: 'document-text-outline', title: t('empty.documents') }}
       renderItem={(document) => (
-        <DocumentRow document={document} amount={filters.unpaid ? document.balance : document.amount} detail={null} />
+        <DocumentRow
+          document={document}
+          amount={filters.unpaid ? document.baseBalance : document.amount}
+          currency={null}
+          detail={null}
+        />
       )}
     />
   );

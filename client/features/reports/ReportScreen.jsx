@@ -7,7 +7,8 @@ import { AREA_OF_SIDE } from '#domain/documents.js';
 import { REPORTS } from '#domain/reports.js';
 import { reportFileName, reportTitle } from '#domain/reportTable.js';
 import { Button, DateInput, ListScreen, SegmentedTabs } from '@/components';
-import { useCan, useFormat } from '@/store';
+import { CurrencyTabs } from '@/features/currencies/CurrencyTabs';
+import { InCurrency, useCan, useFormat } from '@/store';
 import { useClosing } from '../periods/useClosing';
 import { BasisPicker, useBasis } from './BasisPicker';
 import { REPORT_MENU } from './catalogue';
@@ -64,7 +65,9 @@ function Report({ name, partyId, firstSide, from, to }) {
   const { hasPeriod, hasDay, hasBasis } = REPORTS[name];
   const basis = useBasis();
   const params = { partyId, side, asOf, ...(hasPeriod && period), ...(hasBasis && { basis: basis.value }) };
-  const query = useReport(name, params);
+  // Only the screen shows a statement one currency at a time.
+  const [currency, setCurrency] = useState();
+  const query = useReport(name, { ...params, currency });
   const { report } = query;
   const { Summary, Row } = VIEWS[name];
   const title = t(`reports:${name}.title`);
@@ -85,10 +88,17 @@ function Report({ name, partyId, firstSide, from, to }) {
           {hasBasis ? <BasisPicker name={name} {...basis} /> : null}
           {hasDay ? <DateInput label={t('asOf')} value={day} onChange={setDay} /> : null}
           {hasTwoSides ? <SegmentedTabs label={title} options={sides} value={report.side} onChange={setSide} /> : null}
-          {report ? <Summary {...{ name, report, period, asOf }} /> : null}
+          <CurrencyTabs statement={report} onChange={setCurrency} />
+          <InCurrency currency={report?.currency}>
+            {report ? <Summary {...{ name, report, period, asOf }} /> : null}
+          </InCurrency>
         </>
       }
-      renderItem={(row) => <Row {...{ name, row, report, period, asOf }} />}
+      renderItem={(row) => (
+        <InCurrency currency={report.currency}>
+          <Row {...{ name, row, report, period, asOf }} />
+        </InCurrency>
+      )}
       empty={{
         icon: REPORT_MENU[name].icon,
         title: t(hasPeriod ? 'empty.period' : `empty.${name}`),

@@ -20,7 +20,7 @@ function useFindings({ q }) {
     href: hrefOf(result, formats),
     label: result.title,
     detail: [t(result.group), result.subtitle].filter(Boolean).join(' · '),
-    value: typeof result.amount === 'number' ? formats.money(result.amount, result.document?.currency) : null,
+    value: typeof result.amount === 'number' ? formats.money(result.amount, result.currency) : null,
   }));
   if (!searched) return { items: screens };
   return { ...results, items: results.items || screens.length ? [...screens, ...records] : undefined };

@@ -12,12 +12,12 @@ function Shift({ shift: { title, start, end }, href }) {
 }
 
 function Result({ result }) {
-  const { group, title, subtitle, amount, document } = result;
+  const { group, title, subtitle, amount, currency, document } = result;
   const href = hrefOf(result, useFormat());
   if (group === 'shifts') return <Shift shift={result} href={href} />;
   return (
     <ListRow
-      {...{ title, subtitle, amount }}
+      {...{ title, subtitle, amount, currency }}
       icon={GROUPS[group].icon}
       badge={document && <StatusBadge overdueFirst document={document} />}
       href={href}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { sumOf } from '#domain/money.js';
 import { explanationSchema } from '#domain/schemas/bankLines.js';
+import { isAboutWorth } from '#domain/exchange.js';
 import { FormSheet, MoneyField, NamedPickerField, Notice, QueryState, useForm } from '@/components';
 import { useParties } from '@/features/documents/queries';
 import { useUnpaidInvoices } from '@/features/payments/queries';
@@ -11,11 +12,13 @@ const useAnyParty = ({ q }) => useParties({ q });
 
 function Invoices({ line, invoices }) {
   const { t } = useTranslation('statements');
-  const [{ values }, { money, date }, can] = [useForm(), useFormat(), useCan()];
+  const [{ values }, { money, date, base }, can] = [useForm(), useFormat(), useCan()];
   const ticked = invoices.filter(({ id }) => values.documentIds.includes(id));
-  const rest = Math.abs(line.amount + (values.fee ?? 0)) - sumOf(ticked, 'balance');
-  const rows = invoices.map(({ id, number, dueDate, balance }) => ({
-    ...{ id, title: number, amount: balance },
+  const [cash, worth] = [Math.abs(line.amount + (values.fee ?? 0)), sumOf(ticked, 'baseBalance')];
+  const other = ticked.find(({ currency }) => currency !== base)?.currency;
+  const rest = other && isAboutWorth(cash, worth) ? 0 : cash - worth;
+  const rows = invoices.map(({ id, number, dueDate, balance, currency }) => ({
+    ...{ id, title: number, amount: balance, currency },
     subtitle: t('payments:dueOn', { date: date(dueDate) }),
   }));
   const effect = rest === 0 ? 'effect.settled' : rest > 0 ? 'effect.credit' : 'effect.staysDue';
@@ -23,7 +26,18 @@ function Invoices({ line, invoices }) {
     <>
       <Ticks name="documentIds" rows={rows} />
       {ticked.length && can('purchases', 'create') ? <MoneyField name="fee" label={t('fee')} emptyValue={0} /> : null}
-      <Notice tone={rest === 0 ? 'good' : 'neutral'} message={t(effect, { amount: money(Math.abs(rest)) })} />
+      {other ? (
+        <MoneyField
+          name="settles"
+          currency={other}
+          label={t('currencies:settles')}
+          help={t('currencies:settlesHelp')}
+          emptyValue={null}
+        />
+      ) : null}
+      {other && values.settles ? null : (
+        <Notice tone={rest === 0 ? 'good' : 'neutral'} message={t(effect, { amount: money(Math.abs(rest)) })} />
+      )}
     </>
   );
 }

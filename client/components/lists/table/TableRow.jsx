@@ -28,7 +28,7 @@ function About({ parts }) {
 // The negative margin takes back the gap that the list leaves between cards.
 export function TableRow({
   row,
-  parts: { title, subtitle, detail, icon, leading, amount, value, badge, trailing },
+  parts: { title, subtitle, detail, icon, leading, amount, currency, value, badge, trailing },
   ...press
 }) {
   const { money } = useFormat();
@@ -37,7 +37,7 @@ export function TableRow({
     title,
     about: <About parts={[subtitle, detail]} />,
     badge,
-    figure: typeof amount === 'number' ? money(amount) : value,
+    figure: typeof amount === 'number' ? money(amount, currency) : value,
   };
   const ground = isOpen ? 'bg-tint' : tick?.value ? 'bg-chip' : '';
   return (

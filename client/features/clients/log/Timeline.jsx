@@ -54,7 +54,7 @@ function Entry({ entry, onEdit }) {
           <Text variant="strong" className="shrink">
             {title}
           </Text>
-          {typeof entry.amount === 'number' ? <Amount value={entry.amount} /> : null}
+          {typeof entry.amount === 'number' ? <Amount value={entry.amount} currency={entry.currency} /> : null}
         </View>
         {subject ? (
           <Text variant="label" tone="body" numberOfLines={2}>

@@ -16,7 +16,7 @@ import {
 } from '@/components';
 import { openAttachment } from '@/features/attachments/queries';
 import { Slot, useSlotActions } from '@/features/registry/Slot';
-import { useCan } from '@/store';
+import { InCurrency, useCan } from '@/store';
 import { LinesCard, Note } from '../Lines';
 import { refreshAll, useDocument, useHistory } from '../queries';
 import { sendLabelOf } from '../sending/useSending';
@@ -103,7 +103,11 @@ export function DocumentScreen() {
   const query = useDocument(useRecordId());
   return (
     <QueryScreen query={query} title={t('document')} back="/documents">
-      {(document) => <Detail key={document.id} document={document} />}
+      {(document) => (
+        <InCurrency currency={document.currency}>
+          <Detail key={document.id} document={document} />
+        </InCurrency>
+      )}
     </QueryScreen>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { isReturn, isUnpaid, sideOf } from '#domain/documents.js';
 import { serviceFact } from '#domain/letterhead.js';
 import { Amount, Avatar, Card, Divider, Icon, KeyValue, Text, Touchable } from '@/components';
+import { DocumentWorth } from '@/features/currencies/facts';
 import { useCan, useFormat } from '@/store';
 import { OverdueBadge, StatusBadge } from '../StatusBadge';
 
@@ -70,7 +71,10 @@ export function Summary({ document }) {
       </View>
       <Party document={document} />
       <Divider />
-      <Facts document={document} />
+      <View>
+        <Facts document={document} />
+        <DocumentWorth document={document} />
+      </View>
     </Card>
   );
 }

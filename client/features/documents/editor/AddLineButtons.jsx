@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { sideOf } from '#domain/documents.js';
 import { itemSchema } from '#domain/schemas/inventory.js';
 import { Button, FormSheet, PickerSheet, useSheet } from '@/components';
-import { useFormat } from '@/store';
+import { InCurrency, useFormat } from '@/store';
 import { useAddLineItem, useLineItems } from '../queries';
 import { ItemFields } from './ItemFields';
 import { Recent } from './Recent';
@@ -12,7 +12,7 @@ import { useNewLines } from './useNewLines';
 // `onAdd` gets the new line's details, and the field to start typing in.
 export function AddLineButtons({ type, withItems, onAdd }) {
   const { t } = useTranslation('documents');
-  const { money } = useFormat();
+  const { baseMoney } = useFormat();
   const [picker, newItem, addItem] = [useSheet(), useSheet(), useAddLineItem()];
   const isPurchase = sideOf({ type }) === 'purchases';
   const priceOf = (item) => (isPurchase ? item.cost : item.price);
@@ -41,7 +41,7 @@ export function AddLineButtons({ type, withItems, onAdd }) {
         {...picker.props}
         title={t('line.addItem')}
         useOptions={useLineItems}
-        describe={(item) => ({ label: item.name, detail: item.sku, value: money(priceOf(item)) })}
+        describe={(item) => ({ label: item.name, detail: item.sku, value: baseMoney(priceOf(item)) })}
         onPick={addItemLine}
         addLabel={t('inventory:newItem')}
         onAdd={newItem.show}
@@ -57,7 +57,9 @@ export function AddLineButtons({ type, withItems, onAdd }) {
         }}
         onSubmit={async (item) => addItemLine(await addItem.run(item))}
       >
-        <ItemFields autoFocus withCost={isPurchase} />
+        <InCurrency>
+          <ItemFields autoFocus withCost={isPurchase} />
+        </InCurrency>
       </FormSheet>
     </>
   );

@@ -19,6 +19,7 @@ import {
   useReadForm,
   useSheet,
 } from '@/components';
+import { CurrencyFields, InFormCurrency } from '@/features/currencies/CurrencyFields';
 import { useCan, useFormat, useMe } from '@/store';
 import { useSaveDocument } from '../queries';
 import { slotsOf } from '../../registry/additions';
@@ -93,6 +94,7 @@ function EditorPage({ document, isClosed }) {
       footer={isClosed ? <ClosedNotice document={document} /> : <SaveButtons type={type} disabled={isUploading} />}
     >
       <PartyWithTerms type={type} disabled={Boolean(document.proposalId) || document.revision > 1} />
+      <CurrencyFields isFixed={Boolean(document.proposalId)} savedRate={document.exchangeRate} />
       {side === 'purchases' ? (
         <>
           <TextField name="supplierNumber" label={t('supplierNumber')} kind="code" />
@@ -140,8 +142,10 @@ export function Editor({ document, initialValues, draftKey, isClosed }) {
       onSubmit={submit}
       {...{ initialValues, draftKey }}
     >
-      <EditorPage document={document} isClosed={isClosed && !isSending} />
-      {sheet}
+      <InFormCurrency>
+        <EditorPage document={document} isClosed={isClosed && !isSending} />
+        {sheet}
+      </InFormCurrency>
     </Form>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { LIMITS } from '#domain/limits.js';
 import { isDeduction } from '#domain/pricing/index.js';
 import { Card, FieldError, Notice, Section, Text, useForm, useIsWide, useLateValue } from '@/components';
+import { BaseTotal } from '@/features/currencies/CurrencyFields';
 import { LineSummary, Totals, totalsOf } from '../Lines';
 import { AddLineButtons } from './AddLineButtons';
 import { ClosedGridLine, GridHead } from './grid/GridRows';
@@ -34,7 +35,16 @@ const ClosedLine = memo(function ClosedLine({ line, includesTax, error, onOpen }
 });
 
 // The summary stays the same while words are typed.
-const LiveTotals = () => <Totals {...useLateValue((values) => totalsOf(pricedValues(values).lines, values))} />;
+function LiveTotals() {
+  const totals = useLateValue((values) => totalsOf(pricedValues(values).lines, values));
+  const exchangeRate = useForm(({ values }) => values.exchangeRate);
+  return (
+    <>
+      <Totals {...totals} />
+      <BaseTotal total={totals.total} exchangeRate={exchangeRate} />
+    </>
+  );
+}
 
 // The open line's fields read the form themselves, so here it is only a mark, and typing in it draws no list.
 const OPEN = {};

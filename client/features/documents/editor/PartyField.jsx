@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { sideOf } from '#domain/documents.js';
 import { clientSchema } from '#domain/schemas/clients.js';
 import { FormSheet, PickerField, TextField, useForm } from '@/components';
+import { useTerms } from '@/features/currencies/useTerms';
 import { useAddParty, useParties } from '../queries';
 import { Recent } from './Recent';
 import { useTakePartyTaxes } from './useLineTaxes';
@@ -39,11 +40,12 @@ export function PartyField({ type, onPick, disabled }) {
     setValue,
   ]);
   const startsOpen = useLocalSearchParams().pick === 'party' && !partyId;
-  const takeTaxes = useTakePartyTaxes();
+  const [takeTaxes, { setCurrency }] = [useTakePartyTaxes(), useTerms()];
   function pick(party) {
     setValue('partyId', party.id);
     setValue('partyName', party.name);
     takeTaxes(party);
+    setCurrency(party.currency);
     onPick?.(party);
   }
   return (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DOCUMENT_TYPES } from '#domain/documents.js';
 import { Button, DateField, EmptyState, FieldError, Form, QueryScreen, Screen, Section, TextField } from '@/components';
-import { useFormat } from '@/store';
+import { InCurrency, useFormat } from '@/store';
 import { Totals, totalsOf } from '../Lines';
 import { useDocument, useDocumentAction, useReturnableLines, useSaveDocument } from '../queries';
 import { RestockField } from './RestockField';
@@ -117,7 +117,9 @@ export function ReturnForm({ invoiceId, draft }) {
   return (
     <QueryScreen query={invoice.data ? returnable : invoice} title={t('document')}>
       {({ items }) => (
-        <LoadedForm invoice={invoice.data} draft={draft} linesLeft={items.filter(({ qtyLeft }) => qtyLeft)} />
+        <InCurrency currency={invoice.data.currency}>
+          <LoadedForm invoice={invoice.data} draft={draft} linesLeft={items.filter(({ qtyLeft }) => qtyLeft)} />
+        </InCurrency>
       )}
     </QueryScreen>
   );

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { BLANK_LINE } from '#domain/pricing/index.js';
+import { convertedPrice } from '@/features/currencies/terms';
 import { readLineItem } from '../queries';
 import { linePriceOf } from './itemPrices';
 import { usualTaxFor, withPartyTaxes } from './lineTaxes';
@@ -29,7 +30,7 @@ export function useLinkedLines(params) {
   return { lines: lines.map((line) => ({ ...line, item: itemOf(line) })), isLoading: items.isLoading };
 }
 
-export const linkedLines = (lines, { party, taxes, pricing, isPurchase }) =>
+export const linkedLines = (lines, { party, taxes, pricing, base, isPurchase }) =>
   lines.map(({ item, description = '', qty = 1, amount }, at) => {
     const tax = withPartyTaxes(usualTaxFor(item, taxes), party?.taxIds, taxes);
     const rates = { itemRate: (tax.usualTax ?? tax).taxRate, lineRate: tax.taxRate };
@@ -37,7 +38,8 @@ export const linkedLines = (lines, { party, taxes, pricing, isPurchase }) =>
     const details = {
       ...{ description: String(description), qty: Number(qty) || 1 },
       ...(item && { itemId: item.id, description: item.name, unit: item.unit }),
-      unitPrice: /^\d{1,13}$/.test(amount) ? Number(amount) : listed?.unitPrice,
     };
-    return { ...savedLine({ ...BLANK_LINE, ...details, ...tax }, at), ...tax };
+    // A link's amounts are in the workspace's currency too.
+    const price = convertedPrice(/^\d{1,13}$/.test(amount) ? Number(amount) : listed?.unitPrice, pricing, base);
+    return { ...savedLine({ ...BLANK_LINE, ...details, ...tax }, at), ...tax, ...price };
   });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isDeduction, isHeading } from '#domain/pricing/index.js';
 import { useReadForm } from '@/components';
+import { convertedPrice } from '@/features/currencies/terms';
 import { toast, useFormat } from '@/store';
 import { useSavedTaxes } from '../taxes/savedTaxes';
 import { linePriceOf } from './itemPrices';
@@ -10,7 +11,8 @@ import { usePartyTaxIds } from './useLineTaxes';
 // The details that a new line starts with: `freeLine()` and `itemLine(item)`.
 export function useNewLines({ isPurchase }) {
   const { t } = useTranslation('documents');
-  const [readForm, saved, partyTaxIds, { money }] = [useReadForm(), useSavedTaxes(), usePartyTaxIds(), useFormat()];
+  const [readForm, saved, partyTaxIds] = [useReadForm(), useSavedTaxes(), usePartyTaxIds()];
+  const { money, baseMoney, currency, base } = useFormat();
 
   function taxFor(item) {
     const lineBefore = readForm().values.lines.findLast((line) => !isHeading(line) && !isDeduction(line));
@@ -26,9 +28,20 @@ export function useNewLines({ isPurchase }) {
     const rates = { itemRate: (tax.usualTax ?? tax).taxRate, lineRate: tax.taxRate };
     const price = linePriceOf(listed, readForm().values, rates);
     if (listed.pricesIncludeTax && price.unitPrice !== listed.price) {
-      toast(t('pricing.madeNet', { gross: money(listed.price), net: money(price.unitPrice) }));
+      toast(t('pricing.madeNet', { gross: baseMoney(listed.price), net: baseMoney(price.unitPrice) }));
     }
-    return { itemId: item.id, description: item.name, unit: item.unit, ...tax, ...price };
+    const converted = convertedPrice(price.unitPrice, readForm().values, base);
+    if (currency !== base && converted.unitPrice) {
+      toast(t('currencies:converted', { from: baseMoney(price.unitPrice), to: money(converted.unitPrice) }));
+    }
+    return {
+      itemId: item.id,
+      description: item.name,
+      unit: item.unit,
+      ...tax,
+      ...(currency === base && price),
+      ...converted,
+    };
   }
   return { freeLine: () => taxFor(), itemLine };
 }

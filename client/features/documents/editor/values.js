@@ -2,6 +2,7 @@ import dropRightWhile from 'lodash/dropRightWhile';
 import { addDays } from '#domain/dates.js';
 import { supplyOf, usualNotesOf, usualTermsOf } from '#domain/documents.js';
 import { pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
+import { termsIn } from '@/features/currencies/terms';
 import { slotsOf } from '../../registry/additions';
 import { isUnusedSpare, lineInput, savedLine } from './lineValues';
 import { linkedLines } from './linkedLines';
@@ -16,7 +17,7 @@ const BLANK = {
   privateNotes: '',
   ...supplyOf({}),
 };
-const FIELDS = [...Object.keys(BLANK), 'type', 'issueDate', 'dueDate', 'notes'];
+const FIELDS = [...Object.keys(BLANK), 'type', 'issueDate', 'dueDate', 'notes', 'currency', 'exchangeRate'];
 
 const addedValues = (document) =>
   Object.assign({}, ...slotsOf('editorSections').map((section) => section.initialValues?.(document)));
@@ -30,7 +31,7 @@ export const valuesOf = (document) => ({
 
 export function newValues({ type, party, lines = [], workspace, today, taxes }) {
   const usualTerms = usualTermsOf(type, party, workspace);
-  const pricing = usualPricing(workspace, { type });
+  const pricing = { ...usualPricing(workspace, { type }), ...termsIn(party?.currency, workspace) };
   return {
     ...BLANK,
     ...(party && { partyId: party.id, partyName: party.name }),
@@ -41,7 +42,13 @@ export function newValues({ type, party, lines = [], workspace, today, taxes }) 
     dueDate: addDays(today, usualTerms),
     notes: usualNotesOf({ type }, workspace),
     ...pricing,
-    lines: linkedLines(lines, { party, taxes, pricing, isPurchase: type === 'purchaseInvoice' }),
+    lines: linkedLines(lines, {
+      party,
+      taxes,
+      pricing,
+      base: workspace.currency,
+      isPurchase: type === 'purchaseInvoice',
+    }),
     ...addedValues({ type }),
   };
 }

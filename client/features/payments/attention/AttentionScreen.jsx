@@ -13,7 +13,7 @@ import {
   Touchable,
   useSheet,
 } from '@/components';
-import { useCan, useFormat } from '@/store';
+import { InCurrency, useCan, useFormat } from '@/store';
 import { ApplyCreditSheet } from '../ApplyCreditSheet';
 import { useDismissProblem, useInvoiceAction, useProblems } from '../queries';
 import { RecordPaymentSheet } from '../RecordPaymentSheet';
@@ -72,7 +72,7 @@ function Problem({ problem, openFix }) {
       <Touchable wide href={`/documents/${documentId}`} className="gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-2 pr-9">
           <Badge label={t(`attention.kind.${kind}`)} tone={kind === 'overpaid' ? 'waiting' : 'bad'} />
-          <Amount value={problem.amount} />
+          <Amount value={problem.amount} currency={problem.currency} />
         </View>
         <Text variant="strong">{problem.partyName}</Text>
         <Text variant="detail" tone="body">
@@ -118,7 +118,11 @@ export function AttentionScreen() {
       empty={{ icon: 'checkmark-circle-outline', title: t('attention.empty'), message: t('attention.emptyHelp') }}
       renderItem={(problem) => <Problem problem={problem} openFix={fixing.show} />}
     >
-      {fixing.value ? <FixSheet {...fixing.value} onClose={fixing.hide} /> : null}
+      {fixing.value ? (
+        <InCurrency currency={fixing.value.problem.currency}>
+          <FixSheet {...fixing.value} onClose={fixing.hide} />
+        </InCurrency>
+      ) : null}
     </ListScreen>
   );
 }

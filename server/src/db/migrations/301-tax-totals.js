@@ -7,7 +7,7 @@ const SUMS = { base: integer(), net: integer(), tax: integer(), expensed: intege
 
 const SIDE = sql`case when type in ('salesInvoice', 'salesReturn') then 'sales' else 'purchases' end`;
 const SIGN = sql`case when type in ('salesReturn', 'purchaseReturn') then -1 else 1 end`;
-const EXPENSED = sql`case when type in ('purchaseInvoice', 'purchaseReturn') and currency = 'USD' then tax else 0 end`;
+const EXPENSED = sql`case when type in ('purchaseInvoice', 'purchaseReturn') and workspaces.currency = 'USD' then tax else 0 end`;
 
 const BOOK_TAXES = sql`
   insert into "bookedTaxes" ("workspaceId", "documentId", "taxRate", category, base, net, tax, expensed)

@@ -15,7 +15,7 @@ async function unpaidInvoices(ctx, { partyId, side = 'sales', documentIds, curre
   ctx.demand(AREA_OF_SIDE[side]);
   await ctx.db.find('clients', partyId, 'partyId');
   return filtered(ctx.db.selectFrom('documents'), { partyId, currency, type: INVOICE_TYPE_OF_SIDE[side] })
-    .select(['id', 'type', 'status', 'number', 'issueDate', 'dueDate', 'balance', 'currency', 'exchangeRate'])
+    .select(['id', 'type', 'status', 'number', 'issueDate', 'dueDate', 'balance', 'currency', 'baseBalance'])
     .where(IS_UNPAID)
     .$if(documentIds?.length > 0, (it) => it.where('id', 'in', documentIds))
     .orderBy('issueDate')
