@@ -8,6 +8,8 @@ import { linkFor, paymentsOf, startPayingServer } from './support/payments.js';
 import { NO_PDF_READER, textOf } from './support/pdf.js';
 import { act, addAccepted, linkTo, visit, wordsOf } from './support/proposals.js';
 import { addClient, addDraft, addIssued, creditNote, line, pay, reread, send } from './support/records.js';
+import { importFile } from './support/imports.js';
+import { importStatement, linesOf, statementOf } from './support/statements.js';
 
 const inbox = await startMailServer();
 after(inbox.close);
@@ -295,7 +297,71 @@ describe('what a client sees', () => {
   });
 });
 
+describe('bank lines', () => {
+  async function arrives({ owner }, account, details) {
+    await importStatement(owner, account, statementOf([details]));
+    return (await linesOf(owner, account)).find(({ amount }) => amount === details.amount);
+  }
+  const balanceOf = async ({ owner }, { id }) => (await owner.get(`/bank-accounts/${id}`)).balance;
+
+  test('a line that quotes an invoice settles it, and the difference is booked', async () => {
+    const books = await firm();
+    const { owner, bill, report } = books;
+    const account = await owner.post('/bank-accounts', { name: 'Current' });
+    const [whole, part] = [await bill(1_025_000, dollars(0.86)), await bill(10_000, YEN)];
+    const found = await arrives(books, account, { date: whole.issueDate, amount: 875_000, text: whole.number });
+    assert.deepEqual([found.suggestions[0].sure, found.suggestions[0].documentIds], [true, [whole.id]]);
+    await owner.post(`/bank-lines/${found.id}/confirm`);
+    assert.deepEqual(
+      [(await reread(owner, whole)).status, await balanceOf(books, account), (await report('profit')).exchangeGain],
+      ['paid', 875_000, -6500],
+    );
+
+    const half = await arrives(books, account, { date: part.issueDate, amount: 3100, text: part.number });
+    assert.equal(half.suggestions[0].sure, false);
+    await owner.post(`/bank-lines/${half.id}/confirm`, { documentIds: [part.id], settles: 5000 });
+    assert.deepEqual([(await reread(owner, part)).balance, (await report('profit')).exchangeGain], [5000, -6400]);
+  });
+
+  test('a payout says what the provider’s rate made of a payment, until it is undone', async () => {
+    const books = await firm();
+    const { owner, bill, report } = books;
+    const account = await owner.post('/bank-accounts', { name: 'Current' });
+    const invoice = await bill(10_000, dollars(0.9));
+    stripe.pay(await linkFor(owner, invoice, 'stripe'));
+    await stripe.deliverAll(owner);
+    const { id, suggestions } = await arrives(books, account, {
+      date: invoice.issueDate,
+      amount: 9100,
+      counterparty: 'Stripe',
+    });
+    const { kind, movementIds } = suggestions.find((it) => it.kind === 'payout');
+    const state = async () => [await balanceOf(books, account), (await report('profit')).exchangeGain];
+    await owner.post(`/bank-lines/${id}/confirm`, { kind, movementIds, fee: 250 });
+    assert.deepEqual(await state(), [9100, 350]);
+    await owner.post(`/bank-lines/${id}/undo`);
+    assert.deepEqual(await state(), [9000, 0]);
+  });
+});
+
 describe('files', () => {
+  test('imports read a currency, and an invoice in one with no known rate is a bad row', async () => {
+    const { owner, bill } = await firm();
+    await bill(1000, YEN);
+    await importFile(owner, 'clients', ['customer_name,customer_currency', 'Osaka Works,JPY']);
+    assert.equal((await owner.get('/pickers/parties?q=osaka')).items[0].currency, 'JPY');
+    const rows = [
+      'Number,Name,Date,Balance,Currency',
+      'A-1,Osaka Works,2020-05-01,5000,JPY',
+      'A-2,Osaka Works,2020-05-01,50,USD',
+    ];
+    const { created, errors } = await importFile(owner, 'invoices', rows);
+    assert.deepEqual(
+      [created, errors.map(({ row }) => row), (await owner.get('/dashboard')).unpaidTotal],
+      [1, [3], 3600],
+    );
+  });
+
   const csvOf = async (owner, path) => rowsOfCsv((await owner.call('GET', path)).body);
 
   test('the accountant’s ZIP is in the workspace’s currency, and lists exchange differences', async () => {

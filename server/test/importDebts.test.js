@@ -106,7 +106,7 @@ test('an invoice whose debt is not certain is a bad row', async () => {
   const { values, errors } = await read('invoices', [
     'No,Client,Date,Total,Status,Currency',
     '1,Ada,2027-01-01,5,Partial,',
-    '2,Ada,2027-01-01,5,,EUR',
+    '2,Ada,2027-01-01,5,,£',
     '3,Ada,2027-01-01,-5,,',
     '4,Ada,2027-01-01,5,,',
     '4,Ada,2027-01-01,6,,',

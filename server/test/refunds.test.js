@@ -166,7 +166,7 @@ test('a problem can be dismissed, and the credit stays', async () => {
 });
 
 test('one job from start to finish, with a checkout left open', async () => {
-  const owner = await newMerchant();
+  const owner = await newMerchant({ currency: 'EUR' });
   await owner.post('/warehouses', { name: 'Main' });
   const [item, { id: partyId }] = [await addProduct(owner, { cost: 6000 }), await addClient(owner)];
   await pay(

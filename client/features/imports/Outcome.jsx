@@ -28,7 +28,7 @@ export function Entries({ entries, count, tone }) {
   const [shown, setShown] = useState(ROWS_AT_ONCE);
   return (
     <View className="gap-2">
-      {entries.slice(0, shown).map(({ row, message, title, detail, amount }, index) =>
+      {entries.slice(0, shown).map(({ row, message, title, detail, amount, currency }, index) =>
         message ? (
           <Card key={index} className="gap-1">
             <Text variant="label" tone={tone}>
@@ -37,7 +37,7 @@ export function Entries({ entries, count, tone }) {
             <Text variant="detail">{message}</Text>
           </Card>
         ) : (
-          <ListRow key={index} title={title} subtitle={detail} amount={amount} />
+          <ListRow key={index} title={title} subtitle={detail} amount={amount} currency={currency} />
         ),
       )}
       {shown < entries.length ? (

@@ -137,7 +137,7 @@ export class Row {
   }
 
   #moneyAt(column, { rounds } = {}) {
-    const { currency } = this.file;
+    const currency = this.currency ?? this.file.currency;
     if (this.textAt(column).includes('%')) throw bad('notANumber', this.#about(column));
     const { sign } = column.signs.size > 1 ? unwrapNumber(this.textAt(column)) : {};
     if (sign && !isSignOf(currency, sign)) throw bad('otherCurrency', { value: sign, currency });

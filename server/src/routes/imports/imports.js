@@ -12,7 +12,7 @@ const OUTCOME = {
   ...fields('integer', 'created skipped failed noticed totalOwed newClients'),
   ...fields('string', 'id type clientKind'),
   skips: [ABOUT_A_ROW],
-  preview: [{ ...fields('string', 'title detail'), ...fields('integer', 'row amount') }],
+  preview: [{ ...fields('string', 'title detail currency'), ...fields('integer', 'row amount') }],
   warehouse: fields('string', 'id name'),
 };
 

@@ -1,4 +1,5 @@
 import { LANGUAGES } from '#domain/languages.js';
+import { CURRENCIES } from '#domain/money.js';
 import { clientSchema } from '#domain/schemas/clients.js';
 import { Namesakes } from '../namesakes.js';
 import { holdsOnly } from '#server/formats/sheets/headings.js';
@@ -121,6 +122,7 @@ function clientIn(row, usualKind) {
     ...identifiers,
     notes: joined([client.notes, country, vatId], '\n'),
     language: LANGUAGES.includes(code) ? code : languageOf(language),
+    currency: CURRENCIES.find((it) => it === row.text('currency').toUpperCase() && it !== row.file.currency),
     paymentTerms: daysIn(row.text('paymentTerms')),
     tags: tagsIn(row),
     archived: Boolean(isYes(row.text('archived'))),

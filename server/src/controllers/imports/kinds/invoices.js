@@ -45,12 +45,15 @@ function groupByInvoice(rows) {
   return invoices.values();
 }
 
-function demandOurCurrency(row) {
+// The other currency that a row names by its code, if any.
+function otherCurrencyOf(row) {
   const [{ currency }, written] = [row.file, row.text('currency')];
   // As in "Euro - EUR".
   const value = /\b[A-Z]{3}\b/.exec(written)?.[0] ?? written;
-  const isCurrency = CURRENCIES.includes(value.slice(0, 3).toUpperCase()) || /\p{Sc}/u.test(value);
-  if (isCurrency && !isSignOf(currency, value)) throw bad('otherCurrency', { value: value.slice(0, 20), currency });
+  const code = CURRENCIES.find((it) => it === value.slice(0, 3).toUpperCase());
+  if (isSignOf(currency, value) || code === currency) return undefined;
+  if (!code && /\p{Sc}/u.test(value)) throw bad('otherCurrency', { value: value.slice(0, 20), currency });
+  return code;
 }
 
 // In a ledger the later rows of an invoice are its payments.
@@ -70,17 +73,18 @@ function invoiceIn(row, rows, { type, amountsOf }) {
   if (statuses.includes('paid')) throw passedOver('paid');
   if (stated?.endsWith('Invoice') && stated !== type) throw passedOver('otherSide');
 
+  const currency = otherCurrencyOf(row);
+  for (const each of rows) each.currency = currency;
   const { balance, total } = amountsOf(rows, statuses);
   if (balance === 0) throw passedOver('paid');
   if (balance < 0 || stated === 'credit') throw bad('credit');
   if (stated === 'other') throw passedOver('notAnInvoice');
-  demandOurCurrency(row);
   const [issueDate, dueDate] = [issueDateOf(rows), sharedBy(rows, 'dueDate', (each) => each.date('dueDate'))];
   if (dueDate < issueDate) row.notice('dueBeforeIssue');
   const given = { number, party: row.party, issueDate, dueDate, balance, orderReference: row.text('orderReference') };
   const runsIntoAddress = row.party === row.text('recipient') || undefined;
   const address = emailsIn(row).find(isEmailAddress);
-  return { ...row.checked(rowSchema, given), email: address, originalTotal: total, runsIntoAddress };
+  return { ...row.checked(rowSchema, given), currency, email: address, originalTotal: total, runsIntoAddress };
 }
 
 function usualTypeOf({ rows, byField }) {

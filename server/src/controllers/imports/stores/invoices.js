@@ -1,5 +1,6 @@
 import { areaOf, DOCUMENT_TYPES } from '#domain/documents.js';
 import { formatDate } from '#domain/dates.js';
+import { rateText, toBase } from '#domain/exchange.js';
 import { nameKeyOf } from '#domain/firmNames.js';
 import { LIMITS } from '#domain/limits.js';
 import { fold } from '#domain/text.js';
@@ -11,7 +12,7 @@ import {
   listNumbering,
   removeUnusedInvoices,
 } from '../../invoicing/index.js';
-import { postingDate } from '../../books/index.js';
+import { latestRateOf, postingDate } from '../../books/index.js';
 import { createClients, removeUnusedClients } from '../../crm/index.js';
 import { partyFinder } from './parties.js';
 
@@ -67,15 +68,27 @@ export const invoiceStore = {
       const number = numbers.find((it) => !stored.has(it) && !taken.has(it));
       if (!number) return report.error(row, 'numberTaken', invoice);
       if (isUnclear) return report.error(row, 'severalClients', { name: invoice.party });
-      if (summary.totalOwed + invoice.balance > LIMITS.total) return report.error(row, 'sumTooLarge');
+      // Tools write a rate either way round, so the file's own is not read.
+      const { currency = ctx.workspace.currency } = invoice;
+      const terms = { currency, exchangeRate: latestRateOf(ctx, currency) };
+      if (!terms.exchangeRate) return report.error(row, 'noRate', { currency });
+      const owed = toBase(invoice.balance, terms, ctx.workspace.currency);
+      if (owed > LIMITS.amount || summary.totalOwed + owed > LIMITS.total) return report.error(row, 'sumTooLarge');
+      if (invoice.currency)
+        report.notice(row, 'atLatestRate', { currency, rate: rateText(terms, ctx.workspace.currency, ctx.language) });
 
-      const newParty = { name: invoice.party, email: invoice.email, kind: isBill ? 'supplier' : 'customer' };
+      const newParty = {
+        name: invoice.party,
+        email: invoice.email,
+        currency: invoice.currency,
+        kind: isBill ? 'supplier' : 'customer',
+      };
       if (!party) parties.add(newParty);
       else if (fold(party.name) !== fold(invoice.party))
         report.notice(row, 'takenForClient', { value: invoice.party, name: party.name });
       taken.add(number);
       summary.newClients += party ? 0 : 1;
-      summary.totalOwed += invoice.balance;
+      summary.totalOwed += owed;
       return Object.assign(invoice, { number, supplierNumber: isBill ? invoice.number : '', party: party ?? newParty });
     }
 
@@ -87,10 +100,11 @@ export const invoiceStore = {
         await parties.load(invoices);
         return records.filter(({ row, values }) => accept(row, values, stored));
       },
-      describe: ({ number, party, issueDate, balance }) => ({
+      describe: ({ number, party, issueDate, balance, currency }) => ({
         title: party.name,
         detail: `${number} · ${formatDate(issueDate, ctx.language)}`,
         amount: balance,
+        currency,
       }),
       async save(invoices) {
         const missing = [...new Set(invoices.map(({ party }) => party))].filter(({ id }) => !id);

@@ -98,6 +98,9 @@ export const CLIENT_WORDS = {
     },
     isCustomer: { headings: 'Is customer, Is a customer, Customer rank, Kundennummer, Debitorennummer' },
     isSupplier: { headings: 'Is supplier, Is vendor, Is a vendor, Supplier rank, Lieferantennummer, Kreditorennummer' },
+    currency: {
+      headings: 'Currency, Currency code, Customer currency, Vendor currency, Moneda, Divisa, Devise, Währung',
+    },
     language: { headings: 'Language, Locale, Default language, Lang, Idioma, Langue, Langue par défaut, Sprache' },
     paymentTerms: {
       headings: `Payment terms, Terms, Payment days, Plazo de pago, Condiciones de pago, Délai de paiement,
