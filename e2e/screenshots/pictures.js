@@ -33,7 +33,8 @@ export const PICTURES = {
   home: screen('/'),
   invoices: screen('/documents?type=salesInvoice'),
   invoice,
-  wide: invoice,
+  wide: async (page, api) =>
+    page.goto(`/documents?type=salesInvoice&record=${(await first(api, '/documents?type=salesInvoice')).id}`),
   'record-payment': pressing(invoice, 'Record payment'),
   reminders: screen('/reminders'),
   client: record('/clients?sort=balance', '/clients'),

@@ -8,7 +8,7 @@ import { PASSWORD } from '../support/accounts.js';
 import { preview } from '../support/preview.js';
 import { PICTURES, WIDE } from './pictures.js';
 
-const WINDOW = { viewport: { width: 1200, height: 760 } };
+const WINDOW = { viewport: { width: 1440, height: 860 } };
 
 const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(PICTURES);
 const unknown = names.filter((name) => !PICTURES[name]);

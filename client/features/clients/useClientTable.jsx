@@ -58,6 +58,9 @@ export function useClientTable() {
     columns: columns.filter(Boolean),
     sortedBy: 'name',
     beside: ClientScreen,
-    many: { nameOf: (it) => it.name, actions: can('crm', 'edit') ? [tag, ...archiveActions(saveClient, t)] : [] },
+    many: {
+      nameOf: (it) => it.name,
+      actions: can('crm', 'edit') ? [tag, ...archiveActions(saveClient, t, t('action.archiveClosesPortal'))] : [],
+    },
   };
 }
