@@ -37,7 +37,7 @@ function periodsFor(ctx, plan, at) {
   const date = plan.periods[at]?.date ?? Object.keys(dates)[0];
   const offsets = dates[date]?.looksAhead ? [0, 1, -1] : [0, -1];
   return ['month', 'quarter', 'year']
-    .flatMap((unit) => offsets.map((offset) => whole(ctx.today, unit, offset, ctx.workspace.fiscalYearStart)))
+    .flatMap((unit) => offsets.map((offset) => whole(ctx.today, unit, offset)))
     .map((period) => [
       periodName(ctx, period),
       { ...plan, periods: plan.periods.toSpliced(at, 1, { ...period, date }) },

@@ -2,7 +2,7 @@ import { areaOf, INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
 import { Clues, is, nameOf } from '../planner/clues.js';
 import { sideOf } from '../planner/sides.js';
 import { documentNumbered } from './document.js';
-import { linesOrdered, minorOf, numbersIn, typedFrom } from './orderLines.js';
+import { linesOrdered, minorOf, numbersIn, typedFrom, withAmounts } from './orderLines.js';
 import { say } from './reading.js';
 
 const FORMS = {
@@ -90,7 +90,7 @@ function formFor(ctx, clues, question, party, creates) {
 
 // The assistant changes nothing. It offers the screen on which the user can, if the role allows.
 export async function answerOrder(ctx, { clues: list, creates }, question) {
-  const clues = new Clues(list);
+  const clues = new Clues(withAmounts(list));
   const party = clues.find('name.client')?.match;
   const wanted = clues.find('document');
   const document = wanted && ctx.can(areaOf(wanted)) && (await documentNumbered(ctx, wanted));

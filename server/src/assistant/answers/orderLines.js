@@ -9,6 +9,12 @@ const WORDING = 'unknown beyond outlay name.item name.tag name.account';
 export const minorOf = (ctx, { value }) => fromMajorText(Big(value).toFixed(), ctx.workspace.currency);
 export const numbersIn = (list) => list.filter((it) => is(it, 'number year') && !it.isHarmless);
 
+// In German, an invoice is "over" its amount.
+export const withAmounts = (list) =>
+  list.map((it) =>
+    is(it, 'threshold') && it.limits.length === 1 ? { ...it, tag: 'number', value: it.limits[0][1] } : it,
+  );
+
 export const typedFrom = (question, start, end) =>
   question
     .slice(start, end)
@@ -21,7 +27,12 @@ function partsOf(list, question) {
   const parts = [[]];
   for (const [at, clue] of list.entries()) {
     const isLinked = is(list[at - 1], 'and') || /, *$/.test(question.slice(0, clue.start));
-    if (isLinked && is(clue, 'number name.item') && parts.at(-1).some((it) => is(it, WORDING))) parts.push([]);
+    if (
+      isLinked &&
+      (is(clue, 'number name.item') || (is(clue, WORDING) && numbersIn(parts.at(-1)).length > 1)) &&
+      parts.at(-1).some((it) => is(it, WORDING))
+    )
+      parts.push([]);
     parts.at(-1).push(clue);
   }
   return parts.slice(0, MOST_LINES);

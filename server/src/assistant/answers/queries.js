@@ -1,10 +1,13 @@
 import { sumOf } from '#domain/money.js';
+import { MOST_ROWS, TIME_GROUPS } from '../query/plan.js';
 import { runPlan } from '../query/run.js';
 import { SUBJECTS } from '../query/subjects/index.js';
+import { answerCashAhead } from './cashAhead.js';
 import { counted, figureOf, presentOutcome } from './outcome.js';
 import { formatValue, periodName, refName, say, stateName } from './reading.js';
 
-export const answerPlan = async (ctx, plan) => presentOutcome(ctx, await runPlan(ctx, plan));
+export const answerPlan = async (ctx, plan) =>
+  plan.subject === 'cashAhead' ? answerCashAhead(ctx, plan) : presentOutcome(ctx, await runPlan(ctx, plan));
 
 function labelOf(ctx, plan, varies, plans) {
   const isOwn = (key) => (value) => !plans.every((other) => JSON.stringify(other[key]).includes(JSON.stringify(value)));
@@ -43,6 +46,17 @@ function shareOf(ctx, [part, whole], plan) {
   return { ...part, headline: say(ctx, 'share', { figure, some, all }), figure, result: { ...part.result, percent } };
 }
 
+// Two periods of one breakdown: each client or item, with its figure in the other period beneath.
+function rowsBeside([own, other], [{ groupBy, limit }], otherLabel) {
+  if (!groupBy || limit || TIME_GROUPS.includes(groupBy) || other.result.rows.length === MOST_ROWS) return undefined;
+  const matchIn = ({ result }, row) => result.rows.find(({ id, label }) => id === row.id && label === row.label);
+  const gone = other.result.rows.filter((row) => own.result.rows.length < MOST_ROWS && !matchIn(own, row));
+  return [...own.result.rows, ...gone.map(({ type, id, label }) => ({ type, id, label, figure: '–' }))].map((row) => ({
+    ...row,
+    detail: `${otherLabel}: ${matchIn(other, row)?.figure ?? '–'}`,
+  }));
+}
+
 // The answer to one plan, or to several that are compared, added up or just set side by side.
 export async function answerPlans(ctx, { plans, joined, varies, asksDifference }) {
   const parts = await Promise.all(plans.map((plan) => answerPlan(ctx, plan)));
@@ -67,6 +81,7 @@ export async function answerPlans(ctx, { plans, joined, varies, asksDifference }
     : rows[0];
   const together = adds && figureOf(ctx, unit, whole(field)).figure;
   const isPair = joined === 'compared' && rows.length === 2 && field && rows.every((row) => row.size !== undefined);
+  const beside = isPair && varies === 'period' && rowsBeside(parts, plans, rows[1].label);
   return {
     headline: [
       ...rows.map((row) => `${row.label}: ${row.detail && plans[0].limit ? row.detail : `${row.figure}.`}`),
@@ -77,11 +92,11 @@ export async function answerPlans(ctx, { plans, joined, varies, asksDifference }
       .join(' '),
     reading: [...new Set(parts.flatMap((part) => part.reading))],
     figure: together || undefined,
-    view: field ? 'bars' : 'list',
+    view: field && !beside ? 'bars' : 'list',
     links: parts.flatMap((part) => part.result.rows.slice(0, 5)),
     result:
       isPair && asksDifference
         ? { [field]: Math.abs(rows[0].size - rows[1].size), rows }
-        : { amount, count, quantity, rows },
+        : { amount, count, quantity, rows: beside || rows },
   };
 }

@@ -23,6 +23,8 @@ function anchorOf(clues, { terms }) {
     if (role === 'may') return clues.takeAll(tags).filter((it) => is(it, 'noun.clients noun.suppliers noun.items'));
     return at === 0 && role === 'sees' ? (clues.all(tags).find((it) => is(it, 'verb.owe')) ?? []) : [];
   });
+  // "The account at the bank" names one thing twice.
+  if (is(anchor, 'noun')) clues.takeAll(anchor.tag);
   return is(anchor, ANCHORS) ? anchor : undefined;
 }
 

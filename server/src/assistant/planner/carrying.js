@@ -23,29 +23,37 @@ function keptPeriods({ periods, subject: earlier }, list, subject) {
   return periods.map((period) => (period.date in subject.dates ? period : { ...period, date: first }));
 }
 
-function keptStates({ states, notStates }, list, subject) {
-  const swaps =
-    has(list, 'is verb.pay verb.owe') &&
-    !has(list, 'only except soft.among') &&
-    (!has(list, 'those') || has(list, 'follow'));
-  const isKept = (name) =>
-    name in subject.states && !(swaps && subject.states[name].family !== 'kind' && isStatus(name, list, subject));
-  return { states: states.filter(isKept), notStates: swaps ? [] : notStates.filter(isKept) };
-}
+// These narrow any other state: "open tickets", then "any urgent?". The rest take each other's place.
+const NARROWING = ['priority', 'method', 'source', 'kind', 'type'];
 
-// "Open tickets", then "and urgent?" narrows. "And closed?" swaps, as both are of one family.
-function isStatus(name, list, { states, means }) {
-  const families = list.map(({ tag }) => (states[tag.slice(3)] ?? states[means[tag.slice(3)]])?.family);
-  return 'unpaid' in states || 'awaiting' in states || families.includes(states[name].family);
+function keptStates({ states, notStates }, list, { states: declared, means }) {
+  const narrows = has(list, 'only except soft.among') || (has(list, 'those') && !has(list, 'follow'));
+  const familyOf = (name) => NARROWING.find((it) => it === (declared[name] ?? declared[means[name]])?.family);
+  const startsAfresh = has(list, 'verb') && has(list, 'period we');
+  const said = list.filter((it) => is(it, 'is verb.pay verb.owe') || (is(it, 'soft.cash') && 'cash' in declared));
+  const families = said.map(({ tag }) => familyOf(tag.split('.')[1]));
+  const isReplaced = (name) => !narrows && (families.includes(familyOf(name)) || (startsAfresh && !familyOf(name)));
+  const isKept = (name) => name in declared && !isReplaced(name);
+  return { states: states.filter(isKept), notStates: notStates.filter(isKept) };
 }
 
 // The grouping, the ranking and what is asked of them.
 function keptShape(plan, list, subject) {
-  const regroups = has(list, 'per by group who unit') || (has(list, 'which') && has(list, 'noun'));
+  const asksAnew = has(list, 'which when') && has(list, 'is verb') && !has(list, 'follow and soft.among they those');
+  const regroups =
+    has(list, 'group unit') ||
+    (has(list, 'per by') && has(list, 'noun')) ||
+    (asksAnew && !has(list, 'who')) ||
+    (has(list, 'who') && plan.groupBy !== 'client') ||
+    (has(list, 'which') && has(list, 'noun'));
   const isPinned = list.some(({ match }) => match?.kind === plan.groupBy) && !has(list, 'except');
   const groups = plan.groupBy && !regroups && !isPinned && canGroup(subject, plan.groupBy);
   const isRanked = plan.groupBy ? groups : plan.limit && !regroups;
-  const ranks = isRanked && plan.order && !has(list, 'rank ask.count') && !(has(list, 'those') && has(list, 'is verb'));
+  const ranks =
+    isRanked &&
+    plan.order &&
+    !has(list, 'rank ask.count') &&
+    !(has(list, 'those') && has(list, plan.groupBy ? 'is verb' : 'is verb ask.sum') && plan.limit === 1);
   const by =
     plan.order?.by === plan.measure && (has(list, 'of') || subject !== SUBJECTS[plan.subject])
       ? undefined

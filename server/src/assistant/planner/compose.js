@@ -96,6 +96,8 @@ export function compose(clues, topic, { today, currency, side }) {
     draft.order = { by: Object.keys(subject.dates)[0], direction: 'desc' };
   }
 
+  // A list shows its dates, but no sum or average of money says how long something took.
+  if (!draft.ask || subject.measures[draft.measure]?.unit !== 'money') clues.takeAll('howLong');
   if (draft.order && !draft.order.by && !draft.order.column) draft.order.by = draft.measure;
   if (draft.isCarried && draft.groupBy)
     draft.refs = draft.refs.filter((it) => it.kind !== draft.groupBy || it.excluded);

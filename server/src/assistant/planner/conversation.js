@@ -1,36 +1,22 @@
+import { addMonths, endOfMonth } from '#domain/dates.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { STRENGTH } from '../query/words/cues.js';
 import { candidatesFor, isSamePlan } from './candidates.js';
 import { ASKING, continuing, inSetting } from './carrying.js';
 import { Clues, has, is, without } from './clues.js';
 import { compose } from './compose.js';
+import {
+  countsUnnamed,
+  isDefinite,
+  OURS,
+  PARTIES,
+  pinned,
+  pointsBack,
+  regrouped,
+  withCompared,
+  withLastItem,
+} from './pronouns.js';
 import { plansOf } from './split.js';
-
-const PARTIES = 'who noun.clients noun.suppliers';
-// "The invoices" are those that were being talked about.
-const DEFINITE = /\b(the|die|los|las|les) (\p{L}+ )?$/iu;
-const OURS = 'we us our';
-
-// Whether a pronoun has nothing in its own question to stand for.
-export function hasLoosePronoun(list) {
-  const followsNoNoun = (tags) => list.some((it, at) => is(it, tags) && !has(list.slice(0, at), 'noun'));
-  return (
-    followsNoNoun('those') ||
-    (followsNoNoun('they') &&
-      !has(list, 'name noun.clients noun.suppliers') &&
-      !(has(list, 'who') && has(list, 'verb is'))) ||
-    (has(list, 'soft.it') && !has(list, 'noun name of.daysToPay period'))
-  );
-}
-
-// A question that says in so many words that it goes on from the last.
-const pointsBack = (list) =>
-  hasLoosePronoun(list) ||
-  (has(list, 'soft.among') && !has(list, 'noun name who unit')) ||
-  (is(list.at(-1), 'that') && has(list, ASKING)) ||
-  (is(list.at(-1), 'only') && !has(list, 'verb')) ||
-  (is(list[0], 'only except per by in to for from') && list[0].first === 0 && !has(list, ASKING)) ||
-  (is(list[0], 'follow and') && !(has(list, ASKING) && has(list, OURS) && has(list, 'noun verb')));
 
 // The subjects on which a plan can go on: its own, its twin if the other side is named, its records or its lines.
 function subjectsAfter({ subject: name }, list) {
@@ -42,128 +28,123 @@ function subjectsAfter({ subject: name }, list) {
   return [wantsRecords, name, lines, records, inPlaces].filter(Boolean);
 }
 
-function continuations(plan, setting) {
-  return (list) =>
-    subjectsAfter(plan, list).map((subject, at) => {
-      const clues = new Clues(list);
-      const { words } = SUBJECTS[subject];
-      // "Which invoices?" names the subject again.
-      const own = words.cues
-        .map(({ terms: [first] }) => first)
-        .find((it) => it.role === 'takes' && it.tags.startsWith('noun.'));
-      const anchor = own && !SUBJECTS[subject].isFigure ? clues.take(own.tags) : undefined;
-      const made = compose(clues, continuing(plan, list, { subject, anchor }), { ...setting, side: words.side });
-      return { ...made, strength: STRENGTH.implied, score: -at };
-    });
-}
+const continuations = (plan, setting) => (list) =>
+  subjectsAfter(plan, list).map((subject, at) => {
+    const { words, isFigure, states } = SUBJECTS[subject];
+    const clues = new Clues(
+      list.map((it) => (is(it, 'soft.cash') && 'cash' in states ? { ...it, tag: 'is.cash' } : it)),
+    );
+    // "Which invoices?" names the subject again.
+    const noun = words.cues.map(({ terms }) => terms[0]).find((it) => it.role === 'takes' && /^noun/.test(it.tags));
+    const anchor = noun && !isFigure ? clues.take(noun.tags) : undefined;
+    const made = compose(clues, continuing(plan, list, { subject, anchor }), { ...setting, side: words.side });
+    return { ...made, strength: STRENGTH.implied, score: -at };
+  });
 
-// "Compared with May" sets the period or name of the last answer beside the new one.
-function withCompared(list, plan) {
-  if (!has(list, 'versus')) return list;
-  const [[period], ref] = [plan.periods, plan.refs.find(({ kind }) => has(list, `name.${kind}`))];
-  const count = (tags) => list.filter((it) => is(it, tags)).length;
-  const earlier =
-    (count('period') === 1 && period && { tag: 'period', value: { from: period.from, to: period.to } }) ||
-    (count('name') === 1 && ref && { tag: `name.${ref.kind}`, match: ref });
-  return earlier ? [{ ...earlier, first: -1, last: -1, typed: '' }, ...list] : list;
+function inYearOf({ from, to }, year) {
+  const months = from && to && 12 * (year.from.slice(0, 4) - from.slice(0, 4));
+  if (!months) return year;
+  return {
+    from: addMonths(from, months),
+    to: to === endOfMonth(to) ? endOfMonth(addMonths(to, months)) : addMonths(to, months),
+  };
 }
 
 // Each plan of the last answer, changed in the same way.
-function overEach(earlier, list, setting, optionsFor) {
-  const made = earlier.plans.map((plan) => plansOf(withCompared(list, plan), { ...setting, ...optionsFor(plan) }));
+function overEach({ plans: before, joined, varies }, list, optionsFor) {
+  const made = before.map((plan) => plansOf(withCompared(list, plan, inYearOf), optionsFor(plan)));
   if (made.length === 1 || made.some(({ plans }) => plans?.length !== 1)) return made[0];
-  const plans = made
-    .map((it) => it.plans[0])
-    .filter((plan, at, all) => all.findIndex((it) => isSamePlan(it, plan)) === at);
-  return { plans, joined: earlier.joined, varies: earlier.varies };
+  const all = made.map((it) => it.plans[0]);
+  return { plans: all.filter((plan, at) => all.findIndex((it) => isSamePlan(it, plan)) === at), joined, varies };
 }
 
-// After "who owes the most?", a question about "them" or "that" is about the one client that was named.
-function pinned(earlier, list) {
-  const { party, plans } = earlier;
-  const goesOnRanking =
-    !has(list, 'they those') && (has(list, 'follow and name who place') || !has(list, 'noun verb is'));
-  if (!party || (goesOnRanking && plans[0].subject)) return earlier;
-  const pin = (plan) => ({
-    ...plan,
-    ...{ groupBy: undefined, order: undefined, limit: undefined, skip: undefined, countEach: false },
-    thresholds: plan.thresholds.filter((it) => !it.perGroup),
-    refs: [...plan.refs.filter(({ kind }) => kind !== 'client'), party],
-  });
-  return plans[0].groupBy === 'client' || has(list, 'they') ? { ...earlier, plans: plans.map(pin) } : earlier;
-}
-
-const familyOf = (name) => SUBJECTS[name]?.areas.join();
-const agree = (one, other) =>
-  one.plans && other.plans && one.plans.every((it, at) => other.plans[at] && isSamePlan(it, other.plans[at]));
-const offering = (chosen, ...others) => ({
-  ...chosen,
-  near: [...(chosen.near ?? []).filter(() => !chosen.plans), ...others.flatMap(nearOf)],
-});
+const agree = (one, other) => one.plans?.every((it, at) => other.plans?.[at] && isSamePlan(it, other.plans[at]));
 const nearOf = (reading) => (reading.plans ? [reading] : (reading.near ?? []));
 
-// A question is read alone, as the last plan changed, and as a new topic for the same client and period. The reading
-// that accounts for most of the conversation stands, unless the question is whole without it.
-export function inConversation(spoken, setting, context) {
-  const earlier = pinned(context, spoken);
-  const [last] = earlier.plans;
-  const list = spoken.filter((clue, at) => at > 0 || !is(clue, 'and'));
-  const side = SUBJECTS[last.subject]?.words.side;
-  const alone = plansOf(list, setting);
+function offering(chosen, ...others) {
+  const near = others.filter((it) => !agree(chosen, it)).flatMap(chosen.plans ? (it) => (it.plans ? it : []) : nearOf);
+  return { ...chosen, near: [...(chosen.plans ? [] : nearOf(chosen)), ...near] };
+}
+
+export const torn = (list, ...readings) => ({ leftover: list, isTorn: true, near: readings.flatMap(nearOf) });
+
+// The readings of a question: `alone`, as the last plan `changed`, and as a new topic `within` its client and period.
+function readingsOf(list, setting, earlier) {
+  const side = SUBJECTS[earlier.plans[0].subject]?.words.side;
+  const isElliptical = !has(list, `${ASKING} they`);
+  const within = (parts, own = list) =>
+    overEach(isElliptical ? earlier : { plans: earlier.plans.slice(0, 1) }, own, (plan) => ({
+      ...setting,
+      side: has(list, 'they') || !has(list, 'noun') ? side : undefined,
+      carried: (topic, said) =>
+        isElliptical && plan.subject && !parts ? continuing(plan, said, topic) : inSetting(plan, said, topic, parts),
+    }));
+  const changed = earlier.plans[0].subject
+    ? overEach(earlier, list, (plan) => ({ ...setting, continued: continuations(plan, setting) }))
+    : { leftover: list };
+  // Words that change nothing and ask nothing were not understood.
+  const isIdle = isElliptical && list.length > 0 && agree(changed, earlier) && !has(list, 'name period is by per');
   const [top] = candidatesFor(without(list, 'only'), { ...setting, side });
+  return { alone: plansOf(list, setting), changed: isIdle ? { leftover: list } : changed, within, top };
+}
+
+// A question that is whole by itself may still be meant for the client or period of the last. Where that is as likely
+// as not, the user is asked.
+function asWhole(list, { alone, within }, { isRelated, isFirmWide, isOfThose }) {
+  const [moved, timed] = [within(), within({ names: false })];
+  if (!moved.plans || agree(moved, alone)) return alone;
+  const keepsNames = !agree(moved, timed);
+  if (keepsNames && !isFirmWide && !has(list, PARTIES) && (isRelated || isOfThose)) {
+    const isOfOne = isOfThose || !list.some((it) => is(it, 'noun') && !it.singular);
+    return isOfOne ? offering(moved, alone) : torn(list, moved, alone);
+  }
+  if (!timed.plans || agree(timed, alone)) return offering(alone, moved);
+  const looksBack = has(list, 'tense.past of.tax') || (SUBJECTS[alone.plans[0].subject].isFigure && !has(list, 'rank'));
+  if (!looksBack) return has(list, 'rank') ? torn(list, timed, alone) : offering(alone, timed);
+  return keepsNames ? torn(list, moved, timed, alone) : offering(timed, alone);
+}
+
+// The reading that accounts for most of the conversation stands, unless the question is whole without it.
+export function inConversation(spoken, setting, context) {
+  const opened = spoken.filter((clue, at) => at > 0 || !is(clue, 'and'));
+  const [earlier, list] = regrouped(pinned(context, spoken), opened);
+  const [last] = earlier.plans;
+  const readings = readingsOf(list, setting, earlier);
+  const { alone, changed, within, top } = readings;
   const hasTopic =
     top?.strength >= STRENGTH.implied && has(without(list, PARTIES), 'noun verb of.daysToPay of.winRate');
-  const isElliptical = !has(list, `${ASKING} they`);
-  const changed = last.subject
-    ? overEach(earlier, list, setting, (plan) => ({ continued: continuations(plan, setting) }))
-    : {};
-  const within = (parts) =>
-    overEach(earlier, list, setting, (plan) => ({
-      side: has(list, 'they') ? side : undefined,
-      carried: (topic, own) =>
-        isElliptical && plan.subject && !parts ? continuing(plan, own, topic) : inSetting(plan, own, topic, parts),
-    }));
-  const moved = within();
+  const picksAmong =
+    (has(list, 'those soft.among') && !has(list, 'noun')) ||
+    countsUnnamed(list) ||
+    (has(list, 'yesNo') && !has(list, `noun ${OURS} name`) && !SUBJECTS[last.subject]?.isFigure);
 
-  // "They" may be the several clients of the last answer, of whom nothing new can be asked.
-  const areSeveral = has(spoken, 'they') && hasTopic && !last.refs.some(({ kind }) => kind === 'client');
-  const picksAmong = has(list, 'those soft.among') || (has(list, 'ask.count yesNo') && !has(list, `noun ${OURS} name`));
-  if (
-    pointsBack(spoken) ||
-    !alone.plans ||
-    (!hasTopic && !has(list, `name ${OURS} of.balance`) && top?.strength < STRENGTH.hinted)
-  ) {
-    if (!pointsBack(spoken) && hasTopic && !picksAmong) return alone.plans ? alone : offering(alone, moved);
-    const [first, second] = hasTopic && !picksAmong && !areSeveral ? [moved, changed] : [changed, moved];
+  const ofItem = withLastItem(list, earlier);
+  const named = ofItem && within({}, ofItem);
+  if (named?.plans && (hasTopic || !changed.plans || earlier.item || countsUnnamed(list) || has(list, 'of.balance')))
+    return has(list, 'ask.sum') && has(list, 'we') && has(list, 'verb') && !pointsBack(spoken)
+      ? torn(list, named, alone)
+      : offering(named, alone);
+
+  const isFragment = !hasTopic && !has(list, `name ${OURS} of.balance`) && !(top?.strength >= STRENGTH.hinted);
+  if (pointsBack(spoken) || isFragment || (!alone.plans && !hasTopic)) {
+    // "They" may be the several clients of the last answer, of whom nothing new can be asked.
+    const areSeveral = has(spoken, 'they') && hasTopic && !last.refs.some(({ kind }) => kind === 'client');
+    const [first, second] = hasTopic && !picksAmong && !areSeveral ? [within(), changed] : [changed, within()];
     if (first.plans && !(areSeveral && last.groupBy === 'client' && last.limit)) return first;
-    const isLost = areSeveral || has(list, 'those') || (last.subject && !hasTopic);
-    return second.plans && !isLost
-      ? second
-      : offering(first.leftover ? first : { leftover: list.filter((it) => is(it, 'they')) }, second, alone);
+    const isLost = areSeveral || (last.subject && (!hasTopic || (has(list, 'those') && last.states.length > 0)));
+    if (second.plans && !isLost) return second;
+    return offering(first.plans ? { leftover: list.filter((it) => is(it, 'they')) } : first, second, alone);
   }
+  if (!alone.plans) return offering(alone, within());
 
-  const isDefinite = list.some((it) => is(it, 'noun') && DEFINITE.test(setting.question.slice(0, it.start)));
-  const isSentence = (has(without(list, 'ask.list'), ASKING) || isDefinite) && !has(list, 'ever');
-  const isRelated = !last.subject || familyOf(alone.plans[0].subject) === familyOf(last.subject);
+  const isOfThose = isDefinite(list, setting.question) && !has(list, 'rank.best rank.most');
+  const isSentence = (has(without(list, 'ask.list'), ASKING) || isOfThose) && !has(list, 'ever');
+  const isRelated =
+    !last.subject || String(SUBJECTS[top?.plan.subject]?.areas) === String(SUBJECTS[last.subject].areas);
   const isFirmWide = has(list, `${OURS} soft.everyone`) || list.some((it) => /^total/i.test(it.typed));
-  // "How much is overdue?" and "by client" leave out what they are about.
-  const isBare =
-    !has(list, `name ${OURS}`) &&
-    (!hasTopic || picksAmong) &&
-    !isFirmWide &&
-    !(has(list, 'noun') && !isSentence && !has(list, 'per by'));
-  if (isBare && changed.plans && (isSentence || !has(list, 'is of')) && (isRelated || !has(list, 'is noun')))
-    return offering(changed, alone);
-  if (!isSentence || !moved.plans || agree(moved, alone)) return alone;
-  const timed = within({ names: false });
-  const keepsNames = !agree(moved, timed);
-  if (keepsNames && !isFirmWide && !has(list, PARTIES) && isRelated) {
-    const isOfOne = isDefinite || !list.some((it) => is(it, 'noun') && !it.singular);
-    return isOfOne ? offering(moved, alone) : { leftover: list, isTorn: true, near: [moved, alone] };
-  }
-  if (agree(timed, alone) || !timed.plans) return offering(alone, moved);
-  if (has(list, 'tense.past of.tax') && !keepsNames) return offering(timed, alone);
-  return has(list, 'tense.past')
-    ? { leftover: list, isTorn: true, near: [moved, timed, alone] }
-    : offering(alone, timed);
+  // "How much is overdue?" and "who's the worst?" leave out what they are about.
+  const isBare = !has(list, 'name') && !isFirmWide && (!hasTopic || picksAmong);
+  const isSpoken = isSentence || !has(list, 'is of noun') || has(list, 'per by');
+  if (isBare && isSpoken && changed.plans && (isRelated || !has(list, 'noun'))) return offering(changed, alone);
+  return isSentence ? asWhole(list, readings, { isRelated, isFirmWide, isOfThose }) : alone;
 }

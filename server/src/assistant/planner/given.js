@@ -18,7 +18,7 @@ export class NeedsChoice extends Error {
 async function matchOf(ctx, { kind, id, name }, chosenIds) {
   const typed = id || name || '';
   if (kind === 'tag') return { id: fold(typed), name: typed, area: 'crm' };
-  if (kind === 'place' || kind === 'wording') return typed && mentionOf(ctx, kind, typed);
+  if (['place', 'wording', 'costs', 'tax'].includes(kind)) return typed && mentionOf(ctx, kind, typed);
   const found = id ? [await nameFinder(ctx).withId(id)] : await recordsNamed(ctx, typed);
   const matches = found.filter((match) => match?.kind === (kind === 'manager' ? 'employee' : kind));
   const chosen = matches.find((match) => chosenIds.includes(match.id));

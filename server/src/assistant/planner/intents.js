@@ -6,7 +6,7 @@ const TYPES = {
   proposals: ['proposal', 'proposal'],
   returns: ['salesReturn', 'purchaseReturn'],
 };
-const ABOUT_A_DOCUMENT = `${DOCUMENT_NOUNS} noun.clients noun.suppliers noun.items noun.payments verb is of ask who brief group.status not or name.client unit.day rank.longest field versus`;
+const ABOUT_A_DOCUMENT = `${DOCUMENT_NOUNS} noun.clients noun.suppliers noun.items noun.payments verb is of ask who brief group.status not or name.client unit.day rank.longest field versus howLong`;
 
 export const documentTypeOf = (clues, noun) =>
   TYPES[nameOf(noun)]?.[Number(clues.has('side.purchases side.usuallyPurchases noun.suppliers'))];
@@ -68,6 +68,7 @@ function aboutClient(clues) {
   const name = clues.take('name.client');
   const field = clues.take('field');
   clues.takeAll('brief attention who field group.status');
+  if (field) clues.take('howLong');
   if (is(field, 'field.address')) clues.take('where');
   if (clues.find('noun.clients noun.suppliers')?.singular) clues.take('noun.clients noun.suppliers');
   // "Harbour's email" is an address. "Emails with Harbour" are in the log.

@@ -36,7 +36,7 @@ function meaningRules(clues, has, { question, tokens, today }) {
       'is verb.owe verb.contact verb.buy verb.spend verb.invoice rank.best noun.revenue noun.invoices noun.interactions noun.proposals noun.tickets',
     ) || clues.some((clue) => clue.matches?.every(({ kind }) => kind === 'client'));
   const chased = (has('noun.proposals') && 'pending') || (has('noun.inquiries') && 'new') || 'overdue';
-  const takesAPerson = 'verb.contact verb.invoice verb.owe verb.quote verb.sell with to from for';
+  const takesAPerson = 'verb.contact verb.pay verb.invoice verb.owe verb.quote verb.sell with to from for';
   return [
     // Whom to chase this week does not depend on when they fell due.
     [['period'], ({ value }) => has('chase') && value.from <= today && today <= value.to && { tag: 'soft' }],
@@ -70,6 +70,11 @@ function meaningRules(clues, has, { question, tokens, today }) {
       (more, _, { after }) => more.last > more.first && is(after, 'period name we') && !has('old') && { tag: 'versus' },
     ],
     [['is.outOfStock is.lowStock'], () => has('noun.proposals') && { tag: 'is.expiring' }],
+    [
+      ['ask.count'],
+      (_, { after }) =>
+        is(after, 'of.tax money noun.profit soft.cash') && !has('noun.invoices noun.payments') && { tag: 'ask.sum' },
+    ],
     [['between'], () => has('soft.difference') && { tag: 'soft' }],
     [['until'], (_, { after }) => is(after, 'is') && { tag: 'soft' }],
     [['money', 'in'], () => !has('noun verb name is soft.cash') && { tag: 'verb.collect' }],

@@ -28,6 +28,12 @@ export async function withMention(ctx, { clues, leftover, partial }) {
   const kind = kindOf(run, clues[at - 1], clues[at + run.length], partial);
   const typed = run.map((clue) => clue.typed).join(' ');
   const text = kind === 'wording' ? withoutPlural(typed) : typed;
-  const match = kind && text.length >= SHORTEST && (await mentionOf(ctx, kind, text));
-  return match && clues.toSpliced(at, run.length, { ...run[0], tag: `name.${kind}`, match, typed });
+  const isSought = kind && text.length >= SHORTEST;
+  const category =
+    isSought &&
+    kind === 'wording' &&
+    'costs' in SUBJECTS[partial.subject].refs &&
+    (await mentionOf(ctx, 'costs', text));
+  const match = category || (isSought && (await mentionOf(ctx, kind, text)));
+  return match && clues.toSpliced(at, run.length, { ...run[0], tag: `name.${match.kind}`, match, typed });
 }

@@ -1,4 +1,5 @@
 import { addDays, addMonths, endOfMonth } from '#domain/dates.js';
+import { followsCalendar, REPORT_PERIODS } from '#domain/periods.js';
 import { moved, whole } from '../query/calendar.js';
 import { is, nameOf, rewriteAll } from './clues.js';
 import { dateOf, recurring } from './dates.js';
@@ -19,6 +20,12 @@ const isYear = (clue) => is(clue, 'year') || clue.value.unit === 'year';
 function partOfYear({ tag }) {
   const [unit, number] = tag.split('.');
   return (year) => whole(dateOf(year, (number - 1) * MONTHS_IN[unit] + 1), unit);
+}
+
+// A year is the calendar's unless it is called fiscal. Only this one and the last can be named where the two differ.
+function fiscalRules(today, workspace) {
+  if (followsCalendar(workspace)) return [[['fiscal', 'unit.year'], (_, unit) => unit]];
+  return [[['this last', 'fiscal', 'unit.year'], ({ tag }) => period(REPORT_PERIODS[`${tag}Year`](today, workspace))]];
 }
 
 function relativeRules(today) {
@@ -177,6 +184,8 @@ function withYearBefore(clues, today, earlier) {
   return clues.map((clue) => {
     if (is(clue, 'unitBefore') && other?.unit && [other.unit, 'any'].includes(nameOf(clue)))
       return { ...clue, ...period(whole(other.from, other.unit, -1)) };
+    if (is(clue, 'unitBefore') && !other && nameOf(clue) !== 'any')
+      return { ...clue, ...period(whole(today, nameOf(clue), -1)) };
     if (!is(clue, 'yearBefore')) return clue;
     const unit = nameOf(clue);
     const current = unit in MONTHS_IN ? whole(today, unit) : { from: whole(today, 'year').from, to: today };
@@ -190,9 +199,13 @@ function withYearBefore(clues, today, earlier) {
 }
 
 // Every way of naming a time becomes a "period" clue whose value is { from, to }, both days included.
-export function withPeriods(clues, { today, earlierPeriod }) {
+export function withPeriods(clues, { today, earlierPeriod, workspace }) {
   const unit = nameOf(clues.find((clue) => is(clue, 'unit')));
-  const named = rewriteAll(clues, [...relativeRules(today), ...namedRules(today, unit)]);
+  const named = rewriteAll(clues, [
+    ...fiscalRules(today, workspace),
+    ...relativeRules(today),
+    ...namedRules(today, unit),
+  ]);
   const comparesPeriods = named.some((it) => is(it, 'versus')) && named.filter((it) => is(it, 'period')).length === 2;
   const asksWho = named.some((it) => is(it, 'who'));
   const periods = withSharedYear(rewriteAll(named, rangeRules(today, { comparesPeriods, asksWho })));

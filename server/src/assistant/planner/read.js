@@ -1,6 +1,6 @@
 import { LANGUAGES } from '#domain/languages.js';
 import { decimalsOf } from '#domain/money.js';
-import { nameFinder } from '../query/directories.js';
+import { mentionOf, nameFinder } from '../query/directories.js';
 import { is } from './clues.js';
 import { withDates } from './dates.js';
 import { withDocuments, withNumberPrefixes } from './documentNumbers.js';
@@ -50,11 +50,19 @@ const withStrangers = (clues, { tokens, language }) =>
       : clue;
   });
 
-async function cluesIn(tokens, lexicon, base) {
+function withTaxNames(ctx, clues, tokens) {
+  async function named(clue) {
+    const match = await mentionOf(ctx, 'tax', tokens[clue.last].word);
+    return [...(match ? [{ ...clue, tag: 'name.tax', match }] : []), { ...clue, tag: 'of.tax' }];
+  }
+  return Promise.all(clues.map((clue) => (is(clue, 'taxName') ? named(clue) : clue))).then((all) => all.flat());
+}
+
+async function cluesIn(ctx, tokens, lexicon, base) {
   const setting = { ...base, tokens, language: lexicon.language };
   const numbered = withDocuments(withNumbers(withStrangers(cluesOf(lexicon, tokens), setting), setting), setting);
   const timed = withPeriods(withThresholds(withDashes(await withDates(numbered, setting), setting), setting), setting);
-  return withLooseEnds(timed, setting).map(({ inYear: _inYear, ...clue }) => ({
+  return withLooseEnds(await withTaxNames(ctx, timed, tokens), setting).map(({ inYear: _inYear, ...clue }) => ({
     ...clue,
     typed: base.question.slice(tokens[clue.first].start, tokens[clue.last].end),
     start: tokens[clue.first].start,
@@ -81,6 +89,6 @@ export async function readQuestion(ctx, question, earlierPeriod) {
   );
   const keeping = (drop) =>
     tokens.map((token) => (drop.includes(token.name?.doubt) ? { ...token, name: undefined } : token));
-  const setting = { ...settingOf(ctx), question, earlierPeriod };
-  return Promise.all(dropped.map((drop) => cluesIn(keeping(drop), lexicon, setting)));
+  const setting = { ...settingOf(ctx), question, earlierPeriod, workspace: ctx.workspace };
+  return Promise.all(dropped.map((drop) => cluesIn(ctx, keeping(drop), lexicon, setting)));
 }

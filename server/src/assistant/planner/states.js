@@ -51,7 +51,8 @@ function add(plan, subject, name, isNegated) {
 
 function isExistence(clues, plan, verb) {
   if (!is(verb, `${EXISTENCE} ${ALSO_EXISTENCE[plan.subject] ?? ''}`) || clues.negationOf(verb)) return false;
-  return !(plan.subject === 'invoices' && is(verb, 'verb.collect'));
+  // What was invoiced has not thereby been collected.
+  return !(['invoices', 'revenue', 'sold'].includes(plan.subject) && is(verb, 'verb.collect'));
 }
 
 export function readStates(clues, plan, subject) {

@@ -46,7 +46,7 @@ function periodOfDays(limits, today, direction) {
 }
 
 function readDays(clues, plan, subject, today, clue) {
-  const { cue, date } = dateFor(clues, subject, clue);
+  const { cue, date } = dateFor(clues, subject, clue, plan.usualDate);
   const lengths = (measure) => plan.thresholds.push(...clue.limits.map(([op, value]) => ({ measure, op, value })));
   const lastDays = { date, ...periodOfDays([['<=', clue.limits[0][1]]], today, -1) };
   const isOwing = plan.states.some((name) => ['unpaid', 'overdue', 'partiallyPaid'].includes(name));

@@ -16,6 +16,10 @@ export const TRAITS = {
     const [pay, noun] = [payIn(clues), clues.find('noun.invoices')];
     return clues.has('ask.sum') && clues.precedes(pay, noun) && clues.after(pay) !== noun && !clues.negationOf(pay);
   },
+  ofThen: (clues) =>
+    clues.all('period').some((it) => !it.isAhead && !is(clues.before(it), 'from for')) &&
+    (clues.has('asOf') || (clues.has('tense.past') && !clues.has('noun.invoices now'))),
+  oneInvoice: (clues) => Boolean(clues.find('noun.invoices')?.singular),
   netTax: (clues) => clues.has('verb.owe is.due of.net'),
   ageing: (clues) => clues.all('days').some((it) => !it.within && !it.bare && !it.ago),
   onWhat: (clues) => is(clues.list.at(-1), 'on'),

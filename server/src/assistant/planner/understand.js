@@ -2,9 +2,10 @@ import { whole } from '../query/calendar.js';
 import { nameFinder } from '../query/directories.js';
 import { withoutAside } from './asides.js';
 import { has, is } from './clues.js';
-import { hasLoosePronoun, inConversation } from './conversation.js';
+import { inConversation, torn } from './conversation.js';
 import { intentOf } from './intents.js';
 import { withMention } from './mentions.js';
+import { clientIn, hasLoosePronoun, pointsBack, withImpliedThey, withPlace } from './pronouns.js';
 import { readQuestion, settingOf } from './read.js';
 import { plansOf } from './split.js';
 import { wordsOf } from './tokens.js';
@@ -18,45 +19,49 @@ const resolved = (clue, match) => ({ ...clue, tag: `name.${match.kind}`, match, 
 
 // After one document, "when is it due?" and "what's the balance?" are about it.
 function aboutLastDocument(clues, setting) {
-  const { document, plans } = setting.earlier;
-  const isOwn = clues.some(
-    (it) => is(it, 'name document rank period ask.count those') || (is(it, 'noun') && !it.singular),
-  );
-  const leans = has(clues, 'soft.it that') || (!plans?.[0].subject && !has(clues, 'we us our they is.overdue'));
-  return document && leans && !isOwn && clues.length > 0 && intentOf([document, ...clues], setting);
+  const { document, plans: [last] = [] } = setting.earlier;
+  if (!document || clues.length === 0 || (document.isBehind && !has(clues, 'noun.invoices'))) return undefined;
+  const isOwn = clues.some((it) => is(it, 'name document rank period ask.count') || (is(it, 'noun') && !it.singular));
+  // A list that happens to hold one document is still narrowed as a list.
+  const isSingledOut = !last.subject || last.limit === 1;
+  const leans = has(clues, 'soft.it that those')
+    ? (isSingledOut || !has(clues, 'is')) && !(last.subject && has(clues, 'those') && !has(clues, 'is verb'))
+    : isSingledOut && !has(clues, `we us our they is.overdue follow and ${last.subject ? 'noun verb' : ''}`);
+  return leans && !isOwn && intentOf([document, ...clues], setting);
 }
 
 // "What's their phone number?" is about the client of the last answer.
 function aboutLastClient(clues, setting) {
-  const { party, plans } = setting.earlier;
-  const match = party ?? plans?.[0].refs.find(({ kind, excluded }) => kind === 'client' && !excluded);
-  const leans =
-    has(clues, 'they them those field') && has(clues, 'field brief is.email where do') && !has(clues, 'name');
+  const match = clientIn(setting.earlier);
+  const leans = has(clues, 'they those field') && has(clues, 'field brief is.email where do') && !has(clues, 'name');
   const own = clues.filter((it) => !is(it, 'they those'));
   return match && leans && intentOf([...own, { tag: 'name.client', match, typed: '', first: -1, last: -1 }], setting);
 }
 
-function meaningOf(clues, setting) {
-  const { earlier } = setting;
+function queryOf(clues, setting) {
+  const { plans, isUnanswered } = setting.earlier ?? {};
+  const alone = () => plansOf(clues, setting);
+  const read = plans ? inConversation(clues, setting, setting.earlier) : alone();
+  // What leans on a question that got no answer, or on none at all, can only be guessed at.
+  const isAdrift = isUnanswered
+    ? pointsBack(clues) || !has(clues, 'noun name we us our who')
+    : !plans && hasLoosePronoun(clues);
+  return read.plans && isAdrift ? { ...torn(clues, read, alone()), isTorn: false } : read;
+}
+
+function meaningOf(spoken, given) {
+  const [clues, earlier] = withPlace(withImpliedThey(spoken, given.earlier), given.earlier);
+  const setting = { ...given, earlier };
   const leaning = earlier && (aboutLastDocument(clues, setting) || aboutLastClient(clues, setting));
   const intent = leaning || intentOf(clues, setting);
-  // A bare period or name is a briefing, unless it changes the last plan.
+  // A bare period or name is a briefing, and no words at all ask for help, unless they go on from the last plan.
   const isBare = ['overview', 'brief'].includes(intent?.intent) && !has(clues, 'brief field attention is.email where');
-  const mayGoOn =
-    earlier?.plans &&
-    (!intent || (isBare && earlier.plans[0].subject && has(clues, 'period follow and for to from only')));
-  if (intent && !mayGoOn) return { ...intent, clues };
-  const { plans, ...rest } = mayGoOn ? inConversation(clues, setting, earlier) : plansOf(clues, setting);
-  if (!plans && intent && !has(clues, 'period')) return { ...intent, clues };
-  // With nothing before it, "they" stands for nobody.
-  if (plans && !mayGoOn && hasLoosePronoun(clues) && has(clues, 'they soft.it'))
-    return {
-      intent: 'unclear',
-      leftover: clues.filter((it) => is(it, 'they soft.it')),
-      near: [{ plans, ...rest }],
-      clues,
-    };
-  return { intent: plans ? 'query' : 'unclear', plans, ...rest, clues };
+  const goesOn = isBare && earlier?.plans?.[0].subject && has(clues, 'period follow and for to from only');
+  const isSwapped = isBare && intent.client && earlier?.field && has(clues, 'follow and');
+  if (intent && !goesOn) return { ...intent, ...(isSwapped && { field: earlier.field }), clues };
+  const read = queryOf(clues, setting);
+  if (!read.plans && intent && !has(clues, 'period')) return { ...intent, clues };
+  return { intent: read.plans ? 'query' : 'unclear', ...read, clues };
 }
 
 // Settles the names one by one. A name that fits several records, each of which would make sense, is a choice.
@@ -114,14 +119,16 @@ function lastPeriodOf(earlier) {
 
 // What a question asks for. `earlier` is what the last answer left: { plans, joined, varies, party, document, choice }.
 export async function understand(ctx, { question, chosenIds = [] }, earlier) {
-  const setting = { ...settingOf(ctx), chosenIds, earlier, question };
+  // The answer to a choice goes on from where its question did.
+  const settled = earlier && { ...earlier, isUnanswered: false };
+  const setting = { ...settingOf(ctx), chosenIds, question, earlier: chosenIds.length ? settled : earlier };
   // "Ask about this" sends a client's name, which may read as anything: "Sales", "Open".
   const client = chosenIds.length === 1 && (await nameFinder(ctx).withId(chosenIds[0]));
   if (client?.kind === 'client' && client.name === question) return { intent: 'brief', client, clues: [] };
   const read = (text) => readQuestion(ctx, text, lastPeriodOf(earlier));
   const readings = await read(question);
   const picked = earlier?.choice && chosenIds.length === 0 && pickedBy(question, readings[0], earlier.choice);
-  if (picked && !has(readings[0], 'noun verb is')) return withSettledNames(picked, setting);
+  if (picked && !has(readings[0], 'noun verb is')) return withSettledNames(picked, { ...setting, earlier: settled });
   const entire = await bestOf(ctx, readings, setting);
   const rest = !['write', 'guide'].includes(entire.intent) && (await withoutAside(ctx, question, readings[0]));
   if (!rest) return entire;

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { DOCUMENT_AREAS } from '#domain/documents.js';
 import { fold } from '#domain/text.js';
 import { matching } from '#server/db/queries.js';
+import { categoryNamer } from '#server/controllers/expenses/index.js';
 import { viewableTypes } from '#server/controllers/invoicing/index.js';
 import { livesIn, mentions } from './subjects/parts.js';
 
@@ -69,8 +70,32 @@ function looselyHolding(word) {
   return either(patterns.map((pattern) => sql`' ' || "searchText" || ' ' like ${pattern}`));
 }
 
+// The one category of expenses in use whose id, or a word of whose name, is the text.
+async function categoryMentioned(ctx, text) {
+  if (!ctx.can('purchases')) return undefined;
+  const bills = ctx.db
+    .selectFrom('documents')
+    .where('type', '=', 'purchaseInvoice')
+    .where('categoryId', 'is not', null);
+  const [used, nameOf] = [await bills.select('categoryId').distinct().execute(), await categoryNamer(ctx)];
+  const matches = used
+    .map(({ categoryId: id }) => ({ kind: 'costs', id, name: nameOf(id), area: 'purchases' }))
+    .filter(({ id, name }) => id === text || ` ${fold(id)} ${fold(name)}`.includes(` ${fold(text)}`));
+  return matches.length === 1 ? matches[0] : undefined;
+}
+
+// "GST" picks out a tax only in a firm that has others too.
+async function taxMentioned(ctx, text) {
+  const area = DOCUMENT_AREAS.filter((it) => ctx.can(it));
+  const taxes = area.length ? await ctx.db.selectFrom('taxRates').select('name').where('rate', '>', 0).execute() : [];
+  const { length } = taxes.filter(({ name }) => ` ${fold(name)}`.includes(` ${fold(text)}`));
+  return length > 0 && length < taxes.length ? { kind: 'tax', id: text, name: text.toUpperCase(), area } : undefined;
+}
+
 // Text that names no record may still be found in some: in the lines of documents, or in the addresses of clients.
 export async function mentionOf(ctx, kind, text) {
+  if (kind === 'costs') return categoryMentioned(ctx, text);
+  if (kind === 'tax') return taxMentioned(ctx, text);
   const area = kind === 'place' ? 'crm' : DOCUMENT_AREAS.filter((it) => ctx.can(it));
   if (!mayView(ctx, area)) return undefined;
   const holders =

@@ -6,7 +6,7 @@ import { moved, startOf, whole } from './calendar.js';
 import { DIRECTORIES, mayView, namedRows } from './directories.js';
 import { columnOf, compare, rowsOf, sourceFor } from './filters.js';
 import { MOST_ROWS } from './plan.js';
-import { limitFor, withoutRunnersUp } from './records.js';
+import { limitFor, reportedRows, withoutRunnersUp } from './records.js';
 import { SUBJECTS } from './subjects/index.js';
 
 // Enough for a year by day. A longer span keeps only the buckets that hold something.
@@ -28,7 +28,8 @@ const byCount = (plan) => !plan.measure || (plan.order ? plan.order.by === 'coun
 async function labelled(ctx, plan, groups) {
   const blank = ctx.t('assistant:other');
   const declared = SUBJECTS[plan.subject].groups[plan.groupBy];
-  if (declared) return groups.map((it) => ({ ...it, label: it.key === null ? blank : declared.label(ctx, it.key) }));
+  const nameOf = (await declared?.namer?.(ctx)) ?? ((key) => declared.label(ctx, key));
+  if (declared) return groups.map((it) => ({ ...it, label: it.key === null ? blank : nameOf(it.key) }));
   const directory = DIRECTORIES[plan.groupBy];
   const ids = groups.map((group) => group.key).filter(Boolean);
   const named = ids.length ? await namedRows(ctx, directory).where('id', 'in', ids).execute() : [];
@@ -124,7 +125,7 @@ export async function runOverTime(ctx, plan) {
   const { dates } = sourceFor(plan);
   const { column, isInstant } = dates[plan.periods[0]?.date] ?? Object.values(dates)[0];
   const key = isInstant ? sql`substr(${sql.ref(column)}, 1, 16)` : sql.ref(column);
-  const found = await groupedBy(ctx, plan, key).orderBy('key').execute();
+  const found = await (reportedRows(ctx, plan) ?? groupedBy(ctx, plan, key).orderBy('key').execute());
   const byDay = found
     .filter((row) => row.sum !== 0 || !SUBJECTS[plan.subject].isFigure)
     .map((row) => (isInstant ? { ...row, key: todayIn(ctx.workspace.timeZone, `${row.key}Z`) } : row));

@@ -38,7 +38,8 @@ export function planOf(parts) {
 export const hasColumnFor = (subject, kind) => kind in subject.refs && typeof subject.refs[kind] !== 'function';
 
 export function canGroup(subject, name) {
-  if (TIME_GROUPS.includes(name)) return Object.keys(subject.dates).length > 0;
+  if (TIME_GROUPS.includes(name))
+    return Object.keys(subject.dates).length > 0 && (subject.timeGroups ?? TIME_GROUPS).includes(name);
   if (name === 'age') return 'overdue' in subject.states && 'balance' in subject.measures;
   return (
     Object.hasOwn(subject.groups, name) ||

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { sumOf } from '#domain/money.js';
 import { keysOf, rowsOf, sourceFor } from './filters.js';
 import { MOST_ROWS, planOf, subjectListing } from './plan.js';
 import { SUBJECTS } from './subjects/index.js';
@@ -51,9 +52,14 @@ function recordsBehind(ctx, plan) {
   return listed(ctx, shown, rowsOf(ctx, shown), { most: plan.limit ?? ROWS_UNDER_A_FIGURE });
 }
 
+// A figure that only a report can work out, as rows of { key: date, sum }.
+export const reportedRows = (ctx, plan) => SUBJECTS[plan.subject].reported?.[plan.measure]?.(ctx, plan.periods[0]);
+
 // Sums and counts are taken over every match, however few rows are listed.
 export async function runRecords(ctx, plan, query) {
   const { isFigure, isDerived } = SUBJECTS[plan.subject];
+  const reported = await reportedRows(ctx, plan);
+  if (reported) return { plan, rows: [], sum: sumOf(reported, 'sum') };
   const source = sourceFor(plan);
   const ranked = source.hasEveryRow && plan.order.by === plan.measure ? source : undefined;
   const [totals, rows] = await Promise.all([

@@ -9,7 +9,7 @@ const name = () => text(64);
 const MOST_AMOUNT = 1e13;
 
 const ref = object({
-  kind: choice([...Object.keys(DIRECTORIES), 'manager', 'tag', 'place', 'wording']).required(),
+  kind: choice([...Object.keys(DIRECTORIES), 'manager', 'tag', 'place', 'wording', 'costs', 'tax']).required(),
   id: text(),
   name: text(),
   excluded: flag(),

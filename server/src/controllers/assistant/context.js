@@ -1,6 +1,9 @@
-import { areaOf } from '#domain/documents.js';
+import { areaOf, INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
 import { areasOf } from '#server/assistant/query/plan.js';
 import { SUBJECTS } from '#server/assistant/query/subjects/index.js';
+
+// As many as "the third one" can name.
+const PLACES = 3;
 
 const refTo = ({ id, name, area, partyKind }) => ({ kind: 'client', id, name, area, partyKind, excluded: false });
 
@@ -9,30 +12,41 @@ const setting = (client, period) => [
   { refs: client ? [refTo(client)] : [], periods: period ? [period] : [], states: [], notStates: [], thresholds: [] },
 ];
 
-function afterQuery({ plans, joined, varies }, { result, subjectParty }) {
+// What "they" or "it" would stand for, if this row were meant.
+function meantBy(plan, { type, id, label }, owner) {
+  const { documentType, lists, areas, words } = SUBJECTS[plan.subject];
+  const isClient = (plan.groupBy ?? lists) === 'client' && type === 'client';
+  const party = isClient ? { id, name: label, area: 'crm' } : owner;
+  // A payment's or a line's invoice is meant only when a question says "invoice".
+  const documentOf = { type: documentType ?? INVOICE_TYPE_OF_SIDE[words.side], isBehind: !documentType };
+  return {
+    party:
+      party && refTo({ area: areas[0], partyKind: words.side === 'purchases' ? 'supplier' : 'customer', ...party }),
+    item: type === 'item' && plan.limit ? { kind: 'item', id, name: label, area: 'inventory' } : undefined,
+    document: type === 'document' && documentOf.type ? { tag: 'document', id, typed: label, ...documentOf } : undefined,
+  };
+}
+
+function afterQuery({ plans, joined, varies }, { result: { rows }, subjectParty }) {
   const [plan] = plans;
-  const [{ documentType: type, lists, areas, words }, rows] = [SUBJECTS[plan.subject], result.rows];
-  const only = plans.length === 1 && rows.length === 1 ? rows[0] : {};
-  const partyKind = words.side === 'purchases' ? 'supplier' : 'customer';
-  const party =
-    (plan.groupBy ?? lists) === 'client' && only.type === 'client'
-      ? { id: only.id, name: only.label, area: 'crm' }
-      : subjectParty;
+  const isOne = plans.length === 1 && rows.length === 1;
   return {
     // A share goes on as its part.
     ...(joined === 'share' ? { plans: [plan] } : { plans, joined, varies }),
-    party: party && refTo({ area: areas[0], partyKind, ...party }),
-    document: type && only.type === 'document' ? { tag: 'document', type, id: only.id, typed: only.label } : undefined,
+    ...(isOne && meantBy(plan, rows[0], subjectParty)),
+    listed: plans.length === 1 && rows.length > 1 ? rows.slice(0, PLACES).map((row) => meantBy(plan, row)) : undefined,
   };
 }
 
 // What the next question may lean on. A question that was not understood leaves the earlier context standing.
-export function contextAfter(meaning, answer, { choice: _choice, ...earlier } = {}) {
-  if (answer.kind === 'choice') return { ...earlier, choice: meaning.name && { clues: meaning.clues } };
-  if (answer.kind === 'unclear') return earlier;
+export function contextAfter(meaning, answer, { choice: _choice, isUnanswered: _was, ...earlier } = {}) {
+  if (answer.kind === 'choice')
+    return { ...earlier, isUnanswered: true, choice: meaning.name && { clues: meaning.clues } };
+  if (answer.kind === 'unclear') return { ...earlier, isUnanswered: true };
+  if (answer.kind === 'help') return earlier;
   if (answer.kind !== 'answer' || !answer.result) return {};
   if (meaning.intent === 'query') return afterQuery(meaning, answer);
-  if (meaning.intent === 'brief') return { plans: setting(meaning.client) };
+  if (meaning.intent === 'brief') return { plans: setting(meaning.client), field: meaning.field };
   if (meaning.intent === 'overview') return { plans: setting(undefined, answer.period) };
   if (meaning.intent !== 'document') return {};
   const { document } = meaning;
@@ -41,8 +55,8 @@ export function contextAfter(meaning, answer, { choice: _choice, ...earlier } = 
 }
 
 // A context holds names, so it is withheld with the areas that they came from.
-export const areasIn = ({ plans = [], party, choice }) => [
+export const areasIn = ({ plans = [], party, item, listed = [], choice }) => [
   ...plans.flatMap((plan) => (plan.subject ? areasOf(plan) : plan.refs.map(({ area }) => area))),
-  ...(party ? [party.area] : []),
+  ...[party, item, listed[0]?.party, listed[0]?.item].flatMap((it) => (it ? [it.area] : [])),
   ...(choice?.clues ?? []).flatMap((clue) => clue.matches ?? clue.match ?? []).map(({ area }) => area),
 ];

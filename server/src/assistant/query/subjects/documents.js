@@ -166,6 +166,7 @@ const proposals = documentsOf('proposal', 'proposals', {
 });
 
 const invoices = invoicesOf('salesInvoice', 'invoices');
+const bills = invoicesOf('purchaseInvoice', 'purchases');
 
 // The reports' index of revenue holds the amounts and day of payment of every issued invoice, and is quicker to read
 // than the table. The first condition is spelled as in that index, and the range of clients makes SQLite choose it.
@@ -187,7 +188,7 @@ const indexedInvoices = {
 
 export const DOCUMENT_SUBJECTS = {
   invoices: { ...invoices, stored: [indexedInvoices] },
-  bills: invoicesOf('purchaseInvoice', 'purchases'),
+  bills: { ...bills, refs: { ...bills.refs, costs: (_ctx, id) => sql`"categoryId" = ${id}` } },
   proposals,
   creditNotes: documentsOf('salesReturn', 'invoices', { means: { '!sent': 'draft' } }),
   purchaseReturns: documentsOf('purchaseReturn', 'purchases', { means: { '!sent': 'draft' } }),

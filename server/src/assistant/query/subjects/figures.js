@@ -4,6 +4,7 @@ import { between } from '#server/db/queries.js';
 import {
   BOOKED_AMOUNT,
   BOOKED_TAX,
+  CATEGORY,
   dailyTotalsBetween,
   IS_BOOKED,
   IS_REVENUE,
@@ -11,7 +12,8 @@ import {
   QTY_SCALE,
   signed,
 } from '#server/controllers/books/index.js';
-import { itemSalesBetween } from '#server/controllers/reports/index.js';
+import { categoryNamer } from '#server/controllers/expenses/index.js';
+import { itemSalesBetween, readReport } from '#server/controllers/reports/index.js';
 import { DOCUMENT_ROW } from './documents.js';
 import { plainList } from './lists.js';
 import { clientRefs, day, mentions, money, quantity } from './parts.js';
@@ -127,6 +129,8 @@ export const FIGURE_SUBJECTS = {
     note: 'lessReturns',
     records: 'bills',
     lines: 'bought',
+    refs: { ...clientRefs('partyId'), costs: (_ctx, id) => sql`${CATEGORY} = ${id}` },
+    groups: { category: { column: CATEGORY, namer: categoryNamer } },
     stored: [daily('net', 'expenses'), dailyTax(['purchases'])],
     seeAll: (plan) => plainList('/reports/documents', plan, { booked: 'purchases' }),
   },
@@ -137,10 +141,15 @@ export const FIGURE_SUBJECTS = {
     // Purchases are not booked against clients.
     refs: {},
     row: null,
-    stored: [
-      daily('net', sql`(revenue - expenses)`),
-      dailyTax(['sales', 'purchases'], sql`(case when side = 'sales' then 1 else -1 end)`),
-    ],
+    timeGroups: ['month', 'quarter', 'year'],
+    // The report also counts write-offs and exchange gains.
+    reported: {
+      async net(ctx, { from, to } = {}) {
+        const { rows } = await readReport(ctx, 'profit', { from, to });
+        return rows.map(({ month, profit }) => ({ key: `${month}-01`, sum: profit, count: 1 }));
+      },
+    },
+    stored: [dailyTax(['sales', 'purchases'], sql`(case when side = 'sales' then 1 else -1 end)`)],
   },
   sold: { ...linesOf(IS_REVENUE), areas: ['invoices'], note: 'lessCreditNotes', stored: [itemSales, itemSalesByMonth] },
   bought: { ...linesOf(IS_EXPENSE), areas: ['purchases'], note: 'lessReturns' },

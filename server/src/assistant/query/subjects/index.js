@@ -7,6 +7,7 @@ import { INVENTORY_SUBJECTS } from './inventory.js';
 import { LINE_SUBJECTS } from './lines.js';
 import { payers } from './payers.js';
 import { PAYMENT_SUBJECTS } from './payments.js';
+import { REPORT_SUBJECTS } from './reports.js';
 import { GOODS_WORDS } from '../words/goods.js';
 import { MONEY_WORDS } from '../words/money.js';
 import { PEOPLE_WORDS } from '../words/people.js';
@@ -24,6 +25,7 @@ const DECLARED = {
   ...PAYMENT_SUBJECTS,
   ...CRM_SUBJECTS,
   ...INVENTORY_SUBJECTS,
+  ...REPORT_SUBJECTS,
   payers,
   tickets,
   employees,

@@ -8,6 +8,7 @@ const invoices = [
   named(`~group.age ?noun.invoices|noun.clients|noun.suppliers`, UNPAID),
   named(`noun.payments ~${OWING}|upcoming`),
   named(`${FIGURES} ~${PAY} ~asks.denied ?${TRADE}`),
+  named('noun.invoices verb.pay ~yesNo ~name.client ~asks.oneInvoice !period|rank|ever|not|is|number', UNPAID),
   implied('~verb.owe !of.tax'),
   implied(`${PAY} ~soft.fully ~${PARTIES} !asks.denied`, { ...UNPAID, without: true }),
   implied(`${PAY} ~asks.expected`, { ...UNPAID, dueOnly: true }),
@@ -29,6 +30,7 @@ const earned = [
   named(`${FIGURES} ?${TRADE}|verb.get`),
   named(`noun.invoices ~soft.orFigure ?${TRADE}|${FIGURES} !rank|ask.average|ask.count|is|threshold`),
   named(`~of.tax ?${TRADE}|${FIGURES}|${PAY}|verb.get !noun.invoices|asks.netTax`),
+  named('verb.pay ~outlay|name.costs'),
   implied(`${TRADE} ?${TRADE}`),
   hinted(`~is.inactive ~${PARTIES}`),
   hinted(`~rank.best|rank.biggest|rank.most|rank.smallest ~${PARTIES}`),
@@ -64,6 +66,28 @@ export const MONEY_WORDS = {
   ...onBothSides('collected', 'paidOut', cash),
   ...onBothSides('payments', 'paymentsOut', payments),
   ...onBothSides('creditNotes', 'purchaseReturns', [named(`noun.returns !asks.units`)]),
+  ...onBothSides('owedThen', 'owingThen', [
+    named('verb.owe|is.unpaid ~asks.ofThen ?asOf|of.balance|verb.owe|is.unpaid !of.tax'),
+    named('of.balance ~name.client asOf'),
+  ]),
+  ...onBothSides('salesTaxes', 'purchaseTaxes', [
+    named(`~of.tax ~name.tax|group.rate ?${TRADE}|${FIGURES}|${PAY} !asks.netTax`),
+  ]),
+  taxesDue: {
+    cues: [
+      named(`~of.tax ~asks.netTax ?verb.owe|is.due|of.net|${TRADE}|${PAY}|verb.get`),
+      guessed(`~of.tax ?${TRADE}|${PAY}`),
+    ],
+  },
+  bankLines: {
+    cues: [named('noun.bankLines ?noun.accounts'), implied('~is.unexplained ?noun.accounts|noun.payments')],
+  },
+  cashAhead: {
+    cues: [
+      named('noun.cashAhead ?noun.accounts|soft.cash|asOf'),
+      named('noun.accounts|noun.cashFlow|soft.cash ~asks.expected ?of.balance|asOf|noun.accounts'),
+    ],
+  },
   proposals: {
     cues: [
       named('noun.proposals'),
@@ -75,13 +99,7 @@ export const MONEY_WORDS = {
     ],
   },
   documents: { cues: [named('noun.documents'), hinted('~is.draft')] },
-  profit: {
-    cues: [
-      named(`noun.profit ?${TRADE}|verb.get`),
-      named(`~of.tax ~asks.netTax ?verb.owe|is.due|of.net|${TRADE}|${PAY}|verb.get`),
-      guessed(`~of.tax|verb.earn ?${TRADE}|${PAY}`),
-    ],
-  },
+  profit: { cues: [named(`noun.profit ?${TRADE}|verb.get`), guessed('verb.earn')] },
   cashFlow: { cues: [named('noun.cashFlow ?verb.earn|verb.get')] },
   refunds: { side: 'sales', cues: [named('noun.refunds')] },
   writeOffs: { side: 'sales', cues: [named('noun.writeOffs'), named('noun.writeOffs noun.invoices !ask.count')] },

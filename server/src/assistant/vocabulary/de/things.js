@@ -38,6 +38,9 @@ export const things = {
   'noun.revenue group.month': 'monatsumsatz(e), umsatz{entwicklung|verlauf}',
   'noun.expenses': '[gesamt]ausgaben, kosten, einkaufe',
   'noun.profit': 'gewinn, uberschuss',
+  'noun.cashAhead': 'liquiditats{vorschau|prognose|planung}',
+  'noun.bankLines': '{bank|konto}umsatz(e), kontobewegung(en)',
+  'is.unexplained': `{ungeklart|unzugeordnet}${E}, nicht zugeordnet${E}`,
   'noun.cashFlow': 'cashflow',
 
   'verb.owe': 'schuldet, schulden, schuldig',

@@ -3,9 +3,10 @@ import { actions } from './actions.js';
 import { filler } from './filler.js';
 import { grammar } from './grammar.js';
 import { measures } from './measures.js';
+import { spoken } from './spoken.js';
 import { states } from './states.js';
 import { things } from './things.js';
 import { time } from './time.js';
 
-export const tables = [SIGNS, filler, grammar, time, things, states, measures, actions];
+export const tables = [SIGNS, filler, grammar, time, things, states, measures, actions, spoken];
 export { asides, openers } from './openers.js';

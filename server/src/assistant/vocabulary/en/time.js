@@ -1,13 +1,12 @@
 import { numbered } from '../numbered.js';
 
-const YEAR = '[financial|fiscal|calendar] year';
-
 export const time = {
   'unit.day': 'day(s), d, dys',
   'unit.week': 'week(s), wk(s)',
   'unit.month': '[calendar] month(s), mo, mos, mth(s), mnth(s)',
   'unit.quarter': 'quarter(s), qtr(s)',
-  'unit.year': `${YEAR}(s), yr(s), fy`,
+  'unit.year': '[calendar] year(s), yr(s)',
+  'fiscal unit.year': '{financial|fiscal|tax} year(s), fy',
   'count.2 unit.week': 'fortnight',
   this: 'this, current, present',
   last: 'last, previous, prior, prev, preceding',
@@ -56,7 +55,10 @@ export const time = {
   'yearBefore.month': '[the] {same|this} month [of] {last year|a year ago}, last year [the] same month',
   'yearBefore.quarter': '[the] {same|this} quarter [of] {last year|a year ago}',
   ...Object.fromEntries(
-    ['day', 'week', 'month', 'quarter'].map((unit) => [`unitBefore.${unit}`, `the ${unit} before [that]`]),
+    ['day', 'week', 'month', 'quarter'].map((unit) => [
+      `unitBefore.${unit}`,
+      `the ${unit} {before|prior} [that|to that], [the] {previous|prior|preceding} ${unit}`,
+    ]),
   ),
   'versus yearBefore.period': 'yoy, year {on|over} year',
   ordinal: 'st, nd, rd, th',

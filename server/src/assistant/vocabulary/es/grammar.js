@@ -49,7 +49,8 @@ export const grammar = {
   ...Object.fromEntries(
     Object.entries({ week: 'semana', month: 'mes', quarter: 'trimestre', year: 'año' }).flatMap(([unit, word]) => [
       [`this unit.${unit}`, `{este|esta} ${word}, ${word} {actual|en curso}, del ${word} [actual|en curso]`],
-      [`last unit.${unit}`, `[del] ${word} {pasado|pasada|anterior}`],
+      [`last unit.${unit}`, `[del] ${word} {pasado|pasada}`],
+      [`unitBefore.${unit}`, `[del] ${word} anterior`],
       [`next unit.${unit}`, `[del] ${word} {que viene|proximo|proxima|siguiente}`],
       [`this unit.${unit} soFar`, `lo que va {de|del} ${word}`],
     ]),

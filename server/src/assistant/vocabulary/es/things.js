@@ -35,6 +35,9 @@ export const things = {
   'noun.revenue': 'ingresos, ventas, facturacion, cifra de negocio',
   'noun.expenses': 'gasto(s), compras',
   'noun.profit': 'beneficio(s), ganancia(s), utilidad(es)',
+  'noun.cashAhead': 'prevision de {tesoreria|caja}',
+  'noun.bankLines': 'movimiento(s) [bancario|bancarios]',
+  'is.unexplained': 'sin {conciliar|explicar}',
   'noun.cashFlow': 'flujo de caja',
 
   'verb.owe': `debe, deben, adeuda, adeudan, deuda(s), adeudad${A}, debiendo, debido`,

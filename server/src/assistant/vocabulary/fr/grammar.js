@@ -53,7 +53,8 @@ export const grammar = {
     Object.entries({ week: 'semaine', month: 'mois', quarter: 'trimestre', year: '{annee|an}' }).flatMap(
       ([unit, word]) => [
         [`this unit.${unit}`, `{ce|cette} ${word} [ci], ${OF} ${word} en cours, {du|de l|de la|sur l} ${word}`],
-        [`last unit.${unit}`, `${OF} ${word} {dernier|derniere|passe|passee|precedent|precedente}`],
+        [`last unit.${unit}`, `${OF} ${word} {dernier|derniere|passe|passee}`],
+        [`unitBefore.${unit}`, `${OF} ${word} {precedent|precedente|d avant}`],
         [`next unit.${unit}`, `${OF} ${word} {prochain|prochaine}`],
         [`this unit.${unit} soFar`, `depuis le debut {de l|de la|du} ${word}`],
       ],

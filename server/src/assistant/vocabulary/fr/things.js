@@ -50,6 +50,9 @@ export const things = {
   'noun.revenue': 'chiffre d {affaires|affaire}, ca, ventes, revenu(s), recettes',
   'noun.expenses': 'depenses, achats, charges, frais',
   'noun.profit': 'benefice(s), resultat',
+  'noun.cashAhead': 'prevision(s) de tresorerie',
+  'noun.bankLines': '{operations|lignes} bancaires',
+  'is.unexplained': `non {rapproche|explique}${E}, a rapprocher`,
   'noun.cashFlow': 'flux de tresorerie',
 
   'is.unpaid': `impaye${E}, en attente de {paiement|reglement}, en souffrance, a {regler|encaisser},
