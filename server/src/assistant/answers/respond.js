@@ -55,9 +55,10 @@ function notUnderstood(ctx, meaning, question) {
   const isQuotable = words.length > 0 && words.every((word) => question.includes(word)) && (partial || unknown.length);
   const quoted = words.map((word) => say(ctx, 'quoted', { word })).join(', ');
   const isName = unknown.length > 0 && unknown.every((clue) => clue.isProper && is(clue, 'unknown'));
-  if (near.suggestions.length && !isName) return offering(isQuotable ? 'near.words' : 'near.all', { words: quoted });
+  if (near.suggestions.length)
+    return offering(isQuotable ? `near.${isName ? 'name' : 'words'}` : 'near.all', { words: quoted });
   const key = isQuotable ? `unclear.${isName ? 'name' : 'words'}` : 'unclear.all';
-  return { ...withoutData(ctx, 'unclear', say(ctx, key, { words: quoted }), partial?.subject), ...near };
+  return withoutData(ctx, 'unclear', say(ctx, key, { words: quoted }), partial?.subject);
 }
 
 // The areas that a question is about, as far as it was understood.

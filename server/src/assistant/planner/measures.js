@@ -21,7 +21,7 @@ function namesOf(clue, { subject, states }) {
     return is(clue, 'of.gross') ? ['balance'] : [];
   if (subject === 'items' && is(clue, 'of.hours')) return ['price'];
   // What sales came to is neither their cost nor the price of one.
-  return subject === 'sold' && is(clue, 'of.cost of.price of.balance')
+  return ['sold', 'revenue'].includes(subject) && is(clue, 'of.cost of.price of.balance')
     ? []
     : [nameOf(clue), ...(ALSO[nameOf(clue)] ?? [])];
 }

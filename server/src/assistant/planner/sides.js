@@ -42,6 +42,8 @@ function sideByVerb(clues, partyKind) {
 // "Sales" or "purchases": who owes whom, and whose invoices are meant.
 export function sideOf(clues, usual = 'sales') {
   const partyKind = clues.find('name.client')?.match.partyKind;
+  // A customer's purchases are the firm's sales.
+  if (partyKind === 'customer' && clues.has('soft.orFigure')) return 'sales';
   if (clues.has('side.sales noun.revenue noun.proposals')) return 'sales';
   if (clues.has('side.purchases noun.expenses noun.suppliers')) return 'purchases';
   const byVerb = sideByVerb(clues, partyKind);

@@ -9,6 +9,7 @@ const invoices = [
   named(`noun.payments ~${OWING}|upcoming`),
   named(`${FIGURES} ~${PAY} ~asks.denied ?${TRADE}`),
   named('noun.invoices verb.pay ~yesNo ~name.client ~asks.oneInvoice !period|rank|ever|not|is|number', UNPAID),
+  named('noun.payments verb.pay ~soft.fully ~name.client', UNPAID),
   implied('~verb.owe !of.tax'),
   implied(`${PAY} ~soft.fully ~${PARTIES} !asks.denied`, { ...UNPAID, without: true }),
   implied(`${PAY} ~asks.expected`, { ...UNPAID, dueOnly: true }),

@@ -5,6 +5,7 @@ export const PEOPLE_WORDS = {
     implied('~of.credit ?noun.clients|noun.suppliers'),
     implied('verb.add ~who !noun'),
     hinted('noun.clients|noun.suppliers'),
+    named('noun.clients is.won ~is.new'),
     hinted('~name.tag'),
   ]),
   inquiries: { cues: [named('noun.inquiries'), hinted('~is.spam'), guessed('~is.new|is.handled|is.lost')] },

@@ -21,5 +21,12 @@ export const spoken = {
   'noun.expenses': 'spend total, running costs, business costs',
   'noun.writeOffs': '{write|wrote|written} {anything|any|something} off',
   'no is.paidLate': 'always {pay|pays|paid} [us|me] on time',
+  'noun.followUps':
+    '{calls|call} to {make|return}, {people|clients|customers} to {call|ring}, calls {do|should} {i|we} [need to|have to] make',
+  'is.accepted': 'say yes [to], go ahead with, went for',
+  'is.declined': 'say no [to]',
+  'is.won': '{turn|turned} into {jobs|work|business|sales|orders}',
+  'not is.assigned': '{nobody|no one} [has|is] {picked up|taken|working on|assigned to|owns}',
+  'rank.biggest noun.expenses group.category': '{biggest|largest|main} {cost|outgoing|expense category}',
   'of.daysOverdue': 'how {late|overdue|far overdue}',
 };

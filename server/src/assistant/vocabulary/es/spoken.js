@@ -35,6 +35,8 @@ export const spoken = {
   'noun.returns': `devuelt${A}, devolvieron, factura(s) {rectificativa|rectificativas}, factura(s) de abono`,
   'noun.writeOffs': 'incobrable(s)',
   'verb.collect': 'entrando, entrada(s) de dinero, ingresaron, cobraron',
+  'we verb.sell': 'vendo',
+  when: 'desde cuando, para cuando',
   'verb.issue': 'envie, mande, saque, sacado, realizad{o|os|as}',
   'verb.buy': 'pedido por, pidieron, encargado',
   'verb.earn': 'deja, dejo, dejado, aporta, aportado, sacamos',

@@ -46,6 +46,7 @@ export const spoken = {
   'is.pending': `{attendent|attend} [encore|toujours] [une] {reponse|validation|signature|retour}, en suspens,
     en attente {d acceptation|de validation|de signature|d une reponse}`,
   'is.unpaid': `non {paye|regle|solde|encaisse}${E}, pas [encore] {ete paye|ete regle}${E}`,
+  'is.expiring': '[arrive|arrivent] a expiration',
   'is.unpaid is.due': '{reste|restent} a {payer|regler}',
   'is.due': 'reverser, a reverser, declarer, a declarer, aux impots',
   'is.lowStock': `{manque|manquent}, {va|vont} manquer, presque epuise${E}, {sous le|en dessous du} {seuil|minimum} [de reapprovisionnement],
