@@ -141,6 +141,42 @@ test('“how do I” is answered from the guide, with its screen', async () => {
   assert.equal((await ask('How do I knit a jumper?')).kind, 'unclear');
 });
 
+test('categories, named taxes, fiscal years and other currencies give the figures of the reports', async () => {
+  const firm = await server.newOwner();
+  await firm.patch('/workspace', { fiscalYearStart: '04-01' });
+  const { id: partyId } = await addClient(firm);
+  const taxIds = [];
+  for (const [name, rate] of Object.entries({ GST: 5, PST: 7 }))
+    taxIds.push((await firm.post('/tax-rates', { name, rate })).id);
+  await addIssued(firm, [{ description: 'Work', qty: 1, unitPrice: 10_000, taxIds }], {
+    partyId,
+    issueDate: '2026-06-01',
+  });
+  await addIssued(firm, [line(1, 1000)], { partyId, issueDate: '2026-02-01', currency: 'EUR', exchangeRate: 1.5 });
+  await firm.post('/expenses', { total: 4000, date: '2026-07-01', description: 'July', categoryId: 'rent' });
+  await firm.post('/expenses', { total: 500, date: '2026-07-02', description: 'Glue', categoryId: 'materials' });
+  const expected = {
+    'how much GST did we charge': 500,
+    'how much tax did we charge': 1200,
+    'profit this financial year': 5500,
+    'revenue last fiscal year': 1500,
+    'unpaid invoices in euros': 1500,
+    'how much were we owed at the end of March': 1500,
+    'how much did we spend on rent': 4000,
+    'what is our biggest cost': 4000,
+    'cash forecast': (await firm.get('/reports/cash-ahead')).balance,
+  };
+  for (const [question, amount] of Object.entries(expected))
+    assert.equal((await askAfresh(firm, question)).result?.amount, amount, question);
+  assert.deepEqual(labelsOf((await askAfresh(firm, 'tax by rate')).result.rows), ['PST 7%', 'GST 5%']);
+  assert.equal((await askAfresh(firm, 'unexplained bank lines')).result.count, 0);
+});
+
+test('two periods of a breakdown stand side by side in each row', async () => {
+  const { rows } = await resultOf('revenue by client in December vs October');
+  assert.equal(rows.find(({ id }) => id === harbour.id).detail, 'October 2026: $100.00');
+});
+
 test('a tag that nothing declares is found', () => {
   const subject = completed({ words: { cues: [named('noun.tikets ~is.open')] }, states: { open: {} } });
   assert.deepEqual(unknownTags([subject], ['noun.tickets', 'is.open']), ['noun.tikets', 'noun.tickets']);

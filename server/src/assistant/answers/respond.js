@@ -63,7 +63,8 @@ function notUnderstood(ctx, meaning, question) {
 
 // The areas that a question is about, as far as it was understood.
 export function areasAskedAbout(meaning) {
-  const { intent, plans, partial, document, pending, field, client } = meaning;
+  const { intent, plans, document, pending, field, client, near } = meaning;
+  const partial = meaning.partial ?? near?.[0]?.plans?.[0];
   if (pending) return areasAskedAbout(pending);
   if (intent === 'document') return [areaOf(document)];
   if (intent === 'brief') return [field ? 'crm' : client.area];

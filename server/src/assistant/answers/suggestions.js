@@ -32,3 +32,7 @@ export function suggestionsFor(ctx, most, subject) {
     .slice(0, most)
     .map(([name]) => say(ctx, `ask.${name}`));
 }
+
+// The app's own questions are whole, whatever was asked before them.
+export const isSuggested = (ctx, question) =>
+  Object.values(say(ctx, 'ask', { returnObjects: true })).includes(question);

@@ -100,7 +100,7 @@ function asWhole(list, { alone, within }, { isRelated, isFirmWide, isOfThose }) 
   }
   if (!timed.plans || agree(timed, alone)) return offering(alone, moved);
   const looksBack = has(list, 'tense.past of.tax') || (SUBJECTS[alone.plans[0].subject].isFigure && !has(list, 'rank'));
-  if (!looksBack) return has(list, 'rank') ? torn(list, timed, alone) : offering(alone, timed);
+  if (!looksBack) return has(list, 'rank') && !isFirmWide ? torn(list, timed, alone) : offering(alone, timed);
   return keepsNames ? torn(list, moved, timed, alone) : offering(timed, alone);
 }
 

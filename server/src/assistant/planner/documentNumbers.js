@@ -62,7 +62,7 @@ export function withDocuments(clues, { tokens }) {
   const isSerial = (number) =>
     Number.isInteger(number.value) && !number.isMoney && /^\d+$/.test(tokens[number.first].word);
   return rewriteAll(clues, [
-    [['name'], ({ first }) => tokens[first].name.document && { tag: 'document', ...tokens[first].name.document }],
+    [['name'], ({ first }) => tokens[first].name?.document && { tag: 'document', ...tokens[first].name.document }],
     [
       ['noun.invoices noun.proposals noun.returns', 'side?', 'hash no?', 'number'],
       (noun, _, hash, number, { after }) =>

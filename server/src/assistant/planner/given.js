@@ -1,4 +1,4 @@
-import { mentionOf, nameFinder } from '../query/directories.js';
+import { inCurrency, mentionOf, nameFinder } from '../query/directories.js';
 import { flawOf, planOf } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { fold } from '#domain/text.js';
@@ -17,6 +17,7 @@ export class NeedsChoice extends Error {
 
 async function matchOf(ctx, { kind, id, name }, chosenIds) {
   const typed = id || name || '';
+  if (kind === 'currency') return inCurrency(typed.toUpperCase());
   if (kind === 'tag') return { id: fold(typed), name: typed, area: 'crm' };
   if (['place', 'wording', 'costs', 'tax'].includes(kind)) return typed && mentionOf(ctx, kind, typed);
   const found = id ? [await nameFinder(ctx).withId(id)] : await recordsNamed(ctx, typed);

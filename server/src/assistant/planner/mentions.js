@@ -4,7 +4,7 @@ import { is } from './clues.js';
 import { withoutPlural } from './tokens.js';
 
 const SHORTEST = 3;
-const WITH_LINES = ['revenue', 'expenses', 'sold', 'bought', 'invoices', 'bills', 'proposals'];
+const WITH_LINES = ['revenue', 'expenses', 'sold', 'bought', 'invoices', 'bills', 'proposals', 'paidOut'];
 
 function kindOf(run, before, after, { subject }) {
   if (is(before, 'in') || is(after, 'noun.clients') || SUBJECTS[subject].lists)

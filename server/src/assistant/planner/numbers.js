@@ -3,6 +3,7 @@ import { daysBetween } from '#domain/dates.js';
 import { LIMITS } from '#domain/limits.js';
 import { readNumber } from '#domain/numbers.js';
 import { moved } from '../query/calendar.js';
+import { inCurrency } from '../query/directories.js';
 import { is, nameOf, rewriteAll } from './clues.js';
 
 const MOST_UNITS_OF_TIME = 3000;
@@ -38,6 +39,7 @@ function numberRules({ question, tokens, language, today, currency, decimals }) 
     ],
     // "In euros" is harmless only to a workspace that counts in them.
     [['currency'], (word) => currency.includes(nameOf(word)) && { tag: 'money' }],
+    [['currency'], (word) => nameOf(word).length === 3 && { tag: 'name.currency', match: inCurrency(nameOf(word)) }],
     [
       ['number'],
       (number, { before, after }) =>

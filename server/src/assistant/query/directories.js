@@ -70,6 +70,8 @@ function looselyHolding(word) {
   return either(patterns.map((pattern) => sql`' ' || "searchText" || ' ' like ${pattern}`));
 }
 
+export const inCurrency = (code) => ({ kind: 'currency', id: code, name: code, area: DOCUMENT_AREAS });
+
 // The one category of expenses in use whose id, or a word of whose name, is the text.
 async function categoryMentioned(ctx, text) {
   if (!ctx.can('purchases')) return undefined;

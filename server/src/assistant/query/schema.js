@@ -9,7 +9,16 @@ const name = () => text(64);
 const MOST_AMOUNT = 1e13;
 
 const ref = object({
-  kind: choice([...Object.keys(DIRECTORIES), 'manager', 'tag', 'place', 'wording', 'costs', 'tax']).required(),
+  kind: choice([
+    ...Object.keys(DIRECTORIES),
+    'manager',
+    'tag',
+    'place',
+    'wording',
+    'costs',
+    'tax',
+    'currency',
+  ]).required(),
   id: text(),
   name: text(),
   excluded: flag(),

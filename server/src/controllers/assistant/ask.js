@@ -1,6 +1,6 @@
 import { say } from '#server/assistant/answers/reading.js';
 import { choice, questionFor, respond } from '#server/assistant/answers/respond.js';
-import { suggestionsFor } from '#server/assistant/answers/suggestions.js';
+import { isSuggested, suggestionsFor } from '#server/assistant/answers/suggestions.js';
 import { askModel } from '#server/assistant/model/converse.js';
 import { checkWords } from '#server/assistant/planner/checkWords.js';
 import { meaningOfPlan, NeedsChoice, UnsoundPlan } from '#server/assistant/planner/given.js';
@@ -40,7 +40,7 @@ async function answerToPlan(ctx, { plan, chosenIds }) {
 }
 
 async function answerToQuestion(ctx, input, last) {
-  const meaning = await understand(ctx, input, last?.context);
+  const meaning = await understand(ctx, input, isSuggested(ctx, input.question) ? undefined : last?.context);
   const own = await respond(ctx, meaning, input.question);
   // Between two whole readings, the user chooses and not the model.
   const isForModel = own.kind === 'unclear' && ctx.providers.model && !meaning.isTorn && meaning.intent !== 'guide';

@@ -70,6 +70,7 @@ const documentsOf = (type, area, { states, measures, dates, listed = [], ...rest
   states: { ...UNISSUED, ...states },
   refs: {
     ...clientRefs('partyId'),
+    currency: (_ctx, code) => sql`currency = ${code}`,
     item: (ctx, id) => hasLine(ctx, sql`"itemId" = ${id}`),
     wording: (ctx, text) => hasLine(ctx, mentions('description', text)),
   },

@@ -29,6 +29,18 @@ const rowOf = (table, column, term) => ({
   }),
 });
 
+const MONEY_REFS = { ...clientRefs('partyId'), account: 'bankAccountId' };
+
+// Money that went out is of its bill's category.
+const withCosts = (subject) => ({
+  ...subject,
+  refs: {
+    ...MONEY_REFS,
+    costs: (ctx, id) =>
+      sql`"documentId" in ${ctx.db.selectFrom('documents').select('id').where('categoryId', '=', id)}`,
+  },
+});
+
 function paymentsOf(side, area, figure) {
   const methods = methodsOf(sql`method`);
   return {
@@ -41,7 +53,7 @@ function paymentsOf(side, area, figure) {
     ...methods,
     states: { ...methods.states, ...statesOf('status', ['pending', 'failed'], { alone: true }) },
     means: { declined: 'failed' },
-    refs: { ...clientRefs('partyId'), account: 'bankAccountId' },
+    refs: MONEY_REFS,
     row: rowOf('payments', 'method', 'method'),
     seeAll: (plan) => plainList('/payments', plan, { side }),
   };
@@ -53,7 +65,7 @@ const cashOf = (where, cash = 'cash') => ({
   measures: { amount: money(cash) },
   dates: { paid: day('date') },
   ...methodsOf(lookUp('payments', 'method', 'ledgerEntries.paymentId')),
-  refs: { ...clientRefs('partyId'), account: 'bankAccountId' },
+  refs: MONEY_REFS,
   row: null,
 });
 
@@ -67,14 +79,19 @@ export const PAYMENT_SUBJECTS = {
     stored: [daily('amount', 'collected', 'paid')],
     seeAll: (plan) => plan.refs.length === 0 && plainList('/reports/collections', plan),
   },
-  paidOut: { ...cashOf(sql`side = 'purchases'`), areas: ['purchases'], note: 'lessRefunds', records: 'paymentsOut' },
+  paidOut: withCosts({
+    ...cashOf(sql`side = 'purchases'`),
+    areas: ['purchases'],
+    note: 'lessRefunds',
+    records: 'paymentsOut',
+  }),
   cashFlow: {
     ...cashOf(sql`1 = 1`, sql`(case when side = 'sales' then cash else -cash end)`),
     areas: ['invoices', 'purchases'],
     note: 'collectedLessPaidOut',
   },
   payments: paymentsOf('sales', 'invoices', 'collected'),
-  paymentsOut: paymentsOf('purchases', 'purchases', 'paidOut'),
+  paymentsOut: withCosts(paymentsOf('purchases', 'purchases', 'paidOut')),
   refunds: {
     ...cashOf(sql`side = 'sales' and ${REFUND_KINDS}`, sql`(-cash)`),
     isFigure: false,

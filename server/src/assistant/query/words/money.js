@@ -31,7 +31,6 @@ const earned = [
   named(`${FIGURES} ?${TRADE}|verb.get`),
   named(`noun.invoices ~soft.orFigure ?${TRADE}|${FIGURES} !rank|ask.average|ask.count|is|threshold`),
   named(`~of.tax ?${TRADE}|${FIGURES}|${PAY}|verb.get !noun.invoices|asks.netTax`),
-  named('verb.pay ~outlay|name.costs'),
   implied(`${TRADE} ?${TRADE}`),
   hinted(`~is.inactive ~${PARTIES}`),
   hinted(`~rank.best|rank.biggest|rank.most|rank.smallest ~${PARTIES}`),
