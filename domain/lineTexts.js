@@ -8,3 +8,9 @@ export const ratesText = ({ taxes }, { percent }) => taxes.map(({ rate }) => per
 export const isUntaxedBy = (tax) => Boolean(tax) && !['standard', 'zero'].includes(tax.category);
 export const taxText = (line, formats) =>
   !line.taxRate && isUntaxedBy(line.taxes[0]) ? line.taxes[0].name : ratesText(line, formats);
+
+// Whether an optional line, or a line of a package, is in the total.
+export function choiceText({ packageName, selected }, { t }) {
+  const state = selected ? 'Included' : 'Excluded';
+  return packageName ? t(`proposals:package${state}`, { name: packageName }) : t(`pdf:optional${state}`);
+}

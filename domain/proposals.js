@@ -1,5 +1,6 @@
+import { addDays } from './dates.js';
 import { isExpired } from './documents.js';
-import { priceDocument } from './pricing/index.js';
+import { countedPackageOf, packageNamesOf, priceDocument, withPackage } from './pricing/index.js';
 
 export const STAGES = ['draft', 'sent', 'viewed', 'accepted', 'invoiced', 'declined', 'expired'];
 
@@ -10,11 +11,25 @@ export function whyClosed(proposal, today) {
   return isExpired(proposal, today) ? 'expired' : null;
 }
 
-// The lines and totals once exactly these optional lines are ticked.
+// The lines and totals once exactly these optional lines are ticked. Any line of a package stands for all of it, and
+// with none of them the package stays.
 export function withChoice(proposal, lineIds) {
   const chosen = new Set(lineIds);
   const lines = proposal.lines.map((line) => ({ ...line, selected: line.optional && chosen.has(line.id) }));
-  return { ...proposal, ...priceDocument(lines, proposal) };
+  const [picked = countedPackageOf(proposal.lines)] = packagesAmong(proposal.lines, lineIds);
+  return { ...proposal, ...priceDocument(withPackage(lines, picked), proposal) };
+}
+
+export const packagesAmong = (lines, lineIds) => packageNamesOf(lines.filter((line) => lineIds.includes(line.id)));
+
+// Each package with the whole proposal's total if it is picked, and a `lineId` that picks it.
+export function packagesOf({ lines, ...pricing }) {
+  return packageNamesOf(lines).map((name) => ({
+    name,
+    lineId: lines.find((line) => line.packageName?.trim() === name).id,
+    isCounted: name === countedPackageOf(lines),
+    total: priceDocument(withPackage(lines, name), pricing).total,
+  }));
 }
 
 export const chosenLineIds = ({ lines }) => lines.filter((line) => line.selected).map((line) => line.id);
@@ -23,4 +38,12 @@ export const chosenLineIds = ({ lines }) => lines.filter((line) => line.selected
 export function winRateOf({ accepted, invoiced, declined, expired }) {
   const decided = accepted + invoiced + declined + expired;
   return decided ? (accepted + invoiced) / decided : null;
+}
+
+const [DAYS_TO_FOLLOW_UP, DAYS_OF_WARNING] = [7, 3];
+
+// The days from which an unanswered proposal is chased: never that of its sending, and before it expires.
+export function chaseDaysOf({ sentOn, dueDate }) {
+  const remindOn = [addDays(dueDate, -DAYS_OF_WARNING), addDays(sentOn, 1)].sort()[1];
+  return { remindOn, followUpOn: [addDays(sentOn, DAYS_TO_FOLLOW_UP), remindOn].sort()[0] };
 }

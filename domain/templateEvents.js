@@ -62,6 +62,12 @@ export const TEMPLATE_EVENTS = {
   recurringFailed: notification('documents', 'client.name schedule.date schedule.problem'),
 
   // Proposals
+  proposalConfirmed: email('proposals', 'client.name proposal.number proposal.total proposal.answeredBy proposal.link'),
+  proposalConfirmedWithDeposit: email(
+    'proposals',
+    'client.name proposal.number proposal.total proposal.answeredBy invoice.number invoice.balance invoice.link',
+  ),
+  proposalExpiring: email('proposals', 'client.name proposal.number proposal.total proposal.expiryDate proposal.link'),
   documentIssued: notification('proposals', 'client.name document.type document.number document.total'),
   documentViewed: notification('proposals', 'client.name document.type document.number document.total'),
   proposalAccepted: notification('proposals', 'client.name proposal.number proposal.total proposal.answeredBy'),

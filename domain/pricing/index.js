@@ -10,6 +10,7 @@ export {
   PRICE_UNITS,
   typedPartOf,
 } from './line.js';
+export { countedPackageOf, packageNamesOf, withPackage } from './packages.js';
 export { priceDocument, pricingOptionsOf, usualPricing } from './priceDocument.js';
 export { leftToReturn, priceReturn, withReturned } from './returns.js';
 export { shareOut, TAX_ROUNDINGS } from './rounding.js';

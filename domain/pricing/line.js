@@ -41,6 +41,7 @@ export const LINE_FIELDS = {
   taxIds: { shape: ['string'], input: taxIds(), blank: [], internal: true },
   optional: { shape: 'boolean', input: flag(), blank: false },
   selected: { shape: 'boolean', input: flag(), blank: false },
+  packageName: { shape: 'string', input: text(60), blank: '' },
   sourceLineId: { shape: 'string', input: id(), blank: null, internal: true },
   // Quantity times price, less the line's own discount: with tax where prices include it.
   lineTotal: { shape: 'integer' },

@@ -1,6 +1,7 @@
 import { sideOf } from '../documents.js';
 import { percentOf } from '../money.js';
 import { isCarried, isCounted, isHeading } from './line.js';
+import { withOnePackage } from './packages.js';
 import { lineTotalOf, shareOut, taxing } from './rounding.js';
 import { summaryOf } from './sums.js';
 import { rateOf, unnamedTax } from './taxes.js';
@@ -33,7 +34,8 @@ function carriedFigures({ kind, amount, tax, discountShare = 0 }, { pricesInclud
 
 // The one pricing function: answers { lines, taxes, discountTotal, subtotal, taxTotal, total }.
 // A line brings its `taxes`, or else a bare `taxRate`. `document` is anything that has the options above.
-export function priceDocument(typedLines, document = {}) {
+export function priceDocument(givenLines, document = {}) {
+  const typedLines = withOnePackage(givenLines);
   const options = pricingOptionsOf(document);
   const lineTotals = typedLines.map((line) => (isCarried(line) || isHeading(line) ? 0 : lineTotalOf(line)));
   const weights = typedLines.map((line, at) => (isCounted(line) ? lineTotals[at] : 0));

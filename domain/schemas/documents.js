@@ -53,6 +53,7 @@ export const documentSchema = object({
   introduction: longText(),
   terms: longText(),
   depositPercent: percent().nullable(),
+  files: list(object({ url: uploadUrl().required() }), LIMITS.proposalFiles),
 });
 
 // With no lines, everything that is left is returned. A line has a quantity, or one of the amounts.

@@ -30,6 +30,7 @@ export const stepOptionsSchema = object({
 export const reminderSettingsSchema = object({
   enabled: flag(),
   steps: list(integer(-LIMITS.reminderDays, LIMITS.reminderDays), LIMITS.reminderSteps).min(1),
+  remindsOfProposals: flag(),
   stepOptions: list(stepOptionsSchema, LIMITS.reminderSteps),
 });
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { SIGNING_SCRIPT } from '#server/pages/document/signature.js';
 import { newPortalUser, newStaff } from './support/caller.js';
 import { startMailServer } from './support/mailServer.js';
 import { addClient, line, send } from './support/records.js';
@@ -78,7 +79,7 @@ test('markup typed into the form stays text, and a refused form keeps the typing
   const { proposal } = await owner.post(`/inquiries/${inquiry.id}/proposal`);
   await send(owner, proposal);
   const shared = await fetch((await owner.post(`/documents/${proposal.id}/share-link`)).url);
-  assert.doesNotMatch(await shared.text(), /<script|<img src=x/);
+  assert.doesNotMatch((await shared.text()).replace(SIGNING_SCRIPT.markup.text, ''), /<script|<img src=x/);
 });
 
 test('the form refuses a flood from one address, and keeps what was typed', async () => {

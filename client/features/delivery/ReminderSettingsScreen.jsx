@@ -107,6 +107,14 @@ function Settings({ settings }) {
         ) : null}
       </Section>
       <Text variant="detail">{t('reminders.rules')}</Text>
+      <SwitchInput
+        writes
+        disabled={!mayEdit}
+        label={t('proposals:expiryReminder.label')}
+        help={t('proposals:expiryReminder.help')}
+        value={settings.remindsOfProposals}
+        onChange={(remindsOfProposals) => save.run({ remindsOfProposals })}
+      />
       {can('templates') ? <MenuRow icon="create-outline" label={t('reminders.wording')} href="/templates" /> : null}
       {editing.value ? (
         <StepOptionsSheet

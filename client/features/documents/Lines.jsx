@@ -22,7 +22,9 @@ export function LineSummary({ line, numberOfLines, includesTax }) {
       `${[decimal(line.qty) || '?', line.unit].filter(Boolean).join(' ')} × ${priceText(line, { money, decimal }) || '?'}`,
     line.discount && t('line.discountOf', { percent: decimal(line.discount) }),
     includesTax && line.taxRate ? t('line.including', { tax }) : tax,
-    line.optional && t(line.selected ? 'line.optionalChosen' : 'line.optional'),
+    line.packageName
+      ? t(line.selected ? 'line.inPackageChosen' : 'line.inPackage', { name: line.packageName })
+      : line.optional && t(line.selected ? 'line.optionalChosen' : 'line.optional'),
   ];
   return (
     <View className="gap-0.5">

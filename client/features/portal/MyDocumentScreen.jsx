@@ -28,7 +28,7 @@ import { InCurrency, useFormat } from '@/store';
 import { MyAnswer } from './MyAnswer';
 import { MyBadge, MyDocumentRow } from './MyDocumentRow';
 import { Instructions, PaySheet, PendingNotice } from './PaySheet';
-import { openMyEInvoice, openMyPdf, refreshAll, useMyDocument } from './queries';
+import { myFileUrl, openMyEInvoice, openMyPdf, refreshAll, useMyDocument } from './queries';
 import { ReceiptRow } from './ReceiptsScreen';
 
 const CLOSED_TONES = { accepted: 'good', declined: 'bad', expired: 'waiting', superseded: 'waiting' };
@@ -86,7 +86,7 @@ function Detail({ document }) {
       </LinesCard>
       <SmallPrint text={standingWordingOf(document, document.parties.firm)} />
       <Note label={t('documents:notes')} text={document.notes} />
-      {isProposal ? <Terms proposal={document} /> : null}
+      {isProposal ? <Terms proposal={document} urlOf={({ id }) => myFileUrl(document, id)} /> : null}
       <Instalments document={document} />
       {document.payable ? <Instructions invoice={document} /> : null}
       <Rows

@@ -7,6 +7,7 @@ export const useMyProposals = (filters) => usePagedList('/portal/proposals', fil
 export const useMyDocument = (id) => useRecord(id && `/portal/documents/${id}`);
 export const useMyDocumentAction = (id) => useWrite((action, body) => post(`/portal/documents/${id}/${action}`, body));
 export const openMyEInvoice = ({ id, number }) => openFile(`/portal/documents/${id}/e-invoice`, `${number}.xml`);
+export const myFileUrl = ({ id }, fileId) => `/portal/documents/${id}/files/${fileId}`;
 export const openMyPdf = ({ id, number }) => openFile(`/portal/documents/${id}/pdf`, `${number}.pdf`);
 
 export const useMyAccount = (isOn) => useRecord(isOn ? '/portal/account' : null);

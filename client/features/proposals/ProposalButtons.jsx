@@ -5,7 +5,7 @@ import { whyClosed } from '#domain/proposals.js';
 import { nameOf } from '#domain/numbering.js';
 import { Button, useSheet } from '@/components';
 import { useDocumentAction } from '@/features/documents/queries';
-import { toast, useCan, useFormat } from '@/store';
+import { toast, useCan, useFormat, useMe } from '@/store';
 import { AcceptSheet, DeclineSheet } from './AnswerSheets';
 import { DepositSheet } from './DepositSheet';
 import { useJob } from './queries';
@@ -27,6 +27,7 @@ export const ButtonRow = ({ children }) => <View className="flex-row flex-wrap g
 function AnswerButtons({ proposal, isExpired, instead }) {
   const { t } = useTranslation('proposals');
   const [action, accepting, declining] = [useDocumentAction(), useSheet(), useSheet()];
+  const { mailAvailable } = useMe();
   const answering = (name) => ({
     proposal,
     name: proposal.partyName,
@@ -36,7 +37,12 @@ function AnswerButtons({ proposal, isExpired, instead }) {
     <ButtonRow>
       <Button writes variant="secondary" title={t('markDeclined')} onPress={declining.show} className="grow" />
       {isExpired ? instead : <Button writes title={t('markAccepted')} onPress={accepting.show} className="grow" />}
-      <AcceptSheet {...accepting.props} {...answering('accept')} nameLabel={t('answer.acceptedBy')} />
+      <AcceptSheet
+        asksToEmail={mailAvailable}
+        {...accepting.props}
+        {...answering('accept')}
+        nameLabel={t('answer.acceptedBy')}
+      />
       <DeclineSheet {...declining.props} {...answering('decline')} nameLabel={t('answer.declinedBy')} />
     </ButtonRow>
   );

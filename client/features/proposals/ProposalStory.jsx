@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { isUnpaid } from '#domain/documents.js';
 import { depositAskedFor } from '#domain/pricing/index.js';
-import { Card, KeyValue, Notice } from '@/components';
+import { packagesOf } from '#domain/proposals.js';
+import { Card, KeyValue, Notice, Section } from '@/components';
 import { Note } from '@/features/documents/Lines';
 import { useHistory } from '@/features/documents/queries';
 import { useCan, useFormat } from '@/store';
+import { FileList } from './Files';
+import { PackageTotals } from './Packages';
 import { useJob } from './queries';
+import { Signed } from './Signature';
 
 const opening = (label, id) => ({ label, href: `/documents/${id}` });
 
@@ -81,13 +85,14 @@ export function ProposalStory({ document }) {
 }
 
 // Below the lines. `unbilled` is given once deposits have billed a part.
-export function Terms({ proposal, unbilled }) {
+export function Terms({ proposal, unbilled, urlOf }) {
   const { t } = useTranslation('proposals');
   const { money, decimal } = useFormat();
   const asked = depositAskedFor(proposal);
   const hasUnbilled = unbilled !== undefined;
   return (
     <>
+      {proposal.status === 'accepted' ? null : <PackageTotals packages={packagesOf(proposal)} />}
       {asked || hasUnbilled ? (
         <Card>
           <KeyValue
@@ -97,7 +102,13 @@ export function Terms({ proposal, unbilled }) {
           <KeyValue label={t('deposit.unbilled')} value={hasUnbilled ? money(unbilled) : null} />
         </Card>
       ) : null}
+      {proposal.files?.length ? (
+        <Section title={t('files.title')}>
+          <FileList files={proposal.files} urlOf={urlOf} />
+        </Section>
+      ) : null}
       <Note label={t('terms')} text={proposal.terms} />
+      <Signed proposal={proposal} />
     </>
   );
 }

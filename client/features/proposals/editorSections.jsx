@@ -3,12 +3,14 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays, isCalendarDate } from '#domain/dates.js';
 import { Button, confirm, DecimalField, PickerSheet, TextField, useForm, useSheet } from '@/components';
-import { isUnusedSpare, newLine } from '@/features/documents/editor/lineValues';
+import { asTyped, isUnusedSpare, newLine } from '@/features/documents/editor/lineValues';
 import { withPartyTaxes } from '@/features/documents/editor/lineTaxes';
 import { usePartyTaxIds } from '@/features/documents/editor/useLineTaxes';
 import { useSavedTaxes } from '@/features/documents/taxes/savedTaxes';
 import { useTerms } from '@/features/currencies/useTerms';
 import { showError, useCan, useFormat } from '@/store';
+import { FilesField } from './Files';
+import { LivePackageTotals } from './Packages';
 import { readSavedProposal, useSavedProposals } from './queries';
 
 const WORDING = ['introduction', 'terms', 'notes', 'depositPercent'];
@@ -22,7 +24,7 @@ function useFillFromSaved() {
     for (const name of WORDING) setValue(name, saved[name]);
     setValue(
       'lines',
-      saved.lines.map((line) => withPartyTaxes(newLine(line), partyTaxIds, taxes)),
+      saved.lines.map((line) => withPartyTaxes(newLine(asTyped(line)), partyTaxIds, taxes)),
     );
     for (const name of ['pricesIncludeTax', 'discountPercent', 'discountAmount']) setValue(name, saved[name]);
     if (isCalendarDate(values.issueDate)) setValue('dueDate', addDays(values.issueDate, saved.validDays));
@@ -70,12 +72,14 @@ function StartFromSaved({ document }) {
   return useCan()('proposals') && document.type === 'proposal' ? <SavedPicker /> : null;
 }
 
-function ProposalFields({ document }) {
+function ProposalFields({ document, onBusy }) {
   const { t } = useTranslation('proposals');
   if (document.type !== 'proposal') return null;
   return (
     <>
+      <LivePackageTotals />
       <TextField name="introduction" label={t('introduction')} help={t('editor.introductionHelp')} multiline rows={3} />
+      <FilesField onBusy={onBusy} />
       <TextField name="terms" label={t('terms')} multiline rows={3} />
       <DecimalField
         name="depositPercent"
@@ -92,6 +96,6 @@ export const savedProposalStart = { Component: StartFromSaved, aboveLines: true 
 
 export const proposalFields = {
   Component: ProposalFields,
-  initialValues: ({ type, introduction = '', terms = '', depositPercent = null }) =>
-    type === 'proposal' ? { introduction, terms, depositPercent } : {},
+  initialValues: ({ type, introduction = '', terms = '', depositPercent = null, files = [] }) =>
+    type === 'proposal' ? { introduction, terms, depositPercent, files } : {},
 };

@@ -11,3 +11,5 @@ export const useSavedProposals = (filters) => usePagedList('/saved-proposals', f
 export const readSavedProposal = (id) => request({ url: `/saved-proposals/${id}` });
 export const useSaveForReuse = () => useWrite((body) => post('/saved-proposals', body));
 export const useDeleteSavedProposal = () => useWrite((id) => del(`/saved-proposals/${id}`));
+
+export { openFile, useUpload } from '@/api';

@@ -4,6 +4,7 @@ import * as payments from '../controllers/payments/index.js';
 import { drainOutbox } from '../controllers/notifications/index.js';
 import { inviteMailHooks } from '../controllers/workspace/index.js';
 import { attachFile } from '../controllers/helpdesk/index.js';
+import { expiryMailHooks } from '../controllers/proposals/index.js';
 import { attachStatement } from '../controllers/reports/index.js';
 
 // Each kind of attachment, as (ctx, attachment, mail) → { fileName, body }. They are made at sending, outside any transaction.
@@ -22,6 +23,9 @@ const EVENT_HOOKS = {
   portalInvite: inviteMailHooks,
   invoiceSent: invoicing.documentMailHooks,
   proposalSent: invoicing.documentMailHooks,
+  proposalConfirmed: invoicing.documentMailHooks,
+  proposalConfirmedWithDeposit: invoicing.documentMailHooks,
+  proposalExpiring: expiryMailHooks,
   documentSent: invoicing.documentMailHooks,
   paymentReceipt: payments.receiptMailHooks,
   reminderUpcoming: invoicing.reminderMailHooks,

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { paletteOf } from '#domain/look.js';
 import { translator } from '#server/config/translate.js';
@@ -6,9 +7,16 @@ import { html, trusted } from './html.js';
 export const styleSheet = (name) =>
   trusted(`<style>${readFileSync(new URL(name, import.meta.url), 'utf8').replace(/\n\s*/g, ' ')}</style>`);
 
+// Joins the project's own modules, each after those that it imports, into the one script that a page may run.
+export function pageScript(...urls) {
+  const source = urls.map((url) => readFileSync(new URL(url), 'utf8').replace(/^(import |\/\/).*\n/gm, '')).join('');
+  const hash = createHash('sha256').update(source).digest('base64');
+  return { markup: trusted(`<script type="module">${source}</script>`), policy: `; script-src 'sha256-${hash}'` };
+}
+
 const STYLE = styleSheet('page.css');
 
-// A page's address is its secret, so it is neither indexed nor passed on. No script runs on any page.
+// A page's address is its secret, so it is neither indexed nor passed on. No script runs but its own `script`.
 export const PRIVATE_HEADERS = { 'X-Robots-Tag': 'noindex, nofollow', 'Referrer-Policy': 'no-referrer' };
 const POLICY =
   "default-src 'none'; img-src 'self' data:; style-src 'unsafe-inline'; base-uri 'none'; frame-ancestors 'self'";
@@ -28,7 +36,7 @@ function masthead({ name, logo }) {
 }
 
 // The answer of a RAW endpoint. `content` is an html`…` result, and `firm` is { name; logo, brandColor }. page.css has the classes.
-export function renderPage({ language = 'en', title, firm, content, head, wide, status }) {
+export function renderPage({ language = 'en', title, firm, content, head, script, wide, status }) {
   const page = html`<!doctype html>
     <html lang="${language}">
       <head>
@@ -42,9 +50,11 @@ export function renderPage({ language = 'en', title, firm, content, head, wide, 
       <body class="${wide && 'wide'}">
         ${firm && masthead(firm)}
         <main class="groups">${content}</main>
+        ${script?.markup}
       </body>
     </html>`;
-  return { body: page.text, type: 'html', status, headers: { ...PRIVATE_HEADERS, 'Content-Security-Policy': POLICY } };
+  const headers = { ...PRIVATE_HEADERS, 'Content-Security-Policy': POLICY + (script?.policy ?? '') };
+  return { body: page.text, type: 'html', status, headers };
 }
 
 const REASONS = { 403: 'gone', 404: 'gone', 429: 'later', 500: 'later', 503: 'later' };

@@ -42,6 +42,7 @@ const envelopeOf = (firm, party) => ({
 //   introduction, sections   text above the table, and [[heading, text]] below it
 //   badge, watermark, link   { text, tone: 'good', 'bad' or 'plain' }; a word; { url, label, hint } as a QR code
 //   payCode             what a banking app scans: { epc or swiss, label, hint }
+//   files, signing      a proposal's photos and signature: see photos.js and signing.js
 //   facturX             { xml, issuedAt }, which makes the file PDF/A-3 with that XML inside
 export async function tablePdf(ctx, printout) {
   const { firm = ctx.workspace, party, partyLabel, language = ctx.language, fileName, bank, ...rest } = printout;

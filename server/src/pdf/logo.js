@@ -28,10 +28,11 @@ function describedInks() {
   return ['DeviceN', ['Cyan', 'Magenta', 'Yellow', 'Black'], 'DeviceRGB', toRgb];
 }
 
-function decode(bytes) {
+function decode(bytes, mostJpegPixels = LIMITS.logoPixels) {
   const image = new PDFDocument({ autoFirstPage: false, font: null }).openImage(bytes);
   const { width, height, orientation } = image;
-  if (!(width * height > 0 && width * height <= LIMITS.logoPixels)) throw new Error('The picture is too large');
+  const mostPixels = image.imgData ? LIMITS.logoPixels : mostJpegPixels;
+  if (!(width * height > 0 && width * height <= mostPixels)) throw new Error('The picture is too large');
   if (image.imgData) assertWholePng(image);
   else if (bytes.lastIndexOf('ffd9', 'hex') < bytes.lastIndexOf('ffda', 'hex'))
     throw new Error('The picture is cut short');
@@ -53,6 +54,15 @@ export function openLogo({ id, bytes }) {
     }
   }
   return logos.get(id);
+}
+
+// A JPEG is copied without being unpacked, so a photo may have any number of pixels.
+export function openPhoto(bytes) {
+  try {
+    return decode(Buffer.from(bytes), Infinity);
+  } catch {
+    return null;
+  }
 }
 
 function replay(pdf, value) {

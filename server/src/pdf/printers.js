@@ -43,8 +43,9 @@ export function demandPrintable(content, share = 1) {
 export const checkLogo = (ctx, logo) => shortTurn(ctx, () => printShort({ logo }));
 
 export function print(ctx, content, logo) {
-  const { characters, shaped, breaks } = demandPrintable({ ...content, facturX: null });
-  const isShort = characters + COST_OF_SLOW * (shaped + breaks) <= MOST_FOR_SHORT;
+  const { characters, shaped, breaks } = demandPrintable({ ...content, facturX: null, files: null });
+  const isShort =
+    !content.files?.items.some(({ bytes }) => bytes) && characters + COST_OF_SLOW * (shaped + breaks) <= MOST_FOR_SHORT;
   // Stopping a task ends its thread, which only a long one is worth.
   return isShort
     ? shortTurn(ctx, () => printShort({ content, logo }))

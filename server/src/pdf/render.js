@@ -2,7 +2,9 @@ import { drawSection, drawTotals, setTotals } from './closing.js';
 import { codesOf, drawCodes } from './codes.js';
 import { drawHead } from './layouts.js';
 import { openLogo } from './logo.js';
+import { drawFiles } from './photos.js';
 import { Sheet } from './sheet.js';
+import { drawSigning } from './signing.js';
 import { COLOR, GAP, STYLE } from './styles.js';
 import { drawTable } from './table.js';
 import { heightOf, setText } from './text.js';
@@ -72,6 +74,8 @@ export default async function render({ content, logo }) {
   if (content.introduction) drawSection(sheet, ['', content.introduction]);
   drawFigures(sheet, content);
   content.sections?.filter(([, text]) => text).forEach((section) => drawSection(sheet, section));
+  if (content.files) drawFiles(sheet, content.files);
+  if (content.signing) drawSigning(sheet, content.signing);
   finishPages(sheet, content, smallPrint);
   if (content.payCode?.swiss) (await import('./qrBill.js')).addQrBill(sheet, content);
   return sheet.toPdf({

@@ -7,6 +7,7 @@ export async function seed(owner, { client, invoice }) {
 }
 
 const invoice = (it) => ({ id: it.invoice.id });
+const file = (it) => ({ fileId: it.openProposal.files[0].id });
 const link = (it) => ({ token: it.shareToken });
 
 export const routes = {
@@ -14,6 +15,7 @@ export const routes = {
   'GET /portal/proposals': ['portal', () => ({ status: 'sent' })],
   'GET /portal/documents/:id': ['portal', invoice],
   'GET /portal/documents/:id/pdf': ['portal', invoice],
+  'GET /portal/documents/:id/files/:fileId': ['portal', (it) => ({ ...open(it), ...file(it) })],
   'POST /portal/documents/:id/accept': ['portal', acceptance],
   'POST /portal/documents/:id/decline': ['portal', (it) => ({ ...open(it), reason: 'Too dear' })],
   'POST /portal/documents/:id/payment-link': ['portal', (it) => ({ ...invoice(it), provider: 'stripe', amount: 100 })],
@@ -33,5 +35,6 @@ export const routes = {
   'POST /p/d/:token': ['visitor', (it) => ({ ...link(it), intent: 'pay', provider: 'stripe', amount: '1.00' })],
   'GET /p/d/:token/return': ['visitor', link],
   'GET /p/d/:token/pdf': ['visitor', link],
+  'GET /p/d/:token/files/:fileId': ['visitor', (it) => ({ token: it.proposalToken, ...file(it) })],
   'GET /p/d/:token/logo': ['visitor', link],
 };

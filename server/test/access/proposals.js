@@ -1,12 +1,15 @@
-import { addAccepted, addProposal } from '../support/proposals.js';
+import { fileForm } from '../support/caller.js';
+import { addAccepted, addProposal, linkTo } from '../support/proposals.js';
 import { line } from '../support/records.js';
 
 export async function seed(owner, { client }) {
   const lines = [line(1, 1000, 20), line(1, 500, 20, { optional: true })];
-  const openProposal = await addProposal(owner, lines, { partyId: client.id });
+  const files = [await owner.post('/uploads', fileForm('text', 'plan.txt'))];
+  const openProposal = await addProposal(owner, lines, { partyId: client.id, files });
   const acceptedProposal = await addAccepted(owner, lines, { partyId: client.id });
   const savedProposal = await owner.post('/saved-proposals', { name: 'Usual', documentId: openProposal.id });
-  return { openProposal, acceptedProposal, savedProposal };
+  const proposalToken = (await linkTo(owner, openProposal)).split('/').at(-1);
+  return { proposalToken, openProposal, acceptedProposal, savedProposal };
 }
 
 export const open = (it) => ({ id: it.openProposal.id });

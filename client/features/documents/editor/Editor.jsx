@@ -81,7 +81,7 @@ function EditorPage({ document, isClosed }) {
   useKeys({ 'Ctrl+s': submit(), 'Ctrl+Enter': can(areaOf(document), 'edit') && submit('send') });
   const added = (isAbove) =>
     slotsOf('editorSections').map(({ Component, aboveLines = false }, index) =>
-      aboveLines === isAbove ? <Component key={index} document={document} /> : null,
+      aboveLines === isAbove ? <Component key={index} document={document} onBusy={setUploading} /> : null,
     );
   return (
     <Screen

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PRICE_UNITS } from '#domain/pricing/index.js';
 import {
-  CheckboxField,
   ChoiceField,
   DecimalField,
   FieldError,
@@ -16,6 +15,7 @@ import {
 import { useFormat } from '@/store';
 import { useSavedTaxes } from '../taxes/savedTaxes';
 import { TaxCombination, TaxPills } from '../taxes/TaxPicker';
+import { LineChoiceFields } from './LineChoiceFields';
 import { namedTax, namedTaxesOn, typedTax } from './lineTaxes';
 
 // The keypad's Enter finishes the field. It must not save the document.
@@ -55,7 +55,7 @@ export function LineOptions({ index, mayBeOptional }) {
     <>
       <FieldError name={pathOf('itemId')} />
       <TaxPills {...choice} />
-      {mayBeOptional ? <CheckboxField name={pathOf('optional')} label={t('line.makeOptional')} /> : null}
+      {mayBeOptional ? <LineChoiceFields index={index} onSubmitEditing={stay} /> : null}
       <MoreOptions isUsed={per > 1}>
         <TaxCombination {...choice} />
         <ChoiceField

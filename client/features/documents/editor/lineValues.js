@@ -7,6 +7,9 @@ const BLANK = { ...BLANK_LINE, qty: 1, unitPrice: undefined };
 const typedPart = (line) => Object.fromEntries(TYPED_FIELDS.map((name) => [name, line[name]]));
 const pricingOf = (line) => [line.qty, line.unitPrice, line.per, line.discount, line.taxRate, line.taxIds].join();
 
+// Pricing sets these two for a package, and they must not outlast the line's place in it.
+export const asTyped = (line) => (line.packageName ? { ...line, optional: false, selected: false } : line);
+
 export const newLine = (details) => ({ ...BLANK, ...details, key: randomId() });
 
 // The grid opens a line by itself, which is dropped if nothing was typed into it.
@@ -14,7 +17,7 @@ export const isUnusedSpare = (line) => Boolean(line?.isSpare) && !line.descripti
 
 // A deposit's tax can differ by a cent from its rate, so such a line keeps its saved amounts until it is repriced.
 export const savedLine = (line, index) => ({
-  ...typedPart(line),
+  ...asTyped(typedPart(line)),
   id: line.id,
   key: line.id ?? `line-${index}`,
   taxes: line.taxes,

@@ -15,6 +15,7 @@ export {
 } from './clients/save.js';
 export { distinctTags, listTags } from './clients/tags.js';
 
+export { finishFollowUpOf, noteToFollowUp } from './log/automaticNotes.js';
 export { announceFollowUp, closePromise, listFollowUps, updateFollowUp } from './log/followUps.js';
 export { refreshLastContact, repliesToClient } from './log/lastContact.js';
 export { progressOf } from './log/promiseOutcome.js';

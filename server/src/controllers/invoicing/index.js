@@ -9,6 +9,7 @@ export { addToOwedTotals, createOpenInvoices, removeUnusedInvoices } from './doc
 export { followInstalments } from './documents/instalments.js';
 export { splitInvoice } from './documents/split.js';
 export { itemsOn, prepareLines, replaceLines } from './documents/lines.js';
+export { filesOf } from './documents/proposalParts.js';
 export { partiesOf } from './documents/parties.js';
 export {
   byWriteOff,
@@ -38,6 +39,8 @@ export {
   draftDocumentEmail,
   emailDocument,
   listDocumentEmails,
+  mailDocument,
+  recordDelivery,
 } from './emailing/emailDocument.js';
 export { billingAddressesOf } from './emailing/recipients.js';
 export { formatsIn } from './formatsIn.js';
@@ -47,6 +50,7 @@ export { documentPdf, factsOf, showDocumentPdf } from './printing/documentPdf.js
 export { issuedRecordOf } from './printing/facturX.js';
 export { payCodeOf } from './printing/payCode.js';
 export { baseTaxRows, totalRows } from './printing/figures.js';
+export { signingOf } from './printing/proposalParts.js';
 export { showSamplePdf } from './printing/samplePdf.js';
 export { billSchedule, schedulesDue } from './recurring/bill.js';
 export { catchUpRecurring } from './recurring/catchUp.js';
@@ -62,9 +66,16 @@ export {
   showInvoiceReminders,
 } from './reminders/byHand.js';
 export { reminderMailHooks } from './reminders/reminderMail.js';
-export { sendDueReminders, workspacesToRemind } from './reminders/schedule.js';
-export { showReminderSettings, updateReminderSettings } from './reminders/settings.js';
-export { CLIENT_DOCUMENT, CLIENT_SUMMARY, INSTALMENTS, isShownToClient, PRICING } from './sharing/clientShapes.js';
+export { isMailingHour, sendDueReminders, workspacesToRemind } from './reminders/schedule.js';
+export { showReminderSettings, updateReminderSettings, upsert } from './reminders/settings.js';
+export {
+  CLIENT_DOCUMENT,
+  CLIENT_SUMMARY,
+  INSTALMENTS,
+  isShownToClient,
+  PRICING,
+  PROPOSAL_PARTS,
+} from './sharing/clientShapes.js';
 export { recordSharing } from './sharing/delivered.js';
 export { locateSharedDocument, revokeShareLink, shareDocument, shareUrlOf } from './sharing/links.js';
 export { tellStaff, tellPortalUsers } from './sharing/news.js';

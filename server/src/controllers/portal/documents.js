@@ -7,6 +7,7 @@ import * as invoicing from '../invoicing/index.js';
 import * as payments from '../payments/index.js';
 import * as proposals from '../proposals/index.js';
 import { clientViewOf, followersOf } from './clientView.js';
+import { proposalFile } from './files.js';
 import { payOnline } from './pay.js';
 
 // Every portal call for one document starts here. Another client's record, a draft or a purchase does not exist.
@@ -43,6 +44,8 @@ export async function showOwnDocument(ctx, { id }) {
 }
 
 export const showOwnPdf = async (ctx, { id }) => invoicing.documentPdf(ctx, await ownDocument(ctx, id));
+
+export const showOwnFile = async (ctx, { id, fileId }) => proposalFile(ctx, await ownDocument(ctx, id), fileId);
 
 export const showOwnEInvoice = async (ctx, { id }) => clientsEInvoice(ctx, await ownDocument(ctx, id));
 

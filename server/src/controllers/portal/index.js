@@ -15,7 +15,8 @@ export {
   payOwnInvoice,
   showOwnDocument,
   showOwnEInvoice,
+  showOwnFile,
   showOwnPdf,
 } from './documents.js';
 export { returnFromCheckout, SHARED_INTENTS, submitSharedForm } from './sharedForms.js';
-export { showSharedEInvoice, showSharedLogo, showSharedPage, showSharedPdf } from './sharedPage.js';
+export { showSharedEInvoice, showSharedFile, showSharedLogo, showSharedPage, showSharedPdf } from './sharedPage.js';

@@ -2,7 +2,7 @@ import { parseAmount } from '#domain/money.js';
 import { withChoice } from '#domain/proposals.js';
 import { acceptanceSchema, declineSchema } from '#domain/schemas/proposals.js';
 import { checkInput } from '#domain/validation.js';
-import { describeRefusal, invalid, Refusal } from '#server/errors.js';
+import { conflict, describeRefusal, invalid, Refusal } from '#server/errors.js';
 import { linesOf } from '../books/index.js';
 import * as payments from '../payments/index.js';
 import * as proposals from '../proposals/index.js';
@@ -19,12 +19,22 @@ function answerIn(schema, form) {
   return value;
 }
 
+// The pad writes its strokes as JSON. Answers them checked, or null for anything else.
+function strokesIn({ signature }) {
+  try {
+    return checkInput(acceptanceSchema, { signature: JSON.parse(signature || '[]') }).value?.signature ?? null;
+  } catch {
+    return null;
+  }
+}
+
 const answering = (ctx, action, { id }, answer) =>
   ctx.transact(async (tx) => action(tx, await tx.db.find('documents', id), answer));
 
 async function accept(ctx, document, form) {
   proposals.demandOpen(ctx, document);
-  const answer = { lineIds: [], ...answerIn(acceptanceSchema, form) };
+  if (!form.strokes) throw conflict('sharing:unreadableSignature');
+  const answer = { lineIds: [], ...answerIn(acceptanceSchema, { ...form, signature: form.strokes }) };
   const { total } = withChoice({ ...document, lines: await linesOf(ctx, document.id) }, answer.lineIds);
   if (total !== form.shownTotal) return renderSharedPage(ctx, document, { form: { ...form, isConfirming: true } });
   const { deposit } = await answering(ctx, proposals.accept, document, answer);
@@ -49,7 +59,8 @@ export const SHARED_INTENTS = Object.keys(INTENTS);
 const SAID_BY_THE_PAGE = ['notPayable', 'alreadyUnderWay'];
 
 // A refusal comes back on the document's own page, with what was typed.
-export async function submitSharedForm(ctx, form) {
+export async function submitSharedForm(ctx, posted) {
+  const form = { ...posted, strokes: strokesIn(posted) };
   try {
     return await INTENTS[form.intent](ctx, await sharedDocumentOf(ctx), form);
   } catch (error) {

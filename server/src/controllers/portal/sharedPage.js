@@ -10,6 +10,7 @@ import * as invoicing from '../invoicing/index.js';
 import * as payments from '../payments/index.js';
 import { uploadIdOf } from '../workspace/index.js';
 import { clientViewOf, followersOf } from './clientView.js';
+import { proposalFile } from './files.js';
 
 // From here on the call speaks the client's language, in its refusals too.
 export async function sharedDocumentOf(ctx) {
@@ -50,6 +51,7 @@ export async function renderSharedPage(ctx, row, { form = {}, ...extras } = {}) 
     totals: invoicing.totalRows(document, document.lines, formats),
     baseTax: invoicing.baseTaxRows(ctx, row, document.lines, formats),
     payCode: invoicing.payCodeOf(ctx, row, asked, formats),
+    signing: invoicing.signingOf(ctx, { ...row, signature: saved.signature }, formats),
     links: await onwardLinksOf(ctx, row),
     amountText: amountToText(asked, row.currency, ctx.language),
   });
@@ -80,10 +82,13 @@ export const showSharedEInvoice = async (ctx) => ({
   headers: PRIVATE_HEADERS,
 });
 
+const CACHED = { ...PRIVATE_HEADERS, 'Cache-Control': 'private, max-age=86400' };
+
+export const showSharedFile = async (ctx, { fileId }) => proposalFile(ctx, await sharedDocumentOf(ctx), fileId, CACHED);
+
 export async function showSharedLogo(ctx) {
   const { logoUrl } = (await invoicing.partiesOf(ctx, await sharedDocumentOf(ctx))).firm;
   const upload = logoUrl && (await ctx.db.get('uploads', uploadIdOf(logoUrl)));
   if (!upload?.contentType.startsWith('image/')) throw notFound();
-  const headers = { ...PRIVATE_HEADERS, 'Cache-Control': 'private, max-age=86400' };
-  return { body: ctx.providers.files.stream(upload), type: upload.contentType, headers };
+  return { body: ctx.providers.files.stream(upload), type: upload.contentType, headers: CACHED };
 }

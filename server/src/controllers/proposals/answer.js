@@ -1,4 +1,4 @@
-import { chosenLineIds, withChoice } from '#domain/proposals.js';
+import { chosenLineIds, packagesAmong, withChoice } from '#domain/proposals.js';
 import { depositAskedFor, sumLines } from '#domain/pricing/index.js';
 import { conflict, notFound } from '#server/errors.js';
 import { changeDocument, linesOf } from '../books/index.js';
@@ -10,6 +10,7 @@ import {
   totalsOf,
   issueDraft,
 } from '../invoicing/index.js';
+import { confirmAcceptance } from './confirmation.js';
 import { draftDeposit } from './deposits.js';
 import { demandOpen, findProposal } from './find.js';
 
@@ -31,6 +32,7 @@ async function saveChoice(ctx, proposal, lineIds) {
   const known = new Set(saved.map((line) => line.id));
   const stray = lineIds?.findIndex((id) => !known.has(id)) ?? -1;
   if (stray >= 0) throw notFound(`lineIds[${stray}]`);
+  if (packagesAmong(saved, lineIds ?? []).length > 1) throw conflict('proposals:onePackage');
   // A discount or a tax on the total is shared anew, so a tick can move every line.
   const { lines } = withChoice({ ...proposal, lines: saved }, lineIds ?? chosenLineIds({ lines: saved }));
   const isAsSent = lines.every((line, index) => line.selected === saved[index].selected);
@@ -44,23 +46,30 @@ function demandSomethingChosen(lines) {
   if (isNoneTicked && sumLines(lines).total <= 0) throw conflict('proposals:nothingChosen');
 }
 
-export async function markAccepted(ctx, proposal, { name, lineIds }) {
+export async function markAccepted(ctx, proposal, { name, lineIds, signature }) {
   demandOpen(ctx, proposal);
   const lines = await saveChoice(ctx, proposal, lineIds);
   demandSomethingChosen(lines);
+  if (signature?.length) await ctx.db.insert('proposalSignatures', { documentId: proposal.id, strokes: signature });
   return saveAnswer(ctx, proposal, name, { status: 'accepted', ...totalsOf(proposal, lines) });
 }
 
-// The shared page, the portal and staff all accept and decline through these two.
 // The deposit that the proposal asks for is issued at once, so that the client can pay it in the same visit.
-export async function accept(ctx, proposal, answer) {
-  const accepted = await markAccepted(ctx, proposal, answer);
+async function issueDepositAskedFor(ctx, accepted) {
   const asked = depositAskedFor({ ...accepted, lines: await linesOf(ctx, accepted.id) });
-  if (asked === 0) return { proposal: accepted, deposit: null };
+  if (asked === 0) return null;
   const share = { percent: accepted.depositPercent, dueDate: ctx.today };
   const { lines: _lines, ...draft } = await draftDeposit(ctx, accepted, share);
   // A detail that its e-invoice lacks is not the client's to mend, so the deposit then waits as a draft.
-  return { proposal: accepted, deposit: (await isReadyToIssue(ctx, draft)) ? await issueDraft(ctx, draft) : null };
+  return (await isReadyToIssue(ctx, draft)) ? issueDraft(ctx, draft) : null;
+}
+
+// The shared page, the portal and staff all accept and decline through these two.
+export async function accept(ctx, proposal, { emailClient = true, ...answer }) {
+  const accepted = await markAccepted(ctx, proposal, answer);
+  const deposit = await issueDepositAskedFor(ctx, accepted);
+  if (emailClient) await confirmAcceptance(ctx, accepted, deposit);
+  return { proposal: accepted, deposit };
 }
 
 export function decline(ctx, proposal, { name, reason = '' }) {

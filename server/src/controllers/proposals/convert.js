@@ -21,7 +21,9 @@ function agreedLines(offered) {
     const next = offered[line.position + 1];
     return isHeading(line) && next?.optional && (!kept[at + 1] || isHeading(kept[at + 1]));
   };
-  return kept.filter((line, at) => !isEmptied(line, at)).map((it) => ({ ...it, optional: false, selected: false }));
+  return kept
+    .filter((line, at) => !isEmptied(line, at))
+    .map((it) => ({ ...it, optional: false, selected: false, packageName: '' }));
 }
 
 export async function convertProposal(ctx, { id }) {

@@ -1,4 +1,5 @@
 export { accept, acceptProposal, decline, declineProposal } from './answer.js';
+export { chaseProposal, endChase, expiryMailHooks, proposalsToChase } from './chase.js';
 export { convertProposal, showDeal } from './convert.js';
 export { createDeposit } from './deposits.js';
 export { demandOpen } from './find.js';

@@ -29,6 +29,8 @@ export {
   storeFile,
   storeUpload,
   uploadIdOf,
+  uploadResponse,
+  urlOf as uploadUrlOf,
 } from './uploads.js';
 export { tellOwners } from './tellOwners.js';
 export { showPairing } from './pairing.js';

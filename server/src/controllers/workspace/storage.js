@@ -22,6 +22,7 @@ export const unusedUploads = (db, now) =>
     .where('createdAt', '<', addSeconds(now, -KEPT_UNUSED_SECONDS))
     .where((eb) => eb.or([eb('area', 'is', null), eb('area', 'in', DOCUMENT_AREAS)]))
     .where(sql`not exists (select 1 from documents where "attachmentUrl" = '/api/uploads/' || uploads.id)`)
+    .where(sql`not exists (select 1 from "proposalFiles" where "uploadId" = uploads.id)`)
     .limit(MOST_PER_RUN);
 
 export async function sweepUpload(ctx, { id }) {

@@ -1,7 +1,7 @@
 import { newId } from '#server/db/scope.js';
 import { notFound } from '#server/errors.js';
 
-const urlOf = ({ id }) => `/api/uploads/${id}`;
+export const urlOf = ({ id }) => `/api/uploads/${id}`;
 export const uploadIdOf = (url) => url.split('/').at(-1);
 
 // Browsers run no script from these. Anything else is only ever offered as a download.
@@ -62,6 +62,11 @@ function mayDownload(ctx, upload) {
 export async function downloadUpload(ctx, { id }) {
   const upload = await ctx.db.find('uploads', id);
   if (!mayDownload(ctx, upload)) throw notFound();
+  return uploadResponse(ctx, upload);
+}
+
+// Checks no permission.
+export function uploadResponse(ctx, upload) {
   return {
     body: ctx.providers.files.stream(upload),
     type: upload.contentType,

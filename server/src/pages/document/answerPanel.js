@@ -1,7 +1,9 @@
 import { isUnpaid } from '#domain/documents.js';
 import { depositAskedFor } from '#domain/pricing/index.js';
+import { packagesOf } from '#domain/proposals.js';
 import { html } from '../html.js';
 import { field, notice } from '../parts.js';
+import { signaturePad, signedBlock } from './signature.js';
 
 function nameField({ form, formats: { t } }, intent) {
   const isThisForm = form.intent === intent;
@@ -15,21 +17,39 @@ function nameField({ form, formats: { t } }, intent) {
   });
 }
 
+function packageChoice({ document, formats: { t, money } }) {
+  const option = ({ name, lineId, isCounted, total }) =>
+    html`<label class="row package">
+      <input type="radio" name="lineIds" value="${lineId}" ${isCounted && 'checked'} />
+      <span class="text">${name}</span><span class="sum">${money(total)}</span>
+    </label>`;
+  const options = packagesOf(document).map(option);
+  return (
+    options.length > 0 &&
+    html`<fieldset class="lines">
+      <legend class="label">${t('sharing:pickPackage')}</legend>
+      ${options}
+    </fieldset>`
+  );
+}
+
 // With no script to add up the ticks, the form carries the total that it showed, and the server asks again if it moved.
 function acceptForm(view) {
   const { document, formats, form } = view;
   const { t, money } = formats;
   const deposit = depositAskedFor(document);
-  const hasChoice = document.lines.some((line) => line.optional);
+  const hasChoice = document.lines.some((line) => line.optional && !line.packageName);
   return html`<form id="accept" method="post" action="#answer" class="stack">
     <input type="hidden" name="intent" value="accept" />
     <input type="hidden" name="shownTotal" value="${document.total}" />
+    ${packageChoice(view)}
     ${
       form.isConfirming
         ? notice('waiting', t('sharing:confirmTotal', { amount: money(document.total) }))
         : hasChoice && html`<p class="muted">${t('sharing:choiceHelp')}</p>`
     }
     ${deposit > 0 && html`<p>${t('sharing:depositAsked', { amount: money(deposit) })}</p>`} ${nameField(view, 'accept')}
+    ${signaturePad(view)}
     <button class="button">${t(form.isConfirming ? 'sharing:confirmAccept' : 'sharing:accept')}</button>
     ${document.terms && html`<p class="muted">${t('sharing:agreesToTerms')}</p>`}
   </form>`;
@@ -62,5 +82,5 @@ export function answerPanel(view) {
       : isUnpaid(other) &&
         html`<a class="button" href="${url}">${t('sharing:payDeposit', { amount: money(other.balance) })}</a>`;
   const story = t(`sharing:closed.${closedBecause}`, { name: document.answeredBy });
-  return { main: [notice(CLOSED_TONES[closedBecause], story), links.map(onward)] };
+  return { main: [notice(CLOSED_TONES[closedBecause], story), signedBlock(view), links.map(onward)] };
 }

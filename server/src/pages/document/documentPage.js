@@ -8,8 +8,10 @@ import { notice } from '../parts.js';
 import { answerPanel } from './answerPanel.js';
 import { paper } from './paper.js';
 import { payPanel } from './payPanel.js';
+import { SIGNING_SCRIPT } from './signature.js';
 
 const STYLE = styleSheet('document/document.css');
+const PROPOSAL_STYLE = [STYLE, styleSheet('document/proposal.css')];
 const TONES = { paid: 'good', accepted: 'good', partiallyPaid: 'waiting', expired: 'waiting', declined: 'bad' };
 
 function badge({ document, formats: { t } }) {
@@ -56,7 +58,9 @@ export function documentPage(view) {
     ${more}
   </div>`;
   // On a phone, an open proposal is read before it is answered. Anything else leads with what is due.
-  const columns = canChoose ? [paper(view), side] : [side, paper(view)];
+  const [isProposal, script] = [document.type === 'proposal', canChoose ? SIGNING_SCRIPT : undefined];
+  const sheet = paper(view, isProposal && [main, script?.markup]);
+  const columns = canChoose ? [sheet, side] : [side, sheet];
   const content = html`<div class="row">
       <h1>${titleOf(document, firm, t)} <span class="whole">${document.number}</span></h1>
       ${badge(view)}
@@ -68,7 +72,8 @@ export function documentPage(view) {
     language,
     title: `${title} · ${firm.name}`,
     firm: masthead,
-    head: STYLE,
+    head: isProposal ? PROPOSAL_STYLE : STYLE,
+    script,
     wide: true,
     content,
     status,

@@ -1,7 +1,8 @@
 import { detailsOf, wordingOf } from '#domain/letterhead.js';
-import { isUntaxedBy, priceText, taxText } from '#domain/lineTexts.js';
+import { choiceText, isUntaxedBy, priceText, taxText } from '#domain/lineTexts.js';
 import { hasQuantity, isCounted, isHeading } from '#domain/pricing/index.js';
 import { html } from '../html.js';
+import { fileList } from './files.js';
 
 // Keeps a very long document's page light. Its PDF has every line, and a line that can be ticked is always shown.
 const MOST_CONTENT_BYTES = 32_000;
@@ -34,11 +35,13 @@ function partyBlock(title, name, details) {
   </section>`;
 }
 
+const offerText = ({ packageName: name }, t) => (name ? t('sharing:inPackage', { name }) : t('sharing:optional'));
+
 function lineItem(line, formats, canChoose) {
   const { t, money, decimal, percent } = formats;
   if (isHeading(line)) return html`<li><strong class="text">${line.description}</strong></li>`;
   const facts = [
-    line.optional && t(canChoose ? 'sharing:optional' : `pdf:optional${isCounted(line) ? 'Included' : 'Excluded'}`),
+    line.optional && (canChoose ? offerText(line, t) : choiceText(line, formats)),
     hasQuantity(line) && `${`${decimal(line.qty)} ${line.unit}`.trim()}\u00a0×\u00a0${priceText(line, formats)}`,
     line.discount && `${t('pdf:column.discount')} ${percent(line.discount)}`,
     line.taxRate
@@ -51,7 +54,7 @@ function lineItem(line, formats, canChoose) {
   ];
   const cells = html`<span class="text">${words}</span
     ><span class="sum${!isCounted(line) && ' left-out'}">${amount}</span>`;
-  if (!line.optional || !canChoose) return html`<li class="row">${cells}</li>`;
+  if (!line.optional || line.packageName || !canChoose) return html`<li class="row">${cells}</li>`;
   const box = html`<input
     type="checkbox"
     form="accept"
@@ -65,7 +68,7 @@ function lineItem(line, formats, canChoose) {
 const sizeOf = (...values) => Buffer.byteLength(html`${values}`.text);
 
 // The wording and the lines that fit, when no text is longer than `length`.
-function contentCutAt(length, document, formats, canChoose) {
+function contentCutAt(length, document, formats, canChoose, alongside) {
   const cut = (text, ending = '') =>
     text?.length > length ? `${text.slice(0, length).toWellFormed()}…${ending}` : text;
   const [introduction, notes, terms] = [document.introduction, document.notes, document.terms].map((text) =>
@@ -74,6 +77,7 @@ function contentCutAt(length, document, formats, canChoose) {
   const itemOf = (line) => lineItem({ ...line, description: cut(line.description) }, formats, canChoose);
   const isNeeded = (line, index) => index < FEWEST_LINES || (line.optional && canChoose);
   let bytes = sizeOf(
+    alongside,
     document.paymentInstructions,
     wordingOf(document, document.lines, document.parties.firm),
     introduction,
@@ -105,11 +109,13 @@ function lineList(items, { lines }, { t }) {
   </ul>`;
 }
 
-// The document itself, as its PDF shows it.
-export function paper({ document, formats, facts, totals, baseTax, canChoose }) {
+// The document itself, as its PDF shows it. `alongside` is other markup that it leaves room for.
+export function paper(view, alongside) {
+  const { document, formats, facts, totals, baseTax, canChoose } = view;
+  const files = fileList(view);
   const { t } = formats;
   const { language, firm, party } = document.parties;
-  const { introduction, notes, terms, items } = fittingContent(document, formats, canChoose);
+  const { introduction, notes, terms, items } = fittingContent(document, formats, canChoose, [files, alongside]);
   const details = detailsOf(document.parties, { t, language });
   const wording = wordingOf(document, document.lines, firm);
   return html`<article class="groups">
@@ -120,7 +126,7 @@ export function paper({ document, formats, facts, totals, baseTax, canChoose }) 
     </div>
     ${pairList(facts)} ${introduction && html`<p class="text">${introduction}</p>`}
     <div class="stack">${lineList(items, document, formats)} ${pairList(totals)}</div>
-    ${baseTax.length > 0 && pairList(baseTax)} ${wording && html`<p class="text">${wording}</p>`}
+    ${baseTax.length > 0 && pairList(baseTax)} ${wording && html`<p class="text">${wording}</p>`} ${files}
     ${textBlock(t('pdf:notes'), notes)} ${textBlock(t('pdf:terms'), terms)}
     ${document.footer && html`<p class="text muted">${document.footer}</p>`}
   </article>`;

@@ -8,7 +8,7 @@ import { fields, pageOf, RAW } from '#server/pipeline/shapes.js';
 import { EMAIL, EMAIL_DRAFT } from '../notifications/shapes.js';
 import { DOCUMENT } from './shapes.js';
 
-const SETTINGS = { enabled: 'boolean', steps: ['integer'], stepOptions: 'json' };
+const SETTINGS = { enabled: 'boolean', remindsOfProposals: 'boolean', steps: ['integer'], stepOptions: 'json' };
 const REMINDERS = {
   paused: 'boolean',
   hold: 'string',

@@ -1,5 +1,5 @@
 import { lineFieldsAs } from '#domain/pricing/index.js';
-import { INSTALMENTS, PRICING } from '#server/controllers/invoicing/index.js';
+import { INSTALMENTS, PRICING, PROPOSAL_PARTS } from '#server/controllers/invoicing/index.js';
 import { fields } from '#server/pipeline/shapes.js';
 
 export const LINE = lineFieldsAs('shape');
@@ -29,6 +29,8 @@ export const DOCUMENT = {
   ...fields('date', 'serviceFrom serviceTo'),
   deliveryAddress: 'string',
   instalments: INSTALMENTS,
+  ...PROPOSAL_PARTS,
+  files: [{ ...PROPOSAL_PARTS.files[0], url: 'string' }],
   parties: 'json',
   lines: [LINE],
 };

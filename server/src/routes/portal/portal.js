@@ -48,6 +48,10 @@ export default [
   get('/portal/documents/:id', client, portal.showOwnDocument, { input: byId, output: VIEW }),
   get('/portal/documents/:id/pdf', client, portal.showOwnPdf, { input: byId, output: RAW }),
   get('/portal/documents/:id/e-invoice', client, portal.showOwnEInvoice, { input: byId, output: RAW }),
+  get('/portal/documents/:id/files/:fileId', client, portal.showOwnFile, {
+    input: byId.shape({ fileId: id().required() }),
+    output: RAW,
+  }),
   post('/portal/documents/:id/accept', client, portal.acceptOwnProposal, {
     input: byId.concat(acceptanceSchema),
     output: VIEW,

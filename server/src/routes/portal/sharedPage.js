@@ -13,6 +13,7 @@ const form = link.shape({
   intent: choice(portal.SHARED_INTENTS).required(),
   name: longText(),
   reason: longText(),
+  signature: longText(),
   amount: longText(),
   provider: text(20),
   lineIds: list(id().required(), LIMITS.documentLines),
@@ -43,5 +44,10 @@ export default [
   }),
   get('/p/d/:token/pdf', holder, portal.showSharedPdf, { ...page, limits: perLink('sharedPdfs', 60) }),
   get('/p/d/:token/e-invoice', holder, portal.showSharedEInvoice, { ...page, limits: perLink('sharedPdfs', 60) }),
+  get('/p/d/:token/files/:fileId', holder, portal.showSharedFile, {
+    ...page,
+    input: link.shape({ fileId: id().required() }),
+    limits: perLink('sharedFiles', 300),
+  }),
   get('/p/d/:token/logo', holder, portal.showSharedLogo, page),
 ];

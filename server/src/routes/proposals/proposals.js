@@ -1,6 +1,11 @@
 import { STAGES } from '#domain/proposals.js';
 import { byId, choice, date, listOf, object, sorting } from '#domain/schemas/fields.js';
-import { acceptanceSchema, declineSchema, depositSchema, savedProposalSchema } from '#domain/schemas/proposals.js';
+import {
+  declineSchema,
+  depositSchema,
+  recordedAcceptanceSchema,
+  savedProposalSchema,
+} from '#domain/schemas/proposals.js';
 import * as invoicing from '#server/controllers/invoicing/index.js';
 import * as proposals from '#server/controllers/proposals/index.js';
 import { staff } from '#server/pipeline/access.js';
@@ -27,7 +32,7 @@ const mayShare = staff(['invoices', 'proposals'], 'edit');
 const one = (body) => ({ input: body ? byId.concat(body) : byId, output: DOCUMENT });
 
 export default [
-  post('/documents/:id/accept', may('edit'), proposals.acceptProposal, one(acceptanceSchema)),
+  post('/documents/:id/accept', may('edit'), proposals.acceptProposal, one(recordedAcceptanceSchema)),
   post('/documents/:id/decline', may('edit'), proposals.declineProposal, one(declineSchema)),
   create('/documents/:id/revise', may('edit'), proposals.reviseProposal, one()),
   create('/documents/:id/convert', mayBill, proposals.convertProposal, one()),

@@ -33,7 +33,10 @@ export const ClosedGridLine = memo(function ClosedGridLine({ line, error, onOpen
   const clicked = useRef(null);
   const percent = (rate) => (rate ? `${formats.decimal(rate)} %` : '');
   const texts = {
-    description: [line.description || t('line.untitled'), line.optional && `(${t('line.optional')})`]
+    description: [
+      line.description || t('line.untitled'),
+      (line.packageName || line.optional) && `(${line.packageName || t('line.optional')})`,
+    ]
       .filter(Boolean)
       .join(' '),
     qty: hasQuantity(line) && (formats.decimal(line.qty) || '?'),

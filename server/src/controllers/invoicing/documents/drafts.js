@@ -17,6 +17,7 @@ import {
 import { findDraft, presentDocument } from './find.js';
 import { insertLines, prepareLines, replaceLines } from './lines.js';
 import { numberForDraft } from '../numbering/takeNumber.js';
+import { saveFiles } from './proposalParts.js';
 import { checkReturnDate, repriceReturn } from './returnPricing.js';
 import { optionsAfter, priceToSave } from './totals.js';
 import { warnOfDuplicates } from './warnings.js';
@@ -63,7 +64,7 @@ export async function insertDraft(ctx, party, fields, preparedLines) {
   return presentDocument(ctx, draft, lines);
 }
 
-export async function createDocument(ctx, { lines, restock, ...fields }) {
+export async function createDocument(ctx, { lines, restock, files, ...fields }) {
   ctx.demand(areaOf(fields));
   const party = await findActive(ctx, 'clients', fields.partyId, 'partyId');
   await checkChoices(ctx, fields);
@@ -76,6 +77,7 @@ export async function createDocument(ctx, { lines, restock, ...fields }) {
     { ...fields, ...terms, notes, ...(isReturn(fields) && { restock }) },
     await prepareLines(ctx, { ...fields, party }, lines),
   );
+  if (files?.length) draft.files = await saveFiles(ctx, draft, files);
   await warnOfDuplicates(ctx, draft);
   return draft;
 }
@@ -108,7 +110,7 @@ function termsAfter(ctx, before, fields) {
   return typedTermsOf(ctx, { currency, exchangeRate });
 }
 
-export async function updateDocument(ctx, { id, type, lines, ...fields }) {
+export async function updateDocument(ctx, { id, type, lines, files, ...fields }) {
   const before = await findDraft(ctx, id);
   const changesParty = Boolean(fields.partyId) && fields.partyId !== before.partyId;
   if (type && type !== before.type) throw invalid({ type: 'documents:fixedField' });
@@ -129,6 +131,7 @@ export async function updateDocument(ctx, { id, type, lines, ...fields }) {
   ctx.audit('edit', 'document', draft, { before });
   await warnOfDuplicates(ctx, draft);
   const savedLines = pricedLines && (await replaceLines(ctx, id, pricedLines));
+  if (files) await saveFiles(ctx, draft, files);
   if (draft.isDeposit) await settleDeal(ctx, draft);
   return presentDocument(ctx, draft, savedLines);
 }

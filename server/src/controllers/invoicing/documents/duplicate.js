@@ -8,6 +8,7 @@ import { insertDraft } from './drafts.js';
 import { findDocument } from './find.js';
 import { linesOf } from '../../books/index.js';
 import { withTodaysRecovery } from './lineTaxes.js';
+import { filesOf, linkFiles } from './proposalParts.js';
 import { warnOfDuplicates } from './warnings.js';
 
 export async function copyAsDraft(ctx, original, overrides) {
@@ -32,12 +33,14 @@ export async function copyAsDraft(ctx, original, overrides) {
     : linesOf(ctx, original.id));
   // The ticks on an accepted proposal were that client's choice.
   const offered = original.status === 'accepted' ? lines.map((line) => ({ ...line, selected: false })) : lines;
-  return insertDraft(
+  const draft = await insertDraft(
     ctx,
     await ctx.db.find('clients', partyId),
     fields,
     offered.map((line) => withTodaysRecovery(ctx, line)),
   );
+  const urls = (await filesOf(ctx, original)).map(({ url }) => url);
+  return urls.length ? { ...draft, files: await linkFiles(ctx, draft, urls) } : draft;
 }
 
 export async function duplicateDocument(ctx, { id }) {

@@ -3,6 +3,7 @@ import { summaryOf } from '#domain/pricing/index.js';
 import { conflict } from '#server/errors.js';
 import { linesOf } from '../../books/index.js';
 import { instalmentsOf } from './instalments.js';
+import { proposalPartsOf } from './proposalParts.js';
 import { amendsUncountedInvoice } from './stock.js';
 
 // Also checks the declared action against the area of this document's type.
@@ -41,5 +42,6 @@ export async function presentDocument(ctx, document, lines) {
   const { taxes, discountTotal } = summaryOf(shown);
   const leavesStock = document.status === 'draft' && (await amendsUncountedInvoice(ctx, document));
   const instalments = await instalmentsOf(ctx, document);
-  return withDerived(ctx, { ...document, instalments, lines: shown, taxes, discountTotal, leavesStock });
+  const parts = document.type === 'proposal' && (await proposalPartsOf(ctx, document));
+  return withDerived(ctx, { ...document, ...parts, instalments, lines: shown, taxes, discountTotal, leavesStock });
 }

@@ -46,7 +46,10 @@ export async function prepareLines(ctx, { type, party, savedLines = [] }, typedL
   const freeIds = new Set(savedLines.map(({ id }) => id));
   const stated = new Map(savedLines.filter(({ kind }) => kind === 'stated').map((line) => [line.id, [line]]));
   return lines.map((line, index) => {
-    const [item, optional] = [items.get(line.itemId), type === 'proposal' && Boolean(line.optional)];
+    const [item, optional] = [
+      items.get(line.itemId),
+      type === 'proposal' && Boolean(line.optional || line.packageName),
+    ];
     const prepared = {
       ...typedPartOf(line),
       id: freeIds.delete(line.id) ? line.id : undefined,
@@ -54,6 +57,7 @@ export async function prepareLines(ctx, { type, party, savedLines = [] }, typedL
       unit: line.unit ?? item?.unit ?? '',
       optional,
       selected: optional && Boolean(line.selected),
+      packageName: (type === 'proposal' && line.packageName) || '',
       sourceLineId: null,
       taxes: taxesFor(line, index),
     };

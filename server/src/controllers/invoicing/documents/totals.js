@@ -1,7 +1,14 @@
 import { sideOf } from '#domain/documents.js';
 import { LIMITS } from '#domain/limits.js';
 import { sumOf } from '#domain/money.js';
-import { isHeading, priceDocument, pricingOptionsOf, sumLines, taxesOf } from '#domain/pricing/index.js';
+import {
+  isHeading,
+  packageNamesOf,
+  priceDocument,
+  pricingOptionsOf,
+  sumLines,
+  taxesOf,
+} from '#domain/pricing/index.js';
 import { invalid } from '#server/errors.js';
 
 // The pricing options after these changes. A discount of one kind replaces one of the other.
@@ -24,6 +31,9 @@ export function totalsOf(document, pricedLines) {
 // Prices what is about to be saved, and refuses what cannot be: { lines, totals }.
 export function priceToSave(document, preparedLines) {
   if (preparedLines.every(isHeading)) throw invalid({ lines: 'needsLine' });
+  if (packageNamesOf(preparedLines).length > LIMITS.packages) {
+    throw invalid({ lines: { key: 'proposals:tooManyPackages', params: { max: LIMITS.packages } } });
+  }
   const { lines, discountTotal } = priceDocument(preparedLines, document);
   const totals = totalsOf(document, lines);
   if (document.discountAmount > discountTotal && !lines.some((line) => line.optional)) {

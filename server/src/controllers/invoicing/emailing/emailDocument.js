@@ -26,7 +26,7 @@ function cardOf(document, { due, link }, { t, money, date }) {
   };
 }
 
-async function draftOf(ctx, document) {
+async function draftOf(ctx, document, { event = EVENTS[document.type] ?? 'documentSent', proposalValues } = {}) {
   const { language, party } = await partiesOf(ctx, document);
   const { t, money, date } = formatsIn(ctx, language, { currency: document.currency });
   const link = publishedUrlOf(ctx, document);
@@ -38,10 +38,9 @@ async function draftOf(ctx, document) {
   const values = {
     client: { name: party.name },
     invoice: { ...common, balance: money(due), issueDate: date(document.issueDate), dueDate },
-    proposal: { ...common, expiryDate: dueDate },
+    proposal: { ...common, expiryDate: dueDate, ...proposalValues },
     document: { ...common, type: t(`terms:type.${document.type}`) },
   };
-  const event = EVENTS[document.type] ?? 'documentSent';
   const to = billingAddressesOf(await ctx.db.find('clients', document.partyId));
   // What must be said whatever the wording, each after the text that shows it has been.
   const essentials = [
@@ -61,9 +60,13 @@ async function findIssued(ctx, id) {
 export const draftDocumentEmail = async (ctx, { id }) => draftOf(ctx, await findIssued(ctx, id));
 
 // For an issued document. Whatever of `to`, `subject` and `body` is left out comes from the client and the template.
-// A `note` goes after the greeting.
-export async function mailDocument(ctx, document, { to, subject, body, note, optional } = {}) {
-  const draft = await draftOf(ctx, document);
+// A `note` goes after the greeting. `enclosedIds` are further documents to attach, and `event` names another template.
+export async function mailDocument(
+  ctx,
+  document,
+  { to, subject, body, note, optional, enclosedIds = [], ...template } = {},
+) {
+  const draft = await draftOf(ctx, document, template);
   const [greeting, ...rest] = (body || draft.body).split('\n\n');
   const text = [greeting, note, ...rest].filter(Boolean).join('\n\n');
   const missing = draft.essentials.filter(([sign]) => sign && !text.includes(sign)).map(([, line]) => line);
@@ -71,11 +74,14 @@ export async function mailDocument(ctx, document, { to, subject, body, note, opt
     to: to ?? draft.to,
     event: draft.event,
     wording: { subject: subject || draft.subject, body: [text, ...missing].join('\n\n') },
-    attachments: ['document', ...(comesAsXml(document) ? ['eInvoice'] : [])].map((kind) => ({ kind, id: document.id })),
+    attachments: [
+      ...['document', ...(comesAsXml(document) ? ['eInvoice'] : [])].map((kind) => ({ kind, id: document.id })),
+      ...enclosedIds.map((id) => ({ kind: 'document', id })),
+    ],
     language: draft.language,
     card: draft.card,
     recordId: document.id,
-    about: { documentIds: [document.id] },
+    about: { documentIds: [document.id, ...enclosedIds] },
     link: `/documents/${document.id}`,
     area: areaOf(document),
     optional,

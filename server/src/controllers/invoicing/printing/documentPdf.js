@@ -12,6 +12,7 @@ import { partiesOf } from '../documents/parties.js';
 import { publishedUrlOf } from '../sharing/links.js';
 import { facturXOf } from './facturX.js';
 import { payCodeOf } from './payCode.js';
+import { packageSection, printedProposalParts } from './proposalParts.js';
 import { baseTaxRows, lineTable, totalRows } from './figures.js';
 import { formatsIn } from '../formatsIn.js';
 
@@ -90,7 +91,9 @@ export async function documentPdf(ctx, document) {
     link: linkOf(ctx, document, t),
     payCode: payCodeOf(ctx, document, amountDue({ ...document, instalments }, ctx.today), formats),
     facturX: await facturXOf(ctx, document),
+    ...(type === 'proposal' && (await printedProposalParts(ctx, document, formats))),
     sections: [
+      type === 'proposal' ? packageSection(document, lines, formats) : [],
       ['', asLines(baseTaxRows(ctx, document, lines, formats))],
       ['', wordingOf(document, lines, firm)],
       [t('terms:instalment.title'), asksForPayment && asLines(plan)],

@@ -1,6 +1,6 @@
 import { isInvoice, isIssued, settlementOf } from '#domain/documents.js';
 import { inBase } from '#domain/exchange.js';
-import { isUntaxedBy, priceText, taxText } from '#domain/lineTexts.js';
+import { choiceText, isUntaxedBy, priceText, taxText } from '#domain/lineTexts.js';
 import { percentOf, sumOf } from '#domain/money.js';
 import { hasQuantity, isCounted, isHeading, summaryOf } from '#domain/pricing/index.js';
 import { taxLabel } from '#domain/reportTable.js';
@@ -8,7 +8,7 @@ import { taxLabel } from '#domain/reportTable.js';
 // A column that says nothing on any line is left out.
 export function lineTable({ pricesIncludeTax }, lines, formats) {
   const { t, money, decimal, percent } = formats;
-  const noteOn = (line) => (line.optional ? t(isCounted(line) ? 'pdf:optionalIncluded' : 'pdf:optionalExcluded') : '');
+  const noteOn = (line) => (line.optional ? choiceText(line, formats) : '');
   const { taxes } = summaryOf(lines);
   const showsTax = lines.some((line) => line.taxRate) || (taxes.length > 1 && taxes.some(isUntaxedBy));
   const labelOf = (name) =>

@@ -39,7 +39,13 @@ async function checkedValues(ctx, before, { exchangeRate: _rate, ...fields }, li
 async function storeLines(ctx, recurringId, lines) {
   await ctx.db.deleteFrom('recurringLines').where('recurringId', '=', recurringId).execute();
   const rows = lines.map((line, position) => {
-    const { optional: _optional, selected: _selected, sourceLineId: _source, ...typed } = typedPartOf(line);
+    const {
+      optional: _optional,
+      selected: _selected,
+      packageName: _package,
+      sourceLineId: _source,
+      ...typed
+    } = typedPartOf(line);
     return { ...typed, recurringId, position };
   });
   await ctx.db.insertMany('recurringLines', rows);

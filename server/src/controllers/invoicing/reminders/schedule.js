@@ -12,6 +12,11 @@ const hourFormat = memoize(
   (timeZone) => new Intl.DateTimeFormat('en', { timeZone, hour: 'numeric', hourCycle: 'h23' }),
 );
 
+export function isMailingHour(timeZone, now) {
+  const hour = Number(hourFormat(timeZone).format(new Date(now)));
+  return hour >= FIRST_HOUR && hour <= LAST_HOUR;
+}
+
 export async function workspacesToRemind(db, now) {
   const rows = await db
     .selectFrom('reminderSettings')
@@ -19,10 +24,7 @@ export async function workspacesToRemind(db, now) {
     .select(['workspaceId', 'lastRunOn', 'timeZone'])
     .where('enabled', '=', true)
     .execute();
-  return rows.filter(({ lastRunOn, timeZone }) => {
-    const hour = Number(hourFormat(timeZone).format(new Date(now)));
-    return lastRunOn !== todayIn(timeZone, now) && hour >= FIRST_HOUR && hour <= LAST_HOUR;
-  });
+  return rows.filter(({ lastRunOn, timeZone }) => lastRunOn !== todayIn(timeZone, now) && isMailingHour(timeZone, now));
 }
 
 // One mail names every invoice whose step has come, and all else of this client's that is overdue.

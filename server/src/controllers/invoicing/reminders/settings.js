@@ -9,15 +9,15 @@ export const upsert = (ctx, table, key, values) =>
 
 export async function showReminderSettings(ctx) {
   const saved = await ctx.db.selectFrom('reminderSettings').selectAll().executeTakeFirst();
-  return saved ?? { enabled: false, steps: DEFAULT_REMINDER_STEPS, stepOptions: [] };
+  return saved ?? { enabled: false, remindsOfProposals: false, steps: DEFAULT_REMINDER_STEPS, stepOptions: [] };
 }
 
 export async function updateReminderSettings(ctx, changes) {
   const before = await showReminderSettings(ctx);
-  const { enabled, steps, stepOptions } = { ...before, ...changes };
+  const { enabled, remindsOfProposals, steps, stepOptions } = { ...before, ...changes };
   const days = [...new Set(steps)].sort((a, b) => a - b);
   const optionsOf = (step) => stepOptions.findLast((options) => options.days === step) ?? [];
-  const settings = { enabled, steps: days, stepOptions: days.flatMap(optionsOf) };
+  const settings = { enabled, remindsOfProposals, steps: days, stepOptions: days.flatMap(optionsOf) };
   await upsert(ctx, 'reminderSettings', {}, settings);
   ctx.audit('edit', 'reminderSettings', settings, { before });
   return settings;

@@ -29,8 +29,14 @@ export const PRICING = {
 
 export const INSTALMENTS = [{ dueDate: 'date', ...fields('integer', 'amount open') }];
 
+export const PROPOSAL_PARTS = {
+  files: [{ ...fields('string', 'id name'), size: 'integer', isPhoto: 'boolean' }],
+  signature: [['integer']],
+};
+
 export const CLIENT_DOCUMENT = {
   ...CLIENT_SUMMARY,
+  ...PROPOSAL_PARTS,
   ...fields('string', 'orderReference notes introduction terms answeredBy deliveryAddress'),
   ...fields('date', 'serviceFrom serviceTo'),
   depositPercent: 'number',
