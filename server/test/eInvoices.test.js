@@ -67,6 +67,17 @@ test('what would be invalid is not issued, and what it lacks is named', async ()
   assert.match((await owner.refused(409, 'POST', `/documents/${mixed.id}/send`)).fields.lines, /of their own/);
 });
 
+test('a French credit note needs its invoice, and a Dutch one names no means of payment', async () => {
+  const [french, dutch] = [
+    await newEInvoicer(server, { country: 'FR' }),
+    await newEInvoicer(server, { country: 'NL' }),
+  ];
+  const lone = await addDraft(french, work, { type: 'salesReturn' });
+  assert.ok((await french.refused(409, 'POST', `/documents/${lone.id}/send`)).fields.sourceDocId);
+  const credit = await send(dutch, await act(dutch, await issueTo(dutch, { country: 'NL' }), 'return'));
+  assert.doesNotMatch(await xmlOf(dutch, credit, 'peppol'), /PaymentMeans/);
+});
+
 test('a client can accept a proposal whose deposit cannot be issued yet', async () => {
   const owner = await newEInvoicer(server);
   const { id: partyId } = await addClient(owner, { eInvoiceFormat: 'xrechnung' });

@@ -76,8 +76,8 @@ async function issue(owner, taxes, { story, country, eInvoiceFormat, ...it }, mo
     const deposit = await send(owner, await act(owner, proposal, 'deposit', { percent: 30 }));
     return story === 'deposit' ? deposit : send(owner, await act(owner, proposal, 'convert'));
   }
-  // Peppol takes no Dutch credit note without its invoice.
-  const isLone = story === 'lone' && eInvoiceFormat !== 'peppol';
+  // French and Dutch credit notes must name their invoice.
+  const isLone = story === 'lone' && !['FR', 'NL'].includes((await owner.get('/workspace')).country);
   const invoice = await send(
     owner,
     await addDraft(owner, lines, { ...details, ...(isLone && { type: 'salesReturn' }) }),

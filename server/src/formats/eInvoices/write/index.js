@@ -20,6 +20,8 @@ const PROFILES = {
     write: writeUbl,
     specification: `${STANDARD}#compliant#urn:fdc:peppol.eu:2017:poacc:billing:3.0`,
     typeCodes: [creditNote, deposit],
+    // There, "not defined" is refused as a means of payment.
+    wantsRealMeansIn: 'NL',
   },
 };
 

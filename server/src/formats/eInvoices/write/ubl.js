@@ -82,10 +82,11 @@ function sumsOf(record) {
 }
 
 // OASIS UBL 2.1. A credit note has a root of its own.
-export function writeUbl(record, { specification, typeCodes }) {
+export function writeUbl(record, { specification, typeCodes, wantsRealMeansIn }) {
   const { period, payment, deliveredTo, typeCode } = record;
   const [root, quantity] =
     typeCode === TYPE_CODES.creditNote ? ['CreditNote', 'cbc:CreditedQuantity'] : ['Invoice', 'cbc:InvoicedQuantity'];
+  const statesMeans = Boolean(payment.iban) || wantsRealMeansIn !== record.seller.country;
   return buildXml({
     [root]: {
       '@xmlns': namespace(root),
@@ -113,7 +114,7 @@ export function writeUbl(record, { specification, typeCodes }) {
         'cbc:ActualDeliveryDate': record.deliveryDate,
         'cac:DeliveryLocation': deliveredTo && { 'cac:Address': addressOf(deliveredTo) },
       },
-      'cac:PaymentMeans': {
+      'cac:PaymentMeans': statesMeans && {
         'cbc:PaymentMeansCode': payment.means,
         'cbc:PaymentID': payment.reference,
         'cac:PayeeFinancialAccount': {
