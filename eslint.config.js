@@ -6,7 +6,7 @@ import folderCycles from './scripts/folderCycles.cjs';
 // A server module imports only from the layers below it, and only through their index.js.
 const LAYERS = [
   ['insights', 'assistant', 'portal', 'imports', 'exports', 'overview', 'clientMerge', 'settings', 'webhooks'],
-  ['reports'],
+  ['reports', 'incomingMail'],
   ['banking', 'supplierInvoices'],
   ['expenses'],
   ['proposals', 'payments'],

@@ -20,6 +20,8 @@ export const LIMITS = {
   tags: 30,
   mailRecipients: 10,
   mailBody: 10_000,
+  mailFiles: 20,
+  mailFileBytes: 25 * MB,
   contacts: 50,
   instalments: 36,
   packages: 6,

@@ -82,6 +82,12 @@ export const TEMPLATE_EVENTS = {
   followUpDue: notification('crm', 'client.name followUp.note'),
   promiseBroken: notification('crm', 'client.name followUp.note'),
 
+  // Incoming mail
+  answerReceived: notification('incomingMail', 'sender.name mail.subject'),
+  billReceived: notification('incomingMail', 'sender.name mail.subject'),
+  billNeedsRate: notification('incomingMail', 'sender.name mail.subject'),
+  readingStopped: notification('incomingMail', ''),
+
   // Helpdesk
   ticketOpened: notification('helpdesk', 'client.name ticket.subject'),
   ticketAssigned: notification('helpdesk', 'ticket.subject'),

@@ -34,14 +34,26 @@ export const reminderSettingsSchema = object({
   stepOptions: list(stepOptionsSchema, LIMITS.reminderSteps),
 });
 
+const host = () =>
+  text(253)
+    .required()
+    .matches(/^[a-z\d.-]+$/i, 'hostName');
+const port = () => integer(1, 65_535).required();
+
 export const mailboxSchema = object({
   address: email().required(),
   username: text(254),
   password: secret(),
-  smtpHost: text(253)
-    .required()
-    .matches(/^[a-z\d.-]+$/i, 'hostName'),
-  smtpPort: integer(1, 65_535).required(),
+  smtpHost: host(),
+  smtpPort: port(),
+});
+
+export const readingSchema = object({
+  imapHost: host(),
+  imapPort: port(),
+  password: secret(),
+  folder: text(),
+  makesInquiries: flag(),
 });
 
 export const pushTokenSchema = object({

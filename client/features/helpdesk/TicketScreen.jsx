@@ -14,6 +14,7 @@ import {
 } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { ColleagueInput } from '../clients/ColleagueField';
+import { Mails } from '../mails/Mails';
 import { Badges, priorityOptions, statusOptions } from './parts';
 import { useDeleteTicket, useSaveTicket, useTicket } from './queries';
 import { Thread } from './Thread';
@@ -80,6 +81,7 @@ function Ticket({ ticket }) {
         {mayEdit ? null : <KeyValue label={t('assignee')} value={ticket.assigneeName} />}
       </TicketCard>
       {mayEdit ? <Triage ticket={ticket} /> : null}
+      <Mails records="tickets" id={ticket.id} />
       <Thread ticketId={ticket.id} mayReply={mayEdit || can('helpdesk', 'create')} />
       <EditTicketSheet {...editing.props} ticket={ticket} />
     </Screen>

@@ -15,6 +15,7 @@ import {
 } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { EmailCard } from '../delivery/Emails';
+import { Mails, OpeningFiles } from '../mails/Mails';
 import { describeDuration } from './duration';
 import { InquiryActions } from './InquiryActions';
 import { InquiryBadge } from './InquiryRow';
@@ -99,6 +100,7 @@ function InquiryPage({ inquiry }) {
         <InquiryBadge inquiry={inquiry} />
         <Text variant="heading">{inquiry.subject}</Text>
         <Text selectable>{inquiry.body}</Text>
+        {inquiry.source === 'email' ? <OpeningFiles inquiry={inquiry} /> : null}
         <Text variant="caption">{`${instant(inquiry.createdAt)} · ${t(`source.${inquiry.source}`)}`}</Text>
       </Card>
       {inquiry.lostReason ? <Notice title={t('lostBecause')} message={inquiry.lostReason} /> : null}
@@ -114,6 +116,7 @@ function InquiryPage({ inquiry }) {
           ))}
         </Section>
       ) : null}
+      <Mails records="inquiries" id={inquiry.id} />
       <InquiryActions {...menu.props} inquiry={inquiry} />
       <ReplySheet {...replying.props} inquiry={inquiry} isNote={replying.value?.isNote} />
     </Screen>

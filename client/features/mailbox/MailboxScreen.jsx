@@ -17,6 +17,7 @@ import {
 import { toast, useFormat, useMe } from '@/store';
 import { MailboxSheet } from './MailboxSheet';
 import { useConnectMailbox, useDisconnectMailbox, useMailbox } from './queries';
+import { Reading } from './Reading';
 
 function Connection({ mailbox }) {
   const { t } = useTranslation('mailbox');
@@ -73,6 +74,7 @@ function Mailbox({ mailbox }) {
       {mailbox.needsPassword ? <Notice tone="bad" message={t('needsPassword')} /> : null}
       <Connection mailbox={mailbox} />
       {role.isOwner ? actions : <Notice message={t('ownerOnly')} />}
+      {mailbox.connected ? <Reading mailbox={mailbox} mayChange={role.isOwner} /> : null}
       <MailboxSheet {...sheet.props} mailbox={mailbox} />
     </Screen>
   );

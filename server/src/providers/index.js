@@ -1,5 +1,6 @@
 import { createAddressGuard } from './addressGuard.js';
 import { createFiles } from './files.js';
+import { createImap } from './imap.js';
 import { createModel } from './model.js';
 import { createMail } from './mail.js';
 import { passwords } from './passwords.js';
@@ -11,6 +12,7 @@ import { createPush } from './push.js';
 export const createProviders = (config) => ({
   addressGuard: createAddressGuard(config),
   files: createFiles(config),
+  imap: createImap(config),
   model: createModel(config),
   mail: createMail(config),
   passwords,

@@ -27,6 +27,13 @@ export const routes = {
   ],
   'DELETE /mailbox': ['settings:edit inPerson'],
 
+  'PUT /mailbox/reading': ['settings:edit inPerson', () => ({ imapHost: '127.0.0.1', imapPort: 993, folder: 'Work' })],
+  'DELETE /mailbox/reading': ['settings:edit inPerson'],
+  'GET /documents/:id/mails': [anyDocuments('view'), invoice],
+  'GET /inquiries/:id/mails': ['crm:view', (it) => ({ id: it.inquiry.id })],
+  'GET /tickets/:id/mails': ['helpdesk:view', (it) => ({ id: it.ticket.id })],
+  'GET /mails/:id': [`crm:view helpdesk:view ${anyDocuments('view')}`, unknown],
+  'DELETE /mails/:id': [`crm:delete helpdesk:delete ${anyDocuments('delete')}`, unknown],
   'GET /reminder-settings': ['settings:view invoices:view'],
   'PATCH /reminder-settings': [
     'settings:edit',

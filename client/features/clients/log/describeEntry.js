@@ -29,6 +29,13 @@ const KINDS = {
     subject: title,
     href: `/inquiries/${recordId}`,
   }),
+  mail: ({ event, title, recordId }, t) => ({
+    icon: 'mail-outline',
+    tone: 'tint',
+    title: t(`mails:${event}`),
+    subject: title,
+    href: `/mails/${recordId}`,
+  }),
   payment: (entry, t) =>
     entry.documentId
       ? documentEvent(entry, t)

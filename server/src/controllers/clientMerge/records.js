@@ -14,6 +14,7 @@ export const CLIENT_RECORDS = [
   { table: 'payments', column: 'partyId', where: { side: 'purchases' }, name: 'paymentsOut', area: 'purchases' },
   { table: 'recurringInvoices', column: 'partyId', name: 'schedules', area: 'invoices' },
   { table: 'interactions', column: 'clientId', name: 'interactions', area: 'crm' },
+  { table: 'receivedMails', column: 'clientId', name: 'mails', area: 'crm' },
   { table: 'followUps', column: 'clientId', name: 'followUps', area: 'crm' },
   { table: 'inquiries', column: 'clientId', name: 'inquiries', area: 'crm' },
   { table: 'clientFiles', column: 'clientId', name: 'files', area: 'crm' },

@@ -17,17 +17,25 @@ export { distinctTags, listTags } from './clients/tags.js';
 
 export { finishFollowUpOf, noteToFollowUp } from './log/automaticNotes.js';
 export { announceFollowUp, closePromise, listFollowUps, updateFollowUp } from './log/followUps.js';
-export { refreshLastContact, repliesToClient } from './log/lastContact.js';
 export { progressOf } from './log/promiseOutcome.js';
+export { mailsOfClient, refreshLastContact, repliesToClient } from './log/lastContact.js';
 export { hasOpenPromise, IS_OPEN_PROMISE, openPromiseOf } from './log/promises.js';
 export { listInteractions, showInteraction } from './log/read.js';
 export { deleteInteraction, logInteraction, updateInteraction } from './log/save.js';
 
 export { locateInquiryForm, setUpInquiryForm, showInquiryForm } from './inquiries/formSettings.js';
+export { clientWhoSent } from './inquiries/knownSender.js';
 export { listOwnInquiries, sendOwnInquiry } from './inquiries/portal.js';
 export { showPublicForm, submitPublicForm } from './inquiries/publicForm.js';
 export { listInquiries, proposalOf, showInquiry, summarizeInquiries, withoutSpam } from './inquiries/read.js';
 export { replyToInquiry } from './inquiries/reply.js';
-export { changeInquiry, createInquiry, deleteInquiry, reindexInquiriesOf, updateInquiry } from './inquiries/save.js';
+export {
+  changeInquiry,
+  createInquiry,
+  deleteInquiry,
+  receiveInquiry,
+  reindexInquiriesOf,
+  updateInquiry,
+} from './inquiries/save.js';
 export { clientForInquiry, makeClientFromInquiry } from './inquiries/toClient.js';
 export { followProposal } from './inquiries/outcome.js';

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { AREA_OF_SIDE, DOCUMENT_AREAS } from '#domain/documents.js';
 import { matching, page } from '#server/db/queries.js';
 import { IMPORTED_TIME, viewableTypes } from '../invoicing/index.js';
-import { listInteractions, repliesToClient, withoutSpam } from '../crm/index.js';
+import { listInteractions, mailsOfClient, repliesToClient, withoutSpam } from '../crm/index.js';
 import { searchTickets } from '../helpdesk/index.js';
 
 const FEW_DOCUMENTS = 200;
@@ -30,6 +30,18 @@ export const TIMELINE_SOURCES = [
     areas: ['crm'],
     read: listInteractions,
     entry: (row) => ({ kind: 'interaction', recordId: row.id, event: row.type }),
+  },
+  {
+    group: 'log',
+    areas: ['crm'],
+    read(ctx, { id, q, ...paging }) {
+      const mails = mailsOfClient(ctx, id)
+        .select(['id', 'at', 'isOutgoing', 'subject as title', sql`substr(body, 1, 300)`.as('note')])
+        .where('opensInquiry', '=', false)
+        .where('area', 'in', ['crm', ...DOCUMENT_AREAS.filter((area) => ctx.can(area))]);
+      return newest(matching(mails, q), paging, 'receivedMails', 'at');
+    },
+    entry: (row) => ({ kind: 'mail', recordId: row.id, event: row.isOutgoing ? 'sent' : 'received' }),
   },
   {
     group: 'inquiries',

@@ -33,7 +33,8 @@ export async function supplierFor(ctx, seller) {
   const details = detailsOf(seller);
   const known = await knownSupplier(ctx, details);
   if (!known) return createClient(ctx, { ...details, kind: 'supplier' });
-  if (known.kind !== 'customer' && !known.archived) return known;
+  // One that came by mail, with nobody at hand, changes nothing.
+  if (!ctx.user || (known.kind !== 'customer' && !known.archived)) return known;
   return updateClient(ctx, { id: known.id, kind: known.kind === 'supplier' ? known.kind : 'both', archived: false });
 }
 

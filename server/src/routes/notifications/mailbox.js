@@ -4,14 +4,14 @@ import { inPerson, staff } from '#server/pipeline/access.js';
 import { get, put, remove } from '#server/pipeline/declare.js';
 import { fields } from '#server/pipeline/shapes.js';
 
-const MAILBOX = {
-  ...fields('boolean', 'connected needsPassword serverSends'),
-  ...fields('string', 'address username smtpHost'),
-  smtpPort: 'integer',
-  testedAt: 'instant',
+export const MAILBOX = {
+  ...fields('boolean', 'connected needsPassword serverSends makesInquiries'),
+  ...fields('string', 'address username smtpHost imapHost folder readProblem'),
+  ...fields('integer', 'smtpPort imapPort'),
+  ...fields('instant', 'testedAt readAt'),
 };
 
-const TRIES = { name: 'mailboxTries', points: 20, seconds: 3600, by: ({ user }) => user.id };
+export const MAILBOX_TRIES = { name: 'mailboxTries', points: 20, seconds: 3600, by: ({ user }) => user.id };
 
 // Only an owner changes it.
 export default [
@@ -20,7 +20,7 @@ export default [
     input: mailboxSchema,
     output: MAILBOX,
     transaction: false,
-    limits: [TRIES],
+    limits: [MAILBOX_TRIES],
   }),
   remove('/mailbox', inPerson(staff('settings', 'edit')), notifications.disconnectMailbox),
 ];

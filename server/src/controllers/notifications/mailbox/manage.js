@@ -14,7 +14,7 @@ const present = (ctx, mailbox) => ({
 });
 
 // Whoever chooses the mailbox can read all that the firm sends, invitation codes included.
-function demandOwner(ctx) {
+export function demandMailboxOwner(ctx) {
   if (!ctx.role.isOwner) throw forbidden('mailbox:ownerOnly');
 }
 
@@ -34,13 +34,21 @@ async function sendTestMail(ctx, mailbox) {
   });
 }
 
+export const NOT_READ = { imapHost: null, positions: {}, readDueAt: null, readProblem: null };
+
+// A new password takes the reading up again. Another account's must not go to the old one's server.
+function readingAfter(before, { smtpHost, username }, now) {
+  if (!before?.imapHost) return {};
+  return before.smtpHost === smtpHost && before.username === username ? { readDueAt: now } : NOT_READ;
+}
+
 const markWorkspace = (ctx, hasMailbox) => ctx.db.updateTable('workspaces').set({ hasMailbox }).execute();
 
 export const showMailbox = async (ctx) => present(ctx, await mailboxOf(ctx));
 
 // Only a mailbox that has sent its test mail is saved.
 export async function connectMailbox(ctx, { password: typed, ...input }) {
-  demandOwner(ctx);
+  demandMailboxOwner(ctx);
   const settings = { ...input, username: input.username || input.address };
   const earlier = await mailboxOf(ctx);
   // The saved password is never offered to another server or account.
@@ -50,7 +58,12 @@ export async function connectMailbox(ctx, { password: typed, ...input }) {
 
   return ctx.transact(async (tx) => {
     const before = await tx.db.selectFrom('mailboxes').selectAll().executeTakeFirst();
-    const values = { ...settings, sealedSecrets: seal(tx, { password }), testedAt: tx.now };
+    const values = {
+      ...settings,
+      ...readingAfter(before, settings, tx.now),
+      sealedSecrets: seal(tx, { password }),
+      testedAt: tx.now,
+    };
     const mailbox = await (before ? tx.db.update('mailboxes', before, values) : tx.db.create('mailboxes', values));
     await markWorkspace(tx, true);
     tx.audit(before ? 'edit' : 'create', 'mailbox', mailbox, { label: mailbox.address });
@@ -61,7 +74,7 @@ export async function connectMailbox(ctx, { password: typed, ...input }) {
 export async function disconnectMailbox(ctx) {
   const mailbox = await mailboxOf(ctx);
   if (!mailbox) throw notFound();
-  demandOwner(ctx);
+  demandMailboxOwner(ctx);
   await ctx.db.remove('mailboxes', mailbox.id);
   await markWorkspace(ctx, false);
   // What waits was counted against the larger allowance of an own mailbox, so it does not pass to the operator's server.

@@ -5,7 +5,9 @@ import { bookAllowance } from '../queue/allowance.js';
 
 const MOST_SHOWN = 50;
 
-const canRetry = (mail) => ['failed', 'unconfirmed'].includes(mail.status) && !TEMPLATE_EVENTS[mail.event].secret;
+// The text of a mail that bounced went when it was sent.
+const canRetry = (mail) =>
+  ['failed', 'unconfirmed'].includes(mail.status) && mail.problem !== 'bounced' && !TEMPLATE_EVENTS[mail.event].secret;
 
 export const presentMail = (mail) => ({
   ...mail,

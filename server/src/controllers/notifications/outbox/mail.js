@@ -48,8 +48,10 @@ function transmit({ providers }, row, { senderName, replyTo, subject, body, html
   const unnamed = (address) => ({ name: '', address });
   const to = row.recipients.map(unnamed);
   const message = { id: row.id, senderName, to, subject, text: body, html, attachments: files };
+  // Answers must reach the mailbox that is read.
+  const answerTo = mailbox?.imapHost ? null : replyTo;
   return providers.mail
-    .send({ ...message, replyTo: replyTo ? unnamed(replyTo) : undefined }, mailbox)
+    .send({ ...message, replyTo: answerTo ? unnamed(answerTo) : undefined }, mailbox)
     .catch((error) => {
       // Trying again unasked could put a second copy in the inbox.
       if (error.unconfirmed) throw trouble(error, 'unconfirmed', { isFinal: true });
@@ -85,7 +87,7 @@ export async function attemptMail(services, row, hooks) {
   };
 }
 
-function announceFailure(ctx, { userId, details, recipients, subject, problem, problemDetail }) {
+export function announceFailure(ctx, { userId, details, recipients, subject, problem, problemDetail }) {
   const to = problem === 'someRefused' ? problemDetail : recipients.join(', ');
   const audience = { area: details.area, ...(userId && { userIds: [userId] }) };
   const event = problem === 'unconfirmed' ? 'mailUnconfirmed' : 'mailFailed';

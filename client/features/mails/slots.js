@@ -1,0 +1,3 @@
+import { DocumentMails } from './Mails';
+
+export const documentSections = [{ Component: DocumentMails, order: 29 }];
