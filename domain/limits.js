@@ -17,6 +17,7 @@ export const LIMITS = {
   taxRates: 50,
   lineTaxes: 3,
   receiptInvoices: 100,
+  savedFilters: 20,
   tags: 30,
   mailRecipients: 10,
   mailBody: 10_000,

@@ -1,8 +1,22 @@
+import { forEachCustomKey } from '../customFields.js';
 import { E_INVOICE_FORMATS } from '../eInvoices.js';
 import { LANGUAGES } from '../languages.js';
 import { LIMITS } from '../limits.js';
 import { taxIds } from '../pricing/line.js';
-import { choice, currency, email, flag, id, integer, list, longText, object, optionalChoice, text } from './fields.js';
+import {
+  choice,
+  currency,
+  email,
+  flag,
+  id,
+  integer,
+  list,
+  longText,
+  object,
+  optionalChoice,
+  sorting,
+  text,
+} from './fields.js';
 import { PARTY_DETAILS } from './parties.js';
 
 export const CLIENT_KINDS = ['customer', 'supplier', 'both'];
@@ -32,6 +46,24 @@ export const clientSchema = object({
   notes: longText(),
   tags: list(text(50).required(), LIMITS.tags),
   contacts: list(contactSchema, LIMITS.contacts),
+  ...forEachCustomKey(text()),
   ownerId: id(),
   archived: flag(),
+});
+
+export const clientFieldSchema = object({ label: text(40).required(), isPrinted: flag() });
+
+export const CLIENT_FILTERS = {
+  kind: choice(CLIENT_KINDS),
+  archived: flag(),
+  tag: text(50),
+  ownerId: id(),
+  owing: flag(),
+  quietDays: integer(1, 3650),
+  ...sorting(CLIENT_ORDERS),
+};
+
+export const savedFilterSchema = object({
+  name: text(40).required(),
+  filters: object({ ...CLIENT_FILTERS, q: text() }).required(),
 });

@@ -5,9 +5,9 @@ import { toast, useCan } from '@/store';
 import { useSlotActions } from '../registry/Slot';
 import { usePortalClosing } from './PortalClosing';
 import { newDocumentPath } from './ClientDocuments';
-import { useDeleteClient, useSaveClient } from './queries';
+import { exportFile, useDeleteClient, useSaveClient } from './queries';
 
-// The header's button and its sheet. A role that may do nothing here gets neither.
+// The header's button and its sheet.
 export function ClientActions({ client }) {
   const { t } = useTranslation('clients');
   const [can, saveClient, remove] = [useCan(), useSaveClient(), useDeleteClient()];
@@ -38,6 +38,9 @@ export function ClientActions({ client }) {
     kind !== 'supplier' && starts('proposal', 'proposals', 'document-text-outline'),
     kind !== 'customer' && starts('purchaseInvoice', 'purchases', 'cart-outline'),
     ...added.flatMap((slot) => slot.actions),
+    write('share-outline', 'action.shareCard', {
+      onPress: () => exportFile(`/clients/${id}/vcard`, `${client.name}.vcf`),
+    }),
     can('crm', 'edit') &&
       can('crm', 'delete') &&
       write('git-merge-outline', 'merge.title', { href: `/clients/${id}/merge` }),
@@ -45,7 +48,6 @@ export function ClientActions({ client }) {
       write('archive-outline', archived ? 'action.restore' : 'action.archive', { onPress: toggleArchived }),
     can('crm', 'delete') && write('trash-outline', 'delete', { danger: true, onPress: askToDelete }),
   ];
-  if (!actions.some(Boolean)) return null;
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} />

@@ -6,6 +6,8 @@ import { useCan } from '@/store';
 import { ColleagueInput } from './ColleagueField';
 import { useTags } from './queries';
 
+const QUIET_DAYS = [30, 90, 180, 365];
+
 function Filters({ filters, onChange }) {
   const { t } = useTranslation('clients');
   const can = useCan();
@@ -30,6 +32,16 @@ function Filters({ filters, onChange }) {
         value={filters.tag}
         onChange={(tag) => set({ tag })}
       />
+      <SelectInput
+        icon="time-outline"
+        label={t('order.lastContact')}
+        options={[
+          { value: '', label: t('all') },
+          ...QUIET_DAYS.map((days) => ({ value: String(days), label: t('list.quietFor', { days }) })),
+        ]}
+        value={filters.quietDays ?? ''}
+        onChange={(quietDays) => set({ quietDays })}
+      />
       <ColleagueInput
         label={t('field.owner')}
         noneLabel={t('all')}
@@ -40,11 +52,12 @@ function Filters({ filters, onChange }) {
   );
 }
 
-export function ClientFiltersSheet({ filters, onChange, ...sheet }) {
+export function ClientFiltersSheet({ filters, onChange, children, ...sheet }) {
   const { t } = useTranslation('clients');
   return (
     <Sheet {...sheet} title={t('list.filters')} footer={<Button title={t('done')} onPress={sheet.onClose} />}>
       <Filters filters={filters} onChange={onChange} />
+      {children}
     </Sheet>
   );
 }
@@ -55,6 +68,7 @@ export function ChosenFilters({ filters, onChange }) {
   const chosen = [
     ['sort', 'swap-vertical', filters.sort && t(`order.${filters.sort}`)],
     ['tag', 'pricetag-outline', filters.tag],
+    ['quietDays', 'time-outline', filters.quietDays && t('list.quietFor', { days: filters.quietDays })],
     ['owner', 'person-outline', filters.owner?.name],
   ].filter(([, , label]) => label);
   if (chosen.length === 0) return null;

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { forEachCustomKey } from '#domain/customFields.js';
 import { CLIENT_KINDS, clientSchema } from '#domain/schemas/clients.js';
 import {
   ChoiceField,
@@ -21,6 +22,7 @@ import { PortalClosingNotice } from './PortalClosing';
 import { ClientTagsField } from './ClientTagsField';
 import { ColleagueField } from './ColleagueField';
 import { ContactFields } from './ContactFields';
+import { CustomInputs } from './fields/CustomFields';
 import { LookalikeNotice } from './LookalikeNotice';
 import { useClient, useSaveClient } from './queries';
 
@@ -29,6 +31,7 @@ const TEXT_FIELDS = `name company email phone address postcode city vatId taxNum
 const TEXTS = Object.fromEntries(TEXT_FIELDS.map((name) => [name, '']));
 const BLANK = {
   ...TEXTS,
+  ...forEachCustomKey(''),
   region: null,
   country: null,
   kind: 'customer',
@@ -78,6 +81,7 @@ function ClientForm({ client, start }) {
       {client ? <PortalClosingNotice client={client} /> : null}
       <ColleagueField name="ownerId" label={t('field.owner')} valueLabel={client?.ownerName} />
       <ClientTagsField />
+      <CustomInputs />
 
       <Section title={t('billing')}>
         <ClientBillingFields />

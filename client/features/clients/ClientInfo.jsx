@@ -6,6 +6,7 @@ import { useSavedTaxes, withIds } from '../documents/taxes/savedTaxes';
 import { useTaxNames } from '../documents/useTaxNames';
 import { Slot } from '../registry/Slot';
 import { ClientFiles } from './ClientFiles';
+import { CustomFacts } from './fields/CustomFields';
 
 export function WaysToReach({ person, reachOut }) {
   const { t } = useTranslation('clients');
@@ -59,6 +60,7 @@ export function ClientInfo({ client, reachOut }) {
         <Fact icon="calendar-outline" label={t('field.terms')} value={terms} />
         <Fact icon="language-outline" label={t('field.language')} value={LANGUAGE_NAMES[client.language]} />
         <Fact icon="cash-outline" label={t('currencies:currency')} value={client.currency} />
+        <CustomFacts client={client} />
         <Fact icon="reader-outline" label={t('field.notes')} value={client.notes} />
       </Card>
       {client.contacts.length > 0 ? (

@@ -1,6 +1,6 @@
 import { del, post, request, save, usePagedList, useRecord, useWrite } from '@/api';
 
-export { openFile, refreshAll, useUpload } from '@/api';
+export { exportFile, openFile, refreshAll, useUpload } from '@/api';
 
 export const useClients = (filters) => usePagedList('/clients', filters);
 export const useClient = (id) => useRecord(id && `/clients/${id}`);
@@ -28,3 +28,11 @@ export const useSaveInteraction = () =>
 export const useDeleteInteraction = () => useWrite((id) => del(`/interactions/${id}`));
 
 export const usePortalAccess = (clientId) => usePagedList(clientId && `/clients/${clientId}/portal-access`);
+
+export const useClientFields = () => useRecord('/client-fields');
+export const useSaveClientField = () => useWrite((field) => save('/client-fields', field));
+export const useDeleteClientField = () => useWrite((key) => del(`/client-fields/${key}`));
+
+export const useSavedFilters = () => useRecord('/client-filters');
+export const useSaveFilter = () => useWrite((filter) => post('/client-filters', filter));
+export const useDeleteFilter = () => useWrite((id) => del(`/client-filters/${id}`));

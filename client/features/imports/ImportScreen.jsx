@@ -31,7 +31,12 @@ function Start({ kind, steps: { error, previewing, pickFile } }) {
   return (
     <Screen title={t(`${kind}.title`)} back="/imports">
       {error ? <Notice tone="bad" message={messageOf(error)} /> : null}
-      <EmptyState icon={KINDS[kind].icon} title={t('pickTitle')} message={t(`${kind}.help`)} action={choose} />
+      <EmptyState
+        icon={KINDS[kind].icon}
+        title={t([`${kind}.pickTitle`, 'pickTitle'])}
+        message={t(`${kind}.help`)}
+        action={choose}
+      />
       {previewing.busy ? <Progress {...previewing} /> : null}
       <Card>
         <Text variant="detail">

@@ -1,3 +1,4 @@
+import { CUSTOM_KEYS } from '#domain/customFields.js';
 import { settlementOf, toldStatusOf } from '#domain/documents.js';
 import { usesCurrencies } from '#domain/exchange.js';
 
@@ -33,14 +34,17 @@ function currencyKeyOf(key, shape) {
 // The columns of a list whose rows have this output shape. Ids are for programs, so they come last, under
 // their names in the API.
 export function columnsOf(shape, t, workspace) {
+  const customLabelOf = (key) => workspace?.clientFields.find((it) => it.key === key)?.label;
   const isShown = (key) =>
-    !LEFT_OUT.has(key) && (!OF_CURRENCIES.has(key) || usesCurrencies(workspace) || isParty(shape));
+    !LEFT_OUT.has(key) &&
+    (!CUSTOM_KEYS.includes(key) || customLabelOf(key)) &&
+    (!OF_CURRENCIES.has(key) || usesCurrencies(workspace) || isParty(shape));
   const keys = Object.keys(shape).filter(isShown);
   return [...keys.filter((key) => !isId(key)), ...keys.filter(isId)].map((key) => ({
     key,
     kind: shape[key] === 'integer' && MONEY_FIELDS.has(key) ? 'money' : shape[key],
     currencyKey: currencyKeyOf(key, shape),
-    label: isId(key) ? key : t(`exports:column.${key}`, { defaultValue: spacedOut(key) }),
+    label: isId(key) ? key : (customLabelOf(key) ?? t(`exports:column.${key}`, { defaultValue: spacedOut(key) })),
   }));
 }
 

@@ -4,6 +4,7 @@ import { addClient } from '../support/records.js';
 const upload = (owner) => owner.post('/uploads', fileForm('Terms', 'terms.txt', 'text/plain'));
 
 export async function seed(owner, { client }) {
+  await owner.post('/client-fields', { label: 'Plate' });
   const path = `/clients/${client.id}`;
   const interaction = await owner.post(`${path}/interactions`, {
     type: 'call',
@@ -37,6 +38,14 @@ export const routes = {
       ownerId: it.user.id,
     }),
   ],
+  'GET /clients/:id/vcard': ['crm:view', client],
+  'GET /client-fields': ['staff'],
+  'POST /client-fields': ['settings:edit', () => ({ label: 'Member number', isPrinted: true })],
+  'PATCH /client-fields/:id': ['settings:edit', () => ({ id: 'custom1', label: 'Number plate', isPrinted: true })],
+  'DELETE /client-fields/:id': ['settings:edit', () => ({ id: 'custom1' })],
+  'GET /client-filters': ['crm:view inPerson'],
+  'POST /client-filters': ['crm:view inPerson', () => ({ name: 'To call', filters: { quietDays: 90, tag: 'key' } })],
+  'DELETE /client-filters/:id': ['crm:view inPerson', () => ({ id: 'unknown' })],
   'GET /clients/:id': ['crm:view', client],
   'PATCH /clients/:id': ['crm:edit', (it) => ({ id: it.client.id, ownerId: it.user.id })],
   'DELETE /clients/:id': ['crm:delete', client],

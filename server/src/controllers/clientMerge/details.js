@@ -1,10 +1,19 @@
 import { ADDRESS_PARTS, addressText } from '#domain/countries/address.js';
+import { CUSTOM_KEYS } from '#domain/customFields.js';
 import { LANGUAGE_NAMES } from '#domain/languages.js';
 import { fold } from '#domain/text.js';
 import { translator } from '#server/config/translate.js';
 import { distinctTags } from '../crm/index.js';
 
-const NOTED_IF_DIFFERENT = ['company', 'vatId', 'taxNumber', 'registerNumber', 'buyerReference', 'electronicAddress'];
+const NOTED_IF_DIFFERENT = [
+  'company',
+  'vatId',
+  'taxNumber',
+  'registerNumber',
+  'buyerReference',
+  'electronicAddress',
+  ...CUSTOM_KEYS,
+];
 // Not the language or the currency: a client without one gets the workspace's, and that must not change.
 const FILLED_IF_BLANK = [...NOTED_IF_DIFFERENT, 'email', 'phone', 'paymentTerms', 'ownerId', 'eInvoiceFormat'];
 

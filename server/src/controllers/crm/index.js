@@ -1,6 +1,9 @@
 export { checkColleague, listColleagues, nameOfUser, stillWorksIn } from './colleagues.js';
 
 export { createClients, removeUnusedClients } from './clients/bulk.js';
+export { addClientField, changeClientField, deleteClientField, listClientFields } from './clients/customFields.js';
+export { deleteSavedFilter, listSavedFilters, saveFilter } from './clients/savedFilters.js';
+export { showVCard } from './clients/vCard.js';
 export { addClientFile, listClientFiles, removeClientFile } from './clients/files.js';
 export { listLookalikes } from './clients/lookalikes.js';
 export { notYetDue, overdueOf } from './clients/overdue.js';

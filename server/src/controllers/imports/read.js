@@ -9,6 +9,12 @@ import { chosenColumns, columnsByField, layoutOf, readTable } from '#server/form
 const KINDS = { clients, items, invoices };
 const RECORDS_PER_BATCH = 50;
 
+// The firm's own fields are found by their names, before any of the usual ones.
+function withCustomFields(kind, customFields = []) {
+  const own = customFields.map(({ key, label }) => [key, { label, headings: label.replace(/[,*]/g, ' ') }]);
+  return own.length ? { ...kind, fields: { ...Object.fromEntries(own), ...kind.fields } } : kind;
+}
+
 function readRecords(kind, file) {
   const found = { records: [], errors: [], skips: [], notices: [] };
   const tell = (list, row, { key, params }) =>
@@ -47,10 +53,10 @@ const inBatches = (list) =>
 
 // All that can be known of a file without the database.
 export async function readImport({ bytes, kind: name, language, options, ...firm }) {
-  const [kind, t] = [KINDS[name], translator(language)];
+  const [kind, t] = [withCustomFields(KINDS[name], options.customFields), translator(language)];
   const table = await readTable(bytes, kind, { ...options, columns: chosenColumns(kind, options.columns) });
   const file = { ...table, ...firm, t, options, byField: columnsByField(table.columns), questions: {} };
-  const label = (field) => t(`imports:field.${field}`);
+  const label = (field) => kind.fields[field]?.label ?? t(`imports:field.${field}`);
   const missing = kind.needs(file).flatMap((fields) => (fields.some((it) => file.byField[it]) ? [] : label(fields[0])));
   settleConventions(file, kind, { ...options, currency: firm.currency });
   const { records = [], errors = [], skips = [], notices = [], facts } = missing.length ? {} : readRecords(kind, file);

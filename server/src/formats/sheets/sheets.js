@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 import { LIMITS } from '#domain/limits.js';
 import { Refusal, tooLarge } from '#server/errors.js';
+import { CARD_HEADINGS, isVCard, rowsOfCards } from '../vCards/read.js';
 import { MOST_ROWS, TITLE_ROWS, tooManyRows } from './bounds.js';
 import { decodeText } from './encoding.js';
 import { boundedWorkbook } from './workbook.js';
@@ -32,8 +33,21 @@ function addRow(rows, number, values) {
   if (rows.length > MOST_ROWS || number > ROWS_OF_A_SPREADSHEET) throw tooManyRows();
 }
 
+// A row for each card, numbered as the cards are.
+function readCards(bytes, encoding) {
+  // Some programs fold a line in the middle of a letter.
+  const whole = bytes.toString('latin1').replace(/\r?\n[ \t](?=[\x80-\xbf])/g, '');
+  const { text, ...coding } = decodeText(Buffer.from(whole, 'latin1'), encoding);
+  const rows = [];
+  let number = 0;
+  addRow(rows, number, CARD_HEADINGS);
+  for (const cells of rowsOfCards(text)) addRow(rows, (number += 1), cells);
+  return [{ name: '', coding, rows }];
+}
+
 function readText(bytes, { encoding, pickHeadings, hasStrayQuotes }) {
   const { text: raw, ...coding } = decodeText(bytes, encoding);
+  if (isVCard(raw)) return readCards(bytes, encoding);
   // What a command printed into a file may have a terminal's colour codes, with semicolons in them.
   const decoded = stripVTControlCharacters(raw);
   if (isBinary(decoded) || MARKUP.test(decoded)) throw unreadable('notASheet');

@@ -1,10 +1,10 @@
 import { AREAS } from '#domain/permissions.js';
-import { CLIENT_KINDS, CLIENT_ORDERS, clientSchema } from '#domain/schemas/clients.js';
-import { byId, choice, flag, id, listOf, object, text, uploadUrl, sorting } from '#domain/schemas/fields.js';
+import { CLIENT_FILTERS, clientSchema } from '#domain/schemas/clients.js';
+import { byId, choice, id, listOf, object, text, uploadUrl, sorting } from '#domain/schemas/fields.js';
 import * as crm from '#server/controllers/crm/index.js';
 import { anyStaff, staff } from '#server/pipeline/access.js';
 import { create, get, remove } from '#server/pipeline/declare.js';
-import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
+import { fields, pageOf, pick, RAW } from '#server/pipeline/shapes.js';
 import { CLIENT, LOOKALIKE } from './shapes.js';
 
 const SUMMARY = pick(CLIENT, 'id workspaceId name kind company email phone tags archived balance lastContactAt');
@@ -13,14 +13,9 @@ const FILE = { ...fields('string', 'id url name contentType'), size: 'integer', 
 const may = (action) => staff('crm', action);
 const identity = { name: text(), company: text(), email: text(254) };
 const filters = listOf({
-  kind: choice(CLIENT_KINDS),
-  archived: flag(),
-  tag: text(50),
+  ...CLIENT_FILTERS,
   tags: text(50),
   ...identity,
-  ownerId: id(),
-  owing: flag(),
-  ...sorting(CLIENT_ORDERS),
 });
 const details = object({ id: id(), ...identity, phone: text(50) });
 
@@ -34,6 +29,7 @@ export default [
   create('/clients', may('create'), crm.createClient, { input: clientSchema, output: CLIENT }),
   remove('/clients/:id', may('delete'), crm.deleteClient, { input: byId }),
 
+  get('/clients/:id/vcard', may('view'), crm.showVCard, { input: byId, output: RAW }),
   get('/client-tags', may('view'), crm.listTags, { output: pageOf({ name: 'string', count: 'integer' }) }),
   get('/client-lookalikes', may('view'), crm.listLookalikes, { input: details, output: pageOf(LOOKALIKE) }),
 

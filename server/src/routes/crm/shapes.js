@@ -1,3 +1,4 @@
+import { forEachCustomKey } from '#domain/customFields.js';
 import { fields, pick } from '#server/pipeline/shapes.js';
 import { EMAIL } from '../notifications/shapes.js';
 
@@ -10,6 +11,7 @@ export const CLIENT = {
     'vatId taxNumber registerNumber buyerReference electronicAddress eInvoiceFormat language currency notes ownerId',
   ),
   ...fields('integer', 'version paymentTerms revenue balance credit payable supplierCredit'),
+  ...forEachCustomKey('string'),
   tags: ['string'],
   taxIds: ['string'],
   contacts: [CONTACT],

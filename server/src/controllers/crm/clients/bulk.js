@@ -1,3 +1,4 @@
+import { forEachCustomKey } from '#domain/customFields.js';
 import { newId } from '#server/db/scope.js';
 import { removeUnused } from '../../workspace/index.js';
 import { clientColumnsOf } from './save.js';
@@ -5,6 +6,7 @@ import { clientColumnsOf } from './save.js';
 const TEXTS = `company email phone address postcode city vatId taxNumber registerNumber buyerReference electronicAddress
   notes`.split(/\s+/);
 const BLANK = {
+  ...forEachCustomKey(''),
   ...Object.fromEntries(TEXTS.map((field) => [field, ''])),
   ...{ region: null, country: null },
   ...{ kind: 'customer', archived: false, language: null, paymentTerms: null, ownerId: null, tags: [], contacts: [] },

@@ -1,3 +1,4 @@
+import { addSeconds } from '#domain/dates.js';
 import { exists, filtered, isText, matching, page } from '#server/db/queries.js';
 import { nameOfUser } from '../colleagues.js';
 import { presentClient, presentClients } from './present.js';
@@ -33,12 +34,13 @@ async function archivedFilterOf(ctx, { archived, owing }) {
 }
 
 async function pageOfClients(ctx, input, select) {
-  const { tags, tag = tags, ownerId, owing, sort = 'name' } = input;
+  const { tags, tag = tags, ownerId, owing, quietDays, sort = 'name' } = input;
   // Who owes, and in what order, tells as much as the amounts would.
   if (owing || sort === 'balance') ctx.demand('invoices', 'view');
   const archived = await archivedFilterOf(ctx, input);
   let query = identifiedBy(filtered(searchClients(ctx, { ...input, archived }), { ownerId }), input);
   if (tag) query = taggedWith(query, tag);
+  if (quietDays) query = query.where('lastContactAt', '<', addSeconds(ctx.now, -quietDays * 86_400));
   if (owing) query = query.where('balance', '>', 0);
   const [by, usualDirection] = ORDERS[sort];
   const { items, nextCursor } = await page(select(query), input, by, input.direction ?? usualDirection);

@@ -1,6 +1,7 @@
 import { settlePortalOf } from '../../accounts/index.js';
 import { checkTaxIds, removeOrArchive } from '../../workspace/index.js';
 import { checkColleague } from '../colleagues.js';
+import { checkCustomValues } from './customFields.js';
 import { warnOfLookalike } from './lookalikes.js';
 import { presentClient } from './present.js';
 import { searchColumnsOf } from './searchColumns.js';
@@ -16,6 +17,7 @@ export function clientColumnsOf(changes, before) {
 export async function createClient(ctx, input) {
   await checkColleague(ctx, input, 'ownerId');
   await checkTaxIds(ctx, input);
+  checkCustomValues(ctx, input);
   const client = await ctx.db.create('clients', clientColumnsOf(input));
   ctx.audit('create', 'client', client);
   await ctx.publish('client.created', client);
@@ -28,6 +30,7 @@ export async function updateClient(ctx, changes) {
   const before = await ctx.db.find('clients', changes.id);
   await checkColleague(ctx, changes, 'ownerId', before);
   await checkTaxIds(ctx, changes);
+  checkCustomValues(ctx, changes);
   const client = await ctx.db.update('clients', before, clientColumnsOf(changes, before));
   ctx.audit('edit', 'client', client, { before });
   await settlePortalOf(ctx, client);

@@ -1,3 +1,4 @@
+import { CUSTOM_KEYS } from '#domain/customFields.js';
 import { fold, searchTextOf } from '#domain/text.js';
 
 const PHONE_KEY_DIGITS = 8;
@@ -20,5 +21,9 @@ export const tagKeysOf = (tags = []) => (tags.length ? `\n${tags.map(fold).sort(
 export const searchColumnsOf = (client) => ({
   sortName: fold(client.name),
   tagKeys: tagKeysOf(client.tags),
-  searchText: searchTextOf(client.company, ...[client, ...(client.contacts ?? [])].flatMap(reachableBy)),
+  searchText: searchTextOf(
+    client.company,
+    ...[client, ...(client.contacts ?? [])].flatMap(reachableBy),
+    ...CUSTOM_KEYS.map((key) => client[key]),
+  ),
 });

@@ -120,6 +120,7 @@ function clientIn(row, usualKind) {
     kind: row.all('kind').map(clientKindOf).find(Boolean) ?? markedKindIn(row) ?? usualKind,
     ...address,
     ...identifiers,
+    ...Object.fromEntries(row.file.options.customFields.map(({ key }) => [key, row.text(key)])),
     notes: joined([client.notes, country, vatId], '\n'),
     language: LANGUAGES.includes(code) ? code : languageOf(language),
     currency: CURRENCIES.find((it) => it === row.text('currency').toUpperCase() && it !== row.file.currency),

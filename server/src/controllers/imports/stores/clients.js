@@ -19,6 +19,7 @@ export function knownClients(ctx) {
 export const clientStore = {
   area: () => 'crm',
   tables: ['clients'],
+  optionsFor: ({ workspace }) => ({ customFields: workspace.clientFields }),
 
   async open(ctx, report) {
     const known = knownClients(ctx);

@@ -1,3 +1,4 @@
+import { customFactsOf } from '#domain/customFields.js';
 import { formatFor } from '#domain/eInvoices.js';
 import { FIRM_FIELDS, PARTY_FIELDS } from '#domain/letterhead.js';
 
@@ -10,10 +11,12 @@ export async function partiesOf(ctx, document) {
 }
 
 export function partiesWith(ctx, party) {
+  const printed = ctx.workspace.clientFields.filter(({ isPrinted }) => isPrinted);
   return {
     language: party.language ?? ctx.workspace.defaultLanguage,
     eInvoiceFormat: formatFor(ctx.workspace, party),
     firm: pickFrom(ctx.workspace, FIRM_FIELDS),
     party: pickFrom(party, PARTY_FIELDS),
+    ...(printed.length > 0 && { customFacts: customFactsOf(party, printed) }),
   };
 }

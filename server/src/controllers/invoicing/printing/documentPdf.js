@@ -24,13 +24,14 @@ export async function factsOf(ctx, document, { t, date, percent }) {
   const source = document.sourceDocId && (await ctx.db.get('documents', document.sourceDocId));
   const isProposal = document.type === 'proposal';
   const acceptedOn = document.status === 'accepted' && document.answeredAt;
+  const { party, customFacts = [] } = sideOf(document) === 'sales' ? await partiesOf(ctx, document) : {};
   const facts = {
     issueDate: date(document.issueDate),
     dueDate: isInvoice(document) && date(document.dueDate),
     validUntil: isProposal && date(document.dueDate),
     service: serviceFact({ ...document, serviceFrom: serviceFromOf(document, ctx.workspace) }, { t, date }),
     orderReference: document.orderReference,
-    buyerReference: sideOf(document) === 'sales' && (await partiesOf(ctx, document)).party.buyerReference,
+    buyerReference: party?.buyerReference,
     forInvoice: returnsInvoice(document) && source.number,
     supplierNumber: (returnsInvoice(document) ? source : document).supplierNumber,
     replaces: await replacedNumberOf(ctx, document),
@@ -42,7 +43,8 @@ export async function factsOf(ctx, document, { t, date, percent }) {
   const labelled = ([name, value]) => (Array.isArray(value) ? value : [t(`pdf:${name}`), value]);
   return Object.entries(facts)
     .filter(([, value]) => value)
-    .map(labelled);
+    .map(labelled)
+    .concat(customFacts);
 }
 
 const asLines = (rows) => rows.map((row) => row.join(': ')).join('\n');

@@ -1,0 +1,1 @@
+export { ClientFieldsScreen as default } from '@/features/clients/fields/ClientFieldsScreen';
