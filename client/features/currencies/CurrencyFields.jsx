@@ -76,11 +76,9 @@ export function BaseTotal({ total, exchangeRate }) {
   const { currency, base, baseMoney } = useFormat();
   if (currency === base || !(exchangeRate > 0) || !Number.isFinite(total)) return null;
   return (
-    <View className="px-4">
-      <KeyValue
-        label={t('totalIn', { currency: base })}
-        value={baseMoney(toBase(total, { currency, exchangeRate }, base))}
-      />
-    </View>
+    <KeyValue
+      label={t('totalIn', { currency: base })}
+      value={baseMoney(toBase(total, { currency, exchangeRate }, base))}
+    />
   );
 }

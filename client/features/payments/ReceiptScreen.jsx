@@ -14,6 +14,7 @@ import {
   SwitchField,
   useForm,
 } from '@/components';
+import { sameFigure } from '@/features/currencies/terms';
 import { useParties, useParty } from '@/features/documents/queries';
 import { linkedMoney } from '@/features/documents/linkedMoney';
 import { BankAmountField } from '@/features/currencies/facts';
@@ -60,8 +61,10 @@ function Placing({ party, invoices, onAdvance }) {
   const currency = currencies.includes(values.currency) ? values.currency : currencies[0];
   const isPlain = currencies.length === 1 && currency === base;
   useEffect(() => {
-    if (!isPlain && values.currency !== currency) setValue('currency', currency);
-  }, [isPlain, values.currency, currency, setValue]);
+    if (isPlain || values.currency === currency) return;
+    setValue('amount', sameFigure(values.amount, values.currency ?? base, currency));
+    setValue('currency', currency);
+  }, [isPlain, values.currency, values.amount, base, currency, setValue]);
   function choose(next) {
     const changes = { currency: next, documentIds: [], amount: undefined, baseAmount: null };
     Object.entries(changes).forEach(([name, value]) => setValue(name, value));

@@ -24,7 +24,7 @@ export { cashSharesFromLedger } from './cashShares.js';
 export { euSupplies, VAT_ID } from './euSupplies.js';
 export { taxByDay, taxByDocument } from './taxTotals.js';
 export { asBooked, baseFiguresOf, BOOKED_AMOUNT, BOOKED_COLUMNS, BOOKED_TAX } from './baseFigures.js';
-export { CREDIT_COLUMN, creditOf, creditsOf, freeCreditOf, heldCredit } from './credit.js';
+export { CREDIT_COLUMN, creditsOf, freeCreditOf, heldCredit } from './credit.js';
 export { exchangeTermsOf, latestRateOf, rememberRate, typedTermsOf } from './exchangeRates.js';
 export { EXCHANGE_GAIN, exchangeEntries, exchangeGainOf } from './exchangeGains.js';
 export { currenciesOf, owedByCurrency } from './partyCurrencies.js';
