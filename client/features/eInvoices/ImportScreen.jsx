@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, DecimalField, FormSheet, Notice, onlyFor, ProgressBar, Screen, Text, useSheet } from '@/components';
+import { Button, FormSheet, Notice, onlyFor, ProgressBar, RateField, Screen, Text, useSheet } from '@/components';
 import { pickDocument } from '@/platform/pickers';
 import { useImportEInvoice } from './queries';
 
@@ -38,7 +38,7 @@ function Import() {
         initialValues={{}}
         onSubmit={({ exchangeRate }) => send(rateSheet.value.file, { exchangeRate })}
       >
-        <DecimalField name="exchangeRate" label={t('import.rate')} help={rateSheet.value?.message} />
+        <RateField name="exchangeRate" label={t('import.rate')} help={rateSheet.value?.message} />
       </FormSheet>
     </Screen>
   );
