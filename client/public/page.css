@@ -70,6 +70,7 @@ body .own-layer {
   }
 }
 @media (min-width: 1000px) {
+  #root [role='complementary'] div[tabindex='0']:not([role]),
   #root div[data-spread][tabindex='0']:not([role]) {
     scrollbar-gutter: auto;
     scrollbar-width: thin;
