@@ -7,6 +7,8 @@ test('a new workspace takes its province’s taxes and its country’s currency'
   await page.goto('/');
   await field(page, 'Business name').fill('Sample Bakery');
   await button(page, /^Country:/).click();
+  await page.getByRole('searchbox').fill('usa');
+  await expect(button(page, 'United States of America')).toBeVisible();
   await page.getByRole('searchbox').fill('cana');
   await button(page, 'Canada').click();
   await button(page, 'Create workspace').click();

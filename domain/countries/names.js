@@ -5,6 +5,9 @@ import { COUNTRY_CODES } from './codes.js';
 // The server has every language. The app registers its own in config/countries.js.
 export const countryName = (code, language) => iso.getName(code, language) ?? code;
 
+// With short ones, such as "UK" and "USA".
+export const namesOf = (code, language) => iso.getName(code, language, { select: 'all' }) ?? [];
+
 // "de", "DEU", "Germany" and "Allemagne" are all DE.
 export function countryNamed(text) {
   const byName = () => LANGUAGES.map((language) => iso.getSimpleAlpha2Code(text, language)).find(Boolean);

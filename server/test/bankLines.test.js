@@ -347,4 +347,9 @@ test('a line of a closed period is set aside or booked today, and either can be 
   assert.deepEqual(await standing(), [0, 0, 0, -6480, -6480]);
   await undo(fuel);
   assert.deepEqual(await standing(), [1, -6480, 0, 0, 0]);
+
+  await owner.patch('/workspace', { lockDate: null });
+  await confirm(fuel, { kind: 'expense' });
+  await owner.patch('/workspace', { lockDate: '2027-02-28' });
+  assert.match((await owner.refused(409, 'POST', `/bank-lines/${fuel.id}/undo`)).message, /owner can reopen/);
 });

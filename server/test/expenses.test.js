@@ -119,3 +119,29 @@ test('tax, loans and drawings move the bank and are no expense', async () => {
   await owner.refused(409, 'DELETE', `/other-money/${loan.id}`);
   assert.deepEqual(await verify(server.app.services.database), []);
 });
+
+test('an expense of a closed period is returned and refunded, as its refusal advises', async () => {
+  const { owner, spend, inBank, bankAccountId } = await newFirm();
+  const fuel = await spend({ date: '2027-03-10' });
+  await owner.patch('/workspace', { lockDate: '2027-03-31' });
+  assert.match((await owner.refused(409, 'POST', `/expenses/${fuel.id}/void`)).message, /a return dated today/);
+  await creditNote(owner, fuel, 1);
+  const refund = { amount: 6480, side: 'purchases', method: 'bank', bankAccountId };
+  await owner.post(`/clients/${fuel.partyId}/credit/refunds`, refund);
+  assert.equal(await inBank(), 0);
+});
+
+test('the supplier that stands for many is merged with nobody', async () => {
+  const { owner, spend } = await newFirm();
+  const ids = [(await spend()).partyId, (await addClient(owner)).id];
+  for (const [id, duplicateId] of [ids, ids.toReversed()])
+    assert.equal((await owner.refused(409, 'POST', `/clients/${id}/merge`, { duplicateId })).code, 'standsForMany');
+});
+
+test('a credit note whose credit has been used says so when it is voided', async () => {
+  const { owner } = await newFirm();
+  const invoice = await addIssued(owner, [line(1, 900)]);
+  const note = await addIssued(owner, [line(1, 300)], { type: 'salesReturn', partyId: invoice.partyId });
+  await owner.post(`/documents/${invoice.id}/apply-credit`, {});
+  assert.match((await owner.refused(409, 'POST', `/documents/${note.id}/void`)).message, /used or refunded/);
+});

@@ -45,7 +45,7 @@ export function SelectInput({ options, value, onChange, ...opener }) {
   }));
   const selectedId = String(value ?? '');
   const matching = ({ q }) => ({
-    items: rows.filter((row) => fold(`${row.label} ${row.detail ?? ''}`).includes(fold(q))),
+    items: rows.filter((row) => fold([row.label, row.detail, row.option.keywords].join(' ')).includes(fold(q))),
   });
   const pick = ({ option }) => {
     sheet.hide();

@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { isIssued } from '#domain/documents.js';
 import { filingSchema } from '#domain/schemas/expenses.js';
 import { Button, Card, confirm, FormSheet, KeyValue, Section, useSheet } from '@/components';
 import { useDateQuestions } from '@/features/dates/useDateQuestions';
+import { useWayOn } from '@/features/periods/useWayOn';
 import { useCan } from '@/store';
 import { CategoryField } from './CategoryField';
 import { PassOnField } from './fields';
@@ -57,7 +59,10 @@ export function useExpenseActions({ document }) {
       danger: true,
       onConfirm: () => voidExpense.run(document.id),
     });
+  const { isClosedOn, offer } = useWayOn();
+  const returnInstead = async () => (await offer(document.type)) && router.push(`/documents/${document.id}/return`);
+  const onPress = isClosedOn(document.issueDate) && can('purchases', 'create') ? returnInstead : askToVoid;
   const isVoidable = document.isExpense && document.paidAmount > 0 && can('purchases', 'delete');
-  const action = { icon: 'ban-outline', label: t('void.action'), danger: true, writes: true, onPress: askToVoid };
+  const action = { icon: 'ban-outline', label: t('void.action'), danger: true, writes: true, onPress };
   return { actions: [isVoidable && action] };
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { COUNTRY_CODES } from '#domain/countries/codes.js';
 import { addressText } from '#domain/countries/address.js';
-import { countryName } from '#domain/countries/names.js';
+import { countryName, namesOf } from '#domain/countries/names.js';
 import { regionsOf } from '#domain/countries/presets.js';
 import { NUMBER_FIELDS, numberLabelOf } from '#domain/letterhead.js';
 import { memoize } from '#domain/memoize.js';
@@ -13,7 +13,11 @@ import { useMe } from '@/store';
 
 // The device's own country comes first.
 const countryOptions = memoize((language) => {
-  const options = COUNTRY_CODES.map((value) => ({ value, label: countryName(value, language) }));
+  const options = COUNTRY_CODES.map((value) => ({
+    value,
+    label: countryName(value, language),
+    keywords: namesOf(value, language).join(' '),
+  }));
   const home = deviceRegion();
   const keyOf = ({ value, label }) => (value === home ? '' : fold(label));
   return options.sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));

@@ -59,6 +59,7 @@ export function useOwnActions(document) {
 
   const everyday = [
     !returnsInvoice(document) &&
+      !document.isExpense &&
       may('create') &&
       row('duplicate', 'copy-outline', { onPress: async () => router.push(await openDraft('duplicate')) }),
     type === 'salesInvoice' &&

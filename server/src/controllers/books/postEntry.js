@@ -28,7 +28,9 @@ async function settle(ctx, invoice, { kind, paid, credited, baseSettled, date })
 async function creditToDrawOn(ctx, entry) {
   const held = await heldCredit(ctx, entry);
   if (held.amount + entry.credit >= 0) return held;
-  throw conflict('payments:notEnoughCredit', { credit: ctx.money(held.amount, entry.currency) }, 'amount');
+  const left = { credit: ctx.money(held.amount, entry.currency) };
+  if (entry.reversesId) throw conflict('payments:undoing.notEnoughCredit', left);
+  throw conflict('payments:notEnoughCredit', left, 'amount');
 }
 
 async function changeCredit(ctx, { partyId, side, credit, baseCredit }) {

@@ -25,6 +25,8 @@ async function planMerge(ctx, { id, duplicateId }) {
   const duplicate = await ctx.db.find('clients', duplicateId, 'duplicateId');
   if (id === duplicateId) throw invalid({ duplicateId: 'crm:mergeWithItself' });
   ctx.demand('crm', 'edit');
+  const sundry = [client, duplicate].find(({ isSundry }) => isSundry);
+  if (sundry) throw conflict('expenses:standsForMany', { name: sundry.name });
   const records = await recordsOf(ctx, duplicate);
   // The duplicate's portal users will see the kept client's records, so those count as moved too.
   const opensPortal = records.some(({ name }) => name === 'portalUsers' || name === 'invites');

@@ -44,6 +44,7 @@ export async function createExpense(ctx, input) {
 export async function voidExpense(ctx, { id }) {
   const expense = await invoicing.findDocument(ctx, id);
   if (!expense.isExpense) throw conflict('expenses:notExpense', { number: expense.number });
+  postingDate(ctx, 'voiding', expense.issueDate);
   const payments = await ctx.db.rowsWith('payments', { documentId: id, status: 'succeeded' });
   // Reversing a share of a larger payment would reopen other bills.
   for (const payment of payments.filter(({ receiptId }) => !receiptId)) await reversePayment(ctx, payment);

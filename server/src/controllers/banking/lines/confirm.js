@@ -97,6 +97,7 @@ const UNDOING = {
 export async function undoLine(ctx, { id }) {
   const line = await ctx.db.find('bankLines', id);
   if (!line.explained) throw conflict('statements:notExplained');
+  if (line.explanation.made.length && booksAnew(line.explanation)) refuseIfClosed(ctx, line.bookedOn ?? line.date);
   await clearLines(ctx, [id]);
   for (const made of line.explanation.made.toReversed()) {
     const [undo, areaOf] = UNDOING[made.type];
