@@ -74,8 +74,8 @@ export default async function render({ content, logo }) {
   if (content.introduction) drawSection(sheet, ['', content.introduction]);
   drawFigures(sheet, content);
   content.sections?.filter(([, text]) => text).forEach((section) => drawSection(sheet, section));
-  if (content.files) drawFiles(sheet, content.files);
   if (content.signing) drawSigning(sheet, content.signing);
+  if (content.files) drawFiles(sheet, content.files);
   finishPages(sheet, content, smallPrint);
   if (content.payCode?.swiss) (await import('./qrBill.js')).addQrBill(sheet, content);
   return sheet.toPdf({
