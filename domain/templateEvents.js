@@ -86,6 +86,7 @@ export const TEMPLATE_EVENTS = {
   answerReceived: notification('incomingMail', 'sender.name mail.subject'),
   billReceived: notification('incomingMail', 'sender.name mail.subject'),
   billNeedsRate: notification('incomingMail', 'sender.name mail.subject'),
+  mailPassedOver: notification('incomingMail', ''),
   readingStopped: notification('incomingMail', ''),
 
   // Helpdesk

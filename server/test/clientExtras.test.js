@@ -17,7 +17,7 @@ const card = (version, ...lines) => ['BEGIN:VCARD', `VERSION:${version}`, ...lin
 const CARDS = [
   ...card(
     '2.1',
-    'N;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:M=C3=',
+    'N;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:M=C3= ',
     '=BCller;J=C3=B6rg;;;',
     'TEL;WORK;FAX:030 111',
     'TEL;CELL:0170 222',

@@ -291,6 +291,21 @@ test('a server that hangs is cut off, and nothing is lost', ONCE, async (t) => {
   assert.deepEqual([(await owner.get('/mailbox')).readProblem, (await log())[0].body], [null, 'Still here']);
 });
 
+test('a message that always fails is passed over, and the owner is told', ONCE, async (t) => {
+  const { owner, mailbox, items, log, receive } = await newFirm();
+  const { providers, log: serverLog } = server.app.services;
+  t.mock.method(providers.files, 'save', () => Promise.reject(new Error('Disk trouble')));
+  t.mock.method(serverLog, 'error', () => {});
+  await receive({ from: ANA, attachments: [{ content: 'a' }] }, { from: ANA, subject: 'next' });
+  assert.deepEqual([(await owner.get('/mailbox')).readProblem, await log()], ['notStored', []]);
+  for (let round = 0; round < 12; round += 1) await mailbox.readSoon().then(() => server.runJob('readMail'));
+  assert.deepEqual(subjectsOf(await log()), ['next']);
+  assert.deepEqual(
+    (await items('/notifications')).map(({ title }) => title),
+    ['An email could not be taken in'],
+  );
+});
+
 test('bad settings name their cause, and a refused password pauses the reading', NO_IMAP_SERVER, async () => {
   const { owner, mailbox, items, log } = await newFirm();
   const tried = (changes) => refusalOf(owner.put('/mailbox/reading', { ...mailbox.settings, ...changes }));

@@ -9,6 +9,7 @@ import { takeIn } from './takeIn.js';
 const [EVERY_SECONDS, LEASE_SECONDS, AFTER_FAILURE_SECONDS] = [60, 300, 300];
 // One full mailbox must not keep the others waiting.
 const TURN_MS = 20_000;
+const MOST_TRIES = 12;
 const DAY_SECONDS = 86_400;
 
 export const dueMailboxes = (db, now) =>
@@ -46,19 +47,31 @@ async function messageAt(session, uid, { notBefore }) {
   return { ...heading, ...sortParts(outline.bodyStructure), arrivedAt: new Date(arrivedAt).toISOString(), read };
 }
 
+// One message that always fails must not hold up all that follow it.
+const giveUp = (ctx) =>
+  ctx.transact((tx) => notify(tx, { event: 'mailPassedOver', area: 'settings', link: '/mailbox' }));
+
 // Answers whether it got to the end.
 async function readFolder(ctx, session, mailbox, folder, endsAt) {
   const { path } = folder;
   const present = await session.open(path);
-  const position = positionIn(mailbox, path, present);
+  let position = positionIn(mailbox, path, present);
   const moveTo = (next) => save(ctx, mailbox, { positions: Object.assign(mailbox.positions, { [path]: next }) });
   // A search goes by whole days, in the mail server's time zone.
   const since = position.notBefore && new Date(addSeconds(position.notBefore, -DAY_SECONDS));
   const uids = present.lastUid <= position.lastUid ? [] : await session.uidsAfter(position.lastUid, since);
   for (const uid of uids) {
-    const message = await messageAt(session, uid, position);
-    if (message) await takeIn(ctx, { mailbox, folder, message });
-    if (!(await moveTo({ ...position, lastUid: uid })) || performance.now() > endsAt) return false;
+    const { failing, ...before } = position;
+    const tries = failing?.uid === uid ? failing.tries : 0;
+    try {
+      const message = tries < MOST_TRIES ? await messageAt(session, uid, position) : await giveUp(ctx);
+      if (message) await takeIn(ctx, { mailbox, folder, message });
+    } catch (error) {
+      await moveTo({ ...before, failing: { uid, tries: tries + 1 } });
+      throw error;
+    }
+    position = { ...before, lastUid: uid };
+    if (!(await moveTo(position)) || performance.now() > endsAt) return false;
   }
   if (position.notBefore) await moveTo({ ...present, lastUid: Math.max(present.lastUid, uids.at(-1) ?? 0) });
   return true;

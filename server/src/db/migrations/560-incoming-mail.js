@@ -11,7 +11,7 @@ export async function up({ table, index, addColumn }) {
     folder: text(),
     makesInquiries: flag(),
     readingSince: optionalText(),
-    // By folder: { uidValidity, lastUid; notBefore }.
+    // By folder: { uidValidity, lastUid; notBefore, failing }.
     positions: json({}),
     // The next reading. Claiming it moves this past the reading's end, which is the lease.
     readDueAt: optionalText(),

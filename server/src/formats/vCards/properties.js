@@ -10,7 +10,8 @@ function* unfolded(text) {
   let [pieces, isSoft] = [[], false];
   for (const line of text.split(/\r*\n|\r/)) {
     const last = pieces.at(-1);
-    if (isSoft && last.endsWith('=') && !/^END:VCARD/i.test(line)) pieces.splice(-1, 1, last.slice(0, -1), line);
+    if (isSoft && last.trimEnd().endsWith('=') && !/^END:VCARD/i.test(line))
+      pieces.splice(-1, 1, last.trimEnd().slice(0, -1), line);
     else if (last && /^[ \t]/.test(line)) pieces.push(line.slice(1));
     else if (line) {
       yield pieces.join('');
