@@ -31,10 +31,13 @@ const FAR = 1.15;
 // Rates seldom move this much between two invoices. A slipped digit, or a rate typed the wrong way round, mostly does.
 export const isFarFrom = (rate, last) => Boolean(last) && (rate > last * FAR || rate < last / FAR);
 
-const DRIFT = 0.08;
+const [DRIFT, USUAL_DRIFT] = [0.08, 0.0175];
 
 // Whether money that reached the bank is all of a debt in another currency, at a rate that has moved a little since.
 export const isAboutWorth = (cash, worth) => Math.abs(cash - worth) <= worth * DRIFT;
+
+// A larger shortfall is as likely a discount or a part payment as a loss on the rate.
+export const isSurelyAll = (cash, worth) => cash >= worth * (1 - USUAL_DRIFT);
 
 export const usesCurrencies = (workspace) => Object.keys(workspace?.exchangeRates ?? {}).length > 0;
 

@@ -317,6 +317,10 @@ describe('bank lines', () => {
       ['paid', 875_000, -6500],
     );
 
+    const discounted = await bill(100_000, dollars(0.9));
+    const short = await arrives(books, account, { date: part.issueDate, amount: 87_300, text: discounted.number });
+    assert.deepEqual([short.suggestions[0].sure, short.suggestions[0].documentIds], [false, [discounted.id]]);
+
     const half = await arrives(books, account, { date: part.issueDate, amount: 3100, text: part.number });
     assert.equal(half.suggestions[0].sure, false);
     await owner.post(`/bank-lines/${half.id}/confirm`, { documentIds: [part.id], settles: 5000 });

@@ -1,5 +1,5 @@
 import { addDays } from '#domain/dates.js';
-import { isAboutWorth } from '#domain/exchange.js';
+import { isAboutWorth, isSurelyAll } from '#domain/exchange.js';
 import { memoize } from '#domain/memoize.js';
 import { sumOf } from '#domain/money.js';
 import { candidatesFor, oldestFirst } from './candidates.js';
@@ -62,7 +62,8 @@ function readingsOf(
   const mayBeFee = isFeeApart(due) && (isQuoted(number) || isKnown(payer));
   const facts = { number, payer, isDoubtful: isEarly || isChance, namesakes: ofSize.length, saysFee, mayBeFee };
   const leavesOut = quoted.some((it) => it.partyId === partyId && !chosen.includes(it));
-  const isClear = !leavesOut && (otherCurrency ? isAtRate && isQuoted(least) : isQuoted(least) || !quotesSettled);
+  const isAllOfIt = isAtRate && isSurelyAll(size, sumOf(chosen, 'balance'));
+  const isClear = !leavesOut && (otherCurrency ? isAllOfIt && isQuoted(least) : isQuoted(least) || !quotesSettled);
   const plainFit = due === size ? 'exact' : due < size ? 'over' : 'part';
   // A sum that accounts for every number in the text outweighs another that happens to fit.
   const bonus = isGuessed ? -DOUBT : isSeveral && isQuoted(least) && due === size ? DOUBT : 0;
