@@ -38,11 +38,11 @@ test('one thread runs from a public inquiry to the last payment', async ({ page,
   await press(page, 'Make client and proposal');
   await page.waitForURL(/edit$/);
   await press(page, /^Shop counter/);
-  await page.getByLabel('Price').fill('1000');
+  await page.getByLabel('Unit price').fill('1000');
   await page.getByRole('textbox', { name: 'Tax' }).fill('20');
   await press(page, 'Add free text');
   await page.getByLabel('Description').fill('Pendant lamps');
-  await page.getByLabel('Price').fill('250');
+  await page.getByLabel('Unit price').fill('250');
   await page.getByRole('checkbox', { name: /optional/i }).click();
   await page.getByRole('textbox', { name: 'Terms' }).fill('Work starts after the deposit.');
   await page.getByLabel('Deposit on acceptance').fill('30');
