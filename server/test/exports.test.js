@@ -3,6 +3,7 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { CUSTOM_KEYS } from '#domain/customFields.js';
 import { LANGUAGES } from '#domain/languages.js';
 import { clientSchema } from '#domain/schemas/clients.js';
 import { itemSchema } from '#domain/schemas/inventory.js';
@@ -68,6 +69,7 @@ test('client and item exports carry every field that can be entered', async () =
   const details = { name: 'Größe & Söhne', phone: '+49 30 1234', address: 'Weg 1\nBerlin', notes: '=1+1', contacts };
   await addClient(owner, { ...details, tags: ['trade', 'north'] });
   await addProduct(owner, { price: 1490, taxRate: 5.5 });
+  for (const label of CUSTOM_KEYS) await owner.post('/client-fields', { label });
   const [client] = rowsOfCsv(await owner.get('/clients?format=csv'));
   assert.deepEqual(cellsOf([client], 'Name', 'Phone', 'Address', 'Notes', 'Tags'), [
     [details.name, "'+49 30 1234", details.address, "'=1+1", 'trade, north'],
@@ -82,7 +84,7 @@ test('client and item exports carry every field that can be entered', async () =
     [item, itemSchema],
   ]) {
     for (const key of Object.keys(schema.fields).filter((it) => !isId(it)))
-      assert.ok(translator('en')(`exports:column.${key}`) in row, key);
+      assert.ok((CUSTOM_KEYS.includes(key) ? key : translator('en')(`exports:column.${key}`)) in row, key);
   }
 });
 
