@@ -96,6 +96,7 @@ test('a plan that is sent is checked against its subject and the role', async ()
   }
   const staff = await newStaff(owner, { assistant: 'view', invoices: 'view' });
   assert.equal((await run({ subject: 'bills' }, staff)).kind, 'refused');
+  assert.equal((await askAfresh(staff, ['what do I owe suppliers?', 'is any of it overdue?'])).kind, 'refused');
   const { chips } = await run({ subject: 'revenue' }, staff);
   assert.deepEqual(
     chips[0].options.filter(({ plan }) => SUBJECTS[plan.subject].areas.join() !== 'invoices'),

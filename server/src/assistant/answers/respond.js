@@ -88,6 +88,7 @@ const ANSWERS = {
     suggestions: nearReadings(ctx, meaning, MOST_CHOICES).suggestions,
   }),
   help: (ctx) => ({ ...withoutData(ctx, 'help', say(ctx, 'help')), examples: suggestionsFor(ctx, 6) }),
+  refused: refusal,
   unclear: notUnderstood,
 };
 

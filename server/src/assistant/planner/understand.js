@@ -60,6 +60,8 @@ function meaningOf(spoken, given) {
   const isSwapped = isBare && intent.client && earlier?.field && has(clues, 'follow and');
   if (intent && !goesOn) return { ...intent, ...(isSwapped && { field: earlier.field }), clues };
   const read = queryOf(clues, setting);
+  // What goes on from a refused question is about the same data.
+  if (!read.plans && earlier?.isRefused && pointsBack(clues)) return { intent: 'refused', clues };
   if (!read.plans && intent && !has(clues, 'period')) return { ...intent, clues };
   return { intent: read.plans ? 'query' : 'unclear', ...read, clues };
 }

@@ -39,10 +39,15 @@ function afterQuery({ plans, joined, varies }, { result: { rows }, subjectParty 
 }
 
 // What the next question may lean on. A question that was not understood leaves the earlier context standing.
-export function contextAfter(meaning, answer, { choice: _choice, isUnanswered: _was, ...earlier } = {}) {
+export function contextAfter(
+  meaning,
+  answer,
+  { choice: _choice, isUnanswered: _was, isRefused: _refused, ...earlier } = {},
+) {
   if (answer.kind === 'choice')
     return { ...earlier, isUnanswered: true, choice: meaning.name && { clues: meaning.clues } };
   if (answer.kind === 'unclear') return { ...earlier, isUnanswered: true };
+  if (answer.kind === 'refused') return { isRefused: true };
   if (answer.kind === 'help') return earlier;
   if (answer.kind !== 'answer' || !answer.result) return {};
   if (meaning.intent === 'query') return afterQuery(meaning, answer);
