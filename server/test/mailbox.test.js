@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 import { mailboxTransport } from '#server/providers/mail.js';
 import { newStaff } from './support/caller.js';
 import { startMailbox, startMailServer } from './support/mailServer.js';
@@ -181,3 +182,23 @@ test(
     assert.match(await (await fetch((await owner.post(`${path}/share-link`)).url)).text(), /--accent:#0f766e/);
   },
 );
+
+test('a mailbox that hangs holds up no other firm', async () => {
+  const held = [];
+  const gate = { isShut: false, onMailFrom: (from, session, answer) => (gate.isShut ? held.push(answer) : answer()) };
+  const [slow, other] = [await hosted.newOwner(), await hosted.newOwner()];
+  await slow.put('/mailbox', (await startMailbox({ onMailFrom: gate.onMailFrom })).account);
+  gate.isShut = true;
+  async function queue(owner, email) {
+    const { id } = await addIssued(owner, [line(1, 1000)], { partyId: (await addClient(owner, { email })).id });
+    await owner.post(`/documents/${id}/email`, {});
+  }
+  for (let count = 0; count < 5; count += 1) await queue(slow, `slow${count}@lanes.example`);
+  const draining = hosted.runJob('outbox');
+  await queue(other, 'quick@lanes.example');
+  while (!operator.to('quick@lanes.example').length || !held.length) await pause(20);
+  assert.equal(held.length, 1);
+  gate.isShut = false;
+  held[0]();
+  await draining;
+});

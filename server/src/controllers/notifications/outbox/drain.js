@@ -1,6 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { addSeconds } from '#domain/dates.js';
-import { filtered } from '#server/db/queries.js';
 import { attemptMail, finishMail } from './mail.js';
 import { attemptPush, checkPushReceipt } from './push.js';
 
@@ -15,10 +14,10 @@ const dueIn = (db, channels, now) => db.selectFrom('outbox').where('dueAt', '<='
 
 const isOpen = async (services) => !services.jobs.isStopping() && !(await services.appSettings()).maintenance;
 
-async function claim({ database, clock }, channels, recordId) {
+async function claim({ database, clock }, channels, narrow) {
   const now = clock().toISOString();
   const firstDue = (db) =>
-    filtered(dueIn(db, channels, now), { recordId })
+    narrow(dueIn(db, channels, now))
       .select('id')
       .orderBy('dueAt')
       .limit(1);
@@ -58,37 +57,22 @@ async function deliver(services, row, hooks) {
   );
 }
 
-// Sends all that is due. Mail and push have separate lanes, so a mail server that hangs holds up no push.
-export async function drainOutbox(services, channels, hooks) {
-  async function work() {
-    for (let row; (await isOpen(services)) && (row = await claim(services, channels));)
-      await deliver(services, row, hooks);
-  }
-  const outcomes = await Promise.allSettled(Array.from({ length: AT_ONCE }, work));
-  const failure = outcomes.find(({ status }) => status === 'rejected');
-  if (failure) throw failure.reason;
-}
-
-// Gives each `recordId` a lane of its own, so that one which hangs holds up only itself. Runs of a job never overlap,
-// so this goes on looking for new work while any lane is busy.
-export async function drainByRecord(services, channel, { attempt, finish }) {
+// `lanesFor` takes the query of what is due, and answers [name, narrow] for each lane that should run.
+// Runs of a job never overlap, so this goes on looking for new work while any lane is busy.
+async function drainInLanes(services, channels, lanesFor, handle) {
   const lanes = new Map();
   let failure;
-  async function work(recordId) {
-    for (let row; (await isOpen(services)) && (row = await claim(services, [channel], recordId));) {
-      await finish(services, row, await outcomeOf(services, row, attempt(services, row)));
-    }
+  async function work(narrow) {
+    for (let row; (await isOpen(services)) && (row = await claim(services, channels, narrow));) await handle(row);
   }
   async function openLanes() {
-    const due = dueIn(services.database.reader, [channel], services.clock().toISOString())
-      .select('recordId')
-      .distinct();
-    for (const { recordId } of await due.execute()) {
-      if (lanes.has(recordId)) continue;
-      const lane = work(recordId).catch((error) => (failure ??= error));
+    const due = dueIn(services.database.reader, channels, services.clock().toISOString());
+    for (const [name, narrow] of await lanesFor(due)) {
+      if (lanes.has(name)) continue;
+      const lane = work(narrow).catch((error) => (failure ??= error));
       lanes.set(
-        recordId,
-        lane.finally(() => lanes.delete(recordId)),
+        name,
+        lane.finally(() => lanes.delete(name)),
       );
     }
   }
@@ -97,4 +81,32 @@ export async function drainByRecord(services, channel, { attempt, finish }) {
     await Promise.race([Promise.all(lanes.values()), pause(LOOK_EVERY_MS, null, { ref: false })]);
   } while (lanes.size);
   if (failure) throw failure;
+}
+
+async function laneForEach(column, due) {
+  const rows = await due.select(column).distinct().execute();
+  return rows.map((row) => [row[column], (query) => query.where(column, '=', row[column])]);
+}
+
+const sharedLanes = (narrow = (query) => query) => Array.from({ length: AT_ONCE }, (_, index) => [index, narrow]);
+
+const viaOwnMailbox = ({ exists, selectFrom }) =>
+  exists(selectFrom('mailboxes').select('id').whereRef('mailboxes.workspaceId', '=', 'outbox.workspaceId'));
+
+// A firm's own mailbox has a lane to itself, so that one which hangs holds up no other firm.
+const mailLanes = async (due) => [
+  ...sharedLanes((query) => query.where((eb) => eb.not(viaOwnMailbox(eb)))),
+  ...(await laneForEach('workspaceId', due.where(viaOwnMailbox))),
+];
+
+// Sends all that is due. Mail and push have separate lanes, so a mail server that hangs holds up no push.
+export function drainOutbox(services, channels, hooks) {
+  const lanesFor = channels.includes('mail') ? mailLanes : () => sharedLanes();
+  return drainInLanes(services, channels, lanesFor, (row) => deliver(services, row, hooks));
+}
+
+// Gives each `recordId` a lane of its own, so that one which hangs holds up only itself.
+export function drainByRecord(services, channel, { attempt, finish }) {
+  const handle = async (row) => finish(services, row, await outcomeOf(services, row, attempt(services, row)));
+  return drainInLanes(services, [channel], (due) => laneForEach('recordId', due), handle);
 }
