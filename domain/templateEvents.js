@@ -35,6 +35,7 @@ export const TEMPLATE_EVENTS = {
   portalInvite: email('mail', 'sender.name invite.code invite.link', { secret: true, needs: 'invite.link' }),
   passwordReset: email('mail', 'reset.link', { secret: true, fixed: true }),
   lateFeeDrafted: notification('mail', 'client.name'),
+  depositDrafted: notification('mail', 'client.name'),
   mailFailed: notification('mail', 'mail.to mail.subject'),
   mailUnconfirmed: notification('mail', 'mail.to mail.subject'),
 

@@ -6,7 +6,7 @@ export { copyAsDraft, duplicateDocument } from './documents/duplicate.js';
 export { findDocument, presentDocument, viewableTypes, withDerived, findIssuedInvoice } from './documents/find.js';
 export { IMPORTED_TIME, recordEvent, showHistory } from './documents/history.js';
 export { addToOwedTotals, createOpenInvoices, removeUnusedInvoices } from './documents/imported.js';
-export { followInstalments } from './documents/instalments.js';
+export { followInstalments, instalmentsOf, openOfInstalment, withDueParts } from './documents/instalments.js';
 export { splitInvoice } from './documents/split.js';
 export { itemsOn, prepareLines, replaceLines } from './documents/lines.js';
 export { filesOf } from './documents/proposalParts.js';
@@ -23,7 +23,7 @@ export {
   sumDocuments,
   SUMMARY_COLUMNS,
 } from './documents/read.js';
-export { isReadyToIssue } from './documents/readiness.js';
+export { issueOrAnnounce } from './documents/readiness.js';
 export { reindexDocumentsOf } from './documents/reindex.js';
 export { createReturn, listReturnableLines } from './documents/returns.js';
 export { checkSend, issueDraft, sendDocument } from './documents/send.js';

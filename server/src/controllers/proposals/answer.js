@@ -2,14 +2,7 @@ import { chosenLineIds, packagesAmong, withChoice } from '#domain/proposals.js';
 import { depositAskedFor, sumLines } from '#domain/pricing/index.js';
 import { conflict, notFound } from '#server/errors.js';
 import { changeDocument, linesOf } from '../books/index.js';
-import {
-  isReadyToIssue,
-  presentDocument,
-  recordEvent,
-  replaceLines,
-  totalsOf,
-  issueDraft,
-} from '../invoicing/index.js';
+import { issueOrAnnounce, presentDocument, recordEvent, replaceLines, totalsOf } from '../invoicing/index.js';
 import { confirmAcceptance } from './confirmation.js';
 import { draftDeposit } from './deposits.js';
 import { demandOpen, findProposal } from './find.js';
@@ -61,7 +54,7 @@ async function issueDepositAskedFor(ctx, accepted) {
   const share = { percent: accepted.depositPercent, dueDate: ctx.today };
   const { lines: _lines, ...draft } = await draftDeposit(ctx, accepted, share);
   // A detail that its e-invoice lacks is not the client's to mend, so the deposit then waits as a draft.
-  return (await isReadyToIssue(ctx, draft)) ? issueDraft(ctx, draft) : null;
+  return issueOrAnnounce(ctx, draft, 'depositDrafted');
 }
 
 // The shared page, the portal and staff all accept and decline through these two.

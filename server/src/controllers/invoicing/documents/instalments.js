@@ -1,4 +1,12 @@
-import { openInstalments } from '#domain/instalments.js';
+import { sql } from 'kysely';
+import { amountDue, openInstalments, partsDue } from '#domain/instalments.js';
+
+// As `openInstalments`, from the columns of an invoice's balance, its later instalments' sum and this one's amount.
+export function openOfInstalment(...columns) {
+  const [owed, later, amount] = columns.map((name) => sql.ref(name));
+  return sql`case when ${owed} <= ${later} then 0
+    when "isFirst" or ${owed} < ${later} + ${amount} then ${owed} - ${later} else ${amount} end`;
+}
 
 // The dated parts of an invoice, each with what is `open` of it. Empty, and at no cost, for one that is not split.
 export async function instalmentsOf(ctx, { id, hasInstalments, balance }) {
@@ -13,4 +21,14 @@ export async function followInstalments(ctx, invoice) {
   if (dueDate === invoice.dueDate) return;
   await ctx.db.updateTable('documents').set({ dueDate }).where('id', '=', invoice.id).execute();
   invoice.dueDate = dueDate;
+}
+
+// Gives each listed invoice of which only a part is asked for its `duePart`: so much, by that day.
+export async function withDueParts(ctx, invoices) {
+  for (const invoice of invoices.filter((it) => it.hasInstalments && it.balance > 0)) {
+    const split = { ...invoice, instalments: await instalmentsOf(ctx, invoice) };
+    const [amount, last] = [amountDue(split, ctx.today), partsDue(split, ctx.today).at(-1)];
+    if (last && amount < invoice.balance) invoice.duePart = { amount, dueDate: last.dueDate };
+  }
+  return invoices;
 }

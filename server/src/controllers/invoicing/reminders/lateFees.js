@@ -6,12 +6,10 @@ import { interestOn } from '#domain/reminders.js';
 import { translator } from '#server/config/translate.js';
 import { exists } from '#server/db/queries.js';
 import { exchangeTermsOf, postingDate } from '../../books/index.js';
-import { notify } from '../../notifications/index.js';
 import { insertDraft } from '../documents/drafts.js';
 import { recordEvent } from '../documents/history.js';
 import { prepareLines } from '../documents/lines.js';
-import { isReadyToIssue } from '../documents/readiness.js';
-import { issueDraft } from '../documents/send.js';
+import { issueOrAnnounce } from '../documents/readiness.js';
 import { formatsIn } from '../formatsIn.js';
 
 const feesOn = (ctx, { id }) => ctx.db.selectFrom('lateFees').where('documentId', '=', id);
@@ -57,14 +55,6 @@ function outsideTax(ctx, client) {
   return { ...unnamedTax(0), category: 'outOfScope', name, reason: name };
 }
 
-const announceDraft = (ctx, { id, partyName }) =>
-  notify(ctx, {
-    event: 'lateFeeDrafted',
-    values: { client: { name: partyName } },
-    link: `/documents/${id}`,
-    area: 'invoices',
-  });
-
 // Bills the fee of the step that has come as an invoice of its own, due at once and with no tax. Answers its id, if any.
 export async function chargeLateFee(ctx, client, invoice) {
   const { step, lateInvoiceId, hasInstalments, dueDate } = invoice;
@@ -84,15 +74,14 @@ export async function chargeLateFee(ctx, client, invoice) {
   );
   const saved = await ctx.db.find('documents', draft.id);
   // A fee whose e-invoice lacks a detail waits as a draft, and the reminder goes without it.
-  const fee = (await isReadyToIssue(ctx, saved)) ? await issueDraft(ctx, saved) : saved;
-  if (fee.status === 'draft') await announceDraft(ctx, fee);
+  const fee = await issueOrAnnounce(ctx, saved, 'lateFeeDrafted');
   await ctx.db.insert('lateFees', {
     ...key,
     documentId: invoice.id,
-    feeId: fee.id,
+    feeId: saved.id,
     interestTo: hasInterest ? ctx.today : null,
   });
-  if (fee.status === 'draft') return null;
+  if (!fee) return null;
   await recordEvent(ctx, { ...invoice, partyId: client.id }, 'lateFee', { note: fee.number, amount: fee.total });
   return fee.id;
 }
