@@ -161,6 +161,31 @@ test(
 
 const amount = (name, text) => `<cbc:${name} currencyID="EUR">${text}</cbc:${name}>`;
 
+test('a deposit bill that is already booked comes off the final bill, and counts once', async () => {
+  const [buyer, { id: partyId }] = [await newBuyer(), await addBuyer(seller)];
+  const deposit = await addIssued(seller, [line(1, 10_000, 19)], { partyId });
+  await send(buyer, await buyer.post(...importing(await xmlOf(seller, deposit, 'peppol'))));
+  const reference = `<cac:InvoiceDocumentReference><cbc:ID>${deposit.number}</cbc:ID></cac:InvoiceDocumentReference>`;
+  const xml = sample
+    .replace(amount('PayableAmount', '297.50'), amount('PrepaidAmount', '129.00') + amount('PayableAmount', '168.50'))
+    .replace('<cac:AccountingSupplierParty>', `<cac:BillingReference>${reference}</cac:BillingReference>$&`);
+  const draft = await buyer.post(...importing(xml));
+  assert.equal((await buyer.get(`/documents/${draft.id}/received`)).prepaid, 1000);
+  await buyer.patch(`/documents/${draft.id}`, { lines: draft.lines });
+  const { total, paidAmount, balance, issueDate } = await send(buyer, draft);
+  assert.deepEqual([total, paidAmount, balance], [17_850, 1000, 16_850]);
+  const { purchases, purchasesTax } = await buyer.get(`/reports/tax?from=${issueDate}&to=${issueDate}`);
+  assert.deepEqual([purchases, purchasesTax], [25_000, 4750]);
+});
+
+test('staff are told of a deposit that waits for a detail of its e-invoice', async () => {
+  const owner = await newEInvoicer(server);
+  const { id: partyId } = await addBuyer(owner, { eInvoiceFormat: 'xrechnung', buyerReference: '' });
+  await act(owner, await addIssued(owner, work, { type: 'proposal', partyId, depositPercent: 30 }), 'accept');
+  const [{ event, link }] = (await owner.get('/notifications')).items;
+  assert.deepEqual([event, (await owner.get(link)).status], ['depositDrafted', 'draft']);
+});
+
 test('a supplier’s own rounding outlasts an edit, and what is prepaid is not owed', async () => {
   const buyer = await newBuyer();
   const payable = [

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { sumOf } from '#domain/money.js';
 import { BLANK_LINE, copyOfTax, recoversTax, unnamedTax } from '#domain/pricing/index.js';
 import { translator } from '#server/config/translate.js';
 import { conflict } from '#server/errors.js';
@@ -6,12 +7,12 @@ import { billLinesOf } from '#server/formats/eInvoices/read/billLines.js';
 import { sundrySupplier } from '../expenses/index.js';
 import * as invoicing from '../invoicing/index.js';
 import { savedTaxes, storeFile } from '../workspace/index.js';
+import { bookedDepositsOf, deductionsOf } from './deposits.js';
 import { readFile } from './readFile.js';
 import { termsFor } from './rate.js';
 import { changeOfAccount, supplierFor } from './supplier.js';
 
-async function linesFor(ctx, stated) {
-  const t = translator(ctx.workspace.defaultLanguage);
+async function linesFor(ctx, stated, t) {
   const words = Object.fromEntries(
     ['whole', 'difference', 'allowance', 'charge'].map((name) => [name, t(`eInvoices:line.${name}`)]),
   );
@@ -36,15 +37,15 @@ function fieldsOf({ isCredit, number, issueDate, dueDate, serviceFrom, serviceTo
 async function draftFrom(ctx, stated, fields) {
   const supplier = await supplierFor(ctx, stated.seller);
   const accountChange = await changeOfAccount(ctx, supplier, stated.payment.accounts);
-  const draft = await invoicing.insertDraft(
-    ctx,
-    supplier,
-    { ...fieldsOf(stated), ...fields },
-    await linesFor(ctx, stated),
-  );
+  const [t, deposits] = [translator(ctx.workspace.defaultLanguage), await bookedDepositsOf(ctx, supplier, stated)];
+  const draft = await invoicing.insertDraft(ctx, supplier, { ...fieldsOf(stated), ...fields }, [
+    ...(await linesFor(ctx, stated, t)),
+    ...(await deductionsOf(ctx, deposits, t)),
+  ]);
   await invoicing.warnOfDuplicates(ctx, draft);
   if (accountChange) ctx.warn('eInvoices:ibanChanged', accountChange);
-  return { draft, accountChange, accounts: stated.payment.accounts };
+  const deducted = sumOf(deposits, 'total');
+  return { draft, accountChange, accounts: stated.payment.accounts, stated: { ...stated, deducted } };
 }
 
 async function emptyDraft(ctx, description, fields) {

@@ -1,29 +1,36 @@
 import { sideOf } from '#domain/documents.js';
 import * as invoicing from '../invoicing/index.js';
 import { recordPayment } from '../payments/index.js';
+import { prepaidOf } from './deposits.js';
 
 const receivedFor = (ctx, { id }) =>
   ctx.db.selectFrom('receivedEInvoices').selectAll().where('documentId', '=', id).executeTakeFirst();
 
-// Whatever of the total the supplier no longer asks for.
-const prepaidOf = ({ totals: { total, rounding, prepaid, due } }) => Math.max(0, prepaid, total + rounding - due);
+// What is prepaid, less what the bill's own lines already deduct.
+function prepaidToBook({ total, currency }, stated) {
+  if (stated.currency !== currency) return 0;
+  const [prepaid, aboveDue] = [prepaidOf(stated), total - stated.totals.due];
+  // A bill that comes to what is asked for needs no payment, whoever entered the deduction.
+  if (aboveDue === 0) return 0;
+  return Math.min(total, prepaid, Math.max(prepaid - (stated.deducted ?? 0), aboveDue));
+}
 
 export async function findReceived(ctx, id) {
   const document = await invoicing.findDocument(ctx, id);
-  return (sideOf(document) === 'purchases' && (await receivedFor(ctx, document))) || {};
+  return { document, ...(sideOf(document) === 'purchases' && (await receivedFor(ctx, document))) };
 }
 
 export async function showReceived(ctx, { id }) {
-  const { stated, accountChange } = await findReceived(ctx, id);
+  const { document, stated, accountChange } = await findReceived(ctx, id);
   if (!stated) return { isEInvoice: false };
   const { currency, payment, earlier } = stated;
-  return { isEInvoice: true, ...payment, currency, earlier, prepaid: prepaidOf(stated), accountChange };
+  return { isEInvoice: true, ...payment, currency, earlier, prepaid: prepaidToBook(document, stated), accountChange };
 }
 
 // What the supplier says is already paid becomes a payment that names no bank account, and can be reversed like any.
 export async function bookPrepaid(ctx, bill) {
   const stated = bill.type === 'purchaseInvoice' && !bill.isExpense && (await receivedFor(ctx, bill))?.stated;
-  const amount = stated && stated.currency === bill.currency && Math.min(prepaidOf(stated), bill.balance);
+  const amount = stated && Math.min(prepaidToBook(bill, stated), bill.balance);
   if (!amount) return;
   const date = bill.issueDate < ctx.today ? bill.issueDate : ctx.today;
   await recordPayment(ctx, { id: bill.id, amount, date, method: 'other', note: ctx.t('eInvoices:prepaidNote') });
