@@ -304,6 +304,18 @@ describe('bank lines', () => {
   }
   const balanceOf = async ({ owner }, { id }) => (await owner.get(`/bank-accounts/${id}`)).balance;
 
+  test('a line that is about worth an instalment settles it, and leaves nothing of it to be chased', async () => {
+    const books = await firm();
+    const { owner, bill, report } = books;
+    const [account, invoice] = [await owner.post('/bank-accounts', { name: 'Current' }), await bill(200_000, YEN)];
+    const instalments = [invoice.issueDate, '2999-01-01'].map((dueDate) => ({ dueDate, amount: 100_000 }));
+    await owner.put(`/documents/${invoice.id}/instalments`, { instalments });
+    const found = await arrives(books, account, { date: invoice.issueDate, amount: 59_400, text: invoice.number });
+    await owner.post(`/bank-lines/${found.id}/confirm`);
+    const { balance, dueDate } = await reread(owner, invoice);
+    assert.deepEqual([balance, dueDate, (await report('profit')).exchangeGain], [100_000, '2999-01-01', -600]);
+  });
+
   test('a line that quotes an invoice settles it, and the difference is booked', async () => {
     const books = await firm();
     const { owner, bill, report } = books;

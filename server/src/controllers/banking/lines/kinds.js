@@ -35,7 +35,7 @@ async function invoices(ctx, booking, plan) {
     const amount = at === payers.length - 1 ? left : Math.min(left, sumOf(own, 'baseBalance'));
     if (left === 0) break;
     left -= amount;
-    const sum = receiptFor(ctx, amount, own, payers.length === 1 ? plan.settles : null);
+    const sum = await receiptFor(ctx, amount, own, payers.length === 1 ? plan.settles : null);
     const receipt = { ...booking.details, ...sum, partyId, side, keepRest, inAdvance: own.length === 0 };
     const { payments } = await recordReceipt(ctx, { ...receipt, documentIds: own.map(({ id }) => id) });
     booking.made.push({ type: 'payment', id: payments[0].id });

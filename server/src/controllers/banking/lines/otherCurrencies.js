@@ -1,15 +1,30 @@
-import { fromBase, isAboutWorth } from '#domain/exchange.js';
+import { fromBase, isAboutWorth, toBase } from '#domain/exchange.js';
+import { partsDue } from '#domain/instalments.js';
 import { sumOf } from '#domain/money.js';
 import { shareOut } from '#domain/pricing/index.js';
 import { postEntry, postingDate } from '../../books/index.js';
+import { instalmentsOf } from '../../invoicing/index.js';
+
+// The sums that a client may have meant to pay: all, and of one split invoice the next instalment or all that are due.
+async function likelySums(ctx, invoices) {
+  const all = { amount: sumOf(invoices, 'balance'), worth: sumOf(invoices, 'baseBalance') };
+  if (invoices.length > 1 || !invoices[0].hasInstalments) return [all];
+  const [invoice] = invoices;
+  const parts = partsDue({ ...invoice, instalments: await instalmentsOf(ctx, invoice) }, ctx.today);
+  const firstOnes = parts.map((_part, at) => sumOf(parts.slice(0, at + 1), 'amount'));
+  return [all, ...firstOnes.map((amount) => ({ amount, worth: toBase(amount, invoice, ctx.workspace.currency) }))];
+}
 
 // The receipt that a line's `cash` is for these invoices. In another currency, and unless it is said what the cash
-// settles, about their worth settles them in full, and any other sum counts at the first one's rate.
-export function receiptFor({ workspace: { currency: base } }, cash, invoices, settles) {
+// settles, it settles the likely sum that it is about worth, and any other counts at the first one's rate.
+export async function receiptFor(ctx, cash, invoices, settles) {
+  const base = ctx.workspace.currency;
   const currency = invoices[0]?.currency ?? base;
   if (currency === base) return { currency, amount: cash };
-  const isInFull = isAboutWorth(cash, sumOf(invoices, 'baseBalance'));
-  const amount = settles ?? (isInFull ? sumOf(invoices, 'balance') : Math.max(1, fromBase(cash, invoices[0], base)));
+  const [meant] = (await likelySums(ctx, invoices))
+    .filter(({ worth }) => isAboutWorth(cash, worth))
+    .sort((a, b) => Math.abs(cash - a.worth) - Math.abs(cash - b.worth));
+  const amount = settles ?? meant?.amount ?? Math.max(1, fromBase(cash, invoices[0], base));
   return { currency, amount, baseAmount: cash };
 }
 
