@@ -96,10 +96,10 @@ test('a fee is an e-invoice where its client gets those, and one that cannot be 
   await owner.patch('/reminder-settings', { enabled: true, steps: [5], stepOptions: [{ days: 5, feeAmount: 500 }] });
   const buyers = [];
   for (const email of ['whole@einvoice.example', 'moved@einvoice.example']) {
-    buyers.push(await addBuyer(owner, { email }));
+    buyers.push(await addBuyer(owner, { email, eInvoiceFormat: 'xrechnung' }));
     await addIssued(owner, [line(1, 10_000, 19)], { partyId: buyers.at(-1).id, dueDate: '2027-03-20' });
   }
-  await owner.patch(`/clients/${buyers[1].id}`, { eInvoiceFormat: 'xrechnung', buyerReference: '' });
+  await owner.patch(`/clients/${buyers[1].id}`, { buyerReference: '' });
   await server.travelTo('2027-03-25T10:00Z', owner);
   for (const job of ['reminders', 'outbox']) await server.runJob(job);
 
@@ -107,11 +107,43 @@ test('a fee is an e-invoice where its client gets those, and one that cannot be 
     buyers.map(({ email }) => /\d+\.\d\d/.exec(inbox.to(email)[0].subject)[0]),
     ['124.00', '119.00'],
   );
-  assert.match(await xmlOf(owner, (await owner.get(`/documents?partyId=${buyers[0].id}`)).items[0]), /CategoryCode>O</);
+  assert.match(
+    await xmlOf(owner, (await owner.get(`/documents?partyId=${buyers[0].id}`)).items[0], 'facturx'),
+    /CategoryCode>O</,
+  );
+  assert.match(inbox.to(buyers[0].email)[0].attachments.at(-1).filename, /xrechnung\.xml$/);
   assert.equal((await owner.get('/notifications')).items[0].event, 'lateFeeDrafted');
 });
 
 const PLAN = ['03-20', '04-20', '05-20'].map((day) => ({ dueDate: `2027-${day}`, amount: 10_000 }));
+
+test('lists, the calendar and the assistant call due only the instalments that are', async () => {
+  const { server, owner, client, invoice, path } = await firm(30_000);
+  await owner.put(`${path}/instalments`, { instalments: PLAN });
+  await pay(owner, invoice, 4000);
+  await server.travelTo('2027-03-25T10:00Z', owner);
+  const portal = await newPortalUser(owner, client);
+  const lists = [
+    owner.get('/documents'),
+    owner.get(`/receipts/invoices?partyId=${client.id}`),
+    portal.get('/portal/invoices'),
+  ];
+  for (const { items } of await Promise.all(lists))
+    assert.deepEqual(items[0].duePart, { dueDate: '2027-03-20', amount: 6000 });
+
+  const dueOn = async (date) =>
+    (await owner.get(`/insights/calendar/entries?kind=invoices&date=${date}`)).items.map(({ amount }) => amount);
+  assert.deepEqual([await dueOn('2027-03-20'), await dueOn('2027-05-20')], [[6000], [10_000]]);
+  assert.deepEqual(
+    (await owner.get('/insights/calendar?month=2027-04')).days.map(({ date }) => date),
+    ['2027-04-20'],
+  );
+  const ask = async (question) => (await owner.post('/assistant', { question })).result.amount;
+  assert.deepEqual(
+    [await ask('which invoices are overdue'), await ask('unpaid total'), await ask('what is due this month')],
+    [6000, 26_000, 6000],
+  );
+});
 
 test('reminders, the pay page and the due date follow an invoice’s instalments', async () => {
   const { server, owner, client, invoice, path, on } = await firm(30_000, { steps: [3] });

@@ -4,11 +4,13 @@ import { nameOf } from '#domain/numbering.js';
 import { ListRow } from '@/components';
 import { useFormat } from '@/store';
 import { StatusBadge } from './StatusBadge';
+import { useDueText } from './useDueText';
 
 // `hideParty` is for lists that belong to one client. Other props go to the ListRow.
 export function DocumentRow({ document, hideParty, ...props }) {
   const { t } = useTranslation('documents');
   const { date, money } = useFormat(document.currency);
+  const dueText = useDueText();
   const { number, partyName, issueDate, total, balance } = document;
   return (
     <ListRow
@@ -22,6 +24,7 @@ export function DocumentRow({ document, hideParty, ...props }) {
       badge={<StatusBadge overdueFirst document={document} />}
       href={`/documents/${document.id}`}
       {...props}
+      {...(document.duePart && { detail: dueText(document) })}
     />
   );
 }

@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ListRow, QueryState, Sheet, Text } from '@/components';
+import { useDueText } from '@/features/documents/useDueText';
 import { toast, useFormat } from '@/store';
 import { useCredit, useInvoiceAction, useUnpaidInvoices } from './queries';
 import { useOnItsWay } from './rows';
 
 export function ApplyCreditSheet({ partyId, side = 'sales', onClose }) {
   const { t } = useTranslation('payments');
-  const [{ date, money, currency }, act, invoices] = [
-    useFormat(),
-    useInvoiceAction(),
-    useUnpaidInvoices(partyId, side),
-  ];
+  const [{ money, currency }, act, invoices] = [useFormat(), useInvoiceAction(), useUnpaidInvoices(partyId, side)];
   const [credit, onItsWay] = [useCredit(partyId, side).data?.credit, useOnItsWay()];
+  const dueText = useDueText();
   const items = invoices.data?.items.filter((it) => it.currency === currency);
 
   async function applyTo({ id, number, payable }) {
@@ -26,7 +24,7 @@ export function ApplyCreditSheet({ partyId, side = 'sales', onClose }) {
       key={invoice.id}
       writes
       title={invoice.number}
-      subtitle={t('dueOn', { date: date(invoice.dueDate) })}
+      subtitle={dueText(invoice)}
       detail={onItsWay(invoice)}
       amount={invoice.balance}
       disabled={act.busy || credit === undefined}

@@ -4,6 +4,7 @@ import { spreadOver } from '#domain/ledger.js';
 import { sumOf } from '#domain/money.js';
 import { Checkbox, ListRow, MoneyField, Section, useForm } from '@/components';
 import { BankAmountField } from '@/features/currencies/facts';
+import { useDueText } from '@/features/documents/useDueText';
 import { useFormat } from '@/store';
 import { PaymentDetailFields } from './fields';
 import { KeepRest } from './KeepRest';
@@ -12,7 +13,8 @@ import { useOnItsWay } from './rows';
 // With nothing ticked, the amount fills the oldest invoices first.
 export function Spread({ invoices }) {
   const { t } = useTranslation('payments');
-  const [{ values, setValue }, { date, money }, onItsWay] = [useForm(), useFormat(), useOnItsWay()];
+  const [{ values, setValue }, { money }, onItsWay] = [useForm(), useFormat(), useOnItsWay()];
+  const dueText = useDueText();
   const chosenOf = (ids) => invoices.filter(({ id }) => ids.includes(id));
   const candidates = values.documentIds.length ? chosenOf(values.documentIds) : invoices;
   const shares = spreadOver(candidates, values.amount ?? 0);
@@ -36,7 +38,7 @@ export function Spread({ invoices }) {
       <KeepRest due={sumOf(candidates, 'balance')} />
       <Section title={t('receipt.goesTo')}>
         <View className="gap-2">
-          {invoices.map(({ id, number, dueDate, balance, payable, currency }) => (
+          {invoices.map(({ id, number, dueDate, duePart, balance, payable, currency }) => (
             <ListRow
               key={id}
               leading={
@@ -49,7 +51,7 @@ export function Spread({ invoices }) {
                 />
               }
               title={number}
-              subtitle={t('dueOn', { date: date(dueDate) })}
+              subtitle={dueText({ dueDate, duePart, currency })}
               detail={onItsWay({ balance, payable, currency })}
               amount={shares.find(({ documentId }) => documentId === id)?.amount ?? 0}
               badge={t('receipt.of', { amount: money(balance) })}

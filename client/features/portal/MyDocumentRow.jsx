@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isReturn, isUnpaid } from '#domain/documents.js';
 import { Badge, ListRow } from '@/components';
 import { StatusBadge } from '@/features/documents/StatusBadge';
+import { useDueText } from '@/features/documents/useDueText';
 import { useOnItsWay } from '@/features/payments/rows';
 import { useFormat } from '@/store';
 
@@ -19,8 +20,8 @@ export function MyBadge({ document }) {
 export function MyDocumentRow({ document }) {
   const { t } = useTranslation('portal');
   const [{ date, money }, onItsWay] = [useFormat(document.currency), useOnItsWay()];
-  const { number, issueDate, dueDate, total, balance, isDeposit } = document;
-  const isOwed = isUnpaid(document);
+  const { number, issueDate, total, balance, isDeposit } = document;
+  const [isOwed, dueText] = [isUnpaid(document), useDueText()];
   const stillDue = balance < total ? t('documents:stillDue', { amount: money(balance) }) : null;
   return (
     <ListRow
@@ -28,7 +29,7 @@ export function MyDocumentRow({ document }) {
       subtitle={[
         isDeposit && t('deposit'),
         isReturn(document) && t('terms:type.salesReturn'),
-        isOwed ? t('dueOn', { date: date(dueDate) }) : date(issueDate),
+        isOwed ? dueText(document) : date(issueDate),
       ]
         .filter(Boolean)
         .join(' · ')}

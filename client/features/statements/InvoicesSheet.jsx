@@ -4,6 +4,7 @@ import { explanationSchema } from '#domain/schemas/bankLines.js';
 import { isAboutWorth } from '#domain/exchange.js';
 import { FormSheet, MoneyField, NamedPickerField, Notice, QueryState, useForm } from '@/components';
 import { useParties } from '@/features/documents/queries';
+import { useDueText } from '@/features/documents/useDueText';
 import { useUnpaidInvoices } from '@/features/payments/queries';
 import { useCan, useFormat } from '@/store';
 import { Ticks } from './Ticks';
@@ -12,14 +13,15 @@ const useAnyParty = ({ q }) => useParties({ q });
 
 function Invoices({ line, invoices }) {
   const { t } = useTranslation('statements');
-  const [{ values }, { money, date, base }, can] = [useForm(), useFormat(), useCan()];
+  const [{ values }, { money, base }, can] = [useForm(), useFormat(), useCan()];
+  const dueText = useDueText();
   const ticked = invoices.filter(({ id }) => values.documentIds.includes(id));
   const [cash, worth] = [Math.abs(line.amount + (values.fee ?? 0)), sumOf(ticked, 'baseBalance')];
   const other = ticked.find(({ currency }) => currency !== base)?.currency;
   const rest = other && isAboutWorth(cash, worth) ? 0 : cash - worth;
-  const rows = invoices.map(({ id, number, dueDate, balance, currency }) => ({
+  const rows = invoices.map(({ id, number, dueDate, duePart, balance, currency }) => ({
     ...{ id, title: number, amount: balance, currency },
-    subtitle: t('payments:dueOn', { date: date(dueDate) }),
+    subtitle: dueText({ dueDate, duePart, currency }),
   }));
   const effect = rest === 0 ? 'effect.settled' : rest > 0 ? 'effect.credit' : 'effect.staysDue';
   return (

@@ -7,7 +7,8 @@ import { DocumentWorth } from '@/features/currencies/facts';
 import { useCan, useFormat } from '@/store';
 import { OverdueBadge, StatusBadge } from '../StatusBadge';
 
-export const dueLabelOf = ({ type }) => (type === 'proposal' ? 'validUntil' : 'dueDate');
+export const dueLabelOf = ({ type, instalments }) =>
+  type === 'proposal' ? 'validUntil' : instalments?.length ? 'terms:instalment.due' : 'dueDate';
 
 function Party({ document }) {
   const mayOpen = useCan()('crm');

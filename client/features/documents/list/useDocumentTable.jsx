@@ -13,6 +13,8 @@ export function useDocumentTable({ type, sums = [] }) {
   const { money, date, decimal } = useFormat();
   const [own, added] = [useManyActions(), useSlotActions('manyDocumentsActions')];
   const signed = (it, amount) => (isReturn(it) ? -amount : amount);
+  const dueOf = (it) =>
+    it.duePart ? t('table.partDue', { date: date(it.dueDate) }) : isReturn(it) ? null : date(it.dueDate);
   const sum = sums.length === 1 ? sums[0] : null;
   const count = sums.reduce((all, it) => all + it.count, 0);
   const isOwable = !type || type.endsWith('Invoice');
@@ -29,7 +31,7 @@ export function useDocumentTable({ type, sums = [] }) {
     !type && { key: 'type', minor: true, flex: 1.2, cell: (it) => t(titleKeyOf(it)) },
     { key: 'partyName', sorts: 'asc', flex: 2.1, cell: (it) => it.partyName },
     { key: 'issueDate', sorts: 'desc', minor: true, cell: (it) => date(it.issueDate) },
-    { key: 'dueDate', sorts: 'asc', minor: true, cell: (it) => (isReturn(it) ? null : date(it.dueDate)) },
+    { key: 'dueDate', sorts: 'asc', minor: true, cell: dueOf },
     { key: 'status', flex: 1.7, cell: (it) => <StatusBadge overdueFirst document={it} /> },
     {
       key: 'total',

@@ -15,7 +15,7 @@ const MOST_EMPTY_BUCKETS = 400;
 function groupedBy(ctx, plan, key, keepsBlank) {
   const source = sourceFor(plan);
   const measure = source.measures[plan.measure];
-  const sum = measure ? sql`sum(${measure.of(ctx)})` : sql`count(*)`;
+  const sum = measure ? sql`sum(${measure.of(ctx, plan)})` : sql`count(*)`;
   return rowsOf(ctx, plan, source)
     .select([key.as('key'), sum.as('sum'), sql`count(*)`.as('count')])
     .$if(!keepsBlank, (it) => it.where(sql`${key} is not null`))

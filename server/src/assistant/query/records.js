@@ -15,16 +15,16 @@ export const withoutRunnersUp = ({ limit, skip = 0 }, rows, rankOf) =>
 
 const totalsIn = (ctx, plan, source, over = sql``) => [
   sql`count(*) ${over}`.as('count'),
-  ...(plan.measure ? [sql`coalesce(sum(${source.measures[plan.measure].of(ctx)}) ${over}, 0)`.as('sum')] : []),
+  ...(plan.measure ? [sql`coalesce(sum(${source.measures[plan.measure].of(ctx, plan)}) ${over}, 0)`.as('sum')] : []),
 ];
 
 async function listed(ctx, plan, query, { most = limitFor(plan), tieBreak } = {}) {
   const subject = SUBJECTS[plan.subject];
   const { by, column, direction } = plan.order;
-  const ranking = subject.measures[by]?.of(ctx);
+  const ranking = subject.measures[by]?.of(ctx, plan);
   const rows = await query
     .select(subject.row.columns)
-    .$if(Boolean(plan.measure), (it) => it.select(subject.measures[plan.measure].of(ctx).as('value')))
+    .$if(Boolean(plan.measure), (it) => it.select(subject.measures[plan.measure].of(ctx, plan).as('value')))
     .$if(Boolean(subject.isDerived), (it) => it.select(totalsIn(ctx, plan, subject, sql`over ()`)))
     .$if(Boolean(ranking), (it) => it.select(ranking.as('ranking')))
     .$if(by in subject.dates, (it) => it.where(subject.dates[by].column, 'is not', null))

@@ -2,24 +2,40 @@ import { sql } from 'kysely';
 import { addDays, daysBetween } from '#domain/dates.js';
 import { areaOf } from '#domain/documents.js';
 import { periodOfMonth } from '#domain/periods.js';
-import { page } from '#server/db/queries.js';
-import { searchDocuments } from '../invoicing/index.js';
+import { between, page } from '#server/db/queries.js';
+import { IS_UNPAID, openOfInstalment, searchDocuments } from '../invoicing/index.js';
 import { countsByPeriod, onDays } from './zonedCounts.js';
 
+const ENTRY = ['documents.id', 'number', 'currency', 'partyName as name'];
+
+const wholeDocuments =
+  (filters, amount) =>
+  (ctx, { from, to }) =>
+    searchDocuments(ctx, { ...filters, dueFrom: from, dueTo: to }).select([...ENTRY, 'dueDate', `${amount} as amount`]);
+
+// A split invoice is on the day of each open instalment, with that amount.
+function invoicesDue(ctx, period) {
+  const open = openOfInstalment('balance', 'later', 'instalments.amount');
+  const parts = between(ctx.db.selectFrom('instalments'), 'instalments.dueDate', period.from, period.to)
+    .innerJoin('documents', 'documents.id', 'instalments.documentId')
+    .select([...ENTRY, 'instalments.dueDate', open.as('amount')])
+    .where(IS_UNPAID)
+    .where(open, '>', 0);
+  const whole = wholeDocuments({ type: 'salesInvoice', unpaid: true }, 'balance');
+  return whole(ctx, period).where('hasInstalments', '=', false).unionAll(parts);
+}
+
 // Documents that are still open, on their due date.
-function dueDatesOf(filters, amount) {
-  const dueIn = (ctx, { from, to }) => searchDocuments(ctx, { ...filters, dueFrom: from, dueTo: to });
+function dueDatesOf(type, rowsIn) {
+  const dueIn = (ctx, period) => ctx.db.selectFromQuery(rowsIn(ctx, period), 'due');
   return {
-    area: areaOf(filters),
+    area: areaOf({ type }),
     countsIn: (ctx, period) =>
       dueIn(ctx, period)
         .select(['dueDate as date', sql`count(*)`.as('count')])
         .groupBy('dueDate')
         .execute(),
-    entriesOn(ctx, date, paging) {
-      const due = dueIn(ctx, { from: date, to: date });
-      return page(due.select(['id', 'number', 'currency', 'partyName as name', `${amount} as amount`]), paging, ['id']);
-    },
+    entriesOn: (ctx, date, paging) => page(dueIn(ctx, { from: date, to: date }).selectAll(), paging, ['id']),
   };
 }
 
@@ -45,9 +61,9 @@ const SHIFTS = {
 };
 
 const SOURCES = {
-  invoices: dueDatesOf({ type: 'salesInvoice', unpaid: true }, 'balance'),
-  bills: dueDatesOf({ type: 'purchaseInvoice', unpaid: true }, 'balance'),
-  proposals: dueDatesOf({ type: 'proposal', status: 'sent' }, 'total'),
+  invoices: dueDatesOf('salesInvoice', invoicesDue),
+  bills: dueDatesOf('purchaseInvoice', wholeDocuments({ type: 'purchaseInvoice', unpaid: true }, 'balance')),
+  proposals: dueDatesOf('proposal', wholeDocuments({ type: 'proposal', status: 'sent' }, 'total')),
   shifts: SHIFTS,
 };
 

@@ -25,7 +25,7 @@ async function listOwn(ctx, types, { q, status, unpaid, writtenOff, ...paging })
     .where('status', 'in', ISSUED_STATUSES);
   const found = await page(matching(invoicing.byWriteOff(own, writtenOff), q), paging, ['issueDate', 'id'], 'desc');
   found.items.forEach((document) => invoicing.withDerived(ctx, document));
-  return { ...found, items: await payments.withPendingAmounts(ctx, found.items) };
+  return { ...found, items: await payments.withPendingAmounts(ctx, await invoicing.withDueParts(ctx, found.items)) };
 }
 
 export const listOwnInvoices = (ctx, { withCreditNotes, ...input }) =>

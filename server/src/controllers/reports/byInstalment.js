@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
 import { exists, total } from '#server/db/queries.js';
+import { openOfInstalment } from '../invoicing/index.js';
 
-// As `openInstalments` in domain/instalments.js.
-const OPEN = sql`case when owed <= "baseLater" then 0
-  when "isFirst" or owed < "baseLater" + "baseAmount" then owed - "baseLater" else "baseAmount" end`;
+const OPEN = openOfInstalment('owed', 'baseLater', 'baseAmount');
 
 // Takes the rows of `owedOn`, and spreads what each split invoice owed over its instalments' own dates.
 export async function byInstalment(ctx, owed) {

@@ -1,5 +1,5 @@
 import { lineFieldsAs } from '#domain/pricing/index.js';
-import { INSTALMENTS, PRICING, PROPOSAL_PARTS } from '#server/controllers/invoicing/index.js';
+import { CLIENT_SUMMARY, INSTALMENTS, PRICING, PROPOSAL_PARTS } from '#server/controllers/invoicing/index.js';
 import { fields } from '#server/pipeline/shapes.js';
 
 export const LINE = lineFieldsAs('shape');
@@ -12,6 +12,7 @@ export const DOCUMENT_SUMMARY = {
   ...fields('integer', 'baseTotal baseBalance'),
   ...fields('boolean', 'expired isDeposit'),
   revision: 'integer',
+  duePart: CLIENT_SUMMARY.duePart,
   ...fields('instant', 'viewedAt deliveredAt'),
 };
 

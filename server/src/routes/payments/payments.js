@@ -68,7 +68,7 @@ export default [
   get('/receipts/invoices', may('view'), payments.listReceiptInvoices, {
     input: object({ partyId: id().required(), side }),
     output: pageOf({
-      ...pick(DOCUMENT, 'id number issueDate dueDate currency balance baseBalance'),
+      ...pick(DOCUMENT, 'id number issueDate dueDate currency balance baseBalance duePart'),
       payable: 'integer',
     }),
   }),

@@ -4,7 +4,7 @@ import { daysOverdue, isExpired, toldStatusOf } from '#domain/documents.js';
 import { nameOf } from '#domain/numbering.js';
 import { daysFrom } from '#server/db/queries.js';
 import { IS_INVOICED } from '#server/controllers/proposals/index.js';
-import { IS_UNPAID, viewableTypes } from '#server/controllers/invoicing/index.js';
+import { IS_UNPAID, lateBalance, viewableTypes } from '#server/controllers/invoicing/index.js';
 import { documentList } from './lists.js';
 import { clientRefs, day, days, details, instant, mentions, money, percent, state, statesOf } from './parts.js';
 
@@ -87,12 +87,21 @@ const owed = (where, options) =>
 const PAID_IN_BASE = sql`(case when "creditedAmount" = 0 or total = balance then "baseTotal" - "baseBalance"
   else cast(round(1.0 * ("baseTotal" - "baseBalance") / (total - balance) * "paidAmount") as bigint) end)`;
 
+// What is overdue, or due in a period, leaves out the instalments that come later.
+function balanceAskedAbout(ctx, { states = [], periods = [] } = {}) {
+  const lastDay = periods.find(({ date }) => date === 'due')?.to;
+  const before = states.includes('overdue') ? ctx.today : lastDay && addDays(lastDay, 1);
+  return before
+    ? sql`(case when "hasInstalments" and unpaid then ${lateBalance({ today: before })} else "baseBalance" end)`
+    : sql.ref('baseBalance');
+}
+
 const VIEWED = state(sql`"viewedAt" is not null`);
 
 const invoicesOf = (type, area) =>
   documentsOf(type, area, {
     measures: {
-      balance: money('baseBalance'),
+      balance: money(balanceAskedAbout),
       paid: money(PAID_IN_BASE),
       daysToPay: days(daysFrom('issueDate', 'paidOn'), { averaged: true, state: 'paid' }),
       daysOverdue: days((ctx) => daysFrom('dueDate', sql.lit(ctx.today))(ctx), { averaged: true, state: 'overdue' }),

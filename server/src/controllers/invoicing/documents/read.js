@@ -4,6 +4,7 @@ import { between, filtered, matching, page } from '#server/db/queries.js';
 import { sortedPage } from '#server/db/sorting.js';
 import { behindFigure, shareOf } from './figureFilters.js';
 import { findDocument, presentDocument, viewableTypes, withDerived } from './find.js';
+import { withDueParts } from './instalments.js';
 import { partiesOf } from './parties.js';
 import { BOOK_BALANCE, BOOK_TOTAL, sumsByType } from './sums.js';
 
@@ -70,6 +71,7 @@ export async function pageOfDocuments(ctx, query, input) {
     ? sortedPage(ctx, query, input, DOCUMENT_ORDERS[input.sort])
     : page(query, input, [by, 'id'], direction));
   found.items.forEach((document) => withDerived(ctx, document));
+  await withDueParts(ctx, found.items);
   return found;
 }
 

@@ -1,3 +1,4 @@
+import { comesAsXml } from '#domain/eInvoices.js';
 import { formatSums, sumsByCurrency } from '#domain/money.js';
 import { OVERDUE_TONES, TONE_EVENTS } from '#domain/reminders.js';
 import { compose, sendMail } from '../../notifications/index.js';
@@ -17,6 +18,15 @@ function toneOf(invoices, tones = {}) {
   const late = invoices.filter((invoice) => invoice.isOverdue);
   if (late.length === 0) return 'upcoming';
   return OVERDUE_TONES.findLast((tone) => late.some(({ id }) => tones[id] === tone)) ?? 'friendly';
+}
+
+// A late fee has no mail of its own, so its XML goes with the reminder.
+async function attachmentsOf(ctx, invoices) {
+  const attachments = invoices.map(({ id }) => ({ kind: 'document', id }));
+  for (const { id } of invoices.filter(({ lateInvoiceId }) => lateInvoiceId)) {
+    if (comesAsXml(await ctx.db.find('documents', id))) attachments.push({ kind: 'eInvoice', id });
+  }
+  return attachments;
 }
 
 async function contentOf(ctx, client, invoices, { byHand, tones }) {
@@ -55,7 +65,7 @@ async function contentOf(ctx, client, invoices, { byHand, tones }) {
     language,
     card,
     wording: await compose(ctx, { event, language, values: { client: { name: client.name }, reminder } }),
-    attachments: invoices.slice(0, MOST_ATTACHED).map(({ id }) => ({ kind: 'document', id })),
+    attachments: await attachmentsOf(ctx, invoices.slice(0, MOST_ATTACHED)),
     about: { documentIds: invoices.map(({ id }) => id), byHand, tones },
   };
 }

@@ -16,6 +16,7 @@ export const CLIENT_SUMMARY = {
   ...fields('date', 'issueDate dueDate'),
   ...fields('integer', 'subtotal taxTotal total paidAmount creditedAmount writtenOff balance daysOverdue revision'),
   ...fields('boolean', 'expired isDeposit hasInstalments'),
+  duePart: { dueDate: 'date', amount: 'integer' },
 };
 
 // How a document or a schedule was priced, and what its lines come to.

@@ -7,7 +7,7 @@ import { filtered } from '#server/db/queries.js';
 import { newId } from '#server/db/scope.js';
 import { conflict, invalid, notFound } from '#server/errors.js';
 import { withPendingAmounts } from '../checkouts/underWay.js';
-import { IS_UNPAID } from '../../invoicing/index.js';
+import { IS_UNPAID, withDueParts } from '../../invoicing/index.js';
 import { checkBaseAmount, keepAsCredit, recordPayment } from './record.js';
 
 // Oldest first.
@@ -16,6 +16,7 @@ async function unpaidInvoices(ctx, { partyId, side = 'sales', documentIds, curre
   await ctx.db.find('clients', partyId, 'partyId');
   return filtered(ctx.db.selectFrom('documents'), { partyId, currency, type: INVOICE_TYPE_OF_SIDE[side] })
     .select(['id', 'type', 'status', 'number', 'issueDate', 'dueDate', 'balance', 'currency', 'baseBalance'])
+    .select('hasInstalments')
     .where(IS_UNPAID)
     .$if(documentIds?.length > 0, (it) => it.where('id', 'in', documentIds))
     .orderBy('issueDate')
@@ -25,7 +26,7 @@ async function unpaidInvoices(ctx, { partyId, side = 'sales', documentIds, curre
 }
 
 export const listReceiptInvoices = async (ctx, input) => ({
-  items: await withPendingAmounts(ctx, await unpaidInvoices(ctx, input)),
+  items: await withPendingAmounts(ctx, await withDueParts(ctx, await unpaidInvoices(ctx, input))),
   nextCursor: null,
 });
 
