@@ -24,7 +24,7 @@ test('check 9: an invited client sees only their own invoices, until access is w
   await page.goto(`/clients/${x.id}?tab=info`);
   await press(page, 'Invite to the portal');
   await press(page, 'Invite');
-  const account = await signUp(server, { displayName: 'Sample Buyer' });
+  const account = await signUp(server, { displayName: 'Sample Buyer', email: x.email });
   await account.api.post('/invites/accept', { code: await page.getByTestId('invite-code').innerText() });
 
   const portal = await pageOf({ ...account, user: await account.api.get('/me') });
