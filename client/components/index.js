@@ -48,7 +48,7 @@ export { Amount, Text } from './Text';
 export { Touchable } from './Touchable';
 export { modalClosed } from './overlays/modalPause';
 export { QrCode } from './QrCode';
-export { useAddress, useSorting } from './address';
+export { useAddress, useKeptInAddress, useSorting } from './address';
 export { archiveActions } from './lists/many/archiveActions';
 export { ONE_OF_MANY } from './lists/many/useRun';
 export { useRecordId } from './recordPane';

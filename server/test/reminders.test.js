@@ -141,6 +141,24 @@ test('"remind now" works while reminders are off, but not twice in a row', async
   );
 });
 
+test("one reminder names the chosen invoices of a client, but none that is paid or another's", async () => {
+  const { owner, client, invoice, mails, deliver } = await firm({ enabled: false });
+  const [first, , third, paid] = [await invoice(), await invoice(), await invoice(), await invoice()];
+  const anothers = await addIssued(owner, [line(1, 4000)], { partyId: (await addClient(owner)).id });
+  await pay(owner, paid, 4000);
+  const path = `/clients/${client.id}/reminders`;
+  const { documentIds } = await owner.post(path, { documentIds: [first, third, paid, anothers].map(({ id }) => id) });
+  assert.deepEqual(documentIds.toSorted(), [first.id, third.id].toSorted());
+  assert.equal((await owner.refused(409, 'POST', path, { documentIds: [paid.id] })).code, 'nothingToRemind');
+  assert.equal(await deliver(), 1);
+  assert.deepEqual(
+    mails()[0]
+      .text.match(/INV-\d+/g)
+      .toSorted(),
+    ['INV-0001', 'INV-0003'],
+  );
+});
+
 test('an invoice that is issued after its last step gets one reminder, the next day', async () => {
   const { owner, client, countOn } = await firm();
   await addIssued(owner, [line(1, 4000)], { partyId: client.id, issueDate: '2027-01-01', dueDate: '2027-01-15' });

@@ -21,7 +21,7 @@ export function ListRow({ title, subtitle, detail, icon, avatar, leading, traili
   const hasAmount = typeof amount === 'number';
   const [isLarge, row] = [useLargeText(), use(RowContext)];
   if (row?.table) {
-    const parts = { title, subtitle, detail, icon, leading, amount, value, badge, trailing };
+    const parts = { title, subtitle, detail, icon, leading, amount, currency, value, badge, trailing };
     return <TableRow {...{ row, parts }} {...props} />;
   }
   const figures =

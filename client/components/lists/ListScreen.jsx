@@ -16,6 +16,7 @@ import { useSelection } from './many/useSelection';
 import { PagedList } from './PagedList';
 import { RowContext } from '../rowContext';
 import { TableHead, TableTotals } from './table/TableEdges';
+import { columnsUnder } from './table/TableRow';
 import { useBeside } from './table/useBeside';
 import { useRowKeys } from './table/useRowKeys';
 
@@ -37,7 +38,7 @@ function CreateButton({ label, ...press }) {
 
 // Cards on a phone, and a table in a wide window. Its props are described in docs/developing/wide-windows.md.
 export function ListScreen({ title, subtitle, back, actions, footer, create, empty, children, ...rest }) {
-  const { columns, sortedBy, beside, many, renderItem, search, ...list } = rest;
+  const { columns: named, headings, sortedBy, beside, many, renderItem, search, ...list } = rest;
   const { t } = useTranslation();
   const [isWide, hasRoom, column, online] = [useIsWide(), useHasRoomBeside(), useColumnStyle(true), useOnline()];
   const [record, selection, searchId] = [useBeside(beside), useSelection(list.query), useId()];
@@ -54,6 +55,7 @@ export function ListScreen({ title, subtitle, back, actions, footer, create, emp
     Escape: selection.rows.length ? selection.clear : record.id && record.close,
   });
 
+  const columns = named ?? (headings && columnsUnder(headings, t));
   const table = isWide && { sortedBy, columns: columns?.filter(({ minor }) => !minor || (hasRoom && !record.id)) };
   const hasColumns = Boolean(table.columns && items.length);
   const rowOf = (item, index) => ({

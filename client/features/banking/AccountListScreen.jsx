@@ -22,6 +22,7 @@ export function AccountListScreen() {
       actions={<IconButton icon="swap-horizontal-outline" label={t('transfers')} href="/bank-transfers" />}
       create={can('banking', 'create') && { label: t('newAccount'), onPress: adding.show }}
       empty={{ icon: 'wallet-outline', title: t('noAccounts'), message: t('noAccountsHelp') }}
+      headings={{ title: 'name', figure: 'balance' }}
       renderItem={({ id, name, balance }) => (
         <ListRow icon="wallet-outline" title={name} value={money(balance)} href={`/bank-accounts/${id}`} />
       )}

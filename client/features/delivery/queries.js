@@ -19,7 +19,7 @@ export const useRetryEmail = () => useWrite((id) => post(`/emails/${id}/retry`))
 export const useReminders = (record) => useRecord(`${record}/reminders`);
 export const usePauseReminders = (record) => useWrite((paused) => patch(`${record}/reminders`, { paused }));
 export const readReminders = (record) => request({ url: `${record}/reminders` });
-export const useSendReminder = (options) => useWrite((record) => post(`${record}/reminders`), options);
+export const useSendReminder = (options) => useWrite((record, body) => post(`${record}/reminders`, body), options);
 
 export const useReminderSettings = () => useRecord('/reminder-settings');
 export const useSaveReminderSettings = () => useWrite((settings) => patch('/reminder-settings', settings));

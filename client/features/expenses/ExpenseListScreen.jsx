@@ -15,6 +15,7 @@ export function ExpenseListScreen() {
       actions={<IconButton icon="pricetags-outline" label={t('categories.title')} href="/expenses/categories" />}
       create={mayAdd && { label: t('new'), href: '/expenses/new' }}
       empty={{ icon: 'card-outline', title: t('empty'), message: t('emptyHelp') }}
+      headings={{ badge: 'date', title: 'description', subtitle: 'category', figure: 'amount' }}
       renderItem={({ id, description, categoryName, number, issueDate, total }) => (
         <ListRow
           title={description}

@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionSheet, ListScreen, PickerSheet, Pill, useSearch, useSheet } from '@/components';
+import { PRIORITIES } from '#domain/schemas/helpdesk.js';
+import { ActionSheet, ListScreen, PickerSheet, Pill, useAddress, useSearch, useSheet } from '@/components';
 import { useCan } from '@/store';
 import { priorityOptions, statusOptions, TicketRow } from './parts';
 import { useCategories, useTickets } from './queries';
@@ -18,12 +19,12 @@ export function TicketListScreen() {
   const { t } = useTranslation('helpdesk');
   const [can, { search, q }, priorities, categories] = [useCan(), useSearch(), useSheet(), useSheet()];
   const [status, setStatus] = useState(useLocalSearchParams().open === 'true' ? UNRESOLVED : '');
-  const [priority, setPriority] = useState('');
-  const [category, setCategory] = useState(null);
+  const [{ categoryId, categoryName, ...address }, change] = useAddress();
+  const priority = PRIORITIES.includes(address.priority) ? address.priority : '';
   const priorityRows = [{ value: '', label: t('anyPriority') }, ...priorityOptions(t)].map(({ value, label }) => ({
     icon: value === priority ? 'checkmark' : 'flag-outline',
     label,
-    onPress: () => setPriority(value),
+    onPress: () => change({ priority: value }),
   }));
   return (
     <ListScreen
@@ -32,7 +33,7 @@ export function TicketListScreen() {
         q,
         ...(status === UNRESOLVED ? { open: true } : { status }),
         priority,
-        categoryId: category?.id,
+        categoryId,
       })}
       search={search}
       pills={{
@@ -48,13 +49,18 @@ export function TicketListScreen() {
             chosen={priority && t(`terms:priority.${priority}`)}
             onPress={priorities.show}
           />
-          <FilterPill label={t('category')} chosen={category?.name} onPress={categories.show} />
+          <FilterPill
+            label={t('category')}
+            chosen={categoryId && (categoryName ?? t('category'))}
+            onPress={categories.show}
+          />
         </View>
       }
-      filtered={Boolean(q || status || priority || category)}
+      filtered={Boolean(q || status || priority || categoryId)}
       create={can('helpdesk', 'create') && { label: t('newTicket'), href: '/tickets/new' }}
       empty={{ icon: 'help-buoy-outline', title: t('noTickets') }}
       beside={TicketScreen}
+      headings={{ title: 'subject', subtitle: 'client', detail: 'changed', badge: 'status' }}
       renderItem={(ticket) => <TicketRow ticket={ticket} href={`/tickets/${ticket.id}`} />}
     >
       <ActionSheet {...priorities.props} title={t('priority')} actions={priorityRows} />
@@ -63,8 +69,8 @@ export function TicketListScreen() {
         title={t('category')}
         noneLabel={t('anyCategory')}
         useOptions={useCategories}
-        selectedId={category?.id}
-        onPick={setCategory}
+        selectedId={categoryId}
+        onPick={(it) => change({ categoryId: it?.id, categoryName: it?.name })}
       />
     </ListScreen>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PRIORITIES, TICKET_STATUSES } from '#domain/schemas/helpdesk.js';
-import { Badge, ListRow } from '@/components';
+import { Badge, ListRow, useIsWide } from '@/components';
 import { useFormat } from '@/store';
 
 const STATUS_TONES = { open: 'info', pending: 'waiting', resolved: 'good' };
@@ -22,6 +22,7 @@ export function Badges({ ticket: { status, priority = 'normal' }, className }) {
 
 export function TicketRow({ ticket, href }) {
   const { time, date, dayOf, today } = useFormat();
+  const isWide = useIsWide();
   const day = dayOf(ticket.updatedAt);
   const joined = (...parts) => parts.filter(Boolean).join(' · ');
   return (
@@ -29,7 +30,7 @@ export function TicketRow({ ticket, href }) {
       title={ticket.subject}
       subtitle={joined(ticket.clientName, ticket.categoryName)}
       detail={joined(day === today() ? time(ticket.updatedAt) : date(day), ticket.assigneeName)}
-      badge={<Badges ticket={ticket} className="items-end" />}
+      badge={<Badges ticket={ticket} className={isWide ? 'flex-1 flex-row flex-wrap' : 'items-end'} />}
       href={href}
     />
   );

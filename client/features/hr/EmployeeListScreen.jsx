@@ -31,6 +31,7 @@ export function EmployeeListScreen() {
         </View>
       }
       beside={EmployeeScreen}
+      headings={{ title: 'name', subtitle: 'job', detail: 'role' }}
       renderItem={(employee) => <EmployeeRow employee={employee} />}
     />
   );

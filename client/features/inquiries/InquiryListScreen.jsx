@@ -35,6 +35,7 @@ export function InquiryListScreen() {
       create={can('crm', 'create') && { label: t('add'), href: '/inquiries/new' }}
       empty={{ icon: 'chatbox-ellipses-outline', title: t('empty'), message: t('emptyHelp') }}
       beside={InquiryScreen}
+      headings={{ title: 'subject', subtitle: 'from', detail: 'received', badge: 'status' }}
       renderItem={(inquiry) => <InquiryRow inquiry={inquiry} />}
     />
   );

@@ -39,6 +39,7 @@ export function WarehouseListScreen() {
       pills={{ options, value: archived, onChange: setArchived }}
       create={can('inventory', 'create') && { label: t('newWarehouse'), onPress: sheet.show }}
       empty={{ icon: 'business-outline', title: t('noWarehouses'), message: t('needsWarehouse') }}
+      headings={{ title: 'name', subtitle: 'location' }}
       renderItem={({ id, name, location }) => (
         <ListRow icon="business-outline" title={name} subtitle={location} href={`/warehouses/${id}`} />
       )}

@@ -40,6 +40,7 @@ function Warehouse({ warehouse }) {
       actions={<IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} />}
       create={mayMove && { label: t('adjust'), onPress: adjusting.show }}
       empty={{ icon: 'cube-outline', title: t('noStock') }}
+      headings={{ title: 'name', subtitle: 'sku', figure: 'quantity' }}
       renderItem={(level) => (
         <ListRow
           title={level.itemName}

@@ -24,6 +24,7 @@ export function ScheduleListScreen() {
       create={can('invoices', 'create') && { label: t('new'), href: '/recurring/new' }}
       empty={{ icon: 'repeat-outline', title: t('empty'), message: t('emptyHelp') }}
       beside={ScheduleScreen}
+      headings={{ title: 'client', subtitle: 'repeats', detail: 'next', badge: 'status', figure: 'amount' }}
       renderItem={(schedule) => (
         <ListRow
           title={schedule.partyName}

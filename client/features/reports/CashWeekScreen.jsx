@@ -15,6 +15,7 @@ export function CashWeekScreen() {
       back="/reports/cashAhead"
       query={useCashAheadItems(to)}
       empty={{ icon: 'calendar-outline', title: t('reporting:cash.emptyWeek') }}
+      headings={{ badge: 'date', title: 'name', subtitle: 'document', detail: 'explanation', figure: 'amount' }}
       renderItem={(item) => (
         <ListRow
           title={item.partyName}

@@ -1,21 +1,34 @@
+import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isCalendarDate } from '#domain/dates.js';
 import { followsCalendar, REPORT_PERIODS } from '#domain/periods.js';
 import { periodText } from '#domain/reportTable.js';
-import { DateInput, SelectInput } from '@/components';
+import { DateInput, SelectInput, useAddress } from '@/components';
 import { useFormat, useMe } from '@/store';
 
+function stateIn({ period, from, to }, initial) {
+  if (Object.keys(REPORT_PERIODS).includes(period)) return { choice: period };
+  const custom = pickBy({ from, to }, (date) => isCalendarDate(date));
+  return custom.from || custom.to ? { choice: 'custom', custom } : { choice: initial };
+}
+
 // Spread `picker` on a PeriodPicker. `period` is { from, to }, either of which may be missing.
-export function usePeriod(initial = 'last12Months', firstDates) {
-  const [{ today }, { workspace }] = [useFormat(), useMe()];
-  const [{ choice, custom }, setState] = useState({ choice: firstDates ? 'custom' : initial, custom: firstDates });
+// The address keeps a named period as `period`, and any other as `from` and `to`.
+export function usePeriod(initial = 'last12Months') {
+  const [{ today }, { workspace }, [address, change]] = [useFormat(), useMe(), useAddress()];
+  const [{ choice, custom }, setState] = useState(() => stateIn(address, initial));
+  function keep(state) {
+    setState(state);
+    change({ period: !state.custom && state.choice, from: state.custom?.from, to: state.custom?.to });
+  }
   const period = custom ?? REPORT_PERIODS[choice](today(), workspace);
   function choose(next) {
     const dates = period.from ? period : REPORT_PERIODS.thisMonth(today());
-    setState({ choice: next, custom: next === 'custom' ? dates : undefined });
+    keep({ choice: next, custom: next === 'custom' ? dates : undefined });
   }
-  const setDates = (dates) => setState({ choice, custom: { ...period, ...dates } });
+  const setDates = (dates) => keep({ choice, custom: { ...period, ...dates } });
   return { period, picker: { choice, period, choose, setDates } };
 }
 

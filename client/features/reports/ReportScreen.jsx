@@ -6,7 +6,7 @@ import { isCalendarDate } from '#domain/dates.js';
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { REPORTS } from '#domain/reports.js';
 import { reportFileName, reportTitle } from '#domain/reportTable.js';
-import { Button, DateInput, ListScreen, SegmentedTabs } from '@/components';
+import { Button, DateInput, ListScreen, SegmentedTabs, useKeptInAddress } from '@/components';
 import { CurrencyTabs } from '@/features/currencies/CurrencyTabs';
 import { InCurrency, useCan, useFormat } from '@/store';
 import { useClosing } from '../periods/useClosing';
@@ -51,17 +51,15 @@ function FileButtons({ name, title, params, disabled }) {
   );
 }
 
-function Report({ name, partyId, firstSide, from, to }) {
+function Report({ name, partyId, firstSide }) {
   const { t } = useTranslation('reporting');
   const can = useCan();
-  const { period, picker } = usePeriod(
-    REPORT_MENU[name].opensOn,
-    isCalendarDate(to) ? { from: isCalendarDate(from) ? from : undefined, to } : undefined,
-  );
+  const { period, picker } = usePeriod(REPORT_MENU[name].opensOn);
   const [side, setSide] = useState(firstSide);
   const today = useFormat().today();
   const [day, setDay] = useState(today);
   const asOf = isCalendarDate(day) && day !== today ? day : undefined;
+  useKeptInAddress('asOf', asOf, (date) => isCalendarDate(date) && setDay(date));
   const { hasPeriod, hasDay, hasBasis } = REPORTS[name];
   const basis = useBasis();
   const params = { partyId, side, asOf, ...(hasPeriod && period), ...(hasBasis && { basis: basis.value }) };
@@ -80,7 +78,7 @@ function Report({ name, partyId, firstSide, from, to }) {
       subtitle={report?.party?.name}
       back="/reports"
       query={query}
-      columns={useReportColumns(name, query)}
+      columns={useReportColumns(name, query, period)}
       exportable={false}
       header={
         <>
@@ -116,7 +114,7 @@ function Report({ name, partyId, firstSide, from, to }) {
 }
 
 export function ReportScreen() {
-  const { name, partyId, side, from, to } = useLocalSearchParams();
+  const { name, partyId, side } = useLocalSearchParams();
   if (!Object.keys(REPORTS).includes(name) || (name === 'statement' && !partyId)) return <Redirect href="/reports" />;
-  return <Report key={`${name} ${partyId}`} {...{ name, partyId, from, to }} firstSide={side} />;
+  return <Report key={`${name} ${partyId}`} {...{ name, partyId }} firstSide={side} />;
 }

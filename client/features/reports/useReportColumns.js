@@ -2,15 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { printedReport } from '#domain/reportTable.js';
 import { useIsWide } from '@/components';
 import { useFormat } from '@/store';
+import { VIEWS } from './views';
 
-// The rows of these are not those of their printed table.
-const LAID_OUT_OTHERWISE = ['tax', 'profit'];
-
-// In a wide window a report has the columns of its PDF.
-export function useReportColumns(name, { report, items }) {
+// In a wide window a report has the columns of its PDF, unless its view has `columnsOf`.
+// A view's `linkedCell` may make a figure a link.
+export function useReportColumns(name, { report, items }, period) {
   const { t } = useTranslation();
-  const [{ locale, currency, today }, isWide] = [useFormat(), useIsWide()];
-  if (!isWide || !report || LAID_OUT_OTHERWISE.includes(name)) return undefined;
+  const [{ locale, currency, today, money }, isWide] = [useFormat(), useIsWide()];
+  if (!isWide || !report) return undefined;
+  const { columnsOf, linkedCell } = VIEWS[name];
+  if (columnsOf) return columnsOf(report, { t, money });
   const printed = printedReport(name, { ...report, rows: items }, { today: today() }, { locale, currency }, t);
   // A statement's table starts with its opening balance, which the summary shows.
   const rows = printed.rows.slice(-items.length);
@@ -19,7 +20,10 @@ export function useReportColumns(name, { report, items }) {
     label,
     align,
     flex: kind === 'text' ? 1.8 : 1,
-    cell: (_, index) => printed.cellsOf(rows[index])[at],
+    cell(row, index) {
+      const text = printed.cellsOf(rows[index])[at];
+      return linkedCell?.({ key, label, text, row, report, period, locale }) ?? text;
+    },
     total: printed.footer[at],
   }));
 }

@@ -93,6 +93,7 @@ export function AuditLogScreen() {
       filtered={Boolean(q || count)}
       actions={<IconButton icon="options-outline" label={t('audit.filters')} count={count} onPress={filtering.show} />}
       empty={{ icon: 'footsteps-outline' }}
+      headings={{ title: 'description', subtitle: 'record', detail: 'changed' }}
       renderItem={(entry) => (
         <ListRow
           title={entry.summary}

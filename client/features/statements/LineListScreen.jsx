@@ -75,6 +75,7 @@ export function LineListScreen() {
         standing?.sure && explained === 'false' && !q ? <ConfirmSure accountId={id} count={standing.sure} /> : null
       }
       empty={{ icon: 'checkmark-done-outline', title: t(emptiness), action: explained === 'false' && importing }}
+      headings={{ detail: 'date', title: 'name', subtitle: 'explanation', badge: 'status', figure: 'amount' }}
       renderItem={(line) => <LineRow line={line} onPress={() => sheet.show(line)} />}
     >
       {sheet.value ? (

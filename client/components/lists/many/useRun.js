@@ -1,29 +1,42 @@
 import { useRef, useState } from 'react';
+import { groupBy } from '#domain/groupBy.js';
 import { refreshAll } from '@/api';
 import { messageOf } from '@/store/toasts';
 
 // The options of a write that is made for each of many rows: the run reports, and reads again, once for all of them.
 export const ONE_OF_MANY = { quiet: true, warn: false, refresh: false };
 
-// Does an action's `each` to one row after another. A row that fails leaves the others done.
+// Answers a function that says why one of the rows was not done.
+async function perform({ each, eachGroup }, rows, values) {
+  try {
+    if (eachGroup) return await eachGroup(rows, values);
+    const answer = await each(rows[0], values);
+    return () => answer?.whyNot;
+  } catch (error) {
+    return () => Object.values(error.fields ?? {})[0] ?? messageOf(error);
+  }
+}
+
+// Does an action to one row, or one group of rows, after another. A row that fails leaves the others done.
 // `onEnd` gets the rows that are not done.
 export function useRun(onEnd) {
   const [run, setRun] = useState(null);
   const isStopped = useRef(false);
 
-  async function start({ label, whyNot, each }, rows, values) {
+  async function start(action, rows, values) {
+    const { label, whyNot, groupOf = ({ id }) => id } = action;
     isStopped.current = false;
     const [done, failures] = [[], []];
     const report = (isOver) => setRun({ label, all: rows.length, done: done.length, failures: [...failures], isOver });
-    for (const row of rows) {
+    for (const group of groupBy(rows, groupOf).values()) {
       if (isStopped.current) break;
       report(false);
-      try {
-        const reason = whyNot?.(row) || (await each(row, values))?.whyNot;
+      const fit = group.filter((row) => !whyNot?.(row));
+      const reasonOf = fit.length ? await perform(action, fit, values) : null;
+      for (const row of group) {
+        const reason = whyNot?.(row) || reasonOf(row);
         if (reason) failures.push({ row, reason });
         else done.push(row);
-      } catch (error) {
-        failures.push({ row, reason: Object.values(error.fields ?? {})[0] ?? messageOf(error) });
       }
     }
     report(true);

@@ -13,6 +13,18 @@ const PLAIN_COLUMNS = [
   { key: 'figure', flex: 1.4, align: 'right' },
 ];
 
+const PARTS = {
+  title: { flex: 3, strong: true, lines: 2 },
+  subtitle: { flex: 2.4, lines: 2 },
+  detail: { flex: 2, lines: 2 },
+  badge: { flex: 1.6 },
+  figure: { flex: 1.6, align: 'right' },
+};
+
+// `headings` says, in order, what the parts of a list's ListRow hold.
+export const columnsUnder = (headings, t) =>
+  Object.entries(headings).map(([key, name]) => ({ key, label: t(`table.heading.${name}`), ...PARTS[key] }));
+
 function About({ parts }) {
   return (
     <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
@@ -35,6 +47,8 @@ export function TableRow({
   const { item, index, table, tick, isOpen, onOpen, id, onFocus } = row;
   const plain = {
     title,
+    subtitle,
+    detail,
     about: <About parts={[subtitle, detail]} />,
     badge,
     figure: typeof amount === 'number' ? money(amount, currency) : value,

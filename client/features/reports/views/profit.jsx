@@ -8,6 +8,7 @@ import { MonthChart } from '../MonthChart';
 import { Headline } from './Headline';
 
 const MOST_COLUMNS = 12;
+const RARE = ['writeOffs', 'exchangeGain'];
 
 function Figures({ report, period }) {
   const { t } = useTranslation('reports');
@@ -32,7 +33,7 @@ function Figures({ report, period }) {
           href={behind(name, { booked: 'purchases', categoryId })}
         />
       ))}
-      {['writeOffs', 'exchangeGain'].map((key) => (
+      {RARE.map((key) => (
         <KeyValue strong key={key} label={t(`profit.${key}`)} value={report[key] ? money(report[key]) : null} />
       ))}
     </Card>
@@ -72,4 +73,17 @@ function Row({ row, report, period }) {
   );
 }
 
-export const profit = { Summary, Row };
+const columnsOf = (report, { t, money }) => [
+  { key: 'title', label: t('reports:column.month'), strong: true, total: t('reports:column.total') },
+  ...['revenue', 'expenses', ...RARE, 'profit']
+    .filter((key) => !RARE.includes(key) || report.rows.some((row) => row[key]))
+    .map((key) => ({
+      key,
+      label: t(`reports:profit.${key}`),
+      align: 'right',
+      cell: (row) => money(row[key]),
+      total: money(report[key]),
+    })),
+];
+
+export const profit = { Summary, Row, columnsOf };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EU_CATEGORIES, listsEuSales } from '#domain/euSales.js';
 import { taxCategoryName, taxLabel } from '#domain/reportTable.js';
-import { Card, Divider, KeyValue, MenuRow, Text } from '@/components';
+import { Card, Divider, KeyValue, ListRow, MenuRow, Text, Touchable, useIsWide } from '@/components';
 import { useFormat, useMe } from '@/store';
 import { documentsHref, hrefWith } from '../links';
 import { Headline } from './Headline';
@@ -15,15 +15,38 @@ const BEHIND = {
   expensedTax: { booked: 'purchases', ofExpensedTax: true },
 };
 
+function hrefBehind({ key, label, row, basis, period, locale }) {
+  const { taxKey } = row;
+  return documentsHref(taxKey ? `${label} ${taxLabel(row, locale)}` : label, {
+    ...BEHIND[key],
+    taxKey,
+    basis,
+    ...period,
+  });
+}
+
+const linkedCell = ({ text, report, ...cell }) =>
+  BEHIND[cell.key] ? (
+    <Touchable
+      link
+      href={hrefBehind({ ...cell, basis: report.basis })}
+      aria-label={`${cell.label}: ${text}`}
+      className="min-h-8 justify-center"
+    >
+      <Text variant="detail" tone="accent" tabular>
+        {text}
+      </Text>
+    </Touchable>
+  ) : null;
+
 function Figures({ keys, figures, period, basis }) {
   const { t } = useTranslation('reports');
-  const [{ money, locale }, { taxKey }] = [useFormat(), figures];
+  const { money, locale } = useFormat();
   return keys
     .filter((key) => key !== 'expensedTax' || figures.expensedTax !== 0)
     .map((key) => {
       const label = t(`column.${key}`);
-      const title = taxKey ? `${label} ${taxLabel(figures, locale)}` : label;
-      const href = documentsHref(title, { ...BEHIND[key], taxKey, basis, ...period });
+      const href = hrefBehind({ key, label, row: figures, basis, period, locale });
       return <KeyValue key={key} label={label} value={money(figures[key])} href={href} />;
     });
 }
@@ -62,6 +85,7 @@ function Summary({ report, period }) {
 function Row({ row, report, period }) {
   const { t } = useTranslation('reports');
   const format = useFormat();
+  if (useIsWide()) return <ListRow />;
   const keys = Object.keys(BEHIND).filter((key) => row[key] !== 0 || row[BEHIND[key].booked] !== 0);
   return (
     <Card className="pb-3">
@@ -74,4 +98,4 @@ function Row({ row, report, period }) {
   );
 }
 
-export const tax = { Summary, Row };
+export const tax = { Summary, Row, linkedCell };

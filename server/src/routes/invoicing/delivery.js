@@ -1,5 +1,6 @@
 import { DOCUMENT_AREAS } from '#domain/documents.js';
-import { byId, flag } from '#domain/schemas/fields.js';
+import { LIMITS } from '#domain/limits.js';
+import { byId, flag, idList } from '#domain/schemas/fields.js';
 import { documentEmailSchema, reminderSettingsSchema } from '#domain/schemas/mail.js';
 import * as invoicing from '#server/controllers/invoicing/index.js';
 import { either, staff } from '#server/pipeline/access.js';
@@ -23,7 +24,7 @@ const documents = (action) => staff(DOCUMENT_AREAS, action);
 const invoices = (action) => staff('invoices', action);
 const standing = { input: byId, output: REMINDERS };
 const pausing = { input: byId.shape({ paused: flag().required() }), output: REMINDERS };
-const mailing = { input: byId, output: EMAIL };
+const reminding = { input: byId, output: { ...EMAIL, documentIds: ['string'] } };
 
 export default [
   get('/documents/:id/pdf', documents('view'), invoicing.showDocumentPdf, { input: byId, output: RAW }),
@@ -32,8 +33,8 @@ export default [
     output: EMAIL_DRAFT,
   }),
   create('/documents/:id/email', documents('edit'), invoicing.emailDocument, {
-    ...mailing,
     input: byId.concat(documentEmailSchema),
+    output: EMAIL,
   }),
   post('/documents/:id/shared', documents('edit'), invoicing.recordSharing, { input: byId, output: DOCUMENT }),
   get('/documents/:id/emails', documents('view'), invoicing.listDocumentEmails, {
@@ -50,8 +51,11 @@ export default [
   }),
   get('/documents/:id/reminders', invoices('view'), invoicing.showInvoiceReminders, standing),
   patch('/documents/:id/reminders', invoices('edit'), invoicing.pauseInvoiceReminders, pausing),
-  create('/documents/:id/reminders', invoices('edit'), invoicing.remindOfInvoice, mailing),
+  create('/documents/:id/reminders', invoices('edit'), invoicing.remindOfInvoice, reminding),
   get('/clients/:id/reminders', invoices('view'), invoicing.showClientReminders, standing),
   patch('/clients/:id/reminders', invoices('edit'), invoicing.pauseClientReminders, pausing),
-  create('/clients/:id/reminders', invoices('edit'), invoicing.remindClientNow, mailing),
+  create('/clients/:id/reminders', invoices('edit'), invoicing.remindClientNow, {
+    ...reminding,
+    input: byId.shape({ documentIds: idList(LIMITS.pageSize) }),
+  }),
 ];

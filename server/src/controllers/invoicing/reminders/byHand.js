@@ -43,9 +43,12 @@ function describe(ctx, { client, invoices, hold = null, paused = hold === 'clien
   };
 }
 
-async function remindNow(ctx, { client, invoices }) {
+// `chosenIds` are the invoices that the user picked, overdue or not.
+async function remindNow(ctx, { client, invoices }, chosenIds) {
   demandMailServer(ctx);
-  const named = toRemindOf(invoices);
+  const named = chosenIds
+    ? invoices.filter((invoice) => chosenIds.includes(invoice.id) && mayRemind(invoice, true))
+    : toRemindOf(invoices);
   if (named.length === 0) throw conflict('mail:nothingToRemind');
   const recently = addSeconds(ctx.now, -SOONEST_AGAIN_SECONDS);
   const isRepeat = (mail) =>
@@ -55,7 +58,7 @@ async function remindNow(ctx, { client, invoices }) {
   if ((await mailsAbout(ctx, client.id)).some(isRepeat)) throw conflict('mail:alreadyReminded');
   const mail = await queueReminder(ctx, client, named, { byHand: true });
   ctx.audit('remind', 'client', client);
-  return presentMail(mail);
+  return { ...presentMail(mail), documentIds: named.map(({ id }) => id) };
 }
 
 export const showInvoiceReminders = async (ctx, { id }) => describe(ctx, await invoiceStanding(ctx, id));
@@ -64,7 +67,8 @@ export const showClientReminders = async (ctx, { id }) => describe(ctx, await st
 
 export const remindOfInvoice = async (ctx, { id }) => remindNow(ctx, await invoiceStanding(ctx, id));
 
-export const remindClientNow = async (ctx, { id }) => remindNow(ctx, await standingOf(ctx, id));
+export const remindClientNow = async (ctx, { id, documentIds }) =>
+  remindNow(ctx, await standingOf(ctx, id), documentIds);
 
 export async function pauseInvoiceReminders(ctx, { id, paused }) {
   const { document } = await invoiceStanding(ctx, id);
