@@ -1,10 +1,14 @@
 import { addClient, addDraft, addIssued, line } from '../server/test/support/records.js';
+import { importStatement, statementOf } from '../server/test/support/statements.js';
 import { sheet, shown } from './support/controls.js';
 import { button, expect, expectAccessible, field, heading } from './support/index.js';
 import { withMail } from './support/mail.js';
 
 const test = withMail;
 test.use({ viewport: { width: 1440, height: 900 }, isMobile: false, hasTouch: false });
+
+const addOverdue = (api, partyId) =>
+  addIssued(api, [line(1, 1000)], { partyId, issueDate: '2020-01-01', dueDate: '2020-01-15' });
 
 test('a five-line invoice is typed and sent without the mouse', async ({ page, api, inbox }) => {
   const { keyboard } = page;
@@ -41,26 +45,32 @@ test('a five-line invoice is typed and sent without the mouse', async ({ page, a
   expect([status, total, lines.length]).toEqual(['sent', 15_750, 5]);
 });
 
-test('twenty invoices are reminded at once, and one that fails is named', async ({ page, api, inbox }) => {
+test('twenty clients are reminded at once, each in one mail, and one that fails is named', async ({
+  page,
+  api,
+  inbox,
+}) => {
   const addresses = Array.from({ length: 20 }, (_, at) => `late${at}@client.example`);
   for (const [at, email] of ['', ...addresses].entries()) {
     const { id: partyId } = await addClient(api, { name: `Client ${at}`, email });
-    await addIssued(api, [line(1, 1000)], { partyId, issueDate: '2020-01-01', dueDate: '2020-01-15' });
+    await addOverdue(api, partyId);
+    if (at === 20) await addOverdue(api, partyId);
   }
   await page.goto('/');
-  await button(page, '21 overdue invoices').click();
-  await expect(page.getByTestId('totals')).toContainText('$210.00');
+  await button(page, '22 overdue invoices').click();
+  await expect(page.getByTestId('totals')).toContainText('$220.00');
   await page.getByRole('checkbox', { name: 'Select the rows that are loaded' }).click();
   await expectAccessible(page);
   await button(page.getByRole('toolbar'), 'Remind').click();
   await button(sheet(page), 'Remind').click();
 
   await expect(button(sheet(page), 'Done')).toBeVisible({ timeout: 20_000 });
-  await expect(shown(page, '20 of 21 done')).toBeVisible();
+  await expect(shown(page, '21 of 22 done')).toBeVisible();
   await expect(sheet(page).getByText('INV-0001, Client 0')).toBeVisible();
   await button(sheet(page), 'Done').click();
   await expect(page.getByRole('toolbar', { name: '1 selected' })).toBeVisible();
   await expect.poll(() => addresses.filter((it) => inbox.to(it).length === 1).length, { timeout: 20_000 }).toBe(20);
+  expect(inbox.to(addresses[19])[0].text.match(/INV-\d+/g)).toHaveLength(2);
 });
 
 test('a table keeps its order, filters and open record in the address, and works on ticked rows', async ({
@@ -92,4 +102,43 @@ test('a table keeps its order, filters and open record in the address, and works
   await page.keyboard.press('Escape');
   await forAll('Record as paid');
   expect((await api.get('/dashboard')).unpaidTotal).toBe(0);
+});
+
+test("Home's rows do their work, and clients are tagged and archived together", async ({ page, api, inbox }) => {
+  const late = await addClient(api, { name: 'Late Firm', email: 'late@home.example', tags: ['old'] });
+  const { id: partyId } = await addClient(api, { name: 'Keen Firm', email: 'keen@home.example' });
+  await addOverdue(api, late.id);
+  await addDraft(api, [line(1, 2000)], { partyId });
+  const job = await addIssued(api, [line(1, 3000)], { partyId, type: 'proposal' });
+  await api.post(`/documents/${job.id}/accept`);
+  const account = await api.post('/bank-accounts', { name: 'Current' });
+  await importStatement(api, account, statementOf([{ date: job.issueDate, amount: -640, counterparty: 'Fuel Stop' }]));
+
+  await page.goto('/');
+  await button(page, 'Remind: Late Firm').click();
+  await button(sheet(page), 'Send').click();
+  await expect.poll(() => inbox.to('late@home.example').length).toBe(1);
+  await button(page, 'Send: Keen Firm').click();
+  await button(sheet(page), 'Issue and email').click();
+  await expect.poll(() => inbox.to('keen@home.example').length).toBe(1);
+  await button(page, 'Invoice: Keen Firm').click();
+  await expect(page.getByTestId('total').filter({ visible: true })).toContainText('$30.00');
+  for (const name of ['Confirm: Current', '1 bank line']) {
+    await page.goto('/');
+    await button(page, name).click();
+    await expect(shown(page, 'Fuel Stop')).toBeVisible();
+  }
+
+  await page.goto('/clients');
+  for (const action of ['Add tags', 'Archive']) {
+    await page.getByRole('checkbox', { name: 'Select the rows that are loaded' }).click();
+    await button(page.getByRole('toolbar'), action).click();
+    if (action === 'Add tags') await field(sheet(page), 'Tags').fill('trade');
+    await sheet(page)
+      .getByRole('button', { name: /^(Save|Archive)$/ })
+      .click();
+    await expect(shown(page, '2 of 2 done')).toBeVisible();
+    await button(sheet(page), 'Done').click();
+  }
+  expect(await api.get(`/clients/${late.id}`)).toMatchObject({ tags: ['old', 'trade'], archived: true });
 });

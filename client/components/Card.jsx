@@ -3,6 +3,8 @@ import { Text } from './Text';
 import { useLargeText } from './layout';
 import { Touchable } from './Touchable';
 
+const isBlank = (value) => [null, undefined, '', false].includes(value);
+
 // A plain view until it is given somewhere to go.
 export function Pane({ onPress, href, writes, disabled, ...props }) {
   return onPress || href ? <Touchable wide {...{ onPress, href, writes, disabled }} {...props} /> : <View {...props} />;
@@ -34,13 +36,13 @@ export const Divider = () => <View className="h-px bg-line" />;
 
 // Shows text and numbers in the given look, and elements as they are.
 export function Content({ children, ...look }) {
-  if (children === null || children === undefined || children === '' || children === false) return null;
+  if (isBlank(children)) return null;
   return typeof children === 'object' ? children : <Text {...look}>{children}</Text>;
 }
 
 export function KeyValue({ label, value, strong, tone, ...props }) {
   const isLarge = useLargeText();
-  if (value === null || value === undefined || value === '') return null;
+  if (isBlank(value)) return null;
   return (
     <Pane
       {...props}

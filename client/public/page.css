@@ -87,6 +87,10 @@ body .side-by-side > * {
   break-inside: avoid;
   margin-bottom: 12px;
 }
+/* Text is inline, and would run on into the next column. */
+body .side-by-side > [dir] {
+  display: block;
+}
 body .side-by-side > :only-child {
   column-span: all;
   max-width: 720px;

@@ -7,6 +7,7 @@ import { scaleOf } from './scale';
 
 const HEIGHT = 132;
 const LABEL_WIDTH = 44;
+const LETTER_WIDTH = 7.5;
 const FILLED_SHARE = 0.66;
 
 // A series over time. `bars` is [{ label, name, value }]: a short label for the axis, and a full name for the readout.
@@ -17,7 +18,8 @@ export function ColumnChart({ bars, format = String, label, onOpen }) {
   const [tapped, setTapped] = useState(null);
   const last = bars.length - 1;
   const chosen = Math.min(tapped ?? last, last);
-  const labelWidth = LABEL_WIDTH * useWindowDimensions().fontScale;
+  const longest = Math.max(...bars.map((bar) => String(bar.label).length));
+  const labelWidth = Math.max(LABEL_WIDTH, longest * LETTER_WIDTH) * useWindowDimensions().fontScale;
   const labelEvery = width ? Math.ceil((labelWidth * bars.length) / width) : 1;
   const { zero, place } = scaleOf(
     bars.map(({ value }) => value),

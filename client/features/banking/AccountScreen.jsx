@@ -95,7 +95,7 @@ function Detail({ account }) {
         actions.length ? <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} /> : null
       }
       empty={{ icon: 'swap-vertical-outline', title: t('noMovements'), message: t('noMovementsHelp') }}
-      headings={{ detail: 'date', title: 'name', subtitle: 'description', badge: 'status', figure: 'amount' }}
+      headings={{ detail: 'date', title: 'name', subtitle: 'description', badge: null, figure: 'amount' }}
       renderItem={(movement) => <Movement movement={movement} />}
     >
       <ActionSheet {...menu.props} title={name} actions={actions.map((action) => ({ ...action, writes: true }))} />

@@ -24,7 +24,7 @@ const SWATCHES = {
 function Swatches({ chosen, onChoose }) {
   const { t } = useTranslation('brand');
   return (
-    <View role="radiogroup" aria-label={t('color')} className="flex-row flex-wrap gap-1">
+    <View role="radiogroup" aria-label={t('color')} className="flex-row flex-wrap">
       {Object.entries(SWATCHES).map(([name, hex]) => (
         <Touchable
           key={name}

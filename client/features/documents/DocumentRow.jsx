@@ -15,7 +15,10 @@ export function DocumentRow({ document, hideParty, ...props }) {
   return (
     <ListRow
       title={hideParty ? nameOf(document, t) : partyName}
-      subtitle={[hideParty ? number && t(titleKeyOf(document)) : nameOf(document, t), date(issueDate)]
+      subtitle={[
+        hideParty ? number && t(titleKeyOf(document)) : nameOf(document, t),
+        date(issueDate).replaceAll(' ', '\u00a0'),
+      ]
         .filter(Boolean)
         .join(' · ')}
       detail={isUnpaid(document) && balance < total ? t('stillDue', { amount: money(balance) }) : null}

@@ -31,6 +31,7 @@ export function FigureDocumentsScreen() {
       search={search}
       header={<Text variant="detail">{t(`shown.${shown}`, { context: filters.basis })}</Text>}
       empty={{ icon: 'document-text-outline', title: t('empty.documents') }}
+      headings={{ title: 'name', subtitle: 'document', badge: 'status', figure: 'amount' }}
       renderItem={(document) => (
         <DocumentRow
           document={document}
@@ -54,6 +55,7 @@ export function CollectionsScreen() {
       back="/reports"
       query={useCollections({ from, to })}
       empty={{ icon: 'cash-outline', title: t('empty.period') }}
+      headings={{ title: 'client', subtitle: 'document', badge: 'description', figure: 'amount' }}
       renderItem={(entry) => (
         <ListRow
           title={entry.partyName}

@@ -23,7 +23,12 @@ const PARTS = {
 
 // `headings` says, in order, what the parts of a list's ListRow hold.
 export const columnsUnder = (headings, t) =>
-  Object.entries(headings).map(([key, name]) => ({ key, label: t(`table.heading.${name}`), ...PARTS[key] }));
+  Object.entries(headings).map(([key, name]) => ({
+    key,
+    label: name && t(`table.heading.${name}`),
+    ...PARTS[key],
+    ...(name === 'date' && { flex: 1.2 }),
+  }));
 
 function About({ parts }) {
   return (

@@ -30,6 +30,7 @@ export function TaxRatesScreen() {
       }
       create={can('settings', 'create') && { label: t('taxRates.new'), onPress: sheet.show }}
       empty={{ icon: 'calculator-outline', title: t('taxRates.empty') }}
+      headings={{ title: 'name', subtitle: 'category', badge: null, figure: 'rate' }}
       renderItem={(tax) => (
         <ListRow
           title={tax.name}

@@ -8,12 +8,18 @@ import { KINDS } from './kinds';
 // The list of entries is fixed at build time, so their hooks always run in the same order.
 export const useAddedTasks = () => entriesOf('tasks').map(({ hook }) => hook());
 
+// Bank lines are listed by account, so with only one to look at the list of accounts is skipped.
+function listOf(kind, tasks) {
+  const accounts = kind === 'bank' ? tasks.filter((task) => task.kind === kind) : [];
+  return accounts.length === 1 ? KINDS.bank.hrefOf(accounts[0]) : KINDS[kind].all;
+}
+
 // The way to the whole list of each kind of task.
 export function Waiting() {
   const { t } = useTranslation('home');
-  const [waiting = [], added] = [useToday().data?.waiting, useAddedTasks()];
+  const [{ waiting = [], tasks } = {}, added] = [useToday().data, useAddedTasks()];
   const lists = [
-    ...waiting.map(({ kind, count }) => ({ label: t(`tasks.all.${kind}`, { count }), href: KINDS[kind].all })),
+    ...waiting.map(({ kind, count }) => ({ label: t(`tasks.all.${kind}`, { count }), href: listOf(kind, tasks) })),
     ...added.flatMap(({ rows, all }) => (rows.length ? [all] : [])),
   ];
   if (!lists.length) return null;

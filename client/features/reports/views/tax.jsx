@@ -26,7 +26,7 @@ function hrefBehind({ key, label, row, basis, period, locale }) {
 }
 
 const linkedCell = ({ text, report, ...cell }) =>
-  BEHIND[cell.key] ? (
+  BEHIND[cell.key] && cell.row[cell.key] ? (
     <Touchable
       link
       href={hrefBehind({ ...cell, basis: report.basis })}
