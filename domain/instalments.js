@@ -18,6 +18,9 @@ export function partsDue({ dueDate, balance, instalments }, today) {
 
 export const amountDue = (invoice, today) => sumOf(partsDue(invoice, today), 'amount');
 
+// The day by which all of that is due.
+export const dueBy = (invoice, today) => partsDue(invoice, today).at(-1)?.dueDate ?? invoice.dueDate;
+
 // Equal monthly parts. The first takes the odd cents.
 export function monthlyInstalments(balance, count, firstDate) {
   const share = Math.floor(balance / count);

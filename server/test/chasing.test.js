@@ -145,6 +145,17 @@ test('lists, the calendar and the assistant call due only the instalments that a
   );
 });
 
+test('two instalments that are asked for together are due by the later one’s date', async () => {
+  const { server, owner, client, path, on } = await firm(30_000, { steps: [3] });
+  await owner.put(`${path}/instalments`, { instalments: PLAN });
+  await on('04-25');
+  assert.match(inbox.to(client.email)[0].text, /\$200\.00, due Apr 20, 2027/);
+  await owner.post(`${path}/email`, {});
+  await server.runJob('outbox');
+  assert.match(inbox.to(client.email)[1].text, /Due date: Apr 20, 2027/);
+  assert.match(await (await fetch((await owner.post(`${path}/share-link`)).url)).text(), /Due Apr 20, 2027/);
+});
+
 test('reminders, the pay page and the due date follow an invoice’s instalments', async () => {
   const { server, owner, client, invoice, path, on } = await firm(30_000, { steps: [3] });
   await owner.put(`${path}/instalments`, { instalments: PLAN });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { sideOf } from '#domain/documents.js';
+import { amountDue } from '#domain/instalments.js';
 import { paymentSchema } from '#domain/schemas/payments.js';
 import { worthOnInvoice } from '#domain/exchange.js';
 import { FormSheet, MoneyField, Notice } from '@/components';
@@ -10,12 +11,13 @@ import { byHand, PaymentDetailFields } from './fields';
 import { KeepRest } from './KeepRest';
 import { readInvoice, useInvoiceAction, usePaymentOptions, useRecordReceipt, useSettlement } from './queries';
 
-// `invoice` is { id, number, balance }.
+// `invoice` is { id, number, balance }, with any `instalments`.
 export function RecordPaymentSheet({ invoice, open, onClose }) {
   const { t } = useTranslation('payments');
   const [{ money, today, base }, options, act] = [useFormat(), usePaymentOptions(), useInvoiceAction()];
   const [issued, receipt] = [useDocument(invoice.id).data, useRecordReceipt()];
   const pending = useSettlement(invoice.id).data?.pendingAmount;
+  const due = amountDue(invoice, today());
 
   async function recordAndKeepRest(payment) {
     const invoices = { partyId: issued.partyId, side: sideOf(issued), documentIds: [invoice.id] };
@@ -37,14 +39,18 @@ export function RecordPaymentSheet({ invoice, open, onClose }) {
       title={t('record.title')}
       submitLabel={t('record.save')}
       schema={paymentSchema}
-      initialValues={{ amount: invoice.balance, date: today(), ...byHand(options.data) }}
+      initialValues={{ amount: due, date: today(), ...byHand(options.data) }}
       onSubmit={record}
     >
       {pending ? <Notice tone="waiting" message={t('record.pending', { amount: money(pending) })} /> : null}
       <MoneyField
         name="amount"
         label={t('amount')}
-        help={t('record.due', { amount: money(invoice.balance), number: invoice.number })}
+        help={t(due < invoice.balance ? 'record.partDue' : 'record.due', {
+          amount: money(due),
+          balance: money(invoice.balance),
+          number: invoice.number,
+        })}
       />
       {issued ? (
         <BankAmountField side={sideOf(issued)} worthOf={(amount) => worthOnInvoice(amount, issued, base)} />

@@ -53,12 +53,13 @@ export function Facts({ document }) {
 export function Summary({ document }) {
   const { t } = useTranslation('documents');
   const isOwed = isUnpaid(document);
+  const owedLabel = document.instalments?.length ? 'balanceInParts' : 'balanceDue';
   return (
     <Card className="gap-3">
       <View className="gap-1">
         <View className="flex-row flex-wrap items-center gap-2">
           <Text variant="detail" className="grow">
-            {t(isOwed ? 'balanceDue' : 'total')}
+            {t(isOwed ? owedLabel : 'total')}
           </Text>
           <StatusBadge document={document} />
           <OverdueBadge document={document} />

@@ -1,5 +1,5 @@
 import { isInvoice, isUnpaid, toldStatusOf } from '#domain/documents.js';
-import { amountDue } from '#domain/instalments.js';
+import { amountDue, dueBy } from '#domain/instalments.js';
 import { comesAsXml, FORMAT_NAMES } from '#domain/eInvoices.js';
 import { titleOf } from '#domain/letterhead.js';
 import { renderPage, styleSheet } from '../frame.js';
@@ -27,7 +27,7 @@ function headline({ document, formats: { t, money, date }, canChoose, today }) {
   return html`<p class="${document.status}">
     <small>${t(isOwed ? owedLabel : 'pdf:total')}</small>
     <strong class="figure">${money(isOwed ? amountDue(document, today) : document.total)}</strong>
-    ${deadline && html`<small>${t(deadline, { date: date(document.dueDate) })}</small>`}
+    ${deadline && html`<small>${t(deadline, { date: date(dueBy(document, today)) })}</small>`}
   </p>`;
 }
 

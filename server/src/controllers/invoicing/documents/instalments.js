@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { amountDue, openInstalments, partsDue } from '#domain/instalments.js';
+import { amountDue, dueBy, openInstalments } from '#domain/instalments.js';
 
 // As `openInstalments`, from the columns of an invoice's balance, its later instalments' sum and this one's amount.
 export function openOfInstalment(...columns) {
@@ -23,12 +23,11 @@ export async function followInstalments(ctx, invoice) {
   invoice.dueDate = dueDate;
 }
 
-// Gives each listed invoice of which only a part is asked for its `duePart`: so much, by that day.
+// Gives each listed invoice that is split and unpaid its `duePart`: so much, by that day.
 export async function withDueParts(ctx, invoices) {
   for (const invoice of invoices.filter((it) => it.hasInstalments && it.balance > 0)) {
     const split = { ...invoice, instalments: await instalmentsOf(ctx, invoice) };
-    const [amount, last] = [amountDue(split, ctx.today), partsDue(split, ctx.today).at(-1)];
-    if (last && amount < invoice.balance) invoice.duePart = { amount, dueDate: last.dueDate };
+    invoice.duePart = { amount: amountDue(split, ctx.today), dueDate: dueBy(split, ctx.today) };
   }
   return invoices;
 }

@@ -1,5 +1,5 @@
 import { areaOf, isIssued, isUnpaid } from '#domain/documents.js';
-import { amountDue } from '#domain/instalments.js';
+import { amountDue, dueBy } from '#domain/instalments.js';
 import { comesAsXml } from '#domain/eInvoices.js';
 import { conflict } from '#server/errors.js';
 import { compose, mailsAbout, presentMail, sendMail } from '../../notifications/index.js';
@@ -15,13 +15,13 @@ import { billingAddressesOf } from './recipients.js';
 
 const EVENTS = { salesInvoice: 'invoiceSent', proposal: 'proposalSent' };
 
-function cardOf(document, { due, link }, { t, money, date }) {
+function cardOf(document, { due, dueDate, link }, { t, money }) {
   const isOwed = document.type === 'salesInvoice' && isUnpaid(document);
   const isOffer = document.type === 'proposal' && document.status === 'sent';
   const [action, deadline] = isOwed ? ['pay', 'pdf:dueDate'] : isOffer ? ['answer', 'pdf:validUntil'] : ['view'];
   return {
     amount: { label: t(isOwed ? 'mail:card.due' : 'pdf:total'), value: money(isOwed ? due : document.total) },
-    dueDate: deadline && { label: t(deadline), value: date(document.dueDate) },
+    dueDate: deadline && { label: t(deadline), value: dueDate },
     action: link && { label: t(`mail:card.${action}`), url: link },
   };
 }
@@ -33,8 +33,8 @@ async function draftOf(ctx, document, { event = EVENTS[document.type] ?? 'docume
   const replaced = await replacedNumberOf(ctx, document);
   const replacement = replaced && t('mail:replaces', { number: replaced });
   const common = { number: document.number, total: money(document.total), link, replacement };
-  const dueDate = date(document.dueDate);
-  const due = amountDue({ ...document, instalments: await instalmentsOf(ctx, document) }, ctx.today);
+  const split = { ...document, instalments: await instalmentsOf(ctx, document) };
+  const [due, dueDate] = [amountDue(split, ctx.today), date(dueBy(split, ctx.today))];
   const values = {
     client: { name: party.name },
     invoice: { ...common, balance: money(due), issueDate: date(document.issueDate), dueDate },
@@ -47,7 +47,7 @@ async function draftOf(ctx, document, { event = EVENTS[document.type] ?? 'docume
     [replaced, replacement],
     [link, link && t('mail:viewOnline', { link })],
   ];
-  const card = cardOf(document, { due, link }, { t, money, date });
+  const card = cardOf(document, { due, dueDate, link }, { t, money });
   return { event, language, essentials, card, to, ...(await compose(ctx, { event, language, values })) };
 }
 

@@ -27,7 +27,10 @@ export async function factsOf(ctx, document, { t, date, percent }) {
   const { party, customFacts = [] } = sideOf(document) === 'sales' ? await partiesOf(ctx, document) : {};
   const facts = {
     issueDate: date(document.issueDate),
-    dueDate: isInvoice(document) && date(document.dueDate),
+    dueDate: isInvoice(document) && [
+      t(document.hasInstalments ? 'terms:instalment.due' : 'pdf:dueDate'),
+      date(document.dueDate),
+    ],
     validUntil: isProposal && date(document.dueDate),
     service: serviceFact({ ...document, serviceFrom: serviceFromOf(document, ctx.workspace) }, { t, date }),
     orderReference: document.orderReference,

@@ -34,7 +34,7 @@ async function contentOf(ctx, client, invoices, { byHand, tones }) {
   const { t, money, date } = formatsIn(ctx, language);
   const entryOf = (invoice) => {
     const balance = money(invoice.balance, invoice.currency);
-    const replace = { number: invoice.number, balance, dueDate: date(invoice.dueDate) };
+    const replace = { number: invoice.number, balance, dueDate: date(invoice.dueBy) };
     return [
       t(invoice.lateInvoiceId ? 'mail:lateFee.line' : 'mail:reminderLine', { replace }),
       publishedUrlOf(ctx, invoice),
@@ -55,7 +55,7 @@ async function contentOf(ctx, client, invoices, { byHand, tones }) {
   const only = invoices.length === 1 && ctx.workspace.iban && (await ctx.db.find('documents', invoices[0].id));
   const card = {
     amount: { label: t('mail:card.due'), value: reminder.total },
-    dueDate: invoices.length === 1 && { label: t('pdf:dueDate'), value: date(invoices[0].dueDate) },
+    dueDate: invoices.length === 1 && { label: t('pdf:dueDate'), value: date(invoices[0].dueBy) },
     action: link && { label: t('mail:card.pay'), url: link },
     linkLabel: t('mail:card.pay'),
     payCode: only && payCodeOf(ctx, only, invoices[0].owed, { t, money }),

@@ -1,6 +1,6 @@
 import { addDays, todayIn } from '#domain/dates.js';
 import { groupBy } from '#domain/groupBy.js';
-import { partsDue } from '#domain/instalments.js';
+import { dueBy, partsDue } from '#domain/instalments.js';
 import { spreadOver } from '#domain/ledger.js';
 import { sumOf } from '#domain/money.js';
 import { nextReminderOn, stepOf, stepReached } from '#domain/reminders.js';
@@ -65,8 +65,9 @@ const lateInvoice = (eb, field) =>
 
 // Of a split invoice, only what has fallen due is asked for.
 async function withPartsDue(ctx, row) {
-  const parts = partsDue({ ...row, instalments: await instalmentsOf(ctx, row) }, ctx.today);
-  return { ...row, parts, balance: sumOf(parts, 'amount') };
+  const split = { ...row, instalments: await instalmentsOf(ctx, row) };
+  const parts = partsDue(split, ctx.today);
+  return { ...row, parts, dueBy: dueBy(split, ctx.today), balance: sumOf(parts, 'amount') };
 }
 
 // What credit covers comes off the oldest parts.
