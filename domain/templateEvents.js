@@ -90,6 +90,9 @@ export const TEMPLATE_EVENTS = {
   mailPassedOver: notification('incomingMail', ''),
   readingStopped: notification('incomingMail', ''),
 
+  // Webhooks
+  webhookFailed: notification('webhooks', 'webhook.host'),
+
   // Helpdesk
   ticketOpened: notification('helpdesk', 'client.name ticket.subject'),
   ticketAssigned: notification('helpdesk', 'ticket.subject'),

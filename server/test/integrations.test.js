@@ -202,6 +202,13 @@ describe('a webhook', () => {
     }
     const [failed] = await deliveries();
     assert.deepEqual([failed.status, failed.attempts, calls.length], ['failed', 7, 7]);
+    const told = async () => (await owner.get('/notifications')).items.map(({ title, link }) => [title, link]);
+    const { id, url } = receiver.webhook;
+    assert.deepEqual(await told(), [[`A webhook to ${new URL(url).host} failed`, `/settings/webhooks/${id}`]]);
+    receiver.answer = (response) => response.writeHead(410).end();
+    await owner.post(`/webhook-deliveries/${failed.id}/resend`);
+    await send();
+    assert.deepEqual([(await deliveries())[0].status, (await told()).length], ['failed', 1]);
     receiver.answer = (response) => response.end();
     await owner.post(`/webhook-deliveries/${failed.id}/resend`);
     await send();

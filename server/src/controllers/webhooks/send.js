@@ -1,9 +1,11 @@
 import { createHmac } from 'node:crypto';
+import { addSeconds } from '#domain/dates.js';
 import { unseal } from '#server/config/sealing.js';
+import { exists } from '#server/db/queries.js';
 import { task } from '#server/pipeline/declare.js';
 import { execute } from '#server/pipeline/execute.js';
 import { postGuarded } from '#server/providers/webhooks.js';
-import { drainByRecord } from '../notifications/index.js';
+import { drainByRecord, notify } from '../notifications/index.js';
 
 const GONE = 410;
 
@@ -39,15 +41,27 @@ async function attempt(services, row) {
   return { status: 'sent', dueAt: null, sentAt: clock().toISOString(), problem: null, problemDetail: '' };
 }
 
+// Once a day at most, since a receiver that is down fails every delivery. The address's path may be a secret.
+async function announceFailure(ctx, webhookId) {
+  const [webhook, link] = [await ctx.db.get('webhooks', webhookId), `/settings/webhooks/${webhookId}`];
+  const recent = ctx.db.selectFrom('notifications').where('createdAt', '>', addSeconds(ctx.now, -86_400));
+  if (!webhook || (await exists(recent.where('link', '=', link)))) return;
+  const values = { webhook: { host: new URL(webhook.url).host } };
+  await notify(ctx, { event: 'webhookFailed', values, link, area: 'settings' });
+}
+
 // As a task, so that an open list of deliveries hears of it.
 const noteOutcome = task(
   'note webhook delivery',
   'settings',
-  (ctx, { id, changes }) => ctx.db.updateTable('outbox').set(changes).where('id', '=', id).execute(),
+  async (ctx, { id, recordId, changes }) => {
+    await ctx.db.updateTable('outbox').set(changes).where('id', '=', id).execute();
+    if (changes.status === 'failed') await announceFailure(ctx, recordId);
+  },
   { duringMaintenance: true },
 );
 
-const finish = (services, { id, workspaceId }, changes) =>
-  execute(services, noteOutcome, { workspaceId, input: { id, changes } });
+const finish = (services, { id, recordId, workspaceId }, changes) =>
+  execute(services, noteOutcome, { workspaceId, input: { id, recordId, changes } });
 
 export const sendWebhooks = (services) => drainByRecord(services, 'webhook', { attempt, finish });
