@@ -202,7 +202,10 @@ test('an unanswered proposal gets one follow-up, and one reminder if the owner w
   async function chaseOn(time) {
     await own.travelTo(`2027-03-${time}Z`, owner);
     await own.runJob('chaseProposals');
-    return (await owner.get('/follow-ups')).items.map(({ note }) => note.slice(0, 8)).sort();
+    const { items } = await owner.get('/follow-ups');
+    for (const { note } of items) assert.equal(note, 'A proposal has had no answer. It is valid until Mar 31, 2027.');
+    const chases = await own.db.selectFrom('proposalChases').selectAll().execute();
+    return items.map(({ interactionId }) => chases.find(({ noteId }) => noteId === interactionId).documentId).sort();
   }
   assert.deepEqual(await chaseOn('07T10:00'), []);
   assert.equal((await chaseOn('08T10:00')).length, 6);
@@ -217,7 +220,7 @@ test('an unanswered proposal gets one follow-up, and one reminder if the owner w
   await act(owner, late, 'decline');
   await send(owner, revision);
   await own.restart();
-  assert.deepEqual(await chaseOn('28T12:00'), [open.number, neverSeen.number]);
+  assert.deepEqual(await chaseOn('28T12:00'), [open.id, neverSeen.id]);
   assert.deepEqual(
     (await mails()).map(({ subject }) => subject),
     ['Proposal PRO-0001 is valid until Mar 31, 2027'],

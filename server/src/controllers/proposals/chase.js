@@ -53,7 +53,8 @@ export async function chaseProposal(ctx, { id }) {
   const remember = (values) => upsert(ctx, 'proposalChases', { documentId: id }, values);
   if (due.followUp) {
     const { t, date } = formatsIn(ctx, ctx.workspace.defaultLanguage);
-    const note = t('proposals:unanswered', { number: proposal.number, date: date(proposal.dueDate) });
+    // Without its number: staff who may not view proposals read the log too.
+    const note = t('proposals:unanswered', { date: date(proposal.dueDate) });
     await remember({ noteId: await noteToFollowUp(ctx, client, { note, assigneeId: proposal.createdById }) });
   }
   if (due.reminder && (await mailDocument(ctx, proposal, { event: 'proposalExpiring', optional: true }))) {

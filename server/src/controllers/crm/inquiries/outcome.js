@@ -22,7 +22,7 @@ function outcomeBy(ctx, proposal) {
   if (proposal?.status === 'accepted') return { status: 'handled', outcome: 'won', lostReason: '' };
   if (proposal?.status !== 'declined') return null;
   const t = translator(ctx.workspace.defaultLanguage);
-  const lostReason = proposal.declineReason || t('crm:proposalDeclined', { number: proposal.number });
+  const lostReason = proposal.declineReason || t('crm:proposalDeclined');
   return { status: 'handled', outcome: 'lost', lostReason };
 }
 
