@@ -9,5 +9,6 @@ export const INTERNAL_EVENTS = [
   'document.issued',
   'document.issueWanted',
   'document.standingChanged',
+  'mail.bounced',
   'workspace.taxesChosen',
 ];

@@ -23,12 +23,9 @@ const hasRoomForStranger = (ctx) =>
     (error) => (error instanceof Refusal ? false : Promise.reject(error)),
   );
 
-async function destinationOf(ctx, mailbox, message, isOutgoing) {
-  const { from, to, references, isAutomatic } = message;
-  const people = (isOutgoing ? to : [from]).filter(({ address }) => address !== mailbox.address.toLowerCase());
-  const place = await placeOf(ctx, references, people);
+async function destinationOf(ctx, mailbox, { from, isAutomatic }, { place, people, isOutgoing }) {
   // A client's newsletter is no part of their log, but their notice of absence explains a silence.
-  if (place) return place.isSpam || (isAutomatic && !place.isAnswer) ? null : place;
+  if (place) return isAutomatic && !place.isAnswer ? null : place;
   const asks = mailbox.makesInquiries && !isOutgoing && !isAutomatic && people.length > 0;
   const canBeAnswered = asks && publicInquirySchema.fields.senderEmail.isValidSync(from.address);
   return canBeAnswered && !(await isColleague(ctx, from)) ? { area: 'crm', person: from, opensInquiry: true } : null;
@@ -43,7 +40,15 @@ export async function takeIn(ctx, { mailbox, folder, message }) {
   if (isBounce(message)) return takeBounce(ctx, message);
   if (message.isReport) return;
 
-  const found = await destinationOf(ctx, mailbox, message, isOutgoing);
+  const people = (isOutgoing ? message.to : [message.from]).filter(
+    ({ address }) => address !== mailbox.address.toLowerCase(),
+  );
+  const known = await placeOf(ctx, message.references, people);
+  if (known?.isSpam) return;
+  // A stranger's mail leaves nothing, not even a draft bill, unless the owner has let strangers in.
+  if (!known && !mailbox.makesInquiries && (isOwn || !(await isColleague(ctx, message.from)))) return;
+
+  const found = await destinationOf(ctx, mailbox, message, { place: known, people, isOutgoing });
   const place = found && isModuleOn(ctx.workspace, moduleOf(found.area)) ? found : null;
   // An answer about an invoice may carry that invoice.
   const mayBill = !isOutgoing && found?.area !== 'invoices' && isModuleOn(ctx.workspace, 'accounting');

@@ -76,7 +76,7 @@ export {
   PRICING,
   PROPOSAL_PARTS,
 } from './sharing/clientShapes.js';
-export { recordSharing } from './sharing/delivered.js';
+export { recordSharing, undoDelivery } from './sharing/delivered.js';
 export { locateSharedDocument, revokeShareLink, shareDocument, shareUrlOf } from './sharing/links.js';
 export { tellStaff, tellPortalUsers } from './sharing/news.js';
 export { markViewed } from './sharing/viewed.js';

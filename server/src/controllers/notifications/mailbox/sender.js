@@ -13,3 +13,9 @@ export async function mailboxOf(ctx) {
   const mailbox = ctx.workspace.hasMailbox && (await ctx.db.selectFrom('mailboxes').selectAll().executeTakeFirst());
   return mailbox ? { ...mailbox, ...unseal(ctx, mailbox.sealedSecrets) } : null;
 }
+
+export async function ownersAddress(ctx) {
+  const staff = ctx.db.selectFrom('users').innerJoin('roles', 'roles.id', 'users.roleId').select('email');
+  const owners = staff.where('isOwner', '=', true).where('status', '=', 'active');
+  return (await owners.orderBy('users.id').executeTakeFirst())?.email;
+}

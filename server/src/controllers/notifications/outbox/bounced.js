@@ -12,5 +12,6 @@ export async function markBounced(ctx, mail, failures) {
       ? { status: 'sent', problem: 'someRefused', problemDetail: missed.join(', ') }
       : { status: 'failed', problem: 'bounced', problemDetail: failureOf(fresh[0]).reason || fresh.join(', ') };
   const bounced = await ctx.db.update('outbox', mail, changes);
+  if (bounced.status === 'failed') await ctx.publish('mail.bounced', bounced);
   await announceFailure(ctx, { ...bounced, subject: bounced.subject || '…' });
 }

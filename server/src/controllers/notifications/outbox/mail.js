@@ -3,7 +3,7 @@ import { TEMPLATE_EVENTS } from '#domain/templateEvents.js';
 import { task } from '#server/pipeline/declare.js';
 import { execute } from '#server/pipeline/execute.js';
 import { answerIn, isAboutMessage } from '../mailbox/failures.js';
-import { canSendMail, mailboxOf } from '../mailbox/sender.js';
+import { canSendMail, mailboxOf, ownersAddress } from '../mailbox/sender.js';
 import { notify } from '../notify.js';
 import { htmlPartOf } from './htmlPart.js';
 
@@ -30,7 +30,10 @@ async function prepare(ctx, row, { attachments, events }) {
   }
   const { html, inlineFiles } = await htmlPartOf(ctx, mail);
   files.push(...inlineFiles);
-  return { ...mail, html, files, mailbox: ctx.workspace && (await mailboxOf(ctx)), canLeave: canSendMail(ctx) };
+  const mailbox = ctx.workspace && (await mailboxOf(ctx));
+  // Without one, an answer would go to the operator.
+  const replyTo = mail.replyTo || (ctx.workspace && !mailbox ? await ownersAddress(ctx) : null);
+  return { ...mail, html, files, mailbox, replyTo, canLeave: canSendMail(ctx) };
 }
 
 async function secondsUntilRoom({ limiter, config }, row) {

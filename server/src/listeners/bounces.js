@@ -1,0 +1,3 @@
+import { undoDelivery } from '../controllers/invoicing/index.js';
+
+export default { 'mail.bounced': undoDelivery };
