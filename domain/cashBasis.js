@@ -20,13 +20,20 @@ export function splitOf(side, lines) {
 }
 
 const partsOf = (split) => [...split.values()].flatMap((row) => PARTS.map((part) => row[part]));
-const totalOf = (split) => partsOf(split).reduce((sum, part) => sum + part, 0);
+
+function totalOf(split) {
+  let total = 0;
+  for (const row of split.values()) for (const part of PARTS) total += row[part];
+  return total;
+}
 
 function plus(split, other, times = 1) {
   const sum = new Map(split);
   for (const [key, row] of other) {
-    const sums = TAX_SUMS.map((name) => [name, (split.get(key)?.[name] ?? 0) + times * row[name]]);
-    sum.set(key, { ...row, ...split.get(key), ...Object.fromEntries(sums) });
+    const before = split.get(key);
+    const after = { ...(before ?? row) };
+    for (const name of TAX_SUMS) after[name] = (before?.[name] ?? 0) + times * row[name];
+    sum.set(key, after);
   }
   return sum;
 }
@@ -38,10 +45,8 @@ function portionOf(split, amount) {
   if (amount === 0) return NOTHING;
   if (amount === totalOf(split)) return split;
   const shares = shareOut(amount, partsOf(split));
-  const rows = [...split.values()].map((row) => ({
-    ...row,
-    ...Object.fromEntries(PARTS.map((it) => [it, shares.shift()])),
-  }));
+  const rows = [...split.values()].map((row) => ({ ...row }));
+  for (const row of rows) for (const part of PARTS) row[part] = shares.shift();
   const [netShare, wholeNet] = [sumOf(rows, 'net'), sumOf([...split.values()], 'net')];
   return new Map(
     [...split].map(([key, { base, net }], at) => {

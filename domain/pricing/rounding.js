@@ -7,6 +7,9 @@ export const TAX_ROUNDINGS = ['line', 'total'];
 // Thirds that add up to a half must round as a half.
 const EXACT_PLACES = 12;
 
+// Its division stops at the units, where Big's own would work out twenty places only to have them rounded away.
+const Units = Object.assign(Big(), { DP: 0, RM: Big.roundHalfUp });
+
 // Splits `whole` in proportion to `weights`. Rounding the running sum makes the parts add up exactly.
 export function shareOut(whole, weights) {
   const all = weights.reduce((sum, weight) => sum + weight, 0);
@@ -14,7 +17,7 @@ export function shareOut(whole, weights) {
   let [passed, placed] = [0, 0];
   return weights.map((weight) => {
     passed += weight;
-    const part = roundToMinor(Big(whole).times(passed).div(all)) - placed;
+    const part = roundToMinor(Units(whole).times(passed).div(all)) - placed;
     placed += part;
     return part;
   });

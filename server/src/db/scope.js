@@ -174,16 +174,18 @@ export class ScopedDb {
     return (await foreignKeysOf({ dialect, reader: this.#db })).filter(({ parent }) => parent === table);
   }
 
-  // Adds `amounts` to the row with this key, making the row if it is new.
-  async accumulate(table, key, amounts) {
+  // Adds `amounts` to the row with this key, making the row with `initial` too if it is new. Answers the totals.
+  async accumulate(table, key, amounts, initial) {
     const keyColumns = ['workspaceId', ...Object.keys(key)];
-    const totals = await this.#cached(`accumulate ${table}`, { ...key, ...amounts }, (db, values) =>
+    const values = { ...key, ...amounts, ...initial };
+    const totals = await this.#cached(`accumulate ${table} ${Object.keys(amounts)}`, values, (db, slots) =>
       db
-        .insertInto(table, values)
-        .onConflict((clash) => clash.columns(keyColumns).doUpdateSet(sums(table, amounts, values)))
+        .insertInto(table, slots)
+        .onConflict((clash) => clash.columns(keyColumns).doUpdateSet(sums(table, amounts, slots)))
         .returning(Object.keys(amounts)),
     );
     refuseTooLarge(totals, amounts);
+    return totals[0];
   }
 
   async increment(table, id, amounts) {

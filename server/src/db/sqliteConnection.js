@@ -1,4 +1,5 @@
 import Database from 'better-sqlite3';
+import { fastKeys } from './fastKeys.js';
 
 const MOST_STATEMENTS = 1000;
 const CACHE_KIB = 6000;
@@ -19,12 +20,10 @@ const WRITER_PRAGMAS = [
 
 // Building rows here from arrays is quicker than having the addon build objects.
 function rowBuilder(columns) {
-  const names = columns.map(({ name }) => name);
+  const names = fastKeys(columns.map(({ name }) => name));
   const decoders = columns.map(({ type }) => DECODERS[type]);
-  // Filling a copy keeps a wide row in V8's fast form, which adding its fields one by one would not.
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
   return (values) => {
-    const row = { ...blank };
+    const row = {};
     for (let at = 0; at < names.length; at += 1) {
       row[names[at]] = decoders[at] && values[at] !== null ? decoders[at](values[at]) : values[at];
     }

@@ -1,3 +1,5 @@
+import { fastKeys } from '../db/fastKeys.js';
+
 // An output shape is an allow-list: a field that it does not name never leaves the server. It also feeds OpenAPI.
 // A shape is a scalar's name, [shape] for a list, or { field: shape }. "json" passes a value through whole.
 const SCALARS = {
@@ -40,14 +42,14 @@ export function shaper(shape) {
     const shapeEntry = shaper(shape[0]);
     return (list) => list && list.map(shapeEntry);
   }
-  const named = Object.entries(shape).map(([name, field]) => ({ name, shapeField: !isScalar(field) && shaper(field) }));
-  const blank = Object.fromEntries(named.map(({ name }) => [name, undefined]));
+  const names = fastKeys(Object.keys(shape));
+  const shapers = Object.values(shape).map((field) => !isScalar(field) && shaper(field));
   return (record) => {
     if (record == null) return record;
-    const shaped = { ...blank };
-    for (const { name, shapeField } of named) {
-      const value = record[name];
-      shaped[name] = shapeField && value != null ? shapeField(value) : value;
+    const shaped = {};
+    for (let at = 0; at < names.length; at += 1) {
+      const value = record[names[at]];
+      shaped[names[at]] = shapers[at] && value != null ? shapers[at](value) : value;
     }
     return shaped;
   };

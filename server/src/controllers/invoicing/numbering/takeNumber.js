@@ -7,26 +7,28 @@ export const usualNumbering = (type) => ({ type, prefix: DOCUMENT_TYPES[type].pr
 const numberingOf = async (ctx, type) =>
   (await ctx.db.rowsWith('documentCounters', { type }))[0] ?? usualNumbering(type);
 
-// Sets the counter that `prefix` uses on `date` to `first` if it is new, or else to what `next(counter)` answers.
-export function writeCounter(ctx, { type, prefix }, date, first, next = () => first) {
-  const year = date.slice(0, 4);
-  const [table, row, key] = isYearly(prefix)
-    ? ['yearlyCounters', { type, year }, ['type', 'year']]
-    : ['documentCounters', { type, prefix }, ['type']];
-  return ctx.db
-    .insertInto(table, { ...row, lastSerial: first })
-    .onConflict((clash) =>
-      clash.columns(['workspaceId', ...key]).doUpdateSet({ lastSerial: next(sql.ref(`${table}.lastSerial`)) }),
-    )
-    .returning('lastSerial')
-    .executeTakeFirst();
-}
+const counterOf = ({ type, prefix }, date) =>
+  isYearly(prefix)
+    ? { table: 'yearlyCounters', key: { type, year: date.slice(0, 4) } }
+    : { table: 'documentCounters', key: { type }, initial: { prefix } };
 
-const oneMore = (counter) => sql`${counter} + 1`;
+// Sets the counter that `prefix` uses on `date` to `first` if it is new, or else to what `next(counter)` answers.
+export function writeCounter(ctx, numbering, date, first, next = () => first) {
+  const { table, key, initial } = counterOf(numbering, date);
+  return ctx.db
+    .insertInto(table, { ...key, ...initial, lastSerial: first })
+    .onConflict((clash) =>
+      clash
+        .columns(['workspaceId', ...Object.keys(key)])
+        .doUpdateSet({ lastSerial: next(sql.ref(`${table}.lastSerial`)) }),
+    )
+    .execute();
+}
 
 // The counter moves in the caller's transaction, so a failed save uses no number.
 async function takeNumber(ctx, numbering, date) {
-  const { lastSerial } = await writeCounter(ctx, numbering, date, 1, oneMore);
+  const { table, key, initial } = counterOf(numbering, date);
+  const { lastSerial } = await ctx.db.accumulate(table, key, { lastSerial: 1 }, initial);
   const number = formatNumber(prefixOn(numbering.prefix, date), lastSerial);
   // An imported invoice may have brought this number with it.
   const [taken] = await ctx.db.rowsWith('documents', { type: numbering.type, number });
