@@ -2,7 +2,7 @@
 export const priceText = ({ unitPrice, per }, { money, decimal }) =>
   per > 1 ? `${money(unitPrice)} / ${decimal(per)}` : money(unitPrice);
 
-export const ratesText = ({ taxes }, { percent }) => taxes.map(({ rate }) => percent(rate)).join(' + ');
+const ratesText = ({ taxes }, { percent }) => taxes.map(({ rate }) => percent(rate)).join(' + ');
 
 // "0%" would not say why a line has no tax, so a tax that is such a reason goes by its name.
 export const isUntaxedBy = (tax) => Boolean(tax) && !['standard', 'zero'].includes(tax.category);

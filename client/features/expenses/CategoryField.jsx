@@ -27,7 +27,7 @@ export function CategorySheet({ category, name = '', onSaved, ...sheet }) {
 
 const renderAdd = ({ text, onClose, onCreated }) => <CategorySheet name={text} onClose={onClose} onSaved={onCreated} />;
 
-export const useCategoryName = (id) => useCategories().items?.find((it) => it.id === id)?.name;
+const useCategoryName = (id) => useCategories().items?.find((it) => it.id === id)?.name;
 
 export function CategoryField({ name = 'categoryId', valueLabel, ...props }) {
   const { t } = useTranslation('expenses');

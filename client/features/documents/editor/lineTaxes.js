@@ -19,7 +19,7 @@ export function usualTaxFor(item, saved, lineBefore) {
   return taxIds ? { ...namedTax(withIds(saved, taxIds)), taxIds } : typedTax(saved, taxRate);
 }
 
-export const hasOpenTax = (line) => !line.isTaxChosen && !isHeading(line) && !isDeduction(line);
+const hasOpenTax = (line) => !line.isTaxChosen && !isHeading(line) && !isDeduction(line);
 
 export function withPartyTaxes(line, taxIds, saved) {
   if (!taxIds?.length || !hasOpenTax(line)) return line;

@@ -4,7 +4,7 @@ import { leftToReturn, priceReturn } from '#domain/pricing/index.js';
 // People type without a sign, and an amount with tax where the invoice's prices include it.
 export const pathOf = (sold, name) => `taken.${sold.id}.${name}`;
 
-export function choiceFor(invoice, sold, { taken }) {
+function choiceFor(invoice, sold, { taken }) {
   const { byAmount, qty, amount } = taken?.[sold.id] ?? {};
   const way = byAmount ? (invoice.pricesIncludeTax ? 'amountWithTax' : 'amount') : 'qty';
   const [typed, left] = [(byAmount ? amount : qty) ?? 0, leftToReturn(sold)[way]];

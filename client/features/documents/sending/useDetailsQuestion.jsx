@@ -1,4 +1,4 @@
-import { getIn } from 'formik';
+import get from 'lodash/get';
 import { useTranslation } from 'react-i18next';
 import { NUMBER_FIELDS, numberLabelOf } from '#domain/letterhead.js';
 import { missingDetailsSchema } from '#domain/schemas/sending.js';
@@ -46,7 +46,7 @@ function DetailsSheet({ draft, onAnswer }) {
   const [{ workspace }, can, action] = [useMe(), useCan(), useDocumentAction({ warn: false })];
   const party = useParty(draft.partyId).data ?? {};
   const needsOf = (side) => draft.missing.filter(([path]) => path.startsWith(`${side}.`));
-  const unmetIn = (values) => draft.missing.filter((paths) => !paths.some((path) => getIn(values, path)?.trim()));
+  const unmetIn = (values) => draft.missing.filter((paths) => !paths.some((path) => get(values, path)?.trim()));
   // An e-invoice cannot be sent anyway.
   const errorsIn = (values) =>
     Object.fromEntries(workspace.eInvoicing ? unmetIn(values).map(([path]) => [path, t('validation:required')]) : []);

@@ -32,7 +32,7 @@ export function signMarkedAmounts({ rows, columns }) {
   }
 }
 
-export function unlessUnreadable(read) {
+function unlessUnreadable(read) {
   try {
     return read();
   } catch (error) {
