@@ -6,8 +6,24 @@ import { answerCashAhead } from './cashAhead.js';
 import { counted, figureOf, presentOutcome } from './outcome.js';
 import { formatValue, periodName, refName, say, stateName } from './reading.js';
 
-export const answerPlan = async (ctx, plan) =>
-  plan.subject === 'cashAhead' ? answerCashAhead(ctx, plan) : presentOutcome(ctx, await runPlan(ctx, plan));
+// "Oak shelves sold" may ask how many or for how much, so the answer has both.
+function isOfOneItem({ subject, measure, groupBy, ask, refs, thresholds }) {
+  const { isFigure, measures } = SUBJECTS[subject];
+  const isPlainSum = measure === 'net' && ask === 'sum' && !groupBy && thresholds.length === 0;
+  return isFigure && 'qty' in measures && isPlainSum && refs.some(({ kind, excluded }) => kind === 'item' && !excluded);
+}
+
+export async function answerPlan(ctx, plan) {
+  if (plan.subject === 'cashAhead') return answerCashAhead(ctx, plan);
+  const answer = presentOutcome(ctx, await runPlan(ctx, plan));
+  if (!isOfOneItem(plan)) return answer;
+  const { quantity, figure } = figureOf(ctx, 'quantity', (await runPlan(ctx, { ...plan, measure: 'qty' })).sum ?? 0);
+  return {
+    ...answer,
+    headline: `${answer.headline} ${say(ctx, 'quantityBeside', { figure })}`,
+    result: { ...answer.result, quantity },
+  };
+}
 
 function labelOf(ctx, plan, varies, plans) {
   const isOwn = (key) => (value) => !plans.every((other) => JSON.stringify(other[key]).includes(JSON.stringify(value)));

@@ -78,7 +78,10 @@ const ANSWERS = {
   },
   guide: answerFromGuide,
   document: answerDocument,
-  brief: answerBrief,
+  async brief(ctx, meaning) {
+    const [answer, { suggestions, areas }] = [await answerBrief(ctx, meaning), nearReadings(ctx, meaning, 1)];
+    return { ...answer, suggestions, areas: [...(answer.areas ?? []), ...areas] };
+  },
   attention: answerAttention,
   overview: async (ctx, meaning) => (await answerOverview(ctx, meaning)) ?? refusal(ctx),
   write: async (...request) => ({ kind: 'order', ...(await answerOrder(...request)) }),

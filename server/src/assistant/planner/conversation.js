@@ -5,8 +5,10 @@ import { candidatesFor, isSamePlan } from './candidates.js';
 import { ASKING, continuing, inSetting } from './carrying.js';
 import { Clues, has, is, without } from './clues.js';
 import { compose } from './compose.js';
+import { namesOnlyRecords, spelledOut } from './fragments.js';
 import {
   countsUnnamed,
+  endsOnThat,
   isDefinite,
   OURS,
   PARTIES,
@@ -79,13 +81,16 @@ function readingsOf(list, setting, earlier) {
       carried: (topic, said) =>
         isElliptical && plan.subject && !parts ? continuing(plan, said, topic) : inSetting(plan, said, topic, parts),
     }));
-  const changed = earlier.plans[0].subject
-    ? overEach(earlier, list, (plan) => ({ ...setting, continued: continuations(plan, setting) }))
-    : { leftover: list };
+  const changedBy = (own) =>
+    own && earlier.plans[0].subject
+      ? overEach(earlier, own, (plan) => ({ ...setting, continued: continuations(plan, setting) }))
+      : { leftover: list };
+  const [changed, implied] = [list, spelledOut(list, earlier.plans[0])].map(changedBy);
   // Words that change nothing and ask nothing were not understood.
-  const isIdle = isElliptical && list.length > 0 && agree(changed, earlier) && !has(list, 'name period is by per');
+  const isIdle =
+    isElliptical && list.length > 0 && agree(changed, earlier) && !has(list, 'name period is by per soft.everyone');
   const [top] = candidatesFor(without(list, 'only'), { ...setting, side });
-  return { alone: plansOf(list, setting), changed: isIdle ? { leftover: list } : changed, within, top };
+  return { alone: plansOf(list, setting), changed: isIdle ? { leftover: list } : changed, implied, within, top };
 }
 
 // A question that is whole by itself may still be meant for the client or period of the last. Where that is as likely
@@ -110,12 +115,19 @@ export function inConversation(spoken, setting, context) {
   const [earlier, list] = regrouped(pinned(context, spoken), opened);
   const [last] = earlier.plans;
   const readings = readingsOf(list, setting, earlier);
-  const { alone, changed, within, top } = readings;
+  const { alone, changed, implied, within, top } = readings;
+  if (implied.plans && (!changed.plans || has(list, PARTIES))) return torn(list, implied, alone);
+  if (last.subject && namesOnlyRecords(list) && alone.plans && !agree(changed, alone)) {
+    const isOfThem = has(list, 'those that which') || isDefinite(list, setting.question);
+    if (changed.plans && isOfThem) return offering(changed, alone);
+    if (changed.plans ? has(list, 'ask.count') : has(list, 'those that')) return torn(list, changed, within(), alone);
+  }
   const hasTopic =
     top?.strength >= STRENGTH.implied && has(without(list, PARTIES), 'noun verb of.daysToPay of.winRate');
   const picksAmong =
     (has(list, 'those soft.among') && !has(list, 'noun')) ||
     countsUnnamed(list) ||
+    endsOnThat(list) ||
     (has(list, 'yesNo') && !has(list, `noun ${OURS} name`) && !SUBJECTS[last.subject]?.isFigure);
 
   const ofItem = withLastItem(list, earlier);
@@ -131,7 +143,8 @@ export function inConversation(spoken, setting, context) {
     const areSeveral = has(spoken, 'they') && hasTopic && !last.refs.some(({ kind }) => kind === 'client');
     const [first, second] = hasTopic && !picksAmong && !areSeveral ? [within(), changed] : [changed, within()];
     if (first.plans && !(areSeveral && last.groupBy === 'client' && last.limit)) return first;
-    const isLost = areSeveral || (last.subject && (!hasTopic || (has(list, 'those') && last.states.length > 0)));
+    const dropsStates = (has(list, 'those') || endsOnThat(list)) && last.states.length > 0;
+    const isLost = areSeveral || (last.subject && (!hasTopic || dropsStates));
     if (second.plans && !isLost) return second;
     return offering(first.plans ? { leftover: list.filter((it) => is(it, 'they')) } : first, second, alone);
   }
@@ -146,5 +159,9 @@ export function inConversation(spoken, setting, context) {
   const isBare = !has(list, 'name') && !isFirmWide && (!hasTopic || picksAmong);
   const isSpoken = isSentence || !has(list, 'is of noun') || has(list, 'per by');
   if (isBare && isSpoken && changed.plans && (isRelated || !has(list, 'noun'))) return offering(changed, alone);
-  return isSentence ? asWhole(list, readings, { isRelated, isFirmWide, isOfThose }) : alone;
+  // One ranking after another may well be for the same period: "top clients in Q2", then "top products".
+  const ranksAgain = has(list, 'rank') && Boolean(last.limit) && !has(list, 'ever');
+  return isSentence || ranksAgain
+    ? asWhole(list, readings, { isRelated, isFirmWide, isOfThose })
+    : offering(alone, within());
 }

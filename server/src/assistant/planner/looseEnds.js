@@ -36,6 +36,7 @@ function meaningRules(clues, has, { question, tokens, today }) {
       'is verb.owe verb.contact verb.buy verb.spend verb.invoice rank.best noun.revenue noun.invoices noun.interactions noun.proposals noun.tickets',
     ) || clues.some((clue) => clue.matches?.every(({ kind }) => kind === 'client'));
   const chased = (has('noun.proposals') && 'pending') || (has('noun.inquiries') && 'new') || 'overdue';
+  const followsPause = ({ first }) => /[,:?]\s*$/.test(question.slice(0, tokens[first].start));
   const takesAPerson = 'verb.contact verb.pay verb.invoice verb.owe verb.quote verb.sell with to from for';
   return [
     // Whom to chase this week does not depend on when they fell due.
@@ -53,6 +54,20 @@ function meaningRules(clues, has, { question, tokens, today }) {
     ],
     // "Who starts next month?" may be about a new job.
     [['soft.starts'], () => !has('noun.shifts') && !clues.some((it) => it.value?.unit === 'day') && { tag: 'beyond' }],
+    // "The best product or service" is one ranking. "Which sell best, products or services?" compares the two.
+    [
+      ['noun.items', 'is.product is.service', 'and or', 'noun.items', 'is.product is.service'],
+      (noun, kind, link, _, other) =>
+        kind.tag !== other.tag && has('rank') && !(is(link, 'or') && followsPause(noun)) && noun,
+    ],
+    // "The number of" a client is for calling them.
+    [
+      ['ask.count hash', 'from?'],
+      ({ first }, _, { after }) =>
+        tokens[first].word.startsWith('num') &&
+        after?.matches?.every(({ kind }) => kind === 'client') &&
+        !has('noun verb is of period') && { tag: 'field.phone' },
+    ],
     [['degree'], (more) => ({ tag: has('or versus') ? 'versus' : `rank.${nameOf(more)}` })],
     [['them'], (_, { before }) => ({ tag: is(before, takesAPerson) ? 'they' : 'those' })],
     [

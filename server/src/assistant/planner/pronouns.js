@@ -7,7 +7,7 @@ export const PARTIES = 'who noun.clients noun.suppliers';
 export const OURS = 'we us our';
 // "The invoices" are those that were being talked about.
 const DEFINITE = /\b(the|die|los|las|les) (\p{L}+ )?$/iu;
-const UNSPOKEN = { first: -1, last: -1, typed: '' };
+export const UNSPOKEN = { first: -1, last: -1, typed: '' };
 
 export const clientIn = ({ party, plans } = {}) =>
   party ?? plans?.[0].refs.find(({ kind, excluded }) => kind === 'client' && !excluded);
@@ -36,12 +36,15 @@ export function hasLoosePronoun(list) {
 export const countsUnnamed = (list) =>
   has(list, 'ask.count') && !has(list, 'noun name who which soft.things of.hours of.qty of.often of.daysToPay');
 
+// "How many invoices is that?"
+export const endsOnThat = (list) => is(list.at(-1), 'that') && has(list, ASKING);
+
 // A question that says in so many words that it goes on from the last.
 export const pointsBack = (list) =>
   hasLoosePronoun(list) ||
   countsUnnamed(list) ||
   (has(list, 'soft.among') && !has(list, 'noun name who unit')) ||
-  (is(list.at(-1), 'that') && has(list, ASKING)) ||
+  endsOnThat(list) ||
   (is(list.at(-1), 'only') && !has(list, 'verb')) ||
   (is(list[0], 'only except per by in to for from') && list[0].first === 0 && !has(list, ASKING)) ||
   (is(list[0], 'follow and') && !(has(list, ASKING) && has(list, OURS) && has(list, 'noun verb')));

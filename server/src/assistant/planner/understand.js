@@ -3,9 +3,10 @@ import { nameFinder } from '../query/directories.js';
 import { withoutAside } from './asides.js';
 import { has, is } from './clues.js';
 import { inConversation, torn } from './conversation.js';
+import { afterOpenChoice, LEADS_IN } from './fragments.js';
 import { intentOf } from './intents.js';
 import { withMention } from './mentions.js';
-import { clientIn, hasLoosePronoun, pointsBack, withImpliedThey, withPlace } from './pronouns.js';
+import { clientIn, hasLoosePronoun, pointsBack, UNSPOKEN, withImpliedThey, withPlace } from './pronouns.js';
 import { readQuestion, settingOf } from './read.js';
 import { plansOf } from './split.js';
 import { wordsOf } from './tokens.js';
@@ -24,9 +25,17 @@ function aboutLastDocument(clues, setting) {
   const isOwn = clues.some((it) => is(it, 'name document rank period ask.count') || (is(it, 'noun') && !it.singular));
   // A list that happens to hold one document is still narrowed as a list.
   const isSingledOut = !last.subject || last.limit === 1;
-  const leans = has(clues, 'soft.it that those')
-    ? (isSingledOut || !has(clues, 'is')) && !(last.subject && has(clues, 'those') && !has(clues, 'is verb'))
-    : isSingledOut && !has(clues, `we us our they is.overdue follow and ${last.subject ? 'noun verb' : ''}`);
+  // In German and French an invoice is a "she".
+  const isShe =
+    !last.subject &&
+    has(clues, 'they') &&
+    has(clues, 'tense.past') &&
+    has(clues, 'ask.sum') &&
+    !has(clues, 'noun verb is of');
+  const leans =
+    isShe || has(clues, 'soft.it that those')
+      ? (isSingledOut || !has(clues, 'is')) && !(last.subject && has(clues, 'those') && !has(clues, 'is verb'))
+      : isSingledOut && !has(clues, `we us our they is.overdue follow and ${last.subject ? 'noun verb' : ''}`);
   return leans && !isOwn && intentOf([document, ...clues], setting);
 }
 
@@ -56,13 +65,18 @@ function meaningOf(spoken, given) {
   const intent = leaning || intentOf(clues, setting);
   // A bare period or name is a briefing, and no words at all ask for help, unless they go on from the last plan.
   const isBare = ['overview', 'brief'].includes(intent?.intent) && !has(clues, 'brief field attention is.email where');
-  const goesOn = isBare && earlier?.plans?.[0].subject && has(clues, 'period follow and for to from only');
+  const isAdrift = earlier?.isUnanswered && pointsBack(clues);
+  const goesOn = isBare && (isAdrift || earlier?.plans?.[0].subject) && has(clues, `period ${LEADS_IN}`);
   const isSwapped = isBare && intent.client && earlier?.field && has(clues, 'follow and');
-  if (intent && !goesOn) return { ...intent, ...(isSwapped && { field: earlier.field }), clues };
+  // A name by itself may also be meant for the last plan, which is then one tap away.
+  const isLoneName = isBare && intent.client && !goesOn && earlier?.plans?.[0].subject;
+  const carried = isLoneName && queryOf([{ ...UNSPOKEN, tag: 'follow' }, ...clues], setting);
+  if (intent && !goesOn)
+    return { ...(carried?.plans && { near: [carried] }), ...intent, ...(isSwapped && { field: earlier.field }), clues };
   const read = queryOf(clues, setting);
   // What goes on from a refused question is about the same data.
   if (!read.plans && earlier?.isRefused && pointsBack(clues)) return { intent: 'refused', clues };
-  if (!read.plans && intent && !has(clues, 'period')) return { ...intent, clues };
+  if (!read.plans && intent && !isAdrift && !has(clues, 'period')) return { ...intent, clues };
   return { intent: read.plans ? 'query' : 'unclear', ...read, clues };
 }
 
@@ -131,6 +145,9 @@ export async function understand(ctx, { question, chosenIds = [] }, earlier) {
   const readings = await read(question);
   const picked = earlier?.choice && chosenIds.length === 0 && pickedBy(question, readings[0], earlier.choice);
   if (picked && !has(readings[0], 'noun verb is')) return withSettledNames(picked, { ...setting, earlier: settled });
+  const reopened = earlier?.choice && afterOpenChoice(readings[0], earlier.choice);
+  const resumed = reopened && withSettledNames(reopened, { ...setting, earlier: settled });
+  if (resumed && isUnderstood(resumed) && resumed.intent !== 'write') return resumed;
   const entire = await bestOf(ctx, readings, setting);
   const rest = !['write', 'guide'].includes(entire.intent) && (await withoutAside(ctx, question, readings[0]));
   if (!rest) return entire;

@@ -73,6 +73,7 @@ export const grammar = {
     exported, imported, busy, match, quota(s), retained, count(y/ies), weight, load(s), filled, involved, stated,
     deleted, edited, slower, faster, quicker`,
   'soft.everyone': `{across|for|from|of} {all|every} [our|my|the] {client|clients|customer|customers}, company wide,
+    all [our|my|the] {clients|customers} again, {everyone|everybody} again, back to {everyone|all clients|all customers},
     {for|across} {everyone|everybody}, {the|our|my} {whole|entire} {business|company|firm}`,
   asOf: 'as {of|at} [the] [end of], at [the] {end|close} of',
   them: 'them, em',

@@ -1,0 +1,41 @@
+import { whole } from '../query/calendar.js';
+import { has, is, without } from './clues.js';
+import { PARTIES, UNSPOKEN } from './pronouns.js';
+
+// Questions of a few words, which say too little to show whether they go on from the last.
+export const LEADS_IN = 'follow and for to from with by in on only';
+
+// "Which invoices?" and "how many bills" name records and say nothing about them.
+export const namesOnlyRecords = (list) =>
+  has(list, 'noun') &&
+  !has(list, PARTIES) &&
+  without(list, `noun side which ask.count ask.list those that ${has(list, 'those that') ? 'tense' : ''}`).length === 0;
+
+// The question as it would go on from the last plan, where its own words do not say so.
+export function spelledOut(list, { refs, periods: [period] }) {
+  const [clue, ...more] = without(list, `side ${LEADS_IN}`);
+  if (!clue || more.length > 0) return undefined;
+  // "All customers", after one of them.
+  if (is(clue, 'noun.clients noun.suppliers') && clue.first === 1 && list[0] === clue && !clue.singular)
+    return refs.some(({ kind }) => kind === 'client') ? [{ ...clue, tag: 'soft.everyone' }] : undefined;
+  // "Next quarter", after one that is over.
+  const unit = clue.isAhead && clue.value.unit;
+  return unit && period?.from ? [{ ...clue, isAhead: false, value: whole(period.from, unit, 1) }] : undefined;
+}
+
+// What follows "which one do you mean?" goes on from the question that is still open, and not from an older answer.
+export function afterOpenChoice(list, { clues: open }) {
+  const unsettled = open.find((it) => it.matches?.length > 1);
+  if (!unsettled) return undefined;
+  const [name, ...more] = without(list, LEADS_IN);
+  if (name?.matches && more.length === 0 && list.length > 1) {
+    const isAlike = name.matches.some(({ kind }) => kind === unsettled.matches[0].kind);
+    const { first, last, start } = unsettled;
+    return isAlike ? open.with(open.indexOf(unsettled), { ...name, first, last, start }) : undefined;
+  }
+  if (has(list, 'name document') || !has(list, 'they field')) return undefined;
+  const at = list.findIndex((it) => is(it, 'they'));
+  const { first, last, start } = list[at] ?? UNSPOKEN;
+  const named = { ...unsettled, first, last, start };
+  return at < 0 ? [...list, named] : list.with(at, named);
+}
