@@ -1,4 +1,5 @@
 import { sideOf } from '../documents.js';
+import { merged } from '../merged.js';
 import { percentOf } from '../money.js';
 import { isCarried, isCounted, isHeading } from './line.js';
 import { withOnePackage } from './packages.js';
@@ -51,7 +52,7 @@ export function priceDocument(givenLines, document = {}) {
   }
 
   const lines = typedLines.map((typed, at) => {
-    const line = { ...typed, ...figuresOf(typed, at) };
+    const line = merged(typed, figuresOf(typed, at));
     return Object.assign(line, { taxRate: rateOf(line.taxes), taxIds: line.taxes.flatMap(({ id }) => id ?? []) });
   });
   return { lines, ...summaryOf(lines) };

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { merged } from '../merged.js';
 import { roundToMinor, sumOf } from '../money.js';
 import { rateOf, taxKeyOf } from './taxes.js';
 
@@ -46,7 +47,7 @@ export function taxing({ pricesIncludeTax, taxRounding }) {
     const taxes = lineTaxes.map((it) => {
       const times = Big(charge).times(it.rate);
       const exact = pricesIncludeTax ? times.div(Big(100).plus(rateOf(lineTaxes))) : times.times('0.01');
-      return { ...it, amount: rounded(exact, it) };
+      return merged(it, { amount: rounded(exact, it) });
     });
     const tax = sumOf(taxes, 'amount');
     return { amount: pricesIncludeTax ? charge - tax : charge, tax, taxes };

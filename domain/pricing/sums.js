@@ -1,3 +1,4 @@
+import { merged } from '../merged.js';
 import { sumOf } from '../money.js';
 import { isCounted } from './line.js';
 import { taxKeyOf } from './taxes.js';
@@ -17,7 +18,7 @@ export function taxesOf(lines) {
   for (const line of lines.filter(isCounted)) {
     line.taxes.forEach((tax, at) => {
       const key = taxKeyOf(tax);
-      if (!byKey.has(key)) byKey.set(key, { ...tax, key, base: 0, net: 0, amount: 0, unrecoverable: 0 });
+      if (!byKey.has(key)) byKey.set(key, merged(tax, { key, base: 0, net: 0, amount: 0, unrecoverable: 0 }));
       const sum = byKey.get(key);
       sum.base += line.amount;
       sum.amount += tax.amount;
@@ -29,7 +30,7 @@ export function taxesOf(lines) {
 }
 
 export function summaryOf(lines) {
-  return { ...sumLines(lines), discountTotal: sumOf(lines, 'discountShare'), taxes: taxesOf(lines) };
+  return merged(sumLines(lines), { discountTotal: sumOf(lines, 'discountShare'), taxes: taxesOf(lines) });
 }
 
 // The figures of `line` with those of `other`, which has the same taxes, added `times` times.

@@ -1,4 +1,5 @@
 import { PostgresQueryCompiler, SqliteQueryCompiler } from 'kysely';
+import { merged } from '#domain/merged.js';
 
 // Objects and arrays are stored as JSON on both databases.
 export const storedForm = (value) => (typeof value === 'object' && value !== null ? JSON.stringify(value) : value);
@@ -17,7 +18,7 @@ export class SqliteCompiler extends withJsonValues(SqliteQueryCompiler) {
 
   compileQuery(...query) {
     this.#searches = [];
-    return { ...super.compileQuery(...query), searches: this.#searches };
+    return merged(super.compileQuery(...query), { searches: this.#searches });
   }
 
   // SQLite plans a statement again each time that a value is bound to its limit.

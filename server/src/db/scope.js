@@ -1,6 +1,7 @@
 import { sql, SqliteAdapter } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { LIMITS } from '#domain/limits.js';
+import { merged } from '#domain/merged.js';
 import { conflict, notFound } from '../errors.js';
 import { foreignKeysOf } from './foreignKeys.js';
 import { runPrecompiled } from './precompiled.js';
@@ -139,7 +140,7 @@ export class ScopedDb {
     const build = (db, { id, ...values }) => db.updateTable(table).set(values).where('id', '=', id).returningAll();
     const [updated] = await this.#cached(
       `update ${table}`,
-      { ...changes, id: row.id, version: row.version && row.version + 1 },
+      merged(changes, { id: row.id, version: row.version && row.version + 1 }),
       build,
     );
     if (!updated) throw notFound();
@@ -177,7 +178,7 @@ export class ScopedDb {
   // Adds `amounts` to the row with this key, making the row with `initial` too if it is new. Answers the totals.
   async accumulate(table, key, amounts, initial) {
     const keyColumns = ['workspaceId', ...Object.keys(key)];
-    const values = { ...key, ...amounts, ...initial };
+    const values = merged(key, amounts, initial);
     const totals = await this.#cached(`accumulate ${table} ${Object.keys(amounts)}`, values, (db, slots) =>
       db
         .insertInto(table, slots)
@@ -189,7 +190,7 @@ export class ScopedDb {
   }
 
   async increment(table, id, amounts) {
-    const totals = await this.#cached(`increment ${table}`, { ...amounts, id }, (db, values) =>
+    const totals = await this.#cached(`increment ${table}`, merged(amounts, { id }), (db, values) =>
       db
         .updateTable(table)
         .set(sums(table, amounts, values))

@@ -1,4 +1,5 @@
 import { addSeconds } from '#domain/dates.js';
+import { merged } from '#domain/merged.js';
 import { digest } from '../config/secret.js';
 import { readKey, readKeyOfAccount, storeKey } from '../db/idempotencyKeys.js';
 import { conflict, invalid } from '../errors.js';
@@ -27,7 +28,8 @@ export async function earlierAnswer(db, { userId, key, fingerprint }, accountId)
   return earlier;
 }
 
-export const rememberAnswer = (db, claim, answer) => storeKey(db, { ...claim, answer: JSON.stringify(answer ?? null) });
+export const rememberAnswer = (db, claim, answer) =>
+  storeKey(db, merged(claim, { answer: JSON.stringify(answer ?? null) }));
 
 // For a caller who lost an answer, and must learn what became of the write without repeating it.
 export async function describeKey(ctx, { key }) {

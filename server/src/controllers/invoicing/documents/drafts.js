@@ -1,5 +1,6 @@
 import { addDays } from '#domain/dates.js';
 import { areaOf, isReturn, returnsInvoice, usualNotesOf, usualTermsOf } from '#domain/documents.js';
+import { merged } from '#domain/merged.js';
 import { pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
 import { invalid } from '#server/errors.js';
 import { attachUpload, findActive } from '../../workspace/index.js';
@@ -41,24 +42,26 @@ export async function checkChoices(ctx, input, before = {}) {
 // Every new document starts here, whatever made it.
 export async function insertDraft(ctx, party, fields, preparedLines) {
   const options = optionsAfter(usualPricing(ctx.workspace, fields), fields);
-  const { lines: pricedLines, totals } = priceToSave({ ...fields, ...options }, preparedLines);
+  const { lines: pricedLines, totals } = priceToSave(merged(fields, options), preparedLines);
   const terms = exchangeTermsOf(ctx, fields);
-  const baseFigures = baseFiguresOf(ctx, { ...terms, ...totals });
-  const values = {
-    ...fields,
-    ...terms,
-    ...baseFigures,
-    baseBalance: baseFigures.baseTotal,
-    ...datesOf(ctx, party, fields),
-    ...options,
-    ...totals,
-    balance: totals.total,
-    number: await numberForDraft(ctx, fields.type),
-    partyId: party.id,
-    partyName: party.name,
-    createdById: ctx.user?.id ?? null,
-  };
-  const draft = await ctx.db.create('documents', { ...values, searchText: documentSearchText(values) });
+  const baseFigures = baseFiguresOf(ctx, merged(terms, totals));
+  const values = merged(
+    fields,
+    terms,
+    baseFigures,
+    { baseBalance: baseFigures.baseTotal },
+    datesOf(ctx, party, fields),
+    options,
+    totals,
+    {
+      balance: totals.total,
+      number: await numberForDraft(ctx, fields.type),
+      partyId: party.id,
+      partyName: party.name,
+      createdById: ctx.user?.id ?? null,
+    },
+  );
+  const draft = await ctx.db.create('documents', merged(values, { searchText: documentSearchText(values) }));
   const lines = await insertLines(ctx, draft.id, pricedLines);
   ctx.audit('create', 'document', draft, { module: areaOf(draft) });
   return presentDocument(ctx, draft, lines);
@@ -70,12 +73,12 @@ export async function createDocument(ctx, { lines, restock, files, ...fields }) 
   await checkChoices(ctx, fields);
   const notes = fields.notes ?? usualNotesOf(fields, ctx.workspace);
   const currency = fields.currency ?? party.currency ?? ctx.workspace.currency;
-  const terms = await typedTermsOf(ctx, { ...fields, currency });
+  const terms = await typedTermsOf(ctx, merged(fields, { currency }));
   const draft = await insertDraft(
     ctx,
     party,
-    { ...fields, ...terms, notes, ...(isReturn(fields) && { restock }) },
-    await prepareLines(ctx, { ...fields, party }, lines),
+    merged(fields, terms, { notes }, isReturn(fields) && { restock }),
+    await prepareLines(ctx, merged(fields, { party }), lines),
   );
   if (files?.length) draft.files = await saveFiles(ctx, draft, files);
   await warnOfDuplicates(ctx, draft);

@@ -1,4 +1,5 @@
 import { areaOf, daysOverdue, isExpired, isInvoice, isIssued, TYPE_NAMES } from '#domain/documents.js';
+import { merged } from '#domain/merged.js';
 import { summaryOf } from '#domain/pricing/index.js';
 import { conflict } from '#server/errors.js';
 import { linesOf } from '../../books/index.js';
@@ -43,5 +44,5 @@ export async function presentDocument(ctx, document, lines) {
   const leavesStock = document.status === 'draft' && (await amendsUncountedInvoice(ctx, document));
   const instalments = await instalmentsOf(ctx, document);
   const parts = document.type === 'proposal' && (await proposalPartsOf(ctx, document));
-  return withDerived(ctx, { ...document, ...parts, instalments, lines: shown, taxes, discountTotal, leavesStock });
+  return withDerived(ctx, merged(document, parts, { instalments, lines: shown, taxes, discountTotal, leavesStock }));
 }

@@ -1,3 +1,4 @@
+import { merged } from '#domain/merged.js';
 import { BLANK_LINE, isHeading, typedPartOf } from '#domain/pricing/index.js';
 import { keepsStock } from '#domain/stock.js';
 import { newId } from '#server/db/scope.js';
@@ -39,7 +40,7 @@ export function keepingFigures(line, carriedLines) {
 export async function prepareLines(ctx, { type, party, savedLines = [] }, typedLines) {
   const credit = typedLines.findIndex(({ kind }) => kind === 'credit');
   if (credit >= 0) throw invalid({ [`lines[${credit}].kind`]: 'choice' });
-  const lines = typedLines.map((line) => (isHeading(line) ? headingOf(line) : { ...line, kind: 'item' }));
+  const lines = typedLines.map((line) => (isHeading(line) ? headingOf(line) : merged(line, { kind: 'item' })));
   const items = await itemsOn(ctx, lines);
   checkLineItems(lines, items);
   const taxesFor = await taxFinder(ctx, lines, { party, items, savedLines });
@@ -50,8 +51,7 @@ export async function prepareLines(ctx, { type, party, savedLines = [] }, typedL
       items.get(line.itemId),
       type === 'proposal' && Boolean(line.optional || line.packageName),
     ];
-    const prepared = {
-      ...typedPartOf(line),
+    const prepared = merged(typedPartOf(line), {
       id: freeIds.delete(line.id) ? line.id : undefined,
       description: line.description || item.name,
       unit: line.unit ?? item?.unit ?? '',
@@ -60,19 +60,16 @@ export async function prepareLines(ctx, { type, party, savedLines = [] }, typedL
       packageName: (type === 'proposal' && line.packageName) || '',
       sourceLineId: null,
       taxes: taxesFor(line, index),
-    };
+    });
     return keepingFigures(prepared, stated.get(prepared.id) ?? []);
   });
 }
 
 async function storeLines(ctx, documentId, pricedLines, idOf) {
   // What a copied line was worth in the books belongs to its original.
-  const rows = pricedLines.map(({ baseAmount: _amount, baseTax: _tax, baseTaxes: _taxes, ...line }, position) => ({
-    ...line,
-    id: idOf(line),
-    documentId,
-    position,
-  }));
+  const rows = pricedLines.map(({ baseAmount: _amount, baseTax: _tax, baseTaxes: _taxes, ...line }, position) =>
+    merged(line, { id: idOf(line), documentId, position }),
+  );
   await ctx.db.insertMany('documentLines', rows);
   return rows;
 }

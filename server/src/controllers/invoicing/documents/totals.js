@@ -1,5 +1,6 @@
 import { sideOf } from '#domain/documents.js';
 import { LIMITS } from '#domain/limits.js';
+import { merged } from '#domain/merged.js';
 import { sumOf } from '#domain/money.js';
 import {
   isHeading,
@@ -16,7 +17,7 @@ export function optionsAfter(before, changes) {
   const { discountPercent, discountAmount } = changes;
   if (discountPercent && discountAmount) throw invalid({ discountAmount: 'documents:oneDiscount' });
   const replaced = (discountPercent || discountAmount) && { discountPercent: 0, discountAmount: 0 };
-  return pricingOptionsOf({ ...before, ...replaced, ...changes });
+  return pricingOptionsOf(merged(before, replaced, changes));
 }
 
 // The columns of a document that follow from its priced lines.
@@ -25,7 +26,9 @@ export function totalsOf(document, pricedLines) {
   const figures = [...pricedLines.flatMap((line) => [line.amount, line.lineTotal]), ...Object.values(totals)];
   if (figures.some((amount) => Math.abs(amount) > LIMITS.amount)) throw invalid({ lines: 'tooLarge' });
   if (totals.total < 0) throw invalid({ lines: 'negativeTotal' });
-  return { ...totals, taxExpense: sideOf(document) === 'purchases' ? sumOf(taxesOf(pricedLines), 'unrecoverable') : 0 };
+  return merged(totals, {
+    taxExpense: sideOf(document) === 'purchases' ? sumOf(taxesOf(pricedLines), 'unrecoverable') : 0,
+  });
 }
 
 // Prices what is about to be saved, and refuses what cannot be: { lines, totals }.

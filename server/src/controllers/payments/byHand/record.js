@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { todayIn } from '#domain/dates.js';
 import { sideOf } from '#domain/documents.js';
 import { rateBetween, worthOnInvoice } from '#domain/exchange.js';
+import { merged } from '#domain/merged.js';
 import { invalid } from '#server/errors.js';
 import { findActive } from '../../workspace/index.js';
 import { recordEvent, findIssuedInvoice } from '../../invoicing/index.js';
@@ -26,15 +27,16 @@ export function checkBaseAmount(ctx, { currency, amount, baseAmount }) {
 async function bookPayment(ctx, input, { partyId, side, invoice, label }) {
   if (input.bankAccountId) await findActive(ctx, 'bankAccounts', input.bankAccountId, 'bankAccountId');
   checkBaseAmount(ctx, input);
-  const payment = await ctx.db.create('payments', {
-    ...input,
-    ...timingOf(ctx, input, invoice),
-    documentId: invoice?.id,
-    partyId,
-    side,
-    status: 'succeeded',
-    ownWords: ownWordsOf(input),
-  });
+  const payment = await ctx.db.create(
+    'payments',
+    merged(input, timingOf(ctx, input, invoice), {
+      documentId: invoice?.id,
+      partyId,
+      side,
+      status: 'succeeded',
+      ownWords: ownWordsOf(input),
+    }),
+  );
   const { amount, currency, date, at, bankAccountId } = payment;
   await postEntry(ctx, {
     ...{ kind: 'payment', partyId, side, currency, date, bankAccountId },
@@ -46,13 +48,13 @@ async function bookPayment(ctx, input, { partyId, side, invoice, label }) {
   if (invoice) await recordEvent(ctx, invoice, 'payment', { amount, at, relatedId: payment.id });
   await ctx.publish('payment.recorded', payment);
   ctx.audit('create', 'payment', payment, { label, changes: { amount: [null, amount] } });
-  return { ...payment, exchangeGain: await exchangeGainOf(ctx, payment) };
+  return merged(payment, { exchangeGain: await exchangeGainOf(ctx, payment) });
 }
 
 export async function recordPayment(ctx, { id, ...input }) {
   const invoice = await findIssuedInvoice(ctx, id);
   const baseAmount = input.baseAmount ?? worthOnInvoice(input.amount, invoice, ctx.workspace.currency);
-  const payment = { ...input, currency: invoice.currency, baseAmount };
+  const payment = merged(input, { currency: invoice.currency, baseAmount });
   return bookPayment(ctx, payment, { partyId: invoice.partyId, side: sideOf(invoice), invoice, label: invoice.number });
 }
 
