@@ -7,7 +7,7 @@ async function administer(statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-async function createDatabase(name, template) {
+export async function createDatabase(name, template) {
   await administer(`create database ${name} template ${template || 'default'}`);
   return Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href;
 }

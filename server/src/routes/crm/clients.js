@@ -1,6 +1,6 @@
 import { AREAS } from '#domain/permissions.js';
 import { CLIENT_FILTERS, clientSchema } from '#domain/schemas/clients.js';
-import { byId, choice, id, listOf, object, text, uploadUrl, sorting } from '#domain/schemas/fields.js';
+import { byId, choice, id, listOf, object, text, uploadUrl } from '#domain/schemas/fields.js';
 import * as crm from '#server/controllers/crm/index.js';
 import { anyStaff, staff } from '#server/pipeline/access.js';
 import { create, get, remove } from '#server/pipeline/declare.js';
