@@ -73,6 +73,8 @@ test('lines, returned units and clients who were never late are not taken for th
   assert.match(charged.headline, /2 × \$80\.00/);
   assert.equal((await resultOf('How many lamps were returned?')).quantity, 3);
   assert.deepEqual(labelsOf((await resultOf('Who has never paid late?')).rows), ['Copper Kettle']);
+  const again = await owner.post('/assistant', { question: 'Who has never paid late?' });
+  assert.deepEqual(labelsOf(again.result.rows), ['Copper Kettle']);
 });
 
 test('every chip can be removed or changed, and the next question goes on from the change', async () => {

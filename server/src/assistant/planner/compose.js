@@ -60,7 +60,9 @@ function asUsualTimeToPay(clues, plan) {
 // "Who has never paid late" are those who have paid, and are not late now either.
 function asNeverLate(plan) {
   if (!plan.without || plan.groupBy !== 'client' || plan.states.join() !== 'paidLate') return plan;
-  return planOf({ ...plan, without: false, states: ['paid'], also: { ...plan, states: ['everLate'] } });
+  // Asked again, the plan carries this same condition, and within itself it would cancel out.
+  const also = { ...plan, states: ['everLate'], also: undefined };
+  return planOf({ ...plan, without: false, states: ['paid'], also });
 }
 
 // Reads the conditions of a question onto one subject. The plan stands only if `leftover` is empty.
