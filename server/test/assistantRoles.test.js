@@ -61,7 +61,12 @@ function knownThrough(area) {
       ...valuesOf(facts.interactions, 'note'),
     ],
     inventory: [...valuesOf(facts.items, 'name', 'sku'), ...valuesOf(facts.stockLevels, 'warehouseName')],
-    banking: [...valuesOf(facts.accounts, 'name'), ...valuesOf(facts.accounts, 'balance').map(dollars)],
+    banking: [
+      ...valuesOf(facts.accounts, 'name'),
+      ...valuesOf(facts.accounts, 'balance').map(dollars),
+      // A statement names who paid, in the bank's own words.
+      ...valuesOf(facts.bankLines, 'counterparty'),
+    ],
     helpdesk: valuesOf(facts.tickets, 'subject', 'partyName', 'categoryName'),
     hr: valuesOf(facts.employees, 'name', 'jobTitle', 'phone'),
   };
@@ -93,6 +98,7 @@ const plans = [...wordingsByPlan.values()];
 // To a role that may not see a record, its name is an unknown word, and declining is the right answer.
 const names = [facts.clients, facts.items, facts.accounts, facts.employees].flatMap((rows) => valuesOf(rows, 'name'));
 names.push(...valuesOf(facts.documents, 'partyName'), ...valuesOf(facts.stockLevels, 'warehouseName'));
+names.push(...facts.clients.flatMap(({ tags }) => tags));
 function namesRecord(at) {
   const { kind, reading, headline } = ownersAnswers[at];
   return kind === 'choice' || names.some((name) => `${headline} ${reading}`.includes(name));
@@ -148,6 +154,15 @@ async function assertNoLeak(caller) {
   assert.deepEqual(untried, [], 'plans that were declined in every wording');
 }
 
+// Every role finishes before any failure is told, so that one run shows them all.
+async function assertNoLeaks(callers) {
+  const outcomes = await Promise.allSettled(callers.map(assertNoLeak));
+  assert.deepEqual(
+    outcomes.flatMap(({ reason }) => reason?.stack ?? []),
+    [],
+  );
+}
+
 test('the demo enters a year of business whose stored figures all verify', async () => {
   assert.deepEqual(await verify(demo.database), []);
   const { revenueThisMonth, unpaidTotal } = await owner.get('/dashboard');
@@ -162,13 +177,12 @@ test('the questions written with the planner are all answered exactly', () => {
 });
 
 test('no question leaks to any of the demo’s roles, in the answer or in what the model is sent', async () => {
-  await Promise.all(Object.values(demoStaff).map(assertNoLeak));
+  await assertNoLeaks(Object.values(demoStaff));
 });
 
 test('nor to a role that may view a single area', ON_SQLITE_ONLY, async () => {
-  await Promise.all(
-    DATA_AREAS.map((area) => newStaff(owner, { assistant: 'view', [area]: 'view' }).then(assertNoLeak)),
-  );
+  const callers = DATA_AREAS.map((area) => newStaff(owner, { assistant: 'view', [area]: 'view' }));
+  await assertNoLeaks(await Promise.all(callers));
 });
 
 test('a role that may view nothing gets the answers of an empty workspace', async () => {
