@@ -23,7 +23,7 @@ async function editor(page, api) {
 
 async function assistant(page) {
   await page.goto(`/assistant?question=${encodeURIComponent('Who owes us the most?')}`);
-  await shown(page, /^Read as/).waitFor();
+  await page.getByRole('group', { name: 'Answer' }).waitFor();
 }
 
 export const WIDE = ['wide'];

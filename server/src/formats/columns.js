@@ -14,7 +14,7 @@ export const COUNT_FIELDS = names(`reportCount refusedWith seq unread
   secondsToFirstReply seq size stock unread`);
 
 // A payment's refunds are a list of records, and its `refunded` column has their sum.
-const LEFT_OUT = names('chips examples nextSerials plan refunds steps version workspaceId');
+const LEFT_OUT = names('chips duePart examples nextSerials plan refunds steps version workspaceId');
 // Only for a firm that has used another currency.
 const OF_CURRENCIES = names('currency exchangeRate baseAmount baseBalance baseTotal billedIn billedAmount billedTotal');
 const NAMED_CHOICES = ['type', 'status', 'method'];

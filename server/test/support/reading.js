@@ -10,7 +10,7 @@ export async function read(kind, content, options, currency = 'USD') {
     language: 'en',
     currency,
     today: '2027-04-15',
-    options: { ...options, prefixes },
+    options: { ...options, prefixes, customFields: [] },
   });
   const [records, errors, notices] = [batches.records, batches.errors, batches.notices].map((it) =>
     it.flatMap((batch) => JSON.parse(batch)),
