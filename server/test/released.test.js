@@ -2,15 +2,16 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { describe, test } from 'node:test';
+import { after, describe, test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import pg from 'pg';
 import { sqliteFileIn } from '#server/db/sqlite.js';
 import { verify } from '#server/verify/verify.js';
 import { callerAt, signedIn } from './support/caller.js';
+import { scratchDatabase } from './support/databases.js';
 import { linkFor, standingOf, startPayingServer } from './support/payments.js';
 import { NO_PDF_READER, textOf } from './support/pdf.js';
-import { scratchInstallation } from './support/process.js';
+import { scratchFolder } from './support/process.js';
 import { visit } from './support/proposals.js';
 import { addIssued, line } from './support/records.js';
 
@@ -57,9 +58,12 @@ function corrected(key, value) {
 
 const engine = process.env.TEST_DATABASE_URL ? 'postgres' : 'sqlite';
 const recording = JSON.parse(gunzipSync(fs.readFileSync(path.join(RELEASE, `${engine}.json.gz`))), corrected);
-const env = await scratchInstallation();
+const database = await scratchDatabase();
+const env = { DATA_DIR: await scratchFolder(), ...database.env };
 await layOut(recording, env);
 const { server, stripe, paypal } = await startPayingServer({ env, now: recording.now });
+// Only once the server has stopped, which it cannot do cleanly without its database.
+after(database.drop);
 
 describe('the data of release 1', async () => {
   const owner = await signedIn(server.url, recording.owner);
