@@ -1,4 +1,4 @@
-import { button, shown } from '../support/controls.js';
+import { button } from '../support/controls.js';
 
 const first = async (api, list) => (await api.get(list)).items[0];
 const INVOICE = '/documents?type=salesInvoice&overdue=true';
