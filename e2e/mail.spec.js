@@ -74,7 +74,7 @@ withMail('reminders are set up, paused and sent by hand', async ({ page, api, in
   await button(page, 'Confirm').click();
   await expect
     .poll(() => api.get('/reminder-settings'))
-    .toEqual({ enabled: true, steps: [-3, 3, 30, 60], stepOptions: [] });
+    .toEqual({ enabled: true, steps: [-3, 3, 30, 60], stepOptions: [], remindsOfProposals: false });
   await expectAccessible(page);
 
   await button(page, 'Back').click();
