@@ -26,9 +26,15 @@ async function assistant(page) {
   await page.getByRole('group', { name: 'Answer' }).waitFor();
 }
 
+async function printed(page, api) {
+  const { url } = await api.post(`/documents/${(await first(api, INVOICE)).id}/share-link`, {});
+  return (await page.request.get(`${url}/pdf`)).body();
+}
+
 export const WIDE = ['wide'];
 
 // A picture's name in docs/images, and how to reach it as the demo's owner: (page, api).
+// One that answers a PDF gets a picture of its first page.
 export const PICTURES = {
   home: screen('/'),
   invoices: screen('/documents?type=salesInvoice'),
@@ -47,4 +53,5 @@ export const PICTURES = {
   assistant,
   'shared-page': sharedPage,
   editor,
+  pdf: printed,
 };

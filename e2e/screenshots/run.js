@@ -1,4 +1,5 @@
 // Retakes the docs' pictures from a fresh demo: all of them, or those that are named.
+import { execFileSync } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -17,9 +18,11 @@ if (unknown.length > 0) throw new Error(`Not in pictures.js: ${unknown.join(', '
 async function takeAll({ owner, api, pageOf, shot }) {
   for (const name of names) {
     const page = await pageOf(owner, WIDE.includes(name) ? WINDOW : {});
-    await PICTURES[name](page, api);
+    const path = join(ROOT, 'docs/images', name);
+    const input = await PICTURES[name](page, api);
     await page.waitForLoadState('networkidle');
-    await shot(join(ROOT, 'docs/images', `${name}.png`), page);
+    if (Buffer.isBuffer(input)) execFileSync('pdftoppm', ['-png', '-singlefile', '-r', '80', '-', path], { input });
+    else await shot(`${path}.png`, page);
     await page.context().close();
     console.log(name);
   }
