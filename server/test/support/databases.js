@@ -1,4 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
+import { migrate } from '#server/db/migrate.js';
+import { openDatabase } from '#server/db/open.js';
+import { sqliteFileIn } from '#server/db/sqlite.js';
 
 async function administer(statement) {
   const { default: pg } = await import('pg');
@@ -18,6 +22,22 @@ export async function scratchDatabase({ template } = {}) {
   const name = `test_${randomBytes(8).toString('hex')}`;
   const url = await createDatabase(name, template);
   return { env: { DATABASE_URL: url }, drop: () => administer(`drop database ${name} with (force)`) };
+}
+
+export async function migrateAlone(config) {
+  const database = await openDatabase(config, console);
+  await migrate(database);
+  await database.close();
+}
+
+let migratedFile;
+
+// Migrating costs more than most tests, so a process does it once, and its later servers start from a copy.
+export async function migratedDatabase(dataDir) {
+  if (process.env.TEST_DATABASE_URL) return scratchDatabase({ template: process.env.TEST_DATABASE_TEMPLATE });
+  migratedFile ??= migrateAlone({ dataDir }).then(() => readFile(sqliteFileIn(dataDir)));
+  await writeFile(sqliteFileIn(dataDir), await migratedFile, { mode: 0o600 });
+  return scratchDatabase();
 }
 
 // Options for a long test of code that does not depend on the database.

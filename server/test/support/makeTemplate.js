@@ -1,8 +1,4 @@
 // Migrates the PostgreSQL database that test servers start from a copy of.
-import { migrate } from '#server/db/migrate.js';
-import { openDatabase } from '#server/db/open.js';
-import { createDatabase } from './databases.js';
+import { createDatabase, migrateAlone } from './databases.js';
 
-const database = await openDatabase({ databaseUrl: await createDatabase(process.env.TEST_DATABASE_TEMPLATE) }, console);
-await migrate(database);
-await database.close();
+await migrateAlone({ databaseUrl: await createDatabase(process.env.TEST_DATABASE_TEMPLATE) });

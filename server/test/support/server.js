@@ -7,7 +7,7 @@ import bcrypt from 'bcryptjs';
 import { openInstallation } from '#server/installation/open.js';
 import { buildApp } from '../../app.js';
 import { callerAt, newOwner } from './caller.js';
-import { scratchDatabase } from './databases.js';
+import { migratedDatabase } from './databases.js';
 
 // bcrypt at its lowest cost, which needs no thread. Servers in a process of their own use the real one.
 const quickPasswords = {
@@ -17,7 +17,7 @@ const quickPasswords = {
 // The real server on a real database, stopped after the file or the test that started it. Jobs run only when asked.
 export async function startServer({ env, providers, now, atEnd = after } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'suite-test-'));
-  const scratch = await scratchDatabase({ template: process.env.TEST_DATABASE_TEMPLATE });
+  const scratch = await migratedDatabase(dataDir);
   const settings = { DATA_DIR: dataDir, RATE_LIMITS: 'off', LOG_LEVEL: 'error', ...scratch.env, ...env };
   let offset = now ? Date.parse(now) - Date.now() : 0;
   let app, url;
