@@ -2,6 +2,7 @@
 import { program } from 'commander';
 import dotenv from 'dotenv';
 import manifest from '../package.json' with { type: 'json' };
+import { preloadServer } from './preload.js';
 import { importAll } from './src/config/discover.js';
 
 dotenv.config({ quiet: true });
@@ -10,7 +11,7 @@ program.name(manifest.name).description(manifest.description).version(manifest.v
 program
   .command('start', { isDefault: true })
   .description('serve the app and the API')
-  .action(async () => void (await (await import('./serve.js')).serve(process.env)));
+  .action(async () => void (await preloadServer().serve(process.env)));
 
 for (const [, command] of await importAll('commands')) command.default(program);
 

@@ -1,5 +1,5 @@
 import dotenv from 'dotenv';
-import { serve } from './serve.js';
+import { preloadServer } from './preload.js';
 
 dotenv.config({ quiet: true });
-await serve(process.env);
+await preloadServer().serve(process.env);

@@ -8,8 +8,12 @@ export const filesIn = (folder, extension) =>
     .sort();
 
 // Routes, jobs and migrations are found by folder, so adding one means adding a file.
-export async function importAll(folderInSource) {
+export function modulesIn(folderInSource) {
   const folder = path.join(import.meta.dirname, '..', folderInSource);
-  const load = async (name) => [path.basename(name, '.js'), await import(pathToFileURL(path.join(folder, name)))];
-  return Promise.all(filesIn(folder, '.js').map(load));
+  return filesIn(folder, '.js').map((name) => [path.basename(name, '.js'), path.join(folder, name)]);
 }
+
+export const importEach = (modules) =>
+  Promise.all(modules.map(async ([name, file]) => [name, await import(pathToFileURL(file))]));
+
+export const importAll = (folderInSource) => importEach(modulesIn(folderInSource));

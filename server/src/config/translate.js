@@ -13,7 +13,7 @@ function stringsOf(language) {
 }
 
 const translations = i18next.createInstance({
-  resources: Object.fromEntries(LANGUAGES.map((language) => [language, stringsOf(language)])),
+  resources: { en: stringsOf('en') },
   fallbackLng: 'en',
   initAsync: false,
   // Results are plain text. Whatever puts them in a page escapes them there.
@@ -26,4 +26,10 @@ const namingDrafts = (t) => (key, params) =>
   t(key, params?.number === null ? { ...params, context: 'unnumbered', number: t('documents:thisDocument') } : params);
 
 // translator('de')('terms:status.paid')
-export const translator = memoize((language) => namingDrafts(translations.getFixedT(language)));
+export const translator = memoize((language) => {
+  if (LANGUAGES.includes(language) && !translations.getDataByLanguage(language)) {
+    for (const [name, strings] of Object.entries(stringsOf(language)))
+      translations.addResourceBundle(language, name, strings);
+  }
+  return namingDrafts(translations.getFixedT(language));
+});

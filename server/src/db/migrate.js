@@ -1,4 +1,4 @@
-import { importAll } from '../config/discover.js';
+import { importEach, modulesIn } from '../config/discover.js';
 import { indexSearchColumns } from './search.js';
 import { analyzeChangedTables } from './sqliteStatistics.js';
 import { schemaBuilder } from './tables.js';
@@ -9,7 +9,7 @@ async function appliedMigrations(db) {
 }
 
 async function pendingMigrations(db) {
-  const [known, applied] = [await importAll('db/migrations'), await appliedMigrations(db)];
+  const [known, applied] = [modulesIn('db/migrations'), await appliedMigrations(db)];
   const unknown = applied.find((name) => !known.some(([knownName]) => knownName === name));
   if (unknown) throw new Error(`This database is from a newer release (it has "${unknown}"). Nothing was changed.`);
   return { isNew: applied.length === 0, pending: known.filter(([name]) => !applied.includes(name)) };
@@ -24,7 +24,7 @@ export async function migrate(database, { beforeUpgrade } = {}) {
     const creating = db.schema.createTable('migrations').ifNotExists();
     await creating.addColumn('name', 'text', (it) => it.primaryKey()).execute();
     // Another server may have got here first.
-    for (const [name, migration] of (await pendingMigrations(db)).pending) {
+    for (const [name, migration] of await importEach((await pendingMigrations(db)).pending)) {
       await migration.up(schemaBuilder(db, database.dialect));
       await db.insertInto('migrations').values({ name }).execute();
     }

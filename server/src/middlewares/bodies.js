@@ -1,6 +1,5 @@
 import { promisify } from 'node:util';
 import express from 'express';
-import multer from 'multer';
 import { LIMITS } from '#domain/limits.js';
 import { Refusal, tooLarge } from '../errors.js';
 
@@ -8,8 +7,9 @@ const STRANGER_BODY_BYTES = 256 * 1024;
 
 const isForStrangers = ({ access }) => access.audience === 'public' || access.audience === 'visitor';
 
-function parserFor(endpoint, limit) {
+async function parserFor(endpoint, limit) {
   if (endpoint.upload) {
+    const { default: multer } = await import('multer');
     return multer({ defParamCharset: 'utf8', limits: { fileSize: limit, files: 1, fields: 20 } }).single('file');
   }
   if (endpoint.rawBody) return express.raw({ type: () => true, limit });
@@ -24,12 +24,14 @@ export const bodyLimitOf = (endpoint) =>
 export function bodyReader(endpoint) {
   if (endpoint.method === 'GET') return null;
   const limit = bodyLimitOf(endpoint);
-  const parse = promisify(parserFor(endpoint, limit));
-  return (req, res) =>
-    parse(req, res).catch((error) => {
+  let parse;
+  return async (req, res) => {
+    parse ??= promisify(await parserFor(endpoint, limit));
+    await parse(req, res).catch((error) => {
       if (error.code !== 'LIMIT_FILE_SIZE' && error.status !== 413) throw new Refusal(400, 'errors:unreadableBody');
       throw tooLarge('errors:tooLarge', { megabytes: limit / 2 ** 20 });
     });
+  };
 }
 
 // A `fileName` field serves callers that cannot send a file's own name unchanged.

@@ -1,5 +1,9 @@
 import { LANGUAGES } from '#domain/languages.js';
 import { SUBJECTS } from '../query/subjects/index.js';
+import * as de from '../vocabulary/de/index.js';
+import * as en from '../vocabulary/en/index.js';
+import * as es from '../vocabulary/es/index.js';
+import * as fr from '../vocabulary/fr/index.js';
 import { TRAITS } from './traits.js';
 
 // Tags that the reading of names, numbers and dates makes, and no phrase has.
@@ -29,8 +33,8 @@ export function unknownTags(subjects, spoken) {
 }
 
 // A misspelt tag would silently never match, so it stops the server.
-export async function checkWords() {
-  const vocabularies = await Promise.all(LANGUAGES.map((language) => import(`../vocabulary/${language}/index.js`)));
+export function checkWords() {
+  const vocabularies = LANGUAGES.map((language) => ({ de, en, es, fr })[language]);
   const spoken = new Set(vocabularies.flatMap(({ tables, openers }) => tagsIn([...tables, openers])));
   const unknown = unknownTags(Object.values(SUBJECTS), [...spoken]);
   if (unknown.length) throw new Error(`The assistant has unknown tags: ${unknown.join(', ')}`);

@@ -12,7 +12,7 @@ import { lastExchange, presentMessage, saveMessage } from './history.js';
 
 const SUGGESTED = 6;
 
-await checkWords();
+checkWords();
 
 const distinct = (list, keyOf) => list.filter((entry, at) => list.findIndex((it) => keyOf(it) === keyOf(entry)) === at);
 

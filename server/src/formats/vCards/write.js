@@ -1,9 +1,9 @@
-const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
+const englishName = (country) => new Intl.DisplayNames('en', { type: 'region' }).of(country);
 
 // Version 3, which phones and mail programs all open. It says how to reach the client, and has no notes or amounts.
 export async function vCardOf({ name, company, email, phone, address, city, region, postcode, country }) {
   const { default: ICAL } = await import('ical.js');
-  const place = ['', '', address, city, region ?? '', postcode, country ? COUNTRY_NAMES.of(country) : ''];
+  const place = ['', '', address, city, region ?? '', postcode, country ? englishName(country) : ''];
   const tidy = (value) => value.replace(/\r\n?/g, '\n');
   const properties = [
     ['version', {}, '3.0'],

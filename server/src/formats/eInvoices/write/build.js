@@ -1,11 +1,16 @@
-import { XMLBuilder } from 'fast-xml-parser';
+import { createRequire } from 'node:module';
+import { memoize } from '#domain/memoize.js';
 
-const builder = new XMLBuilder({
-  ignoreAttributes: false,
-  attributeNamePrefix: '@',
-  format: true,
-  suppressEmptyNode: true,
-});
+const require = createRequire(import.meta.url);
+const builder = memoize(
+  () =>
+    new (require('fast-xml-parser').XMLBuilder)({
+      ignoreAttributes: false,
+      attributeNamePrefix: '@',
+      format: true,
+      suppressEmptyNode: true,
+    }),
+);
 const NOT_IN_XML = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
 // An element that the schema wants even when it holds nothing.
@@ -27,7 +32,7 @@ function pruned(node) {
   return entries.some(([name]) => name[0] !== '@') ? Object.fromEntries(entries) : undefined;
 }
 
-export const buildXml = (root) => `<?xml version="1.0" encoding="UTF-8"?>\n${builder.build(pruned(root))}`;
+export const buildXml = (root) => `<?xml version="1.0" encoding="UTF-8"?>\n${builder().build(pruned(root))}`;
 
 export const tagged = (text, attribute, value) => ({ '#text': text, [`@${attribute}`]: value });
 export const inScheme = ({ id, scheme } = {}) => tagged(id, 'schemeID', scheme);
