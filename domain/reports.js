@@ -15,6 +15,7 @@ const ageing = (side, path) => ({
   side,
   areas: [AREA_OF_SIDE[side]],
   hasDay: true,
+  sortedBy: 'total',
   columns: { name: 'text', ...amounts(...AGEING_BANDS.map(({ name }) => name), 'total', 'credit', 'net') },
 });
 
@@ -22,6 +23,7 @@ const ageing = (side, path) => ({
 export const BASES = ['invoice', 'cash'];
 
 // Each report's address under /reports, the areas that it needs `view` on (all of them), and its columns by kind.
+// One with `sortedBy` starts with the largest in that column, and can be sorted by any.
 export const REPORTS = {
   revenue: byMonth('revenue', 'invoices'),
   expenses: byMonth('expenses', 'purchases'),
@@ -30,12 +32,14 @@ export const REPORTS = {
   payables: ageing('purchases', 'payables'),
   salesByClient: {
     path: 'sales-by-client',
+    sortedBy: 'amount',
     areas: ['invoices'],
     hasPeriod: true,
     columns: { name: 'text', invoices: 'number', amount: 'money' },
   },
   salesByItem: {
     path: 'sales-by-item',
+    sortedBy: 'amount',
     areas: ['invoices'],
     hasPeriod: true,
     columns: { name: 'text', sku: 'text', qty: 'number', amount: 'money' },
@@ -54,6 +58,7 @@ export const REPORTS = {
   },
   euSales: {
     path: 'eu-sales',
+    sortedBy: 'amount',
     areas: ['invoices'],
     hasPeriod: true,
     columns: { vatId: 'text', name: 'text', category: 'text', amount: 'money' },
@@ -73,6 +78,7 @@ export const REPORTS = {
   },
   stockValue: {
     path: 'stock-value',
+    sortedBy: 'amount',
     areas: ['insights', 'inventory'],
     columns: { name: 'text', sku: 'text', qty: 'number', cost: 'money', amount: 'money' },
   },

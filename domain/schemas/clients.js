@@ -20,7 +20,7 @@ import {
 import { PARTY_DETAILS } from './parties.js';
 
 export const CLIENT_KINDS = ['customer', 'supplier', 'both'];
-export const CLIENT_ORDERS = ['name', 'balance', 'lastContact'];
+export const CLIENT_ORDERS = ['name', 'balance', 'lastContact', 'email'];
 
 const contactSchema = object({
   name: text().required(),

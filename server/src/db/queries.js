@@ -37,14 +37,13 @@ export async function page(query, { limit = DEFAULT_PAGE_SIZE, cursor }, by, dir
   return { items, nextCursor: rows.length > limit ? encodeCursor(keyOf(items.at(-1))) : null };
 }
 
-const newestFirst = (a, b) => (a.date + a.id < b.date + b.id ? 1 : -1);
-
-// One page out of several that were read with the same cursor, each by date and id, newest first.
-export function mergedPage(pages, { limit = DEFAULT_PAGE_SIZE }) {
-  const all = pages.flatMap(({ items }) => items).sort(newestFirst);
+// One page out of several that were read with the same cursor and direction, each by the field `by` and then by id.
+export function mergedPage(pages, { limit = DEFAULT_PAGE_SIZE, direction = 'desc' }, by = 'date') {
+  const isBefore = (a, b) => (a[by] === b[by] ? a.id < b.id : a[by] < b[by]);
+  const all = pages.flatMap(({ items }) => items).sort((a, b) => (isBefore(a, b) === (direction === 'asc') ? -1 : 1));
   const items = all.slice(0, limit);
   const hasMore = all.length > limit || pages.some(({ nextCursor }) => nextCursor);
-  return { items, nextCursor: hasMore ? encodeCursor([items.at(-1).date, items.at(-1).id]) : null };
+  return { items, nextCursor: hasMore ? encodeCursor([items.at(-1)[by], items.at(-1).id]) : null };
 }
 
 // Keeps rows whose folded column holds every word of `q`. A column named searchText has an index for this.

@@ -1,4 +1,5 @@
 import { NOTHING, shaper } from './shapes.js';
+import { withTable } from './tables.js';
 
 function declare(name, access, run, options) {
   if (!access?.audience) throw new Error(`${name} does not say who may call it`);
@@ -9,7 +10,7 @@ function declare(name, access, run, options) {
 
 // The options are described in docs/developing/architecture.md.
 const endpoint = (method, defaults) => (path, access, run, options) =>
-  declare(`${method} ${path}`, access, run, { method, path, ...defaults, ...options });
+  declare(`${method} ${path}`, access, run, withTable({ method, path, ...defaults, ...options }));
 
 export const get = endpoint('GET', { transaction: false });
 export const create = endpoint('POST', { transaction: true, status: 201 });

@@ -14,7 +14,7 @@ export { requestPasswordReset, resetPassword } from './resetPassword.js';
 export { listDevices, refreshSession, signOut, signOutDevice } from './sessions.js';
 export { accountByCredentials, signIn } from './signIn.js';
 export { signUp } from './signUp.js';
-export { hasColleagues, isLastOwner, listUsers, showUser, updateUser } from './people.js';
+export { PEOPLE_TABLE, hasColleagues, isLastOwner, listUsers, showUser, updateUser } from './people.js';
 export { switchWorkspace } from './switching.js';
 export {
   clearTwoStep,

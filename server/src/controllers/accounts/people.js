@@ -1,5 +1,6 @@
 import { holdsAllOf } from '#domain/permissions.js';
-import { containing, exists, filtered, page } from '#server/db/queries.js';
+import { containing, exists, filtered } from '#server/db/queries.js';
+import { alphabetical, ascending, orBlank, tablePage } from '#server/db/sorting.js';
 import { conflict, invalid, notFound } from '#server/errors.js';
 import { demandHoldsAllOf, withdrawInvitesBy, withdrawInvitesTo } from '../workspace/index.js';
 import { setSessionsAside } from './switching.js';
@@ -12,9 +13,19 @@ const described = (query) =>
     .selectAll('users')
     .select(['users.accountId as authSubject', 'roles.name as roleName', 'clients.name as clientName']);
 
+export const PEOPLE_TABLE = {
+  ids: ['users.id'],
+  indexed: { email: ascending('users.email') },
+  sorted: {
+    displayName: alphabetical('displayName'),
+    roleName: alphabetical('roles.name'),
+    clientName: orBlank('clients.sortName'),
+  },
+};
+
 export function listUsers(ctx, { q, kind, status, roleId, ...paging }) {
   const found = filtered(people(ctx), { 'users.kind': kind, 'users.status': status, roleId });
-  return page(described(containing(found, q, ['users.email', 'displayName'])), paging, ['users.email']);
+  return tablePage(ctx, described(containing(found, q, ['users.email', 'displayName'])), paging, PEOPLE_TABLE);
 }
 
 export const showUser = (ctx, { id }) =>

@@ -1,14 +1,21 @@
 import { fold } from '#domain/text.js';
-import { matching, page } from '#server/db/queries.js';
+import { matching, total } from '#server/db/queries.js';
+import { ascending, tablePage } from '#server/db/sorting.js';
 import { conflict } from '#server/errors.js';
 import { demandFreeName, removeOrArchive } from '../workspace/index.js';
 import { providerName } from '../payments/index.js';
 import { demandOpeningInOpenPeriod } from './openingBalance.js';
 import { followAccountName } from './transfers.js';
 
+export const ACCOUNT_TABLE = {
+  indexed: { name: ascending('sortName', 'id') },
+  sorted: { balance: 'balance' },
+  sums: { balance: total('balance') },
+};
+
 export function listBankAccounts(ctx, { q, archived = false, ...input }) {
   const accounts = ctx.db.selectFrom('bankAccounts').selectAll().where('archived', '=', archived);
-  return page(matching(accounts, q, 'sortName'), input, ['sortName', 'id']);
+  return tablePage(ctx, matching(accounts, q, 'sortName'), input, ACCOUNT_TABLE);
 }
 
 export const showBankAccount = (ctx, { id }) => ctx.db.find('bankAccounts', id);

@@ -1,15 +1,28 @@
 export {
+  ACCOUNT_TABLE,
   createBankAccount,
   deleteBankAccount,
   listBankAccounts,
   showBankAccount,
   updateBankAccount,
 } from './accounts.js';
-export { listMovements } from './movements.js';
-export { createOtherMoney, deleteOtherMoney, listOtherMoney, otherMoneyCsvRow } from './otherMoney.js';
-export { createBankTransfer, deleteBankTransfer, listBankTransfers, showBankTransfer } from './transfers.js';
+export { MOVEMENT_TABLE, listMovements } from './movements.js';
+export {
+  OTHER_MONEY_TABLE,
+  createOtherMoney,
+  deleteOtherMoney,
+  listOtherMoney,
+  otherMoneyCsvRow,
+} from './otherMoney.js';
+export {
+  TRANSFER_TABLE,
+  createBankTransfer,
+  deleteBankTransfer,
+  listBankTransfers,
+  showBankTransfer,
+} from './transfers.js';
 export { confirmLine, confirmSureLines, undoLine } from './lines/confirm.js';
-export { bankLinesBetween, listLines, showLine } from './lines/list.js';
+export { LINE_TABLE, bankLinesBetween, listLines, showLine } from './lines/list.js';
 export { releaseLinesOf } from './lines/release.js';
 export { noteSureMatches } from './lines/suggestions.js';
 export { listStatements, undoStatement } from './statements/history.js';

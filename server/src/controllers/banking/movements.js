@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { signedAmountOf } from '#domain/otherMoney.js';
-import { mergedPage, page } from '#server/db/queries.js';
+import { mergedPage } from '#server/db/queries.js';
+import { descending, tablePage } from '#server/db/sorting.js';
 import { FIRST_LINE } from '../expenses/index.js';
 import { namedTransfers } from './transfers.js';
+import { SIGNED_AMOUNT } from './otherMoney.js';
 
 // The bank saw a receipt as one sum, so its first entry stands for all of them. The same goes for its reversal.
 const overReceipt = (value) => sql`case when payments."receiptId" is not null and entries."refundId" is null then (
@@ -43,21 +45,32 @@ const fromTransfer = (accountId, { id, date, amount, fromAccountId, fromAccountN
 
 const fromOtherMoney = (row) => ({ ...row, amount: signedAmountOf(row), name: row.note });
 
+const ENTRY_AMOUNT = sql`(case when entries.side = 'sales' then 1 else -1 end) * coalesce(${overReceipt(sql`sum(shares.cash)`)}, entries.cash)`;
+
+const tableOf = (name, amount) => ({
+  ids: [`${name}.id`],
+  indexed: { date: descending(`${name}.date`, `${name}.id`) },
+  sorted: { amount },
+});
+
+export const MOVEMENT_TABLE = tableOf('entries', ENTRY_AMOUNT);
+
 // Indexed lists, merged. They share a sort order, so one cursor serves them all.
-export async function listMovements(ctx, { id, limit, cursor }) {
+export async function listMovements(ctx, { id, sort = 'date', direction = 'desc', ...paging }) {
   await ctx.db.find('bankAccounts', id);
+  const input = { ...paging, sort, direction };
   async function pageOf(query, table, present) {
-    const found = await page(query, { limit, cursor }, [`${table}.date`, `${table}.id`], 'desc');
+    const found = await tablePage(ctx, query, input, table);
     return { ...found, items: found.items.map(present) };
   }
-  const transfers = (column) =>
-    pageOf(namedTransfers(ctx).where(column, '=', id), 'bankTransfers', (it) => fromTransfer(id, it));
+  const transfers = (column, amount) =>
+    pageOf(namedTransfers(ctx).where(column, '=', id), tableOf('bankTransfers', amount), (it) => fromTransfer(id, it));
   const other = ctx.db.selectFrom('otherMoney').selectAll().where('bankAccountId', '=', id);
   const pages = [
-    await pageOf(cashEntries(ctx, id), 'entries', (it) => fromEntry(ctx, it)),
-    await transfers('fromAccountId'),
-    await transfers('toAccountId'),
-    await pageOf(other, 'otherMoney', fromOtherMoney),
+    await pageOf(cashEntries(ctx, id), MOVEMENT_TABLE, (it) => fromEntry(ctx, it)),
+    await transfers('fromAccountId', sql`-amount`),
+    await transfers('toAccountId', 'amount'),
+    await pageOf(other, tableOf('otherMoney', SIGNED_AMOUNT), fromOtherMoney),
   ];
-  return mergedPage(pages, { limit });
+  return mergedPage(pages, input, sort);
 }

@@ -1,7 +1,19 @@
-import { signedAmountOf } from '#domain/otherMoney.js';
-import { between, containing, filtered, page } from '#server/db/queries.js';
+import { sql } from 'kysely';
+import { OTHER_MONEY, signedAmountOf } from '#domain/otherMoney.js';
+import { between, containing, filtered, total } from '#server/db/queries.js';
+import { alphabetical, descending, tablePage } from '#server/db/sorting.js';
 import { findActive } from '../workspace/index.js';
 import { demandOpenDay, postingDate } from '../books/index.js';
+
+const OUTGOING = Object.keys(OTHER_MONEY).filter((kind) => OTHER_MONEY[kind] < 0);
+export const SIGNED_AMOUNT = sql`case when kind in (${sql.join(OUTGOING.map(sql.lit))}) then -amount else amount end`;
+
+export const OTHER_MONEY_TABLE = {
+  ids: ['otherMoney.id'],
+  indexed: { date: descending('otherMoney.date', 'otherMoney.id') },
+  sorted: { bankAccountName: 'bankAccounts.sortName', note: alphabetical('note'), amount: SIGNED_AMOUNT },
+  sums: { amount: total(SIGNED_AMOUNT) },
+};
 
 export function listOtherMoney(ctx, { q, bankAccountId, from, to, ...paging }) {
   const rows = filtered(ctx.db.selectFrom('otherMoney'), { bankAccountId })
@@ -9,7 +21,7 @@ export function listOtherMoney(ctx, { q, bankAccountId, from, to, ...paging }) {
     .selectAll('otherMoney')
     .select('bankAccounts.name as bankAccountName');
   const found = containing(between(rows, 'date', from, to), q, ['note']);
-  return page(found, paging, ['otherMoney.date', 'otherMoney.id'], 'desc');
+  return tablePage(ctx, found, paging, OTHER_MONEY_TABLE);
 }
 
 export const otherMoneyCsvRow = (row, t) => ({

@@ -1,5 +1,6 @@
 import { searchTextOf } from '#domain/text.js';
-import { between, filtered, matching, page } from '#server/db/queries.js';
+import { between, filtered, matching, total } from '#server/db/queries.js';
+import { alphabetical, descending, tablePage } from '#server/db/sorting.js';
 import { findActive } from '../workspace/index.js';
 import { demandOpenDay, postingDate } from '../books/index.js';
 
@@ -11,9 +12,21 @@ export const namedTransfers = (ctx) =>
     .selectAll('bankTransfers')
     .select(['source.name as fromAccountName', 'target.name as toAccountName']);
 
+export const TRANSFER_TABLE = {
+  ids: ['bankTransfers.id'],
+  indexed: { date: descending('bankTransfers.date', 'bankTransfers.id') },
+  sorted: {
+    fromAccountName: 'source.sortName',
+    toAccountName: 'target.sortName',
+    note: alphabetical('note'),
+    amount: 'amount',
+  },
+  sums: { amount: total('amount') },
+};
+
 export function listBankTransfers(ctx, { q, fromAccountId, toAccountId, from, to, ...input }) {
   const transfers = between(filtered(namedTransfers(ctx), { fromAccountId, toAccountId }), 'date', from, to);
-  return page(matching(transfers, q), input, ['bankTransfers.date', 'bankTransfers.id'], 'desc');
+  return tablePage(ctx, matching(transfers, q), input, TRANSFER_TABLE);
 }
 
 export async function showBankTransfer(ctx, { id }) {

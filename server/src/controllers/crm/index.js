@@ -7,7 +7,7 @@ export { showVCard } from './clients/vCard.js';
 export { addClientFile, listClientFiles, removeClientFile } from './clients/files.js';
 export { listLookalikes } from './clients/lookalikes.js';
 export { notYetDue, overdueOf } from './clients/overdue.js';
-export { listClients, listClientsInFull, searchClients, showClient } from './clients/read.js';
+export { CLIENT_TABLE, listClients, listClientsInFull, searchClients, showClient } from './clients/read.js';
 export {
   addToClientTotals,
   CLIENT_TOTALS,
@@ -19,7 +19,7 @@ export {
 export { distinctTags, listTags } from './clients/tags.js';
 
 export { finishFollowUpOf, noteToFollowUp } from './log/automaticNotes.js';
-export { announceFollowUp, closePromise, listFollowUps, updateFollowUp } from './log/followUps.js';
+export { FOLLOW_UP_TABLE, announceFollowUp, closePromise, listFollowUps, updateFollowUp } from './log/followUps.js';
 export { progressOf } from './log/promiseOutcome.js';
 export { mailsOfClient, refreshLastContact, repliesToClient } from './log/lastContact.js';
 export { hasOpenPromise, IS_OPEN_PROMISE, openPromiseOf } from './log/promises.js';
@@ -30,7 +30,14 @@ export { locateInquiryForm, setUpInquiryForm, showInquiryForm } from './inquirie
 export { clientWhoSent } from './inquiries/knownSender.js';
 export { listOwnInquiries, sendOwnInquiry } from './inquiries/portal.js';
 export { showPublicForm, submitPublicForm } from './inquiries/publicForm.js';
-export { listInquiries, proposalOf, showInquiry, summarizeInquiries, withoutSpam } from './inquiries/read.js';
+export {
+  INQUIRY_TABLE,
+  listInquiries,
+  proposalOf,
+  showInquiry,
+  summarizeInquiries,
+  withoutSpam,
+} from './inquiries/read.js';
 export { replyToInquiry } from './inquiries/reply.js';
 export {
   changeInquiry,

@@ -1,11 +1,14 @@
 import { fold } from '#domain/text.js';
-import { exists, matching, page } from '#server/db/queries.js';
+import { exists, matching } from '#server/db/queries.js';
+import { ascending, tablePage } from '#server/db/sorting.js';
 import { conflict } from '#server/errors.js';
 
 const categories = (ctx) => ctx.db.selectFrom('ticketCategories');
 
+export const CATEGORY_TABLE = { indexed: { name: ascending('sortName') } };
+
 export const listCategories = (ctx, input) =>
-  page(matching(categories(ctx).selectAll(), input.q, 'sortName'), input, ['sortName']);
+  tablePage(ctx, matching(categories(ctx).selectAll(), input.q, 'sortName'), input, CATEGORY_TABLE);
 
 export const showCategory = (ctx, { id }) => ctx.db.find('ticketCategories', id);
 

@@ -1,5 +1,6 @@
 import { OPEN_STATUSES, rankOf, TICKET_STATUSES } from '#domain/schemas/helpdesk.js';
-import { filtered, matching, page, total } from '#server/db/queries.js';
+import { filtered, matching, total } from '#server/db/queries.js';
+import { alphabetical, descending, orBlank, tablePage } from '#server/db/sorting.js';
 import { notFound } from '#server/errors.js';
 
 const LEAST_OPEN_RANK = rankOf({ status: 'open', priority: 'low' });
@@ -21,12 +22,28 @@ const described = (query) =>
     .selectAll('tickets')
     .select(['clients.name as clientName', 'categories.name as categoryName', 'users.displayName as assigneeName']);
 
-export const listTickets = (ctx, input) =>
-  page(described(searchTickets(ctx, input)), input, ['tickets.rank', 'tickets.updatedAt', 'tickets.id'], 'desc');
+export const TICKET_TABLE = {
+  ids: ['tickets.id'],
+  indexed: { priority: descending('tickets.rank', 'tickets.updatedAt', 'tickets.id') },
+  sorted: {
+    subject: alphabetical('subject'),
+    clientName: orBlank('clients.sortName'),
+    categoryName: orBlank('categories.sortName'),
+    assigneeName: alphabetical('users.displayName'),
+    updatedAt: 'tickets.updatedAt',
+  },
+};
+
+export const listTickets = (ctx, input) => tablePage(ctx, described(searchTickets(ctx, input)), input, TICKET_TABLE);
+
+export const OWN_TICKET_TABLE = {
+  indexed: { createdAt: descending('createdAt', 'id') },
+  sorted: { subject: alphabetical('subject'), updatedAt: 'updatedAt' },
+};
 
 export function listOwnTickets(ctx, input) {
   const own = searchTickets(ctx, { ...input, clientId: ctx.user.clientId });
-  return page(own.selectAll(), input, ['createdAt', 'id'], 'desc');
+  return tablePage(ctx, own.selectAll(), input, OWN_TICKET_TABLE);
 }
 
 // A portal user finds only their own client's tickets. Staff have no client, and so find all.

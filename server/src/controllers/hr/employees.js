@@ -1,5 +1,6 @@
 import { fold, searchTextOf } from '#domain/text.js';
-import { exists, filtered, matching, page } from '#server/db/queries.js';
+import { exists, filtered, matching } from '#server/db/queries.js';
+import { alphabetical, ascending, orBlank, tablePage } from '#server/db/sorting.js';
 import { conflict, invalid, notFound } from '#server/errors.js';
 import { updateUser } from '../accounts/index.js';
 
@@ -31,8 +32,18 @@ const described = (query) =>
     .select(['managers.name as managerName', 'users.displayName as userName', 'roleId', 'roles.name as roleName'])
     .select(countReports);
 
+export const EMPLOYEE_TABLE = {
+  ids: ['employees.id'],
+  indexed: { name: ascending('employees.sortName', 'employees.id') },
+  sorted: {
+    jobTitle: alphabetical('employees.jobTitle'),
+    managerName: orBlank('managers.sortName'),
+    roleName: alphabetical('roles.name'),
+  },
+};
+
 export const listEmployees = (ctx, input) =>
-  page(described(searchEmployees(ctx, input)), input, ['employees.sortName', 'employees.id']);
+  tablePage(ctx, described(searchEmployees(ctx, input)), input, EMPLOYEE_TABLE);
 
 export const showEmployee = (ctx, { id }) =>
   described(searchEmployees(ctx, { id })).executeTakeFirstOrThrow(() => notFound());

@@ -1,4 +1,5 @@
 export {
+  EMPLOYEE_TABLE,
   createEmployee,
   deleteEmployee,
   employeeSearchColumnsOf,

@@ -1,4 +1,5 @@
 export {
+  ITEM_TABLE,
   createItem,
   deleteItem,
   listItems,
@@ -10,9 +11,10 @@ export {
   skuFromName,
 } from './items.js';
 export { adjustStock, moveStock, reverseStock, stockIn } from './stock.js';
-export { listMovements, listStockLevels } from './stockLists.js';
-export { listTransfers, showTransfer, transferStock } from './transfers.js';
+export { MOVEMENT_TABLE, LEVEL_TABLE, listMovements, listStockLevels } from './stockLists.js';
+export { TRANSFER_TABLE, listTransfers, showTransfer, transferStock } from './transfers.js';
 export {
+  WAREHOUSE_TABLE,
   createWarehouse,
   defaultWarehouseId,
   deleteWarehouse,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { fold, searchTextOf } from '#domain/text.js';
-import { exists, filtered, matching, page } from '#server/db/queries.js';
+import { exists, filtered, matching, total } from '#server/db/queries.js';
+import { ascending, tablePage } from '#server/db/sorting.js';
 import { conflict } from '#server/errors.js';
 import { checkTaxIds, removeOrArchive, savedTaxes } from '../workspace/index.js';
 
@@ -38,8 +39,13 @@ export function searchItems(ctx, { q, sku, kind, counted, lowStock, archived = f
   return lowStock ? query.where(IS_LOW_STOCK) : query;
 }
 
-export const listItems = (ctx, { sort = 'name', ...input }) =>
-  page(searchItems(ctx, input).selectAll(), input, [sort === 'name' ? 'sortName' : sort, 'id'], input.direction);
+export const ITEM_TABLE = {
+  indexed: { name: ascending('sortName', 'id') },
+  sorted: { sku: 'skuKey', stock: 'stock', price: 'price', cost: 'cost' },
+  sums: { stock: total('stock') },
+};
+
+export const listItems = (ctx, input) => tablePage(ctx, searchItems(ctx, input).selectAll(), input, ITEM_TABLE);
 
 // For a spreadsheet, which another workspace can import by those names.
 export async function listItemsWithTaxNames(ctx, input) {

@@ -1,5 +1,13 @@
 import { areaOf } from '#domain/documents.js';
-import { filtered, matching, page, pointingAtMatches } from '#server/db/queries.js';
+import { filtered, matching, pointingAtMatches, total } from '#server/db/queries.js';
+import { ascending, descending, orBlank, tablePage } from '#server/db/sorting.js';
+
+export const LEVEL_TABLE = {
+  ids: ['items.id', 'warehouseId'],
+  indexed: { itemName: ascending('items.sortName', 'items.id', 'warehouseId') },
+  sorted: { sku: 'skuKey', quantity: 'quantity' },
+  sums: { quantity: total('quantity') },
+};
 
 // By item name. Starting from the items lets their index give that order.
 export function listStockLevels(ctx, { q, itemId, warehouseId, ...input }) {
@@ -14,8 +22,15 @@ export function listStockLevels(ctx, { q, itemId, warehouseId, ...input }) {
     .where('counted', '=', true)
     .where((it) => it.or([it('quantity', '<>', 0), it('warehouses.archived', '=', false)]));
   const found = matching(filtered(query, { 'items.id': itemId, warehouseId }), q);
-  return page(found, input, ['items.sortName', 'items.id', 'warehouseId']);
+  return tablePage(ctx, found, input, LEVEL_TABLE);
 }
+
+export const MOVEMENT_TABLE = {
+  ids: ['stockMovements.id'],
+  indexed: { createdAt: descending('stockMovements.id') },
+  sorted: { itemName: orBlank('items.sortName'), warehouseName: orBlank('warehouses.sortName'), qty: 'qty' },
+  sums: { qty: total('qty') },
+};
 
 export async function listMovements(ctx, { q, itemId, warehouseId, cause, ...input }) {
   const query = ctx.db
@@ -26,12 +41,7 @@ export async function listMovements(ctx, { q, itemId, warehouseId, cause, ...inp
     .selectAll('stockMovements')
     .select(['items.name as itemName', 'warehouses.name as warehouseName', 'documents.type', 'documents.number']);
   const narrowed = filtered(query, { itemId, 'stockMovements.warehouseId': warehouseId, cause });
-  const found = await page(
-    pointingAtMatches(ctx.db, narrowed, 'itemId', 'items', q),
-    input,
-    ['stockMovements.id'],
-    'desc',
-  );
+  const found = await tablePage(ctx, pointingAtMatches(ctx.db, narrowed, 'itemId', 'items', q), input, MOVEMENT_TABLE);
   // A document is named only to those who may open it.
   for (const movement of found.items) {
     movement.documentNumber = movement.type && ctx.can(areaOf(movement)) ? movement.number : null;

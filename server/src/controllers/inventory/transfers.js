@@ -1,4 +1,5 @@
-import { filtered, page, pointingAtMatches } from '#server/db/queries.js';
+import { filtered, pointingAtMatches, total } from '#server/db/queries.js';
+import { descending, orBlank, tablePage } from '#server/db/sorting.js';
 import { conflict, notFound } from '#server/errors.js';
 import { findActive } from '../workspace/index.js';
 import { findProduct, moveStock, stockIn } from './stock.js';
@@ -45,11 +46,19 @@ export async function showTransfer(ctx, { id }) {
   return transfer;
 }
 
+export const TRANSFER_TABLE = {
+  ids: ['stockTransfers.id'],
+  indexed: { at: descending('stockTransfers.id') },
+  sorted: {
+    itemName: orBlank('items.sortName'),
+    fromName: orBlank('source.sortName'),
+    toName: orBlank('target.sortName'),
+    qty: 'qty',
+  },
+  sums: { qty: total('qty') },
+};
+
 export function listTransfers(ctx, { q, itemId, ...input }) {
-  return page(
-    pointingAtMatches(ctx.db, filtered(withNames(ctx), { itemId }), 'itemId', 'items', q),
-    input,
-    ['stockTransfers.id'],
-    'desc',
-  );
+  const found = pointingAtMatches(ctx.db, filtered(withNames(ctx), { itemId }), 'itemId', 'items', q);
+  return tablePage(ctx, found, input, TRANSFER_TABLE);
 }

@@ -1,11 +1,17 @@
 import { fold } from '#domain/text.js';
-import { exists, matching, page } from '#server/db/queries.js';
+import { exists, matching } from '#server/db/queries.js';
+import { alphabetical, ascending, tablePage } from '#server/db/sorting.js';
 import { conflict } from '#server/errors.js';
 import { demandFreeName, isNameInUse, removeOrArchive } from '../workspace/index.js';
 
+export const WAREHOUSE_TABLE = {
+  indexed: { name: ascending('sortName', 'id') },
+  sorted: { location: alphabetical('location') },
+};
+
 export function listWarehouses(ctx, { q, archived = false, ...input }) {
   const query = ctx.db.selectFrom('warehouses').selectAll().where('archived', '=', archived);
-  return page(matching(query, q, 'sortName'), input, ['sortName', 'id']);
+  return tablePage(ctx, matching(query, q, 'sortName'), input, WAREHOUSE_TABLE);
 }
 
 export const showWarehouse = (ctx, { id }) => ctx.db.find('warehouses', id);

@@ -13,7 +13,8 @@ export { filesOf } from './documents/proposalParts.js';
 export { partiesOf } from './documents/parties.js';
 export {
   byWriteOff,
-  DOCUMENT_ORDERS,
+  DOCUMENT_TABLE,
+  FIGURE_TABLE,
   IS_UNPAID,
   listDocuments,
   listFigureDocuments,
@@ -54,7 +55,7 @@ export { signingOf } from './printing/proposalParts.js';
 export { showSamplePdf } from './printing/samplePdf.js';
 export { billSchedule, schedulesDue } from './recurring/bill.js';
 export { catchUpRecurring } from './recurring/catchUp.js';
-export { listRecurring, showRecurring } from './recurring/read.js';
+export { RECURRING_TABLE, listRecurring, showRecurring } from './recurring/read.js';
 export { createRecurring, deleteRecurring, updateRecurring } from './recurring/save.js';
 export {
   carryReminderPause,

@@ -32,7 +32,7 @@ export { providerName, providersOnOffer } from './gateways/gateway.js';
 export { testUntestedKeys, untestedConnections } from './gateways/keyState.js';
 export { emailReceipt, receiptMailHooks } from './records/announce.js';
 export { entryCsvRow, paymentCsvRow, problemCsvRow } from './records/csvRows.js';
-export { listByReference, listDocumentPayments, listPayments, PAYMENT_ORDERS, sumPayments } from './records/list.js';
+export { listByReference, listDocumentPayments, listPayments, PAYMENT_TABLE, sumPayments } from './records/list.js';
 export { EXCESS, showPayment, withRefunds } from './records/read.js';
 export { attachReceipt, hasReceipt, receiptPdf, showReceiptPdf } from './records/receiptPdf.js';
 export { usualDaysToPay } from './records/timeToPay.js';

@@ -1,4 +1,4 @@
-import { page } from '#server/db/queries.js';
+import { descending, tablePage } from '#server/db/sorting.js';
 import { notFound } from '#server/errors.js';
 import { salesStatementPdf, statementOf } from '../reports/index.js';
 import { hasReceipt, receiptPdf } from '../payments/index.js';
@@ -13,6 +13,8 @@ export async function showOwnAccount(ctx) {
   return { ...client, ...balances[0], balances };
 }
 
+export const RECEIPT_TABLE = { indexed: { date: descending('date', 'id') }, sorted: { amount: 'baseAmount' } };
+
 export async function listOwnReceipts(ctx, paging) {
   const received = clientPayments(ctx)
     .select((eb) =>
@@ -20,7 +22,7 @@ export async function listOwnReceipts(ctx, paging) {
     )
     .where('partyId', '=', ctx.user.clientId)
     .where('status', '<>', 'failed');
-  const found = await page(received, paging, ['date', 'id'], 'desc');
+  const found = await tablePage(ctx, received, paging, RECEIPT_TABLE);
   return { ...found, items: await withBookedRefunds(ctx, found.items) };
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { ISSUED_STATUSES, typesBookedOn } from '#domain/documents.js';
-import { filtered, matching, page } from '#server/db/queries.js';
+import { filtered, matching } from '#server/db/queries.js';
+import { tablePage } from '#server/db/sorting.js';
 import { notFound } from '#server/errors.js';
 import { clientsEInvoice } from '../eInvoices/index.js';
 import * as invoicing from '../invoicing/index.js';
@@ -23,7 +24,8 @@ async function listOwn(ctx, types, { q, status, unpaid, writtenOff, ...paging })
     // Not a plain equality, which would tempt SQLite to read the whole firm's documents by the index of types.
     .where(sql`type || ''`, 'in', types)
     .where('status', 'in', ISSUED_STATUSES);
-  const found = await page(matching(invoicing.byWriteOff(own, writtenOff), q), paging, ['issueDate', 'id'], 'desc');
+  const matches = matching(invoicing.byWriteOff(own, writtenOff), q);
+  const found = await tablePage(ctx, matches, paging, invoicing.DOCUMENT_TABLE);
   found.items.forEach((document) => invoicing.withDerived(ctx, document));
   return { ...found, items: await payments.withPendingAmounts(ctx, await invoicing.withDueParts(ctx, found.items)) };
 }

@@ -1,5 +1,6 @@
 export { listPortalAccess, withdrawPortalAccess } from './access.js';
 export {
+  RECEIPT_TABLE,
   listOwnReceipts,
   showOwnAccount,
   showOwnReceiptPdf,

@@ -3,7 +3,13 @@ export { chaseProposal, endChase, expiryMailHooks, proposalsToChase } from './ch
 export { convertProposal, showDeal } from './convert.js';
 export { createDeposit } from './deposits.js';
 export { demandOpen } from './find.js';
-export { IS_INVOICED, listProposalsAtStage, showPipeline } from './pipeline.js';
+export { PIPELINE_TABLE, IS_INVOICED, listProposalsAtStage, showPipeline } from './pipeline.js';
 export { reviseProposal } from './revise.js';
-export { deleteSavedProposal, listSavedProposals, saveProposalForReuse, showSavedProposal } from './saved.js';
+export {
+  SAVED_TABLE,
+  deleteSavedProposal,
+  listSavedProposals,
+  saveProposalForReuse,
+  showSavedProposal,
+} from './saved.js';
 export { supersedeEarlier } from './supersede.js';

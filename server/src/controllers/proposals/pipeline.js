@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { STAGES, winRateOf } from '#domain/proposals.js';
 import { total } from '#server/db/queries.js';
-import { pageOfDocuments, searchDocuments, SUMMARY_COLUMNS } from '../invoicing/index.js';
+import { DOCUMENT_TABLE, pageOfDocuments, searchDocuments, SUMMARY_COLUMNS } from '../invoicing/index.js';
 
 // A final invoice that is still a draft has billed nobody.
 export const IS_INVOICED = sql`exists (select 1 from documents billed where billed."proposalId" = documents.id
@@ -28,6 +28,8 @@ export async function showPipeline(ctx, period) {
   return { stages, winRate: winRateOf(Object.fromEntries(stages.map(({ stage, count }) => [stage, count]))) };
 }
 
+export const PIPELINE_TABLE = { ...DOCUMENT_TABLE, sums: { total: total('baseTotal') } };
+
 export async function listProposalsAtStage(ctx, input) {
   const { stage } = input;
   // Literals, as SQLite uses the index of unanswered proposals only when it sees the condition itself.
@@ -36,5 +38,5 @@ export async function listProposalsAtStage(ctx, input) {
       sql`type = 'proposal' and status = ${sql.lit(STATUS_AT[stage] ?? stage)} and ${stageOn(ctx.today)} = ${stage}`,
     );
   const query = proposalsIn(ctx, input).$if(Boolean(stage), isAtStage);
-  return pageOfDocuments(ctx, query.select(SUMMARY_COLUMNS), input);
+  return pageOfDocuments(ctx, query.select(SUMMARY_COLUMNS), input, PIPELINE_TABLE);
 }

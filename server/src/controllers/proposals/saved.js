@@ -1,7 +1,8 @@
 import { daysBetween } from '#domain/dates.js';
 import { priceDocument, typedPartOf } from '#domain/pricing/index.js';
 import { fold } from '#domain/text.js';
-import { exists, matching, page } from '#server/db/queries.js';
+import { exists, matching } from '#server/db/queries.js';
+import { ascending, tablePage } from '#server/db/sorting.js';
 import { conflict } from '#server/errors.js';
 import { itemsOn } from '../invoicing/index.js';
 import { linesOf } from '../books/index.js';
@@ -28,9 +29,11 @@ export async function saveProposalForReuse(ctx, { name, documentId }) {
   return saved;
 }
 
+export const SAVED_TABLE = { indexed: { name: ascending('sortName') }, sorted: { total: 'total' } };
+
 export function listSavedProposals(ctx, input) {
   const query = ctx.db.selectFrom('savedProposals').select(['id', 'name', 'sortName', 'total', 'currency']);
-  return page(matching(query, input.q, 'sortName'), input, ['sortName']);
+  return tablePage(ctx, matching(query, input.q, 'sortName'), input, SAVED_TABLE);
 }
 
 // A line whose item has since been deleted becomes free text, and one whose tax has been keeps the bare rate.

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { between, filtered, page } from '#server/db/queries.js';
+import { between, filtered, total } from '#server/db/queries.js';
+import { ascending, tablePage } from '#server/db/sorting.js';
 
 // An entry and its reversal share a date and cancel out, so a reader is shown neither.
 export const STILL_STANDS = sql`entries."reversesId" is null
@@ -10,6 +11,12 @@ export const lookUp = (table, column, key) =>
 
 // An entry's amount as its party knows it.
 export const BILLED = ['currency as billedIn', sql`paid + credited + credit + unrecovered`.as('billedAmount')];
+
+export const COLLECTION_TABLE = {
+  indexed: { date: ascending('date', 'id') },
+  sorted: { partyName: lookUp('clients', 'sortName', 'partyId'), amount: 'cash' },
+  sums: { amount: total('cash') },
+};
 
 // Each payment and refund, oldest first. On the sales side they add up to what was collected.
 export function cashMovements(ctx, { side, from, to, ...paging }) {
@@ -28,7 +35,7 @@ export function cashMovements(ctx, { side, from, to, ...paging }) {
     ])
     .where('cash', '<>', 0)
     .where(STILL_STANDS);
-  return page(query, paging, ['date', 'id']);
+  return tablePage(ctx, query, paging, COLLECTION_TABLE);
 }
 
 export const listCollections = (ctx, input) => cashMovements(ctx, { ...input, side: 'sales' });

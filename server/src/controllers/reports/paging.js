@@ -18,11 +18,17 @@ function cursorAfter(rows, count, paging) {
   return rows.length > 0 && next < count ? encodeCursor([next]) : null;
 }
 
-// One page of `grouped`, largest `by` first, with the names from `table` and the sums of every page.
-// Names are joined last, so only the page's own rows are looked up.
+const FOLDED = { name: 'sortName', sku: 'skuKey' };
+
+// One page of `grouped`, largest `by` first or as `paging` sorts it, with the names from `table` and the sums of every
+// page. Names are joined last, so only the page's own rows are looked up, unless they are sorted by.
 export async function ranked(ctx, grouped, { table, key, names = ['name'], by, sums = [by], ties = [] }, paging) {
+  const { sort = by, direction = 'desc' } = paging;
+  const first = names.includes(sort)
+    ? sql`coalesce((select ${sql.ref(FOLDED[sort])} from ${sql.table(table)} where id = ${sql.ref(`ranked.${key}`)}), '')`
+    : `ranked.${sort}`;
   const order = (query) =>
-    [key, ...ties].reduce((it, name) => it.orderBy(`ranked.${name}`), query.orderBy(`ranked.${by}`, 'desc'));
+    [key, ...ties].reduce((it, name) => it.orderBy(`ranked.${name}`), query.orderBy(first, direction));
   const counted = ctx.db
     .selectFromQuery(grouped, 'ranked')
     .selectAll()

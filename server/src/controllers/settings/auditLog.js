@@ -1,6 +1,7 @@
 import { ACCOUNTING_AREAS, AREAS, roleAllows } from '#domain/permissions.js';
 import { instantsOf } from '#domain/zonedDays.js';
-import { containing, filtered, page } from '#server/db/queries.js';
+import { containing, filtered } from '#server/db/queries.js';
+import { alphabetical, descending, tablePage } from '#server/db/sorting.js';
 import { describeEntries } from './auditWording.js';
 
 // A module that is switched off keeps its history. An upload is logged before it belongs to any module.
@@ -15,6 +16,13 @@ function searched(ctx, query, q) {
   return found.where('module', 'in', visibleAreas(ctx)).where('recordType', '<>', 'upload');
 }
 
+// Not by the record's label, as the order would tell of those that are withheld.
+export const AUDIT_TABLE = {
+  ids: ['entries.id'],
+  indexed: { at: descending('at', 'entries.id') },
+  sorted: { userName: alphabetical('displayName') },
+};
+
 // Everyone who may read the log sees who did what kind of thing. Which record, and how, needs view on its module.
 export async function listAuditEntries(ctx, { q, userId, module, from, to, ...paging }) {
   const { since, until } = instantsOf(ctx.workspace.timeZone, { from, to });
@@ -25,7 +33,7 @@ export async function listAuditEntries(ctx, { q, userId, module, from, to, ...pa
     .$if(Boolean(module), (it) => it.where('module', 'in', module === 'accounting' ? ACCOUNTING_AREAS : [module]))
     .$if(Boolean(since), (it) => it.where('at', '>=', since))
     .$if(Boolean(until), (it) => it.where('at', '<', until));
-  const found = await page(searched(ctx, entries, q), paging, ['at', 'entries.id'], 'desc');
+  const found = await tablePage(ctx, searched(ctx, entries, q), paging, AUDIT_TABLE);
   for (const entry of found.items) {
     entry.withheld = !mayRead(ctx, entry);
     if (entry.withheld) Object.assign(entry, { label: '', changes: null });

@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { isIP } from 'node:net';
 import { seal } from '#server/config/sealing.js';
-import { containing, countOf, page } from '#server/db/queries.js';
+import { containing, countOf } from '#server/db/queries.js';
+import { alphabetical, descending, tablePage } from '#server/db/sorting.js';
 import { conflict, invalid } from '#server/errors.js';
 
 const MOST_WEBHOOKS = 10;
@@ -24,8 +25,10 @@ async function noteWhetherAny(ctx) {
   await ctx.db.updateTable('workspaces').set({ hasWebhooks }).execute();
 }
 
+export const WEBHOOK_TABLE = { indexed: { createdAt: descending('id') }, sorted: { url: alphabetical('url') } };
+
 export const listWebhooks = (ctx, input) =>
-  page(containing(ctx.db.selectFrom('webhooks').selectAll(), input.q, ['url']), input, ['id'], 'desc');
+  tablePage(ctx, containing(ctx.db.selectFrom('webhooks').selectAll(), input.q, ['url']), input, WEBHOOK_TABLE);
 
 export const showWebhook = (ctx, { id }) => ctx.db.find('webhooks', id);
 

@@ -1,3 +1,3 @@
 export { forgetOldDeliveries, listDeliveries, queueEvent, resendDelivery, sendTest } from './deliveries.js';
-export { createWebhook, deleteWebhook, listWebhooks, showWebhook, updateWebhook } from './endpoints.js';
+export { WEBHOOK_TABLE, createWebhook, deleteWebhook, listWebhooks, showWebhook, updateWebhook } from './endpoints.js';
 export { sendWebhooks } from './send.js';

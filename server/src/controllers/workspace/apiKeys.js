@@ -1,7 +1,19 @@
 import { digest } from '#server/config/secret.js';
-import { containing, page } from '#server/db/queries.js';
+import { containing } from '#server/db/queries.js';
+import { alphabetical, descending, orBlank, tablePage } from '#server/db/sorting.js';
 import { newApiKey } from '#server/pipeline/apiKeys.js';
 import { demandHoldsAllOf } from './roles.js';
+
+export const API_KEY_TABLE = {
+  ids: ['apiKeys.id'],
+  indexed: { createdAt: descending('apiKeys.id') },
+  sorted: {
+    name: alphabetical('apiKeys.name'),
+    roleName: alphabetical('roles.name'),
+    makerName: alphabetical('users.displayName'),
+    lastUsedAt: orBlank('apiKeys.lastUsedAt'),
+  },
+};
 
 export function listApiKeys(ctx, input) {
   const keys = ctx.db
@@ -10,7 +22,7 @@ export function listApiKeys(ctx, input) {
     .innerJoin('users', 'users.id', 'apiKeys.makerId')
     .selectAll('apiKeys')
     .select(['roles.name as roleName', 'users.displayName as makerName']);
-  return page(containing(keys, input.q, ['apiKeys.name']), input, ['apiKeys.id'], 'desc');
+  return tablePage(ctx, containing(keys, input.q, ['apiKeys.name']), input, API_KEY_TABLE);
 }
 
 export async function createApiKey(ctx, { name, roleId }) {

@@ -1,6 +1,6 @@
-export { createApiKey, listApiKeys, revokeApiKey, revokeApiKeysOf } from './apiKeys.js';
+export { API_KEY_TABLE, createApiKey, listApiKeys, revokeApiKey, revokeApiKeysOf } from './apiKeys.js';
 export { findActive, removeOrArchive, removeUnused } from './archiving.js';
-export { createInvite, findInvite, inviteMailHooks, listInvites, redeemInvite } from './invites.js';
+export { INVITE_TABLE, createInvite, findInvite, inviteMailHooks, listInvites, redeemInvite } from './invites.js';
 export {
   deleteInvite,
   withdrawInvite,
@@ -17,7 +17,7 @@ export {
   updateWorkspace,
 } from './profile.js';
 export { demandFreeName, isNameInUse } from './names.js';
-export { createRole, deleteRole, demandHoldsAllOf, listRoles, showRole, updateRole } from './roles.js';
+export { ROLE_TABLE, createRole, deleteRole, demandHoldsAllOf, listRoles, showRole, updateRole } from './roles.js';
 export { checkHealth, showAppSettings } from './service.js';
 export { showStorage, sweepUpload, unusedUploads } from './storage.js';
 export { checkTaxIds, savedTaxes } from './taxes.js';

@@ -1,7 +1,8 @@
 import { addSeconds } from '#domain/dates.js';
 import { isModuleOn, mayHavePortal, mayInviteToPortal } from '#domain/permissions.js';
 import { digestOfCode, newReadableCode } from '#server/config/readableCodes.js';
-import { containing, page } from '#server/db/queries.js';
+import { containing } from '#server/db/queries.js';
+import { alphabetical, descending, tablePage } from '#server/db/sorting.js';
 import { conflict, forbidden, invalid, Refusal } from '#server/errors.js';
 import { sendMail } from '../notifications/index.js';
 import { enterWorkspace } from './profile.js';
@@ -74,6 +75,12 @@ export async function redeemInvite(ctx, code) {
   return invite;
 }
 
+export const INVITE_TABLE = {
+  ids: ['invites.id'],
+  indexed: { expiresAt: descending('invites.id') },
+  sorted: { email: 'email', roleName: alphabetical('roles.name') },
+};
+
 // The open invitations to staff. A code is stored only as a digest, so it cannot be shown again.
 export function listInvites(ctx, input) {
   const open = ctx.db
@@ -82,5 +89,5 @@ export function listInvites(ctx, input) {
     .selectAll('invites')
     .select('roles.name as roleName')
     .where('expiresAt', '>', ctx.now);
-  return page(containing(open, input.q, ['email']), input, ['invites.id'], 'desc');
+  return tablePage(ctx, containing(open, input.q, ['email']), input, INVITE_TABLE);
 }

@@ -1,6 +1,7 @@
 import { holdsAllOf, permissionGrid } from '#domain/permissions.js';
 import { fold } from '#domain/text.js';
-import { containing, countOf, exists, page } from '#server/db/queries.js';
+import { containing, countOf, exists } from '#server/db/queries.js';
+import { ascending, tablePage } from '#server/db/sorting.js';
 import { conflict, forbidden } from '#server/errors.js';
 import { withdrawInvitesBy } from './withdrawInvites.js';
 
@@ -10,8 +11,10 @@ export function demandHoldsAllOf(ctx, role) {
   if (!holdsAllOf(ctx.role, role)) throw forbidden('accounts:moreThanYouHold');
 }
 
+export const ROLE_TABLE = { indexed: { name: ascending('name', 'id') } };
+
 export const listRoles = (ctx, input) =>
-  page(containing(ctx.db.selectFrom('roles').selectAll(), input.q, ['name']), input, ['name', 'id']);
+  tablePage(ctx, containing(ctx.db.selectFrom('roles').selectAll(), input.q, ['name']), input, ROLE_TABLE);
 
 export async function showRole(ctx, { id }) {
   const open = ctx.db.selectFrom('invites').where('roleId', '=', id).where('expiresAt', '>', ctx.now);

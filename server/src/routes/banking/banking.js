@@ -29,6 +29,7 @@ export default [
   get('/bank-accounts', may('view'), banking.listBankAccounts, {
     input: listOf({ archived: flag() }),
     output: pageOf(ACCOUNT),
+    table: banking.ACCOUNT_TABLE,
   }),
   create('/bank-accounts', may('create'), banking.createBankAccount, { input: bankAccountSchema, output: ACCOUNT }),
   get('/bank-accounts/:id', may('view'), banking.showBankAccount, { input: byId, output: ACCOUNT }),
@@ -40,12 +41,14 @@ export default [
   get('/bank-accounts/:id/movements', may('view'), banking.listMovements, {
     input: byId.concat(listOf()),
     output: pageOf(MOVEMENT),
+    table: banking.MOVEMENT_TABLE,
     csv: { rowOf: payments.entryCsvRow },
   }),
 
   get('/bank-transfers', may('view'), banking.listBankTransfers, {
     input: listOf({ fromAccountId: id(), toAccountId: id(), from: date(), to: date() }),
     output: pageOf(TRANSFER),
+    table: banking.TRANSFER_TABLE,
   }),
   create('/bank-transfers', may('create'), banking.createBankTransfer, {
     input: bankTransferSchema,

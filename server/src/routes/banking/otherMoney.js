@@ -17,6 +17,7 @@ export default [
   get('/other-money', may('view'), banking.listOtherMoney, {
     input: listOf({ bankAccountId: id(), from: date(), to: date() }),
     output: pageOf(OTHER_MONEY),
+    table: banking.OTHER_MONEY_TABLE,
     csv: { rowOf: banking.otherMoneyCsvRow },
   }),
   create('/other-money', may('create'), banking.createOtherMoney, { input: otherMoneySchema, output: OTHER_MONEY }),

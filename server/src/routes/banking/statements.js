@@ -82,6 +82,7 @@ export default [
   get('/bank-accounts/:id/lines', may('view'), banking.listLines, {
     input: byId.concat(listOf({ explained: flag(), from: date(), to: date() })),
     output: pageOf(LINE),
+    table: banking.LINE_TABLE,
     csv: { shape: pick(LINE, 'id date amount counterparty counterpartyAccount text explained setAside') },
   }),
   post('/bank-accounts/:id/confirm-sure', may('edit'), banking.confirmSureLines, {

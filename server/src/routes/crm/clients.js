@@ -24,7 +24,12 @@ export default [
   get('/clients', may('view'), crm.listClients, {
     input: filters,
     output: pageOf(SUMMARY),
-    exportsAs: get('/clients', may('view'), crm.listClientsInFull, { input: filters, output: pageOf(CLIENT) }),
+    table: crm.CLIENT_TABLE,
+    exportsAs: get('/clients', may('view'), crm.listClientsInFull, {
+      input: filters,
+      output: pageOf(CLIENT),
+      table: crm.CLIENT_TABLE,
+    }),
   }),
   create('/clients', may('create'), crm.createClient, { input: clientSchema, output: CLIENT }),
   remove('/clients/:id', may('delete'), crm.deleteClient, { input: byId }),

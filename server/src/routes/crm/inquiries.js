@@ -32,7 +32,11 @@ const byToken = object({ token: id().required() });
 const typedFields = [...Object.keys(schemas.publicInquirySchema.fields), 'trap'].map((name) => [name, secret(2 ** 18)]);
 
 export default [
-  get('/inquiries', may('view'), crm.listInquiries, { input: filters, output: pageOf(INQUIRY_SUMMARY) }),
+  get('/inquiries', may('view'), crm.listInquiries, {
+    input: filters,
+    output: pageOf(INQUIRY_SUMMARY),
+    table: crm.INQUIRY_TABLE,
+  }),
   create('/inquiries', may('create'), crm.createInquiry, { ...one, input: schemas.inquirySchema }),
   get('/inquiries/summary', may('view'), crm.summarizeInquiries, {
     output: fields('integer', 'newCount usualSecondsToFirstReply'),

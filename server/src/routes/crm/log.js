@@ -34,6 +34,7 @@ export default [
   get('/follow-ups', may('view'), crm.listFollowUps, {
     input: listOf({ clientId: id(), assigneeId: id(), done: flag(), today: flag() }),
     output: pageOf(FOLLOW_UP),
+    table: crm.FOLLOW_UP_TABLE,
   }),
   patch('/follow-ups/:id', may('view'), crm.updateFollowUp, { input: changesTo(followUpSchema), output: FOLLOW_UP }),
 ];

@@ -23,6 +23,7 @@ export default [
   get('/expenses', may('view'), expenses.listExpenses, {
     input: listOf({ categoryId: id(), from: date(), to: date() }),
     output: pageOf(EXPENSE),
+    table: expenses.EXPENSE_TABLE,
   }),
   create('/expenses', may('create'), expenses.createExpense, {
     input: expenseSchema,

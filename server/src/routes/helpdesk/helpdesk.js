@@ -32,7 +32,11 @@ const reply = { input: schemas.ticketReplySchema.concat(byId), output: REPLY };
 const CLIENT_WRITES = { name: 'portalTickets', points: 200, seconds: 3600, by: ({ user }) => user.id };
 
 export default [
-  get('/tickets', may('view'), helpdesk.listTickets, { input: filters, output: pageOf(TICKET) }),
+  get('/tickets', may('view'), helpdesk.listTickets, {
+    input: filters,
+    output: pageOf(TICKET),
+    table: helpdesk.TICKET_TABLE,
+  }),
   create('/tickets', may('create'), helpdesk.createTicket, { input: schemas.newTicketSchema, output: TICKET }),
   get('/tickets/:id', may('view'), helpdesk.showTicket, { input: byId, output: TICKET }),
   patch('/tickets/:id', may('edit'), helpdesk.updateTicket, { input: changesTo(schemas.ticketSchema), output: TICKET }),
@@ -40,7 +44,11 @@ export default [
   get('/tickets/:id/replies', may('view'), helpdesk.listReplies, thread),
   create('/tickets/:id/replies', either(['helpdesk', 'create'], ['helpdesk', 'edit']), helpdesk.replyToTicket, reply),
 
-  get('/ticket-categories', may('view'), helpdesk.listCategories, { input: listOf(), output: pageOf(CATEGORY) }),
+  get('/ticket-categories', may('view'), helpdesk.listCategories, {
+    input: listOf(),
+    output: pageOf(CATEGORY),
+    table: helpdesk.CATEGORY_TABLE,
+  }),
   create('/ticket-categories', may('create'), helpdesk.createCategory, {
     input: schemas.categorySchema,
     output: CATEGORY,
@@ -52,7 +60,11 @@ export default [
   }),
   remove('/ticket-categories/:id', may('delete'), helpdesk.deleteCategory, { input: byId }),
 
-  get('/portal/tickets', client, helpdesk.listOwnTickets, { input: byStatus, output: pageOf(OWN_TICKET) }),
+  get('/portal/tickets', client, helpdesk.listOwnTickets, {
+    input: byStatus,
+    output: pageOf(OWN_TICKET),
+    table: helpdesk.OWN_TICKET_TABLE,
+  }),
   create('/portal/tickets', client, helpdesk.openOwnTicket, {
     input: schemas.portalTicketSchema,
     output: OWN_TICKET,

@@ -23,6 +23,7 @@ export default [
   get('/employees', may('view'), hr.listEmployees, {
     input: listOf({ managerId: id(), top: flag() }),
     output: pageOf(EMPLOYEE),
+    table: hr.EMPLOYEE_TABLE,
   }),
   create('/employees', may('create'), hr.createEmployee, { input: employeeSchema, output: EMPLOYEE }),
   get('/employees/:id', may('view'), hr.showEmployee, { input: byId, output: EMPLOYEE }),

@@ -1,4 +1,4 @@
-import { byId, changesTo, choice, flag, id, listOf, sorting, text } from '#domain/schemas/fields.js';
+import { byId, changesTo, choice, flag, id, listOf, text } from '#domain/schemas/fields.js';
 import {
   adjustmentSchema,
   ITEM_KINDS,
@@ -9,14 +9,12 @@ import {
 } from '#domain/schemas/inventory.js';
 import * as inventory from '#server/controllers/inventory/index.js';
 import { either, staff } from '#server/pipeline/access.js';
-import { isSorted } from '#server/db/sorting.js';
 import { create, get, patch, remove } from '#server/pipeline/declare.js';
 import { pageOf } from '#server/pipeline/shapes.js';
 import { ITEM, MOVEMENT, STOCK_LEVEL, TRANSFER, WAREHOUSE } from './shapes.js';
 
 const may = (action) => staff('inventory', action);
 const itemFilters = listOf({
-  ...sorting(['name', 'price', 'cost']),
   sku: text(64),
   kind: choice(ITEM_KINDS),
   counted: flag(),
@@ -31,10 +29,11 @@ export default [
   get('/items', may('view'), inventory.listItems, {
     input: itemFilters,
     output: pageOf(ITEM),
-    longRead: isSorted,
+    table: inventory.ITEM_TABLE,
     exportsAs: get('/items', may('view'), inventory.listItemsWithTaxNames, {
       input: itemFilters,
       output: pageOf({ ...ITEM, taxNames: 'string' }),
+      table: inventory.ITEM_TABLE,
     }),
   }),
   create('/items', may('create'), inventory.createItem, { input: itemSchema, output: ITEM }),
@@ -45,6 +44,7 @@ export default [
   get('/warehouses', may('view'), inventory.listWarehouses, {
     input: listOf({ archived: flag() }),
     output: pageOf(WAREHOUSE),
+    table: inventory.WAREHOUSE_TABLE,
   }),
   create('/warehouses', may('create'), inventory.createWarehouse, { input: warehouseSchema, output: WAREHOUSE }),
   get('/warehouses/:id', may('view'), inventory.showWarehouse, { input: byId, output: WAREHOUSE }),
@@ -54,12 +54,21 @@ export default [
   }),
   remove('/warehouses/:id', may('delete'), inventory.deleteWarehouse, { input: byId }),
 
-  get('/stock-levels', may('view'), inventory.listStockLevels, { input: levelFilters, output: pageOf(STOCK_LEVEL) }),
+  get('/stock-levels', may('view'), inventory.listStockLevels, {
+    input: levelFilters,
+    output: pageOf(STOCK_LEVEL),
+    table: inventory.LEVEL_TABLE,
+  }),
   create('/stock-adjustments', may('edit'), inventory.adjustStock, { input: adjustmentSchema, output: MOVEMENT }),
-  get('/stock-movements', may('view'), inventory.listMovements, { input: movementFilters, output: pageOf(MOVEMENT) }),
+  get('/stock-movements', may('view'), inventory.listMovements, {
+    input: movementFilters,
+    output: pageOf(MOVEMENT),
+    table: inventory.MOVEMENT_TABLE,
+  }),
   get('/stock-transfers', may('view'), inventory.listTransfers, {
     input: listOf({ itemId: id() }),
     output: pageOf(TRANSFER),
+    table: inventory.TRANSFER_TABLE,
   }),
   get('/stock-transfers/:id', may('view'), inventory.showTransfer, { input: byId, output: TRANSFER }),
   create('/stock-transfers', transfers, inventory.transferStock, { input: transferSchema, output: TRANSFER }),

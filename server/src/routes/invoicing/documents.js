@@ -3,22 +3,9 @@ import { EU_CATEGORIES } from '#domain/euSales.js';
 import { BASES } from '#domain/reports.js';
 import { documentSchema, returnSchema, writeOffSchema } from '#domain/schemas/documents.js';
 import { missingDetailsSchema, sendingSchema } from '#domain/schemas/sending.js';
-import {
-  byId,
-  changesTo,
-  choice,
-  date,
-  flag,
-  id,
-  listOf,
-  object,
-  percent,
-  sorting,
-  text,
-} from '#domain/schemas/fields.js';
+import { byId, changesTo, choice, date, flag, id, listOf, object, percent, text } from '#domain/schemas/fields.js';
 import { keepingExpenses, passingOnExpenses } from '#server/controllers/expenses/index.js';
 import * as invoicing from '#server/controllers/invoicing/index.js';
-import { isSorted } from '#server/db/sorting.js';
 import { staff } from '#server/pipeline/access.js';
 import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
@@ -63,9 +50,9 @@ const saving = (schema) => ({ input: schema.shape({ send: sendingSchema.default(
 
 export default [
   get('/documents', may('view'), invoicing.listDocuments, {
-    input: filters.shape(sorting(Object.keys(invoicing.DOCUMENT_ORDERS))),
+    input: filters,
     output: pageOf(DOCUMENT_SUMMARY),
-    longRead: isSorted,
+    table: invoicing.DOCUMENT_TABLE,
   }),
   get('/document-totals', may('view'), invoicing.sumDocuments, {
     input: filters.omit(['limit', 'cursor']),
@@ -76,6 +63,7 @@ export default [
   get('/reports/documents', may('view'), invoicing.listFigureDocuments, {
     input: behindFigure,
     output: pageOf({ ...DOCUMENT_SUMMARY, amount: 'integer' }),
+    table: invoicing.FIGURE_TABLE,
     longRead: true,
   }),
   create(

@@ -25,7 +25,11 @@ const may = (action) => staff('invoices', action);
 const filters = listOf({ status: choice(RECURRING_STATUSES), partyId: id() });
 
 export default [
-  get('/recurring-invoices', may('view'), invoicing.listRecurring, { input: filters, output: pageOf(SUMMARY) }),
+  get('/recurring-invoices', may('view'), invoicing.listRecurring, {
+    input: filters,
+    output: pageOf(SUMMARY),
+    table: invoicing.RECURRING_TABLE,
+  }),
   create('/recurring-invoices', may('create'), invoicing.createRecurring, {
     input: newRecurringSchema,
     output: SCHEDULE,

@@ -1,8 +1,7 @@
-import { byId, choice, currency, date, email, id, listOf, object, sorting } from '#domain/schemas/fields.js';
+import { byId, choice, currency, date, email, id, listOf, object } from '#domain/schemas/fields.js';
 import * as schemas from '#domain/schemas/payments.js';
 import * as payments from '#server/controllers/payments/index.js';
 import { staff } from '#server/pipeline/access.js';
-import { isSorted } from '#server/db/sorting.js';
 import { create, get, patch, post, remove } from '#server/pipeline/declare.js';
 import { fields, NOTHING, pageOf, pick, RAW } from '#server/pipeline/shapes.js';
 import { PAYMENT_CSV_COLUMNS, PAYMENT_IN_FULL, PAYMENT_OPTIONS, PROBLEM, REFUND } from './shapes.js';
@@ -37,9 +36,9 @@ export default [
   }),
   get('/payment-options', may('view'), payments.showPaymentOptions, { output: PAYMENT_OPTIONS }),
   get('/payments', may('view'), payments.listPayments, {
-    input: filters.shape(sorting(Object.keys(payments.PAYMENT_ORDERS))),
+    input: filters,
     ...paymentList,
-    longRead: isSorted,
+    table: payments.PAYMENT_TABLE,
   }),
   get('/payment-totals', may('view'), payments.sumPayments, {
     input: filters.omit(['limit', 'cursor']),

@@ -13,7 +13,7 @@ import {
 } from '#domain/schemas/fields.js';
 import { acceptanceSchema, declineSchema } from '#domain/schemas/proposals.js';
 import { periodSchema } from '#domain/schemas/reports.js';
-import { CLIENT_SUMMARY } from '#server/controllers/invoicing/index.js';
+import { CLIENT_SUMMARY, DOCUMENT_TABLE } from '#server/controllers/invoicing/index.js';
 import * as portal from '#server/controllers/portal/index.js';
 import { either, inPerson, portal as portalUser } from '#server/pipeline/access.js';
 import { get, post, remove } from '#server/pipeline/declare.js';
@@ -35,6 +35,7 @@ const client = { ...portalUser('accounting'), area: 'invoices' };
 const documents = {
   input: listOf({ status: choice(ISSUED_STATUSES), unpaid: flag(), writtenOff: flag() }),
   output: pageOf({ ...CLIENT_SUMMARY, payable: 'integer' }),
+  table: DOCUMENT_TABLE,
 };
 const CHECKOUTS = { name: 'portalCheckouts', points: 30, seconds: 600, by: ({ user }) => user.id };
 const paying = object({ provider: text(20).required(), amount: positiveAmount() });
@@ -69,7 +70,11 @@ export default [
   }),
 
   get('/portal/account', client, portal.showOwnAccount, { output: ACCOUNT }),
-  get('/portal/receipts', client, portal.listOwnReceipts, { input: listOf(), output: pageOf(portal.CLIENT_PAYMENT) }),
+  get('/portal/receipts', client, portal.listOwnReceipts, {
+    input: listOf(),
+    output: pageOf(portal.CLIENT_PAYMENT),
+    table: portal.RECEIPT_TABLE,
+  }),
   get('/portal/receipts/:id/pdf', client, portal.showOwnReceiptPdf, { input: byId, output: RAW }),
   get('/portal/statement', client, portal.showOwnStatement, {
     input: listOf({ from: date(), to: date(), currency: currency() }),

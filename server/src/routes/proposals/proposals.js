@@ -1,5 +1,5 @@
 import { STAGES } from '#domain/proposals.js';
-import { byId, choice, date, listOf, object, sorting } from '#domain/schemas/fields.js';
+import { byId, choice, date, listOf, object } from '#domain/schemas/fields.js';
 import {
   declineSchema,
   depositSchema,
@@ -9,7 +9,6 @@ import {
 import * as invoicing from '#server/controllers/invoicing/index.js';
 import * as proposals from '#server/controllers/proposals/index.js';
 import { staff } from '#server/pipeline/access.js';
-import { isSorted } from '#server/db/sorting.js';
 import { create, get, post, remove } from '#server/pipeline/declare.js';
 import { fields, pageOf, pick } from '#server/pipeline/shapes.js';
 import { DOCUMENT, DOCUMENT_SUMMARY, LINE } from '../invoicing/shapes.js';
@@ -44,14 +43,15 @@ export default [
 
   get('/pipeline', may('view'), proposals.showPipeline, { input: object(period), output: PIPELINE, longRead: true }),
   get('/pipeline/proposals', may('view'), proposals.listProposalsAtStage, {
-    input: listOf({ ...period, stage: choice(STAGES), ...sorting(Object.keys(invoicing.DOCUMENT_ORDERS)) }),
-    longRead: isSorted,
+    input: listOf({ ...period, stage: choice(STAGES) }),
     output: pageOf(DOCUMENT_SUMMARY),
+    table: proposals.PIPELINE_TABLE,
   }),
 
   get('/saved-proposals', may('view'), proposals.listSavedProposals, {
     input: listOf(),
     output: pageOf(SAVED_SUMMARY),
+    table: proposals.SAVED_TABLE,
   }),
   create('/saved-proposals', may('create'), proposals.saveProposalForReuse, {
     input: savedProposalSchema,

@@ -2,10 +2,12 @@ import { AREA_OF_SIDE } from '#domain/documents.js';
 import { AGEING_BANDS } from '#domain/figures.js';
 import { LIMITS } from '#domain/limits.js';
 import { REPORTS } from '#domain/reports.js';
-import { choice, currency, date, id, integer, listOf, object, text } from '#domain/schemas/fields.js';
+import { choice, currency, date, id, integer, listOf, object, sorting, text } from '#domain/schemas/fields.js';
 import { csvStyleSchema, periodSchema, taxPeriodSchema } from '#domain/schemas/reports.js';
 import {
+  CASH_ITEM_TABLE,
   cashItemCsvRow,
+  COLLECTION_TABLE,
   downloadReportCsv,
   downloadReportPdf,
   listCashAheadItems,
@@ -57,8 +59,9 @@ const paging = object({ limit: integer(1, LIMITS.printedRows), cursor: text(100)
 
 // Each report answers JSON at its address, and a file at the same with .csv or .pdf.
 // The paged ones read a row for each document or item, and so run off the main thread.
-function report(name, input, output, longRead = Boolean(output.nextCursor)) {
-  const { path, areas } = REPORTS[name];
+function report(name, filters, output, longRead = Boolean(output.nextCursor)) {
+  const { path, areas, columns, sortedBy } = REPORTS[name];
+  const input = sortedBy ? filters.shape(sorting(Object.keys(columns))) : filters;
   const access = staff(areas.length ? areas : Object.values(AREA_OF_SIDE), 'view');
   const at = (extension, run, options) => get(`/reports/${path}${extension}`, access, run, { longRead, ...options });
   return [
@@ -92,6 +95,7 @@ export default [
   get('/reports/cash-ahead/items', staff(REPORTS.cashAhead.areas, 'view'), listCashAheadItems, {
     input: listOf({ date: date() }),
     output: pageOf(CASH_ITEM),
+    table: CASH_ITEM_TABLE,
     csv: { rowOf: cashItemCsvRow },
     longRead: true,
   }),
@@ -100,6 +104,7 @@ export default [
   get('/reports/collections', staff('invoices', 'view'), listCollections, {
     input: periodSchema.concat(listOf()),
     output: pageOf(COLLECTION),
+    table: COLLECTION_TABLE,
     csv: { rowOf: entryCsvRow },
   }),
 ].flat();

@@ -23,6 +23,7 @@ export default [
   get('/users', may('view'), accounts.listUsers, {
     input: listOf({ kind: choice(['staff', 'client']), status: memberSchema.fields.status, roleId: id() }),
     output: pageOf(PERSON),
+    table: accounts.PEOPLE_TABLE,
   }),
   get('/users/:id', may('view'), accounts.showUser, { input: byId, output: PERSON }),
   patch('/users/:id', inPerson(may('edit')), accounts.updateUser, {
@@ -40,6 +41,7 @@ export default [
   get('/audit-entries', may('view'), settings.listAuditEntries, {
     input: listOf({ userId: id(), module: choice([...new Set([...AREAS, ...MODULES])]), from: date(), to: date() }),
     output: pageOf(AUDIT_ENTRY),
+    table: settings.AUDIT_TABLE,
     // A search for a rare name reads the whole log.
     longRead: true,
   }),

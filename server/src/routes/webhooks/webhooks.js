@@ -18,7 +18,11 @@ const sending = { input: byId, output: DELIVERY, limits: [BY_HAND] };
 
 // /webhooks is where payment providers call us.
 export default [
-  get('/webhook-endpoints', may('view'), webhooks.listWebhooks, { input: listOf(), output: pageOf(WEBHOOK) }),
+  get('/webhook-endpoints', may('view'), webhooks.listWebhooks, {
+    input: listOf(),
+    output: pageOf(WEBHOOK),
+    table: webhooks.WEBHOOK_TABLE,
+  }),
   create('/webhook-endpoints', may('create'), webhooks.createWebhook, {
     input: webhookSchema,
     output: { ...WEBHOOK, secret: 'string' },

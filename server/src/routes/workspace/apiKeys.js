@@ -13,7 +13,11 @@ const API_KEY = {
 const may = (action) => inPerson(staff('settings', action));
 
 export default [
-  get('/api-keys', may('view'), workspace.listApiKeys, { input: listOf(), output: pageOf(API_KEY) }),
+  get('/api-keys', may('view'), workspace.listApiKeys, {
+    input: listOf(),
+    output: pageOf(API_KEY),
+    table: workspace.API_KEY_TABLE,
+  }),
   create('/api-keys', may('create'), workspace.createApiKey, {
     input: apiKeySchema,
     output: { ...API_KEY, key: 'string' },

@@ -36,7 +36,11 @@ export default [
     output: WORKSPACE,
   }),
 
-  get('/roles', may('view'), workspace.listRoles, { input: listOf(), output: pageOf(ROLE) }),
+  get('/roles', may('view'), workspace.listRoles, {
+    input: listOf(),
+    output: pageOf(ROLE),
+    table: workspace.ROLE_TABLE,
+  }),
   create('/roles', inPerson(may('create')), workspace.createRole, { input: roleSchema, output: ROLE }),
   get('/roles/:id', may('view'), workspace.showRole, { input: byId, output: { ...ROLE, inviteCount: 'integer' } }),
   patch('/roles/:id', inPerson(may('edit')), workspace.updateRole, { input: changesTo(roleSchema), output: ROLE }),
@@ -46,7 +50,11 @@ export default [
     input: inviteSchema,
     output: INVITE,
   }),
-  get('/invites', may('view'), workspace.listInvites, { input: listOf(), output: pageOf(OPEN_INVITE) }),
+  get('/invites', may('view'), workspace.listInvites, {
+    input: listOf(),
+    output: pageOf(OPEN_INVITE),
+    table: workspace.INVITE_TABLE,
+  }),
   remove('/invites/:id', inPerson(may('delete')), workspace.deleteInvite, { input: byId }),
 
   create('/uploads', member, workspace.storeUpload, {

@@ -1,4 +1,6 @@
-import { between, containing, filtered, page } from '#server/db/queries.js';
+import { sql } from 'kysely';
+import { between, containing, filtered, page, total } from '#server/db/queries.js';
+import { alphabetical, descending, tablePage } from '#server/db/sorting.js';
 import { inTurns } from '#server/formats/slices.js';
 import { categoryNamer } from '../../expenses/index.js';
 import { waitingLines } from './books.js';
@@ -69,18 +71,19 @@ export async function presentLines(ctx, lines, suggestions = new Map()) {
   }));
 }
 
+export const LINE_TABLE = {
+  indexed: { date: descending('date', 'id') },
+  sorted: { name: alphabetical(sql`coalesce(nullif(counterparty, ''), text)`), amount: 'amount' },
+  sums: { amount: total('amount') },
+};
+
 export async function listLines(ctx, { id, q, explained, from, to, ...paging }) {
   await ctx.db.find('bankAccounts', id);
   const all = explained === false ? waitingLines(ctx) : filtered(ctx.db.selectFrom('bankLines'), { explained });
   const own = between(all.selectAll().where('bankAccountId', '=', id), 'date', from, to);
-  const { items, nextCursor } = await page(
-    containing(own, q, ['text', 'counterparty']),
-    paging,
-    ['date', 'id'],
-    'desc',
-  );
+  const { items, ...found } = await tablePage(ctx, containing(own, q, ['text', 'counterparty']), paging, LINE_TABLE);
   const suggestions = items.some((it) => !it.explained) ? await suggestionsFor(ctx, id) : undefined;
-  return { items: await presentLines(ctx, items, suggestions), nextCursor };
+  return { ...found, items: await presentLines(ctx, items, suggestions) };
 }
 
 export async function showLine(ctx, { id }) {

@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import { addSeconds } from '#domain/dates.js';
-import { exists, filtered, isText, matching, page } from '#server/db/queries.js';
+import { exists, filtered, isText, matching, total } from '#server/db/queries.js';
+import { alphabetical, ascending, descending, tablePage } from '#server/db/sorting.js';
 import { nameOfUser } from '../colleagues.js';
 import { presentClient, presentClients } from './present.js';
 import { clientSearchOf } from './searchColumns.js';
@@ -8,10 +10,14 @@ import { taggedWith } from './tags.js';
 const SUMMARY_COLUMNS =
   'id workspaceId name sortName kind company email phone tags archived balance lastContactAt'.split(' ');
 
-const ORDERS = {
-  name: [['sortName', 'id'], 'asc'],
-  balance: [['balance', 'id'], 'desc'],
-  lastContact: [['lastContactAt', 'id'], 'desc'],
+export const CLIENT_TABLE = {
+  indexed: {
+    name: ascending('sortName', 'id'),
+    balance: descending('balance', 'id'),
+    lastContact: descending('lastContactAt', 'id'),
+  },
+  sorted: { email: alphabetical('email') },
+  sums: { balance: (ctx) => (ctx.can('invoices') ? total('balance') : sql`null`) },
 };
 
 // With `archived` null, it covers both.
@@ -34,7 +40,7 @@ async function archivedFilterOf(ctx, { archived, owing }) {
 }
 
 async function pageOfClients(ctx, input, select) {
-  const { tags, tag = tags, ownerId, owing, quietDays, sort = 'name' } = input;
+  const { tags, tag = tags, ownerId, owing, quietDays, sort } = input;
   // Who owes, and in what order, tells as much as the amounts would.
   if (owing || sort === 'balance') ctx.demand('invoices', 'view');
   const archived = await archivedFilterOf(ctx, input);
@@ -42,9 +48,8 @@ async function pageOfClients(ctx, input, select) {
   if (tag) query = taggedWith(query, tag);
   if (quietDays) query = query.where('lastContactAt', '<', addSeconds(ctx.now, -quietDays * 86_400));
   if (owing) query = query.where('balance', '>', 0);
-  const [by, usualDirection] = ORDERS[sort];
-  const { items, nextCursor } = await page(select(query), input, by, input.direction ?? usualDirection);
-  return { items: presentClients(ctx, items), nextCursor };
+  const found = await tablePage(ctx, select(query), input, CLIENT_TABLE);
+  return { ...found, items: presentClients(ctx, found.items) };
 }
 
 export const listClients = (ctx, input) => pageOfClients(ctx, input, (query) => query.select(SUMMARY_COLUMNS));

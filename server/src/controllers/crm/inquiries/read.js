@@ -1,14 +1,15 @@
+import { sql } from 'kysely';
 import { addSeconds } from '#domain/dates.js';
 import { isExpired } from '#domain/documents.js';
 import { medianOf } from '#domain/median.js';
-import { countOf, filtered, matching, page } from '#server/db/queries.js';
+import { countOf, filtered, matching } from '#server/db/queries.js';
+import { alphabetical, descending, tablePage } from '#server/db/sorting.js';
 import { mailsAbout } from '../../notifications/index.js';
 import { lookalikesOf } from '../clients/lookalikes.js';
 import { nameOfUser } from '../colleagues.js';
 
 const SUMMARY_DAYS = 90;
 const MOST_TIMED_REPLIES = 200;
-const NEWEST_FIRST = [['inquiries.createdAt', 'inquiries.id'], 'desc'];
 
 export const withoutSpam = (query) => query.where((eb) => eb('outcome', 'is', null).or('outcome', '<>', 'spam'));
 
@@ -24,13 +25,22 @@ const inquiries = (ctx) =>
     .selectAll('inquiries')
     .select('clients.name as clientName');
 
+const SENDER = sql`coalesce(clients.name, nullif("senderCompany", ''), nullif("senderName", ''), "senderEmail")`;
+
+export const INQUIRY_TABLE = {
+  ids: ['inquiries.id'],
+  indexed: { createdAt: descending('inquiries.createdAt', 'inquiries.id') },
+  sorted: { subject: alphabetical('subject'), from: alphabetical(SENDER) },
+};
+
 // Spam shows only when it is asked for.
 export async function listInquiries(ctx, { q, status, outcome, source, clientId, assigneeId, ...paging }) {
   const query = filtered(inquiries(ctx), { status, outcome, source, clientId, assigneeId });
-  const found = await page(
+  const found = await tablePage(
+    ctx,
     matching(outcome ? query : withoutSpam(query), q, 'inquiries.searchText'),
     paging,
-    ...NEWEST_FIRST,
+    INQUIRY_TABLE,
   );
   return { ...found, items: found.items.map(present) };
 }

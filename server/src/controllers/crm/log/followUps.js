@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { formatDate } from '#domain/dates.js';
-import { between, filtered, page } from '#server/db/queries.js';
+import { between, filtered } from '#server/db/queries.js';
+import { alphabetical, ascending, tablePage } from '#server/db/sorting.js';
 import { notify } from '../../notifications/index.js';
 import { checkColleague, stillWorksIn } from '../colleagues.js';
 import { outcomeOf } from './promiseOutcome.js';
@@ -61,6 +62,12 @@ export async function planFollowUp(ctx, interaction, { followUpDate, followUpAss
   });
 }
 
+export const FOLLOW_UP_TABLE = {
+  ids: ['followUps.id'],
+  indexed: { dueDate: ascending('followUps.dueDate', 'followUps.id') },
+  sorted: { clientName: 'clients.sortName', assigneeName: alphabetical('users.displayName') },
+};
+
 // `today` keeps the caller's own that are due or late, and those whose assignee has left.
 export async function listFollowUps(ctx, { clientId, assigneeId, done = false, today, ...paging }) {
   let query = filtered(followUps(ctx), { 'followUps.clientId': clientId, assigneeId, done });
@@ -70,8 +77,8 @@ export async function listFollowUps(ctx, { clientId, assigneeId, done = false, t
       eb.or([eb('assigneeId', '=', ctx.user.id), eb('assigneeId', 'is', null), eb('users.status', '<>', 'active')]),
     );
   }
-  const order = [['followUps.dueDate', 'followUps.id'], done ? 'desc' : 'asc'];
-  const found = await page(query.select(['promisedAt', 'promisedAmount']), paging, ...order);
+  const order = { direction: done && !paging.sort ? 'desc' : 'asc', ...paging };
+  const found = await tablePage(ctx, query.select(['promisedAt', 'promisedAmount']), order, FOLLOW_UP_TABLE);
   // So that nobody chases a client who has paid late.
   for (const it of found.items) {
     if (done || it.reason !== 'brokenPromise' || !it.promisedAt) continue;

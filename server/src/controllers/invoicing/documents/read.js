@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { areaOf, TYPE_NAMES } from '#domain/documents.js';
-import { between, filtered, matching, page } from '#server/db/queries.js';
-import { sortedPage } from '#server/db/sorting.js';
+import { between, filtered, matching, total } from '#server/db/queries.js';
+import { alphabetical, ascending, descending, orBlank, tablePage } from '#server/db/sorting.js';
+import { signed } from '../../books/index.js';
 import { behindFigure, shareOf } from './figureFilters.js';
 import { findDocument, presentDocument, viewableTypes, withDerived } from './find.js';
 import { withDueParts } from './instalments.js';
@@ -54,22 +55,25 @@ export function searchDocuments(
   return matching(between(narrowed, 'dueDate', dueFrom, dueTo), q);
 }
 
-// A longer number is a later one.
-export const DOCUMENT_ORDERS = {
-  number: [sql`length(coalesce(number, ''))`, sql`coalesce(number, '')`],
-  partyName: [sql`lower("partyName")`],
-  issueDate: ['issueDate'],
-  dueDate: ['dueDate'],
-  total: [BOOK_TOTAL],
-  balance: [sql`case when unpaid then ${BOOK_BALANCE} else 0 end`],
+export const DOCUMENT_TABLE = {
+  indexed: { issueDate: descending('issueDate', 'id') },
+  sorted: {
+    // A longer number is a later one.
+    number: [sql`length(coalesce(number, ''))`, orBlank('number')],
+    partyName: alphabetical('partyName'),
+    dueDate: 'dueDate',
+    total: signed(BOOK_TOTAL),
+    balance: sql`case when unpaid then ${BOOK_BALANCE} else 0 end`,
+  },
 };
 
+const BY_DUE_DATE = { dueDate: ascending('dueDate', 'id') };
+
 // Unless a `sort` is asked for: newest first, except that what is owed is listed by how long it has been due.
-export async function pageOfDocuments(ctx, query, input) {
-  const [by, direction] = input.unpaid || input.overdue ? ['dueDate', 'asc'] : ['issueDate', 'desc'];
-  const found = await (input.sort
-    ? sortedPage(ctx, query, input, DOCUMENT_ORDERS[input.sort])
-    : page(query, input, [by, 'id'], direction));
+export async function pageOfDocuments(ctx, query, input, table = DOCUMENT_TABLE) {
+  const isOwed = input.unpaid || input.overdue;
+  const orders = isOwed ? { ...table, indexed: { ...BY_DUE_DATE, ...table.indexed } } : table;
+  const found = await tablePage(ctx, query, input, orders);
   found.items.forEach((document) => withDerived(ctx, document));
   await withDueParts(ctx, found.items);
   return found;
@@ -80,8 +84,21 @@ export const listDocuments = (ctx, input) =>
 
 export const sumDocuments = async (ctx, input) => ({ types: await sumsByType(ctx, searchDocuments(ctx, input)) });
 
+const partOfFigure = (ctx, input) => (input.unpaid ? BOOK_BALANCE : shareOf(ctx, input).expression);
+
+export const FIGURE_TABLE = {
+  ...DOCUMENT_TABLE,
+  sorted: { ...DOCUMENT_TABLE.sorted, amount: partOfFigure },
+  sums: { amount: (ctx, input) => total(partOfFigure(ctx, input)) },
+};
+
 export const listFigureDocuments = (ctx, input) =>
-  pageOfDocuments(ctx, searchDocuments(ctx, input).select([...SUMMARY_COLUMNS, shareOf(ctx, input)]), input);
+  pageOfDocuments(
+    ctx,
+    searchDocuments(ctx, input).select([...SUMMARY_COLUMNS, shareOf(ctx, input)]),
+    input,
+    FIGURE_TABLE,
+  );
 
 export async function showDocument(ctx, { id }) {
   const document = await findDocument(ctx, id);

@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { priceDocument, pricingOptionsOf } from '#domain/pricing/index.js';
 import { missedPeriods } from '#domain/recurrence.js';
-import { filtered, page, pointingAtMatches } from '#server/db/queries.js';
+import { filtered, pointingAtMatches, total } from '#server/db/queries.js';
+import { ascending, tablePage } from '#server/db/sorting.js';
 import { taxFinder } from '../documents/lineTaxes.js';
 
 export const recurringLinesOf = (ctx, recurringId) =>
@@ -31,12 +33,20 @@ function withProblem(ctx, schedule) {
   return { ...schedule, problem, missed: missedPeriods(schedule, ctx.today) };
 }
 
+// A schedule has no exchange rate yet, so those in several currencies have no sum.
+const sumInOwnCurrency = ({ workspace }) =>
+  sql`case when count(*) filter (where "recurringInvoices".currency <> ${workspace.currency}) = 0 then ${total('total')} end`;
+
+export const RECURRING_TABLE = {
+  ids: ['recurringInvoices.id'],
+  indexed: { nextDate: ascending('nextDate', 'recurringInvoices.id') },
+  sorted: { partyName: 'clients.sortName', total: 'total' },
+  sums: { total: sumInOwnCurrency },
+};
+
 export async function listRecurring(ctx, { q, status, partyId, ...input }) {
   const query = filtered(schedules(ctx), { 'recurringInvoices.status': status, partyId });
-  const found = await page(pointingAtMatches(ctx.db, query, 'partyId', 'clients', q), input, [
-    'nextDate',
-    'recurringInvoices.id',
-  ]);
+  const found = await tablePage(ctx, pointingAtMatches(ctx.db, query, 'partyId', 'clients', q), input, RECURRING_TABLE);
   return { ...found, items: found.items.map((schedule) => withProblem(ctx, schedule)) };
 }
 

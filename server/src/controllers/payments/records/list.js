@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { SIDES } from '#domain/schemas/payments.js';
 import { between, matching, mergedPage, page, total } from '#server/db/queries.js';
-import { sortedPage } from '#server/db/sorting.js';
+import { alphabetical, descending, orBlank, tablePage } from '#server/db/sorting.js';
 import { COUNT, findDocument } from '../../invoicing/index.js';
-import { namedPayments, withRefunds } from './read.js';
+import { namedPayments, PARTY_NAME, withRefunds } from './read.js';
 import { searchesFor } from './search.js';
 
 const pageWithRefunds = async (ctx, found) => ({ ...found, items: await withRefunds(ctx, found.items) });
@@ -49,10 +49,16 @@ function oneQueryFor(ctx, filters) {
 
 const BOOK_AMOUNT = sql.ref('payments.baseAmount');
 
-// Money that went out is listed as negative, and sorted so.
-export const PAYMENT_ORDERS = {
-  date: ['payments.date'],
-  amount: [sql`case when payments.side = 'purchases' then -${BOOK_AMOUNT} else ${BOOK_AMOUNT} end`],
+export const PAYMENT_TABLE = {
+  ids: ['payments.id'],
+  indexed: { date: descending('payments.date', 'payments.id') },
+  sorted: {
+    partyName: alphabetical(PARTY_NAME),
+    number: [sql`length(coalesce(documents.number, ''))`, orBlank('documents.number')],
+    reference: alphabetical('payments.reference'),
+    // Money that went out is listed as negative, and sorted so.
+    amount: sql`case when payments.side = 'purchases' then -${BOOK_AMOUNT} else ${BOOK_AMOUNT} end`,
+  },
 };
 
 // Only money that moved is added up, unless the list is of those in another state.
@@ -63,11 +69,10 @@ export async function sumPayments(ctx, filters) {
 }
 
 export async function listPayments(ctx, input) {
-  if (input.sort)
-    return pageWithRefunds(ctx, await sortedPage(ctx, oneQueryFor(ctx, input), input, PAYMENT_ORDERS[input.sort]));
+  if (PAYMENT_TABLE.sorted[input.sort])
+    return pageWithRefunds(ctx, await tablePage(ctx, oneQueryFor(ctx, input), input, PAYMENT_TABLE));
   const pages = [];
-  for (const query of queriesFor(ctx, input))
-    pages.push(await page(query, input, ['payments.date', 'payments.id'], 'desc'));
+  for (const query of queriesFor(ctx, input)) pages.push(await tablePage(ctx, query, input, PAYMENT_TABLE));
   return pageWithRefunds(ctx, mergedPage(pages, input));
 }
 

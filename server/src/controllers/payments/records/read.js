@@ -61,7 +61,7 @@ export const EXCESS = (eb) =>
     .as('credit');
 
 const ACCOUNT_NAME = sql`(select name from "bankAccounts" where "bankAccounts".id = payments."bankAccountId")`;
-const PARTY_NAME = sql`coalesce(documents."partyName", (select name from clients where clients.id = payments."partyId"))`;
+export const PARTY_NAME = sql`coalesce(documents."partyName", (select name from clients where clients.id = payments."partyId"))`;
 
 // A search index serves only the table that a query starts from, which is `first`.
 export function namedPayments(ctx, first = 'payments') {

@@ -33,13 +33,20 @@ async function columnById(ctx, table, column, ids) {
   return new Map(rows.map((row) => [row.id, row[column]]));
 }
 
-// What is expected in the week that holds `date`, the largest sums first.
-export async function listCashAheadItems(ctx, { date, limit = 50, cursor }) {
+// These rows are worked out here, and not by the database, so its keys and sums are functions of them.
+export const CASH_ITEM_TABLE = {
+  sorted: { date: ({ day }) => day, amount: ({ amount }) => amount },
+  sums: { amount: (items) => sumOf(items, 'amount') },
+};
+
+// What is expected in the week that holds `date`. Unless a `sort` is asked for, the largest sums come first.
+export async function listCashAheadItems(ctx, { date, limit = 50, cursor, sort, direction, withTotals }) {
   for (const area of REPORTS.cashAhead.areas) ctx.demand(area, 'view');
   const week = weekOf({ day: daysBetween(ctx.today, date ?? ctx.today) });
   const all = week < 0 ? [] : (await expectedItems(ctx)).filter((item) => weekOf(item) === week);
   const start = offsetOf({ cursor });
-  const shown = all.sort((a, b) => Math.abs(b.amount) - Math.abs(a.amount)).slice(start, start + limit);
+  const keyOf = CASH_ITEM_TABLE.sorted[sort] ?? (({ amount }) => -Math.abs(amount));
+  const shown = all.sort((a, b) => (keyOf(a) - keyOf(b)) * (direction === 'desc' ? -1 : 1)).slice(start, start + limit);
   const idsIn = (key) => shown.map((item) => item[key]);
   const numbers = await columnById(ctx, 'documents', 'number', idsIn('id'));
   const names = await columnById(ctx, 'clients', 'name', idsIn('partyId'));
@@ -50,7 +57,11 @@ export async function listCashAheadItems(ctx, { date, limit = 50, cursor }) {
     number: numbers.get(id),
     partyName: names.get(item.partyId),
   });
-  return { items: shown.map(present), nextCursor: start + limit < all.length ? encodeCursor([start + limit]) : null };
+  return {
+    items: shown.map(present),
+    nextCursor: start + limit < all.length ? encodeCursor([start + limit]) : null,
+    totals: withTotals ? { count: all.length, amount: CASH_ITEM_TABLE.sums.amount(all) } : undefined,
+  };
 }
 
 export const cashItemCsvRow = (item, t) => ({
