@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { isSearchIndex } from '../db/search.js';
+import { UNDO_TABLES } from '../db/undoLog.js';
 
 const BATCH_ROWS = 500;
-const NOT_COPIED = ['migrations', 'rateLimits'];
+const NOT_COPIED = ['migrations', 'rateLimits', ...UNDO_TABLES];
 
 const tablesOf = async (db) =>
   (await db.introspection.getTables())

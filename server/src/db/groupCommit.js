@@ -1,59 +1,52 @@
 import { setImmediate } from 'node:timers/promises';
 
 const LONGEST_BATCH_MS = 15;
-const LONG_WORK_MS = 300;
-// The first needs no savepoint. Under one, SQLite walks its whole undo log after each statement, so long work crawls.
-const FIRST = { start: ['begin immediate'], undo: ['rollback', 'begin immediate'], end: [] };
-const LATER = { start: ['savepoint task'], undo: ['rollback to task'], end: ['release task'] };
+// Past 64 savepoints in a transaction, PostgreSQL slows down for everyone.
+const MOST_IN_BATCH = 50;
 
-// Runs transactions one at a time, and lets those that arrive together share one fsync.
+// A queue that runs transactions one at a time, and lets those that arrive together share one commit.
 // Nobody gets an answer, good or bad, before the commit that it rests on.
-export function groupCommit({ handle, run }, checkpointElsewhere) {
+//
+// `open()` answers a connection for one batch:
+//   begin(), commit()   the shared transaction
+//   send(sql)           a statement that nobody waits for. If it fails, so does the next step
+//   undo(sql)           a statement that rolls back
+//   perform(work)       calls `work` with the database, and fails if any of its statements did
+//   close()             rolls back what is not committed
+export function groupCommit(open, onIdle) {
   const waiting = [];
   let draining = false;
 
-  async function attempt(task, { start, undo, end }) {
-    start.forEach((it) => run(it));
+  // The first needs no savepoint. Under one, SQLite walks its whole undo log after each statement.
+  async function attempt(connection, task, isFirst) {
+    if (!isFirst) connection.send('savepoint task');
     try {
-      const result = await task.work();
+      const result = await connection.perform(task.work);
       task.settle = () => task.resolve(result);
     } catch (error) {
-      // A full disk or an I/O error makes SQLite roll back everything by itself.
-      if (!handle.inTransaction) throw error;
-      undo.forEach((it) => run(it));
+      // This fails once the database has given up the whole transaction, as on a full disk.
+      await connection.undo(isFirst ? 'rollback' : 'rollback to task').catch(() => Promise.reject(error));
+      if (isFirst) await connection.begin();
       task.settle = () => task.reject(error);
     }
-    end.forEach((it) => run(it));
+    if (!isFirst) connection.send('release task');
   }
 
-  // Long work leaves a long log, and copying that into the database would hold up every call.
-  async function commitLongWork() {
-    const pages = handle.pragma('wal_autocheckpoint', { simple: true });
-    handle.pragma('wal_autocheckpoint = 0');
+  async function commitBatch(batch) {
+    const connection = await open();
     try {
-      run('commit');
-    } finally {
-      handle.pragma(`wal_autocheckpoint = ${pages}`);
-    }
-    // If it fails, the next commit copies the log.
-    await checkpointElsewhere().catch(() => {});
-  }
-
-  async function commitBatch() {
-    const batch = [waiting.shift()];
-    const deadline = performance.now() + LONGEST_BATCH_MS;
-    try {
+      await connection.begin();
+      const deadline = performance.now() + LONGEST_BATCH_MS;
       for (const task of batch) {
-        await attempt(task, task === batch[0] ? FIRST : LATER);
-        if (waiting.length && performance.now() < deadline) batch.push(waiting.shift());
+        await attempt(connection, task, task === batch[0]);
+        const hasRoom = performance.now() < deadline && batch.length < MOST_IN_BATCH;
+        if (hasRoom && waiting.length && !waiting[0].isAlone) batch.push(waiting.shift());
       }
-      if (performance.now() > deadline + LONG_WORK_MS) await commitLongWork();
-      else run('commit');
-      batch.forEach((task) => task.settle());
-    } catch (error) {
-      if (handle.inTransaction) run('rollback');
-      batch.forEach((task) => task.reject(error));
+      await connection.commit();
+    } finally {
+      await connection.close();
     }
+    for (const task of batch) task.settle();
   }
 
   async function drain() {
@@ -62,14 +55,28 @@ export function groupCommit({ handle, run }, checkpointElsewhere) {
     await setImmediate();
     while (waiting.length) {
       await setImmediate();
-      await commitBatch();
+      const batch = [waiting.shift()];
+      try {
+        if (batch[0].isAlone) batch[0].resolve(await batch[0].work());
+        else await commitBatch(batch);
+      } catch (error) {
+        for (const task of batch) task.reject(error);
+      }
     }
     draining = false;
+    onIdle?.();
   }
 
-  return (work) =>
+  const enqueue = (work, isAlone) =>
     new Promise((resolve, reject) => {
-      waiting.push({ work, resolve, reject });
+      waiting.push({ work, isAlone, resolve, reject });
       if (!draining) drain();
     });
+
+  return {
+    shared: (work) => enqueue(work, false),
+    // Gives `work` a turn with no transaction open.
+    alone: (work) => enqueue(work, true),
+    isAwaited: () => waiting.length > 0,
+  };
 }

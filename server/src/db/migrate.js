@@ -17,6 +17,7 @@ async function pendingMigrations(db) {
 
 // All pending migrations share one transaction, so a failed upgrade leaves the database as it was.
 export async function migrate(database, { beforeUpgrade } = {}) {
+  await database.settle?.();
   const { isNew, pending } = await pendingMigrations(database.reader);
   if (pending.length === 0) return;
   if (!isNew) await beforeUpgrade?.();
@@ -29,6 +30,6 @@ export async function migrate(database, { beforeUpgrade } = {}) {
       await db.insertInto('migrations').values({ name }).execute();
     }
     await indexSearchColumns(db, database.dialect);
-    if (database.dialect === 'sqlite') await analyzeChangedTables(db);
+    if (database.dialect === 'sqlite') await analyzeChangedTables((step) => step(db));
   });
 }

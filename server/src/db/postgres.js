@@ -59,19 +59,23 @@ export async function openPostgres(connectionString, log, { alone, silenceMs = S
   }
   if (claimant) await claimDatabase(claimant).catch((error) => close().then(() => Promise.reject(error)));
 
+  // Writers to one workspace take turns, as on SQLite, so no controller has to think about row locks.
+  const transaction = (lockName, work) =>
+    inTurn(lockName, () =>
+      db.transaction().execute(async (trx) => {
+        await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(trx);
+        return work(trx);
+      }),
+    );
+
   return {
     dialect: 'postgres',
     pool,
     reader: db,
     longReader: db,
-    // Writers to one workspace take turns, as on SQLite, so no controller has to think about row locks.
-    transaction: (lockName, work) =>
-      inTurn(lockName, () =>
-        db.transaction().execute(async (trx) => {
-          await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(trx);
-          return work(trx);
-        }),
-      ),
+    readerFor: () => db,
+    transaction,
+    longTransaction: transaction,
     // It blocks no writer, so it may wait as long as a copy takes.
     snapshot: (work) =>
       db

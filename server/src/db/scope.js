@@ -101,7 +101,7 @@ export class ScopedDb {
   // For a transaction that adds rows by the thousand. The database would go on taking the workspace for nearly empty,
   // and read all of its rows for each lookup.
   async refreshStatistics(tables) {
-    if (this.#db.getExecutor().adapter instanceof SqliteAdapter) return analyzeChangedTables(this.#db);
+    if (this.#db.getExecutor().adapter instanceof SqliteAdapter) return analyzeChangedTables((step) => step(this.#db));
     const columns = tables.map((table) => sql`${sql.table(table)} ("workspaceId")`);
     await sql`analyze (skip_locked) ${sql.join(columns)}`.execute(this.#db);
   }

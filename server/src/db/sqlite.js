@@ -1,62 +1,69 @@
 import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { Kysely, SqliteAdapter, SqliteIntrospector } from 'kysely';
-import { offload } from '../workers/pool.js';
-import { SqliteCompiler } from './compilers.js';
-import { groupCommit } from './groupCommit.js';
 import { connect } from './sqliteConnection.js';
-import { runSearch } from './sqliteSearch.js';
+import { kyselyOver } from './sqliteKysely.js';
+import { longWork } from './sqliteLongWork.js';
+import { sqliteReaders } from './sqliteReaders.js';
+import { sqliteWriter } from './sqliteWriter.js';
+import { unfinishedWork } from './undoLog.js';
 
 export const sqliteFileIn = (dataDir) => path.join(dataDir, 'suite.sqlite');
 
-function kyselyOver(run) {
-  const connection = {
-    executeQuery: async (query) => (query.searches?.length ? runSearch(run, query) : run(query.sql, query.parameters)),
-  };
-  const nothing = async () => {};
-  const driver = {
-    init: nothing,
-    destroy: nothing,
-    releaseConnection: nothing,
-    acquireConnection: async () => connection,
-  };
-  return new Kysely({
-    dialect: {
-      createDriver: () => driver,
-      createAdapter: () => new SqliteAdapter(),
-      createQueryCompiler: () => new SqliteCompiler(),
-      createIntrospector: (db) => new SqliteIntrospector(db),
-    },
-  });
-}
-
-export function openSqlite(dataDir) {
+export function openSqlite(dataDir, log) {
   const file = sqliteFileIn(dataDir);
   // SQLite would make it readable by all. Its log files take the same mode.
   if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
-  const writing = connect(file);
+  const { queue, ...writer } = sqliteWriter(file);
   const reading = connect(file, { readonly: true });
-  const readInWorker = offload(new URL('longReadWorker.js', import.meta.url), { workerData: { file } });
-  const writer = kyselyOver(writing.run);
-  const checkpoint = offload(new URL('checkpointWorker.js', import.meta.url), { threads: 1 });
-  const enqueue = groupCommit(writing, () => checkpoint(file));
+  const readers = sqliteReaders(file, reading);
+  const long = longWork(file, queue, log);
+  // For each workspace in a long transaction, its end.
+  const held = new Map();
+
+  const whenFree = (name, start) => (held.has(name) ? held.get(name).then(() => whenFree(name, start)) : start());
+
+  async function runLong(workspaceId, work) {
+    // The writes that were queued before it come first.
+    await queue.alone(() => {});
+    const logged = () => long.run((run) => work(kyselyOver(run)));
+    return writer.writingMuch(() => readers.whileFrozen(workspaceId, logged).finally(long.tidyUp));
+  }
+
+  function hold(name, work) {
+    const result = runLong(name, work).finally(() => held.delete(name));
+    held.set(name, Promise.allSettled([result]));
+    return result;
+  }
+
+  // Reads that all see the same moment, in which nothing is half done.
+  async function snapshot(work) {
+    const connection = connect(file, { readonly: true });
+    try {
+      connection.run('begin');
+      if (unfinishedWork(connection).length === 0) return await work(kyselyOver(connection.run));
+    } finally {
+      connection.handle.close();
+    }
+    await long.settle(reading);
+    return snapshot(work);
+  }
 
   return {
     dialect: 'sqlite',
     reader: kyselyOver(reading.run),
-    longReader: kyselyOver((sql, parameters) => readInWorker({ sql, parameters })),
-    transaction: (_lockName, work) => enqueue(() => work(writer)),
-    // Reads that all see the same moment.
-    async snapshot(work) {
-      const { handle, run } = connect(file, { readonly: true });
-      run('begin');
-      return work(kyselyOver(run)).finally(() => handle.close());
-    },
+    longReader: readers.readerFor(undefined, true),
+    readerFor: (workspaceId, isLong) => readers.readerFor(workspaceId, Boolean(isLong)),
+    transaction: (lockName, work) => whenFree(lockName, () => queue.shared(work)),
+    // Whole or not at all to its workspace, whose writes wait for it. Other workspaces write meanwhile.
+    longTransaction: (workspaceId, work) => whenFree(workspaceId, () => hold(workspaceId, work)),
+    settle: () => long.settle(reading),
+    snapshot,
     async close() {
-      await enqueue(() => {});
-      await Promise.all([readInWorker.close(), checkpoint.close()]);
+      while (held.size) await Promise.all(held.values());
+      await queue.alone(() => {});
+      await readers.close();
       reading.handle.close();
-      writing.handle.close();
+      await writer.close();
     },
   };
 }

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { uploadsFolderIn } from '../providers/files.js';
 
-const OURS = /^(suite\.sqlite(-wal|-shm)?|secret\.key|server\.lock|uploads|backups)$/;
+const OURS = /^(suite\.sqlite(-wal|-shm|-work)?|secret\.key|server\.lock|uploads|backups)$/;
 
 // The folder itself may be the operator's, with other things in it, so only what we keep there is closed to others.
 export function prepareDataFolder(dataDir, log) {

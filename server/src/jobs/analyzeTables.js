@@ -2,7 +2,7 @@ import { analyzeChangedTables } from '../db/sqliteStatistics.js';
 
 // PostgreSQL does this by itself.
 async function chore({ database }) {
-  if (database.dialect === 'sqlite') await database.transaction('housekeeping', analyzeChangedTables);
+  if (database.dialect === 'sqlite') await analyzeChangedTables((step) => database.transaction('housekeeping', step));
 }
 
 export default { name: 'analyzeTables', schedule: '* * * * *', chore };

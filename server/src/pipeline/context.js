@@ -133,12 +133,13 @@ export class Context {
   }
 
   // Runs `work` with a context that can write. Its audit entries commit with it; its effects follow the commit.
-  async transact(work) {
+  // With `isLong`, other workspaces write meanwhile, whenever `work` lets the event loop turn.
+  async transact(work, { isLong } = {}) {
     if (this.inTransaction) return work(this);
     const { services, declaration, caller } = this.#call;
     let inner, written;
     const turn = (!declaration.movesSession && caller.workspace?.id) || 'accounts';
-    const result = await services.database.transaction(turn, async (db) => {
+    const result = await services.database[isLong ? 'longTransaction' : 'transaction'](turn, async (db) => {
       const watched = services.watchTables(db);
       inner = new Context(this.#call, watched.db);
       inner.inTransaction = true;

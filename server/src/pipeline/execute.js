@@ -110,7 +110,7 @@ export async function execute(services, declaration, request, knownCaller) {
   const call = { services, declaration, caller, request, now: services.clock().toISOString(), warnings: [] };
   const claim = claimOf(call, input);
   const isLong = typeof declaration.longRead === 'function' ? declaration.longRead(input) : declaration.longRead;
-  call.tables = services.watchTables(services.database[isLong ? 'longReader' : 'reader']);
+  call.tables = services.watchTables(services.database.readerFor(caller.workspace?.id, isLong));
   const ctx = new Context(call, call.tables.db);
   const answer = await (declaration.transaction
     ? ctx.transact((inner, db) => runInTransaction(call, input, claim, inner, db))

@@ -2,6 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { page } from '#server/db/queries.js';
 import { writeAudit } from '#server/pipeline/audit.js';
 import { conflict } from '#server/errors.js';
+import { forRows } from '#server/formats/slices.js';
 import { STORES } from './stores/index.js';
 
 export const IMPORT_AREAS = ['crm', 'inventory', 'invoices', 'purchases'];
@@ -30,9 +31,8 @@ async function removeMade(ctx, importId, removers = {}, onUsed = () => {}) {
   }
 }
 
-export async function undoImport(ctx, { id }) {
+async function undoWhole(ctx, id) {
   const before = await ctx.db.find('imports', id);
-  ctx.demand(before.area);
   if (before.undoneAt) throw conflict('imports:alreadyUndone');
   const { undo, undoIfUnused } = STORES[before.kind];
   await removeMade(ctx, id, undo, ({ number, name }) => {
@@ -45,4 +45,10 @@ export async function undoImport(ctx, { id }) {
   ctx.audit('reverse', 'import', undone, { label: undone.fileName });
   await ctx.publish('import.undone', undone);
   return undone;
+}
+
+export async function undoImport(ctx, { id }) {
+  const { area, count } = await ctx.db.find('imports', id);
+  ctx.demand(area);
+  return ctx.transact((tx) => undoWhole(tx, id), forRows(count));
 }

@@ -70,6 +70,7 @@ export async function readImport({ bytes, kind: name, language, options, ...firm
       skips: inBatches(skips),
       notices: inBatches(notices),
     },
+    count: records.length,
     facts,
     layout: {
       ...layoutOf(table),

@@ -1,6 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { writeAudit } from '#server/pipeline/audit.js';
 import { Refusal } from '#server/errors.js';
+import { forRows } from '#server/formats/slices.js';
 import { fileNameOf, offloadReading } from '#server/workers/files.js';
 import { savedTaxes } from '../workspace/index.js';
 import { Report } from './report.js';
@@ -85,7 +86,10 @@ export const importer =
   (kind) =>
   async (ctx, { dryRun = false, ...options }) => {
     const store = STORES[kind];
-    const { batches, facts, layout } = await readUpload(ctx, kind, { ...options, ...(await store.optionsFor?.(ctx)) });
+    const { batches, count, facts, layout } = await readUpload(ctx, kind, {
+      ...options,
+      ...(await store.optionsFor?.(ctx)),
+    });
     const report = new Report(ctx.t);
     if (layout.missing.length) {
       const params = { fields: layout.missing.join(', ') };
@@ -105,6 +109,6 @@ export const importer =
       const fileName = fileNameOf(ctx.request.file);
       return save(tx, session, fresh, { kind, fileName, count: report.created }, progressTeller(ctx, report.created));
     }
-    const id = await (dryRun ? work(ctx) : ctx.transact(work));
+    const id = await (dryRun ? work(ctx) : ctx.transact(work, forRows(count)));
     return { id, ...facts, ...layout, ...report.answer };
   };

@@ -73,6 +73,7 @@ export default [
     input: byId,
     output: STATEMENT,
     whenFull: true,
+    transaction: false,
   }),
   get('/bank-accounts/:id/standing', may('view'), banking.showStanding, {
     input: byId,

@@ -39,5 +39,10 @@ export default [
     remind: flag(),
   }),
   get('/imports', staff(IMPORT_AREAS, 'create'), listImports, { input: listOf(), output: pageOf(IMPORT) }),
-  post('/imports/:id/undo', staff(IMPORT_AREAS, 'delete'), undoImport, { input: byId, output: IMPORT, whenFull: true }),
+  post('/imports/:id/undo', staff(IMPORT_AREAS, 'delete'), undoImport, {
+    input: byId,
+    output: IMPORT,
+    whenFull: true,
+    transaction: false,
+  }),
 ];

@@ -2,7 +2,7 @@ import { LIMITS } from '#domain/limits.js';
 import { sumOf } from '#domain/money.js';
 import { newId } from '#server/db/scope.js';
 import { Refusal } from '#server/errors.js';
-import { inTurns } from '#server/formats/slices.js';
+import { forRows, inTurns } from '#server/formats/slices.js';
 import { payerKeyOf } from '#server/matching/index.js';
 import { fileNameOf, offloadReading } from '#server/workers/files.js';
 import { findActive } from '../../workspace/index.js';
@@ -75,7 +75,7 @@ export async function importStatement(ctx, { id: bankAccountId, dryRun = false, 
     const id = dryRun || fresh.length === 0 ? null : await store(tx, bankAccountId, fresh, { account, closing });
     return { id, fresh, comparison };
   }
-  const { id, fresh, comparison } = await (dryRun ? work(ctx) : ctx.transact(work));
+  const { id, fresh, comparison } = await (dryRun ? work(ctx) : ctx.transact(work, forRows(lines.length)));
   if (id) await noteSureMatches(ctx);
   const [moneyIn, moneyOut] = [1, -1].map(
     (sign) =>
