@@ -3,6 +3,7 @@ import { mock, test } from 'node:test';
 import Database from 'better-sqlite3';
 import { CompiledQuery, sql } from 'kysely';
 import { addDays } from '#domain/dates.js';
+import { WORD_COLUMNS } from '#server/db/compilers.js';
 import { ScopedDb } from '#server/db/scope.js';
 import { seedClients, seedInvoices, seedItems } from '../../bench/support/books.js';
 import { chanceFrom } from '../demo/chance.js';
@@ -58,4 +59,14 @@ test('statistics follow the books as they grow, and lists keep to their indexes'
     assert.doesNotMatch(plan, /TEMP B-TREE/, path);
   }
   assert.match(await planOf(server, owner, '/documents?q=INV-000777', 'documents'), /rowid=\?/);
+});
+
+test('no statement is planned again for a word that a partial index asks for', onSqlite, async () => {
+  const { db } = await startServer();
+  const { rows } = await sql`select sql from sqlite_schema where type = 'index' and sql is not null`.execute(db);
+  const compared = rows.flatMap((row) => [...row.sql.matchAll(/(\w+)"? = '/g)].map(([, column]) => column));
+  assert.deepEqual([...new Set(compared)].sort(), WORD_COLUMNS);
+
+  const boundFor = (type) => db.selectFrom('documents').select('id').where('type', '=', type).compile().parameters;
+  assert.deepEqual([boundFor('proposal'), boundFor("x' or '1")], [[], ["x' or '1"]]);
 });

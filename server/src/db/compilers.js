@@ -13,6 +13,15 @@ const withJsonValues = (Compiler) =>
 
 export const PostgresCompiler = withJsonValues(PostgresQueryCompiler);
 
+// The columns that a partial index compares with a word. Each holds one of a few words.
+export const WORD_COLUMNS = ['channel', 'kind', 'promiseStatus', 'side', 'status', 'type'];
+
+const comparesWithWord = ({ leftOperand, operator, rightOperand: { value } }) =>
+  operator.operator === '=' &&
+  WORD_COLUMNS.includes(leftOperand.column?.column?.name) &&
+  typeof value === 'string' &&
+  /^[a-z]+$/i.test(value);
+
 export class SqliteCompiler extends withJsonValues(SqliteQueryCompiler) {
   #searches;
 
@@ -25,6 +34,13 @@ export class SqliteCompiler extends withJsonValues(SqliteQueryCompiler) {
   visitLimit(node) {
     if (Number.isInteger(node.limit.value)) this.append(`limit ${node.limit.value}`);
     else super.visitLimit(node);
+  }
+
+  // And each time that one is bound which might let it use a partial index.
+  visitBinaryOperation(node) {
+    if (!comparesWithWord(node)) return super.visitBinaryOperation(node);
+    this.visitNode(node.leftOperand);
+    this.append(` = '${node.rightOperand.value}'`);
   }
 
   // Notes where each search's condition begins, for sqliteSearch.js to narrow it when the statement runs.

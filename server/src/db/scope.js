@@ -118,11 +118,13 @@ export class ScopedDb {
     return (await this.#cached(`get ${table}`, { id: id ?? null }, build))[0];
   }
 
-  // The rows whose columns equal these values, none of which may be null.
-  rowsWith(table, values, orderBy) {
+  // The rows whose columns equal these values, none of which may be null. Whole, unless `columns` are named.
+  rowsWith(table, values, orderBy, columns) {
     if (Object.values(values).some((value) => value == null)) throw new Error(`A value is missing to read ${table} by`);
-    return this.#cached(`rows ${table} ${orderBy}`, values, (db, slots) =>
-      filtered(db.selectFrom(table).selectAll(), slots).$if(Boolean(orderBy), (it) => it.orderBy(orderBy)),
+    return this.#cached(`rows ${table} ${orderBy} ${columns}`, values, (db, slots) =>
+      filtered(db.selectFrom(table), slots)
+        .$call((it) => (columns ? it.select(columns) : it.selectAll()))
+        .$if(Boolean(orderBy), (it) => it.orderBy(orderBy)),
     );
   }
 

@@ -1,4 +1,5 @@
 import { importAll } from '../config/discover.js';
+import { newId } from '../db/scope.js';
 import { INTERNAL_EVENTS, PUBLIC_EVENTS } from './eventNames.js';
 
 export const EVENT_LIFETIME_SECONDS = 30 * 24 * 3600;
@@ -22,7 +23,8 @@ export function listenersOf(listeners, name) {
 export async function recordEvents(ctx, listeners, published) {
   for (const { name, record } of published) {
     if (!PUBLIC_EVENTS.includes(name)) continue;
-    const event = await ctx.db.create('publishedEvents', { name, recordId: record.id });
+    const event = { workspaceId: ctx.workspace.id, id: newId(), createdAt: ctx.now, name, recordId: record.id };
+    await ctx.db.insert('publishedEvents', event);
     for (const listener of listenersOf(listeners, EVERY_PUBLIC_EVENT)) await listener(ctx, event);
   }
 }

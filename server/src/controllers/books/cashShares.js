@@ -1,7 +1,10 @@
 import { cashSharesOf, countsOnCashBasis, subjectOf } from '#domain/cashBasis.js';
-import { asBooked, BOOKED_COLUMNS, bookedLinesOf } from './baseFigures.js';
+import { asBooked, BOOKED_COLUMNS } from './baseFigures.js';
+import { linesOf } from './linesOf.js';
 import { linesWithDocuments } from './lineTotals.js';
 import { keyedSums } from './taxTotals.js';
+
+const LINE_COLUMNS = ['documentId', ...BOOKED_COLUMNS];
 
 // The cash basis is in the workspace's currency, at the invoice's rate. A credit note's parts add up to its baseTotal.
 const valued = (entry) =>
@@ -17,7 +20,7 @@ export async function addCashShares(ctx, entry, invoice) {
   const entries = await ctx.db.rowsWith('ledgerEntries', ofSubject, 'id');
   const lines = [];
   for (const id of new Set([subject, ...entries.map(({ returnId }) => returnId).filter(Boolean)])) {
-    lines.push(...(await bookedLinesOf(ctx, id)));
+    lines.push(...(await linesOf(ctx, id, LINE_COLUMNS)).map(asBooked));
   }
   for (const share of cashSharesOf(entries.map(valued), lines).filter(({ entryId }) => entryId === entry.id)) {
     const [identity, sums] = keyedSums(share);
@@ -28,9 +31,7 @@ export async function addCashShares(ctx, entry, invoice) {
 
 // Recomputed for `verify`.
 export async function cashSharesFromLedger(db) {
-  const lines = linesWithDocuments({ db })
-    .select(['documentId', ...BOOKED_COLUMNS])
-    .where('imported', '=', false);
+  const lines = linesWithDocuments({ db }).select(LINE_COLUMNS).where('imported', '=', false);
   const entries = await db.selectFrom('ledgerEntries').selectAll().orderBy('id').execute();
   return cashSharesOf(entries.map(valued), (await lines.execute()).map(asBooked));
 }

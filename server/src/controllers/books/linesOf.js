@@ -1,1 +1,2 @@
-export const linesOf = (ctx, documentId) => ctx.db.rowsWith('documentLines', { documentId }, 'position');
+export const linesOf = (ctx, documentId, columns) =>
+  ctx.db.rowsWith('documentLines', { documentId }, 'position', columns);

@@ -35,8 +35,11 @@ export async function findIssuedInvoice(ctx, id, field) {
 
 export const viewableTypes = (ctx) => TYPE_NAMES.filter((type) => ctx.can(areaOf({ type })));
 
-export const withDerived = (ctx, document) =>
-  Object.assign(document, { daysOverdue: daysOverdue(document, ctx.today), expired: isExpired(document, ctx.today) });
+export function withDerived(ctx, document) {
+  document.daysOverdue = daysOverdue(document, ctx.today);
+  document.expired = isExpired(document, ctx.today);
+  return document;
+}
 
 export async function presentDocument(ctx, document, lines) {
   const shown = lines ?? (await linesOf(ctx, document.id));
