@@ -13,8 +13,7 @@ const OF_A_COLLEAGUE = /\b(owner|manager|rep|salesperson|by|assigned|responsable
 
 const patternOf = (heading) => new RegExp(`^${heading.split('*').map(keyOf).join('.*')}$`);
 
-// Answers a function from a heading to { field, cost, group }, or to undefined. See vocabulary/clients.js.
-export function matcherOf({ fields, owners }) {
+function buildMatcher({ fields, owners }) {
   const [exact, patterns] = [new Map(), []];
   for (const [field, { headings, groups = [''] }] of Object.entries(fields)) {
     const remarks = groups.flatMap((names, group) => names.split(',').map((remark) => [wordsOf(remark), group]));
@@ -49,6 +48,15 @@ export function matcherOf({ fields, owners }) {
     if (key) return { ...exact.get(key), cost: exact.get(key).cost + extra };
     return patterns.find(([pattern]) => pattern.test(bare))?.[1];
   };
+}
+
+const matchers = new WeakMap();
+
+// Answers a function from a heading to { field, cost, group }, or to undefined. See vocabulary/clients.js.
+// It is kept, as building it takes longer than reading a small file.
+export function matcherOf(kind) {
+  if (!matchers.has(kind)) matchers.set(kind, buildMatcher(kind));
+  return matchers.get(kind);
 }
 
 // How much a row looks like headings: the number of fields that it names outright.
