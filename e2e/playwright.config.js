@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumPath, PHONE } from './support/browser.js';
+import { chromiumForTests } from '../scripts/chromium.js';
+import { PHONE } from './support/browser.js';
 
 const { reducedMotion, ...phone } = PHONE;
 
@@ -11,11 +12,13 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   workers: 2,
   reporter: 'list',
+  // Playwright would put every server file that a test imports through Babel.
+  build: { external: ['**/server/**/*.js', '**/domain/**/*.js'] },
   use: {
     ...phone,
     actionTimeout: 15_000,
     contextOptions: { reducedMotion },
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: chromiumForTests },
     screenshot: 'only-on-failure',
   },
 });

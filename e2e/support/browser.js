@@ -1,7 +1,5 @@
 import { chromium } from '@playwright/test';
-import { onPath } from '../../scripts/postgres.js';
-
-export const chromiumPath = process.env.CHROMIUM_PATH ?? onPath('chromium', 'chromium-browser', 'google-chrome');
+import { chromiumPath } from '../../scripts/chromium.js';
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },

@@ -1,10 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { addMember, createOwner } from './accounts.js';
-import { PHONE, signIn, splashGone, watchErrors } from './browser.js';
+import { PHONE, signIn, watchErrors } from './browser.js';
 import { startServer } from './server.js';
 
 export { expect };
+export { expectAccessible } from './accessibility.js';
 
 const named = (role) => (within, name) => within.getByRole(role, { name, exact: true });
 export const [button, field, heading] = ['button', 'textbox', 'heading'].map(named);
@@ -53,14 +53,3 @@ export const test = base.extend({
     await Promise.all(contexts.map((context) => context.close()));
   },
 });
-
-export async function expectAccessible(page) {
-  await splashGone(page);
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const findings = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)}\n${failureSummary}`),
-    );
-  expect(findings, 'serious accessibility findings').toEqual([]);
-}

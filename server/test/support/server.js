@@ -3,16 +3,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after } from 'node:test';
-import bcrypt from 'bcryptjs';
 import { openInstallation } from '#server/installation/open.js';
 import { buildApp } from '../../app.js';
 import { callerAt, newOwner } from './caller.js';
 import { migratedDatabase } from './databases.js';
-
-// bcrypt at its lowest cost, which needs no thread. Servers in a process of their own use the real one.
-const quickPasswords = {
-  bcrypt: ({ text, hash }) => (hash ? bcrypt.compareSync(text, hash) : bcrypt.hashSync(text, 4)),
-};
+import { quickPasswords } from './passwords.js';
 
 // The real server on a real database, stopped after the file or the test that started it. Jobs run only when asked.
 export async function startServer({ env, providers, now, atEnd = after } = {}) {
@@ -58,7 +53,7 @@ export async function startServer({ env, providers, now, atEnd = after } = {}) {
     async restart() {
       await stop();
       await listen(Number(new URL(url).port));
-      // fetch may still hold connections to the old server. By the time that one call gets through, it has dropped them.
+      // Callers may still hold connections to the old server. By the time that one call gets through, they are dropped.
       while (
         !(await callerAt(url)
           .call('GET', '/health')
