@@ -10,7 +10,7 @@ export const explanationSchema = object({
   kind: choice(['invoices', 'recorded', 'payout', 'returned', 'transfer', 'expense', 'other', 'setAside']),
   documentIds: list(id(), LIMITS.receiptInvoices),
   partyId: id(),
-  fee: amount(),
+  fee: amount().nullable(),
   keepRest: flag(),
   // Of invoices in another currency: what the line settles, in theirs.
   settles: positiveAmount().nullable(),

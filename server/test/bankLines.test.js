@@ -196,6 +196,16 @@ for (const holder of ['the same account', 'no account', 'an account of its own']
   });
 }
 
+test('money from a client who owes nothing is offered as their credit, and never surely', async () => {
+  const { owner, arrive, confirm } = await newFirm();
+  const client = await addClient(owner);
+  await addClient(owner, { name: 'Alder Farm', kind: 'supplier' });
+  const lines = await arrive(['Harbour Tools', 'Alder Farm'].map((counterparty) => ({ amount: 20_000, counterparty })));
+  assert.deepEqual(lines.map(offers), [['maybe invoices'], []]);
+  await confirm(lines[0]);
+  assert.equal((await owner.get(`/clients/${client.id}`)).credit, 20_000);
+});
+
 test('a returned payment reopens its invoice', async () => {
   const { owner, bill, arrive, confirm, undo, owed, balance } = await newFirm();
   const invoice = await bill('Harbour Tools', 5000);

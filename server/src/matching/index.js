@@ -1,4 +1,5 @@
 import { fold } from '#domain/text.js';
+import { advanceReader } from './advances.js';
 import { invoiceReader } from './invoices.js';
 import { groupedBy } from './lists.js';
 import { numbersIn, shapeOf } from './numbers.js';
@@ -17,7 +18,7 @@ const shaped = (records = []) =>
 
 // Answers a function from a line and its payers to its readings, best first. All amounts are in minor units, of which
 // `unit` make a whole one. docs/developing/statements.md describes the lists in `books`.
-export function lineReader({ unit, habits = [], accounts = [], ...books }) {
+export function lineReader({ unit, habits = [], accounts = [], prepayerIds = new Set(), ...books }) {
   const [invoices, movements] = [shaped(books.invoices), shaped(books.movements)];
   const settledOf = groupedBy(shaped(books.settled), ({ partyId }) => partyId);
   const [sales, purchases] = ['sales', 'purchases'].map((side) =>
@@ -33,6 +34,7 @@ export function lineReader({ unit, habits = [], accounts = [], ...books }) {
     returnReader(movements.filter(({ mayReturn }) => mayReturn)),
     transferReader(accounts),
     habitReader(habits),
+    advanceReader(prepayerIds, invoices),
   ];
 
   return (line, payers) => {

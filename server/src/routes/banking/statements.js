@@ -98,6 +98,7 @@ export default [
       movements: [
         {
           id: 'string',
+          isForeign: 'boolean',
           ...pick(FACTS, 'date amount'),
           ...pick(EXPLANATION, 'recordedAs provider partyName accountName documents'),
         },

@@ -11,16 +11,19 @@ export class Booking {
   parts = [];
   made = [];
 
-  constructor(ctx, line) {
-    Object.assign(this, { ctx, line });
+  constructor(ctx, line, date) {
+    Object.assign(this, { ctx, line: { ...line, date }, days: { from: line.date, to: date } });
     const wording = (line.text || line.counterparty).slice(0, LONGEST_REFERENCE).toWellFormed();
-    this.details = { date: line.date, bankAccountId: line.bankAccountId, method: 'bank', reference: wording };
+    this.details = { date, bankAccountId: line.bankAccountId, method: 'bank', reference: wording };
   }
 
+  // Cash in another account adds nothing to the line, but the line still opens again when it goes.
   async addCash(filters) {
-    const entries = entriesWhere(this.ctx, { ...filters, bankAccountId: this.line.bankAccountId });
-    for (const entry of await entries.select(['id', 'side', 'cash']).where('cash', '<>', 0).execute())
-      this.parts.push({ recordId: entry.id, amount: signedCash(entry) });
+    const entries = entriesWhere(this.ctx, filters).select(['id', 'side', 'cash', 'bankAccountId']);
+    for (const entry of await entries.where('cash', '<>', 0).execute()) {
+      const amount = entry.bankAccountId === this.line.bankAccountId ? signedCash(entry) : 0;
+      this.parts.push({ recordId: entry.id, amount });
+    }
   }
 
   addRecord(type, { id }, amount = this.line.amount) {
@@ -35,19 +38,22 @@ export class Booking {
     return id;
   }
 
-  // The same fee may be in the books already, typed by hand or left from an earlier explanation of this line.
+  // What is about to be booked may be there already, typed by hand or left from an earlier explanation of this line.
+  // Answers whether it was, and is now a part of the line.
+  async reuse(fits, accountId = this.line.bankAccountId) {
+    const { bankAccountId } = this.line;
+    for (const movement of await movementsOf(this.ctx, accountId, this.days)) {
+      if (!movement.isInAccount || !fits(movement)) continue;
+      if ((await this.ctx.db.rowsWith('bankLineParts', { recordId: movement.id, bankAccountId })).length) continue;
+      this.parts.push(...movement.parts.map((it) => (accountId === bankAccountId ? it : { ...it, amount: 0 })));
+      return true;
+    }
+    return false;
+  }
+
   async addFee(total, description, bankAccountId = this.line.bankAccountId) {
-    if (!total) return;
-    const { date } = this.line;
-    const sameDay =
-      bankAccountId === this.line.bankAccountId
-        ? await movementsOf(this.ctx, bankAccountId, { from: date, to: date })
-        : [];
-    const earlier = sameDay.find(
-      (it) => it.amount === -total && it.categoryId === 'fees' && it.isInAccount && !it.isLinked,
-    );
-    if (earlier) this.parts.push(...earlier.parts);
-    else await this.addExpense({ total, description, bankAccountId, categoryId: 'fees' });
+    if (!total || (await this.reuse((it) => it.amount === -total && it.categoryId === 'fees', bankAccountId))) return;
+    await this.addExpense({ total, description, bankAccountId, categoryId: 'fees' });
   }
 
   async findMovements(ids, isUsable) {

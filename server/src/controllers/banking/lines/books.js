@@ -53,14 +53,17 @@ async function habitsOf(ctx) {
 export async function payersOf(ctx) {
   const clients = await ctx.db
     .selectFrom('clients')
-    .select(['id', 'name', 'company', 'contacts'])
+    .select(['id', 'name', 'company', 'contacts', 'kind', 'currency'])
     .where('isSundry', '=', false)
     .execute();
   const parties = clients.map(({ id, name, company, contacts }) => ({
     id,
     names: [name, company, ...contacts.map((it) => it.name)],
   }));
-  return { parties, habits: await habitsOf(ctx) };
+  // Credit from a bank line is in the workspace's currency, and pays no invoice in another.
+  const base = ctx.workspace.currency;
+  const prepayers = clients.filter(({ kind, currency }) => kind !== 'supplier' && (currency ?? base) === base);
+  return { parties, prepayerIds: new Set(prepayers.map(({ id }) => id)), habits: await habitsOf(ctx) };
 }
 
 async function settledInvoices(ctx, partyIds, since) {

@@ -29,7 +29,7 @@ async function findWaiting(ctx, id) {
 async function explain(ctx, line, plan) {
   const bookedOn = plan.asOfToday && booksAnew(plan) && line.date < ctx.today ? ctx.today : null;
   if (booksAnew(plan) && !bookedOn) refuseIfClosed(ctx, line.date, { wayOn: 'bankLine' });
-  const booking = new Booking(ctx, { ...line, date: bookedOn ?? line.date });
+  const booking = new Booking(ctx, line, bookedOn ?? line.date);
   const { partyId, ...outcome } = await KINDS[plan.kind](ctx, booking, plan);
   const setAside = plan.kind === 'setAside';
   if (!setAside && sumOf(booking.parts, 'amount') !== line.amount) throw conflict('statements:doesNotAddUp');

@@ -8,7 +8,7 @@ import { groupedBy } from '#server/matching/lists.js';
 import { providerName, recordReceipt, refundPayment } from '../../payments/index.js';
 import { createOtherMoney } from '../otherMoney.js';
 import { createBankTransfer } from '../transfers.js';
-import { addExchangeDifference, foreignPaymentsIn, receiptFor } from './otherCurrencies.js';
+import { addExchangeDifference, foreignPaymentsIn, receiptFor, withEarlierDifferences } from './otherCurrencies.js';
 
 const firmsWord = ({ workspace }, key, replace = {}) =>
   translator(workspace.defaultLanguage)(`statements:${key}`, { replace });
@@ -21,7 +21,7 @@ function demandOneOf(plan, ...names) {
 // With no invoice, all of it is the party's credit. A fee is what the bank kept of money in, or added to money out.
 async function invoices(ctx, booking, plan) {
   demandOneOf(plan, 'documentIds', 'partyId');
-  const { documentIds = [], fee = 0, keepRest } = plan;
+  const [{ documentIds = [], keepRest }, fee] = [plan, plan.fee ?? 0];
   const side = booking.line.amount > 0 ? 'sales' : 'purchases';
   ctx.demand(AREA_OF_SIDE[side], 'edit');
   let left = side === 'sales' ? booking.line.amount + fee : -booking.line.amount - fee;
@@ -62,7 +62,7 @@ async function recorded(ctx, booking, plan) {
 async function payout(ctx, booking, plan) {
   demandOneOf(plan, 'movementIds');
   const isOnline = (it) => !it.isLinked && CONNECTABLE_PROVIDERS.includes(it.method);
-  const movements = await booking.findMovements(plan.movementIds, isOnline);
+  const movements = await withEarlierDifferences(ctx, booking, await booking.findMovements(plan.movementIds, isOnline));
   const { amount, date, bankAccountId } = booking.line;
   const missing = sumOf(movements, 'amount') - amount;
   // With payments in another currency, whatever the fee does not explain is the provider's rate.
@@ -75,7 +75,8 @@ async function payout(ctx, booking, plan) {
   await addExchangeDifference(ctx, booking, foreign, fee - missing, holder);
   const provider = movements[0].method;
   await booking.addFee(fee, firmsWord(ctx, 'providerFee', { provider: providerName(ctx, provider) }), holder);
-  if (holder !== bankAccountId) {
+  const isItsTransfer = (it) => it.accountId === holder && it.amount === amount;
+  if (holder !== bankAccountId && !(await booking.reuse(isItsTransfer))) {
     ctx.demand('banking', 'create');
     const transfer = { fromAccountId: holder, toAccountId: bankAccountId, amount, date };
     booking.addRecord('transfer', await createBankTransfer(ctx, transfer));

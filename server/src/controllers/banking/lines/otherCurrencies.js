@@ -2,8 +2,9 @@ import { fromBase, isAboutWorth, toBase } from '#domain/exchange.js';
 import { partsDue } from '#domain/instalments.js';
 import { sumOf } from '#domain/money.js';
 import { shareOut } from '#domain/pricing/index.js';
-import { postEntry, postingDate } from '../../books/index.js';
+import { entriesWhere, postEntry, postingDate } from '../../books/index.js';
 import { instalmentsOf } from '../../invoicing/index.js';
+import { movementsWithIds } from './recorded.js';
 
 // The sums that a client may have meant to pay: all, and of one split invoice the next instalment or all that are due.
 async function likelySums(ctx, invoices) {
@@ -33,6 +34,18 @@ export async function foreignPaymentsIn(ctx, movements) {
   if (ids.length === 0) return [];
   const payments = ctx.db.selectFrom('payments').selectAll().where('id', 'in', ids);
   return payments.where('currency', '<>', ctx.workspace.currency).orderBy('id').execute();
+}
+
+// A payout's line that opened again has left its exchange difference in the books, and that goes with its payments.
+export async function withEarlierDifferences(ctx, { line }, movements) {
+  const parts = movements.flatMap((it) => it.parts);
+  const earlier = await entriesWhere(ctx, { kind: 'exchange' })
+    .select('id')
+    .where('paymentId', 'in', [...new Set(parts.map(({ paymentId }) => paymentId))])
+    .execute();
+  const ids = earlier.map(({ id }) => id).filter((id) => !parts.some(({ recordId }) => recordId === id));
+  const found = ids.length ? await movementsWithIds(ctx, line.bankAccountId, ids) : [];
+  return [...movements, ...found.filter((it) => it && !it.isLinked)];
 }
 
 // Books what a payout shows the provider's own rate to have made of these payments, on the payout's day.

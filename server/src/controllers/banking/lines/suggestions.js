@@ -30,14 +30,14 @@ export async function matchLines(ctx, accountId) {
     .orderBy('id')
     .execute();
   if (lines.length === 0) return new Map();
-  const { parties, habits } = await payersOf(ctx);
+  const { parties, prepayerIds, habits } = await payersOf(ctx);
   const [payersIn, payers, readings] = [payerIndex(parties, habits), new Map(), []];
   for await (const slice of inTurns(lines)) for (const line of slice) payers.set(line, payersIn(line));
   const payerIds = [...new Set([...payers.values()].flatMap(({ knownIds }) => knownIds))];
   const books = await booksFor(ctx, accountId, lines, payerIds);
   const isUsable = ({ repeatable }) =>
     !repeatable?.accountId || books.accounts.some(({ id }) => id === repeatable.accountId);
-  const read = lineReader({ ...books, habits: habits.filter(isUsable) });
+  const read = lineReader({ ...books, prepayerIds, habits: habits.filter(isUsable) });
   for await (const slice of inTurns(lines)) for (const line of slice) readings.push(read(line, payers.get(line)));
 
   const movements = new Map(books.movements.map((it) => [it.id, it]));
