@@ -21,6 +21,12 @@ export const amountDue = (invoice, today) => sumOf(partsDue(invoice, today), 'am
 // The day by which all of that is due.
 export const dueBy = (invoice, today) => partsDue(invoice, today).at(-1)?.dueDate ?? invoice.dueDate;
 
+// Of a split invoice that is unpaid: so much, by that day.
+export const duePartOf = (invoice, today) =>
+  invoice.instalments.length > 0 && invoice.balance > 0
+    ? { amount: amountDue(invoice, today), dueDate: dueBy(invoice, today) }
+    : undefined;
+
 // Equal monthly parts. The first takes the odd cents.
 export function monthlyInstalments(balance, count, firstDate) {
   const share = Math.floor(balance / count);

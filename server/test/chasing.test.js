@@ -6,6 +6,8 @@ import { verify } from '#server/verify/verify.js';
 import { newPortalUser } from './support/caller.js';
 import { addBuyer, newEInvoicer, xmlOf } from './support/eInvoices.js';
 import { startMailServer } from './support/mailServer.js';
+import { NO_PDF_READER, textOf } from './support/pdf.js';
+import { visit, wordsOf } from './support/proposals.js';
 import { addClient, addIssued, line, pay } from './support/records.js';
 import { startServer } from './support/server.js';
 
@@ -153,7 +155,11 @@ test('two instalments that are asked for together are due by the later one’s d
   await owner.post(`${path}/email`, {});
   await server.runJob('outbox');
   assert.match(inbox.to(client.email)[1].text, /Due date: Apr 20, 2027/);
-  assert.match(await (await fetch((await owner.post(`${path}/share-link`)).url)).text(), /Due Apr 20, 2027/);
+  const page = await visit((await owner.post(`${path}/share-link`)).url);
+  assert.match(page.text, /Due Apr 20, 2027/);
+  const totals = /Still to pay in all \$300\.00.+Due by Apr 20, 2027 \$200\.00/s;
+  assert.match(wordsOf(page), totals);
+  if (!NO_PDF_READER) assert.match(textOf(await owner.get(`${path}/pdf`)), totals);
 });
 
 test('reminders, the pay page and the due date follow an invoice’s instalments', async () => {

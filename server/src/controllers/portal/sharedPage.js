@@ -1,4 +1,4 @@
-import { amountDue } from '#domain/instalments.js';
+import { amountDue, duePartOf } from '#domain/instalments.js';
 import { localeOf } from '#domain/countries/presets.js';
 import { amountToText } from '#domain/money.js';
 import { whyClosed, withChoice } from '#domain/proposals.js';
@@ -48,7 +48,7 @@ export async function renderSharedPage(ctx, row, { form = {}, ...extras } = {}) 
     today: ctx.today,
     path: sharedPathOf(ctx, row),
     facts: await invoicing.factsOf(ctx, row, formats),
-    totals: invoicing.totalRows(document, document.lines, formats),
+    totals: invoicing.totalRows({ ...document, duePart: duePartOf(document, ctx.today) }, document.lines, formats),
     baseTax: invoicing.baseTaxRows(ctx, row, document.lines, formats),
     payCode: invoicing.payCodeOf(ctx, row, asked, formats),
     signing: invoicing.signingOf(ctx, { ...row, signature: saved.signature }, formats),

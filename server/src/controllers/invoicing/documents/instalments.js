@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { amountDue, dueBy, openInstalments } from '#domain/instalments.js';
+import { duePartOf, openInstalments } from '#domain/instalments.js';
 
 // As `openInstalments`, from the columns of an invoice's balance, its later instalments' sum and this one's amount.
 export function openOfInstalment(...columns) {
@@ -23,11 +23,10 @@ export async function followInstalments(ctx, invoice) {
   invoice.dueDate = dueDate;
 }
 
-// Gives each listed invoice that is split and unpaid its `duePart`: so much, by that day.
+// Gives each listed invoice that is split and unpaid its `duePart`.
 export async function withDueParts(ctx, invoices) {
   for (const invoice of invoices.filter((it) => it.hasInstalments && it.balance > 0)) {
-    const split = { ...invoice, instalments: await instalmentsOf(ctx, invoice) };
-    invoice.duePart = { amount: amountDue(split, ctx.today), dueDate: dueBy(split, ctx.today) };
+    invoice.duePart = duePartOf({ ...invoice, instalments: await instalmentsOf(ctx, invoice) }, ctx.today);
   }
   return invoices;
 }

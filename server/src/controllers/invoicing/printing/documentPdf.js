@@ -1,7 +1,7 @@
 import { localeOf, serviceFromOf } from '#domain/countries/presets.js';
 import { todayIn } from '#domain/dates.js';
 import { isInvoice, isUnpaid, returnsInvoice, sideOf, toldStatusOf } from '#domain/documents.js';
-import { amountDue, instalmentRows } from '#domain/instalments.js';
+import { duePartOf, instalmentRows } from '#domain/instalments.js';
 import { nameOf } from '#domain/numbering.js';
 import { bankNamedOn, howToPay, serviceFact, titleOf, wordingOf } from '#domain/letterhead.js';
 import { tablePdf } from '#server/pdf/index.js';
@@ -75,6 +75,7 @@ export async function documentPdf(ctx, document) {
   const { type, status, number } = document;
   const asksForPayment = type === 'salesInvoice' && (status === 'draft' || isUnpaid(document));
   const instalments = await instalmentsOf(ctx, document);
+  const duePart = duePartOf({ ...document, instalments }, ctx.today);
   const plan = instalmentRows(instalments, formats);
   return tablePdf(ctx, {
     language,
@@ -92,9 +93,9 @@ export async function documentPdf(ctx, document) {
     bank: bankNamedOn(document, firm, ctx.workspace),
     introduction: document.introduction,
     ...lineTable(document, lines, formats),
-    totals: totalRows(document, lines, formats),
+    totals: totalRows({ ...document, duePart }, lines, formats),
     link: linkOf(ctx, document, t),
-    payCode: payCodeOf(ctx, document, amountDue({ ...document, instalments }, ctx.today), formats),
+    payCode: payCodeOf(ctx, document, duePart?.amount ?? document.balance, formats),
     facturX: await facturXOf(ctx, document),
     ...(type === 'proposal' && (await printedProposalParts(ctx, document, formats))),
     sections: [

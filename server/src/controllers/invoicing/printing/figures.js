@@ -54,6 +54,15 @@ function rowsAboveTotal({ subtotal, pricesIncludeTax, discountPercent }, lines, 
   return [...(discountTotal ? discounted : []), ...(showsTax ? taxed : [])];
 }
 
+// Of a split invoice only a part is due, and that is what its payment code asks for.
+function owedRows({ balance, duePart }, { t, money, date }) {
+  if (!duePart) return [[t('pdf:balance'), money(balance)]];
+  return [
+    [t('pdf:stillToPay'), money(balance)],
+    [t('pdf:dueBy', { date: date(duePart.dueDate) }), money(duePart.amount)],
+  ];
+}
+
 export function totalRows(document, lines, formats) {
   const { t, money } = formats;
   const taxed = rowsAboveTotal(document, lines, formats);
@@ -64,7 +73,7 @@ export function totalRows(document, lines, formats) {
     ...taxed,
     total,
     ...settled.map(([name, amount]) => [t(`pdf:${name}`), money(-amount)]),
-    [t('pdf:balance'), money(document.balance)],
+    ...owedRows(document, formats),
   ];
 }
 
