@@ -90,6 +90,23 @@ test('headers put nobody’s mail on another client’s document', NO_IMAP_SERVE
   assert.equal((await stored.execute()).length, 2);
 });
 
+test('a mail whose sender the provider fails leaves nothing, whatever its own headers say', ONCE, async () => {
+  const { log, receive, items } = await newFirm({ makesInquiries: true });
+  const judged = (subject, ...results) =>
+    raw(...results.map((it) => `Authentication-Results: ${it}`), `From: ${ANA}`, `Subject: ${subject}`, '', 'Hello');
+  await receive(
+    judged(
+      'DMARC',
+      'mx.example; spf=pass smtp.mailfrom=other.example;\r\n dmarc=fail (p=none)',
+      'mx.example; dmarc=pass',
+    ),
+    judged('SPF', 'mx.example; spf=fail (a; dkim=pass ) smtp.mailfrom=harbour.example', 'own.example; dkim=pass'),
+    judged('Forwarded', 'mx.example; spf=fail', 'mx.example; dkim=pass header.d=harbour.example'),
+    judged('Passed', 'mx.example; dmarc=pass', 'relay.example; dmarc=fail'),
+  );
+  assert.deepEqual([subjectsOf(await log()), await items('/inquiries')], [['Forwarded', 'Passed'], []]);
+});
+
 test('a stranger’s mail becomes one inquiry with its thread, and a robot’s none', NO_IMAP_SERVER, async () => {
   const { owner, mailbox, items, log, receive, lastSent } = await newFirm({ makesInquiries: true });
   const first = { from: `Ben Mill <${BEN}>`, subject: 'A fence', text: 'How much?', messageId: '<1@mill.example>' };

@@ -17,6 +17,7 @@ import {
 } from '@/components';
 import { useFormat, useMe } from '@/store';
 import { AttachmentField } from '../attachments/AttachmentField';
+import { MailCard } from '../mails/MailCard';
 import { openFile, useReplies, useReply } from './queries';
 
 // A message and its attachment. `validate` keeps the form from being sent without a file that is still on its way.
@@ -83,22 +84,30 @@ function ReplyForm({ ticketId }) {
   );
 }
 
-// The latest replies, oldest first, with earlier ones a tap away.
-export function Thread({ ticketId, mayReply }) {
+// Oldest first. Where a list has earlier pages, nothing from before its oldest loaded entry shows, so there is no gap.
+function inOrder(replies, mails) {
+  const reachOf = (query) => (query?.hasNextPage && query.items.at(-1).at) || '';
+  const entries = [
+    ...(replies.items ?? []).map((it) => ({ ...it, view: <Reply key={it.id} reply={it} /> })),
+    ...(mails?.items ?? []).map((it) => ({ ...it, view: <MailCard key={it.id} mail={it} /> })),
+  ];
+  const since = [reachOf(replies), reachOf(mails)].sort().at(-1);
+  const shown = entries.filter(({ at }) => at >= since).reverse();
+  return {
+    views: shown.sort((a, b) => a.at.localeCompare(b.at)).map(({ view }) => view),
+    earlier: since === reachOf(replies) ? replies : mails,
+  };
+}
+
+// The latest replies, with earlier ones a tap away. Staff also see among them the `mails` that the mailbox brought.
+export function Thread({ ticketId, mayReply, mails }) {
   const { t } = useTranslation('helpdesk');
   const query = useReplies(ticketId);
+  const { views, earlier } = inOrder(query, mails);
   return (
     <Section title={t('thread')}>
-      <LoadMore query={query} />
-      <QueryState query={query}>
-        {() =>
-          query.items?.length ? (
-            [...query.items].reverse().map((reply) => <Reply key={reply.id} reply={reply} />)
-          ) : (
-            <Text tone="muted">{t('noReplies')}</Text>
-          )
-        }
-      </QueryState>
+      <LoadMore query={earlier} />
+      <QueryState query={query}>{() => (views.length ? views : <Text tone="muted">{t('noReplies')}</Text>)}</QueryState>
       {mayReply ? <ReplyForm ticketId={ticketId} /> : null}
     </Section>
   );

@@ -14,7 +14,7 @@ import {
 } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { ColleagueInput } from '../clients/ColleagueField';
-import { Mails } from '../mails/Mails';
+import { useMails } from '../mails/queries';
 import { Badges, priorityOptions, statusOptions } from './parts';
 import { useDeleteTicket, useSaveTicket, useTicket } from './queries';
 import { Thread } from './Thread';
@@ -59,6 +59,7 @@ function Triage({ ticket }) {
 function Ticket({ ticket }) {
   const { t } = useTranslation('helpdesk');
   const [can, editing, remove] = [useCan(), useSheet(), useDeleteTicket()];
+  const mails = useMails('tickets', ticket.id);
   const mayEdit = can('helpdesk', 'edit');
   const deletion = { title: t('deleteTicket'), message: t('deleteTicketHelp'), onConfirm: () => remove.run(ticket.id) };
   const menu = (
@@ -81,8 +82,7 @@ function Ticket({ ticket }) {
         {mayEdit ? null : <KeyValue label={t('assignee')} value={ticket.assigneeName} />}
       </TicketCard>
       {mayEdit ? <Triage ticket={ticket} /> : null}
-      <Mails records="tickets" id={ticket.id} />
-      <Thread ticketId={ticket.id} mayReply={mayEdit || can('helpdesk', 'create')} />
+      <Thread ticketId={ticket.id} mails={mails} mayReply={mayEdit || can('helpdesk', 'create')} />
       <EditTicketSheet {...editing.props} ticket={ticket} />
     </Screen>
   );

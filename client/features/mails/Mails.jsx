@@ -3,7 +3,7 @@ import { LoadMore, Section } from '@/components';
 import { MailCard, MailExtras } from './MailCard';
 import { useMails } from './queries';
 
-// What the mailbox brought for one of the `records`: documents, inquiries or tickets.
+// What the mailbox brought for one of the `records`: documents or inquiries.
 export function Mails({ records, id }) {
   const { t } = useTranslation('mails');
   const query = useMails(records, id);

@@ -38,7 +38,7 @@ export async function takeIn(ctx, { mailbox, folder, message }) {
   const isOutgoing = folder.isSent || (isOwn && folder.path !== 'INBOX');
   if (((isOwn || isOutgoing) && isFromApp(message)) || (await isCounted(ctx, message))) return;
   if (isBounce(message)) return takeBounce(ctx, message);
-  if (message.isReport) return;
+  if (message.isReport || (message.isForged && !folder.isSent)) return;
 
   const people = (isOutgoing ? message.to : [message.from]).filter(
     ({ address }) => address !== mailbox.address.toLowerCase(),

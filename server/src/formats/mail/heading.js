@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { oneLine } from '#domain/templates.js';
+import { failsAuthentication } from './authentication.js';
 
 const MOST_REFERENCES = 50;
 const MOST_RECIPIENTS = 20;
@@ -39,6 +40,9 @@ export async function readHeading(bytes) {
     references: [...messageIdsIn(mail.inReplyTo), ...messageIdsIn(mail.references).reverse()].slice(0, MOST_REFERENCES),
     digest: createHash('sha256').update(JSON.stringify(identity)).digest('base64url'),
     failedRecipients: header('x-failed-recipients'),
+    isForged: failsAuthentication(
+      mail.headers.filter(({ key }) => key === 'authentication-results').map((it) => it.value),
+    ),
     isAutomatic:
       !/^no\b/i.test(header('auto-submitted') ?? 'no') ||
       /^(bulk|list|junk|auto_reply)/i.test(header('precedence') ?? '') ||
