@@ -178,6 +178,25 @@ test('a deposit bill that is already booked comes off the final bill, and counts
   assert.deepEqual([purchases, purchasesTax], [25_000, 4750]);
 });
 
+test('deposit bills that the file does not name are found by their sum, and only once', async () => {
+  const [buyer, { id: partyId }] = [await newBuyer(), await addBuyer(seller)];
+  for (const net of [4000, 6000, 7000]) {
+    const earlier = await addIssued(seller, [line(1, net, 19)], { partyId });
+    await send(buyer, await buyer.post(...importing(await xmlOf(seller, earlier, 'peppol'))));
+  }
+  const prepaying = (prepaid, due) =>
+    sample.replace(amount('PayableAmount', '297.50'), amount('PrepaidAmount', prepaid) + amount('PayableAmount', due));
+  const xml = prepaying('119.00', '178.50');
+  const draft = await buyer.post(...importing(xml));
+  assert.deepEqual(
+    draft.warnings.map(({ code }) => code),
+    ['assumedDeposit'],
+  );
+  const { total, taxTotal, paidAmount } = await send(buyer, draft);
+  assert.deepEqual([total, taxTotal, paidAmount], [17_850, 2850, 0]);
+  assert.equal((await buyer.post(...importing(`${xml} `))).total, 29_750);
+});
+
 test('staff are told of a deposit that waits for a detail of its e-invoice', async () => {
   const owner = await newEInvoicer(server);
   const { id: partyId } = await addBuyer(owner, { eInvoiceFormat: 'xrechnung', buyerReference: '' });

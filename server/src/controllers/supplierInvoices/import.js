@@ -44,8 +44,8 @@ async function draftFrom(ctx, stated, fields) {
   ]);
   await invoicing.warnOfDuplicates(ctx, draft);
   if (accountChange) ctx.warn('eInvoices:ibanChanged', accountChange);
-  const deducted = sumOf(deposits, 'total');
-  return { draft, accountChange, accounts: stated.payment.accounts, stated: { ...stated, deducted } };
+  const deduction = { deducted: sumOf(deposits, 'total'), depositIds: deposits.map(({ id }) => id) };
+  return { draft, accountChange, accounts: stated.payment.accounts, stated: { ...stated, ...deduction } };
 }
 
 async function emptyDraft(ctx, description, fields) {
