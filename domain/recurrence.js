@@ -10,12 +10,20 @@ export const FREQUENCIES = {
 };
 
 export const RECURRING_MODES = ['draft', 'send'];
+export const SERVICE_PERIODS = ['ahead', 'arrears'];
 export const RECURRING_STATUSES = ['active', 'paused', 'ended'];
 
 // Months are counted from the anchor, so that the 31st comes back after a short month.
-export function periodAfter({ frequency, anchorDate }, date) {
+export function periodAfter({ frequency, anchorDate }, date, steps = 1) {
   const { days, months } = FREQUENCIES[frequency];
-  return days ? addDays(date, days) : addMonths(anchorDate, monthsBetween(anchorDate, date) + months);
+  return days ? addDays(date, days * steps) : addMonths(anchorDate, monthsBetween(anchorDate, date) + months * steps);
+}
+
+// The days that the invoice of `date` bills: the period that begins then or, in arrears, the one that has just ended.
+export function billedDays(schedule, date) {
+  const inArrears = schedule.servicePeriod === 'arrears';
+  const [serviceFrom, next] = inArrears ? [periodAfter(schedule, date, -1), date] : [date, periodAfter(schedule, date)];
+  return { serviceFrom, serviceTo: addDays(next, -1) };
 }
 
 // An earlier anchor holds for as long as the next date is one of its days: 28 February may stand for the 31st.
@@ -53,8 +61,9 @@ export const PERIOD_PLACEHOLDERS = ['period', 'month', 'lastMonth', 'year'];
 // Fills {period} and the like into a text, for the invoice of `date`. Any other braces stay as they are.
 export function periodFiller(schedule, date, language) {
   const monthOf = (day) => formatMonth(day.slice(0, 7), language);
+  const { serviceFrom, serviceTo } = billedDays(schedule, date);
   const values = {
-    period: `${formatDate(date, language)} – ${formatDate(addDays(periodAfter(schedule, date), -1), language)}`,
+    period: `${formatDate(serviceFrom, language)} – ${formatDate(serviceTo, language)}`,
     month: monthOf(date),
     lastMonth: monthOf(addMonths(date, -1)),
     year: date.slice(0, 4),

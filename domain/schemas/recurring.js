@@ -1,4 +1,4 @@
-import { FREQUENCIES, RECURRING_MODES } from '../recurrence.js';
+import { FREQUENCIES, RECURRING_MODES, SERVICE_PERIODS } from '../recurrence.js';
 import { documentSchema } from './documents.js';
 import { choice, date, flag, id, integer } from './fields.js';
 
@@ -10,6 +10,7 @@ export const recurringSchema = documentSchema
     'exchangeRate',
     'warehouseId',
     'orderReference',
+    'deliveryAddress',
     'notes',
     'pricesIncludeTax',
     'discountPercent',
@@ -22,6 +23,7 @@ export const recurringSchema = documentSchema
     endDate: date(),
     mode: choice(RECURRING_MODES),
     paymentTerms: integer(0, 365).nullable(),
+    servicePeriod: choice(SERVICE_PERIODS).nullable(),
     paused: flag(),
   });
 

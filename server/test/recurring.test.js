@@ -47,6 +47,20 @@ test('monthly from 31 January keeps to month ends, and catches up once after dow
   assert.equal((await owner.get(pathOf(schedule))).nextDate, '2028-06-30');
 });
 
+test('each invoice names the days that it bills, and where the goods go', async () => {
+  const { owner, runOn } = await setUp();
+  const lines = [line(1, 1000, 0, { description: '{period}' })];
+  const ahead = await addSchedule(owner, { servicePeriod: 'ahead', deliveryAddress: 'Dock 4', lines });
+  const arrears = await addSchedule(owner, { servicePeriod: 'arrears', lines });
+  await runOn('2028-02-29');
+  async function secondOf(schedule) {
+    const invoice = await owner.get(`/documents/${(await invoicesOf(owner, schedule))[1].id}`);
+    return [invoice.serviceFrom, invoice.serviceTo, invoice.lines[0].description, invoice.deliveryAddress];
+  }
+  assert.deepEqual(await secondOf(ahead), ['2028-02-29', '2028-03-30', 'Feb 29, 2028 – Mar 30, 2028', 'Dock 4']);
+  assert.deepEqual(await secondOf(arrears), ['2028-01-31', '2028-02-28', 'Jan 31, 2028 – Feb 28, 2028', '']);
+});
+
 test('a period starts at midnight in the workspace', async () => {
   const { owner, runOn } = await setUp({}, { timeZone: 'America/New_York' });
   const schedule = await addSchedule(owner);

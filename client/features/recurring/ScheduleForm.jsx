@@ -2,13 +2,21 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isCalendarDate } from '#domain/dates.js';
-import { anchorOf, FREQUENCIES, periodAfter, RECURRING_MODES } from '#domain/recurrence.js';
+import {
+  anchorOf,
+  billedDays,
+  FREQUENCIES,
+  periodAfter,
+  RECURRING_MODES,
+  SERVICE_PERIODS,
+} from '#domain/recurrence.js';
 import { newRecurringSchema, recurringSchema } from '#domain/schemas/recurring.js';
 import {
   ChoiceField,
   DateField,
   FormScreen,
   goBack,
+  MoreOptions,
   Section,
   SelectField,
   Text,
@@ -72,6 +80,26 @@ function Timing() {
   );
 }
 
+function Supply() {
+  const { t } = useTranslation('recurring');
+  const [{ values }, { date }] = [useForm(), useFormat()];
+  const { servicePeriod, nextDate, deliveryAddress } = values;
+  const options = [null, ...SERVICE_PERIODS].map((value) => ({ value, label: t(`service.${value ?? 'none'}`) }));
+  const days =
+    servicePeriod && isCalendarDate(nextDate) && billedDays({ ...values, anchorDate: anchorOf(values) }, nextDate);
+  return (
+    <MoreOptions isUsed={Boolean(servicePeriod || deliveryAddress)} title={t('country:supply.add')}>
+      <SelectField
+        name="servicePeriod"
+        label={t('service.label')}
+        help={days ? t('service.next', { from: date(days.serviceFrom), to: date(days.serviceTo) }) : undefined}
+        options={options}
+      />
+      <TextField name="deliveryAddress" label={t('letterhead:deliveryAddress')} multiline rows={2} />
+    </MoreOptions>
+  );
+}
+
 export function ScheduleForm({ schedule, initialValues, draftKey }) {
   const { t } = useTranslation('recurring');
   const saveSchedule = useSaveSchedule();
@@ -100,6 +128,7 @@ export function ScheduleForm({ schedule, initialValues, draftKey }) {
         <LinesField document={INVOICE} />
       </InFormCurrency>
       <PeriodHint />
+      <Supply />
       <WarehouseField />
       <TextField name="orderReference" label={t('documents:orderReference.sales')} kind="code" />
       <TextField name="notes" label={t('documents:notes')} help={t('documents:notesHelp')} multiline rows={2} />

@@ -73,9 +73,11 @@ function Schedule({ schedule }) {
         <KeyValue label={t('repeats')} value={t(`frequency.${schedule.frequency}`)} />
         <KeyValue label={t('nextDate')} value={schedule.status === 'active' ? date(schedule.nextDate) : null} />
         <KeyValue label={t('endDate')} value={date(schedule.endDate)} />
+        <KeyValue label={t('service.label')} value={schedule.servicePeriod && t(`service.${schedule.servicePeriod}`)} />
         <KeyValue label={t('mode.label')} value={t(`mode.${schedule.mode}`)} />
       </Card>
       <LinesCard document={schedule} />
+      <Note label={t('letterhead:deliveryAddress')} text={schedule.deliveryAddress} />
       <Note label={t('documents:notes')} text={schedule.notes} />
       <Section title={t('terms:types.salesInvoice')}>
         <DocumentList filters={{ recurringId: schedule.id }} empty={{ title: t('noInvoices'), action: null }} />

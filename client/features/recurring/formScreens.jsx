@@ -11,10 +11,10 @@ import { useDocument } from '../documents/queries';
 import { useSchedule } from './queries';
 import { ScheduleForm } from './ScheduleForm';
 
-const USUAL = { frequency: 'monthly', mode: 'draft', endDate: null, paymentTerms: null };
+const USUAL = { frequency: 'monthly', mode: 'draft', endDate: null, paymentTerms: null, servicePeriod: null };
 
-const contentOf = ({ partyId, partyName, warehouseId, orderReference, notes }, lines) => ({
-  ...{ partyId, partyName, warehouseId, orderReference, notes },
+const contentOf = ({ partyId, partyName, warehouseId, orderReference, deliveryAddress, notes }, lines) => ({
+  ...{ partyId, partyName, warehouseId, orderReference, deliveryAddress, notes },
   lines: lines.map(savedLine),
 });
 
@@ -29,6 +29,7 @@ function valuesFromInvoice(invoice, today) {
     ...contentOf(invoice, lines),
     nextDate,
     paymentTerms: termsOf(invoice),
+    servicePeriod: invoice.serviceTo ? (invoice.serviceTo > invoice.issueDate ? 'ahead' : 'arrears') : null,
     documentId: invoice.id,
   };
 }

@@ -15,7 +15,7 @@ const SUMMARY = {
 };
 const SCHEDULE = {
   ...SUMMARY,
-  ...fields('string', 'warehouseId orderReference notes'),
+  ...fields('string', 'warehouseId orderReference notes servicePeriod deliveryAddress'),
   paymentTerms: 'integer',
   ...invoicing.PRICING,
   lines: [LINE],

@@ -1,7 +1,7 @@
 import { addDays, formatDate } from '#domain/dates.js';
 import { formatMoney } from '#domain/money.js';
 import { isModuleOn } from '#domain/permissions.js';
-import { missedPeriods, periodAfter, periodFiller, recurringStatusOf } from '#domain/recurrence.js';
+import { billedDays, missedPeriods, periodAfter, periodFiller, recurringStatusOf } from '#domain/recurrence.js';
 import { nameOf } from '#domain/numbering.js';
 import { translator } from '#server/config/translate.js';
 import { exists } from '#server/db/queries.js';
@@ -70,6 +70,8 @@ async function makeInvoice(ctx, schedule) {
       ...pricingOfSchedule(ctx, schedule),
       warehouseId,
       orderReference,
+      ...(schedule.servicePeriod && billedDays(schedule, date)),
+      deliveryAddress: schedule.deliveryAddress,
       currency,
       notes: fill(notes),
     },
