@@ -289,6 +289,15 @@ describe('what a client sees', () => {
     );
   });
 
+  test('a payment and its refund stay on the statement after their invoice is voided', async () => {
+    const { owner, client, bill } = await firm();
+    const invoice = await bill(10_000, dollars(0.9));
+    await owner.post(`/payments/${(await pay(owner, invoice, 10_000)).id}/refunds`);
+    await act(owner, invoice, 'void');
+    const { currency, rows } = await owner.get(`/reports/statement?partyId=${client.id}`);
+    assert.deepEqual([currency, rows.map(({ amount }) => amount)], ['USD', [-10_000, 10_000]]);
+  });
+
   test('the PDF gives the tax in the workspace’s currency too', { skip: NO_PDF_READER }, async () => {
     const { owner, bill } = await firm();
     const { id } = await bill(10_000, dollars(0.9125), 19);
@@ -358,10 +367,39 @@ describe('bank lines', () => {
     await owner.post(`/bank-lines/${id}/undo`);
     assert.deepEqual(await state(), [9000, 0]);
   });
+
+  test('a payout whose fee or transfer is removed opens again, and is then booked no second time', async () => {
+    const books = await firm();
+    const { owner, bill, report } = books;
+    const [account, holder] = [
+      await owner.post('/bank-accounts', { name: 'Current' }),
+      await owner.post('/bank-accounts', { name: 'Stripe' }),
+    ];
+    const invoice = await bill(10_000, dollars(0.9));
+    await pay(owner, invoice, 10_000, { method: 'stripe', bankAccountId: holder.id });
+    const { id, suggestions } = await arrives(books, account, {
+      date: invoice.issueDate,
+      amount: 8600,
+      counterparty: 'Stripe',
+    });
+    const firstOf = async (path) => (await owner.get(path)).items[0].id;
+    const removals = [
+      async () => {},
+      async () => owner.post(`/expenses/${await firstOf('/expenses')}/void`),
+      async () => owner.remove(`/bank-transfers/${await firstOf('/bank-transfers')}`),
+    ];
+    for (const remove of removals) {
+      await remove();
+      await owner.post(`/bank-lines/${id}/confirm`, { ...suggestions[0], fee: 250 });
+      const { expenses, exchangeGain } = await report('profit');
+      const balances = [await balanceOf(books, account), await balanceOf(books, holder)];
+      assert.deepEqual([...balances, expenses, exchangeGain], [8600, 0, 250, -150]);
+    }
+  });
 });
 
 describe('files', () => {
-  test('imports read a currency, and an invoice in one with no known rate is a bad row', async () => {
+  test('imports read a currency, and an invoice takes the rate that is typed for it, never the last one', async () => {
     const { owner, bill } = await firm();
     await bill(1000, YEN);
     await importFile(owner, 'clients', ['customer_name,customer_currency', 'Osaka Works,JPY']);
@@ -371,11 +409,12 @@ describe('files', () => {
       'A-1,Osaka Works,2020-05-01,5000,JPY',
       'A-2,Osaka Works,2020-05-01,50,USD',
     ];
-    const { created, errors } = await importFile(owner, 'invoices', rows);
-    assert.deepEqual(
-      [created, errors.map(({ row }) => row), (await owner.get('/dashboard')).unpaidTotal],
-      [1, [3], 3600],
-    );
+    const { created, errors, rates } = await importFile(owner, 'invoices', rows);
+    assert.deepEqual([created, errors.length, rates.map(({ currency }) => currency)], [0, 2, ['JPY', 'USD']]);
+    await assert.rejects(importFile(owner, 'invoices', rows, { rates: 'JPY:0' }), /"rates":"Give each rate/);
+    await importFile(owner, 'invoices', rows, { rates: 'JPY:0.008,USD:0.9' });
+    assert.equal((await owner.get('/dashboard')).unpaidTotal, 600 + 4000 + 4500);
+    assert.deepEqual((await owner.get('/workspace')).exchangeRates, { JPY: 0.006, USD: 0.9 });
   });
 
   const csvOf = async (owner, path) => rowsOfCsv((await owner.call('GET', path)).body);

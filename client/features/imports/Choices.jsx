@@ -3,6 +3,7 @@ import { areaOf, INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
 import { Card, ChoiceInput, Notice, SelectInput, SwitchInput } from '@/components';
 import { useCan } from '@/store';
 import { useWarehouseChoices } from './queries';
+import { Rates } from './Rates';
 
 const ANSWERS = {
   dateOrder: ['dayFirst', 'monthFirst'],
@@ -79,6 +80,7 @@ export function Choices({ kind, ...props }) {
       {Object.keys(ANSWERS).map((name) => (
         <Question key={name} name={name} {...props} />
       ))}
+      <Rates {...props} />
       <Warehouse {...props} />
       {preview.type === 'salesInvoice' ? (
         <SwitchInput

@@ -50,7 +50,8 @@ function Start({ kind, steps: { error, previewing, pickFile } }) {
 function Preview({ kind, steps }) {
   const { t } = useTranslation('importing');
   const { file, preview, error, isCurrent, previewing, importing } = steps;
-  const awaited = (preview.missing.length && 'matchFirst') || (preview.questions.length && 'answerFirst');
+  const isAsking = preview.questions.length > 0 || preview.rates?.some(({ exchangeRate }) => !exchangeRate);
+  const awaited = (preview.missing.length && 'matchFirst') || (isAsking && 'answerFirst');
   const isReady = isCurrent && preview.created > 0 && !awaited;
   const records = t(`${kind}.count`, { count: preview.created });
   const title = t(awaited || (preview.created ? 'start' : 'nothingToImport'), { records });

@@ -19,14 +19,16 @@ function inOrder(ctx, party, rows) {
   return found.length ? [...found.filter((it) => it === own), ...found.filter((it) => it !== own)] : [own];
 }
 
-// Each currency in which a party has ever been billed or held credit.
+// Each currency in which a party has ever been billed, been refunded or held credit.
 export async function currenciesOf(ctx, party, side) {
   if (!usesCurrencies(ctx.workspace)) return [ctx.workspace.currency];
   const billed = invoicesOf(ctx, party, side)
     .select('currency')
     .where(sql`status || ''`, 'in', ISSUED_STATUSES);
   const held = filtered(ctx.db.selectFrom('ledgerEntries'), { partyId: party.id, side }).where(sql`credit <> 0`);
-  return inOrder(ctx, party, await billed.union(held.select('currency')).execute());
+  // An invoice that was paid, refunded and then voided leaves only those two.
+  const refunded = filtered(ctx.db.selectFrom('refunds'), { partyId: party.id, side, status: 'succeeded' });
+  return inOrder(ctx, party, await billed.union(held.select('currency')).union(refunded.select('currency')).execute());
 }
 
 // What is open with a party today, as they know it: [{ currency, balance, credit }].

@@ -1,6 +1,6 @@
 import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
 import { CLIENT_KINDS } from '#domain/schemas/clients.js';
-import { byId, choice, flag, id, listOf, object } from '#domain/schemas/fields.js';
+import { byId, choice, flag, id, listOf, object, text } from '#domain/schemas/fields.js';
 import { IMPORT_AREAS, importer, listImports, undoImport } from '#server/controllers/imports/index.js';
 import { staff } from '#server/pipeline/access.js';
 import { get, post } from '#server/pipeline/declare.js';
@@ -13,6 +13,7 @@ const OUTCOME = {
   ...fields('string', 'id type clientKind'),
   skips: [ABOUT_A_ROW],
   preview: [{ ...fields('string', 'title detail currency'), ...fields('integer', 'row amount') }],
+  rates: [{ currency: 'string', exchangeRate: 'number' }],
   warehouse: fields('string', 'id name'),
 };
 
@@ -37,6 +38,7 @@ export default [
     dateOrder: choice(['dayFirst', 'monthFirst']),
     amountsPer: choice(['line', 'invoice']),
     remind: flag(),
+    rates: text(1000),
   }),
   get('/imports', staff(IMPORT_AREAS, 'create'), listImports, { input: listOf(), output: pageOf(IMPORT) }),
   post('/imports/:id/undo', staff(IMPORT_AREAS, 'delete'), undoImport, {

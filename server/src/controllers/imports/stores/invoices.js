@@ -1,6 +1,6 @@
 import { areaOf, DOCUMENT_TYPES } from '#domain/documents.js';
 import { formatDate } from '#domain/dates.js';
-import { rateText, toBase } from '#domain/exchange.js';
+import { toBase } from '#domain/exchange.js';
 import { nameKeyOf } from '#domain/firmNames.js';
 import { LIMITS } from '#domain/limits.js';
 import { fold } from '#domain/text.js';
@@ -12,9 +12,10 @@ import {
   listNumbering,
   removeUnusedInvoices,
 } from '../../invoicing/index.js';
-import { latestRateOf, postingDate } from '../../books/index.js';
+import { postingDate } from '../../books/index.js';
 import { createClients, removeUnusedClients } from '../../crm/index.js';
 import { partyFinder } from './parties.js';
+import { typedRates } from './rates.js';
 
 async function invoicesNumbered(ctx, type, numbers) {
   const query = ctx.db.selectFrom('documents').select(['number', 'partyId', 'parties', 'partyName', 'issueDate']);
@@ -51,7 +52,8 @@ export const invoiceStore = {
     const { type } = facts;
     const isBill = DOCUMENT_TYPES[type].side === 'purchases';
     const [parties, taken, debts] = [partyFinder(ctx), new Set(), []];
-    const summary = Object.assign(report.summary, { totalOwed: 0, newClients: 0 });
+    const rates = typedRates(ctx, facts.rates);
+    const summary = Object.assign(report.summary, { totalOwed: 0, newClients: 0, rates: rates.needed });
 
     function accept(row, invoice, stored) {
       if (invoice.runsIntoAddress) {
@@ -70,12 +72,10 @@ export const invoiceStore = {
       if (isUnclear) return report.error(row, 'severalClients', { name: invoice.party });
       // Tools write a rate either way round, so the file's own is not read.
       const { currency = ctx.workspace.currency } = invoice;
-      const terms = { currency, exchangeRate: latestRateOf(ctx, currency) };
+      const terms = { currency, exchangeRate: invoice.currency ? rates.of(currency) : 1 };
       if (!terms.exchangeRate) return report.error(row, 'noRate', { currency });
       const owed = toBase(invoice.balance, terms, ctx.workspace.currency);
       if (owed > LIMITS.amount || summary.totalOwed + owed > LIMITS.total) return report.error(row, 'sumTooLarge');
-      if (invoice.currency)
-        report.notice(row, 'atLatestRate', { currency, rate: rateText(terms, ctx.workspace.currency, ctx.language) });
 
       const newParty = {
         name: invoice.party,
@@ -89,7 +89,12 @@ export const invoiceStore = {
       taken.add(number);
       summary.newClients += party ? 0 : 1;
       summary.totalOwed += owed;
-      return Object.assign(invoice, { number, supplierNumber: isBill ? invoice.number : '', party: party ?? newParty });
+      return Object.assign(invoice, {
+        exchangeRate: terms.exchangeRate,
+        number,
+        supplierNumber: isBill ? invoice.number : '',
+        party: party ?? newParty,
+      });
     }
 
     return {
@@ -117,6 +122,7 @@ export const invoiceStore = {
       async close() {
         await addToOwedTotals(ctx, type, debts);
         await continueNumbering(ctx, facts);
+        await rates.rememberNew();
       },
     };
   },
