@@ -147,6 +147,23 @@ test('lists, the calendar and the assistant call due only the instalments that a
   );
 });
 
+test('a corrected invoice keeps its instalments, and is charged for no step or day twice', async () => {
+  const stepOptions = [10, 20].map((days) => ({ days, interestRate: 36.5, feeAmount: days === 10 ? 500 : 0 }));
+  const { owner, path, on, fees } = await firm(30_000, { steps: [10, 20], stepOptions });
+  await owner.put(`${path}/instalments`, { instalments: PLAN });
+  await on('03-30');
+  const { id } = await owner.post(`${path}/correct`);
+  const copy = await owner.patch(`/documents/${id}`, { lines: [line(1, 60_000)], send: {} });
+  assert.deepEqual(
+    copy.instalments,
+    PLAN.map(({ dueDate }) => ({ dueDate, amount: 20_000, open: 20_000 })),
+  );
+  for (const day of ['03-31', '04-09']) await on(day);
+  const charged = (await fees()).filter((it) => it.id !== id).map(({ total }) => total);
+  // 5.00 and ten days on 100.00, then the ten days since on 200.00.
+  assert.deepEqual(charged, [600, 200]);
+});
+
 test('two instalments that are asked for together are due by the later one’s date', async () => {
   const { server, owner, client, path, on } = await firm(30_000, { steps: [3] });
   await owner.put(`${path}/instalments`, { instalments: PLAN });

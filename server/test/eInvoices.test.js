@@ -197,6 +197,20 @@ test('deposit bills that the file does not name are found by their sum, and only
   assert.equal((await buyer.post(...importing(`${xml} `))).total, 29_750);
 });
 
+test('a corrected bill keeps its e-invoice, and is still passed on', async () => {
+  const buyer = await newBuyer();
+  const [bill, client] = [await send(buyer, await buyer.post(...importing(sample))), await addClient(buyer)];
+  await buyer.patch(`/documents/${bill.id}/filing`, { clientId: client.id });
+  const copy = await send(buyer, await act(buyer, bill, 'correct'));
+  assert.deepEqual((await buyer.get(`/documents/${copy.id}/received`)).accounts, [IBAN]);
+  assert.equal((await buyer.post(...importing(sample))).id, copy.id);
+  const { items } = await buyer.get(`/clients/${client.id}/expenses`);
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    [copy.id],
+  );
+});
+
 test('staff are told of a deposit that waits for a detail of its e-invoice', async () => {
   const owner = await newEInvoicer(server);
   const { id: partyId } = await addBuyer(owner, { eInvoiceFormat: 'xrechnung', buyerReference: '' });

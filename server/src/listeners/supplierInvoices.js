@@ -1,3 +1,3 @@
-import { bookPrepaid } from '../controllers/supplierInvoices/index.js';
+import { bookPrepaid, carryOverReceived } from '../controllers/supplierInvoices/index.js';
 
-export default { 'document.issued': bookPrepaid };
+export default { 'document.issued': bookPrepaid, 'document.corrected': carryOverReceived };

@@ -4,6 +4,7 @@ export { PUBLIC_EVENTS } from '#domain/publicEvents.js';
 export const INTERNAL_EVENTS = [
   'cash.leftAccount',
   'client.creditUsed',
+  'document.corrected',
   'document.creditWanted',
   'document.dueDateChanged',
   'document.issued',

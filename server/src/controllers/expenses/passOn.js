@@ -81,3 +81,7 @@ export const keepingExpenses = (correct) => async (ctx, input) => {
   }
   return copy;
 };
+
+// A bill that was to be passed on still is once it has been corrected.
+export const carryOverPassing = (ctx, original, copy) =>
+  ctx.db.updateTable('passedOnExpenses').set('documentId', copy.id).where('documentId', '=', original.id).execute();

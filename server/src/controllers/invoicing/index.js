@@ -3,10 +3,18 @@ export { carriedLine, clientWordsFor, deductionsOf, dealOf } from './documents/d
 export { createDocument, deleteDocument, insertDraft } from './documents/drafts.js';
 export { checkCategory } from './documents/category.js';
 export { copyAsDraft, duplicateDocument } from './documents/duplicate.js';
-export { findDocument, presentDocument, viewableTypes, withDerived, findIssuedInvoice } from './documents/find.js';
+export {
+  findDocument,
+  presentDocument,
+  viewableTypes,
+  withDerived,
+  findIssuedInvoice,
+  replacedDocumentOf,
+} from './documents/find.js';
 export { IMPORTED_TIME, recordEvent, showHistory } from './documents/history.js';
 export { addToOwedTotals, createOpenInvoices, removeUnusedInvoices } from './documents/imported.js';
 export { followInstalments, instalmentsOf, openOfInstalment, withDueParts } from './documents/instalments.js';
+export { carryOverTerms } from './documents/carryOver.js';
 export { splitInvoice } from './documents/split.js';
 export { itemsOn, prepareLines, replaceLines } from './documents/lines.js';
 export { filesOf } from './documents/proposalParts.js';

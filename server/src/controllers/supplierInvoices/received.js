@@ -36,3 +36,9 @@ export async function bookPrepaid(ctx, bill) {
   await recordPayment(ctx, { id: bill.id, amount, date, method: 'other', note: ctx.t('eInvoices:prepaidNote') });
   Object.assign(bill, await ctx.db.find('documents', bill.id));
 }
+
+// The copy that corrects a bill stands for the same file, with its bank details and what it calls prepaid.
+export async function carryOverReceived(ctx, bill, { copy }) {
+  const received = bill.type === 'purchaseInvoice' && (await receivedFor(ctx, bill));
+  if (received) await ctx.db.insertInto('receivedEInvoices', { ...received, documentId: copy.id }).execute();
+}

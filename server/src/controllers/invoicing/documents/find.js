@@ -20,11 +20,13 @@ export async function findDraft(ctx, id) {
   return document;
 }
 
-// The number of the invoice that this one corrects, or of the proposal that it revises. The client still holds that.
-export async function replacedNumberOf(ctx, { type, sourceDocId }) {
+// The invoice that this one corrects, or the proposal that it revises. The client still holds that.
+export async function replacedDocumentOf(ctx, { type, sourceDocId }) {
   const source = sourceDocId && (await ctx.db.get('documents', sourceDocId));
-  return source?.type === type ? source.number : null;
+  return source?.type === type ? source : null;
 }
+
+export const replacedNumberOf = async (ctx, document) => (await replacedDocumentOf(ctx, document))?.number ?? null;
 
 export async function findIssuedInvoice(ctx, id, field) {
   const invoice = await findDocument(ctx, id, field);

@@ -40,7 +40,7 @@ export async function correctDocument(ctx, { id }) {
   ctx.demand(ctx.area, 'create');
   await voidDocument(ctx, { id });
   const { issueDate, dueDate, supplierNumber, attachmentUrl, privateNotes, proposalId, isDeposit } = invoice;
-  return copyAsDraft(ctx, invoice, {
+  const copy = await copyAsDraft(ctx, invoice, {
     sourceDocId: id,
     exchangeRate: invoice.exchangeRate,
     issueDate,
@@ -51,4 +51,6 @@ export async function correctDocument(ctx, { id }) {
     proposalId,
     isDeposit,
   });
+  await ctx.publish('document.corrected', invoice, { copy });
+  return copy;
 }
