@@ -54,13 +54,13 @@ const memberOf = (row) => ({
 
 // The user, role and workspace behind a session. Every signed-in call asks this, so it is one precompiled query.
 export async function readCaller(db, sessionId) {
-  const [row] = await runPrecompiled(db, 'caller', [sessionId], ([slot]) => callerQuery(db, slot));
+  const [row] = await runPrecompiled(db, 'caller', { sessionId }, (slots) => callerQuery(db, slots.sessionId));
   return row && memberOf(row);
 }
 
 // An API key with the role that it was `granted`, and its maker as they are now.
 export async function readKeyHolder(db, keyDigest) {
-  const [row] = await runPrecompiled(db, 'key holder', [keyDigest], ([slot]) => keyQuery(db, slot));
+  const [row] = await runPrecompiled(db, 'key holder', { keyDigest }, (slots) => keyQuery(db, slots.keyDigest));
   return row && { ...memberOf(row), apiKey: keyOf(row), granted: grantedOf(row) };
 }
 

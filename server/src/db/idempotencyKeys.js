@@ -3,25 +3,23 @@ import { runPrecompiled } from './precompiled.js';
 
 // Nearly every write runs both of these.
 export async function readKey(db, userId, key) {
-  const [row] = await runPrecompiled(db, 'read key', [userId, key], (slots) =>
+  const [row] = await runPrecompiled(db, 'read key', { userId, key }, (slots) =>
     db
       .selectFrom('idempotencyKeys')
       .select(['fingerprint', 'answer', 'heldUntil'])
-      .where('userId', '=', slots[0])
-      .where('key', '=', slots[1]),
+      .where('userId', '=', slots.userId)
+      .where('key', '=', slots.key),
   );
   return row;
 }
 
-export function storeKey(db, row) {
-  const columns = Object.keys(row);
-  return runPrecompiled(db, `store key ${columns}`, Object.values(row), (slots) =>
+export const storeKey = (db, row) =>
+  runPrecompiled(db, 'store key', row, (slots) =>
     db
       .insertInto('idempotencyKeys')
-      .values(Object.fromEntries(columns.map((column, at) => [column, slots[at]])))
+      .values(slots)
       .onConflict((clash) => clash.doNothing()),
   );
-}
 
 export const readKeyOfAccount = (db, accountId, key) =>
   db

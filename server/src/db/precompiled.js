@@ -4,8 +4,8 @@ const MOST_REMEMBERED = 2000;
 const MOST_NAMED = 300;
 // No stored text has this character, so a query's own constants are never taken for stand-ins.
 const SLOT = '\0';
-const compiledFor = new Map();
 const statementNames = new Map();
+let remembered = { count: 0, next: new Map() };
 
 // Lets PostgreSQL keep its plan for a precompiled query. Names are never reused, so their number is capped.
 export const statementNameOf = (sql) => statementNames.get(sql);
@@ -18,15 +18,33 @@ function compileAndName(query) {
   return compiled;
 }
 
-// Building a query costs more than SQLite takes to run it, so the ones that every call uses are built once per `name`.
-// `build(slots)` gets a stand-in for each of `values`, and must use them only as values.
-export async function runPrecompiled(db, name, values, build) {
-  const key = `${db.getExecutor().adapter.constructor.name} ${name}`;
-  if (!compiledFor.has(key)) {
-    if (compiledFor.size >= MOST_REMEMBERED) compiledFor.clear();
-    compiledFor.set(key, compileAndName(build(values.map((_, index) => SLOT + index))));
+// Queries are kept in a tree, by database, name and each key in turn: quicker than spelling all that as one text.
+function branch(node, step) {
+  if (!node.next.has(step)) node.next.set(step, { next: new Map(), query: null });
+  return node.next.get(step);
+}
+
+function prepare(values, build) {
+  const slots = Object.keys(values).flatMap((key) => (values[key] === undefined ? [] : [[key, SLOT + key]]));
+  const compiled = compileAndName(build(Object.fromEntries(slots), SLOT));
+  return { compiled, keys: compiled.parameters.map((it) => (it?.[0] === SLOT ? it.slice(1) : null)) };
+}
+
+// Building a query costs more than SQLite takes to run it, so the ones that every call uses are built once for each
+// `name` and set of keys. `build(values, workspaceId)` gets stand-ins for both, and must use them only as values.
+export async function runPrecompiled(db, name, values, build, workspaceId) {
+  if (remembered.count >= MOST_REMEMBERED) remembered = { count: 0, next: new Map() };
+  const executor = db.getExecutor();
+  let node = branch(branch(remembered, executor.adapter.constructor), name);
+  for (const key of Object.keys(values)) if (values[key] !== undefined) node = branch(node, key);
+  if (!node.query) {
+    remembered.count += 1;
+    node.query = prepare(values, build);
   }
-  const compiled = compiledFor.get(key);
-  const parameters = compiled.parameters.map((it) => (it?.[0] === SLOT ? storedForm(values[it.slice(1)]) : it));
-  return (await db.getExecutor().executeQuery({ ...compiled, parameters })).rows;
+  const { compiled, keys } = node.query;
+  const parameters = keys.map((key, at) => {
+    if (key === null) return compiled.parameters[at];
+    return key === '' ? workspaceId : storedForm(values[key]);
+  });
+  return (await executor.executeQuery({ ...compiled, parameters })).rows;
 }

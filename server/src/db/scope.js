@@ -12,6 +12,8 @@ import { analyzeChangedTables } from './sqliteStatistics.js';
 export { newId };
 
 const ROWS_PER_INSERT = 200;
+// Each count of ids is a statement of its own.
+const FEW_IDS = 10;
 const FOREIGN_KEY_ERRORS = ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'];
 
 const sums = (table, amounts, values) =>
@@ -65,11 +67,8 @@ export class ScopedDb {
 
   // Runs a query that is built once for each `name` and set of keys. `build(db, values)` is as in precompiled.js.
   #cached(name, values, build) {
-    const keys = Object.keys(values).filter((key) => values[key] !== undefined);
-    const flat = [this.#workspaceId, ...keys.map((key) => values[key])];
-    return runPrecompiled(this.#db, `${name} ${keys}`, flat, ([workspaceId, ...slots]) =>
-      build(new ScopedDb(this.#db, workspaceId), Object.fromEntries(keys.map((key, index) => [key, slots[index]]))),
-    );
+    const scoped = (slots, workspaceId) => build(new ScopedDb(this.#db, workspaceId), slots);
+    return runPrecompiled(this.#db, name, values, scoped, this.#workspaceId);
   }
 
   async insert(table, row) {
@@ -116,6 +115,13 @@ export class ScopedDb {
   async get(table, id) {
     const build = (db, values) => db.selectFrom(table).selectAll().where('id', '=', values.id);
     return (await this.#cached(`get ${table}`, { id: id ?? null }, build))[0];
+  }
+
+  // These columns of the records that exist, in any order.
+  getMany(table, ids, columns) {
+    const select = (db, wanted) => db.selectFrom(table).select(columns).where('id', 'in', wanted);
+    if (ids.length > FEW_IDS) return select(this, ids).execute();
+    return this.#cached(`many ${table} ${columns}`, { ...ids }, (db, slots) => select(db, Object.values(slots)));
   }
 
   // The rows whose columns equal these values, none of which may be null. Whole, unless `columns` are named.

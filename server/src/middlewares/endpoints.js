@@ -95,19 +95,21 @@ function handlerFor(services, endpoint, withinBudget) {
 
 const parameterCount = ({ path }) => path.split(':').length;
 
-// Express tries routes one by one, so each first path segment gets a router of its own.
+const groupOf = (method, path) =>
+  `${method === 'HEAD' ? 'GET' : method} ${path.split('/', path.startsWith('/p/') ? 2 : 3)}`;
+
+// Express tries routes one by one, so each method and first path segment gets a router of its own.
 export function endpointRouter(services, endpoints) {
   const routers = new Map();
   const withinBudget = createBodyBudget(services.config);
-  const groupOf = (path) => path.split('/', 3).join('/');
   for (const endpoint of endpoints.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
     const path = endpoint.page ? endpoint.path : `/api${endpoint.path}`;
-    const group = endpoint.page ? '/p' : groupOf(path);
+    const group = groupOf(endpoint.method, path);
     if (!routers.has(group)) routers.set(group, express.Router());
     routers.get(group)[endpoint.method.toLowerCase()](path, handlerFor(services, endpoint, withinBudget));
   }
   return (req, res, next) => {
-    const router = routers.get(req.path.startsWith('/p/') ? '/p' : groupOf(req.path));
+    const router = routers.get(groupOf(req.method, req.path));
     return router ? router(req, res, next) : next();
   };
 }

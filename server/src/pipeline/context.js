@@ -150,7 +150,7 @@ export class Context {
       for (const table of watched.read) this.#call.tables.read.add(table);
       // Taken before the bytes are counted, which is no news to any screen.
       written = [...watched.written];
-      if (inner.workspace) await services.storage.count(inner, declaration, outcome);
+      if (inner.workspace) await services.storage.count(inner, declaration, this.#call.bytesRemembered);
       return outcome;
     });
     inner.inTransaction = false;

@@ -91,7 +91,7 @@ async function runInTransaction(call, input, claim, ctx, db) {
     ctx.audit(declaration.access.action ?? 'edit', declaration.name, { id: result?.id ?? input.id });
   }
   const answer = answerOf(call, result);
-  if (claim) await rememberAnswer(db, claim, withoutSecret(declaration, answer));
+  if (claim) call.bytesRemembered = await rememberAnswer(db, claim, withoutSecret(declaration, answer));
   return answer;
 }
 

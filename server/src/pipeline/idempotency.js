@@ -2,6 +2,7 @@ import { addSeconds } from '#domain/dates.js';
 import { merged } from '#domain/merged.js';
 import { digest } from '../config/secret.js';
 import { readKey, readKeyOfAccount, storeKey } from '../db/idempotencyKeys.js';
+import { bytesOf } from '../db/rowBytes.js';
 import { conflict, invalid } from '../errors.js';
 
 export const KEY_LIFETIME_SECONDS = 7 * 24 * 3600;
@@ -28,8 +29,12 @@ export async function earlierAnswer(db, { userId, key, fingerprint }, accountId)
   return earlier;
 }
 
-export const rememberAnswer = (db, claim, answer) =>
-  storeKey(db, merged(claim, { answer: JSON.stringify(answer ?? null) }));
+// Answers the bytes that this adds.
+export async function rememberAnswer(db, claim, answer) {
+  const row = merged(claim, { answer: JSON.stringify(answer ?? null) });
+  await storeKey(db, row);
+  return bytesOf(row);
+}
 
 // For a caller who lost an answer, and must learn what became of the write without repeating it.
 export async function describeKey(ctx, { key }) {

@@ -1,4 +1,3 @@
-import { bytesOf } from '../db/rowBytes.js';
 import { measureWorkspace } from '../db/storedBytes.js';
 import { conflict, Refusal } from '../errors.js';
 
@@ -64,10 +63,9 @@ export function createStorage({ config, database, limiter }) {
       if (isFull(workspace, declaration, await bytesUsedBy(workspace))) throw refusal(workspace);
     },
 
-    // Ends each transaction. `outcome` is the call's answer, where the whole call is this one transaction.
-    async count({ db, workspace, request }, declaration, outcome) {
-      const keepsAnswer = declaration.transaction && request.idempotencyKey;
-      const bytes = (uncounted.get(workspace.id) ?? 0) + db.bytesWritten + (keepsAnswer ? bytesOf({ outcome }) : 0);
+    // Ends each transaction. `bytesRemembered` is the size of the answer that it stored for a repeat.
+    async count({ db, workspace }, declaration, bytesRemembered = 0) {
+      const bytes = (uncounted.get(workspace.id) ?? 0) + db.bytesWritten + bytesRemembered;
       if (bytes < BYTES_PER_UPDATE) return void uncounted.set(workspace.id, bytes);
       uncounted.delete(workspace.id);
       const { storedBytes } = await db

@@ -64,9 +64,10 @@ export async function createHub(services, httpServer, events) {
   });
 
   const announcements = new Map();
+  const mayHaveListeners = (room) => pool || io.sockets.adapter.rooms.has(room);
   return {
     // To socket.io, no rooms means everyone.
-    emit: (rooms, event, payload) => rooms.length && io.to(rooms).emit(event, payload),
+    emit: (rooms, event, payload) => [rooms].flat().some(mayHaveListeners) && io.to(rooms).emit(event, payload),
     disconnect: (room) => io.in(room).disconnectSockets(true),
     // Sends only marks: each app then fetches what its own user may see.
     announceChange(room, marks) {

@@ -11,7 +11,9 @@ const notInFuture = (date, { today }) => date > today && 'futureDate';
 const notAheadOfInvoice = (date, facts) => date > (facts.invoice?.issueDate ?? '') && notInFuture(date, facts);
 const notBeforeInvoice = (date, { today, invoice }) => date < invoice.issueDate && date < today && 'beforeInvoiceDate';
 const notAgesBeforeInvoice = (date, facts) =>
-  date < addMonths(facts.invoice.issueDate, -MOST_MONTHS_PAID_AHEAD) && notBeforeInvoice(date, facts);
+  notBeforeInvoice(date, facts) &&
+  date < addMonths(facts.invoice.issueDate, -MOST_MONTHS_PAID_AHEAD) &&
+  'beforeInvoiceDate';
 const notBeforePayment = (date, { payment }) => date < payment?.date && 'payments:beforePayment';
 
 // Balances move at once, so nothing that settles or moves money may be dated ahead.

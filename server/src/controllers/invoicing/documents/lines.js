@@ -5,14 +5,12 @@ import { newId } from '#server/db/scope.js';
 import { invalid, notFound } from '#server/errors.js';
 import { taxFinder } from './lineTaxes.js';
 
+const ITEM_COLUMNS = ['id', 'name', 'kind', 'counted', 'countedSince', 'unit', 'taxRate', 'taxIds'];
+
 export async function itemsOn(ctx, lines) {
   const ids = [...new Set(lines.map((line) => line.itemId).filter(Boolean))];
   if (ids.length === 0) return new Map();
-  const items = await ctx.db
-    .selectFrom('items')
-    .select(['id', 'name', 'kind', 'counted', 'countedSince', 'unit', 'taxRate', 'taxIds'])
-    .where('id', 'in', ids)
-    .execute();
+  const items = await ctx.db.getMany('items', ids, ITEM_COLUMNS);
   return new Map(items.map((item) => [item.id, item]));
 }
 

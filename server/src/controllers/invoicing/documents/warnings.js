@@ -1,31 +1,32 @@
 import { sql } from 'kysely';
 import { fold } from '#domain/text.js';
-import { filtered } from '#server/db/queries.js';
 import { holdsText } from '#server/db/search.js';
 
+const COLUMNS = ['id', 'type', 'status', 'number', 'supplierNumber'];
+
 // A revision is no duplicate of the proposal that it replaces.
-const otherLiveDocuments = (db, { id, sourceId, ...same }) =>
-  filtered(db.selectFrom('documents').select('number'), same)
-    .where('status', '<>', 'void')
-    .where('id', 'not in', [id, sourceId]);
+const mayRepeat = ({ id, sourceDocId, type }, other) =>
+  other.type === type && other.status !== 'void' && other.id !== id && other.id !== sourceDocId;
 
 // The databases ignore the case of A to Z only, so the folded search text finds the candidates.
-async function billNumbered(ctx, others, supplierNumber) {
+async function billsNumbered(ctx, { partyId, supplierNumber }) {
   const wanted = fold(supplierNumber);
-  const bills = await otherLiveDocuments(ctx.db, others)
-    .select('supplierNumber')
+  const bills = await ctx.db
+    .selectFrom('documents')
+    .select(COLUMNS)
+    .where('partyId', '=', partyId)
     .where(holdsText(sql.ref('searchText'), wanted))
     .execute();
-  return bills.find((bill) => fold(bill.supplierNumber) === wanted);
+  return bills.filter((bill) => fold(bill.supplierNumber) === wanted);
 }
 
 export async function warnOfDuplicates(ctx, document) {
-  const { id, sourceDocId, type, partyId, issueDate, currency, total, supplierNumber } = document;
-  const others = { id, sourceId: sourceDocId ?? id, partyId, type };
-  const twin = await otherLiveDocuments(ctx.db, { ...others, issueDate, currency, total })
-    .limit(1)
-    .executeTakeFirst();
-  if (twin) ctx.warn('documents:duplicateDocument', twin);
-  const sameBill = supplierNumber && (await billNumbered(ctx, others, supplierNumber));
-  if (sameBill) ctx.warn('documents:sameBillNumber.duplicateDocument', sameBill);
+  function warnOf(key, candidates) {
+    const twin = candidates.find((other) => mayRepeat(document, other));
+    if (twin) ctx.warn(key, { number: twin.number });
+  }
+  const { partyId, issueDate, currency, total } = document;
+  const alike = await ctx.db.rowsWith('documents', { partyId, issueDate, currency, total }, null, COLUMNS);
+  warnOf('documents:duplicateDocument', alike);
+  if (document.supplierNumber) warnOf('documents:sameBillNumber.duplicateDocument', await billsNumbered(ctx, document));
 }
