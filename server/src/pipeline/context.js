@@ -159,6 +159,16 @@ export class Context {
     return result;
   }
 
+  // For the transaction whose result is the call's answer. That commits with it, so that a repeat after a crash gets
+  // the same answer and does not run again.
+  conclude(work, options) {
+    return this.transact(async (tx, db) => {
+      const result = await work(tx, db);
+      await this.#call.keepAnswer?.(db, result);
+      return result;
+    }, options);
+  }
+
   get hasAudited() {
     return this.#audits.length > 0;
   }

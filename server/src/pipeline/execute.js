@@ -5,7 +5,7 @@ import { jobIn, NOBODY, VISITOR } from './actors.js';
 import { isApiKey, keyCallerOf } from './apiKeys.js';
 import { Context } from './context.js';
 import { conflict, invalid, notFound, Refusal } from '../errors.js';
-import { runHoldingKey } from './heldKeys.js';
+import { answerHeldKey, runHoldingKey } from './heldKeys.js';
 import { claimOf, earlierAnswer, rememberAnswer } from './idempotency.js';
 import { callerOf, sessionIdOf } from './identify.js';
 import { freshnessHeaders } from './marks.js';
@@ -98,7 +98,9 @@ async function runInTransaction(call, input, claim, ctx, db) {
 // For reads, and for controllers that wait on the network between transactions of their own.
 function runOutsideTransaction(call, input, claim, ctx) {
   const run = async () => answerOf(call, await call.declaration.run(ctx, input));
-  return claim ? runHoldingKey(call.services, ctx, claim, run) : run();
+  if (!claim) return run();
+  call.keepAnswer = (db, result) => answerHeldKey(db, claim, answerOf(call, result));
+  return runHoldingKey(call.services, ctx, claim, run);
 }
 
 // The one way into a controller, for HTTP, sockets, webhooks and jobs alike.

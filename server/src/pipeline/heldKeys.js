@@ -13,6 +13,11 @@ const isAnswered = (row) => Boolean(row) && !row.heldUntil;
 const unanswered = (query, { userId, key }) =>
   query.where('userId', '=', userId).where('key', '=', key).where('heldUntil', 'is not', null);
 
+export const answerHeldKey = (db, claim, answer) =>
+  unanswered(db.updateTable('idempotencyKeys'), claim)
+    .set({ heldUntil: null, answer: JSON.stringify(answer ?? null) })
+    .execute();
+
 // Answers the row of whoever was first, or nothing once the key is ours.
 async function takeKey(db, claim) {
   const earlier = await earlierAnswer(db, claim);
@@ -40,7 +45,7 @@ export async function runHoldingKey({ database }, ctx, claim, run) {
   const renewing = setInterval(() => update(() => ({ heldUntil: fromNow(HOLD_MS) })).catch(() => {}), RENEW_EVERY_MS);
   try {
     const answer = await run();
-    await update(() => ({ heldUntil: null, answer: JSON.stringify(answer ?? null) }));
+    await write((db) => answerHeldKey(db, claim, answer));
     return answer;
   } catch (error) {
     // A refusal frees the key. Any other failure may have left work behind, so only the same request may follow it.

@@ -15,10 +15,10 @@ export const statementOf = (lines) =>
   ['Date,Amount,Counterparty,Counterparty account,Reference', ...lines.map(rowOf)].join('\n');
 
 // Oldest first.
-export async function linesOf(caller, { id }) {
+export async function linesOf(caller, { id }, filters = '') {
   const lines = [];
   for (let cursor = ''; cursor !== null;) {
-    const page = await caller.get(`/bank-accounts/${id}/lines?limit=200${cursor && `&cursor=${cursor}`}`);
+    const page = await caller.get(`/bank-accounts/${id}/lines?limit=200${filters}${cursor && `&cursor=${cursor}`}`);
     lines.push(...page.items);
     cursor = page.nextCursor;
   }

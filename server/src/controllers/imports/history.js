@@ -50,5 +50,5 @@ async function undoWhole(ctx, id) {
 export async function undoImport(ctx, { id }) {
   const { area, count } = await ctx.db.find('imports', id);
   ctx.demand(area);
-  return ctx.transact((tx) => undoWhole(tx, id), forRows(count));
+  return ctx.conclude((tx) => undoWhole(tx, id), forRows(count));
 }

@@ -109,6 +109,6 @@ export const importer =
       const fileName = fileNameOf(ctx.request.file);
       return save(tx, session, fresh, { kind, fileName, count: report.created }, progressTeller(ctx, report.created));
     }
-    const id = await (dryRun ? work(ctx) : ctx.transact(work, forRows(count)));
-    return { id, ...facts, ...layout, ...report.answer };
+    const answer = async (tx) => ({ id: await work(tx), ...facts, ...layout, ...report.answer });
+    return dryRun ? answer(ctx) : ctx.conclude(answer, forRows(count));
   };

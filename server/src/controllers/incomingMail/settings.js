@@ -41,7 +41,7 @@ export async function startReading(ctx, { password, ...input }) {
   const tried = await ownMailbox(ctx);
   demandPassword(tried, settings, password);
   const positions = await presentPositions(ctx, { ...tried, ...settings });
-  return ctx.transact(async (tx) => {
+  return ctx.conclude(async (tx) => {
     const before = await tx.db.find('mailboxes', tried.id);
     if (before.sealedSecrets !== tried.sealedSecrets) throw conflict('errors:staleVersion');
     const goesOn = before.imapHost && before.folder === settings.folder;

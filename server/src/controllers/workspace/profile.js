@@ -50,7 +50,7 @@ async function checkLogo(ctx, logoUrl) {
 // A new logo is read on a worker thread, so the transaction opens afterwards.
 export async function updateWorkspace(ctx, changes) {
   if (changes.logoUrl && changes.logoUrl !== ctx.workspace.logoUrl) await checkLogo(ctx, changes.logoUrl);
-  return ctx.transact((tx) => saveWorkspace(tx, changes));
+  return ctx.conclude((tx) => saveWorkspace(tx, changes));
 }
 
 // An e-invoice rounds each tax once.

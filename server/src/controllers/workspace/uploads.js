@@ -7,11 +7,11 @@ export const uploadIdOf = (url) => url.split('/').at(-1);
 // Browsers run no script from these. Anything else is only ever offered as a download.
 const SHOWN_INLINE = ['image/png', 'image/jpeg', 'image/gif', 'image/webp', 'application/pdf'];
 
-// `use(tx, upload)` runs in the transaction that records the file. Call this outside one.
+// `use(tx, upload)` runs in the transaction that records the file, and gives the call's answer. Call this outside one.
 export async function storeFile(ctx, { bytes, name: givenName, type, area }, use) {
   const [id, size] = [newId(), bytes.length];
   await ctx.providers.files.save({ workspaceId: ctx.workspace.id, id }, bytes);
-  return ctx.transact(async (tx) => {
+  return ctx.conclude(async (tx) => {
     const name =
       givenName
         .replace(/\p{Cc}/gu, '')

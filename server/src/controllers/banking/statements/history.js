@@ -23,5 +23,5 @@ async function removeWhole(ctx, id) {
 
 export async function undoStatement(ctx, { id }) {
   const { count } = await ctx.db.find('bankStatements', id);
-  return ctx.transact((tx) => removeWhole(tx, id), forRows(count));
+  return ctx.conclude((tx) => removeWhole(tx, id), forRows(count));
 }

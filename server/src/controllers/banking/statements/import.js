@@ -26,6 +26,15 @@ async function readUpload({ request, language, workspace }, options) {
 const latestClosing = (statements) =>
   statements.reduce((latest, { closing }) => (closing && !(latest?.date > closing.date) ? closing : latest), undefined);
 
+// What came in, for the sign 1, or went out, for -1.
+const moved = (lines, sign) =>
+  Math.abs(
+    sumOf(
+      lines.filter(({ amount }) => amount * sign > 0),
+      'amount',
+    ),
+  );
+
 async function store(ctx, bankAccountId, lines, { account, closing }) {
   const days = lines.map(({ date }) => date).sort();
   const statement = await ctx.db.create('bankStatements', {
@@ -73,23 +82,15 @@ export async function importStatement(ctx, { id: bankAccountId, dryRun = false, 
     const fresh = await newLines(tx, bankAccountId, lines);
     const comparison = closing && (await compareClosing(tx, bankAccountId, closing, fresh));
     const id = dryRun || fresh.length === 0 ? null : await store(tx, bankAccountId, fresh, { account, closing });
-    return { id, fresh, comparison };
+    return {
+      ...{ ...layout, id, accounts, account, questions, errors, failed: problems.length },
+      ...{ moneyIn: moved(fresh, 1), moneyOut: moved(fresh, -1) },
+      ...{ created: fresh.length, skipped: lines.length - fresh.length, preview: fresh.slice(0, PREVIEWED) },
+      notices: doubts.map(([key, params]) => ({ message: say(`statements:notice.${key}`, params) })),
+      closing: comparison,
+    };
   }
-  const { id, fresh, comparison } = await (dryRun ? work(ctx) : ctx.transact(work, forRows(lines.length)));
-  if (id) await noteSureMatches(ctx);
-  const [moneyIn, moneyOut] = [1, -1].map(
-    (sign) =>
-      sign *
-        sumOf(
-          fresh.filter((it) => it.amount * sign > 0),
-          'amount',
-        ) +
-      0,
-  );
-  return {
-    ...{ ...layout, id, accounts, account, questions, errors, failed: problems.length, moneyIn, moneyOut },
-    ...{ created: fresh.length, skipped: lines.length - fresh.length, preview: fresh.slice(0, PREVIEWED) },
-    notices: doubts.map(([key, params]) => ({ message: say(`statements:notice.${key}`, params) })),
-    closing: comparison,
-  };
+  const outcome = await (dryRun ? work(ctx) : ctx.conclude(work, forRows(lines.length)));
+  if (outcome.id) await noteSureMatches(ctx);
+  return outcome;
 }

@@ -56,7 +56,7 @@ export async function connectMailbox(ctx, { password: typed, ...input }) {
   const password = typed || (isSameAccount && earlier.password);
   await sendTestMail(ctx, { ...settings, password });
 
-  return ctx.transact(async (tx) => {
+  return ctx.conclude(async (tx) => {
     const before = await tx.db.selectFrom('mailboxes').selectAll().executeTakeFirst();
     const values = {
       ...settings,
