@@ -14,6 +14,7 @@ import { NO_PDF_READER, textOf } from './support/pdf.js';
 import { scratchFolder } from './support/process.js';
 import { visit } from './support/proposals.js';
 import { addIssued, line } from './support/records.js';
+import { asReleased } from './support/upgrades.js';
 
 const RELEASE = path.join(import.meta.dirname, 'released/1');
 const MIGRATIONS = path.join(import.meta.dirname, '../src/db/migrations');
@@ -40,13 +41,6 @@ async function layOut(recording, { DATA_DIR, DATABASE_URL }) {
   await client.connect();
   // Lines that start with a backslash are for psql alone.
   await client.query(database.toString().replace(/^\\.*$/gm, '')).finally(() => client.end());
-}
-
-// Today's answer, cut down to the fields that the release gave.
-function asReleased(now, then) {
-  if (Array.isArray(then) && Array.isArray(now)) return now.map((it, at) => asReleased(it, then[at]));
-  if (!then || !now || typeof then !== 'object') return now;
-  return Object.fromEntries(Object.keys(then).map((name) => [name, asReleased(now[name], then[name])]));
 }
 
 // What the release got wrong, and the upgrade puts right.

@@ -16,7 +16,7 @@ async function pendingMigrations(db) {
 }
 
 // All pending migrations share one transaction, so a failed upgrade leaves the database as it was.
-export async function migrate(database, { beforeUpgrade } = {}) {
+export async function migrate(database, { beforeUpgrade, onStep } = {}) {
   await database.settle?.();
   const { isNew, pending } = await pendingMigrations(database.reader);
   if (pending.length === 0) return;
@@ -26,6 +26,7 @@ export async function migrate(database, { beforeUpgrade } = {}) {
     await creating.addColumn('name', 'text', (it) => it.primaryKey()).execute();
     // Another server may have got here first.
     for (const [name, migration] of await importEach((await pendingMigrations(db)).pending)) {
+      if (!isNew) onStep?.(name);
       await migration.up(schemaBuilder(db, database.dialect));
       await db.insertInto('migrations').values({ name }).execute();
     }

@@ -22,6 +22,7 @@ export async function openInstallation(env, { isCommand, unchecked, alone } = {}
     config.secret ??= createSecret(config.dataDir);
     await migrate(database, {
       beforeUpgrade: () => database.dialect === 'sqlite' && keepBackup({ config, database }, 'upgrade'),
+      onStep: (migration) => log.info({ migration }, 'Upgrading the database'),
     });
     if (!isCommand) await recordSecret({ config, database });
   } catch (error) {

@@ -19,10 +19,11 @@ const QUIET = {
 };
 
 // The server as an operator runs it, in a process of its own. `wrapper` is a command that it is started through.
-export async function spawnServer(env, { wrapper = [], onOutput } = {}) {
+export async function spawnServer(env, { wrapper = [], onOutput, onSpawn } = {}) {
   const [command, ...args] = [...wrapper, process.execPath, path.join(PACKAGE_ROOT, 'server/server.js')];
   const child = spawn(command, args, { env: { ...process.env, ...QUIET, ...env }, stdio: ['ignore', 'pipe', 'pipe'] });
   const exited = once(child, 'close');
+  onSpawn?.(child);
   let output = '';
   const url = await new Promise((resolve, reject) => {
     const read = (chunk) => {

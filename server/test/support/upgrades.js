@@ -15,3 +15,10 @@ export const beforeCurrencies = (work) => async (db) => {
   await work(db);
   await valueStoredRows(db);
 };
+
+// Today's answer, cut down to the fields that the release gave.
+export function asReleased(now, then) {
+  if (Array.isArray(then) && Array.isArray(now)) return now.map((it, at) => asReleased(it, then[at]));
+  if (!then || !now || typeof then !== 'object') return now;
+  return Object.fromEntries(Object.keys(then).map((name) => [name, asReleased(now[name], then[name])]));
+}
