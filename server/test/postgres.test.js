@@ -45,6 +45,23 @@ test('a server that freezes in a write is cut off, and its write undone', ON_POS
   assert.deepEqual(await server.stranger.get('/health'), { status: 'ok' });
 });
 
+test('servers take turns, and nobody is told of a write whose shared commit was lost', ON_POSTGRES, async () => {
+  const { settings, app, newOwner: founder, db: reader } = await startServer();
+  const [here, there] = [app.services.database, await openPostgres(settings.DATABASE_URL, { warn() {} })];
+  const { id } = (await founder()).workspace;
+  const nameIn = async (db) => (await db.selectFrom('workspaces').select('name').executeTakeFirst()).name;
+  const append = async (db) => db.updateTable('workspaces').set({ name: `${await nameIn(db)}!` }).execute();
+  await Promise.all(Array.from({ length: 60 }, (_, at) => [here, there][at % 2].transaction(id, append)));
+  assert.equal(await nameIn(reader), `Test Works${'!'.repeat(60)}`);
+
+  const hangUp = (db) => sql`select pg_terminate_backend(pg_backend_pid())`.execute(db);
+  const outcomes = await Promise.allSettled([append, hangUp, append].map((work) => there.transaction(id, work)));
+  await there.close();
+  const done = outcomes.filter(({ status }) => status === 'fulfilled').length;
+  assert.equal(await nameIn(reader), `Test Works${'!'.repeat(60 + done)}`);
+  assert.deepEqual(outcomes.slice(1).map(({ status }) => status), ['rejected', 'fulfilled']);
+});
+
 test('an event too long for NOTIFY reaches the other server', ON_POSTGRES, async () => {
   const here = await startServer();
   const there = await testServer(here.settings);

@@ -122,3 +122,28 @@ test('an import that is killed half way is gone after the next start', ON_SQLITE
   assert.equal((await (await signedIn(url, other)).get(`/documents/${invoice.id}`)).balance, 600);
   await assertVerifies(env);
 });
+
+test('writes that share a commit keep their order, and one that fails takes only itself back', async () => {
+  const { workspace } = await server.newOwner();
+  const scoped = (handle) => new ScopedDb(handle, workspace.id, new Date().toISOString());
+  const namesIn = async (db) => (await db.selectFrom('warehouses').select('name').orderBy('name').execute()).map(({ name }) => name).join('');
+  const add = (db, name, id = name) => db.insert('warehouses', { id, createdAt: '', name, sortName: name });
+  const write = (name, then = namesIn) =>
+    database.transaction(workspace.id, (handle) => add(scoped(handle), name).then(() => then(scoped(handle))));
+  const refuse = () => Promise.reject(new Error('Refused'));
+  // The second insert breaks the key, which is found out at the end, or by the next statement.
+  const repeat = (db) => add(db, 'twin', 'b');
+  const outcomes = await Promise.allSettled([
+    write('a', refuse),
+    write('b'),
+    write('c', repeat),
+    write('d'),
+    write('e', (db) => repeat(db).then(() => namesIn(db))),
+    write('f', refuse),
+    write('g'),
+    write('h', repeat),
+  ]);
+  const told = outcomes.map(({ value, reason }) => value ?? /refused|unique/i.exec(reason.message)?.[0].toLowerCase());
+  assert.deepEqual(told, ['refused', 'b', 'unique', 'bd', 'unique', 'refused', 'bdg', 'unique']);
+  assert.equal(await namesIn(scoped(server.db)), 'bdg');
+});

@@ -40,7 +40,7 @@ export function groupCommit(open, onIdle) {
       for (const task of batch) {
         await attempt(connection, task, task === batch[0]);
         const hasRoom = performance.now() < deadline && batch.length < MOST_IN_BATCH;
-        if (hasRoom && waiting.length && !waiting[0].isAlone) batch.push(waiting.shift());
+        if (hasRoom && waiting[0]?.way === 'shared') batch.push(waiting.shift());
       }
       await connection.commit();
     } finally {
@@ -57,7 +57,7 @@ export function groupCommit(open, onIdle) {
       await setImmediate();
       const batch = [waiting.shift()];
       try {
-        if (batch[0].isAlone) batch[0].resolve(await batch[0].work());
+        if (batch[0].way === 'alone') batch[0].resolve(await batch[0].work());
         else await commitBatch(batch);
       } catch (error) {
         for (const task of batch) task.reject(error);
@@ -67,16 +67,18 @@ export function groupCommit(open, onIdle) {
     onIdle?.();
   }
 
-  const enqueue = (work, isAlone) =>
+  const enqueue = (way) => (work) =>
     new Promise((resolve, reject) => {
-      waiting.push({ work, isAlone, resolve, reject });
+      waiting.push({ work, way, resolve, reject });
       if (!draining) drain();
     });
 
   return {
-    shared: (work) => enqueue(work, false),
+    shared: enqueue('shared'),
+    // Begins a batch, so that nobody's answer waits for it.
+    first: enqueue('first'),
     // Gives `work` a turn with no transaction open.
-    alone: (work) => enqueue(work, true),
+    alone: enqueue('alone'),
     isAwaited: () => waiting.length > 0,
   };
 }

@@ -1,26 +1,13 @@
-import { Kysely, PostgresDialect, PostgresIntrospector, sql } from 'kysely';
+import { Kysely, PostgresDriver, sql } from 'kysely';
 import pg from 'pg';
-import { PostgresCompiler } from './compilers.js';
+import { groupCommit } from './groupCommit.js';
+import { openBatch } from './postgresBatch.js';
+import { DIALECT } from './postgresKysely.js';
 import { claimDatabase, limitSilence, showPresence, SILENCE_MS } from './postgresLocks.js';
 import { statementNameOf } from './precompiled.js';
 
 const { INT8, NUMERIC } = pg.types.builtins;
 const types = { getTypeParser: (oid) => (oid === INT8 || oid === NUMERIC ? Number : pg.types.getTypeParser(oid)) };
-
-class Dialect extends PostgresDialect {
-  createQueryCompiler() {
-    return new PostgresCompiler();
-  }
-
-  // Kysely's own lists the tables of every schema, which may be another program's and have the names of ours.
-  createIntrospector(db) {
-    async function getTables() {
-      const [{ own }] = (await sql`select current_schema() as own`.execute(db)).rows;
-      return (await new PostgresIntrospector(db).getTables()).filter(({ schema }) => schema === own);
-    }
-    return { getTables };
-  }
-}
 
 class Client extends pg.Client {
   query(text, ...rest) {
@@ -29,15 +16,14 @@ class Client extends pg.Client {
   }
 }
 
-// Lets two transactions at a time go for each lock: one holds it and one is ready to. The rest wait here, without
-// a connection, so that a queue of writers to one workspace cannot use up the pool.
-function twoAtATime() {
-  const latest = new Map();
-  return (lockName, work) => {
-    const [beforeLast, last] = latest.get(lockName) ?? [];
-    const result = Promise.allSettled([beforeLast]).then(work);
-    latest.set(lockName, [last, result]);
-    return result.finally(() => latest.get(lockName)?.[1] === result && latest.delete(lockName));
+// Writers to one workspace take turns, as on SQLite, so no controller has to think about row locks.
+// They wait here, without a connection, so that a queue of them cannot use up the pool.
+function queuesOn(pool) {
+  const queues = new Map();
+  return (lockName) => {
+    const forget = () => queues.delete(lockName);
+    if (!queues.has(lockName)) queues.set(lockName, groupCommit(() => openBatch(pool, lockName), forget));
+    return queues.get(lockName);
   };
 }
 
@@ -46,12 +32,12 @@ export async function openPostgres(connectionString, log, { alone, silenceMs = S
     await limitSilence(client, silenceMs);
     if (!alone) await showPresence(client);
   }
-  const pool = new pg.Pool({ connectionString, Client, types, onConnect, max: 20, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ connectionString, Client, types, onConnect, pipeline: true, max: 20, connectionTimeoutMillis: 10_000 });
   const noteLoss = (error) => log.warn({ reason: error.message }, 'Lost a database connection');
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', noteLoss));
-  const db = new Kysely({ dialect: new Dialect({ pool }) });
-  const inTurn = twoAtATime();
+  const db = new Kysely({ dialect: { ...DIALECT, createDriver: () => new PostgresDriver({ pool }) } });
+  const queueFor = queuesOn(pool);
   const claimant = alone ? await pool.connect() : null;
   function close() {
     claimant?.release();
@@ -59,23 +45,14 @@ export async function openPostgres(connectionString, log, { alone, silenceMs = S
   }
   if (claimant) await claimDatabase(claimant).catch((error) => close().then(() => Promise.reject(error)));
 
-  // Writers to one workspace take turns, as on SQLite, so no controller has to think about row locks.
-  const transaction = (lockName, work) =>
-    inTurn(lockName, () =>
-      db.transaction().execute(async (trx) => {
-        await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(trx);
-        return work(trx);
-      }),
-    );
-
   return {
     dialect: 'postgres',
     pool,
     reader: db,
     longReader: db,
     readerFor: () => db,
-    transaction,
-    longTransaction: transaction,
+    transaction: (lockName, work) => queueFor(lockName).shared(work),
+    longTransaction: (lockName, work) => queueFor(lockName).first(work),
     // It blocks no writer, so it may wait as long as a copy takes.
     snapshot: (work) =>
       db

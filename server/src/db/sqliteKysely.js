@@ -1,25 +1,14 @@
-import { Kysely, SqliteAdapter, SqliteIntrospector } from 'kysely';
+import { SqliteAdapter, SqliteIntrospector } from 'kysely';
 import { SqliteCompiler } from './compilers.js';
+import { kyselyOn } from './kyselyOn.js';
 import { runSearch } from './sqliteSearch.js';
 
+const DIALECT = {
+  createAdapter: () => new SqliteAdapter(),
+  createQueryCompiler: () => new SqliteCompiler(),
+  createIntrospector: (db) => new SqliteIntrospector(db),
+};
+
 // `run(sql, parameters)` runs a statement, at once or later.
-export function kyselyOver(run) {
-  const connection = {
-    executeQuery: async (query) => (query.searches?.length ? runSearch(run, query) : run(query.sql, query.parameters)),
-  };
-  const nothing = async () => {};
-  const driver = {
-    init: nothing,
-    destroy: nothing,
-    releaseConnection: nothing,
-    acquireConnection: async () => connection,
-  };
-  return new Kysely({
-    dialect: {
-      createDriver: () => driver,
-      createAdapter: () => new SqliteAdapter(),
-      createQueryCompiler: () => new SqliteCompiler(),
-      createIntrospector: (db) => new SqliteIntrospector(db),
-    },
-  });
-}
+export const kyselyOver = (run) =>
+  kyselyOn(DIALECT, async (query) => (query.searches?.length ? runSearch(run, query) : run(query.sql, query.parameters)));
