@@ -50,7 +50,11 @@ test('servers take turns, and nobody is told of a write whose shared commit was 
   const [here, there] = [app.services.database, await openPostgres(settings.DATABASE_URL, { warn() {} })];
   const { id } = (await founder()).workspace;
   const nameIn = async (db) => (await db.selectFrom('workspaces').select('name').executeTakeFirst()).name;
-  const append = async (db) => db.updateTable('workspaces').set({ name: `${await nameIn(db)}!` }).execute();
+  const append = async (db) =>
+    db
+      .updateTable('workspaces')
+      .set({ name: `${await nameIn(db)}!` })
+      .execute();
   await Promise.all(Array.from({ length: 60 }, (_, at) => [here, there][at % 2].transaction(id, append)));
   assert.equal(await nameIn(reader), `Test Works${'!'.repeat(60)}`);
 
@@ -59,7 +63,10 @@ test('servers take turns, and nobody is told of a write whose shared commit was 
   await there.close();
   const done = outcomes.filter(({ status }) => status === 'fulfilled').length;
   assert.equal(await nameIn(reader), `Test Works${'!'.repeat(60 + done)}`);
-  assert.deepEqual(outcomes.slice(1).map(({ status }) => status), ['rejected', 'fulfilled']);
+  assert.deepEqual(
+    outcomes.slice(1).map(({ status }) => status),
+    ['rejected', 'fulfilled'],
+  );
 });
 
 test('an event too long for NOTIFY reaches the other server', ON_POSTGRES, async () => {

@@ -126,7 +126,8 @@ test('an import that is killed half way is gone after the next start', ON_SQLITE
 test('writes that share a commit keep their order, and one that fails takes only itself back', async () => {
   const { workspace } = await server.newOwner();
   const scoped = (handle) => new ScopedDb(handle, workspace.id, new Date().toISOString());
-  const namesIn = async (db) => (await db.selectFrom('warehouses').select('name').orderBy('name').execute()).map(({ name }) => name).join('');
+  const namesIn = async (db) =>
+    (await db.selectFrom('warehouses').select('name').orderBy('name').execute()).map(({ name }) => name).join('');
   const add = (db, name, id = name) => db.insert('warehouses', { id, createdAt: '', name, sortName: name });
   const write = (name, then = namesIn) =>
     database.transaction(workspace.id, (handle) => add(scoped(handle), name).then(() => then(scoped(handle))));

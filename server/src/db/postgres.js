@@ -22,7 +22,11 @@ function queuesOn(pool) {
   const queues = new Map();
   return (lockName) => {
     const forget = () => queues.delete(lockName);
-    if (!queues.has(lockName)) queues.set(lockName, groupCommit(() => openBatch(pool, lockName), forget));
+    if (!queues.has(lockName))
+      queues.set(
+        lockName,
+        groupCommit(() => openBatch(pool, lockName), forget),
+      );
     return queues.get(lockName);
   };
 }
@@ -32,7 +36,15 @@ export async function openPostgres(connectionString, log, { alone, silenceMs = S
     await limitSilence(client, silenceMs);
     if (!alone) await showPresence(client);
   }
-  const pool = new pg.Pool({ connectionString, Client, types, onConnect, pipeline: true, max: 20, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    Client,
+    types,
+    onConnect,
+    pipeline: true,
+    max: 20,
+    connectionTimeoutMillis: 10_000,
+  });
   const noteLoss = (error) => log.warn({ reason: error.message }, 'Lost a database connection');
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', noteLoss));

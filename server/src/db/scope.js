@@ -11,7 +11,7 @@ import { analyzeChangedTables } from './sqliteStatistics.js';
 
 export { newId };
 
-const ROWS_PER_INSERT = 200;
+const [FEW_ROWS, ROWS_PER_INSERT] = [4, 200];
 // Each count of ids is a statement of its own.
 const FEW_IDS = 10;
 const FOREIGN_KEY_ERRORS = ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'];
@@ -77,8 +77,8 @@ export class ScopedDb {
   }
 
   async insertMany(table, rows) {
-    // SQLite is in this process, so rows one at a time cost no round trips.
-    if (this.#db.getExecutor().adapter instanceof SqliteAdapter) {
+    // One at a time, the statement is built already. That is quicker always on SQLite, and for a few rows on PostgreSQL.
+    if (rows.length <= FEW_ROWS || this.#db.getExecutor().adapter instanceof SqliteAdapter) {
       for (const row of rows) await this.insert(table, row);
       return;
     }

@@ -11,4 +11,6 @@ const DIALECT = {
 
 // `run(sql, parameters)` runs a statement, at once or later.
 export const kyselyOver = (run) =>
-  kyselyOn(DIALECT, async (query) => (query.searches?.length ? runSearch(run, query) : run(query.sql, query.parameters)));
+  kyselyOn(DIALECT, async (query) =>
+    query.searches?.length ? runSearch(run, query) : run(query.sql, query.parameters),
+  );
