@@ -89,15 +89,15 @@ test('a backup taken during a long transaction holds none of it', async () => {
 
 test('a large import is undone whole or not at all', async () => {
   const firm = await server.newOwner();
-  const { id } = await importFile(firm, 'invoices', invoicesFile(600));
-  const [last] = (await firm.get('/documents?type=salesInvoice&q=OLD-599')).items;
+  const { id } = await importFile(firm, 'invoices', invoicesFile(1001));
+  const [last] = (await firm.get('/documents?type=salesInvoice&q=OLD-1000')).items;
   await pay(firm, last, 100);
   const before = await rowsOf(server.db, firm);
   await firm.refused(409, 'POST', `/imports/${id}/undo`);
   assert.deepEqual(await rowsOf(server.db, firm), before);
 
   const second = await server.newOwner();
-  await second.post(`/imports/${(await importFile(second, 'invoices', invoicesFile(600))).id}/undo`);
+  await second.post(`/imports/${(await importFile(second, 'invoices', invoicesFile(1001))).id}/undo`);
   assert.deepEqual(await namesOf(second), []);
   assert.deepEqual(await verify(database), []);
 });

@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 const ROWS_PER_TURN = 250;
 
-const FEW_ROWS = 500;
+const FEW_ROWS = 1000;
 
 // The options of `ctx.transact` for storing or removing this many records.
 export const forRows = (count) => ({ isLong: count > FEW_ROWS });
@@ -13,4 +13,14 @@ export async function* inTurns(rows) {
     await letOthersRun();
     yield rows.slice(start, start + ROWS_PER_TURN);
   }
+}
+
+export async function mapInTurns(rows, change) {
+  const changed = [];
+  for await (const slice of inTurns(rows)) changed.push(...slice.map((row) => change(row)));
+  return changed;
+}
+
+export async function eachInTurns(rows, use) {
+  for await (const slice of inTurns(rows)) for (const row of slice) use(row);
 }

@@ -1,4 +1,5 @@
 import { fold } from '#domain/text.js';
+import { mapInTurns } from '../formats/slices.js';
 import { advanceReader } from './advances.js';
 import { invoiceReader } from './invoices.js';
 import { groupedBy } from './lists.js';
@@ -14,19 +15,16 @@ export { judge } from './verdicts.js';
 const MOST_READINGS = 12;
 
 const shaped = (records = []) =>
-  records.map((it) => Object.assign(it, { shapes: (it.numbers ?? []).filter(Boolean).map(shapeOf) }));
+  mapInTurns(records, (it) => Object.assign(it, { shapes: (it.numbers ?? []).filter(Boolean).map(shapeOf) }));
 
 // Answers a function from a line and its payers to its readings, best first. All amounts are in minor units, of which
 // `unit` make a whole one. docs/developing/statements.md describes the lists in `books`.
-export function lineReader({ unit, habits = [], accounts = [], prepayerIds = new Set(), ...books }) {
-  const [invoices, movements] = [shaped(books.invoices), shaped(books.movements)];
-  const settledOf = groupedBy(shaped(books.settled), ({ partyId }) => partyId);
-  const [sales, purchases] = ['sales', 'purchases'].map((side) =>
-    invoiceReader(
-      invoices.filter((it) => it.side === side),
-      { unit },
-    ),
-  );
+export async function lineReader({ unit, habits = [], accounts = [], prepayerIds = new Set(), ...books }) {
+  const [invoices, movements] = [await shaped(books.invoices), await shaped(books.movements)];
+  const settledOf = groupedBy(await shaped(books.settled), ({ partyId }) => partyId);
+  const onSide = (side) => invoices.filter((it) => it.side === side);
+  const sales = await invoiceReader(onSide('sales'), { unit });
+  const purchases = await invoiceReader(onSide('purchases'), { unit });
   const waiting = movements.filter(({ isLinked }) => !isLinked);
   const readers = [
     recordedReader(waiting.filter(({ isElsewhere }) => !isElsewhere)),

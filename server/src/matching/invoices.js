@@ -87,10 +87,10 @@ function readingsOf(
 }
 
 // Answers a function from what is known of a line to the ways in which it may pay these invoices.
-export function invoiceReader(invoices, { unit }) {
+export async function invoiceReader(invoices, { unit }) {
   invoices.sort((a, b) => ((a.issueDate === b.issueDate ? a.id < b.id : a.issueDate < b.issueDate) ? -1 : 1));
   invoices.forEach((it, rank) => (it.rank = rank));
-  const quotedIn = numberIndex(invoices);
+  const quotedIn = await numberIndex(invoices);
   const [ofParty, ofBalance] = ['partyId', 'balance'].map((key) => groupedBy(invoices, (it) => it[key]));
 
   return (known) => {

@@ -1,4 +1,5 @@
 import { fold } from '#domain/text.js';
+import { eachInTurns } from '../formats/slices.js';
 import { addTo } from './lists.js';
 import { NUMBER } from './weights.js';
 
@@ -104,14 +105,14 @@ export function quoteOf(text, shapes) {
 }
 
 // Answers a function from a text to the records whose number is in it, with or without its zeros.
-export function numberIndex(records) {
+export async function numberIndex(records) {
   const index = new Map();
-  for (const record of records) {
+  await eachInTurns(records, (record) => {
     for (const { digits, value, serial } of record.shapes) {
       if (digits) addTo(index, value, record);
       if (serial) for (const key of [digits, unpadded(serial)]) addTo(index, key, record);
     }
-  }
+  });
   const keysOf = ({ digits, value }) => [value, digits, unpadded(digits)];
   return ({ numbers }) => new Set([...new Set(numbers.flatMap(keysOf))].flatMap((key) => index.get(key) ?? []));
 }

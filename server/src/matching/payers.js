@@ -1,4 +1,5 @@
 import { fold } from '#domain/text.js';
+import { eachInTurns } from '../formats/slices.js';
 import { addTo } from './lists.js';
 import { PAYER } from './weights.js';
 
@@ -90,14 +91,14 @@ function namedIn(field, text, words, byWord) {
 
 // `parties` are { id, names }. `habits` are earlier lines, { partyId, payerKey, counterpartyAccount }.
 // Answers a function from a line to { knownIds, of(partyId) → { weight, reason } }.
-export function payerIndex(parties, habits) {
+export async function payerIndex(parties, habits) {
   const [byWord, ofParty, remembered] = [new Map(), new Map(), new Map()];
-  for (const { id, names } of parties) {
+  await eachInTurns(parties, ({ id, names }) => {
     for (const name of names.filter(Boolean).map(nameOf)) {
       addTo(ofParty, id, Object.assign(name, { id }));
       for (const word of new Set([...name.words, name.letters])) if (word.length > 1) addTo(byWord, word, name);
     }
-  }
+  });
   for (const { partyId, payerKey, counterpartyAccount } of habits.filter((it) => it.partyId)) {
     if (counterpartyAccount) addTo(remembered, `#${counterpartyAccount}`, partyId);
     if (/^[^~]/.test(payerKey)) addTo(remembered, payerKey, partyId);

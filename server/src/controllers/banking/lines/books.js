@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { addDays } from '#domain/dates.js';
 import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
 import { decimalsOf } from '#domain/money.js';
-import { inTurns } from '#server/formats/slices.js';
+import { allInPages } from '#server/db/inPages.js';
+import { inTurns, mapInTurns } from '#server/formats/slices.js';
 import { DAYS } from '#server/matching/index.js';
 import { IS_UNPAID } from '../../invoicing/index.js';
 import { movementsOf } from './recorded.js';
@@ -21,8 +22,6 @@ export const knownNumbers = (ctx) =>
     .distinct()
     .where('accountNumber', '<>', '')
     .execute();
-
-const invoicesOf = (ctx) => ctx.db.selectFrom('documents').where('type', 'in', INVOICE_TYPES);
 
 // A bill is usually paid under the supplier's own number.
 const asInvoice = ({ id, type, number, supplierNumber, partyId, issueDate, baseBalance }) => ({
@@ -51,11 +50,11 @@ async function habitsOf(ctx) {
 
 // Who may be behind a line.
 export async function payersOf(ctx) {
-  const clients = await ctx.db
+  const query = ctx.db
     .selectFrom('clients')
     .select(['id', 'name', 'company', 'contacts', 'kind', 'currency'])
-    .where('isSundry', '=', false)
-    .execute();
+    .where('isSundry', '=', false);
+  const clients = await allInPages(query, ['id']);
   const parties = clients.map(({ id, name, company, contacts }) => ({
     id,
     names: [name, company, ...contacts.map((it) => it.name)],
@@ -99,13 +98,14 @@ async function otherAccounts(ctx, accountId) {
 // What the matcher compares an account's lines with. The lines come oldest first.
 export async function booksFor(ctx, accountId, lines, payerIds) {
   const [first, last] = [lines[0].date, lines.at(-1).date];
-  const open = await invoicesOf(ctx)
-    .select(['id', 'type', 'number', 'supplierNumber', 'partyId', 'issueDate', 'currency', 'baseBalance'])
-    .where(IS_UNPAID)
-    .execute();
+  // Only invoices and bills are ever unpaid.
+  const open = ctx.db
+    .selectFrom('documents')
+    .select(['id', 'type', 'number', 'supplierNumber', 'partyId', 'issueDate', 'dueDate', 'currency', 'baseBalance'])
+    .where(IS_UNPAID);
   return {
     unit: 10 ** decimalsOf(ctx.workspace.currency),
-    invoices: open.map((it) => ({
+    invoices: await mapInTurns(await allInPages(open, ['dueDate', 'id']), (it) => ({
       ...asInvoice(it),
       otherCurrency: it.currency !== ctx.workspace.currency && it.currency,
     })),

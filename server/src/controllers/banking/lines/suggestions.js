@@ -1,5 +1,6 @@
+import { allInPages } from '#server/db/inPages.js';
 import { countOf } from '#server/db/queries.js';
-import { inTurns } from '#server/formats/slices.js';
+import { eachInTurns, forRows, inTurns, mapInTurns } from '#server/formats/slices.js';
 import { judge, lineReader, payerIndex } from '#server/matching/index.js';
 import { booksFor, payersOf, waitingLines } from './books.js';
 
@@ -23,22 +24,20 @@ export function bookableBy(ctx, { kind, area, fee }) {
 
 // The suggestions for each unexplained line of an account, by the line's id. They depend on each other.
 export async function matchLines(ctx, accountId) {
-  const lines = await waitingLines(ctx)
+  const waiting = waitingLines(ctx)
     .select(['id', 'date', 'amount', 'text', 'counterparty', 'counterpartyAccount'])
-    .where('bankAccountId', '=', accountId)
-    .orderBy('date')
-    .orderBy('id')
-    .execute();
+    .where('bankAccountId', '=', accountId);
+  const lines = await allInPages(waiting, ['date', 'id']);
   if (lines.length === 0) return new Map();
   const { parties, prepayerIds, habits } = await payersOf(ctx);
-  const [payersIn, payers, readings] = [payerIndex(parties, habits), new Map(), []];
-  for await (const slice of inTurns(lines)) for (const line of slice) payers.set(line, payersIn(line));
+  const [payersIn, payers] = [await payerIndex(parties, habits), new Map()];
+  await eachInTurns(lines, (line) => payers.set(line, payersIn(line)));
   const payerIds = [...new Set([...payers.values()].flatMap(({ knownIds }) => knownIds))];
   const books = await booksFor(ctx, accountId, lines, payerIds);
   const isUsable = ({ repeatable }) =>
     !repeatable?.accountId || books.accounts.some(({ id }) => id === repeatable.accountId);
-  const read = lineReader({ ...books, prepayerIds, habits: habits.filter(isUsable) });
-  for await (const slice of inTurns(lines)) for (const line of slice) readings.push(read(line, payers.get(line)));
+  const read = await lineReader({ ...books, prepayerIds, habits: habits.filter(isUsable) });
+  const readings = await mapInTurns(lines, (line) => read(line, payers.get(line)));
 
   const movements = new Map(books.movements.map((it) => [it.id, it]));
   function complete(suggestion, line) {
@@ -75,14 +74,23 @@ export async function noteSureMatches(ctx) {
         matches.push(...first.documentIds.map((documentId) => ({ documentId, lineId })));
     }
   }
-  await ctx.transact(async (tx) => {
+  async function store(tx) {
     await tx.db.deleteFrom('sureMatches').execute();
-    if (matches.length === 0) return;
-    // A line may have been explained or removed meanwhile.
-    const waiting = new Set((await waitingLines(tx).select('id').execute()).map(({ id }) => id));
-    await tx.db.insertMany(
-      'sureMatches',
-      matches.filter(({ lineId }) => waiting.has(lineId)),
-    );
-  });
+    for await (const some of inTurns(matches)) {
+      // A line may have been explained or removed meanwhile.
+      const still = waitingLines(tx)
+        .select('id')
+        .where(
+          'id',
+          'in',
+          some.map(({ lineId }) => lineId),
+        );
+      const waiting = new Set((await still.execute()).map(({ id }) => id));
+      await tx.db.insertMany(
+        'sureMatches',
+        some.filter(({ lineId }) => waiting.has(lineId)),
+      );
+    }
+  }
+  await ctx.transact(store, forRows(matches.length));
 }

@@ -1,8 +1,7 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { legalFormOf, nameKeyOf } from '#domain/firmNames.js';
 import { fold } from '#domain/text.js';
-
-const CLIENTS_AT_ONCE = 500;
+import { allInPages } from '#server/db/inPages.js';
+import { eachInTurns } from '#server/formats/slices.js';
 
 // The other ways in which a file may name a client: by company, by email address, and with or without a legal form.
 export class Aliases {
@@ -11,13 +10,7 @@ export class Aliases {
   static async ofWorkspace(ctx) {
     const aliases = new Aliases();
     const query = ctx.db.selectFrom('clients').select(['id', 'name', 'company', 'email', 'contacts', 'archived']);
-    const firstOf = (clients) => clients.orderBy('id').limit(CLIENTS_AT_ONCE).execute();
-    let some = await firstOf(query);
-    while (some.length) {
-      for (const client of some) aliases.add(client);
-      await letOthersRun();
-      some = await firstOf(query.where('id', '>', some.at(-1).id));
-    }
+    await eachInTurns(await allInPages(query, ['id']), (client) => aliases.add(client));
     return aliases;
   }
 
