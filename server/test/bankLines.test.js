@@ -248,6 +248,18 @@ test('a payee is explained as last time, and voiding the expense opens its line'
   assert.deepEqual([(await show(same)).explained, await expenses()], [false, 6000]);
 });
 
+test('a payee is not explained as last time with a tax that has been deleted', async () => {
+  const { owner, arrive, confirm, show } = await newFirm();
+  const tax = await owner.post('/tax-rates', { name: 'VAT', rate: 19 });
+  const [first, next] = await arrive(
+    ['01', '20'].map((day) => ({ amount: -1190, counterparty: 'Telco', date: `2027-03-${day}` })),
+  );
+  await confirm(first, { kind: 'expense', taxIds: [tax.id] });
+  assert.deepEqual(offers(await show(next)), ['sure expense']);
+  await owner.remove(`/tax-rates/${tax.id}`);
+  assert.deepEqual(offers(await show(next)), []);
+});
+
 test('a voided invoice is no longer offered, and a closed period holds up only its own lines', async () => {
   const { owner, account, bill, arrive, show, owed } = await newFirm();
   const invoices = [await bill('Harbour Tools', 1000), await bill('Alder Farm', 2000), await bill('Birch Books', 3000)];

@@ -10,7 +10,7 @@ import { addBuyer, IBAN, newEInvoicer, PARTIES, randomDocuments, xmlOf } from '.
 import { startMailServer } from './support/mailServer.js';
 import { NO_PDF_READER, qrCodesOf, textOf } from './support/pdf.js';
 import { act, addProposal, linkTo, visit } from './support/proposals.js';
-import { addClient, addDraft, addIssued, line, pay, reread, send } from './support/records.js';
+import { addClient, addDraft, addIssued, creditNote, line, pay, reread, send } from './support/records.js';
 import { startServer } from './support/server.js';
 
 const mail = await startMailServer();
@@ -209,6 +209,27 @@ test('a corrected bill keeps its e-invoice, and is still passed on', async () =>
     items.map(({ id }) => id),
     [copy.id],
   );
+});
+
+test('a supplier’s credit note goes toward its bill, at that rate, and a correction names what it replaces', async () => {
+  const [buyer, { id: partyId }] = [await newBuyer(), await addBuyer(seller)];
+  const enter = async (document) => buyer.post(...importing(await xmlOf(seller, document, 'xrechnung')));
+  const invoice = await addIssued(seller, [line(2, 10_000, 19)], { partyId, currency: 'USD', exchangeRate: 0.9 });
+  const changes = { categoryId: 'fuel', exchangeRate: 0.8, send: {} };
+  const bill = await buyer.patch(`/documents/${(await enter(invoice)).id}`, changes);
+  await send(buyer, await enter(await creditNote(seller, invoice, 1)));
+  const { categories, exchangeGain } = await buyer.get('/reports/profit-and-loss');
+  assert.deepEqual(
+    [(await reread(buyer, bill)).balance, categories.map((it) => it.amount), exchangeGain],
+    [11_900, [8000], 0],
+  );
+
+  const wrong = await addIssued(seller, work, { partyId });
+  const entered = await send(buyer, await enter(wrong));
+  const path = `/documents/${(await enter(await send(seller, await act(seller, wrong, 'correct')))).id}/received`;
+  assert.equal((await buyer.get(path)).replaces.id, entered.id);
+  await act(buyer, entered, 'void');
+  assert.equal((await buyer.get(path)).replaces, null);
 });
 
 test('staff are told of a deposit that waits for a detail of its e-invoice', async () => {

@@ -13,7 +13,7 @@ function useStated(document) {
 export function ReceivedNotices({ document }) {
   const [{ t }, { money }, stated] = [useTranslation('eInvoices'), useFormat(), useStated(document)];
   if (!stated || document.type !== 'purchaseInvoice') return null;
-  const { accountChange, prepaid, currency } = stated;
+  const { accountChange, prepaid, currency, replaces } = stated;
   const isDraft = document.status === 'draft';
   const accounts = accountChange && {
     account: friendlyFormatIBAN(accountChange.account),
@@ -23,6 +23,9 @@ export function ReceivedNotices({ document }) {
     <>
       {accounts && (isDraft || isUnpaid(document)) ? (
         <Notice tone="bad" title={t('received.newAccount')} message={t('received.newAccountHelp', accounts)} />
+      ) : null}
+      {replaces && document.status !== 'void' ? (
+        <Notice tone="waiting" message={t('received.replaces', { number: replaces.number })} />
       ) : null}
       {prepaid > 0 && isDraft ? (
         <Notice tone="info" message={t('received.prepaid', { amount: money(prepaid, currency) })} />

@@ -1,3 +1,3 @@
-import { bookPrepaid, carryOverReceived } from '../controllers/supplierInvoices/index.js';
+import { carryOverReceived, settleAsStated } from '../controllers/supplierInvoices/index.js';
 
-export default { 'document.issued': bookPrepaid, 'document.corrected': carryOverReceived };
+export default { 'document.issued': settleAsStated, 'document.corrected': carryOverReceived };

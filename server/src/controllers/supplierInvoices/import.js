@@ -8,6 +8,7 @@ import { sundrySupplier } from '../expenses/index.js';
 import * as invoicing from '../invoicing/index.js';
 import { savedTaxes, storeFile } from '../workspace/index.js';
 import { bookedDepositsOf, deductionsOf } from './deposits.js';
+import { billNamedIn } from './namedBill.js';
 import { readFile } from './readFile.js';
 import { termsFor } from './rate.js';
 import { changeOfAccount, supplierFor } from './supplier.js';
@@ -34,8 +35,14 @@ function fieldsOf({ isCredit, number, issueDate, dueDate, serviceFrom, serviceTo
   };
 }
 
-async function draftFrom(ctx, stated, fields) {
+async function draftFrom(ctx, stated, { attachmentUrl, exchangeRate }) {
   const supplier = await supplierFor(ctx, stated.seller);
+  const bill = await billNamedIn(ctx, supplier.id, stated);
+  const terms =
+    bill && !exchangeRate
+      ? { currency: bill.currency, exchangeRate: bill.exchangeRate }
+      : await termsFor(ctx, stated, exchangeRate);
+  const fields = { ...terms, attachmentUrl, categoryId: bill?.categoryId ?? null };
   const accountChange = await changeOfAccount(ctx, supplier, stated.payment.accounts);
   const [t, deposits] = [translator(ctx.workspace.defaultLanguage), await bookedDepositsOf(ctx, supplier, stated)];
   const draft = await invoicing.insertDraft(ctx, supplier, { ...fieldsOf(stated), ...fields }, [
@@ -79,7 +86,7 @@ export async function importEInvoice(ctx, { bytes, name, exchangeRate, onlyEInvo
       const repeat = await madeFromSameFile(tx, digest);
       if (repeat) return repeat;
       const { draft, ...about } = await (stated
-        ? draftFrom(tx, stated, { attachmentUrl, ...(await termsFor(tx, stated, exchangeRate)) })
+        ? draftFrom(tx, stated, { attachmentUrl, exchangeRate })
         : emptyDraft(tx, storedName, { attachmentUrl }));
       await tx.db.insertInto('receivedEInvoices', { documentId: draft.id, digest, stated, ...about }).execute();
       return { ...draft, isPlain: !stated };

@@ -1,3 +1,3 @@
 export { importEInvoice, importUploadedEInvoice } from './import.js';
 export { showReceivedPdf } from './readable.js';
-export { bookPrepaid, carryOverReceived, showReceived } from './received.js';
+export { carryOverReceived, settleAsStated, showReceived } from './received.js';

@@ -1,7 +1,8 @@
-import { sideOf } from '#domain/documents.js';
+import { isReturn, sideOf } from '#domain/documents.js';
 import * as invoicing from '../invoicing/index.js';
 import { recordPayment } from '../payments/index.js';
 import { prepaidOf } from './deposits.js';
+import { billNamedIn, setAgainstBill } from './namedBill.js';
 
 const receivedFor = (ctx, { id }) =>
   ctx.db.selectFrom('receivedEInvoices').selectAll().where('documentId', '=', id).executeTakeFirst();
@@ -24,17 +25,24 @@ export async function showReceived(ctx, { id }) {
   const { document, stated, accountChange } = await findReceived(ctx, id);
   if (!stated) return { isEInvoice: false };
   const { currency, payment, earlier } = stated;
-  return { isEInvoice: true, ...payment, currency, earlier, prepaid: prepaidToBook(document, stated), accountChange };
+  // One that deducts the bill that it corrects comes to the difference, and both stand.
+  const replaced = stated.isCorrection && !stated.deducted && (await billNamedIn(ctx, document.partyId, stated));
+  const prepaid = prepaidToBook(document, stated);
+  return { isEInvoice: true, ...payment, currency, earlier, prepaid, accountChange, replaces: replaced || null };
 }
 
 // What the supplier says is already paid becomes a payment that names no bank account, and can be reversed like any.
-export async function bookPrepaid(ctx, bill) {
-  const stated = bill.type === 'purchaseInvoice' && !bill.isExpense && (await receivedFor(ctx, bill))?.stated;
-  const amount = stated && Math.min(prepaidToBook(bill, stated), bill.balance);
+async function bookPrepaid(ctx, bill, stated) {
+  const amount = Math.min(prepaidToBook(bill, stated), bill.balance);
   if (!amount) return;
   const date = bill.issueDate < ctx.today ? bill.issueDate : ctx.today;
   await recordPayment(ctx, { id: bill.id, amount, date, method: 'other', note: ctx.t('eInvoices:prepaidNote') });
   Object.assign(bill, await ctx.db.find('documents', bill.id));
+}
+
+export async function settleAsStated(ctx, document) {
+  const stated = sideOf(document) === 'purchases' && !document.isExpense && (await receivedFor(ctx, document))?.stated;
+  if (stated) await (isReturn(document) ? setAgainstBill : bookPrepaid)(ctx, document, stated);
 }
 
 // The copy that corrects a bill stands for the same file, with its bank details and what it calls prepaid.

@@ -12,6 +12,7 @@ const RECEIVED = {
   accounts: ['string'],
   accountChange: fields('string', 'account former'),
   prepaid: 'integer',
+  replaces: fields('string', 'id number'),
 };
 
 const viewer = staff('purchases', 'view');

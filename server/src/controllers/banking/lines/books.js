@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { addDays } from '#domain/dates.js';
 import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
+import { BUILT_IN_CATEGORIES } from '#domain/expenses.js';
 import { decimalsOf } from '#domain/money.js';
 import { allInPages } from '#server/db/inPages.js';
 import { inTurns, mapInTurns } from '#server/formats/slices.js';
@@ -46,6 +47,21 @@ async function habitsOf(ctx) {
     ...line,
     repeatable: repeatable && { ...repeatable, partyId: line.partyId ?? undefined },
   }));
+}
+
+// A habit that names a tax, category, supplier or account which has since gone could not be booked.
+export async function stillRepeatable(ctx, habits, accounts) {
+  const idsIn = async (query) => (await query.select('id').execute()).map(({ id }) => id);
+  const archived = new Set(await idsIn(ctx.db.selectFrom('clients').where('archived', '=', true)));
+  const usable = new Set([
+    ...BUILT_IN_CATEGORIES,
+    ...accounts.map(({ id }) => id),
+    ...(await idsIn(ctx.db.selectFrom('taxRates'))),
+    ...(await idsIn(ctx.db.selectFrom('expenseCategories').where('archived', '=', false))),
+  ]);
+  const canRepeat = ({ accountId, categoryId, taxIds, partyId }) =>
+    !archived.has(partyId) && [accountId, categoryId, ...(taxIds ?? [])].every((id) => !id || usable.has(id));
+  return habits.filter(({ repeatable }) => !repeatable || canRepeat(repeatable));
 }
 
 // Who may be behind a line.

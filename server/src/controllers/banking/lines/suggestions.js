@@ -2,7 +2,7 @@ import { allInPages } from '#server/db/inPages.js';
 import { countOf } from '#server/db/queries.js';
 import { eachInTurns, forRows, inTurns, mapInTurns } from '#server/formats/slices.js';
 import { judge, lineReader, payerIndex } from '#server/matching/index.js';
-import { booksFor, payersOf, waitingLines } from './books.js';
+import { booksFor, payersOf, stillRepeatable, waitingLines } from './books.js';
 
 const KEPT = { accounts: 8, milliseconds: 60_000 };
 // A write is logged at the time when it began, which may be this long before it is stored.
@@ -34,9 +34,7 @@ export async function matchLines(ctx, accountId) {
   await eachInTurns(lines, (line) => payers.set(line, payersIn(line)));
   const payerIds = [...new Set([...payers.values()].flatMap(({ knownIds }) => knownIds))];
   const books = await booksFor(ctx, accountId, lines, payerIds);
-  const isUsable = ({ repeatable }) =>
-    !repeatable?.accountId || books.accounts.some(({ id }) => id === repeatable.accountId);
-  const read = await lineReader({ ...books, prepayerIds, habits: habits.filter(isUsable) });
+  const read = await lineReader({ ...books, prepayerIds, habits: await stillRepeatable(ctx, habits, books.accounts) });
   const readings = await mapInTurns(lines, (line) => read(line, payers.get(line)));
 
   const movements = new Map(books.movements.map((it) => [it.id, it]));

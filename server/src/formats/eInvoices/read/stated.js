@@ -4,7 +4,7 @@ import { LIMITS } from '#domain/limits.js';
 import { decimalsOf, fromMajorText, sumOf } from '#domain/money.js';
 import { usualCategoryOf } from '#domain/pricing/index.js';
 import { Refusal } from '#server/errors.js';
-import { CATEGORY_CODES, CREDIT_TYPE_CODES, unitNamed } from '../codes.js';
+import { CATEGORY_CODES, CREDIT_TYPE_CODES, TYPE_CODES, unitNamed } from '../codes.js';
 
 export const unreadable = (reason, params) => new Refusal(400, `eInvoices:file.${reason}`, { params });
 
@@ -75,6 +75,7 @@ export function statedIn(found) {
     ...{ currency, issueDate, dueDate: found.dueDate, serviceFrom: found.serviceFrom, serviceTo: found.serviceTo },
     number: clipped(number, 100),
     isCredit: CREDIT_TYPE_CODES.includes(found.typeCode) === sign > 0,
+    isCorrection: found.typeCode === TYPE_CODES.correction && sign > 0,
     orderReference: clipped(found.orderReference, 100),
     earlier: clipped(found.earlier.join(', ')),
     notes: clipped(found.notes.join('\n\n'), LIMITS.longText / 2),
