@@ -24,7 +24,10 @@ function dyingAfterEachCommit({ url, app }) {
   async function sendWithCommits(send, commits) {
     let [left, hasDied] = [commits, false];
     for (const [name, begin] of Object.entries(alive)) {
-      database[name] = (...args) => ((hasDied = left-- <= 0) ? Promise.reject(new Error('Died')) : begin(...args));
+      database[name] = (...args) => {
+        hasDied = left-- <= 0;
+        return hasDied ? Promise.reject(new Error('The server died')) : begin(...args);
+      };
     }
     const answer = await send(url).finally(() => Object.assign(database, alive));
     // A dead server's hold on the key lapses.
