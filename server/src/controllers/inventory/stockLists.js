@@ -1,6 +1,8 @@
 import { areaOf } from '#domain/documents.js';
-import { filtered, matching, pointingAtMatches, total } from '#server/db/queries.js';
+import { exists, filtered, matching, pointingAtMatches, total } from '#server/db/queries.js';
 import { ascending, descending, orBlank, tablePage } from '#server/db/sorting.js';
+
+const FEW_LEVELS = 1000;
 
 export const LEVEL_TABLE = {
   ids: ['items.id', 'warehouseId'],
@@ -9,11 +11,18 @@ export const LEVEL_TABLE = {
   sums: { quantity: total('quantity') },
 };
 
-// By item name. Starting from the items lets their index give that order.
-export function listStockLevels(ctx, { q, itemId, warehouseId, ...input }) {
+async function holdsLittle(ctx, warehouseId) {
+  const levels = ctx.db.selectFrom('stockLevels').where('warehouseId', '=', warehouseId);
+  return !(await exists(levels.offset(FEW_LEVELS)));
+}
+
+// By item name. Starting from the items lets their index give that order, but passes them all for a short list.
+export async function listStockLevels(ctx, { q, itemId, warehouseId, ...input }) {
+  const isShort = warehouseId && (await holdsLittle(ctx, warehouseId));
+  const [first, second] = isShort ? ['stockLevels', 'items'] : ['items', 'stockLevels'];
   const query = ctx.db
-    .selectFrom('items')
-    .crossJoin('stockLevels')
+    .selectFrom(first)
+    .crossJoin(second)
     .innerJoin('warehouses', 'warehouses.id', 'stockLevels.warehouseId')
     .whereRef('stockLevels.workspaceId', '=', 'items.workspaceId')
     .whereRef('stockLevels.itemId', '=', 'items.id')

@@ -50,16 +50,20 @@ async function invoiceItems(ctx, lateness) {
   return items;
 }
 
+const SCHEDULE_COLUMNS =
+  'id partyId status frequency anchorDate nextDate endDate catchUpTo paymentTerms currency total'.split(' ');
+
 async function recurringItems(ctx, lateness) {
+  const horizon = addDays(ctx.today, DAYS_AHEAD);
   const schedules = await ctx.db
     .selectFrom('recurringInvoices')
     .innerJoin('clients', 'clients.id', 'recurringInvoices.partyId')
-    .selectAll('recurringInvoices')
+    .select(SCHEDULE_COLUMNS.map((name) => `recurringInvoices.${name}`))
     .select('clients.paymentTerms as partyTerms')
     .where('status', '=', 'active')
+    .where('nextDate', '<', horizon)
     .where('clients.archived', '=', false)
     .execute();
-  const horizon = addDays(ctx.today, DAYS_AHEAD);
   const items = [];
   for (const schedule of schedules.filter((it) => !missedPeriods(it, ctx.today))) {
     const terms = schedule.paymentTerms ?? schedule.partyTerms ?? ctx.workspace.paymentTerms;
