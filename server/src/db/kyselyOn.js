@@ -1,15 +1,14 @@
-import { Kysely } from 'kysely';
+import { DefaultQueryExecutor, Kysely } from 'kysely';
 
-const nothing = async () => {};
+// It only runs queries: transactions and closing are the caller's affair, so it has no driver.
+export const kyselyWith = (dialect, executor) => new Kysely({ config: {}, driver: {}, dialect, executor });
 
-// A Kysely in this `dialect` that hands each compiled query to `executeQuery`. Transactions are the caller's affair.
+// A Kysely in this `dialect` that hands each compiled query to `executeQuery`.
 export function kyselyOn(dialect, executeQuery) {
   const connection = { executeQuery };
-  const driver = {
-    init: nothing,
-    destroy: nothing,
-    releaseConnection: nothing,
-    acquireConnection: async () => connection,
-  };
-  return new Kysely({ dialect: { ...dialect, createDriver: () => driver } });
+  const provider = { provideConnection: (use) => use(connection) };
+  return kyselyWith(
+    dialect,
+    new DefaultQueryExecutor(dialect.createQueryCompiler(), dialect.createAdapter(), provider),
+  );
 }

@@ -1,6 +1,6 @@
-import { Kysely } from 'kysely';
 import { memoize } from '#domain/memoize.js';
 import { foreignKeysOf } from './foreignKeys.js';
+import { kyselyWith } from './kyselyOn.js';
 
 const WRITE = /\b(into|update|delete\s+from)\s+"?(\w+)/gi;
 
@@ -11,13 +11,10 @@ function watchedHandle(db, look) {
     executeQuery: (query) => connection.executeQuery(query).then((result) => (look(query.sql, result), result)),
   });
   const provideConnection = (use) => executor.provideConnection((connection) => use(watched(connection)));
-  // It only runs queries: transactions and closing stay with `db`, so it has no driver of its own.
-  return new Kysely({
-    config: {},
-    driver: {},
-    dialect: { createIntrospector: () => db.introspection },
-    executor: executor.withConnectionProvider({ provideConnection }),
-  });
+  return kyselyWith(
+    { createIntrospector: () => db.introspection },
+    executor.withConnectionProvider({ provideConnection }),
+  );
 }
 
 // Answers watch(db) → { db, read, written }, whose two sets fill with table names as the handle is used.

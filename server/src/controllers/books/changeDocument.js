@@ -7,8 +7,9 @@ import { demandOpenDay } from './closedPeriods.js';
 import { updateItemSales } from './lineTotals.js';
 import { updateTaxTotals } from './taxTotals.js';
 
-export const documentSearchText = ({ number, partyName, orderReference, supplierNumber }) =>
-  searchTextOf(number, partyName, orderReference, supplierNumber);
+const SEARCHED = ['number', 'partyName', 'orderReference', 'supplierNumber'];
+
+export const documentSearchText = (document) => searchTextOf(...SEARCHED.map((name) => document[name]));
 
 async function addToStoredTotals(ctx, before, after) {
   const total = issuedTotalOf(after) - issuedTotalOf(before);
@@ -64,7 +65,7 @@ export async function changeDocument(ctx, before, changes, { settledOn = ctx.tod
     unpaid: isUnpaid({ ...next, balance, status }),
     paidOn: status === 'paid' && !next.writtenOff ? (before.paidOn ?? settledOn) : null,
     // An issued document's also holds its party's present name: see reindex.js.
-    searchText: documentSearchText(next) === documentSearchText(before) ? before.searchText : documentSearchText(next),
+    searchText: SEARCHED.every((name) => next[name] === before[name]) ? before.searchText : documentSearchText(next),
   };
   // SQLite rewrites every index on a column that is set, even to the value that it had.
   const moved = Object.entries(derived).filter(([name, value]) => value !== next[name]);
