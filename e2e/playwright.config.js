@@ -18,7 +18,11 @@ export default defineConfig({
     ...phone,
     actionTimeout: 15_000,
     contextOptions: { reducedMotion },
-    launchOptions: { executablePath: chromiumForTests },
+    // A test's page is closed before optimising its code has paid off.
+    launchOptions: {
+      executablePath: chromiumForTests,
+      args: ['--disable-gpu', '--js-flags=--no-turbofan --no-maglev'],
+    },
     screenshot: 'only-on-failure',
   },
 });

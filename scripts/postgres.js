@@ -28,8 +28,8 @@ export async function freePort() {
 }
 
 // A throwaway PostgreSQL server on the loopback address.
-export async function startPostgres(programs, { durable = true } = {}) {
-  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'suite-postgres-'));
+export async function startPostgres(programs, { durable = true, within = os.tmpdir() } = {}) {
+  const folder = fs.mkdtempSync(path.join(within, 'suite-postgres-'));
   // PostgreSQL refuses to run as root.
   const idOf = (flag) => Number(execFileSync('id', [flag, 'nobody']));
   const user = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : {};

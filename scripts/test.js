@@ -1,17 +1,19 @@
 // npm test [-- --all] [stage or part of a test file's name …]
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import { findPostgres, onPath, startPostgres } from './postgres.js';
+import { chromiumForTests } from './chromium.js';
+import { findPostgres, startPostgres } from './postgres.js';
 import { runSideBySide } from './sideBySide.js';
 import { buildWebApp, installClient, installServer, main, run } from './steps.js';
+import { makeTestFolder } from './testFolder.js';
+import { printOutcome, startSummary } from './testReport.js';
 import { testTasks } from './testTasks.js';
 
 await main(async () => {
   const { values, positionals: names } = parseArgs({ options: { all: { type: 'boolean' } }, allowPositionals: true });
   const cores = availableParallelism();
   const programs = findPostgres();
-  const chromium = process.env.CHROMIUM_PATH || onPath('chromium', 'chromium-browser', 'google-chrome');
-  let tasks = testTasks({ cores, cacheLint: !values.all, names });
+  let tasks = testTasks({ cores, names, all: values.all });
   if (tasks.length === 0) throw new Error(`No stage or test file is called ${names.join(' or ')}.`);
   const has = (stage) => tasks.some((task) => task.stage === stage);
 
@@ -23,29 +25,29 @@ await main(async () => {
     tasks = tasks.filter((task) => task.stage !== stage);
   }
   if (!programs) skip('postgres', 'its server programs were not found');
-  if (!chromium) skip('browser', 'Chromium was not found on PATH or in CHROMIUM_PATH');
+  if (!chromiumForTests) skip('browser', 'Chromium was not found on PATH or in CHROMIUM_PATH');
 
   installServer();
-  if (has('lint') || has('app')) installClient();
+  if (['lint', 'app', 'bundles'].some(has)) installClient();
   if (has('browser')) buildWebApp();
 
-  const postgres = has('postgres') ? await startPostgres(programs, { durable: false }) : null;
-  const env = {
-    sqlite: { TEST_DATABASE_URL: '' },
-    postgres: { TEST_DATABASE_URL: postgres?.url, TEST_DATABASE_TEMPLATE: 'migrated' },
-    browser: { CHROMIUM_PATH: chromium },
-  };
-  try {
-    if (postgres)
-      run('Migrating a database to copy', 'node server/test/support/makeTemplate.js', { env: env.postgres });
-    const { passed, failed, broken } = await runSideBySide(
-      tasks.map((task) => ({ ...task, env: env[task.stage] })),
-      cores,
-    );
-    const failures = broken.map((title) => `Failed: ${title}`);
-    console.log(['', ...skipped, ...failures, `${passed} passed, ${failed} failed`].join('\n'));
-    if (failed > 0) process.exitCode = 1;
-  } finally {
+  const folder = makeTestFolder();
+  const postgres = has('postgres') ? await startPostgres(programs, { durable: false, within: folder.path }) : null;
+  process.once('SIGINT', () => process.exit(130));
+  process.once('exit', () => {
     postgres?.remove();
-  }
+    folder.remove();
+  });
+  const env = {
+    sqlite: { TMPDIR: folder.path, TEST_DATABASE_URL: '' },
+    postgres: { TMPDIR: folder.path, TEST_DATABASE_URL: postgres?.url, TEST_DATABASE_TEMPLATE: 'migrated' },
+    browser: { TMPDIR: folder.path },
+    bundles: { EXPO_OFFLINE: '1' },
+  };
+  const summaryOf = startSummary();
+  if (postgres) run('Migrating a database to copy', 'node server/test/support/makeTemplate.js', { env: env.postgres });
+  tasks = tasks.map((task) => ({ ...task, env: env[task.stage] }));
+  const outcomes = await runSideBySide(tasks, cores, printOutcome);
+  console.log(summaryOf(outcomes, skipped));
+  if (outcomes.some(({ failed }) => failed)) process.exitCode = 1;
 });

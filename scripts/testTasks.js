@@ -1,11 +1,16 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { ON_POSTGRES } from '../server/test/onPostgres.js';
 import { CLIENT, ROOT } from './steps.js';
 
+const STAGES = ['lint', 'sqlite', 'postgres', 'app', 'browser', 'bundles', 'faults'];
 const SUPPORT_IMPORT = /from '(\.[^']*\.js)'/g;
 // The long files start first, so that none is left running alone at the end.
-const LONG = /assistantRoles|access\.test|badInput|Chaos|operations/;
-const FILES_PER_PROCESS = 8;
+const LONG = /assistantRoles|badInput|operations/;
+const FILES_PER_PROCESS = 22;
+const NODE_COUNTS = { passed: /^ℹ pass (\d+)/m, failed: /^ℹ fail (\d+)/m };
+
+const nameOf = (file) => path.basename(file, '.test.js');
 
 const testsIn = (folder) =>
   readdirSync(path.join(ROOT, folder), { recursive: true })
@@ -28,10 +33,10 @@ function usesDatabase(file) {
 
 const nodeTest = (stage, files) => ({
   stage,
-  title: files.map((file) => path.basename(file, '.test.js')).join(' '),
+  title: files.map(nameOf).join(' '),
   command: `node --test-reporter=spec scripts/testTogether.js ${files.join(' ')}`,
   minutes: 10,
-  counts: { passed: /^ℹ pass (\d+)/m, failed: /^ℹ fail (\d+)/m },
+  counts: { ...NODE_COUNTS, loadings: files.length },
 });
 
 function inGroups(files) {
@@ -39,41 +44,73 @@ function inGroups(files) {
   return Array.from({ length: count }, (_, group) => files.filter((_file, at) => at % count === group));
 }
 
-// All that `npm test` does, in the order of starting. A task without `counts` counts as one test.
-export function testTasks({ cores, cacheLint, names }) {
-  const isNamed = (stage, file) => names.length === 0 || names.some((name) => name === stage || file?.includes(name));
-  const workers = Math.ceil(cores / 2);
-  const cache = cacheLint ? '--cache --cache-strategy content --cache-location node_modules/.cache/eslint/' : '';
+const browser = (workers) => ({
+  stage: 'browser',
+  title: 'the web app in Chromium',
+  command: `npx playwright test -c e2e --workers=${workers}`,
+  cores: workers,
+  counts: { passed: /^ {2}(\d+) passed/m, failed: /^ {2}(\d+) failed/m },
+});
+
+// One worker for each platform: two that start together both put every file through Babel.
+const app = (platform) => ({
+  stage: 'app',
+  title: platform,
+  command: `npx jest --selectProjects ${platform} --maxWorkers=1 --workerIdleMemoryLimit=1.5GB`,
+  cwd: CLIENT,
+  counts: { passed: /^Tests:.* (\d+) passed/m, failed: /^Tests:.* (\d+) failed/m },
+});
+
+const BUNDLES = {
+  stage: 'bundles',
+  title: 'iOS and Android',
+  command: 'npm run export:native -- --max-workers 1',
+  cwd: CLIENT,
+};
+
+const FAULTS = {
+  stage: 'faults',
+  title: 'the short run',
+  command: 'node --test-reporter=spec faults/run.js --short',
+  counts: NODE_COUNTS,
+};
+
+function lint(isCached) {
+  const cache = isCached ? '--cache --cache-strategy content --cache-location node_modules/.cache/eslint/' : '';
   const eslint = `npx eslint --max-warnings 0 ${cache} .`;
-  const serverTests = testsIn('server/test');
-  const stages = Object.entries({
-    sqlite: [...testsIn('domain/test'), ...serverTests],
-    postgres: serverTests.filter(usesDatabase),
-  }).map(([stage, files]) => [stage, files.filter((file) => isNamed(stage, file))]);
-  const nodeTests = (groupsOf) => stages.flatMap(([stage, files]) => groupsOf(files).map((it) => nodeTest(stage, it)));
-  const tools = [
-    {
-      stage: 'browser',
-      title: 'the web app in Chromium',
-      command: `npx playwright test -c e2e --workers=${workers}`,
-      cores: workers,
-      counts: { passed: /^ {2}(\d+) passed/m, failed: /^ {2}(\d+) failed/m },
-    },
-    { stage: 'lint', title: 'the server, the rules and the tests', command: eslint },
+  return [
     { stage: 'lint', title: 'the app', command: eslint, cwd: CLIENT },
     { stage: 'lint', title: 'formatting', command: 'npx prettier --check --cache --log-level warn .' },
-    {
-      stage: 'app',
-      title: 'iOS and Android',
-      command: `npx jest --maxWorkers=${workers}`,
-      cwd: CLIENT,
-      cores: workers,
-      counts: { passed: /^Tests:.* (\d+) passed/m, failed: /^Tests:.* (\d+) failed/m },
-    },
+    { stage: 'lint', title: 'the server, the rules and the tests', command: eslint },
   ];
+}
+
+// All that `npm test` does, in the order of starting: the longest first, and the shortest last to fill the gaps.
+export function testTasks({ cores, names, all }) {
+  const isWanted = (stage) => names.length === 0 || names.includes(stage);
+  const wanted = (...tasks) => tasks.filter(({ stage }) => isWanted(stage));
+  const extras = [BUNDLES, FAULTS].filter(({ stage }) => (all && isWanted(stage)) || names.includes(stage));
+
+  const fileNames = names.filter((name) => !STAGES.includes(name));
+  const isNamed = (file) => fileNames.some((name) => file.includes(name));
+  const isRepeated = (file) => all || ON_POSTGRES.includes(nameOf(file));
+  const serverTests = testsIn('server/test');
+  const lost = ON_POSTGRES.filter((name) => !serverTests.map(nameOf).includes(name));
+  if (lost.length > 0) throw new Error(`server/test/onPostgres.js names files that are gone: ${lost.join(', ')}`);
+  const stages = Object.entries({
+    sqlite: [...testsIn('domain/test'), ...serverTests].filter((file) => isNamed(file) || isWanted('sqlite')),
+    postgres: serverTests
+      .filter(usesDatabase)
+      .filter((file) => isNamed(file) || (isWanted('postgres') && isRepeated(file))),
+  });
+  const nodeTests = (groupsOf) => stages.flatMap(([stage, files]) => groupsOf(files).map((it) => nodeTest(stage, it)));
+
   return [
-    ...tools.filter(({ stage }) => isNamed(stage)),
+    ...wanted(browser(Math.ceil(cores / 2)), app('ios')),
+    ...extras,
     ...nodeTests((files) => files.filter((file) => LONG.test(file)).map((file) => [file])),
+    ...wanted(app('android')),
     ...nodeTests((files) => inGroups(files.filter((file) => !LONG.test(file)))),
+    ...wanted(...lint(!all)),
   ];
 }

@@ -2,10 +2,12 @@
 import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 
-async function load(files) {
-  for (const file of files) await import(pathToFileURL(file));
+// A file loads when the tests before it are done, so the clocks of its servers start when its own tests do.
+// A test holds the queue meanwhile: were it empty, the closing hooks of all files would run.
+for (const file of process.argv.slice(2)) {
+  let begin;
+  const loading = new Promise((resolve) => (begin = resolve)).then(() => import(pathToFileURL(file)));
+  // A name pattern may skip the test, and the file must load all the same.
+  test(`${file} loads`, () => (begin(), loading)).then(begin);
+  await loading.catch(() => (process.exitCode = 1));
 }
-
-// Holds the first place in the queue, or a file's closing hooks would run while the next is still loading.
-const loading = load(process.argv.slice(2));
-test('the files load', () => loading);
