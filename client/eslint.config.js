@@ -32,13 +32,15 @@ const LAYERS = ['app', 'features', 'components', 'api', 'store', 'platform', 'co
 const cycles = folderCycles({ root: __dirname, folders: LAYERS, aliases: { '@/': '.' } });
 
 module.exports = [
-  { ignores: ['**/dist/', '**/dist-native/', '**/.expo/'] },
+  { ignores: ['**/dist/', '**/dist-native/', '**/.expo/', '**/generated/'] },
   ...expo,
   {
     settings: { 'import/resolver': { typescript: { project: `${__dirname}/jsconfig.json` } } },
     rules: {
       // Metro bundles an import of a name that does not exist, and the screen then crashes.
       'import/named': 'error',
+      // The web build writes these.
+      'import/no-unresolved': ['error', { ignore: ['^@/generated/'] }],
       'no-restricted-properties': [
         'error',
         ...MISSING_INTL.map((property) => ({ object: 'Intl', property, message: HERMES })),

@@ -1,2 +1,1 @@
-import 'intl-pluralrules';
-import 'expo-router/entry';
+import './boot/start';

@@ -95,6 +95,9 @@ test.describe('with its files kept by the browser', () => {
     await expect(page.getByText('You are offline.')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Unpaid total' })).toContainText('$0.00');
     await expect(button(page, 'New invoice')).toBeDisabled();
+    await page.goto('/settings/preferences');
+    await expect(heading(page, 'Language and appearance')).toBeVisible();
+    await page.goto('/');
 
     await context.setOffline(false);
     await expect(button(page, 'New invoice')).toBeEnabled();

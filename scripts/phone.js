@@ -12,5 +12,5 @@ await main(() => {
   const { EXPO_PUBLIC_API_URL, PUBLIC_URL, PORT } = process.env;
   const server = EXPO_PUBLIC_API_URL || PUBLIC_URL || `http://${networkAddress()}:${PORT || 4000}`;
   const title = `Starting Expo for the server at ${server}. Keep \`npm start\` running beside it.`;
-  run(title, 'npx expo start', { cwd: CLIENT, env: { EXPO_PUBLIC_API_URL: server } });
+  run(title, 'npm start', { cwd: CLIENT, env: { EXPO_PUBLIC_API_URL: server } });
 });

@@ -7,7 +7,7 @@ import path from 'node:path';
 export const ROOT = path.resolve(import.meta.dirname, '..');
 export const CLIENT = path.join(ROOT, 'client');
 
-const NOT_SOURCE = /^(node_modules|dist|dist-native|test|__tests__|\..*)$/;
+const NOT_SOURCE = /^(node_modules|dist|dist-native|generated|test|__tests__|\..*)$/;
 // When npm runs a script it passes on where and how it was installing, which would misdirect our own installs.
 const INHERITED_FROM_NPM = /^npm_config_(global|prefix|local_prefix|location|omit|include|dry_run|force)$/i;
 

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { AREAS, can, isModuleOn, MODULES } from '#domain/permissions.js';
-import { i18n } from '@/config/i18n';
+import { i18n, speak } from '@/config/i18n';
 import { forgetSharedFiles } from '@/platform/files';
 import { storage } from '@/platform/storage';
 import { openAccountStorage, wipeAccountStorage } from '@/store/accountStorage';
@@ -15,6 +15,7 @@ import { waitAtMost } from './waitAtMost';
 
 const ME = 'session.me';
 const SIGN_OUT_TIMEOUT = 2000;
+const LANGUAGE_TIMEOUT = 3000;
 const signOutTasks = new Set();
 const losses = new Set();
 let saved = null;
@@ -32,12 +33,13 @@ function setMe(me) {
   const before = useSession.getState().me;
   if (JSON.stringify(me) === JSON.stringify(before)) return;
   if (before?.id === me.id && hasLostReach(before, me)) saved.forgetAll();
-  if (me.language && me.language !== i18n.language) i18n.changeLanguage(me.language);
+  if (me.language) speak(me.language);
   useSession.setState({ me });
   storage.write(ME, me);
 }
 
 async function openAccount(me) {
+  if (me.language) await waitAtMost(LANGUAGE_TIMEOUT, speak(me.language));
   saved?.stop();
   saved = await keepQueriesOnDevice(await openAccountStorage(me.id));
   setMe(me);

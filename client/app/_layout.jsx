@@ -1,6 +1,5 @@
 import '../global.css';
 // The web build runs a module when it is first used, which for these two would be too late.
-import '@/config/countries';
 import '@/config/i18n';
 import '@/platform/links';
 

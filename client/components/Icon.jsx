@@ -1,19 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
+import { Glyph } from '@/platform/Glyph';
 import { useColors } from './colors';
 
 export function Icon({ name, size = 20, tone = 'muted' }) {
   const colors = useColors();
-  return (
-    <Ionicons
-      name={name}
-      size={size}
-      color={colors[tone]}
-      aria-hidden
-      selectable={false}
-      style={{ lineHeight: size }}
-    />
-  );
+  return <Glyph name={name} size={size} color={colors[tone]} />;
 }
 
 const SQUARES = {

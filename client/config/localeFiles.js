@@ -3,3 +3,6 @@ export const localeFiles = [
   require.context('../../domain/locales', true, /\.json$/),
   require.context('../locales', true, /\.json$/),
 ];
+
+// A phone has every language.
+export const fetchLocaleFiles = async () => [];

@@ -1,5 +1,6 @@
 import { colorScheme } from 'nativewind';
 import { APP_NAME } from '#domain/brand.js';
+import { loadRest } from './rest';
 
 // index.html draws the splash.
 export function holdSplash() {}
@@ -11,8 +12,10 @@ async function keepForOffline() {
   active.postMessage(performance.getEntriesByType('resource').map(({ name }) => new URL(name).pathname));
 }
 
-export function hideSplash() {
+// The rest of the app comes now, so that every screen opens at once, and also offline.
+export async function hideSplash() {
   document.getElementById('splash')?.remove();
+  await loadRest();
   if (!__DEV__) keepForOffline().catch(() => {});
 }
 

@@ -10,9 +10,10 @@
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icon-maskable.png" />
     <link rel="stylesheet" href="/page.css" />
+    <link rel="stylesheet" href="/generated/fonts.css" />
   </head>
   <body>
     <div id="root"></div>
-    <div id="splash"><img src="/mark.svg" alt="%WEB_TITLE%" width="96" height="96" /></div>
+    <div id="splash"><img src="/mark.svg" alt="" width="96" height="96" /></div>
   </body>
 </html>

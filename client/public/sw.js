@@ -1,7 +1,7 @@
 // Keeps the app's own files, so that it also starts without a connection. Answers of the API never pass through here.
 const CACHE = 'app';
-const BUILT = /^\/(_expo|assets)\//;
-const FRAME = ['/', '/page.css', '/mark.svg'];
+const BUILT = /^\/(_expo|assets)\/|\.woff2$/;
+const FRAME = ['/', '/page.css', '/generated/fonts.css', '/mark.svg'];
 
 // The page lists the files that it is made of. Those of older builds go.
 async function keep(paths) {
@@ -9,7 +9,7 @@ async function keep(paths) {
   const kept = (await cache.keys()).map(({ url }) => new URL(url).pathname);
   const built = paths.filter((path) => BUILT.test(path));
   await cache.addAll([...new Set([...FRAME, ...built.filter((path) => !kept.includes(path))])]);
-  const outdated = kept.filter((path) => path.startsWith('/_expo/') && !built.includes(path));
+  const outdated = kept.filter((path) => BUILT.test(path) && !built.includes(path));
   await Promise.all(outdated.map((path) => cache.delete(path)));
 }
 

@@ -4,6 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import path from 'node:path';
 import { queryClient } from '@/api';
 import { useLayers } from '@/components/overlays/layers';
+import '@/config/countries';
 import { useSession } from '@/store/session';
 import { useStartup } from '@/store/startup';
 import { useToasts } from '@/store/toasts';

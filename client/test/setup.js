@@ -43,8 +43,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('@/config/localeFiles', () => ({
   localeFiles: ['../domain/locales', 'locales'].map((folder) => require('./mocks/context').filesIn(folder, /\.json$/)),
 }));
-jest.mock('@/features/registry/featureFiles', () => ({
-  featureFiles: require('./mocks/context').filesIn('features', /^\.\/[^/]+\/(entries|slots)\.jsx?$/),
+jest.mock('@/features/registry/entryFiles', () => ({
+  entryFiles: require('./mocks/context').filesIn('features', /^\.\/[^/]+\/entries\.jsx?$/),
+}));
+jest.mock('@/features/registry/slotFiles', () => ({
+  slotFiles: require('./mocks/context').filesIn('features', /^\.\/[^/]+\/slots\.jsx?$/),
 }));
 
 // Hermes lacks these. Lint keeps them out of the app, and this out of the shared rules and the libraries.

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { Rect, Svg } from '@/platform/svg';
 import { Pane } from '../Card';
 import { useColors } from '../colors';
 import { Text } from '../Text';

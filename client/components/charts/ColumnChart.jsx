@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import { Line, Rect, Svg } from '@/platform/svg';
 import { useColors } from '../colors';
 import { Text } from '../Text';
 import { scaleOf } from './scale';

@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList } from '@/platform/FlashList';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../Button';

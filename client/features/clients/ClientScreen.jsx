@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, QueryScreen, Screen, SegmentedTabs, useSheet, useRecordId } from '@/components';
 import { useCan } from '@/store';
 import { ClientFollowUps } from '../followUps/ClientFollowUps';
-import { slotsOf } from '../registry/additions';
+import { slotsOf } from '../registry/Slot';
 import { ClientActions } from './ClientActions';
 import { ClientCard } from './ClientCard';
 import { ClientDocuments } from './ClientDocuments';

@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, IconButton, ProgressBar, Text, Touchable, useSheet } from '@/components';
 import { NoLinkNotice } from '@/features/delivery/EmailSheet';
-import { MailboxSheet } from '@/features/mailbox/MailboxSheet';
-import { FirmSheet } from './FirmSheet';
-import { PayWaySheet } from './PayWaySheet';
+import { FirmSheet, MailboxSheet, PayWaySheet } from './heavyParts';
 import { useFirstSteps, useHideFirstSteps } from './queries';
 
 const STARTS = { tax: '/tax-rates', client: '/clients/new', invoice: '/documents/new?type=salesInvoice' };

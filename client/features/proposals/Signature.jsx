@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from '@/platform/svg';
 import { withChoice } from '#domain/proposals.js';
 import { SIGNATURE, SIGNATURE_VIEW, signaturePath, withTouch } from '#domain/signature.js';
 import { Button, Card, FieldFrame, KeyValue, Sheet, Text, useColors, useForm, useSheet } from '@/components';

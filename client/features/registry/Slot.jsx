@@ -1,4 +1,7 @@
-import { slotsOf } from './additions';
+import { additionsIn } from './additions';
+import { slotFiles } from './slotFiles';
+
+export const slotsOf = additionsIn(slotFiles);
 
 // Draws what the features add under this name, and hands each the other props.
 export const Slot = ({ name, ...props }) =>

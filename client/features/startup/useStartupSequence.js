@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { loadFonts } from '@/platform/fonts';
 import { hideSplash, holdSplash } from '@/platform/page';
+import { useIsRestAwaited } from '@/platform/rest';
 import { useStartup } from '@/store/startup';
 import { lockIfWanted, lockOnLeaving } from '../lock/lock';
 import { CHECKS_TIMEOUT, loadSettings, recheckSettings, restoreSession, waitAtMost, watchConnection } from './queries';
@@ -38,7 +39,8 @@ export function useStartupChecks() {
 
 // Mounted with the first page, once the checks are done. The splash goes when that page has its data, or time is up.
 export function SplashUntilLoaded() {
-  const isLoading = useIsFetching(FIRST_LOADS) > 0;
+  const [firstLoads, isRestAwaited] = [useIsFetching(FIRST_LOADS), useIsRestAwaited()];
+  const isLoading = firstLoads > 0 || isRestAwaited;
   useEffect(() => {
     const timer = setTimeout(finishStartup, FIRST_PAGE_TIMEOUT);
     return () => clearTimeout(timer);

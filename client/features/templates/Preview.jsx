@@ -3,13 +3,14 @@ import { addDays, formatDate } from '#domain/dates.js';
 import { formatMoney } from '#domain/money.js';
 import { renderTemplate } from '#domain/templates.js';
 import { Card, Divider, Section, Text } from '@/components';
+import { useStringsIn } from '@/config/i18n';
 import { useFormat, useMe } from '@/store';
 
 const SAMPLE_LINK = 'https://example.com/sample';
 
 // A placeholder's last word says what kind of sample it takes. Any other gets a line of sample text.
 function useSampleValues({ event, language, placeholders }) {
-  const t = useTranslation('templates').i18n.getFixedT(language, 'templates');
+  const t = useStringsIn(language, 'templates');
   const [{ workspace }, { today }] = [useMe(), useFormat()];
   const money = formatMoney(125_000, workspace.currency, language);
   const date = formatDate(addDays(today(), 14), language);

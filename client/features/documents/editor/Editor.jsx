@@ -22,7 +22,7 @@ import {
 import { CurrencyFields, InFormCurrency } from '@/features/currencies/CurrencyFields';
 import { useCan, useFormat, useMe } from '@/store';
 import { useSaveDocument } from '../queries';
-import { slotsOf } from '../../registry/additions';
+import { slotsOf } from '../../registry/Slot';
 import { AttachmentField } from '../../attachments/AttachmentField';
 import { SupplyFields } from '../letterhead/SupplyFields';
 import { DateFields, termsOf } from './DateFields';

@@ -3,7 +3,7 @@ import { addDays } from '#domain/dates.js';
 import { supplyOf, usualNotesOf, usualTermsOf } from '#domain/documents.js';
 import { pricingOptionsOf, usualPricing } from '#domain/pricing/index.js';
 import { termsIn } from '@/features/currencies/terms';
-import { slotsOf } from '../../registry/additions';
+import { slotsOf } from '../../registry/Slot';
 import { isUnusedSpare, lineInput, savedLine } from './lineValues';
 import { linkedLines } from './linkedLines';
 

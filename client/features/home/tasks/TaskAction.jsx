@@ -1,17 +1,10 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-import { Button } from '@/components';
 import { useRemindNow } from '@/features/delivery/useRemindNow';
-import { useSendButton } from '@/features/documents/detail/useSendButton';
 import { useDocumentAction } from '@/features/documents/queries';
 import { useMe } from '@/store';
+import { Action } from './Action';
+import { SendAction } from './heavyParts';
 import { KINDS } from './kinds';
-
-function Action({ task, verb = task.kind, ...button }) {
-  const { t } = useTranslation('home');
-  const title = t(`tasks.do.${verb}`);
-  return <Button small variant="outline" title={title} aria-label={`${title}: ${task.name}`} {...button} />;
-}
 
 const Open = ({ task, verb }) => <Action {...{ task, verb }} href={KINDS[task.kind].hrefOf(task)} />;
 
@@ -27,15 +20,7 @@ function Invoice({ task }) {
   return <Action writes task={task} onPress={convert} />;
 }
 
-function Send({ task }) {
-  const { send, busy, sheets } = useSendButton(task);
-  return (
-    <>
-      <Action writes task={task} verb="send" busy={busy} onPress={send} />
-      {sheets}
-    </>
-  );
-}
+const Send = ({ task }) => <SendAction task={task} meanwhile={<Action disabled task={task} verb="send" />} />;
 
 const ACTIONS = { chase: Chase, invoice: Invoice, draft: Send, offer: Send };
 

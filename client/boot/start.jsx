@@ -1,0 +1,3 @@
+import 'intl-pluralrules';
+import '@/config/countries';
+import 'expo-router/entry';

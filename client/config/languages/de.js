@@ -1,0 +1,4 @@
+export const files = [
+  require.context('../../../domain/locales', true, /^\.\/de\/.+\.json$/),
+  require.context('../../locales', true, /^\.\/de\/.+\.json$/),
+];

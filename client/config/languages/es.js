@@ -1,0 +1,4 @@
+export const files = [
+  require.context('../../../domain/locales', true, /^\.\/es\/.+\.json$/),
+  require.context('../../locales', true, /^\.\/es\/.+\.json$/),
+];

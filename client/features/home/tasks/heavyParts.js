@@ -1,0 +1,2 @@
+// A browser gets sending with the rest of the app.
+export { SendAction } from './SendAction';

@@ -1,0 +1,3 @@
+import { fromRest } from '@/platform/rest';
+
+export const SendAction = fromRest('SendAction');

@@ -1,0 +1,2 @@
+// A browser draws these itself.
+export const [Line, Path, Rect, Svg] = ['line', 'path', 'rect', 'svg'];
