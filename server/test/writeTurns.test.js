@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
@@ -100,6 +101,20 @@ test('a large import is undone whole or not at all', async () => {
   await second.post(`/imports/${(await importFile(second, 'invoices', invoicesFile(1001))).id}/undo`);
   assert.deepEqual(await namesOf(second), []);
   assert.deepEqual(await verify(database), []);
+});
+
+test('a large import gives up while the disk has room to take it back', ON_SQLITE_ONLY, async (t) => {
+  const own = await startServer();
+  const firm = await own.newOwner();
+  const failing = own.app.services.database.longTransaction(firm.workspace.id, async (db) => {
+    const name = 'Long '.repeat(1_000_000);
+    await db.updateTable('workspaces').set({ name }).execute();
+    t.mock.method(fs, 'statfsSync', () => ({ bavail: 1, bsize: 4096 }));
+    await own.newOwner();
+    await db.updateTable('workspaces').set({ name: 'Late' }).execute();
+  });
+  await assert.rejects(failing, { code: 'ENOSPC' });
+  assert.equal((await firm.get('/workspace')).name, 'Test Works');
 });
 
 test('an import that is killed half way is gone after the next start', ON_SQLITE_ONLY, async () => {

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { Kysely, PostgresDriver, sql } from 'kysely';
 import pg from 'pg';
 import { groupCommit } from './groupCommit.js';
@@ -10,6 +11,21 @@ const { INT8, NUMERIC } = pg.types.builtins;
 const types = { getTypeParser: (oid) => (oid === INT8 || oid === NUMERIC ? Number : pg.types.getTypeParser(oid)) };
 
 class Client extends pg.Client {
+  #socket;
+
+  constructor(config) {
+    const socket = new Socket();
+    super({ ...config, stream: () => socket });
+    this.#socket = socket;
+  }
+
+  // Statements sent before this thread next waits leave in one packet. Each packet costs as much as a small statement.
+  gather() {
+    if (this.#socket.writableCorked) return;
+    this.#socket.cork();
+    process.nextTick(() => this.#socket.uncork());
+  }
+
   query(text, ...rest) {
     const name = statementNameOf(text);
     return super.query(name ? { name, text } : text, ...rest);

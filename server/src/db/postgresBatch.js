@@ -18,6 +18,7 @@ export async function openBatch(pool, lockName) {
 
   function sendOff(text, values, onFailure) {
     unanswered += 1;
+    client.gather();
     latest = client
       .query(text, values)
       .catch(onFailure)

@@ -13,10 +13,11 @@ export function openSqlite(dataDir, log) {
   const file = sqliteFileIn(dataDir);
   // SQLite would make it readable by all. Its log files take the same mode.
   if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
-  const { queue, ...writer } = sqliteWriter(file);
+  const writer = sqliteWriter(file);
+  const { queue } = writer;
   const reading = connect(file, { readonly: true });
   const readers = sqliteReaders(file, reading);
-  const long = longWork(file, queue, log);
+  const long = longWork(file, writer, log);
   // For each workspace in a long transaction, its end.
   const held = new Map();
 

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { setTimeout as pause } from 'node:timers/promises';
 import { shareLock, tryLock } from './folderLock.js';
 import { connect } from './sqliteConnection.js';
@@ -6,17 +7,28 @@ import { finish, forgetSomeSteps, startLogging, undoer, unfinishedWork } from '.
 
 const RETRY_MS = 1000;
 
+// SQLite's log only grows during long work, and so does taking that back. So it gives up while there is room to.
+function roomCheckFor(file) {
+  const logBytes = () => fs.statSync(`${file}-wal`).size;
+  const atFirst = logBytes();
+  return () => {
+    const [{ bavail, bsize }, bytes] = [fs.statfsSync(file), logBytes()];
+    if (bytes > atFirst && bavail * bsize < bytes)
+      throw Object.assign(new Error('The disk is nearly full'), { code: 'ENOSPC' });
+  };
+}
+
 // SQLite has one writer, so a transaction of many seconds would stop every other firm. Long work is committed in
 // slices instead, with a log by which it is taken back if it fails or the process dies. The caller keeps the
 // workspace's other readers and writers from seeing it meanwhile.
-export function longWork(file, queue, log) {
+export function longWork(file, { queue, isWritingMuch }, log) {
   // Shared by work that is under way, so that another process can tell it from work that was cut off.
   const lockFile = `${file}-work`;
 
   async function withConnection(use) {
     const connection = connect(file);
-    // Copying the log into the database is left to a worker.
-    connection.handle.pragma('wal_autocheckpoint = 0');
+    // While calls are being answered, copying SQLite's own log into the database is left to a worker.
+    if (isWritingMuch()) connection.handle.pragma('wal_autocheckpoint = 0');
     return use(connection).finally(() => connection.handle.close());
   }
 
@@ -47,7 +59,7 @@ export function longWork(file, queue, log) {
   }
 
   async function runLogged(connection, work) {
-    const slices = inSlices(connection, queue);
+    const slices = inSlices(connection, queue, roomCheckFor(file));
     const run = (...statement) => slices.within(() => connection.run(...statement));
     let id;
     try {

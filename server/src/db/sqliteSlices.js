@@ -1,13 +1,14 @@
 // A slice ends early when another writer waits. Each commit writes its index pages again, so it is longer otherwise.
-const SLICE_MS = { whenAwaited: 60, longest: 250 };
+const SLICE_MS = { whenAwaited: 60, longest: 500 };
 const LOOK_EVERY_MS = 10;
 
 // Runs statements on `connection` in one short transaction after another, each in its turn in the write `queue`.
 // A slice ends only between turns of the event loop, so statements with no wait between them stay together.
-export function inSlices({ handle, run }, queue) {
+export function inSlices({ handle, run }, queue, beforeEach) {
   let begun, ended, endSlice, isAbandoned;
 
   async function slice(onBegun) {
+    beforeEach();
     run('begin immediate');
     const start = performance.now();
     const isOver = () => performance.now() - start > SLICE_MS[queue.isAwaited() ? 'whenAwaited' : 'longest'];

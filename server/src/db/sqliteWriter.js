@@ -53,5 +53,5 @@ export function sqliteWriter(file) {
     handle.close();
   }
 
-  return { queue, writingMuch, close };
+  return { queue, writingMuch, isWritingMuch: () => pauses > 0, close };
 }
