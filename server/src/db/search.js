@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { indexOf, sqliteIndexFor } from './sqliteSearch.js';
+import { indexOf, isKeptIndexed, sqliteIndexFor } from './sqliteSearch.js';
 
 const INDEXED_COLUMN = 'searchText';
 
@@ -43,5 +43,8 @@ export async function indexSearchColumns(db, dialect) {
     ({ name, columns }) => !isSearchIndex(name) && columns.some((column) => column.name === INDEXED_COLUMN),
   );
   const statementsFor = dialect === 'sqlite' ? sqliteIndexFor : postgresIndexFor;
-  for (const statement of searchable.flatMap(({ name }) => statementsFor(name))) await sql.raw(statement).execute(db);
+  for (const { name } of searchable) {
+    if (dialect === 'sqlite' && (await isKeptIndexed(db, name))) continue;
+    for (const statement of statementsFor(name)) await sql.raw(statement).execute(db);
+  }
 }

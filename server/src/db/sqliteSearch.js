@@ -54,6 +54,10 @@ export async function runSearch(run, { sql, parameters, searches }) {
   return run(sql, parameters);
 }
 
+// A table that a migration has rebuilt has lost its triggers, and is indexed afresh.
+export const isKeptIndexed = (db, table) =>
+  db.selectFrom('sqlite_schema').select('name').where('name', '=', `${indexOf(table)}_added`).executeTakeFirst();
+
 export function sqliteIndexFor(table) {
   const index = indexOf(table);
   const addLast = (count) => `insert or replace into "${index}" (rowid, searchText)
