@@ -7,6 +7,22 @@ import { hrefOf } from './links';
 
 const FIRST_ROWS = 5;
 
+// A row's share of a second grouping.
+const Parts = ({ parts }) => (
+  <View className="gap-1 pb-3 pl-3 pr-6">
+    {parts.map(({ label, figure }, index) => (
+      <View key={index} className="flex-row gap-2">
+        <Text variant="caption" className="flex-1">
+          {label}
+        </Text>
+        <Text variant="caption" tabular>
+          {figure}
+        </Text>
+      </View>
+    ))}
+  </View>
+);
+
 function Row({ row, onAsk }) {
   const href = hrefOf(row);
   const opens = href ? { href } : row.question && { onPress: () => onAsk({ question: row.question }), writes: true };
@@ -32,6 +48,7 @@ function Row({ row, onAsk }) {
         ) : null}
         {opens ? <Icon name="chevron-forward" size={16} tone="muted" /> : <View className="w-4" />}
       </Frame>
+      {row.parts?.length ? <Parts parts={row.parts} /> : null}
     </View>
   );
 }

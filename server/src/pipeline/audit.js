@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { newId } from '../db/scope.js';
 
 const UNTRACKED =
-  /^(version|searchText|sortName|tagKeys|skuKey|parties|rank|updatedAt|warnings)$|^base|secret|password|digest|token/i;
+  /^(version|searchText|sortName|tagKeys|skuKey|parties|rank|updatedAt|resolvedAt|warnings)$|^base|secret|password|digest|token/i;
 
 // { field: [before, after] } for each field that both rows have and that differs.
 function changesBetween(before, after) {

@@ -4,7 +4,7 @@ import { writtenPlan } from '../query/schema.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { groupName, partsOf, periodName, say, stateName } from './reading.js';
 
-const GROUPS = ['month', 'quarter', 'year', 'client', 'item', 'age', 'status', 'method', 'category', 'user'];
+const GROUPS = ['month', 'quarter', 'year', 'client', 'item', 'age', 'status', 'method', 'category', 'user', 'kind'];
 const NEIGHBOURS = [
   [
     'revenue',
@@ -21,7 +21,14 @@ const NEIGHBOURS = [
   ['interactions', 'followUps', 'inquiries', 'tickets'],
 ];
 const UNRANKED = { order: undefined, limit: undefined, skip: undefined };
-const UNGROUPED = { ...UNRANKED, groupBy: undefined, without: false, also: undefined, countsGroups: false };
+const UNGROUPED = {
+  ...UNRANKED,
+  groupBy: undefined,
+  thenBy: undefined,
+  without: false,
+  also: undefined,
+  countsGroups: false,
+};
 
 function subjectsBeside(ctx, plan) {
   const names = NEIGHBOURS.find((it) => it.includes(plan.subject)) ?? [SUBJECTS[plan.subject].words.twin];
@@ -74,6 +81,7 @@ function editsOf(ctx, plan, { part, at, name }) {
     ],
     periods: () => [plan.periods[at] && dropped(), periodsFor(ctx, plan, at)],
     groupBy: () => [plan.groupBy && { ...plan, ...UNGROUPED, ask: undefined }, groupsFor(ctx, plan)],
+    thenBy: () => [{ ...plan, thenBy: undefined }],
     limit: () => [{ ...plan, ...UNRANKED }],
     search: () => [{ ...plan, search: undefined }],
     also: () => [{ ...plan, also: undefined }],

@@ -4,7 +4,7 @@ import { roundToMinor, sumOf } from '#domain/money.js';
 import { whole } from '../query/calendar.js';
 import { LISTED_GROUPS, subjectListing, TIME_GROUPS } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
-import { formatValue, groupName, periodName, readingOf, refName, say } from './reading.js';
+import { formatValue, groupName, periodName, readingOf, refName, say, stateName } from './reading.js';
 
 const FIELD_OF_UNIT = { money: 'amount', quantity: 'quantity', days: 'days', hours: 'hours', percent: 'percent' };
 const ROWS_IN_SUMMARY = 12;
@@ -33,7 +33,7 @@ function axisLabelOf(ctx, { from, unit }) {
 
 function rowsOf(ctx, { plan, listing = plan, rows }) {
   const isCounting = plan.groupBy && !plan.without && (plan.countEach || plan.order?.by === 'count' || !plan.measure);
-  return rows.map(({ type, id, label, detail, value, count, period }) => {
+  return rows.map(({ type, id, label, detail, value, count, period, parts }) => {
     const own = figureOf(ctx, unitOf(listing), value);
     const tally = count === undefined ? undefined : counted(ctx, plan.subject, count);
     return {
@@ -44,6 +44,7 @@ function rowsOf(ctx, { plan, listing = plan, rows }) {
         : { detail: detail || tally }),
       size: isCounting ? count : value,
       shortLabel: period && axisLabelOf(ctx, period),
+      parts: parts ? rowsOf(ctx, parts).filter((part) => part.size) : undefined,
     };
   });
 }
@@ -65,9 +66,12 @@ const described = (ctx, plan, figure) =>
 
 function titleOf(ctx, plan) {
   const title = ctx.t([`assistant:title.${plan.subject}.${plan.measure}`, `assistant:subject.${plan.subject}`]);
-  return [title, ...plan.refs.map((ref) => refName(ctx, ref)), ...plan.periods.map((it) => periodName(ctx, it))].join(
-    ', ',
-  );
+  return [
+    title,
+    ...plan.states.map((name) => stateName(ctx, name)),
+    ...plan.refs.map((ref) => refName(ctx, ref)),
+    ...plan.periods.map((it) => periodName(ctx, it)),
+  ].join(', ');
 }
 
 function headlineOf(ctx, outcome, rows, { figure }, count) {
@@ -77,6 +81,7 @@ function headlineOf(ctx, outcome, rows, { figure }, count) {
   const named = ({ label, figure: own, detail }) =>
     `${label}${own ? `: ${own}` : ''}${detail ? ` (${detail})` : ''}.`.replace(/\.\.$/, '.');
   const isNamedGroup = LISTED_GROUPS.includes(plan.groupBy) && !plan.without;
+  const isTimed = subject.measures[plan.measure]?.cues;
 
   if (plan.limit === 1 || (listing.refs.some(({ kind }) => kind === subject.lists) && count === 1)) {
     return rows.length ? rows.map(named).join(' ') : say(ctx, 'nothing');
@@ -89,7 +94,7 @@ function headlineOf(ctx, outcome, rows, { figure }, count) {
         : counted(ctx, plan.subject, outcome.count);
     return figure ? `${title}: ${figure} (${basis}).` : say(ctx, 'nothing');
   }
-  if (isNamedGroup && groupCount > 0) {
+  if (isNamedGroup && groupCount > 0 && !isTimed) {
     const groups = counted(ctx, subjectListing(plan), plan.limit ? rows.length : groupCount);
     return `${withFigure(groups)} ${say(ctx, 'first', { row: named(rows[0]) })}`;
   }
@@ -97,7 +102,7 @@ function headlineOf(ctx, outcome, rows, { figure }, count) {
   if (subject.isFigure) return `${titleOf(ctx, plan)}: ${figure}.`;
   const asksAllOwed = plan.states.join() === 'unpaid' && plan.periods.length + plan.thresholds.length === 0;
   if (outcome.count === 0) return say(ctx, asksAllOwed ? 'nothingOwed' : 'nothing');
-  if (plan.subject === 'stockLevels') return `${titleOf(ctx, plan)}: ${figure}.`;
+  if (plan.subject === 'stockLevels') return `${titleOf(ctx, { ...plan, states: [] })}: ${figure}.`;
   if (plan.limit && !plan.groupBy && rows.length < count)
     return withFigure(say(ctx, 'someOf', { shown: rows.length, all: counted(ctx, plan.subject, count) }));
   return withFigure(counted(ctx, listing.subject, outcome.count));
@@ -120,9 +125,16 @@ function seeAllOf(ctx, { plan }) {
 // The rows in words, where the headline only counts them.
 function summaryOf({ plan }, rows, headline) {
   const areShown = plan.groupBy || !SUBJECTS[plan.subject].isFigure;
+  const listed = (some) =>
+    some.map(({ label, figure, parts }) =>
+      [figure ? `${label}: ${figure}` : label, parts?.length && `(${listed(parts).join(', ')})`]
+        .filter(Boolean)
+        .join(' '),
+    );
+  if (plan.thenBy) return `${listed(rows.filter(({ parts }) => parts)).join('; ')}.`;
   if (!areShown || rows.every(({ label }) => headline.includes(label))) return undefined;
   if (!plan.groupBy && plan.ask !== 'list') return undefined;
-  const named = rows.slice(0, ROWS_IN_SUMMARY).map(({ label, figure }) => (figure ? `${label}: ${figure}` : label));
+  const named = listed(rows.slice(0, ROWS_IN_SUMMARY));
   return named.join('; ') + (rows.length > named.length ? '; …' : '.');
 }
 
@@ -144,7 +156,7 @@ export function presentOutcome(ctx, outcome) {
     reading: readingOf(ctx, plan),
     figure: plan.ask === 'count' && !plan.limit ? formatValue(ctx, undefined, count) : figure,
     subjectParty: outcome.rows.length === 1 && plan.limit ? outcome.rows[0].party : undefined,
-    view: isChart ? 'chart' : plan.groupBy && !plan.without ? 'bars' : 'list',
+    view: !plan.groupBy || plan.without || plan.thenBy ? 'list' : isChart ? 'chart' : 'bars',
     seeAll: seeAllOf(ctx, outcome),
     result: { ...amounts, count, rows },
   };

@@ -1,5 +1,5 @@
 import { sumOf } from '#domain/money.js';
-import { MOST_ROWS, TIME_GROUPS } from '../query/plan.js';
+import { MOST_ROWS, planOf, TIME_GROUPS } from '../query/plan.js';
 import { runPlan } from '../query/run.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { answerCashAhead } from './cashAhead.js';
@@ -13,9 +13,42 @@ function isOfOneItem({ subject, measure, groupBy, ask, refs, thresholds }) {
   return isFigure && 'qty' in measures && isPlainSum && refs.some(({ kind, excluded }) => kind === 'item' && !excluded);
 }
 
+// A sum in one foreign currency is also told in that currency.
+async function withOwnCurrency(ctx, plan, answer) {
+  const sumIn = async (id) => {
+    const own = {
+      ...plan,
+      groupBy: undefined,
+      thenBy: undefined,
+      order: undefined,
+      refs: [...plan.refs, { kind: 'currency', id }],
+    };
+    return { currency: id, amount: (await runPlan(ctx, { ...planOf(own), inOwnCurrency: true })).sum };
+  };
+  const told = ({ amount, currency }) => say(ctx, 'inOwnCurrency', { figure: ctx.money(amount, currency), currency });
+  const isSum =
+    SUBJECTS[plan.subject].measures[plan.measure]?.hasOwnCurrency &&
+    plan.ask !== 'average' &&
+    !plan.limit &&
+    !plan.without;
+  const codes =
+    plan.groupBy === 'currency'
+      ? answer.result.rows.map(({ label }) => label)
+      : plan.refs.filter((it) => it.kind === 'currency' && !it.excluded).map(({ id }) => id);
+  const foreign = codes.filter((code) => code !== ctx.workspace.currency);
+  if (!isSum || foreign.length === 0 || !answer.result.amount || plan.thresholds.some((it) => it.perGroup))
+    return answer;
+  const inCurrencies = await Promise.all(foreign.map(sumIn));
+  return {
+    ...answer,
+    headline: [answer.headline, ...inCurrencies.map(told)].join(' '),
+    result: { ...answer.result, inCurrencies },
+  };
+}
+
 export async function answerPlan(ctx, plan) {
   if (plan.subject === 'cashAhead') return answerCashAhead(ctx, plan);
-  const answer = presentOutcome(ctx, await runPlan(ctx, plan));
+  const answer = await withOwnCurrency(ctx, plan, presentOutcome(ctx, await runPlan(ctx, plan)));
   if (!isOfOneItem(plan)) return answer;
   const { quantity, figure } = figureOf(ctx, 'quantity', (await runPlan(ctx, { ...plan, measure: 'qty' })).sum ?? 0);
   return {

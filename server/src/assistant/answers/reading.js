@@ -73,10 +73,11 @@ const labelsOf = (parts) => parts.map(({ label }) => label);
 // The parts of a plan that a user can change, each as { part, at, label }.
 export function partsOf(ctx, plan) {
   const { also, groupBy } = plan;
-  const conditions = also && labelsOf(conditionsOf(ctx, also)).join(', ');
+  const conditions = also && labelsOf(partsOf(ctx, also).filter(({ part }) => part !== 'groupBy')).join(', ');
   return [
     ...conditionsOf(ctx, plan),
     { part: 'groupBy', label: groupBy && say(ctx, plan.without ? `without.${groupBy}` : `by.${groupName(plan)}`) },
+    { part: 'thenBy', label: plan.thenBy && say(ctx, `by.${groupName({ ...plan, groupBy: plan.thenBy })}`) },
     { part: 'limit', label: orderName(ctx, SUBJECTS[plan.subject], plan) },
     { part: 'also', label: also && say(ctx, also.without ? 'alsoWithout' : 'also', { conditions }) },
   ].filter(({ label }) => label);
@@ -88,6 +89,7 @@ export function notesOf(ctx, plan) {
   const isMeasured = plan.measure && plan.measure !== 'amount' && !plan.without && !subject.unsummed;
   return [
     isMeasured && say(ctx, `measure.${plan.measure}`),
+    plan.thenBy && say(ctx, 'note.brokenDown'),
     subject.note && say(ctx, `note.${subject.note}`),
     subject.usualNote && keepsToUsual(subject, plan) && say(ctx, `note.${subject.usualNote}`),
   ].filter(Boolean);

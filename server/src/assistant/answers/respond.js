@@ -26,14 +26,16 @@ const withoutData = (ctx, kind, headline, subject) => ({
 // It is the same whatever the workspace holds, and whether or not a name in the question exists.
 const refusal = (ctx) => withoutData(ctx, 'refused', say(ctx, 'refused'));
 
-export function choice(ctx, typed, matches) {
+export function choice(ctx, typed, matches, isDescribed) {
   const shown = matches.toSorted((a, b) => a.name.localeCompare(b.name)).slice(0, MOST_CHOICES);
   const isCut = matches.length > shown.length || matches.some((match) => match.isAmongMany);
   const names = shown.map(({ name }) => name).join(', ');
   const opens = ({ kind }) => DIRECTORIES[kind]?.link && mayView(ctx, DIRECTORIES[kind].area);
   return {
     kind: 'choice',
-    headline: [say(ctx, 'choose', { typed }), isCut && say(ctx, 'chooseMore')].filter(Boolean).join(' '),
+    headline: [say(ctx, isDescribed ? 'chooseDescribed' : 'choose', { typed }), isCut && say(ctx, 'chooseMore')]
+      .filter(Boolean)
+      .join(' '),
     summary: `${names}.`,
     choices: shown.map(({ id, name, detail }) => ({ id, label: name, detail })),
     links: shown.filter(opens).map(({ kind, id, name }) => ({ type: DIRECTORIES[kind].link, id, label: name })),
@@ -87,7 +89,7 @@ const ANSWERS = {
   write: async (...request) => ({ kind: 'order', ...(await answerOrder(...request)) }),
   compose: (ctx) => withoutData(ctx, 'unclear', say(ctx, 'needsModel'), 'invoices'),
   choose: (ctx, meaning) => ({
-    ...choice(ctx, meaning.name.typed, meaning.matches),
+    ...choice(ctx, meaning.name.typed, meaning.matches, meaning.name.isDescribed),
     suggestions: nearReadings(ctx, meaning, MOST_CHOICES).suggestions,
   }),
   help: (ctx) => ({ ...withoutData(ctx, 'help', say(ctx, 'help')), examples: suggestionsFor(ctx, 6) }),
@@ -96,9 +98,9 @@ const ANSWERS = {
 };
 
 // What stands in the history for a plan that was run without a question.
-export function questionFor(ctx, { intent, plans, client, period, question }) {
+export function questionFor(ctx, { plans, client, document, period, question }) {
   if (plans) return plans.map((plan) => labelOfPlan(ctx, plan)).join(' | ');
-  if (intent === 'brief') return say(ctx, 'briefOn', { name: client.name });
+  if (client || document) return say(ctx, 'briefOn', { name: client?.name ?? document.typed });
   return question || (period ? periodName(ctx, period) : say(ctx, 'ask.attention'));
 }
 

@@ -24,6 +24,7 @@ function describe(name) {
 const ABOUT_PLANS = `Finds, counts and adds up records. Money is in minor units, such as cents. A ref takes a name or an id.
 A subject's first measure and date are its defaults. One with dates can be grouped by ${TIME_GROUPS.join(', ')}.
 "daysLate" is a threshold's measure for overdue invoices. "without" lists the clients or items that have no match.
+"thenBy" breaks each group of a time or a ref down again. "also" keeps to the clients of a second plan.
 "beside" holds further plans to compare with. Subjects:`;
 
 // Each tool is a plan: its arguments, and how they make one.

@@ -1,7 +1,8 @@
 import { FIGURE_NOUNS, has, is } from './clues.js';
 import { opensAside } from './lexicon.js';
 import { lexiconFor } from './read.js';
-import { tokensOf } from './tokens.js';
+import { LEADS_IN } from './fragments.js';
+import { tokensOf, wordsOf } from './tokens.js';
 
 const ASKING = 'ask which who when';
 const CONDITIONS = [
@@ -15,15 +16,32 @@ const CONDITIONS = [
 ];
 const TOPIC = 'noun verb of brief attention';
 
-// Each remark as { start, end }. It runs from its opening words to the next pause.
-async function remarksIn(question, language) {
+// Each remark as { start, end }. It runs from its opening words to the next pause, or to where the question begins.
+// A whole sentence of strange words needs no such opening.
+async function remarksIn(question, clues, language) {
   const tokens = tokensOf(question);
   const lexicon = await lexiconFor(tokens, language);
-  return tokens.flatMap(({ start }, at) => {
-    const next = tokens.find((token, index) => index > at && token.opensClause);
-    return opensAside(lexicon, tokens, at) ? [{ start, end: next?.start ?? question.length }] : [];
+  const [asking] = clues.filter((it) => is(it, ASKING));
+  return tokens.flatMap(({ start, opensClause }, at) => {
+    const pause = tokens.find((token, index) => index > at && token.opensClause)?.start ?? question.length;
+    const end =
+      asking?.start > start && asking.start < pause && has(cluesIn(clues, { start, end: asking.start }), 'unknown')
+        ? asking.start
+        : pause;
+    const own = cluesIn(clues, { start, end });
+    const standsApart = asking && (end <= asking.start || /\? *$/.test(question.slice(0, start)));
+    const isSentence =
+      opensClause &&
+      standsApart &&
+      wordsOf(question.slice(start, end)).length > 3 &&
+      has(own, 'unknown') &&
+      !has(own, 'those') &&
+      !is(own[0], `${LEADS_IN} about`);
+    return isSentence || opensAside(lexicon, tokens, at) ? [{ start, end }] : [];
   });
 }
+
+const cluesIn = (clues, { start, end }) => clues.filter((clue) => start <= clue.start && clue.start < end);
 
 // "I'm meeting the bank tomorrow" says nothing about which records are meant.
 const isAnAppointment = (clue, today) =>
@@ -48,9 +66,10 @@ const namesIn = (aside) =>
 // "I'm doing my tax return, what were sales in March?" is a remark and a question. Answers { question, aside; name },
 // where the name is whom the question calls "they", or nothing where the remark could change the answer.
 export async function withoutAside(ctx, question, clues) {
-  const cluesIn = ({ start, end }) => clues.filter((clue) => start <= clue.start && clue.start < end);
-  const remarks = (await remarksIn(question, ctx.language)).filter((remark) => !has(cluesIn(remark), ASKING));
-  const aside = [...new Set(remarks.flatMap(cluesIn))];
+  const remarks = (await remarksIn(question, clues, ctx.language)).filter(
+    (remark) => !has(cluesIn(clues, remark), ASKING),
+  );
+  const aside = [...new Set(remarks.flatMap((remark) => cluesIn(clues, remark)))];
   const asked = clues.filter((clue) => !aside.includes(clue));
   if (aside.length === 0 || asked.length === 0 || matters(aside, asked, ctx.today)) return null;
   const [name, ...others] = namesIn(aside);

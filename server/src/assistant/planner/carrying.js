@@ -59,7 +59,8 @@ function keptShape(plan, list, subject) {
       ? undefined
       : plan.order?.by;
   return {
-    ...(groups && { groupBy: plan.groupBy, without: plan.without, also: plan.also }),
+    ...(groups && { groupBy: plan.groupBy, thenBy: plan.thenBy, without: plan.without, also: plan.also }),
+    ...(plan.also?.limit && !has(list, 'name') && 'client' in subject.refs && { also: plan.also }),
     ...(ranks && { order: { ...plan.order, by }, limit: plan.limit, skip: plan.skip }),
     ...(!has(list, `${ASKING} rank of`) &&
       !(subject.isFigure && plan.ask !== 'average') && {

@@ -2,10 +2,11 @@ import { flawOf, planOf } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { is } from './clues.js';
 import { readGroup, readRank } from './grouping.js';
-import { readAsk, readMeasure, readThresholds } from './measures.js';
+import { readAsk, readDuration, readMeasure, readThresholds } from './measures.js';
 import { readNames, readStates } from './states.js';
 import { readTimes } from './timing.js';
 
+const WAITING = ['unpaid', 'overdue', 'notDue', 'awaiting', 'expiring', 'open', 'pending', 'waitingOnUs', 'new'];
 const WHILE_READING = ['anchor', 'head', 'isStock', 'dueOnly', 'isCarried', 'usualDate'];
 
 // "Clients with no invoices" and "what hasn't sold" ask for those that nothing matches.
@@ -17,7 +18,9 @@ function readWithout(clues, plan, subject) {
     ...clues.list.filter((clue) => is(clue, 'verb is.paidLate is.paidOnTime is.overdue is.unpaid')),
   ].find((clue) => {
     const negation = clue && clues.negationOf(clue);
-    return is(negation, 'no') || (negation && (clue === plan.anchor || is(clue, 'is.paidLate')));
+    const isOfClient =
+      is(clue, 'is.paidLate') || (is(clue, 'is.overdue') && !clues.earlier(negation, 'noun.invoices verb.owe those'));
+    return is(negation, 'no') || (negation && (clue === plan.anchor || isOfClient));
   });
   plan.without ||= Boolean(denied && clues.takeNegation(denied)) || clues.has('is.inactive');
 }
@@ -65,6 +68,13 @@ function asNeverLate(plan) {
   return planOf({ ...plan, without: false, states: ['paid'], also });
 }
 
+// A list shows since when its records have waited, but neither it nor a sum of money says how long something took.
+function showsHowLong({ measure, ask, order, states }, subject) {
+  const { unit } = subject.measures[measure] ?? {};
+  const isWaiting = states.some((name) => WAITING.includes(name)) || 'contact' in subject.states;
+  return ['days', 'hours'].includes(unit) || ((!ask || unit !== 'money') && (order || subject.lists || isWaiting));
+}
+
 // Reads the conditions of a question onto one subject. The plan stands only if `leftover` is empty.
 export function compose(clues, topic, { today, currency, side }) {
   const subject = SUBJECTS[topic.subject];
@@ -75,6 +85,8 @@ export function compose(clues, topic, { today, currency, side }) {
   const asksPart = draft.isCarried && 'paid' in subject.measures && clues.has('ask.sum') && !clues.has('not no');
   if (asksPart && clues.take('verb.pay verb.collect')) draft.measure = topic.measure = 'paid';
   clues.takeAll('brief');
+  topic.measure ??= readDuration(clues, subject);
+  draft.measure ??= topic.measure;
   readWithout(clues, draft, subject);
   if (asksHowOneStands(clues, draft)) clues.takeAll('is verb.pay');
   // "When is their last invoice due?" does not pass over a paid one.
@@ -98,8 +110,7 @@ export function compose(clues, topic, { today, currency, side }) {
     draft.order = { by: Object.keys(subject.dates)[0], direction: 'desc' };
   }
 
-  // A list shows its dates, but no sum or average of money says how long something took.
-  if (!draft.ask || subject.measures[draft.measure]?.unit !== 'money') clues.takeAll('howLong');
+  if (showsHowLong(draft, subject)) clues.takeAll('howLong');
   if (draft.order && !draft.order.by && !draft.order.column) draft.order.by = draft.measure;
   if (draft.isCarried && draft.groupBy)
     draft.refs = draft.refs.filter((it) => it.kind !== draft.groupBy || it.excluded);

@@ -1,11 +1,11 @@
-import { addMonths, endOfMonth } from '#domain/dates.js';
+import { flawOf } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { STRENGTH } from '../query/words/cues.js';
 import { candidatesFor, isSamePlan } from './candidates.js';
 import { ASKING, continuing, inSetting } from './carrying.js';
-import { Clues, has, is, without } from './clues.js';
+import { Clues, FIGURE_NOUNS, has, is, without } from './clues.js';
 import { compose } from './compose.js';
-import { namesOnlyRecords, spelledOut } from './fragments.js';
+import { inYearOf, namesOnlyRecords, nextInLine, spelledOut } from './fragments.js';
 import {
   countsUnnamed,
   endsOnThat,
@@ -43,15 +43,6 @@ const continuations = (plan, setting) => (list) =>
     return { ...made, strength: STRENGTH.implied, score: -at };
   });
 
-function inYearOf({ from, to }, year) {
-  const months = from && to && 12 * (year.from.slice(0, 4) - from.slice(0, 4));
-  if (!months) return year;
-  return {
-    from: addMonths(from, months),
-    to: to === endOfMonth(to) ? endOfMonth(addMonths(to, months)) : addMonths(to, months),
-  };
-}
-
 // Each plan of the last answer, changed in the same way.
 function overEach({ plans: before, joined, varies }, list, optionsFor) {
   const made = before.map((plan) => plansOf(withCompared(list, plan, inYearOf), optionsFor(plan)));
@@ -60,7 +51,7 @@ function overEach({ plans: before, joined, varies }, list, optionsFor) {
   return { plans: all.filter((plan, at) => all.findIndex((it) => isSamePlan(it, plan)) === at), joined, varies };
 }
 
-const agree = (one, other) => one.plans?.every((it, at) => other.plans?.[at] && isSamePlan(it, other.plans[at]));
+export const agree = (one, other) => one.plans?.every((it, at) => other.plans?.[at] && isSamePlan(it, other.plans[at]));
 const nearOf = (reading) => (reading.plans ? [reading] : (reading.near ?? []));
 
 function offering(chosen, ...others) {
@@ -85,12 +76,19 @@ function readingsOf(list, setting, earlier) {
     own && earlier.plans[0].subject
       ? overEach(earlier, own, (plan) => ({ ...setting, continued: continuations(plan, setting) }))
       : { leftover: list };
-  const [changed, implied] = [list, spelledOut(list, earlier.plans[0])].map(changedBy);
+  const spelled = spelledOut(list, earlier.plans[0]);
+  const [changed, implied] = [list, spelled].map(changedBy);
   // Words that change nothing and ask nothing were not understood.
   const isIdle =
     isElliptical && list.length > 0 && agree(changed, earlier) && !has(list, 'name period is by per soft.everyone');
   const [top] = candidatesFor(without(list, 'only'), { ...setting, side });
-  return { alone: plansOf(list, setting), changed: isIdle ? { leftover: list } : changed, implied, within, top };
+  return {
+    alone: plansOf(list, setting),
+    changed: isIdle ? { leftover: list } : changed,
+    implied: { ...implied, isAsLikely: spelled?.[0].isAsLikely },
+    within,
+    top,
+  };
 }
 
 // A question that is whole by itself may still be meant for the client or period of the last. Where that is as likely
@@ -100,13 +98,29 @@ function asWhole(list, { alone, within }, { isRelated, isFirmWide, isOfThose }) 
   if (!moved.plans || agree(moved, alone)) return alone;
   const keepsNames = !agree(moved, timed);
   if (keepsNames && !isFirmWide && !has(list, PARTIES) && (isRelated || isOfThose)) {
-    const isOfOne = isOfThose || !list.some((it) => is(it, 'noun') && !it.singular);
+    const isWhole = has(list, FIGURE_NOUNS) || (has(list, 'noun') && has(list, 'period'));
+    const isOfOne = !isWhole && (isOfThose || !list.some((it) => is(it, 'noun') && !it.singular));
     return isOfOne ? offering(moved, alone) : torn(list, moved, alone);
   }
   if (!timed.plans || agree(timed, alone)) return offering(alone, moved);
   const looksBack = has(list, 'tense.past of.tax') || (SUBJECTS[alone.plans[0].subject].isFigure && !has(list, 'rank'));
-  if (!looksBack) return has(list, 'rank') && !isFirmWide ? torn(list, timed, alone) : offering(alone, timed);
-  return keepsNames ? torn(list, moved, timed, alone) : offering(timed, alone);
+  if (!looksBack)
+    return has(list, 'rank ask.average') && !isFirmWide ? torn(list, timed, alone) : offering(alone, timed);
+  if (keepsNames) return torn(list, moved, timed, alone);
+  return isRelated || SUBJECTS[alone.plans[0].subject].isFigure ? offering(timed, alone) : torn(list, timed, alone);
+}
+
+// After several clients, "do any of them owe us?" is a new question about just those.
+function aboutThoseClients(list, { within, top }, last) {
+  const isPicked = last.groupBy === 'client' && !last.also && !(last.without && last.refs.length > 0);
+  if (!isPicked || !has(list, 'they those') || !(top?.strength > STRENGTH.guessed) || has(list, 'name'))
+    return undefined;
+  const [asked, other] = within({ names: false }).plans ?? [];
+  if (!asked || other || (asked.subject === last.subject && !last.limit)) return undefined;
+  const asksWho = has(list, 'those') && !has(list, 'noun ask.sum') && !asked.groupBy && !asked.limit;
+  const counts = asksWho && asked.ask === 'count' && { countsGroups: true, countEach: false };
+  const plan = { ...asked, also: last, ...(asksWho && { groupBy: 'client', order: undefined }), ...counts };
+  return flawOf(plan) ? undefined : { plans: [plan] };
 }
 
 // The reading that accounts for most of the conversation stands, unless the question is whole without it.
@@ -116,7 +130,10 @@ export function inConversation(spoken, setting, context) {
   const [last] = earlier.plans;
   const readings = readingsOf(list, setting, earlier);
   const { alone, changed, implied, within, top } = readings;
-  if (implied.plans && (!changed.plans || has(list, PARTIES))) return torn(list, implied, alone);
+  const settled = nextInLine(list, last) || aboutThoseClients(list, readings, last);
+  if (settled) return settled;
+  if (implied.plans && (!changed.plans || implied.isAsLikely || has(list, PARTIES)))
+    return torn(list, implied, changed, alone);
   if (last.subject && namesOnlyRecords(list) && alone.plans && !agree(changed, alone)) {
     const isOfThem = has(list, 'those that which') || isDefinite(list, setting.question);
     if (changed.plans && isOfThem) return offering(changed, alone);
@@ -128,6 +145,7 @@ export function inConversation(spoken, setting, context) {
     (has(list, 'those soft.among') && !has(list, 'noun')) ||
     countsUnnamed(list) ||
     endsOnThat(list) ||
+    (has(list, 'soft.it') && has(list, 'is verb.pay') && !has(list, 'noun name we')) ||
     (has(list, 'yesNo') && !has(list, `noun ${OURS} name`) && !SUBJECTS[last.subject]?.isFigure);
 
   const ofItem = withLastItem(list, earlier);
@@ -159,9 +177,5 @@ export function inConversation(spoken, setting, context) {
   const isBare = !has(list, 'name') && !isFirmWide && (!hasTopic || picksAmong);
   const isSpoken = isSentence || !has(list, 'is of noun') || has(list, 'per by');
   if (isBare && isSpoken && changed.plans && (isRelated || !has(list, 'noun'))) return offering(changed, alone);
-  // One ranking after another may well be for the same period: "top clients in Q2", then "top products".
-  const ranksAgain = has(list, 'rank') && Boolean(last.limit) && !has(list, 'ever');
-  return isSentence || ranksAgain
-    ? asWhole(list, readings, { isRelated, isFirmWide, isOfThose })
-    : offering(alone, within());
+  return has(list, 'ever') ? offering(alone, within()) : asWhole(list, readings, { isRelated, isFirmWide, isOfThose });
 }

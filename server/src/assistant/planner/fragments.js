@@ -1,5 +1,7 @@
 import { whole } from '../query/calendar.js';
-import { has, is, without } from './clues.js';
+import { addMonths, daysBetween, endOfMonth } from '#domain/dates.js';
+import { SUBJECTS } from '../query/subjects/index.js';
+import { has, is, nameOf, without } from './clues.js';
 import { PARTIES, UNSPOKEN } from './pronouns.js';
 
 // Questions of a few words, which say too little to show whether they go on from the last.
@@ -11,6 +13,28 @@ export const namesOnlyRecords = (list) =>
   !has(list, PARTIES) &&
   without(list, `noun side which ask.count ask.list those that ${has(list, 'those that') ? 'tense' : ''}`).length === 0;
 
+export function inYearOf({ from, to }, year) {
+  const months = from && to && 12 * (year.from.slice(0, 4) - from.slice(0, 4));
+  if (!months) return year;
+  return {
+    from: addMonths(from, months),
+    to: to === endOfMonth(to) ? endOfMonth(addMonths(to, months)) : addMonths(to, months),
+  };
+}
+
+// After a single winner, "and the second?", "who's next?" and "the one before that" go down the same ranking.
+export function nextInLine(list, last) {
+  const [clue, ...more] = list.filter((it) => !it.isHarmless && !is(it, `${LEADS_IN} who which tense soft that`));
+  const isNext = is(
+    clue,
+    last.order?.by in (SUBJECTS[last.subject]?.dates ?? {}) && last.order.direction === 'desc'
+      ? 'unitBefore.any'
+      : 'rank.next',
+  );
+  if (last.limit !== 1 || more.length > 0 || !(isNext || is(clue, 'place'))) return undefined;
+  return { plans: [{ ...last, skip: isNext ? (last.skip ?? 0) + 1 : nameOf(clue) - 1 }] };
+}
+
 // The question as it would go on from the last plan, where its own words do not say so.
 export function spelledOut(list, { refs, periods: [period] }) {
   const [clue, ...more] = without(list, `side ${LEADS_IN}`);
@@ -18,6 +42,15 @@ export function spelledOut(list, { refs, periods: [period] }) {
   // "All customers", after one of them.
   if (is(clue, 'noun.clients noun.suppliers') && clue.first === 1 && list[0] === clue && !clue.singular)
     return refs.some(({ kind }) => kind === 'client') ? [{ ...clue, tag: 'soft.everyone' }] : undefined;
+  // "And last year?", after one month.
+  if (
+    clue.value?.unit === 'year' &&
+    period?.from &&
+    period.to &&
+    daysBetween(period.from, period.to) < 100 &&
+    !period.from.startsWith(clue.value.from.slice(0, 4))
+  )
+    return [{ ...clue, value: inYearOf(period, clue.value), isAsLikely: true }];
   // "Next quarter", after one that is over.
   const unit = clue.isAhead && clue.value.unit;
   return unit && period?.from ? [{ ...clue, isAhead: false, value: whole(period.from, unit, 1) }] : undefined;

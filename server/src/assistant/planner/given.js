@@ -3,6 +3,11 @@ import { flawOf, planOf } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { fold } from '#domain/text.js';
 import { recordsNamed } from './names.js';
+import { CLIENT_FIELDS } from '../answers/clientFields.js';
+import { is } from './clues.js';
+import { readQuestion } from './read.js';
+
+const DOCUMENT_FIGURES = ['balance', 'paidAmount', 'taxTotal', 'subtotal'];
 
 // Names the part of a plan that cannot be run.
 export class UnsoundPlan extends Error {}
@@ -72,10 +77,15 @@ export async function meaningOfPlan(ctx, given, chosenIds = []) {
   if (subject === 'attention') return { intent: subject };
   if (subject === 'overview') return { intent: subject, period: given.periods?.find((it) => it.from && it.to) };
   if (subject === 'guide') return { intent: subject, question: given.search ?? '' };
+  if (subject === 'document') {
+    const [[document]] = await readQuestion(ctx, given.search ?? '');
+    if (!is(document, 'document')) throw new UnsoundPlan('search');
+    return { intent: subject, document, figure: DOCUMENT_FIGURES.find((it) => it === given.measure) ?? 'total' };
+  }
   if (subject === 'brief') {
     const [client] = await refsOf(ctx, given, chosenIds);
     if (client?.kind !== 'client') throw new UnsoundPlan('refs');
-    return { intent: subject, client };
+    return { intent: subject, client, field: CLIENT_FIELDS.find((it) => it === given.measure) };
   }
   const plans = [];
   for (const each of [given, ...beside]) plans.push(await checkedPlan(ctx, each, chosenIds));

@@ -1,4 +1,4 @@
-import { canGroup } from '../query/plan.js';
+import { canGroup, canNarrowTo, TIME_GROUPS } from '../query/plan.js';
 import { is, nameOf } from './clues.js';
 import { dateCueOf, dateOrderOf } from './dateOrder.js';
 
@@ -37,7 +37,7 @@ function isHead(clues, noun, plan) {
   if (noun.singular && clues.has('ask.average') && !is(plan.anchor, 'noun.invoices') && !clues.has('of')) return true;
   const comesFirst = !plan.anchor || clues.precedes(noun, plan.anchor);
   return (
-    (comesFirst && !clues.has('ask.sum ask.average of.daysToPay')) ||
+    (comesFirst && !clues.has('ask.sum ask.average of.daysToPay howLong')) ||
     is(clues.after(noun), 'that who with') ||
     clues.has('rank')
   );
@@ -60,6 +60,36 @@ function ranksRecords(clues, plan, subject) {
   );
 }
 
+// "By client and month". What a plan can be narrowed to comes first, and is then broken down.
+function readSecondGroup(clues, plan, subject) {
+  const isLinked = (clue) =>
+    is(clue, 'group') || is(clues.before(clue), 'per by') || (is(clues.before(clue), 'and') && clues.has('per by'));
+  const second = clues
+    .all('noun unit group')
+    .find((it) => isLinked(it) && ![undefined, plan.groupBy].includes(groupNamedBy(it, subject)));
+  if (!plan.head || !second || clues.has('rank ask.average')) return;
+  const pair = [plan.groupBy, groupNamedBy(second, subject)];
+  const [first] = pair
+    .filter((it) => canNarrowTo(subject, it))
+    .sort((a, b) => TIME_GROUPS.includes(a) - TIME_GROUPS.includes(b));
+  if (!first) return;
+  Object.assign(plan, { groupBy: first, thenBy: pair.find((it) => it !== first) });
+  if (is(clues.before(clues.use(second)), 'per by')) clues.use(clues.before(second));
+}
+
+// "Who sold the most" asks for a colleague, and "who did we sell the most to" for a client.
+function asksWhoDidIt(clues, who, subject) {
+  const verb = clues.after(who, 'tense');
+  const isObject = clues.has('we us to soft.passive') || /^(whom|we[mn])$/i.test(who.typed);
+  if (!subject.documentType && !subject.isFigure)
+    return 'contact' in subject.states && is(verb, 'verb.add verb.earn verb.issue');
+  return (
+    subject.words.side !== 'purchases' &&
+    !isObject &&
+    (is(verb, 'verb.add verb.sell') || (is(verb, 'verb.issue') && verb.first === who.last + 1))
+  );
+}
+
 export function readGroup(clues, plan, subject, side) {
   const take = (clue) => {
     plan.groupBy = groupNamedBy(clue, subject);
@@ -75,6 +105,7 @@ export function readGroup(clues, plan, subject, side) {
   if (plan.anchor?.singular && !plan.head) clues.take('group.status');
   const time = clues.find('group') ?? (clues.has('rank which') && clues.find('unit'));
   if (!plan.head && time && groupNamedBy(time, subject)) take(time);
+  readSecondGroup(clues, plan, subject);
   if (!plan.groupBy && canGroup(subject, 'source') && clues.take('where')) plan.groupBy = 'source';
 
   const ownParty =
@@ -96,7 +127,7 @@ export function readGroup(clues, plan, subject, side) {
   const who = clues.takeAll('who')[0];
   const whom = subject.who === undefined ? 'client' : subject.who;
   const isAsked = who && !plan.groupBy && !ranksRecords(clues, plan, subject);
-  const isByStaff = plan.subject === 'interactions' && is(who && clues.after(who), 'verb.add verb.earn verb.issue');
+  const isByStaff = who && asksWhoDidIt(clues, who, subject);
   if (isAsked && plan.subject === 'shifts' && (plan.without || clues.has('of.hours ask.count')))
     plan.groupBy = 'employee';
   else if (isAsked && whom && canGroup(subject, whom))
@@ -118,6 +149,7 @@ function orderOf(clues, plan, subject, rank) {
     is(clues.after(rank), 'is.overdue') &&
     !ranksRecordsByCount &&
     !clues.has('ask.sum money of.balance');
+  if (kind === 'longest' && subject.measures[plan.measure]?.cues) return { by: plan.measure, direction: 'desc' };
   if (kind === 'longest' || isByLateness || (is(rank, 'rank.oldest') && isLate)) {
     return {
       by: 'due' in subject.dates && plan.states.length ? 'due' : dateNames[0],

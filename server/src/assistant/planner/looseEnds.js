@@ -30,13 +30,34 @@ function withoutOwnNotes(clues) {
   return between.every((it) => is(it, 'from on for in our they name period last rank number is')) ? rest : clues;
 }
 
+// "Do we make more from products or services?" is one breakdown. "The best product or service" is one ranking.
+function withKinds(clues) {
+  const [product, service] = ['is.product', 'is.service'].map((tag) => clues.find((it) => is(it, tag)));
+  if (!product || !service || product.singular !== service.singular) return clues;
+  const own = clues.filter(({ first }) => first === product.first || first === service.first);
+  const isRanking = product.singular && clues.some((it) => is(it, 'rank'));
+  const links = isRanking ? 'and or' : 'and or versus degree rank.most rank.best between per by share soft.one';
+  return clues.flatMap((clue) => {
+    if (clue === product) return { ...clue, tag: isRanking ? 'noun.items' : 'group.kind' };
+    return own.includes(clue) || is(clue, links) ? [] : clue;
+  });
+}
+
+// "How much do we make a month?" and "in a month, on average"
+function asAverage(clue, clues, { tokens }) {
+  const unit = /^(day|week|month|quarter|year)$/.exec(tokens[clue.last].word)?.[0];
+  const isRate =
+    is(clue, 'unit') || (clue.within && clues.some((it) => is(it, 'ask.average')) && !clues.some((it) => is(it, 'is')));
+  return unit && isRate && tokens[clue.last - 1]?.word === 'a' && ['ask.average', `group.${unit}`];
+}
+
 function meaningRules(clues, has, { question, tokens, today }) {
   const isOfClients =
     has(
       'is verb.owe verb.contact verb.buy verb.spend verb.invoice rank.best noun.revenue noun.invoices noun.interactions noun.proposals noun.tickets',
     ) || clues.some((clue) => clue.matches?.every(({ kind }) => kind === 'client'));
   const chased = (has('noun.proposals') && 'pending') || (has('noun.inquiries') && 'new') || 'overdue';
-  const followsPause = ({ first }) => /[,:?]\s*$/.test(question.slice(0, tokens[first].start));
+
   const takesAPerson = 'verb.contact verb.pay verb.invoice verb.owe verb.quote verb.sell with to from for';
   return [
     // Whom to chase this week does not depend on when they fell due.
@@ -54,11 +75,21 @@ function meaningRules(clues, has, { question, tokens, today }) {
     ],
     // "Who starts next month?" may be about a new job.
     [['soft.starts'], () => !has('noun.shifts') && !clues.some((it) => it.value?.unit === 'day') && { tag: 'beyond' }],
-    // "The best product or service" is one ranking. "Which sell best, products or services?" compares the two.
+    [['soft.cash'], () => has('is.card is.cheque is.bank is.stripe is.paypal') && { tag: 'is.cash' }],
+    // In German, what one "must" do stands at the end.
     [
-      ['noun.items', 'is.product is.service', 'and or', 'noun.items', 'is.product is.service'],
-      (noun, kind, link, _, other) =>
-        kind.tag !== other.tag && has('rank') && !(is(link, 'or') && followsPause(noun)) && noun,
+      ['verb.pay'],
+      (pay) =>
+        clues.some((it) => is(it, 'verb.owe') && it.last < pay.first && /^m[uü]ss/i.test(tokens[it.first].typed)) && {
+          tag: 'is.due',
+        },
+    ],
+    // "Did we sell most in July or in August?"
+    [
+      ['rank.most rank.least'],
+      () =>
+        has('or') &&
+        ['period', 'name'].some((tag) => clues.filter((it) => is(it, tag)).length === 2) && { tag: 'versus' },
     ],
     // "The number of" a client is for calling them.
     [
@@ -68,6 +99,7 @@ function meaningRules(clues, has, { question, tokens, today }) {
         after?.matches?.every(({ kind }) => kind === 'client') &&
         !has('noun verb is of period') && { tag: 'field.phone' },
     ],
+    [['group.kind'], () => has('ask.count') && !has('verb noun.revenue') && { tag: 'beyond' }],
     [['degree'], (more) => ({ tag: has('or versus') ? 'versus' : `rank.${nameOf(more)}` })],
     [['them'], (_, { before }) => ({ tag: is(before, takesAPerson) ? 'they' : 'those' })],
     [
@@ -138,8 +170,9 @@ function searchRules(has, { question, tokens }) {
 // client's, and what follows "about" is text to search for.
 export function withLooseEnds(clues, setting) {
   const has = (tags) => clues.some((clue) => is(clue, tags));
-  const plain = withoutOwnNotes(clues).flatMap((clue) =>
-    is(clue, 'wentOut') ? goingOut(has).map((tag) => ({ ...clue, tag })) : [clue],
+  const tagsOf = (clue) => (is(clue, 'wentOut') && goingOut(has)) || asAverage(clue, clues, setting);
+  const plain = withKinds(withoutOwnNotes(clues)).flatMap((clue) =>
+    tagsOf(clue) ? tagsOf(clue).map((tag) => ({ ...clue, tag })) : clue,
   );
   return withSharedNegation(rewriteAll(plain, [...meaningRules(clues, has, setting), ...searchRules(has, setting)]));
 }

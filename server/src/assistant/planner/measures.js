@@ -37,6 +37,17 @@ function stockMeasure(clues, plan) {
   return clues.find('threshold')?.isMoney ? 'price' : undefined;
 }
 
+// "How long" asks for the measure whose own words the question has: "to accept a quote", "from inquiry to proposal".
+export function readDuration(clues, { measures }) {
+  const name = Object.keys(measures).find((it) => measures[it].cues && clues.find(measures[it].cues));
+  const isAsked = clues.has('howLong of.daysToPay') || (clues.has('rank.longest') && clues.has('verb.get'));
+  if (!name || !isAsked || clues.has('not no is.open is.pending')) return undefined;
+  clues.takeAll('howLong of.daysToPay verb.get verb.issue verb.collect until after between');
+  // "To accept" also says which answer.
+  for (const cue of clues.all(measures[name].cues)) if (!is(cue, 'is.accepted is.declined is.won')) clues.use(cue);
+  return name;
+}
+
 export function readMeasure(clues, plan, subject) {
   const isStock = 'value' in subject.measures;
   if (isStock && plan.isStock && clues.has('of.cost')) plan.measure = stockMeasure(clues, plan);
@@ -81,9 +92,11 @@ export function readAsk(clues, plan, subject) {
       ? clues.after(count, 'is our soft.distinct') === plan.head
       : plan.isCarried && plan.groupBy === 'client' && !plan.anchor),
   );
-  if (clues.has('soft.usually') && !count && !sum) clues.use(average);
+  // What clients "usually" buy is a breakdown, but what they usually spend is an average.
+  const isHabit = plan.groupBy ? !TIME_GROUPS.includes(plan.groupBy) : subject.lists || plan.states.length > 0;
+  if (clues.has('soft.usually') && !count && !sum && isHabit) clues.use(average);
   else if (average && (plan.groupBy || (plan.measure && !subject.isFigure))) {
-    plan.ask = (clues.use(average), 'average');
+    plan.ask = (clues.takeAll('ask.average'), 'average');
     plan.averageEach = Boolean(plan.groupBy) && !subject.isFigure && !count && Boolean(plan.anchor?.singular);
   }
   // "How many lamps were returned" is not the number of credit notes.

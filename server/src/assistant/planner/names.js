@@ -9,6 +9,7 @@ import { tokensOf, wordsOf } from './tokens.js';
 const LONGEST_NAME = 8;
 const LONGEST_RUN = 4;
 const MOST_SEARCHES = 12;
+const LEGAL_FORM = /^(ltd|limited|inc|llc|plc|corp|co|gmbh|ag|kg|sl|sa|sarl|sas)$/;
 const JOINERS = new Set(['&', '+', 'and', 'y', 'et', 'und']);
 
 const stem = (word) => word.replace(/(ves|fe)$/, 'f').replace(/(?<=\p{L}{3})(ies|es|en|s|e|y|x)$/u, '');
@@ -62,7 +63,10 @@ function fitOf(name, { tokens, lexicon }, anchor, alike) {
 // The candidates that cover the most. Several are a question for the user, never a guess.
 function bestAmong(candidates, reading, anchor, alike) {
   const fitted = candidates.flatMap(({ aliases, ...match }) => {
-    const fits = [match.name, ...aliases].map((name) => fitOf(name, reading, anchor, alike)).filter(Boolean);
+    // A code has no plural and is not guessed at: "cars" are not the item CARE.
+    const fits = [match.name, ...aliases]
+      .map((name, at) => fitOf(name, reading, anchor, at > 0 && match.kind === 'item' ? isSame : alike))
+      .filter(Boolean);
     return fits.length ? [{ match, ...fits.reduce((a, b) => (b.score > a.score ? b : a)) }] : [];
   });
   const top = Math.max(...fitted.map(({ score }) => score));
@@ -213,6 +217,22 @@ function corrected({ tokens, lexicon }) {
   return fixed;
 }
 
+// Of two records of one firm, with and without its "Ltd", the one that has all the documents is meant.
+async function withoutIdleTwins({ tokens, finder }) {
+  const bare = ({ name }) =>
+    wordsOf(name)
+      .filter((word) => !LEGAL_FORM.test(word))
+      .join();
+  for (const name of new Set(tokens.map((it) => it.name))) {
+    const areTwins =
+      name?.matches?.length > 1 &&
+      name.matches.every((it) => it.kind === 'client' && !it.isAmongMany && bare(it) === bare(name.matches[0]));
+    const differ = areTwins && new Set(name.matches.map((it) => fold(it.name))).size > 1;
+    const trading = differ ? await finder.trading(name.matches.map(({ id }) => id)) : [];
+    if (trading.length === 1) name.matches = name.matches.filter(({ id }) => id === trading[0].id);
+  }
+}
+
 // The question's tokens with typos corrected, and with `name` set on those that name a record.
 // An exact name wins over a corrected word, and that over a name spelled nearly right.
 export async function withNames(reading) {
@@ -225,6 +245,7 @@ export async function withNames(reading) {
   await claimSuspects(reading);
   const tokens = corrected(reading);
   await claimUnknown({ ...reading, tokens }, true);
+  await withoutIdleTwins({ ...reading, tokens });
   return tokens;
 }
 

@@ -66,12 +66,12 @@ function relativeRules(today) {
   ];
 }
 
-function namedRules(today, unit) {
+function namedRules(today, unit, namesThisOne) {
   const shifted = (which, part) => {
     const [inYear, year] = [partOfYear(part), Number(today.slice(0, 4))];
     if (is(which, 'this')) return period(inYear(year));
     if (is(which, 'next')) return period(inYear(inYear(year).from > today ? year : year + 1));
-    return period(inYear(inYear(year).to < today ? year : year - 1));
+    return period(inYear(inYear(year).to < today && !namesThisOne ? year : year - 1));
   };
   const inYear = (part, year) => part.inYear && isYear(year) && period(part.inYear(yearOf(year)));
   return [
@@ -201,10 +201,18 @@ function withYearBefore(clues, today, earlier) {
 // Every way of naming a time becomes a "period" clue whose value is { from, to }, both days included.
 export function withPeriods(clues, { today, earlierPeriod, workspace }) {
   const unit = nameOf(clues.find((clue) => is(clue, 'unit')));
+  // Beside "this August", "last August" is a year earlier.
+  const namesThisOne = clues.some((clue, at) => is(clue, 'this') && is(clues[at + 1], 'month quarter half'));
+  // After this month, "and last?" is last month.
+  const isBare =
+    clues.filter((it) => !is(it, 'follow and in for soft')).length === 1 &&
+    earlierPeriod?.unit &&
+    earlierPeriod.to >= today;
   const named = rewriteAll(clues, [
+    [['last next'], ({ tag }) => isBare && period(whole(today, earlierPeriod.unit, OFFSETS[tag]))],
     ...fiscalRules(today, workspace),
     ...relativeRules(today),
-    ...namedRules(today, unit),
+    ...namedRules(today, unit, namesThisOne),
   ]);
   const comparesPeriods = named.some((it) => is(it, 'versus')) && named.filter((it) => is(it, 'period')).length === 2;
   const asksWho = named.some((it) => is(it, 'who'));

@@ -73,7 +73,7 @@ export function pinned(earlier, list) {
   if (!party || !(isOfThem || asksMore || !plans[0].subject)) return earlier;
   const pin = (plan) => ({
     ...plan,
-    ...{ groupBy: undefined, order: undefined, limit: undefined, skip: undefined, countEach: false },
+    ...{ groupBy: undefined, thenBy: undefined, order: undefined, limit: undefined, skip: undefined, countEach: false },
     thresholds: plan.thresholds.filter((it) => !it.perGroup),
     refs: [...plan.refs.filter(({ kind }) => kind !== 'client'), party],
   });

@@ -32,6 +32,7 @@ function sideByVerb(clues, partyKind) {
   }
   if (seller && is(clues.after(seller, 'to'), 'us')) return 'purchases';
   if (seller && is(clues.earlier(seller, 'we that'), 'we')) return 'sales';
+  if (clues.has('verb.earn verb.sell verb.collect') && !clues.has('noun name they those')) return 'sales';
   const received = clues.find('verb.collect verb.get');
   const isOfInvoices = clues.has('noun.invoices') && !clues.has('ask.sum is');
   return received && isOfInvoices && partyKind !== 'customer' && (partyKind || weAct(clues, received) !== false)

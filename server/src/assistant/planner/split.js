@@ -2,7 +2,7 @@ import { whole } from '../query/calendar.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { bothConditions } from './both.js';
 import { FIGURE_NOUNS, has, is, without } from './clues.js';
-import { bestPlan } from './candidates.js';
+import { bestPlan, isSamePlan } from './candidates.js';
 import { sharePlans } from './shares.js';
 
 const LINKS = 'and or versus';
@@ -13,6 +13,17 @@ const TOPIC = 'noun verb';
 function withCurrentPeriod(list, today) {
   const periods = list.filter((clue) => is(clue, 'period'));
   if (periods.length !== 1 || !has(list, 'versus')) return list;
+  // "Card against cash this year" compares no periods.
+  const between = list.slice(
+    list.findIndex((it) => is(it, 'versus')),
+    list.indexOf(periods[0]),
+  );
+  if (
+    has(list.slice(0, list.indexOf(between[0])), 'noun is name') &&
+    has(between, 'noun is name unknown') &&
+    !has(list, 'soft.trend')
+  )
+    return list;
   // What was owed a month ago is not known.
   if (has(list, 'verb.owe is.unpaid is.overdue is.open')) return list;
   const [{ value, current, rolling }] = periods;
@@ -135,7 +146,7 @@ export function plansOf(list, setting) {
     for (const [varies, parts] of Object.entries(splits).filter(([, it]) => it)) {
       const made = parts.map((part) => bestPlan(part, setting));
       const plans = made.map(({ plan }) => plan);
-      if (made.every((it) => it.plan && it.leftover.length === 0)) {
+      if (made.every((it) => it.plan && it.leftover.length === 0) && !isSamePlan(plans[0], plans[1])) {
         return {
           plans,
           varies,

@@ -9,7 +9,6 @@ const STATE_OF_VERB = {
   invoice: 'invoiced',
   issue: 'sent',
   contact: 'contact',
-  reply: 'handled',
 };
 
 // Verbs that only say that a record exists: "invoices we raised", "inquiries that came in".
@@ -52,7 +51,13 @@ function add(plan, subject, name, isNegated) {
 function isExistence(clues, plan, verb) {
   if (!is(verb, `${EXISTENCE} ${ALSO_EXISTENCE[plan.subject] ?? ''}`) || clues.negationOf(verb)) return false;
   // What was invoiced has not thereby been collected.
-  return !(['invoices', 'revenue', 'sold'].includes(plan.subject) && is(verb, 'verb.collect'));
+  if (['invoices', 'revenue', 'sold'].includes(plan.subject) && is(verb, 'verb.collect')) return false;
+  // Nor is what was spent earned, or received.
+  return !(
+    ['expenses', 'bought', 'paidOut'].includes(plan.subject) &&
+    !plan.anchor &&
+    is(verb, 'verb.earn verb.collect')
+  );
 }
 
 export function readStates(clues, plan, subject) {
@@ -82,6 +87,7 @@ function isJustAWord(clues, clue, subject) {
   return (
     isPart &&
     (endsACompound ||
+      (is(before, 'on') && subject.isFigure) ||
       (subject.areas.join() === 'purchases' &&
         !clues.has('noun.suppliers') &&
         !['supplier', 'both'].includes(partyKind)))

@@ -5,14 +5,15 @@ import { isAdjective } from './states.js';
 
 const DORMANT_AFTER_DAYS = 90;
 
-// No date is kept for these, so "closed last week" cannot be answered.
+// Few subjects keep a date for these. For the others, "archived last week" cannot be answered.
 export const UNDATED = 'is.resolved is.closed is.done is.handled is.void is.archived is.viewed';
 
 // The words that say which of a record's dates a period is about.
 const DATES_OF_CUE = [
   ['is.due is.overdue is.expiring is.expired soft.byDue', ['due', 'expires']],
   ['verb.pay verb.collect is.paidLate is.paidOnTime', ['paid']],
-  ['is.accepted is.declined is.won is.lost is.closed is.handled', ['answered']],
+  ['is.resolved is.closed is.done', ['answered', 'resolved']],
+  ['is.accepted is.declined is.won is.lost is.handled', ['answered']],
   [UNDATED, []],
   ['verb.issue verb.add verb.invoice verb.get verb.quote', []],
 ];
@@ -85,7 +86,7 @@ function readPeriod(clues, plan, subject, today, clue) {
   // "Not due this month" leaves out a period, which no plan can.
   if (is(clues.before(clue), 'is.due') && clues.negationOf(clues.before(clue))) return false;
   if (
-    (is(cue, `${UNDATED} is.won is.lost`) && date !== 'answered') ||
+    (is(cue, `${UNDATED} is.won is.lost`) && !datesNamedBy(cue).includes(date)) ||
     plan.periods.some((period) => period.date === date)
   )
     return false;

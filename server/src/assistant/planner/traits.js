@@ -22,7 +22,12 @@ export const TRAITS = {
   oneInvoice: (clues) => Boolean(clues.find('noun.invoices')?.singular),
   netTax: (clues) => clues.has('verb.owe is.due of.net'),
   ageing: (clues) => clues.all('days').some((it) => !it.within && !it.bare && !it.ago),
-  onWhat: (clues) => is(clues.list.at(-1), 'on'),
+  onWhat: ({ list }) => is(list.at(-1), 'on') || (is(list[0], 'in on for') && is(list[1], 'which')),
+  // "The last thing we sold"
+  lastLine: (clues) =>
+    clues.has('rank.newest') &&
+    clues.has('which') &&
+    !clues.has('noun.invoices noun.clients noun.suppliers who ask name.item'),
   // What an item costs today, and not what was sold of it.
   catalogue: (clues) =>
     (clues.has('soft.offered') && clues.has('noun.items') && !clues.has('period rank name per by')) ||

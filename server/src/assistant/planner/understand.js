@@ -2,7 +2,9 @@ import { whole } from '../query/calendar.js';
 import { nameFinder } from '../query/directories.js';
 import { withoutAside } from './asides.js';
 import { has, is } from './clues.js';
-import { inConversation, torn } from './conversation.js';
+import { withDescribed } from './described.js';
+import { shortenings } from './nearest.js';
+import { agree, inConversation, torn } from './conversation.js';
 import { afterOpenChoice, LEADS_IN } from './fragments.js';
 import { intentOf } from './intents.js';
 import { withMention } from './mentions.js';
@@ -12,6 +14,7 @@ import { plansOf } from './split.js';
 import { wordsOf } from './tokens.js';
 
 const MOST_NAMES = 4;
+const MOST_NEAREST = 3;
 const MOST_CHOICES = 8;
 const ABOUT_A_PARTY = 'verb.owe verb.pay verb.contact field';
 
@@ -34,7 +37,8 @@ function aboutLastDocument(clues, setting) {
     !has(clues, 'noun verb is of');
   const leans =
     isShe || has(clues, 'soft.it that those')
-      ? (isSingledOut || !has(clues, 'is')) && !(last.subject && has(clues, 'those') && !has(clues, 'is verb'))
+      ? (isSingledOut || !has(clues, has(clues, 'those') ? 'is verb' : 'is')) &&
+        !(last.subject && has(clues, 'those') && !has(clues, 'is verb'))
       : isSingledOut && !has(clues, `we us our they is.overdue follow and ${last.subject ? 'noun verb' : ''}`);
   return leans && !isOwn && intentOf([document, ...clues], setting);
 }
@@ -53,9 +57,9 @@ function queryOf(clues, setting) {
   const read = plans ? inConversation(clues, setting, setting.earlier) : alone();
   // What leans on a question that got no answer, or on none at all, can only be guessed at.
   const isAdrift = isUnanswered
-    ? pointsBack(clues) || !has(clues, 'noun name we us our who')
+    ? pointsBack(clues) || !has(clues, 'noun name we us our who') || (plans && !agree(read, alone()))
     : !plans && hasLoosePronoun(clues);
-  return read.plans && isAdrift ? { ...torn(clues, read, alone()), isTorn: false } : read;
+  return read.plans && isAdrift ? { ...torn(clues, read, alone()), isTorn: false, isAdrift } : read;
 }
 
 function meaningOf(spoken, given) {
@@ -96,7 +100,8 @@ function withSettledNames(clues, setting, depth = 0) {
   const fitting = matches.filter(({ kind }) => isUnderstood(byKind.get(kind)));
   const [first] = fitting.length ? fitting : matches;
   const meaning = byKind.get(first.kind);
-  const isOpen = fitting.length > 1 || (fitting[0]?.isAmongMany && chosen.length === 0);
+  const isOpen =
+    fitting.length > 1 || (fitting.length > 0 && (fitting[0].isAmongMany || name.isDescribed) && chosen.length === 0);
   if (!isOpen) return meaning;
   // A form can be filled in only once it is known for whom.
   if (meaning.intent === 'write' && depth > 0)
@@ -110,17 +115,43 @@ function withSettledNames(clues, setting, depth = 0) {
 
 // A choice is answered by a name, or by a word that only one of the choices has: "the Ltd one".
 function pickedBy(question, [clue, ...more], { clues }) {
-  const [words, name] = [wordsOf(question), clues.find((it) => it.matches?.length > 1)];
+  const [words, name] = [wordsOf(question), clues.find((it) => it.matches?.length > 1 || it.isDescribed)];
   const isNamed = (match) => more.length === 0 && clue?.matches?.length === 1 && clue.matches[0].id === match.id;
   const isHinted = (match) => words.length <= 3 && wordsOf(match.name).some((word) => words.includes(word));
   const matches = [isNamed, isHinted].map((test) => name?.matches.filter(test)).find((it) => it?.length === 1);
-  return matches && clues.with(clues.indexOf(name), { ...name, matches });
+  return matches && clues.with(clues.indexOf(name), { ...name, matches, isDescribed: false });
 }
 
-async function bestOf(ctx, readings, setting) {
+async function bestOf(ctx, readings, setting, question = setting.question) {
   const meanings = readings.map((clues) => withSettledNames(clues, setting));
-  const mentioning = !meanings.some(isUnderstood) && (await withMention(ctx, meanings[0]));
-  return [...meanings, ...(mentioning ? [meaningOf(mentioning, setting)] : [])].find(isUnderstood) ?? meanings[0];
+  if (meanings.some(isUnderstood)) return meanings.find(isUnderstood);
+  const mentioning = await withMention(ctx, meanings[0]);
+  const mentioned = mentioning && meaningOf(mentioning, setting);
+  if (mentioned && isUnderstood(mentioned)) return mentioned;
+  const described = await withDescribed(ctx, readings[0], question);
+  return [described && withSettledNames(described, setting)].find((it) => it && isUnderstood(it)) ?? meanings[0];
+}
+
+// What was not understood is offered as what it would mean with the fewest words left out.
+function withNearest(meaning, clues, setting) {
+  const near = [];
+  for (const shorter of meaning.isTorn ? [] : shortenings(clues, meaning.leftover, setting.question)) {
+    const it = withSettledNames(shorter, setting);
+    const isIdle = it.intent === 'overview' && !has(shorter, 'brief');
+    if (!isIdle)
+      near.push(
+        ...(it.intent === 'choose' || it.isTorn || it.isAdrift
+          ? (it.near ?? [])
+          : isUnderstood(it)
+            ? [it, ...(it.near ?? [])]
+            : []),
+      );
+    if (near.length >= MOST_NEAREST) break;
+  }
+  return {
+    ...meaning,
+    near: [...near.slice(0, MOST_NEAREST - 1), ...(meaning.near ?? []).slice(0, 1), ...near, ...(meaning.near ?? [])],
+  };
 }
 
 function lastPeriodOf(earlier) {
@@ -150,12 +181,18 @@ export async function understand(ctx, { question, chosenIds = [] }, earlier) {
   if (resumed && isUnderstood(resumed) && resumed.intent !== 'write') return resumed;
   const entire = await bestOf(ctx, readings, setting);
   const rest = !['write', 'guide'].includes(entire.intent) && (await withoutAside(ctx, question, readings[0]));
-  if (!rest) return entire;
+  const asEntire = () => (isUnderstood(entire) ? entire : withNearest(entire, readings[0], setting));
+  if (!rest) return asEntire();
   // What is left must stand by itself, or it would lean on the remark that was dropped.
   const naming = (clues) =>
     clues.map((it) => (rest.name && is(it, 'they') ? { ...rest.name, first: it.first, last: it.last } : it));
-  const meaning = await bestOf(ctx, (await read(rest.question)).map(naming), { ...setting, earlier: undefined });
+  const meaning = await bestOf(
+    ctx,
+    (await read(rest.question)).map(naming),
+    { ...setting, earlier: undefined },
+    rest.question,
+  );
   const stands =
     isUnderstood(meaning) && !['help', 'overview'].includes(meaning.intent) && !hasLoosePronoun(meaning.clues);
-  return stands ? { ...meaning, aside: rest.aside } : entire;
+  return stands ? { ...meaning, aside: rest.aside } : asEntire();
 }

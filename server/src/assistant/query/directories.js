@@ -40,12 +40,19 @@ export const DIRECTORIES = {
   },
   warehouse: { table: 'warehouses', area: 'inventory', link: 'warehouse', isSmall: true },
   account: { table: 'bankAccounts', area: 'banking', link: 'bankAccount', isSmall: true },
-  employee: { table: 'employees', area: 'hr', link: 'employee', archives: false },
+  employee: {
+    table: 'employees',
+    area: 'hr',
+    link: 'employee',
+    archives: false,
+    columns: ['jobTitle'],
+    detail: (row) => row.jobTitle,
+  },
   category: { table: 'ticketCategories', area: 'helpdesk', isSmall: true, archives: false },
   user: {
     table: 'users',
     name: 'displayName',
-    area: ['crm', 'helpdesk'],
+    area: ['crm', 'helpdesk', ...DOCUMENT_AREAS],
     isSmall: true,
     isUnsorted: true,
     where: sql`kind = 'staff'`,
@@ -177,6 +184,21 @@ export function nameFinder(ctx) {
       )),
       ...(await tagsHolding(words[0].replace(/s$/, ''))),
     ],
+    // Clients and employees with any of these in their text.
+    async holdingAny(words) {
+      const kinds = ['client', 'employee'].flatMap((kind) =>
+        words.map((word) => search(kind, DIRECTORIES[kind], (query) => matching(query, word), MOST_CANDIDATES)),
+      );
+      return [...new Map((await Promise.all(kinds)).flat().map((match) => [match.id, match])).values()];
+    },
+    // Which of some clients are on a document that the role may view.
+    trading: async (ids) =>
+      mayView(ctx, DOCUMENT_AREAS)
+        ? namedRows(ctx, DIRECTORIES.client)
+            .where('id', 'in', ids)
+            .where(sql`exists ${DIRECTORIES.client.onDocuments(ctx)}`)
+            .execute()
+        : [],
     withId: async (id) => (await everywhere((query) => query.where('id', '=', id))).find((it) => it.id === id),
   };
 }

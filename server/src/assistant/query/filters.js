@@ -14,9 +14,13 @@ export const compare = (left, op, right) => expressionBuilder()(left, op, right)
 // A row whose column is empty is not "equal", so it belongs to the opposite.
 const not = (condition) => sql`not coalesce(${condition}, false)`;
 
-function ofPeriod(ctx, { column, isInstant }, { from, to }) {
+function ofPeriod(ctx, { column, isInstant, orLater }, { from, to }) {
   const edge = (date) => (isInstant ? startOfDay(date, ctx.workspace.timeZone) : date);
-  return [from && sql`${sql.ref(column)} >= ${edge(from)}`, to && sql`${sql.ref(column)} < ${edge(addDays(to, 1))}`];
+  const since = from && sql`${sql.ref(column)} >= ${edge(from)}`;
+  return [
+    since && orLater ? sql`${since} or (${orLater(ctx, { from, to })})` : since,
+    to && sql`${sql.ref(column)} < ${edge(addDays(to, 1))}`,
+  ];
 }
 
 function ofRef(ctx, ref, { id, excluded }) {
@@ -40,8 +44,9 @@ export function keysOf(ctx, plan) {
 }
 
 // `also` is a second plan about the same clients, which they must match too.
+// One that ranks them or sets them a limit has been run already, and brings its `keys`.
 const ofAlso = (ctx, source, also) =>
-  sql`${columnOf(source.refs[also.groupBy])} ${sql.raw(also.without ? 'not in' : 'in')} ${keysOf(ctx, also)}`;
+  sql`${columnOf(source.refs[also.groupBy])} ${sql.raw(also.without ? 'not in' : 'in')} ${also.keys ? sql`(${sql.join(['', ...also.keys])})` : keysOf(ctx, also)}`;
 
 export const keepsToUsual = (subject, plan) => !plan.states.some((name) => subject.states[name].alone);
 
@@ -77,7 +82,10 @@ function covers(source, plan) {
     plan.measure in source.measures &&
     plan.refs.every(({ kind }) => kind in source.refs) &&
     (plan.periods.length === 0 || hasDates || source.readsPeriod) &&
-    (!plan.groupBy || (TIME_GROUPS.includes(plan.groupBy) ? hasDates : hasColumnFor(source, plan.groupBy)))
+    (!plan.groupBy ||
+      (TIME_GROUPS.includes(plan.groupBy)
+        ? hasDates
+        : plan.groupBy in source.groups || hasColumnFor(source, plan.groupBy)))
   );
 }
 

@@ -80,8 +80,8 @@ export async function runGroups(ctx, plan) {
     .execute();
   const [{ groups: groupCount = 0, allSum = 0, allCount = 0 } = {}] = groups;
   const shown = withoutRunnersUp(plan, groups, (group) => group.ranking);
-  const rows = (await labelled(ctx, plan, shown)).map(({ type, id, label, value: own, count }) => ({
-    ...{ type, id, label },
+  const rows = (await labelled(ctx, plan, shown)).map(({ type, id, key: group, label, value: own, count }) => ({
+    ...{ type, id, label, key: group },
     value: plan.measure ? own : undefined,
     count: subject.isFigure ? undefined : count,
   }));

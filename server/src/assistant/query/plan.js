@@ -47,6 +47,13 @@ export function canGroup(subject, name) {
   );
 }
 
+// A second grouping is run for each group of the first, which takes a first whose groups a plan can be narrowed to.
+export const canNarrowTo = (subject, name) =>
+  TIME_GROUPS.includes(name) || (Object.hasOwn(subject.refs, name) && name !== 'currency');
+
+const hasSoundThenBy = (subject, { groupBy, thenBy, without }) =>
+  canNarrowTo(subject, groupBy) && canGroup(subject, thenBy) && thenBy !== groupBy && !without;
+
 // The name of the first part of a plan that its subject does not have, or undefined when the plan is sound.
 export function flawOf(plan) {
   const subject = SUBJECTS[plan.subject];
@@ -67,10 +74,14 @@ export function flawOf(plan) {
     ),
     thresholds: plan.thresholds.every(isComparable),
     groupBy: !plan.groupBy || canGroup(subject, plan.groupBy),
+    thenBy: !plan.thenBy || hasSoundThenBy(subject, plan),
     without: !plan.without || (LISTED_GROUPS.includes(plan.groupBy) && plan.ask !== 'average'),
     order:
       !by || has('measures')(by) || has('dates')(by) || (by === 'count' && Boolean(plan.groupBy) && !subject.isFigure),
-    also: !plan.also || [subject, SUBJECTS[plan.also.subject]].every((it) => hasColumnFor(it, plan.also.groupBy)),
+    also:
+      !plan.also ||
+      ([subject, SUBJECTS[plan.also.subject]].every((it) => hasColumnFor(it, plan.also.groupBy)) &&
+        (plan.also.limit || plan.also.thresholds.every((it) => !it.perGroup))),
     search: !plan.search || subject.searchable,
   };
   return Object.keys(checks).find((name) => !checks[name]);
@@ -88,6 +99,7 @@ export function areasOf(plan) {
     ...plan.refs.flatMap((ref) => (ref.area ? [ref.area] : [])),
     ...(directory && (plan.without || !directory.onDocuments) ? [directory.area] : []),
     ...(plan.also ? areasOf(plan.also) : []),
+    ...(plan.thenBy ? areasOf({ ...plan, groupBy: plan.thenBy, thenBy: undefined }) : []),
   ];
 }
 

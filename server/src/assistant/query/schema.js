@@ -2,9 +2,6 @@ import { choice, date, decimal, flag, integer, list, object, text } from '#domai
 import { DIRECTORIES } from './directories.js';
 import { ASKS, MOST_ROWS } from './plan.js';
 
-// Answers that are not a query over one subject.
-export const OTHER_SUBJECTS = ['attention', 'overview', 'brief', 'guide'];
-
 const name = () => text(64);
 const MOST_AMOUNT = 1e13;
 
@@ -43,13 +40,14 @@ const conditions = {
   search: text(),
   groupBy: name(),
   without: flag(),
+  order: object({ by: name().required(), direction: choice(['asc', 'desc']).required() }).default(undefined),
+  limit: integer(1, MOST_ROWS),
+  skip: integer(0, MOST_ROWS),
 };
 
 export const queryFields = {
   ...conditions,
-  order: object({ by: name().required(), direction: choice(['asc', 'desc']).required() }).default(undefined),
-  limit: integer(1, MOST_ROWS),
-  skip: integer(0, MOST_ROWS),
+  thenBy: name(),
   ...{ countEach: flag(), countsGroups: flag(), averageEach: flag() },
   also: object(conditions).default(undefined),
 };

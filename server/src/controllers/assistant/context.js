@@ -1,6 +1,7 @@
 import { areaOf, INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
 import { areasOf } from '#server/assistant/query/plan.js';
 import { SUBJECTS } from '#server/assistant/query/subjects/index.js';
+import { writtenPlan } from '#server/assistant/query/schema.js';
 
 // As many as "the third one" can name.
 const PLACES = 3;
@@ -38,7 +39,14 @@ function afterQuery({ plans, joined, varies }, { result: { rows }, subjectParty 
   };
 }
 
-// What the next question may lean on. A question that was not understood leaves the earlier context standing.
+// The first reading that was offered, which the role may therefore view.
+function likeliestOf({ near = [] }, { suggestions: [first] = [] }) {
+  const offered =
+    first && near.find((it) => it.plans && JSON.stringify(writtenPlan(it)) === JSON.stringify(first.plan));
+  return offered && { plans: offered.plans.slice(0, 1) };
+}
+
+// What the next question may lean on. After one that was not understood, that only yields readings to offer.
 export function contextAfter(
   meaning,
   answer,
@@ -46,7 +54,7 @@ export function contextAfter(
 ) {
   if (answer.kind === 'choice')
     return { ...earlier, isUnanswered: true, choice: meaning.name && { clues: meaning.clues } };
-  if (answer.kind === 'unclear') return { ...earlier, isUnanswered: true };
+  if (answer.kind === 'unclear') return { ...(likeliestOf(meaning, answer) ?? earlier), isUnanswered: true };
   if (answer.kind === 'refused') return { isRefused: true };
   if (answer.kind === 'help') return earlier;
   if (answer.kind !== 'answer' || !answer.result) return {};

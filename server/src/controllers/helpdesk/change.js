@@ -1,4 +1,4 @@
-import { rankOf } from '#domain/schemas/helpdesk.js';
+import { OPEN_STATUSES, rankOf } from '#domain/schemas/helpdesk.js';
 import { searchTextOf } from '#domain/text.js';
 
 const ticketSearchText = ({ subject }, client) => searchTextOf(subject, client?.name);
@@ -7,6 +7,7 @@ export const derivedColumnsOf = async (ctx, ticket) => ({
   rank: rankOf(ticket),
   searchText: ticketSearchText(ticket, ticket.clientId && (await ctx.db.find('clients', ticket.clientId))),
   updatedAt: ctx.now,
+  resolvedAt: OPEN_STATUSES.includes(ticket.status) ? null : (ticket.resolvedAt ?? ctx.now),
 });
 
 export async function reindexTicketsOf(ctx, client) {

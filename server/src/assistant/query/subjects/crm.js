@@ -1,7 +1,19 @@
 import { sql } from 'kysely';
 import { formatDate, todayIn } from '#domain/dates.js';
 import { listWith } from './lists.js';
-import { clientRefs, day, details, instant, lookUp, money, percent, state, statesOf } from './parts.js';
+import {
+  clientRefs,
+  day,
+  dayOfInstant,
+  details,
+  duration,
+  instant,
+  lookUp,
+  money,
+  percent,
+  state,
+  statesOf,
+} from './parts.js';
 
 const EXCERPT_LENGTH = 160;
 const excerpt = (column) => sql`substr(${column}, 1, ${sql.lit(EXCERPT_LENGTH)})`.as('excerpt');
@@ -46,12 +58,21 @@ const sourceName = (ctx, source) =>
     `assistant:${source === 'staff' ? 'other' : `state.${Object.keys(SOURCES).find((it) => SOURCES[it] === source)}`}`,
   );
 
+const PROPOSED_ON = sql`(select "issueDate" from documents
+  where documents.id = inquiries."proposalId" and documents.status <> 'draft')`;
+
 const inquiries = {
   areas: ['crm'],
   from: (ctx) => ctx.db.selectFrom('inquiries'),
   usual: sql`coalesce(outcome, '') <> 'spam'`,
   measures: {
     winRate: percent(sql`case when outcome = 'won' then 100 else 0 end`, { averaged: true, state: 'wonOrLost' }),
+    daysToProposal: duration('days', dayOfInstant('createdAt'), PROPOSED_ON, {
+      state: 'quoted',
+      areas: ['proposals'],
+      cues: 'noun.proposals verb.quote is.quoted',
+    }),
+    hoursToReply: duration('hours', 'createdAt', 'firstReplyAt', { state: 'replied', cues: 'is.handled verb.reply' }),
   },
   unmeasured: true,
   dates: { received: instant('createdAt') },
@@ -61,6 +82,8 @@ const inquiries = {
     ...statesOf('outcome', ['won', 'lost']),
     ...statesOf('outcome', ['spam'], { alone: true }),
     wonOrLost: state(sql`outcome in ('won', 'lost')`),
+    quoted: state(sql`${PROPOSED_ON} is not null`, { areas: ['proposals'] }),
+    replied: state(sql`"firstReplyAt" is not null`),
     ...Object.fromEntries(
       Object.entries(SOURCES).map(([name, source]) => [name, state(sql`source = ${source}`, { family: 'source' })]),
     ),

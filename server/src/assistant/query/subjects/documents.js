@@ -2,11 +2,27 @@ import { sql } from 'kysely';
 import { addDays, formatDate } from '#domain/dates.js';
 import { daysOverdue, isExpired, toldStatusOf } from '#domain/documents.js';
 import { nameOf } from '#domain/numbering.js';
-import { daysFrom } from '#server/db/queries.js';
+import { between, daysFrom } from '#server/db/queries.js';
+import { notYetDue } from '#server/controllers/crm/index.js';
 import { IS_INVOICED } from '#server/controllers/proposals/index.js';
-import { IS_UNPAID, lateBalance, viewableTypes } from '#server/controllers/invoicing/index.js';
+import { IS_UNPAID, viewableTypes } from '#server/controllers/invoicing/index.js';
 import { documentList } from './lists.js';
-import { clientRefs, day, days, details, instant, mentions, money, percent, state, statesOf } from './parts.js';
+import {
+  clientRefs,
+  day,
+  dayOfInstant,
+  days,
+  details,
+  duration,
+  eitherMoney,
+  IN_CURRENCIES,
+  instant,
+  mentions,
+  money,
+  percent,
+  state,
+  statesOf,
+} from './parts.js';
 
 const IS_ISSUED = sql`status not in ('draft', 'void')`;
 const UNISSUED = statesOf('status', ['draft', 'void'], { alone: true });
@@ -29,6 +45,21 @@ export function standingOf(ctx, document) {
   return ctx.t(`terms:status.${received ? 'received' : toldStatusOf(document)}`);
 }
 
+// A row's figure is in the workspace's currency, so that rows add up.
+function inOwnCurrency(ctx, { currency, total, balance }) {
+  const worded = (name, amount) => ctx.t(`assistant:figure.${name}`, { figure: ctx.money(amount, currency) });
+  return (
+    currency !== ctx.workspace.currency &&
+    details(worded('total', total), balance > 0 && balance < total && worded('balance', balance))
+  );
+}
+
+// Who made a document.
+export const BY_COLLEAGUE = {
+  refs: { user: 'createdById' },
+  states: { mine: state((ctx) => sql`"createdById" = ${ctx.user.id}`) },
+};
+
 export const DOCUMENT_ROW = {
   columns: [
     'documents.id',
@@ -40,6 +71,9 @@ export const DOCUMENT_ROW = {
     'issueDate',
     'dueDate',
     'balance',
+    'total',
+    'currency',
+    'hasInstalments',
     ...SETTLEMENT,
   ],
   present: (ctx, row, dateName) => ({
@@ -52,6 +86,8 @@ export const DOCUMENT_ROW = {
       dateName === 'due' || dateName === 'expires'
         ? ctx.t(`assistant:on.${dateName}`, { date: formatDate(row.dueDate, ctx.language) })
         : formatDate(row.issueDate, ctx.language),
+      row.hasInstalments && ctx.t('assistant:inInstalments'),
+      inOwnCurrency(ctx, row),
     ),
   }),
 };
@@ -65,16 +101,25 @@ const documentsOf = (type, area, { states, measures, dates, listed = [], ...rest
   from: (ctx, plan) => ctx.db.selectFrom('documents').where(ofType(type, plan)),
   usual: IS_ISSUED,
   usualNote: 'issuedOnly',
-  measures: { total: money('baseTotal'), net: money('baseSubtotal'), tax: money('baseTaxTotal'), ...measures },
+  measures: {
+    total: eitherMoney('baseTotal', 'total'),
+    net: eitherMoney('baseSubtotal', 'subtotal'),
+    tax: eitherMoney('baseTaxTotal', 'taxTotal'),
+    ...measures,
+  },
   dates: { issued: day('issueDate'), ...dates },
-  states: { ...UNISSUED, ...states },
+  states: { ...UNISSUED, ...IN_CURRENCIES.states, ...BY_COLLEAGUE.states, ...states },
   refs: {
     ...clientRefs('partyId'),
-    currency: (_ctx, code) => sql`currency = ${code}`,
+    ...IN_CURRENCIES.refs,
+    ...BY_COLLEAGUE.refs,
     item: (ctx, id) => hasLine(ctx, sql`"itemId" = ${id}`),
     wording: (ctx, text) => hasLine(ctx, mentions('description', text)),
   },
-  groups: { status: { column: STATUS_OR_WRITTEN_OFF, label: (ctx, status) => ctx.t(`terms:status.${status}`) } },
+  groups: {
+    ...IN_CURRENCIES.groups,
+    status: { column: STATUS_OR_WRITTEN_OFF, label: (ctx, status) => ctx.t(`terms:status.${status}`) },
+  },
   row: DOCUMENT_ROW,
   seeAll: (plan, ctx) => documentList(type, plan, ['draft', 'void', ...listed], ctx.today),
   ...rest,
@@ -87,26 +132,38 @@ const owed = (where, options) =>
 const PAID_IN_BASE = sql`(case when "creditedAmount" = 0 or total = balance then "baseTotal" - "baseBalance"
   else cast(round(1.0 * ("baseTotal" - "baseBalance") / (total - balance) * "paidAmount") as bigint) end)`;
 
-// What is overdue, or due in a period, leaves out the instalments that come later.
-function balanceAskedAbout(ctx, { states = [], periods = [] } = {}) {
-  const lastDay = periods.find(({ date }) => date === 'due')?.to;
-  const before = states.includes('overdue') ? ctx.today : lastDay && addDays(lastDay, 1);
-  return before
-    ? sql`(case when "hasInstalments" and unpaid then ${lateBalance({ today: before })} else "baseBalance" end)`
-    : sql.ref('baseBalance');
+// The part of a split invoice's balance that falls due before a day.
+const dueBefore = (date) =>
+  sql`(case when "baseBalance" > ${notYetDue(date)} then "baseBalance" - ${notYetDue(date)} else 0 end)`;
+
+// What is overdue, or due in a period, leaves out the instalments that fall outside it.
+function balanceAskedAbout(ctx, { states = [], periods = [], inOwnCurrency: isOwn } = {}) {
+  const { from, to } = periods.find(({ date }) => date === 'due') ?? {};
+  const [before] = [states.includes('overdue') && ctx.today, to && addDays(to, 1)].filter(Boolean).sort();
+  const all = sql.ref(isOwn ? 'balance' : 'baseBalance');
+  if (!before && !from) return all;
+  const part = sql`(${before ? dueBefore(before) : sql`"baseBalance"`} - ${from ? dueBefore(from) : sql`0`})`;
+  const asked = isOwn ? sql`cast(round(1.0 * ${part} * balance / nullif("baseBalance", 0)) as bigint)` : part;
+  return sql`(case when documents.id in ${splitInvoices(ctx)} and unpaid then ${asked} else ${all} end)`;
 }
+
+const splitInvoices = (ctx) => ctx.db.selectFrom('instalments').select('documentId');
+
+// A split invoice's own due date is that of its first open instalment, so all after it are open too.
+const hasPartDue = (ctx, { from, to }) =>
+  sql`unpaid and documents.id in ${between(splitInvoices(ctx), 'dueDate', from, to)}`;
 
 const VIEWED = state(sql`"viewedAt" is not null`);
 
 const invoicesOf = (type, area) =>
   documentsOf(type, area, {
     measures: {
-      balance: money(balanceAskedAbout),
+      balance: money(balanceAskedAbout, { hasOwnCurrency: true }),
       paid: money(PAID_IN_BASE),
       daysToPay: days(daysFrom('issueDate', 'paidOn'), { averaged: true, state: 'paid' }),
       daysOverdue: days((ctx) => daysFrom('dueDate', sql.lit(ctx.today))(ctx), { averaged: true, state: 'overdue' }),
     },
-    dates: { due: day('dueDate', { looksAhead: true }), paid: day('paidOn') },
+    dates: { due: day('dueDate', { looksAhead: true, orLater: hasPartDue }), paid: day('paidOn') },
     states: {
       unpaid: owed(IS_UNPAID, { family: 'status' }),
       overdue: owed((ctx) => sql`${IS_UNPAID} and "dueDate" < ${ctx.today}`, { family: 'status', within: 'unpaid' }),
@@ -120,6 +177,7 @@ const invoicesOf = (type, area) =>
         (ctx) => sql`coalesce("paidOn", ${ctx.today}) > "dueDate" and ("paidOn" is not null or balance > 0)`,
       ),
       deposit: state(sql`"isDeposit"`),
+      split: state(sql`"hasInstalments"`),
       viewed: VIEWED,
     },
     means: {
@@ -136,6 +194,10 @@ const BY_EXPIRY = { family: 'status', alone: true, order: { by: 'expires', direc
 const proposals = documentsOf('proposal', 'proposals', {
   measures: {
     winRate: percent(sql`case when status = 'accepted' then 100 else 0 end`, { averaged: true, state: 'decided' }),
+    daysToAnswer: duration('days', 'issueDate', dayOfInstant('answeredAt'), {
+      state: 'answered',
+      cues: 'is.accepted is.declined is.won is.handled verb.reply',
+    }),
   },
   dates: { expires: day('dueDate', { looksAhead: true }), answered: instant('answeredAt') },
   states: {

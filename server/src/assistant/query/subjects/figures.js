@@ -14,9 +14,9 @@ import {
 } from '#server/controllers/books/index.js';
 import { categoryNamer } from '#server/controllers/expenses/index.js';
 import { itemSalesBetween, readReport } from '#server/controllers/reports/index.js';
-import { DOCUMENT_ROW } from './documents.js';
+import { BY_COLLEAGUE, DOCUMENT_ROW } from './documents.js';
 import { plainList } from './lists.js';
-import { clientRefs, day, mentions, money, quantity } from './parts.js';
+import { clientRefs, day, eitherMoney, IN_CURRENCIES, lookUp, mentions, money, quantity } from './parts.js';
 
 // The figures of the reports. Each reads the reports' stored totals where those can answer, and else their rows.
 const IS_EXPENSE = sql`type in ('purchaseInvoice', 'purchaseReturn') and ${IS_BOOKED}`;
@@ -35,16 +35,22 @@ const dailyTax = (sides, sign = sql`1`) => ({
   dates: { issued: day('date') },
 });
 
+const DOCUMENT_REFS = { ...clientRefs('partyId'), ...IN_CURRENCIES.refs, ...BY_COLLEAGUE.refs };
+
+const booked = (sign, base, own) => eitherMoney(...[base, own].map((amount) => signed(sql`${sign} * (${amount})`)));
+
 const netOf = (where, sign = sql`1`) => ({
   isFigure: true,
   from: (ctx) => ctx.db.selectFrom('documents').where(where),
   measures: {
-    net: money(signed(sql`${sign} * ("baseSubtotal" + "baseTaxExpense")`)),
-    total: money(signed(sql`${sign} * "baseTotal"`)),
-    tax: money(signed(sql`${sign} * ("baseTaxTotal" - "baseTaxExpense")`)),
+    net: booked(sign, sql`"baseSubtotal" + "baseTaxExpense"`, sql`subtotal + "taxExpense"`),
+    total: booked(sign, sql`"baseTotal"`, sql`total`),
+    tax: booked(sign, sql`"baseTaxTotal" - "baseTaxExpense"`, sql`"taxTotal" - "taxExpense"`),
   },
   dates: { issued: day('issueDate') },
-  refs: clientRefs('partyId'),
+  states: { ...IN_CURRENCIES.states, ...BY_COLLEAGUE.states },
+  groups: IN_CURRENCIES.groups,
+  refs: DOCUMENT_REFS,
   withoutReturns: IS_INVOICE,
   row: DOCUMENT_ROW,
 });
@@ -72,8 +78,13 @@ const ITEM_KINDS = Object.fromEntries(
   }),
 );
 
+const BY_KIND = {
+  kind: { column: lookUp('items', 'kind', 'itemId'), label: (ctx, kind) => ctx.t(`assistant:kind.${kind}`) },
+};
+
 const itemSales = {
   states: ITEM_KINDS,
+  groups: BY_KIND,
   from: (ctx, { periods: [period] }) => ctx.db.selectFromQuery(itemSalesBetween(ctx, period?.from, period?.to), 'sold'),
   measures: { net: money('amount'), qty: quantity(sql`qty / ${sql.lit(QTY_SCALE)}.0`) },
   readsPeriod: true,
@@ -104,7 +115,13 @@ export const linesOf = (where) => ({
   },
   dates: { issued: day('issueDate') },
   states: ITEM_KINDS,
-  refs: { ...clientRefs('partyId'), item: 'itemId', wording: (_ctx, text) => mentions('description', text) },
+  groups: BY_KIND,
+  refs: {
+    ...clientRefs('partyId'),
+    ...BY_COLLEAGUE.refs,
+    item: 'itemId',
+    wording: (_ctx, text) => mentions('description', text),
+  },
   // A line with no item is known by its wording.
   groupKeys: { item: sql`coalesce("itemId", nullif(substr(description, 1, 80), ''))` },
   withoutReturns: IS_INVOICE,
@@ -129,8 +146,8 @@ export const FIGURE_SUBJECTS = {
     note: 'lessReturns',
     records: 'bills',
     lines: 'bought',
-    refs: { ...clientRefs('partyId'), costs: (_ctx, id) => sql`${CATEGORY} = ${id}` },
-    groups: { category: { column: CATEGORY, namer: categoryNamer } },
+    refs: { ...DOCUMENT_REFS, costs: (_ctx, id) => sql`${CATEGORY} = ${id}` },
+    groups: { ...IN_CURRENCIES.groups, category: { column: CATEGORY, namer: categoryNamer } },
     stored: [daily('net', 'expenses'), dailyTax(['purchases'])],
     seeAll: (plan) => plainList('/reports/documents', plan, { booked: 'purchases' }),
   },
@@ -139,7 +156,7 @@ export const FIGURE_SUBJECTS = {
     areas: ['invoices', 'purchases'],
     note: 'salesLessPurchases',
     // Purchases are not booked against clients.
-    refs: {},
+    ...{ refs: {}, states: {}, groups: {} },
     row: null,
     timeGroups: ['month', 'quarter', 'year'],
     // The report also counts write-offs and exchange gains.

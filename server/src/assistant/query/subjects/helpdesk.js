@@ -2,15 +2,28 @@ import { sql } from 'kysely';
 import { OPEN_TICKET_STATUSES } from '#domain/figures.js';
 import { dayOf } from './crm.js';
 import { listWith } from './lists.js';
-import { clientRefs, details, instant, lookUp, state, statesOf } from './parts.js';
+import { clientRefs, details, duration, instant, lookUp, state, statesOf } from './parts.js';
 
 const statusName = (ctx, status) => ctx.t([`assistant:ticketStatus.${status}`, `assistant:state.${status}`]);
+
+const FIRST_REPLY = sql`(select min(at) from "ticketReplies" as reply
+  where reply."ticketId" = tickets.id and not "fromClient" and at > tickets."createdAt")`;
 
 export const tickets = {
   areas: ['helpdesk'],
   from: (ctx) => ctx.db.selectFrom('tickets'),
-  dates: { received: instant('createdAt') },
+  measures: {
+    hoursToReply: duration('hours', 'createdAt', FIRST_REPLY, { state: 'replied', cues: 'is.handled verb.reply' }),
+    daysToResolve: duration('days', 'createdAt', 'resolvedAt', {
+      state: 'finished',
+      cues: 'is.resolved is.closed is.done verb.get',
+    }),
+  },
+  unmeasured: true,
+  dates: { received: instant('createdAt'), resolved: instant('resolvedAt') },
   states: {
+    finished: state(sql`"resolvedAt" is not null`, { family: 'status' }),
+    replied: state(sql`${FIRST_REPLY} is not null`),
     open: state(sql`status in (${sql.join(OPEN_TICKET_STATUSES)})`, { family: 'status' }),
     ...statesOf('status', ['pending'], { within: 'open' }),
     waitingOnUs: state(sql`status = 'open'`, { family: 'status', within: 'open' }),

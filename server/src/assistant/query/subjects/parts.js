@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { expressionOf, lowerAtoZ } from '#server/db/queries.js';
+import { daysFrom, expressionOf, lowerAtoZ } from '#server/db/queries.js';
 import { holdsText } from '#server/db/search.js';
 
 // The words in which a subject is declared. docs/developing/assistant.md describes a declaration.
@@ -14,6 +14,25 @@ export const quantity = measure('quantity');
 export const days = measure('days');
 export const hours = measure('hours');
 export const percent = measure('percent');
+
+// Money that is asked for in its own currency too, where a plan is about only one.
+export const eitherMoney = (base, own) =>
+  money((_ctx, plan) => expressionOf(plan?.inOwnCurrency ? own : base), { hasOwnCurrency: true });
+
+// The time between two of a record's dates. Only records in `state` have both, and `cues` are the words that ask for it.
+export const duration = (unit, start, end, options) =>
+  measure(unit)((ctx) => sql`${sql.lit(unit === 'hours' ? 24 : 1)} * ${daysFrom(start, end)(ctx)}`, {
+    averaged: true,
+    ...options,
+  });
+
+export const dayOfInstant = (column) => sql`substr(${sql.ref(column)}, 1, 10)`;
+
+export const IN_CURRENCIES = {
+  states: { foreign: { where: (ctx) => sql`currency <> ${ctx.workspace.currency}` } },
+  groups: { currency: { column: 'currency', label: (_ctx, code) => code } },
+  refs: { currency: 'currency' },
+};
 
 export const day = (column, options) => ({ column, ...options });
 export const instant = (column, options) => ({ column, isInstant: true, ...options });

@@ -2,7 +2,7 @@ import { FIGURES, guessed, hinted, implied, ITEM, named, onBothSides, PARTIES, T
 
 const IN_A_PLACE = 'name.warehouse|noun.warehouses|where';
 const TRADED = `${TRADE}|${FIGURES}`;
-const NOT_LINES = 'asks.catalogue|asks.oneLine';
+const NOT_LINES = 'asks.catalogue|asks.oneLine|asks.lastLine';
 
 const traded = [
   named(`${TRADED} ~${ITEM}|of.qty ?${TRADED} !${NOT_LINES}`),
@@ -12,6 +12,7 @@ const traded = [
   implied('verb.pay ~name.item|name.wording ~for !noun|is|not|who|asks.oneLine'),
   // "How much consulting did we do in May" has no verb of its own.
   implied('~name.item ~we ~tense.past ~period ~ask !noun.stock|is|of.cost|of.price'),
+  named(`~group.kind ?${TRADED}|verb.get`),
   guessed('~name.item'),
 ];
 
@@ -24,6 +25,7 @@ export const GOODS_WORDS = {
   ...onBothSides('sold', 'bought', traded),
   ...onBothSides('salesLines', 'purchaseLines', [
     named(`${TRADE}|verb.pay|of.price ~asks.oneLine ?${TRADE}|noun.invoices`),
+    named('verb.sell|verb.buy ~asks.lastLine ?noun.items'),
   ]),
   returned: { side: 'sales', cues: [named('noun.returns ~asks.units ?verb.get')] },
   items: {

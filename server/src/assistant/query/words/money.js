@@ -8,6 +8,7 @@ const invoices = [
   named(`~group.age ?noun.invoices|noun.clients|noun.suppliers`, UNPAID),
   named(`noun.payments ~${OWING}|upcoming`),
   named(`${FIGURES} ~${PAY} ~asks.denied ?${TRADE}`),
+  named(`${TRADE}|${FIGURES} ${PAY} ~asks.partOfSales ~ask.sum !asks.denied`, { measure: 'paid' }),
   named('noun.invoices verb.pay ~yesNo ~name.client ~asks.oneInvoice !period|rank|ever|not|is|number', UNPAID),
   named('noun.payments verb.pay ~soft.fully ~name.client', UNPAID),
   implied('~verb.owe !of.tax'),
@@ -18,7 +19,7 @@ const invoices = [
   implied('~of.daysOverdue'),
   implied(`~of.balance ~${PARTIES}|name.client|rank !noun.accounts`),
   hinted(
-    '~is.unpaid|is.overdue|is.due|is.notDue|is.partiallyPaid|is.paidLate|is.paidOnTime|is.void|is.deposit !of.tax',
+    '~is.unpaid|is.overdue|is.due|is.notDue|is.partiallyPaid|is.paidLate|is.paidOnTime|is.void|is.deposit|is.split !of.tax',
   ),
   hinted('~is.open ~ask.sum|of.balance|name.client'),
   // "Anyone over 90 days" speaks as an ageing report does.
@@ -57,7 +58,7 @@ const payments = [
   implied(`${PAY} ~soft.how ?rank.most|who|noun.clients !ask|versus`, { groupBy: 'method' }),
   implied(`${PAY} ~yesNo who !no|not|rank|threshold`),
   hinted('~is.failed|is.stripe|is.paypal|is.bankDebit|is.card|is.cheque'),
-  hinted('~is.cash|is.bank ~period'),
+  hinted('~is.cash|is.bank ~period|soft.compared'),
 ];
 
 export const MONEY_WORDS = {

@@ -7,6 +7,7 @@ import { spoken } from './spoken.js';
 import { states } from './states.js';
 import { things } from './things.js';
 import { time } from './time.js';
+import { further } from './further.js';
 
-export const tables = [SIGNS, filler, grammar, time, things, states, measures, actions, spoken];
+export const tables = [SIGNS, filler, grammar, time, things, states, measures, actions, spoken, further];
 export { asides, openers } from './openers.js';

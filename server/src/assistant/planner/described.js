@@ -1,0 +1,35 @@
+import { fold } from '#domain/text.js';
+import { nameFinder } from '../query/directories.js';
+import { TRADES } from '../vocabulary/trades.js';
+import { is } from './clues.js';
+import { wordsOf } from './tokens.js';
+
+const ARTICLE =
+  /(?:^|\s)(?:the|that|those|our|my|d(?:er|ie|as|e[mn])|[bv]\w+m|zu[mr]|unser\w*|mein\w*|[ae]l|del|l[ae]|mi|ce|cette|du|au|mon|notre) $|\bl['’]$/i;
+const STEM = 5;
+
+// "The dentist" or "our foreman" names nobody, but may describe a client by their trade or a colleague by their job.
+// Answers the clues with those records as a name that the user must confirm.
+export async function withDescribed(ctx, clues, question) {
+  const at = clues.findIndex((it) => is(it, 'unknown') && ARTICLE.test(question.slice(0, it.start)));
+  const word = at >= 0 && fold(clues[at].typed);
+  if (!word || !/^\p{L}{3,}$/u.test(word)) return undefined;
+  const starts = TRADES.find((row) => row.some((start) => word.startsWith(start))) ?? [word.slice(0, STEM)];
+  const wordsIn = ({ kind, name, aliases, detail }) =>
+    wordsOf([name, kind === 'employee' ? detail : aliases[0]].join(' '));
+  const found = await nameFinder(ctx).holdingAny(starts);
+  const matches = found.filter((match) => wordsIn(match).some((it) => starts.some((start) => it.startsWith(start))));
+  if (matches.length === 0) return undefined;
+  // "The bike shop", "the workshop lead"
+  const next = clues[at + 1];
+  const goesOn =
+    next?.first === clues[at].last + 1 &&
+    (is(next, 'unknown noun.clients') || wordsIn(matches[0]).includes(fold(next.typed)));
+  const name = {
+    ...clues[at],
+    tag: 'name',
+    matches: matches.map(({ aliases: _aliases, ...match }) => match),
+    isDescribed: true,
+  };
+  return clues.toSpliced(at, goesOn ? 2 : 1, name);
+}
