@@ -1,4 +1,5 @@
 import { formatDate } from '#domain/dates.js';
+import { nameOfUser } from '#server/controllers/crm/index.js';
 import { areaOf, formatNumber, isInvoice, isIssued } from '#domain/documents.js';
 import { formatDecimal } from '#domain/money.js';
 import { prefixOn } from '#domain/numbering.js';
@@ -27,7 +28,7 @@ export async function documentNumbered(ctx, { type, id, prefix, serial }) {
 }
 
 // How one document stands. The caller has checked that its type may be viewed.
-export async function answerDocument(ctx, { document: wanted, figure }) {
+export async function answerDocument(ctx, { document: wanted, figure, asksAuthor }) {
   const areas = [areaOf(wanted)];
   const document = await documentNumbered(ctx, wanted);
   if (!document) return { areas, headline: say(ctx, 'document.unknown', { number: wanted.typed }), result: null };
@@ -48,6 +49,7 @@ export async function answerDocument(ctx, { document: wanted, figure }) {
     isInvoice(document) && date('due', document.dueDate),
     document.type === 'proposal' && date('expires', document.dueDate),
     document.paidOn && date('paid', document.paidOn),
+    asksAuthor && document.createdById && say(ctx, 'createdBy', { name: await nameOfUser(ctx, document.createdById) }),
   ];
   const { party, ...own } = DOCUMENT_ROW.present(ctx, document);
   const row = { ...own, amount, figure: money(amount) };

@@ -28,7 +28,8 @@ export function periodName(ctx, { from, to }) {
   return isWhole('year') ? from.slice(0, 4) : say(ctx, 'period.between', dates);
 }
 
-export const stateName = (ctx, name) => ctx.t([`assistant:state.${name}`, `terms:method.${name}`]);
+export const stateName = (ctx, name) =>
+  ctx.t([`assistant:state.${name}`, `terms:method.${name}`, `terms:ledger.${name}`]);
 export const refName = (ctx, { name, excluded, kind }) =>
   excluded ? say(ctx, 'except', { name }) : ctx.t([`assistant:ref.${kind}`, 'assistant:ref.any'], { name });
 

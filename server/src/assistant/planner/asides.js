@@ -30,9 +30,11 @@ async function remarksIn(question, clues, language) {
         : pause;
     const own = cluesIn(clues, { start, end });
     const standsApart = asking && (end <= asking.start || /\? *$/.test(question.slice(0, start)));
+    const isSpoken = has(own, 'we us our they soft.it') || /[.!] *$/.test(question.slice(start, end));
     const isSentence =
       opensClause &&
       standsApart &&
+      isSpoken &&
       wordsOf(question.slice(start, end)).length > 3 &&
       has(own, 'unknown') &&
       !has(own, 'those') &&
@@ -58,6 +60,8 @@ function matters(aside, asked, today) {
   );
 }
 
+export const namesAClient = (clue) => Boolean(clue.matches?.some(({ kind }) => kind === 'client'));
+
 const namesIn = (aside) =>
   aside.filter(
     (clue, at) => is(clue, 'name document') || (is(clue, 'unknown') && (clue.isProper || is(aside[at - 1], 'in'))),
@@ -72,7 +76,11 @@ export async function withoutAside(ctx, question, clues) {
   const aside = [...new Set(remarks.flatMap((remark) => cluesIn(clues, remark)))];
   const asked = clues.filter((clue) => !aside.includes(clue));
   if (aside.length === 0 || asked.length === 0 || matters(aside, asked, ctx.today)) return null;
-  const [name, ...others] = namesIn(aside);
+  // Beside a client, "the van" is no warehouse.
+  const names = namesIn(aside);
+  const [name, ...others] = names.some(namesAClient)
+    ? names.filter((it) => namesAClient(it) || !it.matches?.every(({ kind }) => kind === 'warehouse'))
+    : names;
   if (name && !(is(name, 'name') && others.length === 0 && has(asked, 'they'))) return null;
   const texts = remarks.map(({ start, end }) => question.slice(start, end));
   return {

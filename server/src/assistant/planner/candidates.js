@@ -43,7 +43,9 @@ function candidateOf(list, setting, { name, cue, side, toRecords }) {
   const strength = isMeant && (words.side ?? side) === side ? cue.strength : STRENGTH.guessed;
   const own = cue.terms.filter(({ role }) => role === 'takes' || role === 'sees').length;
   const doubt = (isMeant ? 0 : 1) + ((words.side ?? side) === side ? 0 : LEFT_OVER);
-  return { ...made, strength, score: strength + own - doubt - LEFT_OVER * made.leftover.length };
+  // A customer has no bills, so those are not even offered.
+  const isFarFetched = (words.side ?? side) !== side && clues.has('name.client us side.sales side.purchases');
+  return { ...made, strength, isFarFetched, score: strength + own - doubt - LEFT_OVER * made.leftover.length };
 }
 
 export const isSamePlan = (one, other) => JSON.stringify(partsOf(one)) === JSON.stringify(partsOf(other));
@@ -72,7 +74,7 @@ export function candidatesFor(list, setting) {
 // `near` has the sound plans in order, to be offered as readings.
 export function bestPlan(list, setting) {
   const candidates = setting.continued ? setting.continued(list) : candidatesFor(list, setting);
-  const near = candidates.filter(({ plan }) => !flawOf(plan));
+  const near = candidates.filter(({ plan, isFarFetched }) => !isFarFetched && !flawOf(plan));
   const [best, ...others] = near.filter((it) => it.leftover.length === 0 && it.strength > STRENGTH.guessed);
   const rivals = best ? others.filter((it) => it.score === best.score && !isSamePlan(it.plan, best.plan)) : [];
   if (best && rivals.length === 0) return { ...best, near };

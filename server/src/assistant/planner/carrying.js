@@ -95,7 +95,9 @@ export function continuing(plan, list, topic) {
 export function inSetting(plan, list, topic, { names = true, period = true } = {}) {
   const subject = SUBJECTS[topic.subject];
   // What is owed, in stock or latest is so now, whatever period was being talked about.
-  const isOfNow = subject.lists || list.some((it) => is(it, 'verb.owe is.due is.open rank.newest rank.next days'));
+  const isOfNow =
+    (subject.lists && !has(list, 'is.new')) ||
+    (has(list, 'verb.owe is.due is.open rank.newest rank.next days') && !has(list, 'of.tax'));
   const isOfParty = ({ kind }) => PARTY_KINDS.includes(kind) || !has(list, 'they');
   return {
     ...topic,

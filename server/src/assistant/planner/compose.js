@@ -7,7 +7,7 @@ import { readNames, readStates } from './states.js';
 import { readTimes } from './timing.js';
 
 const WAITING = ['unpaid', 'overdue', 'notDue', 'awaiting', 'expiring', 'open', 'pending', 'waitingOnUs', 'new'];
-const WHILE_READING = ['anchor', 'head', 'isStock', 'dueOnly', 'isCarried', 'usualDate'];
+const WHILE_READING = ['anchor', 'head', 'isStock', 'datedBy', 'isCarried', 'usualDate'];
 
 // "Clients with no invoices" and "what hasn't sold" ask for those that nothing matches.
 function readWithout(clues, plan, subject) {
@@ -112,7 +112,8 @@ export function compose(clues, topic, { today, currency, side }) {
 
   if (showsHowLong(draft, subject)) clues.takeAll('howLong');
   if (draft.order && !draft.order.by && !draft.order.column) draft.order.by = draft.measure;
-  if (draft.isCarried && draft.groupBy)
+  // "Is Harbour our biggest client?" is answered by who is.
+  if (draft.groupBy && (draft.isCarried || (draft.limit && clues.has('yesNo'))))
     draft.refs = draft.refs.filter((it) => it.kind !== draft.groupBy || it.excluded);
 
   const parts = Object.fromEntries(Object.entries(draft).filter(([name]) => !WHILE_READING.includes(name)));

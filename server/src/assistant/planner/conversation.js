@@ -91,23 +91,48 @@ function readingsOf(list, setting, earlier) {
   };
 }
 
-// A question that is whole by itself may still be meant for the client or period of the last. Where that is as likely
-// as not, the user is asked.
-function asWhole(list, { alone, within }, { isRelated, isFirmWide, isOfThose }) {
-  const [moved, timed] = [within(), within({ names: false })];
-  if (!moved.plans || agree(moved, alone)) return alone;
-  const keepsNames = !agree(moved, timed);
-  if (keepsNames && !isFirmWide && !has(list, PARTIES) && (isRelated || isOfThose)) {
-    const isWhole = has(list, FIGURE_NOUNS) || (has(list, 'noun') && has(list, 'period'));
-    const isOfOne = !isWhole && (isOfThose || !list.some((it) => is(it, 'noun') && !it.singular));
-    return isOfOne ? offering(moved, alone) : torn(list, moved, alone);
-  }
-  if (!timed.plans || agree(timed, alone)) return offering(alone, moved);
-  const looksBack = has(list, 'tense.past of.tax') || (SUBJECTS[alone.plans[0].subject].isFigure && !has(list, 'rank'));
-  if (!looksBack)
-    return has(list, 'rank ask.average') && !isFirmWide ? torn(list, timed, alone) : offering(alone, timed);
-  if (keepsNames) return torn(list, moved, timed, alone);
-  return isRelated || SUBJECTS[alone.plans[0].subject].isFigure ? offering(timed, alone) : torn(list, timed, alone);
+const saysTotal = (list) => list.some((it) => /\btotal|gesamt|overall/i.test(it.typed));
+
+// Whether a question that is whole by itself is still about the last client: true, false, or undefined for either.
+function keepsClient(list, [alone], { isRelated, isOfThose, isAfterBrief }) {
+  if (has(list, `${PARTIES} soft.everyone`) || saysTotal(list)) return false;
+  // "When did we last speak?" leaves out to whom.
+  if (has(list, OURS))
+    return (
+      has(list, 'rank.newest') &&
+      has(list, 'verb') &&
+      !has(list, 'name period') &&
+      (has(list, 'verb.contact') || undefined)
+    );
+  if (!isRelated && !isOfThose) return false;
+  if (has(list, 'period') && has(list, FIGURE_NOUNS) && !isAfterBrief) return false;
+  if (alone.groupBy || has(list, `period ${FIGURE_NOUNS}`)) return undefined;
+  return isOfThose || !list.some((it) => is(it, 'noun') && !it.singular) || undefined;
+}
+
+// Likewise for the last period.
+function keepsPeriod(list, [alone], { isRelated, isSentence }) {
+  const { isFigure } = SUBJECTS[alone.subject];
+  if (has(list, 'tense.past soft.among')) return isRelated || isFigure || undefined;
+  if (has(list, 'rank ask.average is.new')) return has(list, OURS) ? false : undefined;
+  if (!isFigure && !has(list, 'of.tax')) return false;
+  // "What is our revenue?" and "how much has Harbour paid?" speak of the present.
+  return isSentence && has(list, `name ${OURS} verb.owe`) && !has(list, 'verb.spend verb.earn verb.invoice of.tax')
+    ? undefined
+    : true;
+}
+
+// What the words do not settle is asked, and never guessed.
+function asWhole(list, { alone, within }, facts) {
+  const [moved, timed, named] = [within(), within({ names: false }), within({ period: false })];
+  const differs = (reading) => Boolean(reading.plans) && !agree(reading, alone);
+  if (!differs(moved)) return alone;
+  const client = differs(named) && keepsClient(list, alone.plans, facts);
+  if (client) return offering(moved, alone);
+  const period = differs(timed) && keepsPeriod(list, alone.plans, facts);
+  if (client === undefined || period === undefined || (period && differs(named)))
+    return torn(list, ...(differs(named) ? [moved] : []), timed, alone);
+  return period ? offering(timed, alone) : offering(alone, differs(named) ? moved : timed);
 }
 
 // After several clients, "do any of them owe us?" is a new question about just those.
@@ -172,10 +197,12 @@ export function inConversation(spoken, setting, context) {
   const isSentence = (has(without(list, 'ask.list'), ASKING) || isOfThose) && !has(list, 'ever');
   const isRelated =
     !last.subject || String(SUBJECTS[top?.plan.subject]?.areas) === String(SUBJECTS[last.subject].areas);
-  const isFirmWide = has(list, `${OURS} soft.everyone`) || list.some((it) => /^total/i.test(it.typed));
+  const isFirmWide = has(list, `${OURS} soft.everyone`) || saysTotal(list);
   // "How much is overdue?" and "who's the worst?" leave out what they are about.
-  const isBare = !has(list, 'name') && !isFirmWide && (!hasTopic || picksAmong);
+  const isBare = !has(list, 'name soft.afresh') && !isFirmWide && (!hasTopic || picksAmong);
   const isSpoken = isSentence || !has(list, 'is of noun') || has(list, 'per by');
   if (isBare && isSpoken && changed.plans && (isRelated || !has(list, 'noun'))) return offering(changed, alone);
-  return has(list, 'ever') ? offering(alone, within()) : asWhole(list, readings, { isRelated, isFirmWide, isOfThose });
+  return has(list, 'ever soft.afresh')
+    ? offering(alone, within())
+    : asWhole(list, readings, { isRelated, isSentence, isOfThose, isAfterBrief: !last.subject });
 }

@@ -79,8 +79,12 @@ function readSecondGroup(clues, plan, subject) {
 
 // "Who sold the most" asks for a colleague, and "who did we sell the most to" for a client.
 function asksWhoDidIt(clues, who, subject) {
-  const verb = clues.after(who, 'tense');
-  const isObject = clues.has('we us to soft.passive') || /^(whom|we[mn])$/i.test(who.typed);
+  // In German, the verb stands at the end.
+  const verb = /^wer$/i.test(who.typed) ? clues.list.find((it) => is(it, 'verb')) : clues.after(who);
+  const isObject =
+    clues.has('we us to soft.passive') ||
+    /^(been|got|get|gets)$/.test(verb?.follows) ||
+    /^(whom|we[mn])$/i.test(who.typed);
   if (!subject.documentType && !subject.isFigure)
     return 'contact' in subject.states && is(verb, 'verb.add verb.earn verb.issue');
   return (
@@ -112,7 +116,13 @@ export function readGroup(clues, plan, subject, side) {
     subject.areas.includes('crm') || subject.areas.includes('helpdesk') || side === 'sales' ? 'clients' : 'suppliers';
   for (const noun of clues.all('noun').filter((it) => groupNamedBy(it, subject))) {
     if (is(noun, 'noun.clients noun.suppliers') && nameOf(noun) !== ownParty) continue;
-    const isAsked = is(noun, 'noun.warehouses') || isHead(clues, noun, plan);
+    // Most who inquire are no clients yet.
+    const countsSenders =
+      plan.subject === 'inquiries' &&
+      clues.has('ask.count') &&
+      is(noun, 'noun.clients') &&
+      clues.precedes(noun, plan.anchor);
+    const isAsked = is(noun, 'noun.warehouses') || (isHead(clues, noun, plan) && !countsSenders);
     const countsUnits =
       is(noun, 'noun.items') && clues.has('ask.count') && !plan.without && !clues.has('soft.distinct');
     if (!plan.head && !plan.groupBy && isAsked && !countsUnits && !ranksRecords(clues, plan, subject)) take(noun);
@@ -171,6 +181,8 @@ export function readRank(clues, plan, subject) {
   if (!rank || (subject.isFigure && !plan.groupBy)) return;
   // "The biggest invoice per client" is no ranking of clients.
   if (plan.groupBy && clues.has('per') && ranksRecords(clues, plan, subject)) return;
+  // "Are they our biggest?" ranks no invoices.
+  if (!plan.groupBy && clues.has('yesNo') && clues.has('they name.client') && !clues.after(rank)) return;
   const order = orderOf(clues, plan, subject, rank);
   if (!order.by || !order.direction) return;
   const agrees = (it) => it === rank || is(it, 'rank.best') || SIZE_RANKS[nameOf(it)] === order.direction;

@@ -61,12 +61,18 @@ function aboutDocument(clues) {
     (asks('of.tax') && 'taxTotal') ||
     (asks('of.net') && 'subtotal');
   clues.takeAll(ABOUT_A_DOCUMENT);
-  return { intent: 'document', document, figure: figure || 'total' };
+  return {
+    intent: 'document',
+    document,
+    figure: figure || 'total',
+    asksAuthor: asks('who') && asks('verb.add verb.earn verb.issue'),
+  };
 }
 
 function aboutClient(clues) {
   const name = clues.take('name.client');
-  const field = clues.take('field');
+  const asksSince = clues.has('noun.clients') && clues.take('howLong');
+  const field = clues.take('field') ?? (asksSince && { tag: 'field.added' });
   clues.takeAll('brief attention who field group.status');
   if (field) clues.take('howLong');
   if (is(field, 'field.address')) clues.take('where');
@@ -79,7 +85,7 @@ function aboutClient(clues) {
     !is(field, 'field.job field.manager') && {
       intent: 'brief',
       client: name.match,
-      field: (isAddress && 'email') || nameOf(field) || (clues.take('where') && 'address'),
+      field: (isAddress && 'email') || (field && nameOf(field)) || (clues.take('where') && 'address'),
     }
   );
 }

@@ -36,7 +36,7 @@ function withKinds(clues) {
   if (!product || !service || product.singular !== service.singular) return clues;
   const own = clues.filter(({ first }) => first === product.first || first === service.first);
   const isRanking = product.singular && clues.some((it) => is(it, 'rank'));
-  const links = isRanking ? 'and or' : 'and or versus degree rank.most rank.best between per by share soft.one';
+  const links = isRanking ? 'and or' : 'and or versus cmp degree rank.most rank.best between per by share soft.one';
   return clues.flatMap((clue) => {
     if (clue === product) return { ...clue, tag: isRanking ? 'noun.items' : 'group.kind' };
     return own.includes(clue) || is(clue, links) ? [] : clue;
@@ -93,14 +93,22 @@ function meaningRules(clues, has, { question, tokens, today }) {
     ],
     // "The number of" a client is for calling them.
     [
-      ['ask.count hash', 'from?'],
+      ['ask.count hash', 'from for?'],
       ({ first }, _, { after }) =>
         tokens[first].word.startsWith('num') &&
         after?.matches?.every(({ kind }) => kind === 'client') &&
         !has('noun verb is of period') && { tag: 'field.phone' },
     ],
     [['group.kind'], () => has('ask.count') && !has('verb noun.revenue') && { tag: 'beyond' }],
-    [['degree'], (more) => ({ tag: has('or versus') ? 'versus' : `rank.${nameOf(more)}` })],
+    // "Which was higher?" does not say of what.
+    [
+      ['degree'],
+      (more) => ({ tag: has('or versus') ? 'versus' : has('noun verb who is') ? `rank.${nameOf(more)}` : 'beyond' }),
+    ],
+    // "Cash in 4 weeks" is not what came in.
+    [['verb.collect'], ({ last }, { after }) => tokens[last].word === 'in' && after?.bare && { tag: 'beyond' }],
+    // "Will we run out of money?"
+    [['future'], () => has('noun.cashAhead') && { tag: 'soft' }],
     [['them'], (_, { before }) => ({ tag: is(before, takesAPerson) ? 'they' : 'those' })],
     [
       ['when', 'soft.day?'],

@@ -1,3 +1,4 @@
+import { namesAClient } from './asides.js';
 import { ASKING } from './carrying.js';
 import { has, is } from './clues.js';
 
@@ -18,9 +19,9 @@ function clausesOf(clues, question) {
         pauses.find((at) => at > start),
       ),
     )
-    .filter((clause) => clause.length < clues.length && has(clause, 'noun verb is of field brief'))
+    .filter((clause) => clause.length < clues.length && has(clause, 'noun verb is of field brief attention'))
     .flatMap((clause) => {
-      const name = !has(clause, 'name document') && clues.find((it) => is(it, 'name document'));
+      const name = !has(clause, 'name document') && clues.find((it) => is(it, 'document') || namesAClient(it));
       const pronoun = clause.findIndex((it) => is(it, 'they those soft.it'));
       if (!name) return [clause];
       return pronoun < 0
@@ -30,14 +31,22 @@ function clausesOf(clues, question) {
 }
 
 // What is left of a question that was not understood, each way of leaving out as little as can be, likeliest first.
-export function shortenings(clues, leftover, question) {
+export async function shortenings(clues, leftover, question, read) {
   const known = (list) => list.filter((it) => !is(it, STRANGE));
   const lacking = (...left) => known(clues).filter((it) => !left.some(({ first }) => first === it.first));
   const stuck = leftover.length < clues.length ? known(leftover) : [];
   const others = known(clues).filter((it) => is(it, MEANINGFUL) && !stuck.includes(it));
   const clauses = clausesOf(clues, question).map(known);
   const isLong = clues.length - known(clues).length > 1;
-  const wholes = [known(clues), lacking(...stuck)];
+  // A strange word may have cut a phrase in two: "pays always late".
+  const text = clues
+    .filter((it) => is(it, STRANGE))
+    .reduce(
+      (rest, { start, typed }) => rest.slice(0, start) + ' '.repeat(typed.length) + rest.slice(start + typed.length),
+      question,
+    );
+  const [mended] = text !== question && text.trim() ? await read(text) : [clues];
+  const wholes = [known(mended), lacking(...stuck)];
   return [
     ...(isLong ? [...clauses, ...wholes] : [...wholes, ...clauses]),
     ...(stuck.length > 0 || known(clues).length === clues.length ? others.map((it) => lacking(it)) : []),

@@ -37,8 +37,13 @@ function numberRules({ question, tokens, language, today, currency, decimals }) 
       ({ first, value }) =>
         /(?:['’]|\bfy ?)\d\d$/i.test(question.slice(0, tokens[first].end)) && { tag: 'year', value: 2000 + value },
     ],
-    // "In euros" is harmless only to a workspace that counts in them.
-    [['currency'], (word) => currency.includes(nameOf(word)) && { tag: 'money' }],
+    // "In euros" is harmless to a workspace that counts in them, but its code sets them apart from others.
+    [
+      ['currency'],
+      (word, { before }) =>
+        currency.includes(nameOf(word)) &&
+        !(is(before, 'in') && tokens[word.first].word === currency.toLowerCase()) && { tag: 'money' },
+    ],
     [['currency'], (word) => nameOf(word).length === 3 && { tag: 'name.currency', match: inCurrency(nameOf(word)) }],
     [
       ['number'],

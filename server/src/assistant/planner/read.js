@@ -67,7 +67,7 @@ async function cluesIn(ctx, tokens, lexicon, base) {
     typed: base.question.slice(tokens[clue.first].start, tokens[clue.last].end),
     start: tokens[clue.first].start,
     isProper: clue.first > 0 && /^\p{Lu}/u.test(tokens[clue.first].typed),
-    isLast: clue.last === tokens.length - 1,
+    follows: tokens[clue.first - 1]?.word,
   }));
 }
 

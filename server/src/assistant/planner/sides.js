@@ -46,7 +46,7 @@ export function sideOf(clues, usual = 'sales') {
   // A customer's purchases are the firm's sales.
   if (partyKind === 'customer' && clues.has('soft.orFigure')) return 'sales';
   if (clues.has('side.sales noun.revenue noun.proposals')) return 'sales';
-  if (clues.has('side.purchases noun.expenses noun.suppliers')) return 'purchases';
+  if (clues.has('side.purchases noun.expenses noun.suppliers name.costs')) return 'purchases';
   const byVerb = sideByVerb(clues, partyKind);
   if (byVerb) return byVerb;
   if (partyKind === 'supplier') return 'purchases';

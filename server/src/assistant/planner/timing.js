@@ -72,8 +72,8 @@ function readDays(clues, plan, subject, today, clue) {
 }
 
 function readPeriod(clues, plan, subject, today, clue) {
-  const { cue, date } = plan.dueOnly
-    ? { cue: { tag: 'is.due' }, date: 'due' }
+  const { cue, date } = plan.datedBy
+    ? { cue: { tag: plan.datedBy === 'due' ? 'is.due' : 'verb.issue' }, date: plan.datedBy }
     : dateFor(clues, subject, clue, plan.usualDate);
   // The future holds due dates and plans, but no figures.
   if (clue.isAhead && !subject.dates[date].looksAhead) return false;

@@ -21,6 +21,8 @@ export const TRAITS = {
     (clues.has('asOf') || (clues.has('tense.past') && !clues.has('noun.invoices now'))),
   oneInvoice: (clues) => Boolean(clues.find('noun.invoices')?.singular),
   netTax: (clues) => clues.has('verb.owe is.due of.net'),
+  // "The tax we paid" may have gone to the tax office or to suppliers.
+  taxPaid: (clues) => clues.has('we') && clues.has('verb.pay') && !clues.has('us noun name side.purchases'),
   ageing: (clues) => clues.all('days').some((it) => !it.within && !it.bare && !it.ago),
   onWhat: ({ list }) => is(list.at(-1), 'on') || (is(list[0], 'in on for') && is(list[1], 'which')),
   // "The last thing we sold"

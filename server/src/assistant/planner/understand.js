@@ -2,7 +2,7 @@ import { whole } from '../query/calendar.js';
 import { nameFinder } from '../query/directories.js';
 import { withoutAside } from './asides.js';
 import { has, is } from './clues.js';
-import { withDescribed } from './described.js';
+import { withDescribed, withRanked } from './described.js';
 import { shortenings } from './nearest.js';
 import { agree, inConversation, torn } from './conversation.js';
 import { afterOpenChoice, LEADS_IN } from './fragments.js';
@@ -70,7 +70,7 @@ function meaningOf(spoken, given) {
   // A bare period or name is a briefing, and no words at all ask for help, unless they go on from the last plan.
   const isBare = ['overview', 'brief'].includes(intent?.intent) && !has(clues, 'brief field attention is.email where');
   const isAdrift = earlier?.isUnanswered && pointsBack(clues);
-  const goesOn = isBare && (isAdrift || earlier?.plans?.[0].subject) && has(clues, `period ${LEADS_IN}`);
+  const goesOn = isBare && (isAdrift || earlier?.plans?.[0].subject) && has(clues, `period yesNo ${LEADS_IN}`);
   const isSwapped = isBare && intent.client && earlier?.field && has(clues, 'follow and');
   // A name by itself may also be meant for the last plan, which is then one tap away.
   const isLoneName = isBare && intent.client && !goesOn && earlier?.plans?.[0].subject;
@@ -127,15 +127,15 @@ async function bestOf(ctx, readings, setting, question = setting.question) {
   if (meanings.some(isUnderstood)) return meanings.find(isUnderstood);
   const mentioning = await withMention(ctx, meanings[0]);
   const mentioned = mentioning && meaningOf(mentioning, setting);
-  if (mentioned && isUnderstood(mentioned)) return mentioned;
+  if (mentioned && (isUnderstood(mentioned) || mentioned.isTorn)) return mentioned;
   const described = await withDescribed(ctx, readings[0], question);
   return [described && withSettledNames(described, setting)].find((it) => it && isUnderstood(it)) ?? meanings[0];
 }
 
 // What was not understood is offered as what it would mean with the fewest words left out.
-function withNearest(meaning, clues, setting) {
+async function withNearest(meaning, clues, setting, read) {
   const near = [];
-  for (const shorter of meaning.isTorn ? [] : shortenings(clues, meaning.leftover, setting.question)) {
+  for (const shorter of meaning.isTorn ? [] : await shortenings(clues, meaning.leftover, setting.question, read)) {
     const it = withSettledNames(shorter, setting);
     const isIdle = it.intent === 'overview' && !has(shorter, 'brief');
     if (!isIdle)
@@ -172,7 +172,8 @@ export async function understand(ctx, { question, chosenIds = [] }, earlier) {
   // "Ask about this" sends a client's name, which may read as anything: "Sales", "Open".
   const client = chosenIds.length === 1 && (await nameFinder(ctx).withId(chosenIds[0]));
   if (client?.kind === 'client' && client.name === question) return { intent: 'brief', client, clues: [] };
-  const read = (text) => readQuestion(ctx, text, lastPeriodOf(earlier));
+  const read = async (text) =>
+    Promise.all((await readQuestion(ctx, text, lastPeriodOf(earlier))).map((clues) => withRanked(ctx, clues)));
   const readings = await read(question);
   const picked = earlier?.choice && chosenIds.length === 0 && pickedBy(question, readings[0], earlier.choice);
   if (picked && !has(readings[0], 'noun verb is')) return withSettledNames(picked, { ...setting, earlier: settled });
@@ -181,7 +182,7 @@ export async function understand(ctx, { question, chosenIds = [] }, earlier) {
   if (resumed && isUnderstood(resumed) && resumed.intent !== 'write') return resumed;
   const entire = await bestOf(ctx, readings, setting);
   const rest = !['write', 'guide'].includes(entire.intent) && (await withoutAside(ctx, question, readings[0]));
-  const asEntire = () => (isUnderstood(entire) ? entire : withNearest(entire, readings[0], setting));
+  const asEntire = () => (isUnderstood(entire) ? entire : withNearest(entire, readings[0], setting, read));
   if (!rest) return asEntire();
   // What is left must stand by itself, or it would lean on the remark that was dropped.
   const naming = (clues) =>

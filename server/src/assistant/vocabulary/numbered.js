@@ -14,7 +14,15 @@ export const SIGNS = {
   and: '&',
   hash: '#',
   'scale.1000': 'k',
-  'currency.D': '$, dollar(s), usd, cad, aud, dolares, buck(s)',
+  'currency.D': '$, dollar(s), dolares, buck(s)',
+  'currency.USD': 'usd, {us|u s|american} dollar(s), dolares {estadounidenses|americanos}, dollars {us|americains}',
+  'currency.CAD':
+    'cad, ca $, canadian [dollar|dollars], {kanadische|kanadischen} dollar, dolares canadienses, dollars canadiens',
+  'currency.AUD':
+    'aud, australian [dollar|dollars], {australische|australischen} dollar, dolares australianos, dollars australiens',
+  ...Object.fromEntries(
+    'NZD SEK NOK DKK PLN CZK HUF CNY HKD SGD ZAR BRL AED'.split(' ').map((it) => [`currency.${it}`, it]),
+  ),
   'currency.EUR': '€, euro(s), eur',
   'currency.GBP': '£, pound(s), gbp, quid',
   'currency.JPY': '¥, yen, jpy',

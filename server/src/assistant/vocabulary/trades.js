@@ -1,3 +1,14 @@
+// Other words for the usual categories of expenses, by how they start.
+export const COSTS = {
+  fuel: 'petrol, gasol, vehicle, benzin, sprit, kraftstoff, tanken, combustible, carburant, essence',
+  marketing: 'advert, ads, werbung, publicid, publicit',
+  rent: 'miete, alquiler, loyer',
+  travel: 'reise, viaje, deplacement, voyage',
+  equipment: 'werkzeug, herramienta, outil, equipo, equipement',
+  insurance: 'versicherung, seguro, assurance',
+  wages: 'salar, payroll, lohn, gehalt, sueldo, nomina, salaire',
+};
+
 // Words for a trade in all four languages, and how the words in such a firm's name start. Each row is one trade.
 export const TRADES = [
   'bake, back, boulang, panad, patiss, konditor, pastel',

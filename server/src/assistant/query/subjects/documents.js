@@ -136,8 +136,12 @@ const PAID_IN_BASE = sql`(case when "creditedAmount" = 0 or total = balance then
 const dueBefore = (date) =>
   sql`(case when "baseBalance" > ${notYetDue(date)} then "baseBalance" - ${notYetDue(date)} else 0 end)`;
 
+const NEXT_INSTALMENT = sql`("baseBalance" - (select "baseLater" from instalments
+  where instalments."documentId" = documents.id and instalments."dueDate" = documents."dueDate"))`;
+
 // What is overdue, or due in a period, leaves out the instalments that fall outside it.
-function balanceAskedAbout(ctx, { states = [], periods = [], inOwnCurrency: isOwn } = {}) {
+function balanceAskedAbout(ctx, { states = [], periods = [], order, limit, inOwnCurrency: isOwn } = {}) {
+  if (states.includes('split') && limit && order?.by === 'due') return NEXT_INSTALMENT;
   const { from, to } = periods.find(({ date }) => date === 'due') ?? {};
   const [before] = [states.includes('overdue') && ctx.today, to && addDays(to, 1)].filter(Boolean).sort();
   const all = sql.ref(isOwn ? 'balance' : 'baseBalance');
@@ -177,12 +181,12 @@ const invoicesOf = (type, area) =>
         (ctx) => sql`coalesce("paidOn", ${ctx.today}) > "dueDate" and ("paidOn" is not null or balance > 0)`,
       ),
       deposit: state(sql`"isDeposit"`),
-      split: state(sql`"hasInstalments"`),
+      split: owed(sql`${IS_UNPAID} and "hasInstalments"`, { within: 'unpaid' }),
       viewed: VIEWED,
     },
     means: {
       ...{ open: 'unpaid', pending: 'unpaid', due: 'unpaid', active: 'unpaid', '!paid': 'unpaid' },
-      ...{ expired: 'overdue', closed: 'paid', done: 'paid', '!overdue': 'notDue', '!due': 'notDue', '!sent': 'draft' },
+      ...{ expired: 'overdue', closed: 'paid', done: '', '!overdue': 'notDue', '!due': 'notDue', '!sent': 'draft' },
       '!paidOnTime': 'paidLate',
     },
     listed: ['unpaid', 'overdue', 'paid', 'partiallyPaid', 'sent'],
@@ -191,9 +195,17 @@ const invoicesOf = (type, area) =>
 const awaiting = (ctx) => sql`status = 'sent' and "dueDate" >= ${ctx.today}`;
 const BY_EXPIRY = { family: 'status', alone: true, order: { by: 'expires', direction: 'asc' } };
 
+const FIRST_INVOICED_ON = sql`(select min("issueDate") from documents as invoice
+  where invoice."proposalId" = documents.id and invoice.type = 'salesInvoice' and invoice.status not in ('draft', 'void'))`;
+
 const proposals = documentsOf('proposal', 'proposals', {
   measures: {
     winRate: percent(sql`case when status = 'accepted' then 100 else 0 end`, { averaged: true, state: 'decided' }),
+    daysToInvoice: duration('days', dayOfInstant('answeredAt'), FIRST_INVOICED_ON, {
+      state: 'billed',
+      areas: ['invoices'],
+      cues: 'noun.invoices verb.invoice is.toInvoice is.invoiced',
+    }),
     daysToAnswer: duration('days', 'issueDate', dayOfInstant('answeredAt'), {
       state: 'answered',
       cues: 'is.accepted is.declined is.won is.handled verb.reply',
@@ -212,6 +224,7 @@ const proposals = documentsOf('proposal', 'proposals', {
     // As in `winRateOf`, expiry decides too.
     decided: state((ctx) => sql`not (${awaiting(ctx)})`),
     invoiced: state(IS_INVOICED, { areas: ['invoices'] }),
+    billed: state(sql`"answeredAt" is not null and ${FIRST_INVOICED_ON} is not null`, { areas: ['invoices'] }),
     toInvoice: state(sql`status = 'accepted' and not ${IS_INVOICED}`, { areas: ['invoices'], within: 'accepted' }),
     viewed: VIEWED,
   },

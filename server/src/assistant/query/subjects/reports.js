@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { formatDate } from '#domain/dates.js';
 import { formatDecimal } from '#domain/money.js';
 import { owedOn } from '#server/controllers/reports/index.js';
-import { clientRefs, day, details, lookUp, mentions, money, state } from './parts.js';
+import { clientRefs, day, details, lookUp, mentions, money, state, statesOf } from './parts.js';
+import { OTHER_MONEY } from '#domain/otherMoney.js';
 
 // What was owed at the end of a past day, as the ageing report works it out.
 const owedThen = (side, area) => ({
@@ -57,7 +58,28 @@ const bankLines = {
   },
 };
 
+const GOING_OUT = Object.keys(OTHER_MONEY).filter((kind) => OTHER_MONEY[kind] < 0);
+const SIGNED_BY_KIND = sql`(case when kind in (${sql.join(GOING_OUT.map(sql.lit))}) then -amount else amount end)`;
+
+// Drawings, loans and tax paid. Where kinds are mixed, what went out is negative.
+const otherMoney = {
+  areas: ['banking'],
+  from: (ctx) => ctx.db.selectFrom('otherMoney'),
+  measures: { amount: money((_ctx, { states = [] } = {}) => (states.length > 0 ? sql`amount` : SIGNED_BY_KIND)) },
+  dates: { paid: day('date') },
+  states: statesOf('kind', Object.keys(OTHER_MONEY)),
+  refs: { account: 'bankAccountId' },
+  row: {
+    columns: ['bankAccountId', 'kind', 'date', 'note'],
+    present: (ctx, { bankAccountId: id, kind, date, note }) => ({
+      ...{ type: 'bankAccount', id, label: ctx.t(`terms:ledger.${kind}`) },
+      detail: details(formatDate(date, ctx.language), note),
+    }),
+  },
+};
+
 export const REPORT_SUBJECTS = {
+  otherMoney,
   owedThen: owedThen('sales', 'invoices'),
   owingThen: owedThen('purchases', 'purchases'),
   salesTaxes: taxOf(['invoices'], ['sales']),

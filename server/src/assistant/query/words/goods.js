@@ -25,6 +25,7 @@ export const GOODS_WORDS = {
   ...onBothSides('sold', 'bought', traded),
   ...onBothSides('salesLines', 'purchaseLines', [
     named(`${TRADE}|verb.pay|of.price ~asks.oneLine ?${TRADE}|noun.invoices`),
+    named(`of.price ~asks.oneLine ~ask.average ?${TRADE}|verb.pay`, { measure: 'price' }),
     named('verb.sell|verb.buy ~asks.lastLine ?noun.items'),
   ]),
   returned: { side: 'sales', cues: [named('noun.returns ~asks.units ?verb.get')] },
@@ -34,6 +35,7 @@ export const GOODS_WORDS = {
       named(`~asks.catalogue ?${TRADED} ?noun.items`),
       hinted('~is.lowStock|is.outOfStock|is.negativeStock|is.inStock'),
       hinted('~of.price ~rank'),
+      guessed('~rank.most|rank.least ~which !noun|verb|who|is|period', { measure: 'qty' }),
     ],
   },
   stockLevels: {

@@ -8,13 +8,14 @@ const invoices = [
   named(`~group.age ?noun.invoices|noun.clients|noun.suppliers`, UNPAID),
   named(`noun.payments ~${OWING}|upcoming`),
   named(`${FIGURES} ~${PAY} ~asks.denied ?${TRADE}`),
-  named(`${TRADE}|${FIGURES} ${PAY} ~asks.partOfSales ~ask.sum !asks.denied`, { measure: 'paid' }),
+  named(`${TRADE}|${FIGURES} ${PAY} ~asks.partOfSales ~ask.sum !asks.denied`, { measure: 'paid', datedBy: 'issued' }),
   named('noun.invoices verb.pay ~yesNo ~name.client ~asks.oneInvoice !period|rank|ever|not|is|number', UNPAID),
   named('noun.payments verb.pay ~soft.fully ~name.client', UNPAID),
   implied('~verb.owe !of.tax'),
   implied(`${PAY} ~soft.fully ~${PARTIES} !asks.denied`, { ...UNPAID, without: true }),
-  implied(`${PAY} ~asks.expected`, { ...UNPAID, dueOnly: true }),
+  implied(`${PAY} ~asks.expected`, { ...UNPAID, datedBy: 'due' }),
   implied(`${PAY} ~yesNo ~name.client !period|days|rank|ever`, UNPAID),
+  implied(`~is.due ${PAY} ~side.purchases`, UNPAID),
   implied(`~${PAY} ~asks.denied|${OWING}`),
   implied('~of.daysOverdue'),
   implied(`~of.balance ~${PARTIES}|name.client|rank !noun.accounts`),
@@ -31,17 +32,22 @@ const invoices = [
 const earned = [
   named(`${FIGURES} ?${TRADE}|verb.get`),
   named(`noun.invoices ~soft.orFigure ?${TRADE}|${FIGURES} !rank|ask.average|ask.count|is|threshold`),
-  named(`~of.tax ?${TRADE}|${FIGURES}|${PAY}|verb.get !noun.invoices|asks.netTax`),
+  named(`~of.tax ?${TRADE}|${FIGURES}|${PAY}|verb.get !noun.invoices|asks.netTax|asks.taxPaid`),
+  named(`~of.tax ~asks.taxPaid ?${PAY}`),
+  implied('of.cost ~name.costs'),
   implied(`${TRADE} ?${TRADE}`),
   hinted(`~is.inactive ~${PARTIES}`),
   hinted(`~rank.best|rank.biggest|rank.most|rank.smallest ~${PARTIES}`),
   hinted('~name.client of.worth'),
   hinted('~rank.best|rank.worst|rank.biggest ~unit'),
   hinted('~soft.compared'),
-  guessed(`~${PARTIES}|name.client|period|money`),
+  hinted('~name.costs ~period|tense.past'),
+
+  guessed(`~${PARTIES}|name.client|name.costs|period|money`),
 ];
 
 const cash = [
+  named('verb.spend|noun.expenses ~is.card|is.cheque|is.cash|is.bank|is.bankDebit|is.paypal'),
   named(`${PAY} ${FIGURES} !asks.denied|asks.partOfSales`),
   named(`${PAY} noun.invoices ~asks.cashOnInvoices`),
   named(`noun.payments ~ask.sum ?${PAY}|verb.get|verb.earn|verb.issue !ask.count|ask.average|rank|threshold|${OWING}`),
@@ -80,6 +86,12 @@ export const MONEY_WORDS = {
       guessed(`~of.tax ?${TRADE}|${PAY}`),
     ],
   },
+  otherMoney: {
+    cues: [
+      named(`~is.drawings|is.taxPaid|is.loanRepaid|is.loanReceived ?${PAY}|verb.get|of.tax`),
+      named(`of.tax ~asks.taxPaid ?${PAY}`, { states: ['taxPaid'] }),
+    ],
+  },
   bankLines: {
     cues: [named('noun.bankLines ?noun.accounts'), implied('~is.unexplained ?noun.accounts|noun.payments')],
   },
@@ -100,7 +112,7 @@ export const MONEY_WORDS = {
     ],
   },
   documents: { cues: [named('noun.documents'), hinted('~is.draft')] },
-  profit: { cues: [named(`noun.profit ?${TRADE}|verb.get`), guessed('verb.earn')] },
+  profit: { cues: [named(`noun.profit ?${TRADE}|verb.get`), guessed('verb.earn|of.net')] },
   cashFlow: { cues: [named('noun.cashFlow ?verb.earn|verb.get')] },
   refunds: { side: 'sales', cues: [named('noun.refunds')] },
   writeOffs: { side: 'sales', cues: [named('noun.writeOffs'), named('noun.writeOffs noun.invoices !ask.count')] },

@@ -3,7 +3,7 @@ const WIR = '{ich|wir}';
 
 // How owners put things in conversation, beyond the names that the app gives them.
 export const spoken = {
-  filler: `sag mal, zeig mal, kurz, nochmal, noch mal, eben, halt, ja, ok, okay, gut, danach, dann, bisschen, denn so, wohl,
+  filler: `um, sag mal, zeig mal, kurz, nochmal, noch mal, eben, halt, ja, ok, okay, gut, danach, dann, bisschen, denn so, wohl,
     {lag|lagen|stand|standen}, {kannst du|konnen sie} [mir] [bitte|mal] {sagen|zeigen|nennen|auflisten|geben}, bitte mal,
     mochte, wurde gern, {steht|stehen} drin, drin, drauf, ubrig, verschieden${E}, ganz${E}, einzeln${E}, komplett${E},
     irgendwelche, irgendein${E}, irgendwas, tatsachlich, wirklich, circa, ca, rund, her, hin, gewesen, firma, bei uns, hier,
@@ -27,6 +27,9 @@ export const spoken = {
   'is.foreign': `fremdwahrung(en), {ander|fremd}${E} wahrung(en)`,
   'is.split': '[in] rate(n), ratenzahlung(en)',
   no: 'nichts mehr',
+  'is.drawings': '[privat]entnahme(n), entnommen',
+  'is.taxPaid': 'steuerzahlung(en), ans finanzamt {gezahlt|bezahlt|uberwiesen}, abgefuhrt',
+  'soft.afresh': '{andere|neue} frage, {anderes|neues} thema, {etwas|was} anderes',
   'not recently': '[schon] {lange|langer} nicht [mehr]',
   asOf: '{zum|am|per} ende [des|von], stichtag',
   'soft.everyone': 'uber alle kunden, aller kunden, von allen kunden',
