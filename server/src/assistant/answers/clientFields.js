@@ -17,8 +17,6 @@ const FIELDS = {
   added: (ctx, { createdAt }) => say(ctx, 'on.added', { date: dayOf(ctx, createdAt) }),
 };
 
-export const CLIENT_FIELDS = [...Object.keys(FIELDS), 'email', 'phone', 'address', 'taxNumber'];
-
 // What a client's record says under one heading. With none, how to reach them.
 export const fieldOf = async (ctx, client, field = 'reach') =>
   FIELDS[field] ? FIELDS[field](ctx, client) : client[field];

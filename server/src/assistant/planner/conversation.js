@@ -113,6 +113,7 @@ function keepsClient(list, [alone], { isRelated, isOfThose, isAfterBrief }) {
 // Likewise for the last period.
 function keepsPeriod(list, [alone], { isRelated, isSentence }) {
   const { isFigure } = SUBJECTS[alone.subject];
+  if (SUBJECTS[alone.subject].lists && !has(list, 'is.new')) return false;
   if (has(list, 'tense.past soft.among')) return isRelated || isFigure || undefined;
   if (has(list, 'rank ask.average is.new')) return has(list, OURS) ? false : undefined;
   if (!isFigure && !has(list, 'of.tax')) return false;
@@ -202,7 +203,15 @@ export function inConversation(spoken, setting, context) {
   const isBare = !has(list, 'name soft.afresh') && !isFirmWide && (!hasTopic || picksAmong);
   const isSpoken = isSentence || !has(list, 'is of noun') || has(list, 'per by');
   if (isBare && isSpoken && changed.plans && (isRelated || !has(list, 'noun'))) return offering(changed, alone);
-  return has(list, 'ever soft.afresh')
+  // A few keywords are a search of their own, unless they pick one record or name only a figure.
+  const picks = has(list, 'rank') && (last.limit || list.some((it) => it.singular && is(it, 'noun')));
+  const isSearch =
+    !isSentence &&
+    !setting.question.includes('?') &&
+    last.subject &&
+    !picks &&
+    (has(list, 'per by is rank') || !has(list, FIGURE_NOUNS));
+  return isSearch || has(list, 'ever soft.afresh')
     ? offering(alone, within())
     : asWhole(list, readings, { isRelated, isSentence, isOfThose, isAfterBrief: !last.subject });
 }

@@ -3,10 +3,11 @@ import { flawOf, planOf } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { fold } from '#domain/text.js';
 import { recordsNamed } from './names.js';
-import { CLIENT_FIELDS } from '../answers/clientFields.js';
+
 import { is } from './clues.js';
 import { readQuestion } from './read.js';
 
+const CLIENT_FIELDS = 'contact people terms owner added email phone address taxNumber'.split(' ');
 const DOCUMENT_FIGURES = ['balance', 'paidAmount', 'taxTotal', 'subtotal'];
 
 // Names the part of a plan that cannot be run.

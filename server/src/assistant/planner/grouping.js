@@ -87,11 +87,7 @@ function asksWhoDidIt(clues, who, subject) {
     /^(whom|we[mn])$/i.test(who.typed);
   if (!subject.documentType && !subject.isFigure)
     return 'contact' in subject.states && is(verb, 'verb.add verb.earn verb.issue');
-  return (
-    subject.words.side !== 'purchases' &&
-    !isObject &&
-    (is(verb, 'verb.add verb.sell') || (is(verb, 'verb.issue') && verb.first === who.last + 1))
-  );
+  return subject.words.side !== 'purchases' && !isObject && is(verb, 'verb.add verb.sell verb.issue');
 }
 
 export function readGroup(clues, plan, subject, side) {

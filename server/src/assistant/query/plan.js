@@ -67,6 +67,7 @@ export function flawOf(plan) {
     measure: plan.measure
       ? has('measures')(plan.measure)
       : plan.ask !== 'sum' && (plan.ask !== 'average' || plan.groupBy),
+    ask: plan.ask !== 'average' || !subject.isFigure || plan.groupBy,
     states: [...plan.states, ...plan.notStates].every(has('states')),
     refs: plan.refs.every(({ kind }) => has('refs')(kind)),
     periods: plan.periods.every(

@@ -1,5 +1,3 @@
-const WE = '{we|i}';
-
 // Durations, colleagues, currencies, instalments and the owner's own money.
 export const further = {
   howLong: `how {long|many days}, how many hours [does|did] it {take|takes}, time {to|from|between|taken|it takes}, days {from|between},

@@ -2,7 +2,7 @@ const WE = '{we|i}';
 
 // How owners put things in conversation, beyond the names that the app gives them.
 export const spoken = {
-  filler: `double check [for me], {sanity|quick|just to} check, just to {confirm|be sure|be clear}, on top of that, at a guess, give or take, for the record,
+  filler: `on {the|our|my} books, double check [for me], {sanity|quick|just to} check, just to {confirm|be sure|be clear}, on top of that, at a guess, give or take, for the record,
     to be honest, tbh, fyi, actually though, though, obviously, seriously, frankly, truly, apparently, supposedly, potentially, presumably, definitely, probably,
     physically, properly, genuinely, purely, merely, essentially, effectively, ultimately, finally, lastly, firstly, secondly, meanwhile, additionally, besides that,
     {one|last} more [thing|question], while {i m|im|you re|we re} {here|at it}, hang on, hold on, oops, ugh, argh, oof, wow, yikes, ouch, blimey, phew, geez, christ,
