@@ -1,16 +1,19 @@
 import { memoize } from '#domain/memoize.js';
 import { offload } from '../workers/pool.js';
+import { limitPerWorkspace } from '../workers/turns.js';
 import { kyselyOver } from './sqliteKysely.js';
 
 const WORKER = new URL('longReadWorker.js', import.meta.url);
 
 // Reading on this thread and in workers. A workspace can be frozen: its readers go on seeing the moment before.
 export function sqliteReaders(file, { run }) {
-  const workers = offload(WORKER, { workerData: { file } });
+  // One workspace never has all the threads.
+  const [workers, inTurn] = [offload(WORKER, { workerData: { file }, threads: 3 }), limitPerWorkspace(2)];
   const [frozen, underWay] = [new Map(), new Set()];
 
   function inWorker(workspaceId, sql, parameters) {
-    const read = { workspaceId, answer: (frozen.get(workspaceId) ?? workers)({ sql, parameters }) };
+    const pool = frozen.get(workspaceId) ?? workers;
+    const read = { workspaceId, answer: inTurn(workspaceId, () => pool({ sql, parameters })) };
     underWay.add(read);
     return read.answer.finally(() => underWay.delete(read));
   }

@@ -9,7 +9,7 @@ const [MOST_FOR_SHORT, COST_OF_SLOW] = [20_000, 50];
 
 const resourceLimits = (maxOldGenerationSizeMb) => ({ maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb });
 
-// One thread keeps up with hundreds of short PDFs a second. Long ones have their own, so that no short one waits for them.
+// One thread keeps up with hundreds of short PDFs a second. Long ones have two others, of which a workspace gets one.
 const [printShort, shortTurn] = [
   offload(RENDERER, {
     threads: 1,
@@ -19,7 +19,7 @@ const [printShort, shortTurn] = [
   }),
   takingTurns(3),
 ];
-const [printLong, longTurn] = [offload(RENDERER, { threads: 1, resourceLimits: resourceLimits(512) }), takingTurns()];
+const [printLong, longTurn] = [offload(RENDERER, { threads: 2, resourceLimits: resourceLimits(512) }), takingTurns()];
 
 function sizeOf(content) {
   const text = JSON.stringify(content);

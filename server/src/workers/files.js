@@ -1,5 +1,6 @@
 import { Refusal, tooLarge } from '../errors.js';
 import { offload } from './pool.js';
+import { takingTurns } from './turns.js';
 
 // Has a worker read an uploaded file. The worker's default export is made by `readingFiles`.
 export function offloadReading(fileUrl) {
@@ -11,6 +12,12 @@ export function offloadReading(fileUrl) {
     if (refusal) throw new Refusal(refusal.status, refusal.key, refusal);
     return file;
   };
+}
+
+// The same as (ctx, task), one file of a workspace at a time.
+export function readingInTurns(fileUrl) {
+  const [read, inTurn] = [offloadReading(fileUrl), takingTurns()];
+  return (ctx, task) => inTurn(ctx, () => read(task));
 }
 
 export const readingFiles =

@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { writeAudit } from '#server/pipeline/audit.js';
 import { Refusal } from '#server/errors.js';
 import { forRows } from '#server/formats/slices.js';
-import { fileNameOf, offloadReading } from '#server/workers/files.js';
+import { fileNameOf, readingInTurns } from '#server/workers/files.js';
 import { savedTaxes } from '../workspace/index.js';
 import { Report } from './report.js';
 import { STORES } from './stores/index.js';
@@ -10,7 +10,7 @@ import { STORES } from './stores/index.js';
 const PROGRESS_EVERY_MS = 150;
 const FEW_BATCHES = 5;
 
-const readInWorker = offloadReading(new URL('readWorker.js', import.meta.url));
+const readInWorker = readingInTurns(new URL('readWorker.js', import.meta.url));
 
 async function readUpload(ctx, kind, options) {
   const [{ language, today }, { currency, pricesIncludeTax }] = [ctx, ctx.workspace];
@@ -23,7 +23,7 @@ async function readUpload(ctx, kind, options) {
     pricesIncludeTax,
     taxes: await savedTaxes(ctx),
   };
-  return readInWorker({ ...task, options });
+  return readInWorker(ctx, { ...task, options });
 }
 
 // On SQLite nothing in an import ever waits, so it has to make way for other calls itself.

@@ -4,7 +4,7 @@ import { newId } from '#server/db/scope.js';
 import { Refusal } from '#server/errors.js';
 import { forRows, inTurns } from '#server/formats/slices.js';
 import { payerKeyOf } from '#server/matching/index.js';
-import { fileNameOf, offloadReading } from '#server/workers/files.js';
+import { fileNameOf, readingInTurns } from '#server/workers/files.js';
 import { findActive } from '../../workspace/index.js';
 import { noteSureMatches } from '../lines/suggestions.js';
 import { chooseStatements, plainNumber } from './choose.js';
@@ -15,12 +15,13 @@ const PREVIEWED = 20;
 // Starting a worker takes longer than reading a file of this size.
 const SMALL_FILE_BYTES = 200_000;
 
-const readInWorker = offloadReading(new URL('readWorker.js', import.meta.url));
+const readInWorker = readingInTurns(new URL('readWorker.js', import.meta.url));
 
-async function readUpload({ request, language, workspace }, options) {
+async function readUpload(ctx, options) {
+  const { request, language, workspace } = ctx;
   const task = { ...options, bytes: request.file.buffer, language, currency: workspace.currency };
   const isSmall = task.bytes.length <= SMALL_FILE_BYTES && task.bytes.toString('latin1', 0, 2) !== 'PK';
-  return isSmall ? (await import('./readWorker.js')).readStatementFile(task) : readInWorker(task);
+  return isSmall ? (await import('./readWorker.js')).readStatementFile(task) : readInWorker(ctx, task);
 }
 
 const latestClosing = (statements) =>
