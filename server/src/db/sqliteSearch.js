@@ -26,7 +26,7 @@ async function isIndexed(run, table) {
 }
 
 // The ids of the rows that can match, as JSON, or null when the index does not narrow the search.
-async function candidateRows(run, { table, words }) {
+async function rowsHolding(run, table, words) {
   const trigrams = words.flatMap(trigramsOf).map((it) => `"${it.replaceAll('"', '""')}"`);
   if (trigrams.length === 0 || !(await isIndexed(run, table))) return null;
   const {
@@ -38,6 +38,12 @@ async function candidateRows(run, { table, words }) {
     [trigrams.join(' ')],
   );
   return found.count >= MOST_CANDIDATES ? null : found.ids;
+}
+
+// A serial is tried alone first: the prefix before it is in every row, and costs a walk through the whole index.
+async function candidateRows(run, { table, words }) {
+  const serials = words.join(' ').match(/\d{4,}/g) ?? [];
+  return (await rowsHolding(run, table, serials)) ?? rowsHolding(run, table, words);
 }
 
 // SQLite's planner cannot tell a rare word from a common one. So a search is two steps: its index is asked first,
@@ -56,7 +62,11 @@ export async function runSearch(run, { sql, parameters, searches }) {
 
 // A table that a migration has rebuilt has lost its triggers, and is indexed afresh.
 export const isKeptIndexed = (db, table) =>
-  db.selectFrom('sqlite_schema').select('name').where('name', '=', `${indexOf(table)}_added`).executeTakeFirst();
+  db
+    .selectFrom('sqlite_schema')
+    .select('name')
+    .where('name', '=', `${indexOf(table)}_added`)
+    .executeTakeFirst();
 
 export function sqliteIndexFor(table) {
   const index = indexOf(table);
