@@ -19,23 +19,18 @@ const LAYERS = [
   ['notifications'],
 ];
 
-const folderOf = (module) => `./server/src/controllers/${module}`;
+const CONTROLLERS = './server/src/controllers';
 
-const moduleZones = LAYERS.flatMap((layer, depth) =>
-  layer.flatMap((module) =>
-    LAYERS.flatMap((others, otherDepth) =>
-      others
-        .filter((other) => other !== module)
-        .map((other) => ({
-          target: folderOf(module),
-          from: folderOf(other),
-          // The top layer may share its figures and reports, as long as that makes no cycle.
-          except: otherDepth > depth || (depth === 0 && otherDepth === 0) ? ['./index.js'] : [],
-          message: 'Import only from a lower module, through its index.js.',
-        })),
-    ),
-  ),
-);
+const moduleZones = LAYERS.flatMap((layer, depth) => {
+  // The top layer may share its figures and reports, as long as that makes no cycle.
+  const faces = LAYERS.slice(depth === 0 ? 0 : depth + 1).flatMap((lower) => lower.map((it) => `./${it}/index.js`));
+  return layer.map((module) => ({
+    target: `${CONTROLLERS}/${module}`,
+    from: CONTROLLERS,
+    except: [`./${module}`, ...faces],
+    message: 'Import only from a lower module, through its index.js.',
+  }));
+});
 
 const lowZone = (folder, except) => ({
   target: `./server/src/${folder}`,
