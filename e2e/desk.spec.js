@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { filesOfZip } from '../server/test/support/files.js';
 import { addClient, addDraft, addIssued, line } from '../server/test/support/records.js';
 import { importStatement, statementOf } from '../server/test/support/statements.js';
 import { sheet, shown } from './support/controls.js';
@@ -99,6 +101,19 @@ test('a table keeps its order, filters and open record in the address, and works
   await expect(first).toHaveAttribute('href', /^\/documents\//);
   await expectAccessible(page);
 
+  const more = button(page.getByRole('complementary'), 'More actions');
+  const [menu, items] = [page.getByRole('menu'), page.getByRole('menuitem')];
+  await more.press('Enter');
+  await expect(items.first()).toBeFocused();
+  await page.keyboard.press('ArrowUp');
+  await expect(items.last()).toBeFocused();
+  const [opener, opened] = [await more.boundingBox(), await menu.boundingBox()];
+  expect(Math.abs(opened.x + opened.width - opener.x - opener.width)).toBeLessThan(4);
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await expect(menu).toBeHidden();
+  await expect(more).toBeFocused();
+
   await page.keyboard.press('Escape');
   await forAll('Record as paid');
   expect((await api.get('/dashboard')).unpaidTotal).toBe(0);
@@ -141,4 +156,37 @@ test("Home's rows do their work, and clients are tagged and archived together", 
     await button(sheet(page), 'Done').click();
   }
   expect(await api.get(`/clients/${late.id}`)).toMatchObject({ tags: ['old', 'trade'], archived: true });
+});
+
+test('on a phone, held rows are downloaded and reminded, and a lost answer sends no second mail', async ({
+  page,
+  api,
+  inbox,
+}) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  const clients = [];
+  for (const name of ['heard', 'unheard']) clients.push(await addClient(api, { name, email: `${name}@phone.example` }));
+  for (const { id } of clients) await addOverdue(api, id);
+  async function act(name) {
+    await button(page.getByRole('toolbar'), 'Actions').click();
+    await button(sheet(page), name).click();
+  }
+  async function remind(outcome) {
+    await act('Remind');
+    await button(sheet(page), 'Remind').click();
+    await expect(shown(page, outcome)).toBeVisible();
+    await button(sheet(page), 'Done').click();
+  }
+  await page.goto('/documents?type=salesInvoice');
+  await button(page, /^heard/).click({ delay: 700 });
+  await page.getByRole('checkbox', { name: /^unheard/ }).click();
+
+  const [download] = await Promise.all([page.waitForEvent('download'), act('Download PDFs')]);
+  expect(Object.keys(filesOfZip(await readFile(await download.path())))).toEqual(['INV-0002.pdf', 'INV-0001.pdf']);
+
+  const lose = (route) => route.fetch().then(() => route.abort());
+  await page.route(`**/api/clients/${clients[1].id}/reminders`, lose, { times: 2 });
+  await remind(/this may have been done/);
+  await remind('1 of 1 done');
+  await expect.poll(() => clients.map(({ email }) => inbox.to(email).length)).toEqual([1, 1]);
 });

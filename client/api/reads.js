@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useOnline } from '@/store/connection';
 import { marksIn, noteDependencies } from './freshness';
@@ -10,6 +10,8 @@ const SEARCH_KEPT_FOR = 60_000;
 
 const withoutBlanks = (params = {}) =>
   Object.fromEntries(Object.entries(params).filter(([, value]) => ![undefined, null, ''].includes(value)));
+
+const filtersOf = (params) => hashKey([withoutBlanks({ ...params, sort: null, direction: null })]);
 
 // Answers are saved for offline reading, searches aside.
 function describe(kind, url, allParams, { enabled = true, save = true, ...options } = {}) {
@@ -37,8 +39,11 @@ export function usePagedList(url, params, options) {
   const query = useInfiniteQuery({
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    // Rows stay in place while the next search is on its way.
-    placeholderData: (previous, before) => (before?.queryKey[0] === url && params?.q ? previous : undefined),
+    // Rows stay in place while the next search or order is on its way.
+    placeholderData: (previous, before) =>
+      before?.queryKey[0] === url && (params?.q || filtersOf(before.queryKey[1]) === filtersOf(params))
+        ? previous
+        : undefined,
     ...describe('list', url, params, options),
   });
   const isHidden = isWithdrawn(query.error) || (query.isPlaceholderData && query.isPaused);

@@ -18,7 +18,8 @@ export const [post, patch, put, del] = ['post', 'patch', 'put', 'delete'].map(ca
 // A PATCH of the record that has an `id`, and a POST of one that has none.
 export const save = (url, { id, ...data }) => (id ? patch(`${url}/${id}`, data) : post(url, data));
 
-const mayHaveRun = ({ status, code }) => (!status || status >= 500) && code !== 'offline' && code !== 'maintenance';
+export const mayHaveRun = ({ status, code }) =>
+  (!status || status >= 500) && code !== 'offline' && code !== 'maintenance';
 
 async function perform(config, key, { refresh = true, warn = true, onSuccess }) {
   if (!useConnection.getState().online) throw new ApiError({ code: 'offline' });
@@ -37,17 +38,20 @@ async function perform(config, key, { refresh = true, warn = true, onSuccess }) 
 // `describe` turns the arguments of `run` into post(…), patch(…), put(…) or del(…).
 export function useWrite(describe, options = {}) {
   const [running, setRunning] = useState(0);
-  const last = useRef(null);
+  const latest = useRef(new Map());
 
   function run(...input) {
     const config = describe(...input);
     const payload = JSON.stringify(config);
-    const repeated = last.current?.payload === payload ? last.current : null;
+    const target = `${config.method} ${config.url}`;
+    // A run over many rows keeps each row's own attempt, as it goes on past one whose answer was lost.
+    const slot = options.ofMany ? target : '';
+    const last = latest.current.get(slot);
+    const repeated = last?.payload === payload ? last : null;
     if (repeated && Date.now() < repeated.sharedUntil) return repeated.result;
 
     // After a lost answer the same key goes out again, so the server does the work once.
     const form = options.quiet ? null : currentSubmission();
-    const target = `${config.method} ${config.url}`;
     const earlierKey = form?.keyOf(target) ?? (repeated?.isInDoubt ? repeated.key : undefined);
     const attempt = { payload, key: earlierKey ?? randomId(), sharedUntil: Infinity };
     form?.sending(target, attempt.key);
@@ -60,7 +64,7 @@ export function useWrite(describe, options = {}) {
       // A form gets the first chance to show it, beside its fields.
       if (!options.quiet) setTimeout(() => showError(error));
     };
-    last.current = attempt;
+    latest.current.set(slot, attempt);
     setRunning((count) => count + 1);
     attempt.result = perform(config, attempt.key, options);
     attempt.result.then(succeed, fail).finally(() => setRunning((count) => count - 1));

@@ -11,9 +11,10 @@ export function useAddress() {
 }
 
 // What the table's headings have chosen, to pass on to the list's query.
-export function useSorting() {
+// A screen whose `columns` change names them, and then an order by any other is dropped.
+export function useSorting(columns) {
   const [{ sort, direction }] = useAddress();
-  return { sort, direction };
+  return !columns || columns.some(({ key }) => key === sort) ? { sort, direction } : {};
 }
 
 // For state that a screen keeps itself: it starts from the address, and the address then follows it.

@@ -21,6 +21,18 @@ export const watchKeys = (onKey) =>
 
 export const focusElement = (id) => document.getElementById(id)?.focus();
 
+export const pressElement = (id) => document.getElementById(id)?.click();
+
+let lastPress = { left: 0, right: 0, top: 0, bottom: 0 };
+watch('keydown', ({ key, target }) => ['Enter', ' '].includes(key) && (lastPress = target.getBoundingClientRect()));
+// A click that a key or a screen reader made has no pointer.
+watch('click', ({ detail, target, clientX: x, clientY: y }) => {
+  lastPress = detail ? { left: x, right: x, top: y, bottom: y } : target.getBoundingClientRect();
+});
+
+// The edges of the pointer, or of the button that was pressed without one.
+export const placeOfLastPress = () => lastPress;
+
 // `onText` gets what is pasted inside the element with this id, and answers true if it has used it.
 export const watchPaste = (id, onText) =>
   watch('paste', (event) => {

@@ -63,6 +63,9 @@ body .own-layer {
 .press {
   user-select: none;
 }
+body .menu {
+  box-shadow: 0 8px 28px rgb(var(--scrim) / 0.22);
+}
 /* A scrollbar would push the page off the centre that its header keeps. */
 @media (min-width: 760px) {
   #root div[tabindex='0']:not([role]) {

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useId } from 'react';
+import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { focusElement } from '@/platform/keys';
 import { useOnline } from '@/store';
-import { useKeptInAddress } from '../address';
+import { useKeptInAddress, useSorting } from '../address';
 import { Button, IconButton } from '../Button';
 import { useColumnStyle, useHasRoomBeside, useIsWide } from '../layout';
 import { Screen } from '../Screen';
@@ -16,8 +16,8 @@ import { useSelection } from './many/useSelection';
 import { PagedList } from './PagedList';
 import { RowContext } from '../rowContext';
 import { TableHead, TableTotals } from './table/TableEdges';
-import { columnsUnder } from './table/TableRow';
 import { useBeside } from './table/useBeside';
+import { useColumns } from './table/useColumns';
 import { useRowKeys } from './table/useRowKeys';
 
 const textOf = (option) => String(option.value || 'all');
@@ -31,6 +31,14 @@ function useFiltersInAddress({ search, pills }) {
   });
 }
 
+// Rows that arrive in another order are drawn afresh. Reused, they would keep the old one for Tab and screen readers.
+function useShownOrder({ isPlaceholderData }) {
+  const asked = Object.values(useSorting()).join();
+  const [shown, setShown] = useState(asked);
+  if (shown !== asked && !isPlaceholderData) setShown(asked);
+  return shown;
+}
+
 function CreateButton({ label, ...press }) {
   if (useIsWide()) return <Button small writes icon="add" title={label} className="ml-1" {...press} />;
   return <IconButton icon="add" variant="primary" writes label={label} {...press} />;
@@ -38,13 +46,15 @@ function CreateButton({ label, ...press }) {
 
 // Cards on a phone, and a table in a wide window. Its props are described in docs/developing/wide-windows.md.
 export function ListScreen({ title, subtitle, back, actions, footer, create, empty, children, ...rest }) {
-  const { columns: named, headings, sortedBy, beside, many, renderItem, search, ...list } = rest;
+  const { columns: named, sortedBy, rowButtons, beside, many, renderItem, search, ...list } = rest;
   const { t } = useTranslation();
   const [isWide, hasRoom, column, online] = [useIsWide(), useHasRoomBeside(), useColumnStyle(true), useOnline()];
   const [record, selection, searchId] = [useBeside(beside), useSelection(list.query), useId()];
   const { items = [] } = list.query;
+  const order = useShownOrder(list.query);
   const { listRef, restart, focusOf } = useRowKeys({
     items,
+    order,
     onMove: record.id && record.open,
     onTick: many && selection.toggle,
   });
@@ -55,8 +65,9 @@ export function ListScreen({ title, subtitle, back, actions, footer, create, emp
     Escape: selection.rows.length ? selection.clear : record.id && record.close,
   });
 
-  const columns = named ?? (headings && columnsUnder(headings, t));
-  const table = isWide && { sortedBy, columns: columns?.filter(({ minor }) => !minor || (hasRoom && !record.id)) };
+  const fitting = isWide ? named?.filter((it) => it && (!it.minor || (hasRoom && !record.id))) : undefined;
+  const columns = useColumns(fitting, list.query, Boolean(sortedBy));
+  const table = isWide && { sortedBy, columns, buttons: rowButtons };
   const hasColumns = Boolean(table.columns && items.length);
   const rowOf = (item, index) => ({
     item,
@@ -94,6 +105,7 @@ export function ListScreen({ title, subtitle, back, actions, footer, create, emp
         {...list}
         spread
         ref={listRef}
+        order={order}
         search={search && { ...search, id: searchId, onFocus: restart }}
         tableHead={hasColumns ? <TableHead table={table} tick={tickAll} /> : null}
         renderItem={(item, index) => <RowContext value={rowOf(item, index)}>{renderItem(item, index)}</RowContext>}

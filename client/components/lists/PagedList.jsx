@@ -47,6 +47,7 @@ export function PagedList({
   exportable = true,
   spread,
   tableHead,
+  order,
   ...props
 }) {
   const column = useColumnStyle(spread);
@@ -75,6 +76,7 @@ export function PagedList({
       ) : null}
       {tableHead && !header ? <View style={column}>{tableHead}</View> : null}
       <FlashList
+        key={order}
         data={query.items ?? NO_ITEMS}
         renderItem={({ item, index }) => renderItem(item, index)}
         keyExtractor={byId}

@@ -1,8 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { Platform, View } from 'react-native';
+import { placeOfLastPress } from '@/platform/keys';
+import { useIsWide } from '../layout';
 import { MenuRow } from '../Menu';
 import { useLayer, useLayers } from './layers';
+import { MenuPanel } from './MenuPanel';
 import { modalClosed } from './modalPause';
 import { Overlays } from './Overlays';
 import { SheetFrame } from './SheetFrame';
@@ -30,19 +33,26 @@ export function useSheet(startsOpen) {
   return { show, hide, value: shown?.value, props: { open: Boolean(shown), onClose: hide } };
 }
 
-// Each action takes the props of a MenuRow. Falsy entries are skipped.
+// Each action takes the props of a MenuRow. Falsy entries are skipped. In a wide browser window it is a menu.
 export function ActionSheet({ actions, children, ...sheet }) {
   async function choose(onPress) {
     sheet.onClose();
     await modalClosed();
     await onPress?.();
   }
+  const rows = actions.filter(Boolean).map((action) => ({ ...action, onPress: () => choose(action.onPress) }));
+  if (useIsWide() && placeOfLastPress)
+    return (
+      <Sheet {...sheet} Panel={MenuPanel} actions={rows}>
+        {children}
+      </Sheet>
+    );
   return (
     <Sheet {...sheet}>
       {children}
       <View className="gap-2">
-        {actions.filter(Boolean).map((action) => (
-          <MenuRow key={action.label} chevron={false} {...action} onPress={() => choose(action.onPress)} />
+        {rows.map((row) => (
+          <MenuRow key={row.label} chevron={false} {...row} />
         ))}
       </View>
     </Sheet>

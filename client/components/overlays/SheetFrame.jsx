@@ -7,7 +7,7 @@ import { SheetPanel } from './SheetPanel';
 // An iPhone would otherwise turn upright for every sheet.
 const ORIENTATIONS = ['portrait', 'landscape'];
 
-export function SheetFrame({ isCovered, above, ...panel }) {
+export function SheetFrame({ Panel = SheetPanel, isCovered, above, ...panel }) {
   const [visible, setVisible] = useState(!MODAL_PAUSE);
   useEffect(() => {
     const timer = setTimeout(() => setVisible(true), MODAL_PAUSE);
@@ -26,7 +26,7 @@ export function SheetFrame({ isCovered, above, ...panel }) {
       aria-hidden={isCovered}
     >
       <RowContext value={null}>
-        <SheetPanel {...panel} />
+        <Panel {...panel} />
       </RowContext>
       {above}
     </Modal>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { MenuGroup, MenuRow } from '@/components';
+import { Card, MenuRow, Text } from '@/components';
 import { useMe } from '@/store';
 import { useSwitchWorkspace } from './queries';
 
@@ -9,7 +9,9 @@ export function OtherWorkspaces() {
   const others = workspaces.filter(({ id }) => id !== workspace?.id);
   if (others.length === 0) return null;
   return (
-    <MenuGroup title={t('workspaces.switchTo')}>
+    // In a card, so that what follows does not seem to stand under its heading.
+    <Card role="group" aria-label={t('workspaces.switchTo')} className="gap-2 p-3">
+      <Text variant="group">{t('workspaces.switchTo')}</Text>
       {others.map(({ id, name, roleName }) => (
         <MenuRow
           key={id}
@@ -20,6 +22,6 @@ export function OtherWorkspaces() {
           onPress={() => move.run(id)}
         />
       ))}
-    </MenuGroup>
+    </Card>
   );
 }

@@ -15,11 +15,20 @@ import {
   QueryScreen,
   Text,
   useSheet,
+  useSorting,
 } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { useAccount, useDeleteAccount, useMovements, useSaveAccount } from './queries';
 import { StatementsRow } from './StatementsRow';
 import { AccountSheet, TransferSheet } from './sheets';
+
+const COLUMNS = [
+  { key: 'date', kind: 'date' },
+  { key: 'title', kind: 'name', heading: 'name' },
+  { key: 'subtitle', kind: 'text', heading: 'description' },
+  { key: 'badge', kind: 'badge', heading: null },
+  { key: 'amount', kind: 'money' },
+];
 
 function Movement({ movement: { kind, name, number, reference, documentId, paymentId, date, amount, isReversal } }) {
   const { t } = useTranslation('banking');
@@ -89,13 +98,14 @@ function Detail({ account }) {
       title={name}
       subtitle={archived ? t('archived') : undefined}
       back="/bank-accounts"
-      query={useMovements(id)}
+      query={useMovements(id, useSorting())}
       header={<Balance account={account} />}
       actions={
         actions.length ? <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} /> : null
       }
       empty={{ icon: 'swap-vertical-outline', title: t('noMovements'), message: t('noMovementsHelp') }}
-      headings={{ detail: 'date', title: 'name', subtitle: 'description', badge: null, figure: 'amount' }}
+      columns={COLUMNS}
+      sortedBy="date"
       renderItem={(movement) => <Movement movement={movement} />}
     >
       <ActionSheet {...menu.props} title={name} actions={actions.map((action) => ({ ...action, writes: true }))} />

@@ -1,8 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { confirm, IconButton, ListRow, ListScreen, useSearch, useSheet } from '@/components';
+import { confirm, IconButton, ListRow, ListScreen, useSearch, useSheet, useSorting } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { useDeleteTransfer, useTransfers } from './queries';
 import { TransferSheet } from './sheets';
+
+const COLUMNS = [
+  { key: 'date', kind: 'date' },
+  { key: 'fromAccountName', kind: 'name', heading: 'from' },
+  { key: 'toAccountName', kind: 'name', heading: 'to' },
+  { key: 'note', kind: 'text', flex: 3 },
+  { key: 'amount', kind: 'money', sums: true },
+];
 
 export function TransferListScreen() {
   const { t } = useTranslation('banking');
@@ -24,10 +32,13 @@ export function TransferListScreen() {
   return (
     <ListScreen
       title={t('transfers')}
-      query={useTransfers({ q })}
+      query={useTransfers({ q, ...useSorting() })}
       search={search}
       create={can('banking', 'create') && { label: t('newTransfer'), onPress: adding.show }}
       empty={{ icon: 'swap-horizontal-outline', title: t('noTransfers') }}
+      columns={COLUMNS}
+      sortedBy="date"
+      rowButtons={1}
       renderItem={(transfer) => (
         <ListRow
           title={transfer.fromAccountName}

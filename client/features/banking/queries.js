@@ -2,7 +2,7 @@ import { del, post, save, usePagedList, useRecord, useWrite } from '@/api';
 
 export const useAccounts = (filters) => usePagedList('/bank-accounts', filters);
 export const useAccount = (id) => useRecord(id && `/bank-accounts/${id}`);
-export const useMovements = (id) => usePagedList(`/bank-accounts/${id}/movements`);
+export const useMovements = (id, order) => usePagedList(`/bank-accounts/${id}/movements`, order);
 export const useStanding = (id) => useRecord(`/bank-accounts/${id}/standing`);
 export const useSaveAccount = () => useWrite((account) => save('/bank-accounts', account));
 export const useDeleteAccount = () => useWrite((id) => del(`/bank-accounts/${id}`));

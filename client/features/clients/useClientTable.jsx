@@ -33,7 +33,7 @@ export function useClientTable() {
   }
   const columns = [
     { key: 'name', label: t('order.name'), sorts: 'asc', flex: 2, strong: true, cell: (it) => it.name },
-    { key: 'email', label: t('field.email'), flex: 2, cell: (it) => it.email },
+    { key: 'email', label: t('field.email'), sorts: 'asc', flex: 2, cell: (it) => it.email },
     { key: 'phone', label: t('field.phone'), flex: 1.3, minor: true, cell: (it) => it.phone },
     { key: 'tags', label: t('field.tags'), flex: 1.4, minor: true, cell: (it) => it.tags.join(', ') },
     {
@@ -47,15 +47,14 @@ export function useClientTable() {
     can('invoices') && {
       key: 'balance',
       label: t('order.balance'),
-      sorts: 'desc',
-      align: 'right',
-      flex: 1.2,
+      kind: 'money',
+      sums: true,
       cell: (it) => (it.balance ? money(it.balance) : '–'),
     },
   ];
   const tag = { icon: 'pricetag-outline', label: t('action.addTags'), Form: TagSheet, each: addTags };
   return {
-    columns: columns.filter(Boolean),
+    columns,
     sortedBy: 'name',
     beside: ClientScreen,
     many: {

@@ -4,6 +4,11 @@ import { useCan } from '@/store';
 import { CategorySheet } from './CategoryField';
 import { useCategories, useDeleteCategory } from './queries';
 
+const COLUMNS = [
+  { key: 'name', kind: 'name' },
+  { key: 'badge', kind: 'badge', heading: null },
+];
+
 function CategoryRow({ category, onRename }) {
   const { t } = useTranslation('expenses');
   const [can, remove] = [useCan(), useDeleteCategory()];
@@ -41,6 +46,8 @@ export function CategoryListScreen() {
       query={useCategories()}
       exportable={false}
       create={can('purchases', 'create') && { label: t('categories.new'), onPress: sheet.show }}
+      columns={COLUMNS}
+      rowButtons={1}
       renderItem={(category) => <CategoryRow category={category} onRename={sheet.show} />}
     >
       <CategorySheet {...sheet.props} category={sheet.value} />

@@ -7,20 +7,20 @@ import { useChangeFollowUp } from './queries';
 
 const DELAYS = { tomorrow: 1, inThreeDays: 3, nextWeek: 7 };
 
-function When({ followUp: { dueDate, done, assigneeId, assigneeName } }) {
+function When({ followUp: { dueDate, done, assigneeId, assigneeName }, hideAssignee }) {
   const { t } = useTranslation('followUps');
   const [me, { date, today }] = [useMe(), useFormat()];
   const late = done ? -1 : daysBetween(dueDate, today());
   const when = late < 0 ? date(dueDate) : t(late === 0 ? 'today' : 'terms:daysOverdue', { count: late });
   return (
     <Text variant="caption" tone={late > 0 ? 'bad' : 'muted'}>
-      {[when, assigneeId !== me.id && assigneeName].filter(Boolean).join(' · ')}
+      {[when, !hideAssignee && assigneeId !== me.id && assigneeName].filter(Boolean).join(' · ')}
     </Text>
   );
 }
 
 // On the client's own page, the row neither names the client nor leads anywhere.
-export function FollowUpRow({ followUp, onClientPage }) {
+export function FollowUpRow({ followUp, onClientPage, hideAssignee }) {
   const { t } = useTranslation('followUps');
   const [me, can, { today }] = [useMe(), useCan(), useFormat()];
   const [change, menu] = [useChangeFollowUp(), useSheet()];
@@ -59,7 +59,7 @@ export function FollowUpRow({ followUp, onClientPage }) {
       <ListRow
         title={onClientPage ? why : clientName}
         subtitle={isBroken && !onClientPage ? `${why}: ${note}` : note}
-        detail={<When followUp={followUp} />}
+        detail={<When {...{ followUp, hideAssignee }} />}
         href={onClientPage ? undefined : `/clients/${clientId}`}
         trailing={mayChange ? buttons : null}
       />

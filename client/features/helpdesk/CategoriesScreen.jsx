@@ -1,8 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { categorySchema } from '#domain/schemas/helpdesk.js';
-import { confirm, FormSheet, IconButton, ListRow, ListScreen, TextField, useSearch, useSheet } from '@/components';
+import {
+  confirm,
+  FormSheet,
+  IconButton,
+  ListRow,
+  ListScreen,
+  TextField,
+  useSearch,
+  useSheet,
+  useSorting,
+} from '@/components';
 import { useCan } from '@/store';
 import { useCategories, useDeleteCategory, useSaveCategory } from './queries';
+
+const COLUMNS = [{ key: 'name', kind: 'name' }];
 
 export function CategorySheet({ category = { name: '' }, onSaved, ...sheet }) {
   const { t } = useTranslation('helpdesk');
@@ -29,7 +41,7 @@ export function CategoriesScreen() {
   const { t } = useTranslation('helpdesk');
   const [can, sheet, remove] = [useCan(), useSheet(), useDeleteCategory()];
   const { search, q } = useSearch();
-  const query = useCategories({ q });
+  const query = useCategories({ q, ...useSorting() });
   const askToDelete = ({ id, name }) =>
     confirm({
       title: t('deleteNamed', { name }),
@@ -44,6 +56,9 @@ export function CategoriesScreen() {
       title={t('categories')}
       create={can('helpdesk', 'create') && { label: t('newCategory'), onPress: sheet.show }}
       empty={{ icon: 'pricetags-outline', title: t('noCategories') }}
+      columns={COLUMNS}
+      sortedBy="name"
+      rowButtons={1}
       renderItem={(category) => (
         <ListRow
           icon="pricetag-outline"

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PRIORITIES } from '#domain/schemas/helpdesk.js';
-import { ActionSheet, ListScreen, PickerSheet, Pill, useAddress, useSearch, useSheet } from '@/components';
+import { ActionSheet, ListScreen, PickerSheet, Pill, useAddress, useSearch, useSheet, useSorting } from '@/components';
 import { useCan } from '@/store';
 import { priorityOptions, statusOptions, TicketRow } from './parts';
 import { useCategories, useTickets } from './queries';
@@ -14,6 +14,15 @@ const UNRESOLVED = 'unresolved';
 const FilterPill = ({ label, chosen, onPress }) => (
   <Pill label={chosen || label} selected={Boolean(chosen)} trailingIcon="chevron-down" onPress={onPress} />
 );
+
+const COLUMNS = [
+  { key: 'subject', kind: 'name', flex: 3 },
+  { key: 'clientName', kind: 'text', heading: 'client' },
+  { key: 'categoryName', kind: 'text', heading: 'category', flex: 1.4, minor: true },
+  { key: 'assigneeName', kind: 'text', heading: 'assignee', flex: 1.5, minor: true },
+  { key: 'updatedAt', kind: 'time', heading: 'changed', minor: true },
+  { key: 'priority', kind: 'badge', heading: 'status', sorts: 'desc', flex: 1.8 },
+];
 
 export function TicketListScreen() {
   const { t } = useTranslation('helpdesk');
@@ -34,6 +43,7 @@ export function TicketListScreen() {
         ...(status === UNRESOLVED ? { open: true } : { status }),
         priority,
         categoryId,
+        ...useSorting(),
       })}
       search={search}
       pills={{
@@ -60,7 +70,8 @@ export function TicketListScreen() {
       create={can('helpdesk', 'create') && { label: t('newTicket'), href: '/tickets/new' }}
       empty={{ icon: 'help-buoy-outline', title: t('noTickets') }}
       beside={TicketScreen}
-      headings={{ title: 'subject', subtitle: 'client', detail: 'changed', badge: 'status' }}
+      columns={COLUMNS}
+      sortedBy="priority"
       renderItem={(ticket) => <TicketRow ticket={ticket} href={`/tickets/${ticket.id}`} />}
     >
       <ActionSheet {...priorities.props} title={t('priority')} actions={priorityRows} />

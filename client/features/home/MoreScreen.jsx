@@ -45,8 +45,8 @@ export function MoreScreen() {
   return (
     <Screen title={t('tabs.more')}>
       <ProfileCard name={me.displayName || me.email} subtitle={about} />
-      <OtherWorkspaces />
       <MenuRow icon="settings-outline" label={t('settings.title')} href="/settings" />
+      <OtherWorkspaces />
       {Object.keys(GROUP_ICONS).map((name) => (
         <Group key={name} name={name} rows={rows.filter(({ group }) => group === name)} />
       ))}

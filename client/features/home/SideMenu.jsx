@@ -34,11 +34,13 @@ function Place({ place: { label, icon, person, useCount = useNoCount }, isCurren
   );
 }
 
-// A record's own screen keeps the place that it was reached from.
+// A screen that lies under no place, such as a document's, keeps the one that it was reached from.
 function useCurrentHref(places) {
   const [path, { type }] = [usePathname(), useGlobalSearchParams()];
   const [current, setCurrent] = useState(null);
-  const shown = places.find(({ href }) => href === path || href === `${path}?type=${type}`)?.href;
+  const shown = places.find(
+    ({ href }) => href === path || path.startsWith(`${href}/`) || href === `${path}?type=${type}`,
+  )?.href;
   if (shown && shown !== current) setCurrent(shown);
   return current;
 }

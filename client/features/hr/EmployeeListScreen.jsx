@@ -1,10 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListScreen, Pill, useSearch } from '@/components';
+import { ListScreen, Pill, useSearch, useSorting } from '@/components';
 import { useCan } from '@/store';
 import { useEmployees } from './queries';
 import { EmployeeRow } from './EmployeeRow';
 import { EmployeeScreen } from './EmployeeScreen';
+
+const COLUMNS = [
+  { key: 'name', kind: 'name' },
+  { key: 'jobTitle', kind: 'text', heading: 'job' },
+  { key: 'managerName', kind: 'text', heading: 'manager', minor: true },
+  { key: 'roleName', kind: 'text', heading: 'role', minor: true },
+];
 
 // The props that make a list of employees offer the first one.
 export function useAddEmployee() {
@@ -22,7 +29,7 @@ export function EmployeeListScreen() {
     <ListScreen
       {...useAddEmployee()}
       title={t('employees')}
-      query={useEmployees({ q })}
+      query={useEmployees({ q, ...useSorting() })}
       search={search}
       filters={
         <View className="flex-row flex-wrap gap-x-2">
@@ -31,7 +38,8 @@ export function EmployeeListScreen() {
         </View>
       }
       beside={EmployeeScreen}
-      headings={{ title: 'name', subtitle: 'job', detail: 'role' }}
+      columns={COLUMNS}
+      sortedBy="name"
       renderItem={(employee) => <EmployeeRow employee={employee} />}
     />
   );

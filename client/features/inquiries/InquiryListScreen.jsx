@@ -1,12 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, ListScreen, useSearch } from '@/components';
+import { IconButton, ListScreen, useSearch, useSorting } from '@/components';
 import { useCan, useMe } from '@/store';
 import { describeDuration } from './duration';
 import { InquiryRow } from './InquiryRow';
 import { useInquiries, useInquirySummary } from './queries';
 import { InquiryScreen } from './InquiryScreen';
+
+const COLUMNS = [
+  { key: 'subject', kind: 'name', flex: 3 },
+  { key: 'from', kind: 'text', part: 'subtitle' },
+  { key: 'createdAt', kind: 'time', heading: 'received', part: 'detail', flex: 2.4, minor: true },
+  { key: 'badge', kind: 'badge', heading: 'status' },
+];
 
 export function InquiryListScreen() {
   const { t } = useTranslation('inquiries');
@@ -28,14 +35,15 @@ export function InquiryListScreen() {
     <ListScreen
       title={t('title')}
       subtitle={typeof usual === 'number' ? t('usualReply', { time: describeDuration(usual, t) }) : null}
-      query={useInquiries({ q, ...views[view] })}
+      query={useInquiries({ q, ...views[view], ...useSorting() })}
       search={search}
       pills={{ label: t('clients:list.show'), options, value: view, onChange: setView }}
       actions={<IconButton icon="globe-outline" label={t('publicForm.title')} href="/inquiries/public-form" />}
       create={can('crm', 'create') && { label: t('add'), href: '/inquiries/new' }}
       empty={{ icon: 'chatbox-ellipses-outline', title: t('empty'), message: t('emptyHelp') }}
       beside={InquiryScreen}
-      headings={{ title: 'subject', subtitle: 'from', detail: 'received', badge: 'status' }}
+      columns={COLUMNS}
+      sortedBy="createdAt"
       renderItem={(inquiry) => <InquiryRow inquiry={inquiry} />}
     />
   );

@@ -1,10 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { apiKeySchema } from '#domain/schemas/integrations.js';
-import { confirm, FormSheet, IconButton, ListRow, ListScreen, TextField, useSheet } from '@/components';
+import { confirm, FormSheet, IconButton, ListRow, ListScreen, TextField, useSheet, useSorting } from '@/components';
 import { RoleField } from '@/features/settings/roles/RoleField';
 import { useCan, useFormat } from '@/store';
 import { useApiKeys, useCreateApiKey, useRevokeApiKey } from './queries';
 import { SecretSheet } from './SecretSheet';
+
+const COLUMNS = [
+  { key: 'name', kind: 'name' },
+  { key: 'roleName', kind: 'text', heading: 'role' },
+  { key: 'makerName', kind: 'text', heading: 'madeBy' },
+  { key: 'createdAt', kind: 'time', heading: 'created' },
+  { key: 'lastUsedAt', kind: 'time', heading: 'lastUsed' },
+];
 
 function KeyRow({ apiKey: { id, name, roleName, makerName, lastUsedAt } }) {
   const { t } = useTranslation('integrations');
@@ -37,10 +45,13 @@ export function ApiKeysScreen() {
   return (
     <ListScreen
       title={t('keys.title')}
-      query={useApiKeys()}
+      query={useApiKeys(useSorting())}
       exportable={false}
       create={can('settings', 'create') && { label: t('keys.new'), onPress: making.show }}
       empty={{ icon: 'key-outline', title: t('keys.empty'), message: t('keys.emptyHelp') }}
+      columns={COLUMNS}
+      sortedBy="createdAt"
+      rowButtons={1}
       renderItem={(apiKey) => <KeyRow apiKey={apiKey} />}
     >
       <FormSheet

@@ -7,7 +7,7 @@ export const useRevokeApiKey = () => useWrite((id) => del(`/api-keys/${id}`));
 // An address may hold its receiver's secret, so these stay off the device.
 const UNSAVED = { save: false };
 
-export const useWebhooks = () => usePagedList('/webhook-endpoints', {}, UNSAVED);
+export const useWebhooks = (order) => usePagedList('/webhook-endpoints', order, UNSAVED);
 export const useWebhook = (id) => useRecord(`/webhook-endpoints/${id}`, {}, UNSAVED);
 export const useSaveWebhook = () => useWrite((webhook) => save('/webhook-endpoints', webhook));
 export const useDeleteWebhook = () => useWrite((id) => del(`/webhook-endpoints/${id}`));

@@ -1,9 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { warehouseSchema } from '#domain/schemas/inventory.js';
-import { FormSheet, ListRow, ListScreen, TextField, useSearch, useSheet } from '@/components';
+import { FormSheet, ListRow, ListScreen, TextField, useSearch, useSheet, useSorting } from '@/components';
 import { useCan } from '@/store';
 import { useSaveWarehouse, useWarehouses } from './queries';
+
+const COLUMNS = [
+  { key: 'name', kind: 'name' },
+  { key: 'location', kind: 'text' },
+];
 
 export function WarehouseSheet({ warehouse, ...sheet }) {
   const { t } = useTranslation('inventory');
@@ -34,12 +39,13 @@ export function WarehouseListScreen() {
   return (
     <ListScreen
       title={t('warehouses')}
-      query={useWarehouses({ q, archived })}
+      query={useWarehouses({ q, archived, ...useSorting() })}
       search={search}
       pills={{ options, value: archived, onChange: setArchived }}
       create={can('inventory', 'create') && { label: t('newWarehouse'), onPress: sheet.show }}
       empty={{ icon: 'business-outline', title: t('noWarehouses'), message: t('needsWarehouse') }}
-      headings={{ title: 'name', subtitle: 'location' }}
+      columns={COLUMNS}
+      sortedBy="name"
       renderItem={({ id, name, location }) => (
         <ListRow icon="business-outline" title={name} subtitle={location} href={`/warehouses/${id}`} />
       )}

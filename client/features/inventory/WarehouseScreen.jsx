@@ -1,12 +1,27 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, IconButton, ListRow, ListScreen, QueryScreen, useSearch, useSheet } from '@/components';
+import {
+  ActionSheet,
+  IconButton,
+  ListRow,
+  ListScreen,
+  QueryScreen,
+  useSearch,
+  useSheet,
+  useSorting,
+} from '@/components';
 import { useCan, useFormat } from '@/store';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { useDeleteWarehouse, useSaveWarehouse, useStockLevels, useWarehouse } from './queries';
 import { levelKeyOf } from './rows';
 import { useArchiveActions } from './useArchiveActions';
 import { WarehouseSheet } from './WarehouseListScreen';
+
+const COLUMNS = [
+  { key: 'itemName', kind: 'name', heading: 'item' },
+  { key: 'sku', kind: 'text' },
+  { key: 'quantity', kind: 'quantity', part: 'figure', sums: true },
+];
 
 function Warehouse({ warehouse }) {
   const { t } = useTranslation('inventory');
@@ -34,13 +49,14 @@ function Warehouse({ warehouse }) {
       title={name}
       subtitle={archived ? t('archived') : location}
       back="/warehouses"
-      query={useStockLevels({ warehouseId: id, q })}
+      query={useStockLevels({ warehouseId: id, q, ...useSorting() })}
       search={search}
       keyExtractor={levelKeyOf}
       actions={<IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={menu.show} />}
       create={mayMove && { label: t('adjust'), onPress: adjusting.show }}
       empty={{ icon: 'cube-outline', title: t('noStock') }}
-      headings={{ title: 'name', subtitle: 'sku', figure: 'quantity' }}
+      columns={COLUMNS}
+      sortedBy="itemName"
       renderItem={(level) => (
         <ListRow
           title={level.itemName}

@@ -2,10 +2,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MOVEMENT_CAUSES } from '#domain/schemas/inventory.js';
-import { ListRow, ListScreen, useSearch } from '@/components';
+import { ListRow, ListScreen, useSearch, useSorting } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { useMovements, useTransfers, useWarehouse } from './queries';
 import { MovementRow } from './rows';
+
+const MOVEMENT_COLUMNS = [
+  { key: 'createdAt', kind: 'time', heading: 'when' },
+  { key: 'itemName', kind: 'name', heading: 'item' },
+  { key: 'subtitle', kind: 'text', heading: 'reason', flex: 2.6 },
+  { key: 'warehouseName', kind: 'text', heading: 'warehouse' },
+  { key: 'qty', kind: 'quantity', heading: 'quantity', part: 'figure', sums: true },
+];
 
 export function MovementListScreen() {
   const { t } = useTranslation('inventory');
@@ -20,14 +28,24 @@ export function MovementListScreen() {
     <ListScreen
       title={t('movements')}
       subtitle={useWarehouse(warehouseId).data?.name}
-      query={useMovements({ q, cause, warehouseId })}
+      query={useMovements({ q, cause, warehouseId, ...useSorting() })}
       search={search}
       pills={{ options, value: cause, onChange: setCause }}
       empty={{ icon: 'time-outline', title: t('noMovements'), message: t('movementsHelp') }}
+      columns={MOVEMENT_COLUMNS}
+      sortedBy="createdAt"
       renderItem={(movement) => <MovementRow movement={movement} />}
     />
   );
 }
+
+const TRANSFER_COLUMNS = [
+  { key: 'at', kind: 'time', heading: 'when' },
+  { key: 'itemName', kind: 'name', heading: 'item' },
+  { key: 'fromName', kind: 'text', heading: 'from' },
+  { key: 'toName', kind: 'text', heading: 'to' },
+  { key: 'qty', kind: 'quantity', heading: 'quantity', sums: true },
+];
 
 export function TransferListScreen() {
   const { t } = useTranslation('inventory');
@@ -35,7 +53,7 @@ export function TransferListScreen() {
   return (
     <ListScreen
       title={t('transfers')}
-      query={useTransfers({ q })}
+      query={useTransfers({ q, ...useSorting() })}
       search={search}
       create={
         (can('inventory', 'create') || can('inventory', 'edit')) && {
@@ -44,6 +62,8 @@ export function TransferListScreen() {
         }
       }
       empty={{ icon: 'swap-horizontal-outline', title: t('noTransfers') }}
+      columns={TRANSFER_COLUMNS}
+      sortedBy="at"
       renderItem={({ itemId, itemName, fromName, toName, qty, at }) => (
         <ListRow
           title={itemName}

@@ -13,8 +13,15 @@ export function useItemTable() {
   return {
     columns: [
       { key: 'name', label: t('name'), sorts: 'asc', flex: 2.5, strong: true, cell: (it) => it.name },
-      { key: 'sku', label: t('sku'), minor: true, cell: (it) => it.sku },
-      { key: 'stock', label: t('stock'), flex: 1.5, cell: (it) => <StockBadge item={it} /> },
+      { key: 'sku', label: t('sku'), sorts: 'asc', minor: true, cell: (it) => it.sku },
+      {
+        key: 'stock',
+        kind: 'quantity',
+        label: t('stock'),
+        sums: true,
+        flex: 1.5,
+        cell: (it) => <StockBadge item={it} />,
+      },
       { ...amount('cost'), minor: true },
       amount('price'),
     ],

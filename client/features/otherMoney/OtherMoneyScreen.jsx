@@ -1,9 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { signedAmountOf } from '#domain/otherMoney.js';
-import { confirm, IconButton, ListRow, ListScreen, useSearch, useSheet } from '@/components';
+import { confirm, IconButton, ListRow, ListScreen, useSearch, useSheet, useSorting } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { OtherMoneySheet } from './OtherMoneySheet';
 import { useDeleteOtherMoney, useOtherMoney } from './queries';
+
+const COLUMNS = [
+  { key: 'date', kind: 'date' },
+  { key: 'title', kind: 'name', heading: 'kind' },
+  { key: 'bankAccountName', kind: 'text', heading: 'account' },
+  { key: 'note', kind: 'text', flex: 3 },
+  { key: 'amount', kind: 'money', part: 'figure', sums: true },
+];
 
 function Entry({ entry }) {
   const { t } = useTranslation('otherMoney');
@@ -38,10 +46,13 @@ export function OtherMoneyScreen() {
   return (
     <ListScreen
       title={t('title')}
-      query={useOtherMoney({ q })}
+      query={useOtherMoney({ q, ...useSorting() })}
       search={search}
       create={can('banking', 'create') && { label: t('new'), onPress: adding.show }}
       empty={{ icon: 'swap-vertical-outline', title: t('empty'), message: t('emptyHelp') }}
+      columns={COLUMNS}
+      sortedBy="date"
+      rowButtons={1}
       renderItem={(entry) => <Entry entry={entry} />}
     >
       <OtherMoneySheet {...adding.props} />

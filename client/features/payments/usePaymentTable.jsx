@@ -19,11 +19,11 @@ export function usePaymentTable(filters) {
     columns: [
       column('date', (it) => date(it.date), {
         sorts: 'desc',
-        total: sides && t('documents:table.rows', { count, formatted: decimal(count) }),
+        total: sides && t('common:table.rows', { count, formatted: decimal(count) }),
       }),
-      column('partyName', (it) => it.partyName, { flex: 1.8, strong: true }),
-      column('number', (it) => it.number ?? t('rest.name'), { minor: true }),
-      column('reference', (it) => it.reference, { flex: 1.3, minor: true }),
+      column('partyName', (it) => it.partyName, { sorts: 'asc', flex: 1.8, strong: true }),
+      column('number', (it) => it.number ?? t('rest.name'), { sorts: 'desc', minor: true }),
+      column('reference', (it) => it.reference, { sorts: 'asc', flex: 1.3, minor: true }),
       column('method', (it) => methodName(it), { flex: 1.2, minor: true }),
       column('status', (it) => <PaymentBadge payment={it} />, { flex: 1.3 }),
       column('amount', (it) => money(signedBy(it, it.amount), it.currency), {

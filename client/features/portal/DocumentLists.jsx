@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { whyClosed } from '#domain/proposals.js';
-import { Button, ListScreen, useSearch, useSheet } from '@/components';
+import { Button, ListScreen, useIsWide, useSearch, useSheet, useSorting } from '@/components';
 import { Bell } from '@/features/notifications/Bell';
 import { InCurrency, useFormat, useMe } from '@/store';
 import { BalanceCard } from './BalanceCard';
@@ -11,10 +11,19 @@ import { MyDocumentRow, pathOf } from './MyDocumentRow';
 import { PaySheet } from './PaySheet';
 import { useMyInvoices, useMyProposals } from './queries';
 
+const COLUMNS = [
+  { key: 'number', kind: 'name', heading: 'document', sorts: 'desc', flex: 1.3 },
+  { key: 'issueDate', kind: 'date', heading: 'date' },
+  { key: 'subtitle', kind: 'text', heading: 'description' },
+  { key: 'detail', kind: 'text', heading: null, minor: true },
+  { key: 'badge', kind: 'badge', heading: 'status' },
+  { key: 'total', kind: 'money', heading: 'amount', part: 'figure' },
+];
+
 // `filters` are the pills after "All": { name: what it asks the server for }.
 function MyList({ kind, icon, useDocuments, filters, actionOf, ...screen }) {
   const { t } = useTranslation('portal');
-  const { search, q } = useSearch();
+  const [{ search, q }, isWide] = [useSearch(), useIsWide()];
   const [filter, setFilter] = useState('');
   const options = ['', ...Object.keys(filters)].map((value) => ({
     value,
@@ -24,7 +33,7 @@ function MyList({ kind, icon, useDocuments, filters, actionOf, ...screen }) {
     <ListScreen
       title={t(`tabs.${kind}`)}
       subtitle={useMe().workspace?.name}
-      query={useDocuments({ q, ...filters[filter] })}
+      query={useDocuments({ q, ...filters[filter], ...useSorting() })}
       search={search}
       exportable={false}
       actions={
@@ -35,8 +44,18 @@ function MyList({ kind, icon, useDocuments, filters, actionOf, ...screen }) {
       }
       pills={{ label: t('documents:filters.status'), options, value: filter, onChange: setFilter }}
       empty={{ icon, title: t(`empty.${kind}`), message: t('empty.help') }}
+      columns={COLUMNS}
+      sortedBy="issueDate"
+      rowButtons={5}
       renderItem={(document) => {
         const action = actionOf(document);
+        if (isWide)
+          return (
+            <MyDocumentRow
+              document={document}
+              trailing={action ? <Button small {...action} className="my-1.5" /> : null}
+            />
+          );
         return (
           <View className="rounded-xl bg-card">
             <MyDocumentRow document={document} />

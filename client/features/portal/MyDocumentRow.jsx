@@ -17,7 +17,7 @@ export function MyBadge({ document }) {
   return <Badge tone="info" label={t(type === 'proposal' ? 'open' : 'unpaid')} />;
 }
 
-export function MyDocumentRow({ document }) {
+export function MyDocumentRow({ document, trailing }) {
   const { t } = useTranslation('portal');
   const [{ date, money }, onItsWay] = [useFormat(document.currency), useOnItsWay()];
   const { number, issueDate, total, balance, isDeposit } = document;
@@ -38,6 +38,7 @@ export function MyDocumentRow({ document }) {
       currency={document.currency}
       badge={<MyBadge document={document} />}
       href={pathOf(document)}
+      trailing={trailing}
     />
   );
 }

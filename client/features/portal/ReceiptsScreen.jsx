@@ -1,9 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { IconButton, ListRow, ListScreen } from '@/components';
+import { IconButton, ListRow, ListScreen, useSorting } from '@/components';
 import { PaymentBadge, useMethodName } from '@/features/payments/rows';
 import { useFormat } from '@/store';
 import { pathOf } from './MyDocumentRow';
 import { openMyReceipt, useMyReceipts } from './queries';
+
+const COLUMNS = [
+  { key: 'date', kind: 'date', strong: true },
+  { key: 'subtitle', kind: 'text', heading: 'description', flex: 3 },
+  { key: 'detail', kind: 'text', heading: null },
+  { key: 'badge', kind: 'badge', heading: 'status' },
+  { key: 'amount', kind: 'money' },
+];
 
 export function ReceiptRow({ payment, number = payment.number ?? '', ...row }) {
   const { t } = useTranslation('portal');
@@ -30,8 +38,11 @@ export function ReceiptsScreen() {
     <ListScreen
       title={t('receipts')}
       back="/my-account"
-      query={useMyReceipts()}
+      query={useMyReceipts(useSorting())}
       empty={{ icon: 'wallet-outline', title: t('empty.receipts') }}
+      columns={COLUMNS}
+      sortedBy="date"
+      rowButtons={1}
       renderItem={(payment) => (
         <ReceiptRow payment={payment} href={payment.documentId ? pathOf({ id: payment.documentId }) : undefined} />
       )}

@@ -7,6 +7,13 @@ import { useFormat } from '@/store';
 import { pathOf } from './MyDocumentRow';
 import { openMyStatement, useMyStatement } from './queries';
 
+const COLUMNS = [
+  { key: 'date', kind: 'date' },
+  { key: 'title', kind: 'name', heading: 'description' },
+  { key: 'number', kind: 'text', heading: 'document' },
+  { key: 'figure', kind: 'money', heading: 'amount' },
+];
+
 export function StatementScreen() {
   const { t } = useTranslation('portal');
   const [{ from, pills }, [currency, setCurrency]] = [usePeriod(), useState()];
@@ -45,6 +52,7 @@ export function StatementScreen() {
         ) : null
       }
       empty={{ icon: 'list-outline', title: t('nothingYet') }}
+      columns={[...COLUMNS, { key: 'balance', kind: 'money', cell: (row) => money(row.balance) }]}
       renderItem={(row) => (
         <ListRow
           title={t([`terms:ledger.${row.kind}`, `terms:type.${row.kind}`])}

@@ -11,7 +11,7 @@ export const myFileUrl = ({ id }, fileId) => `/portal/documents/${id}/files/${fi
 export const openMyPdf = ({ id, number }) => openFile(`/portal/documents/${id}/pdf`, `${number}.pdf`);
 
 export const useMyAccount = (isOn) => useRecord(isOn ? '/portal/account' : null);
-export const useMyReceipts = () => usePagedList('/portal/receipts');
+export const useMyReceipts = (order) => usePagedList('/portal/receipts', order);
 export const openMyReceipt = (id, fileName) => openFile(`/portal/receipts/${id}/pdf`, fileName);
 export const useMyStatement = (period) => usePagedList('/portal/statement', period);
 export const openMyStatement = (fileName, period) => openFile('/portal/statement.pdf', fileName, period);

@@ -73,15 +73,12 @@ export function PipelineScreen() {
   const [[stage, setStage], periods, { from }] = [useState(''), useSheet(), period];
   const pipeline = usePipeline({ from }).data;
   const stages = [{ value: '', label: t('all') }, ...STAGES.map((value) => ({ value, label: t(`stage.${value}`) }))];
-  // The pipeline's figures know no search.
-  const listed = pipeline?.stages.filter((it) => !stage || it.stage === stage);
-  const sums = listed && !q ? [{ type: 'proposal', count: sumOf(listed, 'count'), total: sumOf(listed, 'value') }] : [];
   return (
     <ListScreen
       title={t('terms:types.proposal')}
       subtitle={period.label}
       query={usePipelineProposals({ q, stage, from, ...useSorting() })}
-      {...useDocumentTable({ type: 'proposal', sums })}
+      {...useDocumentTable({ type: 'proposal', isSummed: true })}
       sortedBy="issueDate"
       search={search}
       pills={{ label: t('pipeline.stage'), options: stages, value: stage, onChange: setStage }}

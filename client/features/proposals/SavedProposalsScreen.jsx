@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { confirm, IconButton, ListRow, ListScreen, useSearch } from '@/components';
+import { confirm, IconButton, ListRow, ListScreen, useSearch, useSorting } from '@/components';
 import { useCan } from '@/store';
 import { useDeleteSavedProposal, useSavedProposals } from './queries';
+
+const COLUMNS = [
+  { key: 'name', kind: 'name' },
+  { key: 'total', kind: 'money', heading: 'amount' },
+];
 
 export function SavedProposalsScreen() {
   const { t } = useTranslation('proposals');
@@ -18,10 +23,13 @@ export function SavedProposalsScreen() {
   return (
     <ListScreen
       title={t('saved.title')}
-      query={useSavedProposals({ q })}
+      query={useSavedProposals({ q, ...useSorting() })}
       search={search}
       exportable={false}
       empty={{ icon: 'bookmarks-outline', title: t('saved.empty'), message: t('saved.emptyHelp'), action }}
+      columns={COLUMNS}
+      sortedBy="name"
+      rowButtons={1}
       renderItem={(saved) => (
         <ListRow
           title={saved.name}

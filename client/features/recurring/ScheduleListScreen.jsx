@@ -1,11 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RECURRING_STATUSES } from '#domain/recurrence.js';
-import { ListRow, ListScreen, useSearch } from '@/components';
+import { ListRow, ListScreen, useSearch, useSorting } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { useSchedules } from './queries';
 import { ScheduleScreen } from './ScheduleScreen';
 import { ScheduleBadge } from './ScheduleBadge';
+
+const COLUMNS = [
+  { key: 'partyName', kind: 'name', heading: 'client' },
+  { key: 'subtitle', kind: 'text', heading: 'repeats', flex: 1.4 },
+  { key: 'nextDate', kind: 'date', heading: 'next', part: 'detail', sorts: 'asc', flex: 1.8, minor: true },
+  { key: 'badge', kind: 'badge', heading: 'status' },
+  { key: 'total', kind: 'money', heading: 'amount', sums: true },
+];
 
 export function ScheduleListScreen() {
   const { t } = useTranslation('recurring');
@@ -18,13 +26,14 @@ export function ScheduleListScreen() {
   return (
     <ListScreen
       title={t('title')}
-      query={useSchedules({ q, status })}
+      query={useSchedules({ q, status, ...useSorting() })}
       search={search}
       pills={{ options, value: status, onChange: setStatus }}
       create={can('invoices', 'create') && { label: t('new'), href: '/recurring/new' }}
       empty={{ icon: 'repeat-outline', title: t('empty'), message: t('emptyHelp') }}
       beside={ScheduleScreen}
-      headings={{ title: 'client', subtitle: 'repeats', detail: 'next', badge: 'status', figure: 'amount' }}
+      columns={COLUMNS}
+      sortedBy="nextDate"
       renderItem={(schedule) => (
         <ListRow
           title={schedule.partyName}

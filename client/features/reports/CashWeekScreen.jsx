@@ -1,9 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ListRow, ListScreen } from '@/components';
+import { ListRow, ListScreen, useSorting } from '@/components';
 import { useFormat } from '@/store';
 import { usePeriodText } from './FigureScreens';
 import { useCashAheadItems } from './queries';
+
+const COLUMNS = [
+  { key: 'date', kind: 'date', sorts: 'asc' },
+  { key: 'title', kind: 'name', heading: 'name' },
+  { key: 'subtitle', kind: 'text', heading: 'document', flex: 1.4 },
+  { key: 'detail', kind: 'text', heading: 'explanation', flex: 2.6 },
+  { key: 'amount', kind: 'money', sums: true },
+];
 
 export function CashWeekScreen() {
   const { t } = useTranslation('reports');
@@ -13,9 +21,10 @@ export function CashWeekScreen() {
       title={t('cashAhead.title')}
       subtitle={usePeriodText({ from, to })}
       back="/reports/cashAhead"
-      query={useCashAheadItems(to)}
+      query={useCashAheadItems({ date: to, ...useSorting() })}
       empty={{ icon: 'calendar-outline', title: t('reporting:cash.emptyWeek') }}
-      headings={{ badge: 'date', title: 'name', subtitle: 'document', detail: 'explanation', figure: 'amount' }}
+      columns={COLUMNS}
+      sortedBy="size"
       renderItem={(item) => (
         <ListRow
           title={item.partyName}

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { isCalendarDate } from '#domain/dates.js';
 import { entryName, periodText } from '#domain/reportTable.js';
-import { ListRow, ListScreen, Text, useSearch } from '@/components';
+import { ListRow, ListScreen, Text, useSearch, useSorting } from '@/components';
 import { useFormat } from '@/store';
 import { DocumentRow } from '../documents/DocumentRow';
 import { useCollections, useFigureDocuments } from './queries';
@@ -14,6 +14,15 @@ export function usePeriodText({ from, to }) {
     ? periodText({ from, to }, locale, t)
     : undefined;
 }
+
+const DOCUMENT_COLUMNS = [
+  { key: 'number', kind: 'name', heading: 'document', sorts: 'desc', flex: 1.3 },
+  { key: 'partyName', kind: 'text', heading: 'name', flex: 2.6 },
+  { key: 'issueDate', kind: 'date', heading: 'date' },
+  { key: 'dueDate', kind: 'date', heading: 'due', sorts: 'asc' },
+  { key: 'badge', kind: 'badge', heading: 'status' },
+  { key: 'amount', kind: 'money', part: 'figure', sums: true },
+];
 
 // The documents behind one figure. Its filters are fixed, so the list always adds up to the figure.
 export function FigureDocumentsScreen() {
@@ -31,7 +40,8 @@ export function FigureDocumentsScreen() {
       search={search}
       header={<Text variant="detail">{t(`shown.${shown}`, { context: filters.basis })}</Text>}
       empty={{ icon: 'document-text-outline', title: t('empty.documents') }}
-      headings={{ title: 'name', subtitle: 'document', badge: 'status', figure: 'amount' }}
+      columns={DOCUMENT_COLUMNS}
+      sortedBy={filters.unpaid ? 'dueDate' : 'issueDate'}
       renderItem={(document) => (
         <DocumentRow
           document={document}
@@ -44,6 +54,14 @@ export function FigureDocumentsScreen() {
   );
 }
 
+const COLLECTION_COLUMNS = [
+  { key: 'date', kind: 'date', sorts: 'asc' },
+  { key: 'partyName', kind: 'name', heading: 'client' },
+  { key: 'number', kind: 'text', heading: 'document', sorts: null },
+  { key: 'badge', kind: 'text', heading: 'description' },
+  { key: 'amount', kind: 'money', sums: true },
+];
+
 export function CollectionsScreen() {
   const { t } = useTranslation('reporting');
   const { from, to } = useLocalSearchParams();
@@ -53,9 +71,10 @@ export function CollectionsScreen() {
       title={t('reports:collected.title')}
       subtitle={usePeriodText({ from, to })}
       back="/reports"
-      query={useCollections({ from, to })}
+      query={useCollections({ from, to, ...useSorting() })}
       empty={{ icon: 'cash-outline', title: t('empty.period') }}
-      headings={{ title: 'client', subtitle: 'document', badge: 'description', figure: 'amount' }}
+      columns={COLLECTION_COLUMNS}
+      sortedBy="date"
       renderItem={(entry) => (
         <ListRow
           title={entry.partyName}

@@ -6,7 +6,7 @@ import { isCalendarDate } from '#domain/dates.js';
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { REPORTS } from '#domain/reports.js';
 import { reportFileName, reportTitle } from '#domain/reportTable.js';
-import { Button, DateInput, ListScreen, SegmentedTabs, useKeptInAddress } from '@/components';
+import { Button, DateInput, ListScreen, SegmentedTabs, useKeptInAddress, useSorting } from '@/components';
 import { CurrencyTabs } from '@/features/currencies/CurrencyTabs';
 import { InCurrency, useCan, useFormat } from '@/store';
 import { useClosing } from '../periods/useClosing';
@@ -59,10 +59,18 @@ function Report({ name, partyId, firstSide }) {
   const today = useFormat().today();
   const [day, setDay] = useState(today);
   const asOf = isCalendarDate(day) && day !== today ? day : undefined;
+  useKeptInAddress('side', side, setSide);
   useKeptInAddress('asOf', asOf, (date) => isCalendarDate(date) && setDay(date));
-  const { hasPeriod, hasDay, hasBasis } = REPORTS[name];
+  const { hasPeriod, hasDay, hasBasis, sortedBy } = REPORTS[name];
   const basis = useBasis();
-  const params = { partyId, side, asOf, ...(hasPeriod && period), ...(hasBasis && { basis: basis.value }) };
+  const params = {
+    partyId,
+    side,
+    asOf,
+    ...useSorting(),
+    ...(hasPeriod && period),
+    ...(hasBasis && { basis: basis.value }),
+  };
   // Only the screen shows a statement one currency at a time.
   const [currency, setCurrency] = useState();
   const query = useReport(name, { ...params, currency });
@@ -79,6 +87,7 @@ function Report({ name, partyId, firstSide }) {
       back="/reports"
       query={query}
       columns={useReportColumns(name, query, period)}
+      sortedBy={sortedBy}
       exportable={false}
       header={
         <>

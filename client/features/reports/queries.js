@@ -25,4 +25,4 @@ export const openReportFile = (name, extension, fileName, params, locale) =>
 
 export const useCollections = (period) => usePagedList('/reports/collections', period);
 export const useFigureDocuments = (filters) => usePagedList('/reports/documents', filters);
-export const useCashAheadItems = (date) => usePagedList('/reports/cash-ahead/items', { date });
+export const useCashAheadItems = (filters) => usePagedList('/reports/cash-ahead/items', filters);

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { REPORTS } from '#domain/reports.js';
 import { printedReport } from '#domain/reportTable.js';
 import { useIsWide } from '@/components';
 import { useFormat } from '@/store';
@@ -19,6 +20,7 @@ export function useReportColumns(name, { report, items }, period) {
     key,
     label,
     align,
+    sorts: REPORTS[name].sortedBy && (kind === 'text' ? 'asc' : 'desc'),
     flex: kind === 'text' ? 1.8 : 1,
     cell(row, index) {
       const text = printed.cellsOf(rows[index])[at];

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AREAS } from '#domain/permissions.js';
 import {
@@ -14,20 +13,30 @@ import {
   SelectInput,
   Sheet,
   Text,
+  useAddress,
   useSearch,
   useSheet,
+  useSorting,
 } from '@/components';
 import { useFormat } from '@/store';
-import { useAuditEntries, usePeople } from './queries';
+import { useAuditEntries, usePeople, usePerson } from './queries';
 
 const describePerson = ({ displayName, email }) => ({ label: displayName, detail: email });
 
+const COLUMNS = [
+  { key: 'at', kind: 'time', heading: 'when' },
+  { key: 'userName', kind: 'text', heading: 'who', flex: 1.5 },
+  { key: 'title', kind: 'name', heading: 'description', flex: 3 },
+  { key: 'subtitle', kind: 'text', heading: 'record', flex: 2.6 },
+];
+
 function FilterSheet({ filters, onChange, ...sheet }) {
   const { t } = useTranslation('settings');
+  const person = usePerson(filters.userId).data;
   const bound = (name) => ({
     label: t(`audit.${name}`),
     value: filters[name],
-    onChange: (value) => onChange({ ...filters, [name]: value }),
+    onChange: (value) => onChange({ [name]: value }),
   });
   const modules = [
     { value: '', label: t('all') },
@@ -37,12 +46,12 @@ function FilterSheet({ filters, onChange, ...sheet }) {
     <Sheet {...sheet} title={t('audit.filters')} footer={<Button title={t('done')} onPress={sheet.onClose} />}>
       <PickerInput
         label={t('audit.user')}
+        value={filters.userId}
+        onChange={(userId) => onChange({ userId })}
         noneLabel={t('audit.anyone')}
         useOptions={usePeople}
         describe={describePerson}
-        value={filters.user?.id}
-        valueLabel={filters.user?.displayName}
-        onChange={(_, user) => onChange({ ...filters, user })}
+        valueLabel={person?.displayName}
       />
       <SelectInput {...bound('module')} options={modules} />
       <DateInput clearable {...bound('from')} />
@@ -82,18 +91,19 @@ function EntrySheet({ entry, ...sheet }) {
 export function AuditLogScreen() {
   const { t } = useTranslation('settings');
   const [{ instant }, { search, q }, filtering, viewing] = [useFormat(), useSearch(), useSheet(), useSheet()];
-  const [filters, setFilters] = useState({});
-  const { user, ...others } = filters;
+  const [{ userId, module, from, to }, changeAddress] = useAddress();
+  const filters = { userId, module, from, to };
   const count = Object.values(filters).filter(Boolean).length;
   return (
     <ListScreen
       title={t('audit.title')}
-      query={useAuditEntries({ q, userId: user?.id, ...others })}
+      query={useAuditEntries({ q, ...filters, ...useSorting() })}
       search={search}
       filtered={Boolean(q || count)}
       actions={<IconButton icon="options-outline" label={t('audit.filters')} count={count} onPress={filtering.show} />}
       empty={{ icon: 'footsteps-outline' }}
-      headings={{ title: 'description', subtitle: 'record', detail: 'changed' }}
+      columns={COLUMNS}
+      sortedBy="at"
       renderItem={(entry) => (
         <ListRow
           title={entry.summary}
@@ -103,7 +113,7 @@ export function AuditLogScreen() {
         />
       )}
     >
-      <FilterSheet {...filtering.props} filters={filters} onChange={setFilters} />
+      <FilterSheet {...filtering.props} filters={filters} onChange={changeAddress} />
       <EntrySheet {...viewing.props} entry={viewing.value} />
     </ListScreen>
   );

@@ -2,13 +2,21 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Button, IconButton, ListRow, ListScreen, Notice, useSearch, useSheet } from '@/components';
+import { Badge, Button, IconButton, ListRow, ListScreen, Notice, useSearch, useSheet, useSorting } from '@/components';
 import { useAccount, useStanding } from '@/features/banking/queries';
 import { toast, useCan, useFormat } from '@/store';
 import { Closing } from './Closing';
 import { LineSheet } from './LineSheet';
 import { useConfirmSure, useLines } from './queries';
 import { useWording } from './useWording';
+
+const COLUMNS = [
+  { key: 'date', kind: 'date' },
+  { key: 'name', kind: 'name', part: 'title', flex: 3 },
+  { key: 'subtitle', kind: 'text', heading: 'explanation', flex: 2.6 },
+  { key: 'badge', kind: 'badge', heading: 'status', flex: 1.2 },
+  { key: 'amount', kind: 'money', sums: true },
+];
 
 function LineRow({ line, onPress }) {
   const { t } = useTranslation('statements');
@@ -49,7 +57,11 @@ export function LineListScreen() {
   const { id } = useLocalSearchParams();
   const [can, { search, q }, sheet] = [useCan(), useSearch(), useSheet()];
   const [explained, setExplained] = useState('false');
-  const [account, standing, lines] = [useAccount(id).data, useStanding(id).data, useLines(id, { q, explained })];
+  const [account, standing, lines] = [
+    useAccount(id).data,
+    useStanding(id).data,
+    useLines(id, { q, explained, ...useSorting() }),
+  ];
   const importing = can('banking', 'create') &&
     !account?.archived && { label: t('import.title'), href: `/statements/${id}/import` };
   const options = ['false', 'true'].map((value) => ({ value, label: t(`explained.${value}`) }));
@@ -75,7 +87,8 @@ export function LineListScreen() {
         standing?.sure && explained === 'false' && !q ? <ConfirmSure accountId={id} count={standing.sure} /> : null
       }
       empty={{ icon: 'checkmark-done-outline', title: t(emptiness), action: explained === 'false' && importing }}
-      headings={{ detail: 'date', title: 'name', subtitle: 'explanation', badge: 'status', figure: 'amount' }}
+      columns={COLUMNS}
+      sortedBy="date"
       renderItem={(line) => <LineRow line={line} onPress={() => sheet.show(line)} />}
     >
       {sheet.value ? (

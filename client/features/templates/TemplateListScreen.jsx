@@ -10,6 +10,12 @@ import { useTemplates } from './queries';
 const LANGUAGE_TABS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 const ICONS = { email: 'mail-outline', notification: 'notifications-outline' };
 
+const COLUMNS = [
+  { key: 'name', kind: 'name' },
+  { key: 'subtitle', kind: 'text', heading: 'subject', flex: 4 },
+  { key: 'badge', kind: 'badge', heading: null, flex: 1 },
+];
+
 function TemplateRow({ template }) {
   const { t } = useTranslation('templates');
   return (
@@ -40,6 +46,7 @@ export function TemplateListScreen() {
       exportable={false}
       pills={{ options: kinds, value: kind, onChange: setKind }}
       filters={<SegmentedTabs label={t('language')} options={LANGUAGE_TABS} value={language} onChange={setLanguage} />}
+      columns={COLUMNS}
       renderItem={(template) => <TemplateRow template={template} />}
     />
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { groupBy } from '#domain/groupBy.js';
 import { Button } from '../../Button';
 import { Notice } from '../../Notice';
 import { Sheet } from '../../overlays/Sheet';
@@ -21,8 +22,13 @@ export function RunSheet({ run: { label, all, done, failures, isOver }, nameOf, 
       {failures.length ? (
         <View className="gap-2">
           <Text variant="detail">{t('many.failed', { count: failures.length })}</Text>
-          {failures.map(({ row, reason }) => (
-            <Notice key={row.id} tone="waiting" title={nameOf(row)} message={reason} />
+          {[...groupBy(failures, ({ reason }) => reason)].map(([reason, alike]) => (
+            <Notice
+              key={reason}
+              tone="waiting"
+              title={reason}
+              message={alike.map(({ row }) => nameOf(row)).join('\n')}
+            />
           ))}
         </View>
       ) : null}

@@ -22,3 +22,15 @@ export function Cells({ columns, contentOf, strong }) {
     </View>
   ));
 }
+
+const BUTTON_WIDTH = 44;
+
+// Keeps a row's own buttons, or the lack of them, from pushing its cells out from under their headings.
+export function ButtonRoom({ count = 0, children }) {
+  if (!count && !children) return null;
+  return (
+    <View className="-my-0.5 items-end justify-center" style={{ minWidth: count * BUTTON_WIDTH }}>
+      {children}
+    </View>
+  );
+}

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAddress } from '../../address';
+import { useAddress, useSorting } from '../../address';
 import { Icon } from '../../Icon';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
 import { Tick } from '../many/Tick';
-import { cellProps, Cells } from './Cells';
+import { ButtonRoom, cellProps, Cells } from './Cells';
 
 const OPPOSITE = { asc: 'desc', desc: 'asc' };
 
-function Heading({ column, sortedBy }) {
+function Heading({ column, columns, sortedBy }) {
   const { t } = useTranslation();
-  const [address, change] = useAddress();
+  const [[, change], address] = [useAddress(), useSorting(columns)];
   const isSorted = column.sorts && (address.sort ?? sortedBy) === column.key;
   const direction = isSorted ? (OPPOSITE[OPPOSITE[address.direction]] ?? column.sorts) : null;
   const label = (
@@ -41,22 +41,24 @@ function Heading({ column, sortedBy }) {
   );
 }
 
-export function TableHead({ table: { columns, sortedBy }, tick }) {
+export function TableHead({ table: { columns, sortedBy, buttons }, tick }) {
   return (
     <View className="min-h-10 flex-row rounded-t-lg border-b border-line bg-card">
       {tick ? <Tick {...tick} /> : null}
       {columns.map((column) => (
-        <Heading key={column.key} {...{ column, sortedBy }} />
+        <Heading key={column.key} {...{ column, columns, sortedBy }} />
       ))}
+      <ButtonRoom count={buttons} />
     </View>
   );
 }
 
-export function TableTotals({ table: { columns }, hasTicks }) {
+export function TableTotals({ table: { columns, buttons }, hasTicks }) {
   if (!columns.some(({ total }) => total)) return null;
   return (
     <View testID="totals" className={`min-h-11 flex-row border-t border-line bg-card ${hasTicks ? 'pl-10' : ''}`}>
       <Cells strong columns={columns} contentOf={({ total }) => total} />
+      <ButtonRoom count={buttons} />
     </View>
   );
 }

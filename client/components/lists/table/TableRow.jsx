@@ -3,7 +3,7 @@ import { useFormat } from '@/store';
 import { Content, Pane } from '../../Card';
 import { Icon } from '../../Icon';
 import { Tick } from '../many/Tick';
-import { Cells } from './Cells';
+import { ButtonRoom, Cells } from './Cells';
 
 // A list that names no columns gets these, filled from its ListRow.
 const PLAIN_COLUMNS = [
@@ -12,23 +12,6 @@ const PLAIN_COLUMNS = [
   { key: 'badge', flex: 1.6, align: 'right' },
   { key: 'figure', flex: 1.4, align: 'right' },
 ];
-
-const PARTS = {
-  title: { flex: 3, strong: true, lines: 2 },
-  subtitle: { flex: 2.4, lines: 2 },
-  detail: { flex: 2, lines: 2 },
-  badge: { flex: 1.6 },
-  figure: { flex: 1.6, align: 'right' },
-};
-
-// `headings` says, in order, what the parts of a list's ListRow hold.
-export const columnsUnder = (headings, t) =>
-  Object.entries(headings).map(([key, name]) => ({
-    key,
-    label: name && t(`table.heading.${name}`),
-    ...PARTS[key],
-    ...(name === 'date' && { flex: 1.2 }),
-  }));
 
 function About({ parts }) {
   return (
@@ -66,16 +49,17 @@ export function TableRow({
         {...press}
         {...(press.href && { link: true, onOpen })}
         {...{ id, onFocus }}
+        {...(!press.href && !press.onPress && { tabIndex: -1 })}
         aria-current={isOpen || undefined}
         className="table-link min-h-[39px] flex-1 flex-row items-center rounded-none py-1"
       >
         {table.columns ? null : (leading ?? (icon ? <Icon name={icon} size={18} /> : null))}
         <Cells
           columns={table.columns ?? PLAIN_COLUMNS}
-          contentOf={({ key, cell }) => (cell ? cell(item, index) : plain[key])}
+          contentOf={({ key, part, cell }) => (part || !cell ? plain[part ?? key] : cell(item, index))}
         />
       </Pane>
-      {trailing ? <View className="justify-center">{trailing}</View> : null}
+      <ButtonRoom count={table.buttons}>{trailing}</ButtonRoom>
     </View>
   );
 }

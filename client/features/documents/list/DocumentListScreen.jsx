@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { areaOf, TYPE_NAMES } from '#domain/documents.js';
 import {
+  ActionSheet,
   IconButton,
   ListScreen,
   Pills,
-  Sheet,
   useAddress,
   useIsWide,
   useSearch,
   useSheet,
   useSorting,
-  MenuRow,
 } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { useEmptyDocuments } from '../DocumentList';
@@ -30,19 +29,12 @@ const NEW_TYPES = {
 
 function NewDocumentSheet({ types, ...sheet }) {
   const { t } = useTranslation('documents');
-  return (
-    <Sheet {...sheet} title={t('new.any')}>
-      {types.map((type) => (
-        <MenuRow
-          key={type}
-          icon={NEW_TYPES[type]}
-          label={t(`new.${type}`)}
-          href={`/documents/new?type=${type}`}
-          onPress={sheet.onClose}
-        />
-      ))}
-    </Sheet>
-  );
+  const actions = types.map((type) => ({
+    icon: NEW_TYPES[type],
+    label: t(`new.${type}`),
+    href: `/documents/new?type=${type}`,
+  }));
+  return <ActionSheet {...sheet} title={t('new.any')} actions={actions} />;
 }
 
 // A phone has no row of totals, so what is owed stands under the title.

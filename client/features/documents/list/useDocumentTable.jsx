@@ -8,7 +8,8 @@ import { StatusBadge } from '../StatusBadge';
 import { useManyActions } from './useManyActions';
 
 // The props that make a ListScreen of documents a table. `sums` are the server's, one for each type that is listed.
-export function useDocumentTable({ type, sums = [] }) {
+// With `isSummed`, the list has totals of its own.
+export function useDocumentTable({ type, sums = [], isSummed }) {
   const { t } = useTranslation('documents');
   const { money, date, decimal } = useFormat();
   const [own, added] = [useManyActions(), useSlotActions('manyDocumentsActions')];
@@ -26,7 +27,7 @@ export function useDocumentTable({ type, sums = [] }) {
       flex: 1.1,
       strong: true,
       cell: (it) => it.number || t('terms:status.draft'),
-      total: count ? t('table.rows', { count, formatted: decimal(count) }) : null,
+      total: count ? t('common:table.rows', { count, formatted: decimal(count) }) : null,
     },
     !type && { key: 'type', minor: true, flex: 1.2, cell: (it) => t(titleKeyOf(it)) },
     { key: 'partyName', sorts: 'asc', flex: 2.1, cell: (it) => it.partyName },
@@ -35,9 +36,8 @@ export function useDocumentTable({ type, sums = [] }) {
     { key: 'status', flex: 1.7, cell: (it) => <StatusBadge overdueFirst document={it} /> },
     {
       key: 'total',
-      sorts: 'desc',
-      align: 'right',
-      flex: 1.25,
+      kind: 'money',
+      sums: isSummed,
       cell: (it) => money(signed(it, it.total), it.currency),
       total: sum && money(signed(sum, sum.total)),
     },

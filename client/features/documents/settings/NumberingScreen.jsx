@@ -22,6 +22,11 @@ const keepsCounter = (counter, prefix) => isYearly(prefix) === isYearly(counter.
 const raisedSerial = (counter, { prefix, nextSerial }) =>
   keepsCounter(counter, prefix) && nextSerial !== counter.nextSerial ? nextSerial : undefined;
 
+const COLUMNS = [
+  { key: 'title', kind: 'name', heading: 'document' },
+  { key: 'figure', kind: 'text', heading: 'nextNumber' },
+];
+
 function NumberingFields({ counter, values }) {
   const { t } = useTranslation('documents');
   const [today, prefix] = [useFormat().today(), values.prefix.trim()];
@@ -77,6 +82,7 @@ export function NumberingScreen() {
       query={useNumbering()}
       exportable={false}
       header={<Text variant="detail">{t('numbering.help')}</Text>}
+      columns={COLUMNS}
       renderItem={(counter) => (
         <ListRow
           title={t(`terms:types.${counter.type}`)}

@@ -7,6 +7,13 @@ import { useTaxRates } from '../queries';
 import { TaxHabits } from './TaxHabits';
 import { TaxRateSheet } from './TaxRateSheet';
 
+const COLUMNS = [
+  { key: 'name', kind: 'name' },
+  { key: 'subtitle', kind: 'text', heading: 'category' },
+  { key: 'badge', kind: 'badge', heading: null },
+  { key: 'figure', kind: 'quantity', heading: 'rate' },
+];
+
 export function TaxRatesScreen() {
   const { t } = useTranslation('documents');
   const [can, { decimal }, query, sheet] = [useCan(), useFormat(), useTaxRates(), useSheet()];
@@ -30,7 +37,7 @@ export function TaxRatesScreen() {
       }
       create={can('settings', 'create') && { label: t('taxRates.new'), onPress: sheet.show }}
       empty={{ icon: 'calculator-outline', title: t('taxRates.empty') }}
-      headings={{ title: 'name', subtitle: 'category', badge: null, figure: 'rate' }}
+      columns={COLUMNS}
       renderItem={(tax) => (
         <ListRow
           title={tax.name}

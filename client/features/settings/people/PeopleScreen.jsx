@@ -11,6 +11,7 @@ import {
   TextField,
   useSearch,
   useSheet,
+  useSorting,
 } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { InvitedSheet } from './InvitedSheet';
@@ -19,6 +20,16 @@ import { RoleField } from '../roles/RoleField';
 import { PersonSheet, useMayManage } from './PersonSheet';
 
 const staffInviteSchema = inviteSchema.shape({ roleId: inviteSchema.fields.roleId.required() });
+
+const NAME = { key: 'displayName', kind: 'name', heading: 'name' };
+const EMAIL = { key: 'email', kind: 'text', flex: 3 };
+const ROLE = { key: 'roleName', kind: 'text', heading: 'role' };
+const DISABLED = { key: 'badge', kind: 'badge', heading: null };
+const COLUMNS = {
+  staff: [NAME, EMAIL, ROLE, DISABLED],
+  client: [NAME, EMAIL, { key: 'clientName', kind: 'text', heading: 'client' }, DISABLED],
+  invites: [{ ...EMAIL, strong: true }, ROLE, { key: 'expiresAt', kind: 'time', heading: 'validUntil' }],
+};
 
 function InviteRow({ invite: { id, email, roleName, expiresAt } }) {
   const { t } = useTranslation('settings');
@@ -66,7 +77,9 @@ export function PeopleScreen() {
   const [shown, show] = useState('staff');
   const [invite, inviting, invited, editing] = [useInvite(), useSheet(), useSheet(), useSheet()];
   const isInvites = shown === 'invites';
-  const [people, invites] = [usePeople({ q, kind: shown === 'client' ? 'client' : 'staff' }), useInvites({ q })];
+  const asked = { q, ...useSorting(COLUMNS[shown]) };
+  const people = usePeople({ ...(isInvites ? { q } : asked), kind: shown === 'client' ? 'client' : 'staff' });
+  const invites = useInvites(isInvites ? asked : { q });
   async function submit(value) {
     invited.show(await invite.run(value));
     show('invites');
@@ -81,6 +94,9 @@ export function PeopleScreen() {
       filtered={Boolean(q)}
       create={can('settings', 'create') && shown !== 'client' && { label: t('people.invite'), onPress: inviting.show }}
       empty={{ icon: 'people-outline', title: t(isInvites ? 'people.noInvites' : 'people.noPortalUsers') }}
+      columns={COLUMNS[shown]}
+      sortedBy={isInvites ? 'expiresAt' : 'email'}
+      rowButtons={isInvites ? 1 : 0}
       renderItem={(row) =>
         isInvites ? (
           <InviteRow invite={row} />
