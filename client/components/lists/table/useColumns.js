@@ -1,4 +1,3 @@
-import omit from 'lodash/omit';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '@/api';
 import { useFormat } from '@/store';
@@ -21,7 +20,7 @@ const PARTS = ['title', 'subtitle', 'detail', 'badge', 'figure'];
 
 // The sums of all that the list's filters match. They come by a call of their own, so the rows do not wait for them.
 function useTotals({ url, params } = {}, enabled) {
-  const filters = { ...omit(params, 'sort', 'direction'), withTotals: true, limit: 1 };
+  const filters = { ...params, sort: null, direction: null, withTotals: true, limit: 1 };
   return useRecord(url, filters, { enabled, save: false }).data?.totals;
 }
 
