@@ -1,4 +1,5 @@
 import { importEach, modulesIn } from '../config/discover.js';
+import { stopIfAbandoned } from './postgresLocks.js';
 import { indexSearchColumns } from './search.js';
 import { analyzeChangedTables } from './sqliteStatistics.js';
 import { schemaBuilder } from './tables.js';
@@ -22,6 +23,7 @@ export async function migrate(database, { beforeUpgrade, onStep } = {}) {
   if (pending.length === 0) return;
   if (!isNew) await beforeUpgrade?.();
   await database.transaction('migrations', async (db) => {
+    if (database.dialect === 'postgres') await stopIfAbandoned(db);
     const creating = db.schema.createTable('migrations').ifNotExists();
     await creating.addColumn('name', 'text', (it) => it.primaryKey()).execute();
     // Another server may have got here first.

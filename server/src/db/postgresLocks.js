@@ -12,6 +12,14 @@ export const limitSilence = (client, ms) =>
     `set idle_in_transaction_session_timeout = ${ms}; set tcp_user_timeout = ${ms}; set lock_timeout = ${LONGEST_WAIT_MS}`,
   );
 
+// Otherwise the long statement of a server that was killed runs on, and keeps the next one waiting.
+// PostgreSQL has the setting from version 14, and not on Windows.
+export const stopIfAbandoned = (transaction) =>
+  sql`do $$ begin
+      set local client_connection_check_interval = 1000;
+    exception when undefined_object or invalid_parameter_value then null;
+    end $$`.execute(transaction);
+
 // Every connection holds this, and a server always has one open, on which it listens to the others.
 export const showPresence = (client) => client.query(`select pg_advisory_lock_shared(${PRESENCE})`);
 

@@ -14,7 +14,9 @@ import { createSecret } from '../config/secret.js';
 //   alone      refuses a PostgreSQL database that anything else has open
 export async function openInstallation(env, { isCommand, unchecked, alone } = {}) {
   const config = readConfig(env);
-  const log = pino({ level: config.logLevel, base: undefined, timestamp: pino.stdTimeFunctions.isoTime });
+  const logTo = (stream) =>
+    pino({ level: config.logLevel, base: undefined, timestamp: pino.stdTimeFunctions.isoTime }, stream);
+  const log = logTo();
   prepareDataFolder(config.dataDir, log);
   const database = await openDatabase(config, log, { alone });
   try {
@@ -22,7 +24,8 @@ export async function openInstallation(env, { isCommand, unchecked, alone } = {}
     config.secret ??= createSecret(config.dataDir);
     await migrate(database, {
       beforeUpgrade: () => database.dialect === 'sqlite' && keepBackup({ config, database }, 'upgrade'),
-      onStep: (migration) => log.info({ migration }, 'Upgrading the database'),
+      // Unbuffered, as an upgrade on SQLite never lets the event loop turn.
+      onStep: (migration) => logTo(process.stdout).info({ migration }, 'Upgrading the database'),
     });
     if (!isCommand) await recordSecret({ config, database });
   } catch (error) {
