@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { TOTP } from 'otpauth';
+import { conflict } from '#server/errors.js';
 import { callerAt, join, newKeyCaller, newPortalUser, newStaff, signedIn, signUp } from './support/caller.js';
 import { startMailServer } from './support/mailServer.js';
 import { succeeds } from './support/process.js';
@@ -108,7 +109,7 @@ describe('an account in several workspaces', () => {
     assert.deepEqual(namesOf(await person.get('/me/workspaces')), ['Host', 'Host']);
   });
 
-  test("is deleted by each firm's own rule, or not at all", async () => {
+  test("is deleted by each firm's own rule, or not at all", async (t) => {
     const [person, host] = await memberOfTwo();
     const client = await addClient(person);
     await person.post('/me/workspace', { id: person.workspace.id });
@@ -123,6 +124,11 @@ describe('an account in several workspaces', () => {
       workspaces.map(({ outcome }) => outcome),
       ['closesWorkspace', 'leaves'],
     );
+    const { mock } = t.mock.method(server.app.services.storage, 'count');
+    mock.mockImplementationOnce(() => Promise.reject(conflict('accounts:lastOwner')), 1);
+    await person.refused(409, 'DELETE', '/me', { password: person.password });
+    assert.deepEqual((await person.get('/me/deletion')).workspaces, workspaces, 'the second firm undid the first');
+
     await person.remove('/me', { password: person.password });
     await server.runJob('purgeWorkspaces');
     await host.get(`/clients/${client.id}`);

@@ -81,6 +81,14 @@ export async function openPostgres(connectionString, log, { alone, silenceMs = S
     readerFor: () => db,
     transaction: (lockName, work) => queueFor(lockName).shared(work),
     longTransaction: (lockName, work) => queueFor(lockName).first(work),
+    // Holds several turns. They are taken in one order, so that two such transactions do not wait for each other.
+    jointTransaction(lockNames, work) {
+      const [first, ...others] = lockNames.toSorted();
+      return queueFor(first).first(async (trx) => {
+        for (const name of others) await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
+        return work(trx);
+      });
+    },
     // It blocks no writer, so it may wait as long as a copy takes.
     snapshot: (work) =>
       db

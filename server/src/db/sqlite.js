@@ -23,6 +23,11 @@ export function openSqlite(dataDir, log) {
 
   const whenFree = (name, start) => (held.has(name) ? held.get(name).then(() => whenFree(name, start)) : start());
 
+  function whenAllFree(names, start) {
+    const busy = names.find((name) => held.has(name));
+    return busy ? whenFree(busy, () => whenAllFree(names, start)) : start();
+  }
+
   async function runLong(workspaceId, work) {
     // The writes that were queued before it come first.
     await queue.alone(() => {});
@@ -55,6 +60,7 @@ export function openSqlite(dataDir, log) {
     longReader: readers.readerFor(undefined, true),
     readerFor: (workspaceId, isLong) => readers.readerFor(workspaceId, Boolean(isLong)),
     transaction: (lockName, work) => whenFree(lockName, () => queue.shared(work)),
+    jointTransaction: (lockNames, work) => whenAllFree(lockNames, () => queue.shared(work)),
     // Whole or not at all to its workspace, whose writes wait for it. Other workspaces write meanwhile.
     longTransaction: (workspaceId, work) => whenFree(workspaceId, () => hold(workspaceId, work)),
     settle: () => long.settle(reading),

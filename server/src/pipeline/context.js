@@ -136,27 +136,48 @@ export class Context {
   // With `isLong`, other workspaces write meanwhile, whenever `work` lets the event loop turn.
   async transact(work, { isLong } = {}) {
     if (this.inTransaction) return work(this);
-    const { services, declaration, caller } = this.#call;
-    let inner, written;
-    const turn = (!declaration.movesSession && caller.workspace?.id) || 'accounts';
-    const result = await services.database[isLong ? 'longTransaction' : 'transaction'](turn, async (db) => {
-      const watched = services.watchTables(db);
-      inner = new Context(this.#call, watched.db);
-      inner.inTransaction = true;
-      inner.area = this.area;
-      const outcome = await work(inner, watched.db);
-      await recordEvents(inner, services.listeners, inner.#published);
-      await inner.#flushAudit();
-      for (const table of watched.read) this.#call.tables.read.add(table);
-      // Taken before the bytes are counted, which is no news to any screen.
-      written = [...watched.written];
-      if (inner.workspace) await services.storage.count(inner, declaration, this.#call.bytesRemembered);
-      return outcome;
+    const { database } = this.#call.services;
+    const finish = await database[isLong ? 'longTransaction' : 'transaction'](this.#turn, (db) =>
+      this.#runIn(db, work),
+    );
+    return finish();
+  }
+
+  // Runs `work` as each of these contexts of `actingAs`, in that order and in one transaction.
+  async transactAsEach(contexts, work) {
+    const finishes = [];
+    const turns = contexts.map((it) => it.#turn);
+    await this.#call.services.database.jointTransaction(turns, async (db) => {
+      for (const context of contexts) finishes.push(await context.#runIn(db, work));
     });
-    inner.inTransaction = false;
-    inner.#tellStaffOf(written);
-    for (const effect of inner.#afterCommit) effect();
-    return result;
+    for (const finish of finishes) finish();
+  }
+
+  get #turn() {
+    const { declaration, caller } = this.#call;
+    return (!declaration.movesSession && caller.workspace?.id) || 'accounts';
+  }
+
+  // Answers a function to call after the commit, which answers what `work` did.
+  async #runIn(db, work) {
+    const { services, declaration } = this.#call;
+    const watched = services.watchTables(db);
+    const inner = new Context(this.#call, watched.db);
+    inner.inTransaction = true;
+    inner.area = this.area;
+    const outcome = await work(inner, watched.db);
+    await recordEvents(inner, services.listeners, inner.#published);
+    await inner.#flushAudit();
+    for (const table of watched.read) this.#call.tables.read.add(table);
+    // Taken before the bytes are counted, which is no news to any screen.
+    const written = [...watched.written];
+    if (inner.workspace) await services.storage.count(inner, declaration, this.#call.bytesRemembered);
+    return () => {
+      inner.inTransaction = false;
+      inner.#tellStaffOf(written);
+      for (const effect of inner.#afterCommit) effect();
+      return outcome;
+    };
   }
 
   // For the transaction whose result is the call's answer. That commits with it, so that a repeat after a crash gets

@@ -47,12 +47,13 @@ async function eraseUser(ctx) {
   if (isLast) await ctx.unscoped.deleteFrom('accounts').where('id', '=', accountId).execute();
 }
 
-// Each workspace takes its own turn, so each has a transaction. The caller's own comes last, as their session goes with it.
+// The caller's own comes last, as their session goes with it.
 async function erase(ctx, accountId) {
   const memberships = await membershipsOf(ctx, accountId);
   if (memberships.some(({ outcome }) => outcome === 'needsOwner')) throw conflict('accounts:lastOwner');
   const isOwn = ({ there }) => Number(there.user.id === ctx.user?.id);
-  for (const { there } of memberships.toSorted((a, b) => isOwn(a) - isOwn(b))) await there.transact(eraseUser);
+  const contexts = memberships.toSorted((a, b) => isOwn(a) - isOwn(b)).map(({ there }) => there);
+  await ctx.transactAsEach(contexts, eraseUser);
 }
 
 export async function deleteAccount(ctx, { password }) {
