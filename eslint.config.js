@@ -76,6 +76,18 @@ export default [
     },
   },
   { files: ['server/src/**'], plugins: { layout: cycles }, rules: { 'layout/no-folder-cycle': 'error' } },
+  {
+    files: ['server/src/{pipeline,middlewares,db}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'AssignmentExpression[left.type="MemberExpression"] > :function',
+          message: 'V8 takes this function for long-lived, and keeps the whole call in memory. Put it in a literal.',
+        },
+      ],
+    },
+  },
   { files: ['domain/**'], rules: { 'import-x/no-cycle': ['error', { ignoreExternal: true }] } },
   { ignores: ['domain/**'], languageOptions: { globals: globals.node } },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },

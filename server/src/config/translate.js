@@ -25,11 +25,17 @@ translations.init();
 const namingDrafts = (t) => (key, params) =>
   t(key, params?.number === null ? { ...params, context: 'unnumbered', number: t('documents:thisDocument') } : params);
 
+// Most of a PDF's or a page's strings are plain labels, and looking one up costs more than drawing it.
+function rememberingLabels(t) {
+  const label = memoize((key) => t(key));
+  return (key, params) => (params === undefined && typeof key === 'string' ? label(key) : t(key, params));
+}
+
 // translator('de')('terms:status.paid')
 export const translator = memoize((language) => {
   if (LANGUAGES.includes(language) && !translations.getDataByLanguage(language)) {
     for (const [name, strings] of Object.entries(stringsOf(language)))
       translations.addResourceBundle(language, name, strings);
   }
-  return namingDrafts(translations.getFixedT(language));
+  return rememberingLabels(namingDrafts(translations.getFixedT(language)));
 });

@@ -21,13 +21,12 @@ export function groupCommit(open, onIdle) {
   async function attempt(connection, task, isFirst) {
     if (!isFirst) connection.send('savepoint task');
     try {
-      const result = await connection.perform(task.work);
-      task.settle = () => task.resolve(result);
+      task.result = await connection.perform(task.work);
     } catch (error) {
       // This fails once the database has given up the whole transaction, as on a full disk.
       await connection.undo(isFirst ? 'rollback' : 'rollback to task').catch(() => Promise.reject(error));
       if (isFirst) await connection.begin();
-      task.settle = () => task.reject(error);
+      task.failure = { error };
     }
     if (!isFirst) connection.send('release task');
   }
@@ -46,7 +45,10 @@ export function groupCommit(open, onIdle) {
     } finally {
       await connection.close();
     }
-    for (const task of batch) task.settle();
+    for (const { result, failure, resolve, reject } of batch) {
+      if (failure) reject(failure.error);
+      else resolve(result);
+    }
   }
 
   async function drain() {

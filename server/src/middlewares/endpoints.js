@@ -46,6 +46,7 @@ const requestOf = (req, res) => ({
   headers: req.headers,
   ip: req.ip,
   abandoned: () => signalOnClose(res),
+  setHeaders: (headers) => res.set(headers),
 });
 
 // By the route's pattern, since a real path can hold a link's token.
@@ -67,7 +68,6 @@ function handlerFor(services, endpoint, withinBudget) {
     Object.assign(request, { input: inputOf(endpoint, req), file: fileOf(req), rawBody: endpoint.rawBody && req.body });
     if (isList && req.query.format === 'csv')
       return sendRaw(res, await exportList(services, endpoint, request, caller, { ...req.query }));
-    request.setHeaders = (headers) => res.set(headers);
     const result = await execute(services, endpoint, request, caller);
     if (endpoint.output === RAW) return sendRaw(res, result);
     return endpoint.output === NOTHING ? res.status(204).end() : sendJson(res, endpoint.status ?? 200, result);

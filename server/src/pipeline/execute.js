@@ -99,7 +99,7 @@ async function runInTransaction(call, input, claim, ctx, db) {
 function runOutsideTransaction(call, input, claim, ctx) {
   const run = async () => answerOf(call, await call.declaration.run(ctx, input));
   if (!claim) return run();
-  call.keepAnswer = (db, result) => answerHeldKey(db, claim, answerOf(call, result));
+  Object.assign(call, { keepAnswer: (db, result) => answerHeldKey(db, claim, answerOf(call, result)) });
   return runHoldingKey(call.services, ctx, claim, run);
 }
 

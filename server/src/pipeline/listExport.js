@@ -23,7 +23,7 @@ export async function exportList(services, list, request, caller, options) {
   const { shape = source.output.items[0], rowOf = (row) => row } = list.csv ?? {};
   async function read(cursor) {
     const input = { ...request.input, limit: LIMITS.pageSize, cursor };
-    const { items, nextCursor } = await execute(services, source, { ...request, input }, caller);
+    const { items, nextCursor } = await execute(services, source, { ...request, input, setHeaders: null }, caller);
     const rows = wanted ? items.filter(({ id }) => wanted.delete(id)) : items;
     return { items: rows.map((row) => nameChoices(rowOf(row, t))), nextCursor: wanted?.size === 0 ? null : nextCursor };
   }
