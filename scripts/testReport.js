@@ -17,7 +17,7 @@ function figuresOf(outcomes) {
 
 // Each task gets one line as it ends, and its whole output if it failed.
 export function printOutcome(outcome) {
-  console.log(`${outcome.failed ? '✖' : '✔'} ${nameOf(outcome)} ${figuresOf([outcome])}`);
+  console.log(`${outcome.failed ? '✖' : '✔'} ${outcome.stage} ${figuresOf([outcome])} ${outcome.title}`);
   if (outcome.failed) console.log(outcome.output);
 }
 

@@ -98,10 +98,10 @@ export function testTasks({ cores, names, all }) {
   const lost = ON_POSTGRES.filter((name) => !serverTests.map(nameOf).includes(name));
   if (lost.length > 0) throw new Error(`server/test/onPostgres.js names files that are gone: ${lost.join(', ')}`);
   const stages = Object.entries({
-    sqlite: [...testsIn('domain/test'), ...serverTests].filter((file) => isNamed(file) || isWanted('sqlite')),
     postgres: serverTests
       .filter(usesDatabase)
       .filter((file) => isNamed(file) || (isWanted('postgres') && isRepeated(file))),
+    sqlite: [...testsIn('domain/test'), ...serverTests].filter((file) => isNamed(file) || isWanted('sqlite')),
   });
   const nodeTests = (groupsOf) => stages.flatMap(([stage, files]) => groupsOf(files).map((it) => nodeTest(stage, it)));
 
