@@ -232,6 +232,24 @@ test('a supplier’s credit note goes toward its bill, at that rate, and a corre
   assert.equal((await buyer.get(path)).replaces, null);
 });
 
+test('money paid in advance is prepaid in the file, and is paid only once in the buyer’s books', async () => {
+  const [buyer, { id: partyId }] = [await newBuyer(), await addBuyer(seller)];
+  const advance = { amount: 5000, method: 'bank', inAdvance: true };
+  await seller.post('/receipts', { ...advance, partyId });
+  const invoice = await addDraft(seller, work, { partyId, send: { applyCredit: true } });
+  const supplier = await addClient(buyer, { kind: 'supplier', vatId: PARTIES.DE.vatId });
+  await buyer.post('/receipts', { ...advance, partyId: supplier.id, side: 'purchases' });
+  assert.match(await xmlOf(seller, invoice, 'peppol'), />50.00<\/cbc:PrepaidAmount>\s*<cbc:PayableAmount[^>]*>247.50</);
+  const { total, paidAmount, balance } = await send(
+    buyer,
+    await buyer.post(...importing(await xmlOf(seller, invoice, 'facturx'))),
+  );
+  assert.deepEqual(
+    [total, paidAmount, balance, (await buyer.get('/reports/payables')).net],
+    [29_750, 0, 24_750, 24_750],
+  );
+});
+
 test('staff are told of a deposit that waits for a detail of its e-invoice', async () => {
   const owner = await newEInvoicer(server);
   const { id: partyId } = await addBuyer(owner, { eInvoiceFormat: 'xrechnung', buyerReference: '' });

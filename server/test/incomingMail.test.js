@@ -9,6 +9,7 @@ import { newPortalUser, newStaff } from './support/caller.js';
 import { ON_SQLITE_ONLY } from './support/databases.js';
 import { addBuyer, newEInvoicer, xmlOf } from './support/eInvoices.js';
 import { NO_IMAP_SERVER, startImapServer } from './support/imapServer.js';
+import { importFile } from './support/imports.js';
 import { startMailServer } from './support/mailServer.js';
 import { addClient, addIssued, line, reread } from './support/records.js';
 import { startServer } from './support/server.js';
@@ -105,6 +106,13 @@ test('a mail whose sender the provider fails leaves nothing, whatever its own he
     judged('Passed', 'mx.example; dmarc=pass', 'relay.example; dmarc=fail'),
   );
   assert.deepEqual([subjectsOf(await log()), await items('/inquiries')], [['Forwarded', 'Passed'], []]);
+});
+
+test('undoing an import takes no client who has written since', ONCE, async () => {
+  const { owner, receive } = await newFirm();
+  const { id } = await importFile(owner, 'clients', ['Name,Email', `Ben Mill,${BEN}`]);
+  await receive({ from: BEN, subject: 'Hello', text: 'Call me' });
+  assert.equal((await owner.refused(409, 'POST', `/imports/${id}/undo`)).code, 'inUse');
 });
 
 test('a stranger’s mail becomes one inquiry with its thread, and a robot’s none', NO_IMAP_SERVER, async () => {

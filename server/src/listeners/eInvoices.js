@@ -1,3 +1,7 @@
-import { demandValidEInvoice, freezeEInvoice } from '../controllers/eInvoices/index.js';
+import { demandValidEInvoice, freezeEInvoice, statePrepaid } from '../controllers/eInvoices/index.js';
 
-export default { 'document.issueWanted': demandValidEInvoice, 'document.issued': freezeEInvoice };
+export default {
+  'document.issueWanted': demandValidEInvoice,
+  'document.issued': freezeEInvoice,
+  'document.issuedWithCredit': statePrepaid,
+};

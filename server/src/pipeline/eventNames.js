@@ -8,6 +8,7 @@ export const INTERNAL_EVENTS = [
   'document.creditWanted',
   'document.dueDateChanged',
   'document.issued',
+  'document.issuedWithCredit',
   'document.issueWanted',
   'document.standingChanged',
   'mail.bounced',

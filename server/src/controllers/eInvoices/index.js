@@ -1,1 +1,8 @@
-export { attachEInvoice, clientsEInvoice, demandValidEInvoice, freezeEInvoice, showEInvoice } from './outgoing.js';
+export {
+  attachEInvoice,
+  clientsEInvoice,
+  demandValidEInvoice,
+  freezeEInvoice,
+  showEInvoice,
+  statePrepaid,
+} from './outgoing.js';

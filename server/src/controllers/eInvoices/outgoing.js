@@ -72,6 +72,17 @@ export async function freezeEInvoice(ctx, document) {
   await ctx.db.insertInto('issuedEInvoices', { documentId: document.id, record }).execute();
 }
 
+// Credit that is applied as it is sent counts as paid beforehand, or the client's software would pay the whole.
+export async function statePrepaid(ctx, document) {
+  const issued = await invoicing.issuedRecordOf(ctx, document);
+  if (!issued) return;
+  const [prepaid, due] = [document.total - document.balance, document.balance].map((it) =>
+    toMajorText(it, document.currency),
+  );
+  const record = { ...issued, totals: { ...issued.totals, prepaid, due } };
+  await ctx.db.updateTable('issuedEInvoices').set({ record }).where('documentId', '=', document.id).execute();
+}
+
 export async function demandValidEInvoice(ctx, draft) {
   const format = ctx.workspace.eInvoicing && (await invoicing.partiesOf(ctx, draft)).eInvoiceFormat;
   if (format) await validRecordOf(ctx, draft, format);

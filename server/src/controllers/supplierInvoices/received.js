@@ -1,6 +1,8 @@
 import { isReturn, sideOf } from '#domain/documents.js';
+import { total as sumIn } from '#server/db/queries.js';
+import { entriesWhere, freeCreditOf } from '../books/index.js';
 import * as invoicing from '../invoicing/index.js';
-import { recordPayment } from '../payments/index.js';
+import { applyCredit, recordPayment } from '../payments/index.js';
 import { prepaidOf } from './deposits.js';
 import { billNamedIn, setAgainstBill } from './namedBill.js';
 
@@ -31,12 +33,27 @@ export async function showReceived(ctx, { id }) {
   return { isEInvoice: true, ...payment, currency, earlier, prepaid, accountChange, replaces: replaced || null };
 }
 
-// What the supplier says is already paid becomes a payment that names no bank account, and can be reversed like any.
+// What was paid to the supplier in advance, and is still held as credit.
+async function advanceWith(ctx, { partyId, currency }) {
+  const account = { partyId, side: 'purchases', currency };
+  const advances = entriesWhere(ctx, { ...account, kind: 'payment' }).select(sumIn('credit').as('sum'));
+  return Math.min(await freeCreditOf(ctx, account), (await advances.executeTakeFirst()).sum);
+}
+
+// What the supplier says is already paid comes out of any advance. The rest becomes a payment that names no bank
+// account, and can be reversed like any.
 async function bookPrepaid(ctx, bill, stated) {
-  const amount = Math.min(prepaidToBook(bill, stated), bill.balance);
-  if (!amount) return;
-  const date = bill.issueDate < ctx.today ? bill.issueDate : ctx.today;
-  await recordPayment(ctx, { id: bill.id, amount, date, method: 'other', note: ctx.t('eInvoices:prepaidNote') });
+  const prepaid = Math.min(prepaidToBook(bill, stated), bill.balance);
+  if (!prepaid) return;
+  const { id, issueDate } = bill;
+  const advance = Math.min(prepaid, await advanceWith(ctx, bill));
+  if (advance) await applyCredit(ctx, { id, amount: advance });
+  const payment = {
+    date: issueDate < ctx.today ? issueDate : ctx.today,
+    method: 'other',
+    note: ctx.t('eInvoices:prepaidNote'),
+  };
+  if (prepaid > advance) await recordPayment(ctx, { id, amount: prepaid - advance, ...payment });
   Object.assign(bill, await ctx.db.find('documents', bill.id));
 }
 

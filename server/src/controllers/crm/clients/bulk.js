@@ -24,9 +24,9 @@ export async function createClients(ctx, list) {
   return rows;
 }
 
-// An invitation to the portal would silently go with its client.
+// An invitation to the portal, or their mail, would silently go with its client.
 export const removeUnusedClients = (ctx, ids) =>
   removeUnused(ctx, 'clients', ids, async () => {
-    const invites = await ctx.db.selectFrom('invites').select('clientId').where('clientId', 'in', ids).execute();
-    return invites.map(({ clientId }) => clientId);
+    const naming = (table) => ctx.db.selectFrom(table).select('clientId').where('clientId', 'in', ids);
+    return (await naming('invites').union(naming('receivedMails')).execute()).map(({ clientId }) => clientId);
   });

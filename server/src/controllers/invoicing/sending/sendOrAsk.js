@@ -26,7 +26,9 @@ async function firstQuestion(ctx, draft, { askAbout, warehouseId }) {
 // Before it goes out, so that the client is asked only for what is left.
 async function withCreditApplied(ctx, issued) {
   await ctx.publish('document.creditWanted', issued);
-  return presentDocument(ctx, await ctx.db.find('documents', issued.id));
+  const document = await ctx.db.find('documents', issued.id);
+  if (document.balance < issued.balance) await ctx.publish('document.issuedWithCredit', document);
+  return presentDocument(ctx, document);
 }
 
 async function issueAndEmail(ctx, input) {

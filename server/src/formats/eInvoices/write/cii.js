@@ -107,6 +107,7 @@ function settlementOf(record) {
         homeTax && tagged(homeTax.amount, 'currencyID', homeTax.currency),
       ],
       'ram:GrandTotalAmount': totals.total,
+      'ram:TotalPrepaidAmount': totals.prepaid,
       'ram:DuePayableAmount': totals.due,
     },
     // This syntax has room for one. The lines name every deposit.

@@ -76,6 +76,7 @@ function sumsOf(record) {
       'cbc:TaxExclusiveAmount': money(totals.net, record),
       'cbc:TaxInclusiveAmount': money(totals.total, record),
       'cbc:AllowanceTotalAmount': allowances.length > 0 && money(totals.allowances, record),
+      'cbc:PrepaidAmount': money(totals.prepaid, record),
       'cbc:PayableAmount': money(totals.due, record),
     },
   };
