@@ -18,7 +18,7 @@ export function shareOut(whole, weights) {
   let [passed, placed] = [0, 0];
   return weights.map((weight) => {
     passed += weight;
-    const part = roundToMinor(Units(whole).times(passed).div(all)) - placed;
+    const part = (passed === all ? whole : roundToMinor(Units(whole).times(passed).div(all))) - placed;
     placed += part;
     return part;
   });

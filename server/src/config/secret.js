@@ -1,4 +1,4 @@
-import { createHash, createHmac, createSecretKey, hkdfSync, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHmac, createSecretKey, hash, hkdfSync, randomBytes, timingSafeEqual } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { memoize } from '#domain/memoize.js';
@@ -32,7 +32,7 @@ export const keyFor = memoize((secret, purpose) =>
   createSecretKey(Buffer.from(hkdfSync('sha256', secret, '', purpose, 32))),
 );
 
-export const digest = (text) => createHash('sha256').update(text).digest('base64url');
+export const digest = (text) => hash('sha256', text, 'base64url');
 
 export const sign = (key, text) => createHmac('sha256', key).update(text).digest('base64url');
 

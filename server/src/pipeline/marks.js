@@ -14,10 +14,13 @@ const markerOf = memoize((secret, workspaceId) => {
   );
 });
 
-export function marksOf(config, workspace, tables) {
-  const markOf = markerOf(config.secret, workspace.id);
-  return Array.from(tables, (table) => markOf(table)).sort();
-}
+// Calls of one kind reach the same tables every time.
+const sortedMarks = memoize((secret, workspaceId, ...tables) => {
+  const markOf = markerOf(secret, workspaceId);
+  return Object.freeze([...new Set(tables)].map((table) => markOf(table)).sort());
+});
+
+export const marksOf = (config, workspace, tables) => sortedMarks(config.secret, workspace.id, ...tables);
 
 // The header that tells the app what a read depends on, or what a write touched. Where that is not known, as for a
 // repeated write that answers from memory, there is none, and the app assumes everything.
@@ -25,6 +28,6 @@ export function freshnessHeaders({ services, declaration, caller, tables, readsU
   const isRead = declaration.method === 'GET';
   const reached = isRead ? tables.read : tables.written;
   if (!caller.user || !caller.workspace || reached.size === 0 || readsUnseen) return {};
-  const marks = marksOf(services.config, caller.workspace, isRead ? new Set([...reached, ...CALLER_TABLES]) : reached);
+  const marks = marksOf(services.config, caller.workspace, isRead ? [...reached, ...CALLER_TABLES] : reached);
   return { [isRead ? 'Depends-On' : 'Touched']: marks.join(' ') };
 }

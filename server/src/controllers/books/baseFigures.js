@@ -19,7 +19,7 @@ export const bookedLinesOf = async (ctx, documentId) => (await linesOf(ctx, docu
 export function baseFiguresOf({ workspace: { currency } }, document) {
   const totals = baseTotalsOf(document, currency);
   if (totals.baseTotal > LIMITS.amount) throw invalid({ exchangeRate: 'tooLarge' });
-  return { ...totals, baseTaxExpense: toBase(document.taxExpense, document, currency) };
+  return { baseTaxExpense: toBase(document.taxExpense, document, currency), ...totals };
 }
 
 // Writes down what each line is worth, as a document in another currency enters the books. Answers its baseTaxExpense.

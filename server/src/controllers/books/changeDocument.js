@@ -1,5 +1,6 @@
 import { balanceOf, DOCUMENT_TYPES, isIssued, isUnpaid, statusOf } from '#domain/documents.js';
 import { figuresOf, isBooked, issuedTotalOf } from '#domain/figures.js';
+import { merged } from '#domain/merged.js';
 import { searchTextOf } from '#domain/text.js';
 import { addToClientTotals, followProposal } from '../crm/index.js';
 import { baseFiguresOf, bookedLinesOf, fixLineValues } from './baseFigures.js';
@@ -59,17 +60,17 @@ export async function changeDocument(ctx, before, changes, { settledOn = ctx.tod
   await demandOpenDays(ctx, before, next);
   const [balance, status] = [balanceOf(next), statusOf(next)];
   const derived = {
-    ...(await baseFiguresAfter(ctx, before, next, balance)),
     balance,
+    ...(await baseFiguresAfter(ctx, before, next, balance)),
     status,
-    unpaid: isUnpaid({ ...next, balance, status }),
+    unpaid: isUnpaid({ type: next.type, balance, status }),
     paidOn: status === 'paid' && !next.writtenOff ? (before.paidOn ?? settledOn) : null,
     // An issued document's also holds its party's present name: see reindex.js.
     searchText: SEARCHED.every((name) => next[name] === before[name]) ? before.searchText : documentSearchText(next),
   };
   // SQLite rewrites every index on a column that is set, even to the value that it had.
   const moved = Object.entries(derived).filter(([name, value]) => value !== next[name]);
-  const after = await ctx.db.update('documents', before, { ...changes, ...Object.fromEntries(moved) });
+  const after = await ctx.db.update('documents', before, merged(changes, Object.fromEntries(moved)));
   await addToStoredTotals(ctx, before, after);
   await updateLineTotals(ctx, before, after);
   const hasMoved = after.status !== before.status || after.balance !== before.balance;

@@ -17,12 +17,8 @@ async function settle(ctx, invoice, { kind, paid, credited, baseSettled, date })
   const amounts = { paidAmount: invoice.paidAmount + paid, creditedAmount: invoice.creditedAmount + credited };
   if (amounts.paidAmount < 0) throw conflict('payments:alreadyTakenBack', { number });
   if (kind === 'writeOff') amounts.writtenOff = invoice.writtenOff + credited;
-  return changeDocument(
-    ctx,
-    invoice,
-    { ...amounts, baseBalance: invoice.baseBalance - baseSettled },
-    { settledOn: date },
-  );
+  amounts.baseBalance = invoice.baseBalance - baseSettled;
+  return changeDocument(ctx, invoice, amounts, { settledOn: date });
 }
 
 async function creditToDrawOn(ctx, entry) {

@@ -14,6 +14,9 @@ export const SUMMARY_COLUMNS =
   paidAmount creditedAmount writtenOff balance sourceDocId warehouseId viewedAt deliveredAt hasInstalments
   currency baseTotal baseBalance proposalId supersededById isDeposit revision`.split(/\s+/);
 
+// Kysely would otherwise parse each name on every call, which is a tenth of a short list's time.
+const SUMMARY = sql.raw(SUMMARY_COLUMNS.map((name) => `"${name}"`).join(', '));
+
 // A literal, as SQLite uses the index of unpaid invoices only when it sees the condition itself.
 export const IS_UNPAID = sql`unpaid`;
 
@@ -79,8 +82,7 @@ export async function pageOfDocuments(ctx, query, input, table = DOCUMENT_TABLE)
   return found;
 }
 
-export const listDocuments = (ctx, input) =>
-  pageOfDocuments(ctx, searchDocuments(ctx, input).select(SUMMARY_COLUMNS), input);
+export const listDocuments = (ctx, input) => pageOfDocuments(ctx, searchDocuments(ctx, input).select(SUMMARY), input);
 
 export const sumDocuments = async (ctx, input) => ({ types: await sumsByType(ctx, searchDocuments(ctx, input)) });
 

@@ -39,8 +39,8 @@ async function bookPayment(ctx, input, { partyId, side, invoice, label }) {
   );
   const { amount, currency, date, at, bankAccountId } = payment;
   await postEntry(ctx, {
-    ...{ kind: 'payment', partyId, side, currency, date, bankAccountId },
     document: invoice,
+    ...{ kind: 'payment', partyId, side, currency, date, bankAccountId },
     paymentId: payment.id,
     cash: payment.baseAmount,
     [invoice ? 'paid' : 'credit']: amount,
