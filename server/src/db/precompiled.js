@@ -32,7 +32,8 @@ function prepare(values, build) {
 
 // Building a query costs more than SQLite takes to run it, so the ones that every call uses are built once for each
 // `name` and set of keys. `build(values, workspaceId)` gets stand-ins for both, and must use them only as values.
-export async function runPrecompiled(db, name, values, build, workspaceId) {
+// A caller who only wants to `check(rows)` gets no rows, and on PostgreSQL does not wait for them.
+export async function runPrecompiled(db, name, values, build, workspaceId, check) {
   if (remembered.count >= MOST_REMEMBERED) remembered = { count: 0, next: new Map() };
   const executor = db.getExecutor();
   let node = branch(branch(remembered, executor.adapter.constructor), name);
@@ -46,5 +47,6 @@ export async function runPrecompiled(db, name, values, build, workspaceId) {
     if (key === null) return compiled.parameters[at];
     return key === '' ? workspaceId : storedForm(values[key]);
   });
-  return (await executor.executeQuery({ ...compiled, parameters })).rows;
+  const { rows } = await executor.executeQuery({ ...compiled, parameters, check });
+  return check ? check(rows) : rows;
 }

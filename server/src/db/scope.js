@@ -20,10 +20,13 @@ const sums = (table, amounts, values) =>
   Object.fromEntries(Object.keys(amounts).map((name) => [name, sql`${sql.ref(`${table}.${name}`)} + ${values[name]}`]));
 
 // A total that is past the limit already may still come down.
-function refuseTooLarge([totals], amounts) {
-  const hasPassed = ([name, total]) => Math.abs(total) > LIMITS.total && Math.sign(total) === Math.sign(amounts[name]);
-  if (totals && Object.entries(totals).some(hasPassed)) throw conflict('errors:totalTooLarge');
-}
+const refusingTooLarge =
+  (amounts) =>
+  ([totals]) => {
+    const hasPassed = ([name, total]) =>
+      Math.abs(total) > LIMITS.total && Math.sign(total) === Math.sign(amounts[name]);
+    if (totals && Object.entries(totals).some(hasPassed)) throw conflict('errors:totalTooLarge');
+  };
 
 // A database handle that reaches one workspace only. Join by foreign key: those cannot leave the workspace either.
 export class ScopedDb {
@@ -66,9 +69,9 @@ export class ScopedDb {
   }
 
   // Runs a query that is built once for each `name` and set of keys. `build(db, values)` is as in precompiled.js.
-  #cached(name, values, build) {
+  #cached(name, values, build, check) {
     const scoped = (slots, workspaceId) => build(new ScopedDb(this.#db, workspaceId), slots);
-    return runPrecompiled(this.#db, name, values, scoped, this.#workspaceId);
+    return runPrecompiled(this.#db, name, values, scoped, this.#workspaceId, check);
   }
 
   async insert(table, row) {
@@ -183,28 +186,33 @@ export class ScopedDb {
     return (await foreignKeysOf({ dialect, reader: this.#db })).filter(({ parent }) => parent === table);
   }
 
-  // Adds `amounts` to the row with this key, making the row with `initial` too if it is new. Answers the totals.
-  async accumulate(table, key, amounts, initial) {
+  #addTo(table, key, amounts, initial, check) {
     const keyColumns = ['workspaceId', ...Object.keys(key)];
-    const values = merged(key, amounts, initial);
-    const totals = await this.#cached(`accumulate ${table} ${Object.keys(amounts)}`, values, (db, slots) =>
+    const build = (db, slots) =>
       db
         .insertInto(table, slots)
         .onConflict((clash) => clash.columns(keyColumns).doUpdateSet(sums(table, amounts, slots)))
-        .returning(Object.keys(amounts)),
-    );
-    refuseTooLarge(totals, amounts);
-    return totals[0];
+        .returning(Object.keys(amounts));
+    return this.#cached(`accumulate ${table} ${Object.keys(amounts)}`, merged(key, amounts, initial), build, check);
   }
 
-  async increment(table, id, amounts) {
-    const totals = await this.#cached(`increment ${table}`, merged(amounts, { id }), (db, values) =>
+  // Adds `amounts` to the row with this key, making the row with `initial` too if it is new.
+  accumulate(table, key, amounts, initial) {
+    return this.#addTo(table, key, amounts, initial, refusingTooLarge(amounts));
+  }
+
+  // The same for adding one to a counter, whose new value it answers.
+  async countUp(table, key, column, initial) {
+    return (await this.#addTo(table, key, { [column]: 1 }, initial))[0][column];
+  }
+
+  increment(table, id, amounts) {
+    const build = (db, values) =>
       db
         .updateTable(table)
         .set(sums(table, amounts, values))
         .where('id', '=', values.id)
-        .returning(Object.keys(amounts)),
-    );
-    refuseTooLarge(totals, amounts);
+        .returning(Object.keys(amounts));
+    return this.#cached(`increment ${table}`, merged(amounts, { id }), build, refusingTooLarge(amounts));
   }
 }

@@ -28,7 +28,7 @@ export function writeCounter(ctx, numbering, date, first, next = () => first) {
 // The counter moves in the caller's transaction, so a failed save uses no number.
 async function takeNumber(ctx, numbering, date) {
   const { table, key, initial } = counterOf(numbering, date);
-  const { lastSerial } = await ctx.db.accumulate(table, key, { lastSerial: 1 }, initial);
+  const lastSerial = await ctx.db.countUp(table, key, 'lastSerial', initial);
   const number = formatNumber(prefixOn(numbering.prefix, date), lastSerial);
   // An imported invoice may have brought this number with it.
   const [taken] = await ctx.db.rowsWith('documents', { type: numbering.type, number });
