@@ -12,6 +12,8 @@ RUN tar -xzf /tmp/business-erp-crm-*.tgz --strip-components=1 \
 
 FROM node:22-bookworm-slim
 ENV NODE_ENV=production DATA_DIR=/data
+# Together these save about a quarter of the memory.
+ENV MALLOC_ARENA_MAX=2 NODE_OPTIONS=--max-semi-space-size=4
 COPY --from=build /app /app
 RUN install -d -o node -g node -m 700 /data
 USER node
