@@ -23,7 +23,7 @@ async function billsNumbered(ctx, { partyId, supplierNumber }) {
 export async function warnOfDuplicates(ctx, document) {
   function warnOf(key, candidates) {
     const twin = candidates.find((other) => mayRepeat(document, other));
-    if (twin) ctx.warn(key, { number: twin.number });
+    if (twin) ctx.warn(key, { number: twin.number, supplierNumber: twin.supplierNumber });
   }
   const { partyId, issueDate, currency, total } = document;
   const alike = await ctx.db.rowsWith('documents', { partyId, issueDate, currency, total }, null, COLUMNS);
