@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { useEffect, useReducer } from 'react';
 import { initReactI18next } from 'react-i18next';
+import { withEveryPlural } from '#domain/plurals.js';
 import { deviceLanguage } from '@/platform/device';
 import { fetchLocaleFiles, localeFiles } from './localeFiles';
 
@@ -21,7 +22,8 @@ function addStrings(folders) {
   for (const files of folders) {
     for (const file of files.keys()) {
       const [, language, namespace] = /([^/]+)\/([^/]+)\.json$/.exec(file);
-      i18n.addResourceBundle(language, namespace, files(file), false, true, { silent: true, skipCopy: true });
+      const strings = withEveryPlural(language, files(file));
+      i18n.addResourceBundle(language, namespace, strings, false, true, { silent: true, skipCopy: true });
     }
   }
 }

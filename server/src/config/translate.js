@@ -3,6 +3,7 @@ import path from 'node:path';
 import i18next from 'i18next';
 import { LANGUAGES } from '#domain/languages.js';
 import { memoize } from '#domain/memoize.js';
+import { withEveryPlural } from '#domain/plurals.js';
 import { filesIn } from './discover.js';
 import { PACKAGE_ROOT } from './env.js';
 
@@ -35,7 +36,7 @@ function rememberingLabels(t) {
 export const translator = memoize((language) => {
   if (LANGUAGES.includes(language) && !translations.getDataByLanguage(language)) {
     for (const [name, strings] of Object.entries(stringsOf(language)))
-      translations.addResourceBundle(language, name, strings);
+      translations.addResourceBundle(language, name, withEveryPlural(language, strings));
   }
   return rememberingLabels(namingDrafts(translations.getFixedT(language)));
 });
