@@ -289,6 +289,15 @@ describe('what a client sees', () => {
     );
   });
 
+  test('a write-off that is undone as of today gives back its last cent', async () => {
+    const { owner, bill, report } = await firm();
+    const invoice = await bill(10_000, dollars(0.915));
+    for (const amount of [3300, 3300]) await pay(owner, invoice, amount);
+    await act(owner, invoice, 'write-off', { reason: 'Lost' });
+    const { baseBalance } = await act(owner, invoice, 'undo-write-off', { asOfToday: true });
+    assert.deepEqual([baseBalance, (await report('profit-and-loss')).writeOffs], [3110, 0]);
+  });
+
   test('a payment and its refund stay on the statement after their invoice is voided', async () => {
     const { owner, client, bill } = await firm();
     const invoice = await bill(10_000, dollars(0.9));

@@ -1,5 +1,5 @@
 import { conflict } from '#server/errors.js';
-import { entriesWhere, postEntry, postingDate, reclaimCredit, reverseEntries } from '../../books/index.js';
+import { entriesWhere, postEntry, postingDate, reclaimCredit, reverseEntries, sumOver } from '../../books/index.js';
 import { presentDocument, findIssuedInvoice } from './find.js';
 import { recordEvent } from './history.js';
 
@@ -21,7 +21,15 @@ export async function writeOffBalance(ctx, { id, reason, date }) {
 // The write-off stays in its own period, which may be closed.
 async function recoverToday(ctx, invoice) {
   const date = postingDate(ctx, 'credit');
-  await postEntry(ctx, { kind: 'writeOff', document: invoice, date, credited: -invoice.writtenOff });
+  // In another currency a write-off took the invoice's last cent, which converting the amount again could miss.
+  const worth = await sumOver(entriesWhere(ctx, { documentId: invoice.id, kind: 'writeOff' }), 'baseSettled');
+  await postEntry(ctx, {
+    kind: 'writeOff',
+    document: invoice,
+    date,
+    credited: -invoice.writtenOff,
+    baseSettled: -worth,
+  });
   await reclaimCredit(ctx, invoice.id, { date });
 }
 
