@@ -67,6 +67,27 @@ test('between two whole readings it asks, and each is one tap away', async () =>
   assert.deepEqual(counts, [1, 2]);
 });
 
+test('what is not understood is offered with the fewest words left out, and the next question leans on that', async () => {
+  const amountsOf = async (...questions) => {
+    const { result, suggestions } = await ask(...questions);
+    assert.equal(result, null);
+    return Promise.all(suggestions.map(async ({ plan }) => (await run(plan)).result.amount));
+  };
+  assert.equal((await amountsOf('what does Harbour blatantly owe'))[0], 33_000);
+  assert.equal((await amountsOf('what does Harbour blatantly owe', 'how much of that is overdue'))[0], 11_000);
+  assert.equal((await amountsOf('what is blatantly left to pay on INV-0003'))[0], 18_000);
+});
+
+test('a ticket counts from its opening to when it was last resolved', async () => {
+  const { id } = await owner.post('/tickets', { subject: 'Leak' });
+  const resolvedWhen = async (status) => (await owner.patch(`/tickets/${id}`, { status })).resolvedAt;
+  const resolvedAt = await resolvedWhen('resolved');
+  assert.equal(await resolvedWhen('closed'), resolvedAt);
+  const { days, count } = await resultOf('how long do tickets take to resolve');
+  assert.deepEqual([days, count], [0, 1]);
+  assert.equal(await resolvedWhen('open'), null);
+});
+
 test('lines, returned units and clients who were never late are not taken for their documents', async () => {
   const charged = await ask('What did I charge Juniper for installation last time?');
   assert.equal(charged.result.amount, 16_000);

@@ -192,4 +192,3 @@ test('a role that may view nothing gets the answers of an empty workspace', asyn
     assert.deepEqual({ ...ours, id: 0 }, { ...empty, id: 0 }, String(question));
   }
 });
-

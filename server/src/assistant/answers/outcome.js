@@ -81,7 +81,6 @@ function headlineOf(ctx, outcome, rows, { figure }, count) {
   const named = ({ label, figure: own, detail }) =>
     `${label}${own ? `: ${own}` : ''}${detail ? ` (${detail})` : ''}.`.replace(/\.\.$/, '.');
   const isNamedGroup = LISTED_GROUPS.includes(plan.groupBy) && !plan.without;
-  const isTimed = subject.measures[plan.measure]?.cues;
 
   if (plan.limit === 1 || (listing.refs.some(({ kind }) => kind === subject.lists) && count === 1)) {
     return rows.length ? rows.map(named).join(' ') : say(ctx, 'nothing');
@@ -94,7 +93,7 @@ function headlineOf(ctx, outcome, rows, { figure }, count) {
         : counted(ctx, plan.subject, outcome.count);
     return figure ? `${title}: ${figure} (${basis}).` : say(ctx, 'nothing');
   }
-  if (isNamedGroup && groupCount > 0 && !isTimed) {
+  if (isNamedGroup && groupCount > 0) {
     const groups = counted(ctx, subjectListing(plan), plan.limit ? rows.length : groupCount);
     return `${withFigure(groups)} ${say(ctx, 'first', { row: named(rows[0]) })}`;
   }

@@ -21,7 +21,8 @@ const TOPIC = 'noun verb of brief attention';
 async function remarksIn(question, clues, language) {
   const tokens = tokensOf(question);
   const lexicon = await lexiconFor(tokens, language);
-  const [asking] = clues.filter((it) => is(it, ASKING));
+  const lastClause = tokens.findLast((it) => it.opensClause);
+  const asking = clues.find((it) => is(it, ASKING)) ?? clues.find((it) => it.start >= lastClause.start);
   return tokens.flatMap(({ start, opensClause }, at) => {
     const pause = tokens.find((token, index) => index > at && token.opensClause)?.start ?? question.length;
     const end =

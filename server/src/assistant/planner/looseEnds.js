@@ -62,6 +62,13 @@ function meaningRules(clues, has, { question, tokens, today }) {
   return [
     // Whom to chase this week does not depend on when they fell due.
     [['period'], ({ value }) => has('chase') && value.from <= today && today <= value.to && { tag: 'soft' }],
+    // Whoever has "ever been late" may have paid since.
+    [
+      ['is.overdue'],
+      ({ first }, { before }) =>
+        (has('ever') && !has('rank') && { tag: 'is.everLate' }) ||
+        (is(before, 'no') && tokens[first - 1].word === 'been' && { tag: 'is.paidLate' }),
+    ],
     [['chase'], () => ({ tag: `is.${chased}` })],
     [['noun.accounts', 'soft.orClient'], (account) => isOfClients && { ...account, tag: 'noun.clients' }],
     // "Not assigned to anyone" asks for nobody's name, as "has anyone paid?" does.

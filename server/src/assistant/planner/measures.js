@@ -40,8 +40,11 @@ function stockMeasure(clues, plan) {
 // "How long" asks for the measure whose own words the question has: "to accept a quote", "from inquiry to proposal".
 export function readDuration(clues, { measures }) {
   const name = Object.keys(measures).find((it) => measures[it].cues && clues.find(measures[it].cues));
-  const isAsked = clues.has('howLong of.daysToPay') || (clues.has('rank.longest') && clues.has('verb.get'));
-  if (!name || !isAsked || clues.has('not no is.open is.pending')) return undefined;
+  const isAsked =
+    clues.has(name === 'daysToPay' ? 'howLong' : 'howLong of.daysToPay') ||
+    (clues.has('rank.longest') && clues.has('verb.get'));
+  if (!name || !isAsked || clues.has('not no is.open is.pending verb.owe is.due is.unpaid is.overdue rank.newest'))
+    return undefined;
   clues.takeAll('howLong of.daysToPay verb.get verb.issue verb.collect until after between');
   // "To accept" also says which answer.
   for (const cue of clues.all(measures[name].cues)) if (!is(cue, 'is.accepted is.declined is.won')) clues.use(cue);

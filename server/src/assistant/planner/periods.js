@@ -49,6 +49,7 @@ function relativeRules(today) {
     // "For the year 2025"
     [['this', 'unit.year', 'year'], (_, __, year) => year],
     [['unit.year', 'year'], (_, year, { before }) => !is(before, 'this last next per by') && year],
+    [['last', 'unit.quarter', 'last', 'unit.year'], () => period(whole(whole(today, 'year', -1).to, 'quarter'))],
     [['last', 'unit.quarter', 'year'], (_, __, year) => period(whole(dateOf(year.value, 12), 'quarter'))],
     [['last past next', 'number', 'unit'], counted],
     [['number', 'last past next', 'unit'], (number, direction, unit) => counted(direction, number, unit)],

@@ -77,12 +77,15 @@ export const settingOf = ({ today, workspace: { currency } }) => ({ today, curre
 export async function readQuestion(ctx, question, earlierPeriod) {
   const typed = tokensOf(question);
   const lexicon = await lexiconFor(typed, ctx.language);
-  const tokens = await withNames({
-    question,
-    lexicon,
-    tokens: await withNumberPrefixes(ctx, question, typed),
-    finder: nameFinder(ctx),
-  });
+  // A how-to is searched for in the guide, and names no record.
+  const tokens = is(cluesOf(lexicon, typed)[0], 'howTo')
+    ? typed
+    : await withNames({
+        question,
+        lexicon,
+        tokens: await withNumberPrefixes(ctx, question, typed),
+        finder: nameFinder(ctx),
+      });
   const doubts = new Set(tokens.map(({ name }) => name?.doubt));
   const dropped = [['unlikely'], doubts.has('likely') && ['likely', 'unlikely'], doubts.has('unlikely') && []].filter(
     Boolean,

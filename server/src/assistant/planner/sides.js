@@ -47,6 +47,8 @@ export function sideOf(clues, usual = 'sales') {
   if (partyKind === 'customer' && clues.has('soft.orFigure')) return 'sales';
   if (clues.has('side.sales noun.revenue noun.proposals')) return 'sales';
   if (clues.has('side.purchases noun.expenses noun.suppliers name.costs')) return 'purchases';
+  // "Are we late with anything?"
+  if (clues.all('is.overdue').some((it) => /^(we|i)$/.test(it.follows))) return 'purchases';
   const byVerb = sideByVerb(clues, partyKind);
   if (byVerb) return byVerb;
   if (partyKind === 'supplier') return 'purchases';

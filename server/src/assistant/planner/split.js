@@ -115,9 +115,12 @@ function areApart(plans, varies) {
 
 // "What is overdue, and what is due this week?" has the words of one plan, but its second half asks something new.
 function secondQuestionIn(list) {
-  const link = list.findIndex((clue, at) => at > 0 && is(clue, 'and') && is(list[at + 1], 'ask which who'));
+  const link = list.findIndex(
+    (clue, at) => at > 0 && is(clue, 'and') && is(list[at + 1], 'ask which who they soft.it tense'),
+  );
   const second = link > 0 && has(list.slice(0, link), `${TOPIC} is`) ? list.slice(link) : [];
-  return has(second, `${TOPIC} is not of.balance`) && !has(second, 'they those soft.it') ? second : [];
+  // "And how much do they owe?" asks about the same records, while "and have they paid?" would narrow them.
+  return has(second, has(second, 'they those soft.it') ? 'is verb.pay' : `${TOPIC} is not of.balance`) ? second : [];
 }
 
 // The plans that answer a question: usually one, and several when it compares or joins things.

@@ -58,7 +58,7 @@ function queryOf(clues, setting) {
   // What leans on a question that got no answer, or on none at all, can only be guessed at.
   const isAdrift = isUnanswered
     ? pointsBack(clues) || !has(clues, 'noun name we us our who') || (plans && !agree(read, alone()))
-    : !plans && hasLoosePronoun(clues);
+    : !plans && hasLoosePronoun(clues.filter((it) => it.typed !== 'ones' || !has(clues, 'is')));
   return read.plans && isAdrift ? { ...torn(clues, read, alone()), isTorn: false, isAdrift } : read;
 }
 

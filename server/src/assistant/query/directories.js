@@ -8,6 +8,9 @@ import { livesIn, mentions } from './subjects/parts.js';
 
 const MOST_CANDIDATES = 40;
 const MOST_SMALL = 500;
+const MOST_READ_THROUGH = 1000;
+// Lines have no index of their wording, so a strange word is looked for in the latest documents only.
+const LATEST_SEARCHED = 2000;
 
 const viewableDocuments = (ctx) =>
   ctx.db
@@ -113,8 +116,8 @@ export async function mentionOf(ctx, kind, text) {
       : ctx.db
           .selectFrom('documentLines')
           .where('itemId', 'is', null)
-          .where(mentions('description', text))
-          .where(sql`exists ${viewableDocuments(ctx).whereRef('documents.id', '=', 'documentLines.documentId')}`);
+          .where('documentId', 'in', viewableDocuments(ctx).orderBy('issueDate', 'desc').limit(LATEST_SEARCHED))
+          .where(mentions('description', text));
   return (await holders.select('id').limit(1).executeTakeFirst()) && { kind, id: text, name: text, area };
 }
 
@@ -163,6 +166,22 @@ export function nameFinder(ctx) {
     );
   }
 
+  // The index finds three letters in a row. A slip may spoil both ends of a short word, so some rows are read through too.
+  async function holdingLoosely(words) {
+    const longest = words.reduce((a, b) => (b.length > a.length ? b : a));
+    const first = (query, { table }) =>
+      query.where('id', 'in', ctx.db.selectFrom(table).select('id').limit(MOST_READ_THROUGH));
+    const byEnds = [longest.slice(0, 3), longest.slice(-3)].map((end) => (query) => matching(query, end));
+    const searches = [...byEnds, ...(longest.length < 7 ? [first] : [])].map((narrow) =>
+      everywhere(
+        (query, directory) =>
+          !directory.isSmall && words.reduce((it, word) => it.where(looselyHolding(word)), narrow(query, directory)),
+        10 * MOST_CANDIDATES,
+      ),
+    );
+    return (await Promise.all(searches)).flat();
+  }
+
   // Naming both values of `archived` lets the index of names be searched instead of read through.
   const byName = (...condition) =>
     everywhere(
@@ -174,14 +193,9 @@ export function nameFinder(ctx) {
     named: (names) => byName('sortName', 'in', names),
     startingWith: (starts) => byName(either(starts.map(startsWith))),
     holding: async (words, loosely) => [
-      ...(await everywhere(
-        (query, { isSmall }) =>
-          !isSmall &&
-          (loosely
-            ? words.reduce((it, word) => it.where(looselyHolding(word)), query)
-            : matching(query, words.join(' '))),
-        loosely ? 10 * MOST_CANDIDATES : MOST_CANDIDATES,
-      )),
+      ...(loosely
+        ? await holdingLoosely(words)
+        : await everywhere((query, { isSmall }) => !isSmall && matching(query, words.join(' ')))),
       ...(await tagsHolding(words[0].replace(/s$/, ''))),
     ],
     // Clients and employees with any of these in their text.

@@ -14,11 +14,10 @@ export const compare = (left, op, right) => expressionBuilder()(left, op, right)
 // A row whose column is empty is not "equal", so it belongs to the opposite.
 const not = (condition) => sql`not coalesce(${condition}, false)`;
 
-function ofPeriod(ctx, { column, isInstant, orLater }, { from, to }) {
+function ofPeriod(ctx, { column, isInstant, since }, { from, to }) {
   const edge = (date) => (isInstant ? startOfDay(date, ctx.workspace.timeZone) : date);
-  const since = from && sql`${sql.ref(column)} >= ${edge(from)}`;
   return [
-    since && orLater ? sql`${since} or (${orLater(ctx, { from, to })})` : since,
+    from && (since?.(ctx, { from, to }) ?? sql`${sql.ref(column)} >= ${edge(from)}`),
     to && sql`${sql.ref(column)} < ${edge(addDays(to, 1))}`,
   ];
 }
@@ -35,7 +34,11 @@ const ofThreshold = (ctx, source, { measure, op, value }) =>
 
 // The clients or items that a plan's rows belong to. One who only got a credit note has not bought anything.
 export function keysOf(ctx, plan) {
-  const { refs, withoutReturns } = SUBJECTS[plan.subject];
+  const { refs, states, withoutReturns } = SUBJECTS[plan.subject];
+  const conditions = [plan.states, plan.notStates, plan.refs, plan.periods, plan.thresholds].flat();
+  const shortcut =
+    plan.groupBy === 'client' && conditions.length === 1 && !plan.also && states[plan.states[0]]?.clients;
+  if (shortcut) return shortcut(ctx);
   const key = columnOf(refs[plan.groupBy]);
   return rowsOf(ctx, plan)
     .select(key.as('key'))

@@ -8,7 +8,8 @@ const MOST_BROKEN_DOWN = 12;
 
 function run(ctx, plan) {
   if (plan.without) return runWithout(ctx, plan);
-  if (!plan.groupBy) return runRecords(ctx, plan);
+  const { shortcut = (_ctx, it, list) => list(it) } = SUBJECTS[plan.subject];
+  if (!plan.groupBy) return shortcut(ctx, plan, (it) => runRecords(ctx, it));
   if (plan.groupBy === 'age') return runAgeing(ctx, plan);
   return TIME_GROUPS.includes(plan.groupBy) ? runOverTime(ctx, plan) : runGroups(ctx, plan);
 }

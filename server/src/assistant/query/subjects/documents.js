@@ -24,7 +24,7 @@ import {
   statesOf,
 } from './parts.js';
 
-const IS_ISSUED = sql`status not in ('draft', 'void')`;
+export const IS_ISSUED = sql`status not in ('draft', 'void')`;
 const UNISSUED = statesOf('status', ['draft', 'void'], { alone: true });
 const EXPIRING_WITHIN_DAYS = 7;
 const SETTLEMENT = ['paidAmount', 'creditedAmount', 'writtenOff'];
@@ -148,26 +148,45 @@ function balanceAskedAbout(ctx, { states = [], periods = [], order, limit, inOwn
   if (!before && !from) return all;
   const part = sql`(${before ? dueBefore(before) : sql`"baseBalance"`} - ${from ? dueBefore(from) : sql`0`})`;
   const asked = isOwn ? sql`cast(round(1.0 * ${part} * balance / nullif("baseBalance", 0)) as bigint)` : part;
-  return sql`(case when documents.id in ${splitInvoices(ctx)} and unpaid then ${asked} else ${all} end)`;
+  return sql`(case when documents.id in ${splitInvoices(ctx)} and "baseBalance" > 0 then ${asked} else ${all} end)`;
 }
 
 const splitInvoices = (ctx) => ctx.db.selectFrom('instalments').select('documentId');
 
 // A split invoice's own due date is that of its first open instalment, so all after it are open too.
-const hasPartDue = (ctx, { from, to }) =>
-  sql`unpaid and documents.id in ${between(splitInvoices(ctx), 'dueDate', from, to)}`;
+// The earliest such date keeps the search to a range of the index.
+function dueSince(ctx, { from, to }) {
+  const hasPart = sql`documents.id in ${between(splitInvoices(ctx), 'dueDate', from, to)}`;
+  const earliest = ctx.db
+    .selectFrom('documents')
+    .select(sql`min("dueDate" || '')`.as('date'))
+    .where(sql`${hasPart} and "baseBalance" > 0 and "dueDate" || '' < ${from}`);
+  return sql`"dueDate" >= coalesce(${earliest}, ${from}) and ("dueDate" >= ${from} or (${hasPart} and "baseBalance" > 0))`;
+}
 
 const VIEWED = state(sql`"viewedAt" is not null`);
+
+const PAID_LATE = sql`"paidOn" is not null and "paidAmount" > 0 and "paidOn" > "dueDate"`;
+
+// Each half has an index of its own, which one condition for both would not use.
+function clientsEverLate(ctx, type) {
+  const clients = (where) =>
+    ctx.db
+      .selectFrom('documents')
+      .select('partyId as key')
+      .where(sql`type = ${sql.lit(type)} and ${where}`);
+  return clients(sql`${PAID_LATE} and "partyId" > ''`).unionAll(clients(sql`unpaid and "dueDate" < ${ctx.today}`));
+}
 
 const invoicesOf = (type, area) =>
   documentsOf(type, area, {
     measures: {
       balance: money(balanceAskedAbout, { hasOwnCurrency: true }),
       paid: money(PAID_IN_BASE),
-      daysToPay: days(daysFrom('issueDate', 'paidOn'), { averaged: true, state: 'paid' }),
+      daysToPay: days(daysFrom('issueDate', 'paidOn'), { averaged: true, state: 'paid', cues: 'verb.pay' }),
       daysOverdue: days((ctx) => daysFrom('dueDate', sql.lit(ctx.today))(ctx), { averaged: true, state: 'overdue' }),
     },
-    dates: { due: day('dueDate', { looksAhead: true, orLater: hasPartDue }), paid: day('paidOn') },
+    dates: { due: day('dueDate', { looksAhead: true, since: dueSince }), paid: day('paidOn') },
     states: {
       unpaid: owed(IS_UNPAID, { family: 'status' }),
       overdue: owed((ctx) => sql`${IS_UNPAID} and "dueDate" < ${ctx.today}`, { family: 'status', within: 'unpaid' }),
@@ -177,9 +196,9 @@ const invoicesOf = (type, area) =>
       paid: state(sql`status = 'paid' and "writtenOff" = 0`, { family: 'status', alone: true }),
       paidLate: state(sql`status = 'paid' and "paidOn" > "dueDate"`, { alone: true }),
       paidOnTime: state(sql`status = 'paid' and "paidOn" <= "dueDate"`, { alone: true }),
-      everLate: state(
-        (ctx) => sql`coalesce("paidOn", ${ctx.today}) > "dueDate" and ("paidOn" is not null or balance > 0)`,
-      ),
+      everLate: state((ctx) => sql`(${PAID_LATE}) or (unpaid and "dueDate" < ${ctx.today})`, {
+        clients: (ctx) => clientsEverLate(ctx, type),
+      }),
       deposit: state(sql`"isDeposit"`),
       split: owed(sql`${IS_UNPAID} and "hasInstalments"`, { within: 'unpaid' }),
       viewed: VIEWED,
@@ -255,7 +274,7 @@ const bills = invoicesOf('purchaseInvoice', 'purchases');
 
 // The reports' index of revenue holds the amounts and day of payment of every issued invoice, and is quicker to read
 // than the table. The first condition is spelled as in that index, and the range of clients makes SQLite choose it.
-const indexedInvoices = {
+export const indexedInvoices = {
   ...invoices,
   from: (ctx) =>
     ctx.db

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { OPEN_TICKET_STATUSES } from '#domain/figures.js';
+import { rankOf } from '#domain/schemas/helpdesk.js';
 import { dayOf } from './crm.js';
 import { listWith } from './lists.js';
 import { clientRefs, details, duration, instant, lookUp, state, statesOf } from './parts.js';
@@ -8,6 +9,13 @@ const statusName = (ctx, status) => ctx.t([`assistant:ticketStatus.${status}`, `
 
 const FIRST_REPLY = sql`(select min(at) from "ticketReplies" as reply
   where reply."ticketId" = tickets.id and not "fromClient" and at > tickets."createdAt")`;
+
+// The rank is in the index of statuses, and the priority is not.
+const ofPriority = (priority) =>
+  state(
+    sql`rank in (${sql.join(['open', 'closed'].map((status) => rankOf({ status, priority })))}) and priority = ${priority}`,
+    { family: 'priority' },
+  );
 
 export const tickets = {
   areas: ['helpdesk'],
@@ -28,7 +36,7 @@ export const tickets = {
     ...statesOf('status', ['pending'], { within: 'open' }),
     waitingOnUs: state(sql`status = 'open'`, { family: 'status', within: 'open' }),
     ...statesOf('status', ['resolved', 'closed']),
-    ...statesOf('priority', ['urgent', 'high', 'normal', 'low']),
+    ...Object.fromEntries(['urgent', 'high', 'normal', 'low'].map((it) => [it, ofPriority(it)])),
     assigned: state(sql`"assigneeId" is not null`),
     mine: state((ctx) => sql`"assigneeId" = ${ctx.user.id}`),
   },

@@ -5,6 +5,7 @@ const UNPAID = { states: ['unpaid'] };
 const invoices = [
   named('noun.invoices'),
   named(`~of.daysToPay ?noun.invoices ?verb.pay|verb.get`),
+  named('~howLong ~verb.pay ?noun.invoices !not|no|rank.newest'),
   named(`~group.age ?noun.invoices|noun.clients|noun.suppliers`, UNPAID),
   named(`noun.payments ~${OWING}|upcoming`),
   named(`${FIGURES} ~${PAY} ~asks.denied ?${TRADE}`),
@@ -20,7 +21,7 @@ const invoices = [
   implied('~of.daysOverdue'),
   implied(`~of.balance ~${PARTIES}|name.client|rank !noun.accounts`),
   hinted(
-    '~is.unpaid|is.overdue|is.due|is.notDue|is.partiallyPaid|is.paidLate|is.paidOnTime|is.void|is.deposit|is.split !of.tax',
+    '~is.unpaid|is.overdue|is.due|is.notDue|is.partiallyPaid|is.paidLate|is.everLate|is.paidOnTime|is.void|is.deposit|is.split !of.tax',
   ),
   hinted('~is.open ~ask.sum|of.balance|name.client'),
   // "Anyone over 90 days" speaks as an ageing report does.

@@ -67,7 +67,7 @@ export const actions = {
 
   'ask.count': `{how|hw} {many|mny|manny}, howmany, number of, no of, num of, # of, count, how often, [total] number,
     how many times, total count, amount of {new|open}, how meny`,
-  'ask.sum': `{how|hw} {much|mch|muc|mush}, howmuch, how {big|large|high}, amt, ttl, tot, total(s), totalling,
+  'ask.sum': `{how|hw} {much|mch|muc|mush|mutch}, howmuch, how {big|large|high}, amt, ttl, tot, total(s), totalling,
     totaling, totalled, sum [up], amount(s), in {total|all}, altogether, combined, {add|adds} up [to], {come|comes} to,
     figure(s), grand total, overall {total|amount}, cumulative, aggregate, all told, all together`,
   'ask.average': '[on] average, avg, mean, typical, average {size|amount}',

@@ -2,7 +2,8 @@ const WE = '{we|i}';
 
 // How owners put things in conversation, beyond the names that the app gives them.
 export const spoken = {
-  filler: `on {the|our|my} books, double check [for me], {sanity|quick|just to} check, just to {confirm|be sure|be clear}, on top of that, at a guess, give or take, for the record,
+  filler: `on {the|our|my} books, [a] quick q, is it {true|right|the case} [that], am i right [that|in thinking], {i m|im|i am} not sure, i {think|believe|reckon|guess|suppose},
+    {my|our|the} {accountant|boss|bookkeeper|partner|auditor|bank manager} {s asking|has asked|wants|needs|is after} [for], last one i promise, me again, double check [for me], {sanity|quick|just to} check, just to {confirm|be sure|be clear}, on top of that, at a guess, give or take, for the record,
     to be honest, tbh, fyi, actually though, though, obviously, seriously, frankly, truly, apparently, supposedly, potentially, presumably, definitely, probably,
     physically, properly, genuinely, purely, merely, essentially, effectively, ultimately, finally, lastly, firstly, secondly, meanwhile, additionally, besides that,
     {one|last} more [thing|question], while {i m|im|you re|we re} {here|at it}, hang on, hold on, oops, ugh, argh, oof, wow, yikes, ouch, blimey, phew, geez, christ,
@@ -19,9 +20,11 @@ export const spoken = {
   'they field.phone': '{their|his|her} number',
   'noun.cashAhead': `{do|will} ${WE} have enough [money|cash] to {pay|cover} [the|our|my] [bills|suppliers]`,
   beyond: 'day(s) of the week, weekday(s), time of {day|year}, afford',
-  attention: `{have|ve} ${WE} got on, do ${WE} have on, should ${WE} be {doing|looking at|worrying about|working on}, [that] ${WE} [ve|have] {forgotten|missed|overlooked} [to do],
+  attention: `{have ${WE} got|do ${WE} have} on {today|this week|this morning}, should ${WE} be {doing|looking at|worrying about|working on}, [that] ${WE} [ve|have] {forgotten|missed|overlooked} [to do],
     {am|are} ${WE} {forgetting|missing}, {need|have} to {worry|know} about, {needs|need} {sorting|dealing with|chasing up today}, on the {agenda|list}, to deal with`,
   'verb.collect': `land, lands, {come|came|comes} {through|in} the door, {turn|turned|show|showed|shown} up, {gone|went} into the {bank|account}, {reach|reached} {the|our|my} {bank|account}`,
+  'is.unexplained': '{need|needs|have|left|still} to {categorise|categorize|sort}, uncoded',
+
   'verb.spend on': '{gone|went|go|goes|going|blown|blew} on',
   'verb.spend': '{fork|forked|shell|shelled|splash|splashed} out, laid out',
   'which verb.spend on': 'where {does|did|is|has} [all] {my|our|the} money {go|going|gone}',

@@ -1,6 +1,6 @@
 // The states that things can be in.
 export const states = {
-  'is.unpaid': `unpaid, outstanding, unsettled, uncollected, owing, {awaiting|pending|missing} payment,
+  'is.unpaid': `unpaid, unpayed, outstanding, unsettled, uncollected, owing, {awaiting|pending|missing} payment,
     {waiting|wait} {for|on} {payment|payments|money},
     {waiting|yet|still|left|remaining|need|needs|have} to {be paid|be collected|get paid|collect},
     to be {paid|collected}, to collect, {unpaid|outstanding} {and|or} {partially|partly|part} paid, unpaid or overdue,

@@ -3,12 +3,13 @@ import { daysFrom } from '#server/db/queries.js';
 
 const LATEST_PAYMENTS = 50;
 
-function latestPayments(ctx, partyId) {
+function latestPayments(ctx, partyId, among) {
   const received = ctx.db
     .selectFrom('payments')
     .select(['partyId', 'documentId'])
     .where('side', '=', 'sales')
-    .where('status', '=', 'succeeded');
+    .where('status', '=', 'succeeded')
+    .$if(Boolean(among), (it) => it.where('partyId', 'in', among));
   const newestFirst = sql`date desc, id desc`;
   // One client's are read straight from the end of an index.
   if (partyId) return received.where('partyId', '=', partyId).orderBy(newestFirst).limit(LATEST_PAYMENTS);
@@ -16,11 +17,11 @@ function latestPayments(ctx, partyId) {
   return ctx.db.selectFromQuery(numbered, 'numbered').selectAll().where('place', '<=', LATEST_PAYMENTS);
 }
 
-// A query for { id, usualDays } of one client or of all: the median days from issue to the last payment, over the
-// invoices that they settled most lately. SQLite has no median, so this averages the middle one or two.
-export function usualDaysToPay(ctx, partyId) {
+// A query for { id, usualDays } of one client, of those `among` some or of all: the median days from issue to the last
+// payment, over the invoices that they settled most lately. SQLite has no median, so this averages the middle one or two.
+export function usualDaysToPay(ctx, partyId, among) {
   const settled = ctx.db
-    .selectFromQuery(latestPayments(ctx, partyId), 'latest')
+    .selectFromQuery(latestPayments(ctx, partyId, among), 'latest')
     .innerJoin('documents', 'documents.id', 'latest.documentId')
     .select(['latest.partyId', 'documentId', daysFrom('issueDate', 'paidOn')(ctx).as('days')])
     .where('paidOn', 'is not', null)
