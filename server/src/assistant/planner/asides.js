@@ -21,7 +21,7 @@ const TOPIC = 'noun verb of brief attention';
 async function remarksIn(question, clues, language) {
   const tokens = tokensOf(question);
   const lexicon = await lexiconFor(tokens, language);
-  const lastClause = tokens.findLast((it) => it.opensClause);
+  const lastClause = tokens.findLast((it) => it.opensClause) ?? { start: 0 };
   const asking = clues.find((it) => is(it, ASKING)) ?? clues.find((it) => it.start >= lastClause.start);
   return tokens.flatMap(({ start, opensClause }, at) => {
     const pause = tokens.find((token, index) => index > at && token.opensClause)?.start ?? question.length;
@@ -31,13 +31,14 @@ async function remarksIn(question, clues, language) {
         : pause;
     const own = cluesIn(clues, { start, end });
     const standsApart = asking && (end <= asking.start || /\? *$/.test(question.slice(0, start)));
-    const isSpoken = has(own, 'we us our they soft.it') || /[.!] *$/.test(question.slice(start, end));
+    const isStatement = /[.!] *$/.test(question.slice(start, end));
+    const isSpoken = isStatement || has(own, 'we us our they soft.it');
     const isSentence =
       opensClause &&
       standsApart &&
       isSpoken &&
       wordsOf(question.slice(start, end)).length > 3 &&
-      has(own, 'unknown') &&
+      (has(own, 'unknown') || isStatement) &&
       !has(own, 'those') &&
       !is(own[0], `${LEADS_IN} about`);
     return isSentence || opensAside(lexicon, tokens, at) ? [{ start, end }] : [];
@@ -76,7 +77,10 @@ export async function withoutAside(ctx, question, clues) {
   );
   const aside = [...new Set(remarks.flatMap((remark) => cluesIn(clues, remark)))];
   const asked = clues.filter((clue) => !aside.includes(clue));
-  if (aside.length === 0 || asked.length === 0 || matters(aside, asked, ctx.today)) return null;
+  if (aside.length === 0 || asked.length === 0) return null;
+  // "It has been a slow week" is no ranking, most likely, while "I am closing August" does set the period.
+  const isDoubtful = matters(aside, asked, ctx.today);
+  if (isDoubtful && !has(aside, 'rank of')) return null;
   // Beside a client, "the van" is no warehouse.
   const names = namesIn(aside);
   const [name, ...others] = names.some(namesAClient)
@@ -85,6 +89,7 @@ export async function withoutAside(ctx, question, clues) {
   if (name && !(is(name, 'name') && others.length === 0 && has(asked, 'they'))) return null;
   const texts = remarks.map(({ start, end }) => question.slice(start, end));
   return {
+    isDoubtful,
     question: texts.reduce((rest, text) => rest.replace(text, ''), question),
     aside: texts.join('').replace(/[\s\p{P}]+$/u, ''),
     name,

@@ -8,7 +8,7 @@ import { TRAITS } from './traits.js';
 
 // Tags that the reading of names, numbers and dates makes, and no phrase has.
 const MADE =
-  'of.daysOverdue soft.compared group.kind name.client name.tax name.item name.wording name.costs name.tag name.warehouse name.account name.employee period days number threshold';
+  'of.daysOverdue soft.compared group.kind is.everLate name.client name.tax name.item name.wording name.costs name.tag name.warehouse name.account name.employee period days number threshold';
 // States and measures that a rule reads for every subject.
 const COMMON = 'is.inactive of.gross of.worth of.often';
 

@@ -3,7 +3,7 @@ import { SUBJECTS } from '../query/subjects/index.js';
 import { is } from './clues.js';
 import { readGroup, readRank } from './grouping.js';
 import { readAsk, readDuration, readMeasure, readThresholds } from './measures.js';
-import { readNames, readStates } from './states.js';
+import { isAdjective, readNames, readStates } from './states.js';
 import { readTimes } from './timing.js';
 
 const WAITING = ['unpaid', 'overdue', 'notDue', 'awaiting', 'expiring', 'open', 'pending', 'waitingOnUs', 'new'];
@@ -34,7 +34,14 @@ function asksHowOneStands(clues, plan) {
 const asksAboutLatestProposal = (clues, plan) =>
   plan.subject === 'proposals' &&
   plan.anchor?.singular &&
-  ['yesNo', 'name.client', 'is.accepted is.declined is.handled'].every((tags) => clues.has(tags)) &&
+  clues.has('name.client') &&
+  clues
+    .all('is.accepted is.declined is.handled')
+    .some(
+      (it) =>
+        clues.has('yesNo') ||
+        (clues.precedes(it, plan.anchor) && !isAdjective(clues, it) && !clues.has('ask which who when')),
+    ) &&
   !clues.has('rank ever period days');
 
 // How long a client takes to pay is the figure on their card, unless an average or only some invoices are asked for.
@@ -113,7 +120,7 @@ export function compose(clues, topic, { today, currency, side }) {
   if (showsHowLong(draft, subject)) clues.takeAll('howLong');
   if (draft.order && !draft.order.by && !draft.order.column) draft.order.by = draft.measure;
   // "Is Harbour our biggest client?" is answered by who is.
-  if (draft.groupBy && (draft.isCarried || (draft.limit && clues.has('yesNo'))))
+  if (draft.groupBy && (draft.isCarried || (draft.limit && draft.head)))
     draft.refs = draft.refs.filter((it) => it.kind !== draft.groupBy || it.excluded);
 
   const parts = Object.fromEntries(Object.entries(draft).filter(([name]) => !WHILE_READING.includes(name)));

@@ -210,7 +210,7 @@ export function inConversation(spoken, setting, context) {
     !setting.question.includes('?') &&
     last.subject &&
     !picks &&
-    (has(list, 'per by is rank') || !has(list, FIGURE_NOUNS));
+    (has(list, 'per by is rank') || !has(list, `${FIGURE_NOUNS} of.tax`));
   return isSearch || has(list, 'ever soft.afresh')
     ? offering(alone, within())
     : asWhole(list, readings, { isRelated, isSentence, isOfThose, isAfterBrief: !last.subject });

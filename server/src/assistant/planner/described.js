@@ -22,7 +22,12 @@ export async function withDescribed(ctx, clues, question) {
   const wordsIn = ({ kind, name, aliases, detail }) =>
     wordsOf([name, kind === 'employee' ? detail : aliases[0]].join(' '));
   const found = await nameFinder(ctx).holdingAny(starts);
-  const matches = found.filter((match) => wordsIn(match).some((it) => starts.some((start) => it.startsWith(start))));
+  const isJob = !is(clues[at], 'unknown');
+  const matches = found.filter(
+    (match) =>
+      (!isJob || match.kind === 'employee') &&
+      wordsIn(match).some((it) => starts.some((start) => it.startsWith(start))),
+  );
   if (matches.length === 0) return undefined;
   // "The bike shop", "the workshop lead"
   const next = clues[at + 1];

@@ -10,7 +10,7 @@ export const LEADS_IN = 'follow and for to from with by in on only';
 // "Which invoices?" and "how many bills" name records and say nothing about them.
 export const namesOnlyRecords = (list) =>
   has(list, 'noun') &&
-  !has(list, PARTIES) &&
+  !has(list, `${PARTIES} noun.employees`) &&
   without(list, `noun side which ask.count ask.list those that ${has(list, 'those that') ? 'tense' : ''}`).length === 0;
 
 export function inYearOf({ from, to }, year) {

@@ -83,6 +83,7 @@ function meaningRules(clues, has, { question, tokens, today }) {
     // "Who starts next month?" may be about a new job.
     [['soft.starts'], () => !has('noun.shifts') && !clues.some((it) => it.value?.unit === 'day') && { tag: 'beyond' }],
     [['soft.cash'], () => has('is.card is.cheque is.bank is.stripe is.paypal') && { tag: 'is.cash' }],
+    [['verb.owe'], ({ first }) => has('noun.followUps') && /^m[uü]ss/i.test(tokens[first].typed) && { tag: 'soft' }],
     // In German, what one "must" do stands at the end.
     [
       ['verb.pay'],

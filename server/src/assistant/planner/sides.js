@@ -48,7 +48,8 @@ export function sideOf(clues, usual = 'sales') {
   if (clues.has('side.sales noun.revenue noun.proposals')) return 'sales';
   if (clues.has('side.purchases noun.expenses noun.suppliers name.costs')) return 'purchases';
   // "Are we late with anything?"
-  if (clues.all('is.overdue').some((it) => /^(we|i)$/.test(it.follows))) return 'purchases';
+  if (clues.all('is.overdue').some((it) => /^(we|i) (late|behind|overdue|in)/i.test(`${it.follows} ${it.typed}`)))
+    return 'purchases';
   const byVerb = sideByVerb(clues, partyKind);
   if (byVerb) return byVerb;
   if (partyKind === 'supplier') return 'purchases';

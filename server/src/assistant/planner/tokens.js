@@ -5,7 +5,7 @@ const NUMBER = /\d+(?:[.,]\d+|[ \u00a0\u202f]\d{3}(?!\d))*/;
 const WORD = /[\p{L}\p{M}]+/u;
 const SIGN = /[<>]=?|[=+#%&≤≥\p{Sc}]|(?<=\d ?)[-–](?= ?\p{Sc}?\d)/u;
 const TOKEN = new RegExp([DATE, NUMBER, WORD, SIGN].map(({ source }) => source).join('|'), 'gu');
-const PAUSE = /^$|[,;:.!?–-] [ ¿¡]?$|— ?$/;
+const PAUSE = /^[¿¡]?$|[,;:.!?–-] [ ¿¡]?$|— ?$/;
 const WHOLE_DATE = new RegExp(`^(?:${DATE.source})$`);
 
 function typeOf(text) {

@@ -24,7 +24,11 @@ export const TRAITS = {
   // "The tax we paid" may have gone to the tax office or to suppliers.
   taxPaid: (clues) => clues.has('we') && clues.has('verb.pay') && !clues.has('us noun name side.purchases'),
   ageing: (clues) => clues.all('days').some((it) => !it.within && !it.bare && !it.ago),
-  onWhat: ({ list }) => is(list.at(-1), 'on') || (is(list[0], 'in on for') && is(list[1], 'which')),
+  onWhat: ({ list }) =>
+    is(list.at(-1), 'on') ||
+    (is(list[0], 'which') && list[2]?.first === 0 && is(list[2], 'on')) ||
+    (is(list[0], 'in on for') && is(list[1], 'which')),
+  byUs: (clues) => !clues.has('they us'),
   // "The last thing we sold"
   lastLine: (clues) =>
     clues.has('rank.newest') &&

@@ -35,11 +35,13 @@ function aboutLastDocument(clues, setting) {
     has(clues, 'tense.past') &&
     has(clues, 'ask.sum') &&
     !has(clues, 'noun verb is of');
+  const asksIfPaid = has(clues, 'verb.pay') && clues.every((it) => is(it, 'verb.pay yesNo tense and soft when'));
   const leans =
     isShe || has(clues, 'soft.it that those')
       ? (isSingledOut || !has(clues, has(clues, 'those') ? 'is verb' : 'is')) &&
         !(last.subject && has(clues, 'those') && !has(clues, 'is verb'))
-      : isSingledOut && !has(clues, `we us our they is.overdue follow and ${last.subject ? 'noun verb' : ''}`);
+      : isSingledOut &&
+        (asksIfPaid || !has(clues, `we us our they is.overdue follow and ${last.subject ? 'noun verb' : ''}`));
   return leans && !isOwn && intentOf([document, ...clues], setting);
 }
 
@@ -135,7 +137,9 @@ async function bestOf(ctx, readings, setting, question = setting.question) {
 // What was not understood is offered as what it would mean with the fewest words left out.
 async function withNearest(meaning, clues, setting, read) {
   const near = [];
-  for (const shorter of meaning.isTorn ? [] : await shortenings(clues, meaning.leftover, setting.question, read)) {
+  for (const shorter of meaning.isTorn || meaning.isAdrift
+    ? []
+    : await shortenings(clues, meaning.leftover, setting.question, read)) {
     const it = withSettledNames(shorter, setting);
     const isIdle = it.intent === 'overview' && !has(shorter, 'brief');
     if (!isIdle)
@@ -195,5 +199,7 @@ export async function understand(ctx, { question, chosenIds = [] }, earlier) {
   );
   const stands =
     isUnderstood(meaning) && !['help', 'overview'].includes(meaning.intent) && !hasLoosePronoun(meaning.clues);
-  return stands ? { ...meaning, aside: rest.aside } : asEntire();
+  if (stands && rest.isDoubtful && entire.plans && !agree(entire, meaning))
+    return { intent: 'unclear', ...torn(readings[0], meaning, entire) };
+  return stands && !rest.isDoubtful ? { ...meaning, aside: rest.aside } : asEntire();
 }

@@ -7,7 +7,7 @@ const invoices = [
   named(`~of.daysToPay ?noun.invoices ?verb.pay|verb.get`),
   named('~howLong ~verb.pay ?noun.invoices !not|no|rank.newest'),
   named(`~group.age ?noun.invoices|noun.clients|noun.suppliers`, UNPAID),
-  named(`noun.payments ~${OWING}|upcoming`),
+  named(`noun.payments ~${OWING}|upcoming|is.everLate`),
   named(`${FIGURES} ~${PAY} ~asks.denied ?${TRADE}`),
   named(`${TRADE}|${FIGURES} ${PAY} ~asks.partOfSales ~ask.sum !asks.denied`, { measure: 'paid', datedBy: 'issued' }),
   named('noun.invoices verb.pay ~yesNo ~name.client ~asks.oneInvoice !period|rank|ever|not|is|number', UNPAID),
@@ -24,6 +24,8 @@ const invoices = [
     '~is.unpaid|is.overdue|is.due|is.notDue|is.partiallyPaid|is.paidLate|is.everLate|is.paidOnTime|is.void|is.deposit|is.split !of.tax',
   ),
   hinted('~is.open ~ask.sum|of.balance|name.client'),
+  hinted('~is.pending !name.item'),
+  hinted('~is.pending ~money|of.balance'),
   // "Anyone over 90 days" speaks as an ageing report does.
   hinted(`~asks.ageing ~${PARTIES}|ask.sum !old|is|verb`),
   guessed('~is.open|is.pending|is.draft|of.balance|name.client', UNPAID),
@@ -36,6 +38,9 @@ const earned = [
   named(`~of.tax ?${TRADE}|${FIGURES}|${PAY}|verb.get !noun.invoices|asks.netTax|asks.taxPaid`),
   named(`~of.tax ~asks.taxPaid ?${PAY}`),
   implied('of.cost ~name.costs'),
+  named(`verb.spend|noun.expenses ~which ~asks.onWhat ~asks.byUs !${PARTIES}|name|ask.sum|unit`, {
+    groupBy: 'category',
+  }),
   implied(`${TRADE} ?${TRADE}`),
   hinted(`~is.inactive ~${PARTIES}`),
   hinted(`~rank.best|rank.biggest|rank.most|rank.smallest ~${PARTIES}`),

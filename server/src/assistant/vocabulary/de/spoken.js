@@ -3,7 +3,8 @@ const WIR = '{ich|wir}';
 
 // How owners put things in conversation, beyond the names that the app gives them.
 export const spoken = {
-  filler: `um, sag mal, zeig mal, kurz, nochmal, noch mal, eben, halt, ja, ok, okay, gut, danach, dann, bisschen, denn so, wohl,
+  filler: `um, rein, irgendwelchen, irgendwo, irgendwie, ubrigens, ehrlich gesagt, mal eben, schnell, schon mal, danke dir, dankeschon, super, prima, alles klar, also,
+    noch was, sag, weißt du, ich wusste gern, mich interessiert, wurde mich interessieren, bitteschon, ansonsten, jeweils, letztlich, sag mal, zeig mal, kurz, nochmal, noch mal, eben, halt, ja, ok, okay, gut, danach, dann, bisschen, denn so, wohl,
     {lag|lagen|stand|standen}, {kannst du|konnen sie} [mir] [bitte|mal] {sagen|zeigen|nennen|auflisten|geben}, bitte mal,
     mochte, wurde gern, {steht|stehen} drin, drin, drauf, ubrig, verschieden${E}, ganz${E}, einzeln${E}, komplett${E},
     irgendwelche, irgendein${E}, irgendwas, tatsachlich, wirklich, circa, ca, rund, her, hin, gewesen, firma, bei uns, hier,
@@ -27,6 +28,13 @@ export const spoken = {
   'is.foreign': `fremdwahrung(en), {ander|fremd}${E} wahrung(en)`,
   'is.split': '[in] rate(n), ratenzahlung(en)',
   no: 'nichts mehr',
+  'which noun.profit': 'was {bleibt|blieb} [unterm strich|da|davon] ubrig, was {bleibt|blieb} unterm strich',
+  'noun.cashAhead': '{reicht|langt} {das|unser|mein} geld',
+  'which verb.spend on': 'wofur {geben wir|gebe ich}',
+  'verb.spend': '{geben wir|gebe ich}, ausgeben, {gaben wir|gab ich}',
+  'verb.collect soft.ongoing': 'kommt, kommen, reinkommen',
+
+  brief: 'wie sah es',
   'is.drawings': '[privat]entnahme(n), entnommen',
   'is.taxPaid': 'steuerzahlung(en), ans finanzamt {gezahlt|bezahlt|uberwiesen}, abgefuhrt',
   'soft.afresh': '{andere|neue} frage, {anderes|neues} thema, {etwas|was} anderes',
@@ -54,7 +62,7 @@ export const spoken = {
   'noun.proposals': 'offerte(n)',
   'noun.accounts': `girokonto, kasse, bank{saldo|stand}, kontosaldo, flussige mittel`,
   'noun.items': 'ware(), posten, teile, sachen',
-  'noun.followUps': `{nachfassaktion|nachfassaktionen}, follow up(s), ruckruf(e), {muss|soll|sollte} ich {nachfassen|zuruckrufen}`,
+  'noun.followUps': `zuruckrufen, anrufen,  {nachfassaktion|nachfassaktionen}, follow up(s), ruckruf(e), {muss|soll|sollte} ich {nachfassen|zuruckrufen}`,
   'noun.tickets': 'reklamation(en), beschwerde(n), supportfall(e), support {anfrage|anfragen}',
   'noun.employees': 'mitarbeitende, beschaftigte, mitarbeiterinnen, team',
   'noun.shifts': 'dienst, schichtplan, eingeteilt, im einsatz',

@@ -69,7 +69,7 @@ export const grammar = {
     {buy|bought|ordered} both, about to, next {invoice|quote} number, income tax, corporation tax,
     spring, summer, autumn, winter, christmas, always, early, exempt, twice, double, half, same, similar, other, else,
     apart, almost, nearly, around, {run|burn|tax|vat|interest|exchange} rate(s), cost of {sales|goods|goods sold},
-    cogs, on order, existing {clients|customers}, currenc(y/ies), reversed, reversal(s), banking,
+    cogs, on order, existing {clients|customers}, {the|our|my} books, reversed, reversal(s), banking,
     exported, imported, busy, match, quota(s), retained, count(y/ies), weight, load(s), filled, involved, stated,
     deleted, edited, slower, faster, quicker`,
   'soft.everyone': `{across|for|from|of} {all|every} [our|my|the] {client|clients|customer|customers}, company wide,

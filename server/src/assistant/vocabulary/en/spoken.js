@@ -25,6 +25,7 @@ export const spoken = {
   'verb.collect': `land, lands, {come|came|comes} {through|in} the door, {turn|turned|show|showed|shown} up, {gone|went} into the {bank|account}, {reach|reached} {the|our|my} {bank|account}`,
   'is.unexplained': '{need|needs|have|left|still} to {categorise|categorize|sort}, uncoded',
 
+  'we verb.invoice ask.average soft.usually': `${WE} {normally|usually|typically|generally} {invoice|bill}`,
   'verb.spend on': '{gone|went|go|goes|going|blown|blew} on',
   'verb.spend': '{fork|forked|shell|shelled|splash|splashed} out, laid out',
   'which verb.spend on': 'where {does|did|is|has} [all] {my|our|the} money {go|going|gone}',

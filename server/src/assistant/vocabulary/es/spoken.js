@@ -2,7 +2,7 @@ const A = '{o|a|os|as}';
 
 // How owners put things in conversation, beyond the names that the app gives them.
 export const spoken = {
-  filler: `se {ha|han}, bueno, vale ya, pues, entonces, mira, ahi, aqui, por fa, dinos, recuerdame, quiero ver, puedo ver,
+  filler: `se {ha|han}, rapido, una {duda|pregunta}, perfecto, genial, venga, la verdad, o sea, exactamente, concretamente, sabes, me interesa, quisiera, bueno, vale ya, pues, entonces, mira, ahi, aqui, por fa, dinos, recuerdame, quiero ver, puedo ver,
     me puedes, llevo, estaba, estaban, exacto, mismo, distint${A}, diferentes, esto, de momento, por ahora, tienes,
     de soporte, de ayuda, registrad{os|as} en el sistema, negocio, empresa, alla, hubo algun, habido, tenido`,
   'soft.he': 'ha, tiene, le, lleva',
@@ -31,6 +31,12 @@ export const spoken = {
   'is.drawings': 'retirada(s), retirado, retiro(s)',
   'is.taxPaid': 'pagado a hacienda, pago(s) {de impuestos|a hacienda}',
   'soft.afresh': 'otra {pregunta|cosa}, cambiando de tema, por cierto',
+  'future verb.collect': '{vamos|voy} a {cobrar|recibir|ingresar}, cobraremos, cobrare, {va|van} a entrar, entrara',
+  'noun.cashAhead':
+    '{nos|me} {llega|alcanza|llegara|alcanzara} el dinero, {tendremos|tendre} {suficiente dinero|dinero suficiente|liquidez}',
+  'ask.average group.month': '[de media|en promedio|de promedio] al mes',
+  'is.handled': 'contestad{o|a|os|as}',
+  attention: '{tengo|tenemos|hay} para hoy',
   'is.split': 'a plazos, cuota(s)',
   'we verb.invoice': '{le|les} {cobre|cobramos|cobro} a',
   asOf: 'a {fin|final|finales|cierre} {de|del}, al {final|cierre} {de|del}',

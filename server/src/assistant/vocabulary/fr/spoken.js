@@ -2,7 +2,7 @@ const E = '{|e|s|es}';
 
 // How owners put things in conversation, beyond the names that the app gives them.
 export const spoken = {
-  filler: `soit, soient, alors, bon, donc, bien, ok, d accord, dis donc, au fait, juste, la liste, qu il y a, different${E}, exact${E},
+  filler: `quelque chose, {petite|une} question, parfait, super, en fait, franchement, precisement, rapidement, tiens, voila, sais tu, tu sais, soit, soient, alors, bon, donc, bien, ok, d accord, dis donc, au fait, juste, la liste, qu il y a, different${E}, exact${E},
     rappelle moi, {puis je|je peux} {voir|avoir}, il {me|nous} faut, de support, d assistance, pour l instant, pour le moment,
     s eleve, s elevent, represente, representent, se trouve, se trouvent, entreprise, boite`,
   'tense.past': 'etait, etaient, avait, avions, avais',
@@ -32,11 +32,15 @@ export const spoken = {
   'is.drawings': 'prelevement(s) {personnel|personnels|de l exploitant}, preleve',
   'is.taxPaid': '{paye|verse} {aux impots|au fisc}',
   'soft.afresh': 'autre {question|chose|sujet}, rien a voir',
+  'future verb.collect': '{va t on|allons nous|vais je|on va} {encaisser|recevoir|toucher}, {va|vont} rentrer',
+  'noun.cashAhead': '{aurons nous|aurai je|aura t on|a t on} assez {de tresorerie|d argent}',
+  'ask.sum soft.cash': 'combien d argent {avons nous|ai je|a t on|on a}',
+  'we verb.invoice': 'facture t on, facturons [nous], {on|je} facture',
   'is.split': 'en plusieurs fois, echeancier(s)',
   'degree.most': 'plus, davantage, mieux',
   'degree.least': 'moins',
   'is.paidLate': '{paie|paient} {toujours|souvent} en retard',
-  asOf: 'a la fin {de|du|d}',
+  asOf: 'a la fin {de|du|d}, fin',
   'soft.everyone': '{pour|sur} tous les clients, tous clients confondus',
   'unitBefore.any': '{celui|celle} d avant',
   ever: 'depuis {toujours|le debut}, de tous les temps, en tout et pour tout',
