@@ -19,6 +19,8 @@ import {
   withLastItem,
 } from './pronouns.js';
 import { plansOf } from './split.js';
+import { asWhole, saysTotal } from './carryOver.js';
+import { agree, offering, torn } from './readings.js';
 
 // The subjects on which a plan can go on: its own, its twin if the other side is named, its records or its lines.
 function subjectsAfter({ subject: name }, list) {
@@ -51,16 +53,6 @@ function overEach({ plans: before, joined, varies }, list, optionsFor) {
   return { plans: all.filter((plan, at) => all.findIndex((it) => isSamePlan(it, plan)) === at), joined, varies };
 }
 
-export const agree = (one, other) => one.plans?.every((it, at) => other.plans?.[at] && isSamePlan(it, other.plans[at]));
-const nearOf = (reading) => (reading.plans ? [reading] : (reading.near ?? []));
-
-function offering(chosen, ...others) {
-  const near = others.filter((it) => !agree(chosen, it)).flatMap(chosen.plans ? (it) => (it.plans ? it : []) : nearOf);
-  return { ...chosen, near: [...(chosen.plans ? [] : nearOf(chosen)), ...near] };
-}
-
-export const torn = (list, ...readings) => ({ leftover: list, isTorn: true, near: readings.flatMap(nearOf) });
-
 // The readings of a question: `alone`, as the last plan `changed`, and as a new topic `within` its client and period.
 function readingsOf(list, setting, earlier) {
   const side = SUBJECTS[earlier.plans[0].subject]?.words.side;
@@ -89,51 +81,6 @@ function readingsOf(list, setting, earlier) {
     within,
     top,
   };
-}
-
-const saysTotal = (list) => list.some((it) => /\btotal|gesamt|overall/i.test(it.typed));
-
-// Whether a question that is whole by itself is still about the last client: true, false, or undefined for either.
-function keepsClient(list, [alone], { isRelated, isOfThose, isAfterBrief }) {
-  if (has(list, `${PARTIES} soft.everyone`) || saysTotal(list)) return false;
-  // "When did we last speak?" leaves out to whom.
-  if (has(list, OURS))
-    return (
-      has(list, 'rank.newest') &&
-      has(list, 'verb') &&
-      !has(list, 'name period') &&
-      (has(list, 'verb.contact') || undefined)
-    );
-  if (!isRelated && !isOfThose) return false;
-  if (has(list, 'period') && has(list, FIGURE_NOUNS) && !isAfterBrief) return false;
-  if (alone.groupBy || has(list, `period ${FIGURE_NOUNS}`)) return undefined;
-  return isOfThose || !list.some((it) => is(it, 'noun') && !it.singular) || undefined;
-}
-
-// Likewise for the last period.
-function keepsPeriod(list, [alone], { isRelated, isSentence }) {
-  const { isFigure } = SUBJECTS[alone.subject];
-  if (SUBJECTS[alone.subject].lists && !has(list, 'is.new')) return false;
-  if (has(list, 'tense.past soft.among')) return isRelated || isFigure || undefined;
-  if (has(list, 'rank ask.average is.new')) return has(list, OURS) ? false : undefined;
-  if (!isFigure && !has(list, 'of.tax')) return false;
-  // "What is our revenue?" and "how much has Harbour paid?" speak of the present.
-  return isSentence && has(list, `name ${OURS} verb.owe`) && !has(list, 'verb.spend verb.earn verb.invoice of.tax')
-    ? undefined
-    : true;
-}
-
-// What the words do not settle is asked, and never guessed.
-function asWhole(list, { alone, within }, facts) {
-  const [moved, timed, named] = [within(), within({ names: false }), within({ period: false })];
-  const differs = (reading) => Boolean(reading.plans) && !agree(reading, alone);
-  if (!differs(moved)) return alone;
-  const client = differs(named) && keepsClient(list, alone.plans, facts);
-  if (client) return offering(moved, alone);
-  const period = differs(timed) && keepsPeriod(list, alone.plans, facts);
-  if (client === undefined || period === undefined || (period && differs(named)))
-    return torn(list, ...(differs(named) ? [moved] : []), timed, alone);
-  return period ? offering(timed, alone) : offering(alone, differs(named) ? moved : timed);
 }
 
 // After several clients, "do any of them owe us?" is a new question about just those.

@@ -2,8 +2,7 @@ import { sql } from 'kysely';
 import { addDays, formatDate } from '#domain/dates.js';
 import { daysOverdue, isExpired, toldStatusOf } from '#domain/documents.js';
 import { nameOf } from '#domain/numbering.js';
-import { between, daysFrom } from '#server/db/queries.js';
-import { notYetDue } from '#server/controllers/crm/index.js';
+import { daysFrom } from '#server/db/queries.js';
 import { IS_INVOICED } from '#server/controllers/proposals/index.js';
 import { IS_UNPAID, viewableTypes } from '#server/controllers/invoicing/index.js';
 import { documentList } from './lists.js';
@@ -23,6 +22,7 @@ import {
   state,
   statesOf,
 } from './parts.js';
+import { balanceAskedAbout, dueSince } from './instalments.js';
 
 export const IS_ISSUED = sql`status not in ('draft', 'void')`;
 const UNISSUED = statesOf('status', ['draft', 'void'], { alone: true });
@@ -131,38 +131,6 @@ const owed = (where, options) =>
 // The paid share of what has come off an invoice.
 const PAID_IN_BASE = sql`(case when "creditedAmount" = 0 or total = balance then "baseTotal" - "baseBalance"
   else cast(round(1.0 * ("baseTotal" - "baseBalance") / (total - balance) * "paidAmount") as bigint) end)`;
-
-// The part of a split invoice's balance that falls due before a day.
-const dueBefore = (date) =>
-  sql`(case when "baseBalance" > ${notYetDue(date)} then "baseBalance" - ${notYetDue(date)} else 0 end)`;
-
-const NEXT_INSTALMENT = sql`("baseBalance" - (select "baseLater" from instalments
-  where instalments."documentId" = documents.id and instalments."dueDate" = documents."dueDate"))`;
-
-// What is overdue, or due in a period, leaves out the instalments that fall outside it.
-function balanceAskedAbout(ctx, { states = [], periods = [], order, limit, inOwnCurrency: isOwn } = {}) {
-  if (states.includes('split') && limit && order?.by === 'due') return NEXT_INSTALMENT;
-  const { from, to } = periods.find(({ date }) => date === 'due') ?? {};
-  const [before] = [states.includes('overdue') && ctx.today, to && addDays(to, 1)].filter(Boolean).sort();
-  const all = sql.ref(isOwn ? 'balance' : 'baseBalance');
-  if (!before && !from) return all;
-  const part = sql`(${before ? dueBefore(before) : sql`"baseBalance"`} - ${from ? dueBefore(from) : sql`0`})`;
-  const asked = isOwn ? sql`cast(round(1.0 * ${part} * balance / nullif("baseBalance", 0)) as bigint)` : part;
-  return sql`(case when documents.id in ${splitInvoices(ctx)} and "baseBalance" > 0 then ${asked} else ${all} end)`;
-}
-
-const splitInvoices = (ctx) => ctx.db.selectFrom('instalments').select('documentId');
-
-// A split invoice's own due date is that of its first open instalment, so all after it are open too.
-// The earliest such date keeps the search to a range of the index.
-function dueSince(ctx, { from, to }) {
-  const hasPart = sql`documents.id in ${between(splitInvoices(ctx), 'dueDate', from, to)}`;
-  const earliest = ctx.db
-    .selectFrom('documents')
-    .select(sql`min("dueDate" || '')`.as('date'))
-    .where(sql`${hasPart} and "baseBalance" > 0 and "dueDate" || '' < ${from}`);
-  return sql`"dueDate" >= coalesce(${earliest}, ${from}) and ("dueDate" >= ${from} or (${hasPart} and "baseBalance" > 0))`;
-}
 
 const VIEWED = state(sql`"viewedAt" is not null`);
 

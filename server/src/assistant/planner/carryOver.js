@@ -1,0 +1,49 @@
+import { SUBJECTS } from '../query/subjects/index.js';
+import { FIGURE_NOUNS, has, is } from './clues.js';
+import { OURS, PARTIES } from './pronouns.js';
+import { agree, offering, torn } from './readings.js';
+
+export const saysTotal = (list) => list.some((it) => /\btotal|gesamt|overall/i.test(it.typed));
+
+// Whether a question that is whole by itself is still about the last client: true, false, or undefined for either.
+function keepsClient(list, [alone], { isRelated, isOfThose, isAfterBrief }) {
+  if (has(list, `${PARTIES} soft.everyone`) || saysTotal(list)) return false;
+  // "When did we last speak?" leaves out to whom.
+  if (has(list, OURS))
+    return (
+      has(list, 'rank.newest') &&
+      has(list, 'verb') &&
+      !has(list, 'name period') &&
+      (has(list, 'verb.contact') || undefined)
+    );
+  if (!isRelated && !isOfThose) return false;
+  if (has(list, 'period') && has(list, FIGURE_NOUNS) && !isAfterBrief) return false;
+  if (alone.groupBy || has(list, `period ${FIGURE_NOUNS}`)) return undefined;
+  return isOfThose || !list.some((it) => is(it, 'noun') && !it.singular) || undefined;
+}
+
+// Likewise for the last period.
+function keepsPeriod(list, [alone], { isRelated, isSentence }) {
+  const { isFigure } = SUBJECTS[alone.subject];
+  if (SUBJECTS[alone.subject].lists && !has(list, 'is.new')) return false;
+  if (has(list, 'tense.past soft.among')) return isRelated || isFigure || undefined;
+  if (has(list, 'rank ask.average is.new')) return has(list, OURS) ? false : undefined;
+  if (!isFigure && !has(list, 'of.tax')) return false;
+  // "What is our revenue?" and "how much has Harbour paid?" speak of the present.
+  return isSentence && has(list, `name ${OURS} verb.owe`) && !has(list, 'verb.spend verb.earn verb.invoice of.tax')
+    ? undefined
+    : true;
+}
+
+// What the words do not settle is asked, and never guessed.
+export function asWhole(list, { alone, within }, facts) {
+  const [moved, timed, named] = [within(), within({ names: false }), within({ period: false })];
+  const differs = (reading) => Boolean(reading.plans) && !agree(reading, alone);
+  if (!differs(moved)) return alone;
+  const client = differs(named) && keepsClient(list, alone.plans, facts);
+  if (client) return offering(moved, alone);
+  const period = differs(timed) && keepsPeriod(list, alone.plans, facts);
+  if (client === undefined || period === undefined || (period && differs(named)))
+    return torn(list, ...(differs(named) ? [moved] : []), timed, alone);
+  return period ? offering(timed, alone) : offering(alone, differs(named) ? moved : timed);
+}
