@@ -78,6 +78,18 @@ test('what is not understood is offered with the fewest words left out, and the 
   assert.equal((await amountsOf('what is blatantly left to pay on INV-0003'))[0], 18_000);
 });
 
+test('a second grouping comes as the parts of each row', async () => {
+  const { rows } = await resultOf('sales by client by month');
+  const { parts } = rows.find(({ label }) => label === 'Harbour Tools');
+  assert.deepEqual(
+    parts.map(({ label, amount }) => [label, amount]),
+    [
+      ['October 2026', 10_000],
+      ['December 2026', 20_000],
+    ],
+  );
+});
+
 test('a ticket counts from its opening to when it was last resolved', async () => {
   const { id } = await owner.post('/tickets', { subject: 'Leak' });
   const resolvedWhen = async (status) => (await owner.patch(`/tickets/${id}`, { status })).resolvedAt;

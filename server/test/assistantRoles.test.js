@@ -69,7 +69,12 @@ function knownThrough(area) {
     helpdesk: valuesOf(facts.tickets, 'subject', 'partyName', 'categoryName'),
     hr: valuesOf(facts.employees, 'name', 'jobTitle', 'phone'),
   };
-  return own[area] ?? [...valuesOf(documents, 'number', 'partyName'), ...valuesOf(lines, 'itemName', 'description')];
+  return (
+    own[area] ?? [
+      ...valuesOf(documents, 'number', 'partyName', 'createdBy'),
+      ...valuesOf(lines, 'itemName', 'description'),
+    ]
+  );
 }
 
 const DATA_AREAS = ['invoices', 'proposals', 'purchases', 'banking', 'crm', 'inventory', 'helpdesk', 'hr'];

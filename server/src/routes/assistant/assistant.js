@@ -15,7 +15,11 @@ const MESSAGE = {
   ...fields('string', 'id question kind text headline steps figure view seeAll'),
   at: 'instant',
   links: [fields('string', 'type id label')],
-  result: { ...FIGURES, rows: [ROW] },
+  result: {
+    ...FIGURES,
+    inCurrencies: [{ currency: 'string', amount: FIGURES.amount }],
+    rows: [{ ...ROW, parts: [ROW] }],
+  },
   reading: ['string'],
   plan: 'json',
   chips: [{ ...fields('string', 'kind label'), isUnset: 'boolean', without: 'json', options: [READING] }],
