@@ -14,7 +14,7 @@ export function useAddress() {
 // A screen whose `columns` change names them, and then an order by any other is dropped.
 export function useSorting(columns) {
   const [{ sort, direction }] = useAddress();
-  return !columns || columns.some(({ key }) => key === sort) ? { sort, direction } : {};
+  return !columns || columns.some((column) => column?.key === sort) ? { sort, direction } : {};
 }
 
 // For state that a screen keeps itself: it starts from the address, and the address then follows it.

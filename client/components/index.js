@@ -20,6 +20,7 @@ export { PickerInput, SelectInput } from './forms/pickers';
 export { PickerSheet } from './forms/PickerSheet';
 export { FormNotice, SubmitButton } from './forms/SubmitButton';
 export { TextInput } from './forms/TextInput';
+export { isSame } from './forms/values';
 export { goBack } from './goBack';
 export { Icon, IconSquare } from './Icon';
 export { useHasRoomBeside, useIsWide, useLargeText, usePageWidth } from './layout';

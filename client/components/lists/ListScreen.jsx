@@ -1,9 +1,7 @@
-import { router } from 'expo-router';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { focusElement } from '@/platform/keys';
-import { useOnline } from '@/store';
+import { focusElement, pressElement } from '@/platform/keys';
 import { useKeptInAddress, useSorting } from '../address';
 import { Button, IconButton } from '../Button';
 import { useColumnStyle, useHasRoomBeside, useIsWide } from '../layout';
@@ -48,7 +46,7 @@ function CreateButton({ label, ...press }) {
 export function ListScreen({ title, subtitle, back, actions, footer, create, empty, children, ...rest }) {
   const { columns: named, sortedBy, rowButtons, beside, many, renderItem, search, ...list } = rest;
   const { t } = useTranslation();
-  const [isWide, hasRoom, column, online] = [useIsWide(), useHasRoomBeside(), useColumnStyle(true), useOnline()];
+  const [isWide, hasRoom, column, createId] = [useIsWide(), useHasRoomBeside(), useColumnStyle(true), useId()];
   const [record, selection, searchId] = [useBeside(beside), useSelection(list.query), useId()];
   const { items = [] } = list.query;
   const order = useShownOrder(list.query);
@@ -61,13 +59,14 @@ export function ListScreen({ title, subtitle, back, actions, footer, create, emp
   useFiltersInAddress(rest);
   useKeys({
     '/': search && (() => focusElement(searchId)),
-    n: create && online && (() => (create.href ? router.push(create.href) : create.onPress())),
+    n: create && (() => pressElement(createId)),
     Escape: selection.rows.length ? selection.clear : record.id && record.close,
   });
 
   const fitting = isWide ? named?.filter((it) => it && (!it.minor || (hasRoom && !record.id))) : undefined;
   const columns = useColumns(fitting, list.query, Boolean(sortedBy));
-  const table = isWide && { sortedBy, columns, buttons: rowButtons };
+  const { sort = sortedBy, direction } = useSorting(named);
+  const table = isWide && { sorting: { sort, direction }, columns, buttons: rowButtons };
   const hasColumns = Boolean(table.columns && items.length);
   const rowOf = (item, index) => ({
     item,
@@ -89,7 +88,7 @@ export function ListScreen({ title, subtitle, back, actions, footer, create, emp
     <>
       {search || list.exportable === false ? null : <ExportButton query={list.query} />}
       {actions}
-      {create ? <CreateButton {...create} /> : null}
+      {create ? <CreateButton {...create} id={createId} /> : null}
     </>
   );
   return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { priceText } from '#domain/lineTexts.js';
 import { sumOf } from '#domain/money.js';
 import { hasQuantity, isCounted, isHeading, summaryOf, taxReasonsOf } from '#domain/pricing/index.js';
-import { Amount, Card, Divider, KeyValue, Text, useLargeText } from '@/components';
+import { Amount, Card, Divider, isSame, KeyValue, Text, useLargeText } from '@/components';
 import { useFormat } from '@/store';
 import { useTaxNames } from './useTaxNames';
 
@@ -79,12 +79,15 @@ export function Totals({ subtotal, taxes, total, pricesIncludeTax, ...discounted
   );
 }
 
+// The live preview prices every line anew at each pause in typing, and only one of them has changed.
+const CardLine = memo(LineSummary, isSame);
+
 // The document's lines are priced. Children follow the total.
 export function LinesCard({ document, children }) {
   return (
     <Card outlined className="gap-3">
       {document.lines.map((line, index) => (
-        <LineSummary key={index} line={line} includesTax={document.pricesIncludeTax} />
+        <CardLine key={index} line={line} includesTax={document.pricesIncludeTax} />
       ))}
       <Divider />
       <View>

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isReturn, titleKeyOf } from '#domain/documents.js';
 import { whyClosed } from '#domain/proposals.js';
 import { Button, ListScreen, useIsWide, useSearch, useSheet, useSorting } from '@/components';
+import { useDueText } from '@/features/documents/useDueText';
 import { Bell } from '@/features/notifications/Bell';
 import { InCurrency, useFormat, useMe } from '@/store';
 import { BalanceCard } from './BalanceCard';
@@ -11,14 +13,26 @@ import { MyDocumentRow, pathOf } from './MyDocumentRow';
 import { PaySheet } from './PaySheet';
 import { useMyInvoices, useMyProposals } from './queries';
 
-const COLUMNS = [
-  { key: 'number', kind: 'name', heading: 'document', sorts: 'desc', flex: 1.3 },
-  { key: 'issueDate', kind: 'date', heading: 'date' },
-  { key: 'subtitle', kind: 'text', heading: 'description' },
-  { key: 'detail', kind: 'text', heading: null, minor: true },
-  { key: 'badge', kind: 'badge', heading: 'status' },
-  { key: 'total', kind: 'money', heading: 'amount', part: 'figure' },
-];
+function useColumns(kind) {
+  const [{ t }, { date }, dueText] = [useTranslation('documents'), useFormat(), useDueText()];
+  const dueOf = (it) => (it.duePart ? dueText(it) : !isReturn(it) && date(it.dueDate));
+  return [
+    { key: 'number', kind: 'name', heading: 'document', sorts: 'desc', flex: 1.3 },
+    kind === 'invoices' && {
+      key: 'type',
+      kind: 'text',
+      heading: 'kind',
+      sorts: null,
+      flex: 1.3,
+      cell: (it) => t(titleKeyOf(it)),
+    },
+    { key: 'issueDate', kind: 'date', heading: 'date' },
+    { key: 'dueDate', kind: 'text', heading: kind === 'invoices' ? 'due' : 'validUntil', flex: 1.6, cell: dueOf },
+    { key: 'detail', kind: 'text', heading: null, minor: true },
+    { key: 'badge', kind: 'badge', heading: 'status' },
+    { key: 'total', kind: 'money', heading: 'amount', part: 'figure' },
+  ];
+}
 
 // `filters` are the pills after "All": { name: what it asks the server for }.
 function MyList({ kind, icon, useDocuments, filters, actionOf, ...screen }) {
@@ -44,7 +58,7 @@ function MyList({ kind, icon, useDocuments, filters, actionOf, ...screen }) {
       }
       pills={{ label: t('documents:filters.status'), options, value: filter, onChange: setFilter }}
       empty={{ icon, title: t(`empty.${kind}`), message: t('empty.help') }}
-      columns={COLUMNS}
+      columns={useColumns(kind)}
       sortedBy="issueDate"
       rowButtons={5}
       renderItem={(document) => {

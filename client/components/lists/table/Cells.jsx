@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { Content } from '../../Card';
 
-export const cellProps = ({ flex = 1, align }) => ({
+export const cellProps = ({ flex = 1, minWidth = 0, align }) => ({
   className: `flex-row items-center px-2 ${align === 'right' ? 'justify-end' : ''}`,
-  style: { flex, minWidth: 0 },
+  style: { flex, minWidth },
 });
 
 // `contentOf(column)` answers a text or an element.

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAddress, useSorting } from '../../address';
+import { useAddress } from '../../address';
 import { Icon } from '../../Icon';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
@@ -9,11 +9,11 @@ import { ButtonRoom, cellProps, Cells } from './Cells';
 
 const OPPOSITE = { asc: 'desc', desc: 'asc' };
 
-function Heading({ column, columns, sortedBy }) {
+function Heading({ column, sorting }) {
   const { t } = useTranslation();
-  const [[, change], address] = [useAddress(), useSorting(columns)];
-  const isSorted = column.sorts && (address.sort ?? sortedBy) === column.key;
-  const direction = isSorted ? (OPPOSITE[OPPOSITE[address.direction]] ?? column.sorts) : null;
+  const [, change] = useAddress();
+  const isSorted = column.sorts && sorting.sort === column.key;
+  const direction = isSorted ? (OPPOSITE[OPPOSITE[sorting.direction]] ?? column.sorts) : null;
   const label = (
     <Text
       variant="caption"
@@ -41,12 +41,12 @@ function Heading({ column, columns, sortedBy }) {
   );
 }
 
-export function TableHead({ table: { columns, sortedBy, buttons }, tick }) {
+export function TableHead({ table: { columns, sorting, buttons }, tick }) {
   return (
     <View className="min-h-10 flex-row rounded-t-lg border-b border-line bg-card">
       {tick ? <Tick {...tick} /> : null}
       {columns.map((column) => (
-        <Heading key={column.key} {...{ column, columns, sortedBy }} />
+        <Heading key={column.key} {...{ column, sorting }} />
       ))}
       <ButtonRoom count={buttons} />
     </View>

@@ -3,14 +3,14 @@ import { useRecord } from '@/api';
 import { useFormat } from '@/store';
 
 const asText = (value) => value;
-const FIGURE = { flex: 1.3, align: 'right', sorts: 'desc' };
+const FIGURE = { flex: 1.3, minWidth: 116, align: 'right', sorts: 'desc' };
 
 // How a column of each kind looks, which way it sorts first, and how it writes a value.
 const KINDS = {
   name: { flex: 2.4, strong: true, lines: 2, sorts: 'asc', write: asText },
   text: { flex: 2, lines: 2, sorts: 'asc', write: asText },
-  date: { flex: 1.2, sorts: 'desc', write: (value, { date }) => date(value) },
-  time: { flex: 1.8, sorts: 'desc', write: (value, { instant }) => instant(value) },
+  date: { flex: 1.2, minWidth: 116, sorts: 'desc', write: (value, { date }) => date(value) },
+  time: { flex: 1.8, minWidth: 184, sorts: 'desc', write: (value, { instant }) => instant(value) },
   money: { ...FIGURE, write: (value, { money }, item) => money(value, item?.currency) },
   quantity: { ...FIGURE, write: (value, { decimal }) => decimal(value) },
   badge: { flex: 1.5, part: 'badge' },
