@@ -38,7 +38,7 @@ export function itemSalesBetween(ctx, from, to) {
 export async function salesByItem(ctx, { from, to, ...paging } = {}) {
   const grouped = ctx.db
     .selectFromQuery(itemSalesBetween(ctx, from, to), 'sold')
-    .select(['itemId', total('qty').as('qty'), total('amount').as('amount')])
+    .select(['itemId', total(sql`case when "itemId" <> '' then qty end`).as('qty'), total('amount').as('amount')])
     .groupBy('itemId')
     .having(sql`sum(amount) <> 0 or (sum(qty) <> 0 and "itemId" <> '')`);
   const naming = { table: 'items', key: 'itemId', names: ['sku', 'name'], by: 'amount' };
