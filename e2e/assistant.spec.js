@@ -48,7 +48,7 @@ test('an owner asks, chooses a name, follows up, opens the records and clears th
   await button(page, 'More actions').click();
   await button(page, 'Ask about this').click();
   await expect(lastAnswer(page)).toContainText('Here is how things stand with Harbour Tools.');
-  await ask(page, 'revenue by month in 2024');
+  await ask(page, 'our revenue by month in 2024');
   await expect(lastAnswer(page).getByRole('radio', { name: 'January 2024: $1,650.00' })).toBeVisible();
   await expectAccessible(page);
 
