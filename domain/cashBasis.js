@@ -27,11 +27,23 @@ function totalOf(split) {
   return total;
 }
 
+// Spelled out, as V8 is several times slower over rows that were copied by spreading.
+const withSums = ({ taxId, taxRate, category, name }, { base, net, tax, expensed }) => ({
+  taxId,
+  taxRate,
+  category,
+  name,
+  base,
+  net,
+  tax,
+  expensed,
+});
+
 function plus(split, other, times = 1) {
   const sum = new Map(split);
   for (const [key, row] of other) {
     const before = split.get(key);
-    const after = { ...(before ?? row) };
+    const after = withSums(before ?? row, row);
     for (const name of TAX_SUMS) after[name] = (before?.[name] ?? 0) + times * row[name];
     sum.set(key, after);
   }
@@ -45,13 +57,14 @@ function portionOf(split, amount) {
   if (amount === 0) return NOTHING;
   if (amount === totalOf(split)) return split;
   const shares = shareOut(amount, partsOf(split));
-  const rows = [...split.values()].map((row) => ({ ...row }));
+  const rows = [...split.values()].map((row) => withSums(row, row));
   for (const row of rows) for (const part of PARTS) row[part] = shares.shift();
   const [netShare, wholeNet] = [sumOf(rows, 'net'), sumOf([...split.values()], 'net')];
   return new Map(
     [...split].map(([key, { base, net }], at) => {
       const [repeated] = shareOut(base - net, [netShare, wholeNet - netShare]);
-      return [key, { ...rows[at], base: rows[at].net + repeated }];
+      rows[at].base = rows[at].net + repeated;
+      return [key, rows[at]];
     }),
   );
 }

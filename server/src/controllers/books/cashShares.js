@@ -4,20 +4,34 @@ import { linesOf } from './linesOf.js';
 import { linesWithDocuments } from './lineTotals.js';
 import { keyedSums } from './taxTotals.js';
 
+const ENTRY_COLUMNS =
+  'id kind side date documentId returnId reversesId baseSettled baseCredit exchangeDifference'.split(' ');
 const LINE_COLUMNS = ['documentId', ...BOOKED_COLUMNS];
 
 // The cash basis is in the workspace's currency, at the invoice's rate. A credit note's parts add up to its baseTotal.
-const valued = (entry) =>
-  entry.kind === 'return'
-    ? { ...entry, credited: entry.baseSettled, credit: entry.baseCredit + entry.exchangeDifference }
-    : { ...entry, paid: entry.baseSettled, credited: 0 };
+function valued({
+  id,
+  kind,
+  side,
+  date,
+  documentId,
+  returnId,
+  reversesId,
+  baseSettled,
+  baseCredit,
+  exchangeDifference,
+}) {
+  const [paid, credited, credit] =
+    kind === 'return' ? [0, baseSettled, baseCredit + exchangeDifference] : [baseSettled, 0, 0];
+  return { id, kind, side, date, documentId, returnId, reversesId, paid, credited, credit };
+}
 
 // Keeps the cash basis up with an entry that was just posted. An imported invoice's tax is in another tool's books.
 export async function addCashShares(ctx, entry, invoice) {
   if (!countsOnCashBasis(valued(entry)) || invoice?.imported) return;
   const subject = subjectOf(entry);
   const ofSubject = entry.documentId ? { documentId: subject } : { returnId: subject };
-  const entries = await ctx.db.rowsWith('ledgerEntries', ofSubject, 'id');
+  const entries = await ctx.db.rowsWith('ledgerEntries', ofSubject, 'id', ENTRY_COLUMNS);
   const lines = [];
   for (const id of new Set([subject, ...entries.map(({ returnId }) => returnId).filter(Boolean)])) {
     lines.push(...(await linesOf(ctx, id, LINE_COLUMNS)).map(asBooked));
@@ -32,6 +46,6 @@ export async function addCashShares(ctx, entry, invoice) {
 // Recomputed for `verify`.
 export async function cashSharesFromLedger(db) {
   const lines = linesWithDocuments({ db }).select(LINE_COLUMNS).where('imported', '=', false);
-  const entries = await db.selectFrom('ledgerEntries').selectAll().orderBy('id').execute();
+  const entries = await db.selectFrom('ledgerEntries').select(ENTRY_COLUMNS).orderBy('id').execute();
   return cashSharesOf(entries.map(valued), (await lines.execute()).map(asBooked));
 }
