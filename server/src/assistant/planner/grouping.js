@@ -85,6 +85,7 @@ function asksWhoDidIt(clues, who, subject) {
     clues.has('we us to soft.passive') ||
     /^(been|got|get|gets)$/.test(verb?.follows) ||
     /^(whom|we[mn])$/i.test(who.typed);
+  if (is(verb, 'verb.reply is.handled is.resolved') && !subject.documentType && !isObject) return true;
   if (!subject.documentType && !subject.isFigure)
     return 'contact' in subject.states && is(verb, 'verb.add verb.earn verb.issue');
   return subject.words.side !== 'purchases' && !isObject && is(verb, 'verb.add verb.sell verb.issue');

@@ -68,7 +68,8 @@ function clauses(list) {
       has(list.slice(0, index), `${TOPIC} is`) &&
       has(list.slice(index), `${TOPIC} is of.balance`),
   );
-  if (at < 0) return null;
+  // "How many of them" leans on all of the first clause, which no borrowing can do.
+  if (at < 0 || has(list.slice(at), 'those')) return null;
   const parts = [list.slice(0, at), list.slice(at + 1)].map((part) => without(part, 'versus'));
   return parts.map((part, index) => {
     const borrowed = (kinds) =>
