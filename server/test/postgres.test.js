@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { withInstallation } from '#server/installation/open.js';
+import { openInstallation, withInstallation } from '#server/installation/open.js';
 import { openPostgres } from '#server/db/postgres.js';
 import { hasStuckWriter } from '#server/db/postgresLocks.js';
+import { buildApp } from '../app.js';
 import { newOwner } from './support/caller.js';
 import { fails, scratchFolder, scratchInstallation, succeeds, testServer } from './support/process.js';
 import { addClient } from './support/records.js';
@@ -78,4 +80,18 @@ test('an event too long for NOTIFY reaches the other server', ON_POSTGRES, async
   here.app.services.sockets.emit([`staff:${(await owner.get('/workspace')).id}`], 'long', text);
   assert.equal(await heard, text);
   await there.stop();
+});
+
+test('a server stops as it starts, and after losing the connection on which it listens', ON_POSTGRES, async () => {
+  const env = await scratchInstallation();
+  const start = async () => buildApp(await openInstallation(env));
+  await (await start()).close();
+
+  const app = await start();
+  const { reader, pool } = app.services.database;
+  const cutListener = sql`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and state = 'idle' and query like 'LISTEN%'`;
+  while ((await cutListener.execute(reader)).rows.length === 0) await setTimeout(20);
+  await app.close();
+  assert.equal(pool.totalCount, 0);
 });

@@ -36,11 +36,8 @@ export async function createHub(services, httpServer, events) {
   const options = { path: '/api/socket', transports: ['websocket'], serveClient: false, maxHttpBufferSize: 64 * 1024 };
   const io = new Server(httpServer, options);
   const { pool } = services.database;
-  if (pool) {
-    const { createAdapter } = await import('@socket.io/postgres-adapter');
-    const errorHandler = (error) => services.log.warn({ reason: error.message }, 'Could not reach the other servers');
-    io.adapter(createAdapter(pool, { errorHandler }));
-  }
+  const link = pool && (await import('./otherServers.js')).linkToOtherServers(pool, services.log);
+  if (link) io.adapter(link.adapter);
 
   io.use(async (socket, next) => {
     try {
@@ -80,9 +77,10 @@ export async function createHub(services, httpServer, events) {
       }
       for (const mark of marks) announcements.get(room).touched.add(mark);
     },
-    close() {
+    async close() {
       announcements.forEach(({ timer }) => clearTimeout(timer));
-      return io.close();
+      await io.close();
+      link?.close();
     },
   };
 }
