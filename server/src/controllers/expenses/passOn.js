@@ -8,7 +8,8 @@ import { FIRST_LINE } from './list.js';
 // An expense is billed for as long as its line is on an invoice that is not void.
 const BILLED_ON = sql`(select invoices.id from "documentLines" as lines
   join documents as invoices on invoices.id = lines."documentId" and invoices."workspaceId" = lines."workspaceId"
-  where lines.id = passed."lineId" and lines."workspaceId" = passed."workspaceId" and invoices.status <> 'void')`;
+  where lines."documentId" = passed."lineDocumentId" and lines."workspaceId" = passed."workspaceId"
+    and lines.id = passed."lineId" and invoices.status <> 'void')`;
 
 const passedOn = (ctx) => ctx.db.selectFrom('passedOnExpenses as passed');
 
@@ -60,7 +61,7 @@ async function claim(ctx, invoice, lineId, expenseId, field) {
     throw conflict('expenses:notForThisInvoice', {}, field);
   if (passing.lineId === lineId) return;
   await refuseIfBilled(ctx, passing, field);
-  await ctx.db.update('passedOnExpenses', passing, { lineId });
+  await ctx.db.update('passedOnExpenses', passing, { lineId, lineDocumentId: invoice.id });
 }
 
 // Lets an action that saves a draft take an `expenseId` on its lines.
@@ -77,7 +78,7 @@ export const keepingExpenses = (correct) => async (ctx, input) => {
   const lineIds = (await linesOf(ctx, input.id)).map(({ id }) => id);
   for (const passing of await passedOn(ctx).selectAll().where('clientId', '=', copy.partyId).execute()) {
     const line = copy.lines[lineIds.indexOf(passing.lineId)];
-    if (line) await ctx.db.update('passedOnExpenses', passing, { lineId: line.id });
+    if (line) await ctx.db.update('passedOnExpenses', passing, { lineId: line.id, lineDocumentId: copy.id });
   }
   return copy;
 };
