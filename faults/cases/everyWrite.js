@@ -7,7 +7,7 @@ import { verify } from '#server/verify/verify.js';
 import { chanceFrom } from '../../server/demo/chance.js';
 import { scratchInstallation, spawnServer } from '../../server/test/support/process.js';
 import { startServer } from '../../server/test/support/server.js';
-import { SHARE_KILLED } from '../support/length.js';
+import { WRITES_PER_KILL } from '../support/length.js';
 import { MONTH_SETTINGS, surroundingsOf, workAMonth } from '../support/month.js';
 import { standingOf } from '../support/standing.js';
 
@@ -56,9 +56,10 @@ test('kill -9 in the middle of a write, whose answer is lost', async (t) => {
   let server = await spawnServer(env);
   t.after(() => server.stop('SIGKILL'));
   const surroundings = await surroundingsOf(server.url);
-  let kills = 0;
+  let [writes, kills] = [0, 0];
   async function killing(send) {
-    if (chance.happens(SHARE_KILLED)) {
+    writes += 1;
+    if (writes % WRITES_PER_KILL === 0) {
       await Promise.race([send(server.url).catch(() => {}), sleep(chance.between(2, 80))]);
       await server.stop('SIGKILL');
       [server, kills] = [await spawnServer(env), kills + 1];
@@ -69,5 +70,5 @@ test('kill -9 in the middle of a write, whose answer is lost', async (t) => {
   const harmed = await work(killing);
   const unharmed = await work();
   await withInstallation(({ database }) => assertAlike(database, unharmed, harmed), env);
-  t.diagnostic(`${kills} kills`);
+  t.diagnostic(`${writes} writes, ${kills} kills`);
 });

@@ -17,7 +17,9 @@ test(`${KILLS} kill -9s under mixed load`, async (t) => {
   t.after(() => server.stop('SIGKILL'));
   const workload = await startWorkload(await newOwner(server.url), () => server.url);
   for (let kill = 0; kill < KILLS; kill += 1) {
-    await sleep(chance.between(20, 400));
+    // A new server loads code for its first calls, and a kill during that would cut off no write.
+    await workload.finishedAWholeOne();
+    await sleep(chance.between(0, 200));
     await server.stop('SIGKILL');
     server = await spawnServer(env);
   }

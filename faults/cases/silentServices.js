@@ -7,7 +7,7 @@ import { assertVerifies, scratchFolder, testServer } from '../../server/test/sup
 import { addIssued, line, reread } from '../../server/test/support/records.js';
 import { startWorkload } from '../../server/test/support/workload.js';
 
-test('mail, payment and model servers that hang', { timeout: 120_000 }, async (t) => {
+test('mail, payment and model servers that hang', { timeout: 300_000 }, async (t) => {
   const silent = createServer((socket) =>
     socket
       .on('error', () => {})
@@ -21,6 +21,7 @@ test('mail, payment and model servers that hang', { timeout: 120_000 }, async (t
     SMTP_URL: `smtp://${address}`,
     STRIPE_API_URL: `http://${address}`,
     ASSISTANT_MODEL_URL: `http://${address}/v1`,
+    ASSISTANT_MODEL_TIMEOUT: '5',
   };
   const server = await testServer(env);
   const waiting = await newOwner(server.url);

@@ -1,5 +1,5 @@
 const isShort = process.env.FAULTS_SHORT === 'true';
 
 export const KILLS = isShort ? 8 : 100;
-// Of the writes in a month's work.
-export const SHARE_KILLED = isShort ? 0.03 : 1;
+// In a month's work, which has about a hundred.
+export const WRITES_PER_KILL = isShort ? 30 : 1;

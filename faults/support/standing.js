@@ -8,6 +8,9 @@ const KEPT = {
   '/bank-accounts': 'name balance',
 };
 
+// A kill in the middle of sending leaves a mail unconfirmed, so its outcome may fairly differ.
+const MAIL_OUTCOMES = { documentEvents: ['kind', '<>', 'emailed'], notifications: ['event', '<>', 'mailFailed'] };
+
 const sortedRows = (rows, fields) =>
   rows
     .map((row) =>
@@ -25,7 +28,8 @@ export async function standingOf(owner, db) {
   const { revenue, expenses, exchangeGain } = await owner.get('/reports/profit');
   Object.assign(standing, { revenue, expenses, exchangeGain, taxDue: (await owner.get('/reports/tax')).due });
   for (const { name } of (await workspaceTables(db)).filter((table) => table.name !== 'workspaces')) {
-    const counting = db.selectFrom(name).select(db.fn.countAll().as('count'));
+    const all = db.selectFrom(name).select(db.fn.countAll().as('count'));
+    const counting = name in MAIL_OUTCOMES ? all.where(...MAIL_OUTCOMES[name]) : all;
     standing.rows[name] = (await counting.where('workspaceId', '=', owner.workspace.id).executeTakeFirst()).count;
   }
   return standing;

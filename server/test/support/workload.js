@@ -72,5 +72,8 @@ export async function startWorkload(owner, currentUrl = () => owner.url) {
     return `${count} invoices, ${tally.retries} calls repeated`;
   }
 
-  return { tally, finishedOneMore, stopAndCheck };
+  // More than the workers can have had under way.
+  const finishedAWholeOne = () => finishedOneMore(tally.invoices.size + WORKERS);
+
+  return { tally, finishedOneMore, finishedAWholeOne, stopAndCheck };
 }
