@@ -68,12 +68,13 @@ const BUNDLES = {
   cwd: CLIENT,
 };
 
-const FAULTS = {
+const faults = (cores) => ({
   stage: 'faults',
   title: 'the short run',
-  command: 'node --test-reporter=spec faults/run.js --short',
+  command: 'node faults/run.js --short',
+  cores,
   counts: NODE_COUNTS,
-};
+});
 
 function lint(isCached) {
   const cache = isCached ? '--cache --cache-strategy content --cache-location node_modules/.cache/eslint/' : '';
@@ -89,7 +90,8 @@ function lint(isCached) {
 export function testTasks({ cores, names, all }) {
   const isWanted = (stage) => names.length === 0 || names.includes(stage);
   const wanted = (...tasks) => tasks.filter(({ stage }) => isWanted(stage));
-  const extras = [BUNDLES, FAULTS].filter(({ stage }) => (all && isWanted(stage)) || names.includes(stage));
+  const half = Math.ceil(cores / 2);
+  const extras = [faults(half), BUNDLES].filter(({ stage }) => (all && isWanted(stage)) || names.includes(stage));
 
   const fileNames = names.filter((name) => !STAGES.includes(name));
   const isNamed = (file) => fileNames.some((name) => file.includes(name));
@@ -106,8 +108,9 @@ export function testTasks({ cores, names, all }) {
   const nodeTests = (groupsOf) => stages.flatMap(([stage, files]) => groupsOf(files).map((it) => nodeTest(stage, it)));
 
   return [
-    ...wanted(browser(Math.ceil(cores / 2)), app('ios')),
+    ...wanted(browser(half)),
     ...extras,
+    ...wanted(app('ios')),
     ...nodeTests((files) => files.filter((file) => LONG.test(file)).map((file) => [file])),
     ...wanted(app('android')),
     ...nodeTests((files) => inGroups(files.filter((file) => !LONG.test(file)))),
