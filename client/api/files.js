@@ -12,7 +12,10 @@ const TRANSFER_TIMEOUT = 300_000;
 const fetchFile = (url, config) => respond({ url: url.replace(/^\/api\//, '/'), timeout: TRANSFER_TIMEOUT, ...config });
 
 // `run(file, params)` sends a file from platform/pickers. `progress` goes from 0 to 1.
-export function useUpload(url = '/uploads', { mostBytes = LIMITS.uploadBytes, ...options } = {}) {
+export function useUpload(
+  url = '/uploads',
+  { mostBytes = LIMITS.uploadBytes, timeout = TRANSFER_TIMEOUT, ...options } = {},
+) {
   const [progress, setProgress] = useState(0);
   const write = useWrite(
     (file, params) => {
@@ -23,7 +26,7 @@ export function useUpload(url = '/uploads', { mostBytes = LIMITS.uploadBytes, ..
       return post(url, data, {
         params,
         source: file.uri, // Tells one upload from the next, which the form data does not.
-        timeout: TRANSFER_TIMEOUT,
+        timeout,
         headers: { 'Content-Type': 'multipart/form-data' },
         onUploadProgress: (event) => setProgress(event.progress ?? 0),
       });

@@ -5,4 +5,4 @@ export { queryClient, refreshAll } from './queryClient';
 export { usePagedList, useRecord } from './reads';
 export { beforeSignOut, endSession, reloadMe, showAs, signOut, startSession, tellAtSessionEnd } from './session';
 export { emitWithAck, socket, useSocketEvent } from './socket';
-export { del, mayHaveRun, patch, post, put, save, useWrite } from './writes';
+export { del, LONG_WORK, mayHaveRun, patch, post, put, save, useWrite } from './writes';

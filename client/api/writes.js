@@ -12,6 +12,9 @@ import { waitAtMost } from './waitAtMost';
 const DOUBLE_TAP = 600;
 const WAIT_FOR_FRESH_DATA = 500;
 
+// For a write that may handle 100,000 rows, which takes a small server many minutes.
+export const LONG_WORK = { timeout: 60 * 60_000 };
+
 const call = (method) => (url, data, config) => ({ method, url, data, ...config });
 export const [post, patch, put, del] = ['post', 'patch', 'put', 'delete'].map(call);
 

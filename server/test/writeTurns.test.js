@@ -9,7 +9,7 @@ import { ScopedDb } from '#server/db/scope.js';
 import { sqliteFileIn } from '#server/db/sqlite.js';
 import { workspaceTables } from '#server/db/workspaceRows.js';
 import { verify } from '#server/verify/verify.js';
-import { newOwner, signedIn } from './support/caller.js';
+import { fileForm, newOwner, signedIn } from './support/caller.js';
 import { ON_SQLITE_ONLY } from './support/databases.js';
 import { importFile } from './support/imports.js';
 import { assertVerifies, scratchFolder, scratchInstallation, testServer } from './support/process.js';
@@ -115,6 +115,30 @@ test('a large import gives up while the disk has room to take it back', ON_SQLIT
   });
   await assert.rejects(failing, { code: 'ENOSPC' });
   assert.equal((await firm.get('/workspace')).name, 'Test Works');
+});
+
+test('when the log is at its limit, long work empties it and its firm’s reads wait', ON_SQLITE_ONLY, async (t) => {
+  const [firm, other] = [await server.newOwner(), await server.newOwner()];
+  await addClient(firm);
+  const [{ statSync }, log] = [fs, `${sqliteFileIn(server.app.services.config.dataDir)}-wal`];
+  const before = statSync(log).size;
+  t.mock.method(fs, 'statSync', (file, ...rest) => (file === log ? { size: 2 ** 29 + 1 } : statSync(file, ...rest)));
+  let names;
+  await changeMuch(firm, async () => {
+    names = namesOf(firm);
+    await addClient(other, { name: 'Meanwhile' });
+    assert.deepEqual(await namesOf(other), ['Meanwhile']);
+    assert.ok(statSync(log).size < before);
+  });
+  assert.deepEqual(await names, ['Renamed']);
+
+  // The second call is that of an app whose first answer was lost.
+  const send = () =>
+    other.post('/imports/invoices', fileForm(invoicesFile(1001).join('\n'), 'old.csv'), { 'Idempotency-Key': 'once' });
+  const [first, again] = await Promise.all([send(), send()]);
+  assert.deepEqual([first.created, again], [1001, first]);
+  await other.post(`/imports/${first.id}/undo`);
+  assert.deepEqual(await namesOf(other), ['Meanwhile']);
 });
 
 test('an import that is killed half way is gone after the next start', ON_SQLITE_ONLY, async () => {

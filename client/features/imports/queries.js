@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { LIMITS } from '#domain/limits.js';
-import { post, usePagedList, useSocketEvent, useUpload, useWrite } from '@/api';
+import { LONG_WORK, post, usePagedList, useSocketEvent, useUpload, useWrite } from '@/api';
 
 export const useImports = () => usePagedList('/imports');
-export const useUndoImport = () => useWrite((id) => post(`/imports/${id}/undo`, undefined, { timeout: 0 }));
+export const useUndoImport = () => useWrite((id) => post(`/imports/${id}/undo`, undefined, LONG_WORK));
 export const useWarehouseChoices = (isWanted) =>
   usePagedList(isWanted ? '/warehouses' : null, { limit: LIMITS.pageSize });
 
-const UPLOAD = { mostBytes: LIMITS.importBytes, quiet: true };
+const UPLOAD = { ...LONG_WORK, mostBytes: LIMITS.importBytes, quiet: true };
 
 export const usePreview = (url) => useUpload(url, { ...UPLOAD, refresh: false });
 

@@ -31,7 +31,7 @@ export function openSqlite(dataDir, log) {
   async function runLong(workspaceId, work) {
     // The writes that were queued before it come first.
     await queue.alone(() => {});
-    const logged = () => long.run((run) => work(kyselyOver(run)));
+    const logged = (before) => long.run((run) => work(kyselyOver(run)), before);
     return writer.writingMuch(() => readers.whileFrozen(workspaceId, logged).finally(long.tidyUp));
   }
 

@@ -3,6 +3,8 @@ import { fastKeys } from './fastKeys.js';
 
 const MOST_STATEMENTS = 1000;
 const CACHE_KIB = 6000;
+// A log that has grown past this is cut back when it is next reused.
+export const USUAL_LOG_BYTES = 64 * 2 ** 20;
 const DECODERS = { boolean: Boolean, json_text: JSON.parse };
 
 const encode = (value) => (typeof value === 'boolean' ? Number(value) : value);
@@ -16,6 +18,7 @@ const WRITER_PRAGMAS = [
   // The undo log of savepoints and statements would otherwise be a temporary file.
   'temp_store = MEMORY',
   'wal_autocheckpoint = 2500',
+  `journal_size_limit = ${USUAL_LOG_BYTES}`,
 ];
 
 // Building rows here from arrays is quicker than having the addon build objects.

@@ -4,11 +4,11 @@ const LOOK_EVERY_MS = 10;
 
 // Runs statements on `connection` in one short transaction after another, each in its turn in the write `queue`.
 // A slice ends only between turns of the event loop, so statements with no wait between them stay together.
+// `beforeEach` is awaited outside the queue.
 export function inSlices({ handle, run }, queue, beforeEach) {
   let begun, ended, endSlice, isAbandoned;
 
   async function slice(onBegun) {
-    beforeEach();
     run('begin immediate');
     const start = performance.now();
     const isOver = () => performance.now() - start > SLICE_MS[queue.isAwaited() ? 'whenAwaited' : 'longest'];
@@ -24,7 +24,7 @@ export function inSlices({ handle, run }, queue, beforeEach) {
 
   const begin = () =>
     new Promise((resolve, reject) => {
-      ended = queue.alone(() => slice(resolve));
+      ended = beforeEach().then(() => queue.alone(() => slice(resolve)));
       ended.catch(reject);
     });
 

@@ -3,6 +3,9 @@ import { sql } from 'kysely';
 
 // With this mask SQLite only lists what it would analyse, as statements such as ANALYZE "main"."clients".
 const STALE = sql`pragma optimize = 0x10003`;
+// Every firm waits while an index is read. The sample is large all the same, as SQLite takes `workspaceId = ?` to match
+// no more rows than it has.
+const SAMPLE_ROWS = 50_000;
 
 async function staleIndexes(db) {
   const tables = (await STALE.execute(db)).rows.map(({ optimize }) => /"([^"]+)"$/.exec(optimize)[1]);
@@ -11,7 +14,7 @@ async function staleIndexes(db) {
 }
 
 async function analyze(db, index) {
-  // In full: from a sample, SQLite takes `workspaceId = ?` to match no more rows than the sample has.
+  await sql`pragma analysis_limit = ${sql.lit(SAMPLE_ROWS)}`.execute(db);
   await sql`analyze ${sql.id(index)}`.execute(db);
   // With this table SQLite plans a statement again for each value. Dropping it also has the other connections
   // read the new statistics.

@@ -1,7 +1,7 @@
-import { offload } from '../workers/pool.js';
 import { groupCommit } from './groupCommit.js';
 import { connect } from './sqliteConnection.js';
 import { kyselyOver } from './sqliteKysely.js';
+import { sqliteLog } from './sqliteLog.js';
 
 const LONG_BATCH_MS = 300;
 
@@ -9,15 +9,15 @@ const LONG_BATCH_MS = 300;
 export function sqliteWriter(file) {
   const { handle, run } = connect(file);
   const db = kyselyOver(run);
-  const checkpoint = offload(new URL('checkpointWorker.js', import.meta.url), { threads: 1 });
+  const queue = groupCommit(() => batch);
+  const wal = sqliteLog(file, queue);
   const pages = handle.pragma('wal_autocheckpoint', { simple: true });
   const copying = new Set();
   let pauses = 0;
   let begunAt;
 
   async function copyLog() {
-    // If it fails, the next commit copies the log.
-    await checkpoint(file).catch(() => {});
+    await wal.copy();
     if ((pauses -= 1) === 0) handle.pragma(`wal_autocheckpoint = ${pages}`);
   }
 
@@ -45,13 +45,12 @@ export function sqliteWriter(file) {
     commit: () => (performance.now() - begunAt > LONG_BATCH_MS ? writingMuch(commit) : commit()),
     close: () => handle.inTransaction && run('rollback'),
   };
-  const queue = groupCommit(() => batch);
 
   async function close() {
     await Promise.all(copying);
-    await checkpoint.close();
+    await wal.close();
     handle.close();
   }
 
-  return { queue, writingMuch, isWritingMuch: () => pauses > 0, close };
+  return { queue, wal, writingMuch, isWritingMuch: () => pauses > 0, close };
 }
