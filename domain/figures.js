@@ -1,5 +1,5 @@
 import { addDays } from './dates.js';
-import { DOCUMENT_TYPES, isInvoice, isIssued } from './documents.js';
+import { DOCUMENT_TYPES, isInvoice, isIssued, isUnpaid } from './documents.js';
 
 // Counts toward revenue or expenses, and tax. Imported invoices are owed, but were earned in another tool's books,
 // which is also where their returns belong.
@@ -11,8 +11,8 @@ export function figuresOf(document) {
   const net = isBooked(document) ? sign * (document.baseSubtotal + document.baseTaxExpense) : 0;
   const open = isIssued(document) && isInvoice(document) ? document.baseBalance : 0;
   return side === 'sales'
-    ? { revenue: net, expenses: 0, unpaid: open, payable: 0 }
-    : { revenue: 0, expenses: net, unpaid: 0, payable: open };
+    ? { revenue: net, expenses: 0, unpaid: open, unpaidCount: Number(isUnpaid(document)), payable: 0 }
+    : { revenue: 0, expenses: net, unpaid: 0, unpaidCount: 0, payable: open };
 }
 
 export const issuedTotalOf = (document) => (isIssued(document) ? document.baseTotal : 0);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { filesOfZip, rowsOfCsv } from './support/files.js';
+import { importFile } from './support/imports.js';
 import { addClient, addDraft, addIssued, line, pay } from './support/records.js';
 import { startServer } from './support/server.js';
 
@@ -39,6 +40,38 @@ test('Home says what is overdue, and lists what needs doing with the largest sum
   await owner.patch('/workspace', { enabledModules: ['crm'] });
   assert.equal((await owner.get('/today')).money, null);
   assert.deepEqual(await listed(), [['inquiry', undefined]]);
+});
+
+test('Home and the totals of all invoices agree with the invoices, whoever owes the most', async () => {
+  const owner = await server.newOwner();
+  const owing = async (name, price, details) =>
+    addIssued(owner, [line(1, price)], { partyId: (await addClient(owner, { name })).id, ...details });
+  await owing('Not due', 90_000);
+  await owing('Due today', 80_000, { issueDate: '2027-03-01', dueDate: '2027-03-15' });
+  const instalments = [
+    { dueDate: '2027-02-15', amount: 7000 },
+    { dueDate: '2027-03-15', amount: 63_000 },
+  ];
+  await owner.put(`/documents/${(await owing('In parts', 70_000, LATE)).id}/instalments`, { instalments });
+  await owner.patch(`/clients/${(await owing('Archived', 6000, LATE)).partyId}`, { archived: true });
+  await pay(owner, await owing('Part paid', 5000, LATE), 1000);
+  await owing('Small', 100, LATE);
+  await pay(owner, await owing('Paid', 300, LATE), 300);
+  await owner.post(`/documents/${(await owing('Void', 400, LATE)).id}/void`);
+  await owner.post(`/documents/${(await owing('Lost', 500, LATE)).id}/write-off`, { reason: 'Gone' });
+  await owing('Supplier', 8000, { ...LATE, type: 'purchaseInvoice' });
+  const importOf = (number) =>
+    importFile(owner, 'invoices', ['Number,Client,Date,Balance', `${number},Old,2026-01-15,2`]);
+  await importOf('OLD-1');
+  await owner.post(`/imports/${(await importOf('OLD-2')).id}/undo`);
+  await addDraft(owner, [line(1, 50)]);
+
+  const { money, tasks } = await owner.get('/today');
+  assert.deepEqual([money.overdue, money.overdueCount], [17_300, 5]);
+  const chased = tasks.filter(({ kind }) => kind === 'chase').map(({ name, amount }) => `${name} ${amount}`);
+  assert.deepEqual(chased, ['In parts 7000', 'Archived 6000', 'Part paid 4000']);
+  // With a filter, every document is read.
+  assert.deepEqual(await owner.get('/document-totals'), await owner.get('/document-totals?from=2000-01-01'));
 });
 
 async function everyPage(caller, url) {

@@ -52,6 +52,7 @@ test('statistics follow the books as they grow, and lists keep to their indexes'
     ['/documents?type=salesInvoice', 'documents', /type=\?/],
     [`/documents?type=salesInvoice&partyId=${client.id}`, 'documents', /partyId=\?/],
     ['/documents?type=salesInvoice&overdue=true', 'documents', /dueDate<\?/],
+    ['/documents?type=salesInvoice&writtenOff=true', 'documents', /written_off/],
   ];
   for (const [path, table, key] of lists) {
     const plan = await planOf(server, owner, path, table);

@@ -2,19 +2,17 @@ import { sql } from 'kysely';
 import { everyMonth, REPORT_PERIODS } from '#domain/periods.js';
 import { countOf, total } from '#server/db/queries.js';
 import { waitingLines } from '../banking/index.js';
-import { BOOK_TOTAL, COUNT, lateBalance, searchDocuments } from '../invoicing/index.js';
+import { BOOK_TOTAL, COUNT, overdueSales, searchDocuments } from '../invoicing/index.js';
 import { IS_INVOICED } from '../proposals/index.js';
 import { figureByMonth } from '../reports/index.js';
+import { clientsMostOverdue } from './lateClients.js';
 
 const MONTHS_OF_TREND = 6;
 const NAMED_OF_A_KIND = 3;
 
-const overdueInvoices = (ctx) => searchDocuments(ctx, { type: 'salesInvoice', overdue: true });
-
 const largest = (query) => query.orderBy('amount', 'desc').orderBy('id').limit(NAMED_OF_A_KIND).execute();
 
-async function largestNamed(ctx, query, table) {
-  const rows = await largest(query);
+async function withNames(ctx, table, rows) {
   for (const row of rows) row.name = (await ctx.db.get(table, row.id)).name;
   return rows;
 }
@@ -42,10 +40,8 @@ const KINDS = {
   chase: {
     isFor: (ctx) => worksOn(ctx, 'invoices'),
     async find(ctx, { overdueCount }) {
-      const byClient = overdueInvoices(ctx)
-        .select(['partyId as id', COUNT, total(lateBalance(ctx)).as('amount'), sql`min("dueDate")`.as('since')])
-        .groupBy('partyId');
-      return { count: overdueCount, rows: await largestNamed(ctx, byClient, 'clients') };
+      const rows = overdueCount ? await clientsMostOverdue(ctx, NAMED_OF_A_KIND) : [];
+      return { count: overdueCount, rows: await withNames(ctx, 'clients', rows) };
     },
   },
   bank: {
@@ -54,7 +50,8 @@ const KINDS = {
       const byAccount = waitingLines(ctx)
         .select(['bankAccountId as id', COUNT, total(sql`abs(amount)`).as('amount')])
         .groupBy('bankAccountId');
-      return { count: await countOf(waitingLines(ctx)), rows: await largestNamed(ctx, byAccount, 'bankAccounts') };
+      const rows = await withNames(ctx, 'bankAccounts', await largest(byAccount));
+      return { count: await countOf(waitingLines(ctx)), rows };
     },
   },
   invoice: {
@@ -86,8 +83,7 @@ const KINDS = {
 async function moneyOf(ctx) {
   const year = REPORT_PERIODS.last12Months(ctx.today);
   const { rows } = await figureByMonth(ctx, 'revenue', year);
-  const late = overdueInvoices(ctx).select([COUNT, total(lateBalance(ctx)).as('amount')]);
-  const { count, amount } = await late.executeTakeFirst();
+  const { count, amount } = await overdueSales(ctx);
   return { overdue: amount, overdueCount: count, months: everyMonth(rows, year).slice(-MONTHS_OF_TREND) };
 }
 

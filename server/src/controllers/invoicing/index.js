@@ -12,7 +12,7 @@ export {
   replacedDocumentOf,
 } from './documents/find.js';
 export { IMPORTED_TIME, recordEvent, showHistory } from './documents/history.js';
-export { addToOwedTotals, createOpenInvoices, removeUnusedInvoices } from './documents/imported.js';
+export { addToOwedTotals, createOpenInvoices, debtOf, removeUnusedInvoices } from './documents/imported.js';
 export { followInstalments, instalmentsOf, openOfInstalment, withDueParts } from './documents/instalments.js';
 export { carryOverTerms } from './documents/carryOver.js';
 export { splitInvoice } from './documents/split.js';
@@ -23,7 +23,6 @@ export {
   byWriteOff,
   DOCUMENT_TABLE,
   FIGURE_TABLE,
-  IS_UNPAID,
   listDocuments,
   listFigureDocuments,
   pageOfDocuments,
@@ -37,7 +36,8 @@ export { reindexDocumentsOf } from './documents/reindex.js';
 export { createReturn, listReturnableLines } from './documents/returns.js';
 export { checkSend, issueDraft, sendDocument } from './documents/send.js';
 export { sendOrAsk, thenSend } from './sending/sendOrAsk.js';
-export { BOOK_TOTAL, COUNT, lateBalance } from './documents/sums.js';
+export { overdueSales } from './documents/storedSums.js';
+export { BOOK_TOTAL, COUNT, IS_UNPAID, lateBalance } from './documents/sums.js';
 export { totalsOf } from './documents/totals.js';
 export { correctDocument, voidDocument } from './documents/void.js';
 export { warnOfDuplicates } from './documents/warnings.js';

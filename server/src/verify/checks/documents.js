@@ -83,7 +83,7 @@ export default [
   {
     table: 'dailyTotals',
     key: ['date'],
-    columns: ['revenue', 'expenses', 'collected', 'unpaid', 'payable'],
+    columns: ['revenue', 'expenses', 'collected', 'unpaid', 'unpaidCount', 'payable'],
     expected: dailyFigures,
   },
   {

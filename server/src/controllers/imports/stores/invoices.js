@@ -9,6 +9,7 @@ import {
   addToOwedTotals,
   changeNumbering,
   createOpenInvoices,
+  debtOf,
   listNumbering,
   removeUnusedInvoices,
 } from '../../invoicing/index.js';
@@ -116,11 +117,11 @@ export const invoiceStore = {
         const made = await createClients(ctx, missing);
         missing.forEach((party, at) => Object.assign(party, made[at]));
         const documents = await createOpenInvoices(ctx, type, invoices, { pauseReminders: !isBill && !facts.remind });
-        debts.push(...documents.map(({ issueDate, partyId, baseBalance }) => ({ issueDate, partyId, baseBalance })));
+        debts.push(...documents.map(debtOf));
         return { client: made, document: documents };
       },
       async close() {
-        await addToOwedTotals(ctx, type, debts);
+        await addToOwedTotals(ctx, debts);
         await continueNumbering(ctx, facts);
         await rates.rememberNew();
       },

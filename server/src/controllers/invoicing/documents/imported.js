@@ -5,7 +5,7 @@ import { memoize } from '#domain/memoize.js';
 import { unnamedTax } from '#domain/pricing/index.js';
 import { translator } from '#server/config/translate.js';
 import { newId } from '#server/db/scope.js';
-import { inTurns } from '#server/formats/slices.js';
+import { eachInTurns, inTurns } from '#server/formats/slices.js';
 import { addToClientTotals } from '../../crm/index.js';
 import { removeUnused } from '../../workspace/index.js';
 import { baseFiguresOf, demandOpenDay, documentSearchText, exchangeTermsOf } from '../../books/index.js';
@@ -47,24 +47,32 @@ function documentOf(ctx, type, invoice) {
   };
 }
 
-async function addUpBy(key, debts, add) {
+async function addUpBy(key, invoices, sign, add) {
   const sums = new Map();
-  for (const debt of debts) sums.set(debt[key], (sums.get(debt[key]) ?? 0) + debt.baseBalance);
+  await eachInTurns(invoices, (invoice) => {
+    const sum = sums.get(invoice[key]) ?? {};
+    for (const [name, figure] of Object.entries(figuresOf(invoice))) sum[name] = (sum[name] ?? 0) + sign * figure;
+    sums.set(invoice[key], sum);
+  });
   for await (const some of inTurns([...sums])) for (const [value, sum] of some) await add(value, sum);
 }
 
-// Adds imported invoices, each { issueDate, partyId, baseBalance }, to the stored totals: once for each day and each party.
-export async function addToOwedTotals(ctx, type, debts) {
-  const figures = (baseBalance) => figuresOf({ type, status: 'sent', imported: true, baseBalance });
-  if (debts.length) await ctx.db.accumulate('issuedTotals', { type }, { total: sumOf(debts, 'baseBalance') });
-  await addUpBy('issueDate', debts, async (date, sum) => {
+// As much of an imported invoice as `addToOwedTotals` reads.
+export function debtOf({ type, status, imported, issueDate, partyId, balance, baseBalance }) {
+  return { type, status, imported, issueDate, partyId, balance, baseBalance };
+}
+
+// Adds imported invoices to the stored totals, once for each day and each party. The sign -1 takes them off.
+export async function addToOwedTotals(ctx, invoices, sign = 1) {
+  if (invoices.length === 0) return;
+  await ctx.db.accumulate('issuedTotals', { type: invoices[0].type }, { total: sign * sumOf(invoices, 'baseBalance') });
+  await addUpBy('issueDate', invoices, sign, async (date, figures) => {
     await demandOpenDay(ctx, date);
-    await ctx.db.accumulate('dailyTotals', { date }, figures(sum));
+    await ctx.db.accumulate('dailyTotals', { date }, figures);
   });
-  await addUpBy('partyId', debts, (id, sum) => {
-    const { unpaid: balance, payable } = figures(sum);
-    return addToClientTotals(ctx, id, { balance, payable });
-  });
+  await addUpBy('partyId', invoices, sign, (id, { unpaid, payable }) =>
+    addToClientTotals(ctx, id, { balance: unpaid, payable }),
+  );
 }
 
 // Invoices that another tool issued. Each is one untaxed line for what is still owed: the rest is in that tool's books.
@@ -107,7 +115,6 @@ async function tracedAmong(ctx, ids) {
 
 export async function removeUnusedInvoices(ctx, ids) {
   const outcome = await removeUnused(ctx, 'documents', ids, () => tracedAmong(ctx, ids));
-  const reversed = outcome.removed.map((document) => ({ ...document, baseBalance: -document.baseBalance }));
-  await addToOwedTotals(ctx, reversed[0]?.type, reversed);
+  await addToOwedTotals(ctx, outcome.removed, -1);
   return outcome;
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { areaOf, TYPE_NAMES } from '#domain/documents.js';
+import { areaOf, isReturn, TYPE_NAMES } from '#domain/documents.js';
 import { between, filtered, matching, total } from '#server/db/queries.js';
 import { alphabetical, ascending, descending, orBlank, tablePage } from '#server/db/sorting.js';
 import { signed } from '../../books/index.js';
@@ -7,7 +7,8 @@ import { behindFigure, shareOf } from './figureFilters.js';
 import { findDocument, presentDocument, viewableTypes, withDerived } from './find.js';
 import { withDueParts } from './instalments.js';
 import { partiesOf } from './parties.js';
-import { BOOK_BALANCE, BOOK_TOTAL, sumsByType } from './sums.js';
+import { storedSumsByType } from './storedSums.js';
+import { BOOK_BALANCE, BOOK_TOTAL, IS_UNPAID, sumsByType } from './sums.js';
 
 export const SUMMARY_COLUMNS =
   `id version type number status partyId partyName issueDate dueDate subtotal taxTotal total
@@ -17,12 +18,9 @@ export const SUMMARY_COLUMNS =
 // Kysely would otherwise parse each name on every call, which is a tenth of a short list's time.
 const SUMMARY = sql.raw(SUMMARY_COLUMNS.map((name) => `"${name}"`).join(', '));
 
-// A literal, as SQLite uses the index of unpaid invoices only when it sees the condition itself.
-export const IS_UNPAID = sql`unpaid`;
-
 // The status `paid` holds written-off invoices too, so lists tell them apart with this filter.
 export const byWriteOff = (query, writtenOff) =>
-  query.$if(writtenOff !== undefined, (it) => it.where('writtenOff', writtenOff ? '>' : '=', 0));
+  query.$if(writtenOff !== undefined, (it) => it.where('writtenOff', writtenOff ? '>' : '=', sql.lit(0)));
 
 const billedBy = (ctx, recurringId) =>
   ctx.db.selectFrom('recurringRuns').select('documentId').where('recurringId', '=', recurringId);
@@ -58,6 +56,8 @@ export function searchDocuments(
   return matching(between(narrowed, 'dueDate', dueFrom, dueTo), q);
 }
 
+const hasNoReturns = ({ type }) => Boolean(type) && !isReturn({ type });
+
 export const DOCUMENT_TABLE = {
   indexed: { issueDate: descending('issueDate', 'id') },
   sorted: {
@@ -65,7 +65,7 @@ export const DOCUMENT_TABLE = {
     number: [sql`length(coalesce(number, ''))`, orBlank('number')],
     partyName: alphabetical('partyName'),
     dueDate: 'dueDate',
-    total: signed(BOOK_TOTAL),
+    total: (ctx, input) => (hasNoReturns(input) ? BOOK_TOTAL : signed(BOOK_TOTAL)),
     balance: sql`case when unpaid then ${BOOK_BALANCE} else 0 end`,
   },
 };
@@ -82,9 +82,25 @@ export async function pageOfDocuments(ctx, query, input, table = DOCUMENT_TABLE)
   return found;
 }
 
-export const listDocuments = (ctx, input) => pageOfDocuments(ctx, searchDocuments(ctx, input).select(SUMMARY), input);
+const NOT_NARROWING = ['type', 'sort', 'direction', 'limit', 'cursor'];
+const isNarrowed = (input) =>
+  Object.entries(input).some(([name, value]) => !NOT_NARROWING.includes(name) && value != null && value !== '');
 
-export const sumDocuments = async (ctx, input) => ({ types: await sumsByType(ctx, searchDocuments(ctx, input)) });
+// The index by amount holds the keys of these orders. SQLite uses it only where its condition is spelled out, which
+// keeps it from queries that would read their rows in so scattered an order.
+const KEPT_BY_AMOUNT = ['total', 'number', 'partyName', 'dueDate'];
+const IS_NO_RETURN = sql`type not in ('salesReturn', 'purchaseReturn')`;
+
+export function listDocuments(ctx, input) {
+  const isServed = KEPT_BY_AMOUNT.includes(input.sort) && hasNoReturns(input) && !isNarrowed(input);
+  const query = searchDocuments(ctx, input).$if(isServed, (it) => it.where(IS_NO_RETURN));
+  return pageOfDocuments(ctx, query.select(SUMMARY), input);
+}
+
+export async function sumDocuments(ctx, input) {
+  const [documents, types] = [searchDocuments(ctx, input), input.type ? [input.type] : viewableTypes(ctx)];
+  return { types: await (isNarrowed(input) ? sumsByType(ctx, documents) : storedSumsByType(ctx, types)) };
+}
 
 const partOfFigure = (ctx, input) => (input.unpaid ? BOOK_BALANCE : shareOf(ctx, input).expression);
 

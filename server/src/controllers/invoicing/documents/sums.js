@@ -6,6 +6,9 @@ import { notYetDue } from '../../crm/index.js';
 export const BOOK_TOTAL = sql.ref('documents.baseTotal');
 export const BOOK_BALANCE = sql.ref('documents.baseBalance');
 
+// A literal, as SQLite uses the index of unpaid invoices only when it sees the condition itself.
+export const IS_UNPAID = sql`unpaid`;
+
 // Of an invoice that is past its due date: the part of its balance that is late.
 export const lateBalance = (ctx) => sql`(${BOOK_BALANCE} - ${notYetDue(ctx.today)})`;
 

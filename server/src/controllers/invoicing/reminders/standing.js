@@ -8,7 +8,7 @@ import { exists, filtered } from '#server/db/queries.js';
 import { hasOpenPromise } from '../../crm/index.js';
 import { canSendMail } from '../../notifications/index.js';
 import { instalmentsOf } from '../documents/instalments.js';
-import { IS_UNPAID } from '../documents/read.js';
+import { IS_UNPAID } from '../documents/sums.js';
 import { billingAddressesOf } from '../emailing/recipients.js';
 import { freeCreditOf } from '../../books/index.js';
 import { showReminderSettings } from './settings.js';

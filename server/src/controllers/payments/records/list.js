@@ -30,21 +30,24 @@ function inState(query, state) {
   return narrowed(query, ['status', 'failed']).where('reversedAt', state === 'failed' ? 'is' : 'is not', null);
 }
 
-// The payments that match: one query, or for a search one for each place in which its words may be.
-function queriesFor(ctx, { side, partyId, method, status, bankAccountId, from, to, q }) {
+function withFilters(ctx, payments, { side, partyId, method, status, bankAccountId, from, to }) {
   if (side) ctx.demand(AREA_OF_SIDE[side]);
   const viewable = SIDES.filter((it) => ctx.can(AREA_OF_SIDE[it]));
   const equal = { partyId, method, bankAccountId, side: side ?? (viewable.length === 1 ? viewable[0] : null) };
-  const paymentsFrom = (first) =>
-    between(Object.entries(equal).reduce(narrowed, inState(namedPayments(ctx, first), status)), 'date', from, to);
-  return q ? searchesFor(ctx, q, paymentsFrom) : [paymentsFrom('payments')];
+  return between(Object.entries(equal).reduce(narrowed, inState(payments, status)), 'date', from, to);
 }
 
-function oneQueryFor(ctx, filters) {
+// The payments that match: one query, or for a search one for each place in which its words may be.
+function queriesFor(ctx, filters) {
+  const paymentsFrom = (first) => withFilters(ctx, namedPayments(ctx, first), filters);
+  return filters.q ? searchesFor(ctx, filters.q, paymentsFrom) : [paymentsFrom('payments')];
+}
+
+function matchesAmong(ctx, payments, filters) {
+  if (!filters.q) return withFilters(ctx, payments, filters);
   const queries = queriesFor(ctx, filters);
-  if (!filters.q) return queries[0];
   const idsOf = (query) => query.clearSelect().select('payments.id');
-  return namedPayments(ctx).where((eb) => eb.or(queries.map((query) => eb('payments.id', 'in', idsOf(query)))));
+  return payments.where((eb) => eb.or(queries.map((query) => eb('payments.id', 'in', idsOf(query)))));
 }
 
 const BOOK_AMOUNT = sql.ref('payments.baseAmount');
@@ -65,12 +68,16 @@ export const PAYMENT_TABLE = {
 export async function sumPayments(ctx, filters) {
   const counted = sql`case when payments.status = 'succeeded' then ${BOOK_AMOUNT} end`;
   const sums = ['payments.side', COUNT, total(filters.status ? BOOK_AMOUNT : counted).as('amount')];
-  return { sides: await oneQueryFor(ctx, filters).clearSelect().select(sums).groupBy('payments.side').execute() };
+  const payments = matchesAmong(ctx, ctx.db.selectFrom('payments'), filters);
+  return { sides: await payments.select(sums).groupBy('payments.side').execute() };
 }
 
 export async function listPayments(ctx, input) {
   if (PAYMENT_TABLE.sorted[input.sort])
-    return pageWithRefunds(ctx, await tablePage(ctx, oneQueryFor(ctx, input), input, PAYMENT_TABLE));
+    return pageWithRefunds(
+      ctx,
+      await tablePage(ctx, matchesAmong(ctx, namedPayments(ctx), input), input, PAYMENT_TABLE),
+    );
   const pages = [];
   for (const query of queriesFor(ctx, input)) pages.push(await tablePage(ctx, query, input, PAYMENT_TABLE));
   return pageWithRefunds(ctx, mergedPage(pages, input));
