@@ -38,9 +38,10 @@ export function startSummary() {
   return (outcomes, skipped) => {
     const [seconds, used] = [(Date.now() - started) / 1000, machineSeconds() - usedBefore].map(Math.round);
     const stages = [...new Set(outcomes.map(({ stage }) => stage))];
+    const slowest = slowestTests(outcomes);
     return [
-      '\nThe slowest tests:',
-      ...slowestTests(outcomes),
+      slowest.length > 0 ? '\nThe slowest tests:' : '',
+      ...slowest,
       'By stage:',
       ...stages.map((stage) => `  ${stage} ${figuresOf(outcomes.filter((it) => it.stage === stage))}`),
       `${seconds} s in all, with ${used} processor seconds on the whole machine.\n`,
