@@ -27,7 +27,7 @@ const TAX = { id: 'string', name: 'string', rate: 'number', category: 'string', 
 
 // Every field of a line. `input` checks one that people type, and `blank` is its value when they don't.
 // `shape` is its type in answers, which leave the `internal` ones out for clients.
-export const LINE_FIELDS = {
+const LINE_FIELDS = {
   id: { shape: 'string', input: id() },
   kind: { shape: 'string', input: choice(['item', 'heading', ...CARRIED_KINDS]), blank: 'item' },
   itemId: { shape: 'string', input: id(), blank: null, internal: true },

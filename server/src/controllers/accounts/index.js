@@ -1,4 +1,4 @@
-export { accountBy, endSessionsOf, isActiveMember, usersOf } from './account.js';
+export { accountBy, endSessionsOf, usersOf } from './account.js';
 export { changePassword, listOwnWorkspaces, showMe, updateProfile } from './me.js';
 export {
   createWorkspace,

@@ -34,7 +34,7 @@ export {
 export { issueOrAnnounce } from './documents/readiness.js';
 export { reindexDocumentsOf } from './documents/reindex.js';
 export { createReturn, listReturnableLines } from './documents/returns.js';
-export { checkSend, issueDraft, sendDocument } from './documents/send.js';
+export { checkSend, issueDraft } from './documents/send.js';
 export { sendOrAsk, thenSend } from './sending/sendOrAsk.js';
 export { overdueSales } from './documents/storedSums.js';
 export { BOOK_TOTAL, COUNT, IS_UNPAID, lateBalance } from './documents/sums.js';

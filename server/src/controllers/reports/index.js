@@ -1,7 +1,7 @@
 export { adjustmentsOf } from './adjustments.js';
 export { COLLECTION_TABLE, cashMovements, listCollections } from './cash.js';
 export { cashRegisterOf } from './cashRegister.js';
-export { CASH_ITEM_TABLE, cashAhead, cashItemCsvRow, listCashAheadItems } from './cashAhead/weeks.js';
+export { CASH_ITEM_TABLE, cashItemCsvRow, listCashAheadItems } from './cashAhead/weeks.js';
 export { readReport, showReport } from './catalogue.js';
 export { costRegisterOf } from './costRegister.js';
 export { downloadReportCsv, reportCsv } from './csv.js';
