@@ -3,6 +3,8 @@ import { addressOf, BOTH_ADDRESSES, OWN_VAT_ID, rates, untaxed } from './parts.j
 const GERMAN_EXEMPTIONS = [
   untaxed('intraEu', 'EU-Lieferung', 'Steuerfreie innergemeinschaftliche Lieferung'),
   untaxed('export', 'Ausfuhr', 'Steuerfreie Ausfuhrlieferung'),
+  // An export is goods. Work for a business outside the EU is taxed where that is.
+  untaxed('outOfScope', 'Drittlandsleistung', 'Nicht im Inland steuerbare Leistung'),
 ];
 const EITHER_NUMBER = { field: 'firm.vatId', or: ['firm.taxNumber'] };
 const BELGIAN_VAT = { fr: 'TVA', en: 'VAT', de: 'MwSt.' };
@@ -135,6 +137,7 @@ export const EUROPE = {
       untaxed('reverseCharge', 'Reverse charge', 'Reverse charge: the customer accounts for the VAT'),
       untaxed('export', 'Export', 'Export, zero-rated'),
     ],
-    needs: [...BOTH_ADDRESSES, OWN_VAT_ID],
+    // Up to £250, a simplified invoice need not say where the customer lives.
+    needs: [...addressOf('firm'), ...addressOf('party', { totalAbove: 250_00 }), OWN_VAT_ID],
   },
 };

@@ -115,3 +115,22 @@ test('a need waits for its amount, and never stops a program that asks nothing',
   assert.deepEqual((await ask(owner, large)).missing, [['firm.vatId'], ['firm.taxNumber']]);
   assert.equal((await owner.post(`/documents/${large.id}/send`)).status, 'sent');
 });
+
+test('a British shop is asked for its customer’s address only above £250', async () => {
+  const owner = await server.newOwner({ currency: 'GBP', country: 'GB' });
+  await owner.patch('/workspace', { address: '4 Market Hall\nShrewsbury', vatId: 'GB980780684' });
+  assert.equal((await ask(owner, await addDraft(owner, [line(1, 25_000, 0)]))).status, 'sent');
+  assert.deepEqual((await ask(owner, await addDraft(owner, [line(1, 25_001, 0)]))).missing[0], ['party.address']);
+});
+
+test('a proposal asks for what its deposit invoice will need', async () => {
+  const owner = await server.newOwner({ currency: 'EUR', country: 'DE' });
+  await owner.patch('/workspace', { address: 'Kai 1\n20359 Hamburg', vatId: 'DE136695976' });
+  const offer = (depositPercent) => addDraft(owner, [line(1, 100_000, 19)], { type: 'proposal', depositPercent });
+  // A fifth is 238.00, which is under the limit of a small invoice.
+  for (const percent of [null, 20]) assert.equal((await ask(owner, await offer(percent))).status, 'sent');
+  const proposal = await offer(30);
+  assert.deepEqual((await ask(owner, proposal)).missing.flat(), ['party.address', 'party.postcode', 'party.city']);
+  await owner.post(`/documents/${proposal.id}/details`, { party: { address: 'Markt 2\n21335 Lüneburg' } });
+  assert.equal((await ask(owner, proposal)).status, 'sent');
+});

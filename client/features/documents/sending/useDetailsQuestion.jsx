@@ -47,9 +47,11 @@ function DetailsSheet({ draft, onAnswer }) {
   const party = useParty(draft.partyId).data ?? {};
   const needsOf = (side) => draft.missing.filter(([path]) => path.startsWith(`${side}.`));
   const unmetIn = (values) => draft.missing.filter((paths) => !paths.some((path) => get(values, path)?.trim()));
+  const isProposal = draft.type === 'proposal';
   // An e-invoice cannot be sent anyway.
+  const isRequired = workspace.eInvoicing && !isProposal;
   const errorsIn = (values) =>
-    Object.fromEntries(workspace.eInvoicing ? unmetIn(values).map(([path]) => [path, t('validation:required')]) : []);
+    Object.fromEntries(isRequired ? unmetIn(values).map(([path]) => [path, t('validation:required')]) : []);
   // A VAT ID is checked for its holder's country.
   const withCountries = (values) => ({
     ...values,
@@ -63,13 +65,11 @@ function DetailsSheet({ draft, onAnswer }) {
       initialValues={{ documentId: draft.id }}
       prepare={withCountries}
       validate={errorsIn}
-      submitLabel={({ values }) =>
-        t(workspace.eInvoicing || !unmetIn(values).length ? 'missing.send' : 'missing.anyway')
-      }
+      submitLabel={({ values }) => t(isRequired || !unmetIn(values).length ? 'missing.send' : 'missing.anyway')}
       onSubmit={async (value) => onAnswer(await action.run(draft.id, 'details', { ...value, version: draft.version }))}
       onClose={() => onAnswer(null)}
     >
-      <Text>{t(workspace.eInvoicing ? 'eInvoices:needed' : 'missing.message')}</Text>
+      <Text>{t(isRequired ? 'eInvoices:needed' : isProposal ? 'missing.forDeposit' : 'missing.message')}</Text>
       <Side title={workspace.name} needs={needsOf('firm')} record={workspace} mayEdit={can('settings', 'edit')} />
       <Side title={draft.partyName} needs={needsOf('party')} record={party} />
       <Side title={t('documents:details')} needs={needsOf('document')} />

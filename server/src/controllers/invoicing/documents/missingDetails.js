@@ -1,5 +1,5 @@
 import { missingDetails } from '#domain/countries/needs.js';
-import { summaryOf } from '#domain/pricing/index.js';
+import { depositAskedFor, summaryOf } from '#domain/pricing/index.js';
 import { conflict } from '#server/errors.js';
 import { linesOf } from '../../books/index.js';
 import { updateClient } from '../../crm/index.js';
@@ -7,9 +7,16 @@ import { saveWorkspace } from '../../workspace/index.js';
 import { updateDocument } from './drafts.js';
 import { findDraft, presentDocument } from './find.js';
 
+// A proposal's deposit is invoiced as the client accepts, when nobody is there to be asked.
+function invoiceBehind(draft, lines) {
+  const total = draft.type === 'proposal' && depositAskedFor({ ...draft, lines });
+  return total ? { ...draft, type: 'salesInvoice', total } : draft;
+}
+
 export async function missingDetailsOf(ctx, draft) {
   const [party, lines] = [await ctx.db.find('clients', draft.partyId), await linesOf(ctx, draft.id)];
-  return missingDetails({ firm: ctx.workspace, party, document: draft, taxes: summaryOf(lines).taxes });
+  const document = invoiceBehind(draft, lines);
+  return missingDetails({ firm: ctx.workspace, party, document, taxes: summaryOf(lines).taxes });
 }
 
 // Takes only what the draft lacks. So whoever may send it can complete its client, but overwrites nothing.
