@@ -56,7 +56,8 @@ export function statusOf(document) {
 }
 
 // The status that people are told. To programs, every invoice with no balance is `paid`.
-export function toldStatusOf({ status, paidAmount, creditedAmount, writtenOff }) {
+export function toldStatusOf({ type, status, paidAmount, creditedAmount, writtenOff }) {
+  if (status === 'sent' && type === 'purchaseInvoice') return 'received';
   if (status !== 'paid') return status;
   if (writtenOff > 0) return 'writtenOff';
   return paidAmount === 0 && creditedAmount > 0 ? 'credited' : 'paid';

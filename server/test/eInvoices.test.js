@@ -7,6 +7,7 @@ import { allAt, parseXml, textAt, textsAt } from '#server/formats/xml.js';
 import { fileForm, newPortalUser } from './support/caller.js';
 import { ON_SQLITE_ONLY } from './support/databases.js';
 import { addBuyer, IBAN, newEInvoicer, PARTIES, randomDocuments, xmlOf } from './support/eInvoices.js';
+import { filesOfZip } from './support/files.js';
 import { startMailServer } from './support/mailServer.js';
 import { NO_PDF_READER, qrCodesOf, textOf } from './support/pdf.js';
 import { act, addProposal, linkTo, visit } from './support/proposals.js';
@@ -34,6 +35,20 @@ test('e-invoicing rounds tax on the total, and only documents issued since are F
   const isArchival = async (document) => (await pdfOf(owner, document)).includes('<pdfaid:part>3');
   assert.deepEqual(await Promise.all([before, since, voided].map(isArchival)), [false, true, false]);
   assert.match(await xmlOf(owner, before, 'peppol'), /unitCode="HUR">2.5</);
+});
+
+test('the accountant’s archive holds the XML that a client was sent, and calls a bill received', async () => {
+  const owner = await newEInvoicer(server);
+  const [asXml] = [await issueTo(owner, { eInvoiceFormat: 'xrechnung' }), await issueTo(owner)];
+  const supplier = await addClient(owner, { kind: 'supplier' });
+  await addIssued(owner, work, { type: 'purchaseInvoice', partyId: supplier.id });
+  const files = filesOfZip(await owner.get('/exports/period.zip'));
+  const originals = Object.keys(files).filter((name) => name.endsWith('.xml'));
+  assert.deepEqual(
+    originals.map((name) => String(files[name])),
+    [await xmlOf(owner, asXml)],
+  );
+  assert.match(String(files['Purchases.csv']), /,Received,/);
 });
 
 test('an issued e-invoice never changes', async () => {

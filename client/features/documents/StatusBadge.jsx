@@ -15,9 +15,9 @@ const TONES = {
 };
 
 function shownStatusOf(document) {
-  if (document.status !== 'sent') return toldStatusOf(document);
+  const told = toldStatusOf(document);
+  if (told !== 'sent') return told;
   if (document.expired) return 'expired';
-  if (document.type === 'purchaseInvoice') return 'received';
   if (document.viewedAt && sideOf(document) === 'sales') return 'viewed';
   return document.deliveredAt === null ? 'notSent' : 'sent';
 }

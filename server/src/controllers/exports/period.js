@@ -1,4 +1,5 @@
 import { AREA_OF_SIDE, sideOf } from '#domain/documents.js';
+import { comesAsXml } from '#domain/eInvoices.js';
 import { usesCurrencies } from '#domain/exchange.js';
 import { LIMITS } from '#domain/limits.js';
 import { entryName, reportTitle, taxCategoryName } from '#domain/reportTable.js';
@@ -19,6 +20,7 @@ import {
   registerOf,
   reportCsv,
 } from '../reports/index.js';
+import { clientsEInvoice } from '../eInvoices/index.js';
 import { bankLinesBetween, listOtherMoney, otherMoneyCsvRow } from '../banking/index.js';
 import { documentPdf } from '../invoicing/index.js';
 import { uploadIdOf } from '../workspace/index.js';
@@ -132,7 +134,7 @@ async function* tables(ctx, { from, to, basis, decimalMark }) {
   );
 }
 
-// Each document as we print it, and beside it the supplier's own bill where one is attached.
+// Each document as we print it, and beside it the original where that is another file: our XML, or the supplier's bill.
 async function* printouts(ctx, period) {
   const read = (cursor) => page(issuedIn(ctx, SIDES, period).selectAll(), { cursor }, ['issueDate', 'id']);
   for await (const documents of everyPage(read)) {
@@ -140,6 +142,7 @@ async function* printouts(ctx, period) {
       const folder = `${ctx.t(`exports:file.${sideOf(document)}`)}/${ctx.t(`terms:types.${document.type}`)}`;
       const name = `${folder}/${safeName(document.number)}`;
       yield await pdfEntry(ctx, name, () => documentPdf(ctx, document));
+      if (comesAsXml(document)) yield { name: `${name}.xml`, content: (await clientsEInvoice(ctx, document)).body };
       const attached = document.attachmentUrl && (await ctx.db.get('uploads', uploadIdOf(document.attachmentUrl)));
       if (attached) yield uploadEntry(ctx, attached, `${name} ${safeName(attached.name)}`);
     }

@@ -41,8 +41,7 @@ export function standingOf(ctx, document) {
   const late = daysOverdue(document, ctx.today);
   if (late) return ctx.t('terms:daysOverdue', { count: late });
   if (isExpired(document, ctx.today)) return ctx.t('terms:status.expired');
-  const received = document.type === 'purchaseInvoice' && document.status === 'sent';
-  return ctx.t(`terms:status.${received ? 'received' : toldStatusOf(document)}`);
+  return ctx.t(`terms:status.${toldStatusOf(document)}`);
 }
 
 // A row's figure is in the workspace's currency, so that rows add up.
