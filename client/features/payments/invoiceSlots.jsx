@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { areaOf, isInvoice, isIssued, isUnpaid } from '#domain/documents.js';
+import { areaOf, isInvoice, isIssued, isReturn, isUnpaid, sideOf } from '#domain/documents.js';
 import { Button, confirm, InlineList, Notice, Section, useSheet } from '@/components';
 import { toast, useCan, useFormat } from '@/store';
 import { PaymentLinkSheet } from './PaymentLinkSheet';
-import { useInvoiceAction, useInvoicePayments, useSettlement } from './queries';
+import { useCredit, useInvoiceAction, useInvoicePayments, useSettlement } from './queries';
 import { RecordPaymentSheet } from './RecordPaymentSheet';
+import { CreditRefundSheet } from './refundSheets';
 import { PaymentRow } from './rows';
 
 // Null, so that nothing is fetched, for a document that takes no payments.
@@ -41,6 +42,29 @@ export function CreditOffer({ document }) {
       message={t('credit.available', { amount: money(credit), name: document.partyName })}
       action={can(areaOf(document), 'edit') && action}
     />
+  );
+}
+
+// A return on what was paid leaves credit, and the next step is often to pay it back.
+export function RefundOffer({ document }) {
+  const { t } = useTranslation('payments');
+  const [can, { money }, sheet, side] = [useCan(), useFormat(), useSheet(), sideOf(document)];
+  const partyId = isReturn(document) && isIssued(document) ? document.partyId : null;
+  const credit = useCredit(partyId, side).data?.credit;
+  const action = { label: t(`credit.refund.${side}`), writes: true, onPress: sheet.show };
+  return (
+    <>
+      {credit ? (
+        <Notice
+          icon="wallet-outline"
+          message={t('credit.available', { amount: money(credit), name: document.partyName })}
+          action={can(areaOf(document), 'delete') && action}
+        />
+      ) : null}
+      {sheet.props.open ? (
+        <CreditRefundSheet {...{ partyId, side }} amount={document.total} onClose={sheet.hide} />
+      ) : null}
+    </>
   );
 }
 

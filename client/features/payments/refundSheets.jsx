@@ -16,7 +16,7 @@ const prepare = ({ route, amount, note, ...hand }) => ({
   ...(route === BY_HAND ? hand : { paymentId: route }),
 });
 
-function RefundForm({ side, most, routes, help, send, initialValues, ...form }) {
+function RefundForm({ side, most, routes, help, rateHelp, send, initialValues, ...form }) {
   const { t } = useTranslation('payments');
   const { money, today, currency } = useFormat();
   const options = [...routes, { value: BY_HAND, label: t('refund.byHand') }];
@@ -53,7 +53,7 @@ function RefundForm({ side, most, routes, help, send, initialValues, ...form }) 
             />
           ) : null}
           {values.route === BY_HAND ? (
-            <BankAmountField side={side === 'sales' ? 'purchases' : 'sales'} help={t('currencies:orAsItCame')} />
+            <BankAmountField side={side === 'sales' ? 'purchases' : 'sales'} help={rateHelp} />
           ) : null}
           {values.route === BY_HAND ? <MethodFields /> : null}
           {values.route === BY_HAND ? <DateField name="date" label={t('date')} /> : null}
@@ -83,6 +83,7 @@ export function PaymentRefundSheet({ paymentId, amount = Infinity, handFirst, on
       {...{ routes, onClose }}
       title={t('refund.title')}
       help={payment.number ? t('refund.reopens', { number: payment.number }) : t('refund.ofCredit')}
+      rateHelp={t('currencies:orAsItCame')}
       side={payment.side}
       schema={refundSchema}
       most={payment.refundable}
@@ -116,6 +117,7 @@ export function CreditRefundSheet({ partyId, side = 'sales', paymentId, amount =
       {...{ routes, onClose }}
       title={t(`credit.refund.${side}`)}
       help={t('refund.keepsInvoices')}
+      rateHelp={t('currencies:orAsCreditIsHeld')}
       side={side}
       schema={creditRefundSchema}
       most={credit}

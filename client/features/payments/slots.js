@@ -1,10 +1,17 @@
 import { CreditSwitch } from './CreditSwitch';
 import { CreditSections, useClientPaymentActions } from './clientSlots';
-import { CreditOffer, PaymentsSection, PendingNotice, RecordPaymentButton, usePaymentActions } from './invoiceSlots';
+import {
+  CreditOffer,
+  PaymentsSection,
+  PendingNotice,
+  RecordPaymentButton,
+  RefundOffer,
+  usePaymentActions,
+} from './invoiceSlots';
 import { usePayMany } from './usePayMany';
 
 export const documentButtons = [{ Component: RecordPaymentButton, order: 10 }];
-export const documentNotices = [PendingNotice, CreditOffer].map((Component) => ({ Component, order: 10 }));
+export const documentNotices = [PendingNotice, CreditOffer, RefundOffer].map((Component) => ({ Component, order: 10 }));
 export const beforeSending = [{ Component: CreditSwitch }];
 export const documentSections = [{ Component: PaymentsSection, order: 20 }];
 export const documentActions = [{ hook: usePaymentActions, order: 10 }];
