@@ -58,7 +58,7 @@ export const ITEM_WORDS = {
     stock: {
       type: 'count',
       headings: `Quantity on hand, Qty on hand, Stock on hand, On hand, Opening stock, Stock, In stock, Units in stock,
-        Stock quantity, Stock qty, Quantity in stock, In stock quantity, Stock level, Current stock, Inventory qty,
+        Stock quantity, Stock qty, Quantity in stock, Qty in stock, In stock quantity, Stock level, Current stock, Inventory qty,
         Inventory quantity, Inventory, Variant inventory qty, Existencias, Existencia, Inventario, Stock actual,
         Stock inicial, Quantité en stock, Qté en stock, En stock, Stock initial, Stock physique, Bestand, Lagerbestand,
         Anfangsbestand, Lagermenge, Quantity, Qty, Cantidad, Unidades, Quantité, Qté, Menge, Anzahl, Stückzahl,
