@@ -21,7 +21,9 @@ export function useWording() {
       invoices: () => joined(numbersOf(plan), partyName),
       recorded: () =>
         joined(numbersOf(plan), partyName ?? accountName) || (recordedAs && t(`terms:ledger.${recordedAs}`)),
-      payout: () => provider && t('is.payoutOf', { provider: PROVIDER_NAMES[provider] }),
+      payout: () =>
+        provider &&
+        (provider === 'card' ? t('is.cardPayout') : t('is.payoutOf', { provider: PROVIDER_NAMES[provider] })),
       returned: () => joined(t('is.returned'), numbersOf(plan), partyName),
       transfer: () => joined(t('is.transfer'), accountName),
       expense: () => joined(t('is.expense'), categoryName, partyName),

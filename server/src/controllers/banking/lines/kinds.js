@@ -1,7 +1,6 @@
 import { AREA_OF_SIDE, INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
 import { sumOf } from '#domain/money.js';
 import { OTHER_MONEY } from '#domain/otherMoney.js';
-import { CONNECTABLE_PROVIDERS } from '#domain/schemas/payments.js';
 import { conflict, invalid } from '#server/errors.js';
 import { translator } from '#server/config/translate.js';
 import { groupedBy } from '#server/matching/lists.js';
@@ -61,8 +60,8 @@ async function recorded(ctx, booking, plan) {
 // Payments that sit in an account of the provider's own come over by a transfer, and the fee is taken there.
 async function payout(ctx, booking, plan) {
   demandOneOf(plan, 'movementIds');
-  const isOnline = (it) => !it.isLinked && CONNECTABLE_PROVIDERS.includes(it.method);
-  const movements = await withEarlierDifferences(ctx, booking, await booking.findMovements(plan.movementIds, isOnline));
+  const isHeld = (it) => !it.isLinked && it.provider;
+  const movements = await withEarlierDifferences(ctx, booking, await booking.findMovements(plan.movementIds, isHeld));
   const { amount, date, bankAccountId } = booking.line;
   const missing = sumOf(movements, 'amount') - amount;
   // With payments in another currency, whatever the fee does not explain is the provider's rate.
@@ -73,8 +72,9 @@ async function payout(ctx, booking, plan) {
   if (another) throw conflict('statements:severalAccounts');
   await booking.link(movements);
   await addExchangeDifference(ctx, booking, foreign, fee - missing, holder);
-  const provider = movements[0].method;
-  await booking.addFee(fee, firmsWord(ctx, 'providerFee', { provider: providerName(ctx, provider) }), holder);
+  const [{ provider }] = movements;
+  const feeName = provider === 'card' ? 'cardFee' : 'providerFee';
+  await booking.addFee(fee, firmsWord(ctx, feeName, { provider: providerName(ctx, provider) }), holder);
   const isItsTransfer = (it) => it.accountId === holder && it.amount === amount;
   if (holder !== bankAccountId && !(await booking.reuse(isItsTransfer))) {
     ctx.demand('banking', 'create');

@@ -1,6 +1,5 @@
 import { addDays } from '#domain/dates.js';
 import { LIMITS } from '#domain/limits.js';
-import { CONNECTABLE_PROVIDERS } from '#domain/schemas/payments.js';
 import { DAYS } from '#server/matching/index.js';
 import { namer } from './list.js';
 import { movementsOf } from './recorded.js';
@@ -11,7 +10,7 @@ export async function listRecordedNear(ctx, { id }) {
   const days = { from: addDays(date, -DAYS.most), to: addDays(date, DAYS.most) };
   const distanceOf = (it) => Math.abs(Date.parse(it.date) - Date.parse(date));
   const movements = (await movementsOf(ctx, bankAccountId, days))
-    .map((it) => ({ ...it, recordedAs: it.type, provider: CONNECTABLE_PROVIDERS.find((name) => name === it.method) }))
+    .map((it) => ({ ...it, recordedAs: it.type }))
     .filter((it) => !it.isLinked && (it.provider || !it.isElsewhere) && ctx.can(it.area))
     .sort((a, b) => distanceOf(a) - distanceOf(b))
     .slice(0, LIMITS.pageSize);

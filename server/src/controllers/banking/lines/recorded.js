@@ -48,6 +48,13 @@ function cashEntries(ctx, accountId, { from, to }) {
     .execute();
 }
 
+// Who pays this out later, less a fee: an online provider, or the firm behind a card terminal.
+function providerOf({ method, side, bankAccountId, refundId }, accountId) {
+  const isHere = bankAccountId ? bankAccountId === accountId : !refundId;
+  const isTakings = method === 'card' && side === 'sales' && isHere;
+  return isTakings || CONNECTABLE_PROVIDERS.includes(method) ? method : undefined;
+}
+
 // The bank saw one sum where the ledger has an entry for each invoice.
 const sumKeyOf = (it) =>
   [it.refundId ?? it.receiptId ?? it.paymentId ?? it.id, it.date, it.cash > 0, it.bankAccountId].join();
@@ -66,6 +73,7 @@ function fromEntries(ctx, entries, accountId) {
     // A refund that names no account cannot be filed under one afterwards.
     isElsewhere: bankAccountId ? bankAccountId !== accountId : Boolean(refundId && !providerRef),
     mayReturn: !refundId && !providerRef && bankAccountId === accountId,
+    provider: providerOf(entries[0], accountId),
   };
 }
 
