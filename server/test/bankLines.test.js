@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { sumOf } from '#domain/money.js';
+import { forgetRun } from '#server/controllers/banking/lines/keptRuns.js';
 import { verify } from '#server/verify/verify.js';
 import { newStaff } from './support/caller.js';
 import { importFile } from './support/imports.js';
@@ -374,4 +375,62 @@ test('a line of a closed period is set aside or booked today, and either can be 
   await confirm(fuel, { kind: 'expense' });
   await owner.patch('/workspace', { lockDate: '2027-02-28' });
   assert.match((await owner.refused(409, 'POST', `/bank-lines/${fuel.id}/undo`)).message, /owner can reopen/);
+});
+
+test('suggestions that were kept through any writes are those that matching anew gives', async () => {
+  const NAMES = ['Harbour Marine', 'Alder Joinery', 'Quill Press'];
+  const step = fc.tuple(fc.constantFrom('confirm', 'confirm', 'undo', 'pay', 'reverse', 'bill', 'draw'), fc.nat(99));
+  async function follows(steps) {
+    const { owner, account, bill, arrive } = await newFirm();
+    const [invoices, payments] = [[], []];
+    for (let at = 0; at < 5; at += 1) invoices.push(await bill(NAMES[at % 3], 5000 + 1000 * (at % 2)));
+    const lines = await arrive([
+      ...invoices.slice(0, 3).map(({ number, total }) => ({ amount: total, text: number })),
+      ...NAMES.map((counterparty) => ({ amount: 6000, counterparty })),
+      { amount: 2000, text: invoices[3].number, counterparty: 'J Doe', account: 'DE02120300000000202051' },
+      { amount: 900, text: 'Thanks', account: 'DE02120300000000202051' },
+      { amount: 800, text: 'INV-0006' },
+      { amount: -700, text: 'Cash' },
+    ]);
+    const pick = (list, at) => list[at % list.length];
+    const onTheDay = { date: '2027-03-20', bankAccountId: account.id };
+    const post = (path, body) => owner.call('POST', path, body);
+    const writes = {
+      confirm: (at) => post(`/bank-lines/${pick(lines, at).id}/confirm`, {}),
+      undo: async (at) => {
+        const explained = await linesOf(owner, account, '&explained=true');
+        if (explained.length) await post(`/bank-lines/${pick(explained, at).id}/undo`);
+      },
+      pay: async (at) => {
+        const invoice = await reread(owner, pick(invoices, at));
+        if (invoice.balance) payments.push(await pay(owner, invoice, invoice.balance, onTheDay));
+      },
+      reverse: (at) => payments.length && post(`/payments/${pick(payments, at).id}/reverse`),
+      bill: async (at) => invoices.push(await bill(pick(NAMES, at), 6000)),
+      draw: () => owner.post('/other-money', { ...onTheDay, kind: 'drawings', amount: 700 }),
+    };
+    let kept;
+    for (const [name, at] of steps) {
+      await writes[name](at);
+      kept = await linesOf(owner, account);
+    }
+    forgetRun(account.id);
+    assert.deepEqual(kept, await linesOf(owner, account));
+  }
+  await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 3, maxLength: 9 }), follows), {
+    seed: 7,
+    numRuns: 6,
+    endOnFailure: true,
+  });
+});
+
+test('a name is found among many that share its words, and one that fits them all names nobody', async () => {
+  const { owner, arrive } = await newFirm();
+  const rows = Array.from({ length: 60 }, (_, at) => `A-${at},Northern Trading ${100 + at},2027-03-01,50.00`);
+  await importFile(owner, 'invoices', ['Number,Client,Date,Balance', ...rows]);
+  const lines = await arrive(
+    ['Northern Trading 142', 'Northern Trading'].map((counterparty) => ({ amount: 5000, counterparty })),
+  );
+  assert.deepEqual(offers(lines[0]), ['sure invoices A-42']);
+  assert.ok(lines[1].suggestions.every(({ sure, reasons }) => !sure && !reasons.includes('name')));
 });

@@ -7,7 +7,7 @@ const MOST_GUESSES = 3;
 // This many ways to reach an amount are enough to know that it is ambiguous.
 const MOST_WAYS = 4;
 
-export const oldestFirst = (a, b) => a.rank - b.rank;
+export const oldestFirst = (a, b) => ((a.issueDate === b.issueDate ? a.id < b.id : a.issueDate < b.issueDate) ? -1 : 1);
 
 function combinations(invoices, amount) {
   const [found, chosen] = [[], []];
@@ -74,6 +74,6 @@ export function candidatesFor({ size, payers }, { quoted, quote, ofSize, ofParty
   // Each of them must get something.
   const isReached = (set) => set.length > 1 && sumOf(set, 'balance') - set.at(-1).balance < size;
   const several = sets.map((set) => set.sort(oldestFirst)).filter(isReached);
-  const distinct = new Map(several.map((set) => [set.map(({ rank }) => rank).join(), set]));
+  const distinct = new Map(several.map((set) => [set.map(({ id }) => id).join(), set]));
   return [...[...new Set(singles)].sort(oldestFirst).map((it) => [it]), ...distinct.values()];
 }

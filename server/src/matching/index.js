@@ -1,27 +1,34 @@
 import { fold } from '#domain/text.js';
-import { mapInTurns } from '../formats/slices.js';
 import { advanceReader } from './advances.js';
 import { invoiceReader } from './invoices.js';
 import { groupedBy } from './lists.js';
-import { numbersIn, shapeOf } from './numbers.js';
+import { numbersIn } from './numbers.js';
 import { habitReader, transferReader } from './own.js';
-import { payoutReader } from './payouts.js';
+import { payoutReader, providerIn } from './payouts.js';
 import { recordedReader, returnReader } from './recorded.js';
 
-export { payerIndex, payerKeyOf } from './payers.js';
+export { nameIndex } from './nameIndex.js';
+export { payerKeyOf } from './names.js';
+export { withShapes } from './numbers.js';
+export { payerFinder } from './payers.js';
+export { affectedBy, habitsWithinReach, withinReach } from './reach.js';
 export { DAYS } from './recorded.js';
 export { judge } from './verdicts.js';
 
 const MOST_READINGS = 12;
 
-const shaped = (records = []) =>
-  mapInTurns(records, (it) => Object.assign(it, { shapes: (it.numbers ?? []).filter(Boolean).map(shapeOf) }));
+// What a line says, in the forms that the readers compare.
+export function cluesIn(line, payers) {
+  const written = `${line.text} | ${line.counterparty}`;
+  const words = fold(written);
+  const provider = line.amount > 0 && providerIn(words);
+  return { line, payers, words, provider, size: Math.abs(line.amount), text: numbersIn(written) };
+}
 
-// Answers a function from a line and its payers to its readings, best first. All amounts are in minor units, of which
-// `unit` make a whole one. docs/developing/statements.md describes the lists in `books`.
-export async function lineReader({ unit, habits = [], accounts = [], prepayerIds = new Set(), ...books }) {
-  const [invoices, movements] = [await shaped(books.invoices), await shaped(books.movements)];
-  const settledOf = groupedBy(await shaped(books.settled), ({ partyId }) => partyId);
+// Answers a function from a line's clues to its readings, best first. All amounts are in minor units, of which `unit`
+// make a whole one. Invoices, open or `settled`, and movements come `withShapes`.
+export async function lineReader({ unit, invoices, settled, movements, habits, accounts, prepayerIds }) {
+  const settledOf = groupedBy(settled, ({ partyId }) => partyId);
   const onSide = (side) => invoices.filter((it) => it.side === side);
   const sales = await invoiceReader(onSide('sales'), { unit });
   const purchases = await invoiceReader(onSide('purchases'), { unit });
@@ -35,17 +42,9 @@ export async function lineReader({ unit, habits = [], accounts = [], prepayerIds
     advanceReader(prepayerIds, invoices),
   ];
 
-  return (line, payers) => {
-    const written = `${line.text} | ${line.counterparty}`;
-    const known = {
-      line,
-      payers,
-      size: Math.abs(line.amount),
-      words: fold(written),
-      text: numbersIn(written),
-      settled: payers.knownIds.flatMap((id) => settledOf.get(id) ?? []),
-    };
-    const readings = [line.amount > 0 ? sales : purchases, ...readers].flatMap((read) => read(known));
+  return (clues) => {
+    const known = { ...clues, settled: clues.payers.knownIds.flatMap((id) => settledOf.get(id) ?? []) };
+    const readings = [clues.line.amount > 0 ? sales : purchases, ...readers].flatMap((read) => read(known));
     return oneTransferEach(readings.sort((a, b) => b.score - a.score).slice(0, MOST_READINGS));
   };
 }

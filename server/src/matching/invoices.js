@@ -88,8 +88,7 @@ function readingsOf(
 
 // Answers a function from what is known of a line to the ways in which it may pay these invoices.
 export async function invoiceReader(invoices, { unit }) {
-  invoices.sort((a, b) => ((a.issueDate === b.issueDate ? a.id < b.id : a.issueDate < b.issueDate) ? -1 : 1));
-  invoices.forEach((it, rank) => (it.rank = rank));
+  invoices.sort(oldestFirst);
   const quotedIn = await numberIndex(invoices);
   const [ofParty, ofBalance] = ['partyId', 'balance'].map((key) => groupedBy(invoices, (it) => it[key]));
 

@@ -18,8 +18,8 @@ const lettersOf = (text) => text.replace(/[^a-z]/g, '');
 const unpadded = (digits) => digits.replace(/^0+(?=\d)/, '');
 const squashed = (text) => text.replace(/[^a-z\d]/g, '');
 
-// "RE-2027-0042" has the prefix "re", the digits "20270042", the value "2027.42" and the serial "0042".
-export function shapeOf(number) {
+// "RE-2027-0042" has the prefix "re", the digits "20270042", the value "2027.42" and the serial "42".
+function shapeOf(number) {
   const text = /^[ -~]*$/.test(number) ? number.toLowerCase() : fold(number);
   const runs = text.match(RUN) ?? [];
   const start = text.search(/\d/);
@@ -28,8 +28,16 @@ export function shapeOf(number) {
     whole: /[a-z]/.test(text.slice(start)) ? squashed(text) : undefined,
     digits: runs.join(''),
     value: runs.map(unpadded).join('.'),
-    serial: runs.length > 1 ? runs.at(-1) : undefined,
+    serial: runs.length > 1 ? unpadded(runs.at(-1)) : undefined,
   };
+}
+
+const keysOf = ({ digits, value, serial }) => (serial ? [value, digits, serial] : digits ? [value] : []);
+
+// Prepares a record that goes by these `numbers`. It is looked up by its `keys`, which a text's `keys` may hold.
+export function withShapes({ numbers = [], ...record }) {
+  const shapes = numbers.filter(Boolean).map(shapeOf);
+  return Object.assign(record, { shapes, keys: shapes.flatMap(keysOf) });
 }
 
 // Each run of digits, alone and with the next two, as a bank may break a number anywhere.
@@ -60,7 +68,9 @@ export function numbersIn(typed) {
       numbers.push({ first, last, isListed, before: letters, isCued, isOther, digits, value });
     }
   });
-  return { numbers: numbers.filter(({ digits }) => digits.length <= LONGEST_NUMBER), squashed: squashed(text) };
+  const likely = numbers.filter(({ digits }) => digits.length <= LONGEST_NUMBER);
+  const keys = new Set(likely.flatMap(({ digits, value }) => [value, digits, unpadded(digits)]));
+  return { numbers: likely, keys: [...keys], squashed: squashed(text) };
 }
 
 // One digit wrong, missing or added, or two swapped.
@@ -86,7 +96,7 @@ function weightOf(number, shape, text) {
     if (isNamed && (isSame || !number.isListed)) return NUMBER.loose;
     return isSame && digits.length >= 4 && !/^20[2-4]\d$/.test(digits) ? NUMBER.bare : NUMBER.weak;
   }
-  if (shape.serial && value === unpadded(shape.serial)) return isNamed && !number.isListed ? NUMBER.bare : NUMBER.weak;
+  if (shape.serial && value === shape.serial) return isNamed && !number.isListed ? NUMBER.bare : NUMBER.weak;
   if (isSlipOf(digits, shape.digits) || (isNamed && isSlipOf(value, shape.value)))
     return isNamed ? NUMBER.mistyped : digits.length >= 4 ? NUMBER.similar : 0;
   return isNamed && digits.length >= 2 && shape.digits.startsWith(digits) ? NUMBER.cutShort : 0;
@@ -107,12 +117,6 @@ export function quoteOf(text, shapes) {
 // Answers a function from a text to the records whose number is in it, with or without its zeros.
 export async function numberIndex(records) {
   const index = new Map();
-  await eachInTurns(records, (record) => {
-    for (const { digits, value, serial } of record.shapes) {
-      if (digits) addTo(index, value, record);
-      if (serial) for (const key of [digits, unpadded(serial)]) addTo(index, key, record);
-    }
-  });
-  const keysOf = ({ digits, value }) => [value, digits, unpadded(digits)];
-  return ({ numbers }) => new Set([...new Set(numbers.flatMap(keysOf))].flatMap((key) => index.get(key) ?? []));
+  await eachInTurns(records, (record) => record.keys.forEach((key) => addTo(index, key, record)));
+  return ({ keys }) => new Set(keys.flatMap((key) => index.get(key) ?? []));
 }

@@ -1,6 +1,6 @@
 import { fold } from '#domain/text.js';
 import { dayNumberOf, groupedBy } from './lists.js';
-import { payerKeyOf } from './payers.js';
+import { payerKeysOf } from './payers.js';
 import { DAYS } from './recorded.js';
 
 const TRANSFER_WORDS = /\b(transfer|tfr|xfer|umbuchung|ue?bertrag|virement interne|traspaso|overboeking)\b/;
@@ -32,13 +32,10 @@ export function transferReader(accounts) {
 
 // How the same payer or payee was explained last time. `habits` come oldest first.
 export function habitReader(habits) {
-  const keysOf = (it, payerKey) =>
-    [it.counterpartyAccount && `#${it.counterpartyAccount}`, payerKey]
-      .filter(Boolean)
-      .map((key) => `${it.amount > 0}${key}`);
-  const latest = new Map(habits.flatMap((habit) => keysOf(habit, habit.payerKey).map((key) => [key, habit])));
+  const keysOf = (it) => payerKeysOf(it).map((key) => `${it.amount > 0}${key}`);
+  const latest = new Map(habits.flatMap((habit) => keysOf(habit).map((key) => [key, habit])));
   return ({ line }) => {
-    const habit = keysOf(line, payerKeyOf(line))
+    const habit = keysOf(line)
       .map((key) => latest.get(key))
       .find(Boolean);
     if (!habit?.repeatable) return [];

@@ -7,6 +7,9 @@ const PROVIDERS = { stripe: /\bstripe/, paypal: /\bpay ?pal/ };
 const FEE = { least: 0.005, usual: 0.03, most: 0.065, unitsEach: 0.5 };
 const MOST_PAYMENTS = 500;
 
+export const isPaidOut = ({ method }) => method in PROVIDERS;
+export const providerIn = (words) => Object.keys(PROVIDERS).find((name) => PROVIDERS[name].test(words));
+
 // A payout holds payments and refunds that followed each other, less a fee. Usually it starts with the oldest.
 function runsFor(amount, movements, unit) {
   const runs = [];
@@ -29,8 +32,7 @@ function runsFor(amount, movements, unit) {
 export function payoutReader(movements, { unit }) {
   const inOrder = movements.toSorted((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1));
   const ofMethod = groupedBy(inOrder, ({ method }) => method);
-  return ({ line, words }) => {
-    const provider = line.amount > 0 && Object.keys(PROVIDERS).find((name) => PROVIDERS[name].test(words));
+  return ({ line, provider }) => {
     if (!provider) return [];
     const isDue = ({ date }) => date <= line.date && dayNumberOf(line.date) - dayNumberOf(date) <= DAYS.most;
     const waiting = (ofMethod.get(provider) ?? []).filter(isDue).slice(0, MOST_PAYMENTS);

@@ -5,8 +5,8 @@ const MOST_SUGGESTIONS = 4;
 // A reading this far behind the best is not worth showing.
 const HOPELESS = 9;
 
-const PLAN =
-  'kind documentIds partyId fee rest movementIds accountId provider categoryId taxRate taxIds otherKind'.split(' ');
+const PLAN = `kind documentIds partyId fee rest movementIds accountId provider categoryId taxRate taxIds otherKind
+  area recordedAs recordedOn claims`.split(/\s+/);
 
 const isTelling = ({ isQuoted, fit }) => isQuoted && fit === 'exact';
 const claimsOf = (reading) => reading?.claims ?? [];

@@ -2,10 +2,9 @@ import { sql } from 'kysely';
 import { addDays } from '#domain/dates.js';
 import { INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
 import { BUILT_IN_CATEGORIES } from '#domain/expenses.js';
-import { decimalsOf } from '#domain/money.js';
 import { allInPages } from '#server/db/inPages.js';
 import { inTurns, mapInTurns } from '#server/formats/slices.js';
-import { DAYS } from '#server/matching/index.js';
+import { DAYS, nameIndex, withShapes } from '#server/matching/index.js';
 import { IS_UNPAID } from '../../invoicing/index.js';
 import { movementsOf } from './recorded.js';
 
@@ -25,19 +24,23 @@ export const knownNumbers = (ctx) =>
     .execute();
 
 // A bill is usually paid under the supplier's own number.
-const asInvoice = ({ id, type, number, supplierNumber, partyId, issueDate, baseBalance }) => ({
-  id,
-  partyId,
-  issueDate,
-  balance: baseBalance,
-  side: type === 'salesInvoice' ? 'sales' : 'purchases',
-  numbers: [number, supplierNumber],
-});
+const asInvoice = ({ id, type, number, supplierNumber, partyId, issueDate, baseBalance }, otherCurrency) =>
+  withShapes({
+    id,
+    partyId,
+    issueDate,
+    otherCurrency,
+    balance: baseBalance,
+    side: type === 'salesInvoice' ? 'sales' : 'purchases',
+    numbers: [number, supplierNumber],
+  });
 
-async function habitsOf(ctx) {
-  const lines = await ctx.db
-    .selectFrom('bankLines')
-    .select(['amount', 'payerKey', 'counterpartyAccount', 'partyId', 'explanation', 'bankAccountId'])
+const among = (query, column, ids) => (ids ? query.where(column, 'in', ids) : query);
+
+// The last explained lines, oldest first.
+export async function habitsOf(ctx, lineIds) {
+  const lines = await among(ctx.db.selectFrom('bankLines'), 'id', lineIds)
+    .select(['id', 'amount', 'payerKey', 'counterpartyAccount', 'partyId', 'explanation', 'bankAccountId'])
     .where(sql`explained`)
     .orderBy('explainedAt', 'desc')
     .orderBy('id', 'desc')
@@ -51,6 +54,7 @@ async function habitsOf(ctx) {
 
 // A habit that names a tax, category, supplier or account which has since gone could not be booked.
 export async function stillRepeatable(ctx, habits, accounts) {
+  if (!habits.some(({ repeatable }) => repeatable)) return habits;
   const idsIn = async (query) => (await query.select('id').execute()).map(({ id }) => id);
   const archived = new Set(await idsIn(ctx.db.selectFrom('clients').where('archived', '=', true)));
   const usable = new Set([
@@ -78,25 +82,27 @@ export async function payersOf(ctx) {
   // Credit from a bank line is in the workspace's currency, and pays no invoice in another.
   const base = ctx.workspace.currency;
   const prepayers = clients.filter(({ kind, currency }) => kind !== 'supplier' && (currency ?? base) === base);
-  return { parties, prepayerIds: new Set(prepayers.map(({ id }) => id)), habits: await habitsOf(ctx) };
+  return { names: await nameIndex(parties), prepayerIds: new Set(prepayers.map(({ id }) => id)) };
 }
 
-async function settledInvoices(ctx, partyIds, since) {
+export async function settledInvoices(ctx, partyIds, { first }) {
   const found = [];
   for await (const slice of inTurns(partyIds)) {
     const closed = ctx.db
       .selectFrom('documents')
       .select(['partyId', 'type', 'number', 'supplierNumber'])
       .where('partyId', 'in', slice)
-      .where('issueDate', '>=', since)
+      .where('issueDate', '>=', addDays(first, -SETTLED_DAYS))
       .where(sql`not unpaid`)
       .where(sql`status || '' in ('paid', 'void')`);
-    found.push(...(await closed.execute()).filter(({ type }) => INVOICE_TYPES.includes(type)).map(asInvoice));
+    found.push(
+      ...(await closed.execute()).filter(({ type }) => INVOICE_TYPES.includes(type)).map((it) => asInvoice(it)),
+    );
   }
   return found;
 }
 
-async function otherAccounts(ctx, accountId) {
+export async function otherAccounts(ctx, accountId) {
   const active = ctx.db.selectFrom('bankAccounts').select(['id', 'name']).where('archived', '=', false);
   const accounts = await active.where('id', '<>', accountId).execute();
   if (accounts.length === 0) return [];
@@ -111,25 +117,18 @@ async function otherAccounts(ctx, accountId) {
   }));
 }
 
-// What the matcher compares an account's lines with. The lines come oldest first.
-export async function booksFor(ctx, accountId, lines, payerIds) {
-  const [first, last] = [lines[0].date, lines.at(-1).date];
-  // Only invoices and bills are ever unpaid.
-  const open = ctx.db
-    .selectFrom('documents')
+// All of them, or those of some parties. Only invoices and bills are ever unpaid.
+export async function openInvoices(ctx, partyIds) {
+  if (partyIds?.length === 0) return [];
+  const open = among(ctx.db.selectFrom('documents'), 'partyId', partyIds)
     .select(['id', 'type', 'number', 'supplierNumber', 'partyId', 'issueDate', 'dueDate', 'currency', 'baseBalance'])
     .where(IS_UNPAID);
-  return {
-    unit: 10 ** decimalsOf(ctx.workspace.currency),
-    invoices: await mapInTurns(await allInPages(open, ['dueDate', 'id']), (it) => ({
-      ...asInvoice(it),
-      otherCurrency: it.currency !== ctx.workspace.currency && it.currency,
-    })),
-    settled: await settledInvoices(ctx, payerIds, addDays(first, -SETTLED_DAYS)),
-    movements: await movementsOf(ctx, accountId, {
-      from: addDays(first, -DAYS.returned),
-      to: addDays(last, DAYS.most),
-    }),
-    accounts: await otherAccounts(ctx, accountId),
-  };
+  const rows = await (partyIds ? open.execute() : allInPages(open, ['dueDate', 'id']));
+  return mapInTurns(rows, (it) => asInvoice(it, it.currency !== ctx.workspace.currency && it.currency));
+}
+
+// What lines from the `first` day to the `last` may show or take back.
+export async function movementsAround(ctx, accountId, { first, last }, partyIds) {
+  const days = { from: addDays(first, -DAYS.returned), to: addDays(last, DAYS.most) };
+  return mapInTurns(await movementsOf(ctx, accountId, days, partyIds), withShapes);
 }

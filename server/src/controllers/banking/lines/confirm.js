@@ -8,17 +8,31 @@ import { changePaymentAccount, reversePayment, reverseRefund } from '../../payme
 import { deleteOtherMoney } from '../otherMoney.js';
 import { deleteBankTransfer } from '../transfers.js';
 import { Booking } from './booking.js';
+import { partiesBehindLines } from './changes.js';
+import { currentRun, forgetRun } from './keptRuns.js';
 import { KINDS } from './kinds.js';
 import { presentLines } from './list.js';
 import { clearLines } from './release.js';
-import { bookableBy, matchLines } from './suggestions.js';
+import { continueRun } from './run.js';
+import { bookableBy, suggestionsFor } from './suggestions.js';
 import { refuseIfClosed, reverseEntries } from '../../books/index.js';
 
 const LISTED_REFUSALS = 20;
 
 const labelOf = (ctx, { counterparty, text, amount }) =>
   `${ctx.money(amount)} ${counterparty || text}`.slice(0, 200).toWellFormed();
-const planOf = (suggestion) => ({ ...suggestion, keepRest: suggestion.rest > 0 });
+
+// A suggestion is booked only while each invoice has what it counted on: all of the same balance, or room for a part.
+// Movements are checked as they are booked.
+async function planOf(ctx, line, suggestion) {
+  for (const { id, room, amount } of suggestion.kind === 'invoices' ? (suggestion.claims ?? []) : []) {
+    const left = (await ctx.db.get('documents', id))?.baseBalance;
+    if (amount === room ? left === room : left >= amount) continue;
+    forgetRun(line.bankAccountId);
+    throw conflict('statements:changedSince');
+  }
+  return { ...suggestion, keepRest: suggestion.rest > 0 };
+}
 
 async function findWaiting(ctx, id) {
   const line = await ctx.db.find('bankLines', id);
@@ -55,9 +69,9 @@ async function explain(ctx, line, plan) {
 export async function confirmLine(ctx, { id, asOfToday, ...chosen }) {
   const line = await findWaiting(ctx, id);
   const isEmpty = Object.values(chosen).every((value) => value == null);
-  const first = isEmpty && (await matchLines(ctx, line.bankAccountId)).get(id).find(({ area }) => ctx.can(area));
+  const first = isEmpty && (await suggestionsFor(ctx, line.bankAccountId)).get(id)?.find(({ area }) => ctx.can(area));
   if (isEmpty && !first) throw conflict('statements:noSuggestion');
-  const plan = { kind: 'invoices', ...(first ? planOf(first) : chosen), asOfToday };
+  const plan = { kind: 'invoices', ...(first ? await planOf(ctx, line, first) : chosen), asOfToday };
   return (await presentLines(ctx, [await explain(ctx, line, plan)]))[0];
 }
 
@@ -65,10 +79,13 @@ export async function confirmLine(ctx, { id, asOfToday, ...chosen }) {
 export async function confirmSureLines(ctx, { id }) {
   await findActive(ctx, 'bankAccounts', id);
   const outcome = { confirmed: 0, failed: 0, errors: [] };
-  for (const [lineId, [first]] of await matchLines(ctx, id)) {
+  for (const [lineId, [first]] of await suggestionsFor(ctx, id)) {
     if (!first?.sure || !bookableBy(ctx, first)) continue;
     try {
-      await ctx.transact(async (tx) => explain(tx, await findWaiting(tx, lineId), planOf(first)));
+      await ctx.transact(async (tx) => {
+        const line = await findWaiting(tx, lineId);
+        await explain(tx, line, await planOf(tx, line, first));
+      });
       outcome.confirmed += 1;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
@@ -98,6 +115,8 @@ export async function undoLine(ctx, { id }) {
   const line = await ctx.db.find('bankLines', id);
   if (!line.explained) throw conflict('statements:notExplained');
   if (line.explanation.made.length && booksAnew(line.explanation)) refuseIfClosed(ctx, line.bookedOn ?? line.date);
+  const before = await currentRun(ctx, line.bankAccountId, line.date);
+  const changes = { lineIds: [id], partyIds: await partiesBehindLines(ctx, [id]) };
   await clearLines(ctx, [id]);
   for (const made of line.explanation.made.toReversed()) {
     const [undo, areaOf] = UNDOING[made.type];
@@ -105,5 +124,6 @@ export async function undoLine(ctx, { id }) {
     await undo(ctx, { id: made.id });
   }
   ctx.audit('reverse', 'bankLine', line, { module: 'banking', label: labelOf(ctx, line) });
-  return (await presentLines(ctx, [await ctx.db.find('bankLines', id)], await matchLines(ctx, line.bankAccountId)))[0];
+  const { suggestions } = await continueRun(ctx, before, changes);
+  return (await presentLines(ctx, [await ctx.db.find('bankLines', id)], suggestions))[0];
 }

@@ -21,7 +21,7 @@ const withLine = (query, table, accountId) =>
     .select('parts.lineId');
 
 // Cash that still stands: in this account, in none, or with a provider that pays it out.
-function cashEntries(ctx, accountId, { from, to }) {
+function cashEntries(ctx, accountId, { from, to }, partyIds) {
   const entries = ctx.db
     .selectFrom('ledgerEntries as entries')
     .leftJoin('payments', 'payments.id', 'entries.paymentId')
@@ -35,6 +35,7 @@ function cashEntries(ctx, accountId, { from, to }) {
     .select(['payments.receiptId', 'payments.reference', 'payments.providerRef', METHOD.as('method')])
     .select(['documents.number', 'documents.supplierNumber', 'documents.isExpense', 'documents.categoryId'])
     .select('entries.currency')
+    .$if(Boolean(partyIds), (it) => it.where('entries.partyId', 'in', partyIds))
     .where('entries.cash', '<>', 0)
     .where('entries.reversesId', 'is', null)
     .where(sql`not exists (select 1 from "ledgerEntries" as undone where undone."reversesId" = entries.id)`)
@@ -65,9 +66,10 @@ function fromEntries(ctx, entries, accountId) {
   const parts = entries.map((it) => ({ recordId: it.id, amount: signedCash(it), paymentId: it.paymentId }));
   return {
     ...{ id, date, method, categoryId, bankAccountId, parts, amount: sumOf(parts, 'amount'), area: AREA_OF_SIDE[side] },
-    ...{ type: refundId ? 'refund' : 'payment', partyId: isExpense ? undefined : partyId },
+    ...{ type: refundId ? 'refund' : 'payment', partyId: isExpense ? undefined : partyId, bookedFor: partyId },
     ...{ documentIds: distinct('documentId'), numbers: distinct('number', 'supplierNumber', 'reference') },
     isLinked: entries.some(({ lineId }) => lineId),
+    lineIds: distinct('lineId'),
     isForeign: entries[0].currency !== ctx.workspace.currency,
     isInAccount: bankAccountId === accountId,
     // A refund that names no account cannot be filed under one afterwards.
@@ -83,13 +85,14 @@ const fromRow = ({ id, date, lineId }, amount, details) => ({
 });
 
 // What the books hold for an account between two days, each as the one sum that its bank would show.
-export async function movementsOf(ctx, accountId, days) {
+// `partyIds` leave out the cash of all other parties.
+export async function movementsOf(ctx, accountId, days, partyIds) {
   const rowsOf = (table, ...columns) =>
     withLine(between(ctx.db.selectFrom(table), 'date', days.from, days.to), table, accountId)
       .selectAll(table)
       .where((eb) => eb.or(columns.map((column) => eb(`${table}.${column}`, '=', accountId))))
       .execute();
-  const entries = groupedBy(await cashEntries(ctx, accountId, days), sumKeyOf);
+  const entries = groupedBy(partyIds?.length === 0 ? [] : await cashEntries(ctx, accountId, days, partyIds), sumKeyOf);
   const transfers = await rowsOf('bankTransfers', 'fromAccountId', 'toAccountId');
   return [
     ...[...entries.values()].map((own) => fromEntries(ctx, own, accountId)),
