@@ -2,15 +2,20 @@ import { isAboutWorth } from '#domain/exchange.js';
 import { dayNumberOf, groupedBy } from './lists.js';
 import { DAYS } from './recorded.js';
 
-const PROVIDERS = { stripe: /\bstripe/, paypal: /\bpay ?pal/ };
+// The firms behind card terminals. "Square" counts only as a payer's whole name, since streets have it too.
+const ACQUIRERS =
+  /\b(sum ?up|i?zettle|worldpay|worldline|dojo|paymentsense|barclaycard|elavon|adyen|teya|payone|concardis|nexi|moneris|first data|global payments|square ?(inc|up))\b|(^|\| )square *(\||$)/;
+// Zettle belongs to PayPal, and its lines may name both.
+const PROVIDERS = { card: ACQUIRERS, stripe: /\bstripe/, paypal: /\bpay ?pal/ };
 // Providers keep a share of each payment and a fixed amount.
 const FEE = { least: 0.005, usual: 0.03, most: 0.065, unitsEach: 0.5 };
 const MOST_PAYMENTS = 500;
 
-export const isPaidOut = ({ method }) => method in PROVIDERS;
+export const isPaidOut = ({ provider }) => Boolean(provider);
 export const providerIn = (words) => Object.keys(PROVIDERS).find((name) => PROVIDERS[name].test(words));
 
-// A payout holds payments and refunds that followed each other, less a fee. Usually it starts with the oldest.
+// A payout holds payments and refunds that followed each other, less a fee. Usually it starts with the oldest,
+// and holds whole days.
 function runsFor(amount, movements, unit) {
   const runs = [];
   for (let first = 0; first < movements.length; first += 1) {
@@ -30,14 +35,18 @@ function runsFor(amount, movements, unit) {
 }
 
 export function payoutReader(movements, { unit }) {
-  const inOrder = movements.toSorted((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1));
+  const inOrder = movements.filter(isPaidOut).sort((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1));
   const ofMethod = groupedBy(inOrder, ({ method }) => method);
   return ({ line, provider }) => {
     if (!provider) return [];
     const isDue = ({ date }) => date <= line.date && dayNumberOf(line.date) - dayNumberOf(date) <= DAYS.most;
     const waiting = (ofMethod.get(provider) ?? []).filter(isDue).slice(0, MOST_PAYMENTS);
     const runs = runsFor(line.amount, waiting, unit);
-    const scoreOf = ({ first, share }) => 16 + (first === 0 ? 2 : 0) - Math.min(1, Math.abs(share - FEE.usual) * 20);
+    const splitsDayAfter = (at) => waiting[at]?.date === waiting[at + 1]?.date;
+    const scoreOf = ({ first, last, share }) =>
+      (first === 0 ? 18 : 16) -
+      (splitsDayAfter(first - 1) || splitsDayAfter(last) ? 1.5 : 0) -
+      Math.min(1, Math.abs(share - FEE.usual) * 20);
     return runs
       .sort((a, b) => scoreOf(b) - scoreOf(a))
       .slice(0, 3)
