@@ -51,6 +51,7 @@ export function RefundOffer({ document }) {
   const [can, { money }, sheet, side] = [useCan(), useFormat(), useSheet(), sideOf(document)];
   const partyId = isReturn(document) && isIssued(document) ? document.partyId : null;
   const credit = useCredit(partyId, side).data?.credit;
+  const paidBy = useInvoicePayments(credit ? document.sourceDocId : null).items?.[0];
   const action = { label: t(`credit.refund.${side}`), writes: true, onPress: sheet.show };
   return (
     <>
@@ -62,7 +63,7 @@ export function RefundOffer({ document }) {
         />
       ) : null}
       {sheet.props.open ? (
-        <CreditRefundSheet {...{ partyId, side }} amount={document.total} onClose={sheet.hide} />
+        <CreditRefundSheet {...{ partyId, side, paidBy }} amount={document.total} onClose={sheet.hide} />
       ) : null}
     </>
   );

@@ -16,6 +16,12 @@ const prepare = ({ route, amount, note, ...hand }) => ({
   ...(route === BY_HAND ? hand : { paymentId: route }),
 });
 
+// Money usually goes back the way that it came.
+const wayBack = (options, { method, bankAccountId } = {}) => ({
+  ...byHand(options),
+  ...(HAND_METHODS.includes(method) && { method, bankAccountId }),
+});
+
 function RefundForm({ side, most, routes, help, rateHelp, send, initialValues, ...form }) {
   const { t } = useTranslation('payments');
   const { money, today, currency } = useFormat();
@@ -76,8 +82,6 @@ export function PaymentRefundSheet({ paymentId, amount = Infinity, handFirst, on
   ];
   if (!payment || options.isLoading) return null;
   const routes = payment.providerRef ? [{ value: payment.id, label: methodName(payment) }] : [];
-  const { method, bankAccountId } = payment;
-  const hand = { ...byHand(options.data), ...(HAND_METHODS.includes(method) && { method, bankAccountId }) };
   return (
     <RefundForm
       {...{ routes, onClose }}
@@ -88,7 +92,7 @@ export function PaymentRefundSheet({ paymentId, amount = Infinity, handFirst, on
       schema={refundSchema}
       most={payment.refundable}
       initialValues={{
-        ...hand,
+        ...wayBack(options.data, payment),
         amount: Math.min(amount, payment.refundable),
         route: (!handFirst && routes[0]?.value) || BY_HAND,
       }}
@@ -97,7 +101,15 @@ export function PaymentRefundSheet({ paymentId, amount = Infinity, handFirst, on
   );
 }
 
-export function CreditRefundSheet({ partyId, side = 'sales', paymentId, amount = Infinity, handFirst, onClose }) {
+export function CreditRefundSheet({
+  partyId,
+  side = 'sales',
+  paymentId,
+  paidBy,
+  amount = Infinity,
+  handFirst,
+  onClose,
+}) {
   const { t } = useTranslation('payments');
   const [query, options, refundCredit] = [useCredit(partyId, side), usePaymentOptions(), useRefundCredit()];
   const [{ date, money }, methodName] = [useFormat(), useMethodName()];
@@ -121,7 +133,11 @@ export function CreditRefundSheet({ partyId, side = 'sales', paymentId, amount =
       side={side}
       schema={creditRefundSchema}
       most={credit}
-      initialValues={{ ...byHand(options.data), amount: wanted, route: (!handFirst && through?.id) || BY_HAND }}
+      initialValues={{
+        ...wayBack(options.data, paidBy),
+        amount: wanted,
+        route: (!handFirst && through?.id) || BY_HAND,
+      }}
       send={(refund) => refundCredit.run(partyId, { ...refund, side })}
     />
   );
