@@ -434,3 +434,16 @@ test('a name is found among many that share its words, and one that fits them al
   assert.deepEqual(offers(lines[0]), ['sure invoices A-42']);
   assert.ok(lines[1].suggestions.every(({ sure, reasons }) => !sure && !reasons.includes('name')));
 });
+
+test('the bank’s words for a deposit are not remembered as a client’s name', async () => {
+  const firm = await newFirm();
+  const first = await firm.bill('Maple Court', 85_000);
+  const [deposit] = await firm.arrive([{ amount: 85_000, counterparty: 'MOBILE DEPOSIT' }]);
+  await firm.confirm(deposit, { kind: 'invoices', partyId: first.partyId, documentIds: [first.id] });
+  await Promise.all([firm.bill('Maple Court', 9500), firm.bill('Dale Fenn', 9500)]);
+  const [next] = await firm.arrive([{ date: '2027-03-25', amount: 9500, counterparty: 'MOBILE DEPOSIT' }]);
+  assert.deepEqual(
+    (await firm.show(next)).suggestions.filter(({ sure }) => sure),
+    [],
+  );
+});

@@ -77,6 +77,10 @@ const WITH_BALANCE = {
     ',Total,64.80,"1,250.00",',
   ),
   'no headings': rows('15/03/2027,Größe & Söhne INV-0007,,1250.00,1350.00', '16/03/2027,Withdrawal,64.80,,1285.20'),
+  'no headings, and the branch before each line': rows(
+    '"Caisse du Port","012345","EOP","2027/03/15",00001,"Größe & Söhne INV-0007","","",1250.00,"",1350.00',
+    '"Caisse du Port","012345","EOP","2027/03/16",00002,"Essence","",64.80,"","",1285.20',
+  ),
   'a fee column and a pending row': rows(
     'Completed Date,Description,Amount,Fee,Currency,State,Balance',
     '2027-03-15 09:00:00,Größe & Söhne INV-0007,1250,0,EUR,COMPLETED,1350',

@@ -45,7 +45,10 @@ function matchByContent(columns) {
     for (const [column, field] of rolesOf(figures, find('date')?.values.length)) column.field = field;
   }
   if (find('text') || find('counterparty')) return;
-  for (const column of free((it) => /\p{L}{3}/u.test(textOf(it)) && !isDate(it))) column.field = 'text';
+  const worded = free((it) => /\p{L}{3}/u.test(textOf(it)) && !isDate(it));
+  // What every row repeats, such as the branch's name, says nothing about a line.
+  const telling = worded.filter((column) => distinct(column) > 1);
+  for (const column of telling.length ? telling : worded) Object.assign(column, { field: 'text', cost: 0 });
 }
 
 // "Account" and "IBAN" may be ours or the other party's.
