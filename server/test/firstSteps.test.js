@@ -25,6 +25,14 @@ test('the steps follow the records, lead to the invoice at hand, and end with it
   assert.deepEqual(await owner.get('/first-steps'), { steps: [] });
 });
 
+test('a US firm that charges tax still has its rate to enter', async () => {
+  const owner = await server.newOwner({ country: 'US' });
+  assert.ok((await openNames(owner)).includes('tax'));
+  await owner.post('/tax-rates', { name: 'Sales tax', rate: 7.25 });
+  for (const each of [owner, await server.newOwner({ country: 'US', taxRegistered: false })])
+    assert.ok(!(await openNames(each)).includes('tax'));
+});
+
 test('a write-off is no payment', async () => {
   const owner = await server.newOwner();
   const { id } = await addIssued(owner, [line(1, 1000)]);

@@ -10,8 +10,11 @@ const invoicesThatAre = (ctx, ...statuses) =>
 async function settingsSteps(ctx) {
   if (!ctx.can('settings', 'edit')) return [];
   const hasWay = howToPay(ctx.workspace) || (await firstOf(ctx.db.selectFrom('paymentConnections')));
+  // A country with no national rate brings only its exemptions, which leave the firm's own rate still to be entered.
+  const usable = (eb) => eb.or([eb('rate', '>', 0), eb('isDefault', '=', true)]);
+  const saysNone = ctx.workspace.country && !ctx.workspace.taxRegistered;
   return [
-    { name: 'tax', done: Boolean(await firstOf(ctx.db.selectFrom('taxRates'))) },
+    { name: 'tax', done: Boolean(saysNone || (await firstOf(ctx.db.selectFrom('taxRates').where(usable)))) },
     { name: 'payWay', done: Boolean(hasWay) },
     ctx.role.isOwner && { name: 'mail', done: canSendMail(ctx) },
   ].filter(Boolean);
