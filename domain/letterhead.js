@@ -1,5 +1,6 @@
 import { friendlyFormatIBAN } from 'ibantools';
 import { ADDRESS_PARTS, addressText } from './countries/address.js';
+import { officialNameIn } from './countries/presets.js';
 import { isCalendarDate } from './dates.js';
 import { isUnpaid, titleKeyOf } from './documents.js';
 import { taxReasonsOf } from './pricing/index.js';
@@ -25,7 +26,8 @@ export function numberLabelOf(field, party, firm, t) {
   return (isAtHome && firm[`${field}Label`]) || t(`letterhead:${field}`);
 }
 
-const numbered = (field, party, firm, t) => party[field] && `${numberLabelOf(field, party, firm, t)} ${party[field]}`;
+const numbered = (field, party, firm, t, language) =>
+  party[field] && `${officialNameIn(language, firm.country, numberLabelOf(field, party, firm, t))} ${party[field]}`;
 
 // The lines under each name, of which the first is its `postal` address, if it has one.
 export function detailsOf({ firm, party = {} }, { t, language }) {
@@ -34,7 +36,9 @@ export function detailsOf({ firm, party = {} }, { t, language }) {
     party: addressText(party, { home: firm.country, language }),
   };
   const linesOf = (side, address, fields) =>
-    [address, side.email, side.phone, ...fields.map((field) => numbered(field, side, firm, t))].filter(Boolean);
+    [address, side.email, side.phone, ...fields.map((field) => numbered(field, side, firm, t, language))].filter(
+      Boolean,
+    );
   return {
     postal,
     firm: linesOf(firm, postal.firm, ['vatId', 'taxNumber']),

@@ -26,11 +26,13 @@ export const toMajorText = (minor, currency) =>
 
 export const fromMajorText = (text, currency) => roundToMinor(Big(text).times(10 ** decimalsOf(currency)));
 
-const moneyFormat = memoize((currency, locale) => {
-  const digits = decimalsOf(currency);
-  const options = { style: 'currency', currency, minimumFractionDigits: digits, maximumFractionDigits: digits };
-  return new Intl.NumberFormat(locale, options);
-});
+const moneyFormatIn = (currencyDisplay) =>
+  memoize((currency, locale) => {
+    const digits = decimalsOf(currency);
+    const places = { minimumFractionDigits: digits, maximumFractionDigits: digits };
+    return new Intl.NumberFormat(locale, { style: 'currency', currency, currencyDisplay, ...places });
+  });
+const [moneyFormat, codeFormat] = [moneyFormatIn('symbol'), moneyFormatIn('code')];
 
 const decimalFormat = memoize(
   (locale) => new Intl.NumberFormat(locale, { maximumFractionDigits: LIMITS.decimalPlaces }),
@@ -39,8 +41,19 @@ const decimalFormat = memoize(
 export const formatMoney = (minor, currency, locale) =>
   moneyFormat(currency, locale).format(Number(toMajorText(minor + 0, currency)));
 
-export const formatSums = (sums, locale) =>
-  sums.map(({ amount, currency }) => formatMoney(amount, currency, locale)).join(' + ');
+const signOf = memoize((currency) =>
+  new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' }).format(0),
+);
+
+// For a firm's clients. Where its `own` currency is another dollar or peso, a bare "$" could be either: the code is written.
+export function formatMoneyOfFirm(minor, currency, locale, own = currency) {
+  const text = formatMoney(minor, currency, locale);
+  const isBare = currency !== own && text.includes('$') && !/\p{L}/u.test(text) && signOf(own).includes('$');
+  return isBare ? codeFormat(currency, locale).format(Number(toMajorText(minor + 0, currency))) : text;
+}
+
+export const formatSums = (sums, locale, own) =>
+  sums.map(({ amount, currency }) => formatMoneyOfFirm(amount, currency, locale, own)).join(' + ');
 
 export const formatDecimal = (number, locale) => decimalFormat(locale).format(number);
 

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize.js';
 import { EUROPE } from './europe.js';
 import { OVERSEAS } from './overseas.js';
 
@@ -5,12 +6,25 @@ export const COUNTRIES = { ...EUROPE, ...OVERSEAS };
 
 const textIn = (language, text = '') => (typeof text === 'string' ? text : (text[language] ?? Object.values(text)[0]));
 
+const textsOf = memoize((country) => {
+  const national = COUNTRIES[country] ?? {};
+  return [national, ...Object.values(national.regions ?? {})]
+    .flatMap(({ labels = {}, taxes = [] }) => [...Object.values(labels), ...taxes.map(({ name }) => name)])
+    .filter((text) => typeof text !== 'string');
+});
+
+// A name that the country has in several languages reads in the client's: TVH is HST in English. Others stay as typed.
+export const officialNameIn = (language, country, name) =>
+  textsOf(country).find((text) => Object.values(text).includes(name))?.[language] ?? name;
+
 // The provinces of a country whose taxes depend on them, as { code, name }.
 export const regionsOf = (country, language) =>
   Object.entries(COUNTRIES[country]?.regions ?? {}).map(([code, { name }]) => ({ code, name: textIn(language, name) }));
 
 export const lacksRegion = ({ country, region }) =>
   regionsOf(country).length > 0 && !regionsOf(country).some(({ code }) => code === region);
+
+export const isUnknownIn = (country, field) => COUNTRIES[country]?.unknown?.includes(field) ?? false;
 
 // A country's row of the table, with its region's. Of a country that is not in the table nothing is known.
 export function rulesOf({ country, region }) {

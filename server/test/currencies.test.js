@@ -307,6 +307,23 @@ describe('what a client sees', () => {
     assert.deepEqual([currency, rows.map(({ amount }) => amount)], ['USD', [-10_000, 10_000]]);
   });
 
+  test(
+    'a Quebec firm’s English invoice says which dollar, and names its taxes in English',
+    { skip: NO_PDF_READER },
+    async () => {
+      const owner = await server.newOwner({ country: 'CA', region: 'QC', currency: 'CAD', defaultLanguage: 'fr' });
+      await owner.patch('/workspace', { vatId: '123456789 RT0001' });
+      const client = await addClient(owner, { country: 'US', language: 'en', email: 'ap@vermont.example' });
+      const lines = [{ description: 'Catalogue', qty: 1, unitPrice: 100_000 }];
+      const { id } = await addIssued(owner, lines, { partyId: client.id, ...dollars(1.36) });
+      const text = textOf((await owner.call('GET', `/documents/${id}/pdf`)).body).replace(/\s+/g, ' ');
+      for (const words of ['USD 1,149.75', 'GST/HST no. 123456789', 'QST 9.975% on'])
+        assert.ok(text.includes(words), words);
+      for (const path of [`/documents/${id}/email-draft`, `/reports/statement/email-draft?partyId=${client.id}`])
+        assert.match((await owner.get(path)).body, /USD\s1,149\.75/);
+    },
+  );
+
   test('the PDF gives the tax in the workspace’s currency too', { skip: NO_PDF_READER }, async () => {
     const { owner, bill } = await firm();
     const { id } = await bill(10_000, dollars(0.9125), 19);

@@ -10,7 +10,10 @@ export async function draftStatementEmail(ctx, { partyId, from, to }) {
   const { party } = report;
   const language = party.language ?? ctx.workspace.defaultLanguage;
   const { date } = formatsIn(ctx, language);
-  const statement = { balance: closingText(report, language), date: date(to && to < ctx.today ? to : ctx.today) };
+  const statement = {
+    balance: closingText(report, language, ctx.workspace.currency),
+    date: date(to && to < ctx.today ? to : ctx.today),
+  };
   const wording = await compose(ctx, { event: EVENT, language, values: { client: { name: party.name }, statement } });
   return { ...wording, language, party, to: billingAddressesOf(party) };
 }

@@ -17,7 +17,7 @@ function addressedTo(ctx, report, language) {
     party,
     facts: [
       [t('pdf:issueDate'), date(ctx.today)],
-      [t('reports:closing'), closingText(report, language)],
+      [t('reports:closing'), closingText(report, language, ctx.workspace.currency)],
     ],
     sections: [[t('pdf:paymentInstructions'), asksForPayment && howToPay(ctx.workspace)]],
   };

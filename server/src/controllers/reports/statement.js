@@ -86,8 +86,9 @@ export async function wholeStatementOf(ctx, input) {
   return { ...first, sections, nextCursor: sections.find(({ nextCursor }) => nextCursor)?.nextCursor ?? null };
 }
 
-export const closingText = ({ sections }, language) =>
+export const closingText = ({ sections }, language, own) =>
   formatSums(
     sections.map(({ currency, closing }) => ({ currency, amount: closing })),
     language,
+    own,
   );

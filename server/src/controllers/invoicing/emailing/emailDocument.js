@@ -1,3 +1,4 @@
+import { localeOf } from '#domain/countries/presets.js';
 import { areaOf, isIssued, isUnpaid } from '#domain/documents.js';
 import { amountDue, dueBy } from '#domain/instalments.js';
 import { comesAsXml } from '#domain/eInvoices.js';
@@ -27,8 +28,9 @@ function cardOf(document, { due, dueDate, link }, { t, money }) {
 }
 
 async function draftOf(ctx, document, { event = EVENTS[document.type] ?? 'documentSent', proposalValues } = {}) {
-  const { language, party } = await partiesOf(ctx, document);
-  const { t, money, date } = formatsIn(ctx, language, { currency: document.currency });
+  const parties = await partiesOf(ctx, document);
+  const { language, party } = parties;
+  const { t, money, date } = formatsIn(ctx, language, { locale: localeOf(parties), currency: document.currency });
   const link = publishedUrlOf(ctx, document);
   const replaced = await replacedNumberOf(ctx, document);
   const replacement = replaced && t('mail:replaces', { number: replaced });

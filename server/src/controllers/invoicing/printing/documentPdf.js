@@ -50,7 +50,7 @@ export async function factsOf(ctx, document, { t, date, percent }) {
     .concat(customFacts);
 }
 
-const asLines = (rows) => rows.map((row) => row.join(': ')).join('\n');
+const asLines = (rows, language) => rows.map((row) => row.join(language === 'fr' ? '\u00a0: ' : ': ')).join('\n');
 
 function linkOf(ctx, document, t) {
   const url = document.status !== 'void' && publishedUrlOf(ctx, document);
@@ -100,9 +100,9 @@ export async function documentPdf(ctx, document) {
     ...(type === 'proposal' && (await printedProposalParts(ctx, document, formats))),
     sections: [
       type === 'proposal' ? packageSection(document, lines, formats) : [],
-      ['', asLines(baseTaxRows(ctx, document, lines, formats))],
+      ['', asLines(baseTaxRows(ctx, document, lines, formats), language)],
       ['', wordingOf(document, lines, firm)],
-      [t('terms:instalment.title'), asksForPayment && asLines(plan)],
+      [t('terms:instalment.title'), asksForPayment && asLines(plan, language)],
       // Today's, as on the shared page, in case the firm has changed banks since.
       [t('pdf:paymentInstructions'), asksForPayment && howToPay(ctx.workspace)],
       [t('pdf:notes'), document.notes],

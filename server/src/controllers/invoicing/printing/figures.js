@@ -34,11 +34,11 @@ export function lineTable({ pricesIncludeTax }, lines, formats) {
   };
 }
 
-function rowsAboveTotal({ subtotal, pricesIncludeTax, discountPercent }, lines, { t, money, percent }) {
+function rowsAboveTotal({ subtotal, pricesIncludeTax, discountPercent }, lines, { t, money, percent, taxName }) {
   const { taxes, discountTotal } = summaryOf(lines);
   // Where each line's tax is rounded, their sum need not be the rate of the lines' sum.
   function taxRow({ name, rate, base, amount }) {
-    const words = { name: name || t('pdf:taxName'), rate: percent(rate), amount: money(base) };
+    const words = { name: taxName(name), rate: percent(rate), amount: money(base) };
     const key = pricesIncludeTax && rate ? 'taxIncluded' : percentOf(base, rate) === amount ? 'taxOn' : 'taxByLine';
     return [t(`pdf:${key}`, words), money(amount)];
   }
@@ -78,11 +78,12 @@ export function totalRows(document, lines, formats) {
 }
 
 // A tax office wants the tax in its own currency, with the rate that was used.
-export function baseTaxRows({ workspace: { currency: base } }, document, lines, { t, money, exchangeRate, locale }) {
+export function baseTaxRows({ workspace: { currency: base } }, document, lines, formats) {
+  const { t, money, exchangeRate, locale, taxName } = formats;
   if (document.currency === base || document.type === 'proposal' || document.taxTotal === 0) return [];
   const taxRow = ({ name, rate, amount }) => [
     t('pdf:taxInCurrency', {
-      name: taxLabel({ name: name || t('pdf:taxName'), taxRate: rate }, locale),
+      name: taxLabel({ name: taxName(name), taxRate: rate }, locale),
       currency: base,
     }),
     money(amount, base),

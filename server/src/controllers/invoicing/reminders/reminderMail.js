@@ -43,7 +43,7 @@ async function contentOf(ctx, client, invoices, { byHand, tones }) {
       .join('\n');
   };
   const covered = invoices.map((it) => ({ ...it, credit: it.balance - it.owed })).filter(({ credit }) => credit > 0);
-  const sumText = (rows, field) => formatSums(sumsByCurrency(rows, field), language);
+  const sumText = (rows, field) => formatSums(sumsByCurrency(rows, field), language, ctx.workspace.currency);
   const creditLines = covered.length ? [t('mail:reminderCredit', { credit: sumText(covered, 'credit') })] : [];
   const reminder = {
     invoices: [...invoices.map(entryOf), ...creditLines].join('\n\n'),
