@@ -19,7 +19,9 @@ test('check 6: part payment, an overpayment refused, the rest in two taps, then 
   await expectAccessible(page);
   await field(page, 'Amount').fill('22.01');
   await button(page, 'Save payment').click();
-  await expect(shown(page, 'This is more than the $22.00 that is due.')).toBeVisible();
+  const question = page.getByRole('dialog', { name: 'Keep the rest as credit?' });
+  await expect(button(question, 'Save, and keep $0.01 as credit')).toBeVisible();
+  await button(question, 'Cancel').click();
   await field(page, 'Amount').fill('10');
   await button(page, 'Save payment').click();
   await expect(shown(page, 'Partially paid')).toBeVisible();

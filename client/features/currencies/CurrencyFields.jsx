@@ -2,7 +2,17 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isFarFrom, rateText, toBase, usesCurrencies } from '#domain/exchange.js';
-import { confirm, KeyValue, RateInput, SelectField, Text, useAskFirst, useField, useForm } from '@/components';
+import {
+  confirm,
+  KeyValue,
+  MoreOptions,
+  RateInput,
+  SelectField,
+  Text,
+  useAskFirst,
+  useField,
+  useForm,
+} from '@/components';
 import { currencyOptions } from '@/config/options';
 import { InCurrency, useFormat, useMe } from '@/store';
 import { useTerms } from './useTerms';
@@ -17,11 +27,19 @@ function useCurrencyOptions() {
   return useMemo(() => currencyOptions(locale), [locale]);
 }
 
+// Behind a link, until the firm has used another currency or the party lives abroad.
 export function PartyCurrencyField() {
   const { t } = useTranslation('currencies');
-  const [{ base }, all] = [useFormat(), useCurrencyOptions()];
+  const [{ base }, all, { workspace }] = [useFormat(), useCurrencyOptions(), useMe()];
+  const isForeign = useForm(({ values: { currency, country } }) =>
+    Boolean(currency || (country && country !== workspace.country)),
+  );
   const options = [{ value: null, label: t('own', { currency: base }) }, ...all];
-  return <SelectField name="currency" icon="cash-outline" label={t('currency')} options={options} />;
+  return (
+    <MoreOptions isUsed={isForeign || usesCurrencies(workspace)} title={t('useAnother')}>
+      <SelectField name="currency" icon="cash-outline" label={t('currency')} options={options} />
+    </MoreOptions>
+  );
 }
 
 function Rate({ savedRate, help }) {

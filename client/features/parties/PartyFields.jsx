@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { COUNTRY_CODES } from '#domain/countries/codes.js';
 import { addressText } from '#domain/countries/address.js';
 import { countryName, namesOf } from '#domain/countries/names.js';
-import { regionsOf } from '#domain/countries/presets.js';
+import { isUnknownIn, regionsOf } from '#domain/countries/presets.js';
 import { NUMBER_FIELDS, numberLabelOf } from '#domain/letterhead.js';
 import { memoize } from '#domain/memoize.js';
 import { fold } from '#domain/text.js';
@@ -45,11 +45,14 @@ export function AddressFields({ ofFirm }) {
   );
 }
 
-// Named as the firm's country names them.
+// Named as the firm's country names them. One that the party's country does not have shows only if it is filled in.
 export function NumberFields({ fields = NUMBER_FIELDS }) {
   const { t } = useTranslation();
   const [{ workspace }, country] = [useMe(), useForm(({ values }) => values.country)];
-  return fields.map((name) => (
+  const shown = useForm(({ values, base }) =>
+    fields.filter((name) => !isUnknownIn(country ?? workspace.country, name) || values[name] || base.values[name]),
+  );
+  return shown.map((name) => (
     <TextField key={name} name={name} kind="code" label={numberLabelOf(name, { country }, workspace, t)} />
   ));
 }

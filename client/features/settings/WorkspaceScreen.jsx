@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isUnknownIn } from '#domain/countries/presets.js';
 import { workspaceSchema } from '#domain/schemas/workspace.js';
 import {
   Button,
@@ -8,6 +9,7 @@ import {
   DecimalField,
   FieldFrame,
   FormScreen,
+  MoreOptions,
   onlyFor,
   PickerField,
   Section,
@@ -16,6 +18,7 @@ import {
   Text,
   TextField,
   useField,
+  useForm,
 } from '@/components';
 import { currencyOptions, LANGUAGE_OPTIONS, PAPER_OPTIONS } from '@/config/options';
 import { AddressFields, NumberFields } from '@/features/parties/PartyFields';
@@ -49,6 +52,17 @@ function LogoField({ upload }) {
         {url ? <Button small variant="secondary" title={t('remove')} onPress={() => onChange(null)} /> : null}
       </View>
     </FieldFrame>
+  );
+}
+
+function IbanFields() {
+  const { t } = useTranslation('country');
+  const isUsed = useForm(({ values: { iban, bic, country } }) => Boolean(iban || bic) || !isUnknownIn(country, 'iban'));
+  return (
+    <MoreOptions isUsed={isUsed} title={t('addIban')}>
+      <TextField name="iban" label={t('field.iban')} kind="code" />
+      <TextField name="bic" label={t('field.bic')} kind="code" />
+    </MoreOptions>
   );
 }
 
@@ -107,8 +121,7 @@ function WorkspaceForm() {
       </Section>
       <Section title={t('workspace.documents')}>
         <DecimalField {...field('paymentTerms')} suffix={t('workspace.days')} />
-        <TextField name="iban" label={t('country:field.iban')} kind="code" />
-        <TextField name="bic" label={t('country:field.bic')} kind="code" />
+        <IbanFields />
         <TextField {...field('paymentInstructions')} multiline />
         <TextField {...field('defaultNotes')} multiline />
         <ChoiceField {...field('paperSize')} options={PAPER_OPTIONS} />
