@@ -65,7 +65,7 @@ function People({ client }) {
         initialValues={{ email: client.email, clientId: client.id }}
         onSubmit={async (value) => invited.show(await invite.run(value))}
       >
-        <TextField name="email" kind="email" label={t('access.email')} help={t('access.help', client)} />
+        <TextField name="email" kind="email" label={t('access.email')} help={t('access.help')} />
       </FormSheet>
       <InvitedSheet {...invited.props} invite={invited.value} />
     </Section>

@@ -43,12 +43,21 @@ function Figures({ keys, figures, period, basis }) {
   const { t } = useTranslation('reports');
   const { money, locale } = useFormat();
   return keys
-    .filter((key) => key !== 'expensedTax' || figures.expensedTax !== 0)
+    .filter((key) => figures[key] !== 0 || !(key === 'expensedTax' || (BEHIND[key].ofTax && figures.taxRate === 0)))
     .map((key) => {
       const label = t(`column.${key}`);
       const href = hrefBehind({ key, label, row: figures, basis, period, locale });
       return <KeyValue key={key} label={label} value={money(figures[key])} href={href} />;
     });
+}
+
+// The supplier charged nothing, and the rate that the buyer owes instead is not known here.
+function OwedByBuyer({ rows }) {
+  const [{ t }, { money }] = [useTranslation('reporting'), useFormat()];
+  const bought = rows.filter((row) => row.purchases && EU_CATEGORIES.includes(row.category));
+  if (bought.length === 0) return null;
+  const amount = money(bought.reduce((sum, row) => sum + row.purchases, 0));
+  return <Text variant="detail">{t('taxOwedByBuyer', { amount })}</Text>;
 }
 
 function Summary({ report, period }) {
@@ -70,6 +79,7 @@ function Summary({ report, period }) {
           />
         </Card>
       ) : null}
+      <OwedByBuyer rows={report.rows} />
       {hasEuSales ? (
         <MenuRow
           icon="globe-outline"
