@@ -7,6 +7,7 @@ import { WORD_COLUMNS } from '#server/db/compilers.js';
 import { ScopedDb } from '#server/db/scope.js';
 import { seedClients, seedInvoices, seedItems } from '../../bench/support/books.js';
 import { chanceFrom } from '../demo/chance.js';
+import { importFile } from './support/imports.js';
 import { addIssued, line } from './support/records.js';
 import { startServer } from './support/server.js';
 
@@ -60,6 +61,21 @@ test('statistics follow the books as they grow, and lists keep to their indexes'
     assert.doesNotMatch(plan, /TEMP B-TREE/, path);
   }
   assert.match(await planOf(server, owner, '/documents?q=INV-000777', 'documents'), /rowid=\?/);
+});
+
+test('a job drops the words of deleted rows from the search index, and keeps the others', onSqlite, async () => {
+  const server = await startServer();
+  const [owner, other] = [await server.newOwner(), await server.newOwner()];
+  const clientsCalled = (word) => ['Name', ...Array.from({ length: 200 }, (_, n) => `${word} ${n}`)];
+  const { id } = await importFile(other, 'clients', clientsCalled('Gone'));
+  await importFile(owner, 'clients', clientsCalled('Kept'));
+  await other.post(`/imports/${id}/undo`);
+  const indexBytes = async () =>
+    (await sql`select sum(length(block)) as bytes from clients_search_data`.execute(server.db)).rows[0].bytes;
+  const before = await indexBytes();
+  await server.runJob('mergeSearchIndexes');
+  assert.ok((await indexBytes()) < before * 0.6);
+  assert.equal((await owner.get('/clients?q=kept 101')).items.length, 1);
 });
 
 test('no statement is planned again for a word that a partial index asks for', onSqlite, async () => {

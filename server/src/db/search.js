@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { indexOf, isKeptIndexed, sqliteIndexFor } from './sqliteSearch.js';
+import { indexOf, isKeptIndexed, mergingLeftToJob, sqliteIndexFor } from './sqliteSearch.js';
 
 const INDEXED_COLUMN = 'searchText';
 
@@ -42,9 +42,12 @@ export async function indexSearchColumns(db, dialect) {
   const searchable = (await db.introspection.getTables()).filter(
     ({ name, columns }) => !isSearchIndex(name) && columns.some((column) => column.name === INDEXED_COLUMN),
   );
-  const statementsFor = dialect === 'sqlite' ? sqliteIndexFor : postgresIndexFor;
+  const onSqlite = async (name) => [
+    ...((await isKeptIndexed(db, name)) ? [] : sqliteIndexFor(name)),
+    mergingLeftToJob(name),
+  ];
+  const statementsFor = dialect === 'sqlite' ? onSqlite : postgresIndexFor;
   for (const { name } of searchable) {
-    if (dialect === 'sqlite' && (await isKeptIndexed(db, name))) continue;
-    for (const statement of statementsFor(name)) await sql.raw(statement).execute(db);
+    for (const statement of await statementsFor(name)) await sql.raw(statement).execute(db);
   }
 }

@@ -68,6 +68,10 @@ export const isKeptIndexed = (db, table) =>
     .where('name', '=', `${indexOf(table)}_added`)
     .executeTakeFirst();
 
+// After many deletions SQLite would rewrite the index in the middle of a write. A job does that instead.
+export const mergingLeftToJob = (table) =>
+  `insert into "${indexOf(table)}" ("${indexOf(table)}", rank) values ('deletemerge', 0)`;
+
 export function sqliteIndexFor(table) {
   const index = indexOf(table);
   const addLast = (count) => `insert or replace into "${index}" (rowid, searchText)
