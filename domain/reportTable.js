@@ -1,7 +1,7 @@
 import { formatDate, formatMonth } from './dates.js';
 import { AGEING_BANDS } from './figures.js';
 import { memoize } from './memoize.js';
-import { formatDecimal, formatMoney, formatPercent } from './money.js';
+import { formatDecimal, formatMoneyOfFirm, formatPercent } from './money.js';
 import { profitTable } from './profitTable.js';
 import { REPORTS } from './reports.js';
 
@@ -13,13 +13,13 @@ const DISPLAY = {
   month: (month, { locale }) => formatMonth(month, locale),
   number: (number, { locale }) => formatDecimal(number, locale),
   percent: (rate, { locale }) => formatPercent(rate, locale),
-  money: (amount, { locale, currency }) => formatMoney(amount, currency, locale),
+  money: (amount, { locale, currency, own }) => formatMoneyOfFirm(amount, currency, locale, own),
 };
 
 // Most cells of these ageing columns are empty, and the rest are easier to find among dashes.
 const MOSTLY_EMPTY = [...AGEING_BANDS.map(({ name }) => name), 'credit'];
 
-// `style` is { locale, currency }. `caption` takes the first column's place in the rows that we add, such as totals.
+// `style` is { locale, currency, own }. `caption` takes the first column's place in the rows that we add, such as totals.
 function cellText(row, { key, kind }, index, style) {
   if (index === 0 && row.caption) return row.caption;
   if (row[key] === 0 && MOSTLY_EMPTY.includes(key)) return '–';

@@ -321,6 +321,8 @@ describe('what a client sees', () => {
         assert.ok(text.includes(words), words);
       for (const path of [`/documents/${id}/email-draft`, `/reports/statement/email-draft?partyId=${client.id}`])
         assert.match((await owner.get(path)).body, /USD\s1,149\.75/);
+      const statement = await owner.call('GET', `/reports/statement.pdf?partyId=${client.id}`);
+      assert.doesNotMatch(textOf(statement.body), /\$/);
     },
   );
 

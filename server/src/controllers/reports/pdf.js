@@ -31,7 +31,7 @@ async function reportPdf(ctx, name, report, period) {
     name,
     report,
     dates,
-    { currency, locale: language },
+    { currency, own: currency, locale: language },
     t,
   );
   const strong = (cells) => cells.map((text) => ({ text, style: 'strong' }));
