@@ -109,3 +109,20 @@ test('an invoice keeps its write-off apart, until it is undone', async () => {
   await act(owner, invoice, 'undo-write-off');
   assert.equal((await reread(owner, invoice)).writtenOff, 0);
 });
+
+test('verify finds a wrong figure on either side of a page’s edge, and only there', async () => {
+  const large = await startServer();
+  const rows = Array.from({ length: 1002 }, (_, at) => `A-${at},Firm,2020-03-01,50.00`);
+  await importFile(await large.newOwner(), 'invoices', ['Number,Client,Date,Balance', ...rows]);
+  const { database } = large.app.services;
+  const all = await large.db.selectFrom('documents').select('id').orderBy('id').execute();
+  const ids = [0, 999, 1000, 1001].map((at) => all[at].id);
+  await database.transaction('test', (db) =>
+    db.updateTable('documents').set({ writtenOff: 1 }).where('id', 'in', ids).execute(),
+  );
+  const found = await verify(database);
+  assert.deepEqual(
+    found.map(({ key, column }) => [key.id, column]).sort(),
+    ids.map((id) => [id, 'writtenOff']),
+  );
+});

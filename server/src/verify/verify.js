@@ -1,9 +1,24 @@
 import { importAll } from '../config/discover.js';
 import { ScopedDb } from '../db/scope.js';
+import { pagesOf } from './pages.js';
 
-// A check is { table, key, columns, expected(db) }. `expected` recomputes those columns from the rows beneath them, and
-// answers rows that hold the key. Rows with the same key add up, and a key that is missing on either side counts as 0.
-async function* differencesIn(db, { table, key, columns, expected }) {
+// A check is { table, key, columns } with `expected(db)`, `inPage(db, within)` or both. They recompute those columns from
+// the rows beneath them, and answer rows that hold the key. `inPage` does so for one page of the documents, or of the
+// table that `pages` names. Where each stored row belongs to one page, `pagedBy` is the column that says to which.
+async function* differencesIn(db, check) {
+  const { table, key, columns, expected, inPage, pages = 'documents', pagedBy } = check;
+  const stored = db.selectFrom(table).select([...key, ...columns]);
+  async function* allRecomputed() {
+    if (expected) yield expected(db);
+    if (inPage) for await (const within of pagesOf(db, pages)) yield inPage(db, within);
+  }
+  if (!pagedBy) return yield* compare(check, await stored.execute(), allRecomputed());
+  for await (const within of pagesOf(db, pages))
+    yield* compare(check, await within(stored, pagedBy).execute(), [await inPage(db, within)]);
+}
+
+// Rows with the same key add up, and a key that is missing on either side counts as 0.
+async function* compare({ table, key, columns }, storedRows, recomputedLists) {
   const figures = new Map();
   const addUp = (rows, side) => {
     for (const row of rows) {
@@ -13,14 +28,8 @@ async function* differencesIn(db, { table, key, columns, expected }) {
       for (const column of columns) sums[column] = (sums[column] ?? 0) + Number(row[column] ?? 0);
     }
   };
-  addUp(
-    await db
-      .selectFrom(table)
-      .select([...key, ...columns])
-      .execute(),
-    'stored',
-  );
-  addUp(await expected(db), 'recomputed');
+  addUp(storedRows, 'stored');
+  for await (const rows of recomputedLists) addUp(rows, 'recomputed');
 
   for (const { row, ...sides } of figures.values()) {
     for (const column of columns) {

@@ -43,9 +43,15 @@ export async function addCashShares(ctx, entry, invoice) {
   }
 }
 
-// Recomputed for `verify`.
-export async function cashSharesFromLedger(db) {
-  const lines = linesWithDocuments({ db }).select(LINE_COLUMNS).where('imported', '=', false);
-  const entries = await db.selectFrom('ledgerEntries').select(ENTRY_COLUMNS).orderBy('id').execute();
-  return cashSharesOf(entries.map(valued), (await lines.execute()).map(asBooked));
+// Recomputed for `verify`, for a page of documents. Their credit notes may be in other pages.
+export async function cashSharesFromLedger(db, within) {
+  const ledger = db.selectFrom('ledgerEntries').select(ENTRY_COLUMNS);
+  const entries = [
+    ...(await within(ledger, 'documentId').execute()),
+    ...(await within(ledger, 'returnId').execute()).filter((it) => !it.documentId),
+  ].sort((a, b) => (a.id < b.id ? -1 : 1));
+  const ids = [...new Set(entries.flatMap(({ documentId, returnId }) => [documentId, returnId]).filter(Boolean))];
+  if (ids.length === 0) return [];
+  const lines = linesWithDocuments({ db }).select(LINE_COLUMNS).where('documents.id', 'in', ids);
+  return cashSharesOf(entries.map(valued), (await lines.where('imported', '=', false).execute()).map(asBooked));
 }

@@ -29,15 +29,15 @@ export async function updateTaxTotals(ctx, document, lines, sign) {
   await ctx.db.insertMany('bookedTaxes', rows);
 }
 
-const bookedLines = (db) =>
-  linesWithDocuments({ db })
+const bookedLines = (db, within) =>
+  within(linesWithDocuments({ db }), 'documents.id')
     .select(['documentId', 'type', 'issueDate', ...BOOKED_COLUMNS])
     .where(IS_BOOKED)
     .execute();
 
-// Both tables, recomputed from the lines for `verify`.
-export const taxByDocument = async (db) =>
-  (await bookedLines(db)).flatMap((line) =>
+// Both tables, recomputed from the lines of a page of documents, for `verify`.
+export const taxByDocument = async (db, within) =>
+  (await bookedLines(db, within)).flatMap((line) =>
     taxRowsOf(line, [asBooked(line)]).map(([identity, sums]) => ({
       documentId: line.documentId,
       ...identity,
@@ -45,8 +45,8 @@ export const taxByDocument = async (db) =>
     })),
   );
 
-export const taxByDay = async (db) =>
-  (await bookedLines(db)).flatMap((line) =>
+export const taxByDay = async (db, within) =>
+  (await bookedLines(db, within)).flatMap((line) =>
     taxRowsOf(line, [asBooked(line)], DOCUMENT_TYPES[line.type].sign).map(([identity, sums]) => ({
       ...dayOf(line),
       ...identity,

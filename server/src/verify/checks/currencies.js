@@ -8,22 +8,23 @@ import { total } from '#server/db/queries.js';
 
 const COLUMNS = 'id type status imported currency exchangeRate subtotal total taxExpense baseTaxExpense'.split(' ');
 
-async function documentsIn(db) {
+async function documentsIn(db, within) {
   const { currency: base } = await db.selectFrom('workspaces').select('currency').executeTakeFirst();
-  return { base, documents: await db.selectFrom('documents').select(COLUMNS).execute() };
+  return { base, documents: await within(db.selectFrom('documents'), 'id').select(COLUMNS).execute() };
 }
 
 // The lines of booked documents in other currencies, converted anew, by document.
 async function convertedLines(db, { base, documents }) {
-  const foreign = db.selectFrom('documents').select('id').where('currency', '<>', base);
+  const foreign = documents.filter(({ currency }) => currency !== base).map(({ id }) => id);
+  if (foreign.length === 0) return new Map();
   const lines = db.selectFrom('documentLines').selectAll().where('documentId', 'in', foreign).orderBy('position');
   const byId = groupBy(await lines.execute(), (line) => line.documentId);
   const booked = documents.filter((it) => isBooked(it) && byId.has(it.id));
   return new Map(booked.map((it) => [it.id, inBase(byId.get(it.id), it, base)]));
 }
 
-async function documentValues(db) {
-  const { base, documents } = await documentsIn(db);
+async function documentValues(db, within) {
+  const { base, documents } = await documentsIn(db, within);
   const lines = await convertedLines(db, { base, documents });
   function taxExpenseOf(document) {
     if (document.currency === base || sideOf(document) === 'sales') return document.taxExpense;
@@ -40,10 +41,8 @@ async function documentValues(db) {
       baseBalance: isClosed ? 0 : totals.baseTotal,
     };
   });
-  const settled = await db
-    .selectFrom('ledgerEntries')
+  const settled = await within(db.selectFrom('ledgerEntries'), 'documentId')
     .select(['documentId as id', total('baseSettled').as('sum')])
-    .where('documentId', 'is not', null)
     .groupBy('documentId')
     .execute();
   return [...valued, ...settled.map(({ id, sum }) => ({ id, baseBalance: -sum }))];
@@ -54,6 +53,7 @@ export default [
     table: 'documents',
     key: ['id'],
     columns: ['baseSubtotal', 'baseTaxTotal', 'baseTaxExpense', 'baseTotal', 'baseBalance'],
-    expected: documentValues,
+    pagedBy: 'id',
+    inPage: documentValues,
   },
 ];

@@ -8,7 +8,7 @@ import { total } from '#server/db/queries.js';
 const COLUMNS = `id type status partyId issueDate imported total paidAmount creditedAmount balance
   baseSubtotal baseTaxExpense baseTotal baseBalance`.split(/\s+/);
 
-const documentsIn = (db) => db.selectFrom('documents').select(COLUMNS).execute();
+const documentsIn = (db, within) => within(db.selectFrom('documents'), 'id').select(COLUMNS).execute();
 
 const ledgerSums = (db, groups, sums) =>
   db
@@ -16,25 +16,24 @@ const ledgerSums = (db, groups, sums) =>
     .select([...groups, ...Object.entries(sums).map(([name, column]) => total(column).as(name))])
     .groupBy(groups.map((group) => group.split(' ')[0]));
 
-const totalsFromLines = (db) =>
-  db
-    .selectFrom('documentLines')
+const totalsFromLines = (db, within) =>
+  within(db.selectFrom('documentLines'), 'documentId')
     .select(['documentId as id', total('amount').as('subtotal'), total('tax').as('taxTotal')])
     .where((eb) => eb.or([eb('optional', '=', false), eb('selected', '=', true)]))
     .groupBy('documentId')
     .execute();
 
-async function taxExpenseFromLines(db) {
-  const lines = await linesWithDocuments({ db })
+async function taxExpenseFromLines(db, within) {
+  const lines = await within(linesWithDocuments({ db }), 'documents.id')
     .select(['documentId', 'amount', 'taxes'])
     .where('type', 'in', typesBookedOn('purchases'))
     .execute();
   return lines.map((line) => ({ id: line.documentId, taxExpense: sumOf(taxesOf([line]), 'unrecoverable') }));
 }
 
-async function settledFromLedger(db) {
+async function settledFromLedger(db, within) {
   const sums = ledgerSums(db, ['documentId as id'], { paidAmount: 'paid', creditedAmount: 'credited' });
-  const fromDocuments = (await documentsIn(db)).map((document) => ({
+  const fromDocuments = (await documentsIn(db, within)).map((document) => ({
     id: document.id,
     creditedAmount: isReturn(document) && isIssued(document) ? document.total : 0,
     // A status that does not follow from the amounts shows up as a wrong flag.
@@ -43,53 +42,51 @@ async function settledFromLedger(db) {
   const writeOffs = ledgerSums(db, ['documentId as id'], { writtenOff: 'credited' }).where('kind', '=', 'writeOff');
   return [
     ...fromDocuments,
-    ...(await sums.where('documentId', 'is not', null).execute()),
-    ...(await writeOffs.execute()),
+    ...(await within(sums, 'documentId').execute()),
+    ...(await within(writeOffs, 'documentId').execute()),
   ];
 }
 
-async function dailyFigures(db) {
-  const collected = await ledgerSums(db, ['date'], { collected: 'cash' }).where('side', '=', 'sales').execute();
-  return [
-    ...collected,
-    ...(await documentsIn(db)).map((document) => ({ date: document.issueDate, ...figuresOf(document) })),
-  ];
-}
+const collectedByDay = (db) => ledgerSums(db, ['date'], { collected: 'cash' }).where('side', '=', 'sales').execute();
 
-async function partyFigures(db) {
+async function creditByParty(db) {
   const creditOn = (side, name) =>
     ledgerSums(db, ['partyId as id'], { [name]: 'baseCredit' })
       .where('side', '=', side)
       .execute();
-  const fromDocuments = (await documentsIn(db)).map((document) => {
-    const { revenue, unpaid, payable } = figuresOf(document);
-    return { id: document.partyId, revenue, balance: unpaid, payable };
-  });
-  return [...fromDocuments, ...(await creditOn('sales', 'credit')), ...(await creditOn('purchases', 'supplierCredit'))];
+  return [...(await creditOn('sales', 'credit')), ...(await creditOn('purchases', 'supplierCredit'))];
 }
 
-const issuedTotals = async (db) => (await documentsIn(db)).map((it) => ({ type: it.type, total: issuedTotalOf(it) }));
+function partyFiguresOf(document) {
+  const { revenue, unpaid, payable } = figuresOf(document);
+  return { id: document.partyId, revenue, balance: unpaid, payable };
+}
+
+const ofEachDocument = (rowOf) => async (db, within) => (await documentsIn(db, within)).map(rowOf);
+const ON_DOCUMENTS = { table: 'documents', key: ['id'], pagedBy: 'id' };
 
 export default [
-  { table: 'issuedTotals', key: ['type'], columns: ['total'], expected: issuedTotals },
-  { table: 'documents', key: ['id'], columns: ['subtotal', 'taxTotal'], expected: totalsFromLines },
-  { table: 'documents', key: ['id'], columns: ['taxExpense'], expected: taxExpenseFromLines },
   {
-    table: 'documents',
-    key: ['id'],
-    columns: ['paidAmount', 'creditedAmount', 'writtenOff', 'unpaid'],
-    expected: settledFromLedger,
+    table: 'issuedTotals',
+    key: ['type'],
+    columns: ['total'],
+    inPage: ofEachDocument((it) => ({ type: it.type, total: issuedTotalOf(it) })),
   },
+  { ...ON_DOCUMENTS, columns: ['subtotal', 'taxTotal'], inPage: totalsFromLines },
+  { ...ON_DOCUMENTS, columns: ['taxExpense'], inPage: taxExpenseFromLines },
+  { ...ON_DOCUMENTS, columns: ['paidAmount', 'creditedAmount', 'writtenOff', 'unpaid'], inPage: settledFromLedger },
   {
     table: 'dailyTotals',
     key: ['date'],
-    columns: ['revenue', 'expenses', 'collected', 'unpaid', 'unpaidCount', 'payable'],
-    expected: dailyFigures,
+    columns: ['revenue', 'expenses', 'collected', 'unpaid', 'payable'],
+    expected: collectedByDay,
+    inPage: ofEachDocument((it) => ({ date: it.issueDate, ...figuresOf(it) })),
   },
   {
     table: 'clients',
     key: ['id'],
     columns: ['revenue', 'balance', 'credit', 'payable', 'supplierCredit'],
-    expected: partyFigures,
+    expected: creditByParty,
+    inPage: ofEachDocument(partyFiguresOf),
   },
 ];
