@@ -118,3 +118,21 @@ test('too many imports, or too much at once, are refused before the file is read
   while ((await importBy(other, '')).status !== 429);
   assert.equal(await firstStatusOf([begin(other, 1000)]), 429);
 });
+
+test('a large workspace with room to spare is shown its running count, and is measured once an hour', async () => {
+  const roomy = await startServer();
+  const owner = await roomy.newOwner();
+  const used = async () => (await owner.get('/workspace/storage')).usedBytes;
+  await used();
+  const { id } = owner.workspace;
+  await roomy.app.services.database.transaction(id, (db) =>
+    db
+      .updateTable('workspaces')
+      .set({ storedBytes: 20 * MB })
+      .where('id', '=', id)
+      .execute(),
+  );
+  assert.equal(await used(), 20 * MB);
+  await roomy.travelTo(addSeconds(new Date().toISOString(), 3601), owner);
+  assert.ok((await used()) < MB);
+});

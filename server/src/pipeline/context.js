@@ -126,10 +126,10 @@ export class Context {
     return this.#call.services.limiter.consume(limit, subject, points);
   }
 
-  // Measures the whole workspace. Call it outside a transaction.
+  // May measure the whole workspace, and always does near its limit. Call it outside a transaction.
   bytesStored() {
     this.#call.readsUnseen = true;
-    return this.#call.services.storage.bytesUsedBy(this.workspace);
+    return this.#call.services.storage.bytesShownFor(this.workspace, this.now);
   }
 
   // Runs `work` with a context that can write. Its audit entries commit with it; its effects follow the commit.

@@ -6,6 +6,8 @@ export const MB = 2 ** 20;
 const WITH_RESERVE = 1.1;
 const BYTES_PER_UPDATE = 64 * 1024;
 const MEASUREMENTS = { name: 'measurements', points: 6, seconds: 60, perServer: true };
+// Measuring reads every row. To show it, a large workspace that has room to spare is measured only now and then.
+const SHOWN = { measuredBelow: 16 * MB, measuredFromShare: 0.9, milliseconds: 3600_000 };
 const NEVER_REFUSED = ['system', 'user', 'public'];
 
 export const limitMbOf = (config, workspace) => Math.max(config.storageLimitMb, workspace.storageLimitMb);
@@ -30,6 +32,7 @@ export async function remeasure(database, id) {
 export function createStorage({ config, database, limiter }) {
   const uncounted = new Map();
   const measuring = new Map();
+  const measuredAt = new Map();
 
   const isFull = (workspace, declaration, bytes) => bytes >= limitMbOf(config, workspace) * MB * shareFor(declaration);
   const refusal = (workspace) => conflict('errors:storageFull', { megabytes: limitMbOf(config, workspace) });
@@ -47,6 +50,16 @@ export function createStorage({ config, database, limiter }) {
     return measuring.get(id);
   }
 
+  async function bytesShownFor(workspace, now) {
+    const { id, storedBytes } = workspace;
+    const hasRoom = storedBytes < limitMbOf(config, workspace) * MB * SHOWN.measuredFromShare;
+    const isRecent = Date.parse(now) - measuredAt.get(id) < SHOWN.milliseconds;
+    if (storedBytes >= SHOWN.measuredBelow && hasRoom && isRecent) return storedBytes;
+    const bytes = await bytesUsedBy(workspace);
+    measuredAt.set(id, Date.parse(now));
+    return bytes;
+  }
+
   async function isRepeat({ actor: { keyOwnerId } }, { idempotencyKey }) {
     if (keyOwnerId === null || !idempotencyKey) return false;
     const earlier = database.reader.selectFrom('idempotencyKeys').select('key').where('userId', '=', keyOwnerId);
@@ -54,7 +67,7 @@ export function createStorage({ config, database, limiter }) {
   }
 
   return {
-    bytesUsedBy,
+    bytesShownFor,
 
     async demandRoom(declaration, caller, request) {
       const { workspace } = caller;
