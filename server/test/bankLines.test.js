@@ -447,3 +447,28 @@ test('the bank’s words for a deposit are not remembered as a client’s name',
     [],
   );
 });
+
+test('a line is found by the words of its text and its payer, with or without accents', async () => {
+  const { owner, account, arrive } = await newFirm();
+  await arrive(
+    ['Müller Dächer', 'Miller Roofs'].map((counterparty) => ({ amount: 100, counterparty, text: 'RE-4711' })),
+  );
+  const found = async (q) =>
+    (await linesOf(owner, account, `&q=${encodeURIComponent(q)}`)).map((it) => it.counterparty);
+  assert.deepEqual([await found('4711 MULLER'), await found('4712')], [['Müller Dächer'], []]);
+});
+
+test('a suggestion is not booked on a balance that has changed unseen', async () => {
+  const { owner, bill, arrive, show } = await newFirm();
+  const invoice = await bill('Harbour Marine', 5000);
+  const [paying] = await arrive([{ amount: 5000, text: invoice.number }]);
+  const setBalance = (baseBalance) =>
+    server.app.services.database.transaction(owner.workspace.id, (db) =>
+      db.updateTable('documents').set({ baseBalance }).where('id', '=', invoice.id).execute(),
+    );
+  await setBalance(3000);
+  const { body } = await owner.call('POST', `/bank-lines/${paying.id}/confirm`, {});
+  assert.equal(body.error.code, 'changedSince');
+  assert.deepEqual(offers(await show(paying)), [`maybe invoices ${invoice.number}`]);
+  await setBalance(5000);
+});

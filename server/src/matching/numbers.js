@@ -35,9 +35,10 @@ function shapeOf(number) {
 const keysOf = ({ digits, value, serial }) => (serial ? [value, digits, serial] : digits ? [value] : []);
 
 // Prepares a record that goes by these `numbers`. It is looked up by its `keys`, which a text's `keys` may hold.
-export function withShapes({ numbers = [], ...record }) {
-  const shapes = numbers.filter(Boolean).map(shapeOf);
-  return Object.assign(record, { shapes, keys: shapes.flatMap(keysOf) });
+export function withShapes(record) {
+  record.shapes = (record.numbers ?? []).filter(Boolean).map(shapeOf);
+  record.keys = record.shapes.flatMap(keysOf);
+  return record;
 }
 
 // Each run of digits, alone and with the next two, as a bank may break a number anywhere.

@@ -13,6 +13,7 @@ export const EXPENSE_TABLE = {
   indexed: { issueDate: descending('issueDate', 'id') },
   sorted: { description: alphabetical('description'), total: 'total' },
   sums: { total: total('total') },
+  searchReadsAll: true,
 };
 
 export async function listExpenses(ctx, { q, categoryId, from, to, ...paging }) {

@@ -130,5 +130,5 @@ export async function openInvoices(ctx, partyIds) {
 // What lines from the `first` day to the `last` may show or take back.
 export async function movementsAround(ctx, accountId, { first, last }, partyIds) {
   const days = { from: addDays(first, -DAYS.returned), to: addDays(last, DAYS.most) };
-  return mapInTurns(await movementsOf(ctx, accountId, days, partyIds), withShapes);
+  return mapInTurns(await movementsOf(ctx, accountId, days, { partyIds }), withShapes);
 }

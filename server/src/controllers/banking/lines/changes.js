@@ -9,6 +9,10 @@ export const MOST_FOLLOWED = 500;
 // A write to one of these changes the invoices and cash of its own party, and of no other.
 const TABLE_OF_TYPE = { document: 'documents', payment: 'payments', refund: 'refunds' };
 const FOLLOWED_TYPES = ['bankLine', 'bankTransfer', ...Object.keys(OTHER_MONEY), ...Object.keys(TABLE_OF_TYPE)];
+const UNRELATED = { modules: ['hr', 'helpdesk', 'inventory'], types: ['interaction', 'followUp', 'inquiry'] };
+
+const isUnderstood = ({ module, recordType }) =>
+  FOLLOWED_TYPES.includes(recordType) || UNRELATED.modules.includes(module) || UNRELATED.types.includes(recordType);
 
 const entriesSince = (ctx, since) => ctx.db.selectFrom('auditEntries').where('at', '>=', since);
 
@@ -38,12 +42,12 @@ export async function changesBetween(ctx, earlier, later) {
   const count = later.count - earlier.count;
   if (count <= 0 || count > MOST_FOLLOWED) return null;
   const entries = await entriesSince(ctx, later.since)
-    .select(['recordType', 'recordId'])
+    .select(['module', 'recordType', 'recordId'])
     .where('id', '>', earlier.lastId)
     .where('id', '<=', later.lastId)
     .execute();
   // Ids rise with time. The counts differ where a commit failed, or another server's clock is behind.
-  if (entries.length !== count || !entries.every(({ recordType }) => FOLLOWED_TYPES.includes(recordType))) return null;
+  if (entries.length !== count || !entries.every(isUnderstood)) return null;
   const idsOf = (type) => [...new Set(entries.filter((it) => it.recordType === type).map((it) => it.recordId))];
   const lineIds = idsOf('bankLine');
   const partyIds = await partiesBehindLines(ctx, lineIds);

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { between, containing, filtered, page, total } from '#server/db/queries.js';
+import { between, filtered, matching, page, total } from '#server/db/queries.js';
 import { alphabetical, descending, tablePage } from '#server/db/sorting.js';
 import { inTurns } from '#server/formats/slices.js';
 import { categoryNamer } from '../../expenses/index.js';
@@ -81,7 +81,7 @@ export async function listLines(ctx, { id, q, explained, from, to, ...paging }) 
   await ctx.db.find('bankAccounts', id);
   const all = explained === false ? waitingLines(ctx) : filtered(ctx.db.selectFrom('bankLines'), { explained });
   const own = between(all.selectAll().where('bankAccountId', '=', id), 'date', from, to);
-  const { items, ...found } = await tablePage(ctx, containing(own, q, ['text', 'counterparty']), paging, LINE_TABLE);
+  const { items, ...found } = await tablePage(ctx, matching(own, q), paging, LINE_TABLE);
   const suggestions = items.some((it) => !it.explained) ? await suggestionsFor(ctx, id) : undefined;
   return { ...found, items: await presentLines(ctx, items, suggestions) };
 }

@@ -9,7 +9,7 @@ export async function listRecordedNear(ctx, { id }) {
   const { bankAccountId, date } = await ctx.db.find('bankLines', id);
   const days = { from: addDays(date, -DAYS.most), to: addDays(date, DAYS.most) };
   const distanceOf = (it) => Math.abs(Date.parse(it.date) - Date.parse(date));
-  const movements = (await movementsOf(ctx, bankAccountId, days))
+  const movements = (await movementsOf(ctx, bankAccountId, days, { withoutLine: true }))
     .map((it) => ({ ...it, recordedAs: it.type }))
     .filter((it) => !it.isLinked && (it.provider || !it.isElsewhere) && ctx.can(it.area))
     .sort((a, b) => distanceOf(a) - distanceOf(b))

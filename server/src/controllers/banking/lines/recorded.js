@@ -21,7 +21,7 @@ const withLine = (query, table, accountId) =>
     .select('parts.lineId');
 
 // Cash that still stands: in this account, in none, or with a provider that pays it out.
-function cashEntries(ctx, accountId, { from, to }, partyIds) {
+function cashEntries(ctx, accountId, { from, to }, { partyIds, withoutLine }) {
   const entries = ctx.db
     .selectFrom('ledgerEntries as entries')
     .leftJoin('payments', 'payments.id', 'entries.paymentId')
@@ -45,6 +45,7 @@ function cashEntries(ctx, accountId, { from, to }, partyIds) {
         .or(METHOD, 'in', CONNECTABLE_PROVIDERS),
     );
   return withLine(between(entries, 'entries.date', from, to), 'entries', accountId)
+    .$if(Boolean(withoutLine), (it) => it.where('parts.lineId', 'is', null))
     .orderBy('entries.id')
     .execute();
 }
@@ -64,10 +65,21 @@ function fromEntries(ctx, entries, accountId) {
   const [{ id, date, side, partyId, method, bankAccountId, refundId, providerRef, isExpense, categoryId }] = entries;
   const distinct = (...names) => [...new Set(entries.flatMap((it) => names.map((name) => it[name])).filter(Boolean))];
   const parts = entries.map((it) => ({ recordId: it.id, amount: signedCash(it), paymentId: it.paymentId }));
+  // Spelled out, as V8 is several times slower over objects that were made by spreading.
   return {
-    ...{ id, date, method, categoryId, bankAccountId, parts, amount: sumOf(parts, 'amount'), area: AREA_OF_SIDE[side] },
-    ...{ type: refundId ? 'refund' : 'payment', partyId: isExpense ? undefined : partyId, bookedFor: partyId },
-    ...{ documentIds: distinct('documentId'), numbers: distinct('number', 'supplierNumber', 'reference') },
+    id,
+    date,
+    method,
+    categoryId,
+    bankAccountId,
+    parts,
+    amount: sumOf(parts, 'amount'),
+    area: AREA_OF_SIDE[side],
+    type: refundId ? 'refund' : 'payment',
+    partyId: isExpense ? undefined : partyId,
+    bookedFor: partyId,
+    documentIds: distinct('documentId'),
+    numbers: distinct('number', 'supplierNumber', 'reference'),
     isLinked: entries.some(({ lineId }) => lineId),
     lineIds: distinct('lineId'),
     isForeign: entries[0].currency !== ctx.workspace.currency,
@@ -85,14 +97,14 @@ const fromRow = ({ id, date, lineId }, amount, details) => ({
 });
 
 // What the books hold for an account between two days, each as the one sum that its bank would show.
-// `partyIds` leave out the cash of all other parties.
-export async function movementsOf(ctx, accountId, days, partyIds) {
+// `only` may narrow the cash to that of some `partyIds`, or to what is still `withoutLine`.
+export async function movementsOf(ctx, accountId, days, only = {}) {
   const rowsOf = (table, ...columns) =>
     withLine(between(ctx.db.selectFrom(table), 'date', days.from, days.to), table, accountId)
       .selectAll(table)
       .where((eb) => eb.or(columns.map((column) => eb(`${table}.${column}`, '=', accountId))))
       .execute();
-  const entries = groupedBy(partyIds?.length === 0 ? [] : await cashEntries(ctx, accountId, days, partyIds), sumKeyOf);
+  const entries = groupedBy(only.partyIds?.length === 0 ? [] : await cashEntries(ctx, accountId, days, only), sumKeyOf);
   const transfers = await rowsOf('bankTransfers', 'fromAccountId', 'toAccountId');
   return [
     ...[...entries.values()].map((own) => fromEntries(ctx, own, accountId)),

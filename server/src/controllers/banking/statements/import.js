@@ -1,5 +1,6 @@
 import { LIMITS } from '#domain/limits.js';
 import { sumOf } from '#domain/money.js';
+import { searchTextOf } from '#domain/text.js';
 import { newId } from '#server/db/scope.js';
 import { Refusal } from '#server/errors.js';
 import { forRows, inTurns } from '#server/formats/slices.js';
@@ -56,8 +57,9 @@ async function store(ctx, bankAccountId, lines, { account, closing }) {
     source,
     bankId,
     payerKey: payerKeyOf({ counterparty, text }),
+    searchText: searchTextOf(text, counterparty),
   });
-  for await (const slice of inTurns(lines)) await ctx.db.insertMany('bankLines', slice.map(rowOf));
+  for await (const slice of inTurns(lines)) await ctx.db.insertTogether('bankLines', slice.map(rowOf));
   ctx.audit('import', 'bankStatement', statement, { label: statement.fileName });
   return statement.id;
 }

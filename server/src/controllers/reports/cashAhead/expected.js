@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { DAYS_AHEAD, expectedIn, payableIn } from '#domain/cashAhead.js';
 import { addDays, addMonths, daysBetween } from '#domain/dates.js';
 import { toBase } from '#domain/exchange.js';
+import { memoize } from '#domain/memoize.js';
 import { missedPeriods, periodAfter } from '#domain/recurrence.js';
 import { daysFrom } from '#server/db/queries.js';
 import { IS_OPEN_PROMISE, openPromiseOf, progressOf } from '../../crm/index.js';
@@ -57,20 +58,25 @@ async function recurringItems(ctx, lateness) {
   const horizon = addDays(ctx.today, DAYS_AHEAD);
   const schedules = await ctx.db
     .selectFrom('recurringInvoices')
-    .innerJoin('clients', 'clients.id', 'recurringInvoices.partyId')
+    // An inner join would have SQLite start from every client.
+    .leftJoin('clients', 'clients.id', 'recurringInvoices.partyId')
     .select(SCHEDULE_COLUMNS.map((name) => `recurringInvoices.${name}`))
-    .select('clients.paymentTerms as partyTerms')
+    .select(['clients.paymentTerms as partyTerms', 'clients.archived'])
     .where('status', '=', 'active')
     .where('nextDate', '<', horizon)
-    .where('clients.archived', '=', false)
     .execute();
+  // Reckoning with dates is slow, and thousands of schedules share a few.
+  const daysUntil = memoize((date) => daysBetween(ctx.today, date));
+  const dateAfter = memoize((frequency, anchorDate, date) => periodAfter({ frequency, anchorDate }, date));
+  const isRunning = (it) => !it.archived && (it.nextDate >= ctx.today || !missedPeriods(it, ctx.today));
   const items = [];
-  for (const schedule of schedules.filter((it) => !missedPeriods(it, ctx.today))) {
+  for (const schedule of schedules.filter(isRunning)) {
+    const { frequency, anchorDate } = schedule;
     const terms = schedule.paymentTerms ?? schedule.partyTerms ?? ctx.workspace.paymentTerms;
     const total = toBase(schedule.total, exchangeTermsOf(ctx, schedule), ctx.workspace.currency);
     const isBilled = (date) => date < horizon && !(date > schedule.endDate);
-    for (let date = schedule.nextDate; isBilled(date); date = periodAfter(schedule, date)) {
-      const when = expectedIn(daysBetween(ctx.today, date) + terms, lateness.get(schedule.partyId));
+    for (let date = schedule.nextDate; isBilled(date); date = dateAfter(frequency, anchorDate, date)) {
+      const when = expectedIn(daysUntil(date) + terms, lateness.get(schedule.partyId));
       items.push(itemOf('recurring', schedule, total, when));
     }
   }
