@@ -221,6 +221,16 @@ test('a returned payment reopens its invoice', async () => {
   assert.deepEqual([await owed(invoice), await balance()], [[0], 5000]);
 });
 
+test('a bounced cheque that was entered by hand is linked, and not taken back again', async () => {
+  const { owner, account, bill, arrive, show } = await newFirm();
+  const onTheDay = { date: '2027-03-19', bankAccountId: account.id };
+  const payment = await pay(owner, await bill('Harbour Tools', 5000), 5000, onTheDay);
+  const [back] = await arrive([{ amount: -5000, text: 'Returned deposited item' }]);
+  assert.deepEqual(offers(back), ['maybe returned INV-0001']);
+  await owner.post(`/payments/${payment.id}/refunds`, { ...onTheDay, amount: 5000 });
+  assert.deepEqual(offers(await show(back)), ['sure recorded INV-0001']);
+});
+
 test('a transfer between own accounts is booked once for both of its lines', async () => {
   const { owner, arrive, confirm, undo, show, balance } = await newFirm();
   const savings = await owner.post('/bank-accounts', { name: 'Savings' });

@@ -7,6 +7,8 @@ import { between } from '#server/db/queries.js';
 import { groupedBy } from '#server/matching/lists.js';
 
 const METHOD = sql`coalesce(refunds.method, payments.method)`;
+const REFUNDS = sql`(select count(*) from refunds as back
+  where back."paymentId" = entries."paymentId" and back.status in ('pending', 'succeeded'))`;
 
 export const signedCash = ({ side, cash }) => (side === 'sales' ? cash : -cash);
 
@@ -34,7 +36,7 @@ function cashEntries(ctx, accountId, { from, to }, { partyIds, withoutLine }) {
     )
     .select(['payments.receiptId', 'payments.reference', 'payments.providerRef', METHOD.as('method')])
     .select(['documents.number', 'documents.supplierNumber', 'documents.isExpense', 'documents.categoryId'])
-    .select('entries.currency')
+    .select(['entries.currency', REFUNDS.as('refunds')])
     .$if(Boolean(partyIds), (it) => it.where('entries.partyId', 'in', partyIds))
     .where('entries.cash', '<>', 0)
     .where('entries.reversesId', 'is', null)
@@ -86,7 +88,7 @@ function fromEntries(ctx, entries, accountId) {
     isInAccount: bankAccountId === accountId,
     // A refund that names no account cannot be filed under one afterwards.
     isElsewhere: bankAccountId ? bankAccountId !== accountId : Boolean(refundId && !providerRef),
-    mayReturn: !refundId && !providerRef && bankAccountId === accountId,
+    mayReturn: !refundId && !providerRef && bankAccountId === accountId && !entries.some((it) => it.refunds > 0),
     provider: providerOf(entries[0], accountId),
   };
 }
