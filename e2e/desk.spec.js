@@ -39,7 +39,7 @@ test('a five-line invoice is typed and sent without the mouse', async ({ page, a
 
   await keyboard.press('Control+Enter');
   await expect(field(sheet(page), 'To')).toHaveValue('desk@harbour.example');
-  await keyboard.press('Tab');
+  await expect(field(sheet(page), 'To')).toBeFocused();
   await keyboard.press('Enter');
   await expect.poll(() => inbox.to('desk@harbour.example').length).toBe(1);
   const [{ id }] = (await api.get('/documents')).items;
@@ -117,6 +117,18 @@ test('a table keeps its order, filters and open record in the address, and works
   await page.keyboard.press('Escape');
   await forAll('Record as paid');
   expect((await api.get('/dashboard')).unpaidTotal).toBe(0);
+  await page.getByRole('radio', { name: 'All', exact: true }).click();
+  await expect(heading(page, 'Documents')).toBeVisible();
+
+  await page.keyboard.press('Control+k');
+  await expect(sheet(page).getByRole('searchbox')).toBeFocused();
+  await page.keyboard.type('aged rec\n');
+  await expect(heading(page, 'Aged receivables')).toBeVisible();
+  await button(page.getByRole('navigation'), 'Banking').click();
+  await button(page, 'New bank account').first().press('Enter');
+  await expect(field(sheet(page), 'Name')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'New bank account').first()).toBeFocused();
 });
 
 test("Home's rows do their work, and clients are tagged and archived together", async ({ page, api, inbox }) => {

@@ -68,7 +68,7 @@ test('check 10: a ticket set to urgent sorts first, and the reply is in its thre
   await button(portal, 'Retry').click();
   await expect(button(portal, 'Open the attached file')).toBeVisible();
   await expectAccessible(portal);
-  await button(portal, 'Save').click();
+  await button(portal, 'Send').click();
   await expect(button(portal, 'leak.png')).toBeVisible();
 
   await api.post('/tickets', { subject: 'Broken door', priority: 'high' });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { showHint } from '@/platform/page';
 import { useColors } from './colors';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -68,6 +69,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={count ? `${label} (${count})` : label}
+      onHoverIn={(event) => showHint(event, label)}
       {...props}
       disabled={disabled || isWaiting}
       onPress={press}

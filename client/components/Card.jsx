@@ -40,13 +40,14 @@ export function Content({ children, ...look }) {
   return typeof children === 'object' ? children : <Text {...look}>{children}</Text>;
 }
 
-export function KeyValue({ label, value, strong, tone, ...props }) {
+// A row that can be pressed is taller. Those that stand among such rows are `tall` too.
+export function KeyValue({ label, value, strong, tone, tall, ...props }) {
   const isLarge = useLargeText();
   if (isBlank(value)) return null;
   return (
     <Pane
       {...props}
-      className={`flex-row items-center justify-between gap-x-4 ${isLarge ? 'flex-wrap' : ''} ${props.onPress || props.href ? 'min-h-11' : 'py-1'}`}
+      className={`flex-row items-center justify-between gap-x-4 ${isLarge ? 'flex-wrap' : ''} ${tall || props.onPress || props.href ? 'min-h-11' : ''} py-1`}
     >
       <Text variant={strong ? 'strong' : 'body'} className="shrink">
         {label}

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Enter } from '@/platform/motion';
 import { namePage } from '@/platform/page';
@@ -33,9 +33,10 @@ const TALLEST_LINE = 48;
 // A title that takes two lines is set smaller, so that a long German word is not cut in two.
 function Title({ children: title }) {
   const [tooLong, setTooLong] = useState(null);
-  const measure = ({ nativeEvent: { layout } }) => layout.height > TALLEST_LINE && setTooLong(title);
+  const tried = `${useWindowDimensions().width} ${title}`;
+  const measure = ({ nativeEvent: { layout } }) => layout.height > TALLEST_LINE && setTooLong(tried);
   return (
-    <Content variant={tooLong === title ? 'longTitle' : 'title'} numberOfLines={2} onLayout={measure}>
+    <Content key={tried} variant={tooLong === tried ? 'longTitle' : 'title'} numberOfLines={2} onLayout={measure}>
       {title}
     </Content>
   );

@@ -21,6 +21,14 @@ export const watchKeys = (onKey) =>
 
 export const focusElement = (id) => document.getElementById(id)?.focus();
 
+// Only if a field comes first, and not on a touch screen, whose keyboard would cover the rest.
+export function focusFirstField(id) {
+  const holder = document.getElementById(id);
+  if (!holder || holder.contains(document.activeElement) || !window.matchMedia('(pointer: fine)').matches) return;
+  const first = holder.querySelector('input, textarea, button, [tabindex="0"]');
+  if (first?.matches('input, textarea')) first.focus();
+}
+
 export const pressElement = (id) => document.getElementById(id)?.click();
 
 let lastPress = { left: 0, right: 0, top: 0, bottom: 0 };

@@ -11,6 +11,9 @@ export const hideSplash = () => SplashScreen.hideAsync();
 export function describePage() {}
 export function namePage() {}
 
+// Nothing hovers over a phone.
+export function showHint() {}
+
 // A phone gives an app no say in being closed.
 export const askBeforeClosing = () => () => {};
 

@@ -29,6 +29,11 @@ export function namePage(title) {
   document.title = title ? `${title} · ${APP_NAME}` : APP_NAME;
 }
 
+// The browser's own tooltip, for what the mouse has just entered.
+export function showHint({ target }, text) {
+  target.title = text;
+}
+
 // Answers the function that stops asking.
 export function askBeforeClosing() {
   const ask = (event) => event.preventDefault();

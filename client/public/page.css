@@ -82,8 +82,11 @@ body .menu {
 /* What stands above a table uses the window's width, and leaves its height to the rows. */
 body .side-by-side {
   display: block;
-  columns: 340px 3;
+  columns: 340px 2;
   column-gap: 12px;
+}
+body .side-by-side:has(> :nth-child(4)) {
+  column-count: 3;
 }
 body .side-by-side > * {
   width: 100%;
@@ -96,7 +99,6 @@ body .side-by-side > [dir] {
 }
 body .side-by-side > :only-child {
   column-span: all;
-  max-width: 720px;
 }
 /* A table's headings and totals stand outside what scrolls, and must stay in line with its rows. */
 #root div[data-table] > * {

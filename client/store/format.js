@@ -33,6 +33,7 @@ export function useFormat(wanted) {
       baseMoney: orBlank((minor) => formatMoney(minor, base, locale)),
       decimal: orBlank((number) => formatDecimal(number, locale)),
       date: orBlank((date) => formatDate(date, locale)),
+      unbrokenDate: orBlank((date) => formatDate(date, locale).replaceAll(' ', '\u00a0')),
       instant: orBlank((instant) => formatInstant(instant, locale, timeZone)),
       time: orBlank(clock),
       dayOf: (instant) => todayIn(timeZone, instant),

@@ -34,6 +34,10 @@ export function OptionRow({ label, detail, value, selected, isMarked, onPress })
   );
 }
 
+// A browser measures rows a moment after drawing them, and FlashList throws for one that typing has removed meanwhile.
+// So a short list is drawn afresh when its length changes.
+const SHORT_LIST = 20;
+
 const byName = (record) => ({ label: record.name });
 
 function OpenPicker({
@@ -77,6 +81,7 @@ function OpenPicker({
         exportable={false}
         query={query}
         ref={listRef}
+        order={hasKeys ? Math.min(query.items?.length ?? 0, SHORT_LIST) : undefined}
         search={hasKeys ? { ...search, autoFocus: true, blurOnSubmit: false, onSubmitEditing: enter } : search}
         filters={children}
         header={

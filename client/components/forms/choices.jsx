@@ -34,7 +34,7 @@ export function SwitchInput({ label, help, error, value, onChange, className, ..
           onValueChange={toggle}
           trackColor={{ true: colors.accent, false: colors.muted }}
           thumbColor={colors.white}
-          activeThumbColor={colors.white}
+          activeThumbColor={colors['accent-text']}
           className="web:h-6"
         />
       </View>

@@ -45,7 +45,7 @@ export function ListRow({ title, subtitle, detail, icon, avatar, leading, traili
         {avatar ? <Avatar name={avatar} /> : null}
         {icon ? <IconSquare name={icon} tone="tint" /> : null}
         <View className="flex-1 gap-0.5">
-          <Text variant="strong" numberOfLines={hasAmount && !isLarge ? 1 : 2}>
+          <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>
           <Content variant="detail" numberOfLines={2}>

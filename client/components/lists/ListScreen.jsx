@@ -44,7 +44,7 @@ function CreateButton({ label, ...press }) {
 
 // Cards on a phone, and a table in a wide window. Its props are described in docs/developing/wide-windows.md.
 export function ListScreen({ title, subtitle, back, actions, footer, create, empty, children, ...rest }) {
-  const { columns: named, sortedBy, rowButtons, beside, many, renderItem, search, ...list } = rest;
+  const { columns: named, sortedBy, rowButtons, beside, many, cards, renderItem, search, ...list } = rest;
   const { t } = useTranslation();
   const [isWide, hasRoom, column, createId] = [useIsWide(), useHasRoomBeside(), useColumnStyle(true), useId()];
   const [record, selection, searchId] = [useBeside(beside), useSelection(list.query), useId()];
@@ -63,10 +63,11 @@ export function ListScreen({ title, subtitle, back, actions, footer, create, emp
     Escape: selection.rows.length ? selection.clear : record.id && record.close,
   });
 
-  const fitting = isWide ? named?.filter((it) => it && (!it.minor || (hasRoom && !record.id))) : undefined;
+  const { sort, direction } = useSorting(named);
+  const fits = ({ minor, key }) => !minor || key === sort || (hasRoom && !record.id);
+  const fitting = isWide ? named?.filter((it) => it && fits(it)) : undefined;
   const columns = useColumns(fitting, list.query, Boolean(sortedBy));
-  const { sort = sortedBy, direction } = useSorting(named);
-  const table = isWide && { sorting: { sort, direction }, columns, buttons: rowButtons };
+  const table = isWide && !cards && { sorting: { sort: sort ?? sortedBy, direction }, columns, buttons: rowButtons };
   const hasColumns = Boolean(table.columns && items.length);
   const rowOf = (item, index) => ({
     item,
@@ -93,16 +94,17 @@ export function ListScreen({ title, subtitle, back, actions, footer, create, emp
   );
   return (
     <Screen
-      {...{ title, subtitle, back, footer }}
+      {...{ title, subtitle, back }}
+      footer={footer && table ? <View className="w-full max-w-form self-end">{footer}</View> : footer}
       actions={buttons}
       aside={record.pane}
       scroll={false}
       fullWidth
-      spread
+      spread={!cards}
     >
       <PagedList
         {...list}
-        spread
+        spread={!cards}
         ref={listRef}
         order={order}
         search={search && { ...search, id: searchId, onFocus: restart }}

@@ -41,6 +41,7 @@ export function PagedList({
   search,
   pills,
   filters,
+  tools,
   header,
   empty,
   filtered,
@@ -63,10 +64,11 @@ export function PagedList({
           style={column}
         >
           {search ? (
-            <View className={`flex-row items-center gap-2 ${isTable ? 'w-[360px]' : ''}`}>
+            <View className={`flex-row items-center gap-2 ${isTable ? (tools ? 'w-[412px]' : 'w-[360px]') : ''}`}>
               <View className="flex-1">
                 <SearchBar {...search} />
               </View>
+              {tools}
               {exportable ? <ExportButton query={query} variant="secondary" /> : null}
             </View>
           ) : null}

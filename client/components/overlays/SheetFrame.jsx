@@ -1,5 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { Modal } from 'react-native';
+import { focusFirstField } from '@/platform/keys';
+import { useIsWide } from '../layout';
 import { RowContext } from '../rowContext';
 import { MODAL_PAUSE } from './modalPause';
 import { SheetPanel } from './SheetPanel';
@@ -9,6 +11,7 @@ const ORIENTATIONS = ['portrait', 'landscape'];
 
 export function SheetFrame({ Panel = SheetPanel, isCovered, above, ...panel }) {
   const [visible, setVisible] = useState(!MODAL_PAUSE);
+  const [bodyId, isWide] = [useId(), useIsWide()];
   useEffect(() => {
     const timer = setTimeout(() => setVisible(true), MODAL_PAUSE);
     return () => clearTimeout(timer);
@@ -21,12 +24,13 @@ export function SheetFrame({ Panel = SheetPanel, isCovered, above, ...panel }) {
       navigationBarTranslucent
       supportedOrientations={ORIENTATIONS}
       visible={visible}
+      onShow={() => isWide && focusFirstField(bodyId)}
       onRequestClose={panel.onClose}
       aria-label={panel.title}
       aria-hidden={isCovered}
     >
       <RowContext value={null}>
-        <Panel {...panel} />
+        <Panel {...panel} bodyId={bodyId} />
       </RowContext>
       {above}
     </Modal>

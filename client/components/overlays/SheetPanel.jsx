@@ -28,7 +28,7 @@ function useDragDown(onClose) {
 }
 
 // The scrim and what stands on it: a sheet, or in a wide window a centred dialog.
-export function SheetPanel({ title, onClose, footer, scroll = true, tall, children }) {
+export function SheetPanel({ title, onClose, footer, scroll = true, tall, bodyId, children }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const isCentred = useIsWide();
@@ -64,7 +64,9 @@ export function SheetPanel({ title, onClose, footer, scroll = true, tall, childr
           </View>
           {scroll ? (
             <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-3 px-4 pb-4 pt-1">{children}</View>
+              <View id={bodyId} className="gap-3 px-4 pb-4 pt-1">
+                {children}
+              </View>
             </ScrollView>
           ) : (
             <View className="flex-1">{children}</View>

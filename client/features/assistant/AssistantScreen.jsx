@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Button, confirm, EmptyState, IconButton, QueryState, Screen, Sheet, useSheet } from '@/components';
+import { Button, confirm, EmptyState, IconButton, QueryState, READABLE, Screen, Sheet, useSheet } from '@/components';
 import { Exchange, PendingExchange, Suggestions } from './Exchange';
 import { useClearMessages, useMessages, useSuggestions } from './queries';
 import { QuestionBox } from './QuestionBox';
@@ -10,6 +10,7 @@ import { useAsking } from './useAsking';
 
 const SHOWN_AT_FIRST = 10;
 const MARGIN = 8;
+const CONVERSATION = { ...READABLE, gap: 20, paddingHorizontal: 16, paddingBottom: 16 };
 
 // "Ask about this" arrives as a link, which is asked once.
 function useLinkedQuestion(onAsk) {
@@ -42,12 +43,7 @@ function Conversation({ messages, asking, suggested, onAsk }) {
   }
 
   return (
-    <ScrollView
-      ref={scroller}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-5 px-4 pb-4"
-    >
+    <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={CONVERSATION}>
       {messages.items.length > shown || messages.hasNextPage ? (
         <Button small variant="link" title={t('earlier')} onPress={showEarlier} />
       ) : null}
@@ -106,6 +102,7 @@ export function AssistantScreen() {
       title={t('terms:module.assistant')}
       actions={actions}
       scroll={false}
+      fullWidth={Boolean(messages.items)}
       footer={<QuestionBox onAsk={onAsk} isWaiting={asking.isWaiting} />}
     >
       <QueryState query={messages}>

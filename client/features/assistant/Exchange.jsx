@@ -6,8 +6,8 @@ import { AnswerRows } from './AnswerRows';
 import { Chips } from './Chips';
 
 const Question = ({ text }) => (
-  <View className="max-w-[85%] self-end rounded-xl rounded-br-md bg-accent px-4 py-2.5">
-    <Text tone="on-accent" selectable>
+  <View className="max-w-[85%] self-end rounded-xl rounded-br-md bg-tint px-4 py-2.5">
+    <Text tone="title" selectable>
       {text}
     </Text>
   </View>

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   ActionSheet,
   Amount,
@@ -50,14 +49,14 @@ function Balance({ account }) {
   const { t } = useTranslation('banking');
   const { money } = useFormat();
   return (
-    <View className="gap-3 pb-3">
+    <>
       <Card outlined className="gap-1">
         <Text variant="detail">{t('balance')}</Text>
         <Amount testID="balance" variant="figure" value={account.balance} />
         <KeyValue label={t('openingBalance')} value={money(account.openingBalance)} />
       </Card>
       <StatementsRow account={account} />
-    </View>
+    </>
   );
 }
 

@@ -28,12 +28,17 @@ function MembersField({ members = [] }) {
     <Checkbox key={id} label={name} value={memberIds.includes(id)} disabled={id === me.id} onChange={toggle(id)} />
   );
   const colleagues = useColleagues({ q, area: 'chat' });
-  const isMember = ({ id }) => members.some((member) => member.id === id);
+  const others = colleagues.items?.filter(({ id }) => !members.some((member) => member.id === id));
+  const isEveryoneIn = !q && others?.length === 0 && !colleagues.hasNextPage;
   return (
     <FieldFrame label={t('members')} help={t('membersHelp')} error={error}>
       {members.map(boxOf)}
-      <SearchBar {...search} />
-      <InlineList query={colleagues} filtered={Boolean(q)} renderItem={(it) => (isMember(it) ? null : boxOf(it))} />
+      {isEveryoneIn ? null : (
+        <>
+          <SearchBar {...search} />
+          <InlineList query={{ ...colleagues, items: others }} filtered={Boolean(q)} renderItem={boxOf} />
+        </>
+      )}
     </FieldFrame>
   );
 }

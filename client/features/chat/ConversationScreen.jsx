@@ -78,6 +78,7 @@ export function ConversationScreen() {
   return (
     <Screen
       scroll={false}
+      fullWidth
       back="/chat"
       title={channel?.name ?? t('terms:module.chat')}
       subtitle={typing || (channel && t('memberCount', { count: channel.members.length }))}

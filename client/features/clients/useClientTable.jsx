@@ -32,10 +32,10 @@ export function useClientTable() {
     await saveClient.run({ id, version, tags: [...new Set([...tags, ...added.tags])] });
   }
   const columns = [
-    { key: 'name', label: t('order.name'), sorts: 'asc', flex: 2, strong: true, cell: (it) => it.name },
-    { key: 'email', label: t('field.email'), sorts: 'asc', flex: 2, cell: (it) => it.email },
+    { key: 'name', label: t('order.name'), sorts: 'asc', flex: 2, lines: 2, strong: true, cell: (it) => it.name },
+    { key: 'email', label: t('field.email'), sorts: 'asc', flex: 2.5, cell: (it) => it.email },
     { key: 'phone', label: t('field.phone'), flex: 1.3, minor: true, cell: (it) => it.phone },
-    { key: 'tags', label: t('field.tags'), flex: 1.4, minor: true, cell: (it) => it.tags.join(', ') },
+    { key: 'tags', label: t('field.tags'), flex: 1.6, lines: 2, minor: true, cell: (it) => it.tags.join(', ') },
     {
       key: 'lastContact',
       label: t('order.lastContact'),

@@ -9,16 +9,13 @@ import { useDueText } from './useDueText';
 // `hideParty` is for lists that belong to one client. Other props go to the ListRow.
 export function DocumentRow({ document, hideParty, ...props }) {
   const { t } = useTranslation('documents');
-  const { date, money } = useFormat(document.currency);
+  const { unbrokenDate, money } = useFormat(document.currency);
   const dueText = useDueText();
   const { number, partyName, issueDate, total, balance } = document;
   return (
     <ListRow
       title={hideParty ? nameOf(document, t) : partyName}
-      subtitle={[
-        hideParty ? number && t(titleKeyOf(document)) : nameOf(document, t),
-        date(issueDate).replaceAll(' ', '\u00a0'),
-      ]
+      subtitle={[hideParty ? number && t(titleKeyOf(document)) : nameOf(document, t), unbrokenDate(issueDate)]
         .filter(Boolean)
         .join(' · ')}
       detail={isUnpaid(document) && balance < total ? t('stillDue', { amount: money(balance) }) : null}

@@ -89,7 +89,7 @@ export function LinesCard({ document, children }) {
       {document.lines.map((line, index) => (
         <CardLine key={index} line={line} includesTax={document.pricesIncludeTax} />
       ))}
-      <Divider />
+      {document.lines.length ? <Divider /> : null}
       <View>
         <Totals {...totalsOf(document.lines, document)} />
         {children}

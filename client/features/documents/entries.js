@@ -7,8 +7,8 @@ const keepsBooks = (can) => DOCUMENT_AREAS.some((area) => can(area));
 const setting = { group: 'workspace', area: 'settings', show: keepsBooks };
 
 export const tiles = [
-  { ...invoices, order: 10 },
-  { ...purchases, order: 40 },
+  { ...invoices, types: ['salesInvoice', 'salesReturn'], order: 10 },
+  { ...purchases, types: ['purchaseInvoice', 'purchaseReturn'], order: 40 },
 ];
 
 export const menuRows = [

@@ -1,7 +1,18 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FormSheet, Notice, onlyFor, ProgressBar, RateField, Screen, Text, useSheet } from '@/components';
+import {
+  Card,
+  EmptyState,
+  FormSheet,
+  Notice,
+  onlyFor,
+  ProgressBar,
+  RateField,
+  Screen,
+  Text,
+  useSheet,
+} from '@/components';
 import { pickDocument } from '@/platform/pickers';
 import { useImportEInvoice } from './queries';
 
@@ -23,13 +34,16 @@ function Import() {
   }
 
   return (
-    <Screen
-      title={t('import.title')}
-      back="/documents?type=purchaseInvoice"
-      footer={<Button writes icon="document-attach-outline" title={t('import.choose')} onPress={choose} />}
-    >
-      <Text>{t('import.what')}</Text>
-      <Text variant="detail">{t('import.plain')}</Text>
+    <Screen title={t('import.title')} back="/documents?type=purchaseInvoice">
+      <EmptyState
+        icon="document-attach-outline"
+        title={t('import.pick')}
+        message={t('import.what')}
+        action={{ icon: 'document-outline', label: t('import.choose'), onPress: choose }}
+      />
+      <Card>
+        <Text variant="detail">{t('import.plain')}</Text>
+      </Card>
       {upload.busy ? <ProgressBar value={upload.progress} label={t('import.title')} /> : null}
       {failure ? <Notice tone="bad" {...failure} /> : null}
       <FormSheet

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addDays, daysBetween } from '#domain/dates.js';
-import { ActionSheet, Checkbox, IconButton, ListRow, Text, useSheet } from '@/components';
+import { ActionSheet, Checkbox, IconButton, ListRow, Text, useIsTableRow, useSheet } from '@/components';
 import { toast, useCan, useFormat, useMe } from '@/store';
 import { useChangeFollowUp } from './queries';
 
@@ -10,10 +10,11 @@ const DELAYS = { tomorrow: 1, inThreeDays: 3, nextWeek: 7 };
 function When({ followUp: { dueDate, done, assigneeId, assigneeName }, hideAssignee }) {
   const { t } = useTranslation('followUps');
   const [me, { date, today }] = [useMe(), useFormat()];
+  const isCell = useIsTableRow();
   const late = done ? -1 : daysBetween(dueDate, today());
   const when = late < 0 ? date(dueDate) : t(late === 0 ? 'today' : 'terms:daysOverdue', { count: late });
   return (
-    <Text variant="caption" tone={late > 0 ? 'bad' : 'muted'}>
+    <Text variant={isCell ? 'detail' : 'caption'} tone={late > 0 ? 'bad' : isCell ? 'body' : 'muted'}>
       {[when, !hideAssignee && assigneeId !== me.id && assigneeName].filter(Boolean).join(' · ')}
     </Text>
   );

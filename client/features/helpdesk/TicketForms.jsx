@@ -65,9 +65,17 @@ function NewTicket() {
   );
 }
 
-export const NewOwnTicketScreen = () => (
-  <NewTicketForm list="/my-tickets" schema={portalTicketSchema} initialValues={{ subject: '' }} />
-);
+export function NewOwnTicketScreen() {
+  const { t } = useTranslation();
+  return (
+    <NewTicketForm
+      list="/my-tickets"
+      schema={portalTicketSchema}
+      initialValues={{ subject: '' }}
+      submitLabel={t('send')}
+    />
+  );
+}
 
 export function EditTicketSheet({ ticket, ...sheet }) {
   const { t } = useTranslation('helpdesk');

@@ -39,7 +39,8 @@ function useCurrentHref(places) {
   const [path, { type }] = [usePathname(), useGlobalSearchParams()];
   const [current, setCurrent] = useState(null);
   const shown = places.find(
-    ({ href }) => href === path || path.startsWith(`${href}/`) || href === `${path}?type=${type}`,
+    ({ href, types }) =>
+      href === path || path.startsWith(`${href}/`) || (path.startsWith('/documents') && types?.includes(type)),
   )?.href;
   if (shown && shown !== current) setCurrent(shown);
   return current;
@@ -59,7 +60,7 @@ export function SideMenu() {
   const tabs = useStaffTabs().filter(({ hidden }) => !hidden);
   const modules = useEntries('tiles')
     .filter(({ href }) => !tabs.some((tab) => tab.href === href))
-    .map(({ label, icon, href }) => ({ label: t(label), icon, href }));
+    .map(({ label, icon, href, types }) => ({ label: t(label), icon, href, types }));
   const settings = { label: t('settings.title'), icon: 'settings-outline', href: '/settings' };
   const current = useCurrentHref([...tabs, ...modules, settings]);
   const draw = (place) => (

@@ -55,6 +55,7 @@ export function HierarchyScreen() {
   };
   return (
     <ListScreen
+      cards
       {...useAddEmployee()}
       title={t('hierarchy')}
       exportable={false}

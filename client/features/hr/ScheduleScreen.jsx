@@ -2,7 +2,18 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addDays, isCalendarDate } from '#domain/dates.js';
-import { confirm, IconButton, ListRow, ListScreen, Pill, Section, Text, Touchable, useSheet } from '@/components';
+import {
+  confirm,
+  IconButton,
+  ListRow,
+  ListScreen,
+  Pill,
+  Section,
+  Text,
+  Touchable,
+  useIsWide,
+  useSheet,
+} from '@/components';
 import { useCan, useFormat } from '@/store';
 import { useDeleteShift, useEmployee, useShifts } from './queries';
 import { lengthOf, ShiftSheet } from './ShiftSheet';
@@ -15,6 +26,7 @@ const FULL_DAY = { weekday: 'long', ...DAY_AND_MONTH };
 function WeekBar({ days, day, onChange }) {
   const { t } = useTranslation('hr');
   const { locale, date, today } = useFormat();
+  const isWide = useIsWide();
   const step = (weeks) => () => onChange({ week: addDays(days[0], weeks * 7) });
   return (
     <>
@@ -26,7 +38,7 @@ function WeekBar({ days, day, onChange }) {
         >{`${formatDay(days[0], locale, DAY_AND_MONTH)} – ${date(days[6])}`}</Text>
         <IconButton icon="chevron-forward" label={t('nextWeek')} onPress={step(1)} />
       </View>
-      <View className="flex-row gap-1">
+      <View className={`flex-row gap-1 ${isWide ? 'w-[420px]' : ''}`}>
         {days.map((it) => (
           <Touchable
             key={it}

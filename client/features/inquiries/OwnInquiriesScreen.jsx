@@ -39,6 +39,7 @@ export function OwnInquiriesScreen() {
 
   return (
     <ListScreen
+      cards
       title={t('portal.title')}
       back="/my-account"
       exportable={false}

@@ -35,6 +35,7 @@ export function NotificationListScreen() {
   ];
   return (
     <ListScreen
+      cards
       title={t('title')}
       query={useNotifications({ unread })}
       exportable={false}

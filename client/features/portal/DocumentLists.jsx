@@ -23,7 +23,8 @@ function useColumns(kind) {
       kind: 'text',
       heading: 'kind',
       sorts: null,
-      flex: 1.3,
+      flex: 1.7,
+      minWidth: 164,
       cell: (it) => t(titleKeyOf(it)),
     },
     { key: 'issueDate', kind: 'date', heading: 'date' },
@@ -60,7 +61,7 @@ function MyList({ kind, icon, useDocuments, filters, actionOf, ...screen }) {
       empty={{ icon, title: t(`empty.${kind}`), message: t('empty.help') }}
       columns={useColumns(kind)}
       sortedBy="issueDate"
-      rowButtons={5}
+      rowButtons={kind === 'invoices' ? 5 : 7}
       renderItem={(document) => {
         const action = actionOf(document);
         if (isWide)

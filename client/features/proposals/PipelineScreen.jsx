@@ -27,7 +27,7 @@ function StageBar({ stage, count, value, most, onPress }) {
   const { t } = useTranslation('proposals');
   const label = t(`stage.${stage}`);
   return (
-    <Touchable wide onPress={onPress} className="min-h-11 w-[47%] justify-end gap-0.5">
+    <Touchable wide onPress={onPress} className="min-h-11 w-[47%] justify-end gap-0.5 xl:w-auto xl:min-w-28 xl:flex-1">
       <Text variant="caption">{`${label} (${count})`}</Text>
       <Amount variant="label" value={value} />
       <View aria-hidden>
@@ -58,7 +58,7 @@ function Overview({ pipeline: { stages, winRate }, onPick }) {
         </View>
       </View>
       <Divider />
-      <View className="flex-row flex-wrap justify-between gap-y-3">
+      <View className="flex-row flex-wrap justify-between gap-y-3 xl:gap-x-6">
         {used.map((it) => (
           <StageBar key={it.stage} {...it} most={most} onPress={() => onPick(it.stage)} />
         ))}

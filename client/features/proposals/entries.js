@@ -6,7 +6,7 @@ const pipeline = {
   order: 15,
 };
 
-export const tiles = [pipeline];
+export const tiles = [{ ...pipeline, types: ['proposal'] }];
 
 export const menuRows = [
   { ...pipeline, group: 'sales' },

@@ -48,7 +48,7 @@ function upcomingDates(values) {
 
 function Timing() {
   const { t } = useTranslation('recurring');
-  const [{ values }, { date }] = [useForm(), useFormat()];
+  const [{ values }, { unbrokenDate }] = [useForm(), useFormat()];
   const optionsOf = (group, names) => names.map((value) => ({ value, label: t(`${group}.${value}`) }));
   const terms = [{ value: null, label: t('usualTerms') }, ...useTermsOptions(values.paymentTerms)];
   const maySend = useCan()('invoices', 'edit');
@@ -65,7 +65,7 @@ function Timing() {
         <DateField clearable name="endDate" label={t('endDate')} className="min-w-40 flex-1" />
       </View>
       {isCalendarDate(values.nextDate) ? (
-        <Text variant="detail">{t('upcoming', { dates: upcomingDates(values).map(date).join(' · ') })}</Text>
+        <Text variant="detail">{t('upcoming', { dates: upcomingDates(values).map(unbrokenDate).join(' · ') })}</Text>
       ) : null}
       {maySend ? (
         <ChoiceField

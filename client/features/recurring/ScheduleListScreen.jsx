@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RECURRING_STATUSES } from '#domain/recurrence.js';
-import { ListRow, ListScreen, useSearch, useSorting } from '@/components';
+import { ListRow, ListScreen, useIsWide, useSearch, useSorting } from '@/components';
 import { useCan, useFormat } from '@/store';
 import { useSchedules } from './queries';
 import { ScheduleScreen } from './ScheduleScreen';
@@ -18,6 +18,8 @@ const COLUMNS = [
 export function ScheduleListScreen() {
   const { t } = useTranslation('recurring');
   const [can, { date }, { search, q }] = [useCan(), useFormat(), useSearch()];
+  const isWide = useIsWide();
+  const nextOf = ({ nextDate }) => (isWide ? date(nextDate) : t('nextOn', { date: date(nextDate) }));
   const [status, setStatus] = useState('');
   const options = [
     { value: '', label: t('all') },
@@ -38,7 +40,7 @@ export function ScheduleListScreen() {
         <ListRow
           title={schedule.partyName}
           subtitle={t(`frequency.${schedule.frequency}`)}
-          detail={schedule.status === 'active' ? t('nextOn', { date: date(schedule.nextDate) }) : null}
+          detail={schedule.status === 'active' ? nextOf(schedule) : null}
           amount={schedule.total}
           currency={schedule.currency}
           badge={<ScheduleBadge schedule={schedule} />}

@@ -8,7 +8,7 @@ import { useEntries } from './useEntries';
 export function usePlaces(text) {
   const { t } = useTranslation();
   const words = fold(text).split(' ');
-  const found = uniqBy([...useEntries('menuRows'), ...useEntries('tiles')], 'href')
+  const found = uniqBy([...useEntries('menuRows'), ...useEntries('tiles'), ...useEntries('places')], 'href')
     .map((place) => ({ ...place, label: t(place.label) }))
     .filter(({ label, href }) => {
       const keywords = t(`home:keywords.${href.split('/').at(-1)}`, { defaultValue: '' });

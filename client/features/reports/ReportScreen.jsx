@@ -6,7 +6,15 @@ import { isCalendarDate } from '#domain/dates.js';
 import { AREA_OF_SIDE } from '#domain/documents.js';
 import { REPORTS } from '#domain/reports.js';
 import { reportFileName, reportTitle } from '#domain/reportTable.js';
-import { Button, DateInput, ListScreen, SegmentedTabs, useKeptInAddress, useSorting } from '@/components';
+import {
+  Button,
+  DateInput,
+  ListScreen,
+  SegmentedTabs,
+  useHasRoomBeside,
+  useKeptInAddress,
+  useSorting,
+} from '@/components';
 import { CurrencyTabs } from '@/features/currencies/CurrencyTabs';
 import { InCurrency, useCan, useFormat } from '@/store';
 import { useClosing } from '../periods/useClosing';
@@ -18,6 +26,8 @@ import { useReportColumns } from './useReportColumns';
 import { VIEWS } from './views';
 
 const SIDES = Object.keys(AREA_OF_SIDE);
+// More would cut amounts short in a small wide window.
+const MOST_NARROW_COLUMNS = 6;
 const FILES = { pdf: 'share-outline', csv: 'download-outline' };
 
 function FileButtons({ name, title, params, disabled }) {
@@ -75,6 +85,7 @@ function Report({ name, partyId, firstSide }) {
   const [currency, setCurrency] = useState();
   const query = useReport(name, { ...params, currency });
   const { report } = query;
+  const [columns, hasRoom] = [useReportColumns(name, query, period), useHasRoomBeside()];
   const { Summary, Row } = VIEWS[name];
   const title = t(`reports:${name}.title`);
   const hasTwoSides = report?.party?.kind === 'both' && SIDES.every((it) => can(AREA_OF_SIDE[it]));
@@ -86,7 +97,8 @@ function Report({ name, partyId, firstSide }) {
       subtitle={report?.party?.name}
       back="/reports"
       query={query}
-      columns={useReportColumns(name, query, period)}
+      columns={columns}
+      cards={!hasRoom && columns?.length > MOST_NARROW_COLUMNS}
       sortedBy={sortedBy}
       exportable={false}
       header={

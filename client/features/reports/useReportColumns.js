@@ -22,6 +22,7 @@ export function useReportColumns(name, { report, items }, period) {
     align,
     sorts: REPORTS[name].sortedBy && (kind === 'text' ? 'asc' : 'desc'),
     flex: kind === 'text' ? 1.8 : 1,
+    minWidth: kind === 'text' ? 0 : 104,
     cell(row, index) {
       const text = printed.cellsOf(rows[index])[at];
       return linkedCell?.({ key, label, text, row, report, period, locale }) ?? text;

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
+import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 import { PickerSheet, useKeys, useSheet } from '@/components';
 import { useCan, useFormat } from '@/store';
+import { useEntries } from '../registry/useEntries';
 import { usePlaces } from '../registry/usePlaces';
 import { groupsFor, hrefOf } from './groups';
 import { useResults } from './queries';
@@ -12,9 +14,16 @@ const MOST_PLACES = 4;
 function useFindings({ q }) {
   const { t } = useTranslation('search');
   const [can, formats, places] = [useCan(), useFormat(), usePlaces(q)];
+  const tiles = useEntries('tiles');
+  const inMenuOrder = sortBy(places, ({ href }) => tiles.find((tile) => tile.href === href)?.order);
   const searched = groupsFor(can).length ? q : '';
   const results = useResults(searched);
-  const screens = (q ? places.slice(0, MOST_PLACES) : places).map(({ href, label }) => ({ id: href, href, label }));
+  const screens = (q ? places.slice(0, MOST_PLACES) : inMenuOrder).map(({ href, label, detail }) => ({
+    id: href,
+    href,
+    label,
+    detail: detail && t(detail),
+  }));
   const records = (results.items ?? []).map((result) => ({
     id: result.group + result.id,
     href: hrefOf(result, formats),

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Badge, Button, IconButton, ListRow, ListScreen, Notice, useSearch, useSheet, useSorting } from '@/components';
 import { useAccount, useStanding } from '@/features/banking/queries';
 import { toast, useCan, useFormat } from '@/store';
@@ -75,13 +74,7 @@ export function LineListScreen() {
       search={search}
       filtered={Boolean(q)}
       pills={{ options, value: explained, onChange: setExplained }}
-      header={
-        standing?.closing && !q ? (
-          <View className="pb-3">
-            <Closing closing={standing.closing} />
-          </View>
-        ) : null
-      }
+      header={standing?.closing && !q ? <Closing closing={standing.closing} /> : null}
       actions={importing ? <IconButton icon="push-outline" variant="primary" {...importing} /> : null}
       footer={
         standing?.sure && explained === 'false' && !q ? <ConfirmSure accountId={id} count={standing.sure} /> : null

@@ -57,12 +57,14 @@ export function Summary({ document }) {
   return (
     <Card className="gap-3">
       <View className="gap-1">
-        <View className="flex-row flex-wrap items-center gap-2">
-          <Text variant="detail" className="grow">
+        <View className="flex-row items-end gap-2">
+          <Text variant="detail" className="max-w-[60%]">
             {t(isOwed ? owedLabel : 'total')}
           </Text>
-          <StatusBadge document={document} />
-          <OverdueBadge document={document} />
+          <View className="flex-1 flex-row flex-wrap justify-end gap-x-2 gap-y-1">
+            <StatusBadge document={document} />
+            <OverdueBadge document={document} />
+          </View>
         </View>
         <Amount
           testID="headline"

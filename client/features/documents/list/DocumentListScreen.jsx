@@ -78,7 +78,7 @@ export function DocumentListScreen() {
       title={type ? t(`terms:types.${type}`) : t('title')}
       subtitle={useOwedText(status, sums)}
       query={useDocuments({ ...asked, ...useSorting() })}
-      {...useDocumentTable({ type, sums })}
+      {...useDocumentTable({ type, sums, isOwed })}
       sortedBy={isOwed ? 'dueDate' : 'issueDate'}
       search={{ ...search, placeholder: t('searchHint') }}
       pills={{
@@ -103,13 +103,18 @@ export function DocumentListScreen() {
         </>
       }
       filtered={Boolean(q || status || count)}
+      tools={
+        type === 'purchaseInvoice' && can('purchases', 'create') ? (
+          <IconButton
+            variant="secondary"
+            icon="document-attach-outline"
+            label={t('eInvoices:import.title')}
+            href="/import-e-invoice"
+          />
+        ) : null
+      }
       actions={
-        <>
-          {type === 'purchaseInvoice' && can('purchases', 'create') ? (
-            <IconButton icon="document-attach-outline" label={t('eInvoices:import.title')} href="/import-e-invoice" />
-          ) : null}
-          <IconButton icon="options-outline" label={t('filters.title')} count={count} onPress={filterSheet.show} />
-        </>
+        <IconButton icon="options-outline" label={t('filters.title')} count={count} onPress={filterSheet.show} />
       }
       create={!type && newTypes.length > 1 ? { label: t('new.any'), onPress: newSheet.show } : empty.action}
       empty={empty}

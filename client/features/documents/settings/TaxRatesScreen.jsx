@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { recoversTax } from '#domain/pricing/index.js';
 import { Badge, ListRow, ListScreen, Text, useSheet } from '@/components';
 import { useCan, useFormat, useMe } from '@/store';
@@ -30,10 +29,10 @@ export function TaxRatesScreen() {
       title={t('taxRates.title')}
       query={query}
       header={
-        <View className="gap-3">
+        <>
           {can('settings', 'edit') ? <TaxHabits /> : null}
           {query.items?.length ? <Text variant="detail">{t('taxRates.unaffected')}</Text> : null}
-        </View>
+        </>
       }
       create={can('settings', 'create') && { label: t('taxRates.new'), onPress: sheet.show }}
       empty={{ icon: 'calculator-outline', title: t('taxRates.empty') }}

@@ -112,6 +112,7 @@ export function AttentionScreen() {
   const fixing = useSheet();
   return (
     <ListScreen
+      cards
       title={t('attention.title')}
       query={useProblems()}
       exportable={false}

@@ -32,8 +32,8 @@ function Summary({ report }) {
       ) : null}
       <Card outlined className="py-1">
         <KeyValue label={t('cash.opening')} value={money(report.opening)} href="/bank-accounts" />
-        <KeyValue label={t('reports:cashAhead.column.moneyIn')} value={money(report.moneyIn)} />
-        <KeyValue label={t('reports:cashAhead.column.moneyOut')} value={money(report.moneyOut)} />
+        <KeyValue tall label={t('reports:cashAhead.column.moneyIn')} value={money(report.moneyIn)} />
+        <KeyValue tall label={t('reports:cashAhead.column.moneyOut')} value={money(report.moneyOut)} />
         <KeyValue
           label={t('cash.doubtful', { days: DOUBTFUL_AFTER_DAYS })}
           value={doubtful ? money(doubtful) : null}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatMonth } from '#domain/dates.js';
 import { everyMonth } from '#domain/periods.js';
 import { Card, Divider, KeyValue, ListRow } from '@/components';
@@ -26,15 +27,12 @@ function Figures({ report, period }) {
         href={behind(expenses, { booked: 'purchases' })}
       />
       {report.categories.map(({ categoryId, name, amount }) => (
-        <KeyValue
-          key={categoryId}
-          label={name}
-          value={money(amount)}
-          href={behind(name, { booked: 'purchases', categoryId })}
-        />
+        <View key={categoryId} className="pl-4">
+          <KeyValue label={name} value={money(amount)} href={behind(name, { booked: 'purchases', categoryId })} />
+        </View>
       ))}
       {RARE.map((key) => (
-        <KeyValue strong key={key} label={t(`profit.${key}`)} value={report[key] ? money(report[key]) : null} />
+        <KeyValue strong tall key={key} label={t(`profit.${key}`)} value={report[key] ? money(report[key]) : null} />
       ))}
     </Card>
   );
@@ -74,7 +72,7 @@ function Row({ row, report, period }) {
 }
 
 const columnsOf = (report, { t, money }) => [
-  { key: 'title', label: t('reports:column.month'), strong: true, total: t('reports:column.total') },
+  { key: 'title', label: t('reports:column.month'), flex: 1.3, strong: true, total: t('reports:column.total') },
   ...['revenue', 'expenses', ...RARE, 'profit']
     .filter((key) => !RARE.includes(key) || report.rows.some((row) => row[key]))
     .map((key) => ({

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EU_CATEGORIES, listsEuSales } from '#domain/euSales.js';
 import { taxCategoryName, taxLabel } from '#domain/reportTable.js';
-import { Card, Divider, KeyValue, ListRow, MenuRow, Text, Touchable, useIsWide } from '@/components';
+import { Card, Divider, KeyValue, ListRow, MenuRow, Text, Touchable, useIsTableRow } from '@/components';
 import { useFormat, useMe } from '@/store';
 import { documentsHref, hrefWith } from '../links';
 import { Headline } from './Headline';
@@ -95,15 +95,15 @@ function Summary({ report, period }) {
 function Row({ row, report, period }) {
   const { t } = useTranslation('reports');
   const format = useFormat();
-  if (useIsWide()) return <ListRow />;
+  if (useIsTableRow()) return <ListRow />;
   const keys = Object.keys(BEHIND).filter((key) => row[key] !== 0 || row[BEHIND[key].booked] !== 0);
   return (
-    <Card className="pb-3">
+    <Card className="pb-1">
       <Text variant="heading">{taxLabel(row, format.locale)}</Text>
       {row.category === 'standard' ? null : <Text variant="detail">{taxCategoryName(row.category, t)}</Text>}
       <Figures keys={keys} figures={row} period={period} basis={report.basis} />
       <Divider />
-      <KeyValue strong label={t('column.due')} value={format.money(row.due)} />
+      <KeyValue strong tall label={t('column.due')} value={format.money(row.due)} />
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { priceText } from '#domain/lineTexts.js';
+import { formatPercent } from '#domain/money.js';
 import { hasQuantity, isCounted, isHeading } from '#domain/pricing/index.js';
 import { Text, Touchable } from '@/components';
 import { useFormat } from '@/store';
@@ -31,7 +32,7 @@ export const ClosedGridLine = memo(function ClosedGridLine({ line, error, onOpen
   const { t } = useTranslation('documents');
   const formats = useFormat();
   const clicked = useRef(null);
-  const percent = (rate) => (rate ? `${formats.decimal(rate)} %` : '');
+  const percent = (rate) => (rate ? formatPercent(rate, formats.locale) : '');
   const texts = {
     description: [
       line.description || t('line.untitled'),
