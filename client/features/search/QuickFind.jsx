@@ -1,14 +1,24 @@
 import { router } from 'expo-router';
 import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
+import { fold } from '#domain/text.js';
 import { PickerSheet, useKeys, useSheet } from '@/components';
-import { useCan, useFormat } from '@/store';
+import { useCan, useFormat, useMe } from '@/store';
+import { useSwitchWorkspace } from '../auth/queries';
 import { useEntries } from '../registry/useEntries';
 import { usePlaces } from '../registry/usePlaces';
 import { groupsFor, hrefOf } from './groups';
 import { useResults } from './queries';
 
 const MOST_PLACES = 4;
+
+function useOtherFirms(q) {
+  const [{ t }, { workspace, workspaces = [] }] = [useTranslation('auth'), useMe()];
+  return workspaces
+    .filter(({ id }) => id !== workspace?.id)
+    .map(({ id, name }) => ({ id, isFirm: true, label: t('workspaces.switchToFirm', { name }) }))
+    .filter(({ label }) => fold(label).includes(fold(q ?? '')));
+}
 
 // Screens come first, as they are there at once.
 function useFindings({ q }) {
@@ -31,13 +41,14 @@ function useFindings({ q }) {
     detail: [t(result.group), result.subtitle].filter(Boolean).join(' · '),
     value: typeof result.amount === 'number' ? formats.money(result.amount, result.currency) : null,
   }));
-  if (!searched) return { items: screens };
-  return { ...results, items: results.items || screens.length ? [...screens, ...records] : undefined };
+  const atOnce = [...screens, ...useOtherFirms(q)];
+  if (!searched) return { items: atOnce };
+  return { ...results, items: results.items || atOnce.length ? [...atOnce, ...records] : undefined };
 }
 
 export function QuickFind() {
   const { t } = useTranslation('search');
-  const sheet = useSheet();
+  const [sheet, switchTo] = [useSheet(), useSwitchWorkspace()];
   useKeys({ 'Ctrl+k': sheet.show });
   return (
     <PickerSheet
@@ -45,7 +56,7 @@ export function QuickFind() {
       title={t('quickFind')}
       useOptions={useFindings}
       describe={({ label, detail, value }) => ({ label, detail, value })}
-      onPick={({ href }) => router.push(href)}
+      onPick={({ id, href, isFirm }) => (isFirm ? switchTo.run(id) : router.push(href))}
     />
   );
 }
