@@ -8,7 +8,8 @@ import { Report } from './report.js';
 import { STORES } from './stores/index.js';
 
 const PROGRESS_EVERY_MS = 150;
-const FEW_BATCHES = 5;
+// PostgreSQL keeps the plans that it made for a small table until the table is analysed again.
+const ANALYZED_AFTER_BATCHES = [5, 20, 80, 320];
 
 const readInWorker = readingInTurns(new URL('readWorker.js', import.meta.url));
 
@@ -73,7 +74,7 @@ async function save(tx, session, batches, details, advance) {
     }
     advance(batch.length);
     const isLast = position === batches.length - 1;
-    if (position === FEW_BATCHES || (isLast && position > FEW_BATCHES))
+    if (ANALYZED_AFTER_BATCHES.includes(position) || (isLast && position > ANALYZED_AFTER_BATCHES[0]))
       await tx.db.refreshStatistics(STORES[details.kind].tables);
   }
   await session.close?.();
