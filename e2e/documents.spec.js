@@ -47,7 +47,11 @@ test('check 6: a part payment, then the rest, and not a cent more', async ({ pag
   await expect(shown(page, 'Partially paid')).toBeVisible();
   await button(page, 'Record payment').click();
   await record('12.01');
-  await expect(field(sheet(page), 'Amount')).toHaveAttribute('aria-invalid', 'true');
+  const question = page.getByRole('dialog').filter({ has: button(page, 'Cancel') });
+  await expect(question).toContainText('$0.01');
+  await button(question, 'Cancel').click();
+  await expect(question).toHaveCount(0);
+  expect((await api.get(`/documents/${id}`)).balance).toBe(1200);
   await record('12');
   await expect(button(page, 'Record payment')).toHaveCount(0);
   expect((await api.get(`/documents/${id}`)).status).toBe('paid');
