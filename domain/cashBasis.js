@@ -1,4 +1,5 @@
 import { groupBy } from './groupBy.js';
+import { merged } from './merged.js';
 import { sumOf } from './money.js';
 import { shareOut, taxesOf } from './pricing/index.js';
 
@@ -85,7 +86,7 @@ export const countsOnCashBasis = (entry) => entry.kind === 'return' || amountCou
 // The invoice that an entry counts under, or the credit note that has none.
 export const subjectOf = (entry) => entry.documentId ?? entry.returnId;
 
-// One subject's entries, in the order of posting → rows of { entry, …TAX_IDENTITY, …TAX_SUMS }. An entry's shares depend
+// One subject's entries, in the order of posting → their rows of cashShares. An entry's shares depend
 // only on earlier ones, so nothing posted later changes a filed period. `linesOf(id)` gives a document's lines.
 function replay(entries, linesOf) {
   const [{ side, returnId }, subject] = [entries[0], subjectOf(entries[0])];
@@ -113,7 +114,8 @@ function replay(entries, linesOf) {
     const shares = minus(after, counted);
     sharesByEntry.set(entry.id, shares);
     counted = after;
-    return [...shares.values()].filter((row) => TAX_SUMS.some((name) => row[name])).map((row) => ({ entry, ...row }));
+    const about = { entryId: entry.id, documentId: subject, date: entry.date, side: entry.side };
+    return [...shares.values()].filter((row) => TAX_SUMS.some((name) => row[name])).map((row) => merged(about, row));
   });
 }
 
@@ -122,12 +124,5 @@ export function cashSharesOf(entries, lines) {
   const linesById = groupBy(lines, (line) => line.documentId);
   return [...groupBy(entries.filter(countsOnCashBasis), subjectOf)]
     .filter(([id]) => linesById.has(id))
-    .flatMap(([, own]) => replay(own, (id) => linesById.get(id) ?? []))
-    .map(({ entry, ...row }) => ({
-      entryId: entry.id,
-      documentId: subjectOf(entry),
-      date: entry.date,
-      side: entry.side,
-      ...row,
-    }));
+    .flatMap(([, own]) => replay(own, (id) => linesById.get(id) ?? []));
 }

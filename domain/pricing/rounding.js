@@ -8,17 +8,20 @@ export const TAX_ROUNDINGS = ['line', 'total'];
 // Thirds that add up to a half must round as a half.
 const EXACT_PLACES = 12;
 
-// Its division stops at the units, where Big's own would work out twenty places only to have them rounded away.
-const Units = Object.assign(Big(), { DP: 0, RM: Big.roundHalfUp });
+// whole × part / all, exactly, with a half rounded away from zero.
+function proportion(whole, part, all) {
+  const halves = (2n * BigInt(whole) * BigInt(part)) / BigInt(all);
+  return Number((halves + (halves < 0n ? -1n : 1n)) / 2n);
+}
 
-// Splits `whole` in proportion to `weights`. Rounding the running sum makes the parts add up exactly.
+// Splits `whole` in proportion to `weights`, all in minor units. Rounding the running sum makes the parts add up.
 export function shareOut(whole, weights) {
   const all = weights.reduce((sum, weight) => sum + weight, 0);
   if (whole === 0 || all === 0) return weights.map((_, at) => (at === 0 ? whole : 0));
   let [passed, placed] = [0, 0];
   return weights.map((weight) => {
     passed += weight;
-    const part = (passed === all ? whole : roundToMinor(Units(whole).times(passed).div(all))) - placed;
+    const part = proportion(whole, passed, all) - placed;
     placed += part;
     return part;
   });

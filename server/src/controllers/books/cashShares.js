@@ -1,4 +1,5 @@
 import { cashSharesOf, countsOnCashBasis, subjectOf } from '#domain/cashBasis.js';
+import { merged } from '#domain/merged.js';
 import { asBooked, BOOKED_COLUMNS } from './baseFigures.js';
 import { linesOf } from './linesOf.js';
 import { linesWithDocuments } from './lineTotals.js';
@@ -39,7 +40,7 @@ export async function addCashShares(ctx, entry, invoice) {
   for (const share of cashSharesOf(entries.map(valued), lines).filter(({ entryId }) => entryId === entry.id)) {
     const [identity, sums] = keyedSums(share);
     await ctx.db.insert('cashShares', share);
-    await ctx.db.accumulate('dailyCashTotals', { date: share.date, side: share.side, ...identity }, sums);
+    await ctx.db.accumulate('dailyCashTotals', merged({ date: share.date, side: share.side }, identity), sums);
   }
 }
 
