@@ -3,8 +3,6 @@ import { OTHER_MONEY } from '../otherMoney.js';
 import { taxIds } from '../pricing/line.js';
 import { amount, choice, flag, id, list, object, percent, positiveAmount, text } from './fields.js';
 
-const MOST_MOVEMENTS = 500;
-
 // How a statement's line is explained. Each kind reads its own fields, and a suggestion has the same ones.
 export const explanationSchema = object({
   kind: choice(['invoices', 'recorded', 'payout', 'returned', 'transfer', 'expense', 'other', 'setAside']),
@@ -14,7 +12,7 @@ export const explanationSchema = object({
   keepRest: flag(),
   // Of invoices in another currency: what the line settles, in theirs.
   settles: positiveAmount().nullable(),
-  movementIds: list(id(), MOST_MOVEMENTS),
+  movementIds: list(id(), LIMITS.bankLineMovements),
   accountId: id(),
   categoryId: id(),
   description: text(LIMITS.description),

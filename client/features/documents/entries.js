@@ -3,8 +3,8 @@ import { DOCUMENT_AREAS } from '#domain/documents.js';
 const listOf = (type, area, icon) => ({ label: `terms:types.${type}`, href: `/documents?type=${type}`, area, icon });
 const invoices = listOf('salesInvoice', 'invoices', 'receipt-outline');
 const purchases = { ...listOf('purchaseInvoice', 'purchases', 'cart-outline'), label: 'terms:module.purchases' };
-const keepsBooks = (can) => DOCUMENT_AREAS.some((area) => can(area));
-const setting = { group: 'workspace', area: 'settings', show: keepsBooks };
+const seesAnyDocuments = (can) => DOCUMENT_AREAS.some((area) => can(area));
+const setting = { group: 'workspace', area: 'settings', show: seesAnyDocuments };
 
 export const tiles = [
   { ...invoices, types: ['salesInvoice', 'salesReturn'], order: 10 },
@@ -19,7 +19,7 @@ export const menuRows = [
     label: 'documents:allDocuments',
     icon: 'documents-outline',
     href: '/documents',
-    show: keepsBooks,
+    show: seesAnyDocuments,
     order: 15,
   },
   { ...setting, label: 'documents:taxRates.title', icon: 'calculator-outline', href: '/tax-rates' },

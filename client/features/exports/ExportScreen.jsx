@@ -7,7 +7,7 @@ import { useCan, useFormat, useMe } from '@/store';
 import { useClosing } from '../periods/useClosing';
 import { BasisPicker, useBasis } from '../reports/BasisPicker';
 import { PeriodPicker, usePeriod } from '../reports/PeriodPicker';
-import { keepsBooks } from './entries';
+import { seesBothSides } from './entries';
 import { openPeriodArchive, openWorkspaceArchive } from './queries';
 
 function ArchiveCard({ name, icon, variant, params = {}, open, children }) {
@@ -53,7 +53,7 @@ export function ExportScreen() {
   const { role } = useMe();
   return (
     <Screen title={t('title')}>
-      {keepsBooks(useCan()) ? <PeriodCard /> : null}
+      {seesBothSides(useCan()) ? <PeriodCard /> : null}
       {role?.isOwner ? (
         <ArchiveCard name="workspace" icon="archive-outline" variant="secondary" open={openWorkspaceArchive} />
       ) : null}

@@ -1,4 +1,4 @@
-export const keepsBooks = (can) => can('invoices') && can('purchases');
+export const seesBothSides = (can) => can('invoices') && can('purchases');
 
 export const menuRows = [
   {
@@ -7,6 +7,6 @@ export const menuRows = [
     icon: 'download-outline',
     href: '/settings/export',
     order: 80,
-    show: (can, me) => me.role?.isOwner || keepsBooks(can),
+    show: (can, me) => me.role?.isOwner || seesBothSides(can),
   },
 ];

@@ -1,4 +1,5 @@
 import { isAboutWorth } from '#domain/exchange.js';
+import { LIMITS } from '#domain/limits.js';
 import { dayNumberOf, groupedBy } from './lists.js';
 import { DAYS } from './recorded.js';
 
@@ -9,7 +10,6 @@ const ACQUIRERS =
 const PROVIDERS = { card: ACQUIRERS, stripe: /\bstripe/, paypal: /\bpay ?pal/ };
 // Providers keep a share of each payment and a fixed amount.
 const FEE = { least: 0.005, usual: 0.03, most: 0.065, unitsEach: 0.5 };
-const MOST_PAYMENTS = 500;
 
 export const isPaidOut = ({ provider }) => Boolean(provider);
 export const providerIn = (words) => Object.keys(PROVIDERS).find((name) => PROVIDERS[name].test(words));
@@ -40,7 +40,7 @@ export function payoutReader(movements, { unit }) {
   return ({ line, provider }) => {
     if (!provider) return [];
     const isDue = ({ date }) => date <= line.date && dayNumberOf(line.date) - dayNumberOf(date) <= DAYS.most;
-    const waiting = (ofMethod.get(provider) ?? []).filter(isDue).slice(0, MOST_PAYMENTS);
+    const waiting = (ofMethod.get(provider) ?? []).filter(isDue).slice(0, LIMITS.bankLineMovements);
     const runs = runsFor(line.amount, waiting, unit);
     const splitsDayAfter = (at) => waiting[at]?.date === waiting[at + 1]?.date;
     const scoreOf = ({ first, last, share }) =>

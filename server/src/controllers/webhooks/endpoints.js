@@ -1,11 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { isIP } from 'node:net';
+import { LIMITS } from '#domain/limits.js';
 import { seal } from '#server/config/sealing.js';
 import { containing, countOf } from '#server/db/queries.js';
 import { alphabetical, descending, tablePage } from '#server/db/sorting.js';
 import { conflict, invalid } from '#server/errors.js';
-
-const MOST_WEBHOOKS = 10;
 
 // The rest of an address may hold the receiver's own secret, so the log keeps only its host.
 const audit = (ctx, action, webhook, changes) =>
@@ -34,8 +33,8 @@ export const showWebhook = (ctx, { id }) => ctx.db.find('webhooks', id);
 
 export async function createWebhook(ctx, { url, events = [] }) {
   await checkAddress(ctx, url);
-  if ((await countOf(ctx.db.selectFrom('webhooks'))) >= MOST_WEBHOOKS)
-    throw conflict('webhooks:tooMany', { most: MOST_WEBHOOKS });
+  if ((await countOf(ctx.db.selectFrom('webhooks'))) >= LIMITS.webhooks)
+    throw conflict('webhooks:tooMany', { most: LIMITS.webhooks });
   const secret = `whsec_${randomBytes(32).toString('base64')}`;
   const webhook = await ctx.db.create('webhooks', { url, events, sealedSecret: seal(ctx, secret) });
   await noteWhetherAny(ctx);
