@@ -1,12 +1,21 @@
 import { formatDate } from '#domain/dates.js';
 import { nameOfUser } from '#server/controllers/crm/index.js';
-import { areaOf, formatNumber, isInvoice, isIssued } from '#domain/documents.js';
+import { areaOf, daysOverdue, formatNumber, isInvoice, isIssued } from '#domain/documents.js';
 import { formatDecimal } from '#domain/money.js';
 import { prefixOn } from '#domain/numbering.js';
 import { linesOf } from '#server/controllers/books/index.js';
 import { MOST_ROWS } from '../query/plan.js';
 import { DOCUMENT_ROW, standingOf } from '../query/subjects/documents.js';
 import { say } from './reading.js';
+
+const FIGURE_NAMES = {
+  total: 'total',
+  subtotal: 'net',
+  taxTotal: 'tax',
+  paidAmount: 'paid',
+  writtenOff: 'writtenOff',
+  balance: 'balance',
+};
 
 // "Invoice 12" is looked for under the workspace's own prefix, and as the bare number of an imported one.
 export async function documentNumbered(ctx, { type, id, prefix, serial }) {
@@ -28,23 +37,24 @@ export async function documentNumbered(ctx, { type, id, prefix, serial }) {
 }
 
 // How one document stands. The caller has checked that its type may be viewed.
-export async function answerDocument(ctx, { document: wanted, figure, asksAuthor }) {
+export async function answerDocument(ctx, { document: wanted, figure: asked, asksAuthor }) {
   const areas = [areaOf(wanted)];
   const document = await documentNumbered(ctx, wanted);
   if (!document) return { areas, headline: say(ctx, 'document.unknown', { number: wanted.typed }), result: null };
 
   const money = (minor) => ctx.money(minor, document.currency);
   const isOwed = isInvoice(document) && isIssued(document);
+  // Only an invoice has a balance.
+  const figure = asked === 'balance' && !isInvoice(document) ? 'total' : asked;
   const amount = figure === 'balance' && !isOwed ? 0 : document[figure];
+  const stated = (name) => say(ctx, `figure.${FIGURE_NAMES[name]}`, { figure: money(document[name]) });
+  const shown = ['total', ...(isOwed ? ['paidAmount', document.writtenOff > 0 && 'writtenOff', 'balance'] : [])];
+  const leads = figure !== 'total' && (isOwed || figure !== 'balance');
   const date = (key, value) => say(ctx, `on.${key}`, { date: formatDate(value, ctx.language) });
   const facts = [
+    leads && stated(figure),
     standingOf(ctx, document),
-    say(ctx, 'figure.total', { figure: money(document.total) }),
-    figure === 'taxTotal' && say(ctx, 'figure.tax', { figure: money(amount) }),
-    figure === 'subtotal' && say(ctx, 'figure.net', { figure: money(amount) }),
-    isOwed && say(ctx, 'figure.paid', { figure: money(document.paidAmount) }),
-    document.writtenOff > 0 && say(ctx, 'figure.writtenOff', { figure: money(document.writtenOff) }),
-    isOwed && say(ctx, 'figure.balance', { figure: money(document.balance) }),
+    ...shown.filter((name) => name && !(leads && name === figure)).map(stated),
     date('issued', document.issueDate),
     isInvoice(document) && date('due', document.dueDate),
     document.type === 'proposal' && date('expires', document.dueDate),
@@ -65,6 +75,6 @@ export async function answerDocument(ctx, { document: wanted, figure, asksAuthor
     headline: `${row.label}: ${facts.filter(Boolean).join(', ')}.`,
     subjectParty: party,
     view: 'list',
-    result: { amount, count: 1, rows: [row, ...lineRows] },
+    result: { amount, days: daysOverdue(document, ctx.today) || undefined, count: 1, rows: [row, ...lineRows] },
   };
 }

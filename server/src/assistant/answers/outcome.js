@@ -154,9 +154,9 @@ export function presentOutcome(ctx, outcome) {
     summary: summaryOf(outcome, rows, headline),
     reading: readingOf(ctx, plan),
     figure: plan.ask === 'count' && !plan.limit ? formatValue(ctx, undefined, count) : figure,
-    subjectParty: outcome.rows.length === 1 && plan.limit ? outcome.rows[0].party : undefined,
+    subjectParty: outcome.rows.length === 1 ? outcome.rows[0].party : undefined,
     view: !plan.groupBy || plan.without || plan.thenBy ? 'list' : isChart ? 'chart' : 'bars',
     seeAll: seeAllOf(ctx, outcome),
-    result: { ...amounts, count, rows },
+    result: { ...(!plan.measure && count === 1 && outcome.rows[0]?.facts), ...amounts, count, rows },
   };
 }

@@ -1,6 +1,6 @@
 import { formatDate, formatMonth } from '#domain/dates.js';
 import { formatDecimal } from '#domain/money.js';
-import { whole } from '../query/calendar.js';
+import { unitOf } from '../query/calendar.js';
 import { keepsToUsual } from '../query/filters.js';
 import { defaultMeasure, subjectListing } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
@@ -20,7 +20,7 @@ export function periodName(ctx, { from, to }) {
     Object.entries({ from, to }).map(([edge, it]) => [edge, it && formatDate(it, ctx.language)]),
   );
   if (!from || !to) return say(ctx, from ? 'period.from' : 'period.until', dates);
-  const isWhole = (unit) => whole(from, unit).from === from && whole(from, unit).to === to;
+  const isWhole = (unit) => unitOf({ from, to }) === unit;
   if (from === to) return dates.from;
   if (isWhole('month')) return formatMonth(from.slice(0, 7), ctx.language);
   if (isWhole('quarter'))

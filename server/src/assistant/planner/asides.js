@@ -14,7 +14,8 @@ const CONDITIONS = [
   'of.gross',
   'side.purchases side.usuallyPurchases noun.suppliers',
 ];
-const TOPIC = 'noun verb of brief attention';
+export const THEY = 'they soft.he soft.orThey';
+const TOPIC = 'noun verb is of field brief attention';
 
 // Each remark as { start, end }. It runs from its opening words to the next pause, or to where the question begins.
 // A whole sentence of strange words needs no such opening.
@@ -32,7 +33,8 @@ async function remarksIn(question, clues, language) {
     const own = cluesIn(clues, { start, end });
     const standsApart = asking && (end <= asking.start || /\? *$/.test(question.slice(0, start)));
     const isStatement = /[.!] *$/.test(question.slice(start, end));
-    const isSpoken = isStatement || has(own, 'we us our they soft.it');
+    const isSpoken =
+      isStatement || has(own, 'we us our they soft.it') || (is(own[0], 'unknown') && own.some(namesAClient));
     const isSentence =
       opensClause &&
       standsApart &&
@@ -86,7 +88,7 @@ export async function withoutAside(ctx, question, clues) {
   const [name, ...others] = names.some(namesAClient)
     ? names.filter((it) => namesAClient(it) || !it.matches?.every(({ kind }) => kind === 'warehouse'))
     : names;
-  if (name && !(is(name, 'name') && others.length === 0 && has(asked, 'they'))) return null;
+  if (name && !(is(name, 'name') && others.length === 0 && has(asked, THEY))) return null;
   const texts = remarks.map(({ start, end }) => question.slice(start, end));
   return {
     isDoubtful,

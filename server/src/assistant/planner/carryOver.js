@@ -8,6 +8,7 @@ export const saysTotal = (list) => list.some((it) => /\btotal|gesamt|overall/i.t
 // Whether a question that is whole by itself is still about the last client: true, false, or undefined for either.
 function keepsClient(list, [alone], { isRelated, isOfThose, isAfterBrief }) {
   if (has(list, `${PARTIES} soft.everyone`) || saysTotal(list)) return false;
+  if (has(list, 'soft.orThey')) return undefined;
   // "When did we last speak?" leaves out to whom.
   if (has(list, OURS))
     return (

@@ -1,6 +1,6 @@
 import { canGroup, defaultMeasure } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
-import { has, is } from './clues.js';
+import { FIGURE_NOUNS, has, is } from './clues.js';
 
 // Which parts of the last plan a follow-up keeps: all that its own words do not replace.
 const PARTY_KINDS = ['client', 'tag', 'place'];
@@ -32,7 +32,9 @@ function keptStates({ states, notStates }, list, { states: declared, means }) {
   const startsAfresh = has(list, 'verb') && has(list, 'period we');
   const said = list.filter((it) => is(it, 'is verb.pay verb.owe') || (is(it, 'soft.cash') && 'cash' in declared));
   const families = said.map(({ tag }) => familyOf(tag.split('.')[1]));
-  const isReplaced = (name) => !narrows && (families.includes(familyOf(name)) || (startsAfresh && !familyOf(name)));
+  const isReplaced = (name) =>
+    (!narrows || (has(list, 'follow and') && !has(list, 'only'))) &&
+    (families.includes(familyOf(name)) || (startsAfresh && !familyOf(name)));
   const isKept = (name) => name in declared && !isReplaced(name);
   return { states: states.filter(isKept), notStates: notStates.filter(isKept) };
 }
@@ -75,7 +77,8 @@ function keptShape(plan, list, subject) {
 export function continuing(plan, list, topic) {
   const subject = SUBJECTS[topic.subject];
   const isOwnMeasure = plan.measure !== defaultMeasure(SUBJECTS[plan.subject], plan.states);
-  const keepsMeasure = isOwnMeasure && plan.measure in subject.measures && !has(list, 'of ask.count ask.sum');
+  const keepsMeasure =
+    isOwnMeasure && plan.measure in subject.measures && !has(list, `of ask.count ask.sum ${FIGURE_NOUNS}`);
   const kept = keptStates(plan, list, subject);
   return {
     ...keptShape(plan, list, subject),

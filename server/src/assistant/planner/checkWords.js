@@ -12,7 +12,7 @@ const MADE =
 // States and measures that a rule reads for every subject.
 const COMMON = 'is.inactive of.gross of.worth of.often';
 
-const tagsIn = (tables) => tables.flatMap(Object.keys).flatMap((meaning) => meaning.split(' '));
+const tagsIn = (tables) => tables.flatMap(Object.keys).flatMap((meaning) => meaning.split(/[ /]/));
 const fits = (tag, kind) => tag === kind || tag.startsWith(`${kind}.`);
 
 // The tags that a subject's cues name and no phrase has, and those that a phrase has and no subject knows.

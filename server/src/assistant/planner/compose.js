@@ -54,7 +54,7 @@ function asUsualTimeToPay(clues, plan) {
       refs.some(({ kind, excluded }) => kind === 'client' && !excluded);
   const isOfAllPaid =
     plan.states.join() === 'paid' && plan.periods.length + plan.notStates.length === 0 && !plan.without;
-  const asksAverage = clues.has('ask.average') && !clues.has('soft.usually');
+  const asksAverage = clues.has('ask.average') && !clues.has('soft.usually') && !groupBy;
   if (plan.subject !== 'invoices' || plan.measure !== 'daysToPay' || !isOfClients || !isOfAllPaid || asksAverage)
     return plan;
   const usual = planOf({

@@ -21,6 +21,7 @@ import {
 import { plansOf } from './split.js';
 import { asWhole, saysTotal } from './carryOver.js';
 import { agree, offering, torn } from './readings.js';
+import { wordsOf } from './tokens.js';
 
 // The subjects on which a plan can go on: its own, its twin if the other side is named, its records or its lines.
 function subjectsAfter({ subject: name }, list) {
@@ -71,8 +72,10 @@ function readingsOf(list, setting, earlier) {
   const spelled = spelledOut(list, earlier.plans[0]);
   const [changed, implied] = [list, spelled].map(changedBy);
   // Words that change nothing and ask nothing were not understood.
-  const isIdle =
-    isElliptical && list.length > 0 && agree(changed, earlier) && !has(list, 'name period is by per soft.everyone');
+  const saysMore = isElliptical
+    ? !has(list, 'name period is by per soft.everyone of.net of.gross')
+    : has(list, `howLong where ask.average verb.get ${FIGURE_NOUNS}`);
+  const isIdle = list.length > 0 && saysMore && agree(changed, earlier);
   const [top] = candidatesFor(without(list, 'only'), { ...setting, side });
   return {
     alone: plansOf(list, setting),
@@ -98,6 +101,17 @@ function aboutThoseClients(list, { within, top }, last) {
 
 // The reading that accounts for most of the conversation stands, unless the question is whole without it.
 export function inConversation(spoken, setting, context) {
+  // "Do they like us?" asks whether, but not what.
+  if (has(spoken, 'yesNo') && without(spoken, `yesNo they those that tense soft follow and ${OURS}`).length === 0)
+    return { leftover: spoken };
+  const read = likeliest(spoken, setting, context);
+  // Asked what they earned, those who were just told their revenue mean what is left of it.
+  const isRepeated = has(spoken, 'verb.earn') && context.plans[0].subject === 'revenue' && agree(read, context);
+  const net = spoken.map((it) => (is(it, 'verb.earn') ? { ...it, tag: 'noun.profit' } : it));
+  return isRepeated ? torn(spoken, likeliest(net, setting, context), read) : read;
+}
+
+function likeliest(spoken, setting, context) {
   const opened = spoken.filter((clue, at) => at > 0 || !is(clue, 'and'));
   const [earlier, list] = regrouped(pinned(context, spoken), opened);
   const [last] = earlier.plans;
@@ -105,10 +119,19 @@ export function inConversation(spoken, setting, context) {
   const { alone, changed, implied, within, top } = readings;
   const settled = nextInLine(list, last) || aboutThoseClients(list, readings, last);
   if (settled) return settled;
+  // "And do we have any stools?" asks what there is, whatever came before.
+  if (list[0]?.isOfHaving && has(list, 'name.item') && alone.plans && !has(list, 'they those'))
+    return offering(alone, changed);
   if (implied.plans && (!changed.plans || implied.isAsLikely || has(list, PARTIES)))
     return torn(list, implied, changed, alone);
   if (last.subject && namesOnlyRecords(list) && alone.plans && !agree(changed, alone)) {
-    const isOfThem = has(list, 'those that which') || isDefinite(list, setting.question);
+    const isOfThem =
+      has(list, 'those that which') ||
+      isDefinite(list, setting.question) ||
+      ([last.subject, SUBJECTS[last.subject].records].includes(alone.plans[0].subject) &&
+        last.ask !== 'count' &&
+        !list[0].isOfHaving &&
+        wordsOf(setting.question).length <= 4);
     if (changed.plans && isOfThem) return offering(changed, alone);
     if (changed.plans ? has(list, 'ask.count') : has(list, 'those that')) return torn(list, changed, within(), alone);
   }
@@ -128,7 +151,9 @@ export function inConversation(spoken, setting, context) {
       ? torn(list, named, alone)
       : offering(named, alone);
 
-  const isFragment = !hasTopic && !has(list, `name ${OURS} of.balance`) && !(top?.strength >= STRENGTH.hinted);
+  const isSwap = list.every((it) => last.refs.some(({ kind }) => it.match?.kind === kind));
+  const isFragment =
+    isSwap || (!hasTopic && !has(list, `name ${OURS} of.balance`) && !(top?.strength >= STRENGTH.hinted));
   if (pointsBack(spoken) || isFragment || (!alone.plans && !hasTopic)) {
     // "They" may be the several clients of the last answer, of whom nothing new can be asked.
     const areSeveral = has(spoken, 'they') && hasTopic && !last.refs.some(({ kind }) => kind === 'client');
@@ -148,7 +173,7 @@ export function inConversation(spoken, setting, context) {
   const isFirmWide = has(list, `${OURS} soft.everyone`) || saysTotal(list);
   // "How much is overdue?" and "who's the worst?" leave out what they are about.
   const isBare = !has(list, 'name soft.afresh') && !isFirmWide && (!hasTopic || picksAmong);
-  const isSpoken = isSentence || !has(list, 'is of noun') || has(list, 'per by');
+  const isSpoken = isSentence || !has(list, 'noun') || has(list, 'per by');
   if (isBare && isSpoken && changed.plans && (isRelated || !has(list, 'noun'))) return offering(changed, alone);
   // A few keywords are a search of their own, unless they pick one record or name only a figure.
   const picks = has(list, 'rank') && (last.limit || list.some((it) => it.singular && is(it, 'noun')));

@@ -1,6 +1,6 @@
 import { fold } from '#domain/text.js';
 import { nameFinder } from '../query/directories.js';
-import { TRADES } from '../vocabulary/trades.js';
+import { PLAIN_TRADE, TRADES } from '../vocabulary/trades.js';
 import { has, is } from './clues.js';
 import { wordsOf } from './tokens.js';
 import { areasOf, mayViewAll, planOf } from '../query/plan.js';
@@ -11,7 +11,7 @@ const ARTICLE =
 const STEM = 5;
 
 // "The dentist" or "our foreman" names nobody, but may describe a client by their trade or a colleague by their job.
-// Answers the clues with those records as a name that the user must confirm.
+// Answers the clues with those records as a name, which the user must confirm unless the word is plain.
 export async function withDescribed(ctx, clues, question) {
   const at = clues.findIndex(
     (it) => (is(it, 'unknown') || it.matches?.[0].kind === 'warehouse') && ARTICLE.test(question.slice(0, it.start)),
@@ -38,7 +38,7 @@ export async function withDescribed(ctx, clues, question) {
     ...clues[at],
     tag: 'name',
     matches: matches.map(({ aliases: _aliases, ...match }) => match),
-    isDescribed: true,
+    isDescribed: !PLAIN_TRADE.test(word) || isJob,
   };
   return clues.toSpliced(at, goesOn ? 2 : 1, name);
 }

@@ -61,6 +61,11 @@ export function withDocuments(clues, { tokens }) {
   const all = new Clues(clues);
   const isSerial = (number) =>
     Number.isInteger(number.value) && !number.isMoney && /^\d+$/.test(tokens[number.first].word);
+  const usualType = all.has('is.accepted is.declined is.expiring is.expired') ? 'proposal' : 'salesInvoice';
+  // "When is 0260 due?", "is 260 paid?"
+  const standsAsOne = ({ first }, { before, after }) =>
+    /^0\d\d/.test(tokens[first].word) ||
+    (clues.length <= 4 && is(before, 'yesNo when') && is(after, 'is verb.pay') && !all.has('noun name'));
   return rewriteAll(clues, [
     [['name'], ({ first }) => tokens[first].name?.document && { tag: 'document', ...tokens[first].name.document }],
     [
@@ -71,8 +76,10 @@ export function withDocuments(clues, { tokens }) {
         !is(after, 'unit orBeyond') && { tag: 'document', type: documentTypeOf(all, noun), serial: number.value },
     ],
     [
-      ['hash', 'number'],
-      (_, number) => isSerial(number) && { tag: 'document', type: 'salesInvoice', serial: number.value },
+      ['hash?', 'number'],
+      (hash, number, around) =>
+        isSerial(number) &&
+        (hash || standsAsOne(number, around)) && { tag: 'document', type: usualType, serial: number.value },
     ],
   ]);
 }

@@ -1,5 +1,6 @@
 import { whole } from '../query/calendar.js';
 import { addMonths, daysBetween, endOfMonth } from '#domain/dates.js';
+import { MOST_ROWS } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { has, is, nameOf, without } from './clues.js';
 import { PARTIES, UNSPOKEN } from './pronouns.js';
@@ -25,6 +26,24 @@ export function inYearOf({ from, to }, year) {
 // After a single winner, "and the second?", "who's next?" and "the one before that" go down the same ranking.
 export function nextInLine(list, last) {
   const [clue, ...more] = list.filter((it) => !it.isHarmless && !is(it, `${LEADS_IN} who which tense soft that`));
+  // "Who is it for?" is in the row.
+  if (last.limit === 1 && !last.groupBy && !clue && has(list, 'who') && has(list, 'soft.it that'))
+    return { plans: [last] };
+  // "And the other account?"
+  const [ref, another] = last.refs.filter((it) => !it.excluded);
+  if (is(clue, 'others') && ref && !another && more.every((it) => is(it, `noun.${ref.kind}s`)))
+    return { plans: [{ ...last, refs: [{ ...ref, excluded: true }] }] };
+  // "Make it 5"
+  if (
+    last.limit &&
+    is(clue, 'number') &&
+    !clue.isMoney &&
+    more.length === 0 &&
+    Number.isInteger(clue.value) &&
+    clue.value > 0 &&
+    clue.value <= MOST_ROWS
+  )
+    return { plans: [{ ...last, limit: clue.value }] };
   const isNext = is(
     clue,
     last.order?.by in (SUBJECTS[last.subject]?.dates ?? {}) && last.order.direction === 'desc'

@@ -33,18 +33,24 @@ function isStatement(clues, { question }) {
   const isOfOne =
     clues.all('number year').some((it) => !it.isHarmless && (it.isMoney || is(it, 'number'))) ||
     clues.has('document') ||
+    is(clues.before(clues.find('verb')), 'only') ||
+    (is(first, 'name they') && clues.has('soft.it')) ||
     clues.all('noun.invoices noun.proposals').some((it) => it.singular) ||
-    (clues.has('name.client') && clues.all('period').some(({ value }) => value.unit === 'day'));
+    (clues.has('name.client they') && clues.all('period').some(({ value }) => value.unit === 'day'));
   const opens = is(first, 'name.client we us they') || (is(first, 'verb only') && clues.has('number'));
   return !isAsked && opens && isDone && isOfOne;
 }
 
 function writing(clues, setting) {
-  if (clues.has('howTo')) return { intent: 'guide', question: setting.question };
+  const isHowTo =
+    clues.has('soft.how') && clues.has('is.card is.bank is.stripe is.paypal is.bankDebit') && !clues.has('tense.past');
+  if (clues.has('howTo') || isHowTo) return { intent: 'guide', question: setting.question };
   if (!clues.has('do') && isStatement(clues, setting))
     return { intent: 'write', creates: !clues.has('is.accepted is.declined noun.interactions') };
   if (!clues.has('do') && !isOrderToInvoice(clues)) return null;
   if (clues.has('do.compose')) return { intent: 'compose' };
+  // A verb with nothing to do it to is no order.
+  if (!clues.has('noun name document they those that soft.it unknown beyond outlay is verb field number')) return null;
   return { intent: 'write', creates: !clues.has('do.change') };
 }
 
@@ -74,7 +80,7 @@ function aboutClient(clues) {
   const asksSince = clues.has('noun.clients') && clues.take('howLong');
   const field = clues.take('field') ?? (asksSince && { tag: 'field.added' });
   clues.takeAll('brief attention who field group.status');
-  if (field) clues.take('howLong');
+  if (field) clues.takeAll('howLong verb.get');
   if (is(field, 'field.address')) clues.take('where');
   if (clues.find('noun.clients noun.suppliers')?.singular) clues.take('noun.clients noun.suppliers');
   // "Harbour's email" is an address. "Emails with Harbour" are in the log.
@@ -103,7 +109,7 @@ function overview(clues, { today }) {
   const isOnlyPeriod =
     clues.has('period') && clues.leftover().length === 1 && !clues.find('period').isAhead && !clues.has('when');
   if (clues.takeAll('brief').length || isOnlyPeriod) return { intent: 'overview', period: clues.take('period')?.value };
-  return (clues.takeAll('help').length > 0 || clues.list.length === 0) && { intent: 'help' };
+  return clues.takeAll('help').length > 0 && { intent: 'help' };
 }
 
 // Questions that are not a plan over one subject. As with a plan, every word must be accounted for.

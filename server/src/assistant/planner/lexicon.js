@@ -3,6 +3,7 @@ import { memoize } from '#domain/memoize.js';
 import { fold } from '#domain/text.js';
 
 const CHOICE = /\{([^{}[\]]*)\}|\[([^{}[\]]*)\]/;
+const ADVERB = /(ly|mente?)$/;
 const ENDING = /\(([^()]*)\)/;
 
 // "[the] {top|best} client(s)" stands for eight phrases. In "inquir(y/ies)" the first ending is the singular,
@@ -37,14 +38,16 @@ async function phrasesOf(tables) {
 
 // A language's vocabulary, ready for look-up. It is loaded when first needed.
 export const lexiconOf = memoize(async (language) => {
-  const { tables, openers, asides } = await import(`../vocabulary/${language}/index.js`);
-  const phrases = await phrasesOf(tables);
+  const { tables, openers, asides, pleasantries, having } = await import(`../vocabulary/${language}/index.js`);
+  const phrases = await phrasesOf([{ filler: pleasantries }, ...tables]);
   const split = [...phrases.keys()].map((phrase) => phrase.split(' '));
   return {
     language,
     phrases,
     openers: await phrasesOf([openers]),
     asides: await phrasesOf([asides]),
+    pleasantries: await phrasesOf([{ filler: pleasantries }]),
+    having: await phrasesOf([{ filler: having }]),
     words: new Set(split.flat()),
     longest: split.reduce((most, phrase) => Math.max(most, phrase.length), 0),
   };
@@ -61,17 +64,47 @@ function longestAt(phrases, tokens, at, most) {
   return null;
 }
 
+// Whether one of a lexicon's lists, such as `pleasantries`, has a phrase of the question.
+export const says = (lexicon, list, tokens) =>
+  tokens.some((_, at) => longestAt(lexicon[list], tokens, at, lexicon.longest));
+
 // Whether a remark starts here. Some of its opening words count only after a pause.
 export function opensAside(lexicon, tokens, at) {
   const [place] = longestAt(lexicon.asides, tokens, at, lexicon.longest)?.tags ?? [];
   return place === 'anywhere' || (place === 'afterPause' && tokens[at].opensClause);
 }
 
+// A phrase with an adverb in it, or with other filler where a word would else mean nothing: "are we totally out of".
+function brokenAt(lexicon, tokens, at, least) {
+  for (let gap = at + 1; gap < Math.min(at + 4, tokens.length - 1); gap += 1) {
+    const rest = isFiller(lexicon, tokens[gap].word) && !tokens[gap].name && tokens.toSpliced(gap, 1);
+    const found = rest && longestAt(lexicon.phrases, rest, at, lexicon.longest);
+    const mends = found && found.length >= least && at + found.length > gap;
+    const isStranded = ({ word }) => !lexicon.phrases.has(word);
+    if (mends && (ADVERB.test(tokens[gap].word) || rest.slice(at + least, at + found.length).some(isStranded)))
+      return { ...found, length: found.length + 1 };
+  }
+  return null;
+}
+
 // The longest phrase, unless it starts with filler and would take words that the next needs: "who do I | need to
 // call", "the | most popular".
 function phraseAt(lexicon, tokens, at) {
-  const longest = longestAt(lexicon.phrases, tokens, at, lexicon.longest);
+  const whole = longestAt(lexicon.phrases, tokens, at, lexicon.longest);
+  const longest = brokenAt(lexicon, tokens, at, whole?.length ?? 0) ?? whole;
   if (!longest || (at === 0 && longest.tags.length === 0)) return longest;
+  // "Sales tax | liability" would leave a word that means nothing alone.
+  const strands =
+    tokens[at + longest.length] &&
+    !tokens[at + longest.length].name &&
+    !longestAt(lexicon.phrases, tokens, at + longest.length, lexicon.longest);
+  for (let length = longest.length - 1; strands && length > 0; length -= 1) {
+    const [own, next] = [
+      longestAt(lexicon.phrases, tokens, at, length),
+      longestAt(lexicon.phrases, tokens, at + length, lexicon.longest),
+    ];
+    if (own?.length === length && length + next?.length > longest.length) return own;
+  }
   const spare =
     longest.tags.length === 0 ? longest.length - 1 : Number(longest.length > 1 && isFiller(lexicon, tokens[at].word));
   for (let length = 1; length <= spare; length += 1) {
@@ -80,6 +113,9 @@ function phraseAt(lexicon, tokens, at) {
   }
   return longest;
 }
+
+// "a/b" is a word with two meanings.
+const meaningsOf = (tag) => (tag.includes('/') ? { tag: tag.split('/')[0], options: tag.split('/') } : { tag });
 
 // Turns tokens into clues, each { tag, first, last }, taking the longest phrase each time. Filler leaves no clue.
 export function cluesOf(lexicon, tokens) {
@@ -91,10 +127,12 @@ export function cluesOf(lexicon, tokens) {
     const followsPause = tokens.slice((clues.at(-1)?.last ?? 0) + 1, at + 1).some((it) => it.opensClause);
     const mayOpen = clues.every(({ tag }) => tag === 'follow') || (followsPause && !phrase);
     const opener = mayOpen && longestAt(lexicon.openers, tokens, at, lexicon.longest);
-    const found = opener && opener.length >= (phrase?.length ?? 0) ? opener : phrase;
+    // "Email" with nothing after it orders nothing.
+    const isIdle = opener?.tags?.[0] === 'do.change' && opener.length === 1 && phrase && !tokens[at + 1];
+    const found = opener && !isIdle && opener.length >= (phrase?.length ?? 0) ? opener : phrase;
     const span = { first: at, last: name?.last ?? at + (found?.length ?? 1) - 1 };
     if (name) clues.push({ tag: 'name', matches: name.matches, ...span });
-    else if (found) clues.push(...found.tags.map((tag) => ({ tag, singular: found.singular, ...span })));
+    else if (found) clues.push(...found.tags.map((tag) => ({ ...meaningsOf(tag), singular: found.singular, ...span })));
     else clues.push({ tag: type === 'word' ? 'unknown' : `typed.${type}`, ...span });
     at = span.last + 1;
   }

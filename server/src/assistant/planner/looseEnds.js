@@ -1,7 +1,8 @@
-import { is, nameOf, rewriteAll } from './clues.js';
+import { FIGURE_NOUNS, is, nameOf, rewriteAll } from './clues.js';
 import { withoutPlural } from './tokens.js';
 
 const SEARCHABLE = 'noun.inquiries noun.interactions noun.tickets';
+const AGES = [30, 31, 60, 61, 90, 120];
 const DOCUMENTS = 'noun.invoices noun.proposals';
 
 // Invoices go out to clients, goods are sold, and money goes to suppliers.
@@ -60,6 +61,31 @@ function meaningRules(clues, has, { question, tokens, today }) {
 
   const takesAPerson = 'verb.contact verb.pay verb.invoice verb.owe verb.quote verb.sell with to from for';
   return [
+    // "Sales in June, no, July" corrects itself.
+    [
+      ['period name', 'no follow', 'in for?', 'period name'],
+      (wrong, link, _, right) =>
+        wrong.tag === right.tag &&
+        /^(no|nein|ne+|i|wait|sorry|perdon|pardon|enfin|rather)$/.test(tokens[link.first].word) &&
+        right,
+    ],
+    // "Who is on this week?"
+    [
+      ['on in'],
+      (_, { before, after }) =>
+        is(before, 'who') &&
+        is(after, 'period now') &&
+        clues.length <= 4 &&
+        !has('noun verb is') && { tag: 'verb.work' },
+    ],
+    // "How long do they take?" can only be to pay.
+    [
+      ['howLong'],
+      () =>
+        has('they name soft.he') &&
+        has('verb.get ask.average soft.takes') &&
+        !has('noun is verb.reply of') && { tag: 'of.daysToPay' },
+    ],
     // Whom to chase this week does not depend on when they fell due.
     [['period'], ({ value }) => has('chase') && value.from <= today && today <= value.to && { tag: 'soft' }],
     // Whoever has "ever been late" may have paid since.
@@ -68,6 +94,36 @@ function meaningRules(clues, has, { question, tokens, today }) {
       ({ first }, { before }) =>
         (has('ever') && !has('rank') && { tag: 'is.everLate' }) ||
         (is(before, 'no') && tokens[first - 1].word === 'been' && { tag: 'is.paidLate' }),
+    ],
+    // A verb in two parts is one: "was kommt heute rein".
+    [['verb.collect'], (verb) => clues.some((it) => is(it, verb.tag) && it.last < verb.first) && { tag: 'soft' }],
+    [['attention'], ({ tag }) => tag === 'attention.urgent' && has('noun name') && { tag: 'is.urgent' }],
+    // "How often do they say yes?"
+    [['ask.count', 'soft.often'], () => has('is.accepted is.won') && !has('name') && { tag: 'of.winRate' }],
+    [['is.accepted is.won'], () => has('soft.often') && has('ask.count') && !has('name') && { tag: 'soft' }],
+    [['soft.busy'], () => has('noun') && !has(FIGURE_NOUNS) && { tag: 'of.often' }],
+    // A job or a deal is won as a proposal, and paid as an invoice.
+    [
+      ['noun.invoices noun.proposals', 'soft.job'],
+      (noun) => ({
+        ...noun,
+        tag:
+          (has('is.won is.lost verb.quote') && 'noun.proposals') ||
+          (has('verb.invoice verb.pay') && 'noun.invoices') ||
+          noun.tag,
+      }),
+    ],
+    // Without its cedilla, "ça" is the turnover.
+    [['noun.revenue'], ({ first }) => tokens[first].typed.toLowerCase() === 'ça' && { tag: 'that' }],
+    // "Those lamps" points at nothing earlier.
+    [['those'], (_, { after }) => after?.matches?.[0].kind === 'item' && { tag: 'soft' }],
+    // Debts "over 90" are that many days old.
+    [
+      ['threshold'],
+      ({ limits, isMoney }) =>
+        !isMoney &&
+        has('is.unpaid is.overdue') &&
+        limits.every(([, it]) => AGES.includes(it)) && { tag: 'days', limits },
     ],
     [['chase'], () => ({ tag: `is.${chased}` })],
     [['noun.accounts', 'soft.orClient'], (account) => isOfClients && { ...account, tag: 'noun.clients' }],
@@ -151,7 +207,7 @@ function meaningRules(clues, has, { question, tokens, today }) {
     [['furthest'], () => ({ tag: has('is.due is.expiring') ? 'rank.newest' : 'rank.longest' })],
     [['rank.longest'], () => has('is.expiring') && { tag: 'rank.newest' }],
     [['next'], () => ({ tag: 'rank.next' })],
-    [['since'], (_, { after }) => (!after || is(after, 'days')) && { tag: 'soft' }],
+    [['since'], (_, { after }) => (!after || is(after, 'days when')) && { tag: 'soft' }],
     // "What have they ordered before?"
     [['before'], (_, { before, after }) => is(before, 'verb') && !after && { tag: 'ever' }],
     // "Small invoices" says how small only beside a limit.
@@ -182,6 +238,16 @@ function searchRules(has, { question, tokens }) {
   ];
 }
 
+// "Redwood paid yet?" asks whether, though it starts like a statement.
+function withImpliedWhether(clues, { question }) {
+  const [first, second] = clues.filter((it) => !is(it, 'follow and'));
+  const asks = /\?|\b(yet|schon|ya|d[eé]j[aà])(?!\p{L})/iu.test(question);
+  const isPlain = clues.every((it) => is(it, 'name they verb.pay us soft follow and tense'));
+  return asks && isPlain && is(first, 'name they') && is(second, 'verb.pay us')
+    ? [{ ...first, tag: 'yesNo', matches: undefined }, ...clues]
+    : clues;
+}
+
 // Words whose meaning depends on the rest: "last" ranks records where it names no period, an "account" may be a
 // client's, and what follows "about" is text to search for.
 export function withLooseEnds(clues, setting) {
@@ -190,5 +256,6 @@ export function withLooseEnds(clues, setting) {
   const plain = withKinds(withoutOwnNotes(clues)).flatMap((clue) =>
     tagsOf(clue) ? tagsOf(clue).map((tag) => ({ ...clue, tag })) : clue,
   );
-  return withSharedNegation(rewriteAll(plain, [...meaningRules(clues, has, setting), ...searchRules(has, setting)]));
+  const rules = [...meaningRules(clues, has, setting), ...searchRules(has, setting)];
+  return withImpliedWhether(withSharedNegation(rewriteAll(plain, rules)), setting);
 }

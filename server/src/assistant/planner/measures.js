@@ -21,7 +21,9 @@ function namesOf(clue, { subject, states }) {
     return is(clue, 'of.gross') ? ['balance'] : [];
   if (subject === 'items' && is(clue, 'of.hours')) return ['price'];
   // What sales came to is neither their cost nor the price of one.
-  return ['sold', 'revenue'].includes(subject) && is(clue, 'of.cost of.price of.balance')
+  const isBought = ['bought', 'expenses'].includes(subject);
+  return (SUBJECTS[subject].isFigure && is(clue, isBought ? 'of.balance' : 'of.cost of.price')) ||
+    (['sold', 'revenue', 'profit'].includes(subject) && is(clue, 'of.balance'))
     ? []
     : [nameOf(clue), ...(ALSO[nameOf(clue)] ?? [])];
 }
@@ -31,9 +33,9 @@ function stockMeasure(clues, plan) {
   if (plan.isStock && clues.take('of.cost')) return 'value';
   if (clues.take('of.worth') || (clues.has('money') && !clues.has('of')))
     return isAboutOne && !plan.isStock && !clues.has('is.inStock name.warehouse') ? 'price' : 'value';
-  if (plan.isStock || clues.has('is.inStock rank.most rank.least') || (isAboutOne && clues.has('ask.count')))
+  if (plan.isStock || clues.has('is.inStock rank.most rank.least') || (isAboutOne && clues.has('ask.count verb.get')))
     return 'qty';
-  if (isAboutOne && clues.has('ask.sum') && !clues.has('name.warehouse')) return 'price';
+  if (isAboutOne && clues.has('ask.sum verb.sell verb.invoice') && !clues.has('name.warehouse')) return 'price';
   return clues.find('threshold')?.isMoney ? 'price' : undefined;
 }
 

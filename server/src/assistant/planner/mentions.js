@@ -2,8 +2,6 @@ import { mentionOf } from '../query/directories.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { is } from './clues.js';
 import { withoutPlural } from './tokens.js';
-import { fold } from '#domain/text.js';
-import { COSTS } from '../vocabulary/trades.js';
 
 const SHORTEST = 3;
 const WITH_LINES = ['revenue', 'expenses', 'sold', 'bought', 'invoices', 'bills', 'proposals', 'paidOut'];
@@ -16,21 +14,6 @@ function kindOf(run, before, after, { subject }) {
   return standsLikeAnItem && WITH_LINES.includes(subject) && 'wording';
 }
 
-async function categoryOf(ctx, typed) {
-  const isWord = (id) => COSTS[id].split(', ').some((start) => fold(typed).startsWith(start));
-  const usual = !typed.includes(' ') && Object.keys(COSTS).find(isWord);
-  return (await mentionOf(ctx, 'costs', withoutPlural(typed))) ?? (usual && mentionOf(ctx, 'costs', usual));
-}
-
-// "Fuel against insurance"
-async function withCategories(ctx, clues, strange) {
-  const matches =
-    strange.length === 2 ? await Promise.all(strange.map(({ typed }) => categoryOf(ctx, typed))) : [undefined];
-  const named = (clue) =>
-    strange.includes(clue) ? { ...clue, tag: 'name.costs', match: matches[strange.indexOf(clue)] } : clue;
-  return matches.every(Boolean) && clues.map(named);
-}
-
 // Words that name no record may be a place ("clients in Leeds") or the wording of lines ("what did we spend on rent").
 // Answers the clues with those words as a name, if the workspace has such an address or line.
 export async function withMention(ctx, { clues, leftover, partial }) {
@@ -40,15 +23,14 @@ export async function withMention(ctx, { clues, leftover, partial }) {
   const run = clues.filter(
     (clue, at) => isStrange(clue) || (is(clue, 'name') && isStrange(clues[at - 1]) && touches(clues[at - 1], clue)),
   );
-  if (run.length === 0) return null;
-  if (!run.slice(1).every((clue, at) => touches(run[at], clue))) return withCategories(ctx, clues, run);
+  if (run.length === 0 || !run.slice(1).every((clue, at) => touches(run[at], clue))) return null;
   const at = clues.indexOf(run[0]);
   const kind = partial && kindOf(run, clues[at - 1], clues[at + run.length], partial);
   const typed = run.map((clue) => clue.typed).join(' ');
   const text = kind === 'wording' ? withoutPlural(typed) : typed;
   const isSought = kind && text.length >= SHORTEST;
-  const isCost = !run[0].isProper || ctx.language === 'de' || kind === 'wording';
-  const category = isCost && kind !== 'place' && typed.length > SHORTEST && (await categoryOf(ctx, typed));
+  // "Tools" may have been taken for a part of a client's name.
+  const category = kind !== 'place' && typed.length > SHORTEST && (await mentionOf(ctx, 'costs', typed));
   const match = category || (isSought && (await mentionOf(ctx, kind, text)));
   return match && clues.toSpliced(at, run.length, { ...run[0], tag: `name.${match.kind}`, match, typed });
 }

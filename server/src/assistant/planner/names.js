@@ -1,5 +1,6 @@
 import { fold } from '#domain/text.js';
 import { nameFinder } from '../query/directories.js';
+import { COSTS } from '../vocabulary/trades.js';
 import { is } from './clues.js';
 import { cluesOf, isFiller } from './lexicon.js';
 import { correctionOf, isSlipOf, isWithinSlips } from './spelling.js';
@@ -201,6 +202,39 @@ async function claimCodes({ question, tokens, finder }) {
   }
 }
 
+// A category's whole name holds words that mean something else alone: "Tools and equipment", "Bank and payment fees".
+async function claimCategories({ tokens, finder }) {
+  for (const match of await finder.categories()) {
+    const words = wordsOf(match.name);
+    const first = tokens.findIndex((_, at) => words.every((word, step) => isSame(tokens[at + step]?.word, word)));
+    if (first >= 0 && words.length > 1) claim(tokens, { first, last: first + words.length - 1, matches: [match] });
+  }
+}
+
+// A strange word may be a word of a category's name, or another word for a usual one: "rent", "ads", "Werbekosten".
+async function claimCosts({ tokens, lexicon, finder }) {
+  const strange = cluesOf(lexicon, tokens).filter((it) => is(it, 'unknown outlay') && it.first === it.last);
+  const categories = strange.length ? await finder.categories() : [];
+  for (const { first, last } of strange) {
+    const { word } = tokens[first];
+    const holding = (at) =>
+      categories.filter(({ name }) =>
+        wordsOf(name).some((it) => it.length > 3 && [it, `${it}s`].includes(tokens[at]?.word)),
+      );
+    const matches = [holding(first), categories.filter(({ id }) => COSTS[id]?.test(word))].find((it) => it.length > 0);
+    if (matches?.length !== 1 || tokens[first].name) continue;
+    // "Phone and software", "bank fees"
+    const reach = (step) =>
+      [2 * step, step].find(
+        (far) =>
+          holding(first + far).includes(matches[0]) &&
+          !tokens[first + far].name &&
+          (far === step || JOINERS.has(tokens[first + step].word)),
+      ) ?? 0;
+    claim(tokens, { first: first + reach(-1), last: last + reach(1), matches });
+  }
+}
+
 function corrected({ tokens, lexicon }) {
   const unknown = unknownIn({ tokens, lexicon });
   const fixed = tokens.flatMap((token, at) => {
@@ -236,6 +270,7 @@ async function withoutIdleTwins({ tokens, finder }) {
 // The question's tokens with typos corrected, and with `name` set on those that name a record.
 // An exact name wins over a corrected word, and that over a name spelled nearly right.
 export async function withNames(reading) {
+  await claimCategories(reading);
   await claimCodes(reading);
   await claimTypedOut(reading);
   const doubtful = reading.tokens.map(({ name }) => name?.doubt && name);
@@ -243,6 +278,7 @@ export async function withNames(reading) {
   await claimUnknown(reading, false);
   for (const name of doubtful) if (name && isFree(reading.tokens, name)) claim(reading.tokens, name);
   await claimSuspects(reading);
+  await claimCosts(reading);
   const tokens = corrected(reading);
   await claimUnknown({ ...reading, tokens }, true);
   await withoutIdleTwins({ ...reading, tokens });

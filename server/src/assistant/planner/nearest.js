@@ -1,10 +1,11 @@
 import { namesAClient } from './asides.js';
 import { ASKING } from './carrying.js';
 import { has, is } from './clues.js';
+import { rewordings } from './guesses.js';
 
-const STRANGE = 'unknown beyond outlay typed';
+const STRANGE = 'unknown beyond outlay typed others thatTime ended';
 const MEANINGFUL = 'noun verb is of rank period days threshold number not no except versus per group unit ask.average';
-const MOST_TRIED = 9;
+const MOST_TRIED = 12;
 
 // The clauses that could be the whole question, from where each starts asking. Whom the rest names is their "they".
 function clausesOf(clues, question) {
@@ -46,7 +47,10 @@ export async function shortenings(clues, leftover, question, read) {
       question,
     );
   const [mended] = text !== question && text.trim() ? await read(text) : [clues];
-  const wholes = [known(mended), lacking(...stuck)];
+  const odd = clues.filter((it) => is(it, STRANGE) && !it.isProper);
+  const reworded = odd.length ? await rewordings(question, odd, odd[0].language) : [];
+  const guesses = await Promise.all(reworded.map(async (it) => known((await read(it))[0])));
+  const wholes = [...guesses.slice(0, 1), known(mended), ...guesses.slice(1), lacking(...stuck)];
   return [
     ...(isLong ? [...clauses, ...wholes] : [...wholes, ...clauses]),
     ...(stuck.length > 0 || known(clues).length === clues.length ? others.map((it) => lacking(it)) : []),
@@ -54,7 +58,7 @@ export async function shortenings(clues, leftover, question, read) {
     .filter(
       (list, at, all) =>
         list.length > 0 &&
-        list.length < clues.length &&
+        (list.length < clues.length || guesses.includes(list)) &&
         all.findIndex((other) => other.length === list.length && other.every((it, index) => it === list[index])) === at,
     )
     .slice(0, MOST_TRIED);

@@ -12,6 +12,8 @@ const MONTHS = Array.from({ length: 12 }, (_, at) => at + 1);
 const SOON_DAYS = 7;
 const RECENT_DAYS = 30;
 
+const backTo = (date, years) =>
+  date === endOfMonth(date) ? endOfMonth(addMonths(date, 12 * years)) : addMonths(date, 12 * years);
 const period = (value, more) => value && { tag: 'period', value, ...more };
 const yearOf = (clue) => (is(clue, 'year') ? clue.value : Number(clue.value.from.slice(0, 4)));
 const isYear = (clue) => is(clue, 'year') || clue.value.unit === 'year';
@@ -39,6 +41,13 @@ function relativeRules(today) {
     (!number || isSpan(number)) && period(whole(today, nameOf(unit), -(number?.value ?? 1)));
   return [
     [['day'], (day) => period(whole(today, 'day', DAYS_AWAY[nameOf(day)]))],
+    [
+      ['this last next?', 'weekend'],
+      (which) => {
+        const { to } = whole(today, 'week', is(which, 'last') ? -1 : 0);
+        return period({ from: addDays(to, -1), to });
+      },
+    ],
     [['soon'], () => period({ from: today, to: addDays(today, SOON_DAYS) })],
     [['recently'], () => period({ from: addDays(today, -RECENT_DAYS), to: today })],
     // "2026-09"
@@ -62,7 +71,8 @@ function relativeRules(today) {
     [
       ['unit', 'soFar'],
       (unit, _, { before }) =>
-        !is(before, 'rank which per by') && period({ from: whole(today, nameOf(unit)).from, to: today }),
+        !(is(before, 'rank per by') || (is(before, 'which') && before.last + 1 === unit.first)) &&
+        period({ from: whole(today, nameOf(unit)).from, to: today }),
     ],
   ];
 }
@@ -78,11 +88,19 @@ function namedRules(today, unit, namesThisOne) {
   return [
     [['this last next', 'month quarter half'], shifted],
     [['month', 'unit.month'], (month) => month],
-    [['unit.month', 'month'], (_, month, { before }) => is(before, 'for in') && month],
+    [['unit.month', 'month'], (_, month, { before }) => !is(before, 'rank which per by') && month],
     [['month quarter half'], (part) => recurring(today, partOfYear(part))],
     [['period', 'in?', 'year period'], (part, _, year) => inYear(part, year)],
     [['year period', 'in?', 'period'], (year, _, part) => inYear(part, year)],
     [['weekOf', 'period'], (_, { value }) => value.unit === 'day' && period(whole(value.from, 'week'))],
+    // "The year ended 31 December"
+    [
+      ['period unit', 'ended', 'period'],
+      (span, _, { value: { to } }) => {
+        const length = span.value?.unit ?? (is(span, 'unit') && nameOf(span));
+        return length && period({ from: moved(addDays(to, 1), length, -1), to });
+      },
+    ],
     [['year'], (year) => period(whole(dateOf(year.value, 1), 'year'))],
     // "This month against last" leaves the unit unsaid.
     [['last'], (_, { before, after }) => !after && is(before, 'versus') && unit && period(whole(today, unit, -1))],
@@ -90,13 +108,18 @@ function namedRules(today, unit, namesThisOne) {
 }
 
 // "From March to June 2025" gives March the year that puts it first.
-function spanning(start, end) {
+function spanning(today, start, end, recurs = start.inYear && end.inYear) {
   const [startYear, endYear] = [yearOf(start), yearOf(end)];
   const ends = end.inYear && !start.inYear ? [startYear, startYear + 1].map(end.inYear) : [end.value];
   const to = ends.find((it) => start.inYear || it?.to >= start.value.from)?.to;
   const starts = start.inYear ? [endYear, endYear - 1].map(start.inYear) : [start.value];
   const from = starts.find((it) => it?.from <= to)?.from;
-  return from && period({ from, to });
+  // With no year given, it recurs like a month does.
+  const inYear = (year) => ({
+    from: addMonths(from, 12 * (year - to.slice(0, 4))),
+    to: backTo(to, year - to.slice(0, 4)),
+  });
+  return from && (recurs ? recurring(today, inYear) : period({ from, to }));
 }
 
 function rangeRules(today, { comparesPeriods, asksWho }) {
@@ -105,7 +128,7 @@ function rangeRules(today, { comparesPeriods, asksWho }) {
     value.unit === 'day' &&
     number.value <= Number(endOfMonth(value.from).slice(8)) &&
     period(whole(addDays(value.from, number.value - Number(value.from.slice(8))), 'day'));
-  const daysOfMonth = (start, end) => start && end && spanning(start, end);
+  const daysOfMonth = (start, end, recurs) => start && end && spanning(today, start, end, Boolean(recurs));
   const bounded =
     (make) =>
     (_, { value, ahead }) =>
@@ -115,18 +138,19 @@ function rangeRules(today, { comparesPeriods, asksWho }) {
     [['since until', 'unit'], (edge, unit) => ({ ...period(whole(today, nameOf(unit))), edge: edge.tag })],
     [
       ['between from since?', 'number', 'ordinal?', 'and to until', 'period'],
-      (lead, day, _, link, end) => isRange(lead, link) && daysOfMonth(sameMonth(day, end), period(end.value)),
+      (lead, day, _, link, end) =>
+        isRange(lead, link) && daysOfMonth(sameMonth(day, end), period(end.value), end.inYear),
     ],
     [
       ['between from since?', 'period', 'and to until', 'number', 'ordinal?', 'period?'],
       (lead, start, link, day, _, year) => {
         const first = period(year && start.inYear && isYear(year) ? start.inYear(yearOf(year)) : start.value);
-        return first && isRange(lead, link) && daysOfMonth(first, sameMonth(day, first));
+        return first && isRange(lead, link) && daysOfMonth(first, sameMonth(day, first), start.inYear && !year);
       },
     ],
     [
       ['between from since?', 'period', 'and to until', 'period'],
-      (lead, start, link, end) => isRange(lead, link) && spanning(start, end),
+      (lead, start, link, end) => isRange(lead, link) && spanning(today, start, end),
     ],
     [['from since', 'period', 'to until', 'now'], (_, { value }) => period({ from: value.from, to: today })],
     [['from?', 'period', 'onwards'], (_, { value }) => period({ from: value.from })],
@@ -181,19 +205,21 @@ function withSharedYear(clues) {
 function withYearBefore(clues, today, earlier) {
   const standsAlone = clues.some((clue) => is(clue, 'noun verb')) && !is(clues[0], 'follow and');
   const other = clues.find((clue) => is(clue, 'period'))?.value ?? (standsAlone ? undefined : earlier);
-  const back = (date) => date && (date === endOfMonth(date) ? endOfMonth(addMonths(date, -12)) : addMonths(date, -12));
   return clues.map((clue) => {
     if (is(clue, 'unitBefore') && other?.unit && [other.unit, 'any'].includes(nameOf(clue)))
       return { ...clue, ...period(whole(other.from, other.unit, -1)) };
     if (is(clue, 'unitBefore') && !other && nameOf(clue) !== 'any')
       return { ...clue, ...period(whole(today, nameOf(clue), -1)) };
+    // "That month" is the one that this question or the last has named.
+    if (is(clue, 'thatTime') && clues.some((it) => is(it, 'period'))) return { ...clue, tag: 'soft' };
+    if (is(clue, 'thatTime') && earlier) return { ...clue, ...period(earlier) };
     if (!is(clue, 'yearBefore')) return clue;
     const unit = nameOf(clue);
     const current = unit in MONTHS_IN ? whole(today, unit) : { from: whole(today, 'year').from, to: today };
     const base = other ?? current;
     return {
       ...clue,
-      ...period({ ...base, from: base.from && addMonths(base.from, -12), to: back(base.to) }),
+      ...period({ ...base, from: base.from && addMonths(base.from, -12), to: base.to && backTo(base.to, -1) }),
       current,
     };
   });
@@ -204,13 +230,16 @@ export function withPeriods(clues, { today, earlierPeriod, workspace }) {
   const unit = nameOf(clues.find((clue) => is(clue, 'unit')));
   // Beside "this August", "last August" is a year earlier.
   const namesThisOne = clues.some((clue, at) => is(clue, 'this') && is(clues[at + 1], 'month quarter half'));
-  // After this month, "and last?" is last month.
-  const isBare =
-    clues.filter((it) => !is(it, 'follow and in for soft')).length === 1 &&
-    earlierPeriod?.unit &&
-    earlierPeriod.to >= today;
+  // After this month, "and last?" is last month. After a quarter, "and the second?" is one too.
+  const isBare = clues.filter((it) => !is(it, 'follow and in for from soft') && !it.isHarmless).length === 1;
+  const earlierUnit = isBare && earlierPeriod?.unit;
+  const quarterAt = (place) => partOfYear({ tag: `quarter.${nameOf(place)}` })(earlierPeriod.from.slice(0, 4));
   const named = rewriteAll(clues, [
-    [['last next'], ({ tag }) => isBare && period(whole(today, earlierPeriod.unit, OFFSETS[tag]))],
+    [
+      ['last next this'],
+      ({ tag }) => earlierUnit && earlierPeriod.to >= today && period(whole(today, earlierUnit, OFFSETS[tag])),
+    ],
+    [['place'], (it) => earlierUnit === 'quarter' && period(quarterAt(it))],
     ...fiscalRules(today, workspace),
     ...relativeRules(today),
     ...namedRules(today, unit, namesThisOne),

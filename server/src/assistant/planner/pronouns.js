@@ -1,3 +1,4 @@
+import { unitOf, whole } from '../query/calendar.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { ASKING } from './carrying.js';
 import { has, is, nameOf, without } from './clues.js';
@@ -101,8 +102,12 @@ export function withCompared(list, plan, inYearOf) {
   const [[period], ref] = [plan.periods, plan.refs.find(({ kind }) => has(list, `name.${kind}`))];
   const [[other, another], names] = ['period', 'name'].map((tags) => list.filter((it) => is(it, tags)));
   if (names.length === 1 && ref) return [{ ...UNSPOKEN, tag: `name.${ref.kind}`, match: ref }, ...list];
-  if (!other || another || !period) return list;
+  if (another || !period) return list;
   const own = { ...UNSPOKEN, tag: 'period', value: { from: period.from, to: period.to } };
+  // "Is that up or down?"
+  const before =
+    !other && names.length === 0 && !has(list, 'noun') && unitOf(period) && whole(period.from, unitOf(period), -1);
+  if (!other) return before ? [own, ...list, { ...own, value: before }] : list;
   // July against "last year" is against July of that year.
   const value = other.value.unit === 'year' ? inYearOf(own.value, other.value) : other.value;
   return [own, ...list.with(list.indexOf(other), { ...other, value })];

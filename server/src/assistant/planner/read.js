@@ -1,14 +1,16 @@
 import { LANGUAGES } from '#domain/languages.js';
 import { decimalsOf } from '#domain/money.js';
 import { mentionOf, nameFinder } from '../query/directories.js';
+import { TAX_ACCOUNT } from '../vocabulary/trades.js';
 import { is } from './clues.js';
 import { withDates } from './dates.js';
 import { withDocuments, withNumberPrefixes } from './documentNumbers.js';
-import { cluesOf, lexiconOf } from './lexicon.js';
+import { cluesOf, lexiconOf, says } from './lexicon.js';
 import { withLooseEnds } from './looseEnds.js';
 import { withNames } from './names.js';
 import { withNumbers, withThresholds } from './numbers.js';
 import { withPeriods } from './periods.js';
+import { UNSPOKEN } from './pronouns.js';
 import { tokensOf } from './tokens.js';
 
 // The user's own language and English are tried first. Another wins only by knowing more of the words.
@@ -50,24 +52,52 @@ const withStrangers = (clues, { tokens, language }) =>
       : clue;
   });
 
-function withTaxNames(ctx, clues, tokens) {
+// In "was schulden die uns", "die" stands before no noun, and means "they".
+const withoutArticles = (clues) =>
+  clues.flatMap((clue, at) => {
+    if (!is(clue, 'article')) return clue;
+    const next = clues.slice(at + 1).find((it) => !is(it, 'article'));
+    const isPronoun =
+      (!next || is(next, 'us verb not rank.newest ever now in ask.average')) && !is(clues[at - 1], 'noun');
+    return isPronoun && at > 0 ? { ...clue, tag: 'soft.he' } : [];
+  });
+
+// "GST" may be one tax of several, and what is "put aside for tax" is in an account of that name.
+async function withTaxNames(ctx, clues, tokens) {
   async function named(clue) {
+    if (is(clue, 'reserve')) {
+      const matches = (await nameFinder(ctx).holding(['tax'])).filter(
+        ({ kind, name }) => kind === 'account' && TAX_ACCOUNT.test(name),
+      );
+      return matches.length
+        ? { ...clue, tag: 'name', matches }
+        : [
+            { ...clue, tag: 'beyond' },
+            { ...clue, tag: 'noun.accounts' },
+          ];
+    }
     const match = await mentionOf(ctx, 'tax', tokens[clue.last].word);
     return [...(match ? [{ ...clue, tag: 'name.tax', match }] : []), { ...clue, tag: 'of.tax' }];
   }
-  return Promise.all(clues.map((clue) => (is(clue, 'taxName') ? named(clue) : clue))).then((all) => all.flat());
+  return (await Promise.all(clues.map((clue) => (is(clue, 'taxName reserve') ? named(clue) : clue)))).flat();
 }
 
 async function cluesIn(ctx, tokens, lexicon, base) {
   const setting = { ...base, tokens, language: lexicon.language };
-  const numbered = withDocuments(withNumbers(withStrangers(cluesOf(lexicon, tokens), setting), setting), setting);
+  const said = withoutArticles(cluesOf(lexicon, tokens));
+  // Nothing but filler is a greeting, or asks to see more: "thanks", "show me".
+  if (said.length === 0) return [{ ...UNSPOKEN, tag: says(lexicon, 'pleasantries', tokens) ? 'help' : 'ask.list' }];
+  const numbered = withDocuments(withNumbers(withStrangers(said, setting), setting), setting);
   const timed = withPeriods(withThresholds(withDashes(await withDates(numbered, setting), setting), setting), setting);
+  const isOfHaving = says(lexicon, 'having', tokens);
   return withLooseEnds(await withTaxNames(ctx, timed, tokens), setting).map(({ inYear: _inYear, ...clue }) => ({
     ...clue,
     typed: base.question.slice(tokens[clue.first].start, tokens[clue.last].end),
     start: tokens[clue.first].start,
     isProper: clue.first > 0 && /^\p{Lu}/u.test(tokens[clue.first].typed),
     follows: tokens[clue.first - 1]?.word,
+    language: lexicon.language,
+    isOfHaving,
   }));
 }
 

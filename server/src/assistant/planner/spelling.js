@@ -58,7 +58,9 @@ export const isSlipOf = (typed, meant) => unlikeliness(typed, meant) < Infinity;
 
 function runTogether(lexicon, typed) {
   for (let at = 2; at <= typed.length - 2; at += 1) {
-    const parts = [typed.slice(0, at), typed.slice(at)];
+    // German joins its words with an "s".
+    const start = typed.slice(0, at);
+    const parts = [lexicon.phrases.has(start) ? start : start.replace(/(?<=.{5})s$/, ''), typed.slice(at)];
     const areLong = parts.every((part) => part.length > 3 && lexicon.phrases.has(part));
     if (areLong || lexicon.phrases.has(parts.join(' '))) return parts;
   }

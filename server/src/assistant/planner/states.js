@@ -81,7 +81,8 @@ export function readStates(clues, plan, subject) {
 // client Blue Heron Hotel, and "the payment cycle" is not about Summit Cycle Works.
 function isJustAWord(clues, clue, subject) {
   const { kind, name, partyKind } = clue.match;
-  const isPart = kind === 'tag' || (kind === 'client' && wordsOf(name).indexOf(clue.typed) > 0);
+  const word = clue.isProper ? clue.typed : clue.typed.toLowerCase();
+  const isPart = kind === 'tag' || (kind === 'client' && wordsOf(name).indexOf(word) > 0);
   const before = clues.before(clue);
   const endsACompound = kind === 'client' && is(before, 'noun') && before.singular && before.last + 1 === clue.first;
   return (

@@ -44,6 +44,6 @@ export function suspectsIn({ tokens, lexicon }) {
       lexicon.words.has(token.word) &&
       !is(own, 'month weekday we quarter');
     const standsAsName = own && own.first === own.last && [acts, owns, isStore].some((test) => test(place, clues));
-    return token.word.length > 2 && (isProper || standsAsName) ? [at] : [];
+    return token.word.length > 2 && (isProper || standsAsName || clues.length === 0) ? [at] : [];
   });
 }

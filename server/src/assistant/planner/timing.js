@@ -85,11 +85,13 @@ function readPeriod(clues, plan, subject, today, clue) {
   if (isOfThen && clues.has('tense.past')) return false;
   // "Not due this month" leaves out a period, which no plan can.
   if (is(clues.before(clue), 'is.due') && clues.negationOf(clues.before(clue))) return false;
-  if (
-    (is(cue, `${UNDATED} is.won is.lost`) && !datesNamedBy(cue).includes(date)) ||
-    plan.periods.some((period) => period.date === date)
-  )
-    return false;
+  if (plan.periods.some((period) => period.date === date)) return false;
+  // No date is kept for "voided this year". Those issued then are the nearest reading, which is only offered.
+  if (is(cue, `${UNDATED} is.won is.lost`) && !datesNamedBy(cue).includes(date)) {
+    plan.periods.push({ date, ...clue.value });
+    // What was issued in a period that still runs can only have been voided in it.
+    return is(cue, 'is.void') && clue.value.to >= today;
+  }
   const { looksAhead } = subject.dates[date];
   const isFuture = looksAhead === true && !clues.has('tense.past') && !is(cue, 'is.overdue is.expired');
   // With a period, "due" and "expiring" only say which date is meant.

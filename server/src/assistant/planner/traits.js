@@ -19,6 +19,9 @@ export const TRAITS = {
   ofThen: (clues) =>
     clues.all('period').some((it) => !it.isAhead && !is(clues.before(it), 'from for')) &&
     (clues.has('asOf') || (clues.has('tense.past') && !clues.has('noun.invoices now'))),
+  // Who is worst at paying takes the longest, however much they pay.
+  howWell: (clues) => clues.has('rank.worst') && clues.has('verb.pay') && !clues.has('unit group'),
+  onADay: (clues) => clues.all('period').some(({ value }) => value.unit === 'day'),
   oneInvoice: (clues) => Boolean(clues.find('noun.invoices')?.singular),
   netTax: (clues) => clues.has('verb.owe is.due of.net'),
   // "The tax we paid" may have gone to the tax office or to suppliers.
@@ -27,7 +30,7 @@ export const TRAITS = {
   onWhat: ({ list }) =>
     is(list.at(-1), 'on') ||
     (is(list[0], 'which') && list[2]?.first === 0 && is(list[2], 'on')) ||
-    (is(list[0], 'in on for') && is(list[1], 'which')),
+    list.some((it, at) => is(it, 'in on for') && is(list[at + 1], 'which')),
   byUs: (clues) => !clues.has('they us'),
   // "The last thing we sold"
   lastLine: (clues) =>

@@ -1,11 +1,11 @@
-import { whole } from '../query/calendar.js';
+import { unitOf } from '../query/calendar.js';
 import { nameFinder } from '../query/directories.js';
-import { withoutAside } from './asides.js';
-import { has, is } from './clues.js';
+import { THEY, withoutAside } from './asides.js';
+import { has, is, without } from './clues.js';
 import { withDescribed, withRanked } from './described.js';
 import { shortenings } from './nearest.js';
 import { inConversation } from './conversation.js';
-import { agree, torn } from './readings.js';
+import { agree, offering, torn } from './readings.js';
 import { afterOpenChoice, LEADS_IN } from './fragments.js';
 import { intentOf } from './intents.js';
 import { withMention } from './mentions.js';
@@ -13,6 +13,7 @@ import { clientIn, hasLoosePronoun, pointsBack, UNSPOKEN, withImpliedThey, withP
 import { readQuestion, settingOf } from './read.js';
 import { plansOf } from './split.js';
 import { wordsOf } from './tokens.js';
+import { withUnsaid } from './unsaid.js';
 
 const MOST_NAMES = 4;
 const MOST_NEAREST = 3;
@@ -20,11 +21,15 @@ const MOST_CHOICES = 8;
 const ABOUT_A_PARTY = 'verb.owe verb.pay verb.contact field';
 
 const isUnderstood = (meaning) => meaning.intent !== 'unclear';
+const asking = (clues, ...near) => ({ intent: 'unclear', leftover: clues, isTorn: true, near, clues });
 const resolved = (clue, match) => ({ ...clue, tag: `name.${match.kind}`, match, matches: undefined });
 
 // After one document, "when is it due?" and "what's the balance?" are about it.
 function aboutLastDocument(clues, setting) {
   const { document, plans: [last] = [] } = setting.earlier;
+  const [number, ...more] = without(clues, LEADS_IN);
+  if (document && !last.subject && is(number, 'number') && more.length === 0 && Number.isInteger(number.value))
+    return intentOf([{ ...number, tag: 'document', type: document.type, serial: number.value }], setting);
   if (!document || clues.length === 0 || (document.isBehind && !has(clues, 'noun.invoices'))) return undefined;
   const isOwn = clues.some((it) => is(it, 'name document rank period ask.count') || (is(it, 'noun') && !it.singular));
   // A list that happens to hold one document is still narrowed as a list.
@@ -49,37 +54,75 @@ function aboutLastDocument(clues, setting) {
 // "What's their phone number?" is about the client of the last answer.
 function aboutLastClient(clues, setting) {
   const match = clientIn(setting.earlier);
-  const leans = has(clues, 'they those field') && has(clues, 'field brief is.email where do') && !has(clues, 'name');
+  const isBare =
+    clues.every((it) => !is(it, 'noun') || it.singular) &&
+    (setting.earlier.field || !has(clues, 'ask which rank when'));
+  const leans =
+    (has(clues, 'they those field') || (isBare && has(clues, 'is.email'))) &&
+    has(clues, 'field brief is.email where do') &&
+    !has(clues, 'name');
   const own = clues.filter((it) => !is(it, 'they those'));
   return match && leans && intentOf([...own, { tag: 'name.client', match, typed: '', first: -1, last: -1 }], setting);
+}
+
+// "Send them a reminder" and "they just paid it" are about the client or the document of the last answer.
+function withLastRecord(clues, earlier) {
+  const match = clientIn(earlier);
+  if (!earlier || has(clues, 'name.client document') || !has(clues, 'they those that soft.it')) return clues;
+  const isOfDocument = earlier.document && !earlier.document.isBehind && !has(clues, 'they do.create');
+  if (isOfDocument) return [earlier.document, ...clues];
+  return match ? [{ ...UNSPOKEN, tag: 'name.client', match }, ...clues] : clues;
+}
+
+// A name by itself takes the place of the last one. After an answer about nobody, it may as well ask for a briefing.
+function afterLoneName(brief, clues, setting) {
+  const [last] = setting.earlier.plans;
+  const carried = queryOf([{ ...UNSPOKEN, tag: 'follow' }, ...clues], setting);
+  if (!carried.plans) return { ...brief, near: carried.near, clues };
+  const replaces = last.refs.some(({ kind }) => kind === 'client') || last.states.includes('unpaid');
+  return replaces ? { intent: 'query', ...carried, near: [brief], clues } : asking(clues, carried, brief);
+}
+
+// A reading that has lost whom "they" stands for does not stand. The question is then read as if it named them.
+function withTheirClient(read, clues, setting) {
+  const match = has(clues, 'they') && !has(clues, 'name.client') && clientIn(setting.earlier);
+  if (
+    !match ||
+    read.plans?.every(({ refs, also }) => also || refs.some(({ kind }) => ['client', 'item'].includes(kind)))
+  )
+    return read;
+  const named = plansOf(
+    clues.map((it) => (is(it, 'they') ? { ...it, tag: 'name.client', match } : it)),
+    setting,
+  );
+  return named.plans ? named : offering(named, read);
 }
 
 function queryOf(clues, setting) {
   const { plans, isUnanswered } = setting.earlier ?? {};
   const alone = () => plansOf(clues, setting);
-  const read = plans ? inConversation(clues, setting, setting.earlier) : alone();
+  const followed = plans ? inConversation(clues, setting, setting.earlier) : alone();
+  const read = withTheirClient(followed, clues, setting);
   // What leans on a question that got no answer, or on none at all, can only be guessed at.
   const isAdrift = isUnanswered
     ? pointsBack(clues) || !has(clues, 'noun name we us our who') || (plans && !agree(read, alone()))
-    : !plans && hasLoosePronoun(clues.filter((it) => it.typed !== 'ones' || !has(clues, 'is')));
+    : !plans && hasLoosePronoun(clues.filter((it) => it.typed !== 'ones' || !has(clues, 'is name')));
   return read.plans && isAdrift ? { ...torn(clues, read, alone()), isTorn: false, isAdrift } : read;
 }
 
 function meaningOf(spoken, given) {
-  const [clues, earlier] = withPlace(withImpliedThey(spoken, given.earlier), given.earlier);
+  const [clues, earlier] = withPlace(withUnsaid(withImpliedThey(spoken, given.earlier), given.earlier), given.earlier);
   const setting = { ...given, earlier };
   const leaning = earlier && (aboutLastDocument(clues, setting) || aboutLastClient(clues, setting));
   const intent = leaning || intentOf(clues, setting);
-  // A bare period or name is a briefing, and no words at all ask for help, unless they go on from the last plan.
+  if (intent?.intent === 'write') return { ...intent, clues: withLastRecord(clues, earlier) };
+  // A bare period or name is a briefing, unless it goes on from the last plan.
   const isBare = ['overview', 'brief'].includes(intent?.intent) && !has(clues, 'brief field attention is.email where');
   const isAdrift = earlier?.isUnanswered && pointsBack(clues);
   const goesOn = isBare && (isAdrift || earlier?.plans?.[0].subject) && has(clues, `period yesNo ${LEADS_IN}`);
-  const isSwapped = isBare && intent.client && earlier?.field && has(clues, 'follow and');
-  // A name by itself may also be meant for the last plan, which is then one tap away.
-  const isLoneName = isBare && intent.client && !goesOn && earlier?.plans?.[0].subject;
-  const carried = isLoneName && queryOf([{ ...UNSPOKEN, tag: 'follow' }, ...clues], setting);
-  if (intent && !goesOn)
-    return { ...(carried?.plans && { near: [carried] }), ...intent, ...(isSwapped && { field: earlier.field }), clues };
+  if (isBare && intent.client && earlier?.field) return { ...intent, field: earlier.field, clues };
+  if (isBare && intent.client && !goesOn && earlier?.plans?.[0].subject) return afterLoneName(intent, clues, setting);
+  if (intent && !goesOn) return { ...intent, clues };
   const read = queryOf(clues, setting);
   // What goes on from a refused question is about the same data.
   if (!read.plans && earlier?.isRefused && pointsBack(clues)) return { intent: 'refused', clues };
@@ -87,10 +130,21 @@ function meaningOf(spoken, given) {
   return { intent: read.plans ? 'query' : 'unclear', ...read, clues };
 }
 
+// A word with two meanings, both of which make a question, is asked about.
+function inEitherSense(clues, setting) {
+  const word = clues.find((clue) => clue.options?.includes(clue.tag));
+  if (!word) return meaningOf(clues, setting);
+  const senses = word.options.map((tag) =>
+    inEitherSense(clues.with(clues.indexOf(word), { ...word, tag, options: undefined }), setting),
+  );
+  const [first, ...others] = senses.filter(isUnderstood);
+  return others.every((it) => first.plans && agree(first, it)) ? (first ?? senses[0]) : asking(clues, first, ...others);
+}
+
 // Settles the names one by one. A name that fits several records, each of which would make sense, is a choice.
 function withSettledNames(clues, setting, depth = 0) {
   const name = clues.find((clue) => clue.matches);
-  if (!name) return meaningOf(clues, setting);
+  if (!name) return inEitherSense(clues, setting);
   if (depth === MOST_NAMES) return { intent: 'unclear', leftover: [name], clues };
   const chosen = name.matches.filter(({ id }) => setting.chosenIds.includes(id));
   const parties = has(clues, ABOUT_A_PARTY) ? name.matches.filter(({ kind }) => kind === 'client') : [];
@@ -132,7 +186,9 @@ async function bestOf(ctx, readings, setting, question = setting.question) {
   const mentioned = mentioning && meaningOf(mentioning, setting);
   if (mentioned && (isUnderstood(mentioned) || mentioned.isTorn)) return mentioned;
   const described = await withDescribed(ctx, readings[0], question);
-  return [described && withSettledNames(described, setting)].find((it) => it && isUnderstood(it)) ?? meanings[0];
+  const meaning = described && withSettledNames(described, setting);
+  const isNearer = meaning && (isUnderstood(meaning) || !described.some((it) => it.isDescribed));
+  return isNearer ? { ...meaning, spoken: described } : meanings[0];
 }
 
 // What was not understood is offered as what it would mean with the fewest words left out.
@@ -161,12 +217,7 @@ async function withNearest(meaning, clues, setting, read) {
 
 function lastPeriodOf(earlier) {
   const { from, to } = earlier?.plans?.[0].periods[0] ?? {};
-  const unit =
-    from &&
-    ['day', 'week', 'month', 'quarter', 'year'].find(
-      (it) => whole(from, it).from === from && whole(from, it).to === to,
-    );
-  return from || to ? { from, to, unit } : undefined;
+  return from || to ? { from, to, unit: unitOf({ from, to }) } : undefined;
 }
 
 // What a question asks for. `earlier` is what the last answer left: { plans, joined, varies, party, document, choice }.
@@ -187,11 +238,12 @@ export async function understand(ctx, { question, chosenIds = [] }, earlier) {
   if (resumed && isUnderstood(resumed) && resumed.intent !== 'write') return resumed;
   const entire = await bestOf(ctx, readings, setting);
   const rest = !['write', 'guide'].includes(entire.intent) && (await withoutAside(ctx, question, readings[0]));
-  const asEntire = () => (isUnderstood(entire) ? entire : withNearest(entire, readings[0], setting, read));
+  const asEntire = () =>
+    isUnderstood(entire) ? entire : withNearest(entire, entire.spoken ?? readings[0], setting, read);
   if (!rest) return asEntire();
   // What is left must stand by itself, or it would lean on the remark that was dropped.
   const naming = (clues) =>
-    clues.map((it) => (rest.name && is(it, 'they') ? { ...rest.name, first: it.first, last: it.last } : it));
+    clues.map((it) => (rest.name && is(it, THEY) ? { ...rest.name, first: it.first, last: it.last } : it));
   const meaning = await bestOf(
     ctx,
     (await read(rest.question)).map(naming),

@@ -18,3 +18,8 @@ export function whole(date, unit, offset = 0) {
   const from = moved(startOf(date, unit), unit, offset);
   return { from, to: addDays(moved(from, unit, 1), -1), unit };
 }
+
+// The unit of which a period is exactly one, if any.
+export const unitOf = ({ from, to }) =>
+  from &&
+  ['day', 'week', 'month', 'quarter', 'year'].find((it) => whole(from, it).from === from && whole(from, it).to === to);

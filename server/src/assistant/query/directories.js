@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { DOCUMENT_AREAS } from '#domain/documents.js';
 import { fold } from '#domain/text.js';
 import { matching } from '#server/db/queries.js';
-import { categoryNamer } from '#server/controllers/expenses/index.js';
+import { listCategories } from '#server/controllers/expenses/index.js';
 import { viewableTypes } from '#server/controllers/invoicing/index.js';
 import { livesIn, mentions } from './subjects/parts.js';
 
@@ -82,18 +82,12 @@ function looselyHolding(word) {
 
 export const inCurrency = (code) => ({ kind: 'currency', id: code, name: code, area: DOCUMENT_AREAS });
 
-// The one category of expenses in use whose id, or a word of whose name, is the text.
+// The one category of expenses whose id, or a word of whose name, is the text.
 async function categoryMentioned(ctx, text) {
-  if (!ctx.can('purchases')) return undefined;
-  const bills = ctx.db
-    .selectFrom('documents')
-    .where('type', '=', 'purchaseInvoice')
-    .where('categoryId', 'is not', null);
-  const [used, nameOf] = [await bills.select('categoryId').distinct().execute(), await categoryNamer(ctx)];
-  const matches = used
-    .map(({ categoryId: id }) => ({ kind: 'costs', id, name: nameOf(id), area: 'purchases' }))
-    .filter(({ id, name }) => id === text || ` ${fold(id)} ${fold(name)}`.includes(` ${fold(text)}`));
-  return matches.length === 1 ? matches[0] : undefined;
+  const matches = (await nameFinder(ctx).categories()).filter(
+    ({ id, name }) => id === text || ` ${fold(name)} `.includes(` ${fold(text)} `),
+  );
+  return matches.find(({ id }) => id === text) ?? (matches.length === 1 ? matches[0] : undefined);
 }
 
 // "GST" picks out a tax only in a firm that has others too.
@@ -198,12 +192,23 @@ export function nameFinder(ctx) {
         : await everywhere((query, { isSmall }) => !isSmall && matching(query, words.join(' ')))),
       ...(await tagsHolding(words[0].replace(/s$/, ''))),
     ],
-    // Clients and employees with any of these in their text.
+    // Clients and employees with any of these in their text, and all warehouses.
     async holdingAny(words) {
       const kinds = ['client', 'employee'].flatMap((kind) =>
         words.map((word) => search(kind, DIRECTORIES[kind], (query) => matching(query, word), MOST_CANDIDATES)),
       );
+      kinds.push(search('warehouse', DIRECTORIES.warehouse, () => false));
       return [...new Map((await Promise.all(kinds)).flat().map((match) => [match.id, match])).values()];
+    },
+    async categories() {
+      if (!remembered.has('costs'))
+        remembered.set('costs', ctx.can('purchases') ? listCategories(ctx, {}) : { items: [] });
+      return (await remembered.get('costs')).items.map(({ id, name }) => ({
+        kind: 'costs',
+        id,
+        name,
+        area: 'purchases',
+      }));
     },
     // Which of some clients are on a document that the role may view.
     trading: async (ids) =>

@@ -15,9 +15,8 @@ const setting = (client, period) => [
 
 // What "they" or "it" would stand for, if this row were meant.
 function meantBy(plan, { type, id, label }, owner) {
-  const { documentType, lists, areas, words } = SUBJECTS[plan.subject];
-  const isClient = (plan.groupBy ?? lists) === 'client' && type === 'client';
-  const party = isClient ? { id, name: label, area: 'crm' } : owner;
+  const { documentType, areas, words } = SUBJECTS[plan.subject];
+  const party = type === 'client' ? { id, name: label, area: 'crm' } : owner;
   // A payment's or a line's invoice is meant only when a question says "invoice".
   const documentOf = { type: documentType ?? INVOICE_TYPE_OF_SIDE[words.side], isBehind: !documentType };
   return {

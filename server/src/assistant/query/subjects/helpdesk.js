@@ -56,12 +56,13 @@ export const tickets = {
   searchable: true,
   row: {
     columns: [
-      ...['id', 'subject', 'status', 'priority', 'createdAt'],
+      ...['id', 'subject', 'status', 'priority', 'createdAt', 'clientId'],
       lookUp('clients', 'name', 'tickets.clientId').as('clientName'),
     ],
     present: (ctx, row) => ({
       type: 'ticket',
       id: row.id,
+      party: row.clientId ? { id: row.clientId, name: row.clientName } : undefined,
       label: row.subject,
       detail: details(
         row.clientName,

@@ -22,6 +22,7 @@ const ITEM_ROW = {
     type: 'item',
     id: row.id,
     label: row.name,
+    facts: { amount: row.price, quantity: keepsStock(row) ? row.stock : undefined },
     detail: details(
       row.sku,
       ctx.money(row.price),

@@ -9,6 +9,7 @@ const traded = [
   implied(`verb.sell|verb.buy ~which !${PARTIES}|${ITEM}|ask.sum|unit|${NOT_LINES}`, { groupBy: 'item' }),
   named(`verb.spend|noun.expenses ~which ~asks.onWhat !${PARTIES}|ask.sum|unit`, { groupBy: 'item' }),
   named('~rank.best|rank.worst ~noun.items !noun.stock|is.inStock|of.price|of.cost|of.worth'),
+  named(`verb.sell ~rank.best|rank.worst !noun|who|unit|group|name|when`, { groupBy: 'item' }),
   implied('verb.pay ~name.item|name.wording ~for !noun|is|not|who|asks.oneLine'),
   // "How much consulting did we do in May" has no verb of its own.
   implied('~name.item ~we ~tense.past ~period ~ask !noun.stock|is|of.cost|of.price'),

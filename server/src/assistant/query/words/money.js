@@ -12,6 +12,7 @@ const invoices = [
   named(`${TRADE}|${FIGURES} ${PAY} ~asks.partOfSales ~ask.sum !asks.denied`, { measure: 'paid', datedBy: 'issued' }),
   named('noun.invoices verb.pay ~yesNo ~name.client ~asks.oneInvoice !period|rank|ever|not|is|number', UNPAID),
   named('noun.payments verb.pay ~soft.fully ~name.client', UNPAID),
+  named('verb.pay ~yesNo ~name.costs !ask', { datedBy: 'issued' }),
   implied('~verb.owe !of.tax'),
   implied(`${PAY} ~soft.fully ~${PARTIES} !asks.denied`, { ...UNPAID, without: true }),
   implied(`${PAY} ~asks.expected`, { ...UNPAID, datedBy: 'due' }),
@@ -19,6 +20,7 @@ const invoices = [
   implied(`~is.due ${PAY} ~side.purchases`, UNPAID),
   implied(`~${PAY} ~asks.denied|${OWING}`),
   implied('~of.daysOverdue'),
+  implied('verb.pay ~asks.howWell', { measure: 'daysToPay' }),
   implied(`~of.balance ~${PARTIES}|name.client|rank !noun.accounts`),
   hinted(
     '~is.unpaid|is.overdue|is.due|is.notDue|is.partiallyPaid|is.paidLate|is.everLate|is.paidOnTime|is.void|is.deposit|is.split !of.tax',
@@ -37,7 +39,7 @@ const earned = [
   named(`noun.invoices ~soft.orFigure ?${TRADE}|${FIGURES} !rank|ask.average|ask.count|is|threshold`),
   named(`~of.tax ?${TRADE}|${FIGURES}|${PAY}|verb.get !noun.invoices|asks.netTax|asks.taxPaid`),
   named(`~of.tax ~asks.taxPaid ?${PAY}`),
-  implied('of.cost ~name.costs'),
+  implied('of.cost|of.price ~name.costs'),
   named(`verb.spend|noun.expenses ~which ~asks.onWhat ~asks.byUs !${PARTIES}|name|ask.sum|unit`, {
     groupBy: 'category',
   }),
@@ -47,7 +49,7 @@ const earned = [
   hinted('~name.client of.worth'),
   hinted('~rank.best|rank.worst|rank.biggest ~unit'),
   hinted('~soft.compared'),
-  hinted('~name.costs ~period|tense.past'),
+  hinted('~name.costs ~period|tense.past|ask.sum|group|ever'),
 
   guessed(`~${PARTIES}|name.client|name.costs|period|money`),
 ];
@@ -57,7 +59,7 @@ const cash = [
   named(`${PAY} ${FIGURES} !asks.denied|asks.partOfSales`),
   named(`${PAY} noun.invoices ~asks.cashOnInvoices`),
   named(`noun.payments ~ask.sum ?${PAY}|verb.get|verb.earn|verb.issue !ask.count|ask.average|rank|threshold|${OWING}`),
-  implied(`${PAY} ?verb.get|verb.earn !asks.denied|asks.expected`),
+  implied(`${PAY} ?verb.get|verb.earn !asks.denied|asks.expected|asks.howWell`),
   implied(`${PAY} ~no ?verb.get|verb.earn`),
   implied(`verb.get ~ask.sum|money !${ITEM}`),
   guessed('~money|soft.cash|verb.earn'),
@@ -88,7 +90,7 @@ export const MONEY_WORDS = {
   ]),
   taxesDue: {
     cues: [
-      named(`~of.tax ~asks.netTax ?verb.owe|is.due|of.net|${TRADE}|${PAY}|verb.get`),
+      named(`~of.tax ~asks.netTax ?verb.owe|is.due|of.net|noun.revenue|${TRADE}|${PAY}|verb.get`),
       guessed(`~of.tax ?${TRADE}|${PAY}`),
     ],
   },

@@ -20,6 +20,14 @@ export const PEOPLE_WORDS = {
   },
   employees: { cues: [implied('noun.employees'), implied('verb.hire'), hinted('~name.employee')] },
   shifts: {
-    cues: [named('noun.shifts'), implied('verb.work'), implied('verb.work ~noun.employees ~period|now|of.hours')],
+    cues: [
+      named('noun.shifts'),
+      implied('verb.work'),
+      implied('verb.work ~noun.employees ~period|now|of.hours'),
+      implied('~of.hours ~name.employee|noun.employees|who ?noun.employees !verb.sell|verb.invoice|name.item'),
+      implied('~name.employee ~period !noun|verb|is'),
+      hinted('~of.hours ~period ?upcoming !verb|name|noun'),
+      hinted('~who ~asks.onADay !noun|verb|is|name|rank|of|ask'),
+    ],
   },
 };

@@ -3,14 +3,15 @@ import { numbered } from '../numbered.js';
 const E = '{|e|er|es|en|em}';
 
 export const grammar = {
-  filler: `der, die, das, den, dem, des, ein${E}, ist, sind, war, waren, wurde, wurden, werden, wird, worden, hat,
-    hatte, hatten, haben, habe, gibt, gab, es, s, all${E}, bitte, danke, hallo, guten {morgen|tag},
+  filler: `der, das, den, dem, des, ein${E}, ist, sind, war, waren, wurde, wurden, werden, wird, worden, hat,
+    hatte, hatten, haben, habe, gibt, gab, es, s, all${E},
     {zeig|zeige|zeigen|gib|geben|sag|sage|sagen|nenne|nenn} [sie] [mir], anzeigen,
     ich {mochte|will|brauche} [wissen|sehen], {kannst du|konnen sie} [mir], wissen, noch, schon, bereits, denn,
-    eigentlich, genau, gmbh, ag, kg, sich, mal, da, etwas, {liegt|liegen|steht|stehen}, betragt, betrug, wahrend, hab,
-    hast, hi, moin, servus, ungefahr, etwa, auch, so, gern, gerne, {ich wurde|ich hatte} {gern|gerne},
+    eigentlich, genau, gmbh, ag, kg, sich, mal, etwas, {liegt|liegen|steht|stehen}, betragt, betrug, wahrend, hab,
+    hast, ungefahr, etwa, auch, so, gern, gerne, {ich wurde|ich hatte} {gern|gerne},
     {konntest du|konnten sie} [mir], such, suche, finde, sehen, vorhanden, uberhaupt, doch, nun, wie {lautet|heißt},
     im system`,
+  article: 'die',
   we: 'wir, ich',
   us: 'uns, mir',
   our: `unser${E}, mein${E}`,
@@ -41,19 +42,23 @@ export const grammar = {
   'orBeyond.>=': 'oder {mehr|langer}',
   ...numbered('count', 2, 'zwei, drei, vier, funf, sechs, sieben, acht, neun, zehn, elf, zwolf'),
   ...{ 'count.30': 'dreißig', 'count.60': 'sechzig', 'count.90': 'neunzig', 'scale.1000': 'tausend' },
-  beyond: 'warum, wieso, prognose, marge, rabatt(e), sommer, winter, immer, ander{en|er|es}, fast',
+  beyond: `warum, wieso, prognose, marge, rabatt(e), sommer, winter,
+    immer, ander{en|er|es}, fast, lohnsteuer, einkommensteuer, gewerbesteuer, korperschaftsteuer, sozialversicherung,
+    firma wert`,
 
   'unit.day': 'tag(e), tagen',
-  'unit.week': 'woche(n)',
-  'unit.month': 'monat(e), monaten, monats',
+  'unit.week': 'woche(n), kw, wo che',
+  'unit.month': 'monat(e), monaten, monats, mon',
   'unit.quarter': 'quartal(e), quartals',
   'unit.year': 'jahr(e), jahren, jahres',
   'fiscal unit.year': '{geschafts|wirtschafts}jahr',
-  this: `dies${E}, aktuellen, laufende, laufenden`,
+  this: `dies${E}, aktuellen, laufende, laufenden, lfd, akt,
+    laufendes, laufender, laufendem, aktuelles`,
   last: `letzt${E}, vergangen${E}, vorig${E}`,
   next: `nachst${E}, kommend${E}`,
-  'last unit.year': 'vorjahr',
-  'this unit.year': 'heuer',
+  'last unit.year': 'vorjahr, vj, letztjahrig{e|en|er}',
+  'this unit.year': `heuer,
+    [das|im|furs] {ganze|ganzen|gesamte|gesamten} jahr, gesamtjahr, dj`,
   'this unit.year soFar': 'seit {jahresbeginn|jahresanfang}',
   'day.today': 'heute',
   'day.yesterday': 'gestern',
@@ -96,8 +101,10 @@ export const grammar = {
   'rank.least': '[am] wenigsten',
   'rank.biggest': `großt${E}, hochst${E}`,
   'rank.smallest': `kleinst${E}, niedrigst${E}`,
-  'rank.best': `best${E}, top, wichtigst${E}, starkst${E}`,
-  'rank.worst': `schlechtest${E}, schwachst${E}`,
+  'rank.best': `best${E}, top, wichtigst${E}, starkst${E},
+    {lief|liefen|war} am besten, am besten, am starksten`,
+  'rank.worst': `schlechtest${E}, schwachst${E},
+    am {schlechtesten|schwachsten}`,
   'rank.best verb.sell': `meistverkauft${E}`,
   'rank.best noun.items verb.sell': 'bestseller',
   'rank.biggest of.price soft.one': `teuerst${E}`,
@@ -134,18 +141,28 @@ export const grammar = {
   'who.any': 'jemand, jemandem, jemanden',
 };
 
+export const having = 'haben wir [noch], habe ich [noch], gibt es, gibts';
+
+export const pleasantries = `bitte, danke [dir|schon|sehr], dankeschon, vielen dank, hallo, guten {morgen|tag|abend}, hi, moin,
+  servus, super, prima, alles klar, ok, okay, tschuss, perfekt, passt`;
+
 export const openers = {
   'do.create': 'erstelle, erstell, lege, leg, fuge, {schreib|schreibe|mach|mache} {eine|ein}',
-  'do.change': `losche, losch, storniere, sende, schicke, schick, andere, markiere, buche, exportiere, aktualisiere,
-    erfasse, trage, mahne, wandle`,
+  'do.change': `losche, losch, storniere, sende, schicke, schick, andere,
+    markiere, buche, exportiere, aktualisiere, erfasse, trage, mahne, wandle, erinnere, erinner, mahn, verschick,
+    verschicke, ruf, rufe, stornier, markier, trag, buch, ander, setz, setze, verschieb, verschiebe, schließ,
+    schließe`,
   'do.compose': `{schreib|schreibe|formuliere|entwirf} {eine|ein} {erinnerung|zahlungserinnerung|mahnung|e mail|nachricht}`,
   howTo: `wie {kann|konnte|soll} {ich|man}, wo {kann|finde} {ich|man}, kann {ich|man}, wie {geht|funktioniert},
     wie {erstelle|lege|schreibe|mache|sende|schicke|verschicke|erfasse|buche|storniere|andere|losche|fuge|importiere|exportiere|richte|lade|trage|stelle|bekomme|wandle|korrigiere|markiere} ich`,
   yesNo: 'hat, haben, ist, sind',
+  follow: 'mach {daraus|draus}, jetzt, und jetzt, dann',
+  'noun.profit': `{verdienen wir|verdiene ich|haben wir was verdient},
+    lohnt sich {das|es}`,
 };
 
 export const asides = {
-  afterPause: `ich {bin|mache|sitze|bereite|treffe|habe gleich|habe morgen},
+  afterPause: `bin, fahre, sitze, treffe, [ein|der] kunde {fragt|will|mochte|braucht}, ich {fahre|bin|mache|sitze|bereite|treffe|habe gleich|habe morgen},
     {mein|meine|unser|der} {steuerberater|steuerberaterin|chef|chefin|buchhalter}, entschuldigung, sorry, kurze frage`,
   anywhere: 'weil, damit ich, fur {den|meinen} steuerberater',
 };

@@ -1,5 +1,16 @@
 const WE = '{we|i}';
 
+// Filler that asks what there is now.
+export const having = 'do {we|i} [still] have, {have|ve} {we|i} [still] got, {is|are} there, got any';
+
+// Filler that makes a whole message by itself.
+export const pleasantries = `please, kindly, thanks [a lot|so much|in advance], thank you [very much|so much], many thanks,
+  much appreciated, sorry to {bother|trouble|bug} you [again] [but], hope {you re|you are|all is} well, cheers, sorry,
+  excuse me, dear, assistant, {hi|hello|hey} [there], hiya, yo, good {morning|afternoon|evening|night}, morning, mate,
+  buddy, ok, okay, kk, alright, umm, ummm, hmmm, hm, erm, ah, yeah, yep, yup, yes, sure, heya, howdy, afternoon, um, uh,
+  hmm, oh, great, cool, nice, thx, ty, ta, perfect, awesome, got it, lol, brilliant, lovely, bye, goodbye, how are you,
+  that s all, thats all, no worries, sweet, gotcha, noted`;
+
 // Words that change no answer. One that might must never be listed here.
 export const filler = {
   filler: [
@@ -8,11 +19,7 @@ export const filler = {
     'there, theres, here, any, all, some, anything, something, everything, up, out of, list {out|down}, into, via, using, across, among',
     'during, throughout, if, whether, can, could, would, might, you, your, both, either, such, own, per se',
     'r, u, ur, da, dose, d u, abt, pls, plz, thx, ty, gimme, lemme, wanna, gotta',
-    // Politeness
-    'please, kindly, thanks [a lot|so much|in advance], thank you [very much|so much], many thanks, much appreciated, sorry to {bother|trouble|bug} you [again] [but], hope {you re|you are|all is} well, cheers, sorry, excuse me, dear, assistant',
-    '{hi|hello|hey} [there], hiya, yo, good {morning|afternoon|evening}, morning, mate, buddy, ok, okay, alright, so',
-    'not sure if {it s|its|this is} possible [but], umm, ummm, hmmm, hm, erm, ah, yeah, yep, sure, heya, howdy, afternoon',
-    'well, um, uh, hmm, oh, great, cool, nice, asap, [a] quick question, question, [real] quick, quickly, by the way, btw',
+    'so, not sure if {it s|its|this is} possible [but], well, asap, [a] quick question, question, [real] quick, quickly, by the way, btw',
     // Ways of asking
     '{show|tell|give|get|find|fetch|bring|pull|list|grab} {me|us} [up], show, display, find [out], fetch, grab, dig up',
     '{pull|bring} up, pull, view, see, check, confirm, search [for], look {at|for|into}, calculate, compute, work out',
@@ -21,7 +28,7 @@ export const filler = {
     `${WE} [just] {want|wanted|need|needed|would like|d like|would love|d love|wanna|wish} [to] [know|see|get|have], id like [to]`,
     '{let|lets} [me|us|s] [know|see], do {you|we} [happen to] know, i {wonder|was wondering|am wondering|m wondering|forgot|forget}',
     '[i m|im|i am] {curious|trying to find|looking for}, wondering, out of {curiosity|interest}, any idea, help me, need, needs, want, know',
-    'remind me [again] {of|about}, is it possible to, {are you|be} able to, how {do|can} {i|we}, for {me|us}, can i ask',
+    'remind me [again] {of|about}, is it possible to, {are you|be} able to, for {me|us}, can i ask',
     'just {show|tell|give|list|want|need|wondering|curious|checking} [me|to], i {have|got} a question',
     '[a] [quick|rough] {idea|sense|look|peek} [of|at], {can|could} you share, {please|kindly|pls} share, share {the|with me|me}, advise [me] [on|of], revert with, inform [me] [of|about], {any|no} {chance|clue}, do me a {favour|favor} [and]',
     '{my|our|the} {accountant|boss|bookkeeper|partner|auditor} {wants|needs|asked|asks|is asking|would like} [to know|to see|for]',
@@ -40,7 +47,7 @@ export const filler = {
     // Emphasis
     'honestly, literally, simply, specifically, technically, officially, maybe, perhaps, possibly, kinda, please note, whatever, anywhere',
     'still, yet, already, really, actually, exactly, exact, precisely, roughly, approximately, approx, ballpark, again, also',
-    'too, as well, then, even, basically, anyway, anymore, right, together, in general, enough, successful, successfully',
+    'too, as well, then, even, basically, anyway, anymore, right, together, in general, successful, successfully',
     'whole, entire, full, complete list [of], different, distinct, unique, individual, single, existing, actual, various, separate',
     // Nouns that add nothing
     'alphabetically, [in] alphabetical order, a to z, {sorted|ordered} by name',

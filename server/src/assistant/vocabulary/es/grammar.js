@@ -5,9 +5,9 @@ const A = '{o|a|os|as}';
 export const grammar = {
   filler: `el, la, los, las, lo, un, una, unos, unas, de, del, se, le, les, es, son, esta, estan, estas, hay, ha, han,
     sido, ser, fue, fueron, era, tiene, tienen, tengo, tenemos, tuvimos, hubo, llevamos, lleva, llevan, tod${A}, algun,
-    alguna, algo, por favor, gracias, hola, buenos dias, buenas [tardes], dime, digame, dame, deme, muestrame,
+    alguna, algo, dime, digame, dame, deme, muestrame,
     muestreme, muestra, mostrar, ensename, ver, busca, buscar, {quiero|quisiera|necesito|me gustaria} [saber|ver],
-    {puedes|puede|podrias} [decirme|darme|mostrarme], todavia, aun, ya, exactamente, siguen, sigue, sl, sa, como,
+    {puedes|puede|podrias} [decirme|darme|mostrarme], todavia, aun, ya, exactamente, siguen, sigue, sl, sa,
     durante, [me] {puedes|puede|podrias|podria} {decir|dar|mostrar|enseñar|indicar}, me {dices|das|muestras}, saber,
     indicame, sacame, pasame, oye, porfa, a ver, tenia, teniamos, tuve, estamos, estoy, van, existen, existe,
     algun{os|as}, aproximadamente, mas o menos, tambien, realmente, en el sistema`,
@@ -19,8 +19,8 @@ export const grammar = {
   follow: 'y que {tal|hay de}, que tal, lo mismo [para]',
   only: 'solo, solamente, unicamente',
   to: 'a, al',
-  by: 'por, segun',
-  for: 'para',
+  by: 'por, segun, x',
+  for: 'para, pa, xa',
   in: 'en',
   with: 'con',
   about: 'sobre, acerca de',
@@ -30,8 +30,9 @@ export const grammar = {
   not: 'no, ni',
   no: 'sin, nunca, ningun, ninguna, nada, nadie',
   except: 'excepto, salvo, sin contar, excluyendo, aparte de, menos {los|las}, quitando',
-  money: 'dinero, plata',
-  'soft.cash': 'efectivo, dinero {tenemos|tengo|hay}',
+  money: 'dinero, plata, pasta, lana',
+  'soft.cash': `efectivo, dinero {tenemos|tengo|hay},
+    {plata|pasta|lana} {tenemos|tengo|hay}, {dinero|plata} {nos|me} queda`,
   'cmp.>': 'mas de, {mayor|mayores|superior|superiores} {a|de|que}, por encima de',
   'cmp.>=': 'al menos, como minimo',
   'cmp.<': 'menos de, {menor|menores|inferior|inferiores} {a|de|que}, por debajo de',
@@ -39,7 +40,8 @@ export const grammar = {
   'orBeyond.<=': 'o menos',
   ...numbered('count', 2, 'dos, tres, cuatro, cinco, seis, siete, ocho, nueve, diez, once, doce'),
   ...{ 'count.15': 'quince', 'count.30': 'treinta', 'count.60': 'sesenta', 'count.90': 'noventa', 'scale.1000': 'mil' },
-  beyond: `por que, prevision, margen, descuento(s), verano, invierno, siempre, otr${A}, casi`,
+  beyond: `por que, prevision, margen, descuento(s), verano,
+    invierno, siempre, otr${A}, casi, irpf, seguridad social, impuesto de sociedades`,
 
   'unit.day': 'dia(s)',
   'unit.week': 'semana(s)',
@@ -91,7 +93,7 @@ export const grammar = {
     cifra, valor total, acumulado`,
   'ask.average': '[en] promedio, [de] media, medio',
   'ask.list': 'lista, listado, listar',
-  which: 'que, cual, cuales',
+  which: 'que, cual, cuales, q, ke, cual es',
   who: 'quien',
   'who soft.plural': 'quienes',
   when: 'cuando',
@@ -132,19 +134,29 @@ export const grammar = {
   'who.any': 'alguien',
 };
 
+export const having = 'tenemos, tengo, hay, quedan';
+
+export const pleasantries = `por favor, [muchas|mil] gracias, hola, buenos dias, buenas [tardes|noches], ok, perfecto, genial,
+  adios, hasta luego, de acuerdo, entendido`;
+
 export const openers = {
   'do.create': `crea, crear, cree, añade, añadir, agrega, agregar, {haz|hazme|hacer|prepara|genera|emite} {un|una},
     nueva, nuevo, facturale, facturar a, da de alta, apunta`,
-  'do.change': `borra, borrar, elimina, eliminar, anula, anular, envia, enviar, manda, marca, marcar, cambia, cambiar,
-    registra, registrar, modifica, paga, enviale, mandale, cancela, actualiza, edita, convierte, exporta, recuerdale`,
+  'do.change': `borra, borrar, elimina, eliminar, anula, anular, envia,
+    enviar, manda, marca, marcar, cambia, cambiar, registra, registrar, modifica, paga, enviale, mandale, cancela,
+    actualiza, edita, convierte, exporta, recuerdale,
+    {envia|manda|recuerda|reclama|avisa|cobra|marca|anula|borra|cancela|reenvia}{le|les|lo|la|los|las|sela|selo},
+    reclama, avisa, reenvia, cierra`,
   'do.compose': '{redacta|escribe|redactar|escribir} [un|una] {recordatorio|correo|mensaje|carta}',
   howTo: `como {puedo|podemos|se|hago}, donde {puedo|se}, se puede,
-    como {creo|crear|hacer|envio|enviar|mando|registro|registrar|anulo|anular|cambio|cambiar|añado|añadir|agrego|importo|exporto|configuro|invito|emito|cobro|convierto|corrijo|borro|elimino|marco|doy|pongo}`,
+    como {creo|crear|hacer|envio|enviar|mando|registro|registrar|anulo|anular|cambio|cambiar|añado|añadir|agrego|importo|exporto|configuro|invito|emito|cobro|convierto|corrijo|borro|elimino|marco|doy|pongo},
+    como`,
   yesNo: '[ya] {ha|han}, ya, [ya] nos {ha|han}',
+  'soft.how': 'como {van|esta|estan|anda|andan|fueron|pagan|paga|pago|quedo|queda|nos pagan|me pagan|nos paga}',
 };
 
 export const asides = {
-  afterPause: `estoy, estamos, tengo {una|que preparar},
+  afterPause: `voy, vengo, [un|el] cliente {pregunta|quiere|necesita}, estoy, estamos, tengo {una|que preparar},
     {mi|el|la} {gestor|gestora|contador|contable|asesor|jefe|jefa|socio}, perdona, perdon, disculpa, acabo de, es para`,
   anywhere: 'porque, para {mi|el} {gestor|contador|asesor}',
 };

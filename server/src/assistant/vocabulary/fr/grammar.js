@@ -6,20 +6,20 @@ const THE = '[le|la|les]';
 
 export const grammar = {
   filler: `le, la, les, l, un, une, des, de, d, du, est, sont, ete, etait, ont, t, il, elle, y, y a t il, il y a t il,
-    est ce {que|qu|qui}, ce, c, se, s, ne, n, nous, tout, toute, tous, toutes, s il {vous|te} plait, svp, stp, merci,
-    bonjour, salut, {montre|montrez|donne|donnez|dis|dites|affiche|affichez} [moi], afficher, voir,
+    est ce {que|qu|qui}, ce, c, se, s, ne, n, nous, tout, toute, tous, toutes, {montre|montrez|donne|donnez|dis|dites|affiche|affichez} [moi], afficher, voir,
     je {veux|voudrais} [savoir|voir], j aimerais [savoir|voir], {peux tu|pouvez vous} [me] [dire|donner|montrer],
     encore, deja, toujours, exactement, sarl, sas, pendant, au cours, lui,
     {peux tu|pouvez vous|pourrais tu|pourriez vous|tu peux|vous pouvez} [me|m] {dire|donner|montrer|indiquer|lister|sortir|afficher},
     j ai besoin {de|du|des} [savoir|voir|connaitre], je souhaite [savoir|voir|connaitre], connaitre, savoir,
     {indique|indiquez|sors|trouve|cherche} [moi], moi, etaient, avait, eu, environ, a peu pres, aussi, vraiment,
-    bonsoir, coucou, existe`,
+    existe`,
   we: 'je, j, avons, ai, on',
   us: '{nous|m} {a|ont}, me',
   our: 'notre, nos, mon, ma, mes',
   they: 'ils, leur, leurs, son, sa, ses, ce client',
   those: 'celles, ceux, {celles|ceux} {ci|la}, parmi {elles|eux}',
-  follow: 'et pour, qu en est il, pareil pour',
+  follow: `et pour, qu en est il, pareil pour, pardon,
+    je {veux|voulais} dire, plutot, idem [pour], meme chose [pour], pareil`,
   only: 'seulement, uniquement',
   to: 'a, au, aux',
   by: 'par, selon',
@@ -33,7 +33,7 @@ export const grammar = {
   not: 'pas, non, ni',
   no: 'sans, jamais, aucun, aucune, rien, personne',
   except: 'sauf, hors, excepte, a part, hormis, sans compter',
-  money: 'argent',
+  money: 'argent, sous, fric, thune(s), des sous, de sous',
   'soft.cash': 'liquidites',
   'cmp.>': `plus {de|d}, superieur${E} a, au dessus de, au dela de`,
   'cmp.>=': 'au moins',
@@ -42,7 +42,8 @@ export const grammar = {
   'orBeyond.<=': 'ou moins',
   ...numbered('count', 2, 'deux, trois, quatre, cinq, six, sept, huit, neuf, dix, onze, douze'),
   ...{ 'count.15': 'quinze', 'count.30': 'trente', 'count.60': 'soixante', 'scale.1000': 'mille' },
-  beyond: 'pourquoi, prevision(s), marge(s), remise(s), hiver, cet ete, autre(s), presque',
+  beyond: `pourquoi, prevision(s), marge(s), remise(s), hiver,
+    cet ete, autre(s), presque, urssaf, cotisations, impot sur les societes`,
 
   'unit.day': 'jour(s)',
   'unit.week': 'semaine(s)',
@@ -63,7 +64,7 @@ export const grammar = {
   last: '[ces] {derniers|dernieres}',
   'last soft.one': 'dernier, derniere, derniere fois',
   next: `prochain${E}`,
-  'day.today': 'aujourd hui',
+  'day.today': 'aujourd hui, auj, ajd',
   'day.yesterday': 'hier',
   'day.tomorrow': 'demain',
   soon: 'bientot',
@@ -119,7 +120,7 @@ export const grammar = {
   'group.status': 'statut, etat',
   'group.method': '{moyen|mode} de paiement',
   'group.priority': 'priorite',
-  'group.category': 'categorie',
+  'group.category': 'categorie, poste(s) [de depense|de depenses]',
   versus: `par rapport {a|au}, compare${E} [a|au], comparer, contre, {plus|moins|mieux} {que|qu},
     {augmente|baisse|progresse}, croissance, comparaison`,
   attention: `{demande|requiert|necessite} mon attention, {dois je|je dois|devons nous} faire, {ai je|j ai} a faire,
@@ -130,17 +131,23 @@ export const grammar = {
   'in soft': '{au|du|le|pour le|sur le} mois {de|d}',
   share: 'pourcentage, %, proportion, part',
   outlay: 'loyer(s), salaire(s)',
-  'place.2': 'deuxieme',
+  'place.2': 'deuxieme, second, seconde, 2 e, 2 eme',
   upcoming: `a venir, prevu${E}`,
   'rank.worst verb.sell': `${THE} moins vendu${E}`,
 };
 
+export const having = 'on a, a t on, avons nous, ai je, il reste, reste t il';
+
+export const pleasantries = `s il {vous|te} plait, svp, stp, merci [beaucoup|bien], bonjour, bjr, salut, slt, bonsoir, coucou,
+  parfait, super, ok, d accord, au revoir, bonne journee`;
+
 export const openers = {
   'do.create': `cree, creer, creez, ajoute, ajouter, ajoutez, {fais|faire|faites|prepare|preparez} {un|une}, nouveau,
     nouvelle`,
-  'do.change': `supprime, supprimer, supprimez, annule, annuler, annulez, envoie, envoyer, envoyez, marque, marquer,
-    modifie, modifier, change, enregistre, enregistrer, relancez, mets, mettre, mettez, convertis, convertir, exporte,
-    efface, archive, transforme`,
+  'do.change': `supprime, supprimer, supprimez, annule, annuler, annulez,
+    envoie, envoyer, envoyez, marque, marquer, modifie, modifier, change, enregistre, enregistrer, relancez, mets,
+    mettre, mettez, convertis, convertir, exporte, efface, archive, transforme, relance {les|le|la}, relancer,
+    renvoie, rappelle {les|le|la|leur|lui}, previens, cloture, ferme {le|la}, note que`,
   'do.compose': '{redige|redigez|rediger|ecris|ecrivez} [un|une] {relance|rappel|e mail|mail|message|lettre}',
   howTo: `comment {puis je|peut on|faire|je|on|fait on|est ce que je|est ce qu on}, ou puis je, {puis je|peut on},
     comment {creer|envoyer|enregistrer|annuler|modifier|changer|ajouter|importer|exporter|configurer|inviter|convertir|transformer|corriger|supprimer|relancer|rembourser|emettre|saisir|marquer|mettre|etre}`,
@@ -148,7 +155,7 @@ export const openers = {
 };
 
 export const asides = {
-  afterPause: `je {suis|prepare|fais|vois|viens de}, j ai {un|une|rendez vous},
+  afterPause: `j {arrive|appelle}, [un|le] client {demande|veut}, je {vais|passe|pars|suis|prepare|fais|vois|viens de}, j ai {un|une|rendez vous},
     {mon|le|notre} {comptable|patron|associe|banquier}, desole, desolee, pardon, c est pour`,
   anywhere: 'parce que, car, pour {mon|le} comptable',
 };
