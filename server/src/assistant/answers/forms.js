@@ -52,7 +52,10 @@ function expenseForm(ctx, clues, question) {
   );
   return [
     'purchases',
-    withQuery('/expenses/new', { ...moneyIn(ctx, clues), description: description?.replace(/\s+\S*\d.*$/, '') }),
+    withQuery('/expenses/new', {
+      ...moneyIn(ctx, clues),
+      description: description?.replace(/\s+((for|für|por|pour) )?\S*\d.*$/, ''),
+    }),
   ];
 }
 
@@ -75,7 +78,8 @@ function formFor(ctx, clues, question, party, creates) {
   const hasAmount = numbersIn(clues.list).length > 0;
   const hasParty = clues.has('name.client') || clues.list.some((it) => it.matches);
   const spends =
-    clues.has('verb.spend verb.buy noun.expenses') || (clues.has('soft.orFigure') && clues.has('side.purchases'));
+    clues.has('verb.spend verb.buy noun.expenses name.costs') ||
+    (clues.has('soft.orFigure') && clues.has('side.purchases'));
   if (hasAmount && !hasParty && (spends || (clues.has('verb.pay') && sideOf(clues) === 'purchases')))
     return expenseForm(ctx, clues, question);
   if (clues.has('verb.pay verb.collect verb.get noun.payments') && (hasAmount || creates))

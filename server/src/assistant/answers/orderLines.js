@@ -4,7 +4,7 @@ import { fromMajorText } from '#domain/money.js';
 import { is } from '../planner/clues.js';
 
 const MOST_LINES = 20;
-const WORDING = 'unknown beyond outlay name.item name.tag name.account';
+const WORDING = 'unknown beyond outlay name.item name.costs name.tag name.account';
 
 export const minorOf = (ctx, { value }) => fromMajorText(Big(value).toFixed(), ctx.workspace.currency);
 export const numbersIn = (list) => list.filter((it) => is(it, 'number year') && !it.isHarmless);

@@ -1,5 +1,5 @@
 import { FIGURE_NOUNS, has, is } from './clues.js';
-import { opensAside } from './lexicon.js';
+import { opensAside, says } from './lexicon.js';
 import { lexiconFor } from './read.js';
 import { LEADS_IN } from './fragments.js';
 import { tokensOf, wordsOf } from './tokens.js';
@@ -24,6 +24,18 @@ async function remarksIn(question, clues, language) {
   const lexicon = await lexiconFor(tokens, language);
   const lastClause = tokens.findLast((it) => it.opensClause) ?? { start: 0 };
   const asking = clues.find((it) => is(it, ASKING)) ?? clues.find((it) => it.start >= lastClause.start);
+  // "A lady is asking how much…" only says who wants to know.
+  const reported = clues.find(
+    (it) =>
+      is(it, ASKING) &&
+      it.start > 0 &&
+      says(
+        lexicon,
+        'reported',
+        tokens.filter(({ end }) => end <= it.start),
+      ),
+  );
+  if (reported) return [{ start: 0, end: reported.start, isReport: true }];
   return tokens.flatMap(({ start, opensClause }, at) => {
     const pause = tokens.find((token, index) => index > at && token.opensClause)?.start ?? question.length;
     const end =
@@ -81,7 +93,8 @@ export async function withoutAside(ctx, question, clues) {
   const asked = clues.filter((clue) => !aside.includes(clue));
   if (aside.length === 0 || asked.length === 0) return null;
   // "It has been a slow week" is no ranking, most likely, while "I am closing August" does set the period.
-  const isDoubtful = matters(aside, asked, ctx.today);
+  const told = remarks[0].isReport ? aside.filter((it) => !is(it, 'is.call is.byPhone noun.interactions')) : aside;
+  const isDoubtful = matters(told, asked, ctx.today);
   if (isDoubtful && !has(aside, 'rank of')) return null;
   // Beside a client, "the van" is no warehouse.
   const names = namesIn(aside);

@@ -1,18 +1,26 @@
 import { canGroup, defaultMeasure } from '../query/plan.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { FIGURE_NOUNS, has, is } from './clues.js';
+import { clashes } from './states.js';
 
 // Which parts of the last plan a follow-up keeps: all that its own words do not replace.
 const PARTY_KINDS = ['client', 'tag', 'place'];
 const kindOf = (kind) => (PARTY_KINDS.includes(kind) ? 'client' : kind);
 export const ASKING = 'ask which who when yesNo';
 
-export function keptRefs({ refs }, list, subject) {
+// A customer sends no bills, and nothing is sold to a supplier.
+function changesSide({ subject: earlier, refs }, { words: { side } }) {
+  const { partyKind } = refs.find(({ kind }) => kind === 'client') ?? {};
+  const before = SUBJECTS[earlier]?.words.side ?? { customer: 'sales', supplier: 'purchases' }[partyKind];
+  return Boolean(side && before) && side !== before;
+}
+
+function keptRefs(plan, list, subject) {
   const replaced = has(list, 'except') ? [] : list.filter((it) => it.match).map(({ match }) => kindOf(match.kind));
-  if (has(list, 'soft.everyone')) replaced.push('client');
+  if (has(list, 'soft.everyone') || (changesSide(plan, subject) && !has(list, 'they'))) replaced.push('client');
   if (has(list, 'soft.things noun.items is.lowStock is.outOfStock') && has(list, 'which ask.count'))
     replaced.push('item');
-  return refs.filter(({ kind }) => !replaced.includes(kindOf(kind)) && kind in subject.refs);
+  return plan.refs.filter(({ kind }) => !replaced.includes(kindOf(kind)) && kind in subject.refs);
 }
 
 function keptPeriods({ periods, subject: earlier }, list, subject) {
@@ -27,15 +35,18 @@ function keptPeriods({ periods, subject: earlier }, list, subject) {
 const NARROWING = ['priority', 'method', 'source', 'kind', 'type'];
 
 function keptStates({ states, notStates }, list, { states: declared, means }) {
-  const narrows = has(list, 'only except soft.among') || (has(list, 'those') && !has(list, 'follow'));
+  const narrows =
+    has(list, 'only except soft.among') ||
+    (list.some((it) => is(it, 'those') && it.typed !== 'ones') && !has(list, 'follow'));
   const familyOf = (name) => NARROWING.find((it) => it === (declared[name] ?? declared[means[name]])?.family);
   const startsAfresh = has(list, 'verb') && has(list, 'period we');
   const said = list.filter((it) => is(it, 'is verb.pay verb.owe') || (is(it, 'soft.cash') && 'cash' in declared));
   const families = said.map(({ tag }) => familyOf(tag.split('.')[1]));
-  const isReplaced = (name) =>
-    (!narrows || (has(list, 'follow and') && !has(list, 'only'))) &&
-    (families.includes(familyOf(name)) || (startsAfresh && !familyOf(name)));
-  const isKept = (name) => name in declared && !isReplaced(name);
+  const isReplaced = (name) => !narrows && (families.includes(familyOf(name)) || (startsAfresh && !familyOf(name)));
+  // "Which have expired?" cannot narrow those that have not.
+  const isRuledOut = (name) =>
+    !has(list, 'those') && said.some(({ tag }) => clashes({ states: [name] }, { states: declared }, tag.split('.')[1]));
+  const isKept = (name) => name in declared && !isReplaced(name) && !isRuledOut(name);
   return { states: states.filter(isKept), notStates: notStates.filter(isKept) };
 }
 
@@ -53,6 +64,7 @@ function keptShape(plan, list, subject) {
   const isRanked = plan.groupBy ? groups : plan.limit && !regroups;
   const ranks =
     isRanked &&
+    (groups || !subject.isFigure) &&
     plan.order &&
     !has(list, 'rank ask.count') &&
     !(has(list, 'those') && has(list, plan.groupBy ? 'is verb' : 'is verb ask.sum') && plan.limit === 1);
@@ -100,8 +112,8 @@ export function inSetting(plan, list, topic, { names = true, period = true } = {
   // What is owed, in stock or latest is so now, whatever period was being talked about.
   const isOfNow =
     (subject.lists && !has(list, 'is.new')) ||
-    (has(list, 'verb.owe is.due is.open rank.newest rank.next days') && !has(list, 'of.tax'));
-  const isOfParty = ({ kind }) => PARTY_KINDS.includes(kind) || !has(list, 'they');
+    (has(list, 'verb.owe is.due is.open rank.newest rank.next days of.daysToPay') && !has(list, 'of.tax'));
+  const isOfParty = ({ kind }) => PARTY_KINDS.includes(kind) || !has(list, 'they noun name.client');
   return {
     ...topic,
     refs: names ? keptRefs(plan, list, subject).filter(isOfParty) : [],

@@ -82,6 +82,8 @@ function showsHowLong({ measure, ask, order, states }, subject) {
   return ['days', 'hours'].includes(unit) || ((!ask || unit !== 'money') && (order || subject.lists || isWaiting));
 }
 
+const asksForMoney = (clue) => is(clue, 'money') || (is(clue, 'ask.sum') && /much$/i.test(clue.typed));
+
 // Reads the conditions of a question onto one subject. The plan stands only if `leftover` is empty.
 export function compose(clues, topic, { today, currency, side }) {
   const subject = SUBJECTS[topic.subject];
@@ -123,13 +125,20 @@ export function compose(clues, topic, { today, currency, side }) {
   if (draft.groupBy && (draft.isCarried || (draft.limit && draft.head)))
     draft.refs = draft.refs.filter((it) => it.kind !== draft.groupBy || it.excluded);
 
+  if (draft.groupBy === 'category')
+    draft.refs = draft.refs.filter((it) => it.kind !== 'costs' || it.excluded || clues.has('name.costs'));
+
   const parts = Object.fromEntries(Object.entries(draft).filter(([name]) => !WHILE_READING.includes(name)));
   // Days past due may have made the invoices unpaid ones, whose figure is their balance.
   const plan = planOf({
     ...parts,
     measure: clues.has('of') || topic.measure || !('unpaid' in subject.states) ? parts.measure : undefined,
   });
-  const leftover = clues.leftover();
+  // A question about money is not answered by a count of people.
+  const lacksMoney =
+    !Object.values(subject.measures).some(({ unit }) => unit === 'money') ||
+    (subject.lists === 'client' && !plan.measure);
+  const leftover = [...clues.leftover(), ...(lacksMoney && !plan.measure ? clues.list.filter(asksForMoney) : [])];
   return {
     plan: asNeverLate(asUsualTimeToPay(clues, plan)),
     leftover: leftover.length === 0 && flawOf(plan) ? clues.list : leftover,

@@ -7,6 +7,7 @@ import { Clues, FIGURE_NOUNS, has, is, without } from './clues.js';
 import { compose } from './compose.js';
 import { inYearOf, namesOnlyRecords, nextInLine, spelledOut } from './fragments.js';
 import {
+  clientIn,
   countsUnnamed,
   endsOnThat,
   isDefinite,
@@ -22,6 +23,8 @@ import { plansOf } from './split.js';
 import { asWhole, saysTotal } from './carryOver.js';
 import { agree, offering, torn } from './readings.js';
 import { wordsOf } from './tokens.js';
+
+const TELLING = `noun verb is of name period days threshold rank group ${ASKING}`;
 
 // The subjects on which a plan can go on: its own, its twin if the other side is named, its records or its lines.
 function subjectsAfter({ subject: name }, list) {
@@ -135,8 +138,29 @@ function likeliest(spoken, setting, context) {
     if (changed.plans && isOfThem) return offering(changed, alone);
     if (changed.plans ? has(list, 'ask.count') : has(list, 'those that')) return torn(list, changed, within(), alone);
   }
+  // "Tickets", after a client, may be theirs or everyone's.
+  const isOneWord = list.length > 0 && list.every((it) => it.first === 0) && has(list, 'noun') && !has(list, PARTIES);
+  if (
+    isOneWord &&
+    !has(list, FIGURE_NOUNS) &&
+    clientIn(earlier) &&
+    alone.plans &&
+    !agree(within({ period: false }), alone) &&
+    within().plans
+  )
+    return torn(list, within({ period: false }), alone);
   const hasTopic =
-    top?.strength >= STRENGTH.implied && has(without(list, PARTIES), 'noun verb of.daysToPay of.winRate');
+    top?.strength >= STRENGTH.implied &&
+    (has(without(list, PARTIES), 'noun verb of.daysToPay of.winRate') || (has(list, 'of.tax') && has(list, 'period')));
+  // "And" before a question that says enough by itself only changes the topic. Nothing of the last one's shape stays.
+  const isWhole =
+    Boolean(alone.plans) &&
+    !pointsBack(without(spoken, 'follow and')) &&
+    new Set(list.filter((it) => is(it, TELLING)).map(({ first }) => first)).size > 1 &&
+    (hasTopic ||
+      has(list, 'is of.price of.cost of.balance of.hours name.warehouse') ||
+      (has(list, PARTIES) && has(list, 'rank ask.count')));
+  const isLedIn = isWhole && is(spoken[0], 'follow and');
   const picksAmong =
     (has(list, 'those soft.among') && !has(list, 'noun')) ||
     countsUnnamed(list) ||
@@ -153,8 +177,8 @@ function likeliest(spoken, setting, context) {
 
   const isSwap = list.every((it) => last.refs.some(({ kind }) => it.match?.kind === kind));
   const isFragment =
-    isSwap || (!hasTopic && !has(list, `name ${OURS} of.balance`) && !(top?.strength >= STRENGTH.hinted));
-  if (pointsBack(spoken) || isFragment || (!alone.plans && !hasTopic)) {
+    isSwap || (!isWhole && !hasTopic && !has(list, `name ${OURS} of.balance`) && !(top?.strength >= STRENGTH.hinted));
+  if ((pointsBack(spoken) && !isWhole) || isFragment || (!alone.plans && !hasTopic)) {
     // "They" may be the several clients of the last answer, of whom nothing new can be asked.
     const areSeveral = has(spoken, 'they') && hasTopic && !last.refs.some(({ kind }) => kind === 'client');
     const [first, second] = hasTopic && !picksAmong && !areSeveral ? [within(), changed] : [changed, within()];
@@ -167,12 +191,13 @@ function likeliest(spoken, setting, context) {
   if (!alone.plans) return offering(alone, within());
 
   const isOfThose = isDefinite(list, setting.question) && !has(list, 'rank.best rank.most');
-  const isSentence = (has(without(list, 'ask.list'), ASKING) || isOfThose) && !has(list, 'ever');
+  const isSentence = (has(without(list, 'ask.list'), ASKING) || isOfThose || isLedIn) && !has(list, 'ever');
   const isRelated =
     !last.subject || String(SUBJECTS[top?.plan.subject]?.areas) === String(SUBJECTS[last.subject].areas);
   const isFirmWide = has(list, `${OURS} soft.everyone`) || saysTotal(list);
   // "How much is overdue?" and "who's the worst?" leave out what they are about.
-  const isBare = !has(list, 'name soft.afresh') && !isFirmWide && (!hasTopic || picksAmong);
+  const isOfParties = isWhole && has(list, 'noun.clients noun.suppliers') && (!isRelated || has(list, 'period'));
+  const isBare = !isOfParties && !has(list, 'name soft.afresh') && !isFirmWide && (!hasTopic || picksAmong);
   const isSpoken = isSentence || !has(list, 'noun') || has(list, 'per by');
   if (isBare && isSpoken && changed.plans && (isRelated || !has(list, 'noun'))) return offering(changed, alone);
   // A few keywords are a search of their own, unless they pick one record or name only a figure.
@@ -185,5 +210,13 @@ function likeliest(spoken, setting, context) {
     (has(list, 'per by is rank') || !has(list, `${FIGURE_NOUNS} of.tax`));
   return isSearch || has(list, 'ever soft.afresh')
     ? offering(alone, within())
-    : asWhole(list, readings, { isRelated, isSentence, isOfThose, isAfterBrief: !last.subject });
+    : asWhole(list, readings, {
+        isWhole,
+        isLedIn,
+        isRelated,
+        isSentence,
+        isOfThose,
+        isAfterBrief: !last.subject,
+        partyKind: clientIn(earlier)?.partyKind,
+      });
 }

@@ -14,7 +14,9 @@ const STEM = 5;
 // Answers the clues with those records as a name, which the user must confirm unless the word is plain.
 export async function withDescribed(ctx, clues, question) {
   const at = clues.findIndex(
-    (it) => (is(it, 'unknown') || it.matches?.[0].kind === 'warehouse') && ARTICLE.test(question.slice(0, it.start)),
+    (it) =>
+      (is(it, 'unknown') || it.matches?.[0].kind === 'warehouse') &&
+      (ARTICLE.test(question.slice(0, it.start)) || PLAIN_TRADE.test(fold(it.typed))),
   );
   const word = at >= 0 && fold(clues[at].typed);
   if (!word || !/^\p{L}{3,}$/u.test(word)) return undefined;

@@ -24,8 +24,8 @@ const USUAL_TOP = 10;
 
 function groupNamedBy(clue, subject) {
   const name = is(clue, 'noun') ? GROUP_OF_NOUN[nameOf(clue)] : is(clue, 'unit group') && nameOf(clue);
-  const known = name === 'employee' && !canGroup(subject, name) ? 'user' : name;
-  return known && canGroup(subject, known) ? known : undefined;
+  const names = ['employee', 'user'].includes(name) ? [name, 'user', 'employee'] : [name];
+  return names.find((it) => it && canGroup(subject, it));
 }
 
 // Whether "clients" is what the question asks for, as in "clients who owe us" but not "what do clients owe us".
@@ -137,6 +137,13 @@ export function readGroup(clues, plan, subject, side) {
   const isByStaff = who && asksWhoDidIt(clues, who, subject);
   if (isAsked && plan.subject === 'shifts' && (plan.without || clues.has('of.hours ask.count')))
     plan.groupBy = 'employee';
+  else if (
+    isAsked &&
+    plan.subject === 'interactions' &&
+    plan.refs.some((it) => it.kind === whom && !it.excluded) &&
+    !isByStaff
+  )
+    return;
   else if (isAsked && whom && canGroup(subject, whom))
     plan.groupBy = (clues.has('is.assigned') || isByStaff) && canGroup(subject, 'user') ? 'user' : whom;
   else if (isAsked && clues.has('rank.most rank.least'))

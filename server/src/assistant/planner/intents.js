@@ -13,35 +13,40 @@ export const documentTypeOf = (clues, noun) =>
 
 // "Invoice Harbour 500 for repairs" is an order, though it has no verb of its own.
 function isOrderToInvoice(clues) {
-  const [first, second] = clues.list.filter((clue) => !is(clue, 'side'));
+  const [first, second] = clues.list.filter((clue) => !is(clue, 'side and'));
   return (
     is(first, 'noun.invoices noun.proposals') &&
     first.singular &&
     is(second, 'name') &&
     clues.has('number name.item') &&
-    first.first <= 1 &&
+    (first.first <= 1 || is(clues.list[0], 'and')) &&
     !clues.has('ask which period rank')
   );
 }
 
 // "Harbour paid 189 today" tells of something that is not recorded yet. It asks nothing.
 function isStatement(clues, { question }) {
-  const [first] = clues.list.filter((it) => !is(it, 'side period tense'));
+  const [first] = clues.list.filter((it) => !is(it, 'side period tense and'));
   const isAsked =
     question.includes('?') || clues.has('ask which who when yesNo rank not no versus threshold per those');
   const isDone = clues.has('verb is.accepted is.declined is.call is.meeting is.promise') && !clues.has('verb.owe');
   const isOfOne =
     clues.all('number year').some((it) => !it.isHarmless && (it.isMoney || is(it, 'number'))) ||
     clues.has('document') ||
-    is(clues.before(clues.find('verb')), 'only') ||
-    (is(first, 'name they') && clues.has('soft.it')) ||
+    first?.isNews ||
+    (is(first, 'name they') &&
+      clues.has('verb.pay') &&
+      clues.has('soft.it is.cash is.cheque is.card is.bank') &&
+      !clues.has('period ever')) ||
+    (is(first, 'they') && clues.has('verb.pay') && !clues.has('period ever')) ||
     clues.all('noun.invoices noun.proposals').some((it) => it.singular) ||
     (clues.has('name.client they') && clues.all('period').some(({ value }) => value.unit === 'day'));
   const opens = is(first, 'name.client we us they') || (is(first, 'verb only') && clues.has('number'));
   return !isAsked && opens && isDone && isOfOne;
 }
 
-function writing(clues, setting) {
+export function orderIn(list, setting) {
+  const clues = new Clues(list);
   const isHowTo =
     clues.has('soft.how') && clues.has('is.card is.bank is.stripe is.paypal is.bankDebit') && !clues.has('tense.past');
   if (clues.has('howTo') || isHowTo) return { intent: 'guide', question: setting.question };
@@ -80,7 +85,7 @@ function aboutClient(clues) {
   const asksSince = clues.has('noun.clients') && clues.take('howLong');
   const field = clues.take('field') ?? (asksSince && { tag: 'field.added' });
   clues.takeAll('brief attention who field group.status');
-  if (field) clues.takeAll('howLong verb.get');
+  if (field) clues.takeAll('howLong verb.get those');
   if (is(field, 'field.address')) clues.take('where');
   if (clues.find('noun.clients noun.suppliers')?.singular) clues.take('noun.clients noun.suppliers');
   // "Harbour's email" is an address. "Emails with Harbour" are in the log.
@@ -114,8 +119,6 @@ function overview(clues, { today }) {
 
 // Questions that are not a plan over one subject. As with a plan, every word must be accounted for.
 export function intentOf(list, setting) {
-  const order = writing(new Clues(list), setting);
-  if (order) return order;
   for (const read of [aboutDocument, aboutClient, overview]) {
     const clues = new Clues(list);
     const found = read(clues, setting);

@@ -38,16 +38,15 @@ async function phrasesOf(tables) {
 
 // A language's vocabulary, ready for look-up. It is loaded when first needed.
 export const lexiconOf = memoize(async (language) => {
-  const { tables, openers, asides, pleasantries, having } = await import(`../vocabulary/${language}/index.js`);
-  const phrases = await phrasesOf([{ filler: pleasantries }, ...tables]);
+  const { tables, openers, asides, marks } = await import(`../vocabulary/${language}/index.js`);
+  const phrases = await phrasesOf([{ filler: marks.pleasantry }, ...tables]);
   const split = [...phrases.keys()].map((phrase) => phrase.split(' '));
   return {
     language,
     phrases,
     openers: await phrasesOf([openers]),
     asides: await phrasesOf([asides]),
-    pleasantries: await phrasesOf([{ filler: pleasantries }]),
-    having: await phrasesOf([{ filler: having }]),
+    marks: await phrasesOf([marks]),
     words: new Set(split.flat()),
     longest: split.reduce((most, phrase) => Math.max(most, phrase.length), 0),
   };
@@ -64,9 +63,9 @@ function longestAt(phrases, tokens, at, most) {
   return null;
 }
 
-// Whether one of a lexicon's lists, such as `pleasantries`, has a phrase of the question.
-export const says = (lexicon, list, tokens) =>
-  tokens.some((_, at) => longestAt(lexicon[list], tokens, at, lexicon.longest));
+// Whether any phrase of the question has this mark. Marks tell what kind of question it is, and make no clue.
+export const says = (lexicon, mark, tokens) =>
+  tokens.some((_, at) => longestAt(lexicon.marks, tokens, at, lexicon.longest)?.tags[0] === mark);
 
 // Whether a remark starts here. Some of its opening words count only after a pause.
 export function opensAside(lexicon, tokens, at) {
@@ -125,7 +124,7 @@ export function cluesOf(lexicon, tokens) {
     const phrase = phraseAt(lexicon, tokens, at);
     // "Send" asks for a change at the start of a sentence, but not in "how many did we send".
     const followsPause = tokens.slice((clues.at(-1)?.last ?? 0) + 1, at + 1).some((it) => it.opensClause);
-    const mayOpen = clues.every(({ tag }) => tag === 'follow') || (followsPause && !phrase);
+    const mayOpen = clues.every(({ tag }) => tag === 'follow' || tag === 'and') || (followsPause && !phrase);
     const opener = mayOpen && longestAt(lexicon.openers, tokens, at, lexicon.longest);
     // "Email" with nothing after it orders nothing.
     const isIdle = opener?.tags?.[0] === 'do.change' && opener.length === 1 && phrase && !tokens[at + 1];

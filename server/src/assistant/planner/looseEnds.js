@@ -52,7 +52,7 @@ function asAverage(clue, clues, { tokens }) {
   return unit && isRate && tokens[clue.last - 1]?.word === 'a' && ['ask.average', `group.${unit}`];
 }
 
-function meaningRules(clues, has, { question, tokens, today }) {
+function meaningRules(clues, has, { question, tokens, today, isOfHaving }) {
   const isOfClients =
     has(
       'is verb.owe verb.contact verb.buy verb.spend verb.invoice rank.best noun.revenue noun.invoices noun.interactions noun.proposals noun.tickets',
@@ -71,12 +71,9 @@ function meaningRules(clues, has, { question, tokens, today }) {
     ],
     // "Who is on this week?"
     [
-      ['on in'],
-      (_, { before, after }) =>
-        is(before, 'who') &&
-        is(after, 'period now') &&
-        clues.length <= 4 &&
-        !has('noun verb is') && { tag: 'verb.work' },
+      ['on in', 'on?'],
+      (_, __, { before, after }) =>
+        is(before, 'who') && is(after, 'period now') && !has('noun verb is') && { tag: 'verb.work' },
     ],
     // "How long do they take?" can only be to pay.
     [
@@ -92,7 +89,8 @@ function meaningRules(clues, has, { question, tokens, today }) {
     [
       ['is.overdue'],
       ({ first }, { before }) =>
-        (has('ever') && !has('rank') && { tag: 'is.everLate' }) ||
+        (clues.some((it) => is(it, 'ever') && /^(ever|jemals|vez)$/.test(tokens[it.last].word)) &&
+          !has('rank') && { tag: 'is.everLate' }) ||
         (is(before, 'no') && tokens[first - 1].word === 'been' && { tag: 'is.paidLate' }),
     ],
     // A verb in two parts is one: "was kommt heute rein".
@@ -125,6 +123,14 @@ function meaningRules(clues, has, { question, tokens, today }) {
         has('is.unpaid is.overdue') &&
         limits.every(([, it]) => AGES.includes(it)) && { tag: 'days', limits },
     ],
+    // Money that is sent is paid.
+    [['verb.issue'], () => has('money') && !has('noun.invoices noun.proposals noun.returns') && { tag: 'verb.pay' }],
+    [['others'], () => has('they') && { tag: 'soft' }],
+    // "What was left as profit?", "how much did we give back in credit notes?"
+    [['of.balance'], () => has('noun.profit') && { tag: 'soft' }],
+    [['noun.refunds'], () => has('noun.returns') && !has('and or versus') && { tag: 'soft' }],
+    // "Are there calls today?" is not about any time ago.
+    [['ago'], (_, { before }) => !before && { tag: 'soft' }],
     [['chase'], () => ({ tag: `is.${chased}` })],
     [['noun.accounts', 'soft.orClient'], (account) => isOfClients && { ...account, tag: 'noun.clients' }],
     // "Not assigned to anyone" asks for nobody's name, as "has anyone paid?" does.
@@ -139,7 +145,19 @@ function meaningRules(clues, has, { question, tokens, today }) {
     // "Who starts next month?" may be about a new job.
     [['soft.starts'], () => !has('noun.shifts') && !clues.some((it) => it.value?.unit === 'day') && { tag: 'beyond' }],
     [['soft.cash'], () => has('is.card is.cheque is.bank is.stripe is.paypal') && { tag: 'is.cash' }],
-    [['verb.owe'], ({ first }) => has('noun.followUps') && /^m[uü]ss/i.test(tokens[first].typed) && { tag: 'soft' }],
+    // "Do we have 20 shelves?" and "enough shelves" are answered by how many there are.
+    [
+      ['number enough', 'in for?'],
+      (_, __, { after }) =>
+        (isOfHaving || has('enough noun.stock is.inStock')) &&
+        after?.matches?.[0].kind === 'item' &&
+        !has('rank') && { tag: 'ask.count' },
+    ],
+    [
+      ['verb.owe'],
+      ({ first }) =>
+        has('noun.followUps is.lowStock verb.work') && /^m[uü]ss/i.test(tokens[first].typed) && { tag: 'soft' },
+    ],
     // In German, what one "must" do stands at the end.
     [
       ['verb.pay'],
@@ -214,7 +232,7 @@ function meaningRules(clues, has, { question, tokens, today }) {
     [['size'], () => ({ tag: has('threshold') ? 'soft' : 'beyond' })],
     [['this'], () => ({ tag: 'soft' })],
     [['or', 'not'], (_, __, { after }) => !after && { tag: 'soft' }],
-    [['yesNo'], (_, { before }) => before && { tag: 'soft' }],
+    [['yesNo'], (_, { before }) => before && !is(before, 'and follow') && { tag: 'soft' }],
     // "No, last year" corrects the question before.
     [['no not'], ({ last }, { before }) => !before && question[tokens[last].end] === ',' && { tag: 'follow' }],
     [['only', 'number'], (_, { value }, { before }) => before && { tag: 'threshold', limits: [['=', value]] }],
@@ -239,11 +257,13 @@ function searchRules(has, { question, tokens }) {
 }
 
 // "Redwood paid yet?" asks whether, though it starts like a statement.
-function withImpliedWhether(clues, { question }) {
-  const [first, second] = clues.filter((it) => !is(it, 'follow and'));
+function withImpliedWhether(clues, { question, tokens }) {
+  const [first, second] = clues.filter((it) => !is(it, 'follow and to'));
   const asks = /\?|\b(yet|schon|ya|d[eé]j[aà])(?!\p{L})/iu.test(question);
-  const isPlain = clues.every((it) => is(it, 'name they verb.pay us soft follow and tense'));
-  return asks && isPlain && is(first, 'name they') && is(second, 'verb.pay us')
+  const isPlain = clues.every(
+    (it) => is(it, 'verb.pay us soft follow and tense') || it === first || tokens[it.first].word === 'a',
+  );
+  return asks && isPlain && is(first, 'name they unknown') && is(second, 'verb.pay us')
     ? [{ ...first, tag: 'yesNo', matches: undefined }, ...clues]
     : clues;
 }

@@ -21,7 +21,7 @@ const isFormOf = (typed, word) => isSame(typed, word) || typed === `${word}s` ||
 function isLike(typed, word) {
   if (isFormOf(typed, word)) return true;
   if (typed.length < 4 || /\d/.test(typed)) return false;
-  const slips = typed.length > 7 ? 2 : 1;
+  const slips = typed.length > 7 && typed.length <= word.length + 1 ? 2 : 1;
   return word.startsWith(typed) || (typed.length > 5 ? isWithinSlips(typed, word, slips) : isSlipOf(typed, word));
 }
 

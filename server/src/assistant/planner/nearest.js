@@ -3,7 +3,7 @@ import { ASKING } from './carrying.js';
 import { has, is } from './clues.js';
 import { rewordings } from './guesses.js';
 
-const STRANGE = 'unknown beyond outlay typed others thatTime ended';
+const STRANGE = 'unknown beyond outlay typed enough others thatTime ended';
 const MEANINGFUL = 'noun verb is of rank period days threshold number not no except versus per group unit ask.average';
 const MOST_TRIED = 12;
 

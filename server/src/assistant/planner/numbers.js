@@ -57,7 +57,11 @@ function numberRules({ question, tokens, language, today, currency, decimals }) 
 function thresholdRules({ today }) {
   const length = (number, unit) => -daysBetween(today, moved(today, nameOf(unit), -(number?.value ?? 1)));
   const days = (op, number, unit, more) =>
-    (!number || isSpan(number)) && { tag: 'days', limits: [[op, length(number, unit)]], ...more };
+    (number ? isSpan(number) : unit.singular !== undefined) && {
+      tag: 'days',
+      limits: [[op, length(number, unit)]],
+      ...more,
+    };
   const range = (tag, low, high) => ({
     tag,
     limits: [

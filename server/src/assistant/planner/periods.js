@@ -233,13 +233,15 @@ export function withPeriods(clues, { today, earlierPeriod, workspace }) {
   // After this month, "and last?" is last month. After a quarter, "and the second?" is one too.
   const isBare = clues.filter((it) => !is(it, 'follow and in for from soft') && !it.isHarmless).length === 1;
   const earlierUnit = isBare && earlierPeriod?.unit;
-  const quarterAt = (place) => partOfYear({ tag: `quarter.${nameOf(place)}` })(earlierPeriod.from.slice(0, 4));
+  const quarterAt = (place) =>
+    partOfYear({ tag: `quarter.${is(place, 'place') ? nameOf(place) : 1}` })(earlierPeriod.from.slice(0, 4));
   const named = rewriteAll(clues, [
     [
       ['last next this'],
-      ({ tag }) => earlierUnit && earlierPeriod.to >= today && period(whole(today, earlierUnit, OFFSETS[tag])),
+      ({ tag }) =>
+        earlierUnit && (earlierPeriod.to >= today || tag === 'this') && period(whole(today, earlierUnit, OFFSETS[tag])),
     ],
-    [['place'], (it) => earlierUnit === 'quarter' && period(quarterAt(it))],
+    [['place rank.oldest'], (it) => earlierUnit === 'quarter' && period(quarterAt(it))],
     ...fiscalRules(today, workspace),
     ...relativeRules(today),
     ...namedRules(today, unit, namesThisOne),

@@ -8,6 +8,7 @@ export const PARTIES = 'who noun.clients noun.suppliers';
 export const OURS = 'we us our';
 // "The invoices" are those that were being talked about.
 const DEFINITE = /\b(the|die|los|las|les) (\p{L}+ )?$/iu;
+const THE = /^(the|de[rnms]|d?el|al|le|du|au)$/;
 export const UNSPOKEN = { first: -1, last: -1, typed: '' };
 
 export const clientIn = ({ party, plans } = {}) =>
@@ -19,6 +20,14 @@ export const isDefinite = (list, question) =>
 // Spanish leaves "he" to the verb's ending, which counts only when a client is being talked about.
 export function withImpliedThey(list, earlier) {
   const implied = clientIn(earlier) && !has(list, `name they ${PARTIES}`) && list.find((it) => is(it, 'soft.he'));
+  // "The client" is the same one.
+  const noun = list.find((it) => is(it, 'noun.clients noun.suppliers') && it.singular && THE.test(it.follows));
+  const isTheSame =
+    noun &&
+    clientIn(earlier) &&
+    !has(list, 'name they rank that who with') &&
+    !is(list[list.indexOf(noun) + 1], 'noun');
+  if (isTheSame) return without(list.with(list.indexOf(noun), { ...noun, tag: 'they' }), 'soft.he');
   return without(implied ? list.with(list.indexOf(implied), { ...implied, tag: 'they' }) : list, 'soft.he');
 }
 
@@ -70,7 +79,7 @@ export function pinned(earlier, list) {
   const { party, plans } = earlier;
   const isOfThem = has(list, 'they') || (plans[0].groupBy === 'client' && has(list, 'those that soft.it'));
   const asksMore =
-    plans[0].groupBy === 'client' && has(list, 'noun verb is') && !has(list, 'follow and name who period');
+    plans[0].groupBy === 'client' && has(list, 'noun verb is') && !has(list, `follow and name period ${PARTIES}`);
   if (!party || !(isOfThem || asksMore || !plans[0].subject)) return earlier;
   const pin = (plan) => ({
     ...plan,

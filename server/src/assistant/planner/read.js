@@ -83,13 +83,16 @@ async function withTaxNames(ctx, clues, tokens) {
 }
 
 async function cluesIn(ctx, tokens, lexicon, base) {
-  const setting = { ...base, tokens, language: lexicon.language };
+  const setting = { ...base, tokens, language: lexicon.language, isOfHaving: says(lexicon, 'having', tokens) };
+  const isNews = says(lexicon, 'news', tokens);
   const said = withoutArticles(cluesOf(lexicon, tokens));
   // Nothing but filler is a greeting, or asks to see more: "thanks", "show me".
-  if (said.length === 0) return [{ ...UNSPOKEN, tag: says(lexicon, 'pleasantries', tokens) ? 'help' : 'ask.list' }];
+  if (said.length === 0)
+    return [
+      { ...UNSPOKEN, tag: says(lexicon, 'pleasantry', tokens) ? 'help' : 'ask.list', isOfHaving: setting.isOfHaving },
+    ];
   const numbered = withDocuments(withNumbers(withStrangers(said, setting), setting), setting);
   const timed = withPeriods(withThresholds(withDashes(await withDates(numbered, setting), setting), setting), setting);
-  const isOfHaving = says(lexicon, 'having', tokens);
   return withLooseEnds(await withTaxNames(ctx, timed, tokens), setting).map(({ inYear: _inYear, ...clue }) => ({
     ...clue,
     typed: base.question.slice(tokens[clue.first].start, tokens[clue.last].end),
@@ -97,7 +100,8 @@ async function cluesIn(ctx, tokens, lexicon, base) {
     isProper: clue.first > 0 && /^\p{Lu}/u.test(tokens[clue.first].typed),
     follows: tokens[clue.first - 1]?.word,
     language: lexicon.language,
-    isOfHaving,
+    isOfHaving: setting.isOfHaving,
+    isNews,
   }));
 }
 

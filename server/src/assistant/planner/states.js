@@ -84,7 +84,12 @@ function isJustAWord(clues, clue, subject) {
   const word = clue.isProper ? clue.typed : clue.typed.toLowerCase();
   const isPart = kind === 'tag' || (kind === 'client' && wordsOf(name).indexOf(word) > 0);
   const before = clues.before(clue);
-  const endsACompound = kind === 'client' && is(before, 'noun') && before.singular && before.last + 1 === clue.first;
+  const endsACompound =
+    kind === 'client' &&
+    is(before, 'noun') &&
+    !is(before, 'noun.revenue') &&
+    before.singular &&
+    before.last + 1 === clue.first;
   return (
     isPart &&
     (endsACompound ||

@@ -7,7 +7,7 @@ import { shortenings } from './nearest.js';
 import { inConversation } from './conversation.js';
 import { agree, offering, torn } from './readings.js';
 import { afterOpenChoice, LEADS_IN } from './fragments.js';
-import { intentOf } from './intents.js';
+import { intentOf, orderIn } from './intents.js';
 import { withMention } from './mentions.js';
 import { clientIn, hasLoosePronoun, pointsBack, UNSPOKEN, withImpliedThey, withPlace } from './pronouns.js';
 import { readQuestion, settingOf } from './read.js';
@@ -18,6 +18,7 @@ import { withUnsaid } from './unsaid.js';
 const MOST_NAMES = 4;
 const MOST_NEAREST = 3;
 const MOST_CHOICES = 8;
+const SETTLING = 'verb.pay is.accepted is.declined is.viewed is.handled';
 const ABOUT_A_PARTY = 'verb.owe verb.pay verb.contact field';
 
 const isUnderstood = (meaning) => meaning.intent !== 'unclear';
@@ -41,14 +42,17 @@ function aboutLastDocument(clues, setting) {
     has(clues, 'tense.past') &&
     has(clues, 'ask.sum') &&
     !has(clues, 'noun verb is of');
-  const asksIfPaid = has(clues, 'verb.pay') && clues.every((it) => is(it, 'verb.pay yesNo tense and soft when'));
+  const asksIfPaid =
+    has(clues, SETTLING) &&
+    clues.every((it) => is(it, `${SETTLING} yesNo tense and soft when us ${has(clues, 'when') ? '' : 'they'}`));
   const leans =
     isShe || has(clues, 'soft.it that those')
       ? (isSingledOut || !has(clues, has(clues, 'those') ? 'is verb' : 'is')) &&
         !(last.subject && has(clues, 'those') && !has(clues, 'is verb'))
       : isSingledOut &&
         (asksIfPaid || !has(clues, `we us our they is.overdue follow and ${last.subject ? 'noun verb' : ''}`));
-  return leans && !isOwn && intentOf([document, ...clues], setting);
+  const isOfOthers = has(clues, 'they') && has(clues, 'those');
+  return leans && !isOwn && !isOfOthers && intentOf([document, ...clues], setting);
 }
 
 // "What's their phone number?" is about the client of the last answer.
@@ -106,16 +110,17 @@ function queryOf(clues, setting) {
   // What leans on a question that got no answer, or on none at all, can only be guessed at.
   const isAdrift = isUnanswered
     ? pointsBack(clues) || !has(clues, 'noun name we us our who') || (plans && !agree(read, alone()))
-    : !plans && hasLoosePronoun(clues.filter((it) => it.typed !== 'ones' || !has(clues, 'is name')));
+    : !plans && hasLoosePronoun(clues.filter((it) => !it.typed.endsWith('ones') || !has(clues, 'is name')));
   return read.plans && isAdrift ? { ...torn(clues, read, alone()), isTorn: false, isAdrift } : read;
 }
 
 function meaningOf(spoken, given) {
   const [clues, earlier] = withPlace(withUnsaid(withImpliedThey(spoken, given.earlier), given.earlier), given.earlier);
   const setting = { ...given, earlier };
+  const order = orderIn(clues, setting);
+  if (order) return { ...order, clues: withLastRecord(clues, earlier) };
   const leaning = earlier && (aboutLastDocument(clues, setting) || aboutLastClient(clues, setting));
   const intent = leaning || intentOf(clues, setting);
-  if (intent?.intent === 'write') return { ...intent, clues: withLastRecord(clues, earlier) };
   // A bare period or name is a briefing, unless it goes on from the last plan.
   const isBare = ['overview', 'brief'].includes(intent?.intent) && !has(clues, 'brief field attention is.email where');
   const isAdrift = earlier?.isUnanswered && pointsBack(clues);
@@ -141,10 +146,20 @@ function inEitherSense(clues, setting) {
   return others.every((it) => first.plans && agree(first, it)) ? (first ?? senses[0]) : asking(clues, first, ...others);
 }
 
+// "The timber people, Cascade" names one firm twice.
+const withoutRepeatedNames = (clues) =>
+  clues.filter((clue, at) => {
+    const before = clues[at - 1];
+    const isPeople =
+      is(clue, 'noun.clients') && is(before, 'name.client') && before.last + 1 === clue.first && !clue.singular;
+    const isRepeated = clue.match && clues.slice(0, at).some(({ match }) => match?.id === clue.match.id);
+    return !isPeople && !(isRepeated && !has(clues, 'versus not except'));
+  });
+
 // Settles the names one by one. A name that fits several records, each of which would make sense, is a choice.
 function withSettledNames(clues, setting, depth = 0) {
   const name = clues.find((clue) => clue.matches);
-  if (!name) return inEitherSense(clues, setting);
+  if (!name) return inEitherSense(withoutRepeatedNames(clues), setting);
   if (depth === MOST_NAMES) return { intent: 'unclear', leftover: [name], clues };
   const chosen = name.matches.filter(({ id }) => setting.chosenIds.includes(id));
   const parties = has(clues, ABOUT_A_PARTY) ? name.matches.filter(({ kind }) => kind === 'client') : [];

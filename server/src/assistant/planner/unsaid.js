@@ -1,5 +1,6 @@
+import { SUBJECTS } from '../query/subjects/index.js';
 import { has, is, without } from './clues.js';
-import { clientIn, UNSPOKEN } from './pronouns.js';
+import { clientIn, OURS, UNSPOKEN } from './pronouns.js';
 
 const unspoken = (...tags) => tags.map((tag) => ({ ...UNSPOKEN, tag }));
 const saysOnly = (list, tags) =>
@@ -36,6 +37,58 @@ const ELLIPSES = [
       ...without(list, 'follow and'),
       ...unspoken('is.unpaid', subject === 'bills' ? 'side.purchases' : 'side.sales'),
     ],
+  // "What is our total?" after a client
+  (list, _last, earlier) =>
+    clientIn(earlier) &&
+    has(list, 'our') &&
+    has(list, 'ask.sum') &&
+    !has(list, 'noun verb is of name they') && [...list, ...unspoken('soft.everyone')],
+  // "What share of sales is that?" after a client
+  (list, { periods: [value] }, earlier) =>
+    clientIn(earlier) &&
+    has(list, 'share') &&
+    has(list, 'that they') &&
+    has(list, 'noun') &&
+    !has(list, 'name') && [
+      ...without(list, 'that they'),
+      { ...UNSPOKEN, tag: 'name.client', match: clientIn(earlier) },
+      ...(value && !has(list, 'period') ? [{ ...UNSPOKEN, tag: 'period', value }] : []),
+    ],
+  // "Net?" after money in or out
+  (list, { subject }) =>
+    saysOnly(list, 'of.net') && ['collected', 'paidOut'].includes(subject) && unspoken('follow', 'noun.cashFlow'),
+  // "Which was best?" after a figure does not say of what.
+  (list, { subject, groupBy }) =>
+    saysOnly(list, 'rank.best rank.worst') &&
+    SUBJECTS[subject]?.isFigure &&
+    !groupBy && [...list, ...unspoken('beyond')],
+  // "Do we have any of those?" after an item, and else "show me them"
+  (list, last, earlier) => {
+    const isOfItem = list[0].isOfHaving && (earlier.item || last.refs.some(({ kind }) => kind === 'item'));
+    const isBare = without(list, `those they soft ask.list follow and we us in yesNo`).length === 0;
+    return (
+      isBare &&
+      last.subject &&
+      (isOfItem ? unspoken('ask.count') : has(list, 'those') && !has(list, 'yesNo') && unspoken('ask.list'))
+    );
+  },
+  // "Anything urgent?" after tickets
+  (list, { subject }) =>
+    subject === 'tickets' &&
+    saysOnly(without(list, 'yesNo'), 'attention.urgent') &&
+    unspoken('soft.among', 'is.urgent'),
+  // "How many of them owe us?" after all clients
+  (list, { subject, states, periods, refs }) =>
+    ['clients', 'suppliers'].includes(subject) &&
+    states.length + periods.length + refs.length === 0 &&
+    has(list, 'verb is.overdue is.unpaid noun.invoices') &&
+    has(list, 'those') &&
+    list.map((it) => (is(it, 'those') ? { ...it, tag: `noun.${subject}` } : it)),
+  // "How long to pay?" after a client
+  (list, _last, earlier) =>
+    clientIn(earlier) &&
+    has(list, 'of.daysToPay') &&
+    !has(list, `name they noun who rank ${OURS} soft.everyone`) && [...list, ...unspoken('they')],
   // "So what do we owe?" after tax
   (list, { measure }) =>
     measure === 'tax' &&
@@ -45,5 +98,5 @@ const ELLIPSES = [
 
 export function withUnsaid(list, earlier) {
   const last = earlier?.plans?.[0];
-  return (last && ELLIPSES.map((read) => read(list, last, earlier)).find(Boolean)) || list;
+  return (last && list.length > 0 && ELLIPSES.map((read) => read(list, last, earlier)).find(Boolean)) || list;
 }

@@ -1,4 +1,4 @@
-import { areaOf, INVOICE_TYPE_OF_SIDE } from '#domain/documents.js';
+import { areaOf, INVOICE_TYPE_OF_SIDE, sideOf } from '#domain/documents.js';
 import { areasOf } from '#server/assistant/query/plan.js';
 import { SUBJECTS } from '#server/assistant/query/subjects/index.js';
 import { writtenPlan } from '#server/assistant/query/schema.js';
@@ -62,7 +62,8 @@ export function contextAfter(
   if (meaning.intent === 'overview') return { plans: setting(undefined, answer.period) };
   if (meaning.intent !== 'document') return {};
   const { document } = meaning;
-  const party = refTo({ ...answer.subjectParty, area: areaOf(document) });
+  const partyKind = sideOf(document) === 'purchases' ? 'supplier' : 'customer';
+  const party = refTo({ ...answer.subjectParty, partyKind, area: areaOf(document) });
   return { document, party, plans: earlier.document?.id === document.id && document.id ? earlier.plans : setting() };
 }
 

@@ -67,7 +67,8 @@ export const grammar = {
   recently: 'kurzlich, in letzter zeit',
   ago: 'vor',
   soFar: 'bisher, bis {jetzt|heute}',
-  ever: 'jemals, aller zeiten',
+  ever: `jemals, aller zeiten, uber die jahre,
+    seit {beginn|anfang an|bestehen}, insgesamt bisher`,
   now: 'jetzt, aktuell, aktuelle, aktueller, derzeit, gerade, momentan, zurzeit',
   since: 'seit, ab',
   until: 'bis [zum|zur|ende]',
@@ -91,7 +92,8 @@ export const grammar = {
   'ask.count': 'wie viele, wieviele, anzahl',
   'ask.sum': `wie {viel|hoch}, wieviel, summe, gesamt${E}, insgesamt, gesamtbetrag, gesamtsumme, betrag, zusammen`,
   'ask.average': `durchschnitt, durchschnittlich${E}, im schnitt`,
-  'ask.list': 'liste, auflisten',
+  'ask.list': `liste, auflisten, worum geht {es|s}, worum gehts,
+    details, mehr dazu`,
   which: 'was, welche, welchen, welchem',
   'which soft.one': 'welcher, welches',
   who: 'wer, wem, wen',
@@ -121,7 +123,7 @@ export const grammar = {
   versus: `[im] vergleich [zu|zum|zur|mit], verglichen mit, vergleiche, gegenuber, gegen, als, {besser|schlechter} als,
     gestiegen, gesunken, gewachsen, wachstum`,
   attention: `{braucht|erfordert} [heute] meine aufmerksamkeit, {muss|soll} ich [heute] {tun|erledigen},
-    steht [heute] an, liegt [heute] an, ist [heute] {zu tun|wichtig|dringend}, {etwas|was} dringendes`,
+    steht [heute] an, liegt [heute] an, ist [heute] {zu tun|wichtig|dringend}`,
   brief: `uberblick [uber], ubersicht, zusammenfassung, {infos|informationen} {zu|uber},
     {erzahl|erzahle} mir [etwas] {von|uber}, wie {lauft|steht} {es|das geschaft}, wie {lief|laufen die geschafte},
     was weißt du uber, alles {zu|uber}, stand {bei|der dinge}`,
@@ -141,10 +143,13 @@ export const grammar = {
   'who.any': 'jemand, jemandem, jemanden',
 };
 
-export const having = 'haben wir [noch], habe ich [noch], gibt es, gibts';
-
-export const pleasantries = `bitte, danke [dir|schon|sehr], dankeschon, vielen dank, hallo, guten {morgen|tag|abend}, hi, moin,
-  servus, super, prima, alles klar, ok, okay, tschuss, perfekt, passt`;
+export const marks = {
+  pleasantry: `bitte, danke [dir|schon|sehr], dankeschon, vielen dank, hallo, guten {morgen|tag|abend}, hi, moin,
+  servus, super, prima, alles klar, ok, okay, tschuss, perfekt, passt`,
+  having: 'haben wir [noch], habe ich [noch], gibt es, gibts',
+  reported: `fragt, fragte, fragen, gefragt, {will|mochte} wissen, am {telefon|apparat}, angerufen, ruft an`,
+  news: 'eben, gerade, soeben, endlich, vorhin',
+};
 
 export const openers = {
   'do.create': 'erstelle, erstell, lege, leg, fuge, {schreib|schreibe|mach|mache} {eine|ein}',

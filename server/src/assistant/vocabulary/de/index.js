@@ -4,4 +4,4 @@ import { spoken } from './spoken.js';
 import { things } from './things.js';
 
 export const tables = [SIGNS, grammar, things, spoken];
-export { asides, having, openers, pleasantries } from './grammar.js';
+export { asides, marks, openers } from './grammar.js';

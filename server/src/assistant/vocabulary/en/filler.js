@@ -1,15 +1,17 @@
 const WE = '{we|i}';
 
-// Filler that asks what there is now.
-export const having = 'do {we|i} [still] have, {have|ve} {we|i} [still] got, {is|are} there, got any';
-
-// Filler that makes a whole message by itself.
-export const pleasantries = `please, kindly, thanks [a lot|so much|in advance], thank you [very much|so much], many thanks,
+// What tells the kind of a question: small talk, what there is now, somebody else's question, something just done.
+export const marks = {
+  pleasantry: `please, kindly, thanks [a lot|so much|in advance], thank you [very much|so much], many thanks,
   much appreciated, sorry to {bother|trouble|bug} you [again] [but], hope {you re|you are|all is} well, cheers, sorry,
   excuse me, dear, assistant, {hi|hello|hey} [there], hiya, yo, good {morning|afternoon|evening|night}, morning, mate,
   buddy, ok, okay, kk, alright, umm, ummm, hmmm, hm, erm, ah, yeah, yep, yup, yes, sure, heya, howdy, afternoon, um, uh,
   hmm, oh, great, cool, nice, thx, ty, ta, perfect, awesome, got it, lol, brilliant, lovely, bye, goodbye, how are you,
-  that s all, thats all, no worries, sweet, gotcha, noted`;
+  that s all, thats all, no worries, sweet, gotcha, noted`,
+  having: 'do {we|i} [still] have, {have|ve} {we|i} [still] got, {is|are} there, got any',
+  reported: `asking, asks, asked, {wants|want|needs|would like} to know, wondering, rang, called, phoned, emailed, on the {phone|line}, {at|on} the {counter|door}, enquiring, querying`,
+  news: 'just, has now, finally',
+};
 
 // Words that change no answer. One that might must never be listed here.
 export const filler = {

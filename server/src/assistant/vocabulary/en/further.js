@@ -27,7 +27,7 @@ export const further = {
   'is.drawings': `[owner|owner s|owners] drawing(s),
     {take|took|taken|draw|drew|drawn} out [of the business] [for myself], {pay|paid} myself, withdrawn, drawn,
     {take|took|taken|draw|drew|drawn|pull|pulled} out for {ourselves|me|us|myself}, {pay|paid} ourselves,
-    [owner|owner s|owners] draw(s), distributions`,
+    [owner|owner s|owners] draw(s), distributions, {owner|boss} {drawn|drew|draw|taken out|took out}`,
   'is.taxPaid': `{tax|vat} payment(s), {pay|paid} [to] the {tax office|taxman|tax man|irs|government}, {pay|paid} [to] hmrc, {tax|vat} [have we|have i|did we|did i] {paid|pay|handed} over`,
   'is.loanRepaid': 'loan repayment(s), {repaid|repay|paid off} [on] [the|our|my] loan(s)',
   'is.loanReceived': 'borrow, borrowed',

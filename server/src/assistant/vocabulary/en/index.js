@@ -10,5 +10,5 @@ import { time } from './time.js';
 import { further } from './further.js';
 
 export const tables = [SIGNS, filler, grammar, time, things, states, measures, actions, spoken, further];
-export { having, pleasantries } from './filler.js';
+export { marks } from './filler.js';
 export { asides, openers } from './openers.js';

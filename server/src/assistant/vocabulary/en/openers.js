@@ -27,7 +27,8 @@ export const openers = {
     replace, amend, alter, revise, renew, reissue, unarchive, unassign, escalate, resolve, settle, waive, attach,
     allocate, reset, deactivate, disable, enable, pause, resume, knock, tick off,
     {complete|finish|shift|issue|credit|discount|tag|flag|stop} {the|my|it}, tell, ask, ring, phone up, text,
-    message, ping, hassle, get onto, warn, thank`,
+    message, ping, hassle, get onto, warn, thank, call {them|him|her}, turn {it|that|this} into,
+    book {the|him|her|them}, give {them|him|her}`,
   'do.create noun.invoices soft': `${WE} {want|need|would like|d like|have} to {invoice|bill}`,
   'do.compose': `{draft|write|compose|word|prepare} [me|up] [a|an] [short|polite|friendly|firm|nice|quick|gentle] [payment|overdue|follow up|thank you] {reminder|email|message|letter|note}`,
   'is.void noun.invoices': 'void invoices',
@@ -74,6 +75,9 @@ export const openers = {
   'soft.afresh': 'back to {month|year|quarter} end',
   'yesNo verb.pay us': `{have|has} {we|i} been paid, {were|was} {we|i} paid,
     did {we|i} get paid`,
+  'noun.revenue versus soft.trend':
+    '{are|is|were|was} [our|my] {sales|revenue|takings|business|turnover} {up|down} [or down|or up]',
+  'field.address': 'where {do|should} {i|we} {post|send|mail|deliver} {things|stuff|letters|post|mail} [to]',
 };
 
 // The opening words of a remark that explains why a question is asked.

@@ -66,7 +66,8 @@ export const grammar = {
   recently: 'recientemente, ultimamente',
   ago: '[desde] hace',
   soFar: 'hasta {ahora|hoy|la fecha}',
-  ever: 'desde {siempre|el principio}, historico, de la historia, de todos los tiempos, alguna vez',
+  ever: `desde {siempre|el principio}, historico, de la historia,
+    de todos los tiempos, alguna vez, a lo largo de los años, en todos estos años, desde que empezamos`,
   now: 'ahora [mismo], actualmente, actual, en este momento, a dia de hoy',
   since: 'desde, a partir de',
   before: 'antes {de|del}',
@@ -92,7 +93,8 @@ export const grammar = {
   'ask.sum': `cuanto, cuanta, total(es), en total, suma, suman, importe(s), monto, a cuanto {asciende|ascienden},
     cifra, valor total, acumulado`,
   'ask.average': '[en] promedio, [de] media, medio',
-  'ask.list': 'lista, listado, listar',
+  'ask.list': `lista, listado, listar,
+    {enseña|muestra|lista|da|di}me{lo|la|los|las}, a verl{os|as}, cuales son, detalle(s)`,
   which: 'que, cual, cuales, q, ke, cual es',
   who: 'quien',
   'who soft.plural': 'quienes',
@@ -121,9 +123,11 @@ export const grammar = {
     {mas|menos|mejor|peor} que, {mas o menos|mejor o peor} que, {subido|bajado|crecido|aumentado}, crecimiento,
     en comparacion {con|al}`,
   attention: `{requiere|necesita} [mi] atencion, {tengo|tenemos} que hacer, debo hacer,
-    {tengo|tenemos|hay} pendiente para hoy, {pendientes|tareas|prioridades} {de|para} hoy, algo urgente`,
-  brief: `resumen, resume, {hablame|cuentame|informacion} {de|sobre}, como {vamos|va el negocio|va|estamos}, situacion,
-    como {nos fue|fue|ha ido|van las cosas}, ficha, estado de cuenta, que sabes {de|sobre}`,
+    {tengo|tenemos|hay} pendiente para hoy, {pendientes|tareas|prioridades} {de|para} hoy`,
+  brief: `resumen, resume,
+    {hablame|cuentame|informacion} {de|sobre}, como {vamos|va el negocio|va|estamos}, situacion,
+    como {nos fue|fue|ha ido|van las cosas}, ficha, estado de cuenta, que sabes {de|sobre},
+    como {voy|ando|andamos|vengo|venimos}, que tal {va|vamos|fue}, novedades`,
   help: 'ayuda, que {puedes|sabes} hacer',
   'in soft': '[en|de|del] [el] {mes|año} de',
   share: 'porcentaje, %, proporcion, parte',
@@ -134,10 +138,13 @@ export const grammar = {
   'who.any': 'alguien',
 };
 
-export const having = 'tenemos, tengo, hay, quedan';
-
-export const pleasantries = `por favor, [muchas|mil] gracias, hola, buenos dias, buenas [tardes|noches], ok, perfecto, genial,
-  adios, hasta luego, de acuerdo, entendido`;
+export const marks = {
+  pleasantry: `por favor, [muchas|mil] gracias, hola, buenos dias, buenas [tardes|noches], ok, perfecto, genial,
+  adios, hasta luego, de acuerdo, entendido`,
+  having: 'tenemos, tengo, hay, quedan',
+  reported: `pregunta, preguntan, pregunto, {quiere|quieren} saber, llama, llaman, llamo, al telefono`,
+  news: '{acaba|acaban|acabo|acabamos} de, por fin, recien',
+};
 
 export const openers = {
   'do.create': `crea, crear, cree, añade, añadir, agrega, agregar, {haz|hazme|hacer|prepara|genera|emite} {un|una},
@@ -151,7 +158,7 @@ export const openers = {
   howTo: `como {puedo|podemos|se|hago}, donde {puedo|se}, se puede,
     como {creo|crear|hacer|envio|enviar|mando|registro|registrar|anulo|anular|cambio|cambiar|añado|añadir|agrego|importo|exporto|configuro|invito|emito|cobro|convierto|corrijo|borro|elimino|marco|doy|pongo},
     como`,
-  yesNo: '[ya] {ha|han}, ya, [ya] nos {ha|han}',
+  yesNo: '[ya] {ha|han}, ya, [ya] nos {ha|han}, esta, estan',
   'soft.how': 'como {van|esta|estan|anda|andan|fueron|pagan|paga|pago|quedo|queda|nos pagan|me pagan|nos paga}',
 };
 

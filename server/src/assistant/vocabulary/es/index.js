@@ -5,4 +5,4 @@ import { things } from './things.js';
 import { verbs } from './verbs.js';
 
 export const tables = [verbs, SIGNS, grammar, things, spoken];
-export { asides, having, openers, pleasantries } from './grammar.js';
+export { asides, marks, openers } from './grammar.js';

@@ -97,7 +97,8 @@ export const grammar = {
   'ask.count': 'combien {de|d}, nombre {de|d}, combien y a t il {de|d}',
   'ask.sum': 'combien, combien d argent, total, totale, au total, somme, montant(s), a combien s {eleve|elevent}',
   'ask.average': '[en] moyenne, moyen',
-  'ask.list': 'liste, lister',
+  'ask.list': `liste, lister,
+    {montre|liste|affiche|donne} {les|les moi|moi les}`,
   which: 'quels, quelles, que, qu, quoi, qu est ce {qui|que|qu}, lesquels, lesquelles',
   'which soft.one': 'quel, quelle',
   who: 'qui',
@@ -124,9 +125,11 @@ export const grammar = {
   versus: `par rapport {a|au}, compare${E} [a|au], comparer, contre, {plus|moins|mieux} {que|qu},
     {augmente|baisse|progresse}, croissance, comparaison`,
   attention: `{demande|requiert|necessite} mon attention, {dois je|je dois|devons nous} faire, {ai je|j ai} a faire,
-    priorites [du jour], quoi de neuf, quelque chose d urgent`,
-  brief: `resume, {parle|parlez} moi, infos, {le|un} point sur, ou en {est|sommes} [on], comment vont les affaires,
-    situation, bilan, fiche, recapitulatif, recap, comment {va|se porte} l {activite|entreprise}, synthese, apercu`,
+    priorites [du jour], quoi de neuf`,
+  brief: `resume, {parle|parlez} moi, infos, {le|un} point sur,
+    ou en {est|sommes} [on], comment vont les affaires, situation, bilan, fiche, recapitulatif, recap,
+    comment {va|se porte} l {activite|entreprise}, synthese, apercu,
+    comment {vont|va|se passe|se passent|ca va|ca se passe|s est passe|marche|marchent}, on en est ou`,
   help: 'aide, que {sais tu|peux tu|pouvez vous} faire',
   'in soft': '{au|du|le|pour le|sur le} mois {de|d}',
   share: 'pourcentage, %, proportion, part',
@@ -136,10 +139,13 @@ export const grammar = {
   'rank.worst verb.sell': `${THE} moins vendu${E}`,
 };
 
-export const having = 'on a, a t on, avons nous, ai je, il reste, reste t il';
-
-export const pleasantries = `s il {vous|te} plait, svp, stp, merci [beaucoup|bien], bonjour, bjr, salut, slt, bonsoir, coucou,
-  parfait, super, ok, d accord, au revoir, bonne journee`;
+export const marks = {
+  pleasantry: `s il {vous|te} plait, svp, stp, merci [beaucoup|bien], bonjour, bjr, salut, slt, bonsoir, coucou,
+  parfait, super, ok, d accord, au revoir, bonne journee`,
+  having: 'on a, a t on, avons nous, ai je, il reste, reste t il',
+  reported: `demande, demandent, {veut|voudrait} savoir, au telephone, appelle, en ligne`,
+  news: '{vient|viennent|viens|venons} de, enfin',
+};
 
 export const openers = {
   'do.create': `cree, creer, creez, ajoute, ajouter, ajoutez, {fais|faire|faites|prepare|preparez} {un|une}, nouveau,
