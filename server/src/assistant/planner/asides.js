@@ -25,17 +25,12 @@ async function remarksIn(question, clues, language) {
   const lastClause = tokens.findLast((it) => it.opensClause) ?? { start: 0 };
   const asking = clues.find((it) => is(it, ASKING)) ?? clues.find((it) => it.start >= lastClause.start);
   // "A lady is asking how much…" only says who wants to know.
-  const reported = clues.find(
-    (it) =>
-      is(it, ASKING) &&
-      it.start > 0 &&
-      says(
-        lexicon,
-        'reported',
-        tokens.filter(({ end }) => end <= it.start),
-      ),
-  );
-  if (reported) return [{ start: 0, end: reported.start, isReport: true }];
+  const told = tokens.find((_, at) => says(lexicon, 'reported', tokens.slice(0, at)));
+  const asked = told && clues.find((it) => is(it, ASKING) && it.start >= told.start);
+  const begins =
+    asked && (tokens.find((it) => it.opensClause && it.start >= told.start && it.start < asked.start) ?? asked);
+  if (begins && !clues.some((it) => is(it, 'ask which when') && it.start < told.start))
+    return [{ start: 0, end: begins.start, isReport: true }];
   return tokens.flatMap(({ start, opensClause }, at) => {
     const pause = tokens.find((token, index) => index > at && token.opensClause)?.start ?? question.length;
     const end =
@@ -78,16 +73,21 @@ function matters(aside, asked, today) {
 
 export const namesAClient = (clue) => Boolean(clue.matches?.some(({ kind }) => kind === 'client'));
 
-const namesIn = (aside) =>
+const namesIn = (aside, isReport) =>
   aside.filter(
-    (clue, at) => is(clue, 'name document') || (is(clue, 'unknown') && (clue.isProper || is(aside[at - 1], 'in'))),
+    (clue, at) =>
+      is(clue, 'name document') ||
+      (is(clue, 'unknown') &&
+        (clue.isProper ||
+          is(aside[at - 1], 'in from') ||
+          (isReport && clue.first === 0 && aside[1]?.first === 1 && is(aside[1], 'noun')))),
   );
 
 // "I'm doing my tax return, what were sales in March?" is a remark and a question. Answers { question, aside; name },
 // where the name is whom the question calls "they", or nothing where the remark could change the answer.
 export async function withoutAside(ctx, question, clues) {
   const remarks = (await remarksIn(question, clues, ctx.language)).filter(
-    (remark) => !has(cluesIn(clues, remark), ASKING),
+    (remark) => remark.isReport || !has(cluesIn(clues, remark), ASKING),
   );
   const aside = [...new Set(remarks.flatMap((remark) => cluesIn(clues, remark)))];
   const asked = clues.filter((clue) => !aside.includes(clue));
@@ -97,7 +97,7 @@ export async function withoutAside(ctx, question, clues) {
   const isDoubtful = matters(told, asked, ctx.today);
   if (isDoubtful && !has(aside, 'rank of')) return null;
   // Beside a client, "the van" is no warehouse.
-  const names = namesIn(aside);
+  const names = namesIn(aside, remarks[0].isReport);
   const [name, ...others] = names.some(namesAClient)
     ? names.filter((it) => namesAClient(it) || !it.matches?.every(({ kind }) => kind === 'warehouse'))
     : names;
@@ -105,6 +105,7 @@ export async function withoutAside(ctx, question, clues) {
   const texts = remarks.map(({ start, end }) => question.slice(start, end));
   return {
     isDoubtful,
+    hasTopic: has(aside, 'noun name document unknown period'),
     question: texts.reduce((rest, text) => rest.replace(text, ''), question),
     aside: texts.join('').replace(/[\s\p{P}]+$/u, ''),
     name,

@@ -26,7 +26,12 @@ function keptRefs(plan, list, subject) {
 function keptPeriods({ periods, subject: earlier }, list, subject) {
   const [first] = Object.keys(subject.dates);
   // What is overdue is so now, unless it is picked from what the figure was made of.
-  if (SUBJECTS[earlier]?.isFigure && has(list, 'is.overdue') && !has(list, 'those that')) return [];
+  if (
+    SUBJECTS[earlier]?.isFigure &&
+    (has(list, 'is.overdue') || (has(list, 'is.unpaid') && has(list, 'side'))) &&
+    !has(list, 'those that')
+  )
+    return [];
   if (!first || has(list, 'period ever now upcoming')) return [];
   return periods.map((period) => (period.date in subject.dates ? period : { ...period, date: first }));
 }

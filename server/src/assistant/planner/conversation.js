@@ -30,7 +30,8 @@ const TELLING = `noun verb is of name period days threshold rank group ${ASKING}
 function subjectsAfter({ subject: name }, list) {
   const { words, records, lines } = SUBJECTS[name];
   const other = words.side === 'sales' ? 'side.purchases noun.suppliers' : 'side.sales noun.clients';
-  if (words.twin && has(list, other)) return [words.twin];
+  const otherKind = words.side === 'sales' ? 'supplier' : 'customer';
+  if (words.twin && (has(list, other) || list.some(({ match }) => match?.partyKind === otherKind))) return [words.twin];
   const inPlaces = name === 'items' && has(list, 'name.warehouse noun.warehouses where') && 'stockLevels';
   const wantsRecords = has(list, 'which ask.list') && !has(list, 'noun unit who per by of') && records;
   return [wantsRecords, name, lines, records, inPlaces].filter(Boolean);
@@ -102,16 +103,39 @@ function aboutThoseClients(list, { within, top }, last) {
   return flawOf(plan) ? undefined : { plans: [plan] };
 }
 
+// "Do they like us?" asks whether, but not what.
+const saysNothing = (list) =>
+  has(list, 'yesNo') && without(list, `yesNo they those that tense soft follow and ${OURS}`).length === 0;
+
+// "When did they last pay?" needs an answer before it that named somebody.
+function lacksSomebody(list, context) {
+  const { groupBy, refs, subject } = context.plans[0];
+  const isNamed =
+    clientIn(context) ||
+    context.item ||
+    groupBy ||
+    SUBJECTS[subject]?.lists ||
+    refs.some(({ kind }) => kind !== 'costs');
+  const acts = has(list, 'verb') && (SUBJECTS[subject]?.isFigure || has(list, 'rank.newest period'));
+  return has(list, 'they') && !has(list, `name ${PARTIES}`) && acts && !isNamed;
+}
+
 // The reading that accounts for most of the conversation stands, unless the question is whole without it.
 export function inConversation(spoken, setting, context) {
-  // "Do they like us?" asks whether, but not what.
-  if (has(spoken, 'yesNo') && without(spoken, `yesNo they those that tense soft follow and ${OURS}`).length === 0)
-    return { leftover: spoken };
+  if (saysNothing(spoken) || lacksSomebody(spoken, context))
+    return offering({ leftover: spoken }, likeliest(without(spoken, 'they'), setting, context));
   const read = likeliest(spoken, setting, context);
   // Asked what they earned, those who were just told their revenue mean what is left of it.
   const isRepeated = has(spoken, 'verb.earn') && context.plans[0].subject === 'revenue' && agree(read, context);
   const net = spoken.map((it) => (is(it, 'verb.earn') ? { ...it, tag: 'noun.profit' } : it));
-  return isRepeated ? torn(spoken, likeliest(net, setting, context), read) : read;
+  if (isRepeated) return torn(spoken, likeliest(net, setting, context), read);
+  // No profit is kept for one client.
+  const losesClient =
+    read.plans?.[0].subject === 'profit' &&
+    clientIn(context) &&
+    is(spoken[0], 'follow and') &&
+    !has(spoken, `${OURS} period`);
+  return losesClient ? torn(spoken, read) : read;
 }
 
 function likeliest(spoken, setting, context) {
@@ -123,7 +147,7 @@ function likeliest(spoken, setting, context) {
   const settled = nextInLine(list, last) || aboutThoseClients(list, readings, last);
   if (settled) return settled;
   // "And do we have any stools?" asks what there is, whatever came before.
-  if (list[0]?.isOfHaving && has(list, 'name.item') && alone.plans && !has(list, 'they those'))
+  if (list[0]?.isOfHaving && has(list, 'name.item soft.cash') && alone.plans && !has(list, 'they those'))
     return offering(alone, changed);
   if (implied.plans && (!changed.plans || implied.isAsLikely || has(list, PARTIES)))
     return torn(list, implied, changed, alone);
@@ -159,14 +183,18 @@ function likeliest(spoken, setting, context) {
     new Set(list.filter((it) => is(it, TELLING)).map(({ first }) => first)).size > 1 &&
     (hasTopic ||
       has(list, 'is of.price of.cost of.balance of.hours name.warehouse') ||
-      (has(list, PARTIES) && has(list, 'rank ask.count')));
+      (has(list, PARTIES) && has(list, 'rank ask.count')) ||
+      (has(list, 'who') && alone.plans[0].subject === 'shifts'));
   const isLedIn = isWhole && is(spoken[0], 'follow and');
   const picksAmong =
     (has(list, 'those soft.among') && !has(list, 'noun')) ||
     countsUnnamed(list) ||
     endsOnThat(list) ||
     (has(list, 'soft.it') && has(list, 'is verb.pay') && !has(list, 'noun name we')) ||
-    (has(list, 'yesNo') && !has(list, `noun ${OURS} name`) && !SUBJECTS[last.subject]?.isFigure);
+    (has(list, 'yesNo') &&
+      !has(list, `noun ${OURS} name`) &&
+      !(has(list, 'who') && has(list, 'period')) &&
+      !SUBJECTS[last.subject]?.isFigure);
 
   const ofItem = withLastItem(list, earlier);
   const named = ofItem && within({}, ofItem);
@@ -196,9 +224,14 @@ function likeliest(spoken, setting, context) {
     !last.subject || String(SUBJECTS[top?.plan.subject]?.areas) === String(SUBJECTS[last.subject].areas);
   const isFirmWide = has(list, `${OURS} soft.everyone`) || saysTotal(list);
   // "How much is overdue?" and "who's the worst?" leave out what they are about.
-  const isOfParties = isWhole && has(list, 'noun.clients noun.suppliers') && (!isRelated || has(list, 'period'));
+  const isOfParties =
+    isWhole &&
+    (has(list, 'noun.clients noun.suppliers')
+      ? !isRelated || has(list, 'period')
+      : alone.plans[0].subject === 'shifts' && !isRelated);
   const isBare = !isOfParties && !has(list, 'name soft.afresh') && !isFirmWide && (!hasTopic || picksAmong);
-  const isSpoken = isSentence || !has(list, 'noun') || has(list, 'per by');
+  const isSpoken =
+    isSentence || !has(list, isWhole && !clientIn(earlier) ? 'is of noun' : 'noun side') || has(list, 'per by');
   if (isBare && isSpoken && changed.plans && (isRelated || !has(list, 'noun'))) return offering(changed, alone);
   // A few keywords are a search of their own, unless they pick one record or name only a figure.
   const picks = has(list, 'rank') && (last.limit || list.some((it) => it.singular && is(it, 'noun')));

@@ -17,7 +17,7 @@ function isOrderToInvoice(clues) {
   return (
     is(first, 'noun.invoices noun.proposals') &&
     first.singular &&
-    is(second, 'name') &&
+    is(second, 'name they those') &&
     clues.has('number name.item') &&
     (first.first <= 1 || is(clues.list[0], 'and')) &&
     !clues.has('ask which period rank')

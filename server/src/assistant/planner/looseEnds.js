@@ -224,7 +224,7 @@ function meaningRules(clues, has, { question, tokens, today, isOfHaving }) {
     [['soft.byDue'], () => has('noun.revenue noun.expenses') && { tag: 'beyond' }],
     [['furthest'], () => ({ tag: has('is.due is.expiring') ? 'rank.newest' : 'rank.longest' })],
     [['rank.longest'], () => has('is.expiring') && { tag: 'rank.newest' }],
-    [['next'], () => ({ tag: 'rank.next' })],
+    [['next'], ({ last }, { after }) => ({ tag: after && tokens[last + 1].opensClause ? 'soft' : 'rank.next' })],
     [['since'], (_, { after }) => (!after || is(after, 'days when')) && { tag: 'soft' }],
     // "What have they ordered before?"
     [['before'], (_, { before, after }) => is(before, 'verb') && !after && { tag: 'ever' }],

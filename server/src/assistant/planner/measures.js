@@ -124,7 +124,8 @@ export function readThresholds(clues, plan, subject, currency) {
   const isCount = (it) => plan.groupBy && clues.after(it, 'is verb.pay') === plan.anchor;
   const isAmount = (it) =>
     it.isMoney || !Number.isInteger(it.value) || is(clues.before(it), 'for noun.payments verb.pay');
-  const exact = clues.all('number').filter((it) => (isAmount(it) || isCount(it)) && !it.isHarmless);
+  const isOfItems = (it) => !it.isMoney && is(clues.after(it), 'name.item');
+  const exact = clues.all('number').filter((it) => (isAmount(it) || isCount(it)) && !it.isHarmless && !isOfItems(it));
   for (const clue of [...clues.all('threshold'), ...exact]) {
     const limits = clue.limits ?? [['=', clue.value]];
     const isGrouped = Boolean(plan.groupBy) && !TIME_GROUPS.includes(plan.groupBy) && !plan.without;

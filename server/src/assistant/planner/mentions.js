@@ -1,4 +1,4 @@
-import { mentionOf } from '../query/directories.js';
+import { mentionOf, nameFinder } from '../query/directories.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { is } from './clues.js';
 import { withoutPlural } from './tokens.js';
@@ -31,6 +31,9 @@ export async function withMention(ctx, { clues, leftover, partial }) {
   const isSought = kind && text.length >= SHORTEST;
   // "Tools" may have been taken for a part of a client's name.
   const category = kind !== 'place' && typed.length > SHORTEST && (await mentionOf(ctx, 'costs', typed));
-  const match = category || (isSought && (await mentionOf(ctx, kind, text)));
+  // A category that no bill has gives way to lines that mention the word.
+  const isUsed = category && (await nameFinder(ctx).isInUse(category));
+  const found = !isUsed && (isSought || category) && (await mentionOf(ctx, kind || 'wording', text));
+  const match = found || category;
   return match && clues.toSpliced(at, run.length, { ...run[0], tag: `name.${match.kind}`, match, typed });
 }

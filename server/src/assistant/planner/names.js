@@ -1,17 +1,16 @@
 import { fold } from '#domain/text.js';
 import { nameFinder } from '../query/directories.js';
-import { COSTS } from '../vocabulary/trades.js';
+import { JOINERS, LEGAL_FORM } from '../vocabulary/trades.js';
+import { claimCategories, claimCosts } from './categories.js';
 import { is } from './clues.js';
 import { cluesOf, isFiller } from './lexicon.js';
 import { correctionOf, isSlipOf, isWithinSlips } from './spelling.js';
 import { suspectsIn } from './suspects.js';
-import { tokensOf, wordsOf } from './tokens.js';
+import { claim, tokensOf, wordsOf } from './tokens.js';
 
 const LONGEST_NAME = 8;
 const LONGEST_RUN = 4;
 const MOST_SEARCHES = 12;
-const LEGAL_FORM = /^(ltd|limited|inc|llc|plc|corp|co|gmbh|ag|kg|sl|sa|sarl|sas)$/;
-const JOINERS = new Set(['&', '+', 'and', 'y', 'et', 'und']);
 
 const stem = (word) => word.replace(/(ves|fe)$/, 'f').replace(/(?<=\p{L}{3})(ies|es|en|s|e|y|x)$/u, '');
 const isSame = (typed, word) => typed === word || (JOINERS.has(typed) && JOINERS.has(word));
@@ -88,7 +87,6 @@ const spansOf = (first, last, longest) =>
   );
 
 const isFree = (tokens, { first, last }) => tokens.slice(first, last + 1).every((token) => !token.name);
-const claim = (tokens, name) => tokens.slice(name.first, name.last + 1).forEach((token) => (token.name = name));
 
 const unknownIn = ({ tokens, lexicon }) =>
   new Set(cluesOf(lexicon, tokens).flatMap((clue) => (is(clue, 'unknown') ? [clue.first] : [])));
@@ -199,39 +197,6 @@ async function claimCodes({ question, tokens, finder }) {
       .filter(({ kind, aliases }) => kind === 'item' && aliases.map(fold).includes(fold(code)))
       .map(({ aliases: _aliases, ...match }) => ({ ...match, isAmongMany: false }));
     if (matches.length > 0) claim(tokens, { ...span, matches });
-  }
-}
-
-// A category's whole name holds words that mean something else alone: "Tools and equipment", "Bank and payment fees".
-async function claimCategories({ tokens, finder }) {
-  for (const match of await finder.categories()) {
-    const words = wordsOf(match.name);
-    const first = tokens.findIndex((_, at) => words.every((word, step) => isSame(tokens[at + step]?.word, word)));
-    if (first >= 0 && words.length > 1) claim(tokens, { first, last: first + words.length - 1, matches: [match] });
-  }
-}
-
-// A strange word may be a word of a category's name, or another word for a usual one: "rent", "ads", "Werbekosten".
-async function claimCosts({ tokens, lexicon, finder }) {
-  const strange = cluesOf(lexicon, tokens).filter((it) => is(it, 'unknown outlay') && it.first === it.last);
-  const categories = strange.length ? await finder.categories() : [];
-  for (const { first, last } of strange) {
-    const { word } = tokens[first];
-    const holding = (at) =>
-      categories.filter(({ name }) =>
-        wordsOf(name).some((it) => it.length > 3 && [it, `${it}s`].includes(tokens[at]?.word)),
-      );
-    const matches = [holding(first), categories.filter(({ id }) => COSTS[id]?.test(word))].find((it) => it.length > 0);
-    if (matches?.length !== 1 || tokens[first].name) continue;
-    // "Phone and software", "bank fees"
-    const reach = (step) =>
-      [2 * step, step].find(
-        (far) =>
-          holding(first + far).includes(matches[0]) &&
-          !tokens[first + far].name &&
-          (far === step || JOINERS.has(tokens[first + step].word)),
-      ) ?? 0;
-    claim(tokens, { first: first + reach(-1), last: last + reach(1), matches });
   }
 }
 

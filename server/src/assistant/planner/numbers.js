@@ -76,7 +76,7 @@ function thresholdRules({ today }) {
     [
       ['past'],
       ({ last }, { before }) =>
-        is(before, 'verb.owe is.unpaid is.overdue') && last === before.last + 1 && { tag: 'cmp.>' },
+        is(before, 'verb.owe is.unpaid is.overdue who.any') && last === before.last + 1 && { tag: 'cmp.>' },
     ],
     [['degree'], (more, { after }) => is(after, 'number') && { tag: is(more, 'degree.most') ? 'cmp.>' : 'cmp.<' }],
     [

@@ -10,6 +10,8 @@ export const OURS = 'we us our';
 const DEFINITE = /\b(the|die|los|las|les) (\p{L}+ )?$/iu;
 const THE = /^(the|de[rnms]|d?el|al|le|du|au)$/;
 export const UNSPOKEN = { first: -1, last: -1, typed: '' };
+export const unspoken = (...tags) => tags.map((tag) => ({ ...UNSPOKEN, tag }));
+export const nameClue = (match) => ({ ...UNSPOKEN, tag: `name.${match.kind}`, match });
 
 export const clientIn = ({ party, plans } = {}) =>
   party ?? plans?.[0].refs.find(({ kind, excluded }) => kind === 'client' && !excluded);
@@ -98,11 +100,13 @@ export function withLastItem(list, { item, plans: [last] }) {
     'verb.sell verb.buy verb.earn of.price of.cost of.worth of.balance where is.inStock noun.stock noun.returns',
   );
   const hasOwn = has(without(list, `${PARTIES} noun.stock noun.returns noun.warehouses`), 'noun name.item soft.things');
-  if (!match || hasOwn || !(isOfGoods || ((item || last.subject === 'items') && countsUnnamed(list)))) return undefined;
+  const isOfItsOwnTime = has(list, 'noun.returns') && has(list, 'period') && !has(list, 'ask.count they those soft.it');
+  if (!match || hasOwn || isOfItsOwnTime || !(isOfGoods || ((item || last.subject === 'items') && countsUnnamed(list))))
+    return undefined;
   const isTheyAClient = last.refs.some(({ kind }) => kind === 'client') && has(list, 'verb.buy');
   const pronouns = isTheyAClient ? 'those soft.it' : 'they those soft.it';
   const at = list.findIndex((it) => is(it, pronouns));
-  return without(list.toSpliced(at < 0 ? list.length : at, 0, { ...UNSPOKEN, tag: 'name.item', match }), pronouns);
+  return without(list.toSpliced(at < 0 ? list.length : at, 0, nameClue(match)), pronouns);
 }
 
 // "Compared with May" sets the period or name of the last answer beside the new one.
@@ -110,7 +114,7 @@ export function withCompared(list, plan, inYearOf) {
   if (!has(list, 'versus')) return list;
   const [[period], ref] = [plan.periods, plan.refs.find(({ kind }) => has(list, `name.${kind}`))];
   const [[other, another], names] = ['period', 'name'].map((tags) => list.filter((it) => is(it, tags)));
-  if (names.length === 1 && ref) return [{ ...UNSPOKEN, tag: `name.${ref.kind}`, match: ref }, ...list];
+  if (names.length === 1 && ref) return [nameClue(ref), ...list];
   if (another || !period) return list;
   const own = { ...UNSPOKEN, tag: 'period', value: { from: period.from, to: period.to } };
   // "Is that up or down?"

@@ -93,7 +93,7 @@ async function cluesIn(ctx, tokens, lexicon, base) {
     ];
   const numbered = withDocuments(withNumbers(withStrangers(said, setting), setting), setting);
   const timed = withPeriods(withThresholds(withDashes(await withDates(numbered, setting), setting), setting), setting);
-  return withLooseEnds(await withTaxNames(ctx, timed, tokens), setting).map(({ inYear: _inYear, ...clue }) => ({
+  return withLooseEnds(await withTaxNames(ctx, timed, tokens), setting).map((clue) => ({
     ...clue,
     typed: base.question.slice(tokens[clue.first].start, tokens[clue.last].end),
     start: tokens[clue.first].start,

@@ -9,3 +9,5 @@ export function offering(chosen, ...others) {
 }
 
 export const torn = (list, ...readings) => ({ leftover: list, isTorn: true, near: readings.flatMap(nearOf) });
+
+export const isUnderstood = (meaning) => meaning.intent !== 'unclear';

@@ -28,3 +28,6 @@ export const tokensOf = (text) =>
 export const withoutPlural = (text) => text.replace(/(?<=\p{L}{4})(?<!s)s$/u, '');
 
 export const wordsOf = (text) => tokensOf(text).map((token) => token.word);
+
+// Marks the tokens that a name covers.
+export const claim = (tokens, name) => tokens.slice(name.first, name.last + 1).forEach((token) => (token.name = name));

@@ -1,8 +1,9 @@
+import { daysBetween } from '#domain/dates.js';
 import { SUBJECTS } from '../query/subjects/index.js';
 import { has, is, without } from './clues.js';
-import { clientIn, OURS, UNSPOKEN } from './pronouns.js';
+import { clientIn, nameClue, OURS, unspoken, UNSPOKEN } from './pronouns.js';
 
-const unspoken = (...tags) => tags.map((tag) => ({ ...UNSPOKEN, tag }));
+const isAge = (clue) => is(clue, 'threshold') && !clue.isMoney && clue.limits.every(([, days]) => days <= 180);
 const saysOnly = (list, tags) =>
   has(list, tags) && without(list, `${tags} follow and which ask.sum soft tense now those that`).length === 0;
 
@@ -51,7 +52,7 @@ const ELLIPSES = [
     has(list, 'noun') &&
     !has(list, 'name') && [
       ...without(list, 'that they'),
-      { ...UNSPOKEN, tag: 'name.client', match: clientIn(earlier) },
+      nameClue(clientIn(earlier)),
       ...(value && !has(list, 'period') ? [{ ...UNSPOKEN, tag: 'period', value }] : []),
     ],
   // "Net?" after money in or out
@@ -89,6 +90,20 @@ const ELLIPSES = [
     clientIn(earlier) &&
     has(list, 'of.daysToPay') &&
     !has(list, `name they noun who rank ${OURS} soft.everyone`) && [...list, ...unspoken('they')],
+  // "And over 60?" after over 30 days
+  (list, { thresholds }) =>
+    thresholds.some(({ measure }) => measure === 'daysLate') &&
+    list.some(isAge) &&
+    list.map((it) => (isAge(it) ? { ...it, tag: 'days' } : it)),
+  // "And April?" after a time in an earlier year
+  (list, { periods: [{ from, to } = {}] }, _earlier, today) =>
+    to < `${today.slice(0, 4)}-01-01` &&
+    daysBetween(from ?? to, today) > 365 &&
+    list.some((it) => it.inYear) &&
+    !has(list, `noun verb ${OURS}`) &&
+    list.map((it) =>
+      it.inYear ? { ...it, value: it.inYear(Number(to.slice(0, 4))) ?? it.value, ahead: undefined } : it,
+    ),
   // "So what do we owe?" after tax
   (list, { measure }) =>
     measure === 'tax' &&
@@ -96,7 +111,7 @@ const ELLIPSES = [
     !has(list, 'noun name who us they of.tax') && [...list, ...unspoken('of.tax')],
 ];
 
-export function withUnsaid(list, earlier) {
+export function withUnsaid(list, { earlier, today }) {
   const last = earlier?.plans?.[0];
-  return (last && list.length > 0 && ELLIPSES.map((read) => read(list, last, earlier)).find(Boolean)) || list;
+  return (last && list.length > 0 && ELLIPSES.map((read) => read(list, last, earlier, today)).find(Boolean)) || list;
 }

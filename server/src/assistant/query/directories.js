@@ -210,6 +210,10 @@ export function nameFinder(ctx) {
         area: 'purchases',
       }));
     },
+    async isInUse(category) {
+      const bills = ctx.db.selectFrom('documents').select('id').where('type', '=', 'purchaseInvoice');
+      return Boolean(await bills.where('categoryId', '=', category.id).limit(1).executeTakeFirst());
+    },
     // Which of some clients are on a document that the role may view.
     trading: async (ids) =>
       mayView(ctx, DOCUMENT_AREAS)

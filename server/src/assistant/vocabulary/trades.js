@@ -63,3 +63,7 @@ export const TRADES = [
   'fitter, installer, monteur, montador, instalador, poseur',
   'build, construct, bauunter, macon',
 ].map((row) => row.split(', '));
+
+// Parts of a firm's name that may be left out or written otherwise.
+export const LEGAL_FORM = anyOf('ltd, limited, inc, llc, plc, corp, co, gmbh, ag, kg, sl, sa, sarl, sas');
+export const JOINERS = new Set(['&', '+', 'and', 'y', 'et', 'und']);

@@ -49,7 +49,7 @@ const earned = [
   hinted('~name.client of.worth'),
   hinted('~rank.best|rank.worst|rank.biggest ~unit'),
   hinted('~soft.compared'),
-  hinted('~name.costs ~period|tense.past|ask.sum|group|ever'),
+  hinted('~name.costs !is|noun|verb'),
 
   guessed(`~${PARTIES}|name.client|name.costs|period|money`),
 ];
@@ -62,6 +62,7 @@ const cash = [
   implied(`${PAY} ?verb.get|verb.earn !asks.denied|asks.expected|asks.howWell`),
   implied(`${PAY} ~no ?verb.get|verb.earn`),
   implied(`verb.get ~ask.sum|money !${ITEM}`),
+  implied('verb.get ~we ~period !noun|name|is|who'),
   guessed('~money|soft.cash|verb.earn'),
 ];
 

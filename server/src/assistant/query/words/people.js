@@ -25,7 +25,7 @@ export const PEOPLE_WORDS = {
       implied('verb.work'),
       implied('verb.work ~noun.employees ~period|now|of.hours'),
       implied('~of.hours ~name.employee|noun.employees|who ?noun.employees !verb.sell|verb.invoice|name.item'),
-      implied('~name.employee ~period !noun|verb|is'),
+      implied('~name.employee ~period|rank.next !noun|verb|is'),
       hinted('~of.hours ~period ?upcoming !verb|name|noun'),
       hinted('~who ~asks.onADay !noun|verb|is|name|rank|of|ask'),
     ],

@@ -3,7 +3,8 @@ const INQUIRY = '{inquir(y/ies)|enquir(y/ies)|lead(s)}';
 
 // What can be asked about.
 export const things = {
-  'noun.invoices': 'invoice(s), inv(s), order(s)',
+  'noun.invoices': `invoice(s), inv(s), order(s), invoice number(s),
+    invoice no`,
   'noun.invoices soft.orFigure': 'sale()',
   'noun.invoices side.purchases soft.orFigure': 'purchase(), expense()',
   'noun.invoices side.sales': '{sales|sale|outgoing} {invoice|bill}(s), sales order(s)',
@@ -34,7 +35,7 @@ export const things = {
   'noun.accounts': `bank account(s), bank(s),
     cash {on hand|in hand|position|balance|available}, available {cash|funds}, funds, liquidity,
     cash {at|in} [the] bank, the kitty, cash reserves, acct(s), acc(s), a c, bank bal, the {till|coffers|pot},
-    {current|savings|business} account(s), put {by|aside|away} in, saved up, on deposit`,
+    {current|savings|business} account(s), put {by|aside|away} in, saved up, on deposit, [the] float, savings`,
   'noun.clients': `${PARTY}(s), cust(s), buyer(s), compan(y/ies), businesses, contact(s), people, purchaser(s),
     payer(s), ${PARTY} {base|list}, clientele, patron(s), firms, organi{s|z}ation(s), part(y/ies)`,
   'noun.clients soft': '{client|customer|company}() {called|named}',

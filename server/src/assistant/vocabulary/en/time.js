@@ -8,7 +8,7 @@ export const time = {
   'unit.year': '[calendar] year(s), yr(s)',
   'fiscal unit.year': '{financial|fiscal|tax} year(s), fy',
   'count.2 unit.week': 'fortnight',
-  this: 'this, current, present',
+  this: 'this, current, present, ths, dis',
   last: 'last, previous, prior, prev, preceding, lst',
   past: 'past, trailing, rolling, {over|in|during|within|for|across} the past, {over|within} the last',
   'past unit.week': 'in the last week',

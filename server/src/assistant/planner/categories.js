@@ -1,0 +1,32 @@
+import { COSTS, JOINERS } from '../vocabulary/trades.js';
+import { is } from './clues.js';
+import { cluesOf } from './lexicon.js';
+import { claim, wordsOf } from './tokens.js';
+
+// A category's whole name holds words that mean something else alone: "Tools and equipment", "Bank and payment fees".
+export async function claimCategories({ tokens, finder }) {
+  const fits = (word, token) => word === token?.word || (JOINERS.has(word) && JOINERS.has(token?.word));
+  for (const match of await finder.categories()) {
+    const words = wordsOf(match.name);
+    const first = tokens.findIndex((_, at) => words.every((word, step) => fits(word, tokens[at + step])));
+    if (first >= 0 && words.length > 1) claim(tokens, { first, last: first + words.length - 1, matches: [match] });
+  }
+}
+
+// A strange word may be a word of a category's name, or another word for a usual one: "rent", "ads", "Werbekosten".
+// Where no bill has that category, it is left to be looked for in the wording of lines.
+export async function claimCosts({ tokens, lexicon, finder }) {
+  const categories = await finder.categories();
+  const holds = ({ name }, at) =>
+    wordsOf(name).some((it) => it.length > 3 && [it, `${it}s`].includes(tokens[at]?.word));
+  for (const { first } of cluesOf(lexicon, tokens).filter((it) => is(it, 'unknown outlay') && it.first === it.last)) {
+    const [match, other] = categories.filter((it) => holds(it, first) || COSTS[it.id]?.test(tokens[first].word));
+    if (!match || other || tokens[first].name || !(await finder.isInUse(match))) continue;
+    // "Phone and software", "bank fees"
+    const reach = (step) => {
+      const at = first + (JOINERS.has(tokens[first + step]?.word) ? 2 * step : step);
+      return holds(match, at) && !tokens[at].name ? at : first;
+    };
+    claim(tokens, { first: reach(-1), last: reach(1), matches: [match] });
+  }
+}
