@@ -10,7 +10,7 @@ export const saysTotal = (list) => list.some((it) => /\btotal|gesamt|overall|alt
 // Whether a question that is whole by itself is still about the last client: true, false, or undefined for either.
 function keepsClient(list, [alone], { isRelated, isOfThose, isAfterBrief, isLedIn, partyKind }) {
   if (has(list, `${PARTIES} soft.everyone`) || saysTotal(list)) return false;
-  if (has(list, 'soft.orThey')) return undefined;
+  if (has(list, 'soft.orThey ask.average')) return undefined;
   // "When did we last speak?" leaves out to whom.
   if (has(list, OURS) && has(list, 'rank.newest') && has(list, 'verb') && !has(list, 'name period'))
     return has(list, 'verb.contact') || undefined;

@@ -32,7 +32,7 @@ function keptPeriods({ periods, subject: earlier }, list, subject) {
     !has(list, 'those that')
   )
     return [];
-  if (!first || has(list, 'period ever now upcoming')) return [];
+  if (!first || has(list, 'period ever now upcoming') || (earlier === 'interactions' && !periods[0]?.from)) return [];
   return periods.map((period) => (period.date in subject.dates ? period : { ...period, date: first }));
 }
 
@@ -118,7 +118,7 @@ export function inSetting(plan, list, topic, { names = true, period = true } = {
   const isOfNow =
     (subject.lists && !has(list, 'is.new')) ||
     (has(list, 'verb.owe is.due is.open rank.newest rank.next days of.daysToPay') && !has(list, 'of.tax'));
-  const isOfParty = ({ kind }) => PARTY_KINDS.includes(kind) || !has(list, 'they noun name.client');
+  const isOfParty = ({ kind }) => PARTY_KINDS.includes(kind) || !has(list, 'they noun name.client is rank.best');
   return {
     ...topic,
     refs: names ? keptRefs(plan, list, subject).filter(isOfParty) : [],

@@ -232,7 +232,15 @@ function likeliest(spoken, setting, context) {
   const isBare = !isOfParties && !has(list, 'name soft.afresh') && !isFirmWide && (!hasTopic || picksAmong);
   const isSpoken =
     isSentence || !has(list, isWhole && !clientIn(earlier) ? 'is of noun' : 'noun side') || has(list, 'per by');
-  if (isBare && isSpoken && changed.plans && (isRelated || !has(list, 'noun'))) return offering(changed, alone);
+  const dragsShape =
+    isWhole &&
+    !picksAmong &&
+    (has(list, 'side') || (SUBJECTS[last.subject]?.isFigure && last.limit && has(list, 'is')));
+  if (isBare && isSpoken && changed.plans && !dragsShape) {
+    if (isRelated || (picksAmong && !has(list, 'noun')) || !(isWhole || has(list, 'noun')))
+      return offering(changed, alone);
+    if (!has(list, 'noun')) return torn(list, changed, alone);
+  }
   // A few keywords are a search of their own, unless they pick one record or name only a figure.
   const picks = has(list, 'rank') && (last.limit || list.some((it) => it.singular && is(it, 'noun')));
   const isSearch =

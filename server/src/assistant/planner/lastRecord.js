@@ -1,3 +1,4 @@
+import { saysTotal } from './carryOver.js';
 import { has, is, without } from './clues.js';
 import { LEADS_IN } from './fragments.js';
 import { intentOf } from './intents.js';
@@ -12,7 +13,9 @@ export function aboutLastDocument(clues, setting) {
   if (document && !last.subject && is(number, 'number') && more.length === 0 && Number.isInteger(number.value))
     return intentOf([{ ...number, tag: 'document', type: document.type, serial: number.value }], setting);
   if (!document || clues.length === 0 || (document.isBehind && !has(clues, 'noun.invoices'))) return undefined;
-  const isOwn = clues.some((it) => is(it, 'name document rank period ask.count') || (is(it, 'noun') && !it.singular));
+  const isOwn = clues.some(
+    (it) => is(it, 'name document rank period ask.count ask.average of.credit') || (is(it, 'noun') && !it.singular),
+  );
   // A list that happens to hold one document is still narrowed as a list.
   const isSingledOut = !last.subject || last.limit === 1;
   // In German and French an invoice is a "she".
@@ -32,7 +35,8 @@ export function aboutLastDocument(clues, setting) {
       : isSingledOut &&
         (asksIfPaid || !has(clues, `we us our they is.overdue follow and ${last.subject ? 'noun verb' : ''}`));
   const isOfOthers = has(clues, 'they') && has(clues, 'those');
-  return leans && !isOwn && !isOfOthers && intentOf([document, ...clues], setting);
+  const isOfAll = has(clues, 'is.unpaid') && (has(clues, 'side.purchases') || saysTotal(clues));
+  return leans && !isOwn && !isOfOthers && !isOfAll && intentOf([document, ...clues], setting);
 }
 
 // "What's their phone number?" is about the client of the last answer.

@@ -1,5 +1,6 @@
 import { mentionOf, nameFinder } from '../query/directories.js';
 import { SUBJECTS } from '../query/subjects/index.js';
+import { isOfSales } from './categories.js';
 import { is } from './clues.js';
 import { withoutPlural } from './tokens.js';
 
@@ -30,7 +31,8 @@ export async function withMention(ctx, { clues, leftover, partial }) {
   const text = kind === 'wording' ? withoutPlural(typed) : typed;
   const isSought = kind && text.length >= SHORTEST;
   // "Tools" may have been taken for a part of a client's name.
-  const category = kind !== 'place' && typed.length > SHORTEST && (await mentionOf(ctx, 'costs', typed));
+  const category =
+    kind !== 'place' && !isOfSales(clues) && typed.length > SHORTEST && (await mentionOf(ctx, 'costs', typed));
   // A category that no bill has gives way to lines that mention the word.
   const isUsed = category && (await nameFinder(ctx).isInUse(category));
   const found = !isUsed && (isSought || category) && (await mentionOf(ctx, kind || 'wording', text));

@@ -100,8 +100,11 @@ export function withLastItem(list, { item, plans: [last] }) {
     'verb.sell verb.buy verb.earn of.price of.cost of.worth of.balance where is.inStock noun.stock noun.returns',
   );
   const hasOwn = has(without(list, `${PARTIES} noun.stock noun.returns noun.warehouses`), 'noun name.item soft.things');
-  const isOfItsOwnTime = has(list, 'noun.returns') && has(list, 'period') && !has(list, 'ask.count they those soft.it');
-  if (!match || hasOwn || isOfItsOwnTime || !(isOfGoods || ((item || last.subject === 'items') && countsUnnamed(list))))
+  // "What sells best?" and "credit notes in July" are whole without it.
+  const isWhole =
+    !has(list, 'they those soft.it') &&
+    (has(list, 'rank.best') ? !has(list, PARTIES) : has(list, 'noun.returns of.balance') && has(list, 'period name'));
+  if (!match || hasOwn || isWhole || !(isOfGoods || ((item || last.subject === 'items') && countsUnnamed(list))))
     return undefined;
   const isTheyAClient = last.refs.some(({ kind }) => kind === 'client') && has(list, 'verb.buy');
   const pronouns = isTheyAClient ? 'those soft.it' : 'they those soft.it';

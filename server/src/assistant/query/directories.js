@@ -84,6 +84,7 @@ export const inCurrency = (code) => ({ kind: 'currency', id: code, name: code, a
 
 // The one category of expenses whose id, or a word of whose name, is the text.
 async function categoryMentioned(ctx, text) {
+  if (!ctx.can('purchases')) return undefined;
   const matches = (await nameFinder(ctx).categories()).filter(
     ({ id, name }) => id === text || ` ${fold(name)} `.includes(` ${fold(text)} `),
   );
@@ -200,17 +201,15 @@ export function nameFinder(ctx) {
       kinds.push(search('warehouse', DIRECTORIES.warehouse, () => false));
       return [...new Map((await Promise.all(kinds)).flat().map((match) => [match.id, match])).values()];
     },
+    // The built-in ones are no secret, so a role without purchases gets the usual refusal for them.
     async categories() {
-      if (!remembered.has('costs'))
-        remembered.set('costs', ctx.can('purchases') ? listCategories(ctx, {}) : { items: [] });
-      return (await remembered.get('costs')).items.map(({ id, name }) => ({
-        kind: 'costs',
-        id,
-        name,
-        area: 'purchases',
-      }));
+      if (!remembered.has('costs')) remembered.set('costs', listCategories(ctx, {}));
+      return (await remembered.get('costs')).items
+        .filter(({ isBuiltIn }) => isBuiltIn || ctx.can('purchases'))
+        .map(({ id, name }) => ({ kind: 'costs', id, name, area: 'purchases' }));
     },
     async isInUse(category) {
+      if (!ctx.can('purchases')) return true;
       const bills = ctx.db.selectFrom('documents').select('id').where('type', '=', 'purchaseInvoice');
       return Boolean(await bills.where('categoryId', '=', category.id).limit(1).executeTakeFirst());
     },

@@ -87,7 +87,8 @@ export const spoken = {
   'we verb.invoice ask.average soft.usually': `${WE} {normally|usually|typically|generally} {invoice|bill}`,
   'verb.spend on': '{gone|went|go|goes|going|blown|blew} on',
   'verb.spend': `{fork|forked|shell|shelled|splash|splashed} out,
-    laid out, lay out, {shelling|forking|laying} out, {gone|went} toward(s), put {into|toward|towards}`,
+    laid out, lay out, {shelling|forking|laying} out, {gone|went} toward(s), put {into|toward|towards},
+    booked {to|under|against}, expensed`,
   'which verb.spend on': 'where {does|did|is|has} [all] {my|our|the} money {go|going|gone}',
   'verb.buy us soft': '{buy|bought|buys|had|have} off {us|me}',
   'verb.owe us': `into {us|me} for, out of pocket [on],
@@ -169,4 +170,5 @@ export const spoken = {
   'noun.interactions is.meeting upcoming': 'seeing next, next seeing',
   'we verb.owe soft.somebody': '{we|i} owe {other people|others|people|folks|everyone|everybody|out}',
   'which rank.most verb.spend on': 'where {does|did|is|has} most of {my|our|the} money {go|going|gone}',
+  'we verb.spend': '{we|i} {book|booked} {to|under}',
 };
