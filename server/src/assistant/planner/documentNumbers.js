@@ -60,7 +60,7 @@ export async function withNumberPrefixes(ctx, question, tokens) {
 export function withDocuments(clues, { tokens }) {
   const all = new Clues(clues);
   const isSerial = (number) =>
-    Number.isInteger(number.value) && !number.isMoney && /^\d+$/.test(tokens[number.first].word);
+    Number.isInteger(number.value) && !number.isMoney && (/^\d+$/.test(tokens[number.first].word) || number.value > 20);
   const usualType = all.has('is.accepted is.declined is.expiring is.expired') ? 'proposal' : 'salesInvoice';
   // "When is 0260 due?", "is 260 paid?"
   const standsAsOne = ({ first }, { before, after }) =>

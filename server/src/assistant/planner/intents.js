@@ -30,18 +30,18 @@ function isStatement(clues, { question }) {
   const isAsked =
     question.includes('?') || clues.has('ask which who when yesNo rank not no versus threshold per those');
   const isDone = clues.has('verb is.accepted is.declined is.call is.meeting is.promise') && !clues.has('verb.owe');
+  const isOfPaying = clues.has('verb.pay verb.get') && !clues.has('ever');
+  const tellsHow = is(first, 'name') && clues.has('soft.it is.cash is.cheque is.card is.bank');
   const isOfOne =
     clues.all('number year').some((it) => !it.isHarmless && (it.isMoney || is(it, 'number'))) ||
     clues.has('document') ||
     first?.isNews ||
-    (is(first, 'name they') &&
-      clues.has('verb.pay') &&
-      clues.has('soft.it is.cash is.cheque is.card is.bank') &&
-      !clues.has('period ever')) ||
-    (is(first, 'they') && clues.has('verb.pay') && !clues.has('period ever')) ||
+    (isOfPaying && !clues.has('period') && (is(first, 'they') || tellsHow)) ||
     clues.all('noun.invoices noun.proposals').some((it) => it.singular) ||
-    (clues.has('name.client they') && clues.all('period').some(({ value }) => value.unit === 'day'));
-  const opens = is(first, 'name.client we us they') || (is(first, 'verb only') && clues.has('number'));
+    (clues.has('name.client name.costs they') && clues.all('period').some(({ value }) => value.unit === 'day'));
+  const opens =
+    is(first, 'name.client we us they') ||
+    (is(first, 'verb only') && (clues.has('number') || (isOfPaying && clues.has('name') && !clues.has('to by from'))));
   return !isAsked && opens && isDone && isOfOne;
 }
 
@@ -64,7 +64,7 @@ function aboutDocument(clues) {
   if (!document || other) return null;
   const asks = (tags) => clues.has(tags);
   const asksBalance =
-    asks('verb.owe is.unpaid of.balance is.overdue is.open is.inStock') || (asks('is.due') && !asks('when'));
+    asks('verb.owe is.unpaid of.balance is.overdue is.open is.inStock') || (asks('is.due') && !asks('when soft.date'));
   const asksPaid = asks('verb.pay verb.collect noun.payments') && asks('ask.sum') && !asks('not');
   const figure =
     (asksBalance && 'balance') ||

@@ -259,7 +259,7 @@ function searchRules(has, { question, tokens }) {
 // "Redwood paid yet?" asks whether, though it starts like a statement.
 function withImpliedWhether(clues, { question, tokens }) {
   const [first, second] = clues.filter((it) => !is(it, 'follow and to'));
-  const asks = /\?|\b(yet|schon|ya|d[eé]j[aà])(?!\p{L})/iu.test(question);
+  const asks = /\?|\b(yet|schon|ya|d[eé]j[aà])(?!\p{L})/iu.test(question) || clues.some((it) => is(it, 'soft.fully'));
   const isPlain = clues.every(
     (it) => is(it, 'verb.pay us soft follow and tense') || it === first || tokens[it.first].word === 'a',
   );

@@ -14,7 +14,7 @@ export const isSpan = (number) =>
 function numberRules({ question, tokens, language, today, currency, decimals }) {
   const year = Number(today.slice(0, 4));
   const looksLikeYear = ({ value, isMoney, first }) =>
-    !isMoney && value >= year - 15 && value <= year + 5 && /^\d{4}$/.test(tokens[first].typed);
+    !isMoney && value >= year - 15 && value <= year + 5 && /^(\d{4}|twenty)$/.test(tokens[first].word);
   const typed = ({ first }) => {
     const { text } = readNumber(tokens[first].typed, language, Math.max(2, decimals));
     // "3m" may be millions or months.
@@ -29,6 +29,15 @@ function numberRules({ question, tokens, language, today, currency, decimals }) 
       ({ value }, scale) => value < 1e5 && { tag: 'number', value: Number(Big(value).times(nameOf(scale))) },
     ],
     [['scale'], (scale) => tokens[scale.first].word.length > 2 && { tag: 'number', value: Number(nameOf(scale)) }],
+    // "Two hundred fifty one" is added up in two steps.
+    ...[0, 1].map(() => [
+      ['number', 'number'],
+      (high, low) =>
+        tokens[high.last].type === 'word' &&
+        tokens[low.first].type === 'word' &&
+        high.value % (low.value < 10 ? 10 : 100) === 0 &&
+        low.value < high.value && { tag: 'number', value: high.value + low.value },
+    ]),
     [['currency', 'number'], (_, number) => ({ ...number, isMoney: true })],
     [['number', 'currency'], (number) => ({ ...number, isMoney: true })],
     // "Sept '26" and "FY26"
