@@ -28,7 +28,8 @@ export async function claimCosts({ tokens, lexicon, finder }) {
     wordsOf(name).some((it) => it.length > 3 && [it, `${it}s`].includes(tokens[at]?.word));
   for (const { first } of clues.filter((it) => is(it, 'unknown outlay') && it.first === it.last)) {
     const [match, other] = categories.filter((it) => holds(it, first) || COSTS[it.id]?.test(tokens[first].word));
-    if (!match || other || tokens[first].name || !(await finder.isInUse(match))) continue;
+    if (!match || other || tokens[first].name) continue;
+    if (!((await finder.isInUse(match)) ?? !has(clues, 'noun'))) continue;
     // "Phone and software", "bank fees"
     const reach = (step) => {
       const at = first + (JOINERS.has(tokens[first + step]?.word) ? 2 * step : step);

@@ -208,8 +208,9 @@ export function nameFinder(ctx) {
         .filter(({ isBuiltIn }) => isBuiltIn || ctx.can('purchases'))
         .map(({ id, name }) => ({ kind: 'costs', id, name, area: 'purchases' }));
     },
+    // Undefined where the role may not know.
     async isInUse(category) {
-      if (!ctx.can('purchases')) return true;
+      if (!ctx.can('purchases')) return undefined;
       const bills = ctx.db.selectFrom('documents').select('id').where('type', '=', 'purchaseInvoice');
       return Boolean(await bills.where('categoryId', '=', category.id).limit(1).executeTakeFirst());
     },
