@@ -1,3 +1,4 @@
+import { merged } from '#domain/merged.js';
 import { storedForm } from './compilers.js';
 
 const MOST_REMEMBERED = 2000;
@@ -20,8 +21,7 @@ function compileAndName(query) {
 
 // Queries are kept in a tree, by database, name and each key in turn: quicker than spelling all that as one text.
 function branch(node, step) {
-  if (!node.next.has(step)) node.next.set(step, { next: new Map(), query: null });
-  return node.next.get(step);
+  return node.next.get(step) ?? node.next.set(step, { next: new Map(), query: null }).get(step);
 }
 
 function prepare(values, build) {
@@ -47,6 +47,7 @@ export async function runPrecompiled(db, name, values, build, workspaceId, check
     if (key === null) return compiled.parameters[at];
     return key === '' ? workspaceId : storedForm(values[key]);
   });
-  const { rows } = await executor.executeQuery({ ...compiled, parameters, check });
+  const query = merged(compiled, { parameters, check });
+  const { rows } = await executor.provideConnection((connection) => connection.executeQuery(query));
   return check ? check(rows) : rows;
 }

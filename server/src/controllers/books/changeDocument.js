@@ -12,18 +12,20 @@ const SEARCHED = ['number', 'partyName', 'orderReference', 'supplierNumber'];
 
 export const documentSearchText = (document) => searchTextOf(...SEARCHED.map((name) => document[name]));
 
+const PARTY_TOTALS = { revenue: 'revenue', unpaid: 'balance', payable: 'payable' };
+
 async function addToStoredTotals(ctx, before, after) {
   const total = issuedTotalOf(after) - issuedTotalOf(before);
   if (total) await ctx.db.accumulate('issuedTotals', { type: after.type }, { total });
   const [old, now] = [figuresOf(before), figuresOf(after)];
-  const change = Object.fromEntries(Object.keys(now).map((name) => [name, now[name] - old[name]]));
-  if (!Object.values(change).some(Boolean)) return;
-  await ctx.db.accumulate('dailyTotals', { date: after.issueDate }, change);
-  await addToClientTotals(ctx, after.partyId, {
-    revenue: change.revenue,
-    balance: change.unpaid,
-    payable: change.payable,
-  });
+  const [ofDay, ofParty] = [{}, {}];
+  for (const name in now) {
+    if (now[name] === old[name]) continue;
+    ofDay[name] = now[name] - old[name];
+    if (PARTY_TOTALS[name]) ofParty[PARTY_TOTALS[name]] = ofDay[name];
+  }
+  if (Object.keys(ofDay).length) await ctx.db.accumulate('dailyTotals', { date: after.issueDate }, ofDay);
+  if (Object.keys(ofParty).length) await addToClientTotals(ctx, after.partyId, ofParty);
 }
 
 // Settling a document changes none of these: that is dated by its ledger entry.
