@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { verify } from '#server/verify/verify.js';
+import { hearEvents } from './support/events.js';
 import { linkFor, paymentsOf, startPayingServer } from './support/payments.js';
 import { addIssued, line, pay } from './support/records.js';
 
 const START = '2027-03-30T09:00:00.000Z';
 const { server, stripe, paypal, newMerchant, poll } = await startPayingServer({ now: START });
+const eventsOf = hearEvents(server);
 
 async function paidThrough(provider, owner) {
   const invoice = await addIssued(owner, [line(1, 6000)]);
@@ -68,11 +70,9 @@ for (const provider of [stripe, paypal]) {
         [...new Set(items.map(({ kind, date }) => `${kind} ${date}`))],
         ['chargebackWon 2027-06-30', 'chargeback 2027-05-31', 'refund 2027-04-30', 'payment 2027-03-31'],
       );
-      const events = server.db
-        .selectFrom('publishedEvents')
-        .select('name')
-        .where('workspaceId', '=', owner.workspace.id);
-      const told = (await events.orderBy('id').execute()).map(({ name }) => name).filter((it) => /^payment/.test(it));
+      const told = eventsOf(owner)
+        .map(({ name }) => name)
+        .filter((it) => /^payment/.test(it));
       assert.deepEqual(
         [...new Set(told)],
         ['payment.recorded', 'payment.refunded', 'payment.chargedBack', 'payment.restored'],

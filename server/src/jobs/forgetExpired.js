@@ -1,9 +1,9 @@
 import { addSeconds } from '#domain/dates.js';
 import { forgetOldDeliveries } from '../controllers/webhooks/index.js';
-import { EVENT_LIFETIME_SECONDS } from '../pipeline/events.js';
 import { KEY_LIFETIME_SECONDS } from '../pipeline/idempotency.js';
 
 const KEYS_PER_RUN = 2000;
+const DELIVERY_LIFETIME_SECONDS = 30 * 24 * 3600;
 
 async function chore({ database, clock }) {
   const now = clock().toISOString();
@@ -15,8 +15,7 @@ async function chore({ database, clock }) {
       .orderBy('at')
       .limit(KEYS_PER_RUN);
     await db.deleteFrom('idempotencyKeys').where('at', 'in', oldKeys).execute();
-    await db.deleteFrom('publishedEvents').where('createdAt', '<', addSeconds(now, -EVENT_LIFETIME_SECONDS)).execute();
-    await forgetOldDeliveries(db, addSeconds(now, -EVENT_LIFETIME_SECONDS));
+    await forgetOldDeliveries(db, addSeconds(now, -DELIVERY_LIFETIME_SECONDS));
     await db.deleteFrom('sessions').where('expiresAt', '<', now).execute();
   });
 }

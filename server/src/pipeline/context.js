@@ -6,7 +6,7 @@ import { ScopedDb } from '../db/scope.js';
 import { demand } from './access.js';
 import { actorOf, NOBODY } from './actors.js';
 import { writeAudit } from './audit.js';
-import { listenersOf, recordEvents } from './events.js';
+import { listenersOf, tellOfEvents } from './events.js';
 import { marksOf } from './marks.js';
 
 // What a controller works with: who is calling, their workspace's data, and the effects that it may ask for.
@@ -166,7 +166,7 @@ export class Context {
     inner.inTransaction = true;
     inner.area = this.area;
     const outcome = await work(inner, watched.db);
-    await recordEvents(inner, services.listeners, inner.#published);
+    await tellOfEvents(inner, services.listeners, inner.#published);
     await inner.#flushAudit();
     for (const table of watched.read) this.#call.tables.read.add(table);
     // Taken before the bytes are counted, which is no news to any screen.

@@ -1,8 +1,6 @@
 import { importAll } from '../config/discover.js';
-import { newId } from '../db/scope.js';
 import { INTERNAL_EVENTS, PUBLIC_EVENTS } from './eventNames.js';
 
-export const EVENT_LIFETIME_SECONDS = 30 * 24 * 3600;
 const EVERY_PUBLIC_EVENT = '*';
 
 // A file in listeners/ exports { 'event.name': (ctx, record, details) }. It is how a module follows one below it.
@@ -20,11 +18,10 @@ export function listenersOf(listeners, name) {
 }
 
 // Runs last in a transaction, so that a listener to every event finds the books whole.
-export async function recordEvents(ctx, listeners, published) {
+export async function tellOfEvents(ctx, listeners, published) {
   for (const { name, record } of published) {
     if (!PUBLIC_EVENTS.includes(name)) continue;
-    const event = { workspaceId: ctx.workspace.id, id: newId(), createdAt: ctx.now, name, recordId: record.id };
-    await ctx.db.insert('publishedEvents', event);
+    const event = { name, recordId: record.id };
     for (const listener of listenersOf(listeners, EVERY_PUBLIC_EVENT)) await listener(ctx, event);
   }
 }
