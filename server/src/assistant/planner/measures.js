@@ -30,11 +30,11 @@ function namesOf(clue, { subject, states }) {
 
 function stockMeasure(clues, plan) {
   const isAboutOne = clues.has('name.item');
+  const asksHowMany = clues.has('ask.count verb.get') || clues.find('ask.sum')?.isOfHaving;
   if (plan.isStock && clues.take('of.cost')) return 'value';
   if (clues.take('of.worth') || (clues.has('money') && !clues.has('of')))
     return isAboutOne && !plan.isStock && !clues.has('is.inStock name.warehouse') ? 'price' : 'value';
-  if (plan.isStock || clues.has('is.inStock rank.most rank.least') || (isAboutOne && clues.has('ask.count verb.get')))
-    return 'qty';
+  if (plan.isStock || clues.has('is.inStock rank.most rank.least') || (isAboutOne && asksHowMany)) return 'qty';
   if (isAboutOne && clues.has('ask.sum verb.sell verb.invoice') && !clues.has('name.warehouse')) return 'price';
   return clues.find('threshold')?.isMoney ? 'price' : undefined;
 }
@@ -70,7 +70,7 @@ export function readMeasure(clues, plan, subject) {
   }
   if (isStock) plan.measure ??= stockMeasure(clues, plan);
   // "Fewer than 5 in stock" includes none at all, and the value of what is in stock is the report's.
-  if (clues.has('threshold name.item rank') || plan.measure === 'value')
+  if (clues.has('threshold name.item rank is.lowStock') || plan.measure === 'value')
     plan.states = plan.states.filter((name) => name !== 'inStock');
   if (plan.measure === 'balance' && 'unpaid' in subject.states && plan.states.length === 0) plan.states.push('unpaid');
   const countsUnits = clues.has('ask.count') && !plan.head;

@@ -37,15 +37,15 @@ export function isWithinSlips(typed, meant, most, barred) {
 const isBrushed = (typed, at) => [typed[at - 1], typed[at + 1]].some((key) => areNeighbours(key, typed[at]));
 
 // The likeliest slips come first. A short word is corrected less freely, or "rent" would be read as "sent".
-const SHORTEST_FOR = { swapped: 3, undoubled: 3, doubled: 4, dropped: 4, near: 5, added: 5, far: 7 };
+// A far key is no slip: "genommen" is not "gekommen".
+const SHORTEST_FOR = { swapped: 3, undoubled: 3, doubled: 4, dropped: 4, near: 5, added: 5 };
 const SLIPS = Object.keys(SHORTEST_FOR);
 const SHORTEST_FOR_TWO_SLIPS = 8;
 
 function unlikeliness(typed, meant) {
   if (Math.abs(typed.length - meant.length) > 2) return Infinity;
   const [slip] = slipsAt(typed, meant).find(([, a, b]) => a === b) ?? [];
-  const keepsStart =
-    typed[0] === meant[0] || (slip === 'swapped' && typed.length !== 4) || (typed.length > 5 && slip !== 'far');
+  const keepsStart = typed[0] === meant[0] || (slip === 'swapped' && typed.length !== 4) || typed.length > 5;
   if (slip === 'added' && typed.length === SHORTEST_FOR.added && !isBrushed(typed, commonStart(typed, meant)))
     return Infinity;
   if (slip) return keepsStart && typed.length >= SHORTEST_FOR[slip] ? SLIPS.indexOf(slip) : Infinity;

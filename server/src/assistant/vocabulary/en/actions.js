@@ -18,7 +18,7 @@ export const actions = {
   'verb.pay soft.fully': `{fully|completely} paid [up], paid {in full|up|off}, up to date, settled up, [all] square,
     squared up, all caught up, paid [us|me] everything, paid all [of] their invoices`,
   'verb.pay us': `{were|was|are|am} ${WE} paid, {have|has} ${WE} been paid,
-    ${WE} {were|was|have been|ve been} paid, ${WE} [have] {get|got|gotten} paid, {given|gave} {us|me},
+    ${WE} {were|was|have been|ve been} paid, ${WE} [have] {get|got|gotten} paid,
     {give|gives|gave|given|send|sent} {us|me} [any|some] money`,
   'verb.pay soft.passive': '{get|gets|got|gotten|getting|been|be|being} paid',
   'verb.pay side.purchases': `{pay|paid|paying} out, {money|cash} out,
@@ -72,7 +72,7 @@ export const actions = {
   'noun.employees field.manager': 'manager, boss, supervisor',
 
   'ask.count': `{how|hw} {many|mny|manny}, howmany, number of, no of, num of, # of, count, [total] number,
-    how many times, total count, amount of {new|open}, how meny`,
+    {what s|whats|what is} the number of, how many times, total count, amount of {new|open}, how meny`,
   'ask.sum': `{how|hw} {much|mch|muc|mush|mutch}, howmuch, how {big|large|high}, amt, ttl, tot, total(s), totalling,
     totaling, totalled, sum [up], amount(s), in {total|all}, altogether, combined, {add|adds} up [to], {come|comes} to,
     figure(s), grand total, overall {total|amount}, cumulative, aggregate, all told, all together`,

@@ -31,7 +31,7 @@ export const filler = {
     '{let|lets} [me|us|s] [know|see], do {you|we} [happen to] know, i {wonder|was wondering|am wondering|m wondering|forgot|forget}',
     '[i m|im|i am] {curious|trying to find|looking for}, wondering, out of {curiosity|interest}, any idea, help me, need, needs, want, know',
     'remind me [again] {of|about}, is it possible to, {are you|be} able to, for {me|us}, can i ask',
-    'just {show|tell|give|list|want|need|wondering|curious|checking} [me|to], i {have|got} a question',
+    'just {show|tell|give|list|want|need|wondering|curious} [me|to], i {have|got} a question',
     '[a] [quick|rough] {idea|sense|look|peek} [of|at], {can|could} you share, {please|kindly|pls} share, share {the|with me|me}, advise [me] [on|of], revert with, inform [me] [of|about], {any|no} {chance|clue}, do me a {favour|favor} [and]',
     '{my|our|the} {accountant|boss|bookkeeper|partner|auditor} {wants|needs|asked|asks|is asking|would like} [to know|to see|for]',
     '{i m|im|i am} [just] trying to {see|work out|figure out|understand|get|check}, [i m|i am] interested in, i {keep forgetting|can t remember|don t remember}',

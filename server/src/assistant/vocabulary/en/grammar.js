@@ -9,7 +9,7 @@ export const grammar = {
   follow: `{what|how} about, whatabout,
     [and] {same|the same} [thing|question] [for|but], but, instead, and now, now for, or rather, no wait, wait no,
     {i|no i} {mean|meant}`,
-  only: 'only, just, {filter|narrow|limit} [it|that] [down] [to|by], solely, exclusively',
+  only: 'only, just, {filter|narrow|limit} [it|that] [down] [to|by], solely, exclusively, nothing but',
   that: 'that, thats',
   to: 'to, toward(s)',
   from: '[come|came|comes|coming] from',

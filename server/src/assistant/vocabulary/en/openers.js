@@ -85,7 +85,7 @@ export const asides = {
   afterPause: `i {m|am|ve|have|got|was|ll|will|think|forgot|can t|cant|don t|dont|need to|want to|just}, im, ive,
     we {re|are|ve|have|just},
     {my|our|the} {accountant|boss|bookkeeper|partner|wife|husband|auditor|manager|bank|board|owner|cfo|ceo}, sorry,
-    apologies, hope, just {got|had|been|trying|about|back}, before {i|we}, {it s|its|this is} for,
+    apologies, hope, just {got|had|been|trying|about|back|checking}, on site, {long|busy} day, before {i|we}, {it s|its|this is} for,
     [i] need {it|this|that} for, trying to, getting ready, preparing, prepping, doing, heading, about to, thinking,
     [a|the|my] {client|customer} {wants|needs|asked|is asking|is after|is on|called|rang}, closing, reconciling, working on,
     planning, seeing, meeting, calling, ringing, visiting, off to, on my way, not {great|good|sure}, been, got {a|an}, time to, {one|another} [more|last|other] {thing|question}, {quick|last|silly|dumb|random} {one|question},

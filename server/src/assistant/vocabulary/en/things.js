@@ -17,7 +17,7 @@ export const things = {
   'noun.proposals is.open': `[sales|proposal|proposals|quote] pipeline,
     opportunit(y/ies), work [is] in the pipeline, in the works`,
   'noun.returns': `return(s), credit {note|memo}(s), creditnote(s), returned {goods|items|products}, credited,
-    returned, credited back, credits issued, {sent|brought} back, in credit {note|memo}(s)`,
+    returned, {credit|credited} back, credits issued, {sent|brought} back, in credit {note|memo}(s)`,
   'noun.returns side.sales': 'sales return(s)',
   'noun.returns side.purchases': 'purchase return(s), debit note(s), {we|i} {return|returned|send back|sent back}',
   'noun.documents': 'document(s), doc(s), paperwork',

@@ -65,7 +65,7 @@ export const time = {
   ...Object.fromEntries(
     ['day', 'week', 'month', 'quarter'].map((unit) => [
       `unitBefore.${unit}`,
-      `the ${unit} {before|prior} [that|to that], [the] {previous|prior|preceding} ${unit}`,
+      `[the] ${unit} {before|prior} [that|to that], [the] {previous|prior|preceding} ${unit}`,
     ]),
   ),
   'versus yearBefore.period': 'yoy, year {on|over} year',

@@ -49,7 +49,7 @@ export const things = {
 
   'verb.owe': `debe, deben, adeuda, adeudan, deuda(s), adeudad${A}, debiendo, debido`,
   'we verb.owe': 'debo, debemos, adeudamos',
-  'we verb.owe is.due': '{tengo|tenemos|hay} que pagar',
+  'we verb.owe is.due': '{tengo|tenemos|hay} que pagar, {tengo|tenemos} pendiente de pagar',
   'verb.pay': `pago el, paga, pagan, pagaron, pagad${A}, abonad${A}, liquidad${A}`,
   'us verb.pay': '{nos|me} pago',
   'ask.sum verb.pay': 'cuanto pago',
@@ -126,7 +126,8 @@ export const things = {
     sobro, sobra`,
   'of.credit': 'saldo a favor',
   'of.hours': 'hora(s)',
-  'of.winRate': 'tasa de {aceptacion|conversion|exito}',
+  'of.winRate': `tasa de {aceptacion|conversion|exito},
+    porcentaje de [los|mis|nuestros] presupuestos [nos|me|se] {aceptan|aceptaron|aceptados}`,
   'of.daysToPay': '{tardan|tarda} en {pagar|pagarnos}, plazo [medio] de {pago|cobro}',
   'field.phone': `[numero de] telefono, tel, tlf, tfno, telf, movil,
     celular`,
