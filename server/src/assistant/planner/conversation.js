@@ -25,6 +25,7 @@ import { agree, offering, torn } from './readings.js';
 import { wordsOf } from './tokens.js';
 
 const TELLING = `noun verb is of name period days threshold rank group ${ASKING}`;
+const RESTATING = 'name noun period is by per who ask.sum ask.list soft.everyone of.net of.gross';
 
 // The subjects on which a plan can go on: its own, its twin if the other side is named, its records or its lines.
 function subjectsAfter({ subject: name }, list) {
@@ -75,19 +76,9 @@ function readingsOf(list, setting, earlier) {
       : { leftover: list };
   const spelled = spelledOut(list, earlier.plans[0]);
   const [changed, implied] = [list, spelled].map(changedBy);
-  // Words that change nothing and ask nothing were not understood.
-  const saysMore = isElliptical
-    ? !has(list, 'name period is by per soft.everyone of.net of.gross')
-    : has(list, `howLong where ask.average verb.get ${FIGURE_NOUNS}`);
-  const isIdle = list.length > 0 && saysMore && agree(changed, earlier);
   const [top] = candidatesFor(without(list, 'only'), { ...setting, side });
-  return {
-    alone: plansOf(list, setting),
-    changed: isIdle ? { leftover: list } : changed,
-    implied: { ...implied, isAsLikely: spelled?.[0].isAsLikely },
-    within,
-    top,
-  };
+  const alone = plansOf(list, setting);
+  return { alone, changed, implied: { ...implied, isAsLikely: spelled?.[0].isAsLikely }, within, top };
 }
 
 // After several clients, "do any of them owe us?" is a new question about just those.
@@ -129,6 +120,10 @@ export function inConversation(spoken, setting, context) {
   const isRepeated = has(spoken, 'verb.earn') && context.plans[0].subject === 'revenue' && agree(read, context);
   const net = spoken.map((it) => (is(it, 'verb.earn') ? { ...it, tag: 'noun.profit' } : it));
   if (isRepeated) return torn(spoken, likeliest(net, setting, context), read);
+  // Words that change nothing were not understood, unless they ask the same again.
+  const isIdle = agree(read, context) && agree(context, read) && !agree(read, plansOf(spoken, setting));
+  const asksMore = has(spoken, `howLong where ask.average verb.get ${FIGURE_NOUNS}`) || !has(spoken, RESTATING);
+  if (isIdle && asksMore) return torn(spoken, read);
   // No profit is kept for one client.
   const losesClient =
     read.plans?.[0].subject === 'profit' &&
@@ -241,8 +236,11 @@ function likeliest(spoken, setting, context) {
       return offering(changed, alone);
     if (!has(list, 'noun')) return torn(list, changed, alone);
   }
-  // A few keywords are a search of their own, unless they pick one record or name only a figure.
   const picks = has(list, 'rank') && (last.limit || list.some((it) => it.singular && is(it, 'noun')));
+  // "Which invoice is the oldest?" may pick among the overdue ones.
+  const mayNarrow = picks && last.states.length > 0 && isRelated && !has(list, `is verb name period ever ${OURS}`);
+  if (mayNarrow && changed.plans && !agree(changed, alone)) return torn(list, changed, alone);
+  // A few keywords are a search of their own, unless they pick one record or name only a figure.
   const isSearch =
     !isSentence &&
     !setting.question.includes('?') &&

@@ -49,7 +49,7 @@ const earned = [
   hinted('~name.client of.worth'),
   hinted('~rank.best|rank.worst|rank.biggest ~unit'),
   hinted('~soft.compared'),
-  hinted('~name.costs !is|noun|verb'),
+  hinted('~name.costs !is|noun|verb|they'),
 
   guessed(`~${PARTIES}|name.client|name.costs|period|money`),
 ];

@@ -16,7 +16,7 @@ export const measures = {
     rrp, list at, asking price`,
   'of.cost soft.orPrice': 'cost',
   'of.cost': `{unit|purchase|buying|our|my} cost,
-    {cost|purchase|buying} price(s), {cost|costs} {us|me}, do {we|i} pay for, costing [us|me],
+    {cost|purchase|buying} price(s), {cost|costs} {us|me}, {cost|costs} [us|me] to buy, do {we|i} pay for, costing [us|me],
     {set|sets|setting} {us|me} back, {running|run|runs} {us|me}, {we|i} {buy|get} {it|them|those} [in] for`,
   'of.worth': 'worth, value, valuation, valued, tied up, potential {revenue|value|income}',
   'of.balance': `[account|remaining] balance(s), bal, remaining, remains,

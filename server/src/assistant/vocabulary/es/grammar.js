@@ -59,6 +59,7 @@ export const grammar = {
   ),
   last: `ultim${A}, pasad${A}, ultima vez, anterior(es)`,
   next: `proxim${A}, siguiente(s)`,
+  'and next': 'y {la|el} que viene',
   'day.today': 'hoy',
   'day.yesterday': 'ayer',
   'day.tomorrow': 'mañana',

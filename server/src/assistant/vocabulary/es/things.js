@@ -118,7 +118,7 @@ export const things = {
   'of.tax': 'iva, impuesto(s)',
   'of.qty': 'unidades, cantidad',
   'of.price': 'precio(s), cuesta',
-  'of.cost': `coste, costo, {nos|me} {cuesta|cuestan},
+  'of.cost': `coste, costo, {nos|me} {cuesta|cuestan}, [nos|me] {cuesta|cuestan} comprar,
     precio de {compra|coste}, costado, costo {nos|me}, costaron, costando,
     a cuanto {lo|la|los|las} {compramos|compro}`,
   'of.worth': 'valor, vale, valen, valoracion, valorado',

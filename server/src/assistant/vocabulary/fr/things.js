@@ -107,7 +107,7 @@ export const things = {
   'of.tax': 'tva, taxe(s)',
   'of.qty': 'quantite(s), unites',
   'of.price': 'prix, coute, tarif',
-  'of.cost': `cout, prix d achat, {nous|me} {coute|coutent},
+  'of.cost': `cout, prix d achat, a l achat, [nous|me] coute d acheter, {nous|me} {coute|coutent},
     prix de revient, coute {nous|m}, on {l|les} achete, {je|nous} {l|les} {achete|achetons}, a coute, ont coute`,
   'of.worth': 'valeur, vaut, valent, valorisation, valorise',
   'of.balance': `solde(s), manque t il, il manque, restant, reliquat,
