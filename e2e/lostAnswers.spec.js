@@ -91,7 +91,7 @@ test('typing in a sheet outlasts the browser’s Back, and maintenance', async (
   await setMaintenance('on');
   try {
     await button(page, 'Save payment').click();
-    await expect(page.getByText('Under maintenance')).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Under maintenance' })).toBeVisible();
     await expectAccessible(page);
   } finally {
     await setMaintenance('off');
