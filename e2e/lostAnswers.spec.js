@@ -81,6 +81,8 @@ test('typing in a sheet outlasts the browser’s Back, and maintenance', async (
   await openSheet();
   await field(page, 'Amount').fill('77');
   await page.goBack();
+  // Any sooner, the row would take this for a double tap.
+  await page.waitForTimeout(500);
   await openSheet();
   await expect(field(page, 'Amount')).toHaveValue('77.00');
 
