@@ -85,7 +85,7 @@ export function partsOf(ctx, plan) {
 }
 
 // What the figure means.
-export function notesOf(ctx, plan) {
+function notesOf(ctx, plan) {
   const subject = SUBJECTS[plan.subject];
   const isMeasured = plan.measure && plan.measure !== 'amount' && !plan.without && !subject.unsummed;
   return [

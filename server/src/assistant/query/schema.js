@@ -45,7 +45,7 @@ const conditions = {
   skip: integer(0, MOST_ROWS),
 };
 
-export const queryFields = {
+const queryFields = {
   ...conditions,
   thenBy: name(),
   ...{ countEach: flag(), countsGroups: flag(), averageEach: flag() },
